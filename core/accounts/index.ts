@@ -1,0 +1,49 @@
+import { ADULT_AGE, ageOn, YOUNGEST_AGE } from '../age';
+import type { SignUpForm } from '../api/accounts';
+import { Refusal } from '../api/errors';
+import type { Day } from '../time';
+
+export const CODE_MINUTES = 10;
+export const CODE_TRIES = 5;
+export const CODES_PER_DAY = 10;
+
+const mailboxOf = (email: string): string =>
+  email
+    .trim()
+    .toLowerCase()
+    .replace(/\+[^@]*@/, '@');
+
+/** Plus-aliases reach the same inbox, so they count as one address. */
+export function isSameMailbox(a: string, b: string): boolean {
+  return mailboxOf(a) === mailboxOf(b);
+}
+
+/** Why someone of this age can't sign up with these details, or null when they can. */
+export function signUpRefusal(
+  form: Pick<SignUpForm, 'address' | 'birthDate' | 'guardianEmail' | 'sports'>,
+  today: Day,
+): Refusal | null {
+  const age = ageOn(today, form.birthDate);
+  if (age < 0) return new Refusal('invalid', 'This date is in the future.', 'birthDate');
+  if (age < YOUNGEST_AGE) {
+    return new Refusal(
+      'invalid',
+      `You must be at least ${YOUNGEST_AGE} to use Letcord.`,
+      'birthDate',
+    );
+  }
+  if (age >= ADULT_AGE) return null;
+  if (!form.guardianEmail) {
+    return new Refusal(
+      'invalid',
+      `Under ${ADULT_AGE}, you need a guardian’s e-mail to sign up.`,
+      'guardianEmail',
+    );
+  }
+  if (isSameMailbox(form.guardianEmail, form.address)) {
+    return new Refusal('invalid', 'Your guardian needs an address of their own.', 'guardianEmail');
+  }
+  return form.sports.length === 0
+    ? new Refusal('invalid', 'Choose at least one sport.', 'sports')
+    : null;
+}

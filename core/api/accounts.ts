@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { AGE_BANDS, POOLS } from '../age';
+import { STANDINGS } from './access';
+import { city } from './cities';
+import { endpoint } from './endpoint';
+import { cityId, day, done, id, idParams, requiredText, sport, text } from './fields';
+
+export const fullName = requiredText(60, 'Enter your name.');
+/** An e-mail address or a phone number, as typed. */
+export const address = requiredText(254, 'Enter your e-mail or phone number.');
+export const email = text(254).toLowerCase().pipe(z.email('Check this e-mail address.'));
+export const typedPassword = z.string().min(1, 'Enter your password.').max(200);
+export const newPassword = z
+  .string()
+  .min(8, 'Use at least 8 characters.')
+  .max(200, 'Use at most 200 characters.');
+export const sixDigitCode = text(20)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the six digits.');
+
+/** The country in which to read a phone number typed without its prefix. */
+export const phoneCountry = z
+  .string()
+  .regex(/^[A-Z]{2}$/)
+  .optional();
+
+/** The signed-in user's own account. */
+export const account = z.object({
+  id,
+  name: z.string(),
+  photoId: id.nullable(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  birthDate: day,
+  city,
+  sports: z.array(sport),
+  pool: z.enum(POOLS),
+  ageBand: z.enum(AGE_BANDS),
+  standing: z.enum(STANDINGS),
+  guardianEmail: z.string().nullable(),
+  isPlayer: z.boolean(),
+  isMember: z.boolean(),
+  isOperator: z.boolean(),
+  needsFirstRun: z.boolean(),
+});
+export type Account = z.infer<typeof account>;
+
+export const signUpForm = z.object({
+  name: fullName,
+  address,
+  password: newPassword,
+  birthDate: day,
+  cityId,
+  /** Empty for an adult who doesn't play. */
+  sports: z.array(sport).max(3),
+  guardianEmail: z.union([email, z.literal('')], 'Check this e-mail address.').optional(),
+});
+export type SignUpForm = z.output<typeof signUpForm>;
+
+const challengeStarted = z.object({ challengeId: id });
+
+/** A browser gets its token as a cookie, and null here. */
+const signedIn = z.object({ account, token: z.string().nullable() });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const accountsApi = {
+  signUp: endpoint({
+    method: 'POST',
+    path: '/api/sign-ups',
+    summary: 'Start a sign-up, which sends a code to the address',
+    access: 'public',
+    body: signUpForm,
+    reply: challengeStarted,
+  }),
+  finishSignUp: endpoint({
+    method: 'POST',
+    path: '/api/sign-ups/:id/code',
+    summary: 'Prove the address and create the account',
+    access: 'public',
+    params: idParams,
+    body: z.object({ code: sixDigitCode }),
+    reply: signedIn,
+  }),
+  signIn: endpoint({
+    method: 'POST',
+    path: '/api/sessions',
+    summary: 'Sign in with a password',
+    access: 'public',
+    body: z.object({ address, phoneCountry, password: typedPassword }),
+    reply: signedIn,
+  }),
+  requestCode: endpoint({
+    method: 'POST',
+    path: '/api/sign-in-codes',
+    summary: 'Send a code that signs in or resets the password',
+    access: 'public',
+    body: z.object({ address, phoneCountry }),
+    reply: challengeStarted,
+  }),
+  signInWithCode: endpoint({
+    method: 'POST',
+    path: '/api/sign-in-codes/:id',
+    summary: 'Sign in with a code; a new password also ends every other sign-in',
+    access: 'public',
+    params: idParams,
+    body: z.object({ code: sixDigitCode, newPassword: newPassword.optional() }),
+    reply: signedIn,
+  }),
+  signOut: endpoint({
+    method: 'DELETE',
+    path: '/api/sessions/current',
+    summary: 'End this sign-in',
+    access: 'account',
+    reply: done,
+  }),
+  me: endpoint({
+    method: 'GET',
+    path: '/api/me',
+    summary: 'The signed-in account',
+    access: 'account',
+    reply: account,
+  }),
+};

@@ -1,0 +1,60 @@
+import type { z } from 'zod';
+import type { Access } from './access';
+
+/** One route's contract. The server's validation, the OpenAPI document and the client's types come from it. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Fields that it doesn't name never leave the server. */
+  reply?: z.ZodType;
+  /** The media type of an answer that isn't JSON; such a route has no `reply`. */
+  produces?: string;
+  /** In bytes, for a route that takes more than the server's default. */
+  bodyLimit?: number;
+}
+
+export function endpoint<const E extends Endpoint>(contract: E): E {
+  return contract;
+}
+
+type InputPart = 'params' | 'query' | 'body';
+
+/** What a caller sends. */
+export type InputOf<E extends Endpoint> = { [Part in keyof E & InputPart]: z.input<E[Part]> };
+
+/** What a handler receives, after validation. */
+export type ParsedInputOf<E extends Endpoint> = {
+  [Part in keyof E & InputPart]: z.output<E[Part]>;
+};
+
+export type ReplyOf<E extends Endpoint> = E extends { reply: infer Reply }
+  ? z.output<Reply>
+  : string;
+
+export interface RequestLine {
+  method: Endpoint['method'];
+  url: string;
+  body?: unknown;
+}
+
+export function requestFor<E extends Endpoint>(contract: E, input: InputOf<E>): RequestLine {
+  const {
+    params = {},
+    query = {},
+    body,
+  } = input as Partial<Record<InputPart, Record<string, unknown>>>;
+  const path = contract.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  const search = new URLSearchParams(
+    Object.entries(query)
+      .map(([name, value]) => [name, String(value ?? '')])
+      .filter(([, value]) => value !== ''),
+  ).toString();
+  return { method: contract.method, url: search ? `${path}?${search}` : path, body };
+}

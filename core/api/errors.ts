@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+export const STATUS_BY_CODE = {
+  invalid: 400,
+  signed_out: 401,
+  members_only: 402,
+  forbidden: 403,
+  account_blocked: 403,
+  not_found: 404,
+  conflict: 409,
+  too_large: 413,
+  too_many: 429,
+  server_error: 500,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_CODE;
+
+export const errorSchema = z.object({
+  code: z.enum(Object.keys(STATUS_BY_CODE) as ErrorCode[]),
+  reason: z.string(),
+  field: z.string().optional(),
+});
+
+/** The one error shape: the server throws it, and the app shows its reason as it is. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly reason: string,
+    readonly field?: string,
+  ) {
+    super(reason);
+  }
+
+  /** Whether the same request may succeed later, unchanged. */
+  get isPassing(): boolean {
+    return STATUS_BY_CODE[this.code] >= 500;
+  }
+
+  toJSON(): z.infer<typeof errorSchema> {
+    return { code: this.code, reason: this.reason, field: this.field };
+  }
+}
+
+/** Also the answer for what exists but may not be seen. */
+export function notFound(thing: string): Refusal {
+  return new Refusal('not_found', `We can’t find that ${thing}.`);
+}

@@ -1,0 +1,77 @@
+/** Schemas that every area builds its contracts from. */
+import { z } from 'zod';
+import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
+
+export const id = z.uuid().toLowerCase();
+export const idParams = z.object({ id });
+export const cityId = z.int32('Choose a city.').positive('Choose a city.');
+
+const inOurEra = (text: string): boolean => text >= '1900' && text < '2200';
+export const day = z.iso.date('Choose a date.').refine(inOurEra, 'Check the year.');
+export const instant = z.iso
+  .datetime('Choose a date and time.')
+  .refine(inOurEra, 'Check the year.');
+
+export const sport = z.enum(SPORTS, 'Choose a sport.');
+export const discipline = z.enum(DISCIPLINES, 'Choose singles or doubles.');
+export const level = z.number().min(LOWEST_LEVEL).max(HIGHEST_LEVEL).multipleOf(LEVEL_STEP);
+
+export const slot = z
+  .object({
+    weekday: z.int().min(0).max(6),
+    startHour: z.int().min(0).max(23),
+    endHour: z.int().min(1).max(24),
+  })
+  .refine(({ startHour, endHour }) => startHour < endHour, 'A slot must end after it starts.');
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** Typed text, trimmed; may be empty. */
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine((value) => !UNSTORABLE.test(value), 'This has a character that we can’t save.');
+}
+
+export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {
+  return text(maxLength).min(1, whenEmpty);
+}
+
+export const queryNumber = z.coerce.number<number>();
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);
+
+/** A comma-separated list in a query string. */
+export function queryList<Item extends z.ZodType>(
+  item: Item,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess((value) => String(value).split(','), z.array(item).max(100)) as z.ZodType<
+    z.output<Item>[],
+    z.input<Item>[]
+  >;
+}
+
+export const done = z.object({ done: z.literal(true) });
+export const DONE = { done: true } as const;
+
+export const PAGE_SIZE = 30;
+export const pageQuery = z.object({ cursor: text(1000).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  /** The cursor of the following page, or null on the last. */
+  next: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}
+
+/** Someone as others see them. Without an id there is no profile to open: a guest or a former user. */
+export const person = z.object({ id: id.nullable(), name: z.string(), photoId: id.nullable() });
+export type Person = z.infer<typeof person>;
+export const FORMER_USER = 'Former user';

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { GOALS } from '../profile';
+import { RADAR_WEIGHTS, type RadarPart } from '../radar';
+import { endpoint } from './endpoint';
+import {
+  done,
+  id,
+  idParams,
+  level,
+  pageOf,
+  pageQuery,
+  person,
+  queryList,
+  queryNumber,
+  slot,
+  sport,
+  text,
+} from './fields';
+import { playProfile } from './profile';
+import { reportForm } from './reports';
+
+export const playerSummary = person.extend({
+  id,
+  level,
+  style: playProfile.shape.style,
+  pace: playProfile.shape.pace,
+});
+export type PlayerSummary = z.infer<typeof playerSummary>;
+
+const reason = z.object({
+  part: z.enum(Object.keys(RADAR_WEIGHTS) as RadarPart[]),
+  points: z.number(),
+  text: z.string(),
+});
+
+/** A slot in a query string, as weekday-start-end: "1-18-21". */
+const querySlot = z
+  .string()
+  .transform((written) => {
+    const [weekday, startHour, endHour] = written.split('-').map(Number);
+    return { weekday, startHour, endHour };
+  })
+  .pipe(slot);
+
+const searchQuery = pageQuery.extend({
+  sport,
+  name: text(60).optional(),
+  minLevel: queryNumber.pipe(level).optional(),
+  maxLevel: queryNumber.pipe(level).optional(),
+  /** Free for an hour of any of these. */
+  slots: queryList(querySlot).optional(),
+  goal: z.enum(GOALS).optional(),
+});
+export type PlayerSearch = z.output<typeof searchQuery>;
+
+const playerProfile = person.extend({
+  ...playProfile.shape,
+  id,
+  cityName: z.string(),
+  isMember: z.boolean(),
+});
+export type PlayerProfile = z.infer<typeof playerProfile>;
+
+export const playersApi = {
+  search: endpoint({
+    method: 'GET',
+    path: '/api/players',
+    summary: 'Players of my city and pool: members first, then by name',
+    access: 'active',
+    query: searchQuery,
+    reply: pageOf(playerSummary.extend({ goals: playProfile.shape.goals, isMember: z.boolean() })),
+  }),
+  radar: endpoint({
+    method: 'GET',
+    path: '/api/radar',
+    summary: 'The 20 players who suit me best',
+    access: 'player',
+    query: z.object({ sport }),
+    reply: z.object({
+      items: z.array(playerSummary.extend({ score: z.number(), reasons: z.array(reason) })),
+    }),
+  }),
+  profile: endpoint({
+    method: 'GET',
+    path: '/api/players/:id',
+    summary: 'A player’s profile',
+    access: 'active',
+    params: idParams,
+    reply: playerProfile,
+  }),
+  report: endpoint({
+    method: 'POST',
+    path: '/api/players/:id/reports',
+    summary: 'Report a player',
+    access: 'active',
+    params: idParams,
+    body: reportForm,
+    reply: done,
+  }),
+};

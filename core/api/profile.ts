@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { GOALS, HOURS_IN_WEEK, PACES, SPORTS, STYLES } from '../profile';
+import { fullName } from './accounts';
+import { endpoint } from './endpoint';
+import { cityId, done, idParams, level, slot, sport, text } from './fields';
+import { photoQuery, photoUpload } from './photos';
+
+/** How someone plays. */
+export const playProfile = z.object({
+  /** Main sport first. */
+  levels: z.array(z.object({ sport, level })).max(SPORTS.length),
+  style: z.enum(STYLES).nullable(),
+  pace: z.enum(PACES).nullable(),
+  availability: z.array(slot).max(HOURS_IN_WEEK),
+  goals: z.array(z.enum(GOALS)).max(GOALS.length),
+  about: text(300),
+});
+export type PlayProfile = z.infer<typeof playProfile>;
+
+export const profileForm = playProfile.extend({ name: fullName, cityId });
+export type ProfileForm = z.infer<typeof profileForm>;
+
+const preferences = z.object({
+  isHidden: z.boolean(),
+  onlyConnectionsMessage: z.boolean(),
+  wantsNoticeMail: z.boolean(),
+});
+export type Preferences = z.infer<typeof preferences>;
+
+export const profileApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/api/me/profile',
+    summary: 'How I play',
+    access: 'active',
+    reply: playProfile,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/api/me/profile',
+    summary: 'Change any part of my profile',
+    access: 'active',
+    body: profileForm.partial(),
+    reply: done,
+  }),
+  preferences: endpoint({
+    method: 'GET',
+    path: '/api/me/preferences',
+    summary: 'My privacy and e-mail choices',
+    access: 'active',
+    reply: preferences,
+  }),
+  updatePreferences: endpoint({
+    method: 'PATCH',
+    path: '/api/me/preferences',
+    summary: 'Change my privacy and e-mail choices',
+    access: 'active',
+    body: preferences.partial(),
+    reply: done,
+  }),
+  setPhoto: endpoint({
+    method: 'PUT',
+    path: '/api/me/photo',
+    summary: 'Replace my photo',
+    access: 'active',
+    ...photoUpload,
+    reply: done,
+  }),
+  removePhoto: endpoint({
+    method: 'DELETE',
+    path: '/api/me/photo',
+    summary: 'Remove my photo',
+    access: 'active',
+    reply: done,
+  }),
+  portrait: endpoint({
+    method: 'GET',
+    path: '/api/portraits/:id',
+    summary: 'The photo of someone in my pool',
+    access: 'active',
+    params: idParams,
+    query: photoQuery,
+    produces: 'image/webp',
+  }),
+};

@@ -1,0 +1,34 @@
+import { deburr } from 'es-toolkit/string';
+
+/** Text as it is compared in a search: no case, accents or punctuation. */
+export function foldForSearch(text: string): string {
+  return deburr(text)
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+const wordsOf = (name: string): string[] => name.trim().split(/\s+/);
+const initialOf = (word: string): string => ([...word][0] ?? '').toUpperCase();
+
+export function firstName(name: string): string {
+  return wordsOf(name)[0];
+}
+
+/** "Marta dos Reis" gives "MR". */
+export function initials(name: string): string {
+  const [first, ...rest] = wordsOf(name);
+  return [first, ...rest.slice(-1)].map(initialOf).join('');
+}
+
+/** "Marta dos Reis" gives "Marta R.". */
+export function shortName(name: string): string {
+  const [first, ...rest] = wordsOf(name);
+  return [first, ...rest.slice(-1).map((last) => `${initialOf(last)}.`)].join(' ');
+}
+
+/** "1 match", "3 matches". */
+export function counted(count: number, one: string, many: string = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}

@@ -1,0 +1,32 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day, as yyyy-MM-dd. */
+export type Day = string;
+
+/** The day that a date shows in its own zone. */
+export function dayOf(date: Date): Day {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+export function dayIn(timeZone: string, instant: Date): Day {
+  return dayOf(new TZDate(instant, timeZone));
+}
+
+/** The wall clock, as HH:mm. */
+export function timeIn(timeZone: string, instant: Date): string {
+  return lightFormat(new TZDate(instant, timeZone), 'HH:mm');
+}
+
+/** The instant at which the zone's clocks show this day and HH:mm. */
+export function instantAt(timeZone: string, day: Day, time: string = '00:00'): Date {
+  const [year, month, date] = day.split('-').map(Number);
+  const [hour, minute] = time.split(':').map(Number);
+  return new Date(+new TZDate(year, month - 1, date, hour, minute, timeZone));
+}
+
+export function daysAfter(day: Day, days: number): Day {
+  return dayOf(addDays(parseISO(day), days));
+}
