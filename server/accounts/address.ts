@@ -1,0 +1,40 @@
+import { email } from '@core/api/accounts';
+import { Refusal } from '@core/api/errors';
+import { eq } from 'drizzle-orm';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import type { Context } from '../context';
+import { users } from './tables';
+
+export const isEmail = (address: string): boolean => address.includes('@');
+
+/** An e-mail in lower case, or a phone number in E.164 form. */
+export function readAddress(typed: string, country: string = ''): string {
+  if (isEmail(typed) || !/\d{2}/.test(typed)) {
+    const parsed = email.safeParse(typed);
+    if (!parsed.success) throw new Refusal('invalid', parsed.error.issues[0].message, 'address');
+    return parsed.data;
+  }
+  const phone = parsePhoneNumberFromString(
+    typed,
+    isSupportedCountry(country) ? country : undefined,
+  );
+  if (!phone?.isValid()) {
+    throw new Refusal(
+      'invalid',
+      'Check this number, and start it with + and the country code.',
+      'address',
+    );
+  }
+  return phone.number;
+}
+
+export async function findUserAt(
+  { db }: Context,
+  address: string,
+): Promise<typeof users.$inferSelect | undefined> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(eq(isEmail(address) ? users.email : users.phone, address));
+  return user;
+}

@@ -1,0 +1,27 @@
+import { hash, verify } from '@node-rs/argon2';
+import { once } from 'es-toolkit';
+import { createHash, randomBytes } from 'node:crypto';
+
+export function randomToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** For looking up a value without storing it. */
+export function digest(value: string): string {
+  return createHash('sha256').update(value).digest('base64url');
+}
+
+/** Argon2id, for what people can guess: passwords and codes. */
+export function hashSecret(secret: string): Promise<string> {
+  return hash(secret.normalize('NFKC'));
+}
+
+const decoyHash = once(() => hashSecret(randomToken()));
+
+/** Takes as long without a stored hash as with one, so that timing reveals no account. */
+export async function secretMatches(
+  secret: string,
+  storedHash: string | null | undefined,
+): Promise<boolean> {
+  return verify(storedHash ?? (await decoyHash()), secret.normalize('NFKC'));
+}

@@ -1,0 +1,60 @@
+import { Refusal } from '@core/api/errors';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { findUserAt } from './address';
+import { redeemCode, wrongCode } from './challenges';
+import { hashSecret, secretMatches } from './secrets';
+import { endAllSessions } from './sessions';
+import { users } from './tables';
+import { resetAllowance, spendAllowance, type Allowance } from './throttle';
+
+const PASSWORD_TRIES: Allowance = {
+  name: 'passwords',
+  uses: 10,
+  minutes: 15,
+  reason: 'Too many tries. Wait 15 minutes, or sign in with a code.',
+};
+
+/** Returns the user's id. Call it outside a transaction, so that a wrong try stays counted. */
+export async function provePassword(
+  ctx: Context,
+  address: string,
+  password: string,
+): Promise<string> {
+  await spendAllowance(ctx, PASSWORD_TRIES, address);
+  const user = await findUserAt(ctx, address);
+  if (!(await secretMatches(password, user?.passwordHash)) || !user) {
+    throw new Refusal('invalid', 'That address and password don’t match.', 'password');
+  }
+  await resetAllowance(ctx, PASSWORD_TRIES, address);
+  return user.id;
+}
+
+/** Also ends every sign-in, in case the old password was known to someone else. */
+export async function replacePassword(
+  ctx: Context,
+  userId: string,
+  password: string,
+): Promise<void> {
+  await ctx.db
+    .update(users)
+    .set({ passwordHash: await hashSecret(password) })
+    .where(eq(users.id, userId));
+  await endAllSessions(ctx, userId);
+}
+
+/** Returns the user's id. */
+export function proveCode(
+  outer: Context,
+  id: string,
+  code: string,
+  newPassword?: string,
+): Promise<string> {
+  return redeemCode(outer, { id, purpose: 'sign_in', code }, async (ctx, { address }) => {
+    const user = await findUserAt(ctx, address);
+    if (!user) throw wrongCode();
+    if (newPassword) await replacePassword(ctx, user.id, newPassword);
+    await resetAllowance(ctx, PASSWORD_TRIES, address);
+    return user.id;
+  });
+}

@@ -1,0 +1,58 @@
+import { signUpRefusal } from '@core/accounts';
+import { ageOn, poolForAge } from '@core/age';
+import type { SignUpForm } from '@core/api/accounts';
+import { Refusal } from '@core/api/errors';
+import { foldForSearch } from '@core/text';
+import { dayIn } from '@core/time';
+import { uniq } from 'es-toolkit';
+import { requireCity } from '../cities/lookup';
+import type { Context } from '../context';
+import { enqueue } from '../jobs/queue';
+import { isEmail, readAddress } from './address';
+import { startChallenge } from './challenges';
+import { askGuardianJob } from './guardianship';
+import { hashSecret } from './secrets';
+import { users, type PendingSignUp } from './tables';
+
+/** Nothing but the challenge exists until the address is proved. */
+export async function startSignUp(
+  ctx: Context,
+  form: SignUpForm,
+): Promise<{ challengeId: string }> {
+  const city = await requireCity(ctx, form.cityId);
+  const refusal = signUpRefusal(form, dayIn(city.timeZone, ctx.now));
+  if (refusal) throw refusal;
+  const { address, password, ...details } = form;
+  return startChallenge(ctx, {
+    purpose: 'sign_up',
+    address: readAddress(address, city.country),
+    signUp: { ...details, passwordHash: await hashSecret(password) },
+  });
+}
+
+/** Creates the account of a proved address, and returns its id. */
+export async function createUser(
+  ctx: Context,
+  address: string,
+  { guardianEmail, ...details }: PendingSignUp,
+): Promise<string> {
+  const city = await requireCity(ctx, details.cityId);
+  const pool = poolForAge(ageOn(dayIn(city.timeZone, ctx.now), details.birthDate));
+  const [user] = await ctx.db
+    .insert(users)
+    .values({
+      ...details,
+      ...(isEmail(address) ? { email: address } : { phone: address }),
+      ...(pool === 'youth' && { guardianEmail, guardianStatus: 'pending' as const }),
+      pool,
+      sports: uniq(details.sports),
+      searchName: foldForSearch(details.name),
+      needsFirstRun: details.sports.length > 0,
+      createdAt: ctx.now,
+    })
+    .onConflictDoNothing()
+    .returning({ id: users.id });
+  if (!user) throw new Refusal('conflict', 'You already have an account. Sign in instead.');
+  if (pool === 'youth') await enqueue(ctx, askGuardianJob, { youthId: user.id });
+  return user.id;
+}

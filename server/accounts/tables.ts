@@ -1,0 +1,115 @@
+import type { Pool } from '@core/age';
+import type { Standing } from '@core/api/access';
+import type { SignUpForm } from '@core/api/accounts';
+import type { Sport } from '@core/profile';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { cities } from '../cities/tables';
+import { instant, searchText } from '../db/columns';
+
+const STANDING = sql`case
+  when deleted_at is not null then 'deleted'
+  when suspended_at is not null then 'suspended'
+  when pool = 'youth' and guardian_status = 'revoked' then 'revoked'
+  when age_mismatch_at is not null then 'age_mismatch'
+  when pool = 'youth' and guardian_status is distinct from 'approved' then 'awaiting_guardian'
+  else 'active' end`;
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    searchName: searchText().notNull(),
+    photoId: uuid(),
+    email: text().unique(),
+    phone: text().unique(),
+    passwordHash: text(),
+    birthDate: date().notNull(),
+    pool: text().$type<Pool>().notNull(),
+    cityId: integer()
+      .notNull()
+      .references(() => cities.id),
+    /** Main sport first; empty for an adult who doesn't play. */
+    sports: text().array().$type<Sport[]>().notNull(),
+    needsFirstRun: boolean().notNull().default(false),
+    guardianEmail: text(),
+    guardianId: uuid().references((): AnyPgColumn => users.id),
+    guardianStatus: text().$type<'pending' | 'approved' | 'revoked'>(),
+    isHidden: boolean().notNull().default(false),
+    onlyConnectionsMessage: boolean().notNull().default(false),
+    wantsNoticeMail: boolean().notNull().default(true),
+    isOperator: boolean().notNull().default(false),
+    /** When member features end, grace included; 1970 for someone who never joined. */
+    memberUntil: instant()
+      .notNull()
+      .default(sql`'epoch'`),
+    createdAt: instant().notNull(),
+    ageMismatchAt: instant(),
+    suspendedAt: instant(),
+    deletedAt: instant(),
+    standing: text().$type<Standing>().notNull().generatedAlwaysAs(STANDING),
+    isFindable: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`${STANDING} = 'active' and not is_hidden`),
+  },
+  (table) => [
+    // Search listings copy these columns through a cascading foreign key, so they can't drift.
+    unique('users_listing_key').on(
+      table.id,
+      table.cityId,
+      table.pool,
+      table.isFindable,
+      table.memberUntil,
+      table.searchName,
+    ),
+    index()
+      .on(table.guardianId)
+      .where(sql`guardian_id is not null`),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);
+
+export type PendingSignUp = Omit<SignUpForm, 'password' | 'address'> & { passwordHash: string };
+
+/** A request to prove an address by a code. */
+export const challenges = pgTable('challenges', {
+  id: uuid().primaryKey().defaultRandom(),
+  purpose: text().$type<'sign_up' | 'sign_in' | 'new_address'>().notNull(),
+  address: text().notNull(),
+  /** Who asked, for a change of address. */
+  userId: uuid().references(() => users.id),
+  signUp: jsonb().$type<PendingSignUp>(),
+  codeHash: text(),
+  codeExpiresAt: instant(),
+  tries: integer().notNull().default(0),
+  createdAt: instant().notNull(),
+});
+
+export const throttles = pgTable(
+  'throttles',
+  { keyHash: text().primaryKey(), uses: integer().notNull(), resetsAt: instant().notNull() },
+  (table) => [index().on(table.resetsAt)],
+);

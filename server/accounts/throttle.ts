@@ -1,0 +1,52 @@
+import { Refusal } from '@core/api/errors';
+import { addMinutes } from 'date-fns/addMinutes';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { digest } from './secrets';
+import { throttles } from './tables';
+
+export interface Allowance {
+  name: string;
+  uses: number;
+  minutes: number;
+  /** What the user is told once it is spent. */
+  reason: string;
+}
+
+export const MINUTES_IN_DAY = 24 * 60;
+
+const keyOf = (allowance: Allowance, subject: string): string =>
+  digest(`${allowance.name}:${subject}`);
+
+/** Counts one use across all processes, and refuses past the allowance. A rollback uncounts it. */
+export async function spendAllowance(
+  { db, now }: Context,
+  allowance: Allowance,
+  subject: string,
+): Promise<void> {
+  const hasLapsed = sql`${throttles.resetsAt} <= ${now}`;
+  const [{ uses }] = await db
+    .insert(throttles)
+    .values({
+      keyHash: keyOf(allowance, subject),
+      uses: 1,
+      resetsAt: addMinutes(now, allowance.minutes),
+    })
+    .onConflictDoUpdate({
+      target: throttles.keyHash,
+      set: {
+        uses: sql`case when ${hasLapsed} then 1 else ${throttles.uses} + 1 end`,
+        resetsAt: sql`case when ${hasLapsed} then excluded.resets_at else ${throttles.resetsAt} end`,
+      },
+    })
+    .returning({ uses: throttles.uses });
+  if (uses > allowance.uses) throw new Refusal('too_many', allowance.reason);
+}
+
+export async function resetAllowance(
+  { db }: Context,
+  allowance: Allowance,
+  subject: string,
+): Promise<void> {
+  await db.delete(throttles).where(eq(throttles.keyHash, keyOf(allowance, subject)));
+}

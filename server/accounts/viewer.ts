@@ -1,0 +1,55 @@
+import { ageOn, bandForAge } from '@core/age';
+import type { Account } from '@core/api/accounts';
+import { notFound } from '@core/api/errors';
+import { dayIn } from '@core/time';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import { cityColumns } from '../cities/lookup';
+import { cities } from '../cities/tables';
+import type { Context } from '../context';
+import { users } from './tables';
+
+/** The account on whose behalf an operation runs. */
+export type Viewer = Omit<Account, 'ageBand'>;
+
+export const viewerColumns = {
+  ...pick(getTableColumns(users), [
+    'id',
+    'name',
+    'photoId',
+    'email',
+    'phone',
+    'birthDate',
+    'sports',
+    'pool',
+    'standing',
+    'guardianEmail',
+    'isOperator',
+    'needsFirstRun',
+    'memberUntil',
+  ]),
+  city: cityColumns,
+};
+
+type ViewerRow = Omit<Viewer, 'isPlayer' | 'isMember'> & { memberUntil: Date };
+
+export function toViewer({ memberUntil, ...row }: ViewerRow, now: Date): Viewer {
+  return { ...row, isPlayer: row.sports.length > 0, isMember: memberUntil > now };
+}
+
+export async function loadViewer({ db, now }: Context, userId: string): Promise<Viewer> {
+  const [row] = await db
+    .select(viewerColumns)
+    .from(users)
+    .innerJoin(cities, eq(cities.id, users.cityId))
+    .where(eq(users.id, userId));
+  if (!row) throw notFound('account');
+  return toViewer(row, now);
+}
+
+export function toAccount(viewer: Viewer, now: Date): Account {
+  if (viewer.pool === 'adult') return { ...viewer, ageBand: 'adult' };
+  const band = bandForAge(ageOn(dayIn(viewer.city.timeZone, now), viewer.birthDate));
+  // An account is youth until the change at 18 has been carried out.
+  return { ...viewer, ageBand: band === 'adult' ? 'u18' : band };
+}

@@ -1,0 +1,36 @@
+import type { Area } from './area';
+import { accountsArea } from './accounts/area';
+import { chatArea } from './chat/area';
+import { citiesArea } from './cities/area';
+import { clubArea } from './club/area';
+import { courtsArea } from './courts/area';
+import { guardiansArea } from './guardians/area';
+import { invitesArea } from './invites/area';
+import { matchesArea } from './matches/area';
+import { mirrorArea } from './mirror/area';
+import { moderationArea } from './moderation/area';
+import { noticesArea } from './notices/area';
+import { playersArea } from './players/area';
+import { privacyArea } from './privacy/area';
+import { rankingArea } from './ranking/area';
+import { tournamentsArea } from './tournaments/area';
+import { serviceArea } from './http/service';
+
+export const AREAS: Area[] = [
+  serviceArea,
+  citiesArea,
+  accountsArea,
+  noticesArea,
+  playersArea,
+  courtsArea,
+  rankingArea,
+  matchesArea,
+  invitesArea,
+  chatArea,
+  tournamentsArea,
+  mirrorArea,
+  clubArea,
+  privacyArea,
+  guardiansArea,
+  moderationArea,
+];

@@ -1,0 +1,28 @@
+import { doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { searchText } from '../db/columns';
+
+/** Places from GeoNames, under their GeoNames ids. */
+export const cities = pgTable(
+  'cities',
+  {
+    id: integer().primaryKey(),
+    name: text().notNull(),
+    region: text().notNull(),
+    country: text().notNull(),
+    countryName: text().notNull(),
+    timeZone: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    population: integer().notNull(),
+    /** Folded names and codes of the region and country, each after a space. */
+    areaWords: text().notNull(),
+  },
+  (table) => [index().on(table.lat, table.lng)],
+);
+
+/** Every folded spelling of a city; a heavier one is offered first. */
+export const cityNames = pgTable(
+  'city_names',
+  { spelling: searchText().notNull(), weight: integer().notNull(), cityId: integer().notNull() },
+  (table) => [index().on(table.spelling, table.weight, table.cityId)],
+);

@@ -1,0 +1,46 @@
+import type { LiveEvent } from '@core/api/live';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './db/connect';
+import { isDeadlock } from './db/errors';
+import type { Parts } from './parts';
+import type { Settings } from './settings';
+
+/** What a server process keeps for its whole life. */
+export interface Runtime {
+  db: Database;
+  settings: Settings;
+  parts: Parts;
+  log: FastifyBaseLogger;
+  /** Pushes an event to these users' open apps. In a transaction it waits for the commit. */
+  tell: (userIds: readonly string[], event: LiveEvent) => void;
+}
+
+/** What every operation takes: its caller's transaction, and one reading of the clock. */
+export interface Context extends Runtime {
+  now: Date;
+}
+
+export function contextOf(runtime: Runtime): Context {
+  return { ...runtime, now: runtime.parts.clock() };
+}
+
+const DEADLOCK_TRIES = 3;
+
+/** Runs the work atomically, and again if PostgreSQL gave it up to end a deadlock. */
+export async function inTransaction<Result>(
+  ctx: Context,
+  work: (ctx: Context) => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    const held: Parameters<Runtime['tell']>[] = [];
+    try {
+      const result = await ctx.db.transaction((db) =>
+        work({ ...ctx, db, tell: (...told) => held.push(told) }),
+      );
+      for (const told of held) ctx.tell(...told);
+      return result;
+    } catch (error) {
+      if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Client } from 'pg';
+import type { Database } from './connect';
+
+/** Applies the migrations, then fills reference tables. Processes that start together take turns. */
+export async function migrateDatabase(
+  url: string,
+  fill: (db: Database) => Promise<void>,
+): Promise<void> {
+  const client = new Client(url);
+  await client.connect();
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('letcord migrations'))`);
+    const db = drizzle(client, { casing: 'snake_case' });
+    await migrate(db, { migrationsFolder: 'server/db/migrations' });
+    await fill(db);
+  } finally {
+    await client.end();
+  }
+}

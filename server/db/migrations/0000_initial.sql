@@ -1,0 +1,196 @@
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purpose" text NOT NULL,
+	"address" text NOT NULL,
+	"user_id" uuid,
+	"sign_up" jsonb,
+	"code_hash" text,
+	"code_expires_at" timestamp (3) with time zone,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"uses" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text COLLATE "C" NOT NULL,
+	"photo_id" uuid,
+	"email" text,
+	"phone" text,
+	"password_hash" text,
+	"birth_date" date NOT NULL,
+	"pool" text NOT NULL,
+	"city_id" integer NOT NULL,
+	"sports" text[] NOT NULL,
+	"needs_first_run" boolean DEFAULT false NOT NULL,
+	"guardian_email" text,
+	"guardian_id" uuid,
+	"guardian_status" text,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"only_connections_message" boolean DEFAULT false NOT NULL,
+	"wants_notice_mail" boolean DEFAULT true NOT NULL,
+	"is_operator" boolean DEFAULT false NOT NULL,
+	"member_until" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"age_mismatch_at" timestamp (3) with time zone,
+	"suspended_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	"standing" text GENERATED ALWAYS AS (case
+  when deleted_at is not null then 'deleted'
+  when suspended_at is not null then 'suspended'
+  when pool = 'youth' and guardian_status = 'revoked' then 'revoked'
+  when age_mismatch_at is not null then 'age_mismatch'
+  when pool = 'youth' and guardian_status is distinct from 'approved' then 'awaiting_guardian'
+  else 'active' end) STORED NOT NULL,
+	"is_findable" boolean GENERATED ALWAYS AS (case
+  when deleted_at is not null then 'deleted'
+  when suspended_at is not null then 'suspended'
+  when pool = 'youth' and guardian_status = 'revoked' then 'revoked'
+  when age_mismatch_at is not null then 'age_mismatch'
+  when pool = 'youth' and guardian_status is distinct from 'approved' then 'awaiting_guardian'
+  else 'active' end = 'active' and not is_hidden) STORED NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "users_listing_key" UNIQUE("id","city_id","pool","is_findable","member_until","search_name")
+);
+--> statement-breakpoint
+CREATE TABLE "cities" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"region" text NOT NULL,
+	"country" text NOT NULL,
+	"country_name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"population" integer NOT NULL,
+	"area_words" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "city_names" (
+	"spelling" text COLLATE "C" NOT NULL,
+	"weight" integer NOT NULL,
+	"city_id" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"wording" text NOT NULL,
+	"link" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"seen_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"small" "bytea" NOT NULL,
+	"medium" "bytea" NOT NULL,
+	"large" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"user_id" uuid NOT NULL,
+	"sport" text NOT NULL,
+	"level" real NOT NULL,
+	"style" text NOT NULL,
+	"pace" text NOT NULL,
+	"week" bit(168) NOT NULL,
+	"goals" text[] NOT NULL,
+	"city_id" integer NOT NULL,
+	"pool" text NOT NULL,
+	"is_findable" boolean NOT NULL,
+	"member_until" timestamp (3) with time zone NOT NULL,
+	"search_name" text COLLATE "C" NOT NULL,
+	CONSTRAINT "listings_user_id_sport_pk" PRIMARY KEY("user_id","sport")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"style" text,
+	"pace" text,
+	"availability" jsonb NOT NULL,
+	"goals" text[] NOT NULL,
+	"about" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"accused_id" uuid,
+	"excerpt" text NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"seen_by_to" boolean DEFAULT false NOT NULL,
+	"answer_seen" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_guardian_id_users_id_fk" FOREIGN KEY ("guardian_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_follow_user" FOREIGN KEY ("user_id","city_id","pool","is_findable","member_until","search_name") REFERENCES "public"."users"("id","city_id","pool","is_findable","member_until","search_name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_users_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "users_guardian_id_index" ON "users" USING btree ("guardian_id") WHERE guardian_id is not null;--> statement-breakpoint
+CREATE INDEX "cities_lat_lng_index" ON "cities" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "city_names_spelling_weight_city_id_index" ON "city_names" USING btree ("spelling","weight","city_id");--> statement-breakpoint
+CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "listings_radar" ON "listings" USING btree ("city_id","pool","sport","level","style","pace","user_id","week") WHERE is_findable;--> statement-breakpoint
+CREATE INDEX "listings_by_name" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable;--> statement-breakpoint
+CREATE INDEX "listings_of_members" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable and listings.member_until > 'epoch';--> statement-breakpoint
+CREATE INDEX "listings_name_words" ON "listings" USING gin ((array_to_tsvector(string_to_array(
+  listings.city_id::text || '_' || replace(listings.search_name, ' ', ' ' || listings.city_id::text || '_'), ' ')))) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "connections_pair" ON "connections" USING btree (least(from_id, to_id),greatest(from_id, to_id));--> statement-breakpoint
+CREATE INDEX "connections_from_id_index" ON "connections" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "connections_to_id_index" ON "connections" USING btree ("to_id");

@@ -1,0 +1,29 @@
+import { Refusal } from '@core/api/errors';
+import { PAGE_SIZE, type Page } from '@core/api/fields';
+import type { z } from 'zod';
+
+/** Fetch this many rows: the extra one tells whether another page follows. */
+export const PAGE_LIMIT = PAGE_SIZE + 1;
+
+/** Cuts rows to a page whose cursor holds the last row's sort key. */
+export function toPage<Row>(rows: Row[], sortKey: (row: Row) => unknown): Page<Row> {
+  const items = rows.slice(0, PAGE_SIZE);
+  const next = rows.length > PAGE_SIZE ? writeCursor(sortKey(items[PAGE_SIZE - 1])) : null;
+  return { items, next };
+}
+
+export function writeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
+export function readCursor<Key>(
+  cursor: string | undefined,
+  sortKey: z.ZodType<Key>,
+): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return sortKey.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new Refusal('invalid', 'This list has moved on. Open it again.', 'cursor');
+  }
+}

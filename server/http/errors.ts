@@ -1,0 +1,41 @@
+import { Refusal, STATUS_BY_CODE } from '@core/api/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { unwrapQueryError } from '../db/errors';
+import { renderPublicPage } from './publicPage';
+
+function toRefusal(error: FastifyError): Refusal | null {
+  if (error instanceof Refusal) return error;
+  if (error.validation) {
+    const [{ message = 'Check this value.', instancePath }] = error.validation;
+    return new Refusal('invalid', message, instancePath.slice(1).replaceAll('/', '.') || undefined);
+  }
+  if (error.statusCode === 413) return new Refusal('too_large', 'This is too large to send.');
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal('invalid', 'We couldn’t read this request.');
+  }
+  return null;
+}
+
+/** Answers any failure in the API's error shape, or as a page where a page was asked for. */
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const known = toRefusal(error);
+  if (!known) request.log.error({ err: unwrapQueryError(error) }, 'A request failed');
+  const refusal =
+    known ?? new Refusal('server_error', 'Something went wrong on our side. Try again.');
+  reply.status(STATUS_BY_CODE[refusal.code]);
+  if (request.url.startsWith('/api/')) {
+    reply.send(refusal.toJSON());
+  } else {
+    reply.type('text/html; charset=utf-8');
+    reply.send(
+      renderPublicPage({
+        title: refusal.reason,
+        description: 'The link may be wrong, or turned off.',
+      }),
+    );
+  }
+}

@@ -1,0 +1,40 @@
+import { accessRefusal, type Access } from '@core/api/access';
+import { Refusal } from '@core/api/errors';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { cookieToken, presentedToken } from '../accounts/credentials';
+import { viewerForToken } from '../accounts/sessions';
+import type { Viewer } from '../accounts/viewer';
+import { contextOf, type Runtime } from '../context';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+}
+
+/** A browser attaches the cookie whichever site asks, so writes and sockets must come from ours. */
+function isFromAnotherSite(request: FastifyRequest, ourOrigins: string[]): boolean {
+  const { origin, upgrade, authorization } = request.headers;
+  const onlyReads = (request.method === 'GET' || request.method === 'HEAD') && !upgrade;
+  if (onlyReads || authorization) return false;
+  return origin ? !ourOrigins.includes(origin) : cookieToken(request) !== undefined;
+}
+
+/** Every request passes here before its body is read. A route that states no access is closed. */
+export function addGate(app: FastifyInstance, runtime: Runtime): void {
+  const ourOrigins = [runtime.settings.PUBLIC_URL, ...runtime.settings.OTHER_WEB_ORIGINS];
+  app.decorateRequest('viewer', null);
+  app.addHook('onRequest', async (request) => {
+    if (request.is404) return;
+    if (isFromAnotherSite(request, ourOrigins)) {
+      throw new Refusal('forbidden', 'This request came from another site.');
+    }
+    const token = presentedToken(request);
+    request.viewer = token ? await viewerForToken(contextOf(runtime), token) : null;
+    const refusal = accessRefusal(request.routeOptions.config.access ?? 'operator', request.viewer);
+    if (refusal) throw refusal;
+  });
+}

@@ -1,0 +1,19 @@
+import type { Context } from '../context';
+import { notices } from './tables';
+
+export interface NoticeDraft {
+  /** One sentence. "{name}" stands for the actor and is filled in on reading, so no name is stored. */
+  wording: string;
+  actorId?: string;
+  /** The address of the screen that it opens, such as "/matches/…". */
+  link: string;
+}
+
+/** Leaves a notice for each user, and refreshes their open apps. */
+export async function notify(ctx: Context, userIds: string[], draft: NoticeDraft): Promise<void> {
+  if (userIds.length === 0) return;
+  await ctx.db
+    .insert(notices)
+    .values(userIds.map((userId) => ({ ...draft, userId, createdAt: ctx.now })));
+  ctx.tell(userIds, { type: 'changed' });
+}

@@ -1,0 +1,18 @@
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { bytes, instant } from '../db/columns';
+
+export const photos = pgTable(
+  'photos',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    small: bytes().notNull(),
+    medium: bytes().notNull(),
+    large: bytes().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId)],
+);

@@ -1,0 +1,58 @@
+import { accountsApi } from '@core/api/accounts';
+import { DONE } from '@core/api/fields';
+import { profileApi } from '@core/api/profile';
+import { eq } from 'drizzle-orm';
+import { redeemCode, wrongCode } from '../accounts/challenges';
+import { grantSession } from '../accounts/credentials';
+import { users } from '../accounts/tables';
+import { route, type Route } from '../http/route';
+import { servePhoto, storePhoto } from '../photos/storage';
+import { replacePortrait, requirePortrait } from './portraits';
+import { enrol, loadPlayProfile, updateProfile } from './profile';
+
+export const profileRoutes: Route[] = [
+  route(
+    accountsApi.finishSignUp,
+    (outer, { params, body, ...exchange }) =>
+      redeemCode(
+        outer,
+        { ...params, ...body, purpose: 'sign_up' },
+        async (ctx, { address, signUp }) => {
+          if (!signUp) throw wrongCode();
+          return grantSession(ctx, exchange, await enrol(ctx, address, signUp));
+        },
+      ),
+    { transaction: false },
+  ),
+  route(profileApi.get, (ctx, { viewer }) => loadPlayProfile(ctx, viewer.id)),
+  route(profileApi.update, async (ctx, { viewer, body }) => {
+    await updateProfile(ctx, viewer, body);
+    return DONE;
+  }),
+  route(profileApi.preferences, async ({ db }, { viewer }) => {
+    const { isHidden, onlyConnectionsMessage, wantsNoticeMail } = users;
+    const [preferences] = await db
+      .select({ isHidden, onlyConnectionsMessage, wantsNoticeMail })
+      .from(users)
+      .where(eq(users.id, viewer.id));
+    return preferences;
+  }),
+  route(profileApi.updatePreferences, async ({ db }, { viewer, body }) => {
+    if (Object.keys(body).length > 0)
+      await db.update(users).set(body).where(eq(users.id, viewer.id));
+    return DONE;
+  }),
+  route(profileApi.setPhoto, async (ctx, { viewer, body }) => {
+    const photoId = await storePhoto(ctx, viewer.id, Buffer.from(body.base64, 'base64'));
+    await replacePortrait(ctx, viewer.id, photoId);
+    return DONE;
+  }),
+  route(profileApi.removePhoto, async (ctx, { viewer }) => {
+    await replacePortrait(ctx, viewer.id, null);
+    return DONE;
+  }),
+  route(profileApi.portrait, async (ctx, { viewer, params, query, reply }) => {
+    await requirePortrait(ctx, viewer, params.id);
+    return servePhoto(ctx, reply, params.id, query.size);
+  }),
+];

@@ -1,0 +1,71 @@
+import type { ReplyOf } from '@core/api/endpoint';
+import { id, text } from '@core/api/fields';
+import type { playersApi, PlayerSearch } from '@core/api/players';
+import { weekMask } from '@core/profile';
+import { foldForSearch } from '@core/text';
+import { and, arrayContains, eq, gt, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { findable } from '../visibility/reach';
+import { summaryColumns } from './summary';
+import { HAS_BEEN_MEMBER, listings, NAME_WORDS } from './tables';
+
+const sortKey = z.object({ isMember: z.boolean(), searchName: text(200), id });
+
+/** Every typed word starts a word of the name. Folding leaves nothing that a text query would read as syntax. */
+function nameMatches(cityId: number, typed: string): SQL | undefined {
+  const words = foldForSearch(typed).split(' ').filter(Boolean);
+  if (words.length === 0) return undefined;
+  return sql`${NAME_WORDS} @@ ${words.map((word) => `'${cityId}_${word}':*`).join(' & ')}::tsquery`;
+}
+
+function filters(
+  viewer: Viewer,
+  { sport, name = '', minLevel, maxLevel, slots, goal }: PlayerSearch,
+): SQL | undefined {
+  return and(
+    findable(viewer, listings),
+    eq(listings.cityId, viewer.city.id),
+    eq(listings.sport, sport),
+    nameMatches(viewer.city.id, name),
+    minLevel ? gte(listings.level, minLevel) : undefined,
+    maxLevel ? lte(listings.level, maxLevel) : undefined,
+    slots && sql`bit_count(${listings.week} & ${weekMask(slots)}) > 0`,
+    goal && arrayContains(listings.goals, [goal]),
+  );
+}
+
+export async function searchPlayers(
+  { db, now }: Context,
+  viewer: Viewer,
+  search: PlayerSearch,
+): Promise<ReplyOf<typeof playersApi.search>> {
+  const after = readCursor(search.cursor, sortKey);
+  const rows = [];
+  // Members and the rest are read apart, each in the order of its own index.
+  for (const isMember of after?.isMember === false ? [false] : [true, false]) {
+    if (rows.length === PAGE_LIMIT) break;
+    const found = await db
+      .select({ ...summaryColumns, goals: listings.goals, searchName: listings.searchName })
+      .from(listings)
+      .innerJoin(users, eq(users.id, listings.userId))
+      .where(
+        and(
+          filters(viewer, search),
+          isMember
+            ? and(HAS_BEEN_MEMBER, gt(listings.memberUntil, now))
+            : lte(listings.memberUntil, now),
+          after?.isMember === isMember
+            ? sql`(${listings.searchName}, ${listings.userId}) > (${after.searchName}, ${after.id})`
+            : undefined,
+        ),
+      )
+      .orderBy(listings.searchName, listings.userId)
+      .limit(PAGE_LIMIT);
+    rows.push(...found.map((row) => ({ ...row, isMember })));
+  }
+  return toPage(rows, (row) => sortKey.parse(row));
+}

@@ -1,0 +1,50 @@
+/** How someone is named in a result, list or notice, whatever has become of their account. */
+import { FORMER_USER, type Person } from '@core/api/fields';
+import { getTableColumns, inArray } from 'drizzle-orm';
+import { pick, uniq } from 'es-toolkit';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import type { Onlooker } from './reach';
+
+/** Select these from a join on `users`, and pass the row to `toPerson`. */
+export const personColumns = pick(getTableColumns(users), [
+  'id',
+  'name',
+  'photoId',
+  'pool',
+  'standing',
+]);
+
+export type PersonRow = Pick<typeof users.$inferSelect, keyof typeof personColumns>;
+
+/** A name with no profile behind it. */
+export const nameOnly = (name: string): Person => ({ id: null, name, photoId: null });
+
+export function toPerson(
+  viewer: Onlooker,
+  { id, name, photoId, pool, standing }: PersonRow,
+): Person {
+  if (standing === 'deleted') return nameOnly(FORMER_USER);
+  // Old results cross the line once one of their players has turned 18.
+  if (pool !== viewer.pool)
+    return nameOnly(pool === 'youth' ? 'Youth player' : 'Former youth player');
+  if (standing !== 'active' && id !== viewer.id) return nameOnly('Unavailable player');
+  return { id, name, photoId };
+}
+
+/** Loads many people in one query, and returns a look-up by id. */
+export async function describePeople(
+  { db }: Context,
+  viewer: Onlooker,
+  userIds: string[],
+): Promise<(userId: string) => Person> {
+  const rows =
+    userIds.length > 0
+      ? await db
+          .select(personColumns)
+          .from(users)
+          .where(inArray(users.id, uniq(userIds)))
+      : [];
+  const people = new Map(rows.map((row) => [row.id, toPerson(viewer, row)]));
+  return (userId) => people.get(userId) ?? nameOnly(FORMER_USER);
+}

@@ -1,0 +1,82 @@
+/** The one place that decides who may see or reach whom. */
+import { notFound, Refusal } from '@core/api/errors';
+import { firstName } from '@core/text';
+import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { blocks, connections } from './tables';
+
+export type Onlooker = Pick<Viewer, 'id' | 'pool'>;
+
+/**
+ * What the viewer wants with someone. Each asks for all that the one before it does, and more:
+ * - `record` them in a result or draw: an active account in the same pool;
+ * - `reply` in a chat or invite that already exists: no block either way;
+ * - `approach` them (profile, request, invite): not hidden, unless they are a contact;
+ * - `message` them first: open to strangers' messages, unless they are a contact.
+ */
+export type Purpose = 'record' | 'reply' | 'approach' | 'message';
+
+/** Holds unless the viewer and this user have a block between them, either way. */
+export function unblocked(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL {
+  return sql`${userId} not in (
+    select blocked_id from ${blocks} where blocker_id = ${viewer.id}
+    union all select blocker_id from ${blocks} where blocked_id = ${viewer.id})`;
+}
+
+/** Connected to the viewer, or asking to be. */
+function isContact(viewer: Onlooker): SQL {
+  return sql`${users.id} in (
+    select to_id from ${connections} where from_id = ${viewer.id} and status = 'accepted'
+    union all select from_id from ${connections} where to_id = ${viewer.id} and status <> 'declined'
+    union all select ${viewer.id}::uuid)`;
+}
+
+/** A condition on the `users` table. */
+export function reachable(viewer: Onlooker, purpose: Purpose): SQL {
+  switch (purpose) {
+    case 'record':
+      return sql`(${users.pool} = ${viewer.pool} and ${users.standing} = 'active')`;
+    case 'reply':
+      return sql`(${reachable(viewer, 'record')} and ${unblocked(viewer, users.id)})`;
+    case 'approach':
+      return sql`(${reachable(viewer, 'reply')} and (not ${users.isHidden} or ${isContact(viewer)}))`;
+    case 'message':
+      return sql`(${reachable(viewer, 'approach')} and (not ${users.onlyConnectionsMessage} or ${isContact(viewer)}))`;
+  }
+}
+
+/** Who shows up in search and on the radar, for any table that carries these columns of `users`. */
+export function findable(
+  viewer: Onlooker,
+  row: Record<'userId' | 'pool' | 'isFindable', SQLWrapper>,
+): SQL {
+  return sql`(${row.isFindable} and ${row.pool} = ${viewer.pool} and ${row.userId} <> ${viewer.id}
+    and ${unblocked(viewer, row.userId)})`;
+}
+
+/** Anyone out of reach looks as if they did not exist. */
+export async function requireReach(
+  { db }: Context,
+  viewer: Onlooker,
+  purpose: Purpose,
+  userIds: string[],
+): Promise<void> {
+  const found = await db
+    .select({ name: users.name, isOpen: sql<boolean>`${reachable(viewer, purpose)}` })
+    .from(users)
+    .where(
+      and(
+        inArray(users.id, userIds),
+        reachable(viewer, purpose === 'message' ? 'approach' : purpose),
+      ),
+    );
+  if (found.length < new Set(userIds).size) throw notFound('player');
+  const closed = found.find(({ isOpen }) => !isOpen);
+  if (closed)
+    throw new Refusal(
+      'forbidden',
+      `${firstName(closed.name)} only takes messages from connections.`,
+    );
+}
