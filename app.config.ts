@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+import { join } from 'node:path';
+import 'tsx/cjs';
+import { BRAND } from './core/brand';
+import { version } from './package.json';
+
+const asset = (name: string): string => join(__dirname, 'assets', name);
+
+const config: ExpoConfig = {
+  name: 'Letcord',
+  slug: 'letcord',
+  scheme: 'letcord',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: asset('icon.png'),
+  ios: { bundleIdentifier: 'app.letcord' },
+  android: {
+    package: 'app.letcord',
+    adaptiveIcon: { foregroundImage: asset('mark.png'), backgroundColor: BRAND.court },
+  },
+  web: {
+    output: 'single',
+    favicon: asset('favicon.png'),
+    themeColor: BRAND.court,
+    description: 'Find a partner, a court and a tournament, and watch your ranking move.',
+  },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    'expo-localization',
+    'expo-secure-store',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: asset('mark.png'), imageWidth: 220, backgroundColor: BRAND.court },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: 'Letcord uses the photos you pick for your profile and courts.' },
+    ],
+    [
+      'expo-location',
+      { locationWhenInUsePermission: 'Letcord suggests your city and the courts nearest to you.' },
+    ],
+  ],
+  extra: {
+    apiUrl: process.env.LETCORD_API_URL,
+    bugsnagKey: process.env.LETCORD_BUGSNAG_KEY,
+  },
+};
+
+export default config;

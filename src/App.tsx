@@ -1,0 +1,48 @@
+/** The providers that every screen stands on. */
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashNotice from './components/shell/CrashNotice';
+import PaperGlyph from './components/shell/PaperGlyph';
+import PromptHost from './components/shell/PromptHost';
+import Navigator from './navigation/Navigator';
+import { persistOptions, queryClient } from './services/api/cache';
+import { reportCrash } from './services/crashes/crashReports';
+import { useSession } from './stores/session';
+import { COLUMN_WIDTH, FONT_FILES, useChosenTheme } from './theme';
+
+const paperSettings = { icon: PaperGlyph };
+
+export default function App(): ReactNode {
+  const theme = useChosenTheme();
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const isRestored = useSession((session) => session.isRestored);
+  if (!isRestored || !(hasFonts || fontError)) return null;
+
+  return (
+    <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.surround }]}>
+      <View style={[styles.column, { backgroundColor: theme.colors.background }]}>
+        <SafeAreaProvider>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <PaperProvider theme={theme} settings={paperSettings}>
+              <ErrorBoundary FallbackComponent={CrashNotice} onError={reportCrash}>
+                <Navigator />
+              </ErrorBoundary>
+              <PromptHost />
+            </PaperProvider>
+          </PersistQueryClientProvider>
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
+});

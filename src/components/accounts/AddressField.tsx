@@ -1,0 +1,28 @@
+/** The e-mail field, which also takes a phone number where the server can text one. */
+import { serviceApi } from '@core/api/service';
+import type { ReactNode } from 'react';
+import type { Control, Path } from 'react-hook-form';
+import { useServerData } from '@/hooks';
+import { FormText } from '../common';
+
+interface Props<Values extends { address: string }, Output> {
+  control: Control<Values, unknown, Output>;
+  hint?: string;
+}
+
+export default function AddressField<Values extends { address: string }, Output>(
+  props: Props<Values, Output>,
+): ReactNode {
+  const sendsSms = useServerData(serviceApi.about, {}).data?.sendsSms;
+  return (
+    <FormText
+      {...props}
+      name={'address' as Path<Values>}
+      label={sendsSms ? 'E-mail or phone' : 'E-mail'}
+      inputMode="email"
+      autoComplete="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+/** Takes the six-digit code that was sent to an address, and signs in with it. */
+import { CODE_MINUTES } from '@core/accounts';
+import { newPassword, sixDigitCode, type SignedIn } from '@core/api/accounts';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useServerForm, useTask } from '@/hooks';
+import { useFinishSignIn } from '@/hooks/useFinishSignIn';
+import { toast } from '@/stores/prompts';
+import { Action, FormText, PageFrame, SubmitAction, Words } from '../common';
+
+const codeForm = z.object({ code: sixDigitCode, newPassword: newPassword.optional() });
+
+interface Props {
+  /** Says where the code went. */
+  sentTo: string;
+  submitLabel: string;
+  asksNewPassword?: boolean;
+  redeem: (answer: z.output<typeof codeForm>) => Promise<SignedIn>;
+  resend: () => Promise<unknown>;
+  onChangeAddress: () => void;
+}
+
+export default function CodeStep({
+  sentTo,
+  submitLabel,
+  asksNewPassword,
+  redeem,
+  resend,
+  onChangeAddress,
+}: Props): ReactNode {
+  const finishSignIn = useFinishSignIn();
+  const form = useServerForm(
+    codeForm,
+    { code: '', newPassword: asksNewPassword ? '' : undefined },
+    (answer) => redeem(answer).then(finishSignIn),
+  );
+  const again = useTask(resend, { onDone: () => toast('A new code is on its way.') });
+  return (
+    <PageFrame title="Enter your code" footer={<SubmitAction form={form} label={submitLabel} />}>
+      <Words variant="bodyLarge">
+        {sentTo} It works for {CODE_MINUTES} minutes.
+      </Words>
+      <FormText
+        control={form.control}
+        name="code"
+        label="Six-digit code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      {asksNewPassword && (
+        <FormText
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          secureTextEntry
+          autoComplete="new-password"
+          onSubmitEditing={form.submit}
+        />
+      )}
+      <Action kind="quiet" label="Send a new code" isBusy={again.isBusy} onPress={again.run} />
+      <Action kind="quiet" label="Use another address" onPress={onChangeAddress} />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,13 @@
+/** Signs out of this device. */
+import logout from '@iconify-icons/mdi/logout';
+import type { ReactNode } from 'react';
+import { useTask } from '@/hooks';
+import { signOut } from '@/services/accounts/session';
+import { Action } from '../common';
+
+export default function SignOutAction(): ReactNode {
+  const leave = useTask(signOut);
+  return (
+    <Action kind="quiet" icon={logout} label="Sign out" isBusy={leave.isBusy} onPress={leave.run} />
+  );
+}

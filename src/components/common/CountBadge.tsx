@@ -1,0 +1,33 @@
+/** A yellow count of new items; nothing at zero. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space, useColors } from '@/theme';
+import Words from './Words';
+
+interface Props {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function CountBadge({ count, style }: Props): ReactNode {
+  const colors = useColors();
+  if (count === 0) return null;
+  return (
+    <View style={[styles.badge, { backgroundColor: colors.ball }, style]}>
+      <Words variant="labelSmall" style={{ color: colors.onBall }}>
+        {count > 99 ? '99+' : count}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

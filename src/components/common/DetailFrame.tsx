@@ -1,0 +1,35 @@
+/** A screen about one thing. It owns the loading, error and offline states. */
+import type { ReactNode } from 'react';
+import { isWithdrawn } from './isWithdrawn';
+import PageFrame from './PageFrame';
+import Waiting from './Waiting';
+
+interface Props<Data> {
+  title?: string;
+  source: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  actions?: (data: Data) => ReactNode;
+  footer?: (data: Data) => ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+export default function DetailFrame<Data>({
+  title,
+  source,
+  actions,
+  footer,
+  children,
+}: Props<Data>): ReactNode {
+  const { data, error } = source;
+  if (data === undefined || isWithdrawn(error)) {
+    return (
+      <PageFrame title={title}>
+        <Waiting source={source} />
+      </PageFrame>
+    );
+  }
+  return (
+    <PageFrame title={title} actions={actions?.(data)} footer={footer?.(data)}>
+      {children(data)}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,64 @@
+/** What every screen shares: its bar, the offline banner, and a footer that stays above the keyboard. */
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, useColors } from '@/theme';
+import OfflineBanner from './OfflineBanner';
+import TopBar from './TopBar';
+
+export interface FrameProps {
+  /** Tabs have none: their header is drawn for them. */
+  title?: string;
+  actions?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** How far the net and its ball reach into a tab's screen. */
+export const FOOTER_REACH = 156;
+
+/** The padding of scrolling content, clear of the home bar and, on a tab, of the net. */
+export function useContentPadding(): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  return {
+    paddingHorizontal: space.lg,
+    paddingTop: isTab ? space.md : space.xs,
+    paddingBottom: bottom + (isTab ? FOOTER_REACH : space.xl),
+  };
+}
+
+export default function ScreenFrame({
+  title,
+  actions,
+  footer,
+  children,
+}: FrameProps & { children: ReactNode }): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.background }]}
+    >
+      {title !== undefined && <TopBar title={title} actions={actions} />}
+      <OfflineBanner />
+      {children}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: bottom + space.md, borderColor: colors.outlineVariant },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, borderTopWidth: 1 },
+});

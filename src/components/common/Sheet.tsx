@@ -1,0 +1,101 @@
+/** A bottom sheet. It sits in a modal, which traps focus and closes on Back or Escape. */
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import close from '@iconify-icons/mdi/close';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, radius, space, useColors } from '@/theme';
+import IconAction from './IconAction';
+import Row from './Row';
+import ToastBar from './ToastBar';
+import Words from './Words';
+
+interface Props {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Full height, for content that changes size, such as search results. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const FULL_HEIGHT = ['100%'];
+
+export default function Sheet({ title, isOpen, onClose, tall, children }: Props): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.window}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <View style={styles.column}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              // Room for over-dragging would let a browser's focus scroll the sheet out of place.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
+              enableDynamicSizing={!tall}
+              snapPoints={tall ? FULL_HEIGHT : undefined}
+              topInset={insets.top + space.xl}
+              onClose={onClose}
+              handleComponent={null}
+              backgroundComponent={null}
+              style={[styles.sheet, { backgroundColor: colors.background }]}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+                  <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+                  <Row>
+                    <Words variant="titleLarge" role="heading" aria-level={2} grow>
+                      {title}
+                    </Words>
+                    <IconAction icon={close} label="Close" onPress={onClose} />
+                  </Row>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+            <ToastBar />
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, pointerEvents: 'box-none' },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  content: { padding: space.lg, gap: space.md },
+  grip: {
+    position: 'absolute',
+    top: space.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,17 @@
+/** A form's main button, under the reason its last try failed. */
+import type { ReactNode } from 'react';
+import Action, { type ActionProps } from './Action';
+import Callout from './Callout';
+
+interface Props extends Omit<ActionProps, 'onPress'> {
+  form: { submit: () => void; isBusy: boolean; problem: string | undefined };
+}
+
+export default function SubmitAction({ form, ...action }: Props): ReactNode {
+  return (
+    <>
+      <Callout tone="error" text={form.problem} />
+      <Action {...action} onPress={form.submit} isBusy={form.isBusy} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+/** Shows the passing message. Sheets cover the app's own bar, so the newest bar does the showing. */
+import { useEffect, useId, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { usePrompts } from '@/stores/prompts';
+import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
+import Row from './Row';
+import { FOOTER_REACH } from './ScreenFrame';
+import Tappable from './Tappable';
+import Words from './Words';
+
+const SHOWN_MS = 5000;
+
+const dismiss = (): void => usePrompts.setState({ toast: null });
+
+const useBars = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+export default function ToastBar(): ReactNode {
+  const id = useId();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const isOnTop = useBars(({ ids }) => ids.at(-1) === id);
+  const toast = usePrompts((prompts) => prompts.toast);
+  useEffect(() => {
+    useBars.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useBars.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(dismiss, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast || !isOnTop) return null;
+  const { text, action } = toast;
+  return (
+    <Row
+      role="status"
+      aria-live="polite"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.inverseSurface, marginBottom: bottom },
+        !action && styles.untouchable,
+      ]}
+    >
+      <Words grow style={[styles.text, { color: colors.inverseOnSurface }]}>
+        {text}
+      </Words>
+      {action && (
+        <Tappable
+          style={styles.action}
+          onPress={() => {
+            dismiss();
+            action.onPress();
+          }}
+        >
+          <Words variant="labelLarge" style={{ color: colors.inversePrimary }}>
+            {action.label}
+          </Words>
+        </Tappable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: FOOTER_REACH,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.field,
+  },
+  text: { paddingVertical: space.md },
+  action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
+  untouchable: { pointerEvents: 'none' },
+});

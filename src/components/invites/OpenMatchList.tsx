@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+interface Props {
+  header: ReactNode;
+}
+
+export default function OpenMatchList(_: Props): ReactNode {
+  return null;
+}

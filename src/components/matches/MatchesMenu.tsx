@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export default function MatchesMenu(): ReactNode {
+  return null;
+}

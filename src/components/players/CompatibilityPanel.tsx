@@ -1,0 +1,48 @@
+/** The radar's score for one player, part by part. */
+import type { PlayProfile } from '@core/api/profile';
+import { SPORT_NAMES, type Sport } from '@core/profile';
+import { compatibility, RADAR_WEIGHTS } from '@core/radar';
+import type { ReactNode } from 'react';
+import { Column, ItemRow, Meter, Panel, Row, Words } from '../common';
+import ScoreRing from './ScoreRing';
+
+interface Props {
+  mine: PlayProfile;
+  theirs: PlayProfile;
+  /** Used if both play it; otherwise the first sport that both do. */
+  sport?: Sport;
+}
+
+export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Props): ReactNode {
+  const common = mine.levels.flatMap((own) =>
+    theirs.levels
+      .filter(({ sport }) => sport === own.sport)
+      .map(({ level }) => ({ ...own, theirLevel: level })),
+  );
+  const shared = common.find(({ sport }) => sport === wanted) ?? common.at(0);
+  if (!shared) return null;
+  const { score, breakdown } = compatibility(
+    { ...mine, level: shared.level },
+    { ...theirs, level: shared.theirLevel },
+  );
+  return (
+    <Panel>
+      <ItemRow
+        title="How well you match"
+        detail={SPORT_NAMES[shared.sport]}
+        end={<ScoreRing score={score} />}
+      />
+      {breakdown.map(({ part, points, text }) => (
+        <Column key={part} gap="xs">
+          <Row>
+            <Words grow>{text}</Words>
+            <Words tone="muted">
+              {Math.round(points)} of {RADAR_WEIGHTS[part]}
+            </Words>
+          </Row>
+          <Meter label={text} share={points / RADAR_WEIGHTS[part]} />
+        </Column>
+      ))}
+    </Panel>
+  );
+}

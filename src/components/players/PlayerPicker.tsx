@@ -1,0 +1,118 @@
+/** A sheet that picks one player: from suggestions, from the city by name or, if allowed, a guest. */
+import type { Person } from '@core/api/fields';
+import { playersApi } from '@core/api/players';
+import type { Sport } from '@core/profile';
+import { foldForSearch } from '@core/text';
+import accountPlus from '@iconify-icons/mdi/account-plus-outline';
+import { useState, type ReactNode } from 'react';
+import { useDebounced, useServerData } from '@/hooks';
+import { formatTraits } from '@/services/format';
+import { Heading, ItemRow, Panel, SearchField, Sheet, Waiting, Words } from '../common';
+
+interface Props {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  sport: Sport;
+  /** A guest comes without an id. */
+  onPick: (person: Person) => void;
+  /** Listed first, such as recent opponents. */
+  suggestions?: { title: string; people: Person[] };
+  takenIds?: (string | null | undefined)[];
+  allowsGuest?: boolean;
+}
+
+function Candidates({
+  sport,
+  onPick,
+  onClose,
+  suggestions,
+  takenIds = [],
+  allowsGuest,
+}: Props): ReactNode {
+  const [typed, setTyped] = useState('');
+  const name = typed.trim();
+  const found = useServerData(
+    playersApi.search,
+    { query: { sport, name: useDebounced(name) } },
+    { keepPrevious: true },
+  );
+
+  const isFree = ({ id }: Person): boolean => id === null || !takenIds.includes(id);
+  const suggested = (suggestions?.people ?? []).filter(
+    (person) => isFree(person) && foldForSearch(person.name).includes(foldForSearch(name)),
+  );
+  const others =
+    found.data?.items.filter(
+      (player) => isFree(player) && !suggested.some(({ id }) => id === player.id),
+    ) ?? [];
+
+  function pick(person: Person): void {
+    onClose();
+    onPick({ id: person.id, name: person.name, photoId: person.photoId });
+  }
+
+  return (
+    <>
+      <SearchField label="Search by name" value={typed} onChange={setTyped} />
+      {suggestions && suggested.length > 0 && (
+        <>
+          <Heading>{suggestions.title}</Heading>
+          <Panel tight>
+            {suggested.map((person) => (
+              <ItemRow
+                key={person.id ?? person.name}
+                person={person}
+                title={person.name}
+                detail={person.id ? undefined : 'Guest'}
+                onPress={() => pick(person)}
+              />
+            ))}
+          </Panel>
+        </>
+      )}
+      {others.length > 0 && (
+        <>
+          <Heading>In your city</Heading>
+          <Panel tight>
+            {others.map((player) => (
+              <ItemRow
+                key={player.id}
+                person={player}
+                title={player.name}
+                detail={formatTraits(player)}
+                onPress={() => pick(player)}
+              />
+            ))}
+          </Panel>
+        </>
+      )}
+      {allowsGuest && name !== '' && (
+        <Panel tight>
+          <ItemRow
+            icon={accountPlus}
+            title={`Add “${name}” as a guest`}
+            detail="For someone without an account"
+            onPress={() => pick({ id: null, name, photoId: null })}
+          />
+        </Panel>
+      )}
+      {!found.data && <Waiting source={found} />}
+      {found.data && suggested.length + others.length === 0 && (
+        <Words tone="muted">
+          {allowsGuest && name === ''
+            ? 'Type a name to add a guest.'
+            : 'No player of your city matches.'}
+        </Words>
+      )}
+    </>
+  );
+}
+
+export default function PlayerPicker(props: Props): ReactNode {
+  return (
+    <Sheet tall title={props.title} isOpen={props.isOpen} onClose={props.onClose}>
+      <Candidates {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+/** The city's players, by name and filters. */
+import { playersApi } from '@core/api/players';
+import { GOAL_NAMES, SPORT_NAMES } from '@core/profile';
+import accountSearch from '@iconify-icons/mdi/account-search';
+import { useState, type ReactNode } from 'react';
+import { useAccount, useDebounced, useServerList } from '@/hooks';
+import { Column, ListFrame, Row, SearchField, Tag, type PlacardProps } from '../common';
+import MemberTag from './MemberTag';
+import PartnerTile from './PartnerTile';
+import SearchFilters, { countFilters, NO_FILTERS, type Filters } from './SearchFilters';
+import { useEmptyCity } from './useEmptyCity';
+
+interface Props {
+  header: ReactNode;
+}
+
+export default function PlayerSearchList({ header }: Props): ReactNode {
+  const { sports } = useAccount();
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState<Partial<Filters>>({});
+  const filters: Filters = { sport: sports[0], ...NO_FILTERS, ...chosen };
+  const { sport, slots, goal } = filters;
+  const query = {
+    ...filters,
+    name: useDebounced(typed),
+    goal: goal ?? undefined,
+    slots: slots.map(({ weekday, startHour, endHour }) => `${weekday}-${startHour}-${endHour}`),
+  };
+  const emptyCity = useEmptyCity(sport);
+  const noneMatch: PlacardProps = {
+    icon: accountSearch,
+    title: 'Nobody matches that',
+    message: 'Try a wider level range, or more times.',
+    action: {
+      label: 'Show everyone',
+      onPress() {
+        setTyped('');
+        setChosen({ sport });
+      },
+    },
+  };
+
+  return (
+    <ListFrame
+      source={useServerList(playersApi.search, { query }, { keepPrevious: true })}
+      keyOf={({ id }) => id}
+      empty={typed || countFilters(filters) > 0 ? noneMatch : emptyCity}
+      header={
+        <>
+          {header}
+          <Row>
+            <Column grow>
+              <SearchField
+                label={`${SPORT_NAMES[sport]} players`}
+                value={typed}
+                onChange={setTyped}
+              />
+            </Column>
+            <SearchFilters
+              value={filters}
+              onChange={(change) => setChosen({ ...chosen, ...change })}
+            />
+          </Row>
+        </>
+      }
+      renderItem={(player) => (
+        <PartnerTile player={player} sport={sport}>
+          {player.isMember && <MemberTag />}
+          {player.goals.map((own) => (
+            <Tag key={own} label={GOAL_NAMES[own]} />
+          ))}
+        </PartnerTile>
+      )}
+    />
+  );
+}

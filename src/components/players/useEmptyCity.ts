@@ -1,0 +1,19 @@
+import { serviceApi } from '@core/api/service';
+import { SPORT_NAMES, type Sport } from '@core/profile';
+import accountGroup from '@iconify-icons/mdi/account-group';
+import { useAccount, useServerData, useTask } from '@/hooks';
+import { shareText } from '@/services/device/share';
+import type { PlacardProps } from '../common';
+
+/** What the first player of a city sees in place of a list. */
+export function useEmptyCity(sport: Sport): PlacardProps {
+  const { city } = useAccount();
+  const publicUrl = useServerData(serviceApi.about, {}).data?.publicUrl ?? '';
+  const share = useTask(() => shareText(`Play with me on Letcord ${publicUrl}`));
+  return {
+    icon: accountGroup,
+    title: `No other ${SPORT_NAMES[sport].toLowerCase()} players in ${city.name} yet`,
+    message: 'Bring the people you already play with, and start the city’s ranking.',
+    action: { label: 'Tell a friend', onPress: share.run },
+  };
+}

@@ -1,0 +1,64 @@
+/** How someone plays: the part of the profile that the first run and the editor share. */
+import type { PlayProfile } from '@core/api/profile';
+import { GOAL_NAMES, PACE_NAMES, SPORT_NAMES, STYLE_NAMES } from '@core/profile';
+import type { ReactNode } from 'react';
+import { ChipChoices, Column, optionsFrom, Panel, Words } from '../common';
+import { LEVEL_DESCRIPTIONS } from './levelDescriptions';
+import LevelStepper from './LevelStepper';
+import WeekGrid from './WeekGrid';
+
+interface Props {
+  value: PlayProfile;
+  onChange: (change: Partial<PlayProfile>) => void;
+}
+
+export default function PlayFields({ value, onChange }: Props): ReactNode {
+  const { levels } = value;
+  if (levels.length === 0) return null;
+  return (
+    <>
+      <Panel>
+        {levels.map(({ sport, level }) => (
+          <Column key={sport}>
+            <LevelStepper
+              label={`${SPORT_NAMES[sport]} level`}
+              value={level}
+              onChange={(next) =>
+                onChange({
+                  levels: levels.map((own) => (own.sport === sport ? { sport, level: next } : own)),
+                })
+              }
+            />
+            <Words tone="muted">{LEVEL_DESCRIPTIONS[level]}</Words>
+          </Column>
+        ))}
+      </Panel>
+      <Panel>
+        <ChipChoices
+          label="Style"
+          options={optionsFrom(STYLE_NAMES)}
+          value={value.style}
+          onChange={(style) => onChange({ style })}
+        />
+        <ChipChoices
+          label="Pace"
+          options={optionsFrom(PACE_NAMES)}
+          value={value.pace}
+          onChange={(pace) => onChange({ pace })}
+        />
+        <ChipChoices
+          label="Goals"
+          options={optionsFrom(GOAL_NAMES)}
+          value={value.goals}
+          onChange={(goals) => onChange({ goals })}
+        />
+      </Panel>
+      <Panel title="When are you usually free?">
+        <WeekGrid
+          slots={value.availability}
+          onChange={(availability) => onChange({ availability })}
+        />
+      </Panel>
+    </>
+  );
+}

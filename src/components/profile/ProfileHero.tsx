@@ -1,0 +1,27 @@
+/** The photo and name at the top of a profile. */
+import type { Person } from '@core/api/fields';
+import type { ReactNode } from 'react';
+import { Column, Portrait, Row, Words } from '../common';
+import MemberTag from '../players/MemberTag';
+
+interface Props {
+  person: Person & { isMember: boolean };
+  detail: string;
+}
+
+export default function ProfileHero({ person, detail }: Props): ReactNode {
+  return (
+    <Row gap="lg">
+      <Portrait person={person} size={80} />
+      <Column gap="xs" grow>
+        <Words variant="titleLarge">{person.name}</Words>
+        <Words tone="muted">{detail}</Words>
+        {person.isMember && (
+          <Row>
+            <MemberTag />
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,32 @@
+import { profileApi, profileForm, type PlayProfile, type ProfileForm } from '@core/api/profile';
+import { useWatch } from 'react-hook-form';
+import { useAccount, useServerForm, type ServerForm } from '@/hooks';
+import { refreshServerData } from '@/services/api/cache';
+import { call } from '@/services/api/client';
+
+interface ProfileEditing {
+  form: ServerForm<ProfileForm, ProfileForm>;
+  value: ProfileForm;
+  change: (changes: Partial<ProfileForm>) => void;
+}
+
+export function useProfileForm(profile: PlayProfile, onSaved?: () => void): ProfileEditing {
+  const { name, city } = useAccount();
+  const form = useServerForm(profileForm, { ...profile, name, cityId: city.id }, async (body) => {
+    await call(profileApi.update, { body });
+    await refreshServerData();
+    onSaved?.();
+  });
+  return {
+    form,
+    value: useWatch({ control: form.control }) as ProfileForm,
+    change(changes) {
+      for (const [field, value] of Object.entries(changes)) {
+        form.setValue(field as keyof ProfileForm, value, {
+          shouldDirty: true,
+          shouldValidate: true,
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,24 @@
+/** Shown in place of the app after an error that no screen handled. */
+import tennisBall from '@iconify-icons/mdi/tennis-ball';
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Placard } from '../common';
+
+export default function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactNode {
+  // A browser would reopen the broken screen from its address.
+  const goHome = (): void =>
+    Platform.OS === 'web' ? window.location.assign('/') : resetErrorBoundary();
+  return (
+    <View style={styles.screen}>
+      <Placard
+        icon={tennisBall}
+        title="That one went into the net"
+        message="Something broke on this screen. Your matches and messages are safe."
+        action={{ label: 'Back to Home', onPress: goHome }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, justifyContent: 'center' } });

@@ -1,0 +1,65 @@
+/** The tab bar, drawn as a net. */
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { openPath } from '@/navigation/openPath';
+import { COLUMN_WIDTH, space, useColors } from '@/theme';
+import { Tappable, Words } from '../common';
+import BallButton from './BallButton';
+import NetDrawing from './NetDrawing';
+
+const NET_HEIGHT = 86;
+
+export default function NetFooter({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const colors = useColors();
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const height = NET_HEIGHT + insets.bottom;
+  return (
+    <View style={styles.footer}>
+      <BallButton onPress={() => openPath('/log')} />
+      <View style={{ height }}>
+        <NetDrawing width={width} height={height} />
+        <View
+          role="tablist"
+          aria-label="Main"
+          style={[styles.tabs, { paddingBottom: insets.bottom + space.xs }]}
+        >
+          {state.routes.map(({ key, name }, index) => {
+            const focused = index === state.index;
+            const color = focused ? colors.ball : colors.onCourtMuted;
+            return (
+              <Tappable
+                key={key}
+                role="tab"
+                aria-selected={focused}
+                onPress={() => navigation.navigate(name)}
+                style={styles.tab}
+              >
+                {descriptors[key].options.tabBarIcon?.({ focused, color, size: 24 })}
+                <Words
+                  variant="labelSmall"
+                  maxFontSizeMultiplier={1.2}
+                  numberOfLines={1}
+                  style={{ color }}
+                >
+                  {name}
+                </Words>
+              </Tappable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  tabs: { flex: 1, flexDirection: 'row', paddingTop: space.xl - 2, paddingHorizontal: space.xs },
+  tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

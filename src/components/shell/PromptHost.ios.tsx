@@ -1,0 +1,25 @@
+/** iOS can't present a second modal over an open sheet, so its questions are system alerts. */
+import { useEffect, type ReactNode } from 'react';
+import { Alert } from 'react-native';
+import { usePrompts } from '@/stores/prompts';
+import { ToastBar } from '../common';
+
+export default function PromptHost(): ReactNode {
+  const question = usePrompts((prompts) => prompts.question);
+  useEffect(() => {
+    if (!question) return;
+    Alert.alert(question.title, question.message, [
+      {
+        text: question.cancelLabel ?? 'Cancel',
+        style: 'cancel',
+        onPress: () => question.answer(false),
+      },
+      {
+        text: question.confirmLabel,
+        style: question.isDestructive ? 'destructive' : 'default',
+        onPress: () => question.answer(true),
+      },
+    ]);
+  }, [question]);
+  return <ToastBar />;
+}

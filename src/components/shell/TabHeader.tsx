@@ -1,0 +1,59 @@
+/** The green header of the five tabs. */
+import mapMarker from '@iconify-icons/mdi/map-marker';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccount } from '@/hooks';
+import { space, useColors } from '@/theme';
+import ChatsButton from '../chat/ChatsButton';
+import { Column, CourtBanner, Glyph, Row, Words } from '../common';
+import InboxButtons from '../invites/InboxButtons';
+
+interface Props {
+  title: string;
+  children?: ReactNode;
+}
+
+export default function TabHeader({ title, children }: Props): ReactNode {
+  const colors = useColors();
+  const { city } = useAccount();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <CourtBanner style={[styles.header, { paddingTop: top + space.lg }]}>
+      {isFocused && <StatusBar style="light" />}
+      <Row style={styles.line}>
+        <Column grow>
+          <Row gap="xs">
+            <Glyph icon={mapMarker} size={14} color={colors.onCourtMuted} />
+            <Words tone="onCourtMuted" numberOfLines={1} grow>
+              {city.name}
+            </Words>
+          </Row>
+          <Words
+            variant={title.length > 8 ? 'headlineSmall' : 'headlineMedium'}
+            tone="onCourt"
+            role="heading"
+            aria-level={1}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.title}
+          >
+            {title}
+          </Words>
+        </Column>
+        <InboxButtons />
+        <ChatsButton />
+      </Row>
+      {children}
+    </CourtBanner>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  line: { gap: 0, marginRight: -space.xs },
+  title: { lineHeight: 36 },
+});

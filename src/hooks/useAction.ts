@@ -1,0 +1,45 @@
+import type { Endpoint, InputOf, ReplyOf } from '@core/api/endpoint';
+import { Refusal } from '@core/api/errors';
+import { useMutation } from '@tanstack/react-query';
+import { refreshServerData } from '@/services/api/cache';
+import { call } from '@/services/api/client';
+import { reasonFor } from '@/services/api/reasonFor';
+import { reportCrash } from '@/services/crashes/crashReports';
+import { toast } from '@/stores/prompts';
+
+interface Outcomes<Result> {
+  onDone?: (result: Result) => unknown;
+  /** Replaces the toast that shows the reason. */
+  onFailed?: (error: Error) => unknown;
+}
+
+export interface Runnable<Input> {
+  run: (input: Input) => void;
+  isBusy: boolean;
+}
+
+/** Anything that a press starts and that may fail: the user always hears why. */
+export function useTask<Input = void, Result = unknown>(
+  work: (input: Input) => Promise<Result>,
+  { onDone, onFailed = (error) => toast(reasonFor(error)) }: Outcomes<Result> = {},
+): Runnable<Input> {
+  const { mutate, isPending } = useMutation({
+    mutationFn: (input: Input) => work(input),
+    onSuccess: (result) => onDone?.(result),
+    onError(error) {
+      if (!(error instanceof Refusal)) reportCrash(error);
+      onFailed(error);
+    },
+    // After a refusal too, which often means that the screen was out of date.
+    onSettled: () => void refreshServerData(),
+  });
+  return { run: (input) => mutate(input), isBusy: isPending };
+}
+
+/** A task that is one call to the server. */
+export function useAction<E extends Endpoint>(
+  contract: E,
+  outcomes?: Outcomes<ReplyOf<E>>,
+): Runnable<InputOf<E>> {
+  return useTask((input: InputOf<E>) => call(contract, input), outcomes);
+}

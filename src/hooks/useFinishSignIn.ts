@@ -1,0 +1,18 @@
+import type { SignedIn } from '@core/api/accounts';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { takeRightWhile } from 'es-toolkit/array';
+import { beginSession } from '@/services/accounts/session';
+
+const SIGN_IN_SCREENS = ['SignUp', 'SignIn', 'CodeSignIn'];
+
+/** Starts the session, and goes back to the screen that asked for a sign-in. */
+export function useFinishSignIn(): (signedIn: SignedIn) => Promise<void> {
+  const navigation = useNavigation();
+  return async (signedIn) => {
+    await beginSession(signedIn);
+    const opened = takeRightWhile(navigation.getState()?.routes ?? [], ({ name }) =>
+      SIGN_IN_SCREENS.includes(name),
+    );
+    navigation.dispatch(StackActions.pop(opened.length));
+  };
+}

@@ -1,0 +1,86 @@
+/** Reads from the server through the cache. Only the screen in view keeps its data fresh. */
+import { requestFor, type Endpoint, type InputOf, type ReplyOf } from '@core/api/endpoint';
+import type { Page } from '@core/api/fields';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { call } from '@/services/api/client';
+
+interface ReadOptions {
+  enabled?: boolean;
+  refetchInterval?: number;
+  /** Shows the last answer while a changed search loads. */
+  keepPrevious?: boolean;
+}
+
+/** For reading outside a screen, or reaching into the cache. */
+export function serverQuery<E extends Endpoint>(
+  contract: E,
+  input: InputOf<E>,
+): UseQueryOptions<ReplyOf<E>> {
+  return {
+    queryKey: [requestFor(contract, input).url],
+    queryFn: ({ signal }) => call(contract, input, { signal }),
+  };
+}
+
+export function useServerData<E extends Endpoint>(
+  contract: E,
+  input: InputOf<E>,
+  { keepPrevious, ...options }: ReadOptions = {},
+): UseQueryResult<ReplyOf<E>> {
+  return useQuery({
+    ...serverQuery(contract, input),
+    ...options,
+    subscribed: useIsFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/** What a list frame draws. */
+export interface ListSource<Item> {
+  items: Item[] | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+  /** Present while more pages remain. */
+  loadMore?: () => void;
+}
+
+export type ItemOf<E extends Endpoint> =
+  ReplyOf<E> extends { items: (infer Item)[] } ? Item : never;
+
+/** A route that answers `{ items }`, page after page if it also gives `next`. */
+export function useServerList<E extends Endpoint>(
+  contract: E,
+  input: InputOf<E>,
+  { keepPrevious, ...options }: ReadOptions = {},
+): ListSource<ItemOf<E>> & { firstPage: ReplyOf<E> | undefined } {
+  const { query } = input as { query?: object };
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...options,
+    queryKey: [requestFor(contract, input).url, 'pages'],
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await call(
+        contract,
+        { ...input, query: { ...query, ...(cursor && { cursor }) } },
+        { signal },
+      )) as Page<ItemOf<E>>,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next,
+    subscribed: useIsFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  return {
+    items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    firstPage: data?.pages[0] as ReplyOf<E> | undefined,
+    error,
+    refetch,
+    loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+  };
+}

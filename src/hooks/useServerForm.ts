@@ -1,0 +1,48 @@
+import { Refusal } from '@core/api/errors';
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { reasonFor } from '@/services/api/reasonFor';
+import { useTask } from './useAction';
+
+export type ServerForm<Input extends FieldValues, Output> = UseFormReturn<
+  Input,
+  unknown,
+  Output
+> & {
+  submit: () => void;
+  isBusy: boolean;
+  /** Why the last submit failed, to show beside its button. */
+  problem: string | undefined;
+};
+
+/** A form checked by the server's own schema. A refusal shows at the field that it names. */
+export function useServerForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+  send: (values: Output) => Promise<unknown>,
+): ServerForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const { run, isBusy } = useTask(send, {
+    onFailed(error) {
+      const field = error instanceof Refusal ? error.field?.split('.')[0] : undefined;
+      const at = field && field in form.getValues() ? (field as Path<Input>) : 'root';
+      form.setError(at, { message: reasonFor(error) }, { shouldFocus: true });
+    },
+  });
+  const { root, ...atFields } = form.formState.errors;
+  return {
+    ...form,
+    isBusy,
+    submit: () => void (isBusy || form.handleSubmit(run)()),
+    problem:
+      root?.message ??
+      (Object.keys(atFields).length > 0 ? 'Check what’s marked in red.' : undefined),
+  };
+}

@@ -1,0 +1,34 @@
+/** Shows a screen to those who may open it and, to others, the step that stands in their way. */
+import { accessRefusal, type Access } from '@core/api/access';
+import type { ReactNode } from 'react';
+import { AccountContext } from '@/hooks';
+import WelcomeScreen from '@/screens/accounts/WelcomeScreen';
+import PaywallScreen from '@/screens/club/PaywallScreen';
+import FirstRunScreen from '@/screens/profile/FirstRunScreen';
+import ClosedScreen from '@/screens/shell/ClosedScreen';
+import BlockedScreen from '@/screens/youth/BlockedScreen';
+import { useSession } from '@/stores/session';
+
+interface Props {
+  access: Access;
+  children: ReactNode;
+}
+
+export default function Gate({ access, children }: Props): ReactNode {
+  const account = useSession((session) => session.account);
+  const refusal = accessRefusal(access, account);
+
+  function content(): ReactNode {
+    if (refusal?.code === 'signed_out') return <WelcomeScreen />;
+    if (refusal?.code === 'account_blocked') return <BlockedScreen reason={refusal.reason} />;
+    if (access !== 'public' && account?.needsFirstRun) return <FirstRunScreen />;
+    if (refusal?.code === 'members_only') return <PaywallScreen />;
+    return refusal ? (
+      <ClosedScreen reason={refusal.reason} needsSport={access === 'player'} />
+    ) : (
+      children
+    );
+  }
+
+  return <AccountContext value={account}>{content()}</AccountContext>;
+}

@@ -1,0 +1,82 @@
+/** Home: five tabs between the green header and the net. */
+import accountCircle from '@iconify-icons/mdi/account-circle';
+import accountSearch from '@iconify-icons/mdi/account-search';
+import mapMarkerRadius from '@iconify-icons/mdi/map-marker-radius';
+import podium from '@iconify-icons/mdi/podium';
+import tournament from '@iconify-icons/mdi/tournament';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { paperIcon } from '@/components/common';
+import NextMatchStrip from '@/components/invites/NextMatchStrip';
+import ResultsToConfirmStrip from '@/components/matches/ResultsToConfirmStrip';
+import NetFooter from '@/components/shell/NetFooter';
+import TabHeader from '@/components/shell/TabHeader';
+import { useAccount } from '@/hooks';
+import CourtsScreen from '@/screens/courts/CourtsScreen';
+import PlayersScreen from '@/screens/players/PlayersScreen';
+import ProfileScreen from '@/screens/profile/ProfileScreen';
+import RankingScreen from '@/screens/ranking/RankingScreen';
+import TournamentsScreen from '@/screens/tournaments/TournamentsScreen';
+import Gate from './Gate';
+import type { TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const PLAYERS_ONLY: (keyof TabParams)[] = ['Players', 'Ranking'];
+
+function TabPage({ name, children }: { name: keyof TabParams; children: ReactNode }): ReactNode {
+  // A browser would still tab through the controls of a page that lies underneath.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[styles.page, isHidden && styles.hidden]}>
+      <TabHeader title={name}>
+        {name === 'Players' && <NextMatchStrip />}
+        {PLAYERS_ONLY.includes(name) && <ResultsToConfirmStrip />}
+      </TabHeader>
+      <Gate access={PLAYERS_ONLY.includes(name) ? 'player' : 'active'}>{children}</Gate>
+    </View>
+  );
+}
+
+export default function HomeTabs(): ReactNode {
+  const { isPlayer } = useAccount();
+  return (
+    <Tabs.Navigator
+      initialRouteName={isPlayer ? 'Players' : 'Profile'}
+      backBehavior="history"
+      tabBar={(props) => <NetFooter {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
+    >
+      <Tabs.Screen
+        name="Players"
+        component={PlayersScreen}
+        options={{ tabBarIcon: paperIcon(accountSearch) }}
+      />
+      <Tabs.Screen
+        name="Courts"
+        component={CourtsScreen}
+        options={{ tabBarIcon: paperIcon(mapMarkerRadius) }}
+      />
+      <Tabs.Screen
+        name="Tournaments"
+        component={TournamentsScreen}
+        options={{ tabBarIcon: paperIcon(tournament) }}
+      />
+      <Tabs.Screen
+        name="Ranking"
+        component={RankingScreen}
+        options={{ tabBarIcon: paperIcon(podium) }}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ tabBarIcon: paperIcon(accountCircle) }}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 }, hidden: { display: 'none' } });

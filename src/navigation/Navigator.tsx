@@ -1,0 +1,92 @@
+/** One stack holds every screen, each with an address and Home beneath it. */
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useLinkTo,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import SignedInServices from '@/components/shell/SignedInServices';
+import { AccountContext } from '@/hooks';
+import { useSession } from '@/stores/session';
+import Gate from './Gate';
+import { LINK_PREFIX, onPathOpened } from './openPath';
+import { SCREENS } from './screens';
+import type { ScreenEntry, ScreenName, StackParams } from './types';
+
+const Stack = createStackNavigator<StackParams>();
+const entries = Object.entries(SCREENS) as [ScreenName, ScreenEntry][];
+
+const linking: LinkingOptions<StackParams> = {
+  prefixes: [LINK_PREFIX],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      ...Object.fromEntries(entries.map(([name, { path }]) => [name, path])),
+      Home: {
+        path: '',
+        screens: {
+          Players: 'players',
+          Courts: 'courts',
+          Tournaments: 'tournaments',
+          Ranking: 'ranking',
+          Profile: 'profile',
+        },
+      },
+    },
+  },
+};
+
+function PathOpener(): null {
+  const linkTo = useLinkTo();
+  useEffect(() => onPathOpened(linkTo), [linkTo]);
+  return null;
+}
+
+export default function Navigator(): ReactNode {
+  const { dark, colors } = useTheme();
+  const account = useSession((session) => session.account);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{
+        ...DefaultTheme,
+        dark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+      documentTitle={{
+        formatter: (options, route) => `${options?.title ?? route?.name} · Letcord`,
+      }}
+    >
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <View role="main" style={styles.fill}>
+        <Stack.Navigator
+          initialRouteName="Home"
+          screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+        >
+          {entries.map(([name, { title, access, screen }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screen}
+              options={{ title }}
+              layout={({ children }) => <Gate access={access}>{children}</Gate>}
+            />
+          ))}
+        </Stack.Navigator>
+      </View>
+      <PathOpener />
+      {account && (
+        <AccountContext value={account}>
+          <SignedInServices key={account.id} />
+        </AccountContext>
+      )}
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,38 @@
+import type { Access } from '@core/api/access';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+
+export type TabParams = {
+  Players: { view?: 'search' | 'radar' | 'open' } | undefined;
+  Courts: undefined;
+  Tournaments: undefined;
+  Ranking: undefined;
+  Profile: undefined;
+};
+
+/** Every screen's parameters, which are strings since they live in its address. Each area adds its own. */
+export interface ScreenParams {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+}
+
+export type ScreenName = keyof ScreenParams;
+export type StackParams = { [Name in ScreenName]: ScreenParams[Name] };
+export type ScreenProps<Name extends ScreenName> = StackScreenProps<StackParams, Name>;
+
+export interface ScreenEntry<Name extends ScreenName = ScreenName> {
+  path: string;
+  /** Shown in the browser's tab. */
+  title: string;
+  access: Access;
+  screen: ComponentType<ScreenProps<Name>>;
+}
+
+export type ScreenTable = { [Name in ScreenName]?: ScreenEntry<Name> };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation takes its types
+    interface RootParamList extends ScreenParams {}
+  }
+}

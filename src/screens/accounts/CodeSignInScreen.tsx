@@ -1,0 +1,53 @@
+/** Sends a code to an address, to sign in with it or to choose a new password. */
+import { accountsApi } from '@core/api/accounts';
+import { useState, type ReactNode } from 'react';
+import AddressField from '@/components/accounts/AddressField';
+import CodeStep from '@/components/accounts/CodeStep';
+import { PageFrame, SubmitAction } from '@/components/common';
+import { useServerForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { devicePhoneCountry } from '@/services/device/phoneCountry';
+
+export default function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>): ReactNode {
+  const isReset = route.params?.to === 'reset';
+  const [sent, setSent] = useState<{ address: string; challengeId: string }>();
+
+  async function request({ address }: { address: string }): Promise<void> {
+    setSent({
+      address,
+      ...(await call(accountsApi.requestCode, {
+        body: { address, phoneCountry: devicePhoneCountry() },
+      })),
+    });
+  }
+
+  const form = useServerForm(accountsApi.requestCode.body, { address: '' }, request);
+
+  if (sent) {
+    return (
+      <CodeStep
+        sentTo={`If ${sent.address} has an account, we sent it a code.`}
+        submitLabel={isReset ? 'Save password and sign in' : 'Sign in'}
+        asksNewPassword={isReset}
+        redeem={(body) =>
+          call(accountsApi.signInWithCode, { params: { id: sent.challengeId }, body })
+        }
+        resend={() => request(sent)}
+        onChangeAddress={() => setSent(undefined)}
+      />
+    );
+  }
+
+  return (
+    <PageFrame
+      title={isReset ? 'Reset password' : 'Sign in with a code'}
+      footer={<SubmitAction form={form} label="Send code" />}
+    >
+      <AddressField
+        control={form.control}
+        hint="We’ll send a six-digit code to the address you signed up with."
+      />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,42 @@
+/** Sign-in by password. */
+import { accountsApi } from '@core/api/accounts';
+import type { ReactNode } from 'react';
+import AddressField from '@/components/accounts/AddressField';
+import { Action, FormText, PageFrame, SubmitAction } from '@/components/common';
+import { useServerForm } from '@/hooks';
+import { useFinishSignIn } from '@/hooks/useFinishSignIn';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { devicePhoneCountry } from '@/services/device/phoneCountry';
+
+export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const finishSignIn = useFinishSignIn();
+  const form = useServerForm(
+    accountsApi.signIn.body,
+    { address: '', password: '', phoneCountry: devicePhoneCountry() },
+    (body) => call(accountsApi.signIn, { body }).then(finishSignIn),
+  );
+  return (
+    <PageFrame title="Sign in" footer={<SubmitAction form={form} label="Sign in" />}>
+      <AddressField control={form.control} />
+      <FormText
+        control={form.control}
+        name="password"
+        label="Password"
+        secureTextEntry
+        autoComplete="current-password"
+        onSubmitEditing={form.submit}
+      />
+      <Action
+        kind="quiet"
+        label="Forgot password"
+        onPress={() => navigation.navigate('CodeSignIn', { to: 'reset' })}
+      />
+      <Action
+        kind="quiet"
+        label="Use a code instead"
+        onPress={() => navigation.navigate('CodeSignIn')}
+      />
+    </PageFrame>
+  );
+}

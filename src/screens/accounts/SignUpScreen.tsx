@@ -1,0 +1,143 @@
+/** The sign-up form, then the code that proves its address. */
+import { signUpRefusal } from '@core/accounts';
+import { ADULT_AGE, ageOn, YOUNGEST_AGE } from '@core/age';
+import { accountsApi, signUpForm, type SignUpForm } from '@core/api/accounts';
+import type { City } from '@core/api/cities';
+import { SPORT_NAMES } from '@core/profile';
+import { dayIn, dayOf } from '@core/time';
+import { useState, type ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import AddressField from '@/components/accounts/AddressField';
+import CodeStep from '@/components/accounts/CodeStep';
+import CityField from '@/components/cities/CityField';
+import {
+  Action,
+  ChipChoices,
+  FormText,
+  optionsFrom,
+  PageFrame,
+  Row,
+  SubmitAction,
+  WhenField,
+  Words,
+} from '@/components/common';
+import { useServerForm } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { call } from '@/services/api/client';
+
+const BLANK = {
+  name: '',
+  address: '',
+  password: '',
+  birthDate: '',
+  guardianEmail: '',
+  sports: ['tennis' as const],
+};
+
+export default function SignUpScreen(): ReactNode {
+  const [city, setCity] = useState<City>();
+  const [sent, setSent] = useState<{ body: SignUpForm; challengeId: string }>();
+  const today = city ? dayIn(city.timeZone, new Date()) : dayOf(new Date());
+
+  async function start(body: SignUpForm): Promise<void> {
+    const refusal = signUpRefusal(body, today);
+    if (refusal) throw refusal;
+    setSent({ body, ...(await call(accountsApi.signUp, { body })) });
+  }
+
+  const form = useServerForm(signUpForm, BLANK, start);
+  const {
+    control,
+    formState: { errors },
+  } = form;
+  const [birthDate, sports] = useWatch({ control, name: ['birthDate', 'sports'] });
+  const age = birthDate ? ageOn(today, birthDate) : ADULT_AGE;
+
+  if (sent) {
+    return (
+      <CodeStep
+        sentTo={`We sent a code to ${sent.body.address}.`}
+        submitLabel="Create account"
+        redeem={(body) =>
+          call(accountsApi.finishSignUp, { params: { id: sent.challengeId }, body })
+        }
+        resend={() => start(sent.body)}
+        onChangeAddress={() => setSent(undefined)}
+      />
+    );
+  }
+
+  return (
+    <PageFrame title="Create account" footer={<SubmitAction form={form} label="Continue" />}>
+      <FormText
+        control={control}
+        name="name"
+        label="Full name"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <AddressField control={control} />
+      <FormText
+        control={control}
+        name="password"
+        label="Password"
+        hint="At least 8 characters."
+        secureTextEntry
+        autoComplete="new-password"
+      />
+      <Controller
+        control={control}
+        name="birthDate"
+        render={({ field }) => (
+          <WhenField
+            mode="date"
+            label="Date of birth"
+            hint="Other players never see it."
+            max={today}
+            value={field.value}
+            onChange={field.onChange}
+            error={errors.birthDate?.message}
+          />
+        )}
+      />
+      {((age >= YOUNGEST_AGE && age < ADULT_AGE) || errors.guardianEmail) && (
+        <FormText
+          control={control}
+          name="guardianEmail"
+          label="Guardian’s e-mail"
+          hint="A parent or guardian approves your account before you can play."
+          inputMode="email"
+          autoCapitalize="none"
+        />
+      )}
+      <CityField
+        value={city}
+        error={errors.cityId?.message}
+        onChange={(picked) => {
+          setCity(picked);
+          form.setValue('cityId', picked.id, { shouldValidate: true });
+        }}
+      />
+      <ChipChoices
+        label="What do you play?"
+        options={optionsFrom(SPORT_NAMES)}
+        value={sports}
+        onChange={(picked) => form.setValue('sports', picked, { shouldValidate: true })}
+        error={errors.sports?.message}
+      />
+      {age >= ADULT_AGE && (
+        <Words variant="bodySmall" tone="muted">
+          Here only as a guardian, court manager or organiser? Choose none, and you’ll have no
+          player profile.
+        </Words>
+      )}
+      <Row gap="xs" wrap>
+        <Words variant="bodySmall" tone="muted">
+          By continuing you accept:
+        </Words>
+        <Action kind="quiet" label="Terms" onPress={() => openPath('/terms')} />
+        <Action kind="quiet" label="Privacy" onPress={() => openPath('/privacy')} />
+      </Row>
+    </PageFrame>
+  );
+}

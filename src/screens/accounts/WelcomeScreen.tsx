@@ -1,0 +1,69 @@
+/** What someone who isn't signed in sees first, at any address. */
+import accountSearch from '@iconify-icons/mdi/account-search';
+import podium from '@iconify-icons/mdi/podium';
+import tournament from '@iconify-icons/mdi/tournament';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Action, Column, CourtBanner, Glyph, Row, Words } from '@/components/common';
+import { space, useColors } from '@/theme';
+import mark from '../../../assets/mark.png';
+
+const PROMISES = [
+  { icon: accountSearch, text: 'Partners at your level, free when you are' },
+  { icon: tournament, text: 'Courts and tournaments in your city' },
+  { icon: podium, text: 'A ranking that moves with every match' },
+];
+
+export default function WelcomeScreen(): ReactNode {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  return (
+    <CourtBanner style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView contentContainerStyle={styles.fill}>
+        <SafeAreaView style={styles.content}>
+          <Column gap="sm" style={styles.hero}>
+            <Image source={mark} accessibilityLabel="" style={styles.mark} />
+            <Words variant="displayMedium" tone="onCourt" role="heading" aria-level={1}>
+              Letcord
+            </Words>
+            <Words variant="bodyLarge" tone="onCourtMuted" centred>
+              Tennis, padel and beach tennis, with people near you.
+            </Words>
+          </Column>
+          <Column gap="md">
+            {PROMISES.map(({ icon, text }) => (
+              <Row key={text} gap="md">
+                <Glyph icon={icon} color={colors.ball} />
+                <Words variant="bodyLarge" tone="onCourt" grow>
+                  {text}
+                </Words>
+              </Row>
+            ))}
+          </Column>
+          <Column gap="md">
+            <Action
+              kind="ball"
+              label="Create account"
+              onPress={() => navigation.navigate('SignUp')}
+            />
+            <Action kind="tonal" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          </Column>
+        </SafeAreaView>
+      </ScrollView>
+    </CourtBanner>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, borderRadius: 0, padding: 0 },
+  fill: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: space.xl, gap: space.xxl },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  mark: { width: 220, height: 220, margin: -space.xl },
+});

@@ -1,0 +1,23 @@
+import type { ScreenTable } from '@/navigation/types';
+import CodeSignInScreen from './CodeSignInScreen';
+import SignInScreen from './SignInScreen';
+import SignUpScreen from './SignUpScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    SignUp: undefined;
+    SignIn: undefined;
+    CodeSignIn: { to?: 'reset' } | undefined;
+  }
+}
+
+export const accountsScreens = {
+  SignUp: { path: 'sign-up', title: 'Create account', access: 'public', screen: SignUpScreen },
+  SignIn: { path: 'sign-in', title: 'Sign in', access: 'public', screen: SignInScreen },
+  CodeSignIn: {
+    path: 'sign-in/code',
+    title: 'Sign in with a code',
+    access: 'public',
+    screen: CodeSignInScreen,
+  },
+} satisfies ScreenTable;

@@ -1,0 +1,3 @@
+import type { ScreenTable } from '@/navigation/types';
+
+export const matchesScreens = {} satisfies ScreenTable;

@@ -1,0 +1,31 @@
+/** The Players tab: three ways to find someone to play. */
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { optionsFrom, Segments } from '@/components/common';
+import OpenMatchList from '@/components/invites/OpenMatchList';
+import PlayerSearchList from '@/components/players/PlayerSearchList';
+import RadarList from '@/components/players/RadarList';
+import type { TabParams } from '@/navigation/types';
+
+const VIEWS = optionsFrom({ search: 'Search', radar: 'Radar', open: 'Open matches' });
+const LISTS = { search: PlayerSearchList, radar: RadarList, open: OpenMatchList };
+
+export default function PlayersScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Players'>): ReactNode {
+  const { value: view } = VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
+  const List = LISTS[view];
+  return (
+    <List
+      header={
+        <Segments
+          label="Find players by"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => navigation.setParams({ view: next })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { Sport } from '@core/profile';
+import type { ScreenTable } from '@/navigation/types';
+import PlayerScreen from './PlayerScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Player: { id: string; sport?: Sport };
+  }
+}
+
+export const playersScreens = {
+  Player: { path: 'players/:id', title: 'Player', access: 'active', screen: PlayerScreen },
+} satisfies ScreenTable;

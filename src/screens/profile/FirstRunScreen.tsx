@@ -1,0 +1,31 @@
+/** One short step after sign-up, so that the radar has something to match on. */
+import { profileApi, type PlayProfile } from '@core/api/profile';
+import type { ReactNode } from 'react';
+import { EditFrame, PageFrame, SubmitAction, Words } from '@/components/common';
+import PhotoEditor from '@/components/profile/PhotoEditor';
+import PlayFields from '@/components/profile/PlayFields';
+import { useProfileForm } from '@/components/profile/useProfileForm';
+import { useServerData } from '@/hooks';
+
+const TITLE = 'How do you play?';
+
+function FirstRunForm({ profile }: { profile: PlayProfile }): ReactNode {
+  const { form, value, change } = useProfileForm(profile);
+  return (
+    <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Start playing" />}>
+      <Words tone="muted">
+        This is how we find partners who suit you. You can change all of it later.
+      </Words>
+      <PhotoEditor />
+      <PlayFields value={value} onChange={change} />
+    </PageFrame>
+  );
+}
+
+export default function FirstRunScreen(): ReactNode {
+  return (
+    <EditFrame title={TITLE} source={useServerData(profileApi.get, {})}>
+      {(profile) => <FirstRunForm profile={profile} />}
+    </EditFrame>
+  );
+}

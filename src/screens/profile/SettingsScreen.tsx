@@ -1,0 +1,75 @@
+/** Appearance, privacy and the account itself. */
+import { profileApi, type Preferences } from '@core/api/profile';
+import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
+import type { ReactNode } from 'react';
+import {
+  ItemRow,
+  optionsFrom,
+  PageFrame,
+  Panel,
+  Segments,
+  SwitchRow,
+  Waiting,
+} from '@/components/common';
+import AccountMenu from '@/components/youth/AccountMenu';
+import { useAction, useServerData } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { useSettings } from '@/stores/settings';
+
+const APPEARANCES = optionsFrom({ automatic: 'Automatic', light: 'Light', dark: 'Dark' });
+
+const SWITCHES: { key: keyof Preferences; label: string; detail: string }[] = [
+  {
+    key: 'isHidden',
+    label: 'Hide me from search',
+    detail: 'Only your connections can find you. Your results still count.',
+  },
+  {
+    key: 'onlyConnectionsMessage',
+    label: 'Only connections may message me',
+    detail: 'Others can still ask to connect.',
+  },
+  {
+    key: 'wantsNoticeMail',
+    label: 'E-mail me what I miss',
+    detail: 'Invites and results that you haven’t seen in the app.',
+  },
+];
+
+export default function SettingsScreen(): ReactNode {
+  const appearance = useSettings((settings) => settings.appearance);
+  const preferences = useServerData(profileApi.preferences, {});
+  const update = useAction(profileApi.updatePreferences);
+  return (
+    <PageFrame title="Settings">
+      <Panel title="Appearance">
+        <Segments
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={(picked) => useSettings.setState({ appearance: picked })}
+        />
+      </Panel>
+      <Panel tight>
+        {preferences.data ? (
+          SWITCHES.map(({ key, ...text }) => (
+            <SwitchRow
+              key={key}
+              {...text}
+              value={preferences.data[key]}
+              onChange={(value) => update.run({ body: { [key]: value } })}
+            />
+          ))
+        ) : (
+          <Waiting source={preferences} />
+        )}
+        <ItemRow
+          icon={accountCancel}
+          title="Blocked players"
+          onPress={() => openPath('/blocked')}
+        />
+      </Panel>
+      <AccountMenu />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,72 @@
+/** The typed client: `call(someApi.thing, { params, query, body })`. */
+import { requestFor, type Endpoint, type InputOf, type ReplyOf } from '@core/api/endpoint';
+import { errorSchema, Refusal } from '@core/api/errors';
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
+import { appParts } from '../parts';
+
+const SLOW_READ_MS = 4000;
+const TIMEOUT_MS = 20_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+type CallOptions = Pick<
+  AxiosRequestConfig,
+  'signal' | 'onUploadProgress' | 'responseType' | 'timeout'
+>;
+
+export function authHeaders(): Record<string, string> | undefined {
+  const { token } = useSession.getState();
+  return token ? { Authorization: `Bearer ${token}` } : undefined;
+}
+
+function refusalFrom(error: unknown): Refusal {
+  const answer = errorSchema.safeParse(isAxiosError(error) && error.response?.data).data;
+  useConnection.setState({ serverAnswers: answer !== undefined });
+  if (!answer)
+    return new Refusal(
+      'unavailable',
+      'We can’t reach Letcord. Check your connection and try again.',
+    );
+  if (answer.code === 'signed_out') useSession.setState({ account: null });
+  return new Refusal(answer.code, answer.reason, answer.field);
+}
+
+/** Rejects with a `Refusal` whose reason can be shown. */
+export async function call<E extends Endpoint>(
+  contract: E,
+  input: InputOf<E>,
+  options: CallOptions = {},
+): Promise<ReplyOf<E>> {
+  const { method, url, body } = requestFor(contract, input);
+  const slowTimer =
+    method === 'GET'
+      ? setTimeout(() => useConnection.setState({ serverAnswers: false }), SLOW_READ_MS)
+      : undefined;
+  try {
+    const { data } = await axios.request<ReplyOf<E>>({
+      baseURL: appParts().apiUrl,
+      method,
+      url,
+      data: body,
+      headers: { ...authHeaders(), 'Content-Type': body !== undefined && 'application/json' },
+      withCredentials: true,
+      timeout: contract.bodyLimit ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      ...options,
+    });
+    useConnection.setState({ serverAnswers: true });
+    return data;
+  } catch (error) {
+    throw isCancel(error) ? error : refusalFrom(error);
+  } finally {
+    clearTimeout(slowTimer);
+  }
+}
+
+/** A source for expo-image from a route that answers with a picture. */
+export function imageSource<E extends Endpoint>(
+  contract: E,
+  input: InputOf<E>,
+): { uri: string; headers?: Record<string, string> } {
+  return { uri: appParts().apiUrl + requestFor(contract, input).url, headers: authHeaders() };
+}

@@ -1,0 +1,22 @@
+import { Refusal } from '@core/api/errors';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+/** Asks for permission if it must. */
+export async function currentPosition(): Promise<Position> {
+  const { granted } = await requestForegroundPermissionsAsync();
+  if (!granted)
+    throw new Refusal('forbidden', 'Allow location for Letcord in your settings to use this.');
+  const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }).catch(() => {
+    throw new Refusal('not_found', 'We couldn’t find where you are. Check that location is on.');
+  });
+  return { lat: coords.latitude, lng: coords.longitude };
+}

@@ -1,0 +1,58 @@
+/** Dates and times in the device's locale, on the clock of the city they happen in. */
+import { dayIn, daysAfter, type Day } from '@core/time';
+import { memoize } from 'es-toolkit/function';
+
+// Building a formatter is slow, and lists use the same few for every row.
+const formatter = memoize(
+  (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(undefined, options),
+  {
+    getCacheKey: (options) => JSON.stringify(options),
+  },
+);
+
+export function formatDayWith(day: Day, options: Intl.DateTimeFormatOptions): string {
+  return formatter({ ...options, timeZone: 'UTC' }).format(new Date(day));
+}
+
+/** "Sun 3 Jan", or "3 Jan 2025" in another year. */
+export function formatDay(day: Day): string {
+  const isThisYear = Number(day.slice(0, 4)) === new Date().getFullYear();
+  return formatDayWith(day, {
+    day: 'numeric',
+    month: 'short',
+    ...(isThisYear ? { weekday: 'short' } : { year: 'numeric' }),
+  });
+}
+
+/** "Today", "Tomorrow", "Yesterday", or the day. */
+export function formatNearDay(day: Day, timeZone: string): string {
+  const today = dayIn(timeZone, new Date());
+  const names = {
+    [today]: 'Today',
+    [daysAfter(today, 1)]: 'Tomorrow',
+    [daysAfter(today, -1)]: 'Yesterday',
+  };
+  return names[day] ?? formatDay(day);
+}
+
+export function formatTime(instant: string | Date, timeZone: string): string {
+  return formatter({ hour: 'numeric', minute: '2-digit', timeZone }).format(new Date(instant));
+}
+
+/** "Tomorrow 18:00". */
+export function formatWhen(instant: string | Date, timeZone: string): string {
+  return `${formatNearDay(dayIn(timeZone, new Date(instant)), timeZone)} ${formatTime(instant, timeZone)}`;
+}
+
+const A_SUNDAY: Day = '2023-01-01';
+
+export function formatWeekday(
+  weekday: number,
+  width: 'short' | 'long' | 'narrow' = 'short',
+): string {
+  return formatDayWith(daysAfter(A_SUNDAY, weekday), { weekday: width });
+}
+
+export function formatHour(hour: number): string {
+  return formatTime(new Date(Date.UTC(2023, 0, 1, hour)), 'UTC');
+}

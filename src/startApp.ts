@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { resumeSession } from './services/accounts/session';
+import { startCrashReports } from './services/crashes/crashReports';
+import { handInParts, type AppParts } from './services/parts';
+
+/** Starts the app on the parts that an entry point built. */
+export function startApp(parts: AppParts): void {
+  handInParts(parts);
+  startCrashReports();
+  void resumeSession();
+  registerRootComponent(App);
+}
