@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import config from '../app.config';
+
+export default { ...config };

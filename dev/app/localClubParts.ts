@@ -1,0 +1,3 @@
+import type { AppParts } from '@/services/parts';
+
+export const localClubParts: Partial<AppParts> = {};

@@ -1,0 +1,31 @@
+import { users } from '@server/accounts/tables';
+import { contextOf, inTransaction, type Runtime } from '@server/context';
+import { addCast } from './cast';
+import { addDemoChat } from './chat';
+import { addDemoClub } from './club';
+import { addDemoCourts } from './courts';
+import { addDemoInvites } from './invites';
+import { addDemoMatches } from './matches';
+import { addDemoMirror } from './mirror';
+import { addDemoTournaments } from './tournaments';
+import { addDemoYouth } from './youth';
+
+const STEPS = [
+  addDemoCourts,
+  addDemoMatches,
+  addDemoInvites,
+  addDemoChat,
+  addDemoTournaments,
+  addDemoMirror,
+  addDemoClub,
+  addDemoYouth,
+];
+
+/** Fills an empty database with Lisbon, all at once or not at all. */
+export function loadDemoCity(runtime: Runtime): Promise<void> {
+  return inTransaction(contextOf(runtime), async (ctx) => {
+    if ((await ctx.db.$count(users)) > 0) return;
+    const cast = await addCast(ctx);
+    for (const step of STEPS) await step(ctx, cast);
+  });
+}

@@ -1,0 +1,4 @@
+import type { Context } from '@server/context';
+import type { Cast } from './cast';
+
+export async function addDemoMirror(_ctx: Context, _cast: Cast): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Parts } from '@server/parts';
+
+export const localPurchaseParts: Partial<Parts> = {};

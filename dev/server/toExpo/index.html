@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Letcord</title>
+<script src="/toExpo.js"></script>
