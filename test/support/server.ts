@@ -1,0 +1,107 @@
+import { openSession } from '@server/accounts/sessions';
+import { AREAS } from '@server/areas';
+import { contextOf, inTransaction, type Context } from '@server/context';
+import { runSweeps } from '@server/jobs/worker';
+import type { Parts } from '@server/parts';
+import { milliseconds } from 'date-fns/milliseconds';
+import { delay } from 'es-toolkit';
+import getPort from 'get-port';
+import { addPerson, type PersonDraft } from '../../dev/demo/addPerson';
+import { openInbox } from '../../dev/server/inbox';
+import { startLocalServer } from '../../dev/server/localServer';
+import { clientFor } from './client';
+import { createTestDatabase } from './database';
+
+interface Options {
+  settings?: Record<string, string>;
+  parts?: Partial<Parts>;
+  /** Another server's database, to stand beside it as a second process would. */
+  databaseUrl?: string;
+}
+
+/** A clock that runs with the real one, and that a test can move. */
+function movableClock() {
+  let offset = 0;
+  return {
+    now: () => new Date(Date.now() + offset),
+    advance: (duration: Parameters<typeof milliseconds>[0]) =>
+      void (offset += milliseconds(duration)),
+    set: (instant: Date | string) => void (offset = +new Date(instant) - Date.now()),
+  };
+}
+
+/** The real server on a database, a port and an SMTP inbox of its own. */
+export async function startTestServer({ settings, parts, databaseUrl }: Options = {}) {
+  const database = databaseUrl ? { url: databaseUrl, drop: undefined } : await createTestDatabase();
+  const inbox = await openInbox();
+  const clock = movableClock();
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+  const environment = {
+    DATABASE_URL: database.url,
+    DATABASE_CONNECTIONS: '5',
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    PUBLIC_URL: url,
+    WEB_ROOT: 'dev/dist',
+    LOG_LEVEL: 'error',
+    ...settings,
+  };
+  const start = () => startLocalServer(environment, inbox, { clock: clock.now, ...parts });
+  let running = await start();
+
+  /** Runs operations directly, in one transaction. */
+  const act = <Result>(work: (ctx: Context) => Promise<Result>) =>
+    inTransaction(contextOf(running.runtime), work);
+
+  /** A signed-in adult tennis player of Lisbon, unless the draft says otherwise. */
+  const addUser = (draft: Partial<PersonDraft> = {}) =>
+    act(async (ctx) => {
+      const viewer = await addPerson(ctx, { name: 'Alex Player', ...draft });
+      const token = await openSession(ctx, viewer.id);
+      return { ...viewer, token, ...clientFor(url, token) };
+    });
+
+  /** Waits for the next message to an address, and takes it out of the inbox. */
+  async function takeMail(to: string) {
+    for (let waited = 0; waited < 20_000; waited += 25) {
+      const index = inbox.messages.findIndex((message) => message.to === to);
+      if (index >= 0) return inbox.messages.splice(index, 1)[0];
+      await delay(25);
+    }
+    throw new Error(`Nothing was sent to ${to}`);
+  }
+
+  return {
+    url,
+    databaseUrl: database.url,
+    inbox,
+    clock,
+    act,
+    addUser,
+    takeMail,
+    routes: running.routes,
+    nobody: clientFor(url),
+    takeCode: async (to: string) => (await takeMail(to)).text.match(/\d{6}/)![0],
+    /** An approved 15-year-old, with their guardian. */
+    async addYouth(draft: Partial<PersonDraft> = {}) {
+      const guardian = await addUser({ name: 'Gabi Guardian', sports: [] });
+      return { ...(await addUser({ name: 'Yan Youth', age: 15, guardian, ...draft })), guardian };
+    },
+    /** Runs what the server runs every minute. */
+    sweep: () => runSweeps(running.runtime, AREAS),
+    async restart(whileDown?: () => Promise<unknown>) {
+      await running.stop();
+      await whileDown?.();
+      running = await start();
+    },
+    async stop() {
+      await running.stop();
+      await inbox.close();
+      await database.drop?.();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['addUser']>>;
