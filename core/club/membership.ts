@@ -1,0 +1,21 @@
+import { addHours } from 'date-fns/addHours';
+
+export const PLANS = ['monthly', 'yearly'] as const;
+export type Plan = (typeof PLANS)[number];
+export const PLAN_NAMES: Record<Plan, string> = { monthly: 'Monthly', yearly: 'Yearly' };
+export const PLAN_MONTHS: Record<Plan, number> = { monthly: 1, yearly: 12 };
+
+export const MEMBERSHIP_STATES = ['active', 'grace', 'expired'] as const;
+export type MembershipState = (typeof MEMBERSHIP_STATES)[number];
+
+export const GRACE_DAYS = 3;
+
+/** When member features end. Counted in hours, so that a change of the clocks doesn't move it. */
+export function graceEnd(expiresAt: Date): Date {
+  return addHours(expiresAt, GRACE_DAYS * 24);
+}
+
+export function membershipState(expiresAt: Date, now: Date): MembershipState {
+  if (now < expiresAt) return 'active';
+  return now < graceEnd(expiresAt) ? 'grace' : 'expired';
+}
