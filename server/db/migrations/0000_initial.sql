@@ -129,6 +129,16 @@ CREATE TABLE "profiles" (
 	"about" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "operator_actions" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "operator_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"operator_id" uuid,
+	"wording" text NOT NULL,
+	"user_id" uuid,
+	"subject_id" uuid,
+	"note" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -169,6 +179,8 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_follow_user" FOREIGN KEY ("user_id","city_id","pool","is_findable","member_until","search_name") REFERENCES "public"."users"("id","city_id","pool","is_findable","member_until","search_name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_users_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -188,6 +200,8 @@ CREATE INDEX "listings_by_name" ON "listings" USING btree ("city_id","pool","spo
 CREATE INDEX "listings_of_members" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable and listings.member_until > 'epoch';--> statement-breakpoint
 CREATE INDEX "listings_name_words" ON "listings" USING gin ((array_to_tsvector(string_to_array(
   listings.city_id::text || '_' || replace(listings.search_name, ' ', ' ' || listings.city_id::text || '_'), ' ')))) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "operator_actions_user_id_index" ON "operator_actions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "operator_actions_operator_id_index" ON "operator_actions" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
