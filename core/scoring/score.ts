@@ -1,0 +1,45 @@
+export const SIDES = ['a', 'b'] as const;
+export type Side = (typeof SIDES)[number];
+
+export const ENDINGS = ['completed', 'retired', 'walkover'] as const;
+export type Ending = (typeof ENDINGS)[number];
+
+/** Games won by each side, or points in a super tie-break. */
+export type SetScore = Record<Side, number>;
+
+export interface Score {
+  sets: SetScore[];
+  ending: Ending;
+  winner: Side;
+}
+
+export type ScoreReading = { ok: true; score: Score } | { ok: false; reason: string };
+
+export function otherSide(side: Side): Side {
+  return side === 'a' ? 'b' : 'a';
+}
+
+/** The same result with this side as side a. */
+export function scoreSeenBy(side: Side, score: Score): Score {
+  if (side === 'a') return score;
+  return {
+    sets: score.sets.map(({ a, b }) => ({ a: b, b: a })),
+    ending: score.ending,
+    winner: otherSide(score.winner),
+  };
+}
+
+export function writeSet({ a, b }: SetScore): string {
+  return `${a}-${b}`;
+}
+
+const ENDING_MARKS: Record<Ending, string[]> = {
+  completed: [],
+  retired: ['ret.'],
+  walkover: ['W/O'],
+};
+
+/** "6-4 3-6 10-8", "6-2 3-1 ret." or "W/O", from side a's view. It doesn't say who gave up. */
+export function writeScore({ sets, ending }: Score): string {
+  return [...sets.map(writeSet), ...ENDING_MARKS[ending]].join(' ');
+}

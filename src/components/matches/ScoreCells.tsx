@@ -1,0 +1,97 @@
+/** The two sides with a cell for each set, and what is wrong with the score so far. */
+import {
+  filledSets,
+  focusCell,
+  judgeDraft,
+  markedCell,
+  mistakeSoFar,
+  setsToShow,
+  SIDES,
+  winnerOfSet,
+  type ScoreDraft,
+  type Side,
+} from '@core/scoring';
+import { range } from 'es-toolkit/math';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useColors } from '@/theme';
+import { FieldMessage, Panel, Row, Tappable, Words } from '../common';
+import GamesBox from './GamesBox';
+import WinnerTag from './WinnerTag';
+
+export interface ScoreCellsProps {
+  names: Record<Side, string>;
+  draft: ScoreDraft;
+  onChange: (draft: ScoreDraft) => void;
+  /** Drawn in place of a side's name. */
+  renderSide?: (side: Side) => ReactNode;
+  /** Why the score was refused on sending. */
+  error?: string;
+}
+
+const RING = 2;
+
+export default function ScoreCells({
+  names,
+  draft,
+  onChange,
+  renderSide,
+  error,
+}: ScoreCellsProps): ReactNode {
+  const colors = useColors();
+  const reading = judgeDraft(draft);
+  const mistake = mistakeSoFar(draft);
+  const marked = markedCell(draft);
+  const setWinners = filledSets(draft).map((set) => winnerOfSet(set, draft.format));
+  const sets = range(draft.ending === 'walkover' ? 0 : setsToShow(draft));
+
+  function cell(side: Side, set: number): ReactNode {
+    const index = set * 2 + SIDES.indexOf(side);
+    const games = draft.cells[index] ?? '';
+    const look = setWinners[set] === side ? 'won' : 'plain';
+    return (
+      <Tappable
+        key={set}
+        aria-label={`Set ${set + 1}, ${names[side]}: ${games || 'empty'}`}
+        onPress={() => onChange(focusCell(draft, index))}
+        style={[styles.ring, { borderColor: index === marked ? colors.primary : colors.surface }]}
+      >
+        <GamesBox games={games} look={mistake?.index === set ? 'wrong' : look} />
+      </Tappable>
+    );
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      {SIDES.map((side) => (
+        <Row key={side} gap="xs" wrap>
+          <Row wrap style={styles.side}>
+            {renderSide?.(side) ?? (
+              <Words variant="titleMedium" numberOfLines={2} style={styles.name}>
+                {names[side]}
+              </Words>
+            )}
+            {reading.ok && reading.score.winner === side && <WinnerTag />}
+          </Row>
+          <View style={styles.cells}>{sets.map((set) => cell(side, set))}</View>
+        </Row>
+      ))}
+      <FieldMessage error={mistake?.reason ?? error} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: RING, paddingVertical: space.md, paddingRight: space.md },
+  side: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 96,
+    minHeight: 50,
+    rowGap: 0,
+    alignContent: 'center',
+  },
+  name: { flexShrink: 1 },
+  cells: { flexDirection: 'row', marginLeft: 'auto' },
+  ring: { borderWidth: RING, padding: 1, borderRadius: radius.field + RING + 1 },
+});

@@ -1,0 +1,78 @@
+/** The keys that fill a score's cells. */
+import { pressDigit, pressErase, pressNext, type ScoreDraft } from '@core/scoring';
+import backspace from '@iconify-icons/mdi/backspace-outline';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
+import { Column, Glyph, Row, Tappable, Words } from '../common';
+
+interface Props {
+  draft: ScoreDraft;
+  onChange: (draft: ScoreDraft) => void;
+}
+
+type Key = number | 'Next' | 'Erase';
+
+const PHONE_LAYOUT: Key[][] = [
+  [1, 2, 3],
+  [4, 5, 6],
+  [7, 8, 9],
+  ['Next', 0, 'Erase'],
+];
+
+/** For a window too short to show the cells above four rows of keys. */
+const FLAT_LAYOUT: Key[][] = [
+  [0, 1, 2, 3, 4, 'Erase'],
+  [5, 6, 7, 8, 9, 'Next'],
+];
+const SHORT_WINDOW = 720;
+
+export default function ScoreKeypad({ draft, onChange }: Props): ReactNode {
+  const colors = useColors();
+  const isFlat = useWindowDimensions().height < SHORT_WINDOW;
+
+  function press(key: Key): ScoreDraft {
+    if (key === 'Next') return pressNext(draft);
+    return key === 'Erase' ? pressErase(draft) : pressDigit(draft, key);
+  }
+
+  const gap = isFlat ? 'xs' : 'sm';
+  return (
+    <Column gap={gap} role="group" aria-label="Score keypad">
+      {(isFlat ? FLAT_LAYOUT : PHONE_LAYOUT).map((keys) => (
+        <Row key={keys[0]} gap={gap}>
+          {keys.map((key) => (
+            <Tappable
+              key={key}
+              aria-label={String(key)}
+              onPress={() => onChange(press(key))}
+              style={[styles.key, { backgroundColor: colors.surface }]}
+            >
+              {key === 'Erase' ? (
+                <Glyph icon={backspace} size={22} />
+              ) : (
+                <Words
+                  variant={key === 'Next' ? 'titleSmall' : 'titleLarge'}
+                  maxFontSizeMultiplier={1.3}
+                  selectable={false}
+                >
+                  {key}
+                </Words>
+              )}
+            </Tappable>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flex: 1,
+    minHeight: TOUCH_SIZE + space.sm,
+    borderRadius: radius.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
