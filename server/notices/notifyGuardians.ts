@@ -1,0 +1,20 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { notify } from './notify';
+
+/** Tells the guardian of each youth among these users; "{name}" is their child. Adults are skipped. */
+export async function notifyGuardians(
+  ctx: Context,
+  userIds: string[],
+  wording: string,
+): Promise<void> {
+  const children = await ctx.db
+    .select({ id: users.id, guardianId: users.guardianId })
+    .from(users)
+    .where(and(inArray(users.id, userIds), eq(users.pool, 'youth')));
+  for (const { id, guardianId } of children) {
+    if (guardianId)
+      await notify(ctx, [guardianId], { wording, actorId: id, link: `/guardian/children/${id}` });
+  }
+}

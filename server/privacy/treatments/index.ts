@@ -1,0 +1,29 @@
+import type { AreaTreatments } from '../treatment';
+import { accountsTreatments } from './accounts';
+import { chatTreatments } from './chat';
+import { clubTreatments } from './club';
+import { courtsTreatments } from './courts';
+import { invitesTreatments } from './invites';
+import { matchesTreatments } from './matches';
+import { mirrorTreatments } from './mirror';
+import { noticesTreatments } from './notices';
+import { photosTreatments } from './photos';
+import { playersTreatments } from './players';
+import { tournamentsTreatments } from './tournaments';
+import { visibilityTreatments } from './visibility';
+
+/** In the order of deletion: an area comes before those that its rows refer to. */
+export const TREATMENTS: AreaTreatments[] = [
+  clubTreatments,
+  mirrorTreatments,
+  tournamentsTreatments,
+  chatTreatments,
+  invitesTreatments,
+  matchesTreatments,
+  courtsTreatments,
+  playersTreatments,
+  noticesTreatments,
+  photosTreatments,
+  visibilityTreatments,
+  accountsTreatments,
+];

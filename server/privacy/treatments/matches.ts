@@ -1,0 +1,3 @@
+import type { AreaTreatments } from '../treatment';
+
+export const matchesTreatments: AreaTreatments = { tables: [] };

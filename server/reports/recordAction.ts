@@ -1,0 +1,16 @@
+import type { Context } from '../context';
+import { operatorActions } from './tables';
+
+export type ActionDraft = Pick<
+  typeof operatorActions.$inferInsert,
+  'wording' | 'userId' | 'subjectId' | 'note'
+>;
+
+/** Every operator's write calls this in its own transaction. A server command has no operator. */
+export async function recordAction(
+  { db, now }: Context,
+  operator: { id: string } | null,
+  action: ActionDraft,
+): Promise<void> {
+  await db.insert(operatorActions).values({ ...action, operatorId: operator?.id, createdAt: now });
+}

@@ -1,0 +1,32 @@
+/** What a youth has in place of a manager's or organiser's contact. */
+import { youthApi, type GuardianErrand } from '@core/api/guardians';
+import check from '@iconify-icons/mdi/check';
+import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { toast } from '@/stores/prompts';
+import { Action } from '../common';
+
+interface Props extends GuardianErrand {
+  grow?: boolean;
+}
+
+export default function AskGuardianAction({ grow, ...body }: Props): ReactNode {
+  const [isAsked, setAsked] = useState(false);
+  const askGuardian = useAction(youthApi.askGuardian, {
+    onDone() {
+      setAsked(true);
+      toast('We’ve passed it on to your guardian.');
+    },
+  });
+  return (
+    <Action
+      icon={isAsked ? check : shieldAccount}
+      label={isAsked ? 'Guardian asked' : 'Ask my guardian'}
+      grow={grow}
+      disabled={isAsked}
+      isBusy={askGuardian.isBusy}
+      onPress={() => askGuardian.run({ body })}
+    />
+  );
+}
