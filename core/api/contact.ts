@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { email } from './accounts';
+import { text } from './fields';
+
+/** How to reach a court's manager or an event's organiser. One of the two may be empty. */
+export const contact = z.object({ phone: z.string(), email: z.string() });
+export type Contact = z.infer<typeof contact>;
+
+export const NO_CONTACT: Contact = { phone: '', email: '' };
+
+/** As typed. The server reads the number with `readContact`. */
+export const contactForm = z
+  .object({
+    phone: text(40),
+    email: text(254)
+      .toLowerCase()
+      .refine((typed) => !typed || email.safeParse(typed).success, 'Check this e-mail address.'),
+  })
+  .refine((typed) => typed.phone || typed.email, {
+    path: ['phone'],
+    message: 'Give a phone number or an e-mail address.',
+  });

@@ -1,0 +1,54 @@
+/** Calls or writes to a manager or an organiser, in the device's own apps. */
+import type { Contact } from '@core/api/contact';
+import { Refusal } from '@core/api/errors';
+import emailOutline from '@iconify-icons/mdi/email-outline';
+import phoneOutline from '@iconify-icons/mdi/phone-outline';
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTask } from '@/hooks';
+import { dotted } from '@/services/format';
+import Action from './Action';
+import Column from './Column';
+import Row from './Row';
+import Words from './Words';
+
+interface Props {
+  contact: Contact;
+  /** Of the e-mail. */
+  subject: string;
+}
+
+export default function ContactButtons({ contact: { phone, email }, subject }: Props): ReactNode {
+  const open = useTask((url: string) =>
+    openURL(url).catch(() => {
+      throw new Refusal('invalid', 'This device has no app for that. Copy the contact instead.');
+    }),
+  );
+  return (
+    <Column gap="sm">
+      <Row>
+        {phone !== '' && (
+          <Action
+            grow
+            kind="tonal"
+            icon={phoneOutline}
+            label="Call"
+            onPress={() => open.run(`tel:${phone.replaceAll(' ', '')}`)}
+          />
+        )}
+        {email !== '' && (
+          <Action
+            grow
+            kind="tonal"
+            icon={emailOutline}
+            label="Write"
+            onPress={() => open.run(`mailto:${email}?subject=${encodeURIComponent(subject)}`)}
+          />
+        )}
+      </Row>
+      <Words selectable centred variant="bodySmall" tone="muted">
+        {dotted(phone, email)}
+      </Words>
+    </Column>
+  );
+}
