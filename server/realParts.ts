@@ -1,3 +1,5 @@
+import { cachedByPlace } from './courts/forecast/cachedByPlace';
+import { openMeteo } from './courts/forecast/openMeteo';
 import { smtpMailer } from './delivery/mail';
 import { gatewaySms } from './delivery/sms';
 import type { Parts } from './parts';
@@ -11,5 +13,6 @@ export function realParts(settings: Settings): Parts {
     sms: settings.SMS_GATEWAY_URL
       ? gatewaySms(settings.SMS_GATEWAY_URL, settings.SMS_GATEWAY_TOKEN)
       : undefined,
+    forecasts: settings.FORECAST_URL ? cachedByPlace(openMeteo(settings.FORECAST_URL)) : undefined,
   };
 }

@@ -85,6 +85,51 @@ CREATE TABLE "city_names" (
 	"city_id" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "court_photos" (
+	"photo_id" uuid PRIMARY KEY NOT NULL,
+	"court_id" uuid,
+	"position" smallint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "courts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"manager_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"name" text NOT NULL,
+	"search_words" text COLLATE "C" NOT NULL,
+	"about" text NOT NULL,
+	"sports" text[] NOT NULL,
+	"surfaces" text[] NOT NULL,
+	"is_covered" boolean NOT NULL,
+	"is_lit" boolean NOT NULL,
+	"city_id" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text NOT NULL,
+	"contact" jsonb NOT NULL,
+	"hours" jsonb NOT NULL,
+	"price" jsonb,
+	"offer" jsonb,
+	"is_partner" boolean NOT NULL,
+	"star_counts" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
+	"rating_count" integer GENERATED ALWAYS AS (star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5]) STORED NOT NULL,
+	"rating_average" double precision GENERATED ALWAYS AS ((star_counts[1] + 2 * star_counts[2] + 3 * star_counts[3] + 4 * star_counts[4] + 5 * star_counts[5])::float8 / greatest(star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5], 1)) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"court_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"is_nameless" boolean NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" text NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"written_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "reviews_one_each" UNIQUE("author_id","court_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -174,6 +219,12 @@ ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_guardian_id_users_id_fk" FOREIGN KEY ("guardian_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "court_photos" ADD CONSTRAINT "court_photos_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "court_photos" ADD CONSTRAINT "court_photos_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courts" ADD CONSTRAINT "courts_manager_id_users_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courts" ADD CONSTRAINT "courts_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -193,6 +244,12 @@ CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at"
 CREATE INDEX "users_guardian_id_index" ON "users" USING btree ("guardian_id") WHERE guardian_id is not null;--> statement-breakpoint
 CREATE INDEX "cities_lat_lng_index" ON "cities" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "city_names_spelling_weight_city_id_index" ON "city_names" USING btree ("spelling","weight","city_id");--> statement-breakpoint
+CREATE INDEX "court_photos_court_id_position_photo_id_index" ON "court_photos" USING btree ("court_id","position","photo_id");--> statement-breakpoint
+CREATE INDEX "courts_by_rating" ON "courts" USING btree ("city_id","rating_average","rating_count","id") WHERE courts.status = 'published';--> statement-breakpoint
+CREATE INDEX "courts_in_city" ON "courts" USING btree ("city_id","lat","lng","id") WHERE courts.status = 'published';--> statement-breakpoint
+CREATE INDEX "courts_lat_lng_index" ON "courts" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "courts_manager_id_index" ON "courts" USING btree ("manager_id");--> statement-breakpoint
+CREATE INDEX "reviews_court_id_written_at_id_index" ON "reviews" USING btree ("court_id","written_at","id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "listings_radar" ON "listings" USING btree ("city_id","pool","sport","level","style","pace","user_id","week") WHERE is_findable;--> statement-breakpoint

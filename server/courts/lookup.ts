@@ -1,0 +1,45 @@
+/** What other areas need to know of a court. */
+import type { CourtRef } from '@core/api/courts';
+import { Refusal } from '@core/api/errors';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { courts, IS_PUBLISHED } from './tables';
+
+/** A `CourtRef`, from a join on `courts`. */
+export const courtRefColumns = { id: courts.id, name: courts.name };
+
+/** A condition on `courts`: one that isn't published shows to its manager and to operators. */
+export function courtVisibleTo(viewer: Viewer | null): SQL {
+  if (!viewer) return IS_PUBLISHED;
+  return viewer.isOperator
+    ? sql`true`
+    : sql`(${IS_PUBLISHED} or ${courts.managerId} = ${viewer.id})`;
+}
+
+/** Passes for no court, a published one, and the one that the edited thing already has. */
+export async function requirePickableCourt(
+  { db }: Context,
+  courtId: string | null | undefined,
+  currentId?: string | null,
+): Promise<void> {
+  if (!courtId || courtId === currentId) return;
+  if ((await db.$count(courts, and(eq(courts.id, courtId), IS_PUBLISHED))) === 0) {
+    throw new Refusal('invalid', 'That court is no longer listed. Choose another.', 'courtId');
+  }
+}
+
+/** Names many courts in one query, hidden ones too, and returns a look-up by id. */
+export async function describeCourts(
+  { db }: Context,
+  courtIds: (string | null)[],
+): Promise<(courtId: string | null) => CourtRef | null> {
+  const ids = uniq(compact(courtIds));
+  const rows =
+    ids.length > 0
+      ? await db.select(courtRefColumns).from(courts).where(inArray(courts.id, ids))
+      : [];
+  const named = new Map<string | null, CourtRef>(rows.map((court) => [court.id, court]));
+  return (courtId) => named.get(courtId) ?? null;
+}

@@ -1,0 +1,116 @@
+import type { CourtFilters, CourtPin, CourtSearch, CourtSummary } from '@core/api/courts';
+import { id, type Page } from '@core/api/fields';
+import { MOST_MAP_PINS, type Place } from '@core/courts';
+import { foldForSearch } from '@core/text';
+import { and, arrayContains, desc, eq, like, sql, type SQL } from 'drizzle-orm';
+import { round } from 'es-toolkit';
+import { z } from 'zod';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { courtSummaryColumns, pinColumns } from './summary';
+import { courts, IS_PUBLISHED } from './tables';
+
+const BEST_FIRST = [desc(courts.ratingAverage), desc(courts.ratingCount), desc(courts.id)];
+
+const ratingKey = z.object({ ratingAverage: z.number(), ratingCount: z.int32(), id });
+const distanceKey = z.object({ remoteness: z.number(), id });
+
+function matching(viewer: Viewer, filters: CourtFilters): SQL | undefined {
+  const { cityId = viewer.city.id, name = '', sport, surface } = filters;
+  // Folding leaves nothing that LIKE would read as a wildcard.
+  const words = foldForSearch(name).split(' ').filter(Boolean);
+  return and(
+    IS_PUBLISHED,
+    eq(courts.cityId, cityId),
+    sport && arrayContains(courts.sports, [sport]),
+    surface && arrayContains(courts.surfaces, [surface]),
+    ...(['isCovered', 'isLit', 'isPartner'] as const)
+      .filter((flag) => filters[flag])
+      .map((flag) => eq(courts[flag], true)),
+    ...words.map((word) => like(courts.searchWords, `% ${word}%`)),
+  );
+}
+
+async function bestRated(
+  { db, now }: Context,
+  wanted: SQL | undefined,
+  cursor: string | undefined,
+): Promise<Page<CourtSummary>> {
+  const after = readCursor(cursor, ratingKey);
+  const isPastCursor =
+    after &&
+    sql`(${courts.ratingAverage}, ${courts.ratingCount}, ${courts.id})
+      < (${after.ratingAverage}, ${after.ratingCount}, ${after.id})`;
+  const rows = await db
+    .select(courtSummaryColumns(now))
+    .from(courts)
+    .where(and(wanted, isPastCursor))
+    .orderBy(...BEST_FIRST)
+    .limit(PAGE_LIMIT);
+  return toPage(rows, (row) => ratingKey.parse(row));
+}
+
+/** Grows with the distance. Across one city the earth is flat enough. */
+function remotenessFrom(place: Place): SQL<number> {
+  const [lat, lng] = [round(place.lat, 6), round(place.lng, 6)];
+  const eastward = Math.cos((lat * Math.PI) / 180);
+  return sql`point((${courts.lng} - ${lng}) * ${eastward}, ${courts.lat}) <-> point(0, ${lat})`;
+}
+
+async function nearest(
+  { db, now }: Context,
+  wanted: SQL | undefined,
+  cursor: string | undefined,
+  from: Place,
+): Promise<Page<CourtSummary>> {
+  const after = readCursor(cursor, distanceKey);
+  const remoteness = remotenessFrom(from);
+  const page = db
+    .select({ id: courts.id, remoteness: remoteness.as('remoteness') })
+    .from(courts)
+    .where(
+      and(wanted, after && sql`(${remoteness}, ${courts.id}) > (${after.remoteness}, ${after.id})`),
+    )
+    .orderBy(sql`remoteness`, courts.id)
+    .limit(PAGE_LIMIT)
+    .as('page');
+  const rows = await db
+    .select({ ...courtSummaryColumns(now), remoteness: page.remoteness })
+    .from(page)
+    .innerJoin(courts, eq(courts.id, page.id))
+    .orderBy(sql`remoteness`, courts.id);
+  return toPage(rows, (row) => distanceKey.parse(row));
+}
+
+export function searchCourts(
+  ctx: Context,
+  viewer: Viewer,
+  { cursor, lat, lng, ...filters }: CourtSearch,
+): Promise<Page<CourtSummary>> {
+  const wanted = matching(viewer, filters);
+  return lat === undefined || lng === undefined
+    ? bestRated(ctx, wanted, cursor)
+    : nearest(ctx, wanted, cursor, { lat, lng });
+}
+
+export function findPins(
+  { db }: Context,
+  viewer: Viewer,
+  filters: CourtFilters,
+): Promise<CourtPin[]> {
+  return db
+    .select(pinColumns)
+    .from(courts)
+    .where(matching(viewer, filters))
+    .orderBy(...BEST_FIRST)
+    .limit(MOST_MAP_PINS);
+}
+
+export function courtsManagedBy({ db, now }: Context, managerId: string): Promise<CourtSummary[]> {
+  return db
+    .select(courtSummaryColumns(now))
+    .from(courts)
+    .where(eq(courts.managerId, managerId))
+    .orderBy(courts.searchWords);
+}

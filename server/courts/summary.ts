@@ -1,0 +1,37 @@
+import type { Offer } from '@core/api/courts';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import { courtRefColumns } from './lookup';
+import { courts } from './tables';
+
+export const pinColumns = { ...courtRefColumns, pin: { lat: courts.lat, lng: courts.lng } };
+
+export const PHOTOS_IN_ORDER = sql`select photo_id from court_photos where court_id = courts.id order by position`;
+
+const lastingColumns = {
+  ...pinColumns,
+  ...pick(getTableColumns(courts), [
+    'address',
+    'sports',
+    'surfaces',
+    'isCovered',
+    'isLit',
+    'ratingAverage',
+    'ratingCount',
+    'price',
+    'isPartner',
+    'status',
+  ]),
+  coverId: sql<string | null>`(${PHOTOS_IN_ORDER} limit 1)`,
+};
+
+/** A `CourtSummary`. An offer ends at midnight in the court's city. */
+export function courtSummaryColumns(
+  now: Date,
+): typeof lastingColumns & { offer: SQL<Offer | null> } {
+  const today = sql`(select (${now}::timestamptz at time zone time_zone)::date from cities where cities.id = courts.city_id)`;
+  return {
+    ...lastingColumns,
+    offer: sql`case when courts.offer is not null and (courts.offer->>'lastDay')::date >= ${today} then courts.offer end`,
+  };
+}

@@ -1,0 +1,55 @@
+/** A sheet that picks one of a city's courts, or none. */
+import { courtsApi, type CourtRef } from '@core/api/courts';
+import type { Sport } from '@core/profile';
+import mapMarkerOff from '@iconify-icons/mdi/map-marker-off-outline';
+import { useState, type ReactNode } from 'react';
+import { useDebounced, useServerList } from '@/hooks';
+import { Action, ItemRow, Panel, SearchField, Sheet, Waiting, Words } from '../common';
+import CourtRow from './CourtRow';
+
+interface Props {
+  isOpen: boolean;
+  onClose: () => void;
+  /** Null for "No court". */
+  onPick: (court: CourtRef | null) => void;
+  sport?: Sport;
+  /** The user's own city unless given. */
+  cityId?: number;
+}
+
+function Candidates({ sport, cityId, onPick, onClose }: Props): ReactNode {
+  const [typed, setTyped] = useState('');
+  const found = useServerList(
+    courtsApi.list,
+    { query: { sport, cityId, name: useDebounced(typed.trim()) } },
+    { keepPrevious: true },
+  );
+
+  function pick(court: CourtRef | null): void {
+    onClose();
+    onPick(court && { id: court.id, name: court.name });
+  }
+
+  return (
+    <>
+      <SearchField label="Search courts" value={typed} onChange={setTyped} />
+      <Panel tight>
+        <ItemRow icon={mapMarkerOff} title="No court" end={null} onPress={() => pick(null)} />
+        {found.items?.map((court) => (
+          <CourtRow key={court.id} court={court} onPress={() => pick(court)} />
+        ))}
+      </Panel>
+      {!found.items && <Waiting source={found} />}
+      {found.items?.length === 0 && <Words tone="muted">No listed court matches.</Words>}
+      {found.loadMore && <Action kind="quiet" label="Show more" onPress={found.loadMore} />}
+    </>
+  );
+}
+
+export default function CourtPicker(props: Props): ReactNode {
+  return (
+    <Sheet tall title="Choose a court" isOpen={props.isOpen} onClose={props.onClose}>
+      <Candidates {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+/** A court in one line: its cover, its name and its address. */
+import type { CourtSummary } from '@core/api/courts';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '@/theme';
+import { Column, Tappable, Words } from '../common';
+import CourtPhoto from './CourtPhoto';
+
+interface Props {
+  court: CourtSummary;
+  onPress: () => void;
+  /** Shown under the address. */
+  children?: ReactNode;
+}
+
+export default function CourtRow({ court, onPress, children }: Props): ReactNode {
+  return (
+    <Tappable onPress={() => onPress()} style={styles.row}>
+      <CourtPhoto photoId={court.coverId} size="small" style={styles.cover} />
+      <Column grow>
+        <Words variant="titleMedium" numberOfLines={2}>
+          {court.name}
+        </Words>
+        <Words tone="muted" numberOfLines={1}>
+          {court.address}
+        </Words>
+        {children}
+      </Column>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  cover: { width: 56, height: 56, borderRadius: radius.field },
+});
