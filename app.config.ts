@@ -6,6 +6,8 @@ import { version } from './package.json';
 
 const asset = (name: string): string => join(__dirname, 'assets', name);
 
+const androidGoogleMapsApiKey = process.env.LETCORD_ANDROID_MAPS_KEY;
+
 const config: ExpoConfig = {
   name: 'Letcord',
   slug: 'letcord',
@@ -32,6 +34,7 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     [
       'expo-splash-screen',
       { image: asset('mark.png'), imageWidth: 220, backgroundColor: BRAND.court },
@@ -46,6 +49,7 @@ const config: ExpoConfig = {
     ],
   ],
   extra: {
+    hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey),
     apiUrl: process.env.LETCORD_API_URL,
     bugsnagKey: process.env.LETCORD_BUGSNAG_KEY,
   },

@@ -1,9 +1,11 @@
 import Constants from 'expo-constants';
 
-const extra: { apiUrl?: string; bugsnagKey?: string } = Constants.expoConfig?.extra ?? {};
+const extra: { apiUrl?: string; bugsnagKey?: string; hasAndroidMapsKey?: boolean } =
+  Constants.expoConfig?.extra ?? {};
 
 export const buildConfig = {
   version: Constants.expoConfig?.version,
   apiUrl: extra.apiUrl ?? '',
   bugsnagKey: extra.bugsnagKey,
+  hasAndroidMapsKey: extra.hasAndroidMapsKey === true,
 };

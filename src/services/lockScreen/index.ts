@@ -1,0 +1,16 @@
+import { once } from 'es-toolkit/function';
+import { toast } from '@/stores/prompts';
+import { inOrder } from './inOrder';
+import { openSurface } from './surface';
+import type { LockScreenCard } from './types';
+
+export type { LockScreenCard };
+
+/** Returns the function that shows one session's cards, or null where there is no lock screen. */
+export function openLockScreen(): ((card: LockScreenCard) => Promise<void>) | null {
+  const surface = openSurface();
+  const explain = once(() =>
+    toast('This session can’t show on your lock screen. It is still being counted.'),
+  );
+  return surface && inOrder(surface, explain);
+}

@@ -1,0 +1,6 @@
+import type { LockScreenSurface } from './types';
+
+/** A browser has no lock screen. */
+export function openSurface(): LockScreenSurface | null {
+  return null;
+}
