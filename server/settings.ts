@@ -12,6 +12,7 @@ const settingsSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUSTED_PROXIES: commaList.default([]),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   WEB_ROOT: z.string().default('dist/web'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),

@@ -41,7 +41,7 @@ export async function startServer(settings: Settings, parts: Parts): Promise<Run
   app.addHook('onRoute', ({ method, url }) => {
     if (method !== 'HEAD') routes.push(`${method} ${url}`);
   });
-  addGate(app, runtime);
+  await addGate(app, runtime);
   for (const area of AREAS) {
     for (const route of area.routes) mountRoute(app, runtime, route);
     await area.extend?.(app, runtime, fanOut);

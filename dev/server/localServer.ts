@@ -13,6 +13,7 @@ export const LOCAL_SETTINGS = {
   OPERATOR_ADDRESS: '1 Baseline Road, Lisbon',
   OPERATOR_EMAIL: 'hello@letcord.test',
   LOG_LEVEL: 'warn',
+  REQUESTS_PER_MINUTE: '10000000',
 };
 
 /** The real server, with local stand-ins handed in for the outside world. */

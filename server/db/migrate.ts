@@ -1,5 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { noop } from 'es-toolkit';
+import { Logger, runMigrations } from 'graphile-worker';
 import { Client } from 'pg';
 import type { Database } from './connect';
 
@@ -14,6 +16,7 @@ export async function migrateDatabase(
     await client.query(`select pg_advisory_lock(hashtext('letcord migrations'))`);
     const db = drizzle(client, { casing: 'snake_case' });
     await migrate(db, { migrationsFolder: 'server/db/migrations' });
+    await runMigrations({ connectionString: url, logger: new Logger(() => noop) });
     await fill(db);
   } finally {
     await client.end();

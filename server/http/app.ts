@@ -1,4 +1,5 @@
 import { notFound } from '@core/api/errors';
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -60,6 +61,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await app.register(cookie);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

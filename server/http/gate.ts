@@ -5,6 +5,7 @@ import { cookieToken, presentedToken } from '../accounts/credentials';
 import { viewerForToken } from '../accounts/sessions';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, type Runtime } from '../context';
+import { createFloodGuard } from './floodGuard';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -24,16 +25,18 @@ function isFromAnotherSite(request: FastifyRequest, ourOrigins: string[]): boole
 }
 
 /** Every request passes here before its body is read. A route that states no access is closed. */
-export function addGate(app: FastifyInstance, runtime: Runtime): void {
+export async function addGate(app: FastifyInstance, runtime: Runtime): Promise<void> {
+  const guardAgainstFloods = await createFloodGuard(app, runtime.settings.REQUESTS_PER_MINUTE);
   const ourOrigins = [runtime.settings.PUBLIC_URL, ...runtime.settings.OTHER_WEB_ORIGINS];
   app.decorateRequest('viewer', null);
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     if (request.is404) return;
     if (isFromAnotherSite(request, ourOrigins)) {
       throw new Refusal('forbidden', 'This request came from another site.');
     }
     const token = presentedToken(request);
     request.viewer = token ? await viewerForToken(contextOf(runtime), token) : null;
+    await guardAgainstFloods(request, reply);
     const refusal = accessRefusal(request.routeOptions.config.access ?? 'operator', request.viewer);
     if (refusal) throw refusal;
   });

@@ -1,15 +1,24 @@
+import { sql } from 'drizzle-orm';
 import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
-import type { Area } from '../area';
+import type { Area, Sweep } from '../area';
 import { contextOf, inTransaction, type Runtime } from '../context';
 import { unwrapQueryError } from '../db/errors';
 
 export const JOBS_AT_ONCE = 3;
 
+/** The queue itself waits four hours before it takes jobs back from a process that died. */
+const releaseAbandonedJobs: Sweep = ({ db }) =>
+  db.execute(sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      where task_identifier <> 'sweep'
+      group by locked_by having max(locked_at) < now() - interval '2 minutes'))`);
+
 /** One sweep's failure doesn't keep the others from running. */
 export async function runSweeps(runtime: Runtime, areas: Area[]): Promise<void> {
   const failures: unknown[] = [];
-  for (const sweep of areas.flatMap((area) => area.sweeps ?? [])) {
+  for (const sweep of [releaseAbandonedJobs, ...areas.flatMap((area) => area.sweeps ?? [])]) {
     await inTransaction(contextOf(runtime), sweep).catch((error) =>
       failures.push(unwrapQueryError(error)),
     );
