@@ -197,6 +197,89 @@ CREATE TABLE "reports" (
 	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"is_accepted" boolean NOT NULL,
+	"seed" smallint,
+	"withdrawal_order" smallint,
+	"is_champion" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "entry_players" (
+	"entry_id" uuid NOT NULL,
+	"seat" smallint NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"has_agreed" boolean NOT NULL,
+	CONSTRAINT "entry_players_entry_id_seat_pk" PRIMARY KEY("entry_id","seat"),
+	CONSTRAINT "entry_players_once" UNIQUE("user_id","tournament_id")
+);
+--> statement-breakpoint
+CREATE TABLE "fixtures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"no" smallint NOT NULL,
+	"result" jsonb,
+	"version" integer DEFAULT 0 NOT NULL,
+	"played_on" date,
+	"court" text DEFAULT '' NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	CONSTRAINT "fixtures_in_plan" UNIQUE("tournament_id","no")
+);
+--> statement-breakpoint
+CREATE TABLE "league_price" (
+	"is_current" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"price" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tournaments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"organiser_id" uuid NOT NULL,
+	"city_id" integer NOT NULL,
+	"status" text NOT NULL,
+	"name" text NOT NULL,
+	"about" text NOT NULL,
+	"sport" text NOT NULL,
+	"discipline" text NOT NULL,
+	"age_band" text NOT NULL,
+	"pool" text GENERATED ALWAYS AS (case when age_band = 'adult' then 'adult' else 'youth' end) STORED NOT NULL,
+	"start_day" date NOT NULL,
+	"end_day" date NOT NULL,
+	"start_time" text NOT NULL,
+	"end_time" text NOT NULL,
+	"venue" text NOT NULL,
+	"court_id" uuid,
+	"fee" jsonb,
+	"min_level" real NOT NULL,
+	"max_level" real NOT NULL,
+	"places" smallint NOT NULL,
+	"entrant_count" smallint DEFAULT 0 NOT NULL,
+	"contact" jsonb NOT NULL,
+	"format" text NOT NULL,
+	"group_size" smallint NOT NULL,
+	"advancing" smallint NOT NULL,
+	"is_twice_round" boolean NOT NULL,
+	"has_third_place" boolean NOT NULL,
+	"days_per_round" smallint NOT NULL,
+	"set_format" text NOT NULL,
+	"seeding" text NOT NULL,
+	"players_enter_results" boolean NOT NULL,
+	"is_partner" boolean NOT NULL,
+	"has_early_access" boolean NOT NULL,
+	"plan" jsonb,
+	"round_days" text[] DEFAULT '{}' NOT NULL,
+	"is_cut_short" boolean DEFAULT false NOT NULL,
+	"public_slug" text,
+	"league_fee" jsonb,
+	"league_fee_paid_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	CONSTRAINT "tournaments_publicSlug_unique" UNIQUE("public_slug")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -234,6 +317,14 @@ ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_user
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_users_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_players" ADD CONSTRAINT "entry_players_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_players" ADD CONSTRAINT "entry_players_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_players" ADD CONSTRAINT "entry_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixtures" ADD CONSTRAINT "fixtures_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -261,6 +352,11 @@ CREATE INDEX "operator_actions_user_id_index" ON "operator_actions" USING btree 
 CREATE INDEX "operator_actions_operator_id_index" ON "operator_actions" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
+CREATE INDEX "entries_tournament_id_position_index" ON "entries" USING btree ("tournament_id","position");--> statement-breakpoint
+CREATE INDEX "entry_players_tournament_id_index" ON "entry_players" USING btree ("tournament_id");--> statement-breakpoint
+CREATE INDEX "tournaments_in_city" ON "tournaments" USING btree ("city_id","pool","status","start_day","id");--> statement-breakpoint
+CREATE INDEX "tournaments_organiser_id_index" ON "tournaments" USING btree ("organiser_id");--> statement-breakpoint
+CREATE INDEX "tournaments_with_fee" ON "tournaments" USING btree ("published_at","id") WHERE league_fee is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_pair" ON "connections" USING btree (least(from_id, to_id),greatest(from_id, to_id));--> statement-breakpoint
 CREATE INDEX "connections_from_id_index" ON "connections" USING btree ("from_id");--> statement-breakpoint

@@ -1,0 +1,51 @@
+/** What an organiser chooses about an event, and its limits. */
+export const FORMATS = ['groups', 'knockout', 'league'] as const;
+export type Format = (typeof FORMATS)[number];
+export const FORMAT_NAMES: Record<Format, string> = {
+  groups: 'Groups + knockout',
+  knockout: 'Knockout',
+  league: 'League',
+};
+
+export const SEEDINGS = ['ranking', 'hand', 'lot'] as const;
+export type Seeding = (typeof SEEDINGS)[number];
+export const SEEDING_NAMES: Record<Seeding, string> = {
+  ranking: 'By ranking',
+  hand: 'By hand',
+  lot: 'By lot',
+};
+
+export const STATUSES = ['draft', 'open', 'running', 'finished'] as const;
+export type Status = (typeof STATUSES)[number];
+export const STATUS_NAMES: Record<Status, string> = {
+  draft: 'Draft',
+  open: 'Open',
+  running: 'Running',
+  finished: 'Finished',
+};
+
+export const FEWEST_ENTRANTS = 2;
+export const MOST_ENTRANTS = 256;
+export const SMALLEST_GROUP = 3;
+export const LARGEST_GROUP = 32;
+export const MOST_ADVANCING = 4;
+export const LONGEST_NAME = 80;
+
+export interface DrawRules {
+  format: Format;
+  /** The most entrants in a group. */
+  groupSize: number;
+  /** From each group to the knockout. */
+  advancing: number;
+  /** Everyone in a league's group meets twice. */
+  isTwiceRound: boolean;
+  hasThirdPlace: boolean;
+}
+
+export const USUAL_RULES: DrawRules = {
+  format: 'groups',
+  groupSize: 4,
+  advancing: 2,
+  isTwiceRound: false,
+  hasThirdPlace: false,
+};

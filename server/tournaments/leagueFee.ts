@@ -1,0 +1,89 @@
+/** What organising a league costs. Letcord records what is owed, and takes no payment. */
+import { notFound } from '@core/api/errors';
+import { id, instant, type Page } from '@core/api/fields';
+import { LEAGUE_FEE_DISCOUNT_PERCENT } from '@core/club';
+import { percentOff, type Money } from '@core/money';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { leaguePrice, tournaments } from './tables';
+
+/** The operator's full price, or null while organising is free. */
+export async function readLeagueFee({ db }: Context): Promise<Money | null> {
+  const [row] = await db.select().from(leaguePrice);
+  return row?.price ?? null;
+}
+
+/** Null or zero makes it free. Leagues that exist keep the price that they were shown. */
+export async function setLeagueFee({ db }: Context, price: Money | null): Promise<void> {
+  await (price?.amount
+    ? db
+        .insert(leaguePrice)
+        .values({ price })
+        .onConflictDoUpdate({ target: leaguePrice.isCurrent, set: { price } })
+    : db.delete(leaguePrice));
+}
+
+export async function quoteLeagueFee(
+  ctx: Context,
+  organiser: Viewer,
+): Promise<{ full: Money; mine: Money } | null> {
+  const full = await readLeagueFee(ctx);
+  const discount = organiser.isMember ? LEAGUE_FEE_DISCOUNT_PERCENT : 0;
+  return full && { full, mine: percentOff(full, discount) };
+}
+
+export interface LeagueCharge {
+  /** The league's. */
+  id: string;
+  name: string;
+  organiserId: string;
+  owed: Money;
+  isPaid: boolean;
+  since: Date;
+}
+
+const IS_CHARGED = and(isNotNull(tournaments.leagueFee), isNotNull(tournaments.publishedAt));
+
+/** Every published league that has a fee, newest first. */
+export async function listLeagueCharges(
+  { db }: Context,
+  cursor?: string,
+): Promise<Page<LeagueCharge>> {
+  const after = readCursor(cursor, z.tuple([instant, id]));
+  const rows = await db
+    .select({
+      id: tournaments.id,
+      name: tournaments.name,
+      organiserId: tournaments.organiserId,
+      owed: sql<Money>`${tournaments.leagueFee}`,
+      isPaid: sql<boolean>`${isNotNull(tournaments.leagueFeePaidAt)}`,
+      since: sql`${tournaments.publishedAt}`.mapWith(tournaments.createdAt),
+    })
+    .from(tournaments)
+    .where(
+      and(
+        IS_CHARGED,
+        after && sql`(${tournaments.publishedAt}, ${tournaments.id}) < (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(tournaments.publishedAt), desc(tournaments.id))
+    .limit(PAGE_LIMIT);
+  return toPage(rows, (row) => [row.since, row.id]);
+}
+
+export async function markLeagueFeePaid(
+  { db, now, tell }: Context,
+  tournamentId: string,
+  isPaid: boolean,
+): Promise<void> {
+  const [league] = await db
+    .update(tournaments)
+    .set({ leagueFeePaidAt: isPaid ? now : null })
+    .where(and(eq(tournaments.id, tournamentId), IS_CHARGED))
+    .returning({ organiserId: tournaments.organiserId });
+  if (!league) throw notFound('league');
+  tell([league.organiserId], { type: 'changed' });
+}

@@ -1,0 +1,164 @@
+import type { AgeBand, Pool } from '@core/age';
+import type { Contact } from '@core/api/contact';
+import type { Money } from '@core/money';
+import type { Discipline, Sport } from '@core/profile';
+import type { SetFormat } from '@core/scoring';
+import type { Format, Plan, Result, Seeding, Status } from '@core/tournament';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  real,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { cities } from '../cities/tables';
+import { courts } from '../courts/tables';
+import { instant } from '../db/columns';
+
+export const tournaments = pgTable(
+  'tournaments',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    organiserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    cityId: integer()
+      .notNull()
+      .references(() => cities.id),
+    status: text().$type<Status>().notNull(),
+    name: text().notNull(),
+    about: text().notNull(),
+    sport: text().$type<Sport>().notNull(),
+    discipline: text().$type<Discipline>().notNull(),
+    ageBand: text().$type<AgeBand>().notNull(),
+    pool: text()
+      .$type<Pool>()
+      .notNull()
+      .generatedAlwaysAs(sql`case when age_band = 'adult' then 'adult' else 'youth' end`),
+    startDay: date().notNull(),
+    endDay: date().notNull(),
+    /** HH:mm on the city's clock, or empty. */
+    startTime: text().notNull(),
+    endTime: text().notNull(),
+    venue: text().notNull(),
+    courtId: uuid().references(() => courts.id),
+    fee: jsonb().$type<Money>(),
+    minLevel: real().notNull(),
+    maxLevel: real().notNull(),
+    places: smallint().notNull(),
+    /** Entries that hold a place. Counted again whenever one changes, so that lists needn't. */
+    entrantCount: smallint().notNull().default(0),
+    contact: jsonb().$type<Contact>().notNull(),
+    format: text().$type<Format>().notNull(),
+    groupSize: smallint().notNull(),
+    advancing: smallint().notNull(),
+    isTwiceRound: boolean().notNull(),
+    hasThirdPlace: boolean().notNull(),
+    daysPerRound: smallint().notNull(),
+    setFormat: text().$type<SetFormat>().notNull(),
+    seeding: text().$type<Seeding>().notNull(),
+    playersEnterResults: boolean().notNull(),
+    isPartner: boolean().notNull(),
+    hasEarlyAccess: boolean().notNull(),
+    plan: jsonb().$type<Plan>(),
+    /** A league's day for each round. */
+    roundDays: text().array().notNull().default([]),
+    /** Finished with fixtures still to play. */
+    isCutShort: boolean().notNull().default(false),
+    publicSlug: text().unique(),
+    /** What organising it costs, as the builder showed. Owed once it is published. */
+    leagueFee: jsonb().$type<Money>(),
+    leagueFeePaidAt: instant(),
+    createdAt: instant().notNull(),
+    publishedAt: instant(),
+  },
+  (table) => [
+    index('tournaments_in_city').on(
+      table.cityId,
+      table.pool,
+      table.status,
+      table.startDay,
+      table.id,
+    ),
+    index().on(table.organiserId),
+    index('tournaments_with_fee')
+      .on(table.publishedAt, table.id)
+      .where(sql`league_fee is not null`),
+  ],
+);
+
+const tournamentId = () =>
+  uuid()
+    .notNull()
+    .references(() => tournaments.id, { onDelete: 'cascade' });
+
+export const entries = pgTable(
+  'entries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    tournamentId: tournamentId(),
+    /** The order of arrival. */
+    position: integer().notNull().generatedAlwaysAsIdentity(),
+    /** By the organiser. */
+    isAccepted: boolean().notNull(),
+    seed: smallint(),
+    /** 1 for the first to withdraw. */
+    withdrawalOrder: smallint(),
+    isChampion: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.tournamentId, table.position)],
+);
+
+/** The one or two people of an entry. */
+export const entryPlayers = pgTable(
+  'entry_players',
+  {
+    entryId: uuid()
+      .notNull()
+      .references(() => entries.id, { onDelete: 'cascade' }),
+    seat: smallint().notNull(),
+    tournamentId: tournamentId(),
+    /** Null for a guest. */
+    userId: uuid().references(() => users.id),
+    /** A guest's name, or a child's as their guardian entered it. Empty for an adult's account. */
+    name: text().notNull(),
+    hasAgreed: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.entryId, table.seat] }),
+    unique('entry_players_once').on(table.userId, table.tournamentId),
+    index().on(table.tournamentId),
+  ],
+);
+
+/** What was entered for a fixture of the plan. One that nobody has touched has no row. */
+export const fixtures = pgTable(
+  'fixtures',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    tournamentId: tournamentId(),
+    no: smallint().notNull(),
+    result: jsonb().$type<Result>(),
+    /** Counts the changes of its result. A change names the version that it saw. */
+    version: integer().notNull().default(0),
+    playedOn: date(),
+    court: text().notNull().default(''),
+    startsAt: instant(),
+  },
+  (table) => [unique('fixtures_in_plan').on(table.tournamentId, table.no)],
+);
+
+/** The operator's price for organising a league: one row, or none while it is free. */
+export const leaguePrice = pgTable('league_price', {
+  isCurrent: boolean().primaryKey().default(true),
+  price: jsonb().$type<Money>().notNull(),
+});
