@@ -1,0 +1,3 @@
+export * from './countStepsOnce';
+export * from './spans';
+export * from './summarise';
