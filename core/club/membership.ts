@@ -9,13 +9,21 @@ export const MEMBERSHIP_STATES = ['active', 'grace', 'expired'] as const;
 export type MembershipState = (typeof MEMBERSHIP_STATES)[number];
 
 export const GRACE_DAYS = 3;
+/** Grace is counted in hours, so that a change of the clocks doesn't move its end. */
+export const GRACE_HOURS = GRACE_DAYS * 24;
 
-/** When member features end. Counted in hours, so that a change of the clocks doesn't move it. */
+export const JOINING_CLOSED = 'Joining the Club isn’t open yet.';
+
+/** When member features end. */
 export function graceEnd(expiresAt: Date): Date {
-  return addHours(expiresAt, GRACE_DAYS * 24);
+  return addHours(expiresAt, GRACE_HOURS);
 }
 
 export function membershipState(expiresAt: Date, now: Date): MembershipState {
   if (now < expiresAt) return 'active';
   return now < graceEnd(expiresAt) ? 'grace' : 'expired';
+}
+
+export function formatMemberNumber(number: number): string {
+  return `No. ${String(number).padStart(6, '0')}`;
 }

@@ -1,3 +1,45 @@
-import type { AreaTreatments } from '../treatment';
+import { membershipState } from '@core/club';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+import {
+  eventGuests,
+  healthDays,
+  healthLinks,
+  memberships,
+  subscriptions,
+  trips,
+} from '../../club/tables';
+import { ownRows, type AreaTreatments } from '../treatment';
 
-export const clubTreatments: AreaTreatments = { tables: [] };
+export const clubTreatments: AreaTreatments = {
+  tables: [
+    ownRows(healthLinks.userId),
+    ownRows(healthDays.userId),
+    ownRows(trips.userId),
+    ownRows(eventGuests.userId),
+    {
+      ...ownRows(subscriptions.userId),
+      onExport: ({ db }, user) =>
+        db
+          .select(omit(getTableColumns(subscriptions), ['proof']))
+          .from(subscriptions)
+          .where(eq(subscriptions.userId, user.id)),
+    },
+    {
+      ...ownRows(memberships.userId),
+      onExport: ({ db }, user) =>
+        db
+          .select(omit(getTableColumns(memberships), ['cardCode']))
+          .from(memberships)
+          .where(eq(memberships.userId, user.id)),
+    },
+  ],
+  async warnings({ db, now }, user) {
+    const paid = await db.select().from(subscriptions).where(eq(subscriptions.userId, user.id));
+    return paid.some(({ expiresAt }) => membershipState(expiresAt, now) !== 'expired')
+      ? [
+          'Your Club membership ends, but the store goes on charging until you cancel the subscription there.',
+        ]
+      : [];
+  },
+};

@@ -1,0 +1,27 @@
+/** The test store's receipts. Its key is no secret, so only the dev server takes them. */
+import type { Plan } from '@core/club';
+import { hmac } from '@noble/hashes/hmac';
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+
+export interface LocalReceipt {
+  subscriptionId: string;
+  plan: Plan;
+  expiresAt: Date;
+  statedAt: Date;
+}
+
+const signatureOf = (content: string): string =>
+  bytesToHex(hmac(sha256, 'letcord test store', content));
+
+export function writeLocalProof(receipt: LocalReceipt): string {
+  const content = JSON.stringify(receipt);
+  return `${content}#${signatureOf(content)}`;
+}
+
+export function readLocalProof(proof: string): LocalReceipt | null {
+  const [content, signature] = proof.split('#');
+  if (signature !== signatureOf(content)) return null;
+  const { expiresAt, statedAt, ...rest } = JSON.parse(content);
+  return { ...rest, expiresAt: new Date(expiresAt), statedAt: new Date(statedAt) };
+}

@@ -1,0 +1,41 @@
+import { notFound, Refusal } from '@core/api/errors';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { clubEvents, eventGuests } from '../tables';
+
+type LockedEvent = typeof clubEvents.$inferSelect & { guestIds: string[] };
+
+/** Holds a coming event until the transaction ends, so that its last place goes to one member. */
+export async function lockEvent({ db, now }: Context, eventId: string): Promise<LockedEvent> {
+  const [event] = await db
+    .select()
+    .from(clubEvents)
+    .where(eq(clubEvents.id, eventId))
+    .for('update');
+  if (!event) throw notFound('event');
+  if (event.startsAt <= now) throw new Refusal('conflict', 'This event has already started.');
+  const guests = await db.select().from(eventGuests).where(eq(eventGuests.eventId, eventId));
+  return { ...event, guestIds: guests.map(({ userId }) => userId) };
+}
+
+export async function takePlace(ctx: Context, userId: string, eventId: string): Promise<void> {
+  const { places, guestIds } = await lockEvent(ctx, eventId);
+  if (guestIds.includes(userId)) return;
+  if (guestIds.length >= places) throw new Refusal('conflict', 'The last place has been taken.');
+  await ctx.db.insert(eventGuests).values({ eventId, userId, createdAt: ctx.now });
+}
+
+/** At one coming event, or at all of them. */
+export async function giveUpPlaces(
+  { db, now }: Context,
+  userId: string,
+  eventId?: string,
+): Promise<void> {
+  const coming = db
+    .select({ id: clubEvents.id })
+    .from(clubEvents)
+    .where(and(gt(clubEvents.startsAt, now), eventId ? eq(clubEvents.id, eventId) : undefined));
+  await db
+    .delete(eventGuests)
+    .where(and(eq(eventGuests.userId, userId), inArray(eventGuests.eventId, coming)));
+}

@@ -1,0 +1,57 @@
+import type { EventForm } from '@core/api/clubEvents';
+import { Refusal } from '@core/api/errors';
+import { instantAt } from '@core/time';
+import { addYears } from 'date-fns/addYears';
+import { eq } from 'drizzle-orm';
+import { requireCity } from '../../cities/lookup';
+import type { Context } from '../../context';
+import { notify } from '../../notices/notify';
+import { clubEvents } from '../tables';
+import { lockEvent } from './places';
+
+async function toRow(
+  ctx: Context,
+  { day, time, ...form }: EventForm,
+): Promise<typeof clubEvents.$inferInsert> {
+  const { timeZone } = await requireCity(ctx, form.cityId);
+  const startsAt = instantAt(timeZone, day, time);
+  if (startsAt <= ctx.now)
+    throw new Refusal('invalid', 'Choose a time that is still to come.', 'day');
+  if (startsAt > addYears(ctx.now, 2))
+    throw new Refusal('invalid', 'Choose a day within two years.', 'day');
+  return { ...form, startsAt };
+}
+
+export async function publishEvent(ctx: Context, form: EventForm): Promise<string> {
+  const [{ id }] = await ctx.db
+    .insert(clubEvents)
+    .values(await toRow(ctx, form))
+    .returning();
+  return id;
+}
+
+export async function editEvent(ctx: Context, eventId: string, form: EventForm): Promise<void> {
+  const { guestIds, ...before } = await lockEvent(ctx, eventId);
+  const after = await toRow(ctx, form);
+  if (after.places < guestIds.length)
+    throw new Refusal('invalid', `${guestIds.length} members already have a place.`, 'places');
+  await ctx.db.update(clubEvents).set(after).where(eq(clubEvents.id, eventId));
+  if (
+    +after.startsAt !== +before.startsAt ||
+    after.venue !== before.venue ||
+    after.cityId !== before.cityId
+  ) {
+    await notify(ctx, guestIds, {
+      wording: `“${after.title}” has a new time or place.`,
+      link: `/club/events/${eventId}`,
+    });
+  }
+}
+
+/** Returns the title that it had. */
+export async function cancelEvent(ctx: Context, eventId: string): Promise<string> {
+  const { title, guestIds } = await lockEvent(ctx, eventId);
+  await ctx.db.delete(clubEvents).where(eq(clubEvents.id, eventId));
+  await notify(ctx, guestIds, { wording: `“${title}” has been cancelled.`, link: '/club/events' });
+  return title;
+}

@@ -1,0 +1,59 @@
+import { clubEventsApi } from '@core/api/clubEvents';
+import { DONE } from '@core/api/fields';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { route, type Route } from '../../http/route';
+import { recordAction } from '../../reports/recordAction';
+import { reachable } from '../../visibility/reach';
+import { listComingEvents, loadEvent, withinReachOf } from './list';
+import { giveUpPlaces, takePlace } from './places';
+import { cancelEvent, editEvent, publishEvent } from './publish';
+
+function log(
+  ctx: Context,
+  operator: Viewer,
+  verb: string,
+  subjectId: string,
+  title: string,
+): Promise<void> {
+  return recordAction(ctx, operator, {
+    wording: `${verb} a members’ event`,
+    subjectId,
+    note: title,
+  });
+}
+
+export const eventRoutes: Route[] = [
+  route(clubEventsApi.list, (ctx, { viewer, query }) =>
+    listComingEvents(ctx, viewer, query.cursor, withinReachOf(ctx, viewer)),
+  ),
+  route(clubEventsApi.get, (ctx, { viewer, params }) =>
+    loadEvent(ctx, viewer, params.id, reachable(viewer, 'approach')),
+  ),
+  route(clubEventsApi.takePlace, async (ctx, { viewer, params }) => {
+    await takePlace(ctx, viewer.id, params.id);
+    return DONE;
+  }),
+  route(clubEventsApi.giveUpPlace, async (ctx, { viewer, params }) => {
+    await giveUpPlaces(ctx, viewer.id, params.id);
+    return DONE;
+  }),
+  route(clubEventsApi.listAll, (ctx, { viewer, query }) =>
+    listComingEvents(ctx, viewer, query.cursor),
+  ),
+  route(clubEventsApi.inspect, (ctx, { viewer, params }) => loadEvent(ctx, viewer, params.id)),
+  route(clubEventsApi.publish, async (ctx, { viewer, body }) => {
+    const id = await publishEvent(ctx, body);
+    await log(ctx, viewer, 'Published', id, body.title);
+    return { id };
+  }),
+  route(clubEventsApi.edit, async (ctx, { viewer, params, body }) => {
+    await editEvent(ctx, params.id, body);
+    await log(ctx, viewer, 'Changed', params.id, body.title);
+    return DONE;
+  }),
+  route(clubEventsApi.cancel, async (ctx, { viewer, params }) => {
+    await log(ctx, viewer, 'Cancelled', params.id, await cancelEvent(ctx, params.id));
+    return DONE;
+  }),
+];

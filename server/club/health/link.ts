@@ -1,0 +1,78 @@
+import { Refusal } from '@core/api/errors';
+import type { HealthLink } from '@core/api/health';
+import { HEALTH_HISTORY_DAYS, type HealthDay } from '@core/health';
+import { dayIn, daysAfter } from '@core/time';
+import { eq, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { healthDays, healthLinks } from '../tables';
+
+const toLink = (row: typeof healthLinks.$inferSelect): HealthLink => ({
+  ...row,
+  syncedAt: row.syncedAt?.toISOString() ?? null,
+});
+
+export async function findHealthLink({ db }: Context, userId: string): Promise<HealthLink | null> {
+  const [row] = await db.select().from(healthLinks).where(eq(healthLinks.userId, userId));
+  return row ? toLink(row) : null;
+}
+
+/** One phone syncs at a time: consenting on a second takes over from the first. */
+export async function connectHealth(
+  { db, now }: Context,
+  userId: string,
+  storeName: string,
+): Promise<HealthLink> {
+  const [row] = await db
+    .insert(healthLinks)
+    .values({ userId, storeName, connectedAt: now })
+    .onConflictDoUpdate({
+      target: healthLinks.userId,
+      set: { storeName, connectedAt: now, consentId: sql`default` },
+    })
+    .returning();
+  return toLink(row);
+}
+
+export async function saveHealthDays(
+  { db, now }: Context,
+  viewer: Viewer,
+  consentId: string,
+  days: HealthDay[],
+): Promise<void> {
+  // This also locks the consent, so that no sync outruns a disconnect.
+  const [link] = await db
+    .update(healthLinks)
+    .set({ syncedAt: now })
+    .where(eq(healthLinks.userId, viewer.id))
+    .returning();
+  if (link?.consentId !== consentId)
+    throw new Refusal('conflict', 'Health is no longer connected on this phone.');
+
+  const today = dayIn(viewer.city.timeZone, now);
+  // A day to spare at each end, for a sync that crosses midnight.
+  if (
+    days.some(
+      ({ day }) => day < daysAfter(today, -HEALTH_HISTORY_DAYS) || day > daysAfter(today, 1),
+    )
+  )
+    throw new Refusal('invalid', 'Check the date on this phone, and sync again.', 'days');
+  if (days.length === 0) return;
+  await db
+    .insert(healthDays)
+    .values(uniqBy(days, ({ day }) => day).map((totals) => ({ ...totals, userId: viewer.id })))
+    .onConflictDoUpdate({
+      target: [healthDays.userId, healthDays.day],
+      set: {
+        steps: sql`excluded.steps`,
+        sleepMinutes: sql`excluded.sleep_minutes`,
+        workouts: sql`excluded.workouts`,
+      },
+    });
+}
+
+export async function disconnectHealth({ db }: Context, userId: string): Promise<void> {
+  await db.delete(healthLinks).where(eq(healthLinks.userId, userId));
+  await db.delete(healthDays).where(eq(healthDays.userId, userId));
+}

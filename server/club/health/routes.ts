@@ -1,0 +1,27 @@
+import { DONE } from '@core/api/fields';
+import { healthApi } from '@core/api/health';
+import { route, type Route } from '../../http/route';
+import { listHealthDays } from './days';
+import { connectHealth, disconnectHealth, findHealthLink, saveHealthDays } from './link';
+
+export const healthRoutes: Route[] = [
+  route(healthApi.days, async (ctx, { viewer, query }) => {
+    const [page, link] = await Promise.all([
+      listHealthDays(ctx, viewer, query.cursor),
+      findHealthLink(ctx, viewer.id),
+    ]);
+    return { ...page, link };
+  }),
+  route(healthApi.connect, (ctx, { viewer, body }) =>
+    connectHealth(ctx, viewer.id, body.storeName),
+  ),
+  route(healthApi.sync, async (ctx, { viewer, body }) => {
+    await saveHealthDays(ctx, viewer, body.consentId, body.days);
+    return DONE;
+  }),
+  route(healthApi.disconnect, async (ctx, { viewer }) => {
+    await disconnectHealth(ctx, viewer.id);
+    ctx.tell([viewer.id], { type: 'changed' });
+    return DONE;
+  }),
+];

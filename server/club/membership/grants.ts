@@ -1,0 +1,68 @@
+import type { Grant } from '@core/api/club';
+import { notFound, Refusal } from '@core/api/errors';
+import { id, instant, type Page } from '@core/api/fields';
+import { GRACE_HOURS } from '@core/club';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
+import { subHours } from 'date-fns/subHours';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { findUserAt } from '../../accounts/address';
+import { users } from '../../accounts/tables';
+import type { Context } from '../../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { notify } from '../../notices/notify';
+import { memberships } from '../tables';
+import { findMembership, lockMembership, settleMembership } from './settle';
+
+const MOST_YEARS_AHEAD = 10;
+
+export async function grantMembership(
+  ctx: Context,
+  address: string,
+  months: number,
+): Promise<Grant> {
+  const user = await findUserAt(ctx, address);
+  if (user?.pool !== 'adult' || user.standing !== 'active')
+    throw new Refusal(
+      'invalid',
+      'No adult’s account in good standing has this address.',
+      'address',
+    );
+  const membership = await lockMembership(ctx, user.id);
+  const grantedUntil = addMonths(max([ctx.now, membership.expiresAt ?? ctx.now]), months);
+  if (grantedUntil > addMonths(ctx.now, 12 * MOST_YEARS_AHEAD))
+    throw new Refusal(
+      'invalid',
+      `A membership runs ${MOST_YEARS_AHEAD} years ahead at most.`,
+      'months',
+    );
+  await settleMembership(ctx, { ...membership, grantedUntil });
+  await notify(ctx, [user.id], { wording: 'You’ve been given a Club membership.', link: '/club' });
+  return { userId: user.id, name: user.name, until: grantedUntil.toISOString() };
+}
+
+export async function withdrawGrant(ctx: Context, userId: string): Promise<void> {
+  if (!(await findMembership(ctx, userId))?.grantedUntil) throw notFound('granted membership');
+  await settleMembership(ctx, { ...(await lockMembership(ctx, userId)), grantedUntil: null });
+}
+
+export async function listGrants({ db, now }: Context, cursor?: string): Promise<Page<Grant>> {
+  const after = readCursor(cursor, z.tuple([instant, id]));
+  const rows = await db
+    .select({ userId: users.id, name: users.name, until: memberships.grantedUntil })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        gt(memberships.grantedUntil, subHours(now, GRACE_HOURS)),
+        after && sql`(${memberships.grantedUntil}, ${memberships.userId}) > ${after}`,
+      ),
+    )
+    .orderBy(memberships.grantedUntil, memberships.userId)
+    .limit(PAGE_LIMIT);
+  return toPage(
+    rows.map((row) => ({ ...row, until: row.until!.toISOString() })),
+    ({ until, userId }) => [until, userId],
+  );
+}

@@ -1,0 +1,55 @@
+/** What happens when a membership runs out, and again when its grace does. The gate waits for neither. */
+import { Refusal } from '@core/api/errors';
+import { GRACE_DAYS } from '@core/club';
+import { eq, lte } from 'drizzle-orm';
+import { inTransaction, type Context } from '../../context';
+import { enqueue, type Job } from '../../jobs/queue';
+import { notify } from '../../notices/notify';
+import { giveUpPlaces } from '../events/places';
+import { memberships, subscriptions } from '../tables';
+import { redeemProof } from './purchases';
+import { findMembership, lockMembership, settleMembership, toMembership } from './settle';
+
+/** The store may have renewed it while the app was closed. */
+async function lookForRenewals(ctx: Context, userId: string): Promise<void> {
+  const held = await ctx.db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
+  for (const { proof } of held) {
+    await redeemProof(ctx, userId, proof).catch((error: unknown) => {
+      // A store that is silent or says no has renewed nothing.
+      if (!(error instanceof Refusal)) throw error;
+    });
+  }
+}
+
+async function announceState(ctx: Context, userId: string): Promise<void> {
+  const settled = await settleMembership(ctx, await lockMembership(ctx, userId));
+  const state = toMembership(settled, ctx.now)?.state ?? 'expired';
+  if (state === 'active') return;
+  if (state === 'expired') await giveUpPlaces(ctx, userId);
+  await notify(ctx, [userId], {
+    wording:
+      state === 'grace'
+        ? `Your Club membership has run out. Renew within ${GRACE_DAYS} days to keep your benefits.`
+        : 'Your Club membership has ended. Everything free stays free.',
+    link: '/club/membership',
+  });
+}
+
+export const reviewMembership: Job<{ userId: string }> = {
+  name: 'review-membership',
+  async run(ctx, { userId }) {
+    // The account may have been deleted since the job was queued.
+    if (!(await findMembership(ctx, userId))) return;
+    await lookForRenewals(ctx, userId);
+    await inTransaction(ctx, (within) => announceState(within, userId));
+  },
+};
+
+export async function queueDueReviews(ctx: Context): Promise<void> {
+  const due = await ctx.db
+    .update(memberships)
+    .set({ reviewAt: null })
+    .where(lte(memberships.reviewAt, ctx.now))
+    .returning({ userId: memberships.userId });
+  for (const payload of due) await enqueue(ctx, reviewMembership, payload);
+}

@@ -1,0 +1,49 @@
+import { notFound } from '@core/api/errors';
+import { id, instant, type Page } from '@core/api/fields';
+import type { Perk, PerkForm } from '@core/api/perks';
+import type { Day } from '@core/time';
+import { and, desc, eq, gte, isNull, or, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { brandPerks } from '../tables';
+
+function theOne([perk]: Perk[]): Perk {
+  if (!perk) throw notFound('perk');
+  return perk;
+}
+
+/** With a day, only those still on offer then. */
+export async function listPerks({ db }: Context, cursor?: string, day?: Day): Promise<Page<Perk>> {
+  const before = readCursor(cursor, z.tuple([instant, id]));
+  const perks = await db
+    .select()
+    .from(brandPerks)
+    .where(
+      and(
+        day ? or(isNull(brandPerks.lastDay), gte(brandPerks.lastDay, day)) : undefined,
+        before && sql`(${brandPerks.createdAt}, ${brandPerks.id}) < ${before}`,
+      ),
+    )
+    .orderBy(desc(brandPerks.createdAt), desc(brandPerks.id))
+    .limit(PAGE_LIMIT);
+  return toPage(perks, (perk) => [perk.createdAt, perk.id]);
+}
+
+export async function requirePerk({ db }: Context, perkId: string): Promise<Perk> {
+  return theOne(await db.select().from(brandPerks).where(eq(brandPerks.id, perkId)));
+}
+
+export async function publishPerk({ db, now }: Context, form: PerkForm): Promise<Perk> {
+  const row = { ...form, lastDay: form.lastDay || null, createdAt: now };
+  return theOne(await db.insert(brandPerks).values(row).returning());
+}
+
+export async function editPerk({ db }: Context, perkId: string, form: PerkForm): Promise<Perk> {
+  const row = { ...form, lastDay: form.lastDay || null };
+  return theOne(await db.update(brandPerks).set(row).where(eq(brandPerks.id, perkId)).returning());
+}
+
+export async function removePerk({ db }: Context, perkId: string): Promise<Perk> {
+  return theOne(await db.delete(brandPerks).where(eq(brandPerks.id, perkId)).returning());
+}

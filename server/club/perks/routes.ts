@@ -1,0 +1,35 @@
+import { DONE } from '@core/api/fields';
+import { perksApi, type Perk } from '@core/api/perks';
+import { dayIn } from '@core/time';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { route, type Route } from '../../http/route';
+import { recordAction } from '../../reports/recordAction';
+import { editPerk, listPerks, publishPerk, removePerk, requirePerk } from './brandPerks';
+
+async function logged(ctx: Context, operator: Viewer, verb: string, perk: Perk): Promise<Perk> {
+  await recordAction(ctx, operator, {
+    wording: `${verb} a perk`,
+    subjectId: perk.id,
+    note: `${perk.brand}: ${perk.offer}`,
+  });
+  return perk;
+}
+
+export const perkRoutes: Route[] = [
+  route(perksApi.list, (ctx, { viewer, query }) =>
+    listPerks(ctx, query.cursor, dayIn(viewer.city.timeZone, ctx.now)),
+  ),
+  route(perksApi.listAll, (ctx, { query }) => listPerks(ctx, query.cursor)),
+  route(perksApi.inspect, (ctx, { params }) => requirePerk(ctx, params.id)),
+  route(perksApi.publish, async (ctx, { viewer, body }) =>
+    logged(ctx, viewer, 'Published', await publishPerk(ctx, body)),
+  ),
+  route(perksApi.edit, async (ctx, { viewer, params, body }) =>
+    logged(ctx, viewer, 'Changed', await editPerk(ctx, params.id, body)),
+  ),
+  route(perksApi.remove, async (ctx, { viewer, params }) => {
+    await logged(ctx, viewer, 'Removed', await removePerk(ctx, params.id));
+    return DONE;
+  }),
+];

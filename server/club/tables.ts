@@ -1,0 +1,143 @@
+import type { Plan } from '@core/club';
+import type { Workout } from '@core/health';
+import { sql } from 'drizzle-orm';
+import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { cities } from '../cities/tables';
+import { instant } from '../db/columns';
+
+/** What the store last said of each subscription. Its key ties a subscription to one account. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  {
+    subscriptionId: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    plan: text().$type<Plan>().notNull(),
+    expiresAt: instant().notNull(),
+    statedAt: instant().notNull(),
+    proof: text().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    number: integer().notNull().generatedAlwaysAsIdentity({ startWith: 1001 }),
+    cardCode: text().notNull().unique(),
+    joinedAt: instant().notNull(),
+    grantedUntil: instant(),
+    /** Of the subscription or grant that lasts longest; null when there is neither. */
+    expiresAt: instant(),
+    plan: text().$type<Plan>(),
+    /** When its state next changes. */
+    reviewAt: instant(),
+  },
+  (table) => [
+    index()
+      .on(table.reviewAt)
+      .where(sql`review_at is not null`),
+    index()
+      .on(table.grantedUntil, table.userId)
+      .where(sql`granted_until is not null`),
+  ],
+);
+
+export const brandPerks = pgTable(
+  'brand_perks',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    brand: text().notNull(),
+    offer: text().notNull(),
+    details: text().notNull(),
+    code: text().notNull(),
+    website: text().notNull(),
+    lastDay: date(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.createdAt, table.id)],
+);
+
+export const clubEvents = pgTable(
+  'club_events',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    cityId: integer()
+      .notNull()
+      .references(() => cities.id),
+    title: text().notNull(),
+    about: text().notNull(),
+    venue: text().notNull(),
+    startsAt: instant().notNull(),
+    places: integer().notNull(),
+  },
+  (table) => [index().on(table.startsAt, table.id)],
+);
+
+export const eventGuests = pgTable(
+  'event_guests',
+  {
+    eventId: uuid()
+      .notNull()
+      .references(() => clubEvents.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
+);
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    cityId: integer()
+      .notNull()
+      .references(() => cities.id),
+    firstDay: date().notNull(),
+    lastDay: date().notNull(),
+    /** The midnight that ends the last day in the city visited. */
+    endsAt: instant().notNull(),
+    note: text().notNull(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index().on(table.cityId, table.firstDay, table.id),
+    index().on(table.endsAt),
+  ],
+);
+
+/** A member's consent to keep health totals. */
+export const healthLinks = pgTable('health_links', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  /** New with each consent, so that a phone can tell that the one it was given has been withdrawn. */
+  consentId: uuid().notNull().defaultRandom(),
+  storeName: text().notNull(),
+  connectedAt: instant().notNull(),
+  syncedAt: instant(),
+});
+
+export const healthDays = pgTable(
+  'health_days',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    day: date().notNull(),
+    steps: integer().notNull(),
+    sleepMinutes: integer().notNull(),
+    workouts: jsonb().$type<Workout[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.day] })],
+);

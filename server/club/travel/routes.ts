@@ -1,0 +1,22 @@
+import { DONE } from '@core/api/fields';
+import { travelApi } from '@core/api/travel';
+import { route, type Route } from '../../http/route';
+import { listMembersOf, listVisitors } from './people';
+import { cancelTrip, listTrips, planTrip, requireTrip } from './trips';
+
+export const travelRoutes: Route[] = [
+  route(travelApi.trips, async (ctx, { viewer }) => ({ items: await listTrips(ctx, viewer) })),
+  route(travelApi.plan, async (ctx, { viewer, body }) => ({
+    id: await planTrip(ctx, viewer, body),
+  })),
+  route(travelApi.trip, (ctx, { viewer, params }) => requireTrip(ctx, viewer, params.id)),
+  route(travelApi.cancel, async (ctx, { viewer, params }) => {
+    await cancelTrip(ctx, viewer, params.id);
+    return DONE;
+  }),
+  route(travelApi.hosts, async (ctx, { viewer, params, query }) => {
+    const { city } = await requireTrip(ctx, viewer, params.id);
+    return listMembersOf(ctx, viewer, city, query);
+  }),
+  route(travelApi.visitors, (ctx, { viewer, query }) => listVisitors(ctx, viewer, query.cursor)),
+];
