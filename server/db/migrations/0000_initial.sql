@@ -85,6 +85,82 @@ CREATE TABLE "city_names" (
 	"city_id" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "brand_perks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brand" text NOT NULL,
+	"offer" text NOT NULL,
+	"details" text NOT NULL,
+	"code" text NOT NULL,
+	"website" text NOT NULL,
+	"last_day" date,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "club_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"city_id" integer NOT NULL,
+	"title" text NOT NULL,
+	"about" text NOT NULL,
+	"venue" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"places" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_guests" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "event_guests_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "health_days" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"steps" integer NOT NULL,
+	"sleep_minutes" integer NOT NULL,
+	"workouts" jsonb NOT NULL,
+	CONSTRAINT "health_days_user_id_day_pk" PRIMARY KEY("user_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "health_links" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"consent_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"store_name" text NOT NULL,
+	"connected_at" timestamp (3) with time zone NOT NULL,
+	"synced_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "memberships_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"card_code" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"granted_until" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"plan" text,
+	"review_at" timestamp (3) with time zone,
+	CONSTRAINT "memberships_cardCode_unique" UNIQUE("card_code")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"subscription_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"stated_at" timestamp (3) with time zone NOT NULL,
+	"proof" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"city_id" integer NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"note" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "court_photos" (
 	"photo_id" uuid PRIMARY KEY NOT NULL,
 	"court_id" uuid,
@@ -302,6 +378,15 @@ ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_guardian_id_users_id_fk" FOREIGN KEY ("guardian_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_events" ADD CONSTRAINT "club_events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_guests" ADD CONSTRAINT "event_guests_event_id_club_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."club_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_guests" ADD CONSTRAINT "event_guests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_days" ADD CONSTRAINT "health_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_links" ADD CONSTRAINT "health_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "court_photos" ADD CONSTRAINT "court_photos_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "court_photos" ADD CONSTRAINT "court_photos_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courts" ADD CONSTRAINT "courts_manager_id_users_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +420,15 @@ CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at"
 CREATE INDEX "users_guardian_id_index" ON "users" USING btree ("guardian_id") WHERE guardian_id is not null;--> statement-breakpoint
 CREATE INDEX "cities_lat_lng_index" ON "cities" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "city_names_spelling_weight_city_id_index" ON "city_names" USING btree ("spelling","weight","city_id");--> statement-breakpoint
+CREATE INDEX "brand_perks_created_at_id_index" ON "brand_perks" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "club_events_starts_at_id_index" ON "club_events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "event_guests_user_id_index" ON "event_guests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_review_at_index" ON "memberships" USING btree ("review_at") WHERE review_at is not null;--> statement-breakpoint
+CREATE INDEX "memberships_granted_until_user_id_index" ON "memberships" USING btree ("granted_until","user_id") WHERE granted_until is not null;--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "trips_user_id_index" ON "trips" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "trips_city_id_first_day_id_index" ON "trips" USING btree ("city_id","first_day","id");--> statement-breakpoint
+CREATE INDEX "trips_ends_at_index" ON "trips" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "court_photos_court_id_position_photo_id_index" ON "court_photos" USING btree ("court_id","position","photo_id");--> statement-breakpoint
 CREATE INDEX "courts_by_rating" ON "courts" USING btree ("city_id","rating_average","rating_count","id") WHERE courts.status = 'published';--> statement-breakpoint
 CREATE INDEX "courts_in_city" ON "courts" USING btree ("city_id","lat","lng","id") WHERE courts.status = 'published';--> statement-breakpoint

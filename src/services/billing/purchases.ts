@@ -1,0 +1,86 @@
+/** Carries the store's proofs to the server, which alone decides who is a member. */
+import { clubApi, type Membership } from '@core/api/club';
+import { Refusal } from '@core/api/errors';
+import { JOINING_CLOSED, type Plan } from '@core/club';
+import { usePurchases, purchasesRestored } from '@/stores/purchases';
+import { refreshServerData } from '../api/cache';
+import { call } from '../api/client';
+import type { Billing } from './billing';
+
+function setWaiting(buyerId: string, proof: string | undefined): void {
+  usePurchases.setState(({ waiting }) => ({ waiting: { ...waiting, [buyerId]: proof } }));
+}
+
+/** The server has judged the proof itself, so sending it again can't help. */
+const isRejection = (error: unknown): boolean =>
+  error instanceof Refusal && ['invalid', 'conflict'].includes(error.code);
+
+/** Keeps the proof on the device until the server has judged it. */
+async function deliver(buyerId: string, proof: string): Promise<void> {
+  setWaiting(buyerId, proof);
+  try {
+    await call(clubApi.redeem, { body: { proof } });
+    setWaiting(buyerId, undefined);
+  } catch (error) {
+    if (isRejection(error)) setWaiting(buyerId, undefined);
+    throw error;
+  }
+}
+
+/** Nobody is sent to pay unless the server is there to honour it. */
+async function requireOpenShop(): Promise<void> {
+  const { checksPurchases } = await call(clubApi.standing, {}).catch((error: unknown) => {
+    if (!(error instanceof Refusal && error.code === 'unavailable')) throw error;
+    throw new Refusal('unavailable', 'Purchases need a connection. Nothing was charged.');
+  });
+  if (!checksPurchases) throw new Refusal('forbidden', JOINING_CLOSED);
+}
+
+export async function buyPlan(
+  billing: Billing,
+  buyerId: string,
+  plan: Plan,
+): Promise<'joined' | 'waiting' | 'cancelled'> {
+  await requireOpenShop();
+  const result = await billing.purchase(plan);
+  if (result.outcome === 'cancelled') return 'cancelled';
+  if (result.outcome === 'failed')
+    throw new Refusal('invalid', `${result.reason} Nothing was charged.`);
+  try {
+    await deliver(buyerId, result.subscription.proof);
+    return 'joined';
+  } catch (error) {
+    if (isRejection(error)) throw error;
+    return 'waiting';
+  }
+}
+
+export async function restorePurchase(billing: Billing): Promise<Membership> {
+  await requireOpenShop();
+  const subscription = await billing.restore();
+  if (!subscription)
+    throw new Refusal('not_found', 'The store has no Club purchase for this store account.');
+  return call(clubApi.redeem, { body: { proof: subscription.proof } });
+}
+
+let lastOffered: string | undefined;
+
+/** Sends a proof that is still waiting, or else one that is new in the store: a renewal, or a purchase cut short. */
+export async function catchUpWithStore(billing: Billing, accountId: string): Promise<void> {
+  await purchasesRestored;
+  const { waiting } = usePurchases.getState();
+  if (waiting[accountId]) {
+    await deliver(accountId, waiting[accountId]);
+  } else {
+    const subscription = await billing.status();
+    const isAnothers = Object.values(waiting).some(Boolean);
+    const offer = `${accountId} ${subscription?.proof}`;
+    if (!subscription || isAnothers || offer === lastOffered) return;
+    await call(clubApi.redeem, { body: { proof: subscription.proof } }).catch((error: unknown) => {
+      // On a shared phone the store's subscription may be another account's.
+      if (!isRejection(error)) throw error;
+    });
+    lastOffered = offer;
+  }
+  await refreshServerData();
+}
