@@ -1,3 +1,4 @@
+import type { LocalInstant } from '@core/notices';
 import type { Context } from '../context';
 import { notices } from './tables';
 
@@ -5,6 +6,10 @@ export interface NoticeDraft {
   /** One sentence. "{name}" stands for the actor and is filled in on reading, so no name is stored. */
   wording: string;
   actorId?: string;
+  /** What "{when}" stands for; it is put into the reader's own words. */
+  when?: LocalInstant;
+  /** A device that has Push raises a reminder by its own clock, so this one isn't raised again. */
+  isReminder?: boolean;
   /** The address of the screen that it opens, such as "/matches/…". */
   link: string;
 }

@@ -1,6 +1,11 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { LocalInstant } from '@core/notices';
+import { sql } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { instant } from '../db/columns';
+
+export const IS_UNSEEN = sql`notices.seen_at is null`;
+export const AWAITS_MAIL = sql`${IS_UNSEEN} and not notices.is_mail_settled`;
 
 export const notices = pgTable(
   'notices',
@@ -11,9 +16,18 @@ export const notices = pgTable(
       .references(() => users.id),
     actorId: uuid().references(() => users.id),
     wording: text().notNull(),
+    when: jsonb().$type<LocalInstant>(),
     link: text().notNull(),
+    isReminder: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     seenAt: instant(),
+    /** Its mail is queued, or wasn't wanted. */
+    isMailSettled: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.userId, table.createdAt)],
+  (table) => [
+    index('notices_listed').on(table.userId, table.createdAt, table.id),
+    index('notices_unseen').on(table.userId, table.createdAt, table.id).where(IS_UNSEEN),
+    index('notices_to_mail').on(table.createdAt).where(AWAITS_MAIL),
+    index().on(table.createdAt),
+  ],
 );

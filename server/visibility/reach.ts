@@ -25,6 +25,13 @@ export function unblocked(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL
     union all select blocker_id from ${blocks} where blocked_id = ${viewer.id})`;
 }
 
+/** Holds once one of the two has accepted the other's request. */
+export function connectedTo(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL {
+  return sql`${userId} in (
+    select to_id from ${connections} where from_id = ${viewer.id} and status = 'accepted'
+    union all select from_id from ${connections} where to_id = ${viewer.id} and status = 'accepted')`;
+}
+
 /** Connected to the viewer, or asking to be. */
 function isContact(viewer: Onlooker): SQL {
   return sql`${users.id} in (

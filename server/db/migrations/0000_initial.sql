@@ -206,14 +206,49 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_one_each" UNIQUE("author_id","court_id")
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"host_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"sport" text NOT NULL,
+	"discipline" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"city_id" integer NOT NULL,
+	"pool" text NOT NULL,
+	"court_id" uuid,
+	"note" text DEFAULT '' NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"min_level" real,
+	"max_level" real,
+	"places_left" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "seats" (
+	"invite_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"answer" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"box" text NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"is_seen" boolean NOT NULL,
+	"is_reminded" boolean DEFAULT false NOT NULL,
+	"is_score_skipped" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "seats_invite_id_user_id_pk" PRIMARY KEY("invite_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"actor_id" uuid,
 	"wording" text NOT NULL,
+	"when" jsonb,
 	"link" text NOT NULL,
+	"is_reminder" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"seen_at" timestamp (3) with time zone
+	"seen_at" timestamp (3) with time zone,
+	"is_mail_settled" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -393,6 +428,11 @@ ALTER TABLE "courts" ADD CONSTRAINT "courts_manager_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "courts" ADD CONSTRAINT "courts_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -435,7 +475,15 @@ CREATE INDEX "courts_in_city" ON "courts" USING btree ("city_id","lat","lng","id
 CREATE INDEX "courts_lat_lng_index" ON "courts" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "courts_manager_id_index" ON "courts" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "reviews_court_id_written_at_id_index" ON "reviews" USING btree ("court_id","written_at","id");--> statement-breakpoint
-CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "invites_open" ON "invites" USING btree ("city_id","pool","starts_at","id") WHERE invites.places_left > 0 and not invites.is_cancelled;--> statement-breakpoint
+CREATE INDEX "invites_host_id_starts_at_index" ON "invites" USING btree ("host_id","starts_at");--> statement-breakpoint
+CREATE INDEX "seats_schedule" ON "seats" USING btree ("user_id","starts_at");--> statement-breakpoint
+CREATE INDEX "seats_listed" ON "seats" USING btree ("user_id","box","listed_at","invite_id");--> statement-breakpoint
+CREATE INDEX "seats_to_remind" ON "seats" USING btree ("starts_at") WHERE seats.answer = 'accepted' and not seats.is_reminded;--> statement-breakpoint
+CREATE INDEX "notices_listed" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_unseen" ON "notices" USING btree ("user_id","created_at","id") WHERE notices.seen_at is null;--> statement-breakpoint
+CREATE INDEX "notices_to_mail" ON "notices" USING btree ("created_at") WHERE notices.seen_at is null and not notices.is_mail_settled;--> statement-breakpoint
+CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "listings_radar" ON "listings" USING btree ("city_id","pool","sport","level","style","pace","user_id","week") WHERE is_findable;--> statement-breakpoint
 CREATE INDEX "listings_by_name" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable;--> statement-breakpoint

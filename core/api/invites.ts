@@ -1,0 +1,204 @@
+import { z } from 'zod';
+import { ANSWERS, INVITE_STATUSES, SIDES } from '../invites';
+import { PLAYERS_PER_SIDE } from '../profile';
+import { city } from './cities';
+import { courtRef } from './courts';
+import { endpoint } from './endpoint';
+import {
+  cityId,
+  discipline,
+  done,
+  id,
+  idParams,
+  instant,
+  level,
+  pageOf,
+  pageQuery,
+  person,
+  queryFlag,
+  queryList,
+  queryNumber,
+  sport,
+  text,
+} from './fields';
+
+const seat = z.object({ side: z.enum(SIDES), answer: z.enum(ANSWERS), isHost: z.boolean() });
+
+const matchCity = city.pick({ id: true, name: true, timeZone: true });
+export type MatchCity = z.infer<typeof matchCity>;
+
+/** A planned match as one player sees it. An open match is an invite to a whole city. */
+export const invite = z.object({
+  id,
+  /** Rises with each new time or court. */
+  version: z.int(),
+  status: z.enum(INVITE_STATUSES),
+  isCancelled: z.boolean(),
+  sport,
+  discipline,
+  startsAt: instant,
+  city: matchCity,
+  court: courtRef.nullable(),
+  note: z.string(),
+  me: seat.nullable(),
+  /** Someone who hasn't joined an open match is told only its host. */
+  others: z.array(person.extend(seat.shape)),
+  opening: z.object({ minLevel: level, maxLevel: level, placesLeft: z.int() }).nullable(),
+});
+export type Invite = z.infer<typeof invite>;
+
+export const timeAndCourt = z.object({ startsAt: instant, courtId: id.nullish() });
+export type TimeAndCourt = z.infer<typeof timeAndCourt>;
+
+const planForm = timeAndCourt.extend({
+  sport,
+  discipline,
+  /** The sender's own unless given. */
+  cityId: cityId.optional(),
+  note: text(200).optional(),
+});
+export type PlanForm = z.infer<typeof planForm>;
+
+export const inviteForm = planForm.extend({
+  opponentIds: z.array(id).max(PLAYERS_PER_SIDE.doubles),
+  partnerId: id.nullish(),
+});
+export type InviteForm = z.infer<typeof inviteForm>;
+
+export const openMatchForm = planForm
+  .omit({ cityId: true })
+  .extend({ minLevel: level, maxLevel: level, playersWanted: z.int().min(1) })
+  .refine(({ minLevel, maxLevel }) => minLevel <= maxLevel, {
+    error: 'The lowest level can’t be above the highest.',
+    path: ['maxLevel'],
+  })
+  .refine((form) => form.playersWanted < 2 * PLAYERS_PER_SIDE[form.discipline], {
+    error: 'There isn’t room for that many players.',
+    path: ['playersWanted'],
+  });
+export type OpenMatchForm = z.infer<typeof openMatchForm>;
+
+const inviteAnswer = z.object({ answer: z.enum(['accepted', 'declined']), version: z.int32() });
+export type InviteAnswer = z.infer<typeof inviteAnswer>;
+
+const queryCityId = queryNumber.pipe(cityId).optional();
+
+const setupQuery = z.object({
+  playerId: id.optional(),
+  courtId: id.optional(),
+  cityId: queryCityId,
+});
+export type InviteSetupQuery = z.infer<typeof setupQuery>;
+
+const inviteSetup = z.object({
+  player: person.nullable(),
+  court: courtRef.nullable(),
+  sport,
+  /** Where the match could be, the likeliest first. */
+  cities: z.array(matchCity),
+});
+export type InviteSetup = z.infer<typeof inviteSetup>;
+
+export const invitesApi = {
+  setup: endpoint({
+    method: 'GET',
+    path: '/api/invite-setup',
+    summary: 'What a new invite starts from, given a player, a court or a city',
+    access: 'player',
+    query: setupQuery,
+    reply: inviteSetup,
+  }),
+  suggestions: endpoint({
+    method: 'GET',
+    path: '/api/suggested-times',
+    summary: 'The next times at which these players and I are usually free',
+    access: 'player',
+    query: z.object({ playerIds: queryList(id).optional(), cityId: queryCityId }),
+    reply: z.object({ items: z.array(instant) }),
+  }),
+  send: endpoint({
+    method: 'POST',
+    path: '/api/invites',
+    summary: 'Invite one to three players to a match',
+    access: 'player',
+    body: inviteForm,
+    reply: invite,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/api/invites/:id',
+    summary: 'An invite of mine, or an open match that I may join',
+    access: 'active',
+    params: idParams,
+    reply: invite,
+  }),
+  answer: endpoint({
+    method: 'POST',
+    path: '/api/invites/:id/answer',
+    summary: 'Accept or decline the version that I saw',
+    access: 'active',
+    params: idParams,
+    body: inviteAnswer,
+    reply: done,
+  }),
+  propose: endpoint({
+    method: 'POST',
+    path: '/api/invites/:id/proposals',
+    summary: 'Propose another time or court, which the others must accept',
+    access: 'player',
+    params: idParams,
+    body: timeAndCourt,
+    reply: done,
+  }),
+  addPlayer: endpoint({
+    method: 'POST',
+    path: '/api/invites/:id/players',
+    summary: 'Invite someone to a free place in my match',
+    access: 'player',
+    params: idParams,
+    body: z.object({ playerId: id }),
+    reply: done,
+  }),
+  withdraw: endpoint({
+    method: 'POST',
+    path: '/api/invites/:id/withdrawal',
+    summary: 'Cancel a match, or leave one that can go on without me',
+    access: 'active',
+    params: idParams,
+    reply: done,
+  }),
+};
+
+const openMatchQuery = pageQuery.extend({
+  sport: sport.optional(),
+  /** Only those whose range holds my level. */
+  fitsMe: queryFlag.optional(),
+});
+export type OpenMatchQuery = z.output<typeof openMatchQuery>;
+
+export const openMatchesApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/open-matches',
+    summary: 'Matches of my city and pool that have a free place, soonest first',
+    access: 'player',
+    query: openMatchQuery,
+    reply: pageOf(invite),
+  }),
+  post: endpoint({
+    method: 'POST',
+    path: '/api/open-matches',
+    summary: 'Offer places in a match to my city',
+    access: 'player',
+    body: openMatchForm,
+    reply: invite,
+  }),
+  join: endpoint({
+    method: 'POST',
+    path: '/api/open-matches/:id/players',
+    summary: 'Take a free place',
+    access: 'player',
+    params: idParams,
+    reply: done,
+  }),
+};

@@ -1,0 +1,16 @@
+import { addDays } from 'date-fns/addDays';
+import { Refusal } from '../api/errors';
+
+export const FURTHEST_DAYS_AHEAD = 365;
+export const INVITES_PER_DAY = 60;
+export const REQUESTS_PER_DAY = 50;
+export const DAYS_BEFORE_ASKING_AGAIN = 30;
+
+/** Why a match can't be set for this time, or null when it can. */
+export function timeRefusal(startsAt: Date, now: Date): Refusal | null {
+  if (startsAt <= now)
+    return new Refusal('invalid', 'This time has passed. Choose a later one.', 'startsAt');
+  return startsAt > addDays(now, FURTHEST_DAYS_AHEAD)
+    ? new Refusal('invalid', 'Choose a day within the next year.', 'startsAt')
+    : null;
+}

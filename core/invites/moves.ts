@@ -1,0 +1,68 @@
+/** What a player may do with an invite. Each check gives the reason against, or null. */
+import { Refusal } from '../api/errors';
+import { PLAYERS_PER_SIDE, SPORT_NAMES, type Discipline, type Sport } from '../profile';
+import { hasStarted } from '../schedule';
+import { inviteStatus, stillIn, type InviteState, type InviteStatus } from './status';
+
+const CLOSED_REASONS: Partial<Record<InviteStatus, string>> = {
+  cancelled: 'This match was cancelled.',
+  declined: 'This invite was declined.',
+  expired: 'The time of this match has passed.',
+};
+
+/** Any answer, new time or cancellation needs an invite that is live and hasn't started. */
+export function closedRefusal(invite: InviteState, now: Date): Refusal | null {
+  const reason =
+    CLOSED_REASONS[inviteStatus(invite, now)] ??
+    (hasStarted(invite, now) && 'This match has already started.');
+  return reason ? new Refusal('conflict', reason) : null;
+}
+
+export function awaitsMyAnswer(invite: InviteState, now: Date): boolean {
+  return invite.me?.answer === 'waiting' && !closedRefusal(invite, now);
+}
+
+export function proposalRefusal(invite: InviteState, now: Date): Refusal | null {
+  return invite.opening && !invite.me?.isHost
+    ? new Refusal('forbidden', 'Only the player who posted this match can move it.')
+    : closedRefusal(invite, now);
+}
+
+/** Whether this player's withdrawal ends the match for everyone, rather than freeing a place. */
+export function withdrawalCancels({ me, others, opening }: InviteState): boolean {
+  return Boolean(me?.isHost) || (!opening && stillIn(others).length < 2);
+}
+
+export function extraPlayerRefusal(
+  invite: InviteState & { discipline: Discipline },
+  now: Date,
+): Refusal | null {
+  if (!invite.me?.isHost)
+    return new Refusal('forbidden', 'Only the player who set up this match can add someone.');
+  const places = invite.opening
+    ? invite.opening.placesLeft
+    : 2 * PLAYERS_PER_SIDE[invite.discipline] - 1 - stillIn(invite.others).length;
+  return closedRefusal(invite, now) ?? (places > 0 ? null : matchIsFull());
+}
+
+function matchIsFull(): Refusal {
+  return new Refusal('conflict', 'This match is full: the last place has been taken.');
+}
+
+/** `level` is the player's own in the match's sport, if they play it. */
+export function joinRefusal(
+  invite: InviteState & { sport: Sport },
+  level: number | undefined,
+  now: Date,
+): Refusal | null {
+  const closed = closedRefusal(invite, now);
+  if (closed) return closed;
+  if (!invite.opening?.placesLeft) return matchIsFull();
+  if (level === undefined) {
+    const sport = SPORT_NAMES[invite.sport].toLowerCase();
+    return new Refusal('forbidden', `Add ${sport} to your profile to join.`);
+  }
+  return level < invite.opening.minLevel || level > invite.opening.maxLevel
+    ? new Refusal('forbidden', 'Your level is outside this match’s range.')
+    : null;
+}

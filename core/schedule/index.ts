@@ -1,0 +1,2 @@
+export * from './suggestTimes';
+export * from './windows';

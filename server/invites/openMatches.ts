@@ -1,0 +1,108 @@
+import { id, instant, type Page } from '@core/api/fields';
+import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
+import { Refusal } from '@core/api/errors';
+import { closedRefusal, joinRefusal, sideWithRoom } from '@core/invites';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { users } from '../accounts/tables';
+import { spendAllowance } from '../accounts/throttle';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { listings } from '../players/tables';
+import { connectedTo, reachable, unblocked, type Onlooker } from '../visibility/reach';
+import { announce, flagAnswer, tellGuardiansOfYes } from './news';
+import { changePlacesLeft } from './places';
+import { inviteColumns, isSeated, loadInviteRow, lockInvite, toInvite } from './read';
+import { createPlan, INVITE_ALLOWANCE } from './send';
+import { HAS_FREE_PLACE, invites, seats } from './tables';
+
+const sortKey = z.tuple([instant, id]);
+
+/** A condition on `invites`: an open match that is, or was, offered to the viewer. */
+function isOfferedTo(viewer: Onlooker, cityId: number): SQL {
+  return sql`(invites.places_left is not null and invites.city_id = ${cityId} and invites.pool = ${viewer.pool}
+    and (invites.pool = 'adult' or invites.host_id = ${viewer.id} or ${connectedTo(viewer, invites.hostId)})
+    and (select ${reachable(viewer, 'approach')} from ${users} where ${users.id} = invites.host_id)
+    and (select bool_and(${unblocked(viewer, sql`seat.user_id`)}) from ${seats} seat
+      where seat.invite_id = invites.id))`;
+}
+
+const isSeatedOrOffered = (viewer: Viewer): SQL =>
+  sql`(${isSeated(viewer)} or ${isOfferedTo(viewer, viewer.city.id)})`;
+
+/** Once it stops taking players, an open match is as private as any other. */
+export async function loadInvite(ctx: Context, viewer: Viewer, inviteId: string): Promise<Invite> {
+  const row = await loadInviteRow(ctx, inviteId, isSeatedOrOffered(viewer));
+  const invite = toInvite(viewer, row, ctx.now);
+  if (!invite.me && (!invite.opening?.placesLeft || closedRefusal(invite, ctx.now)))
+    throw new Refusal('not_found', 'This match is no longer looking for players.');
+  return invite;
+}
+
+export async function listOpenMatches(
+  { db, now }: Context,
+  viewer: Viewer,
+  { sport, fitsMe, cursor }: OpenMatchQuery,
+): Promise<Page<Invite>> {
+  const after = readCursor(cursor, sortKey);
+  const rows = await db
+    .select(inviteColumns)
+    .from(invites)
+    .where(
+      and(
+        HAS_FREE_PLACE,
+        gt(invites.startsAt, now),
+        after && sql`(${invites.startsAt}, ${invites.id}) > (${after[0]}, ${after[1]})`,
+        sport && eq(invites.sport, sport),
+        fitsMe
+          ? sql`(select level between invites.min_level and invites.max_level from ${listings}
+              where user_id = ${viewer.id} and sport = invites.sport)`
+          : undefined,
+        isOfferedTo(viewer, viewer.city.id),
+      ),
+    )
+    .orderBy(invites.startsAt, invites.id)
+    .limit(PAGE_LIMIT);
+  return toPage(
+    rows.map((row) => toInvite(viewer, row, now)),
+    (match) => [match.startsAt, match.id],
+  );
+}
+
+/** Returns the new match's id. It is always in the host's own city. */
+export async function postOpenMatch(
+  ctx: Context,
+  host: Viewer,
+  { minLevel, maxLevel, playersWanted, ...plan }: OpenMatchForm,
+): Promise<string> {
+  const row = await createPlan(ctx, host, plan, { minLevel, maxLevel, placesLeft: playersWanted });
+  return row.id;
+}
+
+export async function joinOpenMatch(ctx: Context, viewer: Viewer, inviteId: string): Promise<void> {
+  await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
+  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isSeatedOrOffered(viewer));
+  if (invite.me) throw new Refusal('conflict', 'You already have a place in this match.');
+  const [own] = await ctx.db
+    .select({ level: listings.level })
+    .from(listings)
+    .where(and(eq(listings.userId, viewer.id), eq(listings.sport, invite.sport)));
+  const refusal = joinRefusal(invite, own?.level, ctx.now);
+  if (refusal) throw refusal;
+
+  await ctx.db.insert(seats).values({
+    inviteId,
+    userId: viewer.id,
+    side: sideWithRoom(row.players),
+    answer: 'accepted',
+    startsAt: row.startsAt,
+    box: 'received',
+    listedAt: ctx.now,
+    isSeen: true,
+  });
+  await changePlacesLeft(ctx, row, -1);
+  await tellGuardiansOfYes(ctx, row, viewer.id);
+  await flagAnswer(ctx, inviteId, viewer.id);
+  await announce(ctx, row, viewer.id, '{name} joined the match on {when}.');
+}

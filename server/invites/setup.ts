@@ -1,0 +1,67 @@
+/** What helps someone fill in a new invite. */
+import type { InviteSetup, InviteSetupQuery } from '@core/api/invites';
+import { notFound } from '@core/api/errors';
+import { suggestTimes } from '@core/schedule';
+import { and, eq, inArray } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import { requireCity } from '../cities/lookup';
+import type { Context } from '../context';
+import { courtRefColumns } from '../courts/lookup';
+import { courts, IS_PUBLISHED } from '../courts/tables';
+import { profiles } from '../players/tables';
+import { personColumns, toPerson } from '../visibility/people';
+import { reachable } from '../visibility/reach';
+import { loadSchedule } from './schedule';
+
+export async function loadInviteSetup(
+  ctx: Context,
+  viewer: Viewer,
+  { playerId, courtId, cityId }: InviteSetupQuery,
+): Promise<InviteSetup> {
+  const [player] = playerId
+    ? await ctx.db
+        .select({ ...personColumns, sports: users.sports, cityId: users.cityId })
+        .from(users)
+        .where(and(eq(users.id, playerId), reachable(viewer, 'approach')))
+    : [];
+  if (playerId && !player?.sports.length) throw notFound('player');
+  const [court] = courtId
+    ? await ctx.db
+        .select({ ...courtRefColumns, sports: courts.sports, cityId: courts.cityId })
+        .from(courts)
+        .where(and(eq(courts.id, courtId), IS_PUBLISHED))
+    : [];
+
+  const given = cityId ?? court?.cityId;
+  const cityIds = given ? [given] : uniq(compact([viewer.city.id, player?.cityId]));
+  const everyonesSports = compact([court?.sports, player?.sports, viewer.sports]);
+  return {
+    player: player ? toPerson(viewer, player) : null,
+    court: court ?? null,
+    sport:
+      viewer.sports.find((sport) => everyonesSports.every((sports) => sports.includes(sport))) ??
+      everyonesSports[0][0],
+    cities: await Promise.all(cityIds.map((id) => requireCity(ctx, id))),
+  };
+}
+
+/** Only the viewer's own agreed matches are avoided: the others' are not theirs to know. */
+export async function loadSuggestedTimes(
+  ctx: Context,
+  viewer: Viewer,
+  playerIds: string[],
+  cityId: number | undefined,
+): Promise<Date[]> {
+  const everyone = uniq([viewer.id, ...playerIds]);
+  const { timeZone } = cityId ? await requireCity(ctx, cityId) : viewer.city;
+  const found = await ctx.db
+    .select({ availability: profiles.availability })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .where(and(inArray(users.id, everyone), reachable(viewer, 'approach')));
+  if (found.length < everyone.length) return [];
+  const [first, ...rest] = found.map(({ availability }) => availability);
+  return suggestTimes([first, ...rest], await loadSchedule(ctx, viewer), timeZone, ctx.now);
+}

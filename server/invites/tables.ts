@@ -1,0 +1,83 @@
+import type { Pool } from '@core/age';
+import type { Answer, Side } from '@core/invites';
+import type { Discipline, Sport } from '@core/profile';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  real,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { cities } from '../cities/tables';
+import { courts } from '../courts/tables';
+import { instant } from '../db/columns';
+
+export const HAS_FREE_PLACE = sql`invites.places_left > 0 and not invites.is_cancelled`;
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    hostId: uuid()
+      .notNull()
+      .references(() => users.id),
+    version: integer().notNull().default(1),
+    sport: text().$type<Sport>().notNull(),
+    discipline: text().$type<Discipline>().notNull(),
+    startsAt: instant().notNull(),
+    cityId: integer()
+      .notNull()
+      .references(() => cities.id),
+    pool: text().$type<Pool>().notNull(),
+    courtId: uuid().references(() => courts.id),
+    note: text().notNull().default(''),
+    isCancelled: boolean().notNull().default(false),
+    /** These three are set for an open match only. */
+    minLevel: real(),
+    maxLevel: real(),
+    placesLeft: integer(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('invites_open')
+      .on(table.cityId, table.pool, table.startsAt, table.id)
+      .where(HAS_FREE_PLACE),
+    index().on(table.hostId, table.startsAt),
+  ],
+);
+
+export const AWAITS_REMINDER = sql`seats.answer = 'accepted' and not seats.is_reminded`;
+
+/** One player's place in an invite, and the line that it takes in their Contacts. */
+export const seats = pgTable(
+  'seats',
+  {
+    inviteId: uuid()
+      .notNull()
+      .references(() => invites.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    side: text().$type<Side>().notNull(),
+    answer: text().$type<Answer>().notNull(),
+    /** The invite's, so that a schedule is one range of an index. */
+    startsAt: instant().notNull(),
+    /** Sent for whoever proposed the current time. */
+    box: text().$type<'received' | 'sent'>().notNull(),
+    listedAt: instant().notNull(),
+    isSeen: boolean().notNull(),
+    isReminded: boolean().notNull().default(false),
+    isScoreSkipped: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.inviteId, table.userId] }),
+    index('seats_schedule').on(table.userId, table.startsAt),
+    index('seats_listed').on(table.userId, table.box, table.listedAt, table.inviteId),
+    index('seats_to_remind').on(table.startsAt).where(AWAITS_REMINDER),
+  ],
+);

@@ -1,0 +1,35 @@
+/** Accept and Decline, side by side. */
+import type { ReactNode } from 'react';
+import { useTask } from '@/hooks';
+import { refreshServerData } from '@/services/api/cache';
+import { feelConfirmed } from '@/services/device/haptics';
+import { Action, Row } from '../common';
+
+interface Props {
+  send: (answer: 'accepted' | 'declined') => Promise<unknown>;
+}
+
+export default function AnswerActions({ send }: Props): ReactNode {
+  // Busy until the new state is on screen, or the buttons would come back for a moment.
+  const accept = useTask(() => send('accepted').then(feelConfirmed).then(refreshServerData));
+  const decline = useTask(() => send('declined').then(refreshServerData));
+  return (
+    <Row>
+      <Action
+        grow
+        kind="outline"
+        label="Decline"
+        onPress={decline.run}
+        isBusy={decline.isBusy}
+        disabled={accept.isBusy}
+      />
+      <Action
+        grow
+        label="Accept"
+        onPress={accept.run}
+        isBusy={accept.isBusy}
+        disabled={decline.isBusy}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,33 @@
+/** The three answers to an invite, under a warning if it clashes. */
+import { invitesApi, type Invite } from '@core/api/invites';
+import { proposalRefusal } from '@core/invites';
+import type { ReactNode } from 'react';
+import { openPath } from '@/navigation/openPath';
+import { call } from '@/services/api/client';
+import { Action, Column } from '../common';
+import AnswerActions from './AnswerActions';
+import ClashWarning from './ClashWarning';
+
+interface Props {
+  invite: Invite;
+  now: Date;
+}
+
+export default function InviteAnswer({ invite, now }: Props): ReactNode {
+  const { id, version, startsAt } = invite;
+  return (
+    <Column gap="sm">
+      <ClashWarning startsAt={startsAt} inviteId={id} />
+      <AnswerActions
+        send={(answer) => call(invitesApi.answer, { params: { id }, body: { answer, version } })}
+      />
+      {!proposalRefusal(invite, now) && (
+        <Action
+          kind="quiet"
+          label="Propose another time"
+          onPress={() => openPath(`/invites/${id}/time`)}
+        />
+      )}
+    </Column>
+  );
+}

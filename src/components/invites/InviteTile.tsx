@@ -1,0 +1,53 @@
+/** A planned match in a list or a chat. It opens its page, and is answered in place. */
+import type { Invite } from '@core/api/invites';
+import { awaitsMyAnswer } from '@core/invites';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '@/hooks';
+import { useNow } from '@/hooks/useNow';
+import { openPath } from '@/navigation/openPath';
+import { dotted } from '@/services/format';
+import {
+  companyOf,
+  formatCompany,
+  formatKind,
+  formatLevelRange,
+  formatStart,
+} from '@/services/invites/words';
+import { space } from '@/theme';
+import { ItemRow, Panel, Row, Tag, Words } from '../common';
+import InviteAnswer from './InviteAnswer';
+import InviteStatusTag from './InviteStatusTag';
+
+interface Props {
+  invite: Invite;
+  isNew?: boolean;
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
+export default function InviteTile({ invite, isNew, children }: Props): ReactNode {
+  const account = useAccount();
+  const now = useNow();
+  return (
+    <Panel style={styles.tile}>
+      <ItemRow
+        person={companyOf(invite)[0] ?? account}
+        title={formatStart(invite, account.city.timeZone)}
+        detail={dotted(formatCompany(invite), invite.court?.name)}
+        onPress={() => openPath(`/invites/${invite.id}`)}
+      />
+      <Row wrap>
+        {isNew && <Tag label="New" tone="ball" />}
+        <InviteStatusTag invite={invite} now={now} />
+        <Tag label={formatKind(invite)} />
+        {invite.opening && <Tag label={formatLevelRange(invite.opening)} />}
+      </Row>
+      {invite.note ? <Words>{invite.note}</Words> : null}
+      {awaitsMyAnswer(invite, now) && <InviteAnswer invite={invite} now={now} />}
+      {children}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { paddingTop: space.sm, gap: space.sm } });

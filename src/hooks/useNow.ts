@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const TICK_MS = 15_000;
+
+/** The time, kept fresh enough for anything that changes on the minute. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const tick = (): void => setNow(new Date());
+    const timer = setInterval(tick, TICK_MS);
+    const waking = AppState.addEventListener('change', tick);
+    return () => {
+      clearInterval(timer);
+      waking.remove();
+    };
+  }, []);
+  return now;
+}

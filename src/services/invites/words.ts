@@ -1,0 +1,44 @@
+/** How a planned match is put into words. */
+import { FORMER_USER } from '@core/api/fields';
+import type { Invite } from '@core/api/invites';
+import { stillIn, type Opening } from '@core/invites';
+import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
+import { counted, firstName } from '@core/text';
+import { formatLevel, formatWhen } from '../format';
+
+/** Those who declined are named only when nobody else is left. */
+export function companyOf({ others }: Invite): Invite['others'] {
+  const playing = stillIn(others);
+  return playing.length > 0 ? playing : others;
+}
+
+/** "Marta Reis", or "Marta, Rui, Inês". */
+export function formatCompany(invite: Invite): string {
+  const company = companyOf(invite);
+  if (company.length === 0) return invite.opening ? 'Your open match' : FORMER_USER;
+  return company.length === 1
+    ? company[0].name
+    : company.map(({ id, name }) => (id ? firstName(name) : name)).join(', ');
+}
+
+/** "Padel doubles". */
+export function formatKind({ sport, discipline }: Invite): string {
+  return `${SPORT_NAMES[sport]} ${DISCIPLINE_NAMES[discipline].toLowerCase()}`;
+}
+
+/** "Tomorrow 18:00", naming the city when its clock isn't the reader's. */
+export function formatStart({ startsAt, city }: Invite, homeTimeZone: string): string {
+  const when = formatWhen(startsAt, city.timeZone);
+  return city.timeZone === homeTimeZone ? when : `${when} (${city.name} time)`;
+}
+
+export function formatLevelRange({ minLevel, maxLevel }: Opening): string {
+  return minLevel === maxLevel
+    ? `Level ${formatLevel(minLevel)}`
+    : `Level ${formatLevel(minLevel)}–${formatLevel(maxLevel)}`;
+}
+
+export function formatNeed(discipline: Invite['discipline'], places: number): string {
+  if (places > 1) return `Needs ${counted(places, 'player')}`;
+  return discipline === 'doubles' ? 'Needs a fourth' : 'Needs an opponent';
+}

@@ -1,0 +1,48 @@
+import { invitesApi, openMatchesApi } from '@core/api/invites';
+import { scheduleApi } from '@core/api/schedule';
+import { inHours, invite, postOpen, singles } from '../../../support/invites';
+import type { AreaWalk } from '../world';
+
+const own = { access: 'player', adult: 200, youth: 200 } as const;
+const adultsOnly = { access: 'player', adult: 200, youth: 404 } as const;
+const youthOnly = { access: 'player', adult: 404, youth: 200 } as const;
+const closed = { access: 'active', adult: 404, youth: 404 } as const;
+
+export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => {
+  const privateInvites = [await invite(owner, partner), await invite(child, childFriend)];
+  const adultsMatch = await postOpen(owner, { discipline: 'doubles', playersWanted: 3 });
+  const childsMatch = await postOpen(child);
+  const towards = (player, expected) => [
+    { route: invitesApi.setup, input: { query: { playerId: player.id } }, ...expected },
+    { route: invitesApi.suggestions, input: { query: { playerIds: [player.id] } }, ...own },
+    {
+      route: invitesApi.send,
+      input: { body: { ...singles(), opponentIds: [player.id] } },
+      ...expected,
+    },
+  ];
+  const at = ({ id }, body?) => ({ params: { id }, body });
+  return [
+    ...towards(owner, adultsOnly),
+    ...towards(child, youthOnly),
+    ...privateInvites.flatMap((match) => [
+      { route: invitesApi.get, input: at(match), ...closed },
+      { route: invitesApi.answer, input: at(match, { answer: 'accepted', version: 1 }), ...closed },
+      { route: invitesApi.propose, input: at(match, { startsAt: inHours(50) }), ...closed },
+      { route: invitesApi.addPlayer, input: at(match, { playerId: owner.id }), ...closed },
+      { route: invitesApi.withdraw, input: at(match), ...closed },
+      { route: openMatchesApi.join, input: at(match), ...closed },
+    ]),
+    { route: openMatchesApi.list, ...own },
+    { route: invitesApi.get, input: at(adultsMatch), ...adultsOnly },
+    { route: invitesApi.get, input: at(childsMatch), ...closed },
+    { route: openMatchesApi.join, input: at(adultsMatch), ...adultsOnly },
+    { route: openMatchesApi.join, input: at(childsMatch), ...closed },
+    {
+      route: openMatchesApi.post,
+      input: { body: { ...singles(), minLevel: 2, maxLevel: 4, playersWanted: 1 } },
+      ...own,
+    },
+    { route: scheduleApi.list, ...own, access: 'active' },
+  ];
+};
