@@ -1,0 +1,59 @@
+/** Every change to a running draw. None may alter who played a match that has a result. */
+import type { Score } from '../scoring';
+import type { Draw, Result } from './draw';
+import { fixtureName } from './names';
+import { settleDraw, type Standings } from './settleDraw';
+
+export type DrawChange =
+  { ok: true; draw: Draw; standings: Standings } | { ok: false; reason: string };
+
+/** Puts entrants' names into a refusal. */
+type NameOf = (id: string) => string;
+
+const NOT_ENTERABLE = {
+  waiting: 'This match doesn’t have both of its sides yet.',
+  bye: 'A bye has no result.',
+  conceded: 'A withdrawal settled this match. Put the entrant back first.',
+};
+
+function unlessItUpsets(draw: Draw, nameOf: NameOf = String): DrawChange {
+  const standings = settleDraw(draw);
+  const no = draw.results.findIndex((result, at) => {
+    const { a, b } = standings.outcomes[at];
+    return result && (result.a !== a || result.b !== b);
+  });
+  const upset = draw.results[no];
+  if (!upset) return { ok: true, draw, standings };
+  const match = `${fixtureName(draw, no)} (${nameOf(upset.a)} v ${nameOf(upset.b)})`;
+  return { ok: false, reason: `${match} depends on this and was played. Undo its result first.` };
+}
+
+function withResult(draw: Draw, no: number, result: Result | null): Draw {
+  return { ...draw, results: draw.results.map((old, at) => (at === no ? result : old)) };
+}
+
+/** Enters or corrects a result. A null score means that neither side turned up. */
+export function recordResult(
+  draw: Draw,
+  no: number,
+  score: Score | null,
+  nameOf?: NameOf,
+): DrawChange {
+  const { state, a, b } = settleDraw(draw).outcomes[no];
+  if (state !== 'ready' && state !== 'entered') return { ok: false, reason: NOT_ENTERABLE[state] };
+  return unlessItUpsets(withResult(draw, no, { a, b, score } as Result), nameOf);
+}
+
+export function undoResult(draw: Draw, no: number, nameOf?: NameOf): DrawChange {
+  return unlessItUpsets(withResult(draw, no, null), nameOf);
+}
+
+/** All of the entrant's remaining fixtures become walkovers. */
+export function withdrawEntrant(draw: Draw, id: string, nameOf?: NameOf): DrawChange {
+  return unlessItUpsets({ ...draw, withdrawn: [...new Set([...draw.withdrawn, id])] }, nameOf);
+}
+
+export function reinstateEntrant(draw: Draw, id: string, nameOf?: NameOf): DrawChange {
+  const withdrawn = draw.withdrawn.filter((other) => other !== id);
+  return unlessItUpsets({ ...draw, withdrawn }, nameOf);
+}

@@ -1,0 +1,136 @@
+/** A draw in words, as the app, the public page and the sheet of results all show it. */
+import { groupBy, sortBy } from 'es-toolkit/array';
+import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
+import type { Day } from '../time';
+import type { Draw, PlannedFixture } from './draw';
+import { shareWon, type TableRow, type TieBreak } from './groupTable';
+import { fixtureName, groupName, roundName, sourceName } from './names';
+import { isUnplayed, settleDraw, type FixtureState } from './settleDraw';
+
+/** Where and when a fixture is played, and how often its result has changed. */
+export interface Booking {
+  version: number;
+  court: string;
+  startsAt: string | null;
+  playedOn: Day | null;
+}
+
+export interface ScheduledDraw extends Draw {
+  bookings: (Booking & { no: number })[];
+  roundDays: Day[];
+}
+
+export interface SideView {
+  /** Null while the name only stands for someone. */
+  id: string | null;
+  name: string;
+  hasWon: boolean;
+}
+
+export interface FixtureView
+  extends Booking, Record<Side, SideView>, Pick<PlannedFixture, 'stage' | 'group' | 'round'> {
+  no: number;
+  name: string;
+  state: FixtureState;
+  score: Score | null;
+  /** The score from the winner's side, or what took its place; empty until then. */
+  verdict: string;
+  /** Its round's day, in a league. */
+  day: Day | null;
+}
+
+export interface RoundView extends Pick<FixtureView, 'name' | 'stage' | 'round' | 'day'> {
+  fixtures: FixtureView[];
+}
+
+export interface RowView extends TableRow {
+  name: string;
+  qualifies: boolean;
+  /** Why a tie fell as it did, or that they withdrew. */
+  note: string;
+}
+
+export interface GroupView {
+  name: string;
+  rows: RowView[];
+}
+
+export interface DrawView {
+  /** By fixture number. */
+  fixtures: FixtureView[];
+  rounds: RoundView[];
+  groups: GroupView[];
+}
+
+const UNBOOKED: Booking = { version: 0, court: '', startsAt: null, playedOn: null };
+
+const percent = (share: number): string => `${Number((share * 100).toFixed(1))}%`;
+
+const TIE_NOTES: Record<TieBreak, (row: TableRow) => string> = {
+  played: ({ played }) => `By matches played: ${played}`,
+  'head-to-head': () => 'By head to head',
+  sets: ({ sets }) => `By sets won: ${percent(shareWon(sets))}`,
+  games: ({ games }) => `By games won: ${percent(shareWon(games))}`,
+  seed: () => 'By seed',
+};
+
+function tieNote(row: TableRow): string {
+  return row.tieBreak && row.won + row.lost > 0 ? TIE_NOTES[row.tieBreak](row) : '';
+}
+
+function verdictOf(state: FixtureState, score: Score | null): string {
+  if (score?.ending === 'walkover') return 'Walkover';
+  if (score) return writeScore(scoreSeenBy(score.winner, score));
+  if (state === 'entered') return 'Neither turned up';
+  return state === 'bye' ? 'Bye' : '';
+}
+
+export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): DrawView {
+  const { outcomes, tables } = settleDraw(draw);
+  const bookings = new Map(draw.bookings.map((booking) => [booking.no, booking]));
+  const qualifyingPlaces = new Set<string>();
+
+  const fixtures = draw.fixtures.map((planned, no): FixtureView => {
+    const { stage, group, round } = planned;
+    const { state, score, winner } = outcomes[no];
+    const [a, b] = SIDES.map((side): SideView => {
+      const [id, source] = [outcomes[no][side], planned[side]];
+      if (source.kind === 'place') qualifyingPlaces.add(`${source.group}:${source.place}`);
+      if (id) return { id, name: nameOf(id), hasWon: id === winner };
+      return { id: null, name: id === null ? 'Bye' : sourceName(draw, source), hasWon: false };
+    });
+    const [name, verdict] = [fixtureName(draw, no), verdictOf(state, score)];
+    const day = draw.roundDays[round] ?? null;
+    const booking = bookings.get(no) ?? UNBOOKED;
+    return { ...booking, no, name, stage, group, round, state, score, verdict, day, a, b };
+  });
+
+  const rounds = Object.values(groupBy(fixtures, ({ stage, round }) => `${stage} ${round}`)).map(
+    (own): RoundView => {
+      const [{ no, stage, round, day }] = own;
+      return { name: roundName(draw, draw.fixtures[no]), stage, round, day, fixtures: own };
+    },
+  );
+
+  const groups = tables.map((table, group) => ({
+    name: tables.length > 1 || qualifyingPlaces.size > 0 ? groupName(group) : 'Table',
+    rows: table.map((row, place) => ({
+      ...row,
+      name: nameOf(row.id),
+      qualifies: qualifyingPlaces.has(`${group}:${place}`),
+      note: draw.withdrawn.includes(row.id) ? 'Withdrew' : tieNote(row),
+    })),
+  }));
+  return { fixtures, rounds, groups };
+}
+
+export function involves(fixture: FixtureView, entryIds: string[]): boolean {
+  return entryIds.some((id) => id === fixture.a.id || id === fixture.b.id);
+}
+
+/** An entrant's first unplayed fixture. One with a time comes before those without. */
+export function nextFixtureOf({ fixtures }: DrawView, entryId: string): FixtureView | undefined {
+  const toPlay = fixtures.filter((fixture) => isUnplayed(fixture) && involves(fixture, [entryId]));
+  const timed = toPlay.filter(({ startsAt }) => startsAt);
+  return sortBy(timed, ['startsAt'])[0] ?? toPlay[0];
+}
