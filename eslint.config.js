@@ -18,8 +18,8 @@ const SERVER_AREAS = [
   'tournaments',
   'mirror',
   'club',
-  'privacy',
   'guardians',
+  'privacy',
   'moderation',
 ];
 

@@ -30,7 +30,7 @@ export const AREAS: Area[] = [
   tournamentsArea,
   mirrorArea,
   clubArea,
-  privacyArea,
   guardiansArea,
+  privacyArea,
   moderationArea,
 ];

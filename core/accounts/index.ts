@@ -7,7 +7,7 @@ export const CODE_MINUTES = 10;
 export const CODE_TRIES = 5;
 export const CODES_PER_DAY = 10;
 
-const mailboxOf = (email: string): string =>
+export const mailboxOf = (email: string): string =>
   email
     .trim()
     .toLowerCase()

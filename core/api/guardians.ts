@@ -1,12 +1,26 @@
 import { z } from 'zod';
+import { AGE_BANDS } from '../age';
+import { STANDINGS } from './access';
+import { email } from './accounts';
 import { endpoint } from './endpoint';
-import { done, id } from './fields';
+import { day, done, id, idParams, instant } from './fields';
+import { passwordCheck } from './privacy';
 
 /** What a youth can ask their guardian to take up for them. */
 export const guardianErrand = z.object({ subject: z.enum(['court', 'tournament']), subjectId: id });
 export type GuardianErrand = z.infer<typeof guardianErrand>;
 
+const ageBound = z.int().min(0).max(150).nullable();
+
 export const youthApi = {
+  nameGuardian: endpoint({
+    method: 'PUT',
+    path: '/api/me/guardian',
+    summary: 'Send my request for approval again, to the same address or a corrected one',
+    access: 'account',
+    body: z.object({ guardianEmail: email }),
+    reply: done,
+  }),
   askGuardian: endpoint({
     method: 'POST',
     path: '/api/me/guardian/requests',
@@ -14,5 +28,88 @@ export const youthApi = {
     access: 'active',
     body: guardianErrand,
     reply: done,
+  }),
+  ageCheck: endpoint({
+    method: 'GET',
+    path: '/api/me/age-check',
+    summary: 'Whether an app store has still to be asked for my age range',
+    access: 'account',
+    reply: z.object({ isDue: z.boolean() }),
+  }),
+  answerAgeCheck: endpoint({
+    method: 'PUT',
+    path: '/api/me/age-check',
+    summary: 'Hand in the store’s age range; one that contradicts my birth date blocks the account',
+    access: 'account',
+    body: z.object({ lowerBound: ageBound, upperBound: ageBound }),
+    reply: done,
+  }),
+};
+
+export const CONSENTS = ['pending', 'approved', 'revoked'] as const;
+
+const child = z.object({
+  id,
+  /** Shortened until the request is answered, since it may have gone to a mistyped address. */
+  name: z.string(),
+  age: z.int(),
+  consent: z.enum(CONSENTS),
+  standing: z.enum(STANDINGS),
+  nextBand: z.object({ band: z.enum(AGE_BANDS), day }).nullable(),
+});
+export type Child = z.infer<typeof child>;
+
+const childRequest = guardianErrand.extend({
+  id,
+  childId: id,
+  subjectName: z.string(),
+  askedAt: instant,
+});
+export type ChildRequest = z.infer<typeof childRequest>;
+
+const childAction = { method: 'POST', access: 'adult', params: idParams, reply: done } as const;
+
+export const guardianApi = {
+  dashboard: endpoint({
+    method: 'GET',
+    path: '/api/guardian',
+    summary: 'My children, those who named me, and what they have asked me to do',
+    access: 'adult',
+    reply: z.object({ children: z.array(child), requests: z.array(childRequest) }),
+  }),
+  child: endpoint({
+    method: 'GET',
+    path: '/api/guardian/children/:id',
+    summary: 'One of my children',
+    access: 'adult',
+    params: idParams,
+    reply: child,
+  }),
+  approve: endpoint({
+    ...childAction,
+    path: '/api/guardian/children/:id/approval',
+    summary: 'Approve a child’s access, or restore it',
+  }),
+  revoke: endpoint({
+    ...childAction,
+    path: '/api/guardian/children/:id/revocation',
+    summary: 'Refuse or revoke a child’s access, which signs them out',
+  }),
+  disown: endpoint({
+    ...childAction,
+    path: '/api/guardian/children/:id/wrong-address',
+    summary: 'Say that an unanswered request isn’t from my child',
+  }),
+  deleteChild: endpoint({
+    ...childAction,
+    path: '/api/guardian/children/:id/deletion',
+    summary: 'Delete my child’s account, for good',
+    body: passwordCheck,
+  }),
+  closeRequest: endpoint({
+    ...childAction,
+    method: 'DELETE',
+    path: '/api/guardian/requests/:id',
+    summary: 'Mark a child’s request as dealt with',
   }),
 };

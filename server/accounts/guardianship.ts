@@ -1,11 +1,11 @@
-import { isSameMailbox } from '@core/accounts';
+import { mailboxOf } from '@core/accounts';
 import { notFound } from '@core/api/errors';
 import { firstName } from '@core/text';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Job } from '../jobs/queue';
 import { endAllSessions } from './sessions';
-import { users } from './tables';
+import { GUARDIAN_MAILBOX, users } from './tables';
 import type { Viewer } from './viewer';
 
 /** The link only opens the dashboard: approving takes a sign-in at this address and a press. */
@@ -26,17 +26,20 @@ export const askGuardianJob: Job<{ youthId: string }> = {
   },
 };
 
-/** Locks the youth's row; only the adult they named, or who already approved them, gets past. */
+/** A condition on `users`: the youths whom this adult answered for, or who wait for their answer. */
+export function isChildOf({ id, email }: Pick<Viewer, 'id' | 'email'>): SQL {
+  return sql`(${users.guardianId} = ${id}
+    or (${users.guardianStatus} = 'pending' and ${GUARDIAN_MAILBOX} = ${mailboxOf(email ?? '')}))`;
+}
+
+/** Locks the youth's row; only their guardian gets past. */
 async function lockWard({ db }: Context, guardian: Viewer, youthId: string): Promise<void> {
   const [youth] = await db
-    .select()
+    .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.id, youthId), eq(users.pool, 'youth'), isNull(users.deletedAt)))
+    .where(and(eq(users.id, youthId), isChildOf(guardian)))
     .for('update');
-  const isNamed =
-    youth?.guardianEmail && guardian.email && isSameMailbox(youth.guardianEmail, guardian.email);
-  const isTheirs = youth?.guardianId ? youth.guardianId === guardian.id : isNamed;
-  if (!isTheirs || guardian.pool !== 'adult') throw notFound('child');
+  if (!youth || guardian.pool !== 'adult') throw notFound('child');
 }
 
 export async function approveYouth(ctx: Context, guardian: Viewer, youthId: string): Promise<void> {

@@ -20,11 +20,12 @@ export async function provePassword(
   ctx: Context,
   address: string,
   password: string,
+  whenWrong: string = 'That address and password don’t match.',
 ): Promise<string> {
   await spendAllowance(ctx, PASSWORD_TRIES, address);
   const user = await findUserAt(ctx, address);
   if (!(await secretMatches(password, user?.passwordHash)) || !user) {
-    throw new Refusal('invalid', 'That address and password don’t match.', 'password');
+    throw new Refusal('invalid', whenWrong, 'password');
   }
   await resetAllowance(ctx, PASSWORD_TRIES, address);
   return user.id;

@@ -26,6 +26,9 @@ const STANDING = sql`case
   when pool = 'youth' and guardian_status is distinct from 'approved' then 'awaiting_guardian'
   else 'active' end`;
 
+/** `mailboxOf` the guardian's e-mail. */
+export const GUARDIAN_MAILBOX = sql`regexp_replace(guardian_email, '[+][^@]*@', '@')`;
+
 export const users = pgTable(
   'users',
   {
@@ -47,6 +50,8 @@ export const users = pgTable(
     guardianEmail: text(),
     guardianId: uuid().references((): AnyPgColumn => users.id),
     guardianStatus: text().$type<'pending' | 'approved' | 'revoked'>(),
+    /** The next day on which a youth's age band changes, or notice of that is due. */
+    bandReviewOn: date(),
     isHidden: boolean().notNull().default(false),
     onlyConnectionsMessage: boolean().notNull().default(false),
     wantsNoticeMail: boolean().notNull().default(true),
@@ -77,6 +82,12 @@ export const users = pgTable(
     index()
       .on(table.guardianId)
       .where(sql`guardian_id is not null`),
+    index('users_awaiting_guardian')
+      .on(GUARDIAN_MAILBOX)
+      .where(sql`guardian_status = 'pending'`),
+    index('users_growing_up')
+      .on(table.bandReviewOn)
+      .where(sql`pool = 'youth' and deleted_at is null`),
   ],
 );
 

@@ -1,3 +1,82 @@
+import { DONE } from '@core/api/fields';
+import { guardianApi } from '@core/api/guardians';
+import { privacyApi } from '@core/api/privacy';
+import { readAddress } from '../accounts/address';
+import { clearSessionCookie, grantSession } from '../accounts/credentials';
+import { endAllSessions } from '../accounts/sessions';
+import { replacePassword } from '../accounts/signIn';
 import type { Area } from '../area';
+import { requireWard } from '../guardians/children';
+import { route } from '../http/route';
+import { enqueue } from '../jobs/queue';
+import { accountMailJob } from './accountMail';
+import { finishAddressChange, startAddressChange } from './changeAddress';
+import { withPassword } from './confirmPassword';
+import { deleteAccount, listDeletionWarnings } from './deletion';
+import { exportData } from './exportData';
 
-export const privacyArea: Area = { routes: [] };
+export const privacyArea: Area = {
+  jobs: [accountMailJob],
+  routes: [
+    route(
+      privacyApi.changePassword,
+      (outer, { viewer, body, ...exchange }) =>
+        withPassword(outer, viewer, body.password, async (ctx) => {
+          await replacePassword(ctx, viewer.id, body.newPassword);
+          await enqueue(ctx, accountMailJob, { userId: viewer.id, about: 'password' });
+          return grantSession(ctx, exchange, viewer.id);
+        }),
+      { transaction: false },
+    ),
+    route(
+      privacyApi.changeAddress,
+      (outer, { viewer, body }) =>
+        withPassword(outer, viewer, body.password, (ctx) =>
+          startAddressChange(
+            ctx,
+            viewer,
+            readAddress(body.address, body.phoneCountry ?? viewer.city.country),
+          ),
+        ),
+      { transaction: false },
+    ),
+    route(
+      privacyApi.finishAddressChange,
+      async (ctx, { viewer, params, body }) => {
+        await finishAddressChange(ctx, viewer, { ...params, ...body });
+        return DONE;
+      },
+      { transaction: false },
+    ),
+    route(privacyApi.signOutEverywhere, async (ctx, { viewer, reply }) => {
+      await endAllSessions(ctx, viewer.id);
+      clearSessionCookie(reply);
+      return DONE;
+    }),
+    route(privacyApi.exportData, async (ctx, { viewer }) => ({
+      exportedAt: ctx.now.toISOString(),
+      tables: await exportData(ctx, viewer),
+    })),
+    route(privacyApi.deletionWarnings, async (ctx, { viewer }) => ({
+      warnings: await listDeletionWarnings(ctx, viewer),
+    })),
+    route(
+      privacyApi.deleteAccount,
+      async (outer, { viewer, body, reply }) => {
+        await withPassword(outer, viewer, body.password, (ctx) => deleteAccount(ctx, viewer.id));
+        clearSessionCookie(reply);
+        return DONE;
+      },
+      { transaction: false },
+    ),
+    route(
+      guardianApi.deleteChild,
+      async (outer, { viewer, params, body }) => {
+        const child = await requireWard(outer, viewer, params.id);
+        await withPassword(outer, viewer, body.password, (ctx) => deleteAccount(ctx, child.id));
+        return DONE;
+      },
+      { transaction: false },
+    ),
+  ],
+};

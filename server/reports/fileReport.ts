@@ -1,4 +1,6 @@
 import type { ReportForm } from '@core/api/reports';
+import { and, eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -16,6 +18,12 @@ type Reported = Pick<
   'subject' | 'subjectId' | 'accusedId' | 'excerpt'
 >;
 
+async function isYouth({ db }: Context, userId: string | null | undefined): Promise<boolean> {
+  return (
+    !!userId && (await db.$count(users, and(eq(users.id, userId), eq(users.pool, 'youth')))) > 0
+  );
+}
+
 /** The caller has checked that the viewer can see what they report. */
 export async function fileReport(
   ctx: Context,
@@ -24,7 +32,9 @@ export async function fileReport(
   form: ReportForm,
 ): Promise<void> {
   await spendAllowance(ctx, REPORTS, viewer.id);
+  const concernsYouth =
+    viewer.pool === 'youth' || form.reason === 'safety' || (await isYouth(ctx, reported.accusedId));
   await ctx.db
     .insert(reports)
-    .values({ ...reported, ...form, reporterId: viewer.id, createdAt: ctx.now });
+    .values({ ...reported, ...form, concernsYouth, reporterId: viewer.id, createdAt: ctx.now });
 }

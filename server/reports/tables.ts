@@ -1,5 +1,6 @@
 import type { ReportReason, ReportSubject } from '@core/api/reports';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
@@ -18,10 +19,41 @@ export const reports = pgTable(
     excerpt: text().notNull(),
     reason: text().$type<ReportReason>().notNull(),
     details: text().notNull(),
+    /** By or about a youth, or saying that a child is at risk. These are dealt with first. */
+    concernsYouth: boolean().notNull(),
     createdAt: instant().notNull(),
     closedAt: instant(),
   },
-  (table) => [index().on(table.reporterId), index().on(table.accusedId)],
+  (table) => [
+    index().on(table.reporterId),
+    index().on(table.accusedId),
+    index('reports_queue')
+      .on(sql`(not concerns_youth)`, table.createdAt, table.id)
+      .where(sql`closed_at is null`),
+  ],
+);
+
+/** A message to the operators: against a block, or asking for a correction. */
+export const appeals = pgTable(
+  'appeals',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    text: text().notNull(),
+    sentAt: instant().notNull(),
+    answer: text(),
+  },
+  (table) => [
+    index().on(table.userId, table.sentAt),
+    uniqueIndex('appeals_one_open')
+      .on(table.userId)
+      .where(sql`answer is null`),
+    index('appeals_queue')
+      .on(table.sentAt, table.id)
+      .where(sql`answer is null`),
+  ],
 );
 
 /** What operators did. Rows are only ever added. */

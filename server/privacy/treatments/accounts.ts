@@ -21,6 +21,8 @@ function emptyUserRow({ db, now }: Context, user: Viewer): Promise<unknown> {
       sports: [],
       guardianEmail: null,
       guardianId: null,
+      guardianStatus: null,
+      bandReviewOn: null,
       isOperator: false,
       memberUntil: new Date(0),
       deletedAt: now,

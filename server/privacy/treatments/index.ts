@@ -3,17 +3,20 @@ import { accountsTreatments } from './accounts';
 import { chatTreatments } from './chat';
 import { clubTreatments } from './club';
 import { courtsTreatments } from './courts';
+import { guardiansTreatments } from './guardians';
 import { invitesTreatments } from './invites';
 import { matchesTreatments } from './matches';
 import { mirrorTreatments } from './mirror';
 import { noticesTreatments } from './notices';
 import { photosTreatments } from './photos';
 import { playersTreatments } from './players';
+import { reportsTreatments } from './reports';
 import { tournamentsTreatments } from './tournaments';
 import { visibilityTreatments } from './visibility';
 
 /** In the order of deletion: an area comes before those that its rows refer to. */
 export const TREATMENTS: AreaTreatments[] = [
+  guardiansTreatments,
   clubTreatments,
   mirrorTreatments,
   tournamentsTreatments,
@@ -22,6 +25,7 @@ export const TREATMENTS: AreaTreatments[] = [
   matchesTreatments,
   courtsTreatments,
   playersTreatments,
+  reportsTreatments,
   noticesTreatments,
   photosTreatments,
   visibilityTreatments,

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import {
+  accountsApi,
+  address,
+  newPassword,
+  phoneCountry,
+  sixDigitCode,
+  typedPassword,
+} from './accounts';
+import { endpoint } from './endpoint';
+import { done, id, idParams, instant } from './fields';
+
+export const passwordCheck = z.object({ password: typedPassword });
+
+/** What deleting an account does to the courts, events, children and subscription that it has. */
+export const deletionWarnings = z.object({ warnings: z.array(z.string()) });
+
+export const privacyApi = {
+  changePassword: endpoint({
+    method: 'PUT',
+    path: '/api/me/password',
+    summary: 'Change my password, which ends every other sign-in',
+    access: 'account',
+    body: passwordCheck.extend({ newPassword }),
+    reply: accountsApi.signIn.reply,
+  }),
+  changeAddress: endpoint({
+    method: 'POST',
+    path: '/api/me/address-changes',
+    summary: 'Start a change of e-mail or phone, which sends a code to the new one',
+    access: 'account',
+    body: passwordCheck.extend({ address, phoneCountry }),
+    reply: z.object({ challengeId: id }),
+  }),
+  finishAddressChange: endpoint({
+    method: 'POST',
+    path: '/api/me/address-changes/:id/code',
+    summary: 'Prove the new address, which replaces the old one',
+    access: 'account',
+    params: idParams,
+    body: z.object({ code: sixDigitCode }),
+    reply: done,
+  }),
+  signOutEverywhere: endpoint({
+    method: 'DELETE',
+    path: '/api/sessions',
+    summary: 'End all my sign-ins, this one included',
+    access: 'account',
+    reply: done,
+  }),
+  exportData: endpoint({
+    method: 'POST',
+    path: '/api/me/exports',
+    summary: 'Everything that is stored about me, by table',
+    access: 'account',
+    reply: z.object({ exportedAt: instant, tables: z.record(z.string(), z.array(z.unknown())) }),
+  }),
+  deletionWarnings: endpoint({
+    method: 'GET',
+    path: '/api/me/deletion',
+    summary: 'What deleting my account would do',
+    access: 'account',
+    reply: deletionWarnings,
+  }),
+  deleteAccount: endpoint({
+    method: 'POST',
+    path: '/api/me/deletion',
+    summary: 'Delete my account, for good',
+    access: 'account',
+    body: passwordCheck,
+    reply: done,
+  }),
+};

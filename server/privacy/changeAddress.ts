@@ -1,0 +1,61 @@
+import { isSameMailbox } from '@core/accounts';
+import { Refusal } from '@core/api/errors';
+import { eq } from 'drizzle-orm';
+import { findUserAt, isEmail } from '../accounts/address';
+import { redeemCode, startChallenge, wrongCode } from '../accounts/challenges';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { enqueue } from '../jobs/queue';
+import { accountMailJob } from './accountMail';
+import { addressOf } from './confirmPassword';
+
+const unusable = (reason: string): Refusal => new Refusal('invalid', reason, 'address');
+
+/** A guardian and their child never share an inbox, and a guardian always has one. */
+async function requireUsable({ db }: Context, viewer: Viewer, address: string): Promise<void> {
+  if (address === addressOf(viewer)) throw unusable('This is your address already.');
+  const children = await db
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.guardianId, viewer.id));
+  if (children.length > 0 && !isEmail(address))
+    throw unusable('As a guardian you need an e-mail address.');
+  const family = [viewer.guardianEmail, ...children.map(({ email }) => email)];
+  if (family.some((theirs) => theirs && isSameMailbox(theirs, address)))
+    throw unusable('A guardian and their child each need an address of their own.');
+}
+
+export async function startAddressChange(
+  ctx: Context,
+  viewer: Viewer,
+  address: string,
+): Promise<{ challengeId: string }> {
+  await requireUsable(ctx, viewer, address);
+  await enqueue(ctx, accountMailJob, { userId: viewer.id, about: 'address' });
+  return startChallenge(ctx, { purpose: 'new_address', address, userId: viewer.id });
+}
+
+export function finishAddressChange(
+  outer: Context,
+  viewer: Viewer,
+  answer: { id: string; code: string },
+): Promise<void> {
+  return redeemCode(
+    outer,
+    { ...answer, purpose: 'new_address' },
+    async (ctx, { userId, address }) => {
+      if (userId !== viewer.id || (await findUserAt(ctx, address))) throw wrongCode();
+      await requireUsable(ctx, viewer, address);
+      await ctx.db
+        .update(users)
+        .set(isEmail(address) ? { email: address, phone: null } : { email: null, phone: address })
+        .where(eq(users.id, viewer.id));
+      await ctx.db
+        .update(users)
+        .set({ guardianEmail: address })
+        .where(eq(users.guardianId, viewer.id));
+      ctx.tell([viewer.id], { type: 'changed' });
+    },
+  );
+}

@@ -1,0 +1,20 @@
+import { provePassword } from '../accounts/signIn';
+import type { Viewer } from '../accounts/viewer';
+import { inTransaction, type Context } from '../context';
+
+export const addressOf = ({ email, phone }: Pick<Viewer, 'email' | 'phone'>): string =>
+  email ?? phone ?? '';
+
+/**
+ * Runs the work in a transaction if this is the viewer's password. Guesses share the sign-in's
+ * allowance, so the route must not open a transaction of its own.
+ */
+export async function withPassword<Result>(
+  ctx: Context,
+  viewer: Viewer,
+  password: string,
+  work: (ctx: Context) => Promise<Result>,
+): Promise<Result> {
+  await provePassword(ctx, addressOf(viewer), password, 'That isn’t your password.');
+  return inTransaction(ctx, work);
+}

@@ -1,0 +1,26 @@
+import { firstName } from '@core/text';
+import { eq } from 'drizzle-orm';
+import { users } from '../../accounts/tables';
+import { releaseChildren } from '../../guardians/consent';
+import { ageChecks, childRequests } from '../../guardians/tables';
+import { ownRows, type AreaTreatments } from '../treatment';
+
+export const guardiansTreatments: AreaTreatments = {
+  tables: [
+    ownRows(ageChecks.userId),
+    ownRows(childRequests.childId),
+    {
+      table: users,
+      onExport: { because: 'A child’s account is the child’s own data.' },
+      onDeletion: releaseChildren,
+    },
+  ],
+  async warnings({ db }, user) {
+    const children = await db.select().from(users).where(eq(users.guardianId, user.id));
+    return children.map(({ name, guardianStatus }) =>
+      guardianStatus === 'revoked'
+        ? `${firstName(name)}’s account stays paused, and you can no longer restore or delete it.`
+        : `${firstName(name)} is signed out, and can’t play until another guardian approves.`,
+    );
+  },
+};

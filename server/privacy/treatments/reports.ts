@@ -1,0 +1,69 @@
+import { and, eq, getTableColumns, ne, or } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { appeals, operatorActions, reports } from '../../reports/tables';
+import { underPseudonym } from '../pseudonym';
+import { ownRows, type AreaTreatments } from '../treatment';
+
+/** An open report keeps the user's words under a pseudonym; a closed one loses them. */
+async function maskReports({ db }: Context, user: Viewer): Promise<void> {
+  const involved = await db
+    .select()
+    .from(reports)
+    .where(or(eq(reports.reporterId, user.id), eq(reports.accusedId, user.id)));
+  for (const { id, closedAt, excerpt, accusedId, details, reporterId } of involved) {
+    const kept = (text: string, authorId: string | null): string =>
+      closedAt && authorId === user.id ? '' : underPseudonym(text, user);
+    await db
+      .update(reports)
+      .set({ excerpt: kept(excerpt, accusedId), details: kept(details, reporterId) })
+      .where(eq(reports.id, id));
+  }
+}
+
+async function maskOperatorNotes({ db }: Context, user: Viewer): Promise<void> {
+  const noted = await db
+    .select()
+    .from(operatorActions)
+    .where(and(eq(operatorActions.userId, user.id), ne(operatorActions.note, '')));
+  for (const { id, note } of noted) {
+    await db
+      .update(operatorActions)
+      .set({ note: underPseudonym(note, user) })
+      .where(eq(operatorActions.id, id));
+  }
+}
+
+export const reportsTreatments: AreaTreatments = {
+  tables: [
+    {
+      table: reports,
+      // Reports about the user would tell them who sent each.
+      onExport: ({ db }, user) =>
+        db
+          .select(
+            pick(getTableColumns(reports), [
+              'subject',
+              'reason',
+              'details',
+              'createdAt',
+              'closedAt',
+            ]),
+          )
+          .from(reports)
+          .where(eq(reports.reporterId, user.id)),
+      onDeletion: maskReports,
+    },
+    {
+      table: operatorActions,
+      onExport: ({ db }, user) =>
+        db
+          .select(pick(getTableColumns(operatorActions), ['wording', 'createdAt']))
+          .from(operatorActions)
+          .where(eq(operatorActions.userId, user.id)),
+      onDeletion: maskOperatorNotes,
+    },
+    ownRows(appeals.userId),
+  ],
+};
