@@ -29,7 +29,7 @@ export function readAddress(typed: string, country: string = ''): string {
 }
 
 export async function findUserAt(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   address: string,
 ): Promise<typeof users.$inferSelect | undefined> {
   const [user] = await db

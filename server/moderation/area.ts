@@ -1,3 +1,65 @@
+import { appealsApi } from '@core/api/appeals';
+import type { Endpoint } from '@core/api/endpoint';
+import { notFound } from '@core/api/errors';
+import { DONE } from '@core/api/fields';
+import { moderationApi, type operatorWrite } from '@core/api/moderation';
+import { accountModerationApi } from '@core/api/moderationAccounts';
+import { findUserAt, readAddress } from '../accounts/address';
+import type { Viewer } from '../accounts/viewer';
 import type { Area } from '../area';
+import type { Context } from '../context';
+import { route, type Route } from '../http/route';
+import { servePhoto } from '../photos/storage';
+import { loadAccountCase } from './accountCase';
+import { listActions } from './actionLog';
+import { answerAppeal, latestAppeal, listAppeals, sendAppeal } from './appeals';
+import { requireInSight } from './parties';
+import { countWorkload, listQueue } from './queue';
+import { eraseAccount, reasonForSuspension, restoreAccount, suspendAccount } from './standing';
 
-export const moderationArea: Area = { routes: [] };
+/** A route that takes an operator's decision about one thing, with their reason. */
+function decision(
+  contract: Pick<Endpoint, 'path' | 'summary'> & typeof operatorWrite,
+  decide: (ctx: Context, operator: Viewer, id: string, note: string) => Promise<void>,
+): Route {
+  return route(contract, async (ctx, { viewer, params, body }) => {
+    await decide(ctx, viewer, params.id, body.note);
+    return DONE;
+  });
+}
+
+export const moderationArea: Area = {
+  routes: [
+    route(appealsApi.mine, async (ctx, { viewer }) => ({
+      appeal: await latestAppeal(ctx, viewer.id),
+      suspendedFor: await reasonForSuspension(ctx, viewer),
+    })),
+    route(appealsApi.send, async (ctx, { viewer, body }) => {
+      await sendAppeal(ctx, viewer, body.text);
+      return DONE;
+    }),
+
+    route(moderationApi.workload, countWorkload),
+    route(moderationApi.queue, (ctx, { query }) => listQueue(ctx, query.cursor)),
+    route(moderationApi.appeals, (ctx, { query }) => listAppeals(ctx, query.cursor)),
+    decision(moderationApi.answerAppeal, answerAppeal),
+    route(moderationApi.log, (ctx, { query }) => listActions(ctx, query)),
+
+    route(accountModerationApi.find, async (ctx, { viewer, body }) => {
+      const user = await findUserAt(ctx, readAddress(body.address, viewer.city.country));
+      if (!user) throw notFound('account');
+      return requireInSight(ctx, user.id);
+    }),
+    route(accountModerationApi.account, (ctx, { params }) => loadAccountCase(ctx, params.id)),
+    route(accountModerationApi.photo, async (ctx, { params, reply }) => {
+      const { photoId } = await requireInSight(ctx, params.id);
+      if (!photoId) throw notFound('photo');
+      const photo = await servePhoto(ctx, reply, photoId, 'medium');
+      reply.header('cache-control', 'no-store');
+      return photo;
+    }),
+    decision(accountModerationApi.suspend, suspendAccount),
+    decision(accountModerationApi.restore, restoreAccount),
+    decision(accountModerationApi.erase, eraseAccount),
+  ],
+};

@@ -8,7 +8,7 @@ export type ActionDraft = Pick<
 
 /** Every operator's write calls this in its own transaction. A server command has no operator. */
 export async function recordAction(
-  { db, now }: Context,
+  { db, now }: Pick<Context, 'db' | 'now'>,
   operator: { id: string } | null,
   action: ActionDraft,
 ): Promise<void> {

@@ -3,6 +3,7 @@ import { openSession } from '@server/accounts/sessions';
 import { describe, expect, test } from 'vitest';
 import { clientFor } from '../../support/client';
 import { serverForFile } from '../serverForFile';
+import { secretsFrom } from './secrets';
 import { buildWorld, type AreaWalk, type Expectation } from './world';
 
 const server = await serverForFile();
@@ -15,29 +16,19 @@ for (const { walk } of Object.values(
 }
 
 const nameOf = ({ route }: Expectation) => `${route.method} ${route.path}`;
-const { owner, partner, child, childFriend, outsiders } = world;
+const { owner, outsiders } = world;
+const SIGNED_OUT = ['nobody', 'revokedYouth', 'deleted'];
 
-function expectedStatus(who: string, { access, adult, youth, others = adult }: Expectation) {
+function expectedStatus(who: string, expectation: Expectation, request: object) {
+  const { access, adult, youth, guardian = adult, blocked, others = adult } = expectation;
   if (who === 'adult') return adult;
   if (who === 'youth') return youth;
+  if (who === 'guardian') return guardian;
+  if (who === 'blocked')
+    return blocked ?? (adult === 200 && JSON.stringify(request).includes(owner.id) ? 404 : adult);
   if (access === 'public') return others;
-  if (who !== 'pendingYouth') return 401;
+  if (SIGNED_OUT.includes(who)) return 401;
   return access === 'account' ? others : 403;
-}
-
-function secretsFrom(who: string) {
-  const contactDetails = [owner, partner, child, childFriend, child.guardian].flatMap(
-    ({ email, birthDate }) => [email, birthDate],
-  );
-  const hiddenYouths = [
-    outsiders.pendingYouth,
-    outsiders.revokedYouth,
-    ...(who === 'youth' ? [] : [child, childFriend, outsiders.youth]),
-  ];
-  const identities = hiddenYouths
-    .filter((youth) => youth !== outsiders[who])
-    .flatMap(({ id, name, photoId }) => [id, name.split(' ')[0], photoId]);
-  return [...contactDetails, ...identities].filter(Boolean);
 }
 
 test('every route has a stated expectation', () => {
@@ -47,23 +38,23 @@ test('every route has a stated expectation', () => {
 
 describe.each(Object.keys(outsiders))('as %s', (who) => {
   const caller = outsiders[who];
-  const isSignedIn = !['nobody', 'revokedYouth'].includes(who);
 
   test.each(expectations.map((expectation) => [nameOf(expectation), expectation]))(
     '%s',
     async (_, expectation) => {
       // A sign-in per call, since some routes end theirs.
-      const client = isSignedIn
-        ? clientFor(server.url, await server.act((ctx) => openSession(ctx, caller.id)))
-        : caller;
-      const { route, input } = expectation;
-      const response = await client.send(
-        route,
-        typeof input === 'function' ? input(caller) : input,
-      );
+      const client = SIGNED_OUT.includes(who)
+        ? caller
+        : clientFor(server.url, await server.act((ctx) => openSession(ctx, caller.id)));
+      const { route, input = {}, blocked } = expectation;
+      const request = typeof input === 'function' ? input(caller) : input;
+      const response = await client.send(route, request);
       const answer = await response.text();
-      expect(response.status, answer.slice(0, 300)).toBe(expectedStatus(who, expectation));
-      expect(secretsFrom(who).filter((secret) => answer.includes(secret))).toEqual([]);
+      expect(response.status, answer.slice(0, 300)).toBe(expectedStatus(who, expectation, request));
+
+      const secrets = secretsFrom(world, who);
+      if (who === 'blocked' && !blocked) secrets.push(owner.id);
+      expect(secrets.filter((secret) => answer.includes(secret))).toEqual([]);
     },
   );
 });

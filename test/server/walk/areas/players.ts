@@ -25,7 +25,12 @@ export const walk: AreaWalk = async ({ owner, child }) => {
     { route: playersApi.radar, input: { query: { sport: 'tennis' } }, ...own, access: 'player' },
     { route: playersApi.profile, input: { params: { id: owner.id } }, ...adultsOnly },
     { route: playersApi.profile, input: { params: { id: child.id } }, ...youthOnly },
-    { route: playersApi.report, input: { params: { id: owner.id }, body: report }, ...adultsOnly },
+    {
+      route: playersApi.report,
+      input: { params: { id: owner.id }, body: report },
+      ...adultsOnly,
+      blocked: 200,
+    },
     { route: playersApi.report, input: { params: { id: child.id }, body: report }, ...youthOnly },
   ];
 };

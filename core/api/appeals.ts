@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { done, id, instant, requiredText } from './fields';
+
+/** A message to the operators, with their answer once there is one. */
+export const appeal = z.object({
+  id,
+  text: z.string(),
+  sentAt: instant,
+  answer: z.string().nullable(),
+});
+export type Appeal = z.infer<typeof appeal>;
+
+export const appealsApi = {
+  mine: endpoint({
+    method: 'GET',
+    path: '/api/me/appeal',
+    summary: 'My last message to the operators, and their reason if they suspended me',
+    access: 'account',
+    reply: z.object({ appeal: appeal.nullable(), suspendedFor: z.string().nullable() }),
+  }),
+  send: endpoint({
+    method: 'PUT',
+    path: '/api/me/appeal',
+    summary: 'Appeal a block or ask for a correction; it replaces a message not yet answered',
+    access: 'account',
+    body: z.object({ text: requiredText(2000, 'Tell us what’s wrong.') }),
+    reply: done,
+  }),
+};

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { address } from './accounts';
+import { appeal } from './appeals';
+import { endpoint } from './endpoint';
+import { day, id, idParams } from './fields';
+import { youthApi } from './guardians';
+import {
+  loggedAction,
+  operatorRead,
+  operatorWrite,
+  party,
+  reasonForm,
+  reportSummary,
+} from './moderation';
+
+const accountCase = party.extend({
+  address: z.string(),
+  birthDate: day,
+  cityName: z.string(),
+  hasPhoto: z.boolean(),
+  isOperator: z.boolean(),
+  isSuspended: z.boolean(),
+  /** What the store said, for as long as that blocks the account. */
+  disputedAge: youthApi.answerAgeCheck.body.nullable(),
+  guardian: party.nullable(),
+  childCount: z.int(),
+  appeal: appeal.nullable(),
+  /** The newest page of each. */
+  reports: z.array(reportSummary),
+  actions: z.array(loggedAction),
+});
+export type AccountCase = z.infer<typeof accountCase>;
+
+export const accountModerationApi = {
+  find: endpoint({
+    method: 'POST',
+    path: '/api/operator/account-lookups',
+    summary: 'The account at exactly this address',
+    access: 'operator',
+    body: z.object({ address }),
+    reply: z.object({ id }),
+  }),
+  account: endpoint({
+    ...operatorRead,
+    path: '/api/operator/accounts/:id',
+    summary: 'An adult’s account, or that of a youth who is in a report, is blocked or wrote to us',
+    params: idParams,
+    reply: accountCase,
+  }),
+  photo: endpoint({
+    ...operatorRead,
+    path: '/api/operator/accounts/:id/photo',
+    summary: 'That account’s profile photo',
+    params: idParams,
+    produces: 'image/webp',
+  }),
+  suspend: endpoint({
+    ...operatorWrite,
+    path: '/api/operator/accounts/:id/suspension',
+    summary: 'Suspend an account; its owner reads the note',
+  }),
+  restore: endpoint({
+    ...operatorWrite,
+    path: '/api/operator/accounts/:id/restoration',
+    summary: 'Lift a suspension',
+  }),
+  correctBirthDate: endpoint({
+    ...operatorWrite,
+    path: '/api/operator/accounts/:id/birth-date',
+    summary: 'Correct or confirm a birth date, which lifts the block of a store’s age check',
+    body: reasonForm.extend({ birthDate: day }),
+  }),
+  erase: endpoint({
+    ...operatorWrite,
+    path: '/api/operator/accounts/:id/deletion',
+    summary: 'Delete the account of someone under 13, or who can’t sign in to do it',
+  }),
+};

@@ -1,0 +1,38 @@
+import type { AccountCase } from '@core/api/moderationAccounts';
+import { eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { requireCity } from '../cities/lookup';
+import type { Context } from '../context';
+import { ageChecks } from '../guardians/tables';
+import { addressOf } from '../privacy/confirmPassword';
+import { operatorActions } from '../reports/tables';
+import { listActions } from './actionLog';
+import { latestAppeal } from './appeals';
+import { describeParties, requireInSight } from './parties';
+import { listReportsAgainst } from './queue';
+
+export async function loadAccountCase(ctx: Context, userId: string): Promise<AccountCase> {
+  const user = await requireInSight(ctx, userId);
+  const [city, [storeAge], family, childCount, appeal, reports, actions] = await Promise.all([
+    requireCity(ctx, user.cityId),
+    ctx.db.select().from(ageChecks).where(eq(ageChecks.userId, userId)),
+    describeParties(ctx, [user.guardianId]),
+    ctx.db.$count(users, eq(users.guardianId, userId)),
+    latestAppeal(ctx, userId),
+    listReportsAgainst(ctx, userId),
+    listActions(ctx, { only: eq(operatorActions.userId, userId) }),
+  ]);
+  return {
+    ...user,
+    address: addressOf(user),
+    cityName: city.name,
+    hasPhoto: user.photoId !== null,
+    isSuspended: user.suspendedAt !== null,
+    disputedAge: user.ageMismatchAt && storeAge,
+    guardian: user.guardianId ? family[user.guardianId] : null,
+    childCount,
+    appeal,
+    reports,
+    actions: actions.items,
+  };
+}

@@ -1,0 +1,85 @@
+import type { Appeal } from '@core/api/appeals';
+import { notFound } from '@core/api/errors';
+import { id as uuid, instant, type Page } from '@core/api/fields';
+import type { Party } from '@core/api/moderation';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { enqueue } from '../jobs/queue';
+import { accountMailJob } from '../privacy/accountMail';
+import { recordAction } from '../reports/recordAction';
+import { appeals } from '../reports/tables';
+import { describeParties } from './parties';
+
+const APPEALS: Allowance = {
+  name: 'appeals',
+  uses: 5,
+  minutes: MINUTES_IN_DAY,
+  reason: 'You’ve written to us five times today. Try again tomorrow.',
+};
+
+export const IS_UNANSWERED = isNull(appeals.answer);
+
+const toAppeal = (row: typeof appeals.$inferSelect): Appeal => ({
+  ...row,
+  sentAt: row.sentAt.toISOString(),
+});
+
+export async function sendAppeal(ctx: Context, viewer: Viewer, text: string): Promise<void> {
+  await spendAllowance(ctx, APPEALS, viewer.id);
+  await ctx.db
+    .insert(appeals)
+    .values({ userId: viewer.id, text, sentAt: ctx.now })
+    .onConflictDoUpdate({ target: appeals.userId, targetWhere: IS_UNANSWERED, set: { text } });
+}
+
+export async function latestAppeal({ db }: Context, userId: string): Promise<Appeal | null> {
+  const [latest] = await db
+    .select()
+    .from(appeals)
+    .where(eq(appeals.userId, userId))
+    .orderBy(desc(appeals.sentAt))
+    .limit(1);
+  return latest ? toAppeal(latest) : null;
+}
+
+export async function listAppeals(
+  ctx: Context,
+  cursor?: string,
+): Promise<Page<Appeal & { sender: Party }>> {
+  const after = readCursor(cursor, z.tuple([instant, uuid]));
+  const rows = await ctx.db
+    .select()
+    .from(appeals)
+    .where(and(IS_UNANSWERED, after && sql`(${appeals.sentAt}, ${appeals.id}) > ${after}`))
+    .orderBy(appeals.sentAt, appeals.id)
+    .limit(PAGE_LIMIT);
+  const parties = await describeParties(
+    ctx,
+    rows.map(({ userId }) => userId),
+  );
+  return toPage(
+    rows.map((row) => ({ ...toAppeal(row), sender: parties[row.userId] })),
+    ({ sentAt, id }) => [sentAt, id],
+  );
+}
+
+export async function answerAppeal(
+  ctx: Context,
+  operator: Viewer,
+  appealId: string,
+  answer: string,
+): Promise<void> {
+  const [answered] = await ctx.db
+    .update(appeals)
+    .set({ answer })
+    .where(and(eq(appeals.id, appealId), IS_UNANSWERED))
+    .returning({ userId: appeals.userId });
+  if (!answered) throw notFound('message');
+  await enqueue(ctx, accountMailJob, { ...answered, about: 'answered' });
+  await recordAction(ctx, operator, { ...answered, wording: 'Answered {name}', note: answer });
+  ctx.tell([answered.userId], { type: 'changed' });
+}

@@ -1,0 +1,26 @@
+import { notFound, Refusal } from '@core/api/errors';
+import { eq } from 'drizzle-orm';
+import { findUserAt, readAddress } from '../accounts/address';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { recordAction } from '../reports/recordAction';
+
+/** No route calls this: the role is given and taken on the server alone. */
+export async function setOperator(
+  ctx: Pick<Context, 'db' | 'now'>,
+  address: string,
+  isOperator: boolean,
+): Promise<string> {
+  const user = await findUserAt(ctx, readAddress(address));
+  if (!user) throw notFound('account');
+  if (isOperator && (user.pool !== 'adult' || user.standing !== 'active'))
+    throw new Refusal('forbidden', 'Only an adult in good standing can be an operator.');
+  if (user.isOperator !== isOperator) {
+    await ctx.db.update(users).set({ isOperator }).where(eq(users.id, user.id));
+    await recordAction(ctx, null, {
+      wording: isOperator ? 'Made {name} an operator' : 'Took the operator role from {name}',
+      userId: user.id,
+    });
+  }
+  return user.name;
+}

@@ -1,0 +1,48 @@
+/** Whom an operator may see, and under what name. */
+import { notFound } from '@core/api/errors';
+import type { Party } from '@core/api/moderation';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { pseudonymFor } from '../privacy/pseudonym';
+import { appeals, operatorActions, reports } from '../reports/tables';
+import { personColumns } from '../visibility/people';
+
+/** A youth stays out of an operator's sight until there is a reason to look. */
+const IS_IN_SIGHT = sql`${users.standing} <> 'deleted' and (
+  ${users.pool} = 'adult' or ${users.standing} in ('revoked', 'age_mismatch')
+  or exists (select from ${reports} where accused_id = users.id or reporter_id = users.id)
+  or exists (select from ${appeals} where user_id = users.id)
+  or exists (select from ${operatorActions} where user_id = users.id))`;
+
+/** In a transaction the row stays locked, so two operators' decisions take turns. */
+export async function requireInSight(
+  { db }: Context,
+  userId: string,
+): Promise<typeof users.$inferSelect> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), IS_IN_SIGHT))
+    .for('no key update');
+  if (!user) throw notFound('account');
+  return user;
+}
+
+/** Loads many accounts in one query, and returns them by id. */
+export async function describeParties(
+  { db }: Context,
+  userIds: (string | null)[],
+): Promise<Record<string, Party>> {
+  const rows = await db
+    .select(personColumns)
+    .from(users)
+    .where(inArray(users.id, uniq(compact(userIds))));
+  return Object.fromEntries(
+    rows.map((row) => [
+      row.id,
+      row.standing === 'deleted' ? { ...row, name: pseudonymFor(row.id) } : row,
+    ]),
+  );
+}

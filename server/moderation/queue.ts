@@ -1,0 +1,66 @@
+import { id as uuid, instant, PAGE_SIZE, type Page } from '@core/api/fields';
+import type { ReportSummary } from '@core/api/moderation';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { appeals, reports } from '../reports/tables';
+import { IS_UNANSWERED } from './appeals';
+import { describeParties } from './parties';
+
+export type ReportRow = typeof reports.$inferSelect;
+
+export const IS_OPEN = isNull(reports.closedAt);
+const QUEUE_ORDER = sql`(not ${reports.concernsYouth}), ${reports.createdAt}, ${reports.id}`;
+
+export async function summariseReports(ctx: Context, rows: ReportRow[]): Promise<ReportSummary[]> {
+  const parties = await describeParties(
+    ctx,
+    rows.map(({ accusedId }) => accusedId),
+  );
+  return rows.map((row) => ({
+    ...row,
+    accused: row.accusedId ? parties[row.accusedId] : null,
+    createdAt: row.createdAt.toISOString(),
+    isOpen: row.closedAt === null,
+  }));
+}
+
+export async function listQueue(ctx: Context, cursor?: string): Promise<Page<ReportSummary>> {
+  const after = readCursor(cursor, z.tuple([z.boolean(), instant, uuid]));
+  const rows = await ctx.db
+    .select()
+    .from(reports)
+    .where(and(IS_OPEN, after && sql`(${QUEUE_ORDER}) > ${after}`))
+    .orderBy(QUEUE_ORDER)
+    .limit(PAGE_LIMIT);
+  return toPage(await summariseReports(ctx, rows), ({ concernsYouth, createdAt, id }) => [
+    !concernsYouth,
+    createdAt,
+    id,
+  ]);
+}
+
+export async function listReportsAgainst(ctx: Context, userId: string): Promise<ReportSummary[]> {
+  const rows = await ctx.db
+    .select()
+    .from(reports)
+    .where(eq(reports.accusedId, userId))
+    .orderBy(desc(reports.createdAt))
+    .limit(PAGE_SIZE);
+  return summariseReports(ctx, rows);
+}
+
+export async function countWorkload({
+  db,
+}: Context): Promise<Record<'reports' | 'youthReports' | 'appeals', number>> {
+  const [workload] = await db
+    .select({
+      reports: sql<number>`count(*)::int`,
+      youthReports: sql<number>`(count(*) filter (where ${reports.concernsYouth}))::int`,
+      appeals: db.$count(appeals, IS_UNANSWERED),
+    })
+    .from(reports)
+    .where(IS_OPEN);
+  return workload;
+}

@@ -1,0 +1,80 @@
+/** Suspending, restoring and deleting an account. */
+import { Refusal } from '@core/api/errors';
+import { and, desc, eq } from 'drizzle-orm';
+import { endAllSessions } from '../accounts/sessions';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { enqueue } from '../jobs/queue';
+import { notifyGuardians } from '../notices/notifyGuardians';
+import { accountMailJob } from '../privacy/accountMail';
+import { deleteAccount } from '../privacy/deletion';
+import { recordAction } from '../reports/recordAction';
+import { operatorActions } from '../reports/tables';
+import { requireInSight } from './parties';
+
+const SUSPENDED = 'Suspended {name}';
+
+/** Operators can't lock each other out: that takes the server command first. */
+export async function requireNonOperator(
+  ctx: Context,
+  userId: string,
+): Promise<typeof users.$inferSelect> {
+  const user = await requireInSight(ctx, userId);
+  if (user.isOperator)
+    throw new Refusal('forbidden', 'Take away their operator role on the server first.');
+  return user;
+}
+
+export async function suspendAccount(
+  ctx: Context,
+  operator: Viewer,
+  userId: string,
+  note: string,
+): Promise<void> {
+  const { suspendedAt } = await requireNonOperator(ctx, userId);
+  if (suspendedAt) throw new Refusal('conflict', 'This account is suspended already.');
+  await ctx.db.update(users).set({ suspendedAt: ctx.now }).where(eq(users.id, userId));
+  await endAllSessions(ctx, userId);
+  await enqueue(ctx, accountMailJob, { userId, about: 'suspended' });
+  await notifyGuardians(ctx, [userId], 'We suspended {name}’s account.');
+  await recordAction(ctx, operator, { wording: SUSPENDED, userId, note });
+}
+
+export async function reasonForSuspension({ db }: Context, user: Viewer): Promise<string | null> {
+  if (user.standing !== 'suspended') return null;
+  const [latest] = await db
+    .select({ note: operatorActions.note })
+    .from(operatorActions)
+    .where(and(eq(operatorActions.userId, user.id), eq(operatorActions.wording, SUSPENDED)))
+    .orderBy(desc(operatorActions.id))
+    .limit(1);
+  return latest?.note ?? null;
+}
+
+export async function restoreAccount(
+  ctx: Context,
+  operator: Viewer,
+  userId: string,
+  note: string,
+): Promise<void> {
+  const { suspendedAt } = await requireInSight(ctx, userId);
+  if (!suspendedAt) throw new Refusal('conflict', 'This account isn’t suspended.');
+  await ctx.db.update(users).set({ suspendedAt: null }).where(eq(users.id, userId));
+  await enqueue(ctx, accountMailJob, { userId, about: 'restored' });
+  await notifyGuardians(ctx, [userId], 'We lifted the suspension of {name}’s account.');
+  await recordAction(ctx, operator, { wording: 'Restored {name}', userId, note });
+  ctx.tell([userId], { type: 'changed' });
+}
+
+export async function eraseAccount(
+  ctx: Context,
+  operator: Viewer,
+  userId: string,
+  note: string,
+): Promise<void> {
+  await requireNonOperator(ctx, userId);
+  // Recorded first, so that the deletion takes the name out of the note.
+  await recordAction(ctx, operator, { wording: 'Deleted the account of {name}', userId, note });
+  await deleteAccount(ctx, userId);
+}
