@@ -3,12 +3,15 @@ import { guardianApi, youthApi } from '@core/api/guardians';
 import { approveYouth, revokeYouth } from '../accounts/guardianship';
 import type { Area } from '../area';
 import { route } from '../http/route';
+import { withdrawFromAll } from '../invites/withdraw';
 import { answerAgeCheck, isAgeCheckDue } from './ageCheck';
+import { keepBirthdays } from './birthdays';
 import { listChildren, loadChild } from './children';
 import { disownRequest, nameGuardian } from './consent';
 import { askGuardian, closeRequest, listRequests } from './requests';
 
 export const guardiansArea: Area = {
+  sweeps: [keepBirthdays],
   routes: [
     route(youthApi.nameGuardian, async (ctx, { viewer, body }) => {
       await nameGuardian(ctx, viewer, body.guardianEmail);
@@ -36,6 +39,7 @@ export const guardiansArea: Area = {
     }),
     route(guardianApi.revoke, async (ctx, { viewer, params }) => {
       await revokeYouth(ctx, viewer, params.id);
+      await withdrawFromAll(ctx, { id: params.id, pool: 'youth' });
       return DONE;
     }),
     route(guardianApi.disown, async (ctx, { viewer, params }) => {

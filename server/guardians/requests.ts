@@ -1,13 +1,14 @@
 /** "Ask my guardian": a youth points at a court or an event, and the guardian takes it from there. */
 import { notFound, Refusal } from '@core/api/errors';
 import type { ChildRequest, GuardianErrand } from '@core/api/guardians';
-import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courtVisibleTo } from '../courts/lookup';
 import { courts } from '../courts/tables';
 import { notifyGuardians } from '../notices/notifyGuardians';
+import { tournaments } from '../tournaments/tables';
 import { childRequests } from './tables';
 
 const MOST_OPEN_REQUESTS = 20;
@@ -20,10 +21,19 @@ const NOTICES: Record<GuardianErrand['subject'], string> = {
 async function requireVisible(
   { db }: Context,
   youth: Viewer,
-  { subjectId }: GuardianErrand,
+  { subject, subjectId }: GuardianErrand,
 ): Promise<void> {
-  if ((await db.$count(courts, and(eq(courts.id, subjectId), courtVisibleTo(youth)))) === 0)
-    throw notFound('court');
+  const found = await (subject === 'court'
+    ? db.$count(courts, and(eq(courts.id, subjectId), courtVisibleTo(youth)))
+    : db.$count(
+        tournaments,
+        and(
+          eq(tournaments.id, subjectId),
+          eq(tournaments.pool, 'youth'),
+          ne(tournaments.status, 'draft'),
+        ),
+      ));
+  if (found === 0) throw notFound(subject);
 }
 
 /** Asking again for the same thing changes nothing. */
@@ -52,11 +62,13 @@ export async function askGuardian(
 }
 
 export async function listRequests({ db }: Context, guardian: Viewer): Promise<ChildRequest[]> {
+  const subjectName = sql<string>`coalesce(${courts.name}, ${tournaments.name}, 'An event that was deleted')`;
   const rows = await db
-    .select({ ...getTableColumns(childRequests), subjectName: courts.name })
+    .select({ ...getTableColumns(childRequests), subjectName })
     .from(childRequests)
     .innerJoin(users, eq(users.id, childRequests.childId))
-    .innerJoin(courts, eq(courts.id, childRequests.subjectId))
+    .leftJoin(courts, eq(courts.id, childRequests.subjectId))
+    .leftJoin(tournaments, eq(tournaments.id, childRequests.subjectId))
     .where(eq(users.guardianId, guardian.id))
     .orderBy(desc(childRequests.askedAt));
   return rows.map((row) => ({ ...row, askedAt: row.askedAt.toISOString() }));

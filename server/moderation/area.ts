@@ -13,8 +13,10 @@ import { servePhoto } from '../photos/storage';
 import { loadAccountCase } from './accountCase';
 import { listActions } from './actionLog';
 import { answerAppeal, latestAppeal, listAppeals, sendAppeal } from './appeals';
+import { correctBirthDate } from './birthDate';
 import { requireInSight } from './parties';
 import { countWorkload, listQueue } from './queue';
+import { closeReport, loadReportCase, removeReported } from './reportCase';
 import { eraseAccount, reasonForSuspension, restoreAccount, suspendAccount } from './standing';
 
 /** A route that takes an operator's decision about one thing, with their reason. */
@@ -41,6 +43,9 @@ export const moderationArea: Area = {
 
     route(moderationApi.workload, countWorkload),
     route(moderationApi.queue, (ctx, { query }) => listQueue(ctx, query.cursor)),
+    route(moderationApi.report, (ctx, { params }) => loadReportCase(ctx, params.id)),
+    decision(moderationApi.removeContent, removeReported),
+    decision(moderationApi.closeReport, closeReport),
     route(moderationApi.appeals, (ctx, { query }) => listAppeals(ctx, query.cursor)),
     decision(moderationApi.answerAppeal, answerAppeal),
     route(moderationApi.log, (ctx, { query }) => listActions(ctx, query)),
@@ -60,6 +65,10 @@ export const moderationArea: Area = {
     }),
     decision(accountModerationApi.suspend, suspendAccount),
     decision(accountModerationApi.restore, restoreAccount),
+    route(accountModerationApi.correctBirthDate, async (ctx, { viewer, params, body }) => {
+      await correctBirthDate(ctx, viewer, params.id, body);
+      return DONE;
+    }),
     decision(accountModerationApi.erase, eraseAccount),
   ],
 };

@@ -5,6 +5,7 @@ import { endAllSessions } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { withdrawFromAll } from '../invites/withdraw';
 import { enqueue } from '../jobs/queue';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { accountMailJob } from '../privacy/accountMail';
@@ -32,9 +33,10 @@ export async function suspendAccount(
   userId: string,
   note: string,
 ): Promise<void> {
-  const { suspendedAt } = await requireNonOperator(ctx, userId);
-  if (suspendedAt) throw new Refusal('conflict', 'This account is suspended already.');
+  const user = await requireNonOperator(ctx, userId);
+  if (user.suspendedAt) throw new Refusal('conflict', 'This account is suspended already.');
   await ctx.db.update(users).set({ suspendedAt: ctx.now }).where(eq(users.id, userId));
+  await withdrawFromAll(ctx, user);
   await endAllSessions(ctx, userId);
   await enqueue(ctx, accountMailJob, { userId, about: 'suspended' });
   await notifyGuardians(ctx, [userId], 'We suspended {name}’s account.');

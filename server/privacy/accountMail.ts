@@ -19,7 +19,11 @@ const MAILS = {
   },
   restored: {
     subject: 'Your Letcord account is open again',
-    text: 'We lifted the block on your account. You can sign in and play.',
+    text: 'We lifted the suspension of your account. You can sign in and play.',
+  },
+  birthDate: {
+    subject: 'We have settled your birth date on Letcord',
+    text: 'We have checked the birth date on your account. Sign in to carry on; under 18, a guardian’s approval is needed.',
   },
   answered: {
     subject: 'Letcord has answered your message',

@@ -38,6 +38,7 @@ CREATE TABLE "users" (
 	"guardian_email" text,
 	"guardian_id" uuid,
 	"guardian_status" text,
+	"band_review_on" date,
 	"is_hidden" boolean DEFAULT false NOT NULL,
 	"only_connections_message" boolean DEFAULT false NOT NULL,
 	"wants_notice_mail" boolean DEFAULT true NOT NULL,
@@ -206,6 +207,22 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_one_each" UNIQUE("author_id","court_id")
 );
 --> statement-breakpoint
+CREATE TABLE "age_checks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"lower_bound" smallint,
+	"upper_bound" smallint,
+	"checked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "child_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"child_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"asked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "child_requests_one_each" UNIQUE("child_id","subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"host_id" uuid NOT NULL,
@@ -285,6 +302,14 @@ CREATE TABLE "profiles" (
 	"about" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "appeals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"answer" text
+);
+--> statement-breakpoint
 CREATE TABLE "operator_actions" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "operator_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"operator_id" uuid,
@@ -304,6 +329,7 @@ CREATE TABLE "reports" (
 	"excerpt" text NOT NULL,
 	"reason" text NOT NULL,
 	"details" text NOT NULL,
+	"concerns_youth" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone
 );
@@ -428,6 +454,8 @@ ALTER TABLE "courts" ADD CONSTRAINT "courts_manager_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "courts" ADD CONSTRAINT "courts_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "age_checks" ADD CONSTRAINT "age_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "child_requests" ADD CONSTRAINT "child_requests_child_id_users_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -438,6 +466,7 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_follow_user" FOREIGN KEY ("user_id","city_id","pool","is_findable","member_until","search_name") REFERENCES "public"."users"("id","city_id","pool","is_findable","member_until","search_name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appeals" ADD CONSTRAINT "appeals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -458,6 +487,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "users_guardian_id_index" ON "users" USING btree ("guardian_id") WHERE guardian_id is not null;--> statement-breakpoint
+CREATE INDEX "users_awaiting_guardian" ON "users" USING btree (regexp_replace(guardian_email, '[+][^@]*@', '@')) WHERE guardian_status = 'pending';--> statement-breakpoint
+CREATE INDEX "users_growing_up" ON "users" USING btree ("band_review_on") WHERE pool = 'youth' and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "cities_lat_lng_index" ON "cities" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "city_names_spelling_weight_city_id_index" ON "city_names" USING btree ("spelling","weight","city_id");--> statement-breakpoint
 CREATE INDEX "brand_perks_created_at_id_index" ON "brand_perks" USING btree ("created_at","id");--> statement-breakpoint
@@ -490,10 +521,14 @@ CREATE INDEX "listings_by_name" ON "listings" USING btree ("city_id","pool","spo
 CREATE INDEX "listings_of_members" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable and listings.member_until > 'epoch';--> statement-breakpoint
 CREATE INDEX "listings_name_words" ON "listings" USING gin ((array_to_tsvector(string_to_array(
   listings.city_id::text || '_' || replace(listings.search_name, ' ', ' ' || listings.city_id::text || '_'), ' ')))) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "appeals_user_id_sent_at_index" ON "appeals" USING btree ("user_id","sent_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "appeals_one_open" ON "appeals" USING btree ("user_id") WHERE answer is null;--> statement-breakpoint
+CREATE INDEX "appeals_queue" ON "appeals" USING btree ("sent_at","id") WHERE answer is null;--> statement-breakpoint
 CREATE INDEX "operator_actions_user_id_index" ON "operator_actions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "operator_actions_operator_id_index" ON "operator_actions" USING btree ("operator_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_accused_id_index" ON "reports" USING btree ("accused_id");--> statement-breakpoint
+CREATE INDEX "reports_queue" ON "reports" USING btree ((not concerns_youth),"created_at","id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "entries_tournament_id_position_index" ON "entries" USING btree ("tournament_id","position");--> statement-breakpoint
 CREATE INDEX "entry_players_tournament_id_index" ON "entry_players" USING btree ("tournament_id");--> statement-breakpoint
 CREATE INDEX "tournaments_in_city" ON "tournaments" USING btree ("city_id","pool","status","start_day","id");--> statement-breakpoint

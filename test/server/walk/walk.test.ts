@@ -53,7 +53,7 @@ describe.each(Object.keys(outsiders))('as %s', (who) => {
       expect(response.status, answer.slice(0, 300)).toBe(expectedStatus(who, expectation, request));
 
       const secrets = secretsFrom(world, who);
-      if (who === 'blocked' && !blocked) secrets.push(owner.id);
+      if (who === 'blocked' && blocked !== 200) secrets.push(owner.id);
       expect(secrets.filter((secret) => answer.includes(secret))).toEqual([]);
     },
   );

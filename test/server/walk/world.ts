@@ -60,8 +60,8 @@ export interface Expectation {
   /** For another child's guardian; the adult's status unless given. */
   guardian?: number;
   /**
-   * For an adult whom the owner has blocked. Unless given, no answer may hold the owner's id, and a
-   * request that holds it must find nothing. Give it where a block doesn't count: results, reports.
+   * For an adult whom the owner has blocked. A request that holds the owner's id must find nothing,
+   * and no answer may hold that id, unless this is 200: a block doesn't touch results or reports.
    */
   blocked?: number;
   /** On a `public` or `account` route, for all the others; the adult's status unless given. */

@@ -4,7 +4,7 @@ import { inHours, invite, postOpen, singles } from '../../../support/invites';
 import type { AreaWalk } from '../world';
 
 const own = { access: 'player', adult: 200, youth: 200 } as const;
-const adultsOnly = { access: 'player', adult: 200, youth: 404 } as const;
+const adultsOnly = { access: 'player', adult: 200, youth: 404, blocked: 404 } as const;
 const youthOnly = { access: 'player', adult: 404, youth: 200 } as const;
 const closed = { access: 'active', adult: 404, youth: 404 } as const;
 
@@ -14,7 +14,12 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
   const childsMatch = await postOpen(child);
   const towards = (player, expected) => [
     { route: invitesApi.setup, input: { query: { playerId: player.id } }, ...expected },
-    { route: invitesApi.suggestions, input: { query: { playerIds: [player.id] } }, ...own },
+    {
+      route: invitesApi.suggestions,
+      input: { query: { playerIds: [player.id] } },
+      ...own,
+      blocked: 200,
+    },
     {
       route: invitesApi.send,
       input: { body: { ...singles(), opponentIds: [player.id] } },

@@ -1,0 +1,85 @@
+import { ADULT_AGE, ageOn, bandForAge, type AgeBand } from '@core/age';
+import { BAND_NOTICE_DAYS, nextBandChange, type BandChange } from '@core/age/birthdays';
+import { dayIn, daysAfter, type Day } from '@core/time';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { toViewer, viewerColumns, type Viewer } from '../accounts/viewer';
+import { cities } from '../cities/tables';
+import type { Context } from '../context';
+import { notify } from '../notices/notify';
+import { notifyGuardians } from '../notices/notifyGuardians';
+import { enterBand } from './growingUp';
+
+// Keeps one sweep's transaction short; the rest follow a minute later.
+const REVIEWS_PER_SWEEP = 200;
+
+const IS_GROWING_UP = sql`${users.pool} = 'youth' and ${users.deletedAt} is null`;
+
+function tellYouth(ctx: Context, youth: Viewer, wording: string): Promise<void> {
+  return notify(ctx, youth.standing === 'active' ? [youth.id] : [], { wording, link: '/ranking' });
+}
+
+async function giveNotice(ctx: Context, youth: Viewer, { band, day }: BandChange): Promise<void> {
+  const on = `On ${format(parseISO(day), 'd MMMM')}`;
+  const [toYouth, toGuardian] =
+    band === 'adult'
+      ? [
+          `${on} you turn ${ADULT_AGE} and join the adults. Your youth chats and invites close, and your points start at 0.`,
+          `${on} {name} turns ${ADULT_AGE}. Their account becomes an adult’s, and your access ends.`,
+        ]
+      : [
+          `${on} you move up to ${band.toUpperCase()}. Your points come with you.`,
+          `${on} {name} moves up to ${band.toUpperCase()}.`,
+        ];
+  await tellYouth(ctx, youth, toYouth);
+  await notifyGuardians(ctx, [youth.id], toGuardian);
+}
+
+async function review(ctx: Context, youthId: string, today: Day): Promise<void> {
+  const [row] = await ctx.db
+    .select({ ...viewerColumns, reviewOn: users.bandReviewOn, createdAt: users.createdAt })
+    .from(users)
+    .innerJoin(cities, eq(cities.id, users.cityId))
+    .where(and(eq(users.id, youthId), IS_GROWING_UP))
+    .for('no key update', { of: users });
+  if (!row) return;
+  const youth = toViewer(row, ctx.now);
+  const bandOn = (day: Day): AgeBand => bandForAge(ageOn(day, youth.birthDate));
+  const band = bandOn(today);
+  // A review never falls later than a change, so the day before it still has the old band.
+  const settledOn = row.reviewOn
+    ? daysAfter(row.reviewOn, -1)
+    : dayIn(youth.city.timeZone, row.createdAt);
+  if (band === 'adult' || band !== bandOn(settledOn)) {
+    await enterBand(ctx, youth, band);
+    const company = band === 'adult' ? 'with the adults' : `in ${band.toUpperCase()}`;
+    await tellYouth(ctx, youth, `Happy birthday! You now play ${company}.`);
+  }
+
+  const next = nextBandChange(today, youth.birthDate);
+  if (!next) return;
+  const noticeDay = daysAfter(next.day, -BAND_NOTICE_DAYS);
+  if (today >= noticeDay) await giveNotice(ctx, youth, next);
+  await ctx.db
+    .update(users)
+    .set({ bandReviewOn: today >= noticeDay ? next.day : noticeDay })
+    .where(eq(users.id, youthId));
+}
+
+/** Moves youths up at midnight in their own city, and tells them beforehand. */
+export async function keepBirthdays(ctx: Context): Promise<void> {
+  const latestToday = daysAfter(dayIn('UTC', ctx.now), 1);
+  const nearlyDue = await ctx.db
+    .select({ id: users.id, reviewOn: users.bandReviewOn, timeZone: cities.timeZone })
+    .from(users)
+    .innerJoin(cities, eq(cities.id, users.cityId))
+    .where(
+      and(IS_GROWING_UP, or(isNull(users.bandReviewOn), lte(users.bandReviewOn, latestToday))),
+    );
+  const due = nearlyDue
+    .map((youth) => ({ ...youth, today: dayIn(youth.timeZone, ctx.now) }))
+    .filter(({ reviewOn, today }) => (reviewOn ?? today) <= today);
+  for (const { id, today } of due.slice(0, REVIEWS_PER_SWEEP)) await review(ctx, id, today);
+}

@@ -1,0 +1,99 @@
+import { notFound, Refusal } from '@core/api/errors';
+import type { ReportCase } from '@core/api/moderation';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { notify } from '../notices/notify';
+import { recordAction } from '../reports/recordAction';
+import { reports } from '../reports/tables';
+import { describeParties } from './parties';
+import { IS_OPEN, summariseReports, type ReportRow } from './queue';
+import { SUBJECTS } from './subjects';
+
+async function requireReport({ db }: Context, reportId: string): Promise<ReportRow> {
+  const [report] = await db.select().from(reports).where(eq(reports.id, reportId)).for('update');
+  if (!report) throw notFound('report');
+  return report;
+}
+
+async function requireOpenReport(ctx: Context, reportId: string): Promise<ReportRow> {
+  const report = await requireReport(ctx, reportId);
+  if (report.closedAt) throw new Refusal('conflict', 'This report has been dealt with already.');
+  return report;
+}
+
+export async function loadReportCase(ctx: Context, reportId: string): Promise<ReportCase> {
+  const report = await requireReport(ctx, reportId);
+  const { subject, subjectId, reporterId, accusedId, details, closedAt } = report;
+  const [[summary], parties, context, otherReports] = await Promise.all([
+    summariseReports(ctx, [report]),
+    describeParties(ctx, [reporterId]),
+    // A closed report is no longer a reason to read anyone's chat.
+    closedAt ? [] : SUBJECTS[subject].context(ctx, subjectId),
+    accusedId
+      ? ctx.db.$count(reports, and(eq(reports.accusedId, accusedId), ne(reports.id, reportId)))
+      : 0,
+  ]);
+  return { ...summary, subjectId, details, context, otherReports, reporter: parties[reporterId] };
+}
+
+/** A former user's words were kept only for as long as the report was open. */
+const unlessGone = (author: PgColumn, words: PgColumn): SQL =>
+  sql`case when exists (select from ${users} where ${users.id} = ${author} and ${users.standing} = 'deleted')
+    then '' else ${words} end`;
+
+async function closeReports(ctx: Context, which: SQL | undefined, outcome: string): Promise<void> {
+  const closed = await ctx.db
+    .update(reports)
+    .set({
+      closedAt: ctx.now,
+      excerpt: unlessGone(reports.accusedId, reports.excerpt),
+      details: unlessGone(reports.reporterId, reports.details),
+    })
+    .where(and(IS_OPEN, which))
+    .returning({ reporterId: reports.reporterId });
+  const reporters = await describeParties(
+    ctx,
+    closed.map(({ reporterId }) => reporterId),
+  );
+  await notify(
+    ctx,
+    Object.keys(reporters).filter((id) => reporters[id].standing === 'active'),
+    { wording: `Thank you for your report. ${outcome}`, link: '/terms' },
+  );
+}
+
+export async function closeReport(
+  ctx: Context,
+  operator: Viewer,
+  reportId: string,
+  note: string,
+): Promise<void> {
+  const { accusedId: userId } = await requireOpenReport(ctx, reportId);
+  await closeReports(ctx, eq(reports.id, reportId), 'We’ve looked into it.');
+  const wording = userId ? 'Closed a report about {name}' : 'Closed a report';
+  await recordAction(ctx, operator, { wording, userId, subjectId: reportId, note });
+}
+
+export async function removeReported(
+  ctx: Context,
+  operator: Viewer,
+  reportId: string,
+  note: string,
+): Promise<void> {
+  const { subject, subjectId, accusedId: userId } = await requireOpenReport(ctx, reportId);
+  const { remove, logged, toAuthor } = SUBJECTS[subject];
+  await remove(ctx, subjectId);
+  await closeReports(
+    ctx,
+    and(eq(reports.subject, subject), eq(reports.subjectId, subjectId)),
+    'We took down what you reported.',
+  );
+  const author = userId && (await describeParties(ctx, [userId]))[userId];
+  if (toAuthor && author && author.standing !== 'deleted')
+    await notify(ctx, [author.id], { wording: toAuthor, link: '/terms' });
+  const wording = userId ? `${logged} of {name}` : logged;
+  await recordAction(ctx, operator, { wording, userId, subjectId, note });
+}
