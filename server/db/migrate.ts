@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { noop } from 'es-toolkit';
 import { Logger, runMigrations } from 'graphile-worker';
+import { readFile } from 'node:fs/promises';
 import { Client } from 'pg';
 import type { Database } from './connect';
 
@@ -17,6 +18,7 @@ export async function migrateDatabase(
     const db = drizzle(client, { casing: 'snake_case' });
     await migrate(db, { migrationsFolder: 'server/db/migrations' });
     await runMigrations({ connectionString: url, logger: new Logger(() => noop) });
+    await client.query(await readFile('server/db/triggers.sql', 'utf8'));
     await fill(db);
   } finally {
     await client.end();

@@ -1,3 +1,51 @@
-import type { AreaTreatments } from '../treatment';
+import { and, eq } from 'drizzle-orm';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { withdrawOpenMatches } from '../../matches/answers';
+import { loadLines } from '../../matches/history';
+import { playedBy } from '../../matches/store';
+import {
+  matches,
+  matchLogs,
+  matchPlayers,
+  strengths,
+  winRecords,
+} from '../../matches/tables';
+import { toSummaries } from '../../matches/views';
+import { ledger, rankEntries } from '../../ranking/tables';
+import { exportRows, ownRows, type AreaTreatments } from '../treatment';
 
-export const matchesTreatments: AreaTreatments = { tables: [] };
+/** Confirmed matches stay for the other players. Open ones end, and those with only guests go. */
+async function leaveMatches(ctx: Context, user: Viewer): Promise<void> {
+  await withdrawOpenMatches(ctx, user.id);
+  await ctx.db.delete(matches).where(and(playedBy(user.id), eq(matches.status, 'saved')));
+}
+
+export const matchesTreatments: AreaTreatments = {
+  tables: [
+    ownRows(matchLogs.userId),
+    {
+      table: matches,
+      onExport: async (ctx, user) => toSummaries(ctx, user, await loadLines(ctx, user.id, {})),
+      onDeletion: leaveMatches,
+    },
+    {
+      table: matchPlayers,
+      onExport: ({ db }, user) =>
+        db
+          .select({ matchId: matchPlayers.matchId, note: matchPlayers.note })
+          .from(matchPlayers)
+          .where(eq(matchPlayers.userId, user.id)),
+      onDeletion: ({ db }, user) =>
+        db.update(matchPlayers).set({ note: '' }).where(eq(matchPlayers.userId, user.id)),
+    },
+    ownRows(winRecords.userId),
+    ownRows(strengths.userId),
+    ownRows(rankEntries.userId),
+    {
+      table: ledger,
+      onExport: exportRows(ledger.userId),
+      onDeletion: { because: 'The ledger only grows, and its rows hold numbers and no name.' },
+    },
+  ],
+};

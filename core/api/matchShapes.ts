@@ -1,0 +1,89 @@
+/** A match as it is sent and as it is shown. */
+import { z } from 'zod';
+import {
+  DISPUTE_REASON_NAMES,
+  MATCH_STATUS_NAMES,
+  MATCH_STEPS,
+  type DisputeReason,
+  type MatchStatus,
+} from '../matches';
+import { SET_FORMATS } from '../scoring';
+import { courtRef } from './courts';
+import { day, discipline, id, instant, person, requiredText, sport, text } from './fields';
+import { award } from './ranking';
+import { scoreSchema, writtenScore } from './scores';
+
+export const LONGEST_NOTE = 1000;
+export const matchNote = text(LONGEST_NOTE);
+export const matchVersion = z.int32().positive();
+export const disputeReason = z.enum(
+  Object.keys(DISPUTE_REASON_NAMES) as DisputeReason[],
+  'Choose what’s wrong.',
+);
+
+const seat = z.union(
+  [z.object({ userId: id }), z.object({ guest: requiredText(60, 'Enter the guest’s name.') })],
+  'Choose a player, or name a guest in up to 60 characters.',
+);
+
+/** The sender is on side a. */
+export const matchForm = writtenScore.extend({
+  sport,
+  playedOn: day,
+  courtId: id.nullable().default(null),
+  partner: seat.nullable().default(null),
+  opponents: z.array(seat).min(1, 'Choose your opponent.').max(2),
+  format: z.enum(SET_FORMATS).default('standard'),
+  isFriendly: z.boolean().default(false),
+  /** A further match with the same players, day and score. */
+  isRematch: z.boolean().default(false),
+  /** An edit without one keeps the note that was there. */
+  note: matchNote.optional(),
+});
+export type MatchForm = z.output<typeof matchForm>;
+
+export const matchReceipt = z.object({
+  id,
+  /** The match was there already, and this log became part of it. */
+  hasJoined: z.boolean(),
+});
+export type MatchReceipt = z.infer<typeof matchReceipt>;
+
+const competitor = person.extend({ isGuest: z.boolean() });
+
+/** As one of its players sees it: they are on side a. */
+export const matchSummary = z.object({
+  id,
+  sport,
+  discipline,
+  playedOn: day,
+  court: courtRef.nullable(),
+  /** The tournament that it was played in. */
+  event: z.object({ name: z.string(), link: z.string() }).nullable(),
+  partner: competitor.nullable(),
+  opponents: z.array(competitor),
+  score: scoreSchema,
+  format: z.enum(SET_FORMATS),
+  isFriendly: z.boolean(),
+  status: z.enum(Object.keys(MATCH_STATUS_NAMES) as MatchStatus[]),
+  isMyTurn: z.boolean(),
+  /** Null until it has earned some. */
+  points: z.int().nullable(),
+  hasNote: z.boolean(),
+});
+export type MatchSummary = z.infer<typeof matchSummary>;
+
+export const matchDetail = matchSummary.extend({
+  version: matchVersion,
+  isRematch: z.boolean(),
+  expiresAt: instant,
+  /** Null when an organiser entered it. */
+  reporter: person.nullable(),
+  confirmers: z.array(person),
+  disputeReason: disputeReason.nullable(),
+  whyUnranked: z.string().nullable(),
+  steps: z.array(z.enum(MATCH_STEPS)),
+  award: award.nullable(),
+  note: z.string(),
+});
+export type MatchDetail = z.infer<typeof matchDetail>;

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { courtRef } from './courts';
+import { endpoint } from './endpoint';
+import { done, id, idParams, person, queryList, sport } from './fields';
+import {
+  disputeReason,
+  matchDetail,
+  matchForm,
+  matchNote,
+  matchReceipt,
+  matchVersion,
+} from './matchShapes';
+import { reportForm } from './reports';
+
+const ofMine = { access: 'active', params: idParams } as const;
+/** An answer names the version that its sender saw. */
+const seen = z.object({ version: matchVersion });
+
+export const matchesApi = {
+  log: endpoint({
+    method: 'POST',
+    path: '/api/matches',
+    summary: 'Log a match; sending the same logId again changes nothing',
+    access: 'player',
+    body: matchForm.extend({ logId: id }),
+    reply: matchReceipt,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/api/matches/:id',
+    summary: 'One of my matches, with its points explained',
+    ...ofMine,
+    reply: matchDetail,
+  }),
+  edit: endpoint({
+    method: 'PUT',
+    path: '/api/matches/:id',
+    summary: 'Correct a match that I logged, and send it again',
+    ...ofMine,
+    body: matchForm.extend(seen.shape),
+    reply: matchReceipt,
+  }),
+  withdraw: endpoint({
+    method: 'DELETE',
+    path: '/api/matches/:id',
+    summary: 'Take back a match that I logged and nobody has confirmed',
+    ...ofMine,
+    reply: done,
+  }),
+  confirm: endpoint({
+    method: 'POST',
+    path: '/api/matches/:id/confirmation',
+    summary: 'Agree to a result',
+    ...ofMine,
+    body: seen,
+    reply: done,
+  }),
+  dispute: endpoint({
+    method: 'POST',
+    path: '/api/matches/:id/dispute',
+    summary: 'Send a result back to whoever entered it',
+    ...ofMine,
+    body: seen.extend({ reason: disputeReason }),
+    reply: done,
+  }),
+  setNote: endpoint({
+    method: 'PUT',
+    path: '/api/matches/:id/note',
+    summary: 'Replace my private note on a match',
+    ...ofMine,
+    body: z.object({ note: matchNote }),
+    reply: done,
+  }),
+  report: endpoint({
+    method: 'POST',
+    path: '/api/matches/:id/reports',
+    summary: 'Report a match',
+    ...ofMine,
+    body: reportForm,
+    reply: done,
+  }),
+  usualPlayers: endpoint({
+    method: 'GET',
+    path: '/api/match-log/players',
+    summary: 'Whom I played lately, then my connections',
+    access: 'player',
+    reply: z.object({ items: z.array(person) }),
+  }),
+  prefill: endpoint({
+    method: 'GET',
+    path: '/api/match-log/prefill',
+    summary: 'Names for the players and court in a link to the log',
+    access: 'player',
+    query: z.object({ playerIds: queryList(id).optional(), courtId: id.optional() }),
+    reply: z.object({ people: z.array(person), court: courtRef.nullable() }),
+  }),
+  stakes: endpoint({
+    method: 'GET',
+    path: '/api/match-log/stakes',
+    summary: 'What a ranked win over these players would earn me now',
+    access: 'player',
+    query: z.object({ sport, partnerId: id.optional(), opponentIds: queryList(id) }),
+    reply: z.object({ pointsForWin: z.int() }),
+  }),
+};

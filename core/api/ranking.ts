@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { AGE_BANDS } from '../age';
+import { RANK_CLASSES } from '../ranking';
+import { endpoint } from './endpoint';
+import {
+  cityId,
+  discipline,
+  instant,
+  pageOf,
+  pageQuery,
+  person,
+  queryNumber,
+  sport,
+} from './fields';
+
+const rankClass = z.literal(RANK_CLASSES);
+
+/** Where someone stands in one ranking. */
+export const placing = z.object({ sport, discipline, points: z.int(), position: z.int() });
+export type Placing = z.infer<typeof placing>;
+
+const rankedPlayer = z.object({ position: z.int(), points: z.int(), player: person });
+export type RankedPlayer = z.infer<typeof rankedPlayer>;
+
+/** What one match gave one player, and what that changed. */
+export const award = z.object({
+  points: z.int(),
+  ownClass: rankClass,
+  opposingClass: rankClass,
+  totalAfter: z.int(),
+  positionBefore: z.int().nullable(),
+  positionAfter: z.int().nullable(),
+});
+export type Award = z.infer<typeof award>;
+
+const rankingQuery = pageQuery.extend({
+  sport,
+  discipline,
+  /** My own unless given. */
+  cityId: queryNumber.pipe(cityId).optional(),
+  band: z.enum(AGE_BANDS).optional(),
+  rankClass: queryNumber.pipe(rankClass).optional(),
+  /** Where the first page begins: at the top, or just above me. */
+  from: z.enum(['top', 'me']).default('top'),
+});
+export type RankingQuery = z.output<typeof rankingQuery>;
+
+const pointsTrail = z.object({
+  sport,
+  discipline,
+  /** The total before the first step. */
+  start: z.int(),
+  steps: z.array(z.object({ at: instant, total: z.int() })),
+});
+export type PointsTrail = z.infer<typeof pointsTrail>;
+
+export const rankingApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/ranking',
+    summary: 'A page of a city’s ranking in my pool, with my own place',
+    access: 'active',
+    query: rankingQuery,
+    reply: pageOf(rankedPlayer).extend({ mine: placing.nullable(), skipsTop: z.boolean() }),
+  }),
+  trails: endpoint({
+    method: 'GET',
+    path: '/api/me/points',
+    summary: 'How my points have moved lately, in each of my rankings',
+    access: 'active',
+    reply: z.object({ items: z.array(pointsTrail) }),
+  }),
+  publicPage: endpoint({
+    method: 'GET',
+    path: '/r/:cityId/:sport/:discipline',
+    summary: 'A city’s adult ranking, for anyone',
+    access: 'public',
+    params: z.object({ cityId: queryNumber.pipe(cityId), sport, discipline }),
+    query: pageQuery,
+    produces: 'text/html',
+  }),
+};

@@ -1,0 +1,2 @@
+export * from './readStrength';
+export * from './strength';

@@ -1,0 +1,4 @@
+export * from './lineUp';
+export * from './record';
+export * from './status';
+export * from './whyUnranked';

@@ -1,0 +1,18 @@
+import type { Ending, SetFormat } from '../scoring';
+
+interface Terms {
+  isFriendly: boolean;
+  hasGuest: boolean;
+  format: SetFormat;
+  ending: Ending;
+}
+
+/** Why a match earns no points, or null for one that does. */
+export function whyUnranked({ isFriendly, hasGuest, format, ending }: Terms): string | null {
+  if (ending === 'walkover') return 'A walkover earns no points.';
+  if (ending === 'retired') return 'A match that ends in a retirement earns no points.';
+  if (hasGuest) return 'A match with a guest earns no points.';
+  if (format === 'short') return 'Sets to 4 earn no points.';
+  if (format === 'pro') return 'A pro set earns no points.';
+  return isFriendly ? 'A friendly earns no points.' : null;
+}

@@ -1,0 +1,52 @@
+-- Drizzle's migrations describe tables only, so these are replaced after them at every start.
+
+-- Takes a row that no other transaction holds, or adds one, so confirmations never wait on a tally.
+create or replace function shift_rank_tally(
+  in_city integer, in_band text, in_sport text, in_discipline text, at_points integer, change bigint
+) returns void language plpgsql as $$
+begin
+  update rank_tallies set players = players + change where id = (
+    select id from rank_tallies
+    where (city_id, band, sport, discipline, points) = (in_city, in_band, in_sport, in_discipline, at_points)
+    limit 1 for update skip locked);
+  if not found then
+    insert into rank_tallies (city_id, band, sport, discipline, points, players)
+    values (in_city, in_band, in_sport, in_discipline, at_points, change);
+  end if;
+end $$;
+
+create or replace function tally_rank_entries() returns trigger language plpgsql as $$
+begin
+  if tg_op <> 'INSERT' then
+    perform shift_rank_tally(city_id, band, sport, discipline, points, -count(*))
+    from old_entries where band is not null group by city_id, band, sport, discipline, points;
+  end if;
+  if tg_op <> 'DELETE' then
+    perform shift_rank_tally(city_id, band, sport, discipline, points, count(*))
+    from new_entries where band is not null group by city_id, band, sport, discipline, points;
+  end if;
+  return null;
+end $$;
+
+create or replace trigger tally_inserts after insert on rank_entries
+  referencing new table as new_entries execute function tally_rank_entries();
+create or replace trigger tally_updates after update on rank_entries
+  referencing old table as old_entries new table as new_entries execute function tally_rank_entries();
+create or replace trigger tally_deletes after delete on rank_entries
+  referencing old table as old_entries execute function tally_rank_entries();
+
+-- Points follow a player to a new city, and stay behind in a pool that the player leaves.
+create or replace function move_rank_entries() returns trigger language plpgsql as $$
+begin
+  update rank_entries set
+    city_id = new.city_id,
+    band = case when pool <> new.pool then null when pool = 'adult' then 'adult' else band end,
+    band_ends_at = case when pool = 'youth' and new.pool = 'youth' then timestamptz 'epoch' end
+  where user_id = new.id;
+  return null;
+end $$;
+
+create or replace trigger rank_entries_follow_user after update of city_id, pool, birth_date on users
+  for each row
+  when ((old.city_id, old.pool, old.birth_date) <> (new.city_id, new.pool, new.birth_date))
+  execute function move_rank_entries();

@@ -1,0 +1,89 @@
+import { day, id, instant, PAGE_SIZE, type Page } from '@core/api/fields';
+import type { HistoryFilter } from '@core/api/matchHistory';
+import type { MatchSummary } from '@core/api/matchShapes';
+import { and, desc, eq, gt, ne, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { preparedOnce } from '../db/prepared';
+import type { Onlooker } from '../visibility/reach';
+import { matches, matchPlayers } from './tables';
+import { lineColumns, toSummaries, type Line } from './views';
+
+const sortKey = z.object({ playedOn: day, loggedAt: instant, id });
+const AFTER_ALL = { playedOn: 'infinity', loggedAt: 'infinity' };
+
+const given = sql.placeholder;
+const order = [matchPlayers.playedOn, matchPlayers.loggedAt, matchPlayers.matchId];
+
+const linesQuery = preparedOnce((db) =>
+  db
+    .select(lineColumns)
+    .from(matchPlayers)
+    .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
+    .where(
+      and(
+        eq(matchPlayers.userId, given('userId')),
+        sql`${order} < ${[given('playedOn'), given('loggedAt'), given('id')]}`,
+        sql`${matchPlayers.sport} = coalesce(${given('sport')}, ${matchPlayers.sport})`,
+        sql`${matchPlayers.opponentIds} @> ${given('opponentIds')}`,
+        ne(matches.status, 'withdrawn'),
+      ),
+    )
+    .orderBy(...order.map((column) => desc(column)))
+    .limit(given('limit'))
+    .prepare('match_lines'),
+);
+
+/** A player's lines, the latest first; all of them unless a limit is given. */
+export function loadLines(
+  { db }: Context,
+  userId: string,
+  { sport, opponentId, cursor, limit }: HistoryFilter & { cursor?: string; limit?: number },
+): Promise<Line[]> {
+  return linesQuery(db).execute({
+    ...(readCursor(cursor, sortKey) ?? { ...AFTER_ALL, id: userId }),
+    userId,
+    sport: sport ?? null,
+    opponentIds: opponentId ? [opponentId] : [],
+    limit: limit ?? null,
+  });
+}
+
+/** A page of a player's matches as that player sees them, without their notes. */
+export async function listMatches(
+  ctx: Context,
+  player: Onlooker,
+  query: HistoryFilter & { cursor?: string } = {},
+): Promise<Page<MatchSummary>> {
+  const lines = await loadLines(ctx, player.id, { ...query, limit: PAGE_LIMIT });
+  const { items, next } = toPage(lines, (line) => ({
+    playedOn: line.playedOn,
+    loggedAt: line.loggedAt,
+    id: line.id,
+  }));
+  return { items: await toSummaries(ctx, player, items), next };
+}
+
+const awaitingQuery = preparedOnce((db) =>
+  db
+    .select(lineColumns)
+    .from(matchPlayers)
+    .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
+    .where(
+      and(
+        eq(matchPlayers.userId, given('userId')),
+        sql`${matchPlayers.isAwaited}`,
+        gt(matches.expiresAt, given('now')),
+      ),
+    )
+    .orderBy(matches.expiresAt)
+    .limit(PAGE_SIZE)
+    .prepare('matches_awaiting'),
+);
+
+/** The matches in which it is this player's turn, the first to expire first. */
+export async function listAwaiting(ctx: Context, player: Onlooker): Promise<MatchSummary[]> {
+  const lines = await awaitingQuery(ctx.db).execute({ userId: player.id, now: ctx.now });
+  return toSummaries(ctx, player, lines);
+}

@@ -1,0 +1,24 @@
+import type { ReportForm } from '@core/api/reports';
+import { confirmerIds } from '@core/matches';
+import { SPORT_NAMES } from '@core/profile';
+import { writeScore } from '@core/scoring';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { fileReport } from '../reports/fileReport';
+import { lockOwnMatch } from './answers';
+
+export async function reportMatch(
+  ctx: Context,
+  viewer: Viewer,
+  matchId: string,
+  form: ReportForm,
+): Promise<void> {
+  const match = await lockOwnMatch(ctx, viewer, matchId);
+  const { sport, playedOn, score, lineUp, reporterId } = match;
+  const guests = [...lineUp.a, ...lineUp.b].flatMap((seat) =>
+    'guest' in seat ? [`guest “${seat.guest}”`] : [],
+  );
+  const excerpt = [SPORT_NAMES[sport], playedOn, writeScore(score), ...guests].join(', ');
+  const accusedId = reporterId === viewer.id ? confirmerIds(match)[0] : reporterId;
+  await fileReport(ctx, viewer, { subject: 'match', subjectId: matchId, accusedId, excerpt }, form);
+}

@@ -1,0 +1,86 @@
+/** A match as one of its players sees it. */
+import type { Person } from '@core/api/fields';
+import type { MatchSummary } from '@core/api/matchShapes';
+import { playerIdsOf, statusAt, type Seat } from '@core/matches';
+import { otherSide, scoreSeenBy } from '@core/scoring';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { pick } from 'es-toolkit';
+import type { Context } from '../context';
+import { courts } from '../courts/tables';
+import { ledger } from '../ranking/tables';
+import { describePeople, nameOnly } from '../visibility/people';
+import type { Onlooker } from '../visibility/reach';
+import { matches, matchPlayers } from './tables';
+
+/** Select these from `matchPlayers` joined to `matches`. */
+export const lineColumns = {
+  ...pick(getTableColumns(matches), [
+    'id',
+    'sport',
+    'discipline',
+    'playedOn',
+    'courtId',
+    'event',
+    'lineUp',
+    'score',
+    'format',
+    'isFriendly',
+    'status',
+    'expiresAt',
+  ]),
+  ...pick(getTableColumns(matchPlayers), ['side', 'loggedAt', 'isAwaited', 'note']),
+  courtName: sql<string>`(select name from ${courts} where id = ${matches.courtId})`,
+  points: sql<number | null>`(select nullif(sum(points), 0)::int from ${ledger}
+    where (match_id, version, user_id) = (${matches.id}, ${matches.version}, ${matchPlayers.userId}))`,
+};
+export type Line = SelectResultFields<typeof lineColumns>;
+
+export type PersonById = (userId: string) => Person;
+
+export function describePlayers(
+  ctx: Context,
+  viewer: Onlooker,
+  lines: Pick<Line, 'lineUp'>[],
+): Promise<PersonById> {
+  return describePeople(
+    ctx,
+    viewer,
+    lines.flatMap(({ lineUp }) => playerIdsOf(lineUp)),
+  );
+}
+
+export function toSummary(
+  { now }: Context,
+  viewer: Onlooker,
+  line: Line,
+  personOf: PersonById,
+): MatchSummary {
+  const { lineUp, side } = line;
+  const competitorIn = (seat: Seat): MatchSummary['opponents'][number] =>
+    'guest' in seat
+      ? { ...nameOnly(seat.guest), isGuest: true }
+      : { ...personOf(seat.userId), isGuest: false };
+  const partner = lineUp[side].find((seat) => 'guest' in seat || seat.userId !== viewer.id);
+  const status = statusAt(now, line);
+  return {
+    ...pick(line, ['id', 'sport', 'discipline', 'playedOn', 'event', 'format', 'isFriendly']),
+    court: line.courtId ? { id: line.courtId, name: line.courtName } : null,
+    partner: partner ? competitorIn(partner) : null,
+    opponents: lineUp[otherSide(side)].map(competitorIn),
+    score: scoreSeenBy(side, line.score),
+    status,
+    isMyTurn: line.isAwaited && status !== 'expired',
+    points: line.points,
+    hasNote: line.note !== '',
+  };
+}
+
+export async function toSummaries(
+  ctx: Context,
+  viewer: Onlooker,
+  lines: Line[],
+): Promise<MatchSummary[]> {
+  const personOf = await describePlayers(ctx, viewer, lines);
+  return lines.map((line) => toSummary(ctx, viewer, line, personOf));
+}

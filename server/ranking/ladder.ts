@@ -1,0 +1,101 @@
+/** Reads a stretch of one ranking, by its index. */
+import type { AgeBand } from '@core/age';
+import { id, type Page } from '@core/api/fields';
+import { CLASS_FLOORS, classAbove, classForPoints, type RankClass } from '@core/ranking';
+import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { mapValues, pick } from 'es-toolkit';
+import { z } from 'zod';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import type { Database } from '../db/connect';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { preparedOnce } from '../db/prepared';
+import { personColumns, type PersonRow } from '../visibility/people';
+import { playersDownTo, type LadderColumn, type PlacedEntry, type RankEntry } from './placings';
+import { NEVER_WON, rankEntries } from './tables';
+
+export type Ladder = Pick<RankEntry, LadderColumn> & { band: AgeBand };
+
+const orderKey = z.object({
+  points: z.int32(),
+  lastWinOn: z.iso.date().refine((day) => day >= NEVER_WON),
+  seniority: z.int(),
+  userId: id,
+});
+type OrderKey = z.infer<typeof orderKey>;
+
+export type Rung = OrderKey & { position: number; user: PersonRow & { isHidden: boolean } };
+
+interface Stretch {
+  cursor?: string;
+  rankClass?: RankClass;
+  /** An entry of this ladder, for the first page to begin just above. */
+  around?: PlacedEntry;
+}
+
+const SHOWN_ABOVE = 2;
+/** Someone this near the top sees themselves without the list skipping anyone. */
+const NEAR_THE_TOP = 5;
+
+const columns = getTableColumns(rankEntries);
+const ladderColumns = pick(columns, ['cityId', 'band', 'sport', 'discipline']);
+const orderColumns = pick(columns, ['points', 'lastWinOn', 'seniority', 'userId']);
+const ladderGiven = mapValues(ladderColumns, (_, name) => sql.placeholder(name));
+const keyGiven = mapValues(orderColumns, (_, name) => sql.placeholder(name));
+
+function rungsPast(db: Database, way: 'down' | 'up') {
+  const order = Object.values(orderColumns);
+  return db
+    .select({
+      ...orderColumns,
+      user: { ...personColumns, isHidden: users.isHidden },
+      placesToKey: playersDownTo({ ...ladderGiven, ...keyGiven }),
+    })
+    .from(rankEntries)
+    .innerJoin(users, eq(users.id, rankEntries.userId))
+    .where(
+      and(
+        sql`${Object.values(ladderColumns)} = ${Object.values(ladderGiven)}`,
+        sql`${order} ${sql.raw(way === 'down' ? '<' : '>')} ${Object.values(keyGiven)}`,
+      ),
+    )
+    .orderBy(...order.map((column) => (way === 'down' ? desc(column) : asc(column))))
+    .limit(way === 'down' ? PAGE_LIMIT : NEAR_THE_TOP)
+    .prepare(`rungs_${way}`);
+}
+
+const rungsBelow = preparedOnce((db) => rungsPast(db, 'down'));
+const rungsAbove = preparedOnce((db) => rungsPast(db, 'up'));
+
+/** A key just above everyone in the class, or in the whole ranking. */
+function topOf(rankClass: RankClass = 1): OrderKey {
+  const above = classAbove(rankClass);
+  return {
+    points: above ? CLASS_FLOORS[above] : 2 ** 31 - 1,
+    lastWinOn: NEVER_WON,
+    seniority: Number.MIN_SAFE_INTEGER,
+    userId: '00000000-0000-0000-0000-000000000000',
+  };
+}
+
+export async function readLadder(
+  { db }: Context,
+  ladder: Ladder,
+  { cursor, rankClass, around }: Stretch,
+): Promise<Page<Rung> & { skipsTop: boolean }> {
+  const isInClass = ({ points }: OrderKey): boolean =>
+    !rankClass || classForPoints(points) === rankClass;
+
+  async function keyAbove(entry?: PlacedEntry): Promise<OrderKey | undefined> {
+    if (!entry || !isInClass(entry)) return undefined;
+    const above = (await rungsAbove(db).execute(entry)).filter(isInClass);
+    return above.length < NEAR_THE_TOP ? undefined : above[SHOWN_ABOVE];
+  }
+
+  const after = readCursor(cursor, orderKey) ?? (await keyAbove(around));
+  const rows = await rungsBelow(db).execute({ ...(after ?? topOf(rankClass)), ...ladder });
+  const rungs = rows
+    .filter(isInClass)
+    .map((row, index) => ({ ...row, position: row.placesToKey + index + 1 }));
+  return { ...toPage(rungs, (rung) => orderKey.parse(rung)), skipsTop: after !== undefined };
+}

@@ -1,0 +1,51 @@
+import { matchesApi } from '@core/api/matches';
+import { rankingApi } from '@core/api/ranking';
+import { randomUUID } from 'node:crypto';
+import type { TestUser } from './server';
+
+type Player = Pick<TestUser, 'id' | 'call'>;
+
+/** A 6-3 6-4 win at tennis on a day long past, unless the details say otherwise. */
+export function matchBody(opponents: Player | Player[], details: object = {}) {
+  return {
+    logId: randomUUID(),
+    sport: 'tennis' as const,
+    playedOn: '2024-05-01',
+    score: '6-3 6-4',
+    opponents: [opponents].flat().map(({ id }) => ({ userId: id })),
+    ...details,
+  };
+}
+
+/** Logs a match over HTTP, and returns its id. */
+export async function logWin(reporter: Player, opponents: Player | Player[], details?: object) {
+  return (await reporter.call(matchesApi.log, { body: matchBody(opponents, details) })).id;
+}
+
+export function confirm(player: Player, id: string, version = 1) {
+  return player.call(matchesApi.confirm, { params: { id }, body: { version } });
+}
+
+/** Logs a match of its own, has the first opponent confirm it, and returns its id. */
+export async function playMatch(reporter: Player, opponents: Player | Player[], details?: object) {
+  const id = await logWin(reporter, opponents, { isRematch: true, ...details });
+  await confirm([opponents].flat()[0], id);
+  return id;
+}
+
+export function matchOf(player: Player, id: string) {
+  return player.call(matchesApi.get, { params: { id } });
+}
+
+/** Tennis singles, unless the query says otherwise. */
+export function rankingOf(player: Player, query: object = {}) {
+  return player.call(rankingApi.list, {
+    query: { sport: 'tennis', discipline: 'singles', ...query },
+  });
+}
+
+export function pointsOf(players: Player[], query?: object) {
+  return Promise.all(
+    players.map(async (player) => (await rankingOf(player, query)).mine?.points ?? 0),
+  );
+}
