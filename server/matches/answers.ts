@@ -103,7 +103,11 @@ export async function withdrawMatch(ctx: Context, viewer: Viewer, matchId: strin
 
 /** Ends every unanswered match of someone who leaves their pool, or Letcord. */
 export async function withdrawOpenMatches(ctx: Context, userId: string): Promise<void> {
-  const open = await ctx.db.select().from(matches).where(and(playedBy(userId), IS_OPEN)).for('no key update');
+  const open = await ctx.db
+    .select()
+    .from(matches)
+    .where(and(playedBy(userId), IS_OPEN))
+    .for('no key update');
   for (const match of open) await changeMatch(ctx, match, { status: 'withdrawn', fixtureId: null });
 }
 

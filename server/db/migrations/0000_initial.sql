@@ -255,6 +255,73 @@ CREATE TABLE "seats" (
 	CONSTRAINT "seats_invite_id_user_id_pk" PRIMARY KEY("invite_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "match_logs" (
+	"user_id" uuid NOT NULL,
+	"log_id" uuid NOT NULL,
+	"match_id" uuid NOT NULL,
+	"has_joined" boolean NOT NULL,
+	CONSTRAINT "match_logs_user_id_log_id_pk" PRIMARY KEY("user_id","log_id")
+);
+--> statement-breakpoint
+CREATE TABLE "match_players" (
+	"match_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"opponent_ids" uuid[] NOT NULL,
+	"sport" text NOT NULL,
+	"played_on" date NOT NULL,
+	"logged_at" timestamp (3) with time zone NOT NULL,
+	"has_won" boolean,
+	"is_awaited" boolean NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "match_players_match_id_user_id_pk" PRIMARY KEY("match_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pool" text NOT NULL,
+	"sport" text NOT NULL,
+	"discipline" text NOT NULL,
+	"city_id" integer NOT NULL,
+	"played_on" date NOT NULL,
+	"court_id" uuid,
+	"line_up" jsonb NOT NULL,
+	"score" jsonb NOT NULL,
+	"format" text NOT NULL,
+	"is_friendly" boolean NOT NULL,
+	"is_rematch" boolean NOT NULL,
+	"identity" text NOT NULL,
+	"fixture_id" uuid,
+	"event" jsonb,
+	"reporter_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"status" text NOT NULL,
+	"dispute_reason" text,
+	"strength_shifts" jsonb,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "matches_fixtureId_unique" UNIQUE("fixture_id")
+);
+--> statement-breakpoint
+CREATE TABLE "strengths" (
+	"user_id" uuid NOT NULL,
+	"sport" text NOT NULL,
+	"mu" double precision NOT NULL,
+	"sigma" double precision NOT NULL,
+	"matches" integer NOT NULL,
+	CONSTRAINT "strengths_user_id_sport_pk" PRIMARY KEY("user_id","sport")
+);
+--> statement-breakpoint
+CREATE TABLE "win_records" (
+	"user_id" uuid NOT NULL,
+	"sport" text NOT NULL,
+	"played" integer NOT NULL,
+	"won" integer NOT NULL,
+	"streak" integer NOT NULL,
+	"best_streak" integer NOT NULL,
+	CONSTRAINT "win_records_user_id_sport_pk" PRIMARY KEY("user_id","sport")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -300,6 +367,49 @@ CREATE TABLE "profiles" (
 	"availability" jsonb NOT NULL,
 	"goals" text[] NOT NULL,
 	"about" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"match_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sport" text NOT NULL,
+	"discipline" text NOT NULL,
+	"pool" text NOT NULL,
+	"points" integer NOT NULL,
+	"won_on" date,
+	"own_class" integer NOT NULL,
+	"opposing_class" integer NOT NULL,
+	"total_after" integer NOT NULL,
+	"position_before" integer,
+	"position_after" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rank_entries" (
+	"user_id" uuid NOT NULL,
+	"pool" text NOT NULL,
+	"sport" text NOT NULL,
+	"discipline" text NOT NULL,
+	"city_id" integer NOT NULL,
+	"band" text,
+	"band_ends_at" timestamp (3) with time zone,
+	"points" integer NOT NULL,
+	"last_win_on" date NOT NULL,
+	"seniority" bigint NOT NULL,
+	CONSTRAINT "rank_entries_user_id_pool_sport_discipline_pk" PRIMARY KEY("user_id","pool","sport","discipline")
+);
+--> statement-breakpoint
+CREATE TABLE "rank_tallies" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "rank_tallies_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"city_id" integer NOT NULL,
+	"band" text NOT NULL,
+	"sport" text NOT NULL,
+	"discipline" text NOT NULL,
+	"points" integer NOT NULL,
+	"players" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "appeals" (
@@ -461,11 +571,21 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_city_id_cities_id_fk" FOREIGN KEY 
 ALTER TABLE "invites" ADD CONSTRAINT "invites_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_logs" ADD CONSTRAINT "match_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_logs" ADD CONSTRAINT "match_logs_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_players" ADD CONSTRAINT "match_players_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_players" ADD CONSTRAINT "match_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strengths" ADD CONSTRAINT "strengths_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "win_records" ADD CONSTRAINT "win_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_follow_user" FOREIGN KEY ("user_id","city_id","pool","is_findable","member_until","search_name") REFERENCES "public"."users"("id","city_id","pool","is_findable","member_until","search_name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rank_entries" ADD CONSTRAINT "rank_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appeals" ADD CONSTRAINT "appeals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_actions" ADD CONSTRAINT "operator_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -511,6 +631,12 @@ CREATE INDEX "invites_host_id_starts_at_index" ON "invites" USING btree ("host_i
 CREATE INDEX "seats_schedule" ON "seats" USING btree ("user_id","starts_at");--> statement-breakpoint
 CREATE INDEX "seats_listed" ON "seats" USING btree ("user_id","box","listed_at","invite_id");--> statement-breakpoint
 CREATE INDEX "seats_to_remind" ON "seats" USING btree ("starts_at") WHERE seats.answer = 'accepted' and not seats.is_reminded;--> statement-breakpoint
+CREATE INDEX "match_logs_match_id_index" ON "match_logs" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "match_players_history" ON "match_players" USING btree ("user_id","played_on","logged_at","match_id");--> statement-breakpoint
+CREATE INDEX "match_players_awaited" ON "match_players" USING btree ("user_id") WHERE is_awaited;--> statement-breakpoint
+CREATE INDEX "matches_identity_index" ON "matches" USING btree ("identity");--> statement-breakpoint
+CREATE INDEX "matches_city_id_played_on_index" ON "matches" USING btree ("city_id","played_on");--> statement-breakpoint
+CREATE INDEX "matches_expires_at_index" ON "matches" USING btree ("expires_at") WHERE matches.status in ('pending', 'disputed');--> statement-breakpoint
 CREATE INDEX "notices_listed" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unseen" ON "notices" USING btree ("user_id","created_at","id") WHERE notices.seen_at is null;--> statement-breakpoint
 CREATE INDEX "notices_to_mail" ON "notices" USING btree ("created_at") WHERE notices.seen_at is null and not notices.is_mail_settled;--> statement-breakpoint
@@ -521,6 +647,11 @@ CREATE INDEX "listings_by_name" ON "listings" USING btree ("city_id","pool","spo
 CREATE INDEX "listings_of_members" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable and listings.member_until > 'epoch';--> statement-breakpoint
 CREATE INDEX "listings_name_words" ON "listings" USING gin ((array_to_tsvector(string_to_array(
   listings.city_id::text || '_' || replace(listings.search_name, ' ', ' ' || listings.city_id::text || '_'), ' ')))) WITH (fastupdate=false);--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_once" ON "ledger" USING btree ("match_id","version","user_id","kind");--> statement-breakpoint
+CREATE INDEX "ledger_of_player" ON "ledger" USING btree ("user_id","pool","sport","discipline","created_at","id");--> statement-breakpoint
+CREATE INDEX "rank_entries_order" ON "rank_entries" USING btree ("city_id","band","sport","discipline","points","last_win_on","seniority","user_id");--> statement-breakpoint
+CREATE INDEX "rank_entries_band_ends_at_index" ON "rank_entries" USING btree ("band_ends_at") WHERE band_ends_at is not null;--> statement-breakpoint
+CREATE INDEX "rank_tallies_order" ON "rank_tallies" USING btree ("city_id","band","sport","discipline","points");--> statement-breakpoint
 CREATE INDEX "appeals_user_id_sent_at_index" ON "appeals" USING btree ("user_id","sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "appeals_one_open" ON "appeals" USING btree ("user_id") WHERE answer is null;--> statement-breakpoint
 CREATE INDEX "appeals_queue" ON "appeals" USING btree ("sent_at","id") WHERE answer is null;--> statement-breakpoint

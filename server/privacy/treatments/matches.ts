@@ -4,13 +4,7 @@ import type { Context } from '../../context';
 import { withdrawOpenMatches } from '../../matches/answers';
 import { loadLines } from '../../matches/history';
 import { playedBy } from '../../matches/store';
-import {
-  matches,
-  matchLogs,
-  matchPlayers,
-  strengths,
-  winRecords,
-} from '../../matches/tables';
+import { matches, matchLogs, matchPlayers, strengths, winRecords } from '../../matches/tables';
 import { toSummaries } from '../../matches/views';
 import { ledger, rankEntries } from '../../ranking/tables';
 import { exportRows, ownRows, type AreaTreatments } from '../treatment';

@@ -1,0 +1,55 @@
+/** The link to the match log, with whatever is already known filled in. */
+import type { CourtRef } from '@core/api/courts';
+import type { InputOf } from '@core/api/endpoint';
+import { day, id, queryList, sport, type Person } from '@core/api/fields';
+import { matchesApi } from '@core/api/matches';
+import type { Sport } from '@core/profile';
+import type { Day } from '@core/time';
+import { compact } from 'es-toolkit/array';
+import { pickBy } from 'es-toolkit/object';
+import { z } from 'zod';
+import { serverQuery } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { queryClient } from '../api/cache';
+
+const ifReadable = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
+
+/** A part that can't be read is left for the player to fill in. */
+export const logLink = z.object({
+  opponents: ifReadable(queryList(id)),
+  partner: ifReadable(id),
+  sport: ifReadable(sport),
+  day: ifReadable(day),
+  courtId: ifReadable(id),
+});
+export type LogLink = z.output<typeof logLink>;
+
+export function prefillRequest(link: LogLink): InputOf<typeof matchesApi.prefill> {
+  const { opponents = [], partner, courtId } = link;
+  return { query: { playerIds: compact([...opponents, partner]), courtId } };
+}
+
+interface Known {
+  opponents: Person[];
+  partner?: Person | null;
+  sport?: Sport;
+  day?: Day;
+  court?: CourtRef | null;
+}
+
+/** Hands the names over through the cache, so that the log opens filled in without a connection. */
+export function openLog({ opponents, partner, court = null, ...known }: Known): void {
+  const link: LogLink = {
+    sport: known.sport,
+    day: known.day,
+    opponents: compact(opponents.map((person) => person.id)),
+    partner: partner?.id ?? undefined,
+    courtId: court?.id,
+  };
+  queryClient.setQueryData(serverQuery(matchesApi.prefill, prefillRequest(link)).queryKey, {
+    people: compact([...opponents, partner]),
+    court,
+  });
+  const parts = Object.entries(pickBy(link, Boolean)).map(([name, part]) => [name, String(part)]);
+  openPath(`/log?${new URLSearchParams(parts)}`);
+}
