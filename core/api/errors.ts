@@ -46,3 +46,13 @@ export class Refusal extends Error {
 export function notFound(thing: string): Refusal {
   return new Refusal('not_found', `We can’t find that ${thing}.`);
 }
+
+/** What the app makes of a call that got no answer. */
+export function unreachable(): Refusal {
+  return new Refusal('unavailable', 'We can’t reach Letcord. Check your connection and try again.');
+}
+
+/** Stands for a failure whose cause is for the log alone. */
+export function serverError(): Refusal {
+  return new Refusal('server_error', 'Something went wrong on our side. Try again.');
+}

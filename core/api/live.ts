@@ -1,6 +1,38 @@
+/** The socket's contract. Every frame is one JSON object. */
+import { z } from 'zod';
+import { destination, messageNumber, messageText, type Message } from './chat';
+import type { errorSchema } from './errors';
+import { id } from './fields';
+
+export const LIVE_PATH = '/api/live';
+/** Room for the longest message with every character escaped. */
+export const LARGEST_FRAME_BYTES = 16 * 1024;
+export const PING_EVERY_MS = 25_000;
+
 /** What the server pushes to a user's open apps. */
 export type LiveEvent =
   /** Something that the user can see has changed: the app reloads what is on screen. */
   | { type: 'changed' }
   /** Some of the user's sign-ins ended: each socket checks its own, and closes if it is gone. */
-  | { type: 'sessions-ended' };
+  | { type: 'sessions-ended' }
+  | { type: 'message'; message: Message; isDirect: boolean }
+  | { type: 'read'; threadId: string; readerId: string; number: number };
+
+/** What an app may ask. */
+export const liveCall = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('send'), id, to: destination, text: messageText }),
+  z.object({ type: z.literal('read'), threadId: id, number: messageNumber }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type LiveCall = z.infer<typeof liveCall>;
+export type LiveReply<Call extends LiveCall> = Call extends { type: 'send' } ? Message : null;
+
+/** A call travels with a number of the app's choosing, which its answer repeats; 0 if unreadable. */
+export const callFrame = z.looseObject({ ref: z.int() });
+
+export type ServerFrame =
+  | LiveEvent
+  /** The first frame. From here until the socket closes, no event is missed. */
+  | { type: 'ready'; userId: string }
+  | { type: 'answered'; ref: number; reply: LiveReply<LiveCall> }
+  | { type: 'refused'; ref: number; error: z.infer<typeof errorSchema> };

@@ -16,9 +16,13 @@ import { startSignUp } from './signUp';
 import { challenges, sessions, throttles } from './tables';
 import { toAccount } from './viewer';
 
-async function forgetLapsed({ db, now }: Context): Promise<void> {
+async function forgetLapsed({ db, now, tell }: Context): Promise<void> {
   await db.delete(challenges).where(lt(challenges.createdAt, subDays(now, 1)));
-  await db.delete(sessions).where(lt(sessions.expiresAt, now));
+  const ended = await db.delete(sessions).where(lt(sessions.expiresAt, now)).returning();
+  tell(
+    ended.map(({ userId }) => userId),
+    { type: 'sessions-ended' },
+  );
   await db.delete(throttles).where(lt(throttles.resetsAt, now));
 }
 

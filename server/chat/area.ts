@@ -1,3 +1,51 @@
+import { blocksApi } from '@core/api/blocks';
+import { chatApi } from '@core/api/chat';
+import { DONE } from '@core/api/fields';
 import type { Area } from '../area';
+import { route } from '../http/route';
+import type { LineService } from '../live/line';
+import { serveSockets } from '../live/serveSockets';
+import { blockPlayer, listBlocked, unblockPlayer } from './blocks';
+import { describeChatWith, toChat } from './describeChat';
+import { countUnread, listChats } from './listChats';
+import { markRead } from './readMarks';
+import { readMessages } from './readMessages';
+import { reportMessage } from './reportMessage';
+import { requireSeat } from './seat';
+import { sendMessage } from './sendMessage';
 
-export const chatArea: Area = { routes: [] };
+const answer: LineService['answer'] = async (ctx, viewer, call) => {
+  if (call.type === 'send') return sendMessage(ctx, viewer, call);
+  await markRead(ctx, viewer, call.threadId, call.number);
+  return null;
+};
+
+export const chatArea: Area = {
+  extend: async (app, runtime, fanOut) => serveSockets(app, { runtime, fanOut, answer }),
+  routes: [
+    route(chatApi.list, (ctx, { viewer, query }) => listChats(ctx, viewer, query.cursor)),
+    route(chatApi.unread, async (ctx, { viewer }) => ({ count: await countUnread(ctx, viewer) })),
+    route(chatApi.get, async (ctx, { viewer, params }) =>
+      toChat(viewer, await requireSeat(ctx, viewer, { threadId: params.id })),
+    ),
+    route(chatApi.withPlayer, (ctx, { viewer, params }) =>
+      describeChatWith(ctx, viewer, params.id),
+    ),
+    route(chatApi.messages, (ctx, { viewer, params, query }) =>
+      readMessages(ctx, viewer, params.id, query),
+    ),
+    route(chatApi.report, async (ctx, { viewer, params, body }) => {
+      await reportMessage(ctx, viewer, params.id, body);
+      return DONE;
+    }),
+    route(blocksApi.list, (ctx, { viewer, query }) => listBlocked(ctx, viewer, query.cursor)),
+    route(blocksApi.block, async (ctx, { viewer, params }) => {
+      await blockPlayer(ctx, viewer, params.id);
+      return DONE;
+    }),
+    route(blocksApi.unblock, async (ctx, { viewer, params }) => {
+      await unblockPlayer(ctx, viewer, params.id);
+      return DONE;
+    }),
+  ],
+};

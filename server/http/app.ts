@@ -4,6 +4,7 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -11,6 +12,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
+import { socketOptions } from '../live/socketOptions';
 import type { Settings } from '../settings';
 import { answerError } from './errors';
 
@@ -37,6 +39,8 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw notFound('page');
   });
+  // Before any hook that can refuse, or a refused upgrade's connection would be left open.
+  await app.register(websocket, socketOptions);
   app.addHook('onRequest', async (_, reply) => {
     reply.header('cache-control', 'no-store');
   });

@@ -1,4 +1,4 @@
-import { Refusal, STATUS_BY_CODE } from '@core/api/errors';
+import { Refusal, serverError, STATUS_BY_CODE } from '@core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { unwrapQueryError } from '../db/errors';
 import { renderPublicPage } from './publicPage';
@@ -24,8 +24,7 @@ export function answerError(
 ): void {
   const known = toRefusal(error);
   if (!known) request.log.error({ err: unwrapQueryError(error) }, 'A request failed');
-  const refusal =
-    known ?? new Refusal('server_error', 'Something went wrong on our side. Try again.');
+  const refusal = known ?? serverError();
   reply.status(STATUS_BY_CODE[refusal.code]);
   if (request.url.startsWith('/api/')) {
     reply.send(refusal.toJSON());

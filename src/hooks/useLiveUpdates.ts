@@ -1,10 +1,57 @@
+/** Keeps the app in step with the server: takes in what it pushes, and sends what has been waiting. */
+import { accountsApi } from '@core/api/accounts';
+import { chatApi } from '@core/api/chat';
+import type { LiveEvent } from '@core/api/live';
 import { useEffect } from 'react';
+import { queryClient } from '@/services/api/cache';
+import { takeInMessage, takeInReadMark } from '@/services/chat/threadCache';
+import { checkLive, openLive } from '@/services/live/live';
+import { reloader } from '@/services/live/reloader';
+import { watchNetwork } from '@/services/offline/watchNetwork';
 import { sendOutbox } from '@/services/outbox/courier';
 import { useOutbox } from '@/stores/outbox';
+import { useSession } from '@/stores/session';
+
+const reloadScreen = reloader({});
+const reloadChatList = reloader({
+  predicate: ({ queryKey: [url] }) => url === chatApi.list.path || url === chatApi.unread.path,
+});
+
+function onEvent(event: LiveEvent): void {
+  if (event.type === 'changed') reloadScreen();
+  if (event.type === 'message') {
+    takeInMessage(event.message);
+    if (event.isDirect) reloadChatList();
+    // The chat may be open already, from before it had a thread.
+    if (event.isDirect && event.message.number === 1) reloadScreen();
+  }
+  if (event.type === 'read') {
+    const isMine = event.readerId === useSession.getState().account?.id;
+    takeInReadMark(event.threadId, isMine ? 'readByMe' : 'readByOther', event.number);
+    if (isMine) reloadChatList();
+  }
+}
+
+function onReady(): void {
+  reloadScreen();
+  void sendOutbox();
+}
+
+/** A socket gives no reason for failing. A request tells an ended sign-in from a lost connection. */
+function onUnreached(): void {
+  void queryClient.refetchQueries({ queryKey: [accountsApi.me.path] }, { cancelRefetch: false });
+}
 
 export function useLiveUpdates(): void {
   useEffect(() => {
-    void sendOutbox();
-    return useOutbox.subscribe(sendOutbox);
+    const stops = [
+      openLive({ onReady, onEvent, onUnreached }),
+      useOutbox.subscribe(sendOutbox),
+      watchNetwork(() => {
+        checkLive();
+        void sendOutbox();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
   }, []);
 }

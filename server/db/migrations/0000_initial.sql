@@ -67,6 +67,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_listing_key" UNIQUE("id","city_id","pool","is_findable","member_until","search_name")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"invite_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_in_order" UNIQUE("thread_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"read_number" integer DEFAULT 0 NOT NULL,
+	"other_id" uuid,
+	"last_number" integer,
+	"last_at" timestamp (3) with time zone,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pair_key" text,
+	"pool" text NOT NULL,
+	"last_number" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "threads_pair" UNIQUE("pair_key")
+);
+--> statement-breakpoint
 CREATE TABLE "cities" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -549,6 +579,11 @@ ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_guardian_id_users_id_fk" FOREIGN KEY ("guardian_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_events" ADD CONSTRAINT "club_events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_guests" ADD CONSTRAINT "event_guests_event_id_club_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."club_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_guests" ADD CONSTRAINT "event_guests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -609,6 +644,9 @@ CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at"
 CREATE INDEX "users_guardian_id_index" ON "users" USING btree ("guardian_id") WHERE guardian_id is not null;--> statement-breakpoint
 CREATE INDEX "users_awaiting_guardian" ON "users" USING btree (regexp_replace(guardian_email, '[+][^@]*@', '@')) WHERE guardian_status = 'pending';--> statement-breakpoint
 CREATE INDEX "users_growing_up" ON "users" USING btree ("band_review_on") WHERE pool = 'youth' and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "thread_members_latest" ON "thread_members" USING btree ("user_id","last_at","thread_id");--> statement-breakpoint
+CREATE INDEX "thread_members_unread" ON "thread_members" USING btree ("user_id") WHERE last_number > read_number;--> statement-breakpoint
 CREATE INDEX "cities_lat_lng_index" ON "cities" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "city_names_spelling_weight_city_id_index" ON "city_names" USING btree ("spelling","weight","city_id");--> statement-breakpoint
 CREATE INDEX "brand_perks_created_at_id_index" ON "brand_perks" USING btree ("created_at","id");--> statement-breakpoint

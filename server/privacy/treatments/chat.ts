@@ -1,3 +1,28 @@
-import type { AreaTreatments } from '../treatment';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import type { Viewer } from '../../accounts/viewer';
+import { messages, threadMembers, threads } from '../../chat/tables';
+import type { Context } from '../../context';
+import { ownRows, type AreaTreatments } from '../treatment';
 
-export const chatTreatments: AreaTreatments = { tables: [] };
+/** A chat goes whole, for both players. A room stays, without this member. */
+async function leaveThreads({ db, tell }: Context, user: Viewer): Promise<void> {
+  const isMine = eq(threadMembers.userId, user.id);
+  const seats = await db.select().from(threadMembers).where(isMine);
+  const myChats = db
+    .select({ id: threadMembers.threadId })
+    .from(threadMembers)
+    .where(and(isMine, isNotNull(threadMembers.otherId)));
+  await db.delete(threads).where(inArray(threads.id, myChats));
+  await db.delete(threadMembers).where(isMine);
+  tell(
+    seats.flatMap(({ otherId }) => otherId ?? []),
+    { type: 'changed' },
+  );
+}
+
+export const chatTreatments: AreaTreatments = {
+  tables: [
+    { ...ownRows(threadMembers.userId), onDeletion: leaveThreads },
+    ownRows(messages.senderId),
+  ],
+};

@@ -1,5 +1,25 @@
+/** The header's way into the chats, with the count of unread messages. */
+import { chatApi } from '@core/api/chat';
+import chat from '@iconify-icons/mdi/chat';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount, useServerData } from '@/hooks';
+import { useColors } from '@/theme';
+import { IconAction } from '../common';
 
 export default function ChatsButton(): ReactNode {
-  return null;
+  const colors = useColors();
+  const navigation = useNavigation();
+  const { isPlayer } = useAccount();
+  const { data } = useServerData(chatApi.unread, {}, { enabled: isPlayer });
+  if (!isPlayer) return null;
+  return (
+    <IconAction
+      icon={chat}
+      label="Chats"
+      color={colors.onCourt}
+      count={data?.count}
+      onPress={() => navigation.navigate('Chats')}
+    />
+  );
 }

@@ -1,3 +1,31 @@
 import type { ScreenTable } from '@/navigation/types';
+import BlockedPlayersScreen from './BlockedPlayersScreen';
+import ChatScreen from './ChatScreen';
+import ChatsScreen from './ChatsScreen';
+import ChatWithScreen from './ChatWithScreen';
 
-export const chatScreens = {} satisfies ScreenTable;
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Chats: undefined;
+    Chat: { id: string };
+    ChatWith: { playerId: string };
+    BlockedPlayers: undefined;
+  }
+}
+
+export const chatScreens = {
+  Chats: { path: 'chats', title: 'Chats', access: 'active', screen: ChatsScreen },
+  Chat: { path: 'chats/:id', title: 'Chat', access: 'active', screen: ChatScreen },
+  ChatWith: {
+    path: 'chats/with/:playerId',
+    title: 'Chat',
+    access: 'active',
+    screen: ChatWithScreen,
+  },
+  BlockedPlayers: {
+    path: 'blocked',
+    title: 'Blocked players',
+    access: 'active',
+    screen: BlockedPlayersScreen,
+  },
+} satisfies ScreenTable;

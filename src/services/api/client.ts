@@ -1,6 +1,6 @@
 /** The typed client: `call(someApi.thing, { params, query, body })`. */
 import { requestFor, type Endpoint, type InputOf, type ReplyOf } from '@core/api/endpoint';
-import { errorSchema, Refusal } from '@core/api/errors';
+import { errorSchema, Refusal, unreachable } from '@core/api/errors';
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
@@ -23,11 +23,7 @@ export function authHeaders(): Record<string, string> | undefined {
 function refusalFrom(error: unknown): Refusal {
   const answer = errorSchema.safeParse(isAxiosError(error) && error.response?.data).data;
   useConnection.setState({ serverAnswers: answer !== undefined });
-  if (!answer)
-    return new Refusal(
-      'unavailable',
-      'We can’t reach Letcord. Check your connection and try again.',
-    );
+  if (!answer) return unreachable();
   if (answer.code === 'signed_out') useSession.setState({ account: null });
   return new Refusal(answer.code, answer.reason, answer.field);
 }

@@ -1,0 +1,5 @@
+export * from './stretch';
+
+export const LONGEST_MESSAGE = 2000;
+/** Unread messages are counted up to this. */
+export const MOST_UNREAD = 100;

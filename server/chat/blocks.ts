@@ -1,0 +1,56 @@
+import { Refusal } from '@core/api/errors';
+import { id, instant, type Page, type Person } from '@core/api/fields';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { partWays } from '../invites/partWays';
+import { personColumns, toPerson } from '../visibility/people';
+import { requireReach } from '../visibility/reach';
+import { blocks } from '../visibility/tables';
+
+const sortKey = z.tuple([instant, id]);
+
+export async function blockPlayer(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
+  if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t block yourself.');
+  await requireReach(ctx, viewer, 'record', [playerId]);
+  await ctx.db
+    .insert(blocks)
+    .values({ blockerId: viewer.id, blockedId: playerId, createdAt: ctx.now })
+    .onConflictDoNothing();
+  await partWays(ctx, viewer, playerId);
+  ctx.tell([viewer.id], { type: 'changed' });
+}
+
+export async function unblockPlayer(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
+  await ctx.db
+    .delete(blocks)
+    .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, playerId)));
+  ctx.tell([viewer.id], { type: 'changed' });
+}
+
+/** Someone who has left the viewer's pool stays blocked, and is listed again once they share one. */
+export async function listBlocked(
+  { db }: Context,
+  viewer: Viewer,
+  cursor?: string,
+): Promise<Page<Person & { id: string }>> {
+  const before = readCursor(cursor, sortKey);
+  const rows = await db
+    .select({ ...personColumns, blockedAt: blocks.createdAt })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(
+      and(
+        eq(blocks.blockerId, viewer.id),
+        eq(users.pool, viewer.pool),
+        before && sql`(${blocks.createdAt}, ${blocks.blockedId}) < (${before[0]}, ${before[1]})`,
+      ),
+    )
+    .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))
+    .limit(PAGE_LIMIT);
+  const { items, next } = toPage(rows, (row) => [row.blockedAt, row.id]);
+  return { next, items: items.map((row) => ({ ...toPerson(viewer, row), id: row.id })) };
+}

@@ -1,0 +1,49 @@
+/** What guardians and operators do with chats. The caller has checked their right to. */
+import type { ChatSummary, Message, MessageRange } from '@core/api/chat';
+import { notFound } from '@core/api/errors';
+import type { Page, Person } from '@core/api/fields';
+import type { Stretch } from '@core/chat';
+import { firstName } from '@core/text';
+import { eq } from 'drizzle-orm';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { nameOnly, type PersonRow } from '../visibility/people';
+import { loadChats } from './listChats';
+import { loadStretch } from './readMessages';
+import { tellThreadChanged } from './rooms';
+import { requireSeat } from './seat';
+import { messages } from './tables';
+
+/** Only the child has an id; anyone else is a first name, which allows no contact. */
+function asGuardianSees(child: Viewer, { id, name }: PersonRow): Person {
+  return { ...nameOnly(firstName(name)), id: id === child.id ? id : null };
+}
+
+/** Includes chats with those whom the child blocked. `last.isMine` means that the child wrote it. */
+export function listYouthChats(
+  ctx: Context,
+  child: Viewer,
+  cursor?: string,
+): Promise<Page<ChatSummary>> {
+  return loadChats(ctx, child, { nameOther: (other) => asGuardianSees(child, other) }, cursor);
+}
+
+/** Marks nothing as read. For older messages, pass the answer's `after` as `upTo` until it is 0. */
+export async function readYouthChat(
+  ctx: Context,
+  child: Viewer,
+  threadId: string,
+  range: MessageRange,
+): Promise<Stretch<Message> & { other: Person }> {
+  const { lastNumber, other } = await requireSeat(ctx, child, { threadId });
+  if (!other) throw notFound('chat');
+  const nameSender = (sender: PersonRow): Person => asGuardianSees(child, sender);
+  const stretch = await loadStretch(ctx, { threadId, lastNumber, nameSender }, range);
+  return { ...stretch, other: nameSender(other) };
+}
+
+/** Takes a message out of its thread for everyone. One that is gone already is no error. */
+export async function removeMessage(ctx: Context, messageId: string): Promise<void> {
+  const [removed] = await ctx.db.delete(messages).where(eq(messages.id, messageId)).returning();
+  if (removed) await tellThreadChanged(ctx, removed.threadId);
+}

@@ -1,0 +1,49 @@
+import { MOST_UNREAD } from '@core/chat';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { requireSeat } from './seat';
+import { messages, threadMembers } from './tables';
+
+export function isMemberRow(threadId: string, userId: string): SQL | undefined {
+  return and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
+}
+
+/** Others' messages past the read mark, for a row of `threadMembers` in a query with a join. */
+export function unreadCount(only: SQL = sql`true`): SQL<number> {
+  return sql`(select count(*)::int from (
+    select from ${messages}
+    where ${messages.threadId} = ${threadMembers.threadId}
+      and ${messages.number} > ${threadMembers.readNumber}
+      and ${messages.senderId} <> ${threadMembers.userId} and ${only}
+    order by ${messages.number} limit ${sql.raw(String(MOST_UNREAD))}) as unread)`;
+}
+
+export async function readNumberOf(
+  { db }: Context,
+  threadId: string,
+  userId: string,
+): Promise<number> {
+  const [member] = await db
+    .select({ readNumber: threadMembers.readNumber })
+    .from(threadMembers)
+    .where(isMemberRow(threadId, userId));
+  return member?.readNumber ?? 0;
+}
+
+/** A mark only moves forward. The reader's other devices hear of it, and in a chat so does the writer. */
+export async function markRead(
+  ctx: Context,
+  viewer: Viewer,
+  threadId: string,
+  upTo: number,
+): Promise<void> {
+  const { lastNumber, other } = await requireSeat(ctx, viewer, { threadId });
+  const number = Math.min(upTo, lastNumber);
+  await ctx.db
+    .update(threadMembers)
+    .set({ readNumber: number })
+    .where(and(isMemberRow(threadId, viewer.id), lt(threadMembers.readNumber, number)));
+  const audience = other?.isInReach ? [viewer.id, other.id] : [viewer.id];
+  ctx.tell(audience, { type: 'read', threadId, readerId: viewer.id, number });
+}

@@ -1,0 +1,79 @@
+import type { Message, MessageRange, ThreadWindow } from '@core/api/chat';
+import { PAGE_SIZE, type Person } from '@core/api/fields';
+import { newestOf, type Stretch } from '@core/chat';
+import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { personColumns, toPerson, type PersonRow } from '../visibility/people';
+import { unblocked } from '../visibility/reach';
+import { toOther } from './other';
+import { readNumberOf } from './readMarks';
+import { requireSeat } from './seat';
+import { messages } from './tables';
+
+/** Someone further behind than this gets the newest, and pages back from there. */
+export const LONGEST_CATCH_UP = 200;
+
+export function toMessage(
+  { id, threadId, number, text, inviteId, sentAt }: typeof messages.$inferSelect,
+  sender: Person,
+): Message {
+  return { id, threadId, number, sender, text, inviteId, sentAt: sentAt.toISOString() };
+}
+
+interface Reading {
+  threadId: string;
+  /** Read before the messages are, so that every number up to it has been committed. */
+  lastNumber: number;
+  nameSender: (sender: PersonRow) => Person;
+  only?: SQL;
+}
+
+/** Checks nobody's right to read: that is the caller's job. */
+export async function loadStretch(
+  { db }: Context,
+  { threadId, lastNumber, nameSender, only }: Reading,
+  range: MessageRange,
+): Promise<Stretch<Message>> {
+  const upTo = Math.min(range.upTo ?? lastNumber, lastNumber);
+  const after = Math.min(range.after ?? 0, upTo);
+  const most = range.after === undefined ? PAGE_SIZE : LONGEST_CATCH_UP;
+  const rows = await db
+    .select({ message: messages, sender: personColumns })
+    .from(messages)
+    .innerJoin(users, eq(users.id, messages.senderId))
+    .where(
+      and(
+        eq(messages.threadId, threadId),
+        gt(messages.number, after),
+        lte(messages.number, upTo),
+        only,
+      ),
+    )
+    .orderBy(desc(messages.number))
+    .limit(most + 1);
+  const items = rows.reverse().map(({ message, sender }) => toMessage(message, nameSender(sender)));
+  return newestOf({ after, upTo, items }, most);
+}
+
+export async function readMessages(
+  ctx: Context,
+  viewer: Viewer,
+  threadId: string,
+  range: MessageRange,
+): Promise<ThreadWindow> {
+  const { lastNumber, readNumber, other } = await requireSeat(ctx, viewer, { threadId });
+  const reading: Reading = {
+    threadId,
+    lastNumber,
+    nameSender: (sender) =>
+      sender.id === other?.id ? toOther(viewer, other) : toPerson(viewer, sender),
+    only: other ? undefined : unblocked(viewer, messages.senderId),
+  };
+  return {
+    ...(await loadStretch(ctx, reading, range)),
+    readByMe: readNumber,
+    readByOther: other?.isInReach ? await readNumberOf(ctx, threadId, other.id) : 0,
+  };
+}

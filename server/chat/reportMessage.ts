@@ -1,0 +1,29 @@
+import { notFound } from '@core/api/errors';
+import type { ReportForm } from '@core/api/reports';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { fileReport } from '../reports/fileReport';
+import { messages, threadMembers } from './tables';
+
+/** Anyone in the thread can, also across a block or once the chat has closed. */
+export async function reportMessage(
+  ctx: Context,
+  viewer: Viewer,
+  messageId: string,
+  form: ReportForm,
+): Promise<void> {
+  const [reported] = await ctx.db
+    .select({ subjectId: messages.id, accusedId: messages.senderId, excerpt: messages.text })
+    .from(messages)
+    .innerJoin(threadMembers, eq(threadMembers.threadId, messages.threadId))
+    .where(
+      and(
+        eq(messages.id, messageId),
+        eq(threadMembers.userId, viewer.id),
+        ne(messages.senderId, viewer.id),
+      ),
+    );
+  if (!reported) throw notFound('message');
+  await fileReport(ctx, viewer, { subject: 'message', ...reported }, form);
+}

@@ -1,0 +1,103 @@
+import type { Destination, Message } from '@core/api/chat';
+import { notFound, Refusal } from '@core/api/errors';
+import { and, eq, sql } from 'drizzle-orm';
+import { spendAllowance, type Allowance } from '../accounts/throttle';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { toPerson } from '../visibility/people';
+import { toMessage } from './readMessages';
+import { roomAudience } from './rooms';
+import { closedReason, findSeat, requireSeat, type Seat } from './seat';
+import { startChat } from './startChat';
+import { messages, threadMembers, threads } from './tables';
+
+export const MESSAGES: Allowance = {
+  name: 'messages',
+  uses: 1000,
+  minutes: 60,
+  reason: 'You’ve sent a great many messages. Try again in an hour.',
+};
+
+export interface MessageDraft {
+  id: string;
+  to: Destination;
+  text: string;
+  inviteId?: string;
+}
+
+type MessageRow = typeof messages.$inferSelect;
+
+async function takeSeat(ctx: Context, viewer: Viewer, to: Destination): Promise<Seat> {
+  const seat = await findSeat(ctx, viewer, to);
+  if (seat) return seat;
+  if ('playerId' in to) await startChat(ctx, viewer, to.playerId);
+  return requireSeat(ctx, viewer, to);
+}
+
+/** The lock lasts until the commit, so a thread's numbers become visible in order. */
+async function lockNextNumber({ db }: Context, threadId: string): Promise<number> {
+  const [thread] = await db
+    .select({ lastNumber: threads.lastNumber })
+    .from(threads)
+    .where(eq(threads.id, threadId))
+    .for('no key update');
+  if (!thread) throw notFound('chat');
+  return thread.lastNumber + 1;
+}
+
+async function append({ db }: Context, { other }: Seat, row: MessageRow): Promise<void> {
+  const { threadId, number, senderId, sentAt } = row;
+  const { userId, readNumber } = threadMembers;
+  const stored = db.$with('stored').as(db.insert(messages).values(row));
+  const counted = db
+    .$with('counted')
+    .as(db.update(threads).set({ lastNumber: number }).where(eq(threads.id, threadId)));
+  await db
+    .with(stored, counted)
+    .update(threadMembers)
+    .set({
+      // A message written offline must not mark as read what arrived in the meantime.
+      readNumber: sql`case when ${userId} = ${senderId} and ${readNumber} = ${number - 1}
+        then ${number} else ${readNumber} end`,
+      ...(other && { lastNumber: number, lastAt: sentAt }),
+    })
+    .where(and(eq(threadMembers.threadId, threadId), other ? undefined : eq(userId, senderId)));
+}
+
+/** Stores a message once, however often it is sent, and pushes it to everyone in the thread. */
+export async function sendMessage(
+  ctx: Context,
+  viewer: Viewer,
+  { id, to, text, inviteId }: MessageDraft,
+): Promise<Message> {
+  const seat = await takeSeat(ctx, viewer, to);
+  const { threadId, other } = seat;
+  const number = await lockNextNumber(ctx, threadId);
+  const reason = closedReason(viewer, seat);
+
+  let [row] = await ctx.db.select().from(messages).where(eq(messages.id, id));
+  if (!row) {
+    if (reason) throw new Refusal('forbidden', reason);
+    await spendAllowance(ctx, MESSAGES, viewer.id);
+    row = {
+      id,
+      threadId,
+      number,
+      text,
+      inviteId: inviteId ?? null,
+      senderId: viewer.id,
+      sentAt: ctx.now,
+    };
+    await append(ctx, seat, row);
+  } else if (row.senderId !== viewer.id || row.threadId !== threadId) {
+    throw new Refusal('conflict', 'This message clashes with another. Write it again.');
+  }
+
+  const message = toMessage(row, toPerson(viewer, viewer));
+  // A repeat is pushed too: its answer may be missing because the first push never left.
+  if (!reason) {
+    const audience = other ? [viewer.id, other.id] : await roomAudience(ctx, viewer, threadId);
+    ctx.tell(audience, { type: 'message', message, isDirect: other !== null });
+  }
+  return message;
+}

@@ -1,0 +1,46 @@
+import { accessRefusal } from '@core/api/access';
+import { Refusal } from '@core/api/errors';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { notifyGuardians } from '../notices/notifyGuardians';
+import { requireReach } from '../visibility/reach';
+import { pairKeyOf } from './seat';
+import { threadMembers, threads } from './tables';
+
+export const NEW_CHATS: Allowance = {
+  name: 'new-chats',
+  uses: 50,
+  minutes: MINUTES_IN_DAY,
+  reason: 'You’ve started many chats today. You can start more tomorrow.',
+};
+
+export async function requireMayStartChat(
+  ctx: Context,
+  viewer: Viewer,
+  playerId: string,
+): Promise<void> {
+  if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t message yourself.');
+  await requireReach(ctx, viewer, 'message', [playerId]);
+  const refusal = accessRefusal('player', viewer);
+  if (refusal) throw refusal;
+}
+
+/** Makes the pair's thread, unless the other player has just done so. */
+export async function startChat(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
+  await requireMayStartChat(ctx, viewer, playerId);
+  const [thread] = await ctx.db
+    .insert(threads)
+    .values({ pairKey: pairKeyOf(viewer, playerId), pool: viewer.pool })
+    .onConflictDoNothing()
+    .returning();
+  if (!thread) return;
+
+  await spendAllowance(ctx, NEW_CHATS, viewer.id);
+  const seat = { threadId: thread.id, joinedAt: ctx.now };
+  await ctx.db.insert(threadMembers).values([
+    { ...seat, userId: viewer.id, otherId: playerId },
+    { ...seat, userId: playerId, otherId: viewer.id },
+  ]);
+  await notifyGuardians(ctx, [viewer.id, playerId], '{name} has a new chat.');
+}

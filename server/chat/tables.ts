@@ -1,0 +1,62 @@
+import type { Pool } from '@core/age';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { instant } from '../db/columns';
+
+/** A chat between two players, or a room: a Club group or a city's channel. */
+export const threads = pgTable('threads', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** Names a chat's pool and its two players, so that they have only one; null for a room. */
+  pairKey: text().unique('threads_pair'),
+  /** Only those still in this pool can write, which freezes a youth chat at 18. */
+  pool: text().$type<Pool>().notNull(),
+  lastNumber: integer().notNull().default(0),
+});
+
+export const threadMembers = pgTable(
+  'thread_members',
+  {
+    threadId: uuid()
+      .notNull()
+      .references(() => threads.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    joinedAt: instant().notNull(),
+    readNumber: integer().notNull().default(0),
+    /** This and what follows are null in a room, so that a message there writes no row per member. */
+    otherId: uuid().references(() => users.id),
+    lastNumber: integer(),
+    lastAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.threadId, table.userId] }),
+    index('thread_members_latest').on(table.userId, table.lastAt, table.threadId),
+    index('thread_members_unread')
+      .on(table.userId)
+      .where(sql`last_number > read_number`),
+  ],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    /** Made by the sender's app, so that a message sent twice is stored once. */
+    id: uuid().primaryKey(),
+    threadId: uuid()
+      .notNull()
+      .references(() => threads.id, { onDelete: 'cascade' }),
+    number: integer().notNull(),
+    senderId: uuid()
+      .notNull()
+      .references(() => users.id),
+    text: text().notNull(),
+    inviteId: uuid(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [
+    unique('messages_in_order').on(table.threadId, table.number),
+    index().on(table.senderId),
+  ],
+);

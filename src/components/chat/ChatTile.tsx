@@ -1,0 +1,72 @@
+/** A chat in the list: who it is with, what was said last, and how much is unread. */
+import type { ChatSummary } from '@core/api/chat';
+import { dayIn } from '@core/time';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import type { UnsentMessage } from '@/services/chat/messageOutbox';
+import { formatNearDay, formatTime } from '@/services/format';
+import { Column, CountBadge, Panel, Portrait, Row, Words } from '../common';
+
+interface Props {
+  chat: ChatSummary;
+  /** The newest of its messages that wait for a connection. */
+  waiting?: UnsentMessage;
+}
+
+function previewOf(last: ChatSummary['last']): string {
+  if (!last) return 'No messages';
+  if (last.inviteId) return last.isMine ? 'You proposed a match' : 'Proposed a match';
+  return last.isMine ? `You: ${last.text}` : last.text;
+}
+
+/** The time if it was today, or else the day. */
+function formatStamp(instant: string, timeZone: string): string {
+  const day = dayIn(timeZone, new Date(instant));
+  return day === dayIn(timeZone, new Date())
+    ? formatTime(instant, timeZone)
+    : formatNearDay(day, timeZone);
+}
+
+export default function ChatTile({
+  chat: { threadId, other, last, unread },
+  waiting,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useAccount().city;
+  const preview = waiting ? `Waiting: ${waiting.payload.text}` : previewOf(last);
+  const stamp = last && formatStamp(last.sentAt, timeZone);
+  return (
+    <Panel
+      aria-label={[other.name, unread > 0 && `${unread} unread`, preview, stamp]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Chat', { id: threadId })}
+    >
+      <Row gap="md">
+        <Portrait person={other} />
+        <Column grow>
+          <Row>
+            <Words variant="titleMedium" numberOfLines={1} grow>
+              {other.name}
+            </Words>
+            <Words variant="bodySmall" tone="muted">
+              {stamp}
+            </Words>
+          </Row>
+          <Row>
+            <Words
+              variant={unread > 0 ? 'labelLarge' : 'bodyMedium'}
+              tone={unread > 0 ? 'plain' : 'muted'}
+              numberOfLines={1}
+              grow
+            >
+              {preview}
+            </Words>
+            <CountBadge count={unread} />
+          </Row>
+        </Column>
+      </Row>
+    </Panel>
+  );
+}

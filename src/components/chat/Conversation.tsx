@@ -1,0 +1,112 @@
+/** A whole screen for one thread: a room, or with `playerId` a chat between two. */
+import type { Message } from '@core/api/chat';
+import { randomUUID } from 'expo-crypto';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { useAccount } from '@/hooks';
+import { messageOutbox } from '@/services/chat/messageOutbox';
+import { timelineOf } from '@/services/chat/timeline';
+import { space } from '@/theme';
+import { Placard, ScreenFrame, Waiting, type PlacardProps } from '../common';
+import { isWithdrawn } from '../common/isWithdrawn';
+import Composer from './Composer';
+import MessageMenu from './MessageMenu';
+import MessageRow from './MessageRow';
+import { useThread } from './useThread';
+
+interface Props {
+  /** Null in a chat that has no message yet. */
+  threadId: string | null;
+  /** Left out in a room; null when the other player is out of reach. */
+  playerId?: string | null;
+  title: string;
+  actions?: ReactNode;
+  empty: PlacardProps;
+  /** Stays above the messages. */
+  notice?: ReactNode;
+  /** A button before the message field. */
+  accessory?: ReactNode;
+  /** Takes the place of the message field. */
+  footer?: ReactNode;
+}
+
+export default function Conversation({
+  threadId,
+  playerId,
+  title,
+  actions,
+  empty,
+  notice,
+  accessory,
+  footer,
+}: Props): ReactNode {
+  const { timeZone } = useAccount().city;
+  const list = useRef<FlatList>(null);
+  const [picked, setPicked] = useState<Message | null>(null);
+  const thread = useThread(threadId);
+  const outbox = messageOutbox.useItems();
+  const isRoom = playerId === undefined;
+  const isShut = isWithdrawn(thread.error);
+  const held = isShut ? undefined : thread.held;
+  const missing = threadId && !held ? thread : thread.older;
+
+  const messages = held?.items;
+  const rows = useMemo(() => {
+    const unsent = outbox.filter(({ payload: { to } }) =>
+      'threadId' in to ? to.threadId === threadId : to.playerId === playerId,
+    );
+    return timelineOf(messages ?? [], unsent, timeZone);
+  }, [messages, outbox, threadId, playerId, timeZone]);
+
+  function send(text: string): void {
+    const to = threadId ? { threadId } : { playerId: playerId! };
+    messageOutbox.add(randomUUID(), { to, toName: title, text });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const composer = (
+    <Composer draftKey={playerId ?? threadId!} accessory={accessory} onSend={send} />
+  );
+  return (
+    <ScreenFrame title={title} actions={actions} footer={!isShut && (footer || composer)}>
+      {notice ? <View style={styles.notice}>{notice}</View> : null}
+      {rows.length === 0 && !missing ? (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+          <Placard {...empty} />
+        </ScrollView>
+      ) : (
+        <FlatList
+          ref={list}
+          inverted
+          role="log"
+          aria-label="Messages"
+          tabIndex={0}
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <MessageRow
+              row={item}
+              isRoom={isRoom}
+              readByOther={held?.readByOther ?? 0}
+              onPick={setPicked}
+            />
+          )}
+          ListFooterComponent={missing && <Waiting source={missing} />}
+          onEndReached={() => thread.older?.error ?? thread.older?.refetch()}
+          onEndReachedThreshold={0.5}
+          initialNumToRender={20}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.messages}
+        />
+      )}
+      {picked && <MessageMenu message={picked} isRoom={isRoom} onClose={() => setPicked(null)} />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  empty: { flexGrow: 1, justifyContent: 'center' },
+  messages: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

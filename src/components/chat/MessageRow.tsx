@@ -1,0 +1,65 @@
+/** One row of a thread: its day's divider, if it opens one, and its message. */
+import type { Message } from '@core/api/chat';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/hooks';
+import type { TimelineRow } from '@/services/chat/timeline';
+import { formatNearDay } from '@/services/format';
+import { space } from '@/theme';
+import { Portrait, Row, Tag } from '../common';
+import Bubble from './Bubble';
+import UnsentBubble from './UnsentBubble';
+
+const PORTRAIT_SIZE = 32;
+
+interface Props {
+  row: TimelineRow;
+  isRoom: boolean;
+  readByOther: number;
+  onPick: (message: Message) => void;
+}
+
+export default function MessageRow({ row, isRoom, readByOther, onPick }: Props): ReactNode {
+  const account = useAccount();
+
+  function content(): ReactNode {
+    if ('unsent' in row) return <UnsentBubble item={row.unsent} />;
+    const { sender, number, text, sentAt } = row.message;
+    const bubble = { text, sentAt, onPress: () => onPick(row.message) };
+    if (sender.id === account.id) {
+      return (
+        <Bubble {...bubble} senderName="You" progress={number <= readByOther ? 'Read' : 'Sent'} />
+      );
+    }
+    const showsSender = isRoom && row.opensRun;
+    return (
+      <Row style={styles.received}>
+        {isRoom && (
+          <View style={styles.portrait}>
+            {showsSender && <Portrait person={sender} size={PORTRAIT_SIZE} />}
+          </View>
+        )}
+        <Bubble {...bubble} senderName={sender.name} showsSender={showsSender} />
+      </Row>
+    );
+  }
+
+  return (
+    <View style={row.opensRun ? styles.apart : styles.close}>
+      {row.opensDay && (
+        <View style={styles.divider}>
+          <Tag label={formatNearDay(row.opensDay, account.city.timeZone)} />
+        </View>
+      )}
+      {content()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  apart: { paddingTop: space.md },
+  close: { paddingTop: space.xs },
+  divider: { alignItems: 'center', marginBottom: space.md },
+  received: { alignItems: 'flex-start' },
+  portrait: { width: PORTRAIT_SIZE },
+});

@@ -1,0 +1,6 @@
+import { setStringAsync } from 'expo-clipboard';
+import { toast } from '@/stores/prompts';
+
+export async function copyMessage(text: string): Promise<void> {
+  toast((await setStringAsync(text)) ? 'Message copied.' : 'The message couldn’t be copied.');
+}

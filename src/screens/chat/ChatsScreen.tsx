@@ -1,0 +1,56 @@
+/** My chats, the latest first, under any message that no chat of the list would show as unsent. */
+import { chatApi } from '@core/api/chat';
+import chatOutline from '@iconify-icons/mdi/chat-outline';
+import { partition } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import ChatTile from '@/components/chat/ChatTile';
+import UnsentBubble from '@/components/chat/UnsentBubble';
+import { ListFrame, Panel } from '@/components/common';
+import { useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { messageOutbox, type UnsentMessage } from '@/services/chat/messageOutbox';
+
+const threadOf = ({ payload: { to } }: UnsentMessage): string | null =>
+  'threadId' in to ? to.threadId : null;
+
+export default function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
+  const [waiting, strays] = partition(
+    messageOutbox.useItems(),
+    (item) => threadOf(item) !== null && !item.refusal,
+  );
+  const strayNames = [...new Set(strays.map(({ payload }) => payload.toName))];
+  return (
+    <ListFrame
+      title="Chats"
+      source={useServerList(chatApi.list, { query: {} })}
+      keyOf={({ threadId }) => threadId}
+      renderItem={(chat) => (
+        <ChatTile
+          chat={chat}
+          waiting={waiting.findLast((item) => threadOf(item) === chat.threadId)}
+        />
+      )}
+      header={
+        strays.length > 0 &&
+        strayNames.map((name) => (
+          <Panel key={name} title={`To ${name}`}>
+            {strays
+              .filter(({ payload }) => payload.toName === name)
+              .map((item) => (
+                <UnsentBubble key={item.id} item={item} />
+              ))}
+          </Panel>
+        ))
+      }
+      empty={{
+        icon: chatOutline,
+        title: 'No chats yet',
+        message: 'Find a player who suits you, and say hello from their profile.',
+        action: {
+          label: 'Find players',
+          onPress: () => navigation.popTo('Home', { screen: 'Players' }),
+        },
+      }}
+    />
+  );
+}
