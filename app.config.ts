@@ -19,6 +19,11 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.letcord' },
   android: {
     package: 'app.letcord',
+    permissions: [
+      'android.permission.health.READ_EXERCISE',
+      'android.permission.health.READ_SLEEP',
+      'android.permission.health.READ_STEPS',
+    ],
     adaptiveIcon: { foregroundImage: asset('mark.png'), backgroundColor: BRAND.court },
   },
   web: {
@@ -34,6 +39,18 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    'react-native-health-connect',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Letcord shows your workouts, steps and sleep beside your matches, to you alone.',
+        NSHealthUpdateUsageDescription: 'Letcord never writes to Apple Health.',
+        background: false,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     [
       'expo-splash-screen',

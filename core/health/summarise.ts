@@ -4,8 +4,8 @@ import { dayIn, daysAfter, instantAt, type Day } from '../time';
 import { countStepsOnce, stepsDuring, type StepSample } from './countStepsOnce';
 import { joinSpans, minutesCovered, type Span } from './spans';
 
-/** How far back a phone reads. Health Connect gives no more without a further permission. */
-export const HEALTH_HISTORY_DAYS = 30;
+/** How far back a phone reads. Past 30 days Health Connect needs a further permission. */
+export const HEALTH_HISTORY_DAYS = 28;
 
 /** A watch left running or a mistyped entry is cut to these, so that it can't hold up a whole sync. */
 export const MOST_IN_A_DAY = { steps: 200_000, minutes: 24 * 60, workouts: 40 } as const;

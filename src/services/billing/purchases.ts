@@ -5,6 +5,7 @@ import { JOINING_CLOSED, type Plan } from '@core/club';
 import { usePurchases, purchasesRestored } from '@/stores/purchases';
 import { refreshServerData } from '../api/cache';
 import { call } from '../api/client';
+import { appParts } from '../parts';
 import type { Billing } from './billing';
 
 function setWaiting(buyerId: string, proof: string | undefined): void {
@@ -28,20 +29,21 @@ async function deliver(buyerId: string, proof: string): Promise<void> {
 }
 
 /** Nobody is sent to pay unless the server is there to honour it. */
-async function requireOpenShop(): Promise<void> {
+async function requireOpenShop(): Promise<Billing> {
+  const { billing } = appParts();
   const { checksPurchases } = await call(clubApi.standing, {}).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.code === 'unavailable')) throw error;
     throw new Refusal('unavailable', 'Purchases need a connection. Nothing was charged.');
   });
-  if (!checksPurchases) throw new Refusal('forbidden', JOINING_CLOSED);
+  if (!billing || !checksPurchases) throw new Refusal('forbidden', JOINING_CLOSED);
+  return billing;
 }
 
 export async function buyPlan(
-  billing: Billing,
   buyerId: string,
   plan: Plan,
 ): Promise<'joined' | 'waiting' | 'cancelled'> {
-  await requireOpenShop();
+  const billing = await requireOpenShop();
   const result = await billing.purchase(plan);
   if (result.outcome === 'cancelled') return 'cancelled';
   if (result.outcome === 'failed')
@@ -55,8 +57,8 @@ export async function buyPlan(
   }
 }
 
-export async function restorePurchase(billing: Billing): Promise<Membership> {
-  await requireOpenShop();
+export async function restorePurchase(): Promise<Membership> {
+  const billing = await requireOpenShop();
   const subscription = await billing.restore();
   if (!subscription)
     throw new Refusal('not_found', 'The store has no Club purchase for this store account.');
@@ -66,13 +68,13 @@ export async function restorePurchase(billing: Billing): Promise<Membership> {
 let lastOffered: string | undefined;
 
 /** Sends a proof that is still waiting, or else one that is new in the store: a renewal, or a purchase cut short. */
-export async function catchUpWithStore(billing: Billing, accountId: string): Promise<void> {
+export async function catchUpWithStore(accountId: string): Promise<void> {
   await purchasesRestored;
   const { waiting } = usePurchases.getState();
   if (waiting[accountId]) {
     await deliver(accountId, waiting[accountId]);
   } else {
-    const subscription = await billing.status();
+    const subscription = await appParts().billing?.status();
     const isAnothers = Object.values(waiting).some(Boolean);
     const offer = `${accountId} ${subscription?.proof}`;
     if (!subscription || isAnothers || offer === lastOffered) return;

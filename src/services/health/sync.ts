@@ -1,0 +1,46 @@
+/** Totals are worked out on the phone, so single samples never leave it. */
+import { Refusal } from '@core/api/errors';
+import { healthApi } from '@core/api/health';
+import { HEALTH_HISTORY_DAYS, summarise } from '@core/health';
+import { dayIn, daysAfter, instantAt } from '@core/time';
+import { range } from 'es-toolkit/math';
+import { useHealthConsent } from '@/stores/healthConsent';
+import { queryClient } from '../api/cache';
+import { call } from '../api/client';
+import type { HealthStore } from './healthStore';
+
+export async function syncHealth(store: HealthStore, timeZone: string): Promise<void> {
+  const { consentId } = useHealthConsent.getState();
+  if (!consentId) return;
+  const now = new Date();
+  const days = range(1 - HEALTH_HISTORY_DAYS, 1).map((offset) =>
+    daysAfter(dayIn(timeZone, now), offset),
+  );
+  try {
+    // Nothing is read or sent if the consent was withdrawn on another device.
+    await call(healthApi.sync, { body: { consentId, days: [] } });
+    // The first day's night began the day before.
+    const samples = await store.read(instantAt(timeZone, daysAfter(days[0], -1)), now);
+    await call(healthApi.sync, { body: { consentId, days: summarise(samples, days, timeZone) } });
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'conflict')
+      useHealthConsent.setState({ consentId: null });
+    throw error;
+  }
+}
+
+export async function connectHealth(store: HealthStore, timeZone: string): Promise<void> {
+  await store.requestAccess();
+  const { consentId } = await call(healthApi.connect, { body: { storeName: store.name } });
+  useHealthConsent.setState({ consentId });
+  await syncHealth(store, timeZone);
+}
+
+/** Deletes the totals on the server, and this device's copies of them. */
+export async function disconnectHealth(): Promise<void> {
+  await call(healthApi.disconnect, {});
+  useHealthConsent.setState({ consentId: null });
+  await queryClient.resetQueries({
+    predicate: ({ queryKey }) => String(queryKey[0]).startsWith(healthApi.days.path),
+  });
+}
