@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { money } from '../money';
 import { endpoint } from './endpoint';
 import { day, done, id, idParams, pageOf, pageQuery, requiredText, text } from './fields';
+import { tournamentSummary } from './tournamentShapes';
 
 /** People leave out "https://". Any other scheme is refused, since members will tap it. */
 const website = text(300)
@@ -37,6 +39,13 @@ export const perksApi = {
     access: 'member',
     query: pageQuery,
     reply: pageOf(perk),
+  }),
+  tournaments: endpoint({
+    method: 'GET',
+    path: '/api/club/perks/tournaments',
+    summary: 'My city’s open partner tournaments, and the full price of organising a league',
+    access: 'member',
+    reply: z.object({ items: z.array(tournamentSummary), leagueFee: money.nullable() }),
   }),
   listAll: endpoint({
     method: 'GET',

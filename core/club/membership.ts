@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 export const PLANS = ['monthly', 'yearly'] as const;
 export type Plan = (typeof PLANS)[number];
 export const PLAN_NAMES: Record<Plan, string> = { monthly: 'Monthly', yearly: 'Yearly' };
+export const PLAN_PERIODS: Record<Plan, string> = { monthly: 'month', yearly: 'year' };
 export const PLAN_MONTHS: Record<Plan, number> = { monthly: 1, yearly: 12 };
 
 export const MEMBERSHIP_STATES = ['active', 'grace', 'expired'] as const;

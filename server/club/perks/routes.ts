@@ -5,6 +5,8 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';
+import { readLeagueFee } from '../../tournaments/leagueFee';
+import { partnerTournaments } from '../../tournaments/lookup';
 import { editPerk, listPerks, publishPerk, removePerk, requirePerk } from './brandPerks';
 
 async function logged(ctx: Context, operator: Viewer, verb: string, perk: Perk): Promise<Perk> {
@@ -20,6 +22,13 @@ export const perkRoutes: Route[] = [
   route(perksApi.list, (ctx, { viewer, query }) =>
     listPerks(ctx, query.cursor, dayIn(viewer.city.timeZone, ctx.now)),
   ),
+  route(perksApi.tournaments, async (ctx, { viewer }) => {
+    const [items, leagueFee] = await Promise.all([
+      partnerTournaments(ctx, viewer.city.id),
+      readLeagueFee(ctx),
+    ]);
+    return { items, leagueFee };
+  }),
   route(perksApi.listAll, (ctx, { query }) => listPerks(ctx, query.cursor)),
   route(perksApi.inspect, (ctx, { params }) => requirePerk(ctx, params.id)),
   route(perksApi.publish, async (ctx, { viewer, body }) =>

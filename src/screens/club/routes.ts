@@ -1,3 +1,44 @@
 import type { ScreenTable } from '@/navigation/types';
+import ClubEventScreen from './ClubEventScreen';
+import ClubEventsScreen from './ClubEventsScreen';
+import ClubScreen from './ClubScreen';
+import HealthScreen from './HealthScreen';
+import MemberCardScreen from './MemberCardScreen';
+import MembershipScreen from './MembershipScreen';
+import { clubOperatorScreens } from './operator/routes';
+import PerksScreen from './PerksScreen';
+import PlanTripScreen from './PlanTripScreen';
+import TravelScreen from './TravelScreen';
+import TripScreen from './TripScreen';
 
-export const clubScreens = {} satisfies ScreenTable;
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Club: undefined;
+    Membership: undefined;
+    MemberCard: undefined;
+    Perks: { view?: 'courts' | 'tournaments' | 'brands' } | undefined;
+    ClubEvents: undefined;
+    ClubEvent: { id: string };
+    Travel: { view?: 'trips' | 'visitors' } | undefined;
+    PlanTrip: undefined;
+    Trip: { id: string };
+    Health: undefined;
+  }
+}
+
+/** Anyone else who opens one of these gets the paywall. */
+const access = 'member';
+
+export const clubScreens = {
+  Club: { path: 'club', title: 'Club', access, screen: ClubScreen },
+  Membership: { path: 'club/membership', title: 'Membership', access, screen: MembershipScreen },
+  MemberCard: { path: 'club/card', title: 'Membership card', access, screen: MemberCardScreen },
+  Perks: { path: 'club/perks', title: 'Perks', access, screen: PerksScreen },
+  ClubEvents: { path: 'club/events', title: 'Members’ events', access, screen: ClubEventsScreen },
+  ClubEvent: { path: 'club/events/:id', title: 'Members’ event', access, screen: ClubEventScreen },
+  Travel: { path: 'club/travel', title: 'Travel', access, screen: TravelScreen },
+  PlanTrip: { path: 'club/travel/new', title: 'Plan a trip', access, screen: PlanTripScreen },
+  Trip: { path: 'club/travel/:id', title: 'Trip', access, screen: TripScreen },
+  Health: { path: 'club/health', title: 'Health', access, screen: HealthScreen },
+  ...clubOperatorScreens,
+} satisfies ScreenTable;

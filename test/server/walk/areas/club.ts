@@ -1,6 +1,7 @@
 import { clubApi } from '@core/api/club';
 import { clubEventsApi } from '@core/api/clubEvents';
 import { healthApi } from '@core/api/health';
+import { leagueFeeApi } from '@core/api/leagueFee';
 import { perksApi } from '@core/api/perks';
 import { travelApi } from '@core/api/travel';
 import { randomUUID } from 'node:crypto';
@@ -9,6 +10,7 @@ import type { AreaWalk } from '../world';
 const MEMBERS_ONLY = [
   clubApi.card,
   perksApi.list,
+  perksApi.tournaments,
   clubEventsApi.list,
   clubEventsApi.get,
   clubEventsApi.takePlace,
@@ -33,6 +35,7 @@ const OPERATORS_ONLY = [
   clubEventsApi.publish,
   clubEventsApi.edit,
   clubEventsApi.cancel,
+  ...Object.values(leagueFeeApi),
 ];
 
 // The gate answers these before it reads the request.

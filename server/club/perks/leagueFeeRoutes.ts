@@ -1,0 +1,49 @@
+import { DONE } from '@core/api/fields';
+import { leagueFeeApi } from '@core/api/leagueFee';
+import { formatMoney } from '@core/money';
+import { route, type Route } from '../../http/route';
+import { recordAction } from '../../reports/recordAction';
+import {
+  listLeagueCharges,
+  markLeagueFeePaid,
+  readLeagueFee,
+  setLeagueFee,
+} from '../../tournaments/leagueFee';
+import { describePeople } from '../../visibility/people';
+
+export const leagueFeeRoutes: Route[] = [
+  route(leagueFeeApi.get, async (ctx) => ({ price: await readLeagueFee(ctx) })),
+  route(leagueFeeApi.set, async (ctx, { viewer, body: { price } }) => {
+    await setLeagueFee(ctx, price);
+    await recordAction(ctx, viewer, {
+      wording: price?.amount
+        ? `Set the league fee to ${formatMoney(price, 'en')}`
+        : 'Made leagues free to organise',
+    });
+    return DONE;
+  }),
+  route(leagueFeeApi.charges, async (ctx, { viewer, query }) => {
+    const { items, next } = await listLeagueCharges(ctx, query.cursor);
+    const personOf = await describePeople(
+      ctx,
+      viewer,
+      items.map(({ organiserId }) => organiserId),
+    );
+    return {
+      next,
+      items: items.map((charge) => ({
+        ...charge,
+        organiser: personOf(charge.organiserId),
+        since: charge.since.toISOString(),
+      })),
+    };
+  }),
+  route(leagueFeeApi.markPaid, async (ctx, { viewer, params, body: { isPaid } }) => {
+    await markLeagueFeePaid(ctx, params.id, isPaid);
+    await recordAction(ctx, viewer, {
+      wording: `Marked a league’s fee as ${isPaid ? 'paid' : 'unpaid'}`,
+      subjectId: params.id,
+    });
+    return DONE;
+  }),
+];

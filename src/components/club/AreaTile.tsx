@@ -1,0 +1,41 @@
+/** One of the member areas on the Club's home. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openPath } from '@/navigation/openPath';
+import { radius, space, useColors } from '@/theme';
+import { CountBadge, Glyph, Panel, Row, Words } from '../common';
+import type { Benefit } from './benefits';
+
+interface Props extends Benefit {
+  path: string;
+  unread?: number;
+}
+
+export default function AreaTile({ icon, title, detail, path, unread = 0 }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <Panel
+      onPress={() => openPath(path)}
+      aria-label={unread > 0 ? `${title}, ${unread} new` : title}
+      accessibilityHint={detail}
+      style={styles.tile}
+    >
+      <Row style={styles.top}>
+        <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
+          <Glyph icon={icon} size={22} color={colors.primary} />
+        </View>
+        <CountBadge count={unread} />
+      </Row>
+      <Words variant="titleMedium">{title}</Words>
+      <Words variant="bodySmall" tone="muted">
+        {detail}
+      </Words>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch', gap: 0, padding: space.md },
+  top: { justifyContent: 'space-between', marginBottom: space.sm },
+  disc: { padding: space.sm, borderRadius: radius.round },
+});

@@ -1,0 +1,22 @@
+/** The Club's name on a green banner. */
+import starFourPoints from '@iconify-icons/mdi/star-four-points';
+import type { ReactNode } from 'react';
+import { useColors } from '@/theme';
+import { Glyph, Row, Words } from '../common';
+
+interface Props {
+  end?: ReactNode;
+}
+
+export default function ClubMark({ end }: Props): ReactNode {
+  const { ball } = useColors();
+  return (
+    <Row>
+      <Glyph icon={starFourPoints} size={20} color={ball} />
+      <Words variant="titleMedium" grow style={{ color: ball }}>
+        Letcord Club
+      </Words>
+      {end}
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+/** An event as a member and an operator both see it. */
+import type { EventWithGuests } from '@core/api/clubEvents';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { formatWhen } from '@/services/format';
+import { Column, CourtBanner, ItemRow, Meter, Panel, Row, Tag, Words } from '../../common';
+import PlacesTag from './PlacesTag';
+
+interface Props {
+  event: EventWithGuests;
+}
+
+export default function EventDetails({ event }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { title, about, venue, city, startsAt, places, placesTaken, guests } = event;
+  return (
+    <>
+      <CourtBanner>
+        <Words variant="headlineSmall" tone="onCourt">
+          {title}
+        </Words>
+        <Column>
+          <Words variant="titleMedium" tone="onCourt">
+            {formatWhen(startsAt, city.timeZone)}
+          </Words>
+          <Words tone="onCourtMuted">{`${venue}, ${city.name}`}</Words>
+        </Column>
+        <Row>
+          {event.hasStarted ? <Tag label="Sign-up has closed" /> : <PlacesTag event={event} />}
+        </Row>
+      </CourtBanner>
+      {about ? (
+        <Panel>
+          <Words>{about}</Words>
+        </Panel>
+      ) : null}
+      <Panel title={`${placesTaken} of ${places} going`}>
+        <Meter label="Places taken" share={placesTaken / places} />
+        {guests.length > 0 && (
+          <Column>
+            {guests.map(({ id, ...guest }, index) => (
+              <ItemRow
+                key={id ?? index}
+                person={guest}
+                title={guest.name}
+                onPress={id ? () => navigation.navigate('Player', { id }) : undefined}
+              />
+            ))}
+          </Column>
+        )}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+/** Withdraws consent and deletes the totals. It works after a membership has ended, too. */
+import type { ReactNode } from 'react';
+import { useTask } from '@/hooks';
+import { disconnectHealth } from '@/services/health/sync';
+import { ask, toast } from '@/stores/prompts';
+import { Action } from '../../common';
+
+export default function DisconnectHealthAction(): ReactNode {
+  const disconnect = useTask(disconnectHealth, {
+    onDone: () => toast('Your health data is deleted from Letcord.'),
+  });
+
+  async function confirm(): Promise<void> {
+    const isSure = await ask({
+      title: 'Disconnect health?',
+      message: 'Letcord deletes every total that it holds. What’s on your phone and watch stays.',
+      confirmLabel: 'Disconnect and delete',
+      isDestructive: true,
+    });
+    if (isSure) disconnect.run();
+  }
+
+  return (
+    <Action kind="danger" label="Disconnect health" isBusy={disconnect.isBusy} onPress={confirm} />
+  );
+}

@@ -1,0 +1,61 @@
+/** One day's totals, its workouts, and the matches that they were. */
+import type { LinkedDay } from '@core/api/health';
+import type { Workout } from '@core/health';
+import run from '@iconify-icons/mdi/run';
+import shoePrint from '@iconify-icons/mdi/shoe-print';
+import sleep from '@iconify-icons/mdi/sleep';
+import tennis from '@iconify-icons/mdi/tennis';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { dotted, formatNearDay, formatTime } from '@/services/format';
+import { formatMinutes } from '@/services/format/club';
+import { space } from '@/theme';
+import { ItemRow, Panel, Row, Tag } from '../../common';
+
+interface Props {
+  totals: LinkedDay;
+}
+
+export default function HealthDayTile({
+  totals: { day, steps, sleepMinutes, workouts, matches },
+}: Props): ReactNode {
+  const { timeZone } = useAccount().city;
+  const describe = (workout: Workout): string =>
+    dotted(
+      formatTime(workout.startsAt, timeZone),
+      formatMinutes(workout.minutes),
+      workout.steps > 0 && `${workout.steps.toLocaleString()} steps`,
+    );
+  const others = workouts.filter(
+    (_, index) => !matches.some(({ workoutIndex }) => workoutIndex === index),
+  );
+  return (
+    <Panel title={formatNearDay(day, timeZone)} style={styles.tile}>
+      <Row wrap>
+        {steps > 0 && <Tag icon={shoePrint} label={`${steps.toLocaleString()} steps`} />}
+        {sleepMinutes > 0 && <Tag icon={sleep} label={`${formatMinutes(sleepMinutes)} asleep`} />}
+      </Row>
+      {matches.map(({ id, opponents, hasWon, workoutIndex }) => (
+        <ItemRow
+          key={id}
+          icon={tennis}
+          title={`${hasWon ? 'Beat' : 'Lost to'} ${opponents}`}
+          detail={workoutIndex === null ? 'No workout recorded' : describe(workouts[workoutIndex])}
+          onPress={() => openPath(`/matches/${id}`)}
+        />
+      ))}
+      {others.map((workout) => (
+        <ItemRow
+          key={workout.startsAt}
+          icon={workout.isRacketSport ? tennis : run}
+          title={workout.isRacketSport ? 'On court' : 'Workout'}
+          detail={describe(workout)}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { gap: space.sm } });

@@ -1,0 +1,71 @@
+/** The last seven synced days at a glance. */
+import type { LinkedDay } from '@core/api/health';
+import { daysAfter } from '@core/time';
+import { mean, range, sumBy } from 'es-toolkit/math';
+import type { ReactNode } from 'react';
+import { formatMinutes } from '@/services/format/club';
+import { Panel, StatTiles, Words } from '../../common';
+import DayBars from '../DayBars';
+
+interface Props {
+  /** Latest first, and at least one. */
+  days: LinkedDay[];
+}
+
+/** A day without a reading is a watch left off, not a zero. */
+function usual(readings: number[], format: (value: number) => string): string {
+  const taken = readings.filter(Boolean);
+  return taken.length > 0 ? format(Math.round(mean(taken))) : '–';
+}
+
+export default function HealthWeek({ days }: Props): ReactNode {
+  const week = range(-6, 1)
+    .map((offset) => daysAfter(days[0].day, offset))
+    .map(
+      (day): LinkedDay =>
+        days.find((totals) => totals.day === day) ?? {
+          day,
+          steps: 0,
+          sleepMinutes: 0,
+          workouts: [],
+          matches: [],
+        },
+    );
+  const workouts = week.flatMap((totals) => totals.workouts);
+  return (
+    <>
+      <StatTiles
+        stats={[
+          {
+            label: 'Steps a day',
+            value: usual(
+              week.map(({ steps }) => steps),
+              (steps) => steps.toLocaleString(),
+            ),
+          },
+          {
+            label: 'Sleep a night',
+            value: usual(
+              week.map(({ sleepMinutes }) => sleepMinutes),
+              formatMinutes,
+            ),
+          },
+          { label: 'Workouts', value: formatMinutes(sumBy(workouts, ({ minutes }) => minutes)) },
+        ]}
+      />
+      <Panel title="A week in steps">
+        <DayBars
+          unit="steps"
+          days={week.map(({ day, steps, matches }) => ({
+            day,
+            value: steps,
+            isMarked: matches.length > 0,
+          }))}
+        />
+        <Words variant="bodySmall" tone="muted">
+          Match days are yellow.
+        </Words>
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+/** Chooses a plan and buys it, or says why nothing can be bought. */
+import { JOINING_CLOSED, PLAN_PERIODS, type Plan } from '@core/club';
+import { formatMoney } from '@core/money';
+import { useState, type ReactNode } from 'react';
+import { Action, Callout, Words } from '../../common';
+import PlanChoices from './PlanChoices';
+import { useCheckout } from './useCheckout';
+
+interface Props {
+  verb: 'Join' | 'Renew';
+}
+
+export default function Checkout({ verb }: Props): ReactNode {
+  const { isOpen, isWaiting, plans, buy, restore, outcome } = useCheckout();
+  const [wanted, setWanted] = useState<Plan>('yearly');
+  if (!isOpen) return <Callout text={JOINING_CLOSED} />;
+  if (isWaiting && !buy.isBusy) {
+    return (
+      <Callout
+        tone="caution"
+        text="Your purchase is safe on this device. Your membership starts as soon as we can confirm it."
+      />
+    );
+  }
+
+  const offers = plans.data ?? [];
+  const chosen = offers.find(({ plan }) => plan === wanted) ?? offers.at(0);
+  return (
+    <>
+      <Callout text={outcome?.text} tone={outcome?.tone} />
+      {chosen ? (
+        <>
+          <PlanChoices offers={offers} value={chosen.plan} onChange={setWanted} />
+          <Action
+            label={`${verb} for ${formatMoney(chosen.price)} a ${PLAN_PERIODS[chosen.plan]}`}
+            isBusy={buy.isBusy}
+            onPress={() => buy.run(chosen.plan)}
+          />
+          <Words variant="bodySmall" tone="muted" centred>
+            Renews until you cancel it in the store.
+          </Words>
+        </>
+      ) : (
+        <>
+          {!plans.isFetching && (
+            <Callout tone="error" text="We couldn’t get the prices. Purchases need a connection." />
+          )}
+          <Action
+            kind="tonal"
+            label="Get the prices"
+            isBusy={plans.isFetching}
+            onPress={plans.refetch}
+          />
+        </>
+      )}
+      <Action kind="quiet" label="Restore purchase" isBusy={restore.isBusy} onPress={restore.run} />
+    </>
+  );
+}

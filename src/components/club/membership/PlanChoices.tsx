@@ -1,0 +1,60 @@
+/** The plans side by side, one of them chosen. */
+import { PLAN_NAMES, PLAN_PERIODS, yearlySavingPercent, type Plan } from '@core/club';
+import { formatMoney } from '@core/money';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { PlanOffer } from '@/services/billing/billing';
+import { radius, space, useColors } from '@/theme';
+import { Row, Tag, Tappable, Words } from '../../common';
+
+interface Props {
+  offers: PlanOffer[];
+  value: Plan;
+  onChange: (plan: Plan) => void;
+}
+
+export default function PlanChoices({ offers, value, onChange }: Props): ReactNode {
+  const colors = useColors();
+  const saving = yearlySavingPercent(offers);
+  return (
+    <Row role="radiogroup" aria-label="Plan" style={styles.plans}>
+      {offers.map(({ plan, price }) => (
+        <Tappable
+          key={plan}
+          role="radio"
+          aria-checked={plan === value}
+          onPress={() => onChange(plan)}
+          style={[
+            styles.plan,
+            plan === value
+              ? { borderColor: colors.primary, backgroundColor: colors.primaryContainer }
+              : { borderColor: colors.outlineVariant, backgroundColor: colors.surface },
+          ]}
+        >
+          <Words variant="labelLarge">{PLAN_NAMES[plan]}</Words>
+          <Words tone="muted">
+            <Words variant="titleLarge">{formatMoney(price)}</Words>
+            {` a\u00a0${PLAN_PERIODS[plan]}`}
+          </Words>
+          {plan === 'yearly' && saving > 0 && (
+            <Row style={styles.saving}>
+              <Tag tone="ball" label={`Save ${saving}%`} />
+            </Row>
+          )}
+        </Tappable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { alignItems: 'stretch', marginTop: space.sm },
+  plan: {
+    flex: 1,
+    borderWidth: 2,
+    borderRadius: radius.card,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+  },
+  saving: { position: 'absolute', top: -15, right: space.sm },
+});

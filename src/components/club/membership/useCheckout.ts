@@ -1,0 +1,64 @@
+import { clubApi } from '@core/api/club';
+import type { Plan } from '@core/club';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useAccount, useServerData, useTask, type Runnable } from '@/hooks';
+import { reasonFor } from '@/services/api/reasonFor';
+import type { PlanOffer } from '@/services/billing/billing';
+import { buyPlan, restorePurchase } from '@/services/billing/purchases';
+import { feelConfirmed } from '@/services/device/haptics';
+import { appParts } from '@/services/parts';
+import { toast } from '@/stores/prompts';
+import { usePurchases } from '@/stores/purchases';
+import type { Tone } from '../../common';
+
+interface Checkout {
+  /** Whether this app has a store, and its server a way to check a purchase. */
+  isOpen: boolean;
+  /** Paid for, and not yet taken by the server. */
+  isWaiting: boolean;
+  plans: UseQueryResult<PlanOffer[]>;
+  buy: Runnable<Plan>;
+  restore: Runnable<void>;
+  /** How the last try ended, unless it made a member. */
+  outcome: { text: string; tone: Tone } | undefined;
+}
+
+export function useCheckout(): Checkout {
+  const { billing } = appParts();
+  const account = useAccount();
+  const standing = useServerData(clubApi.standing, {}).data;
+  const [outcome, setOutcome] = useState<Checkout['outcome']>();
+  const onFailed = (error: Error): void => setOutcome({ text: reasonFor(error), tone: 'error' });
+
+  function celebrate(text: string): void {
+    setOutcome(undefined);
+    feelConfirmed();
+    toast(text);
+  }
+
+  return {
+    outcome,
+    isOpen: billing !== undefined && standing?.checksPurchases !== false,
+    isWaiting: usePurchases(({ waiting }) => waiting[account.id] !== undefined),
+    plans: useQuery({
+      queryKey: ['store-plans'],
+      queryFn: billing ? () => billing.getPlans() : skipToken,
+    }),
+    buy: useTask((plan: Plan) => buyPlan(account.id, plan), {
+      onFailed,
+      onDone(result) {
+        if (result === 'joined') celebrate('Welcome to the Club.');
+        if (result === 'cancelled')
+          setOutcome({ text: 'Purchase cancelled. Nothing was charged.', tone: 'plain' });
+      },
+    }),
+    restore: useTask(restorePurchase, {
+      onFailed,
+      onDone({ state }) {
+        if (state === 'active') celebrate('Your membership is restored.');
+        else setOutcome({ text: 'We found your subscription, but it has run out.', tone: 'plain' });
+      },
+    }),
+  };
+}

@@ -1,0 +1,49 @@
+/** A brand's offer, with its code to copy and its shop to open. */
+import type { Perk } from '@core/api/perks';
+import copy from '@iconify-icons/mdi/content-copy';
+import open from '@iconify-icons/mdi/open-in-new';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useTask } from '@/hooks';
+import { dotted, formatDay } from '@/services/format';
+import { toast } from '@/stores/prompts';
+import { Action, Column, Panel, Portrait, Row, Words } from '../../common';
+
+interface Props {
+  perk: Perk;
+}
+
+export default function BrandPerkTile({
+  perk: { brand, offer, details, code, website, lastDay },
+}: Props): ReactNode {
+  const copyCode = useTask(() => setStringAsync(code), { onDone: () => toast('Code copied.') });
+  return (
+    <Panel>
+      <Row gap="md">
+        <Portrait person={{ name: brand, photoId: null }} />
+        <Column grow>
+          <Words variant="titleMedium">{offer}</Words>
+          <Words tone="muted">{dotted(brand, lastDay && `Until ${formatDay(lastDay)}`)}</Words>
+        </Column>
+      </Row>
+      {details ? <Words>{details}</Words> : null}
+      {code || website ? (
+        <Row wrap>
+          {code ? (
+            <Action grow kind="tonal" icon={copy} label={`Copy ${code}`} onPress={copyCode.run} />
+          ) : null}
+          {website ? (
+            <Action
+              grow
+              kind="outline"
+              icon={open}
+              label="Open website"
+              onPress={() => Linking.openURL(website)}
+            />
+          ) : null}
+        </Row>
+      ) : null}
+    </Panel>
+  );
+}

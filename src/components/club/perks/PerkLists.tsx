@@ -1,0 +1,101 @@
+/** The three kinds of perk, each a list under the same header. */
+import { courtsApi } from '@core/api/courts';
+import { perksApi } from '@core/api/perks';
+import { LEAGUE_FEE_DISCOUNT_PERCENT, PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { SPORT_NAMES } from '@core/profile';
+import sale from '@iconify-icons/mdi/sale';
+import type { ReactNode } from 'react';
+import { useAccount, useServerList } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { dotted, formatDay } from '@/services/format';
+import { Column, ListFrame, Panel, Words } from '../../common';
+import CourtRow from '../../courts/CourtRow';
+import BrandPerkTile from './BrandPerkTile';
+import MemberPrice from './MemberPrice';
+
+interface Props {
+  title: string;
+  actions: ReactNode;
+  header: ReactNode;
+}
+
+export function PartnerCourts(frame: Props): ReactNode {
+  const { city } = useAccount();
+  return (
+    <ListFrame
+      {...frame}
+      source={useServerList(courtsApi.list, { query: { isPartner: true } })}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: sale,
+        title: `No partner courts in ${city.name} yet`,
+        message: 'Any court’s manager can become a partner. Ask yours.',
+        action: { label: 'See all courts', onPress: () => openPath('/courts') },
+      }}
+      renderItem={(court) => (
+        <Panel tight>
+          <CourtRow court={court} onPress={() => openPath(`/courts/${court.id}`)}>
+            <MemberPrice full={court.price} percent={PARTNER_DISCOUNT_PERCENT} per="an hour" />
+          </CourtRow>
+        </Panel>
+      )}
+    />
+  );
+}
+
+export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
+  const offers = useServerList(perksApi.tournaments, {});
+  const leagueFee = offers.firstPage?.leagueFee;
+  return (
+    <ListFrame
+      {...frame}
+      header={
+        <>
+          {header}
+          {leagueFee && (
+            <Panel>
+              <Column>
+                <Words variant="titleMedium">{`${LEAGUE_FEE_DISCOUNT_PERCENT}% off organising a league`}</Words>
+                <MemberPrice full={leagueFee} percent={LEAGUE_FEE_DISCOUNT_PERCENT} />
+              </Column>
+            </Panel>
+          )}
+        </>
+      }
+      source={offers}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: sale,
+        title: 'No partner tournaments are open',
+        action: { label: 'See all tournaments', onPress: () => openPath('/tournaments') },
+      }}
+      renderItem={({ id, name, sport, startDay, venue, fee, isEarly }) => (
+        <Panel onPress={() => openPath(`/tournaments/${id}`)}>
+          <Column>
+            <Words variant="titleMedium">{name}</Words>
+            <Words tone="muted">
+              {dotted(isEarly && 'Early access', SPORT_NAMES[sport], formatDay(startDay), venue)}
+            </Words>
+            {fee?.amount ? <MemberPrice full={fee} percent={PARTNER_DISCOUNT_PERCENT} /> : null}
+          </Column>
+        </Panel>
+      )}
+    />
+  );
+}
+
+export function BrandPerks(frame: Props): ReactNode {
+  return (
+    <ListFrame
+      {...frame}
+      source={useServerList(perksApi.list, { query: {} })}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: sale,
+        title: 'No brand offers right now',
+        message: 'New ones show here as soon as they start.',
+      }}
+      renderItem={(perk) => <BrandPerkTile perk={perk} />}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+/** Coming members' events, at home and wherever I travel. */
+import { clubEventsApi } from '@core/api/clubEvents';
+import calendarStar from '@iconify-icons/mdi/calendar-star';
+import type { ReactNode } from 'react';
+import EventTile from '@/components/club/events/EventTile';
+import { ListFrame } from '@/components/common';
+import { useAccount, useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+
+export default function ClubEventsScreen({ navigation }: ScreenProps<'ClubEvents'>): ReactNode {
+  const { city } = useAccount();
+  return (
+    <ListFrame
+      title="Members’ events"
+      source={useServerList(clubEventsApi.list, { query: {} })}
+      keyOf={({ id }) => id}
+      renderItem={(event) => (
+        <EventTile
+          event={event}
+          onPress={() => navigation.navigate('ClubEvent', { id: event.id })}
+        />
+      )}
+      empty={{
+        icon: calendarStar,
+        title: `Nothing planned in ${city.name} yet`,
+        message: 'Events in the cities you travel to show here too.',
+        action: { label: 'Plan a trip', onPress: () => navigation.navigate('PlanTrip') },
+      }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+/** A member's home: their card, and the way into every benefit. */
+import { clubApi } from '@core/api/club';
+import cog from '@iconify-icons/mdi/cog-outline';
+import qrcode from '@iconify-icons/mdi/qrcode';
+import type { ReactNode } from 'react';
+import AreaTile from '@/components/club/AreaTile';
+import { MEMBER_AREAS } from '@/components/club/benefits';
+import CardFace from '@/components/club/membership/CardFace';
+import { Action, Callout, IconAction, PageFrame, Row, Tag, Tappable } from '@/components/common';
+import { useAccount, useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { describeMembership } from '@/services/format/club';
+
+export default function ClubScreen({ navigation }: ScreenProps<'Club'>): ReactNode {
+  const { city } = useAccount();
+  const membership = useServerData(clubApi.card, {}).data;
+  const manage = (): void => navigation.navigate('Membership');
+  return (
+    <PageFrame title="Club" actions={<IconAction icon={cog} label="Membership" onPress={manage} />}>
+      <Tappable aria-label="Show card" onPress={() => navigation.navigate('MemberCard')}>
+        <CardFace
+          membership={membership}
+          end={<Tag tone="ball" icon={qrcode} label="Show card" />}
+        />
+      </Tappable>
+      {membership?.state === 'grace' && (
+        <>
+          <Callout tone="caution" text={describeMembership(membership, city.timeZone)} />
+          <Action label="Renew" onPress={manage} />
+        </>
+      )}
+      <Row wrap gap="md">
+        {MEMBER_AREAS.map((area) => (
+          <AreaTile key={area.path} {...area} />
+        ))}
+      </Row>
+    </PageFrame>
+  );
+}

@@ -1,0 +1,37 @@
+/** My workouts, steps and sleep by day, once I have consented. */
+import { healthApi } from '@core/api/health';
+import heartPulse from '@iconify-icons/mdi/heart-pulse';
+import type { ReactNode } from 'react';
+import HealthConsentPanel from '@/components/club/health/HealthConsentPanel';
+import HealthDayTile from '@/components/club/health/HealthDayTile';
+import HealthLinkMenu from '@/components/club/health/HealthLinkMenu';
+import HealthWeek from '@/components/club/health/HealthWeek';
+import { ListFrame, PageFrame } from '@/components/common';
+import { useServerList } from '@/hooks';
+
+export default function HealthScreen(): ReactNode {
+  const days = useServerList(healthApi.days, { query: {} });
+  const link = days.firstPage?.link;
+  if (link === null) {
+    return (
+      <PageFrame title="Health">
+        <HealthConsentPanel />
+      </PageFrame>
+    );
+  }
+  return (
+    <ListFrame
+      title="Health"
+      actions={link && <HealthLinkMenu link={link} />}
+      header={days.items?.length ? <HealthWeek days={days.items} /> : null}
+      source={days}
+      keyOf={({ day }) => day}
+      renderItem={(totals) => <HealthDayTile totals={totals} />}
+      empty={{
+        icon: heartPulse,
+        title: 'Nothing has synced yet',
+        message: `Check in ${link?.storeName} that Letcord may read your workouts, steps and sleep.`,
+      }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+/** The card that a partner scans. It is drawn from the saved copy, so it opens offline. */
+import { clubApi } from '@core/api/club';
+import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import open from '@iconify-icons/mdi/open-in-new';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+import CardFace from '@/components/club/membership/CardFace';
+import QrCode from '@/components/club/membership/QrCode';
+import { Action, DetailFrame, Words } from '@/components/common';
+import { useAccount, useServerData } from '@/hooks';
+import { describeMembership } from '@/services/format/club';
+
+export default function MemberCardScreen(): ReactNode {
+  const { city } = useAccount();
+  return (
+    <DetailFrame title="Membership card" source={useServerData(clubApi.card, {})}>
+      {(card) => (
+        <>
+          <CardFace membership={card}>
+            <QrCode text={card.checkUrl} label="The code that a partner scans" />
+            <Words tone="onCourt" centred>
+              {describeMembership(card, city.timeZone)}
+            </Words>
+          </CardFace>
+          <Words tone="muted" centred>
+            {`Show it at a partner’s desk for ${PARTNER_DISCOUNT_PERCENT}% off. They scan it with any phone camera.`}
+          </Words>
+          <Action
+            kind="quiet"
+            icon={open}
+            label="See what a partner sees"
+            onPress={() => openBrowserAsync(card.checkUrl)}
+          />
+        </>
+      )}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,34 @@
+/** What a member saves with partner courts, tournaments and brands. */
+import qrcode from '@iconify-icons/mdi/qrcode';
+import type { ReactNode } from 'react';
+import { BrandPerks, PartnerCourts, PartnerTournaments } from '@/components/club/perks/PerkLists';
+import { IconAction, optionsFrom, Segments } from '@/components/common';
+import type { ScreenProps } from '@/navigation/types';
+
+const VIEWS = optionsFrom({ courts: 'Courts', tournaments: 'Tournaments', brands: 'Brands' });
+const LISTS = { courts: PartnerCourts, tournaments: PartnerTournaments, brands: BrandPerks };
+
+export default function PerksScreen({ route, navigation }: ScreenProps<'Perks'>): ReactNode {
+  const { value: view } = VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
+  const List = LISTS[view];
+  return (
+    <List
+      title="Perks"
+      actions={
+        <IconAction
+          icon={qrcode}
+          label="Show card"
+          onPress={() => navigation.navigate('MemberCard')}
+        />
+      }
+      header={
+        <Segments
+          label="Kind of perk"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => navigation.setParams({ view: next })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+/** Where I am going, and when. */
+import { travelApi, tripForm } from '@core/api/travel';
+import { dayIn } from '@core/time';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import FormCity from '@/components/club/FormCity';
+import FormWhen from '@/components/club/FormWhen';
+import { Callout, FormText, PageFrame, SubmitAction } from '@/components/common';
+import { useAccount, useLeaveGuard, useServerForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+
+export default function PlanTripScreen({ navigation }: ScreenProps<'PlanTrip'>): ReactNode {
+  const today = dayIn(useAccount().city.timeZone, new Date());
+  const form = useServerForm(
+    tripForm,
+    { cityId: undefined, firstDay: '', lastDay: '', note: '' },
+    async (body) => navigation.replace('Trip', await call(travelApi.plan, { body })),
+  );
+  const { control } = form;
+  const firstDay = useWatch({ control, name: 'firstDay' });
+  useLeaveGuard(form.formState.isDirty && !form.isBusy);
+  return (
+    <PageFrame title="Plan a trip" footer={<SubmitAction form={form} label="Save trip" />}>
+      <FormCity control={control} name="cityId" label="Destination" />
+      <FormWhen control={control} name="firstDay" mode="date" label="First day" min={today} />
+      <FormWhen
+        control={control}
+        name="lastDay"
+        mode="date"
+        label="Last day"
+        min={firstDay || today}
+      />
+      <FormText
+        control={control}
+        name="note"
+        label="Note (optional)"
+        hint="Such as when you’re free to play."
+        multiline
+      />
+      <Callout text="Members who live there will see your dates and your note, unless your profile is hidden." />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,96 @@
+/** My trips, and the members who are coming to my city. */
+import { travelApi } from '@core/api/travel';
+import airplane from '@iconify-icons/mdi/airplane';
+import plus from '@iconify-icons/mdi/plus';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import InviteeTile from '@/components/club/InviteeTile';
+import {
+  IconAction,
+  ItemRow,
+  ListFrame,
+  optionsFrom,
+  Panel,
+  Segments,
+  Tag,
+} from '@/components/common';
+import { useAccount, useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { formatStay } from '@/services/format/club';
+
+const VIEWS = optionsFrom({ trips: 'My trips', visitors: 'Visitors' });
+
+function Trips({ header }: { header: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const plan = { label: 'Plan a trip', onPress: () => navigation.navigate('PlanTrip') };
+  return (
+    <ListFrame
+      title="Travel"
+      header={header}
+      actions={<IconAction icon={plus} {...plan} />}
+      source={useServerList(travelApi.trips, {})}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: airplane,
+        title: 'Going somewhere?',
+        message: 'Add your dates to meet that city’s members and arrange a match.',
+        action: plan,
+      }}
+      renderItem={({ id, city, ...stay }) => (
+        <Panel tight>
+          <ItemRow
+            icon={airplane}
+            title={`${city.name}, ${city.countryName}`}
+            detail={formatStay(stay)}
+            onPress={() => navigation.navigate('Trip', { id })}
+          />
+        </Panel>
+      )}
+    />
+  );
+}
+
+function Visitors({ header }: { header: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const { city } = useAccount();
+  return (
+    <ListFrame
+      title="Travel"
+      header={header}
+      source={useServerList(travelApi.visitors, { query: {} })}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: airplane,
+        title: `No members are visiting ${city.name}`,
+        message: 'They show here as soon as they plan a trip.',
+        action: {
+          label: 'Plan your own trip',
+          kind: 'tonal',
+          onPress: () => navigation.navigate('PlanTrip'),
+        },
+      }}
+      renderItem={({ player, sport, note, ...stay }) => (
+        <InviteeTile player={player} sport={sport} city={city} note={note}>
+          <Tag tone="mint" icon={airplane} label={`Visiting ${formatStay(stay)}`} />
+        </InviteeTile>
+      )}
+    />
+  );
+}
+
+export default function TravelScreen({ route, navigation }: ScreenProps<'Travel'>): ReactNode {
+  const view = route.params?.view === 'visitors' ? 'visitors' : 'trips';
+  const List = view === 'trips' ? Trips : Visitors;
+  return (
+    <List
+      header={
+        <Segments
+          label="Travel"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => navigation.setParams({ view: next })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+/** One trip, and the members who live where it goes. */
+import { travelApi, type Trip } from '@core/api/travel';
+import { SPORT_NAMES, SPORTS } from '@core/profile';
+import accountSearch from '@iconify-icons/mdi/account-search';
+import trashCan from '@iconify-icons/mdi/trash-can-outline';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import InviteeTile from '@/components/club/InviteeTile';
+import {
+  ChipChoices,
+  Column,
+  CourtBanner,
+  Heading,
+  IconAction,
+  ListFrame,
+  optionsFrom,
+  Words,
+} from '@/components/common';
+import { useAccount, useAction, useServerData, useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { formatTime } from '@/services/format';
+import { formatStay } from '@/services/format/club';
+import { ask } from '@/stores/prompts';
+
+function TripBanner({ trip: { city, ...stay } }: { trip: Trip }): ReactNode {
+  return (
+    <CourtBanner>
+      <Column>
+        <Words variant="headlineMedium" tone="onCourt">
+          {city.name}
+        </Words>
+        <Words variant="titleMedium" tone="onCourt">
+          {formatStay(stay)}
+        </Words>
+      </Column>
+      <Words tone="onCourtMuted">{`Invites from here are in ${city.name} time, where it’s ${formatTime(new Date(), city.timeZone)} now.`}</Words>
+    </CourtBanner>
+  );
+}
+
+export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): ReactNode {
+  const navigation = useNavigation();
+  const [sport, setSport] = useState(useAccount().sports.at(0) ?? SPORTS[0]);
+  const trip = useServerData(travelApi.trip, { params }).data;
+  const hosts = useServerList(travelApi.hosts, { params, query: { sport } });
+  const cancel = useAction(travelApi.cancel, { onDone: () => navigation.goBack() });
+
+  async function confirmCancelling(): Promise<void> {
+    const isSure = await ask({
+      title: 'Cancel this trip?',
+      message: 'Matches that you’ve arranged there stay in your schedule.',
+      confirmLabel: 'Cancel it',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (isSure) cancel.run({ params });
+  }
+
+  return (
+    <ListFrame
+      title="Trip"
+      actions={
+        trip && <IconAction icon={trashCan} label="Cancel trip" onPress={confirmCancelling} />
+      }
+      header={
+        trip && (
+          <>
+            <TripBanner trip={trip} />
+            <Heading>{`Members in ${trip.city.name}`}</Heading>
+            <ChipChoices
+              inline
+              label="Sport"
+              options={optionsFrom(SPORT_NAMES)}
+              value={sport}
+              onChange={setSport}
+            />
+          </>
+        )
+      }
+      source={{
+        ...hosts,
+        items: trip && hosts.items?.map((player) => ({ player, city: trip.city })),
+      }}
+      keyOf={({ player }) => player.id}
+      renderItem={(host) => <InviteeTile {...host} sport={sport} />}
+      empty={{
+        icon: accountSearch,
+        title: `No members there play ${SPORT_NAMES[sport].toLowerCase()} yet`,
+        message: 'Anyone who joins before your trip ends will see that you’re visiting.',
+      }}
+    />
+  );
+}

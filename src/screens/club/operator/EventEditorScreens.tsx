@@ -1,0 +1,85 @@
+/** Publishes and changes a members' event. */
+import { clubEventsApi, eventForm, type ClubEvent } from '@core/api/clubEvents';
+import { dayIn, timeIn } from '@core/time';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { z } from 'zod';
+import FormCity from '@/components/club/FormCity';
+import FormWhen from '@/components/club/FormWhen';
+import { EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';
+import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+
+const BLANK = { title: '', about: '', venue: '', day: '', time: '', places: '' };
+
+function toFields({
+  title,
+  about,
+  venue,
+  city,
+  startsAt,
+  places,
+}: ClubEvent): z.input<typeof eventForm> {
+  const start = new Date(startsAt);
+  return {
+    title,
+    about,
+    venue,
+    cityId: city.id,
+    day: dayIn(city.timeZone, start),
+    time: timeIn(city.timeZone, start),
+    places: String(places),
+  };
+}
+
+function EventEditor({ title, event }: { title: string; event?: ClubEvent }): ReactNode {
+  const navigation = useNavigation();
+  const { city } = useAccount();
+  const form = useServerForm(
+    eventForm,
+    event ? toFields(event) : { ...BLANK, cityId: city.id },
+    async (body) => {
+      await (event
+        ? call(clubEventsApi.edit, { params: event, body })
+        : call(clubEventsApi.publish, { body }));
+      navigation.goBack();
+    },
+  );
+  const { control } = form;
+  useLeaveGuard(form.formState.isDirty && !form.isBusy);
+  return (
+    <PageFrame
+      title={title}
+      footer={<SubmitAction form={form} label={event ? 'Save' : 'Publish'} />}
+    >
+      <FormText control={control} name="title" label="Title" />
+      <FormCity control={control} name="cityId" initial={event?.city ?? city} />
+      <FormText control={control} name="venue" label="Venue" />
+      <FormWhen control={control} name="day" mode="date" label="Day" />
+      <FormWhen
+        control={control}
+        name="time"
+        mode="time"
+        label="Time"
+        hint="On that city’s clock."
+      />
+      <FormText control={control} name="places" label="Places" inputMode="numeric" />
+      <FormText control={control} name="about" label="About (optional)" multiline />
+    </PageFrame>
+  );
+}
+
+export function NewClubEventScreen(): ReactNode {
+  return <EventEditor title="New event" />;
+}
+
+export function EditClubEventScreen({
+  route: { params },
+}: ScreenProps<'EditClubEvent'>): ReactNode {
+  return (
+    <EditFrame title="Edit event" source={useServerData(clubEventsApi.inspect, { params })}>
+      {(event) => <EventEditor title="Edit event" event={event} />}
+    </EditFrame>
+  );
+}

@@ -1,0 +1,91 @@
+/** Gives someone a membership, and lists those that were given. */
+import { clubApi, grantForm, type Grant } from '@core/api/club';
+import { counted } from '@core/text';
+import close from '@iconify-icons/mdi/close';
+import gift from '@iconify-icons/mdi/gift-outline';
+import { useReducer, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import {
+  ChipChoices,
+  FormText,
+  IconAction,
+  ItemRow,
+  ListFrame,
+  Panel,
+  SubmitAction,
+} from '@/components/common';
+import { useAccount, useAction, useServerForm, useServerList } from '@/hooks';
+import { call } from '@/services/api/client';
+import { formatDate } from '@/services/format/club';
+import { ask, toast } from '@/stores/prompts';
+
+const LENGTHS = [1, 3, 6, 12].map((months) => ({ value: months, label: counted(months, 'month') }));
+
+function GrantForm({ onGranted }: { onGranted: () => void }): ReactNode {
+  const form = useServerForm(grantForm, { address: '', months: 1 }, async (body) => {
+    const { name } = await call(clubApi.grant, { body });
+    onGranted();
+    toast(`${name} is a member.`);
+  });
+  const { field: months } = useController({ control: form.control, name: 'months' });
+  return (
+    <Panel title="Grant a membership">
+      <FormText
+        control={form.control}
+        name="address"
+        label="Their e-mail or phone"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ChipChoices
+        label="Added to any time they have"
+        options={LENGTHS}
+        value={months.value}
+        onChange={months.onChange}
+      />
+      <SubmitAction form={form} label="Grant" />
+    </Panel>
+  );
+}
+
+export default function OperatorGrantsScreen(): ReactNode {
+  const { city } = useAccount();
+  const [formKey, clearForm] = useReducer((key: number) => key + 1, 0);
+  const withdraw = useAction(clubApi.withdrawGrant);
+
+  async function confirmWithdrawal({ userId, name }: Grant): Promise<void> {
+    const isSure = await ask({
+      title: `Take it back from ${name}?`,
+      message: 'It ends at once. Any time that they paid for stays.',
+      confirmLabel: 'Take it back',
+      isDestructive: true,
+    });
+    if (isSure) withdraw.run({ params: { id: userId } });
+  }
+
+  return (
+    <ListFrame
+      title="Granted memberships"
+      header={<GrantForm key={formKey} onGranted={clearForm} />}
+      source={useServerList(clubApi.grants, { query: {} })}
+      keyOf={({ userId }) => userId}
+      empty={{ icon: gift, title: 'No granted memberships are running' }}
+      renderItem={(grant) => (
+        <Panel>
+          <ItemRow
+            title={grant.name}
+            detail={`Until ${formatDate(grant.until, city.timeZone)}`}
+            end={
+              <IconAction
+                icon={close}
+                label={`Take back from ${grant.name}`}
+                onPress={() => confirmWithdrawal(grant)}
+              />
+            }
+          />
+        </Panel>
+      )}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+/** What organising a league costs, and which leagues have paid. */
+import { leagueFeeApi, leagueFeeForm } from '@core/api/leagueFee';
+import { LEAGUE_FEE_DISCOUNT_PERCENT } from '@core/club';
+import { currencyOf, formatMoney, percentOff, type Money } from '@core/money';
+import cash from '@iconify-icons/mdi/cash-multiple';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { EditFrame, ListFrame, Panel, SubmitAction, SwitchRow, Words } from '@/components/common';
+import MoneyField from '@/components/common/MoneyField';
+import { useAccount, useAction, useServerData, useServerForm, useServerList } from '@/hooks';
+import { call } from '@/services/api/client';
+import { dotted } from '@/services/format';
+import { formatDate } from '@/services/format/club';
+import { toast } from '@/stores/prompts';
+
+const TITLE = 'League fee';
+
+function FeeForm({ price }: { price: Money | null }): ReactNode {
+  const { city } = useAccount();
+  const form = useServerForm(leagueFeeForm, { price }, async (body) => {
+    await call(leagueFeeApi.set, { body });
+    toast('Saved for leagues made from now on.');
+  });
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'price' });
+  return (
+    <Panel>
+      <Words tone="muted">
+        Letcord shows organisers the price and records what they owe. Collecting it is up to you.
+      </Words>
+      <MoneyField
+        label="Price per league"
+        currency={currencyOf(city.country)}
+        value={value}
+        onChange={onChange}
+        error={fieldState.invalid ? 'Check this amount.' : undefined}
+        hint={
+          value?.amount
+            ? `Members pay ${formatMoney(percentOff(value, LEAGUE_FEE_DISCOUNT_PERCENT))}.`
+            : 'Without a price, organising is free.'
+        }
+      />
+      <SubmitAction form={form} label="Save" />
+    </Panel>
+  );
+}
+
+export default function OperatorLeagueFeeScreen(): ReactNode {
+  const { city } = useAccount();
+  const charges = useServerList(leagueFeeApi.charges, { query: {} });
+  const markPaid = useAction(leagueFeeApi.markPaid);
+  return (
+    <EditFrame title={TITLE} source={useServerData(leagueFeeApi.get, {})}>
+      {({ price }) => (
+        <ListFrame
+          title={TITLE}
+          header={<FeeForm price={price} />}
+          source={charges}
+          keyOf={({ id }) => id}
+          empty={{ icon: cash, title: 'No league has been charged yet' }}
+          renderItem={({ id, name, organiser, owed, since, isPaid }) => (
+            <Panel tight>
+              <SwitchRow
+                label={name}
+                detail={dotted(
+                  `${formatMoney(owed)} ${isPaid ? 'paid' : 'owed'}`,
+                  organiser.name,
+                  formatDate(since, city.timeZone),
+                )}
+                value={isPaid}
+                onChange={(next) => markPaid.run({ params: { id }, body: { isPaid: next } })}
+              />
+            </Panel>
+          )}
+        />
+      )}
+    </EditFrame>
+  );
+}

@@ -1,0 +1,38 @@
+/** Every brand perk, for the operator. */
+import { perksApi } from '@core/api/perks';
+import plus from '@iconify-icons/mdi/plus';
+import sale from '@iconify-icons/mdi/sale';
+import type { ReactNode } from 'react';
+import { IconAction, ItemRow, ListFrame, Panel } from '@/components/common';
+import { useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { dotted, formatDay } from '@/services/format';
+
+export default function OperatorPerksScreen({
+  navigation,
+}: ScreenProps<'OperatorPerks'>): ReactNode {
+  const add = { label: 'Add a perk', onPress: () => navigation.navigate('NewPerk') };
+  return (
+    <ListFrame
+      title="Brand perks"
+      actions={<IconAction icon={plus} {...add} />}
+      source={useServerList(perksApi.listAll, { query: {} })}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: sale,
+        title: 'No perks yet',
+        message: 'Members in every city see the perks that you add.',
+        action: add,
+      }}
+      renderItem={({ id, brand, offer, lastDay }) => (
+        <Panel tight>
+          <ItemRow
+            title={brand}
+            detail={dotted(offer, lastDay && `Last day ${formatDay(lastDay)}`)}
+            onPress={() => navigation.navigate('EditPerk', { id })}
+          />
+        </Panel>
+      )}
+    />
+  );
+}

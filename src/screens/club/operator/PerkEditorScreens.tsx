@@ -1,0 +1,95 @@
+/** Adds, changes and removes a brand perk. */
+import { perkForm, perksApi, type Perk } from '@core/api/perks';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import FormWhen from '@/components/club/FormWhen';
+import { Action, EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';
+import { useAction, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { ask } from '@/stores/prompts';
+
+const BLANK = { brand: '', offer: '', details: '', code: '', website: '' };
+
+function PerkEditor({ title, perk }: { title: string; perk?: Perk }): ReactNode {
+  const navigation = useNavigation();
+  const remove = useAction(perksApi.remove, { onDone: () => navigation.goBack() });
+  const form = useServerForm(
+    perkForm,
+    { ...(perk ?? BLANK), lastDay: perk?.lastDay ?? '' },
+    async (body) => {
+      await (perk ? call(perksApi.edit, { params: perk, body }) : call(perksApi.publish, { body }));
+      navigation.goBack();
+    },
+  );
+  const { control } = form;
+  const lastDay = useWatch({ control, name: 'lastDay' });
+  useLeaveGuard(form.formState.isDirty && !form.isBusy && !remove.isBusy);
+
+  async function confirmRemoval({ id, brand }: Perk): Promise<void> {
+    if (
+      await ask({ title: `Remove the ${brand} perk?`, confirmLabel: 'Remove', isDestructive: true })
+    )
+      remove.run({ params: { id } });
+  }
+
+  return (
+    <PageFrame
+      title={title}
+      footer={<SubmitAction form={form} label={perk ? 'Save' : 'Publish'} />}
+    >
+      <FormText control={control} name="brand" label="Brand" />
+      <FormText
+        control={control}
+        name="offer"
+        label="Offer"
+        hint="Such as “20% off strings and grips”."
+      />
+      <FormText control={control} name="details" label="How to claim it (optional)" multiline />
+      <FormText
+        control={control}
+        name="code"
+        label="Discount code (optional)"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormText
+        control={control}
+        name="website"
+        label="Website (optional)"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormWhen control={control} name="lastDay" mode="date" label="Last day (optional)" />
+      {lastDay ? (
+        <Action
+          kind="quiet"
+          label="Remove the last day"
+          onPress={() => form.setValue('lastDay', '', { shouldDirty: true })}
+        />
+      ) : null}
+      {perk && (
+        <Action
+          kind="danger"
+          label="Remove perk"
+          isBusy={remove.isBusy}
+          onPress={() => confirmRemoval(perk)}
+        />
+      )}
+    </PageFrame>
+  );
+}
+
+export function NewPerkScreen(): ReactNode {
+  return <PerkEditor title="New perk" />;
+}
+
+export function EditPerkScreen({ route: { params } }: ScreenProps<'EditPerk'>): ReactNode {
+  return (
+    <EditFrame title="Edit perk" source={useServerData(perksApi.inspect, { params })}>
+      {(perk) => <PerkEditor title="Edit perk" perk={perk} />}
+    </EditFrame>
+  );
+}

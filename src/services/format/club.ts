@@ -1,0 +1,40 @@
+import type { Membership } from '@core/api/club';
+import { dayIn, type Day } from '@core/time';
+import { formatDay, formatDayWith, formatTime } from './dates';
+
+/** "3 Jan 2027". */
+export function formatDate(instant: string, timeZone: string): string {
+  return formatDayWith(dayIn(timeZone, new Date(instant)), { dateStyle: 'medium' });
+}
+
+export function formatMemberSince({ joinedAt }: Membership, timeZone: string): string {
+  return `Since ${formatDayWith(dayIn(timeZone, new Date(joinedAt)), { month: 'short', year: 'numeric' })}`;
+}
+
+/** A membership's state as a sentence, with its dates. */
+export function describeMembership(
+  { state, expiresAt, graceEndsAt }: Membership,
+  timeZone: string,
+): string {
+  const [expiry, graceEnd] = [expiresAt, graceEndsAt].map((instant) =>
+    formatDate(instant, timeZone),
+  );
+  return {
+    active: `Active until ${expiry}.`,
+    grace: `Your membership ran out on ${expiry}. You keep its benefits until ${graceEnd}, ${formatTime(graceEndsAt, timeZone)}.`,
+    expired: `Your membership ran out on ${expiry}, and its benefits ended on ${graceEnd}.`,
+  }[state];
+}
+
+export function formatStay({ firstDay, lastDay }: { firstDay: Day; lastDay: Day }): string {
+  return firstDay === lastDay
+    ? formatDay(firstDay)
+    : `${formatDay(firstDay)} – ${formatDay(lastDay)}`;
+}
+
+/** "45 min" or "7 h 05". */
+export function formatMinutes(minutes: number): string {
+  return minutes < 60
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
+}
