@@ -8,6 +8,12 @@ const asset = (name: string): string => join(__dirname, 'assets', name);
 
 const androidGoogleMapsApiKey = process.env.LETCORD_ANDROID_MAPS_KEY;
 
+const widget = {
+  name: 'NextMatch',
+  displayName: 'Next match',
+  description: 'Your next match, from a day before it starts.',
+};
+
 const config: ExpoConfig = {
   name: 'Letcord',
   slug: 'letcord',
@@ -16,10 +22,18 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: asset('icon.png'),
-  ios: { bundleIdentifier: 'app.letcord' },
+  ios: {
+    bundleIdentifier: 'app.letcord',
+    // The widget learns of changes in the background.
+    infoPlist: {
+      UIBackgroundModes: ['fetch'],
+      BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+    },
+  },
   android: {
     package: 'app.letcord',
     permissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.health.READ_EXERCISE',
       'android.permission.health.READ_SLEEP',
       'android.permission.health.READ_STEPS',
@@ -49,6 +63,22 @@ const config: ExpoConfig = {
           'Letcord shows your workouts, steps and sleep beside your matches, to you alone.',
         NSHealthUpdateUsageDescription: 'Letcord never writes to Apple Health.',
         background: false,
+      },
+    ],
+    ['expo-notifications', { color: BRAND.court }],
+    ['expo-widgets', { widgets: [{ ...widget, supportedFamilies: ['systemSmall'] }] }],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...widget,
+            label: widget.displayName,
+            minWidth: '140dp',
+            minHeight: '110dp',
+            resizeMode: 'horizontal|vertical',
+          },
+        ],
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey }],

@@ -3,11 +3,13 @@ import App from './App';
 import { resumeSession } from './services/accounts/session';
 import { startCrashReports } from './services/crashes/crashReports';
 import { handInParts, type AppParts } from './services/parts';
+import { startWidget } from './services/widget/widget';
 
 /** Starts the app on the parts that an entry point built. */
 export function startApp(parts: AppParts): void {
   handInParts(parts);
   startCrashReports();
+  startWidget();
   void resumeSession();
   registerRootComponent(App);
 }

@@ -8,6 +8,7 @@ import { useClubSync } from '@/hooks/useClubSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useMirrorUploads } from '@/hooks/useMirrorUploads';
 import { usePushNotices } from '@/hooks/usePushNotices';
+import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
 import { useSession } from '@/stores/session';
 
 /** Keeps the saved account in step with the server's. */
@@ -29,5 +30,6 @@ export default function SignedInServices(): null {
   useAgeCheck();
   useClubSync();
   useMirrorUploads();
+  useWidgetUpdates();
   return null;
 }

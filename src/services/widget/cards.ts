@@ -1,0 +1,51 @@
+/** What the home-screen widget says, now and at each later change, with no app to ask. */
+import type { Invite } from '@core/api/invites';
+import { widgetTimeline } from '@core/schedule';
+import { dayIn } from '@core/time';
+import { LINK_PREFIX } from '@/navigation/openPath';
+import { formatDay, formatTime } from '../format';
+import { formatCompany, formatKind } from '../invites/words';
+
+/** As the build's settings name it. */
+export const WIDGET_NAME = 'NextMatch';
+
+export interface WidgetCard {
+  label: string;
+  headline: string;
+  company: string;
+  place: string;
+  link: string;
+}
+
+export interface TimedCard {
+  /** In milliseconds since 1970. */
+  from: number;
+  card: WidgetCard;
+}
+
+export const NO_MATCH: WidgetCard = {
+  label: 'Letcord',
+  headline: 'No match',
+  company: 'in the next 24 hours',
+  place: 'Find a partner',
+  link: `${LINK_PREFIX}players`,
+};
+
+// A date, not "Tomorrow", which would still be showing after midnight.
+function cardOf(match: Invite): WidgetCard {
+  const { id, startsAt, city, court } = match;
+  return {
+    label: formatDay(dayIn(city.timeZone, new Date(startsAt))),
+    headline: formatTime(startsAt, city.timeZone),
+    company: formatCompany(match),
+    place: court?.name ?? `${formatKind(match)} · ${city.name}`,
+    link: `${LINK_PREFIX}invites/${id}`,
+  };
+}
+
+export function cardsFor(schedule: Invite[], now: Date): TimedCard[] {
+  return widgetTimeline(schedule, now).map(({ from, match }) => ({
+    from: +from,
+    card: match ? cardOf(match) : NO_MATCH,
+  }));
+}

@@ -1,0 +1,4 @@
+/** A browser has no home-screen widget. */
+export async function showOnWidget(): Promise<void> {}
+
+export function startWidget(): void {}
