@@ -1,3 +1,4 @@
 export * from './countStepsOnce';
 export * from './spans';
 export * from './summarise';
+export * from './workoutsOfMatches';

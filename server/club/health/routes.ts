@@ -1,7 +1,7 @@
 import { DONE } from '@core/api/fields';
 import { healthApi } from '@core/api/health';
 import { route, type Route } from '../../http/route';
-import { listHealthDays } from './days';
+import { healthOnMatchDay, listHealthDays } from './days';
 import { connectHealth, disconnectHealth, findHealthLink, saveHealthDays } from './link';
 
 export const healthRoutes: Route[] = [
@@ -12,6 +12,9 @@ export const healthRoutes: Route[] = [
     ]);
     return { ...page, link };
   }),
+  route(healthApi.ofMatch, async (ctx, { viewer, params }) => ({
+    day: await healthOnMatchDay(ctx, viewer, params.id),
+  })),
   route(healthApi.connect, (ctx, { viewer, body }) =>
     connectHealth(ctx, viewer.id, body.storeName),
   ),
