@@ -21,6 +21,9 @@ test.each([
   [{ monthly: 500, yearly: 7000 }, 0],
   [{ yearly: 5999 }, 0],
 ])('plans at %o save %i%% a year', (prices, percent) => {
-  const offers = Object.entries(prices).map(([plan, amount]) => ({ plan, price: { amount, currency: 'EUR' } }));
+  const offers = Object.entries(prices).map(([plan, amount]) => ({
+    plan,
+    price: { amount, currency: 'EUR' },
+  }));
   expect(yearlySavingPercent(offers)).toBe(percent);
 });

@@ -1,10 +1,21 @@
 import type { Plan } from '@core/club';
 import type { Workout } from '@core/health';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
+import { threads } from '../chat/tables';
 import { cities } from '../cities/tables';
-import { instant } from '../db/columns';
+import { instant, searchText } from '../db/columns';
 
 /** What the store last said of each subscription. Its key ties a subscription to one account. */
 export const subscriptions = pgTable(
@@ -115,6 +126,39 @@ export const trips = pgTable(
     index().on(table.endsAt),
   ],
 );
+
+/** Its members and messages are those of the room with the same id. */
+export const clubGroups = pgTable(
+  'club_groups',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => threads.id, { onDelete: 'cascade' }),
+    cityId: integer()
+      .notNull()
+      .references(() => cities.id),
+    hostId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    searchName: searchText().notNull(),
+    about: text().notNull(),
+  },
+  (table) => [
+    unique('club_groups_by_name').on(table.cityId, table.searchName),
+    index().on(table.hostId),
+  ],
+);
+
+export const cityChannels = pgTable('city_channels', {
+  cityId: integer()
+    .primaryKey()
+    .references(() => cities.id),
+  threadId: uuid()
+    .notNull()
+    .unique('city_channels_thread')
+    .references(() => threads.id),
+});
 
 /** A member's consent to keep health totals. */
 export const healthLinks = pgTable('health_links', {

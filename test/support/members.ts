@@ -1,8 +1,5 @@
-import type { Plan } from '@core/club';
-import { users } from '@server/accounts/tables';
 import { grantMembership } from '@server/club/membership/grants';
 import { addDays } from 'date-fns';
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { PersonDraft } from '../../dev/demo/addPerson';
 import { writeLocalProof, type LocalReceipt } from '../../dev/localProof';
@@ -15,20 +12,12 @@ export async function addMember(server: TestServer, draft: Partial<PersonDraft> 
   return { ...user, isMember: true };
 }
 
-export async function addClubOperator(server: TestServer) {
-  const user = await server.addUser({ name: 'Olga Operator', sports: [] });
-  await server.act(({ db }) =>
-    db.update(users).set({ isOperator: true }).where(eq(users.id, user.id)),
-  );
-  return user;
-}
-
 /** The test store's proof of a new 30-day subscription, unless the receipt says otherwise. */
 export function storeProof(server: TestServer, receipt: Partial<LocalReceipt> = {}) {
   const now = server.clock.now();
   return writeLocalProof({
     subscriptionId: randomUUID(),
-    plan: 'monthly' as Plan,
+    plan: 'monthly',
     expiresAt: addDays(now, 30),
     statedAt: now,
     ...receipt,

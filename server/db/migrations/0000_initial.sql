@@ -127,6 +127,12 @@ CREATE TABLE "brand_perks" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "city_channels" (
+	"city_id" integer PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	CONSTRAINT "city_channels_thread" UNIQUE("thread_id")
+);
+--> statement-breakpoint
 CREATE TABLE "club_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"city_id" integer NOT NULL,
@@ -135,6 +141,16 @@ CREATE TABLE "club_events" (
 	"venue" text NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"places" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "club_groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"city_id" integer NOT NULL,
+	"host_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text COLLATE "C" NOT NULL,
+	"about" text NOT NULL,
+	CONSTRAINT "club_groups_by_name" UNIQUE("city_id","search_name")
 );
 --> statement-breakpoint
 CREATE TABLE "event_guests" (
@@ -584,7 +600,12 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "city_channels" ADD CONSTRAINT "city_channels_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "city_channels" ADD CONSTRAINT "city_channels_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_events" ADD CONSTRAINT "club_events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_groups" ADD CONSTRAINT "club_groups_id_threads_id_fk" FOREIGN KEY ("id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_groups" ADD CONSTRAINT "club_groups_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_groups" ADD CONSTRAINT "club_groups_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_guests" ADD CONSTRAINT "event_guests_event_id_club_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."club_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_guests" ADD CONSTRAINT "event_guests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_days" ADD CONSTRAINT "health_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -651,6 +672,7 @@ CREATE INDEX "cities_lat_lng_index" ON "cities" USING btree ("lat","lng");--> st
 CREATE INDEX "city_names_spelling_weight_city_id_index" ON "city_names" USING btree ("spelling","weight","city_id");--> statement-breakpoint
 CREATE INDEX "brand_perks_created_at_id_index" ON "brand_perks" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "club_events_starts_at_id_index" ON "club_events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "club_groups_host_id_index" ON "club_groups" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "event_guests_user_id_index" ON "event_guests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_review_at_index" ON "memberships" USING btree ("review_at") WHERE review_at is not null;--> statement-breakpoint
 CREATE INDEX "memberships_granted_until_user_id_index" ON "memberships" USING btree ("granted_until","user_id") WHERE granted_until is not null;--> statement-breakpoint

@@ -1,7 +1,9 @@
 import { membershipState } from '@core/club';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
+import { leaveAllGroups } from '../../club/groups/seats';
 import {
+  clubGroups,
   eventGuests,
   healthDays,
   healthLinks,
@@ -9,12 +11,17 @@ import {
   subscriptions,
   trips,
 } from '../../club/tables';
-import { ownRows, type AreaTreatments } from '../treatment';
+import { exportRows, ownRows, type AreaTreatments } from '../treatment';
 
 export const clubTreatments: AreaTreatments = {
   tables: [
     ownRows(healthLinks.userId),
     ownRows(healthDays.userId),
+    {
+      table: clubGroups,
+      onExport: exportRows(clubGroups.hostId),
+      onDeletion: (ctx, user) => leaveAllGroups(ctx, user.id),
+    },
     ownRows(trips.userId),
     ownRows(eventGuests.userId),
     {

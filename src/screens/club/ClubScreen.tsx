@@ -1,19 +1,25 @@
 /** A member's home: their card, and the way into every benefit. */
 import { clubApi } from '@core/api/club';
+import { channelApi, groupsApi } from '@core/api/groups';
 import cog from '@iconify-icons/mdi/cog-outline';
 import qrcode from '@iconify-icons/mdi/qrcode';
+import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import AreaTile from '@/components/club/AreaTile';
 import { MEMBER_AREAS } from '@/components/club/benefits';
 import CardFace from '@/components/club/membership/CardFace';
 import { Action, Callout, IconAction, PageFrame, Row, Tag, Tappable } from '@/components/common';
-import { useAccount, useServerData } from '@/hooks';
+import { useAccount, useServerData, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { describeMembership } from '@/services/format/club';
 
 export default function ClubScreen({ navigation }: ScreenProps<'Club'>): ReactNode {
   const { city } = useAccount();
   const membership = useServerData(clubApi.card, {}).data;
+  const unread: Partial<Record<string, number>> = {
+    '/club/channel': useServerData(channelApi.get, {}).data?.unread,
+    '/club/groups': sumBy(useServerList(groupsApi.mine, {}).items ?? [], (group) => group.unread),
+  };
   const manage = (): void => navigation.navigate('Membership');
   return (
     <PageFrame title="Club" actions={<IconAction icon={cog} label="Membership" onPress={manage} />}>
@@ -31,7 +37,7 @@ export default function ClubScreen({ navigation }: ScreenProps<'Club'>): ReactNo
       )}
       <Row wrap gap="md">
         {MEMBER_AREAS.map((area) => (
-          <AreaTile key={area.path} {...area} />
+          <AreaTile key={area.path} {...area} unread={unread[area.path]} />
         ))}
       </Row>
     </PageFrame>

@@ -1,13 +1,16 @@
 import type { ScreenTable } from '@/navigation/types';
+import CareerScreen from './CareerScreen';
 import ClubEventScreen from './ClubEventScreen';
 import ClubEventsScreen from './ClubEventsScreen';
 import ClubScreen from './ClubScreen';
+import { clubGroupScreens } from './groups/routes';
 import HealthScreen from './HealthScreen';
 import MemberCardScreen from './MemberCardScreen';
 import MembershipScreen from './MembershipScreen';
 import { clubOperatorScreens } from './operator/routes';
 import PerksScreen from './PerksScreen';
 import PlanTripScreen from './PlanTripScreen';
+import PulseScreen from './PulseScreen';
 import TravelScreen from './TravelScreen';
 import TripScreen from './TripScreen';
 
@@ -23,6 +26,8 @@ declare module '@/navigation/types' {
     PlanTrip: undefined;
     Trip: { id: string };
     Health: undefined;
+    Career: undefined;
+    Pulse: undefined;
   }
 }
 
@@ -40,5 +45,8 @@ export const clubScreens = {
   PlanTrip: { path: 'club/travel/new', title: 'Plan a trip', access, screen: PlanTripScreen },
   Trip: { path: 'club/travel/:id', title: 'Trip', access, screen: TripScreen },
   Health: { path: 'club/health', title: 'Health', access, screen: HealthScreen },
+  Career: { path: 'club/career', title: 'Career', access, screen: CareerScreen },
+  Pulse: { path: 'club/pulse', title: 'City pulse', access, screen: PulseScreen },
+  ...clubGroupScreens,
   ...clubOperatorScreens,
 } satisfies ScreenTable;

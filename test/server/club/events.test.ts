@@ -5,29 +5,45 @@ import { travelApi } from '@core/api/travel';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
-import { addClubOperator, addMember } from '../../support/members';
+import { addMember } from '../../support/members';
+import { addOperator } from '../../support/operators';
 import { serverAt } from './stoppedClock';
 
 const server = await serverAt('2027-06-01T09:00:00Z');
-const operator = await addClubOperator(server);
+const operator = await addOperator(server);
 
-const CLINIC = { title: 'Serve clinic', about: '', cityId: CITIES.lisbon, venue: 'Jamor', day: '2027-06-05', time: '10:00', places: 2 };
-const publish = (event = {}) => operator.call(clubEventsApi.publish, { body: { ...CLINIC, ...event } });
+const CLINIC = {
+  title: 'Serve clinic',
+  about: '',
+  cityId: CITIES.lisbon,
+  venue: 'Jamor',
+  day: '2027-06-05',
+  time: '10:00',
+  places: 2,
+};
+const publish = (event = {}) =>
+  operator.call(clubEventsApi.publish, { body: { ...CLINIC, ...event } });
 const take = (member, params) => member.call(clubEventsApi.takePlace, { params });
-const listedFor = async (member) => (await member.call(clubEventsApi.list)).items.map(({ id }) => id);
+const listedFor = async (member) =>
+  (await member.call(clubEventsApi.list)).items.map(({ id }) => id);
 
 test('a rush for two places fills two, and one that is given up goes to the next member', async () => {
   const params = await publish();
   const members = await Promise.all(range(5).map(() => addMember(server)));
   const tries = await Promise.allSettled(members.map((member) => take(member, params)));
-  const [lucky, unlucky] = ['fulfilled', 'rejected'].map((status) => members.filter((_, index) => tries[index].status === status));
+  const [lucky, unlucky] = ['fulfilled', 'rejected'].map((status) =>
+    members.filter((_, index) => tries[index].status === status),
+  );
   expect(lucky).toHaveLength(2);
   await take(lucky[0], params);
   await expect(take(unlucky[0], params)).rejects.toThrow('The last place has been taken.');
 
   await lucky[0].call(clubEventsApi.giveUpPlace, { params });
   await take(unlucky[0], params);
-  expect(await unlucky[0].call(clubEventsApi.get, { params })).toMatchObject({ placesTaken: 2, isGoing: true });
+  expect(await unlucky[0].call(clubEventsApi.get, { params })).toMatchObject({
+    placesTaken: 2,
+    isGoing: true,
+  });
 });
 
 test('an event starts on its city’s clock, and sign-up closes then', async () => {
@@ -44,7 +60,9 @@ test('another city’s events show once a trip goes there', async () => {
   const { id } = await publish({ cityId: CITIES.madrid });
   const member = await addMember(server);
   expect(await listedFor(member)).not.toContain(id);
-  await member.call(travelApi.plan, { body: { cityId: CITIES.madrid, firstDay: '2027-06-04', lastDay: '2027-06-06' } });
+  await member.call(travelApi.plan, {
+    body: { cityId: CITIES.madrid, firstDay: '2027-06-04', lastDay: '2027-06-06' },
+  });
   expect(await listedFor(member)).toContain(id);
 });
 
@@ -53,21 +71,32 @@ test('a hidden guest is counted, and named only to the operator', async () => {
   const [shy, other] = [await addMember(server, { name: 'Shy Guest' }), await addMember(server)];
   await shy.call(profileApi.updatePreferences, { body: { isHidden: true } });
   await take(shy, params);
-  expect(await other.call(clubEventsApi.get, { params })).toMatchObject({ placesTaken: 1, guests: [] });
-  expect(await operator.call(clubEventsApi.inspect, { params })).toMatchObject({ guests: [{ name: 'Shy Guest' }] });
+  expect(await other.call(clubEventsApi.get, { params })).toMatchObject({
+    placesTaken: 1,
+    guests: [],
+  });
+  expect(await operator.call(clubEventsApi.inspect, { params })).toMatchObject({
+    guests: [{ name: 'Shy Guest' }],
+  });
 });
 
 test('guests keep their places through an edit, and hear of a move or a cancellation', async () => {
   const params = await publish();
   const guests = [await addMember(server), await addMember(server)];
   for (const guest of guests) await take(guest, params);
-  const edit = (change) => operator.call(clubEventsApi.edit, { params, body: { ...CLINIC, ...change } });
+  const edit = (change) =>
+    operator.call(clubEventsApi.edit, { params, body: { ...CLINIC, ...change } });
   await expect(edit({ places: 1 })).rejects.toMatchObject({ field: 'places' });
   await edit({ about: 'Bring a racket.' });
   await edit({ time: '11:00' });
   await operator.call(clubEventsApi.cancel, { params });
-  const aboutIt = (await server.noticesOf(guests[0])).filter((notice) => notice.includes(CLINIC.title));
-  expect(aboutIt.sort()).toEqual(['“Serve clinic” has a new time or place.', '“Serve clinic” has been cancelled.']);
+  const aboutIt = (await server.noticesOf(guests[0])).filter((notice) =>
+    notice.includes(CLINIC.title),
+  );
+  expect(aboutIt.sort()).toEqual([
+    '“Serve clinic” has a new time or place.',
+    '“Serve clinic” has been cancelled.',
+  ]);
 });
 
 test('a membership that ends gives its places back', async () => {
@@ -76,7 +105,9 @@ test('a membership that ends gives its places back', async () => {
   await take(member, params);
   await operator.call(clubApi.withdrawGrant, { params: member });
   await server.sweep();
-  await expect.poll(() => operator.call(clubEventsApi.inspect, { params }), { timeout: 20_000 }).toMatchObject({ placesTaken: 0 });
+  await expect
+    .poll(() => operator.call(clubEventsApi.inspect, { params }), { timeout: 20_000 })
+    .toMatchObject({ placesTaken: 0 });
 });
 
 test('a long list comes in pages, each event once', async () => {

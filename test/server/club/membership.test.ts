@@ -34,7 +34,11 @@ describe('a proof', () => {
     const user = await server.addUser();
     const proof = storeProof(server, { plan: 'yearly', expiresAt: EXPIRY });
     const [first, ...repeats] = await Promise.all([1, 2, 3].map(() => redeem(user, proof)));
-    expect(first).toMatchObject({ state: 'active', plan: 'yearly', graceEndsAt: '2027-03-08T12:00:00.000Z' });
+    expect(first).toMatchObject({
+      state: 'active',
+      plan: 'yearly',
+      graceEndsAt: '2027-03-08T12:00:00.000Z',
+    });
     expect(repeats).toEqual([first, first]);
     expect(await isMember(user)).toBe(true);
   });
@@ -45,14 +49,18 @@ describe('a proof', () => {
     ['without its signature', (proof) => proof.split('#')[0]],
   ])('that is %s makes no member', async (_, forge) => {
     const user = await server.addUser();
-    await expect(redeem(user, forge(storeProof(server)))).rejects.toMatchObject({ code: 'invalid' });
+    await expect(redeem(user, forge(storeProof(server)))).rejects.toMatchObject({
+      code: 'invalid',
+    });
     expect([await isMember(user), await stateOf(user)]).toEqual([false, undefined]);
   });
 
   test('sent by several accounts at once serves one of them', async () => {
     const users = await Promise.all([1, 2, 3].map(() => server.addUser()));
     const proof = storeProof(server);
-    const answers = await Promise.all(users.map((user) => user.send(clubApi.redeem, { body: { proof } })));
+    const answers = await Promise.all(
+      users.map((user) => user.send(clubApi.redeem, { body: { proof } })),
+    );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
     expect((await Promise.all(users.map(isMember))).filter(Boolean)).toHaveLength(1);
   });
@@ -60,7 +68,9 @@ describe('a proof', () => {
   test('of a renewal can’t move a subscription to another account', async () => {
     const holder = await addSubscriber();
     const renewal = storeProof(server, { subscriptionId: holder.id });
-    await expect(redeem(await server.addUser(), renewal)).rejects.toMatchObject({ code: 'conflict' });
+    await expect(redeem(await server.addUser(), renewal)).rejects.toMatchObject({
+      code: 'conflict',
+    });
   });
 
   test('from before a refund doesn’t undo it', async () => {
@@ -68,21 +78,36 @@ describe('a proof', () => {
     const bought = storeProof(server, { subscriptionId: user.id });
     await redeem(user, bought);
     server.clock.set('2027-03-02T12:00:00Z');
-    await redeem(user, storeProof(server, { subscriptionId: user.id, expiresAt: new Date('2027-02-01') }));
+    await redeem(
+      user,
+      storeProof(server, { subscriptionId: user.id, expiresAt: new Date('2027-02-01') }),
+    );
     expect(await redeem(user, bought)).toMatchObject({ state: 'expired' });
   });
 
   test('from the test store is refused by the production server', async () => {
-    const settings = readSettings({ ...LOCAL_SETTINGS, DATABASE_URL: server.databaseUrl, PUBLIC_URL: server.url, SMTP_URL: server.inbox.smtpUrl });
+    const settings = readSettings({
+      ...LOCAL_SETTINGS,
+      DATABASE_URL: server.databaseUrl,
+      PUBLIC_URL: server.url,
+      SMTP_URL: server.inbox.smtpUrl,
+    });
     const production = await secondServer(realParts(settings).checkPurchase);
     const user = await production.addUser();
-    await expect(redeem(user, storeProof(production))).rejects.toThrow('Joining the Club isn’t open yet.');
-    expect(await user.call(clubApi.standing)).toMatchObject({ membership: null, checksPurchases: false });
+    await expect(redeem(user, storeProof(production))).rejects.toThrow(
+      'Joining the Club isn’t open yet.',
+    );
+    expect(await user.call(clubApi.standing)).toMatchObject({
+      membership: null,
+      checksPurchases: false,
+    });
   });
 
   test('can be sent again when the store was silent', async () => {
     const cutOff = await secondServer(() => Promise.reject(new Error('timed out')));
-    await expect(redeem(await cutOff.addUser(), 'anything')).rejects.toMatchObject({ isPassing: true });
+    await expect(redeem(await cutOff.addUser(), 'anything')).rejects.toMatchObject({
+      isPassing: true,
+    });
   });
 });
 
@@ -97,7 +122,11 @@ describe('running out', () => {
       ['2027-03-08T12:00:00.000Z', 'expired', 402],
     ]) {
       server.clock.set(instant);
-      expect([instant, await stateOf(user), (await user.send(clubApi.card)).status]).toEqual([instant, state, status]);
+      expect([instant, await stateOf(user), (await user.send(clubApi.card)).status]).toEqual([
+        instant,
+        state,
+        status,
+      ]);
     }
     await redeem(user, storeProof(server, { subscriptionId: user.id }));
     expect(await user.call(clubApi.card)).toMatchObject({ state: 'active', number });
@@ -111,7 +140,10 @@ describe('running out', () => {
       await server.sweep();
       await expect.poll(() => server.noticesOf(user), { timeout: 20_000 }).toHaveLength(index + 1);
     }
-    expect(await server.noticesOf(user)).toEqual([expect.stringContaining('Renew within 3 days'), expect.stringContaining('has ended')]);
+    expect(await server.noticesOf(user)).toEqual([
+      expect.stringContaining('Renew within 3 days'),
+      expect.stringContaining('has ended'),
+    ]);
   });
 
   test('ends the highlighted spot in search', async () => {
@@ -119,10 +151,20 @@ describe('running out', () => {
     const seeker = await server.addUser({ cityId });
     await server.addUser({ name: 'Aiko Free', cityId });
     await addSubscriber({ name: 'Zen Member', cityId });
-    const found = async () => (await seeker.call(playersApi.search, { query: { sport: 'tennis' } })).items.map((player) => [player.name, player.isMember]);
-    expect(await found()).toEqual([['Zen Member', true], ['Aiko Free', false]]);
+    const found = async () =>
+      (await seeker.call(playersApi.search, { query: { sport: 'tennis' } })).items.map((player) => [
+        player.name,
+        player.isMember,
+      ]);
+    expect(await found()).toEqual([
+      ['Zen Member', true],
+      ['Aiko Free', false],
+    ]);
     server.clock.set('2027-03-08T12:00:00Z');
-    expect(await found()).toEqual([['Aiko Free', false], ['Zen Member', false]]);
+    expect(await found()).toEqual([
+      ['Aiko Free', false],
+      ['Zen Member', false],
+    ]);
   });
 });
 

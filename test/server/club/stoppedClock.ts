@@ -11,7 +11,9 @@ export async function serverAt(start: string) {
   beforeEach(() => clock.set(start));
 
   async function noticesOf({ id }: { id: string }) {
-    const rows = await server.act(({ db }) => db.select().from(notices).where(eq(notices.userId, id)).orderBy(notices.createdAt));
+    const rows = await server.act(({ db }) =>
+      db.select().from(notices).where(eq(notices.userId, id)).orderBy(notices.createdAt),
+    );
     return rows.map(({ wording }) => wording);
   }
   return { ...server, clock, noticesOf };

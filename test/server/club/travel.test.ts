@@ -4,12 +4,16 @@ import { travelApi } from '@core/api/travel';
 import { blocks } from '@server/visibility/tables';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
-import { addClubOperator, addMember } from '../../support/members';
+import { addMember } from '../../support/members';
+import { addOperator } from '../../support/operators';
 import { serverAt } from './stoppedClock';
 
 const server = await serverAt('2027-06-01T09:00:00Z');
 
-const plan = (member, trip) => member.call(travelApi.plan, { body: { cityId: CITIES.porto, firstDay: '2027-06-04', lastDay: '2027-06-06', ...trip } });
+const plan = (member, trip) =>
+  member.call(travelApi.plan, {
+    body: { cityId: CITIES.porto, firstDay: '2027-06-04', lastDay: '2027-06-06', ...trip },
+  });
 const visitorsFor = async (member) => (await member.call(travelApi.visitors)).items;
 
 test('a traveller sees the city’s members, and shows to them until the last day ends there', async () => {
@@ -20,9 +24,13 @@ test('a traveller sees the city’s members, and shows to them until the last da
   const traveller = await addMember(server, { name: 'Tia Traveller' });
   const params = await plan(traveller, { cityId, note: 'Mornings' });
 
-  expect(await traveller.call(travelApi.hosts, { params, query: { sport: 'tennis' } })).toMatchObject({ items: [{ name: 'Hal Host' }], next: null });
+  expect(
+    await traveller.call(travelApi.hosts, { params, query: { sport: 'tennis' } }),
+  ).toMatchObject({ items: [{ name: 'Hal Host' }], next: null });
   server.clock.set('2027-06-07T06:59:59Z');
-  expect(await visitorsFor(host)).toMatchObject([{ firstDay: '2027-06-04', note: 'Mornings', player: { id: traveller.id } }]);
+  expect(await visitorsFor(host)).toMatchObject([
+    { firstDay: '2027-06-04', note: 'Mornings', player: { id: traveller.id } },
+  ]);
   server.clock.set('2027-06-07T07:00:00Z');
   expect(await visitorsFor(host)).toEqual([]);
   expect(await traveller.call(travelApi.trips)).toEqual({ items: [] });
@@ -37,8 +45,10 @@ test('nobody shows as visiting who is hidden, blocked, lapsed or has cancelled',
 
   const [hidden, blocker, lapsed, homebody] = travellers;
   await hidden.call(profileApi.updatePreferences, { body: { isHidden: true } });
-  await server.act(({ db, now }) => db.insert(blocks).values({ blockerId: blocker.id, blockedId: host.id, createdAt: now }));
-  await (await addClubOperator(server)).call(clubApi.withdrawGrant, { params: lapsed });
+  await server.act(({ db, now }) =>
+    db.insert(blocks).values({ blockerId: blocker.id, blockedId: host.id, createdAt: now }),
+  );
+  await (await addOperator(server)).call(clubApi.withdrawGrant, { params: lapsed });
   await homebody.call(travelApi.cancel, { params: trips[3] });
   expect(await visitorsFor(host)).toEqual([]);
 });
@@ -47,15 +57,22 @@ test('a trip can be read and cancelled only by its traveller', async () => {
   const params = await plan(await addMember(server), {});
   const other = await addMember(server);
   for (const route of [travelApi.trip, travelApi.hosts, travelApi.cancel])
-    await expect(other.call(route, { params, query: { sport: 'tennis' } })).rejects.toMatchObject({ code: 'not_found' });
+    await expect(other.call(route, { params, query: { sport: 'tennis' } })).rejects.toMatchObject({
+      code: 'not_found',
+    });
 });
 
 test('trips can’t overlap, except on the day of going from one city to the next', async () => {
   const member = await addMember(server);
   await plan(member, {});
-  await expect(plan(member, { cityId: CITIES.tokyo, firstDay: '2027-06-05' })).rejects.toThrow('You’re already in Porto on those days.');
+  await expect(plan(member, { cityId: CITIES.tokyo, firstDay: '2027-06-05' })).rejects.toThrow(
+    'You’re already in Porto on those days.',
+  );
   await plan(member, { cityId: CITIES.tokyo, firstDay: '2027-06-06', lastDay: '2027-06-09' });
-  expect((await member.call(travelApi.trips)).items.map(({ city }) => city.name)).toEqual(['Porto', 'Tokyo']);
+  expect((await member.call(travelApi.trips)).items.map(({ city }) => city.name)).toEqual([
+    'Porto',
+    'Tokyo',
+  ]);
 });
 
 test.each([
@@ -66,5 +83,8 @@ test.each([
   [{ firstDay: '2027-05-01', lastDay: '2027-05-31' }, 'lastDay'],
   [{ firstDay: '2029-01-01', lastDay: '2029-01-02' }, 'firstDay'],
 ])('%o is refused at its field', async (trip, field) => {
-  await expect(plan(await addMember(server), trip)).rejects.toMatchObject({ code: 'invalid', field });
+  await expect(plan(await addMember(server), trip)).rejects.toMatchObject({
+    code: 'invalid',
+    field,
+  });
 });

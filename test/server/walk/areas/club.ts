@@ -1,8 +1,11 @@
+import { careerApi } from '@core/api/career';
 import { clubApi } from '@core/api/club';
 import { clubEventsApi } from '@core/api/clubEvents';
+import { channelApi, groupsApi } from '@core/api/groups';
 import { healthApi } from '@core/api/health';
 import { leagueFeeApi } from '@core/api/leagueFee';
 import { perksApi } from '@core/api/perks';
+import { pulseApi } from '@core/api/pulse';
 import { travelApi } from '@core/api/travel';
 import { randomUUID } from 'node:crypto';
 import type { AreaWalk } from '../world';
@@ -19,6 +22,11 @@ const MEMBERS_ONLY = [
   healthApi.days,
   healthApi.connect,
   healthApi.sync,
+  healthApi.ofMatch,
+  careerApi.get,
+  pulseApi.get,
+  ...Object.values(groupsApi),
+  ...Object.values(channelApi),
 ];
 
 const OPERATORS_ONLY = [

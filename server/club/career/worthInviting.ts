@@ -1,0 +1,83 @@
+import type { Career } from '@core/api/career';
+import { CLASS_FLOORS, climbFrom } from '@core/ranking';
+import { and, eq, gte, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
+import { users } from '../../accounts/tables';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { loadRadar } from '../../players/radar';
+import { summaryColumns } from '../../players/summary';
+import { listings } from '../../players/tables';
+import { loadEntries, type Contest } from '../../ranking/placings';
+import { rankEntries } from '../../ranking/tables';
+import { findable } from '../../visibility/reach';
+
+type Invitees = Career['worthInviting'];
+
+const SUGGESTIONS = 3;
+const WIDEST_LEVEL_GAP = 1;
+/** How far up the ranking to look, so that a rare level doesn't read all of it. */
+const PLAYERS_LOOKED_AT = 100;
+
+/** The lowest-ranked players of a higher class who are near the viewer's level: a bonus within reach. */
+function nearestAbove(
+  { db }: Context,
+  viewer: Viewer,
+  { sport, discipline }: Contest,
+  floor: number,
+): Promise<Invitees> {
+  const above = db
+    .select({ userId: rankEntries.userId, points: rankEntries.points })
+    .from(rankEntries)
+    .where(
+      and(
+        eq(rankEntries.cityId, viewer.city.id),
+        eq(rankEntries.band, 'adult'),
+        eq(rankEntries.sport, sport),
+        eq(rankEntries.discipline, discipline),
+        gte(rankEntries.points, floor),
+      ),
+    )
+    .orderBy(rankEntries.points)
+    .limit(PLAYERS_LOOKED_AT)
+    .as('above');
+  const myLevel = sql`(select level from ${listings} where user_id = ${viewer.id} and sport = ${sport})`;
+  return db
+    .select({ ...summaryColumns, points: above.points })
+    .from(above)
+    .innerJoin(listings, and(eq(listings.userId, above.userId), eq(listings.sport, sport)))
+    .innerJoin(users, eq(users.id, above.userId))
+    .where(
+      and(
+        findable(viewer, listings),
+        sql`abs(${listings.level} - ${myLevel}) <= ${WIDEST_LEVEL_GAP}`,
+      ),
+    )
+    .orderBy(above.points, users.id)
+    .limit(SUGGESTIONS);
+}
+
+async function bestOnRadar(ctx: Context, viewer: Viewer, contest: Contest): Promise<Invitees> {
+  const best = (await loadRadar(ctx, viewer, contest.sport)).items.slice(0, SUGGESTIONS);
+  const entries = await loadEntries(
+    ctx,
+    contest,
+    best.map(({ id }) => id),
+  );
+  return best.map((player) => ({ ...player, points: entries.get(player.id)?.points ?? 0 }));
+}
+
+export async function listWorthInviting(
+  ctx: Context,
+  viewer: Viewer,
+  contest: Contest,
+  points: number,
+): Promise<Invitees> {
+  if (!viewer.sports.includes(contest.sport)) return [];
+  const climb = climbFrom(points);
+  const above = climb
+    ? await nearestAbove(ctx, viewer, contest, CLASS_FLOORS[climb.nextClass])
+    : [];
+  const others = above.length < SUGGESTIONS ? await bestOnRadar(ctx, viewer, contest) : [];
+  return uniqBy([...above, ...others], ({ id }) => id).slice(0, SUGGESTIONS);
+}

@@ -1,0 +1,65 @@
+import { Refusal } from '@core/api/errors';
+import type { GroupForm } from '@core/api/groups';
+import { foldForSearch } from '@core/text';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
+import type { Viewer } from '../../accounts/viewer';
+import { openRoom, tellThreadChanged } from '../../chat/rooms';
+import type { Context } from '../../context';
+import { clubGroups } from '../tables';
+import { requireGroup } from './read';
+import { joinGroup } from './seats';
+
+const NEW_GROUPS: Allowance = {
+  name: 'new-groups',
+  uses: 5,
+  minutes: MINUTES_IN_DAY,
+  reason: 'You’ve started five groups today. Try again tomorrow.',
+};
+
+/** Holds a name until the transaction ends, and returns it as it is searched. */
+async function claimName(
+  { db }: Context,
+  cityId: number,
+  name: string,
+  groupId: string,
+): Promise<string> {
+  const searchName = foldForSearch(name);
+  if (!searchName) throw new Refusal('invalid', 'Put some letters or digits in the name.', 'name');
+  await db.execute(sql`select pg_advisory_xact_lock(${cityId}, hashtext(${searchName}))`);
+  const isTaken = and(
+    eq(clubGroups.cityId, cityId),
+    eq(clubGroups.searchName, searchName),
+    ne(clubGroups.id, groupId),
+  );
+  if (await db.$count(clubGroups, isTaken))
+    throw new Refusal('conflict', 'A group in this city already has that name.', 'name');
+  return searchName;
+}
+
+export async function createGroup(ctx: Context, host: Viewer, form: GroupForm): Promise<string> {
+  await spendAllowance(ctx, NEW_GROUPS, host.id);
+  const id = await openRoom(ctx);
+  const searchName = await claimName(ctx, host.city.id, form.name, id);
+  await ctx.db
+    .insert(clubGroups)
+    .values({ ...form, id, searchName, cityId: host.city.id, hostId: host.id });
+  await joinGroup(ctx, host, id);
+  return id;
+}
+
+export async function editGroup(
+  ctx: Context,
+  viewer: Viewer,
+  groupId: string,
+  form: GroupForm,
+): Promise<void> {
+  const { hostId, cityId } = await requireGroup(ctx, viewer, groupId);
+  if (hostId !== viewer.id) throw new Refusal('forbidden', 'Only its host can change a group.');
+  const searchName = await claimName(ctx, cityId, form.name, groupId);
+  await ctx.db
+    .update(clubGroups)
+    .set({ ...form, searchName })
+    .where(eq(clubGroups.id, groupId));
+  await tellThreadChanged(ctx, groupId);
+}

@@ -1,0 +1,63 @@
+import { notFound, Refusal } from '@core/api/errors';
+import { desc, eq, gt } from 'drizzle-orm';
+import { users } from '../../accounts/tables';
+import type { Viewer } from '../../accounts/viewer';
+import { closeRoom, joinRoom, leaveRoom } from '../../chat/rooms';
+import { threadMembers } from '../../chat/tables';
+import type { Context } from '../../context';
+import { notify } from '../../notices/notify';
+import { clubGroups } from '../tables';
+import { hasSeat, requireGroup } from './read';
+
+const MOST_MEMBERS = 200;
+const MOST_GROUPS_JOINED = 20;
+
+/** Those who come and go take turns, so that nobody joins a group as it closes. */
+async function lockGroup(
+  { db }: Context,
+  groupId: string,
+): Promise<typeof clubGroups.$inferSelect> {
+  const [group] = await db
+    .select()
+    .from(clubGroups)
+    .where(eq(clubGroups.id, groupId))
+    .for('update');
+  if (!group) throw notFound('group');
+  return group;
+}
+
+export async function joinGroup(ctx: Context, viewer: Viewer, groupId: string): Promise<void> {
+  await lockGroup(ctx, groupId);
+  const { isJoined, size } = await requireGroup(ctx, viewer, groupId);
+  if (isJoined) return;
+  if (size >= MOST_MEMBERS)
+    throw new Refusal('conflict', `This group is full, at ${MOST_MEMBERS} members.`);
+  if ((await ctx.db.$count(clubGroups, hasSeat(viewer.id))) >= MOST_GROUPS_JOINED)
+    throw new Refusal('conflict', `You’re in ${MOST_GROUPS_JOINED} groups. Leave one first.`);
+  await joinRoom(ctx, groupId, viewer.id);
+}
+
+/** A host who leaves hands over to whoever has been there longest, a current Club member if there is one. */
+export async function leaveGroup(ctx: Context, userId: string, groupId: string): Promise<void> {
+  const { hostId, name } = await lockGroup(ctx, groupId);
+  await leaveRoom(ctx, groupId, userId);
+  if (hostId !== userId) return;
+  const [heir] = await ctx.db
+    .select({ id: users.id })
+    .from(threadMembers)
+    .innerJoin(users, eq(users.id, threadMembers.userId))
+    .where(eq(threadMembers.threadId, groupId))
+    .orderBy(desc(gt(users.memberUntil, ctx.now)), threadMembers.joinedAt)
+    .limit(1);
+  if (!heir) return closeRoom(ctx, groupId);
+  await ctx.db.update(clubGroups).set({ hostId: heir.id }).where(eq(clubGroups.id, groupId));
+  await notify(ctx, [heir.id], {
+    wording: `You now host “${name}”.`,
+    link: `/club/groups/${groupId}`,
+  });
+}
+
+export async function leaveAllGroups(ctx: Context, userId: string): Promise<void> {
+  const groups = await ctx.db.select().from(clubGroups).where(hasSeat(userId));
+  for (const { id } of groups) await leaveGroup(ctx, userId, id);
+}

@@ -1,0 +1,51 @@
+/** Where I stand, and how many wins lie between me and the next class. */
+import type { Career } from '@core/api/career';
+import { classForPoints, climbFrom, pointsForWin } from '@core/ranking';
+import { counted } from '@core/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dotted } from '@/services/format';
+import { radius, useColors } from '@/theme';
+import { CourtBanner, Row, Tag, Words } from '../../common';
+
+interface Props {
+  career: Pick<Career, 'points' | 'position'>;
+}
+
+export default function NextStepBanner({ career: { points, position } }: Props): ReactNode {
+  const colors = useColors();
+  const rankClass = classForPoints(points);
+  const climb = climbFrom(points);
+  const upsets = climb ? Math.ceil(climb.pointsToGo / pointsForWin(rankClass, climb.nextClass)) : 0;
+  return (
+    <CourtBanner>
+      <Row>
+        <Words tone="onCourtMuted" grow>
+          {dotted(`${points} points`, position !== null && `#${position} in your city`)}
+        </Words>
+        <Tag tone="ball" label={`Class ${rankClass}`} />
+      </Row>
+      <Words variant="headlineMedium" tone="onCourt">
+        {climb
+          ? `${counted(climb.winsToGo, 'win')} to Class ${climb.nextClass}`
+          : 'You’re in the top class'}
+      </Words>
+      {climb && (
+        <>
+          <View style={[styles.bar, { backgroundColor: colors.courtGlass }]}>
+            <View
+              style={[styles.bar, { width: `${climb.share * 100}%`, backgroundColor: colors.ball }]}
+            />
+          </View>
+          <Words tone="onCourtMuted">
+            {`${counted(climb.pointsToGo, 'point')} to go.`}
+            {upsets < climb.winsToGo &&
+              ` ${counted(upsets, 'win')} over a higher class would do it.`}
+          </Words>
+        </>
+      )}
+    </CourtBanner>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: radius.round } });

@@ -1,0 +1,59 @@
+/** My record against the opponent I have played most. */
+import type { Career } from '@core/api/career';
+import type { Person } from '@core/api/fields';
+import { counted, firstName } from '@core/text';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { Action, Column, Panel, Portrait, Row, Words } from '../../common';
+
+interface Props {
+  rival: Career['rival'];
+}
+
+function Corner({ person, label }: { person: Person; label: string }): ReactNode {
+  return (
+    <Column grow gap="xs" style={styles.corner}>
+      <Portrait person={person} size={56} />
+      <Words variant="labelLarge" centred numberOfLines={2}>
+        {label}
+      </Words>
+    </Column>
+  );
+}
+
+export default function RivalPanel({ rival }: Props): ReactNode {
+  const account = useAccount();
+  if (!rival) {
+    return (
+      <Panel title="Your rival">
+        <Words tone="muted">Whoever you play most becomes your rival.</Words>
+        <Action kind="tonal" label="Log a match" onPress={() => openPath('/log')} />
+      </Panel>
+    );
+  }
+  const { player, won, lost, canInvite } = rival;
+  const leader = won > lost ? 'You lead' : `${firstName(player.name)} leads`;
+  return (
+    <Panel title="Your rival">
+      <Row>
+        <Corner person={account} label="You" />
+        <Words variant="displaySmall">{`${won}–${lost}`}</Words>
+        <Corner person={player} label={player.name} />
+      </Row>
+      <Words tone="muted" centred>
+        {`${won === lost ? 'Level' : leader} after ${counted(won + lost, 'match', 'matches')}.`}
+      </Words>
+      {canInvite && (
+        <Action
+          kind="tonal"
+          label="Invite to a rematch"
+          onPress={() => openPath(`/invite?playerId=${player.id}`)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ corner: { alignItems: 'center', alignSelf: 'flex-start' } });

@@ -1,0 +1,60 @@
+/** The story so far: classes reached and titles by date, then the best wins. */
+import type { Career } from '@core/api/career';
+import { classForPoints } from '@core/ranking';
+import { writeScore } from '@core/scoring';
+import flag from '@iconify-icons/mdi/flag-checkered';
+import stairsUp from '@iconify-icons/mdi/stairs-up';
+import trophy from '@iconify-icons/mdi/trophy-outline';
+import { sortBy } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { openPath } from '@/navigation/openPath';
+import { dotted, formatDay } from '@/services/format';
+import { Column, ItemRow, Panel, Tag, Words } from '../../common';
+
+interface Props {
+  career: Career;
+}
+
+export default function StoryPanels({
+  career: { classesReached, titles, bestWins },
+}: Props): ReactNode {
+  const steps = classesReached.map(({ rankClass, day }) =>
+    rankClass === classForPoints(0)
+      ? { day, icon: flag, title: 'First ranked match' }
+      : { day, icon: stairsUp, title: `Reached Class ${rankClass}` },
+  );
+  const triumphs = titles.map(({ id, name, endDay }) => ({
+    day: endDay,
+    icon: trophy,
+    title: `Won ${name}`,
+    onPress: () => openPath(`/tournaments/${id}`),
+  }));
+  const moments = sortBy([...steps, ...triumphs], ['day']).reverse();
+  return (
+    <>
+      <Panel title="The story so far">
+        {moments.length === 0 && (
+          <Words tone="muted">It starts with your first confirmed match.</Words>
+        )}
+        {moments.map(({ day, ...moment }, index) => (
+          <ItemRow key={index} {...moment} detail={formatDay(day)} />
+        ))}
+      </Panel>
+      {bestWins.length > 0 && (
+        <Panel title="Best wins">
+          <Column>
+            {bestWins.map(({ id, opponents, score, playedOn, opposingClass }) => (
+              <ItemRow
+                key={id}
+                title={opponents.map(({ name }) => name).join(' and ')}
+                detail={dotted(writeScore(score), formatDay(playedOn))}
+                end={<Tag tone="mint" label={`Class ${opposingClass}`} />}
+                onPress={() => openPath(`/matches/${id}`)}
+              />
+            ))}
+          </Column>
+        </Panel>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+/** A group in a list. It opens the group. */
+import type { Group } from '@core/api/groups';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Column, CountBadge, Panel, Portrait, Row, Words } from '../../common';
+
+interface Props {
+  group: Group;
+  detail: string;
+  unread?: number;
+}
+
+export default function GroupTile({ group: { id, name }, detail, unread = 0 }: Props): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Panel
+      aria-label={unread > 0 ? `${name}, ${unread} new` : undefined}
+      onPress={() => navigation.navigate('ClubGroup', { id })}
+    >
+      <Row gap="md">
+        <Portrait person={{ name, photoId: null }} />
+        <Column grow>
+          <Words variant="titleMedium">{name}</Words>
+          <Words tone="muted" numberOfLines={2}>
+            {detail}
+          </Words>
+        </Column>
+        <CountBadge count={unread} />
+      </Row>
+    </Panel>
+  );
+}

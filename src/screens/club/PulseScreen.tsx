@@ -1,0 +1,102 @@
+/** The city's week in totals. */
+import { pulseApi, type Pulse } from '@core/api/pulse';
+import { SPORT_NAMES } from '@core/profile';
+import { counted } from '@core/text';
+import pulseIcon from '@iconify-icons/mdi/pulse';
+import { sumBy } from 'es-toolkit/math';
+import type { ReactNode } from 'react';
+import DayBars from '@/components/club/DayBars';
+import {
+  Column,
+  DetailFrame,
+  Heading,
+  ItemRow,
+  Meter,
+  Panel,
+  Placard,
+  Row,
+  StatTiles,
+  Words,
+} from '@/components/common';
+import { useAccount, useServerData } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+
+const countMatches = (count: number): string => counted(count, 'match', 'matches');
+
+function describeChange(change: number): string {
+  if (change === 0) return 'As many as the week before.';
+  return `${Math.abs(change)} ${change > 0 ? 'more' : 'fewer'} than the week before.`;
+}
+
+function Week({ pulse }: { pulse: Pulse }): ReactNode {
+  const { days, matchesTheWeekBefore, players, openMatches, sports, courts } = pulse;
+  const { city } = useAccount();
+  const total = sumBy(days, ({ matches }) => matches);
+  const peak = Math.max(...days.map(({ matches }) => matches));
+  if (total === 0) {
+    return (
+      <Placard
+        icon={pulseIcon}
+        title={`A quiet week in ${city.name}`}
+        message="No match has been confirmed here in the last seven days."
+        action={{ label: 'Find someone to play', onPress: () => openPath('/players') }}
+      />
+    );
+  }
+  return (
+    <>
+      <Heading>{`${city.name}, the last seven days`}</Heading>
+      <StatTiles
+        stats={[
+          { value: total.toLocaleString(), label: 'Matches' },
+          { value: players.toLocaleString(), label: 'Players' },
+          { value: openMatches.toLocaleString(), label: 'Open to join' },
+        ]}
+      />
+      <Panel title="Matches by day">
+        <DayBars
+          unit="matches"
+          days={days.map(({ day, matches }) => ({
+            day,
+            value: matches,
+            isMarked: matches === peak,
+          }))}
+        />
+        <Words tone="muted">{describeChange(total - matchesTheWeekBefore)}</Words>
+      </Panel>
+      <Panel title="By sport">
+        {sports.map(({ sport, matches }) => (
+          <Column key={sport} gap="xs">
+            <Row>
+              <Words grow>{SPORT_NAMES[sport]}</Words>
+              <Words tone="muted">{countMatches(matches)}</Words>
+            </Row>
+            <Meter label={SPORT_NAMES[sport]} share={matches / total} />
+          </Column>
+        ))}
+      </Panel>
+      {courts.length > 0 && (
+        <Panel title="Busiest courts">
+          <Column>
+            {courts.map(({ id, name, matches }) => (
+              <ItemRow
+                key={id}
+                title={name}
+                detail={countMatches(matches)}
+                onPress={() => openPath(`/courts/${id}`)}
+              />
+            ))}
+          </Column>
+        </Panel>
+      )}
+    </>
+  );
+}
+
+export default function PulseScreen(): ReactNode {
+  return (
+    <DetailFrame title="City pulse" source={useServerData(pulseApi.get, {})}>
+      {(pulse) => <Week pulse={pulse} />}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,43 @@
+/** The one conversation that all of a city's members share. */
+import { channelApi } from '@core/api/groups';
+import bullhorn from '@iconify-icons/mdi/bullhorn-outline';
+import exit from '@iconify-icons/mdi/exit-to-app';
+import type { ReactNode } from 'react';
+import Conversation from '@/components/chat/Conversation';
+import { DetailFrame, IconAction, Placard } from '@/components/common';
+import { useAccount, useAction, useServerData } from '@/hooks';
+
+export default function ChannelScreen(): ReactNode {
+  const { city } = useAccount();
+  const channel = useServerData(channelApi.get, {});
+  const join = useAction(channelApi.join);
+  const leave = useAction(channelApi.leave);
+  const title = `${city.name} channel`;
+
+  if (channel.data?.threadId) {
+    return (
+      <Conversation
+        threadId={channel.data.threadId}
+        title={title}
+        actions={<IconAction icon={exit} label="Leave the channel" onPress={() => leave.run({})} />}
+        empty={{
+          icon: bullhorn,
+          title: 'Nobody has spoken yet',
+          message: 'Ask for a fourth, or say which courts are dry.',
+        }}
+      />
+    );
+  }
+  return (
+    <DetailFrame title={title} source={channel}>
+      {() => (
+        <Placard
+          icon={bullhorn}
+          title={`Talk with the members of ${city.name}`}
+          message="Any of them can read what you write here. You won’t hear from anyone you’ve blocked."
+          action={{ label: 'Join the channel', isBusy: join.isBusy, onPress: () => join.run({}) }}
+        />
+      )}
+    </DetailFrame>
+  );
+}

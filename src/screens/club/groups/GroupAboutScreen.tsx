@@ -1,0 +1,113 @@
+/** What a group is and who is in it, with the ways to join, leave and report it. */
+import { groupsApi, type GroupDetail } from '@core/api/groups';
+import { counted } from '@core/text';
+import flag from '@iconify-icons/mdi/flag-outline';
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import {
+  Action,
+  Column,
+  CourtBanner,
+  DetailFrame,
+  IconAction,
+  ItemRow,
+  Panel,
+  ReportSheet,
+  Words,
+} from '@/components/common';
+import { useAction, useServerData } from '@/hooks';
+import { call } from '@/services/api/client';
+import { ask } from '@/stores/prompts';
+
+interface Props {
+  route: { params: { id: string } };
+}
+
+function whatLeavingDoes({ size, isHost }: GroupDetail): string {
+  if (size === 1) return 'You’re its last member, so the group and its messages will be deleted.';
+  return isHost
+    ? 'Its longest-standing member becomes the host.'
+    : 'Your messages stay, and you can join again.';
+}
+
+export default function GroupAboutScreen({ route: { params } }: Props): ReactNode {
+  const navigation = useNavigation();
+  const [isReporting, setReporting] = useState(false);
+  const join = useAction(groupsApi.join);
+  const leave = useAction(groupsApi.leave, {
+    onDone: () => navigation.dispatch(StackActions.popTo('ClubGroups')),
+  });
+
+  async function confirmLeaving(group: GroupDetail): Promise<void> {
+    if (
+      await ask({
+        title: 'Leave this group?',
+        message: whatLeavingDoes(group),
+        confirmLabel: 'Leave',
+        isDestructive: true,
+      })
+    )
+      leave.run({ params });
+  }
+
+  return (
+    <DetailFrame
+      title="Group"
+      source={useServerData(groupsApi.get, { params })}
+      actions={({ isHost }) =>
+        isHost ? (
+          <IconAction
+            icon={pencil}
+            label="Edit group"
+            onPress={() => navigation.navigate('EditClubGroup', params)}
+          />
+        ) : (
+          <IconAction icon={flag} label="Report group" onPress={() => setReporting(true)} />
+        )
+      }
+      footer={(group) =>
+        group.isJoined ? (
+          <Action
+            kind="danger"
+            label="Leave group"
+            isBusy={leave.isBusy}
+            onPress={() => confirmLeaving(group)}
+          />
+        ) : (
+          <Action label="Join group" isBusy={join.isBusy} onPress={() => join.run({ params })} />
+        )
+      }
+    >
+      {({ name, about, size, members }) => (
+        <>
+          <CourtBanner>
+            <Words variant="headlineSmall" tone="onCourt">
+              {name}
+            </Words>
+            {about ? <Words tone="onCourtMuted">{about}</Words> : null}
+          </CourtBanner>
+          <Panel title={counted(size, 'member')}>
+            <Column>
+              {members.map(({ id, isHost, ...member }) => (
+                <ItemRow
+                  key={id}
+                  person={member}
+                  title={member.name}
+                  detail={isHost ? 'Host' : undefined}
+                  onPress={() => navigation.navigate('Player', { id })}
+                />
+              ))}
+            </Column>
+          </Panel>
+          <ReportSheet
+            title="Report this group"
+            isOpen={isReporting}
+            onClose={() => setReporting(false)}
+            send={(body) => call(groupsApi.report, { params, body })}
+          />
+        </>
+      )}
+    </DetailFrame>
+  );
+}

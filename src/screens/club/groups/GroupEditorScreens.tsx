@@ -1,0 +1,53 @@
+/** Starts a group, and lets its host change it. */
+import { groupForm, groupsApi, type Group } from '@core/api/groups';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Callout, EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';
+import { useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+
+function GroupEditor({ title, group }: { title: string; group?: Group }): ReactNode {
+  const navigation = useNavigation();
+  const form = useServerForm(
+    groupForm,
+    { name: group?.name ?? '', about: group?.about ?? '' },
+    async (body) => {
+      if (!group)
+        return navigation.dispatch(
+          StackActions.replace('ClubGroup', await call(groupsApi.create, { body })),
+        );
+      await call(groupsApi.edit, { params: group, body });
+      navigation.goBack();
+    },
+  );
+  useLeaveGuard(form.formState.isDirty && !form.isBusy);
+  return (
+    <PageFrame
+      title={title}
+      footer={<SubmitAction form={form} label={group ? 'Save' : 'Start group'} />}
+    >
+      <FormText control={form.control} name="name" label="Name" hint="Such as “Sunday doubles”." />
+      <FormText
+        control={form.control}
+        name="about"
+        label="About (optional)"
+        hint="Who it’s for, and when you play."
+        multiline
+      />
+      <Callout text="Any Club member in the city can join, and read what was said before." />
+    </PageFrame>
+  );
+}
+
+export function NewGroupScreen(): ReactNode {
+  return <GroupEditor title="New group" />;
+}
+
+export function EditGroupScreen({ route: { params } }: ScreenProps<'EditClubGroup'>): ReactNode {
+  return (
+    <EditFrame title="Edit group" source={useServerData(groupsApi.get, { params })}>
+      {(group) => <GroupEditor title="Edit group" group={group} />}
+    </EditFrame>
+  );
+}

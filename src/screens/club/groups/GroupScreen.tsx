@@ -1,0 +1,32 @@
+/** A group's conversation or, before joining, what the group is about. */
+import { groupsApi } from '@core/api/groups';
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import type { ReactNode } from 'react';
+import Conversation from '@/components/chat/Conversation';
+import { IconAction } from '@/components/common';
+import { useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import GroupAboutScreen from './GroupAboutScreen';
+
+export default function GroupScreen({ route, navigation }: ScreenProps<'ClubGroup'>): ReactNode {
+  const group = useServerData(groupsApi.get, { params: route.params }).data;
+  if (!group?.isJoined) return <GroupAboutScreen route={route} />;
+  return (
+    <Conversation
+      threadId={group.id}
+      title={group.name}
+      actions={
+        <IconAction
+          icon={accountGroup}
+          label="About this group"
+          onPress={() => navigation.navigate('ClubGroupAbout', route.params)}
+        />
+      }
+      empty={{
+        icon: accountGroup,
+        title: 'No messages yet',
+        message: 'Any member in your city can join this group and read it.',
+      }}
+    />
+  );
+}

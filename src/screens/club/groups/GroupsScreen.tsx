@@ -1,0 +1,58 @@
+/** My groups, then the others of my city. */
+import { groupsApi } from '@core/api/groups';
+import { counted, firstName } from '@core/text';
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import plus from '@iconify-icons/mdi/plus';
+import { useState, type ReactNode } from 'react';
+import GroupTile from '@/components/club/groups/GroupTile';
+import { Heading, IconAction, ListFrame, SearchField } from '@/components/common';
+import { useAccount, useDebounced, useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { dotted } from '@/services/format';
+
+export default function GroupsScreen({ navigation }: ScreenProps<'ClubGroups'>): ReactNode {
+  const { id, city } = useAccount();
+  const [typed, setTyped] = useState('');
+  const mine = useServerList(groupsApi.mine, {}).items ?? [];
+  const others = useServerList(
+    groupsApi.find,
+    { query: { name: useDebounced(typed) } },
+    { keepPrevious: true },
+  );
+  const start = { label: 'Start a group', onPress: () => navigation.navigate('NewClubGroup') };
+  return (
+    <ListFrame
+      title="Groups"
+      actions={<IconAction icon={plus} {...start} />}
+      header={
+        <>
+          {mine.map(({ last, unread, ...group }) => (
+            <GroupTile
+              key={group.id}
+              group={group}
+              unread={unread}
+              detail={
+                last
+                  ? `${last.sender.id === id ? 'You' : firstName(last.sender.name)}: ${last.text}`
+                  : 'No messages yet'
+              }
+            />
+          ))}
+          <Heading>{`Find a group in ${city.name}`}</Heading>
+          <SearchField label="Search groups" value={typed} onChange={setTyped} />
+        </>
+      }
+      source={others}
+      keyOf={(group) => group.id}
+      renderItem={(group) => (
+        <GroupTile group={group} detail={dotted(counted(group.size, 'member'), group.about)} />
+      )}
+      empty={{
+        icon: accountGroup,
+        title: typed ? 'No group by that name' : 'No groups to join yet',
+        message: 'Gather the people you’d like to play every week.',
+        action: start,
+      }}
+    />
+  );
+}
