@@ -29,6 +29,7 @@ const config: ExpoConfig = {
       UIBackgroundModes: ['fetch'],
       BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
     },
+    entitlements: { 'com.apple.developer.declared-age-range': true },
   },
   android: {
     package: 'app.letcord',

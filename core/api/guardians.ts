@@ -3,7 +3,7 @@ import { AGE_BANDS } from '../age';
 import { STANDINGS } from './access';
 import { email } from './accounts';
 import { endpoint } from './endpoint';
-import { day, done, id, idParams, instant } from './fields';
+import { day, done, id, idParams } from './fields';
 import { passwordCheck } from './privacy';
 
 /** What a youth can ask their guardian to take up for them. */
@@ -61,9 +61,8 @@ export type Child = z.infer<typeof child>;
 
 const childRequest = guardianErrand.extend({
   id,
-  childId: id,
+  childName: z.string(),
   subjectName: z.string(),
-  askedAt: instant,
 });
 export type ChildRequest = z.infer<typeof childRequest>;
 

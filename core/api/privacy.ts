@@ -1,12 +1,5 @@
 import { z } from 'zod';
-import {
-  accountsApi,
-  address,
-  newPassword,
-  phoneCountry,
-  sixDigitCode,
-  typedPassword,
-} from './accounts';
+import { address, newPassword, phoneCountry, sixDigitCode, typedPassword } from './accounts';
 import { endpoint } from './endpoint';
 import { done, id, idParams, instant } from './fields';
 
@@ -22,7 +15,7 @@ export const privacyApi = {
     summary: 'Change my password, which ends every other sign-in',
     access: 'account',
     body: passwordCheck.extend({ newPassword }),
-    reply: accountsApi.signIn.reply,
+    reply: done,
   }),
   changeAddress: endpoint({
     method: 'POST',

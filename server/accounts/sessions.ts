@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
@@ -49,7 +49,13 @@ export async function endSession(ctx: Context, token: string): Promise<void> {
   );
 }
 
-export async function endAllSessions(ctx: Context, userId: string): Promise<void> {
-  await ctx.db.delete(sessions).where(eq(sessions.userId, userId));
+export async function endAllSessions(
+  ctx: Context,
+  userId: string,
+  keptToken: string = '',
+): Promise<void> {
+  await ctx.db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, digest(keptToken))));
   ctx.tell([userId], { type: 'sessions-ended' });
 }

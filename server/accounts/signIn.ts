@@ -31,17 +31,18 @@ export async function provePassword(
   return user.id;
 }
 
-/** Also ends every sign-in, in case the old password was known to someone else. */
+/** Also ends every other sign-in, in case the old password was known to someone else. */
 export async function replacePassword(
   ctx: Context,
   userId: string,
   password: string,
+  keptToken?: string,
 ): Promise<void> {
   await ctx.db
     .update(users)
     .set({ passwordHash: await hashSecret(password) })
     .where(eq(users.id, userId));
-  await endAllSessions(ctx, userId);
+  await endAllSessions(ctx, userId, keptToken);
 }
 
 /** Returns the user's id. */

@@ -1,6 +1,7 @@
 /** "Ask my guardian": a youth points at a court or an event, and the guardian takes it from there. */
 import { notFound, Refusal } from '@core/api/errors';
 import type { ChildRequest, GuardianErrand } from '@core/api/guardians';
+import { firstName } from '@core/text';
 import { and, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
@@ -64,14 +65,14 @@ export async function askGuardian(
 export async function listRequests({ db }: Context, guardian: Viewer): Promise<ChildRequest[]> {
   const subjectName = sql<string>`coalesce(${courts.name}, ${tournaments.name}, 'An event that was deleted')`;
   const rows = await db
-    .select({ ...getTableColumns(childRequests), subjectName })
+    .select({ ...getTableColumns(childRequests), subjectName, name: users.name })
     .from(childRequests)
     .innerJoin(users, eq(users.id, childRequests.childId))
     .leftJoin(courts, eq(courts.id, childRequests.subjectId))
     .leftJoin(tournaments, eq(tournaments.id, childRequests.subjectId))
     .where(eq(users.guardianId, guardian.id))
     .orderBy(desc(childRequests.askedAt));
-  return rows.map((row) => ({ ...row, askedAt: row.askedAt.toISOString() }));
+  return rows.map((row) => ({ ...row, childName: firstName(row.name) }));
 }
 
 export async function closeRequest({ db }: Context, guardian: Viewer, id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { DONE } from '@core/api/fields';
 import { guardianApi } from '@core/api/guardians';
 import { privacyApi } from '@core/api/privacy';
 import { readAddress } from '../accounts/address';
-import { clearSessionCookie, grantSession } from '../accounts/credentials';
+import { clearSessionCookie, presentedToken } from '../accounts/credentials';
 import { endAllSessions } from '../accounts/sessions';
 import { replacePassword } from '../accounts/signIn';
 import type { Area } from '../area';
@@ -20,11 +20,11 @@ export const privacyArea: Area = {
   routes: [
     route(
       privacyApi.changePassword,
-      (outer, { viewer, body, ...exchange }) =>
+      (outer, { viewer, body, request }) =>
         withPassword(outer, viewer, body.password, async (ctx) => {
-          await replacePassword(ctx, viewer.id, body.newPassword);
+          await replacePassword(ctx, viewer.id, body.newPassword, presentedToken(request));
           await enqueue(ctx, accountMailJob, { userId: viewer.id, about: 'password' });
-          return grantSession(ctx, exchange, viewer.id);
+          return DONE;
         }),
       { transaction: false },
     ),

@@ -21,7 +21,8 @@ export default function Gate({ access, children }: Props): ReactNode {
   function content(): ReactNode {
     if (refusal?.code === 'signed_out') return <WelcomeScreen />;
     if (refusal?.code === 'account_blocked') return <BlockedScreen reason={refusal.reason} />;
-    if (access !== 'public' && account?.needsFirstRun) return <FirstRunScreen />;
+    if (access !== 'public' && access !== 'account' && account?.needsFirstRun)
+      return <FirstRunScreen />;
     if (refusal?.code === 'members_only') return <PaywallScreen />;
     return refusal ? (
       <ClosedScreen reason={refusal.reason} needsSport={access === 'player'} />

@@ -3,9 +3,12 @@ import { chatScreens } from '@/screens/chat/routes';
 import { clubScreens } from '@/screens/club/routes';
 import { courtsScreens } from '@/screens/courts/routes';
 import { invitesScreens } from '@/screens/invites/routes';
+import { legalScreens } from '@/screens/legal/routes';
 import { matchesScreens } from '@/screens/matches/routes';
 import { mirrorScreens } from '@/screens/mirror/routes';
+import { moderationScreens } from '@/screens/moderation/routes';
 import { playersScreens } from '@/screens/players/routes';
+import { privacyScreens } from '@/screens/privacy/routes';
 import { profileScreens } from '@/screens/profile/routes';
 import { tournamentsScreens } from '@/screens/tournaments/routes';
 import { youthScreens } from '@/screens/youth/routes';
@@ -32,5 +35,8 @@ export const SCREENS: Required<ScreenTable> = {
   ...mirrorScreens,
   ...clubScreens,
   ...youthScreens,
+  ...privacyScreens,
+  ...moderationScreens,
+  ...legalScreens,
   NotFound: { path: '*', title: 'Not found', access: 'public', screen: NotFoundScreen },
 };

@@ -1,4 +1,4 @@
-/** Takes the six-digit code that was sent to an address, and signs in with it. */
+/** Takes the six-digit code that was sent to an address, and signs in if it earns a sign-in. */
 import { CODE_MINUTES } from '@core/accounts';
 import { newPassword, sixDigitCode, type SignedIn } from '@core/api/accounts';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ interface Props {
   sentTo: string;
   submitLabel: string;
   asksNewPassword?: boolean;
-  redeem: (answer: z.output<typeof codeForm>) => Promise<SignedIn>;
+  redeem: (answer: z.output<typeof codeForm>) => Promise<SignedIn | void>;
   resend: () => Promise<unknown>;
   onChangeAddress: () => void;
 }
@@ -32,7 +32,7 @@ export default function CodeStep({
   const form = useServerForm(
     codeForm,
     { code: '', newPassword: asksNewPassword ? '' : undefined },
-    (answer) => redeem(answer).then(finishSignIn),
+    (answer) => redeem(answer).then((signedIn) => signedIn && finishSignIn(signedIn)),
   );
   const again = useTask(resend, { onDone: () => toast('A new code is on its way.') });
   return (

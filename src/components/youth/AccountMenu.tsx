@@ -1,5 +1,55 @@
+/** The part of Settings that is about the account itself. */
+import { privacyApi } from '@core/api/privacy';
+import at from '@iconify-icons/mdi/at';
+import devices from '@iconify-icons/mdi/devices';
+import information from '@iconify-icons/mdi/information-outline';
+import keyOutline from '@iconify-icons/mdi/key-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount, useAction } from '@/hooks';
+import { forgetSession } from '@/services/accounts/session';
+import { ask } from '@/stores/prompts';
+import { ItemRow, Panel } from '../common';
+import LegalRows from '../legal/LegalRows';
+import OwnDataRows from '../privacy/OwnDataRows';
 
 export default function AccountMenu(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { email, phone } = useAccount();
+  const signOutEverywhere = useAction(privacyApi.signOutEverywhere, { onDone: forgetSession });
+
+  async function confirmSignOut(): Promise<void> {
+    const isSure = await ask({
+      title: 'Sign out everywhere?',
+      message:
+        'Every phone and browser is signed out, this one too. Anything not yet sent is lost.',
+      confirmLabel: 'Sign out',
+      isDestructive: true,
+    });
+    if (isSure) signOutEverywhere.run({});
+  }
+
+  return (
+    <>
+      <Panel tight>
+        <ItemRow
+          icon={at}
+          title={email ? 'Change e-mail' : 'Change phone number'}
+          detail={email ?? phone ?? ''}
+          onPress={() => navigation.navigate('ChangeAddress')}
+        />
+        <ItemRow
+          icon={keyOutline}
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ItemRow icon={devices} title="Sign out everywhere" end={null} onPress={confirmSignOut} />
+        <OwnDataRows />
+      </Panel>
+      <Panel tight>
+        <ItemRow icon={information} title="About" onPress={() => navigation.navigate('About')} />
+        <LegalRows />
+      </Panel>
+    </>
+  );
 }

@@ -1,5 +1,52 @@
+/** The Profile tab's way into the guardian's and the operator's areas. */
+import { guardianApi } from '@core/api/guardians';
+import { moderationApi } from '@core/api/moderation';
+import { firstName } from '@core/text';
+import gavel from '@iconify-icons/mdi/gavel';
+import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount, useServerData } from '@/hooks';
+import { dotted } from '@/services/format';
+import { CountBadge, ItemRow } from '../common';
+
+const badgeFor = (count: number): ReactNode =>
+  count > 0 ? <CountBadge count={count} /> : undefined;
 
 export default function OversightMenu(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { pool, isOperator, guardianEmail } = useAccount();
+  const family = useServerData(guardianApi.dashboard, {}, { enabled: pool === 'adult' }).data;
+  const workload = useServerData(moderationApi.workload, {}, { enabled: isOperator }).data;
+  if (pool === 'youth') {
+    return (
+      <ItemRow
+        icon={shieldAccount}
+        title="My guardian"
+        detail={`${guardianEmail} sees your contacts, chats, matches and schedule.`}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    );
+  }
+  const { children = [], requests = [] } = family ?? {};
+  const unanswered = children.filter(({ consent }) => consent === 'pending');
+  return (
+    <>
+      <ItemRow
+        icon={shieldAccount}
+        title="Guardian dashboard"
+        detail={dotted(...children.map(({ name }) => firstName(name)))}
+        end={badgeFor(unanswered.length + requests.length)}
+        onPress={() => navigation.navigate('Guardian')}
+      />
+      {isOperator && (
+        <ItemRow
+          icon={gavel}
+          title="Operator"
+          end={badgeFor(workload ? workload.reports + workload.appeals : 0)}
+          onPress={() => navigation.navigate('Operator')}
+        />
+      )}
+    </>
+  );
 }

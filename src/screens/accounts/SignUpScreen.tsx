@@ -23,6 +23,7 @@ import {
 } from '@/components/common';
 import { useServerForm } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
+import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
 const BLANK = {
@@ -34,7 +35,7 @@ const BLANK = {
   sports: ['tennis' as const],
 };
 
-export default function SignUpScreen(): ReactNode {
+export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
   const [city, setCity] = useState<City>();
   const [sent, setSent] = useState<{ body: SignUpForm; challengeId: string }>();
   const today = city ? dayIn(city.timeZone, new Date()) : dayOf(new Date());
@@ -45,7 +46,11 @@ export default function SignUpScreen(): ReactNode {
     setSent({ body, ...(await call(accountsApi.signUp, { body })) });
   }
 
-  const form = useServerForm(signUpForm, BLANK, start);
+  const form = useServerForm(
+    signUpForm,
+    route.params?.as === 'guardian' ? { ...BLANK, sports: [] } : BLANK,
+    start,
+  );
   const {
     control,
     formState: { errors },

@@ -5,7 +5,7 @@ import SignUpScreen from './SignUpScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    SignUp: undefined;
+    SignUp: { as?: 'guardian' } | undefined;
     SignIn: undefined;
     CodeSignIn: { to?: 'reset' } | undefined;
   }

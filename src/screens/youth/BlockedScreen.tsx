@@ -1,17 +1,49 @@
-/** All that an account sees while it isn't in good standing. */
-import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
+/** All that an account sees while it isn't in good standing. It can always appeal or leave. */
+import { appealsApi } from '@core/api/appeals';
+import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import SignOutAction from '@/components/accounts/SignOutAction';
-import { PageFrame, Placard } from '@/components/common';
+import { PageFrame, Panel, Placard } from '@/components/common';
+import OwnDataRows from '@/components/privacy/OwnDataRows';
+import AppealPanel from '@/components/youth/AppealPanel';
+import GuardianWait from '@/components/youth/GuardianWait';
+import { useAccount, useServerData } from '@/hooks';
 
 interface Props {
   reason: string;
 }
 
-export default function BlockedScreen({ reason }: Props): ReactNode {
+const AGE_ADVICE =
+  'Youth and adults are kept apart, so your account is on hold. If you mistyped the date, or this phone is signed in to someone else’s store account, tell us below.';
+
+function BlockNotice({ reason }: Props): ReactNode {
+  const { standing } = useAccount();
+  const suspendedFor = useServerData(appealsApi.mine, {}).data?.suspendedFor ?? undefined;
   return (
-    <PageFrame title="Your account" footer={<SignOutAction />}>
-      <Placard icon={shieldAccount} title={reason} />
+    <>
+      <Placard
+        icon={lockOutline}
+        title={reason}
+        message={standing === 'age_mismatch' ? AGE_ADVICE : suspendedFor}
+      />
+      <AppealPanel title="Appeal" hint="Say why you think this is a mistake." />
+    </>
+  );
+}
+
+export default function BlockedScreen({ reason }: Props): ReactNode {
+  const { standing, guardianEmail } = useAccount();
+  return (
+    <PageFrame title="Your account">
+      {standing === 'awaiting_guardian' ? (
+        <GuardianWait key={guardianEmail} />
+      ) : (
+        <BlockNotice reason={reason} />
+      )}
+      <Panel tight>
+        <OwnDataRows />
+      </Panel>
+      <SignOutAction />
     </PageFrame>
   );
 }

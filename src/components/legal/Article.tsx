@@ -1,0 +1,35 @@
+/** A text in titled parts, under the name of whoever runs this server. */
+import { serviceApi } from '@core/api/service';
+import type { ReactNode } from 'react';
+import { useServerData } from '@/hooks';
+import { DetailFrame, Panel, Words } from '../common';
+
+interface Props {
+  title: string;
+  /** Paragraphs by heading. */
+  parts: Record<string, string[]>;
+}
+
+export default function Article({ title, parts }: Props): ReactNode {
+  return (
+    <DetailFrame title={title} source={useServerData(serviceApi.about, {})}>
+      {({ operator }) => (
+        <>
+          <Words variant="bodyLarge" selectable>
+            “We” are {operator.name}, {operator.address}, who run Letcord. Write to us at{' '}
+            {operator.email}.
+          </Words>
+          {Object.entries(parts).map(([heading, paragraphs]) => (
+            <Panel key={heading} title={heading}>
+              {paragraphs.map((paragraph) => (
+                <Words key={paragraph} selectable>
+                  {paragraph}
+                </Words>
+              ))}
+            </Panel>
+          ))}
+        </>
+      )}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,58 @@
+/** What an operator can do to an account. */
+import { accountModerationApi, type AccountCase } from '@core/api/moderationAccounts';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { call } from '@/services/api/client';
+import { WhenField } from '../common';
+import Decision from './Decision';
+
+interface Props {
+  account: AccountCase;
+}
+
+export default function AccountDecisions({ account }: Props): ReactNode {
+  const navigation = useNavigation();
+  const [pickedDay, setPickedDay] = useState<string>();
+  const birthDate = pickedDay ?? account.birthDate;
+  const params = { id: account.id };
+  return (
+    <>
+      <Decision
+        label={account.disputedAge ? 'Settle birth date' : 'Correct birth date'}
+        effect="This lifts a block by the store’s age check. A change across 18 cancels planned matches and starts the points at 0; a youth then needs a guardian."
+        send={(body) =>
+          call(accountModerationApi.correctBirthDate, { params, body: { ...body, birthDate } })
+        }
+      >
+        <WhenField mode="date" label="Date of birth" value={birthDate} onChange={setPickedDay} />
+      </Decision>
+      {account.isSuspended && (
+        <Decision
+          label="Restore account"
+          effect="They can play again, and we tell them so."
+          send={(body) => call(accountModerationApi.restore, { params, body })}
+        />
+      )}
+      {!account.isSuspended && !account.isOperator && (
+        <Decision
+          kind="danger"
+          label="Suspend account"
+          isShared
+          effect="They are signed out and hidden from everyone, and their planned matches are cancelled. They can appeal."
+          send={(body) => call(accountModerationApi.suspend, { params, body })}
+        />
+      )}
+      {!account.isOperator && (
+        <Decision
+          kind="danger"
+          label="Delete account"
+          effect="For someone under 13, or who asked and can’t sign in. It can’t be undone, and the address can sign up again."
+          send={async (body) => {
+            await call(accountModerationApi.erase, { params, body });
+            navigation.goBack();
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+/** A user's message to the team, with its answer or the way to give one. */
+import type { Appeal } from '@core/api/appeals';
+import { moderationApi } from '@core/api/moderation';
+import type { ReactNode } from 'react';
+import { call } from '@/services/api/client';
+import { Callout, Words } from '../common';
+import Decision from './Decision';
+
+interface Props {
+  appeal: Appeal;
+}
+
+export default function AppealReply({ appeal: { id, text, answer } }: Props): ReactNode {
+  return (
+    <>
+      <Words selectable>{text}</Words>
+      {answer ? (
+        <Callout tone="mint" text={`Answered: ${answer}`} />
+      ) : (
+        <Decision
+          label="Answer"
+          noteLabel="Your answer"
+          isShared
+          effect="This closes the message. It changes nothing on the account."
+          send={(body) => call(moderationApi.answerAppeal, { params: { id }, body })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+/** An operator's button. It says what will happen, and takes the reason that goes in the log. */
+import { reasonForm } from '@core/api/moderation';
+import { useState, type ReactNode } from 'react';
+import { useServerForm } from '@/hooks';
+import { toast } from '@/stores/prompts';
+import { Action, FormText, Sheet, SubmitAction, Words, type ActionProps } from '../common';
+
+interface Props extends Pick<ActionProps, 'label' | 'kind'> {
+  effect: string;
+  noteLabel?: string;
+  /** Whether the user concerned gets to read the note. */
+  isShared?: boolean;
+  send: (body: { note: string }) => Promise<unknown>;
+  /** Further fields, above the note. */
+  children?: ReactNode;
+}
+
+export default function Decision({
+  label,
+  kind = 'tonal',
+  effect,
+  noteLabel = 'Reason',
+  isShared,
+  send,
+  children,
+}: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const form = useServerForm(reasonForm, { note: '' }, async (body): Promise<void> => {
+    await send(body);
+    setOpen(false);
+    toast('Done, and written in the log.');
+  });
+
+  function open(): void {
+    if (form.formState.isSubmitSuccessful && !form.problem) form.reset();
+    setOpen(true);
+  }
+
+  return (
+    <>
+      <Action kind={kind} label={label} onPress={open} />
+      <Sheet title={label} isOpen={isOpen} onClose={() => setOpen(false)}>
+        <Words>{effect}</Words>
+        {children}
+        <FormText
+          control={form.control}
+          name="note"
+          label={noteLabel}
+          hint={isShared ? 'They will read this.' : 'Only operators read this.'}
+          multiline
+        />
+        <SubmitAction form={form} label="Confirm" />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+/** One thing that an operator did. */
+import type { LoggedAction } from '@core/api/moderation';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { dotted, formatWhen } from '@/services/format';
+import { Column, Panel, Words } from '../common';
+
+interface Props {
+  action: LoggedAction;
+}
+
+export default function LogEntry({
+  action: { text, note, operatorName, createdAt },
+}: Props): ReactNode {
+  const when = formatWhen(createdAt, useAccount().city.timeZone);
+  return (
+    <Panel>
+      <Column gap="xs">
+        <Words variant="titleMedium">{text}</Words>
+        {note ? <Words>{note}</Words> : null}
+        <Words variant="bodySmall" tone="muted">
+          {dotted(operatorName ?? 'Server command', when)}
+        </Words>
+      </Column>
+    </Panel>
+  );
+}

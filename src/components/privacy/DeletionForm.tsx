@@ -1,0 +1,47 @@
+/** Says what a deletion does, then asks for the password and a last confirmation. */
+import { passwordCheck } from '@core/api/privacy';
+import type { ReactNode } from 'react';
+import { useServerForm } from '@/hooks';
+import { ask } from '@/stores/prompts';
+import { Callout, Panel, SubmitAction, Words } from '../common';
+import PasswordField from './PasswordField';
+
+interface Props {
+  /** "your", or "Tiago’s". */
+  whose: string;
+  warnings?: string[];
+  remove: (body: { password: string }) => Promise<unknown>;
+}
+
+export default function DeletionForm({ whose, warnings = [], remove }: Props): ReactNode {
+  const form = useServerForm(passwordCheck, { password: '' }, async (body) => {
+    const isSure = await ask({
+      title: `Delete ${whose} account for good?`,
+      message: 'It happens at once, and nobody can undo it.',
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (isSure) await remove(body);
+  });
+  return (
+    <>
+      {warnings.map((warning) => (
+        <Callout key={warning} tone="caution" text={warning} />
+      ))}
+      <Panel title="What goes">
+        <Words>
+          The profile, photos, contacts, chats, invites, notes, points, health data and court mirror
+          sessions. The e-mail or phone number is free to sign up again.
+        </Words>
+      </Panel>
+      <Panel title="What stays, as “Former user”">
+        <Words>
+          Confirmed matches, places in draws and the stars of reviews, so that opponents keep their
+          points. Reported words are kept without a name until the report is closed.
+        </Words>
+      </Panel>
+      <PasswordField form={form} />
+      <SubmitAction form={form} kind="danger" label="Delete account" />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+/** The signed-in user's own password, asked before anything that can't be undone. */
+import type { ReactNode } from 'react';
+import type { Path } from 'react-hook-form';
+import type { ServerForm } from '@/hooks';
+import { FormText } from '../common';
+
+interface Props<Values extends { password: string }, Output> {
+  form: ServerForm<Values, Output>;
+}
+
+export default function PasswordField<Values extends { password: string }, Output>({
+  form,
+}: Props<Values, Output>): ReactNode {
+  return (
+    <FormText
+      control={form.control}
+      name={'password' as Path<Values>}
+      label="Your password"
+      hint="Forgotten it? Sign out and choose “Forgot password”."
+      secureTextEntry
+      autoComplete="current-password"
+      onSubmitEditing={form.submit}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+/** A youth's request for approval, answered in place. */
+import { guardianApi, type Child } from '@core/api/guardians';
+import { firstName } from '@core/text';
+import type { ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { feelConfirmed } from '@/services/device/haptics';
+import { toast } from '@/stores/prompts';
+import { Action, ItemRow, Panel, Row, Words } from '../common';
+
+interface Props {
+  child: Child;
+}
+
+export default function ApprovalPanel({ child: { id, name, age } }: Props): ReactNode {
+  const input = { params: { id } };
+  const approve = useAction(guardianApi.approve, {
+    onDone() {
+      feelConfirmed();
+      toast(`You approved ${firstName(name)}’s account.`);
+    },
+  });
+  const refuse = useAction(guardianApi.revoke, {
+    onDone: () => toast('Refused. You can change your mind here.'),
+  });
+  const disown = useAction(guardianApi.disown, {
+    onDone: () => toast('Thank you. We’ll ask them for another address.'),
+  });
+  return (
+    <Panel>
+      <ItemRow
+        person={{ name, photoId: null }}
+        title={name}
+        detail={`Aged ${age}, asks for your approval`}
+      />
+      <Words tone="muted">
+        By approving you declare that you are {firstName(name)}’s parent or legal guardian.
+      </Words>
+      <Row>
+        <Action
+          grow
+          kind="outline"
+          label="Refuse"
+          isBusy={refuse.isBusy}
+          onPress={() => refuse.run(input)}
+        />
+        <Action grow label="Approve" isBusy={approve.isBusy} onPress={() => approve.run(input)} />
+      </Row>
+      <Action
+        kind="quiet"
+        label="This isn’t my child"
+        isBusy={disown.isBusy}
+        onPress={() => disown.run(input)}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,26 @@
+/** A child's name, age, band and standing. */
+import { bandForAge } from '@core/age';
+import type { Child } from '@core/api/guardians';
+import type { ReactNode } from 'react';
+import { dotted } from '@/services/format';
+import { Column, ItemRow } from '../common';
+import StandingTag from './StandingTag';
+
+interface Props {
+  child: Child;
+}
+
+export default function ChildRow({ child: { name, age, standing } }: Props): ReactNode {
+  return (
+    <ItemRow
+      person={{ name, photoId: null }}
+      title={name}
+      detail={dotted(`Aged ${age}`, bandForAge(age).toUpperCase())}
+      end={
+        <Column>
+          <StandingTag standing={standing} />
+        </Column>
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+/** One child on the dashboard, with the guardian's controls. */
+import { guardianApi, type Child } from '@core/api/guardians';
+import { firstName } from '@core/text';
+import type { ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { formatDay } from '@/services/format';
+import { ask } from '@/stores/prompts';
+import { Action, Panel, Row, Words } from '../common';
+import ChildRow from './ChildRow';
+
+interface Props {
+  child: Child;
+}
+
+export default function ChildTile({ child }: Props): ReactNode {
+  const { id, consent, nextBand } = child;
+  const name = firstName(child.name);
+  const restore = useAction(guardianApi.approve);
+  const revoke = useAction(guardianApi.revoke);
+
+  async function confirmRevoking(): Promise<void> {
+    const isSure = await ask({
+      title: `Revoke ${name}’s access?`,
+      message: `${name} is signed out and hidden from other players, and planned matches are cancelled. Nothing is deleted, and you can restore access.`,
+      confirmLabel: 'Revoke access',
+      isDestructive: true,
+    });
+    if (isSure) revoke.run({ params: { id } });
+  }
+
+  return (
+    <Panel role="group" aria-label={child.name}>
+      <ChildRow child={child} />
+      {nextBand && (
+        <Words tone="muted">
+          {nextBand.band === 'adult'
+            ? `Your access ends on ${formatDay(nextBand.day)}, when ${name} turns 18.`
+            : `Moves up to ${nextBand.band.toUpperCase()} on ${formatDay(nextBand.day)}.`}
+        </Words>
+      )}
+      <Row>
+        {consent === 'revoked' ? (
+          <Action
+            grow
+            kind="outline"
+            label="Restore"
+            isBusy={restore.isBusy}
+            onPress={() => restore.run({ params: { id } })}
+          />
+        ) : (
+          <Action
+            grow
+            kind="danger"
+            label="Revoke"
+            isBusy={revoke.isBusy}
+            onPress={confirmRevoking}
+          />
+        )}
+        <Action grow label="Activity" onPress={() => openPath(`/guardian/children/${id}`)} />
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,48 @@
+/** What a child asked their guardian to do, with the way to the court or event. */
+import { guardianApi, type ChildRequest } from '@core/api/guardians';
+import mapMarker from '@iconify-icons/mdi/map-marker-radius';
+import tournament from '@iconify-icons/mdi/tournament';
+import type { ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { Action, ItemRow, Panel, Row } from '../common';
+
+const ERRANDS = {
+  court: { icon: mapMarker, folder: 'courts', wish: 'play at this court', label: 'Open court' },
+  tournament: {
+    icon: tournament,
+    folder: 'tournaments',
+    wish: 'enter this event',
+    label: 'Open event',
+  },
+};
+
+interface Props {
+  request: ChildRequest;
+}
+
+export default function ErrandPanel({ request }: Props): ReactNode {
+  const { id, subject, subjectId, subjectName, childName } = request;
+  const { icon, folder, wish, label } = ERRANDS[subject];
+  const close = useAction(guardianApi.closeRequest);
+  return (
+    <Panel role="group" aria-label={subjectName}>
+      <ItemRow icon={icon} title={subjectName} detail={`${childName} would like to ${wish}.`} />
+      <Row>
+        <Action
+          grow
+          kind="outline"
+          label="Done"
+          isBusy={close.isBusy}
+          onPress={() => close.run({ params: { id } })}
+        />
+        <Action
+          grow
+          kind="tonal"
+          label={label}
+          onPress={() => openPath(`/${folder}/${subjectId}`)}
+        />
+      </Row>
+    </Panel>
+  );
+}

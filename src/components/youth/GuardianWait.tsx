@@ -1,0 +1,46 @@
+/** A youth's account until a guardian has approved it. */
+import { youthApi } from '@core/api/guardians';
+import emailFast from '@iconify-icons/mdi/email-fast-outline';
+import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
+import type { ReactNode } from 'react';
+import { useAccount, useServerForm } from '@/hooks';
+import { call } from '@/services/api/client';
+import { toast } from '@/stores/prompts';
+import { FormText, Panel, Placard, SubmitAction } from '../common';
+
+export default function GuardianWait(): ReactNode {
+  const guardianEmail = useAccount().guardianEmail ?? '';
+  const form = useServerForm(youthApi.nameGuardian.body, { guardianEmail }, async (body) => {
+    await call(youthApi.nameGuardian, { body });
+    toast(`Sent to ${body.guardianEmail}.`);
+  });
+  return (
+    <>
+      {guardianEmail ? (
+        <Placard
+          icon={emailFast}
+          title="Waiting for your guardian"
+          message={`We’ve written to ${guardianEmail}. Letcord opens here by itself once they approve.`}
+        />
+      ) : (
+        <Placard
+          icon={shieldAccount}
+          title="You need a guardian’s approval"
+          message="Enter the e-mail of a parent or guardian, and we’ll ask them."
+        />
+      )}
+      <Panel>
+        <FormText
+          control={form.control}
+          name="guardianEmail"
+          label="Guardian’s e-mail"
+          hint={guardianEmail ? 'Mistyped? Correct it here.' : undefined}
+          inputMode="email"
+          autoCapitalize="none"
+          onSubmitEditing={form.submit}
+        />
+        <SubmitAction form={form} label={guardianEmail ? 'Send again' : 'Ask for approval'} />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+/** What a guardian can count on. */
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import bell from '@iconify-icons/mdi/bell-outline';
+import eye from '@iconify-icons/mdi/eye-outline';
+import pause from '@iconify-icons/mdi/pause-circle-outline';
+import type { ReactNode } from 'react';
+import { useColors } from '@/theme';
+import { Glyph, Panel, Row, Words } from '../common';
+
+const SAFEGUARDS = [
+  { icon: accountGroup, text: 'Youth only find and chat with other youth accounts.' },
+  {
+    icon: eye,
+    text: 'You can read their contacts, chats, matches and schedule, and they know it.',
+  },
+  { icon: bell, text: 'We tell you when they agree to meet someone.' },
+  { icon: pause, text: 'You can revoke access or delete the account at any time.' },
+];
+
+export default function Safeguards(): ReactNode {
+  const colors = useColors();
+  return (
+    <Panel title="How youth accounts work">
+      {SAFEGUARDS.map(({ icon, text }) => (
+        <Row key={text} gap="md">
+          <Glyph icon={icon} color={colors.primary} />
+          <Words grow>{text}</Words>
+        </Row>
+      ))}
+    </Panel>
+  );
+}

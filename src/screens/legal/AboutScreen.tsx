@@ -1,0 +1,44 @@
+/** What Letcord is, its version, and the credit that its data asks for. */
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CourtBanner, PageFrame, Panel, Words } from '@/components/common';
+import LegalRows from '@/components/legal/LegalRows';
+import { buildConfig } from '@/services/device/buildConfig';
+import { space } from '@/theme';
+import mark from '../../../assets/mark.png';
+
+export default function AboutScreen(): ReactNode {
+  return (
+    <PageFrame title="About">
+      <CourtBanner style={styles.banner}>
+        <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        <Words variant="headlineMedium" tone="onCourt">
+          Letcord
+        </Words>
+        <Words tone="onCourtMuted">Version {buildConfig.version}</Words>
+      </CourtBanner>
+      <Panel>
+        <Words variant="bodyLarge">
+          Letcord helps amateur tennis, padel and beach tennis players find a partner, a court and a
+          tournament, and watch their ranking move.
+        </Words>
+        <Words tone="muted">A let cord is the ball that clips the net and drops over.</Words>
+      </Panel>
+      <Panel tight>
+        <LegalRows />
+      </Panel>
+      <Panel title="Made with">
+        <Words tone="muted">
+          Cities from GeoNames (CC BY 4.0). The Manrope typeface (SIL Open Font License). Material
+          Design Icons and MediaPipe’s pose model (Apache 2.0).
+        </Words>
+      </Panel>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { alignItems: 'center', gap: 0 },
+  mark: { width: 140, height: 140, marginVertical: -space.lg },
+});

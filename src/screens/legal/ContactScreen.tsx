@@ -1,0 +1,33 @@
+/** How to reach whoever runs this server. */
+import { serviceApi } from '@core/api/service';
+import type { ReactNode } from 'react';
+import { Callout, DetailFrame, Panel, Words } from '@/components/common';
+import ContactButtons from '@/components/common/ContactButtons';
+import AppealPanel from '@/components/youth/AppealPanel';
+import { useServerData } from '@/hooks';
+import { useSession } from '@/stores/session';
+
+export default function ContactScreen(): ReactNode {
+  const isSignedIn = useSession((session) => session.account !== null);
+  return (
+    <DetailFrame title="Contact" source={useServerData(serviceApi.about, {})}>
+      {({ operator: { name, address, email } }) => (
+        <>
+          {isSignedIn && (
+            <AppealPanel
+              title="Write to the team"
+              hint="For a wrong birth date, a court that is yours, or anything else."
+            />
+          )}
+          <Panel title={name}>
+            <Words selectable tone="muted">
+              {address}
+            </Words>
+            <ContactButtons contact={{ email, phone: '' }} subject="Letcord" />
+          </Panel>
+          <Callout text="If someone is in danger, call the emergency services first." />
+        </>
+      )}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,90 @@
+/** An account as an operator sees it, with its reports and what was done about them. */
+import { accountModerationApi, type AccountCase } from '@core/api/moderationAccounts';
+import { counted } from '@core/text';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Callout,
+  DetailFrame,
+  Heading,
+  ItemRow,
+  Panel,
+  Row,
+  Tag,
+  Words,
+} from '@/components/common';
+import AccountDecisions from '@/components/moderation/AccountDecisions';
+import AppealReply from '@/components/moderation/AppealReply';
+import LogEntry from '@/components/moderation/LogEntry';
+import PartyRow from '@/components/moderation/PartyRow';
+import ReportTile from '@/components/moderation/ReportTile';
+import { formatAgeRange } from '@/components/moderation/wording';
+import StandingTag from '@/components/youth/StandingTag';
+import { useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { imageSource } from '@/services/api/client';
+import { dotted, formatDay } from '@/services/format';
+import { radius } from '@/theme';
+
+function Identity({ account }: { account: AccountCase }): ReactNode {
+  const { id, name, childCount, disputedAge } = account;
+  return (
+    <Panel>
+      <ItemRow person={{ name, photoId: null }} title={name} detail={account.address} />
+      {account.hasPhoto && (
+        <Image
+          accessibilityLabel="Profile photo"
+          source={imageSource(accountModerationApi.photo, { params: { id } })}
+          cachePolicy="none"
+          contentFit="contain"
+          style={styles.photo}
+        />
+      )}
+      <Words tone="muted">{dotted(`Born ${formatDay(account.birthDate)}`, account.cityName)}</Words>
+      <Row wrap>
+        <StandingTag standing={account.standing} />
+        {account.pool === 'youth' && <Tag tone="ball" label="Youth" />}
+        {account.isOperator && <Tag label="Operator" />}
+        {childCount > 0 && (
+          <Tag label={`Guardian of ${counted(childCount, 'child', 'children')}`} />
+        )}
+      </Row>
+      <Callout
+        tone="caution"
+        text={disputedAge && `The app store gave the age as ${formatAgeRange(disputedAge)}.`}
+      />
+      {account.guardian && <PartyRow party={account.guardian} detail="Guardian" />}
+    </Panel>
+  );
+}
+
+export default function AccountCaseScreen({
+  route: { params },
+}: ScreenProps<'AccountCase'>): ReactNode {
+  return (
+    <DetailFrame title="Account" source={useServerData(accountModerationApi.account, { params })}>
+      {(account) => (
+        <>
+          <Identity account={account} />
+          {account.appeal && (
+            <Panel title="Their message">
+              <AppealReply appeal={account.appeal} />
+            </Panel>
+          )}
+          <AccountDecisions account={account} />
+          {account.reports.length > 0 && <Heading>Reports against them</Heading>}
+          {account.reports.map((report) => (
+            <ReportTile key={report.id} report={report} />
+          ))}
+          {account.actions.length > 0 && <Heading>What was done</Heading>}
+          {account.actions.map((action) => (
+            <LogEntry key={action.id} action={action} />
+          ))}
+        </>
+      )}
+    </DetailFrame>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { height: 200, borderRadius: radius.field } });

@@ -1,0 +1,36 @@
+/** Users' messages that wait for an answer, oldest first. */
+import { moderationApi } from '@core/api/moderation';
+import checkAll from '@iconify-icons/mdi/check-all';
+import type { ReactNode } from 'react';
+import { ListFrame, Panel } from '@/components/common';
+import AppealReply from '@/components/moderation/AppealReply';
+import PartyRow from '@/components/moderation/PartyRow';
+import { useAccount, useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { formatWhen } from '@/services/format';
+
+export default function AppealsScreen({ navigation }: ScreenProps<'Appeals'>): ReactNode {
+  const { timeZone } = useAccount().city;
+  return (
+    <ListFrame
+      title="Appeals and requests"
+      source={useServerList(moderationApi.appeals, { query: {} })}
+      keyOf={({ id }) => id}
+      renderItem={(appeal) => (
+        <Panel>
+          <PartyRow party={appeal.sender} detail={formatWhen(appeal.sentAt, timeZone)} />
+          <AppealReply appeal={appeal} />
+        </Panel>
+      )}
+      empty={{
+        icon: checkAll,
+        title: 'Every message has its answer',
+        action: {
+          kind: 'tonal',
+          label: 'Go to reports',
+          onPress: () => navigation.navigate('ReportQueue'),
+        },
+      }}
+    />
+  );
+}

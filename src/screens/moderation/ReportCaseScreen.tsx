@@ -1,0 +1,80 @@
+/** One report, what surrounds it, and what can be done about it. */
+import { moderationApi, type ReportCase } from '@core/api/moderation';
+import { counted } from '@core/text';
+import type { ReactNode } from 'react';
+import { Column, DetailFrame, Panel, Words } from '@/components/common';
+import Decision from '@/components/moderation/Decision';
+import PartyRow from '@/components/moderation/PartyRow';
+import ReportHeadline from '@/components/moderation/ReportHeadline';
+import { SUBJECT_WORDING } from '@/components/moderation/wording';
+import { useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { dotted } from '@/services/format';
+
+function decisions({ id, subject, isOpen }: ReportCase): ReactNode {
+  if (!isOpen) return null;
+  const { removal, effect } = SUBJECT_WORDING[subject];
+  return (
+    <>
+      <Decision
+        kind="danger"
+        label={removal}
+        effect={`${effect} Every report about it is closed.`}
+        send={(body) => call(moderationApi.removeContent, { params: { id }, body })}
+      />
+      <Decision
+        label="Close report"
+        effect="What was reported stays as it is."
+        send={(body) => call(moderationApi.closeReport, { params: { id }, body })}
+      />
+    </>
+  );
+}
+
+export default function ReportCaseScreen({
+  route: { params },
+}: ScreenProps<'ReportCase'>): ReactNode {
+  return (
+    <DetailFrame
+      title="Report"
+      source={useServerData(moderationApi.report, { params })}
+      footer={decisions}
+    >
+      {(report) => (
+        <>
+          <Panel>
+            <ReportHeadline report={report} />
+            {report.excerpt ? (
+              <Words variant="bodyLarge" selectable>
+                “{report.excerpt}”
+              </Words>
+            ) : null}
+          </Panel>
+          <Panel>
+            {report.accused && (
+              <PartyRow
+                party={report.accused}
+                detail={`Reported ${report.otherReports > 0 ? counted(report.otherReports + 1, 'time') : 'once'}`}
+              />
+            )}
+            <PartyRow party={report.reporter} detail="Sent the report" />
+            {report.details ? <Words selectable>“{report.details}”</Words> : null}
+          </Panel>
+          {report.context.length > 0 && (
+            <Panel title="Context">
+              {report.context.map(({ label, text, isReported }, index) => (
+                <Column key={index}>
+                  <Words variant="labelLarge" tone={isReported ? 'error' : 'muted'}>
+                    {dotted(label, isReported && 'Reported')}
+                  </Words>
+                  <Words selectable>{text}</Words>
+                </Column>
+              ))}
+            </Panel>
+          )}
+        </>
+      )}
+    </DetailFrame>
+  );
+}

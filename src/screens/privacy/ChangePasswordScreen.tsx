@@ -1,0 +1,37 @@
+/** A new password, given the old one. */
+import { privacyApi } from '@core/api/privacy';
+import type { ReactNode } from 'react';
+import { FormText, PageFrame, SubmitAction } from '@/components/common';
+import PasswordField from '@/components/privacy/PasswordField';
+import { useServerForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { toast } from '@/stores/prompts';
+
+export default function ChangePasswordScreen({
+  navigation,
+}: ScreenProps<'ChangePassword'>): ReactNode {
+  const form = useServerForm(
+    privacyApi.changePassword.body,
+    { password: '', newPassword: '' },
+    async (body) => {
+      await call(privacyApi.changePassword, { body });
+      toast('Password changed.');
+      navigation.goBack();
+    },
+  );
+  return (
+    <PageFrame title="Change password" footer={<SubmitAction form={form} label="Save password" />}>
+      <PasswordField form={form} />
+      <FormText
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint="At least 8 characters. Your other devices will be signed out."
+        secureTextEntry
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+      />
+    </PageFrame>
+  );
+}

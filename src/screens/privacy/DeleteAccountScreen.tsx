@@ -1,0 +1,33 @@
+/** Leaving Letcord. Any account can, also one that is blocked. */
+import { privacyApi } from '@core/api/privacy';
+import type { ReactNode } from 'react';
+import { EditFrame, PageFrame } from '@/components/common';
+import DeletionForm from '@/components/privacy/DeletionForm';
+import { useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { forgetSession } from '@/services/accounts/session';
+import { call } from '@/services/api/client';
+import { toast } from '@/stores/prompts';
+
+const TITLE = 'Delete account';
+
+export default function DeleteAccountScreen({
+  navigation,
+}: ScreenProps<'DeleteAccount'>): ReactNode {
+  async function remove(body: { password: string }): Promise<void> {
+    await call(privacyApi.deleteAccount, { body });
+    await forgetSession();
+    navigation.popToTop();
+    toast('Your account is deleted.');
+  }
+
+  return (
+    <EditFrame title={TITLE} source={useServerData(privacyApi.deletionWarnings, {})}>
+      {({ warnings }) => (
+        <PageFrame title={TITLE}>
+          <DeletionForm whose="your" warnings={warnings} remove={remove} />
+        </PageFrame>
+      )}
+    </EditFrame>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ScreenTable } from '@/navigation/types';
+import ChangeAddressScreen from './ChangeAddressScreen';
+import ChangePasswordScreen from './ChangePasswordScreen';
+import DeleteAccountScreen from './DeleteAccountScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    ChangeAddress: undefined;
+    ChangePassword: undefined;
+    DeleteAccount: undefined;
+  }
+}
+
+const access = 'account';
+
+export const privacyScreens = {
+  ChangeAddress: {
+    path: 'account/address',
+    title: 'New address',
+    access,
+    screen: ChangeAddressScreen,
+  },
+  ChangePassword: {
+    path: 'account/password',
+    title: 'Change password',
+    access,
+    screen: ChangePasswordScreen,
+  },
+  DeleteAccount: {
+    path: 'account/delete',
+    title: 'Delete account',
+    access,
+    screen: DeleteAccountScreen,
+  },
+} satisfies ScreenTable;

@@ -1,0 +1,97 @@
+/** Where a guardian's mailed link leads: their children, and what each is waiting for. */
+import { guardianApi } from '@core/api/guardians';
+import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
+import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { Action, DetailFrame, Heading, PageFrame, Placard } from '@/components/common';
+import ApprovalPanel from '@/components/youth/ApprovalPanel';
+import ChildTile from '@/components/youth/ChildTile';
+import ErrandPanel from '@/components/youth/ErrandPanel';
+import Safeguards from '@/components/youth/Safeguards';
+import { useAccount, useServerData } from '@/hooks';
+import Gate from '@/navigation/Gate';
+import { useSession } from '@/stores/session';
+
+function Introduction(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <PageFrame
+      title="For guardians"
+      footer={
+        <>
+          <Action
+            label="Create account"
+            onPress={() => navigation.navigate('SignUp', { as: 'guardian' })}
+          />
+          <Action kind="tonal" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+        </>
+      }
+    >
+      <Placard
+        icon={shieldAccount}
+        title="Your child needs your approval to play"
+        message="Use the e-mail address that we wrote to. You don’t have to play yourself."
+      />
+      <Safeguards />
+    </PageFrame>
+  );
+}
+
+function NoChildren(): ReactNode {
+  const navigation = useNavigation();
+  const { email } = useAccount();
+  return (
+    <Placard
+      icon={shieldAccount}
+      title="Nobody has named you as their guardian"
+      message={
+        email
+          ? `Have your child, aged 13 to 17, create an account and enter ${email} as their guardian’s e-mail.`
+          : 'A child names their guardian by e-mail, and your account has a phone number.'
+      }
+      action={{
+        kind: 'tonal',
+        label: 'Use another address',
+        onPress: () => navigation.navigate('ChangeAddress'),
+      }}
+    />
+  );
+}
+
+function Dashboard(): ReactNode {
+  return (
+    <DetailFrame title="Guardian dashboard" source={useServerData(guardianApi.dashboard, {})}>
+      {({ children, requests }) => {
+        const [waiting, answered] = partition(children, ({ consent }) => consent === 'pending');
+        return (
+          <>
+            {children.length === 0 && <NoChildren />}
+            {waiting.map((child) => (
+              <ApprovalPanel key={child.id} child={child} />
+            ))}
+            {answered.map((child) => (
+              <ChildTile key={child.id} child={child} />
+            ))}
+            {requests.length > 0 && <Heading>Asked of you</Heading>}
+            {requests.map((request) => (
+              <ErrandPanel key={request.id} request={request} />
+            ))}
+            <Safeguards />
+          </>
+        );
+      }}
+    </DetailFrame>
+  );
+}
+
+export default function GuardianScreen(): ReactNode {
+  const isSignedIn = useSession((session) => session.account !== null);
+  return isSignedIn ? (
+    <Gate access="adult">
+      <Dashboard />
+    </Gate>
+  ) : (
+    <Introduction />
+  );
+}

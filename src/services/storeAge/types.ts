@@ -1,0 +1,13 @@
+import type { AgeRange } from '@core/age/storeRange';
+
+/** The app store's age check. */
+export interface StoreAge {
+  /** May show the store's own prompt. Null where this device can't tell; rejects if it failed to. */
+  readRange: () => Promise<AgeRange | null>;
+}
+
+declare module '../parts' {
+  interface AppParts {
+    storeAge?: StoreAge;
+  }
+}
