@@ -56,6 +56,9 @@ export function queryList<Item extends z.ZodType>(
 export const done = z.object({ done: z.literal(true) });
 export const DONE = { done: true } as const;
 
+/** A badge stops counting here, and shows "99+". */
+export const HIGHEST_BADGE = 100;
+
 export const PAGE_SIZE = 30;
 export const pageQuery = z.object({ cursor: text(1000).optional() });
 

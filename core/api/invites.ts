@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ANSWERS, INVITE_STATUSES, SIDES } from '../invites';
+import { ANSWERS, INVITE_STATUSES, mostGuests, SIDES } from '../invites';
 import { PLAYERS_PER_SIDE } from '../profile';
 import { city } from './cities';
 import { courtRef } from './courts';
@@ -65,20 +65,29 @@ export const inviteForm = planForm.extend({
 });
 export type InviteForm = z.infer<typeof inviteForm>;
 
+export const openPlaces = z.object({
+  minLevel: level,
+  maxLevel: level,
+  playersWanted: z.int().min(1),
+});
+
 export const openMatchForm = planForm
   .omit({ cityId: true })
-  .extend({ minLevel: level, maxLevel: level, playersWanted: z.int().min(1) })
+  .extend(openPlaces.shape)
   .refine(({ minLevel, maxLevel }) => minLevel <= maxLevel, {
     error: 'The lowest level can’t be above the highest.',
     path: ['maxLevel'],
   })
-  .refine((form) => form.playersWanted < 2 * PLAYERS_PER_SIDE[form.discipline], {
+  .refine((form) => form.playersWanted <= mostGuests(form.discipline), {
     error: 'There isn’t room for that many players.',
     path: ['playersWanted'],
   });
 export type OpenMatchForm = z.infer<typeof openMatchForm>;
 
-const inviteAnswer = z.object({ answer: z.enum(['accepted', 'declined']), version: z.int32() });
+export const yesOrNo = z.enum(['accepted', 'declined']);
+export type YesOrNo = z.infer<typeof yesOrNo>;
+
+const inviteAnswer = z.object({ answer: yesOrNo, version: z.int32() });
 export type InviteAnswer = z.infer<typeof inviteAnswer>;
 
 const queryCityId = queryNumber.pipe(cityId).optional();
@@ -91,6 +100,7 @@ const setupQuery = z.object({
 export type InviteSetupQuery = z.infer<typeof setupQuery>;
 
 const inviteSetup = z.object({
+  /** Null for one who can't be found, like the court. */
   player: person.nullable(),
   court: courtRef.nullable(),
   sport,

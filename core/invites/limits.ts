@@ -1,5 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { Refusal } from '../api/errors';
+import {
+  HIGHEST_LEVEL,
+  LEVEL_STEP,
+  LOWEST_LEVEL,
+  PLAYERS_PER_SIDE,
+  STARTING_LEVEL,
+  type Discipline,
+} from '../profile';
 
 export const FURTHEST_DAYS_AHEAD = 365;
 export const INVITES_PER_DAY = 60;
@@ -13,4 +21,20 @@ export function timeRefusal(startsAt: Date, now: Date): Refusal | null {
   return startsAt > addDays(now, FURTHEST_DAYS_AHEAD)
     ? new Refusal('invalid', 'Choose a day within the next year.', 'startsAt')
     : null;
+}
+
+/** How many can play besides the host. */
+export function mostGuests(discipline: Discipline): number {
+  return 2 * PLAYERS_PER_SIDE[discipline] - 1;
+}
+
+/** The range that a new open match starts with. */
+export function levelsAround(level: number = STARTING_LEVEL): {
+  minLevel: number;
+  maxLevel: number;
+} {
+  return {
+    minLevel: Math.max(LOWEST_LEVEL, level - LEVEL_STEP),
+    maxLevel: Math.min(HIGHEST_LEVEL, level + LEVEL_STEP),
+  };
 }

@@ -1,7 +1,8 @@
 /** What a player may do with an invite. Each check gives the reason against, or null. */
 import { Refusal } from '../api/errors';
-import { PLAYERS_PER_SIDE, SPORT_NAMES, type Discipline, type Sport } from '../profile';
+import { SPORT_NAMES, type Discipline, type Sport } from '../profile';
 import { hasStarted } from '../schedule';
+import { mostGuests } from './limits';
 import { inviteStatus, stillIn, type InviteState, type InviteStatus } from './status';
 
 const CLOSED_REASONS: Partial<Record<InviteStatus, string>> = {
@@ -41,7 +42,7 @@ export function extraPlayerRefusal(
     return new Refusal('forbidden', 'Only the player who set up this match can add someone.');
   const places = invite.opening
     ? invite.opening.placesLeft
-    : 2 * PLAYERS_PER_SIDE[invite.discipline] - 1 - stillIn(invite.others).length;
+    : mostGuests(invite.discipline) - stillIn(invite.others).length;
   return closedRefusal(invite, now) ?? (places > 0 ? null : matchIsFull());
 }
 

@@ -27,6 +27,13 @@ export function reminderTime(match: Timed): Date {
   return addHours(match.startsAt, -REMINDER_LEAD_HOURS);
 }
 
+export function isScoreDue(match: Timed, now: Date): boolean {
+  return (
+    addHours(match.startsAt, SCORE_ASKED_AFTER_HOURS) <= now &&
+    now <= addHours(match.startsAt, SCORE_ASKED_FOR_DAYS * 24)
+  );
+}
+
 /** Of the matches under way, the one that began last; else the soonest. The last instant still counts. */
 export function nextMatch<Match extends Timed>(matches: readonly Match[], now: Date): Match | null {
   const notOver = sortBy(

@@ -1,6 +1,7 @@
 import { Refusal } from '@core/api/errors';
-import { PAGE_SIZE, type Page } from '@core/api/fields';
-import type { z } from 'zod';
+import { id, instant, PAGE_SIZE, type Page } from '@core/api/fields';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
 
 /** Fetch this many rows: the extra one tells whether another page follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;
@@ -26,4 +27,17 @@ export function readCursor<Key>(
   } catch {
     throw new Refusal('invalid', 'This list has moved on. Open it again.', 'cursor');
   }
+}
+
+/** The sort key of a list in order of time. */
+export const instantAndId = z.tuple([instant, id]);
+
+/** The condition for the page after this cursor, in a list that runs latest first. */
+export function olderThan(
+  cursor: string | undefined,
+  at: SQLWrapper,
+  rowId: SQLWrapper,
+): SQL | undefined {
+  const last = readCursor(cursor, instantAndId);
+  return last && sql`(${at}, ${rowId}) < (${last[0]}, ${last[1]})`;
 }

@@ -4,14 +4,19 @@ import { scheduleApi } from '@core/api/schedule';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { answerInvite, proposeAnotherTime } from './answer';
+import { contactRoutes } from './contactRoutes';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
+import { remindPlayers } from './remind';
 import { loadSchedule } from './schedule';
 import { inviteExtraPlayer, sendInvite } from './send';
 import { loadInviteSetup, loadSuggestedTimes } from './setup';
+import { loadUnscored, skipScore } from './unscored';
 import { withdrawFromInvite } from './withdraw';
 
 export const invitesArea: Area = {
+  sweeps: [remindPlayers],
   routes: [
+    ...contactRoutes,
     route(invitesApi.setup, (ctx, { viewer, query }) => loadInviteSetup(ctx, viewer, query)),
     route(invitesApi.suggestions, async (ctx, { viewer, query }) => {
       const times = await loadSuggestedTimes(ctx, viewer, query.playerIds ?? [], query.cityId);
@@ -48,5 +53,12 @@ export const invitesArea: Area = {
     route(scheduleApi.list, async (ctx, { viewer }) => ({
       items: await loadSchedule(ctx, viewer),
     })),
+    route(scheduleApi.unscored, async (ctx, { viewer }) => ({
+      items: await loadUnscored(ctx, viewer),
+    })),
+    route(scheduleApi.skipScore, async (ctx, { viewer, params }) => {
+      await skipScore(ctx, viewer, params.id);
+      return DONE;
+    }),
   ],
 };

@@ -1,14 +1,13 @@
-import { id, instant, type Page } from '@core/api/fields';
+import type { Page } from '@core/api/fields';
 import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
 import { Refusal } from '@core/api/errors';
 import { closedRefusal, joinRefusal, sideWithRoom } from '@core/invites';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { listings } from '../players/tables';
 import { connectedTo, reachable, unblocked, type Onlooker } from '../visibility/reach';
 import { announce, flagAnswer, tellGuardiansOfYes } from './news';
@@ -16,8 +15,6 @@ import { changePlacesLeft } from './places';
 import { inviteColumns, isSeated, loadInviteRow, lockInvite, toInvite } from './read';
 import { createPlan, INVITE_ALLOWANCE } from './send';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
-
-const sortKey = z.tuple([instant, id]);
 
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */
 function isOfferedTo(viewer: Onlooker, cityId: number): SQL {
@@ -45,7 +42,7 @@ export async function listOpenMatches(
   viewer: Viewer,
   { sport, fitsMe, cursor }: OpenMatchQuery,
 ): Promise<Page<Invite>> {
-  const after = readCursor(cursor, sortKey);
+  const after = readCursor(cursor, instantAndId);
   const rows = await db
     .select(inviteColumns)
     .from(invites)
@@ -56,8 +53,8 @@ export async function listOpenMatches(
         after && sql`(${invites.startsAt}, ${invites.id}) > (${after[0]}, ${after[1]})`,
         sport && eq(invites.sport, sport),
         fitsMe
-          ? sql`(select level between invites.min_level and invites.max_level from ${listings}
-              where user_id = ${viewer.id} and sport = invites.sport)`
+          ? sql`(invites.host_id = ${viewer.id} or (select level between invites.min_level and invites.max_level
+              from ${listings} where user_id = ${viewer.id} and sport = invites.sport))`
           : undefined,
         isOfferedTo(viewer, viewer.city.id),
       ),

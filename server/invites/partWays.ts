@@ -1,21 +1,13 @@
-import { and, ne, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Onlooker } from '../visibility/reach';
-import { connections } from '../visibility/tables';
+import { disconnect } from './connect';
 import { seats } from './tables';
 import { withdrawFromAll } from './withdraw';
 
 /** What a block undoes: the connection or request between the two, and their matches still to come. */
 export async function partWays(ctx: Context, blocker: Onlooker, otherId: string): Promise<void> {
-  // A decline stays, or blocking and unblocking would get round the wait after it.
-  await ctx.db
-    .delete(connections)
-    .where(
-      and(
-        sql`(from_id, to_id) in ((${blocker.id}, ${otherId}), (${otherId}, ${blocker.id}))`,
-        ne(connections.status, 'declined'),
-      ),
-    );
+  await disconnect(ctx, blocker, otherId);
   await withdrawFromAll(
     ctx,
     blocker,

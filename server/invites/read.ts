@@ -72,10 +72,13 @@ export function hasCompany(viewer: Onlooker, test: SQL = sql`true`): SQL {
       and ${reachable(viewer, 'reply')} and ${test} limit 1)`;
 }
 
-/** A condition on `invites`: the viewer's own, unless everyone else in it is out of their reach. */
+/** A condition on the viewer's own `invites`: one drops out when all its others are out of reach. */
+export function isListedFor(viewer: Onlooker): SQL {
+  return sql`(${hasCompany(viewer)} or (invites.places_left is not null and invites.host_id = ${viewer.id}))`;
+}
+
 export function isInTouch(viewer: Onlooker): SQL {
-  return sql`(${isSeated(viewer)} and (${hasCompany(viewer)}
-    or (invites.places_left is not null and invites.host_id = ${viewer.id})))`;
+  return sql`(${isSeated(viewer)} and ${isListedFor(viewer)})`;
 }
 
 /** Loads many of the viewer's own invites in one query, and returns a look-up by id. */

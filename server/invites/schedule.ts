@@ -1,9 +1,10 @@
 import type { Invite } from '@core/api/invites';
 import { MATCH_HOURS } from '@core/schedule';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Onlooker } from '../visibility/reach';
+import { preparedOnce } from '../db/prepared';
+import { ANY_ONLOOKER, type Onlooker } from '../visibility/reach';
 import { hasCompany, inviteColumns, toInvite } from './read';
 import { invites, seats } from './tables';
 
@@ -15,14 +16,19 @@ export function isAgreedBy(viewer: Onlooker): SQL {
     and not ${invites.isCancelled} and ${hasCompany(viewer, sql`seat.answer = 'accepted'`)})`;
 }
 
-/** A player's agreed matches that aren't over, soonest first. */
-export async function loadSchedule({ db, now }: Context, player: Onlooker): Promise<Invite[]> {
-  const rows = await db
+const scheduleQuery = preparedOnce((db) =>
+  db
     .select(inviteColumns)
     .from(seats)
     .innerJoin(invites, eq(invites.id, seats.inviteId))
-    .where(and(isAgreedBy(player), gte(seats.startsAt, subHours(now, MATCH_HOURS))))
+    .where(and(isAgreedBy(ANY_ONLOOKER), sql`${seats.startsAt} >= ${sql.placeholder('since')}`))
     .orderBy(seats.startsAt, seats.inviteId)
-    .limit(LONGEST_SCHEDULE);
+    .limit(LONGEST_SCHEDULE)
+    .prepare('schedule'),
+);
+
+/** A player's agreed matches that aren't over, soonest first. */
+export async function loadSchedule({ db, now }: Context, player: Onlooker): Promise<Invite[]> {
+  const rows = await scheduleQuery(db).execute({ ...player, since: subHours(now, MATCH_HOURS) });
   return rows.map((row) => toInvite(player, row, now));
 }

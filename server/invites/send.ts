@@ -1,4 +1,4 @@
-import { notFound, Refusal } from '@core/api/errors';
+import { Refusal } from '@core/api/errors';
 import type { InviteForm, PlanForm } from '@core/api/invites';
 import {
   extraPlayerRefusal,
@@ -9,7 +9,7 @@ import {
   type Side,
 } from '@core/invites';
 import { firstName } from '@core/text';
-import { and, eq, inArray, ne, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, not } from 'drizzle-orm';
 import { compact, pick, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
@@ -17,10 +17,10 @@ import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
-import { requireReach } from '../visibility/reach';
 import { announce } from './news';
 import { changePlacesLeft } from './places';
 import { loadInviteRow, lockInvite, type InviteRow } from './read';
+import { requirePlayers } from './requirePlayers';
 import { invites, seats } from './tables';
 
 export const INVITE_ALLOWANCE: Allowance = {
@@ -77,14 +77,12 @@ async function requireInvitable(
   purpose: 'approach' | 'reply',
 ): Promise<void> {
   // A note is a message, and must not get round "only connections may message me".
-  await requireReach(
+  await requirePlayers(
     ctx,
     host,
     purpose === 'approach' && row.note ? 'message' : purpose,
     playerIds,
   );
-  const doesNotPlay = and(inArray(users.id, playerIds), sql`cardinality(${users.sports}) = 0`);
-  if ((await ctx.db.$count(users, doesNotPlay)) > 0) throw notFound('player');
 
   // Also what a second try meets when the answer to the first was lost.
   const [twice] = await ctx.db

@@ -1,6 +1,5 @@
 /** What helps someone fill in a new invite. */
 import type { InviteSetup, InviteSetupQuery } from '@core/api/invites';
-import { notFound } from '@core/api/errors';
 import { suggestTimes } from '@core/schedule';
 import { and, eq, inArray } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
@@ -13,6 +12,7 @@ import { courts, IS_PUBLISHED } from '../courts/tables';
 import { profiles } from '../players/tables';
 import { personColumns, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
+import { PLAYS } from './requirePlayers';
 import { loadSchedule } from './schedule';
 
 export async function loadInviteSetup(
@@ -24,9 +24,8 @@ export async function loadInviteSetup(
     ? await ctx.db
         .select({ ...personColumns, sports: users.sports, cityId: users.cityId })
         .from(users)
-        .where(and(eq(users.id, playerId), reachable(viewer, 'approach')))
+        .where(and(eq(users.id, playerId), PLAYS, reachable(viewer, 'approach')))
     : [];
-  if (playerId && !player?.sports.length) throw notFound('player');
   const [court] = courtId
     ? await ctx.db
         .select({ ...courtRefColumns, sports: courts.sports, cityId: courts.cityId })

@@ -1,4 +1,5 @@
 import type { Pool } from '@core/age';
+import type { Box } from '@core/api/contacts';
 import type { Answer, Side } from '@core/invites';
 import type { Discipline, Sport } from '@core/profile';
 import { sql } from 'drizzle-orm';
@@ -68,7 +69,7 @@ export const seats = pgTable(
     /** The invite's, so that a schedule is one range of an index. */
     startsAt: instant().notNull(),
     /** Sent for whoever proposed the current time. */
-    box: text().$type<'received' | 'sent'>().notNull(),
+    box: text().$type<Box>().notNull(),
     listedAt: instant().notNull(),
     isSeen: boolean().notNull(),
     isReminded: boolean().notNull().default(false),
@@ -80,4 +81,17 @@ export const seats = pgTable(
     index('seats_listed').on(table.userId, table.box, table.listedAt, table.inviteId),
     index('seats_to_remind').on(table.startsAt).where(AWAITS_REMINDER),
   ],
+);
+
+/** How far each of a player's Contacts tabs had got when they last opened it. */
+export const boxOpenings = pgTable(
+  'box_openings',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    box: text().$type<Box>().notNull(),
+    shownUpTo: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.box] })],
 );

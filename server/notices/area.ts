@@ -1,3 +1,27 @@
-import type { Area } from '../area';
+import { DONE } from '@core/api/fields';
+import { noticesApi } from '@core/api/notices';
+import { NOTICES_KEPT_DAYS } from '@core/notices';
+import { subDays } from 'date-fns/subDays';
+import { lt } from 'drizzle-orm';
+import type { Area, Sweep } from '../area';
+import { route } from '../http/route';
+import { mailNoticesJob, queueNoticeMail } from './mail';
+import { listNotices, loadUnseenNotices } from './read';
+import { markNoticesSeen } from './seen';
+import { notices } from './tables';
 
-export const noticesArea: Area = { routes: [] };
+const dropOldNotices: Sweep = ({ db, now }) =>
+  db.delete(notices).where(lt(notices.createdAt, subDays(now, NOTICES_KEPT_DAYS)));
+
+export const noticesArea: Area = {
+  routes: [
+    route(noticesApi.list, (ctx, { viewer, query }) => listNotices(ctx, viewer, query.cursor)),
+    route(noticesApi.unseen, (ctx, { viewer }) => loadUnseenNotices(ctx, viewer)),
+    route(noticesApi.markSeen, async (ctx, { viewer, body }) => {
+      await markNoticesSeen(ctx, viewer.id, body.ids);
+      return DONE;
+    }),
+  ],
+  jobs: [mailNoticesJob],
+  sweeps: [queueNoticeMail, dropOldNotices],
+};

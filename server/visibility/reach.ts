@@ -9,6 +9,12 @@ import { blocks, connections } from './tables';
 
 export type Onlooker = Pick<Viewer, 'id' | 'pool'>;
 
+/** Stands for the viewer in the conditions of a prepared query, which is then executed with the real one. */
+export const ANY_ONLOOKER = {
+  id: sql.placeholder('id'),
+  pool: sql.placeholder('pool'),
+} as unknown as Onlooker;
+
 /**
  * What the viewer wants with someone. Each asks for all that the one before it does, and more:
  * - `record` them in a result or draw: an active account in the same pool;

@@ -20,6 +20,8 @@ export const blocks = pgTable(
   ],
 );
 
+export const CHANGED_AT = sql`coalesce(connections.answered_at, connections.created_at)`;
+
 export const connections = pgTable(
   'connections',
   {
@@ -38,7 +40,10 @@ export const connections = pgTable(
   },
   (table) => [
     uniqueIndex('connections_pair').on(sql`least(from_id, to_id)`, sql`greatest(from_id, to_id)`),
-    index().on(table.fromId),
-    index().on(table.toId),
+    index('connections_sent').on(table.fromId, CHANGED_AT, table.id),
+    index('connections_received').on(table.toId, table.createdAt, table.id),
+    index('connections_accepted')
+      .on(table.toId, CHANGED_AT, table.id)
+      .where(sql`status = 'accepted'`),
   ],
 );

@@ -13,7 +13,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
   const adultsMatch = await postOpen(owner, { discipline: 'doubles', playersWanted: 3 });
   const childsMatch = await postOpen(child);
   const towards = (player, expected) => [
-    { route: invitesApi.setup, input: { query: { playerId: player.id } }, ...expected },
+    { route: invitesApi.setup, input: { query: { playerId: player.id } }, ...own, blocked: 200 },
     {
       route: invitesApi.suggestions,
       input: { query: { playerIds: [player.id] } },
@@ -35,6 +35,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
       { route: invitesApi.answer, input: at(match, { answer: 'accepted', version: 1 }), ...closed },
       { route: invitesApi.propose, input: at(match, { startsAt: inHours(50) }), ...closed },
       { route: invitesApi.addPlayer, input: at(match, { playerId: owner.id }), ...closed },
+      { route: scheduleApi.skipScore, input: at(match), ...closed },
       { route: invitesApi.withdraw, input: at(match), ...closed },
       { route: openMatchesApi.join, input: at(match), ...closed },
     ]),
@@ -48,6 +49,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
       input: { body: { ...singles(), minLevel: 2, maxLevel: 4, playersWanted: 1 } },
       ...own,
     },
+    { route: scheduleApi.unscored, ...own, access: 'active' },
     { route: scheduleApi.list, ...own, access: 'active' },
   ];
 };

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { done, id, instant, PAGE_SIZE, pageOf, pageQuery, person } from './fields';
+
+/** `noticeText` in core/notices makes the sentence. */
+const notice = z.object({
+  id,
+  wording: z.string(),
+  actor: person.nullable(),
+  when: z.object({ at: instant, timeZone: z.string() }).nullable(),
+  /** The address of the screen that it opens. */
+  link: z.string(),
+  at: instant,
+  isNew: z.boolean(),
+  isReminder: z.boolean(),
+});
+export type Notice = z.infer<typeof notice>;
+
+export const noticesApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/notices',
+    summary: 'My notices, latest first',
+    access: 'active',
+    query: pageQuery,
+    reply: pageOf(notice),
+  }),
+  unseen: endpoint({
+    method: 'GET',
+    path: '/api/notices/unseen',
+    summary: 'The latest notices that I haven’t seen, and their number up to 100',
+    access: 'active',
+    reply: z.object({ items: z.array(notice), count: z.int() }),
+  }),
+  markSeen: endpoint({
+    method: 'POST',
+    path: '/api/notices/seen',
+    summary: 'Say which notices I have seen',
+    access: 'active',
+    body: z.object({ ids: z.array(id).max(PAGE_SIZE) }),
+    reply: done,
+  }),
+};

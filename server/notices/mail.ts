@@ -1,0 +1,60 @@
+/** Mails people what they haven't seen in the app. */
+import { PAGE_SIZE } from '@core/api/fields';
+import { MAIL_AFTER_MINUTES, noticeText } from '@core/notices';
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { subMinutes } from 'date-fns/subMinutes';
+import { and, eq, inArray, lte } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { enqueue, type Job } from '../jobs/queue';
+import { loadStillUnseen } from './read';
+import { AWAITS_MAIL, notices } from './tables';
+
+const NOTICES_PER_SWEEP = 2000;
+
+const formatWhen = (at: string, timeZone: string): string =>
+  format(new TZDate(at, timeZone), "EEEE d MMMM 'at' HH:mm");
+
+export const mailNoticesJob: Job<{ userId: string; noticeIds: string[] }> = {
+  name: 'mail_notices',
+  async run(ctx, { userId, noticeIds }) {
+    const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
+    if (!user?.email || !user.wantsNoticeMail || user.standing !== 'active') return;
+    const missed = await loadStillUnseen(ctx, user, noticeIds);
+    if (missed.length === 0) return;
+    const { PUBLIC_URL } = ctx.settings;
+    await ctx.parts.mailer.send({
+      to: user.email,
+      subject:
+        missed.length === 1
+          ? noticeText(missed[0], formatWhen)
+          : `${missed.length} things are waiting for you on Letcord`,
+      text: [
+        ...missed
+          .slice(0, PAGE_SIZE)
+          .map((notice) => `${noticeText(notice, formatWhen)}\n${PUBLIC_URL}${notice.link}`),
+        `To stop these messages, turn off “E-mail me what I miss”:\n${PUBLIC_URL}/settings`,
+      ].join('\n\n'),
+    });
+  },
+};
+
+/** A mail takes along its reader's younger notices too, so nobody gets one per notice. */
+export async function queueNoticeMail(ctx: Context): Promise<void> {
+  const readers = ctx.db
+    .select({ id: notices.userId })
+    .from(notices)
+    .where(and(AWAITS_MAIL, lte(notices.createdAt, subMinutes(ctx.now, MAIL_AFTER_MINUTES))))
+    .orderBy(notices.createdAt)
+    .limit(NOTICES_PER_SWEEP);
+  const due = await ctx.db
+    .update(notices)
+    .set({ isMailSettled: true })
+    .where(and(AWAITS_MAIL, inArray(notices.userId, readers)))
+    .returning({ id: notices.id, userId: notices.userId });
+  for (const [userId, own] of Object.entries(groupBy(due, (notice) => notice.userId))) {
+    await enqueue(ctx, mailNoticesJob, { userId, noticeIds: own.map(({ id }) => id) });
+  }
+}
