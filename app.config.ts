@@ -92,6 +92,10 @@ const config: ExpoConfig = {
       { photosPermission: 'Letcord uses the photos you pick for your profile and courts.' },
     ],
     [
+      'expo-calendar',
+      { calendarPermission: 'Letcord adds the matches you choose to your calendar.' },
+    ],
+    [
       'expo-location',
       { locationWhenInUsePermission: 'Letcord suggests your city and the courts nearest to you.' },
     ],

@@ -1,10 +1,49 @@
+/** Invite, Connect and Chat, on a player's profile. */
+import { connectionsApi } from '@core/api/contacts';
 import type { PlayerProfile } from '@core/api/players';
+import { firstName } from '@core/text';
+import calendarPlus from '@iconify-icons/mdi/calendar-plus';
+import chatOutline from '@iconify-icons/mdi/chat-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useServerData } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { Action, Column, Row, Words } from '../common';
+import ConnectAction from './ConnectAction';
+import RequestAnswer from './RequestAnswer';
 
 interface Props {
   player: PlayerProfile;
 }
 
-export default function ContactActions(_: Props): ReactNode {
-  return null;
+export default function ContactActions({ player }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { id } = player;
+  const tie = useServerData(connectionsApi.get, { params: { id } }).data?.tie;
+  return (
+    <Column gap="sm">
+      {tie === 'asking' && (
+        <>
+          <Words variant="titleSmall">{firstName(player.name)} wants to connect</Words>
+          <RequestAnswer askerId={id} />
+        </>
+      )}
+      <Action
+        kind="ball"
+        icon={calendarPlus}
+        label="Invite to play"
+        onPress={() => navigation.navigate('NewInvite', { playerId: id })}
+      />
+      <Row>
+        {tie !== 'asking' && <ConnectAction player={player} tie={tie} />}
+        <Action
+          grow
+          kind="tonal"
+          icon={chatOutline}
+          label="Chat"
+          onPress={() => openPath(`/chats/with/${id}`)}
+        />
+      </Row>
+    </Column>
+  );
 }

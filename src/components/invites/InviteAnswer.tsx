@@ -1,8 +1,8 @@
 /** The three answers to an invite, under a warning if it clashes. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { proposalRefusal } from '@core/invites';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { openPath } from '@/navigation/openPath';
 import { call } from '@/services/api/client';
 import { Action, Column } from '../common';
 import AnswerActions from './AnswerActions';
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export default function InviteAnswer({ invite, now }: Props): ReactNode {
+  const navigation = useNavigation();
   const { id, version, startsAt } = invite;
   return (
     <Column gap="sm">
@@ -25,7 +26,7 @@ export default function InviteAnswer({ invite, now }: Props): ReactNode {
         <Action
           kind="quiet"
           label="Propose another time"
-          onPress={() => openPath(`/invites/${id}/time`)}
+          onPress={() => navigation.navigate('ProposeTime', { id })}
         />
       )}
     </Column>

@@ -1,5 +1,5 @@
 import type { Invite } from '@core/api/invites';
-import { inviteStatus, type InviteStatus } from '@core/invites';
+import { awaitsMyAnswer, closedRefusal, inviteStatus, type InviteStatus } from '@core/invites';
 import check from '@iconify-icons/mdi/check';
 import type { ComponentProps, ReactNode } from 'react';
 import { formatNeed } from '@/services/invites/words';
@@ -20,10 +20,13 @@ const TAGS: Record<InviteStatus, ComponentProps<typeof Tag>> = {
 
 export default function InviteStatusTag({ invite, now }: Props): ReactNode {
   const status = inviteStatus(invite, now);
+  if (awaitsMyAnswer(invite, now)) return <Tag label="Your turn to answer" tone="caution" />;
   const places = invite.opening?.placesLeft;
-  if (status === 'sent' && invite.me?.answer === 'waiting')
-    return <Tag label="Your turn to answer" tone="caution" />;
-  if (status === 'sent' && places)
-    return <Tag label={formatNeed(invite.discipline, places)} tone="ball" />;
-  return <Tag {...TAGS[status]} />;
+  if (!places || closedRefusal(invite, now)) return <Tag {...TAGS[status]} />;
+  return (
+    <>
+      {status === 'accepted' && <Tag {...TAGS.accepted} label="You’re in" />}
+      <Tag label={formatNeed(invite.discipline, places)} tone="caution" />
+    </>
+  );
 }

@@ -1,11 +1,11 @@
 /** A planned match in a list or a chat. It opens its page, and is answered in place. */
 import type { Invite } from '@core/api/invites';
 import { awaitsMyAnswer } from '@core/invites';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
-import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
 import {
   companyOf,
@@ -27,6 +27,7 @@ interface Props {
 }
 
 export default function InviteTile({ invite, isNew, children }: Props): ReactNode {
+  const navigation = useNavigation();
   const account = useAccount();
   const now = useNow();
   return (
@@ -35,7 +36,7 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
         person={companyOf(invite)[0] ?? account}
         title={formatStart(invite, account.city.timeZone)}
         detail={dotted(formatCompany(invite), invite.court?.name)}
-        onPress={() => openPath(`/invites/${invite.id}`)}
+        onPress={() => navigation.navigate('Invite', { id: invite.id })}
       />
       <Row wrap>
         {isNew && <Tag label="New" tone="ball" />}

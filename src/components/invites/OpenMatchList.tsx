@@ -1,9 +1,66 @@
-import type { ReactNode } from 'react';
+/** Matches in my city that are looking for players. */
+import { openMatchesApi } from '@core/api/invites';
+import { SPORT_NAMES, type Sport } from '@core/profile';
+import accountMultiplePlus from '@iconify-icons/mdi/account-multiple-plus-outline';
+import plus from '@iconify-icons/mdi/plus';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useAccount, useServerList } from '@/hooks';
+import { Action, ChipChoices, ListFrame, optionsFrom } from '../common';
+import InviteTile from './InviteTile';
+import JoinAction from './JoinAction';
 
 interface Props {
   header: ReactNode;
 }
 
-export default function OpenMatchList(_: Props): ReactNode {
-  return null;
+type Filter = 'fitsMe' | 'all' | Sport;
+
+const FILTER_NAMES: Record<Filter, string> = { fitsMe: 'My level', all: 'All', ...SPORT_NAMES };
+
+export default function OpenMatchList({ header }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { sports, pool, city } = useAccount();
+  const [filter, setFilter] = useState<Filter>('fitsMe');
+  const fitsMe = filter === 'fitsMe';
+  const sport = sports.find((own) => own === filter);
+  const source = useServerList(openMatchesApi.list, { query: { fitsMe, sport } });
+  const post = {
+    label: 'Post a match',
+    icon: plus,
+    onPress: () => navigation.navigate('PostOpenMatch'),
+  };
+  const audience = pool === 'youth' ? 'your connections' : `players in ${city.name}`;
+  return (
+    <ListFrame
+      source={source}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: accountMultiplePlus,
+        title: fitsMe ? 'No open matches at your level' : 'No open matches yet',
+        message: `Post a time, and ${audience} can join you.`,
+        action: post,
+      }}
+      header={
+        <>
+          {header}
+          <ChipChoices
+            inline
+            label="Show"
+            options={optionsFrom(FILTER_NAMES, [
+              'fitsMe',
+              'all',
+              ...(sports.length > 1 ? sports : []),
+            ])}
+            value={filter}
+            onChange={setFilter}
+          />
+          {Boolean(source.items?.length) && <Action kind="tonal" {...post} />}
+        </>
+      }
+      renderItem={(match) => (
+        <InviteTile invite={match}>{!match.me && <JoinAction invite={match} />}</InviteTile>
+      )}
+    />
+  );
 }

@@ -1,3 +1,41 @@
+import type { Box } from '@core/api/contacts';
 import type { ScreenTable } from '@/navigation/types';
+import ContactsScreen from './ContactsScreen';
+import InviteScreen from './InviteScreen';
+import NewInviteScreen from './NewInviteScreen';
+import NoticesScreen from './NoticesScreen';
+import PostOpenMatchScreen from './PostOpenMatchScreen';
+import ProposeTimeScreen from './ProposeTimeScreen';
+import ScheduleScreen from './ScheduleScreen';
 
-export const invitesScreens = {} satisfies ScreenTable;
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Contacts: { tab?: Box | 'connections' } | undefined;
+    NewInvite: { playerId?: string; courtId?: string; cityId?: string } | undefined;
+    Invite: { id: string };
+    ProposeTime: { id: string };
+    PostOpenMatch: undefined;
+    Schedule: undefined;
+    Notices: undefined;
+  }
+}
+
+export const invitesScreens = {
+  Contacts: { path: 'contacts', title: 'Contacts', access: 'player', screen: ContactsScreen },
+  NewInvite: { path: 'invite', title: 'Invite to play', access: 'player', screen: NewInviteScreen },
+  Invite: { path: 'invites/:id', title: 'Match plan', access: 'active', screen: InviteScreen },
+  ProposeTime: {
+    path: 'invites/:id/time',
+    title: 'Another time',
+    access: 'player',
+    screen: ProposeTimeScreen,
+  },
+  PostOpenMatch: {
+    path: 'open-matches/new',
+    title: 'Post a match',
+    access: 'player',
+    screen: PostOpenMatchScreen,
+  },
+  Schedule: { path: 'schedule', title: 'Schedule', access: 'player', screen: ScheduleScreen },
+  Notices: { path: 'notices', title: 'Notices', access: 'active', screen: NoticesScreen },
+} satisfies ScreenTable;

@@ -1,10 +1,13 @@
 /** How a planned match is put into words. */
 import { FORMER_USER } from '@core/api/fields';
 import type { Invite } from '@core/api/invites';
+import type { Notice } from '@core/api/notices';
 import { stillIn, type Opening } from '@core/invites';
+import { noticeText } from '@core/notices';
 import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
 import { counted, firstName } from '@core/text';
-import { formatLevel, formatWhen } from '../format';
+import { dayIn } from '@core/time';
+import { formatDay, formatLevel, formatTime, formatWhen } from '../format';
 
 /** Those who declined are named only when nobody else is left. */
 export function companyOf({ others }: Invite): Invite['others'] {
@@ -41,4 +44,13 @@ export function formatLevelRange({ minLevel, maxLevel }: Opening): string {
 export function formatNeed(discipline: Invite['discipline'], places: number): string {
   if (places > 1) return `Needs ${counted(places, 'player')}`;
   return discipline === 'doubles' ? 'Needs a fourth' : 'Needs an opponent';
+}
+
+/** "Sat 9 Jan at 18:00": never "tomorrow", since it may be read on another day. */
+export function formatDayAndTime(instant: string | Date, timeZone: string): string {
+  return `${formatDay(dayIn(timeZone, new Date(instant)))} at ${formatTime(instant, timeZone)}`;
+}
+
+export function formatNotice(notice: Notice): string {
+  return noticeText(notice, formatDayAndTime);
 }

@@ -1,0 +1,62 @@
+/** Received or Sent. What it shows, it reports as seen. */
+import { contactsApi, type Box } from '@core/api/contacts';
+import inboxArrowDown from '@iconify-icons/mdi/inbox-arrow-down-outline';
+import send from '@iconify-icons/mdi/send-outline';
+import type { ReactNode } from 'react';
+import { useServerList } from '@/hooks';
+import { useReportSeen, useWasNew } from '@/hooks/useSeen';
+import { call } from '@/services/api/client';
+import { ListFrame, type PlacardProps } from '../common';
+import InviteTile from './InviteTile';
+import RequestTile from './RequestTile';
+import { useFindPlayers } from './useFindPlayers';
+
+interface Props {
+  box: Box;
+  hasBadge: boolean;
+  header: ReactNode;
+}
+
+const EMPTY: Record<Box, PlacardProps> = {
+  received: {
+    icon: inboxArrowDown,
+    title: 'Nothing received yet',
+    message: 'Invites and requests to connect arrive here. Why not serve first?',
+  },
+  sent: {
+    icon: send,
+    title: 'Nothing sent yet',
+    message: 'Open a player’s profile to invite them or connect.',
+  },
+};
+
+export default function BoxList({ box, hasBadge, header }: Props): ReactNode {
+  const source = useServerList(contactsApi.list, { params: { box }, query: {} });
+  const entries = source.items ?? [];
+  const wasNew = useWasNew(entries);
+  useReportSeen(
+    // The top entry dates this opening, even when all that is new lies further down.
+    entries.filter(({ isNew }, index) => isNew || (hasBadge && index === 0)),
+    (shown) =>
+      call(contactsApi.markSeen, {
+        params: { box },
+        body: { entries: shown.map(({ id, at }) => ({ id, at })) },
+      }),
+  );
+  return (
+    <ListFrame
+      title="Contacts"
+      header={header}
+      source={source}
+      keyOf={({ id }) => id}
+      empty={{ ...EMPTY[box], action: useFindPlayers() }}
+      renderItem={(entry) =>
+        entry.kind === 'invite' ? (
+          <InviteTile invite={entry.invite} isNew={wasNew(entry)} />
+        ) : (
+          <RequestTile request={entry} box={box} isNew={wasNew(entry)} />
+        )
+      }
+    />
+  );
+}

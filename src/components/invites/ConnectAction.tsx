@@ -1,0 +1,50 @@
+/** The button that asks to connect, takes the request back, or ends the connection. */
+import { connectionsApi, type ContactPerson, type Tie } from '@core/api/contacts';
+import { firstName } from '@core/text';
+import accountCheck from '@iconify-icons/mdi/account-check';
+import accountClock from '@iconify-icons/mdi/account-clock-outline';
+import accountPlus from '@iconify-icons/mdi/account-plus-outline';
+import type { ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { ask, toast } from '@/stores/prompts';
+import { Action } from '../common';
+
+interface Props {
+  player: ContactPerson;
+  tie: Tie | undefined;
+}
+
+export default function ConnectAction({ player, tie }: Props): ReactNode {
+  const name = firstName(player.name);
+  const input = { params: { id: player.id } };
+  const remove = useAction(connectionsApi.remove);
+  const request = useAction(connectionsApi.request, {
+    onDone: (now) =>
+      toast(now.tie === 'connected' ? `You and ${name} are now connected.` : 'Request sent.'),
+  });
+
+  const undo = (title: string, confirmLabel: string) => async (): Promise<void> => {
+    if (await ask({ title, confirmLabel, cancelLabel: 'Keep', isDestructive: true }))
+      remove.run(input);
+  };
+  const undoing = { grow: true, kind: 'outline', isBusy: remove.isBusy } as const;
+
+  if (tie === 'connected') {
+    const onPress = undo(`Remove ${name} from your connections?`, 'Remove');
+    return <Action {...undoing} icon={accountCheck} label="Connected" onPress={onPress} />;
+  }
+  if (tie === 'asked') {
+    const onPress = undo(`Take back your request to ${name}?`, 'Take back');
+    return <Action {...undoing} icon={accountClock} label="Requested" onPress={onPress} />;
+  }
+  return (
+    <Action
+      grow
+      kind="tonal"
+      icon={accountPlus}
+      label="Connect"
+      isBusy={request.isBusy}
+      onPress={() => request.run(input)}
+    />
+  );
+}

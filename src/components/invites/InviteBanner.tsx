@@ -1,0 +1,38 @@
+/** When a match is, and its weather. */
+import type { Invite } from '@core/api/invites';
+import { dayIn } from '@core/time';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { dotted } from '@/services/format';
+import { formatKind, formatLevelRange, formatStart } from '@/services/invites/words';
+import { Column, CourtBanner, Row, Words } from '../common';
+import DayForecast from '../courts/DayForecast';
+import InviteStatusTag from './InviteStatusTag';
+
+interface Props {
+  invite: Invite;
+  now: Date;
+}
+
+export default function InviteBanner({ invite, now }: Props): ReactNode {
+  const { city, court, opening, startsAt } = invite;
+  return (
+    <CourtBanner>
+      <Column gap="xs">
+        <Words tone="onCourtMuted">
+          {dotted(formatKind(invite), opening && formatLevelRange(opening))}
+        </Words>
+        <Words variant="headlineSmall" tone="onCourt" role="heading" aria-level={2}>
+          {formatStart(invite, useAccount().city.timeZone)}
+        </Words>
+        <Words tone="onCourtMuted">{dotted(court?.name ?? 'No court chosen', city.name)}</Words>
+      </Column>
+      {court && (
+        <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, new Date(startsAt))} />
+      )}
+      <Row wrap>
+        <InviteStatusTag invite={invite} now={now} />
+      </Row>
+    </CourtBanner>
+  );
+}

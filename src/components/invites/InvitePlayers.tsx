@@ -1,0 +1,85 @@
+/** Who else is in a match and what they answered, with a way to fill a free place. */
+import { invitesApi, type Invite } from '@core/api/invites';
+import { extraPlayerRefusal, stillIn, type Answer } from '@core/invites';
+import accountPlus from '@iconify-icons/mdi/account-plus-outline';
+import chatOutline from '@iconify-icons/mdi/chat-outline';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { dotted } from '@/services/format';
+import { useColors } from '@/theme';
+import { Column, IconAction, ItemRow, Panel, Row } from '../common';
+import GuestPicker from './GuestPicker';
+
+interface Props {
+  invite: Invite;
+  now: Date;
+}
+
+type Player = Invite['others'][number];
+
+const ANSWER_NAMES: Record<Answer, string> = {
+  waiting: 'No answer yet',
+  accepted: 'Said yes',
+  declined: 'Can’t play',
+};
+
+function describe(player: Player, { me }: Invite): string {
+  if (!me) return 'Posted this match';
+  return dotted(player.side === me.side ? 'Your partner' : 'Opponent', ANSWER_NAMES[player.answer]);
+}
+
+function PlayerLine({ player, invite }: { player: Player; invite: Invite }): ReactNode {
+  const navigation = useNavigation();
+  const { primary } = useColors();
+  const { id, name } = player;
+  return (
+    <Row>
+      <Column grow>
+        <ItemRow
+          person={player}
+          title={name}
+          detail={describe(player, invite)}
+          end={null}
+          onPress={id ? () => navigation.navigate('Player', { id }) : undefined}
+        />
+      </Column>
+      {id && (
+        <IconAction
+          icon={chatOutline}
+          color={primary}
+          label={`Chat with ${name}`}
+          onPress={() => openPath(`/chats/with/${id}`)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export default function InvitePlayers({ invite, now }: Props): ReactNode {
+  const [isPicking, setPicking] = useState(false);
+  const add = useAction(invitesApi.addPlayer);
+  const hasRoom = !extraPlayerRefusal(invite, now);
+  if (invite.others.length === 0 && !hasRoom) return null;
+  return (
+    <Panel tight>
+      {invite.others.map((player, index) => (
+        <PlayerLine key={player.id ?? index} player={player} invite={invite} />
+      ))}
+      {hasRoom && (
+        <ItemRow icon={accountPlus} title="Invite a player" onPress={() => setPicking(true)} />
+      )}
+      <GuestPicker
+        title="Invite a player"
+        isOpen={isPicking}
+        onClose={() => setPicking(false)}
+        sport={invite.sport}
+        takenIds={stillIn(invite.others).map(({ id }) => id)}
+        onPick={({ id: playerId }) =>
+          playerId && add.run({ params: { id: invite.id }, body: { playerId } })
+        }
+      />
+    </Panel>
+  );
+}

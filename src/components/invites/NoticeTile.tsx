@@ -1,0 +1,45 @@
+/** One notice. It opens what it is about. */
+import type { Notice } from '@core/api/notices';
+import alarm from '@iconify-icons/mdi/alarm';
+import tennisBall from '@iconify-icons/mdi/tennis-ball';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { formatWhen } from '@/services/format';
+import { formatNotice } from '@/services/invites/words';
+import { radius, space, useColors } from '@/theme';
+import { Column, Glyph, Panel, Portrait, Tag, Words } from '../common';
+
+interface Props {
+  notice: Notice;
+  isNew: boolean;
+}
+
+export default function NoticeTile({ notice, isNew }: Props): ReactNode {
+  const colors = useColors();
+  const { city } = useAccount();
+  return (
+    <Panel onPress={() => openPath(notice.link)} style={styles.tile}>
+      {notice.actor ? (
+        <Portrait person={notice.actor} />
+      ) : (
+        <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
+          <Glyph icon={notice.isReminder ? alarm : tennisBall} color={colors.primary} />
+        </View>
+      )}
+      <Column grow gap="xs">
+        <Words variant={isNew ? 'titleSmall' : 'bodyMedium'}>{formatNotice(notice)}</Words>
+        <Words variant="bodySmall" tone="muted">
+          {formatWhen(notice.at, city.timeZone)}
+        </Words>
+      </Column>
+      {isNew && <Tag label="New" tone="ball" />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexDirection: 'row', alignItems: 'center' },
+  disc: { padding: space.md, borderRadius: radius.round },
+});

@@ -1,0 +1,56 @@
+/** A request to connect, in Received or Sent. */
+import type { Box, RequestEntry } from '@core/api/contacts';
+import { dayIn } from '@core/time';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '@/hooks';
+import { dotted, formatNearDay } from '@/services/format';
+import { space } from '@/theme';
+import { ItemRow, Panel, Tag } from '../common';
+import RequestAnswer from './RequestAnswer';
+
+interface Props {
+  request: RequestEntry;
+  box: Box;
+  isNew: boolean;
+}
+
+const DETAILS: Record<Box, Record<RequestEntry['status'], string>> = {
+  received: { pending: 'Wants to connect', accepted: 'Connected', declined: 'You declined' },
+  sent: {
+    pending: 'Request sent',
+    accepted: 'Accepted your request',
+    declined: 'Declined your request',
+  },
+};
+
+export default function RequestTile({
+  request: { person, status, at },
+  box,
+  isNew,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useAccount().city;
+  const awaitsMe = box === 'received' && status === 'pending';
+  return (
+    <Panel style={[styles.tile, !awaitsMe && styles.short]}>
+      <ItemRow
+        person={person}
+        title={person.name}
+        detail={dotted(
+          DETAILS[box][status],
+          formatNearDay(dayIn(timeZone, new Date(at)), timeZone),
+        )}
+        end={isNew ? <Tag label="New" tone="ball" /> : undefined}
+        onPress={() => navigation.navigate('Player', { id: person.id })}
+      />
+      {awaitsMe && <RequestAnswer askerId={person.id} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { paddingTop: space.sm, gap: space.sm },
+  short: { paddingBottom: space.sm },
+});

@@ -1,0 +1,36 @@
+/** The next times at which everyone is usually free, one tap each. */
+import { invitesApi, type MatchCity } from '@core/api/invites';
+import type { ReactNode } from 'react';
+import { useServerData } from '@/hooks';
+import { formatWhen } from '@/services/format';
+import { ChipChoices, Words } from '../common';
+
+interface Props {
+  playerIds: string[];
+  city: MatchCity;
+  value: string | undefined;
+  onPick: (instant: string) => void;
+}
+
+const LABELS = ['You’re usually free', 'You’re both free', 'You’re all free'];
+
+export default function SuggestedTimes({ playerIds, city, value, onPick }: Props): ReactNode {
+  const times = useServerData(invitesApi.suggestions, { query: { playerIds, cityId: city.id } })
+    .data?.items;
+  if (!times) return null;
+  if (times.length === 0) {
+    return (
+      playerIds.length > 0 && (
+        <Words tone="muted">Your usual times don’t overlap, so pick any.</Words>
+      )
+    );
+  }
+  return (
+    <ChipChoices
+      label={LABELS[Math.min(playerIds.length, LABELS.length - 1)]}
+      options={times.map((time) => ({ value: time, label: formatWhen(time, city.timeZone) }))}
+      value={value}
+      onChange={onPick}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+/** Cancels a match, or leaves one that can go on without me. */
+import { invitesApi, type Invite } from '@core/api/invites';
+import { stillIn, withdrawalCancels } from '@core/invites';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { formatCompany } from '@/services/invites/words';
+import { ask, toast } from '@/stores/prompts';
+import { Action } from '../common';
+
+interface Props {
+  invite: Invite;
+}
+
+export default function WithdrawAction({ invite }: Props): ReactNode {
+  const navigation = useNavigation();
+  const cancels = withdrawalCancels(invite);
+  const withdraw = useAction(invitesApi.withdraw, {
+    onDone() {
+      toast(cancels ? 'Match cancelled.' : 'You’ve left the match.');
+      navigation.goBack();
+    },
+  });
+
+  async function confirm(): Promise<void> {
+    const isSure = await ask({
+      title: cancels ? 'Cancel this match?' : 'Leave this match?',
+      message:
+        stillIn(invite.others).length > 0 ? `We’ll tell ${formatCompany(invite)}.` : undefined,
+      confirmLabel: cancels ? 'Cancel it' : 'Leave',
+      cancelLabel: cancels ? 'Keep it' : 'Stay',
+      isDestructive: true,
+    });
+    if (isSure) withdraw.run({ params: { id: invite.id } });
+  }
+
+  return (
+    <Action
+      kind="danger"
+      label={cancels ? 'Cancel match' : 'Leave match'}
+      isBusy={withdraw.isBusy}
+      onPress={confirm}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+/** The forms of this area as people fill them in: a day and a time on the city's wall, and picked things. */
+import { courtRef } from '@core/api/courts';
+import { day } from '@core/api/fields';
+import { inviteForm, type TimeAndCourt } from '@core/api/invites';
+import { dayIn, instantAt, timeIn } from '@core/time';
+import { z } from 'zod';
+
+export const wallTime = z.object({ day, time: z.iso.time('Choose a time.') });
+export type WallTime = z.infer<typeof wallTime>;
+export const NO_TIME: WallTime = { day: '', time: '' };
+
+export const whenAndWhere = z.object({ startsAt: wallTime, court: courtRef.nullable() });
+export type WhenAndWhere = z.infer<typeof whenAndWhere>;
+
+export const planDraft = inviteForm
+  .pick({ sport: true, discipline: true, note: true })
+  .extend(whenAndWhere.shape);
+export type PlanDraft = z.infer<typeof planDraft>;
+
+export function wallTimeOf(instant: string, timeZone: string): WallTime {
+  return { day: dayIn(timeZone, new Date(instant)), time: timeIn(timeZone, new Date(instant)) };
+}
+
+export function instantOf(wall: WallTime, timeZone: string): string {
+  return instantAt(timeZone, wall.day, wall.time).toISOString();
+}
+
+export function timeAndCourtOf({ startsAt, court }: WhenAndWhere, timeZone: string): TimeAndCourt {
+  return { startsAt: instantOf(startsAt, timeZone), courtId: court?.id ?? null };
+}

@@ -1,0 +1,14 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ActionProps } from '../common';
+
+/** The button of an empty list that fills as the user meets people. */
+export function useFindPlayers(): ActionProps {
+  const navigation = useNavigation();
+  return {
+    label: 'Find players',
+    onPress: () =>
+      navigation.dispatch(
+        StackActions.popTo('Home', { screen: 'Players', params: { view: 'radar' } }),
+      ),
+  };
+}

@@ -1,0 +1,50 @@
+/** Telling the server what the user has seen. */
+import { PAGE_SIZE } from '@core/api/fields';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { refreshServerData } from '@/services/api/cache';
+
+interface Entry {
+  id: string;
+  at: string;
+  isNew: boolean;
+}
+
+const REPORT_RETRIES = 3;
+
+function onAppStateChange(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Reports these entries, a page at a time, while their screen is in front. What fails just stays new. */
+export function useReportSeen<Item extends Entry>(
+  entries: Item[],
+  report: (entries: Item[]) => Promise<unknown>,
+): void {
+  const isInFront = useSyncExternalStore(
+    onAppStateChange,
+    () => AppState.currentState === 'active',
+  );
+  const isInView = useIsFocused() && isInFront;
+  const page = entries.slice(0, PAGE_SIZE);
+  const pageKey = page.map(({ id, at }) => id + at).join();
+  const { mutate } = useMutation({
+    mutationFn: async () => page.length > 0 && report(page),
+    onSuccess: refreshServerData,
+    retry: REPORT_RETRIES,
+  });
+  useEffect(() => {
+    if (isInView && pageKey) mutate();
+  }, [isInView, pageKey, mutate]);
+}
+
+/** Whether an entry was new at any time in this visit, so that its mark outlasts the report. */
+export function useWasNew(entries: Entry[]): (entry: Entry) => boolean {
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const arrived = entries.filter(({ id, isNew }) => isNew && !newIds.includes(id));
+  if (arrived.length > 0) setNewIds([...newIds, ...arrived.map(({ id }) => id)]);
+  return ({ id }) => newIds.includes(id);
+}

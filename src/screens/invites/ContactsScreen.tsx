@@ -1,0 +1,27 @@
+/** What I received, what I sent, and who I am connected with. */
+import type { ReactNode } from 'react';
+import { Segments } from '@/components/common';
+import BoxList from '@/components/invites/BoxList';
+import ConnectionList from '@/components/invites/ConnectionList';
+import { useContactBadges } from '@/components/invites/useContactBadges';
+import type { ScreenProps } from '@/navigation/types';
+
+export default function ContactsScreen({ route, navigation }: ScreenProps<'Contacts'>): ReactNode {
+  const badges = useContactBadges();
+  const tabs = [
+    { value: 'received', label: 'Received', count: badges.received },
+    { value: 'sent', label: 'Sent', count: badges.sent },
+    { value: 'connections', label: 'Connections' },
+  ] as const;
+  const { value: tab } = tabs.find(({ value }) => value === route.params?.tab) ?? tabs[0];
+  const header = (
+    <Segments
+      label="Contacts"
+      options={tabs}
+      value={tab}
+      onChange={(next) => navigation.setParams({ tab: next })}
+    />
+  );
+  if (tab === 'connections') return <ConnectionList header={header} />;
+  return <BoxList key={tab} box={tab} hasBadge={badges[tab] > 0} header={header} />;
+}

@@ -1,0 +1,56 @@
+/** One invite or open match: when, where and with whom, and all that can be done about it. */
+import { invitesApi, type Invite } from '@core/api/invites';
+import { awaitsMyAnswer, closedRefusal, inviteStatus } from '@core/invites';
+import { hasStarted } from '@core/schedule';
+import type { ReactNode } from 'react';
+import { Action, DetailFrame, Panel, Words } from '@/components/common';
+import ClashWarning from '@/components/invites/ClashWarning';
+import InviteAnswer from '@/components/invites/InviteAnswer';
+import InviteBanner from '@/components/invites/InviteBanner';
+import InviteMenu from '@/components/invites/InviteMenu';
+import InvitePlayers from '@/components/invites/InvitePlayers';
+import JoinAction from '@/components/invites/JoinAction';
+import WithdrawAction from '@/components/invites/WithdrawAction';
+import { useServerData } from '@/hooks';
+import { useLinkSeen } from '@/hooks/useNoticesSeen';
+import { useNow } from '@/hooks/useNow';
+import type { ScreenProps } from '@/navigation/types';
+import { logScoreOf } from '@/services/invites/logScore';
+
+function mainAction(invite: Invite, now: Date): ReactNode {
+  if (!invite.me) return <JoinAction invite={invite} />;
+  if (inviteStatus(invite, now) === 'accepted' && hasStarted(invite, now))
+    return <Action kind="ball" label="Add a score" onPress={() => logScoreOf(invite)} />;
+  return awaitsMyAnswer(invite, now) && <InviteAnswer invite={invite} now={now} />;
+}
+
+export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
+  const { id } = route.params;
+  const now = useNow();
+  useLinkSeen(`/invites/${id}`);
+  return (
+    <DetailFrame
+      title="Match plan"
+      source={useServerData(invitesApi.get, { params: { id } })}
+      footer={(invite) => mainAction(invite, now)}
+    >
+      {(invite) => {
+        const amIn = invite.me?.answer === 'accepted' && !closedRefusal(invite, now);
+        return (
+          <>
+            <InviteBanner invite={invite} now={now} />
+            {amIn && <ClashWarning startsAt={invite.startsAt} inviteId={id} />}
+            {invite.note ? (
+              <Panel>
+                <Words variant="bodyLarge">“{invite.note}”</Words>
+              </Panel>
+            ) : null}
+            <InvitePlayers invite={invite} now={now} />
+            <InviteMenu invite={invite} now={now} />
+            {amIn && <WithdrawAction invite={invite} />}
+          </>
+        );
+      }}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,35 @@
+/** Everything that I have been told, latest first. */
+import { noticesApi } from '@core/api/notices';
+import bell from '@iconify-icons/mdi/bell-outline';
+import type { ReactNode } from 'react';
+import { ListFrame } from '@/components/common';
+import NoticeTile from '@/components/invites/NoticeTile';
+import { useFindPlayers } from '@/components/invites/useFindPlayers';
+import { useAccount, useServerList } from '@/hooks';
+import { useNoticesSeen } from '@/hooks/useNoticesSeen';
+import { useWasNew } from '@/hooks/useSeen';
+
+export default function NoticesScreen(): ReactNode {
+  const { isPlayer } = useAccount();
+  const findPlayers = useFindPlayers();
+  const source = useServerList(noticesApi.list, { query: {} });
+  const notices = source.items ?? [];
+  const wasNew = useWasNew(notices);
+  useNoticesSeen(notices);
+  return (
+    <ListFrame
+      title="Notices"
+      source={source}
+      keyOf={({ id }) => id}
+      renderItem={(notice) => <NoticeTile notice={notice} isNew={wasNew(notice)} />}
+      empty={{
+        icon: bell,
+        title: 'No notices yet',
+        message: isPlayer
+          ? 'Invites, answers and results to confirm arrive here.'
+          : 'Whatever needs your attention arrives here.',
+        action: isPlayer ? findPlayers : undefined,
+      }}
+    />
+  );
+}

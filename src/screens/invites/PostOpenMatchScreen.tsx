@@ -1,0 +1,123 @@
+/** Offers places in a match to the city. */
+import { openMatchesApi, openPlaces } from '@core/api/invites';
+import { profileApi, type PlayProfile } from '@core/api/profile';
+import { levelsAround, mostGuests } from '@core/invites';
+import { usualDiscipline } from '@core/profile';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import {
+  Callout,
+  ChipChoices,
+  EditFrame,
+  FormText,
+  PageFrame,
+  Panel,
+  SubmitAction,
+} from '@/components/common';
+import { NO_TIME, planDraft, timeAndCourtOf } from '@/components/invites/drafts';
+import KindFields from '@/components/invites/KindFields';
+import WhenAndWhereFields from '@/components/invites/WhenAndWhereFields';
+import LevelStepper from '@/components/profile/LevelStepper';
+import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import { call } from '@/services/api/client';
+import { toast } from '@/stores/prompts';
+
+const TITLE = 'Post a match';
+
+const WANTED = [
+  { value: 1, label: 'A fourth' },
+  { value: 2, label: 'Two players' },
+  { value: 3, label: 'Three players' },
+];
+
+const openMatchDraft = planDraft.extend(openPlaces.shape);
+
+function Audience(): ReactNode {
+  const { pool, city } = useAccount();
+  const isHidden = useServerData(profileApi.preferences, {}).data?.isHidden;
+  const audience =
+    pool === 'youth' || isHidden ? 'Only your connections' : `Players in ${city.name}`;
+  return (
+    <Callout
+      text={`${audience} will see your name, the time and the court until the match is full.`}
+    />
+  );
+}
+
+function OpenMatchEditor({ levels }: Pick<PlayProfile, 'levels'>): ReactNode {
+  const navigation = useNavigation();
+  const { city, sports } = useAccount();
+  const rangeIn = (sport: string) => levelsAround(levels.find((own) => own.sport === sport)?.level);
+  const form = useServerForm(
+    openMatchDraft,
+    {
+      ...rangeIn(sports[0]),
+      sport: sports[0],
+      discipline: usualDiscipline(sports[0]),
+      playersWanted: mostGuests('doubles'),
+      startsAt: NO_TIME,
+      court: null,
+      note: '',
+    },
+    async ({ startsAt, court, ...plan }): Promise<void> => {
+      const body = {
+        ...plan,
+        ...timeAndCourtOf({ startsAt, court }, city.timeZone),
+        playersWanted: Math.min(plan.playersWanted, mostGuests(plan.discipline)),
+      };
+      const { id } = await call(openMatchesApi.post, { body });
+      toast('Match posted.');
+      navigation.dispatch(StackActions.replace('Invite', { id }));
+    },
+  );
+  const { sport, discipline, playersWanted, minLevel, maxLevel, note } = form.watch();
+  useLeaveGuard(Boolean(note) && !form.isBusy);
+
+  return (
+    <FormProvider {...form}>
+      <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Post match" />}>
+        <KindFields
+          sports={sports}
+          onSportChange={(picked) => {
+            form.setValue('minLevel', rangeIn(picked).minLevel);
+            form.setValue('maxLevel', rangeIn(picked).maxLevel);
+          }}
+        />
+        {discipline === 'doubles' && (
+          <ChipChoices
+            label="Who do you need?"
+            options={WANTED}
+            value={playersWanted}
+            onChange={(wanted) => form.setValue('playersWanted', wanted)}
+          />
+        )}
+        <Panel tight>
+          <LevelStepper
+            label="Lowest level"
+            value={minLevel}
+            max={maxLevel}
+            onChange={(level) => form.setValue('minLevel', level)}
+          />
+          <LevelStepper
+            label="Highest level"
+            value={maxLevel}
+            min={minLevel}
+            onChange={(level) => form.setValue('maxLevel', level)}
+          />
+        </Panel>
+        <WhenAndWhereFields city={city} sport={sport} playerIds={[]} />
+        <FormText control={form.control} name="note" label="Note (optional)" />
+        <Audience />
+      </PageFrame>
+    </FormProvider>
+  );
+}
+
+export default function PostOpenMatchScreen(): ReactNode {
+  return (
+    <EditFrame title={TITLE} source={useServerData(profileApi.get, {})}>
+      {({ levels }) => <OpenMatchEditor levels={levels} />}
+    </EditFrame>
+  );
+}

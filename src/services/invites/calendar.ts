@@ -1,0 +1,21 @@
+import { Refusal } from '@core/api/errors';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+import type { Plan } from './plan';
+
+// Elsewhere the system's own form adds the event, and the app needs no access to the calendar.
+const needsPermission = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17;
+
+/** Opens the phone's form for a new event, filled in. */
+export async function addToCalendar(plan: Plan): Promise<void> {
+  if (needsPermission && !(await requestCalendarPermissionsAsync()).granted)
+    throw new Refusal('forbidden', 'Allow the calendar for Letcord in your settings to use this.');
+  await createEventInCalendarAsync({
+    title: plan.title,
+    location: plan.place,
+    notes: plan.note,
+    startDate: plan.start,
+    endDate: plan.end,
+    timeZone: plan.timeZone,
+  });
+}
