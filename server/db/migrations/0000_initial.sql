@@ -269,6 +269,13 @@ CREATE TABLE "child_requests" (
 	CONSTRAINT "child_requests_one_each" UNIQUE("child_id","subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "box_openings" (
+	"user_id" uuid NOT NULL,
+	"box" text NOT NULL,
+	"shown_up_to" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "box_openings_user_id_box_pk" PRIMARY KEY("user_id","box")
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"host_id" uuid NOT NULL,
@@ -622,6 +629,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_court_id_courts_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "age_checks" ADD CONSTRAINT "age_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "child_requests" ADD CONSTRAINT "child_requests_child_id_users_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "box_openings" ADD CONSTRAINT "box_openings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -727,5 +735,6 @@ CREATE INDEX "tournaments_organiser_id_index" ON "tournaments" USING btree ("org
 CREATE INDEX "tournaments_with_fee" ON "tournaments" USING btree ("published_at","id") WHERE league_fee is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_pair" ON "connections" USING btree (least(from_id, to_id),greatest(from_id, to_id));--> statement-breakpoint
-CREATE INDEX "connections_from_id_index" ON "connections" USING btree ("from_id");--> statement-breakpoint
-CREATE INDEX "connections_to_id_index" ON "connections" USING btree ("to_id");
+CREATE INDEX "connections_sent" ON "connections" USING btree ("from_id",coalesce(connections.answered_at, connections.created_at),"id");--> statement-breakpoint
+CREATE INDEX "connections_received" ON "connections" USING btree ("to_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "connections_accepted" ON "connections" USING btree ("to_id",coalesce(connections.answered_at, connections.created_at),"id") WHERE status = 'accepted';

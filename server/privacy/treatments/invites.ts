@@ -1,18 +1,18 @@
 import { eq } from 'drizzle-orm';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
 import { boxOpenings, invites, seats } from '../../invites/tables';
 import { withdrawFromAll } from '../../invites/withdraw';
-import { deleteRows, exportRows, ownRows, type AreaTreatments } from '../treatment';
+import { exportRows, ownRows, type AreaTreatments } from '../treatment';
+
+async function giveUpSeats(ctx: Context, user: Viewer): Promise<void> {
+  await withdrawFromAll(ctx, user);
+  await ctx.db.delete(seats).where(eq(seats.userId, user.id));
+}
 
 export const invitesTreatments: AreaTreatments = {
   tables: [
-    {
-      table: seats,
-      onExport: exportRows(seats.userId),
-      onDeletion: async (ctx, user) => {
-        await withdrawFromAll(ctx, user);
-        await deleteRows(seats.userId)(ctx, user);
-      },
-    },
+    { table: seats, onExport: exportRows(seats.userId), onDeletion: giveUpSeats },
     {
       table: invites,
       onExport: exportRows(invites.hostId),

@@ -20,7 +20,7 @@ export const walk: AreaWalk = async ({ owner, partner, child }) => {
       input: { params: { id }, body: { answer: 'accepted' } },
       ...closed,
     },
-    { route: connectionsApi.remove, input: { params: { id } }, ...own },
+    { route: connectionsApi.remove, input: { params: { id } }, ...own, blocked: 200 },
   ];
   return [
     ...towards(owner, adultsOnly),
