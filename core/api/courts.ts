@@ -3,7 +3,6 @@ import {
   COURT_STATUSES,
   MOST_COURT_PHOTOS,
   MOST_OPENING_PERIODS,
-  MOST_STARS,
   SURFACES,
   TOO_MANY_PHOTOS,
 } from '../courts';
@@ -19,10 +18,8 @@ import {
   done,
   id,
   idParams,
-  instant,
   pageOf,
   pageQuery,
-  person,
   queryFlag,
   queryNumber,
   requiredText,
@@ -31,13 +28,13 @@ import {
 } from './fields';
 import { photoQuery, photoUpload } from './photos';
 import { reportForm } from './reports';
+import { reviewForm } from './reviews';
 
 const surface = z.enum(SURFACES, 'Choose a surface.');
 const lat = z.number().min(-85).max(85);
 const lng = z.number().min(-180).max(180);
 const queryLat = queryNumber.pipe(lat);
 const queryLng = queryNumber.pipe(lng);
-const stars = z.int('Choose your stars.').min(1, 'Choose your stars.').max(MOST_STARS);
 const clockTime = z.iso.time({ precision: -1, error: 'Choose a time.' });
 
 const openingPeriod = z.object({
@@ -96,12 +93,6 @@ export const courtSummary = courtPin.extend({
 });
 export type CourtSummary = z.infer<typeof courtSummary>;
 
-export const reviewForm = z.object({ stars, text: text(1000) });
-export type ReviewForm = z.output<typeof reviewForm>;
-
-/** An empty reply takes the old one back. */
-export const replyForm = z.object({ reply: text(1000) });
-
 const courtDetail = courtSummary.extend({
   about: z.string(),
   city,
@@ -115,17 +106,6 @@ const courtDetail = courtSummary.extend({
   myReview: reviewForm.nullable(),
 });
 export type CourtDetail = z.infer<typeof courtDetail>;
-
-const review = z.object({
-  id,
-  author: person,
-  stars,
-  text: z.string(),
-  reply: z.string(),
-  writtenAt: instant,
-  isMine: z.boolean(),
-});
-export type Review = z.infer<typeof review>;
 
 const courtFilters = z.object({
   /** The viewer's own unless given. */
@@ -146,6 +126,9 @@ const courtSearch = courtFilters
     'A position needs both a latitude and a longitude.',
   );
 export type CourtSearch = z.output<typeof courtSearch>;
+
+const landmark = city.pick({ id: true, name: true, lat: true, lng: true });
+export type Landmark = z.infer<typeof landmark>;
 
 const dayWeather = z.object({
   day,
@@ -180,7 +163,7 @@ export const courtsApi = {
     summary: 'The towns around a city, for a map without streets',
     access: 'active',
     query: z.object({ cityId: queryNumber.pipe(cityId) }),
-    reply: z.object({ items: z.array(city.pick({ id: true, name: true, lat: true, lng: true })) }),
+    reply: z.object({ items: z.array(landmark) }),
   }),
   mine: endpoint({
     method: 'GET',
@@ -263,52 +246,5 @@ export const courtsApi = {
     access: 'public',
     params: idParams,
     produces: 'text/html',
-  }),
-};
-
-export const reviewsApi = {
-  list: endpoint({
-    method: 'GET',
-    path: '/api/courts/:id/reviews',
-    summary: 'A court’s reviews, the newest first',
-    access: 'adult',
-    params: idParams,
-    query: pageQuery,
-    reply: pageOf(review),
-  }),
-  write: endpoint({
-    method: 'PUT',
-    path: '/api/courts/:id/my-review',
-    summary: 'Rate a court, or change my rating',
-    access: 'active',
-    params: idParams,
-    body: reviewForm,
-    reply: done,
-  }),
-  withdraw: endpoint({
-    method: 'DELETE',
-    path: '/api/courts/:id/my-review',
-    summary: 'Take my review back',
-    access: 'active',
-    params: idParams,
-    reply: done,
-  }),
-  reply: endpoint({
-    method: 'PUT',
-    path: '/api/reviews/:id/reply',
-    summary: 'Answer a review of a court that I manage',
-    access: 'adult',
-    params: idParams,
-    body: replyForm,
-    reply: done,
-  }),
-  report: endpoint({
-    method: 'POST',
-    path: '/api/reviews/:id/reports',
-    summary: 'Report a review',
-    access: 'adult',
-    params: idParams,
-    body: reportForm,
-    reply: done,
   }),
 };

@@ -1,3 +1,4 @@
 export * from './distance';
+export * from './duplicates';
 export * from './hours';
 export * from './traits';

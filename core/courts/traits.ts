@@ -1,3 +1,5 @@
+import { SPORT_NAMES, type Sport } from '../profile';
+
 export const SURFACE_NAMES = {
   clay: 'Clay',
   hard: 'Hard',
@@ -18,3 +20,28 @@ export const TOO_MANY_PHOTOS = `A court can have at most ${MOST_COURT_PHOTOS} ph
 
 export const MOST_STARS = 5;
 export const MOST_MAP_PINS = 200;
+export const MOST_COURTS_MANAGED = 100;
+export const MOST_KM_FROM_CITY = 80;
+export const LONGEST_OFFER_DAYS = 366;
+
+interface Features {
+  sports: Sport[];
+  surfaces: Surface[];
+  isCovered: boolean;
+  isLit: boolean;
+}
+
+/** "Tennis", "Clay", "Floodlit". */
+export function courtFeatures({ sports, surfaces, isCovered, isLit }: Features): string[] {
+  return [
+    ...sports.map((sport) => SPORT_NAMES[sport]),
+    ...surfaces.map((surface) => SURFACE_NAMES[surface]),
+    ...(isCovered ? ['Covered'] : []),
+    ...(isLit ? ['Floodlit'] : []),
+  ];
+}
+
+/** One decimal, a half rounded up: `toFixed` alone writes 4.35 as 4.3. */
+export function writeRating(average: number): string {
+  return (Math.round(average * 10) / 10).toFixed(1);
+}

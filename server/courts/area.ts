@@ -1,14 +1,59 @@
 import { courtsApi } from '@core/api/courts';
+import { DONE } from '@core/api/fields';
 import type { Area } from '../area';
 import { route } from '../http/route';
+import { servePhoto } from '../photos/storage';
+import { renderCourtPage } from './courtPage';
+import { loadCourt } from './detail';
 import { courtForecast } from './forecast/courtForecast';
-import { searchCourts } from './search';
+import { deleteUnsavedPhotos, requireCourtPhoto, uploadCourtPhoto } from './gallery';
+import { createCourt, updateCourt } from './manage';
+import { findLandmarks, findLookalikes } from './nearby';
+import { reportCourt } from './reports';
+import { reviewRoutes } from './reviews/routes';
+import { courtsManagedBy, findPins, searchCourts } from './search';
 
 export const courtsArea: Area = {
   routes: [
     route(courtsApi.list, (ctx, { viewer, query }) => searchCourts(ctx, viewer, query)),
+    route(courtsApi.pins, async (ctx, { viewer, query }) => ({
+      items: await findPins(ctx, viewer, query),
+    })),
+    route(courtsApi.landmarks, async (ctx, { query }) => ({
+      items: await findLandmarks(ctx, query.cityId),
+    })),
+    route(courtsApi.mine, async (ctx, { viewer }) => ({
+      items: await courtsManagedBy(ctx, viewer.id),
+    })),
+    route(courtsApi.lookalikes, async (ctx, { viewer, query: { name, ...pin } }) => ({
+      items: await findLookalikes(ctx, viewer, { name, pin }),
+    })),
+    route(courtsApi.get, (ctx, { viewer, params }) => loadCourt(ctx, viewer, params.id)),
     route(courtsApi.forecast, async (ctx, { viewer, params }) => ({
       days: await courtForecast(ctx, viewer, params.id),
     })),
+    route(courtsApi.create, async (ctx, { viewer, body }) => ({
+      id: await createCourt(ctx, viewer, body),
+    })),
+    route(courtsApi.update, async (ctx, { viewer, params, body }) => {
+      await updateCourt(ctx, viewer, params.id, body);
+      return DONE;
+    }),
+    route(courtsApi.report, async (ctx, { viewer, params, body }) => {
+      await reportCourt(ctx, viewer, params.id, body);
+      return DONE;
+    }),
+    route(courtsApi.uploadPhoto, async (ctx, { viewer, body }) => ({
+      id: await uploadCourtPhoto(ctx, viewer, Buffer.from(body.base64, 'base64')),
+    })),
+    route(courtsApi.photo, async (ctx, { viewer, params, query, reply }) => {
+      await requireCourtPhoto(ctx, viewer, params.id);
+      return servePhoto(ctx, reply, params.id, query.size);
+    }),
+    route(courtsApi.publicPage, async (ctx, { params }) =>
+      renderCourtPage(await loadCourt(ctx, null, params.id), ctx.settings.PUBLIC_URL),
+    ),
+    ...reviewRoutes,
   ],
+  sweeps: [deleteUnsavedPhotos],
 };

@@ -1,7 +1,7 @@
 /** What other areas need to know of a court. */
 import type { CourtRef } from '@core/api/courts';
-import { Refusal } from '@core/api/errors';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { notFound, Refusal } from '@core/api/errors';
+import { and, eq, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -11,11 +11,31 @@ import { courts, IS_PUBLISHED } from './tables';
 export const courtRefColumns = { id: courts.id, name: courts.name };
 
 /** A condition on `courts`: one that isn't published shows to its manager and to operators. */
-export function courtVisibleTo(viewer: Viewer | null): SQL {
+export function courtVisibleTo(
+  viewer: { id: string | Placeholder; isOperator: boolean | Placeholder } | null,
+): SQL {
   if (!viewer) return IS_PUBLISHED;
-  return viewer.isOperator
-    ? sql`true`
-    : sql`(${IS_PUBLISHED} or ${courts.managerId} = ${viewer.id})`;
+  return sql`(${IS_PUBLISHED} or ${courts.managerId} = ${viewer.id} or ${viewer.isOperator})`;
+}
+
+/** The address of a court's screen. */
+export const courtLink = (courtId: string): string => `/courts/${courtId}`;
+
+export type LockedCourt = typeof courts.$inferSelect;
+
+/** Reads a court that the viewer can see, and holds off its other writers until the commit. */
+export async function lockCourt(
+  { db }: Context,
+  viewer: Viewer,
+  courtId: string,
+): Promise<LockedCourt> {
+  const [court] = await db
+    .select()
+    .from(courts)
+    .where(and(eq(courts.id, courtId), courtVisibleTo(viewer)))
+    .for('no key update');
+  if (!court) throw notFound('court');
+  return court;
 }
 
 /** Passes for no court, a published one, and the one that the edited thing already has. */

@@ -1,5 +1,5 @@
 import type { Offer } from '@core/api/courts';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { courtRefColumns } from './lookup';
 import { courts } from './tables';
@@ -27,7 +27,7 @@ const lastingColumns = {
 
 /** A `CourtSummary`. An offer ends at midnight in the court's city. */
 export function courtSummaryColumns(
-  now: Date,
+  now: Date | Placeholder,
 ): typeof lastingColumns & { offer: SQL<Offer | null> } {
   const today = sql`(select (${now}::timestamptz at time zone time_zone)::date from cities where cities.id = courts.city_id)`;
   return {

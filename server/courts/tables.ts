@@ -100,6 +100,8 @@ export const reviews = pgTable(
     stars: smallint().notNull(),
     text: text().notNull(),
     reply: text().notNull().default(''),
+    /** Once true, no reply sends its author a notice. */
+    wasAnswered: boolean().notNull().default(false),
     writtenAt: instant().notNull(),
     /** By an operator. The row stays, so that its author can't put it back. */
     removedAt: instant(),

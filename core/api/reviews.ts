@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { MOST_STARS } from '../courts';
+import { endpoint } from './endpoint';
+import { done, id, idParams, instant, pageOf, pageQuery, person, text } from './fields';
+import { reportForm } from './reports';
+
+const stars = z.int('Choose your stars.').min(1, 'Choose your stars.').max(MOST_STARS);
+
+export const reviewForm = z.object({ stars, text: text(1000) });
+export type ReviewForm = z.output<typeof reviewForm>;
+
+/** An empty reply takes the old one back. */
+export const replyForm = z.object({ reply: text(1000) });
+
+const review = z.object({
+  id,
+  author: person,
+  stars,
+  text: z.string(),
+  reply: z.string(),
+  writtenAt: instant,
+  isMine: z.boolean(),
+});
+export type Review = z.infer<typeof review>;
+
+export const reviewsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/courts/:id/reviews',
+    summary: 'A court’s reviews, the newest first',
+    access: 'adult',
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(review),
+  }),
+  write: endpoint({
+    method: 'PUT',
+    path: '/api/courts/:id/my-review',
+    summary: 'Rate a court, or change my rating',
+    access: 'active',
+    params: idParams,
+    body: reviewForm,
+    reply: done,
+  }),
+  withdraw: endpoint({
+    method: 'DELETE',
+    path: '/api/courts/:id/my-review',
+    summary: 'Take my review back',
+    access: 'active',
+    params: idParams,
+    reply: done,
+  }),
+  reply: endpoint({
+    method: 'PUT',
+    path: '/api/reviews/:id/reply',
+    summary: 'Answer a review of a court that I manage',
+    access: 'adult',
+    params: idParams,
+    body: replyForm,
+    reply: done,
+  }),
+  report: endpoint({
+    method: 'POST',
+    path: '/api/reviews/:id/reports',
+    summary: 'Report a review',
+    access: 'adult',
+    params: idParams,
+    body: reportForm,
+    reply: done,
+  }),
+};

@@ -1,0 +1,97 @@
+/** A court's page for anyone with its link. It names no person and gives no contact. */
+import { courtsApi, type CourtDetail } from '@core/api/courts';
+import { requestFor } from '@core/api/endpoint';
+import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { courtFeatures, writePeriod, writeRating } from '@core/courts';
+import { formatMoney } from '@core/money';
+import { counted } from '@core/text';
+import type { ReactNode } from 'react';
+import { renderPublicPage } from '../http/publicPage';
+import { courtLink } from './lookup';
+
+const LOCALE = 'en-GB';
+
+const CSS = `
+.photos{display:flex;gap:8px;overflow-x:auto;scroll-snap-type:x mandatory;margin-bottom:12px}
+.photos img{width:min(88%,456px);flex:none;aspect-ratio:3/2;object-fit:cover;border-radius:16px;scroll-snap-align:start}
+.card h2{margin-top:0}
+.card p{margin:0 0 8px;white-space:pre-line}
+.open{display:block;padding:14px;border-radius:999px;background:var(--court);color:white;font-weight:700;text-align:center;text-decoration:none}`;
+
+const photoPath = (id: string): string =>
+  requestFor(courtsApi.photo, { params: { id }, query: { size: 'large' } }).url;
+
+const writeDay = (day: string): string =>
+  new Date(day).toLocaleDateString(LOCALE, { day: 'numeric', month: 'long', timeZone: 'UTC' });
+
+function Facts({ court }: { court: CourtDetail }): ReactNode {
+  const { offer, price, ratingCount } = court;
+  return (
+    <section className="card">
+      {offer && (
+        <p className="tag">
+          {offer.text} · until {writeDay(offer.lastDay)}
+        </p>
+      )}
+      {ratingCount > 0 && (
+        <p>
+          <strong>★ {writeRating(court.ratingAverage)}</strong> from{' '}
+          {counted(ratingCount, 'rating')}
+        </p>
+      )}
+      <p>{courtFeatures(court).join(' · ')}</p>
+      {price && (
+        <p>
+          <strong>{price.amount > 0 ? `${formatMoney(price, LOCALE)} an hour` : 'Free'}</strong>
+        </p>
+      )}
+      {court.isPartner && <p>Letcord Club members get {PARTNER_DISCOUNT_PERCENT}% off.</p>}
+      {court.about && <p>{court.about}</p>}
+      <a className="open" href={courtLink(court.id)}>
+        Contact, forecast and reviews
+      </a>
+    </section>
+  );
+}
+
+function Hours({ court }: { court: CourtDetail }): ReactNode {
+  return (
+    <section className="card">
+      <h2>Opening hours</h2>
+      <table>
+        <tbody>
+          {court.hours
+            .map((period) => writePeriod(period, LOCALE))
+            .map(({ days, times }, index) => (
+              <tr key={index}>
+                <th scope="row">{days}</th>
+                <td className="number">{times}</td>
+              </tr>
+            ))}
+        </tbody>
+      </table>
+    </section>
+  );
+}
+
+export function renderCourtPage(court: CourtDetail, publicUrl: string): string {
+  return renderPublicPage({
+    title: court.name,
+    description: `${court.address} · ${court.city.name}`,
+    imageUrl: court.coverId ? publicUrl + photoPath(court.coverId) : undefined,
+    css: CSS,
+    content: (
+      <>
+        {court.photoIds.length > 0 && (
+          <section className="photos" aria-label="Photos" tabIndex={0}>
+            {court.photoIds.map((id, index) => (
+              <img key={id} src={photoPath(id)} alt={`Photo ${index + 1}`} loading="lazy" />
+            ))}
+          </section>
+        )}
+        <Facts court={court} />
+        {court.hours.length > 0 && <Hours court={court} />}
+      </>
+    ),
+  });
+}

@@ -1,0 +1,96 @@
+/** What a manager does: list a court, and change it. */
+import type { City } from '@core/api/cities';
+import type { CourtForm } from '@core/api/courts';
+import { Refusal } from '@core/api/errors';
+import {
+  isLikelyDuplicate,
+  LONGEST_OFFER_DAYS,
+  metresBetween,
+  MOST_COURTS_MANAGED,
+  MOST_KM_FROM_CITY,
+  SURFACES,
+} from '@core/courts';
+import { SPORTS } from '@core/profile';
+import { foldForSearch } from '@core/text';
+import { dayIn, daysAfter } from '@core/time';
+import { eq } from 'drizzle-orm';
+import { intersection } from 'es-toolkit';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
+import type { Viewer } from '../accounts/viewer';
+import { requireCity } from '../cities/lookup';
+import type { Context } from '../context';
+import { arrangePhotos } from './gallery';
+import { lockCourt } from './lookup';
+import { readContact } from './readContact';
+import { courtsManagedBy } from './search';
+import { courts } from './tables';
+
+const NEW_COURTS: Allowance = {
+  name: 'courts',
+  uses: 20,
+  minutes: MINUTES_IN_DAY,
+  reason: 'That’s all the courts we take in a day. Try again tomorrow.',
+};
+
+function checkAgainstCity({ pin, offer }: CourtForm, city: City, now: Date): void {
+  if (metresBetween(pin, city) > MOST_KM_FROM_CITY * 1000) {
+    const reason = `This pin is far from ${city.name}. Move it, or choose a nearer city.`;
+    throw new Refusal('invalid', reason, 'pin');
+  }
+  const today = dayIn(city.timeZone, now);
+  if (offer && (offer.lastDay < today || offer.lastDay > daysAfter(today, LONGEST_OFFER_DAYS))) {
+    throw new Refusal('invalid', 'Choose a last day within the coming year.', 'offer.lastDay');
+  }
+}
+
+type Listing = Omit<typeof courts.$inferInsert, 'managerId' | 'createdAt'>;
+
+async function readListing(ctx: Context, form: CourtForm): Promise<Listing> {
+  const city = await requireCity(ctx, form.cityId);
+  checkAgainstCity(form, city, ctx.now);
+  const { pin, photoIds, isPublished, ...columns } = form;
+  return {
+    ...columns,
+    ...pin,
+    status: isPublished ? 'published' : 'hidden',
+    searchWords: ` ${foldForSearch(`${form.name} ${form.address}`)}`,
+    sports: intersection(SPORTS, form.sports),
+    surfaces: intersection(SURFACES, form.surfaces),
+    contact: readContact(form.contact, city.country),
+  };
+}
+
+export async function createCourt(ctx: Context, manager: Viewer, form: CourtForm): Promise<string> {
+  // Spending locks the manager's count, so two saves at once see each other below.
+  await spendAllowance(ctx, NEW_COURTS, manager.id);
+  const managed = await courtsManagedBy(ctx, manager.id);
+  if (managed.length >= MOST_COURTS_MANAGED)
+    throw new Refusal('too_many', `One account manages at most ${MOST_COURTS_MANAGED} courts.`);
+  if (managed.some((court) => court.name === form.name && isLikelyDuplicate(court, form)))
+    throw new Refusal('conflict', 'You’ve listed this court already. It’s in My courts.', 'name');
+
+  const [{ id }] = await ctx.db
+    .insert(courts)
+    .values({ ...(await readListing(ctx, form)), managerId: manager.id, createdAt: ctx.now })
+    .returning({ id: courts.id });
+  await arrangePhotos(ctx, manager, id, form.photoIds);
+  return id;
+}
+
+export async function updateCourt(
+  ctx: Context,
+  manager: Viewer,
+  courtId: string,
+  form: CourtForm,
+): Promise<void> {
+  const court = await lockCourt(ctx, manager, courtId);
+  if (court.managerId !== manager.id)
+    throw new Refusal('forbidden', 'Only its manager can change this court.');
+  if (court.status === 'removed')
+    throw new Refusal('forbidden', 'We took this court down, so it can’t be changed.');
+  await ctx.db
+    .update(courts)
+    .set(await readListing(ctx, form))
+    .where(eq(courts.id, courtId));
+  await arrangePhotos(ctx, manager, courtId, form.photoIds);
+}

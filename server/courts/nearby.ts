@@ -1,0 +1,55 @@
+import type { CourtPin, Landmark } from '@core/api/courts';
+import { isLikelyDuplicate, metresBetween, SAME_NAME_METRES, type Place } from '@core/courts';
+import { and, between, desc, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { pick, sortBy } from 'es-toolkit';
+import { getBoundsOfDistance } from 'geolib';
+import type { Viewer } from '../accounts/viewer';
+import { cityColumns, requireCity } from '../cities/lookup';
+import { cities } from '../cities/tables';
+import type { Context } from '../context';
+import { courtVisibleTo } from './lookup';
+import { pinColumns } from './summary';
+import { courts } from './tables';
+
+const MOST_LOOKALIKES = 3;
+const MOST_LANDMARKS = 40;
+const LANDMARK_METRES = 20_000;
+
+function inSquareAround(
+  centre: Place,
+  metres: number,
+  row: Record<keyof Place, PgColumn>,
+): SQL | undefined {
+  const [southWest, northEast] = getBoundsOfDistance(centre, metres);
+  return and(
+    between(row.lat, southWest.latitude, northEast.latitude),
+    between(row.lng, southWest.longitude, northEast.longitude),
+  );
+}
+
+export async function findLookalikes(
+  { db }: Context,
+  viewer: Viewer,
+  draft: Omit<CourtPin, 'id'>,
+): Promise<CourtPin[]> {
+  const near = await db
+    .select(pinColumns)
+    .from(courts)
+    .where(and(inSquareAround(draft.pin, SAME_NAME_METRES, courts), courtVisibleTo(viewer)));
+  return sortBy(
+    near.filter((court) => isLikelyDuplicate(court, draft)),
+    [(court) => metresBetween(court.pin, draft.pin)],
+  ).slice(0, MOST_LOOKALIKES);
+}
+
+/** The largest first. */
+export async function findLandmarks(ctx: Context, cityId: number): Promise<Landmark[]> {
+  const city = await requireCity(ctx, cityId);
+  return ctx.db
+    .select(pick(cityColumns, ['id', 'name', 'lat', 'lng']))
+    .from(cities)
+    .where(inSquareAround(city, LANDMARK_METRES, cities))
+    .orderBy(desc(cities.population))
+    .limit(MOST_LANDMARKS);
+}

@@ -1,0 +1,84 @@
+/** What an operator, or a manager's leaving, does to courts and reviews. The caller records it. */
+import { NO_CONTACT } from '@core/api/contact';
+import { Refusal } from '@core/api/errors';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
+import { loadViewer, type Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { notify } from '../notices/notify';
+import { courtLink, lockCourt } from './lookup';
+import { requireListedReview } from './reviews/list';
+import { moveStars, withdrawReview } from './reviews/rate';
+import { courts, reviews } from './tables';
+
+/** Clears what was the manager's own: their contact, their promises and their replies. */
+export async function forgetManager({ db }: Context, courtIds: string[]): Promise<void> {
+  await db
+    .update(courts)
+    .set({ contact: NO_CONTACT, offer: null, isPartner: false })
+    .where(inArray(courts.id, courtIds));
+  await db
+    .update(reviews)
+    .set({ reply: '' })
+    .where(and(inArray(reviews.courtId, courtIds), ne(reviews.reply, '')));
+}
+
+/** A removed court comes back hidden, for its new manager to publish. */
+export async function handOverCourt(
+  ctx: Context,
+  operator: Viewer,
+  courtId: string,
+  managerId: string,
+): Promise<void> {
+  const court = await lockCourt(ctx, operator, courtId);
+  const { pool, standing } = await loadViewer(ctx, managerId);
+  if (pool !== 'adult' || standing !== 'active')
+    throw new Refusal('invalid', 'Only an active adult account can manage a court.');
+  if (managerId === court.managerId)
+    throw new Refusal('conflict', 'They manage this court already.');
+
+  await withdrawReview(ctx, court, managerId);
+  await forgetManager(ctx, [courtId]);
+  await ctx.db
+    .update(courts)
+    .set({ managerId, status: court.status === 'removed' ? 'hidden' : court.status })
+    .where(eq(courts.id, courtId));
+  await notify(ctx, [managerId], {
+    wording: 'A court is now yours to manage. Add your contact to it.',
+    link: `${courtLink(courtId)}/edit`,
+  });
+  await notify(ctx, [court.managerId], {
+    wording: 'We handed a court that you listed to its manager.',
+    link: '/my-courts',
+  });
+}
+
+export async function removeCourt(ctx: Context, operator: Viewer, courtId: string): Promise<void> {
+  const court = await lockCourt(ctx, operator, courtId);
+  if (court.status === 'removed') return;
+  await ctx.db.update(courts).set({ status: 'removed' }).where(eq(courts.id, courtId));
+  await notify(ctx, [court.managerId], {
+    wording: 'We took down a court that you listed.',
+    link: courtLink(courtId),
+  });
+}
+
+/** Refuses as not found when the review is gone already. */
+export async function removeReview(
+  ctx: Context,
+  operator: Viewer,
+  reviewId: string,
+): Promise<void> {
+  const { courtId, authorId } = await requireListedReview(ctx, operator, reviewId);
+  const court = await lockCourt(ctx, operator, courtId);
+  const [removed] = await ctx.db
+    .update(reviews)
+    .set({ removedAt: ctx.now, text: '', reply: '' })
+    .where(and(eq(reviews.id, reviewId), isNull(reviews.removedAt)))
+    .returning({ stars: reviews.stars });
+  if (!removed) return;
+  await moveStars(ctx, court, { from: removed.stars });
+  await notify(ctx, [authorId], {
+    wording: 'We took down your review of a court.',
+    link: courtLink(courtId),
+  });
+}

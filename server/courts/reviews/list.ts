@@ -1,0 +1,66 @@
+import type { Review } from '@core/api/reviews';
+import { notFound } from '@core/api/errors';
+import { id, instant, type Page } from '@core/api/fields';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import { z } from 'zod';
+import { users } from '../../accounts/tables';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { personColumns, toPerson } from '../../visibility/people';
+import { loadCourt } from '../detail';
+import { courtVisibleTo } from '../lookup';
+import { courts, reviews } from '../tables';
+
+/** A youth's stars count in the tally only: a dated row would tell adults when a child was there. */
+const IS_LISTED = sql`(${reviews.removedAt} is null and not ${reviews.isNameless})`;
+
+const sortKey = z.object({ writtenAt: instant, id });
+
+export async function listReviews(
+  ctx: Context,
+  viewer: Viewer,
+  courtId: string,
+  cursor?: string,
+): Promise<Page<Review>> {
+  const after = readCursor(cursor, sortKey);
+  await loadCourt(ctx, viewer, courtId);
+  const rows = await ctx.db
+    .select({
+      ...pick(getTableColumns(reviews), ['id', 'stars', 'text', 'reply', 'writtenAt']),
+      author: personColumns,
+    })
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.authorId))
+    .where(
+      and(
+        eq(reviews.courtId, courtId),
+        IS_LISTED,
+        after && sql`(${reviews.writtenAt}, ${reviews.id}) < (${after.writtenAt}, ${after.id})`,
+      ),
+    )
+    .orderBy(desc(reviews.writtenAt), desc(reviews.id))
+    .limit(PAGE_LIMIT);
+  const listed = rows.map((row) => ({
+    ...row,
+    author: toPerson(viewer, row.author),
+    writtenAt: row.writtenAt.toISOString(),
+    isMine: row.author.id === viewer.id,
+  }));
+  return toPage(listed, (review) => sortKey.parse(review));
+}
+
+export async function requireListedReview(
+  { db }: Context,
+  viewer: Viewer,
+  reviewId: string,
+): Promise<typeof reviews.$inferSelect & { managerId: string }> {
+  const [review] = await db
+    .select({ ...getTableColumns(reviews), managerId: courts.managerId })
+    .from(reviews)
+    .innerJoin(courts, eq(courts.id, reviews.courtId))
+    .where(and(eq(reviews.id, reviewId), IS_LISTED, courtVisibleTo(viewer)));
+  if (!review) throw notFound('review');
+  return review;
+}

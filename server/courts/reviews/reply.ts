@@ -1,0 +1,40 @@
+import { Refusal } from '@core/api/errors';
+import { eq } from 'drizzle-orm';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { notify } from '../../notices/notify';
+import { courtLink } from '../lookup';
+import { reviews } from '../tables';
+import { requireListedReview } from './list';
+
+const REPLIES: Allowance = {
+  name: 'replies',
+  uses: 100,
+  minutes: MINUTES_IN_DAY,
+  reason: 'That’s all the replies we take in a day. Try again tomorrow.',
+};
+
+export async function replyToReview(
+  ctx: Context,
+  manager: Viewer,
+  reviewId: string,
+  reply: string,
+): Promise<void> {
+  const review = await requireListedReview(ctx, manager, reviewId);
+  if (review.managerId !== manager.id)
+    throw new Refusal('forbidden', 'Only the court’s manager can reply.');
+  await spendAllowance(ctx, REPLIES, manager.id);
+  // Told once, or taking a reply back and writing it again would be a way to pester.
+  const isNews = reply !== '' && !review.wasAnswered;
+  await ctx.db
+    .update(reviews)
+    .set({ reply, wasAnswered: review.wasAnswered || isNews })
+    .where(eq(reviews.id, reviewId));
+  if (isNews) {
+    await notify(ctx, [review.authorId], {
+      wording: 'A court’s manager replied to your review.',
+      link: `${courtLink(review.courtId)}/reviews`,
+    });
+  }
+}

@@ -1,0 +1,51 @@
+import { courtsApi, type CourtForm } from '@core/api/courts';
+import { users } from '@server/accounts/tables';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { CITIES } from '../../support/database';
+import type { TestServer, TestUser } from '../../support/server';
+
+/** A valid form for a published clay court in Lisbon. */
+export const anyCourt = (changes: Partial<CourtForm> = {}): CourtForm => ({
+  name: `Court ${randomUUID().slice(0, 8)}`,
+  about: '',
+  sports: ['tennis'],
+  surfaces: ['clay'],
+  isCovered: false,
+  isLit: false,
+  photoIds: [],
+  cityId: CITIES.lisbon,
+  pin: { lat: 38.72, lng: -9.14 },
+  address: 'Rua do Ouro 1',
+  contact: { phone: '', email: 'desk@example.org' },
+  hours: [],
+  price: null,
+  offer: null,
+  isPartner: false,
+  isPublished: true,
+  ...changes,
+});
+
+/** Lists a court, and returns what a call about it takes. */
+export async function addCourt(manager: TestUser, changes?: Partial<CourtForm>) {
+  const body = anyCourt(changes);
+  const params = await manager.call(courtsApi.create, { body });
+  return { id: params.id, params, body };
+}
+
+export const plainPicture = (background = 'teal', width = 60, height = 40) =>
+  sharp({ create: { width, height, channels: 3, background } });
+
+export async function uploadPhoto(user: TestUser, picture?: Buffer) {
+  const base64 = (picture ?? (await plainPicture().jpeg().toBuffer())).toString('base64');
+  return (await user.call(courtsApi.uploadPhoto, { body: { base64 } })).id;
+}
+
+export async function addOperator(server: TestServer) {
+  const user = await server.addUser();
+  await server.act(({ db }) =>
+    db.update(users).set({ isOperator: true }).where(eq(users.id, user.id)),
+  );
+  return { ...user, isOperator: true };
+}
