@@ -23,6 +23,7 @@ const settingsSchema = z.object({
   SMS_GATEWAY_URL: webAddress.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   FORECAST_URL: webAddress.optional(),
+  FORECAST_CREDIT: z.string().default('Weather data by Open-Meteo.com'),
   MAP_TILES_URL: z
     .string()
     .regex(/^https?:\/\//, 'must start with https://')

@@ -2,3 +2,4 @@ declare module '*.png' {
   const source: number;
   export default source;
 }
+declare module '*.css';

@@ -194,7 +194,7 @@ export const courtsApi = {
     summary: 'The weather of a court’s next three days; no days when it is unavailable',
     access: 'active',
     params: idParams,
-    reply: z.object({ days: z.array(dayWeather) }),
+    reply: z.object({ days: z.array(dayWeather), credit: z.string() }),
   }),
   create: endpoint({
     method: 'POST',

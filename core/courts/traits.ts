@@ -1,3 +1,4 @@
+import { formatMoney, type Money } from '../money';
 import { SPORT_NAMES, type Sport } from '../profile';
 
 export const SURFACE_NAMES = {
@@ -15,13 +16,18 @@ export const SURFACES = Object.keys(SURFACE_NAMES) as Surface[];
 export const COURT_STATUSES = ['published', 'hidden', 'removed'] as const;
 export type CourtStatus = (typeof COURT_STATUSES)[number];
 
+/** Why someone can't change a court, or null when they can. */
+export function whyUneditable(court: { isMine: boolean; status: CourtStatus }): string | null {
+  if (!court.isMine) return 'Only its manager can change this court.';
+  return court.status === 'removed' ? 'We took this court down, so it can’t be changed.' : null;
+}
+
 export const MOST_COURT_PHOTOS = 8;
 export const TOO_MANY_PHOTOS = `A court can have at most ${MOST_COURT_PHOTOS} photos.`;
 
 export const MOST_STARS = 5;
 export const MOST_MAP_PINS = 200;
 export const MOST_COURTS_MANAGED = 100;
-export const MOST_KM_FROM_CITY = 80;
 export const LONGEST_OFFER_DAYS = 366;
 
 interface Features {
@@ -44,4 +50,8 @@ export function courtFeatures({ sports, surfaces, isCovered, isLit }: Features):
 /** One decimal, a half rounded up: `toFixed` alone writes 4.35 as 4.3. */
 export function writeRating(average: number): string {
   return (Math.round(average * 10) / 10).toFixed(1);
+}
+
+export function writeHourlyPrice(price: Money, locale?: string): string {
+  return price.amount > 0 ? `${formatMoney(price, locale)} an hour` : 'Free';
 }

@@ -31,6 +31,7 @@ export const courtsArea: Area = {
     route(courtsApi.get, (ctx, { viewer, params }) => loadCourt(ctx, viewer, params.id)),
     route(courtsApi.forecast, async (ctx, { viewer, params }) => ({
       days: await courtForecast(ctx, viewer, params.id),
+      credit: ctx.settings.FORECAST_URL ? ctx.settings.FORECAST_CREDIT : '',
     })),
     route(courtsApi.create, async (ctx, { viewer, body }) => ({
       id: await createCourt(ctx, viewer, body),

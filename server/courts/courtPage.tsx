@@ -2,8 +2,7 @@
 import { courtsApi, type CourtDetail } from '@core/api/courts';
 import { requestFor } from '@core/api/endpoint';
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
-import { courtFeatures, writePeriod, writeRating } from '@core/courts';
-import { formatMoney } from '@core/money';
+import { courtFeatures, writeHourlyPrice, writePeriod, writeRating } from '@core/courts';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { renderPublicPage } from '../http/publicPage';
@@ -42,7 +41,7 @@ function Facts({ court }: { court: CourtDetail }): ReactNode {
       <p>{courtFeatures(court).join(' · ')}</p>
       {price && (
         <p>
-          <strong>{price.amount > 0 ? `${formatMoney(price, LOCALE)} an hour` : 'Free'}</strong>
+          <strong>{writeHourlyPrice(price, LOCALE)}</strong>
         </p>
       )}
       {court.isPartner && <p>Letcord Club members get {PARTNER_DISCOUNT_PERCENT}% off.</p>}

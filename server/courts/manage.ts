@@ -4,11 +4,11 @@ import type { CourtForm } from '@core/api/courts';
 import { Refusal } from '@core/api/errors';
 import {
   isLikelyDuplicate,
+  isNearCity,
   LONGEST_OFFER_DAYS,
-  metresBetween,
   MOST_COURTS_MANAGED,
-  MOST_KM_FROM_CITY,
   SURFACES,
+  whyUneditable,
 } from '@core/courts';
 import { SPORTS } from '@core/profile';
 import { foldForSearch } from '@core/text';
@@ -33,7 +33,7 @@ const NEW_COURTS: Allowance = {
 };
 
 function checkAgainstCity({ pin, offer }: CourtForm, city: City, now: Date): void {
-  if (metresBetween(pin, city) > MOST_KM_FROM_CITY * 1000) {
+  if (!isNearCity(pin, city)) {
     const reason = `This pin is far from ${city.name}. Move it, or choose a nearer city.`;
     throw new Refusal('invalid', reason, 'pin');
   }
@@ -84,10 +84,8 @@ export async function updateCourt(
   form: CourtForm,
 ): Promise<void> {
   const court = await lockCourt(ctx, manager, courtId);
-  if (court.managerId !== manager.id)
-    throw new Refusal('forbidden', 'Only its manager can change this court.');
-  if (court.status === 'removed')
-    throw new Refusal('forbidden', 'We took this court down, so it can’t be changed.');
+  const reason = whyUneditable({ ...court, isMine: court.managerId === manager.id });
+  if (reason) throw new Refusal('forbidden', reason);
   await ctx.db
     .update(courts)
     .set(await readListing(ctx, form))

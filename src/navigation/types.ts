@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 
 export type TabParams = {
   Players: { view?: 'search' | 'radar' | 'open' } | undefined;
-  Courts: undefined;
+  Courts: { view?: 'list' | 'map' } | undefined;
   Tournaments: undefined;
   Ranking: undefined;
   Profile: undefined;

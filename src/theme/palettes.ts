@@ -8,6 +8,8 @@ const everywhere = {
   onCourtMuted: BRAND.mint,
   courtGlass: 'rgba(255, 255, 255, 0.12)',
   tape: '#FFFFFF',
+  /** The user's own position on a map. */
+  here: '#1F78E0',
   /** Behind white text on a photo or the camera. */
   shade: 'rgba(10, 20, 15, 0.66)',
   backdrop: 'rgba(10, 20, 15, 0.5)',
@@ -47,6 +49,7 @@ export const lightPalette = {
   court: BRAND.court as string,
   courtLight: '#13694E',
   surround: '#DCE5DE',
+  star: '#C77F00',
   caution: '#FCEFC7',
   onCaution: '#5A4300',
   cardShadow: '0 1px 3px rgba(20, 32, 26, 0.12)',
@@ -78,6 +81,7 @@ export const darkPalette: typeof lightPalette = {
   court: '#08382B',
   courtLight: '#0F5640',
   surround: '#060A08',
+  star: '#F2C14B',
   caution: '#41350F',
   onCaution: '#F8E3A3',
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',

@@ -248,6 +248,7 @@ CREATE TABLE "reviews" (
 	"stars" smallint NOT NULL,
 	"text" text NOT NULL,
 	"reply" text DEFAULT '' NOT NULL,
+	"was_answered" boolean DEFAULT false NOT NULL,
 	"written_at" timestamp (3) with time zone NOT NULL,
 	"removed_at" timestamp (3) with time zone,
 	CONSTRAINT "reviews_one_each" UNIQUE("author_id","court_id")

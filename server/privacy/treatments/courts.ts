@@ -1,54 +1,60 @@
 import { counted } from '@core/text';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
 import { forgetManager } from '../../courts/oversight';
-import { courtsManagedBy } from '../../courts/search';
 import { courts, IS_PUBLISHED, reviews } from '../../courts/tables';
 import { exportRows, type AreaTreatments } from '../treatment';
 
+async function reviewsAndReplies({ db }: Context, user: Viewer): Promise<object[]> {
+  const written = await db
+    .select(omit(getTableColumns(reviews), ['reply']))
+    .from(reviews)
+    .where(eq(reviews.authorId, user.id));
+  const replies = await db
+    .select({ courtId: reviews.courtId, reply: reviews.reply })
+    .from(reviews)
+    .innerJoin(courts, eq(courts.id, reviews.courtId))
+    .where(and(eq(courts.managerId, user.id), ne(reviews.reply, '')));
+  return [...written, ...replies];
+}
+
+/** The stars stay, so that no average moves. The reply goes too, since it may name its reviewer. */
+function keepOnlyStars({ db }: Context, user: Viewer): Promise<unknown> {
+  return db
+    .update(reviews)
+    .set({ text: '', reply: '', wasAnswered: true })
+    .where(eq(reviews.authorId, user.id));
+}
+
+async function abandonCourts(ctx: Context, user: Viewer): Promise<void> {
+  const isTheirs = eq(courts.managerId, user.id);
+  const left = await ctx.db
+    .update(courts)
+    .set({ about: '' })
+    .where(isTheirs)
+    .returning({ id: courts.id });
+  await ctx.db.update(courts).set({ status: 'hidden' }).where(and(isTheirs, IS_PUBLISHED));
+  await forgetManager(
+    ctx,
+    left.map(({ id }) => id),
+  );
+}
+
+async function warnings({ db }: Context, user: Viewer): Promise<string[]> {
+  const managed = await db.$count(courts, eq(courts.managerId, user.id));
+  if (managed === 0) return [];
+  const which = managed === 1 ? 'court' : counted(managed, 'court');
+  return [
+    `The ${which} that you manage will be hidden, without your photos, contact and replies. Matches played there keep the name.`,
+  ];
+}
+
 export const courtsTreatments: AreaTreatments = {
   tables: [
-    {
-      table: reviews,
-      onExport: async ({ db }, user) => [
-        ...(await db
-          .select(omit(getTableColumns(reviews), ['reply']))
-          .from(reviews)
-          .where(eq(reviews.authorId, user.id))),
-        ...(await db
-          .select({ courtId: reviews.courtId, reply: reviews.reply })
-          .from(reviews)
-          .innerJoin(courts, eq(courts.id, reviews.courtId))
-          .where(and(eq(courts.managerId, user.id), ne(reviews.reply, '')))),
-      ],
-      // The stars stay, so that no court's average moves. A reply may quote or name its reviewer.
-      onDeletion: ({ db }, user) =>
-        db
-          .update(reviews)
-          .set({ text: '', reply: '', wasAnswered: true })
-          .where(eq(reviews.authorId, user.id)),
-    },
-    {
-      table: courts,
-      onExport: exportRows(courts.managerId),
-      async onDeletion(ctx, user) {
-        const managed = await courtsManagedBy(ctx, user.id);
-        await forgetManager(
-          ctx,
-          managed.map(({ id }) => id),
-        );
-        const isTheirs = eq(courts.managerId, user.id);
-        await ctx.db.update(courts).set({ about: '' }).where(isTheirs);
-        await ctx.db.update(courts).set({ status: 'hidden' }).where(and(isTheirs, IS_PUBLISHED));
-      },
-    },
+    { table: courts, onExport: exportRows(courts.managerId), onDeletion: abandonCourts },
+    { table: reviews, onExport: reviewsAndReplies, onDeletion: keepOnlyStars },
   ],
-  async warnings({ db }, user) {
-    const managed = await db.$count(courts, eq(courts.managerId, user.id));
-    if (managed === 0) return [];
-    const which = managed === 1 ? 'court' : counted(managed, 'court');
-    return [
-      `The ${which} that you manage will be hidden, without your photos, contact and replies. Matches played there keep the name.`,
-    ];
-  },
+  warnings,
 };

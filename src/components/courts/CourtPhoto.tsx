@@ -13,33 +13,44 @@ interface Props {
   size: PhotoSize;
   /** Without one the photo is decoration. */
   label?: string;
+  /** Fits inside its frame, on nothing, instead of filling it. */
+  isWhole?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 const COURT_LINES =
   'M21 27h78v36h-78zM21 31.5h78M21 58.5h78M39 31.5v27M81 31.5v27M39 45h42M60 24v42';
 
-export default function CourtPhoto({ photoId, size, label = '', style }: Props): ReactNode {
+export default function CourtPhoto({
+  photoId,
+  size,
+  label = '',
+  isWhole,
+  style,
+}: Props): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.frame, { backgroundColor: colors.court }, style]}>
-      <Svg
-        aria-hidden
-        width="100%"
-        height="100%"
-        viewBox="0 10 120 70"
-        style={StyleSheet.absoluteFill}
-      >
-        <Path
-          d={COURT_LINES}
-          fill={colors.courtLight}
-          stroke={colors.onCourtMuted}
-          strokeWidth={0.6}
-        />
-      </Svg>
+    <View style={[styles.frame, !isWhole && { backgroundColor: colors.court }, style]}>
+      {!isWhole && (
+        <Svg
+          aria-hidden
+          width="100%"
+          height="100%"
+          viewBox="0 10 120 70"
+          style={StyleSheet.absoluteFill}
+        >
+          <Path
+            d={COURT_LINES}
+            fill={colors.courtLight}
+            stroke={colors.onCourtMuted}
+            strokeWidth={0.6}
+          />
+        </Svg>
+      )}
       {photoId && (
         <Image
           accessibilityLabel={label}
+          contentFit={isWhole ? 'contain' : 'cover'}
           recyclingKey={photoId}
           source={imageSource(courtsApi.photo, { params: { id: photoId }, query: { size } })}
           style={StyleSheet.absoluteFill}

@@ -1,5 +1,78 @@
-import type { ReactNode } from 'react';
+/** The Courts tab: the city's courts as a list or on a map, under one search and one set of filters. */
+import magnify from '@iconify-icons/mdi/magnify';
+import mapMarkerRadius from '@iconify-icons/mdi/map-marker-radius';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactNode } from 'react';
+import {
+  Column,
+  optionsFrom,
+  Row,
+  SearchField,
+  Segments,
+  type PlacardProps,
+} from '@/components/common';
+import CityCourtList from '@/components/courts/browse/CityCourtList';
+import CityCourtMap from '@/components/courts/browse/CityCourtMap';
+import CourtFilters, { type Filters } from '@/components/courts/browse/CourtFilters';
+import { useAccount, useDebounced } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import type { TabParams } from '@/navigation/types';
 
-export default function CourtsScreen(): ReactNode {
-  return null;
+const VIEWS = optionsFrom({ list: 'List', map: 'Map' });
+
+export default function CourtsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Courts'>): ReactNode {
+  const { city, pool } = useAccount();
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const wanted = { ...filters, name: useDebounced(typed.trim()) };
+  const view = route.params?.view === 'map' ? 'map' : 'list';
+  const Courts = view === 'map' ? CityCourtMap : CityCourtList;
+
+  const noneMatch: PlacardProps = {
+    icon: magnify,
+    title: 'No court matches that',
+    action: {
+      label: 'Show all courts',
+      onPress() {
+        setTyped('');
+        setFilters({});
+      },
+    },
+  };
+  const noneListed: PlacardProps = {
+    icon: mapMarkerRadius,
+    title: `No courts in ${city.name} yet`,
+    ...(pool === 'adult'
+      ? {
+          message: 'Do you run one? Listing it is free and takes two minutes.',
+          action: { label: 'List the first court', onPress: () => openPath('/courts/new') },
+        }
+      : { message: 'They show up here once their managers list them.' }),
+  };
+
+  return (
+    <Courts
+      query={{ ...wanted, cityId: city.id }}
+      empty={Object.values(wanted).some(Boolean) ? noneMatch : noneListed}
+      header={
+        <>
+          <Segments
+            label="Show courts as"
+            options={VIEWS}
+            value={view}
+            onChange={(next) => navigation.setParams({ view: next })}
+          />
+          <Row>
+            <Column grow>
+              <SearchField label="Name or street" value={typed} onChange={setTyped} />
+            </Column>
+            <CourtFilters value={filters} onChange={setFilters} />
+          </Row>
+        </>
+      }
+    />
+  );
 }

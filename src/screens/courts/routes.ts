@@ -1,3 +1,34 @@
 import type { ScreenTable } from '@/navigation/types';
+import CourtReviewsScreen from './CourtReviewsScreen';
+import CourtScreen from './CourtScreen';
+import EditCourtScreen from './EditCourtScreen';
+import MyCourtsScreen from './MyCourtsScreen';
+import NewCourtScreen from './NewCourtScreen';
 
-export const courtsScreens = {} satisfies ScreenTable;
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Court: { id: string };
+    CourtReviews: { id: string };
+    NewCourt: undefined;
+    EditCourt: { id: string };
+    MyCourts: undefined;
+  }
+}
+
+export const courtsScreens = {
+  Court: { path: 'courts/:id', title: 'Court', access: 'active', screen: CourtScreen },
+  CourtReviews: {
+    path: 'courts/:id/reviews',
+    title: 'Reviews',
+    access: 'adult',
+    screen: CourtReviewsScreen,
+  },
+  NewCourt: { path: 'courts/new', title: 'List a court', access: 'adult', screen: NewCourtScreen },
+  EditCourt: {
+    path: 'courts/:id/edit',
+    title: 'Edit court',
+    access: 'adult',
+    screen: EditCourtScreen,
+  },
+  MyCourts: { path: 'my-courts', title: 'My courts', access: 'adult', screen: MyCourtsScreen },
+} satisfies ScreenTable;

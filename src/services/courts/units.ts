@@ -2,12 +2,12 @@
 import type { DayWeather } from '@core/forecast';
 import { getLocales } from 'expo-localization';
 
-export const METRES_IN_MILE = 1609.344;
-export const METRES_IN_FOOT = 0.3048;
+const METRES_IN_MILE = 1609.344;
+const METRES_IN_FOOT = 0.3048;
 const MM_IN_INCH = 25.4;
 
 // Browsers state no measurement system, so the region decides there.
-export function usesMiles(): boolean {
+function usesMiles(): boolean {
   const { measurementSystem, regionCode } = getLocales()[0];
   return measurementSystem ? measurementSystem !== 'metric' : /^(US|GB)$/.test(regionCode ?? '');
 }
@@ -23,6 +23,14 @@ export function formatDistance(metres: number): string {
     return miles < 0.1 ? `${figure(metres / METRES_IN_FOOT)} ft` : `${figure(miles, 1)} mi`;
   }
   return metres < 1000 ? `${figure(metres)} m` : `${figure(metres / 1000, 1)} km`;
+}
+
+/** The longest distance within these metres that reads as 1, 2 or 5 and zeros. */
+export function roundDistanceWithin(metres: number): number {
+  const imperialUnit = metres < METRES_IN_MILE / 10 ? METRES_IN_FOOT : METRES_IN_MILE;
+  const unit = usesMiles() ? imperialUnit : 1;
+  const power = unit * 10 ** Math.floor(Math.log10(metres / unit));
+  return power * ([5, 2].find((step) => step * power <= metres) ?? 1);
 }
 
 export function formatTemperature(celsius: number): string {

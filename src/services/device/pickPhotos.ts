@@ -8,6 +8,9 @@ export interface PickedPhoto {
   base64: string;
 }
 
+/** Room for a 108-megapixel camera. Decoding much more would exhaust a phone's memory. */
+const MOST_PICKED = { megapixels: 110, megabytes: 40 };
+
 function refuseUnreadable(): never {
   throw new Refusal('invalid', 'That file isn’t a photo we can read.', 'photo');
 }
@@ -23,7 +26,17 @@ export async function pickPhotos(most: number): Promise<ImagePickerAsset[]> {
 }
 
 /** Shrinks a photo to the largest size that the server keeps. */
-export async function shrinkPhoto({ uri, width, height }: ImagePickerAsset): Promise<PickedPhoto> {
+export async function shrinkPhoto({
+  uri,
+  width,
+  height,
+  fileSize = 0,
+}: ImagePickerAsset): Promise<PickedPhoto> {
+  const { megapixels, megabytes } = MOST_PICKED;
+  if (width * height > megapixels * 1e6 || fileSize > megabytes * 2 ** 20) {
+    const reason = `That photo is too large. Use one under ${megapixels} megapixels and ${megabytes} MB.`;
+    throw new Refusal('too_large', reason, 'photo');
+  }
   const edit = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > PHOTO_SIDES.large) {
     edit.resize(width > height ? { width: PHOTO_SIDES.large } : { height: PHOTO_SIDES.large });

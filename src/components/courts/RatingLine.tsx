@@ -1,0 +1,30 @@
+/** A court's average and how many rated it. */
+import type { CourtSummary } from '@core/api/courts';
+import { writeRating } from '@core/courts';
+import { counted } from '@core/text';
+import star from '@iconify-icons/mdi/star';
+import type { ReactNode } from 'react';
+import { useColors } from '@/theme';
+import { Glyph, Row, Words } from '../common';
+
+interface Props {
+  court: Pick<CourtSummary, 'ratingAverage' | 'ratingCount'>;
+}
+
+export default function RatingLine({ court: { ratingAverage, ratingCount } }: Props): ReactNode {
+  const colors = useColors();
+  if (ratingCount === 0) return <Words tone="muted">Not rated yet</Words>;
+  const average = writeRating(ratingAverage);
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={`${average} stars from ${counted(ratingCount, 'rating')}`}
+    >
+      <Glyph icon={star} size={18} color={colors.star} />
+      <Words variant="labelLarge">{average}</Words>
+      <Words tone="muted">({ratingCount})</Words>
+    </Row>
+  );
+}

@@ -1,0 +1,50 @@
+/** Covers the screen, for what a sheet's own drag would get in the way of: a map, or photos. */
+import close from '@iconify-icons/mdi/close';
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, space, useColors } from '@/theme';
+import { Column, IconAction, Row, ToastBar, Words } from '../common';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export default function Takeover({ title, onClose, children }: Props): ReactNode {
+  const { background } = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView
+        style={[
+          styles.window,
+          { backgroundColor: background, paddingTop: top, paddingBottom: bottom },
+        ]}
+      >
+        <Column grow gap="md" style={styles.column}>
+          <Row>
+            <Words variant="titleLarge" role="heading" aria-level={2} numberOfLines={2} grow>
+              {title}
+            </Words>
+            <IconAction icon={close} label="Close" onPress={onClose} />
+          </Row>
+          {children}
+          <ToastBar />
+        </Column>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, padding: space.lg },
+});

@@ -1,0 +1,102 @@
+/** The city's courts on a map. A chosen pin brings up its court. */
+import { courtsApi, type CourtPin } from '@core/api/courts';
+import { MOST_MAP_PINS } from '@core/courts';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccount, useServerData } from '@/hooks';
+import { space } from '@/theme';
+import {
+  Column,
+  FOOTER_REACH,
+  ItemRow,
+  Panel,
+  Placard,
+  ScreenFrame,
+  useContentPadding,
+  Waiting,
+  Words,
+} from '../../common';
+import CourtRow from '../CourtRow';
+import CourtMap from '../map/CourtMap';
+import RatingLine from '../RatingLine';
+import type { BrowseProps } from './browseProps';
+
+/** The map runs on behind the ball, down to the net. */
+const BEHIND_BALL = 56;
+
+function ChosenCourt({ pin: { id, name } }: { pin: CourtPin }): ReactNode {
+  const navigation = useNavigation();
+  const court = useServerData(courtsApi.get, { params: { id } }).data;
+  const open = (): void => navigation.navigate('Court', { id });
+  return (
+    <Panel tight style={styles.chosen}>
+      {court ? (
+        <CourtRow court={court} onPress={open}>
+          <RatingLine court={court} />
+        </CourtRow>
+      ) : (
+        <ItemRow title={name} onPress={open} />
+      )}
+    </Panel>
+  );
+}
+
+function PinnedCourts({ courts }: { courts: CourtPin[] }): ReactNode {
+  const { city } = useAccount();
+  const [chosen, setChosen] = useState<CourtPin>();
+  return (
+    <>
+      {courts.length === MOST_MAP_PINS && (
+        <Words variant="bodySmall" tone="muted">
+          These are the {MOST_MAP_PINS} best rated. Search or filter to see others.
+        </Words>
+      )}
+      <CourtMap
+        cityId={city.id}
+        courts={courts}
+        chosenId={chosen?.id}
+        onChoose={setChosen}
+        style={styles.map}
+      >
+        {chosen && <ChosenCourt pin={chosen} />}
+      </CourtMap>
+    </>
+  );
+}
+
+export default function CityCourtMap({ query, empty, header }: BrowseProps): ReactNode {
+  const padding = useContentPadding();
+  const { bottom } = useSafeAreaInsets();
+  const source = useServerData(courtsApi.pins, { query }, { keepPrevious: true });
+  const courts = source.data?.items;
+  return (
+    <ScreenFrame>
+      <Column
+        grow
+        style={[styles.page, padding, { paddingBottom: bottom + FOOTER_REACH - BEHIND_BALL }]}
+      >
+        {header}
+        {!courts && <Waiting source={source} />}
+        {courts?.length === 0 && <Placard {...empty} />}
+        {courts && courts.length > 0 && (
+          // Other courts need another first view.
+          <PinnedCourts
+            key={courts
+              .map(({ id }) => id)
+              .sort()
+              .join()}
+            courts={courts}
+          />
+        )}
+      </Column>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: space.sm + 2 },
+  map: { flex: 1 },
+  chosen: { position: 'absolute', left: space.sm, right: space.sm, bottom: BEHIND_BALL },
+});

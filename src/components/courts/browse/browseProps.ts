@@ -1,0 +1,10 @@
+import type { CourtFilters } from '@core/api/courts';
+import type { ReactNode } from 'react';
+import type { PlacardProps } from '../../common';
+
+/** What the list and the map of a city's courts both take. */
+export interface BrowseProps {
+  query: CourtFilters;
+  empty: PlacardProps;
+  header: ReactNode;
+}

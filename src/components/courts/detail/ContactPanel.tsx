@@ -1,0 +1,30 @@
+/** How to book: the manager's phone and e-mail or, for a youth, their guardian. */
+import type { CourtDetail } from '@core/api/courts';
+import type { ReactNode } from 'react';
+import { Panel, Words } from '../../common';
+import ContactButtons from '../../common/ContactButtons';
+import AskGuardianAction from '../../youth/AskGuardianAction';
+
+interface Props {
+  court: CourtDetail;
+}
+
+export default function ContactPanel({ court: { id, name, contact } }: Props): ReactNode {
+  if (!contact) {
+    return (
+      <Panel title="Want to play here?">
+        <Words tone="muted">Your guardian gets the manager’s contact, and can book for you.</Words>
+        <AskGuardianAction subject="court" subjectId={id} />
+      </Panel>
+    );
+  }
+  return (
+    <Panel title="Contact the manager">
+      {contact.phone || contact.email ? (
+        <ContactButtons contact={contact} subject={`Playing at ${name}`} />
+      ) : (
+        <Words tone="muted">The manager hasn’t added a contact yet.</Words>
+      )}
+    </Panel>
+  );
+}

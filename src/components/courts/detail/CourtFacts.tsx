@@ -1,0 +1,42 @@
+/** What a court is: its name, rating, features, price and offer. */
+import type { CourtDetail } from '@core/api/courts';
+import { courtFeatures, isOpenAt } from '@core/courts';
+import tagOutline from '@iconify-icons/mdi/tag-outline';
+import type { ReactNode } from 'react';
+import { formatOffer } from '@/services/courts/wording';
+import { Callout, Column, Panel, Row, Tag, Words } from '../../common';
+import PriceLine from '../PriceLine';
+import RatingLine from '../RatingLine';
+
+interface Props {
+  court: CourtDetail;
+}
+
+export default function CourtFacts({ court }: Props): ReactNode {
+  const isOpen = isOpenAt(court.hours, court.city.timeZone, new Date());
+  return (
+    <Panel>
+      <Column gap="xs">
+        <Words variant="headlineSmall" role="heading" aria-level={2}>
+          {court.name}
+        </Words>
+        <Row wrap gap="md">
+          <RatingLine court={court} />
+          {court.hours.length > 0 && (
+            <Words variant="labelLarge" tone={isOpen ? 'accent' : 'muted'}>
+              {isOpen ? 'Open now' : 'Closed now'}
+            </Words>
+          )}
+        </Row>
+      </Column>
+      <Row wrap>
+        {courtFeatures(court).map((feature) => (
+          <Tag key={feature} label={feature} />
+        ))}
+      </Row>
+      {court.about ? <Words>{court.about}</Words> : null}
+      <PriceLine court={court} />
+      <Callout tone="ball" icon={tagOutline} text={court.offer && formatOffer(court.offer)} />
+    </Panel>
+  );
+}

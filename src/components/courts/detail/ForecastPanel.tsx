@@ -1,0 +1,96 @@
+/** A court's next three days. It loads by itself, so the page never waits for it. */
+import { courtsApi, type CourtDetail } from '@core/api/courts';
+import { comingWeather, SKY_NAMES, type DayWeather } from '@core/forecast';
+import { dayIn } from '@core/time';
+import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';
+import waterOutline from '@iconify-icons/mdi/water-outline';
+import weatherWindy from '@iconify-icons/mdi/weather-windy';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServerData } from '@/hooks';
+import { formatRain, formatTemperature, formatWind } from '@/services/courts/units';
+import { dotted, formatNearDay } from '@/services/format';
+import { useColors } from '@/theme';
+import { Callout, Column, Glyph, Panel, Row, Waiting, Words, type Icon } from '../../common';
+import { SKY_ICONS } from '../skyIcons';
+
+interface Props {
+  court: CourtDetail;
+}
+
+function OneDay({ weather, timeZone }: { weather: DayWeather; timeZone: string }): ReactNode {
+  const colors = useColors();
+  const [day, sky] = [formatNearDay(weather.day, timeZone), SKY_NAMES[weather.sky]];
+  const [high, low] = [weather.high, weather.low].map(formatTemperature);
+  const rain = formatRain(weather);
+  const wind = weather.windKmh === null ? null : formatWind(weather.windKmh);
+  const spoken = dotted(
+    day,
+    sky,
+    `High ${high}`,
+    `Low ${low}`,
+    rain && `Rain ${rain}`,
+    wind && `Wind ${wind}`,
+  );
+  const measure = (icon: Icon, text: string | null): ReactNode =>
+    text !== null && (
+      <Row gap="xs">
+        <Glyph icon={icon} size={14} color={colors.onSurfaceVariant} />
+        <Words variant="bodySmall" tone="muted">
+          {text}
+        </Words>
+      </Row>
+    );
+  return (
+    <Column grow gap="xs" accessible role="img" aria-label={spoken} style={styles.day}>
+      <Words variant="labelLarge" centred>
+        {day}
+      </Words>
+      <Glyph
+        icon={SKY_ICONS[weather.sky]}
+        size={36}
+        color={weather.sky === 'clear' ? colors.star : colors.primary}
+      />
+      <Words variant="bodySmall" centred>
+        {sky}
+      </Words>
+      <Words variant="titleMedium" centred>
+        {high} <Words tone="muted">{low}</Words>
+      </Words>
+      {measure(waterOutline, rain)}
+      {measure(weatherWindy, wind)}
+    </Column>
+  );
+}
+
+export default function ForecastPanel({ court: { id, city } }: Props): ReactNode {
+  const source = useServerData(courtsApi.forecast, { params: { id } });
+  const { data, isPending, failureCount } = source;
+  // A copy saved on the device may be of days that have passed.
+  const days = comingWeather(data?.days ?? [], dayIn(city.timeZone, new Date()));
+  if (failureCount > 0 || (!isPending && days.length === 0))
+    return <Callout icon={cloudOffOutline} text="Forecast unavailable" />;
+  return (
+    <Panel title="Forecast">
+      {isPending ? (
+        <Waiting source={source} />
+      ) : (
+        <Row gap="xs" style={styles.days}>
+          {days.map((weather) => (
+            <OneDay key={weather.day} weather={weather} timeZone={city.timeZone} />
+          ))}
+        </Row>
+      )}
+      {data?.credit ? (
+        <Words variant="bodySmall" tone="muted" centred>
+          {data.credit}
+        </Words>
+      ) : null}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { alignItems: 'flex-start' },
+  day: { alignItems: 'center' },
+});

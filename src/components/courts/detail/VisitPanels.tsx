@@ -1,0 +1,47 @@
+/** Where a court is, and when it is open. */
+import type { CourtDetail } from '@core/api/courts';
+import { metresBetween, writePeriod } from '@core/courts';
+import type { ReactNode } from 'react';
+import { useMyPlace } from '@/services/courts/myPlace';
+import { formatDistance } from '@/services/courts/units';
+import { Column, Panel, Row, Words } from '../../common';
+import PinPreview from '../map/PinPreview';
+
+interface Props {
+  court: CourtDetail;
+}
+
+export default function VisitPanels({
+  court: { name, address, pin, city, hours },
+}: Props): ReactNode {
+  const { place } = useMyPlace();
+  const distance = formatDistance(metresBetween(place ?? city, pin));
+  return (
+    <>
+      <Panel title="Where">
+        <PinPreview cityId={city.id} name={name} pin={pin} />
+        <Column>
+          <Words variant="bodyLarge" selectable>
+            {address}
+          </Words>
+          <Words tone="muted">
+            {distance} from {place ? 'you' : `the centre of ${city.name}`}
+          </Words>
+        </Column>
+      </Panel>
+      {hours.length > 0 && (
+        <Panel title="Opening hours">
+          {hours.map((period, index) => {
+            const { days, times } = writePeriod(period);
+            return (
+              <Row key={index}>
+                <Words grow>{days}</Words>
+                <Words variant="labelLarge">{times}</Words>
+              </Row>
+            );
+          })}
+        </Panel>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+/** The form behind a new court and a changed one. */
+import type { City } from '@core/api/cities';
+import { courtForm, type CourtDetail, type CourtForm } from '@core/api/courts';
+import { currencyOf } from '@core/money';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useLeaveGuard, useServerForm } from '@/hooks';
+import { feelConfirmed } from '@/services/device/haptics';
+import { toast } from '@/stores/prompts';
+import CityField from '../../cities/CityField';
+import { FormText, PageFrame, Panel, SubmitAction, SwitchRow, Words } from '../../common';
+import ContactFields from '../../common/ContactFields';
+import MoneyField from '../../common/MoneyField';
+import type { CourtDraft, Editing } from './editing';
+import FeatureFields from './FeatureFields';
+import HoursField from './HoursField';
+import LookalikeWarning from './LookalikeWarning';
+import PhotosField from './PhotosField';
+import PinField from './PinField';
+import PromotionFields from './PromotionFields';
+import { usePhotoDrafts } from './usePhotoDrafts';
+
+interface Props {
+  title: string;
+  /** The court as the server has it; none when it is new. */
+  saved?: Pick<CourtDetail, 'id' | 'status'>;
+  city: City;
+  draft: CourtDraft;
+  save: (form: CourtForm) => Promise<void>;
+}
+
+export default function CourtEditor({ title, saved, draft, save, ...initial }: Props): ReactNode {
+  const [city, setCity] = useState(initial.city);
+  const photos = usePhotoDrafts(draft.photoIds);
+  const wasPublished = saved?.status === 'published';
+  const form = useServerForm(courtForm, { ...draft, cityId: city.id }, async (body) => {
+    await save({ ...body, photoIds: await photos.uploadedIds() });
+    feelConfirmed();
+    toast(body.isPublished && !wasPublished ? 'Your court is published.' : 'Court saved.');
+  });
+  const {
+    control,
+    formState: { errors, dirtyFields, isSubmitted },
+  } = form;
+  useLeaveGuard((Object.keys(dirtyFields).length > 0 || photos.isChanged) && !form.isBusy);
+
+  const value = useWatch({ control }) as CourtDraft;
+  const change: Editing['change'] = (field) => (next) =>
+    form.setValue<keyof CourtForm>(field, next, { shouldDirty: true, shouldValidate: isSubmitted });
+  const editing: Editing = { control, value, errors, change };
+  const whenPublished = wasPublished ? 'Save' : 'Publish';
+
+  return (
+    <PageFrame
+      title={title}
+      footer={
+        <SubmitAction form={form} label={value.isPublished ? whenPublished : 'Save as hidden'} />
+      }
+    >
+      <FeatureFields {...editing} />
+      <PhotosField photos={photos} error={errors.photoIds?.message} />
+      <Panel title="Where">
+        <CityField
+          value={city}
+          error={errors.cityId?.message}
+          onChange={(picked) => {
+            setCity(picked);
+            change('cityId')(picked.id);
+          }}
+        />
+        <FormText control={control} name="address" label="Address" autoComplete="street-address" />
+        <PinField {...editing} city={city} courtId={saved?.id} />
+        {value.pin && dirtyFields.pin && (
+          <LookalikeWarning name={value.name} pin={value.pin} courtId={saved?.id} />
+        )}
+      </Panel>
+      <Panel title="Contact">
+        <Words tone="muted">One is enough. Only adults who are signed in see it.</Words>
+        <ContactFields control={control} />
+      </Panel>
+      <Panel title="Price and hours (optional)">
+        <MoneyField
+          label="Price per hour"
+          hint="For one court. Enter 0 if it’s free."
+          currency={currencyOf(city.country)}
+          value={value.price}
+          error={errors.price?.amount?.message}
+          onChange={change('price')}
+        />
+        <HoursField {...editing} />
+      </Panel>
+      <PromotionFields {...editing} timeZone={city.timeZone} />
+      <Panel tight>
+        <SwitchRow
+          label="Published"
+          detail={value.isPublished ? 'Players can find it.' : 'Hidden: only you can open it.'}
+          value={value.isPublished}
+          onChange={change('isPublished')}
+        />
+      </Panel>
+    </PageFrame>
+  );
+}

@@ -1,0 +1,68 @@
+/** One photo in the editor: its upload, and the buttons that move or remove it. */
+import arrowDown from '@iconify-icons/mdi/arrow-down';
+import arrowUp from '@iconify-icons/mdi/arrow-up';
+import refresh from '@iconify-icons/mdi/refresh';
+import trashCan from '@iconify-icons/mdi/trash-can-outline';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '@/theme';
+import { Column, FieldMessage, IconAction, Meter, Row, Words } from '../../common';
+import CourtPhoto from '../CourtPhoto';
+import type { PhotoDrafts } from './usePhotoDrafts';
+
+interface Props {
+  photos: PhotoDrafts;
+  index: number;
+}
+
+export default function PhotoDraftRow({
+  photos: { drafts, move, remove },
+  index,
+}: Props): ReactNode {
+  const { key, photoId, previewUri, sentShare = 0, failure } = drafts[index];
+  const name = `photo ${index + 1}`;
+  return (
+    <Column>
+      <Row style={styles.row}>
+        {previewUri ? (
+          <Image accessibilityLabel="" source={previewUri} style={styles.thumb} />
+        ) : (
+          <CourtPhoto photoId={photoId ?? null} size="small" style={styles.thumb} />
+        )}
+        <Column grow gap="xs" style={styles.status}>
+          <Words variant="labelLarge">{index === 0 ? 'Cover' : `Photo ${index + 1}`}</Words>
+          {!photoId && !failure && <Meter label={`Uploading ${name}`} share={sentShare} />}
+        </Column>
+        {failure ? (
+          failure.retry && (
+            <IconAction icon={refresh} label={`Retry ${name}`} onPress={failure.retry} />
+          )
+        ) : (
+          <>
+            <IconAction
+              icon={arrowUp}
+              label={`Move ${name} up`}
+              disabled={index === 0}
+              onPress={() => move(index, index - 1)}
+            />
+            <IconAction
+              icon={arrowDown}
+              label={`Move ${name} down`}
+              disabled={index === drafts.length - 1}
+              onPress={() => move(index, index + 1)}
+            />
+          </>
+        )}
+        <IconAction icon={trashCan} label={`Remove ${name}`} onPress={() => remove(key)} />
+      </Row>
+      <FieldMessage error={failure?.reason} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0, marginRight: -space.sm },
+  thumb: { width: 64, height: 48, borderRadius: radius.chip },
+  status: { marginLeft: space.md },
+});

@@ -1,0 +1,59 @@
+/** A court's pin: placed on the map, or taken from where the device is. */
+import type { City } from '@core/api/cities';
+import crosshairsGps from '@iconify-icons/mdi/crosshairs-gps';
+import mapMarker from '@iconify-icons/mdi/map-marker-outline';
+import { useState, type ReactNode } from 'react';
+import { useTask } from '@/hooks';
+import { findMe } from '@/services/courts/myPlace';
+import { Action, Column, FieldMessage, Row } from '../../common';
+import PinPreview from '../map/PinPreview';
+import type { Editing } from './editing';
+import PinPlacer from './PinPlacer';
+
+interface Props extends Editing {
+  city: City;
+  courtId?: string;
+}
+
+export default function PinField({
+  value: { name, pin },
+  errors,
+  change,
+  city,
+  courtId,
+}: Props): ReactNode {
+  const [isPlacing, setPlacing] = useState(false);
+  const locate = useTask(findMe, { onDone: change('pin') });
+  return (
+    <Column gap="sm">
+      {pin && <PinPreview cityId={city.id} name={name.trim() || 'Your court'} pin={pin} />}
+      <Row wrap>
+        <Action
+          grow
+          kind="tonal"
+          icon={mapMarker}
+          label={pin ? 'Move the pin' : 'Place the pin'}
+          onPress={() => setPlacing(true)}
+        />
+        <Action
+          grow
+          kind="outline"
+          icon={crosshairsGps}
+          label="I’m there now"
+          isBusy={locate.isBusy}
+          onPress={locate.run}
+        />
+      </Row>
+      <FieldMessage error={errors.pin?.message} />
+      {isPlacing && (
+        <PinPlacer
+          city={city}
+          courtId={courtId}
+          pin={pin}
+          onPlace={change('pin')}
+          onClose={() => setPlacing(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+/** A map that moves under a pin fixed in its middle. The city's other courts help to find the spot. */
+import type { City } from '@core/api/cities';
+import { courtsApi } from '@core/api/courts';
+import { isNearCity, metresBetween, type Place } from '@core/courts';
+import mapMarker from '@iconify-icons/mdi/map-marker';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServerData } from '@/hooks';
+import { formatDistance } from '@/services/courts/units';
+import { ZOOM, type Viewport } from '@/services/courts/viewport';
+import { useColors } from '@/theme';
+import { Action, Glyph, Words } from '../../common';
+import CourtMap from '../map/CourtMap';
+import Takeover from '../Takeover';
+
+interface Props {
+  city: City;
+  courtId?: string;
+  pin?: Place;
+  onPlace: (pin: Place) => void;
+  onClose: () => void;
+}
+
+const NEEDLE_SIZE = 48;
+/** The icon's tip is 22 of its 24 points down. */
+const NEEDLE_TIP = (NEEDLE_SIZE * 22) / 24;
+
+export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Props): ReactNode {
+  const colors = useColors();
+  const start: Viewport =
+    pin && isNearCity(pin, city)
+      ? { centre: pin, zoom: ZOOM.street }
+      : { centre: city, zoom: ZOOM.city };
+  const [centre, setCentre] = useState(start.centre);
+  const listed = useServerData(courtsApi.pins, { query: { cityId: city.id } }).data?.items;
+  const others = useMemo(() => listed?.filter(({ id }) => id !== courtId) ?? [], [listed, courtId]);
+  return (
+    <Takeover title="Place the pin" onClose={onClose}>
+      <Words tone="muted">Drag or tap the map until the pin stands on your court.</Words>
+      <CourtMap
+        cityId={city.id}
+        courts={others}
+        start={start}
+        onCentre={setCentre}
+        style={styles.map}
+      >
+        <View style={styles.needle}>
+          <Glyph icon={mapMarker} size={NEEDLE_SIZE} color={colors.error} />
+        </View>
+      </CourtMap>
+      <Words centred tone="muted">
+        {formatDistance(metresBetween(centre, city))} from the centre of {city.name}
+      </Words>
+      <Action
+        label="Put the pin here"
+        onPress={() => {
+          onPlace({ lat: centre.lat, lng: centre.lng });
+          onClose();
+        }}
+      />
+    </Takeover>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  needle: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    marginTop: -NEEDLE_TIP,
+    marginLeft: -NEEDLE_SIZE / 2,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,63 @@
+/** What draws players to a court: a description, a dated offer and the Club's discount. */
+import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { LONGEST_OFFER_DAYS } from '@core/courts';
+import { dayIn, daysAfter } from '@core/time';
+import type { ReactNode } from 'react';
+import { FormText, Panel, SwitchRow, TextField, WhenField } from '../../common';
+import type { Editing } from './editing';
+
+interface Props extends Editing {
+  timeZone: string;
+}
+
+const USUAL_OFFER_DAYS = 14;
+
+export default function PromotionFields({
+  control,
+  value: { offer, isPartner },
+  errors,
+  change,
+  timeZone,
+}: Props): ReactNode {
+  const today = dayIn(timeZone, new Date());
+  const setOffer = change('offer');
+  return (
+    <Panel title="Promote it (optional)">
+      <FormText control={control} name="about" label="About the court" multiline />
+      <SwitchRow
+        label="Run an offer"
+        detail="It shows on your card until its last day."
+        value={offer !== null}
+        onChange={(isOn) =>
+          setOffer(isOn ? { text: '', lastDay: daysAfter(today, USUAL_OFFER_DAYS) } : null)
+        }
+      />
+      {offer && (
+        <>
+          <TextField
+            label="Offer"
+            hint="Such as “Second hour free before noon”."
+            value={offer.text}
+            error={errors.offer?.text?.message}
+            onChangeText={(text) => setOffer({ ...offer, text })}
+          />
+          <WhenField
+            mode="date"
+            label="Last day"
+            value={offer.lastDay}
+            min={today}
+            max={daysAfter(today, LONGEST_OFFER_DAYS)}
+            error={errors.offer?.lastDay?.message ?? errors.offer?.message}
+            onChange={(lastDay) => setOffer({ ...offer, lastDay })}
+          />
+        </>
+      )}
+      <SwitchRow
+        label="Club partner"
+        detail={`You give ${PARTNER_DISCOUNT_PERCENT}% off to members who show their card, and are listed in their perks.`}
+        value={isPartner}
+        onChange={change('isPartner')}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,100 @@
+/** A map of a known size. It owns what is in view. */
+import { courtsApi, type CourtPin } from '@core/api/courts';
+import type { Place } from '@core/courts';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useServerData } from '@/hooks';
+import { useMyPlace } from '@/services/courts/myPlace';
+import { layOutPins, type PinGroup } from '@/services/courts/pinLayout';
+import { framing, ZOOM, zoomed, type Size, type Viewport } from '@/services/courts/viewport';
+import Ground from './Ground';
+import type { MapMark } from './groundProps';
+import MapButtons from './MapButtons';
+import MyDot from './MyDot';
+import PinDrawing from './PinDrawing';
+import ScaleBar from './ScaleBar';
+
+export interface MapViewProps {
+  cityId: number;
+  courts: CourtPin[];
+  /** The first view; without it, the one that holds all the courts. */
+  start?: Viewport;
+  chosenId?: string;
+  /** With nothing, when the ground is tapped. */
+  onChoose?: (court?: CourtPin) => void;
+  /** For picking a place: a tap then brings that place to the middle. */
+  onCentre?: (centre: Place) => void;
+  /** A picture, without buttons or gestures. */
+  isStill?: boolean;
+}
+
+export default function MapView({
+  cityId,
+  courts,
+  start,
+  chosenId,
+  onChoose,
+  onCentre,
+  isStill,
+  size,
+}: MapViewProps & { size: Size }): ReactNode {
+  const frame = (some: CourtPin[], closest: number): Viewport =>
+    framing(
+      some.map(({ pin }) => pin),
+      size,
+      closest,
+    );
+  const [viewport, setViewport] = useState(() => start ?? frame(courts, ZOOM.district));
+  const { centre, zoom } = viewport;
+  const { place: myPlace } = useMyPlace();
+  const landmarks = useServerData(courtsApi.landmarks, { query: { cityId } }).data?.items;
+  const { groups, towns } = useMemo(
+    () => layOutPins(courts, landmarks ?? [], zoom),
+    [courts, landmarks, zoom],
+  );
+  useEffect(() => onCentre?.(centre), [onCentre, centre]);
+
+  /** Zooms in on a group. Courts that no zoom can part are chosen in turn. */
+  function open({ courts: members }: PinGroup): void {
+    const closer = frame(members, ZOOM.most);
+    if (members.length > 1 && closer.zoom > zoom + 0.5) return setViewport(closer);
+    onChoose?.(members[(members.findIndex(({ id }) => id === chosenId) + 1) % members.length]);
+  }
+
+  const marks = groups.map((group): MapMark => {
+    const [first, ...rest] = group.courts;
+    return {
+      key: first.id,
+      place: first.pin,
+      label: rest.length > 0 ? `${first.name} and ${rest.length} more` : first.name,
+      drawing: (
+        <PinDrawing group={group} isChosen={group.courts.some(({ id }) => id === chosenId)} />
+      ),
+      onPress: onChoose && (() => open(group)),
+    };
+  });
+  if (myPlace)
+    marks.unshift({ key: 'me', place: myPlace, label: 'You are here', drawing: <MyDot /> });
+
+  return (
+    <>
+      <Ground
+        viewport={viewport}
+        size={size}
+        marks={marks}
+        landmarks={landmarks ?? []}
+        towns={towns}
+        isStill={isStill}
+        onMove={setViewport}
+        onTap={(place) => (onCentre ? setViewport({ centre: place, zoom }) : onChoose?.())}
+      />
+      <ScaleBar viewport={viewport} />
+      {!isStill && (
+        <MapButtons
+          zoom={zoom}
+          onZoom={(steps) => setViewport(zoomed(viewport, steps))}
+          onFound={(place) => setViewport((last) => ({ ...last, centre: place }))}
+        />
+      )}
+    </>
+  );
+}

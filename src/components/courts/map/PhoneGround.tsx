@@ -1,0 +1,79 @@
+/** The phone's own street map. */
+import type { Place } from '@core/courts';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
+import { useTheme } from 'react-native-paper';
+import { placeAt, type Size, type Viewport } from '@/services/courts/viewport';
+import type { GroundProps } from './groundProps';
+
+const GLIDE_MS = 250;
+
+const toLatLng = ({ lat, lng }: Place): LatLng => ({ latitude: lat, longitude: lng });
+const toPlace = ({ latitude, longitude }: LatLng): Place => ({ lat: latitude, lng: longitude });
+
+function toRegion(viewport: Viewport, size: Size): Region {
+  const northWest = placeAt({ x: 0, y: 0 }, viewport, size);
+  const southEast = placeAt({ x: size.width, y: size.height }, viewport, size);
+  return {
+    ...toLatLng(viewport.centre),
+    latitudeDelta: northWest.lat - southEast.lat,
+    longitudeDelta: southEast.lng - northWest.lng,
+  };
+}
+
+export default function PhoneGround({
+  viewport,
+  size,
+  marks,
+  onMove,
+  onTap,
+  isStill,
+}: GroundProps): ReactNode {
+  const { dark } = useTheme();
+  const map = useRef<MapView>(null);
+  /** What the map shows already, so that its own moves aren't played back to it. */
+  const shown = useRef(viewport);
+  useEffect(() => {
+    if (viewport !== shown.current)
+      map.current?.animateToRegion(toRegion(viewport, size), GLIDE_MS);
+  }, [viewport, size]);
+
+  function report(region: Region): void {
+    const widening = region.longitudeDelta / toRegion(viewport, size).longitudeDelta;
+    shown.current = { centre: toPlace(region), zoom: viewport.zoom - Math.log2(widening) };
+    onMove(shown.current);
+  }
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(viewport, size)}
+      userInterfaceStyle={dark ? 'dark' : 'light'}
+      liteMode={isStill}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      // Android's toolbar offers directions.
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={report}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onTap(toPlace(nativeEvent.coordinate));
+      }}
+    >
+      {marks.map(({ key, place, label, drawing, onPress }) => (
+        <Marker
+          key={key}
+          coordinate={toLatLng(place)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          accessibilityLabel={label}
+          stopPropagation
+          onPress={onPress}
+        >
+          {drawing}
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,68 @@
+/** A court on the map with its name, or several with their number. */
+import tennis from '@iconify-icons/mdi/tennis';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LABEL, PIN_SIZE, type PinGroup } from '@/services/courts/pinLayout';
+import { radius, space, useColors } from '@/theme';
+import { Glyph, Words } from '../../common';
+
+interface Props {
+  group: PinGroup;
+  isChosen: boolean;
+}
+
+export default function PinDrawing({ group: { courts, labelSide }, isChosen }: Props): ReactNode {
+  const colors = useColors();
+  const [fill, ink] = isChosen ? [colors.ball, colors.onBall] : [colors.primary, colors.onPrimary];
+  const raised = { boxShadow: colors.cardShadow };
+  // Both sides keep their room, so that the disc stays in the middle.
+  const side = (which: PinGroup['labelSide']): ReactNode => (
+    <View style={styles.side}>
+      {labelSide === which && (
+        <Words
+          variant="labelSmall"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.name, raised, { backgroundColor: colors.surface }]}
+        >
+          {courts[0].name}
+        </Words>
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.pin}>
+      {side('above')}
+      <View
+        style={[
+          styles.disc,
+          raised,
+          { backgroundColor: fill, borderColor: isChosen ? ink : colors.surface },
+        ]}
+      >
+        {courts.length === 1 ? (
+          <Glyph icon={tennis} size={16} color={ink} />
+        ) : (
+          <Words variant="labelMedium" allowFontScaling={false} style={{ color: ink }}>
+            {courts.length}
+          </Words>
+        )}
+      </View>
+      {side('below')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { alignItems: 'center' },
+  side: { height: LABEL.height, maxWidth: LABEL.width, justifyContent: 'center' },
+  name: { paddingHorizontal: space.xs + 2, paddingVertical: 1, borderRadius: radius.chip },
+  disc: {
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,83 @@
+/** Opens the rating form. What was typed is still there after the sheet is closed. */
+import type { CourtDetail } from '@core/api/courts';
+import { reviewForm, reviewsApi } from '@core/api/reviews';
+import starOutline from '@iconify-icons/mdi/star-outline';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useAccount, useAction, useServerForm } from '@/hooks';
+import { call } from '@/services/api/client';
+import { feelConfirmed } from '@/services/device/haptics';
+import { ask, toast } from '@/stores/prompts';
+import { Action, FormText, Sheet, SubmitAction, Words } from '../../common';
+import Stars from './Stars';
+
+interface Props {
+  court: CourtDetail;
+}
+
+const VERDICTS = ['Tap a star', 'Poor', 'Fair', 'Good', 'Very good', 'Excellent'];
+
+function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
+  const { pool } = useAccount();
+  const [isOpen, setOpen] = useState(false);
+  const params = { id };
+  const form = useServerForm(reviewForm, myReview ?? { stars: 0, text: '' }, async (body) => {
+    await call(reviewsApi.write, { params, body });
+    setOpen(false);
+    feelConfirmed();
+    toast('Thank you for your rating.');
+  });
+  const { field: stars, fieldState } = useController({ control: form.control, name: 'stars' });
+  const withdraw = useAction(reviewsApi.withdraw, {
+    onDone: () => toast('Your rating is deleted.'),
+  });
+
+  async function confirmWithdrawal(): Promise<void> {
+    if (await ask({ title: 'Delete your rating?', confirmLabel: 'Delete', isDestructive: true }))
+      withdraw.run({ params });
+  }
+
+  return (
+    <>
+      <Action
+        kind="tonal"
+        icon={starOutline}
+        label={myReview ? 'Edit my rating' : 'Rate this court'}
+        onPress={() => setOpen(true)}
+      />
+      {myReview && (
+        <Action
+          kind="quiet"
+          label="Delete my rating"
+          isBusy={withdraw.isBusy}
+          onPress={confirmWithdrawal}
+        />
+      )}
+      <Sheet title={`Rate ${name}`} isOpen={isOpen} onClose={() => setOpen(false)}>
+        <Stars value={stars.value} onChange={stars.onChange} />
+        <Words centred variant="labelLarge" tone={fieldState.error ? 'error' : 'muted'}>
+          {fieldState.error?.message ?? VERDICTS[stars.value]}
+        </Words>
+        {pool === 'adult' ? (
+          <FormText
+            control={form.control}
+            name="text"
+            label="Your review (optional)"
+            hint="Adult players see it with your name."
+            multiline
+          />
+        ) : (
+          <Words centred tone="muted">
+            Your stars count towards the average. Nobody sees your name.
+          </Words>
+        )}
+        <SubmitAction form={form} label="Save rating" />
+      </Sheet>
+    </>
+  );
+}
+
+export default function RateAction({ court }: Props): ReactNode {
+  // The form starts again from a rating that was saved or deleted, also on another device.
+  return <RatingForm key={JSON.stringify(court.myReview)} court={court} />;
+}

@@ -1,0 +1,52 @@
+/** A court's average, how its stars are spread, and the way to add one's own. */
+import type { CourtDetail } from '@core/api/courts';
+import { writeRating } from '@core/courts';
+import { counted } from '@core/text';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
+import { Column, Meter, Panel, Row, Words } from '../../common';
+import RateAction from './RateAction';
+import Stars from './Stars';
+
+interface Props {
+  court: CourtDetail;
+}
+
+export default function RatingsPanel({ court }: Props): ReactNode {
+  const { ratingAverage, ratingCount, starCounts } = court;
+  const bars = starCounts.map((count, index) => (
+    <Row key={index}>
+      <Words variant="bodySmall" tone="muted" style={styles.digit}>
+        {index + 1}
+      </Words>
+      <Column grow>
+        <Meter label={`Share with ${counted(index + 1, 'star')}`} share={count / ratingCount} />
+      </Column>
+    </Row>
+  ));
+  return (
+    <Panel title="Ratings">
+      {ratingCount === 0 ? (
+        <Words tone="muted">Nobody has rated this court yet.</Words>
+      ) : (
+        <Row gap="xl">
+          <Column gap="xs" style={styles.average}>
+            <Words variant="displaySmall">{writeRating(ratingAverage)}</Words>
+            <Stars value={Math.round(ratingAverage)} />
+            <Words variant="bodySmall" tone="muted">
+              {counted(ratingCount, 'rating')}
+            </Words>
+          </Column>
+          <Column grow>{bars.reverse()}</Column>
+        </Row>
+      )}
+      {!court.isMine && <RateAction court={court} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  average: { alignItems: 'center' },
+  digit: { minWidth: space.sm },
+});

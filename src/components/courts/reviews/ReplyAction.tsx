@@ -1,0 +1,40 @@
+/** Opens the manager's answer to a review. */
+import { replyForm, reviewsApi, type Review } from '@core/api/reviews';
+import replyOutline from '@iconify-icons/mdi/reply-outline';
+import { useState, type ReactNode } from 'react';
+import { useServerForm } from '@/hooks';
+import { call } from '@/services/api/client';
+import { Action, FormText, Row, Sheet, SubmitAction, Words } from '../../common';
+
+interface Props {
+  review: Review;
+}
+
+export default function ReplyAction({ review: { id, author, text, reply } }: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const form = useServerForm(replyForm, { reply }, async (body) => {
+    await call(reviewsApi.reply, { params: { id }, body });
+    setOpen(false);
+  });
+  return (
+    <Row>
+      <Action
+        kind="quiet"
+        icon={replyOutline}
+        label={reply ? 'Edit reply' : 'Reply'}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet title={`Reply to ${author.name}`} isOpen={isOpen} onClose={() => setOpen(false)}>
+        {text ? <Words tone="muted">{text}</Words> : null}
+        <FormText
+          control={form.control}
+          name="reply"
+          label="Your reply"
+          hint={reply ? 'Clear it to take your reply back.' : 'It shows under the review.'}
+          multiline
+        />
+        <SubmitAction form={form} label="Save reply" />
+      </Sheet>
+    </Row>
+  );
+}

@@ -1,0 +1,58 @@
+/** One court: its photos, weather, contact, place, hours and reviews. */
+import { courtsApi } from '@core/api/courts';
+import type { CourtStatus } from '@core/courts';
+import calendarPlus from '@iconify-icons/mdi/calendar-plus';
+import eyeOffOutline from '@iconify-icons/mdi/eye-off-outline';
+import type { ReactNode } from 'react';
+import { Action, Callout, DetailFrame } from '@/components/common';
+import ContactPanel from '@/components/courts/detail/ContactPanel';
+import CourtActions from '@/components/courts/detail/CourtActions';
+import CourtAlbum from '@/components/courts/detail/CourtAlbum';
+import CourtFacts from '@/components/courts/detail/CourtFacts';
+import ForecastPanel from '@/components/courts/detail/ForecastPanel';
+import VisitPanels from '@/components/courts/detail/VisitPanels';
+import LatestReviews from '@/components/courts/reviews/LatestReviews';
+import RatingsPanel from '@/components/courts/reviews/RatingsPanel';
+import { useAccount, useServerData } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import type { ScreenProps } from '@/navigation/types';
+
+const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = {
+  hidden: 'This court is hidden. Players can’t find it until it is published.',
+  removed: 'We took this court down. Write to us if that was a mistake.',
+};
+
+export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode {
+  const { id } = route.params;
+  const { pool, isPlayer } = useAccount();
+  return (
+    <DetailFrame
+      title="Court"
+      source={useServerData(courtsApi.get, { params: { id } })}
+      actions={(court) => <CourtActions court={court} />}
+      footer={({ status }) =>
+        isPlayer &&
+        status === 'published' && (
+          <Action
+            icon={calendarPlus}
+            label="Invite to play here"
+            onPress={() => openPath(`/invite?courtId=${id}`)}
+          />
+        )
+      }
+    >
+      {(court) => (
+        <>
+          <Callout tone="caution" icon={eyeOffOutline} text={UNLISTED_NOTES[court.status]} />
+          <CourtAlbum court={court} />
+          <CourtFacts court={court} />
+          <ForecastPanel court={court} />
+          <ContactPanel court={court} />
+          <VisitPanels court={court} />
+          <RatingsPanel court={court} />
+          {pool === 'adult' && court.ratingCount > 0 && <LatestReviews court={court} />}
+        </>
+      )}
+    </DetailFrame>
+  );
+}

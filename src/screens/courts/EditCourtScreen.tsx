@@ -1,0 +1,51 @@
+/** Changes a court that I manage. */
+import { NO_CONTACT } from '@core/api/contact';
+import { courtsApi } from '@core/api/courts';
+import { whyUneditable } from '@core/courts';
+import lockOutline from '@iconify-icons/mdi/lock-outline';
+import type { ReactNode } from 'react';
+import { EditFrame, PageFrame, Placard } from '@/components/common';
+import CourtEditor from '@/components/courts/editor/CourtEditor';
+import { useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { refreshServerData } from '@/services/api/cache';
+import { call } from '@/services/api/client';
+
+const TITLE = 'Edit court';
+
+export default function EditCourtScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditCourt'>): ReactNode {
+  const params = { id: route.params.id };
+  const showCourt = (): void => navigation.popTo('Court', params);
+  return (
+    <EditFrame title={TITLE} source={useServerData(courtsApi.get, { params })}>
+      {(court) => {
+        const reason = whyUneditable(court);
+        const isPublished = court.status === 'published';
+        return reason ? (
+          <PageFrame title={TITLE}>
+            <Placard
+              icon={lockOutline}
+              title={reason}
+              action={{ label: 'See the court', onPress: showCourt }}
+            />
+          </PageFrame>
+        ) : (
+          <CourtEditor
+            title={TITLE}
+            saved={court}
+            city={court.city}
+            draft={{ ...court, contact: court.contact ?? NO_CONTACT, isPublished }}
+            save={async (body) => {
+              await call(courtsApi.update, { params, body });
+              await refreshServerData();
+              showCourt();
+            }}
+          />
+        );
+      }}
+    </EditFrame>
+  );
+}

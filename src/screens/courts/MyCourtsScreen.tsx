@@ -1,0 +1,62 @@
+/** The courts that I manage, hidden ones too. */
+import { courtsApi } from '@core/api/courts';
+import type { CourtStatus } from '@core/courts';
+import mapMarkerPlus from '@iconify-icons/mdi/map-marker-plus-outline';
+import plus from '@iconify-icons/mdi/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Action,
+  ListFrame,
+  Panel,
+  Row,
+  Tag,
+  type ActionProps,
+  type Tone,
+} from '@/components/common';
+import CourtRow from '@/components/courts/CourtRow';
+import RatingLine from '@/components/courts/RatingLine';
+import { useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { space } from '@/theme';
+
+const STATUS_TAGS: Record<CourtStatus, { label: string; tone: Tone }> = {
+  published: { label: 'Published', tone: 'mint' },
+  hidden: { label: 'Hidden', tone: 'caution' },
+  removed: { label: 'Taken down', tone: 'error' },
+};
+
+export default function MyCourtsScreen({ navigation }: ScreenProps<'MyCourts'>): ReactNode {
+  const source = useServerList(courtsApi.mine, {});
+  const add: ActionProps = {
+    icon: plus,
+    label: 'List a court',
+    onPress: () => navigation.navigate('NewCourt'),
+  };
+  return (
+    <ListFrame
+      title="My courts"
+      source={source}
+      keyOf={({ id }) => id}
+      footer={source.items?.length ? <Action {...add} /> : null}
+      empty={{
+        icon: mapMarkerPlus,
+        title: 'Do you run a court?',
+        message: 'List it for free, so that the players of your city can find it.',
+        action: add,
+      }}
+      renderItem={(court) => (
+        <Panel tight>
+          <CourtRow court={court} onPress={() => navigation.navigate('Court', { id: court.id })}>
+            <Row wrap style={styles.standing}>
+              <Tag {...STATUS_TAGS[court.status]} />
+              <RatingLine court={court} />
+            </Row>
+          </CourtRow>
+        </Panel>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ standing: { marginTop: space.xs } });

@@ -1,0 +1,16 @@
+import type { Offer } from '@core/api/courts';
+import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { formatMoney, percentOff, type Money } from '@core/money';
+import { formatDayWith } from '../format';
+
+export function formatOffer({ text, lastDay }: Offer): string {
+  return `${text} · until ${formatDayWith(lastDay, { day: 'numeric', month: 'short' })}`;
+}
+
+/** What a partner court charges members. */
+export function formatClubPrice(price: Money | null): string {
+  const saving = `${PARTNER_DISCOUNT_PERCENT}% off`;
+  return price?.amount
+    ? `Club ${formatMoney(percentOff(price, PARTNER_DISCOUNT_PERCENT))} · ${saving}`
+    : `Club ${saving}`;
+}
