@@ -30,3 +30,8 @@ export function instantAt(timeZone: string, day: Day, time: string = '00:00'): D
 export function daysAfter(day: Day, days: number): Day {
   return dayOf(addDays(parseISO(day), days));
 }
+
+/** This many days in a row, ending with the one given. */
+export function daysUpTo(last: Day, count: number): Day[] {
+  return Array.from({ length: count }, (_, index) => daysAfter(last, index + 1 - count));
+}

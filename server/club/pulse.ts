@@ -1,9 +1,9 @@
 import type { City } from '@core/api/cities';
 import type { Pulse } from '@core/api/pulse';
-import { dayIn, daysAfter, type Day } from '@core/time';
+import { dayIn, daysAfter, daysUpTo, type Day } from '@core/time';
 import { milliseconds } from 'date-fns/milliseconds';
 import { and, between, count, countDistinct, desc, eq, gt, type SQL } from 'drizzle-orm';
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { courtRefColumns } from '../courts/lookup';
@@ -66,9 +66,9 @@ async function countWeek({ db, now }: Context, cityId: number, today: Day): Prom
         .orderBy(desc(count()), courts.name)
         .limit(BUSIEST_COURTS),
     ]);
-  const days = range(1 - WEEK, 1)
-    .map((offset) => daysAfter(today, offset))
-    .map((day) => byDay.find((counted) => counted.day === day) ?? { day, matches: 0 });
+  const days = daysUpTo(today, WEEK).map(
+    (day) => byDay.find((counted) => counted.day === day) ?? { day, matches: 0 },
+  );
   return { days, matchesTheWeekBefore, players, openMatches, sports, courts: busiest };
 }
 

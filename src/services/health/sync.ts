@@ -2,8 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import { healthApi } from '@core/api/health';
 import { HEALTH_HISTORY_DAYS, summarise } from '@core/health';
-import { dayIn, daysAfter, instantAt } from '@core/time';
-import { range } from 'es-toolkit/math';
+import { dayIn, daysAfter, daysUpTo, instantAt } from '@core/time';
 import { useHealthConsent } from '@/stores/healthConsent';
 import { queryClient } from '../api/cache';
 import { call } from '../api/client';
@@ -13,9 +12,7 @@ export async function syncHealth(store: HealthStore, timeZone: string): Promise<
   const { consentId } = useHealthConsent.getState();
   if (!consentId) return;
   const now = new Date();
-  const days = range(1 - HEALTH_HISTORY_DAYS, 1).map((offset) =>
-    daysAfter(dayIn(timeZone, now), offset),
-  );
+  const days = daysUpTo(dayIn(timeZone, now), HEALTH_HISTORY_DAYS);
   try {
     // Nothing is read or sent if the consent was withdrawn on another device.
     await call(healthApi.sync, { body: { consentId, days: [] } });

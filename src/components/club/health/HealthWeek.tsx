@@ -1,7 +1,7 @@
 /** The last seven synced days at a glance. */
 import type { LinkedDay } from '@core/api/health';
-import { daysAfter } from '@core/time';
-import { mean, range, sumBy } from 'es-toolkit/math';
+import { daysUpTo } from '@core/time';
+import { mean, sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { formatMinutes } from '@/services/format/club';
 import { Panel, StatTiles, Words } from '../../common';
@@ -19,18 +19,16 @@ function usual(readings: number[], format: (value: number) => string): string {
 }
 
 export default function HealthWeek({ days }: Props): ReactNode {
-  const week = range(-6, 1)
-    .map((offset) => daysAfter(days[0].day, offset))
-    .map(
-      (day): LinkedDay =>
-        days.find((totals) => totals.day === day) ?? {
-          day,
-          steps: 0,
-          sleepMinutes: 0,
-          workouts: [],
-          matches: [],
-        },
-    );
+  const week = daysUpTo(days[0].day, 7).map(
+    (day): LinkedDay =>
+      days.find((totals) => totals.day === day) ?? {
+        day,
+        steps: 0,
+        sleepMinutes: 0,
+        workouts: [],
+        matches: [],
+      },
+  );
   const workouts = week.flatMap((totals) => totals.workouts);
   return (
     <>
