@@ -2,27 +2,177 @@
 import { z } from 'zod';
 import { AGE_BANDS } from '../age';
 import { money } from '../money';
-import { FORMATS, STATUSES } from '../tournament';
-import { day, discipline, id, level, sport } from './fields';
+import { SET_FORMATS } from '../scoring';
+import {
+  FEWEST_ENTRANTS,
+  FORMATS,
+  LARGEST_GROUP,
+  LONGEST_NAME,
+  LONGEST_ROUND_DAYS,
+  MOST_ADVANCING,
+  MOST_ENTRANTS,
+  SEEDINGS,
+  SMALLEST_GROUP,
+  STAGES,
+  STATUSES,
+} from '../tournament';
+import { contact, contactForm } from './contact';
+import { cityId, day, discipline, id, level, person, requiredText, sport, text } from './fields';
+import { scoreSchema } from './scores';
 
-export const tournamentSummary = z.object({
-  id,
-  name: z.string(),
-  status: z.enum(STATUSES),
+export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
+const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
+const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
+
+const settings = z.object({
+  name: requiredText(80, 'Give the event a name.'),
+  about: text(2000),
   sport,
   discipline,
   ageBand: z.enum(AGE_BANDS),
-  format: z.enum(FORMATS),
   startDay: day,
   endDay: day,
-  venue: z.string(),
+  startTime: optionalTime,
+  endTime: optionalTime,
+  venue: requiredText(120, 'Say where it is played.'),
+  courtId: id.nullable(),
   fee: money.nullable(),
-  isPartner: z.boolean(),
-  /** Only members can see it yet. */
-  isEarly: z.boolean(),
   minLevel: level,
   maxLevel: level,
-  places: z.int(),
+  places: z.int(PLACES_RULE).min(FEWEST_ENTRANTS, PLACES_RULE).max(MOST_ENTRANTS, PLACES_RULE),
+  format: z.enum(FORMATS),
+  groupSize: z.int().min(SMALLEST_GROUP).max(LARGEST_GROUP),
+  advancing: z.int().min(1).max(MOST_ADVANCING),
+  isTwiceRound: z.boolean(),
+  hasThirdPlace: z.boolean(),
+  daysPerRound: z.int().min(1).max(LONGEST_ROUND_DAYS),
+  setFormat: z.enum(SET_FORMATS),
+  seeding: z.enum(SEEDINGS),
+  playersEnterResults: z.boolean(),
+  isPartner: z.boolean(),
+  hasEarlyAccess: z.boolean(),
+});
+
+export const tournamentForm = settings.extend({ contact: contactForm }).superRefine((form, ctx) => {
+  const refuse = (field: keyof typeof form, message: string): void =>
+    ctx.addIssue({ code: 'custom', path: [field], message });
+  if (form.endDay < form.startDay) refuse('endDay', 'It can’t end before it starts.');
+  if (form.endDay === form.startDay && form.endTime && form.endTime <= form.startTime) {
+    refuse('endTime', 'It can’t end before it starts.');
+  }
+  if (form.maxLevel < form.minLevel) refuse('maxLevel', 'This is below the lowest level.');
+  if (form.format === 'groups' && form.advancing > form.groupSize) {
+    refuse('advancing', 'That is more than a group holds.');
+  }
+});
+export type TournamentForm = z.output<typeof tournamentForm>;
+
+const progress = z.object({
+  id,
+  status: z.enum(STATUSES),
+  /** Only members can see it yet. */
+  isEarly: z.boolean(),
   entrantCount: z.int(),
 });
+
+export const tournamentSummary = settings
+  .pick({
+    name: true,
+    sport: true,
+    discipline: true,
+    ageBand: true,
+    format: true,
+    startDay: true,
+    endDay: true,
+    venue: true,
+    fee: true,
+    isPartner: true,
+    minLevel: true,
+    maxLevel: true,
+    places: true,
+  })
+  .extend(progress.shape);
 export type TournamentSummary = z.infer<typeof tournamentSummary>;
+
+export const entrantName = requiredText(LONGEST_NAME, 'Enter a name.');
+
+/** An account holder, or a guest. */
+export const entryPlayer = z.union(
+  [z.object({ id }), z.object({ name: entrantName })],
+  `Choose a player, or give a name of at most ${LONGEST_NAME} characters.`,
+);
+export type EntryPlayer = z.output<typeof entryPlayer>;
+
+/** `asked` waits for the organiser, and `invited` for a player. */
+export const ENTRY_STATES = ['asked', 'invited', 'in', 'withdrawn'] as const;
+export type EntryState = (typeof ENTRY_STATES)[number];
+
+const entry = z.object({
+  id,
+  name: z.string(),
+  players: z.array(person.extend({ isGuest: z.boolean() })),
+  state: z.enum(ENTRY_STATES),
+  seed: z.int().nullable(),
+  isChampion: z.boolean(),
+  /** The viewer's own, or their child's. */
+  isMine: z.boolean(),
+  awaitsMe: z.boolean(),
+});
+export type Entry = z.infer<typeof entry>;
+
+const source = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('entrant'), id: z.string() }),
+  z.object({ kind: z.literal('bye') }),
+  z.object({ kind: z.literal('place'), group: z.int(), place: z.int() }),
+  z.object({ kind: z.enum(['winner', 'loser']), fixture: z.int() }),
+]);
+
+/** A `ScheduledDraw` of core/tournament, whose `viewDraw` works out the tables and the bracket. */
+const scheduledDraw = z.object({
+  entrants: z.array(z.string()),
+  groups: z.array(z.array(z.string())),
+  fixtures: z.array(
+    z.object({
+      stage: z.enum(STAGES),
+      group: z.int().nullable(),
+      round: z.int(),
+      a: source,
+      b: source,
+    }),
+  ),
+  results: z.array(
+    z.object({ a: z.string(), b: z.string(), score: scoreSchema.nullable() }).nullable(),
+  ),
+  withdrawn: z.array(z.string()),
+  bookings: z.array(
+    z.object({
+      no: z.int(),
+      version: z.int(),
+      court: z.string(),
+      startsAt: z.string().nullable(),
+      playedOn: z.string().nullable(),
+    }),
+  ),
+  roundDays: z.array(z.string()),
+});
+
+export const tournament = settings.extend({
+  ...progress.shape,
+  cityId,
+  timeZone: z.string(),
+  isCutShort: z.boolean(),
+  /** Youth get no organiser, contact or notes: those go to their guardian. */
+  organiser: person.nullable(),
+  contact: contact.nullable(),
+  isOrganiser: z.boolean(),
+  publicUrl: z.string().nullable(),
+  /** For the organiser. */
+  leagueFee: z.object({ owed: money, isPaid: z.boolean() }).nullable(),
+  /** The viewer's children who could still be entered. */
+  children: z.array(z.object({ id, name: z.string() })),
+  entries: z.array(entry),
+  draw: scheduledDraw.nullable(),
+  /** For the organiser: fixtures whose result a player says is wrong. */
+  disputed: z.array(z.int()),
+});
+export type Tournament = z.infer<typeof tournament>;

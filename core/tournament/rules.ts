@@ -30,6 +30,22 @@ export const SMALLEST_GROUP = 3;
 export const LARGEST_GROUP = 32;
 export const MOST_ADVANCING = 4;
 export const LONGEST_NAME = 80;
+export const LONGEST_ROUND_DAYS = 28;
+
+/** Settings that can't change once someone has entered. */
+export const FIXED_BY_ENTRIES = ['sport', 'discipline', 'ageBand'] as const;
+
+/** Settings that can't change while there is a draw. */
+export const FIXED_BY_DRAW = [
+  'format',
+  'groupSize',
+  'advancing',
+  'isTwiceRound',
+  'hasThirdPlace',
+  'daysPerRound',
+  'setFormat',
+  'seeding',
+] as const;
 
 export interface DrawRules {
   format: Format;

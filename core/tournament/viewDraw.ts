@@ -134,3 +134,9 @@ export function nextFixtureOf({ fixtures }: DrawView, entryId: string): FixtureV
   const timed = toPlay.filter(({ startsAt }) => startsAt);
   return sortBy(timed, ['startsAt'])[0] ?? toPlay[0];
 }
+
+/** What a fixture's games don't say of how it ended. */
+export function endingNote({ score, state, verdict }: FixtureView): string {
+  if (state === 'bye' || score?.ending === 'completed') return '';
+  return score?.ending === 'retired' ? 'Retired' : verdict;
+}

@@ -1,3 +1,62 @@
+import { tournamentsApi } from '@core/api/tournaments';
 import type { Area } from '../area';
+import { finished } from '../http/finished';
+import { route } from '../http/route';
+import { fileReport } from '../reports/fileReport';
+import { isGuardian, loadVisible } from './access';
+import { createTournament, updateTournament } from './builder';
+import { drawRoutes } from './draws/routes';
+import { entryRoutes } from './entries/routes';
+import { quoteLeagueFee } from './leagueFee';
+import { cutShort, deleteTournament, publishTournament, setPublicLink } from './lifecycle';
+import { listMyTournaments, listTournaments } from './lists';
+import { renderEventPage } from './page/renderEventPage';
+import { showTournament } from './present';
+import { resultsSheet } from './resultsSheet';
+import { loadEvent } from './stored';
 
-export const tournamentsArea: Area = { routes: [] };
+export const tournamentsArea: Area = {
+  routes: [
+    ...entryRoutes,
+    ...drawRoutes,
+    route(tournamentsApi.list, (ctx, { viewer, query }) => listTournaments(ctx, viewer, query)),
+    route(tournamentsApi.mine, async (ctx, { viewer, query }) => ({
+      ...(await listMyTournaments(ctx, viewer, query)),
+      isGuardian: await isGuardian(ctx, viewer),
+    })),
+    route(tournamentsApi.get, (ctx, { viewer, params }) => showTournament(ctx, viewer, params.id)),
+    route(tournamentsApi.leagueFee, async (ctx, { viewer }) => ({
+      quote: await quoteLeagueFee(ctx, viewer),
+    })),
+    route(tournamentsApi.create, (ctx, { viewer, body }) => createTournament(ctx, viewer, body)),
+    route(tournamentsApi.update, (ctx, { viewer, params, body }) =>
+      finished(updateTournament(ctx, viewer, params.id, body)),
+    ),
+    route(tournamentsApi.remove, (ctx, { viewer, params }) =>
+      finished(deleteTournament(ctx, viewer, params.id)),
+    ),
+    route(tournamentsApi.publish, (ctx, { viewer, params }) =>
+      finished(publishTournament(ctx, viewer, params.id)),
+    ),
+    route(tournamentsApi.cutShort, (ctx, { viewer, params, body }) =>
+      finished(cutShort(ctx, viewer, params.id, body.isCutShort)),
+    ),
+    route(tournamentsApi.setLink, (ctx, { viewer, params, body }) =>
+      finished(setPublicLink(ctx, viewer, params.id, body.isOn)),
+    ),
+    route(tournamentsApi.report, async (ctx, { viewer, params, body }) => {
+      const { id, name, venue, about, organiserId } = await loadVisible(ctx, viewer, params.id);
+      const excerpt = [name, venue, about].join('\n');
+      const reported = { subjectId: id, accusedId: organiserId, excerpt };
+      return finished(fileReport(ctx, viewer, { subject: 'tournament', ...reported }, body));
+    }),
+    route(tournamentsApi.resultsSheet, async (ctx, { viewer, params, reply }) =>
+      resultsSheet(reply, viewer, await loadVisible(ctx, viewer, params.id)),
+    ),
+    route(tournamentsApi.publicPage, async (ctx, { params, reply }) => {
+      // Only those who were given the link should find the page.
+      reply.header('x-robots-tag', 'noindex');
+      return renderEventPage(ctx, await loadEvent(ctx, params.slug, 'publicSlug'));
+    }),
+  ],
+};

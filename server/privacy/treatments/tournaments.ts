@@ -1,3 +1,59 @@
+import { counted } from '@core/text';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { compact, omit } from 'es-toolkit';
+import { closeOrganisedEvents, leaveEvents } from '../../tournaments/leaving';
+import { entries, entryPlayers, tournaments } from '../../tournaments/tables';
 import type { AreaTreatments } from '../treatment';
 
-export const tournamentsTreatments: AreaTreatments = { tables: [] };
+const IS_UNFINISHED = ne(tournaments.status, 'finished');
+
+export const tournamentsTreatments: AreaTreatments = {
+  tables: [
+    {
+      table: tournaments,
+      onExport: ({ db }, user) =>
+        db
+          .select(omit(getTableColumns(tournaments), ['plan', 'publicSlug']))
+          .from(tournaments)
+          .where(eq(tournaments.organiserId, user.id)),
+      onDeletion: (ctx, user) => closeOrganisedEvents(ctx, user.id),
+    },
+    {
+      table: entryPlayers,
+      onExport: ({ db }, user) =>
+        db
+          .select({
+            event: tournaments.name,
+            startDay: tournaments.startDay,
+            enteredAs: entryPlayers.name,
+            hasAgreed: entryPlayers.hasAgreed,
+            isAccepted: entries.isAccepted,
+            isChampion: entries.isChampion,
+          })
+          .from(entryPlayers)
+          .innerJoin(entries, eq(entries.id, entryPlayers.entryId))
+          .innerJoin(tournaments, eq(tournaments.id, entries.tournamentId))
+          .where(eq(entryPlayers.userId, user.id)),
+      async onDeletion(ctx, user) {
+        await leaveEvents(ctx, user.id);
+        await ctx.db.update(entryPlayers).set({ name: '' }).where(eq(entryPlayers.userId, user.id));
+      },
+    },
+  ],
+  async warnings({ db }, user) {
+    const organised = await db.$count(
+      tournaments,
+      and(eq(tournaments.organiserId, user.id), IS_UNFINISHED),
+    );
+    const entered = await db
+      .select({ id: tournaments.id })
+      .from(entryPlayers)
+      .innerJoin(tournaments, eq(tournaments.id, entryPlayers.tournamentId))
+      .where(and(eq(entryPlayers.userId, user.id), IS_UNFINISHED));
+    return compact([
+      organised > 0 &&
+        `${counted(organised, 'unfinished event')} that you organise will end. Results so far stay.`,
+      entered.length > 0 && `You will be withdrawn from ${counted(entered.length, 'event')}.`,
+    ]);
+  },
+};

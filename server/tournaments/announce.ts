@@ -1,0 +1,47 @@
+/** Tells people what happened in an event. A child's guardian hears all that the child does. */
+import { eq } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit';
+import type { Context } from '../context';
+import { notify } from '../notices/notify';
+import type { StoredEntry, StoredEvent } from './stored';
+import { tournaments } from './tables';
+
+export function followersOf(entries: StoredEntry[]): string[] {
+  const accounts = compact(entries.flatMap(({ players }) => players.map(({ account }) => account)));
+  const ids = accounts
+    .filter(({ standing }) => standing !== 'deleted')
+    .flatMap(({ id, pool, guardianId }) => [id, pool === 'youth' ? guardianId : null]);
+  return uniq(compact(ids));
+}
+
+/** "{event}" stands for its name. Whoever caused it gets no notice; "{name}" stands for them. */
+export function announce(
+  ctx: Context,
+  event: StoredEvent,
+  { to, wording, by }: { to: string[]; wording: string; by?: { id: string } },
+): Promise<void> {
+  return notify(
+    ctx,
+    to.filter((id) => id !== by?.id),
+    {
+      wording: wording.replace('{event}', () => event.name),
+      // Only where it is needed, so that no adult is attached to a notice for a child.
+      actorId: wording.includes('{name}') ? by?.id : undefined,
+      link: `/tournaments/${event.id}`,
+    },
+  );
+}
+
+export function refreshScreens(ctx: Context, event: StoredEvent): void {
+  ctx.tell(uniq([event.organiserId, ...followersOf(event.entries)]), { type: 'changed' });
+}
+
+/** Changes the event's own row, and refreshes the screens of those in it. */
+export async function saveEvent(
+  ctx: Context,
+  event: StoredEvent,
+  changes: Partial<typeof tournaments.$inferInsert>,
+): Promise<void> {
+  await ctx.db.update(tournaments).set(changes).where(eq(tournaments.id, event.id));
+  refreshScreens(ctx, event);
+}

@@ -1,0 +1,94 @@
+/** Entering, correcting and undoing a fixture's result. */
+import { notFound, Refusal } from '@core/api/errors';
+import { requireScore } from '@core/api/scores';
+import type { ResultForm } from '@core/api/tournaments';
+import { dayIn } from '@core/time';
+import {
+  likelyDay,
+  recordResult,
+  undoResult,
+  viewDraw,
+  type FixtureView,
+  type Result,
+} from '@core/tournament';
+import { isEqual } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { lockVisible, organises, requireLiveDraw, requireOrganiser } from '../access';
+import { saveProgress } from '../lifecycle';
+import { entryNames } from '../naming';
+import { accountIdsOf, type StoredEvent } from '../stored';
+import { fixtures } from '../tables';
+import type { FixtureAddress } from './schedule';
+import { sendToPlayers } from './sendToPlayers';
+
+function toResult(
+  { setFormat }: StoredEvent,
+  { seen: { a, b }, result }: ResultForm,
+): Result | null {
+  if (result === null) return null;
+  return { a, b, score: result === 'neither' ? null : requireScore(result, setFormat) };
+}
+
+function playsIn(viewer: Viewer, event: StoredEvent, { a, b }: FixtureView): boolean {
+  const sides = event.entries.filter(({ id }) => id === a.id || id === b.id);
+  return accountIdsOf(sides).includes(viewer.id);
+}
+
+/** Refuses a change made from a view of the fixture that is no longer true. */
+function requireAsSeen({ a, b, version, verdict }: FixtureView, seen: ResultForm['seen']): void {
+  if (a.id !== seen.a || b.id !== seen.b) {
+    throw new Refusal(
+      'conflict',
+      `This match is now ${a.name} v ${b.name}. Check it and save again.`,
+    );
+  }
+  if (version === seen.version) return;
+  const winner = [a, b].find(({ hasWon }) => hasWon);
+  const change = verdict
+    ? `entered “${verdict}”${winner ? ` for ${winner.name}` : ''}`
+    : 'undid this result';
+  throw new Refusal('conflict', `Someone ${change} in the meantime.`);
+}
+
+export async function setResult(
+  ctx: Context,
+  viewer: Viewer,
+  { id, no }: FixtureAddress,
+  form: ResultForm,
+): Promise<void> {
+  const event = await lockVisible(ctx, viewer, id);
+  const draw = requireLiveDraw(event);
+  const nameOf = entryNames(viewer, event);
+  const fixture = viewDraw(draw, nameOf).fixtures[no];
+  if (!fixture) throw notFound('match');
+  if (!event.playersEnterResults || !playsIn(viewer, event, fixture))
+    requireOrganiser(viewer, event);
+
+  const result = toResult(event, form);
+  const playedOn = result && (form.playedOn ?? likelyDay(fixture, event, ctx.now));
+  if (isEqual(result, draw.results[no]) && playedOn === fixture.playedOn) return;
+  requireAsSeen(fixture, form.seen);
+  if (!organises(viewer, event) && (draw.results[no] || result?.score?.ending !== 'completed')) {
+    throw new Refusal(
+      'forbidden',
+      'Ask the organiser for a correction, a retirement or a walkover.',
+    );
+  }
+  if (playedOn && playedOn > dayIn(event.timeZone, ctx.now)) {
+    throw new Refusal('invalid', 'This date is in the future.', 'playedOn');
+  }
+
+  const changed = result
+    ? recordResult(draw, no, result.score, nameOf)
+    : undoResult(draw, no, nameOf);
+  if (!changed.ok) throw new Refusal('conflict', changed.reason);
+  const entered = { result, playedOn, version: fixture.version + 1 };
+  const [saved] = await ctx.db
+    .insert(fixtures)
+    .values({ tournamentId: id, no, ...entered })
+    .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: entered })
+    .returning();
+  await sendToPlayers(ctx, viewer, event, saved, fixture.playedOn);
+  await saveProgress(ctx, event, changed.standings);
+}

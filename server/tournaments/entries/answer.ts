@@ -1,0 +1,60 @@
+/** Saying yes or no to an entry, and leaving, before the draw. */
+import { and, eq } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { lockVisible, organises, requireEntry, requireUndrawn } from '../access';
+import { announce, followersOf } from '../announce';
+import type { StoredEntry, StoredEvent } from '../stored';
+import { entries, entryPlayers } from '../tables';
+import { recountPlaces } from './insert';
+import type { EntryAddress } from './organise';
+
+export async function acceptEntry(
+  ctx: Context,
+  viewer: Viewer,
+  { id, entryId }: EntryAddress,
+): Promise<void> {
+  const event = await lockVisible(ctx, viewer, id);
+  const entry = requireEntry(viewer, event, entryId);
+  requireUndrawn(event);
+  if (!entry.isAccepted && organises(viewer, event)) {
+    await ctx.db.update(entries).set({ isAccepted: true }).where(eq(entries.id, entryId));
+    const wording = 'Your entry to {event} was accepted.';
+    await announce(ctx, event, { to: followersOf([entry]), wording, by: viewer });
+  }
+  if (entry.players.some(({ account, hasAgreed }) => account?.id === viewer.id && !hasAgreed)) {
+    await ctx.db
+      .update(entryPlayers)
+      .set({ hasAgreed: true })
+      .where(and(eq(entryPlayers.entryId, entryId), eq(entryPlayers.userId, viewer.id)));
+    const to = uniq([event.organiserId, ...followersOf([entry])]);
+    await announce(ctx, event, { to, wording: '{name} agreed to play in {event}.', by: viewer });
+  }
+  await recountPlaces(ctx, event);
+}
+
+/** A pair goes as a whole. */
+export async function dropEntry(
+  ctx: Context,
+  by: { id: string },
+  event: StoredEvent,
+  entry: StoredEntry,
+): Promise<void> {
+  await ctx.db.delete(entries).where(eq(entries.id, entry.id));
+  if (!event.plan) await recountPlaces(ctx, event);
+  const wording = `Your entry to {event} was ${entry.isAccepted ? 'removed' : 'declined'}.`;
+  await announce(ctx, event, { to: followersOf([entry]), wording, by });
+  await announce(ctx, event, { to: [event.organiserId], wording: 'An entrant left {event}.', by });
+}
+
+export async function removeEntry(
+  ctx: Context,
+  viewer: Viewer,
+  { id, entryId }: EntryAddress,
+): Promise<void> {
+  const event = await lockVisible(ctx, viewer, id);
+  const entry = requireEntry(viewer, event, entryId);
+  if (event.plan?.entrants.includes(entryId)) requireUndrawn(event);
+  await dropEntry(ctx, viewer, event, entry);
+}

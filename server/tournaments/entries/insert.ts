@@ -1,0 +1,94 @@
+import { Refusal } from '@core/api/errors';
+import type { EntryPlayer } from '@core/api/tournamentShapes';
+import { PLAYERS_PER_SIDE } from '@core/profile';
+import { counted } from '@core/text';
+import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { requireReach } from '../../visibility/reach';
+import { announce, saveEvent } from '../announce';
+import { accountIdsOf, type StoredEvent } from '../stored';
+import { entries, entryPlayers } from '../tables';
+
+export type Seat = Pick<typeof entryPlayers.$inferSelect, 'userId' | 'name' | 'hasAgreed'>;
+
+export interface EntryDraft {
+  seats: Seat[];
+  isAccepted: boolean;
+  seed?: number;
+}
+
+const INVITATIONS_TO_ONE_PLAYER: Allowance = {
+  name: 'event-invitations',
+  uses: 10,
+  minutes: MINUTES_IN_DAY,
+  reason: 'You’ve invited this player many times today.',
+};
+
+/** An account holder other than the viewer has yet to agree. */
+export function seatFor(viewer: Viewer, player: EntryPlayer): Seat {
+  return 'id' in player
+    ? { userId: player.id, name: '', hasAgreed: player.id === viewer.id }
+    : { userId: null, name: player.name, hasAgreed: true };
+}
+
+/** Counts the places taken after any change of entries, and refuses the change if they are too many. */
+export async function recountPlaces(ctx: Context, event: StoredEvent): Promise<void> {
+  const entrantCount = await ctx.db.$count(
+    entries,
+    and(eq(entries.tournamentId, event.id), eq(entries.isAccepted, true)),
+  );
+  if (entrantCount > event.places) {
+    const left = counted(event.places - event.entrantCount, 'place');
+    throw new Refusal('conflict', `This event has ${left} left. Edit it to add more.`);
+  }
+  await saveEvent(ctx, event, { entrantCount });
+}
+
+function requireFitting(event: StoredEvent, drafts: EntryDraft[]): void {
+  if (drafts.some(({ seats }) => seats.length !== PLAYERS_PER_SIDE[event.discipline])) {
+    const needed = event.discipline === 'singles' ? 'one player' : 'a pair';
+    throw new Refusal('invalid', `Each entry of this event is ${needed}.`);
+  }
+  const accountIds = [
+    ...accountIdsOf(event.entries),
+    ...drafts.flatMap(({ seats }) => seats.flatMap(({ userId }) => userId ?? [])),
+  ];
+  if (new Set(accountIds).size < accountIds.length) {
+    throw new Refusal('conflict', 'A player can only be entered once.');
+  }
+}
+
+async function invite(
+  ctx: Context,
+  viewer: Viewer,
+  event: StoredEvent,
+  to: string[],
+): Promise<void> {
+  await requireReach(ctx, viewer, 'approach', to);
+  for (const userId of to) {
+    await spendAllowance(ctx, INVITATIONS_TO_ONE_PLAYER, `${viewer.id}:${userId}`);
+  }
+  await announce(ctx, event, { to, wording: '{name} invited you to play in {event}.', by: viewer });
+}
+
+/** Stores new entries, and invites those in them who have yet to agree. */
+export async function insertEntries(
+  ctx: Context,
+  viewer: Viewer,
+  event: StoredEvent,
+  drafts: EntryDraft[],
+): Promise<void> {
+  requireFitting(event, drafts);
+  const rows = drafts.map((draft) => ({ ...draft, id: randomUUID(), tournamentId: event.id }));
+  const seats = rows.flatMap(({ id: entryId, tournamentId, ...row }) =>
+    row.seats.map((player, seat) => ({ ...player, entryId, tournamentId, seat })),
+  );
+  const invited = seats.flatMap(({ userId, hasAgreed }) => (userId && !hasAgreed ? userId : []));
+  if (invited.length > 0) await invite(ctx, viewer, event, invited);
+  await ctx.db.insert(entries).values(rows);
+  await ctx.db.insert(entryPlayers).values(seats);
+  await recountPlaces(ctx, event);
+}

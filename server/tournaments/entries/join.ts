@@ -1,0 +1,106 @@
+/** Asking for a place: an adult for themselves, a guardian for their child. */
+import { accessRefusal } from '@core/api/access';
+import { Refusal } from '@core/api/errors';
+import type { JoinForm } from '@core/api/tournaments';
+import { foldForSearch } from '@core/text';
+import { dayIn } from '@core/time';
+import { MOST_ENTRANTS, whyClosed } from '@core/tournament';
+import { and, eq } from 'drizzle-orm';
+import { users } from '../../accounts/tables';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { reachable } from '../../visibility/reach';
+import { lockVisible, organises } from '../access';
+import { announce, refreshScreens } from '../announce';
+import { enterableChildren } from '../present';
+import type { StoredEvent } from '../stored';
+import { entryPlayers } from '../tables';
+import { insertEntries, seatFor, type Seat } from './insert';
+
+const REQUESTS: Allowance = {
+  name: 'event-requests',
+  uses: 30,
+  minutes: MINUTES_IN_DAY,
+  reason: 'You’ve asked to join many events today. Try again tomorrow.',
+};
+
+const MOST_ENTRIES_WITH_REQUESTS = 2 * MOST_ENTRANTS;
+
+async function requireOpenTo(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<void> {
+  const closed = whyClosed(event, dayIn(event.timeZone, ctx.now));
+  if (closed) throw new Refusal('conflict', closed);
+  const isOrganiserInReach = await ctx.db.$count(
+    users,
+    and(eq(users.id, event.organiserId), reachable(viewer, 'reply')),
+  );
+  if (!isOrganiserInReach || event.entries.length >= MOST_ENTRIES_WITH_REQUESTS) {
+    throw new Refusal('conflict', 'This event isn’t taking requests.');
+  }
+}
+
+async function childSeat(
+  ctx: Context,
+  guardian: Viewer,
+  event: StoredEvent,
+  { child, partner }: JoinForm,
+): Promise<Seat> {
+  const children = await enterableChildren(ctx, guardian, event);
+  if (!child || !children.some(({ id }) => id === child.id)) {
+    const reason = 'Choose a child of yours who is young enough and isn’t entered yet.';
+    throw new Refusal('invalid', reason, 'child');
+  }
+  if (partner && 'id' in partner)
+    throw new Refusal('invalid', 'Give the partner’s name.', 'partner');
+  return { userId: child.id, name: child.name, hasAgreed: true };
+}
+
+function ownSeat(viewer: Viewer, { child }: JoinForm): Seat {
+  if (child) throw new Refusal('invalid', 'This event is for adults.', 'child');
+  const refusal = accessRefusal('player', viewer);
+  if (refusal) throw refusal;
+  return seatFor(viewer, { id: viewer.id });
+}
+
+/** Guardians can't look up other children, so two who name each other's child make one pair. */
+async function completesPair(
+  ctx: Context,
+  event: StoredEvent,
+  [child, partner]: Seat[],
+): Promise<boolean> {
+  const folded = (players: { name: string }[]): string =>
+    players.map(({ name }) => foldForSearch(name)).join();
+  const pair = event.entries.find(
+    ({ players }) =>
+      folded(players) === folded([partner, child]) && players[0].account && !players[1].account,
+  );
+  if (!pair) return false;
+  await ctx.db
+    .update(entryPlayers)
+    .set(child)
+    .where(and(eq(entryPlayers.entryId, pair.id), eq(entryPlayers.seat, 1)));
+  refreshScreens(ctx, event);
+  return true;
+}
+
+export async function askToJoin(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  form: JoinForm,
+): Promise<void> {
+  const event = await lockVisible(ctx, viewer, id);
+  await requireOpenTo(ctx, viewer, event);
+  await spendAllowance(ctx, REQUESTS, viewer.id);
+  const isForChild = event.pool === 'youth';
+  const seats = [isForChild ? await childSeat(ctx, viewer, event, form) : ownSeat(viewer, form)];
+  if (form.partner) seats.push(seatFor(viewer, form.partner));
+  if (isForChild && form.partner && (await completesPair(ctx, event, seats))) return;
+
+  await insertEntries(ctx, viewer, event, [{ seats, isAccepted: organises(viewer, event) }]);
+  await announce(ctx, event, {
+    to: [event.organiserId],
+    wording: `{name} asked to ${isForChild ? 'enter their child in' : 'join'} {event}.`,
+    by: viewer,
+  });
+}

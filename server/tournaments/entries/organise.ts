@@ -1,0 +1,71 @@
+/** What only the organiser does with entries. */
+import { notFound, Refusal } from '@core/api/errors';
+import type { NewEntrant } from '@core/api/tournaments';
+import { and, eq, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { lockOwn, requireEntry, requireUndrawn } from '../access';
+import { refreshScreens, saveEvent } from '../announce';
+import { entries, entryPlayers } from '../tables';
+import { insertEntries, seatFor } from './insert';
+
+export interface EntryAddress {
+  id: string;
+  entryId: string;
+}
+
+/** A list that brings seeds turns the event to seeding by hand. */
+export async function addEntrants(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  entrants: NewEntrant[],
+): Promise<void> {
+  const event = await lockOwn(ctx, viewer, id);
+  requireUndrawn(event);
+  const drafts = entrants.map(({ players, seed }) => ({
+    seats: players.map((player) => seatFor(viewer, player)),
+    isAccepted: true,
+    seed,
+  }));
+  if (event.pool === 'youth' && drafts.some(({ seats }) => seats.some(({ userId }) => userId))) {
+    throw new Refusal('forbidden', 'In a youth event, guardians enter their own children.');
+  }
+  const seeds = [...event.entries, ...entrants].flatMap(({ seed }) => seed ?? []);
+  const repeated = seeds.find((seed, at) => seeds.indexOf(seed) < at);
+  if (repeated) throw new Refusal('conflict', `Seed ${repeated} is taken.`);
+  await insertEntries(ctx, viewer, event, drafts);
+  if (entrants.some(({ seed }) => seed)) await saveEvent(ctx, event, { seeding: 'hand' });
+}
+
+export async function setSeeds(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  entryIds: string[],
+): Promise<void> {
+  const event = await lockOwn(ctx, viewer, id);
+  requireUndrawn(event);
+  const seeded = uniq(entryIds).map((entryId) => requireEntry(viewer, event, entryId).id);
+  await ctx.db
+    .update(entries)
+    .set({ seed: sql`array_position(${sql.param(seeded)}::uuid[], ${entries.id})` })
+    .where(eq(entries.tournamentId, id));
+  await saveEvent(ctx, event, { seeding: 'hand' });
+}
+
+export async function renameGuest(
+  ctx: Context,
+  viewer: Viewer,
+  { id, entryId }: EntryAddress,
+  { seat, name }: { seat: number; name: string },
+): Promise<void> {
+  const event = await lockOwn(ctx, viewer, id);
+  if (requireEntry(viewer, event, entryId).players[seat]?.account !== null) throw notFound('guest');
+  await ctx.db
+    .update(entryPlayers)
+    .set({ name })
+    .where(and(eq(entryPlayers.entryId, entryId), eq(entryPlayers.seat, seat)));
+  refreshScreens(ctx, event);
+}

@@ -1,0 +1,33 @@
+import { entriesApi } from '@core/api/tournaments';
+import { finished } from '../../http/finished';
+import { route } from '../../http/route';
+import { acceptEntry, removeEntry } from './answer';
+import { fileText } from './fileText';
+import { askToJoin } from './join';
+import { addEntrants, renameGuest, setSeeds } from './organise';
+import { setWithdrawn } from './withdraw';
+
+export const entryRoutes = [
+  route(entriesApi.add, (ctx, { viewer, params, body }) =>
+    finished(addEntrants(ctx, viewer, params.id, body.entrants)),
+  ),
+  route(entriesApi.join, (ctx, { viewer, params, body }) =>
+    finished(askToJoin(ctx, viewer, params.id, body)),
+  ),
+  route(entriesApi.accept, (ctx, { viewer, params }) => finished(acceptEntry(ctx, viewer, params))),
+  route(entriesApi.remove, (ctx, { viewer, params }) => finished(removeEntry(ctx, viewer, params))),
+  route(entriesApi.renameGuest, (ctx, { viewer, params, body }) =>
+    finished(renameGuest(ctx, viewer, params, body)),
+  ),
+  route(entriesApi.setWithdrawn, (ctx, { viewer, params, body }) =>
+    finished(setWithdrawn(ctx, viewer, params, body.isWithdrawn)),
+  ),
+  route(entriesApi.setSeeds, (ctx, { viewer, params, body }) =>
+    finished(setSeeds(ctx, viewer, params.id, body.entryIds)),
+  ),
+  route(
+    entriesApi.readFile,
+    async (_, { body }) => ({ text: fileText(Buffer.from(body.base64, 'base64')) }),
+    { transaction: false },
+  ),
+];

@@ -1,0 +1,107 @@
+import type { DrawView, GroupView } from '@core/tournament';
+import type { ReactNode } from 'react';
+import FixtureBox from './FixtureBox';
+import { writeDay } from './writeDay';
+
+interface Props {
+  view: DrawView;
+  timeZone: string;
+}
+
+function Table({ group }: { group: GroupView }): ReactNode {
+  return (
+    <div className="card">
+      <table>
+        <thead>
+          <tr>
+            <th>{group.name}</th>
+            <th>Won</th>
+            <th>Lost</th>
+            <th>Sets</th>
+            <th>Games</th>
+          </tr>
+        </thead>
+        <tbody>
+          {group.rows.map(({ id, name, note, qualifies, won, lost, sets, games }, place) => (
+            <tr key={id}>
+              <td>
+                <span className={qualifies ? 'place through' : 'place'}>{place + 1}</span>
+                {name}
+                {note && <small>{note}</small>}
+              </td>
+              <td>{won}</td>
+              <td>{lost}</td>
+              <td>{`${sets.won}-${sets.lost}`}</td>
+              <td>{`${games.won}-${games.lost}`}</td>
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}
+
+function Bracket({ view, timeZone }: Props): ReactNode {
+  const rounds = view.rounds.filter(({ stage }) => stage === 'knockout');
+  if (rounds.length === 0) return null;
+  return (
+    <section>
+      <h2>Knockout</h2>
+      <div className="bracket" tabIndex={0} role="group" aria-label="Bracket">
+        {rounds.map(({ name, fixtures }) => (
+          <div key={name}>
+            <h3>{name}</h3>
+            <ol>
+              {fixtures.map((fixture) => (
+                <li key={fixture.no}>
+                  <FixtureBox fixture={fixture} timeZone={timeZone} />
+                </li>
+              ))}
+            </ol>
+          </div>
+        ))}
+      </div>
+    </section>
+  );
+}
+
+function Rounds({ view, timeZone, stage }: Props & { stage: 'group' | 'third-place' }): ReactNode {
+  return view.rounds
+    .filter((round) => round.stage === stage)
+    .map(({ name, day, fixtures }) => (
+      <section key={name}>
+        <h2>{day ? `${name} · ${writeDay(day)}` : name}</h2>
+        <div className="grid">
+          {fixtures.map((fixture) => (
+            <FixtureBox
+              key={fixture.no}
+              fixture={fixture}
+              timeZone={timeZone}
+              namesGroup={view.groups.length > 1}
+            />
+          ))}
+        </div>
+      </section>
+    ));
+}
+
+export default function DrawSections(props: Props): ReactNode {
+  const { groups } = props.view;
+  return (
+    <>
+      {groups.length > 0 && (
+        <section>
+          <h2>Standings</h2>
+          <div className="grid tables">
+            {groups.map((group) => (
+              <Table key={group.name} group={group} />
+            ))}
+          </div>
+        </section>
+      )}
+      <Bracket {...props} />
+      <Rounds {...props} stage="third-place" />
+      <Rounds {...props} stage="group" />
+    </>
+  );
+}

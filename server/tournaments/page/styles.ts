@@ -1,0 +1,31 @@
+export const EVENT_PAGE_CSS = `
+:root{--faint:color-mix(in srgb,var(--ink) 72%,white);--line:2px solid var(--mint)}
+h2,h3{break-after:avoid}
+h3{margin:0 12px 4px;font-size:15px}
+small{display:block;font-size:12px}
+small,.faint{color:var(--faint)}
+.card p{margin:0}
+.card p+p{margin-top:8px}
+.about{white-space:pre-line}
+.champion{background:var(--ball);border:0;font-size:20px;font-weight:700}
+.grid{display:grid;gap:8px 12px;grid-template-columns:repeat(auto-fill,minmax(min(100%,220px),1fr))}
+.tables{row-gap:0;grid-template-columns:repeat(auto-fit,minmax(min(100%,330px),1fr))}
+.tables .card{padding:4px 10px;font-size:14px}
+th+th{font-size:12px;color:var(--faint)}
+th+th,td+td{width:1%;padding:8px 4px;text-align:right;white-space:nowrap}
+td:first-child{position:relative;padding-left:30px}
+.place{position:absolute;left:0;width:22px;border-radius:11px;text-align:center;font-weight:700}
+.through{background:var(--mint)}
+.match{background:white;border:1px solid var(--mint);border-radius:12px;padding:8px 12px;font-size:14px;break-inside:avoid}
+.match>p,.match>strong{display:flex;justify-content:space-between;gap:8px;margin:0}
+.games{white-space:pre;tab-size:20px;font-variant-numeric:tabular-nums}
+.bracket{display:flex;overflow-x:auto;margin:0 -12px}
+.bracket>div{flex:1 0 232px;max-width:320px;display:flex;flex-direction:column}
+.bracket ol{flex:1;display:grid;grid-auto-rows:1fr;margin:0;padding:0;list-style:none}
+.bracket li{position:relative;display:grid;align-items:center;padding:4px 12px;break-inside:avoid}
+.bracket li::before,.bracket li::after{position:absolute;width:12px;box-sizing:border-box}
+.bracket>div+div li::before{content:'';left:0;border-top:var(--line)}
+.bracket>div:not(:last-child) li::after{content:'';right:0;height:50%;border-right:var(--line)}
+.bracket li:nth-child(odd)::after{top:50%;border-top:var(--line)}
+.bracket li:nth-child(even)::after{top:0;border-bottom:var(--line)}
+@media print{.bracket{overflow:visible}.bracket>div{flex:1 1 0;min-width:0}.bracket .match{padding:3px 5px;font-size:10px}.games{tab-size:14px}.to-app{display:none}}`;

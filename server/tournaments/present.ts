@@ -1,0 +1,75 @@
+import { ageOn, bandForAge } from '@core/age';
+import type { Entry, Tournament } from '@core/api/tournamentShapes';
+import { dayIn } from '@core/time';
+import { isYoungEnough, pairName } from '@core/tournament';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { toPerson } from '../visibility/people';
+import { childrenOf, isOwnEntry, loadVisible, organises } from './access';
+import { disputedFixtures } from './draws/disputes';
+import { peopleOf } from './naming';
+import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
+
+export function publicUrlOf({ settings }: Context, { publicSlug }: StoredEvent): string | null {
+  return publicSlug && `${settings.PUBLIC_URL}/t/${publicSlug}`;
+}
+
+/** The guardian's children who are young enough for this event and not in it yet. */
+export async function enterableChildren(
+  ctx: Context,
+  guardian: Viewer,
+  event: StoredEvent,
+): Promise<Tournament['children']> {
+  if (event.pool !== 'youth' || event.status !== 'open') return [];
+  const today = dayIn(event.timeZone, ctx.now);
+  const entered = accountIdsOf(event.entries);
+  return (await childrenOf(ctx, guardian)).filter(
+    ({ id, birthDate }) =>
+      !entered.includes(id) && isYoungEnough(bandForAge(ageOn(today, birthDate)), event.ageBand),
+  );
+}
+
+function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry {
+  const people = peopleOf(viewer, event, entry);
+  const isInvited = entry.players.some(
+    ({ account, hasAgreed }) => account?.id === viewer.id && !hasAgreed,
+  );
+  return {
+    ...entry,
+    name: pairName(people.map(({ name }) => name)),
+    players: people.map((person, seat) => ({ ...person, isGuest: !entry.players[seat].account })),
+    state: stateOf(entry),
+    isMine: isOwnEntry(viewer, entry),
+    awaitsMe: !event.plan && (isInvited || (!entry.isAccepted && organises(viewer, event))),
+  };
+}
+
+/** An event as this viewer may see it. */
+export async function showTournament(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<Tournament> {
+  const event = await loadVisible(ctx, viewer, id);
+  const { leagueFee, organiser } = event;
+  const isOrganiser = organises(viewer, event);
+  const isAdult = viewer.pool === 'adult';
+  return {
+    ...event,
+    isOrganiser,
+    about: isAdult ? event.about : '',
+    organiser: isAdult ? toPerson(viewer, organiser) : null,
+    contact: isAdult && organiser.standing === 'active' ? event.contact : null,
+    publicUrl: publicUrlOf(ctx, event),
+    leagueFee:
+      isOrganiser && leagueFee ? { owed: leagueFee, isPaid: event.leagueFeePaidAt !== null } : null,
+    children: await enterableChildren(ctx, viewer, event),
+    entries: event.entries
+      .map((entry) => toEntry(viewer, event, entry))
+      .filter(
+        ({ state, isMine }) => isOrganiser || isMine || state === 'in' || state === 'withdrawn',
+      ),
+    draw: drawOf(event),
+    disputed: isOrganiser ? await disputedFixtures(ctx, id) : [],
+  };
+}

@@ -1,0 +1,37 @@
+import { dayIn, timeIn } from '@core/time';
+import { groupName, viewDraw } from '@core/tournament';
+import type { FastifyReply } from 'fastify';
+import type { Viewer } from '../accounts/viewer';
+import { csvDownload } from '../http/csv';
+import { requireDraw } from './access';
+import { entryNames } from './naming';
+import type { StoredEvent } from './stored';
+
+const HEADINGS = ['Round', 'Group', 'Date', 'Time', 'Court', 'Side A', 'Side B', 'Winner', 'Score'];
+
+// A spreadsheet would turn a lone "6-4" into the 4th of June.
+const neverADate = (score: string): string => score.replace(/^(\d+)-(\d+)$/, '$1–$2');
+
+/** A row for each match, with the score from the winner's side. */
+export function resultsSheet(reply: FastifyReply, viewer: Viewer, event: StoredEvent): string {
+  const { rounds } = viewDraw(requireDraw(event), entryNames(viewer, event));
+  const rows = rounds.flatMap((round) =>
+    round.fixtures
+      .filter(({ state }) => state !== 'bye')
+      .map(({ a, b, group, court, startsAt, playedOn, day, verdict }) => {
+        const start = startsAt ? new Date(startsAt) : null;
+        return [
+          round.name,
+          group === null ? '' : groupName(group),
+          playedOn ?? (start && dayIn(event.timeZone, start)) ?? day ?? '',
+          start ? timeIn(event.timeZone, start) : '',
+          court,
+          a.name,
+          b.name,
+          [a, b].find(({ hasWon }) => hasWon)?.name ?? '',
+          neverADate(verdict),
+        ];
+      }),
+  );
+  return csvDownload(reply, 'results.csv', HEADINGS, rows);
+}

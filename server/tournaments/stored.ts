@@ -1,0 +1,118 @@
+/** An event with everything that belongs to it, read in one query. */
+import { notFound } from '@core/api/errors';
+import type { EntryState } from '@core/api/tournamentShapes';
+import type { Booking, Result, ScheduledDraw } from '@core/tournament';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+import { users } from '../accounts/tables';
+import { cities } from '../cities/tables';
+import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
+import { personColumns, type PersonRow } from '../visibility/people';
+import { isEarly } from './summary';
+import { tournaments, type entries } from './tables';
+
+export interface StoredPlayer {
+  name: string;
+  hasAgreed: boolean;
+  account: (PersonRow & { guardianId: string | null; isHidden: boolean }) | null;
+}
+
+export interface StoredEntry extends Omit<
+  typeof entries.$inferSelect,
+  'tournamentId' | 'position'
+> {
+  players: StoredPlayer[];
+}
+
+export type StoredEvent = typeof tournaments.$inferSelect & {
+  timeZone: string;
+  country: string;
+  cityName: string;
+  isEarly: boolean;
+  organiser: PersonRow;
+  /** In the order of arrival. */
+  entries: StoredEntry[];
+  fixtures: (Booking & { no: number; result: Result | null })[];
+};
+
+const ENTRIES = sql<StoredEntry[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', entries.id, 'isAccepted', is_accepted, 'seed', seed,
+    'withdrawalOrder', withdrawal_order, 'isChampion', is_champion,
+    'players', (
+      select json_agg(json_build_object('name', entry_players.name, 'hasAgreed', has_agreed, 'account', (
+        select json_build_object('id', id, 'name', name, 'photoId', photo_id, 'pool', pool,
+          'standing', standing, 'guardianId', guardian_id, 'isHidden', is_hidden)
+        from users where users.id = entry_players.user_id
+      )) order by seat)
+      from entry_players where entry_id = entries.id
+    )) order by position), '[]')
+  from entries where entries.tournament_id = tournaments.id)`;
+
+const FIXTURES = sql<StoredEvent['fixtures']>`(
+  select coalesce(json_agg(json_build_object('no', no, 'result', result, 'version', version,
+    'court', court, 'startsAt', starts_at, 'playedOn', played_on)), '[]')
+  from fixtures where fixtures.tournament_id = tournaments.id)`;
+
+const eventBy = (key: 'id' | 'publicSlug') =>
+  preparedOnce((db) =>
+    db
+      .select({
+        ...getTableColumns(tournaments),
+        timeZone: cities.timeZone,
+        country: cities.country,
+        cityName: cities.name,
+        isEarly: isEarly(sql.placeholder('now')),
+        organiser: personColumns,
+        entries: ENTRIES,
+        fixtures: FIXTURES,
+      })
+      .from(tournaments)
+      .innerJoin(cities, eq(cities.id, tournaments.cityId))
+      .innerJoin(users, eq(users.id, tournaments.organiserId))
+      .where(eq(tournaments[key], sql.placeholder('value')))
+      .prepare(`tournament_by_${key}`),
+  );
+
+const QUERIES = { id: eventBy('id'), publicSlug: eventBy('publicSlug') };
+
+/** Whoever asks: the caller decides what they may see. */
+export async function loadEvent(
+  { db, now }: Context,
+  value: string,
+  key: keyof typeof QUERIES = 'id',
+): Promise<StoredEvent> {
+  const [event] = await QUERIES[key](db).execute({ value, now });
+  if (!event) throw notFound('event');
+  return event;
+}
+
+/** Every change of an event, its entries or its fixtures starts here, so they run one at a time. */
+export async function lockEvent(ctx: Context, id: string): Promise<StoredEvent> {
+  await ctx.db
+    .select({ id: tournaments.id })
+    .from(tournaments)
+    .where(eq(tournaments.id, id))
+    .for('update');
+  return loadEvent(ctx, id);
+}
+
+export function stateOf({ isAccepted, withdrawalOrder, players }: StoredEntry): EntryState {
+  if (withdrawalOrder !== null) return 'withdrawn';
+  if (!isAccepted) return 'asked';
+  return players.every(({ hasAgreed }) => hasAgreed) ? 'in' : 'invited';
+}
+
+export function drawOf({ plan, fixtures, roundDays, ...event }: StoredEvent): ScheduledDraw | null {
+  if (!plan) return null;
+  const results = plan.fixtures.map((): Result | null => null);
+  for (const { no, result } of fixtures) results[no] = result;
+  const gone = event.entries.filter(({ withdrawalOrder }) => withdrawalOrder !== null);
+  const withdrawn = sortBy(gone, ['withdrawalOrder']).map(({ id }) => id);
+  return { ...plan, results, withdrawn, bookings: fixtures, roundDays };
+}
+
+export function accountIdsOf(listed: StoredEntry[]): string[] {
+  return listed.flatMap(({ players }) => players.flatMap(({ account }) => account?.id ?? []));
+}
