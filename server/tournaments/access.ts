@@ -6,6 +6,7 @@ import { and, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { reachable } from '../visibility/reach';
 import {
   drawOf,
   loadEvent,
@@ -43,6 +44,17 @@ export function childrenOf(
 
 export async function isGuardian(ctx: Context, viewer: Viewer): Promise<boolean> {
   return (await childrenOf(ctx, viewer)).length > 0;
+}
+
+/** Not across the youth line or a block, nor once the organiser's account is gone. */
+export async function reachesOrganiser(
+  { db }: Context,
+  viewer: Viewer,
+  event: StoredEvent,
+): Promise<boolean> {
+  return (
+    (await db.$count(users, and(eq(users.id, event.organiserId), reachable(viewer, 'reply')))) > 0
+  );
 }
 
 async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<boolean> {

@@ -2,7 +2,7 @@
 import { eq } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import type { Context } from '../context';
-import { notify } from '../notices/notify';
+import { notify, type NoticeDraft } from '../notices/notify';
 import type { StoredEntry, StoredEvent } from './stored';
 import { tournaments } from './tables';
 
@@ -14,11 +14,17 @@ export function followersOf(entries: StoredEntry[]): string[] {
   return uniq(compact(ids));
 }
 
-/** "{event}" stands for its name. Whoever caused it gets no notice; "{name}" stands for them. */
+interface Announcement extends Pick<NoticeDraft, 'wording' | 'when'> {
+  to: string[];
+  /** Whoever caused it. They get no notice, and "{name}" stands for them. */
+  by?: { id: string };
+}
+
+/** In the wording, "{event}" stands for its name. */
 export function announce(
   ctx: Context,
   event: StoredEvent,
-  { to, wording, by }: { to: string[]; wording: string; by?: { id: string } },
+  { to, wording, by, when }: Announcement,
 ): Promise<void> {
   return notify(
     ctx,
@@ -27,6 +33,7 @@ export function announce(
       wording: wording.replace('{event}', () => event.name),
       // Only where it is needed, so that no adult is attached to a notice for a child.
       actorId: wording.includes('{name}') ? by?.id : undefined,
+      when,
       link: `/tournaments/${event.id}`,
     },
   );

@@ -5,7 +5,7 @@ import { isYoungEnough, pairName } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
-import { childrenOf, isOwnEntry, loadVisible, organises } from './access';
+import { childrenOf, isOwnEntry, loadVisible, organises, reachesOrganiser } from './access';
 import { disputedFixtures } from './draws/disputes';
 import { peopleOf } from './naming';
 import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
@@ -53,13 +53,13 @@ export async function showTournament(
   const event = await loadVisible(ctx, viewer, id);
   const { leagueFee, organiser } = event;
   const isOrganiser = organises(viewer, event);
-  const isAdult = viewer.pool === 'adult';
+  const isInReach = isOrganiser || (await reachesOrganiser(ctx, viewer, event));
   return {
     ...event,
     isOrganiser,
-    about: isAdult ? event.about : '',
-    organiser: isAdult ? toPerson(viewer, organiser) : null,
-    contact: isAdult && organiser.standing === 'active' ? event.contact : null,
+    about: viewer.pool === 'adult' ? event.about : '',
+    organiser: isInReach ? toPerson(viewer, organiser) : null,
+    contact: isInReach ? event.contact : null,
     publicUrl: publicUrlOf(ctx, event),
     leagueFee:
       isOrganiser && leagueFee ? { owed: leagueFee, isPaid: event.leagueFeePaidAt !== null } : null,

@@ -1,11 +1,18 @@
 import { counted } from '@core/text';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { compact, omit } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
 import { closeOrganisedEvents, leaveEvents } from '../../tournaments/leaving';
 import { entries, entryPlayers, tournaments } from '../../tournaments/tables';
 import type { AreaTreatments } from '../treatment';
 
 const IS_UNFINISHED = ne(tournaments.status, 'finished');
+
+async function forgetEntrant(ctx: Context, user: Viewer): Promise<void> {
+  await leaveEvents(ctx, user.id);
+  await ctx.db.update(entryPlayers).set({ name: '' }).where(eq(entryPlayers.userId, user.id));
+}
 
 export const tournamentsTreatments: AreaTreatments = {
   tables: [
@@ -34,10 +41,7 @@ export const tournamentsTreatments: AreaTreatments = {
           .innerJoin(entries, eq(entries.id, entryPlayers.entryId))
           .innerJoin(tournaments, eq(tournaments.id, entries.tournamentId))
           .where(eq(entryPlayers.userId, user.id)),
-      async onDeletion(ctx, user) {
-        await leaveEvents(ctx, user.id);
-        await ctx.db.update(entryPlayers).set({ name: '' }).where(eq(entryPlayers.userId, user.id));
-      },
+      onDeletion: forgetEntrant,
     },
   ],
   async warnings({ db }, user) {

@@ -46,8 +46,13 @@ export async function bookFixture(
   refreshScreens(ctx, event);
   if (!isUnplayed(outcome)) return;
   const sides = event.entries.filter((entry) => [outcome.a, outcome.b].includes(entry.id));
-  const wording = 'Your match in {event} has a new court or time.';
-  await announce(ctx, event, { to: followersOf(sides), wording, by: viewer });
+  const at = booking.startsAt?.toISOString();
+  await announce(ctx, event, {
+    to: followersOf(sides),
+    wording: `Your match in {event}: ${at ? '{when}' : 'no time yet'}${court && `, ${court}`}.`,
+    when: at ? { at, timeZone: event.timeZone } : undefined,
+    by: viewer,
+  });
 }
 
 export async function setRoundDay(

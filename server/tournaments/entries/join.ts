@@ -6,12 +6,10 @@ import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { MOST_ENTRANTS, whyClosed } from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
-import { users } from '../../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { reachable } from '../../visibility/reach';
-import { lockVisible, organises } from '../access';
+import { lockVisible, organises, reachesOrganiser } from '../access';
 import { announce, refreshScreens } from '../announce';
 import { enterableChildren } from '../present';
 import type { StoredEvent } from '../stored';
@@ -30,11 +28,10 @@ const MOST_ENTRIES_WITH_REQUESTS = 2 * MOST_ENTRANTS;
 async function requireOpenTo(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<void> {
   const closed = whyClosed(event, dayIn(event.timeZone, ctx.now));
   if (closed) throw new Refusal('conflict', closed);
-  const isOrganiserInReach = await ctx.db.$count(
-    users,
-    and(eq(users.id, event.organiserId), reachable(viewer, 'reply')),
-  );
-  if (!isOrganiserInReach || event.entries.length >= MOST_ENTRIES_WITH_REQUESTS) {
+  if (
+    !(await reachesOrganiser(ctx, viewer, event)) ||
+    event.entries.length >= MOST_ENTRIES_WITH_REQUESTS
+  ) {
     throw new Refusal('conflict', 'This event isn’t taking requests.');
   }
 }

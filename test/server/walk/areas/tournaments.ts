@@ -3,8 +3,8 @@ import { eventForm, openEvent } from '../../../support/tournaments';
 import type { AreaWalk } from '../world';
 
 const everyone = { access: 'active', adult: 200, youth: 200 } as const;
-const adultsOnly = { access: 'active', adult: 200, youth: 404 } as const;
-const youthOnly = { access: 'active', adult: 404, youth: 200 } as const;
+const adultsOnly = { access: 'active', adult: 200, youth: 404, blocked: 200 } as const;
+const youthOnly = { access: 'active', adult: 404, youth: 200, guardian: 200 } as const;
 const anyAdult = { access: 'adult', adult: 200, youth: 403 } as const;
 
 export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => {
@@ -22,12 +22,12 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
     { route: tournamentsApi.leagueFee, ...anyAdult },
     { route: tournamentsApi.create, input: { body: eventForm() }, ...anyAdult },
     { route: entriesApi.readFile, input: { body: { base64: btoa('Ana') } }, ...anyAdult },
-    { route: entriesApi.join, input: { params: open.params, body: {} }, ...anyAdult },
+    { route: entriesApi.join, input: { params: open.params, body: {} }, ...anyAdult, blocked: 409 },
   ];
 
   for (const [event, readers, refusal] of [
     [adults, adultsOnly, { adult: 403, youth: 404 }],
-    [juniors, youthOnly, { adult: 404, youth: 403 }],
+    [juniors, youthOnly, { adult: 404, youth: 403, guardian: 403 }],
   ] as const) {
     await event.draw();
     const slug = (await event.share()).split('/').at(-1);
@@ -71,6 +71,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
         input: { params, body },
         ...anyAdult,
         adult: refusal.adult,
+        guardian: 403,
       })),
     );
   }
