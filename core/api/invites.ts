@@ -206,9 +206,10 @@ export const openMatchesApi = {
   join: endpoint({
     method: 'POST',
     path: '/api/open-matches/:id/players',
-    summary: 'Take a free place',
+    summary: 'Take a free place in the version that I saw',
     access: 'player',
     params: idParams,
+    body: inviteAnswer.pick({ version: true }),
     reply: done,
   }),
 };

@@ -19,6 +19,13 @@ export function closedRefusal(invite: InviteState, now: Date): Refusal | null {
   return reason ? new Refusal('conflict', reason) : null;
 }
 
+/** Nobody says yes to a time or court that they haven't seen. */
+export function changedRefusal(invite: { version: number }, seenVersion: number): Refusal | null {
+  return invite.version === seenVersion
+    ? null
+    : new Refusal('conflict', 'This match has just been moved. Look at it again.');
+}
+
 export function awaitsMyAnswer(invite: InviteState, now: Date): boolean {
   return invite.me?.answer === 'waiting' && !closedRefusal(invite, now);
 }

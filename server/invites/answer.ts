@@ -1,6 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { InviteAnswer, TimeAndCourt } from '@core/api/invites';
-import { closedRefusal, proposalRefusal, timeRefusal } from '@core/invites';
+import { changedRefusal, closedRefusal, proposalRefusal, timeRefusal } from '@core/invites';
 import { and, eq, ne } from 'drizzle-orm';
 import { spendAllowance } from '../accounts/throttle';
 import type { Context } from '../context';
@@ -19,8 +19,8 @@ export async function answerInvite(
   { answer, version }: InviteAnswer,
 ): Promise<void> {
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, isInTouch(viewer));
-  if (invite.version !== version)
-    throw new Refusal('conflict', 'This invite has just changed. Look at it again.');
+  const changed = changedRefusal(invite, version);
+  if (changed) throw changed;
   // A second try whose first got through.
   if (invite.me?.answer === answer && invite.status === answer) return;
   const refusal = closedRefusal(invite, ctx.now);

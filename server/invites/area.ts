@@ -46,8 +46,8 @@ export const invitesArea: Area = {
     route(openMatchesApi.post, async (ctx, { viewer, body }) =>
       loadInvite(ctx, viewer, await postOpenMatch(ctx, viewer, body)),
     ),
-    route(openMatchesApi.join, async (ctx, { viewer, params }) => {
-      await joinOpenMatch(ctx, viewer, params.id);
+    route(openMatchesApi.join, async (ctx, { viewer, params, body }) => {
+      await joinOpenMatch(ctx, viewer, params.id, body.version);
       return DONE;
     }),
     route(scheduleApi.list, async (ctx, { viewer }) => ({

@@ -4,12 +4,11 @@ import { notFound, Refusal } from '@core/api/errors';
 import type { YesOrNo } from '@core/api/invites';
 import { DAYS_BEFORE_ASKING_AGAIN, REQUESTS_PER_DAY } from '@core/invites';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Context } from '../context';
-import { notify } from '../notices/notify';
+import { notify, withdrawNotices } from '../notices/notify';
 import { markLinksSeen } from '../notices/seen';
-import { notices } from '../notices/tables';
 import { requireReach, type Onlooker } from '../visibility/reach';
 import { connections } from '../visibility/tables';
 import { requirePlayers } from './requirePlayers';
@@ -112,13 +111,6 @@ export async function disconnect(ctx: Context, viewer: Onlooker, otherId: string
   const tie = await lockTie(ctx, viewer.id, otherId);
   if (tie === 'none' || tie === 'declined') return;
   await ctx.db.delete(connections).where(between(viewer.id, otherId));
-  for (const [userId, aboutId] of [
-    [viewer.id, otherId],
-    [otherId, viewer.id],
-  ]) {
-    await ctx.db
-      .delete(notices)
-      .where(and(eq(notices.userId, userId), eq(notices.link, playerLink(aboutId))));
-  }
-  ctx.tell([viewer.id, otherId], { type: 'changed' });
+  await withdrawNotices(ctx, [viewer.id], playerLink(otherId));
+  await withdrawNotices(ctx, [otherId], playerLink(viewer.id));
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@core/api/fields';
 import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
 import { Refusal } from '@core/api/errors';
-import { closedRefusal, joinRefusal, sideWithRoom } from '@core/invites';
+import { changedRefusal, closedRefusal, joinRefusal, sideWithRoom } from '@core/invites';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
@@ -77,7 +77,12 @@ export async function postOpenMatch(
   return row.id;
 }
 
-export async function joinOpenMatch(ctx: Context, viewer: Viewer, inviteId: string): Promise<void> {
+export async function joinOpenMatch(
+  ctx: Context,
+  viewer: Viewer,
+  inviteId: string,
+  seenVersion: number,
+): Promise<void> {
   await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, isSeatedOrOffered(viewer));
   if (invite.me) throw new Refusal('conflict', 'You already have a place in this match.');
@@ -85,7 +90,7 @@ export async function joinOpenMatch(ctx: Context, viewer: Viewer, inviteId: stri
     .select({ level: listings.level })
     .from(listings)
     .where(and(eq(listings.userId, viewer.id), eq(listings.sport, invite.sport)));
-  const refusal = joinRefusal(invite, own?.level, ctx.now);
+  const refusal = joinRefusal(invite, own?.level, ctx.now) ?? changedRefusal(invite, seenVersion);
   if (refusal) throw refusal;
 
   await ctx.db.insert(seats).values({

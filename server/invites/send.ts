@@ -17,6 +17,7 @@ import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
+import { reachable } from '../visibility/reach';
 import { announce } from './news';
 import { changePlacesLeft } from './places';
 import { loadInviteRow, lockInvite, type InviteRow } from './read';
@@ -76,13 +77,16 @@ async function requireInvitable(
   playerIds: string[],
   purpose: 'approach' | 'reply',
 ): Promise<void> {
+  await requirePlayers(ctx, host, purpose, playerIds);
   // A note is a message, and must not get round "only connections may message me".
-  await requirePlayers(
-    ctx,
-    host,
-    purpose === 'approach' && row.note ? 'message' : purpose,
-    playerIds,
-  );
+  const takesNoMessage = and(inArray(users.id, playerIds), not(reachable(host, 'message')));
+  if (row.note && purpose === 'approach' && (await ctx.db.$count(users, takesNoMessage)) > 0) {
+    throw new Refusal(
+      'forbidden',
+      'They only take messages from connections, so their invite can’t have a note.',
+      'note',
+    );
+  }
 
   // Also what a second try meets when the answer to the first was lost.
   const [twice] = await ctx.db

@@ -2,8 +2,9 @@ import type { Invite } from '@core/api/invites';
 import { closedRefusal, withdrawalCancels } from '@core/invites';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { withdrawNotices } from '../notices/notify';
 import type { Onlooker } from '../visibility/reach';
-import { announce, flagAnswer } from './news';
+import { announce, flagAnswer, inviteLink } from './news';
 import { giveUpPlace } from './places';
 import { lockInvite, type InviteRow } from './read';
 import { invites, seats } from './tables';
@@ -46,9 +47,17 @@ export async function withdrawFromAll(ctx: Context, player: Onlooker, only?: SQL
     .where(and(eq(seats.userId, player.id), gt(seats.startsAt, ctx.now), only))
     .orderBy(seats.inviteId);
   for (const { inviteId } of coming) {
-    const locked = await lockInvite(ctx, player, inviteId);
-    if (closedRefusal(locked.invite, ctx.now)) continue;
-    const wording = await stepOut(ctx, player, locked);
-    if (locked.invite.status === 'accepted') await announce(ctx, locked.row, player.id, wording);
+    const { row, invite } = await lockInvite(ctx, player, inviteId);
+    if (closedRefusal(invite, ctx.now)) continue;
+    const wording = await stepOut(ctx, player, { row, invite });
+    // A moved invite may have been agreed at its earlier time.
+    if (invite.status === 'accepted' || invite.version > 1) {
+      await announce(ctx, row, player.id, wording);
+    } else {
+      const concernedIds = withdrawalCancels(invite)
+        ? row.players.map(({ id }) => id)
+        : [player.id];
+      await withdrawNotices(ctx, concernedIds, inviteLink(inviteId));
+    }
   }
 }

@@ -1,4 +1,5 @@
 import type { LocalInstant } from '@core/notices';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notices } from './tables';
 
@@ -20,5 +21,15 @@ export async function notify(ctx: Context, userIds: string[], draft: NoticeDraft
   await ctx.db
     .insert(notices)
     .values(userIds.map((userId) => ({ ...draft, userId, createdAt: ctx.now })));
+  ctx.tell(userIds, { type: 'changed' });
+}
+
+/** Takes back these users' notices about something that no longer stands. */
+export async function withdrawNotices(
+  ctx: Context,
+  userIds: string[],
+  link: string,
+): Promise<void> {
+  await ctx.db.delete(notices).where(and(inArray(notices.userId, userIds), eq(notices.link, link)));
   ctx.tell(userIds, { type: 'changed' });
 }

@@ -1,6 +1,7 @@
 import { invitesApi, openMatchesApi } from '@core/api/invites';
+import { scheduleApi } from '@core/api/schedule';
 import { addHours } from 'date-fns/addHours';
-import type { TestUser } from './server';
+import type { TestServer, TestUser } from './server';
 
 export const inHours = (hours: number, from = new Date()) => addHours(from, hours).toISOString();
 
@@ -28,4 +29,29 @@ export function postOpen(host: TestUser, form = {}) {
   return host.call(openMatchesApi.post, {
     body: { ...singles(), minLevel: 1, maxLevel: 7, playersWanted: 1, ...form },
   });
+}
+
+export function join(player: TestUser, { id, version }) {
+  return player.call(openMatchesApi.join, { params: { id }, body: { version } });
+}
+
+export function propose(player: TestUser, { id }, body: { startsAt: string }) {
+  return player.call(invitesApi.propose, { params: { id }, body });
+}
+
+export function withdraw(player: TestUser, { id }) {
+  return player.call(invitesApi.withdraw, { params: { id } });
+}
+
+export function seenBy(player: TestUser, { id }) {
+  return player.call(invitesApi.get, { params: { id } });
+}
+
+/** The ids of a player's agreed matches. */
+export async function scheduleOf(player: TestUser) {
+  return (await player.call(scheduleApi.list)).items.map(({ id }) => id);
+}
+
+export function anaAndMarta(server: TestServer, draft = {}) {
+  return Promise.all(['Ana Silva', 'Marta Reis'].map((name) => server.addUser({ ...draft, name })));
 }

@@ -33,7 +33,11 @@ export default function JoinAction({ invite }: Props): ReactNode {
   return (
     <>
       <ClashWarning startsAt={invite.startsAt} inviteId={invite.id} />
-      <Action label="Join" isBusy={join.isBusy} onPress={() => join.run({ params })} />
+      <Action
+        label="Join"
+        isBusy={join.isBusy}
+        onPress={() => join.run({ params, body: { version: invite.version } })}
+      />
     </>
   );
 }
