@@ -11,6 +11,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: chromiumOptions,
+    // It would save the whole app in every test; those that open it offline allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,0 +1,61 @@
+/** Gives an exported web build its manifest and its service worker. */
+import { BRAND } from '@core/brand';
+import { buildSync } from 'esbuild';
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
+import config from '../app.config';
+
+// Without the court mirror's model and runtime, which are several times the size of the app.
+const OPENS_THE_APP =
+  /^(index\.html|registerWorker\.js|manifest\.json|_expo\/.+\.(js|css)|(assets|icons)\/.+\.(ttf|png))$/;
+
+const HEAD = `
+<link rel="manifest" href="/manifest.json">
+<link rel="apple-touch-icon" href="/icons/192.png">
+<script src="/registerWorker.js" defer></script>`;
+
+const MANIFEST = {
+  id: '/',
+  name: config.name,
+  short_name: config.name,
+  description: config.web?.description,
+  start_url: '/',
+  display: 'standalone',
+  theme_color: BRAND.court,
+  background_color: BRAND.court,
+  icons: ['any', 'maskable'].flatMap((purpose) =>
+    [192, 512].map((size) => ({
+      src: `/icons/${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+      purpose,
+    })),
+  ),
+};
+
+const folder = process.argv[2];
+const page = join(folder, 'index.html');
+writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${HEAD}</head>`));
+writeFileSync(join(folder, 'manifest.json'), JSON.stringify(MANIFEST));
+
+const appFiles = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+  .map((name) => name.replaceAll(sep, '/'))
+  .filter((name) => OPENS_THE_APP.test(name))
+  .map((name) => ({
+    url: `/${name}`,
+    // A name with a hash in it needs none, and is then taken from what the page has just loaded.
+    revision: /^(_expo|assets)\//.test(name)
+      ? null
+      : createHash('sha256')
+          .update(readFileSync(join(folder, name)))
+          .digest('base64url'),
+  }));
+
+buildSync({
+  entryPoints: ['src/serviceWorker.ts'],
+  outdir: folder,
+  bundle: true,
+  minify: true,
+  define: { APP_FILES: JSON.stringify(appFiles) },
+});
