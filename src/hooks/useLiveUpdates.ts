@@ -1,13 +1,12 @@
 /** Keeps the app in step with the server: takes in what it pushes, and sends what has been waiting. */
-import { accountsApi } from '@core/api/accounts';
 import { chatApi } from '@core/api/chat';
 import type { LiveEvent } from '@core/api/live';
 import { useEffect } from 'react';
-import { queryClient } from '@/services/api/cache';
 import { takeInMessage, takeInReadMark } from '@/services/chat/threadCache';
 import { checkLive, openLive } from '@/services/live/live';
 import { reloader } from '@/services/live/reloader';
 import { watchNetwork } from '@/services/offline/watchNetwork';
+import { askServer, watchServer } from '@/services/offline/watchServer';
 import { sendOutbox } from '@/services/outbox/courier';
 import { useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
@@ -37,15 +36,12 @@ function onReady(): void {
   void sendOutbox();
 }
 
-/** A socket gives no reason for failing. A request tells an ended sign-in from a lost connection. */
-function onUnreached(): void {
-  void queryClient.refetchQueries({ queryKey: [accountsApi.me.path] }, { cancelRefetch: false });
-}
-
 export function useLiveUpdates(): void {
   useEffect(() => {
     const stops = [
-      openLive({ onReady, onEvent, onUnreached }),
+      // A socket gives no reason for failing to open.
+      openLive({ onReady, onEvent, onUnreached: askServer }),
+      watchServer(),
       useOutbox.subscribe(sendOutbox),
       watchNetwork(() => {
         checkLive();

@@ -4,7 +4,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns/milliseconds';
+import { isWithdrawn } from '@/components/common/isWithdrawn';
 import { buildConfig } from '../device/buildConfig';
+import { fitCache } from '../offline/fitCache';
 import { deviceStorage } from '../storage/deviceStorage';
 
 const KEEP_MS = milliseconds({ days: 14 });
@@ -22,11 +24,17 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: deviceStorage, key: 'server-data' }),
+  persister: createAsyncStoragePersister({
+    storage: deviceStorage,
+    key: 'server-data',
+    serialize: (cache) => JSON.stringify(fitCache(cache)),
+  }),
   maxAge: KEEP_MS,
   buster: buildConfig.version,
   // Also data whose last refresh failed, or going offline would empty the cache.
-  dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isWithdrawn(state.error),
+  },
 };
 
 /** Reloads what is on screen now; other screens reload when they come back into view. */
