@@ -12,6 +12,7 @@ import {
   queryNumber,
   requiredText,
 } from './fields';
+import { inviteForm } from './invites';
 import { reportForm } from './reports';
 
 /** A message's place in its thread, from 1; 0 lies before the first. */
@@ -108,6 +109,15 @@ export const chatApi = {
     access: 'active',
     params: idParams,
     reply: chat,
+  }),
+  propose: endpoint({
+    method: 'POST',
+    path: '/api/chats/with/:id/proposals',
+    summary: 'Invite a player, with a card in our chat',
+    access: 'player',
+    params: idParams,
+    body: inviteForm,
+    reply: message,
   }),
   messages: endpoint({
     method: 'GET',

@@ -8,6 +8,7 @@ import { serveSockets } from '../live/serveSockets';
 import { blockPlayer, listBlocked, unblockPlayer } from './blocks';
 import { describeChatWith, toChat } from './describeChat';
 import { countUnread, listChats } from './listChats';
+import { proposeMatch } from './proposeMatch';
 import { markRead } from './readMarks';
 import { readMessages } from './readMessages';
 import { reportMessage } from './reportMessage';
@@ -30,6 +31,9 @@ export const chatArea: Area = {
     ),
     route(chatApi.withPlayer, (ctx, { viewer, params }) =>
       describeChatWith(ctx, viewer, params.id),
+    ),
+    route(chatApi.propose, (ctx, { viewer, params, body }) =>
+      proposeMatch(ctx, viewer, params.id, body),
     ),
     route(chatApi.messages, (ctx, { viewer, params, query }) =>
       readMessages(ctx, viewer, params.id, query),

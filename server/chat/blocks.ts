@@ -1,17 +1,14 @@
 import { Refusal } from '@core/api/errors';
-import { id, instant, type Page, type Person } from '@core/api/fields';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import type { Page, Person } from '@core/api/fields';
+import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { partWays } from '../invites/partWays';
 import { personColumns, toPerson } from '../visibility/people';
 import { requireReach } from '../visibility/reach';
 import { blocks } from '../visibility/tables';
-
-const sortKey = z.tuple([instant, id]);
 
 export async function blockPlayer(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
   if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t block yourself.');
@@ -37,7 +34,6 @@ export async function listBlocked(
   viewer: Viewer,
   cursor?: string,
 ): Promise<Page<Person & { id: string }>> {
-  const before = readCursor(cursor, sortKey);
   const rows = await db
     .select({ ...personColumns, blockedAt: blocks.createdAt })
     .from(blocks)
@@ -46,7 +42,7 @@ export async function listBlocked(
       and(
         eq(blocks.blockerId, viewer.id),
         eq(users.pool, viewer.pool),
-        before && sql`(${blocks.createdAt}, ${blocks.blockedId}) < (${before[0]}, ${before[1]})`,
+        olderThan(cursor, blocks.createdAt, blocks.blockedId),
       ),
     )
     .orderBy(desc(blocks.createdAt), desc(blocks.blockedId))

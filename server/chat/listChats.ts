@@ -1,48 +1,58 @@
 import type { ChatSummary } from '@core/api/chat';
-import { id, instant, type Page, type Person } from '@core/api/fields';
+import type { Page, Person } from '@core/api/fields';
 import { MOST_UNREAD } from '@core/chat';
-import { and, desc, eq, gt, isNotNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, not, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
-import { z } from 'zod';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
-import type { Onlooker } from '../visibility/reach';
+import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { preparedOnce } from '../db/prepared';
+import { ANY_ONLOOKER, type Onlooker } from '../visibility/reach';
 import { isLatestMessage } from './latest';
-import { blockedBy, otherColumns, toOther, type OtherRow } from './other';
+import { otherColumns, toOther, type OtherRow } from './other';
 import { unreadCount } from './readMarks';
 import { messages, threadMembers } from './tables';
 
 const { userId, otherId, threadId, lastAt, lastNumber, readNumber } = threadMembers;
-const sortKey = z.tuple([instant, id]);
+const { senderId, text, inviteId, sentAt } = messages;
+
+const chatsQuery = preparedOnce((db) =>
+  db
+    .select({
+      threadId,
+      lastAt,
+      unread: unreadCount(),
+      other: otherColumns,
+      last: { senderId, text, inviteId, sentAt },
+    })
+    .from(threadMembers)
+    .innerJoin(users, eq(users.id, otherId))
+    .leftJoin(messages, isLatestMessage())
+    .where(
+      and(
+        eq(userId, ANY_ONLOOKER.id),
+        sql`(${lastAt}, ${threadId}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
+        sql`(${sql.placeholder('withBlocked')} or not ${otherColumns.isBlockedByMe})`,
+      ),
+    )
+    .orderBy(desc(lastAt), desc(threadId))
+    .limit(PAGE_LIMIT)
+    .prepare('chats'),
+);
 
 interface Listing {
-  only?: SQL;
+  withBlocked: boolean;
   nameOther: (other: OtherRow) => Person;
 }
 
 export async function loadChats(
   { db }: Context,
   owner: Onlooker,
-  { only, nameOther }: Listing,
+  { withBlocked, nameOther }: Listing,
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
-  const before = readCursor(cursor, sortKey);
-  const rows = await db
-    .select({ threadId, lastAt, unread: unreadCount(), other: otherColumns(owner), last: messages })
-    .from(threadMembers)
-    .innerJoin(users, eq(users.id, otherId))
-    .leftJoin(messages, isLatestMessage())
-    .where(
-      and(
-        eq(userId, owner.id),
-        isNotNull(lastAt),
-        before && sql`(${lastAt}, ${threadId}) < (${before[0]}, ${before[1]})`,
-        only,
-      ),
-    )
-    .orderBy(desc(lastAt), desc(threadId))
-    .limit(PAGE_LIMIT);
+  const [beforeAt, beforeId] = readCursor(cursor, instantAndId) ?? ['infinity', owner.id];
+  const rows = await chatsQuery(db).execute({ ...owner, beforeAt, beforeId, withBlocked });
   const { items, next } = toPage(rows, (row) => [row.lastAt, row.threadId]);
   return {
     next,
@@ -66,19 +76,23 @@ export function listChats(
   viewer: Onlooker,
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
-  const only = not(blockedBy(viewer, otherId));
-  return loadChats(ctx, viewer, { only, nameOther: (other) => toOther(viewer, other) }, cursor);
+  const nameOther = (other: OtherRow): Person => toOther(viewer, other);
+  return loadChats(ctx, viewer, { withBlocked: false, nameOther }, cursor);
 }
 
-export async function countUnread({ db }: Context, viewer: Onlooker): Promise<number> {
-  const chats = await db
+const unreadQuery = preparedOnce((db) =>
+  db
     .select({ unread: unreadCount() })
     .from(threadMembers)
     .innerJoin(users, eq(users.id, otherId))
-    .where(and(eq(userId, viewer.id), gt(lastNumber, readNumber), not(blockedBy(viewer, users.id))))
-    .limit(MOST_UNREAD);
-  return Math.min(
-    sumBy(chats, ({ unread }) => unread),
-    MOST_UNREAD,
-  );
+    .where(
+      and(eq(userId, ANY_ONLOOKER.id), gt(lastNumber, readNumber), not(otherColumns.isBlockedByMe)),
+    )
+    .limit(MOST_UNREAD)
+    .prepare('unread_messages'),
+);
+
+export async function countUnread({ db }: Context, viewer: Onlooker): Promise<number> {
+  const count = sumBy(await unreadQuery(db).execute(viewer), ({ unread }) => unread);
+  return Math.min(count, MOST_UNREAD);
 }

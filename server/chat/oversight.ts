@@ -25,7 +25,12 @@ export function listYouthChats(
   child: Viewer,
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
-  return loadChats(ctx, child, { nameOther: (other) => asGuardianSees(child, other) }, cursor);
+  return loadChats(
+    ctx,
+    child,
+    { withBlocked: true, nameOther: (other) => asGuardianSees(child, other) },
+    cursor,
+  );
 }
 
 /** Marks nothing as read. For older messages, pass the answer's `after` as `upTo` until it is 0. */

@@ -19,18 +19,6 @@ export function unreadCount(only: SQL = sql`true`): SQL<number> {
     order by ${messages.number} limit ${sql.raw(String(MOST_UNREAD))}) as unread)`;
 }
 
-export async function readNumberOf(
-  { db }: Context,
-  threadId: string,
-  userId: string,
-): Promise<number> {
-  const [member] = await db
-    .select({ readNumber: threadMembers.readNumber })
-    .from(threadMembers)
-    .where(isMemberRow(threadId, userId));
-  return member?.readNumber ?? 0;
-}
-
 /** A mark only moves forward. The reader's other devices hear of it, and in a chat so does the writer. */
 export async function markRead(
   ctx: Context,

@@ -1,14 +1,14 @@
 import type { Message, MessageRange, ThreadWindow } from '@core/api/chat';
 import { PAGE_SIZE, type Person } from '@core/api/fields';
 import { newestOf, type Stretch } from '@core/chat';
-import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
 import { personColumns, toPerson, type PersonRow } from '../visibility/people';
-import { unblocked } from '../visibility/reach';
+import { ANY_ONLOOKER, unblocked } from '../visibility/reach';
 import { toOther } from './other';
-import { readNumberOf } from './readMarks';
 import { requireSeat } from './seat';
 import { messages } from './tables';
 
@@ -27,32 +27,44 @@ interface Reading {
   /** Read before the messages are, so that every number up to it has been committed. */
   lastNumber: number;
   nameSender: (sender: PersonRow) => Person;
-  only?: SQL;
+  /** Leaves out the senders who have a block with this user. */
+  blocksOf?: string;
 }
 
-/** Checks nobody's right to read: that is the caller's job. */
-export async function loadStretch(
-  { db }: Context,
-  { threadId, lastNumber, nameSender, only }: Reading,
-  range: MessageRange,
-): Promise<Stretch<Message>> {
-  const upTo = Math.min(range.upTo ?? lastNumber, lastNumber);
-  const after = Math.min(range.after ?? 0, upTo);
-  const most = range.after === undefined ? PAGE_SIZE : LONGEST_CATCH_UP;
-  const rows = await db
+const stretchQuery = preparedOnce((db) =>
+  db
     .select({ message: messages, sender: personColumns })
     .from(messages)
     .innerJoin(users, eq(users.id, messages.senderId))
     .where(
       and(
-        eq(messages.threadId, threadId),
-        gt(messages.number, after),
-        lte(messages.number, upTo),
-        only,
+        eq(messages.threadId, sql.placeholder('threadId')),
+        gt(messages.number, sql.placeholder('after')),
+        lte(messages.number, sql.placeholder('upTo')),
+        unblocked(ANY_ONLOOKER, messages.senderId),
       ),
     )
     .orderBy(desc(messages.number))
-    .limit(most + 1);
+    .limit(sql.placeholder('limit'))
+    .prepare('message_stretch'),
+);
+
+/** Checks nobody's right to read: that is the caller's job. */
+export async function loadStretch(
+  { db }: Context,
+  { threadId, lastNumber, nameSender, blocksOf }: Reading,
+  range: MessageRange,
+): Promise<Stretch<Message>> {
+  const upTo = Math.min(range.upTo ?? lastNumber, lastNumber);
+  const after = Math.min(range.after ?? 0, upTo);
+  const most = range.after === undefined ? PAGE_SIZE : LONGEST_CATCH_UP;
+  const rows = await stretchQuery(db).execute({
+    threadId,
+    after,
+    upTo,
+    id: blocksOf,
+    limit: most + 1,
+  });
   const items = rows.reverse().map(({ message, sender }) => toMessage(message, nameSender(sender)));
   return newestOf({ after, upTo, items }, most);
 }
@@ -63,17 +75,19 @@ export async function readMessages(
   threadId: string,
   range: MessageRange,
 ): Promise<ThreadWindow> {
-  const { lastNumber, readNumber, other } = await requireSeat(ctx, viewer, { threadId });
+  const { lastNumber, readNumber, other, otherReadNumber } = await requireSeat(ctx, viewer, {
+    threadId,
+  });
   const reading: Reading = {
     threadId,
     lastNumber,
     nameSender: (sender) =>
       sender.id === other?.id ? toOther(viewer, other) : toPerson(viewer, sender),
-    only: other ? undefined : unblocked(viewer, messages.senderId),
+    blocksOf: other ? undefined : viewer.id,
   };
   return {
     ...(await loadStretch(ctx, reading, range)),
     readByMe: readNumber,
-    readByOther: other?.isInReach ? await readNumberOf(ctx, threadId, other.id) : 0,
+    readByOther: other?.isInReach ? otherReadNumber! : 0,
   };
 }

@@ -3,55 +3,76 @@ import type { Pool } from '@core/age';
 import { accessRefusal } from '@core/api/access';
 import type { Destination } from '@core/api/chat';
 import { notFound } from '@core/api/errors';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import type { Onlooker } from '../visibility/reach';
+import { preparedOnce } from '../db/prepared';
+import {
+  ANY_ONLOOKER,
+  onlyConnectionsReason,
+  takesMessagesFrom,
+  type Onlooker,
+} from '../visibility/reach';
 import { otherColumns, type OtherRow } from './other';
-import { threadMembers, threads } from './tables';
+import { messages, threadMembers, threads } from './tables';
 
 export interface Seat {
   threadId: string;
   pool: Pool;
   lastNumber: number;
   readNumber: number;
-  /** Null in a room. */
+  /** This and what follows are null in a room. */
   other: OtherRow | null;
+  otherReadNumber: number | null;
+  /** The other player takes the viewer's messages, or has written here themselves. */
+  isWelcome: boolean | null;
 }
 
 export function pairKeyOf(viewer: Onlooker, playerId: string): string {
   return [viewer.pool, ...[viewer.id, playerId].sort()].join(' ');
 }
 
+const opposite = alias(threadMembers, 'opposite');
+
+const [seatByThread, seatByPair] = (['id', 'pairKey'] as const).map((key) =>
+  preparedOnce((db) =>
+    db
+      .select({
+        threadId: threads.id,
+        pool: threads.pool,
+        lastNumber: threads.lastNumber,
+        readNumber: threadMembers.readNumber,
+        other: otherColumns,
+        otherReadNumber: opposite.readNumber,
+        isWelcome: sql<boolean | null>`${takesMessagesFrom(ANY_ONLOOKER)} or exists (
+          select from ${messages}
+          where ${messages.threadId} = ${threads.id} and ${messages.senderId} = ${users.id})`,
+      })
+      .from(threads)
+      .innerJoin(threadMembers, eq(threadMembers.threadId, threads.id))
+      .leftJoin(users, eq(users.id, threadMembers.otherId))
+      .leftJoin(opposite, and(eq(opposite.threadId, threads.id), eq(opposite.userId, users.id)))
+      .where(
+        and(eq(threadMembers.userId, ANY_ONLOOKER.id), eq(threads[key], sql.placeholder('key'))),
+      )
+      .prepare(`seat_by_${key}`),
+  ),
+);
+
 export async function findSeat(
   { db }: Context,
   viewer: Viewer,
   at: Destination,
 ): Promise<Seat | null> {
-  const [row] = await db
-    .select({
-      threadId: threads.id,
-      pool: threads.pool,
-      lastNumber: threads.lastNumber,
-      readNumber: threadMembers.readNumber,
-      other: otherColumns(viewer),
-    })
-    .from(threads)
-    .innerJoin(threadMembers, eq(threadMembers.threadId, threads.id))
-    .leftJoin(users, eq(users.id, threadMembers.otherId))
-    .where(
-      and(
-        eq(threadMembers.userId, viewer.id),
-        'threadId' in at
-          ? eq(threads.id, at.threadId)
-          : eq(threads.pairKey, pairKeyOf(viewer, at.playerId)),
-      ),
-    );
-  if (!row) return null;
-  const refusal = row.other ? null : accessRefusal('member', viewer);
+  const [seat] = await ('threadId' in at
+    ? seatByThread(db).execute({ ...viewer, key: at.threadId })
+    : seatByPair(db).execute({ ...viewer, key: pairKeyOf(viewer, at.playerId) }));
+  if (!seat) return null;
+  const refusal = seat.other ? null : accessRefusal('member', viewer);
   if (refusal) throw refusal;
-  return row;
+  return seat;
 }
 
 export async function requireSeat(ctx: Context, viewer: Viewer, at: Destination): Promise<Seat> {
@@ -61,8 +82,11 @@ export async function requireSeat(ctx: Context, viewer: Viewer, at: Destination)
 }
 
 /** Why the viewer can't write here, or null. Being blocked reads like any other absence. */
-export function closedReason(viewer: Viewer, { pool, other }: Seat): string | null {
-  if (pool !== viewer.pool) return 'Youth chats close at 18. You can still read this one.';
-  if (other?.isBlockedByMe) return 'You blocked this player.';
-  return other && !other.isInReach ? 'This player can’t be messaged any more.' : null;
+export function closedReason(viewer: Viewer, { pool, other, isWelcome }: Seat): string | null {
+  if (pool !== viewer.pool)
+    return 'This chat closed when your age group changed. You can still read it.';
+  if (!other) return null;
+  if (other.isBlockedByMe) return 'You blocked this player.';
+  if (!other.isInReach) return 'This player can’t be messaged any more.';
+  return isWelcome ? null : onlyConnectionsReason(other.name);
 }

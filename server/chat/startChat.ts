@@ -3,8 +3,8 @@ import { Refusal } from '@core/api/errors';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { requirePlayers } from '../invites/requirePlayers';
 import { notifyGuardians } from '../notices/notifyGuardians';
-import { requireReach } from '../visibility/reach';
 import { pairKeyOf } from './seat';
 import { threadMembers, threads } from './tables';
 
@@ -21,7 +21,7 @@ export async function requireMayStartChat(
   playerId: string,
 ): Promise<void> {
   if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t message yourself.');
-  await requireReach(ctx, viewer, 'message', [playerId]);
+  await requirePlayers(ctx, viewer, 'message', [playerId]);
   const refusal = accessRefusal('player', viewer);
   if (refusal) throw refusal;
 }

@@ -46,6 +46,14 @@ function isContact(viewer: Onlooker): SQL {
     union all select ${viewer.id}::uuid)`;
 }
 
+export function takesMessagesFrom(viewer: Onlooker): SQL {
+  return sql`(not ${users.onlyConnectionsMessage} or ${isContact(viewer)})`;
+}
+
+export function onlyConnectionsReason(name: string): string {
+  return `${firstName(name)} only takes messages from connections.`;
+}
+
 /** A condition on the `users` table. */
 export function reachable(viewer: Onlooker, purpose: Purpose): SQL {
   switch (purpose) {
@@ -56,7 +64,7 @@ export function reachable(viewer: Onlooker, purpose: Purpose): SQL {
     case 'approach':
       return sql`(${reachable(viewer, 'reply')} and (not ${users.isHidden} or ${isContact(viewer)}))`;
     case 'message':
-      return sql`(${reachable(viewer, 'approach')} and (not ${users.onlyConnectionsMessage} or ${isContact(viewer)}))`;
+      return sql`(${reachable(viewer, 'approach')} and ${takesMessagesFrom(viewer)})`;
   }
 }
 
@@ -87,9 +95,5 @@ export async function requireReach(
     );
   if (found.length < new Set(userIds).size) throw notFound('player');
   const closed = found.find(({ isOpen }) => !isOpen);
-  if (closed)
-    throw new Refusal(
-      'forbidden',
-      `${firstName(closed.name)} only takes messages from connections.`,
-    );
+  if (closed) throw new Refusal('forbidden', onlyConnectionsReason(closed.name));
 }

@@ -1,12 +1,15 @@
 /** The screen of a chat between two players. */
 import type { Chat } from '@core/api/chat';
 import { firstName } from '@core/text';
+import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { Callout, PageFrame, Waiting } from '../common';
+import { useColors } from '@/theme';
+import { Callout, IconAction, PageFrame, Waiting } from '../common';
 import { isWithdrawn } from '../common/isWithdrawn';
 import Conversation from './Conversation';
 import PlayerSafetyMenu from './PlayerSafetyMenu';
@@ -19,6 +22,8 @@ interface Props {
 }
 
 export default function DirectChat({ source, remembered }: Props): ReactNode {
+  const colors = useColors();
+  const navigation = useNavigation();
   const { pool } = useAccount();
   const chat = source.data ?? remembered;
   if (!chat || isWithdrawn(source.error)) {
@@ -40,6 +45,16 @@ export default function DirectChat({ source, remembered }: Props): ReactNode {
       notice={
         pool === 'youth' && (
           <Callout icon={shieldAccount} text="Your guardian and theirs can read this chat." />
+        )
+      }
+      accessory={
+        id && (
+          <IconAction
+            icon={calendarPlus}
+            label="Propose a match"
+            color={colors.primary}
+            onPress={() => navigation.navigate('ProposeMatch', { playerId: id })}
+          />
         )
       }
       empty={{

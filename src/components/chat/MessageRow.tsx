@@ -8,6 +8,7 @@ import { formatNearDay } from '@/services/format';
 import { space } from '@/theme';
 import { Portrait, Row, Tag } from '../common';
 import Bubble from './Bubble';
+import ProposalCard from './ProposalCard';
 import UnsentBubble from './UnsentBubble';
 
 const PORTRAIT_SIZE = 32;
@@ -24,12 +25,15 @@ export default function MessageRow({ row, isRoom, readByOther, onPick }: Props):
 
   function content(): ReactNode {
     if ('unsent' in row) return <UnsentBubble item={row.unsent} />;
-    const { sender, number, text, sentAt } = row.message;
-    const bubble = { text, sentAt, onPress: () => onPick(row.message) };
-    if (sender.id === account.id) {
-      return (
-        <Bubble {...bubble} senderName="You" progress={number <= readByOther ? 'Read' : 'Sent'} />
-      );
+    const { sender, number, text, inviteId, sentAt } = row.message;
+    const isMine = sender.id === account.id;
+    const senderName = isMine ? 'You' : sender.name;
+    if (inviteId)
+      return <ProposalCard inviteId={inviteId} senderName={senderName} sentAt={sentAt} />;
+
+    const bubble = { senderName, text, sentAt, onPress: () => onPick(row.message) };
+    if (isMine) {
+      return <Bubble {...bubble} progress={number <= readByOther ? 'Read' : 'Sent'} />;
     }
     const showsSender = isRoom && row.opensRun;
     return (
@@ -39,7 +43,7 @@ export default function MessageRow({ row, isRoom, readByOther, onPick }: Props):
             {showsSender && <Portrait person={sender} size={PORTRAIT_SIZE} />}
           </View>
         )}
-        <Bubble {...bubble} senderName={sender.name} showsSender={showsSender} />
+        <Bubble {...bubble} showsSender={showsSender} />
       </Row>
     );
   }

@@ -3,12 +3,14 @@ import BlockedPlayersScreen from './BlockedPlayersScreen';
 import ChatScreen from './ChatScreen';
 import ChatsScreen from './ChatsScreen';
 import ChatWithScreen from './ChatWithScreen';
+import ProposeMatchScreen from './ProposeMatchScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
     Chats: undefined;
     Chat: { id: string };
     ChatWith: { playerId: string };
+    ProposeMatch: { playerId: string };
     BlockedPlayers: undefined;
   }
 }
@@ -21,6 +23,12 @@ export const chatScreens = {
     title: 'Chat',
     access: 'active',
     screen: ChatWithScreen,
+  },
+  ProposeMatch: {
+    path: 'chats/with/:playerId/propose',
+    title: 'Propose a match',
+    access: 'player',
+    screen: ProposeMatchScreen,
   },
   BlockedPlayers: {
     path: 'blocked',

@@ -2,11 +2,14 @@ import { blocksApi } from '@core/api/blocks';
 import { chatApi } from '@core/api/chat';
 import { LIVE_PATH } from '@core/api/live';
 import { say } from '../../../support/chat';
+import { singles } from '../../../support/invites';
 import type { AreaWalk } from '../world';
 
 const own = { access: 'active', adult: 200, youth: 200 } as const;
 const hidden = { access: 'active', adult: 404, youth: 404 } as const;
 const at = (id) => ({ params: { id } });
+
+const proposalTo = ({ id }) => ({ ...at(id), body: { ...singles(), opponentIds: [id] } });
 
 export const walk: AreaWalk = async ({ server, owner, partner, child, childFriend }) => {
   const said = [
@@ -28,6 +31,8 @@ export const walk: AreaWalk = async ({ server, owner, partner, child, childFrien
       { route: chatApi.messages, input: at(threadId), ...hidden },
       { route: chatApi.report, input: { ...at(id), body: { reason: 'spam' } }, ...hidden },
     ]),
+    { route: chatApi.propose, input: proposalTo(adultPest), ...own, access: 'player', youth: 404 },
+    { route: chatApi.propose, input: proposalTo(youthPest), ...own, access: 'player', adult: 404 },
     { route: blocksApi.block, input: at(adultPest.id), ...own, youth: 404 },
     { route: blocksApi.block, input: at(youthPest.id), ...own, adult: 404 },
     { route: blocksApi.list, ...own },

@@ -1,0 +1,49 @@
+/** An invite inside a chat, as it stands now. */
+import { invitesApi } from '@core/api/invites';
+import { firstName } from '@core/text';
+import calendarPlus from '@iconify-icons/mdi/calendar-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount, useServerData } from '@/hooks';
+import { dotted, formatTime } from '@/services/format';
+import { space, useColors } from '@/theme';
+import { Callout, Glyph, Panel, Row, Waiting, Words } from '../common';
+import { isWithdrawn } from '../common/isWithdrawn';
+import InviteTile from '../invites/InviteTile';
+
+interface Props {
+  inviteId: string;
+  senderName: string;
+  sentAt: string;
+}
+
+export default function ProposalCard({ inviteId, senderName, sentAt }: Props): ReactNode {
+  const colors = useColors();
+  const { timeZone } = useAccount().city;
+  const invite = useServerData(invitesApi.get, { params: { id: inviteId } });
+
+  function card(): ReactNode {
+    if (isWithdrawn(invite.error)) return <Callout text="This match is no longer on." />;
+    if (invite.data) return <InviteTile invite={invite.data} />;
+    if (invite.error) return <Callout text="Its details will load when you’re back online." />;
+    return (
+      <Panel>
+        <Waiting source={invite} />
+      </Panel>
+    );
+  }
+
+  return (
+    <View style={styles.proposal}>
+      <Row gap="xs">
+        <Glyph icon={calendarPlus} size={16} color={colors.onSurfaceVariant} />
+        <Words variant="labelMedium" tone="muted" grow>
+          {dotted(`${firstName(senderName)} proposed a match`, formatTime(sentAt, timeZone))}
+        </Words>
+      </Row>
+      {card()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ proposal: { gap: space.xs, paddingVertical: space.sm } });
