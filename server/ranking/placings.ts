@@ -1,6 +1,6 @@
 /** Positions without reading the city: tallies give those with more points, and only ties are counted. */
 import type { Pool } from '@core/age';
-import type { Discipline, Sport } from '@core/profile';
+import type { ContestKind } from '@core/ranking';
 import {
   and,
   desc,
@@ -17,10 +17,8 @@ import { preparedOnce } from '../db/prepared';
 import { rankEntries, rankTallies } from './tables';
 
 /** Points are kept apart by these. */
-export interface Contest {
+export interface Contest extends ContestKind {
   pool: Pool;
-  sport: Sport;
-  discipline: Discipline;
 }
 
 export type RankEntry = typeof rankEntries.$inferSelect;

@@ -2,8 +2,8 @@
 import { requestFor } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import { rankingApi } from '@core/api/ranking';
-import { DISCIPLINES, SPORT_NAMES, SPORTS } from '@core/profile';
-import { classForPoints } from '@core/ranking';
+import { DISCIPLINES, SPORTS } from '@core/profile';
+import { classForPoints, contestName } from '@core/ranking';
 import { shortName } from '@core/text';
 import { eq } from 'drizzle-orm';
 import type { ReactNode } from 'react';
@@ -34,7 +34,7 @@ function OtherRankings({ shown }: { shown: Address }): ReactNode {
           const href = linkTo({ ...shown, sport, discipline });
           return (
             <a key={href} href={href} aria-current={href === linkTo(shown)}>
-              {`${SPORT_NAMES[sport]} ${discipline}`}
+              {contestName({ sport, discipline })}
             </a>
           );
         }),
@@ -81,7 +81,7 @@ export async function renderPublicRanking(
   if (!city) throw notFound('ranking');
   const { items, next } = await readLadder(ctx, { ...address, band: 'adult' }, { cursor });
   return renderPublicPage({
-    title: `${SPORT_NAMES[address.sport]} ${address.discipline} in ${city.name}`,
+    title: `${contestName(address)} in ${city.name}`,
     description: 'The ranking of adult amateurs, from matches that both sides confirmed.',
     css: CSS,
     content: (

@@ -1,4 +1,5 @@
 import type { Access } from '@core/api/access';
+import type { ContestKind } from '@core/ranking';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
@@ -7,7 +8,7 @@ export type TabParams = {
   Players: { view?: 'search' | 'radar' | 'open' } | undefined;
   Courts: { view?: 'list' | 'map' } | undefined;
   Tournaments: undefined;
-  Ranking: undefined;
+  Ranking: Partial<ContestKind> | undefined;
   Profile: undefined;
 };
 

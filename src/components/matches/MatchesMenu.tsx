@@ -1,5 +1,27 @@
+/** The Profile tab's way into the match history. */
+import { historyApi } from '@core/api/matchHistory';
+import { winPercent } from '@core/matches';
+import { counted } from '@core/text';
+import history from '@iconify-icons/mdi/history';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useServerData } from '@/hooks';
+import { dotted } from '@/services/format';
+import { ItemRow } from '../common';
 
 export default function MatchesMenu(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const record = useServerData(historyApi.record, { query: {} }).data;
+  return (
+    <ItemRow
+      icon={history}
+      title="History"
+      detail={
+        record?.played
+          ? dotted(counted(record.played, 'match', 'matches'), `${winPercent(record)}% won`)
+          : 'Matches, streaks and notes'
+      }
+      onPress={() => navigation.navigate('History')}
+    />
+  );
 }

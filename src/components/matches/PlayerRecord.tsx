@@ -1,9 +1,53 @@
+/** On a profile: the viewer's record against the player, then their level and results in each sport. */
+import { historyApi } from '@core/api/matchHistory';
+import type { WinRecord } from '@core/matches';
+import swords from '@iconify-icons/mdi/sword-cross';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount, useServerData } from '@/hooks';
+import { Action, ItemRow, Panel, Waiting } from '../common';
+import SportRecordPanel from './SportRecordPanel';
 
 interface Props {
   playerId: string;
 }
 
-export default function PlayerRecord(_: Props): ReactNode {
-  return null;
+function formatLead({ played, won }: WinRecord): string {
+  const lost = played - won;
+  if (won === lost) return `You’re level at ${won}–${lost}`;
+  return `You ${won > lost ? 'lead' : 'trail'} ${won}–${lost}`;
+}
+
+export default function PlayerRecord({ playerId }: Props): ReactNode {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const isMine = playerId === account.id;
+  const source = useServerData(historyApi.playerRecord, { params: { id: playerId } });
+  if (!source.data) return <Waiting source={source} />;
+  const { sports, headToHead } = source.data;
+  return (
+    <>
+      {!isMine && account.isPlayer && (
+        <Panel>
+          <ItemRow
+            icon={swords}
+            title="Head to head"
+            detail="You haven’t played each other yet"
+            {...(headToHead.played > 0 && {
+              detail: formatLead(headToHead),
+              onPress: () => navigation.navigate('History', { opponentId: playerId }),
+            })}
+          />
+          <Action
+            kind="tonal"
+            label="Log a match"
+            onPress={() => navigation.navigate('LogMatch', { opponents: playerId })}
+          />
+        </Panel>
+      )}
+      {sports.map((record) => (
+        <SportRecordPanel key={record.sport} {...record} isMine={isMine} />
+      ))}
+    </>
+  );
 }

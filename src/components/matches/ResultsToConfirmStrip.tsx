@@ -1,5 +1,52 @@
+/** In the header: results that wait for the player, or the player's own that haven't gone out. */
+import { matchesApi } from '@core/api/matches';
+import { historyApi } from '@core/api/matchHistory';
+import { writeScore } from '@core/scoring';
+import { counted } from '@core/text';
+import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
+import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount, useServerData } from '@/hooks';
+import { dotted } from '@/services/format';
+import { matchOutbox } from '@/services/matches/matchOutbox';
+import { formatSide } from '@/services/matches/words';
+import HeaderStrip from '../shell/HeaderStrip';
+
+function Strip(): ReactNode {
+  const navigation = useNavigation();
+  // So that the log can offer opponents at a court with no signal.
+  useServerData(matchesApi.usualPlayers, {});
+  const [first, ...rest] = useServerData(historyApi.awaitingMe, {}).data?.items ?? [];
+  const unsent = matchOutbox.useItems();
+  const refused = unsent.filter(({ refusal }) => refusal);
+
+  if (unsent.length > 0) {
+    const [items, state] = refused.length > 0 ? [refused, 'not sent'] : [unsent, 'waiting to send'];
+    return (
+      <HeaderStrip
+        icon={cloudUpload}
+        title={`${counted(items.length, 'match', 'matches')} ${state}`}
+        detail={items[0].refusal ?? 'Sent as soon as you’re online'}
+        onPress={() => navigation.navigate('History')}
+      />
+    );
+  }
+  if (!first) return null;
+  const outcome = first.score.winner === 'a' ? 'Won' : 'Lost';
+  return (
+    <HeaderStrip
+      icon={scoreboard}
+      title={dotted(
+        first.status === 'disputed' ? 'A result was disputed' : 'Confirm a result',
+        rest.length > 0 && `${rest.length} more`,
+      )}
+      detail={dotted(formatSide(first.opponents), `${outcome} ${writeScore(first.score)}`)}
+      onPress={() => navigation.navigate('Match', { id: first.id })}
+    />
+  );
+}
 
 export default function ResultsToConfirmStrip(): ReactNode {
-  return null;
+  return useAccount().isPlayer && <Strip />;
 }

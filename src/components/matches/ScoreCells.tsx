@@ -13,10 +13,11 @@ import {
 } from '@core/scoring';
 import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import { FieldMessage, Panel, Row, Tappable, Words } from '../common';
+import { FieldMessage, Panel, Tappable, Words } from '../common';
 import GamesBox from './GamesBox';
+import SideLine from './SideLine';
 import WinnerTag from './WinnerTag';
 
 export interface ScoreCellsProps {
@@ -24,7 +25,7 @@ export interface ScoreCellsProps {
   draft: ScoreDraft;
   onChange: (draft: ScoreDraft) => void;
   /** Drawn in place of a side's name. */
-  renderSide?: (side: Side) => ReactNode;
+  renderPlayers?: (side: Side) => ReactNode[];
   /** Why the score was refused on sending. */
   error?: string;
 }
@@ -35,7 +36,7 @@ export default function ScoreCells({
   names,
   draft,
   onChange,
-  renderSide,
+  renderPlayers,
   error,
 }: ScoreCellsProps): ReactNode {
   const colors = useColors();
@@ -64,17 +65,19 @@ export default function ScoreCells({
   return (
     <Panel style={styles.panel}>
       {SIDES.map((side) => (
-        <Row key={side} gap="xs" wrap>
-          <Row wrap style={styles.side}>
-            {renderSide?.(side) ?? (
-              <Words variant="titleMedium" numberOfLines={2} style={styles.name}>
+        <SideLine
+          key={side}
+          players={
+            renderPlayers?.(side) ?? [
+              <Words key={side} variant="titleMedium" numberOfLines={2} style={styles.name}>
                 {names[side]}
-              </Words>
-            )}
-            {reading.ok && reading.score.winner === side && <WinnerTag />}
-          </Row>
-          <View style={styles.cells}>{sets.map((set) => cell(side, set))}</View>
-        </Row>
+              </Words>,
+            ]
+          }
+          tag={reading.ok && reading.score.winner === side && <WinnerTag />}
+        >
+          {sets.map((set) => cell(side, set))}
+        </SideLine>
       ))}
       <FieldMessage error={mistake?.reason ?? error} />
     </Panel>
@@ -83,15 +86,6 @@ export default function ScoreCells({
 
 const styles = StyleSheet.create({
   panel: { gap: RING, paddingVertical: space.md, paddingRight: space.md },
-  side: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 96,
-    minHeight: 50,
-    rowGap: 0,
-    alignContent: 'center',
-  },
   name: { flexShrink: 1 },
-  cells: { flexDirection: 'row', marginLeft: 'auto' },
   ring: { borderWidth: RING, padding: 1, borderRadius: radius.field + RING + 1 },
 });

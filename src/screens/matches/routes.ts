@@ -1,3 +1,31 @@
+import type { HistoryFilter } from '@core/api/matchHistory';
 import type { ScreenTable } from '@/navigation/types';
+import type { LogLink } from '@/services/matches/openLog';
+import EditMatchScreen from './EditMatchScreen';
+import HistoryScreen from './HistoryScreen';
+import LogMatchScreen from './LogMatchScreen';
+import MatchScreen from './MatchScreen';
+import UnsentMatchScreen from './UnsentMatchScreen';
 
-export const matchesScreens = {} satisfies ScreenTable;
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    LogMatch: Partial<Record<keyof LogLink, string>> | undefined;
+    UnsentMatch: { id: string };
+    Match: { id: string };
+    EditMatch: { id: string };
+    History: HistoryFilter | undefined;
+  }
+}
+
+export const matchesScreens = {
+  LogMatch: { path: 'log', title: 'Log match', access: 'player', screen: LogMatchScreen },
+  UnsentMatch: { path: 'log/:id', title: 'Log match', access: 'player', screen: UnsentMatchScreen },
+  Match: { path: 'matches/:id', title: 'Match', access: 'active', screen: MatchScreen },
+  EditMatch: {
+    path: 'matches/:id/edit',
+    title: 'Edit match',
+    access: 'player',
+    screen: EditMatchScreen,
+  },
+  History: { path: 'history', title: 'History', access: 'player', screen: HistoryScreen },
+} satisfies ScreenTable;

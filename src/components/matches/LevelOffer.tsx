@@ -1,0 +1,40 @@
+/** Offers to bring the profile's level in line with results. Nothing changes unless it is pressed. */
+import { profileApi } from '@core/api/profile';
+import type { Sport } from '@core/profile';
+import type { ReactNode } from 'react';
+import { useTask } from '@/hooks';
+import { call } from '@/services/api/client';
+import { formatLevel } from '@/services/format';
+import { toast } from '@/stores/prompts';
+import { Action, Callout } from '../common';
+
+interface Props {
+  sport: Sport;
+  level: number;
+  selfRated: number;
+}
+
+export default function LevelOffer({ sport, level, selfRated }: Props): ReactNode {
+  const updating = useTask(
+    async () => {
+      const profile = await call(profileApi.get, {});
+      const levels = profile.levels.map((own) => (own.sport === sport ? { sport, level } : own));
+      await call(profileApi.update, { body: { levels } });
+    },
+    { onDone: () => toast(`Your level is now ${formatLevel(level)}.`) },
+  );
+  return (
+    <>
+      <Callout
+        tone="mint"
+        text={`Your results put you ${level > selfRated ? 'above' : 'below'} the level on your profile. Update it to be matched with closer opponents.`}
+      />
+      <Action
+        kind="outline"
+        label={`Set my level to ${formatLevel(level)}`}
+        onPress={updating.run}
+        isBusy={updating.isBusy}
+      />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+/** One result in a list: won or lost, against whom, when, and the score. */
+import { SPORT_NAMES } from '@core/profile';
+import { writeScore } from '@core/scoring';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/hooks';
+import { dotted, formatNearDay } from '@/services/format';
+import type { ReadyMatch } from '@/services/matches/matchDraft';
+import { callName, formatSide } from '@/services/matches/words';
+import { radius, space, useColors } from '@/theme';
+import { Column, Panel, Row, Words } from '../common';
+
+interface Props {
+  match: Pick<ReadyMatch, 'sport' | 'playedOn' | 'partner' | 'opponents' | 'score'>;
+  place?: string;
+  /** Under the score: its points, or its status. */
+  end: ReactNode;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export default function ResultTile({ match, place, end, onPress, children }: Props): ReactNode {
+  const colors = useColors();
+  const { city, sports } = useAccount();
+  const hasWon = match.score.winner === 'a';
+  return (
+    <Panel onPress={onPress} style={styles.tile}>
+      <Row gap="md">
+        <View
+          role="img"
+          aria-label={hasWon ? 'Won' : 'Lost'}
+          style={[styles.mark, { backgroundColor: hasWon ? colors.ball : colors.surfaceVariant }]}
+        >
+          <Words variant="labelLarge" style={hasWon && { color: colors.onBall }}>
+            {hasWon ? 'W' : 'L'}
+          </Words>
+        </View>
+        <Column grow>
+          <Row wrap style={styles.headline}>
+            <Words variant="titleMedium" numberOfLines={2} style={styles.names}>
+              {formatSide(match.opponents)}
+            </Words>
+            <Words variant="titleMedium">{writeScore(match.score)}</Words>
+          </Row>
+          <Row>
+            <Words tone="muted" numberOfLines={2} grow>
+              {dotted(
+                formatNearDay(match.playedOn, city.timeZone),
+                match.sport !== sports[0] && SPORT_NAMES[match.sport],
+                match.partner && `with ${callName(match.partner)}`,
+                place,
+              )}
+            </Words>
+            {end}
+          </Row>
+        </Column>
+      </Row>
+      {children}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { paddingVertical: space.md, gap: space.sm },
+  mark: {
+    minWidth: 32,
+    minHeight: 30,
+    borderRadius: radius.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  headline: { justifyContent: 'space-between', rowGap: 0 },
+  names: { flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+/** One sport on a profile: the self-rated level beside the measured one, results and places. */
+import type { MeasuredLevel, SportRecord } from '@core/api/matchHistory';
+import { winPercent } from '@core/matches';
+import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
+import { classForPoints } from '@core/ranking';
+import { counted } from '@core/text';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { dotted, formatLevel } from '@/services/format';
+import { Column, Panel, Row, Tag, Words } from '../common';
+import LevelOffer from './LevelOffer';
+
+interface Props extends SportRecord {
+  isMine: boolean;
+}
+
+const CERTAINTY_NAMES = { low: 'An early guess', fair: 'Fairly sure', high: 'Quite sure' };
+
+function formatCertainty(measured: MeasuredLevel | null): string {
+  if (!measured) return 'The measured level appears after a first confirmed match.';
+  const { certainty, margin, matches } = measured;
+  return `${CERTAINTY_NAMES[certainty]}: measured to about ±${formatLevel(margin)} from the games of ${counted(matches, 'match', 'matches')}.`;
+}
+
+export default function SportRecordPanel({
+  sport,
+  selfRated,
+  measured,
+  record,
+  placings,
+  isMine,
+}: Props): ReactNode {
+  const figures = [
+    ['Self-rated', formatLevel(selfRated)],
+    ['Measured', measured ? formatLevel(measured.level) : '–'],
+    record.played > 0 ? [`Won of ${record.played}`, `${winPercent(record)}%`] : ['Matches', '0'],
+  ];
+  return (
+    <Panel title={SPORT_NAMES[sport]}>
+      <Row style={styles.figures}>
+        {figures.map(([label, value]) => (
+          <Column key={label} accessible grow>
+            <Words variant="headlineSmall">{value}</Words>
+            <Words tone="muted">{label}</Words>
+          </Column>
+        ))}
+      </Row>
+      <Words variant="bodySmall" tone="muted">
+        {formatCertainty(measured)}
+      </Words>
+      {isMine && measured?.suggestion ? (
+        <LevelOffer sport={sport} level={measured.suggestion} selfRated={selfRated} />
+      ) : null}
+      {placings.map(({ discipline, position, points }) => (
+        <Row key={discipline}>
+          <Words variant="titleSmall" grow>
+            {dotted(`${DISCIPLINE_NAMES[discipline]} #${position}`, `${points} pts`)}
+          </Words>
+          <Tag tone="mint" label={`Class ${classForPoints(points)}`} />
+        </Row>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });

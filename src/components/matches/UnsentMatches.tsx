@@ -1,0 +1,46 @@
+/** Logs that wait on this device, or that the server refused. Each opens with what was typed. */
+import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { matchOutbox } from '@/services/matches/matchOutbox';
+import { removeFromOutbox } from '@/stores/outbox';
+import { ask } from '@/stores/prompts';
+import { Action, Callout, Row, Tag } from '../common';
+import ResultTile from './ResultTile';
+
+async function discard(id: string): Promise<void> {
+  const question = { title: 'Discard this match?', confirmLabel: 'Discard', isDestructive: true };
+  if (await ask(question)) removeFromOutbox(id);
+}
+
+export default function UnsentMatches(): ReactNode {
+  const navigation = useNavigation();
+  return matchOutbox.useItems().map(({ id, payload: match, refusal }) => (
+    <ResultTile
+      key={id}
+      match={match}
+      place={match.court?.name}
+      end={
+        refusal ? (
+          <Tag tone="error" label="Not sent" />
+        ) : (
+          <Tag tone="caution" icon={cloudUpload} label="Waiting to send" />
+        )
+      }
+    >
+      {refusal !== null && (
+        <>
+          <Callout tone="error" text={refusal} />
+          <Row>
+            <Action grow kind="danger" label="Discard" onPress={() => discard(id)} />
+            <Action
+              grow
+              label="Fix and send"
+              onPress={() => navigation.navigate('UnsentMatch', { id })}
+            />
+          </Row>
+        </>
+      )}
+    </ResultTile>
+  ));
+}

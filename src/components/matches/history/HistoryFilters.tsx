@@ -1,0 +1,65 @@
+/** Narrows the history to one opponent or one sport. */
+import { matchesApi } from '@core/api/matches';
+import type { HistoryFilter } from '@core/api/matchHistory';
+import { SPORT_NAMES } from '@core/profile';
+import accountSearch from '@iconify-icons/mdi/account-search';
+import close from '@iconify-icons/mdi/close';
+import { useState, type ReactNode } from 'react';
+import { useAccount, useServerData } from '@/hooks';
+import { callName } from '@/services/matches/words';
+import { ChipChoices, ChoiceChip, Column, optionsFrom, Row } from '../../common';
+import PlayerPicker from '../../players/PlayerPicker';
+
+interface Props {
+  filter: HistoryFilter;
+  onChange: (changes: HistoryFilter) => void;
+}
+
+const SPORT_OPTIONS = [{ value: null, label: 'All' }, ...optionsFrom(SPORT_NAMES)];
+
+export default function HistoryFilters({
+  filter: { sport, opponentId },
+  onChange,
+}: Props): ReactNode {
+  const { sports } = useAccount();
+  const [isPicking, setPicking] = useState(false);
+  const usual =
+    useServerData(matchesApi.usualPlayers, {}, { enabled: isPicking }).data?.items ?? [];
+  const opponent = useServerData(
+    matchesApi.prefill,
+    { query: { playerIds: opponentId ? [opponentId] : [] } },
+    { enabled: Boolean(opponentId) },
+  ).data?.people[0];
+  return (
+    <Row>
+      {opponentId ? (
+        <ChoiceChip
+          selected
+          role="checkbox"
+          icon={close}
+          label={opponent ? `vs ${callName(opponent)}` : 'Opponent'}
+          onPress={() => onChange({ opponentId: undefined })}
+        />
+      ) : (
+        <ChoiceChip icon={accountSearch} label="Opponent" onPress={() => setPicking(true)} />
+      )}
+      <Column grow>
+        <ChipChoices
+          inline
+          label="Sport"
+          options={SPORT_OPTIONS}
+          value={sport ?? null}
+          onChange={(chosen) => onChange({ sport: chosen ?? undefined })}
+        />
+      </Column>
+      <PlayerPicker
+        title="Matches against"
+        isOpen={isPicking}
+        onClose={() => setPicking(false)}
+        sport={sport ?? sports[0]}
+        suggestions={{ title: 'Recent players and contacts', people: usual.filter(({ id }) => id) }}
+        onPick={({ id }) => onChange({ opponentId: id ?? undefined })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,99 @@
+/** A total as it moved from match to match, over the lines at which classes begin. */
+import type { PointsTrail } from '@core/api/ranking';
+import { CLASS_FLOORS, classForPoints, climbFrom, RANK_CLASSES } from '@core/ranking';
+import { dayIn } from '@core/time';
+import { uniq } from 'es-toolkit/array';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import { useAccount } from '@/hooks';
+import { formatDayWith } from '@/services/format';
+import { font, useColors } from '@/theme';
+import { Row, Words } from '../../common';
+
+interface Props {
+  trail: PointsTrail;
+}
+
+const HEIGHT = 150;
+const LABEL_ROOM = 18;
+const BALL = 6;
+
+export default function PointsChart({ trail: { start, steps } }: Props): ReactNode {
+  const colors = useColors();
+  const { timeZone } = useAccount().city;
+  const [width, setWidth] = useState(0);
+
+  const totals = [start, ...steps.map(({ total }) => total)];
+  const [highest, latest] = [Math.max(...totals), totals[steps.length]];
+  const top = highest + (climbFrom(highest)?.pointsToGo ?? 0);
+  const lowest = Math.min(...totals);
+  const bottom = climbFrom(lowest) ? CLASS_FLOORS[classForPoints(lowest)] : lowest;
+  const classes = RANK_CLASSES.filter(
+    (rankClass) => CLASS_FLOORS[rankClass] > bottom && CLASS_FLOORS[rankClass] <= top,
+  );
+  const x = (step: number): number => (step / steps.length) * (width - BALL - 2);
+  const y = (total: number): number =>
+    LABEL_ROOM + ((top - total) / (top - bottom)) * (HEIGHT - LABEL_ROOM - 2);
+  const line = `M${totals.map((total, step) => `${x(step)} ${y(total)}`).join('L')}`;
+  const dates = [0, Math.floor(steps.length / 2), steps.length - 1].map((step) =>
+    formatDayWith(dayIn(timeZone, new Date(steps[step].at)), { day: 'numeric', month: 'short' }),
+  );
+
+  return (
+    <View
+      role="img"
+      aria-label={`Points went from ${start} on ${dates[0]} to ${latest} on ${dates[2]}`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Svg width={width} height={HEIGHT} aria-hidden>
+        <Path d={`${line}V${HEIGHT}H0Z`} fill={colors.primary} fillOpacity={0.12} />
+        {classes.map((rankClass) => {
+          const level = y(CLASS_FLOORS[rankClass]);
+          return (
+            <G key={rankClass}>
+              <Line
+                x2={width}
+                y1={level}
+                y2={level}
+                stroke={colors.outline}
+                strokeDasharray="3 5"
+              />
+              <Text
+                y={level - 5}
+                fontFamily={font.regular}
+                fontSize={11}
+                fill={colors.onSurfaceVariant}
+              >
+                {`Class ${rankClass}`}
+              </Text>
+            </G>
+          );
+        })}
+        <Path d={line} fill="none" stroke={colors.primary} strokeWidth={3} strokeLinejoin="round" />
+        <Circle
+          cx={x(steps.length)}
+          cy={y(latest)}
+          r={BALL}
+          fill={colors.ball}
+          stroke={colors.primary}
+          strokeWidth={2}
+        />
+      </Svg>
+      <Row style={styles.dates}>
+        {uniq(dates)
+          .reverse()
+          .map((date) => (
+            <Words key={date} variant="bodySmall" tone="muted">
+              {date}
+            </Words>
+          ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reversed, so that a lone date sits under the latest total.
+  dates: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
+});

@@ -1,0 +1,87 @@
+/** What the usual match doesn't need: a friendly, short sets, a retirement, a rematch, a pasted score. */
+import {
+  draftOfScore,
+  LONGEST_SCORE,
+  readScore,
+  SET_FORMAT_NAMES,
+  withFormat,
+} from '@core/scoring';
+import tune from '@iconify-icons/mdi/tune-variant';
+import { useState, type ReactNode } from 'react';
+import type { DraftProps } from '@/services/matches/matchDraft';
+import {
+  Action,
+  Callout,
+  ChipChoices,
+  optionsFrom,
+  Panel,
+  Sheet,
+  SwitchRow,
+  TextField,
+} from '../../common';
+import EndingChoices from '../EndingChoices';
+import { sideNames } from './DraftScore';
+import { whyDraftIsUnranked } from './StakesLine';
+
+function WrittenScoreField({ draft: { score }, change }: DraftProps): ReactNode {
+  const [typed, setTyped] = useState('');
+  const reading = readScore(typed, score);
+
+  function type(text: string): void {
+    setTyped(text);
+    const read = readScore(text, score);
+    if (read.ok) change({ score: draftOfScore(read.score, score.format) });
+  }
+
+  return (
+    <TextField
+      label="Type or paste the score"
+      hint="Your games first, like 7-6(5) 3/6 [10-8]"
+      maxLength={LONGEST_SCORE}
+      autoCorrect={false}
+      value={typed}
+      onChangeText={type}
+      error={typed && !reading.ok ? reading.reason : undefined}
+    />
+  );
+}
+
+export default function DraftOptions({ draft, change }: DraftProps): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Action kind="quiet" icon={tune} label="Options" onPress={() => setOpen(true)} />
+      <Sheet tall title="Match options" isOpen={isOpen} onClose={close}>
+        <Panel tight>
+          <SwitchRow
+            label="Friendly"
+            detail="In your history, without points"
+            value={draft.isFriendly}
+            onChange={(isFriendly) => change({ isFriendly })}
+          />
+          <SwitchRow
+            label="Rematch"
+            detail="Same players, day and score again"
+            value={draft.isRematch}
+            onChange={(isRematch) => change({ isRematch })}
+          />
+        </Panel>
+        <ChipChoices
+          label="Sets"
+          options={optionsFrom(SET_FORMAT_NAMES)}
+          value={draft.score.format}
+          onChange={(format) => change({ score: withFormat(draft.score, format) })}
+        />
+        <EndingChoices
+          names={sideNames(draft)}
+          draft={draft.score}
+          onChange={(score) => change({ score })}
+        />
+        <WrittenScoreField draft={draft} change={change} />
+        <Callout tone="caution" text={whyDraftIsUnranked(draft)} />
+        <Action label="Done" onPress={close} />
+      </Sheet>
+    </>
+  );
+}

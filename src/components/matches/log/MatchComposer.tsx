@@ -1,0 +1,110 @@
+/** The screen that logs a match or corrects one: who, where and when above, the keypad below. */
+import { Refusal } from '@core/api/errors';
+import type { MatchReceipt } from '@core/api/matchShapes';
+import { DISCIPLINE_NAMES } from '@core/profile';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLeaveGuard, useTask } from '@/hooks';
+import { reasonFor } from '@/services/api/reasonFor';
+import { feelConfirmed } from '@/services/device/haptics';
+import {
+  disciplineOf,
+  finishDraft,
+  type MatchDraft,
+  type ReadyMatch,
+} from '@/services/matches/matchDraft';
+import { callName } from '@/services/matches/words';
+import { radius, space, useColors } from '@/theme';
+import { Action, Callout, Column, optionsFrom, ScreenFrame, Segments } from '../../common';
+import PrivateNote from '../PrivateNote';
+import ScoreKeypad from '../ScoreKeypad';
+import DraftChips from './DraftChips';
+import DraftOptions from './DraftOptions';
+import DraftScore from './DraftScore';
+import StakesLine, { confirmersOf } from './StakesLine';
+
+interface Props {
+  title: string;
+  initial: MatchDraft;
+  /** Why the match came back. */
+  notice?: string | null;
+  /** Resolves to null when the match waits for a connection. */
+  send: (match: ReadyMatch) => Promise<MatchReceipt | null>;
+  onSent: (receipt: MatchReceipt | null, match: ReadyMatch) => void;
+}
+
+const SCOREBOARD_FIELDS = /^(score|opponents|partner)/;
+
+export default function MatchComposer({ title, initial, notice, send, onSent }: Props): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const [changes, setChanges] = useState<Partial<MatchDraft> | null>(null);
+  const [failure, setFailure] = useState<Error | null>(null);
+  const draft = { ...initial, ...changes };
+
+  function change(more: Partial<MatchDraft>): void {
+    setChanges({ ...changes, ...more });
+    setFailure(null);
+  }
+
+  const sending = useTask(
+    async () => {
+      const match = finishDraft(draft);
+      onSent(await send(match), match);
+    },
+    { onDone: feelConfirmed, onFailed: setFailure },
+  );
+  useLeaveGuard(changes !== null && !sending.isBusy);
+
+  const isOnScoreboard = failure instanceof Refusal && SCOREBOARD_FIELDS.test(failure.field ?? '');
+  const recipients = confirmersOf(draft).map(callName).join(' and ');
+  return (
+    <ScreenFrame title={title} actions={<DraftOptions draft={draft} change={change} />}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.form}>
+        <Callout tone="caution" text={notice} />
+        <Segments
+          label="Singles or doubles"
+          options={optionsFrom(DISCIPLINE_NAMES)}
+          value={disciplineOf(draft)}
+          onChange={(discipline) => change({ discipline })}
+        />
+        <DraftChips draft={draft} change={change} />
+        <DraftScore
+          draft={draft}
+          change={change}
+          error={isOnScoreboard ? failure.reason : undefined}
+        />
+        <PrivateNote note={draft.note} save={async (note) => change({ note })} />
+        <StakesLine draft={draft} />
+      </ScrollView>
+      <Column
+        gap="md"
+        style={[
+          styles.tray,
+          { backgroundColor: colors.surfaceVariant, paddingBottom: bottom + space.md },
+        ]}
+      >
+        <Callout tone="error" text={failure && !isOnScoreboard ? reasonFor(failure) : null} />
+        {draft.score.ending !== 'walkover' && (
+          <ScoreKeypad draft={draft.score} onChange={(score) => change({ score })} />
+        )}
+        <Action
+          label={recipients ? `Send to ${recipients}` : 'Save match'}
+          onPress={sending.run}
+          isBusy={sending.isBusy}
+        />
+      </Column>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  tray: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+});

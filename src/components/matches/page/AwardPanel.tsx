@@ -1,0 +1,71 @@
+/** The points that a match gave, why, and what they changed. */
+import type { MatchDetail } from '@core/api/matchShapes';
+import type { Award } from '@core/api/ranking';
+import { classForPoints, WIN_POINTS } from '@core/ranking';
+import trendingUp from '@iconify-icons/mdi/trending-up';
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
+import { Action, Callout, Panel, Row, Words } from '../../common';
+
+interface Props {
+  match: MatchDetail;
+  award: Award;
+}
+
+type Fact = [label: string, value: string];
+
+const factRow = ([label, value]: Fact): ReactNode => (
+  <Row key={label} accessible>
+    <Words tone="muted" grow>
+      {label}
+    </Words>
+    <Words variant="titleSmall">{value}</Words>
+  </Row>
+);
+
+function formatMove({ positionBefore, positionAfter }: Award): string {
+  if (positionBefore === null) return `New at #${positionAfter}`;
+  return positionBefore === positionAfter
+    ? `Still #${positionAfter}`
+    : `#${positionBefore} → #${positionAfter}`;
+}
+
+export default function AwardPanel({ match, award }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { sport, discipline } = match;
+  const { points, totalAfter, ownClass, opposingClass } = award;
+  const bonus = Math.max(points - WIN_POINTS, 0);
+  const newClass = classForPoints(totalAfter);
+  const reasons = compact<Fact | false>([
+    [match.score.winner === 'a' ? 'For the win' : 'For playing', `+${points - bonus}`],
+    bonus > 0 && [`For beating Class ${opposingClass} from Class ${ownClass}`, `+${bonus}`],
+  ]);
+  const changes = compact<Fact | false>([
+    ['Your points', `${totalAfter - points} → ${totalAfter}`],
+    award.positionAfter !== null && ['Your position', formatMove(award)],
+  ]);
+  return (
+    <Panel>
+      <Words variant="headlineSmall" role="heading" aria-level={2}>{`+${points} points`}</Words>
+      {newClass !== classForPoints(totalAfter - points) && (
+        <Callout tone="ball" icon={trendingUp} text={`You moved up to Class ${newClass}.`} />
+      )}
+      {reasons.map(factRow)}
+      <Divider />
+      {changes.map(factRow)}
+      <Action
+        kind="tonal"
+        label="See the ranking"
+        onPress={() =>
+          navigation.navigate(
+            'Home',
+            { screen: 'Ranking', params: { sport, discipline } },
+            { pop: true },
+          )
+        }
+      />
+    </Panel>
+  );
+}

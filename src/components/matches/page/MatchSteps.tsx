@@ -1,0 +1,96 @@
+/** What the viewer can do about a match: confirm or dispute it, or edit or withdraw their own. */
+import { matchesApi } from '@core/api/matches';
+import type { MatchDetail } from '@core/api/matchShapes';
+import { DISPUTE_REASON_NAMES } from '@core/matches';
+import check from '@iconify-icons/mdi/check';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { refreshServerData } from '@/services/api/cache';
+import { feelConfirmed } from '@/services/device/haptics';
+import { ask } from '@/stores/prompts';
+import { Action, ItemRow, optionsFrom, Panel, Row, Sheet, Words } from '../../common';
+
+interface Props {
+  match: MatchDetail;
+}
+
+function Answers({ match: { id, version } }: Props): ReactNode {
+  const [isDisputing, setDisputing] = useState(false);
+  const confirming = useAction(matchesApi.confirm, {
+    onDone() {
+      feelConfirmed();
+      return refreshServerData();
+    },
+  });
+  const disputing = useAction(matchesApi.dispute);
+  return (
+    <Row>
+      <Action
+        grow
+        kind="outline"
+        label="Dispute"
+        onPress={() => setDisputing(true)}
+        isBusy={disputing.isBusy}
+      />
+      <Action
+        grow
+        icon={check}
+        label="Confirm"
+        onPress={() => confirming.run({ params: { id }, body: { version } })}
+        isBusy={confirming.isBusy}
+      />
+      <Sheet title="What’s wrong?" isOpen={isDisputing} onClose={() => setDisputing(false)}>
+        <Words tone="muted">It goes back to whoever entered it, to be corrected.</Words>
+        <Panel tight>
+          {optionsFrom(DISPUTE_REASON_NAMES).map(({ value: reason, label }) => (
+            <ItemRow
+              key={reason}
+              title={label}
+              onPress={() => {
+                setDisputing(false);
+                disputing.run({ params: { id }, body: { version, reason } });
+              }}
+            />
+          ))}
+        </Panel>
+      </Sheet>
+    </Row>
+  );
+}
+
+function Corrections({ match: { id, status } }: Props): ReactNode {
+  const navigation = useNavigation();
+  const withdrawing = useAction(matchesApi.withdraw, { onDone: () => navigation.goBack() });
+  const removal = status === 'saved' || status === 'expired' ? 'Remove' : 'Withdraw';
+
+  async function withdraw(): Promise<void> {
+    const isSure = await ask({
+      title: `${removal} this match?`,
+      message: 'It leaves the history of everyone who played in it.',
+      confirmLabel: removal,
+      isDestructive: true,
+    });
+    if (isSure) withdrawing.run({ params: { id } });
+  }
+
+  return (
+    <Row>
+      <Action grow kind="danger" label={removal} onPress={withdraw} isBusy={withdrawing.isBusy} />
+      <Action
+        grow
+        kind={status === 'disputed' ? 'main' : 'tonal'}
+        label={status === 'expired' ? 'Send again' : 'Edit'}
+        onPress={() => navigation.navigate('EditMatch', { id })}
+      />
+    </Row>
+  );
+}
+
+export default function MatchSteps({ match }: Props): ReactNode {
+  return match.steps.includes('confirm') ? (
+    <Answers match={match} />
+  ) : (
+    <Corrections match={match} />
+  );
+}

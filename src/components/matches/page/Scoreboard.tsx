@@ -1,0 +1,114 @@
+/** A finished match: both sides with their sets, and a crown on the winner. */
+import type { Person } from '@core/api/fields';
+import type { MatchDetail } from '@core/api/matchShapes';
+import { contestName } from '@core/ranking';
+import { SET_FORMAT_NAMES, SIDES, winnerOfSet } from '@core/scoring';
+import mapMarker from '@iconify-icons/mdi/map-marker';
+import tournament from '@iconify-icons/mdi/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
+import { dotted, formatNearDay } from '@/services/format';
+import { space, TOUCH_SIZE } from '@/theme';
+import { ChoiceChip, Column, Panel, Portrait, Row, Tag, Tappable, Words } from '../../common';
+import GamesBox from '../GamesBox';
+import MatchStatusTag from '../MatchStatusTag';
+import SideLine from '../SideLine';
+import WinnerTag from '../WinnerTag';
+
+interface Props {
+  match: MatchDetail;
+}
+
+const GAVE_UP = { completed: null, retired: 'Retired', walkover: 'Didn’t play' };
+
+function Competitor({ person }: { person: Person }): ReactNode {
+  const navigation = useNavigation();
+  const isMe = person.id === useAccount().id;
+  const id = isMe ? null : person.id;
+  const Frame = id ? Tappable : View;
+  return (
+    <Frame
+      {...(id && { onPress: () => navigation.navigate('Player', { id }) })}
+      style={styles.competitor}
+    >
+      <Portrait person={person} size={32} />
+      <Words variant="titleMedium" numberOfLines={2} style={styles.name}>
+        {isMe ? 'You' : person.name}
+      </Words>
+    </Frame>
+  );
+}
+
+export default function Scoreboard({ match }: Props): ReactNode {
+  const account = useAccount();
+  const { score, format, court, event } = match;
+  const players = { a: compact([account, match.partner]), b: match.opponents };
+  const gaveUp = GAVE_UP[score.ending];
+  return (
+    <Panel>
+      <Row>
+        <Column grow>
+          <Words variant="titleMedium">{contestName(match)}</Words>
+          <Words tone="muted">
+            {dotted(
+              formatNearDay(match.playedOn, account.city.timeZone),
+              format !== 'standard' && SET_FORMAT_NAMES[format],
+              match.isFriendly && 'Friendly',
+              match.isRematch && 'Rematch',
+            )}
+          </Words>
+        </Column>
+        <MatchStatusTag match={match} />
+      </Row>
+      {SIDES.map((side) => (
+        <SideLine
+          key={side}
+          players={players[side].map((person, seat) => (
+            <Competitor key={seat} person={person} />
+          ))}
+          tag={score.winner === side ? <WinnerTag /> : gaveUp && <Tag label={gaveUp} />}
+        >
+          <Row gap="xs">
+            {score.sets.map((set, index) => (
+              <GamesBox
+                key={index}
+                size={36}
+                games={set[side]}
+                look={winnerOfSet(set, format) === side ? 'won' : 'plain'}
+              />
+            ))}
+          </Row>
+        </SideLine>
+      ))}
+      {(court ?? event) && (
+        <Row wrap>
+          {event && (
+            <ChoiceChip icon={tournament} label={event.name} onPress={() => openPath(event.link)} />
+          )}
+          {court && (
+            <ChoiceChip
+              icon={mapMarker}
+              label={court.name}
+              onPress={() => openPath(`/courts/${court.id}`)}
+            />
+          )}
+        </Row>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  competitor: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+/** The player's own place, class and points, and the way to the next class. */
+import type { Placing } from '@core/api/ranking';
+import { classForPoints, climbFrom, LOSS_POINTS, type Climb } from '@core/ranking';
+import { counted } from '@core/text';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
+import { Column, Meter, Panel, Row, Tag, Words } from '../common';
+
+interface Props {
+  mine: Placing | null;
+  /** Names the player's own ranking while another is shown. */
+  bandName?: string;
+}
+
+function formatClimb(climb: Climb | null): string {
+  if (!climb) return 'You’re in the top class.';
+  const { pointsToGo, winsToGo, nextClass } = climb;
+  const wins = winsToGo === 1 ? 'one more win' : counted(winsToGo, 'more win');
+  return `${pointsToGo} points to Class ${nextClass}: ${pointsToGo <= LOSS_POINTS ? 'one more match' : wins}`;
+}
+
+export default function PositionPanel({ mine, bandName }: Props): ReactNode {
+  const points = mine?.points ?? 0;
+  const climb = climbFrom(points);
+  return (
+    <Panel role="region" aria-label="Your position" style={styles.panel}>
+      <Row>
+        <Column grow>
+          <Words tone="muted">{bandName ? `Your position in ${bandName}` : 'Your position'}</Words>
+          <Words variant={mine ? 'displaySmall' : 'headlineSmall'}>
+            {mine ? `#${mine.position}` : 'Not ranked yet'}
+          </Words>
+        </Column>
+        <Column gap="xs" style={styles.points}>
+          <Tag tone="ball" label={`Class ${classForPoints(points)}`} />
+          <Words variant="titleLarge">{`${points} pts`}</Words>
+        </Column>
+      </Row>
+      <Meter label="Way to the next class" share={climb?.share ?? 1} />
+      <Words tone="muted">
+        {mine ? formatClimb(climb) : 'One confirmed match, won or lost, puts you in the ranking.'}
+      </Words>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: space.sm }, points: { alignItems: 'flex-end' } });

@@ -1,0 +1,69 @@
+/** One line of the ranking. The lines touch, and together make one card. */
+import type { RankedPlayer } from '@core/api/ranking';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/hooks';
+import { radius, space, useColors } from '@/theme';
+import { Portrait, Tappable, Words } from '../common';
+
+interface Props {
+  entry: RankedPlayer;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen: (playerId: string) => void;
+}
+
+export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): ReactNode {
+  const colors = useColors();
+  const { position, points, player } = entry;
+  const isMe = player.id === useAccount().id;
+  const name = isMe ? 'You' : player.name;
+  return (
+    <View
+      style={[
+        styles.slice,
+        isFirst && styles.top,
+        isLast && styles.bottom,
+        { backgroundColor: colors.surface },
+      ]}
+    >
+      <Tappable
+        aria-label={`${position}. ${name}, ${points} points`}
+        disabled={!player.id}
+        onPress={() => player.id && onOpen(player.id)}
+        style={[styles.row, isMe && { backgroundColor: colors.primaryContainer }]}
+      >
+        <Words variant="titleSmall" centred style={styles.position}>
+          {position}
+        </Words>
+        <Portrait person={player} size={36} />
+        <Words variant="titleMedium" numberOfLines={1} grow>
+          {name}
+        </Words>
+        <Words variant="titleMedium">{points}</Words>
+      </Tappable>
+    </View>
+  );
+}
+
+const EDGE = 6;
+
+const styles = StyleSheet.create({
+  slice: { paddingHorizontal: EDGE },
+  top: { paddingTop: EDGE, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: {
+    paddingBottom: EDGE,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.field,
+  },
+  position: { minWidth: space.xl },
+});

@@ -1,0 +1,30 @@
+/** Shares the link at which anyone can read the city's adult ranking. */
+import { requestFor } from '@core/api/endpoint';
+import { rankingApi } from '@core/api/ranking';
+import { serviceApi } from '@core/api/service';
+import type { ContestKind } from '@core/ranking';
+import shareVariant from '@iconify-icons/mdi/share-variant-outline';
+import type { ReactNode } from 'react';
+import { useAccount, useServerData, useTask } from '@/hooks';
+import { shareText } from '@/services/device/share';
+import { IconAction } from '../common';
+
+interface Props {
+  contest: ContestKind;
+}
+
+export default function ShareRanking({ contest }: Props): ReactNode {
+  const params = { ...contest, cityId: useAccount().city.id };
+  const publicUrl = useServerData(serviceApi.about, {}).data?.publicUrl;
+  const sharing = useTask(() =>
+    shareText(publicUrl + requestFor(rankingApi.publicPage, { params, query: {} }).url),
+  );
+  return (
+    <IconAction
+      icon={shareVariant}
+      label="Share this ranking"
+      onPress={sharing.run}
+      disabled={!publicUrl}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+/** One match: its score, what it waits for or what it earned, and the player's own note. */
+import { matchesApi } from '@core/api/matches';
+import flag from '@iconify-icons/mdi/flag-outline';
+import { useState, type ReactNode } from 'react';
+import MatchHealth from '@/components/club/MatchHealth';
+import { Callout, DetailFrame, IconAction, ReportSheet } from '@/components/common';
+import AwardPanel from '@/components/matches/page/AwardPanel';
+import MatchSteps from '@/components/matches/page/MatchSteps';
+import Scoreboard from '@/components/matches/page/Scoreboard';
+import StatusNote from '@/components/matches/page/StatusNote';
+import PrivateNote from '@/components/matches/PrivateNote';
+import { useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+
+export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode {
+  const params = { id: route.params.id };
+  const [isReporting, setReporting] = useState(false);
+  return (
+    <DetailFrame
+      title="Match"
+      source={useServerData(matchesApi.get, { params })}
+      actions={({ status }) =>
+        status !== 'saved' && (
+          <IconAction icon={flag} label="Report this match" onPress={() => setReporting(true)} />
+        )
+      }
+      footer={(match) => match.steps.length > 0 && <MatchSteps match={match} />}
+    >
+      {(match) => (
+        <>
+          <Scoreboard match={match} />
+          <StatusNote match={match} />
+          <Callout text={match.whyUnranked} />
+          {match.award && <AwardPanel match={match} award={match.award} />}
+          <PrivateNote
+            note={match.note}
+            save={(note) => call(matchesApi.setNote, { params, body: { note } })}
+          />
+          <MatchHealth matchId={match.id} />
+          <ReportSheet
+            title="Report this match"
+            isOpen={isReporting}
+            onClose={() => setReporting(false)}
+            send={(body) => call(matchesApi.report, { params, body })}
+          />
+        </>
+      )}
+    </DetailFrame>
+  );
+}

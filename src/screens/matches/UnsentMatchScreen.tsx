@@ -1,0 +1,42 @@
+/** A log that the server refused, with all that was typed, to be put right. */
+import checkCircle from '@iconify-icons/mdi/check-circle-outline';
+import { useState, type ReactNode } from 'react';
+import { PageFrame, Placard } from '@/components/common';
+import MatchComposer from '@/components/matches/log/MatchComposer';
+import { useAfterLogging } from '@/components/matches/log/useAfterLogging';
+import type { ScreenProps } from '@/navigation/types';
+import { reasonFor } from '@/services/api/reasonFor';
+import { draftOf } from '@/services/matches/matchDraft';
+import { matchOutbox } from '@/services/matches/matchOutbox';
+import { putInOutbox } from '@/stores/outbox';
+
+const TITLE = 'Log match';
+
+export default function UnsentMatchScreen({ route }: ScreenProps<'UnsentMatch'>): ReactNode {
+  const afterLogging = useAfterLogging();
+  const stored = matchOutbox.useItems().find(({ id }) => id === route.params.id);
+  // Kept, since sending takes it out of the outbox while the form is still open.
+  const [item, setItem] = useState(stored);
+  if (stored && !item) setItem(stored);
+  if (!item) {
+    return (
+      <PageFrame title={TITLE}>
+        <Placard icon={checkCircle} title="This match is no longer waiting to be sent." />
+      </PageFrame>
+    );
+  }
+  return (
+    <MatchComposer
+      title={TITLE}
+      initial={draftOf(item.payload)}
+      notice={item.refusal}
+      send={(match) =>
+        matchOutbox.submit(item.id, match).catch((error) => {
+          putInOutbox({ ...item, payload: match, refusal: reasonFor(error) });
+          throw error;
+        })
+      }
+      onSent={afterLogging}
+    />
+  );
+}

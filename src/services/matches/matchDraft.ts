@@ -1,0 +1,118 @@
+/** A match while it is being logged, and once it is ready to send. */
+import type { CourtRef } from '@core/api/courts';
+import { Refusal } from '@core/api/errors';
+import type { Person } from '@core/api/fields';
+import type { MatchForm } from '@core/api/matchShapes';
+import { toWrittenScore } from '@core/api/scores';
+import type { Seat } from '@core/matches';
+import { PLAYERS_PER_SIDE, usualDiscipline, type Discipline, type Sport } from '@core/profile';
+import {
+  draftOfScore,
+  EMPTY_SCORE_DRAFT,
+  judgeDraft,
+  type Score,
+  type ScoreDraft,
+  type SetFormat,
+} from '@core/scoring';
+import type { Day } from '@core/time';
+import { compact } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
+
+/** It waits on the device in this shape, so a change to it needs a migration of the outbox. */
+export interface ReadyMatch {
+  sport: Sport;
+  playedOn: Day;
+  court: CourtRef | null;
+  /** Someone without an id is a guest. */
+  partner: Person | null;
+  opponents: Person[];
+  score: Score;
+  format: SetFormat;
+  isFriendly: boolean;
+  isRematch: boolean;
+  note: string;
+}
+
+export interface MatchDraft extends Omit<ReadyMatch, 'opponents' | 'score' | 'format'> {
+  /** Until it is chosen, it follows the sport. */
+  discipline: Discipline | null;
+  opponents: (Person | null)[];
+  score: ScoreDraft;
+}
+
+export interface DraftProps {
+  draft: MatchDraft;
+  change: (changes: Partial<MatchDraft>) => void;
+}
+
+const SHARED = ['sport', 'playedOn', 'court', 'isFriendly', 'isRematch', 'note'] as const;
+
+export function blankDraft(sport: Sport, playedOn: Day): MatchDraft {
+  return {
+    sport,
+    playedOn,
+    discipline: null,
+    court: null,
+    partner: null,
+    opponents: [],
+    score: EMPTY_SCORE_DRAFT,
+    isFriendly: false,
+    isRematch: false,
+    note: '',
+  };
+}
+
+export function draftOf(
+  match: Omit<ReadyMatch, 'opponents'> & Pick<MatchDraft, 'opponents'>,
+): MatchDraft {
+  return {
+    ...pick(match, [...SHARED, 'partner', 'opponents']),
+    discipline: match.opponents.length === 1 ? 'singles' : 'doubles',
+    score: draftOfScore(match.score, match.format),
+  };
+}
+
+export function disciplineOf({ discipline, sport }: MatchDraft): Discipline {
+  return discipline ?? usualDiscipline(sport);
+}
+
+/** The seats in use. Going from doubles to singles and back loses nobody. */
+export function seatsOf(draft: MatchDraft): Record<'partners' | 'opponents', (Person | null)[]> {
+  const perSide = PLAYERS_PER_SIDE[disciplineOf(draft)];
+  return {
+    partners: perSide > 1 ? [draft.partner] : [],
+    opponents: range(perSide).map((seat) => draft.opponents[seat] ?? null),
+  };
+}
+
+/** Throws a `Refusal` that names what is still missing. */
+export function finishDraft(draft: MatchDraft): ReadyMatch {
+  const { partners, opponents } = seatsOf(draft);
+  if (opponents.includes(null)) {
+    const reason = opponents.length > 1 ? 'Choose both opponents.' : 'Choose your opponent.';
+    throw new Refusal('invalid', reason, 'opponents');
+  }
+  if (partners.includes(null)) throw new Refusal('invalid', 'Choose your partner.', 'partner');
+  const reading = judgeDraft(draft.score);
+  if (!reading.ok) throw new Refusal('invalid', reading.reason, 'score');
+  return {
+    ...pick(draft, SHARED),
+    partner: partners[0] ?? null,
+    opponents: compact(opponents),
+    score: reading.score,
+    format: draft.score.format,
+  };
+}
+
+const seatOf = ({ id, name }: Person): Seat => (id ? { userId: id } : { guest: name });
+
+export function formOf({ court, partner, opponents, score, ...rest }: ReadyMatch): MatchForm {
+  return {
+    ...rest,
+    ...toWrittenScore(score),
+    courtId: court?.id ?? null,
+    partner: partner && seatOf(partner),
+    opponents: opponents.map(seatOf),
+  };
+}
