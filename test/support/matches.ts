@@ -33,6 +33,10 @@ export async function playMatch(reporter: Player, opponents: Player | Player[], 
   return id;
 }
 
+export async function playMatches(count: number, ...match: Parameters<typeof playMatch>) {
+  for (let played = 0; played < count; played++) await playMatch(...match);
+}
+
 export function matchOf(player: Player, id: string) {
   return player.call(matchesApi.get, { params: { id } });
 }
