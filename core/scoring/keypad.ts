@@ -20,8 +20,12 @@ const lastCell = ({ format }: ScoreDraft): number => FORMAT_RULES[format].mostSe
 
 /** The end of a deciding set that these digits spell or begin: "108" is 10-8, "81" begins 8-10. */
 function finishSpelledBy(digits: string, format: SetFormat): SetScore | undefined {
-  const begun = PAIRS.filter((set) => digitsOf(set).startsWith(digits) && winnerOfSet(set, format));
-  return begun.find((set) => digitsOf(set) === digits) ?? begun[0];
+  const isSpelled = (set: SetScore): boolean => digitsOf(set) === digits;
+  const begun = PAIRS.filter((set) => digitsOf(set).startsWith(digits));
+  const valid = begun.filter((set) => winnerOfSet(set, format));
+  // 9-10 is no finish, but it should be refused as what was typed.
+  const nearMiss = begun.find((set) => isSpelled(set) && Math.abs(set.a - set.b) === 1);
+  return valid.find(isSpelled) ?? valid[0] ?? nearMiss;
 }
 
 /** The digits just typed into a set that may be a super tie-break, and that set's first cell. */
@@ -78,8 +82,10 @@ function awaitsDigit(draft: ScoreDraft): boolean {
   return isOnFirstCell ? decider.digits === '1' : digitsOf(finish) !== decider.digits;
 }
 
+/** It never skips an empty cell, so pressing it after every number does no harm. */
 export function pressNext(draft: ScoreDraft): ScoreDraft {
-  return focusCell(draft, markedCell(draft) + 1);
+  const marked = markedCell(draft);
+  return focusCell(draft, draft.cells[marked] ? marked + 1 : marked);
 }
 
 export function pressErase(draft: ScoreDraft): ScoreDraft {
