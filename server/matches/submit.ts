@@ -77,10 +77,11 @@ async function findTwin(
     .for('no key update');
   // Two fixtures are two matches, however alike.
   const twins = same.filter((match) => !(match.fixtureId && telling.fixtureId));
-  const awaiting = twins.filter((match) => awaitsWordOf(telling.reporterId, now, match));
-  return telling.isRematch
-    ? awaiting.find(({ isRematch }) => isRematch)
-    : (awaiting[0] ?? twins[0]);
+  const awaiting = twins.find(
+    (match) =>
+      match.isRematch === telling.isRematch && awaitsWordOf(telling.reporterId, now, match),
+  );
+  return telling.isRematch ? awaiting : (awaiting ?? twins[0]);
 }
 
 async function join(ctx: Context, telling: Telling, twin: Match): Promise<void> {

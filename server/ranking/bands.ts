@@ -1,5 +1,5 @@
 import type { AgeBand, Pool } from '@core/age';
-import { dayIn, daysAfter, instantAt, type Day } from '@core/time';
+import { dayIn, instantAt } from '@core/time';
 import { and, eq, lte } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { toAccount, toViewer, viewerColumns, type Viewer } from '../accounts/viewer';
@@ -14,10 +14,9 @@ interface Banding {
 
 /** 29 February runs over into 1 March, as ages do. */
 function nextBirthday({ birthDate, city }: Viewer, now: Date): Date {
-  const tomorrow = daysAfter(dayIn(city.timeZone, now), 1);
-  const inYear = (year: number): Day => `${year}${birthDate.slice(4)}`;
-  const year = Number(tomorrow.slice(0, 4));
-  return instantAt(city.timeZone, inYear(inYear(year) < tomorrow ? year + 1 : year));
+  const inYear = (year: number): Date => instantAt(city.timeZone, `${year}${birthDate.slice(4)}`);
+  const year = Number(dayIn(city.timeZone, now).slice(0, 4));
+  return inYear(inYear(year) > now ? year : year + 1);
 }
 
 /** Where this player's points from this pool are listed now. */

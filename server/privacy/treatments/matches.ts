@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { withdrawOpenMatches } from '../../matches/answers';
@@ -12,7 +12,8 @@ import { exportRows, ownRows, type AreaTreatments } from '../treatment';
 /** Confirmed matches stay for the other players. Open ones end, and those with only guests go. */
 async function leaveMatches(ctx: Context, user: Viewer): Promise<void> {
   await withdrawOpenMatches(ctx, user.id);
-  await ctx.db.delete(matches).where(and(playedBy(user.id), eq(matches.status, 'saved')));
+  const hasOneAccount = sql`(select count(*) from ${matchPlayers} where match_id = ${matches.id}) = 1`;
+  await ctx.db.delete(matches).where(and(playedBy(user.id), hasOneAccount));
 }
 
 export const matchesTreatments: AreaTreatments = {
