@@ -49,8 +49,8 @@ test(
 
     await server.restart();
     for (const [page, rows] of [
-      [ana, ['1. You, 30 points', '2. Marta Reis, 5 points']],
-      [marta, ['1. Ana Silva, 30 points', '2. You, 5 points']],
+      [ana, ['1 You 30', '2 Marta Reis 5']],
+      [marta, ['1 Ana Silva 30', '2 You 5']],
     ] as const) {
       await page.goto('/ranking');
       for (const name of rows) await expect(page.getByRole('button', { name })).toBeVisible();

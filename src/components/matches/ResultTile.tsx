@@ -19,6 +19,9 @@ interface Props {
   children?: ReactNode;
 }
 
+// The typeface's own space is too narrow to tell "6 10" from "610".
+const EN_SPACE = '\u2002';
+
 export default function ResultTile({ match, place, end, onPress, children }: Props): ReactNode {
   const colors = useColors();
   const { city, sports } = useAccount();
@@ -40,7 +43,7 @@ export default function ResultTile({ match, place, end, onPress, children }: Pro
             <Words variant="titleMedium" numberOfLines={2} style={styles.names}>
               {formatSide(match.opponents)}
             </Words>
-            <Words variant="titleMedium">{writeScore(match.score)}</Words>
+            <Words variant="titleMedium">{writeScore(match.score).replaceAll(' ', EN_SPACE)}</Words>
           </Row>
           <Row>
             <Words tone="muted" numberOfLines={2} grow>
@@ -70,5 +73,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   headline: { justifyContent: 'space-between', rowGap: 0 },
-  names: { flexShrink: 1 },
+  names: { flexShrink: 1, minWidth: 0 },
 });

@@ -67,6 +67,7 @@ export default function ScoreCells({
       {SIDES.map((side) => (
         <SideLine
           key={side}
+          side={side}
           players={
             renderPlayers?.(side) ?? [
               <Words key={side} variant="titleMedium" numberOfLines={2} style={styles.name}>
@@ -86,6 +87,6 @@ export default function ScoreCells({
 
 const styles = StyleSheet.create({
   panel: { gap: RING, paddingVertical: space.md, paddingRight: space.md },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   ring: { borderWidth: RING, padding: 1, borderRadius: radius.field + RING + 1 },
 });

@@ -1,18 +1,27 @@
 /** One side of a scoreboard: its players, a tag beside the first, and its sets at the end. */
+import type { Side } from '@core/scoring';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE } from '@/theme';
+import { space, TOUCH_SIZE, useColors } from '@/theme';
 import { Column, Row } from '../common';
 
 interface Props {
+  side: Side;
   players: ReactNode[];
   tag: ReactNode;
   children: ReactNode;
 }
 
-export default function SideLine({ players: [first, second], tag, children }: Props): ReactNode {
+export default function SideLine({
+  side,
+  players: [first, second],
+  tag,
+  children,
+}: Props): ReactNode {
+  const borderColor = useColors().outlineVariant;
+  const isSecondPair = side === 'b' && second !== undefined;
   return (
-    <Row gap="xs" wrap>
+    <Row gap="xs" wrap style={isSecondPair && [styles.ruled, { borderColor }]}>
       <Column style={styles.players}>
         <Row wrap style={styles.first}>
           {first}
@@ -26,6 +35,7 @@ export default function SideLine({ players: [first, second], tag, children }: Pr
 }
 
 const styles = StyleSheet.create({
+  ruled: { borderTopWidth: 1, paddingTop: space.xs },
   players: { flexGrow: 1, flexShrink: 1, flexBasis: 96, alignItems: 'flex-start' },
   first: { minHeight: TOUCH_SIZE, maxWidth: '100%', rowGap: 0, alignContent: 'center' },
   sets: { flexDirection: 'row', marginLeft: 'auto' },

@@ -17,7 +17,6 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
   const colors = useColors();
   const { position, points, player } = entry;
   const isMe = player.id === useAccount().id;
-  const name = isMe ? 'You' : player.name;
   return (
     <View
       style={[
@@ -28,7 +27,6 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
       ]}
     >
       <Tappable
-        aria-label={`${position}. ${name}, ${points} points`}
         disabled={!player.id}
         onPress={() => player.id && onOpen(player.id)}
         style={[styles.row, isMe && { backgroundColor: colors.primaryContainer }]}
@@ -38,7 +36,7 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
         </Words>
         <Portrait person={player} size={36} />
         <Words variant="titleMedium" numberOfLines={1} grow>
-          {name}
+          {isMe ? 'You' : player.name}
         </Words>
         <Words variant="titleMedium">{points}</Words>
       </Tappable>

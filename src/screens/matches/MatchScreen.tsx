@@ -10,12 +10,14 @@ import Scoreboard from '@/components/matches/page/Scoreboard';
 import StatusNote from '@/components/matches/page/StatusNote';
 import PrivateNote from '@/components/matches/PrivateNote';
 import { useServerData } from '@/hooks';
+import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
 export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode {
   const params = { id: route.params.id };
   const [isReporting, setReporting] = useState(false);
+  useLinkSeen(`/matches/${params.id}`);
   return (
     <DetailFrame
       title="Match"

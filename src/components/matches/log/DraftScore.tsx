@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   empty: { textTransform: 'capitalize', textDecorationLine: 'underline' },
 });

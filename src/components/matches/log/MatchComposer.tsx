@@ -2,7 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import type { MatchReceipt } from '@core/api/matchShapes';
 import { DISCIPLINE_NAMES } from '@core/profile';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard, useTask } from '@/hooks';
@@ -23,6 +23,7 @@ import DraftChips from './DraftChips';
 import DraftOptions from './DraftOptions';
 import DraftScore from './DraftScore';
 import StakesLine, { confirmersOf } from './StakesLine';
+import { useKeepInView } from './useKeepInView';
 
 interface Props {
   title: string;
@@ -39,8 +40,10 @@ const SCOREBOARD_FIELDS = /^(score|opponents|partner)/;
 export default function MatchComposer({ title, initial, notice, send, onSent }: Props): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const [scroller, keepInView] = useKeepInView();
   const [changes, setChanges] = useState<Partial<MatchDraft> | null>(null);
   const [failure, setFailure] = useState<Error | null>(null);
+  const [sent, setSent] = useState<Parameters<Props['onSent']> | null>(null);
   const draft = { ...initial, ...changes };
 
   function change(more: Partial<MatchDraft>): void {
@@ -51,17 +54,27 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
   const sending = useTask(
     async () => {
       const match = finishDraft(draft);
-      onSent(await send(match), match);
+      setSent([await send(match), match]);
     },
     { onDone: feelConfirmed, onFailed: setFailure },
   );
-  useLeaveGuard(changes !== null && !sending.isBusy);
+  useLeaveGuard(changes !== null && !sent);
+  // Offline, sending ends before a render, so leaving waits until the guard has seen it.
+  const leave = useEffectEvent(onSent);
+  useEffect(() => {
+    if (sent) leave(...sent);
+  }, [sent]);
 
   const isOnScoreboard = failure instanceof Refusal && SCOREBOARD_FIELDS.test(failure.field ?? '');
   const recipients = confirmersOf(draft).map(callName).join(' and ');
   return (
     <ScreenFrame title={title} actions={<DraftOptions draft={draft} change={change} />}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.form}>
+      <ScrollView
+        {...scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+      >
         <Callout tone="caution" text={notice} />
         <Segments
           label="Singles or doubles"
@@ -70,11 +83,13 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
           onChange={(discipline) => change({ discipline })}
         />
         <DraftChips draft={draft} change={change} />
-        <DraftScore
-          draft={draft}
-          change={change}
-          error={isOnScoreboard ? failure.reason : undefined}
-        />
+        <Column onLayout={keepInView}>
+          <DraftScore
+            draft={draft}
+            change={change}
+            error={isOnScoreboard ? failure.reason : undefined}
+          />
+        </Column>
         <PrivateNote note={draft.note} save={async (note) => change({ note })} />
         <StakesLine draft={draft} />
       </ScrollView>

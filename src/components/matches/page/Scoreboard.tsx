@@ -64,26 +64,29 @@ export default function Scoreboard({ match }: Props): ReactNode {
         </Column>
         <MatchStatusTag match={match} />
       </Row>
-      {SIDES.map((side) => (
-        <SideLine
-          key={side}
-          players={players[side].map((person, seat) => (
-            <Competitor key={seat} person={person} />
-          ))}
-          tag={score.winner === side ? <WinnerTag /> : gaveUp && <Tag label={gaveUp} />}
-        >
-          <Row gap="xs">
-            {score.sets.map((set, index) => (
-              <GamesBox
-                key={index}
-                size={36}
-                games={set[side]}
-                look={winnerOfSet(set, format) === side ? 'won' : 'plain'}
-              />
+      <Column gap="xs">
+        {SIDES.map((side) => (
+          <SideLine
+            key={side}
+            side={side}
+            players={players[side].map((person, seat) => (
+              <Competitor key={seat} person={person} />
             ))}
-          </Row>
-        </SideLine>
-      ))}
+            tag={score.winner === side ? <WinnerTag /> : gaveUp && <Tag label={gaveUp} />}
+          >
+            <Row gap="xs">
+              {score.sets.map((set, index) => (
+                <GamesBox
+                  key={index}
+                  size={36}
+                  games={set[side]}
+                  look={winnerOfSet(set, format) === side ? 'won' : 'plain'}
+                />
+              ))}
+            </Row>
+          </SideLine>
+        ))}
+      </Column>
       {(court ?? event) && (
         <Row wrap>
           {event && (
@@ -110,5 +113,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });
