@@ -1,4 +1,5 @@
 /** Children side by side, centred on one line. */
+import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme';
@@ -9,10 +10,13 @@ interface Props extends ViewProps {
 }
 
 export default function Row({ gap = 'sm', wrap, style, ...view }: Props): ReactNode {
-  return <View {...view} style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, style]} />;
+  return <View {...view} style={[styles.row, gaps[gap], wrap && styles.wrap, style]} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 });
+
+// On the web an inline gap would win over the `rowGap` of a caller's style sheet.
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
