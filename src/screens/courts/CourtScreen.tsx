@@ -14,6 +14,7 @@ import VisitPanels from '@/components/courts/detail/VisitPanels';
 import LatestReviews from '@/components/courts/reviews/LatestReviews';
 import RatingsPanel from '@/components/courts/reviews/RatingsPanel';
 import { useAccount, useServerData } from '@/hooks';
+import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import { openPath } from '@/navigation/openPath';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -25,6 +26,7 @@ const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = {
 export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode {
   const { id } = route.params;
   const { pool, isPlayer } = useAccount();
+  useLinkSeen(`/courts/${id}`);
   return (
     <DetailFrame
       title="Court"

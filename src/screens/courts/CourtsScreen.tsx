@@ -67,7 +67,7 @@ export default function CourtsScreen({
           />
           <Row>
             <Column grow>
-              <SearchField label="Name or street" value={typed} onChange={setTyped} />
+              <SearchField label="Find a court" value={typed} onChange={setTyped} />
             </Column>
             <CourtFilters value={filters} onChange={setFilters} />
           </Row>

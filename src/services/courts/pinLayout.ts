@@ -1,11 +1,14 @@
 /** Keeps a map readable: pins that would touch become one, and a name shows only where it fits. */
 import type { CourtPin, Landmark } from '@core/api/courts';
+import { minBy } from 'es-toolkit/array';
 import { TOUCH_SIZE } from '@/theme/metrics';
 import { project, type Size, type Spot } from './viewport';
 
-export const PIN_SIZE = 32;
-export const LABEL: Size = { width: 132, height: 22 };
-const LETTER_WIDTH = 6.6;
+export const PIN_SIZE = 30;
+/** The most room that a name takes: two lines. */
+export const LABEL: Size = { width: 104, height: 28 };
+export const LABEL_LINE = 13;
+const LETTER_WIDTH = 6;
 
 export interface PinGroup {
   /** It stands where the first one does. */
@@ -21,12 +24,20 @@ const overlap = (a: Box, b: Box): boolean =>
 
 const square = (spot: Spot, side: number): Box => ({ ...spot, width: side, height: side });
 
-const labelBox = (name: string, { x, y }: Spot, shift: number = 0): Box => ({
-  x,
-  y: y + shift,
-  width: Math.min(LABEL.width, name.length * LETTER_WIDTH + 12),
-  height: LABEL.height,
-});
+/** Broken at the space nearest its middle, since narrow labels get in each other's way less. */
+export function labelLines(name: string): string[] {
+  const spaces = [...name.matchAll(/ /g)].map(({ index }) => index);
+  const cut = minBy(spaces, (index) => Math.abs(index - name.length / 2));
+  return cut === undefined ? [name] : [name.slice(0, cut), name.slice(cut + 1)];
+}
+
+export const textWidth = (line: string): number => line.length * LETTER_WIDTH + 8;
+
+function labelBox(name: string, { x, y }: Spot, side: PinGroup['labelSide']): Box {
+  const reach = (PIN_SIZE + LABEL.height) / 2 + 0.5;
+  const width = Math.min(LABEL.width, Math.max(...labelLines(name).map(textWidth)));
+  return { x, y: side === 'below' ? y + reach : y - reach, width, height: LABEL.height };
+}
 
 /** Earlier courts win the room, and towns get what is left. */
 export function layOutPins(
@@ -51,15 +62,13 @@ export function layOutPins(
     return isFree;
   }
 
-  const reach = (PIN_SIZE + LABEL.height) / 2 + 1;
   const groups = gathered.map(({ spot, courts: members }): PinGroup => {
-    const fits = (side: string): boolean =>
-      members.length === 1 &&
-      claim(labelBox(members[0].name, spot, side === 'below' ? reach : -reach));
+    const fits = (side: PinGroup['labelSide']): boolean =>
+      members.length === 1 && claim(labelBox(members[0].name, spot, side));
     return { courts: members, labelSide: (['below', 'above'] as const).find(fits) ?? null };
   });
-  return {
-    groups,
-    towns: landmarks.filter((town) => claim(labelBox(town.name, project(town, zoom)))),
-  };
+  const towns = landmarks.filter((town) =>
+    claim({ ...project(town, zoom), width: textWidth(town.name), height: LABEL.height }),
+  );
+  return { groups, towns };
 }

@@ -22,8 +22,8 @@ export const ZOOM = { least: 7, city: 12, district: 13, street: 16, most: 18 } a
 
 const EQUATOR_METRES = 40_075_017;
 const DEGREE = Math.PI / 180;
-/** Room for a pin's label, and for the map's buttons. */
-const MARGIN = 64;
+/** Room for a pin's label and, above it, for the map's buttons. */
+const MARGIN: Spot = { x: 48, y: 88 };
 
 const worldWidth = (zoom: number): number => 256 * 2 ** zoom;
 
@@ -51,6 +51,10 @@ export function placeAt({ x, y }: Spot, { centre, zoom }: Viewport, size: Size):
   return unproject({ x: middle.x + x - size.width / 2, y: middle.y + y - size.height / 2 }, zoom);
 }
 
+export function isInView({ x, y }: Spot, size: Size, inset: Spot = { x: 0, y: 0 }): boolean {
+  return Math.min(x, size.width - x) >= inset.x && Math.min(y, size.height - y) >= inset.y;
+}
+
 export function dragged({ centre, zoom }: Viewport, by: Spot): Viewport {
   const { x, y } = project(centre, zoom);
   return { centre: unproject({ x: x - by.x, y: y - by.y }, zoom), zoom };
@@ -70,7 +74,7 @@ export function framing(places: Place[], size: Size, closest: number): Viewport 
   const along = (axis: keyof Spot, room: number): { middle: number; zoom: number } => {
     const values = points.map((point) => point[axis]);
     const [least, most] = [Math.min(...values), Math.max(...values)];
-    const usable = Math.max(room - 2 * MARGIN, room / 2);
+    const usable = Math.max(room - 2 * MARGIN[axis], room / 2);
     return { middle: (least + most) / 2, zoom: Math.log2(usable / (most - least)) };
   };
   const [x, y] = [along('x', size.width), along('y', size.height)];

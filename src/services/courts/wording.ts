@@ -3,8 +3,11 @@ import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { formatMoney, percentOff, type Money } from '@core/money';
 import { formatDayWith } from '../format';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function formatOffer({ text, lastDay }: Offer): string {
-  return `${text} · until ${formatDayWith(lastDay, { day: 'numeric', month: 'short' })}`;
+  const end = `until ${formatDayWith(lastDay, { day: 'numeric', month: 'short' })}`;
+  return `${text} · ${end.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** What a partner court charges members. */

@@ -48,13 +48,18 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
   const change: Editing['change'] = (field) => (next) =>
     form.setValue<keyof CourtForm>(field, next, { shouldDirty: true, shouldValidate: isSubmitted });
   const editing: Editing = { control, value, errors, change };
+  // These take no focus, so their messages may be out of sight.
+  const problem = (errors.sports ?? errors.surfaces ?? errors.pin)?.message ?? form.problem;
   const whenPublished = wasPublished ? 'Save' : 'Publish';
 
   return (
     <PageFrame
       title={title}
       footer={
-        <SubmitAction form={form} label={value.isPublished ? whenPublished : 'Save as hidden'} />
+        <SubmitAction
+          form={{ ...form, problem }}
+          label={value.isPublished ? whenPublished : 'Save as hidden'}
+        />
       }
     >
       <FeatureFields {...editing} />
@@ -75,7 +80,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
         )}
       </Panel>
       <Panel title="Contact">
-        <Words tone="muted">One is enough. Only adults who are signed in see it.</Words>
+        <Words tone="muted">One is enough. Only signed-in adults see it.</Words>
         <ContactFields control={control} />
       </Panel>
       <Panel title="Price and hours (optional)">

@@ -29,9 +29,9 @@ export default function HoursField({ value: { hours }, errors, change }: Editing
             error={errors.hours?.[index]?.weekdays?.message}
             onChange={(weekdays) => amend(index, { weekdays })}
           />
-          <Row style={styles.times}>
+          <Row wrap style={styles.times}>
             {(['opens', 'closes'] as const).map((end) => (
-              <Column key={end} grow>
+              <Column key={end} style={styles.time}>
                 <WhenField
                   mode="time"
                   label={TIME_LABELS[end]}
@@ -63,4 +63,7 @@ export default function HoursField({ value: { hours }, errors, change }: Editing
   );
 }
 
-const styles = StyleSheet.create({ times: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  times: { alignItems: 'flex-start' },
+  time: { flexGrow: 1, flexBasis: 144 },
+});

@@ -72,8 +72,7 @@ export default function MapView({
       onPress: onChoose && (() => open(group)),
     };
   });
-  if (myPlace)
-    marks.unshift({ key: 'me', place: myPlace, label: 'You are here', drawing: <MyDot /> });
+  if (myPlace) marks.push({ key: 'me', place: myPlace, label: 'You are here', drawing: <MyDot /> });
 
   return (
     <>

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LABEL } from '@/services/courts/pinLayout';
-import { spotOf } from '@/services/courts/viewport';
+import { isInView, spotOf } from '@/services/courts/viewport';
 import { TOUCH_SIZE } from '@/theme';
 import { Tappable } from '../../common';
 import type { GroundProps } from './groundProps';
@@ -10,7 +10,7 @@ import type { GroundProps } from './groundProps';
 export default function MarkLayer({ marks, viewport, size }: GroundProps): ReactNode {
   return marks.map(({ key, place, label, drawing, onPress }) => {
     const { x, y } = spotOf(place, viewport, size);
-    if (x < 0 || y < 0 || x > size.width || y > size.height) return null;
+    if (!isInView({ x, y }, size)) return null;
     const Frame = onPress ? Tappable : View;
     return (
       <Frame

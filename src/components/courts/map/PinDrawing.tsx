@@ -2,7 +2,13 @@
 import tennis from '@iconify-icons/mdi/tennis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LABEL, PIN_SIZE, type PinGroup } from '@/services/courts/pinLayout';
+import {
+  LABEL,
+  LABEL_LINE,
+  labelLines,
+  PIN_SIZE,
+  type PinGroup,
+} from '@/services/courts/pinLayout';
 import { radius, space, useColors } from '@/theme';
 import { Glyph, Words } from '../../common';
 
@@ -17,16 +23,22 @@ export default function PinDrawing({ group: { courts, labelSide }, isChosen }: P
   const raised = { boxShadow: colors.cardShadow };
   // Both sides keep their room, so that the disc stays in the middle.
   const side = (which: PinGroup['labelSide']): ReactNode => (
-    <View style={styles.side}>
+    <View style={[styles.side, which === 'above' && styles.above]}>
       {labelSide === which && (
-        <Words
-          variant="labelSmall"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={[styles.name, raised, { backgroundColor: colors.surface }]}
-        >
-          {courts[0].name}
-        </Words>
+        <View style={[styles.label, raised, { backgroundColor: colors.surface }]}>
+          {labelLines(courts[0].name).map((line, index) => (
+            <Words
+              key={index}
+              centred
+              variant="labelSmall"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.line}
+            >
+              {line}
+            </Words>
+          ))}
+        </View>
       )}
     </View>
   );
@@ -55,8 +67,10 @@ export default function PinDrawing({ group: { courts, labelSide }, isChosen }: P
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center' },
-  side: { height: LABEL.height, maxWidth: LABEL.width, justifyContent: 'center' },
-  name: { paddingHorizontal: space.xs + 2, paddingVertical: 1, borderRadius: radius.chip },
+  side: { height: LABEL.height, maxWidth: LABEL.width },
+  above: { justifyContent: 'flex-end' },
+  label: { paddingHorizontal: space.xs, paddingVertical: 1, borderRadius: space.xs + 2 },
+  line: { lineHeight: LABEL_LINE },
   disc: {
     width: PIN_SIZE,
     height: PIN_SIZE,
