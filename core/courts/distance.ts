@@ -5,6 +5,9 @@ export interface Place {
   lng: number;
 }
 
+/** About ten centimetres. */
+export const PIN_DECIMALS = 6;
+
 export function metresBetween(a: Place, b: Place): number {
   return getDistance(a, b);
 }

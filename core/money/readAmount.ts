@@ -4,6 +4,8 @@ import { LARGEST_AMOUNT, type Money } from './money';
 export type AmountReading = { ok: true; money: Money } | { ok: false; reason: string };
 
 const SYMBOL = /[A-Z]{0,2}\p{Currency_Symbol}/gu;
+/** As in "18,-". */
+const NO_CENTS = /[.,][-–]$/;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 /** One mark between the groups, which in India are pairs, and another before any decimals. */
 const GROUPED = /^([1-9]\d{0,2}([.,\s'’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
@@ -14,7 +16,13 @@ const refuse = (reason: string): AmountReading => ({ ok: false, reason });
 /** Reads an amount as people type it: "18", "16,20", "€ 1.200,50", "1,200.50 EUR". */
 export function readAmount(typed: string, currency: string): AmountReading {
   const decimals = decimalsOf(currency);
-  const text = typed.toUpperCase().replace(currency, '').replace(SYMBOL, '').trim();
+  const text = typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(SYMBOL, '')
+    .trim()
+    .replace(NO_CENTS, '');
   const match = GROUPED.exec(text) ?? PLAIN.exec(text);
   if (!match || !/\d/.test(text)) return refuse('Enter an amount in digits, such as 18.');
 

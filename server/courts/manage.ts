@@ -7,6 +7,7 @@ import {
   isNearCity,
   LONGEST_OFFER_DAYS,
   MOST_COURTS_MANAGED,
+  PIN_DECIMALS,
   SURFACES,
   whyUneditable,
 } from '@core/courts';
@@ -14,7 +15,7 @@ import { SPORTS } from '@core/profile';
 import { foldForSearch } from '@core/text';
 import { dayIn, daysAfter } from '@core/time';
 import { eq } from 'drizzle-orm';
-import { intersection } from 'es-toolkit';
+import { intersection, round } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
@@ -51,7 +52,8 @@ async function readListing(ctx: Context, form: CourtForm): Promise<Listing> {
   const { pin, photoIds, isPublished, ...columns } = form;
   return {
     ...columns,
-    ...pin,
+    lat: round(pin.lat, PIN_DECIMALS),
+    lng: round(pin.lng, PIN_DECIMALS),
     status: isPublished ? 'published' : 'hidden',
     searchWords: ` ${foldForSearch(`${form.name} ${form.address}`)}`,
     sports: intersection(SPORTS, form.sports),

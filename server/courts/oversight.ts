@@ -1,26 +1,14 @@
-/** What an operator, or a manager's leaving, does to courts and reviews. The caller records it. */
-import { NO_CONTACT } from '@core/api/contact';
+/** What an operator does to courts and reviews. The caller records it. */
 import { Refusal } from '@core/api/errors';
-import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
+import { forgetManager } from './leaving';
 import { courtLink, lockCourt } from './lookup';
 import { requireListedReview } from './reviews/list';
 import { moveStars, withdrawReview } from './reviews/rate';
 import { courts, reviews } from './tables';
-
-/** Clears what was the manager's own: their contact, their promises and their replies. */
-export async function forgetManager({ db }: Context, courtIds: string[]): Promise<void> {
-  await db
-    .update(courts)
-    .set({ contact: NO_CONTACT, offer: null, isPartner: false })
-    .where(inArray(courts.id, courtIds));
-  await db
-    .update(reviews)
-    .set({ reply: '' })
-    .where(and(inArray(reviews.courtId, courtIds), ne(reviews.reply, '')));
-}
 
 /** A removed court comes back hidden, for its new manager to publish. */
 export async function handOverCourt(

@@ -41,7 +41,7 @@ export async function reportReview(
     ctx,
     viewer,
     isOwn
-      ? { subject: 'court', subjectId: courtId, accusedId: managerId, excerpt: reply }
+      ? { subject: 'court', subjectId: courtId, accusedId: managerId, excerpt: `Reply: ${reply}` }
       : { subject: 'review', subjectId: reviewId, accusedId: authorId, excerpt: text },
     form,
   );

@@ -1,6 +1,6 @@
 import type { CourtFilters, CourtPin, CourtSearch, CourtSummary } from '@core/api/courts';
 import { id, type Page } from '@core/api/fields';
-import { MOST_MAP_PINS, type Place } from '@core/courts';
+import { MOST_MAP_PINS, PIN_DECIMALS, type Place } from '@core/courts';
 import { foldForSearch } from '@core/text';
 import { and, arrayContains, desc, eq, like, sql, type SQL } from 'drizzle-orm';
 import { round } from 'es-toolkit';
@@ -53,7 +53,7 @@ async function bestRated(
 
 /** Grows with the distance. Across one city the earth is flat enough. */
 function remotenessFrom(place: Place): SQL<number> {
-  const [lat, lng] = [round(place.lat, 6), round(place.lng, 6)];
+  const [lat, lng] = [round(place.lat, PIN_DECIMALS), round(place.lng, PIN_DECIMALS)];
   const eastward = Math.cos((lat * Math.PI) / 180);
   return sql`point((${courts.lng} - ${lng}) * ${eastward}, ${courts.lat}) <-> point(0, ${lat})`;
 }

@@ -6,6 +6,7 @@ import { endAllSessions } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { applyYouthRulesToCourts } from '../courts/leaving';
 import { enterBand } from '../guardians/growingUp';
 import { enqueue } from '../jobs/queue';
 import { accountMailJob } from '../privacy/accountMail';
@@ -16,6 +17,7 @@ import { requireNonOperator } from './standing';
 /** Ends what only an adult may be, for one who turns out to be a youth. */
 async function endAdultRoles(ctx: Context, user: Viewer): Promise<void> {
   await requireNonOperator(ctx, user.id);
+  await applyYouthRulesToCourts(ctx, user);
   await endAllSessions(ctx, user.id);
 }
 

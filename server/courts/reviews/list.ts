@@ -1,13 +1,12 @@
 import type { Review } from '@core/api/reviews';
 import { notFound } from '@core/api/errors';
-import { id, instant, type Page } from '@core/api/fields';
+import type { Page } from '@core/api/fields';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { z } from 'zod';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
 import { personColumns, toPerson } from '../../visibility/people';
 import { loadCourt } from '../detail';
 import { courtVisibleTo } from '../lookup';
@@ -16,15 +15,12 @@ import { courts, reviews } from '../tables';
 /** A youth's stars count in the tally only: a dated row would tell adults when a child was there. */
 const IS_LISTED = sql`(${reviews.removedAt} is null and not ${reviews.isNameless})`;
 
-const sortKey = z.object({ writtenAt: instant, id });
-
 export async function listReviews(
   ctx: Context,
   viewer: Viewer,
   courtId: string,
   cursor?: string,
 ): Promise<Page<Review>> {
-  const after = readCursor(cursor, sortKey);
   await loadCourt(ctx, viewer, courtId);
   const rows = await ctx.db
     .select({
@@ -37,7 +33,7 @@ export async function listReviews(
       and(
         eq(reviews.courtId, courtId),
         IS_LISTED,
-        after && sql`(${reviews.writtenAt}, ${reviews.id}) < (${after.writtenAt}, ${after.id})`,
+        olderThan(cursor, reviews.writtenAt, reviews.id),
       ),
     )
     .orderBy(desc(reviews.writtenAt), desc(reviews.id))
@@ -48,7 +44,7 @@ export async function listReviews(
     writtenAt: row.writtenAt.toISOString(),
     isMine: row.author.id === viewer.id,
   }));
-  return toPage(listed, (review) => sortKey.parse(review));
+  return toPage(listed, ({ writtenAt, id }) => [writtenAt, id]);
 }
 
 export async function requireListedReview(

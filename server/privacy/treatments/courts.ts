@@ -3,8 +3,8 @@ import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { forgetManager } from '../../courts/oversight';
-import { courts, IS_PUBLISHED, reviews } from '../../courts/tables';
+import { abandonCourts, keepOnlyStars } from '../../courts/leaving';
+import { courts, reviews } from '../../courts/tables';
 import { exportRows, type AreaTreatments } from '../treatment';
 
 async function reviewsAndReplies({ db }: Context, user: Viewer): Promise<object[]> {
@@ -18,28 +18,6 @@ async function reviewsAndReplies({ db }: Context, user: Viewer): Promise<object[
     .innerJoin(courts, eq(courts.id, reviews.courtId))
     .where(and(eq(courts.managerId, user.id), ne(reviews.reply, '')));
   return [...written, ...replies];
-}
-
-/** The stars stay, so that no average moves. The reply goes too, since it may name its reviewer. */
-function keepOnlyStars({ db }: Context, user: Viewer): Promise<unknown> {
-  return db
-    .update(reviews)
-    .set({ text: '', reply: '', wasAnswered: true })
-    .where(eq(reviews.authorId, user.id));
-}
-
-async function abandonCourts(ctx: Context, user: Viewer): Promise<void> {
-  const isTheirs = eq(courts.managerId, user.id);
-  const left = await ctx.db
-    .update(courts)
-    .set({ about: '' })
-    .where(isTheirs)
-    .returning({ id: courts.id });
-  await ctx.db.update(courts).set({ status: 'hidden' }).where(and(isTheirs, IS_PUBLISHED));
-  await forgetManager(
-    ctx,
-    left.map(({ id }) => id),
-  );
 }
 
 async function warnings({ db }: Context, user: Viewer): Promise<string[]> {

@@ -1,10 +1,9 @@
 import { courtsApi, type CourtForm } from '@core/api/courts';
-import { users } from '@server/accounts/tables';
-import { eq } from 'drizzle-orm';
+import { reviewsApi, type Review } from '@core/api/reviews';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { CITIES } from '../../support/database';
-import type { TestServer, TestUser } from '../../support/server';
+import type { TestUser } from '../../support/server';
 
 /** A valid form for a published clay court in Lisbon. */
 export const anyCourt = (changes: Partial<CourtForm> = {}): CourtForm => ({
@@ -42,10 +41,17 @@ export async function uploadPhoto(user: TestUser, picture?: Buffer) {
   return (await user.call(courtsApi.uploadPhoto, { body: { base64 } })).id;
 }
 
-export async function addOperator(server: TestServer) {
-  const user = await server.addUser();
-  await server.act(({ db }) =>
-    db.update(users).set({ isOperator: true }).where(eq(users.id, user.id)),
-  );
-  return { ...user, isOperator: true };
+type Listed = { params: { id: string } };
+
+export function rate(user: TestUser, { params }: Listed, stars: number, text = '') {
+  return user.call(reviewsApi.write, { params, body: { stars, text } });
+}
+
+/** Every page of them. */
+export async function reviewsOf(user: TestUser, court: Listed, cursor?: string): Promise<Review[]> {
+  const { items, next } = await user.call(reviewsApi.list, {
+    params: court.params,
+    query: { cursor },
+  });
+  return next ? [...items, ...(await reviewsOf(user, court, next))] : items;
 }

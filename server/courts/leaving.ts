@@ -1,0 +1,47 @@
+/** What becomes of courts and reviews when their manager or author is that no longer. */
+import { NO_CONTACT } from '@core/api/contact';
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { courts, IS_PUBLISHED, reviews } from './tables';
+
+/** Clears what was the manager's own: their contact, their promises and their replies. */
+export async function forgetManager({ db }: Context, courtIds: string[]): Promise<void> {
+  await db
+    .update(courts)
+    .set({ contact: NO_CONTACT, offer: null, isPartner: false })
+    .where(inArray(courts.id, courtIds));
+  await db
+    .update(reviews)
+    .set({ reply: '' })
+    .where(and(inArray(reviews.courtId, courtIds), ne(reviews.reply, '')));
+}
+
+export async function abandonCourts(ctx: Context, user: Viewer): Promise<void> {
+  const isTheirs = eq(courts.managerId, user.id);
+  const left = await ctx.db
+    .update(courts)
+    .set({ about: '' })
+    .where(isTheirs)
+    .returning({ id: courts.id });
+  await ctx.db.update(courts).set({ status: 'hidden' }).where(and(isTheirs, IS_PUBLISHED));
+  await forgetManager(
+    ctx,
+    left.map(({ id }) => id),
+  );
+}
+
+/** The stars stay, so that no average moves. The reply goes too, since it may name its reviewer. */
+export async function keepOnlyStars({ db }: Context, user: Viewer): Promise<void> {
+  await db
+    .update(reviews)
+    .set({ text: '', reply: '', wasAnswered: true })
+    .where(eq(reviews.authorId, user.id));
+}
+
+/** For an adult account that turns out to be a youth's. */
+export async function applyYouthRulesToCourts(ctx: Context, user: Viewer): Promise<void> {
+  await abandonCourts(ctx, user);
+  await keepOnlyStars(ctx, user);
+  await ctx.db.update(reviews).set({ isNameless: true }).where(eq(reviews.authorId, user.id));
+}
