@@ -1,4 +1,4 @@
-import type { Plan } from '@core/club';
+import type { MembershipState, Plan } from '@core/club';
 import type { Workout } from '@core/health';
 import { sql } from 'drizzle-orm';
 import {
@@ -46,7 +46,9 @@ export const memberships = pgTable(
     /** Of the subscription or grant that lasts longest; null when there is neither. */
     expiresAt: instant(),
     plan: text().$type<Plan>(),
-    /** When its state next changes. */
+    /** The state that its holder last heard of. */
+    announced: text().$type<MembershipState>().notNull().default('active'),
+    /** When its state next changes, or the store is next asked. */
     reviewAt: instant(),
   },
   (table) => [

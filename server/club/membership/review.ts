@@ -1,4 +1,4 @@
-/** What happens when a membership runs out, and again when its grace does. The gate waits for neither. */
+/** Asks the store about a membership, and tells its holder of a change. The gate waits for neither. */
 import { Refusal } from '@core/api/errors';
 import { GRACE_DAYS } from '@core/club';
 import { eq, lte } from 'drizzle-orm';
@@ -10,12 +10,12 @@ import { memberships, subscriptions } from '../tables';
 import { redeemProof } from './purchases';
 import { findMembership, lockMembership, settleMembership, toMembership } from './settle';
 
-/** The store may have renewed it while the app was closed. */
-async function lookForRenewals(ctx: Context, userId: string): Promise<void> {
+/** The store may have renewed or refunded it while the app was closed. */
+async function askStoreAgain(ctx: Context, userId: string): Promise<void> {
   const held = await ctx.db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
   for (const { proof } of held) {
     await redeemProof(ctx, userId, proof).catch((error: unknown) => {
-      // A store that is silent or says no has renewed nothing.
+      // A store that is silent or says no changes nothing.
       if (!(error instanceof Refusal)) throw error;
     });
   }
@@ -24,7 +24,8 @@ async function lookForRenewals(ctx: Context, userId: string): Promise<void> {
 async function announceState(ctx: Context, userId: string): Promise<void> {
   const settled = await settleMembership(ctx, await lockMembership(ctx, userId));
   const state = toMembership(settled, ctx.now)?.state ?? 'expired';
-  if (state === 'active') return;
+  if (state === settled.announced) return;
+  await ctx.db.update(memberships).set({ announced: state }).where(eq(memberships.userId, userId));
   if (state === 'expired') await giveUpPlaces(ctx, userId);
   await notify(ctx, [userId], {
     wording:
@@ -40,7 +41,7 @@ export const reviewMembership: Job<{ userId: string }> = {
   async run(ctx, { userId }) {
     // The account may have been deleted since the job was queued.
     if (!(await findMembership(ctx, userId))) return;
-    await lookForRenewals(ctx, userId);
+    await askStoreAgain(ctx, userId);
     await inTransaction(ctx, (within) => announceState(within, userId));
   },
 };

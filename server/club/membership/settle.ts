@@ -1,6 +1,9 @@
 /** The only writer of `users.memberUntil`, by which every member route is gated. */
 import type { Membership } from '@core/api/club';
+import { notFound } from '@core/api/errors';
 import { graceEnd, membershipState } from '@core/club';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit';
 import { randomToken } from '../../accounts/secrets';
@@ -11,6 +14,8 @@ import { memberships, subscriptions } from '../tables';
 export type MembershipRow = typeof memberships.$inferSelect;
 
 const NEVER = new Date(0);
+/** How often the store is asked about a running subscription, which it may have renewed or refunded. */
+const STORE_CHECK_HOURS = 24;
 
 export async function findMembership(
   { db }: Context,
@@ -34,7 +39,12 @@ export function toMembership(row: MembershipRow | undefined, now: Date): Members
 
 /** Holds the account until the transaction ends, so that changes to its membership take turns. */
 export async function lockMembership(ctx: Context, userId: string): Promise<MembershipRow> {
-  await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
+  const [{ deletedAt }] = await ctx.db
+    .select({ deletedAt: users.deletedAt })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('update');
+  if (deletedAt) throw notFound('account');
   const known = await findMembership(ctx, userId);
   if (known) return known;
   const [created] = await ctx.db
@@ -58,11 +68,14 @@ export async function settleMembership(
   const memberUntil = expiresAt ? graceEnd(expiresAt) : NEVER;
 
   const nextChange = [expiresAt, memberUntil].find((change) => change && change > now);
+  const nextLook =
+    nextChange && plan ? min([nextChange, addHours(now, STORE_CHECK_HOURS)]) : nextChange;
   // One that was running and has been cut short is wound up at once.
-  const reviewAt = nextChange ?? (before.reviewAt && now);
+  const reviewAt = nextLook ?? (before.reviewAt && now);
+  const announced = expiresAt && expiresAt > now ? 'active' : before.announced;
   const [settled] = await db
     .update(memberships)
-    .set({ grantedUntil, plan, expiresAt, reviewAt })
+    .set({ grantedUntil, plan, expiresAt, reviewAt, announced })
     .where(eq(memberships.userId, userId))
     .returning();
 

@@ -185,6 +185,7 @@ CREATE TABLE "memberships" (
 	"granted_until" timestamp (3) with time zone,
 	"expires_at" timestamp (3) with time zone,
 	"plan" text,
+	"announced" text DEFAULT 'active' NOT NULL,
 	"review_at" timestamp (3) with time zone,
 	CONSTRAINT "memberships_cardCode_unique" UNIQUE("card_code")
 );
