@@ -1,5 +1,4 @@
 /** Totals are worked out on the phone, so single samples never leave it. */
-import { Refusal } from '@core/api/errors';
 import { healthApi } from '@core/api/health';
 import { HEALTH_HISTORY_DAYS, summarise } from '@core/health';
 import { dayIn, daysAfter, daysUpTo, instantAt } from '@core/time';
@@ -11,19 +10,15 @@ import type { HealthStore } from './healthStore';
 export async function syncHealth(store: HealthStore, timeZone: string): Promise<void> {
   const { consentId } = useHealthConsent.getState();
   if (!consentId) return;
+  // Nothing is read or sent if the consent was withdrawn on another device.
+  const { link } = await call(healthApi.days, { query: {} });
+  if (link?.consentId !== consentId) return void useHealthConsent.setState({ consentId: null });
+
   const now = new Date();
   const days = daysUpTo(dayIn(timeZone, now), HEALTH_HISTORY_DAYS);
-  try {
-    // Nothing is read or sent if the consent was withdrawn on another device.
-    await call(healthApi.sync, { body: { consentId, days: [] } });
-    // The first day's night began the day before.
-    const samples = await store.read(instantAt(timeZone, daysAfter(days[0], -1)), now);
-    await call(healthApi.sync, { body: { consentId, days: summarise(samples, days, timeZone) } });
-  } catch (error) {
-    if (error instanceof Refusal && error.code === 'conflict')
-      useHealthConsent.setState({ consentId: null });
-    throw error;
-  }
+  // The first day's night began the day before.
+  const samples = await store.read(instantAt(timeZone, daysAfter(days[0], -1)), now);
+  await call(healthApi.sync, { body: { consentId, days: summarise(samples, days, timeZone) } });
 }
 
 export async function connectHealth(store: HealthStore, timeZone: string): Promise<void> {

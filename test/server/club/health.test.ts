@@ -1,0 +1,121 @@
+import { clubApi } from '@core/api/club';
+import { healthApi } from '@core/api/health';
+import { healthDays } from '@server/club/tables';
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { agree } from '../../support/invites';
+import { playMatch } from '../../support/matches';
+import { addMember } from '../../support/members';
+import { addOperator } from '../../support/operators';
+import { serverAt } from './stoppedClock';
+
+const server = await serverAt('2027-02-10T08:00:00Z');
+
+const MORNING_HIT = {
+  startsAt: '2027-02-10T07:00:00.000Z',
+  minutes: 50,
+  steps: 3000,
+  isRacketSport: true,
+};
+const EVENING = {
+  startsAt: '2027-02-10T18:05:00.000Z',
+  minutes: 85,
+  steps: 5200,
+  isRacketSport: false,
+};
+const TODAY = {
+  day: '2027-02-10',
+  steps: 12_000,
+  sleepMinutes: 440,
+  workouts: [MORNING_HIT, EVENING],
+};
+
+async function connect(member) {
+  const { consentId } = await member.call(healthApi.connect, {
+    body: { storeName: 'Apple Health' },
+  });
+  return (...days) => member.call(healthApi.sync, { body: { consentId, days } });
+}
+const storedDays = ({ id }) =>
+  server.act(({ db }) => db.$count(healthDays, eq(healthDays.userId, id)));
+
+test('syncing a day again replaces it', async () => {
+  const member = await addMember(server);
+  const sync = await connect(member);
+  await sync({ ...TODAY, steps: 4000 }, { ...TODAY, day: '2027-02-09' });
+  await sync(TODAY, TODAY);
+  expect(await member.call(healthApi.days)).toMatchObject({
+    link: { storeName: 'Apple Health', syncedAt: '2027-02-10T08:00:00.000Z' },
+    items: [TODAY, { day: '2027-02-09' }],
+  });
+});
+
+test('each match gets the workout of its time, which only its owner sees', async () => {
+  const [member, invited] = [
+    await addMember(server),
+    await addMember(server, { name: 'Ivo Invited' }),
+  ];
+  await agree(member, invited, { startsAt: '2027-02-10T18:00:00Z' });
+  server.clock.set('2027-02-10T21:00:00Z');
+  const evening = await playMatch(invited, member, { playedOn: TODAY.day });
+  server.clock.set('2027-02-10T21:05:00Z');
+  const morning = await playMatch(member, await server.addUser(), { playedOn: TODAY.day });
+  await (
+    await connect(member)
+  )(TODAY);
+
+  const { day } = await member.call(healthApi.ofMatch, { params: { id: evening } });
+  expect(day.matches).toMatchObject([
+    { id: evening, opponents: 'Ivo Invited', hasWon: false, workoutIndex: 1 },
+    { id: morning, hasWon: true, workoutIndex: 0 },
+  ]);
+  expect((await member.call(healthApi.days)).items).toEqual([day]);
+  expect(await invited.call(healthApi.ofMatch, { params: { id: evening } })).toEqual({ day: null });
+  expect(await invited.call(healthApi.days)).toMatchObject({ items: [], link: null });
+});
+
+test('disconnecting deletes everything, even a sync that is under way', async () => {
+  const member = await addMember(server);
+  const sync = await connect(member);
+  await sync(TODAY);
+  await Promise.allSettled([
+    sync(TODAY),
+    member.call(healthApi.disconnect),
+    sync({ ...TODAY, day: '2027-02-09' }),
+  ]);
+  await expect(sync(TODAY)).rejects.toMatchObject({ code: 'conflict' });
+  expect(await storedDays(member)).toBe(0);
+});
+
+test('a second phone takes over from the first', async () => {
+  const member = await addMember(server);
+  const [first, second] = [await connect(member), await connect(member)];
+  await expect(first(TODAY)).rejects.toMatchObject({ code: 'conflict' });
+  await second(TODAY);
+  expect(await storedDays(member)).toBe(1);
+});
+
+test('someone whose membership has ended can still delete their totals', async () => {
+  const member = await addMember(server);
+  await (
+    await connect(member)
+  )(TODAY);
+  await (await addOperator(server)).call(clubApi.withdrawGrant, { params: member });
+  expect(await member.call(clubApi.standing)).toMatchObject({ keepsHealthData: true });
+  await member.call(healthApi.disconnect);
+  expect(await storedDays(member)).toBe(0);
+});
+
+test.each([
+  { day: '2027-03-01' },
+  { day: '2020-01-01' },
+  { steps: -1 },
+  { steps: 1e12 },
+  { sleepMinutes: 1.5 },
+])('%o is refused, and nothing is kept', async (change) => {
+  const member = await addMember(server);
+  await expect((await connect(member))(TODAY, { ...TODAY, ...change })).rejects.toMatchObject({
+    code: 'invalid',
+  });
+  expect(await storedDays(member)).toBe(0);
+});
