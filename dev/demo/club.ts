@@ -34,7 +34,7 @@ const PERKS = [
     website: '',
   },
   {
-    brand: 'Saibro Shoes',
+    brand: 'Casa do Saibro',
     offer: '15% off clay court shoes',
     details: 'Online only, one pair an order.',
     code: 'CLAY15',

@@ -1,5 +1,6 @@
 /** Keeps the app in step with the server: takes in what it pushes, and sends what has been waiting. */
 import { chatApi } from '@core/api/chat';
+import { channelApi, groupsApi } from '@core/api/groups';
 import type { LiveEvent } from '@core/api/live';
 import { useEffect } from 'react';
 import { takeInMessage, takeInReadMark } from '@/services/chat/threadCache';
@@ -15,19 +16,26 @@ const reloadScreen = reloader({});
 const reloadChatList = reloader({
   predicate: ({ queryKey: [url] }) => url === chatApi.list.path || url === chatApi.unread.path,
 });
+const reloadRoomLists = reloader({
+  predicate: ({ queryKey: [url] }) => url === groupsApi.mine.path || url === channelApi.get.path,
+});
 
 function onEvent(event: LiveEvent): void {
   if (event.type === 'changed') reloadScreen();
   if (event.type === 'message') {
     takeInMessage(event.message);
     if (event.isDirect) reloadChatList();
+    else reloadRoomLists();
     // The chat may be open already, from before it had a thread.
     if (event.isDirect && event.message.number === 1) reloadScreen();
   }
   if (event.type === 'read') {
     const isMine = event.readerId === useSession.getState().account?.id;
     takeInReadMark(event.threadId, isMine ? 'readByMe' : 'readByOther', event.number);
-    if (isMine) reloadChatList();
+    if (isMine) {
+      reloadChatList();
+      reloadRoomLists();
+    }
   }
 }
 

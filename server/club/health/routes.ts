@@ -20,6 +20,7 @@ export const healthRoutes: Route[] = [
   ),
   route(healthApi.sync, async (ctx, { viewer, body }) => {
     await saveHealthDays(ctx, viewer, body.consentId, body.days);
+    ctx.tell([viewer.id], { type: 'changed' });
     return DONE;
   }),
   route(healthApi.disconnect, async (ctx, { viewer }) => {

@@ -1,11 +1,12 @@
 /** The way into the Club from the Profile tab. Youth see none. */
 import chevronRight from '@iconify-icons/mdi/chevron-right';
+import stairsUp from '@iconify-icons/mdi/stairs-up';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
 import { radius, space, useColors } from '@/theme';
-import { CourtBanner, Glyph, Tappable, Words } from '../common';
+import { CourtBanner, Glyph, ItemRow, Panel, Tappable, Words } from '../common';
 import ClubMark from './ClubMark';
 
 export default function ClubEntry(): ReactNode {
@@ -14,17 +15,26 @@ export default function ClubEntry(): ReactNode {
   const { pool, isMember } = useAccount();
   if (pool !== 'adult') return null;
   return (
-    <Tappable onPress={() => navigation.navigate('Club')}>
-      <CourtBanner style={styles.banner}>
-        <ClubMark end={<Glyph icon={chevronRight} color={onCourt} />} />
-        <Words tone="onCourt">
-          {isMember
-            ? 'Your card, perks, career, events and more'
-            : 'Save on courts, meet members and plan your climb'}
-        </Words>
-      </CourtBanner>
-    </Tappable>
+    <Panel style={styles.panel}>
+      <Tappable onPress={() => navigation.navigate('Club')}>
+        <CourtBanner style={styles.banner}>
+          <ClubMark end={<Glyph icon={chevronRight} color={onCourt} />} />
+          <Words tone="onCourt">
+            {isMember
+              ? 'Your card, perks, events and more'
+              : 'Save on courts, meet members and plan your climb'}
+          </Words>
+        </CourtBanner>
+      </Tappable>
+      <View style={styles.row}>
+        <ItemRow icon={stairsUp} title="Career" onPress={() => navigation.navigate('Career')} />
+      </View>
+    </Panel>
   );
 }
 
-const styles = StyleSheet.create({ banner: { borderRadius: radius.card, gap: space.xs } });
+const styles = StyleSheet.create({
+  panel: { padding: 0, gap: 0 },
+  banner: { borderRadius: radius.card, gap: space.xs },
+  row: { paddingHorizontal: space.lg },
+});

@@ -4,6 +4,7 @@ import { GOAL_NAMES, SPORT_NAMES } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useDebounced, useServerList } from '@/hooks';
+import VisitorsRow from '../club/travel/VisitorsRow';
 import { Column, ListFrame, Row, SearchField, Tag, type PlacardProps } from '../common';
 import MemberTag from './MemberTag';
 import PartnerTile from './PartnerTile';
@@ -61,6 +62,7 @@ export default function PlayerSearchList({ header }: Props): ReactNode {
               onChange={(change) => setChosen({ ...chosen, ...change })}
             />
           </Row>
+          <VisitorsRow />
         </>
       }
       renderItem={(player) => (

@@ -5,15 +5,8 @@ import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import InviteeTile from '@/components/club/InviteeTile';
-import {
-  IconAction,
-  ItemRow,
-  ListFrame,
-  optionsFrom,
-  Panel,
-  Segments,
-  Tag,
-} from '@/components/common';
+import TripBanner from '@/components/club/travel/TripBanner';
+import { IconAction, ListFrame, optionsFrom, Segments, Tag, Tappable } from '@/components/common';
 import { useAccount, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { formatStay } from '@/services/format/club';
@@ -36,15 +29,10 @@ function Trips({ header }: { header: ReactNode }): ReactNode {
         message: 'Add your dates to meet that city’s members and arrange a match.',
         action: plan,
       }}
-      renderItem={({ id, city, ...stay }) => (
-        <Panel tight>
-          <ItemRow
-            icon={airplane}
-            title={`${city.name}, ${city.countryName}`}
-            detail={formatStay(stay)}
-            onPress={() => navigation.navigate('Trip', { id })}
-          />
-        </Panel>
+      renderItem={(trip) => (
+        <Tappable onPress={() => navigation.navigate('Trip', { id: trip.id })}>
+          <TripBanner trip={trip} caption="See its members, and arrange a match" />
+        </Tappable>
       )}
     />
   );

@@ -1,42 +1,21 @@
 /** One trip, and the members who live where it goes. */
-import { travelApi, type Trip } from '@core/api/travel';
+import type { City } from '@core/api/cities';
+import { travelApi } from '@core/api/travel';
 import { SPORT_NAMES, SPORTS } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import trashCan from '@iconify-icons/mdi/trash-can-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import InviteeTile from '@/components/club/InviteeTile';
-import {
-  ChipChoices,
-  Column,
-  CourtBanner,
-  Heading,
-  IconAction,
-  ListFrame,
-  optionsFrom,
-  Words,
-} from '@/components/common';
+import TripBanner from '@/components/club/travel/TripBanner';
+import { ChipChoices, Heading, IconAction, ListFrame, optionsFrom } from '@/components/common';
 import { useAccount, useAction, useServerData, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { formatTime } from '@/services/format';
-import { formatStay } from '@/services/format/club';
 import { ask } from '@/stores/prompts';
 
-function TripBanner({ trip: { city, ...stay } }: { trip: Trip }): ReactNode {
-  return (
-    <CourtBanner>
-      <Column>
-        <Words variant="headlineMedium" tone="onCourt">
-          {city.name}
-        </Words>
-        <Words variant="titleMedium" tone="onCourt">
-          {formatStay(stay)}
-        </Words>
-      </Column>
-      <Words tone="onCourtMuted">{`Invites from here are in ${city.name} time, where it’s ${formatTime(new Date(), city.timeZone)} now.`}</Words>
-    </CourtBanner>
-  );
-}
+const clockNote = ({ name, timeZone }: City): string =>
+  `Invites from here are in ${name} time, where it’s ${formatTime(new Date(), timeZone)} now.`;
 
 export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): ReactNode {
   const navigation = useNavigation();
@@ -65,7 +44,7 @@ export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): 
       header={
         trip && (
           <>
-            <TripBanner trip={trip} />
+            <TripBanner trip={trip} caption={clockNote(trip.city)} />
             <Heading>{`Members in ${trip.city.name}`}</Heading>
             <ChipChoices
               inline

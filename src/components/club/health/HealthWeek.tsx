@@ -35,14 +35,14 @@ export default function HealthWeek({ days }: Props): ReactNode {
       <StatTiles
         stats={[
           {
-            label: 'Steps a day',
+            label: 'Daily steps',
             value: usual(
               week.map(({ steps }) => steps),
               (steps) => steps.toLocaleString(),
             ),
           },
           {
-            label: 'Sleep a night',
+            label: 'Nightly sleep',
             value: usual(
               week.map(({ sleepMinutes }) => sleepMinutes),
               formatMinutes,

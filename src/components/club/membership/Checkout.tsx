@@ -2,7 +2,9 @@
 import { JOINING_CLOSED, PLAN_PERIODS, type Plan } from '@core/club';
 import { formatMoney } from '@core/money';
 import { useState, type ReactNode } from 'react';
-import { Action, Callout, Words } from '../../common';
+import { StyleSheet } from 'react-native';
+import { openPath } from '@/navigation/openPath';
+import { Action, Callout, Row, Words } from '../../common';
 import PlanChoices from './PlanChoices';
 import { useCheckout } from './useCheckout';
 
@@ -53,7 +55,18 @@ export default function Checkout({ verb }: Props): ReactNode {
           />
         </>
       )}
-      <Action kind="quiet" label="Restore purchase" isBusy={restore.isBusy} onPress={restore.run} />
+      <Row wrap style={styles.links}>
+        <Action
+          kind="quiet"
+          label="Restore purchase"
+          isBusy={restore.isBusy}
+          onPress={restore.run}
+        />
+        <Action kind="quiet" label="Terms" onPress={() => openPath('/terms')} />
+        <Action kind="quiet" label="Privacy" onPress={() => openPath('/privacy')} />
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center', gap: 0 } });

@@ -1,0 +1,28 @@
+/** Tells a member, above the player search, that other members are coming to town. */
+import { travelApi } from '@core/api/travel';
+import { firstName } from '@core/text';
+import airplane from '@iconify-icons/mdi/airplane';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAccount, useServerList } from '@/hooks';
+import { dotted } from '@/services/format';
+import { formatStay } from '@/services/format/club';
+import { ItemRow, Panel } from '../../common';
+
+export default function VisitorsRow(): ReactNode {
+  const navigation = useNavigation();
+  const { isMember } = useAccount();
+  const [next, ...later] =
+    useServerList(travelApi.visitors, { query: {} }, { enabled: isMember }).items ?? [];
+  if (!isMember || !next) return null;
+  return (
+    <Panel tight>
+      <ItemRow
+        icon={airplane}
+        title={`${firstName(next.player.name)} is visiting`}
+        detail={dotted(formatStay(next), later.length > 0 && 'More to come')}
+        onPress={() => navigation.navigate('Travel', { view: 'visitors' })}
+      />
+    </Panel>
+  );
+}
