@@ -3,19 +3,14 @@ import { openSession } from '@server/accounts/sessions';
 import { describe, expect, test } from 'vitest';
 import { clientFor } from '../../support/client';
 import { serverForFile } from '../serverForFile';
+import { nameOf, stateExpectations } from './expectations';
 import { secretsFrom } from './secrets';
-import { buildWorld, type AreaWalk, type Expectation } from './world';
+import { buildWorld, type Expectation } from './world';
 
 const server = await serverForFile();
 const world = await buildWorld(server);
-const expectations: Expectation[] = [];
-for (const { walk } of Object.values(
-  import.meta.glob<{ walk: AreaWalk }>('./areas/*.ts', { eager: true }),
-)) {
-  expectations.push(...(await walk(world)));
-}
+const expectations = await stateExpectations(world);
 
-const nameOf = ({ route }: Expectation) => `${route.method} ${route.path}`;
 const { owner, outsiders } = world;
 const SIGNED_OUT = ['nobody', 'revokedYouth', 'deleted'];
 
