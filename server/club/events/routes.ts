@@ -2,6 +2,7 @@ import { clubEventsApi } from '@core/api/clubEvents';
 import { DONE } from '@core/api/fields';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';
 import { reachable } from '../../visibility/reach';
@@ -30,14 +31,12 @@ export const eventRoutes: Route[] = [
   route(clubEventsApi.get, (ctx, { viewer, params }) =>
     loadEvent(ctx, viewer, params.id, reachable(viewer, 'approach')),
   ),
-  route(clubEventsApi.takePlace, async (ctx, { viewer, params }) => {
-    await takePlace(ctx, viewer.id, params.id);
-    return DONE;
-  }),
-  route(clubEventsApi.giveUpPlace, async (ctx, { viewer, params }) => {
-    await giveUpPlaces(ctx, viewer.id, params.id);
-    return DONE;
-  }),
+  route(clubEventsApi.takePlace, (ctx, { viewer, params }) =>
+    finished(takePlace(ctx, viewer.id, params.id)),
+  ),
+  route(clubEventsApi.giveUpPlace, (ctx, { viewer, params }) =>
+    finished(giveUpPlaces(ctx, viewer.id, params.id)),
+  ),
   route(clubEventsApi.listAll, (ctx, { viewer, query }) =>
     listComingEvents(ctx, viewer, query.cursor),
   ),

@@ -1,5 +1,6 @@
 import { DONE } from '@core/api/fields';
 import { channelApi, groupsApi } from '@core/api/groups';
+import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { fileReport } from '../../reports/fileReport';
 import { joinChannel, leaveChannel, loadChannel } from './channel';
@@ -14,18 +15,13 @@ export const groupRoutes: Route[] = [
     id: await createGroup(ctx, viewer, body),
   })),
   route(groupsApi.get, (ctx, { viewer, params }) => describeGroup(ctx, viewer, params.id)),
-  route(groupsApi.edit, async (ctx, { viewer, params, body }) => {
-    await editGroup(ctx, viewer, params.id, body);
-    return DONE;
-  }),
-  route(groupsApi.join, async (ctx, { viewer, params }) => {
-    await joinGroup(ctx, viewer, params.id);
-    return DONE;
-  }),
-  route(groupsApi.leave, async (ctx, { viewer, params }) => {
-    await leaveGroup(ctx, viewer.id, params.id);
-    return DONE;
-  }),
+  route(groupsApi.edit, (ctx, { viewer, params, body }) =>
+    finished(editGroup(ctx, viewer, params.id, body)),
+  ),
+  route(groupsApi.join, (ctx, { viewer, params }) => finished(joinGroup(ctx, viewer, params.id))),
+  route(groupsApi.leave, (ctx, { viewer, params }) =>
+    finished(leaveGroup(ctx, viewer.id, params.id)),
+  ),
   route(groupsApi.report, async (ctx, { viewer, params, body }) => {
     const { id, hostId, name, about } = await requireGroup(ctx, viewer, params.id);
     await fileReport(
@@ -37,12 +33,6 @@ export const groupRoutes: Route[] = [
     return DONE;
   }),
   route(channelApi.get, (ctx, { viewer }) => loadChannel(ctx, viewer)),
-  route(channelApi.join, async (ctx, { viewer }) => {
-    await joinChannel(ctx, viewer);
-    return DONE;
-  }),
-  route(channelApi.leave, async (ctx, { viewer }) => {
-    await leaveChannel(ctx, viewer.id);
-    return DONE;
-  }),
+  route(channelApi.join, (ctx, { viewer }) => finished(joinChannel(ctx, viewer))),
+  route(channelApi.leave, (ctx, { viewer }) => finished(leaveChannel(ctx, viewer.id))),
 ];

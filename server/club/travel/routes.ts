@@ -1,5 +1,5 @@
-import { DONE } from '@core/api/fields';
 import { travelApi } from '@core/api/travel';
+import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { listMembersOf, listVisitors } from './people';
 import { cancelTrip, listTrips, planTrip, requireTrip } from './trips';
@@ -10,10 +10,9 @@ export const travelRoutes: Route[] = [
     id: await planTrip(ctx, viewer, body),
   })),
   route(travelApi.trip, (ctx, { viewer, params }) => requireTrip(ctx, viewer, params.id)),
-  route(travelApi.cancel, async (ctx, { viewer, params }) => {
-    await cancelTrip(ctx, viewer, params.id);
-    return DONE;
-  }),
+  route(travelApi.cancel, (ctx, { viewer, params }) =>
+    finished(cancelTrip(ctx, viewer, params.id)),
+  ),
   route(travelApi.hosts, async (ctx, { viewer, params, query }) => {
     const { city } = await requireTrip(ctx, viewer, params.id);
     return listMembersOf(ctx, viewer, city, query);
