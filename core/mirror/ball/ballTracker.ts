@@ -1,0 +1,27 @@
+import type { Point } from '../geometry';
+import type { Picture, Pixels } from '../picture';
+import { ballFlight, extendFlights, type Flight } from './flights';
+import { findSpecks } from './specks';
+
+const LONGER_SIDE = 480;
+
+/** Follows the ball from frame differences. Each call gives its trail, in the picture's pixels. */
+export function ballTracker(): (picture: Picture) => Promise<Point[]> {
+  let earlier: Pixels[] = [];
+  let flights: Flight[] = [];
+
+  return async ({ t, width, height, read }) => {
+    const scale = LONGER_SIDE / Math.max(width, height);
+    const pixels = await read(
+      { x: 0, y: 0, width, height },
+      { width: Math.round(width * scale), height: Math.round(height * scale) },
+    );
+    // Turning the phone changes the picture's shape.
+    const [first, second] = earlier.filter(
+      (other) => other.width === pixels.width && other.height === pixels.height,
+    );
+    flights = extendFlights(flights, second ? findSpecks(pixels, [first, second]) : [], t);
+    earlier = [...earlier.slice(-1), pixels];
+    return ballFlight(flights).map(({ x, y }) => ({ x: (x + 0.5) / scale, y: (y + 0.5) / scale }));
+  };
+}

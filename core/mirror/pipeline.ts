@@ -1,0 +1,46 @@
+/** The whole mirror, the same on every platform: pictures and sound go in, and strokes come out. */
+import { ballTracker } from './ball/ballTracker';
+import type { Point, Size } from './geometry';
+import type { Picture } from './picture';
+import { playerTracker, type PlayerTracker } from './pose/playerTracker';
+import type { PoseModel } from './pose/readPose';
+import { impactListener, type Sound } from './sound/impacts';
+import { strokeCounter } from './strokeCounter';
+import type { Hand, Stroke } from './strokes';
+
+/** What was made of one picture, in its pixels. */
+export interface Sight extends Size {
+  joints: Point[] | null;
+  ballTrail: Point[];
+}
+
+export interface Pipeline extends Pick<PlayerTracker, 'aimAt'> {
+  /** Takes one picture at a time; the caller skips those that come meanwhile. */
+  see: (picture: Picture) => Promise<Sight>;
+  hear: (sound: Sound) => void;
+  /** Counts a swing that is still being judged, when the camera stops. */
+  flush: () => void;
+}
+
+export function openPipeline(
+  model: PoseModel,
+  hand: Hand,
+  onStroke: (stroke: Stroke) => void,
+): Pipeline {
+  const player = playerTracker(model);
+  const followBall = ballTracker();
+  const counter = strokeCounter(hand, onStroke);
+
+  async function see(picture: Picture): Promise<Sight> {
+    const [ballTrail, joints] = await Promise.all([followBall(picture), player.follow(picture)]);
+    counter.see({ t: picture.t, joints: joints ?? [] });
+    return { width: picture.width, height: picture.height, joints, ballTrail };
+  }
+
+  return {
+    see,
+    hear: impactListener(counter.hearImpact),
+    aimAt: player.aimAt,
+    flush: counter.flush,
+  };
+}
