@@ -1,3 +1,4 @@
-import type { AreaTreatments } from '../treatment';
+import { mirrorSessions } from '../../mirror/tables';
+import { ownRows, type AreaTreatments } from '../treatment';
 
-export const mirrorTreatments: AreaTreatments = { tables: [] };
+export const mirrorTreatments: AreaTreatments = { tables: [ownRows(mirrorSessions.userId)] };

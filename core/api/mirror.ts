@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import {
+  durationMs,
+  LONGEST_SESSION_HOURS,
+  LONGEST_SESSION_MS,
+  MOST_STROKES,
+} from '../mirror/session';
+import { STROKE_TYPES } from '../mirror/strokes';
+import { endpoint } from './endpoint';
+import { done, id, idParams, instant, pageOf, pageQuery } from './fields';
+
+const strokeType = z.enum(STROKE_TYPES);
+
+const mirrorSession = z.object({
+  startedAt: instant,
+  endedAt: instant,
+  strokes: z
+    .array(z.object({ t: z.int().min(0), type: strokeType }))
+    .max(MOST_STROKES, `A session holds at most ${MOST_STROKES} strokes.`),
+  hadMicrophone: z.boolean(),
+  micGaps: z.int32().min(0),
+});
+export type MirrorSession = z.infer<typeof mirrorSession>;
+
+const sessionUpload = mirrorSession
+  .refine((session) => durationMs(session) >= 0, 'A session must end after it starts.')
+  .refine(
+    (session) => durationMs(session) <= LONGEST_SESSION_MS,
+    `A session lasts at most ${LONGEST_SESSION_HOURS} hours.`,
+  )
+  .refine(
+    (session) =>
+      session.strokes.reduce((last, { t }) => Math.max(last, t), 0) <= durationMs(session),
+    'Every stroke must fall within its session.',
+  );
+
+const sessionLine = z.object({
+  id,
+  startedAt: instant,
+  endedAt: instant,
+  counts: z.record(strokeType, z.int()),
+});
+export type MirrorSessionLine = z.infer<typeof sessionLine>;
+
+export const mirrorApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/mirror/sessions',
+    summary: 'My court mirror sessions, newest first',
+    access: 'player',
+    query: pageQuery,
+    reply: pageOf(sessionLine),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/api/mirror/sessions/:id',
+    summary: 'One of my sessions, with every stroke',
+    access: 'player',
+    params: idParams,
+    reply: mirrorSession,
+  }),
+  save: endpoint({
+    method: 'PUT',
+    path: '/api/mirror/sessions/:id',
+    summary: 'Save a session; of two with one id, the one that ends later stays',
+    access: 'player',
+    params: idParams,
+    body: sessionUpload,
+    reply: done,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/mirror/sessions/:id',
+    summary: 'Delete one of my sessions',
+    access: 'player',
+    params: idParams,
+    reply: done,
+  }),
+};
