@@ -14,6 +14,11 @@ const widget = {
   description: 'Your next match, from a day before it starts.',
 };
 
+const cameraPermission =
+  'The court mirror watches you play to count your strokes. No picture leaves this phone.';
+const microphonePermission =
+  'The court mirror listens for the ball to time your strokes. No sound leaves this phone.';
+
 const config: ExpoConfig = {
   name: 'Letcord',
   slug: 'letcord',
@@ -82,6 +87,8 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     [
       'expo-splash-screen',

@@ -35,7 +35,17 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', '.cache', 'android', 'ios', 'test-results'] },
+  {
+    ignores: [
+      '**/dist',
+      '**/.expo',
+      '.cache',
+      'android',
+      'ios',
+      'test-results',
+      '**/public/litert',
+    ],
+  },
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

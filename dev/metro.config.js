@@ -3,5 +3,6 @@ const { dirname } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [dirname(__dirname)];
+config.resolver.assetExts = require('../metro.config').resolver.assetExts;
 
 module.exports = config;

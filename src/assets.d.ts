@@ -3,3 +3,9 @@ declare module '*.png' {
   export default source;
 }
 declare module '*.css';
+
+declare module '*.tflite' {
+  /** An asset's number on a phone, and its address in a browser. */
+  const source: number | string;
+  export default source;
+}

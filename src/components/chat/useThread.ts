@@ -2,8 +2,8 @@ import type { ThreadWindow } from '@core/api/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
+import { useIsInView } from '@/hooks/useIsInView';
 import {
   fetchMessages,
   forgetOlderMessages,
@@ -24,18 +24,10 @@ export interface Thread extends Loading {
   older: Loading | null;
 }
 
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /** A thread's messages, kept up to date and marked as read while they are in view. */
 export function useThread(threadId: string | null): Thread {
   const isFocused = useIsFocused();
-  const isInFront = useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState === 'active',
-  );
+  const isInView = useIsInView();
   const {
     data: held,
     dataUpdatedAt,
@@ -53,10 +45,10 @@ export function useThread(threadId: string | null): Thread {
 
   const unreadUpTo = held && held.upTo > held.readByMe ? held.upTo : null;
   useEffect(() => {
-    if (!threadId || !unreadUpTo || !isFocused || !isInFront) return;
+    if (!threadId || !unreadUpTo || !isInView) return;
     // A mark that fails is sent again, since a new socket reloads the thread.
     callLive({ type: 'read', threadId, number: unreadUpTo }).catch(noop);
-  }, [threadId, unreadUpTo, isFocused, isInFront, dataUpdatedAt]);
+  }, [threadId, unreadUpTo, isInView, dataUpdatedAt]);
 
   useEffect(() => (threadId ? () => forgetOlderMessages(threadId) : undefined), [threadId]);
 

@@ -1,5 +1,11 @@
+import camera from '@iconify-icons/mdi/camera-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ItemRow } from '@/components/common';
 
 export default function MirrorMenu(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  return (
+    <ItemRow icon={camera} title="Court mirror" onPress={() => navigation.navigate('Mirror')} />
+  );
 }

@@ -1,3 +1,38 @@
+import { loadedOnOpening } from '@/navigation/loadedOnOpening';
 import type { ScreenTable } from '@/navigation/types';
+import MirrorScreen from './MirrorScreen';
+import MirrorSessionScreen from './MirrorSessionScreen';
 
-export const mirrorScreens = {} satisfies ScreenTable;
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Mirror: undefined;
+    MirrorSetup: undefined;
+    MirrorLive: undefined;
+    MirrorSession: { id: string };
+  }
+}
+
+const title = 'Court mirror';
+const cameraScreens = () => import('./cameraScreens');
+
+export const mirrorScreens = {
+  Mirror: { path: 'mirror', title, access: 'player', screen: MirrorScreen },
+  MirrorSetup: {
+    path: 'mirror/new',
+    title,
+    access: 'player',
+    screen: loadedOnOpening(title, async () => (await cameraScreens()).MirrorSetupScreen),
+  },
+  MirrorLive: {
+    path: 'mirror/live',
+    title,
+    access: 'player',
+    screen: loadedOnOpening(title, async () => (await cameraScreens()).MirrorLiveScreen),
+  },
+  MirrorSession: {
+    path: 'mirror/sessions/:id',
+    title: 'Session summary',
+    access: 'player',
+    screen: MirrorSessionScreen,
+  },
+} satisfies ScreenTable;

@@ -1,0 +1,23 @@
+/** The dark card that a camera's picture is centred on. */
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radius, useColors } from '@/theme';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** How tall the picture may be, leaving room for the count beneath it. */
+export function useStageHeight(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.min(0.4 * Math.max(width, height), 0.6 * height);
+}
+
+export default function CameraStage({ children }: Props): ReactNode {
+  const colors = useColors();
+  return <View style={[styles.stage, { backgroundColor: colors.court }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,63 @@
+import type { MirrorSession } from '@core/api/mirror';
+import { durationMs } from '@core/mirror/session';
+import { countByType, longestRally, STROKE_TYPES } from '@core/mirror/strokes';
+import type { ReactNode } from 'react';
+import { Callout, Column, Meter, Panel, Row, StatTiles, Words } from '@/components/common';
+import { useAccount } from '@/hooks';
+import { dotted, formatTime, formatWhen } from '@/services/format';
+import { formatDuration, STROKE_NAMES } from '@/services/mirror/words';
+import StrokeTimeline from './StrokeTimeline';
+import StrokeTotal from './StrokeTotal';
+
+interface Props {
+  session: MirrorSession;
+}
+
+export default function SessionSummary({ session }: Props): ReactNode {
+  const { timeZone } = useAccount().city;
+  const { startedAt, endedAt, strokes, hadMicrophone, micGaps } = session;
+  const counts = countByType(strokes);
+  return (
+    <>
+      <StrokeTotal count={strokes.length} detail={formatWhen(startedAt, timeZone)} />
+      <StatTiles
+        stats={[
+          { value: formatDuration(durationMs(session)), label: 'Duration' },
+          { value: longestRally(strokes), label: 'Longest rally' },
+          hadMicrophone ? { value: micGaps, label: 'Mic gaps' } : { value: 'Off', label: 'Mic' },
+        ]}
+      />
+      {strokes.length === 0 && (
+        <Callout text="No strokes were seen. Next time, check that the picture shows you from behind, head to toe, and says “Following you”." />
+      )}
+      <Panel title="Strokes by type">
+        {STROKE_TYPES.map((type) => {
+          const share = counts[type] / Math.max(1, strokes.length);
+          return (
+            <Column key={type} gap="xs">
+              <Row>
+                <Words grow>{STROKE_NAMES[type]}</Words>
+                <Words variant="labelLarge">
+                  {dotted(String(counts[type]), `${Math.round(100 * share)}%`)}
+                </Words>
+              </Row>
+              <Meter label={STROKE_NAMES[type]} share={share} />
+            </Column>
+          );
+        })}
+      </Panel>
+      <Panel title="Timeline">
+        <StrokeTimeline
+          strokes={strokes}
+          from={0}
+          to={durationMs(session)}
+          ends={[formatTime(startedAt, timeZone), formatTime(endedAt, timeZone)]}
+        />
+      </Panel>
+      <Words tone="muted">
+        A rally counts your own strokes, and a smash counts as a serve.
+        {micGaps > 0 && ' The camera kept counting while the microphone was out.'}
+      </Words>
+    </>
+  );
+}

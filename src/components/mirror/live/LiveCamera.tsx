@@ -1,0 +1,82 @@
+/** A phone's camera. It is VisionCamera here because expo-camera hands over no frames. */
+import { noop } from 'es-toolkit/function';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Image } from 'react-native-nitro-image';
+import {
+  Camera,
+  HybridFrameConverter,
+  useFrameOutput,
+  type Frame,
+} from 'react-native-vision-camera';
+import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+import { imagePicture } from '@/services/mirror/imagePicture';
+import type { LiveCameraProps } from './liveCameraProps';
+
+const RESOLUTION = { width: 720, height: 1280 };
+const CONSTRAINTS = [{ fps: 30 }];
+
+export default function LiveCamera({
+  onPicture,
+  onFailed,
+  maxHeight,
+  children,
+}: LiveCameraProps): ReactNode {
+  const [isBusy] = useState(() => createSynchronizable(false));
+  // The app stays upright on a phone that lies on its side, while the frames turn with the phone.
+  const [turn, setTurn] = useState(0);
+
+  const take = useCallback(
+    async (image: Image, t: number) => {
+      await onPicture(imagePicture(image, t)).catch(onFailed);
+      image.dispose();
+      isBusy.setBlocking(false);
+    },
+    [onPicture, onFailed, isBusy],
+  );
+
+  const onFrame = useCallback(
+    (frame: Frame) => {
+      'worklet';
+      try {
+        if (isBusy.getBlocking()) return;
+        // A frame's own timestamp has another unit and origin on each system.
+        const t = Date.now();
+        const image = HybridFrameConverter.convertFrameToImage(frame);
+        isBusy.setBlocking(true);
+        scheduleOnRN(take, image, t);
+      } finally {
+        frame.dispose();
+      }
+    },
+    [take, isBusy],
+  );
+
+  const frames = useFrameOutput({
+    targetResolution: RESOLUTION,
+    pixelFormat: 'rgb',
+    // On iOS a crop ignores an image's orientation flag.
+    enablePhysicalBufferRotation: true,
+    onFrame,
+    onFrameDropped: noop,
+  });
+
+  const upright = { width: (maxHeight * RESOLUTION.width) / RESOLUTION.height, height: maxHeight };
+  const turned = Math.abs(turn) === 90 ? { width: upright.height, height: upright.width } : upright;
+  return (
+    <View style={[styles.frame, upright]}>
+      <Camera
+        isActive
+        device="back"
+        outputs={[frames]}
+        constraints={CONSTRAINTS}
+        onError={onFailed}
+        onUIRotationChanged={setTurn}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[turned, { transform: [{ rotate: `${turn}deg` }] }]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center' } });

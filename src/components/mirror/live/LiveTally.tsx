@@ -1,0 +1,37 @@
+/** The count so far, and the last minute stroke by stroke. */
+import type { MirrorSession } from '@core/api/mirror';
+import type { ReactNode } from 'react';
+import { Panel } from '@/components/common';
+import { useNow } from '@/hooks/useNow';
+import { formatDuration, STROKE_NAMES } from '@/services/mirror/words';
+import StrokeTimeline from '../StrokeTimeline';
+import StrokeTotal from '../StrokeTotal';
+
+interface Props {
+  session: MirrorSession;
+}
+
+const TICK_MS = 1000;
+const SHOWN_MS = 60_000;
+
+export default function LiveTally({ session: { startedAt, strokes } }: Props): ReactNode {
+  const elapsed = Math.max(0, +useNow(TICK_MS) - Date.parse(startedAt));
+  const latest = strokes.at(-1);
+  return (
+    <>
+      <StrokeTotal
+        count={strokes.length}
+        detail={formatDuration(elapsed)}
+        tag={latest && STROKE_NAMES[latest.type]}
+      />
+      <Panel>
+        <StrokeTimeline
+          strokes={strokes}
+          from={elapsed - SHOWN_MS}
+          to={elapsed}
+          ends={['A minute ago', 'Now']}
+        />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { mirrorApi, type MirrorSession, type MirrorSessionLine } from '@core/api/mirror';
+import { countByType } from '@core/mirror/strokes';
+import { orderBy, uniqBy } from 'es-toolkit/array';
+import { useServerList, type ListSource } from '@/hooks';
+import { sessionUploads } from '@/services/mirror/uploads';
+import { useMirror } from '@/stores/mirror';
+
+interface PastSession extends MirrorSessionLine {
+  state?: 'Tap to resume' | 'Waiting to upload' | 'Not saved';
+}
+
+function lineOf(
+  id: string,
+  { startedAt, endedAt, strokes }: MirrorSession,
+  state: PastSession['state'],
+): PastSession {
+  return { id, startedAt, endedAt, counts: countByType(strokes), state };
+}
+
+/** The server's sessions, with those that are still on this device. */
+export function usePastSessions(): ListSource<PastSession> {
+  const saved = useServerList(mirrorApi.list, { query: {} });
+  const running = useMirror((mirror) => mirror.running);
+  const local = [
+    ...(running ? [lineOf(running.id, running, 'Tap to resume')] : []),
+    ...sessionUploads
+      .useItems()
+      .map(({ id, payload, refusal }) =>
+        lineOf(id, payload, refusal ? 'Not saved' : 'Waiting to upload'),
+      ),
+  ];
+  if (local.length === 0) return saved;
+  const all = uniqBy<PastSession, string>([...local, ...(saved.items ?? [])], ({ id }) => id);
+  return { ...saved, items: orderBy(all, ['startedAt'], ['desc']) };
+}

@@ -1,0 +1,32 @@
+import { Refusal } from '@core/api/errors';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { PageFrame, Waiting } from '@/components/common';
+
+const NOT_LOADED = new Refusal('unavailable', 'This screen couldn’t load. Check your connection.');
+
+/** A screen whose code stays out of the app's first load. Unlike `lazy`, it can try again. */
+export function loadedOnOpening<Props extends object>(
+  title: string,
+  load: () => Promise<ComponentType<Props>>,
+): ComponentType<Props> {
+  return function LoadedScreen(props: Props): ReactNode {
+    const [{ Screen, error }, setState] = useState<{
+      Screen?: ComponentType<Props>;
+      error: Error | null;
+    }>({ error: null });
+    useEffect(() => {
+      if (error) return;
+      load().then(
+        (loaded) => setState({ Screen: loaded, error: null }),
+        () => setState({ error: NOT_LOADED }),
+      );
+    }, [error]);
+
+    if (Screen) return <Screen {...props} />;
+    return (
+      <PageFrame title={title}>
+        <Waiting source={{ error, refetch: () => setState({ error: null }) }} />
+      </PageFrame>
+    );
+  };
+}

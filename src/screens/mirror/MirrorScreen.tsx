@@ -1,0 +1,43 @@
+/** Past sessions, and the way into a new one. */
+import camera from '@iconify-icons/mdi/camera-outline';
+import type { ReactNode } from 'react';
+import { Action, ListFrame, type ActionProps } from '@/components/common';
+import SessionTile from '@/components/mirror/SessionTile';
+import { usePastSessions } from '@/components/mirror/usePastSessions';
+import type { ScreenProps } from '@/navigation/types';
+import { useMirror } from '@/stores/mirror';
+
+export default function MirrorScreen({ navigation }: ScreenProps<'Mirror'>): ReactNode {
+  const sessions = usePastSessions();
+  const runningId = useMirror(({ running }) => running?.id);
+  const start: ActionProps = {
+    kind: 'ball',
+    icon: camera,
+    label: 'New session',
+    onPress: () => navigation.navigate('MirrorSetup'),
+  };
+
+  function open(id: string): void {
+    if (id === runningId) navigation.navigate('MirrorLive');
+    else navigation.navigate('MirrorSession', { id });
+  }
+
+  return (
+    <ListFrame
+      title="Court mirror"
+      source={sessions}
+      keyOf={({ id }) => id}
+      renderItem={(line) => (
+        <SessionTile line={line} state={line.state} onPress={() => open(line.id)} />
+      )}
+      empty={{
+        icon: camera,
+        title: 'No sessions yet – play your first',
+        message:
+          'Prop your phone behind the baseline, and it counts your forehands, backhands, serves and volleys.',
+        action: start,
+      }}
+      footer={sessions.items?.length !== 0 && <Action {...start} />}
+    />
+  );
+}

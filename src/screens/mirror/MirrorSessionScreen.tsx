@@ -1,0 +1,61 @@
+/** A session's summary, from the outbox until the server has it. */
+import { mirrorApi } from '@core/api/mirror';
+import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
+import trash from '@iconify-icons/mdi/trash-can-outline';
+import type { ReactNode } from 'react';
+import { Action, Callout, DetailFrame, IconAction } from '@/components/common';
+import SessionSummary from '@/components/mirror/SessionSummary';
+import { useAction, useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { sessionUploads } from '@/services/mirror/uploads';
+import { removeFromOutbox, sendAgain } from '@/stores/outbox';
+import { ask } from '@/stores/prompts';
+
+export default function MirrorSessionScreen({
+  route,
+  navigation,
+}: ScreenProps<'MirrorSession'>): ReactNode {
+  const { params } = route;
+  const unsent = sessionUploads.useItems().find(({ id }) => id === params.id);
+  const saved = useServerData(mirrorApi.get, { params }, { enabled: !unsent });
+  const leave = (): void => navigation.popTo('Mirror');
+  const removal = useAction(mirrorApi.remove, { onDone: leave });
+
+  async function remove(): Promise<void> {
+    if (
+      !(await ask({ title: 'Delete this session?', confirmLabel: 'Delete', isDestructive: true }))
+    )
+      return;
+    if (!unsent) return removal.run({ params });
+    removeFromOutbox(unsent.id);
+    leave();
+  }
+
+  return (
+    <DetailFrame
+      title="Session summary"
+      source={unsent ? { data: unsent.payload, error: null, refetch: saved.refetch } : saved}
+      actions={() => (
+        <IconAction
+          icon={trash}
+          label="Delete session"
+          onPress={remove}
+          disabled={removal.isBusy}
+        />
+      )}
+      footer={() =>
+        unsent?.refusal && <Action label="Send again" onPress={() => sendAgain(unsent)} />
+      }
+    >
+      {(session) => (
+        <>
+          <Callout tone="error" text={unsent?.refusal} />
+          {unsent?.refusal === null && (
+            <Callout icon={cloudUpload} text="Kept on this device until it can be uploaded." />
+          )}
+          <SessionSummary session={session} />
+        </>
+      )}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,81 @@
+/** Before a session: permissions, where the phone goes, and which hand plays. */
+import cameraOff from '@iconify-icons/mdi/camera-off-outline';
+import microphoneOff from '@iconify-icons/mdi/microphone-off';
+import play from '@iconify-icons/mdi/play';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Action, ChipChoices, optionsFrom, PageFrame } from '@/components/common';
+import FramingPreview from '@/components/mirror/setup/FramingPreview';
+import PlacementDrawing from '@/components/mirror/setup/PlacementDrawing';
+import PlacementTips from '@/components/mirror/setup/PlacementTips';
+import RefusalNote from '@/components/mirror/setup/RefusalNote';
+import { usePermissions } from '@/components/mirror/setup/usePermissions';
+import { usePoseModel } from '@/components/mirror/usePoseModel';
+import type { ScreenProps } from '@/navigation/types';
+import { startSession } from '@/services/mirror/runningSession';
+import { useMirror } from '@/stores/mirror';
+
+const HANDS = optionsFrom({ left: 'Left hand', right: 'Right hand' });
+
+export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSetup'>): ReactNode {
+  const hand = useMirror((mirror) => mirror.hand);
+  const { camera, microphone, request } = usePermissions();
+  // It loads while the phone is being placed.
+  usePoseModel();
+
+  // The preview has to let go of the camera before the session takes it.
+  const [hasStarted, setStarted] = useState(false);
+  useEffect(() => {
+    if (hasStarted) navigation.replace('MirrorLive');
+  }, [hasStarted, navigation]);
+
+  function start(): void {
+    startSession(microphone?.granted === true);
+    setStarted(true);
+  }
+
+  const isRefused = camera?.status === 'denied';
+  const footer = camera?.granted ? (
+    <Action kind="ball" icon={play} label="Start session" onPress={start} />
+  ) : (
+    <Action
+      label={isRefused ? 'Try again' : 'Allow camera and microphone'}
+      onPress={request.run}
+      isBusy={request.isBusy}
+    />
+  );
+
+  return (
+    <PageFrame title="Set up the mirror" footer={footer}>
+      {isRefused && (
+        <RefusalNote
+          icon={cameraOff}
+          tone="error"
+          consequence="The mirror can’t see your strokes without the camera."
+        />
+      )}
+      {camera?.granted && (
+        <>
+          {!hasStarted && <FramingPreview />}
+          <ChipChoices
+            label="I play with my"
+            options={HANDS}
+            value={hand}
+            onChange={(chosen) => useMirror.setState({ hand: chosen })}
+          />
+          {microphone?.status === 'undetermined' && (
+            <Action kind="tonal" label="Also listen for the ball" onPress={request.run} />
+          )}
+          {microphone?.status === 'denied' && (
+            <RefusalNote
+              icon={microphoneOff}
+              tone="plain"
+              consequence="Without the microphone the camera counts alone, and may miss a soft stroke."
+            />
+          )}
+        </>
+      )}
+      <PlacementDrawing />
+      <PlacementTips />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,4 @@
+/** A page can't open the browser's settings, so it says where they are. */
+export const permissionHelp = {
+  steps: 'Allow it in this site’s settings, behind the icon beside the address.',
+};

@@ -1,0 +1,22 @@
+import { useAudioStream } from 'expo-audio';
+import { useCallback } from 'react';
+import type { OpenMicrophone } from './keepListening';
+
+const SAMPLE_RATE = 16_000;
+
+export function useMicrophone(): OpenMicrophone {
+  const { stream } = useAudioStream({ sampleRate: SAMPLE_RATE });
+  return useCallback(
+    async (onSound) => {
+      await stream.start();
+      const listener = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>
+        onSound({ t: Date.now(), samples: new Float32Array(data), sampleRate }),
+      );
+      return () => {
+        listener.remove();
+        stream.stop();
+      };
+    },
+    [stream],
+  );
+}

@@ -1,0 +1,25 @@
+import type { MirrorSession } from '@core/api/mirror';
+import type { Point } from '@core/mirror/geometry';
+import type { Hand } from '@core/mirror/strokes';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { onOwnerChange } from '@/services/accounts/session';
+import { onDevice } from './persisted';
+
+/** Written to the device at every change, so that a crash loses nothing. */
+export interface RunningSession extends MirrorSession {
+  id: string;
+  /** Where the player tapped, in shares of the picture's width and height. */
+  spot: Point | null;
+}
+
+interface Mirror {
+  hand: Hand;
+  running: RunningSession | null;
+}
+
+const UNUSED: Mirror = { hand: 'right', running: null };
+
+export const useMirror = create<Mirror>()(persist(() => UNUSED, onDevice('mirror')));
+
+onOwnerChange(() => useMirror.setState(UNUSED));

@@ -1,0 +1,162 @@
+import { mirrorApi } from '@core/api/mirror';
+import type { Page } from '@playwright/test';
+import { addDemoMirror } from '../../dev/demo/mirror';
+import { drawFilm } from '../support/mirror/drawnFilm';
+import { chromiumFilming, MAY_FILM } from '../support/mirror/fakeCamera';
+import { expect, press, shown, snap, test } from './fixtures';
+
+const FILM = '.cache/made-up-player.mjpeg';
+
+test.use({
+  launchOptions: chromiumFilming(FILM),
+  // LiteRT writes its start-up log as errors.
+  expectedNotes: /^(INFO|WARNING): |WebGPU device/,
+});
+test.beforeAll(() => drawFilm(FILM, ['forehand', 'serve']));
+
+const PATIENTLY = { timeout: 60_000 };
+const tally = (page: Page) => page.getByRole('group', { name: /^\d+ strokes?$/ });
+const countOn = async (page: Page) => parseInt(await tally(page).getAttribute('aria-label'));
+
+async function seeAnotherStroke(page: Page) {
+  const before = await countOn(page);
+  await expect.poll(() => countOn(page), PATIENTLY).toBeGreaterThan(before);
+}
+
+/** Lets a test take the microphone away, as a phone call would. */
+function microphoneWithPlug() {
+  const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  const plug = { isIn: true, tracks: [] };
+  Object.assign(window, { plug });
+  navigator.mediaDevices.getUserMedia = async (wanted) => {
+    if (wanted.audio && !plug.isIn) throw new DOMException('In use', 'NotReadableError');
+    const stream = await open(wanted);
+    plug.tracks.push(...stream.getTracks());
+    return stream;
+  };
+}
+
+test('a session counts strokes through a microphone gap, to its summary @mirror', async ({
+  server,
+  open,
+}) => {
+  const player = await server.addUser();
+  const page = await open(player, '/profile', MAY_FILM);
+  await page.evaluate(microphoneWithPlug);
+  const modelLoads = () =>
+    page.evaluate(
+      () =>
+        performance.getEntriesByType('resource').filter(({ name }) => /tflite|litert/.test(name))
+          .length,
+    );
+
+  await press(page, 'Court mirror');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+  expect(await modelLoads()).toBe(0);
+  await snap(page, 'mirror-empty');
+  await press(page, 'New session');
+  await expect(page.getByRole('radio', { name: 'Right hand' })).toBeChecked();
+  await snap(page, 'mirror-setup');
+  await press(page, 'Start session');
+
+  await expect(shown(page, 'Following you')).toBeVisible(PATIENTLY);
+  expect(await modelLoads()).toBeGreaterThan(0);
+  await expect(page.getByRole('img', { name: /^[1-9]\d* forehands?$/ })).toBeVisible(PATIENTLY);
+  await expect(page.getByRole('img', { name: /^[1-9]\d* serves?$/ })).toBeVisible(PATIENTLY);
+  await snap(page, 'mirror-live');
+
+  await page.evaluate(() => {
+    window.plug.isIn = false;
+    for (const track of window.plug.tracks) if (track.kind === 'audio') track.stop();
+  });
+  await expect(shown(page, 'Restarting microphone')).toBeVisible();
+  await seeAnotherStroke(page);
+  await page.evaluate(() => (window.plug.isIn = true));
+  await expect(shown(page, 'Listening')).toBeVisible();
+
+  await press(page, 'Pause');
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.plug.tracks.every((track) => track.readyState === 'ended')),
+    )
+    .toBe(true);
+  await snap(page, 'mirror-paused');
+  const counted = await countOn(page);
+  await press(page, 'End session');
+  await expect(shown(page, 'Longest rally')).toBeVisible();
+  expect(await countOn(page)).toBe(counted);
+
+  const id = page.url().split('/').at(-1);
+  await expect(shown(page, 'Kept on this device')).toBeHidden();
+  const saved = await player.call(mirrorApi.get, { params: { id } });
+  expect(saved).toMatchObject({ hadMicrophone: true, micGaps: 1 });
+  expect(saved.strokes).toHaveLength(counted);
+  await snap(page, 'mirror-summary');
+});
+
+test('a session on the camera alone survives a reload, and uploads once online @mirror', async ({
+  server,
+  open,
+}) => {
+  const player = await server.addUser();
+  const page = await open(player, '/mirror/new', {
+    permissions: ['camera'],
+    colorScheme: 'dark',
+    viewport: { width: 320, height: 640 },
+  });
+  await expect(shown(page, 'the camera counts alone')).toBeVisible();
+  await snap(page, 'mirror-setup-dark');
+  await press(page, 'Start session');
+  await expect(shown(page, 'Camera only')).toBeVisible(PATIENTLY);
+  await press(page, 'Follow the player here');
+  await seeAnotherStroke(page);
+  await seeAnotherStroke(page);
+
+  await page.reload();
+  expect(await countOn(page)).toBeGreaterThan(0);
+  await seeAnotherStroke(page);
+  await snap(page, 'mirror-live-dark');
+
+  await page.context().setOffline(true);
+  await press(page, 'Back');
+  await press(page, 'End and save');
+  await expect(shown(page, 'Kept on this device')).toBeVisible();
+  await snap(page, 'mirror-summary-dark');
+  const counted = await countOn(page);
+
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Kept on this device')).toBeHidden(PATIENTLY);
+  const { items } = await player.call(mirrorApi.list);
+  expect(items).toHaveLength(1);
+  expect((await player.call(mirrorApi.get, { params: items[0] })).strokes).toHaveLength(counted);
+});
+
+test('a refused camera is explained, and can be allowed afterwards @mirror', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.addUser(), '/mirror/new', { permissions: [] });
+  await expect(page.getByRole('alert')).toContainText(/without the camera.*settings/);
+  await expect(page.getByRole('button', { name: 'Start session' })).toBeHidden();
+  await snap(page, 'mirror-refused');
+
+  await page.context().grantPermissions(MAY_FILM.permissions);
+  await press(page, 'Try again');
+  await expect(page.getByRole('button', { name: 'Start session' })).toBeVisible();
+});
+
+test('a past session can be opened and deleted @mirror', async ({ server, open }) => {
+  const [player, other] = [await server.addUser(), await server.addUser()];
+  await server.act((ctx) => addDemoMirror(ctx, { player, member: other, youth: other }));
+  const page = await open(player, '/mirror');
+  const tiles = page.getByRole('button', { name: /\d+ strokes/ });
+  await expect(tiles).toHaveCount(5);
+  await snap(page, 'mirror-list');
+
+  await tiles.first().click();
+  await expect(shown(page, 'Strokes by type')).toBeVisible();
+  await snap(page, 'mirror-past');
+  await press(page, 'Delete session');
+  await press(page, 'Delete');
+  await expect(tiles).toHaveCount(4);
+});
