@@ -377,6 +377,18 @@ CREATE TABLE "win_records" (
 	CONSTRAINT "win_records_user_id_sport_pk" PRIMARY KEY("user_id","sport")
 );
 --> statement-breakpoint
+CREATE TABLE "mirror_sessions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"strokes" jsonb NOT NULL,
+	"counts" jsonb NOT NULL,
+	"had_microphone" boolean NOT NULL,
+	"mic_gaps" integer NOT NULL,
+	CONSTRAINT "mirror_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -645,6 +657,7 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_court_id_courts_id_fk" FOREIGN KEY
 ALTER TABLE "matches" ADD CONSTRAINT "matches_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strengths" ADD CONSTRAINT "strengths_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "win_records" ADD CONSTRAINT "win_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mirror_sessions" ADD CONSTRAINT "mirror_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -707,6 +720,7 @@ CREATE INDEX "match_players_awaited" ON "match_players" USING btree ("user_id") 
 CREATE INDEX "matches_identity_index" ON "matches" USING btree ("identity");--> statement-breakpoint
 CREATE INDEX "matches_city_id_played_on_index" ON "matches" USING btree ("city_id","played_on");--> statement-breakpoint
 CREATE INDEX "matches_expires_at_index" ON "matches" USING btree ("expires_at") WHERE matches.status in ('pending', 'disputed');--> statement-breakpoint
+CREATE INDEX "mirror_sessions_user_id_started_at_id_index" ON "mirror_sessions" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "notices_listed" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unseen" ON "notices" USING btree ("user_id","created_at","id") WHERE notices.seen_at is null;--> statement-breakpoint
 CREATE INDEX "notices_to_mail" ON "notices" USING btree ("created_at") WHERE notices.seen_at is null and not notices.is_mail_settled;--> statement-breakpoint

@@ -42,7 +42,8 @@ async function deliver(item: OutboxItem): Promise<boolean> {
   const { send, onRefused } = carriers.get(item.kind)!;
   try {
     await send(item);
-    removeFromOutbox(item.id);
+    // A newer copy may have taken its place meanwhile, and has yet to go.
+    if (useOutbox.getState().items.includes(item)) removeFromOutbox(item.id);
   } catch (error) {
     if (isWorthRetrying(error)) return false;
     if (!(error instanceof Refusal)) reportCrash(error);
