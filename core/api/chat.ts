@@ -72,6 +72,8 @@ const chat = z.object({
   /** Null until the first message. */
   threadId: id.nullable(),
   other: person,
+  /** Given even if they are out of reach, so that someone who blocks me can be blocked in return. */
+  blockableId: id.nullable(),
   /** Why I can't write here; null when I can. */
   closedReason: z.string().nullable(),
   isBlockedByMe: z.boolean(),

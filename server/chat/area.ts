@@ -1,7 +1,7 @@
 import { blocksApi } from '@core/api/blocks';
 import { chatApi } from '@core/api/chat';
-import { DONE } from '@core/api/fields';
 import type { Area } from '../area';
+import { finished } from '../http/finished';
 import { route } from '../http/route';
 import type { LineService } from '../live/line';
 import { serveSockets } from '../live/serveSockets';
@@ -11,6 +11,7 @@ import { countUnread, listChats } from './listChats';
 import { proposeMatch } from './proposeMatch';
 import { markRead } from './readMarks';
 import { readMessages } from './readMessages';
+import { remindOfUnread } from './remindOfUnread';
 import { reportMessage } from './reportMessage';
 import { requireSeat } from './seat';
 import { sendMessage } from './sendMessage';
@@ -23,6 +24,7 @@ const answer: LineService['answer'] = async (ctx, viewer, call) => {
 
 export const chatArea: Area = {
   extend: async (app, runtime, fanOut) => serveSockets(app, { runtime, fanOut, answer }),
+  sweeps: [remindOfUnread],
   routes: [
     route(chatApi.list, (ctx, { viewer, query }) => listChats(ctx, viewer, query.cursor)),
     route(chatApi.unread, async (ctx, { viewer }) => ({ count: await countUnread(ctx, viewer) })),
@@ -38,18 +40,15 @@ export const chatArea: Area = {
     route(chatApi.messages, (ctx, { viewer, params, query }) =>
       readMessages(ctx, viewer, params.id, query),
     ),
-    route(chatApi.report, async (ctx, { viewer, params, body }) => {
-      await reportMessage(ctx, viewer, params.id, body);
-      return DONE;
-    }),
+    route(chatApi.report, (ctx, { viewer, params, body }) =>
+      finished(reportMessage(ctx, viewer, params.id, body)),
+    ),
     route(blocksApi.list, (ctx, { viewer, query }) => listBlocked(ctx, viewer, query.cursor)),
-    route(blocksApi.block, async (ctx, { viewer, params }) => {
-      await blockPlayer(ctx, viewer, params.id);
-      return DONE;
-    }),
-    route(blocksApi.unblock, async (ctx, { viewer, params }) => {
-      await unblockPlayer(ctx, viewer, params.id);
-      return DONE;
-    }),
+    route(blocksApi.block, (ctx, { viewer, params }) =>
+      finished(blockPlayer(ctx, viewer, params.id)),
+    ),
+    route(blocksApi.unblock, (ctx, { viewer, params }) =>
+      finished(unblockPlayer(ctx, viewer, params.id)),
+    ),
   ],
 };

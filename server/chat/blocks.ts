@@ -9,10 +9,12 @@ import { partWays } from '../invites/partWays';
 import { personColumns, toPerson } from '../visibility/people';
 import { requireReach } from '../visibility/reach';
 import { blocks } from '../visibility/tables';
+import { findSeat } from './seat';
 
 export async function blockPlayer(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
   if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t block yourself.');
-  await requireReach(ctx, viewer, 'record', [playerId]);
+  const haveChat = (await findSeat(ctx, viewer, { playerId }))?.other?.pool === viewer.pool;
+  if (!haveChat) await requireReach(ctx, viewer, 'record', [playerId]);
   await ctx.db
     .insert(blocks)
     .values({ blockerId: viewer.id, blockedId: playerId, createdAt: ctx.now })

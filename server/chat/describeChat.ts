@@ -12,6 +12,8 @@ export function toChat(viewer: Viewer, seat: Seat): Chat {
   return {
     threadId: seat.threadId,
     other: toOther(viewer, seat.other),
+    blockableId:
+      seat.pool === viewer.pool && seat.other.pool === viewer.pool ? seat.other.id : null,
     closedReason: closedReason(viewer, seat),
     isBlockedByMe: seat.other.isBlockedByMe,
   };
@@ -34,6 +36,7 @@ export async function describeChatWith(
   return {
     threadId: null,
     other: personOf(playerId),
+    blockableId: playerId,
     closedReason: reason ?? null,
     isBlockedByMe: false,
   };

@@ -2,8 +2,11 @@ import { MOST_UNREAD } from '@core/chat';
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { markLinksSeen } from '../notices/seen';
 import { requireSeat } from './seat';
 import { messages, threadMembers } from './tables';
+
+export const chatLink = (threadId: string): string => `/chats/${threadId}`;
 
 export function isMemberRow(threadId: string, userId: string): SQL | undefined {
   return and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
@@ -26,12 +29,13 @@ export async function markRead(
   threadId: string,
   upTo: number,
 ): Promise<void> {
-  const { lastNumber, other } = await requireSeat(ctx, viewer, { threadId });
+  const { lastNumber, isReminded, other } = await requireSeat(ctx, viewer, { threadId });
   const number = Math.min(upTo, lastNumber);
   await ctx.db
     .update(threadMembers)
-    .set({ readNumber: number })
+    .set({ readNumber: number, isReminded: false })
     .where(and(isMemberRow(threadId, viewer.id), lt(threadMembers.readNumber, number)));
+  if (isReminded) await markLinksSeen(ctx, viewer.id, [chatLink(threadId)]);
   const audience = other?.isInReach ? [viewer.id, other.id] : [viewer.id];
   ctx.tell(audience, { type: 'read', threadId, readerId: viewer.id, number });
 }

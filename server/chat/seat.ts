@@ -23,6 +23,7 @@ export interface Seat {
   pool: Pool;
   lastNumber: number;
   readNumber: number;
+  isReminded: boolean;
   /** This and what follows are null in a room. */
   other: OtherRow | null;
   otherReadNumber: number | null;
@@ -44,6 +45,7 @@ const [seatByThread, seatByPair] = (['id', 'pairKey'] as const).map((key) =>
         pool: threads.pool,
         lastNumber: threads.lastNumber,
         readNumber: threadMembers.readNumber,
+        isReminded: threadMembers.isReminded,
         other: otherColumns,
         otherReadNumber: opposite.readNumber,
         isWelcome: sql<boolean | null>`${takesMessagesFrom(ANY_ONLOOKER)} or exists (

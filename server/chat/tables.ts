@@ -1,6 +1,15 @@
 import type { Pool } from '@core/age';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
@@ -14,6 +23,8 @@ export const threads = pgTable('threads', {
   lastNumber: integer().notNull().default(0),
 });
 
+export const AWAITS_REMINDER = sql`last_number > read_number and not is_reminded`;
+
 export const threadMembers = pgTable(
   'thread_members',
   {
@@ -25,6 +36,8 @@ export const threadMembers = pgTable(
       .references(() => users.id),
     joinedAt: instant().notNull(),
     readNumber: integer().notNull().default(0),
+    /** A notice has told of what is unread. */
+    isReminded: boolean().notNull().default(false),
     /** This and what follows are null in a room, so that a message there writes no row per member. */
     otherId: uuid().references(() => users.id),
     lastNumber: integer(),
@@ -36,6 +49,7 @@ export const threadMembers = pgTable(
     index('thread_members_unread')
       .on(table.userId)
       .where(sql`last_number > read_number`),
+    index('thread_members_to_remind').on(table.lastAt).where(AWAITS_REMINDER),
   ],
 );
 

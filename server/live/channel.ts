@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { Client, type ClientConfig } from 'pg';
 import { cutIntoPieces, pieceJoiner } from './pieces';
 
@@ -26,7 +27,11 @@ export async function openChannel(
   const end = (): Promise<void> => client.end();
   const join = pieceJoiner(onHeard);
   client.on('error', end);
-  client.on('notification', ({ payload = '' }) => join(payload));
+  client.on('notification', ({ payload = '' }) => {
+    // Something that can't be read has been missed, just as after a cut.
+    const [failure] = attempt(() => join(payload));
+    if (failure) void end();
+  });
 
   async function ask(query: string, values?: unknown[]): Promise<void> {
     try {

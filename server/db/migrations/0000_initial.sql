@@ -83,6 +83,7 @@ CREATE TABLE "thread_members" (
 	"user_id" uuid NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"read_number" integer DEFAULT 0 NOT NULL,
+	"is_reminded" boolean DEFAULT false NOT NULL,
 	"other_id" uuid,
 	"last_number" integer,
 	"last_at" timestamp (3) with time zone,
@@ -691,6 +692,7 @@ CREATE INDEX "users_growing_up" ON "users" USING btree ("band_review_on") WHERE 
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "thread_members_latest" ON "thread_members" USING btree ("user_id","last_at","thread_id");--> statement-breakpoint
 CREATE INDEX "thread_members_unread" ON "thread_members" USING btree ("user_id") WHERE last_number > read_number;--> statement-breakpoint
+CREATE INDEX "thread_members_to_remind" ON "thread_members" USING btree ("last_at") WHERE last_number > read_number and not is_reminded;--> statement-breakpoint
 CREATE INDEX "cities_lat_lng_index" ON "cities" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "city_names_spelling_weight_city_id_index" ON "city_names" USING btree ("spelling","weight","city_id");--> statement-breakpoint
 CREATE INDEX "brand_perks_created_at_id_index" ON "brand_perks" USING btree ("created_at","id");--> statement-breakpoint

@@ -3,6 +3,7 @@ import type { Message } from '@core/api/chat';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useAccount } from '@/hooks';
 import { messageOutbox } from '@/services/chat/messageOutbox';
 import { timelineOf } from '@/services/chat/timeline';
@@ -20,6 +21,7 @@ interface Props {
   /** Left out in a room; null when the other player is out of reach. */
   playerId?: string | null;
   title: string;
+  picture?: ReactNode;
   actions?: ReactNode;
   empty: PlacardProps;
   /** Stays above the messages. */
@@ -34,6 +36,7 @@ export default function Conversation({
   threadId,
   playerId,
   title,
+  picture,
   actions,
   empty,
   notice,
@@ -68,8 +71,14 @@ export default function Conversation({
     <Composer draftKey={playerId ?? threadId!} accessory={accessory} onSend={send} />
   );
   return (
-    <ScreenFrame title={title} actions={actions} footer={!isShut && (footer || composer)}>
+    <ScreenFrame
+      title={title}
+      picture={picture}
+      actions={actions}
+      footer={!isShut && (footer || composer)}
+    >
       {notice ? <View style={styles.notice}>{notice}</View> : null}
+      <Divider />
       {rows.length === 0 && !missing ? (
         <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
           <Placard {...empty} />
@@ -106,7 +115,7 @@ export default function Conversation({
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  notice: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   empty: { flexGrow: 1, justifyContent: 'center' },
   messages: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

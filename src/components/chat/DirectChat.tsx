@@ -7,9 +7,10 @@ import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
-import { useColors } from '@/theme';
-import { Callout, IconAction, PageFrame, Waiting } from '../common';
+import { space, TOUCH_SIZE, useColors } from '@/theme';
+import { Callout, IconAction, PageFrame, Portrait, Tappable, Waiting } from '../common';
 import { isWithdrawn } from '../common/isWithdrawn';
 import Conversation from './Conversation';
 import PlayerSafetyMenu from './PlayerSafetyMenu';
@@ -34,42 +35,55 @@ export default function DirectChat({ source, remembered }: Props): ReactNode {
     );
   }
 
-  const { threadId, closedReason, isBlockedByMe } = chat;
+  const { threadId, blockableId, closedReason, isBlockedByMe } = chat;
   const { id, name } = chat.other;
+  const propose = {
+    icon: calendarPlus,
+    label: 'Propose a match',
+    onPress: () => navigation.navigate('ProposeMatch', { playerId: id! }),
+  };
   return (
     <Conversation
       threadId={threadId}
       playerId={id}
       title={name}
-      actions={id && <PlayerSafetyMenu player={{ id, name }} isInChat isBlocked={isBlockedByMe} />}
+      picture={
+        <Tappable
+          aria-label="View profile"
+          disabled={!id || isBlockedByMe}
+          onPress={() => navigation.navigate('Player', { id: id! })}
+          style={styles.portrait}
+        >
+          <Portrait person={chat.other} size={TOUCH_SIZE} />
+        </Tappable>
+      }
+      actions={blockableId && <PlayerSafetyMenu player={{ id: blockableId, name }} chat={chat} />}
       notice={
         pool === 'youth' && (
           <Callout icon={shieldAccount} text="Your guardian and theirs can read this chat." />
         )
       }
-      accessory={
-        id && (
-          <IconAction
-            icon={calendarPlus}
-            label="Propose a match"
-            color={colors.primary}
-            onPress={() => navigation.navigate('ProposeMatch', { playerId: id })}
-          />
-        )
+      accessory={<IconAction {...propose} color={colors.primary} />}
+      empty={
+        closedReason
+          ? { icon: chatOutline, title: 'No messages' }
+          : {
+              icon: chatOutline,
+              title: `Say hello to ${firstName(name)}`,
+              message: 'Ask when they like to play, or suggest a time straight away.',
+              action: { ...propose, kind: 'tonal' },
+            }
       }
-      empty={{
-        icon: chatOutline,
-        title: closedReason ? 'No messages' : `Say hello to ${firstName(name)}`,
-        message: closedReason ? undefined : 'Ask when they like to play, or propose a match.',
-      }}
       footer={
         closedReason && (
           <>
             <Callout text={closedReason} />
-            {id && isBlockedByMe && <UnblockAction playerId={id} />}
+            {blockableId && isBlockedByMe && <UnblockAction playerId={blockableId} />}
           </>
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ portrait: { marginRight: space.sm } });

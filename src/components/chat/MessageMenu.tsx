@@ -1,13 +1,16 @@
 /** What can be done with a message that was pressed. */
 import { chatApi, type Message } from '@core/api/chat';
+import { firstName } from '@core/text';
+import accountOutline from '@iconify-icons/mdi/account-outline';
 import contentCopy from '@iconify-icons/mdi/content-copy';
 import flagOutline from '@iconify-icons/mdi/flag-outline';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { call } from '@/services/api/client';
 import { ItemRow, Panel, ReportSheet, Sheet, Words } from '../common';
+import BlockRow from './BlockRow';
 import { copyMessage } from './copyMessage';
-import { BlockRow, ProfileRow } from './PlayerRows';
 
 interface Props {
   message: Message;
@@ -17,9 +20,16 @@ interface Props {
 
 export default function MessageMenu({ message, isRoom, onClose }: Props): ReactNode {
   const { id, sender, text } = message;
+  const navigation = useNavigation();
   const isMine = useAccount().id === sender.id;
   const [isReporting, setReporting] = useState(false);
   const playerId = isRoom && !isMine ? sender.id : null;
+
+  function openProfile(profileId: string): void {
+    onClose();
+    navigation.navigate('Player', { id: profileId });
+  }
+
   return (
     <>
       <Sheet title={isMine ? 'Your message' : sender.name} isOpen={!isReporting} onClose={onClose}>
@@ -33,11 +43,19 @@ export default function MessageMenu({ message, isRoom, onClose }: Props): ReactN
             end={null}
             onPress={() => copyMessage(text).then(onClose)}
           />
-          {playerId && <ProfileRow playerId={playerId} onOpened={onClose} />}
+          {playerId && (
+            <ItemRow
+              icon={accountOutline}
+              title="View profile"
+              onPress={() => openProfile(playerId)}
+            />
+          )}
           {!isMine && (
             <ItemRow icon={flagOutline} title="Report message" onPress={() => setReporting(true)} />
           )}
-          {playerId && <BlockRow playerId={playerId} name={sender.name} onBlocked={onClose} />}
+          {playerId && (
+            <BlockRow playerId={playerId} name={firstName(sender.name)} onBlocked={onClose} />
+          )}
         </Panel>
       </Sheet>
       <ReportSheet

@@ -1,4 +1,5 @@
 /** The menu on a player's profile and on the chat with them: report and block. */
+import type { Chat } from '@core/api/chat';
 import { playersApi } from '@core/api/players';
 import { firstName } from '@core/text';
 import dotsVertical from '@iconify-icons/mdi/dots-vertical';
@@ -7,38 +8,38 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/services/api/client';
 import { IconAction, ItemRow, Panel, ReportSheet, Sheet } from '../common';
-import { BlockRow, ProfileRow } from './PlayerRows';
+import BlockRow from './BlockRow';
 
 interface Props {
   player: { id: string; name: string };
-  isInChat?: boolean;
-  isBlocked?: boolean;
+  /** Left out on their profile. */
+  chat?: Chat;
 }
 
-export default function PlayerSafetyMenu({
-  player: { id, name },
-  isInChat,
-  isBlocked,
-}: Props): ReactNode {
+export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props): ReactNode {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
   const close = (): void => setSheet(null);
-  const reportTitle = `Report ${firstName(name)}`;
+  const isAbsent = chat?.other.id === null;
+  const called = isAbsent ? 'this player' : firstName(name);
+  const reportTitle = `Report ${called}`;
 
   function onBlocked(): void {
     close();
     // The profile is gone now, while a chat stays readable.
-    if (!isInChat) navigation.goBack();
+    if (!chat) navigation.goBack();
   }
 
+  if (isAbsent && chat.isBlockedByMe) return null;
   return (
     <>
       <IconAction icon={dotsVertical} label="More options" onPress={() => setSheet('menu')} />
       <Sheet title={name} isOpen={sheet === 'menu'} onClose={close}>
         <Panel tight>
-          {isInChat && !isBlocked && <ProfileRow playerId={id} onOpened={close} />}
-          <ItemRow icon={flagOutline} title={reportTitle} onPress={() => setSheet('report')} />
-          {!isBlocked && <BlockRow playerId={id} name={name} onBlocked={onBlocked} />}
+          {!isAbsent && (
+            <ItemRow icon={flagOutline} title={reportTitle} onPress={() => setSheet('report')} />
+          )}
+          {!chat?.isBlockedByMe && <BlockRow playerId={id} name={called} onBlocked={onBlocked} />}
         </Panel>
       </Sheet>
       <ReportSheet

@@ -30,10 +30,11 @@ export function useContentPadding(): ViewStyle {
 
 export default function ScreenFrame({
   title,
+  picture,
   actions,
   footer,
   children,
-}: FrameProps & { children: ReactNode }): ReactNode {
+}: FrameProps & { picture?: ReactNode; children: ReactNode }): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -41,7 +42,7 @@ export default function ScreenFrame({
       behavior="padding"
       style={[styles.screen, { backgroundColor: colors.background }]}
     >
-      {title !== undefined && <TopBar title={title} actions={actions} />}
+      {title !== undefined && <TopBar title={title} picture={picture} actions={actions} />}
       <OfflineBanner />
       {children}
       {footer ? (

@@ -11,16 +11,19 @@ import Words from './Words';
 
 interface Props {
   title: string;
+  /** Before the title. */
+  picture?: ReactNode;
   actions?: ReactNode;
 }
 
-export default function TopBar({ title, actions }: Props): ReactNode {
+export default function TopBar({ title, picture, actions }: Props): ReactNode {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const canGoBack = navigation.canGoBack();
   return (
     <Row gap="xs" style={[styles.bar, { marginTop: top }, !canGoBack && styles.indented]}>
       {canGoBack && <IconAction icon={arrowLeft} label="Back" onPress={navigation.goBack} />}
+      {picture}
       <Words variant="titleLarge" role="heading" aria-level={1} numberOfLines={2} grow>
         {title}
       </Words>

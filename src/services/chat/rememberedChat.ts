@@ -19,6 +19,12 @@ export function rememberedChat(at: Destination): Chat | undefined {
     );
   const other = listed?.other ?? ('playerId' in at ? savedProfile(at.playerId) : undefined);
   return (
-    other && { threadId: listed?.threadId ?? null, other, closedReason: null, isBlockedByMe: false }
+    other && {
+      threadId: listed?.threadId ?? null,
+      other,
+      blockableId: other.id,
+      closedReason: null,
+      isBlockedByMe: false,
+    }
   );
 }

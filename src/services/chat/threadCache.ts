@@ -62,7 +62,7 @@ export function takeInMessage(message: Message): void {
   if (stretchesTouch(held, fresh)) {
     queryClient.setQueryData(queryKey, { ...held, ...joinStretches(held, fresh) });
   } else {
-    void reload({ queryKey });
+    reload({ queryKey });
   }
 }
 

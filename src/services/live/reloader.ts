@@ -4,21 +4,21 @@ import { queryClient } from '../api/cache';
 
 const AT_MOST_EVERY_MS = 400;
 
-/** Reloads after news from the server, which an answer already on its way may be older than. */
-export async function reload(filters: QueryFilters): Promise<void> {
-  const queries = queryClient.getQueryCache().findAll(filters);
-  await Promise.all(
-    queries.map(async ({ queryKey, state }) => {
-      const invalidate = (): Promise<void> =>
-        queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
-      // Left to finish, since on a slow line steady news would otherwise cancel every answer.
-      if (state.fetchStatus === 'fetching') await invalidate();
-      await invalidate();
-    }),
-  );
+// A request is left to finish, since on a slow line steady news would otherwise cancel every one.
+const invalidate = (filters: QueryFilters): Promise<void> =>
+  queryClient.invalidateQueries(filters, { cancelRefetch: false });
+
+/** Reloads after news from the server. An answer already on its way may be older, so it is asked for again. */
+export function reload(filters: QueryFilters): void {
+  const underWay = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+  void invalidate(filters);
+  for (const query of underWay) {
+    const again = (): Promise<void> => invalidate({ predicate: (other) => other === query });
+    void query.promise?.then(again, again);
+  }
 }
 
 /** The same, for news that may come in bursts. */
 export function reloader(filters: QueryFilters): () => void {
-  return throttle(() => void reload(filters), AT_MOST_EVERY_MS);
+  return throttle(() => reload(filters), AT_MOST_EVERY_MS);
 }

@@ -77,7 +77,7 @@ test('being blocked looks exactly like the other being suspended, and sends no s
   ).call({ type: 'read', threadId: blocked.threadId, number: 1 });
 
   const seenBy = async ({ rui, threadId }) => [
-    { ...(await rui.call(chatApi.get, at(threadId))), threadId: null },
+    { ...(await rui.call(chatApi.get, at(threadId))), threadId: null, blockableId: null },
     (await chatsOf(rui))[0].other,
     (await rui.call(chatApi.messages, at(threadId))).readByOther,
     await say(server, rui, { threadId }, 'Hello?').catch((refusal) => refusal.toJSON()),
@@ -86,6 +86,15 @@ test('being blocked looks exactly like the other being suspended, and sends no s
   await say(server, suspended.rui, blocked.rui, 'The next event');
   await socket.next('message');
   expect(socket.frames).toEqual([]);
+
+  // Or Ana could lift her block for a moment, write, and be out of reach again.
+  for (const { rui, threadId } of [blocked, suspended]) {
+    await rui.call(blocksApi.block, at((await rui.call(chatApi.get, at(threadId))).blockableId));
+  }
+  await blocked.ana.call(blocksApi.unblock, at(blocked.rui.id));
+  await expect(say(server, blocked.ana, blocked.rui, 'Hi')).rejects.toMatchObject({
+    code: 'forbidden',
+  });
 });
 
 test('a message can be reported by its reader, even after its writer blocks them', async () => {
@@ -182,7 +191,10 @@ test('a youth chat freezes at 18, and two who have both come of age start afresh
       code: 'forbidden',
     });
     expect(await textsIn(from, threadId)).toEqual(['After school?']);
-    expect(await chatsOf(from)).toMatchObject([{ other: { id: null } }]);
+    expect(await from.call(chatApi.get, at(threadId))).toMatchObject({
+      other: { id: null },
+      blockableId: null,
+    });
   }
 
   const [older, younger] = await aYearLater();

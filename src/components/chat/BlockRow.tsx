@@ -1,39 +1,23 @@
-/** Menu rows about another player. */
+/** A menu row that blocks a player, after asking. */
 import { blocksApi } from '@core/api/blocks';
-import { firstName } from '@core/text';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
-import accountOutline from '@iconify-icons/mdi/account-outline';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { ask, toast } from '@/stores/prompts';
 import { ItemRow } from '../common';
 
-interface ProfileRowProps {
+interface Props {
   playerId: string;
-  onOpened: () => void;
-}
-
-export function ProfileRow({ playerId, onOpened }: ProfileRowProps): ReactNode {
-  const navigation = useNavigation();
-  function open(): void {
-    onOpened();
-    navigation.navigate('Player', { id: playerId });
-  }
-  return <ItemRow icon={accountOutline} title="View profile" onPress={open} />;
-}
-
-interface BlockRowProps {
-  playerId: string;
+  /** A first name, or words that stand for one. */
   name: string;
   onBlocked: () => void;
 }
 
-export function BlockRow({ playerId, name, onBlocked }: BlockRowProps): ReactNode {
-  const title = `Block ${firstName(name)}`;
+export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNode {
+  const title = `Block ${name}`;
   const block = useAction(blocksApi.block, {
     onDone() {
-      toast(`${firstName(name)} is blocked. You can undo this in Settings.`);
+      toast(`You blocked ${name}. You can undo this in Settings.`);
       onBlocked();
     },
   });
