@@ -24,7 +24,7 @@ export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
 const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
 const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
 
-const settings = z.object({
+export const tournamentSettings = z.object({
   name: requiredText(80, 'Give the event a name.'),
   about: text(2000),
   sport,
@@ -53,18 +53,20 @@ const settings = z.object({
   hasEarlyAccess: z.boolean(),
 });
 
-export const tournamentForm = settings.extend({ contact: contactForm }).superRefine((form, ctx) => {
-  const refuse = (field: keyof typeof form, message: string): void =>
-    ctx.addIssue({ code: 'custom', path: [field], message });
-  if (form.endDay < form.startDay) refuse('endDay', 'It can’t end before it starts.');
-  if (form.endDay === form.startDay && form.endTime && form.endTime <= form.startTime) {
-    refuse('endTime', 'It can’t end before it starts.');
-  }
-  if (form.maxLevel < form.minLevel) refuse('maxLevel', 'This is below the lowest level.');
-  if (form.format === 'groups' && form.advancing > form.groupSize) {
-    refuse('advancing', 'That is more than a group holds.');
-  }
-});
+export const tournamentForm = tournamentSettings
+  .extend({ contact: contactForm })
+  .superRefine((form, ctx) => {
+    const refuse = (field: keyof typeof form, message: string): void =>
+      ctx.addIssue({ code: 'custom', path: [field], message });
+    if (form.endDay < form.startDay) refuse('endDay', 'It can’t end before it starts.');
+    if (form.endDay === form.startDay && form.endTime && form.endTime <= form.startTime) {
+      refuse('endTime', 'It can’t end before it starts.');
+    }
+    if (form.maxLevel < form.minLevel) refuse('maxLevel', 'This is below the lowest level.');
+    if (form.format === 'groups' && form.advancing > form.groupSize) {
+      refuse('advancing', 'That is more than a group holds.');
+    }
+  });
 export type TournamentForm = z.output<typeof tournamentForm>;
 
 const progress = z.object({
@@ -75,7 +77,7 @@ const progress = z.object({
   entrantCount: z.int(),
 });
 
-export const tournamentSummary = settings
+export const tournamentSummary = tournamentSettings
   .pick({
     name: true,
     sport: true,
@@ -156,7 +158,7 @@ const scheduledDraw = z.object({
   roundDays: z.array(z.string()),
 });
 
-export const tournament = settings.extend({
+export const tournament = tournamentSettings.extend({
   ...progress.shape,
   cityId,
   timeZone: z.string(),

@@ -165,7 +165,11 @@ export const entriesApi = {
     path: '/api/tournaments/:id/entries',
     summary: 'Add guests to my event, and invite account holders',
     ...adultChange,
-    body: z.object({ entrants: z.array(newEntrant).min(1).max(MOST_ENTRANTS) }),
+    body: z.object({
+      entrants: z.array(newEntrant).min(1).max(MOST_ENTRANTS),
+      /** If there are too few left. */
+      addsPlaces: z.boolean().default(false),
+    }),
   }),
   join: endpoint({
     method: 'POST',

@@ -25,6 +25,8 @@ export interface SideView {
   id: string | null;
   name: string;
   hasWon: boolean;
+  /** Nobody will ever fill it. */
+  isBye: boolean;
 }
 
 export interface FixtureView
@@ -96,8 +98,9 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
     const [a, b] = SIDES.map((side): SideView => {
       const [id, source] = [outcomes[no][side], planned[side]];
       if (source.kind === 'place') qualifyingPlaces.add(`${source.group}:${source.place}`);
-      if (id) return { id, name: nameOf(id), hasWon: id === winner };
-      return { id: null, name: id === null ? 'Bye' : sourceName(draw, source), hasWon: false };
+      const isBye = id === null;
+      if (id) return { id, name: nameOf(id), hasWon: id === winner, isBye };
+      return { id: null, name: isBye ? 'Bye' : sourceName(draw, source), hasWon: false, isBye };
     });
     const [name, verdict] = [fixtureName(draw, no), verdictOf(state, score)];
     const day = draw.roundDays[round] ?? null;

@@ -4,6 +4,7 @@ import { requireScore } from '@core/api/scores';
 import type { ResultForm } from '@core/api/tournaments';
 import { dayIn } from '@core/time';
 import {
+  changeSince,
   likelyDay,
   recordResult,
   undoResult,
@@ -35,22 +36,6 @@ function playsIn(viewer: Viewer, event: StoredEvent, { a, b }: FixtureView): boo
   return accountIdsOf(sides).includes(viewer.id);
 }
 
-/** Refuses a change made from a view of the fixture that is no longer true. */
-function requireAsSeen({ a, b, version, verdict }: FixtureView, seen: ResultForm['seen']): void {
-  if (a.id !== seen.a || b.id !== seen.b) {
-    throw new Refusal(
-      'conflict',
-      `This match is now ${a.name} v ${b.name}. Check it and save again.`,
-    );
-  }
-  if (version === seen.version) return;
-  const winner = [a, b].find(({ hasWon }) => hasWon);
-  const change = verdict
-    ? `entered “${verdict}”${winner ? ` for ${winner.name}` : ''}`
-    : 'undid this result';
-  throw new Refusal('conflict', `Someone ${change} in the meantime.`);
-}
-
 export async function setResult(
   ctx: Context,
   viewer: Viewer,
@@ -68,7 +53,8 @@ export async function setResult(
   const result = toResult(event, form);
   const playedOn = result && (form.playedOn ?? likelyDay(fixture, event, ctx.now));
   if (isEqual(result, draw.results[no]) && playedOn === fixture.playedOn) return;
-  requireAsSeen(fixture, form.seen);
+  const unseen = changeSince(form.seen, fixture);
+  if (unseen) throw new Refusal('conflict', unseen);
   if (!organises(viewer, event) && (draw.results[no] || result?.score?.ending !== 'completed')) {
     throw new Refusal(
       'forbidden',

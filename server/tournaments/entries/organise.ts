@@ -1,6 +1,7 @@
 /** What only the organiser does with entries. */
 import { notFound, Refusal } from '@core/api/errors';
 import type { NewEntrant } from '@core/api/tournaments';
+import { MOST_ENTRANTS } from '@core/tournament';
 import { and, eq, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
@@ -21,6 +22,7 @@ export async function addEntrants(
   viewer: Viewer,
   id: string,
   entrants: NewEntrant[],
+  addsPlaces: boolean = false,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
   requireUndrawn(event);
@@ -35,8 +37,15 @@ export async function addEntrants(
   const seeds = [...event.entries, ...entrants].flatMap(({ seed }) => seed ?? []);
   const repeated = seeds.find((seed, at) => seeds.indexOf(seed) < at);
   if (repeated) throw new Refusal('conflict', `Seed ${repeated} is taken.`);
-  await insertEntries(ctx, viewer, event, drafts);
-  if (entrants.some(({ seed }) => seed)) await saveEvent(ctx, event, { seeding: 'hand' });
+  const needed = event.entrantCount + entrants.length;
+  if (needed > MOST_ENTRANTS)
+    throw new Refusal('conflict', `An event takes at most ${MOST_ENTRANTS} entrants.`);
+  const places = addsPlaces ? Math.max(event.places, needed) : event.places;
+  await insertEntries(ctx, viewer, { ...event, places }, drafts);
+  await saveEvent(ctx, event, {
+    places,
+    seeding: entrants.some(({ seed }) => seed) ? 'hand' : event.seeding,
+  });
 }
 
 export async function setSeeds(

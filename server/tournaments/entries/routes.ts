@@ -9,7 +9,7 @@ import { setWithdrawn } from './withdraw';
 
 export const entryRoutes = [
   route(entriesApi.add, (ctx, { viewer, params, body }) =>
-    finished(addEntrants(ctx, viewer, params.id, body.entrants)),
+    finished(addEntrants(ctx, viewer, params.id, body.entrants, body.addsPlaces)),
   ),
   route(entriesApi.join, (ctx, { viewer, params, body }) =>
     finished(askToJoin(ctx, viewer, params.id, body)),

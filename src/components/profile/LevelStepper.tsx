@@ -1,46 +1,15 @@
 /** Steps a level up and down by halves. */
 import { HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL } from '@core/profile';
-import minus from '@iconify-icons/mdi/minus-circle-outline';
-import plus from '@iconify-icons/mdi/plus-circle-outline';
 import type { ReactNode } from 'react';
 import { formatLevel } from '@/services/format';
-import { IconAction, Row, Words } from '../common';
+import Stepper, { type StepperProps } from '../common/Stepper';
 
-interface Props {
-  label: string;
-  value: number;
-  onChange: (level: number) => void;
-  min?: number;
-  max?: number;
-}
+type Props = Pick<StepperProps, 'label' | 'value' | 'onChange'> & { min?: number; max?: number };
 
 export default function LevelStepper({
-  label,
-  value,
-  onChange,
   min = LOWEST_LEVEL,
   max = HIGHEST_LEVEL,
+  ...stepper
 }: Props): ReactNode {
-  return (
-    <Row gap="xs">
-      <Words variant="titleMedium" grow>
-        {label}
-      </Words>
-      <IconAction
-        icon={minus}
-        label={`${label}: lower`}
-        disabled={value <= min}
-        onPress={() => onChange(value - LEVEL_STEP)}
-      />
-      <Words variant="titleLarge" aria-live="polite">
-        {formatLevel(value)}
-      </Words>
-      <IconAction
-        icon={plus}
-        label={`${label}: higher`}
-        disabled={value >= max}
-        onPress={() => onChange(value + LEVEL_STEP)}
-      />
-    </Row>
-  );
+  return <Stepper {...stepper} min={min} max={max} step={LEVEL_STEP} format={formatLevel} />;
 }

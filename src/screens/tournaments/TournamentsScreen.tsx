@@ -1,5 +1,68 @@
-import type { ReactNode } from 'react';
+/** The Tournaments tab: what is mine, then the city's events. */
+import { tournamentsApi, type TournamentSearch } from '@core/api/tournaments';
+import { SPORT_NAMES, type Sport } from '@core/profile';
+import { STATUS_NAMES } from '@core/tournament';
+import tournament from '@iconify-icons/mdi/tournament';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import {
+  ChipChoices,
+  ListFrame,
+  optionsFrom,
+  Segments,
+  type ActionProps,
+} from '@/components/common';
+import MyEventsSummary from '@/components/tournaments/MyEventsSummary';
+import TournamentTile from '@/components/tournaments/TournamentTile';
+import { useAccount, useServerData, useServerList } from '@/hooks';
+
+type Listed = TournamentSearch['status'];
+
+const STATUSES = optionsFrom<Listed>(STATUS_NAMES, ['open', 'running', 'finished']);
+const KINDS = optionsFrom({ all: 'All', youth: 'Youth', ...SPORT_NAMES });
 
 export default function TournamentsScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { pool, city } = useAccount();
+  const [status, setStatus] = useState<Listed>('open');
+  const [kind, setKind] = useState<Sport | 'all' | 'youth'>('all');
+  const mine = useServerData(tournamentsApi.mine, { query: { unfinished: true } }).data;
+  const query = {
+    status,
+    ...(kind === 'youth' ? { pool: kind } : kind !== 'all' && { sport: kind }),
+  };
+
+  const fillAction: ActionProps =
+    pool === 'adult'
+      ? { label: 'Organise one', onPress: () => navigation.navigate('NewTournament') }
+      : {
+          label: 'Find someone to play',
+          onPress: () => navigation.navigate('Home', { screen: 'Players' }),
+        };
+
+  return (
+    <ListFrame
+      source={useServerList(tournamentsApi.list, { query })}
+      keyOf={({ id }) => id}
+      renderItem={(event) => <TournamentTile tournament={event} />}
+      empty={{
+        icon: tournament,
+        title: `No ${status} events ${kind === 'all' ? `in ${city.name}` : 'of this kind'}`,
+        action: kind === 'all' ? fillAction : { label: 'Show all', onPress: () => setKind('all') },
+      }}
+      header={
+        <>
+          <MyEventsSummary events={mine?.items ?? []} />
+          <Segments label="Events" options={STATUSES} value={status} onChange={setStatus} />
+          <ChipChoices
+            inline
+            label="Kind"
+            options={KINDS.filter(({ value }) => value !== 'youth' || mine?.isGuardian)}
+            value={kind}
+            onChange={setKind}
+          />
+        </>
+      }
+    />
+  );
 }

@@ -1,3 +1,68 @@
 import type { ScreenTable } from '@/navigation/types';
+import DrawScreen from './DrawScreen';
+import EditTournamentScreen from './EditTournamentScreen';
+import EntrantsScreen from './EntrantsScreen';
+import FixtureScreen from './FixtureScreen';
+import ImportEntrantsScreen from './ImportEntrantsScreen';
+import MyTournamentsScreen from './MyTournamentsScreen';
+import NewTournamentScreen from './NewTournamentScreen';
+import TournamentScreen from './TournamentScreen';
 
-export const tournamentsScreens = {} satisfies ScreenTable;
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    MyTournaments: undefined;
+    NewTournament: undefined;
+    Tournament: { id: string; view?: string };
+    EditTournament: { id: string };
+    Entrants: { id: string };
+    ImportEntrants: { id: string };
+    Draw: { id: string };
+    Fixture: { id: string; no: string };
+  }
+}
+
+export const tournamentsScreens = {
+  MyTournaments: {
+    path: 'tournaments/mine',
+    title: 'My events',
+    access: 'active',
+    screen: MyTournamentsScreen,
+  },
+  NewTournament: {
+    path: 'tournaments/new',
+    title: 'New event',
+    access: 'adult',
+    screen: NewTournamentScreen,
+  },
+  Tournament: {
+    path: 'tournaments/:id',
+    title: 'Event',
+    access: 'active',
+    screen: TournamentScreen,
+  },
+  EditTournament: {
+    path: 'tournaments/:id/edit',
+    title: 'Edit event',
+    access: 'adult',
+    screen: EditTournamentScreen,
+  },
+  Entrants: {
+    path: 'tournaments/:id/entrants',
+    title: 'Entrants',
+    access: 'active',
+    screen: EntrantsScreen,
+  },
+  ImportEntrants: {
+    path: 'tournaments/:id/import',
+    title: 'Add from a list',
+    access: 'adult',
+    screen: ImportEntrantsScreen,
+  },
+  Draw: { path: 'tournaments/:id/draw', title: 'The draw', access: 'adult', screen: DrawScreen },
+  Fixture: {
+    path: 'tournaments/:id/matches/:no',
+    title: 'Match',
+    access: 'active',
+    screen: FixtureScreen,
+  },
+} satisfies ScreenTable;

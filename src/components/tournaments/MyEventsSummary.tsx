@@ -1,0 +1,61 @@
+/** The top of the Tournaments tab: my next fixtures, invitations, and the way into organising. */
+import type { MyTournament } from '@core/api/tournaments';
+import plus from '@iconify-icons/mdi/plus';
+import tournament from '@iconify-icons/mdi/tournament';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { Action, Row, Tag } from '../common';
+import NextFixtures from './draw/NextFixtures';
+import TournamentTile from './TournamentTile';
+import { useTournament } from './useTournament';
+
+interface Props {
+  /** Those that aren't finished. */
+  events: MyTournament[];
+}
+
+function NextFixturesIn({ id }: { id: string }): ReactNode {
+  const { data } = useTournament(id);
+  return data && <NextFixtures event={data} opensEvent />;
+}
+
+export default function MyEventsSummary({ events }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { pool } = useAccount();
+  const playing = events.filter(
+    ({ status, entryState }) => status === 'running' && entryState === 'in',
+  );
+  return (
+    <>
+      {playing.map(({ id }) => (
+        <NextFixturesIn key={id} id={id} />
+      ))}
+      {events
+        .filter(({ entryState }) => entryState === 'invited')
+        .map((event) => (
+          <TournamentTile key={event.id} tournament={event}>
+            <Tag tone="ball" label="You’re invited" />
+          </TournamentTile>
+        ))}
+      <Row>
+        <Action
+          grow
+          kind="tonal"
+          icon={tournament}
+          label={events.length > 0 ? `My events (${events.length})` : 'My events'}
+          onPress={() => navigation.navigate('MyTournaments')}
+        />
+        {pool === 'adult' && (
+          <Action
+            grow
+            kind="tonal"
+            icon={plus}
+            label="Organise"
+            onPress={() => navigation.navigate('NewTournament')}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+/** Opens a screen on a fresh copy of an event, for its organiser alone. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import lockOutline from '@iconify-icons/mdi/lock-outline';
+import type { ReactNode } from 'react';
+import { openPath } from '@/navigation/openPath';
+import { EditFrame, PageFrame, Placard } from '../common';
+import { useTournament } from './useTournament';
+
+interface Props {
+  title: string;
+  id: string;
+  children: (event: Tournament) => ReactNode;
+}
+
+export default function OrganiserFrame({ title, id, children }: Props): ReactNode {
+  return (
+    <EditFrame title={title} source={useTournament(id)}>
+      {(event) =>
+        event.isOrganiser ? (
+          children(event)
+        ) : (
+          <PageFrame title={title}>
+            <Placard
+              icon={lockOutline}
+              title="Only the organiser can do this"
+              action={{ label: 'See the event', onPress: () => openPath(`/tournaments/${id}`) }}
+            />
+          </PageFrame>
+        )
+      }
+    </EditFrame>
+  );
+}

@@ -1,0 +1,58 @@
+/** An event in a list. It opens the event. */
+import type { TournamentSummary } from '@core/api/tournamentShapes';
+import { formatMoney } from '@core/money';
+import { FORMAT_NAMES, kindOfEvent, levelRange, memberFee } from '@core/tournament';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { dotted, formatDayWith } from '@/services/format';
+import { formatEventDays, formatFee, formatPlaces } from '@/services/tournaments/words';
+import { radius, space, useColors } from '@/theme';
+import { Column, Panel, Row, Tag, Words } from '../common';
+
+interface Props {
+  tournament: TournamentSummary;
+  /** Tags that come before its own. */
+  children?: ReactNode;
+}
+
+export default function TournamentTile({ tournament: event, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const isOpen = event.status === 'open';
+  const reduced = memberFee(event);
+  return (
+    <Panel onPress={() => navigation.navigate('Tournament', { id: event.id })}>
+      <Row gap="md" style={styles.top}>
+        <Column aria-hidden style={[styles.leaf, { backgroundColor: colors.primaryContainer }]}>
+          <Words variant="titleLarge">{formatDayWith(event.startDay, { day: 'numeric' })}</Words>
+          <Words variant="labelMedium">{formatDayWith(event.startDay, { month: 'short' })}</Words>
+        </Column>
+        <Column grow>
+          <Words variant="titleMedium" numberOfLines={2}>
+            {event.name}
+          </Words>
+          <Words tone="muted">{dotted(kindOfEvent(event), FORMAT_NAMES[event.format])}</Words>
+          <Words tone="muted">{formatEventDays(event)}</Words>
+          <Words tone="muted" numberOfLines={1}>
+            {event.venue}
+          </Words>
+        </Column>
+      </Row>
+      <Row wrap>
+        {children}
+        {event.isEarly && <Tag tone="ball" label="Early access" />}
+        <Tag tone={isOpen ? 'mint' : 'plain'} label={formatPlaces(event)} />
+        <Tag label={levelRange(event)} />
+        <Tag
+          label={dotted(formatFee(event), isOpen && reduced && `Club ${formatMoney(reduced)}`)}
+        />
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  leaf: { minWidth: 52, alignItems: 'center', padding: space.sm, borderRadius: radius.field },
+});

@@ -1,0 +1,66 @@
+/** Who may enter, how many, and for how much. */
+import { EARLY_ACCESS_HOURS, PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { currencyOf } from '@core/money';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { Column, Panel, SwitchRow, TextField } from '../../common';
+import MoneyField from '../../common/MoneyField';
+import LevelStepper from '../../profile/LevelStepper';
+import type { FieldProps } from './fieldProps';
+
+export default function EntryFields({ form, value, change }: FieldProps): ReactNode {
+  const { city } = useAccount();
+  const { errors } = form.formState;
+  const isForAdults = value.ageBand === 'adult';
+  return (
+    <Panel title="Entry">
+      <TextField
+        label="Places"
+        inputMode="numeric"
+        maxLength={4}
+        value={String(value.places || '')}
+        error={errors.places?.message}
+        hint={value.discipline === 'doubles' ? 'A pair takes one place.' : undefined}
+        onChangeText={(typed) => change({ places: Number(typed.replace(/\D/g, '')) })}
+      />
+      <MoneyField
+        label="Entry fee"
+        currency={currencyOf(city.country)}
+        value={value.fee}
+        error={errors.fee?.amount?.message}
+        hint="Entrants pay you directly. Leave it empty if it’s free."
+        onChange={(fee) => change({ fee })}
+      />
+      <Column>
+        <LevelStepper
+          label="Lowest level"
+          value={value.minLevel}
+          max={value.maxLevel}
+          onChange={(minLevel) => change({ minLevel })}
+        />
+        <LevelStepper
+          label="Highest level"
+          value={value.maxLevel}
+          min={value.minLevel}
+          onChange={(maxLevel) => change({ maxLevel })}
+        />
+        {isForAdults && value.fee && (
+          <SwitchRow
+            label="Club partner"
+            detail={`Members pay ${PARTNER_DISCOUNT_PERCENT}% less, and find it among their perks.`}
+            value={value.isPartner}
+            onChange={(isPartner) => change({ isPartner })}
+          />
+        )}
+        {isForAdults && (
+          <SwitchRow
+            label="Early access"
+            detail={`Only Club members see it for its first ${EARLY_ACCESS_HOURS} hours.`}
+            value={value.hasEarlyAccess}
+            onChange={(hasEarlyAccess) => change({ hasEarlyAccess })}
+          />
+        )}
+      </Column>
+    </Panel>
+  );
+}

@@ -1,0 +1,99 @@
+/** The form of a new event or of one that exists. What can no longer change is only stated. */
+import { tournamentForm, type Tournament, type TournamentForm } from '@core/api/tournamentShapes';
+import { describeDraw, FORMAT_NAMES, kindOfEvent } from '@core/tournament';
+import lockOutline from '@iconify-icons/mdi/lock-outline';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useLeaveGuard, useServerForm } from '@/hooks';
+import { countEntrants, formatRules } from '@/services/tournaments/words';
+import {
+  Callout,
+  FormText,
+  ItemRow,
+  PageFrame,
+  Panel,
+  SubmitAction,
+  SwitchRow,
+  Words,
+} from '../../common';
+import ContactFields from '../../common/ContactFields';
+import EntryFields from './EntryFields';
+import type { FieldProps } from './fieldProps';
+import FormatFields from './FormatFields';
+import KindFields from './KindFields';
+import LeaguePrice from './LeaguePrice';
+import WhenAndWhereFields from './WhenAndWhereFields';
+
+interface Props {
+  title: string;
+  initial: TournamentForm;
+  existing?: Tournament;
+  save: (form: TournamentForm) => Promise<void>;
+}
+
+function whenFull(value: TournamentForm): string | null {
+  if (!tournamentForm.shape.places.safeParse(value.places).success) return null;
+  return [
+    `With all ${countEntrants(value.places, value)}:`,
+    ...describeDraw(value.places, value),
+  ].join('\n');
+}
+
+export default function EventBuilder({ title, initial, existing, save }: Props): ReactNode {
+  const form = useServerForm(tournamentForm, initial, save);
+  const { control, formState } = form;
+  const value = useWatch({ control }) as TournamentForm;
+  useLeaveGuard(formState.isDirty && !form.isBusy);
+  const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+  const fields: FieldProps = { form, value, change: (changes) => form.setValues(changes, options) };
+
+  return (
+    <PageFrame
+      title={title}
+      footer={<SubmitAction form={form} label={existing ? 'Save' : 'Save draft'} />}
+    >
+      <Panel>
+        <FormText control={control} name="name" label="Event name" autoCapitalize="words" />
+        {existing?.entries.length ? (
+          <ItemRow
+            icon={lockOutline}
+            title={kindOfEvent(existing)}
+            detail="Fixed while it has entrants"
+          />
+        ) : (
+          <KindFields {...fields} />
+        )}
+      </Panel>
+      <WhenAndWhereFields {...fields} cityId={existing?.cityId} />
+      <EntryFields {...fields} />
+      <Panel title="Format">
+        {existing?.draw ? (
+          <ItemRow
+            icon={lockOutline}
+            title={`${FORMAT_NAMES[existing.format]}, fixed by the draw`}
+            detail={formatRules(existing)}
+          />
+        ) : (
+          <>
+            <FormatFields {...fields} />
+            <Callout tone="mint" text={whenFull(value)} />
+          </>
+        )}
+        {value.format === 'league' && existing?.format !== 'league' && <LeaguePrice />}
+        <SwitchRow
+          label="Players enter results"
+          detail="Each can enter the score of their own match. Only you correct one."
+          value={value.playersEnterResults}
+          onChange={(playersEnterResults) => fields.change({ playersEnterResults })}
+        />
+      </Panel>
+      <Panel title="Contact">
+        <Words tone="muted">
+          Adults who are signed in see this. The public page doesn’t show it.
+        </Words>
+        <ContactFields control={control} />
+      </Panel>
+      <FormText control={control} name="about" label="Notes for entrants (optional)" multiline />
+    </PageFrame>
+  );
+}

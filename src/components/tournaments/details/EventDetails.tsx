@@ -1,0 +1,60 @@
+/** Everything about an event but its draw. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import { formatMoney } from '@core/money';
+import { counted } from '@core/text';
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Callout, ItemRow, Panel, Tag } from '../../common';
+import ContactButtons from '../../common/ContactButtons';
+import MyEntries from '../entries/MyEntries';
+import EventFacts, { EventBanner } from './EventFacts';
+import PublicLink from './PublicLink';
+
+interface Props {
+  event: Tournament;
+}
+
+function feeNote({ leagueFee, status }: Tournament): string | null {
+  if (!leagueFee) return null;
+  const fee = `The league fee of ${formatMoney(leagueFee.owed)}`;
+  if (leagueFee.isPaid) return `${fee} is paid.`;
+  return `${fee} is owed to Letcord${status === 'draft' ? ' once you publish or make the draw' : ''}.`;
+}
+
+export default function EventDetails({ event }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { id, organiser, contact, isOrganiser } = event;
+  const requests = isOrganiser ? event.entries.filter(({ awaitsMe }) => awaitsMe).length : 0;
+  return (
+    <>
+      <EventBanner event={event} />
+      {isOrganiser && event.status === 'draft' && (
+        <Callout text="Your city can’t see this draft. Publish it to take requests, or add the entrants yourself." />
+      )}
+      <Callout tone={event.leagueFee?.isPaid ? 'plain' : 'caution'} text={feeNote(event)} />
+      <MyEntries event={event} />
+      <Panel tight>
+        <ItemRow
+          icon={accountGroup}
+          title="Entrants"
+          detail={
+            event.draw
+              ? `${event.entrantCount} in the draw`
+              : `${event.entrantCount} of ${event.places} places taken`
+          }
+          end={requests > 0 ? <Tag tone="ball" label={counted(requests, 'request')} /> : undefined}
+          onPress={() => navigation.navigate('Entrants', { id })}
+        />
+      </Panel>
+      <EventFacts event={event} />
+      {organiser && contact && !isOrganiser && (
+        <Panel>
+          <ItemRow person={organiser} title="Contact the organiser" detail={organiser.name} />
+          <ContactButtons contact={contact} subject={event.name} />
+        </Panel>
+      )}
+      <PublicLink event={event} />
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+/** An event's rarer actions, behind the button in its bar. */
+import { drawsApi, tournamentsApi } from '@core/api/tournaments';
+import type { Tournament } from '@core/api/tournamentShapes';
+import { foldForSearch } from '@core/text';
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import deleteOutline from '@iconify-icons/mdi/delete-outline';
+import dotsVertical from '@iconify-icons/mdi/dots-vertical';
+import downloadOutline from '@iconify-icons/mdi/download-outline';
+import flagCheckered from '@iconify-icons/mdi/flag-checkered';
+import flagOutline from '@iconify-icons/mdi/flag-outline';
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import undo from '@iconify-icons/mdi/undo';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useAction, useTask } from '@/hooks';
+import { call } from '@/services/api/client';
+import { download } from '@/services/api/download';
+import { IconAction, ItemRow, Panel, ReportSheet, Sheet, type Icon } from '../../common';
+import { useAskedAction } from '../useAskedAction';
+
+interface Props {
+  event: Tournament;
+}
+
+const UNDO_DRAW = {
+  title: 'Take the draw back?',
+  message: 'Entries open again, and you can make a new draw. Courts and times are cleared.',
+  confirmLabel: 'Take back',
+};
+const END_EARLY = {
+  title: 'End the event now?',
+  message: 'Unplayed matches stay unplayed. A league is won by whoever leads it.',
+  confirmLabel: 'End it',
+};
+const DELETE = {
+  title: 'Delete this event?',
+  message: 'Its entrants are told that it is off.',
+  confirmLabel: 'Delete',
+};
+
+export default function EventMenu({ event }: Props): ReactNode {
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState<'menu' | 'report'>();
+  const close = (): void => setSheet(undefined);
+  const params = { id: event.id };
+  const { draw, isOrganiser } = event;
+  const hasResults = draw?.results.some(Boolean);
+
+  const undoDraw = useAskedAction(drawsApi.undo);
+  const endEarly = useAskedAction(tournamentsApi.cutShort);
+  const resume = useAction(tournamentsApi.cutShort);
+  const remove = useAskedAction(tournamentsApi.remove, () => navigation.goBack());
+  const exportResults = useTask(() =>
+    download(
+      tournamentsApi.resultsSheet,
+      { params },
+      `${foldForSearch(`${event.name} results`)}.csv`,
+    ),
+  );
+
+  function row(icon: Icon, title: string, act: () => unknown): ReactNode {
+    const onPress = (): void => {
+      close();
+      act();
+    };
+    return <ItemRow icon={icon} title={title} end={null} onPress={onPress} />;
+  }
+
+  return (
+    <>
+      <IconAction icon={dotsVertical} label="More" onPress={() => setSheet('menu')} />
+      <Sheet title="This event" isOpen={sheet === 'menu'} onClose={close}>
+        <Panel tight>
+          {isOrganiser &&
+            row(pencil, 'Edit event', () => navigation.navigate('EditTournament', params))}
+          {isOrganiser &&
+            row(accountGroup, 'Entrants and withdrawals', () =>
+              navigation.navigate('Entrants', params),
+            )}
+          {draw && row(downloadOutline, 'Export results as CSV', exportResults.run)}
+          {isOrganiser ? (
+            <>
+              {draw &&
+                !hasResults &&
+                row(undo, 'Redo the draw', () => undoDraw(UNDO_DRAW, { params }))}
+              {hasResults &&
+                event.status === 'running' &&
+                row(flagCheckered, 'End early', () =>
+                  endEarly(END_EARLY, { params, body: { isCutShort: true } }),
+                )}
+              {event.isCutShort &&
+                row(undo, 'Take it up again', () =>
+                  resume.run({ params, body: { isCutShort: false } }),
+                )}
+              {!hasResults && row(deleteOutline, 'Delete event', () => remove(DELETE, { params }))}
+            </>
+          ) : (
+            row(flagOutline, 'Report this event', () => setSheet('report'))
+          )}
+        </Panel>
+      </Sheet>
+      <ReportSheet
+        title="Report this event"
+        isOpen={sheet === 'report'}
+        onClose={close}
+        send={(body) => call(tournamentsApi.report, { params, body })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+/** The main action of an event before its draw. */
+import type { Account } from '@core/api/accounts';
+import { tournamentsApi } from '@core/api/tournaments';
+import type { Tournament } from '@core/api/tournamentShapes';
+import { dayIn } from '@core/time';
+import { FEWEST_ENTRANTS, isYoungEnough, whyClosed } from '@core/tournament';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAccount, useAction } from '@/hooks';
+import { toast } from '@/stores/prompts';
+import { Action, Callout, Row } from '../../common';
+import AskGuardianAction from '../../youth/AskGuardianAction';
+import JoinAction from '../entries/JoinAction';
+
+interface Props {
+  event: Tournament;
+}
+
+export function hasNextStep(event: Tournament, { pool, isPlayer }: Account): boolean {
+  if (event.draw) return false;
+  if (event.isOrganiser || event.children.length > 0) return true;
+  const isMyPool = (pool === 'adult') === (event.ageBand === 'adult');
+  return isMyPool && isPlayer && !event.entries.some(({ isMine }) => isMine);
+}
+
+function OrganiserStep({ event }: Props): ReactNode {
+  const navigation = useNavigation();
+  const publish = useAction(tournamentsApi.publish, { onDone: () => toast('Published.') });
+  const params = { id: event.id };
+  return (
+    <>
+      {event.children.length > 0 && <JoinAction event={event} />}
+      <Row>
+        {event.status === 'draft' && (
+          <Action
+            grow
+            kind="tonal"
+            label="Publish"
+            isBusy={publish.isBusy}
+            onPress={() => publish.run({ params })}
+          />
+        )}
+        {event.entrantCount < FEWEST_ENTRANTS ? (
+          <Action
+            grow
+            label="Add entrants"
+            onPress={() => navigation.navigate('Entrants', params)}
+          />
+        ) : (
+          <Action
+            grow
+            label="Preview the draw"
+            onPress={() => navigation.navigate('Draw', params)}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+export default function NextStep({ event }: Props): ReactNode {
+  const { pool, ageBand } = useAccount();
+  if (event.isOrganiser) return <OrganiserStep event={event} />;
+  const closed = whyClosed(event, dayIn(event.timeZone, new Date()));
+  if (closed) return <Callout text={closed} />;
+  if (pool === 'adult') return <JoinAction event={event} />;
+  if (!isYoungEnough(ageBand, event.ageBand))
+    return <Callout text="This event is for younger players." />;
+  return <AskGuardianAction subject="tournament" subjectId={event.id} />;
+}

@@ -1,0 +1,68 @@
+/** The event's public page: its switch for the organiser, and ways to open and share it. */
+import { tournamentsApi } from '@core/api/tournaments';
+import type { Tournament } from '@core/api/tournamentShapes';
+import openInNew from '@iconify-icons/mdi/open-in-new';
+import shareVariant from '@iconify-icons/mdi/share-variant-outline';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+import { useAction, useTask } from '@/hooks';
+import { shareText } from '@/services/device/share';
+import { Action, Panel, Row, SwitchRow } from '../../common';
+import { useAskedAction } from '../useAskedAction';
+
+interface Props {
+  event: Tournament;
+}
+
+const TURN_OFF = {
+  title: 'Turn the link off?',
+  message: 'It stops working for good. Turning it on again makes a new one.',
+  confirmLabel: 'Turn off',
+};
+
+export default function PublicLink({
+  event: { id, name, publicUrl, isOrganiser, ageBand },
+}: Props): ReactNode {
+  const turnOn = useAction(tournamentsApi.setLink);
+  const turnOff = useAskedAction(tournamentsApi.setLink);
+  const open = useTask((url: string) => openBrowserAsync(url));
+  const share = useTask(shareText);
+  if (!isOrganiser && !publicUrl) return null;
+
+  function turn(isOn: boolean): void {
+    const input = { params: { id }, body: { isOn } };
+    if (isOn) turnOn.run(input);
+    else void turnOff(TURN_OFF, input);
+  }
+
+  return (
+    <Panel title={isOrganiser ? undefined : 'Public link'}>
+      {isOrganiser && (
+        <SwitchRow
+          label="Public link"
+          detail={`Anyone who has it sees the draw and results, with ${ageBand === 'adult' ? 'names' : 'initials only'}.`}
+          value={publicUrl !== null}
+          onChange={turn}
+        />
+      )}
+      {publicUrl && (
+        <Row>
+          <Action
+            grow
+            kind="tonal"
+            icon={openInNew}
+            label="Open page"
+            onPress={() => open.run(publicUrl)}
+          />
+          <Action
+            grow
+            kind="tonal"
+            icon={shareVariant}
+            label="Share"
+            onPress={() => share.run(`${name}: ${publicUrl}`)}
+          />
+        </Row>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,71 @@
+/** Rounds side by side, each pair of matches joined to the one that it feeds. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import type { RoundView } from '@core/tournament';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { space, useColors } from '@/theme';
+import { Column, Words } from '../../common';
+import FixtureTile from './FixtureTile';
+
+interface Props {
+  event: Tournament;
+  /** Each has half the fixtures of the one before. */
+  rounds: RoundView[];
+}
+
+const TILE_WIDTHS = { singles: 224, doubles: 272 };
+const SLOT_HEIGHT = 88;
+const FORK_WIDTH = 28;
+const BEND = 8;
+
+/** Joins the middles of a slot's two halves to its own. */
+function Fork({ height }: { height: number }): ReactNode {
+  const { outline } = useColors();
+  const [stem, top, bottom] = [FORK_WIDTH / 2, height / 4, (height * 3) / 4];
+  const prongs = `M0 ${top}H${stem - BEND}q${BEND} 0 ${BEND} ${BEND}V${bottom - BEND}q0 ${BEND} ${-BEND} ${BEND}H0`;
+  return (
+    <Svg width={FORK_WIDTH} height={height} aria-hidden>
+      <Path
+        d={`${prongs}M${stem} ${height / 2}H${FORK_WIDTH}`}
+        stroke={outline}
+        strokeWidth={1.5}
+        fill="none"
+      />
+    </Svg>
+  );
+}
+
+export default function BracketTree({ event, rounds }: Props): ReactNode {
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const width = TILE_WIDTHS[event.discipline] * scale;
+  return (
+    <ScrollView horizontal tabIndex={0} style={styles.window} contentContainerStyle={styles.tree}>
+      {rounds.map(({ name, fixtures }, depth) => {
+        const height = SLOT_HEIGHT * scale * 2 ** depth;
+        return (
+          <Column key={name}>
+            <Words variant="labelLarge" tone="muted" style={depth > 0 && styles.pastFork}>
+              {name}
+            </Words>
+            {fixtures.map((fixture) => (
+              <View key={fixture.no} style={[styles.slot, { height }]}>
+                {depth > 0 && <Fork height={height} />}
+                <View style={{ width }}>
+                  <FixtureTile compact event={event} fixture={fixture} />
+                </View>
+              </View>
+            ))}
+          </Column>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { marginHorizontal: -space.lg },
+  tree: { paddingHorizontal: space.lg },
+  pastFork: { marginLeft: FORK_WIDTH },
+  slot: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,90 @@
+/** An event's matches, round by round: those to play, the results, or one entrant's. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import { foldForSearch } from '@core/text';
+import { groupName, involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
+import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
+import { Fragment, useState, type ReactNode } from 'react';
+import { Action, ChipChoices, optionsFrom, Placard, SearchField } from '../../common';
+import { myEntryIds } from '../useTournament';
+import FixtureTile from './FixtureTile';
+import RoundHeading from './RoundHeading';
+
+interface Props {
+  event: Tournament;
+  view: DrawView;
+}
+
+const FILTER_NAMES = { unplayed: 'To play', played: 'Results', mine: 'Mine' };
+type Filter = keyof typeof FILTER_NAMES;
+
+const SHOWN_AT_ONCE = 50;
+const SEARCHED_FROM_ENTRANTS = 9;
+
+export default function FixtureList({ event, view }: Props): ReactNode {
+  const [chosen, setChosen] = useState<Filter>();
+  const [typed, setTyped] = useState('');
+  const [limit, setLimit] = useState(SHOWN_AT_ONCE);
+  const mine = myEntryIds(event);
+  const filter = chosen ?? (event.status === 'finished' ? 'played' : 'unplayed');
+  const sought = foldForSearch(typed);
+
+  function isListed(fixture: FixtureView): boolean {
+    const { a, b, state } = fixture;
+    if (state === 'bye' || a.isBye || b.isBye) return false;
+    if (sought && !foldForSearch(`${a.name} ${b.name}`).includes(sought)) return false;
+    return filter === 'mine'
+      ? involves(fixture, mine)
+      : isUnplayed(fixture) === (filter === 'unplayed');
+  }
+
+  const rounds = filter === 'played' ? [...view.rounds].reverse() : view.rounds;
+  const lines = rounds.flatMap((round) =>
+    round.fixtures.filter(isListed).map((fixture, at) => ({ fixture, opens: at === 0 && round })),
+  );
+
+  return (
+    <>
+      <ChipChoices
+        inline
+        label="Show"
+        options={optionsFrom(FILTER_NAMES).filter(
+          ({ value }) => value !== 'mine' || mine.length > 0,
+        )}
+        value={filter}
+        onChange={setChosen}
+      />
+      {event.entrantCount >= SEARCHED_FROM_ENTRANTS && (
+        <SearchField label="Find a name" value={typed} onChange={setTyped} />
+      )}
+      {lines.slice(0, limit).map(({ fixture, opens }) => (
+        <Fragment key={fixture.no}>
+          {opens && <RoundHeading event={event} round={opens} />}
+          <FixtureTile
+            event={event}
+            fixture={fixture}
+            caption={
+              fixture.group !== null && view.groups.length > 1
+                ? groupName(fixture.group)
+                : undefined
+            }
+          />
+        </Fragment>
+      ))}
+      {lines.length > limit && (
+        <Action kind="quiet" label="Show more" onPress={() => setLimit(limit + SHOWN_AT_ONCE)} />
+      )}
+      {lines.length === 0 && (
+        <Placard
+          icon={scoreboard}
+          title={filter === 'played' && !sought ? 'No results yet' : 'No matches here'}
+          action={{
+            label: 'Show the others',
+            kind: 'tonal',
+            onPress: () =>
+              sought ? setTyped('') : setChosen(filter === 'unplayed' ? 'played' : 'unplayed'),
+          }}
+        />
+      )}
+    </>
+  );
+}

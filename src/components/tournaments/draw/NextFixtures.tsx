@@ -1,0 +1,48 @@
+/** My next match in an event, or each of my children's. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import { nextFixtureOf } from '@core/tournament';
+import chevronRight from '@iconify-icons/mdi/chevron-right';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { dotted } from '@/services/format';
+import { formatBooking } from '@/services/tournaments/words';
+import { useColors } from '@/theme';
+import { Glyph, ItemRow, Panel, Row, Tag, Words } from '../../common';
+import { useDrawView } from '../useTournament';
+
+interface Props {
+  event: Tournament;
+  /** Away from the event's own screen, it names the event and leads there. */
+  opensEvent?: boolean;
+}
+
+export default function NextFixtures({ event, opensEvent }: Props): ReactNode {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const isMyPool = (useAccount().pool === 'adult') === (event.ageBand === 'adult');
+  const view = useDrawView(event);
+  if (event.status !== 'running') return null;
+  return event.entries.map(({ id, name, isMine, state }) => {
+    const fixture = isMine && state === 'in' && nextFixtureOf(view, id);
+    if (!fixture) return null;
+    const opponent = fixture.a.id === id ? fixture.b : fixture.a;
+    const open = (): void =>
+      opensEvent
+        ? navigation.navigate('Tournament', { id: event.id })
+        : navigation.navigate('Fixture', { id: event.id, no: String(fixture.no) });
+    return (
+      <Panel key={id} onPress={open}>
+        <Row wrap>
+          <Tag tone="ball" label={isMyPool ? 'Your next match' : `Next for ${name}`} />
+          <Words variant="labelLarge">{formatBooking(fixture, event.timeZone)}</Words>
+        </Row>
+        <ItemRow
+          title={`Against ${opponent.name}`}
+          detail={dotted(opensEvent && event.name, fixture.name)}
+          end={<Glyph icon={chevronRight} color={colors.outline} />}
+        />
+      </Panel>
+    );
+  });
+}

@@ -1,0 +1,67 @@
+/** A round's name and, in a league, its date, which the organiser can move. */
+import { drawsApi } from '@core/api/tournaments';
+import type { Tournament } from '@core/api/tournamentShapes';
+import type { RoundView } from '@core/tournament';
+import calendarEdit from '@iconify-icons/mdi/calendar-edit';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { dotted, formatDay } from '@/services/format';
+import {
+  Action,
+  Column,
+  Heading,
+  IconAction,
+  Row,
+  Sheet,
+  SwitchRow,
+  WhenField,
+} from '../../common';
+
+interface Props {
+  event: Tournament;
+  round: RoundView;
+}
+
+function RoundDayForm({ event, round, onDone }: Props & { onDone: () => void }): ReactNode {
+  const [day, setDay] = useState(round.day ?? '');
+  const [movesLaterRounds, setMovesLaterRounds] = useState(false);
+  const save = useAction(drawsApi.setRoundDay, { onDone });
+  const params = { id: event.id, round: round.round };
+  return (
+    <>
+      <WhenField label="Date" mode="date" value={day} onChange={setDay} />
+      <SwitchRow
+        label="Move later rounds too"
+        value={movesLaterRounds}
+        onChange={setMovesLaterRounds}
+      />
+      <Action
+        label="Save date"
+        isBusy={save.isBusy}
+        onPress={() => save.run({ params, body: { day, movesLaterRounds } })}
+      />
+    </>
+  );
+}
+
+export default function RoundHeading({ event, round }: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <Row>
+      <Column grow>
+        <Heading>{dotted(round.name, round.day && formatDay(round.day))}</Heading>
+      </Column>
+      {round.day && event.isOrganiser && event.status === 'running' && (
+        <IconAction
+          icon={calendarEdit}
+          label={`Move ${round.name}`}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      <Sheet title={round.name} isOpen={isOpen} onClose={close}>
+        <RoundDayForm event={event} round={round} onDone={close} />
+      </Sheet>
+    </Row>
+  );
+}

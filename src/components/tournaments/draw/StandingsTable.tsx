@@ -1,0 +1,105 @@
+/** One group's table. A marked place goes through, and a tie says what broke it. */
+import type { GroupView, RowView } from '@core/tournament';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radius, space, useColors } from '@/theme';
+import { Column, Panel, Row, Words } from '../../common';
+
+interface Props {
+  group: GroupView;
+  myEntryIds: string[];
+}
+
+const COLUMNS: { title: string; width: number; of: (row: RowView) => string | number }[] = [
+  { title: 'Won', width: 28, of: ({ won }) => won },
+  { title: 'Lost', width: 28, of: ({ lost }) => lost },
+  { title: 'Sets', width: 40, of: ({ sets }) => `${sets.won}-${sets.lost}` },
+  { title: 'Games', width: 52, of: ({ games }) => `${games.won}-${games.lost}` },
+];
+
+const NARROWEST_WITH_GAMES = 350;
+
+export default function StandingsTable({ group, myEntryIds }: Props): ReactNode {
+  const colors = useColors();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const columns = windowWidth / fontScale < NARROWEST_WITH_GAMES ? COLUMNS.slice(0, -1) : COLUMNS;
+  return (
+    <Panel role="table" aria-label={group.name} style={styles.table}>
+      <Row role="row" style={styles.line}>
+        <Words role="columnheader" variant="titleMedium" grow>
+          {group.name}
+        </Words>
+        {columns.map(({ title, width }) => (
+          <Words
+            key={title}
+            role="columnheader"
+            variant="labelSmall"
+            tone="muted"
+            centred
+            style={{ width: width * fontScale }}
+          >
+            {title}
+          </Words>
+        ))}
+      </Row>
+      {group.rows.map((row, place) => (
+        <Row
+          key={row.id}
+          role="row"
+          style={[
+            styles.line,
+            myEntryIds.includes(row.id) && { backgroundColor: colors.primaryContainer },
+          ]}
+        >
+          <Row role="rowheader" style={styles.who}>
+            <View style={[styles.place, row.qualifies && { backgroundColor: colors.primary }]}>
+              <Words variant="labelMedium" style={row.qualifies && { color: colors.onPrimary }}>
+                {place + 1}
+              </Words>
+            </View>
+            <Column grow>
+              <Words variant="titleSmall" numberOfLines={3}>
+                {row.name}
+              </Words>
+              {row.note !== '' && (
+                <Words variant="bodySmall" tone="muted">
+                  {row.note}
+                </Words>
+              )}
+            </Column>
+          </Row>
+          {columns.map(({ title, width, of }, at) => (
+            <Words
+              key={title}
+              role="cell"
+              variant={at === 0 ? 'titleSmall' : 'bodySmall'}
+              centred
+              style={{ width: width * fontScale }}
+            >
+              {of(row)}
+            </Words>
+          ))}
+        </Row>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: 0, padding: space.xs },
+  line: {
+    minHeight: 44,
+    gap: 0,
+    paddingVertical: space.xs,
+    paddingLeft: space.sm,
+    borderRadius: radius.field,
+  },
+  who: { flex: 1 },
+  place: {
+    minWidth: 22,
+    minHeight: 22,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

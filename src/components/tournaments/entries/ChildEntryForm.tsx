@@ -1,0 +1,68 @@
+/** A guardian enters their child, under the name that the organiser will see. */
+import { entriesApi } from '@core/api/tournaments';
+import { entrantName, type Tournament } from '@core/api/tournamentShapes';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { useServerForm } from '@/hooks';
+import { call } from '@/services/api/client';
+import { ChipChoices, FormText, SubmitAction } from '../../common';
+
+interface Props {
+  event: Tournament;
+  onDone: () => void;
+}
+
+const names = z.object({ child: entrantName, partner: entrantName.optional() });
+
+export default function ChildEntryForm({ event, onDone }: Props): ReactNode {
+  const { children } = event;
+  const isPair = event.discipline === 'doubles';
+  const [childId, setChildId] = useState(children[0].id);
+  const form = useServerForm(
+    names,
+    { child: children[0].name, partner: isPair ? '' : undefined },
+    async ({ child, partner }) => {
+      const body = {
+        child: { id: childId, name: child },
+        partner: partner ? { name: partner } : undefined,
+      };
+      await call(entriesApi.join, { params: { id: event.id }, body });
+      onDone();
+    },
+  );
+
+  function choose(chosenId: string): void {
+    setChildId(chosenId);
+    form.setValue('child', children.find(({ id }) => id === chosenId)?.name ?? '');
+  }
+
+  return (
+    <>
+      {children.length > 1 && (
+        <ChipChoices
+          label="Who plays?"
+          options={children.map(({ id, name }) => ({ value: id, label: name }))}
+          value={childId}
+          onChange={choose}
+        />
+      )}
+      <FormText
+        control={form.control}
+        name="child"
+        label="Name for the organiser"
+        hint="The organiser can’t see or contact your child’s account. Public pages show initials."
+        autoCapitalize="words"
+      />
+      {isPair && (
+        <FormText
+          control={form.control}
+          name="partner"
+          label="Partner’s name"
+          hint="If their guardian enters the same two names, the results count for both."
+          autoCapitalize="words"
+        />
+      )}
+      <SubmitAction form={form} label="Send the entry" />
+    </>
+  );
+}

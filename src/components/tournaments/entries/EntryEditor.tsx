@@ -1,0 +1,80 @@
+/** What an organiser can do with one entry. */
+import { entriesApi } from '@core/api/tournaments';
+import { LONGEST_NAME } from '@core/tournament';
+import { sortBy } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { Action, ChipChoices, Column, TextField, Words } from '../../common';
+import EntryActions, { type EntryProps } from './EntryActions';
+
+function GuestName({ event, entry, seat }: EntryProps & { seat: number }): ReactNode {
+  const saved = entry.players[seat].name;
+  const [name, setName] = useState(saved);
+  const rename = useAction(entriesApi.renameGuest);
+  const params = { id: event.id, entryId: entry.id };
+  return (
+    <>
+      <TextField
+        label="Guest’s name"
+        autoCapitalize="words"
+        maxLength={LONGEST_NAME}
+        value={name}
+        onChangeText={setName}
+      />
+      {name.trim() !== saved && (
+        <Action
+          kind="tonal"
+          label="Save name"
+          isBusy={rename.isBusy}
+          onPress={() => rename.run({ params, body: { seat, name } })}
+        />
+      )}
+    </>
+  );
+}
+
+/** Giving a seed that is taken moves its holder, and those below, down one. */
+function SeedChoice({ event, entry }: EntryProps): ReactNode {
+  const setSeeds = useAction(entriesApi.setSeeds);
+  const seeded = event.entries.filter(({ id, seed }) => seed !== null && id !== entry.id);
+  const others = sortBy(seeded, ['seed']).map(({ id }) => id);
+
+  function choose(seed: number | null): void {
+    const entryIds = seed
+      ? [...others.slice(0, seed - 1), entry.id, ...others.slice(seed - 1)]
+      : others;
+    setSeeds.run({ params: { id: event.id }, body: { entryIds } });
+  }
+
+  return (
+    <Column>
+      <Words variant="labelLarge" tone="muted" aria-hidden>
+        {event.seeding === 'hand' ? 'Seed' : 'Seed (choosing one switches to seeding by hand)'}
+      </Words>
+      <ChipChoices<number | null>
+        inline
+        label="Seed"
+        options={[
+          { value: null, label: 'None' },
+          ...range(1, others.length + 2).map((value) => ({ value, label: String(value) })),
+        ]}
+        value={event.seeding === 'hand' ? entry.seed : null}
+        onChange={choose}
+      />
+    </Column>
+  );
+}
+
+export default function EntryEditor(props: EntryProps): ReactNode {
+  const { event, entry } = props;
+  return (
+    <>
+      {entry.players.map(
+        ({ isGuest }, seat) => isGuest && <GuestName key={seat} {...props} seat={seat} />,
+      )}
+      {!event.draw && entry.state !== 'asked' && <SeedChoice {...props} />}
+      <EntryActions {...props} />
+    </>
+  );
+}

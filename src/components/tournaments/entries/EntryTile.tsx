@@ -1,0 +1,35 @@
+/** An entry in the list of entrants, with its answer buttons while it waits for me. */
+import type { ReactNode } from 'react';
+import { dotted } from '@/services/format';
+import { ItemRow, Panel, Tag } from '../../common';
+import EntryActions, { type EntryProps } from './EntryActions';
+
+interface Props extends EntryProps {
+  onOpen: () => void;
+}
+
+const STATE_NOTES = {
+  asked: 'Asked to join',
+  invited: 'Hasn’t agreed yet',
+  in: '',
+  withdrawn: 'Withdrew',
+};
+
+export default function EntryTile({ event, entry, onOpen }: Props): ReactNode {
+  const { name, players, state, seed, awaitsMe } = entry;
+  const hasMore = event.isOrganiser || players.some(({ id }) => id && !entry.isMine);
+  return (
+    <Panel tight={!awaitsMe}>
+      <ItemRow
+        person={players[0]}
+        title={name}
+        detail={dotted(players.every(({ isGuest }) => isGuest) && 'Guest', STATE_NOTES[state])}
+        end={
+          seed && event.seeding === 'hand' ? <Tag tone="mint" label={`Seed ${seed}`} /> : undefined
+        }
+        onPress={hasMore ? onOpen : undefined}
+      />
+      {awaitsMe && <EntryActions event={event} entry={entry} />}
+    </Panel>
+  );
+}

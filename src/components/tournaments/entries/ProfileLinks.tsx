@@ -1,0 +1,36 @@
+/** Rows that open the profiles of those who have one, other than me. */
+import type { Person } from '@core/api/fields';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { ItemRow, Panel } from '../../common';
+
+interface Props {
+  people: Person[];
+  onLeave?: () => void;
+}
+
+export default function ProfileLinks({ people, onLeave }: Props): ReactNode {
+  const navigation = useNavigation();
+  const me = useAccount();
+  const others = people.flatMap(({ id, ...person }) =>
+    id && id !== me.id ? { id, ...person } : [],
+  );
+  if (others.length === 0) return null;
+  return (
+    <Panel tight>
+      {others.map((person) => (
+        <ItemRow
+          key={person.id}
+          person={person}
+          title={person.name}
+          detail="Open profile"
+          onPress={() => {
+            onLeave?.();
+            navigation.navigate('Player', { id: person.id });
+          }}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,115 @@
+/** Says what the draw will be, and makes it. */
+import { drawsApi } from '@core/api/tournaments';
+import type { Tournament } from '@core/api/tournamentShapes';
+import { formatMoney } from '@core/money';
+import { counted } from '@core/text';
+import { describeDraw, FEWEST_ENTRANTS } from '@core/tournament';
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import tune from '@iconify-icons/mdi/tune-variant';
+import type { ReactNode } from 'react';
+import {
+  Action,
+  Callout,
+  Column,
+  CourtBanner,
+  DetailFrame,
+  ItemRow,
+  Panel,
+  Placard,
+  Words,
+} from '@/components/common';
+import DrawPreview from '@/components/tournaments/draw/DrawPreview';
+import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
+import { useAction, useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { countEntrants, formatRules } from '@/services/tournaments/words';
+
+const TITLE = 'The draw';
+
+function Warnings({ event: { entries, status, leagueFee } }: { event: Tournament }): ReactNode {
+  const { length: unconfirmed } = entries.filter(
+    ({ state }) => state === 'asked' || state === 'invited',
+  );
+  const fee = leagueFee ? `, and its fee of ${formatMoney(leagueFee.owed)} is owed` : '';
+  return (
+    <>
+      {unconfirmed > 0 && (
+        <Callout
+          tone="caution"
+          text={`${counted(unconfirmed, 'entry isn’t', 'entries aren’t')} confirmed, and will be left out.`}
+        />
+      )}
+      {status === 'draft' && <Callout text={`With the draw, your city sees the event${fee}.`} />}
+    </>
+  );
+}
+
+function DrawMaker({
+  event,
+  navigation,
+}: Pick<ScreenProps<'Draw'>, 'navigation'> & { event: Tournament }): ReactNode {
+  const params = { id: event.id };
+  const make = useAction(drawsApi.make, { onDone: () => navigation.popTo('Tournament', params) });
+  return (
+    <DetailFrame
+      title={TITLE}
+      source={useServerData(drawsApi.preview, { params })}
+      footer={({ entryIds }) =>
+        entryIds.length >= FEWEST_ENTRANTS && (
+          <Action
+            label={event.draw ? 'Replace the draw' : 'Make the draw'}
+            isBusy={make.isBusy}
+            onPress={() => make.run({ params })}
+          />
+        )
+      }
+    >
+      {({ entryIds }) =>
+        entryIds.length < FEWEST_ENTRANTS ? (
+          <Placard
+            icon={accountGroup}
+            title={`A draw needs ${FEWEST_ENTRANTS} confirmed entrants`}
+            action={{ label: 'Add entrants', onPress: () => navigation.popTo('Entrants', params) }}
+          />
+        ) : (
+          <>
+            <CourtBanner>
+              <Words variant="titleLarge" tone="onCourt">
+                {countEntrants(entryIds.length, event)}
+              </Words>
+              <Column gap="xs">
+                {describeDraw(entryIds.length, event).map((sentence) => (
+                  <Words key={sentence} variant="bodyLarge" tone="onCourt">
+                    {sentence}
+                  </Words>
+                ))}
+              </Column>
+            </CourtBanner>
+            <Warnings event={event} />
+            <Panel tight>
+              <ItemRow
+                icon={tune}
+                title="Change the format"
+                detail={formatRules(event)}
+                onPress={() => navigation.navigate('EditTournament', params)}
+              />
+            </Panel>
+            {event.seeding === 'lot' ? (
+              <Callout text="Who meets whom is drawn by lot when you make the draw." />
+            ) : (
+              <DrawPreview event={event} entryIds={entryIds} />
+            )}
+          </>
+        )
+      }
+    </DetailFrame>
+  );
+}
+
+export default function DrawScreen({ route, navigation }: ScreenProps<'Draw'>): ReactNode {
+  return (
+    <OrganiserFrame title={TITLE} id={route.params.id}>
+      {(event) => <DrawMaker event={event} navigation={navigation} />}
+    </OrganiserFrame>
+  );
+}

@@ -1,0 +1,32 @@
+/** Changes an event's settings. */
+import { NO_CONTACT } from '@core/api/contact';
+import { tournamentsApi } from '@core/api/tournaments';
+import { tournamentSettings } from '@core/api/tournamentShapes';
+import type { ReactNode } from 'react';
+import EventBuilder from '@/components/tournaments/builder/EventBuilder';
+import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+
+const TITLE = 'Edit event';
+
+export default function EditTournamentScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'EditTournament'>): ReactNode {
+  return (
+    <OrganiserFrame title={TITLE} id={params.id}>
+      {(event) => (
+        <EventBuilder
+          title={TITLE}
+          existing={event}
+          initial={{ ...tournamentSettings.parse(event), contact: event.contact ?? NO_CONTACT }}
+          save={async (body) => {
+            await call(tournamentsApi.update, { params, body });
+            navigation.goBack();
+          }}
+        />
+      )}
+    </OrganiserFrame>
+  );
+}

@@ -1,0 +1,76 @@
+/** An event's entrants. The organiser answers, adds, seeds and withdraws them here. */
+import { FEWEST_ENTRANTS } from '@core/tournament';
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import { sortBy } from 'es-toolkit/array';
+import { useState, type ReactNode } from 'react';
+import { Action, ListFrame, Sheet, Words } from '@/components/common';
+import AddEntrants from '@/components/tournaments/entries/AddEntrants';
+import EntryEditor from '@/components/tournaments/entries/EntryEditor';
+import EntryTile from '@/components/tournaments/entries/EntryTile';
+import ProfileLinks from '@/components/tournaments/entries/ProfileLinks';
+import { useTournament } from '@/components/tournaments/useTournament';
+import type { ScreenProps } from '@/navigation/types';
+
+export default function EntrantsScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Entrants'>): ReactNode {
+  const { data: event, error, refetch } = useTournament(params.id);
+  const [openId, setOpenId] = useState<string>();
+  const close = (): void => setOpenId(undefined);
+  const opened = event?.entries.find(({ id }) => id === openId);
+  const isAdding = event?.isOrganiser && !event.draw;
+  const items =
+    event &&
+    sortBy(event.entries, [
+      ({ awaitsMe }) => !awaitsMe,
+      ({ seed }) => (event.seeding === 'hand' && seed) || Infinity,
+    ]);
+
+  return (
+    <>
+      <ListFrame
+        title="Entrants"
+        source={{ items, error, refetch }}
+        keyOf={({ id }) => id}
+        renderItem={(entry) => (
+          <>
+            {event && <EntryTile event={event} entry={entry} onOpen={() => setOpenId(entry.id)} />}
+          </>
+        )}
+        empty={{
+          icon: accountGroup,
+          title: 'No entrants yet',
+          ...(isAdding
+            ? { message: 'Players with an account are asked to agree. Guests only need a name.' }
+            : {
+                action: {
+                  label: 'See how to enter',
+                  onPress: () => navigation.popTo('Tournament', params),
+                },
+              }),
+        }}
+        header={
+          isAdding && (
+            <>
+              <AddEntrants event={event} />
+              <Words tone="muted">{`${event.entrantCount} of ${event.places} places taken`}</Words>
+            </>
+          )
+        }
+        footer={
+          isAdding &&
+          event.entrantCount >= FEWEST_ENTRANTS && (
+            <Action label="Preview the draw" onPress={() => navigation.navigate('Draw', params)} />
+          )
+        }
+      />
+      {event && opened && (
+        <Sheet isOpen title={opened.name} onClose={close}>
+          <ProfileLinks people={opened.players} onLeave={close} />
+          {event.isOrganiser && <EntryEditor event={event} entry={opened} />}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+/** One match of an event: its result to enter or to read, and its court and time. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import { involves, type FixtureView } from '@core/tournament';
+import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
+import type { ReactNode } from 'react';
+import { DetailFrame, Placard } from '@/components/common';
+import { isWithdrawn } from '@/components/common/isWithdrawn';
+import FixtureSummary from '@/components/tournaments/fixture/FixtureSummary';
+import ResultEditor from '@/components/tournaments/fixture/ResultEditor';
+import { useDrawView, useTournament } from '@/components/tournaments/useTournament';
+import { useAccount } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+
+function mayEnterResult(userId: string, event: Tournament, fixture: FixtureView): boolean {
+  if (event.isCutShort) return false;
+  if (event.isOrganiser) return fixture.state === 'ready' || fixture.state === 'entered';
+  const own = event.entries.filter(({ players }) => players.some(({ id }) => id === userId));
+  return (
+    event.playersEnterResults &&
+    fixture.state === 'ready' &&
+    involves(
+      fixture,
+      own.map(({ id }) => id),
+    )
+  );
+}
+
+export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixture'>): ReactNode {
+  const { id, no } = route.params;
+  const account = useAccount();
+  const source = useTournament(id);
+  const event = isWithdrawn(source.error) ? undefined : source.data;
+  const fixture = useDrawView(event).fixtures[Number(no)];
+  const toEvent = (): void => navigation.popTo('Tournament', { id }, { merge: true });
+
+  if (!event || !fixture) {
+    return (
+      <DetailFrame title="Match" source={source}>
+        {() => (
+          <Placard
+            icon={scoreboard}
+            title="This match isn’t in the draw"
+            action={{ label: 'See the event', onPress: toEvent }}
+          />
+        )}
+      </DetailFrame>
+    );
+  }
+  return mayEnterResult(account.id, event, fixture) ? (
+    <ResultEditor key={`${id} ${no}`} event={event} fixture={fixture} onSaved={toEvent} />
+  ) : (
+    <FixtureSummary event={event} fixture={fixture} />
+  );
+}

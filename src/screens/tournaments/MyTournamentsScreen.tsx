@@ -1,0 +1,50 @@
+/** Every event that I organise, or that I or my children are entered in. */
+import { tournamentsApi } from '@core/api/tournaments';
+import { STATUS_NAMES } from '@core/tournament';
+import tournament from '@iconify-icons/mdi/tournament';
+import type { ReactNode } from 'react';
+import { ListFrame, Tag } from '@/components/common';
+import TournamentTile from '@/components/tournaments/TournamentTile';
+import { useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { dotted } from '@/services/format';
+
+const ENTRY_NAMES = {
+  asked: 'Asked to join',
+  invited: 'Invited',
+  in: 'Entered',
+  withdrawn: 'Withdrew',
+};
+
+export default function MyTournamentsScreen({
+  navigation,
+}: ScreenProps<'MyTournaments'>): ReactNode {
+  return (
+    <ListFrame
+      title="My events"
+      source={useServerList(tournamentsApi.mine, { query: {} })}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: tournament,
+        title: 'No events yet',
+        message: 'Those that you enter or organise are kept here.',
+        action: {
+          label: 'See open events',
+          onPress: () => navigation.popTo('Home', { screen: 'Tournaments' }),
+        },
+      }}
+      renderItem={(event) => (
+        <TournamentTile tournament={event}>
+          <Tag
+            tone={event.status === 'finished' ? 'mint' : 'ball'}
+            label={dotted(
+              STATUS_NAMES[event.status],
+              event.isOrganiser && 'Organiser',
+              event.entryState && ENTRY_NAMES[event.entryState],
+            )}
+          />
+        </TournamentTile>
+      )}
+    />
+  );
+}

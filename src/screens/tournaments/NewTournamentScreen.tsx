@@ -1,0 +1,22 @@
+/** Starts an event, as a draft. */
+import { tournamentsApi } from '@core/api/tournaments';
+import { blankEvent } from '@core/tournament/blankEvent';
+import type { ReactNode } from 'react';
+import EventBuilder from '@/components/tournaments/builder/EventBuilder';
+import { useAccount } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+
+export default function NewTournamentScreen({
+  navigation,
+}: ScreenProps<'NewTournament'>): ReactNode {
+  return (
+    <EventBuilder
+      title="New event"
+      initial={blankEvent(useAccount().sports[0])}
+      save={async (body) =>
+        navigation.replace('Tournament', await call(tournamentsApi.create, { body }))
+      }
+    />
+  );
+}

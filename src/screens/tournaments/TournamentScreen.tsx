@@ -1,0 +1,39 @@
+/** One event: its details until the draw, and then its matches, tables and bracket. */
+import type { ReactNode } from 'react';
+import { DetailFrame } from '@/components/common';
+import EventDetails from '@/components/tournaments/details/EventDetails';
+import EventMenu from '@/components/tournaments/details/EventMenu';
+import NextStep, { hasNextStep } from '@/components/tournaments/details/NextStep';
+import DrawnEvent from '@/components/tournaments/draw/DrawnEvent';
+import { useTournament } from '@/components/tournaments/useTournament';
+import { useAccount } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+
+export default function TournamentScreen({
+  route,
+  navigation,
+}: ScreenProps<'Tournament'>): ReactNode {
+  const account = useAccount();
+  const source = useTournament(route.params.id);
+  return (
+    <DetailFrame
+      title={source.data?.name ?? 'Event'}
+      source={source}
+      actions={(event) => <EventMenu event={event} />}
+      footer={(event) => hasNextStep(event, account) && <NextStep event={event} />}
+    >
+      {(event) =>
+        event.draw ? (
+          <DrawnEvent
+            key={event.id}
+            event={event}
+            part={route.params.view}
+            onChangePart={(view) => navigation.setParams({ view })}
+          />
+        ) : (
+          <EventDetails event={event} />
+        )
+      }
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,61 @@
+/** Events and fixtures in words, in the device's locale. */
+import type { Tournament, TournamentSummary } from '@core/api/tournamentShapes';
+import { formatMoney } from '@core/money';
+import { SET_FORMAT_NAMES } from '@core/scoring';
+import { counted } from '@core/text';
+import { LARGEST_GROUP, SEEDING_NAMES, type FixtureView } from '@core/tournament';
+import { dotted, formatDay, formatNearDay, formatTime, formatWhen } from '../format';
+
+export function formatEventDays({ startDay, endDay }: TournamentSummary): string {
+  return [...new Set([startDay, endDay])].map(formatDay).join(' – ');
+}
+
+const onTheClock = (time: string): string => formatTime(`2023-01-01T${time}:00Z`, 'UTC');
+
+export function formatEventHours({ startTime, endTime }: Tournament): string {
+  if (startTime && endTime) return `${onTheClock(startTime)} – ${onTheClock(endTime)}`;
+  return dotted(
+    startTime && `From ${onTheClock(startTime)}`,
+    endTime && `Until ${onTheClock(endTime)}`,
+  );
+}
+
+export function formatFee({ fee }: TournamentSummary): string {
+  return fee ? formatMoney(fee) : 'Free';
+}
+
+export function countEntrants(
+  count: number,
+  { discipline }: Pick<Tournament, 'discipline'>,
+): string {
+  return counted(count, discipline === 'doubles' ? 'pair' : 'player');
+}
+
+export function formatPlaces(event: TournamentSummary): string {
+  const left = event.places - event.entrantCount;
+  if (event.status !== 'open') return countEntrants(event.entrantCount, event);
+  return left > 0 ? `${counted(left, 'place')} left` : 'Full';
+}
+
+export function formatRules(event: Tournament): string {
+  const { format, groupSize } = event;
+  return dotted(
+    format !== 'knockout' && groupSize < LARGEST_GROUP && `Groups of up to ${groupSize}`,
+    format === 'groups' && `Top ${event.advancing} through`,
+    format === 'league' && (event.isTwiceRound ? 'Twice round' : 'Once round'),
+    format !== 'league' && event.hasThirdPlace && 'Third-place match',
+    SET_FORMAT_NAMES[event.setFormat],
+    `Seeded ${SEEDING_NAMES[event.seeding].toLowerCase()}`,
+  );
+}
+
+/** "Tomorrow 09:00 · Court 2", or its league round's day. */
+export function formatBooking(
+  { startsAt, court, day }: Pick<FixtureView, 'startsAt' | 'court' | 'day'>,
+  timeZone: string,
+): string {
+  return dotted(
+    startsAt ? formatWhen(startsAt, timeZone) : day && formatNearDay(day, timeZone),
+    court,
+  );
+}
