@@ -1,11 +1,10 @@
 /** Every change to a running draw. None may alter who played a match that has a result. */
 import type { Score } from '../scoring';
 import type { Draw, Result } from './draw';
+import { DrawReader } from './DrawReader';
 import { fixtureName } from './names';
-import { settleDraw, type Standings } from './settleDraw';
 
-export type DrawChange =
-  { ok: true; draw: Draw; standings: Standings } | { ok: false; reason: string };
+export type DrawChange = { ok: true; draw: Draw } | { ok: false; reason: string };
 
 /** Puts entrants' names into a refusal. */
 type NameOf = (id: string) => string;
@@ -17,19 +16,21 @@ const NOT_ENTERABLE = {
 };
 
 function unlessItUpsets(draw: Draw, nameOf: NameOf = String): DrawChange {
-  const standings = settleDraw(draw);
+  const reader = new DrawReader(draw);
   const no = draw.results.findIndex((result, at) => {
-    const { a, b } = standings.outcomes[at];
-    return result && (result.a !== a || result.b !== b);
+    const { a, b } = draw.fixtures[at];
+    return result && (result.a !== reader.occupant(a) || result.b !== reader.occupant(b));
   });
   const upset = draw.results[no];
-  if (!upset) return { ok: true, draw, standings };
+  if (!upset) return { ok: true, draw };
   const match = `${fixtureName(draw, no)} (${nameOf(upset.a)} v ${nameOf(upset.b)})`;
   return { ok: false, reason: `${match} depends on this and was played. Undo its result first.` };
 }
 
 function withResult(draw: Draw, no: number, result: Result | null): Draw {
-  return { ...draw, results: draw.results.map((old, at) => (at === no ? result : old)) };
+  const results = [...draw.results];
+  results[no] = result;
+  return { ...draw, results };
 }
 
 /** Enters or corrects a result. A null score means that neither side turned up. */
@@ -39,9 +40,11 @@ export function recordResult(
   score: Score | null,
   nameOf?: NameOf,
 ): DrawChange {
-  const { state, a, b } = settleDraw(draw).outcomes[no];
+  const { state, a, b } = new DrawReader(draw).outcome(no);
   if (state !== 'ready' && state !== 'entered') return { ok: false, reason: NOT_ENTERABLE[state] };
-  return unlessItUpsets(withResult(draw, no, { a, b, score } as Result), nameOf);
+  const changed = withResult(draw, no, { a, b, score } as Result);
+  // Nothing that waits on an unplayed match can have been played.
+  return state === 'ready' ? { ok: true, draw: changed } : unlessItUpsets(changed, nameOf);
 }
 
 export function undoResult(draw: Draw, no: number, nameOf?: NameOf): DrawChange {

@@ -1,5 +1,5 @@
 import { foldForSearch } from '../text';
-import { isUnplayed } from './settleDraw';
+import { isUnplayed } from './DrawReader';
 import { involves, type DrawView, type FixtureView } from './viewDraw';
 
 /** A fixture as a device saw it. A change names it, so that it can't overwrite one unseen. */

@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit/array';
 import { otherSide } from '../scoring';
 import type { Result } from './draw';
 import { tallyGroup, type Tally, type WonAndLost } from './tallyGroup';
@@ -18,50 +17,48 @@ interface Measure {
   name: TieBreak | null;
   of: (tally: Tally) => number;
   /** Two who are level go by their own match before it. */
-  followsHeadToHead?: boolean;
+  followsHeadToHead: boolean;
 }
 
 const MEASURES: Measure[] = [
-  { name: null, of: ({ won }) => won },
-  { name: 'played', of: ({ played }) => played },
+  { name: null, of: ({ won }) => won, followsHeadToHead: false },
+  { name: 'played', of: ({ played }) => played, followsHeadToHead: false },
   { name: 'sets', of: ({ sets }) => shareWon(sets), followsHeadToHead: true },
   { name: 'games', of: ({ games }) => shareWon(games), followsHeadToHead: true },
+  { name: 'seed', of: ({ seed }) => -seed, followsHeadToHead: true },
 ];
+
+function winsOver(winner: Tally, loser: Tally, results: Result[]): number {
+  return results.filter(
+    (result) =>
+      result.score &&
+      result[result.score.winner] === winner.id &&
+      result[otherSide(result.score.winner)] === loser.id,
+  ).length;
+}
+
+/** Orders those who are level on every measure before this step. */
+function untie(level: Tally[], step: number, results: Result[]): TableRow[] {
+  const { name, of, followsHeadToHead } = MEASURES[step];
+  if (level.length === 2 && followsHeadToHead) {
+    const [one, other] = level;
+    const lead = winsOver(one, other, results) - winsOver(other, one, results);
+    const pair = lead > 0 ? [one, other] : [other, one];
+    if (lead !== 0) return pair.map((tally) => ({ tieBreak: 'head-to-head', ...tally }));
+  }
+  const rows: TableRow[] = [];
+  const sorted = [...level].sort((one, other) => of(other) - of(one));
+  while (rows.length < sorted.length) {
+    const best = sorted[rows.length];
+    const tied = sorted.filter((tally) => of(tally) === of(best));
+    rows.push(
+      ...(tied.length > 1 ? untie(tied, step + 1, results) : [{ tieBreak: name, ...best }]),
+    );
+  }
+  return rows;
+}
 
 /** A group from first to last, for entrants in seed order. Each row says why a tie fell as it did. */
 export function groupTable(ids: string[], results: Result[]): TableRow[] {
-  const measures: Measure[] = [
-    ...MEASURES,
-    { name: 'seed', of: ({ id }) => -ids.indexOf(id), followsHeadToHead: true },
-  ];
-
-  const winsOver = (winner: Tally, loser: Tally): number =>
-    results.filter(
-      (result) =>
-        result.score &&
-        result[result.score.winner] === winner.id &&
-        result[otherSide(result.score.winner)] === loser.id,
-    ).length;
-
-  function order(level: Tally[], step: number, tieBreak: TieBreak | null): TableRow[] {
-    if (level.length === 1) return [{ ...level[0], tieBreak }];
-    const { name, of, followsHeadToHead } = measures[step];
-    if (level.length === 2 && followsHeadToHead) {
-      const [one, other] = level;
-      const lead = winsOver(one, other) - winsOver(other, one);
-      const pair = lead > 0 ? [one, other] : [other, one];
-      if (lead !== 0) return pair.map((tally) => ({ ...tally, tieBreak: 'head-to-head' }));
-    }
-    return uniq(level.map(of))
-      .sort((one, other) => other - one)
-      .flatMap((value) =>
-        order(
-          level.filter((tally) => of(tally) === value),
-          step + 1,
-          name,
-        ),
-      );
-  }
-
-  return order(tallyGroup(ids, results), 0, null);
+  return untie(tallyGroup(ids, results), 0, results);
 }

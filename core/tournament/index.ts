@@ -1,6 +1,7 @@
 export * from './changeDraw';
 export * from './describeDraw';
 export * from './draw';
+export * from './DrawReader';
 export * from './entryRules';
 export * from './fixtureChecks';
 export * from './groupTable';

@@ -8,6 +8,8 @@ export interface WonAndLost {
 
 export interface Tally extends WonAndLost {
   id: string;
+  /** Within the group, from 0. */
+  seed: number;
   /** A conceded walkover isn't played. */
   played: number;
   sets: WonAndLost;
@@ -25,9 +27,17 @@ function countedFor({ sets, ending, winner }: Score): Record<'sets' | 'games', S
 /** Each entrant's totals, in the order given. */
 export function tallyGroup(ids: string[], results: Result[]): Tally[] {
   const tallies = new Map(
-    ids.map((id): [string, Tally] => [
+    ids.map((id, seed): [string, Tally] => [
       id,
-      { id, won: 0, lost: 0, played: 0, sets: { won: 0, lost: 0 }, games: { won: 0, lost: 0 } },
+      {
+        id,
+        seed,
+        won: 0,
+        lost: 0,
+        played: 0,
+        sets: { won: 0, lost: 0 },
+        games: { won: 0, lost: 0 },
+      },
     ]),
   );
   for (const result of results) {

@@ -3,9 +3,10 @@ import { groupBy, sortBy } from 'es-toolkit/array';
 import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
 import type { Day } from '../time';
 import type { Draw, PlannedFixture } from './draw';
+import { isUnplayed, type FixtureState } from './DrawReader';
 import { shareWon, type TableRow, type TieBreak } from './groupTable';
 import { fixtureName, groupName, roundName, sourceName } from './names';
-import { isUnplayed, settleDraw, type FixtureState } from './settleDraw';
+import { settleDraw } from './settleDraw';
 
 /** Where and when a fixture is played, and how often its result has changed. */
 export interface Booking {

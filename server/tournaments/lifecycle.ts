@@ -1,5 +1,5 @@
 /** Publishing, sharing, ending and deleting an event. */
-import { settleDraw, type Standings } from '@core/tournament';
+import { settleDraw, type Draw } from '@core/tournament';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
@@ -30,13 +30,14 @@ export async function setPublicLink(
   await saveEvent(ctx, event, { publicSlug });
 }
 
-/** Finishes the event and crowns its winners, or the reverse, as the standings now say. */
+/** Finishes the event and crowns its winners, or the reverse, as its draw now stands. */
 export async function saveProgress(
   ctx: Context,
   event: StoredEvent,
-  { isOver, leaders }: Standings,
+  draw: Draw,
   endsNow: boolean = false,
 ): Promise<void> {
+  const { isOver, leaders } = settleDraw(draw);
   const status = isOver || endsNow ? 'finished' : 'running';
   if (status === 'running' && event.status === 'running') return refreshScreens(ctx, event);
   const isChampion = sql`(${inArray(entries.id, status === 'finished' ? leaders : [])})`;
@@ -55,7 +56,7 @@ export async function cutShort(
   isCutShort: boolean,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  await saveProgress(ctx, event, settleDraw(requireDraw(event)), isCutShort);
+  await saveProgress(ctx, event, requireDraw(event), isCutShort);
 }
 
 /** Whatever state it is in, and nothing if it is gone. Matches that came from it stay. */

@@ -76,5 +76,5 @@ export async function setResult(
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: entered })
     .returning();
   await sendToPlayers(ctx, viewer, event, saved, fixture.playedOn);
-  await saveProgress(ctx, event, changed.standings);
+  await saveProgress(ctx, event, changed.draw);
 }

@@ -90,5 +90,9 @@ export async function insertEntries(
   if (invited.length > 0) await invite(ctx, viewer, event, invited);
   await ctx.db.insert(entries).values(rows);
   await ctx.db.insert(entryPlayers).values(seats);
+  ctx.tell(
+    seats.flatMap(({ userId }) => userId ?? []),
+    { type: 'changed' },
+  );
   await recountPlaces(ctx, event);
 }

@@ -28,7 +28,7 @@ export async function changeWithdrawal(
     .update(entries)
     .set({ withdrawalOrder: isWithdrawn ? latest + 1 : null })
     .where(eq(entries.id, entry.id));
-  await saveProgress(ctx, event, changed.standings);
+  await saveProgress(ctx, event, changed.draw);
 
   const by = viewer ?? undefined;
   const wording = `Your entry was ${isWithdrawn ? 'withdrawn from' : 'put back in'} {event}.`;
