@@ -3,6 +3,7 @@ import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import checkCircle from '@iconify-icons/mdi/check-circle';
 import clockOutline from '@iconify-icons/mdi/clock-outline';
 import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
 import { ItemRow, Panel } from '../../common';
 import EntryActions from './EntryActions';
 
@@ -19,6 +20,7 @@ function standingOf({ draw }: Tournament, { state, awaitsMe }: Entry): string {
 }
 
 export default function MyEntries({ event }: Props): ReactNode {
+  const { pool } = useAccount();
   return event.entries
     .filter(({ isMine }) => isMine)
     .map((entry) => (
@@ -28,7 +30,7 @@ export default function MyEntries({ event }: Props): ReactNode {
           title={standingOf(event, entry)}
           detail={entry.name}
         />
-        <EntryActions event={event} entry={entry} />
+        {pool === 'adult' && <EntryActions event={event} entry={entry} />}
       </Panel>
     ));
 }
