@@ -16,10 +16,8 @@ import { without } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
-import { changeMatch, lockMatch, playedBy } from './store';
+import { changeMatch, linkToMatch, lockMatch, playedBy } from './store';
 import { IS_OPEN, matches, type Match } from './tables';
-
-export const linkToMatch = ({ id }: Pick<Match, 'id'>): string => `/matches/${id}`;
 
 const TOO_LATE: Partial<Record<MatchStatus, string>> = {
   confirmed: 'This match is already confirmed.',

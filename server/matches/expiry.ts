@@ -2,8 +2,7 @@ import { sideOf } from '@core/matches';
 import { and, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
-import { linkToMatch } from './answers';
-import { changeMatch } from './store';
+import { changeMatch, linkToMatch } from './store';
 import { IS_OPEN, matches } from './tables';
 
 const MOST_IN_ONE_SWEEP = 500;

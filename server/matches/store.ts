@@ -6,8 +6,11 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { difference, union } from 'es-toolkit';
 import type { Context } from '../context';
 import { proposed } from '../db/upsert';
+import { markLinksSeen } from '../notices/seen';
 import { settle } from './settle';
 import { matches, matchPlayers, type Match } from './tables';
+
+export const linkToMatch = ({ id }: Pick<Match, 'id'>): string => `/matches/${id}`;
 
 /** A condition on `matches`. */
 export function playedBy(userId: string): SQL {
@@ -60,6 +63,9 @@ async function follow(ctx: Context, before: Match | null, after: Match): Promise
   }
   await writePlayers(ctx, after);
   await settle(ctx, before, after);
+  for (const userId of before ? awaitedIds(before) : []) {
+    await markLinksSeen(ctx, userId, [linkToMatch(after)]);
+  }
   ctx.tell(union(were, are), { type: 'changed' });
   return after;
 }

@@ -13,8 +13,8 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import { digest } from '../accounts/secrets';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
-import { acceptResult, linkToMatch } from './answers';
-import { addMatch, changeMatch } from './store';
+import { acceptResult } from './answers';
+import { addMatch, changeMatch, linkToMatch } from './store';
 import { matches, type Match } from './tables';
 
 /** A match as its reporter tells it. */
