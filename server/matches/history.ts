@@ -1,7 +1,7 @@
 import { day, id, instant, PAGE_SIZE, type Page } from '@core/api/fields';
 import type { HistoryFilter } from '@core/api/matchHistory';
 import type { MatchSummary } from '@core/api/matchShapes';
-import { and, desc, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
@@ -16,24 +16,32 @@ const AFTER_ALL = { playedOn: 'infinity', loggedAt: 'infinity' };
 const given = sql.placeholder;
 const order = [matchPlayers.playedOn, matchPlayers.loggedAt, matchPlayers.matchId];
 
-const linesQuery = preparedOnce((db) =>
-  db
-    .select(lineColumns)
+const linesQuery = preparedOnce((db) => {
+  const isTheirs = eq(matchPlayers.userId, given('userId'));
+  const latestFirst = order.map((column) => desc(column));
+  // The page is cut before any join, so a long history costs no more than a short one.
+  const pageIds = db
+    .select({ id: matchPlayers.matchId })
     .from(matchPlayers)
-    .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
     .where(
       and(
-        eq(matchPlayers.userId, given('userId')),
+        isTheirs,
         sql`${order} < ${[given('playedOn'), given('loggedAt'), given('id')]}`,
         sql`${matchPlayers.sport} = coalesce(${given('sport')}, ${matchPlayers.sport})`,
         sql`${matchPlayers.opponentIds} @> ${given('opponentIds')}`,
-        ne(matches.status, 'withdrawn'),
+        not(matchPlayers.isWithdrawn),
       ),
     )
-    .orderBy(...order.map((column) => desc(column)))
-    .limit(given('limit'))
-    .prepare('match_lines'),
-);
+    .orderBy(...latestFirst)
+    .limit(given('limit'));
+  return db
+    .select(lineColumns)
+    .from(matchPlayers)
+    .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
+    .where(and(isTheirs, inArray(matchPlayers.matchId, pageIds)))
+    .orderBy(...latestFirst)
+    .prepare('match_lines');
+});
 
 /** A player's lines, the latest first; all of them unless a limit is given. */
 export function loadLines(

@@ -44,12 +44,21 @@ async function writePlayers({ db }: Context, match: Match): Promise<void> {
           loggedAt: match.createdAt,
           hasWon: counts ? score.winner === side : null,
           isAwaited: awaitedIds(match).includes(userId),
+          isWithdrawn: match.status === 'withdrawn',
         })),
       ),
     )
     .onConflictDoUpdate({
       target: [matchPlayers.matchId, matchPlayers.userId],
-      set: proposed('side', 'opponentIds', 'sport', 'playedOn', 'hasWon', 'isAwaited'),
+      set: proposed(
+        'side',
+        'opponentIds',
+        'sport',
+        'playedOn',
+        'hasWon',
+        'isAwaited',
+        'isWithdrawn',
+      ),
     });
 }
 

@@ -85,11 +85,22 @@ export const matchPlayers = pgTable(
     /** Null unless the result stands and a ball was struck. */
     hasWon: boolean(),
     isAwaited: boolean().notNull(),
+    isWithdrawn: boolean().notNull().default(false),
     note: text().notNull().default(''),
   },
   (table) => [
     primaryKey({ columns: [table.matchId, table.userId] }),
-    index('match_players_history').on(table.userId, table.playedOn, table.loggedAt, table.matchId),
+    // The columns after the order let lists and records be read from the index alone.
+    index('match_players_history').on(
+      table.userId,
+      table.playedOn,
+      table.loggedAt,
+      table.matchId,
+      table.sport,
+      table.hasWon,
+      table.isWithdrawn,
+      table.opponentIds,
+    ),
     index('match_players_awaited')
       .on(table.userId)
       .where(sql`is_awaited`),

@@ -49,6 +49,8 @@ export const ledger = pgTable(
       table.discipline,
       table.createdAt,
       table.id,
+      table.points,
+      table.totalAfter,
     ),
   ],
 );
