@@ -12,7 +12,7 @@ type Sides = Record<Side, Strength[]>;
 
 const SELF_RATING_DOUBT = 0.7;
 /** Makes half a level worth about seven games in ten. */
-const LUCK_OF_A_GAME = 0.35;
+const LUCK_OF_A_GAME = 0.25;
 /** How far a level may move between two matches. */
 const DRIFT = 0.04;
 /** The games of one day share its form, so this many tell as much as one game apart. */

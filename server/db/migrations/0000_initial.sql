@@ -329,6 +329,7 @@ CREATE TABLE "match_players" (
 	"logged_at" timestamp (3) with time zone NOT NULL,
 	"has_won" boolean,
 	"is_awaited" boolean NOT NULL,
+	"is_withdrawn" boolean DEFAULT false NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	CONSTRAINT "match_players_match_id_user_id_pk" PRIMARY KEY("match_id","user_id")
 );
@@ -717,7 +718,7 @@ CREATE INDEX "seats_schedule" ON "seats" USING btree ("user_id","starts_at");-->
 CREATE INDEX "seats_listed" ON "seats" USING btree ("user_id","box","listed_at","invite_id");--> statement-breakpoint
 CREATE INDEX "seats_to_remind" ON "seats" USING btree ("starts_at") WHERE seats.answer = 'accepted' and not seats.is_reminded;--> statement-breakpoint
 CREATE INDEX "match_logs_match_id_index" ON "match_logs" USING btree ("match_id");--> statement-breakpoint
-CREATE INDEX "match_players_history" ON "match_players" USING btree ("user_id","played_on","logged_at","match_id");--> statement-breakpoint
+CREATE INDEX "match_players_history" ON "match_players" USING btree ("user_id","played_on","logged_at","match_id","sport","has_won","is_withdrawn","opponent_ids");--> statement-breakpoint
 CREATE INDEX "match_players_awaited" ON "match_players" USING btree ("user_id") WHERE is_awaited;--> statement-breakpoint
 CREATE INDEX "matches_identity_index" ON "matches" USING btree ("identity");--> statement-breakpoint
 CREATE INDEX "matches_city_id_played_on_index" ON "matches" USING btree ("city_id","played_on");--> statement-breakpoint
@@ -734,7 +735,7 @@ CREATE INDEX "listings_of_members" ON "listings" USING btree ("city_id","pool","
 CREATE INDEX "listings_name_words" ON "listings" USING gin ((array_to_tsvector(string_to_array(
   listings.city_id::text || '_' || replace(listings.search_name, ' ', ' ' || listings.city_id::text || '_'), ' ')))) WITH (fastupdate=false);--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_once" ON "ledger" USING btree ("match_id","version","user_id","kind");--> statement-breakpoint
-CREATE INDEX "ledger_of_player" ON "ledger" USING btree ("user_id","pool","sport","discipline","created_at","id");--> statement-breakpoint
+CREATE INDEX "ledger_of_player" ON "ledger" USING btree ("user_id","pool","sport","discipline","created_at","id","points","total_after");--> statement-breakpoint
 CREATE INDEX "rank_entries_order" ON "rank_entries" USING btree ("city_id","band","sport","discipline","points","last_win_on","seniority","user_id");--> statement-breakpoint
 CREATE INDEX "rank_entries_band_ends_at_index" ON "rank_entries" USING btree ("band_ends_at") WHERE band_ends_at is not null;--> statement-breakpoint
 CREATE INDEX "rank_tallies_order" ON "rank_tallies" USING btree ("city_id","band","sport","discipline","points");--> statement-breakpoint
