@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { compact, uniq } from 'es-toolkit/array';
 import { Refusal } from '../api/errors';
 import {
   HIGHEST_LEVEL,
@@ -37,4 +38,23 @@ export function levelsAround(level: number = STARTING_LEVEL): {
     minLevel: Math.max(LOWEST_LEVEL, level - LEVEL_STEP),
     maxLevel: Math.min(HIGHEST_LEVEL, level + LEVEL_STEP),
   };
+}
+
+interface Guests {
+  opponentIds: string[];
+  partnerId?: string | null;
+}
+
+export function everyGuest({ opponentIds, partnerId }: Guests): string[] {
+  return compact([...opponentIds, partnerId]);
+}
+
+/** What is wrong with this choice of players, or null. */
+export function guestProblem(guests: Guests, discipline: Discipline): string | null {
+  const ids = everyGuest(guests);
+  if (ids.length === 0) return 'Choose who to invite.';
+  if (uniq(ids).length < ids.length) return 'Each player can take only one place.';
+  return discipline === 'singles' && (guests.partnerId || ids.length > 1)
+    ? 'Singles is against one opponent.'
+    : null;
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '@core/api/errors';
 import type { InviteAnswer, TimeAndCourt } from '@core/api/invites';
 import { changedRefusal, closedRefusal, proposalRefusal, timeRefusal } from '@core/invites';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { spendAllowance } from '../accounts/throttle';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
@@ -9,7 +9,7 @@ import type { Onlooker } from '../visibility/reach';
 import { announce, flagAnswer, seatIs, tellGuardiansOfYes } from './news';
 import { giveUpPlace } from './places';
 import { isInTouch, lockInvite } from './read';
-import { INVITE_ALLOWANCE } from './send';
+import { INVITE_ALLOWANCE } from './createPlan';
 import { invites, seats } from './tables';
 
 export async function answerInvite(
@@ -61,6 +61,8 @@ export async function proposeAnotherTime(
     .update(invites)
     .set({ startsAt, courtId, version: row.version + 1 })
     .where(eq(invites.id, inviteId));
+  // Whoever has said no doesn't learn where the others will meet instead.
+  await db.delete(seats).where(and(eq(seats.inviteId, inviteId), eq(seats.answer, 'declined')));
   await db
     .update(seats)
     .set({
@@ -71,7 +73,7 @@ export async function proposeAnotherTime(
       isSeen: false,
       isReminded: false,
     })
-    .where(and(eq(seats.inviteId, inviteId), ne(seats.answer, 'declined')));
+    .where(eq(seats.inviteId, inviteId));
   await db
     .update(seats)
     .set({ answer: 'accepted', box: 'sent', isSeen: true })

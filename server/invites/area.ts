@@ -1,7 +1,7 @@
-import { DONE } from '@core/api/fields';
 import { invitesApi, openMatchesApi } from '@core/api/invites';
 import { scheduleApi } from '@core/api/schedule';
 import type { Area } from '../area';
+import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { answerInvite, proposeAnotherTime } from './answer';
 import { contactRoutes } from './contactRoutes';
@@ -26,39 +26,33 @@ export const invitesArea: Area = {
       loadInvite(ctx, viewer, await sendInvite(ctx, viewer, body)),
     ),
     route(invitesApi.get, (ctx, { viewer, params }) => loadInvite(ctx, viewer, params.id)),
-    route(invitesApi.answer, async (ctx, { viewer, params, body }) => {
-      await answerInvite(ctx, viewer, params.id, body);
-      return DONE;
-    }),
-    route(invitesApi.propose, async (ctx, { viewer, params, body }) => {
-      await proposeAnotherTime(ctx, viewer, params.id, body);
-      return DONE;
-    }),
-    route(invitesApi.addPlayer, async (ctx, { viewer, params, body }) => {
-      await inviteExtraPlayer(ctx, viewer, params.id, body.playerId);
-      return DONE;
-    }),
-    route(invitesApi.withdraw, async (ctx, { viewer, params }) => {
-      await withdrawFromInvite(ctx, viewer, params.id);
-      return DONE;
-    }),
+    route(invitesApi.answer, (ctx, { viewer, params, body }) =>
+      finished(answerInvite(ctx, viewer, params.id, body)),
+    ),
+    route(invitesApi.propose, (ctx, { viewer, params, body }) =>
+      finished(proposeAnotherTime(ctx, viewer, params.id, body)),
+    ),
+    route(invitesApi.addPlayer, (ctx, { viewer, params, body }) =>
+      finished(inviteExtraPlayer(ctx, viewer, params.id, body.playerId)),
+    ),
+    route(invitesApi.withdraw, (ctx, { viewer, params }) =>
+      finished(withdrawFromInvite(ctx, viewer, params.id)),
+    ),
     route(openMatchesApi.list, (ctx, { viewer, query }) => listOpenMatches(ctx, viewer, query)),
     route(openMatchesApi.post, async (ctx, { viewer, body }) =>
       loadInvite(ctx, viewer, await postOpenMatch(ctx, viewer, body)),
     ),
-    route(openMatchesApi.join, async (ctx, { viewer, params, body }) => {
-      await joinOpenMatch(ctx, viewer, params.id, body.version);
-      return DONE;
-    }),
+    route(openMatchesApi.join, (ctx, { viewer, params, body }) =>
+      finished(joinOpenMatch(ctx, viewer, params.id, body.version)),
+    ),
     route(scheduleApi.list, async (ctx, { viewer }) => ({
       items: await loadSchedule(ctx, viewer),
     })),
     route(scheduleApi.unscored, async (ctx, { viewer }) => ({
       items: await loadUnscored(ctx, viewer),
     })),
-    route(scheduleApi.skipScore, async (ctx, { viewer, params }) => {
-      await skipScore(ctx, viewer, params.id);
-      return DONE;
-    }),
+    route(scheduleApi.skipScore, (ctx, { viewer, params }) =>
+      finished(skipScore(ctx, viewer, params.id)),
+    ),
   ],
 };

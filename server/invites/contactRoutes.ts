@@ -1,5 +1,5 @@
 import { connectionsApi, contactsApi } from '@core/api/contacts';
-import { DONE } from '@core/api/fields';
+import { finished } from '../http/finished';
 import { route, type Route } from '../http/route';
 import { loadBadges, markShown } from './badges';
 import { listBox } from './boxes';
@@ -11,10 +11,9 @@ export const contactRoutes: Route[] = [
   route(contactsApi.list, (ctx, { viewer, params, query }) =>
     listBox(ctx, viewer, params.box, query.cursor),
   ),
-  route(contactsApi.markSeen, async (ctx, { viewer, params, body }) => {
-    await markShown(ctx, viewer, params.box, body.entries);
-    return DONE;
-  }),
+  route(contactsApi.markSeen, (ctx, { viewer, params, body }) =>
+    finished(markShown(ctx, viewer, params.box, body.entries)),
+  ),
   route(connectionsApi.list, (ctx, { viewer, query }) => listConnections(ctx, viewer, query)),
   route(connectionsApi.get, async (ctx, { viewer, params }) => ({
     tie: await loadTie(ctx, viewer, params.id),
@@ -22,12 +21,10 @@ export const contactRoutes: Route[] = [
   route(connectionsApi.request, async (ctx, { viewer, params }) => ({
     tie: await requestConnection(ctx, viewer, params.id),
   })),
-  route(connectionsApi.answer, async (ctx, { viewer, params, body }) => {
-    await answerRequest(ctx, viewer, params.id, body.answer);
-    return DONE;
-  }),
-  route(connectionsApi.remove, async (ctx, { viewer, params }) => {
-    await disconnect(ctx, viewer, params.id);
-    return DONE;
-  }),
+  route(connectionsApi.answer, (ctx, { viewer, params, body }) =>
+    finished(answerRequest(ctx, viewer, params.id, body.answer)),
+  ),
+  route(connectionsApi.remove, (ctx, { viewer, params }) =>
+    finished(disconnect(ctx, viewer, params.id)),
+  ),
 ];

@@ -13,7 +13,7 @@ import { connectedTo, reachable, unblocked, type Onlooker } from '../visibility/
 import { announce, flagAnswer, tellGuardiansOfYes } from './news';
 import { changePlacesLeft } from './places';
 import { inviteColumns, isSeated, loadInviteRow, lockInvite, toInvite } from './read';
-import { createPlan, INVITE_ALLOWANCE } from './send';
+import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
 
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */

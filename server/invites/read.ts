@@ -39,7 +39,8 @@ export const inviteColumns = {
   players: sql<PlayerRow[]>`(select coalesce(json_agg(json_build_object(
       'id', player.id, 'name', player.name, 'photoId', player.photo_id, 'pool', player.pool,
       'standing', player.standing, 'side', seat.side, 'answer', seat.answer,
-      'isHost', player.id = invites.host_id) order by player.search_name), '[]')
+      'isHost', player.id = invites.host_id)
+      order by player.id <> invites.host_id, player.search_name), '[]')
     from ${seats} seat join ${users} player on player.id = seat.user_id
     where seat.invite_id = invites.id)`,
 };

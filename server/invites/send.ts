@@ -1,74 +1,25 @@
 import { Refusal } from '@core/api/errors';
-import type { InviteForm, PlanForm } from '@core/api/invites';
+import type { InviteForm } from '@core/api/invites';
 import {
+  everyGuest,
   extraPlayerRefusal,
-  INVITES_PER_DAY,
+  guestProblem,
   sideWithRoom,
-  timeRefusal,
-  type Opening,
   type Side,
 } from '@core/invites';
 import { firstName } from '@core/text';
 import { and, eq, inArray, ne, not } from 'drizzle-orm';
-import { compact, pick, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
-import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
+import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
-import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
-import { requirePickableCourt } from '../courts/lookup';
 import { reachable } from '../visibility/reach';
+import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { announce } from './news';
 import { changePlacesLeft } from './places';
-import { loadInviteRow, lockInvite, type InviteRow } from './read';
+import { lockInvite, type InviteRow } from './read';
 import { requirePlayers } from './requirePlayers';
 import { invites, seats } from './tables';
-
-export const INVITE_ALLOWANCE: Allowance = {
-  name: 'invites',
-  uses: INVITES_PER_DAY,
-  minutes: MINUTES_IN_DAY,
-  reason: 'You’ve arranged a lot of matches today. Try again tomorrow.',
-};
-
-/** Creates an invite that so far holds only its host. */
-export async function createPlan(
-  ctx: Context,
-  host: Viewer,
-  form: PlanForm,
-  opening?: Opening,
-): Promise<InviteRow> {
-  const startsAt = new Date(form.startsAt);
-  const refusal = timeRefusal(startsAt, ctx.now);
-  if (refusal) throw refusal;
-  await spendAllowance(ctx, INVITE_ALLOWANCE, host.id);
-  await requirePickableCourt(ctx, form.courtId);
-  const city = form.cityId ? await requireCity(ctx, form.cityId) : host.city;
-  const [{ id }] = await ctx.db
-    .insert(invites)
-    .values({
-      ...pick(form, ['sport', 'discipline', 'courtId', 'note']),
-      ...opening,
-      startsAt,
-      hostId: host.id,
-      cityId: city.id,
-      pool: host.pool,
-      createdAt: ctx.now,
-    })
-    .returning({ id: invites.id });
-  await ctx.db.insert(seats).values({
-    inviteId: id,
-    userId: host.id,
-    side: 'a',
-    answer: 'accepted',
-    startsAt,
-    box: 'sent',
-    listedAt: ctx.now,
-    isSeen: true,
-  });
-  ctx.tell([host.id], { type: 'changed' });
-  return loadInviteRow(ctx, id);
-}
 
 async function requireInvitable(
   ctx: Context,
@@ -139,20 +90,15 @@ async function seatGuests(
 export async function sendInvite(
   ctx: Context,
   host: Viewer,
-  { opponentIds, partnerId, ...plan }: InviteForm,
+  form: InviteForm,
   purpose: 'approach' | 'reply' = 'approach',
 ): Promise<string> {
-  const guestIds = compact([...opponentIds, partnerId]);
-  if (guestIds.length === 0) throw new Refusal('invalid', 'Choose who to invite.', 'opponentIds');
-  if (uniq(guestIds).length < guestIds.length)
-    throw new Refusal('invalid', 'Each player can take only one place.', 'opponentIds');
-  if (plan.discipline === 'singles' && (partnerId || opponentIds.length > 1))
-    throw new Refusal('invalid', 'Singles is against one opponent.', 'opponentIds');
-
-  const row = await createPlan(ctx, host, plan);
-  const guests = guestIds.map((userId) => ({
+  const problem = guestProblem(form, form.discipline);
+  if (problem) throw new Refusal('invalid', problem, 'opponentIds');
+  const row = await createPlan(ctx, host, form);
+  const guests = everyGuest(form).map((userId) => ({
     userId,
-    side: userId === partnerId ? ('a' as const) : ('b' as const),
+    side: userId === form.partnerId ? ('a' as const) : ('b' as const),
   }));
   await seatGuests(ctx, host, row, guests, purpose);
   return row.id;

@@ -1,9 +1,9 @@
-import { DONE } from '@core/api/fields';
 import { noticesApi } from '@core/api/notices';
 import { NOTICES_KEPT_DAYS } from '@core/notices';
 import { subDays } from 'date-fns/subDays';
 import { lt } from 'drizzle-orm';
 import type { Area, Sweep } from '../area';
+import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { mailNoticesJob, queueNoticeMail } from './mail';
 import { listNotices, loadUnseenNotices } from './read';
@@ -17,10 +17,9 @@ export const noticesArea: Area = {
   routes: [
     route(noticesApi.list, (ctx, { viewer, query }) => listNotices(ctx, viewer, query.cursor)),
     route(noticesApi.unseen, (ctx, { viewer }) => loadUnseenNotices(ctx, viewer)),
-    route(noticesApi.markSeen, async (ctx, { viewer, body }) => {
-      await markNoticesSeen(ctx, viewer.id, body.ids);
-      return DONE;
-    }),
+    route(noticesApi.markSeen, (ctx, { viewer, body }) =>
+      finished(markNoticesSeen(ctx, viewer.id, body.ids)),
+    ),
   ],
   jobs: [mailNoticesJob],
   sweeps: [queueNoticeMail, dropOldNotices],

@@ -1,10 +1,9 @@
 /** Telling the server what the user has seen. */
 import { PAGE_SIZE } from '@core/api/fields';
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 import { refreshServerData } from '@/services/api/cache';
+import { useIsInView } from './useIsInView';
 
 interface Entry {
   id: string;
@@ -14,21 +13,12 @@ interface Entry {
 
 const REPORT_RETRIES = 3;
 
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /** Reports these entries, a page at a time, while their screen is in front. What fails just stays new. */
 export function useReportSeen<Item extends Entry>(
   entries: Item[],
   report: (entries: Item[]) => Promise<unknown>,
 ): void {
-  const isInFront = useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState === 'active',
-  );
-  const isInView = useIsFocused() && isInFront;
+  const isInView = useIsInView();
   const page = entries.slice(0, PAGE_SIZE);
   const pageKey = page.map(({ id, at }) => id + at).join();
   const { mutate } = useMutation({

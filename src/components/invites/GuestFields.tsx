@@ -40,6 +40,7 @@ interface Props {
   discipline: Discipline;
   /** The first opponent can't be removed. */
   isOpponentFixed?: boolean;
+  error?: string;
 }
 
 export default function GuestFields({
@@ -48,6 +49,7 @@ export default function GuestFields({
   sport,
   discipline,
   isOpponentFixed,
+  error,
 }: Props): ReactNode {
   const [picking, setPicking] = useState<Place | null>(null);
 
@@ -77,9 +79,12 @@ export default function GuestFields({
   return (
     <Column>
       <Panel>{PLACES[discipline].map(placeRow)}</Panel>
-      {discipline === 'doubles' && (
-        <FieldMessage hint="You can leave places free and fill them later." />
-      )}
+      <FieldMessage
+        error={error}
+        hint={
+          discipline === 'doubles' ? 'You can leave places free and fill them later.' : undefined
+        }
+      />
       {picking && (
         <GuestPicker
           isOpen

@@ -6,8 +6,9 @@ import {
   type InviteSetup,
   type InviteSetupQuery,
 } from '@core/api/invites';
+import { everyGuest, guestProblem } from '@core/invites';
 import { usualDiscipline } from '@core/profile';
-import { compact, uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
@@ -25,7 +26,10 @@ interface Props extends InviteSetupQuery {
 
 const TITLE = 'Invite to play';
 
-const inviteDraft = planDraft.extend({ guests, cityId });
+const inviteDraft = planDraft.extend({ guests, cityId }).superRefine((draft, check) => {
+  const message = guestProblem(guestIdsOf(draft.guests, draft.discipline), draft.discipline);
+  if (message) check.addIssue({ code: 'custom', path: ['guests'], message });
+});
 
 function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup }): ReactNode {
   const { sports } = useAccount();
@@ -49,7 +53,6 @@ function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup })
       }),
   );
   const draft = form.watch();
-  const { opponentIds, partnerId } = guestIdsOf(draft.guests, draft.discipline);
   useLeaveGuard(Boolean(draft.note) && !form.isBusy);
 
   return (
@@ -58,7 +61,10 @@ function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup })
         <KindFields sports={uniq([...sports, setup.sport])} />
         <GuestFields
           value={draft.guests}
-          onChange={(invited) => form.setValue('guests', invited)}
+          onChange={(invited) =>
+            form.setValue('guests', invited, { shouldValidate: form.formState.isSubmitted })
+          }
+          error={form.formState.errors.guests?.message}
           sport={draft.sport}
           discipline={draft.discipline}
           isOpponentFixed={opponent !== undefined}
@@ -77,7 +83,7 @@ function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup })
         <WhenAndWhereFields
           city={cityOf(draft.cityId)}
           sport={draft.sport}
-          playerIds={compact([...opponentIds, partnerId])}
+          playerIds={everyGuest(guestIdsOf(draft.guests, draft.discipline))}
         />
         <FormText control={form.control} name="note" label="Note (optional)" />
       </PageFrame>

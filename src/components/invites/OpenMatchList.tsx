@@ -14,6 +14,9 @@ interface Props {
   header: ReactNode;
 }
 
+// A whole city isn't told of each new post, so the list looks again by itself.
+const REFRESH_MS = 60_000;
+
 type Filter = 'fitsMe' | 'all' | Sport;
 
 const FILTER_NAMES: Record<Filter, string> = { fitsMe: 'My level', all: 'All', ...SPORT_NAMES };
@@ -24,7 +27,11 @@ export default function OpenMatchList({ header }: Props): ReactNode {
   const [filter, setFilter] = useState<Filter>('fitsMe');
   const fitsMe = filter === 'fitsMe';
   const sport = sports.find((own) => own === filter);
-  const source = useServerList(openMatchesApi.list, { query: { fitsMe, sport } });
+  const source = useServerList(
+    openMatchesApi.list,
+    { query: { fitsMe, sport } },
+    { refetchInterval: REFRESH_MS },
+  );
   const post = {
     label: 'Post a match',
     icon: plus,

@@ -21,7 +21,7 @@ export default function SuggestedTimes({ playerIds, city, value, onPick }: Props
   if (times.length === 0) {
     return (
       playerIds.length > 0 && (
-        <Words tone="muted">Your usual times don’t overlap, so pick any.</Words>
+        <Words tone="muted">You have no usual times in common. Pick one.</Words>
       )
     );
   }

@@ -1,10 +1,24 @@
 import type { Invite } from '@core/api/invites';
 import { scheduleApi } from '@core/api/schedule';
 import { isScoreDue } from '@core/schedule';
+import { dayIn } from '@core/time';
 import { useServerData } from '@/hooks';
+import type { ReadyMatch } from '@/services/matches/matchDraft';
+import { matchOutbox } from '@/services/matches/matchOutbox';
 
-/** Latest first. The device's clock decides, so that the question also comes on a court without a signal. */
+function isResultOf({ city, startsAt, others }: Invite, result: ReadyMatch): boolean {
+  const playerIds = [...result.opponents, result.partner].map((player) => player?.id);
+  return (
+    result.playedOn === dayIn(city.timeZone, new Date(startsAt)) &&
+    others.some(({ id }) => id && playerIds.includes(id))
+  );
+}
+
+/** Latest first. The device decides, so that the question comes and goes on a court without a signal too. */
 export function useScoresDue(now: Date): Invite[] {
   const unscored = useServerData(scheduleApi.unscored, {}).data?.items ?? [];
-  return unscored.filter((match) => isScoreDue(match, now));
+  const unsent = matchOutbox.useItems();
+  return unscored.filter(
+    (match) => isScoreDue(match, now) && !unsent.some(({ payload }) => isResultOf(match, payload)),
+  );
 }

@@ -31,7 +31,7 @@ export default function LogMatchScreen({ route }: ScreenProps<'LogMatch'>): Reac
       title="Log match"
       initial={{
         ...blankDraft(link.sport ?? sports[0], link.day ?? dayIn(city.timeZone, new Date())),
-        discipline: disciplineIn(link),
+        discipline: link.discipline ?? disciplineIn(link),
         opponents: link.opponents?.map(personWith) ?? [],
         partner: personWith(link.partner),
         court: named?.court ?? null,

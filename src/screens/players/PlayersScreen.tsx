@@ -3,6 +3,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { optionsFrom, Segments } from '@/components/common';
 import OpenMatchList from '@/components/invites/OpenMatchList';
+import ScoreQuestion from '@/components/invites/ScoreQuestion';
 import PlayerSearchList from '@/components/players/PlayerSearchList';
 import RadarList from '@/components/players/RadarList';
 import type { TabParams } from '@/navigation/types';
@@ -19,12 +20,15 @@ export default function PlayersScreen({
   return (
     <List
       header={
-        <Segments
-          label="Find players by"
-          options={VIEWS}
-          value={view}
-          onChange={(next) => navigation.setParams({ view: next })}
-        />
+        <>
+          <ScoreQuestion />
+          <Segments
+            label="Find players by"
+            options={VIEWS}
+            value={view}
+            onChange={(next) => navigation.setParams({ view: next })}
+          />
+        </>
       }
     />
   );

@@ -7,7 +7,7 @@ import { noticeText } from '@core/notices';
 import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
 import { counted, firstName } from '@core/text';
 import { dayIn } from '@core/time';
-import { formatDay, formatLevel, formatTime, formatWhen } from '../format';
+import { dotted, formatDay, formatLevel, formatTime, formatWhen } from '../format';
 
 /** Those who declined are named only when nobody else is left. */
 export function companyOf({ others }: Invite): Invite['others'] {
@@ -33,6 +33,11 @@ export function formatKind({ sport, discipline }: Invite): string {
 export function formatStart({ startsAt, city }: Invite, homeTimeZone: string): string {
   const when = formatWhen(startsAt, city.timeZone);
   return city.timeZone === homeTimeZone ? when : `${when} (${city.name} time)`;
+}
+
+/** "Tomorrow 18:00 · Marta Reis". */
+export function formatStartAndCompany(invite: Invite, homeTimeZone: string): string {
+  return dotted(formatStart(invite, homeTimeZone), formatCompany(invite));
 }
 
 export function formatLevelRange({ minLevel, maxLevel }: Opening): string {

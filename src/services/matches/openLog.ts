@@ -1,9 +1,9 @@
 /** The link to the match log, with whatever is already known filled in. */
 import type { CourtRef } from '@core/api/courts';
 import type { InputOf } from '@core/api/endpoint';
-import { day, id, queryList, sport, type Person } from '@core/api/fields';
+import { day, discipline, id, queryList, sport, type Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
-import type { Sport } from '@core/profile';
+import type { Discipline, Sport } from '@core/profile';
 import type { Day } from '@core/time';
 import { compact } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
@@ -19,6 +19,7 @@ export const logLink = z.object({
   opponents: ifReadable(queryList(id)),
   partner: ifReadable(id),
   sport: ifReadable(sport),
+  discipline: ifReadable(discipline),
   day: ifReadable(day),
   courtId: ifReadable(id),
 });
@@ -33,6 +34,7 @@ interface Known {
   opponents: Person[];
   partner?: Person | null;
   sport?: Sport;
+  discipline?: Discipline;
   day?: Day;
   court?: CourtRef | null;
 }
@@ -41,6 +43,7 @@ interface Known {
 export function openLog({ opponents, partner, court = null, ...known }: Known): void {
   const link: LogLink = {
     sport: known.sport,
+    discipline: known.discipline,
     day: known.day,
     opponents: compact(opponents.map((person) => person.id)),
     partner: partner?.id ?? undefined,

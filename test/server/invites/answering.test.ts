@@ -129,6 +129,9 @@ test('doubles goes on without someone who declines, and the host fills their pla
       { name: 'Rui', side: 'b', answer: 'waiting' },
     ],
   });
+
+  await propose(ana, sent, { startsAt: inHours(90) });
+  await expect(seenBy(ines, sent)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('both guardians are told, by name, once their children agree to meet', async () => {
