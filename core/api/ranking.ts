@@ -37,7 +37,6 @@ const rankingQuery = pageQuery.extend({
   sport,
   discipline,
   /** My own unless given. */
-  cityId: queryNumber.pipe(cityId).optional(),
   band: z.enum(AGE_BANDS).optional(),
   rankClass: queryNumber.pipe(rankClass).optional(),
   /** Where the first page begins: at the top, or just above me. */

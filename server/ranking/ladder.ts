@@ -33,6 +33,8 @@ interface Stretch {
   around?: PlacedEntry;
 }
 
+export const PRIVATE_PLAYER = 'Private player';
+
 const SHOWN_ABOVE = 2;
 /** Someone this near the top sees themselves without the list skipping anyone. */
 const NEAR_THE_TOP = 5;

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { renderPublicPage } from '../http/publicPage';
-import { readLadder, type Ladder, type Rung } from './ladder';
+import { PRIVATE_PLAYER, readLadder, type Ladder, type Rung } from './ladder';
 
 type Address = Omit<Ladder, 'band'>;
 
@@ -24,7 +24,7 @@ const linkTo = (params: Address, cursor?: string): string =>
   requestFor(rankingApi.publicPage, { params, query: { cursor } }).url;
 
 const publicName = ({ user }: Rung): string =>
-  user.isHidden || user.standing !== 'active' ? 'Private player' : shortName(user.name);
+  user.isHidden || user.standing !== 'active' ? PRIVATE_PLAYER : shortName(user.name);
 
 function OtherRankings({ shown }: { shown: Address }): ReactNode {
   return (

@@ -1,8 +1,10 @@
 import { matchesApi } from '@core/api/matches';
 import { historyApi } from '@core/api/matchHistory';
+import { noticesApi } from '@core/api/notices';
 import { voidMatch } from '@server/matches/answers';
 import { notices } from '@server/notices/tables';
 import { ledger } from '@server/ranking/tables';
+import { reports } from '@server/reports/tables';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
@@ -143,4 +145,29 @@ test('voiding a match takes back its points, record and level, for good', async 
   expect(await recordOf()).toEqual(before);
   expect(await logWin(ana, rui)).toBe(id);
   expect(await matchOf(ana, id)).toMatchObject({ status: 'void', points: null, award: null });
+});
+
+test('each step notifies the side whose turn it is, and answering clears the notice', async () => {
+  const [ana, rui] = await players(2);
+  const unseen = () =>
+    Promise.all(
+      [ana, rui].map(async (player) => (await player.call(noticesApi.unseen)).items.length),
+    );
+  const id = await logWin(ana, rui);
+  expect(await unseen()).toEqual([0, 1]);
+  await dispute(rui, id);
+  expect(await unseen()).toEqual([1, 0]);
+  await edit(ana, id, rui);
+  expect(await unseen()).toEqual([0, 1]);
+  await confirm(rui, id, 2);
+  expect(await unseen()).toEqual([1, 0]);
+});
+
+test('a report of a match names whoever entered it', async () => {
+  const [ana, rui] = await players(2);
+  const id = await logWin(ana, rui);
+  await rui.call(matchesApi.report, { params: { id }, body: { reason: 'untrue' } });
+  expect(await server.act(({ db }) => db.select().from(reports))).toMatchObject([
+    { subject: 'match', subjectId: id, accusedId: ana.id, excerpt: 'Tennis, 2024-05-01, 6-3 6-4' },
+  ]);
 });

@@ -185,3 +185,9 @@ test('the latest opponents are offered first, guests too', async () => {
   const { items } = await ana.call(matchesApi.usualPlayers);
   expect(items.map(({ id, name }) => id ?? name)).toEqual([marta.id, 'Zé', rui.id]);
 });
+
+test('one account sends at most 100 results a day', async () => {
+  const [ana, rui] = await players(2);
+  for (let sent = 0; sent < 100; sent++) await logWin(ana, rui);
+  await expect(logWin(ana, rui)).rejects.toMatchObject({ code: 'too_many' });
+});

@@ -1,0 +1,53 @@
+/** A city's ranking as one of its players sees it. */
+import type { ReplyOf } from '@core/api/endpoint';
+import { notFound } from '@core/api/errors';
+import type { rankingApi, RankingQuery } from '@core/api/ranking';
+import { and, inArray, not } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { toAccount, type Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { nameOnly, toPerson } from '../visibility/people';
+import { reachable } from '../visibility/reach';
+import { moveBands } from './bands';
+import { PRIVATE_PLAYER, readLadder, type Rung } from './ladder';
+import { loadPlacings } from './placings';
+
+/** A hidden player keeps their place, and only their contacts see who holds it. */
+async function hiddenFrom({ db }: Context, viewer: Viewer, rungs: Rung[]): Promise<string[]> {
+  const hiddenIds = rungs.filter(({ user }) => user.isHidden).map(({ userId }) => userId);
+  if (hiddenIds.length === 0) return [];
+  const strangers = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, hiddenIds), not(reachable(viewer, 'approach'))));
+  return strangers.map(({ id }) => id);
+}
+
+export async function loadRanking(
+  ctx: Context,
+  viewer: Viewer,
+  query: RankingQuery,
+): Promise<ReplyOf<typeof rankingApi.list>> {
+  const { sport, discipline, band = toAccount(viewer, ctx.now).ageBand } = query;
+  if ((band === 'adult') !== (viewer.pool === 'adult')) throw notFound('ranking');
+  if (viewer.pool === 'youth') await moveBands(ctx);
+
+  const mine = (await loadPlacings(ctx, viewer.id)).find(
+    (entry) => entry.sport === sport && entry.discipline === discipline,
+  );
+  const page = await readLadder(
+    ctx,
+    { cityId: viewer.city.id, band, sport, discipline },
+    { ...query, around: query.from === 'me' && mine?.band === band ? mine : undefined },
+  );
+  const hiddenIds = await hiddenFrom(ctx, viewer, page.items);
+  return {
+    ...page,
+    mine: mine ?? null,
+    items: page.items.map(({ position, points, user }) => ({
+      position,
+      points,
+      player: hiddenIds.includes(user.id) ? nameOnly(PRIVATE_PLAYER) : toPerson(viewer, user),
+    })),
+  };
+}
