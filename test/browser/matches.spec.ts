@@ -88,11 +88,13 @@ test(
     await press(page, 'Add opponent');
     await fill(page, 'Search by name', 'Uncle Zé');
     await press(page, /as a guest/);
-    await keyIn(page, '42');
+    await page.keyboard.type('49');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.type('2');
     await expect(page.getByRole('alert')).toContainText('4-2 isn’t a valid set');
     await press(page, 'Options');
     await page.getByRole('radio', { name: 'Sets to 4' }).click();
-    await fill(page, 'Type or paste the score', '4/2, 2x1 ret.');
+    await page.getByLabel('Type or paste the score').pressSequentially('4/2, 2x1 ret.');
     await snap(page, 'log-options');
     await press(page, 'Done');
     await expect(shown(page, 'earns no points')).toBeVisible();
@@ -138,7 +140,7 @@ test('logs wait offline, and a refused one keeps what was typed', tag, async ({ 
   await press(page, 'Back');
   await press(page, 'Log match');
   await pick(page, 'Add opponent', marta.name);
-  await keyIn(page, '6060');
+  await page.keyboard.type('6060');
   await press(page, 'Send to Marta');
   await expect(shown(page, '6-0 6-0')).toBeVisible();
   await snap(page, 'history-waiting');

@@ -2,9 +2,10 @@
 import { pressDigit, pressErase, pressNext, type ScoreDraft } from '@core/scoring';
 import backspace from '@iconify-icons/mdi/backspace-outline';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHardwareKeys } from '@/hooks/useHardwareKeys';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
-import { Column, Glyph, Row, Tappable, Words } from '../common';
+import { Glyph, Row, Tappable, Words } from '../common';
 
 interface Props {
   draft: ScoreDraft;
@@ -36,9 +37,14 @@ export default function ScoreKeypad({ draft, onChange }: Props): ReactNode {
     return key === 'Erase' ? pressErase(draft) : pressDigit(draft, key);
   }
 
+  const ref = useHardwareKeys((key) => {
+    if (/^\d$/.test(key)) onChange(press(Number(key)));
+    if (key === 'Backspace') onChange(press('Erase'));
+  });
+
   const gap = isFlat ? 'xs' : 'sm';
   return (
-    <Column gap={gap} role="group" aria-label="Score keypad">
+    <View ref={ref} style={{ gap: space[gap] }} role="group" aria-label="Score keypad">
       {(isFlat ? FLAT_LAYOUT : PHONE_LAYOUT).map((keys) => (
         <Row key={keys[0]} gap={gap}>
           {keys.map((key) => (
@@ -63,7 +69,7 @@ export default function ScoreKeypad({ draft, onChange }: Props): ReactNode {
           ))}
         </Row>
       ))}
-    </Column>
+    </View>
   );
 }
 
