@@ -15,6 +15,8 @@ export type LiveEvent =
   | { type: 'changed' }
   /** Some of the user's sign-ins ended: each socket checks its own, and closes if it is gone. */
   | { type: 'sessions-ended' }
+  /** Revoked or deleted. Unlike an expired sign-in, this leaves nothing on the device, sent or not. */
+  | { type: 'account-closed' }
   | { type: 'message'; message: Message; isDirect: boolean }
   | { type: 'read'; threadId: string; readerId: string; number: number };
 

@@ -57,5 +57,6 @@ export async function revokeYouth(ctx: Context, guardian: Viewer, youthId: strin
     .update(users)
     .set({ guardianId: guardian.id, guardianStatus: 'revoked' })
     .where(eq(users.id, youthId));
+  ctx.tell([youthId], { type: 'account-closed' });
   await endAllSessions(ctx, youthId);
 }

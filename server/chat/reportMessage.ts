@@ -6,12 +6,13 @@ import type { Context } from '../context';
 import { fileReport } from '../reports/fileReport';
 import { messages, threadMembers } from './tables';
 
-/** Anyone in the thread can, also across a block or once the chat has closed. */
+/** Anyone in the thread can, or their guardian, also across a block or once the chat has closed. */
 export async function reportMessage(
   ctx: Context,
   viewer: Viewer,
   messageId: string,
   form: ReportForm,
+  reporter: Viewer = viewer,
 ): Promise<void> {
   const [reported] = await ctx.db
     .select({ subjectId: messages.id, accusedId: messages.senderId, excerpt: messages.text })
@@ -25,5 +26,5 @@ export async function reportMessage(
       ),
     );
   if (!reported) throw notFound('message');
-  await fileReport(ctx, viewer, { subject: 'message', ...reported }, form);
+  await fileReport(ctx, reporter, { subject: 'message', ...reported }, form);
 }

@@ -4,6 +4,7 @@ import { approveYouth, revokeYouth } from '../accounts/guardianship';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { withdrawFromAll } from '../invites/withdraw';
+import { activityRoutes } from './activityRoutes';
 import { answerAgeCheck, isAgeCheckDue } from './ageCheck';
 import { keepBirthdays } from './birthdays';
 import { listChildren, loadChild } from './children';
@@ -13,6 +14,7 @@ import { askGuardian, closeRequest, listRequests } from './requests';
 export const guardiansArea: Area = {
   sweeps: [keepBirthdays],
   routes: [
+    ...activityRoutes,
     route(youthApi.nameGuardian, async (ctx, { viewer, body }) => {
       await nameGuardian(ctx, viewer, body.guardianEmail);
       return DONE;

@@ -5,6 +5,7 @@ import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { withdrawFromAll } from '../invites/withdraw';
+import { withdrawOpenMatches } from '../matches/answers';
 import { notify } from '../notices/notify';
 import { releaseChildren } from './consent';
 import { childRequests } from './tables';
@@ -20,9 +21,10 @@ async function dismissGuardian(ctx: Context, youth: Viewer): Promise<void> {
   });
 }
 
-/** Chats and connections need no step: they close by themselves once the pools differ. */
+/** Chats, connections and rankings need no step: they follow the account's pool by themselves. */
 async function crossLine(ctx: Context, user: Viewer, pool: Pool): Promise<void> {
   await withdrawFromAll(ctx, user);
+  await withdrawOpenMatches(ctx, user.id);
   await (pool === 'adult' ? dismissGuardian(ctx, user) : releaseChildren(ctx, user));
   await ctx.db
     .update(users)

@@ -27,6 +27,7 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
     .for('update');
   if (!living) throw notFound('account');
   const user = await loadViewer(ctx, userId);
+  ctx.tell([userId], { type: 'account-closed' });
   for (const { onDeletion } of TREATMENTS.flatMap(({ tables }) => tables)) {
     if (typeof onDeletion === 'function') await onDeletion(ctx, user);
   }

@@ -3,6 +3,7 @@ import { chatApi } from '@core/api/chat';
 import { channelApi, groupsApi } from '@core/api/groups';
 import type { LiveEvent } from '@core/api/live';
 import { useEffect } from 'react';
+import { forgetSession } from '@/services/accounts/session';
 import { takeInMessage, takeInReadMark } from '@/services/chat/threadCache';
 import { checkLive, openLive } from '@/services/live/live';
 import { reloader } from '@/services/live/reloader';
@@ -22,6 +23,7 @@ const reloadRoomLists = reloader({
 
 function onEvent(event: LiveEvent): void {
   if (event.type === 'changed') reloadScreen();
+  if (event.type === 'account-closed') void forgetSession();
   if (event.type === 'message') {
     takeInMessage(event.message);
     if (event.isDirect) reloadChatList();

@@ -1,9 +1,9 @@
 /** One child on the dashboard, with the guardian's controls. */
 import { guardianApi, type Child } from '@core/api/guardians';
 import { firstName } from '@core/text';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { formatDay } from '@/services/format';
 import { ask } from '@/stores/prompts';
 import { Action, Panel, Row, Words } from '../common';
@@ -16,6 +16,7 @@ interface Props {
 export default function ChildTile({ child }: Props): ReactNode {
   const { id, consent, nextBand } = child;
   const name = firstName(child.name);
+  const navigation = useNavigation();
   const restore = useAction(guardianApi.approve);
   const revoke = useAction(guardianApi.revoke);
 
@@ -57,7 +58,7 @@ export default function ChildTile({ child }: Props): ReactNode {
             onPress={confirmRevoking}
           />
         )}
-        <Action grow label="Activity" onPress={() => openPath(`/guardian/children/${id}`)} />
+        <Action grow label="Activity" onPress={() => navigation.navigate('Child', { id })} />
       </Row>
     </Panel>
   );

@@ -1,10 +1,14 @@
 import type { ScreenTable } from '@/navigation/types';
+import ChildChatScreen from './ChildChatScreen';
+import ChildScreen, { type ChildView } from './ChildScreen';
 import DeleteChildScreen from './DeleteChildScreen';
 import GuardianScreen from './GuardianScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
     Guardian: undefined;
+    Child: { id: string; view?: ChildView };
+    ChildChat: { id: string; threadId: string };
     DeleteChild: { id: string };
   }
 }
@@ -16,6 +20,13 @@ export const youthScreens = {
     title: 'Guardian dashboard',
     access: 'public',
     screen: GuardianScreen,
+  },
+  Child: { path: 'guardian/children/:id', title: 'Activity', access: 'adult', screen: ChildScreen },
+  ChildChat: {
+    path: 'guardian/children/:id/chats/:threadId',
+    title: 'Chat',
+    access: 'adult',
+    screen: ChildChatScreen,
   },
   DeleteChild: {
     path: 'guardian/children/:id/delete',

@@ -1,0 +1,66 @@
+/** What a guardian reads of their child's account. Other players are first names, with no id or photo. */
+import { z } from 'zod';
+import { chatApi, message } from './chat';
+import { endpoint } from './endpoint';
+import { done, id, idParams, instant, pageOf, pageQuery } from './fields';
+import { invite } from './invites';
+import { matchSummary } from './matchShapes';
+import { reportForm } from './reports';
+
+const childContact = z.object({
+  id,
+  name: z.string(),
+  state: z.enum(['connected', 'sent', 'received']),
+  since: instant,
+});
+export type ChildContact = z.infer<typeof childContact>;
+
+const read = { method: 'GET', access: 'adult', params: idParams, query: pageQuery } as const;
+
+export const childActivityApi = {
+  schedule: endpoint({
+    method: 'GET',
+    path: '/api/guardian/children/:id/schedule',
+    summary: 'The matches that my child has agreed to',
+    access: 'adult',
+    params: idParams,
+    reply: z.object({ items: z.array(invite) }),
+  }),
+  contacts: endpoint({
+    ...read,
+    path: '/api/guardian/children/:id/contacts',
+    summary: 'My child’s connections and open requests, newest first',
+    reply: pageOf(childContact),
+  }),
+  matches: endpoint({
+    ...read,
+    path: '/api/guardian/children/:id/matches',
+    summary: 'My child’s matches, without their notes',
+    reply: pageOf(matchSummary),
+  }),
+  chats: endpoint({
+    ...read,
+    path: '/api/guardian/children/:id/chats',
+    summary: 'My child’s chats, also with those whom they blocked',
+    reply: chatApi.list.reply,
+  }),
+  messages: endpoint({
+    ...read,
+    path: '/api/guardian/children/:id/chats/:threadId',
+    summary: 'One chat of my child’s, newest first; nothing is marked as read',
+    params: idParams.extend({ threadId: id }),
+    reply: pageOf(message.extend({ proposal: invite.nullable() })).extend({
+      childName: z.string(),
+      otherName: z.string(),
+    }),
+  }),
+  reportMessage: endpoint({
+    method: 'POST',
+    path: '/api/guardian/children/:id/messages/:messageId/reports',
+    summary: 'Report a message that my child received',
+    access: 'adult',
+    params: idParams.extend({ messageId: id }),
+    body: reportForm,
+    reply: done,
+  }),
+};

@@ -1,0 +1,105 @@
+/** A child's activity, read as the child and then stripped of whatever would let an adult find the others. */
+import type { childActivityApi, ChildContact } from '@core/api/childActivity';
+import { messageNumber } from '@core/api/chat';
+import type { ReplyOf } from '@core/api/endpoint';
+import type { Page, Person } from '@core/api/fields';
+import type { Invite } from '@core/api/invites';
+import type { MatchSummary } from '@core/api/matchShapes';
+import { firstName } from '@core/text';
+import { and, desc, eq, ne, or, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
+import { readYouthChat } from '../chat/oversight';
+import type { Context } from '../context';
+import { olderThan, PAGE_LIMIT, readCursor, toPage, writeCursor } from '../db/paging';
+import { describeInvites } from '../invites/read';
+import { listMatches } from '../matches/history';
+import { nameOnly } from '../visibility/people';
+import type { Onlooker } from '../visibility/reach';
+import { connections } from '../visibility/tables';
+
+/** Someone without an id is a label already, such as "Former user", or a name that the child typed. */
+function byFirstName<Someone extends Person>(someone: Someone): Someone {
+  return someone.id ? { ...someone, ...nameOnly(firstName(someone.name)) } : someone;
+}
+
+export function withFirstNames(invite: Invite): Invite {
+  return { ...invite, others: invite.others.map(byFirstName) };
+}
+
+export async function listMatchesByFirstName(
+  ctx: Context,
+  player: Onlooker,
+  cursor?: string,
+): Promise<Page<MatchSummary>> {
+  const { items, next } = await listMatches(ctx, player, { cursor });
+  return {
+    next,
+    items: items.map((match) => ({
+      ...match,
+      partner: match.partner && byFirstName(match.partner),
+      opponents: match.opponents.map(byFirstName),
+      isMyTurn: false,
+      hasNote: false,
+    })),
+  };
+}
+
+export async function listChildContacts(
+  { db }: Context,
+  child: Viewer,
+  cursor?: string,
+): Promise<Page<ChildContact>> {
+  const { id, fromId, toId, status, createdAt } = connections;
+  const rows = await db
+    .select({ id, fromId, status, createdAt, name: users.name })
+    .from(connections)
+    .innerJoin(
+      users,
+      eq(users.id, sql`case ${fromId} when ${child.id} then ${toId} else ${fromId} end`),
+    )
+    .where(
+      and(
+        or(eq(fromId, child.id), eq(toId, child.id)),
+        ne(status, 'declined'),
+        eq(users.pool, 'youth'),
+        olderThan(cursor, createdAt, id),
+      ),
+    )
+    .orderBy(desc(createdAt), desc(id))
+    .limit(PAGE_LIMIT);
+  const contacts = rows.map((row): ChildContact => {
+    const direction = row.fromId === child.id ? 'sent' : 'received';
+    return {
+      id: row.id,
+      name: firstName(row.name),
+      state: row.status === 'accepted' ? 'connected' : direction,
+      since: row.createdAt.toISOString(),
+    };
+  });
+  return toPage(contacts, (contact) => [contact.since, contact.id]);
+}
+
+export async function readChildChat(
+  ctx: Context,
+  child: Viewer,
+  threadId: string,
+  cursor?: string,
+): Promise<ReplyOf<typeof childActivityApi.messages>> {
+  const upTo = readCursor(cursor, messageNumber);
+  const { items, after, other } = await readYouthChat(ctx, child, threadId, { upTo });
+  const inviteOf = await describeInvites(
+    ctx,
+    child,
+    items.flatMap(({ inviteId }) => inviteId ?? []),
+  );
+  return {
+    childName: firstName(child.name),
+    otherName: other.name,
+    next: after > 0 ? writeCursor(after) : null,
+    items: items.toReversed().map((message) => {
+      const proposal = message.inviteId && inviteOf(message.inviteId);
+      return { ...message, proposal: proposal ? withFirstNames(proposal) : null };
+    }),
+  };
+}

@@ -1,0 +1,37 @@
+import { childActivityApi } from '@core/api/childActivity';
+import { DONE } from '@core/api/fields';
+import { listYouthChats } from '../chat/oversight';
+import { reportMessage } from '../chat/reportMessage';
+import { route, type Route } from '../http/route';
+import { loadSchedule } from '../invites/schedule';
+import {
+  listChildContacts,
+  listMatchesByFirstName,
+  readChildChat,
+  withFirstNames,
+} from './activity';
+import { requireWard } from './children';
+
+export const activityRoutes: Route[] = [
+  route(childActivityApi.schedule, async (ctx, { viewer, params }) => {
+    const agreed = await loadSchedule(ctx, await requireWard(ctx, viewer, params.id));
+    return { items: agreed.map(withFirstNames) };
+  }),
+  route(childActivityApi.contacts, async (ctx, { viewer, params, query }) =>
+    listChildContacts(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+  ),
+  route(childActivityApi.matches, async (ctx, { viewer, params, query }) =>
+    listMatchesByFirstName(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+  ),
+  route(childActivityApi.chats, async (ctx, { viewer, params, query }) =>
+    listYouthChats(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+  ),
+  route(childActivityApi.messages, async (ctx, { viewer, params, query }) =>
+    readChildChat(ctx, await requireWard(ctx, viewer, params.id), params.threadId, query.cursor),
+  ),
+  route(childActivityApi.reportMessage, async (ctx, { viewer, params, body }) => {
+    const child = await requireWard(ctx, viewer, params.id);
+    await reportMessage(ctx, child, params.messageId, body, viewer);
+    return DONE;
+  }),
+];

@@ -1,0 +1,67 @@
+/** The rows of a child's activity. None leads to another player. */
+import type { ChatSummary } from '@core/api/chat';
+import type { ChildContact } from '@core/api/childActivity';
+import type { Child } from '@core/api/guardians';
+import type { Invite } from '@core/api/invites';
+import { firstName } from '@core/text';
+import calendar from '@iconify-icons/mdi/calendar-clock';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { dotted, formatWhen } from '@/services/format';
+import { formatCompany, formatKind, formatStart } from '@/services/invites/words';
+import { ItemRow, Panel, Words } from '../common';
+
+const CONTACT_STATES: Record<ChildContact['state'], string> = {
+  connected: 'Connected',
+  sent: 'Request sent',
+  received: 'Request received',
+};
+
+export function MeetingTile({ invite }: { invite: Invite }): ReactNode {
+  const { timeZone } = useAccount().city;
+  return (
+    <Panel>
+      <ItemRow
+        icon={calendar}
+        title={`${formatStart(invite, timeZone)} with ${formatCompany(invite)}`}
+        detail={dotted(invite.court?.name ?? 'No court chosen', formatKind(invite))}
+      />
+      {invite.note ? <Words>“{invite.note}”</Words> : null}
+    </Panel>
+  );
+}
+
+export function ChildContactTile({ contact }: { contact: ChildContact }): ReactNode {
+  const { name, state, since } = contact;
+  const { timeZone } = useAccount().city;
+  return (
+    <Panel>
+      <ItemRow
+        person={{ name, photoId: null }}
+        title={name}
+        detail={dotted(CONTACT_STATES[state], formatWhen(since, timeZone))}
+      />
+    </Panel>
+  );
+}
+
+export function ChildChatTile({ chat, child }: { chat: ChatSummary; child: Child }): ReactNode {
+  const { threadId, other, last } = chat;
+  const navigation = useNavigation();
+  const { timeZone } = useAccount().city;
+  return (
+    <Panel onPress={() => navigation.navigate('ChildChat', { id: child.id, threadId })}>
+      <ItemRow
+        person={other}
+        title={other.name}
+        detail={last ? formatWhen(last.sentAt, timeZone) : 'No messages'}
+      />
+      {last && (
+        <Words numberOfLines={2}>
+          {last.isMine ? firstName(child.name) : other.name}: {last.text || 'Proposed a match'}
+        </Words>
+      )}
+    </Panel>
+  );
+}

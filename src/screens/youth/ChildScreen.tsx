@@ -1,0 +1,116 @@
+/** A child's schedule, chats, contacts and matches, as their guardian reads them. */
+import { childActivityApi } from '@core/api/childActivity';
+import { guardianApi, type Child } from '@core/api/guardians';
+import { firstName } from '@core/text';
+import accountMultiple from '@iconify-icons/mdi/account-multiple-outline';
+import calendar from '@iconify-icons/mdi/calendar-clock';
+import chat from '@iconify-icons/mdi/chat-outline';
+import deleteOutline from '@iconify-icons/mdi/delete-outline';
+import tennisBall from '@iconify-icons/mdi/tennis-ball';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  ChipChoices,
+  IconAction,
+  ListFrame,
+  optionsFrom,
+  PageFrame,
+  Waiting,
+  type Icon,
+} from '@/components/common';
+import { isWithdrawn } from '@/components/common/isWithdrawn';
+import MatchTile from '@/components/matches/MatchTile';
+import { ChildChatTile, ChildContactTile, MeetingTile } from '@/components/youth/activityTiles';
+import ChildRow from '@/components/youth/ChildRow';
+import { useServerData, useServerList, type ItemOf } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import type { InputOf } from '@core/api/endpoint';
+
+const TITLE = 'Activity';
+const VIEWS = optionsFrom({
+  schedule: 'Schedule',
+  chats: 'Chats',
+  contacts: 'Contacts',
+  matches: 'Matches',
+});
+export type ChildView = (typeof VIEWS)[number]['value'];
+
+interface ListProps {
+  child: Child;
+  header: ReactNode;
+  actions: ReactNode;
+}
+
+function listOf<Contract extends (typeof childActivityApi)[ChildView]>(
+  contract: Contract,
+  [icon, whenEmpty]: [Icon, string],
+  draw: (item: ItemOf<Contract>, child: Child) => ReactElement,
+): (props: ListProps) => ReactNode {
+  return function ActivityList({ child, ...frame }) {
+    const input = { params: { id: child.id }, query: {} } as InputOf<Contract>;
+    return (
+      <ListFrame
+        {...frame}
+        title={TITLE}
+        source={useServerList(contract, input)}
+        keyOf={(_, index) => String(index)}
+        renderItem={(item) => draw(item, child)}
+        empty={{ icon, title: `${firstName(child.name)} ${whenEmpty}` }}
+      />
+    );
+  };
+}
+
+const LISTS = {
+  schedule: listOf(
+    childActivityApi.schedule,
+    [calendar, 'hasn’t agreed to meet anyone'],
+    (invite) => <MeetingTile invite={invite} />,
+  ),
+  chats: listOf(childActivityApi.chats, [chat, 'has no chats'], (summary, child) => (
+    <ChildChatTile chat={summary} child={child} />
+  )),
+  contacts: listOf(childActivityApi.contacts, [accountMultiple, 'has no contacts'], (contact) => (
+    <ChildContactTile contact={contact} />
+  )),
+  matches: listOf(childActivityApi.matches, [tennisBall, 'has no matches yet'], (match) => (
+    <MatchTile match={match} />
+  )),
+};
+
+export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactNode {
+  const { id } = route.params;
+  const source = useServerData(guardianApi.child, { params: { id } });
+  const { value: view } = VIEWS.find(({ value }) => value === route.params.view) ?? VIEWS[0];
+  const List = LISTS[view];
+  if (!source.data || isWithdrawn(source.error)) {
+    return (
+      <PageFrame title={TITLE}>
+        <Waiting source={source} />
+      </PageFrame>
+    );
+  }
+  return (
+    <List
+      child={source.data}
+      actions={
+        <IconAction
+          icon={deleteOutline}
+          label="Delete this account"
+          onPress={() => navigation.navigate('DeleteChild', { id })}
+        />
+      }
+      header={
+        <>
+          <ChildRow child={source.data} />
+          <ChipChoices
+            inline
+            label="Show"
+            options={VIEWS}
+            value={view}
+            onChange={(next) => navigation.setParams({ view: next })}
+          />
+        </>
+      }
+    />
+  );
+}
