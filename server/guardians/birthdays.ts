@@ -44,7 +44,7 @@ async function review(ctx: Context, youthId: string, today: Day): Promise<void> 
     .innerJoin(cities, eq(cities.id, users.cityId))
     .where(and(eq(users.id, youthId), IS_GROWING_UP))
     .for('no key update', { of: users });
-  if (!row) return;
+  if (!row || (row.reviewOn && row.reviewOn > today)) return;
   const youth = toViewer(row, ctx.now);
   const bandOn = (day: Day): AgeBand => bandForAge(ageOn(day, youth.birthDate));
   const band = bandOn(today);

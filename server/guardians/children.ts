@@ -34,7 +34,7 @@ export async function listChildren(
       consent: consent ?? 'pending',
       name: consent === 'pending' ? shortName(name) : name,
       age: ageOn(today, birthDate),
-      nextBand: nextBandChange(today, birthDate),
+      nextBand: consent === 'pending' ? null : nextBandChange(today, birthDate),
     };
   });
 }

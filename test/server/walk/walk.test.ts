@@ -5,14 +5,13 @@ import { clientFor } from '../../support/client';
 import { serverForFile } from '../serverForFile';
 import { nameOf, stateExpectations } from './expectations';
 import { secretsFrom } from './secrets';
-import { buildWorld, type Expectation } from './world';
+import { buildWorld, SIGNED_OUT, type Expectation } from './world';
 
 const server = await serverForFile();
 const world = await buildWorld(server);
 const expectations = await stateExpectations(world);
 
 const { owner, outsiders } = world;
-const SIGNED_OUT = ['nobody', 'revokedYouth', 'deleted'];
 
 function expectedStatus(who: string, expectation: Expectation, request: object) {
   const { access, adult, youth, guardian = adult, blocked, others = adult } = expectation;

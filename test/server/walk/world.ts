@@ -7,6 +7,8 @@ import { blocks } from '@server/visibility/tables';
 import { addOperator } from '../../support/operators';
 import type { TestServer, TestUser } from '../../support/server';
 
+export const SIGNED_OUT = ['nobody', 'revokedYouth', 'deleted'];
+
 /** The people whose things the walk asks for, and the outsiders who ask. */
 export async function buildWorld(server: TestServer) {
   const guardian = await server.addUser({ name: 'Gil Otherparent', age: 44 });
