@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { address } from './accounts';
 import { appeal } from './appeals';
 import { endpoint } from './endpoint';
-import { day, id, idParams } from './fields';
+import { day, id, idParams, pageOf, pageQuery, text } from './fields';
 import { youthApi } from './guardians';
+import { matchSummary } from './matchShapes';
 import {
   loggedAction,
   operatorRead,
@@ -30,6 +31,16 @@ const accountCase = party.extend({
   actions: z.array(loggedAction),
 });
 export type AccountCase = z.infer<typeof accountCase>;
+
+const courtOnFile = z.object({
+  id,
+  name: z.string(),
+  cityName: z.string(),
+  managerName: z.string(),
+});
+export type CourtOnFile = z.infer<typeof courtOnFile>;
+
+const accountAndSubject = idParams.extend({ subjectId: id });
 
 export const accountModerationApi = {
   find: endpoint({
@@ -69,6 +80,33 @@ export const accountModerationApi = {
     path: '/api/operator/accounts/:id/birth-date',
     summary: 'Correct or confirm a birth date, which lifts the block of a store’s age check',
     body: reasonForm.extend({ birthDate: day }),
+  }),
+  matches: endpoint({
+    ...operatorRead,
+    path: '/api/operator/accounts/:id/matches',
+    summary: 'That account’s matches, the other players by first name',
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(matchSummary),
+  }),
+  voidMatch: endpoint({
+    ...operatorWrite,
+    path: '/api/operator/accounts/:id/matches/:subjectId/voiding',
+    summary: 'Void one of them, and take back its points',
+    params: accountAndSubject,
+  }),
+  courts: endpoint({
+    ...operatorRead,
+    path: '/api/operator/courts',
+    summary: 'Courts of any city and status, by name or street',
+    query: z.object({ name: text(60).default('') }),
+    reply: z.object({ items: z.array(courtOnFile) }),
+  }),
+  handCourt: endpoint({
+    ...operatorWrite,
+    path: '/api/operator/accounts/:id/courts/:subjectId',
+    summary: 'Make this account a court’s manager',
+    params: accountAndSubject,
   }),
   erase: endpoint({
     ...operatorWrite,

@@ -15,6 +15,7 @@ export const REPORT_SUBJECTS = [
   'message',
   'court',
   'review',
+  'reply',
   'match',
   'tournament',
   'group',

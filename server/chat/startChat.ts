@@ -42,5 +42,10 @@ export async function startChat(ctx: Context, viewer: Viewer, playerId: string):
     { ...seat, userId: viewer.id, otherId: playerId },
     { ...seat, userId: playerId, otherId: viewer.id },
   ]);
-  await notifyGuardians(ctx, [viewer.id, playerId], '{name} has a new chat.');
+  await notifyGuardians(
+    ctx,
+    [viewer.id, playerId],
+    '{name} has a new chat.',
+    (childId) => `/guardian/children/${childId}?view=chats`,
+  );
 }

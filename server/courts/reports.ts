@@ -30,18 +30,14 @@ export async function reportReview(
   reviewId: string,
   form: ReportForm,
 ): Promise<void> {
-  const { authorId, managerId, courtId, text, reply } = await requireListedReview(
-    ctx,
-    viewer,
-    reviewId,
-  );
+  const { authorId, managerId, text, reply } = await requireListedReview(ctx, viewer, reviewId);
   const isOwn = authorId === viewer.id;
   if (isOwn && !reply) throw new Refusal('invalid', 'This is your own review. Edit it instead.');
   await fileReport(
     ctx,
     viewer,
     isOwn
-      ? { subject: 'court', subjectId: courtId, accusedId: managerId, excerpt: `Reply: ${reply}` }
+      ? { subject: 'reply', subjectId: reviewId, accusedId: managerId, excerpt: reply }
       : { subject: 'review', subjectId: reviewId, accusedId: authorId, excerpt: text },
     form,
   );

@@ -2,6 +2,7 @@ import { DONE } from '@core/api/fields';
 import { guardianApi, youthApi } from '@core/api/guardians';
 import { approveYouth, revokeYouth } from '../accounts/guardianship';
 import type { Area } from '../area';
+import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { withdrawFromAll } from '../invites/withdraw';
 import { activityRoutes } from './activityRoutes';
@@ -15,42 +16,36 @@ export const guardiansArea: Area = {
   sweeps: [keepBirthdays],
   routes: [
     ...activityRoutes,
-    route(youthApi.nameGuardian, async (ctx, { viewer, body }) => {
-      await nameGuardian(ctx, viewer, body.guardianEmail);
-      return DONE;
-    }),
-    route(youthApi.askGuardian, async (ctx, { viewer, body }) => {
-      await askGuardian(ctx, viewer, body);
-      return DONE;
-    }),
+    route(youthApi.nameGuardian, (ctx, { viewer, body }) =>
+      finished(nameGuardian(ctx, viewer, body.guardianEmail)),
+    ),
+    route(youthApi.askGuardian, (ctx, { viewer, body }) =>
+      finished(askGuardian(ctx, viewer, body)),
+    ),
     route(youthApi.ageCheck, async (ctx, { viewer }) => ({
       isDue: await isAgeCheckDue(ctx, viewer),
     })),
-    route(youthApi.answerAgeCheck, async (ctx, { viewer, body }) => {
-      await answerAgeCheck(ctx, viewer, body);
-      return DONE;
-    }),
+    route(youthApi.answerAgeCheck, (ctx, { viewer, body }) =>
+      finished(answerAgeCheck(ctx, viewer, body)),
+    ),
     route(guardianApi.dashboard, async (ctx, { viewer }) => ({
       children: await listChildren(ctx, viewer),
       requests: await listRequests(ctx, viewer),
     })),
     route(guardianApi.child, (ctx, { viewer, params }) => loadChild(ctx, viewer, params.id)),
-    route(guardianApi.approve, async (ctx, { viewer, params }) => {
-      await approveYouth(ctx, viewer, params.id);
-      return DONE;
-    }),
+    route(guardianApi.approve, (ctx, { viewer, params }) =>
+      finished(approveYouth(ctx, viewer, params.id)),
+    ),
     route(guardianApi.revoke, async (ctx, { viewer, params }) => {
       await revokeYouth(ctx, viewer, params.id);
       await withdrawFromAll(ctx, { id: params.id, pool: 'youth' });
       return DONE;
     }),
-    route(guardianApi.disown, async (ctx, { viewer, params }) => {
-      await disownRequest(ctx, viewer, params.id);
-      return DONE;
-    }),
-    route(guardianApi.closeRequest, async (ctx, { viewer, params }) => {
-      await closeRequest(ctx, viewer, params.id);
-      return DONE;
-    }),
+    route(guardianApi.disown, (ctx, { viewer, params }) =>
+      finished(disownRequest(ctx, viewer, params.id)),
+    ),
+    route(guardianApi.closeRequest, (ctx, { viewer, params }) =>
+      finished(closeRequest(ctx, viewer, params.id)),
+    ),
   ],
 };

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { withdrawFromAll } from '../invites/withdraw';
 import { withdrawOpenMatches } from '../matches/answers';
 import { notify } from '../notices/notify';
+import { leaveEvents } from '../tournaments/leaving';
 import { releaseChildren } from './consent';
 import { childRequests } from './tables';
 
@@ -24,6 +25,7 @@ async function dismissGuardian(ctx: Context, youth: Viewer): Promise<void> {
 /** Chats, connections and rankings need no step: they follow the account's pool by themselves. */
 async function crossLine(ctx: Context, user: Viewer, pool: Pool): Promise<void> {
   await withdrawFromAll(ctx, user);
+  await leaveEvents(ctx, user.id);
   await withdrawOpenMatches(ctx, user.id);
   await (pool === 'adult' ? dismissGuardian(ctx, user) : releaseChildren(ctx, user));
   await ctx.db

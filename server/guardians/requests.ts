@@ -59,7 +59,7 @@ export async function askGuardian(
       `Your guardian has ${MOST_OPEN_REQUESTS} of your requests to look at first.`,
     );
   }
-  await notifyGuardians(ctx, [youth.id], NOTICES[errand.subject], { link: '/guardian' });
+  await notifyGuardians(ctx, [youth.id], NOTICES[errand.subject], () => '/guardian');
 }
 
 export async function listRequests({ db }: Context, guardian: Viewer): Promise<ChildRequest[]> {

@@ -1,19 +1,21 @@
 import { appealsApi } from '@core/api/appeals';
 import type { Endpoint } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
-import { DONE } from '@core/api/fields';
 import { moderationApi, type operatorWrite } from '@core/api/moderation';
 import { accountModerationApi } from '@core/api/moderationAccounts';
 import { findUserAt, readAddress } from '../accounts/address';
 import type { Viewer } from '../accounts/viewer';
 import type { Area } from '../area';
 import type { Context } from '../context';
+import { listMatchesByFirstName } from '../guardians/activity';
+import { finished } from '../http/finished';
 import { route, type Route } from '../http/route';
 import { servePhoto } from '../photos/storage';
 import { loadAccountCase } from './accountCase';
 import { listActions } from './actionLog';
 import { answerAppeal, latestAppeal, listAppeals, sendAppeal } from './appeals';
 import { correctBirthDate } from './birthDate';
+import { findCourts, handCourtTo, voidMatchOf } from './corrections';
 import { requireInSight } from './parties';
 import { countWorkload, listQueue } from './queue';
 import { closeReport, loadReportCase, removeReported } from './reportCase';
@@ -24,10 +26,9 @@ function decision(
   contract: Pick<Endpoint, 'path' | 'summary'> & typeof operatorWrite,
   decide: (ctx: Context, operator: Viewer, id: string, note: string) => Promise<void>,
 ): Route {
-  return route(contract, async (ctx, { viewer, params, body }) => {
-    await decide(ctx, viewer, params.id, body.note);
-    return DONE;
-  });
+  return route(contract, (ctx, { viewer, params, body }) =>
+    finished(decide(ctx, viewer, params.id, body.note)),
+  );
 }
 
 export const moderationArea: Area = {
@@ -36,10 +37,7 @@ export const moderationArea: Area = {
       appeal: await latestAppeal(ctx, viewer.id),
       suspendedFor: await reasonForSuspension(ctx, viewer),
     })),
-    route(appealsApi.send, async (ctx, { viewer, body }) => {
-      await sendAppeal(ctx, viewer, body.text);
-      return DONE;
-    }),
+    route(appealsApi.send, (ctx, { viewer, body }) => finished(sendAppeal(ctx, viewer, body.text))),
 
     route(moderationApi.workload, countWorkload),
     route(moderationApi.queue, (ctx, { query }) => listQueue(ctx, query.cursor)),
@@ -65,10 +63,21 @@ export const moderationArea: Area = {
     }),
     decision(accountModerationApi.suspend, suspendAccount),
     decision(accountModerationApi.restore, restoreAccount),
-    route(accountModerationApi.correctBirthDate, async (ctx, { viewer, params, body }) => {
-      await correctBirthDate(ctx, viewer, params.id, body);
-      return DONE;
-    }),
+    route(accountModerationApi.correctBirthDate, (ctx, { viewer, params, body }) =>
+      finished(correctBirthDate(ctx, viewer, params.id, body)),
+    ),
+    route(accountModerationApi.matches, async (ctx, { params, query }) =>
+      listMatchesByFirstName(ctx, await requireInSight(ctx, params.id), query.cursor),
+    ),
+    route(accountModerationApi.voidMatch, (ctx, { viewer, params: { id, subjectId }, body }) =>
+      finished(voidMatchOf(ctx, viewer, { userId: id, subjectId, ...body })),
+    ),
+    route(accountModerationApi.courts, async (ctx, { query }) => ({
+      items: await findCourts(ctx, query.name),
+    })),
+    route(accountModerationApi.handCourt, (ctx, { viewer, params: { id, subjectId }, body }) =>
+      finished(handCourtTo(ctx, viewer, { userId: id, subjectId, ...body })),
+    ),
     decision(accountModerationApi.erase, eraseAccount),
   ],
 };

@@ -10,6 +10,9 @@ import { applyYouthRulesToCourts } from '../courts/leaving';
 import { enterBand } from '../guardians/growingUp';
 import { enqueue } from '../jobs/queue';
 import { accountMailJob } from '../privacy/accountMail';
+import { clearTables } from '../privacy/deletion';
+import { clubTreatments } from '../privacy/treatments/club';
+import { tournamentsTreatments } from '../privacy/treatments/tournaments';
 import { recordAction } from '../reports/recordAction';
 import { requireInSight } from './parties';
 import { requireNonOperator } from './standing';
@@ -18,6 +21,11 @@ import { requireNonOperator } from './standing';
 async function endAdultRoles(ctx: Context, user: Viewer): Promise<void> {
   await requireNonOperator(ctx, user.id);
   await applyYouthRulesToCourts(ctx, user);
+  await clearTables(ctx, user, [clubTreatments, tournamentsTreatments]);
+  await ctx.db
+    .update(users)
+    .set({ memberUntil: new Date(0) })
+    .where(eq(users.id, user.id));
   await endAllSessions(ctx, user.id);
 }
 

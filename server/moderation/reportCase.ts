@@ -85,7 +85,7 @@ export async function removeReported(
 ): Promise<void> {
   const { subject, subjectId, accusedId: userId } = await requireOpenReport(ctx, reportId);
   const { remove, logged, toAuthor } = SUBJECTS[subject];
-  await remove(ctx, subjectId);
+  await remove(ctx, subjectId, operator);
   await closeReports(
     ctx,
     and(eq(reports.subject, subject), eq(reports.subjectId, subjectId)),
@@ -94,6 +94,6 @@ export async function removeReported(
   const author = userId && (await describeParties(ctx, [userId]))[userId];
   if (toAuthor && author && author.standing !== 'deleted')
     await notify(ctx, [author.id], { wording: toAuthor, link: '/terms' });
-  const wording = userId ? `${logged} of {name}` : logged;
+  const wording = userId ? `${logged} by {name}` : logged;
   await recordAction(ctx, operator, { wording, userId, subjectId, note });
 }

@@ -1,33 +1,78 @@
 /** For each kind of thing that can be reported: what surrounds it, and how it is taken down. */
-import type { ContextLine } from '@core/api/moderation';
 import type { ReportSubject } from '@core/api/reports';
 import { eq } from 'drizzle-orm';
+import type { Viewer } from '../accounts/viewer';
+import { removeMessage } from '../chat/oversight';
+import { closeRoom } from '../chat/rooms';
+import { clubGroups } from '../club/tables';
 import type { Context } from '../context';
+import { removeCourt, removeReview } from '../courts/oversight';
+import { courts, reviews } from '../courts/tables';
+import { voidMatch } from '../matches/answers';
 import { replacePortrait } from '../players/portraits';
-import { loadPlayProfile } from '../players/profile';
 import { profiles } from '../players/tables';
+import { removeTournament } from '../tournaments/lifecycle';
+import { tournaments } from '../tournaments/tables';
+import {
+  aroundListing,
+  aroundMatch,
+  aroundMessage,
+  aroundPlayer,
+  aroundReview,
+  type ContextReader,
+} from './context';
 
 interface Subject {
-  context: (ctx: Context, id: string) => Promise<ContextLine[]>;
-  remove: (ctx: Context, id: string) => Promise<unknown>;
+  context: ContextReader;
+  remove: (ctx: Context, id: string, operator: Viewer) => Promise<unknown>;
   logged: string;
   /** The notice to its author, unless removing it tells them already. */
   toAuthor?: string;
 }
 
-const facts = (labelled: Record<string, string | undefined>): ContextLine[] =>
-  Object.entries(labelled).flatMap(([label, text]) =>
-    text ? [{ label, text, isReported: false }] : [],
-  );
-
-export const SUBJECTS = {
+export const SUBJECTS: Record<ReportSubject, Subject> = {
   player: {
-    context: async (ctx, id) => facts({ 'About, now': (await loadPlayProfile(ctx, id)).about }),
+    context: aroundPlayer,
     async remove(ctx, id) {
       await replacePortrait(ctx, id, null);
       await ctx.db.update(profiles).set({ about: '' }).where(eq(profiles.userId, id));
     },
-    logged: 'Removed the photo and profile text',
+    logged: 'Removed a photo and profile text',
     toAuthor: 'We removed your photo and profile text, which broke our terms.',
   },
-} as Record<ReportSubject, Subject>;
+  message: {
+    context: aroundMessage,
+    remove: removeMessage,
+    logged: 'Removed a message',
+    toAuthor: 'We removed a message of yours that broke our terms.',
+  },
+  court: {
+    context: aroundListing(courts),
+    remove: (ctx, id, operator) => removeCourt(ctx, operator, id),
+    logged: 'Removed a court listed',
+  },
+  review: {
+    context: aroundReview,
+    remove: (ctx, id, operator) => removeReview(ctx, operator, id),
+    logged: 'Removed a review',
+  },
+  reply: {
+    context: aroundReview,
+    remove: ({ db }, id) => db.update(reviews).set({ reply: '' }).where(eq(reviews.id, id)),
+    logged: 'Removed a reply',
+    toAuthor: 'We removed your reply to a review, which broke our terms.',
+  },
+  match: { context: aroundMatch, remove: voidMatch, logged: 'Voided a match played' },
+  tournament: {
+    context: aroundListing(tournaments),
+    remove: removeTournament,
+    logged: 'Removed a tournament',
+    toAuthor: 'We removed an event of yours that broke our terms.',
+  },
+  group: {
+    context: aroundListing(clubGroups),
+    remove: closeRoom,
+    logged: 'Removed a group hosted',
+    toAuthor: 'We removed a group of yours that broke our terms.',
+  },
+};

@@ -8,13 +8,13 @@ export async function notifyGuardians(
   ctx: Context,
   userIds: string[],
   wording: string,
+  linkTo: (childId: string) => string = (childId) => `/guardian/children/${childId}`,
 ): Promise<void> {
   const children = await ctx.db
     .select({ id: users.id, guardianId: users.guardianId })
     .from(users)
     .where(and(inArray(users.id, userIds), eq(users.pool, 'youth')));
   for (const { id, guardianId } of children) {
-    if (guardianId)
-      await notify(ctx, [guardianId], { wording, actorId: id, link: `/guardian/children/${id}` });
+    if (guardianId) await notify(ctx, [guardianId], { wording, actorId: id, link: linkTo(id) });
   }
 }

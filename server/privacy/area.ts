@@ -7,6 +7,7 @@ import { endAllSessions } from '../accounts/sessions';
 import { replacePassword } from '../accounts/signIn';
 import type { Area } from '../area';
 import { requireWard } from '../guardians/children';
+import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { enqueue } from '../jobs/queue';
 import { accountMailJob } from './accountMail';
@@ -42,10 +43,8 @@ export const privacyArea: Area = {
     ),
     route(
       privacyApi.finishAddressChange,
-      async (ctx, { viewer, params, body }) => {
-        await finishAddressChange(ctx, viewer, { ...params, ...body });
-        return DONE;
-      },
+      (ctx, { viewer, params, body }) =>
+        finished(finishAddressChange(ctx, viewer, { ...params, ...body })),
       { transaction: false },
     ),
     route(privacyApi.signOutEverywhere, async (ctx, { viewer, reply }) => {

@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { addressOf } from './confirmPassword';
+import type { AreaTreatments } from './treatment';
 import { TREATMENTS } from './treatments';
 
 export async function listDeletionWarnings(ctx: Context, user: Viewer): Promise<string[]> {
@@ -18,6 +19,16 @@ async function dropBouncedJobs({ db }: Context, address: string): Promise<void> 
     select id from graphile_worker.jobs where strpos(lower(last_error), ${address}) > 0))`);
 }
 
+export async function clearTables(
+  ctx: Context,
+  user: Viewer,
+  areas: AreaTreatments[],
+): Promise<void> {
+  for (const { onDeletion } of areas.flatMap(({ tables }) => tables)) {
+    if (typeof onDeletion === 'function') await onDeletion(ctx, user);
+  }
+}
+
 /** Applies every table's treatment, in the caller's transaction. */
 export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
   const [living] = await ctx.db
@@ -28,8 +39,6 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
   if (!living) throw notFound('account');
   const user = await loadViewer(ctx, userId);
   ctx.tell([userId], { type: 'account-closed' });
-  for (const { onDeletion } of TREATMENTS.flatMap(({ tables }) => tables)) {
-    if (typeof onDeletion === 'function') await onDeletion(ctx, user);
-  }
+  await clearTables(ctx, user, TREATMENTS);
   await dropBouncedJobs(ctx, addressOf(user));
 }

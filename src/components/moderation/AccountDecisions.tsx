@@ -1,9 +1,11 @@
 /** What an operator can do to an account. */
 import { accountModerationApi, type AccountCase } from '@core/api/moderationAccounts';
+import mapMarker from '@iconify-icons/mdi/map-marker-radius';
+import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/services/api/client';
-import { WhenField } from '../common';
+import { ItemRow, Panel, WhenField } from '../common';
 import Decision from './Decision';
 
 interface Props {
@@ -17,9 +19,23 @@ export default function AccountDecisions({ account }: Props): ReactNode {
   const params = { id: account.id };
   return (
     <>
+      <Panel tight>
+        <ItemRow
+          icon={tennisBall}
+          title="Their matches"
+          onPress={() => navigation.navigate('AccountMatches', params)}
+        />
+        {account.pool === 'adult' && (
+          <ItemRow
+            icon={mapMarker}
+            title="Hand them a court"
+            onPress={() => navigation.navigate('HandCourt', params)}
+          />
+        )}
+      </Panel>
       <Decision
         label={account.disputedAge ? 'Settle birth date' : 'Correct birth date'}
-        effect="This lifts a block by the store’s age check. A change across 18 cancels planned matches and starts the points at 0; a youth then needs a guardian."
+        effect="This lifts a block by the store’s age check. A change across 18 cancels planned matches and starts the points at 0. An adult who becomes a youth loses their courts, events and Club data for good, and needs a guardian."
         send={(body) =>
           call(accountModerationApi.correctBirthDate, { params, body: { ...body, birthDate } })
         }

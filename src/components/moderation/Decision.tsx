@@ -11,6 +11,8 @@ interface Props extends Pick<ActionProps, 'label' | 'kind'> {
   /** Whether the user concerned gets to read the note. */
   isShared?: boolean;
   send: (body: { note: string }) => Promise<unknown>;
+  /** Takes the place of the button. */
+  opener?: (open: () => void) => ReactNode;
   /** Further fields, above the note. */
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ export default function Decision({
   noteLabel = 'Reason',
   isShared,
   send,
+  opener = (open) => <Action kind={kind} label={label} onPress={open} />,
   children,
 }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
@@ -38,7 +41,7 @@ export default function Decision({
 
   return (
     <>
-      <Action kind={kind} label={label} onPress={open} />
+      {opener(open)}
       <Sheet title={label} isOpen={isOpen} onClose={() => setOpen(false)}>
         <Words>{effect}</Words>
         {children}

@@ -28,6 +28,11 @@ export const SUBJECT_WORDING: Record<ReportSubject, SubjectWording> = {
     removal: 'Remove review',
     effect: 'Its words go, and its stars stop counting.',
   },
+  reply: {
+    name: 'Manager’s reply',
+    removal: 'Remove reply',
+    effect: 'The review stays, without the reply.',
+  },
   match: {
     name: 'Match',
     removal: 'Void match',
@@ -36,7 +41,7 @@ export const SUBJECT_WORDING: Record<ReportSubject, SubjectWording> = {
   tournament: {
     name: 'Tournament',
     removal: 'Remove tournament',
-    effect: 'It leaves the list, and its public link stops working.',
+    effect: 'It is deleted with its draw, and its entrants are told. Matches played in it stay.',
   },
   group: {
     name: 'Club group',

@@ -1,7 +1,9 @@
 import type { ScreenTable } from '@/navigation/types';
 import AccountCaseScreen from './AccountCaseScreen';
+import AccountMatchesScreen from './AccountMatchesScreen';
 import ActionLogScreen from './ActionLogScreen';
 import AppealsScreen from './AppealsScreen';
+import HandCourtScreen from './HandCourtScreen';
 import OperatorScreen from './OperatorScreen';
 import ReportCaseScreen from './ReportCaseScreen';
 import ReportQueueScreen from './ReportQueueScreen';
@@ -13,6 +15,8 @@ declare module '@/navigation/types' {
     ReportCase: { id: string };
     Appeals: undefined;
     AccountCase: { id: string };
+    AccountMatches: { id: string };
+    HandCourt: { id: string };
     ActionLog: undefined;
   }
 }
@@ -29,6 +33,18 @@ export const moderationScreens = {
     title: 'Account',
     access,
     screen: AccountCaseScreen,
+  },
+  AccountMatches: {
+    path: 'operator/accounts/:id/matches',
+    title: 'Their matches',
+    access,
+    screen: AccountMatchesScreen,
+  },
+  HandCourt: {
+    path: 'operator/accounts/:id/court',
+    title: 'Hand over a court',
+    access,
+    screen: HandCourtScreen,
   },
   ActionLog: { path: 'operator/log', title: 'Action log', access, screen: ActionLogScreen },
 } satisfies ScreenTable;

@@ -7,11 +7,11 @@ import { guardianApi, youthApi } from '@core/api/guardians';
 import { moderationApi } from '@core/api/moderation';
 import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
-import { addCourt } from '../../support/courts';
 import { agree } from '../../support/invites';
 import { playMatch } from '../../support/matches';
 import { noticesOf } from '../../support/notices';
 import { addOperator } from '../../support/operators';
+import { addCourt } from '../courts/anyCourt';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -43,13 +43,14 @@ test('a guardian sees all that their child does, and of the other youth only a f
   ]);
   expect(JSON.stringify(seen)).not.toMatch(new RegExp(`Secretname|${friend.id}|thoughts`));
   expect(await child.call(chatApi.unread)).toEqual({ count: 1 });
-  expect((await noticesOf(child.guardian))[0]).toMatch(/^Tiago Matos agreed to/);
+  expect((await noticesOf(child.guardian))[0]).toMatch(/^Tiago Matos has agreed to meet/);
 });
 
 test('a long chat is read page by page, also after a block and a revocation', async () => {
   const [child, friend] = await addFriends();
   const sent = [];
-  for (let n = 0; n <= PAGE_SIZE; n++) sent.unshift(await say(server, ...(n % 2 ? [child, friend] : [friend, child]), `No. ${n}`));
+  for (let n = 0; n <= PAGE_SIZE; n++)
+    sent.unshift(await say(server, ...(n % 2 ? [child, friend] : [friend, child]), `No. ${n}`));
   await child.call(blocksApi.block, { params: { id: friend.id } });
   await child.guardian.call(guardianApi.revoke, { params: { id: child.id } });
 
@@ -66,9 +67,14 @@ test('a guardian reads and reports in their own child’s chats only', async () 
   const received = await say(server, friend, child, 'Come alone');
   const elsewhere = await say(server, friend, await server.addYouth(), 'Not for them');
   const report = ({ id: messageId }) =>
-    child.guardian.call(childActivityApi.reportMessage, { params: { id: child.id, messageId }, body: { reason: 'abuse' } });
+    child.guardian.call(childActivityApi.reportMessage, {
+      params: { id: child.id, messageId },
+      body: { reason: 'abuse' },
+    });
 
-  await expect(read(child, childActivityApi.messages, { threadId: elsewhere.threadId })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(
+    read(child, childActivityApi.messages, { threadId: elsewhere.threadId }),
+  ).rejects.toMatchObject({ code: 'not_found' });
   await expect(report(elsewhere)).rejects.toMatchObject({ code: 'not_found' });
   await report(received);
   expect((await operator.call(moderationApi.queue)).items).toMatchObject([
@@ -86,7 +92,9 @@ test('asking twice makes one request, which only the guardian can close', async 
   expect(await noticesOf(child.guardian)).toEqual(['Tiago Matos asks you to contact a court.']);
 
   const params = { id: requests[0].id };
-  await expect(friend.guardian.call(guardianApi.closeRequest, { params })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(friend.guardian.call(guardianApi.closeRequest, { params })).rejects.toMatchObject({
+    code: 'not_found',
+  });
   await child.guardian.call(guardianApi.closeRequest, { params });
   expect((await child.guardian.call(guardianApi.dashboard)).requests).toEqual([]);
 });

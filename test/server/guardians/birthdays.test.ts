@@ -30,11 +30,17 @@ test('a birthday moves a youth and their points up a band, with one notice two w
   await sweepAt('2030-02-24T00:01:00Z');
   await sweepAt('2030-03-09T23:00:00Z');
   expect(await birthdayNotices(youth.guardian)).toEqual(['On 10 March Tia moves up to U18.']);
-  expect((await rankingOf(youth)).mine).toMatchObject({ band: 'u16', points: 30 });
+  expect((await rankingOf(youth, { band: 'u16' })).items[0]).toMatchObject({
+    player: { name: 'Tia' },
+    points: 30,
+  });
 
   await sweepAt('2030-03-10T00:01:00Z');
   await Promise.all([server.sweep(), server.sweep()]);
-  expect((await rankingOf(youth)).mine).toMatchObject({ band: 'u18', points: 30 });
+  expect((await rankingOf(youth, { band: 'u18' })).items[0]).toMatchObject({
+    player: { name: 'Tia' },
+    points: 30,
+  });
   expect(await birthdayNotices(youth)).toEqual([
     'Happy birthday! You now play in U18.',
     'On 10 March you move up to U18. Your points come with you.',
@@ -69,7 +75,9 @@ test('at 18, by the city’s clock, youth mode ends and the history stays', asyn
   expect((await friend.call(scheduleApi.list)).items).toEqual([]);
 
   for (const sender of [{ ...youth, pool: 'adult' }, friend])
-    await expect(say(server, sender, { threadId }, 'Still there?')).rejects.toHaveProperty('reason');
+    await expect(say(server, sender, { threadId }, 'Still there?')).rejects.toHaveProperty(
+      'reason',
+    );
   expect((await youth.call(chatApi.messages, { params: { id: threadId } })).items).toHaveLength(1);
   await expect(confirm(friend, unanswered)).rejects.toMatchObject({ code: 'conflict' });
   expect((await matchOf(youth, played)).status).toBe('confirmed');

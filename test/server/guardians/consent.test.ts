@@ -16,17 +16,26 @@ import { serverForFile } from '../serverForFile';
 const server = await serverForFile();
 const about = ({ id }) => ({ params: { id } });
 const password = { body: { password: DEMO_PASSWORD } };
-const name = (youth, guardianEmail) => youth.call(youthApi.nameGuardian, { body: { guardianEmail } });
+const name = (youth, guardianEmail) =>
+  youth.call(youthApi.nameGuardian, { body: { guardianEmail } });
 const childrenOf = async (adult) => (await adult.call(guardianApi.dashboard)).children;
 const signIn = ({ email }) =>
   server.nobody.call(accountsApi.signIn, { body: { address: email, password: DEMO_PASSWORD } });
 
 test('a request reaches the named inbox, alias or not, and shows little until it is answered', async () => {
   const mum = await server.addUser({ email: 'mum@example.org' });
-  const youth = await server.addUser({ name: 'Tia Matos', age: 15, guardianEmail: 'mum+t@example.org' });
+  const youth = await server.addUser({
+    name: 'Tia Matos',
+    age: 15,
+    guardianEmail: 'mum+t@example.org',
+  });
   expect((await server.takeMail('mum+t@example.org')).text).toContain(`${server.url}/guardian`);
-  expect(await childrenOf(mum)).toMatchObject([{ name: 'Tia M.', consent: 'pending', nextBand: null }]);
-  await expect(mum.call(childActivityApi.chats, about(youth))).rejects.toMatchObject({ code: 'not_found' });
+  expect(await childrenOf(mum)).toMatchObject([
+    { name: 'Tia M.', consent: 'pending', nextBand: null },
+  ]);
+  await expect(mum.call(childActivityApi.chats, about(youth))).rejects.toMatchObject({
+    code: 'not_found',
+  });
 
   await mum.call(guardianApi.approve, about(youth));
   expect(await childrenOf(mum)).toMatchObject([{ name: 'Tia Matos', standing: 'active' }]);
@@ -38,10 +47,14 @@ test('a mistyped address is put right, by the youth or by whoever got the mail',
   await stranger.call(guardianApi.disown, about(youth));
   expect(await youth.call(accountsApi.me)).toMatchObject({ guardianEmail: null });
 
-  await expect(name(youth, youth.email.replace('@', '+dad@'))).rejects.toMatchObject({ field: 'guardianEmail' });
+  await expect(name(youth, youth.email.replace('@', '+dad@'))).rejects.toMatchObject({
+    field: 'guardianEmail',
+  });
   await name(youth, ` ${dad.email.toUpperCase()} `);
   await server.takeMail(dad.email);
-  await expect(stranger.call(guardianApi.approve, about(youth))).rejects.toMatchObject({ code: 'not_found' });
+  await expect(stranger.call(guardianApi.approve, about(youth))).rejects.toMatchObject({
+    code: 'not_found',
+  });
   for (let sent = 1; sent < 5; sent++) await name(youth, dad.email);
   await expect(name(youth, dad.email)).rejects.toMatchObject({ code: 'too_many' });
 });
@@ -49,9 +62,13 @@ test('a mistyped address is put right, by the youth or by whoever got the mail',
 test('another youth can’t approve, and an approved youth can’t swap guardians', async () => {
   const friend = await server.addYouth({ age: 17 });
   const youth = await server.addUser({ age: 14, guardianEmail: friend.email });
-  await expect(friend.call(guardianApi.approve, about(youth))).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(friend.call(guardianApi.approve, about(youth))).rejects.toMatchObject({
+    code: 'forbidden',
+  });
   await expect(name(friend, 'easier@example.org')).rejects.toMatchObject({ code: 'conflict' });
-  await expect(friend.guardian.call(guardianApi.disown, about(friend))).rejects.toMatchObject({ code: 'not_found' });
+  await expect(friend.guardian.call(guardianApi.disown, about(friend))).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });
 
 test('revoking closes the youth’s socket on another server, hides them and calls off their matches', async () => {
@@ -66,7 +83,9 @@ test('revoking closes the youth’s socket on another server, hides them and cal
   expect(socket.frames).toContainEqual({ type: 'account-closed' });
   await expect(youth.call(accountsApi.me)).rejects.toMatchObject({ code: 'signed_out' });
   await expect(signIn(youth)).rejects.toMatchObject({ code: 'account_blocked' });
-  await expect(friend.call(playersApi.profile, about(youth))).rejects.toMatchObject({ code: 'not_found' });
+  await expect(friend.call(playersApi.profile, about(youth))).rejects.toMatchObject({
+    code: 'not_found',
+  });
 
   await youth.guardian.call(guardianApi.approve, about(youth));
   expect((await signIn(youth)).account.standing).toBe('active');

@@ -18,7 +18,9 @@ const command = (...words) =>
 
 test('the built command gives and takes the role, and the log says so', async () => {
   const user = await server.addUser({ name: 'Olga Freitas' });
-  expect((await command('grant', user.email.toUpperCase())).stdout).toBe('"Olga Freitas" is an operator.\n');
+  expect((await command('grant', user.email.toUpperCase())).stdout).toBe(
+    '"Olga Freitas" is an operator.\n',
+  );
   expect((await user.call(moderationApi.log)).items).toMatchObject([
     { text: 'Made Olga Freitas an operator', operatorName: null },
   ]);
@@ -31,5 +33,8 @@ test.each([
   ['an unknown address', ['grant', 'nobody@example.org'], /can’t find that account/],
   ['a wrong verb', ['promote', 'nobody@example.org'], /^Usage/],
 ])('it refuses %s', async (_, words, message) => {
-  await expect(command(...words)).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(message) });
+  await expect(command(...words)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(message),
+  });
 });

@@ -8,7 +8,10 @@ import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
 const signIn = async (address, password = DEMO_PASSWORD) =>
-  clientFor(server.url, (await server.nobody.call(accountsApi.signIn, { body: { address, password } })).token);
+  clientFor(
+    server.url,
+    (await server.nobody.call(accountsApi.signIn, { body: { address, password } })).token,
+  );
 const isSignedIn = async (client) => (await client.send(accountsApi.me)).ok;
 const startMove = (user, address) =>
   user.call(privacyApi.changeAddress, { body: { address, password: DEMO_PASSWORD } });
@@ -18,7 +21,9 @@ const finishMove = (user, { challengeId }, code) =>
 test('a new password signs out every other device, and is mailed about', async () => {
   const user = await server.addUser();
   const laptop = await signIn(user.email);
-  await user.call(privacyApi.changePassword, { body: { password: DEMO_PASSWORD, newPassword: 'a better one' } });
+  await user.call(privacyApi.changePassword, {
+    body: { password: DEMO_PASSWORD, newPassword: 'a better one' },
+  });
   expect([await isSignedIn(user), await isSignedIn(laptop)]).toEqual([true, false]);
   await expect(signIn(user.email)).rejects.toMatchObject({ field: 'password' });
   expect(await isSignedIn(await signIn(user.email, 'a better one'))).toBe(true);
@@ -55,7 +60,9 @@ test('a taken address answers like a free one, and a code works only for whoever
   expect(await startMove(user, other.email)).toHaveProperty('challengeId');
   expect((await server.takeMail(other.email)).text).not.toMatch(/\d{6}/);
   const move = await startMove(user, 'free@example.org');
-  await expect(finishMove(other, move, await server.takeCode('free@example.org'))).rejects.toMatchObject({ field: 'code' });
+  await expect(
+    finishMove(other, move, await server.takeCode('free@example.org')),
+  ).rejects.toMatchObject({ field: 'code' });
 });
 
 test('a guardian keeps their child through a change of address, but they never share an inbox', async () => {

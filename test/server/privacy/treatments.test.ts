@@ -15,7 +15,10 @@ async function untreatedTables() {
       union select table_name from information_schema.columns
       where table_schema = 'public' and column_name ~ '(user|player|owner|author|member)_ids?$'`),
   );
-  return difference(rows.map(({ name }) => name), treated).sort();
+  return difference(
+    rows.map(({ name }) => name),
+    treated,
+  ).sort();
 }
 
 test('every table that refers to a user states its treatment on deletion and export', async () => {
@@ -24,7 +27,9 @@ test('every table that refers to a user states its treatment on deletion and exp
 
 test('a table added later is caught', async () => {
   await server.act(({ db }) =>
-    db.execute(sql`create table diaries (writer uuid references users); create table hunches (user_id uuid)`),
+    db.execute(
+      sql`create table diaries (writer uuid references users); create table hunches (user_id uuid)`,
+    ),
   );
   expect(await untreatedTables()).toEqual(expect.arrayContaining(['diaries', 'hunches']));
 });

@@ -1,5 +1,6 @@
 /** The walk's other half: what outsiders hear on the socket while every area is used, and what they may say. */
 import { liveCall } from '@core/api/live';
+import { openSession } from '@server/accounts/sessions';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { openSocket } from '../../support/socket';
@@ -14,7 +15,8 @@ const { owner, partner, child, childFriend, outsiders } = world;
 
 const listeners = {};
 for (const who of Object.keys(outsiders).filter((who) => !SIGNED_OUT.includes(who))) {
-  listeners[who] = await openSocket(server, outsiders[who]);
+  const token = await server.act((ctx) => openSession(ctx, outsiders[who].id));
+  listeners[who] = await openSocket(server, { token });
 }
 await stateExpectations(world);
 
@@ -60,7 +62,9 @@ describe.each(Object.entries(listeners))('as %s', (who, socket) => {
     const marker = { type: 'read', threadId: randomUUID(), readerId: '', number: 0 } as const;
     await server.act(async (ctx) => ctx.tell([outsiders[who].id], marker));
     expect(await socket.next('read')).toEqual(marker);
-    expect(socket.frames.filter((frame) => JSON.stringify(frame) !== '{"type":"changed"}')).toEqual([]);
+    expect(socket.frames.filter((frame) => JSON.stringify(frame) !== '{"type":"changed"}')).toEqual(
+      [],
+    );
   });
 
   test.each(CALLS)('%s', async (_, frame, allowed) => {

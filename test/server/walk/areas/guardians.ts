@@ -32,6 +32,10 @@ export const walk: AreaWalk = async ({ server, child, childFriend }) => {
     { route: youthApi.answerAgeCheck, input: { body: UNDISCLOSED }, ...own },
     { route: dashboard, ...notTheirs, adult: 200 },
     { route: deleteChild, input: { params, body: { password: DEMO_PASSWORD } }, ...notTheirs },
-    ...Object.values({ ...aboutChild, ...childActivityApi }).map((route) => ({ route, input: { params, body: route.body && { reason: 'spam' } }, ...notTheirs })),
+    ...Object.values({ ...aboutChild, ...childActivityApi }).map((route) => ({
+      route,
+      input: { params, body: route.body && { reason: 'spam' } },
+      ...notTheirs,
+    })),
   ];
 };

@@ -6,6 +6,7 @@ import { logWin, matchBody, playMatch } from '../../../support/matches';
 import type { AreaWalk, Expectation } from '../world';
 
 const own = { access: 'active', adult: 200, youth: 200 } as const;
+const results = { ...own, blocked: 200 };
 const closed = { access: 'active', adult: 404, youth: 404 } as const;
 const singles = { sport: 'tennis', discipline: 'singles' };
 
@@ -24,16 +25,21 @@ function aimedAtMatch(id: string, body: object): Expectation[] {
 
 function aimedAtPlayer(player, statuses: { adult: number; youth: number }): Expectation[] {
   const { id } = player;
-  const logging = { access: 'player', ...statuses } as const;
+  const logging = { access: 'player', ...statuses, blocked: statuses.adult } as const;
   const against = { query: { opponentId: id } };
   return [
     { route: matchesApi.log, input: () => ({ body: matchBody(player) }), ...logging },
     { route: matchesApi.stakes, input: { query: { ...singles, opponentIds: [id] } }, ...logging },
-    { route: matchesApi.prefill, input: { query: { playerIds: [id] } }, ...own, access: 'player' },
+    {
+      route: matchesApi.prefill,
+      input: { query: { playerIds: [id] } },
+      ...results,
+      access: 'player',
+    },
     { route: historyApi.playerRecord, input: { params: { id } }, ...own, ...statuses },
-    { route: historyApi.list, input: against, ...own },
-    { route: historyApi.record, input: against, ...own },
-    { route: historyApi.export, input: against, ...own },
+    { route: historyApi.list, input: against, ...results },
+    { route: historyApi.record, input: against, ...results },
+    { route: historyApi.export, input: against, ...results },
   ];
 }
 
@@ -49,9 +55,14 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
     { route: matchesApi.usualPlayers, ...own, access: 'player' },
     { route: historyApi.awaitingMe, ...own },
     { route: rankingApi.trails, ...own },
-    { route: rankingApi.list, input: { query: singles }, ...own },
+    { route: rankingApi.list, input: { query: singles }, ...results },
     { route: rankingApi.list, input: { query: { ...singles, band: 'u16' } }, ...own, adult: 404 },
-    { route: rankingApi.list, input: { query: { ...singles, band: 'adult' } }, ...own, youth: 404 },
+    {
+      route: rankingApi.list,
+      input: { query: { ...singles, band: 'adult' } },
+      ...results,
+      youth: 404,
+    },
     {
       route: rankingApi.publicPage,
       input: { params: { ...singles, cityId: CITIES.lisbon } },

@@ -17,7 +17,7 @@ export const walk: AreaWalk = async ({ child, childFriend, operator }) => {
   const closed = (id) => (route) => ({
     route,
     input: {
-      params: { id },
+      params: { id, subjectId: id },
       body: route.body && { note: 'Mine', address: child.email, birthDate: child.birthDate },
     },
     access: 'operator' as const,

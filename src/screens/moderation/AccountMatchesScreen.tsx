@@ -1,0 +1,43 @@
+/** An account's matches, any of which an operator can void. */
+import { accountModerationApi } from '@core/api/moderationAccounts';
+import tennisBall from '@iconify-icons/mdi/tennis-ball';
+import type { ReactNode } from 'react';
+import { ListFrame, Words } from '@/components/common';
+import MatchTile from '@/components/matches/MatchTile';
+import Decision from '@/components/moderation/Decision';
+import { SUBJECT_WORDING } from '@/components/moderation/wording';
+import { useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+
+export default function AccountMatchesScreen({
+  route: { params },
+}: ScreenProps<'AccountMatches'>): ReactNode {
+  const { removal, effect } = SUBJECT_WORDING.match;
+  return (
+    <ListFrame
+      title="Their matches"
+      header={<Words tone="muted">Tap a match to void it.</Words>}
+      source={useServerList(accountModerationApi.matches, { params, query: {} })}
+      keyOf={({ id }) => id}
+      renderItem={(match) => (
+        <Decision
+          label={removal}
+          effect={effect}
+          opener={(open) => (
+            <MatchTile match={match} onPress={match.status === 'void' ? undefined : open} />
+          )}
+          send={(body) =>
+            call(accountModerationApi.voidMatch, {
+              params: { ...params, subjectId: match.id },
+              body,
+            })
+          }
+        >
+          <MatchTile match={match} />
+        </Decision>
+      )}
+      empty={{ icon: tennisBall, title: 'This account has no matches' }}
+    />
+  );
+}

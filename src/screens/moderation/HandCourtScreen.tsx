@@ -1,0 +1,43 @@
+/** Finds a court in any city, and hands it to this account. */
+import { accountModerationApi } from '@core/api/moderationAccounts';
+import mapMarker from '@iconify-icons/mdi/map-marker-radius';
+import { useState, type ReactNode } from 'react';
+import { ItemRow, ListFrame, Panel, SearchField } from '@/components/common';
+import Decision from '@/components/moderation/Decision';
+import { useDebounced, useServerData, useServerList } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { dotted } from '@/services/format';
+
+export default function HandCourtScreen({
+  route: { params },
+}: ScreenProps<'HandCourt'>): ReactNode {
+  const [typed, setTyped] = useState('');
+  const query = { name: useDebounced(typed) };
+  const heir = useServerData(accountModerationApi.account, { params }).data?.name ?? 'This account';
+  return (
+    <ListFrame
+      title="Hand over a court"
+      header={<SearchField label="Court’s name or street" value={typed} onChange={setTyped} />}
+      source={useServerList(accountModerationApi.courts, { query }, { keepPrevious: true })}
+      keyOf={({ id }) => id}
+      renderItem={({ id: subjectId, name, cityName, managerName }) => (
+        <Panel>
+          <ItemRow title={name} detail={dotted(cityName, `Managed by ${managerName}`)} />
+          <Decision
+            label="Hand over"
+            effect={`${heir} becomes the manager of ${name}. The contact, offer and replies of ${managerName} are cleared; the reviews stay.`}
+            send={(body) =>
+              call(accountModerationApi.handCourt, { params: { ...params, subjectId }, body })
+            }
+          />
+        </Panel>
+      )}
+      empty={{
+        icon: mapMarker,
+        title: query.name ? 'No court has that name' : 'Type the court’s name',
+        message: 'We look in every city, at hidden courts too.',
+      }}
+    />
+  );
+}
