@@ -24,7 +24,7 @@ async function write(ctx: Context, from: Viewer, to: Viewer, text: string): Prom
 }
 
 export async function addDemoYouth(ctx: Context, cast: Cast): Promise<void> {
-  const { guardian, youth, youths, adults, organiser, operator } = cast;
+  const { youth, youths, adults, organiser, operator } = cast;
   const hoursAgo = (hours: number): Context => ({ ...ctx, now: subHours(ctx.now, hours) });
   const [court] = await ctx.db
     .select()

@@ -21,7 +21,10 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch(({ message }: Error) => {
+        // A refusal quotes the address, and a failure is kept with its job and in the log.
+        throw new Error(message.replace(/\S+@\S+/g, '[address]'));
+      });
     },
   };
 }

@@ -12,8 +12,10 @@ export async function enqueue<Payload>(
   ctx: Context,
   job: Job<Payload>,
   payload: Payload,
+  afterSeconds: number = 0,
 ): Promise<void> {
   await ctx.db.execute(
-    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`,
+    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,
+      run_at => now() + make_interval(secs => ${afterSeconds}))`,
   );
 }

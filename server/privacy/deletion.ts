@@ -1,22 +1,18 @@
 import { notFound } from '@core/api/errors';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
-import type { Context } from '../context';
-import { addressOf } from './confirmPassword';
+import { inTransaction, type Context } from '../context';
+import { enqueue, type Job } from '../jobs/queue';
 import type { AreaTreatments } from './treatment';
 import { TREATMENTS } from './treatments';
+
+const LONGEST_REQUEST_SECONDS = 300;
 
 export async function listDeletionWarnings(ctx: Context, user: Viewer): Promise<string[]> {
   const warnings: string[] = [];
   for (const area of TREATMENTS) warnings.push(...((await area.warnings?.(ctx, user)) ?? []));
   return warnings;
-}
-
-/** A payload never holds an address, but a mail server's refusal, kept with its job, quotes one. */
-async function dropBouncedJobs({ db }: Context, address: string): Promise<void> {
-  await db.execute(sql`select graphile_worker.complete_jobs(array(
-    select id from graphile_worker.jobs where strpos(lower(last_error), ${address}) > 0))`);
 }
 
 export async function clearTables(
@@ -29,6 +25,15 @@ export async function clearTables(
   }
 }
 
+/** A request that was under way during a deletion can commit after it. This clears what it wrote. */
+export const clearLateWritesJob: Job<{ userId: string }> = {
+  name: 'clear_late_writes',
+  run: (outer, { userId }) =>
+    inTransaction(outer, async (ctx) =>
+      clearTables(ctx, await loadViewer(ctx, userId), TREATMENTS),
+    ),
+};
+
 /** Applies every table's treatment, in the caller's transaction. */
 export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
   const [living] = await ctx.db
@@ -40,5 +45,5 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
   const user = await loadViewer(ctx, userId);
   ctx.tell([userId], { type: 'account-closed' });
   await clearTables(ctx, user, TREATMENTS);
-  await dropBouncedJobs(ctx, addressOf(user));
+  await enqueue(ctx, clearLateWritesJob, { userId }, LONGEST_REQUEST_SECONDS);
 }

@@ -22,6 +22,7 @@ export function underPseudonym(text: string, { id, name, email, phone }: Identit
   const words = name.split(/\s+/);
   const parts = words.filter((word) => words.length > 1 && word.length > 1);
   const spellings = compact([email, ...spellingsOfPhone(text, phone), words.join(' '), ...parts]);
+  if (spellings.length === 0) return text;
   const anySpelling = spellings.map(escapeRegExp).join('|').replaceAll(' ', '\\s+');
   // "Will" alone is his name, but "will" is part of what was said.
   const isPlainWord = (found: string): boolean =>

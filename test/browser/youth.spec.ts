@@ -8,7 +8,7 @@ import { agree } from '../support/invites';
 import { playMatch } from '../support/matches';
 import { startServerProcess } from '../../bench/support/serverProcess';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
-import { fillSignUp, finishSignUp, signIn } from './signUp';
+import { fillSignUp, finishSignUp } from './signUp';
 import { storedOnDevice } from './storedOnDevice';
 
 test('a 15-year-old waits for a guardian, then finds only youth @youth @acceptance', async ({
@@ -117,7 +117,10 @@ test('a guardian follows their children, and revoking clears an app on another s
     await expect
       .poll(() => storedOnDevice(youth))
       .not.toMatch(/Tiago|Leonor|new balls|unsent draft/);
-    await signIn(youth, tiago.email);
+    await press(youth, 'Sign in');
+    await fill(youth, 'E-mail', tiago.email);
+    await fill(youth, 'Password', DEMO_PASSWORD);
+    await press(youth, 'Sign in');
     await expect(shown(youth, 'Your guardian has paused this account.')).toBeVisible();
 
     await ofChild('Tiago Matos', 'Restore');
@@ -134,6 +137,6 @@ test('a guardian follows their children, and revoking clears an app on another s
     await expect(shown(guardian, 'Maria da')).toBeHidden();
     await snap(guardian, 'dashboard-after');
   } finally {
-    await second.stop();
+    await second.stop('SIGKILL');
   }
 });

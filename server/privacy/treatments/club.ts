@@ -20,7 +20,10 @@ export const clubTreatments: AreaTreatments = {
     {
       table: clubGroups,
       onExport: exportRows(clubGroups.hostId),
-      onDeletion: (ctx, user) => leaveAllGroups(ctx, user.id),
+      async onDeletion(ctx, user) {
+        await ctx.db.update(clubGroups).set({ about: '' }).where(eq(clubGroups.hostId, user.id));
+        await leaveAllGroups(ctx, user.id);
+      },
     },
     ownRows(trips.userId),
     ownRows(eventGuests.userId),

@@ -1,0 +1,114 @@
+import { UNDISCLOSED } from '@core/age/storeRange';
+import { appealsApi } from '@core/api/appeals';
+import { blocksApi } from '@core/api/blocks';
+import { chatApi } from '@core/api/chat';
+import { clubApi } from '@core/api/club';
+import { clubEventsApi } from '@core/api/clubEvents';
+import { connectionsApi, contactsApi } from '@core/api/contacts';
+import { courtsApi } from '@core/api/courts';
+import { groupsApi } from '@core/api/groups';
+import { youthApi } from '@core/api/guardians';
+import { healthApi } from '@core/api/health';
+import { moderationApi } from '@core/api/moderation';
+import { privacyApi } from '@core/api/privacy';
+import { profileApi } from '@core/api/profile';
+import { reviewsApi } from '@core/api/reviews';
+import { travelApi } from '@core/api/travel';
+import { dayIn, daysAfter } from '@core/time';
+import { readFileSync } from 'node:fs';
+import { DEMO_PASSWORD } from '../../../dev/demo/logins';
+import { say } from '../../support/chat';
+import { CITIES } from '../../support/database';
+import { agree, postOpen } from '../../support/invites';
+import { playMatch } from '../../support/matches';
+import { storeProof } from '../../support/members';
+import { openEvent } from '../../support/tournaments';
+import { addCourt, uploadPhoto } from '../courts/anyCourt';
+
+const at = ({ id }, body?) => ({ params: { id }, body });
+const inDays = (days) => daysAfter(dayIn('UTC', new Date()), days);
+/** The user signs everything that they write. */
+const signatureOf = ({ name, email }) => `From ${name}, ${email}`;
+
+/** What both pools can do. */
+export async function playAndTalk({ server, operator, organiser }, user, friend) {
+  const text = signatureOf(user);
+  await user.call(profileApi.update, { body: { about: text } });
+  await user.call(profileApi.setPhoto, {
+    body: { base64: readFileSync('assets/favicon.png', 'base64') },
+  });
+  await user.call(youthApi.answerAgeCheck, { body: UNDISCLOSED });
+  await user.call(privacyApi.changeAddress, {
+    body: { address: `new.${user.email}`, password: DEMO_PASSWORD },
+  });
+
+  await friend.call(connectionsApi.request, at(user));
+  const params = { box: 'received' };
+  const { items: entries } = await user.call(contactsApi.list, { params });
+  await user.call(contactsApi.markSeen, { params, body: { entries } });
+  await user.call(
+    blocksApi.block,
+    at(await (user.guardian ? server.addYouth() : server.addUser())),
+  );
+  await agree(user, friend, { note: text });
+  await postOpen(user, { note: text, discipline: 'doubles' });
+  await playMatch(friend, user);
+  await playMatch(user, friend, { note: text });
+
+  const event = await openEvent(organiser, {
+    format: 'knockout',
+    ageBand: user.guardian ? 'u18' : 'adult',
+  });
+  await event.admit(user, friend);
+  await event.draw();
+  await event.enter(0, '6-1 6-1');
+
+  const reason = 'abuse';
+  await user.call(
+    chatApi.report,
+    at(await say(server, friend, user, 'Hi'), { reason, details: text }),
+  );
+  await friend.call(chatApi.report, at(await say(server, user, friend, text), { reason }));
+  await user.call(appealsApi.send, { body: { text } });
+  const { appeal } = await user.call(appealsApi.mine);
+  await operator.call(moderationApi.answerAppeal, at(appeal, { note: `Dear ${user.name}` }));
+  return event;
+}
+
+export async function manageAndOrganise({ organiser }, user, friend) {
+  const text = signatureOf(user);
+  const listing = { about: text, contact: { phone: '', email: user.email } };
+  const own = await addCourt(user, { ...listing, photoIds: [await uploadPhoto(user)] });
+  await friend.call(reviewsApi.write, at(own, { stars: 2, text: 'Bumpy' }));
+  const [review] = (await user.call(reviewsApi.list, at(own))).items;
+  await user.call(reviewsApi.reply, at(review, { text }));
+  await friend.call(courtsApi.report, at(own, { reason: 'untrue' }));
+  await user.call(reviewsApi.write, at(await addCourt(organiser), { stars: 5, text }));
+
+  await (await openEvent(user, listing)).admit(friend);
+  const played = await openEvent(user, { ...listing, format: 'knockout' });
+  await played.admit(friend, organiser);
+  await played.draw();
+  await played.enter(0, '6-2 6-2');
+}
+
+export async function enjoyTheClub({ server, operator }, user, friend) {
+  const text = signatureOf(user);
+  await user.call(clubApi.redeem, { body: { proof: storeProof(server) } });
+  const trip = { cityId: CITIES.madrid, firstDay: inDays(5), lastDay: inDays(6), note: text };
+  await user.call(travelApi.plan, { body: trip });
+  const clinic = { title: 'Clinic', about: '', venue: 'Jamor', day: inDays(5), time: '10:00' };
+  const event = await operator.call(clubEventsApi.publish, {
+    body: { ...clinic, cityId: CITIES.lisbon, places: 8 },
+  });
+  await user.call(clubEventsApi.takePlace, at(event));
+
+  await user.call(healthApi.connect, { body: { storeName: 'Health' } });
+  const { consentId } = (await user.call(healthApi.days)).link;
+  const days = [{ day: inDays(-2), steps: 9000, sleepMinutes: 420, workouts: [] }];
+  await user.call(healthApi.sync, { body: { consentId, days } });
+
+  const group = await user.call(groupsApi.create, { body: { name: 'Early birds', about: text } });
+  await friend.call(groupsApi.join, at(group));
+  await say(server, { ...user, isMember: true }, { threadId: group.id }, text);
+}
