@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { notifyGuardians } from '../notices/notifyGuardians';
 import { ageChecks } from './tables';
 
 export async function isAgeCheckDue({ db }: Context, viewer: Viewer): Promise<boolean> {
@@ -21,5 +22,10 @@ export async function answerAgeCheck(ctx: Context, viewer: Viewer, range: AgeRan
   const age = ageOn(dayIn(viewer.city.timeZone, ctx.now), viewer.birthDate);
   if (!first || !contradictsAge(range, age)) return;
   await ctx.db.update(users).set({ ageMismatchAt: ctx.now }).where(eq(users.id, viewer.id));
+  await notifyGuardians(
+    ctx,
+    [viewer.id],
+    '{name}’s account is on hold: their phone’s store account gives another age. They can appeal in the app.',
+  );
   ctx.tell([viewer.id], { type: 'changed' });
 }

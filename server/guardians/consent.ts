@@ -8,6 +8,7 @@ import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { withdrawFromAll } from '../invites/withdraw';
 import { enqueue } from '../jobs/queue';
 
 const GUARDIAN_MAILS: Allowance = {
@@ -50,7 +51,7 @@ export async function disownRequest(ctx: Context, adult: Viewer, youthId: string
 /** An approved child must find another guardian; a revoked one stays revoked. */
 export async function releaseChildren(ctx: Context, guardian: Viewer): Promise<void> {
   const answered = await ctx.db
-    .select({ id: users.id })
+    .select({ id: users.id, pool: users.pool })
     .from(users)
     .where(eq(users.guardianId, guardian.id));
   await ctx.db
@@ -61,5 +62,8 @@ export async function releaseChildren(ctx: Context, guardian: Viewer): Promise<v
       guardianStatus: sql`case ${users.guardianStatus} when 'revoked' then 'revoked' else 'pending' end`,
     })
     .where(isChildOf(guardian));
-  for (const { id } of answered) await endAllSessions(ctx, id);
+  for (const child of answered) {
+    await withdrawFromAll(ctx, child);
+    await endAllSessions(ctx, child.id);
+  }
 }

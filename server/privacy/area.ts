@@ -13,11 +13,11 @@ import { enqueue } from '../jobs/queue';
 import { accountMailJob } from './accountMail';
 import { finishAddressChange, startAddressChange } from './changeAddress';
 import { withPassword } from './confirmPassword';
-import { deleteAccount, listDeletionWarnings } from './deletion';
+import { clearLateWritesJob, deleteAccount, listDeletionWarnings } from './deletion';
 import { exportData } from './exportData';
 
 export const privacyArea: Area = {
-  jobs: [accountMailJob],
+  jobs: [accountMailJob, clearLateWritesJob],
   routes: [
     route(
       privacyApi.changePassword,

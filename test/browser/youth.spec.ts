@@ -101,7 +101,7 @@ test('a guardian follows their children, and revoking clears an app on another s
       ['Contacts', 'Request received'],
       ['Chats', 'Leonor: Yes!'],
     ]) {
-      await guardian.getByRole('radio', { name: view }).click();
+      await openTab(guardian, view);
       await expect(shown(guardian, text)).toBeVisible();
       await snap(guardian, `child-${view}`);
     }

@@ -19,7 +19,7 @@ test('a player leaves, and their opponent keeps the match and its points @youth 
   const page = await open(ana, '/profile/edit');
   await press(page, 'Delete account');
   await expect(shown(page, 'The court that you manage will be hidden')).toBeVisible();
-  await expect(shown(page, 'Tiago is signed out')).toBeVisible();
+  await expect(shown(page, 'Tiago will be signed out')).toBeVisible();
   await snap(page, 'delete');
   await fill(page, 'Your password', DEMO_PASSWORD);
   await press(page, 'Delete account');

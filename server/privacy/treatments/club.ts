@@ -1,6 +1,7 @@
 import { membershipState } from '@core/club';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
+import type { Viewer } from '../../accounts/viewer';
 import { leaveAllGroups } from '../../club/groups/seats';
 import {
   clubGroups,
@@ -11,7 +12,14 @@ import {
   subscriptions,
   trips,
 } from '../../club/tables';
+import type { Context } from '../../context';
 import { exportRows, ownRows, type AreaTreatments } from '../treatment';
+
+/** A group passes to its next host under the same name, without the words that this one wrote. */
+async function leaveGroups(ctx: Context, user: Viewer): Promise<void> {
+  await ctx.db.update(clubGroups).set({ about: '' }).where(eq(clubGroups.hostId, user.id));
+  await leaveAllGroups(ctx, user.id);
+}
 
 export const clubTreatments: AreaTreatments = {
   tables: [
@@ -20,10 +28,7 @@ export const clubTreatments: AreaTreatments = {
     {
       table: clubGroups,
       onExport: exportRows(clubGroups.hostId),
-      async onDeletion(ctx, user) {
-        await ctx.db.update(clubGroups).set({ about: '' }).where(eq(clubGroups.hostId, user.id));
-        await leaveAllGroups(ctx, user.id);
-      },
+      onDeletion: leaveGroups,
     },
     ownRows(trips.userId),
     ownRows(eventGuests.userId),

@@ -19,8 +19,8 @@ export const guardiansTreatments: AreaTreatments = {
     const children = await db.select().from(users).where(eq(users.guardianId, user.id));
     return children.map(({ name, guardianStatus }) =>
       guardianStatus === 'revoked'
-        ? `${firstName(name)}’s account stays paused, and you can no longer restore or delete it.`
-        : `${firstName(name)} is signed out, and can’t play until another guardian approves.`,
+        ? `${firstName(name)}’s account will stay paused, and you won’t be able to restore or delete it.`
+        : `${firstName(name)} will be signed out, and can’t play until another guardian approves.`,
     );
   },
 };

@@ -53,5 +53,6 @@ export const SUBJECT_WORDING: Record<ReportSubject, SubjectWording> = {
 /** "13 to 17", "18 or over", "12 or under". */
 export function formatAgeRange({ lowerBound, upperBound }: AgeRange): string {
   if (upperBound === null) return `${lowerBound} or over`;
+  if (lowerBound === upperBound) return String(upperBound);
   return lowerBound ? `${lowerBound} to ${upperBound}` : `${upperBound} or under`;
 }

@@ -4,7 +4,7 @@ import { firstName } from '@core/text';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
-import { toast } from '@/stores/prompts';
+import { ask, toast } from '@/stores/prompts';
 import { Action, ItemRow, Panel, Row, Words } from '../common';
 
 interface Props {
@@ -25,6 +25,18 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
   const disown = useAction(guardianApi.disown, {
     onDone: () => toast('Thank you. We’ll ask them for another address.'),
   });
+
+  async function confirmRefusal(): Promise<void> {
+    const isSure = await ask({
+      title: `Refuse, as ${firstName(name)}’s guardian?`,
+      message:
+        'They can’t sign in or ask another adult until you change your mind. If you don’t know them, choose “This isn’t my child” instead.',
+      confirmLabel: 'Refuse access',
+      isDestructive: true,
+    });
+    if (isSure) refuse.run(input);
+  }
+
   return (
     <Panel>
       <ItemRow
@@ -41,7 +53,7 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
           kind="outline"
           label="Refuse"
           isBusy={refuse.isBusy}
-          onPress={() => refuse.run(input)}
+          onPress={confirmRefusal}
         />
         <Action grow label="Approve" isBusy={approve.isBusy} onPress={() => approve.run(input)} />
       </Row>

@@ -60,6 +60,13 @@ export default function ChildTile({ child }: Props): ReactNode {
         )}
         <Action grow label="Activity" onPress={() => navigation.navigate('Child', { id })} />
       </Row>
+      {consent === 'revoked' && (
+        <Action
+          kind="quiet"
+          label="Delete account"
+          onPress={() => navigation.navigate('DeleteChild', { id })}
+        />
+      )}
     </Panel>
   );
 }

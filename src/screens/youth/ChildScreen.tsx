@@ -1,19 +1,20 @@
 /** A child's schedule, chats, contacts and matches, as their guardian reads them. */
 import { childActivityApi } from '@core/api/childActivity';
+import type { InputOf } from '@core/api/endpoint';
 import { guardianApi, type Child } from '@core/api/guardians';
 import { firstName } from '@core/text';
 import accountMultiple from '@iconify-icons/mdi/account-multiple-outline';
+import accountRemove from '@iconify-icons/mdi/account-remove-outline';
 import calendar from '@iconify-icons/mdi/calendar-clock';
 import chat from '@iconify-icons/mdi/chat-outline';
-import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactElement, ReactNode } from 'react';
 import {
-  ChipChoices,
   IconAction,
   ListFrame,
   optionsFrom,
   PageFrame,
+  Segments,
   Waiting,
   type Icon,
 } from '@/components/common';
@@ -22,8 +23,8 @@ import MatchTile from '@/components/matches/MatchTile';
 import { ChildChatTile, ChildContactTile, MeetingTile } from '@/components/youth/activityTiles';
 import ChildRow from '@/components/youth/ChildRow';
 import { useServerData, useServerList, type ItemOf } from '@/hooks';
+import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
-import type { InputOf } from '@core/api/endpoint';
 
 const TITLE = 'Activity';
 const VIEWS = optionsFrom({
@@ -82,6 +83,7 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
   const source = useServerData(guardianApi.child, { params: { id } });
   const { value: view } = VIEWS.find(({ value }) => value === route.params.view) ?? VIEWS[0];
   const List = LISTS[view];
+  useLinkSeen(`/guardian/children/${id}${view === 'schedule' ? '' : `?view=${view}`}`);
   if (!source.data || isWithdrawn(source.error)) {
     return (
       <PageFrame title={TITLE}>
@@ -94,7 +96,7 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
       child={source.data}
       actions={
         <IconAction
-          icon={deleteOutline}
+          icon={accountRemove}
           label="Delete this account"
           onPress={() => navigation.navigate('DeleteChild', { id })}
         />
@@ -102,8 +104,7 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
       header={
         <>
           <ChildRow child={source.data} />
-          <ChipChoices
-            inline
+          <Segments
             label="Show"
             options={VIEWS}
             value={view}

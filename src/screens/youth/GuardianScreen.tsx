@@ -10,6 +10,7 @@ import ChildTile from '@/components/youth/ChildTile';
 import ErrandPanel from '@/components/youth/ErrandPanel';
 import Safeguards from '@/components/youth/Safeguards';
 import { useAccount, useServerData } from '@/hooks';
+import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import Gate from '@/navigation/Gate';
 import { useSession } from '@/stores/session';
 
@@ -60,6 +61,7 @@ function NoChildren(): ReactNode {
 }
 
 function Dashboard(): ReactNode {
+  useLinkSeen('/guardian');
   return (
     <DetailFrame title="Guardian dashboard" source={useServerData(guardianApi.dashboard, {})}>
       {({ children, requests }) => {

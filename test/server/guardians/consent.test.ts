@@ -98,8 +98,8 @@ test('when a guardian leaves, an approved child needs another and a revoked one 
   const rui = await server.addUser({ name: 'Rui Reis', age: 13, guardian });
   await guardian.call(guardianApi.revoke, about(rui));
   expect((await guardian.call(privacyApi.deletionWarnings)).warnings.sort()).toEqual([
-    expect.stringMatching(/^Ana is signed out/),
-    expect.stringMatching(/^Rui’s account stays/),
+    expect.stringMatching(/^Ana will be signed out/),
+    expect.stringMatching(/^Rui’s account will stay/),
   ]);
 
   await guardian.call(privacyApi.deleteAccount, password);

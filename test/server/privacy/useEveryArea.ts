@@ -81,7 +81,7 @@ export async function manageAndOrganise({ organiser }, user, friend) {
   const own = await addCourt(user, { ...listing, photoIds: [await uploadPhoto(user)] });
   await friend.call(reviewsApi.write, at(own, { stars: 2, text: 'Bumpy' }));
   const [review] = (await user.call(reviewsApi.list, at(own))).items;
-  await user.call(reviewsApi.reply, at(review, { text }));
+  await user.call(reviewsApi.reply, at(review, { reply: text }));
   await friend.call(courtsApi.report, at(own, { reason: 'untrue' }));
   await user.call(reviewsApi.write, at(await addCourt(organiser), { stars: 5, text }));
 
