@@ -2,7 +2,7 @@ import type { Page } from '@core/api/fields';
 import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
 import { Refusal } from '@core/api/errors';
 import { changedRefusal, closedRefusal, joinRefusal, sideWithRoom } from '@core/invites';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
@@ -37,6 +37,18 @@ export async function loadInvite(ctx: Context, viewer: Viewer, inviteId: string)
   return invite;
 }
 
+/** A condition on `invites`. A host's own match always fits. */
+function fitsLevelOf(viewer: Viewer): SQL | undefined {
+  return or(
+    eq(invites.hostId, viewer.id),
+    // One test per sport, so that each level is read once rather than for every match.
+    ...viewer.sports.map(
+      (sport) => sql`(invites.sport = ${sport} and (select level from ${listings}
+        where user_id = ${viewer.id} and sport = ${sport}) between invites.min_level and invites.max_level)`,
+    ),
+  );
+}
+
 export async function listOpenMatches(
   { db, now }: Context,
   viewer: Viewer,
@@ -52,10 +64,7 @@ export async function listOpenMatches(
         gt(invites.startsAt, now),
         after && sql`(${invites.startsAt}, ${invites.id}) > (${after[0]}, ${after[1]})`,
         sport && eq(invites.sport, sport),
-        fitsMe
-          ? sql`(invites.host_id = ${viewer.id} or (select level between invites.min_level and invites.max_level
-              from ${listings} where user_id = ${viewer.id} and sport = invites.sport))`
-          : undefined,
+        fitsMe ? fitsLevelOf(viewer) : undefined,
         isOfferedTo(viewer, viewer.city.id),
       ),
     )
