@@ -7,22 +7,22 @@ import { splitIntoGroups } from './splitIntoGroups';
 
 const entrant = (id: string): Source => ({ kind: 'entrant', id });
 
+const returnMatches = (pairings: Pairing[]): Pairing[] => pairings.map(([a, b]) => [b, a]);
+
 function groupFixtures(groups: string[][], isTwiceRound: boolean): PlannedFixture[] {
-  return groups
-    .flatMap((ids, group) => {
-      const rounds = roundRobin(ids);
-      const returns = rounds.map((pairings) => pairings.map(([a, b]): Pairing => [b, a]));
-      return [...rounds, ...(isTwiceRound ? returns : [])].flatMap((pairings, round) =>
-        pairings.map(([a, b]): PlannedFixture => ({
-          stage: 'group',
-          group,
-          round,
-          a: entrant(a),
-          b: entrant(b),
-        })),
-      );
-    })
-    .sort((one, other) => one.round - other.round);
+  const schedules = groups.map((ids) => {
+    const rounds = roundRobin(ids);
+    return isTwiceRound ? [...rounds, ...rounds.map(returnMatches)] : rounds;
+  });
+  const fixtures: PlannedFixture[] = [];
+  for (let round = 0; schedules.some((rounds) => round < rounds.length); round++) {
+    schedules.forEach((rounds, group) => {
+      for (const [a, b] of rounds[round] ?? []) {
+        fixtures.push({ stage: 'group', group, round, a: entrant(a), b: entrant(b) });
+      }
+    });
+  }
+  return fixtures;
 }
 
 /** The bracket's fixtures, numbered on from `firstNo`. The final is the last of them. */

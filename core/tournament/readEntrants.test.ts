@@ -21,6 +21,14 @@ test.each([
     'two columns for a name',
     'First name,Last name,Phone,Seed\nInês,Simões,912,1\nSeán,O’Hara,,2\nBo,Li,,-',
   ],
+  [
+    'a title that could be a heading, and a total',
+    'Entrants\nName;Team;Seed\nInês Simões;CT;１\nSeán O’Hara;CT;2º\nBo Li;;\nTotal;;3',
+  ],
+  [
+    'an unknown heading beside the seed',
+    'Spieler,Seed\nInês Simões,1\nSeán O’Hara,2\nSpieler,Seed\nBo Li',
+  ],
   ['seeds after some names', 'Inês Simões, 1\nSeán O’Hara, 2\nBo Li'],
   ['seeds in brackets', '[1] Inês Simões\nSeán O’Hara (2)\nBo Li'.normalize('NFD')],
 ])('%s gives the same three', (_, text) => {
@@ -42,6 +50,13 @@ test.each(['Ana / Bo', 'Ana/Bo', '1. Ana & Bo', 'Player 1;Player 2\nAna;Bo'])(
     expect(namesIn(text)).toEqual(['Ana / Bo']);
   },
 );
+
+test.each([
+  ['Player 1\nPlayer 2\nTeam A', ['Player 1', 'Player 2', 'Team A']],
+  ['"Ace" Lima\nBo Li', ['“Ace” Lima', 'Bo Li']],
+])('nobody is lost from %j', (text, names) => {
+  expect(namesIn(text)).toEqual(names);
+});
 
 test('markup, a formula and a quoted comma stay as they were typed', () => {
   expect(namesIn('<b>x</b>\n=1+1\n"Li, Bo"')).toEqual(['<b>x</b>', '=1+1', 'Li, Bo']);

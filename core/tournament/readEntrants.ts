@@ -25,7 +25,7 @@ export interface EntrantList {
 }
 
 const BRACKETED_SEED = /^[[(](\d+)[\])]|[[(](\d+)[\])]$/;
-const WRITTEN_SEED = /^#?(\d+)(?:[.,]0*|º|°|st|nd|rd|th)?$/;
+const WRITTEN_SEED = /^#?(\d+)(?:[.,]0*|o|°|st|nd|rd|th)?$/;
 const NO_SEED = /^(?:[-–—0]?|n\/?a|null|none)$/i;
 const BETWEEN_PARTNERS = /(?<!<)\/|\s[&+]\s/;
 
@@ -41,6 +41,7 @@ export const pairName = (names: string[]): string => names.join(' / ');
 
 function whyLeftOut(players: string[], taken: number): string | undefined {
   if (players.length === 0) return 'This line has no name.';
+  if (/^totals?:?$/i.test(players[0])) return 'This line is a total.';
   if (players.length > 2) return 'This line has more than two names.';
   if (players.some(({ length }) => length > LONGEST_NAME)) return 'This is too long for a name.';
   if (taken === MOST_ENTRANTS) return `An event takes at most ${MOST_ENTRANTS} entrants.`;
@@ -49,7 +50,7 @@ function whyLeftOut(players: string[], taken: number): string | undefined {
 
 function readSeed(written: string, before: ListedEntrant[]): { seed?: number; doubt?: string } {
   if (NO_SEED.test(written)) return {};
-  const seed = Number(WRITTEN_SEED.exec(written)?.[1]);
+  const seed = Number(WRITTEN_SEED.exec(written.normalize('NFKC'))?.[1]);
   if (!(seed >= 1 && seed <= MOST_ENTRANTS)) {
     return { doubt: `“${written}” isn’t a seed from 1 to ${MOST_ENTRANTS}, so it has none.` };
   }

@@ -1,7 +1,7 @@
 /** Finds the name and the seed on each line of a list, with or without a header. */
 import { maxBy } from 'es-toolkit/array';
 import { parse } from 'papaparse';
-import { foldForSearch } from '../text';
+import { findHeader, type Header, type Line } from './findHeader';
 
 export interface ListRow {
   line: number;
@@ -12,18 +12,9 @@ export interface ListRow {
   leftOut?: string;
 }
 
-interface Line {
-  line: number;
-  cells: string[];
-}
-
-const HEADINGS = {
-  name: /^((full|first|given|player|team|partner) ?(\d )?)?(names?|players?|entrants?|participants?|pairs?|teams?|partner|nome|nombre|prenom|vorname|jogador|jugador|dupla)( ?[12ab])?$/,
-  surname: /^((last|family) ?name|surname|apelido|sobrenome|apellidos?|nachname)$/,
-  seed: /^(seeds?|seeding|seed (no|number)|cabe[cz]a de serie)$/,
-};
-
 const LIST_MARK = /^(?:#?\d{1,3}\s*[-–.):º°]+|\d{1,3}\s|[-–*•·]\s|•)\s*/;
+// The parser would take `"Ace" Lima` for the start of a cell that runs over the following lines.
+const QUOTED_NICKNAME = /^"([^"\n]+)"(?= \p{L})/gmu;
 const DECORATION =
   /\d\uFE0F?\u20E3|[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\uFE0F\u200B\u200D-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/gu;
 
@@ -36,11 +27,8 @@ const tidy = (cell: string): string =>
 
 const hasLetter = (cell: string): boolean => /\p{L}/u.test(cell);
 
-const columnsOf = (heading: keyof typeof HEADINGS, { cells }: Line): number[] =>
-  cells.flatMap((cell, column) => (HEADINGS[heading].test(foldForSearch(cell)) ? [column] : []));
-
 function toLines(text: string): Line[] {
-  const plain = text.replace(/\r\n?/g, '\n');
+  const plain = text.replace(/\r\n?/g, '\n').replace(QUOTED_NICKNAME, '“$1”');
   // The parser's own guess gives up on a list in which most lines are only a name.
   const tables = ['\t', ';', '|', ','].map(
     (delimiter) => parse<string[]>(plain, { delimiter, newline: '\n' }).data,
@@ -51,9 +39,8 @@ function toLines(text: string): Line[] {
     .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
 }
 
-function underHeader(header: Line, lines: Line[]): ListRow[] {
-  const [names, surnames] = [columnsOf('name', header), columnsOf('surname', header)];
-  const [seedColumn] = columnsOf('seed', header);
+function underHeader(header: Header, lines: Line[]): ListRow[] {
+  const { names, surnames, seeds } = header;
   return lines
     .filter(({ line, cells }) => line > header.line && String(cells) !== String(header.cells))
     .map(({ line, cells }) => ({
@@ -61,7 +48,7 @@ function underHeader(header: Line, lines: Line[]): ListRow[] {
       name: names
         .map((column, at) => `${cells[column] ?? ''} ${cells[surnames[at]] ?? ''}`.trim())
         .join('/'),
-      seed: cells[seedColumn] ?? '',
+      seed: cells[seeds[0]] ?? '',
     }));
 }
 
@@ -91,7 +78,7 @@ function withoutHeader(lines: Line[]): ListRow[] {
 
 export function readRows(text: string): ListRow[] {
   const lines = toLines(text);
-  const header = lines.find((line) => columnsOf('name', line).length > 0);
+  const header = findHeader(lines);
   if (!header) return withoutHeader(lines);
   const above = lines
     .filter(({ line }) => line < header.line)

@@ -2,7 +2,7 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
 import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
 import type { Day } from '../time';
-import type { Draw, PlannedFixture } from './draw';
+import type { Draw, PlannedFixture, Source } from './draw';
 import { isUnplayed, type FixtureState } from './DrawReader';
 import { shareWon, type TableRow, type TieBreak } from './groupTable';
 import { fixtureName, groupName, roundName, sourceName } from './names';
@@ -93,6 +93,13 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
   const bookings = new Map(draw.bookings.map((booking) => [booking.no, booking]));
   const qualifyingPlaces = new Set<string>();
 
+  function standIn(source: Source): string {
+    const feeder = source.kind === 'winner' ? outcomes[source.fixture] : undefined;
+    return feeder?.a && feeder.b
+      ? `${nameOf(feeder.a)} or ${nameOf(feeder.b)}`
+      : sourceName(draw, source);
+  }
+
   const fixtures = draw.fixtures.map((planned, no): FixtureView => {
     const { stage, group, round } = planned;
     const { state, score, winner } = outcomes[no];
@@ -101,7 +108,7 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
       if (source.kind === 'place') qualifyingPlaces.add(`${source.group}:${source.place}`);
       const isBye = id === null;
       if (id) return { id, name: nameOf(id), hasWon: id === winner, isBye };
-      return { id: null, name: isBye ? 'Bye' : sourceName(draw, source), hasWon: false, isBye };
+      return { id: null, name: isBye ? 'Bye' : standIn(source), hasWon: false, isBye };
     });
     const [name, verdict] = [fixtureName(draw, no), verdictOf(state, score)];
     const day = draw.roundDays[round] ?? null;
