@@ -28,9 +28,9 @@ export default function FixtureBox({ fixture, timeZone, namesGroup }: Props): Re
         return (
           <Line key={side} className={id ? undefined : 'faint'}>
             <span>{name}</span>
-            {score && (
-              <span className="games">{score.sets.map((set) => set[side]).join('\t')}</span>
-            )}
+            {score?.sets.map((set, at) => (
+              <span key={at}>{set[side]}</span>
+            ))}
           </Line>
         );
       })}

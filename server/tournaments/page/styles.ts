@@ -17,8 +17,9 @@ td:first-child{position:relative;padding-left:30px}
 .place{position:absolute;left:0;width:22px;border-radius:11px;text-align:center;font-weight:700}
 .through{background:var(--mint)}
 .match{background:white;border:1px solid var(--mint);border-radius:12px;padding:8px 12px;font-size:14px;break-inside:avoid}
-.match>p,.match>strong{display:flex;justify-content:space-between;gap:8px;margin:0}
-.games{white-space:pre;tab-size:20px;font-variant-numeric:tabular-nums}
+.match>p,.match>strong{display:flex;margin:0}
+.match span{flex:1}
+.match span+span{flex:0 0 1.6em;text-align:right;white-space:nowrap}
 .bracket{display:flex;overflow-x:auto;margin:0 -12px}
 .bracket>div{flex:1 0 232px;max-width:320px;display:flex;flex-direction:column}
 .bracket ol{flex:1;display:grid;grid-auto-rows:1fr;margin:0;padding:0;list-style:none}
@@ -28,4 +29,4 @@ td:first-child{position:relative;padding-left:30px}
 .bracket>div:not(:last-child) li::after{content:'';right:0;height:50%;border-right:var(--line)}
 .bracket li:nth-child(odd)::after{top:50%;border-top:var(--line)}
 .bracket li:nth-child(even)::after{top:0;border-bottom:var(--line)}
-@media print{.bracket{overflow:visible}.bracket>div{flex:1 1 0;min-width:0}.bracket .match{padding:3px 5px;font-size:10px}.games{tab-size:14px}.to-app{display:none}}`;
+@media print{.bracket{overflow:visible}.bracket>div{flex:1 1 0;min-width:0}.bracket .match{padding:3px 5px;font-size:10px}.to-app{display:none}}`;

@@ -51,7 +51,7 @@ export default function TextField({
         variant="bodySmall"
         tone={error ? 'error' : 'muted'}
         numberOfLines={1}
-        style={styles.label}
+        style={[styles.label, input.multiline && { backgroundColor: colors.surface }]}
       >
         {label}
       </Words>
@@ -80,9 +80,11 @@ const styles = StyleSheet.create({
     fontFamily: font.regular,
     fontSize: 16,
   },
+  // It reaches up to the border, to cover the lines of a long text that scroll beneath it.
   label: {
     position: 'absolute',
-    top: space.sm - 1,
+    top: 2,
+    paddingTop: space.sm - 3,
     left: space.lg + 1,
     right: space.sm,
     pointerEvents: 'none',

@@ -1,11 +1,12 @@
 /** The top of the Tournaments tab: my next fixtures, invitations, and the way into organising. */
 import type { MyTournament } from '@core/api/tournaments';
 import plus from '@iconify-icons/mdi/plus';
+import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { Action, Row, Tag } from '../common';
+import { Action, ItemRow, Panel, Row, Tag } from '../common';
 import NextFixtures from './draw/NextFixtures';
 import TournamentTile from './TournamentTile';
 import { useTournament } from './useTournament';
@@ -26,6 +27,7 @@ export default function MyEventsSummary({ events }: Props): ReactNode {
   const playing = events.filter(
     ({ status, entryState }) => status === 'running' && entryState === 'in',
   );
+  const running = events.filter(({ status, isOrganiser }) => status === 'running' && isOrganiser);
   return (
     <>
       {playing.map(({ id }) => (
@@ -38,6 +40,19 @@ export default function MyEventsSummary({ events }: Props): ReactNode {
             <Tag tone="ball" label="You’re invited" />
           </TournamentTile>
         ))}
+      {running.length > 0 && (
+        <Panel tight>
+          {running.map(({ id, name }) => (
+            <ItemRow
+              key={id}
+              icon={scoreboard}
+              title={name}
+              detail="You are running this event"
+              onPress={() => navigation.navigate('Tournament', { id })}
+            />
+          ))}
+        </Panel>
+      )}
       <Row>
         <Action
           grow

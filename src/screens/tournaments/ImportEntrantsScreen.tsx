@@ -70,8 +70,9 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
     >
       <TextField
         multiline
+        numberOfLines={7}
         label="Names"
-        hint={`Type them, or paste from a chat or a sheet. One ${event.discipline === 'doubles' ? 'pair a line, as A / B' : 'a line'}.`}
+        hint={`Type them, or paste from a chat or a sheet. Put one ${event.discipline === 'doubles' ? 'pair on each line, as A / B' : 'name on each line'}.`}
         autoCapitalize="words"
         autoCorrect={false}
         value={text}

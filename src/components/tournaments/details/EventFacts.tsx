@@ -46,7 +46,7 @@ export default function EventFacts({ event }: Props): ReactNode {
   return (
     <Panel>
       {event.about !== '' && <Words selectable>{event.about}</Words>}
-      <Column gap="xs">
+      <Column gap="sm">
         <ItemRow
           icon={mapMarker}
           title={event.venue}

@@ -20,6 +20,12 @@ type Filter = keyof typeof FILTER_NAMES;
 const SHOWN_AT_ONCE = 50;
 const SEARCHED_FROM_ENTRANTS = 9;
 
+/** What tells a fixture from the others of its round. */
+function captionOf({ group, name }: FixtureView, { groups, rounds }: DrawView): string {
+  if (group !== null) return groups.length > 1 ? groupName(group) : '';
+  return rounds.some((round) => round.name === name) ? '' : name;
+}
+
 export default function FixtureList({ event, view }: Props): ReactNode {
   const [chosen, setChosen] = useState<Filter>();
   const [typed, setTyped] = useState('');
@@ -29,8 +35,8 @@ export default function FixtureList({ event, view }: Props): ReactNode {
   const sought = foldForSearch(typed);
 
   function isListed(fixture: FixtureView): boolean {
-    const { a, b, state } = fixture;
-    if (state === 'bye' || a.isBye || b.isBye) return false;
+    const { a, b } = fixture;
+    if (a.isBye || b.isBye) return false;
     if (sought && !foldForSearch(`${a.name} ${b.name}`).includes(sought)) return false;
     return filter === 'mine'
       ? involves(fixture, mine)
@@ -59,15 +65,7 @@ export default function FixtureList({ event, view }: Props): ReactNode {
       {lines.slice(0, limit).map(({ fixture, opens }) => (
         <Fragment key={fixture.no}>
           {opens && <RoundHeading event={event} round={opens} />}
-          <FixtureTile
-            event={event}
-            fixture={fixture}
-            caption={
-              fixture.group !== null && view.groups.length > 1
-                ? groupName(fixture.group)
-                : undefined
-            }
-          />
+          <FixtureTile event={event} fixture={fixture} caption={captionOf(fixture, view)} />
         </Fragment>
       ))}
       {lines.length > limit && (

@@ -5,11 +5,11 @@ import { endingNote, involves, isUnplayed, type FixtureView } from '@core/tourna
 import crown from '@iconify-icons/mdi/crown';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
 import { formatBooking } from '@/services/tournaments/words';
 import { radius, space, useColors } from '@/theme';
-import { Glyph, Panel, Row, Words } from '../../common';
+import { Glyph, Panel, Row, Tag, Words } from '../../common';
 import { myEntryIds } from '../useTournament';
 
 interface Props {
@@ -36,7 +36,11 @@ function SideLine({
       <Words grow variant={variant} tone={id ? 'plain' : 'muted'} numberOfLines={compact ? 1 : 2}>
         {name}
       </Words>
-      {hasWon && fixture.score && <Glyph icon={crown} size={14} color={colors.primary} />}
+      {hasWon && fixture.score && (
+        <View role="img" aria-label="won">
+          <Glyph icon={crown} size={14} color={colors.primary} />
+        </View>
+      )}
       {fixture.score?.sets.map((set, at) => (
         <Words key={at} variant={variant} style={styles.games}>
           {set[side]}
@@ -59,51 +63,45 @@ export default function FixtureTile({
   const isDisputed = event.disputed.includes(no);
   const booking = isUnplayed(fixture) && formatBooking({ ...fixture, day: null }, event.timeZone);
   const note = dotted(isDisputed && 'Disputed', caption, booking, endingNote(fixture));
-  const winner = fixture.score && `won by ${fixture[fixture.score.winner].name}`;
-  const leadsOn = !isStill && state !== 'bye';
+  const invitesResult = event.isOrganiser && event.status === 'running' && state === 'ready';
+  const open = (): void => navigation.navigate('Fixture', { id: event.id, no: String(no) });
   return (
     <Panel
-      {...(leadsOn && {
-        'aria-label': [
-          fixture.name,
-          `${a.name} v ${b.name}`,
-          winner,
-          fixture.verdict,
-          booking,
-          isDisputed && 'disputed',
-        ]
-          .filter(Boolean)
-          .join(', '),
-        onPress: () => navigation.navigate('Fixture', { id: event.id, no: String(no) }),
-      })}
+      onPress={isStill || a.isBye || b.isBye ? undefined : open}
       style={[
         styles.tile,
         { borderColor: involves(fixture, myEntryIds(event)) ? colors.primary : colors.surface },
       ]}
     >
-      {SIDES.map((side) => (
-        <SideLine key={side} fixture={fixture} side={side} compact={compact} />
-      ))}
-      {note !== '' && (
-        <Words
-          variant="bodySmall"
-          tone={isDisputed ? 'error' : 'muted'}
-          numberOfLines={compact ? 1 : 2}
-        >
-          {note}
-        </Words>
-      )}
+      <View style={styles.lines}>
+        {SIDES.map((side) => (
+          <SideLine key={side} fixture={fixture} side={side} compact={compact} />
+        ))}
+        {note !== '' && (
+          <Words
+            variant="bodySmall"
+            tone={isDisputed ? 'error' : 'muted'}
+            numberOfLines={compact ? 1 : 2}
+          >
+            {note}
+          </Words>
+        )}
+      </View>
+      {invitesResult && !compact && <Tag tone="mint" label="Enter result" />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  lines: { flex: 1, gap: 2 },
   tile: {
-    gap: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     borderWidth: 1.5,
   },
-  games: { minWidth: 18, textAlign: 'right' },
+  games: { minWidth: 20, textAlign: 'right' },
 });
