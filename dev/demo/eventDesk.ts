@@ -6,7 +6,7 @@ import { blankEvent } from '@core/tournament/blankEvent';
 import type { Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';
 import { courts } from '@server/courts/tables';
-import { requireDraw } from '@server/tournaments/access';
+import { requireDraw } from '@server/tournaments/phases';
 import { createTournament } from '@server/tournaments/builder';
 import { setResult } from '@server/tournaments/draws/results';
 import { acceptEntry } from '@server/tournaments/entries/answer';

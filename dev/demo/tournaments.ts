@@ -5,7 +5,7 @@ import type { Context } from '@server/context';
 import { confirmMatch } from '@server/matches/answers';
 import { matches } from '@server/matches/tables';
 import { notices } from '@server/notices/tables';
-import { requireDraw } from '@server/tournaments/access';
+import { requireDraw } from '@server/tournaments/phases';
 import { drawTournament } from '@server/tournaments/draws/make';
 import { bookFixture } from '@server/tournaments/draws/schedule';
 import { askToJoin } from '@server/tournaments/entries/join';

@@ -1,20 +1,14 @@
 /** Who may see an event, and who may act in it. */
 import { notFound, Refusal } from '@core/api/errors';
 import type { Day } from '@core/time';
-import type { ScheduledDraw } from '@core/tournament';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { reachable } from '../visibility/reach';
-import {
-  drawOf,
-  loadEvent,
-  lockEvent,
-  type StoredEntry,
-  type StoredEvent,
-  type StoredPlayer,
-} from './stored';
+import { preparedOnce } from '../db/prepared';
+import { ANY_ONLOOKER, reachable } from '../visibility/reach';
+import { readEvent } from './recent';
+import { lockEvent, type StoredEntry, type StoredEvent, type StoredPlayer } from './stored';
 
 export function organises(viewer: Viewer, event: StoredEvent): boolean {
   return event.organiserId === viewer.id && viewer.pool === 'adult';
@@ -29,22 +23,39 @@ export function isOwnEntry(viewer: Viewer, { players }: StoredEntry): boolean {
   return players.some((player) => player.account?.id === viewer.id || isChildOf(viewer, player));
 }
 
+const children = preparedOnce((db) =>
+  db
+    .select({ id: users.id, name: users.name, birthDate: users.birthDate })
+    .from(users)
+    .where(
+      and(
+        eq(users.guardianId, sql.placeholder('guardianId')),
+        eq(users.pool, 'youth'),
+        eq(users.standing, 'active'),
+      ),
+    )
+    .orderBy(users.birthDate)
+    .prepare('children_to_enter'),
+);
+
 export function childrenOf(
   { db }: Context,
   guardian: Viewer,
 ): Promise<{ id: string; name: string; birthDate: Day }[]> {
-  return db
-    .select({ id: users.id, name: users.name, birthDate: users.birthDate })
-    .from(users)
-    .where(
-      and(eq(users.guardianId, guardian.id), eq(users.pool, 'youth'), eq(users.standing, 'active')),
-    )
-    .orderBy(users.birthDate);
+  return children(db).execute({ guardianId: guardian.id });
 }
 
 export async function isGuardian(ctx: Context, viewer: Viewer): Promise<boolean> {
   return (await childrenOf(ctx, viewer)).length > 0;
 }
+
+const organiserInReach = preparedOnce((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, sql.placeholder('organiserId')), reachable(ANY_ONLOOKER, 'reply')))
+    .prepare('organiser_in_reach'),
+);
 
 /** Not across the youth line or a block, nor once the organiser's account is gone. */
 export async function reachesOrganiser(
@@ -53,7 +64,7 @@ export async function reachesOrganiser(
   event: StoredEvent,
 ): Promise<boolean> {
   return (
-    (await db.$count(users, and(eq(users.id, event.organiserId), reachable(viewer, 'reply')))) > 0
+    (await organiserInReach(db).execute({ ...viewer, organiserId: event.organiserId })).length > 0
   );
 }
 
@@ -75,7 +86,7 @@ async function ifVisible(ctx: Context, viewer: Viewer, event: StoredEvent): Prom
 }
 
 export async function loadVisible(ctx: Context, viewer: Viewer, id: string): Promise<StoredEvent> {
-  return ifVisible(ctx, viewer, await loadEvent(ctx, id));
+  return ifVisible(ctx, viewer, await readEvent(ctx, id));
 }
 
 export async function lockVisible(ctx: Context, viewer: Viewer, id: string): Promise<StoredEvent> {
@@ -97,23 +108,4 @@ export function requireEntry(viewer: Viewer, event: StoredEvent, entryId: string
   if (!entry) throw notFound('entry');
   if (!isOwnEntry(viewer, entry)) requireOrganiser(viewer, event);
   return entry;
-}
-
-export function requireDraw(event: StoredEvent): ScheduledDraw {
-  const draw = drawOf(event);
-  if (!draw) throw new Refusal('conflict', 'The draw hasn’t been made.');
-  return draw;
-}
-
-export function requireLiveDraw(event: StoredEvent): ScheduledDraw {
-  if (event.isCutShort) throw new Refusal('conflict', 'This event was ended early.');
-  return requireDraw(event);
-}
-
-export function requireUndrawn(event: StoredEvent): void {
-  if (event.plan) throw new Refusal('conflict', 'The draw is made, so entries can’t change.');
-}
-
-export function requireNoResult({ fixtures }: StoredEvent, reason: string): void {
-  if (fixtures.some(({ result }) => result)) throw new Refusal('conflict', reason);
 }

@@ -12,8 +12,8 @@ import { cutShort, deleteTournament, publishTournament, setPublicLink } from './
 import { listMyTournaments, listTournaments } from './lists';
 import { renderEventPage } from './page/renderEventPage';
 import { showTournament } from './present';
+import { readEvent } from './recent';
 import { resultsSheet } from './resultsSheet';
-import { loadEvent } from './stored';
 
 export const tournamentsArea: Area = {
   routes: [
@@ -56,7 +56,7 @@ export const tournamentsArea: Area = {
     route(tournamentsApi.publicPage, async (ctx, { params, reply }) => {
       // Only those who were given the link should find the page.
       reply.header('x-robots-tag', 'noindex');
-      return renderEventPage(ctx, await loadEvent(ctx, params.slug, 'publicSlug'));
+      return renderEventPage(ctx, await readEvent(ctx, params.slug, 'publicSlug'));
     }),
   ],
 };

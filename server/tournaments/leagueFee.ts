@@ -3,11 +3,13 @@ import { notFound } from '@core/api/errors';
 import { id, instant, type Page } from '@core/api/fields';
 import { LEAGUE_FEE_DISCOUNT_PERCENT } from '@core/club';
 import { percentOff, type Money } from '@core/money';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, isNotNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { saveEvent } from './announce';
+import { lockEvent } from './stored';
 import { leaguePrice, tournaments } from './tables';
 
 /** The operator's full price, or null while organising is free. */
@@ -75,15 +77,11 @@ export async function listLeagueCharges(
 }
 
 export async function markLeagueFeePaid(
-  { db, now, tell }: Context,
+  ctx: Context,
   tournamentId: string,
   isPaid: boolean,
 ): Promise<void> {
-  const [league] = await db
-    .update(tournaments)
-    .set({ leagueFeePaidAt: isPaid ? now : null })
-    .where(and(eq(tournaments.id, tournamentId), IS_CHARGED))
-    .returning({ organiserId: tournaments.organiserId });
-  if (!league) throw notFound('league');
-  tell([league.organiserId], { type: 'changed' });
+  const league = await lockEvent(ctx, tournamentId);
+  if (!league.leagueFee || !league.publishedAt) throw notFound('league');
+  await saveEvent(ctx, league, { leagueFeePaidAt: isPaid ? ctx.now : null });
 }

@@ -3,7 +3,7 @@ import { groupName, viewDraw } from '@core/tournament';
 import type { FastifyReply } from 'fastify';
 import type { Viewer } from '../accounts/viewer';
 import { csvDownload } from '../http/csv';
-import { requireDraw } from './access';
+import { requireDraw } from './phases';
 import { entryNames } from './naming';
 import type { StoredEvent } from './stored';
 

@@ -4,6 +4,7 @@ import type { EntryState } from '@core/api/tournamentShapes';
 import type { Booking, Result, ScheduledDraw } from '@core/tournament';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { users } from '../accounts/tables';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
@@ -30,6 +31,7 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
   country: string;
   cityName: string;
   isEarly: boolean;
+  stamp: string;
   organiser: PersonRow;
   /** In the order of arrival. */
   entries: StoredEntry[];
@@ -55,46 +57,42 @@ const FIXTURES = sql<StoredEvent['fixtures']>`(
     'court', court, 'startsAt', starts_at, 'playedOn', played_on)), '[]')
   from fixtures where fixtures.tournament_id = tournaments.id)`;
 
-const eventBy = (key: 'id' | 'publicSlug') =>
-  preparedOnce((db) =>
-    db
-      .select({
-        ...getTableColumns(tournaments),
-        timeZone: cities.timeZone,
-        country: cities.country,
-        cityName: cities.name,
-        isEarly: isEarly(sql.placeholder('now')),
-        organiser: personColumns,
-        entries: ENTRIES,
-        fixtures: FIXTURES,
-      })
-      .from(tournaments)
-      .innerJoin(cities, eq(cities.id, tournaments.cityId))
-      .innerJoin(users, eq(users.id, tournaments.organiserId))
-      .where(eq(tournaments[key], sql.placeholder('value')))
-      .prepare(`tournament_by_${key}`),
-  );
+/** Differs whenever a `StoredEvent` would: with its revision, and with the accounts that it names. */
+export const STAMP = sql<string>`tournaments.revision || (
+  select md5(string_agg((id, name, photo_id, pool, standing, guardian_id, is_hidden)::text, '' order by id))
+  from users where id = any(tournaments.organiser_id || array(
+    select user_id from entry_players where tournament_id = tournaments.id and user_id is not null)))`;
 
-const QUERIES = { id: eventBy('id'), publicSlug: eventBy('publicSlug') };
+const eventById = preparedOnce((db) =>
+  db
+    .select({
+      ...getTableColumns(tournaments),
+      timeZone: cities.timeZone,
+      country: cities.country,
+      cityName: cities.name,
+      isEarly: isEarly(sql.placeholder('now')),
+      stamp: STAMP,
+      organiser: personColumns,
+      entries: ENTRIES,
+      fixtures: FIXTURES,
+    })
+    .from(tournaments)
+    .innerJoin(cities, eq(cities.id, tournaments.cityId))
+    .innerJoin(users, eq(users.id, tournaments.organiserId))
+    .where(eq(tournaments.id, sql.placeholder('id')))
+    .prepare('tournament'),
+);
 
 /** Whoever asks: the caller decides what they may see. */
-export async function loadEvent(
-  { db, now }: Context,
-  value: string,
-  key: keyof typeof QUERIES = 'id',
-): Promise<StoredEvent> {
-  const [event] = await QUERIES[key](db).execute({ value, now });
+export async function loadEvent({ db, now }: Context, id: string): Promise<StoredEvent> {
+  const [event] = await eventById(db).execute({ id, now });
   if (!event) throw notFound('event');
   return event;
 }
 
 /** Every change of an event, its entries or its fixtures starts here, so they run one at a time. */
 export async function lockEvent(ctx: Context, id: string): Promise<StoredEvent> {
-  await ctx.db
-    .select({ id: tournaments.id })
-    .from(tournaments)
-    .where(eq(tournaments.id, id))
-    .for('update');
+  await ctx.db.update(tournaments).set({ revision: randomUUID() }).where(eq(tournaments.id, id));
   return loadEvent(ctx, id);
 }
 

@@ -78,6 +78,8 @@ export const tournaments = pgTable(
     /** What organising it costs, as the builder showed. Owed once it is published. */
     leagueFee: jsonb().$type<Money>(),
     leagueFeePaidAt: instant(),
+    /** New with every change to the event, its entries or its fixtures. */
+    revision: uuid().notNull().defaultRandom(),
     createdAt: instant().notNull(),
     publishedAt: instant(),
   },

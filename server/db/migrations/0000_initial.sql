@@ -591,6 +591,7 @@ CREATE TABLE "tournaments" (
 	"public_slug" text,
 	"league_fee" jsonb,
 	"league_fee_paid_at" timestamp (3) with time zone,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	CONSTRAINT "tournaments_publicSlug_unique" UNIQUE("public_slug")

@@ -15,7 +15,8 @@ import {
 import { isEqual } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { lockVisible, organises, requireLiveDraw, requireOrganiser } from '../access';
+import { lockVisible, organises, requireOrganiser } from '../access';
+import { requireLiveDraw } from '../phases';
 import { saveProgress } from '../lifecycle';
 import { entryNames } from '../naming';
 import { accountIdsOf, type StoredEvent } from '../stored';

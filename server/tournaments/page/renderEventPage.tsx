@@ -65,7 +65,7 @@ function EventPage({ event }: { event: StoredEvent }): ReactNode {
   );
 }
 
-export function renderEventPage({ settings }: Context, event: StoredEvent): string {
+function render({ settings }: Context, event: StoredEvent): string {
   const { startTime, endTime } = event;
   return renderPublicPage({
     title: event.name,
@@ -79,4 +79,13 @@ export function renderEventPage({ settings }: Context, event: StoredEvent): stri
     css: EVENT_PAGE_CSS,
     content: <EventPage event={event} />,
   });
+}
+
+const rendered = new WeakMap<StoredEvent, string>();
+
+/** Drawn once for each state of an event, however many follow it. */
+export function renderEventPage(ctx: Context, event: StoredEvent): string {
+  const page = rendered.get(event) ?? render(ctx, event);
+  rendered.set(event, page);
+  return page;
 }

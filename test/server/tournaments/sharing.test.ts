@@ -1,7 +1,9 @@
+import { profileApi } from '@core/api/profile';
 import { drawsApi, tournamentsApi } from '@core/api/tournaments';
 import { parse } from 'papaparse';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { CITIES } from '../../support/database';
+import { startTestServer } from '../../support/server';
 import { drawnEvent, guestNames, openEvent, textAt } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';
 
@@ -22,6 +24,18 @@ test('the link is off until asked for, and one that was turned off stays dead', 
   await organiser.call(tournamentsApi.setLink, { params: event.params, body: { isOn: false } });
   expect(await event.share()).not.toBe(url);
   expect((await fetch(url)).status).toBe(404);
+});
+
+test('the page follows at once what another process changed, in the event or in an account', async () => {
+  const other = await startTestServer({ databaseUrl: server.databaseUrl });
+  onTestFinished(other.stop);
+  const [event, ana] = [await openEvent(organiser), await server.addUser({ name: 'Ana Silva' })];
+  const url = (await event.share()).replace(server.url, other.url);
+  expect(await textAt(url)).not.toContain('Ana');
+  await event.admit(ana);
+  expect(await textAt(url)).toContain('Ana Silva');
+  await ana.call(profileApi.updatePreferences, { body: { isHidden: true } });
+  expect(await textAt(url)).toContain('<li>Ana S.</li>');
 });
 
 test('markup and formulas stay text on the page and in the sheet', async () => {

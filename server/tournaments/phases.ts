@@ -1,0 +1,23 @@
+/** What an event must have reached, or not yet, for a change to make sense. */
+import { Refusal } from '@core/api/errors';
+import type { ScheduledDraw } from '@core/tournament';
+import { drawOf, type StoredEvent } from './stored';
+
+export function requireDraw(event: StoredEvent): ScheduledDraw {
+  const draw = drawOf(event);
+  if (!draw) throw new Refusal('conflict', 'The draw hasn’t been made.');
+  return draw;
+}
+
+export function requireLiveDraw(event: StoredEvent): ScheduledDraw {
+  if (event.isCutShort) throw new Refusal('conflict', 'This event was ended early.');
+  return requireDraw(event);
+}
+
+export function requireUndrawn(event: StoredEvent): void {
+  if (event.plan) throw new Refusal('conflict', 'The draw is made, so entries can’t change.');
+}
+
+export function requireNoResult({ fixtures }: StoredEvent, reason: string): void {
+  if (fixtures.some(({ result }) => result)) throw new Refusal('conflict', reason);
+}

@@ -1,0 +1,42 @@
+/** Many people follow one event, so a process keeps what it last read and only asks whether that still holds. */
+import { notFound } from '@core/api/errors';
+import { eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
+import { loadEvent, STAMP, type StoredEvent } from './stored';
+import { isEarly } from './summary';
+import { tournaments } from './tables';
+
+const MOST_ROWS_KEPT = 30_000;
+
+const kept = new LRUCache<string, StoredEvent>({
+  maxSize: MOST_ROWS_KEPT,
+  sizeCalculation: ({ entries, plan }) => 1 + entries.length + (plan?.fixtures.length ?? 0),
+});
+
+const stampBy = (key: 'id' | 'publicSlug') =>
+  preparedOnce((db) =>
+    db
+      .select({ id: tournaments.id, stamp: STAMP, isEarly: isEarly(sql.placeholder('now')) })
+      .from(tournaments)
+      .where(eq(tournaments[key], sql.placeholder('value')))
+      .prepare(`tournament_stamp_by_${key}`),
+  );
+
+const QUERIES = { id: stampBy('id'), publicSlug: stampBy('publicSlug') };
+
+/** The event as it is now. Readers share it, so none may change it. */
+export async function readEvent(
+  ctx: Context,
+  value: string,
+  key: keyof typeof QUERIES = 'id',
+): Promise<StoredEvent> {
+  const [current] = await QUERIES[key](ctx.db).execute({ value, now: ctx.now });
+  if (!current) throw notFound('event');
+  const known = kept.get(current.id);
+  if (known?.stamp === current.stamp && known.isEarly === current.isEarly) return known;
+  const event = await loadEvent(ctx, current.id);
+  kept.set(event.id, event);
+  return event;
+}
