@@ -1,4 +1,7 @@
 -- Drizzle's migrations describe tables only, so these are replaced after them at every start.
+-- Each table's are in a transaction of their own: holding two table locks could deadlock with a running server.
+
+begin;
 
 -- Takes a row that no other transaction holds, or adds one, so confirmations never wait on a tally.
 create or replace function shift_rank_tally(
@@ -35,6 +38,10 @@ create or replace trigger tally_updates after update on rank_entries
 create or replace trigger tally_deletes after delete on rank_entries
   referencing old table as old_entries execute function tally_rank_entries();
 
+commit;
+
+begin;
+
 -- Points follow a player to a new city, and stay behind in a pool that the player leaves.
 create or replace function move_rank_entries() returns trigger language plpgsql as $$
 begin
@@ -50,3 +57,5 @@ create or replace trigger rank_entries_follow_user after update of city_id, pool
   for each row
   when ((old.city_id, old.pool, old.birth_date) <> (new.city_id, new.pool, new.birth_date))
   execute function move_rank_entries();
+
+commit;

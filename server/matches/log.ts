@@ -2,7 +2,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { MatchForm, MatchReceipt } from '@core/api/matchShapes';
 import { requireScore } from '@core/api/scores';
-import { playerIdsOf, type LineUp } from '@core/matches';
+import { hasGuest, playerIdsOf, type LineUp } from '@core/matches';
 import { dayIn } from '@core/time';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { compact, pick, uniq } from 'es-toolkit';
@@ -43,7 +43,8 @@ async function tellingOf(
   if (form.playedOn > dayIn(viewer.city.timeZone, ctx.now)) {
     throw new Refusal('invalid', 'This date is in the future.', 'playedOn');
   }
-  await requireReach(ctx, viewer, 'record', playerIdsOf(lineUp));
+  // A guest's name is free text, which must not get past a block.
+  await requireReach(ctx, viewer, hasGuest(lineUp) ? 'reply' : 'record', playerIdsOf(lineUp));
   await requirePickableCourt(ctx, form.courtId, earlier?.courtId);
   await spendAllowance(ctx, RESULTS_SENT, viewer.id);
   return {

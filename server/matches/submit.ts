@@ -66,7 +66,7 @@ async function findTwin(
   earlier?: Match,
 ): Promise<Match | undefined> {
   const identity = digest(matchIdentity(telling));
-  if (identity === earlier?.identity) return undefined;
+  if (identity === earlier?.identity && telling.isRematch === earlier.isRematch) return undefined;
   // Two first tellings have no row to meet on.
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${identity}, 0))`);
   const same = await db
@@ -76,7 +76,9 @@ async function findTwin(
     .orderBy(matches.createdAt, matches.id)
     .for('no key update');
   // Two fixtures are two matches, however alike.
-  const twins = same.filter((match) => !(match.fixtureId && telling.fixtureId));
+  const twins = same.filter(
+    (match) => match.id !== earlier?.id && !(match.fixtureId && telling.fixtureId),
+  );
   const awaiting = twins.find(
     (match) =>
       match.isRematch === telling.isRematch && awaitsWordOf(telling.reporterId, now, match),

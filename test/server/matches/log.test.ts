@@ -130,6 +130,14 @@ describe('one match told twice', () => {
     expect(await pointsOf([ana, rui])).toEqual([30, 5]);
   });
 
+  test('becomes one again when a mistaken rematch is unmarked', async () => {
+    const [ana, rui] = await players(2);
+    const first = await logWin(ana, rui);
+    const id = await logWin(ana, rui, { isRematch: true });
+    await ana.call(matchesApi.edit, { params: { id }, body: { ...matchBody(rui), version: 1 } });
+    expect(await historyOf(rui)).toMatchObject([{ id: first }]);
+  });
+
   test('with two scores becomes one once the wrong score is corrected', async () => {
     const [ana, rui] = await players(2);
     const id = await logWin(ana, rui, { score: '6-3 6-3' });
@@ -166,7 +174,7 @@ test('a match against a guest is saved at once, unless a partner must agree', as
   expect(await matchOf(ana, together)).toMatchObject({ status: 'confirmed', points: null });
 });
 
-test('a block or a hidden profile stops no result', async () => {
+test('a block or a hidden profile stops no result, but a block stops a guest’s name', async () => {
   const [ana, rui] = await players(2);
   await rui.call(profileApi.updatePreferences, { body: { isHidden: true } });
   await server.act(({ db, now }) =>
@@ -175,6 +183,8 @@ test('a block or a hidden profile stops no result', async () => {
   await playMatch(ana, rui);
   expect(await pointsOf([ana, rui])).toEqual([30, 5]);
   expect((await rui.call(matchesApi.usualPlayers)).items).toEqual([]);
+  const words = { partner: { guest: 'Call' }, opponents: [{ userId: rui.id }, { guest: 'me' }] };
+  await expect(logWin(ana, [], words)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('the latest opponents are offered first, guests too', async () => {
