@@ -166,7 +166,7 @@ test(
     await playMatch(tiago, await server.addYouth({ name: 'Rita Lopes', age: 13 }));
     await playMatch(await server.addUser(), await server.addUser());
     const page = await open(tiago, '/ranking');
-    await expect(positionOf(page)).toContainText('Your position in U16#1');
+    await expect(positionOf(page)).toContainText('Your position in U16 tennis singles#1');
     await expect(page.getByRole('button', { name: /^\d+ .* \d+$/ })).toHaveText([/You/]);
     await snap(page, 'ranking-youth');
     await openTab(page, 'U14');

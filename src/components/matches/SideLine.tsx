@@ -9,6 +9,8 @@ interface Props {
   side: Side;
   players: ReactNode[];
   tag: ReactNode;
+  /** With less room than this for the players, the sets go on a line of their own. */
+  playersWidth?: number;
   children: ReactNode;
 }
 
@@ -16,13 +18,14 @@ export default function SideLine({
   side,
   players: [first, second],
   tag,
+  playersWidth = 96,
   children,
 }: Props): ReactNode {
   const borderColor = useColors().outlineVariant;
   const isSecondPair = side === 'b' && second !== undefined;
   return (
     <Row gap="xs" wrap style={isSecondPair && [styles.ruled, { borderColor }]}>
-      <Column style={styles.players}>
+      <Column style={[styles.players, { flexBasis: playersWidth }]}>
         <Row wrap style={styles.first}>
           {first}
           {tag}
@@ -36,7 +39,7 @@ export default function SideLine({
 
 const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1, paddingTop: space.xs },
-  players: { flexGrow: 1, flexShrink: 1, flexBasis: 96, alignItems: 'flex-start' },
+  players: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   first: { minHeight: TOUCH_SIZE, maxWidth: '100%', rowGap: 0, alignContent: 'center' },
   sets: { flexDirection: 'row', marginLeft: 'auto' },
 });

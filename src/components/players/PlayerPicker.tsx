@@ -55,6 +55,9 @@ function Candidates({
   return (
     <>
       <SearchField label="Search by name" value={typed} onChange={setTyped} />
+      {allowsGuest && name === '' && (
+        <Words tone="muted">No account? Type their name to add a guest.</Words>
+      )}
       {suggestions && suggested.length > 0 && (
         <>
           <Heading>{suggestions.title}</Heading>
@@ -99,11 +102,7 @@ function Candidates({
       )}
       {!found.data && <Waiting source={found} />}
       {found.data && suggested.length + others.length === 0 && (
-        <Words tone="muted">
-          {allowsGuest && name === ''
-            ? 'Type a name to add a guest.'
-            : 'No player of your city matches.'}
-        </Words>
+        <Words tone="muted">No player of your city matches.</Words>
       )}
     </>
   );

@@ -9,8 +9,8 @@ import { Column, Meter, Panel, Row, Tag, Words } from '../common';
 
 interface Props {
   mine: Placing | null;
-  /** Names the player's own ranking while another is shown. */
-  bandName?: string;
+  /** The ranking that the position is in, such as "U16 tennis singles". */
+  rankingName: string;
 }
 
 function formatClimb(climb: Climb | null): string {
@@ -20,14 +20,14 @@ function formatClimb(climb: Climb | null): string {
   return `${pointsToGo} points to Class ${nextClass}: ${pointsToGo <= LOSS_POINTS ? 'one more match' : wins}`;
 }
 
-export default function PositionPanel({ mine, bandName }: Props): ReactNode {
+export default function PositionPanel({ mine, rankingName }: Props): ReactNode {
   const points = mine?.points ?? 0;
   const climb = climbFrom(points);
   return (
     <Panel role="region" aria-label="Your position" style={styles.panel}>
       <Row>
         <Column grow>
-          <Words tone="muted">{bandName ? `Your position in ${bandName}` : 'Your position'}</Words>
+          <Words tone="muted">{`Your position in ${rankingName}`}</Words>
           <Words variant={mine ? 'displaySmall' : 'headlineSmall'}>
             {mine ? `#${mine.position}` : 'Not ranked yet'}
           </Words>

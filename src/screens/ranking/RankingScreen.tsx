@@ -1,7 +1,7 @@
 /** The Ranking tab. It opens on the player's own stretch of the list. */
 import type { AgeBand } from '@core/age';
 import { rankingApi } from '@core/api/ranking';
-import { RANK_CLASSES, type RankClass } from '@core/ranking';
+import { contestName, RANK_CLASSES, type RankClass } from '@core/ranking';
 import arrowUp from '@iconify-icons/mdi/arrow-collapse-up';
 import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
 import podium from '@iconify-icons/mdi/podium';
@@ -44,6 +44,7 @@ export default function RankingScreen({
         sport === params?.sport && discipline === (params.discipline ?? discipline),
     ) ?? contests[0];
   const { sport } = contest;
+  const played = contestName(contest).toLowerCase();
   const [chosenBand, setBand] = useState<AgeBand | null>(null);
   const [rankClass, setRankClass] = useState<RankClass | null>(null);
   const [from, setFrom] = useState<'me' | 'top'>('me');
@@ -79,7 +80,7 @@ export default function RankingScreen({
           {firstPage && (
             <PositionPanel
               mine={firstPage.mine}
-              bandName={pool === 'youth' ? BAND_NAMES[ageBand] : undefined}
+              rankingName={pool === 'youth' ? `${BAND_NAMES[ageBand]} ${played}` : played}
             />
           )}
           {pool === 'youth' ? (

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { formatNearDay } from '@/services/format';
 import type { DraftProps, MatchDraft } from '@/services/matches/matchDraft';
-import { ChipChoices, ChoiceChip, optionsFrom, Row, Sheet, WhenField } from '../../common';
+import { Action, ChipChoices, ChoiceChip, optionsFrom, Row, Sheet, WhenField } from '../../common';
 import CourtPicker from '../../courts/CourtPicker';
 
 const RECENT_DAYS = 6;
@@ -66,6 +66,7 @@ export default function DraftChips({ draft, change }: DraftProps): ReactNode {
           value={draft.playedOn}
           onChange={(playedOn) => playedOn && change({ playedOn })}
         />
+        <Action label="Done" onPress={close} />
       </Sheet>
       <CourtPicker
         sport={draft.sport}

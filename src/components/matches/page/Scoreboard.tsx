@@ -69,6 +69,7 @@ export default function Scoreboard({ match }: Props): ReactNode {
           <SideLine
             key={side}
             side={side}
+            playersWidth={132}
             players={players[side].map((person, seat) => (
               <Competitor key={seat} person={person} />
             ))}
