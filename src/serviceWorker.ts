@@ -2,7 +2,7 @@
 import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { NetworkOnly } from 'workbox-strategies';
+import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
 
 /** Filled in by scripts/makeInstallable.ts. */
 declare const APP_FILES: PrecacheEntry[];
@@ -11,9 +11,14 @@ declare const self: { skipWaiting: () => Promise<void> };
 /** The API, and the pages that the server draws: member cards, courts, rankings and results. */
 const NOT_THE_APP = /^\/(api|card|c|r|t)\//;
 
+/** Too large to save for everyone, so they are kept once they have been used. */
+const COURT_MIRROR_FILES = /\/litert\/|\/microphoneTap\.js$|\.tflite$/;
+
+const networkTimeoutSeconds = 3;
+
 // The server is asked first, so that a new release opens at once.
 const pageOrSavedApp = new NetworkOnly({
-  networkTimeoutSeconds: 3,
+  networkTimeoutSeconds,
   plugins: [
     {
       async fetchDidSucceed({ response }) {
@@ -26,6 +31,10 @@ const pageOrSavedApp = new NetworkOnly({
 });
 
 registerRoute(new NavigationRoute(pageOrSavedApp, { denylist: [NOT_THE_APP] }));
+registerRoute(
+  ({ url, sameOrigin }) => sameOrigin && COURT_MIRROR_FILES.test(url.pathname),
+  new NetworkFirst({ networkTimeoutSeconds }),
+);
 precacheAndRoute(APP_FILES);
 void self.skipWaiting();
 clientsClaim();

@@ -37,14 +37,14 @@ async function talk(
 export async function addDemoChat(ctx: Context, cast: Cast): Promise<void> {
   const { player, member, organiser, youth, adults, youths } = cast;
   await talk(ctx, [player, member], 52, [
-    'That third set is still in my legs 😅',
+    'That third set is still in my legs.',
     '> Mine too! Your backhand down the line was unplayable.',
     'It goes in once a month. You were unlucky.',
   ]);
   await talk(ctx, [player, member], 2, [
     'Rematch next week?',
     '> Yes please. Lunchtime works best for me.',
-    '> I’ll bring new balls 🎾',
+    '> I’ll bring new balls.',
   ]);
   const { timeZone } = member.city;
   await proposeMatch({ ...ctx, now: subMinutes(ctx.now, 105) }, member, player.id, {
@@ -64,7 +64,7 @@ export async function addDemoChat(ctx: Context, cast: Cast): Promise<void> {
   await talk(ctx, [adults[6], player], 120, [
     'Did you leave a grey cap on the bench?',
     '> That’s mine! Could you drop it at reception?',
-    'Done 👍',
+    'Done.',
   ]);
   await talk(ctx, [adults[4], organiser], 4, [
     'Is there still room in the league? A friend wants in.',

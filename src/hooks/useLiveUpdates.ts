@@ -1,9 +1,10 @@
 /** Keeps the app in step with the server: takes in what it pushes, and sends what has been waiting. */
-import { chatApi } from '@core/api/chat';
 import { channelApi, groupsApi } from '@core/api/groups';
 import type { LiveEvent } from '@core/api/live';
 import { useEffect } from 'react';
 import { forgetSession } from '@/services/accounts/session';
+import { reloadChatList } from '@/services/chat/listCache';
+import { sendReadMarks } from '@/services/chat/readMarks';
 import { takeInMessage, takeInReadMark } from '@/services/chat/threadCache';
 import { checkLive, openLive } from '@/services/live/live';
 import { reloader } from '@/services/live/reloader';
@@ -14,9 +15,6 @@ import { useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 
 const reloadScreen = reloader({});
-const reloadChatList = reloader({
-  predicate: ({ queryKey: [url] }) => url === chatApi.list.path || url === chatApi.unread.path,
-});
 const reloadRoomLists = reloader({
   predicate: ({ queryKey: [url] }) => url === groupsApi.mine.path || url === channelApi.get.path,
 });
@@ -42,6 +40,7 @@ function onEvent(event: LiveEvent): void {
 }
 
 function onReady(): void {
+  sendReadMarks();
   reloadScreen();
   void sendOutbox();
 }

@@ -26,7 +26,7 @@ test('two browsers chat and agree a match', tag, async ({ server, open }) => {
   await expect(bubble(hers, /You: Hi Rui!.*Sent/)).toBeVisible();
 
   await press(his, 'Chats, 1 new');
-  await press(his, /^Ana Silva, 1 unread/);
+  await press(his, /^Ana Silva.* 1 unread$/);
   await expect(bubble(his, 'Ana Silva: Hi Rui!')).toContainText('<b>Fancy</b>');
   await expect(bubble(hers, /You: Hi Rui!.*Read/)).toBeVisible();
   await composer(his).fill(
@@ -53,7 +53,7 @@ test('two browsers chat and agree a match', tag, async ({ server, open }) => {
   ]);
 
   await press(his, 'Back');
-  await expect(his.getByRole('button', { name: /^Ana Silva, Proposed a match/ })).toBeVisible();
+  await expect(his.getByRole('button', { name: /^Ana Silva.* Proposed a match$/ })).toBeVisible();
   await press(his, 'Back');
   await expect(his.getByRole('button', { name: 'Chats', exact: true })).toBeVisible();
 });

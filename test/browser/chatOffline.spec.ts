@@ -53,6 +53,9 @@ test(
     await expect(shown(page, 'Rui')).toBeVisible();
     await expect.poll(() => savedOnDevice(page)).toContain('/prefill');
 
+    const mirrorFile = () => page.evaluate(async () => (await fetch('/microphoneTap.js')).text());
+    const whileOnline = await mirrorFile();
+
     await page.context().setOffline((isOffline = true));
     await page.goto(`/chats/${threadId}`);
     for (const text of texts.slice(0, 10)) await write(page, text);
@@ -61,7 +64,7 @@ test(
     await keyIn(page, '6364');
     await press(page, 'Send to Rui');
     await expect(shown(page, /waiting to send/i)).toBeVisible();
-    await snap(page, 'offline-match');
+    await expect.poll(() => savedOnDevice(page)).toContain('"kind":"match"');
     await page.goto('/chats');
     await snap(page, 'offline-chats');
     await press(page, /^Rui Neves.*Waiting: Message 10/);
@@ -73,6 +76,7 @@ test(
       await expect(bubble(page, 'You: Message 20, Waiting')).toBeVisible();
       await expect(banner(page)).toBeVisible();
       await snap(page, 'offline-waiting');
+      expect(await mirrorFile()).toBe(whileOnline);
     });
     expect(arrivals).toEqual([]);
     const his = await open(rui, `/chats/${threadId}`);

@@ -3,6 +3,7 @@ import type { ChatSummary } from '@core/api/chat';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAccount } from '@/hooks';
 import type { UnsentMessage } from '@/services/chat/messageOutbox';
 import { formatNearDay, formatTime } from '@/services/format';
@@ -37,12 +38,7 @@ export default function ChatTile({
   const preview = waiting ? `Waiting: ${waiting.payload.text}` : previewOf(last);
   const stamp = last && formatStamp(last.sentAt, timeZone);
   return (
-    <Panel
-      aria-label={[other.name, unread > 0 && `${unread} unread`, preview, stamp]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.navigate('Chat', { id: threadId })}
-    >
+    <Panel onPress={() => navigation.navigate('Chat', { id: threadId })}>
       <Row gap="md">
         <Portrait person={other} />
         <Column grow>
@@ -63,7 +59,11 @@ export default function ChatTile({
             >
               {preview}
             </Words>
-            <CountBadge count={unread} />
+            {unread > 0 && (
+              <View role="img" aria-label={`${unread} unread`}>
+                <CountBadge count={unread} />
+              </View>
+            )}
           </Row>
         </Column>
       </Row>

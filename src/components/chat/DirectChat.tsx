@@ -1,6 +1,6 @@
 /** The screen of a chat between two players. */
 import type { Chat } from '@core/api/chat';
-import { firstName } from '@core/text';
+import { firstName, initials } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
@@ -49,7 +49,7 @@ export default function DirectChat({ source, remembered }: Props): ReactNode {
       title={name}
       picture={
         <Tappable
-          aria-label="View profile"
+          aria-label={`View profile: ${initials(name)}`}
           disabled={!id || isBlockedByMe}
           onPress={() => navigation.navigate('Player', { id: id! })}
           style={styles.portrait}

@@ -1,17 +1,14 @@
-import type { ThreadWindow } from '@core/api/chat';
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { noop } from 'es-toolkit/function';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsInView } from '@/hooks/useIsInView';
+import { markRead } from '@/services/chat/readMarks';
 import {
-  fetchMessages,
   forgetOlderMessages,
-  heldOf,
   loadOlderMessages,
-  threadKey,
+  threadQuery,
+  type HeldThread,
 } from '@/services/chat/threadCache';
-import { callLive } from '@/services/live/live';
 
 interface Loading {
   error: Error | null;
@@ -19,36 +16,25 @@ interface Loading {
 }
 
 export interface Thread extends Loading {
-  held: ThreadWindow | undefined;
+  held: HeldThread | undefined;
   /** Present while earlier messages remain. */
   older: Loading | null;
 }
 
 /** A thread's messages, kept up to date and marked as read while they are in view. */
 export function useThread(threadId: string | null): Thread {
-  const isFocused = useIsFocused();
   const isInView = useIsInView();
   const {
     data: held,
-    dataUpdatedAt,
     error,
     refetch,
-  } = useQuery({
-    queryKey: threadKey(threadId),
-    // From the first number held, not the last, so that a removed message goes from here too.
-    queryFn: threadId
-      ? ({ signal }) => fetchMessages(threadId, { after: heldOf(threadId)?.after }, signal)
-      : skipToken,
-    subscribed: isFocused,
-  });
+  } = useQuery({ ...threadQuery(threadId), subscribed: useIsFocused() });
   const paging = useMutation({ mutationFn: loadOlderMessages });
 
   const unreadUpTo = held && held.upTo > held.readByMe ? held.upTo : null;
   useEffect(() => {
-    if (!threadId || !unreadUpTo || !isInView) return;
-    // A mark that fails is sent again, since a new socket reloads the thread.
-    callLive({ type: 'read', threadId, number: unreadUpTo }).catch(noop);
-  }, [threadId, unreadUpTo, isInView, dataUpdatedAt]);
+    if (threadId && unreadUpTo && isInView) markRead(threadId, unreadUpTo);
+  }, [threadId, unreadUpTo, isInView]);
 
   useEffect(() => (threadId ? () => forgetOlderMessages(threadId) : undefined), [threadId]);
 

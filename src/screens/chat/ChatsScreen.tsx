@@ -2,18 +2,21 @@
 import { chatApi } from '@core/api/chat';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { partition } from 'es-toolkit/array';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import ChatTile from '@/components/chat/ChatTile';
 import UnsentBubble from '@/components/chat/UnsentBubble';
 import { ListFrame, Panel } from '@/components/common';
 import { useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { messageOutbox, type UnsentMessage } from '@/services/chat/messageOutbox';
+import { saveLatestChats } from '@/services/chat/threadCache';
 
 const threadOf = ({ payload: { to } }: UnsentMessage): string | null =>
   'threadId' in to ? to.threadId : null;
 
 export default function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
+  const chats = useServerList(chatApi.list, { query: {} });
+  useEffect(() => saveLatestChats(chats.items ?? []), [chats.items]);
   const [waiting, strays] = partition(
     messageOutbox.useItems(),
     (item) => threadOf(item) !== null && !item.refusal,
@@ -22,7 +25,7 @@ export default function ChatsScreen({ navigation }: ScreenProps<'Chats'>): React
   return (
     <ListFrame
       title="Chats"
-      source={useServerList(chatApi.list, { query: {} })}
+      source={chats}
       keyOf={({ threadId }) => threadId}
       renderItem={(chat) => (
         <ChatTile

@@ -1,0 +1,22 @@
+/** A mark stays with its thread until the server has it, so a chat read offline counts as read. */
+import { noop } from 'es-toolkit/function';
+import { callLive } from '../live/live';
+import { showAsRead } from './listCache';
+import { heldOf, heldThreadIds, takeInReadMark } from './threadCache';
+
+function sendReadMark(threadId: string): void {
+  const held = heldOf(threadId);
+  if (!held || held.readHere <= held.readByMe) return;
+  // One that fails goes again with the next socket.
+  callLive({ type: 'read', threadId, number: held.readHere }).catch(noop);
+}
+
+export function markRead(threadId: string, number: number): void {
+  takeInReadMark(threadId, 'readHere', number);
+  showAsRead(threadId);
+  sendReadMark(threadId);
+}
+
+export function sendReadMarks(): void {
+  heldThreadIds().forEach(sendReadMark);
+}

@@ -1,0 +1,16 @@
+import { counted } from '@core/text';
+import { useOutbox } from '@/stores/outbox';
+import { ask } from '@/stores/prompts';
+
+/** Signing out empties the outbox, so this asks first if something would be lost. */
+export async function mayLoseUnsent(): Promise<boolean> {
+  const unsent = useOutbox.getState().items.length;
+  if (unsent === 0) return true;
+  return ask({
+    title: `Sign out with ${counted(unsent, 'unsent item')}?`,
+    message: 'Signing out deletes the messages, matches and sessions that this device hasn’t sent.',
+    confirmLabel: 'Delete and sign out',
+    cancelLabel: 'Stay signed in',
+    isDestructive: true,
+  });
+}
