@@ -3,12 +3,12 @@ import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { preparedOnce } from '../../db/prepared';
 import { matchPlayers } from '../../matches/tables';
 import { personColumns } from '../../visibility/people';
-import { reachable } from '../../visibility/reach';
+import { ANY_ONLOOKER, reachable } from '../../visibility/reach';
 
-/** The most-played opponent. The closest record breaks a tie, and then the latest match. */
-export async function findRival({ db }: Context, viewer: Viewer): Promise<Career['rival']> {
+const rivalQuery = preparedOnce((db) => {
   const records = db
     .select({
       opponentId: sql`unnest(${matchPlayers.opponentIds})`.as('opponent_id'),
@@ -17,20 +17,31 @@ export async function findRival({ db }: Context, viewer: Viewer): Promise<Career
       latest: sql`max(${matchPlayers.playedOn})`.as('latest'),
     })
     .from(matchPlayers)
-    .where(and(eq(matchPlayers.userId, viewer.id), isNotNull(matchPlayers.hasWon)))
+    .where(and(eq(matchPlayers.userId, ANY_ONLOOKER.id), isNotNull(matchPlayers.hasWon)))
     .groupBy(sql`opponent_id`)
     .as('records');
-  const { won, lost } = records;
-  const [rival] = await db
+  // Looked up one by one: the planner expects thousands of opponents, and would read every account.
+  const opponent = db
     .select({
-      player: personColumns,
-      won,
-      lost,
-      canInvite: sql<boolean>`${reachable(viewer, 'approach')}`,
+      ...personColumns,
+      canInvite: sql<boolean>`${reachable(ANY_ONLOOKER, 'approach')}`.as('can_invite'),
     })
+    .from(users)
+    .where(and(eq(users.id, records.opponentId), reachable(ANY_ONLOOKER, 'record')))
+    .limit(1)
+    .as('opponent');
+  const { won, lost } = records;
+  const { id, name, photoId, canInvite } = opponent;
+  return db
+    .select({ player: { id, name, photoId }, won, lost, canInvite })
     .from(records)
-    .innerJoin(users, and(eq(users.id, records.opponentId), reachable(viewer, 'record')))
-    .orderBy(sql`${won} + ${lost} desc`, sql`abs(${won} - ${lost})`, desc(records.latest), users.id)
-    .limit(1);
-  return rival ?? null;
+    .crossJoinLateral(opponent)
+    .orderBy(sql`${won} + ${lost} desc`, sql`abs(${won} - ${lost})`, desc(records.latest), id)
+    .limit(1)
+    .prepare('career_rival');
+});
+
+/** The most-played opponent. The closest record breaks a tie, and then the latest match. */
+export async function findRival({ db }: Context, viewer: Viewer): Promise<Career['rival']> {
+  return (await rivalQuery(db).execute(viewer)).at(0) ?? null;
 }

@@ -5,12 +5,13 @@ import { uniqBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { preparedOnce } from '../../db/prepared';
 import { loadRadar } from '../../players/radar';
 import { summaryColumns } from '../../players/summary';
 import { listings } from '../../players/tables';
 import { loadEntries, type Contest } from '../../ranking/placings';
 import { rankEntries } from '../../ranking/tables';
-import { findable } from '../../visibility/reach';
+import { ANY_ONLOOKER, findable } from '../../visibility/reach';
 
 type Invitees = Career['worthInviting'];
 
@@ -20,18 +21,16 @@ const WIDEST_LEVEL_GAP = 1;
 const PLAYERS_LOOKED_AT = 100;
 
 /** The lowest-ranked players of a higher class who are near the viewer's level: a bonus within reach. */
-function nearestAbove(
-  { db }: Context,
-  viewer: Viewer,
-  { sport, discipline }: Contest,
-  floor: number,
-): Promise<Invitees> {
+const nearestAboveQuery = preparedOnce((db) => {
+  const [cityId, sport, discipline, floor] = ['cityId', 'sport', 'discipline', 'floor'].map(
+    (name) => sql.placeholder(name),
+  );
   const above = db
     .select({ userId: rankEntries.userId, points: rankEntries.points })
     .from(rankEntries)
     .where(
       and(
-        eq(rankEntries.cityId, viewer.city.id),
+        eq(rankEntries.cityId, cityId),
         eq(rankEntries.band, 'adult'),
         eq(rankEntries.sport, sport),
         eq(rankEntries.discipline, discipline),
@@ -41,7 +40,7 @@ function nearestAbove(
     .orderBy(rankEntries.points)
     .limit(PLAYERS_LOOKED_AT)
     .as('above');
-  const myLevel = sql`(select level from ${listings} where user_id = ${viewer.id} and sport = ${sport})`;
+  const myLevel = sql`(select level from ${listings} where user_id = ${ANY_ONLOOKER.id} and sport = ${sport})`;
   return db
     .select({ ...summaryColumns, points: above.points })
     .from(above)
@@ -49,13 +48,14 @@ function nearestAbove(
     .innerJoin(users, eq(users.id, above.userId))
     .where(
       and(
-        findable(viewer, listings),
+        findable(ANY_ONLOOKER, listings),
         sql`abs(${listings.level} - ${myLevel}) <= ${WIDEST_LEVEL_GAP}`,
       ),
     )
     .orderBy(above.points, users.id)
-    .limit(SUGGESTIONS);
-}
+    .limit(SUGGESTIONS)
+    .prepare('career_nearest_above');
+});
 
 async function bestOnRadar(ctx: Context, viewer: Viewer, contest: Contest): Promise<Invitees> {
   const best = (await loadRadar(ctx, viewer, contest.sport)).items.slice(0, SUGGESTIONS);
@@ -76,7 +76,12 @@ export async function listWorthInviting(
   if (!viewer.sports.includes(contest.sport)) return [];
   const climb = climbFrom(points);
   const above = climb
-    ? await nearestAbove(ctx, viewer, contest, CLASS_FLOORS[climb.nextClass])
+    ? await nearestAboveQuery(ctx.db).execute({
+        ...contest,
+        id: viewer.id,
+        cityId: viewer.city.id,
+        floor: CLASS_FLOORS[climb.nextClass],
+      })
     : [];
   const others = above.length < SUGGESTIONS ? await bestOnRadar(ctx, viewer, contest) : [];
   return uniqBy([...above, ...others], ({ id }) => id).slice(0, SUGGESTIONS);

@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
 import { logWin, playMatch } from '../../support/matches';
 import { addMember } from '../../support/members';
+import { openEvent } from '../../support/tournaments';
 import { serverAt } from './stoppedClock';
 
 const server = await serverAt('2027-02-01T12:00:00Z');
@@ -92,6 +93,23 @@ test('the story has each class reached and the best win, and forgets a match tha
     classesReached: [{ rankClass: 5 }],
     bestWins: [{ opposingClass: 5 }, { opposingClass: 5 }],
   });
+});
+
+test('a tournament is a title for its winner alone', async () => {
+  const finalists = [await addMember(server), await addMember(server)];
+  const cup = await openEvent(await server.addUser(), {
+    name: 'Belém Cup',
+    format: 'knockout',
+    startDay: '2027-02-01',
+    endDay: '2027-02-01',
+  });
+  await cup.admit(...finalists);
+  await cup.draw();
+  await cup.enter(0, '6-0 6-0');
+  const careers = await Promise.all(finalists.map((finalist) => careerOf(finalist)));
+  expect(careers.flatMap(({ titles }) => titles)).toEqual([
+    { id: cup.id, name: 'Belém Cup', endDay: '2027-02-01' },
+  ]);
 });
 
 test('singles and doubles have a story each', async () => {
