@@ -7,16 +7,19 @@ import { getRandomBytes } from 'expo-crypto';
 import type { Billing, StoreSubscription } from '@/services/billing/billing';
 import { deviceStorage } from '@/services/storage/deviceStorage';
 import { ask } from '@/stores/prompts';
+import { useSession } from '@/stores/session';
 import { readLocalProof, writeLocalProof, type LocalReceipt } from '../localProof';
 
-const KEY = 'test-store-receipt';
 const PRICES: Record<Plan, Money> = {
   monthly: { amount: 699, currency: 'EUR' },
   yearly: { amount: 5999, currency: 'EUR' },
 };
 
+/** Each login has a store account of its own, so that one browser can try them all. */
+const receiptKey = (): string => `test-store-receipt-${useSession.getState().ownerId}`;
+
 async function heldReceipt(): Promise<LocalReceipt | null> {
-  return readLocalProof((await deviceStorage.getItem(KEY)) ?? '');
+  return readLocalProof((await deviceStorage.getItem(receiptKey())) ?? '');
 }
 
 function toSubscription(receipt: LocalReceipt): StoreSubscription {
@@ -38,7 +41,7 @@ async function charge(plan: Plan): Promise<StoreSubscription> {
     expiresAt: addMonths(max([now, held?.expiresAt ?? now]), PLAN_MONTHS[plan]),
     statedAt: now,
   });
-  await deviceStorage.setItem(KEY, subscription.proof);
+  await deviceStorage.setItem(receiptKey(), subscription.proof);
   return subscription;
 }
 

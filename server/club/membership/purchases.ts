@@ -33,7 +33,10 @@ export async function redeemProof(
       .onConflictDoNothing();
     const [holder] = await ctx.db.select().from(subscriptions).where(isThisOne);
     if (holder.userId !== userId)
-      throw new Refusal('conflict', 'This purchase belongs to another Letcord account.');
+      throw new Refusal(
+        'conflict',
+        'This store account’s subscription belongs to another Letcord account.',
+      );
     await ctx.db
       .update(subscriptions)
       .set({ ...purchase, proof })

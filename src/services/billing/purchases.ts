@@ -39,11 +39,22 @@ async function requireOpenShop(): Promise<Billing> {
   return billing;
 }
 
+/** Paying would renew a subscription that is another account's, so the server's refusal must come first. */
+async function requireOwnSubscription(billing: Billing): Promise<void> {
+  const held = await billing.status();
+  if (!held) return;
+  await call(clubApi.redeem, { body: { proof: held.proof } }).catch((error: unknown) => {
+    // An old proof that the store has forgotten is no reason not to buy.
+    if (!(error instanceof Refusal && error.code === 'invalid')) throw error;
+  });
+}
+
 export async function buyPlan(
   buyerId: string,
   plan: Plan,
 ): Promise<'joined' | 'waiting' | 'cancelled'> {
   const billing = await requireOpenShop();
+  await requireOwnSubscription(billing);
   const result = await billing.purchase(plan);
   if (result.outcome === 'cancelled') return 'cancelled';
   if (result.outcome === 'failed')
