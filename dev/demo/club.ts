@@ -10,6 +10,7 @@ import { publishPerk } from '@server/club/perks/brandPerks';
 import { planTrip } from '@server/club/travel/trips';
 import type { Context } from '@server/context';
 import { listMatches } from '@server/matches/history';
+import { setLeagueFee } from '@server/tournaments/leagueFee';
 import { addMonths } from 'date-fns/addMonths';
 import { writeLocalProof } from '../localProof';
 import { addPerson, LISBON } from './addPerson';
@@ -142,6 +143,7 @@ export async function addDemoClub(ctx: Context, cast: Cast): Promise<void> {
     const eventId = await publishEvent(ctx, { ...event, day: daysAfter(today, inDays) });
     for (const guest of others.slice(0, taken)) await takePlace(ctx, guest.id, eventId);
   }
+  await setLeagueFee(ctx, { amount: 4000, currency: 'EUR' });
   await addTravel(ctx, member, today);
   await addHealth(ctx, member, today);
   await addDemoGroups(ctx, [member, ...others]);

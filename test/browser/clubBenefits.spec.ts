@@ -23,18 +23,18 @@ test('a member reads their career, the pulse, and the health of a match @club', 
   await playMatch(marta, rui, { playedOn });
   const page = await open(marta, '/club');
 
-  await press(page, 'Career');
+  await press(page, /^Career/);
   await expect(shown(page, '2 wins to Class 4')).toBeVisible();
   await expect(
     shown(page, '35 points to go. 1 win over a higher class would do it.'),
   ).toBeVisible();
   await expect(shown(page, 'You lead after 3 matches.')).toBeVisible();
   await press(page, 'Back');
-  await press(page, 'City pulse');
+  await press(page, /^City pulse/);
   await expect(shown(page, '1 more than the week before.')).toBeVisible();
   await press(page, 'Back');
 
-  await press(page, 'Health');
+  await press(page, /^Health/);
   await press(page, 'Connect Test watch');
   await press(page, 'Don’t allow');
   await expect(shown(page, 'Nothing was allowed')).toBeVisible();
@@ -99,20 +99,20 @@ test('two members meet in a group and in the city channel @club', async ({ serve
   await expect(marta.getByRole('heading', { name: 'Sunday doubles' })).toBeVisible();
 
   const rui = await open(await addMember(server, { name: 'Rui Neves' }), '/club');
-  for (const step of ['Groups', /Sunday doubles/, 'Join group']) await press(rui, step);
+  for (const step of [/^Groups/, /Sunday doubles/, 'Join group']) await press(rui, step);
   await fill(rui, 'Message', 'Count me in');
   await press(rui, 'Send');
   await expect(marta.getByRole('log')).toContainText('Count me in');
   for (const step of ['About this group', 'Leave group', 'Leave']) await press(rui, step);
   await expect(rui.getByRole('button', { name: /Sunday doubles 1 member/ })).toBeVisible();
 
-  for (const step of ['Back', 'City channel', 'Join the channel']) await press(rui, step);
+  for (const step of ['Back', /^City channel/, 'Join the channel']) await press(rui, step);
   await expect(shown(rui, 'Nobody has spoken yet')).toBeVisible();
   await press(rui, 'Back');
   await marta.goto('/club/channel');
   await press(marta, 'Join the channel');
   await fill(marta, 'Message', 'Are the courts dry?');
   await press(marta, 'Send');
-  await press(rui, 'City channel, 1 new');
+  await press(rui, /^1 new City channel/);
   await expect(rui.getByRole('log')).toContainText('Are the courts dry?');
 });

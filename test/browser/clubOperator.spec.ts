@@ -60,7 +60,7 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
   await press(office, 'Publish');
   await expect(shown(office, '1 place left')).toBeVisible();
 
-  await press(page, 'Perks');
+  await press(page, /^Perks/);
   await expect(page.getByRole('button', { name: /Jamor Courts/ })).toContainText('€16.20 an hour');
   await openTab(page, 'Tournaments');
   await expect(page.getByRole('button', { name: /River Open/ })).toContainText(
@@ -70,7 +70,7 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
   await snap(page, 'perks-tournaments');
   await openTab(page, 'Brands');
   await expect(page.getByRole('button', { name: 'Copy LET20' })).toBeVisible();
-  for (const step of ['Back', 'Events', /Serve clinic/, 'Take a place']) await press(page, step);
+  for (const step of ['Back', /^Events/, /Serve clinic/, 'Take a place']) await press(page, step);
   await expect(shown(page, '1 of 1 going')).toBeVisible();
 
   for (const step of [/Serve clinic/, 'Edit']) await press(office, step);

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openPath } from '@/navigation/openPath';
 import { radius, space, useColors } from '@/theme';
-import { CountBadge, Glyph, Panel, Row, Words } from '../common';
+import { Glyph, Panel, Row, Words } from '../common';
 import type { Benefit } from './benefits';
+import UnreadTag from './UnreadTag';
 
 interface Props extends Benefit {
   path: string;
@@ -16,15 +17,14 @@ export default function AreaTile({ icon, title, detail, path, unread = 0 }: Prop
   return (
     <Panel
       onPress={() => openPath(path)}
-      aria-label={unread > 0 ? `${title}, ${unread} new` : title}
-      accessibilityHint={detail}
+
       style={styles.tile}
     >
       <Row style={styles.top}>
         <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
           <Glyph icon={icon} size={22} color={colors.primary} />
         </View>
-        <CountBadge count={unread} />
+        <UnreadTag count={unread} />
       </Row>
       <Words variant="titleMedium">{title}</Words>
       <Words variant="bodySmall" tone="muted">

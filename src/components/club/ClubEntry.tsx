@@ -12,8 +12,8 @@ import ClubMark from './ClubMark';
 export default function ClubEntry(): ReactNode {
   const navigation = useNavigation();
   const { onCourt } = useColors();
-  const { pool, isMember } = useAccount();
-  if (pool !== 'adult') return null;
+  const { pool, isPlayer, isMember } = useAccount();
+  if (pool !== 'adult' || !(isPlayer || isMember)) return null;
   return (
     <Panel style={styles.panel}>
       <Tappable onPress={() => navigation.navigate('Club')}>

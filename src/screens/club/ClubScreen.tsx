@@ -23,7 +23,7 @@ export default function ClubScreen({ navigation }: ScreenProps<'Club'>): ReactNo
   const manage = (): void => navigation.navigate('Membership');
   return (
     <PageFrame title="Club" actions={<IconAction icon={cog} label="Membership" onPress={manage} />}>
-      <Tappable aria-label="Show card" onPress={() => navigation.navigate('MemberCard')}>
+      <Tappable onPress={() => navigation.navigate('MemberCard')}>
         <CardFace
           membership={membership}
           end={<Tag tone="ball" icon={qrcode} label="Show card" />}

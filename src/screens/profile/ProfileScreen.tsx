@@ -43,9 +43,9 @@ export default function ProfileScreen(): ReactNode {
             <MirrorMenu />
           </Panel>
           <PlayerRecord playerId={account.id} />
-          <ClubEntry />
         </>
       )}
+      <ClubEntry />
       <Panel tight>
         <CourtsMenu />
         <TournamentsMenu />

@@ -2,7 +2,8 @@
 import type { Group } from '@core/api/groups';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Column, CountBadge, Panel, Portrait, Row, Words } from '../../common';
+import { Column, Panel, Portrait, Row, Words } from '../../common';
+import UnreadTag from '../UnreadTag';
 
 interface Props {
   group: Group;
@@ -13,10 +14,7 @@ interface Props {
 export default function GroupTile({ group: { id, name }, detail, unread = 0 }: Props): ReactNode {
   const navigation = useNavigation();
   return (
-    <Panel
-      aria-label={unread > 0 ? `${name}, ${unread} new` : undefined}
-      onPress={() => navigation.navigate('ClubGroup', { id })}
-    >
+    <Panel onPress={() => navigation.navigate('ClubGroup', { id })}>
       <Row gap="md">
         <Portrait person={{ name, photoId: null }} />
         <Column grow>
@@ -25,7 +23,7 @@ export default function GroupTile({ group: { id, name }, detail, unread = 0 }: P
             {detail}
           </Words>
         </Column>
-        <CountBadge count={unread} />
+        <UnreadTag count={unread} />
       </Row>
     </Panel>
   );

@@ -6,6 +6,7 @@ import type { HealthStore } from '@/services/health/healthStore';
 import { connectHealth, syncHealth } from '@/services/health/sync';
 import { appParts } from '@/services/parts';
 import { useHealthConsent } from '@/stores/healthConsent';
+import { toast } from '@/stores/prompts';
 import { Action } from '../../common';
 
 interface Props {
@@ -15,8 +16,9 @@ interface Props {
 export default function SyncHealthAction({ link }: Props): ReactNode {
   const { timeZone } = useAccount().city;
   const isLinkedHere = useHealthConsent(({ consentId }) => consentId === link?.consentId);
-  const { run, isBusy } = useTask((store: HealthStore) =>
-    (isLinkedHere ? syncHealth : connectHealth)(store, timeZone),
+  const { run, isBusy } = useTask(
+    (store: HealthStore) => (isLinkedHere ? syncHealth : connectHealth)(store, timeZone),
+    { onDone: () => toast('Your health totals are up to date.') },
   );
   const { healthStore } = appParts();
   if (!healthStore) return null;

@@ -13,8 +13,8 @@ interface Props {
 }
 
 export default function Checkout({ verb }: Props): ReactNode {
-  const { isOpen, isWaiting, plans, buy, restore, outcome } = useCheckout();
-  const [wanted, setWanted] = useState<Plan>('yearly');
+  const { isOpen, isWaiting, plans, usualPlan, buy, restore, outcome } = useCheckout();
+  const [wanted, setWanted] = useState<Plan>();
   if (!isOpen) return <Callout text={JOINING_CLOSED} />;
   if (isWaiting && !buy.isBusy) {
     return (
@@ -26,7 +26,7 @@ export default function Checkout({ verb }: Props): ReactNode {
   }
 
   const offers = plans.data ?? [];
-  const chosen = offers.find(({ plan }) => plan === wanted) ?? offers.at(0);
+  const chosen = offers.find(({ plan }) => plan === (wanted ?? usualPlan)) ?? offers.at(0);
   return (
     <>
       <Callout text={outcome?.text} tone={outcome?.tone} />

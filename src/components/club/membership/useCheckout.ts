@@ -18,6 +18,8 @@ interface Checkout {
   /** Paid for, and not yet taken by the server. */
   isWaiting: boolean;
   plans: UseQueryResult<PlanOffer[]>;
+  /** The plan to offer first: the one held before, if any. */
+  usualPlan: Plan;
   buy: Runnable<Plan>;
   restore: Runnable<void>;
   /** How the last try ended, unless it made a member. */
@@ -39,6 +41,7 @@ export function useCheckout(): Checkout {
 
   return {
     outcome,
+    usualPlan: standing?.membership?.plan ?? 'yearly',
     isOpen: billing !== undefined && standing?.checksPurchases !== false,
     isWaiting: usePurchases(({ waiting }) => waiting[account.id] !== undefined),
     plans: useQuery({

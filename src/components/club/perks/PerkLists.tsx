@@ -53,7 +53,7 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
         <>
           {header}
           {leagueFee && (
-            <Panel>
+            <Panel onPress={() => openPath('/tournaments/new')}>
               <Column>
                 <Words variant="titleMedium">{`${LEAGUE_FEE_DISCOUNT_PERCENT}% off organising a league`}</Words>
                 <MemberPrice full={leagueFee} percent={LEAGUE_FEE_DISCOUNT_PERCENT} />
