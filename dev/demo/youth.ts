@@ -13,7 +13,7 @@ import { setOperator } from '@server/moderation/operators';
 import { suspendAccount } from '@server/moderation/standing';
 import { add } from 'date-fns/add';
 import { subHours } from 'date-fns/subHours';
-import { and, ne } from 'drizzle-orm';
+import { and, arrayContains, ne } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { addPerson } from './addPerson';
 import type { Cast } from './cast';
@@ -29,7 +29,13 @@ export async function addDemoYouth(ctx: Context, cast: Cast): Promise<void> {
   const [court] = await ctx.db
     .select()
     .from(courts)
-    .where(and(IS_PUBLISHED, ne(courts.managerId, organiser.id)))
+    .where(
+      and(
+        IS_PUBLISHED,
+        ne(courts.managerId, organiser.id),
+        arrayContains(courts.sports, ['tennis']),
+      ),
+    )
     .orderBy(courts.name);
 
   await askGuardian(hoursAgo(3), youth, { subject: 'court', subjectId: court.id });
@@ -41,7 +47,10 @@ export async function addDemoYouth(ctx: Context, cast: Cast): Promise<void> {
   });
 
   await setOperator(hoursAgo(2000), DEMO_LOGINS.operator.email, true);
-  const seller = await addPerson(hoursAgo(60), { name: 'Xavier Brito' });
+  const seller = await addPerson(hoursAgo(60), {
+    name: 'Xavier Brito',
+    email: 'xavier@letcord.test',
+  });
   const advert = await write(
     hoursAgo(50),
     seller,
@@ -68,7 +77,11 @@ export async function addDemoYouth(ctx: Context, cast: Cast): Promise<void> {
     details: 'It isn’t the first time.',
   });
 
-  const father = await addPerson(hoursAgo(9), { name: 'Óscar Valente', age: 48 });
+  const father = await addPerson(hoursAgo(9), {
+    name: 'Óscar Valente',
+    email: 'oscar@letcord.test',
+    age: 48,
+  });
   await answerAgeCheck(hoursAgo(9), father, { lowerBound: 13, upperBound: 17 });
   await sendAppeal(hoursAgo(8), father, 'I’m 48. I signed up on my daughter’s old phone.');
 }

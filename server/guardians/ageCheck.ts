@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { withdrawFromAll } from '../invites/withdraw';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { ageChecks } from './tables';
 
@@ -22,6 +23,7 @@ export async function answerAgeCheck(ctx: Context, viewer: Viewer, range: AgeRan
   const age = ageOn(dayIn(viewer.city.timeZone, ctx.now), viewer.birthDate);
   if (!first || !contradictsAge(range, age)) return;
   await ctx.db.update(users).set({ ageMismatchAt: ctx.now }).where(eq(users.id, viewer.id));
+  await withdrawFromAll(ctx, viewer);
   await notifyGuardians(
     ctx,
     [viewer.id],

@@ -7,13 +7,14 @@ import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { toViewer, viewerColumns, type Viewer } from '../accounts/viewer';
 import { cities } from '../cities/tables';
-import type { Context } from '../context';
+import { inTransaction, type Context } from '../context';
+import { unwrapQueryError } from '../db/errors';
 import { notify } from '../notices/notify';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { enterBand } from './growingUp';
 
 // Keeps one sweep's transaction short; the rest follow a minute later.
-const REVIEWS_PER_SWEEP = 200;
+const REVIEWS_PER_SWEEP = 50;
 
 const IS_GROWING_UP = sql`${users.pool} = 'youth' and ${users.deletedAt} is null`;
 
@@ -81,5 +82,10 @@ export async function keepBirthdays(ctx: Context): Promise<void> {
   const due = nearlyDue
     .map((youth) => ({ ...youth, today: dayIn(youth.timeZone, ctx.now) }))
     .filter(({ reviewOn, today }) => (reviewOn ?? today) <= today);
-  for (const { id, today } of due.slice(0, REVIEWS_PER_SWEEP)) await review(ctx, id, today);
+  for (const { id, today } of due.slice(0, REVIEWS_PER_SWEEP)) {
+    // One account's fault must not keep everyone else's birthday waiting.
+    await inTransaction(ctx, (own) => review(own, id, today)).catch((error) =>
+      ctx.log.error({ err: unwrapQueryError(error), userId: id }, 'A birthday failed'),
+    );
+  }
 }

@@ -9,7 +9,7 @@ import { withdrawFromAll } from '../invites/withdraw';
 import { enqueue } from '../jobs/queue';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { accountMailJob } from '../privacy/accountMail';
-import { deleteAccount } from '../privacy/deletion';
+import { deleteAndTellGuardian } from '../privacy/deletion';
 import { recordAction } from '../reports/recordAction';
 import { operatorActions } from '../reports/tables';
 import { requireInSight } from './parties';
@@ -78,5 +78,5 @@ export async function eraseAccount(
   await requireNonOperator(ctx, userId);
   // Recorded first, so that the deletion takes the name out of the note.
   await recordAction(ctx, operator, { wording: 'Deleted the account of {name}', userId, note });
-  await deleteAccount(ctx, userId);
+  await deleteAndTellGuardian(ctx, userId);
 }

@@ -13,7 +13,12 @@ import { enqueue } from '../jobs/queue';
 import { accountMailJob } from './accountMail';
 import { finishAddressChange, startAddressChange } from './changeAddress';
 import { withPassword } from './confirmPassword';
-import { clearLateWritesJob, deleteAccount, listDeletionWarnings } from './deletion';
+import {
+  clearLateWritesJob,
+  deleteAccount,
+  deleteAndTellGuardian,
+  listDeletionWarnings,
+} from './deletion';
 import { exportData } from './exportData';
 
 export const privacyArea: Area = {
@@ -62,7 +67,9 @@ export const privacyArea: Area = {
     route(
       privacyApi.deleteAccount,
       async (outer, { viewer, body, reply }) => {
-        await withPassword(outer, viewer, body.password, (ctx) => deleteAccount(ctx, viewer.id));
+        await withPassword(outer, viewer, body.password, (ctx) =>
+          deleteAndTellGuardian(ctx, viewer.id),
+        );
         clearSessionCookie(reply);
         return DONE;
       },

@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import { inTransaction, type Context } from '../context';
 import { enqueue, type Job } from '../jobs/queue';
+import { notifyGuardians } from '../notices/notifyGuardians';
 import type { AreaTreatments } from './treatment';
 import { TREATMENTS } from './treatments';
 
@@ -46,4 +47,15 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
   ctx.tell([userId], { type: 'account-closed' });
   await clearTables(ctx, user, TREATMENTS);
   await enqueue(ctx, clearLateWritesJob, { userId }, LONGEST_REQUEST_SECONDS);
+}
+
+/** For a deletion that isn't a guardian's doing. No name is left to put in their notice. */
+export async function deleteAndTellGuardian(ctx: Context, userId: string): Promise<void> {
+  await notifyGuardians(
+    ctx,
+    [userId],
+    'The account of a child of yours was deleted.',
+    () => '/guardian',
+  );
+  await deleteAccount(ctx, userId);
 }

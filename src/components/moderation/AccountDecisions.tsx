@@ -25,7 +25,7 @@ export default function AccountDecisions({ account }: Props): ReactNode {
           title="Their matches"
           onPress={() => navigation.navigate('AccountMatches', params)}
         />
-        {account.pool === 'adult' && (
+        {account.pool === 'adult' && account.standing === 'active' && (
           <ItemRow
             icon={mapMarker}
             title="Hand them a court"

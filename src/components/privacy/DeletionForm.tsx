@@ -37,7 +37,8 @@ export default function DeletionForm({ whose, warnings = [], remove }: Props): R
       <Panel title="What stays, as “Former user”">
         <Words>
           Confirmed matches, places in draws and the stars of reviews, so that opponents keep their
-          points. Reported words are kept without a name until the report is closed.
+          points. Names given to courts, events and groups stay too. Reported words are kept without
+          a name until the report is closed.
         </Words>
       </Panel>
       <PasswordField form={form} />

@@ -4,11 +4,12 @@ import type { ChildContact } from '@core/api/childActivity';
 import type { Child } from '@core/api/guardians';
 import type { Invite } from '@core/api/invites';
 import { firstName } from '@core/text';
+import { dayIn } from '@core/time';
 import calendar from '@iconify-icons/mdi/calendar-clock';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { dotted, formatWhen } from '@/services/format';
+import { dotted, formatNearDay, formatWhen } from '@/services/format';
 import { formatCompany, formatKind, formatStart } from '@/services/invites/words';
 import { ItemRow, Panel, Words } from '../common';
 
@@ -40,7 +41,10 @@ export function ChildContactTile({ contact }: { contact: ChildContact }): ReactN
       <ItemRow
         person={{ name, photoId: null }}
         title={name}
-        detail={dotted(CONTACT_STATES[state], formatWhen(since, timeZone))}
+        detail={dotted(
+          CONTACT_STATES[state],
+          formatNearDay(dayIn(timeZone, new Date(since)), timeZone),
+        )}
       />
     </Panel>
   );

@@ -6,11 +6,13 @@ const PARTS = {
   'What we keep': [
     'Your name, e-mail or phone number, date of birth and city, and a scrambled form of your password that can’t be read back.',
     'What you add: your profile and photos, contacts, invites, messages, matches, notes, reviews, courts, tournaments and court mirror sessions. For Club members, also the membership, trips, and any steps, sleep and workouts they choose to link.',
+    'We count requests from each internet address to stop abuse, and keep what you write to our team.',
     'We show no ads, follow nobody across other apps, and sell nothing about you.',
   ],
   'Who sees it': [
     'Other players see your name, photo, city, level, style, usual free times, results and ranking. They never see your e-mail, phone number, date of birth, notes or health data, nor the matches you have agreed with others. The contact that you put on a court or tournament is shown to adults.',
-    'Anyone can read the adult ranking, where you are a first name and an initial, and a tournament whose organiser has shared its results. In Settings you can hide from search, and the public ranking then says “Private player”.',
+    'Anyone can read the adult ranking, where you are a first name and an initial, a court’s page, and a tournament whose organiser has shared its results. In Settings you can hide from search, and the public ranking then says “Private player”.',
+    'Club members see the trips that you plan to their city, and what you write in their groups. Whoever scans your card sees your first name and initial.',
     'When something is reported, our team sees it and the accounts involved. For a message, that includes the few messages around it. The team can also look up an adult’s account by its address.',
   ],
   'Under 18': [

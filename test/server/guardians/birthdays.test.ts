@@ -10,6 +10,7 @@ import { CITIES } from '../../support/database';
 import { agree } from '../../support/invites';
 import { confirm, logWin, matchOf, playMatch, pointsOf, rankingOf } from '../../support/matches';
 import { noticesOf } from '../../support/notices';
+import { openEvent } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -57,6 +58,10 @@ test('at 18, by the city’s clock, youth mode ends and the history stays', asyn
   const unanswered = await logWin(youth, friend, { score: '6-0 6-0' });
   const { threadId } = await say(server, youth, friend, 'Rematch?');
   await agree(youth, friend, { startsAt: '2031-06-08T09:00:00Z' });
+  const days = { startDay: '2031-06-03', endDay: '2031-06-09' };
+  const event = await openEvent(adult, { ...days, ageBand: 'u18', format: 'knockout' });
+  await event.admit(youth, friend);
+  await event.draw();
   const params = { id: youth.id };
 
   await sweepAt('2031-06-04T14:50:00Z');
@@ -73,6 +78,7 @@ test('at 18, by the city’s clock, youth mode ends and the history stays', asyn
   expect((await adult.send(playersApi.profile, { params })).status).toBe(200);
   expect((await friend.send(playersApi.profile, { params })).status).toBe(404);
   expect((await friend.call(scheduleApi.list)).items).toEqual([]);
+  expect((await event.get()).status).toBe('finished');
 
   for (const sender of [{ ...youth, pool: 'adult' }, friend])
     await expect(say(server, sender, { threadId }, 'Still there?')).rejects.toHaveProperty(

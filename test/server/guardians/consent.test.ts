@@ -9,6 +9,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
 import { clientFor } from '../../support/client';
 import { agree } from '../../support/invites';
+import { noticesOf } from '../../support/notices';
 import { startTestServer } from '../../support/server';
 import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
@@ -121,4 +122,10 @@ test('a guardian deletes their child’s account with their own password', async
   await remove(password.body);
   await expect(signIn(youth)).rejects.toMatchObject({ field: 'password' });
   expect(await childrenOf(youth.guardian)).toEqual([]);
+});
+
+test('a youth can leave by themselves, and their guardian is told', async () => {
+  const youth = await server.addYouth();
+  await youth.call(privacyApi.deleteAccount, password);
+  expect(await noticesOf(youth.guardian)).toEqual(['The account of a child of yours was deleted.']);
 });

@@ -9,12 +9,14 @@ import { courtsApi } from '@core/api/courts';
 import { groupsApi } from '@core/api/groups';
 import { youthApi } from '@core/api/guardians';
 import { healthApi } from '@core/api/health';
+import { mirrorApi } from '@core/api/mirror';
 import { moderationApi } from '@core/api/moderation';
 import { privacyApi } from '@core/api/privacy';
 import { profileApi } from '@core/api/profile';
 import { reviewsApi } from '@core/api/reviews';
 import { travelApi } from '@core/api/travel';
 import { dayIn, daysAfter } from '@core/time';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
 import { say } from '../../support/chat';
@@ -22,6 +24,7 @@ import { CITIES } from '../../support/database';
 import { agree, postOpen } from '../../support/invites';
 import { playMatch } from '../../support/matches';
 import { storeProof } from '../../support/members';
+import { SESSION } from '../../support/mirror/session';
 import { openEvent } from '../../support/tournaments';
 import { addCourt, uploadPhoto } from '../courts/anyCourt';
 
@@ -52,6 +55,7 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
   );
   await agree(user, friend, { note: text });
   await postOpen(user, { note: text, discipline: 'doubles' });
+  await user.call(mirrorApi.save, at({ id: randomUUID() }, SESSION));
   await playMatch(friend, user);
   await playMatch(user, friend, { note: text });
 
