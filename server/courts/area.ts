@@ -1,6 +1,6 @@
 import { courtsApi } from '@core/api/courts';
-import { DONE } from '@core/api/fields';
 import type { Area } from '../area';
+import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { servePhoto } from '../photos/storage';
 import { renderCourtPage } from './courtPage';
@@ -36,14 +36,12 @@ export const courtsArea: Area = {
     route(courtsApi.create, async (ctx, { viewer, body }) => ({
       id: await createCourt(ctx, viewer, body),
     })),
-    route(courtsApi.update, async (ctx, { viewer, params, body }) => {
-      await updateCourt(ctx, viewer, params.id, body);
-      return DONE;
-    }),
-    route(courtsApi.report, async (ctx, { viewer, params, body }) => {
-      await reportCourt(ctx, viewer, params.id, body);
-      return DONE;
-    }),
+    route(courtsApi.update, (ctx, { viewer, params, body }) =>
+      finished(updateCourt(ctx, viewer, params.id, body)),
+    ),
+    route(courtsApi.report, (ctx, { viewer, params, body }) =>
+      finished(reportCourt(ctx, viewer, params.id, body)),
+    ),
     route(courtsApi.uploadPhoto, async (ctx, { viewer, body }) => ({
       id: await uploadCourtPhoto(ctx, viewer, Buffer.from(body.base64, 'base64')),
     })),

@@ -1,5 +1,5 @@
 import { reviewsApi } from '@core/api/reviews';
-import { DONE } from '@core/api/fields';
+import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { lockCourt } from '../lookup';
 import { reportReview } from '../reports';
@@ -11,20 +11,16 @@ export const reviewRoutes: Route[] = [
   route(reviewsApi.list, (ctx, { viewer, params, query }) =>
     listReviews(ctx, viewer, params.id, query.cursor),
   ),
-  route(reviewsApi.write, async (ctx, { viewer, params, body }) => {
-    await rateCourt(ctx, viewer, params.id, body);
-    return DONE;
-  }),
-  route(reviewsApi.withdraw, async (ctx, { viewer, params }) => {
-    await withdrawReview(ctx, await lockCourt(ctx, viewer, params.id), viewer.id);
-    return DONE;
-  }),
-  route(reviewsApi.reply, async (ctx, { viewer, params, body }) => {
-    await replyToReview(ctx, viewer, params.id, body.reply);
-    return DONE;
-  }),
-  route(reviewsApi.report, async (ctx, { viewer, params, body }) => {
-    await reportReview(ctx, viewer, params.id, body);
-    return DONE;
-  }),
+  route(reviewsApi.write, (ctx, { viewer, params, body }) =>
+    finished(rateCourt(ctx, viewer, params.id, body)),
+  ),
+  route(reviewsApi.withdraw, async (ctx, { viewer, params }) =>
+    finished(withdrawReview(ctx, await lockCourt(ctx, viewer, params.id), viewer.id)),
+  ),
+  route(reviewsApi.reply, (ctx, { viewer, params, body }) =>
+    finished(replyToReview(ctx, viewer, params.id, body.reply)),
+  ),
+  route(reviewsApi.report, (ctx, { viewer, params, body }) =>
+    finished(reportReview(ctx, viewer, params.id, body)),
+  ),
 ];
