@@ -9,6 +9,7 @@ export { default as DetailFrame } from './DetailFrame';
 export { default as EditFrame } from './EditFrame';
 export { default as FieldBox } from './FieldBox';
 export { default as FieldMessage } from './FieldMessage';
+export { default as FilterSheet } from './FilterSheet';
 export { default as FormText } from './FormText';
 export { default as Glyph, outlineOf, paperIcon, type Icon } from './Glyph';
 export { default as Heading } from './Heading';

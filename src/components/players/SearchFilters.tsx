@@ -8,9 +8,8 @@ import {
   type Slot,
   type Sport,
 } from '@core/profile';
-import tune from '@iconify-icons/mdi/tune-variant';
-import { useState, type ReactNode } from 'react';
-import { Action, ChipChoices, ChoiceChip, optionsFrom, Panel, Row, Sheet } from '../common';
+import type { ReactNode } from 'react';
+import { ChipChoices, FilterSheet, optionsFrom, Panel } from '../common';
 import LevelStepper from '../profile/LevelStepper';
 import WeekGrid from '../profile/WeekGrid';
 
@@ -41,53 +40,40 @@ interface Props {
 }
 
 export default function SearchFilters({ value, onChange }: Props): ReactNode {
-  const [isOpen, setOpen] = useState(false);
   const count = countFilters(value);
   return (
-    <>
-      <ChoiceChip
-        icon={tune}
-        label={count > 0 ? `Filters · ${count}` : 'Filters'}
-        selected={count > 0}
-        onPress={() => setOpen(true)}
+    <FilterSheet count={count} doneLabel="Show players" onReset={() => onChange(NO_FILTERS)}>
+      <ChipChoices
+        inline
+        label="Sport"
+        options={optionsFrom(SPORT_NAMES)}
+        value={value.sport}
+        onChange={(sport) => onChange({ sport })}
       />
-      <Sheet title="Filters" isOpen={isOpen} onClose={() => setOpen(false)}>
-        <ChipChoices
-          inline
-          label="Sport"
-          options={optionsFrom(SPORT_NAMES)}
-          value={value.sport}
-          onChange={(sport) => onChange({ sport })}
+      <Panel tight>
+        <LevelStepper
+          label="From level"
+          value={value.minLevel}
+          max={value.maxLevel}
+          onChange={(minLevel) => onChange({ minLevel })}
         />
-        <Panel tight>
-          <LevelStepper
-            label="From level"
-            value={value.minLevel}
-            max={value.maxLevel}
-            onChange={(minLevel) => onChange({ minLevel })}
-          />
-          <LevelStepper
-            label="To level"
-            value={value.maxLevel}
-            min={value.minLevel}
-            onChange={(maxLevel) => onChange({ maxLevel })}
-          />
-        </Panel>
-        <ChipChoices
-          inline
-          label="Goal"
-          options={[{ value: null, label: 'Any goal' }, ...optionsFrom(GOAL_NAMES)]}
-          value={value.goal}
-          onChange={(goal) => onChange({ goal })}
+        <LevelStepper
+          label="To level"
+          value={value.maxLevel}
+          min={value.minLevel}
+          onChange={(maxLevel) => onChange({ maxLevel })}
         />
-        <Panel title="Free at any of these times">
-          <WeekGrid slots={value.slots} onChange={(slots) => onChange({ slots })} />
-        </Panel>
-        <Row>
-          <Action kind="outline" label="Reset" onPress={() => onChange(NO_FILTERS)} />
-          <Action grow label="Show players" onPress={() => setOpen(false)} />
-        </Row>
-      </Sheet>
-    </>
+      </Panel>
+      <ChipChoices
+        inline
+        label="Goal"
+        options={[{ value: null, label: 'Any goal' }, ...optionsFrom(GOAL_NAMES)]}
+        value={value.goal}
+        onChange={(goal) => onChange({ goal })}
+      />
+      <Panel title="Free at any of these times">
+        <WeekGrid slots={value.slots} onChange={(slots) => onChange({ slots })} />
+      </Panel>
+    </FilterSheet>
   );
 }

@@ -2,19 +2,9 @@
 import type { CourtFilters as Query } from '@core/api/courts';
 import { SURFACE_NAMES } from '@core/courts';
 import { SPORT_NAMES } from '@core/profile';
-import tune from '@iconify-icons/mdi/tune-variant';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import {
-  Action,
-  ChipChoices,
-  ChoiceChip,
-  optionsFrom,
-  Panel,
-  Row,
-  Sheet,
-  SwitchRow,
-} from '../../common';
+import { ChipChoices, FilterSheet, optionsFrom, Panel, SwitchRow } from '../../common';
 
 export type Filters = Omit<Query, 'name' | 'cityId'>;
 
@@ -27,7 +17,6 @@ const ANY = { value: null, label: 'Any' };
 
 export default function CourtFilters({ value, onChange }: Props): ReactNode {
   const { pool } = useAccount();
-  const [isOpen, setOpen] = useState(false);
   const count = Object.values(value).filter(Boolean).length;
   const flag = (name: 'isCovered' | 'isLit' | 'isPartner', label: string): ReactNode => (
     <SwitchRow
@@ -37,36 +26,24 @@ export default function CourtFilters({ value, onChange }: Props): ReactNode {
     />
   );
   return (
-    <>
-      <ChoiceChip
-        icon={tune}
-        label={count > 0 ? `Filters · ${count}` : 'Filters'}
-        selected={count > 0}
-        onPress={() => setOpen(true)}
+    <FilterSheet count={count} doneLabel="Show courts" onReset={() => onChange({})}>
+      <ChipChoices
+        label="Sport"
+        options={[ANY, ...optionsFrom(SPORT_NAMES)]}
+        value={value.sport ?? null}
+        onChange={(sport) => onChange({ ...value, sport: sport ?? undefined })}
       />
-      <Sheet title="Filters" isOpen={isOpen} onClose={() => setOpen(false)}>
-        <ChipChoices
-          label="Sport"
-          options={[ANY, ...optionsFrom(SPORT_NAMES)]}
-          value={value.sport ?? null}
-          onChange={(sport) => onChange({ ...value, sport: sport ?? undefined })}
-        />
-        <ChipChoices
-          label="Surface"
-          options={[ANY, ...optionsFrom(SURFACE_NAMES)]}
-          value={value.surface ?? null}
-          onChange={(surface) => onChange({ ...value, surface: surface ?? undefined })}
-        />
-        <Panel tight>
-          {flag('isCovered', 'Covered')}
-          {flag('isLit', 'Floodlit')}
-          {pool === 'adult' && flag('isPartner', 'Club partner')}
-        </Panel>
-        <Row>
-          <Action kind="outline" label="Reset" onPress={() => onChange({})} />
-          <Action grow label="Show courts" onPress={() => setOpen(false)} />
-        </Row>
-      </Sheet>
-    </>
+      <ChipChoices
+        label="Surface"
+        options={[ANY, ...optionsFrom(SURFACE_NAMES)]}
+        value={value.surface ?? null}
+        onChange={(surface) => onChange({ ...value, surface: surface ?? undefined })}
+      />
+      <Panel tight>
+        {flag('isCovered', 'Covered')}
+        {flag('isLit', 'Floodlit')}
+        {pool === 'adult' && flag('isPartner', 'Club partner')}
+      </Panel>
+    </FilterSheet>
   );
 }
