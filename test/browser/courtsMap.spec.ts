@@ -40,7 +40,7 @@ test('courts are sorted, filtered and shown on a map without tiles @courts', asy
   await expect(mapOf(page).getByText('West')).toBeVisible();
   await expect(mapOf(page).getByRole('img', { name: 'You are here' })).toBeVisible();
   await expect(scaleOf(page)).toHaveText('2 km');
-  await press(page, /^East .* and 1 more/);
+  await press(page, /^2 courts around East/);
   await press(page, 'East Yard');
   await expect(cards).toHaveText([/East Yard/]);
   await snap(page, 'courts-map');

@@ -3,7 +3,7 @@ import { courtsApi, type CourtPin } from '@core/api/courts';
 import { MOST_MAP_PINS } from '@core/courts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount, useServerData } from '@/hooks';
 import { space } from '@/theme';
@@ -79,7 +79,11 @@ export default function CityCourtMap({ query, empty, header }: BrowseProps): Rea
       >
         {header}
         {!courts && <Waiting source={source} />}
-        {courts?.length === 0 && <Placard {...empty} />}
+        {courts?.length === 0 && (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Placard {...empty} />
+          </ScrollView>
+        )}
         {courts && courts.length > 0 && (
           // Other courts need another first view.
           <PinnedCourts

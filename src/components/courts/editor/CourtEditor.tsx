@@ -49,7 +49,9 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
     form.setValue<keyof CourtForm>(field, next, { shouldDirty: true, shouldValidate: isSubmitted });
   const editing: Editing = { control, value, errors, change };
   // These take no focus, so their messages may be out of sight.
-  const problem = (errors.sports ?? errors.surfaces ?? errors.pin)?.message ?? form.problem;
+  const problem =
+    (errors.sports ?? errors.surfaces ?? errors.pin ?? errors.price?.amount)?.message ??
+    form.problem;
   const whenPublished = wasPublished ? 'Save' : 'Publish';
 
   return (
@@ -74,10 +76,10 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
           }}
         />
         <FormText control={control} name="address" label="Address" autoComplete="street-address" />
-        <PinField {...editing} city={city} courtId={saved?.id} />
         {value.pin && dirtyFields.pin && (
           <LookalikeWarning name={value.name} pin={value.pin} courtId={saved?.id} />
         )}
+        <PinField {...editing} city={city} courtId={saved?.id} />
       </Panel>
       <Panel title="Contact">
         <Words tone="muted">One is enough. Only signed-in adults see it.</Words>

@@ -5,7 +5,14 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { useMyPlace } from '@/services/courts/myPlace';
 import { layOutPins, type PinGroup } from '@/services/courts/pinLayout';
-import { framing, ZOOM, zoomed, type Size, type Viewport } from '@/services/courts/viewport';
+import {
+  framing,
+  spotOf,
+  ZOOM,
+  zoomed,
+  type Size,
+  type Viewport,
+} from '@/services/courts/viewport';
 import Ground from './Ground';
 import type { MapMark } from './groundProps';
 import MapButtons from './MapButtons';
@@ -26,6 +33,9 @@ export interface MapViewProps {
   /** A picture, without buttons or gestures. */
   isStill?: boolean;
 }
+
+/** How far up a chosen court's card covers the map. */
+const CARD_REACH = 190;
 
 export default function MapView({
   cityId,
@@ -57,6 +67,9 @@ export default function MapView({
   function open({ courts: members }: PinGroup): void {
     const closer = frame(members, ZOOM.most);
     if (members.length > 1 && closer.zoom > zoom + 0.5) return setViewport(closer);
+    const [{ pin }] = members;
+    if (spotOf(pin, viewport, size).y > size.height - CARD_REACH)
+      setViewport({ centre: pin, zoom });
     onChoose?.(members[(members.findIndex(({ id }) => id === chosenId) + 1) % members.length]);
   }
 
@@ -65,7 +78,7 @@ export default function MapView({
     return {
       key: first.id,
       place: first.pin,
-      label: rest.length > 0 ? `${first.name} and ${rest.length} more` : first.name,
+      label: rest.length > 0 ? `${rest.length + 1} courts around ${first.name}` : first.name,
       drawing: (
         <PinDrawing group={group} isChosen={group.courts.some(({ id }) => id === chosenId)} />
       ),

@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
-import { placeAt, type Size, type Viewport } from '@/services/courts/viewport';
+import { isInView, placeAt, spotOf, type Size, type Viewport } from '@/services/courts/viewport';
 import type { GroundProps } from './groundProps';
 
 const GLIDE_MS = 250;
@@ -40,10 +40,17 @@ export default function PhoneGround({
   }, [viewport, size]);
 
   function report(region: Region): void {
+    if (region.longitudeDelta <= 0) return;
     const widening = region.longitudeDelta / toRegion(viewport, size).longitudeDelta;
     shown.current = { centre: toPlace(region), zoom: viewport.zoom - Math.log2(widening) };
     onMove(shown.current);
   }
+
+  // Android redraws every custom marker all the time, so those far out of sight are left off.
+  const oneMapAround = { x: -size.width, y: -size.height };
+  const near = marks.filter(({ place }) =>
+    isInView(spotOf(place, viewport, size), size, oneMapAround),
+  );
 
   return (
     <MapView
@@ -62,7 +69,7 @@ export default function PhoneGround({
         if (nativeEvent.action !== 'marker-press') onTap(toPlace(nativeEvent.coordinate));
       }}
     >
-      {marks.map(({ key, place, label, drawing, onPress }) => (
+      {near.map(({ key, place, label, drawing, onPress }) => (
         <Marker
           key={key}
           coordinate={toLatLng(place)}

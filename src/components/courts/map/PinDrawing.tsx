@@ -43,7 +43,7 @@ export default function PinDrawing({ group: { courts, labelSide }, isChosen }: P
     </View>
   );
   return (
-    <View style={styles.pin}>
+    <View collapsable={false} style={styles.pin}>
       {side('above')}
       <View
         style={[
