@@ -38,4 +38,8 @@ export default function Words({
   );
 }
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  // Without a least width, a browser lets one long word push its neighbours off the row.
+  grow: { flex: 1, minWidth: 0 },
+});
