@@ -47,8 +47,6 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
 
   const tileHosts = settings.MAP_TILES_URL?.replace('{s}', '*').match(/^https?:\/\/[^/]+/) ?? [];
   await app.register(helmet, {
-    // The default would keep photos from a web app on another port or subdomain.
-    crossOriginResourcePolicy: { policy: 'same-site' },
     // Tile servers ask for the referring site.
     referrerPolicy: { policy: 'strict-origin' },
     contentSecurityPolicy: {

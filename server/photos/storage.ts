@@ -71,6 +71,8 @@ export async function servePhoto(
   if (!photo) throw notFound('photo');
   reply
     .header('cache-control', 'private, max-age=86400')
+    // The web app may be on another origin. Other sites send no cookie, so get only public photos.
+    .header('cross-origin-resource-policy', 'cross-origin')
     .header('vary', 'Origin, Cookie, Authorization');
   return photo.bytes;
 }

@@ -31,6 +31,11 @@ test('photos keep their order, the first is the cover, and one left out is delet
   expect(await photosOf(court)).toEqual([]);
 });
 
+test('a photo may be shown by a web app on another origin', async () => {
+  const { headers } = await fetchPhoto(await uploadPhoto(manager), manager);
+  expect(headers.get('cross-origin-resource-policy')).toBe('cross-origin');
+});
+
 test('a ninth photo is refused, and the eight stay', async () => {
   const nine = await upload(9);
   const court = await addCourt(manager, { photoIds: nine.slice(1) });
