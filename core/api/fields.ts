@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
 
-export const id = z.uuid().toLowerCase();
+export const id = z.uuid('We can’t find that.').toLowerCase();
 export const idParams = z.object({ id });
 export const cityId = z.int32('Choose a city.').positive('Choose a city.');
 
