@@ -62,7 +62,8 @@ const openInCity = inCity(
   and(
     gte(tournaments.endDay, placeholder('today')),
     or(sql`${placeholder('isMember')}`, not(isEarly(placeholder('now')))),
-    sql`(select standing from ${users} where users.id = tournaments.organiser_id) = 'active'`,
+    // Compared outside the brackets, the planner takes it for rare and sorts the whole city.
+    sql`(select standing = 'active' from ${users} where users.id = tournaments.organiser_id)`,
   ),
 );
 
