@@ -1,3 +1,4 @@
+export * from './bracketSections';
 export * from './changeDraw';
 export * from './describeDraw';
 export * from './draw';

@@ -1,4 +1,11 @@
-import type { DrawView, GroupView } from '@core/tournament';
+import {
+  bracketSections,
+  ROUNDS_IN_SECTION,
+  type DrawView,
+  type GroupView,
+  type RoundView,
+} from '@core/tournament';
+import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import FixtureBox from './FixtureBox';
 import { writeDay } from './writeDay';
@@ -41,27 +48,34 @@ function Table({ group }: { group: GroupView }): ReactNode {
   );
 }
 
-function Bracket({ view, timeZone }: Props): ReactNode {
-  const rounds = view.rounds.filter(({ stage }) => stage === 'knockout');
-  if (rounds.length === 0) return null;
+function Tree({ rounds, timeZone }: { rounds: RoundView[]; timeZone: string }): ReactNode {
   return (
-    <section>
-      <h2>Knockout</h2>
-      <div className="bracket" tabIndex={0} role="group" aria-label="Bracket">
-        {rounds.map(({ name, fixtures }) => (
-          <div key={name}>
-            <h3>{name}</h3>
-            <ol>
-              {fixtures.map((fixture) => (
-                <li key={fixture.no}>
-                  <FixtureBox fixture={fixture} timeZone={timeZone} />
-                </li>
-              ))}
-            </ol>
-          </div>
-        ))}
-      </div>
-    </section>
+    <div className="bracket" tabIndex={0} role="group" aria-label="Bracket">
+      {rounds.map(({ name, fixtures }) => (
+        <div key={name}>
+          <h3>{name}</h3>
+          <ol>
+            {fixtures.map((fixture) => (
+              <li key={fixture.no}>
+                <FixtureBox fixture={fixture} timeZone={timeZone} />
+              </li>
+            ))}
+          </ol>
+        </div>
+      ))}
+    </div>
+  );
+}
+
+function Bracket({ view, timeZone }: Props): ReactNode {
+  const knockout = view.rounds.filter(({ stage }) => stage === 'knockout');
+  return chunk(knockout, ROUNDS_IN_SECTION).flatMap((stage) =>
+    bracketSections(stage).map(({ name, rounds }, _, sections) => (
+      <section key={rounds[0].fixtures[0].no} className="tree">
+        <h2>{sections.length > 1 ? `Knockout: ${name.toLowerCase()}` : 'Knockout'}</h2>
+        <Tree rounds={rounds} timeZone={timeZone} />
+      </section>
+    )),
   );
 }
 

@@ -2,7 +2,7 @@ export const EVENT_PAGE_CSS = `
 :root{--faint:color-mix(in srgb,var(--ink) 72%,white);--line:2px solid var(--mint)}
 h2,h3{break-after:avoid}
 h3{margin:0 12px 4px;font-size:15px}
-small{display:block;font-size:12px}
+small{display:block;font-size:min(12px,1em)}
 small,.faint{color:var(--faint)}
 .card p{margin:0}
 .card p+p{margin-top:8px}
@@ -18,6 +18,7 @@ td:first-child{position:relative;padding-left:30px}
 .through{background:var(--mint)}
 .match{background:white;border:1px solid var(--mint);border-radius:12px;padding:8px 12px;font-size:14px;break-inside:avoid}
 .match>p,.match>strong{display:flex;margin:0}
+.match>:nth-child(2){margin-top:2px;padding-top:2px;border-top:1px solid var(--mint)}
 .match span{flex:1}
 .match span+span{flex:0 0 1.6em;text-align:right;white-space:nowrap}
 .bracket{display:flex;overflow-x:auto;margin:0 -12px}
@@ -29,4 +30,4 @@ td:first-child{position:relative;padding-left:30px}
 .bracket>div:not(:last-child) li::after{content:'';right:0;height:50%;border-right:var(--line)}
 .bracket li:nth-child(odd)::after{top:50%;border-top:var(--line)}
 .bracket li:nth-child(even)::after{top:0;border-bottom:var(--line)}
-@media print{.bracket{overflow:visible}.bracket>div{flex:1 1 0;min-width:0}.bracket .match{padding:3px 5px;font-size:10px}.to-app{display:none}}`;
+@media print{.tree+.tree{break-inside:avoid}.bracket{overflow:visible}.bracket>div{flex:1 1 0;min-width:0}.bracket .match{padding:3px 5px;font-size:10px}.to-app{display:none}}`;

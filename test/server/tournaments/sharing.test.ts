@@ -38,6 +38,12 @@ test('the page follows at once what another process changed, in the event or in 
   expect(await textAt(url)).toContain('<li>Ana S.</li>');
 });
 
+test('a bracket of 64 prints as four sections and its last rounds, with every match once', async () => {
+  const event = await drawnEvent(organiser, guestNames(64), { format: 'knockout' });
+  const trees = (await textAt(await event.share())).split('class="bracket"').slice(1);
+  expect(trees.map((tree) => tree.match(/class="match"/g).length)).toEqual([15, 15, 15, 15, 3]);
+});
+
 test('markup and formulas stay text on the page and in the sheet', async () => {
   const event = await drawnEvent(organiser, ['<b>x</b>', '=1+1'], {
     format: 'knockout',

@@ -16,7 +16,7 @@ export default function LeaguePrice(): ReactNode {
   return (
     <Callout
       tone="caution"
-      text={`Organising a league costs ${formatMoney(quote.mine)}, owed once you publish it. ${discount}`}
+      text={`Organising a league costs ${formatMoney(quote.mine)}, owed once it is published. ${discount}`}
     />
   );
 }
