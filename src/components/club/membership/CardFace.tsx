@@ -34,7 +34,7 @@ export default function CardFace({ membership, end, children }: Props): ReactNod
       <Row gap="md">
         <Portrait person={account} size={56} />
         <Column grow>
-          <Words variant="titleLarge" tone="onCourt" numberOfLines={2}>
+          <Words variant="titleLarge" tone="onCourt">
             {account.name}
           </Words>
           <Words tone="onCourtMuted">
