@@ -5,7 +5,7 @@ import type { Hand, Stroke } from './strokes';
 import { swingFinder, type SwingFinder } from './swings/swingFinder';
 
 const SURE_EVIDENCE = 1.5;
-const DOUBTFUL_EVIDENCE = 0.7;
+const DOUBTFUL_EVIDENCE = 0.8;
 const IMPACT_REACH_MS = 200;
 const IMPACTS_KEPT = 50;
 

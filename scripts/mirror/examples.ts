@@ -14,7 +14,7 @@ import { anyOf, around, happens, within } from './dice';
 import { bodyAt, FRAME_MS, type Take } from './motionCapture';
 import { anotherBody } from './otherBodies';
 import { scrambled, withPoseFaults } from './poseFaults';
-import { isBackhandVolley, sliceFinish } from './slices';
+import { isBackhandVolley, looksLikeSlices, sliceFinish } from './slices';
 
 export interface Example {
   features: Float32Array;
@@ -27,16 +27,18 @@ const IDLE_FRAMES = 30;
 
 /** From steps to frames, both counted from the impact. In a match the swing is quicker than in a studio. */
 function anyTempo(label: SwingClass): (steps: number) => number {
+  const pace = happens(0.1) ? within(0.4, 1) : 1;
   const [before, after] = [within(0.6, 1.4), within(0.6, 1.4)];
   const whip = within(0, label === 'volley' ? 0.5 : 2);
   return (steps) =>
-    ((steps * (steps < 0 ? before : after) + whip * Math.tanh(steps / 2)) * STEP_MS) / FRAME_MS;
+    ((steps * (steps < 0 ? before : after) + whip * Math.tanh(steps / 2)) * pace * STEP_MS) /
+    FRAME_MS;
 }
 
 /** The window's steps. The player may come into sight late or leave it early. */
 function stepsInSight(): number[] {
-  const first = happens(0.15) ? -within(1, STEPS_EACH_SIDE) : -STEPS_EACH_SIDE;
-  const last = happens(0.15) ? within(1, STEPS_EACH_SIDE) : STEPS_EACH_SIDE;
+  const first = happens(0.15) ? -within(0, STEPS_EACH_SIDE) : -STEPS_EACH_SIDE;
+  const last = happens(0.15) ? within(0, STEPS_EACH_SIDE) : STEPS_EACH_SIDE;
   return range(WINDOW_STEPS).map((step) => clamp(step - STEPS_EACH_SIDE, first, last));
 }
 
@@ -62,8 +64,10 @@ function exampleOf({
   const tempo = anyTempo(take.type);
   const reshape = anotherBody();
   const side = isIdle && happens(0.5) ? within(-180, 180) : around(18);
-  const [height, tilt] = [within(-5, 30), around(5)];
-  const [turn, sway] = [around(20), around(8)];
+  // Nobody in the capture runs or lunges for a ball.
+  const lean = (isIdle || take.type.endsWith('hand')) && happens(0.35) ? 18 : 5;
+  const [height, tilt] = [within(-5, 30), around(lean)];
+  const [turn, sway] = [around(20), around(1.6 * lean)];
   const isFlipped = isIdle ? happens(0.5) : take.hand === 'left';
   const poses = stepsInSight().map((step) => {
     const drift = step / (WINDOW_STEPS - 1);
@@ -92,7 +96,10 @@ function nearStroke(take: Take, type: SwingClass): Moment {
 }
 
 export function exampleSource(takes: Take[]): () => Example {
-  const takesByType = groupBy(takes, ({ type }) => type);
+  const takesByType = groupBy(
+    takes.filter((take) => !looksLikeSlices(take)),
+    ({ type }) => type,
+  );
   const backhandVolleys = takes.filter(isBackhandVolley);
   const idle = takes.flatMap(idleMoments);
 

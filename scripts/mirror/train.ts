@@ -11,7 +11,7 @@ import { readMotionCapture } from './motionCapture';
 const WEIGHTS_FILE = 'core/mirror/swings/weights.json';
 const CREDIT =
   'Trained on Tennis-MoCap by Pulgarin-Giraldo et al. 2017, doi:10.1007/978-3-319-52277-7_38. CC BY-SA 3.0.';
-const EXAMPLES = 250_000;
+const EXAMPLES = 400_000;
 
 const SHAPES = [
   { inputs: FEATURES_PER_STEP, outputs: 32, span: 1, stride: 1 },

@@ -27,6 +27,7 @@ export const JOINT_LANDMARKS = [11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
 const BODY_CENTRE_LANDMARK = 33;
 const BODY_EDGE_LANDMARK = 34;
 const CROP_MARGIN = 1.25;
+const PER_BYTE = 1 / 255;
 
 async function fillInput(
   input: Float32Array,
@@ -53,9 +54,9 @@ async function fillInput(
   for (let row = 0, from = 0; row < rows; row++) {
     let to = ((top + row) * MODEL_SIDE + left) * 3;
     for (const end = from + columns * 4; from < end; from += 4) {
-      input[to++] = bytes[from + red] / 255;
-      input[to++] = bytes[from + green] / 255;
-      input[to++] = bytes[from + blue] / 255;
+      input[to++] = bytes[from + red] * PER_BYTE;
+      input[to++] = bytes[from + green] * PER_BYTE;
+      input[to++] = bytes[from + blue] * PER_BYTE;
     }
   }
 }

@@ -15,7 +15,7 @@ export interface Reading {
 }
 
 export interface Swing extends Stroke {
-  /** The sum of its readings' chances: about 4 for a clear stroke. */
+  /** The sum of its readings' chances: about 5 for a clear stroke. */
   evidence: number;
 }
 
