@@ -94,16 +94,19 @@ test('a session counts strokes through a microphone gap, to its summary @mirror'
   await snap(page, 'mirror-summary');
 });
 
-test('a session on the camera alone survives a reload, and uploads once online @mirror', async ({
+test('a session on the camera alone survives a reload without a server, and uploads later @mirror', async ({
   server,
   open,
 }) => {
   const player = await server.addUser();
-  const page = await open(player, '/mirror/new', {
+  const page = await open(player, '/mirror', {
     permissions: ['camera'],
+    serviceWorkers: 'allow',
     colorScheme: 'dark',
     viewport: { width: 320, height: 640 },
   });
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await press(page, 'New session');
   await expect(shown(page, 'the camera counts alone')).toBeVisible();
   await snap(page, 'mirror-setup-dark');
   await press(page, 'Start session');
@@ -112,23 +115,21 @@ test('a session on the camera alone survives a reload, and uploads once online @
   await seeAnotherStroke(page);
   await seeAnotherStroke(page);
 
-  await page.reload();
-  expect(await countOn(page)).toBeGreaterThan(0);
-  await seeAnotherStroke(page);
-  await snap(page, 'mirror-live-dark');
+  await server.restart(async () => {
+    await page.reload();
+    expect(await countOn(page)).toBeGreaterThan(0);
+    await seeAnotherStroke(page);
+    await snap(page, 'mirror-live-dark');
+    await press(page, 'Back');
+    await press(page, 'End and save');
+    await expect(shown(page, 'Kept on this device')).toBeVisible();
+  });
 
-  await page.context().setOffline(true);
-  await press(page, 'Back');
-  await press(page, 'End and save');
-  await expect(shown(page, 'Kept on this device')).toBeVisible();
-  await snap(page, 'mirror-summary-dark');
-  const counted = await countOn(page);
-
-  await page.context().setOffline(false);
   await expect(shown(page, 'Kept on this device')).toBeHidden(PATIENTLY);
   const { items } = await player.call(mirrorApi.list);
   expect(items).toHaveLength(1);
-  expect((await player.call(mirrorApi.get, { params: items[0] })).strokes).toHaveLength(counted);
+  const saved = await player.call(mirrorApi.get, { params: items[0] });
+  expect(saved.strokes).toHaveLength(await countOn(page));
 });
 
 test('a refused camera is explained, and can be allowed afterwards @mirror', async ({
