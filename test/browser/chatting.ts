@@ -12,7 +12,9 @@ export const bubble = (page: Page, name: string | RegExp) =>
   page.getByRole('log').getByRole('button', { name });
 
 /** Everything that the app keeps in the browser, as one text. */
-export function savedOnDevice(page: Page) {
+export async function savedOnDevice(page: Page) {
+  // The app draws nothing until it has opened its storage.
+  await page.locator('main').waitFor({ state: 'attached' });
   return page.evaluate(async () => {
     const resultOf = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
