@@ -7,6 +7,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { delay } from 'es-toolkit';
 import getPort from 'get-port';
 import { addPerson, type PersonDraft } from '../../dev/demo/addPerson';
+import { loadDemoCity } from '../../dev/demo/loadDemoCity';
 import { openInbox } from '../../dev/server/inbox';
 import { startLocalServer } from '../../dev/server/localServer';
 import { clientFor } from './client';
@@ -88,6 +89,7 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
       const guardian = await addUser({ name: 'Gabi Guardian', sports: [] });
       return { ...(await addUser({ name: 'Yan Youth', age: 15, guardian, ...draft })), guardian };
     },
+    loadDemoCity: () => loadDemoCity(running.runtime),
     /** Runs what the server runs every minute. */
     sweep: () => runSweeps(running.runtime, AREAS),
     async restart(whileDown?: () => Promise<unknown>) {

@@ -1,0 +1,24 @@
+// Runs the app's phone code under each system's preset. Everything else is tested by Vitest or Playwright.
+const NEEDS_BABEL = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@iconify-icons',
+  '@gorhom',
+  'country-to-currency',
+];
+
+const phone = (system) => ({
+  preset: `jest-expo/${system}`,
+  displayName: system,
+  roots: ['<rootDir>/test/phone'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeModules.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`, '/babel-preset/'],
+});
+
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000, maxWorkers: 2 };

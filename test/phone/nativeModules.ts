@@ -1,0 +1,59 @@
+/** The phone's own side of the libraries that jest-expo doesn't stand in for. */
+import { jest } from '@jest/globals';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@bugsnag/expo', () => ({ isStarted: () => true, notify: jest.fn() }));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('react-native-vision-camera', () => ({ Camera: 'Camera', useFrameOutput: jest.fn() }));
+jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }));
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  isHealthDataAvailableAsync: async () => false,
+}));
+jest.mock('react-native-health-connect', () => ({
+  SdkAvailabilityStatus: { SDK_AVAILABLE: 3 },
+  getSdkStatus: async () => 1,
+}));
+
+jest.mock('expo-secure-store', () => {
+  const vault = new Map();
+  return {
+    getItemAsync: async (key) => vault.get(key) ?? null,
+    setItemAsync: async (key, value) => void vault.set(key, value),
+    deleteItemAsync: async (key) => void vault.delete(key),
+  };
+});
+
+jest.mock('expo-widgets', () => {
+  const widget = { updateTimeline: jest.fn(), reload: jest.fn() };
+  const activity = { update: jest.fn(), end: jest.fn() };
+  const activities = { getInstances: () => [], start: jest.fn(() => activity) };
+  return { createWidget: () => widget, createLiveActivity: () => activities };
+});
+jest.mock('react-native-android-widget', () => ({
+  ...jest.requireActual('react-native-android-widget'),
+  registerWidgetTaskHandler: jest.fn(),
+  requestWidgetUpdate: jest.fn(),
+}));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => 2),
+  registerHeadlessTask: jest.fn(),
+  scheduleTask: jest.fn(),
+  finish: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  AndroidNotificationVisibility: {},
+  requestPermissionsAsync: async () => ({ granted: true }),
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));

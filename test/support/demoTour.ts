@@ -1,0 +1,101 @@
+/** Turns the pattern of any screen or route into an address in the demo city, and says who opens it. */
+import type { Endpoint } from '@core/api/endpoint';
+import { openSession } from '@server/accounts/sessions';
+import { AREAS } from '@server/areas';
+import type { Context } from '@server/context';
+import { sql } from 'drizzle-orm';
+import { readdirSync, readFileSync } from 'node:fs';
+import { z } from 'zod';
+import { LISBON } from '../../dev/demo/addPerson';
+import { DEMO_LOGINS } from '../../dev/demo/logins';
+
+export type Login = keyof typeof DEMO_LOGINS;
+
+const OPENERS: [RegExp, Login][] = [
+  [/operator/, 'operator'],
+  [/guardian/, 'guardian'],
+  [/club|card/, 'member'],
+  [/courts\/:id\/edit|my-courts|me\/courts|tournaments\/(mine|:id\/)/, 'organiser'],
+];
+
+export const loginFor = (pattern: string): Login =>
+  OPENERS.find(([opens]) => opens.test(pattern))?.[1] ?? 'player';
+
+/** The first of these that a pattern matches picks its thing; `me` is whoever opens it. */
+const THINGS: [RegExp, string][] = [
+  [/children\//, 'id from users where guardian_id = me order by created_at'],
+  [/portraits|accounts\/:id\/photo/, 'id from photos where false'],
+  [/players\/|with\/|accounts\//, 'other_id from thread_members where user_id = me and other_id is not null union all select accused_id from reports'],
+  [/court-photos\//, 'photo_id from court_photos'],
+  [/(courts|\/c)\//, 'id from courts order by manager_id = me desc, rating_count desc'],
+  [/\/t\//, 'public_slug from tournaments order by public_slug is null, entrant_count desc'],
+  [/\/(edit|entrants|import|draw|seeds)$(?<=tournaments.*)/, "id from tournaments where status = 'open' order by organiser_id = me desc, entrant_count desc"],
+  [/tournaments\//, "id from tournaments where status = 'running' order by entrant_count desc"],
+  [/matches\/:id\/edit/, "id from matches where reporter_id = me and status <> 'confirmed' order by created_at desc"],
+  [/matches\/|log\//, 'match_id from match_players where user_id = me and has_won order by played_on desc'],
+  [/invites\//, 'invite_id from seats where user_id = me and starts_at > now() order by starts_at'],
+  [/chats\/|threads\//, 'thread_id from thread_members where user_id = me and other_id is not null order by last_number desc'],
+  [/sessions\//, 'id from mirror_sessions where user_id = me'],
+  [/card\//, 'card_code from memberships where user_id = me'],
+  [/perks\//, 'id from brand_perks'],
+  [/events\//, 'id from club_events where starts_at > now()'],
+  [/travel\/|trips\//, 'id from trips where user_id = me'],
+  [/groups\//, 'id from club_groups order by host_id = me desc'],
+  [/reports\//, 'id from reports where closed_at is null'],
+];
+
+const FIXED_VALUES: Record<string, unknown> = {
+  sport: 'tennis',
+  discipline: 'singles',
+  cityId: LISBON,
+  box: 'received',
+  no: 1,
+  lat: 38.72,
+  lng: -9.14,
+};
+
+async function thingFor({ db }: Context, pattern: string, userId: string) {
+  const [, query] = THINGS.find(([names]) => names.test(pattern)) ?? [];
+  if (!query) throw new Error(`The tour has nothing to open ${pattern} with`);
+  const { rows } = await db.execute<{ thing: string }>(
+    sql`select thing from (select ${userId}::uuid as me) as opener, lateral (select ${sql.raw(query)} limit 1) as things(thing)`,
+  );
+  return rows[0]?.thing;
+}
+
+/** Null where this user has no such thing. */
+export async function addressFor(ctx: Context, pattern: string, userId: string) {
+  const fixed = pattern.replace(/:(\w+)/g, (name, key) => String(FIXED_VALUES[key] ?? name));
+  if (!fixed.includes(':')) return fixed;
+  const thing = await thingFor(ctx, pattern, userId);
+  return thing ? fixed.replace(/:\w+/, thing) : null;
+}
+
+export const READS = AREAS.flatMap(({ routes }) => routes.map(({ contract }) => contract)).filter(
+  ({ method }) => method === 'GET',
+);
+
+/** The same for a route, with the query that it can't do without. */
+export async function requestOf(ctx: Context, { path, query }: Endpoint, userId: string) {
+  const address = await addressFor(ctx, path, userId);
+  const needed = query && z.toJSONSchema(query, { io: 'input', unrepresentable: 'any' }).required;
+  if (!address || !needed?.length) return address;
+  const someone = await thingFor(ctx, 'players/', userId);
+  return `${address}?${needed.map((name) => `${name}=${FIXED_VALUES[name] ?? someone}`).join('&')}`;
+}
+
+/** Read from the source, since the tables of screens load only in the app. */
+export const SCREEN_PATTERNS = [
+  ...['players', 'courts', 'tournaments', 'ranking', 'profile'],
+  ...['players?view=radar', 'players?view=open'],
+  ...readdirSync('src/screens', { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('routes.ts'))
+    .flatMap((file) => readFileSync(`src/screens/${file}`, 'utf8').match(/(?<=path: ')[^']+/g)!),
+].map((path) => `/${path}`);
+
+export async function signInToDemo(ctx: Context, login: Login) {
+  const { rows } = await ctx.db.execute<{ id: string }>(
+    sql`select id from users where email = ${DEMO_LOGINS[login].email}`,
+  );
+  return { id: rows[0].id, token: await openSession(ctx, rows[0].id) };
+}
