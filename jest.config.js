@@ -21,4 +21,8 @@ const phone = (system) => ({
   transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`, '/babel-preset/'],
 });
 
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: [phone('ios'), phone('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

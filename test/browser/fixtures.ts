@@ -66,6 +66,8 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 
+export const POSE_RUNTIME_NOTES = /^(INFO|WARNING): |WebGPU device/;
+
 /** Presses the button with exactly this name, or the first that the pattern matches. */
 export function press(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();

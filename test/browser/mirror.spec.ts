@@ -3,14 +3,14 @@ import type { Page } from '@playwright/test';
 import { addDemoMirror } from '../../dev/demo/mirror';
 import { drawFilm } from '../support/mirror/drawnFilm';
 import { chromiumFilming, MAY_FILM } from '../support/mirror/fakeCamera';
-import { expect, press, shown, snap, test } from './fixtures';
+import { expect, press, shown, snap, test , POSE_RUNTIME_NOTES } from './fixtures';
 
 const FILM = '.cache/made-up-player.mjpeg';
 
 test.use({
   launchOptions: chromiumFilming(FILM),
   // LiteRT writes its start-up log as errors.
-  expectedNotes: /^(INFO|WARNING): |WebGPU device/,
+  expectedNotes: POSE_RUNTIME_NOTES,
 });
 test.beforeAll(() => drawFilm(FILM, ['forehand', 'serve']));
 

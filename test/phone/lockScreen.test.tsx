@@ -7,7 +7,10 @@ import { openLockScreen } from '@/services/lockScreen';
 /** Each headline that the system was given, and whether it was there to stay. */
 function handedOver() {
   if (Platform.OS === 'android')
-    return scheduleNotificationAsync.mock.calls.map(([{ content }]) => [content.title, content.sticky]);
+    return scheduleNotificationAsync.mock.calls.map(([{ content }]) => [
+      content.title,
+      content.sticky,
+    ]);
   const { start } = createLiveActivity();
   const { update, end } = start.mock.results[0].value;
   return [

@@ -18,7 +18,9 @@ async function recordLogin(server: TestServer, login: Login) {
   for (const contract of READS.filter(({ reply }) => reply)) {
     const url = await server.act((ctx) => requestOf(ctx, contract, id));
     if (!url) continue;
-    const response = await fetch(server.url + url, { headers: { authorization: `Bearer ${token}` } });
+    const response = await fetch(server.url + url, {
+      headers: { authorization: `Bearer ${token}` },
+    });
     answers[contract.path] = { status: response.status, data: await response.json() };
   }
   const screens = {};
@@ -33,7 +35,8 @@ async function main() {
   try {
     await server.loadDemoCity();
     const recording = {};
-    for (const login of Object.keys(DEMO_LOGINS)) recording[login] = await recordLogin(server, login);
+    for (const login of Object.keys(DEMO_LOGINS))
+      recording[login] = await recordLogin(server, login);
     mkdirSync('.cache', { recursive: true });
     writeFileSync('.cache/answers.json', JSON.stringify(recording));
   } finally {

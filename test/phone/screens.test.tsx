@@ -15,9 +15,14 @@ const visits = Object.entries(RECORDING).flatMap(([login, { screens }]) =>
 test.each(visits)('$pattern shows its data to the $login', async ({ path, login }) => {
   expect(path).not.toBeNull();
   await launch(startStandIn(login).account, path);
-  expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
-  expect(screen.queryAllByText(/can’t find|Try again|into the net/).map(({ props }) => props.children)).toEqual([]);
-  expect(screen.queryAllByLabelText('Loading').length).toBe(0);
+  expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
+  expect(
+    screen.queryAllByText(/can’t find|Try again|into the net/).map(({ props }) => props.children),
+  ).toEqual([]);
+  // A small spinner only ends a list that has more pages.
+  expect(screen.queryAllByLabelText('Loading').map(({ props }) => props.size)).not.toContain(
+    'large',
+  );
 });
 
 async function press(name: string) {

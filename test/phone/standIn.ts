@@ -43,7 +43,11 @@ export function startStandIn(login: string) {
     if (!standIn.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     const contract = contractFor(config.method!, config.url!);
     const { data: body, headers } = config;
-    standIn.requests.push({ contract, body: body && JSON.parse(body), authorization: headers.Authorization });
+    standIn.requests.push({
+      contract,
+      body: body && JSON.parse(body),
+      authorization: headers.Authorization,
+    });
     const recorded = contract.method === 'GET' && !given.has(contract) && answers[contract.path];
     const { status, data } = recorded || asAnswer(given.get(contract) ?? notFound('answer'));
     const schema = status === 200 ? contract.reply! : errorSchema;

@@ -23,18 +23,38 @@ export const loginFor = (pattern: string): Login =>
 
 /** The first of these that a pattern matches picks its thing; `me` is whoever opens it. */
 const THINGS: [RegExp, string][] = [
+  [
+    /children.*chats\//,
+    'user_id, thread_id from thread_members join users on id = user_id where guardian_id = me',
+  ],
   [/children\//, 'id from users where guardian_id = me order by created_at'],
-  [/portraits|accounts\/:id\/photo/, 'id from photos where false'],
-  [/players\/|with\/|accounts\//, 'other_id from thread_members where user_id = me and other_id is not null union all select accused_id from reports'],
+  [/portraits/, 'photo_id from users where id = me and photo_id is not null'],
+  [/accounts.*photo/, 'owner_id from photos join users on photo_id = photos.id'],
+  [
+    /players\/|with\/|accounts\//,
+    'other_id from thread_members where user_id = me and other_id is not null union all select accused_id from reports',
+  ],
   [/court-photos\//, 'photo_id from court_photos'],
   [/(courts|\/c)\//, 'id from courts order by manager_id = me desc, rating_count desc'],
   [/\/t\//, 'public_slug from tournaments order by public_slug is null, entrant_count desc'],
-  [/\/(edit|entrants|import|draw|seeds)$(?<=tournaments.*)/, "id from tournaments where status = 'open' order by organiser_id = me desc, entrant_count desc"],
+  [
+    /tournaments.*(edit|entrants|import|draw|seeds)/,
+    "id from tournaments where status = 'open' order by organiser_id = me desc, entrant_count desc",
+  ],
   [/tournaments\//, "id from tournaments where status = 'running' order by entrant_count desc"],
-  [/matches\/:id\/edit/, "id from matches where reporter_id = me and status <> 'confirmed' order by created_at desc"],
-  [/matches\/|log\//, 'match_id from match_players where user_id = me and has_won order by played_on desc'],
+  [
+    /matches\/:id\/edit/,
+    "id from matches where reporter_id = me and status <> 'confirmed' order by created_at desc",
+  ],
+  [
+    /matches\/|log\//,
+    'match_id from match_players where user_id = me and has_won order by played_on desc',
+  ],
   [/invites\//, 'invite_id from seats where user_id = me and starts_at > now() order by starts_at'],
-  [/chats\/|threads\//, 'thread_id from thread_members where user_id = me and other_id is not null order by last_number desc'],
+  [
+    /chats\/|threads\//,
+    'thread_id from thread_members where user_id = me and other_id is not null order by last_number desc',
+  ],
   [/sessions\//, 'id from mirror_sessions where user_id = me'],
   [/card\//, 'card_code from memberships where user_id = me'],
   [/perks\//, 'id from brand_perks'],
@@ -54,21 +74,21 @@ const FIXED_VALUES: Record<string, unknown> = {
   lng: -9.14,
 };
 
-async function thingFor({ db }: Context, pattern: string, userId: string) {
+async function idsFor({ db }: Context, pattern: string, userId: string) {
   const [, query] = THINGS.find(([names]) => names.test(pattern)) ?? [];
   if (!query) throw new Error(`The tour has nothing to open ${pattern} with`);
-  const { rows } = await db.execute<{ thing: string }>(
-    sql`select thing from (select ${userId}::uuid as me) as opener, lateral (select ${sql.raw(query)} limit 1) as things(thing)`,
+  const { rows } = await db.execute<Record<string, string>>(
+    sql`select things.* from (select ${userId}::uuid as me) as opener, lateral (select ${sql.raw(query)} limit 1) as things`,
   );
-  return rows[0]?.thing;
+  return Object.values(rows[0] ?? {});
 }
 
 /** Null where this user has no such thing. */
 export async function addressFor(ctx: Context, pattern: string, userId: string) {
   const fixed = pattern.replace(/:(\w+)/g, (name, key) => String(FIXED_VALUES[key] ?? name));
   if (!fixed.includes(':')) return fixed;
-  const thing = await thingFor(ctx, pattern, userId);
-  return thing ? fixed.replace(/:\w+/, thing) : null;
+  const ids = await idsFor(ctx, pattern, userId);
+  return ids.length > 0 ? fixed.replace(/:\w+/g, () => ids.shift()!) : null;
 }
 
 export const READS = AREAS.flatMap(({ routes }) => routes.map(({ contract }) => contract)).filter(
@@ -80,7 +100,7 @@ export async function requestOf(ctx: Context, { path, query }: Endpoint, userId:
   const address = await addressFor(ctx, path, userId);
   const needed = query && z.toJSONSchema(query, { io: 'input', unrepresentable: 'any' }).required;
   if (!address || !needed?.length) return address;
-  const someone = await thingFor(ctx, 'players/', userId);
+  const [someone] = await idsFor(ctx, 'players/', userId);
   return `${address}?${needed.map((name) => `${name}=${FIXED_VALUES[name] ?? someone}`).join('&')}`;
 }
 
