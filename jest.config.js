@@ -8,6 +8,7 @@ const NEEDS_BABEL = [
   'standard-navigation',
   '@iconify-icons',
   '@gorhom',
+  '@mediapipe',
   'country-to-currency',
 ];
 

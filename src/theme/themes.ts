@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { useSettings } from '@/stores/settings';
 import { darkPalette, lightPalette } from './palettes';
@@ -16,8 +17,16 @@ const THEMES = {
   dark: themeFrom(MD3DarkTheme, darkPalette),
 };
 
+// The web's own useColorScheme can miss a change that comes during a render.
+function watchSystemScheme(onChange: () => void): () => void {
+  const listener = Appearance.addChangeListener(onChange);
+  return () => listener.remove();
+}
+
 export function useChosenTheme(): AppTheme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSyncExternalStore(watchSystemScheme, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
   const appearance = useSettings((settings) => settings.appearance);
   return THEMES[appearance === 'automatic' ? systemScheme : appearance];
 }

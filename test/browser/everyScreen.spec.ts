@@ -15,7 +15,7 @@ async function moveTo(page: Page, path: string) {
   }, path);
   await page.waitForTimeout(300);
   await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 }
 
 async function inspect(page: Page, pattern: string) {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { addDemoMirror } from '../../dev/demo/mirror';
 import { drawFilm } from '../support/mirror/drawnFilm';
 import { chromiumFilming, MAY_FILM } from '../support/mirror/fakeCamera';
-import { expect, press, shown, snap, test , POSE_RUNTIME_NOTES } from './fixtures';
+import { expect, press, shown, snap, test, POSE_RUNTIME_NOTES } from './fixtures';
 
 const FILM = '.cache/made-up-player.mjpeg';
 

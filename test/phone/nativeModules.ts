@@ -12,6 +12,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@bugsnag/expo', () => ({ isStarted: () => true, notify: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('react-native-vision-camera', () => ({ Camera: 'Camera', useFrameOutput: jest.fn() }));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }));

@@ -19,10 +19,7 @@ test.each(visits)('$pattern shows its data to the $login', async ({ path, login 
   expect(
     screen.queryAllByText(/can’t find|Try again|into the net/).map(({ props }) => props.children),
   ).toEqual([]);
-  // A small spinner only ends a list that has more pages.
-  expect(screen.queryAllByLabelText('Loading').map(({ props }) => props.size)).not.toContain(
-    'large',
-  );
+  expect(screen.queryAllByLabelText('Loading').length).toBe(0);
 });
 
 async function press(name: string) {

@@ -49,7 +49,9 @@ export default function ListFrame<Item>({
           header ? <View style={[styles.spaced, joined && styles.apart]}>{header}</View> : null
         }
         ListEmptyComponent={items ? <Placard {...empty} /> : <Waiting source={source} />}
-        ListFooterComponent={items && source.loadMore ? <Waiting source={source} /> : null}
+        ListFooterComponent={
+          items && source.loadMore ? <Waiting source={source} label="Loading more" /> : null
+        }
         onEndReached={source.loadMore}
         onEndReachedThreshold={1}
         windowSize={7}

@@ -10,14 +10,18 @@ import Placard from './Placard';
 
 interface Props {
   source: { error: Error | null; refetch: () => unknown };
+  label?: string;
 }
 
-export default function Waiting({ source: { error, refetch } }: Props): ReactNode {
+export default function Waiting({
+  source: { error, refetch },
+  label = 'Loading',
+}: Props): ReactNode {
   const colors = useColors();
   if (!error)
     return (
       <ActivityIndicator
-        aria-label="Loading"
+        aria-label={label}
         size="large"
         color={colors.primary}
         style={styles.spinner}
