@@ -94,7 +94,7 @@ describe('a send is refused, and the socket stays healthy', () => {
     ['a NUL', { text: 'a\0b' }, 'can’t save'],
     ['half an emoji', { text: '\ud83c' }, 'can’t save'],
     ['a text that is no text', { text: { $ne: 1 } }, 'Invalid'],
-    ['a bad id', { id: '1; drop table' }, 'Invalid'],
+    ['a bad id', { id: '1; drop table' }, 'can’t find that'],
     ['no destination', { to: {} }, 'Invalid'],
     ['an unknown type', { type: 'shout' }, 'Invalid'],
     ['a huge number', { type: 'read', threadId: randomUUID(), number: 2 ** 40 }, 'Too big'],
