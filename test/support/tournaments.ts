@@ -1,4 +1,6 @@
-import { drawsApi, entriesApi, tournamentsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
+import { entriesApi } from '@core/api/tournamentEntries';
+import { tournamentsApi } from '@core/api/tournaments';
 import type { TournamentForm } from '@core/api/tournamentShapes';
 import { dayIn, daysAfter } from '@core/time';
 import { playersIn, viewDraw } from '@core/tournament';

@@ -1,7 +1,7 @@
 /** Entering, correcting and undoing a fixture's result. */
 import { notFound, Refusal } from '@core/api/errors';
 import { requireScore } from '@core/api/scores';
-import type { ResultForm } from '@core/api/tournaments';
+import type { ResultForm } from '@core/api/tournamentDraws';
 import { dayIn } from '@core/time';
 import {
   changeSince,

@@ -1,4 +1,4 @@
-import { drawsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
 import { finished } from '../../http/finished';
 import { route } from '../../http/route';
 import { loadVisible, requireOrganiser } from '../access';

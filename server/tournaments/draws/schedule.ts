@@ -1,7 +1,7 @@
 /** When and where fixtures are played. */
 import { notFound, Refusal } from '@core/api/errors';
 import { day as daySchema } from '@core/api/fields';
-import type { BookingForm } from '@core/api/tournaments';
+import type { BookingForm } from '@core/api/tournamentDraws';
 import { daysAfter, instantAt, type Day } from '@core/time';
 import { isUnplayed, settleDraw } from '@core/tournament';
 import { differenceInCalendarDays, parseISO } from 'date-fns';

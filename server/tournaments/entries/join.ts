@@ -1,7 +1,7 @@
 /** Asking for a place: an adult for themselves, a guardian for their child. */
 import { accessRefusal } from '@core/api/access';
 import { Refusal } from '@core/api/errors';
-import type { JoinForm } from '@core/api/tournaments';
+import type { JoinForm } from '@core/api/tournamentEntries';
 import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { MOST_ENTRANTS, whyClosed } from '@core/tournament';

@@ -1,6 +1,6 @@
 /** What only the organiser does with entries. */
 import { notFound, Refusal } from '@core/api/errors';
-import type { NewEntrant } from '@core/api/tournaments';
+import type { NewEntrant } from '@core/api/tournamentEntries';
 import { MOST_ENTRANTS } from '@core/tournament';
 import { and, eq, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';

@@ -1,4 +1,4 @@
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import { finished } from '../../http/finished';
 import { route } from '../../http/route';
 import { acceptEntry, removeEntry } from './answer';

@@ -1,5 +1,5 @@
 /** Says what the draw will be, and makes it. */
-import { drawsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { formatMoney } from '@core/money';
 import { counted } from '@core/text';

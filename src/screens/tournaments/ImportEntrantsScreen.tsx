@@ -1,5 +1,5 @@
 /** Adds guests from a pasted list or a CSV file, after a preview that points at doubtful lines. */
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { counted } from '@core/text';
 import { playersIn, readEntrants, reviewList } from '@core/tournament';

@@ -1,5 +1,5 @@
 import { Refusal } from '@core/api/errors';
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import { LONGEST_LIST } from '@core/tournament';
 import { getDocumentAsync } from 'expo-document-picker';
 import { call } from '../api/client';

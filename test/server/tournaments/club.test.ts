@@ -1,4 +1,5 @@
-import { entriesApi, tournamentsApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
+import { tournamentsApi } from '@core/api/tournaments';
 import { memberFee } from '@core/tournament';
 import { listLeagueCharges, markLeagueFeePaid, setLeagueFee } from '@server/tournaments/leagueFee';
 import { partnerTournaments } from '@server/tournaments/lookup';

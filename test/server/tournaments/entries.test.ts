@@ -1,4 +1,5 @@
-import { entriesApi, tournamentsApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
+import { tournamentsApi } from '@core/api/tournaments';
 import { readEntrants } from '@core/tournament';
 import { blocks } from '@server/visibility/tables';
 import { encode } from 'iconv-lite';

@@ -1,5 +1,5 @@
 import { matchesApi } from '@core/api/matches';
-import { drawsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
 import { listMatches } from '@server/matches/history';
 import { titlesOf } from '@server/tournaments/lookup';
 import { expect, test } from 'vitest';

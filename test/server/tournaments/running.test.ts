@@ -1,4 +1,6 @@
-import { drawsApi, entriesApi, tournamentsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
+import { entriesApi } from '@core/api/tournamentEntries';
+import { tournamentsApi } from '@core/api/tournaments';
 import { daysAfter } from '@core/time';
 import { expect, test } from 'vitest';
 import { drawnEvent, eventForm, guestNames, openEvent } from '../../support/tournaments';

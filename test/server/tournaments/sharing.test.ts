@@ -1,5 +1,6 @@
 import { profileApi } from '@core/api/profile';
-import { drawsApi, tournamentsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
+import { tournamentsApi } from '@core/api/tournaments';
 import { parse } from 'papaparse';
 import { expect, onTestFinished, test } from 'vitest';
 import { CITIES } from '../../support/database';

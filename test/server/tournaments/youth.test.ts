@@ -1,4 +1,5 @@
-import { entriesApi, tournamentsApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
+import { tournamentsApi } from '@core/api/tournaments';
 import { expect, test } from 'vitest';
 import { eventForm, openEvent, textAt } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';

@@ -1,5 +1,6 @@
 /** An event's rarer actions, behind the button in its bar. */
-import { drawsApi, tournamentsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
+import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { foldForSearch } from '@core/text';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';

@@ -1,5 +1,5 @@
 /** A round's name and, in a league, its date, which the organiser can move. */
-import { drawsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
 import type { Tournament } from '@core/api/tournamentShapes';
 import type { RoundView } from '@core/tournament';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit';

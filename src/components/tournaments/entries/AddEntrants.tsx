@@ -1,6 +1,6 @@
 /** The organiser's two ways to add entrants: picking them, or pasting a list. */
 import type { Person } from '@core/api/fields';
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { PLAYERS_PER_SIDE } from '@core/profile';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';

@@ -1,5 +1,5 @@
 /** A guardian enters their child, under the name that the organiser will see. */
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import { entrantName, type Tournament } from '@core/api/tournamentShapes';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';

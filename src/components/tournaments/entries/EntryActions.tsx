@@ -1,5 +1,5 @@
 /** The answers and ways out that an entry has now, for its organiser or its players. */
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';

@@ -1,5 +1,5 @@
 /** What an organiser can do with one entry. */
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import { LONGEST_NAME } from '@core/tournament';
 import { sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';

@@ -1,5 +1,5 @@
 /** The way into an open event: for me, for me and a partner, or for my child. */
-import { entriesApi } from '@core/api/tournaments';
+import { entriesApi } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';

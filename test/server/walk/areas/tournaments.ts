@@ -1,4 +1,6 @@
-import { drawsApi, entriesApi, tournamentsApi } from '@core/api/tournaments';
+import { drawsApi } from '@core/api/tournamentDraws';
+import { entriesApi } from '@core/api/tournamentEntries';
+import { tournamentsApi } from '@core/api/tournaments';
 import { eventForm, openEvent } from '../../../support/tournaments';
 import type { AreaWalk } from '../world';
 

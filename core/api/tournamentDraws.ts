@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { day, done, id, idParams, queryNumber, text } from './fields';
+import { writtenScore } from './scores';
+import { adultChange } from './tournaments';
+import { timeOfDay } from './tournamentShapes';
+
+const index = queryNumber.int().min(0);
+const fixtureParams = idParams.extend({ no: index });
+
+const resultForm = z.object({
+  /** The fixture as this device saw it. */
+  seen: z.object({ version: z.int(), a: id, b: id }),
+  /** `neither` turned up; null undoes the result. */
+  result: z.union([writtenScore, z.literal('neither'), z.null()], 'Check the score.'),
+  playedOn: day.optional(),
+});
+export type ResultForm = z.output<typeof resultForm>;
+
+const bookingForm = z.object({
+  court: text(40),
+  /** On the city's clock. */
+  start: z.object({ day, time: timeOfDay }).nullable(),
+});
+export type BookingForm = z.output<typeof bookingForm>;
+
+export const drawsApi = {
+  preview: endpoint({
+    method: 'GET',
+    path: '/api/tournaments/:id/seeds',
+    summary: 'The entrants in the order that they would be seeded; a lot is only cast at the draw',
+    access: 'adult',
+    params: idParams,
+    reply: z.object({ entryIds: z.array(id) }),
+  }),
+  make: endpoint({
+    method: 'PUT',
+    path: '/api/tournaments/:id/draw',
+    summary: 'Make the draw, or make it again until the first result',
+    ...adultChange,
+  }),
+  undo: endpoint({
+    method: 'DELETE',
+    path: '/api/tournaments/:id/draw',
+    summary: 'Take the draw back and open entries again, until the first result',
+    ...adultChange,
+  }),
+  setResult: endpoint({
+    method: 'PUT',
+    path: '/api/tournaments/:id/fixtures/:no/result',
+    summary: 'Enter, correct or undo a result',
+    access: 'active',
+    params: fixtureParams,
+    body: resultForm,
+    reply: done,
+  }),
+  book: endpoint({
+    method: 'PUT',
+    path: '/api/tournaments/:id/fixtures/:no/booking',
+    summary: 'Set a fixture’s court and time',
+    ...adultChange,
+    params: fixtureParams,
+    body: bookingForm,
+  }),
+  setRoundDay: endpoint({
+    method: 'PUT',
+    path: '/api/tournaments/:id/rounds/:round',
+    summary: 'Move a league’s round to another day',
+    ...adultChange,
+    params: idParams.extend({ round: index }),
+    body: z.object({ day, movesLaterRounds: z.boolean().default(false) }),
+  }),
+};
