@@ -18,6 +18,10 @@ export function isSameMailbox(a: string, b: string): boolean {
   return mailboxOf(a) === mailboxOf(b);
 }
 
+export function sharedMailbox(): Refusal {
+  return new Refusal('invalid', 'Your guardian needs an address of their own.', 'guardianEmail');
+}
+
 /** Why someone of this age can't sign up with these details, or null when they can. */
 export function signUpRefusal(
   form: Pick<SignUpForm, 'address' | 'birthDate' | 'guardianEmail' | 'sports'>,
@@ -40,9 +44,7 @@ export function signUpRefusal(
       'guardianEmail',
     );
   }
-  if (isSameMailbox(form.guardianEmail, form.address)) {
-    return new Refusal('invalid', 'Your guardian needs an address of their own.', 'guardianEmail');
-  }
+  if (isSameMailbox(form.guardianEmail, form.address)) return sharedMailbox();
   return form.sports.length === 0
     ? new Refusal('invalid', 'Choose at least one sport.', 'sports')
     : null;

@@ -9,6 +9,13 @@ export type Pool = (typeof POOLS)[number];
 export const AGE_BANDS = ['u14', 'u16', 'u18', 'adult'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];
 
+export const BAND_NAMES: Record<AgeBand, string> = {
+  u14: 'U14',
+  u16: 'U16',
+  u18: 'U18',
+  adult: 'Adults',
+};
+
 /** The age at which each band begins. */
 export const BAND_STARTS: Record<AgeBand, number> = {
   u14: YOUNGEST_AGE,
@@ -29,4 +36,12 @@ export function poolForAge(age: number): Pool {
 
 export function bandForAge(age: number): AgeBand {
   return AGE_BANDS.findLast((band) => age >= BAND_STARTS[band]) ?? 'u14';
+}
+
+export function bandOn(today: Day, birthDate: Day): AgeBand {
+  return bandForAge(ageOn(today, birthDate));
+}
+
+export function poolOfBand(band: AgeBand): Pool {
+  return band === 'adult' ? 'adult' : 'youth';
 }

@@ -57,7 +57,7 @@ export const signUpForm = z.object({
 });
 export type SignUpForm = z.output<typeof signUpForm>;
 
-const challengeStarted = z.object({ challengeId: id });
+export const challengeStarted = z.object({ challengeId: id });
 
 /** A browser gets its token as a cookie, and null here. */
 const signedIn = z.object({ account, token: z.string().nullable() });

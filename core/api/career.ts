@@ -1,11 +1,8 @@
 import { z } from 'zod';
-import { RANK_CLASSES } from '../ranking';
 import { endpoint } from './endpoint';
-import { day, discipline, id, person, sport } from './fields';
+import { day, discipline, id, person, rankClass, sport } from './fields';
 import { matchSummary } from './matchShapes';
 import { playerSummary } from './players';
-
-const rankClass = z.literal(RANK_CLASSES);
 
 const ranking = z.object({ sport, discipline });
 export type CareerRanking = z.infer<typeof ranking>;

@@ -13,6 +13,7 @@ import {
   person,
   requiredText,
   text,
+  timeOfDay,
 } from './fields';
 
 const MOST_PLACES = 500;
@@ -25,7 +26,7 @@ export const eventForm = z.object({
   venue: requiredText(120, 'Say where it is.'),
   /** On the city's clock. */
   day,
-  time: z.iso.time({ precision: -1, error: 'Choose a time.' }),
+  time: timeOfDay,
   places: z.coerce
     .number<number | string>(PLACES_RANGE)
     .int(PLACES_RANGE)

@@ -20,11 +20,13 @@ import {
   idParams,
   pageOf,
   pageQuery,
+  queryCityId,
   queryFlag,
   queryNumber,
   requiredText,
   sport,
   text,
+  timeOfDay,
 } from './fields';
 import { photoQuery, photoUpload } from './photos';
 import { reportForm } from './reports';
@@ -35,12 +37,11 @@ const lat = z.number().min(-85).max(85);
 const lng = z.number().min(-180).max(180);
 const queryLat = queryNumber.pipe(lat);
 const queryLng = queryNumber.pipe(lng);
-const clockTime = z.iso.time({ precision: -1, error: 'Choose a time.' });
 
 const openingPeriod = z.object({
   weekdays: z.array(z.int().min(0).max(6)).min(1, 'Choose at least one day.').max(7),
-  opens: clockTime,
-  closes: clockTime,
+  opens: timeOfDay,
+  closes: timeOfDay,
 });
 
 const offer = z.object({ text: requiredText(60, 'Say what the offer is.'), lastDay: day });
@@ -109,7 +110,7 @@ export type CourtDetail = z.infer<typeof courtDetail>;
 
 const courtFilters = z.object({
   /** The viewer's own unless given. */
-  cityId: queryNumber.pipe(cityId).optional(),
+  cityId: queryCityId.optional(),
   name: text(80).optional(),
   sport: sport.optional(),
   surface: surface.optional(),
@@ -162,7 +163,7 @@ export const courtsApi = {
     path: '/api/landmarks',
     summary: 'The towns around a city, for a map without streets',
     access: 'active',
-    query: z.object({ cityId: queryNumber.pipe(cityId) }),
+    query: z.object({ cityId: queryCityId }),
     reply: z.object({ items: z.array(landmark) }),
   }),
   mine: endpoint({

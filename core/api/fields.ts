@@ -1,6 +1,7 @@
 /** Schemas that every area builds its contracts from. */
 import { z } from 'zod';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
+import { RANK_CLASSES } from '../ranking';
 
 export const id = z.uuid('We can’t find that.').toLowerCase();
 export const idParams = z.object({ id });
@@ -8,6 +9,8 @@ export const cityId = z.int32('Choose a city.').positive('Choose a city.');
 
 const inOurEra = (text: string): boolean => text >= '1900' && text < '2200';
 export const day = z.iso.date('Choose a date.').refine(inOurEra, 'Check the year.');
+/** HH:mm on a city's clock. */
+export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
 export const instant = z.iso
   .datetime('Choose a date and time.')
   .refine(inOurEra, 'Check the year.');
@@ -16,6 +19,7 @@ export const sport = z.enum(SPORTS, 'Choose a sport.');
 export const discipline = z.enum(DISCIPLINES, 'Choose singles or doubles.');
 export const level = z.number().min(LOWEST_LEVEL).max(HIGHEST_LEVEL).multipleOf(LEVEL_STEP);
 
+export const rankClass = z.literal(RANK_CLASSES);
 export const slot = z
   .object({
     weekday: z.int().min(0).max(6),
@@ -41,6 +45,7 @@ export function requiredText(maxLength: number, whenEmpty: string): z.ZodString 
 }
 
 export const queryNumber = z.coerce.number<number>();
+export const queryCityId = queryNumber.pipe(cityId);
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 
 /** A comma-separated list in a query string. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { ANSWERS, INVITE_STATUSES, mostGuests, SIDES } from '../invites';
+import { ANSWERS, INVITE_STATUSES, mostGuests } from '../invites';
 import { PLAYERS_PER_SIDE } from '../profile';
+import { SIDES } from '../scoring';
 import { city } from './cities';
 import { courtRef } from './courts';
 import { endpoint } from './endpoint';
@@ -15,9 +16,9 @@ import {
   pageOf,
   pageQuery,
   person,
+  queryCityId,
   queryFlag,
   queryList,
-  queryNumber,
   sport,
   text,
 } from './fields';
@@ -90,12 +91,10 @@ export type YesOrNo = z.infer<typeof yesOrNo>;
 const inviteAnswer = z.object({ answer: yesOrNo, version: z.int32() });
 export type InviteAnswer = z.infer<typeof inviteAnswer>;
 
-const queryCityId = queryNumber.pipe(cityId).optional();
-
 const setupQuery = z.object({
   playerId: id.optional(),
   courtId: id.optional(),
-  cityId: queryCityId,
+  cityId: queryCityId.optional(),
 });
 export type InviteSetupQuery = z.infer<typeof setupQuery>;
 
@@ -123,7 +122,7 @@ export const invitesApi = {
     path: '/api/suggested-times',
     summary: 'The next times at which these players and I are usually free',
     access: 'player',
-    query: z.object({ playerIds: queryList(id).optional(), cityId: queryCityId }),
+    query: z.object({ playerIds: queryList(id).optional(), cityId: queryCityId.optional() }),
     reply: z.object({ items: z.array(instant) }),
   }),
   send: endpoint({

@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { address, newPassword, phoneCountry, sixDigitCode, typedPassword } from './accounts';
+import {
+  address,
+  challengeStarted,
+  newPassword,
+  phoneCountry,
+  sixDigitCode,
+  typedPassword,
+} from './accounts';
 import { endpoint } from './endpoint';
-import { done, id, idParams, instant } from './fields';
+import { done, idParams, instant } from './fields';
 
 export const passwordCheck = z.object({ password: typedPassword });
 
@@ -23,7 +30,7 @@ export const privacyApi = {
     summary: 'Start a change of e-mail or phone, which sends a code to the new one',
     access: 'account',
     body: passwordCheck.extend({ address, phoneCountry }),
-    reply: z.object({ challengeId: id }),
+    reply: challengeStarted,
   }),
   finishAddressChange: endpoint({
     method: 'POST',

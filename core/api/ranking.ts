@@ -1,19 +1,17 @@
 import { z } from 'zod';
 import { AGE_BANDS } from '../age';
-import { RANK_CLASSES } from '../ranking';
 import { endpoint } from './endpoint';
 import {
-  cityId,
   discipline,
   instant,
   pageOf,
   pageQuery,
   person,
+  queryCityId,
   queryNumber,
+  rankClass,
   sport,
 } from './fields';
-
-const rankClass = z.literal(RANK_CLASSES);
 
 /** Where someone stands in one ranking. */
 export const placing = z.object({ sport, discipline, points: z.int(), position: z.int() });
@@ -74,7 +72,7 @@ export const rankingApi = {
     path: '/r/:cityId/:sport/:discipline',
     summary: 'A city’s adult ranking, for anyone',
     access: 'public',
-    params: z.object({ cityId: queryNumber.pipe(cityId), sport, discipline }),
+    params: z.object({ cityId: queryCityId, sport, discipline }),
     query: pageQuery,
     produces: 'text/html',
   }),

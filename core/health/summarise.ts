@@ -39,7 +39,7 @@ const minutesIn = (spans: Span[]): number => Math.min(minutesCovered(spans), MOS
 
 /** Totals for those of the days that have any. A night counts on the day it ends, a workout on the day it starts. */
 export function summarise(samples: HealthSamples, days: Day[], timeZone: string): HealthDay[] {
-  const dayAt = (time: number): Day => dayIn(timeZone, new Date(time));
+  const dayAt = (time: number): Day => dayIn(timeZone, time);
   const steps = countStepsOnce(samples.steps);
   const stepsIn = (span: Span): number =>
     Math.min(Math.round(stepsDuring(span, steps)), MOST_IN_A_DAY.steps);

@@ -1,5 +1,6 @@
 /** Where an invite stands for one of its players. Nothing here is stored, so no job has to expire it. */
 import { hasStarted, type Timed } from '../schedule';
+import type { Side } from '../scoring';
 
 export const ANSWERS = ['waiting', 'accepted', 'declined'] as const;
 export type Answer = (typeof ANSWERS)[number];
@@ -7,11 +8,8 @@ export type Answer = (typeof ANSWERS)[number];
 export const INVITE_STATUSES = ['sent', 'accepted', 'declined', 'expired', 'cancelled'] as const;
 export type InviteStatus = (typeof INVITE_STATUSES)[number];
 
-/** The host plays on side a. */
-export const SIDES = ['a', 'b'] as const;
-export type Side = (typeof SIDES)[number];
-
 export interface Seat {
+  /** The host plays on side a. */
   side: Side;
   answer: Answer;
   isHost: boolean;

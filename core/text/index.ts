@@ -9,6 +9,11 @@ export function foldForSearch(text: string): string {
     .trim();
 }
 
+/** The folded words of a search. None holds anything that SQL would read as a wildcard or as syntax. */
+export function searchTerms(text: string): string[] {
+  return foldForSearch(text).split(' ').filter(Boolean);
+}
+
 const wordsOf = (name: string): string[] => name.trim().split(/\s+/);
 const initialOf = (word: string): string => ([...word][0] ?? '').toUpperCase();
 

@@ -6,18 +6,31 @@ import { parseISO } from 'date-fns/parseISO';
 /** A calendar day, as yyyy-MM-dd. */
 export type Day = string;
 
+/** A date, its ISO text, or milliseconds since 1970. */
+export type Instant = Date | string | number;
+
+/** What a zone's calendar and clock show, the time as HH:mm. */
+export interface WallTime {
+  day: Day;
+  time: string;
+}
+
 /** The day that a date shows in its own zone. */
 export function dayOf(date: Date): Day {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
-export function dayIn(timeZone: string, instant: Date): Day {
-  return dayOf(new TZDate(instant, timeZone));
+export function dayIn(timeZone: string, instant: Instant): Day {
+  return dayOf(new TZDate(new Date(instant), timeZone));
 }
 
 /** The wall clock, as HH:mm. */
-export function timeIn(timeZone: string, instant: Date): string {
-  return lightFormat(new TZDate(instant, timeZone), 'HH:mm');
+export function timeIn(timeZone: string, instant: Instant): string {
+  return lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+}
+
+export function wallTimeIn(timeZone: string, instant: Instant): WallTime {
+  return { day: dayIn(timeZone, instant), time: timeIn(timeZone, instant) };
 }
 
 /** The instant at which the zone's clocks show this day and HH:mm. */

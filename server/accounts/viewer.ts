@@ -1,4 +1,4 @@
-import { ageOn, bandForAge } from '@core/age';
+import { bandOn } from '@core/age';
 import type { Account } from '@core/api/accounts';
 import { notFound } from '@core/api/errors';
 import { dayIn } from '@core/time';
@@ -49,7 +49,7 @@ export async function loadViewer({ db, now }: Context, userId: string): Promise<
 
 export function toAccount(viewer: Viewer, now: Date): Account {
   if (viewer.pool === 'adult') return { ...viewer, ageBand: 'adult' };
-  const band = bandForAge(ageOn(dayIn(viewer.city.timeZone, now), viewer.birthDate));
+  const band = bandOn(dayIn(viewer.city.timeZone, now), viewer.birthDate);
   // An account is youth until the change at 18 has been carried out.
   return { ...viewer, ageBand: band === 'adult' ? 'u18' : band };
 }

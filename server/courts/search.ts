@@ -1,7 +1,7 @@
 import type { CourtFilters, CourtPin, CourtSearch, CourtSummary } from '@core/api/courts';
 import { id, type Page } from '@core/api/fields';
 import { MOST_MAP_PINS, PIN_DECIMALS, type Place } from '@core/courts';
-import { foldForSearch } from '@core/text';
+import { searchTerms } from '@core/text';
 import { and, arrayContains, desc, eq, like, sql, type SQL } from 'drizzle-orm';
 import { round } from 'es-toolkit';
 import { z } from 'zod';
@@ -18,8 +18,7 @@ const distanceKey = z.object({ remoteness: z.number(), id });
 
 function matching(viewer: Viewer, filters: CourtFilters): SQL | undefined {
   const { cityId = viewer.city.id, name = '', sport, surface } = filters;
-  // Folding leaves nothing that LIKE would read as a wildcard.
-  const words = foldForSearch(name).split(' ').filter(Boolean);
+  const words = searchTerms(name);
   return and(
     IS_PUBLISHED,
     eq(courts.cityId, cityId),

@@ -1,4 +1,4 @@
-import { ADULT_AGE, ageOn, bandForAge, type AgeBand } from '@core/age';
+import { ADULT_AGE, BAND_NAMES, bandOn } from '@core/age';
 import { BAND_NOTICE_DAYS, nextBandChange, type BandChange } from '@core/age/birthdays';
 import { dayIn, daysAfter, type Day } from '@core/time';
 import { format } from 'date-fns/format';
@@ -31,8 +31,8 @@ async function giveNotice(ctx: Context, youth: Viewer, { band, day }: BandChange
           `${on} {name} turns ${ADULT_AGE}. Their account becomes an adult’s, and your access ends.`,
         ]
       : [
-          `${on} you move up to ${band.toUpperCase()}. Your points come with you.`,
-          `${on} {name} moves up to ${band.toUpperCase()}.`,
+          `${on} you move up to ${BAND_NAMES[band]}. Your points come with you.`,
+          `${on} {name} moves up to ${BAND_NAMES[band]}.`,
         ];
   await tellYouth(ctx, youth, toYouth);
   await notifyGuardians(ctx, [youth.id], toGuardian);
@@ -47,15 +47,14 @@ async function review(ctx: Context, youthId: string, today: Day): Promise<void> 
     .for('no key update', { of: users });
   if (!row || (row.reviewOn && row.reviewOn > today)) return;
   const youth = toViewer(row, ctx.now);
-  const bandOn = (day: Day): AgeBand => bandForAge(ageOn(day, youth.birthDate));
-  const band = bandOn(today);
+  const band = bandOn(today, youth.birthDate);
   // A review never falls later than a change, so the day before it still has the old band.
   const settledOn = row.reviewOn
     ? daysAfter(row.reviewOn, -1)
     : dayIn(youth.city.timeZone, row.createdAt);
-  if (band === 'adult' || band !== bandOn(settledOn)) {
+  if (band === 'adult' || band !== bandOn(settledOn, youth.birthDate)) {
     await enterBand(ctx, youth, band);
-    const company = band === 'adult' ? 'with the adults' : `in ${band.toUpperCase()}`;
+    const company = band === 'adult' ? 'with the adults' : `in ${BAND_NAMES[band]}`;
     await tellYouth(ctx, youth, `Happy birthday! You now play ${company}.`);
   }
 

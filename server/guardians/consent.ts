@@ -1,5 +1,5 @@
 /** Naming a guardian, and the ways in which that tie ends. */
-import { isSameMailbox } from '@core/accounts';
+import { isSameMailbox, sharedMailbox } from '@core/accounts';
 import { notFound, Refusal } from '@core/api/errors';
 import { and, eq, sql } from 'drizzle-orm';
 import { askGuardianJob, isChildOf } from '../accounts/guardianship';
@@ -25,8 +25,7 @@ export async function nameGuardian(
   youth: Viewer,
   guardianEmail: string,
 ): Promise<void> {
-  if (youth.email && isSameMailbox(guardianEmail, youth.email))
-    throw new Refusal('invalid', 'Your guardian needs an address of their own.', 'guardianEmail');
+  if (youth.email && isSameMailbox(guardianEmail, youth.email)) throw sharedMailbox();
   const [waiting] = await ctx.db
     .update(users)
     .set({ guardianEmail })

@@ -1,5 +1,5 @@
 /** What changes when an account's age band does. */
-import type { AgeBand, Pool } from '@core/age';
+import { poolOfBand, type AgeBand, type Pool } from '@core/age';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
@@ -41,7 +41,7 @@ async function crossLine(ctx: Context, user: Viewer, pool: Pool): Promise<void> 
 
 /** The caller has locked the account, and its birth date already puts it in this band. */
 export async function enterBand(ctx: Context, user: Viewer, band: AgeBand): Promise<void> {
-  const pool = band === 'adult' ? 'adult' : 'youth';
+  const pool = poolOfBand(band);
   if (pool !== user.pool) await crossLine(ctx, user, pool);
   ctx.tell([user.id], { type: 'changed' });
 }

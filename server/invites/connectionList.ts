@@ -1,6 +1,6 @@
 import type { ConnectionQuery, connectionsApi } from '@core/api/contacts';
 import type { ReplyOf } from '@core/api/endpoint';
-import { foldForSearch } from '@core/text';
+import { searchTerms } from '@core/text';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
@@ -15,7 +15,7 @@ export async function listConnections(
   player: Onlooker,
   { name = '', cursor }: ConnectionQuery = {},
 ): Promise<ReplyOf<typeof connectionsApi.list>> {
-  const words = foldForSearch(name).split(' ').filter(Boolean);
+  const words = searchTerms(name);
   const through = (mine: PgColumn, theirs: PgColumn) =>
     db
       .select({

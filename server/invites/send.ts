@@ -1,12 +1,7 @@
 import { Refusal } from '@core/api/errors';
 import type { InviteForm } from '@core/api/invites';
-import {
-  everyGuest,
-  extraPlayerRefusal,
-  guestProblem,
-  sideWithRoom,
-  type Side,
-} from '@core/invites';
+import { everyGuest, extraPlayerRefusal, guestProblem, sideWithRoom } from '@core/invites';
+import type { Side } from '@core/scoring';
 import { firstName } from '@core/text';
 import { and, eq, inArray, ne, not } from 'drizzle-orm';
 import { users } from '../accounts/tables';

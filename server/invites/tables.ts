@@ -1,7 +1,8 @@
 import type { Pool } from '@core/age';
 import type { Box } from '@core/api/contacts';
-import type { Answer, Side } from '@core/invites';
+import type { Answer } from '@core/invites';
 import type { Discipline, Sport } from '@core/profile';
+import type { Side } from '@core/scoring';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

@@ -3,7 +3,7 @@ import { notFound } from '@core/api/errors';
 import { PAGE_SIZE } from '@core/api/fields';
 import type { CourtOnFile } from '@core/api/moderationAccounts';
 import { sideOf } from '@core/matches';
-import { foldForSearch } from '@core/text';
+import { searchTerms } from '@core/text';
 import { and, eq, like } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import { cities } from '../cities/tables';
@@ -39,7 +39,7 @@ export async function voidMatchOf(
 
 /** In every city, hidden and removed ones too. */
 export async function findCourts(ctx: Context, name: string): Promise<CourtOnFile[]> {
-  const words = foldForSearch(name).split(' ').filter(Boolean);
+  const words = searchTerms(name);
   if (words.length === 0) return [];
   const rows = await ctx.db
     .select({

@@ -2,7 +2,7 @@ import type { ReplyOf } from '@core/api/endpoint';
 import { id, text } from '@core/api/fields';
 import type { playersApi, PlayerSearch } from '@core/api/players';
 import { weekMask } from '@core/profile';
-import { foldForSearch } from '@core/text';
+import { searchTerms } from '@core/text';
 import { and, arrayContains, eq, gt, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
@@ -15,9 +15,9 @@ import { HAS_BEEN_MEMBER, listings, NAME_WORDS } from './tables';
 
 const sortKey = z.object({ isMember: z.boolean(), searchName: text(200), id });
 
-/** Every typed word starts a word of the name. Folding leaves nothing that a text query would read as syntax. */
+/** Every typed word starts a word of the name. */
 function nameMatches(cityId: number, typed: string): SQL | undefined {
-  const words = foldForSearch(typed).split(' ').filter(Boolean);
+  const words = searchTerms(typed);
   if (words.length === 0) return undefined;
   return sql`${NAME_WORDS} @@ ${words.map((word) => `'${cityId}_${word}':*`).join(' & ')}::tsquery`;
 }

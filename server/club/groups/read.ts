@@ -1,7 +1,7 @@
 import { notFound } from '@core/api/errors';
 import { text, type Page } from '@core/api/fields';
 import type { Group, GroupDetail, MyGroup } from '@core/api/groups';
-import { foldForSearch } from '@core/text';
+import { searchTerms } from '@core/text';
 import { and, eq, getTableColumns, gt, like, not, or, sql, type SQL } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
@@ -74,8 +74,7 @@ export async function findGroups(
   { name, cursor }: { name: string; cursor?: string },
 ): Promise<Page<Group>> {
   const after = readCursor(cursor, text(200));
-  // Folding leaves nothing that LIKE would read as a wildcard.
-  const words = foldForSearch(name).split(' ');
+  const words = searchTerms(name);
   const groups = await selectGroups(
     ctx,
     viewer,

@@ -1,4 +1,5 @@
 /** A yellow count of new items; nothing at zero. */
+import { HIGHEST_BADGE } from '@core/api/fields';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, useColors } from '@/theme';
@@ -15,7 +16,7 @@ export default function CountBadge({ count, style }: Props): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: colors.ball }, style]}>
       <Words variant="labelSmall" style={{ color: colors.onBall }}>
-        {count > 99 ? '99+' : count}
+        {count < HIGHEST_BADGE ? count : `${HIGHEST_BADGE - 1}+`}
       </Words>
     </View>
   );

@@ -27,9 +27,7 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
         </Words>
         <Words tone="onCourtMuted">{dotted(court?.name ?? 'No court chosen', city.name)}</Words>
       </Column>
-      {court && (
-        <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, new Date(startsAt))} />
-      )}
+      {court && <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, startsAt)} />}
       <Row wrap>
         <InviteStatusTag invite={invite} now={now} />
       </Row>

@@ -38,10 +38,7 @@ export default function RequestTile({
       <ItemRow
         person={person}
         title={person.name}
-        detail={dotted(
-          DETAILS[box][status],
-          formatNearDay(dayIn(timeZone, new Date(at)), timeZone),
-        )}
+        detail={dotted(DETAILS[box][status], formatNearDay(dayIn(timeZone, at), timeZone))}
         end={isNew ? <Tag label="New" tone="ball" /> : undefined}
         onPress={() => navigation.navigate('Player', { id: person.id })}
       />

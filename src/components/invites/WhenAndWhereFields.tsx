@@ -2,7 +2,7 @@
 import type { MatchCity } from '@core/api/invites';
 import { FURTHEST_DAYS_AHEAD } from '@core/invites';
 import type { Sport } from '@core/profile';
-import { dayIn, daysAfter } from '@core/time';
+import { dayIn, daysAfter, wallTimeIn } from '@core/time';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -13,7 +13,7 @@ import { FieldBox, FieldMessage, Row, WhenField } from '../common';
 import CourtPicker from '../courts/CourtPicker';
 import DayForecast from '../courts/DayForecast';
 import ClashWarning from './ClashWarning';
-import { instantOf, wallTime, wallTimeOf, type WhenAndWhere } from './drafts';
+import { instantOf, wallTime, type WhenAndWhere } from './drafts';
 import SuggestedTimes from './SuggestedTimes';
 
 interface Props {
@@ -44,7 +44,7 @@ export default function WhenAndWhereFields({ city, sport, playerIds, inviteId }:
         playerIds={playerIds}
         city={city}
         value={startsAt}
-        onPick={(instant) => setWall(wallTimeOf(instant, city.timeZone))}
+        onPick={(instant) => setWall(wallTimeIn(city.timeZone, instant))}
       />
       <View>
         <Row wrap style={styles.when}>

@@ -2,11 +2,10 @@
 import { courtRef } from '@core/api/courts';
 import { day } from '@core/api/fields';
 import { inviteForm, type TimeAndCourt } from '@core/api/invites';
-import { dayIn, instantAt, timeIn } from '@core/time';
+import { instantAt, type WallTime } from '@core/time';
 import { z } from 'zod';
 
 export const wallTime = z.object({ day, time: z.iso.time('Choose a time.') });
-export type WallTime = z.infer<typeof wallTime>;
 export const NO_TIME: WallTime = { day: '', time: '' };
 
 export const whenAndWhere = z.object({ startsAt: wallTime, court: courtRef.nullable() });
@@ -16,10 +15,6 @@ export const planDraft = inviteForm
   .pick({ sport: true, discipline: true, note: true })
   .extend(whenAndWhere.shape);
 export type PlanDraft = z.infer<typeof planDraft>;
-
-export function wallTimeOf(instant: string, timeZone: string): WallTime {
-  return { day: dayIn(timeZone, new Date(instant)), time: timeIn(timeZone, new Date(instant)) };
-}
 
 export function instantOf(wall: WallTime, timeZone: string): string {
   return instantAt(timeZone, wall.day, wall.time).toISOString();

@@ -9,7 +9,7 @@ import { matchOutbox } from '@/services/matches/matchOutbox';
 function isResultOf({ city, startsAt, others }: Invite, result: ReadyMatch): boolean {
   const playerIds = [...result.opponents, result.partner].map((player) => player?.id);
   return (
-    result.playedOn === dayIn(city.timeZone, new Date(startsAt)) &&
+    result.playedOn === dayIn(city.timeZone, startsAt) &&
     others.some(({ id }) => id && playerIds.includes(id))
   );
 }

@@ -1,5 +1,5 @@
 /** A child's name, age, band and standing. */
-import { bandForAge } from '@core/age';
+import { BAND_NAMES, bandForAge } from '@core/age';
 import type { Child } from '@core/api/guardians';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
@@ -15,7 +15,7 @@ export default function ChildRow({ child: { name, age, standing } }: Props): Rea
     <ItemRow
       person={{ name, photoId: null }}
       title={name}
-      detail={dotted(`Aged ${age}`, bandForAge(age).toUpperCase())}
+      detail={dotted(`Aged ${age}`, BAND_NAMES[bandForAge(age)])}
       end={
         <Column>
           <StandingTag standing={standing} />

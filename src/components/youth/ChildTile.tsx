@@ -1,4 +1,5 @@
 /** One child on the dashboard, with the guardian's controls. */
+import { BAND_NAMES } from '@core/age';
 import { guardianApi, type Child } from '@core/api/guardians';
 import { firstName } from '@core/text';
 import { useNavigation } from '@react-navigation/native';
@@ -37,7 +38,7 @@ export default function ChildTile({ child }: Props): ReactNode {
         <Words tone="muted">
           {nextBand.band === 'adult'
             ? `Your access ends on ${formatDay(nextBand.day)}, when ${name} turns 18.`
-            : `Moves up to ${nextBand.band.toUpperCase()} on ${formatDay(nextBand.day)}.`}
+            : `Moves up to ${BAND_NAMES[nextBand.band]} on ${formatDay(nextBand.day)}.`}
         </Words>
       )}
       <Row>

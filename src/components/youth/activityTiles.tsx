@@ -41,10 +41,7 @@ export function ChildContactTile({ contact }: { contact: ChildContact }): ReactN
       <ItemRow
         person={{ name, photoId: null }}
         title={name}
-        detail={dotted(
-          CONTACT_STATES[state],
-          formatNearDay(dayIn(timeZone, new Date(since)), timeZone),
-        )}
+        detail={dotted(CONTACT_STATES[state], formatNearDay(dayIn(timeZone, since), timeZone))}
       />
     </Panel>
   );

@@ -1,12 +1,13 @@
 /** Moves a match to another time or court. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { stillIn } from '@core/invites';
+import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Callout, EditFrame, PageFrame, SubmitAction } from '@/components/common';
-import { timeAndCourtOf, wallTimeOf, whenAndWhere } from '@/components/invites/drafts';
+import { timeAndCourtOf, whenAndWhere } from '@/components/invites/drafts';
 import WhenAndWhereFields from '@/components/invites/WhenAndWhereFields';
 import { useServerData, useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -22,7 +23,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
   const others = stillIn(invite.others);
   const form = useServerForm(
     whenAndWhere,
-    { startsAt: wallTimeOf(startsAt, city.timeZone), court },
+    { startsAt: wallTimeIn(city.timeZone, startsAt), court },
     async (draft): Promise<void> => {
       await call(invitesApi.propose, {
         params: { id },

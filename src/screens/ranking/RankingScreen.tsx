@@ -1,5 +1,5 @@
 /** The Ranking tab. It opens on the player's own stretch of the list. */
-import type { AgeBand } from '@core/age';
+import { BAND_NAMES, type AgeBand } from '@core/age';
 import { rankingApi } from '@core/api/ranking';
 import { contestName, RANK_CLASSES, type RankClass } from '@core/ranking';
 import arrowUp from '@iconify-icons/mdi/arrow-collapse-up';
@@ -24,7 +24,6 @@ import ShareRanking from '@/components/ranking/ShareRanking';
 import { useAccount, useServerList } from '@/hooks';
 import type { TabParams } from '@/navigation/types';
 
-const BAND_NAMES: Record<AgeBand, string> = { u14: 'U14', u16: 'U16', u18: 'U18', adult: 'Adults' };
 const YOUTH_BANDS = optionsFrom(BAND_NAMES, ['u14', 'u16', 'u18']);
 const CLASS_OPTIONS = [
   { value: null, label: 'All' },

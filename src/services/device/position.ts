@@ -1,17 +1,13 @@
 import { Refusal } from '@core/api/errors';
+import type { Place } from '@core/courts';
 import {
   Accuracy,
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
-
 /** Asks for permission if it must. */
-export async function currentPosition(): Promise<Position> {
+export async function currentPosition(): Promise<Place> {
   const { granted } = await requestForegroundPermissionsAsync();
   if (!granted)
     throw new Refusal('forbidden', 'Allow location for Letcord in your settings to use this.');

@@ -4,11 +4,11 @@ import { formatDay, formatDayWith, formatTime } from './dates';
 
 /** "3 Jan 2027". */
 export function formatDate(instant: string, timeZone: string): string {
-  return formatDayWith(dayIn(timeZone, new Date(instant)), { dateStyle: 'medium' });
+  return formatDayWith(dayIn(timeZone, instant), { dateStyle: 'medium' });
 }
 
 export function formatMemberSince({ joinedAt }: Membership, timeZone: string): string {
-  return `Since ${formatDayWith(dayIn(timeZone, new Date(joinedAt)), { month: 'short', year: 'numeric' })}`;
+  return `Since ${formatDayWith(dayIn(timeZone, joinedAt), { month: 'short', year: 'numeric' })}`;
 }
 
 /** A membership's state as a sentence, with its dates. */

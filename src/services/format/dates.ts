@@ -1,5 +1,5 @@
 /** Dates and times in the device's locale, on the clock of the city they happen in. */
-import { dayIn, daysAfter, type Day } from '@core/time';
+import { dayIn, daysAfter, type Day, type Instant } from '@core/time';
 import { memoize } from 'es-toolkit/function';
 
 // Building a formatter is slow, and lists use the same few for every row.
@@ -35,13 +35,13 @@ export function formatNearDay(day: Day, timeZone: string): string {
   return names[day] ?? formatDay(day);
 }
 
-export function formatTime(instant: string | Date, timeZone: string): string {
+export function formatTime(instant: Instant, timeZone: string): string {
   return formatter({ hour: 'numeric', minute: '2-digit', timeZone }).format(new Date(instant));
 }
 
 /** "Tomorrow 18:00". */
-export function formatWhen(instant: string | Date, timeZone: string): string {
-  return `${formatNearDay(dayIn(timeZone, new Date(instant)), timeZone)} ${formatTime(instant, timeZone)}`;
+export function formatWhen(instant: Instant, timeZone: string): string {
+  return `${formatNearDay(dayIn(timeZone, instant), timeZone)} ${formatTime(instant, timeZone)}`;
 }
 
 const A_SUNDAY: Day = '2023-01-01';

@@ -8,7 +8,7 @@ export function logScoreOf({ me, others, sport, discipline, court, city, startsA
   openLog({
     opponents: players.filter(({ side }) => side !== me?.side),
     partner: players.find(({ side }) => side === me?.side),
-    day: dayIn(city.timeZone, new Date(startsAt)),
+    day: dayIn(city.timeZone, startsAt),
     sport,
     discipline,
     court,

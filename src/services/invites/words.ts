@@ -6,7 +6,7 @@ import { stillIn, type Opening } from '@core/invites';
 import { noticeText } from '@core/notices';
 import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
 import { counted, firstName } from '@core/text';
-import { dayIn } from '@core/time';
+import { dayIn, type Instant } from '@core/time';
 import { dotted, formatDay, formatLevel, formatTime, formatWhen } from '../format';
 
 /** Those who declined are named only when nobody else is left. */
@@ -52,8 +52,8 @@ export function formatNeed(discipline: Invite['discipline'], places: number): st
 }
 
 /** "Sat 9 Jan at 18:00": never "tomorrow", since it may be read on another day. */
-export function formatDayAndTime(instant: string | Date, timeZone: string): string {
-  return `${formatDay(dayIn(timeZone, new Date(instant)))} at ${formatTime(instant, timeZone)}`;
+export function formatDayAndTime(instant: Instant, timeZone: string): string {
+  return `${formatDay(dayIn(timeZone, instant))} at ${formatTime(instant, timeZone)}`;
 }
 
 export function formatNotice(notice: Notice): string {

@@ -35,7 +35,7 @@ export const NO_MATCH: WidgetCard = {
 function cardOf(match: Invite): WidgetCard {
   const { id, startsAt, city, court } = match;
   return {
-    label: formatDay(dayIn(city.timeZone, new Date(startsAt))),
+    label: formatDay(dayIn(city.timeZone, startsAt)),
     headline: formatTime(startsAt, city.timeZone),
     company: formatCompany(match),
     place: court?.name ?? `${formatKind(match)} · ${city.name}`,

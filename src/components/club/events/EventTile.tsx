@@ -15,7 +15,7 @@ interface Props {
 
 export default function EventTile({ event, onPress }: Props): ReactNode {
   const { title, startsAt, venue, city } = event;
-  const day = dayIn(city.timeZone, new Date(startsAt));
+  const day = dayIn(city.timeZone, startsAt);
   return (
     <Panel onPress={onPress} style={styles.tile}>
       <CourtBanner style={styles.date}>

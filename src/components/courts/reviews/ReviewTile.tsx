@@ -34,7 +34,7 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
           <Row wrap style={styles.verdict}>
             <Stars value={stars} />
             <Words variant="bodySmall" tone="muted">
-              {formatNearDay(dayIn(timeZone, new Date(writtenAt)), timeZone)}
+              {formatNearDay(dayIn(timeZone, writtenAt), timeZone)}
             </Words>
           </Row>
         </Column>

@@ -37,7 +37,7 @@ export default function PointsChart({ trail: { start, steps } }: Props): ReactNo
     LABEL_ROOM + ((top - total) / (top - bottom)) * (HEIGHT - LABEL_ROOM - 2);
   const line = `M${totals.map((total, step) => `${x(step)} ${y(total)}`).join('L')}`;
   const dates = [0, Math.floor(steps.length / 2), steps.length - 1].map((step) =>
-    formatDayWith(dayIn(timeZone, new Date(steps[step].at)), { day: 'numeric', month: 'short' }),
+    formatDayWith(dayIn(timeZone, steps[step].at), { day: 'numeric', month: 'short' }),
   );
 
   return (

@@ -1,6 +1,6 @@
 /** Publishes and changes a members' event. */
 import { clubEventsApi, eventForm, type ClubEvent } from '@core/api/clubEvents';
-import { dayIn, timeIn } from '@core/time';
+import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
@@ -21,14 +21,12 @@ function toFields({
   startsAt,
   places,
 }: ClubEvent): z.input<typeof eventForm> {
-  const start = new Date(startsAt);
   return {
     title,
     about,
     venue,
     cityId: city.id,
-    day: dayIn(city.timeZone, start),
-    time: timeIn(city.timeZone, start),
+    ...wallTimeIn(city.timeZone, startsAt),
     places: String(places),
   };
 }
