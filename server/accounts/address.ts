@@ -1,11 +1,15 @@
 import { email } from '@core/api/accounts';
 import { Refusal } from '@core/api/errors';
 import { eq } from 'drizzle-orm';
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Context } from '../context';
+import { readPhone } from './phones';
 import { users } from './tables';
+import type { Viewer } from './viewer';
 
 export const isEmail = (address: string): boolean => address.includes('@');
+
+export const addressOf = ({ email, phone }: Pick<Viewer, 'email' | 'phone'>): string =>
+  email ?? phone ?? '';
 
 /** An e-mail in lower case, or a phone number in E.164 form. */
 export function readAddress(typed: string, country: string = ''): string {
@@ -14,11 +18,8 @@ export function readAddress(typed: string, country: string = ''): string {
     if (!parsed.success) throw new Refusal('invalid', parsed.error.issues[0].message, 'address');
     return parsed.data;
   }
-  const phone = parsePhoneNumberFromString(
-    typed,
-    isSupportedCountry(country) ? country : undefined,
-  );
-  if (!phone?.isValid()) {
+  const phone = readPhone(typed, country);
+  if (!phone) {
     throw new Refusal(
       'invalid',
       'Check this number, and start it with + and the country code.',

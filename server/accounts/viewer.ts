@@ -2,7 +2,7 @@ import { bandOn } from '@core/age';
 import type { Account } from '@core/api/accounts';
 import { notFound } from '@core/api/errors';
 import { dayIn } from '@core/time';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { cityColumns } from '../cities/lookup';
 import { cities } from '../cities/tables';
@@ -37,14 +37,24 @@ export function toViewer({ memberUntil, ...row }: ViewerRow, now: Date): Viewer 
   return { ...row, isPlayer: row.sports.length > 0, isMember: memberUntil > now };
 }
 
-export async function loadViewer({ db, now }: Context, userId: string): Promise<Viewer> {
-  const [row] = await db
+/** The accounts that pass a condition on `users`. */
+export async function loadViewers({ db, now }: Context, which: SQL | undefined): Promise<Viewer[]> {
+  const rows = await db
     .select(viewerColumns)
     .from(users)
     .innerJoin(cities, eq(cities.id, users.cityId))
-    .where(eq(users.id, userId));
-  if (!row) throw notFound('account');
-  return toViewer(row, now);
+    .where(which);
+  return rows.map((row) => toViewer(row, now));
+}
+
+export async function loadViewer(ctx: Context, userId: string): Promise<Viewer> {
+  const [viewer] = await loadViewers(ctx, eq(users.id, userId));
+  if (!viewer) throw notFound('account');
+  return viewer;
+}
+
+export function isActiveAdult({ pool, standing }: Pick<Viewer, 'pool' | 'standing'>): boolean {
+  return pool === 'adult' && standing === 'active';
 }
 
 export function toAccount(viewer: Viewer, now: Date): Account {

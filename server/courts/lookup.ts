@@ -1,8 +1,6 @@
 /** What other areas need to know of a court. */
-import type { CourtRef } from '@core/api/courts';
 import { notFound, Refusal } from '@core/api/errors';
-import { and, eq, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { compact, uniq } from 'es-toolkit';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courts, IS_PUBLISHED } from './tables';
@@ -48,18 +46,4 @@ export async function requirePickableCourt(
   if ((await db.$count(courts, and(eq(courts.id, courtId), IS_PUBLISHED))) === 0) {
     throw new Refusal('invalid', 'That court is no longer listed. Choose another.', 'courtId');
   }
-}
-
-/** Names many courts in one query, hidden ones too, and returns a look-up by id. */
-export async function describeCourts(
-  { db }: Context,
-  courtIds: (string | null)[],
-): Promise<(courtId: string | null) => CourtRef | null> {
-  const ids = uniq(compact(courtIds));
-  const rows =
-    ids.length > 0
-      ? await db.select(courtRefColumns).from(courts).where(inArray(courts.id, ids))
-      : [];
-  const named = new Map<string | null, CourtRef>(rows.map((court) => [court.id, court]));
-  return (courtId) => named.get(courtId) ?? null;
 }

@@ -1,7 +1,7 @@
 /** What an operator does to courts and reviews. The caller records it. */
 import { Refusal } from '@core/api/errors';
 import { and, eq, isNull } from 'drizzle-orm';
-import { loadViewer, type Viewer } from '../accounts/viewer';
+import { isActiveAdult, loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
 import { forgetManager } from './leaving';
@@ -18,8 +18,7 @@ export async function handOverCourt(
   managerId: string,
 ): Promise<void> {
   const court = await lockCourt(ctx, operator, courtId);
-  const { pool, standing } = await loadViewer(ctx, managerId);
-  if (pool !== 'adult' || standing !== 'active')
+  if (!isActiveAdult(await loadViewer(ctx, managerId)))
     throw new Refusal('invalid', 'Only an active adult account can manage a court.');
   if (managerId === court.managerId)
     throw new Refusal('conflict', 'They manage this court already.');

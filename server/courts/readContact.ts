@@ -1,14 +1,11 @@
 import type { Contact } from '@core/api/contact';
 import { Refusal } from '@core/api/errors';
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { readPhone } from '../accounts/phones';
 
-/** Writes the number in international form. One typed without a prefix is read in this country. */
+/** Writes the number in international form. */
 export function readContact(typed: Contact, country: string): Contact {
   if (!typed.phone) return typed;
-  const phone = parsePhoneNumberFromString(
-    typed.phone,
-    isSupportedCountry(country) ? country : undefined,
-  );
-  if (!phone?.isValid()) throw new Refusal('invalid', 'Check this phone number.', 'contact.phone');
+  const phone = readPhone(typed.phone, country);
+  if (!phone) throw new Refusal('invalid', 'Check this phone number.', 'contact.phone');
   return { ...typed, phone: phone.formatInternational() };
 }

@@ -7,7 +7,7 @@ import { dayIn } from '@core/time';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { isChildOf } from '../accounts/guardianship';
 import { users } from '../accounts/tables';
-import { toViewer, viewerColumns, type Viewer } from '../accounts/viewer';
+import { loadViewers, viewerColumns, type Viewer } from '../accounts/viewer';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 
@@ -47,15 +47,14 @@ export async function loadChild(ctx: Context, guardian: Viewer, childId: string)
 
 /** The account of a child for whom this guardian has answered. */
 export async function requireWard(
-  { db, now }: Context,
+  ctx: Context,
   guardian: Viewer,
   childId: string,
 ): Promise<Viewer> {
-  const [row] = await db
-    .select(viewerColumns)
-    .from(users)
-    .innerJoin(cities, eq(cities.id, users.cityId))
-    .where(and(eq(users.id, childId), eq(users.guardianId, guardian.id)));
-  if (!row) throw notFound('child');
-  return toViewer(row, now);
+  const [child] = await loadViewers(
+    ctx,
+    and(eq(users.id, childId), eq(users.guardianId, guardian.id)),
+  );
+  if (!child) throw notFound('child');
+  return child;
 }

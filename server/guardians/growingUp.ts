@@ -5,7 +5,7 @@ import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { withdrawFromAll } from '../invites/withdraw';
-import { withdrawOpenMatches } from '../matches/answers';
+import { withdrawUnconfirmedMatches } from '../matches/answers';
 import { notify } from '../notices/notify';
 import { leaveEvents } from '../tournaments/leaving';
 import { releaseChildren } from './consent';
@@ -26,7 +26,7 @@ async function dismissGuardian(ctx: Context, youth: Viewer): Promise<void> {
 async function crossLine(ctx: Context, user: Viewer, pool: Pool): Promise<void> {
   await withdrawFromAll(ctx, user);
   await leaveEvents(ctx, user.id);
-  await withdrawOpenMatches(ctx, user.id);
+  await withdrawUnconfirmedMatches(ctx, user.id);
   await (pool === 'adult' ? dismissGuardian(ctx, user) : releaseChildren(ctx, user));
   await ctx.db
     .update(users)

@@ -7,6 +7,7 @@ import { addDays } from 'date-fns/addDays';
 import { sql, type SQL } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Context } from '../context';
+import { takeTurns } from '../db/takeTurns';
 import { notify, withdrawNotices } from '../notices/notify';
 import { markLinksSeen } from '../notices/seen';
 import { requireReach, type Onlooker } from '../visibility/reach';
@@ -37,8 +38,7 @@ async function readTie({ db, now }: Context, myId: string, otherId: string): Pro
 
 /** Locks the pair rather than its row, since two crossing requests start without one. */
 async function lockTie(ctx: Context, myId: string, otherId: string): Promise<Tie> {
-  const pair = `connection ${[myId, otherId].sort().join()}`;
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${pair}, 0))`);
+  await takeTurns(ctx.db, `connection ${[myId, otherId].sort().join()}`);
   return readTie(ctx, myId, otherId);
 }
 

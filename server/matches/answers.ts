@@ -16,7 +16,7 @@ import { without } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
-import { changeMatch, linkToMatch, lockMatch, playedBy } from './store';
+import { changeMatch, lockMatch, matchLink, playedBy } from './store';
 import { IS_OPEN, matches, type Match } from './tables';
 
 const TOO_LATE: Partial<Record<MatchStatus, string>> = {
@@ -60,7 +60,7 @@ export async function acceptResult(ctx: Context, userId: string, match: Match): 
   await notify(ctx, without(playerIdsOf(match.lineUp), userId), {
     wording: '{name} confirmed your match.',
     actorId: userId,
-    link: linkToMatch(match),
+    link: matchLink(match.id),
   });
 }
 
@@ -89,7 +89,7 @@ export async function disputeMatch(
   await notify(ctx, [match.reporterId], {
     wording: '{name} disputed a result that you entered.',
     actorId: viewer.id,
-    link: match.event?.link ?? linkToMatch(match),
+    link: match.event?.link ?? matchLink(match.id),
   });
 }
 
@@ -100,7 +100,7 @@ export async function withdrawMatch(ctx: Context, viewer: Viewer, matchId: strin
 }
 
 /** Ends every unanswered match of someone who leaves their pool, or Letcord. */
-export async function withdrawOpenMatches(ctx: Context, userId: string): Promise<void> {
+export async function withdrawUnconfirmedMatches(ctx: Context, userId: string): Promise<void> {
   const open = await ctx.db
     .select()
     .from(matches)
@@ -116,6 +116,6 @@ export async function voidMatch(ctx: Context, matchId: string): Promise<void> {
   await changeMatch(ctx, match, { status: 'void' });
   await notify(ctx, playerIdsOf(match.lineUp), {
     wording: 'One of your matches was struck out, and no longer counts.',
-    link: linkToMatch(match),
+    link: matchLink(match.id),
   });
 }

@@ -1,7 +1,7 @@
-import { DONE } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
 import { historyApi } from '@core/api/matchHistory';
 import type { Area } from '../area';
+import { finished } from '../http/finished';
 import { route, type Route } from '../http/route';
 import { confirmMatch, disputeMatch, withdrawMatch } from './answers';
 import { loadMatch } from './detail';
@@ -30,26 +30,21 @@ const logRoutes: Route[] = [
 
 const matchRoutes: Route[] = [
   route(matchesApi.get, (ctx, { viewer, params }) => loadMatch(ctx, viewer, params.id)),
-  route(matchesApi.confirm, async (ctx, { viewer, params, body }) => {
-    await confirmMatch(ctx, viewer, params.id, body.version);
-    return DONE;
-  }),
-  route(matchesApi.dispute, async (ctx, { viewer, params, body }) => {
-    await disputeMatch(ctx, viewer, params.id, body);
-    return DONE;
-  }),
-  route(matchesApi.withdraw, async (ctx, { viewer, params }) => {
-    await withdrawMatch(ctx, viewer, params.id);
-    return DONE;
-  }),
-  route(matchesApi.setNote, async (ctx, { viewer, params, body }) => {
-    await setNote(ctx, viewer, params.id, body.note);
-    return DONE;
-  }),
-  route(matchesApi.report, async (ctx, { viewer, params, body }) => {
-    await reportMatch(ctx, viewer, params.id, body);
-    return DONE;
-  }),
+  route(matchesApi.confirm, (ctx, { viewer, params, body }) =>
+    finished(confirmMatch(ctx, viewer, params.id, body.version)),
+  ),
+  route(matchesApi.dispute, (ctx, { viewer, params, body }) =>
+    finished(disputeMatch(ctx, viewer, params.id, body)),
+  ),
+  route(matchesApi.withdraw, (ctx, { viewer, params }) =>
+    finished(withdrawMatch(ctx, viewer, params.id)),
+  ),
+  route(matchesApi.setNote, (ctx, { viewer, params, body }) =>
+    finished(setNote(ctx, viewer, params.id, body.note)),
+  ),
+  route(matchesApi.report, (ctx, { viewer, params, body }) =>
+    finished(reportMatch(ctx, viewer, params.id, body)),
+  ),
 ];
 
 const historyRoutes: Route[] = [

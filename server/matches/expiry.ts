@@ -2,7 +2,7 @@ import { sideOf } from '@core/matches';
 import { and, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
-import { changeMatch, linkToMatch } from './store';
+import { changeMatch, matchLink } from './store';
 import { IS_OPEN, matches } from './tables';
 
 const MOST_IN_ONE_SWEEP = 500;
@@ -20,7 +20,7 @@ export async function expireMatches(ctx: Context): Promise<void> {
     if (!sideOf(match.lineUp, match.reporterId)) continue;
     await notify(ctx, [match.reporterId], {
       wording: 'A match that you logged expired without a confirmation.',
-      link: linkToMatch(match),
+      link: matchLink(match.id),
     });
   }
 }

@@ -10,6 +10,7 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/thro
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
+import { takeTurns } from '../db/takeTurns';
 import { requireReach } from '../visibility/reach';
 import { lockOwnMatch, requireStep } from './answers';
 import { submitResult, type Telling } from './submit';
@@ -92,7 +93,7 @@ export async function logMatchOnce(
   viewer: Viewer,
   { logId, ...form }: MatchForm & { logId: string },
 ): Promise<MatchReceipt> {
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${logId}, 0))`);
+  await takeTurns(ctx.db, `log ${logId}`);
   const [known] = await ctx.db
     .select({ id: matchLogs.matchId, hasJoined: matchLogs.hasJoined })
     .from(matchLogs)

@@ -1,10 +1,9 @@
 /** What follows when a result starts or stops standing: points, measured levels and win records. */
 import { hasGuest, playerIdsOf, stands, userIdsIn, whyUnranked } from '@core/matches';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
 import { users } from '../accounts/tables';
-import { toViewer, viewerColumns, type Viewer } from '../accounts/viewer';
-import { cities } from '../cities/tables';
+import { loadViewers, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { awardPoints, reversePoints, type RankedResult } from '../ranking/ledger';
 import { measureStrengths, restoreStrengths } from './strengths';
@@ -18,21 +17,16 @@ export function whyMatchIsUnranked(
 }
 
 /** One player's results are settled one at a time. Former users are left out. */
-async function lockPlayers({ db, now }: Context, userIds: string[]): Promise<Viewer[]> {
+async function lockPlayers(ctx: Context, userIds: string[]): Promise<Viewer[]> {
   const isTheirs = and(inArray(users.id, userIds), isNull(users.deletedAt));
   // Locked before the join, which would drop someone whose city changed during the wait.
-  await db
+  await ctx.db
     .select({ id: users.id })
     .from(users)
     .where(isTheirs)
     .orderBy(users.id)
     .for('no key update');
-  const rows = await db
-    .select(viewerColumns)
-    .from(users)
-    .innerJoin(cities, eq(cities.id, users.cityId))
-    .where(isTheirs);
-  return rows.map((row) => toViewer(row, now));
+  return loadViewers(ctx, isTheirs);
 }
 
 function resultOf(match: Match, players: Viewer[]): RankedResult {

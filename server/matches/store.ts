@@ -10,7 +10,7 @@ import { markLinksSeen } from '../notices/seen';
 import { settle } from './settle';
 import { matches, matchPlayers, type Match } from './tables';
 
-export const linkToMatch = ({ id }: Pick<Match, 'id'>): string => `/matches/${id}`;
+export const matchLink = (matchId: string): string => `/matches/${matchId}`;
 
 /** A condition on `matches`. */
 export function playedBy(userId: string): SQL {
@@ -73,7 +73,7 @@ async function follow(ctx: Context, before: Match | null, after: Match): Promise
   await writePlayers(ctx, after);
   await settle(ctx, before, after);
   for (const userId of before ? awaitedIds(before) : []) {
-    await markLinksSeen(ctx, userId, [linkToMatch(after)]);
+    await markLinksSeen(ctx, userId, [matchLink(after.id)]);
   }
   ctx.tell(union(were, are), { type: 'changed' });
   return after;

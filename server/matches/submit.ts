@@ -9,12 +9,13 @@ import {
   statusAt,
 } from '@core/matches';
 import { addHours } from 'date-fns/addHours';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { digest } from '../accounts/secrets';
 import type { Context } from '../context';
+import { takeTurns } from '../db/takeTurns';
 import { notify } from '../notices/notify';
 import { acceptResult } from './answers';
-import { addMatch, changeMatch, linkToMatch } from './store';
+import { addMatch, changeMatch, matchLink } from './store';
 import { matches, type Match } from './tables';
 
 /** A match as its reporter tells it. */
@@ -51,7 +52,7 @@ async function propose(ctx: Context, telling: Telling, earlier?: Match): Promise
   await notify(ctx, confirmers, {
     wording: `${isFromPlayer ? '{name}' : 'An organiser'} ${deed} for you to confirm.`,
     actorId: isFromPlayer ? match.reporterId : undefined,
-    link: linkToMatch(match),
+    link: matchLink(match.id),
   });
   return match;
 }
@@ -68,7 +69,7 @@ async function findTwin(
   const identity = digest(matchIdentity(telling));
   if (identity === earlier?.identity && telling.isRematch === earlier.isRematch) return undefined;
   // Two first tellings have no row to meet on.
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${identity}, 0))`);
+  await takeTurns(db, `match ${identity}`);
   const same = await db
     .select()
     .from(matches)

@@ -1,10 +1,10 @@
 import type { AccountCase } from '@core/api/moderationAccounts';
 import { eq } from 'drizzle-orm';
+import { addressOf } from '../accounts/address';
 import { users } from '../accounts/tables';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { ageChecks } from '../guardians/tables';
-import { addressOf } from '../privacy/confirmPassword';
 import { operatorActions } from '../reports/tables';
 import { listActions } from './actionLog';
 import { latestAppeal } from './appeals';

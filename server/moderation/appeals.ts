@@ -1,13 +1,12 @@
 import type { Appeal } from '@core/api/appeals';
 import { notFound } from '@core/api/errors';
-import { id as uuid, instant, type Page } from '@core/api/fields';
+import type { Page } from '@core/api/fields';
 import type { Party } from '@core/api/moderation';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { enqueue } from '../jobs/queue';
 import { accountMailJob } from '../privacy/accountMail';
 import { recordAction } from '../reports/recordAction';
@@ -50,7 +49,7 @@ export async function listAppeals(
   ctx: Context,
   cursor?: string,
 ): Promise<Page<Appeal & { sender: Party }>> {
-  const after = readCursor(cursor, z.tuple([instant, uuid]));
+  const after = readCursor(cursor, instantAndId);
   const rows = await ctx.db
     .select()
     .from(appeals)

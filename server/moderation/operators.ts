@@ -2,6 +2,7 @@ import { notFound, Refusal } from '@core/api/errors';
 import { eq } from 'drizzle-orm';
 import { findUserAt, readAddress } from '../accounts/address';
 import { users } from '../accounts/tables';
+import { isActiveAdult } from '../accounts/viewer';
 import type { Context } from '../context';
 import { recordAction } from '../reports/recordAction';
 
@@ -13,7 +14,7 @@ export async function setOperator(
 ): Promise<string> {
   const user = await findUserAt(ctx, readAddress(address));
   if (!user) throw notFound('account');
-  if (isOperator && (user.pool !== 'adult' || user.standing !== 'active'))
+  if (isOperator && !isActiveAdult(user))
     throw new Refusal('forbidden', 'Only an adult in good standing can be an operator.');
   if (user.isOperator !== isOperator) {
     await ctx.db.update(users).set({ isOperator }).where(eq(users.id, user.id));

@@ -20,7 +20,7 @@ import {
   aroundPlayer,
   aroundReview,
   type ContextReader,
-} from './context';
+} from './surroundings';
 
 interface Subject {
   context: ContextReader;

@@ -1,36 +1,12 @@
-import { notFound } from '@core/api/errors';
 import { DONE } from '@core/api/fields';
-import { playersApi, type PlayerProfile } from '@core/api/players';
-import { and, eq } from 'drizzle-orm';
-import { users } from '../accounts/tables';
-import type { Viewer } from '../accounts/viewer';
+import { playersApi } from '@core/api/players';
 import type { Area } from '../area';
-import { cities } from '../cities/tables';
-import type { Context } from '../context';
 import { route } from '../http/route';
 import { fileReport } from '../reports/fileReport';
-import { personColumns } from '../visibility/people';
-import { reachable, type Purpose } from '../visibility/reach';
-import { loadPlayProfile } from './profile';
+import { loadPlayer } from './loadPlayer';
 import { profileRoutes } from './profileRoutes';
 import { loadRadar } from './radar';
 import { searchPlayers } from './search';
-
-async function loadPlayer(
-  ctx: Context,
-  viewer: Viewer,
-  purpose: Purpose,
-  playerId: string,
-): Promise<PlayerProfile> {
-  const [user] = await ctx.db
-    .select({ ...personColumns, cityName: cities.name, memberUntil: users.memberUntil })
-    .from(users)
-    .innerJoin(cities, eq(cities.id, users.cityId))
-    .where(and(eq(users.id, playerId), reachable(viewer, purpose)));
-  const profile = user && (await loadPlayProfile(ctx, playerId));
-  if (!profile?.levels.length) throw notFound('player');
-  return { ...user, ...profile, isMember: user.memberUntil > ctx.now };
-}
 
 export const playersArea: Area = {
   routes: [

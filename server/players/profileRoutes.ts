@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { redeemCode, wrongCode } from '../accounts/challenges';
 import { grantSession } from '../accounts/credentials';
 import { users } from '../accounts/tables';
+import { finished } from '../http/finished';
 import { route, type Route } from '../http/route';
 import { servePhoto, storePhoto } from '../photos/storage';
 import { replacePortrait, requirePortrait } from './portraits';
@@ -25,10 +26,7 @@ export const profileRoutes: Route[] = [
     { transaction: false },
   ),
   route(profileApi.get, (ctx, { viewer }) => loadPlayProfile(ctx, viewer.id)),
-  route(profileApi.update, async (ctx, { viewer, body }) => {
-    await updateProfile(ctx, viewer, body);
-    return DONE;
-  }),
+  route(profileApi.update, (ctx, { viewer, body }) => finished(updateProfile(ctx, viewer, body))),
   route(profileApi.preferences, async ({ db }, { viewer }) => {
     const { isHidden, onlyConnectionsMessage, wantsNoticeMail } = users;
     const [preferences] = await db
@@ -47,10 +45,9 @@ export const profileRoutes: Route[] = [
     await replacePortrait(ctx, viewer.id, photoId);
     return DONE;
   }),
-  route(profileApi.removePhoto, async (ctx, { viewer }) => {
-    await replacePortrait(ctx, viewer.id, null);
-    return DONE;
-  }),
+  route(profileApi.removePhoto, (ctx, { viewer }) =>
+    finished(replacePortrait(ctx, viewer.id, null)),
+  ),
   route(profileApi.portrait, async (ctx, { viewer, params, query, reply }) => {
     await requirePortrait(ctx, viewer, params.id);
     return servePhoto(ctx, reply, params.id, query.size);

@@ -19,7 +19,7 @@ import {
   deleteAndTellGuardian,
   listDeletionWarnings,
 } from './deletion';
-import { exportData } from './exportData';
+import { collectOwnData } from './collectOwnData';
 
 export const privacyArea: Area = {
   jobs: [accountMailJob, clearLateWritesJob],
@@ -59,7 +59,7 @@ export const privacyArea: Area = {
     }),
     route(privacyApi.exportData, async (ctx, { viewer }) => ({
       exportedAt: ctx.now.toISOString(),
-      tables: await exportData(ctx, viewer),
+      tables: await collectOwnData(ctx, viewer),
     })),
     route(privacyApi.deletionWarnings, async (ctx, { viewer }) => ({
       warnings: await listDeletionWarnings(ctx, viewer),

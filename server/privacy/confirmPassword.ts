@@ -1,9 +1,7 @@
+import { addressOf } from '../accounts/address';
 import { provePassword } from '../accounts/signIn';
 import type { Viewer } from '../accounts/viewer';
 import { inTransaction, type Context } from '../context';
-
-export const addressOf = ({ email, phone }: Pick<Viewer, 'email' | 'phone'>): string =>
-  email ?? phone ?? '';
 
 /**
  * Runs the work in a transaction if this is the viewer's password. Guesses share the sign-in's

@@ -1,6 +1,6 @@
 /** How an area states what becomes of its tables when someone downloads their data or leaves. */
 import { eq, or, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 
@@ -35,6 +35,11 @@ const anyIs = (columns: UserColumns, userId: string): SQL | undefined =>
 /** Exports, whole, the rows in which any of these columns is the user. */
 export function exportRows(...columns: UserColumns): Step<object[]> {
   return ({ db }, user) => db.select().from(columns[0].table).where(anyIs(columns, user.id));
+}
+
+/** Exports these fields of the rows in which the column is the user. */
+export function exportFields(column: PgColumn, fields: SelectedFields): Step<object[]> {
+  return ({ db }, user) => db.select(fields).from(column.table).where(eq(column, user.id));
 }
 
 /** Deletes the rows in which any of these columns is the user. */

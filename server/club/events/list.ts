@@ -1,14 +1,13 @@
 import type { ClubEvent, EventWithGuests } from '@core/api/clubEvents';
 import { notFound } from '@core/api/errors';
-import { id, instant, type Page } from '@core/api/fields';
+import type { Page } from '@core/api/fields';
 import { and, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import { cityColumns } from '../../cities/lookup';
 import { cities } from '../../cities/tables';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { personColumns, toPerson } from '../../visibility/people';
 import { clubEvents, eventGuests, trips } from '../tables';
 
@@ -50,7 +49,7 @@ export async function listComingEvents(
   cursor: string | undefined,
   which?: SQL,
 ): Promise<Page<ClubEvent>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
+  const after = readCursor(cursor, instantAndId);
   const events = await selectEvents(
     ctx,
     viewer,

@@ -51,8 +51,7 @@ export const eventRoutes: Route[] = [
     await log(ctx, viewer, 'Changed', params.id, body.title);
     return DONE;
   }),
-  route(clubEventsApi.cancel, async (ctx, { viewer, params }) => {
-    await log(ctx, viewer, 'Cancelled', params.id, await cancelEvent(ctx, params.id));
-    return DONE;
-  }),
+  route(clubEventsApi.cancel, async (ctx, { viewer, params }) =>
+    finished(log(ctx, viewer, 'Cancelled', params.id, await cancelEvent(ctx, params.id))),
+  ),
 ];

@@ -1,10 +1,11 @@
 /** Each city has one room for all its members, opened by the first to join. */
 import type { Channel } from '@core/api/groups';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import { joinRoom, leaveRoom, openRoom, roomActivity } from '../../chat/rooms';
 import { threadMembers } from '../../chat/tables';
 import type { Context } from '../../context';
+import { takeTurns } from '../../db/takeTurns';
 import { cityChannels } from '../tables';
 
 async function joinedChannel(
@@ -29,7 +30,7 @@ export async function loadChannel(ctx: Context, viewer: Viewer): Promise<Channel
 }
 
 async function roomOfCity(ctx: Context, cityId: number): Promise<string> {
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('channel'), ${cityId})`);
+  await takeTurns(ctx.db, `channel ${cityId}`);
   const [known] = await ctx.db.select().from(cityChannels).where(eq(cityChannels.cityId, cityId));
   if (known) return known.threadId;
   const threadId = await openRoom(ctx);

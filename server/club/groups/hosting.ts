@@ -1,11 +1,12 @@
 import { Refusal } from '@core/api/errors';
 import type { GroupForm } from '@core/api/groups';
 import { foldForSearch } from '@core/text';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
 import { openRoom, tellThreadChanged } from '../../chat/rooms';
 import type { Context } from '../../context';
+import { takeTurns } from '../../db/takeTurns';
 import { clubGroups } from '../tables';
 import { requireGroup } from './read';
 import { joinGroup } from './seats';
@@ -26,7 +27,7 @@ async function claimName(
 ): Promise<string> {
   const searchName = foldForSearch(name);
   if (!searchName) throw new Refusal('invalid', 'Put some letters or digits in the name.', 'name');
-  await db.execute(sql`select pg_advisory_xact_lock(${cityId}, hashtext(${searchName}))`);
+  await takeTurns(db, `group ${cityId} ${searchName}`);
   const isTaken = and(
     eq(clubGroups.cityId, cityId),
     eq(clubGroups.searchName, searchName),

@@ -6,6 +6,7 @@ import { eq, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { proposed } from '../../db/upsert';
 import { healthDays, healthLinks } from '../tables';
 
 const toLink = (row: typeof healthLinks.$inferSelect): HealthLink => ({
@@ -64,11 +65,7 @@ export async function saveHealthDays(
     .values(uniqBy(days, ({ day }) => day).map((totals) => ({ ...totals, userId: viewer.id })))
     .onConflictDoUpdate({
       target: [healthDays.userId, healthDays.day],
-      set: {
-        steps: sql`excluded.steps`,
-        sleepMinutes: sql`excluded.sleep_minutes`,
-        workouts: sql`excluded.workouts`,
-      },
+      set: proposed('steps', 'sleepMinutes', 'workouts'),
     });
 }
 

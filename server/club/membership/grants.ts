@@ -1,16 +1,16 @@
 import type { Grant } from '@core/api/club';
 import { notFound, Refusal } from '@core/api/errors';
-import { id, instant, type Page } from '@core/api/fields';
+import type { Page } from '@core/api/fields';
 import { GRACE_HOURS } from '@core/club';
 import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { findUserAt } from '../../accounts/address';
 import { users } from '../../accounts/tables';
+import { isActiveAdult } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { notify } from '../../notices/notify';
 import { memberships } from '../tables';
 import { findMembership, lockMembership, settleMembership } from './settle';
@@ -23,7 +23,7 @@ export async function grantMembership(
   months: number,
 ): Promise<Grant> {
   const user = await findUserAt(ctx, address);
-  if (user?.pool !== 'adult' || user.standing !== 'active')
+  if (!user || !isActiveAdult(user))
     throw new Refusal(
       'invalid',
       'No adult’s account in good standing has this address.',
@@ -48,7 +48,7 @@ export async function withdrawGrant(ctx: Context, userId: string): Promise<void>
 }
 
 export async function listGrants({ db, now }: Context, cursor?: string): Promise<Page<Grant>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
+  const after = readCursor(cursor, instantAndId);
   const rows = await db
     .select({ userId: users.id, name: users.name, until: memberships.grantedUntil })
     .from(memberships)

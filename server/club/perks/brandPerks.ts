@@ -1,11 +1,10 @@
 import { notFound } from '@core/api/errors';
-import { id, instant, type Page } from '@core/api/fields';
+import type { Page } from '@core/api/fields';
 import type { Perk, PerkForm } from '@core/api/perks';
 import type { Day } from '@core/time';
-import { and, desc, eq, gte, isNull, or, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, desc, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
 import { brandPerks } from '../tables';
 
 function theOne([perk]: Perk[]): Perk {
@@ -15,14 +14,13 @@ function theOne([perk]: Perk[]): Perk {
 
 /** With a day, only those still on offer then. */
 export async function listPerks({ db }: Context, cursor?: string, day?: Day): Promise<Page<Perk>> {
-  const before = readCursor(cursor, z.tuple([instant, id]));
   const perks = await db
     .select()
     .from(brandPerks)
     .where(
       and(
         day ? or(isNull(brandPerks.lastDay), gte(brandPerks.lastDay, day)) : undefined,
-        before && sql`(${brandPerks.createdAt}, ${brandPerks.id}) < ${before}`,
+        olderThan(cursor, brandPerks.createdAt, brandPerks.id),
       ),
     )
     .orderBy(desc(brandPerks.createdAt), desc(brandPerks.id))

@@ -1,8 +1,8 @@
-import { DONE } from '@core/api/fields';
 import { perksApi, type Perk } from '@core/api/perks';
 import { dayIn } from '@core/time';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';
 import { readLeagueFee } from '../../tournaments/leagueFee';
@@ -37,8 +37,7 @@ export const perkRoutes: Route[] = [
   route(perksApi.edit, async (ctx, { viewer, params, body }) =>
     logged(ctx, viewer, 'Changed', await editPerk(ctx, params.id, body)),
   ),
-  route(perksApi.remove, async (ctx, { viewer, params }) => {
-    await logged(ctx, viewer, 'Removed', await removePerk(ctx, params.id));
-    return DONE;
-  }),
+  route(perksApi.remove, async (ctx, { viewer, params }) =>
+    finished(logged(ctx, viewer, 'Removed', await removePerk(ctx, params.id))),
+  ),
 ];

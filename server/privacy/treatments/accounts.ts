@@ -4,7 +4,7 @@ import { endAllSessions } from '../../accounts/sessions';
 import { challenges, sessions, users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import type { AreaTreatments } from '../treatment';
+import { exportFields, type AreaTreatments } from '../treatment';
 
 /** The row stays, so that results can point at it. Nothing in it tells who it was. */
 function emptyUserRow({ db, now }: Context, user: Viewer): Promise<unknown> {
@@ -49,11 +49,10 @@ export const accountsTreatments: AreaTreatments = {
     },
     {
       table: users,
-      onExport: ({ db }, user) =>
-        db
-          .select(omit(getTableColumns(users), ['passwordHash', 'searchName']))
-          .from(users)
-          .where(eq(users.id, user.id)),
+      onExport: exportFields(
+        users.id,
+        omit(getTableColumns(users), ['passwordHash', 'searchName']),
+      ),
       onDeletion: emptyUserRow,
     },
   ],

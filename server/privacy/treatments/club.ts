@@ -13,7 +13,7 @@ import {
   trips,
 } from '../../club/tables';
 import type { Context } from '../../context';
-import { exportRows, ownRows, type AreaTreatments } from '../treatment';
+import { exportFields, exportRows, ownRows, type AreaTreatments } from '../treatment';
 
 /** A group passes to its next host under the same name, without the words that this one wrote. */
 async function leaveGroups(ctx: Context, user: Viewer): Promise<void> {
@@ -34,19 +34,11 @@ export const clubTreatments: AreaTreatments = {
     ownRows(eventGuests.userId),
     {
       ...ownRows(subscriptions.userId),
-      onExport: ({ db }, user) =>
-        db
-          .select(omit(getTableColumns(subscriptions), ['proof']))
-          .from(subscriptions)
-          .where(eq(subscriptions.userId, user.id)),
+      onExport: exportFields(subscriptions.userId, omit(getTableColumns(subscriptions), ['proof'])),
     },
     {
       ...ownRows(memberships.userId),
-      onExport: ({ db }, user) =>
-        db
-          .select(omit(getTableColumns(memberships), ['cardCode']))
-          .from(memberships)
-          .where(eq(memberships.userId, user.id)),
+      onExport: exportFields(memberships.userId, omit(getTableColumns(memberships), ['cardCode'])),
     },
   ],
   async warnings({ db, now }, user) {

@@ -1,17 +1,17 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { withdrawOpenMatches } from '../../matches/answers';
+import { withdrawUnconfirmedMatches } from '../../matches/answers';
 import { loadLines } from '../../matches/history';
 import { playedBy } from '../../matches/store';
 import { matches, matchLogs, matchPlayers, strengths, winRecords } from '../../matches/tables';
 import { toSummaries } from '../../matches/views';
 import { ledger, rankEntries } from '../../ranking/tables';
-import { exportRows, ownRows, type AreaTreatments } from '../treatment';
+import { exportFields, exportRows, ownRows, type AreaTreatments } from '../treatment';
 
 /** Confirmed matches stay for the other players. Open ones end, and those with only guests go. */
 async function leaveMatches(ctx: Context, user: Viewer): Promise<void> {
-  await withdrawOpenMatches(ctx, user.id);
+  await withdrawUnconfirmedMatches(ctx, user.id);
   const hasOneAccount = sql`(select count(*) from ${matchPlayers} where match_id = ${matches.id}) = 1`;
   await ctx.db.delete(matches).where(and(playedBy(user.id), hasOneAccount));
 }
@@ -26,11 +26,10 @@ export const matchesTreatments: AreaTreatments = {
     },
     {
       table: matchPlayers,
-      onExport: ({ db }, user) =>
-        db
-          .select({ matchId: matchPlayers.matchId, note: matchPlayers.note })
-          .from(matchPlayers)
-          .where(eq(matchPlayers.userId, user.id)),
+      onExport: exportFields(matchPlayers.userId, {
+        matchId: matchPlayers.matchId,
+        note: matchPlayers.note,
+      }),
       onDeletion: ({ db }, user) =>
         db.update(matchPlayers).set({ note: '' }).where(eq(matchPlayers.userId, user.id)),
     },

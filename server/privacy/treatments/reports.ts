@@ -4,7 +4,7 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { appeals, operatorActions, reports } from '../../reports/tables';
 import { underPseudonym } from '../pseudonym';
-import { ownRows, type AreaTreatments } from '../treatment';
+import { exportFields, ownRows, type AreaTreatments } from '../treatment';
 
 /** An open report keeps the user's words under a pseudonym; a closed one loses them. */
 async function maskReports({ db }: Context, user: Viewer): Promise<void> {
@@ -40,28 +40,18 @@ export const reportsTreatments: AreaTreatments = {
     {
       table: reports,
       // Reports about the user would tell them who sent each.
-      onExport: ({ db }, user) =>
-        db
-          .select(
-            pick(getTableColumns(reports), [
-              'subject',
-              'reason',
-              'details',
-              'createdAt',
-              'closedAt',
-            ]),
-          )
-          .from(reports)
-          .where(eq(reports.reporterId, user.id)),
+      onExport: exportFields(
+        reports.reporterId,
+        pick(getTableColumns(reports), ['subject', 'reason', 'details', 'createdAt', 'closedAt']),
+      ),
       onDeletion: maskReports,
     },
     {
       table: operatorActions,
-      onExport: ({ db }, user) =>
-        db
-          .select(pick(getTableColumns(operatorActions), ['wording', 'createdAt']))
-          .from(operatorActions)
-          .where(eq(operatorActions.userId, user.id)),
+      onExport: exportFields(
+        operatorActions.userId,
+        pick(getTableColumns(operatorActions), ['wording', 'createdAt']),
+      ),
       onDeletion: maskOperatorNotes,
     },
     ownRows(appeals.userId),

@@ -3,7 +3,7 @@ import { reviewsApi } from '@core/api/reviews';
 import { applyYouthRulesToCourts } from '@server/courts/leaving';
 import { handOverCourt, removeCourt, removeReview } from '@server/courts/oversight';
 import { deleteAccount } from '@server/privacy/deletion';
-import { exportData } from '@server/privacy/exportData';
+import { collectOwnData } from '@server/privacy/collectOwnData';
 import { courtsTreatments } from '@server/privacy/treatments/courts';
 import { describe, expect, test } from 'vitest';
 import { addOperator } from '../../support/operators';
@@ -105,7 +105,7 @@ describe('a deleted account', () => {
 test('a download holds one’s own words, and not the other side’s', async () => {
   const { manager, player } = await setUp();
   const wordsOf = async (user) =>
-    JSON.stringify(await server.act((ctx) => exportData(ctx, user)))
+    JSON.stringify(await server.act((ctx) => collectOwnData(ctx, user)))
       .match(/Puddles|Sorry, Alex|Ask for Rui/g)
       .sort();
   expect(await wordsOf(player)).toEqual(['Puddles']);

@@ -2,7 +2,7 @@
 import { blocksApi } from '@core/api/blocks';
 import { connectionsApi } from '@core/api/contacts';
 import { deleteAccount } from '@server/privacy/deletion';
-import { exportData } from '@server/privacy/exportData';
+import { collectOwnData } from '@server/privacy/collectOwnData';
 import { expect, test } from 'vitest';
 import { connect, unseenNotices } from '../../support/contacts';
 import {
@@ -42,7 +42,9 @@ test('a deleted account’s matches are called off, its places freed and its wor
   const agreed = await agree(ana, marta, { note: 'Call me on 912 345 678' });
   const open = await postOpen(marta);
   await join(ana, open);
-  expect(JSON.stringify(await server.act((ctx) => exportData(ctx, ana)))).toContain('912 345 678');
+  expect(JSON.stringify(await server.act((ctx) => collectOwnData(ctx, ana)))).toContain(
+    '912 345 678',
+  );
 
   await server.act((ctx) => deleteAccount(ctx, ana.id));
   expect(await seenBy(marta, agreed)).toMatchObject({ status: 'cancelled', note: '', others: [] });

@@ -4,7 +4,7 @@ import { rankingApi } from '@core/api/ranking';
 import { daysAfter } from '@core/time';
 import { voidMatch } from '@server/matches/answers';
 import { deleteAccount } from '@server/privacy/deletion';
-import { exportData } from '@server/privacy/exportData';
+import { collectOwnData } from '@server/privacy/collectOwnData';
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { parse } from 'papaparse';
@@ -87,7 +87,7 @@ test('someone who leaves takes their notes, guests and rank, and opponents keep 
   const removed = await logWin(ana, [], { opponents: [{ guest: 'Secretcousin' }] });
   await ana.call(matchesApi.withdraw, { params: { id: removed } });
   const exported = async (player) =>
-    JSON.stringify(await server.act((ctx) => exportData(ctx, player)));
+    JSON.stringify(await server.act((ctx) => collectOwnData(ctx, player)));
   expect((await exported(ana)).match(/Secret\w+/g)?.sort()).toEqual(['Secretguest', 'Secretnote']);
   expect(await exported(rui)).not.toContain('Secret');
 

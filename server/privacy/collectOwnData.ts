@@ -12,7 +12,10 @@ const EXPORTS: Allowance = {
 };
 
 /** The user's rows, under the name of each table that has any. */
-export async function exportData(ctx: Context, user: Viewer): Promise<Record<string, object[]>> {
+export async function collectOwnData(
+  ctx: Context,
+  user: Viewer,
+): Promise<Record<string, object[]>> {
   await spendAllowance(ctx, EXPORTS, user.id);
   const exported: Record<string, object[]> = {};
   for (const { table, onExport } of TREATMENTS.flatMap(({ tables }) => tables).reverse()) {
