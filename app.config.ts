@@ -44,6 +44,8 @@ const config: ExpoConfig = {
       'android.permission.health.READ_SLEEP',
       'android.permission.health.READ_STEPS',
     ],
+    // The calendar's own form adds a match, and needs neither.
+    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
     adaptiveIcon: { foregroundImage: asset('mark.png'), backgroundColor: BRAND.court },
   },
   web: {

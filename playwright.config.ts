@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from './test/support/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'app', testDir: 'test/browser' },
+    { name: 'release', testDir: 'test/release' },
+  ],
   timeout: 180_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -5,6 +5,7 @@ import type { Runtime } from './context';
 import { databaseOn, openPool } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { createApp } from './http/app';
+import { drain } from './http/drain';
 import { addGate } from './http/gate';
 import { mountRoute } from './http/route';
 import { serveWebApp } from './http/webApp';
@@ -55,7 +56,7 @@ export async function startServer(settings: Settings, parts: Parts): Promise<Run
     runtime,
     routes,
     async stop() {
-      await Promise.all([app.close(), worker.stop()]);
+      await Promise.all([drain(app), worker.stop()]);
       await fanOut.close();
       await Promise.all([pool.end(), queuePool.end()]);
     },

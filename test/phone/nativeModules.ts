@@ -15,7 +15,16 @@ jest.mock('@bugsnag/expo', () => ({ isStarted: () => true, notify: jest.fn() }))
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('react-native-vision-camera', () => ({ Camera: 'Camera', useFrameOutput: jest.fn() }));
-jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }));
+jest.mock('expo-audio', () => ({ useAudioStream: jest.fn() }));
+jest.mock('expo-camera', () => {
+  const unasked = [
+    { granted: false, canAskAgain: true, status: 'undetermined' },
+    jest.fn(),
+    jest.fn(),
+  ];
+  return { useCameraPermissions: () => unasked, useMicrophonePermissions: () => unasked };
+});
+jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: async () => ({}) }));
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   isHealthDataAvailableAsync: async () => false,
 }));

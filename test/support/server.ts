@@ -4,7 +4,6 @@ import { contextOf, inTransaction, type Context } from '@server/context';
 import { runSweeps } from '@server/jobs/worker';
 import type { Parts } from '@server/parts';
 import { milliseconds } from 'date-fns/milliseconds';
-import { delay } from 'es-toolkit';
 import getPort from 'get-port';
 import { addPerson, type PersonDraft } from '../../dev/demo/addPerson';
 import { loadDemoCity } from '../../dev/demo/loadDemoCity';
@@ -12,6 +11,7 @@ import { openInbox } from '../../dev/server/inbox';
 import { startLocalServer } from '../../dev/server/localServer';
 import { clientFor } from './client';
 import { createTestDatabase } from './database';
+import { mailboxOf } from './mailbox';
 
 interface Options {
   settings?: Record<string, string>;
@@ -63,16 +63,6 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
       return { ...viewer, token, ...clientFor(url, token) };
     });
 
-  /** Waits for the next message to an address, and takes it out of the inbox. */
-  async function takeMail(to: string) {
-    for (let waited = 0; waited < 20_000; waited += 25) {
-      const index = inbox.messages.findIndex((message) => message.to === to);
-      if (index >= 0) return inbox.messages.splice(index, 1)[0];
-      await delay(25);
-    }
-    throw new Error(`Nothing was sent to ${to}`);
-  }
-
   return {
     url,
     databaseUrl: database.url,
@@ -80,10 +70,9 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
     clock,
     act,
     addUser,
-    takeMail,
+    ...mailboxOf(inbox),
     routes: running.routes,
     nobody: clientFor(url),
-    takeCode: async (to: string) => (await takeMail(to)).text.match(/\d{6}/)![0],
     /** An approved 15-year-old, with their guardian. */
     async addYouth(draft: Partial<PersonDraft> = {}) {
       const guardian = await addUser({ name: 'Gabi Guardian', sports: [] });

@@ -32,6 +32,10 @@ export default function HeaderStrip({ icon, title, detail, onPress }: Props): Re
 
 const styles = StyleSheet.create({
   strip: {
+    // Alone it fills the header; beside another it leaves that one showing.
+    width: 268,
+    flexGrow: 1,
+    marginTop: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

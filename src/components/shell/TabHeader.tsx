@@ -3,7 +3,7 @@ import mapMarker from '@iconify-icons/mdi/map-marker';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '@/hooks';
 import { space, useColors } from '@/theme';
@@ -47,13 +47,22 @@ export default function TabHeader({ title, children }: Props): ReactNode {
         <InboxButtons />
         <ChatsButton />
       </Row>
-      {children}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.shelf}
+        contentContainerStyle={styles.strips}
+      >
+        {children}
+      </ScrollView>
     </CourtBanner>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  header: { borderTopLeftRadius: 0, borderTopRightRadius: 0, gap: 0 },
+  shelf: { flexGrow: 0, marginHorizontal: -space.lg },
+  strips: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
   line: { gap: 0, marginRight: -space.xs },
   title: { lineHeight: 36 },
 });
