@@ -77,7 +77,7 @@ export function openTab(page: Page, name: string | RegExp) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
-export function fill(page: Page, label: string, value: string) {
+export function fill(page: Page, label: string | RegExp, value: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
 }
 

@@ -3,11 +3,14 @@ import { DEMO_PASSWORD } from '../../dev/demo/logins';
 import type { TestServer } from '../support/server';
 import { fill, press } from './fixtures';
 
+// A server without a text gateway offers e-mail alone.
+const ADDRESS_LABEL = /^E-mail( or phone)?$/;
+
 /** From the welcome screen to a filled form, not yet sent. */
 export async function fillSignUp(page: Page, { name, email, birthDate = '1990-05-17' }) {
   await press(page, 'Create account');
   await fill(page, 'Full name', name);
-  await fill(page, 'E-mail or phone', email);
+  await fill(page, ADDRESS_LABEL, email);
   await fill(page, 'Password', DEMO_PASSWORD);
   await fill(page, 'Date of birth', birthDate);
   await press(page, 'City');
@@ -23,7 +26,7 @@ export async function finishSignUp(page: Page, server: TestServer, email: string
 
 export async function signIn(page: Page, email: string, password = DEMO_PASSWORD) {
   await press(page, 'Sign in');
-  await fill(page, 'E-mail or phone', email);
+  await fill(page, ADDRESS_LABEL, email);
   await fill(page, 'Password', password);
   await press(page, 'Sign in');
 }
