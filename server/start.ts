@@ -9,6 +9,7 @@ import { drain } from './http/drain';
 import { addGate } from './http/gate';
 import { mountRoute } from './http/route';
 import { serveWebApp } from './http/webApp';
+import { PatientPool } from './jobs/PatientPool';
 import { JOBS_AT_ONCE, startWorker } from './jobs/worker';
 import { openFanOut } from './live/fanOut';
 import type { Parts } from './parts';
@@ -28,7 +29,7 @@ export async function startServer(settings: Settings, parts: Parts): Promise<Run
   const app = await createApp(settings);
   const onLost = (err: Error): void => app.log.warn({ err }, 'A database connection was lost');
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS, onLost);
-  const queuePool = openPool(settings.DATABASE_URL, JOBS_AT_ONCE, onLost);
+  const queuePool = openPool(settings.DATABASE_URL, JOBS_AT_ONCE, onLost, PatientPool);
   const fanOut = await openFanOut(pool, app.log);
   const runtime: Runtime = {
     db: databaseOn(pool),

@@ -9,7 +9,7 @@ export function databaseUrl(name: string): string {
   return url.href;
 }
 
-async function administer(statement: string, values?: unknown[]): Promise<QueryResult> {
+export async function administer(statement: string, values?: unknown[]): Promise<QueryResult> {
   const client = new Client(databaseUrl('postgres'));
   await client.connect().catch((error: Error) => {
     throw new Error(

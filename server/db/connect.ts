@@ -1,12 +1,17 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 
 /** The pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-export function openPool(url: string, size: number, onLost: (error: Error) => void): Pool {
-  const pool = new Pool({
+export function openPool(
+  url: string,
+  size: number,
+  onLost: (error: Error) => void,
+  Kind: typeof Pool = Pool,
+): Pool {
+  const pool = new Kind({
     connectionString: url,
     max: size,
     connectionTimeoutMillis: 10_000,
@@ -19,6 +24,16 @@ export function openPool(url: string, size: number, onLost: (error: Error) => vo
   return pool;
 }
 
+const handleOn = (client: Pool | PoolClient): Database => drizzle(client, { casing: 'snake_case' });
+
 export function databaseOn(pool: Pool): Database {
-  return drizzle(pool, { casing: 'snake_case' });
+  const database = handleOn(pool);
+  const handles = new WeakMap<PoolClient, Database>();
+  // Drizzle never gives back a connection on which BEGIN failed, so cuts would empty the pool for good.
+  database.transaction = async (work, config) => {
+    const client = await pool.connect();
+    if (!handles.has(client)) handles.set(client, handleOn(client));
+    return handles.get(client)!.transaction(work, config).finally(client.release);
+  };
+  return database;
 }

@@ -4,7 +4,8 @@ import { migrateDatabase } from '@server/db/migrate';
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { Readable } from 'node:stream';
-import { dropDatabase, ensureDatabase } from '../../dev/server/databases';
+import { escapeIdentifier } from 'pg';
+import { administer, dropDatabase, ensureDatabase } from '../../dev/server/databases';
 
 export const CITIES = {
   lisbon: 2267057,
@@ -41,4 +42,28 @@ export async function createTestDatabase() {
   const database = await createEmptyDatabase();
   await migrateDatabase(database.url, async (db) => fillCities(db, await largeCities()));
   return database;
+}
+
+const nameIn = (url: string) => new URL(url).pathname.slice(1);
+
+/** A connection with this application name outlives a cut. */
+export const OBSERVER = 'letcord_observer';
+
+/** Ends the connections to this one database. */
+export function cutConnections(url: string) {
+  return administer(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = $1 and backend_type = 'client backend' and application_name <> $2`,
+    [nameIn(url), OBSERVER],
+  );
+}
+
+/** The same, and turns new ones away until the work is done. */
+export async function whileUnreachable(url: string, work: () => Promise<unknown>) {
+  const allow = (isAllowed: boolean) =>
+    administer(`alter database ${escapeIdentifier(nameIn(url))} allow_connections ${isAllowed}`);
+  await allow(false);
+  await cutConnections(url)
+    .then(work)
+    .finally(() => allow(true));
 }

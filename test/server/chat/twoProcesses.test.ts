@@ -3,8 +3,8 @@ import { LONGEST_MESSAGE } from '@core/chat';
 import { revokeYouth } from '@server/accounts/guardianship';
 import { range, retry } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { Client } from 'pg';
 import { expect, test } from 'vitest';
+import { cutConnections } from '../../support/database';
 import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
 
@@ -17,14 +17,6 @@ const pair = () => Promise.all([here.addUser(), here.addUser()]);
 const read = (user, id, query = {}) => user.call(chatApi.messages, { params: { id }, query });
 const reopen = (server, user) =>
   retry(() => openSocket(server, user), { retries: 200, delay: 100 });
-
-async function cutDatabaseConnections() {
-  const client = new Client(here.databaseUrl);
-  await client.connect();
-  await client.query(`select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and pid <> pg_backend_pid() and backend_type = 'client backend'`);
-  await client.end();
-}
 
 test('messages and read marks reach the other process and the user’s other device', async () => {
   const [ana, rui] = await pair();
@@ -101,7 +93,7 @@ test('each time the database connections are cut, sockets are told to return and
     await retry(() => anas.say(rui, 'Still on?', id), { retries: 10 });
     expect((await ruis.next('message')).message).toMatchObject({ id, number });
     if (number === 3) return;
-    await cutDatabaseConnections();
+    await cutConnections(here.databaseUrl);
     expect(await Promise.all([anas.closed, ruis.closed])).toEqual([1013, 1013]);
   }
 });
