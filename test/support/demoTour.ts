@@ -25,7 +25,7 @@ export const loginFor = (pattern: string): Login =>
 const THINGS: [RegExp, string][] = [
   [
     /children.*chats\//,
-    'user_id, thread_id from thread_members join users on id = user_id where guardian_id = me',
+    'user_id, thread_id from thread_members join users on id = user_id where guardian_id = me order by last_number desc',
   ],
   [/children\//, 'id from users where guardian_id = me order by created_at'],
   [/portraits/, 'photo_id from users where id = me and photo_id is not null'],
@@ -34,14 +34,23 @@ const THINGS: [RegExp, string][] = [
     /players\/|with\/|accounts\//,
     'other_id from thread_members where user_id = me and other_id is not null union all select accused_id from reports',
   ],
-  [/court-photos\//, 'photo_id from court_photos'],
+  [
+    /court-photos\//,
+    'photo_id from court_photos join courts on id = court_id order by rating_count desc',
+  ],
   [/(courts|\/c)\//, 'id from courts order by manager_id = me desc, rating_count desc'],
-  [/\/t\//, 'public_slug from tournaments order by public_slug is null, entrant_count desc'],
+  [
+    /\/t\//,
+    'public_slug from tournaments order by public_slug is null, organiser_id = me desc, entrant_count desc',
+  ],
   [
     /tournaments.*(edit|entrants|import|draw|seeds)/,
     "id from tournaments where status = 'open' order by organiser_id = me desc, entrant_count desc",
   ],
-  [/tournaments\//, "id from tournaments where status = 'running' order by entrant_count desc"],
+  [
+    /tournaments\//,
+    "id from tournaments where status = 'running' order by organiser_id = me desc, entrant_count desc",
+  ],
   [
     /matches\/:id\/edit/,
     "id from matches where reporter_id = me and status <> 'confirmed' order by created_at desc",
@@ -58,7 +67,10 @@ const THINGS: [RegExp, string][] = [
   [/sessions\//, 'id from mirror_sessions where user_id = me'],
   [/card\//, 'card_code from memberships where user_id = me'],
   [/perks\//, 'id from brand_perks'],
-  [/events\//, 'id from club_events where starts_at > now()'],
+  [
+    /events\//,
+    'club_events.id from club_events join users using (city_id) where users.id = me and starts_at > now() order by starts_at',
+  ],
   [/travel\/|trips\//, 'id from trips where user_id = me'],
   [/groups\//, 'id from club_groups order by host_id = me desc'],
   [/reports\//, 'id from reports where closed_at is null'],
