@@ -8,6 +8,7 @@ import {
   PLAYERS_PER_SIDE,
   STARTING_LEVEL,
   type Discipline,
+  type LevelRange,
 } from '../profile';
 
 export const FURTHEST_DAYS_AHEAD = 365;
@@ -30,10 +31,7 @@ export function mostGuests(discipline: Discipline): number {
 }
 
 /** The range that a new open match starts with. */
-export function levelsAround(level: number = STARTING_LEVEL): {
-  minLevel: number;
-  maxLevel: number;
-} {
+export function levelsAround(level: number = STARTING_LEVEL): LevelRange {
   return {
     minLevel: Math.max(LOWEST_LEVEL, level - LEVEL_STEP),
     maxLevel: Math.min(HIGHEST_LEVEL, level + LEVEL_STEP),

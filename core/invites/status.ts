@@ -1,4 +1,5 @@
 /** Where an invite stands for one of its players. Nothing here is stored, so no job has to expire it. */
+import type { LevelRange } from '../profile';
 import { hasStarted, type Timed } from '../schedule';
 import type { Side } from '../scoring';
 
@@ -16,9 +17,7 @@ export interface Seat {
 }
 
 /** The places that an open match offers to its city. */
-export interface Opening {
-  minLevel: number;
-  maxLevel: number;
+export interface Opening extends LevelRange {
   placesLeft: number;
 }
 

@@ -37,12 +37,3 @@ export const GOAL_NAMES: Record<Goal, string> = {
   training: 'Training',
   competition: 'Competition',
 };
-
-export const LOWEST_LEVEL = 1;
-export const HIGHEST_LEVEL = 7;
-export const LEVEL_STEP = 0.5;
-export const STARTING_LEVEL = 3;
-export const LEVELS: number[] = Array.from(
-  { length: (HIGHEST_LEVEL - LOWEST_LEVEL) / LEVEL_STEP + 1 },
-  (_, step) => LOWEST_LEVEL + step * LEVEL_STEP,
-);

@@ -5,7 +5,7 @@ import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { reasonFor } from '@/services/api/reasonFor';
 import { reportCrash } from '@/services/crashes/crashReports';
-import { toast } from '@/stores/prompts';
+import { ask, toast, type Question } from '@/stores/prompts';
 
 interface Outcomes<Result> {
   onDone?: (result: Result) => unknown;
@@ -15,6 +15,8 @@ interface Outcomes<Result> {
 
 export interface Runnable<Input> {
   run: (input: Input) => void;
+  /** For what is hard to undo: asks first, and runs on a yes. */
+  runIfSure: (question: Question, input: Input) => Promise<void>;
   isBusy: boolean;
 }
 
@@ -33,7 +35,13 @@ export function useTask<Input = void, Result = unknown>(
     // After a refusal too, which often means that the screen was out of date.
     onSettled: () => void refreshServerData(),
   });
-  return { run: (input) => mutate(input), isBusy: isPending };
+  return {
+    run: (input) => mutate(input),
+    async runIfSure(question, input) {
+      if (await ask({ isDestructive: true, ...question })) mutate(input);
+    },
+    isBusy: isPending,
+  };
 }
 
 /** A task that is one call to the server. */

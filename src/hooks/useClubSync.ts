@@ -6,10 +6,10 @@ import { useQuery } from '@tanstack/react-query';
 import { milliseconds } from 'date-fns/milliseconds';
 import { throttle } from 'es-toolkit/function';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { queryClient } from '@/services/api/cache';
 import { catchUpWithStore } from '@/services/billing/purchases';
 import { reportCrash } from '@/services/crashes/crashReports';
+import { onAppStateChange } from '@/services/device/appState';
 import { syncHealth } from '@/services/health/sync';
 import { appParts } from '@/services/parts';
 import { isOffline, useConnection } from '@/stores/connection';
@@ -28,8 +28,7 @@ function quietly(work: Promise<unknown>): void {
 /** Runs now, and whenever the app comes back to the front. Returns the way to stop. */
 function whenInFront(run: () => void): () => void {
   run();
-  const listener = AppState.addEventListener('change', (state) => state === 'active' && run());
-  return () => listener.remove();
+  return onAppStateChange((isInFront) => isInFront && run());
 }
 
 function useStoreCatchUp({ id, pool }: Account): void {

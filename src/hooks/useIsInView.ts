@@ -1,17 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { isAppInFront, onAppStateChange } from '@/services/device/appState';
 
 /** False while another screen, another app or the lock screen covers this one. */
 export function useIsInView(): boolean {
-  const isAppActive = useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState === 'active',
-  );
+  const isAppActive = useSyncExternalStore(onAppStateChange, isAppInFront);
   return useIsFocused() && isAppActive;
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onAppStateChange } from '@/services/device/appState';
 
 const TICK_MS = 15_000;
 
@@ -9,10 +9,10 @@ export function useNow(tickMs: number = TICK_MS): Date {
   useEffect(() => {
     const tick = (): void => setNow(new Date());
     const timer = setInterval(tick, tickMs);
-    const waking = AppState.addEventListener('change', tick);
+    const stopListening = onAppStateChange(tick);
     return () => {
       clearInterval(timer);
-      waking.remove();
+      stopListening();
     };
   }, [tickMs]);
   return now;

@@ -6,7 +6,7 @@ import WelcomeScreen from '@/screens/accounts/WelcomeScreen';
 import PaywallScreen from '@/screens/club/PaywallScreen';
 import FirstRunScreen from '@/screens/profile/FirstRunScreen';
 import ClosedScreen from '@/screens/shell/ClosedScreen';
-import BlockedScreen from '@/screens/youth/BlockedScreen';
+import AccountOnHoldScreen from '@/screens/youth/AccountOnHoldScreen';
 import { useSession } from '@/stores/session';
 
 interface Props {
@@ -20,7 +20,7 @@ export default function Gate({ access, children }: Props): ReactNode {
 
   function content(): ReactNode {
     if (refusal?.code === 'signed_out') return <WelcomeScreen />;
-    if (refusal?.code === 'account_blocked') return <BlockedScreen reason={refusal.reason} />;
+    if (refusal?.code === 'account_blocked') return <AccountOnHoldScreen reason={refusal.reason} />;
     if (access !== 'public' && access !== 'account' && account?.needsFirstRun)
       return <FirstRunScreen />;
     if (refusal?.code === 'members_only') return <PaywallScreen />;

@@ -1,6 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { PageFrame, Waiting } from '@/components/common';
+import { WaitingFrame } from '@/components/common';
 
 const NOT_LOADED = new Refusal('unavailable', 'This screen couldn’t load. Check your connection.');
 
@@ -24,9 +24,7 @@ export function loadedOnOpening<Props extends object>(
 
     if (Screen) return <Screen {...props} />;
     return (
-      <PageFrame title={title}>
-        <Waiting source={{ error, refetch: () => setState({ error: null }) }} />
-      </PageFrame>
+      <WaitingFrame title={title} source={{ error, refetch: () => setState({ error: null }) }} />
     );
   };
 }

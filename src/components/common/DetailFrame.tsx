@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { isWithdrawn } from './isWithdrawn';
 import PageFrame from './PageFrame';
-import Waiting from './Waiting';
+import WaitingFrame from './WaitingFrame';
 
 interface Props<Data> {
   title?: string;
@@ -21,11 +21,7 @@ export default function DetailFrame<Data>({
 }: Props<Data>): ReactNode {
   const { data, error } = source;
   if (data === undefined || isWithdrawn(error)) {
-    return (
-      <PageFrame title={title}>
-        <Waiting source={source} />
-      </PageFrame>
-    );
+    return <WaitingFrame title={title} source={source} />;
   }
   return (
     <PageFrame title={title} actions={actions?.(data)} footer={footer?.(data)}>

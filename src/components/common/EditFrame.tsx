@@ -2,8 +2,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { isWithdrawn } from './isWithdrawn';
-import PageFrame from './PageFrame';
-import Waiting from './Waiting';
+import WaitingFrame from './WaitingFrame';
 
 interface Props<Data> {
   title: string;
@@ -18,9 +17,5 @@ export default function EditFrame<Data>({ title, source, children }: Props<Data>
   if (!hasOpened && isFetchedAfterMount && data !== undefined && !isWithdrawn(error))
     setOpened(true);
   if (hasOpened && data !== undefined) return children(data);
-  return (
-    <PageFrame title={title}>
-      <Waiting source={source} />
-    </PageFrame>
-  );
+  return <WaitingFrame title={title} source={source} />;
 }

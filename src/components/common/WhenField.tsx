@@ -8,7 +8,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { formatDay, formatTime } from '@/services/format';
+import { formatDay, formatTimeOfDay } from '@/services/format';
 import Action from './Action';
 import FieldBox from './FieldBox';
 import Sheet from './Sheet';
@@ -42,7 +42,7 @@ export default function WhenField({
       <FieldBox
         {...box}
         icon={isDay ? calendar : clockOutline}
-        text={value && (isDay ? formatDay(value) : formatTime(`${ANY_DAY}T${value}Z`, 'UTC'))}
+        text={value && (isDay ? formatDay(value) : formatTimeOfDay(value))}
         onPress={() =>
           Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true)
         }

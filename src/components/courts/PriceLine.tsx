@@ -4,7 +4,7 @@ import { writeHourlyPrice } from '@core/courts';
 import starFourPoints from '@iconify-icons/mdi/star-four-points';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { formatClubPrice } from '@/services/courts/wording';
+import { formatClubPrice } from '@/services/courts/words';
 import { Row, Tag, Words } from '../common';
 
 interface Props {

@@ -13,10 +13,10 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
 import { ChipChoices, EditFrame, FormText, PageFrame, SubmitAction } from '../common';
-import { NO_TIME, planDraft, timeAndCourtOf } from './drafts';
-import GuestFields, { guestIdsOf, guests } from './GuestFields';
-import KindFields from './KindFields';
-import WhenAndWhereFields from './WhenAndWhereFields';
+import { NO_TIME, planDraft, timeAndCourtOf } from './compose/drafts';
+import GuestFields, { guestIdsOf, guests } from './compose/GuestFields';
+import KindFields from './compose/KindFields';
+import WhenAndWhereFields from './compose/WhenAndWhereFields';
 
 interface Props extends InviteSetupQuery {
   send: (form: InviteForm) => Promise<unknown>;

@@ -1,19 +1,15 @@
 /** A planned match in a list or a chat. It opens its page, and is answered in place. */
 import type { Invite } from '@core/api/invites';
 import { awaitsMyAnswer } from '@core/invites';
+import { formatLevelRange } from '@core/profile';
+import { contestName } from '@core/ranking';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { dotted } from '@/services/format';
-import {
-  companyOf,
-  formatCompany,
-  formatKind,
-  formatLevelRange,
-  formatStart,
-} from '@/services/invites/words';
+import { companyOf, formatCompany, formatStart } from '@/services/invites/words';
 import { space } from '@/theme';
 import { ItemRow, Panel, Row, Tag, Words } from '../common';
 import InviteAnswer from './InviteAnswer';
@@ -41,7 +37,7 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
       <Row wrap>
         {isNew && <Tag label="New" tone="ball" />}
         <InviteStatusTag invite={invite} now={now} />
-        <Tag label={formatKind(invite)} />
+        <Tag label={contestName(invite)} />
         {invite.opening && <Tag label={formatLevelRange(invite.opening)} />}
       </Row>
       {invite.note ? <Words>{invite.note}</Words> : null}

@@ -1,12 +1,13 @@
 /** Home's line about my next match. */
 import { scheduleApi } from '@core/api/schedule';
+import { contestName } from '@core/ranking';
 import { nextMatch } from '@core/schedule';
 import calendarClock from '@iconify-icons/mdi/calendar-clock';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
-import { formatKind, formatStartAndCompany } from '@/services/invites/words';
+import { formatStartAndCompany } from '@/services/invites/words';
 import HeaderStrip from '../shell/HeaderStrip';
 
 export default function NextMatchStrip(): ReactNode {
@@ -18,7 +19,7 @@ export default function NextMatchStrip(): ReactNode {
     <HeaderStrip
       icon={calendarClock}
       title={formatStartAndCompany(match, city.timeZone)}
-      detail={match.court?.name ?? formatKind(match)}
+      detail={match.court?.name ?? contestName(match)}
       onPress={() => navigation.navigate('Invite', { id: match.id })}
     />
   );

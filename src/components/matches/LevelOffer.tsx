@@ -1,10 +1,9 @@
 /** Offers to bring the profile's level in line with results. Nothing changes unless it is pressed. */
 import { profileApi } from '@core/api/profile';
-import type { Sport } from '@core/profile';
+import { formatLevel, type Sport } from '@core/profile';
 import type { ReactNode } from 'react';
 import { useTask } from '@/hooks';
 import { call } from '@/services/api/client';
-import { formatLevel } from '@/services/format';
 import { toast } from '@/stores/prompts';
 import { Action, Callout } from '../common';
 

@@ -4,9 +4,9 @@ import { writeScore } from '@core/scoring';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
-import { dotted, formatNearDay } from '@/services/format';
+import { callName, dotted, formatNearDay } from '@/services/format';
 import type { ReadyMatch } from '@/services/matches/matchDraft';
-import { callName, formatSide } from '@/services/matches/words';
+import { formatSide } from '@/services/matches/words';
 import { radius, space, useColors } from '@/theme';
 import { Column, Panel, Row, Words } from '../common';
 

@@ -1,12 +1,12 @@
 /** One sport on a profile: the self-rated level beside the measured one, results and places. */
 import type { MeasuredLevel, SportRecord } from '@core/api/matchHistory';
 import { winPercent } from '@core/matches';
-import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
+import { DISCIPLINE_NAMES, formatLevel, SPORT_NAMES } from '@core/profile';
 import { classForPoints } from '@core/ranking';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, formatLevel } from '@/services/format';
+import { dotted } from '@/services/format';
 import { Column, Panel, Row, Tag, Words } from '../common';
 import LevelOffer from './LevelOffer';
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatWhen } from '@/services/format';
 import { Column, ItemRow, Tag } from '../common';
-import { SUBJECT_WORDING } from './wording';
+import { SUBJECT_WORDING } from '@/services/moderation/words';
 
 interface Props {
   report: ReportSummary;

@@ -10,7 +10,7 @@ import {
 } from '@core/profile';
 import type { ReactNode } from 'react';
 import { ChipChoices, FilterSheet, optionsFrom, Panel } from '../common';
-import LevelStepper from '../profile/LevelStepper';
+import LevelRangeFields from '../profile/LevelRangeFields';
 import WeekGrid from '../profile/WeekGrid';
 
 export interface Filters {
@@ -51,18 +51,7 @@ export default function SearchFilters({ value, onChange }: Props): ReactNode {
         onChange={(sport) => onChange({ sport })}
       />
       <Panel tight>
-        <LevelStepper
-          label="From level"
-          value={value.minLevel}
-          max={value.maxLevel}
-          onChange={(minLevel) => onChange({ minLevel })}
-        />
-        <LevelStepper
-          label="To level"
-          value={value.maxLevel}
-          min={value.minLevel}
-          onChange={(maxLevel) => onChange({ maxLevel })}
-        />
+        <LevelRangeFields labels={['From level', 'To level']} value={value} onChange={onChange} />
       </Panel>
       <ChipChoices
         inline

@@ -1,14 +1,14 @@
-import { serviceApi } from '@core/api/service';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import accountGroup from '@iconify-icons/mdi/account-group';
-import { useAccount, useServerData, useTask } from '@/hooks';
+import { useAccount, useTask } from '@/hooks';
+import { usePublicUrl } from '@/hooks/usePublicUrl';
 import { shareText } from '@/services/device/share';
 import type { PlacardProps } from '../common';
 
 /** What the first player of a city sees in place of a list. */
 export function useEmptyCity(sport: Sport): PlacardProps {
   const { city } = useAccount();
-  const publicUrl = useServerData(serviceApi.about, {}).data?.publicUrl ?? '';
+  const publicUrl = usePublicUrl() ?? '';
   const share = useTask(() => shareText(`Play with me on Letcord ${publicUrl}`));
   return {
     icon: accountGroup,

@@ -1,8 +1,7 @@
 /** Steps a level up and down by halves. */
-import { HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL } from '@core/profile';
+import { formatLevel, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL } from '@core/profile';
 import type { ReactNode } from 'react';
-import { formatLevel } from '@/services/format';
-import Stepper, { type StepperProps } from '../common/Stepper';
+import { Stepper, type StepperProps } from '../common';
 
 type Props = Pick<StepperProps, 'label' | 'value' | 'onChange'> & { min?: number; max?: number };
 

@@ -1,11 +1,11 @@
 /** Shares the link at which anyone can read the city's adult ranking. */
 import { requestFor } from '@core/api/endpoint';
 import { rankingApi } from '@core/api/ranking';
-import { serviceApi } from '@core/api/service';
 import type { ContestKind } from '@core/ranking';
 import shareVariant from '@iconify-icons/mdi/share-variant-outline';
 import type { ReactNode } from 'react';
-import { useAccount, useServerData, useTask } from '@/hooks';
+import { useAccount, useTask } from '@/hooks';
+import { usePublicUrl } from '@/hooks/usePublicUrl';
 import { shareText } from '@/services/device/share';
 import { IconAction } from '../common';
 
@@ -15,7 +15,7 @@ interface Props {
 
 export default function ShareRanking({ contest }: Props): ReactNode {
   const params = { ...contest, cityId: useAccount().city.id };
-  const publicUrl = useServerData(serviceApi.about, {}).data?.publicUrl;
+  const publicUrl = usePublicUrl();
   const sharing = useTask(() =>
     shareText(publicUrl + requestFor(rankingApi.publicPage, { params, query: {} }).url),
   );

@@ -4,7 +4,7 @@ import { firstName } from '@core/text';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
-import { ask, toast } from '@/stores/prompts';
+import { toast } from '@/stores/prompts';
 import { Action, ItemRow, Panel, Row, Words } from '../common';
 
 interface Props {
@@ -26,15 +26,14 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
     onDone: () => toast('Thank you. We’ll ask them for another address.'),
   });
 
-  async function confirmRefusal(): Promise<void> {
-    const isSure = await ask({
+  function confirmRefusal(): void {
+    const question = {
       title: `Refuse, as ${firstName(name)}’s guardian?`,
       message:
         'They can’t sign in or ask another adult until you change your mind. If you don’t know them, choose “This isn’t my child” instead.',
       confirmLabel: 'Refuse access',
-      isDestructive: true,
-    });
-    if (isSure) refuse.run(input);
+    };
+    void refuse.runIfSure(question, input);
   }
 
   return (

@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { formatDay } from '@/services/format';
-import { ask } from '@/stores/prompts';
 import { Action, Panel, Row, Words } from '../common';
 import ChildRow from './ChildRow';
 
@@ -21,14 +20,13 @@ export default function ChildTile({ child }: Props): ReactNode {
   const restore = useAction(guardianApi.approve);
   const revoke = useAction(guardianApi.revoke);
 
-  async function confirmRevoking(): Promise<void> {
-    const isSure = await ask({
+  function confirmRevoking(): void {
+    const question = {
       title: `Revoke ${name}’s access?`,
       message: `${name} is signed out and hidden from other players, and planned matches are cancelled. Nothing is deleted, and you can restore access.`,
       confirmLabel: 'Revoke access',
-      isDestructive: true,
-    });
-    if (isSure) revoke.run({ params: { id } });
+    };
+    void revoke.runIfSure(question, { params: { id } });
   }
 
   return (

@@ -3,6 +3,7 @@ import type { ChatSummary } from '@core/api/chat';
 import type { ChildContact } from '@core/api/childActivity';
 import type { Child } from '@core/api/guardians';
 import type { Invite } from '@core/api/invites';
+import { contestName } from '@core/ranking';
 import { firstName } from '@core/text';
 import { dayIn } from '@core/time';
 import calendar from '@iconify-icons/mdi/calendar-clock';
@@ -10,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatNearDay, formatWhen } from '@/services/format';
-import { formatCompany, formatKind, formatStart } from '@/services/invites/words';
+import { formatCompany, formatStart } from '@/services/invites/words';
 import { ItemRow, Panel, Words } from '../common';
 
 const CONTACT_STATES: Record<ChildContact['state'], string> = {
@@ -26,7 +27,7 @@ export function MeetingTile({ invite }: { invite: Invite }): ReactNode {
       <ItemRow
         icon={calendar}
         title={`${formatStart(invite, timeZone)} with ${formatCompany(invite)}`}
-        detail={dotted(invite.court?.name ?? 'No court chosen', formatKind(invite))}
+        detail={dotted(invite.court?.name ?? 'No court chosen', contestName(invite))}
       />
       {invite.note ? <Words>“{invite.note}”</Words> : null}
     </Panel>

@@ -6,7 +6,7 @@ import type { City } from '@core/api/cities';
 import { SPORT_NAMES } from '@core/profile';
 import { dayIn, dayOf } from '@core/time';
 import { useState, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import AddressField from '@/components/accounts/AddressField';
 import CodeStep from '@/components/accounts/CodeStep';
 import CityField from '@/components/cities/CityField';
@@ -14,11 +14,11 @@ import {
   Action,
   ChipChoices,
   FormText,
+  FormWhen,
   optionsFrom,
   PageFrame,
   Row,
   SubmitAction,
-  WhenField,
   Words,
 } from '@/components/common';
 import { useServerForm } from '@/hooks';
@@ -90,20 +90,13 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
         secureTextEntry
         autoComplete="new-password"
       />
-      <Controller
+      <FormWhen
         control={control}
         name="birthDate"
-        render={({ field }) => (
-          <WhenField
-            mode="date"
-            label="Date of birth"
-            hint="Other players never see it."
-            max={today}
-            value={field.value}
-            onChange={field.onChange}
-            error={errors.birthDate?.message}
-          />
-        )}
+        mode="date"
+        label="Date of birth"
+        hint="Other players never see it."
+        max={today}
       />
       {((age >= YOUNGEST_AGE && age < ADULT_AGE) || errors.guardianEmail) && (
         <FormText

@@ -1,7 +1,6 @@
 /** My next step, whom to invite for it, my rival and my story. */
 import { careerApi, type CareerRanking } from '@core/api/career';
-import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
-import { classForPoints, pointsForWin } from '@core/ranking';
+import { classForPoints, contestName, pointsForWin } from '@core/ranking';
 import { useState, type ReactNode } from 'react';
 import NextStepBanner from '@/components/club/career/NextStepBanner';
 import RivalPanel from '@/components/club/career/RivalPanel';
@@ -9,9 +8,6 @@ import StoryPanels from '@/components/club/career/StoryPanels';
 import InviteeTile from '@/components/club/InviteeTile';
 import { ChipChoices, DetailFrame, Heading, Tag } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
-
-const nameOf = ({ sport, discipline }: CareerRanking): string =>
-  `${SPORT_NAMES[sport]} ${DISCIPLINE_NAMES[discipline].toLowerCase()}`;
 
 export default function CareerScreen(): ReactNode {
   const { city } = useAccount();
@@ -27,8 +23,11 @@ export default function CareerScreen(): ReactNode {
             <ChipChoices
               inline
               label="Ranking"
-              options={career.rankings.map((ranking, value) => ({ value, label: nameOf(ranking) }))}
-              value={career.rankings.map(nameOf).indexOf(nameOf(career))}
+              options={career.rankings.map((ranking, value) => ({
+                value,
+                label: contestName(ranking),
+              }))}
+              value={career.rankings.map(contestName).indexOf(contestName(career))}
               onChange={(index) => setQuery(career.rankings[index])}
             />
           )}

@@ -1,12 +1,11 @@
 /** One members' event, and my place at it. */
 import { clubEventsApi, type EventWithGuests } from '@core/api/clubEvents';
 import type { ReactNode } from 'react';
-import EventDetails from '@/components/club/events/EventDetails';
+import ClubEventDetails from '@/components/club/events/ClubEventDetails';
 import { Action, Callout, DetailFrame } from '@/components/common';
 import { useAction, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { feelConfirmed } from '@/services/device/haptics';
-import { ask } from '@/stores/prompts';
 
 export default function ClubEventScreen({
   route: { params },
@@ -14,15 +13,14 @@ export default function ClubEventScreen({
   const take = useAction(clubEventsApi.takePlace, { onDone: feelConfirmed });
   const giveUp = useAction(clubEventsApi.giveUpPlace);
 
-  async function confirmGivingUp(): Promise<void> {
-    const isSure = await ask({
+  function confirmGivingUp(): void {
+    const question = {
       title: 'Give up your place?',
       message: 'Another member can take it straight away.',
       confirmLabel: 'Give it up',
       cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isSure) giveUp.run({ params });
+    };
+    void giveUp.runIfSure(question, { params });
   }
 
   function footer({ hasStarted, isGoing, places, placesTaken }: EventWithGuests): ReactNode {
@@ -49,7 +47,7 @@ export default function ClubEventScreen({
       source={useServerData(clubEventsApi.get, { params })}
       footer={footer}
     >
-      {(event) => <EventDetails event={event} />}
+      {(event) => <ClubEventDetails event={event} />}
     </DetailFrame>
   );
 }

@@ -2,7 +2,7 @@
 import { clubEventsApi } from '@core/api/clubEvents';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import type { ReactNode } from 'react';
-import EventTile from '@/components/club/events/EventTile';
+import ClubEventTile from '@/components/club/events/ClubEventTile';
 import { ListFrame } from '@/components/common';
 import { useAccount, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -15,7 +15,7 @@ export default function ClubEventsScreen({ navigation }: ScreenProps<'ClubEvents
       source={useServerList(clubEventsApi.list, { query: {} })}
       keyOf={({ id }) => id}
       renderItem={(event) => (
-        <EventTile
+        <ClubEventTile
           event={event}
           onPress={() => navigation.navigate('ClubEvent', { id: event.id })}
         />

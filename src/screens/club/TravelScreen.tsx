@@ -9,7 +9,7 @@ import TripBanner from '@/components/club/travel/TripBanner';
 import { IconAction, ListFrame, optionsFrom, Segments, Tag, Tappable } from '@/components/common';
 import { useAccount, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
-import { formatStay } from '@/services/format/club';
+import { formatDays } from '@/services/format';
 
 const VIEWS = optionsFrom({ trips: 'My trips', visitors: 'Visitors' });
 
@@ -59,7 +59,11 @@ function Visitors({ header }: { header: ReactNode }): ReactNode {
       }}
       renderItem={({ player, sport, note, ...stay }) => (
         <InviteeTile player={player} sport={sport} city={city} note={note}>
-          <Tag tone="mint" icon={airplane} label={`Visiting ${formatStay(stay)}`} />
+          <Tag
+            tone="mint"
+            icon={airplane}
+            label={`Visiting ${formatDays(stay.firstDay, stay.lastDay)}`}
+          />
         </InviteeTile>
       )}
     />

@@ -12,7 +12,6 @@ import { ChipChoices, Heading, IconAction, ListFrame, optionsFrom } from '@/comp
 import { useAccount, useAction, useServerData, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { formatTime } from '@/services/format';
-import { ask } from '@/stores/prompts';
 
 const clockNote = ({ name, timeZone }: City): string =>
   `Invites from here are in ${name} time, where it’s ${formatTime(new Date(), timeZone)} now.`;
@@ -24,15 +23,14 @@ export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): 
   const hosts = useServerList(travelApi.hosts, { params, query: { sport } });
   const cancel = useAction(travelApi.cancel, { onDone: () => navigation.goBack() });
 
-  async function confirmCancelling(): Promise<void> {
-    const isSure = await ask({
+  function confirmCancelling(): void {
+    const question = {
       title: 'Cancel this trip?',
       message: 'Matches that you’ve arranged there stay in your schedule.',
       confirmLabel: 'Cancel it',
       cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isSure) cancel.run({ params });
+    };
+    void cancel.runIfSure(question, { params });
   }
 
   return (

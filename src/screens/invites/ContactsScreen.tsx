@@ -1,9 +1,9 @@
 /** What I received, what I sent, and who I am connected with. */
 import type { ReactNode } from 'react';
 import { Segments } from '@/components/common';
-import BoxList from '@/components/invites/BoxList';
-import ConnectionList from '@/components/invites/ConnectionList';
-import { useContactBadges } from '@/components/invites/useContactBadges';
+import BoxList from '@/components/invites/contacts/BoxList';
+import ConnectionList from '@/components/invites/contacts/ConnectionList';
+import { useContactBadges } from '@/components/invites/contacts/useContactBadges';
 import type { ScreenProps } from '@/navigation/types';
 
 export default function ContactsScreen({ route, navigation }: ScreenProps<'Contacts'>): ReactNode {

@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { Action, DetailFrame, Panel, Words } from '@/components/common';
 import ClashWarning from '@/components/invites/ClashWarning';
 import InviteAnswer from '@/components/invites/InviteAnswer';
-import InviteBanner from '@/components/invites/InviteBanner';
-import InviteMenu from '@/components/invites/InviteMenu';
-import InvitePlayers from '@/components/invites/InvitePlayers';
+import InviteBanner from '@/components/invites/page/InviteBanner';
+import InviteOptions from '@/components/invites/page/InviteOptions';
+import InvitePlayers from '@/components/invites/page/InvitePlayers';
 import JoinAction from '@/components/invites/JoinAction';
-import WithdrawAction from '@/components/invites/WithdrawAction';
+import WithdrawAction from '@/components/invites/page/WithdrawAction';
 import { useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import { useNow } from '@/hooks/useNow';
@@ -46,7 +46,7 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
               </Panel>
             ) : null}
             <InvitePlayers invite={invite} now={now} />
-            <InviteMenu invite={invite} now={now} />
+            <InviteOptions invite={invite} now={now} />
             {amIn && <WithdrawAction invite={invite} />}
           </>
         );

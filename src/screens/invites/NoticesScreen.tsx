@@ -3,7 +3,7 @@ import { noticesApi } from '@core/api/notices';
 import bell from '@iconify-icons/mdi/bell-outline';
 import type { ReactNode } from 'react';
 import { ListFrame } from '@/components/common';
-import NoticeTile from '@/components/invites/NoticeTile';
+import NoticeTile from '@/components/notices/NoticeTile';
 import { useFindPlayers } from '@/components/invites/useFindPlayers';
 import { useAccount, useServerList } from '@/hooks';
 import { useNoticesSeen } from '@/hooks/useNoticesSeen';

@@ -15,10 +15,10 @@ import {
   Panel,
   SubmitAction,
 } from '@/components/common';
-import { NO_TIME, planDraft, timeAndCourtOf } from '@/components/invites/drafts';
-import KindFields from '@/components/invites/KindFields';
-import WhenAndWhereFields from '@/components/invites/WhenAndWhereFields';
-import LevelStepper from '@/components/profile/LevelStepper';
+import { NO_TIME, planDraft, timeAndCourtOf } from '@/components/invites/compose/drafts';
+import KindFields from '@/components/invites/compose/KindFields';
+import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
+import LevelRangeFields from '@/components/profile/LevelRangeFields';
 import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
@@ -93,18 +93,7 @@ function OpenMatchEditor({ levels }: Pick<PlayProfile, 'levels'>): ReactNode {
           />
         )}
         <Panel tight>
-          <LevelStepper
-            label="Lowest level"
-            value={minLevel}
-            max={maxLevel}
-            onChange={(level) => form.setValue('minLevel', level)}
-          />
-          <LevelStepper
-            label="Highest level"
-            value={maxLevel}
-            min={minLevel}
-            onChange={(level) => form.setValue('maxLevel', level)}
-          />
+          <LevelRangeFields value={{ minLevel, maxLevel }} onChange={form.setValues} />
         </Panel>
         <WhenAndWhereFields city={city} sport={sport} playerIds={[]} />
         <FormText control={form.control} name="note" label="Note (optional)" />

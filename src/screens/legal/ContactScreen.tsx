@@ -1,8 +1,7 @@
 /** How to reach whoever runs this server. */
 import { serviceApi } from '@core/api/service';
 import type { ReactNode } from 'react';
-import { Callout, DetailFrame, Panel, Words } from '@/components/common';
-import ContactButtons from '@/components/common/ContactButtons';
+import { Callout, ContactButtons, DetailFrame, Panel, Words } from '@/components/common';
 import AppealPanel from '@/components/youth/AppealPanel';
 import { useServerData } from '@/hooks';
 import { useSession } from '@/stores/session';

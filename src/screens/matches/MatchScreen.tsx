@@ -1,9 +1,8 @@
 /** One match: its score, what it waits for or what it earned, and the player's own note. */
 import { matchesApi } from '@core/api/matches';
-import flag from '@iconify-icons/mdi/flag-outline';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import MatchHealth from '@/components/club/MatchHealth';
-import { Callout, DetailFrame, IconAction, ReportSheet } from '@/components/common';
+import { Callout, DetailFrame, ReportAction } from '@/components/common';
 import AwardPanel from '@/components/matches/page/AwardPanel';
 import MatchSteps from '@/components/matches/page/MatchSteps';
 import Scoreboard from '@/components/matches/page/Scoreboard';
@@ -16,7 +15,6 @@ import { call } from '@/services/api/client';
 
 export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode {
   const params = { id: route.params.id };
-  const [isReporting, setReporting] = useState(false);
   useLinkSeen(`/matches/${params.id}`);
   return (
     <DetailFrame
@@ -24,7 +22,10 @@ export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode 
       source={useServerData(matchesApi.get, { params })}
       actions={({ status }) =>
         status !== 'saved' && (
-          <IconAction icon={flag} label="Report this match" onPress={() => setReporting(true)} />
+          <ReportAction
+            title="Report this match"
+            send={(body) => call(matchesApi.report, { params, body })}
+          />
         )
       }
       footer={(match) => match.steps.length > 0 && <MatchSteps match={match} />}
@@ -40,12 +41,6 @@ export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode 
             save={(note) => call(matchesApi.setNote, { params, body: { note } })}
           />
           <MatchHealth matchId={match.id} />
-          <ReportSheet
-            title="Report this match"
-            isOpen={isReporting}
-            onClose={() => setReporting(false)}
-            send={(body) => call(matchesApi.report, { params, body })}
-          />
         </>
       )}
     </DetailFrame>

@@ -19,7 +19,7 @@ import AppealReply from '@/components/moderation/AppealReply';
 import LogEntry from '@/components/moderation/LogEntry';
 import PartyRow from '@/components/moderation/PartyRow';
 import ReportTile from '@/components/moderation/ReportTile';
-import { formatAgeRange } from '@/components/moderation/wording';
+import { formatAgeRange } from '@/services/moderation/words';
 import StandingTag from '@/components/youth/StandingTag';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ListFrame, Words } from '@/components/common';
 import MatchTile from '@/components/matches/MatchTile';
 import Decision from '@/components/moderation/Decision';
-import { SUBJECT_WORDING } from '@/components/moderation/wording';
+import { SUBJECT_WORDING } from '@/services/moderation/words';
 import { useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';

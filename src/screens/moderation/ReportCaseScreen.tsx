@@ -6,7 +6,7 @@ import { Column, DetailFrame, Panel, Words } from '@/components/common';
 import Decision from '@/components/moderation/Decision';
 import PartyRow from '@/components/moderation/PartyRow';
 import ReportHeadline from '@/components/moderation/ReportHeadline';
-import { SUBJECT_WORDING } from '@/components/moderation/wording';
+import { SUBJECT_WORDING } from '@/services/moderation/words';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';

@@ -5,7 +5,7 @@ import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
 import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
 import { DetailFrame, Panel, Row, Tag, Words } from '@/components/common';
-import ContactActions from '@/components/invites/ContactActions';
+import ContactActions from '@/components/invites/contacts/ContactActions';
 import PlayerRecord from '@/components/matches/PlayerRecord';
 import CompatibilityPanel from '@/components/players/CompatibilityPanel';
 import ProfileHero from '@/components/profile/ProfileHero';

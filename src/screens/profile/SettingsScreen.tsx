@@ -11,7 +11,7 @@ import {
   SwitchRow,
   Waiting,
 } from '@/components/common';
-import AccountMenu from '@/components/youth/AccountMenu';
+import AccountMenu from '@/components/privacy/AccountMenu';
 import { useAction, useServerData } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { useSettings } from '@/stores/settings';

@@ -13,9 +13,8 @@ import {
   IconAction,
   ListFrame,
   optionsFrom,
-  PageFrame,
   Segments,
-  Waiting,
+  WaitingFrame,
   type Icon,
 } from '@/components/common';
 import { isWithdrawn } from '@/components/common/isWithdrawn';
@@ -85,11 +84,7 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
   const List = LISTS[view];
   useLinkSeen(`/guardian/children/${id}${view === 'schedule' ? '' : `?view=${view}`}`);
   if (!source.data || isWithdrawn(source.error)) {
-    return (
-      <PageFrame title={TITLE}>
-        <Waiting source={source} />
-      </PageFrame>
-    );
+    return <WaitingFrame title={TITLE} source={source} />;
   }
   return (
     <List

@@ -1,11 +1,7 @@
 import type { Membership } from '@core/api/club';
-import { dayIn, type Day } from '@core/time';
-import { formatDay, formatDayWith, formatTime } from './dates';
-
-/** "3 Jan 2027". */
-export function formatDate(instant: string, timeZone: string): string {
-  return formatDayWith(dayIn(timeZone, instant), { dateStyle: 'medium' });
-}
+import { dayIn } from '@core/time';
+import { formatFullDate } from '.';
+import { formatDayWith, formatTime } from './dates';
 
 export function formatMemberSince({ joinedAt }: Membership, timeZone: string): string {
   return `Since ${formatDayWith(dayIn(timeZone, joinedAt), { month: 'short', year: 'numeric' })}`;
@@ -17,19 +13,13 @@ export function describeMembership(
   timeZone: string,
 ): string {
   const [expiry, graceEnd] = [expiresAt, graceEndsAt].map((instant) =>
-    formatDate(instant, timeZone),
+    formatFullDate(instant, timeZone),
   );
   return {
     active: `Active until ${expiry}.`,
     grace: `Your membership ran out on ${expiry}. You keep its benefits until ${graceEnd}, ${formatTime(graceEndsAt, timeZone)}.`,
     expired: `Your membership ran out on ${expiry}, and its benefits ended on ${graceEnd}.`,
   }[state];
-}
-
-export function formatStay({ firstDay, lastDay }: { firstDay: Day; lastDay: Day }): string {
-  return firstDay === lastDay
-    ? formatDay(firstDay)
-    : `${formatDay(firstDay)} – ${formatDay(lastDay)}`;
 }
 
 /** "45 min" or "7 h 05". */

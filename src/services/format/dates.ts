@@ -24,6 +24,11 @@ export function formatDay(day: Day): string {
   });
 }
 
+/** "Sat 9 Jan – Sun 10 Jan", or one day alone. */
+export function formatDays(first: Day, last: Day): string {
+  return first === last ? formatDay(first) : `${formatDay(first)} – ${formatDay(last)}`;
+}
+
 /** "Today", "Tomorrow", "Yesterday", or the day. */
 export function formatNearDay(day: Day, timeZone: string): string {
   const today = dayIn(timeZone, new Date());
@@ -33,6 +38,11 @@ export function formatNearDay(day: Day, timeZone: string): string {
     [daysAfter(today, -1)]: 'Yesterday',
   };
   return names[day] ?? formatDay(day);
+}
+
+/** "3 Jan 2027". */
+export function formatFullDate(instant: string, timeZone: string): string {
+  return formatDayWith(dayIn(timeZone, instant), { dateStyle: 'medium' });
 }
 
 export function formatTime(instant: Instant, timeZone: string): string {
@@ -51,6 +61,11 @@ export function formatWeekday(
   width: 'short' | 'long' | 'narrow' = 'short',
 ): string {
   return formatDayWith(daysAfter(A_SUNDAY, weekday), { weekday: width });
+}
+
+/** An HH:mm as the device writes it. */
+export function formatTimeOfDay(time: string): string {
+  return formatTime(`${A_SUNDAY}T${time}Z`, 'UTC');
 }
 
 export function formatHour(hour: number): string {

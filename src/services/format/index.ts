@@ -1,2 +1,3 @@
 export * from './dates';
+export * from './dotted';
 export * from './players';

@@ -1,13 +1,7 @@
-import { PACE_NAMES, STYLE_NAMES, type Pace, type Style } from '@core/profile';
-
-/** Joins the parts that are there with a middle dot. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function formatLevel(level: number): string {
-  return level.toFixed(1);
-}
+import type { Person } from '@core/api/fields';
+import { formatLevel, PACE_NAMES, STYLE_NAMES, type Pace, type Style } from '@core/profile';
+import { firstName } from '@core/text';
+import { dotted } from './dotted';
 
 /** "Level 3.5 · All-court · Medium". */
 export function formatTraits({
@@ -25,3 +19,6 @@ export function formatTraits({
     pace && PACE_NAMES[pace],
   );
 }
+
+/** A stand-in such as "Former user" has no first name. */
+export const callName = ({ id, name }: Person): string => (id ? firstName(name) : name);

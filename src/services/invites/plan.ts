@@ -1,8 +1,9 @@
 /** A match as it is told outside the app: in a calendar, or to a friend. */
 import type { Invite } from '@core/api/invites';
+import { contestName } from '@core/ranking';
 import { endOf } from '@core/schedule';
 import { compact } from 'es-toolkit/array';
-import { companyOf, formatDayAndTime, formatKind } from './words';
+import { companyOf, formatDayAndTime } from './words';
 
 export interface Plan {
   id: string;
@@ -20,7 +21,7 @@ export function planOf(invite: Invite, courtAddress: string | undefined): Plan {
   return {
     id: invite.id,
     version: invite.version,
-    title: compact([formatKind(invite), names.join(', ')]).join(' with '),
+    title: compact([contestName(invite), names.join(', ')]).join(' with '),
     place: compact([invite.court?.name, courtAddress, invite.city.name]).join(', '),
     note: invite.note,
     start: new Date(invite.startsAt),

@@ -2,12 +2,11 @@
 import { FORMER_USER } from '@core/api/fields';
 import type { Invite } from '@core/api/invites';
 import type { Notice } from '@core/api/notices';
-import { stillIn, type Opening } from '@core/invites';
+import { stillIn } from '@core/invites';
 import { noticeText } from '@core/notices';
-import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
-import { counted, firstName } from '@core/text';
+import { counted } from '@core/text';
 import { dayIn, type Instant } from '@core/time';
-import { dotted, formatDay, formatLevel, formatTime, formatWhen } from '../format';
+import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 
 /** Those who declined are named only when nobody else is left. */
 export function companyOf({ others }: Invite): Invite['others'] {
@@ -19,14 +18,7 @@ export function companyOf({ others }: Invite): Invite['others'] {
 export function formatCompany(invite: Invite): string {
   const company = companyOf(invite);
   if (company.length === 0) return invite.opening ? 'Your open match' : FORMER_USER;
-  return company.length === 1
-    ? company[0].name
-    : company.map(({ id, name }) => (id ? firstName(name) : name)).join(', ');
-}
-
-/** "Padel doubles". */
-export function formatKind({ sport, discipline }: Invite): string {
-  return `${SPORT_NAMES[sport]} ${DISCIPLINE_NAMES[discipline].toLowerCase()}`;
+  return company.length === 1 ? company[0].name : company.map(callName).join(', ');
 }
 
 /** "Tomorrow 18:00", naming the city when its clock isn't the reader's. */
@@ -38,12 +30,6 @@ export function formatStart({ startsAt, city }: Invite, homeTimeZone: string): s
 /** "Tomorrow 18:00 · Marta Reis". */
 export function formatStartAndCompany(invite: Invite, homeTimeZone: string): string {
   return dotted(formatStart(invite, homeTimeZone), formatCompany(invite));
-}
-
-export function formatLevelRange({ minLevel, maxLevel }: Opening): string {
-  return minLevel === maxLevel
-    ? `Level ${formatLevel(minLevel)}`
-    : `Level ${formatLevel(minLevel)}–${formatLevel(maxLevel)}`;
 }
 
 export function formatNeed(discipline: Invite['discipline'], places: number): string {

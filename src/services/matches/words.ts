@@ -1,9 +1,9 @@
 import type { Person } from '@core/api/fields';
 import type { WinRecord } from '@core/matches';
-import { firstName } from '@core/text';
-
-/** A stand-in such as "Former user" has no first name. */
-export const callName = ({ id, name }: Person): string => (id ? firstName(name) : name);
+import type { Side } from '@core/scoring';
+import { compact } from 'es-toolkit/array';
+import { callName } from '../format';
+import { seatsOf, type MatchDraft } from './matchDraft';
 
 /** "Marta Reis", or "Marta & Rui". */
 export function formatSide(people: Person[]): string {
@@ -19,4 +19,9 @@ export function formatEither(people: Person[]): string {
 export function formatStreak(streak: WinRecord['streak']): string {
   if (streak === 0) return '–';
   return streak > 0 ? `W${streak}` : `L${-streak}`;
+}
+
+export function sideNames(draft: MatchDraft): Record<Side, string> {
+  const opponents = compact(seatsOf(draft).opponents);
+  return { a: 'You', b: opponents.length > 0 ? formatSide(opponents) : 'Opponent' };
 }

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { useConnection } from '@/stores/connection';
+import { onAppStateChange } from '../device/appState';
 
 // By default it asks a third party whether the internet is there. Our own server's answers say more.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -12,15 +12,15 @@ export function watchNetwork(onChance: () => void): () => void {
     useConnection.setState({ hasNetwork });
     if (hasNetwork) onChance();
   });
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
+  const stopAppState = onAppStateChange((isInFront) => {
+    if (!isInFront) return;
     // iOS reports no change of network to an app in the background.
     void NetInfo.refresh();
     onChance();
   });
   return () => {
     stopNetwork();
-    appState.remove();
+    stopAppState();
     useConnection.setState({ hasNetwork: true });
   };
 }

@@ -1,10 +1,11 @@
 /** What the home-screen widget says, now and at each later change, with no app to ask. */
 import type { Invite } from '@core/api/invites';
+import { contestName } from '@core/ranking';
 import { widgetTimeline } from '@core/schedule';
 import { dayIn } from '@core/time';
 import { LINK_PREFIX } from '@/navigation/openPath';
 import { formatDay, formatTime } from '../format';
-import { formatCompany, formatKind } from '../invites/words';
+import { formatCompany } from '../invites/words';
 
 /** As the build's settings name it. */
 export const WIDGET_NAME = 'NextMatch';
@@ -38,7 +39,7 @@ function cardOf(match: Invite): WidgetCard {
     label: formatDay(dayIn(city.timeZone, startsAt)),
     headline: formatTime(startsAt, city.timeZone),
     company: formatCompany(match),
-    place: court?.name ?? `${formatKind(match)} · ${city.name}`,
+    place: court?.name ?? `${contestName(match)} · ${city.name}`,
     link: `${LINK_PREFIX}invites/${id}`,
   };
 }

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTask } from '@/hooks';
 import { disconnectHealth } from '@/services/health/sync';
-import { ask, toast } from '@/stores/prompts';
+import { toast } from '@/stores/prompts';
 import { Action } from '../../common';
 
 export default function DisconnectHealthAction(): ReactNode {
@@ -10,14 +10,13 @@ export default function DisconnectHealthAction(): ReactNode {
     onDone: () => toast('Your health data is deleted from Letcord.'),
   });
 
-  async function confirm(): Promise<void> {
-    const isSure = await ask({
+  function confirm(): void {
+    const question = {
       title: 'Disconnect health?',
       message: 'Letcord deletes every total that it holds. What’s on your phone and watch stays.',
       confirmLabel: 'Disconnect and delete',
-      isDestructive: true,
-    });
-    if (isSure) disconnect.run();
+    };
+    void disconnect.runIfSure(question);
   }
 
   return (

@@ -2,7 +2,7 @@
 import type { Trip } from '@core/api/travel';
 import airplane from '@iconify-icons/mdi/airplane';
 import type { ReactNode } from 'react';
-import { formatStay } from '@/services/format/club';
+import { formatDays } from '@/services/format';
 import { useColors } from '@/theme';
 import { Column, CourtBanner, Glyph, Row, Words } from '../../common';
 
@@ -22,7 +22,7 @@ export default function TripBanner({ trip: { city, ...stay }, caption }: Props):
             {city.name}
           </Words>
           <Words variant="titleMedium" tone="onCourt">
-            {formatStay(stay)}
+            {formatDays(stay.firstDay, stay.lastDay)}
           </Words>
         </Column>
         <Glyph icon={airplane} size={32} color={ball} />

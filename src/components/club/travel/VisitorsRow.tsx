@@ -5,8 +5,7 @@ import airplane from '@iconify-icons/mdi/airplane';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
-import { dotted } from '@/services/format';
-import { formatStay } from '@/services/format/club';
+import { dotted, formatDays } from '@/services/format';
 import { ItemRow, Panel } from '../../common';
 
 export default function VisitorsRow(): ReactNode {
@@ -20,7 +19,7 @@ export default function VisitorsRow(): ReactNode {
       <ItemRow
         icon={airplane}
         title={`${firstName(next.player.name)} is visiting`}
-        detail={dotted(formatStay(next), later.length > 0 && 'More to come')}
+        detail={dotted(formatDays(next.firstDay, next.lastDay), later.length > 0 && 'More to come')}
         onPress={() => navigation.navigate('Travel', { view: 'visitors' })}
       />
     </Panel>

@@ -1,8 +1,7 @@
 /** How to book: the manager's phone and e-mail or, for a youth, their guardian. */
 import type { CourtDetail } from '@core/api/courts';
 import type { ReactNode } from 'react';
-import { Panel, Words } from '../../common';
-import ContactButtons from '../../common/ContactButtons';
+import { ContactButtons, Panel, Words } from '../../common';
 import AskGuardianAction from '../../youth/AskGuardianAction';
 
 interface Props {

@@ -1,16 +1,15 @@
 /** The buttons in a court's top bar: share its public page, and edit or report it. */
 import { courtsApi, type CourtDetail } from '@core/api/courts';
 import { requestFor } from '@core/api/endpoint';
-import { serviceApi } from '@core/api/service';
-import flagOutline from '@iconify-icons/mdi/flag-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import shareVariant from '@iconify-icons/mdi/share-variant-outline';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { useServerData, useTask } from '@/hooks';
+import type { ReactNode } from 'react';
+import { useTask } from '@/hooks';
+import { usePublicUrl } from '@/hooks/usePublicUrl';
 import { call } from '@/services/api/client';
 import { shareText } from '@/services/device/share';
-import { IconAction, ReportSheet } from '../../common';
+import { IconAction, ReportAction } from '../../common';
 
 interface Props {
   court: CourtDetail;
@@ -18,8 +17,7 @@ interface Props {
 
 export default function CourtActions({ court: { id, name, status, isMine } }: Props): ReactNode {
   const navigation = useNavigation();
-  const [isReporting, setReporting] = useState(false);
-  const publicUrl = useServerData(serviceApi.about, {}).data?.publicUrl;
+  const publicUrl = usePublicUrl();
   const params = { id };
   const share = useTask(() =>
     shareText(
@@ -44,18 +42,11 @@ export default function CourtActions({ court: { id, name, status, isMine } }: Pr
         />
       )}
       {!isMine && (
-        <IconAction
-          icon={flagOutline}
-          label="Report this court"
-          onPress={() => setReporting(true)}
+        <ReportAction
+          title="Report this court"
+          send={(body) => call(courtsApi.report, { params, body })}
         />
       )}
-      <ReportSheet
-        title="Report this court"
-        isOpen={isReporting}
-        onClose={() => setReporting(false)}
-        send={(body) => call(courtsApi.report, { params, body })}
-      />
     </>
   );
 }

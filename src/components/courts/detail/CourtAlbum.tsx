@@ -3,8 +3,8 @@ import type { CourtDetail } from '@core/api/courts';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/theme';
+import { Takeover } from '../../common';
 import CourtPhoto from '../CourtPhoto';
-import Takeover from '../Takeover';
 import PhotoPager from './PhotoPager';
 
 interface Props {

@@ -3,7 +3,7 @@ import type { CourtDetail } from '@core/api/courts';
 import { courtFeatures, isOpenAt } from '@core/courts';
 import tagOutline from '@iconify-icons/mdi/tag-outline';
 import type { ReactNode } from 'react';
-import { formatOffer } from '@/services/courts/wording';
+import { formatOffer } from '@/services/courts/words';
 import { Callout, Column, Panel, Row, Tag, Words } from '../../common';
 import PriceLine from '../PriceLine';
 import RatingLine from '../RatingLine';

@@ -8,9 +8,16 @@ import { useLeaveGuard, useServerForm } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
 import CityField from '../../cities/CityField';
-import { FormText, PageFrame, Panel, SubmitAction, SwitchRow, Words } from '../../common';
-import ContactFields from '../../common/ContactFields';
-import MoneyField from '../../common/MoneyField';
+import {
+  ContactFields,
+  FormText,
+  MoneyField,
+  PageFrame,
+  Panel,
+  SubmitAction,
+  SwitchRow,
+  Words,
+} from '../../common';
 import type { CourtDraft, Editing } from './editing';
 import FeatureFields from './FeatureFields';
 import HoursField from './HoursField';

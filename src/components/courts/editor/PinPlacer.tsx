@@ -9,9 +9,8 @@ import { useServerData } from '@/hooks';
 import { formatDistance } from '@/services/courts/units';
 import { ZOOM, type Viewport } from '@/services/courts/viewport';
 import { useColors } from '@/theme';
-import { Action, Glyph, Words } from '../../common';
+import { Action, Glyph, Takeover, Words } from '../../common';
 import CourtMap from '../map/CourtMap';
-import Takeover from '../Takeover';
 
 interface Props {
   city: City;

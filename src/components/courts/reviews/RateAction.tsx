@@ -7,7 +7,7 @@ import { useController } from 'react-hook-form';
 import { useAccount, useAction, useServerForm } from '@/hooks';
 import { call } from '@/services/api/client';
 import { feelConfirmed } from '@/services/device/haptics';
-import { ask, toast } from '@/stores/prompts';
+import { toast } from '@/stores/prompts';
 import { Action, FormText, Sheet, SubmitAction, Words } from '../../common';
 import Stars from './Stars';
 
@@ -32,9 +32,9 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
     onDone: () => toast('Your rating is deleted.'),
   });
 
-  async function confirmWithdrawal(): Promise<void> {
-    if (await ask({ title: 'Delete your rating?', confirmLabel: 'Delete', isDestructive: true }))
-      withdraw.run({ params });
+  function confirmWithdrawal(): void {
+    const question = { title: 'Delete your rating?', confirmLabel: 'Delete' };
+    void withdraw.runIfSure(question, { params });
   }
 
   return (

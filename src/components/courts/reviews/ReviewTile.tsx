@@ -1,14 +1,13 @@
 /** One review, with the manager's reply. */
 import { reviewsApi, type Review } from '@core/api/reviews';
 import { dayIn } from '@core/time';
-import flagOutline from '@iconify-icons/mdi/flag-outline';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { call } from '@/services/api/client';
 import { formatNearDay } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
-import { Column, IconAction, Panel, Portrait, ReportSheet, Row, Words } from '../../common';
+import { Column, Panel, Portrait, ReportAction, Row, Words } from '../../common';
 import ReplyAction from './ReplyAction';
 import Stars from './Stars';
 
@@ -21,7 +20,6 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
   const { id, author, stars, text, reply, writtenAt, isMine } = review;
   const colors = useColors();
   const { timeZone } = useAccount().city;
-  const [isReporting, setReporting] = useState(false);
   const reportTitle = isMine ? 'Report the reply' : 'Report this review';
   return (
     <Panel>
@@ -39,11 +37,10 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
           </Row>
         </Column>
         {(!isMine || reply !== '') && (
-          <IconAction
-            icon={flagOutline}
-            label={reportTitle}
+          <ReportAction
+            title={reportTitle}
             color={colors.outline}
-            onPress={() => setReporting(true)}
+            send={(body) => call(reviewsApi.report, { params: { id }, body })}
           />
         )}
       </Row>
@@ -57,14 +54,6 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
         </Column>
       ) : null}
       {canReply && <ReplyAction key={reply} review={review} />}
-      {isReporting && (
-        <ReportSheet
-          isOpen
-          title={reportTitle}
-          onClose={() => setReporting(false)}
-          send={(body) => call(reviewsApi.report, { params: { id }, body })}
-        />
-      )}
     </Panel>
   );
 }

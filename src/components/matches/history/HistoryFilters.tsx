@@ -6,7 +6,7 @@ import accountSearch from '@iconify-icons/mdi/account-search';
 import close from '@iconify-icons/mdi/close';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
-import { callName } from '@/services/matches/words';
+import { callName } from '@/services/format';
 import { ChipChoices, ChoiceChip, Column, optionsFrom, Row } from '../../common';
 import PlayerPicker from '../../players/PlayerPicker';
 

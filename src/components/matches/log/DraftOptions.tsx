@@ -8,7 +8,9 @@ import {
 } from '@core/scoring';
 import tune from '@iconify-icons/mdi/tune-variant';
 import { useState, type ReactNode } from 'react';
+import { whyDraftIsUnranked } from '@/services/matches/draftStakes';
 import type { DraftProps } from '@/services/matches/matchDraft';
+import { sideNames } from '@/services/matches/words';
 import {
   Action,
   Callout,
@@ -20,8 +22,6 @@ import {
   TextField,
 } from '../../common';
 import EndingChoices from '../EndingChoices';
-import { sideNames } from './DraftScore';
-import { whyDraftIsUnranked } from './StakesLine';
 
 function WrittenScoreField({ draft: { score }, change }: DraftProps): ReactNode {
   const [typed, setTyped] = useState('');

@@ -1,14 +1,12 @@
 /** The log's scoreboard: each name opens the player picker, and each cell takes the keypad. */
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
-import type { Side } from '@core/scoring';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
-import { compact } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerData } from '@/hooks';
-import { seatsOf, type DraftProps, type MatchDraft } from '@/services/matches/matchDraft';
-import { formatSide } from '@/services/matches/words';
+import { seatsOf, type DraftProps } from '@/services/matches/matchDraft';
+import { sideNames } from '@/services/matches/words';
 import { space, TOUCH_SIZE, useColors } from '@/theme';
 import { Glyph, Tappable, Words } from '../../common';
 import PlayerPicker from '../../players/PlayerPicker';
@@ -22,11 +20,6 @@ interface Props extends DraftProps {
 type SeatKey = 'partner' | number;
 
 const roleOf = (seat: SeatKey | null): string => (seat === 'partner' ? 'partner' : 'opponent');
-
-export function sideNames(draft: MatchDraft): Record<Side, string> {
-  const opponents = compact(seatsOf(draft).opponents);
-  return { a: 'You', b: opponents.length > 0 ? formatSide(opponents) : 'Opponent' };
-}
 
 export default function DraftScore({ draft, change, error }: Props): ReactNode {
   const colors = useColors();

@@ -8,13 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard, useTask } from '@/hooks';
 import { reasonFor } from '@/services/api/reasonFor';
 import { feelConfirmed } from '@/services/device/haptics';
+import { callName } from '@/services/format';
+import { confirmersOf } from '@/services/matches/draftStakes';
 import {
   disciplineOf,
   finishDraft,
   type MatchDraft,
   type ReadyMatch,
 } from '@/services/matches/matchDraft';
-import { callName } from '@/services/matches/words';
 import { radius, space, useColors } from '@/theme';
 import { Action, Callout, Column, optionsFrom, ScreenFrame, Segments } from '../../common';
 import PrivateNote from '../PrivateNote';
@@ -22,7 +23,7 @@ import ScoreKeypad from '../ScoreKeypad';
 import DraftChips from './DraftChips';
 import DraftOptions from './DraftOptions';
 import DraftScore from './DraftScore';
-import StakesLine, { confirmersOf } from './StakesLine';
+import StakesLine from './StakesLine';
 import { useKeepInView } from './useKeepInView';
 
 interface Props {

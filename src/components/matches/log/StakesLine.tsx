@@ -1,32 +1,17 @@
 /** Says who has to confirm the match being logged, and what it earns. */
-import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
-import { DAYS_TO_CONFIRM, whyUnranked } from '@core/matches';
+import { DAYS_TO_CONFIRM } from '@core/matches';
 import { LOSS_POINTS, WIN_POINTS } from '@core/ranking';
 import { judgeDraft } from '@core/scoring';
-import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
+import { confirmersOf, idsOf, whyDraftIsUnranked } from '@/services/matches/draftStakes';
 import { seatsOf, type MatchDraft } from '@/services/matches/matchDraft';
 import { formatEither } from '@/services/matches/words';
 import { Words } from '../../common';
 
 interface Props {
   draft: MatchDraft;
-}
-
-const withAccounts = (seats: (Person | null)[]): Person[] => compact(seats).filter(({ id }) => id);
-const idsOf = (seats: (Person | null)[]): string[] => compact(seats.map((seat) => seat?.id));
-
-export function confirmersOf(draft: MatchDraft): Person[] {
-  const { partners, opponents } = seatsOf(draft);
-  return withAccounts(idsOf(opponents).length > 0 ? opponents : partners);
-}
-
-export function whyDraftIsUnranked(draft: MatchDraft): string | null {
-  const { partners, opponents } = seatsOf(draft);
-  const hasGuest = [...partners, ...opponents].some((seat) => seat?.id === null);
-  return whyUnranked({ ...draft.score, isFriendly: draft.isFriendly, hasGuest });
 }
 
 export default function StakesLine({ draft }: Props): ReactNode {

@@ -8,7 +8,6 @@ import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { refreshServerData } from '@/services/api/cache';
 import { feelConfirmed } from '@/services/device/haptics';
-import { ask } from '@/stores/prompts';
 import { Action, ItemRow, optionsFrom, Panel, Row, Sheet, Words } from '../../common';
 
 interface Props {
@@ -64,14 +63,13 @@ function Corrections({ match: { id, status } }: Props): ReactNode {
   const withdrawing = useAction(matchesApi.withdraw, { onDone: () => navigation.goBack() });
   const removal = status === 'saved' || status === 'expired' ? 'Remove' : 'Withdraw';
 
-  async function withdraw(): Promise<void> {
-    const isSure = await ask({
+  function withdraw(): void {
+    const question = {
       title: `${removal} this match?`,
       message: 'It leaves the history of everyone who played in it.',
       confirmLabel: removal,
-      isDestructive: true,
-    });
-    if (isSure) withdrawing.run({ params: { id } });
+    };
+    void withdrawing.runIfSure(question, { params: { id } });
   }
 
   return (

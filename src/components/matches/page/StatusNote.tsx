@@ -3,8 +3,8 @@ import type { MatchDetail } from '@core/api/matchShapes';
 import { DAYS_TO_CONFIRM, DISPUTE_REASON_NAMES, isOpen } from '@core/matches';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { formatWhen } from '@/services/format';
-import { callName, formatEither } from '@/services/matches/words';
+import { callName, formatWhen } from '@/services/format';
+import { formatEither } from '@/services/matches/words';
 import { Callout } from '../../common';
 
 interface Props {

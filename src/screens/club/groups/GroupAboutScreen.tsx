@@ -1,10 +1,9 @@
 /** What a group is and who is in it, with the ways to join, leave and report it. */
 import { groupsApi, type GroupDetail } from '@core/api/groups';
 import { counted } from '@core/text';
-import flag from '@iconify-icons/mdi/flag-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Action,
   Column,
@@ -13,12 +12,11 @@ import {
   IconAction,
   ItemRow,
   Panel,
-  ReportSheet,
+  ReportAction,
   Words,
 } from '@/components/common';
 import { useAction, useServerData } from '@/hooks';
 import { call } from '@/services/api/client';
-import { ask } from '@/stores/prompts';
 
 interface Props {
   route: { params: { id: string } };
@@ -33,22 +31,18 @@ function whatLeavingDoes({ size, isHost }: GroupDetail): string {
 
 export default function GroupAboutScreen({ route: { params } }: Props): ReactNode {
   const navigation = useNavigation();
-  const [isReporting, setReporting] = useState(false);
   const join = useAction(groupsApi.join);
   const leave = useAction(groupsApi.leave, {
     onDone: () => navigation.dispatch(StackActions.popTo('ClubGroups')),
   });
 
-  async function confirmLeaving(group: GroupDetail): Promise<void> {
-    if (
-      await ask({
-        title: 'Leave this group?',
-        message: whatLeavingDoes(group),
-        confirmLabel: 'Leave',
-        isDestructive: true,
-      })
-    )
-      leave.run({ params });
+  function confirmLeaving(group: GroupDetail): void {
+    const question = {
+      title: 'Leave this group?',
+      message: whatLeavingDoes(group),
+      confirmLabel: 'Leave',
+    };
+    void leave.runIfSure(question, { params });
   }
 
   return (
@@ -63,7 +57,10 @@ export default function GroupAboutScreen({ route: { params } }: Props): ReactNod
             onPress={() => navigation.navigate('EditClubGroup', params)}
           />
         ) : (
-          <IconAction icon={flag} label="Report group" onPress={() => setReporting(true)} />
+          <ReportAction
+            title="Report this group"
+            send={(body) => call(groupsApi.report, { params, body })}
+          />
         )
       }
       footer={(group) =>
@@ -100,12 +97,6 @@ export default function GroupAboutScreen({ route: { params } }: Props): ReactNod
               ))}
             </Column>
           </Panel>
-          <ReportSheet
-            title="Report this group"
-            isOpen={isReporting}
-            onClose={() => setReporting(false)}
-            send={(body) => call(groupsApi.report, { params, body })}
-          />
         </>
       )}
     </DetailFrame>

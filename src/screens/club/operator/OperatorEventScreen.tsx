@@ -1,11 +1,10 @@
 /** An event with its whole guest list, and the ways to change or cancel it. */
 import { clubEventsApi } from '@core/api/clubEvents';
 import type { ReactNode } from 'react';
-import EventDetails from '@/components/club/events/EventDetails';
+import ClubEventDetails from '@/components/club/events/ClubEventDetails';
 import { Action, DetailFrame, Row } from '@/components/common';
 import { useAction, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
-import { ask } from '@/stores/prompts';
 
 export default function OperatorEventScreen({
   route: { params },
@@ -13,15 +12,14 @@ export default function OperatorEventScreen({
 }: ScreenProps<'OperatorEvent'>): ReactNode {
   const cancel = useAction(clubEventsApi.cancel, { onDone: () => navigation.goBack() });
 
-  async function confirmCancelling(): Promise<void> {
-    const isSure = await ask({
+  function confirmCancelling(): void {
+    const question = {
       title: 'Cancel this event?',
       message: 'Everyone who has a place will be told.',
       confirmLabel: 'Cancel it',
       cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isSure) cancel.run({ params });
+    };
+    void cancel.runIfSure(question, { params });
   }
 
   return (
@@ -47,7 +45,7 @@ export default function OperatorEventScreen({
         )
       }
     >
-      {(event) => <EventDetails event={event} />}
+      {(event) => <ClubEventDetails event={event} />}
     </DetailFrame>
   );
 }

@@ -3,7 +3,7 @@ import { clubEventsApi } from '@core/api/clubEvents';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import plus from '@iconify-icons/mdi/plus';
 import type { ReactNode } from 'react';
-import EventTile from '@/components/club/events/EventTile';
+import ClubEventTile from '@/components/club/events/ClubEventTile';
 import { IconAction, ListFrame } from '@/components/common';
 import { useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,7 +20,7 @@ export default function OperatorEventsScreen({
       keyOf={({ id }) => id}
       empty={{ icon: calendarStar, title: 'No events are coming up', action: add }}
       renderItem={(event) => (
-        <EventTile
+        <ClubEventTile
           event={event}
           onPress={() => navigation.navigate('OperatorEvent', { id: event.id })}
         />

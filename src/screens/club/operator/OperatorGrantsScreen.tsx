@@ -16,8 +16,8 @@ import {
 } from '@/components/common';
 import { useAccount, useAction, useServerForm, useServerList } from '@/hooks';
 import { call } from '@/services/api/client';
-import { formatDate } from '@/services/format/club';
-import { ask, toast } from '@/stores/prompts';
+import { formatFullDate } from '@/services/format';
+import { toast } from '@/stores/prompts';
 
 const LENGTHS = [1, 3, 6, 12].map((months) => ({ value: months, label: counted(months, 'month') }));
 
@@ -54,14 +54,13 @@ export default function OperatorGrantsScreen(): ReactNode {
   const [formKey, clearForm] = useReducer((key: number) => key + 1, 0);
   const withdraw = useAction(clubApi.withdrawGrant);
 
-  async function confirmWithdrawal({ userId, name }: Grant): Promise<void> {
-    const isSure = await ask({
+  function confirmWithdrawal({ userId, name }: Grant): void {
+    const question = {
       title: `Take it back from ${name}?`,
       message: 'It ends at once. Any time that they paid for stays.',
       confirmLabel: 'Take it back',
-      isDestructive: true,
-    });
-    if (isSure) withdraw.run({ params: { id: userId } });
+    };
+    void withdraw.runIfSure(question, { params: { id: userId } });
   }
 
   return (
@@ -75,7 +74,7 @@ export default function OperatorGrantsScreen(): ReactNode {
         <Panel>
           <ItemRow
             title={grant.name}
-            detail={`Until ${formatDate(grant.until, city.timeZone)}`}
+            detail={`Until ${formatFullDate(grant.until, city.timeZone)}`}
             end={
               <IconAction
                 icon={close}

@@ -5,12 +5,18 @@ import { currencyOf, formatMoney, percentOff, type Money } from '@core/money';
 import cash from '@iconify-icons/mdi/cash-multiple';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { EditFrame, ListFrame, Panel, SubmitAction, SwitchRow, Words } from '@/components/common';
-import MoneyField from '@/components/common/MoneyField';
+import {
+  EditFrame,
+  ListFrame,
+  MoneyField,
+  Panel,
+  SubmitAction,
+  SwitchRow,
+  Words,
+} from '@/components/common';
 import { useAccount, useAction, useServerData, useServerForm, useServerList } from '@/hooks';
 import { call } from '@/services/api/client';
-import { dotted } from '@/services/format';
-import { formatDate } from '@/services/format/club';
+import { dotted, formatFullDate } from '@/services/format';
 import { toast } from '@/stores/prompts';
 
 const TITLE = 'League fee';
@@ -67,7 +73,7 @@ export default function OperatorLeagueFeeScreen(): ReactNode {
                 detail={dotted(
                   `${formatMoney(owed)} ${isPaid ? 'paid' : 'owed'}`,
                   organiser.name,
-                  formatDate(since, city.timeZone),
+                  formatFullDate(since, city.timeZone),
                 )}
                 value={isPaid}
                 onChange={(next) => markPaid.run({ params: { id }, body: { isPaid: next } })}

@@ -3,12 +3,17 @@ import { perkForm, perksApi, type Perk } from '@core/api/perks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import FormWhen from '@/components/club/FormWhen';
-import { Action, EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';
+import {
+  Action,
+  EditFrame,
+  FormText,
+  FormWhen,
+  PageFrame,
+  SubmitAction,
+} from '@/components/common';
 import { useAction, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
-import { ask } from '@/stores/prompts';
 
 const BLANK = { brand: '', offer: '', details: '', code: '', website: '' };
 
@@ -27,11 +32,9 @@ function PerkEditor({ title, perk }: { title: string; perk?: Perk }): ReactNode 
   const lastDay = useWatch({ control, name: 'lastDay' });
   useLeaveGuard(form.formState.isDirty && !form.isBusy && !remove.isBusy);
 
-  async function confirmRemoval({ id, brand }: Perk): Promise<void> {
-    if (
-      await ask({ title: `Remove the ${brand} perk?`, confirmLabel: 'Remove', isDestructive: true })
-    )
-      remove.run({ params: { id } });
+  function confirmRemoval({ id, brand }: Perk): void {
+    const question = { title: `Remove the ${brand} perk?`, confirmLabel: 'Remove' };
+    void remove.runIfSure(question, { params: { id } });
   }
 
   return (

@@ -9,8 +9,8 @@ import { StyleSheet } from 'react-native';
 import { useDebounced, useServerList } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { space, useColors } from '@/theme';
-import { Column, IconAction, ItemRow, ListFrame, Panel, SearchField } from '../common';
-import { useFindPlayers } from './useFindPlayers';
+import { Column, IconAction, ItemRow, ListFrame, Panel, SearchField } from '../../common';
+import { useFindPlayers } from '../useFindPlayers';
 
 interface Props {
   header: ReactNode;

@@ -7,8 +7,8 @@ import close from '@iconify-icons/mdi/close';
 import { compact } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { Column, FieldMessage, IconAction, ItemRow, Panel } from '../common';
-import GuestPicker from './GuestPicker';
+import { Column, FieldMessage, IconAction, ItemRow, Panel } from '../../common';
+import GuestPicker from '../GuestPicker';
 
 const place = z.enum(['opponent', 'secondOpponent', 'partner']);
 type Place = z.infer<typeof place>;

@@ -5,8 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { formatCompany } from '@/services/invites/words';
-import { ask, toast } from '@/stores/prompts';
-import { Action } from '../common';
+import { toast } from '@/stores/prompts';
+import { Action } from '../../common';
 
 interface Props {
   invite: Invite;
@@ -22,16 +22,15 @@ export default function WithdrawAction({ invite }: Props): ReactNode {
     },
   });
 
-  async function confirm(): Promise<void> {
-    const isSure = await ask({
+  function confirm(): void {
+    const question = {
       title: cancels ? 'Cancel this match?' : 'Leave this match?',
       message:
         stillIn(invite.others).length > 0 ? `We’ll tell ${formatCompany(invite)}.` : undefined,
       confirmLabel: cancels ? 'Cancel it' : 'Leave',
       cancelLabel: cancels ? 'Keep it' : 'Stay',
-      isDestructive: true,
-    });
-    if (isSure) withdraw.run({ params: { id: invite.id } });
+    };
+    void withdraw.runIfSure(question, { params: { id: invite.id } });
   }
 
   return (

@@ -9,8 +9,8 @@ import { useAction } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
 import { useColors } from '@/theme';
-import { Column, IconAction, ItemRow, Panel, Row } from '../common';
-import GuestPicker from './GuestPicker';
+import { Column, IconAction, ItemRow, Panel, Row } from '../../common';
+import GuestPicker from '../GuestPicker';
 
 interface Props {
   invite: Invite;

@@ -2,7 +2,7 @@
 import { DISCIPLINE_NAMES, SPORT_NAMES, usualDiscipline, type Sport } from '@core/profile';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { ChipChoices, optionsFrom, Segments } from '../common';
+import { ChipChoices, optionsFrom, Segments } from '../../common';
 import type { PlanDraft } from './drafts';
 
 interface Props {

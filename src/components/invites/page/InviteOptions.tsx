@@ -14,14 +14,14 @@ import { openPath } from '@/navigation/openPath';
 import { shareText } from '@/services/device/share';
 import { addToCalendar } from '@/services/invites/calendar';
 import { planAsMessage, planOf } from '@/services/invites/plan';
-import { ItemRow, Panel } from '../common';
+import { ItemRow, Panel } from '../../common';
 
 interface Props {
   invite: Invite;
   now: Date;
 }
 
-export default function InviteMenu({ invite, now }: Props): ReactNode {
+export default function InviteOptions({ invite, now }: Props): ReactNode {
   const navigation = useNavigation();
   const { id, court, me } = invite;
   const address = useServerData(

@@ -13,7 +13,7 @@ interface Props {
   onPress: () => void;
 }
 
-export default function EventTile({ event, onPress }: Props): ReactNode {
+export default function ClubEventTile({ event, onPress }: Props): ReactNode {
   const { title, startsAt, venue, city } = event;
   const day = dayIn(city.timeZone, startsAt);
   return (

@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useServerList } from '@/hooks';
 import { useReportSeen, useWasNew } from '@/hooks/useSeen';
 import { call } from '@/services/api/client';
-import { ListFrame, type PlacardProps } from '../common';
-import InviteTile from './InviteTile';
+import { ListFrame, type PlacardProps } from '../../common';
+import InviteTile from '../InviteTile';
 import RequestTile from './RequestTile';
-import { useFindPlayers } from './useFindPlayers';
+import { useFindPlayers } from '../useFindPlayers';
 
 interface Props {
   box: Box;

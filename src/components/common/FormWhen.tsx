@@ -1,8 +1,8 @@
 /** A day or time field bound to a form. */
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { WhenField } from '../common';
-import type { WhenFieldProps } from '../common/whenFieldProps';
+import { WhenField } from '.';
+import type { WhenFieldProps } from './whenFieldProps';
 
 interface Props<Values extends FieldValues, Output> extends Omit<
   WhenFieldProps,

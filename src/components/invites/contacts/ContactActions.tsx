@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
-import { Action, Column, Row, Words } from '../common';
+import { Action, Column, Row, Words } from '../../common';
 import ConnectAction from './ConnectAction';
 import RequestAnswer from './RequestAnswer';
 

@@ -31,7 +31,7 @@ function BlockNotice({ reason }: Props): ReactNode {
   );
 }
 
-export default function BlockedScreen({ reason }: Props): ReactNode {
+export default function AccountOnHoldScreen({ reason }: Props): ReactNode {
   const { standing, guardianEmail } = useAccount();
   return (
     <PageFrame title="Your account">

@@ -1,13 +1,15 @@
 /** When a match is, and its weather. */
 import type { Invite } from '@core/api/invites';
+import { formatLevelRange } from '@core/profile';
+import { contestName } from '@core/ranking';
 import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
-import { formatKind, formatLevelRange, formatStart } from '@/services/invites/words';
-import { Column, CourtBanner, Row, Words } from '../common';
-import DayForecast from '../courts/DayForecast';
-import InviteStatusTag from './InviteStatusTag';
+import { formatStart } from '@/services/invites/words';
+import { Column, CourtBanner, Row, Words } from '../../common';
+import DayForecast from '../../courts/DayForecast';
+import InviteStatusTag from '../InviteStatusTag';
 
 interface Props {
   invite: Invite;
@@ -20,7 +22,7 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
     <CourtBanner>
       <Column gap="xs">
         <Words tone="onCourtMuted">
-          {dotted(formatKind(invite), opening && formatLevelRange(opening))}
+          {dotted(contestName(invite), opening && formatLevelRange(opening))}
         </Words>
         <Words variant="headlineSmall" tone="onCourt" role="heading" aria-level={2}>
           {formatStart(invite, useAccount().city.timeZone)}

@@ -6,8 +6,8 @@ import accountClock from '@iconify-icons/mdi/account-clock-outline';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { ask, toast } from '@/stores/prompts';
-import { Action } from '../common';
+import { toast } from '@/stores/prompts';
+import { Action } from '../../common';
 
 interface Props {
   player: ContactPerson;
@@ -23,10 +23,8 @@ export default function ConnectAction({ player, tie }: Props): ReactNode {
       toast(now.tie === 'connected' ? `You and ${name} are now connected.` : 'Request sent.'),
   });
 
-  const undo = (title: string, confirmLabel: string) => async (): Promise<void> => {
-    if (await ask({ title, confirmLabel, cancelLabel: 'Keep', isDestructive: true }))
-      remove.run(input);
-  };
+  const undo = (title: string, confirmLabel: string) => () =>
+    remove.runIfSure({ title, confirmLabel, cancelLabel: 'Keep' }, input);
   const undoing = { grow: true, kind: 'outline', isBusy: remove.isBusy } as const;
 
   if (tie === 'connected') {

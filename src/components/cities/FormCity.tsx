@@ -2,7 +2,7 @@
 import type { City } from '@core/api/cities';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import CityField from '../cities/CityField';
+import CityField from './CityField';
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -1,7 +1,7 @@
 import { connectionsApi } from '@core/api/contacts';
 import type { ReactNode } from 'react';
 import { call } from '@/services/api/client';
-import AnswerActions from './AnswerActions';
+import AnswerActions from '../AnswerActions';
 
 interface Props {
   askerId: string;

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { dotted, formatNearDay } from '@/services/format';
 import { space } from '@/theme';
-import { ItemRow, Panel, Tag } from '../common';
+import { ItemRow, Panel, Tag } from '../../common';
 import RequestAnswer from './RequestAnswer';
 
 interface Props {

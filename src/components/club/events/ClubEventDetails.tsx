@@ -10,7 +10,7 @@ interface Props {
   event: EventWithGuests;
 }
 
-export default function EventDetails({ event }: Props): ReactNode {
+export default function ClubEventDetails({ event }: Props): ReactNode {
   const navigation = useNavigation();
   const { title, about, venue, city, startsAt, places, placesTaken, guests } = event;
   return (

@@ -3,7 +3,7 @@ import { invitesApi, type MatchCity } from '@core/api/invites';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { formatWhen } from '@/services/format';
-import { ChipChoices, Words } from '../common';
+import { ChipChoices, Words } from '../../common';
 
 interface Props {
   playerIds: string[];

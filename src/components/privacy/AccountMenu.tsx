@@ -8,25 +8,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
 import { forgetSession } from '@/services/accounts/session';
-import { ask } from '@/stores/prompts';
 import { ItemRow, Panel } from '../common';
 import LegalRows from '../legal/LegalRows';
-import OwnDataRows from '../privacy/OwnDataRows';
+import OwnDataRows from './OwnDataRows';
 
 export default function AccountMenu(): ReactNode {
   const navigation = useNavigation();
   const { email, phone } = useAccount();
   const signOutEverywhere = useAction(privacyApi.signOutEverywhere, { onDone: forgetSession });
 
-  async function confirmSignOut(): Promise<void> {
-    const isSure = await ask({
+  function confirmSignOut(): void {
+    const question = {
       title: 'Sign out everywhere?',
       message:
         'Every phone and browser is signed out, this one too. Anything not yet sent is lost.',
       confirmLabel: 'Sign out',
-      isDestructive: true,
-    });
-    if (isSure) signOutEverywhere.run({});
+    };
+    void signOutEverywhere.runIfSure(question, {});
   }
 
   return (

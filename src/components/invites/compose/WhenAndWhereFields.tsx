@@ -9,10 +9,10 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
-import { FieldBox, FieldMessage, Row, WhenField } from '../common';
-import CourtPicker from '../courts/CourtPicker';
-import DayForecast from '../courts/DayForecast';
-import ClashWarning from './ClashWarning';
+import { FieldBox, FieldMessage, Row, WhenField } from '../../common';
+import CourtPicker from '../../courts/CourtPicker';
+import DayForecast from '../../courts/DayForecast';
+import ClashWarning from '../ClashWarning';
 import { instantOf, wallTime, type WhenAndWhere } from './drafts';
 import SuggestedTimes from './SuggestedTimes';
 

@@ -5,7 +5,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, useColors } from '@/theme';
-import { Column, IconAction, Row, ToastBar, Words } from '../common';
+import { Column, IconAction, Row, ToastBar, Words } from '.';
 
 interface Props {
   title: string;

@@ -1,0 +1,11 @@
+/** A whole screen whose data hasn't come. */
+import type { ComponentProps, ReactNode } from 'react';
+import Waiting from './Waiting';
+
+interface Props extends ComponentProps<typeof Waiting> {
+  title?: string;
+}
+
+export default function WaitingFrame({ title, ...waiting }: Props): ReactNode {
+  return <WaitingFrame title={title} {...waiting} />;
+}
