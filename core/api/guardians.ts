@@ -46,7 +46,7 @@ export const youthApi = {
   }),
 };
 
-export const CONSENTS = ['pending', 'approved', 'revoked'] as const;
+const CONSENTS = ['pending', 'approved', 'revoked'] as const;
 
 const child = z.object({
   id,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const PHOTO_MAX_MEGABYTES = 8;
+const PHOTO_MAX_MEGABYTES = 8;
 export const PHOTO_MAX_MEGAPIXELS = 50;
 
 /** The longest side of each stored size, in pixels. */

@@ -13,7 +13,7 @@ import { done, idParams, instant } from './fields';
 export const passwordCheck = z.object({ password: typedPassword });
 
 /** What deleting an account does to the courts, events, children and subscription that it has. */
-export const deletionWarnings = z.object({ warnings: z.array(z.string()) });
+const deletionWarnings = z.object({ warnings: z.array(z.string()) });
 
 export const privacyApi = {
   changePassword: endpoint({

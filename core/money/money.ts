@@ -17,7 +17,7 @@ export function percentOff({ amount, currency }: Money, percent: number): Money 
   return { amount: amount - Math.round((amount * percent) / 100), currency };
 }
 
-export function majorUnits({ amount, currency }: Money): number {
+function majorUnits({ amount, currency }: Money): number {
   return amount / 10 ** decimalsOf(currency);
 }
 

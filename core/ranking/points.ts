@@ -2,7 +2,7 @@ import { mean } from 'es-toolkit/math';
 import { CLASS_FLOORS, classAbove, classForPoints, type RankClass } from './classes';
 
 export const WIN_POINTS = 30;
-export const HIGHER_CLASS_BONUS = 10;
+const HIGHER_CLASS_BONUS = 10;
 export const LOSS_POINTS = 5;
 
 /** A pair's class comes from its mean points. */

@@ -4,7 +4,7 @@ import { mergeSlots, slotOverlap, type Slot } from '../profile';
 import { dayIn, daysAfter, instantAt } from '../time';
 import { clashWith, type Timed } from './windows';
 
-export const MOST_SUGGESTIONS = 4;
+const MOST_SUGGESTIONS = 4;
 const DAYS_SEARCHED = 22;
 const SHORTEST_NOTICE_HOURS = 2;
 

@@ -4,9 +4,9 @@ import { sortBy, uniq } from 'es-toolkit/array';
 
 /** A match is taken to last this long. */
 export const MATCH_HOURS = 2;
-export const WIDGET_LEAD_HOURS = 24;
+const WIDGET_LEAD_HOURS = 24;
 export const REMINDER_LEAD_HOURS = 2;
-export const SCORE_ASKED_AFTER_HOURS = 1;
+const SCORE_ASKED_AFTER_HOURS = 1;
 export const SCORE_ASKED_FOR_DAYS = 7;
 
 export interface Timed {

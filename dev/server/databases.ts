@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import { Client, escapeIdentifier, type QueryResult } from 'pg';
 
 /** A database's address on the server that `DATABASE_URL` names, or else on the local one. */
-export function databaseUrl(name: string): string {
+function databaseUrl(name: string): string {
   const localUser = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
   const url = new URL(process.env.DATABASE_URL ?? `postgres://${localUser}@127.0.0.1:5432`);
   url.pathname = name;

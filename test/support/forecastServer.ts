@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 
 /** An answer in Open-Meteo's format, for the days from this one on. */
-export function openMeteoAnswer(firstDay: string, changes: object = {}) {
+function openMeteoAnswer(firstDay: string, changes: object = {}) {
   return {
     daily_units: { time: 'iso8601', weather_code: 'wmo code', temperature_2m_max: '°C' },
     daily: {

@@ -33,7 +33,7 @@ const VARIABLES = {
 const answer = z.object({ daily: z.object({ time: z.array(z.iso.date()), ...VARIABLES }) });
 
 /** The days that have a sky, a high and a low. Throws on anything that isn't a forecast. */
-export function readOpenMeteo(json: unknown): DayWeather[] {
+function readOpenMeteo(json: unknown): DayWeather[] {
   const { daily } = answer.parse(json);
   return daily.time.flatMap((day, index) => {
     const value = (name: keyof typeof VARIABLES): number | null => daily[name][index] ?? null;

@@ -6,7 +6,6 @@ import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { openPath } from '@/navigation/openPath';
 import { formatTraits } from '@/services/format';
 import { space, useColors } from '@/theme';
 import { Column, IconAction, ItemRow, Panel, Row, Words } from '../common';
@@ -40,7 +39,9 @@ export default function InviteeTile({ player, sport, city, note, children }: Pro
           icon={calendarPlus}
           color={primary}
           label={`Invite ${player.name}`}
-          onPress={() => openPath(`/invite?playerId=${player.id}&cityId=${city.id}`)}
+          onPress={() =>
+            navigation.navigate('NewInvite', { playerId: player.id, cityId: String(city.id) })
+          }
         />
       </Row>
       {children ? (

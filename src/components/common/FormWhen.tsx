@@ -1,7 +1,7 @@
 /** A day or time field bound to a form. */
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { WhenField } from '.';
+import WhenField from './WhenField';
 import type { WhenFieldProps } from './whenFieldProps';
 
 interface Props<Values extends FieldValues, Output> extends Omit<

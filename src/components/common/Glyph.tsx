@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Every icon of the set is one path on a 24-point grid. */
-export const outlineOf = memoize((icon: Icon) => icon.body.match(/ d="([^"]+)"/)?.[1]);
+const outlineOf = memoize((icon: Icon) => icon.body.match(/ d="([^"]+)"/)?.[1]);
 
 export default function Glyph({ icon, size = 24, color }: Props): ReactNode {
   const colors = useColors();

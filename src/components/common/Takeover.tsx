@@ -5,7 +5,11 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, useColors } from '@/theme';
-import { Column, IconAction, Row, ToastBar, Words } from '.';
+import Column from './Column';
+import IconAction from './IconAction';
+import Row from './Row';
+import ToastBar from './ToastBar';
+import Words from './Words';
 
 interface Props {
   title: string;

@@ -13,3 +13,8 @@ export function optionsFrom<Value extends string>(
 ): Option<Value>[] {
   return only.map((value) => ({ value, label: names[value] }));
 }
+
+/** The option that an address names, or else the first. */
+export function chosenOption<Value>(options: readonly Option<Value>[], named: unknown): Value {
+  return (options.find(({ value }) => value === named) ?? options[0]).value;
+}

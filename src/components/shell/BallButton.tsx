@@ -9,7 +9,7 @@ interface Props {
   onPress: () => void;
 }
 
-export const BALL_SIZE = 62;
+const BALL_SIZE = 62;
 
 export default function BallButton({ onPress }: Props): ReactNode {
   const colors = useColors();

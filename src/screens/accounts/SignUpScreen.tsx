@@ -5,6 +5,7 @@ import { accountsApi, signUpForm, type SignUpForm } from '@core/api/accounts';
 import type { City } from '@core/api/cities';
 import { SPORT_NAMES } from '@core/profile';
 import { dayIn, dayOf } from '@core/time';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import AddressField from '@/components/accounts/AddressField';
@@ -22,7 +23,6 @@ import {
   Words,
 } from '@/components/common';
 import { useServerForm } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
@@ -36,6 +36,7 @@ const BLANK = {
 };
 
 export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
+  const navigation = useNavigation();
   const [city, setCity] = useState<City>();
   const [sent, setSent] = useState<{ body: SignUpForm; challengeId: string }>();
   const today = city ? dayIn(city.timeZone, new Date()) : dayOf(new Date());
@@ -133,8 +134,8 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
         <Words variant="bodySmall" tone="muted">
           By continuing you accept:
         </Words>
-        <Action kind="quiet" label="Terms" onPress={() => openPath('/terms')} />
-        <Action kind="quiet" label="Privacy" onPress={() => openPath('/privacy')} />
+        <Action kind="quiet" label="Terms" onPress={() => navigation.navigate('Terms')} />
+        <Action kind="quiet" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
       </Row>
     </PageFrame>
   );

@@ -2,14 +2,14 @@
 import qrcode from '@iconify-icons/mdi/qrcode';
 import type { ReactNode } from 'react';
 import { BrandPerks, PartnerCourts, PartnerTournaments } from '@/components/club/perks/PerkLists';
-import { IconAction, optionsFrom, Segments } from '@/components/common';
+import { chosenOption, IconAction, optionsFrom, Segments } from '@/components/common';
 import type { ScreenProps } from '@/navigation/types';
 
 const VIEWS = optionsFrom({ courts: 'Courts', tournaments: 'Tournaments', brands: 'Brands' });
 const LISTS = { courts: PartnerCourts, tournaments: PartnerTournaments, brands: BrandPerks };
 
 export default function PerksScreen({ route, navigation }: ScreenProps<'Perks'>): ReactNode {
-  const { value: view } = VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
+  const view = chosenOption(VIEWS, route.params?.view);
   const List = LISTS[view];
   return (
     <List

@@ -3,6 +3,7 @@ import { pulseApi, type Pulse } from '@core/api/pulse';
 import { SPORT_NAMES } from '@core/profile';
 import { counted } from '@core/text';
 import pulseIcon from '@iconify-icons/mdi/pulse';
+import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import DayBars from '@/components/club/DayBars';
@@ -29,6 +30,7 @@ function describeChange(change: number): string {
 }
 
 function Week({ pulse }: { pulse: Pulse }): ReactNode {
+  const navigation = useNavigation();
   const { days, matchesTheWeekBefore, players, openMatches, sports, courts } = pulse;
   const { city } = useAccount();
   const total = sumBy(days, ({ matches }) => matches);
@@ -83,7 +85,7 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
                 key={id}
                 title={name}
                 detail={countMatches(matches)}
-                onPress={() => openPath(`/courts/${id}`)}
+                onPress={() => navigation.navigate('Court', { id })}
               />
             ))}
           </Column>

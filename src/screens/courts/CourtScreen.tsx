@@ -3,6 +3,7 @@ import { courtsApi } from '@core/api/courts';
 import type { CourtStatus } from '@core/courts';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import eyeOffOutline from '@iconify-icons/mdi/eye-off-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Action, Callout, DetailFrame } from '@/components/common';
 import ContactPanel from '@/components/courts/detail/ContactPanel';
@@ -15,7 +16,6 @@ import LatestReviews from '@/components/courts/reviews/LatestReviews';
 import RatingsPanel from '@/components/courts/reviews/RatingsPanel';
 import { useAccount, useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
-import { openPath } from '@/navigation/openPath';
 import type { ScreenProps } from '@/navigation/types';
 
 const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = {
@@ -24,6 +24,7 @@ const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = {
 };
 
 export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode {
+  const navigation = useNavigation();
   const { id } = route.params;
   const { pool, isPlayer } = useAccount();
   useLinkSeen(`/courts/${id}`);
@@ -38,7 +39,7 @@ export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode 
           <Action
             icon={calendarPlus}
             label="Invite to play here"
-            onPress={() => openPath(`/invite?courtId=${id}`)}
+            onPress={() => navigation.navigate('NewInvite', { courtId: id })}
           />
         )
       }

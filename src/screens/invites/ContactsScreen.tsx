@@ -1,6 +1,6 @@
 /** What I received, what I sent, and who I am connected with. */
 import type { ReactNode } from 'react';
-import { Segments } from '@/components/common';
+import { chosenOption, Segments } from '@/components/common';
 import BoxList from '@/components/invites/contacts/BoxList';
 import ConnectionList from '@/components/invites/contacts/ConnectionList';
 import { useContactBadges } from '@/components/invites/contacts/useContactBadges';
@@ -13,7 +13,7 @@ export default function ContactsScreen({ route, navigation }: ScreenProps<'Conta
     { value: 'sent', label: 'Sent', count: badges.sent },
     { value: 'connections', label: 'Connections' },
   ] as const;
-  const { value: tab } = tabs.find(({ value }) => value === route.params?.tab) ?? tabs[0];
+  const tab = chosenOption(tabs, route.params?.tab);
   const header = (
     <Segments
       label="Contacts"

@@ -1,7 +1,7 @@
 /** The Players tab: three ways to find someone to play. */
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { optionsFrom, Segments } from '@/components/common';
+import { chosenOption, optionsFrom, Segments } from '@/components/common';
 import OpenMatchList from '@/components/invites/OpenMatchList';
 import ScoreQuestion from '@/components/invites/ScoreQuestion';
 import PlayerSearchList from '@/components/players/PlayerSearchList';
@@ -15,7 +15,7 @@ export default function PlayersScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParams, 'Players'>): ReactNode {
-  const { value: view } = VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
+  const view = chosenOption(VIEWS, route.params?.view);
   const List = LISTS[view];
   return (
     <List

@@ -17,7 +17,6 @@ import PhotoEditor from '@/components/profile/PhotoEditor';
 import PlayFields from '@/components/profile/PlayFields';
 import { useProfileForm } from '@/components/profile/useProfileForm';
 import { useAccount, useLeaveGuard, useServerData } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { toast } from '@/stores/prompts';
 
 const TITLE = 'Edit profile';
@@ -64,7 +63,11 @@ function ProfileEditor({ profile }: { profile: PlayProfile }): ReactNode {
         }
       />
       <PlayFields value={value} onChange={change} />
-      <Action kind="danger" label="Delete account" onPress={() => openPath('/account/delete')} />
+      <Action
+        kind="danger"
+        label="Delete account"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </PageFrame>
   );
 }

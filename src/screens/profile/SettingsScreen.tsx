@@ -1,6 +1,7 @@
 /** Appearance, privacy and the account itself. */
 import { profileApi, type Preferences } from '@core/api/profile';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
   ItemRow,
@@ -13,7 +14,6 @@ import {
 } from '@/components/common';
 import AccountMenu from '@/components/privacy/AccountMenu';
 import { useAction, useServerData } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { useSettings } from '@/stores/settings';
 
 const APPEARANCES = optionsFrom({ automatic: 'Automatic', light: 'Light', dark: 'Dark' });
@@ -37,6 +37,7 @@ const SWITCHES: { key: keyof Preferences; label: string; detail: string }[] = [
 ];
 
 export default function SettingsScreen(): ReactNode {
+  const navigation = useNavigation();
   const appearance = useSettings((settings) => settings.appearance);
   const preferences = useServerData(profileApi.preferences, {});
   const update = useAction(profileApi.updatePreferences);
@@ -66,7 +67,7 @@ export default function SettingsScreen(): ReactNode {
         <ItemRow
           icon={accountCancel}
           title="Blocked players"
-          onPress={() => openPath('/blocked')}
+          onPress={() => navigation.navigate('BlockedPlayers')}
         />
       </Panel>
       <AccountMenu />

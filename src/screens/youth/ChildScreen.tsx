@@ -10,6 +10,7 @@ import chat from '@iconify-icons/mdi/chat-outline';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactElement, ReactNode } from 'react';
 import {
+  chosenOption,
   IconAction,
   ListFrame,
   optionsFrom,
@@ -80,7 +81,7 @@ const LISTS = {
 export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactNode {
   const { id } = route.params;
   const source = useServerData(guardianApi.child, { params: { id } });
-  const { value: view } = VIEWS.find(({ value }) => value === route.params.view) ?? VIEWS[0];
+  const view = chosenOption(VIEWS, route.params.view);
   const List = LISTS[view];
   useLinkSeen(`/guardian/children/${id}${view === 'schedule' ? '' : `?view=${view}`}`);
   if (!source.data || isWithdrawn(source.error)) {

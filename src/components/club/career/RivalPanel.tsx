@@ -2,10 +2,10 @@
 import type { Career } from '@core/api/career';
 import type { Person } from '@core/api/fields';
 import { counted, firstName } from '@core/text';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { Action, Column, Panel, Portrait, Row, Words } from '../../common';
 
 interface Props {
@@ -24,12 +24,13 @@ function Corner({ person, label }: { person: Person; label: string }): ReactNode
 }
 
 export default function RivalPanel({ rival }: Props): ReactNode {
+  const navigation = useNavigation();
   const account = useAccount();
   if (!rival) {
     return (
       <Panel title="Your rival">
         <Words tone="muted">Whoever you play most becomes your rival.</Words>
-        <Action kind="tonal" label="Log a match" onPress={() => openPath('/log')} />
+        <Action kind="tonal" label="Log a match" onPress={() => navigation.navigate('LogMatch')} />
       </Panel>
     );
   }
@@ -49,7 +50,7 @@ export default function RivalPanel({ rival }: Props): ReactNode {
         <Action
           kind="tonal"
           label="Invite to a rematch"
-          onPress={() => openPath(`/invite?playerId=${player.id}`)}
+          onPress={() => navigation.navigate('NewInvite', { playerId: player.id })}
         />
       )}
     </Panel>

@@ -5,9 +5,9 @@ import { writeScore } from '@core/scoring';
 import flag from '@iconify-icons/mdi/flag-checkered';
 import stairsUp from '@iconify-icons/mdi/stairs-up';
 import trophy from '@iconify-icons/mdi/trophy-outline';
+import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { openPath } from '@/navigation/openPath';
 import { dotted, formatDay } from '@/services/format';
 import { Column, ItemRow, Panel, Tag, Words } from '../../common';
 
@@ -18,6 +18,7 @@ interface Props {
 export default function StoryPanels({
   career: { classesReached, titles, bestWins },
 }: Props): ReactNode {
+  const navigation = useNavigation();
   const steps = classesReached.map(({ rankClass, day }) =>
     rankClass === classForPoints(0)
       ? { day, icon: flag, title: 'First ranked match' }
@@ -27,7 +28,7 @@ export default function StoryPanels({
     day: endDay,
     icon: trophy,
     title: `Won ${name}`,
-    onPress: () => openPath(`/tournaments/${id}`),
+    onPress: () => navigation.navigate('Tournament', { id }),
   }));
   const moments = sortBy([...steps, ...triumphs], ['day']).reverse();
   return (
@@ -49,7 +50,7 @@ export default function StoryPanels({
                 title={opponents.map(({ name }) => name).join(' and ')}
                 detail={dotted(writeScore(score), formatDay(playedOn))}
                 end={<Tag tone="mint" label={`Class ${opposingClass}`} />}
-                onPress={() => openPath(`/matches/${id}`)}
+                onPress={() => navigation.navigate('Match', { id })}
               />
             ))}
           </Column>

@@ -5,10 +5,10 @@ import run from '@iconify-icons/mdi/run';
 import shoePrint from '@iconify-icons/mdi/shoe-print';
 import sleep from '@iconify-icons/mdi/sleep';
 import tennis from '@iconify-icons/mdi/tennis';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { dotted, formatNearDay, formatTime } from '@/services/format';
 import { formatMinutes } from '@/services/format/club';
 import { space } from '@/theme';
@@ -21,6 +21,7 @@ interface Props {
 export default function HealthDayTile({
   totals: { day, steps, sleepMinutes, workouts, matches },
 }: Props): ReactNode {
+  const navigation = useNavigation();
   const { timeZone } = useAccount().city;
   const describe = (workout: Workout): string =>
     dotted(
@@ -43,7 +44,7 @@ export default function HealthDayTile({
           icon={tennis}
           title={`${hasWon ? 'Beat' : 'Lost to'} ${opponents}`}
           detail={workoutIndex === null ? 'No workout recorded' : describe(workouts[workoutIndex])}
-          onPress={() => openPath(`/matches/${id}`)}
+          onPress={() => navigation.navigate('Match', { id })}
         />
       ))}
       {others.map((workout) => (

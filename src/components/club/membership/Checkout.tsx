@@ -1,9 +1,9 @@
 /** Chooses a plan and buys it, or says why nothing can be bought. */
 import { JOINING_CLOSED, PLAN_PERIODS, type Plan } from '@core/club';
 import { formatMoney } from '@core/money';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { openPath } from '@/navigation/openPath';
 import { Action, Callout, Row, Words } from '../../common';
 import PlanChoices from './PlanChoices';
 import { useCheckout } from './useCheckout';
@@ -13,6 +13,7 @@ interface Props {
 }
 
 export default function Checkout({ verb }: Props): ReactNode {
+  const navigation = useNavigation();
   const { isOpen, isWaiting, plans, usualPlan, buy, restore, outcome } = useCheckout();
   const [wanted, setWanted] = useState<Plan>();
   if (!isOpen) return <Callout text={JOINING_CLOSED} />;
@@ -62,8 +63,8 @@ export default function Checkout({ verb }: Props): ReactNode {
           isBusy={restore.isBusy}
           onPress={restore.run}
         />
-        <Action kind="quiet" label="Terms" onPress={() => openPath('/terms')} />
-        <Action kind="quiet" label="Privacy" onPress={() => openPath('/privacy')} />
+        <Action kind="quiet" label="Terms" onPress={() => navigation.navigate('Terms')} />
+        <Action kind="quiet" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
       </Row>
     </>
   );

@@ -4,6 +4,7 @@ import { perksApi } from '@core/api/perks';
 import { LEAGUE_FEE_DISCOUNT_PERCENT, PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { SPORT_NAMES } from '@core/profile';
 import sale from '@iconify-icons/mdi/sale';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export function PartnerCourts(frame: Props): ReactNode {
+  const navigation = useNavigation();
   const { city } = useAccount();
   return (
     <ListFrame
@@ -34,7 +36,7 @@ export function PartnerCourts(frame: Props): ReactNode {
       }}
       renderItem={(court) => (
         <Panel tight>
-          <CourtRow court={court} onPress={() => openPath(`/courts/${court.id}`)}>
+          <CourtRow court={court} onPress={() => navigation.navigate('Court', { id: court.id })}>
             <MemberPrice full={court.price} percent={PARTNER_DISCOUNT_PERCENT} per="an hour" />
           </CourtRow>
         </Panel>
@@ -44,6 +46,7 @@ export function PartnerCourts(frame: Props): ReactNode {
 }
 
 export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
+  const navigation = useNavigation();
   const offers = useServerList(perksApi.tournaments, {});
   const leagueFee = offers.firstPage?.leagueFee;
   return (
@@ -53,7 +56,7 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
         <>
           {header}
           {leagueFee && (
-            <Panel onPress={() => openPath('/tournaments/new')}>
+            <Panel onPress={() => navigation.navigate('NewTournament')}>
               <Column>
                 <Words variant="titleMedium">{`${LEAGUE_FEE_DISCOUNT_PERCENT}% off organising a league`}</Words>
                 <MemberPrice full={leagueFee} percent={LEAGUE_FEE_DISCOUNT_PERCENT} />
@@ -70,7 +73,7 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
         action: { label: 'See all tournaments', onPress: () => openPath('/tournaments') },
       }}
       renderItem={({ id, name, sport, startDay, venue, fee, isEarly }) => (
-        <Panel onPress={() => openPath(`/tournaments/${id}`)}>
+        <Panel onPress={() => navigation.navigate('Tournament', { id })}>
           <Column>
             <Words variant="titleMedium">{name}</Words>
             <Words tone="muted">

@@ -7,7 +7,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebounced, useServerList } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { space, useColors } from '@/theme';
 import { Column, IconAction, ItemRow, ListFrame, Panel, SearchField } from '../../common';
 import { useFindPlayers } from '../useFindPlayers';
@@ -56,7 +55,7 @@ export default function ConnectionList({ header }: Props): ReactNode {
             icon={chatOutline}
             color={primary}
             label={`Chat with ${person.name}`}
-            onPress={() => openPath(`/chats/with/${person.id}`)}
+            onPress={() => navigation.navigate('ChatWith', { playerId: person.id })}
           />
           <IconAction
             icon={calendarPlus}

@@ -7,7 +7,6 @@ import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { Action, Column, Row, Words } from '../../common';
 import ConnectAction from './ConnectAction';
 import RequestAnswer from './RequestAnswer';
@@ -41,7 +40,7 @@ export default function ContactActions({ player }: Props): ReactNode {
           kind="tonal"
           icon={chatOutline}
           label="Chat"
-          onPress={() => openPath(`/chats/with/${id}`)}
+          onPress={() => navigation.navigate('ChatWith', { playerId: id })}
         />
       </Row>
     </Column>

@@ -10,7 +10,6 @@ import shareVariant from '@iconify-icons/mdi/share-variant-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useServerData, useTask } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { shareText } from '@/services/device/share';
 import { addToCalendar } from '@/services/invites/calendar';
 import { planAsMessage, planOf } from '@/services/invites/plan';
@@ -43,7 +42,7 @@ export default function InviteOptions({ invite, now }: Props): ReactNode {
           icon={mapMarker}
           title={court.name}
           detail={address}
-          onPress={() => openPath(`/courts/${court.id}`)}
+          onPress={() => navigation.navigate('Court', { id: court.id })}
         />
       )}
       {isOn && (

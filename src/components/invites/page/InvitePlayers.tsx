@@ -6,7 +6,6 @@ import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
 import { useColors } from '@/theme';
 import { Column, IconAction, ItemRow, Panel, Row } from '../../common';
@@ -50,7 +49,7 @@ function PlayerLine({ player, invite }: { player: Player; invite: Invite }): Rea
           icon={chatOutline}
           color={primary}
           label={`Chat with ${name}`}
-          onPress={() => openPath(`/chats/with/${id}`)}
+          onPress={() => navigation.navigate('ChatWith', { playerId: id })}
         />
       )}
     </Row>

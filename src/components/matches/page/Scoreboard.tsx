@@ -44,6 +44,7 @@ function Competitor({ person }: { person: Person }): ReactNode {
 }
 
 export default function Scoreboard({ match }: Props): ReactNode {
+  const navigation = useNavigation();
   const account = useAccount();
   const { score, format, court, event } = match;
   const players = { a: compact([account, match.partner]), b: match.opponents };
@@ -97,7 +98,7 @@ export default function Scoreboard({ match }: Props): ReactNode {
             <ChoiceChip
               icon={mapMarker}
               label={court.name}
-              onPress={() => openPath(`/courts/${court.id}`)}
+              onPress={() => navigation.navigate('Court', { id: court.id })}
             />
           )}
         </Row>
