@@ -1,4 +1,5 @@
 /** A right-handed player seen from behind, keyed by eye from how strokes are taught. No recording is in it. */
+import { JOINT_LANDMARKS } from '@core/mirror/pose/readPose';
 import { poseBetween } from '@core/mirror/pose/skeleton';
 import { chunk, range } from 'es-toolkit';
 
@@ -60,4 +61,15 @@ export function play(swings: string[], framesPerSecond = 30) {
   return range((swings.length * SWING_MS * framesPerSecond) / 1000)
     .map((frame) => (frame * 1000) / framesPerSecond)
     .map((t) => ({ t, joints: poseAt(swings, t) }));
+}
+
+/** That pose, as the pose model would give it. */
+export function landmarksAt(swings: string[], t: number): Float32Array {
+  const landmarks = new Float32Array(195).fill(128);
+  for (const [joint, { x, y }] of poseAt(swings, t).entries()) {
+    landmarks.set([128 + x, 128 + y], 5 * JOINT_LANDMARKS[joint]);
+  }
+  // The body's edge, placed so that the crop keeps its size.
+  landmarks[5 * 34] = 128 + 102.4;
+  return landmarks;
 }

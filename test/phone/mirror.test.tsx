@@ -1,0 +1,117 @@
+/** The phone's side of a live session, against stand-ins built from the native libraries' types. */
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import LiveSession from '@/components/mirror/live/LiveSession';
+import { startSession } from '@/services/mirror/runningSession';
+import { useMirror } from '@/stores/mirror';
+import { useOutbox } from '@/stores/outbox';
+import { landmarksAt } from '../support/mirror/madeUpPlayer';
+
+const mockPhone = { onFrame: null, cards: [], openFrames: 0, isListening: false };
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+  useNavigation: () => ({ canGoBack: () => false }),
+  usePreventRemove() {},
+}));
+jest.mock('@/components/common/Sheet', () => () => null);
+jest.mock('@/services/lockScreen', () => ({
+  openLockScreen: () => (card) => mockPhone.cards.push(card),
+}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-asset', () => ({
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///pose' }) }) },
+}));
+jest.mock('expo-audio', () => {
+  const stream = {
+    start: async () => (mockPhone.isListening = true),
+    stop: () => (mockPhone.isListening = false),
+    addListener: () => ({ remove() {} }),
+  };
+  return { useAudioStream: () => ({ stream }) };
+});
+jest.mock('react-native-fast-tflite', () => ({
+  loadTensorflowModel: async () => ({ run: mockRunModel }),
+}));
+jest.mock('react-native-worklets', () => ({
+  scheduleOnRN: (work, ...input) => work(...input),
+  createSynchronizable: (value) => ({
+    getBlocking: () => value,
+    setBlocking: (next) => (value = next),
+  }),
+}));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: () => null,
+  useFrameOutput: ({ onFrame }) => (mockPhone.onFrame = onFrame),
+  HybridFrameConverter: { convertFrameToImage: () => mockImage(720, 1280) },
+}));
+
+function mockImage(width, height) {
+  return {
+    width,
+    height,
+    cropAsync: async (left, top, right, bottom) => mockImage(right - left, bottom - top),
+    resizeAsync: async (...size) => mockImage(...size),
+    toRawPixelDataAsync: async () => ({
+      buffer: new ArrayBuffer(width * height * 4),
+      pixelFormat: 'BGRA',
+    }),
+    dispose() {},
+  };
+}
+
+async function mockRunModel() {
+  return [landmarksAt(['serve', 'backhand'], Date.now()).buffer, Float32Array.of(1).buffer];
+}
+
+function deliverFrame() {
+  mockPhone.openFrames++;
+  mockPhone.onFrame({ dispose: () => mockPhone.openFrames-- });
+}
+
+/** Frames come in pairs, so the second always finds the model busy. */
+async function film(ms) {
+  for (let passed = 0; passed < ms; passed += 100) {
+    await act(async () => {
+      deliverFrame();
+      deliverFrame();
+      await jest.advanceTimersByTimeAsync(100);
+    });
+  }
+}
+
+const setAppState = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+  });
+
+function Live() {
+  const running = useMirror((mirror) => mirror.running);
+  return running && <LiveSession session={running} onEnded={() => {}} />;
+}
+
+test('a phone counts from its frames, pauses while locked, and ends with the summary', async () => {
+  jest.useFakeTimers({ now: 0 });
+  await setAppState('active');
+  startSession(true);
+  render(<Live />);
+  await screen.findByText('Looking for you');
+
+  await film(3000);
+  expect(screen.getByLabelText('1 serve')).toBeOnTheScreen();
+  expect(mockPhone).toMatchObject({ isListening: true, openFrames: 0 });
+
+  await setAppState('background');
+  expect(mockPhone.isListening).toBe(false);
+  expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'paused', strokeCount: 1 });
+
+  await setAppState('active');
+  await film(2000);
+  await act(async () => fireEvent.press(screen.getByText('End session')));
+  expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'ended', strokeCount: 2 });
+  expect(useOutbox.getState().items).toMatchObject([
+    { payload: { strokes: [{ type: 'serve' }, { type: 'backhand' }] } },
+  ]);
+}, 120_000);
