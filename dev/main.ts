@@ -52,7 +52,8 @@ ${Object.values(DEMO_LOGINS)
   const expo = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(PORTS.expo)],
-    { stdio: 'inherit' },
+    // Metro can't serve a split bundle from outside its project root, where all of src is.
+    { stdio: 'inherit', env: { ...process.env, EXPO_NO_METRO_LAZY: '1' } },
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());
   const [exitCode] = await once(expo, 'exit');
