@@ -10,7 +10,7 @@ interface Props {
 /** How tall the picture may be, leaving room for the count beneath it. */
 export function useStageHeight(): number {
   const { width, height } = useWindowDimensions();
-  return Math.min(0.4 * Math.max(width, height), 0.6 * height);
+  return Math.min(0.4 * Math.max(width, height), 0.45 * height);
 }
 
 export default function CameraStage({ children }: Props): ReactNode {

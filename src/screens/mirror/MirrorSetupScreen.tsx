@@ -55,13 +55,13 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
       )}
       {camera?.granted && (
         <>
-          {!hasStarted && <FramingPreview />}
           <ChipChoices
             label="I play with my"
             options={HANDS}
             value={hand}
             onChange={(chosen) => useMirror.setState({ hand: chosen })}
           />
+          {!hasStarted && <FramingPreview />}
           {microphone?.status === 'undetermined' && (
             <Action kind="tonal" label="Also listen for the ball" onPress={request.run} />
           )}
