@@ -1,6 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { InviteForm } from '@core/api/invites';
-import { everyGuest, extraPlayerRefusal, guestProblem, sideWithRoom } from '@core/invites';
+import { everyGuest, extraPlayerRefusal, guestProblem, sideWithRoom, stillIn } from '@core/invites';
 import type { Side } from '@core/scoring';
 import { firstName } from '@core/text';
 import { and, eq, inArray, ne, not } from 'drizzle-orm';
@@ -8,7 +8,7 @@ import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { reachable } from '../visibility/reach';
+import { blockedWith, reachable } from '../visibility/reach';
 import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { announce } from './news';
 import { changePlacesLeft } from './places';
@@ -64,9 +64,18 @@ async function seatGuests(
   if (guestIds.includes(host.id))
     throw new Refusal('invalid', 'You can’t invite yourself.', 'opponentIds');
   await requireInvitable(ctx, host, row, guestIds, purpose);
+  const atOdds = await blockedWith(
+    ctx,
+    [...guestIds, ...row.players.map(({ id }) => id)],
+    guestIds,
+  );
+  const playing = [...guestIds, ...stillIn(row.players).map(({ id }) => id)];
+  // A block is silent, so the host learns neither whose it is nor that it is one.
+  if (playing.some((id) => atOdds.includes(id)))
+    throw new Refusal('conflict', 'We can’t invite these players together. Choose someone else.');
   await ctx.db
     .delete(seats)
-    .where(and(eq(seats.inviteId, row.id), inArray(seats.userId, guestIds)));
+    .where(and(eq(seats.inviteId, row.id), inArray(seats.userId, [...guestIds, ...atOdds])));
   await ctx.db.insert(seats).values(
     guests.map((guest) => ({
       ...guest,

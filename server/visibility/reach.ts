@@ -2,6 +2,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { firstName } from '@core/text';
 import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -29,6 +30,23 @@ export function unblocked(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL
   return sql`${userId} not in (
     select blocked_id from ${blocks} where blocker_id = ${viewer.id}
     union all select blocker_id from ${blocks} where blocked_id = ${viewer.id})`;
+}
+
+/** Those of these users who have a block with one of the others, either way. */
+export async function blockedWith(
+  { db }: Context,
+  userIds: string[],
+  otherIds: string[],
+): Promise<string[]> {
+  const side = (own: PgColumn, other: PgColumn) =>
+    db
+      .select({ id: sql<string>`${own}` })
+      .from(blocks)
+      .where(and(inArray(own, userIds), inArray(other, otherIds)));
+  const rows = await side(blocks.blockerId, blocks.blockedId).union(
+    side(blocks.blockedId, blocks.blockerId),
+  );
+  return rows.map(({ id }) => id);
 }
 
 /** Holds once one of the two has accepted the other's request. */

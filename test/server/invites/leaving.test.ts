@@ -1,6 +1,7 @@
 /** What becomes of plans when a player blocks someone or deletes their account. */
 import { blocksApi } from '@core/api/blocks';
 import { connectionsApi } from '@core/api/contacts';
+import { invitesApi } from '@core/api/invites';
 import { deleteAccount } from '@server/privacy/deletion';
 import { collectOwnData } from '@server/privacy/collectOwnData';
 import { expect, test } from 'vitest';
@@ -8,6 +9,7 @@ import { connect, unseenNotices } from '../../support/contacts';
 import {
   agree,
   anaAndMarta,
+  answer,
   invite,
   join,
   postOpen,
@@ -50,4 +52,23 @@ test('a deleted account’s matches are called off, its places freed and its wor
   expect(await seenBy(marta, agreed)).toMatchObject({ status: 'cancelled', note: '', others: [] });
   expect(await seenBy(marta, open)).toMatchObject({ status: 'sent', opening: { placesLeft: 1 } });
   expect(await unseenNotices(marta)).toContain('Former user cancelled the match on ….');
+});
+
+test('nobody can put two players with a block between them into one match', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  const [host, fourth] = [await server.addUser(), await server.addUser()];
+  await block(marta, ana);
+  const doubles = { discipline: 'doubles' };
+  const refusal = { code: 'conflict', reason: expect.not.stringMatching(/block|Ana|Marta/) };
+  await expect(invite(host, ana, { ...doubles, partnerId: marta.id })).rejects.toMatchObject(
+    refusal,
+  );
+
+  const sent = await invite(host, ana, { ...doubles, partnerId: fourth.id });
+  const addMarta = () =>
+    host.call(invitesApi.addPlayer, { params: { id: sent.id }, body: { playerId: marta.id } });
+  await expect(addMarta()).rejects.toMatchObject(refusal);
+  await answer(ana, sent, 'declined');
+  await addMarta();
+  await expect(seenBy(ana, sent)).rejects.toMatchObject({ code: 'not_found' });
 });
