@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { countStepsOnce, summarise } from '.';
+import { countStepsOnce, isEmptyDay, summarise } from '.';
 import { healthApi } from '../api/health';
 
 const ZONE = 'America/Sao_Paulo';
@@ -9,7 +9,9 @@ const DAYS = ['2027-05-10', '2027-05-11'];
 const at = (time) => Date.parse(`2027-05-${time}:00-03:00`);
 const span = (from, to, more = {}) => ({ start: at(from), end: at(to), ...more });
 const totalsOf = (samples) =>
-  summarise({ steps: [], sleep: [], workouts: [], ...samples }, DAYS, ZONE);
+  summarise({ steps: [], sleep: [], workouts: [], ...samples }, DAYS, ZONE).filter(
+    (day) => !isEmptyDay(day),
+  );
 
 describe('steps', () => {
   test.each([

@@ -32,12 +32,16 @@ export interface HealthDay {
   workouts: Workout[];
 }
 
+export function isEmptyDay({ steps, sleepMinutes, workouts }: HealthDay): boolean {
+  return steps + sleepMinutes + workouts.length === 0;
+}
+
 /** Waking for less than this doesn't end a night. */
 const WAKEFUL_MS = milliseconds({ hours: 2 });
 
 const minutesIn = (spans: Span[]): number => Math.min(minutesCovered(spans), MOST_IN_A_DAY.minutes);
 
-/** Totals for those of the days that have any. A night counts on the day it ends, a workout on the day it starts. */
+/** Totals for each of the days. A night counts on the day it ends, a workout on the day it starts. */
 export function summarise(samples: HealthSamples, days: Day[], timeZone: string): HealthDay[] {
   const dayAt = (time: number): Day => dayIn(timeZone, time);
   const steps = countStepsOnce(samples.steps);
@@ -46,23 +50,21 @@ export function summarise(samples: HealthSamples, days: Day[], timeZone: string)
   const nights = groupBy(joinSpans(samples.sleep, WAKEFUL_MS), ({ end }) => dayAt(end));
   const workouts = groupBy(joinSpans(samples.workouts), ({ start }) => dayAt(start));
 
-  return days
-    .map((day) => ({
-      day,
-      steps: stepsIn({
-        start: +instantAt(timeZone, day),
-        end: +instantAt(timeZone, daysAfter(day, 1)),
-      }),
-      sleepMinutes: minutesIn((nights[day] ?? []).flatMap(({ parts }) => parts)),
-      workouts: (workouts[day] ?? [])
-        .map((workout) => ({
-          startsAt: new Date(workout.start).toISOString(),
-          minutes: minutesIn([workout]),
-          steps: stepsIn(workout),
-          isRacketSport: workout.parts.some(({ isRacketSport }) => isRacketSport),
-        }))
-        .filter(({ minutes }) => minutes > 0)
-        .slice(0, MOST_IN_A_DAY.workouts),
-    }))
-    .filter((totals) => totals.steps + totals.sleepMinutes + totals.workouts.length > 0);
+  return days.map((day) => ({
+    day,
+    steps: stepsIn({
+      start: +instantAt(timeZone, day),
+      end: +instantAt(timeZone, daysAfter(day, 1)),
+    }),
+    sleepMinutes: minutesIn((nights[day] ?? []).flatMap(({ parts }) => parts)),
+    workouts: (workouts[day] ?? [])
+      .map((workout) => ({
+        startsAt: new Date(workout.start).toISOString(),
+        minutes: minutesIn([workout]),
+        steps: stepsIn(workout),
+        isRacketSport: workout.parts.some(({ isRacketSport }) => isRacketSport),
+      }))
+      .filter(({ minutes }) => minutes > 0)
+      .slice(0, MOST_IN_A_DAY.workouts),
+  }));
 }

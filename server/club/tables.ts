@@ -184,6 +184,8 @@ export const healthDays = pgTable(
     steps: integer().notNull(),
     sleepMinutes: integer().notNull(),
     workouts: jsonb().$type<Workout[]>().notNull(),
+    /** Of the phone that sent it. */
+    consentId: uuid().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.day] })],
 );

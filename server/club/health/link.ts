@@ -1,9 +1,9 @@
 import { Refusal } from '@core/api/errors';
 import type { HealthLink } from '@core/api/health';
-import { HEALTH_HISTORY_DAYS, type HealthDay } from '@core/health';
+import { HEALTH_HISTORY_DAYS, isEmptyDay, type HealthDay } from '@core/health';
 import { dayIn, daysAfter } from '@core/time';
-import { eq, sql } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { partition, uniqBy } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { proposed } from '../../db/upsert';
@@ -59,13 +59,28 @@ export async function saveHealthDays(
     )
   )
     throw new Refusal('invalid', 'Check the date on this phone, and sync again.', 'days');
-  if (days.length === 0) return;
+  const [empty, filled] = partition(
+    uniqBy(days, ({ day }) => day),
+    isEmptyDay,
+  );
+  // A new phone has nothing for the days before it, which is no reason to lose them.
+  await db.delete(healthDays).where(
+    and(
+      eq(healthDays.userId, viewer.id),
+      eq(healthDays.consentId, consentId),
+      inArray(
+        healthDays.day,
+        empty.map(({ day }) => day),
+      ),
+    ),
+  );
+  if (filled.length === 0) return;
   await db
     .insert(healthDays)
-    .values(uniqBy(days, ({ day }) => day).map((totals) => ({ ...totals, userId: viewer.id })))
+    .values(filled.map((totals) => ({ ...totals, consentId, userId: viewer.id })))
     .onConflictDoUpdate({
       target: [healthDays.userId, healthDays.day],
-      set: proposed('steps', 'sleepMinutes', 'workouts'),
+      set: proposed('steps', 'sleepMinutes', 'workouts', 'consentId'),
     });
 }
 

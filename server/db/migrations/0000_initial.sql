@@ -167,6 +167,7 @@ CREATE TABLE "health_days" (
 	"steps" integer NOT NULL,
 	"sleep_minutes" integer NOT NULL,
 	"workouts" jsonb NOT NULL,
+	"consent_id" uuid NOT NULL,
 	CONSTRAINT "health_days_user_id_day_pk" PRIMARY KEY("user_id","day")
 );
 --> statement-breakpoint

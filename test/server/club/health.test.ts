@@ -1,5 +1,6 @@
 import { clubApi } from '@core/api/club';
 import { healthApi } from '@core/api/health';
+import { summarise } from '@core/health';
 import { healthDays } from '@server/club/tables';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -48,6 +49,20 @@ test('syncing a day again replaces it', async () => {
     link: { storeName: 'Apple Health', syncedAt: '2027-02-10T08:00:00.000Z' },
     items: [TODAY, { day: '2027-02-09' }],
   });
+});
+
+test('a day emptied on the phone goes, and what the phone no longer reads or never had stays', async () => {
+  const member = await addMember(server);
+  const [fromOldPhone, emptied, longAgo] = ['2027-02-08', '2027-02-09', '2027-01-14'];
+  await (
+    await connect(member)
+  )({ ...TODAY, day: fromOldPhone });
+  const sync = await connect(member);
+  await sync(TODAY, { ...TODAY, day: emptied }, { ...TODAY, day: longAgo });
+  const nothing = { steps: [], sleep: [], workouts: [] };
+  await sync(TODAY, ...summarise(nothing, [fromOldPhone, emptied], 'UTC'));
+  const { items } = await member.call(healthApi.days);
+  expect(items.map(({ day }) => day)).toEqual([TODAY.day, fromOldPhone, longAgo]);
 });
 
 test('each match gets the workout of its time, which only its owner sees', async () => {
