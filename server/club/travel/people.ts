@@ -2,7 +2,7 @@ import type { City } from '@core/api/cities';
 import { day, id, type Page } from '@core/api/fields';
 import type { PlayerSearch, PlayerSummary } from '@core/api/players';
 import type { Visit } from '@core/api/travel';
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
@@ -43,6 +43,7 @@ export async function listVisitors(
     .where(
       and(
         eq(trips.cityId, viewer.city.id),
+        ne(users.cityId, viewer.city.id),
         gt(trips.endsAt, now),
         gt(users.memberUntil, now),
         findable(viewer, listings),

@@ -88,3 +88,11 @@ test.each([
     field,
   });
 });
+
+test('someone who moves to the city of their trip is no visitor there', async () => {
+  const cityId = CITIES.tokyo;
+  const [host, mover] = [await addMember(server, { cityId }), await addMember(server)];
+  await plan(mover, { cityId });
+  await mover.call(profileApi.update, { body: { cityId } });
+  expect((await visitorsFor(host)).map(({ player }) => player.id)).not.toContain(mover.id);
+});
