@@ -3,18 +3,18 @@ import { AGE_BANDS, POOLS } from '../age';
 import { STANDINGS } from './access';
 import { city } from './cities';
 import { endpoint } from './endpoint';
-import { cityId, day, done, id, idParams, requiredText, sport, text } from './fields';
+import { cityId, day, done, id, idParams, line, requiredLine, sport } from './fields';
 
-export const fullName = requiredText(60, 'Enter your name.');
+export const fullName = line(60).refine((name) => /\p{L}/u.test(name), 'Enter your name.');
 /** An e-mail address or a phone number, as typed. */
-export const address = requiredText(254, 'Enter your e-mail or phone number.');
-export const email = text(254).toLowerCase().pipe(z.email('Check this e-mail address.'));
+export const address = requiredLine(254, 'Enter your e-mail or phone number.');
+export const email = line(254).toLowerCase().pipe(z.email('Check this e-mail address.'));
 export const typedPassword = z.string().min(1, 'Enter your password.').max(200);
 export const newPassword = z
   .string()
   .min(8, 'Use at least 8 characters.')
   .max(200, 'Use at most 200 characters.');
-export const sixDigitCode = text(20)
+export const sixDigitCode = line(20)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits.');
 

@@ -11,7 +11,7 @@ import {
   pageOf,
   pageQuery,
   person,
-  requiredText,
+  requiredLine,
   text,
   timeOfDay,
 } from './fields';
@@ -20,10 +20,10 @@ const MOST_PLACES = 500;
 const PLACES_RANGE = `Enter a number from 1 to ${MOST_PLACES}.`;
 
 export const eventForm = z.object({
-  title: requiredText(80, 'Give the event a title.'),
+  title: requiredLine(80, 'Give the event a title.'),
   about: text(2000),
   cityId,
-  venue: requiredText(120, 'Say where it is.'),
+  venue: requiredLine(120, 'Say where it is.'),
   /** On the city's clock. */
   day,
   time: timeOfDay,

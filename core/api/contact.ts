@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { email } from './accounts';
-import { text } from './fields';
+import { line } from './fields';
 
 /** How to reach a court's manager or an event's organiser. One of the two may be empty. */
 export const contact = z.object({ phone: z.string(), email: z.string() });
@@ -11,8 +11,8 @@ export const NO_CONTACT: Contact = { phone: '', email: '' };
 /** As typed. The server reads the number with `readContact`. */
 export const contactForm = z
   .object({
-    phone: text(40),
-    email: text(254)
+    phone: line(40),
+    email: line(254)
       .toLowerCase()
       .refine((typed) => !typed || email.safeParse(typed).success, 'Check this e-mail address.'),
   })

@@ -23,7 +23,7 @@ import {
   queryCityId,
   queryFlag,
   queryNumber,
-  requiredText,
+  requiredLine,
   sport,
   text,
   timeOfDay,
@@ -44,7 +44,7 @@ const openingPeriod = z.object({
   closes: timeOfDay,
 });
 
-const offer = z.object({ text: requiredText(60, 'Say what the offer is.'), lastDay: day });
+const offer = z.object({ text: requiredLine(60, 'Say what the offer is.'), lastDay: day });
 export type Offer = z.infer<typeof offer>;
 
 /** A court as a match, an invite or an event names it. */
@@ -52,7 +52,7 @@ export const courtRef = z.object({ id, name: z.string() });
 export type CourtRef = z.infer<typeof courtRef>;
 
 export const courtForm = z.object({
-  name: requiredText(80, 'Enter the court’s name.'),
+  name: requiredLine(80, 'Enter the court’s name.'),
   about: text(600),
   sports: z.array(sport).min(1, 'Choose at least one sport.').max(SPORTS.length),
   surfaces: z.array(surface).min(1, 'Choose at least one surface.').max(SURFACES.length),
@@ -62,7 +62,7 @@ export const courtForm = z.object({
   photoIds: z.array(id).max(MOST_COURT_PHOTOS, TOO_MANY_PHOTOS),
   cityId,
   pin: z.object({ lat, lng }, 'Place the pin.'),
-  address: requiredText(160, 'Enter the address.'),
+  address: requiredLine(160, 'Enter the address.'),
   contact: contactForm,
   hours: z.array(openingPeriod).max(MOST_OPENING_PERIODS),
   /** For one court and one hour. */

@@ -44,6 +44,20 @@ export function requiredText(maxLength: number, whenEmpty: string): z.ZodString 
   return text(maxLength).min(1, whenEmpty);
 }
 
+// What pasting brings along unseen. The two joiners stay, since some scripts need them.
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\u3164\uFEFF]/g;
+const toOneLine = (typed: string): string =>
+  typed.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+
+/** A name, a title or an address, as it looked to whoever typed it; may be empty. */
+export function line(maxLength: number): z.ZodString {
+  return text(maxLength).overwrite(toOneLine);
+}
+
+export function requiredLine(maxLength: number, whenEmpty: string): z.ZodString {
+  return line(maxLength).min(1, whenEmpty);
+}
+
 export const queryNumber = z.coerce.number<number>();
 export const queryCityId = queryNumber.pipe(cityId);
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { done, id, idParams, pageOf, pageQuery, person, requiredText, text } from './fields';
+import { done, id, idParams, pageOf, pageQuery, person, requiredLine, text } from './fields';
 import { reportForm } from './reports';
 
 export const groupForm = z.object({
-  name: requiredText(50, 'Give the group a name.'),
+  name: requiredLine(50, 'Give the group a name.'),
   about: text(300),
 });
 export type GroupForm = z.output<typeof groupForm>;

@@ -9,7 +9,7 @@ import {
 } from '../matches';
 import { SET_FORMATS } from '../scoring';
 import { courtRef } from './courts';
-import { day, discipline, id, instant, person, requiredText, sport, text } from './fields';
+import { day, discipline, id, instant, person, requiredLine, sport, text } from './fields';
 import { award } from './ranking';
 import { scoreSchema, writtenScore } from './scores';
 
@@ -22,7 +22,7 @@ export const disputeReason = z.enum(
 );
 
 const seat = z.union(
-  [z.object({ userId: id }), z.object({ guest: requiredText(60, 'Enter the guest’s name.') })],
+  [z.object({ userId: id }), z.object({ guest: requiredLine(60, 'Enter the guest’s name.') })],
   'Choose a player, or name a guest in up to 60 characters.',
 );
 

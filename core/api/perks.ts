@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { money } from '../money';
 import { endpoint } from './endpoint';
-import { day, done, id, idParams, pageOf, pageQuery, requiredText, text } from './fields';
+import { day, done, id, idParams, pageOf, pageQuery, requiredLine, text } from './fields';
 import { tournamentSummary } from './tournamentShapes';
 
 /** People leave out "https://". Any other scheme is refused, since members will tap it. */
@@ -10,8 +10,8 @@ const website = text(300)
   .refine((url) => !url || z.httpUrl().safeParse(url).success, 'Check this web address.');
 
 export const perkForm = z.object({
-  brand: requiredText(60, 'Name the brand.'),
-  offer: requiredText(100, 'Say what members get.'),
+  brand: requiredLine(60, 'Name the brand.'),
+  offer: requiredLine(100, 'Say what members get.'),
   details: text(600),
   code: text(40),
   website,

@@ -17,7 +17,7 @@ import {
   STATUSES,
 } from '../tournament';
 import { contact, contactForm } from './contact';
-import { cityId, day, discipline, id, level, person, requiredText, sport, text } from './fields';
+import { cityId, day, discipline, id, level, person, requiredLine, sport, text } from './fields';
 import { scoreSchema } from './scores';
 
 export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
@@ -25,7 +25,7 @@ const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
 const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
 
 export const tournamentSettings = z.object({
-  name: requiredText(80, 'Give the event a name.'),
+  name: requiredLine(80, 'Give the event a name.'),
   about: text(2000),
   sport,
   discipline,
@@ -34,7 +34,7 @@ export const tournamentSettings = z.object({
   endDay: day,
   startTime: optionalTime,
   endTime: optionalTime,
-  venue: requiredText(120, 'Say where it is played.'),
+  venue: requiredLine(120, 'Say where it is played.'),
   courtId: id.nullable(),
   fee: money.nullable(),
   minLevel: level,
@@ -96,7 +96,7 @@ export const tournamentSummary = tournamentSettings
   .extend(progress.shape);
 export type TournamentSummary = z.infer<typeof tournamentSummary>;
 
-export const entrantName = requiredText(LONGEST_NAME, 'Enter a name.');
+export const entrantName = requiredLine(LONGEST_NAME, 'Enter a name.');
 
 /** An account holder, or a guest. */
 export const entryPlayer = z.union(

@@ -115,3 +115,21 @@ test('a youth can’t be their own guardian through a plus-alias', async () => {
   };
   await expect(start(youth)).rejects.toMatchObject({ field: 'guardianEmail' });
 });
+
+test('what pasting brings along is dropped from a name, an address and a code', async () => {
+  const challenge = await start({
+    name: ' Ana\u00A0\n \u202ESilva',
+    address: '\u202Apaste@example.org\u202C',
+  });
+  const { account } = await finish(
+    challenge,
+    `\u200E${await server.takeCode('paste@example.org')}`,
+  );
+  expect(account).toMatchObject({ name: 'Ana Silva', email: 'paste@example.org' });
+});
+
+test.each(['\u200B', '\u3164', '...', '🎾'])('%j is no name', async (name) => {
+  await expect(start({ name, address: 'blank@example.org' })).rejects.toMatchObject({
+    field: 'name',
+  });
+});
