@@ -30,6 +30,8 @@ export async function announce(
       wording,
       actorId,
       link,
+      // A block calls off a match, and the other player must not be left waiting at the court.
+      crossesBlocks: true,
       when: { at: row.startsAt.toISOString(), timeZone: row.city.timeZone },
     },
   );

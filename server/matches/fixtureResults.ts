@@ -1,4 +1,5 @@
 /** How a tournament's results reach its players' histories and the ranking. */
+import type { Pool } from '@core/age';
 import { matchIdentity } from '@core/matches';
 import type { Sport } from '@core/profile';
 import type { Score, SetFormat, Side } from '@core/scoring';
@@ -17,6 +18,7 @@ export interface FixtureResult {
   event: { name: string; link: string };
   enteredById: string;
   cityId: number;
+  pool: Pool;
   sport: Sport;
   /** Today at the latest. */
   playedOn: Day;
@@ -44,7 +46,7 @@ export async function withdrawFixtureResult(ctx: Context, fixtureId: string): Pr
 
 /**
  * Sends a result to its players as one pending match, and returns its id. The same result again changes
- * nothing; another one reverses the first's points. Null if the players no longer share a pool.
+ * nothing; another one reverses the first's points. Null if a player has left the event's pool.
  */
 export async function recordFixtureResult(
   ctx: Context,
@@ -58,11 +60,12 @@ export async function recordFixtureResult(
   }
 
   const userIds = [...result.sides.a, ...result.sides.b];
-  const players = await ctx.db
-    .select({ pool: users.pool })
-    .from(users)
-    .where(and(inArray(users.id, userIds), isNull(users.deletedAt)));
-  if (players.filter(({ pool }) => pool === players[0].pool).length < userIds.length) {
+  const isInPool = and(
+    inArray(users.id, userIds),
+    eq(users.pool, result.pool),
+    isNull(users.deletedAt),
+  );
+  if ((await ctx.db.$count(users, isInPool)) < userIds.length) {
     await withdrawFixtureResult(ctx, result.fixtureId);
     return null;
   }
@@ -70,7 +73,7 @@ export async function recordFixtureResult(
     ...pick(result, ['fixtureId', 'event', 'cityId', 'sport', 'courtId', 'score', 'format']),
     lineUp,
     playedOn,
-    pool: players[0].pool,
+    pool: result.pool,
     reporterId: result.enteredById,
     isFriendly: false,
     isRematch: false,

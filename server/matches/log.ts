@@ -3,7 +3,6 @@ import { notFound, Refusal } from '@core/api/errors';
 import type { MatchForm, MatchReceipt } from '@core/api/matchShapes';
 import { requireScore } from '@core/api/scores';
 import { hasGuest, playerIdsOf, type LineUp } from '@core/matches';
-import { dayIn } from '@core/time';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { compact, pick, uniq } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
@@ -13,6 +12,7 @@ import { requirePickableCourt } from '../courts/lookup';
 import { takeTurns } from '../db/takeTurns';
 import { requireReach } from '../visibility/reach';
 import { lockOwnMatch, requireStep } from './answers';
+import { hasDayBegun } from './hasDayBegun';
 import { submitResult, type Telling } from './submit';
 import { matchLogs, matchPlayers, type Match } from './tables';
 
@@ -41,12 +41,11 @@ async function tellingOf(
 ): Promise<Telling> {
   const lineUp = lineUpOf(viewer, form);
   const score = requireScore(form, form.format);
-  if (form.playedOn > dayIn(viewer.city.timeZone, ctx.now)) {
-    throw new Refusal('invalid', 'This date is in the future.', 'playedOn');
-  }
   // A guest's name is free text, which must not get past a block.
   await requireReach(ctx, viewer, hasGuest(lineUp) ? 'reply' : 'record', playerIdsOf(lineUp));
   await requirePickableCourt(ctx, form.courtId, earlier?.courtId);
+  if (!(await hasDayBegun(ctx, form, lineUp)))
+    throw new Refusal('invalid', 'This date is in the future.', 'playedOn');
   await spendAllowance(ctx, RESULTS_SENT, viewer.id);
   return {
     ...pick(form, ['sport', 'playedOn', 'courtId', 'format', 'isFriendly', 'isRematch']),

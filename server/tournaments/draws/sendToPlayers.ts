@@ -30,6 +30,7 @@ export async function sendToPlayers(
     event: { name: event.name, link: `/tournaments/${event.id}` },
     enteredById: enteredBy.id,
     cityId: event.cityId,
+    pool: event.pool,
     sport: event.sport,
     courtId: event.courtId,
     format: event.setFormat,

@@ -19,6 +19,7 @@ function fixture(a, b) {
         event: { name: 'Lisbon Open', link: '/tournaments' },
         enteredById: enteredBy.id,
         cityId: CITIES.lisbon,
+        pool: a.pool,
         sport: 'tennis',
         playedOn: '2024-05-01',
         courtId: null,

@@ -8,7 +8,7 @@ import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
-import { formatNearDay } from '@/services/format';
+import { formatDay, formatNearDay } from '@/services/format';
 import type { DraftProps, MatchDraft } from '@/services/matches/matchDraft';
 import { Action, ChipChoices, ChoiceChip, optionsFrom, Row, Sheet, WhenField } from '../../common';
 import CourtPicker from '../../courts/CourtPicker';
@@ -36,7 +36,11 @@ export default function DraftChips({ draft, change }: DraftProps): ReactNode {
       />
       <ChoiceChip
         icon={calendar}
-        label={formatNearDay(draft.playedOn, timeZone)}
+        label={
+          draft.playedOn > today
+            ? formatDay(draft.playedOn)
+            : formatNearDay(draft.playedOn, timeZone)
+        }
         onPress={() => setOpened('day')}
       />
       <ChoiceChip
