@@ -12,8 +12,8 @@ export const SURFACE_NAMES = {
 export type Surface = keyof typeof SURFACE_NAMES;
 export const SURFACES = Object.keys(SURFACE_NAMES) as Surface[];
 
-/** A manager publishes or hides a court; only an operator removes one. */
-export const COURT_STATUSES = ['published', 'hidden', 'removed'] as const;
+/** A manager publishes or hides a court; only an operator removes one. A barred manager's is paused. */
+export const COURT_STATUSES = ['published', 'hidden', 'paused', 'removed'] as const;
 export type CourtStatus = (typeof COURT_STATUSES)[number];
 
 /** Why someone can't change a court, or null when they can. */

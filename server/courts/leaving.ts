@@ -3,7 +3,7 @@ import { NO_CONTACT } from '@core/api/contact';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { courts, IS_PUBLISHED, reviews } from './tables';
+import { courts, reviews } from './tables';
 
 /** Clears what was the manager's own: their contact, their promises and their replies. */
 export async function forgetManager({ db }: Context, courtIds: string[]): Promise<void> {
@@ -24,7 +24,10 @@ export async function abandonCourts(ctx: Context, user: Viewer): Promise<void> {
     .set({ about: '' })
     .where(isTheirs)
     .returning({ id: courts.id });
-  await ctx.db.update(courts).set({ status: 'hidden' }).where(and(isTheirs, IS_PUBLISHED));
+  await ctx.db
+    .update(courts)
+    .set({ status: 'hidden' })
+    .where(and(isTheirs, ne(courts.status, 'removed')));
   await forgetManager(
     ctx,
     left.map(({ id }) => id),

@@ -10,7 +10,7 @@ import { requireListedReview } from './reviews/list';
 import { moveStars, withdrawReview } from './reviews/rate';
 import { courts, reviews } from './tables';
 
-/** A removed court comes back hidden, for its new manager to publish. */
+/** A removed or paused court comes back hidden, for its new manager to publish. */
 export async function handOverCourt(
   ctx: Context,
   operator: Viewer,
@@ -27,7 +27,7 @@ export async function handOverCourt(
   await forgetManager(ctx, [courtId]);
   await ctx.db
     .update(courts)
-    .set({ managerId, status: court.status === 'removed' ? 'hidden' : court.status })
+    .set({ managerId, status: court.status === 'published' ? 'published' : 'hidden' })
     .where(eq(courts.id, courtId));
   await notify(ctx, [managerId], {
     wording: 'A court is now yours to manage. Add your contact to it.',

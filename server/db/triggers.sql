@@ -58,4 +58,15 @@ create or replace trigger rank_entries_follow_user after update of city_id, pool
   when ((old.city_id, old.pool, old.birth_date) <> (new.city_id, new.pool, new.birth_date))
   execute function move_rank_entries();
 
+-- A court is published only while its manager's account is in good standing.
+create or replace function pause_or_resume_courts() returns trigger language plpgsql as $$
+begin
+  update courts set status = case new.standing when 'active' then 'published' else 'paused' end
+  where manager_id = new.id and status in ('published', 'paused');
+  return null;
+end $$;
+
+create or replace trigger courts_follow_manager after update on users
+  for each row when (old.standing <> new.standing) execute function pause_or_resume_courts();
+
 commit;

@@ -68,6 +68,16 @@ export async function reachesOrganiser(
   );
 }
 
+/** Only a draw outlasts its organiser's good standing, since others played in it. */
+export function isPaused({ plan, organiser }: StoredEvent): boolean {
+  return !plan && organiser.standing !== 'active';
+}
+
+/** An organiser's notes may hold their contact. */
+export function notesOf({ about, organiser }: StoredEvent): string {
+  return organiser.standing === 'active' ? about : '';
+}
+
 async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<boolean> {
   if (viewer.pool === 'youth' && event.pool === 'adult') return false;
   if (organises(viewer, event) || event.entries.some((entry) => isOwnEntry(viewer, entry))) {
@@ -76,7 +86,7 @@ async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): Promise
   if (event.status === 'draft') return false;
   if (viewer.isOperator) return true;
   if (event.isEarly && !viewer.isMember) return false;
-  if (event.status === 'open' && event.organiser.standing !== 'active') return false;
+  if (isPaused(event)) return false;
   return viewer.pool === event.pool || isGuardian(ctx, viewer);
 }
 

@@ -1,9 +1,10 @@
+import { notFound } from '@core/api/errors';
 import { tournamentsApi } from '@core/api/tournaments';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { fileReport } from '../reports/fileReport';
-import { isGuardian, loadVisible } from './access';
+import { isGuardian, isPaused, loadVisible } from './access';
 import { createTournament, updateTournament } from './builder';
 import { drawRoutes } from './draws/routes';
 import { entryRoutes } from './entries/routes';
@@ -56,7 +57,9 @@ export const tournamentsArea: Area = {
     route(tournamentsApi.publicPage, async (ctx, { params, reply }) => {
       // Only those who were given the link should find the page.
       reply.header('x-robots-tag', 'noindex');
-      return renderEventPage(ctx, await readEvent(ctx, params.slug, 'publicSlug'));
+      const event = await readEvent(ctx, params.slug, 'publicSlug');
+      if (isPaused(event)) throw notFound('event');
+      return renderEventPage(ctx, event);
     }),
   ],
 };

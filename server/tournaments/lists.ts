@@ -4,13 +4,12 @@ import type { EntryState, TournamentSummary } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
 import { and, asc, desc, eq, gte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
 import { isGuardian } from './access';
-import { isEarly, summaryColumns } from './summary';
+import { HAS_ACTIVE_ORGANISER, isEarly, summaryColumns } from './summary';
 import { tournaments } from './tables';
 
 const { placeholder } = sql;
@@ -62,8 +61,7 @@ const openInCity = inCity(
   and(
     gte(tournaments.endDay, placeholder('today')),
     or(sql`${placeholder('isMember')}`, not(isEarly(placeholder('now')))),
-    // Compared outside the brackets, the planner takes it for rare and sorts the whole city.
-    sql`(select standing = 'active' from ${users} where users.id = tournaments.organiser_id)`,
+    HAS_ACTIVE_ORGANISER,
   ),
 );
 

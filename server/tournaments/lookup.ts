@@ -4,7 +4,7 @@ import { and, desc, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
-import { summaryColumns } from './summary';
+import { HAS_ACTIVE_ORGANISER, summaryColumns } from './summary';
 import { entries, entryPlayers, tournaments } from './tables';
 
 const MOST_PARTNERS = 50;
@@ -24,6 +24,7 @@ export function partnerTournaments(
         eq(tournaments.pool, 'adult'),
         eq(tournaments.status, 'open'),
         eq(tournaments.isPartner, true),
+        HAS_ACTIVE_ORGANISER,
         gte(tournaments.endDay, sql`(${now}::timestamptz at time zone ${cities.timeZone})::date`),
       ),
     )

@@ -5,7 +5,14 @@ import { isYoungEnough, pairName } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
-import { childrenOf, isOwnEntry, loadVisible, organises, reachesOrganiser } from './access';
+import {
+  childrenOf,
+  isOwnEntry,
+  loadVisible,
+  notesOf,
+  organises,
+  reachesOrganiser,
+} from './access';
 import { disputedFixtures } from './draws/disputes';
 import { peopleOf } from './naming';
 import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
@@ -57,7 +64,7 @@ export async function showTournament(
   return {
     ...event,
     isOrganiser,
-    about: viewer.pool === 'adult' ? event.about : '',
+    about: viewer.pool === 'adult' ? notesOf(event) : '',
     organiser: isInReach ? toPerson(viewer, organiser) : null,
     contact: isInReach ? event.contact : null,
     publicUrl: publicUrlOf(ctx, event),

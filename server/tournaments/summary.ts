@@ -9,6 +9,9 @@ export function isEarly(now: Date | Placeholder): SQL<boolean> {
     and ${tournaments.publishedAt} + make_interval(hours => ${EARLY_ACCESS_HOURS}) > ${now})`;
 }
 
+// Compared outside the brackets, the planner takes it for rare and sorts the whole city.
+export const HAS_ACTIVE_ORGANISER = sql`(select standing = 'active' from users where users.id = tournaments.organiser_id)`;
+
 const storedColumns = pick(getTableColumns(tournaments), [
   'id',
   'name',

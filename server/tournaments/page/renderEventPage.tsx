@@ -6,6 +6,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { Context } from '../../context';
 import { renderPublicPage } from '../../http/publicPage';
+import { notesOf } from '../access';
 import { entryNames } from '../naming';
 import { drawOf, stateOf, type StoredEvent } from '../stored';
 import DrawSections from './DrawSections';
@@ -14,6 +15,7 @@ import { writeDays } from './writeDay';
 
 function Facts({ event }: { event: StoredEvent }): ReactNode {
   const isOpen = event.status === 'open';
+  const notes = event.pool === 'adult' && notesOf(event);
   const facts = compact([
     FORMAT_NAMES[event.format],
     levelRange(event),
@@ -28,7 +30,7 @@ function Facts({ event }: { event: StoredEvent }): ReactNode {
         <span className="tag">{event.isCutShort ? 'Ended early' : STATUS_NAMES[event.status]}</span>{' '}
         {facts.join(' · ')}
       </p>
-      {event.pool === 'adult' && event.about && <p className="about">{event.about}</p>}
+      {notes && <p className="about">{notes}</p>}
       <p className="to-app">
         <a href={`/tournaments/${event.id}`}>{isOpen ? 'Enter on Letcord' : 'Open in Letcord'}</a>
       </p>

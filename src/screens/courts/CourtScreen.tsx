@@ -20,6 +20,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = {
   hidden: 'This court is hidden. Players can’t find it until it is published.',
+  paused: 'Players can’t find this court while its manager’s account is blocked.',
   removed: 'We took this court down. Write to us if that was a mistake.',
 };
 

@@ -23,6 +23,7 @@ import { space } from '@/theme';
 const STATUS_TAGS: Record<CourtStatus, { label: string; tone: Tone }> = {
   published: { label: 'Published', tone: 'mint' },
   hidden: { label: 'Hidden', tone: 'caution' },
+  paused: { label: 'Paused', tone: 'caution' },
   removed: { label: 'Taken down', tone: 'error' },
 };
 
