@@ -1,5 +1,5 @@
 /** A screen that is a list. It owns the loading, empty, error and offline states, and paging. */
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListSource } from '@/hooks';
 import { space } from '@/theme';
@@ -18,6 +18,19 @@ interface Props<Item> extends FrameProps {
   /** Rows touch, to read as one table. */
   joined?: boolean;
 }
+
+interface RowProps<Item> {
+  item: Item;
+  index: number;
+  draw: Props<Item>['renderItem'];
+}
+
+function DrawnRow<Item>({ item, index, draw }: RowProps<Item>): ReactNode {
+  return draw(item, index);
+}
+
+// On the web, a list would otherwise draw every row again whenever scrolling brings in another.
+const ListRow = memo(DrawnRow) as typeof DrawnRow;
 
 export default function ListFrame<Item>({
   source,
@@ -44,7 +57,7 @@ export default function ListFrame<Item>({
         tabIndex={0}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderItem(item, index)}
+        renderItem={({ item, index }) => <ListRow item={item} index={index} draw={renderItem} />}
         ListHeaderComponent={
           header ? <View style={[styles.spaced, joined && styles.apart]}>{header}</View> : null
         }
@@ -54,7 +67,7 @@ export default function ListFrame<Item>({
         }
         onEndReached={source.loadMore}
         onEndReachedThreshold={1}
-        windowSize={7}
+        windowSize={5}
         refreshing={isPulled}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
