@@ -1,5 +1,6 @@
 /** A whole screen whose data hasn't come. */
 import type { ComponentProps, ReactNode } from 'react';
+import PageFrame from './PageFrame';
 import Waiting from './Waiting';
 
 interface Props extends ComponentProps<typeof Waiting> {
@@ -7,5 +8,9 @@ interface Props extends ComponentProps<typeof Waiting> {
 }
 
 export default function WaitingFrame({ title, ...waiting }: Props): ReactNode {
-  return <WaitingFrame title={title} {...waiting} />;
+  return (
+    <PageFrame title={title}>
+      <Waiting {...waiting} />
+    </PageFrame>
+  );
 }
