@@ -4,6 +4,7 @@ import {
   isFullSet,
   isSuperTieBreak,
   leaderOf,
+  SUPER_TIE_BREAK_POINTS,
   TIE_BREAK_POINTS,
   type SetFormat,
 } from './formats';
@@ -19,8 +20,17 @@ const ENDING_WORDS: [Ending, RegExp][] = [
 
 const BETWEEN_NUMBERS = /(\d)\s*[-‐‑‒–—−/:x×]\s*(?=\d)/g;
 const BETWEEN_SETS = /[\s,;.]+/;
+const RAISED_POINTS = /[⁰¹²³⁴-⁹]+/g;
+// Score sheets give a super tie-break as a 1-0 set, with its points or the loser's behind.
+const AS_ONE_GAME = /(?<![\d-])(1-0|0-1)\s*\((\d{1,2})(?:-(\d{1,2}))?\)/;
 const PAIR = /^(\d{1,2})-(\d{1,2})$/;
 const BRACKETED = /^\((\d{1,2})(?:-(\d{1,2}))?\)$/;
+
+function asSuperTieBreak(_: string, set: string, first: string, second?: string): string {
+  const other = second ?? Math.max(SUPER_TIE_BREAK_POINTS, Number(first) + 2);
+  const loserFirst = [first, other].map(Number).sort((a, b) => a - b);
+  return `(${(set === '1-0' ? loserFirst.reverse() : loserFirst).join('-')})`;
+}
 
 /** Every spelling as words of three shapes: "7-6", "(5)" and "(10-8)". */
 function toWords(text: string): string[] {
@@ -29,6 +39,7 @@ function toWords(text: string): string[] {
     .replace(/(\d+-\d+)-/g, '$1 ')
     .replace(/[([]\s*/g, ' (')
     .replace(/\s*[)\]]/g, ') ')
+    .replace(AS_ONE_GAME, asSuperTieBreak)
     .split(BETWEEN_SETS)
     .filter(Boolean);
 }
@@ -85,7 +96,7 @@ export function readScore(
 ): ScoreReading {
   const typed = text.trim();
   if (typed.length > LONGEST_SCORE) return { ok: false, reason: 'That is too long for a score.' };
-  const plain = typed.normalize('NFKC').toLowerCase();
+  const plain = typed.replace(RAISED_POINTS, '($&)').normalize('NFKC').toLowerCase();
   const [ending, mark] = ENDING_WORDS.find(([, word]) => word.test(plain)) ?? ['completed', ''];
   const sets = readSets(toWords(plain.replace(mark, '')), format, ending);
   if (typeof sets === 'string') return { ok: false, reason: sets };
