@@ -92,3 +92,10 @@ test('any text gives only names that can be saved', () => {
     { seed: 6, numRuns: 500 },
   );
 });
+
+test('a first line that stands apart is pointed at as a likely title', () => {
+  expect(readEntrants('Saturday Open\n\nAna\nBo\nCy').problems).toEqual([
+    { line: 1, entrant: 0, message: 'This may be the list’s title.' },
+  ]);
+  expect(readEntrants('Di\n\nAna\n\nBo\n\nCy').problems).toEqual([]);
+});

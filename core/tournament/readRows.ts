@@ -52,11 +52,18 @@ function underHeader(header: Header, lines: Line[]): ListRow[] {
     }));
 }
 
+/** A first line with a gap under it, where the lines that follow have none. */
+function titleOf([first, ...rest]: Line[]): Line | undefined {
+  const isOneBlock = rest.length > 2 && rest.every(({ line }, at) => line === rest[0].line + at);
+  return isOneBlock && rest[0].line > first.line + 1 ? first : undefined;
+}
+
 /** A number before the name counts the list, as in a chat. One after it is a seed. */
 function withoutHeader(lines: Line[]): ListRow[] {
   const isMarked = ({ cells }: Line): boolean => LIST_MARK.test(cells[0]);
   const isMarkedList = lines.filter(isMarked).length * 2 > lines.length;
   const isCounted = lines.every(({ cells }) => /^\d+$/.test(cells[0]));
+  const title = titleOf(lines);
   return lines.map((listed) => {
     const cells = [listed.cells[0].replace(LIST_MARK, ''), ...listed.cells.slice(1)]
       .slice(isCounted ? 1 : 0)
@@ -70,7 +77,10 @@ function withoutHeader(lines: Line[]): ListRow[] {
       line: listed.line,
       name,
       seed,
-      doubt: unread && `“${unread}” was left out. Put one entrant on a line, and a pair as A / B.`,
+      doubt:
+        listed === title
+          ? 'This may be the list’s title.'
+          : unread && `“${unread}” was left out. Put one entrant on a line, and a pair as A / B.`,
       leftOut: isAside ? `“${name}” doesn’t look like part of the list.` : undefined,
     };
   });
