@@ -26,6 +26,12 @@ export const childActivityApi = {
     params: idParams,
     reply: z.object({ items: z.array(invite) }),
   }),
+  invites: endpoint({
+    ...read,
+    path: '/api/guardian/children/:id/invites',
+    summary: 'Every invite from or to my child, however it was answered, latest first',
+    reply: pageOf(invite),
+  }),
   contacts: endpoint({
     ...read,
     path: '/api/guardian/children/:id/contacts',

@@ -12,7 +12,8 @@ import type { Viewer } from '../accounts/viewer';
 import { readYouthChat } from '../chat/oversight';
 import type { Context } from '../context';
 import { olderThan, PAGE_LIMIT, readCursor, toPage, writeCursor } from '../db/paging';
-import { describeInvites } from '../invites/read';
+import { describeInvites, inviteColumns, toInvite } from '../invites/read';
+import { invites, seats } from '../invites/tables';
 import { listMatches } from '../matches/history';
 import { nameOnly } from '../visibility/people';
 import type { Onlooker } from '../visibility/reach';
@@ -25,6 +26,25 @@ function byFirstName<Someone extends Person>(someone: Someone): Someone {
 
 export function withFirstNames(invite: Invite): Invite {
   return { ...invite, others: invite.others.map(byFirstName) };
+}
+
+/** An invite's note is a message, so none is left out: declined, past, or from someone blocked. */
+export async function listChildInvites(
+  { db, now }: Context,
+  child: Viewer,
+  cursor?: string,
+): Promise<Page<Invite>> {
+  const rows = await db
+    .select(inviteColumns)
+    .from(seats)
+    .innerJoin(invites, eq(invites.id, seats.inviteId))
+    .where(and(eq(seats.userId, child.id), olderThan(cursor, seats.startsAt, seats.inviteId)))
+    .orderBy(desc(seats.startsAt), desc(seats.inviteId))
+    .limit(PAGE_LIMIT);
+  return toPage(
+    rows.map((row) => withFirstNames(toInvite(child, row, now))),
+    ({ startsAt, id }) => [startsAt, id],
+  );
 }
 
 export async function listMatchesByFirstName(

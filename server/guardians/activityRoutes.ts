@@ -6,6 +6,7 @@ import { route, type Route } from '../http/route';
 import { loadSchedule } from '../invites/schedule';
 import {
   listChildContacts,
+  listChildInvites,
   listMatchesByFirstName,
   readChildChat,
   withFirstNames,
@@ -17,6 +18,9 @@ export const activityRoutes: Route[] = [
     const agreed = await loadSchedule(ctx, await requireWard(ctx, viewer, params.id));
     return { items: agreed.map(withFirstNames) };
   }),
+  route(childActivityApi.invites, async (ctx, { viewer, params, query }) =>
+    listChildInvites(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+  ),
   route(childActivityApi.contacts, async (ctx, { viewer, params, query }) =>
     listChildContacts(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
   ),

@@ -10,7 +10,7 @@ interface Props {
   now: Date;
 }
 
-const TAGS: Record<InviteStatus, ComponentProps<typeof Tag>> = {
+export const INVITE_TAGS: Record<InviteStatus, ComponentProps<typeof Tag>> = {
   sent: { label: 'Waiting for an answer' },
   accepted: { label: 'Agreed', tone: 'mint', icon: check },
   declined: { label: 'Declined', tone: 'error' },
@@ -22,10 +22,10 @@ export default function InviteStatusTag({ invite, now }: Props): ReactNode {
   const status = inviteStatus(invite, now);
   if (awaitsMyAnswer(invite, now)) return <Tag label="Your turn to answer" tone="caution" />;
   const places = invite.opening?.placesLeft;
-  if (!places || closedRefusal(invite, now)) return <Tag {...TAGS[status]} />;
+  if (!places || closedRefusal(invite, now)) return <Tag {...INVITE_TAGS[status]} />;
   return (
     <>
-      {status === 'accepted' && <Tag {...TAGS.accepted} label="You’re in" />}
+      {status === 'accepted' && <Tag {...INVITE_TAGS.accepted} label="You’re in" />}
       <Tag label={formatNeed(invite.discipline, places)} tone="caution" />
     </>
   );

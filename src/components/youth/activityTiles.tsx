@@ -12,7 +12,8 @@ import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatNearDay, formatWhen } from '@/services/format';
 import { formatCompany, formatStart } from '@/services/invites/words';
-import { ItemRow, Panel, Words } from '../common';
+import { ItemRow, Panel, Row, Tag, Words } from '../common';
+import { INVITE_TAGS } from '../invites/InviteStatusTag';
 
 const CONTACT_STATES: Record<ChildContact['state'], string> = {
   connected: 'Connected',
@@ -29,6 +30,9 @@ export function MeetingTile({ invite }: { invite: Invite }): ReactNode {
         title={`${formatStart(invite, timeZone)} with ${formatCompany(invite)}`}
         detail={dotted(invite.court?.name ?? 'No court chosen', contestName(invite))}
       />
+      <Row>
+        <Tag {...INVITE_TAGS[invite.status]} />
+      </Row>
       {invite.note ? <Words>“{invite.note}”</Words> : null}
     </Panel>
   );

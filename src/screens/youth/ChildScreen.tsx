@@ -10,6 +10,7 @@ import chat from '@iconify-icons/mdi/chat-outline';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactElement, ReactNode } from 'react';
 import {
+  ChipChoices,
   chosenOption,
   IconAction,
   ListFrame,
@@ -27,12 +28,14 @@ import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
 
 const TITLE = 'Activity';
-const VIEWS = optionsFrom({
+const TABS = optionsFrom({
   schedule: 'Schedule',
   chats: 'Chats',
   contacts: 'Contacts',
   matches: 'Matches',
 });
+const SCHEDULE_VIEWS = optionsFrom({ schedule: 'Coming up', invites: 'All invites' });
+const VIEWS = [...TABS, ...SCHEDULE_VIEWS];
 export type ChildView = (typeof VIEWS)[number]['value'];
 
 interface ListProps {
@@ -67,6 +70,9 @@ const LISTS = {
     [calendar, 'hasn’t agreed to meet anyone'],
     (invite) => <MeetingTile invite={invite} />,
   ),
+  invites: listOf(childActivityApi.invites, [calendar, 'has no invites'], (invite) => (
+    <MeetingTile invite={invite} />
+  )),
   chats: listOf(childActivityApi.chats, [chat, 'has no chats'], (summary, child) => (
     <ChildChatTile chat={summary} child={child} />
   )),
@@ -81,7 +87,9 @@ const LISTS = {
 export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactNode {
   const { id } = route.params;
   const source = useServerData(guardianApi.child, { params: { id } });
-  const view = chosenOption(VIEWS, route.params.view);
+  const view = chosenOption<ChildView>(VIEWS, route.params.view);
+  const tab = view === 'invites' ? 'schedule' : view;
+  const show = (next: ChildView): void => navigation.setParams({ view: next });
   const List = LISTS[view];
   useLinkSeen(`/guardian/children/${id}${view === 'schedule' ? '' : `?view=${view}`}`);
   if (!source.data || isWithdrawn(source.error)) {
@@ -100,12 +108,16 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
       header={
         <>
           <ChildRow child={source.data} />
-          <Segments
-            label="Show"
-            options={VIEWS}
-            value={view}
-            onChange={(next) => navigation.setParams({ view: next })}
-          />
+          <Segments label="Show" options={TABS} value={tab} onChange={show} />
+          {tab === 'schedule' && (
+            <ChipChoices
+              inline
+              label="Invites"
+              options={SCHEDULE_VIEWS}
+              value={view}
+              onChange={show}
+            />
+          )}
         </>
       }
     />

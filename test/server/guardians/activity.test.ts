@@ -7,7 +7,7 @@ import { guardianApi, youthApi } from '@core/api/guardians';
 import { moderationApi } from '@core/api/moderation';
 import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
-import { agree } from '../../support/invites';
+import { agree, invite } from '../../support/invites';
 import { playMatch } from '../../support/matches';
 import { noticesOf } from '../../support/notices';
 import { addOperator } from '../../support/operators';
@@ -44,6 +44,16 @@ test('a guardian sees all that their child does, and of the other youth only a f
   expect(JSON.stringify(seen)).not.toMatch(new RegExp(`Secretname|${friend.id}|thoughts`));
   expect(await child.call(chatApi.unread)).toEqual({ count: 1 });
   expect((await noticesOf(child.guardian))[0]).toMatch(/^Tiago Matos has agreed to meet/);
+});
+
+test('a guardian reads the note of an invite that their child never took up', async () => {
+  const [child, friend] = await addFriends();
+  await invite(friend, child, { note: 'Don’t tell your mum' });
+  await child.call(blocksApi.block, { params: { id: friend.id } });
+  const { items } = await read(child, childActivityApi.invites);
+  expect(items).toMatchObject([
+    { note: 'Don’t tell your mum', others: [{ id: null, name: 'Leo' }] },
+  ]);
 });
 
 test('a long chat is read page by page, also after a block and a revocation', async () => {
