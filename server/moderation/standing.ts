@@ -4,6 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { endAllSessions } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
+import { giveUpPlaces } from '../club/events/places';
 import type { Context } from '../context';
 import { withdrawFromAll } from '../invites/withdraw';
 import { enqueue } from '../jobs/queue';
@@ -37,6 +38,7 @@ export async function suspendAccount(
   if (user.suspendedAt) throw new Refusal('conflict', 'This account is suspended already.');
   await ctx.db.update(users).set({ suspendedAt: ctx.now }).where(eq(users.id, userId));
   await withdrawFromAll(ctx, user);
+  await giveUpPlaces(ctx, userId);
   await endAllSessions(ctx, userId);
   await enqueue(ctx, accountMailJob, { userId, about: 'suspended' });
   await notifyGuardians(ctx, [userId], 'We suspended {name}’s account.');

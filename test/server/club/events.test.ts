@@ -1,5 +1,6 @@
 import { clubApi } from '@core/api/club';
 import { clubEventsApi } from '@core/api/clubEvents';
+import { accountModerationApi } from '@core/api/moderationAccounts';
 import { profileApi } from '@core/api/profile';
 import { travelApi } from '@core/api/travel';
 import { range } from 'es-toolkit';
@@ -44,6 +45,14 @@ test('a rush for two places fills two, and one that is given up goes to the next
     placesTaken: 2,
     isGoing: true,
   });
+});
+
+test('a suspended member’s place goes to the next', async () => {
+  const params = await publish({ places: 1 });
+  const [first, next] = [await addMember(server), await addMember(server)];
+  await take(first, params);
+  await operator.call(accountModerationApi.suspend, { params: first, body: { note: 'Spam' } });
+  await expect(take(next, params)).resolves.toEqual({ done: true });
 });
 
 test('an event starts on its city’s clock, and sign-up closes then', async () => {
