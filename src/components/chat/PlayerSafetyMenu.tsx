@@ -11,7 +11,8 @@ import { IconAction, ItemRow, Panel, ReportSheet, Sheet } from '../common';
 import BlockRow from './BlockRow';
 
 interface Props {
-  player: { id: string; name: string };
+  /** A private profile gives no name. */
+  player: { id: string; name?: string };
   /** Left out on their profile. */
   chat?: Chat;
 }
@@ -21,7 +22,7 @@ export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props):
   const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
   const close = (): void => setSheet(null);
   const isAbsent = chat?.other.id === null;
-  const called = isAbsent ? 'this player' : firstName(name);
+  const called = isAbsent || !name ? 'this player' : firstName(name);
   const reportTitle = `Report ${called}`;
 
   function onBlocked(): void {
@@ -34,7 +35,7 @@ export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props):
   return (
     <>
       <IconAction icon={dotsVertical} label="More options" onPress={() => setSheet('menu')} />
-      <Sheet title={name} isOpen={sheet === 'menu'} onClose={close}>
+      <Sheet title={name ?? 'This player'} isOpen={sheet === 'menu'} onClose={close}>
         <Panel tight>
           {!isAbsent && (
             <ItemRow icon={flagOutline} title={reportTitle} onPress={() => setSheet('report')} />

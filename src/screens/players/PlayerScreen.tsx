@@ -1,4 +1,5 @@
 /** A player's full profile. */
+import { Refusal } from '@core/api/errors';
 import { playersApi } from '@core/api/players';
 import { profileApi } from '@core/api/profile';
 import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES } from '@core/profile';
@@ -7,6 +8,7 @@ import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
 import { DetailFrame, Panel, Row, Tag, Words } from '@/components/common';
 import ContactActions from '@/components/invites/contacts/ContactActions';
 import PlayerRecord from '@/components/matches/PlayerRecord';
+import ClosedProfile from '@/components/players/ClosedProfile';
 import CompatibilityPanel from '@/components/players/CompatibilityPanel';
 import ProfileHero from '@/components/profile/ProfileHero';
 import WeekGrid from '@/components/profile/WeekGrid';
@@ -20,10 +22,13 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
   const isOther = id !== account.id;
   const myProfile = useServerData(profileApi.get, {}).data;
   const mine = isOther && account.isPlayer ? myProfile : undefined;
+  const source = useServerData(playersApi.profile, { params: { id } });
+  if (isOther && source.error instanceof Refusal && source.error.code === 'not_found')
+    return <ClosedProfile id={id} />;
   return (
     <DetailFrame
       title="Player"
-      source={useServerData(playersApi.profile, { params: { id } })}
+      source={source}
       actions={(player) => isOther && <PlayerSafetyMenu player={player} />}
     >
       {(player) => (

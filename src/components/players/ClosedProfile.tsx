@@ -1,0 +1,22 @@
+/** In place of a profile that is out of reach. A hidden player can invite, so they can be blocked here. */
+import { notFound } from '@core/api/errors';
+import lockOutline from '@iconify-icons/mdi/lock-outline';
+import type { ReactNode } from 'react';
+import PlayerSafetyMenu from '../chat/PlayerSafetyMenu';
+import { PageFrame, Placard } from '../common';
+
+interface Props {
+  id: string;
+}
+
+export default function ClosedProfile({ id }: Props): ReactNode {
+  return (
+    <PageFrame title="Player" actions={<PlayerSafetyMenu player={{ id }} />}>
+      <Placard
+        icon={lockOutline}
+        title={notFound('player').reason}
+        message="Their profile may be private. If they are bothering you, block or report them from the menu above."
+      />
+    </PageFrame>
+  );
+}
