@@ -73,9 +73,9 @@ test('a 15-year-old needs a guardian and is then blocked, and a 12-year-old is r
 
   await fill(page, 'Guardian’s e-mail', 'helena@example.org');
   await finishSignUp(page, server, 'tiago@example.org');
-  await expect(shown(page, 'Your guardian hasn’t approved this account yet.')).toBeVisible();
+  await expect(shown(page, 'Waiting for your guardian')).toBeVisible();
   await page.goto('/players');
-  await expect(shown(page, 'Your guardian hasn’t approved this account yet.')).toBeVisible();
+  await expect(shown(page, 'Waiting for your guardian')).toBeVisible();
 });
 
 test('a forgotten password is reset by code, and a link survives the sign-in @first-match', async ({

@@ -8,6 +8,7 @@ import { FormText } from '../common';
 interface Props<Values extends { address: string }, Output> {
   control: Control<Values, unknown, Output>;
   hint?: string;
+  onSubmitEditing?: () => void;
 }
 
 export default function AddressField<Values extends { address: string }, Output>(

@@ -1,6 +1,7 @@
 /** Takes the six-digit code that was sent to an address, and signs in if it earns a sign-in. */
 import { CODE_MINUTES } from '@core/accounts';
 import { newPassword, sixDigitCode, type SignedIn } from '@core/api/accounts';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useServerForm, useTask } from '@/hooks';
@@ -35,6 +36,8 @@ export default function CodeStep({
     (answer) => redeem(answer).then((signedIn) => signedIn && finishSignIn(signedIn)),
   );
   const again = useTask(resend, { onDone: () => toast('A new code is on its way.') });
+  // Back leads to the form, which still holds what was typed.
+  usePreventRemove(!form.isBusy, onChangeAddress);
   return (
     <PageFrame title="Enter your code" footer={<SubmitAction form={form} label={submitLabel} />}>
       <Words variant="bodyLarge">

@@ -1,7 +1,7 @@
 /** A labelled set of chips: one choice, or several when `value` is a list. */
 import { xor } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import ChoiceChip from './ChoiceChip';
 import Column from './Column';
 import FieldMessage from './FieldMessage';
@@ -53,7 +53,8 @@ export default function ChipChoices<Value extends Key | Key[]>({
     return (
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        // A mouse has no other way to the chips at the far end.
+        showsHorizontalScrollIndicator={Platform.OS === 'web'}
         keyboardShouldPersistTaps="handled"
         style={styles.bar}
       >

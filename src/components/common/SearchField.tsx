@@ -1,7 +1,7 @@
 /** A rounded search box that can be cleared. */
 import close from '@iconify-icons/mdi/close';
 import magnify from '@iconify-icons/mdi/magnify';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { font, radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import Glyph from './Glyph';
@@ -16,6 +16,11 @@ interface Props {
 
 export default function SearchField({ label, value, onChange, autoFocus }: Props): ReactNode {
   const colors = useColors();
+  const input = useRef<TextInput>(null);
+  // A frame late, so that a sheet around it has noted where to give the focus back.
+  useEffect(() => {
+    if (autoFocus) requestAnimationFrame(() => input.current?.focus());
+  }, [autoFocus]);
   return (
     <View style={styles.box}>
       <TextInput
@@ -25,7 +30,7 @@ export default function SearchField({ label, value, onChange, autoFocus }: Props
         placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChange}
-        autoFocus={autoFocus}
+        ref={input}
         autoCorrect={false}
         maxLength={60}
         enterKeyHint="search"

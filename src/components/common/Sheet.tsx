@@ -35,13 +35,6 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.window}>
-        <Pressable
-          aria-hidden
-          focusable={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        />
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
           <View style={styles.column}>
             <BottomSheet
@@ -76,6 +69,14 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
             <ToastBar />
           </View>
         </KeyboardAvoidingView>
+        {/* After the sheet, since a browser puts the focus on whatever comes first. */}
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -83,7 +84,7 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, pointerEvents: 'box-none' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, pointerEvents: 'box-none', zIndex: 1 },
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -47,6 +47,7 @@ export default function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>): 
       <AddressField
         control={form.control}
         hint="We’ll send a six-digit code to the address you signed up with."
+        onSubmitEditing={form.submit}
       />
     </PageFrame>
   );
