@@ -2,6 +2,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAccount } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { COLUMN_WIDTH, space, useColors } from '@/theme';
 import { Tappable, Words } from '../common';
@@ -17,11 +18,12 @@ export default function NetFooter({
   insets,
 }: BottomTabBarProps): ReactNode {
   const colors = useColors();
+  const { isPlayer } = useAccount();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const height = NET_HEIGHT + insets.bottom;
   return (
     <View style={styles.footer}>
-      <BallButton onPress={() => openPath('/log')} />
+      {isPlayer && <BallButton onPress={() => openPath('/log')} />}
       <View style={{ height }}>
         <NetDrawing width={width} height={height} />
         <View

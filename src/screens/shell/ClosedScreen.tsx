@@ -1,9 +1,9 @@
 /** In place of a screen that doesn't exist, or isn't for this user. */
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Placard } from '@/components/common';
+import { use, type ReactNode } from 'react';
+import { PageFrame, Placard } from '@/components/common';
 
 interface Props {
   reason: string;
@@ -12,6 +12,7 @@ interface Props {
 
 export default function ClosedScreen({ reason, needsSport }: Props): ReactNode {
   const navigation = useNavigation();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
   const action = needsSport
     ? { label: 'Choose a sport', onPress: () => navigation.navigate('EditProfile') }
     : {
@@ -19,10 +20,8 @@ export default function ClosedScreen({ reason, needsSport }: Props): ReactNode {
         onPress: () => navigation.navigate('Home', undefined, { pop: true }),
       };
   return (
-    <View style={styles.screen}>
+    <PageFrame title={isTab ? undefined : 'Letcord'}>
       <Placard icon={tennisBall} title={reason} action={action} />
-    </View>
+    </PageFrame>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1, justifyContent: 'center' } });
