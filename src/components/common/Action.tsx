@@ -52,6 +52,8 @@ export default function Action({
       style={[styles.button, grow && styles.grow]}
       contentStyle={[styles.content, !grow && kind !== 'quiet' && styles.padded]}
       labelStyle={styles.label}
+      // Paper cuts a label that outgrows its one line.
+      maxFontSizeMultiplier={1.5}
     >
       {label}
     </Button>

@@ -15,7 +15,7 @@ export default function CountBadge({ count, style }: Props): ReactNode {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.ball }, style]}>
-      <Words variant="labelSmall" style={{ color: colors.onBall }}>
+      <Words variant="labelSmall" maxFontSizeMultiplier={1.2} style={{ color: colors.onBall }}>
         {count < HIGHEST_BADGE ? count : `${HIGHEST_BADGE - 1}+`}
       </Words>
     </View>

@@ -36,7 +36,12 @@ export default function Segments<Value extends string>({
             option.value === value && { backgroundColor: primaryContainer },
           ]}
         >
-          <Words variant="labelLarge" centred style={styles.label}>
+          <Words
+            variant="labelLarge"
+            centred
+            maxFontSizeMultiplier={options.length > 3 ? 1.2 : 1.5}
+            style={styles.label}
+          >
             {option.label}
           </Words>
           <CountBadge count={count} />

@@ -1,6 +1,6 @@
 /** A row of headline figures. */
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '@/theme';
 import Panel from './Panel';
 import Row from './Row';
@@ -10,12 +10,15 @@ interface Props {
   stats: { value: string | number; label: string }[];
 }
 
+const NARROWEST = 64;
+
 export default function StatTiles({ stats }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row style={styles.tiles}>
+    <Row wrap style={styles.tiles}>
       {stats.map(({ value, label }) => (
-        <Panel key={label} accessible style={styles.tile}>
-          <Words variant="headlineSmall" centred>
+        <Panel key={label} accessible style={[styles.tile, { flexBasis: NARROWEST * fontScale }]}>
+          <Words variant={stats.length > 3 ? 'titleLarge' : 'headlineSmall'} centred>
             {value}
           </Words>
           <Words tone="muted" centred>
@@ -29,5 +32,5 @@ export default function StatTiles({ stats }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flex: 1, gap: 0, paddingHorizontal: space.xs },
+  tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.xs / 2 },
 });

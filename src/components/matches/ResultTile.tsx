@@ -4,7 +4,7 @@ import { writeScore } from '@core/scoring';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
-import { callName, dotted, formatNearDay } from '@/services/format';
+import { callName, dotted, formatDayPlayed } from '@/services/format';
 import type { ReadyMatch } from '@/services/matches/matchDraft';
 import { formatSide } from '@/services/matches/words';
 import { radius, space, useColors } from '@/theme';
@@ -48,7 +48,7 @@ export default function ResultTile({ match, place, end, onPress, children }: Pro
           <Row>
             <Words tone="muted" numberOfLines={2} grow>
               {dotted(
-                formatNearDay(match.playedOn, city.timeZone),
+                formatDayPlayed(match.playedOn, city.timeZone),
                 match.sport !== sports[0] && SPORT_NAMES[match.sport],
                 match.partner && `with ${callName(match.partner)}`,
                 place,

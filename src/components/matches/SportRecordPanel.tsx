@@ -37,9 +37,9 @@ export default function SportRecordPanel({
   ];
   return (
     <Panel title={SPORT_NAMES[sport]}>
-      <Row style={styles.figures}>
+      <Row wrap>
         {figures.map(([label, value]) => (
-          <Column key={label} accessible grow>
+          <Column key={label} accessible style={styles.figure}>
             <Words variant="headlineSmall">{value}</Words>
             <Words tone="muted">{label}</Words>
           </Column>
@@ -63,4 +63,4 @@ export default function SportRecordPanel({
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '28%' } });

@@ -54,7 +54,6 @@ export default function SearchFilters({ value, onChange }: Props): ReactNode {
         <LevelRangeFields labels={['From level', 'To level']} value={value} onChange={onChange} />
       </Panel>
       <ChipChoices
-        inline
         label="Goal"
         options={[{ value: null, label: 'Any goal' }, ...optionsFrom(GOAL_NAMES)]}
         value={value.goal}

@@ -7,12 +7,13 @@ import type { PlacardProps } from '../common';
 
 /** What the first player of a city sees in place of a list. */
 export function useEmptyCity(sport: Sport): PlacardProps {
-  const { city } = useAccount();
+  const { city, pool } = useAccount();
+  const kind = `${pool === 'youth' ? 'youth ' : ''}${SPORT_NAMES[sport].toLowerCase()}`;
   const publicUrl = usePublicUrl() ?? '';
   const share = useTask(() => shareText(`Play with me on Letcord ${publicUrl}`));
   return {
     icon: accountGroup,
-    title: `No other ${SPORT_NAMES[sport].toLowerCase()} players in ${city.name} yet`,
+    title: `No other ${kind} players in ${city.name} yet`,
     message: 'Bring the people you already play with, and start the city’s ranking.',
     action: { label: 'Tell a friend', onPress: share.run },
   };

@@ -45,6 +45,11 @@ export function formatFullDate(instant: string, timeZone: string): string {
   return formatDayWith(dayIn(timeZone, instant), { dateStyle: 'medium' });
 }
 
+/** Never "Tomorrow", which a day played on a trip can be at home. */
+export function formatDayPlayed(day: Day, timeZone: string): string {
+  return day > dayIn(timeZone, new Date()) ? formatDay(day) : formatNearDay(day, timeZone);
+}
+
 export function formatTime(instant: Instant, timeZone: string): string {
   return formatter({ hour: 'numeric', minute: '2-digit', timeZone }).format(new Date(instant));
 }

@@ -8,7 +8,7 @@ import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
-import { formatDay, formatNearDay } from '@/services/format';
+import { formatDayPlayed, formatNearDay } from '@/services/format';
 import type { DraftProps, MatchDraft } from '@/services/matches/matchDraft';
 import { Action, ChipChoices, ChoiceChip, optionsFrom, Row, Sheet, WhenField } from '../../common';
 import CourtPicker from '../../courts/CourtPicker';
@@ -36,11 +36,7 @@ export default function DraftChips({ draft, change }: DraftProps): ReactNode {
       />
       <ChoiceChip
         icon={calendar}
-        label={
-          draft.playedOn > today
-            ? formatDay(draft.playedOn)
-            : formatNearDay(draft.playedOn, timeZone)
-        }
+        label={formatDayPlayed(draft.playedOn, timeZone)}
         onPress={() => setOpened('day')}
       />
       <ChoiceChip

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
-import { dotted, formatNearDay } from '@/services/format';
+import { dotted, formatDayPlayed } from '@/services/format';
 import { space, TOUCH_SIZE } from '@/theme';
 import { ChoiceChip, Column, Panel, Portrait, Row, Tag, Tappable, Words } from '../../common';
 import GamesBox from '../GamesBox';
@@ -56,7 +56,7 @@ export default function Scoreboard({ match }: Props): ReactNode {
           <Words variant="titleMedium">{contestName(match)}</Words>
           <Words tone="muted">
             {dotted(
-              formatNearDay(match.playedOn, account.city.timeZone),
+              formatDayPlayed(match.playedOn, account.city.timeZone),
               format !== 'standard' && SET_FORMAT_NAMES[format],
               match.isFriendly && 'Friendly',
               match.isRematch && 'Rematch',
