@@ -44,7 +44,7 @@ export const messageRange = z.object({
 });
 export type MessageRange = z.output<typeof messageRange>;
 
-export const messageStretch = z.object({
+const messageStretch = z.object({
   after: messageNumber,
   upTo: messageNumber,
   items: z.array(message),

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { day, done, id, idParams, queryNumber, text } from './fields';
+import { day, done, id, idParams, queryNumber, text, timeOfDay } from './fields';
 import { writtenScore } from './scores';
 import { adultChange } from './tournaments';
-import { timeOfDay } from './tournamentShapes';
 
 const index = queryNumber.int().min(0);
 const fixtureParams = idParams.extend({ no: index });

@@ -20,7 +20,6 @@ import { contact, contactForm } from './contact';
 import { cityId, day, discipline, id, level, person, requiredLine, sport, text } from './fields';
 import { scoreSchema } from './scores';
 
-export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
 const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
 const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
 

@@ -1,3 +1,4 @@
+import { NO_CONTACT } from '../api/contact';
 import type { TournamentForm } from '../api/tournamentShapes';
 import { HIGHEST_LEVEL, LOWEST_LEVEL, usualDiscipline, type Sport } from '../profile';
 import { USUAL_RULES } from './rules';
@@ -21,7 +22,7 @@ export function blankEvent(sport: Sport = 'tennis'): TournamentForm {
     minLevel: LOWEST_LEVEL,
     maxLevel: HIGHEST_LEVEL,
     places: 32,
-    contact: { phone: '', email: '' },
+    contact: NO_CONTACT,
     daysPerRound: 7,
     setFormat: 'standard',
     seeding: 'ranking',

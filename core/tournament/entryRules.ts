@@ -1,15 +1,9 @@
 /** Who may enter an event, and what it costs them. */
-import { AGE_BANDS, type AgeBand } from '../age';
+import { AGE_BANDS, BAND_NAMES, type AgeBand } from '../age';
 import { PARTNER_DISCOUNT_PERCENT } from '../club';
 import { percentOff, type Money } from '../money';
-import {
-  DISCIPLINE_NAMES,
-  HIGHEST_LEVEL,
-  LOWEST_LEVEL,
-  SPORT_NAMES,
-  type Discipline,
-  type Sport,
-} from '../profile';
+import { formatLevelRange, HIGHEST_LEVEL, LOWEST_LEVEL, type LevelRange } from '../profile';
+import { contestName, type ContestKind } from '../ranking';
 import type { Day } from '../time';
 import type { Status } from './rules';
 
@@ -39,16 +33,12 @@ export function whyClosed(
 }
 
 /** "Padel doubles", "U16 tennis singles". */
-export function kindOfEvent(event: {
-  sport: Sport;
-  discipline: Discipline;
-  ageBand: AgeBand;
-}): string {
-  const kind = `${SPORT_NAMES[event.sport]} ${DISCIPLINE_NAMES[event.discipline].toLowerCase()}`;
-  return event.ageBand === 'adult' ? kind : `${event.ageBand.toUpperCase()} ${kind.toLowerCase()}`;
+export function kindOfEvent(event: ContestKind & { ageBand: AgeBand }): string {
+  const kind = contestName(event);
+  return event.ageBand === 'adult' ? kind : `${BAND_NAMES[event.ageBand]} ${kind.toLowerCase()}`;
 }
 
-export function levelRange({ minLevel, maxLevel }: { minLevel: number; maxLevel: number }): string {
+export function levelRange({ minLevel, maxLevel }: LevelRange): string {
   if (minLevel === LOWEST_LEVEL && maxLevel === HIGHEST_LEVEL) return 'All levels';
-  return `Level ${[...new Set([minLevel, maxLevel])].map((level) => level.toFixed(1)).join('–')}`;
+  return formatLevelRange({ minLevel, maxLevel });
 }

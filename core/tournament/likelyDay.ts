@@ -7,7 +7,7 @@ export function likelyDay(
   { timeZone, endDay }: { timeZone: string; endDay: Day },
   now: Date,
 ): Day {
-  const planned = startsAt ? dayIn(timeZone, new Date(startsAt)) : (day ?? endDay);
+  const planned = startsAt ? dayIn(timeZone, startsAt) : (day ?? endDay);
   const today = dayIn(timeZone, now);
   return playedOn ?? (planned < today ? planned : today);
 }

@@ -1,7 +1,7 @@
 import type { Message } from '@core/api/chat';
 import { Refusal } from '@core/api/errors';
 import type { InviteForm } from '@core/api/invites';
-import { compact } from 'es-toolkit';
+import { everyGuest } from '@core/invites';
 import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -15,7 +15,7 @@ export async function proposeMatch(
   playerId: string,
   form: InviteForm,
 ): Promise<Message> {
-  const guestIds = compact([...form.opponentIds, form.partnerId]);
+  const guestIds = everyGuest(form);
   if (!guestIds.includes(playerId)) {
     throw new Refusal('invalid', 'Include the player you’re chatting with.', 'opponentIds');
   }

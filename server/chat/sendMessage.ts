@@ -11,7 +11,7 @@ import { closedReason, findSeat, requireSeat, type Seat } from './seat';
 import { startChat } from './startChat';
 import { messages, threadMembers, threads } from './tables';
 
-export const MESSAGES: Allowance = {
+const MESSAGES: Allowance = {
   name: 'messages',
   uses: 1000,
   minutes: 60,

@@ -5,10 +5,9 @@ import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { courtFeatures, writeHourlyPrice, writePeriod, writeRating } from '@core/courts';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
+import { PAGE_LOCALE, writeDayAndMonth } from '../http/pageDates';
 import { renderPublicPage } from '../http/publicPage';
 import { courtLink } from './lookup';
-
-const LOCALE = 'en-GB';
 
 const CSS = `
 .photos{display:flex;gap:8px;overflow-x:auto;scroll-snap-type:x mandatory;margin-bottom:12px}
@@ -20,16 +19,13 @@ const CSS = `
 const photoPath = (id: string): string =>
   requestFor(courtsApi.photo, { params: { id }, query: { size: 'large' } }).url;
 
-const writeDay = (day: string): string =>
-  new Date(day).toLocaleDateString(LOCALE, { day: 'numeric', month: 'long', timeZone: 'UTC' });
-
 function Facts({ court }: { court: CourtDetail }): ReactNode {
   const { offer, price, ratingCount } = court;
   return (
     <section className="card">
       {offer && (
         <p className="tag">
-          {offer.text} · until {writeDay(offer.lastDay)}
+          {offer.text} · until {writeDayAndMonth(offer.lastDay)}
         </p>
       )}
       {ratingCount > 0 && (
@@ -41,7 +37,7 @@ function Facts({ court }: { court: CourtDetail }): ReactNode {
       <p>{courtFeatures(court).join(' · ')}</p>
       {price && (
         <p>
-          <strong>{writeHourlyPrice(price, LOCALE)}</strong>
+          <strong>{writeHourlyPrice(price, PAGE_LOCALE)}</strong>
         </p>
       )}
       {court.isPartner && <p>Letcord Club members get {PARTNER_DISCOUNT_PERCENT}% off.</p>}
@@ -60,7 +56,7 @@ function Hours({ court }: { court: CourtDetail }): ReactNode {
       <table>
         <tbody>
           {court.hours
-            .map((period) => writePeriod(period, LOCALE))
+            .map((period) => writePeriod(period, PAGE_LOCALE))
             .map(({ days, times }, index) => (
               <tr key={index}>
                 <th scope="row">{days}</th>

@@ -22,7 +22,7 @@ import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { arrangePhotos } from './gallery';
 import { lockCourt } from './lookup';
-import { readContact } from './readContact';
+import { readContact } from '../accounts/readContact';
 import { courtsManagedBy } from './search';
 import { courts } from './tables';
 

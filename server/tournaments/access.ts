@@ -14,13 +14,13 @@ export function organises(viewer: Viewer, event: StoredEvent): boolean {
   return event.organiserId === viewer.id && viewer.pool === 'adult';
 }
 
-export function isChildOf(viewer: Viewer, { account }: StoredPlayer): boolean {
+export function isGuardianOf(viewer: Viewer, { account }: StoredPlayer): boolean {
   return account?.pool === 'youth' && account.guardianId === viewer.id;
 }
 
 /** The viewer plays in it, or their child does. */
 export function isOwnEntry(viewer: Viewer, { players }: StoredEntry): boolean {
-  return players.some((player) => player.account?.id === viewer.id || isChildOf(viewer, player));
+  return players.some((player) => player.account?.id === viewer.id || isGuardianOf(viewer, player));
 }
 
 const children = preparedOnce((db) =>

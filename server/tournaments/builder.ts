@@ -7,7 +7,7 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/thro
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
-import { readContact } from '../courts/readContact';
+import { readContact } from '../accounts/readContact';
 import { lockOwn } from './access';
 import { announce, followersOf, saveEvent } from './announce';
 import { quoteLeagueFee } from './leagueFee';

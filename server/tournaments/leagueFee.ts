@@ -1,13 +1,12 @@
 /** What organising a league costs. Letcord records what is owed, and takes no payment. */
 import { notFound } from '@core/api/errors';
-import { id, instant, type Page } from '@core/api/fields';
+import type { Page } from '@core/api/fields';
 import { LEAGUE_FEE_DISCOUNT_PERCENT } from '@core/club';
 import { percentOff, type Money } from '@core/money';
 import { and, desc, isNotNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { saveEvent } from './announce';
 import { lockEvent } from './stored';
 import { leaguePrice, tournaments } from './tables';
@@ -54,7 +53,6 @@ export async function listLeagueCharges(
   { db }: Context,
   cursor?: string,
 ): Promise<Page<LeagueCharge>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
   const rows = await db
     .select({
       id: tournaments.id,
@@ -65,12 +63,7 @@ export async function listLeagueCharges(
       since: sql`${tournaments.publishedAt}`.mapWith(tournaments.createdAt),
     })
     .from(tournaments)
-    .where(
-      and(
-        IS_CHARGED,
-        after && sql`(${tournaments.publishedAt}, ${tournaments.id}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
+    .where(and(IS_CHARGED, olderThan(cursor, tournaments.publishedAt, tournaments.id)))
     .orderBy(desc(tournaments.publishedAt), desc(tournaments.id))
     .limit(PAGE_LIMIT);
   return toPage(rows, (row) => [row.since, row.id]);

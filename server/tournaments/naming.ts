@@ -4,7 +4,7 @@ import { initials, shortName } from '@core/text';
 import { pairName } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import { nameOnly, toPerson } from '../visibility/people';
-import { isChildOf, organises } from './access';
+import { isGuardianOf, organises } from './access';
 import type { StoredEntry, StoredEvent, StoredPlayer } from './stored';
 
 const dottedInitials = (name: string): string => initials(name).replace(/./gu, '$&.');
@@ -22,7 +22,7 @@ export function peopleOf(viewer: Viewer | null, event: StoredEvent, entry: Store
     viewer &&
     (viewer.pool === 'youth' ||
       organises(viewer, event) ||
-      entry.players.some((player) => isChildOf(viewer, player)));
+      entry.players.some((player) => isGuardianOf(viewer, player)));
   return entry.players.map(({ name, account }) => {
     if (account?.standing === 'deleted') return nameOnly(FORMER_USER);
     if (viewer && account && (viewer.pool === 'youth' || viewer.id === account.id)) {

@@ -1,4 +1,4 @@
-import { ageOn, bandForAge } from '@core/age';
+import { bandOn } from '@core/age';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
 import { isYoungEnough, pairName } from '@core/tournament';
@@ -17,7 +17,7 @@ import { disputedFixtures } from './draws/disputes';
 import { peopleOf } from './naming';
 import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
 
-export function publicUrlOf({ settings }: Context, { publicSlug }: StoredEvent): string | null {
+function publicUrlOf({ settings }: Context, { publicSlug }: StoredEvent): string | null {
   return publicSlug && `${settings.PUBLIC_URL}/t/${publicSlug}`;
 }
 
@@ -32,7 +32,7 @@ export async function enterableChildren(
   const entered = accountIdsOf(event.entries);
   return (await childrenOf(ctx, guardian)).filter(
     ({ id, birthDate }) =>
-      !entered.includes(id) && isYoungEnough(bandForAge(ageOn(today, birthDate)), event.ageBand),
+      !entered.includes(id) && isYoungEnough(bandOn(today, birthDate), event.ageBand),
   );
 }
 

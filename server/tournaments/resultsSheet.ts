@@ -19,12 +19,11 @@ export function resultsSheet(reply: FastifyReply, viewer: Viewer, event: StoredE
     round.fixtures
       .filter(({ state }) => state !== 'bye')
       .map(({ a, b, group, court, startsAt, playedOn, day, verdict }) => {
-        const start = startsAt ? new Date(startsAt) : null;
         return [
           round.name,
           group === null ? '' : groupName(group),
-          playedOn ?? (start && dayIn(event.timeZone, start)) ?? day ?? '',
-          start ? timeIn(event.timeZone, start) : '',
+          playedOn ?? (startsAt && dayIn(event.timeZone, startsAt)) ?? day ?? '',
+          startsAt ? timeIn(event.timeZone, startsAt) : '',
           court,
           a.name,
           b.name,

@@ -25,7 +25,7 @@ export function eventForm(changes: Partial<TournamentForm> = {}): TournamentForm
 }
 
 /** An organiser's handle on an event. */
-export function handleFor(organiser: TestUser, id: string) {
+function handleFor(organiser: TestUser, id: string) {
   const params = { id };
   const get = (viewer = organiser) => viewer.call(tournamentsApi.get, { params });
 

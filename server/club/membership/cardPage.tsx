@@ -5,6 +5,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import { cities } from '../../cities/tables';
 import type { Context } from '../../context';
+import { PAGE_LOCALE } from '../../http/pageDates';
 import { renderPublicPage } from '../../http/publicPage';
 import { memberships } from '../tables';
 
@@ -45,7 +46,7 @@ export async function renderCardCheck({ db, now }: Context, cardCode: string): P
       ),
     });
   }
-  const checkedAt = now.toLocaleString('en-GB', {
+  const checkedAt = now.toLocaleString(PAGE_LOCALE, {
     dateStyle: 'medium',
     timeStyle: 'long',
     timeZone: holder.timeZone,

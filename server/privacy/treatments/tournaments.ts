@@ -5,7 +5,7 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { closeOrganisedEvents, leaveEvents } from '../../tournaments/leaving';
 import { entries, entryPlayers, tournaments } from '../../tournaments/tables';
-import type { AreaTreatments } from '../treatment';
+import { exportFields, type AreaTreatments } from '../treatment';
 
 const IS_UNFINISHED = ne(tournaments.status, 'finished');
 
@@ -18,11 +18,10 @@ export const tournamentsTreatments: AreaTreatments = {
   tables: [
     {
       table: tournaments,
-      onExport: ({ db }, user) =>
-        db
-          .select(omit(getTableColumns(tournaments), ['plan', 'publicSlug']))
-          .from(tournaments)
-          .where(eq(tournaments.organiserId, user.id)),
+      onExport: exportFields(
+        tournaments.organiserId,
+        omit(getTableColumns(tournaments), ['plan', 'publicSlug']),
+      ),
       onDeletion: (ctx, user) => closeOrganisedEvents(ctx, user.id),
     },
     {

@@ -7,8 +7,8 @@ import {
 } from '@core/tournament';
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { writeDay } from '../../http/pageDates';
 import FixtureBox from './FixtureBox';
-import { writeDay } from './writeDay';
 
 interface Props {
   view: DrawView;

@@ -3,7 +3,7 @@ import { dayIn, timeIn } from '@core/time';
 import { endingNote, groupName, type FixtureView } from '@core/tournament';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { writeDay } from './writeDay';
+import { writeDay } from '../../http/pageDates';
 
 interface Props {
   fixture: FixtureView;

@@ -5,13 +5,13 @@ import { FORMAT_NAMES, kindOfEvent, levelRange, STATUS_NAMES, viewDraw } from '@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { Context } from '../../context';
+import { writeDays } from '../../http/pageDates';
 import { renderPublicPage } from '../../http/publicPage';
 import { notesOf } from '../access';
 import { entryNames } from '../naming';
 import { drawOf, stateOf, type StoredEvent } from '../stored';
 import DrawSections from './DrawSections';
 import { EVENT_PAGE_CSS } from './styles';
-import { writeDays } from './writeDay';
 
 function Facts({ event }: { event: StoredEvent }): ReactNode {
   const isOpen = event.status === 'open';

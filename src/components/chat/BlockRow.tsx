@@ -3,7 +3,7 @@ import { blocksApi } from '@core/api/blocks';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { ask, toast } from '@/stores/prompts';
+import { toast } from '@/stores/prompts';
 import { ItemRow } from '../common';
 
 interface Props {
@@ -21,15 +21,14 @@ export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNod
       onBlocked();
     },
   });
-  async function confirm(): Promise<void> {
-    const isSure = await ask({
+  function confirm(): void {
+    const question = {
       title: `${title}?`,
       message:
         'You won’t find, invite or message each other, and any match you have planned is off. They aren’t told of the block. Your results stay.',
       confirmLabel: 'Block',
-      isDestructive: true,
-    });
-    if (isSure) block.run({ params: { id: playerId } });
+    };
+    void block.runIfSure(question, { params: { id: playerId } });
   }
   return <ItemRow icon={accountCancel} title={title} end={null} onPress={confirm} />;
 }

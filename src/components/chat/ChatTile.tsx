@@ -23,7 +23,7 @@ function previewOf(last: ChatSummary['last']): string {
 
 /** The time if it was today, or else the day. */
 function formatStamp(instant: string, timeZone: string): string {
-  const day = dayIn(timeZone, new Date(instant));
+  const day = dayIn(timeZone, instant);
   return day === dayIn(timeZone, new Date())
     ? formatTime(instant, timeZone)
     : formatNearDay(day, timeZone);

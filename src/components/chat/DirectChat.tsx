@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { space, TOUCH_SIZE, useColors } from '@/theme';
-import { Callout, IconAction, PageFrame, Portrait, Tappable, Waiting } from '../common';
+import { Callout, IconAction, Portrait, Tappable, WaitingFrame } from '../common';
 import { isWithdrawn } from '../common/isWithdrawn';
 import Conversation from './Conversation';
 import PlayerSafetyMenu from './PlayerSafetyMenu';
@@ -28,11 +28,7 @@ export default function DirectChat({ source, remembered }: Props): ReactNode {
   const { pool } = useAccount();
   const chat = source.data ?? remembered;
   if (!chat || isWithdrawn(source.error)) {
-    return (
-      <PageFrame title="Chat">
-        <Waiting source={source} />
-      </PageFrame>
-    );
+    return <WaitingFrame title="Chat" source={source} />;
   }
 
   const { threadId, blockableId, closedReason, isBlockedByMe } = chat;

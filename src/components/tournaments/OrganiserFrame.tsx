@@ -1,8 +1,8 @@
 /** Opens a screen on a fresh copy of an event, for its organiser alone. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { openPath } from '@/navigation/openPath';
 import { EditFrame, PageFrame, Placard } from '../common';
 import { useTournament } from './useTournament';
 
@@ -13,6 +13,7 @@ interface Props {
 }
 
 export default function OrganiserFrame({ title, id, children }: Props): ReactNode {
+  const navigation = useNavigation();
   return (
     <EditFrame title={title} source={useTournament(id)}>
       {(event) =>
@@ -23,7 +24,10 @@ export default function OrganiserFrame({ title, id, children }: Props): ReactNod
             <Placard
               icon={lockOutline}
               title="Only the organiser can do this"
-              action={{ label: 'See the event', onPress: () => openPath(`/tournaments/${id}`) }}
+              action={{
+                label: 'See the event',
+                onPress: () => navigation.navigate('Tournament', { id }),
+              }}
             />
           </PageFrame>
         )

@@ -21,8 +21,3 @@ export function useDrawView(event: Tournament | undefined): DrawView {
     return draw ? viewDraw(draw, (id) => names.get(id) ?? '') : NO_DRAW;
   }, [draw, entries]);
 }
-
-/** The viewer's own entry, or their children's. */
-export function myEntryIds({ entries }: Tournament): string[] {
-  return entries.filter(({ isMine }) => isMine).map(({ id }) => id);
-}

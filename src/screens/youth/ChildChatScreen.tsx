@@ -44,7 +44,7 @@ export default function ChildChatScreen({
   const { childName, otherName } = firstPage;
   const hint = `Read-only. Tap a message from ${otherName} to report it.`;
   const dayOf = (message?: ChildMessage): string =>
-    message ? dayIn(timeZone, new Date(message.sentAt)) : '';
+    message ? dayIn(timeZone, message.sentAt) : '';
   return (
     <ScreenFrame title={`${childName} and ${otherName}`} footer={<Callout text={hint} />}>
       <FlatList

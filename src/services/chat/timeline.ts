@@ -22,7 +22,7 @@ export function timelineOf(
     ...messages.map((message) => ({
       row: { id: message.id, message },
       senderId: message.sender.id,
-      day: dayIn(timeZone, new Date(message.sentAt)),
+      day: dayIn(timeZone, message.sentAt),
     })),
     // One whose answer was lost is in both places for a while.
     ...unsent
@@ -30,7 +30,7 @@ export function timelineOf(
       .map((item) => ({
         row: { id: item.id, unsent: item },
         senderId: item.ownerId,
-        day: dayIn(timeZone, new Date(item.queuedAt)),
+        day: dayIn(timeZone, item.queuedAt),
       })),
   ];
   let latestDay = '';

@@ -4,19 +4,17 @@ import { formatMoney } from '@core/money';
 import { SET_FORMAT_NAMES } from '@core/scoring';
 import { counted } from '@core/text';
 import { LARGEST_GROUP, SEEDING_NAMES, type FixtureView } from '@core/tournament';
-import { dotted, formatDay, formatNearDay, formatTime, formatWhen } from '../format';
+import { dotted, formatDays, formatNearDay, formatTimeOfDay, formatWhen } from '../format';
 
 export function formatEventDays({ startDay, endDay }: TournamentSummary): string {
-  return [...new Set([startDay, endDay])].map(formatDay).join(' – ');
+  return formatDays(startDay, endDay);
 }
 
-const onTheClock = (time: string): string => formatTime(`2023-01-01T${time}:00Z`, 'UTC');
-
 export function formatEventHours({ startTime, endTime }: Tournament): string {
-  if (startTime && endTime) return `${onTheClock(startTime)} – ${onTheClock(endTime)}`;
+  if (startTime && endTime) return `${formatTimeOfDay(startTime)} – ${formatTimeOfDay(endTime)}`;
   return dotted(
-    startTime && `From ${onTheClock(startTime)}`,
-    endTime && `Until ${onTheClock(endTime)}`,
+    startTime && `From ${formatTimeOfDay(startTime)}`,
+    endTime && `Until ${formatTimeOfDay(endTime)}`,
   );
 }
 

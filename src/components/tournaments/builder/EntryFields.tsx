@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { Column, Panel, SwitchRow, TextField } from '../../common';
 import MoneyField from '../../common/MoneyField';
-import LevelStepper from '../../profile/LevelStepper';
+import LevelRangeFields from '../../profile/LevelRangeFields';
 import type { FieldProps } from './fieldProps';
 
 export default function EntryFields({ form, value, change }: FieldProps): ReactNode {
@@ -32,18 +32,7 @@ export default function EntryFields({ form, value, change }: FieldProps): ReactN
         onChange={(fee) => change({ fee })}
       />
       <Column>
-        <LevelStepper
-          label="Lowest level"
-          value={value.minLevel}
-          max={value.maxLevel}
-          onChange={(minLevel) => change({ minLevel })}
-        />
-        <LevelStepper
-          label="Highest level"
-          value={value.maxLevel}
-          min={value.minLevel}
-          onChange={(maxLevel) => change({ maxLevel })}
-        />
+        <LevelRangeFields value={value} onChange={change} />
         {isForAdults && value.fee && (
           <SwitchRow
             label="Club partner"

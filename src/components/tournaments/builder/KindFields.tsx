@@ -1,13 +1,11 @@
 /** The sport, and who the event is for. */
-import { AGE_BANDS } from '@core/age';
+import { BAND_NAMES } from '@core/age';
 import { DISCIPLINE_NAMES, SPORT_NAMES, usualDiscipline } from '@core/profile';
 import type { ReactNode } from 'react';
 import { ChipChoices, optionsFrom, Words } from '../../common';
 import type { FieldProps } from './fieldProps';
 
-const BANDS = [...AGE_BANDS]
-  .reverse()
-  .map((value) => ({ value, label: value === 'adult' ? 'Adults' : value.toUpperCase() }));
+const BANDS = optionsFrom(BAND_NAMES).reverse();
 
 export default function KindFields({ value, change }: FieldProps): ReactNode {
   return (

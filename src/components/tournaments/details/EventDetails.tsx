@@ -8,7 +8,8 @@ import type { ReactNode } from 'react';
 import { Callout, ItemRow, Panel, Tag } from '../../common';
 import ContactButtons from '../../common/ContactButtons';
 import MyEntries from '../entries/MyEntries';
-import EventFacts, { EventBanner } from './EventFacts';
+import EventBanner from './EventBanner';
+import EventFacts from './EventFacts';
 import PublicLink from './PublicLink';
 
 interface Props {

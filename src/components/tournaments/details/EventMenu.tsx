@@ -17,7 +17,6 @@ import { useAction, useTask } from '@/hooks';
 import { call } from '@/services/api/client';
 import { download } from '@/services/api/download';
 import { IconAction, ItemRow, Panel, ReportSheet, Sheet, type Icon } from '../../common';
-import { useAskedAction } from '../useAskedAction';
 
 interface Props {
   event: Tournament;
@@ -47,10 +46,9 @@ export default function EventMenu({ event }: Props): ReactNode {
   const { draw, isOrganiser } = event;
   const hasResults = draw?.results.some(Boolean);
 
-  const undoDraw = useAskedAction(drawsApi.undo);
-  const endEarly = useAskedAction(tournamentsApi.cutShort);
-  const resume = useAction(tournamentsApi.cutShort);
-  const remove = useAskedAction(tournamentsApi.remove, () => navigation.goBack());
+  const undoDraw = useAction(drawsApi.undo);
+  const cutShort = useAction(tournamentsApi.cutShort);
+  const remove = useAction(tournamentsApi.remove, { onDone: () => navigation.goBack() });
   const exportResults = useTask(() =>
     download(
       tournamentsApi.resultsSheet,
@@ -83,17 +81,18 @@ export default function EventMenu({ event }: Props): ReactNode {
             <>
               {draw &&
                 !hasResults &&
-                row(undo, 'Redo the draw', () => undoDraw(UNDO_DRAW, { params }))}
+                row(undo, 'Redo the draw', () => undoDraw.runIfSure(UNDO_DRAW, { params }))}
               {hasResults &&
                 event.status === 'running' &&
                 row(flagCheckered, 'End early', () =>
-                  endEarly(END_EARLY, { params, body: { isCutShort: true } }),
+                  cutShort.runIfSure(END_EARLY, { params, body: { isCutShort: true } }),
                 )}
               {event.isCutShort &&
                 row(undo, 'Take it up again', () =>
-                  resume.run({ params, body: { isCutShort: false } }),
+                  cutShort.run({ params, body: { isCutShort: false } }),
                 )}
-              {!hasResults && row(deleteOutline, 'Delete event', () => remove(DELETE, { params }))}
+              {!hasResults &&
+                row(deleteOutline, 'Delete event', () => remove.runIfSure(DELETE, { params }))}
             </>
           ) : (
             row(flagOutline, 'Report this event', () => setSheet('report'))

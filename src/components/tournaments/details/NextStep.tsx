@@ -1,4 +1,5 @@
 /** The main action of an event before its draw. */
+import { poolOfBand } from '@core/age';
 import type { Account } from '@core/api/accounts';
 import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
@@ -19,7 +20,7 @@ interface Props {
 export function hasNextStep(event: Tournament, { pool, isPlayer }: Account): boolean {
   if (event.draw) return false;
   if (event.isOrganiser || event.children.length > 0) return true;
-  const isMyPool = (pool === 'adult') === (event.ageBand === 'adult');
+  const isMyPool = pool === poolOfBand(event.ageBand);
   return isMyPool && isPlayer && !event.entries.some(({ isMine }) => isMine);
 }
 

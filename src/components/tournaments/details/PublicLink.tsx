@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useAction, useTask } from '@/hooks';
 import { shareText } from '@/services/device/share';
 import { Action, Panel, Row, SwitchRow } from '../../common';
-import { useAskedAction } from '../useAskedAction';
 
 interface Props {
   event: Tournament;
@@ -23,16 +22,15 @@ const TURN_OFF = {
 export default function PublicLink({
   event: { id, name, publicUrl, isOrganiser, ageBand },
 }: Props): ReactNode {
-  const turnOn = useAction(tournamentsApi.setLink);
-  const turnOff = useAskedAction(tournamentsApi.setLink);
+  const setLink = useAction(tournamentsApi.setLink);
   const open = useTask((url: string) => openBrowserAsync(url));
   const share = useTask(shareText);
   if (!isOrganiser && !publicUrl) return null;
 
   function turn(isOn: boolean): void {
     const input = { params: { id }, body: { isOn } };
-    if (isOn) turnOn.run(input);
-    else void turnOff(TURN_OFF, input);
+    if (isOn) setLink.run(input);
+    else void setLink.runIfSure(TURN_OFF, input);
   }
 
   return (

@@ -2,8 +2,8 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { bracketSections, involves, isUnplayed, type DrawView } from '@core/tournament';
 import { useState, type ReactNode } from 'react';
+import { myEntryIds } from '@/services/tournaments/entryPlayers';
 import { ChipChoices, Column, Heading } from '../../common';
-import { myEntryIds } from '../useTournament';
 import BracketTree from './BracketTree';
 import FixtureTile from './FixtureTile';
 

@@ -2,9 +2,10 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { Callout, Segments } from '../../common';
+import { myEntryIds } from '@/services/tournaments/entryPlayers';
+import { Callout, chosenOption, Segments } from '../../common';
 import EventDetails from '../details/EventDetails';
-import { myEntryIds, useDrawView } from '../useTournament';
+import { useDrawView } from '../useTournament';
 import Bracket from './Bracket';
 import ChampionBanner from './ChampionBanner';
 import FixtureList from './FixtureList';
@@ -29,7 +30,7 @@ export default function DrawnEvent({ event, part, onChangePart }: Props): ReactN
     view.rounds.some(({ stage }) => stage === 'knockout') && { value: 'bracket', label: 'Bracket' },
     { value: 'details', label: 'Details' },
   ]);
-  const { value: shown } = parts.find(({ value }) => value === part) ?? parts[0];
+  const shown = chosenOption(parts, part);
   return (
     <>
       <ChampionBanner event={event} />

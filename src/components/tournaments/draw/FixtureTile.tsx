@@ -7,10 +7,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
+import { myEntryIds } from '@/services/tournaments/entryPlayers';
 import { formatBooking } from '@/services/tournaments/words';
 import { radius, space, useColors } from '@/theme';
 import { Glyph, Panel, Row, Tag, Words } from '../../common';
-import { myEntryIds } from '../useTournament';
 
 interface Props {
   event: Tournament;

@@ -1,4 +1,5 @@
 /** My next match in an event, or each of my children's. */
+import { poolOfBand } from '@core/age';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { nextFixtureOf } from '@core/tournament';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
@@ -20,7 +21,7 @@ interface Props {
 export default function NextFixtures({ event, opensEvent }: Props): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
-  const isMyPool = (useAccount().pool === 'adult') === (event.ageBand === 'adult');
+  const isMyPool = useAccount().pool === poolOfBand(event.ageBand);
   const view = useDrawView(event);
   if (event.status !== 'running') return null;
   return event.entries.map(({ id, name, isMine, state }) => {

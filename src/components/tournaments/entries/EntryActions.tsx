@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
 import { Action, Row } from '../../common';
-import { useAskedAction } from '../useAskedAction';
 
 export interface EntryProps {
   event: Tournament;
@@ -16,8 +15,8 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
   const params = { id: event.id, entryId: entry.id };
   const accept = useAction(entriesApi.accept, { onDone: feelConfirmed });
   const putBack = useAction(entriesApi.setWithdrawn);
-  const remove = useAskedAction(entriesApi.remove);
-  const withdraw = useAskedAction(entriesApi.setWithdrawn);
+  const remove = useAction(entriesApi.remove);
+  const withdraw = useAction(entriesApi.setWithdrawn);
 
   if (entry.awaitsMe) {
     return (
@@ -27,7 +26,10 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
           kind="outline"
           label="Decline"
           onPress={() =>
-            remove({ title: 'Decline this entry?', confirmLabel: 'Decline entry' }, { params })
+            remove.runIfSure(
+              { title: 'Decline this entry?', confirmLabel: 'Decline entry' },
+              { params },
+            )
           }
         />
         <Action grow label="Accept" isBusy={accept.isBusy} onPress={() => accept.run({ params })} />
@@ -40,7 +42,7 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
       <Action
         kind="danger"
         label={entry.isMine ? 'Leave this event' : 'Remove'}
-        onPress={() => remove(question, { params })}
+        onPress={() => remove.runIfSure(question, { params })}
       />
     );
   }
@@ -66,7 +68,7 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
       <Action
         kind="danger"
         label="Withdraw from the event"
-        onPress={() => withdraw(question, { params, body: { isWithdrawn: true } })}
+        onPress={() => withdraw.runIfSure(question, { params, body: { isWithdrawn: true } })}
       />
     )
   );

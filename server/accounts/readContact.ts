@@ -1,6 +1,6 @@
 import type { Contact } from '@core/api/contact';
 import { Refusal } from '@core/api/errors';
-import { readPhone } from '../accounts/phones';
+import { readPhone } from './phones';
 
 /** Writes the number in international form. */
 export function readContact(typed: Contact, country: string): Contact {

@@ -1,0 +1,30 @@
+/** What kind of event it is, when, and how full. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import { kindOfEvent, levelRange, STATUS_NAMES } from '@core/tournament';
+import type { ReactNode } from 'react';
+import { dotted } from '@/services/format';
+import { formatEventDays, formatEventHours, formatPlaces } from '@/services/tournaments/words';
+import { Column, CourtBanner, Row, Tag, Words } from '../../common';
+
+interface Props {
+  event: Tournament;
+}
+
+export default function EventBanner({ event }: Props): ReactNode {
+  const hours = formatEventHours(event);
+  return (
+    <CourtBanner>
+      <Column gap="xs">
+        <Words tone="onCourtMuted">{dotted(kindOfEvent(event), levelRange(event))}</Words>
+        <Words variant="titleLarge" tone="onCourt">
+          {formatEventDays(event)}
+        </Words>
+        {hours !== '' && <Words tone="onCourt">{hours}</Words>}
+      </Column>
+      <Row wrap>
+        <Tag tone="ball" label={event.isEarly ? 'Early access' : STATUS_NAMES[event.status]} />
+        <Tag tone="mint" label={formatPlaces(event)} />
+      </Row>
+    </CourtBanner>
+  );
+}
