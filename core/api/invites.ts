@@ -3,7 +3,7 @@ import { ANSWERS, INVITE_STATUSES, mostGuests } from '../invites';
 import { PLAYERS_PER_SIDE } from '../profile';
 import { SIDES } from '../scoring';
 import { city } from './cities';
-import { courtRef } from './courts';
+import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
 import {
   cityId,

@@ -8,7 +8,7 @@ import {
   type MatchStatus,
 } from '../matches';
 import { SET_FORMATS } from '../scoring';
-import { courtRef } from './courts';
+import { courtRef } from './courtShapes';
 import { day, discipline, id, instant, person, requiredLine, sport, text } from './fields';
 import { award } from './ranking';
 import { scoreSchema, writtenScore } from './scores';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { courtRef } from './courts';
+import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
 import { done, id, idParams, person, queryList, sport } from './fields';
 import {

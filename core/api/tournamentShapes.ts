@@ -16,8 +16,19 @@ import {
   STAGES,
   STATUSES,
 } from '../tournament';
-import { contact, contactForm } from './contact';
-import { cityId, day, discipline, id, level, person, requiredLine, sport, text } from './fields';
+import { contact, contactForm } from './contactDetails';
+import {
+  cityId,
+  day,
+  discipline,
+  id,
+  level,
+  person,
+  requiredLine,
+  sport,
+  text,
+  timeOfDay,
+} from './fields';
 import { scoreSchema } from './scores';
 
 const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');

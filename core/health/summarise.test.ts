@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { countStepsOnce, isEmptyDay, summarise } from '.';
-import { healthApi } from '../api/health';
+import { healthApi } from '../api/club/health';
 
 const ZONE = 'America/Sao_Paulo';
 const DAYS = ['2027-05-10', '2027-05-11'];

@@ -1,4 +1,4 @@
-import { NO_CONTACT } from '../api/contact';
+import { NO_CONTACT } from '../api/contactDetails';
 import type { TournamentForm } from '../api/tournamentShapes';
 import { HIGHEST_LEVEL, LOWEST_LEVEL, usualDiscipline, type Sport } from '../profile';
 import { USUAL_RULES } from './rules';

@@ -5,7 +5,7 @@ import type { Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';
 import { courts, IS_PUBLISHED } from '@server/courts/tables';
 import { answerInvite } from '@server/invites/answer';
-import { answerRequest, requestConnection } from '@server/invites/connect';
+import { answerRequest, requestConnection } from '@server/invites/contacts/connect';
 import { joinOpenMatch, postOpenMatch } from '@server/invites/openMatches';
 import { sendInvite } from '@server/invites/send';
 import { subHours } from 'date-fns/subHours';

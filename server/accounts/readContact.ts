@@ -1,4 +1,4 @@
-import type { Contact } from '@core/api/contact';
+import type { Contact } from '@core/api/contactDetails';
 import { Refusal } from '@core/api/errors';
 import { readPhone } from './phones';
 

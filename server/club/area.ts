@@ -1,5 +1,5 @@
-import { careerApi } from '@core/api/career';
-import { pulseApi } from '@core/api/pulse';
+import { careerApi } from '@core/api/club/career';
+import { pulseApi } from '@core/api/club/pulse';
 import type { Area } from '../area';
 import { route } from '../http/route';
 import { loadCareer } from './career/loadCareer';

@@ -1,5 +1,5 @@
 import type { City } from '@core/api/cities';
-import type { Pulse } from '@core/api/pulse';
+import type { Pulse } from '@core/api/club/pulse';
 import { dayIn, daysAfter, daysUpTo, type Day } from '@core/time';
 import { milliseconds } from 'date-fns/milliseconds';
 import { and, between, count, countDistinct, desc, eq, gt, type SQL } from 'drizzle-orm';

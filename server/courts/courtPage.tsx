@@ -1,5 +1,6 @@
 /** A court's page for anyone with its link. It names no person and gives no contact. */
-import { courtsApi, type CourtDetail } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { requestFor } from '@core/api/endpoint';
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { courtFeatures, writeHourlyPrice, writePeriod, writeRating } from '@core/courts';

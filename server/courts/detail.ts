@@ -1,4 +1,4 @@
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { notFound } from '@core/api/errors';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';

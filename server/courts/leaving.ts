@@ -1,5 +1,5 @@
 /** What becomes of courts and reviews when their manager or author is that no longer. */
-import { NO_CONTACT } from '@core/api/contact';
+import { NO_CONTACT } from '@core/api/contactDetails';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';

@@ -1,6 +1,6 @@
 /** What a manager does: list a court, and change it. */
 import type { City } from '@core/api/cities';
-import type { CourtForm } from '@core/api/courts';
+import type { CourtForm } from '@core/api/courtShapes';
 import { Refusal } from '@core/api/errors';
 import {
   isLikelyDuplicate,

@@ -1,4 +1,4 @@
-import type { CourtPin, Landmark } from '@core/api/courts';
+import type { CourtPin, Landmark } from '@core/api/courtShapes';
 import { isLikelyDuplicate, metresBetween, SAME_NAME_METRES, type Place } from '@core/courts';
 import { and, between, desc, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';

@@ -1,4 +1,4 @@
-import type { CourtFilters, CourtPin, CourtSearch, CourtSummary } from '@core/api/courts';
+import type { CourtFilters, CourtPin, CourtSearch, CourtSummary } from '@core/api/courtShapes';
 import { id, type Page } from '@core/api/fields';
 import { MOST_MAP_PINS, PIN_DECIMALS, type Place } from '@core/courts';
 import { searchTerms } from '@core/text';

@@ -1,4 +1,4 @@
-import type { Offer } from '@core/api/courts';
+import type { Offer } from '@core/api/courtShapes';
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { courtRefColumns } from './lookup';

@@ -1,5 +1,5 @@
-import type { Contact } from '@core/api/contact';
-import type { Offer } from '@core/api/courts';
+import type { Contact } from '@core/api/contactDetails';
+import type { Offer } from '@core/api/courtShapes';
 import type { CourtStatus, OpeningPeriod, Surface } from '@core/courts';
 import type { Money } from '@core/money';
 import type { Sport } from '@core/profile';

@@ -4,7 +4,7 @@ import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { answerInvite, proposeAnotherTime } from './answer';
-import { contactRoutes } from './contactRoutes';
+import { contactRoutes } from './contacts/routes';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
 import { remindPlayers } from './remind';
 import { loadSchedule } from './schedule';

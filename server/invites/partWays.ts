@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Onlooker } from '../visibility/reach';
-import { disconnect } from './connect';
+import { disconnect } from './contacts/connect';
 import { seats } from './tables';
 import { withdrawFromAll } from './withdraw';
 

@@ -1,5 +1,5 @@
 /** What becomes of someone's events when their account goes, or crosses the youth line. */
-import { NO_CONTACT } from '@core/api/contact';
+import { NO_CONTACT } from '@core/api/contactDetails';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { announce, followersOf, saveEvent } from './announce';

@@ -1,5 +1,5 @@
 import type { AgeBand, Pool } from '@core/age';
-import type { Contact } from '@core/api/contact';
+import type { Contact } from '@core/api/contactDetails';
 import type { Money } from '@core/money';
 import type { Discipline, Sport } from '@core/profile';
 import type { SetFormat } from '@core/scoring';

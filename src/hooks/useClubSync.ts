@@ -1,6 +1,6 @@
 /** Keeps the store, the saved card and the health totals in step with the server. */
 import { accountsApi, type Account } from '@core/api/accounts';
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
 import { useQuery } from '@tanstack/react-query';
 import { milliseconds } from 'date-fns/milliseconds';

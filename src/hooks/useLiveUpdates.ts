@@ -1,5 +1,5 @@
 /** Keeps the app in step with the server: takes in what it pushes, and sends what has been waiting. */
-import { channelApi, groupsApi } from '@core/api/groups';
+import { channelApi, groupsApi } from '@core/api/club/groups';
 import type { LiveEvent } from '@core/api/live';
 import { useEffect } from 'react';
 import { forgetSession } from '@/services/accounts/session';

@@ -15,7 +15,7 @@ import NetFooter from '@/components/shell/NetFooter';
 import TabHeader from '@/components/shell/TabHeader';
 import { useAccount } from '@/hooks';
 import CourtsScreen from '@/screens/courts/CourtsScreen';
-import PlayersScreen from '@/screens/players/PlayersScreen';
+import FindPlayersScreen from '@/screens/players/FindPlayersScreen';
 import ProfileScreen from '@/screens/profile/ProfileScreen';
 import RankingScreen from '@/screens/ranking/RankingScreen';
 import TournamentsScreen from '@/screens/tournaments/TournamentsScreen';
@@ -52,7 +52,7 @@ export default function HomeTabs(): ReactNode {
     >
       <Tabs.Screen
         name="Players"
-        component={PlayersScreen}
+        component={FindPlayersScreen}
         options={{ tabBarIcon: paperIcon(accountSearch) }}
       />
       <Tabs.Screen

@@ -1,4 +1,4 @@
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import type { Page } from '@playwright/test';
 import { subMinutes } from 'date-fns';
 import { addMember } from '../support/members';

@@ -1,5 +1,5 @@
 /** The demo's courts. The streets are Lisbon's; the clubs are made up. */
-import type { CourtForm } from '@core/api/courts';
+import type { CourtForm } from '@core/api/courtShapes';
 import type { Scene } from './drawCourt';
 
 export interface Venue

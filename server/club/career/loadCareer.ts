@@ -1,4 +1,4 @@
-import type { Career, CareerRanking } from '@core/api/career';
+import type { Career, CareerRanking } from '@core/api/club/career';
 import { SPORTS, usualDiscipline } from '@core/profile';
 import { uniqBy } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';

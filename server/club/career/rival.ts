@@ -1,4 +1,4 @@
-import type { Career } from '@core/api/career';
+import type { Career } from '@core/api/club/career';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';

@@ -1,5 +1,5 @@
 /** The story is told from the awards that still stand, so a voided match leaves no trace in it. */
-import type { Career } from '@core/api/career';
+import type { Career } from '@core/api/club/career';
 import { CLASS_FLOORS, classForPoints, LOSS_POINTS } from '@core/ranking';
 import { dayIn } from '@core/time';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import type { Career } from '@core/api/career';
+import type { Career } from '@core/api/club/career';
 import { CLASS_FLOORS, climbFrom } from '@core/ranking';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';

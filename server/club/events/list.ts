@@ -1,4 +1,4 @@
-import type { ClubEvent, EventWithGuests } from '@core/api/clubEvents';
+import type { ClubEvent, EventWithGuests } from '@core/api/club/events';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import { and, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';

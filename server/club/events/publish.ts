@@ -1,4 +1,4 @@
-import type { EventForm } from '@core/api/clubEvents';
+import type { EventForm } from '@core/api/club/events';
 import { Refusal } from '@core/api/errors';
 import { instantAt } from '@core/time';
 import { addYears } from 'date-fns/addYears';

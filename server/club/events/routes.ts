@@ -1,4 +1,4 @@
-import { clubEventsApi } from '@core/api/clubEvents';
+import { clubEventsApi } from '@core/api/club/events';
 import { DONE } from '@core/api/fields';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';

@@ -1,5 +1,5 @@
 /** Each city has one room for all its members, opened by the first to join. */
-import type { Channel } from '@core/api/groups';
+import type { Channel } from '@core/api/club/groups';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import { joinRoom, leaveRoom, openRoom, roomActivity } from '../../chat/rooms';

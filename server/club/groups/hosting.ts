@@ -1,5 +1,5 @@
 import { Refusal } from '@core/api/errors';
-import type { GroupForm } from '@core/api/groups';
+import type { GroupForm } from '@core/api/club/groups';
 import { foldForSearch } from '@core/text';
 import { and, eq, ne } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';

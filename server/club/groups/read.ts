@@ -1,6 +1,6 @@
 import { notFound } from '@core/api/errors';
 import { text, type Page } from '@core/api/fields';
-import type { Group, GroupDetail, MyGroup } from '@core/api/groups';
+import type { Group, GroupDetail, MyGroup } from '@core/api/club/groups';
 import { searchTerms } from '@core/text';
 import { and, eq, getTableColumns, gt, like, not, or, sql, type SQL } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';

@@ -1,5 +1,5 @@
 import { DONE } from '@core/api/fields';
-import { channelApi, groupsApi } from '@core/api/groups';
+import { channelApi, groupsApi } from '@core/api/club/groups';
 import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { fileReport } from '../../reports/fileReport';

@@ -1,5 +1,5 @@
 import { day, type Page } from '@core/api/fields';
-import type { LinkedDay } from '@core/api/health';
+import type { LinkedDay } from '@core/api/club/health';
 import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';

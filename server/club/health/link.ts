@@ -1,5 +1,5 @@
 import { Refusal } from '@core/api/errors';
-import type { HealthLink } from '@core/api/health';
+import type { HealthLink } from '@core/api/club/health';
 import { HEALTH_HISTORY_DAYS, isEmptyDay, type HealthDay } from '@core/health';
 import { dayIn, daysAfter } from '@core/time';
 import { and, eq, inArray, sql } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import type { LinkedDay } from '@core/api/health';
+import type { LinkedDay } from '@core/api/club/health';
 import { workoutsOfMatches, type HealthDay } from '@core/health';
 import { dayIn, daysAfter, instantAt, type Day } from '@core/time';
 import { and, between, eq, inArray, ne, not } from 'drizzle-orm';

@@ -1,5 +1,5 @@
 import { DONE } from '@core/api/fields';
-import { healthApi } from '@core/api/health';
+import { healthApi } from '@core/api/club/health';
 import { route, type Route } from '../../http/route';
 import { healthOnMatchDay, listHealthDays } from './days';
 import { connectHealth, disconnectHealth, findHealthLink, saveHealthDays } from './link';

@@ -1,4 +1,4 @@
-import type { Grant } from '@core/api/club';
+import type { Grant } from '@core/api/club/membership';
 import { notFound, Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import { GRACE_HOURS } from '@core/club';

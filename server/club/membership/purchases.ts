@@ -1,4 +1,4 @@
-import type { Membership } from '@core/api/club';
+import type { Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
 import { JOINING_CLOSED } from '@core/club';
 import { and, eq, lte } from 'drizzle-orm';

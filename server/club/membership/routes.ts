@@ -1,4 +1,4 @@
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import { requestFor } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import { DONE } from '@core/api/fields';

@@ -1,5 +1,5 @@
 /** The only writer of `users.memberUntil`, by which every member route is gated. */
-import type { Membership } from '@core/api/club';
+import type { Membership } from '@core/api/club/membership';
 import { notFound } from '@core/api/errors';
 import { graceEnd, membershipState } from '@core/club';
 import { addHours } from 'date-fns/addHours';

@@ -1,6 +1,6 @@
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
-import type { Perk, PerkForm } from '@core/api/perks';
+import type { Perk, PerkForm } from '@core/api/club/perks';
 import type { Day } from '@core/time';
 import { and, desc, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context';

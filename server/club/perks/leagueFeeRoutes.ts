@@ -1,5 +1,5 @@
 import { DONE } from '@core/api/fields';
-import { leagueFeeApi } from '@core/api/leagueFee';
+import { leagueFeeApi } from '@core/api/club/leagueFee';
 import { formatMoney } from '@core/money';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';

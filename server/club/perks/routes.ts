@@ -1,4 +1,4 @@
-import { perksApi, type Perk } from '@core/api/perks';
+import { perksApi, type Perk } from '@core/api/club/perks';
 import { dayIn } from '@core/time';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';

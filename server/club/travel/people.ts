@@ -1,7 +1,7 @@
 import type { City } from '@core/api/cities';
 import { day, id, type Page } from '@core/api/fields';
 import type { PlayerSearch, PlayerSummary } from '@core/api/players';
-import type { Visit } from '@core/api/travel';
+import type { Visit } from '@core/api/club/travel';
 import { and, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../../accounts/tables';

@@ -1,4 +1,4 @@
-import { travelApi } from '@core/api/travel';
+import { travelApi } from '@core/api/club/travel';
 import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { listMembersOf, listVisitors } from './people';

@@ -1,5 +1,5 @@
 import { notFound, Refusal } from '@core/api/errors';
-import type { Trip, TripForm } from '@core/api/travel';
+import type { Trip, TripForm } from '@core/api/club/travel';
 import { dayIn, daysAfter, instantAt } from '@core/time';
 import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';

@@ -9,8 +9,8 @@ import { messageOutbox } from '@/services/chat/messageOutbox';
 import { timelineOf } from '@/services/chat/timeline';
 import { space } from '@/theme';
 import { Placard, ScreenFrame, Waiting, type PlacardProps } from '../common';
-import { isWithdrawn } from '../common/isWithdrawn';
-import Composer from './Composer';
+import { isWithdrawn } from '@/services/api/isWithdrawn';
+import MessageComposer from './MessageComposer';
 import MessageMenu from './MessageMenu';
 import MessageRow from './MessageRow';
 import { useThread } from './useThread';
@@ -68,7 +68,7 @@ export default function Conversation({
   }
 
   const composer = (
-    <Composer draftKey={playerId ?? threadId!} accessory={accessory} onSend={send} />
+    <MessageComposer draftKey={playerId ?? threadId!} accessory={accessory} onSend={send} />
   );
   return (
     <ScreenFrame

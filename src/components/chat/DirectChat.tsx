@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { space, TOUCH_SIZE, useColors } from '@/theme';
 import { Callout, IconAction, Portrait, Tappable, WaitingFrame } from '../common';
-import { isWithdrawn } from '../common/isWithdrawn';
+import { isWithdrawn } from '@/services/api/isWithdrawn';
 import Conversation from './Conversation';
 import PlayerSafetyMenu from './PlayerSafetyMenu';
 import UnblockAction from './UnblockAction';

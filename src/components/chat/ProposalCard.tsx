@@ -8,7 +8,7 @@ import { useAccount, useServerData } from '@/hooks';
 import { dotted, formatTime } from '@/services/format';
 import { space, useColors } from '@/theme';
 import { Callout, Glyph, Panel, Row, Waiting, Words } from '../common';
-import { isWithdrawn } from '../common/isWithdrawn';
+import { isWithdrawn } from '@/services/api/isWithdrawn';
 import InviteTile from '../invites/InviteTile';
 
 interface Props {

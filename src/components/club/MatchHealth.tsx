@@ -1,5 +1,5 @@
 /** A member's own workout, steps and sleep, on the page of a match. */
-import { healthApi } from '@core/api/health';
+import { healthApi } from '@core/api/club/health';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { formatMinutes } from '@/services/format/club';

@@ -1,5 +1,5 @@
 /** Calls or writes to a manager or an organiser, in the device's own apps. */
-import type { Contact } from '@core/api/contact';
+import type { Contact } from '@core/api/contactDetails';
 import { Refusal } from '@core/api/errors';
 import emailOutline from '@iconify-icons/mdi/email-outline';
 import phoneOutline from '@iconify-icons/mdi/phone-outline';

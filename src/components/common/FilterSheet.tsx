@@ -2,7 +2,7 @@
 import tune from '@iconify-icons/mdi/tune-variant';
 import { useState, type ReactNode } from 'react';
 import Action from './Action';
-import ChoiceChip from './ChoiceChip';
+import ChoiceChip from './fields/ChoiceChip';
 import Row from './Row';
 import Sheet from './Sheet';
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useServerForm } from '@/hooks';
 import { toast } from '@/stores/prompts';
-import ChipChoices from './ChipChoices';
-import FormText from './FormText';
-import { optionsFrom } from './options';
+import ChipChoices from './fields/ChipChoices';
+import FormText from './fields/FormText';
+import { optionsFrom } from './fields/options';
 import Sheet from './Sheet';
 import SubmitAction from './SubmitAction';
 

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { usePrompts } from '@/stores/prompts';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import Row from './Row';
-import { FOOTER_REACH } from './ScreenFrame';
+import { FOOTER_REACH } from './frames/ScreenFrame';
 import Tappable from './Tappable';
 import Words from './Words';
 

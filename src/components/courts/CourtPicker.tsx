@@ -1,5 +1,6 @@
 /** A sheet that picks one of a city's courts, or none. */
-import { courtsApi, type CourtRef } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtRef } from '@core/api/courtShapes';
 import type { Sport } from '@core/profile';
 import mapMarkerOff from '@iconify-icons/mdi/map-marker-off-outline';
 import { useState, type ReactNode } from 'react';

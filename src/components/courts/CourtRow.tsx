@@ -1,5 +1,5 @@
 /** A court in one line: its cover, its name and its address. */
-import type { CourtSummary } from '@core/api/courts';
+import type { CourtSummary } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';

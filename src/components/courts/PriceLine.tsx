@@ -1,5 +1,5 @@
 /** What an hour costs and, at a partner, what it costs a Club member. */
-import type { CourtSummary } from '@core/api/courts';
+import type { CourtSummary } from '@core/api/courtShapes';
 import { writeHourlyPrice } from '@core/courts';
 import starFourPoints from '@iconify-icons/mdi/star-four-points';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** A court's average and how many rated it. */
-import type { CourtSummary } from '@core/api/courts';
+import type { CourtSummary } from '@core/api/courtShapes';
 import { writeRating } from '@core/courts';
 import { counted } from '@core/text';
 import star from '@iconify-icons/mdi/star';

@@ -1,5 +1,5 @@
 /** A court in a list, under its cover photo. It opens the court. */
-import type { CourtSummary } from '@core/api/courts';
+import type { CourtSummary } from '@core/api/courtShapes';
 import { courtFeatures, metresBetween, type Place } from '@core/courts';
 import tagOutline from '@iconify-icons/mdi/tag-outline';
 import { useNavigation } from '@react-navigation/native';

@@ -3,7 +3,7 @@ import { chatApi } from '@core/api/chat';
 import type { InviteForm } from '@core/api/invites';
 import type { ReactNode } from 'react';
 import { EditFrame } from '@/components/common';
-import InviteComposer from '@/components/invites/InviteComposer';
+import InviteComposer from '@/components/invites/compose/InviteComposer';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';

@@ -1,5 +1,5 @@
 /** My next step, whom to invite for it, my rival and my story. */
-import { careerApi, type CareerRanking } from '@core/api/career';
+import { careerApi, type CareerRanking } from '@core/api/club/career';
 import { classForPoints, contestName, pointsForWin } from '@core/ranking';
 import { useState, type ReactNode } from 'react';
 import NextStepBanner from '@/components/club/career/NextStepBanner';

@@ -1,5 +1,5 @@
 /** One members' event, and my place at it. */
-import { clubEventsApi, type EventWithGuests } from '@core/api/clubEvents';
+import { clubEventsApi, type EventWithGuests } from '@core/api/club/events';
 import type { ReactNode } from 'react';
 import ClubEventDetails from '@/components/club/events/ClubEventDetails';
 import { Action, Callout, DetailFrame } from '@/components/common';

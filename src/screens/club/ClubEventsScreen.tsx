@@ -1,5 +1,5 @@
 /** Coming members' events, at home and wherever I travel. */
-import { clubEventsApi } from '@core/api/clubEvents';
+import { clubEventsApi } from '@core/api/club/events';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import type { ReactNode } from 'react';
 import ClubEventTile from '@/components/club/events/ClubEventTile';

@@ -1,6 +1,6 @@
 /** A member's home: their card, and the way into every benefit. */
-import { clubApi } from '@core/api/club';
-import { channelApi, groupsApi } from '@core/api/groups';
+import { clubApi } from '@core/api/club/membership';
+import { channelApi, groupsApi } from '@core/api/club/groups';
 import cog from '@iconify-icons/mdi/cog-outline';
 import qrcode from '@iconify-icons/mdi/qrcode';
 import { sumBy } from 'es-toolkit/math';

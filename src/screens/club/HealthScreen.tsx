@@ -1,5 +1,5 @@
 /** My workouts, steps and sleep by day, once I have consented. */
-import { healthApi } from '@core/api/health';
+import { healthApi } from '@core/api/club/health';
 import heartPulse from '@iconify-icons/mdi/heart-pulse';
 import type { ReactNode } from 'react';
 import HealthConsentPanel from '@/components/club/health/HealthConsentPanel';

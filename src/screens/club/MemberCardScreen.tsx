@@ -1,5 +1,5 @@
 /** The card that a partner scans. It is drawn from the saved copy, so it opens offline. */
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import open from '@iconify-icons/mdi/open-in-new';
 import { openBrowserAsync } from 'expo-web-browser';

@@ -1,5 +1,5 @@
 /** My plan and its dates and, in grace, the way to renew. */
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import { GRACE_DAYS, PLAN_NAMES } from '@core/club';
 import type { ReactNode } from 'react';
 import { STANDING_BENEFITS } from '@/components/club/benefits';

@@ -1,5 +1,5 @@
 /** Stands in for any member screen until its visitor joins. */
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import type { ReactNode } from 'react';
 import { CARD_BENEFIT, MEMBER_AREAS, STANDING_BENEFITS } from '@/components/club/benefits';
 import ClubMark from '@/components/club/ClubMark';

@@ -1,5 +1,5 @@
 /** Where I am going, and when. */
-import { travelApi, tripForm } from '@core/api/travel';
+import { travelApi, tripForm } from '@core/api/club/travel';
 import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

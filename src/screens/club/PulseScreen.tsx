@@ -1,5 +1,5 @@
 /** The city's week in totals. */
-import { pulseApi, type Pulse } from '@core/api/pulse';
+import { pulseApi, type Pulse } from '@core/api/club/pulse';
 import { SPORT_NAMES } from '@core/profile';
 import { counted } from '@core/text';
 import pulseIcon from '@iconify-icons/mdi/pulse';

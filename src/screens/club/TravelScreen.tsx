@@ -1,5 +1,5 @@
 /** My trips, and the members who are coming to my city. */
-import { travelApi } from '@core/api/travel';
+import { travelApi } from '@core/api/club/travel';
 import airplane from '@iconify-icons/mdi/airplane';
 import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';

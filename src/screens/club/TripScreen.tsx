@@ -1,6 +1,6 @@
 /** One trip, and the members who live where it goes. */
 import type { City } from '@core/api/cities';
-import { travelApi } from '@core/api/travel';
+import { travelApi } from '@core/api/club/travel';
 import { SPORT_NAMES, SPORTS } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import trashCan from '@iconify-icons/mdi/trash-can-outline';

@@ -1,5 +1,5 @@
 /** Changes a court that I manage. */
-import { NO_CONTACT } from '@core/api/contact';
+import { NO_CONTACT } from '@core/api/contactDetails';
 import { courtsApi } from '@core/api/courts';
 import { whyUneditable } from '@core/courts';
 import lockOutline from '@iconify-icons/mdi/lock-outline';

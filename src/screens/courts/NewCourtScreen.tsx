@@ -1,5 +1,5 @@
 /** Lists a court, with me as its manager. */
-import { NO_CONTACT } from '@core/api/contact';
+import { NO_CONTACT } from '@core/api/contactDetails';
 import { courtsApi } from '@core/api/courts';
 import type { ReactNode } from 'react';
 import CourtEditor from '@/components/courts/editor/CourtEditor';

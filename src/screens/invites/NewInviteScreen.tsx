@@ -1,6 +1,6 @@
 import { invitesApi, type InviteForm } from '@core/api/invites';
 import type { ReactNode } from 'react';
-import InviteComposer from '@/components/invites/InviteComposer';
+import InviteComposer from '@/components/invites/compose/InviteComposer';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { feelConfirmed } from '@/services/device/haptics';

@@ -1,5 +1,5 @@
 /** Changes an event's settings. */
-import { NO_CONTACT } from '@core/api/contact';
+import { NO_CONTACT } from '@core/api/contactDetails';
 import { tournamentsApi } from '@core/api/tournaments';
 import { tournamentSettings } from '@core/api/tournamentShapes';
 import type { ReactNode } from 'react';

@@ -4,7 +4,7 @@ import { involves, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import type { ReactNode } from 'react';
 import { DetailFrame, Placard } from '@/components/common';
-import { isWithdrawn } from '@/components/common/isWithdrawn';
+import { isWithdrawn } from '@/services/api/isWithdrawn';
 import FixtureSummary from '@/components/tournaments/fixture/FixtureSummary';
 import ResultEditor from '@/components/tournaments/fixture/ResultEditor';
 import { useDrawView, useTournament } from '@/components/tournaments/useTournament';

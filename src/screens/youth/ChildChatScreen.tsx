@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Bubble from '@/components/chat/Bubble';
 import { Callout, Column, ReportSheet, ScreenFrame, Tag, Waiting } from '@/components/common';
-import { isWithdrawn } from '@/components/common/isWithdrawn';
+import { isWithdrawn } from '@/services/api/isWithdrawn';
 import { useAccount, useServerList, type ItemOf } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';

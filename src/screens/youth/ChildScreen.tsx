@@ -19,7 +19,7 @@ import {
   WaitingFrame,
   type Icon,
 } from '@/components/common';
-import { isWithdrawn } from '@/components/common/isWithdrawn';
+import { isWithdrawn } from '@/services/api/isWithdrawn';
 import MatchTile from '@/components/matches/MatchTile';
 import { ChildChatTile, ChildContactTile, MeetingTile } from '@/components/youth/activityTiles';
 import ChildRow from '@/components/youth/ChildRow';

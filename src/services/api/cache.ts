@@ -4,7 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns/milliseconds';
-import { isWithdrawn } from '@/components/common/isWithdrawn';
+import { isWithdrawn } from './isWithdrawn';
 import { buildConfig } from '../device/buildConfig';
 import { fitCache } from '../offline/fitCache';
 import { deviceStorage } from '../storage/deviceStorage';

@@ -1,5 +1,5 @@
 /** Carries the store's proofs to the server, which alone decides who is a member. */
-import { clubApi, type Membership } from '@core/api/club';
+import { clubApi, type Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
 import { JOINING_CLOSED, type Plan } from '@core/club';
 import { usePurchases, purchasesRestored } from '@/stores/purchases';

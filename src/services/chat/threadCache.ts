@@ -8,7 +8,7 @@ import {
 } from '@core/api/chat';
 import { joinStretches, newestOf, stretchesTouch, stretchOf } from '@core/chat';
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
-import { isWithdrawn } from '@/components/common/isWithdrawn';
+import { isWithdrawn } from '../api/isWithdrawn';
 import { queryClient } from '../api/cache';
 import { call } from '../api/client';
 import { reload } from '../live/reloader';

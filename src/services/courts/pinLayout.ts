@@ -1,5 +1,5 @@
 /** Keeps a map readable: pins that would touch become one, and a name shows only where it fits. */
-import type { CourtPin, Landmark } from '@core/api/courts';
+import type { CourtPin, Landmark } from '@core/api/courtShapes';
 import { minBy } from 'es-toolkit/array';
 import { TOUCH_SIZE } from '@/theme/metrics';
 import { project, type Size, type Spot } from './viewport';

@@ -1,4 +1,4 @@
-import type { Offer } from '@core/api/courts';
+import type { Offer } from '@core/api/courtShapes';
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { formatMoney, percentOff, type Money } from '@core/money';
 import { formatDayWith } from '../format';

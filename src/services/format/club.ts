@@ -1,4 +1,4 @@
-import type { Membership } from '@core/api/club';
+import type { Membership } from '@core/api/club/membership';
 import { dayIn } from '@core/time';
 import { formatFullDate } from '.';
 import { formatDayWith, formatTime } from './dates';

@@ -1,5 +1,5 @@
 /** Totals are worked out on the phone, so single samples never leave it. */
-import { healthApi } from '@core/api/health';
+import { healthApi } from '@core/api/club/health';
 import { HEALTH_HISTORY_DAYS, summarise } from '@core/health';
 import { dayIn, daysAfter, daysUpTo, instantAt } from '@core/time';
 import { useHealthConsent } from '@/stores/healthConsent';

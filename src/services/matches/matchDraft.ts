@@ -1,5 +1,5 @@
 /** A match while it is being logged, and once it is ready to send. */
-import type { CourtRef } from '@core/api/courts';
+import type { CourtRef } from '@core/api/courtShapes';
 import { Refusal } from '@core/api/errors';
 import type { Person } from '@core/api/fields';
 import type { MatchForm } from '@core/api/matchShapes';

@@ -1,4 +1,4 @@
-import { careerApi } from '@core/api/career';
+import { careerApi } from '@core/api/club/career';
 import { profileApi } from '@core/api/profile';
 import { voidMatch } from '@server/matches/answers';
 import { deleteAccount } from '@server/privacy/deletion';

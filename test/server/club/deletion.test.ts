@@ -1,8 +1,8 @@
-import { clubApi } from '@core/api/club';
-import { clubEventsApi } from '@core/api/clubEvents';
-import { groupsApi } from '@core/api/groups';
-import { healthApi } from '@core/api/health';
-import { travelApi } from '@core/api/travel';
+import { clubApi } from '@core/api/club/membership';
+import { clubEventsApi } from '@core/api/club/events';
+import { groupsApi } from '@core/api/club/groups';
+import { healthApi } from '@core/api/club/health';
+import { travelApi } from '@core/api/club/travel';
 import { publishEvent } from '@server/club/events/publish';
 import { deleteAccount, listDeletionWarnings } from '@server/privacy/deletion';
 import { clubTreatments } from '@server/privacy/treatments/club';

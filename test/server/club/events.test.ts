@@ -1,8 +1,8 @@
-import { clubApi } from '@core/api/club';
-import { clubEventsApi } from '@core/api/clubEvents';
+import { clubApi } from '@core/api/club/membership';
+import { clubEventsApi } from '@core/api/club/events';
 import { accountModerationApi } from '@core/api/moderationAccounts';
 import { profileApi } from '@core/api/profile';
-import { travelApi } from '@core/api/travel';
+import { travelApi } from '@core/api/club/travel';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';

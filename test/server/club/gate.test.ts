@@ -1,6 +1,6 @@
 import { accountsApi } from '@core/api/accounts';
-import { clubApi } from '@core/api/club';
-import { healthApi } from '@core/api/health';
+import { clubApi } from '@core/api/club/membership';
+import { healthApi } from '@core/api/club/health';
 import { openSession } from '@server/accounts/sessions';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';

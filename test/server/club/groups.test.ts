@@ -1,5 +1,5 @@
 import { chatApi } from '@core/api/chat';
-import { channelApi, groupsApi } from '@core/api/groups';
+import { channelApi, groupsApi } from '@core/api/club/groups';
 import { profileApi } from '@core/api/profile';
 import { withdrawGrant } from '@server/club/membership/grants';
 import { reports } from '@server/reports/tables';

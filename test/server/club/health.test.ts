@@ -1,5 +1,5 @@
-import { clubApi } from '@core/api/club';
-import { healthApi } from '@core/api/health';
+import { clubApi } from '@core/api/club/membership';
+import { healthApi } from '@core/api/club/health';
 import { summarise } from '@core/health';
 import { healthDays } from '@server/club/tables';
 import { eq } from 'drizzle-orm';

@@ -1,5 +1,5 @@
 import { accountsApi } from '@core/api/accounts';
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import { playersApi } from '@core/api/players';
 import { describe, expect, test } from 'vitest';
 import { CITIES } from '../../support/database';

@@ -1,6 +1,6 @@
-import { clubApi } from '@core/api/club';
-import { leagueFeeApi } from '@core/api/leagueFee';
-import { perksApi } from '@core/api/perks';
+import { clubApi } from '@core/api/club/membership';
+import { leagueFeeApi } from '@core/api/club/leagueFee';
+import { perksApi } from '@core/api/club/perks';
 import { operatorActions } from '@server/reports/tables';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';

@@ -1,4 +1,4 @@
-import { pulseApi } from '@core/api/pulse';
+import { pulseApi } from '@core/api/club/pulse';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
 import { postOpen } from '../../support/invites';

@@ -1,5 +1,5 @@
 /** What the server learns by asking the store itself, while the app stays closed. */
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import { addDays } from 'date-fns';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../serverForFile';

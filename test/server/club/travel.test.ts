@@ -1,6 +1,6 @@
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import { profileApi } from '@core/api/profile';
-import { travelApi } from '@core/api/travel';
+import { travelApi } from '@core/api/club/travel';
 import { blocks } from '@server/visibility/tables';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';

@@ -1,4 +1,5 @@
-import { courtsApi, type CourtForm } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtForm } from '@core/api/courtShapes';
 import { reviewsApi, type Review } from '@core/api/reviews';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';

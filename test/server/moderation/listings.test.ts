@@ -2,7 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import { youthApi } from '@core/api/guardians';
 import { accountModerationApi as api } from '@core/api/moderationAccounts';
-import { perksApi } from '@core/api/perks';
+import { perksApi } from '@core/api/club/perks';
 import { tournamentsApi } from '@core/api/tournaments';
 import { expect, test } from 'vitest';
 import { addMember } from '../../support/members';

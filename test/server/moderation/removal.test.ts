@@ -1,6 +1,6 @@
 import { chatApi } from '@core/api/chat';
 import { courtsApi } from '@core/api/courts';
-import { groupsApi } from '@core/api/groups';
+import { groupsApi } from '@core/api/club/groups';
 import { matchesApi } from '@core/api/matches';
 import { moderationApi } from '@core/api/moderation';
 import { playersApi } from '@core/api/players';

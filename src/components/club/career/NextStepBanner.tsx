@@ -1,5 +1,5 @@
 /** Where I stand, and how many wins lie between me and the next class. */
-import type { Career } from '@core/api/career';
+import type { Career } from '@core/api/club/career';
 import { classForPoints, climbFrom, pointsForWin } from '@core/ranking';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** My record against the opponent I have played most. */
-import type { Career } from '@core/api/career';
+import type { Career } from '@core/api/club/career';
 import type { Person } from '@core/api/fields';
 import { counted, firstName } from '@core/text';
 import { useNavigation } from '@react-navigation/native';

@@ -1,5 +1,5 @@
 /** The story so far: classes reached and titles by date, then the best wins. */
-import type { Career } from '@core/api/career';
+import type { Career } from '@core/api/club/career';
 import { classForPoints } from '@core/ranking';
 import { writeScore } from '@core/scoring';
 import flag from '@iconify-icons/mdi/flag-checkered';

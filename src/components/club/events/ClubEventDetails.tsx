@@ -1,5 +1,5 @@
 /** An event as a member and an operator both see it. */
-import type { EventWithGuests } from '@core/api/clubEvents';
+import type { EventWithGuests } from '@core/api/club/events';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatWhen } from '@/services/format';

@@ -1,5 +1,5 @@
 /** A members' event in a list: its date, where it is, and whether there is room. */
-import type { ClubEvent } from '@core/api/clubEvents';
+import type { ClubEvent } from '@core/api/club/events';
 import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ClubEvent } from '@core/api/clubEvents';
+import type { ClubEvent } from '@core/api/club/events';
 import { counted } from '@core/text';
 import check from '@iconify-icons/mdi/check';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** A group in a list. It opens the group. */
-import type { Group } from '@core/api/groups';
+import type { Group } from '@core/api/club/groups';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Column, Panel, Portrait, Row, Words } from '../../common';

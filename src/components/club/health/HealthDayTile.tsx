@@ -1,5 +1,5 @@
 /** One day's totals, its workouts, and the matches that they were. */
-import type { LinkedDay } from '@core/api/health';
+import type { LinkedDay } from '@core/api/club/health';
 import type { Workout } from '@core/health';
 import run from '@iconify-icons/mdi/run';
 import shoePrint from '@iconify-icons/mdi/shoe-print';

@@ -1,5 +1,5 @@
 /** Where the totals come from, with the ways to sync and to disconnect. */
-import type { HealthLink } from '@core/api/health';
+import type { HealthLink } from '@core/api/club/health';
 import cog from '@iconify-icons/mdi/cog-outline';
 import watch from '@iconify-icons/mdi/watch';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** The last seven synced days at a glance. */
-import type { LinkedDay } from '@core/api/health';
+import type { LinkedDay } from '@core/api/club/health';
 import { daysUpTo } from '@core/time';
 import { mean, sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';

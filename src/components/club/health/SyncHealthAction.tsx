@@ -1,5 +1,5 @@
 /** Syncs from this device, first asking for consent if it hasn't been given here. */
-import type { HealthLink } from '@core/api/health';
+import type { HealthLink } from '@core/api/club/health';
 import type { ReactNode } from 'react';
 import { useAccount, useTask } from '@/hooks';
 import type { HealthStore } from '@/services/health/healthStore';

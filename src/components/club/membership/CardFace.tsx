@@ -1,5 +1,5 @@
 /** The membership card, with a court drawn behind the name. */
-import type { Membership } from '@core/api/club';
+import type { Membership } from '@core/api/club/membership';
 import { formatMemberNumber } from '@core/club';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

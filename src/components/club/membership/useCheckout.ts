@@ -1,4 +1,4 @@
-import { clubApi } from '@core/api/club';
+import { clubApi } from '@core/api/club/membership';
 import type { Plan } from '@core/club';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';

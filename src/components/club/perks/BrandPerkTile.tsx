@@ -1,5 +1,5 @@
 /** A brand's offer, with its code to copy and its shop to open. */
-import type { Perk } from '@core/api/perks';
+import type { Perk } from '@core/api/club/perks';
 import copy from '@iconify-icons/mdi/content-copy';
 import open from '@iconify-icons/mdi/open-in-new';
 import { setStringAsync } from 'expo-clipboard';

@@ -1,6 +1,6 @@
 /** The three kinds of perk, each a list under the same header. */
 import { courtsApi } from '@core/api/courts';
-import { perksApi } from '@core/api/perks';
+import { perksApi } from '@core/api/club/perks';
 import { LEAGUE_FEE_DISCOUNT_PERCENT, PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { SPORT_NAMES } from '@core/profile';
 import sale from '@iconify-icons/mdi/sale';

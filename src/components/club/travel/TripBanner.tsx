@@ -1,5 +1,5 @@
 /** A trip's city and days. */
-import type { Trip } from '@core/api/travel';
+import type { Trip } from '@core/api/club/travel';
 import airplane from '@iconify-icons/mdi/airplane';
 import type { ReactNode } from 'react';
 import { formatDays } from '@/services/format';

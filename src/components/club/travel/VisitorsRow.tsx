@@ -1,5 +1,5 @@
 /** Tells a member, above the player search, that other members are coming to town. */
-import { travelApi } from '@core/api/travel';
+import { travelApi } from '@core/api/club/travel';
 import { firstName } from '@core/text';
 import airplane from '@iconify-icons/mdi/airplane';
 import { useNavigation } from '@react-navigation/native';

@@ -1,5 +1,6 @@
 /** The city's courts on a map. A chosen pin brings up its court. */
-import { courtsApi, type CourtPin } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtPin } from '@core/api/courtShapes';
 import { MOST_MAP_PINS } from '@core/courts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** The filters of the courts' list and map, in a bottom sheet. Both follow each change. */
-import type { CourtFilters as Query } from '@core/api/courts';
+import type { CourtFilters as Query } from '@core/api/courtShapes';
 import { SURFACE_NAMES } from '@core/courts';
 import { SPORT_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { CourtFilters } from '@core/api/courts';
+import type { CourtFilters } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import type { PlacardProps } from '../../common';
 

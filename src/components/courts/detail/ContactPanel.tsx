@@ -1,5 +1,5 @@
 /** How to book: the manager's phone and e-mail or, for a youth, their guardian. */
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import { ContactButtons, Panel, Words } from '../../common';
 import AskGuardianAction from '../../youth/AskGuardianAction';

@@ -1,5 +1,6 @@
 /** The buttons in a court's top bar: share its public page, and edit or report it. */
-import { courtsApi, type CourtDetail } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { requestFor } from '@core/api/endpoint';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import shareVariant from '@iconify-icons/mdi/share-variant-outline';

@@ -1,5 +1,5 @@
 /** The photos on top of a court's page. One that is tapped fills the screen. */
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/theme';

@@ -1,5 +1,5 @@
 /** What a court is: its name, rating, features, price and offer. */
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { courtFeatures, isOpenAt } from '@core/courts';
 import tagOutline from '@iconify-icons/mdi/tag-outline';
 import type { ReactNode } from 'react';

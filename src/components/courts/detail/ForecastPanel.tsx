@@ -1,5 +1,6 @@
 /** A court's next three days. It loads by itself, so the page never waits for it. */
-import { courtsApi, type CourtDetail } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { comingWeather, SKY_NAMES, type DayWeather } from '@core/forecast';
 import { dayIn } from '@core/time';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';

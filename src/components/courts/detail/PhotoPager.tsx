@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { radius, space, useColors } from '@/theme';
 import { IconAction, Row, Tappable, Words } from '../../common';
 import CourtPhoto from '../CourtPhoto';
-import { useMeasuredSize } from '../useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 interface Props {
   photoIds: string[];

@@ -1,5 +1,5 @@
 /** Where a court is, and when it is open. */
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { metresBetween, writePeriod } from '@core/courts';
 import type { ReactNode } from 'react';
 import { useMyPlace } from '@/services/courts/myPlace';

@@ -1,6 +1,6 @@
 /** The form behind a new court and a changed one. */
 import type { City } from '@core/api/cities';
-import { courtForm, type CourtDetail, type CourtForm } from '@core/api/courts';
+import { courtForm, type CourtDetail, type CourtForm } from '@core/api/courtShapes';
 import { currencyOf } from '@core/money';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,5 +1,6 @@
 /** Points at listed courts that this one may duplicate. It never stands in the way of saving. */
-import { courtsApi, type CourtPin } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtPin } from '@core/api/courtShapes';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useDebounced, useServerData } from '@/hooks';

@@ -1,4 +1,4 @@
-import type { CourtForm } from '@core/api/courts';
+import type { CourtForm } from '@core/api/courtShapes';
 import type { Control, FieldErrors } from 'react-hook-form';
 
 /** A new court has no pin yet. */

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, useColors } from '@/theme';
-import { useMeasuredSize } from '../useMeasuredSize';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import MapView, { type MapViewProps } from './MapView';
 
 interface Props extends MapViewProps {

@@ -1,5 +1,6 @@
 /** A map of a known size. It owns what is in view. */
-import { courtsApi, type CourtPin } from '@core/api/courts';
+import { courtsApi } from '@core/api/courts';
+import type { CourtPin } from '@core/api/courtShapes';
 import type { Place } from '@core/courts';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useServerData } from '@/hooks';

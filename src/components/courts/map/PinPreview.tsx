@@ -1,5 +1,5 @@
 /** A still map of where one court is. */
-import type { CourtPin } from '@core/api/courts';
+import type { CourtPin } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/theme';

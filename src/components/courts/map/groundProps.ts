@@ -1,4 +1,4 @@
-import type { Landmark } from '@core/api/courts';
+import type { Landmark } from '@core/api/courtShapes';
 import type { Place } from '@core/courts';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import type { Size, Viewport } from '@/services/courts/viewport';

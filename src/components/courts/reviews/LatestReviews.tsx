@@ -1,5 +1,5 @@
 /** The newest few reviews on a court's page, and the way to the rest. */
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { reviewsApi } from '@core/api/reviews';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** Opens the rating form. What was typed is still there after the sheet is closed. */
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { reviewForm, reviewsApi } from '@core/api/reviews';
 import starOutline from '@iconify-icons/mdi/star-outline';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** A court's average, how its stars are spread, and the way to add one's own. */
-import type { CourtDetail } from '@core/api/courts';
+import type { CourtDetail } from '@core/api/courtShapes';
 import { writeRating } from '@core/courts';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';

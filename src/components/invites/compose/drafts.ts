@@ -1,5 +1,5 @@
 /** A planned match's forms as people fill them in: a day and a time on the city's wall, and picked things. */
-import { courtRef } from '@core/api/courts';
+import { courtRef } from '@core/api/courtShapes';
 import { day } from '@core/api/fields';
 import { inviteForm, type TimeAndCourt } from '@core/api/invites';
 import { instantAt, type WallTime } from '@core/time';

@@ -3,10 +3,11 @@ import type { PointsTrail } from '@core/api/ranking';
 import { CLASS_FLOORS, classForPoints, climbFrom, RANK_CLASSES } from '@core/ranking';
 import { dayIn } from '@core/time';
 import { uniq } from 'es-toolkit/array';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { useAccount } from '@/hooks';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { formatDayWith } from '@/services/format';
 import { font, useColors } from '@/theme';
 import { Row, Words } from '../../common';
@@ -22,7 +23,8 @@ const BALL = 6;
 export default function PointsChart({ trail: { start, steps } }: Props): ReactNode {
   const colors = useColors();
   const { timeZone } = useAccount().city;
-  const [width, setWidth] = useState(0);
+  const { size, onLayout } = useMeasuredSize();
+  const width = size?.width ?? 0;
 
   const totals = [start, ...steps.map(({ total }) => total)];
   const [highest, latest] = [Math.max(...totals), totals[steps.length]];
@@ -44,7 +46,7 @@ export default function PointsChart({ trail: { start, steps } }: Props): ReactNo
     <View
       role="img"
       aria-label={`Points went from ${start} on ${dates[0]} to ${latest} on ${dates[2]}`}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       <Svg width={width} height={HEIGHT} aria-hidden>
         <Path d={`${line}V${HEIGHT}H0Z`} fill={colors.primary} fillOpacity={0.12} />

@@ -4,7 +4,7 @@ import { currencyOf } from '@core/money';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { Column, Panel, SwitchRow, TextField } from '../../common';
-import MoneyField from '../../common/MoneyField';
+import MoneyField from '../../common/fields/MoneyField';
 import LevelRangeFields from '../../profile/LevelRangeFields';
 import type { FieldProps } from './fieldProps';
 

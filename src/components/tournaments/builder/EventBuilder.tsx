@@ -16,13 +16,13 @@ import {
   SwitchRow,
   Words,
 } from '../../common';
-import ContactFields from '../../common/ContactFields';
+import ContactFields from '../../common/fields/ContactFields';
 import EntryFields from './EntryFields';
 import type { FieldProps } from './fieldProps';
 import FormatFields from './FormatFields';
-import KindFields from './KindFields';
+import EventKindFields from './EventKindFields';
 import LeaguePrice from './LeaguePrice';
-import WhenAndWhereFields from './WhenAndWhereFields';
+import DatesAndVenueFields from './DatesAndVenueFields';
 
 interface Props {
   title: string;
@@ -61,10 +61,10 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
             detail="Fixed while it has entrants"
           />
         ) : (
-          <KindFields {...fields} />
+          <EventKindFields {...fields} />
         )}
       </Panel>
-      <WhenAndWhereFields {...fields} cityId={existing?.cityId} />
+      <DatesAndVenueFields {...fields} cityId={existing?.cityId} />
       <EntryFields {...fields} />
       <Panel title="Format">
         {existing?.draw ? (

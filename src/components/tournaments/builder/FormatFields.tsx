@@ -12,7 +12,7 @@ import {
 } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { ChipChoices, Column, optionsFrom, SwitchRow, Words } from '../../common';
-import Stepper from '../../common/Stepper';
+import Stepper from '../../common/fields/Stepper';
 import type { FieldProps } from './fieldProps';
 
 const USUAL_LEAGUE_GROUP = 6;

@@ -11,7 +11,7 @@ import { useAccount, useAction } from '@/hooks';
 import { toast } from '@/stores/prompts';
 import { Action, Callout, Row } from '../../common';
 import AskGuardianAction from '../../youth/AskGuardianAction';
-import JoinAction from '../entries/JoinAction';
+import EnterAction from '../entries/EnterAction';
 
 interface Props {
   event: Tournament;
@@ -30,7 +30,7 @@ function OrganiserStep({ event }: Props): ReactNode {
   const params = { id: event.id };
   return (
     <>
-      {event.children.length > 0 && <JoinAction event={event} />}
+      {event.children.length > 0 && <EnterAction event={event} />}
       <Row>
         {event.status === 'draft' && (
           <Action
@@ -64,7 +64,7 @@ export default function NextStep({ event }: Props): ReactNode {
   if (event.isOrganiser) return <OrganiserStep event={event} />;
   const closed = whyClosed(event, dayIn(event.timeZone, new Date()));
   if (closed) return <Callout text={closed} />;
-  if (pool === 'adult') return <JoinAction event={event} />;
+  if (pool === 'adult') return <EnterAction event={event} />;
   if (!isYoungEnough(ageBand, event.ageBand))
     return <Callout text="This event is for younger players." />;
   return <AskGuardianAction subject="tournament" subjectId={event.id} />;

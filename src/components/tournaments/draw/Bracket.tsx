@@ -2,7 +2,7 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { bracketSections, involves, isUnplayed, type DrawView } from '@core/tournament';
 import { useState, type ReactNode } from 'react';
-import { myEntryIds } from '@/services/tournaments/entryPlayers';
+import { myEntryIds } from '@/services/tournaments/entries';
 import { ChipChoices, Column, Heading } from '../../common';
 import BracketTree from './BracketTree';
 import FixtureTile from './FixtureTile';

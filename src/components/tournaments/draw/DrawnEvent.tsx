@@ -2,7 +2,7 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { myEntryIds } from '@/services/tournaments/entryPlayers';
+import { myEntryIds } from '@/services/tournaments/entries';
 import { Callout, chosenOption, Segments } from '../../common';
 import EventDetails from '../details/EventDetails';
 import { useDrawView } from '../useTournament';

@@ -4,7 +4,7 @@ import { foldForSearch } from '@core/text';
 import { groupName, involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import { Fragment, useState, type ReactNode } from 'react';
-import { myEntryIds } from '@/services/tournaments/entryPlayers';
+import { myEntryIds } from '@/services/tournaments/entries';
 import { Action, ChipChoices, optionsFrom, Placard, SearchField } from '../../common';
 import FixtureTile from './FixtureTile';
 import RoundHeading from './RoundHeading';

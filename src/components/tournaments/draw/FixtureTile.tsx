@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
-import { myEntryIds } from '@/services/tournaments/entryPlayers';
+import { myEntryIds } from '@/services/tournaments/entries';
 import { formatBooking } from '@/services/tournaments/words';
 import { radius, space, useColors } from '@/theme';
 import { Glyph, Panel, Row, Tag, Words } from '../../common';

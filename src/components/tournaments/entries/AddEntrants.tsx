@@ -8,7 +8,7 @@ import clipboardText from '@iconify-icons/mdi/clipboard-text-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
-import { toEntryPlayer } from '@/services/tournaments/entryPlayers';
+import { toEntryPlayer } from '@/services/tournaments/entries';
 import { Action, ItemRow, Panel, Row } from '../../common';
 import PlayerPicker from '../../players/PlayerPicker';
 

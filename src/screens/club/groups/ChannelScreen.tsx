@@ -1,5 +1,5 @@
 /** The one conversation that all of a city's members share. */
-import { channelApi } from '@core/api/groups';
+import { channelApi } from '@core/api/club/groups';
 import bullhorn from '@iconify-icons/mdi/bullhorn-outline';
 import exit from '@iconify-icons/mdi/exit-to-app';
 import type { ReactNode } from 'react';

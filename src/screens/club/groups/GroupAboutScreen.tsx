@@ -1,5 +1,5 @@
 /** What a group is and who is in it, with the ways to join, leave and report it. */
-import { groupsApi, type GroupDetail } from '@core/api/groups';
+import { groupsApi, type GroupDetail } from '@core/api/club/groups';
 import { counted } from '@core/text';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import { StackActions, useNavigation } from '@react-navigation/native';

@@ -1,5 +1,5 @@
 /** Starts a group, and lets its host change it. */
-import { groupForm, groupsApi, type Group } from '@core/api/groups';
+import { groupForm, groupsApi, type Group } from '@core/api/club/groups';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Callout, EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';

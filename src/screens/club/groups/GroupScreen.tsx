@@ -1,5 +1,5 @@
 /** A group's conversation or, before joining, what the group is about. */
-import { groupsApi } from '@core/api/groups';
+import { groupsApi } from '@core/api/club/groups';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import type { ReactNode } from 'react';
 import Conversation from '@/components/chat/Conversation';

@@ -1,5 +1,5 @@
 /** My groups, then the others of my city. */
-import { groupsApi } from '@core/api/groups';
+import { groupsApi } from '@core/api/club/groups';
 import { counted, firstName } from '@core/text';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import plus from '@iconify-icons/mdi/plus';

@@ -1,5 +1,5 @@
 /** Publishes and changes a members' event. */
-import { clubEventsApi, eventForm, type ClubEvent } from '@core/api/clubEvents';
+import { clubEventsApi, eventForm, type ClubEvent } from '@core/api/club/events';
 import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

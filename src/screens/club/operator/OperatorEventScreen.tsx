@@ -1,5 +1,5 @@
 /** An event with its whole guest list, and the ways to change or cancel it. */
-import { clubEventsApi } from '@core/api/clubEvents';
+import { clubEventsApi } from '@core/api/club/events';
 import type { ReactNode } from 'react';
 import ClubEventDetails from '@/components/club/events/ClubEventDetails';
 import { Action, DetailFrame, Row } from '@/components/common';

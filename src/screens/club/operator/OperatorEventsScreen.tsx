@@ -1,5 +1,5 @@
 /** Coming members' events in every city, for the operator. */
-import { clubEventsApi } from '@core/api/clubEvents';
+import { clubEventsApi } from '@core/api/club/events';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import plus from '@iconify-icons/mdi/plus';
 import type { ReactNode } from 'react';

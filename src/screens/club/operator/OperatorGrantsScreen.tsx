@@ -1,5 +1,5 @@
 /** Gives someone a membership, and lists those that were given. */
-import { clubApi, grantForm, type Grant } from '@core/api/club';
+import { clubApi, grantForm, type Grant } from '@core/api/club/membership';
 import { counted } from '@core/text';
 import close from '@iconify-icons/mdi/close';
 import gift from '@iconify-icons/mdi/gift-outline';

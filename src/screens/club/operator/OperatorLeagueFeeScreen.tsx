@@ -1,5 +1,5 @@
 /** What organising a league costs, and which leagues have paid. */
-import { leagueFeeApi, leagueFeeForm } from '@core/api/leagueFee';
+import { leagueFeeApi, leagueFeeForm } from '@core/api/club/leagueFee';
 import { LEAGUE_FEE_DISCOUNT_PERCENT } from '@core/club';
 import { currencyOf, formatMoney, percentOff, type Money } from '@core/money';
 import cash from '@iconify-icons/mdi/cash-multiple';

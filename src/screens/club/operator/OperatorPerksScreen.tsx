@@ -1,5 +1,5 @@
 /** Every brand perk, for the operator. */
-import { perksApi } from '@core/api/perks';
+import { perksApi } from '@core/api/club/perks';
 import plus from '@iconify-icons/mdi/plus';
 import sale from '@iconify-icons/mdi/sale';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 /** Adds, changes and removes a brand perk. */
-import { perkForm, perksApi, type Perk } from '@core/api/perks';
+import { perkForm, perksApi, type Perk } from '@core/api/club/perks';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

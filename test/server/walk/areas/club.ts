@@ -1,12 +1,12 @@
-import { careerApi } from '@core/api/career';
-import { clubApi } from '@core/api/club';
-import { clubEventsApi } from '@core/api/clubEvents';
-import { channelApi, groupsApi } from '@core/api/groups';
-import { healthApi } from '@core/api/health';
-import { leagueFeeApi } from '@core/api/leagueFee';
-import { perksApi } from '@core/api/perks';
-import { pulseApi } from '@core/api/pulse';
-import { travelApi } from '@core/api/travel';
+import { careerApi } from '@core/api/club/career';
+import { clubApi } from '@core/api/club/membership';
+import { clubEventsApi } from '@core/api/club/events';
+import { channelApi, groupsApi } from '@core/api/club/groups';
+import { healthApi } from '@core/api/club/health';
+import { leagueFeeApi } from '@core/api/club/leagueFee';
+import { perksApi } from '@core/api/club/perks';
+import { pulseApi } from '@core/api/club/pulse';
+import { travelApi } from '@core/api/club/travel';
 import { randomUUID } from 'node:crypto';
 import type { AreaWalk } from '../world';
 

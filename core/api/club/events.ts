@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { city } from '../cities';
+import { endpoint } from '../endpoint';
+import {
+  cityId,
+  day,
+  done,
+  id,
+  idParams,
+  instant,
+  pageOf,
+  pageQuery,
+  person,
+  requiredLine,
+  text,
+  timeOfDay,
+} from '../fields';
+
+const MOST_PLACES = 500;
+const PLACES_RANGE = `Enter a number from 1 to ${MOST_PLACES}.`;
+
+export const eventForm = z.object({
+  title: requiredLine(80, 'Give the event a title.'),
+  about: text(2000),
+  cityId,
+  venue: requiredLine(120, 'Say where it is.'),
+  /** On the city's clock. */
+  day,
+  time: timeOfDay,
+  places: z.coerce
+    .number<number | string>(PLACES_RANGE)
+    .int(PLACES_RANGE)
+    .min(1, PLACES_RANGE)
+    .max(MOST_PLACES, PLACES_RANGE),
+});
+export type EventForm = z.output<typeof eventForm>;
+
+const clubEvent = z.object({
+  id,
+  title: z.string(),
+  about: z.string(),
+  city,
+  venue: z.string(),
+  startsAt: instant,
+  places: z.int(),
+  placesTaken: z.int(),
+  isGoing: z.boolean(),
+});
+export type ClubEvent = z.infer<typeof clubEvent>;
+
+const eventWithGuests = clubEvent.extend({ hasStarted: z.boolean(), guests: z.array(person) });
+export type EventWithGuests = z.infer<typeof eventWithGuests>;
+
+export const clubEventsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/club/events',
+    summary: 'Coming members’ events: in my city, where I travel, and those I signed up for',
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(clubEvent),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/api/club/events/:id',
+    summary: 'A members’ event, and who is going',
+    access: 'member',
+    params: idParams,
+    reply: eventWithGuests,
+  }),
+  takePlace: endpoint({
+    method: 'PUT',
+    path: '/api/club/events/:id/place',
+    summary: 'Take one of an event’s places',
+    access: 'member',
+    params: idParams,
+    reply: done,
+  }),
+  giveUpPlace: endpoint({
+    method: 'DELETE',
+    path: '/api/club/events/:id/place',
+    summary: 'Give my place back',
+    access: 'member',
+    params: idParams,
+    reply: done,
+  }),
+  listAll: endpoint({
+    method: 'GET',
+    path: '/api/operator/club/events',
+    summary: 'Coming members’ events in every city',
+    access: 'operator',
+    query: pageQuery,
+    reply: pageOf(clubEvent),
+  }),
+  inspect: endpoint({
+    method: 'GET',
+    path: '/api/operator/club/events/:id',
+    summary: 'An event with its whole guest list',
+    access: 'operator',
+    params: idParams,
+    reply: eventWithGuests,
+  }),
+  publish: endpoint({
+    method: 'POST',
+    path: '/api/operator/club/events',
+    summary: 'Publish a members’ event',
+    access: 'operator',
+    body: eventForm,
+    reply: z.object({ id }),
+  }),
+  edit: endpoint({
+    method: 'PUT',
+    path: '/api/operator/club/events/:id',
+    summary: 'Change an event; its guests hear of a new time or place',
+    access: 'operator',
+    params: idParams,
+    body: eventForm,
+    reply: done,
+  }),
+  cancel: endpoint({
+    method: 'DELETE',
+    path: '/api/operator/club/events/:id',
+    summary: 'Cancel an event, and tell its guests',
+    access: 'operator',
+    params: idParams,
+    reply: done,
+  }),
+};

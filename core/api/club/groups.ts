@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { endpoint } from '../endpoint';
+import { done, id, idParams, pageOf, pageQuery, person, requiredLine, text } from '../fields';
+import { reportForm } from '../reports';
+
+export const groupForm = z.object({
+  name: requiredLine(50, 'Give the group a name.'),
+  about: text(300),
+});
+export type GroupForm = z.output<typeof groupForm>;
+
+const group = z.object({
+  /** Also its thread's. */
+  id,
+  name: z.string(),
+  about: z.string(),
+  size: z.int(),
+});
+export type Group = z.infer<typeof group>;
+
+const myGroup = group.extend({
+  unread: z.int(),
+  last: z.object({ sender: person, text: z.string() }).nullable(),
+});
+export type MyGroup = z.infer<typeof myGroup>;
+
+const groupDetail = group.extend({
+  isJoined: z.boolean(),
+  isHost: z.boolean(),
+  members: z.array(person.extend({ id, isHost: z.boolean() })),
+});
+export type GroupDetail = z.infer<typeof groupDetail>;
+
+const channel = z.object({
+  /** Null until I have joined. */
+  threadId: id.nullable(),
+  unread: z.int(),
+});
+export type Channel = z.infer<typeof channel>;
+
+const ofGroup = { access: 'member', params: idParams } as const;
+
+export const groupsApi = {
+  mine: endpoint({
+    method: 'GET',
+    path: '/api/club/my-groups',
+    summary: 'The groups that I am in, the latest talk first',
+    access: 'member',
+    reply: z.object({ items: z.array(myGroup) }),
+  }),
+  find: endpoint({
+    method: 'GET',
+    path: '/api/club/groups',
+    summary: 'My city’s other groups, by name',
+    access: 'member',
+    query: pageQuery.extend({ name: text(60).default('') }),
+    reply: pageOf(group),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/api/club/groups',
+    summary: 'Start a group in my city, as its host',
+    access: 'member',
+    body: groupForm,
+    reply: idParams,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/api/club/groups/:id',
+    summary: 'A group, and who is in it',
+    ...ofGroup,
+    reply: groupDetail,
+  }),
+  edit: endpoint({
+    method: 'PUT',
+    path: '/api/club/groups/:id',
+    summary: 'Change a group that I host',
+    ...ofGroup,
+    body: groupForm,
+    reply: done,
+  }),
+  join: endpoint({
+    method: 'PUT',
+    path: '/api/club/groups/:id/seat',
+    summary: 'Join a group',
+    ...ofGroup,
+    reply: done,
+  }),
+  leave: endpoint({
+    method: 'DELETE',
+    path: '/api/club/groups/:id/seat',
+    summary: 'Leave a group; it closes behind its last member',
+    ...ofGroup,
+    reply: done,
+  }),
+  report: endpoint({
+    method: 'POST',
+    path: '/api/club/groups/:id/reports',
+    summary: 'Report a group',
+    ...ofGroup,
+    body: reportForm,
+    reply: done,
+  }),
+};
+
+const ofChannel = { path: '/api/club/channel', access: 'member' } as const;
+
+export const channelApi = {
+  get: endpoint({
+    method: 'GET',
+    ...ofChannel,
+    summary: 'My place in my city’s channel',
+    reply: channel,
+  }),
+  join: endpoint({
+    method: 'PUT',
+    ...ofChannel,
+    summary: 'Join my city’s channel, leaving any other city’s',
+    reply: done,
+  }),
+  leave: endpoint({ method: 'DELETE', ...ofChannel, summary: 'Leave the channel', reply: done }),
+};

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { money } from '../../money';
+import { endpoint } from '../endpoint';
+import { day, done, id, idParams, pageOf, pageQuery, requiredLine, text } from '../fields';
+import { tournamentSummary } from '../tournamentShapes';
+
+/** People leave out "https://". Any other scheme is refused, since members will tap it. */
+const website = text(300)
+  .overwrite((typed) => (!typed || /^[a-z][a-z\d+-]*:/i.test(typed) ? typed : `https://${typed}`))
+  .refine((url) => !url || z.httpUrl().safeParse(url).success, 'Check this web address.');
+
+export const perkForm = z.object({
+  brand: requiredLine(60, 'Name the brand.'),
+  offer: requiredLine(100, 'Say what members get.'),
+  details: text(600),
+  code: text(40),
+  website,
+  /** Empty when the offer has no end. */
+  lastDay: z.union([day, z.literal('')], 'Choose a date.'),
+});
+export type PerkForm = z.output<typeof perkForm>;
+
+const perk = z.object({
+  id,
+  brand: z.string(),
+  offer: z.string(),
+  details: z.string(),
+  code: z.string(),
+  website: z.string(),
+  lastDay: day.nullable(),
+});
+export type Perk = z.infer<typeof perk>;
+
+export const perksApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/api/club/perks',
+    summary: 'Brand perks that are on offer today, newest first',
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(perk),
+  }),
+  tournaments: endpoint({
+    method: 'GET',
+    path: '/api/club/perks/tournaments',
+    summary: 'My city’s open partner tournaments, and the full price of organising a league',
+    access: 'member',
+    reply: z.object({ items: z.array(tournamentSummary), leagueFee: money.nullable() }),
+  }),
+  listAll: endpoint({
+    method: 'GET',
+    path: '/api/operator/club/perks',
+    summary: 'Every brand perk, ended or not',
+    access: 'operator',
+    query: pageQuery,
+    reply: pageOf(perk),
+  }),
+  inspect: endpoint({
+    method: 'GET',
+    path: '/api/operator/club/perks/:id',
+    summary: 'One brand perk',
+    access: 'operator',
+    params: idParams,
+    reply: perk,
+  }),
+  publish: endpoint({
+    method: 'POST',
+    path: '/api/operator/club/perks',
+    summary: 'Publish a brand perk',
+    access: 'operator',
+    body: perkForm,
+    reply: perk,
+  }),
+  edit: endpoint({
+    method: 'PUT',
+    path: '/api/operator/club/perks/:id',
+    summary: 'Change a brand perk',
+    access: 'operator',
+    params: idParams,
+    body: perkForm,
+    reply: perk,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/api/operator/club/perks/:id',
+    summary: 'Remove a brand perk',
+    access: 'operator',
+    params: idParams,
+    reply: done,
+  }),
+};

@@ -1,0 +1,116 @@
+/** Requests to connect, and their answers. */
+import type { Tie } from '@core/api/contacts';
+import { notFound, Refusal } from '@core/api/errors';
+import type { YesOrNo } from '@core/api/invites';
+import { DAYS_BEFORE_ASKING_AGAIN, REQUESTS_PER_DAY } from '@core/invites';
+import { addDays } from 'date-fns/addDays';
+import { sql, type SQL } from 'drizzle-orm';
+import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
+import type { Context } from '../../context';
+import { takeTurns } from '../../db/takeTurns';
+import { notify, withdrawNotices } from '../../notices/notify';
+import { markLinksSeen } from '../../notices/seen';
+import { requireReach, type Onlooker } from '../../visibility/reach';
+import { connections } from '../../visibility/tables';
+import { requirePlayers } from '../requirePlayers';
+
+const REQUEST_ALLOWANCE: Allowance = {
+  name: 'connection requests',
+  uses: REQUESTS_PER_DAY,
+  minutes: MINUTES_IN_DAY,
+  reason: 'You’ve sent a lot of requests today. Try again tomorrow.',
+};
+
+export const playerLink = (playerId: string): string => `/players/${playerId}`;
+
+const between = (a: string, b: string): SQL =>
+  sql`least(from_id, to_id) = least(${a}::uuid, ${b}::uuid)
+    and greatest(from_id, to_id) = greatest(${a}::uuid, ${b}::uuid)`;
+
+async function readTie({ db, now }: Context, myId: string, otherId: string): Promise<Tie> {
+  const [row] = await db.select().from(connections).where(between(myId, otherId));
+  if (!row) return 'none';
+  const isMine = row.fromId === myId;
+  if (!row.answeredAt) return isMine ? 'asked' : 'asking';
+  if (row.status === 'accepted') return 'connected';
+  return isMine && now < addDays(row.answeredAt, DAYS_BEFORE_ASKING_AGAIN) ? 'declined' : 'none';
+}
+
+/** Locks the pair rather than its row, since two crossing requests start without one. */
+async function lockTie(ctx: Context, myId: string, otherId: string): Promise<Tie> {
+  await takeTurns(ctx.db, `connection ${[myId, otherId].sort().join()}`);
+  return readTie(ctx, myId, otherId);
+}
+
+export async function loadTie(ctx: Context, viewer: Onlooker, otherId: string): Promise<Tie> {
+  await requireReach(ctx, viewer, 'approach', [otherId]);
+  return readTie(ctx, viewer.id, otherId);
+}
+
+export async function answerRequest(
+  ctx: Context,
+  viewer: Onlooker,
+  askerId: string,
+  status: YesOrNo,
+): Promise<void> {
+  const tie = await lockTie(ctx, viewer.id, askerId);
+  await requireReach(ctx, viewer, 'reply', [askerId]);
+  if (tie === 'connected' && status === 'accepted') return;
+  if (tie !== 'asking') throw notFound('request');
+  await ctx.db
+    .update(connections)
+    .set({ status, answeredAt: ctx.now, seenByTo: true })
+    .where(between(viewer.id, askerId));
+  await markLinksSeen(ctx, viewer.id, [playerLink(askerId)]);
+  if (status === 'accepted') {
+    await notify(ctx, [askerId], {
+      wording: 'You and {name} are now connected.',
+      actorId: viewer.id,
+      link: playerLink(viewer.id),
+    });
+  }
+  ctx.tell([viewer.id, askerId], { type: 'changed' });
+}
+
+export async function requestConnection(
+  ctx: Context,
+  viewer: Onlooker,
+  otherId: string,
+): Promise<Tie> {
+  if (otherId === viewer.id) throw new Refusal('invalid', 'You can’t connect with yourself.');
+  const tie = await lockTie(ctx, viewer.id, otherId);
+  await requirePlayers(ctx, viewer, 'approach', [otherId]);
+  if (tie === 'declined') {
+    throw new Refusal(
+      'conflict',
+      `Your request was declined. You can ask again ${DAYS_BEFORE_ASKING_AGAIN} days after that.`,
+    );
+  }
+  if (tie === 'asking') {
+    await answerRequest(ctx, viewer, otherId, 'accepted');
+    return 'connected';
+  }
+  if (tie !== 'none') return tie;
+
+  await spendAllowance(ctx, REQUEST_ALLOWANCE, viewer.id);
+  await ctx.db.delete(connections).where(between(viewer.id, otherId));
+  await ctx.db
+    .insert(connections)
+    .values({ fromId: viewer.id, toId: otherId, status: 'pending', createdAt: ctx.now });
+  await notify(ctx, [otherId], {
+    wording: '{name} wants to connect.',
+    actorId: viewer.id,
+    link: playerLink(viewer.id),
+  });
+  ctx.tell([viewer.id], { type: 'changed' });
+  return 'asked';
+}
+
+/** Ends a connection or a waiting request, and its notices. A decline stays, so its wait can't be dodged. */
+export async function disconnect(ctx: Context, viewer: Onlooker, otherId: string): Promise<void> {
+  const tie = await lockTie(ctx, viewer.id, otherId);
+  if (tie === 'none' || tie === 'declined') return;
+  await ctx.db.delete(connections).where(between(viewer.id, otherId));
+  await withdrawNotices(ctx, [viewer.id], playerLink(otherId));
+  await withdrawNotices(ctx, [otherId], playerLink(viewer.id));
+}

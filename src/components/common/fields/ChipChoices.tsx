@@ -1,0 +1,76 @@
+/** A labelled set of chips: one choice, or several when `value` is a list. */
+import { xor } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import ChoiceChip from './ChoiceChip';
+import Column from '../Column';
+import FieldMessage from './FieldMessage';
+import type { Option } from './options';
+import Row from '../Row';
+import Words from '../Words';
+
+type Key = string | number | null;
+
+interface Props<Value extends Key | Key[]> {
+  label: string;
+  options: readonly Option<NoInfer<Value extends (infer Item)[] ? Item : Value>>[];
+  value: Value | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+  error?: string;
+  /** One line that scrolls sideways, as a filter bar; the label is then only spoken. */
+  inline?: boolean;
+}
+
+export default function ChipChoices<Value extends Key | Key[]>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  inline,
+}: Props<Value>): ReactNode {
+  const several: unknown[] | null = Array.isArray(value) ? value : null;
+  const chips = (
+    <Row
+      wrap={!inline}
+      role={several ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={styles.chips}
+    >
+      {options.map((option) => (
+        <ChoiceChip
+          key={String(option.value)}
+          label={option.label}
+          icon={option.icon}
+          role={several ? 'checkbox' : 'radio'}
+          selected={(several ?? [value]).includes(option.value)}
+          onPress={() => onChange((several ? xor(several, [option.value]) : option.value) as Value)}
+        />
+      ))}
+    </Row>
+  );
+  if (inline) {
+    return (
+      <ScrollView
+        horizontal
+        // A mouse has no other way to the chips at the far end.
+        showsHorizontalScrollIndicator={Platform.OS === 'web'}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+      >
+        {chips}
+      </ScrollView>
+    );
+  }
+  return (
+    <Column>
+      <Words variant="labelLarge" tone="muted">
+        {label}
+      </Words>
+      {chips}
+      <FieldMessage error={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 }, bar: { flexGrow: 0, flexShrink: 0 } });

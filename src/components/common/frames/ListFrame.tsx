@@ -1,0 +1,83 @@
+/** A screen that is a list. It owns the loading, empty, error and offline states, and paging. */
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { ListSource } from '@/hooks';
+import { space } from '@/theme';
+import { isWithdrawn } from '@/services/api/isWithdrawn';
+import Placard, { type PlacardProps } from '../Placard';
+import ScreenFrame, { useContentPadding, type FrameProps } from './ScreenFrame';
+import Waiting from '../Waiting';
+
+interface Props<Item> extends FrameProps {
+  source: ListSource<Item>;
+  keyOf: (item: Item, index: number) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: PlacardProps;
+  /** Scrolls with the list, above it: filters, totals. */
+  header?: ReactNode;
+  /** Rows touch, to read as one table. */
+  joined?: boolean;
+}
+
+interface RowProps<Item> {
+  item: Item;
+  index: number;
+  draw: Props<Item>['renderItem'];
+}
+
+function DrawnRow<Item>({ item, index, draw }: RowProps<Item>): ReactNode {
+  return draw(item, index);
+}
+
+// On the web, a list would otherwise draw every row again whenever scrolling brings in another.
+const ListRow = memo(DrawnRow) as typeof DrawnRow;
+
+export default function ListFrame<Item>({
+  source,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  joined,
+  ...frame
+}: Props<Item>): ReactNode {
+  const padding = useContentPadding();
+  const [isPulled, setPulled] = useState(false);
+  const items = isWithdrawn(source.error) ? undefined : source.items;
+
+  async function refresh(): Promise<void> {
+    setPulled(true);
+    await source.refetch();
+    setPulled(false);
+  }
+
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        tabIndex={0}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => <ListRow item={item} index={index} draw={renderItem} />}
+        ListHeaderComponent={
+          header ? <View style={[styles.spaced, joined && styles.apart]}>{header}</View> : null
+        }
+        ListEmptyComponent={items ? <Placard {...empty} /> : <Waiting source={source} />}
+        ListFooterComponent={
+          items && source.loadMore ? <Waiting source={source} label="Loading more" /> : null
+        }
+        onEndReached={source.loadMore}
+        onEndReachedThreshold={1}
+        windowSize={5}
+        refreshing={isPulled}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[padding, !joined && styles.spaced]}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { gap: space.sm + 2 },
+  apart: { marginBottom: space.sm },
+});

@@ -1,0 +1,101 @@
+/** The whole screen that writes an invite. Its owner says how it is sent, and where to go then. */
+import { cityId, type Person } from '@core/api/fields';
+import {
+  invitesApi,
+  type InviteForm,
+  type InviteSetup,
+  type InviteSetupQuery,
+} from '@core/api/invites';
+import { everyGuest, guestProblem } from '@core/invites';
+import { usualDiscipline } from '@core/profile';
+import { uniq } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import { ChipChoices, EditFrame, FormText, PageFrame, SubmitAction } from '../../common';
+import { NO_TIME, planDraft, timeAndCourtOf } from './drafts';
+import GuestFields, { guestIdsOf, guests } from './GuestFields';
+import KindFields from './KindFields';
+import WhenAndWhereFields from './WhenAndWhereFields';
+
+interface Props extends InviteSetupQuery {
+  send: (form: InviteForm) => Promise<unknown>;
+  /** An opponent who can't be changed, such as the other player of a chat. */
+  opponent?: Person;
+}
+
+const TITLE = 'Invite to play';
+
+const inviteDraft = planDraft.extend({ guests, cityId }).superRefine((draft, check) => {
+  const message = guestProblem(guestIdsOf(draft.guests, draft.discipline), draft.discipline);
+  if (message) check.addIssue({ code: 'custom', path: ['guests'], message });
+});
+
+function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup }): ReactNode {
+  const { sports } = useAccount();
+  const cityOf = (id: number) => setup.cities.find((city) => city.id === id) ?? setup.cities[0];
+  const form = useServerForm(
+    inviteDraft,
+    {
+      sport: setup.sport,
+      discipline: usualDiscipline(setup.sport),
+      guests: { opponent: opponent ?? setup.player ?? undefined },
+      cityId: setup.cities[0].id,
+      startsAt: NO_TIME,
+      court: setup.court,
+      note: '',
+    },
+    ({ guests: invited, startsAt, court, ...plan }) =>
+      send({
+        ...plan,
+        ...guestIdsOf(invited, plan.discipline),
+        ...timeAndCourtOf({ startsAt, court }, cityOf(plan.cityId).timeZone),
+      }),
+  );
+  const draft = form.watch();
+  useLeaveGuard(Boolean(draft.note) && !form.isBusy);
+
+  return (
+    <FormProvider {...form}>
+      <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Send invite" />}>
+        <KindFields sports={uniq([...sports, setup.sport])} />
+        <GuestFields
+          value={draft.guests}
+          onChange={(invited) =>
+            form.setValue('guests', invited, { shouldValidate: form.formState.isSubmitted })
+          }
+          error={form.formState.errors.guests?.message}
+          sport={draft.sport}
+          discipline={draft.discipline}
+          isOpponentFixed={opponent !== undefined}
+        />
+        {setup.cities.length > 1 && (
+          <ChipChoices
+            label="City"
+            options={setup.cities.map(({ id, name }) => ({ value: id, label: name }))}
+            value={draft.cityId}
+            onChange={(id) => {
+              form.setValue('cityId', id);
+              form.setValue('court', null);
+            }}
+          />
+        )}
+        <WhenAndWhereFields
+          city={cityOf(draft.cityId)}
+          sport={draft.sport}
+          playerIds={everyGuest(guestIdsOf(draft.guests, draft.discipline))}
+        />
+        <FormText control={form.control} name="note" label="Note (optional)" />
+      </PageFrame>
+    </FormProvider>
+  );
+}
+
+export default function InviteComposer({ send, opponent, ...given }: Props): ReactNode {
+  const query = { ...given, playerId: opponent?.id ?? given.playerId };
+  return (
+    <EditFrame title={TITLE} source={useServerData(invitesApi.setup, { query })}>
+      {(setup) => <InviteEditor setup={setup} send={send} opponent={opponent} />}
+    </EditFrame>
+  );
+}

@@ -1,0 +1,39 @@
+/** The sport, and who the event is for. */
+import { BAND_NAMES } from '@core/age';
+import { DISCIPLINE_NAMES, SPORT_NAMES, usualDiscipline } from '@core/profile';
+import type { ReactNode } from 'react';
+import { ChipChoices, optionsFrom, Words } from '../../common';
+import type { FieldProps } from './fieldProps';
+
+const BANDS = optionsFrom(BAND_NAMES).reverse();
+
+export default function EventKindFields({ value, change }: FieldProps): ReactNode {
+  return (
+    <>
+      <ChipChoices
+        label="Sport"
+        options={optionsFrom(SPORT_NAMES)}
+        value={value.sport}
+        onChange={(sport) => change({ sport, discipline: usualDiscipline(sport) })}
+      />
+      <ChipChoices
+        label="Played as"
+        options={optionsFrom(DISCIPLINE_NAMES)}
+        value={value.discipline}
+        onChange={(discipline) => change({ discipline })}
+      />
+      <ChipChoices
+        label="For"
+        options={BANDS}
+        value={value.ageBand}
+        onChange={(ageBand) => change({ ageBand })}
+      />
+      {value.ageBand !== 'adult' && (
+        <Words tone="muted">
+          Guardians make the entries. You see the names that they give, and can’t contact the
+          children.
+        </Words>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+/** The Players tab: three ways to find someone to play. */
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { chosenOption, optionsFrom, Segments } from '@/components/common';
+import OpenMatchList from '@/components/invites/OpenMatchList';
+import ScoreQuestion from '@/components/invites/ScoreQuestion';
+import PlayerSearchList from '@/components/players/PlayerSearchList';
+import RadarList from '@/components/players/RadarList';
+import type { TabParams } from '@/navigation/types';
+
+const VIEWS = optionsFrom({ search: 'Search', radar: 'Radar', open: 'Open matches' });
+const LISTS = { search: PlayerSearchList, radar: RadarList, open: OpenMatchList };
+
+export default function FindPlayersScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Players'>): ReactNode {
+  const view = chosenOption(VIEWS, route.params?.view);
+  const List = LISTS[view];
+  return (
+    <List
+      header={
+        <>
+          <ScoreQuestion />
+          <Segments
+            label="Find players by"
+            options={VIEWS}
+            value={view}
+            onChange={(next) => navigation.setParams({ view: next })}
+          />
+        </>
+      }
+    />
+  );
+}
