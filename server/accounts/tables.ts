@@ -2,7 +2,7 @@ import type { Pool } from '@core/age';
 import type { Standing } from '@core/api/access';
 import type { SignUpForm } from '@core/api/accounts';
 import type { Sport } from '@core/profile';
-import { sql } from 'drizzle-orm';
+import { sql, type NotNull } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -14,8 +14,9 @@ import {
   unique,
   uuid,
   type AnyPgColumn,
+  type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
-import { cities } from '../cities/tables';
+import { cityReference } from '../cities/tables';
 import { instant, searchText } from '../db/columns';
 
 const STANDING = sql`case
@@ -41,9 +42,7 @@ export const users = pgTable(
     passwordHash: text(),
     birthDate: date().notNull(),
     pool: text().$type<Pool>().notNull(),
-    cityId: integer()
-      .notNull()
-      .references(() => cities.id),
+    cityId: cityReference(),
     /** Main sport first; empty for an adult who doesn't play. */
     sports: text().array().$type<Sport[]>().notNull(),
     needsFirstRun: boolean().notNull().default(false),
@@ -91,13 +90,17 @@ export const users = pgTable(
   ],
 );
 
+export function userReference(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id);
+}
+
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],

@@ -10,7 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 /** A chat between two players, or a room: a Club group or a city's channel. */
@@ -31,9 +31,7 @@ export const threadMembers = pgTable(
     threadId: uuid()
       .notNull()
       .references(() => threads.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     joinedAt: instant().notNull(),
     readNumber: integer().notNull().default(0),
     /** A notice has told of what is unread. */
@@ -62,9 +60,7 @@ export const messages = pgTable(
       .notNull()
       .references(() => threads.id, { onDelete: 'cascade' }),
     number: integer().notNull(),
-    senderId: uuid()
-      .notNull()
-      .references(() => users.id),
+    senderId: userReference(),
     text: text().notNull(),
     inviteId: uuid(),
     sentAt: instant().notNull(),

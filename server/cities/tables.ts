@@ -1,4 +1,12 @@
-import { doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  type PgIntegerBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { searchText } from '../db/columns';
 
 /** Places from GeoNames, under their GeoNames ids. */
@@ -19,6 +27,12 @@ export const cities = pgTable(
   },
   (table) => [index().on(table.lat, table.lng)],
 );
+
+export function cityReference(): NotNull<PgIntegerBuilderInitial<''>> {
+  return integer()
+    .notNull()
+    .references(() => cities.id);
+}
 
 /** Every folded spelling of a city; a heavier one is offered first. */
 export const cityNames = pgTable(

@@ -12,9 +12,9 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference, users } from '../accounts/tables';
 import { threads } from '../chat/tables';
-import { cities } from '../cities/tables';
+import { cities, cityReference } from '../cities/tables';
 import { instant, searchText } from '../db/columns';
 
 /** What the store last said of each subscription. Its key ties a subscription to one account. */
@@ -22,9 +22,7 @@ export const subscriptions = pgTable(
   'subscriptions',
   {
     subscriptionId: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     plan: text().$type<Plan>().notNull(),
     expiresAt: instant().notNull(),
     statedAt: instant().notNull(),
@@ -80,9 +78,7 @@ export const clubEvents = pgTable(
   'club_events',
   {
     id: uuid().primaryKey().defaultRandom(),
-    cityId: integer()
-      .notNull()
-      .references(() => cities.id),
+    cityId: cityReference(),
     title: text().notNull(),
     about: text().notNull(),
     venue: text().notNull(),
@@ -98,9 +94,7 @@ export const eventGuests = pgTable(
     eventId: uuid()
       .notNull()
       .references(() => clubEvents.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
@@ -110,12 +104,8 @@ export const trips = pgTable(
   'trips',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    cityId: integer()
-      .notNull()
-      .references(() => cities.id),
+    userId: userReference(),
+    cityId: cityReference(),
     firstDay: date().notNull(),
     lastDay: date().notNull(),
     /** The midnight that ends the last day in the city visited. */
@@ -136,12 +126,8 @@ export const clubGroups = pgTable(
     id: uuid()
       .primaryKey()
       .references(() => threads.id, { onDelete: 'cascade' }),
-    cityId: integer()
-      .notNull()
-      .references(() => cities.id),
-    hostId: uuid()
-      .notNull()
-      .references(() => users.id),
+    cityId: cityReference(),
+    hostId: userReference(),
     name: text().notNull(),
     searchName: searchText().notNull(),
     about: text().notNull(),
@@ -177,9 +163,7 @@ export const healthLinks = pgTable('health_links', {
 export const healthDays = pgTable(
   'health_days',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     day: date().notNull(),
     steps: integer().notNull(),
     sleepMinutes: integer().notNull(),

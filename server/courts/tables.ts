@@ -16,8 +16,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { cities } from '../cities/tables';
+import { userReference } from '../accounts/tables';
+import { cityReference } from '../cities/tables';
 import { instant, searchText } from '../db/columns';
 import { photos } from '../photos/tables';
 
@@ -31,9 +31,7 @@ export const courts = pgTable(
   'courts',
   {
     id: uuid().primaryKey().defaultRandom(),
-    managerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    managerId: userReference(),
     status: text().$type<CourtStatus>().notNull(),
     name: text().notNull(),
     /** The folded words of the name and address, each after a space. */
@@ -43,9 +41,7 @@ export const courts = pgTable(
     surfaces: text().array().$type<Surface[]>().notNull(),
     isCovered: boolean().notNull(),
     isLit: boolean().notNull(),
-    cityId: integer()
-      .notNull()
-      .references(() => cities.id),
+    cityId: cityReference(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     address: text().notNull(),
@@ -92,9 +88,7 @@ export const reviews = pgTable(
     courtId: uuid()
       .notNull()
       .references(() => courts.id),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id),
+    authorId: userReference(),
     /** Given as a youth, so it stays without a name after 18 too. */
     isNameless: boolean().notNull(),
     stars: smallint().notNull(),

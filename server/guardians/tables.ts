@@ -1,6 +1,6 @@
 import type { GuardianErrand } from '@core/api/guardians';
 import { pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 /** What a youth has asked their guardian to do. A row goes once it is dealt with. */
@@ -8,9 +8,7 @@ export const childRequests = pgTable(
   'child_requests',
   {
     id: uuid().primaryKey().defaultRandom(),
-    childId: uuid()
-      .notNull()
-      .references(() => users.id),
+    childId: userReference(),
     subject: text().$type<GuardianErrand['subject']>().notNull(),
     subjectId: uuid().notNull(),
     askedAt: instant().notNull(),

@@ -14,8 +14,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { cities } from '../cities/tables';
+import { userReference } from '../accounts/tables';
+import { cityReference } from '../cities/tables';
 import { courts } from '../courts/tables';
 import { instant } from '../db/columns';
 
@@ -25,16 +25,12 @@ export const invites = pgTable(
   'invites',
   {
     id: uuid().primaryKey().defaultRandom(),
-    hostId: uuid()
-      .notNull()
-      .references(() => users.id),
+    hostId: userReference(),
     version: integer().notNull().default(1),
     sport: text().$type<Sport>().notNull(),
     discipline: text().$type<Discipline>().notNull(),
     startsAt: instant().notNull(),
-    cityId: integer()
-      .notNull()
-      .references(() => cities.id),
+    cityId: cityReference(),
     pool: text().$type<Pool>().notNull(),
     courtId: uuid().references(() => courts.id),
     note: text().notNull().default(''),
@@ -62,9 +58,7 @@ export const seats = pgTable(
     inviteId: uuid()
       .notNull()
       .references(() => invites.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     side: text().$type<Side>().notNull(),
     answer: text().$type<Answer>().notNull(),
     /** The invite's, so that a schedule is one range of an index. */
@@ -88,9 +82,7 @@ export const seats = pgTable(
 export const boxOpenings = pgTable(
   'box_openings',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     box: text().$type<Box>().notNull(),
     shownUpTo: instant().notNull(),
   },

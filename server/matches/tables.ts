@@ -16,16 +16,11 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference } from '../accounts/tables';
 import { courts } from '../courts/tables';
 import { instant } from '../db/columns';
 
 export const IS_OPEN = sql`matches.status in ('pending', 'disputed')`;
-
-const userReference = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id);
 
 export const matches = pgTable(
   'matches',

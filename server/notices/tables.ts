@@ -1,7 +1,7 @@
 import type { LocalInstant } from '@core/notices';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 export const IS_UNSEEN = sql`notices.seen_at is null`;
@@ -11,9 +11,7 @@ export const notices = pgTable(
   'notices',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     actorId: uuid().references(() => users.id),
     wording: text().notNull(),
     when: jsonb().$type<LocalInstant>(),

@@ -1,14 +1,12 @@
 import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference } from '../accounts/tables';
 import { bytes, instant } from '../db/columns';
 
 export const photos = pgTable(
   'photos',
   {
     id: uuid().primaryKey().defaultRandom(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ownerId: userReference(),
     small: bytes().notNull(),
     medium: bytes().notNull(),
     large: bytes().notNull(),

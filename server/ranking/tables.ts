@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 /** Every award of points, and every reversal of one. Rows are only ever added. */
@@ -23,9 +23,7 @@ export const ledger = pgTable(
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     matchId: uuid().notNull(),
     version: integer().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     kind: text().$type<'award' | 'reversal'>().notNull(),
     sport: text().$type<Sport>().notNull(),
     discipline: text().$type<Discipline>().notNull(),
@@ -62,9 +60,7 @@ export const NEVER_WON = '1899-12-31';
 export const rankEntries = pgTable(
   'rank_entries',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     pool: text().$type<Pool>().notNull(),
     sport: text().$type<Sport>().notNull(),
     discipline: text().$type<Discipline>().notNull(),

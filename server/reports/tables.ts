@@ -1,16 +1,14 @@
 import type { ReportReason, ReportSubject } from '@core/api/reports';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    reporterId: uuid()
-      .notNull()
-      .references(() => users.id),
+    reporterId: userReference(),
     subject: text().$type<ReportSubject>().notNull(),
     subjectId: uuid().notNull(),
     /** Whose profile, words or listing it is. */
@@ -38,9 +36,7 @@ export const appeals = pgTable(
   'appeals',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     text: text().notNull(),
     sentAt: instant().notNull(),
     answer: text(),

@@ -19,8 +19,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
-import { cities } from '../cities/tables';
+import { userReference, users } from '../accounts/tables';
+import { cityReference } from '../cities/tables';
 import { courts } from '../courts/tables';
 import { instant } from '../db/columns';
 
@@ -28,12 +28,8 @@ export const tournaments = pgTable(
   'tournaments',
   {
     id: uuid().primaryKey().defaultRandom(),
-    organiserId: uuid()
-      .notNull()
-      .references(() => users.id),
-    cityId: integer()
-      .notNull()
-      .references(() => cities.id),
+    organiserId: userReference(),
+    cityId: cityReference(),
     status: text().$type<Status>().notNull(),
     name: text().notNull(),
     about: text().notNull(),

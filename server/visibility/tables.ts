@@ -1,17 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { userReference } from '../accounts/tables';
 import { instant } from '../db/columns';
 
 export const blocks = pgTable(
   'blocks',
   {
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    blockedId: uuid()
-      .notNull()
-      .references(() => users.id),
+    blockerId: userReference(),
+    blockedId: userReference(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -26,12 +22,8 @@ export const connections = pgTable(
   'connections',
   {
     id: uuid().primaryKey().defaultRandom(),
-    fromId: uuid()
-      .notNull()
-      .references(() => users.id),
-    toId: uuid()
-      .notNull()
-      .references(() => users.id),
+    fromId: userReference(),
+    toId: userReference(),
     status: text().$type<'pending' | 'accepted' | 'declined'>().notNull(),
     seenByTo: boolean().notNull().default(false),
     answerSeen: boolean().notNull().default(false),
