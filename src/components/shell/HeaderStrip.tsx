@@ -1,9 +1,12 @@
 /** A line in the green header that opens something waiting for the user. */
 import chevronRight from '@iconify-icons/mdi/chevron-right';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useColors } from '@/theme';
 import { Column, Glyph, Tappable, Words, type Icon } from '../common';
+
+// Alone it fills the header; beside another it is this wide, and leaves that one showing.
+const LEAST_WIDTH = 288;
 
 interface Props {
   icon: Icon;
@@ -14,8 +17,9 @@ interface Props {
 
 export default function HeaderStrip({ icon, title, detail, onPress }: Props): ReactNode {
   const colors = useColors();
+  const [isRoomy, setRoomy] = useState(false);
   return (
-    <Tappable onPress={onPress} style={[styles.strip, { backgroundColor: colors.courtGlass }]}>
+    <Tappable onPress={onPress} onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width > LEAST_WIDTH + 1)} style={[styles.strip, { backgroundColor: colors.courtGlass }]}>
       <Glyph icon={icon} color={colors.onCourt} />
       <Column grow>
         <Words variant="titleMedium" tone="onCourt" numberOfLines={1}>
@@ -25,15 +29,14 @@ export default function HeaderStrip({ icon, title, detail, onPress }: Props): Re
           {detail}
         </Words>
       </Column>
-      <Glyph icon={chevronRight} color={colors.onCourt} />
+      {isRoomy && <Glyph icon={chevronRight} color={colors.onCourt} />}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    // Alone it fills the header; beside another it leaves that one showing.
-    width: 268,
+    width: LEAST_WIDTH,
     flexGrow: 1,
     marginTop: space.md,
     flexDirection: 'row',
