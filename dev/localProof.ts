@@ -1,8 +1,6 @@
 /** The test store's receipts. Its key is no secret, so only the dev server takes them. */
 import type { Plan } from '@core/club';
-import { hmac } from '@noble/hashes/hmac';
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from 'js-sha256';
 
 export interface LocalReceipt {
   subscriptionId: string;
@@ -11,8 +9,7 @@ export interface LocalReceipt {
   statedAt: Date;
 }
 
-const signatureOf = (content: string): string =>
-  bytesToHex(hmac(sha256, 'letcord test store', content));
+const signatureOf = (content: string): string => sha256.hmac('letcord test store', content);
 
 export function writeLocalProof(receipt: LocalReceipt): string {
   const content = JSON.stringify(receipt);

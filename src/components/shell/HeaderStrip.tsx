@@ -19,7 +19,11 @@ export default function HeaderStrip({ icon, title, detail, onPress }: Props): Re
   const colors = useColors();
   const [isRoomy, setRoomy] = useState(false);
   return (
-    <Tappable onPress={onPress} onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width > LEAST_WIDTH + 1)} style={[styles.strip, { backgroundColor: colors.courtGlass }]}>
+    <Tappable
+      onPress={onPress}
+      onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width > LEAST_WIDTH + 1)}
+      style={[styles.strip, { backgroundColor: colors.courtGlass }]}
+    >
       <Glyph icon={icon} color={colors.onCourt} />
       <Column grow>
         <Words variant="titleMedium" tone="onCourt" numberOfLines={1}>
