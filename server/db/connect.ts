@@ -5,6 +5,15 @@ import { Pool, type PoolClient } from 'pg';
 /** The pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // Compiling a query, or starting workers for it, costs more than any of ours takes to run.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default is for spinning disks, and reads a whole table to save a few hundred look-ups.
+  'random_page_cost=1.1',
+];
+
 export function openPool(
   url: string,
   size: number,
@@ -15,8 +24,7 @@ export function openPool(
     connectionString: url,
     max: size,
     connectionTimeoutMillis: 10_000,
-    // Compiling a query costs more than any of ours takes to run.
-    options: '-c jit=off -c timezone=UTC',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // A connection that drops with no listener, idle or in use, would end the process.
   pool.on('error', onLost);
