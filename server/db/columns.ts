@@ -9,3 +9,5 @@ export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** Text ordered by its bytes, so that an index serves prefix searches under any locale. */
 export const searchText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+
+export const lexemes = customType<{ data: string }>({ dataType: () => 'tsvector' });

@@ -10,8 +10,9 @@ const SESSION_SETTINGS = [
   // Compiling a query, or starting workers for it, costs more than any of ours takes to run.
   'jit=off',
   'max_parallel_workers_per_gather=0',
-  // The default is for spinning disks, and reads a whole table to save a few hundred look-ups.
-  'random_page_cost=1.1',
+  // The defaults are for spinning disks, and read a whole city to save a few hundred look-ups in memory.
+  'seq_page_cost=0.25',
+  'random_page_cost=0.25',
 ];
 
 export function openPool(

@@ -71,22 +71,31 @@ export async function listChildContacts(
   cursor?: string,
 ): Promise<Page<ChildContact>> {
   const { id, fromId, toId, status, createdAt } = connections;
-  const rows = await db
-    .select({ id, fromId, status, createdAt, name: users.name })
+  const latestFirst = db
+    .select({ id, fromId, toId, status, createdAt })
     .from(connections)
-    .innerJoin(
-      users,
-      eq(users.id, sql`case ${fromId} when ${child.id} then ${toId} else ${fromId} end`),
-    )
     .where(
       and(
         or(eq(fromId, child.id), eq(toId, child.id)),
         ne(status, 'declined'),
-        eq(users.pool, 'youth'),
         olderThan(cursor, createdAt, id),
       ),
     )
     .orderBy(desc(createdAt), desc(id))
+    .as('contact');
+  // Sorted before the join, so that only the accounts of this page are read.
+  const rows = await db
+    .select({
+      id: latestFirst.id,
+      fromId: latestFirst.fromId,
+      status: latestFirst.status,
+      createdAt: latestFirst.createdAt,
+      name: users.name,
+    })
+    .from(latestFirst)
+    .innerJoin(users, eq(users.id, sql`case from_id when ${child.id} then to_id else from_id end`))
+    .where(sql`(select ${users.pool} = 'youth')`)
+    .orderBy(desc(latestFirst.createdAt), desc(latestFirst.id))
     .limit(PAGE_LIMIT);
   const contacts = rows.map((row): ChildContact => {
     const direction = row.fromId === child.id ? 'sent' : 'received';

@@ -5,12 +5,10 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
+import { memoize } from 'es-toolkit';
 import fastify, { type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { version } from '../../package.json';
 import { socketOptions } from '../live/socketOptions';
 import type { Settings } from '../settings';
@@ -34,7 +32,13 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing drops whatever a contract doesn't name. Compiled, it takes a fraction of the time.
+  const compiled = memoize((schema: z.ZodType) => z.compile(schema));
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(compiled(schema).parse(answer)),
+  );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound('page');
@@ -65,7 +69,13 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await app.register(cookie);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // Most answers are packed in less time than a stream takes to set up.
+    zlibOptions: { level: 1 },
+    syncThreshold: 1024 * 1024,
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

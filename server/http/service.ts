@@ -1,7 +1,11 @@
 import { serviceApi } from '@core/api/service';
 import { sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
+import type { FastifyInstance } from 'fastify';
 import type { Area } from '../area';
 import { route } from './route';
+
+const openApiText = memoize((app: FastifyInstance) => Buffer.from(JSON.stringify(app.swagger())));
 
 export const serviceArea: Area = {
   routes: [
@@ -21,6 +25,6 @@ export const serviceArea: Area = {
         ? { url: settings.MAP_TILES_URL, credit: settings.MAP_TILES_CREDIT }
         : null,
     })),
-    route(serviceApi.openApi, async (_, { request }) => JSON.stringify(request.server.swagger())),
+    route(serviceApi.openApi, async (_, { request }) => openApiText(request.server)),
   ],
 };

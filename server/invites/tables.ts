@@ -43,7 +43,7 @@ export const invites = pgTable(
   },
   (table) => [
     index('invites_open')
-      .on(table.cityId, table.pool, table.startsAt, table.id)
+      .on(table.cityId, table.pool, table.startsAt, table.id, table.sport)
       .where(HAS_FREE_PLACE),
     index().on(table.hostId, table.startsAt),
   ],

@@ -14,7 +14,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courtRefColumns, courtVisibleTo } from '../courts/lookup';
 import { courts } from '../courts/tables';
-import { loadEntries } from '../ranking/placings';
+import { loadPoints } from '../ranking/placings';
 import { nameOnly } from '../visibility/people';
 import { reachable, requireReach, type Purpose } from '../visibility/reach';
 import { connections } from '../visibility/tables';
@@ -88,8 +88,7 @@ export async function pointsAtStake(
   const userIds = [...ownIds, ...opponentIds];
   await requireReach(ctx, viewer, 'record', userIds);
   const discipline = partnerId ? 'doubles' : 'singles';
-  const entries = await loadEntries(ctx, { pool: viewer.pool, sport, discipline }, userIds);
-  const classOf = (ids: string[]): RankClass =>
-    classOfSide(ids.map((id) => entries.get(id)?.points ?? 0));
+  const pointsOf = await loadPoints(ctx, { pool: viewer.pool, sport, discipline }, userIds);
+  const classOf = (ids: string[]): RankClass => classOfSide(ids.map(pointsOf));
   return pointsForWin(classOf(ownIds), classOf(opponentIds));
 }

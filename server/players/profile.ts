@@ -9,6 +9,7 @@ import { users, type PendingSignUp } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
 import { listings, profiles } from './tables';
 
 const BLANK_PROFILE: PlayProfile = {
@@ -20,15 +21,20 @@ const BLANK_PROFILE: PlayProfile = {
   about: '',
 };
 
-/** Checks nobody's right to see it: that is the caller's job. */
-export async function loadPlayProfile({ db }: Context, userId: string): Promise<PlayProfile> {
-  const rows = await db
+const profileQuery = preparedOnce((db) =>
+  db
     .select({ profile: profiles, sport: listings.sport, level: listings.level })
     .from(profiles)
     .innerJoin(listings, eq(listings.userId, profiles.userId))
     .innerJoin(users, eq(users.id, profiles.userId))
-    .where(eq(profiles.userId, userId))
-    .orderBy(sql`array_position(${users.sports}, ${listings.sport})`);
+    .where(eq(profiles.userId, sql.placeholder('userId')))
+    .orderBy(sql`array_position(${users.sports}, ${listings.sport})`)
+    .prepare('play_profile'),
+);
+
+/** Checks nobody's right to see it: that is the caller's job. */
+export async function loadPlayProfile({ db }: Context, userId: string): Promise<PlayProfile> {
+  const rows = await profileQuery(db).execute({ userId });
   if (rows.length === 0) return BLANK_PROFILE;
   return {
     ...pick(rows[0].profile, ['style', 'pace', 'availability', 'goals', 'about']),

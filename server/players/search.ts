@@ -1,9 +1,9 @@
 import type { ReplyOf } from '@core/api/endpoint';
 import { id, text } from '@core/api/fields';
 import type { playersApi, PlayerSearch } from '@core/api/players';
-import { weekMask } from '@core/profile';
+import { weekMask, type Slot } from '@core/profile';
 import { searchTerms } from '@core/text';
-import { and, arrayContains, eq, gt, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, arrayOverlaps, eq, gt, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
@@ -11,29 +11,45 @@ import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { findable } from '../visibility/reach';
 import { summaryColumns } from './summary';
-import { HAS_BEEN_MEMBER, listings, NAME_WORDS } from './tables';
+import { HAS_BEEN_MEMBER, listings } from './tables';
 
 const sortKey = z.object({ isMember: z.boolean(), searchName: text(200), id });
 
+const foundColumns = {
+  ...summaryColumns,
+  id: listings.userId,
+  goals: listings.goals,
+  searchName: listings.searchName,
+  // Unlike a join, these read the accounts of the page alone.
+  name: sql<string>`(select name from ${users} where id = user_id)`,
+  photoId: sql<string | null>`(select photo_id from ${users} where id = user_id)`,
+};
+
 /** Every typed word starts a word of the name. */
-function nameMatches(cityId: number, typed: string): SQL | undefined {
+function nameMatches(cityId: number, typed: string, isMember: boolean): SQL | undefined {
   const words = searchTerms(typed);
   if (words.length === 0) return undefined;
-  return sql`${NAME_WORDS} @@ ${words.map((word) => `'${cityId}_${word}':*`).join(' & ')}::tsquery`;
+  const terms = words.map((word) => `'${cityId}_${word}'${[...word].length > 2 ? ':*' : ''}`);
+  if (isMember) terms.push(`'${cityId}_+'`);
+  return sql`${listings.nameWords} @@ ${terms.join(' & ')}::tsquery`;
+}
+
+function isFreeIn(slots: Slot[]): SQL {
+  const hours = [...weekMask(slots)].flatMap((bit, index) => (bit === '1' ? index + 1 : []));
+  return arrayOverlaps(listings.freeHours, hours);
 }
 
 function filters(
   viewer: Viewer,
-  { sport, name = '', minLevel, maxLevel, slots, goal }: PlayerSearch,
+  { sport, minLevel, maxLevel, slots, goal }: PlayerSearch,
 ): SQL | undefined {
   return and(
     findable(viewer, listings),
     eq(listings.cityId, viewer.city.id),
     eq(listings.sport, sport),
-    nameMatches(viewer.city.id, name),
     minLevel ? gte(listings.level, minLevel) : undefined,
     maxLevel ? lte(listings.level, maxLevel) : undefined,
-    slots && sql`bit_count(${listings.week} & ${weekMask(slots)}) > 0`,
+    slots && isFreeIn(slots),
     goal && arrayContains(listings.goals, [goal]),
   );
 }
@@ -49,12 +65,12 @@ export async function searchPlayers(
   for (const isMember of after?.isMember === false ? [false] : [true, false]) {
     if (rows.length === PAGE_LIMIT) break;
     const found = await db
-      .select({ ...summaryColumns, goals: listings.goals, searchName: listings.searchName })
+      .select(foundColumns)
       .from(listings)
-      .innerJoin(users, eq(users.id, listings.userId))
       .where(
         and(
           filters(viewer, search),
+          nameMatches(viewer.city.id, search.name ?? '', isMember),
           isMember
             ? and(HAS_BEEN_MEMBER, gt(listings.memberUntil, now))
             : lte(listings.memberUntil, now),

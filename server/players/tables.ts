@@ -21,8 +21,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { range } from 'es-toolkit';
 import { users } from '../accounts/tables';
-import { instant, searchText } from '../db/columns';
+import { instant, lexemes, searchText } from '../db/columns';
 
 export const profiles = pgTable('profiles', {
   userId: uuid()
@@ -35,9 +36,18 @@ export const profiles = pgTable('profiles', {
   about: text().notNull(),
 });
 
-/** Each word of the name behind its city's id, so that a search reads only that city's part of the index. */
-export const NAME_WORDS = sql`array_to_tsvector(string_to_array(
-  listings.city_id::text || '_' || replace(listings.search_name, ' ', ' ' || listings.city_id::text || '_'), ' '))`;
+/**
+ * Each word of the name; its first one and two letters, which as prefixes would match thousands of words;
+ * and "+" for someone who has been a member. All follow the city's id, so a search reads only that city's part.
+ */
+const NAME_WORDS = sql`array_to_tsvector(string_to_array(replace(ltrim(
+  regexp_replace(search_name, '(([^ ])[^ ]?)[^ ]*', '_\\2 _\\1 _\\&', 'g')
+    || case when member_until > 'epoch' then ' _+' else '' end),
+  '_', city_id::text || '_'), ' '))`;
+
+const FREE_DAYS = range(7)
+  .map((day) => `${1 << day} * (bit_count(substring(week from ${24 * day + 1} for 24)) > 0)::int`)
+  .join(' + ');
 
 export const HAS_BEEN_MEMBER = sql`listings.member_until > 'epoch'`;
 
@@ -57,6 +67,17 @@ export const listings = pgTable(
     isFindable: boolean().notNull(),
     memberUntil: instant().notNull(),
     searchName: searchText().notNull(),
+    nameWords: lexemes().generatedAlwaysAs(NAME_WORDS),
+    /** The hours of the week, counted from 1. */
+    freeHours: integer()
+      .array()
+      .generatedAlwaysAs(sql`array_positions(string_to_array(week::text, null), '1')`),
+    /** A bit for each weekday, the first one lowest. */
+    freeDays: integer().generatedAlwaysAs(sql.raw(FREE_DAYS)),
+    /** One short key is much quicker to look up than six. */
+    bucket: searchText().generatedAlwaysAs(
+      sql`city_id::text || ' ' || pool || ' ' || sport || ' ' || (2 * level)::int::text || ' ' || style || ' ' || pace`,
+    ),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.sport] }),
@@ -80,25 +101,18 @@ export const listings = pgTable(
       ],
     }).onUpdate('cascade'),
     index('listings_radar')
-      .on(
-        table.cityId,
-        table.pool,
-        table.sport,
-        table.level,
-        table.style,
-        table.pace,
-        table.userId,
-        table.week,
-      )
+      .on(table.bucket, table.freeDays, table.userId, table.pool, table.level, table.week)
       .where(sql`is_findable`),
     index('listings_by_name')
       .on(table.cityId, table.pool, table.sport, table.searchName, table.userId, table.level)
       .where(sql`is_findable`),
+    index('listings_by_level')
+      .on(table.cityId, table.pool, table.sport, table.level)
+      .where(sql`is_findable`),
     index('listings_of_members')
       .on(table.cityId, table.pool, table.sport, table.searchName, table.userId, table.level)
       .where(sql`is_findable and ${HAS_BEEN_MEMBER}`),
-    index('listings_name_words')
-      .using('gin', sql`(${NAME_WORDS})`)
-      .with({ fastupdate: false }),
+    index('listings_name_words').using('gin', table.nameWords).with({ fastupdate: false }),
+    index('listings_free_hours').using('gin', table.freeHours).with({ fastupdate: false }),
   ],
 );

@@ -61,6 +61,20 @@ export async function loadEntries(
   return new Map(rows.map((row) => [row.userId, row]));
 }
 
+/** The same without positions, which are the costly part, as a look-up of points. */
+export async function loadPoints(
+  { db }: Context,
+  contest: Contest,
+  userIds: string[],
+): Promise<(userId: string) => number> {
+  const rows = await db
+    .select({ userId: rankEntries.userId, points: rankEntries.points })
+    .from(rankEntries)
+    .where(entriesIn(contest, userIds));
+  const points = new Map(rows.map((row) => [row.userId, row.points]));
+  return (userId) => points.get(userId) ?? 0;
+}
+
 const placingsQuery = preparedOnce((db) =>
   db
     .select(placedColumns)

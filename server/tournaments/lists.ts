@@ -6,6 +6,7 @@ import { and, asc, desc, eq, gte, ne, not, or, sql, type SQL } from 'drizzle-orm
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import type { Database } from '../db/connect';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
 import { isGuardian } from './access';
@@ -91,6 +92,20 @@ const ME = sql`${placeholder('viewerId')}::uuid`;
 const IS_OF_MY_FAMILY = sql`entry_players.user_id = any(
   array(select id from users where guardian_id = ${ME} and users.pool = 'youth') || ${ME})`;
 
+const IS_WANTED = and(
+  or(eq(tournaments.pool, 'youth'), eq(tournaments.pool, placeholder('pool'))),
+  or(ne(tournaments.status, 'finished'), sql`not ${placeholder('unfinished')}`),
+  pastCursor(ORDERS.latest),
+);
+
+const pageOfOrganised = (db: Database) =>
+  db
+    .select({ id: tournaments.id })
+    .from(tournaments)
+    .where(and(eq(tournaments.organiserId, ME), IS_WANTED))
+    .orderBy(...sorted(ORDERS.latest))
+    .limit(PAGE_LIMIT);
+
 const mine = preparedOnce((db) =>
   db
     .select({
@@ -107,11 +122,9 @@ const mine = preparedOnce((db) =>
     .from(tournaments)
     .where(
       and(
-        sql`tournaments.id = any(array(select id from tournaments where organiser_id = ${ME}
+        sql`tournaments.id = any(array(${pageOfOrganised(db)}
           union all select tournament_id from entry_players where ${IS_OF_MY_FAMILY}))`,
-        or(eq(tournaments.pool, 'youth'), eq(tournaments.pool, placeholder('pool'))),
-        or(ne(tournaments.status, 'finished'), sql`not ${placeholder('unfinished')}`),
-        pastCursor(ORDERS.latest),
+        IS_WANTED,
       ),
     )
     .orderBy(...sorted(ORDERS.latest))

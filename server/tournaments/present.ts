@@ -41,10 +41,18 @@ function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry 
   const isInvited = entry.players.some(
     ({ account, hasAgreed }) => account?.id === viewer.id && !hasAgreed,
   );
+  // Field by field: spreading is slow enough to show in a full event.
   return {
-    ...entry,
+    id: entry.id,
+    seed: entry.seed,
+    isChampion: entry.isChampion,
     name: pairName(people.map(({ name }) => name)),
-    players: people.map((person, seat) => ({ ...person, isGuest: !entry.players[seat].account })),
+    players: people.map(({ id, name, photoId }, seat) => ({
+      id,
+      name,
+      photoId,
+      isGuest: !entry.players[seat].account,
+    })),
     state: stateOf(entry),
     isMine: isOwnEntry(viewer, entry),
     awaitsMe: !event.plan && (isInvited || (!entry.isAccepted && organises(viewer, event))),

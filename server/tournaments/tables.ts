@@ -87,7 +87,7 @@ export const tournaments = pgTable(
       table.startDay,
       table.id,
     ),
-    index().on(table.organiserId),
+    index('tournaments_of_organiser').on(table.organiserId, table.startDay, table.id),
     index('tournaments_with_fee')
       .on(table.publishedAt, table.id)
       .where(sql`league_fee is not null`),

@@ -1,9 +1,10 @@
 /** How someone is named in a result, list or notice, whatever has become of their account. */
 import { FORMER_USER, type Person } from '@core/api/fields';
-import { getTableColumns, inArray } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { pick, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
 import type { Onlooker } from './reach';
 
 /** Select these from a join on `users`, and pass the row to `toPerson`. */
@@ -32,19 +33,21 @@ export function toPerson(
   return { id, name, photoId };
 }
 
+const peopleQuery = preparedOnce((db) =>
+  db
+    .select(personColumns)
+    .from(users)
+    .where(sql`${users.id} = any(${sql.placeholder('ids')})`)
+    .prepare('people'),
+);
+
 /** Loads many people in one query, and returns a look-up by id. */
 export async function describePeople(
   { db }: Context,
   viewer: Onlooker,
   userIds: string[],
 ): Promise<(userId: string) => Person> {
-  const rows =
-    userIds.length > 0
-      ? await db
-          .select(personColumns)
-          .from(users)
-          .where(inArray(users.id, uniq(userIds)))
-      : [];
+  const rows = userIds.length > 0 ? await peopleQuery(db).execute({ ids: uniq(userIds) }) : [];
   const people = new Map(rows.map((row) => [row.id, toPerson(viewer, row)]));
   return (userId) => people.get(userId) ?? nameOnly(FORMER_USER);
 }

@@ -49,19 +49,22 @@ export async function blockedWith(
   return rows.map(({ id }) => id);
 }
 
-/** Holds once one of the two has accepted the other's request. */
-export function connectedTo(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL {
-  return sql`${userId} in (
-    select to_id from ${connections} where from_id = ${viewer.id} and status = 'accepted'
-    union all select from_id from ${connections} where to_id = ${viewer.id} and status = 'accepted')`;
+/** One look-up for each user asked about, however many connections the viewer has. */
+function hasConnection({ id }: Pick<Onlooker, 'id'>, userId: SQLWrapper, test: SQL): SQL {
+  return sql`((select ${test} from ${connections} as tie
+    where least(tie.from_id, tie.to_id) = least(${id}::uuid, ${userId})
+      and greatest(tie.from_id, tie.to_id) = greatest(${id}::uuid, ${userId})) is true)`;
 }
 
-/** Connected to the viewer, or asking to be. */
+/** Holds once one of the two has accepted the other's request. */
+export function connectedTo(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL {
+  return hasConnection(viewer, userId, sql`tie.status = 'accepted'`);
+}
+
+/** The viewer, someone connected to them, or someone asking to be. */
 function isContact(viewer: Onlooker): SQL {
-  return sql`${users.id} in (
-    select to_id from ${connections} where from_id = ${viewer.id} and status = 'accepted'
-    union all select from_id from ${connections} where to_id = ${viewer.id} and status <> 'declined'
-    union all select ${viewer.id}::uuid)`;
+  const counts = sql`tie.status = 'accepted' or (tie.status = 'pending' and tie.to_id = ${viewer.id})`;
+  return sql`(users.id = ${viewer.id} or ${hasConnection(viewer, sql`users.id`, counts)})`;
 }
 
 export function takesMessagesFrom(viewer: Onlooker): SQL {

@@ -14,13 +14,15 @@ const rivalQuery = preparedOnce((db) => {
       opponentId: sql`unnest(${matchPlayers.opponentIds})`.as('opponent_id'),
       won: sql<number>`count(*) filter (where ${matchPlayers.hasWon})::int`.as('won'),
       lost: sql<number>`count(*) filter (where not ${matchPlayers.hasWon})::int`.as('lost'),
+      played: sql`count(*)`.as('played'),
       latest: sql`max(${matchPlayers.playedOn})`.as('latest'),
     })
     .from(matchPlayers)
     .where(and(eq(matchPlayers.userId, ANY_ONLOOKER.id), isNotNull(matchPlayers.hasWon)))
     .groupBy(sql`opponent_id`)
+    .orderBy(sql`played desc`)
     .as('records');
-  // Looked up one by one: the planner expects thousands of opponents, and would read every account.
+  // Looked up one by one, the most played first: the planner expects thousands of opponents, and would read every account.
   const opponent = db
     .select({
       ...personColumns,
@@ -36,7 +38,7 @@ const rivalQuery = preparedOnce((db) => {
     .select({ player: { id, name, photoId }, won, lost, canInvite })
     .from(records)
     .crossJoinLateral(opponent)
-    .orderBy(sql`${won} + ${lost} desc`, sql`abs(${won} - ${lost})`, desc(records.latest), id)
+    .orderBy(desc(records.played), sql`abs(${won} - ${lost})`, desc(records.latest), id)
     .limit(1)
     .prepare('career_rival');
 });

@@ -9,7 +9,7 @@ import { preparedOnce } from '../../db/prepared';
 import { loadRadar } from '../../players/radar';
 import { summaryColumns } from '../../players/summary';
 import { listings } from '../../players/tables';
-import { loadEntries, type Contest } from '../../ranking/placings';
+import { loadPoints, type Contest } from '../../ranking/placings';
 import { rankEntries } from '../../ranking/tables';
 import { ANY_ONLOOKER, findable } from '../../visibility/reach';
 
@@ -58,13 +58,13 @@ const nearestAboveQuery = preparedOnce((db) => {
 });
 
 async function bestOnRadar(ctx: Context, viewer: Viewer, contest: Contest): Promise<Invitees> {
-  const best = (await loadRadar(ctx, viewer, contest.sport)).items.slice(0, SUGGESTIONS);
-  const entries = await loadEntries(
+  const { items: best } = await loadRadar(ctx, viewer, contest.sport, SUGGESTIONS);
+  const pointsOf = await loadPoints(
     ctx,
     contest,
     best.map(({ id }) => id),
   );
-  return best.map((player) => ({ ...player, points: entries.get(player.id)?.points ?? 0 }));
+  return best.map((player) => ({ ...player, points: pointsOf(player.id) }));
 }
 
 export async function listWorthInviting(

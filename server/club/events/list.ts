@@ -68,14 +68,16 @@ export async function loadEvent(
   eventId: string,
   whichGuests?: SQL,
 ): Promise<EventWithGuests> {
-  const [event] = await selectEvents(ctx, viewer, eq(clubEvents.id, eventId));
+  const [guests, [event]] = await Promise.all([
+    ctx.db
+      .select(personColumns)
+      .from(eventGuests)
+      .innerJoin(users, eq(users.id, eventGuests.userId))
+      .where(and(eq(eventGuests.eventId, eventId), whichGuests))
+      .orderBy(users.searchName),
+    selectEvents(ctx, viewer, eq(clubEvents.id, eventId)),
+  ]);
   if (!event) throw notFound('event');
-  const guests = await ctx.db
-    .select(personColumns)
-    .from(eventGuests)
-    .innerJoin(users, eq(users.id, eventGuests.userId))
-    .where(and(eq(eventGuests.eventId, eventId), whichGuests))
-    .orderBy(users.searchName);
   return {
     ...event,
     hasStarted: new Date(event.startsAt) <= ctx.now,

@@ -1,7 +1,7 @@
 import type { LinkedDay } from '@core/api/club/health';
 import { workoutsOfMatches, type HealthDay } from '@core/health';
-import { dayIn, daysAfter, instantAt, type Day } from '@core/time';
-import { and, between, eq, inArray, ne, not } from 'drizzle-orm';
+import { daysAfter, instantAt, type Day } from '@core/time';
+import { and, between, eq, inArray, ne, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -19,7 +19,11 @@ async function agreedStarts(
   last: Day,
 ): Promise<{ day: Day; withId: string; at: number }[]> {
   const rows = await db
-    .select({ withId: theirs.userId, startsAt: seats.startsAt })
+    .select({
+      withId: theirs.userId,
+      startsAt: seats.startsAt,
+      day: sql<Day>`(${seats.startsAt} at time zone ${timeZone})::date`,
+    })
     .from(seats)
     .innerJoin(invites, and(eq(invites.id, seats.inviteId), not(invites.isCancelled)))
     .innerJoin(theirs, and(eq(theirs.inviteId, seats.inviteId), eq(theirs.answer, 'accepted')))
@@ -35,11 +39,7 @@ async function agreedStarts(
       ),
     )
     .orderBy(seats.startsAt);
-  return rows.map(({ withId, startsAt }) => ({
-    withId,
-    day: dayIn(timeZone, startsAt),
-    at: +startsAt,
-  }));
+  return rows.map(({ withId, day, startsAt }) => ({ withId, day, at: +startsAt }));
 }
 
 /** Puts the viewer's matches beside the totals of their days, which come latest first. */

@@ -427,6 +427,13 @@ CREATE TABLE "listings" (
 	"is_findable" boolean NOT NULL,
 	"member_until" timestamp (3) with time zone NOT NULL,
 	"search_name" text COLLATE "C" NOT NULL,
+	"name_words" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(string_to_array(replace(ltrim(
+  regexp_replace(search_name, '(([^ ])[^ ]?)[^ ]*', '_\2 _\1 _\&', 'g')
+    || case when member_until > 'epoch' then ' _+' else '' end),
+  '_', city_id::text || '_'), ' '))) STORED,
+	"free_hours" integer[] GENERATED ALWAYS AS (array_positions(string_to_array(week::text, null), '1')) STORED,
+	"free_days" integer GENERATED ALWAYS AS (1 * (bit_count(substring(week from 1 for 24)) > 0)::int + 2 * (bit_count(substring(week from 25 for 24)) > 0)::int + 4 * (bit_count(substring(week from 49 for 24)) > 0)::int + 8 * (bit_count(substring(week from 73 for 24)) > 0)::int + 16 * (bit_count(substring(week from 97 for 24)) > 0)::int + 32 * (bit_count(substring(week from 121 for 24)) > 0)::int + 64 * (bit_count(substring(week from 145 for 24)) > 0)::int) STORED,
+	"bucket" text COLLATE "C" GENERATED ALWAYS AS (city_id::text || ' ' || pool || ' ' || sport || ' ' || (2 * level)::int::text || ' ' || style || ' ' || pace) STORED,
 	CONSTRAINT "listings_user_id_sport_pk" PRIMARY KEY("user_id","sport")
 );
 --> statement-breakpoint
@@ -714,7 +721,7 @@ CREATE INDEX "courts_in_city" ON "courts" USING btree ("city_id","lat","lng","id
 CREATE INDEX "courts_lat_lng_index" ON "courts" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "courts_manager_id_index" ON "courts" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "reviews_court_id_written_at_id_index" ON "reviews" USING btree ("court_id","written_at","id");--> statement-breakpoint
-CREATE INDEX "invites_open" ON "invites" USING btree ("city_id","pool","starts_at","id") WHERE invites.places_left > 0 and not invites.is_cancelled;--> statement-breakpoint
+CREATE INDEX "invites_open" ON "invites" USING btree ("city_id","pool","starts_at","id","sport") WHERE invites.places_left > 0 and not invites.is_cancelled;--> statement-breakpoint
 CREATE INDEX "invites_host_id_starts_at_index" ON "invites" USING btree ("host_id","starts_at");--> statement-breakpoint
 CREATE INDEX "seats_schedule" ON "seats" USING btree ("user_id","starts_at");--> statement-breakpoint
 CREATE INDEX "seats_listed" ON "seats" USING btree ("user_id","box","listed_at","invite_id");--> statement-breakpoint
@@ -731,11 +738,12 @@ CREATE INDEX "notices_unseen" ON "notices" USING btree ("user_id","created_at","
 CREATE INDEX "notices_to_mail" ON "notices" USING btree ("created_at") WHERE notices.seen_at is null and not notices.is_mail_settled;--> statement-breakpoint
 CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "listings_radar" ON "listings" USING btree ("city_id","pool","sport","level","style","pace","user_id","week") WHERE is_findable;--> statement-breakpoint
+CREATE INDEX "listings_radar" ON "listings" USING btree ("bucket","free_days","user_id","pool","level","week") WHERE is_findable;--> statement-breakpoint
 CREATE INDEX "listings_by_name" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable;--> statement-breakpoint
+CREATE INDEX "listings_by_level" ON "listings" USING btree ("city_id","pool","sport","level") WHERE is_findable;--> statement-breakpoint
 CREATE INDEX "listings_of_members" ON "listings" USING btree ("city_id","pool","sport","search_name","user_id","level") WHERE is_findable and listings.member_until > 'epoch';--> statement-breakpoint
-CREATE INDEX "listings_name_words" ON "listings" USING gin ((array_to_tsvector(string_to_array(
-  listings.city_id::text || '_' || replace(listings.search_name, ' ', ' ' || listings.city_id::text || '_'), ' ')))) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "listings_name_words" ON "listings" USING gin ("name_words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "listings_free_hours" ON "listings" USING gin ("free_hours") WITH (fastupdate=false);--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_once" ON "ledger" USING btree ("match_id","version","user_id","kind");--> statement-breakpoint
 CREATE INDEX "ledger_of_player" ON "ledger" USING btree ("user_id","pool","sport","discipline","created_at","id","points","total_after");--> statement-breakpoint
 CREATE INDEX "rank_entries_order" ON "rank_entries" USING btree ("city_id","band","sport","discipline","points","last_win_on","seniority","user_id");--> statement-breakpoint
@@ -752,7 +760,7 @@ CREATE INDEX "reports_queue" ON "reports" USING btree ((not concerns_youth),"cre
 CREATE INDEX "entries_tournament_id_position_index" ON "entries" USING btree ("tournament_id","position");--> statement-breakpoint
 CREATE INDEX "entry_players_tournament_id_index" ON "entry_players" USING btree ("tournament_id");--> statement-breakpoint
 CREATE INDEX "tournaments_in_city" ON "tournaments" USING btree ("city_id","pool","status","start_day","id");--> statement-breakpoint
-CREATE INDEX "tournaments_organiser_id_index" ON "tournaments" USING btree ("organiser_id");--> statement-breakpoint
+CREATE INDEX "tournaments_of_organiser" ON "tournaments" USING btree ("organiser_id","start_day","id");--> statement-breakpoint
 CREATE INDEX "tournaments_with_fee" ON "tournaments" USING btree ("published_at","id") WHERE league_fee is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_pair" ON "connections" USING btree (least(from_id, to_id),greatest(from_id, to_id));--> statement-breakpoint

@@ -2,7 +2,8 @@ import type { ConnectionQuery, connectionsApi } from '@core/api/contacts';
 import type { ReplyOf } from '@core/api/endpoint';
 import { searchTerms } from '@core/text';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { orderBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
@@ -22,8 +23,8 @@ export async function listConnections(
         id: users.id,
         name: users.name,
         photoId: users.photoId,
-        since: sql`${CHANGED_AT}`.mapWith(connections.createdAt).as('since'),
-        connectionId: sql<string>`${connections.id}`.as('connection_id'),
+        since: sql`${CHANGED_AT}`.mapWith(connections.createdAt),
+        connectionId: connections.id,
       })
       .from(connections)
       .innerJoin(users, eq(users.id, theirs))
@@ -38,12 +39,11 @@ export async function listConnections(
       )
       .orderBy(desc(CHANGED_AT), desc(connections.id))
       .limit(PAGE_LIMIT);
-  const rows = await unionAll(
+  const eitherWay = await Promise.all([
     through(connections.fromId, connections.toId),
     through(connections.toId, connections.fromId),
-  )
-    .orderBy(sql`since desc, connection_id desc`)
-    .limit(PAGE_LIMIT);
+  ]);
+  const rows = orderBy(eitherWay.flat(), [({ since }) => +since, 'connectionId'], ['desc', 'desc']);
   return toPage(
     rows.map((row) => ({ ...row, since: row.since.toISOString() })),
     ({ since, connectionId }) => [since, connectionId],

@@ -14,14 +14,15 @@ const me = await server.addUser();
 const others = await Promise.all(Array.from({ length: CITY_SIZE }, () => server.addUser()));
 
 const anySlot = fc
-  .tuple(fc.nat(3), fc.integer({ min: 14, max: 21 }), fc.integer({ min: 1, max: 3 }))
+  .tuple(fc.nat(6), fc.integer({ min: 14, max: 21 }), fc.integer({ min: 1, max: 3 }))
   .map(([weekday, startHour, hours]) => ({ weekday, startHour, endHour: startHour + hours }));
-const anyPlayer = (levels) =>
+const anyPlayer = (levels, traits = {}) =>
   fc.record({
     level: fc.constantFrom(...levels),
     style: fc.constantFrom(null, ...STYLES),
     pace: fc.constantFrom(null, ...PACES),
-    availability: fc.array(anySlot, { maxLength: 5 }),
+    availability: fc.array(anySlot, { maxLength: 9 }),
+    ...traits,
   });
 const asProfile = ({ level, ...rest }) => ({ ...rest, levels: [{ sport: 'tennis', level }] });
 
@@ -29,15 +30,16 @@ test.each([
   ['of every level', LEVELS],
   ['of close levels, full of ties', [3, 3.5]],
   ['of beginners and professionals', [1, 7]],
-])('the radar equals brute force in a random city %s', async (_, levels) => {
-  const city = fc.sample(anyPlayer(levels), { seed: 7, numRuns: CITY_SIZE });
+  ['told apart by schedule alone', [4], { style: fc.constant('net'), pace: fc.constant('fast') }],
+])('the radar equals brute force in a random city %s', async (_, levels, traits?) => {
+  const city = fc.sample(anyPlayer(levels, traits), { seed: 7, numRuns: CITY_SIZE });
   await server.act(async (ctx) => {
     for (const [index, player] of city.entries())
       await updateProfile(ctx, others[index], asProfile(player));
   });
 
   await fc.assert(
-    fc.asyncProperty(anyPlayer(LEVELS), async (mine) => {
+    fc.asyncProperty(fc.oneof(anyPlayer(LEVELS), anyPlayer(levels, traits)), async (mine) => {
       await me.call(profileApi.update, { body: asProfile(mine) });
       const scored = city.map((player, index) => ({
         id: others[index].id,

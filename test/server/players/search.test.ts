@@ -32,12 +32,16 @@ test.each([
   [{ name: "cost d'avi" }, ['Inês d’Ávila-Costa']],
   [{ name: "':* | %" }, ['Inês d’Ávila-Costa', 'Rui Neves']],
   [{ name: 'nobody' }, []],
+  [{ name: 'co i' }, ['Inês d’Ávila-Costa']],
+  [{ name: 'ne ru' }, ['Rui Neves']],
+  [{ name: 'es' }, []],
   [{ sport: 'padel' }, ['Rui Neves']],
   [{ minLevel: 4 }, ['Rui Neves']],
   [{ minLevel: 3.5, maxLevel: 3.5 }, ['Inês d’Ávila-Costa']],
   [{ goal: 'competition' }, ['Rui Neves']],
   [{ slots: ['0-9-12', '1-19-21'] }, ['Inês d’Ávila-Costa']],
-  [{ slots: ['1-20-23'] }, []],
+  [{ slots: ['1-17-19'] }, ['Inês d’Ávila-Costa']],
+  [{ slots: ['1-15-18', '1-20-23'] }, []],
 ])('%j finds %j', async (query, names) => {
   expect(namesOf(await search(seeker, query))).toEqual(names);
 });
@@ -92,6 +96,7 @@ test('pages hold everyone once, members first, until their membership ends', asy
   }
   expect(seen.map(({ id }) => id).sort()).toEqual(crowd.map(({ id }) => id).sort());
   expect(seen.map(({ isMember }) => isMember)).toEqual(crowd.map((_, n) => n < 35));
+  expect((await search(me, { name: 'pl' })).items).toEqual(seen.slice(0, 30));
 
   server.clock.advance({ days: 2 });
   expect((await search(me)).items.filter(({ isMember }) => isMember)).toEqual([]);
