@@ -3,10 +3,10 @@ import { channelApi, groupsApi } from '@core/api/club/groups';
 import { profileApi } from '@core/api/profile';
 import { withdrawGrant } from '@server/club/membership/grants';
 import { reports } from '@server/reports/tables';
-import { blocks } from '@server/visibility/tables';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { addBlock } from '../../support/blocks';
 import { say } from '../../support/chat';
 import { CITIES } from '../../support/database';
 import { addMember } from '../../support/members';
@@ -19,10 +19,6 @@ const start = (host, name = randomUUID()) =>
   host.call(groupsApi.create, { body: { name, about: '' } });
 const heardBy = async (member, id) =>
   (await member.call(chatApi.messages, { params: { id } })).items.map(({ text }) => text);
-const block = (blocker, blocked) =>
-  server.act(({ db, now }) =>
-    db.insert(blocks).values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: now }),
-  );
 
 async function groupOfThree() {
   const members = [await addMember(server), await addMember(server), await addMember(server)];
@@ -89,7 +85,7 @@ describe('a group', () => {
       params,
     } = await groupOfThree();
     const unwelcome = await addMember(server);
-    await block(host, unwelcome);
+    await addBlock(server, host, unwelcome);
     for (const outsider of [unwelcome, await addMember(server, { cityId: CITIES.madrid })]) {
       expect((await outsider.call(groupsApi.find)).items.map(({ id }) => id)).not.toContain(
         params.id,
@@ -103,7 +99,7 @@ describe('a group', () => {
       members: [host, blocker, blocked],
       params,
     } = await groupOfThree();
-    await block(blocker, blocked);
+    await addBlock(server, blocker, blocked);
     await say(server, blocked, { threadId: params.id }, 'Hello');
     expect([await heardBy(host, params.id), await heardBy(blocker, params.id)]).toEqual([
       ['Hello'],

@@ -1,8 +1,8 @@
 import { clubApi } from '@core/api/club/membership';
 import { profileApi } from '@core/api/profile';
 import { travelApi } from '@core/api/club/travel';
-import { blocks } from '@server/visibility/tables';
 import { expect, test } from 'vitest';
+import { addBlock } from '../../support/blocks';
 import { CITIES } from '../../support/database';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
@@ -45,9 +45,7 @@ test('nobody shows as visiting who is hidden, blocked, lapsed or has cancelled',
 
   const [hidden, blocker, lapsed, homebody] = travellers;
   await hidden.call(profileApi.updatePreferences, { body: { isHidden: true } });
-  await server.act(({ db, now }) =>
-    db.insert(blocks).values({ blockerId: blocker.id, blockedId: host.id, createdAt: now }),
-  );
+  await addBlock(server, blocker, host);
   await (await addOperator(server)).call(clubApi.withdrawGrant, { params: lapsed });
   await homebody.call(travelApi.cancel, { params: trips[3] });
   expect(await visitorsFor(host)).toEqual([]);

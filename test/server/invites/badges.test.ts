@@ -1,7 +1,7 @@
 import { contactsApi } from '@core/api/contacts';
-import { blocks } from '@server/visibility/tables';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { addBlock } from '../../support/blocks';
 import {
   answerRequest,
   askToConnect,
@@ -87,9 +87,7 @@ test('nothing from across a block is listed or counted', async () => {
   const [ana, marta] = await anaAndMarta(server);
   await askToConnect(marta, ana);
   const sent = await invite(marta, ana);
-  await server.act(({ db, now }) =>
-    db.insert(blocks).values({ blockerId: marta.id, blockedId: ana.id, createdAt: now }),
-  );
+  await addBlock(server, marta, ana);
   expect(await boxOf(ana, 'received')).toEqual([]);
   expect((await badgesOf(ana)).received).toBe(0);
   await expect(answer(ana, sent, 'accepted')).rejects.toMatchObject({ code: 'not_found' });

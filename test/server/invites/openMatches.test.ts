@@ -1,7 +1,7 @@
 import { openMatchesApi } from '@core/api/invites';
-import { blocks } from '@server/visibility/tables';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { addBlock } from '../../support/blocks';
 import { askToConnect, connect, unseenNotices } from '../../support/contacts';
 import { CITIES } from '../../support/database';
 import {
@@ -89,9 +89,7 @@ test('it isn’t offered in another city or pool, or beside someone who is block
   const blocker = await server.addUser();
   const match = await postOpen(ana, needsTwo);
   await join(marta, match);
-  await server.act(({ db, now }) =>
-    db.insert(blocks).values({ blockerId: blocker.id, blockedId: marta.id, createdAt: now }),
-  );
+  await addBlock(server, blocker, marta);
   await expectUnseen(blocker, match);
   await expectUnseen(await server.addUser({ cityId: CITIES.porto }), match);
   await expectUnseen(await server.addYouth(), match);

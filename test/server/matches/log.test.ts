@@ -2,10 +2,10 @@ import { matchesApi } from '@core/api/matches';
 import { historyApi } from '@core/api/matchHistory';
 import { profileApi } from '@core/api/profile';
 import { dayIn, daysAfter } from '@core/time';
-import { blocks } from '@server/visibility/tables';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { addBlock } from '../../support/blocks';
 import { CITIES } from '../../support/database';
 import { confirm, logWin, matchBody, matchOf, playMatch, pointsOf } from '../../support/matches';
 import { serverForFile } from '../serverForFile';
@@ -177,9 +177,7 @@ test('a match against a guest is saved at once, unless a partner must agree', as
 test('a block or a hidden profile stops no result, but a block stops a guest’s name', async () => {
   const [ana, rui] = await players(2);
   await rui.call(profileApi.updatePreferences, { body: { isHidden: true } });
-  await server.act(({ db, now }) =>
-    db.insert(blocks).values({ blockerId: rui.id, blockedId: ana.id, createdAt: now }),
-  );
+  await addBlock(server, rui, ana);
   await playMatch(ana, rui);
   expect(await pointsOf([ana, rui])).toEqual([30, 5]);
   expect((await rui.call(matchesApi.usualPlayers)).items).toEqual([]);

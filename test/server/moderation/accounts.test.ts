@@ -6,11 +6,10 @@ import { playersApi } from '@core/api/players';
 import { dayOf } from '@core/time';
 import { sub } from 'date-fns';
 import { expect, test } from 'vitest';
-import { DEMO_PASSWORD } from '../../../dev/demo/logins';
-import { clientFor } from '../../support/client';
 import { playMatch, pointsOf, rankingOf } from '../../support/matches';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
+import { signInAgain } from '../../support/signIn';
 import { addCourt } from '../courts/anyCourt';
 import { serverForFile } from '../serverForFile';
 
@@ -24,12 +23,6 @@ const logOf = async ({ id }) =>
 const canSee = async (viewer, { id }) =>
   (await viewer.send(playersApi.profile, { params: { id } })).ok;
 const aged = (years) => ({ birthDate: dayOf(sub(server.clock.now(), { years, days: 100 })) });
-async function signIn({ email: address }) {
-  const { account, token } = await server.nobody.call(accountsApi.signIn, {
-    body: { address, password: DEMO_PASSWORD },
-  });
-  return { ...account, ...clientFor(server.url, token) };
-}
 
 test('a suspended user is signed out and hidden, reads why, and comes back whole', async () => {
   const [user, other] = [await server.addUser({ name: 'Sol' }), await server.addUser()];
@@ -38,7 +31,7 @@ test('a suspended user is signed out and hidden, reads why, and comes back whole
   await expect(user.call(accountsApi.me)).rejects.toMatchObject({ code: 'signed_out' });
   expect((await server.takeMail(user.email)).subject).toMatch(/suspended/);
   expect(await canSee(other, user)).toBe(false);
-  const again = await signIn(user);
+  const again = await signInAgain(server, user.email);
   expect((await again.call(appealsApi.mine)).suspendedFor).toBe('Selling rackets in chats');
 
   await act(api.restore, user);
@@ -76,12 +69,12 @@ test('an adult who turns out to be 16 loses all that only an adult may have', as
   await playMatch(teen, adult);
 
   await act(api.correctBirthDate, teen, aged(16));
-  expect(await signIn(teen)).toMatchObject({
+  expect(await signInAgain(server, teen.email)).toMatchObject({
     pool: 'youth',
     standing: 'awaiting_guardian',
     isMember: false,
   });
-  expect((await signIn(sibling)).standing).toBe('awaiting_guardian');
+  expect((await signInAgain(server, sibling.email)).standing).toBe('awaiting_guardian');
   expect((await adult.send(courtsApi.get, { params })).status).toBe(404);
   expect(JSON.stringify(await rankingOf(adult))).not.toMatch(/Youth player|Mia/);
   expect(await pointsOf([adult])).toEqual([5]);

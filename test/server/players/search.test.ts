@@ -1,10 +1,10 @@
 import { playersApi } from '@core/api/players';
 import { profileApi } from '@core/api/profile';
 import { users } from '@server/accounts/tables';
-import { blocks } from '@server/visibility/tables';
 import { addDays } from 'date-fns/addDays';
 import { inArray } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { addBlock } from '../../support/blocks';
 import { CITIES } from '../../support/database';
 import { serverForFile } from '../serverForFile';
 
@@ -56,12 +56,8 @@ test('search and radar leave out the hidden, the blocked, the other pool and tho
   await server.addUser({ name: 'Pending', age: 15, cityId: CITIES.porto });
   await hidden.call(profileApi.updatePreferences, { body: { isHidden: true } });
   await mover.call(profileApi.update, { body: { cityId: CITIES.tokyo } });
-  await server.act(({ db, now }) =>
-    db.insert(blocks).values([
-      { blockerId: blocker.id, blockedId: me.id, createdAt: now },
-      { blockerId: me.id, blockedId: blocked.id, createdAt: now },
-    ]),
-  );
+  await addBlock(server, blocker, me);
+  await addBlock(server, me, blocked);
 
   for (const route of [playersApi.search, playersApi.radar]) {
     expect(namesOf(await me.call(route, { query: { sport: 'tennis' } }))).toEqual(['Found']);

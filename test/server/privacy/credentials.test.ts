@@ -3,15 +3,10 @@ import { guardianApi } from '@core/api/guardians';
 import { privacyApi } from '@core/api/privacy';
 import { expect, test } from 'vitest';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
-import { clientFor } from '../../support/client';
+import { signInAgain } from '../../support/signIn';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
-const signIn = async (address, password = DEMO_PASSWORD) =>
-  clientFor(
-    server.url,
-    (await server.nobody.call(accountsApi.signIn, { body: { address, password } })).token,
-  );
 const isSignedIn = async (client) => (await client.send(accountsApi.me)).ok;
 const startMove = (user, address) =>
   user.call(privacyApi.changeAddress, { body: { address, password: DEMO_PASSWORD } });
@@ -20,13 +15,13 @@ const finishMove = (user, { challengeId }, code) =>
 
 test('a new password signs out every other device, and is mailed about', async () => {
   const user = await server.addUser();
-  const laptop = await signIn(user.email);
+  const laptop = await signInAgain(server, user.email);
   await user.call(privacyApi.changePassword, {
     body: { password: DEMO_PASSWORD, newPassword: 'a better one' },
   });
   expect([await isSignedIn(user), await isSignedIn(laptop)]).toEqual([true, false]);
-  await expect(signIn(user.email)).rejects.toMatchObject({ field: 'password' });
-  expect(await isSignedIn(await signIn(user.email, 'a better one'))).toBe(true);
+  await expect(signInAgain(server, user.email)).rejects.toMatchObject({ field: 'password' });
+  expect(await isSignedIn(await signInAgain(server, user.email, 'a better one'))).toBe(true);
   expect((await server.takeMail(user.email)).subject).toMatch(/password was changed/);
 });
 
@@ -41,7 +36,7 @@ test('a borrowed sign-in gets ten guesses at the password', async () => {
 
 test('signing out everywhere ends every sign-in', async () => {
   const user = await server.addUser();
-  const laptop = await signIn(user.email);
+  const laptop = await signInAgain(server, user.email);
   await user.call(privacyApi.signOutEverywhere);
   expect([await isSignedIn(user), await isSignedIn(laptop)]).toEqual([false, false]);
 });
@@ -52,7 +47,7 @@ test('a proved address replaces the old one, which is warned', async () => {
   expect((await server.takeMail(user.email)).subject).toMatch(/address is being changed/);
   await finishMove(user, move, await server.takeCode('+351912345600'));
   expect(await user.call(accountsApi.me)).toMatchObject({ email: null, phone: '+351912345600' });
-  await expect(signIn(user.email)).rejects.toMatchObject({ field: 'password' });
+  await expect(signInAgain(server, user.email)).rejects.toMatchObject({ field: 'password' });
 });
 
 test('a taken address answers like a free one, and a code works only for whoever asked', async () => {

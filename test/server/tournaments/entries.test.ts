@@ -1,10 +1,10 @@
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
 import { readEntrants } from '@core/tournament';
-import { blocks } from '@server/visibility/tables';
 import { encode } from 'iconv-lite';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { addBlock } from '../../support/blocks';
 import { CITIES } from '../../support/database';
 import { eventForm, openEvent } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';
@@ -76,9 +76,7 @@ test('the last place goes to one of two requests accepted at once', async () => 
 test('a block stops requests and invitations', async () => {
   const [event, pest] = [await openEvent(organiser), await server.addUser()];
   const { params } = event;
-  await server.act(({ db, now }) =>
-    db.insert(blocks).values({ blockerId: organiser.id, blockedId: pest.id, createdAt: now }),
-  );
+  await addBlock(server, organiser, pest);
   await expect(pest.call(entriesApi.join, { params, body: {} })).rejects.toThrow('isn’t taking');
   await expect(
     organiser.call(entriesApi.add, {
