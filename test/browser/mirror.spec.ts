@@ -106,6 +106,8 @@ test('a session on the camera alone survives a reload without a server, and uplo
     viewport: { width: 320, height: 640 },
   });
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  // Until the reload, frames are read as in a browser that gives only a canvas.
+  await page.evaluate(() => delete window.VideoFrame);
   await press(page, 'New session');
   await expect(shown(page, 'the camera counts alone')).toBeVisible();
   await snap(page, 'mirror-setup-dark');
