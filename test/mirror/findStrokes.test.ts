@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { IMPACT_MS, play, poseAt, SWING_MS } from '../support/mirror/madeUpPlayer';
 
-const RALLY = ['serve', 'forehand', 'backhand', 'forehand'];
+const RALLY = ['serve', 'forehand', 'backhand', 'volley'];
 const QUICK = { seed: 9, numRuns: 25 };
 const typesOf = (strokes) => strokes.map(({ type }) => type);
 const withJoints = (frames, change) =>
@@ -103,3 +103,11 @@ test('an impact settles a swing too slight to count by sight, and never takes on
   });
   expect(new Set(gains)).toEqual(new Set([0, 1]));
 });
+
+test.each(range(RALLY.length))(
+  'a microphone that is cut after %i impacts loses no stroke',
+  (heard) => {
+    const impacts = range(heard).map((index) => index * SWING_MS + IMPACT_MS);
+    expect(typesOf(countHearing(play(RALLY), impacts))).toEqual(RALLY);
+  },
+);
