@@ -2,7 +2,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { notify } from '../notices/notify';
+import { notifyEach } from '../notices/notify';
 import { blocks } from '../visibility/tables';
 import { chatLink, unreadCount } from './readMarks';
 import { AWAITS_REMINDER, threadMembers } from './tables';
@@ -26,11 +26,14 @@ export async function remindOfUnread(ctx: Context): Promise<void> {
       isDue: sql<boolean>`${unreadCount()} > 0 and ${users.standing} = 'active' and not exists (
         select from ${blocks} where (blocker_id, blocked_id) in ((${userId}, ${otherId}), (${otherId}, ${userId})))`,
     });
-  for (const chat of chats.filter(({ isDue }) => isDue)) {
-    await notify(ctx, [chat.userId], {
+  const due = chats.filter(({ isDue }) => isDue);
+  await notifyEach(
+    ctx,
+    due.map((chat) => ({
+      userId: chat.userId,
       wording: '{name} sent you a message.',
       actorId: chat.actorId,
       link: chatLink(chat.threadId),
-    });
-  }
+    })),
+  );
 }

@@ -54,7 +54,9 @@ export async function queueNoticeMail(ctx: Context): Promise<void> {
     .set({ isMailSettled: true })
     .where(and(AWAITS_MAIL, inArray(notices.userId, readers)))
     .returning({ id: notices.id, userId: notices.userId });
-  for (const [userId, own] of Object.entries(groupBy(due, (notice) => notice.userId))) {
-    await enqueue(ctx, mailNoticesJob, { userId, noticeIds: own.map(({ id }) => id) });
-  }
+  const mails = Object.entries(groupBy(due, (notice) => notice.userId)).map(([userId, own]) => ({
+    userId,
+    noticeIds: own.map(({ id }) => id),
+  }));
+  await enqueue(ctx, mailNoticesJob, mails);
 }

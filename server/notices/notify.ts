@@ -1,9 +1,12 @@
 import type { LocalInstant } from '@core/notices';
 import { and, eq, inArray } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
+import { chunk, difference, uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import { blockedWith } from '../visibility/reach';
 import { notices } from './tables';
+
+/** A statement takes at most 65,535 values. */
+const NOTICES_PER_STATEMENT = 1000;
 
 export interface NoticeDraft {
   /** One sentence. "{name}" stands for the actor and is filled in on reading, so no name is stored. */
@@ -19,18 +22,29 @@ export interface NoticeDraft {
   link: string;
 }
 
+type AddressedDraft = NoticeDraft & { userId: string };
+
+async function store({ db, now }: Context, drafts: AddressedDraft[]): Promise<void> {
+  for (const some of chunk(drafts, NOTICES_PER_STATEMENT))
+    await db.insert(notices).values(some.map((draft) => ({ ...draft, createdAt: now })));
+}
+
 /** Leaves a notice for each user, and refreshes their open apps. */
 export async function notify(ctx: Context, userIds: string[], draft: NoticeDraft): Promise<void> {
   if (userIds.length === 0) return;
   const { actorId, crossesBlocks } = draft;
   const spared = actorId && !crossesBlocks ? await blockedWith(ctx, userIds, [actorId]) : [];
-  const rows = difference(userIds, spared).map((userId) => ({
-    ...draft,
-    userId,
-    createdAt: ctx.now,
-  }));
-  if (rows.length > 0) await ctx.db.insert(notices).values(rows);
+  await store(
+    ctx,
+    difference(userIds, spared).map((userId) => ({ ...draft, userId })),
+  );
   ctx.tell(userIds, { type: 'changed' });
+}
+
+/** Many different notices at once. The caller has left out those that a block forbids. */
+export async function notifyEach(ctx: Context, drafts: AddressedDraft[]): Promise<void> {
+  await store(ctx, drafts);
+  ctx.tell(uniq(drafts.map(({ userId }) => userId)), { type: 'changed' });
 }
 
 /** Takes back these users' notices about something that no longer stands. */

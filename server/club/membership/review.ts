@@ -52,5 +52,5 @@ export async function queueDueReviews(ctx: Context): Promise<void> {
     .set({ reviewAt: null })
     .where(lte(memberships.reviewAt, ctx.now))
     .returning({ userId: memberships.userId });
-  for (const payload of due) await enqueue(ctx, reviewMembership, payload);
+  await enqueue(ctx, reviewMembership, due);
 }
