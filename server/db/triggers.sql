@@ -58,6 +58,16 @@ create or replace trigger rank_entries_follow_user after update of city_id, pool
   when ((old.city_id, old.pool, old.birth_date) <> (new.city_id, new.pool, new.birth_date))
   execute function move_rank_entries();
 
+create or replace function rename_in_connections() returns trigger language plpgsql as $$
+begin
+  update connections set from_name = new.search_name where from_id = new.id;
+  update connections set to_name = new.search_name where to_id = new.id;
+  return null;
+end $$;
+
+create or replace trigger connections_follow_user after update of search_name on users
+  for each row when (old.search_name <> new.search_name) execute function rename_in_connections();
+
 -- A court is published only while its manager's account is in good standing.
 create or replace function pause_or_resume_courts() returns trigger language plpgsql as $$
 begin
@@ -68,5 +78,20 @@ end $$;
 
 create or replace trigger courts_follow_manager after update on users
   for each row when (old.standing <> new.standing) execute function pause_or_resume_courts();
+
+commit;
+
+begin;
+
+-- The lock waits for a change of name that is under way.
+create or replace function name_connection() returns trigger language plpgsql as $$
+begin
+  select search_name into new.from_name from users where id = new.from_id for key share;
+  select search_name into new.to_name from users where id = new.to_id for key share;
+  return new;
+end $$;
+
+create or replace trigger connections_are_named before insert or update of from_id, to_id on connections
+  for each row execute function name_connection();
 
 commit;

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { userReference } from '../accounts/tables';
-import { instant } from '../db/columns';
+import { instant, searchText } from '../db/columns';
 
 export const blocks = pgTable(
   'blocks',
@@ -29,6 +29,9 @@ export const connections = pgTable(
     answerSeen: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     answeredAt: instant(),
+    /** Both players' search names, kept by triggers, so that a search reads only the accounts that it finds. */
+    fromName: searchText().notNull().default(''),
+    toName: searchText().notNull().default(''),
   },
   (table) => [
     uniqueIndex('connections_pair').on(sql`least(from_id, to_id)`, sql`greatest(from_id, to_id)`),

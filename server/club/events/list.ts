@@ -8,7 +8,9 @@ import { cityColumns } from '../../cities/lookup';
 import { cities } from '../../cities/tables';
 import type { Context } from '../../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { preparedOnce } from '../../db/prepared';
 import { personColumns, toPerson } from '../../visibility/people';
+import { ANY_ONLOOKER, reachable } from '../../visibility/reach';
 import { clubEvents, eventGuests, trips } from '../tables';
 
 const isGoing = (viewer: Viewer): SQL<boolean> =>
@@ -62,19 +64,30 @@ export async function listComingEvents(
   return toPage(events, (event) => [event.startsAt, event.id]);
 }
 
+const guestsQuery = (name: string, which?: SQL) =>
+  preparedOnce((db) =>
+    db
+      .select(personColumns)
+      .from(eventGuests)
+      .innerJoin(users, eq(users.id, eventGuests.userId))
+      .where(and(eq(eventGuests.eventId, sql.placeholder('eventId')), which))
+      .orderBy(users.searchName)
+      .prepare(name),
+  );
+
+const GUESTS = {
+  all: guestsQuery('event_guests'),
+  inReach: guestsQuery('event_guests_in_reach', reachable(ANY_ONLOOKER, 'approach')),
+};
+
 export async function loadEvent(
   ctx: Context,
   viewer: Viewer,
   eventId: string,
-  whichGuests?: SQL,
+  whichGuests: keyof typeof GUESTS,
 ): Promise<EventWithGuests> {
   const [guests, [event]] = await Promise.all([
-    ctx.db
-      .select(personColumns)
-      .from(eventGuests)
-      .innerJoin(users, eq(users.id, eventGuests.userId))
-      .where(and(eq(eventGuests.eventId, eventId), whichGuests))
-      .orderBy(users.searchName),
+    GUESTS[whichGuests](ctx.db).execute({ ...viewer, eventId }),
     selectEvents(ctx, viewer, eq(clubEvents.id, eventId)),
   ]);
   if (!event) throw notFound('event');

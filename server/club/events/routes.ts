@@ -5,7 +5,6 @@ import type { Context } from '../../context';
 import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';
-import { reachable } from '../../visibility/reach';
 import { listComingEvents, loadEvent, withinReachOf } from './list';
 import { giveUpPlaces, takePlace } from './places';
 import { cancelEvent, editEvent, publishEvent } from './publish';
@@ -29,7 +28,7 @@ export const eventRoutes: Route[] = [
     listComingEvents(ctx, viewer, query.cursor, withinReachOf(ctx, viewer)),
   ),
   route(clubEventsApi.get, (ctx, { viewer, params }) =>
-    loadEvent(ctx, viewer, params.id, reachable(viewer, 'approach')),
+    loadEvent(ctx, viewer, params.id, 'inReach'),
   ),
   route(clubEventsApi.takePlace, (ctx, { viewer, params }) =>
     finished(takePlace(ctx, viewer.id, params.id)),
@@ -40,7 +39,9 @@ export const eventRoutes: Route[] = [
   route(clubEventsApi.listAll, (ctx, { viewer, query }) =>
     listComingEvents(ctx, viewer, query.cursor),
   ),
-  route(clubEventsApi.inspect, (ctx, { viewer, params }) => loadEvent(ctx, viewer, params.id)),
+  route(clubEventsApi.inspect, (ctx, { viewer, params }) =>
+    loadEvent(ctx, viewer, params.id, 'all'),
+  ),
   route(clubEventsApi.publish, async (ctx, { viewer, body }) => {
     const id = await publishEvent(ctx, body);
     await log(ctx, viewer, 'Published', id, body.title);

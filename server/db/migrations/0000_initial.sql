@@ -620,7 +620,9 @@ CREATE TABLE "connections" (
 	"seen_by_to" boolean DEFAULT false NOT NULL,
 	"answer_seen" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"answered_at" timestamp (3) with time zone
+	"answered_at" timestamp (3) with time zone,
+	"from_name" text COLLATE "C" DEFAULT '' NOT NULL,
+	"to_name" text COLLATE "C" DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

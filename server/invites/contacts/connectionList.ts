@@ -6,18 +6,15 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { orderBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
-import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
-import { reachable, type Onlooker } from '../../visibility/reach';
+import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { preparedOnce } from '../../db/prepared';
+import { ANY_ONLOOKER, reachable, type Onlooker } from '../../visibility/reach';
 import { CHANGED_AT, connections } from '../../visibility/tables';
 
-/** A player's connections, newest first. Every word of `name` must start a word of theirs. */
-export async function listConnections(
-  { db }: Context,
-  player: Onlooker,
-  { name = '', cursor }: ConnectionQuery = {},
-): Promise<ReplyOf<typeof connectionsApi.list>> {
-  const words = searchTerms(name);
-  const through = (mine: PgColumn, theirs: PgColumn) =>
+const given = sql.placeholder;
+
+const through = (name: string, mine: PgColumn, theirs: PgColumn, theirName: PgColumn) =>
+  preparedOnce((db) =>
     db
       .select({
         id: users.id,
@@ -30,19 +27,34 @@ export async function listConnections(
       .innerJoin(users, eq(users.id, theirs))
       .where(
         and(
-          eq(mine, player.id),
-          eq(connections.status, 'accepted'),
-          olderThan(cursor, CHANGED_AT, connections.id),
-          reachable(player, 'reply'),
-          ...words.map((word) => sql`' ' || ${users.searchName} like ${`% ${word}%`}`),
+          eq(mine, ANY_ONLOOKER.id),
+          sql`${connections.status} = 'accepted'`,
+          sql`(${CHANGED_AT}, ${connections.id}) < (${given('beforeAt')}, ${given('beforeId')})`,
+          sql`' ' || ${theirName} like all (${given('patterns')})`,
+          reachable(ANY_ONLOOKER, 'reply'),
         ),
       )
       .orderBy(desc(CHANGED_AT), desc(connections.id))
-      .limit(PAGE_LIMIT);
-  const eitherWay = await Promise.all([
-    through(connections.fromId, connections.toId),
-    through(connections.toId, connections.fromId),
-  ]);
+      .limit(PAGE_LIMIT)
+      .prepare(name),
+  );
+
+const EITHER_WAY = [
+  through('connections_asked_for', connections.fromId, connections.toId, connections.toName),
+  through('connections_granted', connections.toId, connections.fromId, connections.fromName),
+];
+
+/** A player's connections, newest first. Every word of `name` must start a word of theirs. */
+export async function listConnections(
+  { db }: Context,
+  player: Onlooker,
+  { name = '', cursor }: ConnectionQuery = {},
+): Promise<ReplyOf<typeof connectionsApi.list>> {
+  const [beforeAt, beforeId] = readCursor(cursor, instantAndId) ?? ['infinity', player.id];
+  const patterns = searchTerms(name).map((word) => `% ${word}%`);
+  const eitherWay = await Promise.all(
+    EITHER_WAY.map((query) => query(db).execute({ ...player, beforeAt, beforeId, patterns })),
+  );
   const rows = orderBy(eitherWay.flat(), [({ since }) => +since, 'connectionId'], ['desc', 'desc']);
   return toPage(
     rows.map((row) => ({ ...row, since: row.since.toISOString() })),

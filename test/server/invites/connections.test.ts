@@ -2,6 +2,7 @@ import { connectionsApi } from '@core/api/contacts';
 import { profileApi } from '@core/api/profile';
 import { REQUESTS_PER_DAY } from '@core/invites';
 import { partWays } from '@server/invites/partWays';
+import { collectOwnData } from '@server/privacy/collectOwnData';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { answerRequest, askToConnect, boxOf, connect, unseenNotices } from '../../support/contacts';
@@ -105,4 +106,18 @@ test('connections come newest first, in pages, and are found by any part of the 
   expect([...first.items, ...second.items].map(({ name }) => name)).toEqual(names.toReversed());
   expect((await listOf(ana, { name: ' CONCEI ines%' })).items).toMatchObject([{ name: names[0] }]);
   await expect(listOf(ana, { cursor: 'forged' })).rejects.toMatchObject({ code: 'invalid' });
+});
+
+test('a connection is found by their new name, which stays out of my data export', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  await connect(ana, marta);
+  await ana.call(profileApi.update, { body: { name: 'Ana Quintela' } });
+  await marta.call(profileApi.update, { body: { name: 'Marta Xavier' } });
+
+  expect((await listOf(ana, { name: 'xav' })).items).toMatchObject([{ id: marta.id }]);
+  expect((await listOf(marta, { name: 'qui' })).items).toMatchObject([{ id: ana.id }]);
+  expect((await listOf(ana, { name: 'reis' })).items).toEqual([]);
+  const exported = JSON.stringify(await server.act((ctx) => collectOwnData(ctx, ana)));
+  expect(exported).toContain(marta.id);
+  expect(exported).not.toMatch(/xavier/i);
 });
