@@ -1,5 +1,6 @@
 /** Catches the mail and text messages that a local server sends. */
 import type { SmsSender } from '@server/delivery/sms';
+import { noop } from 'es-toolkit';
 import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
@@ -40,6 +41,8 @@ export async function openInbox(
       }, done);
     },
   });
+  // A sender that dies in mid-mail tries again by itself.
+  smtp.on('error', noop);
   const listener = smtp.listen(port, '127.0.0.1');
   await once(listener, 'listening');
 
