@@ -8,8 +8,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 export const RECORDING = JSON.parse(readFileSync('.cache/answers.json', 'utf8'));
 
 // Fixed paths first, as the real router tries them.
-const CONTRACTS: Endpoint[] = readdirSync('core/api')
-  .filter((file) => !file.includes('.test.'))
+const CONTRACTS: Endpoint[] = readdirSync('core/api', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.ts') && !file.includes('.test.'))
   .flatMap((file) => Object.entries(jest.requireActual(`../../core/api/${file}`)))
   .flatMap(([name, api]) => (name.endsWith('Api') ? Object.values(api) : []))
   .sort((a, b) => a.path.split(':').length - b.path.split(':').length);
