@@ -60,10 +60,8 @@ export async function searchPlayers(
   search: PlayerSearch,
 ): Promise<ReplyOf<typeof playersApi.search>> {
   const after = readCursor(search.cursor, sortKey);
-  const rows = [];
   // Members and the rest are read apart, each in the order of its own index.
-  for (const isMember of after?.isMember === false ? [false] : [true, false]) {
-    if (rows.length === PAGE_LIMIT) break;
+  const read = async (isMember: boolean) => {
     const found = await db
       .select(foundColumns)
       .from(listings)
@@ -81,7 +79,12 @@ export async function searchPlayers(
       )
       .orderBy(listings.searchName, listings.userId)
       .limit(PAGE_LIMIT);
-    rows.push(...found.map((row) => ({ ...row, isMember })));
-  }
+    return found.map((row) => ({ isMember, ...row }));
+  };
+  const groups = after?.isMember === false ? [false] : [true, false];
+  // Members alone often fill a page. At a rare hour they don't, and then neither read is quick.
+  const atOnce = search.slots && !search.name ? groups.length : 1;
+  const rows = (await Promise.all(groups.slice(0, atOnce).map(read))).flat();
+  if (rows.length < PAGE_LIMIT && atOnce < groups.length) rows.push(...(await read(false)));
   return toPage(rows, (row) => sortKey.parse(row));
 }

@@ -61,16 +61,24 @@ export async function loadEntries(
   return new Map(rows.map((row) => [row.userId, row]));
 }
 
+const pointsQuery = preparedOnce((db) =>
+  db
+    .select({ userId: rankEntries.userId, points: rankEntries.points })
+    .from(rankEntries)
+    .where(
+      sql`user_id = any(${sql.placeholder('userIds')})
+        and (pool, sport, discipline) = ${['pool', 'sport', 'discipline'].map(sql.placeholder)}`,
+    )
+    .prepare('points'),
+);
+
 /** The same without positions, which are the costly part, as a look-up of points. */
 export async function loadPoints(
   { db }: Context,
   contest: Contest,
   userIds: string[],
 ): Promise<(userId: string) => number> {
-  const rows = await db
-    .select({ userId: rankEntries.userId, points: rankEntries.points })
-    .from(rankEntries)
-    .where(entriesIn(contest, userIds));
+  const rows = await pointsQuery(db).execute({ ...contest, userIds });
   const points = new Map(rows.map((row) => [row.userId, row.points]));
   return (userId) => points.get(userId) ?? 0;
 }

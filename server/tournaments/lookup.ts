@@ -4,6 +4,7 @@ import { and, desc, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
 import { HAS_ACTIVE_ORGANISER, summaryColumns } from './summary';
 import { entries, entryPlayers, tournaments } from './tables';
 
@@ -43,13 +44,18 @@ const titleColumns = pick(getTableColumns(tournaments), [
 
 export type Title = Pick<TournamentSummary, keyof typeof titleColumns>;
 
-/** The events that a player has won, latest first. */
-export function titlesOf({ db }: Context, userId: string): Promise<Title[]> {
-  return db
+const titlesQuery = preparedOnce((db) =>
+  db
     .select(titleColumns)
     .from(entryPlayers)
     .innerJoin(entries, eq(entries.id, entryPlayers.entryId))
     .innerJoin(tournaments, eq(tournaments.id, entries.tournamentId))
-    .where(and(eq(entryPlayers.userId, userId), eq(entries.isChampion, true)))
-    .orderBy(desc(tournaments.endDay));
+    .where(and(eq(entryPlayers.userId, sql.placeholder('userId')), eq(entries.isChampion, true)))
+    .orderBy(desc(tournaments.endDay))
+    .prepare('titles'),
+);
+
+/** The events that a player has won, latest first. */
+export function titlesOf({ db }: Context, userId: string): Promise<Title[]> {
+  return titlesQuery(db).execute({ userId });
 }

@@ -3,9 +3,11 @@ import { notFound, Refusal } from '@core/api/errors';
 import { firstName } from '@core/text';
 import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { memoize } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
 import { blocks, connections } from './tables';
 
 export type Onlooker = Pick<Viewer, 'id' | 'pool'>;
@@ -98,6 +100,21 @@ export function findable(
     and ${unblocked(viewer, row.userId)})`;
 }
 
+const reachQueryFor = memoize((purpose: Purpose) =>
+  preparedOnce((db) =>
+    db
+      .select({ name: users.name, isOpen: sql<boolean>`${reachable(ANY_ONLOOKER, purpose)}` })
+      .from(users)
+      .where(
+        and(
+          sql`${users.id} = any(${sql.placeholder('userIds')})`,
+          reachable(ANY_ONLOOKER, purpose === 'message' ? 'approach' : purpose),
+        ),
+      )
+      .prepare(`reach_to_${purpose}`),
+  ),
+);
+
 /** Anyone out of reach looks as if they did not exist. */
 export async function requireReach(
   { db }: Context,
@@ -105,15 +122,7 @@ export async function requireReach(
   purpose: Purpose,
   userIds: string[],
 ): Promise<void> {
-  const found = await db
-    .select({ name: users.name, isOpen: sql<boolean>`${reachable(viewer, purpose)}` })
-    .from(users)
-    .where(
-      and(
-        inArray(users.id, userIds),
-        reachable(viewer, purpose === 'message' ? 'approach' : purpose),
-      ),
-    );
+  const found = await reachQueryFor(purpose)(db).execute({ ...viewer, userIds });
   if (found.length < new Set(userIds).size) throw notFound('player');
   const closed = found.find(({ isOpen }) => !isOpen);
   if (closed) throw new Refusal('forbidden', onlyConnectionsReason(closed.name));
