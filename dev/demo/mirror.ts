@@ -15,7 +15,7 @@ function rallyStroke(): StrokeType {
 }
 
 /** Points with a rest between them, served in every other spell of five minutes. */
-export function madeUpStrokes(minutes: number): Stroke[] {
+function madeUpStrokes(minutes: number): Stroke[] {
   const strokes: Stroke[] = [];
   for (
     let t = 20_000;

@@ -3,7 +3,7 @@ import { chatApi } from '@core/api/chat';
 import chat from '@iconify-icons/mdi/chat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAccount, useServerData } from '@/hooks';
+import { useAccount, useServerData, useServerList } from '@/hooks';
 import { useColors } from '@/theme';
 import { IconAction } from '../common';
 
@@ -11,8 +11,10 @@ export default function ChatsButton(): ReactNode {
   const colors = useColors();
   const navigation = useNavigation();
   const { isPlayer } = useAccount();
-  const { data } = useServerData(chatApi.unread, {}, { enabled: isPlayer });
-  if (!isPlayer) return null;
+  const { data } = useServerData(chatApi.unread, {});
+  // Someone who has stopped playing keeps the chats that they had.
+  const { items } = useServerList(chatApi.list, { query: {} }, { enabled: !isPlayer });
+  if (!isPlayer && !items?.length) return null;
   return (
     <IconAction
       icon={chat}

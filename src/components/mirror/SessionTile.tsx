@@ -4,6 +4,7 @@ import { STROKE_TYPES } from '@core/mirror/strokes';
 import { counted } from '@core/text';
 import { sum } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, ItemRow, Panel, Row, Tag, Words } from '@/components/common';
 import { useAccount } from '@/hooks';
 import { dotted, formatWhen } from '@/services/format';
@@ -25,9 +26,9 @@ export default function SessionTile({ line, state, onPress }: Props): ReactNode 
         detail={dotted(formatWhen(line.startedAt, timeZone), formatDuration(durationMs(line)))}
         end={state ? <Tag tone="caution" label={state} /> : null}
       />
-      <Row gap="xs">
+      <Row gap="xs" wrap>
         {STROKE_TYPES.map((type) => (
-          <Column key={type} grow>
+          <Column key={type} style={styles.count}>
             <Words variant="titleMedium" tone="accent">
               {line.counts[type]}
             </Words>
@@ -40,3 +41,5 @@ export default function SessionTile({ line, state, onPress }: Props): ReactNode 
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ count: { flexGrow: 1 } });

@@ -31,7 +31,8 @@ export default function AboutScreen(): ReactNode {
       <Panel title="Made with">
         <Words tone="muted">
           Cities from GeoNames (CC BY 4.0). The Manrope typeface (SIL Open Font License). Material
-          Design Icons and MediaPipe’s pose model (Apache 2.0).
+          Design Icons and MediaPipe’s pose model (Apache 2.0). Strokes learned from Tennis-MoCap,
+          by Pulgarin-Giraldo and others (CC BY-SA 3.0).
         </Words>
       </Panel>
     </PageFrame>

@@ -38,7 +38,7 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
     <Action kind="ball" icon={play} label="Start session" onPress={start} />
   ) : (
     <Action
-      label={isRefused ? 'Try again' : 'Allow camera and microphone'}
+      label={isRefused ? 'Try again' : 'Allow camera and mic'}
       onPress={request.run}
       isBusy={request.isBusy}
     />
