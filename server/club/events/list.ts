@@ -64,36 +64,49 @@ export async function listComingEvents(
   return toPage(events, (event) => [event.startsAt, event.id]);
 }
 
-const guestsQuery = (name: string, which?: SQL) =>
-  preparedOnce((db) =>
-    db
-      .select(personColumns)
-      .from(eventGuests)
-      .innerJoin(users, eq(users.id, eventGuests.userId))
-      .where(and(eq(eventGuests.eventId, sql.placeholder('eventId')), which))
-      .orderBy(users.searchName)
-      .prepare(name),
-  );
+const IS_GUEST = and(
+  eq(eventGuests.userId, users.id),
+  eq(eventGuests.eventId, sql.placeholder('eventId')),
+);
 
-const GUESTS = {
-  all: guestsQuery('event_guests'),
-  inReach: guestsQuery('event_guests_in_reach', reachable(ANY_ONLOOKER, 'approach')),
-};
+const allGuests = preparedOnce((db) =>
+  db
+    .select(personColumns)
+    .from(users)
+    .innerJoin(eventGuests, IS_GUEST)
+    .orderBy(users.searchName)
+    .prepare('event_guests'),
+);
+
+/** Someone in reach is shown as they are, so a long list is spared the other columns. */
+const guestsInReach = preparedOnce((db) =>
+  db
+    .select({ id: users.id, name: users.name, photoId: users.photoId })
+    .from(users)
+    .innerJoin(eventGuests, IS_GUEST)
+    .where(reachable(ANY_ONLOOKER, 'approach'))
+    .orderBy(users.searchName)
+    .prepare('event_guests_in_reach'),
+);
 
 export async function loadEvent(
   ctx: Context,
   viewer: Viewer,
   eventId: string,
-  whichGuests: keyof typeof GUESTS,
+  whichGuests: 'all' | 'inReach',
 ): Promise<EventWithGuests> {
   const [guests, [event]] = await Promise.all([
-    GUESTS[whichGuests](ctx.db).execute({ ...viewer, eventId }),
+    whichGuests === 'inReach'
+      ? guestsInReach(ctx.db).execute({ ...viewer, eventId })
+      : allGuests(ctx.db)
+          .execute({ eventId })
+          .then((rows) => rows.map((row) => toPerson(viewer, row))),
     selectEvents(ctx, viewer, eq(clubEvents.id, eventId)),
   ]);
   if (!event) throw notFound('event');
   return {
     ...event,
     hasStarted: new Date(event.startsAt) <= ctx.now,
-    guests: guests.map((guest) => toPerson(viewer, guest)),
+    guests,
   };
 }
