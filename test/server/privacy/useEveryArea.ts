@@ -82,7 +82,11 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
 export async function manageAndOrganise({ organiser }, user, friend) {
   const text = signatureOf(user);
   const listing = { about: text, contact: { phone: '', email: user.email } };
-  const own = await addCourt(user, { ...listing, photoIds: [await uploadPhoto(user)] });
+  const own = await addCourt(user, {
+    ...listing,
+    about: `Run by ${user.name}`,
+    photoIds: [await uploadPhoto(user)],
+  });
   await friend.call(reviewsApi.write, at(own, { stars: 2, text: 'Bumpy' }));
   const [review] = (await user.call(reviewsApi.list, at(own))).items;
   await user.call(reviewsApi.reply, at(review, { reply: text }));
