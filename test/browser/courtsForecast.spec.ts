@@ -12,7 +12,7 @@ const test = base.extend({
   serverOptions: ({ source }, provide) => provide({ settings: { FORECAST_URL: source.url } }),
 });
 
-test('check 9: without a network for weather, a court loads with “Forecast unavailable” @courts @acceptance', async ({
+test('without a network for weather, a court loads with “Forecast unavailable” @courts @acceptance', async ({
   server,
   open,
   source,
