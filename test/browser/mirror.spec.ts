@@ -163,3 +163,24 @@ test('a past session can be opened and deleted @mirror', async ({ server, open }
   await press(page, 'Delete');
   await expect(tiles).toHaveCount(4);
 });
+
+test('a camera that opens after its screen was left is turned off @mirror', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.addUser(), '/mirror', MAY_FILM);
+  await page.evaluate(() => {
+    const openCamera = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => {
+      const stream = await openCamera(wanted);
+      await new Promise((release) => Object.assign(window, { held: { stream, release } }));
+      return stream;
+    };
+  });
+  await press(page, 'New session');
+  await expect.poll(() => page.evaluate(() => 'held' in window)).toBe(true);
+  await press(page, 'Back');
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+  await page.evaluate(() => window.held.release());
+  await expect.poll(() => page.evaluate(() => window.held.stream.active)).toBe(false);
+});

@@ -22,6 +22,8 @@ export async function runBrowserCamera(
     });
 
   try {
+    signal.throwIfAborted();
+    signal.addEventListener('abort', () => track.stop());
     video.srcObject = stream;
     await video.play();
     for (;;) {

@@ -7,5 +7,5 @@ export interface LiveCameraProps {
   onFailed: (error: unknown) => void;
   maxHeight: number;
   /** Laid exactly over the picture. */
-  children: ReactNode;
+  children?: ReactNode;
 }
