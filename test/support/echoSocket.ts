@@ -1,3 +1,4 @@
+import type { LiveCall } from '@core/api/live';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { WebSocketServer } from 'ws';
@@ -11,14 +12,14 @@ export async function startEchoSocket() {
   const echo = {
     url: `ws://127.0.0.1:${(server.address() as AddressInfo).port}`,
     /** Every call that has arrived, repeats included. */
-    calls: [] as any[],
+    calls: [] as LiveCall[],
     connections: 0,
     /** Closes new sockets before they are ready. */
     isDown: false,
     /** Takes calls and says nothing, like a connection that died without closing. */
     isMute: false,
     /** The error to answer a call with, if any. */
-    refuse: (_call: any): object | undefined => undefined,
+    refuse: (_call: LiveCall): object | undefined => undefined,
     cut: () => server.clients.forEach((socket) => socket.terminate()),
     stop() {
       echo.cut();
