@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { timeIn } from '../time';
+import { knownZone, timeIn } from '../time';
 
 /** Times are HH:mm on the city's clock. One that closes no later than it opens runs past midnight. */
 export interface OpeningPeriod {
@@ -19,7 +19,7 @@ export function isOpenAt(
   timeZone: string,
   instant: Date,
 ): boolean {
-  const today = new TZDate(instant, timeZone).getDay();
+  const today = new TZDate(instant, knownZone(timeZone)).getDay();
   const time = timeIn(timeZone, instant);
   return hours.some(({ weekdays, opens, closes }) => {
     const hasOpened = weekdays.includes(today) && time >= opens;

@@ -2,6 +2,9 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { knownZone } from './knownZone';
+
+export { knownZone };
 
 /** A calendar day, as yyyy-MM-dd. */
 export type Day = string;
@@ -21,12 +24,12 @@ export function dayOf(date: Date): Day {
 }
 
 export function dayIn(timeZone: string, instant: Instant): Day {
-  return dayOf(new TZDate(new Date(instant), timeZone));
+  return dayOf(new TZDate(new Date(instant), knownZone(timeZone)));
 }
 
 /** The wall clock, as HH:mm. */
 export function timeIn(timeZone: string, instant: Instant): string {
-  return lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+  return lightFormat(new TZDate(new Date(instant), knownZone(timeZone)), 'HH:mm');
 }
 
 export function wallTimeIn(timeZone: string, instant: Instant): WallTime {
@@ -37,7 +40,7 @@ export function wallTimeIn(timeZone: string, instant: Instant): WallTime {
 export function instantAt(timeZone: string, day: Day, time: string = '00:00'): Date {
   const [year, month, date] = day.split('-').map(Number);
   const [hour, minute] = time.split(':').map(Number);
-  return new Date(+new TZDate(year, month - 1, date, hour, minute, timeZone));
+  return new Date(+new TZDate(year, month - 1, date, hour, minute, knownZone(timeZone)));
 }
 
 export function daysAfter(day: Day, days: number): Day {

@@ -1,5 +1,5 @@
 /** Dates and times in the device's locale, on the clock of the city they happen in. */
-import { dayIn, daysAfter, type Day, type Instant } from '@core/time';
+import { dayIn, daysAfter, knownZone, type Day, type Instant } from '@core/time';
 import { memoize } from 'es-toolkit/function';
 
 // Building a formatter is slow, and lists use the same few for every row.
@@ -51,7 +51,9 @@ export function formatDayPlayed(day: Day, timeZone: string): string {
 }
 
 export function formatTime(instant: Instant, timeZone: string): string {
-  return formatter({ hour: 'numeric', minute: '2-digit', timeZone }).format(new Date(instant));
+  return formatter({ hour: 'numeric', minute: '2-digit', timeZone: knownZone(timeZone) }).format(
+    new Date(instant),
+  );
 }
 
 /** "Tomorrow 18:00". */

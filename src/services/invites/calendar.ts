@@ -1,4 +1,5 @@
 import { Refusal } from '@core/api/errors';
+import { knownZone } from '@core/time';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import type { Plan } from './plan';
@@ -16,6 +17,6 @@ export async function addToCalendar(plan: Plan): Promise<void> {
     notes: plan.note,
     startDate: plan.start,
     endDate: plan.end,
-    timeZone: plan.timeZone,
+    timeZone: knownZone(plan.timeZone),
   });
 }
