@@ -5,10 +5,10 @@ import accountOutline from '@iconify-icons/mdi/account-outline';
 import contentCopy from '@iconify-icons/mdi/content-copy';
 import flagOutline from '@iconify-icons/mdi/flag-outline';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { call } from '@/services/api/client';
-import { ItemRow, Panel, ReportSheet, Sheet, Words } from '../common';
+import { ItemRow, MenuSheet, Panel, Words } from '../common';
 import BlockRow from './BlockRow';
 import { copyMessage } from './copyMessage';
 
@@ -22,7 +22,6 @@ export default function MessageMenu({ message, isRoom, onClose }: Props): ReactN
   const { id, sender, text } = message;
   const navigation = useNavigation();
   const isMine = useAccount().id === sender.id;
-  const [isReporting, setReporting] = useState(false);
   const playerId = isRoom && !isMine ? sender.id : null;
 
   function openProfile(profileId: string): void {
@@ -31,39 +30,41 @@ export default function MessageMenu({ message, isRoom, onClose }: Props): ReactN
   }
 
   return (
-    <>
-      <Sheet title={isMine ? 'Your message' : sender.name} isOpen={!isReporting} onClose={onClose}>
-        <Words tone="muted" numberOfLines={3}>
-          {text}
-        </Words>
-        <Panel tight>
-          <ItemRow
-            icon={contentCopy}
-            title="Copy"
-            end={null}
-            onPress={() => copyMessage(text).then(onClose)}
-          />
-          {playerId && (
+    <MenuSheet
+      isOpen
+      title={isMine ? 'Your message' : sender.name}
+      onClose={onClose}
+      report={{
+        title: 'Report message',
+        send: (body) => call(chatApi.report, { params: { id }, body }),
+      }}
+    >
+      {(startReport) => (
+        <>
+          <Words tone="muted" numberOfLines={3}>
+            {text}
+          </Words>
+          <Panel tight>
             <ItemRow
-              icon={accountOutline}
-              title="View profile"
-              onPress={() => openProfile(playerId)}
+              icon={contentCopy}
+              title="Copy"
+              end={null}
+              onPress={() => copyMessage(text).then(onClose)}
             />
-          )}
-          {!isMine && (
-            <ItemRow icon={flagOutline} title="Report message" onPress={() => setReporting(true)} />
-          )}
-          {playerId && (
-            <BlockRow playerId={playerId} name={firstName(sender.name)} onBlocked={onClose} />
-          )}
-        </Panel>
-      </Sheet>
-      <ReportSheet
-        title="Report message"
-        isOpen={isReporting}
-        onClose={onClose}
-        send={(body) => call(chatApi.report, { params: { id }, body })}
-      />
-    </>
+            {playerId && (
+              <ItemRow
+                icon={accountOutline}
+                title="View profile"
+                onPress={() => openProfile(playerId)}
+              />
+            )}
+            {!isMine && <ItemRow icon={flagOutline} title="Report message" onPress={startReport} />}
+            {playerId && (
+              <BlockRow playerId={playerId} name={firstName(sender.name)} onBlocked={onClose} />
+            )}
+          </Panel>
+        </>
+      )}
+    </MenuSheet>
   );
 }

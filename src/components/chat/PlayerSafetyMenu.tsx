@@ -7,7 +7,7 @@ import flagOutline from '@iconify-icons/mdi/flag-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/services/api/client';
-import { IconAction, ItemRow, Panel, ReportSheet, Sheet } from '../common';
+import { IconAction, ItemRow, MenuSheet, Panel } from '../common';
 import BlockRow from './BlockRow';
 
 interface Props {
@@ -19,8 +19,8 @@ interface Props {
 
 export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props): ReactNode {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
-  const close = (): void => setSheet(null);
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
   const isAbsent = chat?.other.id === null;
   const called = isAbsent || !name ? 'this player' : firstName(name);
   const reportTitle = `Report ${called}`;
@@ -34,21 +34,23 @@ export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props):
   if (isAbsent && chat.isBlockedByMe) return null;
   return (
     <>
-      <IconAction icon={dotsVertical} label="More options" onPress={() => setSheet('menu')} />
-      <Sheet title={name ?? 'This player'} isOpen={sheet === 'menu'} onClose={close}>
-        <Panel tight>
-          {!isAbsent && (
-            <ItemRow icon={flagOutline} title={reportTitle} onPress={() => setSheet('report')} />
-          )}
-          {!chat?.isBlockedByMe && <BlockRow playerId={id} name={called} onBlocked={onBlocked} />}
-        </Panel>
-      </Sheet>
-      <ReportSheet
-        title={reportTitle}
-        isOpen={sheet === 'report'}
+      <IconAction icon={dotsVertical} label="More options" onPress={() => setOpen(true)} />
+      <MenuSheet
+        title={name ?? 'This player'}
+        isOpen={isOpen}
         onClose={close}
-        send={(body) => call(playersApi.report, { params: { id }, body })}
-      />
+        report={{
+          title: reportTitle,
+          send: (body) => call(playersApi.report, { params: { id }, body }),
+        }}
+      >
+        {(startReport) => (
+          <Panel tight>
+            {!isAbsent && <ItemRow icon={flagOutline} title={reportTitle} onPress={startReport} />}
+            {!chat?.isBlockedByMe && <BlockRow playerId={id} name={called} onBlocked={onBlocked} />}
+          </Panel>
+        )}
+      </MenuSheet>
     </>
   );
 }

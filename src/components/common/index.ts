@@ -9,6 +9,7 @@ export { default as Glyph, paperIcon, type Icon } from './Glyph';
 export { default as Heading } from './Heading';
 export { default as IconAction } from './IconAction';
 export { default as ItemRow } from './ItemRow';
+export { default as MenuSheet } from './MenuSheet';
 export { default as Meter } from './Meter';
 export { default as Panel } from './Panel';
 export { default as Placard, type PlacardProps } from './Placard';

@@ -16,7 +16,7 @@ import { useState, type ReactNode } from 'react';
 import { useAction, useTask } from '@/hooks';
 import { call } from '@/services/api/client';
 import { download } from '@/services/api/download';
-import { IconAction, ItemRow, Panel, ReportSheet, Sheet, type Icon } from '../../common';
+import { IconAction, ItemRow, MenuSheet, Panel, type Icon } from '../../common';
 
 interface Props {
   event: Tournament;
@@ -40,8 +40,8 @@ const DELETE = {
 
 export default function EventMenu({ event }: Props): ReactNode {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'menu' | 'report'>();
-  const close = (): void => setSheet(undefined);
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
   const params = { id: event.id };
   const { draw, isOrganiser } = event;
   const hasResults = draw?.results.some(Boolean);
@@ -67,44 +67,48 @@ export default function EventMenu({ event }: Props): ReactNode {
 
   return (
     <>
-      <IconAction icon={dotsVertical} label="More" onPress={() => setSheet('menu')} />
-      <Sheet title="This event" isOpen={sheet === 'menu'} onClose={close}>
-        <Panel tight>
-          {isOrganiser &&
-            row(pencil, 'Edit event', () => navigation.navigate('EditTournament', params))}
-          {isOrganiser &&
-            row(accountGroup, 'Entrants and withdrawals', () =>
-              navigation.navigate('Entrants', params),
-            )}
-          {draw && row(downloadOutline, 'Export results as CSV', exportResults.run)}
-          {isOrganiser ? (
-            <>
-              {draw &&
-                !hasResults &&
-                row(undo, 'Redo the draw', () => undoDraw.runIfSure(UNDO_DRAW, { params }))}
-              {hasResults &&
-                event.status === 'running' &&
-                row(flagCheckered, 'End early', () =>
-                  cutShort.runIfSure(END_EARLY, { params, body: { isCutShort: true } }),
-                )}
-              {event.isCutShort &&
-                row(undo, 'Take it up again', () =>
-                  cutShort.run({ params, body: { isCutShort: false } }),
-                )}
-              {!hasResults &&
-                row(deleteOutline, 'Delete event', () => remove.runIfSure(DELETE, { params }))}
-            </>
-          ) : (
-            row(flagOutline, 'Report this event', () => setSheet('report'))
-          )}
-        </Panel>
-      </Sheet>
-      <ReportSheet
-        title="Report this event"
-        isOpen={sheet === 'report'}
+      <IconAction icon={dotsVertical} label="More" onPress={() => setOpen(true)} />
+      <MenuSheet
+        title="This event"
+        isOpen={isOpen}
         onClose={close}
-        send={(body) => call(tournamentsApi.report, { params, body })}
-      />
+        report={{
+          title: 'Report this event',
+          send: (body) => call(tournamentsApi.report, { params, body }),
+        }}
+      >
+        {(startReport) => (
+          <Panel tight>
+            {isOrganiser &&
+              row(pencil, 'Edit event', () => navigation.navigate('EditTournament', params))}
+            {isOrganiser &&
+              row(accountGroup, 'Entrants and withdrawals', () =>
+                navigation.navigate('Entrants', params),
+              )}
+            {draw && row(downloadOutline, 'Export results as CSV', exportResults.run)}
+            {isOrganiser ? (
+              <>
+                {draw &&
+                  !hasResults &&
+                  row(undo, 'Redo the draw', () => undoDraw.runIfSure(UNDO_DRAW, { params }))}
+                {hasResults &&
+                  event.status === 'running' &&
+                  row(flagCheckered, 'End early', () =>
+                    cutShort.runIfSure(END_EARLY, { params, body: { isCutShort: true } }),
+                  )}
+                {event.isCutShort &&
+                  row(undo, 'Take it up again', () =>
+                    cutShort.run({ params, body: { isCutShort: false } }),
+                  )}
+                {!hasResults &&
+                  row(deleteOutline, 'Delete event', () => remove.runIfSure(DELETE, { params }))}
+              </>
+            ) : (
+              <ItemRow icon={flagOutline} title="Report this event" onPress={startReport} />
+            )}
+          </Panel>
+        )}
+      </MenuSheet>
     </>
   );
 }

@@ -1,0 +1,53 @@
+/** Asks why something is being reported, and sends it to the operator's queue. */
+import { REPORT_REASON_NAMES, reportForm, type ReportForm } from '@core/api/reports';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useServerForm } from '@/hooks';
+import { toast } from '@/stores/prompts';
+import ChipChoices from './fields/ChipChoices';
+import FormText from './fields/FormText';
+import { optionsFrom } from './fields/options';
+import SubmitAction from './SubmitAction';
+
+export interface Report {
+  title: string;
+  send: (body: ReportForm) => Promise<unknown>;
+}
+
+interface Props {
+  send: Report['send'];
+  onSent: () => void;
+}
+
+export default function ReportFields({ send, onSent }: Props): ReactNode {
+  const form = useServerForm(reportForm, { details: '' }, async (body): Promise<void> => {
+    await send(body);
+    onSent();
+    toast('Thank you. We’ll look at your report.');
+  });
+  return (
+    <>
+      <Controller
+        control={form.control}
+        name="reason"
+        render={({ field, fieldState }) => (
+          <ChipChoices
+            label="What’s wrong?"
+            options={optionsFrom(REPORT_REASON_NAMES)}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <FormText
+        control={form.control}
+        name="details"
+        label="Details (optional)"
+        hint="They won’t learn who reported it."
+        multiline
+      />
+      <SubmitAction form={form} label="Send report" />
+    </>
+  );
+}
