@@ -13,6 +13,7 @@ import { noticesArea } from './notices/area';
 import { playersArea } from './players/area';
 import { privacyArea } from './privacy/area';
 import { rankingArea } from './ranking/area';
+import { scheduleArea } from './schedule/area';
 import { tournamentsArea } from './tournaments/area';
 import { serviceArea } from './http/service';
 
@@ -30,6 +31,7 @@ export const AREAS: Area[] = [
   tournamentsArea,
   mirrorArea,
   clubArea,
+  scheduleArea,
   guardiansArea,
   privacyArea,
   moderationArea,

@@ -5,6 +5,7 @@ import { sortBy, uniq } from 'es-toolkit/array';
 /** A match is taken to last this long. */
 export const MATCH_HOURS = 2;
 const WIDGET_LEAD_HOURS = 24;
+const IMMINENT_HOURS = 24;
 export const REMINDER_LEAD_HOURS = 2;
 const SCORE_ASKED_AFTER_HOURS = 1;
 export const SCORE_ASKED_FOR_DAYS = 7;
@@ -21,6 +22,11 @@ export function endOf(match: Timed): Date {
 
 export function hasStarted(match: Timed, now: Date): boolean {
   return startOf(match) <= +now;
+}
+
+/** Whether a change to this match can't wait: it is under way, or starts within 24 hours. */
+export function isImminent(match: Timed, now: Date): boolean {
+  return addHours(match.startsAt, -IMMINENT_HOURS) <= now && now <= endOf(match);
 }
 
 export function reminderTime(match: Timed): Date {

@@ -7,9 +7,7 @@ import { answerInvite, proposeAnotherTime } from './answer';
 import { contactRoutes } from './contacts/routes';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
 import { remindPlayers } from './remind';
-import { loadSchedule } from './schedule';
 import { inviteExtraPlayer, sendInvite } from './send';
-import { loadInviteSetup, loadSuggestedTimes } from './setup';
 import { loadUnscored, skipScore } from './unscored';
 import { withdrawFromInvite } from './withdraw';
 
@@ -17,11 +15,6 @@ export const invitesArea: Area = {
   sweeps: [remindPlayers],
   routes: [
     ...contactRoutes,
-    route(invitesApi.setup, (ctx, { viewer, query }) => loadInviteSetup(ctx, viewer, query)),
-    route(invitesApi.suggestions, async (ctx, { viewer, query }) => {
-      const times = await loadSuggestedTimes(ctx, viewer, query.playerIds ?? [], query.cityId);
-      return { items: times.map((time) => time.toISOString()) };
-    }),
     route(invitesApi.send, async (ctx, { viewer, body }) =>
       loadInvite(ctx, viewer, await sendInvite(ctx, viewer, body)),
     ),
@@ -45,9 +38,6 @@ export const invitesArea: Area = {
     route(openMatchesApi.join, (ctx, { viewer, params, body }) =>
       finished(joinOpenMatch(ctx, viewer, params.id, body.version)),
     ),
-    route(scheduleApi.list, async (ctx, { viewer }) => ({
-      items: await loadSchedule(ctx, viewer),
-    })),
     route(scheduleApi.unscored, async (ctx, { viewer }) => ({
       items: await loadUnscored(ctx, viewer),
     })),

@@ -2,7 +2,9 @@ import type { LocalInstant } from '@core/notices';
 import { and, eq, inArray } from 'drizzle-orm';
 import { chunk, difference, uniq } from 'es-toolkit';
 import type { Context } from '../context';
+import { enqueue } from '../jobs/queue';
 import { blockedWith } from '../visibility/reach';
+import { mailNoticesJob } from './mail';
 import { notices } from './tables';
 
 /** A statement takes at most 65,535 values. */
@@ -18,15 +20,27 @@ export interface NoticeDraft {
   when?: LocalInstant;
   /** A device that has Push raises a reminder by its own clock, so this one isn't raised again. */
   isReminder?: boolean;
+  /** Mailed at once, not after the usual wait. */
+  isUrgent?: boolean;
   /** The address of the screen that it opens, such as "/matches/…". */
   link: string;
 }
 
 type AddressedDraft = NoticeDraft & { userId: string };
 
-async function store({ db, now }: Context, drafts: AddressedDraft[]): Promise<void> {
-  for (const some of chunk(drafts, NOTICES_PER_STATEMENT))
-    await db.insert(notices).values(some.map((draft) => ({ ...draft, createdAt: now })));
+async function store(ctx: Context, drafts: AddressedDraft[]): Promise<void> {
+  for (const some of chunk(drafts, NOTICES_PER_STATEMENT)) {
+    const stored = await ctx.db
+      .insert(notices)
+      .values(
+        some.map((draft) => ({ ...draft, isMailSettled: draft.isUrgent, createdAt: ctx.now })),
+      )
+      .returning({ id: notices.id, userId: notices.userId, isUrgent: notices.isMailSettled });
+    const mails = stored
+      .filter(({ isUrgent }) => isUrgent)
+      .map(({ id, userId }) => ({ userId, noticeIds: [id] }));
+    if (mails.length > 0) await enqueue(ctx, mailNoticesJob, mails);
+  }
 }
 
 /** Leaves a notice for each user, and refreshes their open apps. */

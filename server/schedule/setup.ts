@@ -12,8 +12,8 @@ import { courts, IS_PUBLISHED } from '../courts/tables';
 import { profiles } from '../players/tables';
 import { personColumns, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
-import { PLAYS } from './requirePlayers';
-import { loadSchedule } from './schedule';
+import { PLAYS } from '../invites/requirePlayers';
+import { loadSchedule } from '../invites/schedule';
 
 export async function loadInviteSetup(
   ctx: Context,
