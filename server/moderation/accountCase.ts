@@ -2,6 +2,7 @@ import type { AccountCase } from '@core/api/moderationAccounts';
 import { eq } from 'drizzle-orm';
 import { addressOf } from '../accounts/address';
 import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { ageChecks } from '../guardians/tables';
@@ -11,7 +12,11 @@ import { latestAppeal } from './appeals';
 import { describeParties, requireInSight } from './parties';
 import { listReportsAgainst } from './queue';
 
-export async function loadAccountCase(ctx: Context, userId: string): Promise<AccountCase> {
+export async function loadAccountCase(
+  ctx: Context,
+  operator: Viewer,
+  userId: string,
+): Promise<AccountCase> {
   const user = await requireInSight(ctx, userId);
   const [city, [storeAge], family, childCount, appeal, reports, actions] = await Promise.all([
     requireCity(ctx, user.cityId),
@@ -19,8 +24,8 @@ export async function loadAccountCase(ctx: Context, userId: string): Promise<Acc
     describeParties(ctx, [user.guardianId]),
     ctx.db.$count(users, eq(users.guardianId, userId)),
     latestAppeal(ctx, userId),
-    listReportsAgainst(ctx, userId),
-    listActions(ctx, { only: eq(operatorActions.userId, userId) }),
+    listReportsAgainst(ctx, operator, userId),
+    listActions(ctx, operator, { only: eq(operatorActions.userId, userId) }),
   ]);
   return {
     ...user,

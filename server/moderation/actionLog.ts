@@ -1,19 +1,28 @@
 import type { Page } from '@core/api/fields';
 import type { LoggedAction } from '@core/api/moderation';
-import { and, desc, lt, type SQL } from 'drizzle-orm';
+import { and, desc, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
+import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { operatorActions } from '../reports/tables';
-import { describeParties } from './parties';
+import { nameSubjects } from './nameSubjects';
+import { describeParties, isOthersCase } from './parties';
 
 export async function listActions(
   ctx: Context,
+  operator: Viewer,
   { cursor, only }: { cursor?: string; only?: SQL },
 ): Promise<Page<LoggedAction>> {
   const before = readCursor(cursor, z.int32().positive());
   const rows = await ctx.db
-    .select()
+    .select({
+      ...getTableColumns(operatorActions),
+      // A colleague's reason may name whoever reported the reader.
+      note: sql<string>`case when ${isOthersCase(operator, operatorActions.userId)} or ${operatorActions.operatorId} = ${operator.id}
+        then ${operatorActions.note} else '' end`,
+    })
     .from(operatorActions)
     .where(and(only, before ? lt(operatorActions.id, before) : undefined))
     .orderBy(desc(operatorActions.id))
@@ -22,11 +31,15 @@ export async function listActions(
     ctx,
     rows.flatMap(({ operatorId, userId }) => [operatorId, userId]),
   );
+  const subjects = await nameSubjects(ctx, compact(rows.map(({ subjectId }) => subjectId)));
   return toPage(
-    rows.map(({ id, wording, note, userId, operatorId, createdAt }) => ({
+    rows.map(({ id, wording, note, userId, subjectId, operatorId, createdAt }) => ({
       id,
       note,
-      text: userId ? wording.split('{name}').join(parties[userId].name) : wording,
+      text: compact([
+        userId ? wording.split('{name}').join(parties[userId].name) : wording,
+        subjectId && subjects.get(subjectId),
+      ]).join(': '),
       operatorName: operatorId && parties[operatorId].name,
       createdAt: createdAt.toISOString(),
     })),

@@ -2,7 +2,8 @@ import type { Appeal } from '@core/api/appeals';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import type { Party } from '@core/api/moderation';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -11,7 +12,7 @@ import { enqueue } from '../jobs/queue';
 import { accountMailJob } from '../privacy/accountMail';
 import { recordAction } from '../reports/recordAction';
 import { appeals } from '../reports/tables';
-import { describeParties } from './parties';
+import { describeParties, isOthersCase } from './parties';
 
 const APPEALS: Allowance = {
   name: 'appeals',
@@ -20,7 +21,10 @@ const APPEALS: Allowance = {
   reason: 'You’ve written to us five times today. Try again tomorrow.',
 };
 
-export const IS_UNANSWERED = isNull(appeals.answer);
+const IS_UNANSWERED = isNull(appeals.answer);
+
+export const awaitsAnswerBy = (operator: Viewer): SQL | undefined =>
+  and(IS_UNANSWERED, isOthersCase(operator, appeals.userId));
 
 const toAppeal = (row: typeof appeals.$inferSelect): Appeal => ({
   ...row,
@@ -35,25 +39,31 @@ export async function sendAppeal(ctx: Context, viewer: Viewer, text: string): Pr
     .onConflictDoUpdate({ target: appeals.userId, targetWhere: IS_UNANSWERED, set: { text } });
 }
 
+/** An answer given before the present suspension or hold was about something else, and is left out. */
 export async function latestAppeal({ db }: Context, userId: string): Promise<Appeal | null> {
+  const isCurrent = sql`(${appeals.answeredAt} < greatest(${users.suspendedAt}, ${users.ageMismatchAt})) is not true`;
   const [latest] = await db
-    .select()
+    .select({ appeal: appeals })
     .from(appeals)
-    .where(eq(appeals.userId, userId))
+    .innerJoin(users, eq(users.id, appeals.userId))
+    .where(and(eq(appeals.userId, userId), isCurrent))
     .orderBy(desc(appeals.sentAt))
     .limit(1);
-  return latest ? toAppeal(latest) : null;
+  return latest ? toAppeal(latest.appeal) : null;
 }
 
 export async function listAppeals(
   ctx: Context,
+  operator: Viewer,
   cursor?: string,
 ): Promise<Page<Appeal & { sender: Party }>> {
   const after = readCursor(cursor, instantAndId);
   const rows = await ctx.db
     .select()
     .from(appeals)
-    .where(and(IS_UNANSWERED, after && sql`(${appeals.sentAt}, ${appeals.id}) > ${after}`))
+    .where(
+      and(awaitsAnswerBy(operator), after && sql`(${appeals.sentAt}, ${appeals.id}) > ${after}`),
+    )
     .orderBy(appeals.sentAt, appeals.id)
     .limit(PAGE_LIMIT);
   const parties = await describeParties(
@@ -74,8 +84,8 @@ export async function answerAppeal(
 ): Promise<void> {
   const [answered] = await ctx.db
     .update(appeals)
-    .set({ answer })
-    .where(and(eq(appeals.id, appealId), IS_UNANSWERED))
+    .set({ answer, answeredAt: ctx.now })
+    .where(and(eq(appeals.id, appealId), awaitsAnswerBy(operator)))
     .returning({ userId: appeals.userId });
   if (!answered) throw notFound('message');
   await enqueue(ctx, accountMailJob, { ...answered, about: 'answered' });

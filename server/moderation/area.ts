@@ -39,21 +39,27 @@ export const moderationArea: Area = {
     })),
     route(appealsApi.send, (ctx, { viewer, body }) => finished(sendAppeal(ctx, viewer, body.text))),
 
-    route(moderationApi.workload, countWorkload),
-    route(moderationApi.queue, (ctx, { query }) => listQueue(ctx, query.cursor)),
-    route(moderationApi.report, (ctx, { params }) => loadReportCase(ctx, params.id)),
+    route(moderationApi.workload, (ctx, { viewer }) => countWorkload(ctx, viewer)),
+    route(moderationApi.queue, (ctx, { viewer, query }) => listQueue(ctx, viewer, query.cursor)),
+    route(moderationApi.report, (ctx, { viewer, params }) =>
+      loadReportCase(ctx, viewer, params.id),
+    ),
     decision(moderationApi.removeContent, removeReported),
     decision(moderationApi.closeReport, closeReport),
-    route(moderationApi.appeals, (ctx, { query }) => listAppeals(ctx, query.cursor)),
+    route(moderationApi.appeals, (ctx, { viewer, query }) =>
+      listAppeals(ctx, viewer, query.cursor),
+    ),
     decision(moderationApi.answerAppeal, answerAppeal),
-    route(moderationApi.log, (ctx, { query }) => listActions(ctx, query)),
+    route(moderationApi.log, (ctx, { viewer, query }) => listActions(ctx, viewer, query)),
 
     route(accountModerationApi.find, async (ctx, { viewer, body }) => {
       const user = await findUserAt(ctx, readAddress(body.address, viewer.city.country));
       if (!user) throw notFound('account');
       return requireInSight(ctx, user.id);
     }),
-    route(accountModerationApi.account, (ctx, { params }) => loadAccountCase(ctx, params.id)),
+    route(accountModerationApi.account, (ctx, { viewer, params }) =>
+      loadAccountCase(ctx, viewer, params.id),
+    ),
     route(accountModerationApi.photo, async (ctx, { params, reply }) => {
       const { photoId } = await requireInSight(ctx, params.id);
       if (!photoId) throw notFound('photo');

@@ -1,5 +1,5 @@
 /** What an operator puts right from an account's page, with or without a report. */
-import { notFound } from '@core/api/errors';
+import { notFound, Refusal } from '@core/api/errors';
 import { PAGE_SIZE } from '@core/api/fields';
 import type { CourtOnFile } from '@core/api/moderationAccounts';
 import { sideOf } from '@core/matches';
@@ -28,8 +28,10 @@ export async function voidMatchOf(
   correction: Correction,
 ): Promise<void> {
   const { userId, subjectId } = correction;
+  const match = await lockMatch(ctx, subjectId);
+  if (!sideOf(match.lineUp, userId)) throw notFound('match');
   await requireInSight(ctx, userId);
-  if (!sideOf((await lockMatch(ctx, subjectId)).lineUp, userId)) throw notFound('match');
+  if (match.status === 'void') throw new Refusal('conflict', 'This match is struck out already.');
   await voidMatch(ctx, subjectId);
   await recordAction(ctx, operator, {
     ...correction,

@@ -1,9 +1,11 @@
 /** Whom an operator may see, and under what name. */
 import { notFound } from '@core/api/errors';
 import type { Party } from '@core/api/moderation';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { compact, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
+import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { pseudonymFor } from '../privacy/pseudonym';
 import { appeals, operatorActions, reports } from '../reports/tables';
@@ -15,6 +17,12 @@ const IS_IN_SIGHT = sql`${users.standing} <> 'deleted' and (
   or exists (select from ${reports} where accused_id = users.id or reporter_id = users.id)
   or exists (select from ${appeals} where user_id = users.id)
   or exists (select from ${operatorActions} where user_id = users.id))`;
+
+/** A case about an operator or their child is for another operator: they neither read nor decide it. */
+export function isOthersCase(operator: Viewer, concerned: PgColumn): SQL {
+  return sql`(${concerned} = any(${operator.id}::uuid
+    || array(select id from users where guardian_id = ${operator.id}))) is not true`;
+}
 
 /** In a transaction the row stays locked, so two operators' decisions take turns. */
 export async function requireInSight(

@@ -1,17 +1,20 @@
 import { id as uuid, instant, PAGE_SIZE, type Page } from '@core/api/fields';
 import type { ReportSummary } from '@core/api/moderation';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { appeals, reports } from '../reports/tables';
-import { IS_UNANSWERED } from './appeals';
-import { describeParties } from './parties';
+import { awaitsAnswerBy } from './appeals';
+import { describeParties, isOthersCase } from './parties';
 
 export type ReportRow = typeof reports.$inferSelect;
 
 export const IS_OPEN = isNull(reports.closedAt);
 const QUEUE_ORDER = sql`(not ${reports.concernsYouth}), ${reports.createdAt}, ${reports.id}`;
+
+export const isReadableBy = (operator: Viewer): SQL => isOthersCase(operator, reports.accusedId);
 
 export async function summariseReports(ctx: Context, rows: ReportRow[]): Promise<ReportSummary[]> {
   const parties = await describeParties(
@@ -26,12 +29,16 @@ export async function summariseReports(ctx: Context, rows: ReportRow[]): Promise
   }));
 }
 
-export async function listQueue(ctx: Context, cursor?: string): Promise<Page<ReportSummary>> {
+export async function listQueue(
+  ctx: Context,
+  operator: Viewer,
+  cursor?: string,
+): Promise<Page<ReportSummary>> {
   const after = readCursor(cursor, z.tuple([z.boolean(), instant, uuid]));
   const rows = await ctx.db
     .select()
     .from(reports)
-    .where(and(IS_OPEN, after && sql`(${QUEUE_ORDER}) > ${after}`))
+    .where(and(IS_OPEN, isReadableBy(operator), after && sql`(${QUEUE_ORDER}) > ${after}`))
     .orderBy(QUEUE_ORDER)
     .limit(PAGE_LIMIT);
   return toPage(await summariseReports(ctx, rows), ({ concernsYouth, createdAt, id }) => [
@@ -41,26 +48,31 @@ export async function listQueue(ctx: Context, cursor?: string): Promise<Page<Rep
   ]);
 }
 
-export async function listReportsAgainst(ctx: Context, userId: string): Promise<ReportSummary[]> {
+export async function listReportsAgainst(
+  ctx: Context,
+  operator: Viewer,
+  userId: string,
+): Promise<ReportSummary[]> {
   const rows = await ctx.db
     .select()
     .from(reports)
-    .where(eq(reports.accusedId, userId))
+    .where(and(eq(reports.accusedId, userId), isReadableBy(operator)))
     .orderBy(desc(reports.createdAt))
     .limit(PAGE_SIZE);
   return summariseReports(ctx, rows);
 }
 
-export async function countWorkload({
-  db,
-}: Context): Promise<Record<'reports' | 'youthReports' | 'appeals', number>> {
+export async function countWorkload(
+  { db }: Context,
+  operator: Viewer,
+): Promise<Record<'reports' | 'youthReports' | 'appeals', number>> {
   const [workload] = await db
     .select({
       reports: sql<number>`count(*)::int`,
       youthReports: sql<number>`(count(*) filter (where ${reports.concernsYouth}))::int`,
-      appeals: db.$count(appeals, IS_UNANSWERED),
+      appeals: db.$count(appeals, awaitsAnswerBy(operator)),
     })
     .from(reports)
-    .where(IS_OPEN);
+    .where(and(IS_OPEN, isReadableBy(operator)));
   return workload;
 }

@@ -5,27 +5,44 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { lockMatch } from '../matches/store';
 import { notify } from '../notices/notify';
 import { recordAction } from '../reports/recordAction';
 import { reports } from '../reports/tables';
 import { describeParties } from './parties';
-import { IS_OPEN, summariseReports, type ReportRow } from './queue';
+import { IS_OPEN, isReadableBy, summariseReports, type ReportRow } from './queue';
 import { SUBJECTS } from './subjects';
 
-async function requireReport({ db }: Context, reportId: string): Promise<ReportRow> {
-  const [report] = await db.select().from(reports).where(eq(reports.id, reportId)).for('update');
+async function requireReport(
+  { db }: Context,
+  operator: Viewer,
+  reportId: string,
+): Promise<ReportRow> {
+  const [report] = await db
+    .select()
+    .from(reports)
+    .where(and(eq(reports.id, reportId), isReadableBy(operator)))
+    .for('update');
   if (!report) throw notFound('report');
   return report;
 }
 
-async function requireOpenReport(ctx: Context, reportId: string): Promise<ReportRow> {
-  const report = await requireReport(ctx, reportId);
+async function requireOpenReport(
+  ctx: Context,
+  operator: Viewer,
+  reportId: string,
+): Promise<ReportRow> {
+  const report = await requireReport(ctx, operator, reportId);
   if (report.closedAt) throw new Refusal('conflict', 'This report has been dealt with already.');
   return report;
 }
 
-export async function loadReportCase(ctx: Context, reportId: string): Promise<ReportCase> {
-  const report = await requireReport(ctx, reportId);
+export async function loadReportCase(
+  ctx: Context,
+  operator: Viewer,
+  reportId: string,
+): Promise<ReportCase> {
+  const report = await requireReport(ctx, operator, reportId);
   const { subject, subjectId, reporterId, accusedId, details, closedAt } = report;
   const [[summary], parties, context, otherReports] = await Promise.all([
     summariseReports(ctx, [report]),
@@ -71,7 +88,7 @@ export async function closeReport(
   reportId: string,
   note: string,
 ): Promise<void> {
-  const { accusedId: userId } = await requireOpenReport(ctx, reportId);
+  const { accusedId: userId } = await requireOpenReport(ctx, operator, reportId);
   await closeReports(ctx, eq(reports.id, reportId), 'We’ve looked into it.');
   const wording = userId ? 'Closed a report about {name}' : 'Closed a report';
   await recordAction(ctx, operator, { wording, userId, subjectId: reportId, note });
@@ -83,7 +100,13 @@ export async function removeReported(
   reportId: string,
   note: string,
 ): Promise<void> {
-  const { subject, subjectId, accusedId: userId } = await requireOpenReport(ctx, reportId);
+  const {
+    subject,
+    subjectId,
+    accusedId: userId,
+  } = await requireOpenReport(ctx, operator, reportId);
+  if (subject === 'match' && (await lockMatch(ctx, subjectId)).status === 'void')
+    return closeReport(ctx, operator, reportId, note);
   const { remove, logged, toAuthor } = SUBJECTS[subject];
   await remove(ctx, subjectId, operator);
   await closeReports(

@@ -40,6 +40,7 @@ export const appeals = pgTable(
     text: text().notNull(),
     sentAt: instant().notNull(),
     answer: text(),
+    answeredAt: instant(),
   },
   (table) => [
     index().on(table.userId, table.sentAt),

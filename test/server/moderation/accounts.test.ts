@@ -1,6 +1,7 @@
 import { accountsApi } from '@core/api/accounts';
 import { appealsApi } from '@core/api/appeals';
 import { courtsApi } from '@core/api/courts';
+import { moderationApi } from '@core/api/moderation';
 import { accountModerationApi as api } from '@core/api/moderationAccounts';
 import { playersApi } from '@core/api/players';
 import { dayOf } from '@core/time';
@@ -38,6 +39,22 @@ test('a suspended user is signed out and hidden, reads why, and comes back whole
   expect(await canSee(other, user)).toBe(true);
   expect(await pointsOf([again])).toEqual([30]);
   expect(await logOf(user)).toEqual(['Restored Sol', 'Suspended Sol']);
+});
+
+test('a second suspension doesn’t show the answer to the first appeal', async () => {
+  const user = await server.addUser();
+  await act(api.suspend, user);
+  const first = await signInAgain(server, user.email);
+  await first.call(appealsApi.send, { body: { text: 'It wasn’t me.' } });
+  await act(api.restore, user);
+  await act(moderationApi.answerAppeal, (await first.call(appealsApi.mine)).appeal, {
+    note: 'Sorry.',
+  });
+  expect((await first.call(appealsApi.mine)).appeal.answer).toBe('Sorry.');
+
+  await act(api.suspend, user, { note: 'Spam' });
+  const second = await signInAgain(server, user.email);
+  expect(await second.call(appealsApi.mine)).toEqual({ appeal: null, suspendedFor: 'Spam' });
 });
 
 test('an operator can’t lock out another operator', async () => {
@@ -87,9 +104,19 @@ test('voiding a match takes back both players’ points, once', async () => {
   await expect(act(api.voidMatch, operator, { subjectId })).rejects.toMatchObject({
     code: 'not_found',
   });
-  await Promise.all([winner, loser].map((user) => act(api.voidMatch, user, { subjectId })));
+  const tries = await Promise.allSettled(
+    [1, 2].map(() => act(api.voidMatch, winner, { subjectId })),
+  );
+  expect(tries.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  await expect(act(api.voidMatch, loser, { subjectId })).rejects.toMatchObject({
+    code: 'conflict',
+  });
   expect(await pointsOf([winner, loser])).toEqual([30, 5]);
-  expect(await logOf(winner)).toEqual(['Voided a match played by Vic']);
+  expect(await logOf(winner)).toEqual([
+    expect.stringMatching(
+      /^Voided a match played by Vic: Vic v Alex, 6-3 6-4, Tennis, \d+ \w+ \d{4}$/,
+    ),
+  ]);
 });
 
 test('a court whose manager left is found and handed on', async () => {
@@ -100,5 +127,5 @@ test('a court whose manager left is found and handed on', async () => {
   expect(items).toMatchObject([{ id: court.id, managerName: expect.stringMatching(/^Former/) }]);
   await act(api.handCourt, heir, { subjectId: court.id });
   expect((await heir.call(courtsApi.mine)).items).toMatchObject([{ id: court.id }]);
-  expect(await logOf(heir)).toEqual(['Handed a court to Hel']);
+  expect(await logOf(heir)).toEqual(['Handed a court to Hel: Quinta da Marinha']);
 });

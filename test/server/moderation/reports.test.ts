@@ -1,8 +1,10 @@
 import { chatApi } from '@core/api/chat';
 import { PAGE_SIZE } from '@core/api/fields';
 import { moderationApi } from '@core/api/moderation';
+import { accountModerationApi } from '@core/api/moderationAccounts';
 import { playersApi } from '@core/api/players';
 import { writeCursor } from '@server/db/paging';
+import { setOperator } from '@server/moderation/operators';
 import { deleteAccount } from '@server/privacy/deletion';
 import { reports } from '@server/reports/tables';
 import { beforeEach, expect, test } from 'vitest';
@@ -87,4 +89,27 @@ test('leaving hides nothing from an open report but the name, and the words go w
   expect((await caseOf(open)).excerpt).toBe(`Pay [${alias}] at [${alias}]`);
   await decide(moderationApi.closeReport, open);
   expect((await caseOf(open)).excerpt).toBe('');
+});
+
+test('a report about an operator or their child is for another operator alone', async () => {
+  const accused = await server.addUser();
+  await server.act((ctx) => setOperator(ctx, accused.email, true));
+  const child = await server.addUser({ age: 15, guardian: accused });
+  await report(await server.addUser({ name: 'Rita Reporter' }), playersApi.report, accused);
+  await report(await server.addYouth(), playersApi.report, child);
+  const { items } = await queue();
+  expect(items).toHaveLength(2);
+
+  expect((await accused.call(moderationApi.queue)).items).toEqual([]);
+  expect((await accused.call(moderationApi.workload)).reports).toBe(0);
+  for (const open of items) {
+    const account = await accused.call(accountModerationApi.account, { params: open.accused });
+    expect(account.reports).toEqual([]);
+    expect((await accused.send(moderationApi.report, { params: open })).status).toBe(404);
+    const decision = { params: open, body: { note: 'Rita is wrong' } };
+    for (const route of [moderationApi.closeReport, moderationApi.removeContent])
+      expect((await accused.send(route, decision)).status).toBe(404);
+    await operator.call(moderationApi.closeReport, decision);
+  }
+  expect(JSON.stringify(await accused.call(moderationApi.log))).not.toContain('Rita');
 });

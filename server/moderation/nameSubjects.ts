@@ -1,0 +1,41 @@
+import { playerIdsOf, type Seat } from '@core/matches';
+import { SPORT_NAMES } from '@core/profile';
+import { writeScore } from '@core/scoring';
+import { firstName } from '@core/text';
+import { inArray } from 'drizzle-orm';
+import type { Context } from '../context';
+import { courts } from '../courts/tables';
+import { writeDays } from '../http/pageDates';
+import { matches } from '../matches/tables';
+import { describeParties } from './parties';
+
+/** Says which match or court each of these ids is, for the log. Other ids get no name. */
+export async function nameSubjects(ctx: Context, ids: string[]): Promise<Map<string, string>> {
+  const played = await ctx.db.select().from(matches).where(inArray(matches.id, ids));
+  const listed = await ctx.db
+    .select({ id: courts.id, name: courts.name })
+    .from(courts)
+    .where(inArray(courts.id, ids));
+  const players = await describeParties(
+    ctx,
+    played.flatMap(({ lineUp }) => playerIdsOf(lineUp)),
+  );
+
+  function nameOf(seat: Seat): string {
+    if (!('userId' in seat)) return 'a guest';
+    const { name, standing } = players[seat.userId];
+    return standing === 'deleted' ? name : firstName(name);
+  }
+
+  return new Map([
+    ...listed.map(({ id, name }) => [id, name] as const),
+    ...played.map(({ id, lineUp, score, sport, playedOn }) => {
+      const sides = [lineUp.a, lineUp.b].map((seats) => seats.map(nameOf).join(' and '));
+      const day = writeDays(playedOn, playedOn);
+      return [
+        id,
+        [sides.join(' v '), writeScore(score), SPORT_NAMES[sport], day].join(', '),
+      ] as const;
+    }),
+  ]);
+}
