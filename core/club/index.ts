@@ -1,2 +1,3 @@
+export * from './gift';
 export * from './membership';
 export * from './offers';

@@ -1,4 +1,5 @@
 export * from './countStepsOnce';
+export * from './keepReadings';
 export * from './spans';
 export * from './summarise';
 export * from './workoutsOfMatches';

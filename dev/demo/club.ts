@@ -136,9 +136,10 @@ export async function addDemoClub(ctx: Context, cast: Cast): Promise<void> {
   for (const adult of cast.adults.filter((_, index) => index % 7 === 4))
     others.push(await subscribe(ctx, adult));
   await grantMembership(ctx, cast.adults.at(-1)!.email!, 3);
+  await grantMembership(ctx, others[0].email!, 1);
 
   for (const [index, perk] of PERKS.entries())
-    await publishPerk(ctx, { ...perk, lastDay: index === 1 ? daysAfter(today, 45) : '' });
+    await publishPerk(ctx, { ...perk, lastDay: index === 1 ? daysAfter(today, 45) : '' }, today);
   for (const { inDays, taken, ...event } of EVENTS) {
     const eventId = await publishEvent(ctx, { ...event, day: daysAfter(today, inDays) });
     for (const guest of others.slice(0, taken)) await takePlace(ctx, guest.id, eventId);

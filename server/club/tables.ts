@@ -2,6 +2,7 @@ import type { MembershipState, Plan } from '@core/club';
 import type { Workout } from '@core/health';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   index,
   integer,
@@ -40,9 +41,12 @@ export const memberships = pgTable(
     number: integer().notNull().generatedAlwaysAsIdentity({ startWith: 1001 }),
     cardCode: text().notNull().unique(),
     joinedAt: instant().notNull(),
+    /** A gift starts where the paid time ends, and moves with it. */
+    grantedFrom: instant(),
     grantedUntil: instant(),
     /** Of the subscription or grant that lasts longest; null when there is neither. */
     expiresAt: instant(),
+    /** Of the subscription that lasts longest. */
     plan: text().$type<Plan>(),
     /** The state that its holder last heard of. */
     announced: text().$type<MembershipState>().notNull().default('active'),
@@ -88,6 +92,8 @@ export const clubEvents = pgTable(
   (table) => [index().on(table.startsAt, table.id)],
 );
 
+export const HOLDS_PLACE = sql`(not event_guests.is_released)`;
+
 export const eventGuests = pgTable(
   'event_guests',
   {
@@ -95,6 +101,8 @@ export const eventGuests = pgTable(
       .notNull()
       .references(() => clubEvents.id, { onDelete: 'cascade' }),
     userId: userReference(),
+    /** Free for others while its guest is no member, and remembered for their return. */
+    isReleased: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
@@ -138,6 +146,17 @@ export const clubGroups = pgTable(
   ],
 );
 
+export const groupRemovals = pgTable(
+  'group_removals',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => clubGroups.id, { onDelete: 'cascade' }),
+    userId: userReference(),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
 export const cityChannels = pgTable('city_channels', {
   cityId: integer()
     .primaryKey()
@@ -168,8 +187,6 @@ export const healthDays = pgTable(
     steps: integer().notNull(),
     sleepMinutes: integer().notNull(),
     workouts: jsonb().$type<Workout[]>().notNull(),
-    /** Of the phone that sent it. */
-    consentId: uuid().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.day] })],
 );

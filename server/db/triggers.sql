@@ -58,6 +58,17 @@ create or replace trigger rank_entries_follow_user after update of city_id, pool
   when ((old.city_id, old.pool, old.birth_date) <> (new.city_id, new.pool, new.birth_date))
   execute function move_rank_entries();
 
+create or replace function leave_old_channel() returns trigger language plpgsql as $$
+begin
+  delete from thread_members using city_channels
+  where city_channels.city_id = old.city_id and thread_members.thread_id = city_channels.thread_id
+    and thread_members.user_id = new.id;
+  return null;
+end $$;
+
+create or replace trigger channel_follows_user after update of city_id on users
+  for each row when (old.city_id <> new.city_id) execute function leave_old_channel();
+
 create or replace function rename_in_connections() returns trigger language plpgsql as $$
 begin
   update connections set from_name = new.search_name where from_id = new.id;

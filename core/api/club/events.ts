@@ -45,10 +45,11 @@ const clubEvent = z.object({
   places: z.int(),
   placesTaken: z.int(),
   isGoing: z.boolean(),
+  hasStarted: z.boolean(),
 });
 export type ClubEvent = z.infer<typeof clubEvent>;
 
-const eventWithGuests = clubEvent.extend({ hasStarted: z.boolean(), guests: z.array(person) });
+const eventWithGuests = clubEvent.extend({ guests: z.array(person) });
 export type EventWithGuests = z.infer<typeof eventWithGuests>;
 
 export const clubEventsApi = {
@@ -87,9 +88,10 @@ export const clubEventsApi = {
   listAll: endpoint({
     method: 'GET',
     path: '/api/operator/club/events',
-    summary: 'Coming members’ events in every city',
+    summary:
+      'Members’ events in every city: those under way and to come, or past ones, latest first',
     access: 'operator',
-    query: pageQuery,
+    query: pageQuery.extend({ when: z.enum(['coming', 'past']).default('coming') }),
     reply: pageOf(clubEvent),
   }),
   inspect: endpoint({

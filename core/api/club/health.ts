@@ -49,7 +49,7 @@ export const healthApi = {
   sync: endpoint({
     method: 'PUT',
     path: '/api/club/health/days',
-    summary: 'Replace the totals of these days',
+    summary: 'Replace the totals of these days; an empty reading replaces nothing',
     access: 'member',
     body: z.object({ consentId: id, days: z.array(healthDay).max(HEALTH_HISTORY_DAYS) }),
     reply: done,

@@ -6,8 +6,10 @@ import { done, id, idParams, instant, pageOf, pageQuery, requiredText, text } fr
 
 const membership = z.object({
   state: z.enum(MEMBERSHIP_STATES),
-  /** Null when it rests on an operator's grant. */
+  /** Null while it rests on an operator's grant. */
   plan: z.enum(PLANS).nullable(),
+  /** The end of the paid time, when a grant waits behind it. */
+  giftStartsAt: instant.nullable(),
   expiresAt: instant,
   graceEndsAt: instant,
   number: z.int(),
@@ -20,7 +22,13 @@ export type MemberCard = z.infer<typeof memberCard>;
 
 export const grantForm = z.object({ address, months: z.int().min(1).max(24) });
 
-const grant = z.object({ userId: id, name: z.string(), until: instant });
+const grant = z.object({
+  userId: id,
+  name: z.string(),
+  until: instant,
+  /** It starts when their paid time ends, so each renewal moves `until`. */
+  isWaiting: z.boolean(),
+});
 export type Grant = z.infer<typeof grant>;
 
 export const clubApi = {

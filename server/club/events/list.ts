@@ -1,50 +1,56 @@
 import type { ClubEvent, EventWithGuests } from '@core/api/club/events';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
-import { and, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';
+import { subHours } from 'date-fns/subHours';
+import { and, asc, desc, eq, getTableColumns, gt, not, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import { cityColumns } from '../../cities/lookup';
 import { cities } from '../../cities/tables';
 import type { Context } from '../../context';
-import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { instantAndId, olderThan, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { preparedOnce } from '../../db/prepared';
 import { personColumns, toPerson } from '../../visibility/people';
 import { ANY_ONLOOKER, reachable } from '../../visibility/reach';
-import { clubEvents, eventGuests, trips } from '../tables';
+import { clubEvents, eventGuests, HOLDS_PLACE, trips } from '../tables';
 
 const isGoing = (viewer: Viewer): SQL<boolean> =>
-  sql`${clubEvents.id} in (select event_id from ${eventGuests} where user_id = ${viewer.id})`;
+  sql`${clubEvents.id} in (select event_id from ${eventGuests} where user_id = ${viewer.id} and ${HOLDS_PLACE})`;
 
-/** Events at home, where the viewer is travelling, and wherever they hold a place. */
-export function withinReachOf({ now }: Context, viewer: Viewer): SQL | undefined {
-  return or(
-    eq(clubEvents.cityId, viewer.city.id),
-    sql`${clubEvents.cityId} in (select city_id from ${trips} where user_id = ${viewer.id} and ends_at > ${now})`,
-    isGoing(viewer),
-  );
-}
+/** An event has no end, so for this long it counts as under way. */
+const UNDER_WAY_HOURS = 12;
+
+const isNotOver = (now: Date): SQL => gt(clubEvents.startsAt, subHours(now, UNDER_WAY_HOURS));
 
 async function selectEvents(
-  { db }: Context,
+  { db, now }: Context,
   viewer: Viewer,
   which: SQL | undefined,
+  order: typeof asc = asc,
 ): Promise<ClubEvent[]> {
   const rows = await db
     .select({
       ...getTableColumns(clubEvents),
       city: cityColumns,
-      placesTaken: db.$count(eventGuests, eq(eventGuests.eventId, clubEvents.id)),
+      placesTaken: db.$count(eventGuests, and(eq(eventGuests.eventId, clubEvents.id), HOLDS_PLACE)),
       isGoing: isGoing(viewer),
     })
     .from(clubEvents)
     .innerJoin(cities, eq(cities.id, clubEvents.cityId))
     .where(which)
-    .orderBy(clubEvents.startsAt, clubEvents.id)
+    .orderBy(order(clubEvents.startsAt), order(clubEvents.id))
     .limit(PAGE_LIMIT);
-  return rows.map((row) => ({ ...row, startsAt: row.startsAt.toISOString() }));
+  return rows.map((row) => ({
+    ...row,
+    startsAt: row.startsAt.toISOString(),
+    hasStarted: row.startsAt <= now,
+  }));
 }
 
+const pageOfEvents = (events: ClubEvent[]): Page<ClubEvent> =>
+  toPage(events, (event) => [event.startsAt, event.id]);
+
+/** Those under way come first. */
 export async function listComingEvents(
   ctx: Context,
   viewer: Viewer,
@@ -52,21 +58,39 @@ export async function listComingEvents(
   which?: SQL,
 ): Promise<Page<ClubEvent>> {
   const after = readCursor(cursor, instantAndId);
-  const events = await selectEvents(
-    ctx,
-    viewer,
-    and(
-      gt(clubEvents.startsAt, ctx.now),
-      which,
-      after && sql`(${clubEvents.startsAt}, ${clubEvents.id}) > ${after}`,
-    ),
+  const isOnPage = after && sql`(${clubEvents.startsAt}, ${clubEvents.id}) > ${after}`;
+  return pageOfEvents(await selectEvents(ctx, viewer, and(isNotOver(ctx.now), which, isOnPage)));
+}
+
+export async function listPastEvents(
+  ctx: Context,
+  viewer: Viewer,
+  cursor: string | undefined,
+): Promise<Page<ClubEvent>> {
+  const isOnPage = olderThan(cursor, clubEvents.startsAt, clubEvents.id);
+  return pageOfEvents(
+    await selectEvents(ctx, viewer, and(not(isNotOver(ctx.now)), isOnPage), desc),
   );
-  return toPage(events, (event) => [event.startsAt, event.id]);
+}
+
+/** Those still open at home and where the viewer is travelling, and any where they hold a place. */
+export function listMyEvents(
+  ctx: Context,
+  viewer: Viewer,
+  cursor: string | undefined,
+): Promise<Page<ClubEvent>> {
+  const isNearby = or(
+    eq(clubEvents.cityId, viewer.city.id),
+    sql`${clubEvents.cityId} in (select city_id from ${trips} where user_id = ${viewer.id} and ends_at > ${ctx.now})`,
+  );
+  const isOpen = and(isNearby, gt(clubEvents.startsAt, ctx.now));
+  return listComingEvents(ctx, viewer, cursor, or(isOpen, isGoing(viewer)));
 }
 
 const IS_GUEST = and(
   eq(eventGuests.userId, users.id),
   eq(eventGuests.eventId, sql.placeholder('eventId')),
+  HOLDS_PLACE,
 );
 
 const allGuests = preparedOnce((db) =>
@@ -104,9 +128,5 @@ export async function loadEvent(
     selectEvents(ctx, viewer, eq(clubEvents.id, eventId)),
   ]);
   if (!event) throw notFound('event');
-  return {
-    ...event,
-    hasStarted: new Date(event.startsAt) <= ctx.now,
-    guests,
-  };
+  return { ...event, guests };
 }

@@ -1,9 +1,11 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { clubEvents, eventGuests } from '../tables';
+import { clubEvents, eventGuests, HOLDS_PLACE } from '../tables';
 
 type LockedEvent = typeof clubEvents.$inferSelect & { guestIds: string[] };
+
+export const eventLink = (eventId: string): string => `/club/events/${eventId}`;
 
 /** Holds a coming event until the transaction ends, so that its last place goes to one member. */
 export async function lockEvent({ db, now }: Context, eventId: string): Promise<LockedEvent> {
@@ -14,7 +16,10 @@ export async function lockEvent({ db, now }: Context, eventId: string): Promise<
     .for('update');
   if (!event) throw notFound('event');
   if (event.startsAt <= now) throw new Refusal('conflict', 'This event has already started.');
-  const guests = await db.select().from(eventGuests).where(eq(eventGuests.eventId, eventId));
+  const guests = await db
+    .select()
+    .from(eventGuests)
+    .where(and(eq(eventGuests.eventId, eventId), HOLDS_PLACE));
   return { ...event, guestIds: guests.map(({ userId }) => userId) };
 }
 
@@ -22,7 +27,13 @@ export async function takePlace(ctx: Context, userId: string, eventId: string): 
   const { places, guestIds } = await lockEvent(ctx, eventId);
   if (guestIds.includes(userId)) return;
   if (guestIds.length >= places) throw new Refusal('conflict', 'The last place has been taken.');
-  await ctx.db.insert(eventGuests).values({ eventId, userId, createdAt: ctx.now });
+  await ctx.db
+    .insert(eventGuests)
+    .values({ eventId, userId, createdAt: ctx.now })
+    .onConflictDoUpdate({
+      target: [eventGuests.eventId, eventGuests.userId],
+      set: { isReleased: false },
+    });
 }
 
 /** At one coming event, or at all of them. */

@@ -7,7 +7,7 @@ import { requireCity } from '../../cities/lookup';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { clubEvents } from '../tables';
-import { lockEvent } from './places';
+import { eventLink, lockEvent } from './places';
 
 async function toRow(
   ctx: Context,
@@ -43,7 +43,7 @@ export async function editEvent(ctx: Context, eventId: string, form: EventForm):
   ) {
     await notify(ctx, guestIds, {
       wording: `“${after.title}” has a new time or place.`,
-      link: `/club/events/${eventId}`,
+      link: eventLink(eventId),
     });
   }
 }

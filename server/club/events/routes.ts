@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';
-import { listComingEvents, loadEvent, withinReachOf } from './list';
+import { listComingEvents, listMyEvents, listPastEvents, loadEvent } from './list';
 import { giveUpPlaces, takePlace } from './places';
 import { cancelEvent, editEvent, publishEvent } from './publish';
 
@@ -24,9 +24,7 @@ function log(
 }
 
 export const eventRoutes: Route[] = [
-  route(clubEventsApi.list, (ctx, { viewer, query }) =>
-    listComingEvents(ctx, viewer, query.cursor, withinReachOf(ctx, viewer)),
-  ),
+  route(clubEventsApi.list, (ctx, { viewer, query }) => listMyEvents(ctx, viewer, query.cursor)),
   route(clubEventsApi.get, (ctx, { viewer, params }) =>
     loadEvent(ctx, viewer, params.id, 'inReach'),
   ),
@@ -37,7 +35,7 @@ export const eventRoutes: Route[] = [
     finished(giveUpPlaces(ctx, viewer.id, params.id)),
   ),
   route(clubEventsApi.listAll, (ctx, { viewer, query }) =>
-    listComingEvents(ctx, viewer, query.cursor),
+    (query.when === 'past' ? listPastEvents : listComingEvents)(ctx, viewer, query.cursor),
   ),
   route(clubEventsApi.inspect, (ctx, { viewer, params }) =>
     loadEvent(ctx, viewer, params.id, 'all'),

@@ -1,4 +1,4 @@
-/** Each city has one room for all its members, opened by the first to join. */
+/** Each city has one room for all its members, opened by the first to join. A trigger takes out whoever moves away. */
 import type { Channel } from '@core/api/club/groups';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
@@ -24,7 +24,7 @@ async function joinedChannel(
 
 export async function loadChannel(ctx: Context, viewer: Viewer): Promise<Channel> {
   const joined = await joinedChannel(ctx, viewer.id);
-  if (joined?.cityId !== viewer.city.id) return { threadId: null, unread: 0 };
+  if (!joined) return { threadId: null, unread: 0 };
   const activityOf = await roomActivity(ctx, viewer, [joined.threadId]);
   return { ...joined, ...activityOf(joined.threadId) };
 }
@@ -38,15 +38,14 @@ async function roomOfCity(ctx: Context, cityId: number): Promise<string> {
   return threadId;
 }
 
-export async function leaveChannel(ctx: Context, userId: string, unless?: string): Promise<void> {
+export async function leaveChannel(ctx: Context, userId: string): Promise<void> {
   const joined = await joinedChannel(ctx, userId);
-  if (joined && joined.threadId !== unless) await leaveRoom(ctx, joined.threadId, userId);
+  if (joined) await leaveRoom(ctx, joined.threadId, userId);
 }
 
 /** Returns the channel's thread id. */
 export async function joinChannel(ctx: Context, viewer: Viewer): Promise<string> {
   const threadId = await roomOfCity(ctx, viewer.city.id);
-  await leaveChannel(ctx, viewer.id, threadId);
   await joinRoom(ctx, threadId, viewer.id);
   return threadId;
 }

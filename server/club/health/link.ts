@@ -1,9 +1,9 @@
 import { Refusal } from '@core/api/errors';
 import type { HealthLink } from '@core/api/club/health';
-import { HEALTH_HISTORY_DAYS, isEmptyDay, type HealthDay } from '@core/health';
+import { HEALTH_HISTORY_DAYS, isEmptyDay, keepReadings, type HealthDay } from '@core/health';
 import { dayIn, daysAfter } from '@core/time';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { partition, uniqBy } from 'es-toolkit';
+import { and, eq, gte, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { proposed } from '../../db/upsert';
@@ -53,34 +53,24 @@ export async function saveHealthDays(
 
   const today = dayIn(viewer.city.timeZone, now);
   // A day to spare at each end, for a sync that crosses midnight.
-  if (
-    days.some(
-      ({ day }) => day < daysAfter(today, -HEALTH_HISTORY_DAYS) || day > daysAfter(today, 1),
-    )
-  )
+  const firstDay = daysAfter(today, -HEALTH_HISTORY_DAYS);
+  if (days.some(({ day }) => day < firstDay || day > daysAfter(today, 1)))
     throw new Refusal('invalid', 'Check the date on this phone, and sync again.', 'days');
-  const [empty, filled] = partition(
-    uniqBy(days, ({ day }) => day),
-    isEmptyDay,
-  );
-  // A new phone has nothing for the days before it, which is no reason to lose them.
-  await db.delete(healthDays).where(
-    and(
-      eq(healthDays.userId, viewer.id),
-      eq(healthDays.consentId, consentId),
-      inArray(
-        healthDays.day,
-        empty.map(({ day }) => day),
-      ),
-    ),
+  const sent = uniqBy(days, ({ day }) => day);
+  const stored = await db
+    .select()
+    .from(healthDays)
+    .where(and(eq(healthDays.userId, viewer.id), gte(healthDays.day, firstDay)));
+  const filled = keepReadings(sent, stored).filter(
+    (totals) => !isEmptyDay(totals) || stored.some(({ day }) => day === totals.day),
   );
   if (filled.length === 0) return;
   await db
     .insert(healthDays)
-    .values(filled.map((totals) => ({ ...totals, consentId, userId: viewer.id })))
+    .values(filled.map((totals) => ({ ...totals, userId: viewer.id })))
     .onConflictDoUpdate({
       target: [healthDays.userId, healthDays.day],
-      set: proposed('steps', 'sleepMinutes', 'workouts', 'consentId'),
+      set: proposed('steps', 'sleepMinutes', 'workouts'),
     });
 }
 

@@ -2,6 +2,7 @@ import type { Grant } from '@core/api/club/membership';
 import { notFound, Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import { GRACE_HOURS } from '@core/club';
+import { counted } from '@core/text';
 import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
@@ -30,27 +31,44 @@ export async function grantMembership(
       'address',
     );
   const membership = await lockMembership(ctx, user.id);
-  const grantedUntil = addMonths(max([ctx.now, membership.expiresAt ?? ctx.now]), months);
+  const start = max([ctx.now, membership.expiresAt ?? ctx.now]);
+  const hasGiftLeft = membership.grantedUntil !== null && membership.grantedUntil >= start;
+  const grantedFrom = hasGiftLeft ? membership.grantedFrom! : start;
+  const grantedUntil = addMonths(start, months);
   if (grantedUntil > addMonths(ctx.now, 12 * MOST_YEARS_AHEAD))
     throw new Refusal(
       'invalid',
       `A membership runs ${MOST_YEARS_AHEAD} years ahead at most.`,
       'months',
     );
-  await settleMembership(ctx, { ...membership, grantedUntil });
-  await notify(ctx, [user.id], { wording: 'You’ve been given a Club membership.', link: '/club' });
-  return { userId: user.id, name: user.name, until: grantedUntil.toISOString() };
+  await settleMembership(ctx, { ...membership, grantedFrom, grantedUntil });
+  const isWaiting = grantedFrom > ctx.now;
+  const given = `You’ve been given ${counted(months, 'month')} of the Club.`;
+  await notify(ctx, [user.id], {
+    wording: isWaiting ? `${given} The gift starts when your paid plan ends.` : given,
+    link: isWaiting ? '/club/membership' : '/club',
+  });
+  return { userId: user.id, name: user.name, until: grantedUntil.toISOString(), isWaiting };
 }
 
 export async function withdrawGrant(ctx: Context, userId: string): Promise<void> {
   if (!(await findMembership(ctx, userId))?.grantedUntil) throw notFound('granted membership');
   await settleMembership(ctx, { ...(await lockMembership(ctx, userId)), grantedUntil: null });
+  await notify(ctx, [userId], {
+    wording: 'The Club membership that you were given has been taken back.',
+    link: '/club/membership',
+  });
 }
 
 export async function listGrants({ db, now }: Context, cursor?: string): Promise<Page<Grant>> {
   const after = readCursor(cursor, instantAndId);
   const rows = await db
-    .select({ userId: users.id, name: users.name, until: memberships.grantedUntil })
+    .select({
+      userId: users.id,
+      name: users.name,
+      until: memberships.grantedUntil,
+      isWaiting: gt(memberships.grantedFrom, now).mapWith(Boolean),
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(

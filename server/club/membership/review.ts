@@ -5,7 +5,7 @@ import { eq, lte } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../context';
 import { enqueue, type Job } from '../../jobs/queue';
 import { notify } from '../../notices/notify';
-import { giveUpPlaces } from '../events/places';
+import { comingPlaces } from '../events/releasedPlaces';
 import { memberships, subscriptions } from '../tables';
 import { redeemProof } from './purchases';
 import { findMembership, lockMembership, settleMembership, toMembership } from './settle';
@@ -26,11 +26,12 @@ async function announceState(ctx: Context, userId: string): Promise<void> {
   const state = toMembership(settled, ctx.now)?.state ?? 'expired';
   if (state === settled.announced) return;
   await ctx.db.update(memberships).set({ announced: state }).where(eq(memberships.userId, userId));
-  if (state === 'expired') await giveUpPlaces(ctx, userId);
+  const hasPlaces = (await comingPlaces(ctx, userId)).length > 0;
+  const atStake = hasPlaces ? 'your benefits and your places at events' : 'your benefits';
   await notify(ctx, [userId], {
     wording:
       state === 'grace'
-        ? `Your Club membership has run out. Renew within ${GRACE_DAYS} days to keep your benefits.`
+        ? `Your Club membership has run out. Renew within ${GRACE_DAYS} days to keep ${atStake}.`
         : 'Your Club membership has ended. Everything free stays free.',
     link: '/club/membership',
   });

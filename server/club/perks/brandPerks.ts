@@ -1,4 +1,4 @@
-import { notFound } from '@core/api/errors';
+import { notFound, Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import type { Perk, PerkForm } from '@core/api/club/perks';
 import type { Day } from '@core/time';
@@ -32,12 +32,24 @@ export async function requirePerk({ db }: Context, perkId: string): Promise<Perk
   return theOne(await db.select().from(brandPerks).where(eq(brandPerks.id, perkId)));
 }
 
-export async function publishPerk({ db, now }: Context, form: PerkForm): Promise<Perk> {
+function refuseEnded({ lastDay }: PerkForm, today: Day): void {
+  if (lastDay && lastDay < today)
+    throw new Refusal('invalid', 'That day has passed, so no member would see this.', 'lastDay');
+}
+
+export async function publishPerk({ db, now }: Context, form: PerkForm, today: Day): Promise<Perk> {
+  refuseEnded(form, today);
   const row = { ...form, lastDay: form.lastDay || null, createdAt: now };
   return theOne(await db.insert(brandPerks).values(row).returning());
 }
 
-export async function editPerk({ db }: Context, perkId: string, form: PerkForm): Promise<Perk> {
+export async function editPerk(
+  { db }: Context,
+  perkId: string,
+  form: PerkForm,
+  today: Day,
+): Promise<Perk> {
+  refuseEnded(form, today);
   const row = { ...form, lastDay: form.lastDay || null };
   return theOne(await db.update(brandPerks).set(row).where(eq(brandPerks.id, perkId)).returning());
 }

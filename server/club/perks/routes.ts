@@ -1,5 +1,5 @@
 import { perksApi, type Perk } from '@core/api/club/perks';
-import { dayIn } from '@core/time';
+import { dayIn, type Day } from '@core/time';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { finished } from '../../http/finished';
@@ -8,6 +8,8 @@ import { recordAction } from '../../reports/recordAction';
 import { readLeagueFee } from '../../tournaments/leagueFee';
 import { partnerTournaments } from '../../tournaments/lookup';
 import { editPerk, listPerks, publishPerk, removePerk, requirePerk } from './brandPerks';
+
+const todayFor = ({ now }: Context, { city }: Viewer): Day => dayIn(city.timeZone, now);
 
 async function logged(ctx: Context, operator: Viewer, verb: string, perk: Perk): Promise<Perk> {
   await recordAction(ctx, operator, {
@@ -20,7 +22,7 @@ async function logged(ctx: Context, operator: Viewer, verb: string, perk: Perk):
 
 export const perkRoutes: Route[] = [
   route(perksApi.list, (ctx, { viewer, query }) =>
-    listPerks(ctx, query.cursor, dayIn(viewer.city.timeZone, ctx.now)),
+    listPerks(ctx, query.cursor, todayFor(ctx, viewer)),
   ),
   route(perksApi.tournaments, async (ctx, { viewer }) => {
     const [items, leagueFee] = await Promise.all([
@@ -32,10 +34,10 @@ export const perkRoutes: Route[] = [
   route(perksApi.listAll, (ctx, { query }) => listPerks(ctx, query.cursor)),
   route(perksApi.inspect, (ctx, { params }) => requirePerk(ctx, params.id)),
   route(perksApi.publish, async (ctx, { viewer, body }) =>
-    logged(ctx, viewer, 'Published', await publishPerk(ctx, body)),
+    logged(ctx, viewer, 'Published', await publishPerk(ctx, body, todayFor(ctx, viewer))),
   ),
   route(perksApi.edit, async (ctx, { viewer, params, body }) =>
-    logged(ctx, viewer, 'Changed', await editPerk(ctx, params.id, body)),
+    logged(ctx, viewer, 'Changed', await editPerk(ctx, params.id, body, todayFor(ctx, viewer))),
   ),
   route(perksApi.remove, async (ctx, { viewer, params }) =>
     finished(logged(ctx, viewer, 'Removed', await removePerk(ctx, params.id))),

@@ -6,6 +6,7 @@ import { leaveAllGroups } from '../../club/groups/seats';
 import {
   clubGroups,
   eventGuests,
+  groupRemovals,
   healthDays,
   healthLinks,
   memberships,
@@ -30,6 +31,7 @@ export const clubTreatments: AreaTreatments = {
       onExport: exportRows(clubGroups.hostId),
       onDeletion: leaveGroups,
     },
+    ownRows(groupRemovals.userId),
     ownRows(trips.userId),
     ownRows(eventGuests.userId),
     {

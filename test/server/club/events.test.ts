@@ -6,7 +6,7 @@ import { travelApi } from '@core/api/club/travel';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
-import { addMember } from '../../support/members';
+import { addMember, storeProof } from '../../support/members';
 import { addOperator } from '../../support/operators';
 import { serverAt } from './stoppedClock';
 
@@ -108,15 +108,55 @@ test('guests keep their places through an edit, and hear of a move or a cancella
   ]);
 });
 
-test('a membership that ends gives its places back', async () => {
-  const params = await publish();
-  const member = await addMember(server);
-  await take(member, params);
-  await operator.call(clubApi.withdrawGrant, { params: member });
-  await server.sweep();
-  await expect
-    .poll(() => operator.call(clubEventsApi.inspect, { params }), { timeout: 20_000 })
-    .toMatchObject({ placesTaken: 0 });
+test('a member who lapses is warned, told, and on renewing has the places that are still free', async () => {
+  const [roomy, filled] = [
+    await publish({ day: '2027-06-20' }),
+    await publish({ day: '2027-06-21', places: 1 }),
+  ];
+  const member = await server.addUser();
+  const pay = (receipt) =>
+    member.call(clubApi.redeem, {
+      body: { proof: storeProof(server, { subscriptionId: member.id, ...receipt }) },
+    });
+  await pay({ expiresAt: new Date('2027-06-02') });
+  for (const params of [roomy, filled]) await take(member, params);
+  const noticesWith = async (words) =>
+    (await server.noticesOf(member)).filter((notice) => notice.includes(words));
+  for (const [day, words, count] of [
+    ['2027-06-02', 'and your places at events', 1],
+    ['2027-06-05', 'was released. Renew', 2],
+  ]) {
+    server.clock.set(day);
+    await server.sweep();
+    await expect.poll(() => noticesWith(words), { timeout: 20_000 }).toHaveLength(count);
+  }
+  expect(await operator.call(clubEventsApi.inspect, { params: roomy })).toMatchObject({
+    placesTaken: 0,
+    guests: [],
+  });
+  await take(await addMember(server), filled);
+
+  await pay();
+  await pay();
+  const placeAt = (params) => member.call(clubEventsApi.get, { params });
+  expect(await placeAt(roomy)).toMatchObject({ isGoing: true, placesTaken: 1 });
+  expect(await placeAt(filled)).toMatchObject({ isGoing: false, placesTaken: 1 });
+  expect(await noticesWith('is yours again')).toHaveLength(1);
+  expect(await noticesWith('has filled up')).toHaveLength(1);
+});
+
+test('an event under way stays listed for the operator and its guests, and then is a past one', async () => {
+  const params = await publish({ day: '2027-06-02' });
+  const guest = await addMember(server);
+  await take(guest, params);
+  const listed = async (when) =>
+    (await operator.call(clubEventsApi.listAll, { query: { when } })).items;
+  server.clock.set('2027-06-02T10:00:00Z');
+  expect((await listed('coming'))[0]).toMatchObject({ ...params, hasStarted: true });
+  expect(await listedFor(guest)).toContain(params.id);
+  server.clock.set('2027-06-03T10:00:00Z');
+  expect(await listed('past')).toMatchObject([{ ...params, placesTaken: 1 }]);
+  expect(await listedFor(guest)).not.toContain(params.id);
 });
 
 test('a long list comes in pages, each event once', async () => {

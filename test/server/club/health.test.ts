@@ -51,18 +51,25 @@ test('syncing a day again replaces it', async () => {
   });
 });
 
-test('a day emptied on the phone goes, and what the phone no longer reads or never had stays', async () => {
+test('a phone that may no longer read anything, or one kind, takes nothing away', async () => {
   const member = await addMember(server);
-  const [fromOldPhone, emptied, longAgo] = ['2027-02-08', '2027-02-09', '2027-01-14'];
-  await (
-    await connect(member)
-  )({ ...TODAY, day: fromOldPhone });
   const sync = await connect(member);
-  await sync(TODAY, { ...TODAY, day: emptied }, { ...TODAY, day: longAgo });
-  const nothing = { steps: [], sleep: [], workouts: [] };
-  await sync(TODAY, ...summarise(nothing, [fromOldPhone, emptied], 'UTC'));
+  await sync(TODAY);
+  await sync(
+    ...summarise({ steps: [], sleep: [], workouts: [] }, ['2027-02-09', TODAY.day], 'UTC'),
+  );
+  expect((await member.call(healthApi.days)).items).toMatchObject([TODAY]);
+  await sync({ ...TODAY, steps: 13_000, sleepMinutes: 0, workouts: [] });
+  expect((await member.call(healthApi.days)).items).toMatchObject([{ ...TODAY, steps: 13_000 }]);
+});
+
+test('a workout that another time zone puts on the day before is kept once', async () => {
+  const member = await addMember(server);
+  const sync = await connect(member);
+  await sync({ ...TODAY, workouts: [MORNING_HIT] });
+  await sync({ ...TODAY, workouts: [] }, { ...TODAY, day: '2027-02-09', workouts: [MORNING_HIT] });
   const { items } = await member.call(healthApi.days);
-  expect(items.map(({ day }) => day)).toEqual([TODAY.day, fromOldPhone, longAgo]);
+  expect(items.map(({ workouts }) => workouts)).toEqual([[], [MORNING_HIT]]);
 });
 
 test('each match gets the workout of its time, which only its owner sees', async () => {

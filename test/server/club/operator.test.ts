@@ -23,7 +23,8 @@ describe('a granted membership', () => {
     });
     await grant(` ${user.email.toUpperCase()} `);
     expect(await user.call(clubApi.card)).toMatchObject({
-      plan: null,
+      plan: 'monthly',
+      giftStartsAt: '2027-02-10T12:00:00.000Z',
       expiresAt: '2027-03-10T12:00:00.000Z',
     });
     expect((await operator.call(clubApi.grants)).items).toContainEqual(
@@ -38,6 +39,30 @@ describe('a granted membership', () => {
     expect(
       await server.act(({ db }) => db.$count(operatorActions, eq(operatorActions.userId, user.id))),
     ).toBe(2);
+  });
+
+  test('waits behind every renewal, and runs whole once the plan ends', async () => {
+    const user = await server.addUser();
+    const payUntil = (day) =>
+      user.call(clubApi.redeem, {
+        body: { proof: storeProof(server, { subscriptionId: user.id, expiresAt: new Date(day) }) },
+      });
+    server.clock.set('2027-05-01');
+    await payUntil('2027-06-01');
+    expect(await grant(user.email)).toMatchObject({ isWaiting: true });
+    await grant(user.email);
+    server.clock.set('2027-06-02');
+    expect(await payUntil('2027-07-01')).toMatchObject({
+      plan: 'monthly',
+      giftStartsAt: '2027-07-01T00:00:00.000Z',
+      expiresAt: '2027-08-31T00:00:00.000Z',
+    });
+    server.clock.set('2027-07-20');
+    expect(await user.call(clubApi.card)).toMatchObject({
+      state: 'active',
+      plan: null,
+      giftStartsAt: null,
+    });
   });
 
   test('that is taken back ends without grace', async () => {
@@ -88,6 +113,16 @@ describe('a brand perk', () => {
     const perk = await publish({ lastDay: '2027-02-01' });
     expect(await seenBy(await addMember(server), perk)).toEqual(perk);
     expect(await seenBy(await addMember(server, { cityId: CITIES.tokyo }), perk)).toBeUndefined();
+  });
+
+  test('can’t be given a last day that has passed', async () => {
+    const ended = { ...PERK, lastDay: '2027-01-31' };
+    const atLastDay = { code: 'invalid', field: 'lastDay' };
+    await expect(publish(ended)).rejects.toMatchObject(atLastDay);
+    const params = await publish({});
+    await expect(operator.call(perksApi.edit, { params, body: ended })).rejects.toMatchObject(
+      atLastDay,
+    );
   });
 
   test.each([
