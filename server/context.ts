@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@core/api/live';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from './db/connect';
+import type { Database, Transact } from './db/connect';
 import { isDeadlock } from './db/errors';
 import type { Parts } from './parts';
 import type { Settings } from './settings';
@@ -8,6 +8,8 @@ import type { Settings } from './settings';
 /** What a server process keeps for its whole life. */
 export interface Runtime {
   db: Database;
+  /** Opens a transaction, or a savepoint in one. Operations use `inTransaction`. */
+  transact: Transact;
   settings: Settings;
   parts: Parts;
   log: FastifyBaseLogger;
@@ -34,8 +36,13 @@ export async function inTransaction<Result>(
   for (let tries = 1; ; tries++) {
     const held: Parameters<Runtime['tell']>[] = [];
     try {
-      const result = await ctx.db.transaction((db) =>
-        work({ ...ctx, db, tell: (...told) => held.push(told) }),
+      const result = await ctx.transact((db) =>
+        work({
+          ...ctx,
+          db,
+          transact: (inner) => db.transaction(inner),
+          tell: (...told) => held.push(told),
+        }),
       );
       for (const told of held) ctx.tell(...told);
       return result;

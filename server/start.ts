@@ -2,15 +2,14 @@ import { AREAS } from './areas';
 import { fillCities } from './cities/fill';
 import { worldPlaces } from './cities/worldPlaces';
 import type { Runtime } from './context';
-import { databaseOn, openPool } from './db/connect';
+import { databaseOn, openPool, transactionsOn } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { createApp } from './http/app';
 import { drain } from './http/drain';
 import { addGate } from './http/gate';
 import { mountRoute } from './http/route';
 import { serveWebApp } from './http/webApp';
-import { PatientPool } from './jobs/PatientPool';
-import { JOBS_AT_ONCE, startWorker } from './jobs/worker';
+import { QUEUE_CONNECTIONS, startWorker } from './jobs/worker';
 import { openFanOut } from './live/fanOut';
 import type { Parts } from './parts';
 import type { Settings } from './settings';
@@ -29,10 +28,11 @@ export async function startServer(settings: Settings, parts: Parts): Promise<Run
   const app = await createApp(settings);
   const onLost = (err: Error): void => app.log.warn({ err }, 'A database connection was lost');
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS, onLost);
-  const queuePool = openPool(settings.DATABASE_URL, JOBS_AT_ONCE, onLost, PatientPool);
+  const queuePool = openPool(settings.DATABASE_URL, QUEUE_CONNECTIONS, onLost);
   const fanOut = await openFanOut(pool, app.log);
   const runtime: Runtime = {
     db: databaseOn(pool),
+    transact: transactionsOn(pool),
     settings,
     parts,
     log: app.log,

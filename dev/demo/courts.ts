@@ -7,6 +7,7 @@ import { createCourt } from '@server/courts/manage';
 import { listReviews } from '@server/courts/reviews/list';
 import { rateCourt } from '@server/courts/reviews/rate';
 import { replyToReview } from '@server/courts/reviews/reply';
+import { encodePhoto } from '@server/photos/encode';
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { LISBON } from './addPerson';
@@ -47,7 +48,13 @@ async function listVenue(
   const { scenes, euros, offer, stars, ...facts } = venue;
   const photoIds = [];
   for (const [place, scene] of scenes.entries()) {
-    photoIds.push(await uploadCourtPhoto(ctx, manager, await drawCourt(scene, index * 7 + place)));
+    photoIds.push(
+      await uploadCourtPhoto(
+        ctx,
+        manager,
+        await drawCourt(scene, index * 7 + place).then(encodePhoto),
+      ),
+    );
   }
   return createCourt(ctx, manager, {
     about: '',

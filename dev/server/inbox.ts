@@ -49,7 +49,7 @@ export async function openInbox(
   return {
     messages,
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    sms: { send: async (sms) => keep({ ...sms, subject: 'Text message' }) },
+    sms: { send: async ({ to, text }) => keep({ to, text, subject: 'Text message' }) },
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -2,6 +2,7 @@ import { courtsApi } from '@core/api/courts';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
+import { receivePhoto } from '../photos/receive';
 import { servePhoto } from '../photos/storage';
 import { renderCourtPage } from './courtPage';
 import { loadCourt } from './detail';
@@ -42,9 +43,11 @@ export const courtsArea: Area = {
     route(courtsApi.report, (ctx, { viewer, params, body }) =>
       finished(reportCourt(ctx, viewer, params.id, body)),
     ),
-    route(courtsApi.uploadPhoto, async (ctx, { viewer, body }) => ({
-      id: await uploadCourtPhoto(ctx, viewer, Buffer.from(body.base64, 'base64')),
-    })),
+    route(
+      courtsApi.uploadPhoto,
+      async (ctx, { viewer, prepared }) => ({ id: await uploadCourtPhoto(ctx, viewer, prepared) }),
+      { prepare: receivePhoto },
+    ),
     route(courtsApi.photo, async (ctx, { viewer, params, query, reply }) => {
       await requireCourtPhoto(ctx, viewer, params.id);
       return servePhoto(ctx, reply, params.id, query.size);

@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import type { EncodedPhoto } from '../photos/encode';
 import { storePhoto } from '../photos/storage';
 import { photos } from '../photos/tables';
 import { courtVisibleTo } from './lookup';
@@ -14,9 +15,9 @@ const UNSAVED_PHOTO_DAYS = 2;
 export async function uploadCourtPhoto(
   ctx: Context,
   viewer: Viewer,
-  upload: Buffer,
+  photo: EncodedPhoto,
 ): Promise<string> {
-  const photoId = await storePhoto(ctx, viewer.id, upload);
+  const photoId = await storePhoto(ctx, viewer.id, photo);
   await ctx.db.insert(courtPhotos).values({ photoId });
   return photoId;
 }

@@ -6,11 +6,19 @@ export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-const sqlState = (error: unknown): unknown =>
-  (unwrapQueryError(error) as { code?: unknown } | undefined)?.code;
+function sqlState(error: unknown): string {
+  const cause = unwrapQueryError(error);
+  return cause instanceof DatabaseError ? cause.code! : '';
+}
 
 export const isDeadlock = (error: unknown): boolean => sqlState(error) === '40P01';
 
-/** The connection broke, or the server is full, closed to connections, stopping or starting. */
-export const isUnreachable = (error: unknown): boolean =>
-  !(error instanceof DatabaseError) || /^(08|53300|55000|57P)/.test(error.code!);
+/** A statement, or its wait for a lock, took longer than the session allows. */
+export const isTimeout = (error: unknown): boolean => ['55P03', '57014'].includes(sqlState(error));
+
+/** A query's connection broke, or the server is full, closed to connections, stopping or starting. */
+export function isUnreachable(error: unknown): boolean {
+  // The driver throws a TypeError for a value that it can't send.
+  if (!(error instanceof DrizzleQueryError) || error.cause instanceof TypeError) return false;
+  return /^($|08|53300|55000|57P)/.test(sqlState(error));
+}

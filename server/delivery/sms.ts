@@ -1,28 +1,31 @@
-export interface Sms {
-  /** In E.164 form. */
-  to: string;
-  text: string;
-}
+import { idOf, Undeliverable, type Message } from './message';
 
 export interface SmsSender {
-  send: (sms: Sms) => Promise<void>;
+  /** The number is in E.164 form. */
+  send: (sms: Message) => Promise<void>;
 }
 
-/** Posts `{ to, text }` as JSON. Any answer but a 2xx fails, so that the queue tries again. */
+/** The number or the text is at fault. Any other refusal is the gateway's or the operator's to mend. */
+const PERMANENT_STATUSES = [400, 422];
+
+/** Posts `{ to, text }` as JSON. Any answer but a 2xx fails. */
 export function gatewaySms(url: string, token?: string): SmsSender {
   return {
     async send(sms) {
-      const response = await fetch(url, {
+      const { ok, status, body } = await fetch(url, {
         method: 'POST',
         headers: {
           'content-type': 'application/json',
+          'idempotency-key': `"${idOf(sms)}"`,
           ...(token && { authorization: `Bearer ${token}` }),
         },
-        body: JSON.stringify(sms),
+        body: JSON.stringify({ to: sms.to, text: sms.text }),
         signal: AbortSignal.timeout(10_000),
       });
-      await response.body?.cancel();
-      if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}`);
+      await body?.cancel();
+      if (ok) return;
+      const message = `The SMS gateway answered ${status}`;
+      throw PERMANENT_STATUSES.includes(status) ? new Undeliverable(message) : new Error(message);
     },
   };
 }

@@ -1,10 +1,11 @@
-import { Refusal, serverError, STATUS_BY_CODE } from '@core/api/errors';
+import { Refusal, STATUS_BY_CODE } from '@core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { unwrapQueryError } from '../db/errors';
+import { refusalFor } from '../refusalFor';
 import { renderPublicPage } from './publicPage';
 
-function toRefusal(error: FastifyError): Refusal | null {
-  if (error instanceof Refusal) return error;
+const RETRY_AFTER_SECONDS = 5;
+
+function unreadableRequest(error: FastifyError): Refusal | null {
   if (error.validation) {
     const [{ message = 'Check this value.', instancePath }] = error.validation;
     return new Refusal('invalid', message, instancePath.slice(1).replaceAll('/', '.') || undefined);
@@ -22,9 +23,8 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const known = toRefusal(error);
-  if (!known) request.log.error({ err: unwrapQueryError(error) }, 'A request failed');
-  const refusal = known ?? serverError();
+  const refusal = unreadableRequest(error) ?? refusalFor(error, request.log);
+  if (refusal.code === 'unavailable') reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.status(STATUS_BY_CODE[refusal.code]);
   if (request.url.startsWith('/api/')) {
     reply.send(refusal.toJSON());
@@ -33,7 +33,9 @@ export function answerError(
     reply.send(
       renderPublicPage({
         title: refusal.reason,
-        description: 'The link may be wrong, or turned off.',
+        description: refusal.isPassing
+          ? 'Reload this page to try again.'
+          : 'The link may be wrong, or turned off.',
       }),
     );
   }

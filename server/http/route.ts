@@ -3,6 +3,8 @@ import { errorSchema } from '@core/api/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, inTransaction, type Context, type Runtime } from '../context';
+import { LONGEST_WAIT_MS } from '../db/connect';
+import { queuePerCaller } from '../turns';
 
 export interface Exchange {
   request: FastifyRequest;
@@ -14,29 +16,43 @@ type Call<E extends Endpoint> = ParsedInputOf<E> &
 
 type Answer<E extends Endpoint> = E extends { produces: string } ? string | Buffer : ReplyOf<E>;
 
-interface RouteOptions {
+interface RouteOptions<E extends Endpoint, Prepared> {
   /** Writes run in one transaction unless the handler opens its own; reads run in none. */
   transaction?: boolean;
+  /** Slow work that must hold no connection. It runs first, and the handler gets its result as `prepared`. */
+  prepare?: (ctx: Context, call: NoInfer<Call<E>>) => Promise<Prepared>;
 }
 
-export interface Route extends Required<RouteOptions> {
+export interface Route {
   contract: Endpoint;
+  transaction: boolean;
+  prepare?: (ctx: Context, call: never) => Promise<unknown>;
   handle: (ctx: Context, call: never) => Promise<unknown>;
 }
 
 /** Pairs a contract with the code that answers it. */
-export function route<E extends Endpoint>(
+export function route<E extends Endpoint, Prepared = undefined>(
   contract: E,
-  handle: (ctx: Context, call: Call<E>) => Promise<NoInfer<Answer<E>>>,
-  { transaction = contract.method !== 'GET' }: RouteOptions = {},
+  handle: (
+    ctx: Context,
+    call: Call<E> & { prepared: NoInfer<Prepared> },
+  ) => Promise<NoInfer<Answer<E>>>,
+  { transaction = contract.method !== 'GET', prepare }: RouteOptions<E, Prepared> = {},
 ): Route {
-  return { contract, handle, transaction };
+  return { contract, handle, transaction, prepare };
 }
+
+/** Writes can wait on locks, so one caller's never hold more than two connections. */
+const amongOwnWrites = queuePerCaller({
+  name: 'the caller’s other writes',
+  atOnce: 2,
+  longestWaitMs: LONGEST_WAIT_MS,
+});
 
 export function mountRoute(
   app: FastifyInstance,
   runtime: Runtime,
-  { contract, handle, transaction }: Route,
+  { contract, handle, transaction, prepare }: Route,
 ): void {
   app.route({
     method: contract.method,
@@ -54,10 +70,15 @@ export function mountRoute(
     },
     async handler(request, reply) {
       const { params, query, body, viewer } = request;
+      const call = { params, query, body, viewer, request, reply };
+      const prepared = prepare && (await prepare(contextOf(runtime), call as never));
       const answer = (ctx: Context): Promise<unknown> =>
-        handle(ctx, { params, query, body, viewer, request, reply } as never);
-      const ctx = contextOf(runtime);
-      const result = await (transaction ? inTransaction(ctx, answer) : answer(ctx));
+        handle(ctx, { ...call, prepared } as never);
+      const perform = (): Promise<unknown> =>
+        transaction ? inTransaction(contextOf(runtime), answer) : answer(contextOf(runtime));
+      const result = await (contract.method === 'GET'
+        ? perform()
+        : amongOwnWrites(viewer?.id ?? request.ip, perform));
       if (contract.produces) {
         reply.type(
           typeof result === 'string' ? `${contract.produces}; charset=utf-8` : contract.produces,

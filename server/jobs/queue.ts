@@ -1,21 +1,27 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 
+/** Lower goes first. Bulk jobs also have workers of their own, so nothing else waits behind them. */
+export const PRIORITIES = { sweep: -2, awaited: -1, prompt: 0, bulk: 1 };
+
 /** Work that is retried until it succeeds. A payload holds ids only: no name, address or code. */
 export interface Job<Payload> {
   name: string;
+  /** `awaited` if someone can't go on without it, `bulk` if it comes by the thousand. Otherwise `prompt`. */
+  pace?: 'awaited' | 'prompt' | 'bulk';
   run: (ctx: Context, payload: Payload) => Promise<void>;
 }
 
 /** Queues a job, or one for each payload, in the caller's transaction, so that it exists only if that commits. */
 export async function enqueue<Payload>(
   ctx: Context,
-  job: Job<Payload>,
+  { name, pace = 'prompt' }: Job<Payload>,
   payloads: NoInfer<Payload> | NoInfer<Payload>[],
   afterSeconds: number = 0,
 ): Promise<void> {
   await ctx.db.execute(
-    sql`select graphile_worker.add_job(${job.name}, payload, run_at => now() + make_interval(secs => ${afterSeconds}))
+    sql`select graphile_worker.add_job(${name}, payload, priority => ${PRIORITIES[pace]},
+        run_at => now() + make_interval(secs => ${afterSeconds}))
       from json_array_elements(${JSON.stringify([payloads].flat())}) as payload`,
   );
 }

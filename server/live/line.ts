@@ -1,5 +1,5 @@
 import { accessRefusal } from '@core/api/access';
-import { Refusal, serverError } from '@core/api/errors';
+import { Refusal } from '@core/api/errors';
 import {
   callFrame,
   liveCall,
@@ -13,7 +13,7 @@ import { attempt } from 'es-toolkit';
 import { viewerForToken } from '../accounts/sessions';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, inTransaction, type Context, type Runtime } from '../context';
-import { unwrapQueryError } from '../db/errors';
+import { refusalFor } from '../refusalFor';
 import type { FanOut } from './fanOut';
 
 export const CLOSE_CODES = { overLimit: 1008, tryAgain: 1013, signedOut: 4401 };
@@ -78,7 +78,8 @@ export class Line {
       try {
         this.send({ type: 'answered', ref, reply: await this.answer(frame) });
       } catch (error) {
-        this.send({ type: 'refused', ref, error: this.refusalFor(error).toJSON() });
+        const refusal = refusalFor(error, this.service.runtime.log);
+        this.send({ type: 'refused', ref, error: refusal.toJSON() });
       }
       this.unanswered--;
     });
@@ -107,11 +108,5 @@ export class Line {
     // Should this process die before the others hear, the app has no answer and asks again.
     await fanOut.sent();
     return reply;
-  }
-
-  private refusalFor(error: unknown): Refusal {
-    if (error instanceof Refusal) return error;
-    this.service.runtime.log.error({ err: unwrapQueryError(error) }, 'A socket call failed');
-    return serverError();
   }
 }

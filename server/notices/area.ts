@@ -5,7 +5,7 @@ import { lt } from 'drizzle-orm';
 import type { Area, Sweep } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
-import { mailNoticesJob, queueNoticeMail } from './mail';
+import { noticeMailJobs, queueNoticeMail } from './mail';
 import { listNotices, loadUnseenNotices } from './read';
 import { markNoticesSeen } from './seen';
 import { notices } from './tables';
@@ -21,6 +21,6 @@ export const noticesArea: Area = {
       finished(markNoticesSeen(ctx, viewer.id, body.ids)),
     ),
   ],
-  jobs: [mailNoticesJob],
+  jobs: noticeMailJobs,
   sweeps: [queueNoticeMail, dropOldNotices],
 };

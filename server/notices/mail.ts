@@ -18,7 +18,7 @@ const formatWhen = (at: string, timeZone: string): string =>
   format(new TZDate(at, timeZone), "EEEE d MMMM 'at' HH:mm");
 
 export const mailNoticesJob: Job<{ userId: string; noticeIds: string[] }> = {
-  name: 'mail_notices',
+  name: 'mail_notices_at_once',
   async run(ctx, { userId, noticeIds }) {
     const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
     if (!user?.email || !user.wantsNoticeMail || user.standing !== 'active') return;
@@ -41,6 +41,14 @@ export const mailNoticesJob: Job<{ userId: string; noticeIds: string[] }> = {
   },
 };
 
+const bulkMailJob: typeof mailNoticesJob = {
+  ...mailNoticesJob,
+  name: 'mail_notices',
+  pace: 'bulk',
+};
+
+export const noticeMailJobs = [mailNoticesJob, bulkMailJob];
+
 /** A mail takes along its reader's younger notices too, so nobody gets one per notice. */
 export async function queueNoticeMail(ctx: Context): Promise<void> {
   const readers = ctx.db
@@ -58,5 +66,5 @@ export async function queueNoticeMail(ctx: Context): Promise<void> {
     userId,
     noticeIds: own.map(({ id }) => id),
   }));
-  await enqueue(ctx, mailNoticesJob, mails);
+  await enqueue(ctx, bulkMailJob, mails);
 }

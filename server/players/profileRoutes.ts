@@ -7,6 +7,7 @@ import { grantSession } from '../accounts/credentials';
 import { users } from '../accounts/tables';
 import { finished } from '../http/finished';
 import { route, type Route } from '../http/route';
+import { receivePhoto } from '../photos/receive';
 import { servePhoto, storePhoto } from '../photos/storage';
 import { replacePortrait, requirePortrait } from './portraits';
 import { enrol, loadPlayProfile, updateProfile } from './profile';
@@ -40,11 +41,12 @@ export const profileRoutes: Route[] = [
       await db.update(users).set(body).where(eq(users.id, viewer.id));
     return DONE;
   }),
-  route(profileApi.setPhoto, async (ctx, { viewer, body }) => {
-    const photoId = await storePhoto(ctx, viewer.id, Buffer.from(body.base64, 'base64'));
-    await replacePortrait(ctx, viewer.id, photoId);
-    return DONE;
-  }),
+  route(
+    profileApi.setPhoto,
+    async (ctx, { viewer, prepared }) =>
+      finished(replacePortrait(ctx, viewer.id, await storePhoto(ctx, viewer.id, prepared))),
+    { prepare: receivePhoto },
+  ),
   route(profileApi.removePhoto, (ctx, { viewer }) =>
     finished(replacePortrait(ctx, viewer.id, null)),
   ),

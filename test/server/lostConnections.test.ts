@@ -1,5 +1,5 @@
 import { accountsApi } from '@core/api/accounts';
-import { databaseOn, openPool } from '@server/db/connect';
+import { openPool, transactionsOn } from '@server/db/connect';
 import { delay, noop } from 'es-toolkit';
 import { EventEmitter, once } from 'node:events';
 import { expect, test, vi } from 'vitest';
@@ -16,13 +16,14 @@ const mailer = {
 const server = await serverForFile({ settings: { LOG_LEVEL: 'silent' }, parts: { mailer } });
 
 test('a connection that dies as its transaction begins leaves room for another', async () => {
-  const pool = openPool(server.databaseUrl, 1, noop);
-  const db = databaseOn(pool);
+  const pool = openPool(server.databaseUrl, 2, noop);
+  const transact = transactionsOn(pool);
   pool.once('acquire', (client) => client.connection.stream.destroy());
 
-  await expect(db.transaction(async () => 'first')).rejects.toThrow('begin');
+  await expect(transact(async () => 'first')).rejects.toThrow('begin');
 
-  expect(await db.transaction(async () => 'second')).toBe('second');
+  expect(await transact(async () => 'second')).toBe('second');
+  expect(pool.totalCount).toBe(1);
   await pool.end();
 });
 
