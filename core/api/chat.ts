@@ -14,6 +14,7 @@ import {
 } from './fields';
 import { inviteForm } from './invites';
 import { reportForm } from './reports';
+import { appText, chatText } from './texts';
 
 /** A message's place in its thread, from 1; 0 lies before the first. */
 export const messageNumber = z.int32().min(0);
@@ -25,7 +26,7 @@ export const message = z.object({
   number: messageNumber,
   sender: person,
   /** Empty for a proposal. */
-  text: z.string(),
+  text: chatText,
   /** The invite that a proposal card shows. */
   inviteId: id.nullable(),
   sentAt: instant,
@@ -75,7 +76,7 @@ const chat = z.object({
   /** Given even if they are out of reach, so that someone who blocks me can be blocked in return. */
   blockableId: id.nullable(),
   /** Why I can't write here; null when I can. */
-  closedReason: z.string().nullable(),
+  closedReason: appText.nullable(),
   isBlockedByMe: z.boolean(),
 });
 export type Chat = z.infer<typeof chat>;

@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { cityId, queryNumber, text } from './fields';
+import { appText } from './texts';
 
 export const city = z.object({
   id: cityId,
-  name: z.string(),
-  region: z.string(),
+  name: appText,
+  region: appText,
   /** ISO 3166 code. */
-  country: z.string(),
-  countryName: z.string(),
-  timeZone: z.string(),
+  country: appText,
+  countryName: appText,
+  timeZone: appText,
   lat: z.number(),
   lng: z.number(),
 });

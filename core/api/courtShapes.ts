@@ -26,6 +26,7 @@ import {
   timeOfDay,
 } from './fields';
 import { reviewForm } from './reviews';
+import { courtAddress, courtName, ownText, prose, proseOrNull } from './texts';
 
 const surface = z.enum(SURFACES, 'Choose a surface.');
 const lat = z.number().min(-85).max(85);
@@ -43,7 +44,7 @@ const offer = z.object({ text: requiredLine(60, 'Say what the offer is.'), lastD
 export type Offer = z.infer<typeof offer>;
 
 /** A court as a match, an invite or an event names it. */
-export const courtRef = z.object({ id, name: z.string() });
+export const courtRef = z.object({ id, name: courtName });
 export type CourtRef = z.infer<typeof courtRef>;
 
 export const courtForm = z.object({
@@ -72,7 +73,7 @@ export const courtPin = courtRef.extend({ pin: courtForm.shape.pin });
 export type CourtPin = z.infer<typeof courtPin>;
 
 export const courtSummary = courtPin.extend({
-  address: z.string(),
+  address: courtAddress,
   sports: z.array(sport),
   surfaces: z.array(surface),
   isCovered: z.boolean(),
@@ -83,23 +84,22 @@ export const courtSummary = courtPin.extend({
   ratingCount: z.int(),
   price: money.nullable(),
   /** Null once its last day has passed. */
-  offer: offer.nullable(),
+  offer: proseOrNull('court', offer),
   isPartner: z.boolean(),
   status: z.enum(COURT_STATUSES),
 });
 export type CourtSummary = z.infer<typeof courtSummary>;
 
 export const courtDetail = courtSummary.extend({
-  about: z.string(),
+  about: prose('court'),
   city,
   photoIds: z.array(id),
   hours: z.array(openingPeriod),
-  /** Null for youth. */
-  contact: contact.nullable(),
+  contact: proseOrNull('court', contact),
   /** How many gave one star, two stars, and so on. */
   starCounts: z.array(z.int()),
   isMine: z.boolean(),
-  myReview: reviewForm.nullable(),
+  myReview: reviewForm.extend({ text: ownText }).nullable(),
 });
 export type CourtDetail = z.infer<typeof courtDetail>;
 

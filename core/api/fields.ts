@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
 import { RANK_CLASSES } from '../ranking';
+import { appText, playerName } from './texts';
 
 export const id = z.uuid('We can’t find that.').toLowerCase();
 export const idParams = z.object({ id });
@@ -72,6 +73,11 @@ export function queryList<Item extends z.ZodType>(
   >;
 }
 
+/** Changes whenever something that a form can edit does. */
+export const editVersion = z.int32();
+/** The `editVersion` that a form was filled from. With it, an edit can't undo a newer one. */
+export const seenVersion = editVersion.optional();
+
 export const done = z.object({ done: z.literal(true) });
 export const DONE = { done: true } as const;
 
@@ -90,10 +96,10 @@ export interface Page<Item> {
 export function pageOf<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
-  return z.object({ items: z.array(item), next: z.string().nullable() });
+  return z.object({ items: z.array(item), next: appText.nullable() });
 }
 
 /** Someone as others see them. Without an id there is no profile to open: a guest or a former user. */
-export const person = z.object({ id: id.nullable(), name: z.string(), photoId: id.nullable() });
+export const person = z.object({ id: id.nullable(), name: playerName, photoId: id.nullable() });
 export type Person = z.infer<typeof person>;
 export const FORMER_USER = 'Former user';

@@ -5,6 +5,7 @@ import { email } from './accounts';
 import { endpoint } from './endpoint';
 import { day, done, id, idParams } from './fields';
 import { passwordCheck } from './privacy';
+import { ownText } from './texts';
 
 /** What a youth can ask their guardian to take up for them. */
 export const guardianErrand = z.object({ subject: z.enum(['court', 'tournament']), subjectId: id });
@@ -51,7 +52,7 @@ const CONSENTS = ['pending', 'approved', 'revoked'] as const;
 const child = z.object({
   id,
   /** Shortened until the request is answered, since it may have gone to a mistyped address. */
-  name: z.string(),
+  name: ownText,
   age: z.int(),
   consent: z.enum(CONSENTS),
   standing: z.enum(STANDINGS),
@@ -61,7 +62,7 @@ export type Child = z.infer<typeof child>;
 
 const childRequest = guardianErrand.extend({
   id,
-  childName: z.string(),
+  childName: ownText,
   subjectName: z.string(),
 });
 export type ChildRequest = z.infer<typeof childRequest>;

@@ -22,6 +22,7 @@ import {
   sport,
   text,
 } from './fields';
+import { prose } from './texts';
 
 const seat = z.object({ side: z.enum(SIDES), answer: z.enum(ANSWERS), isHost: z.boolean() });
 
@@ -40,7 +41,7 @@ export const invite = z.object({
   startsAt: instant,
   city: matchCity,
   court: courtRef.nullable(),
-  note: z.string(),
+  note: prose('invite'),
   me: seat.nullable(),
   /** Someone who hasn't joined an open match is told only its host. */
   others: z.array(person.extend(seat.shape)),

@@ -12,6 +12,7 @@ import { courtRef } from './courtShapes';
 import { day, discipline, id, instant, person, requiredLine, sport, text } from './fields';
 import { award } from './ranking';
 import { scoreSchema, writtenScore } from './scores';
+import { appText, nameText, ownText, playerOrGuestName } from './texts';
 
 export const LONGEST_NOTE = 1000;
 export const matchNote = text(LONGEST_NOTE);
@@ -49,7 +50,7 @@ export const matchReceipt = z.object({
 });
 export type MatchReceipt = z.infer<typeof matchReceipt>;
 
-const competitor = person.extend({ isGuest: z.boolean() });
+const competitor = person.extend({ name: playerOrGuestName('match'), isGuest: z.boolean() });
 
 /** As one of its players sees it: they are on side a. */
 export const matchSummary = z.object({
@@ -59,7 +60,7 @@ export const matchSummary = z.object({
   playedOn: day,
   court: courtRef.nullable(),
   /** The tournament that it was played in. */
-  event: z.object({ name: z.string(), link: z.string() }).nullable(),
+  event: z.object({ name: nameText('match', 'An event'), link: appText }).nullable(),
   partner: competitor.nullable(),
   opponents: z.array(competitor),
   score: scoreSchema,
@@ -81,9 +82,9 @@ export const matchDetail = matchSummary.extend({
   reporter: person.nullable(),
   confirmers: z.array(person),
   disputeReason: disputeReason.nullable(),
-  whyUnranked: z.string().nullable(),
+  whyUnranked: appText.nullable(),
   steps: z.array(z.enum(MATCH_STEPS)),
   award: award.nullable(),
-  note: z.string(),
+  note: ownText,
 });
 export type MatchDetail = z.infer<typeof matchDetail>;

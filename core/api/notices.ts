@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { done, id, instant, PAGE_SIZE, pageOf, pageQuery, person } from './fields';
+import { appText } from './texts';
 
 /** `noticeText` in core/notices makes the sentence. */
-const notice = z.object({
+export const notice = z.object({
   id,
-  wording: z.string(),
+  /** Its quotes have passed the gate already. */
+  wording: appText,
   actor: person.nullable(),
-  when: z.object({ at: instant, timeZone: z.string() }).nullable(),
+  when: z.object({ at: instant, timeZone: appText }).nullable(),
   /** The address of the screen that it opens. */
-  link: z.string(),
+  link: appText,
   at: instant,
   isNew: z.boolean(),
   isReminder: z.boolean(),

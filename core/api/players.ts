@@ -18,6 +18,7 @@ import {
 } from './fields';
 import { playProfile } from './profile';
 import { reportForm } from './reports';
+import { appText, prose } from './texts';
 
 export const playerSummary = person.extend({
   id,
@@ -30,7 +31,7 @@ export type PlayerSummary = z.infer<typeof playerSummary>;
 const reason = z.object({
   part: z.enum(Object.keys(RADAR_WEIGHTS) as RadarPart[]),
   points: z.number(),
-  text: z.string(),
+  text: appText,
 });
 
 /** A slot in a query string, as weekday-start-end: "1-18-21". */
@@ -56,7 +57,8 @@ export type PlayerSearch = z.output<typeof searchQuery>;
 const playerProfile = person.extend({
   ...playProfile.shape,
   id,
-  cityName: z.string(),
+  about: prose('profile'),
+  cityName: appText,
   isMember: z.boolean(),
 });
 export type PlayerProfile = z.infer<typeof playerProfile>;

@@ -3,6 +3,7 @@ import { MOST_STARS } from '../courts';
 import { endpoint } from './endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery, person, text } from './fields';
 import { reportForm } from './reports';
+import { prose } from './texts';
 
 const stars = z.int('Choose your stars.').min(1, 'Choose your stars.').max(MOST_STARS);
 
@@ -16,8 +17,8 @@ const review = z.object({
   id,
   author: person,
   stars,
-  text: z.string(),
-  reply: z.string(),
+  text: prose('review'),
+  reply: prose('reviewReply'),
   writtenAt: instant,
   isMine: z.boolean(),
 });

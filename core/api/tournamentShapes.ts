@@ -11,6 +11,7 @@ import {
   LONGEST_ROUND_DAYS,
   MOST_ADVANCING,
   MOST_ENTRANTS,
+  pairName,
   SEEDINGS,
   SMALLEST_GROUP,
   STAGES,
@@ -28,8 +29,20 @@ import {
   sport,
   text,
   timeOfDay,
+  type Person,
 } from './fields';
 import { scoreSchema } from './scores';
+import {
+  appText,
+  courtLabel,
+  derivedText,
+  eventName,
+  eventVenue,
+  ownText,
+  playerOrGuestName,
+  prose,
+  proseOrNull,
+} from './texts';
 
 const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
 const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
@@ -79,8 +92,10 @@ export const tournamentForm = tournamentSettings
   });
 export type TournamentForm = z.output<typeof tournamentForm>;
 
-const progress = z.object({
+const shown = z.object({
   id,
+  name: eventName,
+  venue: eventVenue,
   status: z.enum(STATUSES),
   /** Only members can see it yet. */
   isEarly: z.boolean(),
@@ -89,21 +104,19 @@ const progress = z.object({
 
 export const tournamentSummary = tournamentSettings
   .pick({
-    name: true,
     sport: true,
     discipline: true,
     ageBand: true,
     format: true,
     startDay: true,
     endDay: true,
-    venue: true,
     fee: true,
     isPartner: true,
     minLevel: true,
     maxLevel: true,
     places: true,
   })
-  .extend(progress.shape);
+  .extend(shown.shape);
 export type TournamentSummary = z.infer<typeof tournamentSummary>;
 
 export const entrantName = requiredLine(LONGEST_NAME, 'Enter a name.');
@@ -119,10 +132,15 @@ export type EntryPlayer = z.output<typeof entryPlayer>;
 export const ENTRY_STATES = ['asked', 'invited', 'in', 'withdrawn'] as const;
 export type EntryState = (typeof ENTRY_STATES)[number];
 
-const entry = z.object({
+export const namedEntry = z.object({
   id,
-  name: z.string(),
-  players: z.array(person.extend({ isGuest: z.boolean() })),
+  name: derivedText(({ players }: { players: Person[] }) =>
+    pairName(players.map(({ name }) => name)),
+  ),
+  players: z.array(person.extend({ name: playerOrGuestName('entry'), isGuest: z.boolean() })),
+});
+
+const entry = namedEntry.extend({
   state: z.enum(ENTRY_STATES),
   seed: z.int().nullable(),
   isChampion: z.boolean(),
@@ -133,7 +151,7 @@ const entry = z.object({
 export type Entry = z.infer<typeof entry>;
 
 const source = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('entrant'), id: z.string() }),
+  z.object({ kind: z.literal('entrant'), id: appText }),
   z.object({ kind: z.literal('bye') }),
   z.object({ kind: z.literal('place'), group: z.int(), place: z.int() }),
   z.object({ kind: z.enum(['winner', 'loser']), fixture: z.int() }),
@@ -141,8 +159,8 @@ const source = z.discriminatedUnion('kind', [
 
 /** A `ScheduledDraw` of core/tournament, whose `viewDraw` works out the tables and the bracket. */
 const scheduledDraw = z.object({
-  entrants: z.array(z.string()),
-  groups: z.array(z.array(z.string())),
+  entrants: z.array(appText),
+  groups: z.array(z.array(appText)),
   fixtures: z.array(
     z.object({
       stage: z.enum(STAGES),
@@ -152,36 +170,35 @@ const scheduledDraw = z.object({
       b: source,
     }),
   ),
-  results: z.array(
-    z.object({ a: z.string(), b: z.string(), score: scoreSchema.nullable() }).nullable(),
-  ),
-  withdrawn: z.array(z.string()),
+  results: z.array(z.object({ a: appText, b: appText, score: scoreSchema.nullable() }).nullable()),
+  withdrawn: z.array(appText),
   bookings: z.array(
     z.object({
       no: z.int(),
       version: z.int(),
-      court: z.string(),
-      startsAt: z.string().nullable(),
-      playedOn: z.string().nullable(),
+      court: courtLabel(),
+      startsAt: appText.nullable(),
+      playedOn: appText.nullable(),
     }),
   ),
-  roundDays: z.array(z.string()),
+  roundDays: z.array(appText),
 });
 
 export const tournament = tournamentSettings.extend({
-  ...progress.shape,
+  ...shown.shape,
   cityId,
-  timeZone: z.string(),
+  timeZone: appText,
   isCutShort: z.boolean(),
-  /** Youth get no organiser, contact or notes: those go to their guardian. */
+  about: prose('tournament'),
+  /** Null across the youth line or a block. */
   organiser: person.nullable(),
-  contact: contact.nullable(),
+  contact: proseOrNull('tournament', contact),
   isOrganiser: z.boolean(),
-  publicUrl: z.string().nullable(),
+  publicUrl: appText.nullable(),
   /** For the organiser. */
   leagueFee: z.object({ owed: money, isPaid: z.boolean() }).nullable(),
   /** The viewer's children who could still be entered. */
-  children: z.array(z.object({ id, name: z.string() })),
+  children: z.array(z.object({ id, name: ownText })),
   entries: z.array(entry),
   draw: scheduledDraw.nullable(),
   /** For the organiser: fixtures whose result a player says is wrong. */

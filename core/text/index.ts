@@ -27,6 +27,11 @@ export function initials(name: string): string {
   return [first, ...rest.slice(-1)].map(initialOf).join('');
 }
 
+/** "Marta dos Reis" gives "M.R.". Only letters count. */
+export function dottedInitials(name: string): string {
+  return initials(name.replace(/[^\p{L}\s]/gu, '')).replace(/./gu, '$&.');
+}
+
 /** "Marta dos Reis" gives "Marta R.". */
 export function shortName(name: string): string {
   const [first, ...rest] = wordsOf(name);

@@ -6,6 +6,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { partWays } from '../invites/partWays';
+import { addBlock } from '../visibility/addBlock';
 import { personColumns, toPerson } from '../visibility/people';
 import { requireReach } from '../visibility/reach';
 import { blocks } from '../visibility/tables';
@@ -15,10 +16,7 @@ export async function blockPlayer(ctx: Context, viewer: Viewer, playerId: string
   if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t block yourself.');
   const haveChat = (await findSeat(ctx, viewer, { playerId }))?.other?.pool === viewer.pool;
   if (!haveChat) await requireReach(ctx, viewer, 'record', [playerId]);
-  await ctx.db
-    .insert(blocks)
-    .values({ blockerId: viewer.id, blockedId: playerId, createdAt: ctx.now })
-    .onConflictDoNothing();
+  await addBlock(ctx, viewer.id, playerId);
   await partWays(ctx, viewer, playerId);
   ctx.tell([viewer.id], { type: 'changed' });
 }
@@ -37,7 +35,7 @@ export async function listBlocked(
   cursor?: string,
 ): Promise<Page<Person & { id: string }>> {
   const rows = await db
-    .select({ ...personColumns, blockedAt: blocks.createdAt })
+    .select({ ...personColumns, name: blocks.blockedName, blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(

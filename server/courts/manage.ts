@@ -20,7 +20,6 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/thro
 import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
-import { refuseStrayContact } from '../visibility/strayContact';
 import { arrangePhotos } from './gallery';
 import { lockCourt } from './lookup';
 import { readContact } from '../accounts/readContact';
@@ -50,8 +49,6 @@ type Listing = Omit<typeof courts.$inferInsert, 'managerId' | 'createdAt'>;
 async function readListing(ctx: Context, form: CourtForm): Promise<Listing> {
   const city = await requireCity(ctx, form.cityId);
   checkAgainstCity(form, city, ctx.now);
-  const { name, address, about, offer } = form;
-  refuseStrayContact({ name, address, about, 'offer.text': offer?.text ?? '' }, city.country);
   const { pin, photoIds, isPublished, ...columns } = form;
   return {
     ...columns,

@@ -1,5 +1,5 @@
 import type { HistoryFilter } from '@core/api/matchHistory';
-import type { MatchSummary } from '@core/api/matchShapes';
+import { matchSummary, type MatchSummary } from '@core/api/matchShapes';
 import { MATCH_STATUS_NAMES } from '@core/matches';
 import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
 import { SET_FORMAT_NAMES, writeScore } from '@core/scoring';
@@ -7,6 +7,7 @@ import type { FastifyReply } from 'fastify';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { csvDownload } from '../http/csv';
+import { limitText } from '../visibility/text/limitText';
 import { loadLines } from './history';
 import { toSummaries } from './views';
 
@@ -27,6 +28,8 @@ const COLUMNS: Record<string, (match: MatchSummary, note: string) => string | nu
   Note: (_, note) => note,
 };
 
+const matchList = matchSummary.array();
+
 export async function exportMatches(
   ctx: Context,
   viewer: Viewer,
@@ -34,7 +37,8 @@ export async function exportMatches(
   reply: FastifyReply,
 ): Promise<string> {
   const lines = await loadLines(ctx, viewer.id, filter);
-  const rows = (await toSummaries(ctx, viewer, lines)).map((match, index) =>
+  const summaries = await toSummaries(ctx, viewer, lines);
+  const rows = (await limitText(ctx, viewer, matchList, summaries)).map((match, index) =>
     Object.values(COLUMNS).map((cell) => cell(match, lines[index].note)),
   );
   return csvDownload(reply, 'letcord-matches.csv', Object.keys(COLUMNS), rows);

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { enqueue } from '../jobs/queue';
 import { blockedWith } from '../visibility/reach';
 import { mailNoticesJob } from './mail';
+import { quotesSchema, type Quotes } from './quotes';
 import { notices } from './tables';
 
 /** A statement takes at most 65,535 values. */
@@ -14,7 +15,11 @@ export interface NoticeDraft {
   /** One sentence. "{name}" stands for the actor and is filled in on reading, so no name is stored. */
   wording: string;
   actorId?: string;
-  /** Reaches even those who have a block with the actor. */
+  /** What "{event}", "{court}" and the like stand for. Users' text never goes in the wording. */
+  quotes?: Quotes;
+  /** Whose doing it is, where that isn't the actor. Nobody who has a block with them is told. */
+  causedBy?: string;
+  /** Reaches even those who have such a block. */
   crossesBlocks?: boolean;
   /** What "{when}" stands for; it is put into the reader's own words. */
   when?: LocalInstant;
@@ -33,7 +38,12 @@ async function store(ctx: Context, drafts: AddressedDraft[]): Promise<void> {
     const stored = await ctx.db
       .insert(notices)
       .values(
-        some.map((draft) => ({ ...draft, isMailSettled: draft.isUrgent, createdAt: ctx.now })),
+        some.map((draft) => ({
+          ...draft,
+          quotes: quotesSchema.parse(draft.quotes ?? {}),
+          isMailSettled: draft.isUrgent,
+          createdAt: ctx.now,
+        })),
       )
       .returning({ id: notices.id, userId: notices.userId, isUrgent: notices.isMailSettled });
     const mails = stored
@@ -46,8 +56,8 @@ async function store(ctx: Context, drafts: AddressedDraft[]): Promise<void> {
 /** Leaves a notice for each user, and refreshes their open apps. */
 export async function notify(ctx: Context, userIds: string[], draft: NoticeDraft): Promise<void> {
   if (userIds.length === 0) return;
-  const { actorId, crossesBlocks } = draft;
-  const spared = actorId && !crossesBlocks ? await blockedWith(ctx, userIds, [actorId]) : [];
+  const { causedBy = draft.actorId, crossesBlocks } = draft;
+  const spared = causedBy && !crossesBlocks ? await blockedWith(ctx, userIds, [causedBy]) : [];
   await store(
     ctx,
     difference(userIds, spared).map((userId) => ({ ...draft, userId })),

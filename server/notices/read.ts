@@ -1,16 +1,20 @@
 import type { ReplyOf } from '@core/api/endpoint';
-import { HIGHEST_BADGE, PAGE_SIZE, type Page } from '@core/api/fields';
-import type { Notice, noticesApi } from '@core/api/notices';
+import { HIGHEST_BADGE, PAGE_SIZE, type Page, type Person } from '@core/api/fields';
+import { notice, type Notice, type noticesApi } from '@core/api/notices';
 import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
+import { z } from 'zod';
 import { users } from '../accounts/tables';
+import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
 import { nameOnly, personColumns, toPerson } from '../visibility/people';
 import type { Onlooker } from '../visibility/reach';
+import { limitText } from '../visibility/text/limitText';
+import { fillQuotes, quotesSchema } from './quotes';
 import { IS_UNSEEN, notices } from './tables';
 
 const reader = alias(users, 'reader');
@@ -18,11 +22,11 @@ const reader = alias(users, 'reader');
 const selectNotices = (db: Database, which: SQL | undefined, limit: number) =>
   db
     .select({
-      ...pick(getTableColumns(notices), ['id', 'wording', 'when', 'link', 'isReminder']),
+      ...pick(getTableColumns(notices), ['id', 'wording', 'quotes', 'when', 'link', 'isReminder']),
       at: notices.createdAt,
       isNew: sql<boolean>`${IS_UNSEEN}`,
       actor: personColumns,
-      // A guardian and their child are named to each other, across the line.
+      // A child is named to their guardian, across the line.
       isFamily: sql<boolean>`${users.standing} <> 'deleted'
         and (${users.guardianId} = ${reader.id} or ${reader.guardianId} = ${users.id})`,
     })
@@ -35,28 +39,39 @@ const selectNotices = (db: Database, which: SQL | undefined, limit: number) =>
 
 type NoticeRow = Awaited<ReturnType<typeof selectNotices>>[number];
 
-function toNotice(viewer: Onlooker, { actor, isFamily, at, ...row }: NoticeRow): Notice {
-  return {
+const quotingNotices = z.array(notice.extend({ quotes: quotesSchema }));
+
+function actorOf(viewer: Onlooker, { actor, isFamily }: NoticeRow): Person | null {
+  if (!actor) return null;
+  if (!isFamily) return toPerson(viewer, actor);
+  return nameOnly(viewer.pool === 'youth' ? 'Your guardian' : actor.name);
+}
+
+async function toNotices(ctx: Context, viewer: Viewer, rows: NoticeRow[]): Promise<Notice[]> {
+  if (rows.length === 0) return [];
+  const stored = rows.map((row) => ({
     ...row,
-    at: at.toISOString(),
-    actor: actor && (isFamily ? nameOnly(actor.name) : toPerson(viewer, actor)),
-  };
+    at: row.at.toISOString(),
+    actor: actorOf(viewer, row),
+  }));
+  const readable = await limitText(ctx, viewer, quotingNotices, stored, { isAimed: true });
+  return readable.map(({ quotes, wording, ...rest }, at) => ({
+    ...rest,
+    wording: fillQuotes(wording, stored[at].quotes, quotes),
+  }));
 }
 
 export async function listNotices(
-  { db }: Context,
-  viewer: Onlooker,
+  ctx: Context,
+  viewer: Viewer,
   cursor?: string,
 ): Promise<Page<Notice>> {
   const which = and(
     eq(notices.userId, viewer.id),
     olderThan(cursor, notices.createdAt, notices.id),
   );
-  const rows = await selectNotices(db, which, PAGE_LIMIT);
-  return toPage(
-    rows.map((row) => toNotice(viewer, row)),
-    ({ at, id }) => [at, id],
-  );
+  const rows = await selectNotices(ctx.db, which, PAGE_LIMIT);
+  return toPage(await toNotices(ctx, viewer, rows), ({ at, id }) => [at, id]);
 }
 
 const unseenQuery = preparedOnce((db) =>
@@ -68,21 +83,21 @@ const unseenQuery = preparedOnce((db) =>
 );
 
 export async function loadUnseenNotices(
-  { db }: Context,
-  viewer: Onlooker,
+  ctx: Context,
+  viewer: Viewer,
 ): Promise<ReplyOf<typeof noticesApi.unseen>> {
-  const rows = await unseenQuery(db).execute({ id: viewer.id });
+  const rows = await unseenQuery(ctx.db).execute({ id: viewer.id });
   return {
     count: rows.length,
-    items: rows.slice(0, PAGE_SIZE).map((row) => toNotice(viewer, row)),
+    items: await toNotices(ctx, viewer, rows.slice(0, PAGE_SIZE)),
   };
 }
 
 export async function loadStillUnseen(
-  { db }: Context,
-  viewer: Onlooker,
+  ctx: Context,
+  user: { id: string },
   ids: string[],
 ): Promise<Notice[]> {
-  const rows = await selectNotices(db, and(inArray(notices.id, ids), IS_UNSEEN), ids.length);
-  return rows.map((row) => toNotice(viewer, row));
+  const rows = await selectNotices(ctx.db, and(inArray(notices.id, ids), IS_UNSEEN), ids.length);
+  return toNotices(ctx, await loadViewer(ctx, user.id), rows);
 }

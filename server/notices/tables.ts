@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
+import type { Quotes } from './quotes';
 
 export const IS_UNSEEN = sql`notices.seen_at is null`;
 export const AWAITS_MAIL = sql`${IS_UNSEEN} and not notices.is_mail_settled`;
@@ -14,6 +15,7 @@ export const notices = pgTable(
     userId: userReference(),
     actorId: uuid().references(() => users.id),
     wording: text().notNull(),
+    quotes: jsonb().$type<Quotes>().notNull().default({}),
     when: jsonb().$type<LocalInstant>(),
     link: text().notNull(),
     isReminder: boolean().notNull().default(false),

@@ -14,7 +14,7 @@ export function followersOf(entries: StoredEntry[]): string[] {
   return uniq(compact(ids));
 }
 
-interface Announcement extends Pick<NoticeDraft, 'wording' | 'when'> {
+interface Announcement extends Pick<NoticeDraft, 'wording' | 'when' | 'quotes'> {
   to: string[];
   /** Whoever caused it. They get no notice, and "{name}" stands for them. */
   by?: { id: string };
@@ -24,13 +24,15 @@ interface Announcement extends Pick<NoticeDraft, 'wording' | 'when'> {
 export function announce(
   ctx: Context,
   event: StoredEvent,
-  { to, wording, by, when }: Announcement,
+  { to, wording, by, when, quotes }: Announcement,
 ): Promise<void> {
   return notify(
     ctx,
     to.filter((id) => id !== by?.id),
     {
-      wording: wording.replace('{event}', () => event.name),
+      wording,
+      quotes: { ...quotes, event },
+      causedBy: by?.id,
       // Only where it is needed, so that no adult is attached to a notice for a child.
       actorId: wording.includes('{name}') ? by?.id : undefined,
       when,

@@ -13,6 +13,7 @@ import { cutShort, deleteTournament, publishTournament, setPublicLink } from './
 import { listMyTournaments, listTournaments } from './lists';
 import { renderEventPage } from './page/renderEventPage';
 import { showTournament } from './present';
+import { withReadableText } from './readText';
 import { readEvent } from './recent';
 import { resultsSheet } from './resultsSheet';
 
@@ -51,15 +52,17 @@ export const tournamentsArea: Area = {
       const reported = { subjectId: id, accusedId: organiserId, excerpt };
       return finished(fileReport(ctx, viewer, { subject: 'tournament', ...reported }, body));
     }),
-    route(tournamentsApi.resultsSheet, async (ctx, { viewer, params, reply }) =>
-      resultsSheet(reply, viewer, await loadVisible(ctx, viewer, params.id)),
-    ),
-    route(tournamentsApi.publicPage, async (ctx, { params, reply }) => {
+    route(tournamentsApi.resultsSheet, async (ctx, { viewer, params, reply }) => {
+      const event = await loadVisible(ctx, viewer, params.id);
+      return resultsSheet(reply, await withReadableText(ctx, viewer, event));
+    }),
+    route(tournamentsApi.publicPage, async (ctx, { viewer, params, reply }) => {
       // Only those who were given the link should find the page.
       reply.header('x-robots-tag', 'noindex');
       const event = await readEvent(ctx, params.slug, 'publicSlug');
-      if (isPaused(event)) throw notFound('event');
-      return renderEventPage(ctx, event);
+      const isAcrossLine = viewer?.pool === 'youth' && event.pool === 'adult';
+      if (isPaused(event) || isAcrossLine) throw notFound('event');
+      return renderEventPage(ctx, viewer, event);
     }),
   ],
 };

@@ -8,7 +8,6 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
 import { readContact } from '../accounts/readContact';
-import { refuseStrayContact } from '../visibility/strayContact';
 import { lockOwn } from './access';
 import { announce, followersOf, saveEvent } from './announce';
 import { quoteLeagueFee } from './leagueFee';
@@ -25,7 +24,6 @@ const NEW_EVENTS: Allowance = {
 function toColumns(form: TournamentForm, country: string): TournamentForm {
   // The Club is for adults.
   const isForAdults = form.ageBand === 'adult';
-  if (!isForAdults) refuseStrayContact({ name: form.name, venue: form.venue }, country);
   const fee = form.fee?.amount ? form.fee : null;
   return {
     ...form,

@@ -64,9 +64,13 @@ export async function cutShort(
 export async function removeTournament(ctx: Context, id: string): Promise<void> {
   if ((await ctx.db.$count(tournaments, eq(tournaments.id, id))) === 0) return;
   const event = await lockEvent(ctx, id);
-  await ctx.db.delete(tournaments).where(eq(tournaments.id, id));
   const entrants = followersOf(event.entries).filter((userId) => userId !== event.organiserId);
-  await notify(ctx, entrants, { wording: `${event.name} was called off.`, link: '/tournaments' });
+  await notify(ctx, entrants, {
+    wording: '{event} was called off.',
+    quotes: { event },
+    link: '/tournaments',
+  });
+  await ctx.db.delete(tournaments).where(eq(tournaments.id, id));
 }
 
 export async function deleteTournament(ctx: Context, viewer: Viewer, id: string): Promise<void> {

@@ -1,22 +1,21 @@
 /** What entrants are called, for each kind of reader. The public is no viewer. */
 import { FORMER_USER, type Person } from '@core/api/fields';
-import { initials, shortName } from '@core/text';
+import type { Entry } from '@core/api/tournamentShapes';
+import { dottedInitials, shortName } from '@core/text';
 import { pairName } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import { nameOnly, toPerson } from '../visibility/people';
 import { isGuardianOf, organises } from './access';
 import type { StoredEntry, StoredEvent, StoredPlayer } from './stored';
 
-const dottedInitials = (name: string): string => initials(name).replace(/./gu, '$&.');
-
 function asAdult(viewer: Viewer | null, { name, account }: StoredPlayer): Person {
   if (!account) return nameOnly(name);
   if (viewer) return toPerson(viewer, account);
   const person = toPerson({ id: '', pool: 'adult' }, account);
-  return nameOnly(person.id && account.isHidden ? shortName(person.name) : person.name);
+  return person.id && account.isHidden ? { ...person, name: shortName(person.name) } : person;
 }
 
-export function peopleOf(viewer: Viewer | null, event: StoredEvent, entry: StoredEntry): Person[] {
+function peopleOf(viewer: Viewer | null, event: StoredEvent, entry: StoredEntry): Person[] {
   if (event.pool === 'adult') return entry.players.map((player) => asAdult(viewer, player));
   const knowsNames =
     viewer &&
@@ -32,13 +31,21 @@ export function peopleOf(viewer: Viewer | null, event: StoredEvent, entry: Store
   });
 }
 
-/** A look-up by entry id. */
-export function entryNames(viewer: Viewer | null, event: StoredEvent): (id: string) => string {
-  const names = new Map(
-    event.entries.map((entry) => [
-      entry.id,
-      pairName(peopleOf(viewer, event, entry).map(({ name }) => name)),
-    ]),
-  );
-  return (id) => names.get(id) ?? FORMER_USER;
+export function nameEntry(
+  viewer: Viewer | null,
+  event: StoredEvent,
+  entry: StoredEntry,
+): Pick<Entry, 'id' | 'name' | 'players'> {
+  const people = peopleOf(viewer, event, entry);
+  // Field by field: spreading is slow enough to show in a full event.
+  return {
+    id: entry.id,
+    name: pairName(people.map(({ name }) => name)),
+    players: people.map(({ id, name, photoId }, seat) => ({
+      id,
+      name,
+      photoId,
+      isGuest: !entry.players[seat].account,
+    })),
+  };
 }

@@ -1,7 +1,7 @@
 import { bandOn } from '@core/age';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
-import { isYoungEnough, pairName } from '@core/tournament';
+import { isYoungEnough } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
@@ -14,7 +14,7 @@ import {
   reachesOrganiser,
 } from './access';
 import { disputedFixtures } from './draws/disputes';
-import { peopleOf } from './naming';
+import { nameEntry } from './naming';
 import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
 
 function publicUrlOf({ settings }: Context, { publicSlug }: StoredEvent): string | null {
@@ -37,7 +37,7 @@ export async function enterableChildren(
 }
 
 function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry {
-  const people = peopleOf(viewer, event, entry);
+  const { name, players } = nameEntry(viewer, event, entry);
   const isInvited = entry.players.some(
     ({ account, hasAgreed }) => account?.id === viewer.id && !hasAgreed,
   );
@@ -46,13 +46,8 @@ function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry 
     id: entry.id,
     seed: entry.seed,
     isChampion: entry.isChampion,
-    name: pairName(people.map(({ name }) => name)),
-    players: people.map(({ id, name, photoId }, seat) => ({
-      id,
-      name,
-      photoId,
-      isGuest: !entry.players[seat].account,
-    })),
+    name,
+    players,
     state: stateOf(entry),
     isMine: isOwnEntry(viewer, entry),
     awaitsMe: !event.plan && (isInvited || (!entry.isAccepted && organises(viewer, event))),

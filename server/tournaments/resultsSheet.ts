@@ -1,11 +1,9 @@
 import { dayIn, timeIn } from '@core/time';
 import { groupName, viewDraw } from '@core/tournament';
 import type { FastifyReply } from 'fastify';
-import type { Viewer } from '../accounts/viewer';
 import { csvDownload } from '../http/csv';
 import { requireDraw } from './phases';
-import { entryNames } from './naming';
-import type { StoredEvent } from './stored';
+import type { ReadableEvent } from './readText';
 
 const HEADINGS = ['Round', 'Group', 'Date', 'Time', 'Court', 'Side A', 'Side B', 'Winner', 'Score'];
 
@@ -13,8 +11,8 @@ const HEADINGS = ['Round', 'Group', 'Date', 'Time', 'Court', 'Side A', 'Side B',
 const neverADate = (score: string): string => score.replace(/^(\d+)-(\d+)$/, '$1–$2');
 
 /** A row for each match, with the score from the winner's side. */
-export function resultsSheet(reply: FastifyReply, viewer: Viewer, event: StoredEvent): string {
-  const { rounds } = viewDraw(requireDraw(event), entryNames(viewer, event));
+export function resultsSheet(reply: FastifyReply, event: ReadableEvent): string {
+  const { rounds } = viewDraw(requireDraw(event), event.nameOf);
   const rows = rounds.flatMap((round) =>
     round.fixtures
       .filter(({ state }) => state !== 'bye')

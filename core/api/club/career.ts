@@ -3,6 +3,7 @@ import { endpoint } from '../endpoint';
 import { day, discipline, id, person, rankClass, sport } from '../fields';
 import { matchSummary } from '../matchShapes';
 import { playerSummary } from '../players';
+import { eventName } from '../texts';
 
 const ranking = z.object({ sport, discipline });
 export type CareerRanking = z.infer<typeof ranking>;
@@ -20,7 +21,7 @@ const career = ranking.extend({
   /** Earliest first. Class 5 is reached with the first ranked match. */
   classesReached: z.array(z.object({ rankClass, day })),
   bestWins: z.array(matchSummary.extend({ opposingClass: rankClass })),
-  titles: z.array(z.object({ id, name: z.string(), endDay: day })),
+  titles: z.array(z.object({ id, name: eventName, endDay: day })),
 });
 export type Career = z.infer<typeof career>;
 

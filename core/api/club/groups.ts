@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { done, id, idParams, pageOf, pageQuery, person, requiredLine, text } from '../fields';
 import { reportForm } from '../reports';
+import { chatText, groupName, prose } from '../texts';
 
 export const groupForm = z.object({
   name: requiredLine(50, 'Give the group a name.'),
@@ -12,15 +13,15 @@ export type GroupForm = z.output<typeof groupForm>;
 const group = z.object({
   /** Also its thread's. */
   id,
-  name: z.string(),
-  about: z.string(),
+  name: groupName,
+  about: prose('group'),
   size: z.int(),
 });
 export type Group = z.infer<typeof group>;
 
 const myGroup = group.extend({
   unread: z.int(),
-  last: z.object({ sender: person, text: z.string() }).nullable(),
+  last: z.object({ sender: person, text: chatText }).nullable(),
 });
 export type MyGroup = z.infer<typeof myGroup>;
 

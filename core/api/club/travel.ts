@@ -4,6 +4,7 @@ import { city } from '../cities';
 import { endpoint } from '../endpoint';
 import { cityId, day, done, id, idParams, pageOf, pageQuery, sport, text } from '../fields';
 import { playerSummary } from '../players';
+import { prose } from '../texts';
 
 const LONGEST_TRIP_DAYS = 90;
 
@@ -20,7 +21,7 @@ export const tripForm = z
   });
 export type TripForm = z.output<typeof tripForm>;
 
-const stay = z.object({ id, firstDay: day, lastDay: day, note: z.string() });
+const stay = z.object({ id, firstDay: day, lastDay: day, note: prose('trip') });
 
 const trip = stay.extend({ city });
 export type Trip = z.infer<typeof trip>;

@@ -8,6 +8,7 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
 import { personColumns, toPerson } from '../../visibility/people';
+import { unblocked } from '../../visibility/reach';
 import { loadCourt } from '../detail';
 import { courtVisibleTo } from '../lookup';
 import { courts, reviews } from '../tables';
@@ -33,6 +34,7 @@ export async function listReviews(
       and(
         eq(reviews.courtId, courtId),
         IS_LISTED,
+        unblocked(viewer, reviews.authorId),
         olderThan(cursor, reviews.writtenAt, reviews.id),
       ),
     )

@@ -56,6 +56,7 @@ export async function rateCourt(
   if (!earlier && !isNameless) {
     await notify(ctx, [court.managerId], {
       wording: 'A player reviewed your court.',
+      causedBy: author.id,
       link: courtLink(courtId),
     });
   }

@@ -34,6 +34,7 @@ export async function replyToReview(
   if (isNews) {
     await notify(ctx, [review.authorId], {
       wording: 'A court’s manager replied to your review.',
+      causedBy: manager.id,
       link: `${courtLink(review.courtId)}/reviews`,
     });
   }

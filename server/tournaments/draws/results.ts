@@ -18,7 +18,7 @@ import type { Context } from '../../context';
 import { lockVisible, organises, requireOrganiser } from '../access';
 import { requireLiveDraw } from '../phases';
 import { saveProgress } from '../lifecycle';
-import { entryNames } from '../naming';
+import { withReadableText } from '../readText';
 import { accountIdsOf, type StoredEvent } from '../stored';
 import { fixtures } from '../tables';
 import type { FixtureAddress } from './schedule';
@@ -45,7 +45,7 @@ export async function setResult(
 ): Promise<void> {
   const event = await lockVisible(ctx, viewer, id);
   const draw = requireLiveDraw(event);
-  const nameOf = entryNames(viewer, event);
+  const { nameOf } = await withReadableText(ctx, viewer, event);
   const fixture = viewDraw(draw, nameOf).fixtures[no];
   if (!fixture) throw notFound('match');
   if (!event.playersEnterResults || !playsIn(viewer, event, fixture))

@@ -50,7 +50,8 @@ export async function bookFixture(
   const at = booking.startsAt?.toISOString();
   await announce(ctx, event, {
     to: followersOf(sides),
-    wording: `Your match in {event}: ${at ? '{when}' : 'no time yet'}${court && `, ${court}`}.`,
+    wording: `Your match in {event}: ${at ? '{when}' : 'no time yet'}, {fixtureCourt}.`,
+    quotes: { fixtureCourt: { id, name: court } },
     when: at ? { at, timeZone: event.timeZone } : undefined,
     by: viewer,
   });

@@ -8,7 +8,7 @@ import { lockVisible, requireEntry, requireOrganiser } from '../access';
 import { requireLiveDraw } from '../phases';
 import { announce, followersOf } from '../announce';
 import { saveProgress } from '../lifecycle';
-import { entryNames } from '../naming';
+import { withReadableText } from '../readText';
 import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
 import { entries } from '../tables';
 import type { EntryAddress } from './organise';
@@ -22,7 +22,8 @@ export async function changeWithdrawal(
   isWithdrawn: boolean,
 ): Promise<void> {
   const change = isWithdrawn ? withdrawEntrant : reinstateEntrant;
-  const changed = change(requireLiveDraw(event), entry.id, entryNames(viewer, event));
+  const { nameOf } = await withReadableText(ctx, viewer, event);
+  const changed = change(requireLiveDraw(event), entry.id, nameOf);
   if (!changed.ok) throw new Refusal('conflict', changed.reason);
   const latest = Math.max(...event.entries.map(({ withdrawalOrder }) => withdrawalOrder ?? 0));
   await ctx.db

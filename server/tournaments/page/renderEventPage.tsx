@@ -4,18 +4,18 @@ import { counted } from '@core/text';
 import { FORMAT_NAMES, kindOfEvent, levelRange, STATUS_NAMES, viewDraw } from '@core/tournament';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { writeDays } from '../../http/pageDates';
 import { renderPublicPage } from '../../http/publicPage';
-import { notesOf } from '../access';
-import { entryNames } from '../naming';
+import { pageReader } from '../../visibility/text/limitText';
+import { withReadableText, type ReadableEvent } from '../readText';
 import { drawOf, stateOf, type StoredEvent } from '../stored';
 import DrawSections from './DrawSections';
 import { EVENT_PAGE_CSS } from './styles';
 
-function Facts({ event }: { event: StoredEvent }): ReactNode {
+function Facts({ event }: { event: ReadableEvent }): ReactNode {
   const isOpen = event.status === 'open';
-  const notes = event.pool === 'adult' && notesOf(event);
   const facts = compact([
     FORMAT_NAMES[event.format],
     levelRange(event),
@@ -30,7 +30,7 @@ function Facts({ event }: { event: StoredEvent }): ReactNode {
         <span className="tag">{event.isCutShort ? 'Ended early' : STATUS_NAMES[event.status]}</span>{' '}
         {facts.join(' · ')}
       </p>
-      {notes && <p className="about">{notes}</p>}
+      {event.about && <p className="about">{event.about}</p>}
       <p className="to-app">
         <a href={`/tournaments/${event.id}`}>{isOpen ? 'Enter on Letcord' : 'Open in Letcord'}</a>
       </p>
@@ -38,8 +38,8 @@ function Facts({ event }: { event: StoredEvent }): ReactNode {
   );
 }
 
-function EventPage({ event }: { event: StoredEvent }): ReactNode {
-  const nameOf = entryNames(null, event);
+function EventPage({ event }: { event: ReadableEvent }): ReactNode {
+  const { nameOf } = event;
   const draw = drawOf(event);
   const champions = event.entries.filter(({ isChampion }) => isChampion);
   const confirmed = event.entries.filter((entry) => stateOf(entry) === 'in');
@@ -67,7 +67,7 @@ function EventPage({ event }: { event: StoredEvent }): ReactNode {
   );
 }
 
-function render({ settings }: Context, event: StoredEvent): string {
+function render({ settings }: Context, event: ReadableEvent): string {
   const { startTime, endTime } = event;
   return renderPublicPage({
     title: event.name,
@@ -85,9 +85,16 @@ function render({ settings }: Context, event: StoredEvent): string {
 
 const rendered = new WeakMap<StoredEvent, string>();
 
-/** Drawn once for each state of an event, however many follow it. */
-export function renderEventPage(ctx: Context, event: StoredEvent): string {
-  const page = rendered.get(event) ?? render(ctx, event);
-  rendered.set(event, page);
+/** For those without a sign-in it is drawn once for each state of an event, however many follow it. */
+export async function renderEventPage(
+  ctx: Context,
+  viewer: Viewer | null,
+  event: StoredEvent,
+): Promise<string> {
+  const kept = !viewer && rendered.get(event);
+  if (kept) return kept;
+  const reader = pageReader(viewer, event.pool, event.country);
+  const page = render(ctx, await withReadableText(ctx, null, event, reader));
+  if (!viewer) rendered.set(event, page);
   return page;
 }

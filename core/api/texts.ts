@@ -1,0 +1,91 @@
+/**
+ * Every string in a reply is one of these, which say who wrote it and who may read it.
+ * `server/visibility/text` applies them. The author is found from the nearest `id` around the field.
+ */
+import { z } from 'zod';
+
+/** Whose words they are, by what the id names. */
+export type WrittenIn =
+  | 'profile'
+  | 'court'
+  | 'review'
+  | 'reviewReply'
+  | 'tournament'
+  | 'entry'
+  | 'match'
+  | 'invite'
+  | 'group'
+  | 'trip';
+
+interface Source {
+  writtenIn: WrittenIn;
+  /** The key of the id, where it isn't `id`. */
+  idKey?: string;
+}
+
+export type LimitedText = Source &
+  ({ kind: 'prose' | 'guestName' | 'courtLabel' } | { kind: 'name'; standIn: string });
+
+export type TextRule =
+  LimitedText | { kind: 'open' } | { kind: 'derived'; from: (holder: never) => string };
+
+export const textRules = new WeakMap<z.core.$ZodType, TextRule>();
+
+function declared<Schema extends z.ZodType>(rule: TextRule, schema: Schema): Schema {
+  textRules.set(schema, rule);
+  return schema;
+}
+
+/** Written by Letcord or its operators. */
+export const appText = declared({ kind: 'open' }, z.string());
+
+/** Written by its reader, or shown to a guardian or operator who oversees its writer. */
+export const ownText = declared({ kind: 'open' }, z.string());
+
+/** Read by a thread's members. Nothing can be added to one across the youth line or a block. */
+export const chatText = declared({ kind: 'open' }, z.string());
+
+/** Empty for a youth if an adult wrote it, and across a block. */
+export function prose(writtenIn: WrittenIn, idKey?: string): z.ZodString {
+  return declared({ kind: 'prose', writtenIn, idKey }, z.string());
+}
+
+/** Null wherever `prose` would be empty. */
+export function proseOrNull<Shape extends z.ZodType>(
+  writtenIn: WrittenIn,
+  shape: Shape,
+): z.ZodNullable<Shape> {
+  return declared({ kind: 'prose', writtenIn }, shape.nullable());
+}
+
+/**
+ * A name or address that people need to find something. A youth gets it with contacts masked.
+ * Across a block it shows only while it is what it was when the block began.
+ */
+export function nameText(writtenIn: WrittenIn, standIn: string, idKey?: string): z.ZodString {
+  return declared({ kind: 'name', writtenIn, standIn, idKey }, z.string());
+}
+
+/** Beside a true `isGuest`, only initials wherever `prose` would be empty. Else a `playerName`. */
+export function playerOrGuestName(writtenIn: WrittenIn, idKey?: string): z.ZodString {
+  return declared({ kind: 'guestName', writtenIn, idKey }, z.string());
+}
+
+/** Where a fixture is played: only the court's number wherever `prose` would be empty. */
+export function courtLabel(idKey?: string): z.ZodString {
+  return declared({ kind: 'courtLabel', writtenIn: 'tournament', idKey }, z.string());
+}
+
+/** Made of other fields of its object, and so made again once they have been limited. */
+export function derivedText<Holder>(from: (holder: Holder) => string): z.ZodString {
+  return declared({ kind: 'derived', from }, z.string());
+}
+
+export const UNAVAILABLE_PLAYER = 'Unavailable player';
+
+export const playerName = nameText('profile', UNAVAILABLE_PLAYER);
+export const courtName = nameText('court', 'A court');
+export const courtAddress = nameText('court', '');
+export const eventName = nameText('tournament', 'An event');
+export const eventVenue = nameText('tournament', '');
+export const groupName = nameText('group', 'A group');

@@ -1,0 +1,49 @@
+/** Who wrote the text of each kind of thing. Plain SQL, since these tables belong to later areas. */
+import type { Pool } from '@core/age';
+import type { WrittenIn } from '@core/api/texts';
+import { sql, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import type { Context } from '../../context';
+
+/** Each gives a thing's id and an author. A thing that several may write in has a row for each. */
+const AUTHORS: Record<WrittenIn, SQL> = {
+  profile: sql`select id, id from users`,
+  court: sql`select id, manager_id from courts`,
+  review: sql`select id, author_id from reviews`,
+  reviewReply: sql`select reviews.id, manager_id from reviews join courts on courts.id = court_id`,
+  tournament: sql`select id, organiser_id from tournaments`,
+  entry: sql`
+    select entries.id, organiser_id from entries join tournaments on tournaments.id = tournament_id
+    union all select entry_id, user_id from entry_players`,
+  match: sql`
+    select id, reporter_id from matches where event is null
+    union all select matches.id, organiser_id from matches
+      join tournaments on tournaments.id = right(event->>'link', 36)::uuid`,
+  invite: sql`select id, host_id from invites`,
+  group: sql`select id, host_id from club_groups`,
+  trip: sql`select id, user_id from trips`,
+};
+
+export type Author = { id: string; pool: Pool };
+
+/** By the id of each thing. One that is gone has none. */
+export async function authorsOf(
+  { db }: Context,
+  writtenIn: WrittenIn,
+  ids: string[],
+): Promise<Partial<Record<string, Author[]>>> {
+  const { rows } = await db.execute<Author & { thing: string }>(sql`
+    select thing, users.id, users.pool from (${AUTHORS[writtenIn]}) as written (thing, author)
+    join users on users.id = author where thing = any(${sql.param(ids)}::uuid[])`);
+  return groupBy(rows, ({ thing }) => thing);
+}
+
+/** An array of every name and address that these users have in print. */
+export function namesWrittenBy(userIds: string[]): SQL<string[]> {
+  return sql`array(
+    select name from users where id in ${userIds}
+    union select unnest(array[name, address]) from courts where manager_id in ${userIds}
+    union select unnest(array[name, venue]) from tournaments
+      where organiser_id in ${userIds} and status <> 'draft'
+    union select name from club_groups where host_id in ${userIds})`;
+}

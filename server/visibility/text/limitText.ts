@@ -1,0 +1,98 @@
+/** The one gate that users' text passes on its way out: in answers, notices, mail, exports and pages. */
+import type { Pool } from '@core/age';
+import type { LimitedText, WrittenIn } from '@core/api/texts';
+import { dottedInitials } from '@core/text';
+import { eq, or, sql } from 'drizzle-orm';
+import { groupBy, uniq } from 'es-toolkit';
+import type { z } from 'zod';
+import type { Context } from '../../context';
+import { preparedOnce } from '../../db/prepared';
+import { blocks } from '../tables';
+import { authorsOf, type Author } from './authors';
+import { findTexts, limitsText, type FoundText } from './findTexts';
+import { maskContacts } from './maskContacts';
+
+export interface Reader {
+  id: string | null;
+  pool: Pool;
+  city: { country: string };
+}
+
+/** A page needs no sign-in, so it is written for the youngest pool that may come by its link. */
+export function pageReader(viewer: { id: string } | null, pool: Pool, country: string): Reader {
+  return { id: viewer?.id ?? null, pool, city: { country } };
+}
+
+const blocksQuery = preparedOnce((db) =>
+  db
+    .select()
+    .from(blocks)
+    .where(
+      or(eq(blocks.blockerId, sql.placeholder('id')), eq(blocks.blockedId, sql.placeholder('id'))),
+    )
+    .prepare('blocks_of_reader'),
+);
+
+const COURT_NUMBER = /(?<![\p{L}\d])\d{1,2}(?![^\p{L}]*\d|\p{L})|(?<=^|^\S+ )[A-Z]$/u;
+
+/** What stands for text that the reader may not have: picked values and initials only. */
+function standInFor(rule: LimitedText, value: unknown): unknown {
+  if (typeof value !== 'string') return null;
+  switch (rule.kind) {
+    case 'prose':
+      return '';
+    case 'name':
+      return rule.standIn;
+    case 'guestName':
+      return dottedInitials(value) || 'Guest';
+    case 'courtLabel':
+      return value.match(COURT_NUMBER)?.map((number) => `Court ${number}`)[0] ?? '';
+  }
+}
+
+interface Options {
+  /** It is sent to this reader alone, as a notice is, so a youth gets no adult's names either. */
+  isAimed?: boolean;
+}
+
+type Written = FoundText & { rule: LimitedText; id: string };
+
+/** The value as this reader may have it, by the rules in its schema. The one passed in is never changed. */
+export async function limitText<Value>(
+  ctx: Context,
+  reader: Reader,
+  schema: z.ZodType<Value>,
+  value: NoInfer<Value>,
+  { isAimed = false }: Options = {},
+): Promise<Value> {
+  if (!limitsText(schema)) return value;
+  const isYouth = reader.pool === 'youth';
+  const ownBlocks = reader.id ? await blocksQuery(ctx.db).execute({ id: reader.id }) : [];
+  if (!isYouth && ownBlocks.length === 0) return value;
+  const blocksWith = groupBy(ownBlocks, ({ blockerId, blockedId }) =>
+    blockerId === reader.id ? blockedId : blockerId,
+  );
+
+  function readable({ rule, holder, key }: Written, authors: Author[] | undefined): unknown {
+    const text = holder[key] as string;
+    const isName = rule.kind === 'name';
+    const isBlocked = authors
+      ?.flatMap(({ id }) => blocksWith[id] ?? [])
+      .some(({ knownNames }) => !(isName && knownNames.includes(text)));
+    if (isBlocked) return standInFor(rule, text);
+    if (!isYouth || authors?.every(({ pool }) => pool === 'youth')) return text;
+    return isName && !isAimed ? maskContacts(text, reader.city.country) : standInFor(rule, text);
+  }
+
+  const copy = schema.parse(value);
+  const found = findTexts(schema, copy);
+  const written = found.filter((text): text is Written => text.id !== null);
+  for (const [writtenIn, texts] of Object.entries(groupBy(written, ({ rule }) => rule.writtenIn))) {
+    const authors = await authorsOf(ctx, writtenIn as WrittenIn, uniq(texts.map(({ id }) => id)));
+    for (const text of texts) text.holder[text.key] = readable(text, authors[text.id]);
+  }
+  for (const { rule, holder, key } of found) {
+    if (rule.kind === 'derived') holder[key] = rule.from(holder as never);
+  }
+  return copy;
+}
