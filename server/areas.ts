@@ -13,12 +13,14 @@ import { noticesArea } from './notices/area';
 import { playersArea } from './players/area';
 import { privacyArea } from './privacy/area';
 import { rankingArea } from './ranking/area';
+import { repeatsArea } from './repeats/area';
 import { scheduleArea } from './schedule/area';
 import { tournamentsArea } from './tournaments/area';
 import { serviceArea } from './http/service';
 
 export const AREAS: Area[] = [
   serviceArea,
+  repeatsArea,
   citiesArea,
   accountsArea,
   noticesArea,

@@ -36,6 +36,9 @@ export type ReplyOf<E extends Endpoint> = E extends { reply: infer Reply }
   ? z.output<Reply>
   : string;
 
+/** A write that is sent again with the same id in this header gets its first answer, and does nothing. */
+export const REQUEST_ID_HEADER = 'idempotency-key';
+
 export interface RequestLine {
   method: Endpoint['method'];
   url: string;

@@ -47,6 +47,14 @@ export function notFound(thing: string): Refusal {
   return new Refusal('not_found', `We can’t find that ${thing}.`);
 }
 
+export function changedMeanwhile(): Refusal {
+  return new Refusal(
+    'conflict',
+    'This changed while you were editing. Check it, then save again.',
+    'version',
+  );
+}
+
 /** What the app makes of a call that got no answer. */
 export function unreachable(): Refusal {
   return new Refusal('unavailable', 'We can’t reach Letcord. Check your connection and try again.');

@@ -1,9 +1,14 @@
 import type { Endpoint, InputOf, ReplyOf } from '@core/api/endpoint';
 import { Refusal } from '@core/api/errors';
 import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function';
+import { isEqual } from 'es-toolkit/predicate';
+import { delay } from 'es-toolkit/promise';
+import { useState } from 'react';
 import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { reasonFor } from '@/services/api/reasonFor';
+import { buttons, sendAs, type Sender } from '@/services/api/requestIds';
 import { reportCrash } from '@/services/crashes/crashReports';
 import { ask, toast, type Question } from '@/stores/prompts';
 
@@ -20,13 +25,17 @@ export interface Runnable<Input> {
   isBusy: boolean;
 }
 
-/** Anything that a press starts and that may fail: the user always hears why. */
+const DOUBLE_PRESS_MS = 500;
+
+/** Anything that a press starts and that may fail: the user always hears why, and it happens once. */
 export function useTask<Input = void, Result = unknown>(
   work: (input: Input) => Promise<Result>,
   { onDone, onFailed = (error) => toast(reasonFor(error)) }: Outcomes<Result> = {},
+  sender: Sender = buttons,
 ): Runnable<Input> {
-  const { mutate, isPending } = useMutation({
-    mutationFn: (input: Input) => work(input),
+  const [presses] = useState(() => new Set<{ input: Input }>());
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: (input: Input) => sendAs(sender, () => work(input)),
     onSuccess: (result) => onDone?.(result),
     onError(error) {
       if (!(error instanceof Refusal)) reportCrash(error);
@@ -35,10 +44,21 @@ export function useTask<Input = void, Result = unknown>(
     // After a refusal too, which often means that the screen was out of date.
     onSettled: () => void refreshServerData(),
   });
+
+  function run(input: Input): void {
+    if ([...presses].some((press) => isEqual(press.input, input))) return;
+    const press = { input };
+    presses.add(press);
+    // `onError` has dealt with a failure, and the next press is a retry.
+    void Promise.all([mutateAsync(input), delay(DOUBLE_PRESS_MS)])
+      .catch(noop)
+      .then(() => presses.delete(press));
+  }
+
   return {
-    run: (input) => mutate(input),
+    run,
     async runIfSure(question, input) {
-      if (await ask({ isDestructive: true, ...question })) mutate(input);
+      if (await ask({ isDestructive: true, ...question })) run(input);
     },
     isBusy: isPending,
   };

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -9,7 +10,9 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { reasonFor } from '@/services/api/reasonFor';
+import { newFormSender } from '@/services/api/requestIds';
 import { useTask } from './useAction';
+import { useNewerVersion } from './useNewerVersion';
 
 export type ServerForm<Input extends FieldValues, Output> = UseFormReturn<
   Input,
@@ -22,20 +25,30 @@ export type ServerForm<Input extends FieldValues, Output> = UseFormReturn<
   problem: string | undefined;
 };
 
-/** A form checked by the server's own schema. A refusal shows at the field that it names. */
+/**
+ * A form checked by the server's own schema. A refusal shows at the field that it names.
+ * One that edits something takes its latest values, with their `version`, as the defaults.
+ */
 export function useServerForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
   send: (values: Output) => Promise<unknown>,
 ): ServerForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  const { run, isBusy } = useTask(send, {
-    onFailed(error) {
-      const field = error instanceof Refusal ? error.field?.split('.')[0] : undefined;
-      const at = field && field in form.getValues() ? (field as Path<Input>) : 'root';
-      form.setError(at, { message: reasonFor(error) }, { shouldFocus: true });
+  const [sender] = useState(newFormSender);
+  const { run, isBusy } = useTask(
+    send,
+    {
+      onFailed(error) {
+        const field = error instanceof Refusal ? error.field?.split('.')[0] : undefined;
+        const isShown = field && field !== 'version' && field in form.getValues();
+        const at = isShown ? (field as Path<Input>) : 'root';
+        form.setError(at, { message: reasonFor(error) }, { shouldFocus: true });
+      },
     },
-  });
+    sender,
+  );
+  useNewerVersion(form, defaultValues);
   const { root, ...atFields } = form.formState.errors;
   return {
     ...form,

@@ -1,10 +1,17 @@
 /** The typed client: `call(someApi.thing, { params, query, body })`. */
-import { requestFor, type Endpoint, type InputOf, type ReplyOf } from '@core/api/endpoint';
+import {
+  REQUEST_ID_HEADER,
+  requestFor,
+  type Endpoint,
+  type InputOf,
+  type ReplyOf,
+} from '@core/api/endpoint';
 import { errorSchema, Refusal, unreachable } from '@core/api/errors';
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { appParts } from '../parts';
+import { requestIdFor } from './requestIds';
 
 const SLOW_READ_MS = 4000;
 const TIMEOUT_MS = 20_000;
@@ -45,7 +52,11 @@ export async function call<E extends Endpoint>(
       method,
       url,
       data: body,
-      headers: { ...authHeaders(), 'Content-Type': body !== undefined && 'application/json' },
+      headers: {
+        ...authHeaders(),
+        'Content-Type': body !== undefined && 'application/json',
+        [REQUEST_ID_HEADER]: method !== 'GET' && requestIdFor({ method, url, body }),
+      },
       withCredentials: true,
       timeout: contract.bodyLimit ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
       ...options,
