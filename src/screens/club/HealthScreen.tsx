@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import HealthConsentPanel from '@/components/club/health/HealthConsentPanel';
 import HealthDayTile from '@/components/club/health/HealthDayTile';
 import HealthLinkMenu from '@/components/club/health/HealthLinkMenu';
+import HealthSyncWarning from '@/components/club/health/HealthSyncWarning';
 import HealthWeek from '@/components/club/health/HealthWeek';
 import { ListFrame, PageFrame } from '@/components/common';
 import { useServerList } from '@/hooks';
@@ -23,7 +24,14 @@ export default function HealthScreen(): ReactNode {
     <ListFrame
       title="Health"
       actions={link && <HealthLinkMenu link={link} />}
-      header={days.items?.length ? <HealthWeek days={days.items} /> : null}
+      header={
+        link && (
+          <>
+            <HealthSyncWarning link={link} latestDay={days.items?.at(0)?.day} />
+            {days.items?.length ? <HealthWeek days={days.items} /> : null}
+          </>
+        )
+      }
       source={days}
       keyOf={({ day }) => day}
       renderItem={(totals) => <HealthDayTile totals={totals} />}

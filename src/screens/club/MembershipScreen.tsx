@@ -6,7 +6,7 @@ import { STANDING_BENEFITS } from '@/components/club/benefits';
 import Checkout from '@/components/club/membership/Checkout';
 import { DetailFrame, ItemRow, Panel, Tag, Words } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
-import { describeMembership } from '@/services/format/club';
+import { describeMembership, describeWaitingGift } from '@/services/format/club';
 
 export default function MembershipScreen(): ReactNode {
   const { city } = useAccount();
@@ -29,7 +29,15 @@ export default function MembershipScreen(): ReactNode {
                   )
                 }
               />
-              <Words>{describeMembership(membership, city.timeZone)}</Words>
+              <Words>
+                {membership.giftStartsAt
+                  ? describeWaitingGift(
+                      membership.giftStartsAt,
+                      membership.expiresAt,
+                      city.timeZone,
+                    )
+                  : describeMembership(membership, city.timeZone)}
+              </Words>
               {isActive && (
                 <Words tone="muted">
                   {membership.plan

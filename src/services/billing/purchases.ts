@@ -2,30 +2,42 @@
 import { clubApi, type Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
 import { JOINING_CLOSED, type Plan } from '@core/club';
+import { toast } from '@/stores/prompts';
 import { usePurchases, purchasesRestored } from '@/stores/purchases';
 import { refreshServerData } from '../api/cache';
 import { call } from '../api/client';
 import { appParts } from '../parts';
 import type { Billing } from './billing';
 
-function setWaiting(buyerId: string, proof: string | undefined): void {
-  usePurchases.setState(({ waiting }) => ({ waiting: { ...waiting, [buyerId]: proof } }));
+export const WELCOME = 'Welcome to the Club.';
+
+function note(list: 'waiting' | 'refused', buyerId: string, value: string | undefined): void {
+  usePurchases.setState((lists) => ({ [list]: { ...lists[list], [buyerId]: value } }));
 }
 
 /** The server has judged the proof itself, so sending it again can't help. */
-const isRejection = (error: unknown): boolean =>
+const isRejection = (error: unknown): error is Refusal =>
   error instanceof Refusal && ['invalid', 'conflict'].includes(error.code);
 
-/** Keeps the proof on the device until the server has judged it. */
-async function deliver(buyerId: string, proof: string): Promise<void> {
-  setWaiting(buyerId, proof);
-  try {
-    await call(clubApi.redeem, { body: { proof } });
-    setWaiting(buyerId, undefined);
-  } catch (error) {
-    if (isRejection(error)) setWaiting(buyerId, undefined);
-    throw error;
-  }
+async function redeem(buyerId: string, proof: string): Promise<Membership> {
+  const membership = await call(clubApi.redeem, { body: { proof } });
+  if (membership.state === 'active') note('refused', buyerId, undefined);
+  return membership;
+}
+
+/** Keeps the proof on the device until the server has judged it, and then the reason for a refusal. */
+async function deliver(buyerId: string, proof: string): Promise<'joined' | 'refused'> {
+  note('waiting', buyerId, proof);
+  const outcome = await redeem(buyerId, proof).then(
+    () => 'joined' as const,
+    (error: unknown) => {
+      if (!isRejection(error)) throw error;
+      note('refused', buyerId, error.reason);
+      return 'refused' as const;
+    },
+  );
+  note('waiting', buyerId, undefined);
+  return outcome;
 }
 
 /** Nobody is sent to pay unless the server is there to honour it. */
@@ -52,28 +64,22 @@ async function requireOwnSubscription(billing: Billing): Promise<void> {
 export async function buyPlan(
   buyerId: string,
   plan: Plan,
-): Promise<'joined' | 'waiting' | 'cancelled'> {
+): Promise<'joined' | 'waiting' | 'refused' | 'cancelled'> {
   const billing = await requireOpenShop();
   await requireOwnSubscription(billing);
   const result = await billing.purchase(plan);
   if (result.outcome === 'cancelled') return 'cancelled';
   if (result.outcome === 'failed')
     throw new Refusal('invalid', `${result.reason} Nothing was charged.`);
-  try {
-    await deliver(buyerId, result.subscription.proof);
-    return 'joined';
-  } catch (error) {
-    if (isRejection(error)) throw error;
-    return 'waiting';
-  }
+  return deliver(buyerId, result.subscription.proof).catch(() => 'waiting');
 }
 
-export async function restorePurchase(): Promise<Membership> {
+export async function restorePurchase(buyerId: string): Promise<Membership> {
   const billing = await requireOpenShop();
   const subscription = await billing.restore();
   if (!subscription)
     throw new Refusal('not_found', 'The store has no Club purchase for this store account.');
-  return call(clubApi.redeem, { body: { proof: subscription.proof } });
+  return redeem(buyerId, subscription.proof);
 }
 
 let lastOffered: string | undefined;
@@ -83,13 +89,16 @@ export async function catchUpWithStore(accountId: string): Promise<void> {
   await purchasesRestored;
   const { waiting } = usePurchases.getState();
   if (waiting[accountId]) {
-    await deliver(accountId, waiting[accountId]);
+    const outcome = await deliver(accountId, waiting[accountId]);
+    toast(
+      outcome === 'joined' ? WELCOME : 'Your purchase wasn’t accepted. The Club’s page says why.',
+    );
   } else {
     const subscription = await appParts().billing?.status();
     const isAnothers = Object.values(waiting).some(Boolean);
     const offer = `${accountId} ${subscription?.proof}`;
     if (!subscription || isAnothers || offer === lastOffered) return;
-    await call(clubApi.redeem, { body: { proof: subscription.proof } }).catch((error: unknown) => {
+    await redeem(accountId, subscription.proof).catch((error: unknown) => {
       // On a shared phone the store's subscription may be another account's.
       if (!isRejection(error)) throw error;
     });

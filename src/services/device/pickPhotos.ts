@@ -11,6 +11,9 @@ export interface PickedPhoto {
 /** Room for a 108-megapixel camera. Decoding much more would exhaust a phone's memory. */
 const MOST_PICKED = { megapixels: 110, megabytes: 40 };
 
+/** JPEG would turn their clear parts black. */
+const MAY_BE_TRANSPARENT = /^image\/(png|webp|gif|avif|svg)/;
+
 function refuseUnreadable(): never {
   throw new Refusal('invalid', 'That file isn’t a photo we can read.', 'photo');
 }
@@ -31,6 +34,7 @@ export async function shrinkPhoto({
   width,
   height,
   fileSize = 0,
+  mimeType = '',
 }: ImagePickerAsset): Promise<PickedPhoto> {
   const { megapixels, megabytes } = MOST_PICKED;
   if (width * height > megapixels * 1e6 || fileSize > megabytes * 2 ** 20) {
@@ -42,6 +46,7 @@ export async function shrinkPhoto({
     edit.resize(width > height ? { width: PHOTO_SIDES.large } : { height: PHOTO_SIDES.large });
   }
   const image = await edit.renderAsync().catch(refuseUnreadable);
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true });
+  const format = MAY_BE_TRANSPARENT.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: 0.85, base64: true });
   return { uri: saved.uri, base64: saved.base64 ?? refuseUnreadable() };
 }

@@ -1,5 +1,7 @@
 import type { Membership } from '@core/api/club/membership';
+import { counted } from '@core/text';
 import { dayIn } from '@core/time';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { formatFullDate } from '.';
 import { formatDayWith, formatTime } from './dates';
 
@@ -20,6 +22,11 @@ export function describeMembership(
     grace: `Your membership ran out on ${expiry}. You keep its benefits until ${graceEnd}, ${formatTime(graceEndsAt, timeZone)}.`,
     expired: `Your membership ran out on ${expiry}, and its benefits ended on ${graceEnd}.`,
   }[state];
+}
+
+export function describeWaitingGift(from: string, until: string, timeZone: string): string {
+  const days = Math.ceil(differenceInHours(until, from) / 24);
+  return `Paid until ${formatFullDate(from, timeZone)}. Your gift of ${counted(days, 'day')} starts whenever the plan ends, so renewing loses none of it.`;
 }
 
 /** "45 min" or "7 h 05". */

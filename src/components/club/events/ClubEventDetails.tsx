@@ -3,7 +3,7 @@ import type { EventWithGuests } from '@core/api/club/events';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatWhen } from '@/services/format';
-import { Column, CourtBanner, ItemRow, Meter, Panel, Row, Tag, Words } from '../../common';
+import { Column, CourtBanner, ItemRow, Meter, Panel, Row, Words } from '../../common';
 import PlacesTag from './PlacesTag';
 
 interface Props {
@@ -26,7 +26,7 @@ export default function ClubEventDetails({ event }: Props): ReactNode {
           <Words tone="onCourtMuted">{`${venue}, ${city.name}`}</Words>
         </Column>
         <Row>
-          {event.hasStarted ? <Tag label="Sign-up has closed" /> : <PlacesTag event={event} />}
+          <PlacesTag event={event} />
         </Row>
       </CourtBanner>
       {about ? (

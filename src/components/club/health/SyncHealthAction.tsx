@@ -3,27 +3,35 @@ import type { HealthLink } from '@core/api/club/health';
 import type { ReactNode } from 'react';
 import { useAccount, useTask } from '@/hooks';
 import type { HealthStore } from '@/services/health/healthStore';
-import { connectHealth, syncHealth } from '@/services/health/sync';
+import { connectHealth, syncHealth, type SyncOutcome } from '@/services/health/sync';
 import { appParts } from '@/services/parts';
-import { useHealthConsent } from '@/stores/healthConsent';
+import { useSyncsHere } from '@/stores/healthConsent';
 import { toast } from '@/stores/prompts';
-import { Action } from '../../common';
+import { Action, type ActionProps } from '../../common';
 
 interface Props {
   link: HealthLink | null;
+  kind?: ActionProps['kind'];
 }
 
-export default function SyncHealthAction({ link }: Props): ReactNode {
+const OUTCOMES: Record<SyncOutcome, string> = {
+  synced: 'Your health totals are up to date.',
+  empty: 'There was nothing to read. Check that Letcord is allowed to.',
+  notConnected: 'Health is no longer connected on this phone.',
+};
+
+export default function SyncHealthAction({ link, kind }: Props): ReactNode {
   const { timeZone } = useAccount().city;
-  const isLinkedHere = useHealthConsent(({ consentId }) => consentId === link?.consentId);
+  const isLinkedHere = useSyncsHere(link);
   const { run, isBusy } = useTask(
     (store: HealthStore) => (isLinkedHere ? syncHealth : connectHealth)(store, timeZone),
-    { onDone: () => toast('Your health totals are up to date.') },
+    { onDone: (outcome) => toast(OUTCOMES[outcome]) },
   );
   const { healthStore } = appParts();
   if (!healthStore) return null;
   return (
     <Action
+      kind={kind}
       label={isLinkedHere ? 'Sync now' : `Connect ${healthStore.name}`}
       isBusy={isBusy}
       onPress={() => run(healthStore)}

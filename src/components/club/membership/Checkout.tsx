@@ -14,7 +14,7 @@ interface Props {
 
 export default function Checkout({ verb }: Props): ReactNode {
   const navigation = useNavigation();
-  const { isOpen, isWaiting, plans, usualPlan, buy, restore, outcome } = useCheckout();
+  const { isOpen, isWaiting, refusal, plans, usualPlan, buy, restore, outcome } = useCheckout();
   const [wanted, setWanted] = useState<Plan>();
   if (!isOpen) return <Callout text={JOINING_CLOSED} />;
   if (isWaiting && !buy.isBusy) {
@@ -30,6 +30,12 @@ export default function Checkout({ verb }: Props): ReactNode {
   const chosen = offers.find(({ plan }) => plan === (wanted ?? usualPlan)) ?? offers.at(0);
   return (
     <>
+      {refusal && (
+        <Callout
+          tone="error"
+          text={`${refusal} If you were charged, try “Restore purchase”, or ask the store for a refund.`}
+        />
+      )}
       <Callout text={outcome?.text} tone={outcome?.tone} />
       {chosen ? (
         <>

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useAccount, useServerData, useTask, type Runnable } from '@/hooks';
 import { reasonFor } from '@/services/api/reasonFor';
 import type { PlanOffer } from '@/services/billing/billing';
-import { buyPlan, restorePurchase } from '@/services/billing/purchases';
+import { buyPlan, restorePurchase, WELCOME } from '@/services/billing/purchases';
 import { feelConfirmed } from '@/services/device/haptics';
 import { appParts } from '@/services/parts';
 import { toast } from '@/stores/prompts';
@@ -17,6 +17,8 @@ interface Checkout {
   isOpen: boolean;
   /** Paid for, and not yet taken by the server. */
   isWaiting: boolean;
+  /** Why the server turned down the last purchase. */
+  refusal: string | undefined;
   plans: UseQueryResult<PlanOffer[]>;
   /** The plan to offer first: the one held before, if any. */
   usualPlan: Plan;
@@ -44,6 +46,7 @@ export function useCheckout(): Checkout {
     usualPlan: standing?.membership?.plan ?? 'yearly',
     isOpen: billing !== undefined && standing?.checksPurchases !== false,
     isWaiting: usePurchases(({ waiting }) => waiting[account.id] !== undefined),
+    refusal: usePurchases(({ refused }) => refused[account.id]),
     plans: useQuery({
       queryKey: ['store-plans'],
       queryFn: billing ? () => billing.getPlans() : skipToken,
@@ -51,12 +54,13 @@ export function useCheckout(): Checkout {
     buy: useTask((plan: Plan) => buyPlan(account.id, plan), {
       onFailed,
       onDone(result) {
-        if (result === 'joined') celebrate('Welcome to the Club.');
+        setOutcome(undefined);
+        if (result === 'joined') celebrate(WELCOME);
         if (result === 'cancelled')
           setOutcome({ text: 'Purchase cancelled. Nothing was charged.', tone: 'plain' });
       },
     }),
-    restore: useTask(restorePurchase, {
+    restore: useTask(() => restorePurchase(account.id), {
       onFailed,
       onDone({ state }) {
         if (state === 'active') celebrate('Your membership is restored.');

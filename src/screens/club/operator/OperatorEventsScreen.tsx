@@ -1,24 +1,40 @@
-/** Coming members' events in every city, for the operator. */
+/** Members' events in every city, for the operator. */
 import { clubEventsApi } from '@core/api/club/events';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import plus from '@iconify-icons/mdi/plus';
 import type { ReactNode } from 'react';
 import ClubEventTile from '@/components/club/events/ClubEventTile';
-import { IconAction, ListFrame } from '@/components/common';
+import { chosenOption, IconAction, ListFrame, optionsFrom, Segments } from '@/components/common';
 import { useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 
+const TIMES = optionsFrom({ coming: 'Now and coming', past: 'Past' });
+
 export default function OperatorEventsScreen({
+  route,
   navigation,
 }: ScreenProps<'OperatorEvents'>): ReactNode {
+  const when = chosenOption(TIMES, route.params?.when);
   const add = { label: 'Add an event', onPress: () => navigation.navigate('NewClubEvent') };
   return (
     <ListFrame
       title="Members’ events"
       actions={<IconAction icon={plus} {...add} />}
-      source={useServerList(clubEventsApi.listAll, { query: {} })}
+      header={
+        <Segments
+          label="When"
+          options={TIMES}
+          value={when}
+          onChange={(next) => navigation.setParams({ when: next })}
+        />
+      }
+      source={useServerList(clubEventsApi.listAll, { query: { when } })}
       keyOf={({ id }) => id}
-      empty={{ icon: calendarStar, title: 'No events are coming up', action: add }}
+      empty={{
+        icon: calendarStar,
+        title: when === 'past' ? 'No event has been held yet' : 'No events are coming up',
+        action: add,
+      }}
       renderItem={(event) => (
         <ClubEventTile
           event={event}

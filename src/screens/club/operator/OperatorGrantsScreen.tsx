@@ -23,9 +23,9 @@ const LENGTHS = [1, 3, 6, 12].map((months) => ({ value: months, label: counted(m
 
 function GrantForm({ onGranted }: { onGranted: () => void }): ReactNode {
   const form = useServerForm(grantForm, { address: '', months: 1 }, async (body) => {
-    const { name } = await call(clubApi.grant, { body });
+    const { name, isWaiting } = await call(clubApi.grant, { body });
     onGranted();
-    toast(`${name} is a member.`);
+    toast(isWaiting ? `${name} has a plan, so the gift follows it.` : `${name} is a member.`);
   });
   const { field: months } = useController({ control: form.control, name: 'months' });
   return (
@@ -74,7 +74,11 @@ export default function OperatorGrantsScreen(): ReactNode {
         <Panel>
           <ItemRow
             title={grant.name}
-            detail={`Until ${formatFullDate(grant.until, city.timeZone)}`}
+            detail={
+              grant.isWaiting
+                ? 'Starts when their paid plan ends'
+                : `Until ${formatFullDate(grant.until, city.timeZone)}`
+            }
             end={
               <IconAction
                 icon={close}

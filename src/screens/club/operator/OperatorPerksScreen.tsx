@@ -1,16 +1,18 @@
 /** Every brand perk, for the operator. */
 import { perksApi } from '@core/api/club/perks';
+import { dayIn } from '@core/time';
 import plus from '@iconify-icons/mdi/plus';
 import sale from '@iconify-icons/mdi/sale';
 import type { ReactNode } from 'react';
-import { IconAction, ItemRow, ListFrame, Panel } from '@/components/common';
-import { useServerList } from '@/hooks';
+import { IconAction, ItemRow, ListFrame, Panel, Tag } from '@/components/common';
+import { useAccount, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { dotted, formatDay } from '@/services/format';
 
 export default function OperatorPerksScreen({
   navigation,
 }: ScreenProps<'OperatorPerks'>): ReactNode {
+  const today = dayIn(useAccount().city.timeZone, new Date());
   const add = { label: 'Add a perk', onPress: () => navigation.navigate('NewPerk') };
   return (
     <ListFrame
@@ -29,6 +31,7 @@ export default function OperatorPerksScreen({
           <ItemRow
             title={brand}
             detail={dotted(offer, lastDay && `Last day ${formatDay(lastDay)}`)}
+            end={lastDay && lastDay < today ? <Tag label="Ended" /> : undefined}
             onPress={() => navigation.navigate('EditPerk', { id })}
           />
         </Panel>

@@ -1,5 +1,6 @@
 /** Adds, changes and removes a brand perk. */
 import { perkForm, perksApi, type Perk } from '@core/api/club/perks';
+import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,7 +12,7 @@ import {
   PageFrame,
   SubmitAction,
 } from '@/components/common';
-import { useAction, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import { useAccount, useAction, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
@@ -19,6 +20,7 @@ const BLANK = { brand: '', offer: '', details: '', code: '', website: '' };
 
 function PerkEditor({ title, perk }: { title: string; perk?: Perk }): ReactNode {
   const navigation = useNavigation();
+  const today = dayIn(useAccount().city.timeZone, new Date());
   const remove = useAction(perksApi.remove, { onDone: () => navigation.goBack() });
   const form = useServerForm(
     perkForm,
@@ -65,7 +67,13 @@ function PerkEditor({ title, perk }: { title: string; perk?: Perk }): ReactNode 
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormWhen control={control} name="lastDay" mode="date" label="Last day (optional)" />
+      <FormWhen
+        control={control}
+        name="lastDay"
+        mode="date"
+        label="Last day (optional)"
+        min={today}
+      />
       {lastDay ? (
         <Action
           kind="quiet"

@@ -12,7 +12,7 @@ declare module '@/navigation/types' {
     OperatorPerks: undefined;
     NewPerk: undefined;
     EditPerk: { id: string };
-    OperatorEvents: undefined;
+    OperatorEvents: { when?: 'coming' | 'past' } | undefined;
     OperatorEvent: { id: string };
     NewClubEvent: undefined;
     EditClubEvent: { id: string };

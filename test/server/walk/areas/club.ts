@@ -47,7 +47,7 @@ const OPERATORS_ONLY = [
 ];
 
 // The gate answers these before it reads the request.
-const input = { params: { id: randomUUID() } };
+const input = { params: { id: randomUUID(), userId: randomUUID() } };
 const forAdults = { access: 'adult', adult: 200, youth: 403 } as const;
 
 export const walk: AreaWalk = async () => [
