@@ -4,6 +4,8 @@ import { done, id, idParams, pageOf, pageQuery, person, requiredLine, text } fro
 import { reportForm } from '../reports';
 import { chatText, groupName, prose } from '../texts';
 
+export const REMOVED_FROM_GROUP = 'The host removed you from this group.';
+
 export const groupForm = z.object({
   name: requiredLine(50, 'Give the group a name.'),
   about: text(300),
@@ -28,7 +30,12 @@ export type MyGroup = z.infer<typeof myGroup>;
 const groupDetail = group.extend({
   isJoined: z.boolean(),
   isHost: z.boolean(),
-  members: z.array(person.extend({ id, isHost: z.boolean() })),
+  /** By a host, so that I can't join. */
+  isRemoved: z.boolean(),
+  /** The host gets everyone, to be able to remove them; others get those whose profile they can open. */
+  members: z.array(person.extend({ id, isHost: z.boolean(), hasProfile: z.boolean() })),
+  /** Empty for all but the host. */
+  removed: z.array(person.extend({ id })),
 });
 export type GroupDetail = z.infer<typeof groupDetail>;
 
@@ -40,6 +47,12 @@ const channel = z.object({
 export type Channel = z.infer<typeof channel>;
 
 const ofGroup = { access: 'member', params: idParams } as const;
+
+const ofRemoval = {
+  path: '/api/club/groups/:id/removals/:userId',
+  access: 'member',
+  params: idParams.extend({ userId: id }),
+} as const;
 
 export const groupsApi = {
   mine: endpoint({
@@ -94,6 +107,18 @@ export const groupsApi = {
     ...ofGroup,
     reply: done,
   }),
+  remove: endpoint({
+    method: 'PUT',
+    ...ofRemoval,
+    summary: 'Remove a member from a group that I host, and keep them out',
+    reply: done,
+  }),
+  readmit: endpoint({
+    method: 'DELETE',
+    ...ofRemoval,
+    summary: 'Let a removed member join again',
+    reply: done,
+  }),
   report: endpoint({
     method: 'POST',
     path: '/api/club/groups/:id/reports',
@@ -116,7 +141,7 @@ export const channelApi = {
   join: endpoint({
     method: 'PUT',
     ...ofChannel,
-    summary: 'Join my city’s channel, leaving any other city’s',
+    summary: 'Join my city’s channel',
     reply: done,
   }),
   leave: endpoint({ method: 'DELETE', ...ofChannel, summary: 'Leave the channel', reply: done }),

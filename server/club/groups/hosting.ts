@@ -8,7 +8,7 @@ import { openRoom, tellThreadChanged } from '../../chat/rooms';
 import type { Context } from '../../context';
 import { takeTurns } from '../../db/takeTurns';
 import { clubGroups } from '../tables';
-import { requireGroup } from './read';
+import { requireHostedGroup } from './read';
 import { joinGroup } from './seats';
 
 const NEW_GROUPS: Allowance = {
@@ -55,8 +55,7 @@ export async function editGroup(
   groupId: string,
   form: GroupForm,
 ): Promise<void> {
-  const { hostId, cityId } = await requireGroup(ctx, viewer, groupId);
-  if (hostId !== viewer.id) throw new Refusal('forbidden', 'Only its host can change a group.');
+  const { cityId } = await requireHostedGroup(ctx, viewer, groupId);
   const searchName = await claimName(ctx, cityId, form.name, groupId);
   await ctx.db
     .update(clubGroups)

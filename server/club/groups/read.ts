@@ -1,4 +1,4 @@
-import { notFound } from '@core/api/errors';
+import { notFound, Refusal } from '@core/api/errors';
 import { text, type Page } from '@core/api/fields';
 import type { Group, GroupDetail, MyGroup } from '@core/api/club/groups';
 import { searchTerms } from '@core/text';
@@ -12,12 +12,21 @@ import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { personColumns } from '../../visibility/people';
 import { reachable, unblocked } from '../../visibility/reach';
-import { clubGroups } from '../tables';
+import { clubGroups, groupRemovals } from '../tables';
 
-type GroupRow = typeof clubGroups.$inferSelect & { size: number; isJoined: boolean };
+type GroupRow = typeof clubGroups.$inferSelect & {
+  size: number;
+  isJoined: boolean;
+  isRemoved: boolean;
+};
+
+export const groupLink = (groupId: string): string => `/club/groups/${groupId}`;
 
 export const hasSeat = (userId: string): SQL<boolean> =>
   sql`exists (select from ${threadMembers} where thread_id = ${clubGroups.id} and user_id = ${userId})`;
+
+export const isRemoved = (userId: string): SQL<boolean> =>
+  sql`exists (select from ${groupRemovals} where group_id = ${clubGroups.id} and user_id = ${userId})`;
 
 function selectGroups(
   { db }: Context,
@@ -29,6 +38,7 @@ function selectGroups(
       ...getTableColumns(clubGroups),
       size: db.$count(threadMembers, eq(threadMembers.threadId, clubGroups.id)),
       isJoined: hasSeat(viewer.id),
+      isRemoved: isRemoved(viewer.id),
     })
     .from(clubGroups)
     .where(which)
@@ -51,6 +61,17 @@ export async function requireGroup(
     and(eq(clubGroups.id, groupId), or(hasSeat(viewer.id), isOpenTo(viewer))),
   );
   if (!group) throw notFound('group');
+  return group;
+}
+
+export async function requireHostedGroup(
+  ctx: Context,
+  viewer: Viewer,
+  groupId: string,
+): Promise<GroupRow> {
+  const group = await requireGroup(ctx, viewer, groupId);
+  if (group.hostId !== viewer.id)
+    throw new Refusal('forbidden', 'Only its host can change a group.');
   return group;
 }
 
@@ -81,6 +102,7 @@ export async function findGroups(
     and(
       isOpenTo(viewer),
       not(hasSeat(viewer.id)),
+      not(isRemoved(viewer.id)),
       after ? gt(clubGroups.searchName, after) : undefined,
       ...words.map((word) => like(clubGroups.searchName, `%${word}%`)),
     ),
@@ -94,15 +116,33 @@ export async function describeGroup(
   groupId: string,
 ): Promise<GroupDetail> {
   const group = await requireGroup(ctx, viewer, groupId);
-  const members = await ctx.db
-    .select(personColumns)
-    .from(threadMembers)
-    .innerJoin(users, eq(users.id, threadMembers.userId))
-    .where(and(eq(threadMembers.threadId, groupId), reachable(viewer, 'approach')))
-    .orderBy(threadMembers.joinedAt, users.searchName);
+  const isHost = group.hostId === viewer.id;
+  const [members, removed] = await Promise.all([
+    ctx.db
+      .select({ ...personColumns, hasProfile: reachable(viewer, 'approach').mapWith(Boolean) })
+      .from(threadMembers)
+      .innerJoin(users, eq(users.id, threadMembers.userId))
+      .where(
+        and(eq(threadMembers.threadId, groupId), reachable(viewer, isHost ? 'record' : 'approach')),
+      )
+      .orderBy(threadMembers.joinedAt, users.searchName),
+    isHost
+      ? ctx.db
+          .select({ id: users.id, name: users.name })
+          .from(groupRemovals)
+          .innerJoin(users, eq(users.id, groupRemovals.userId))
+          .where(and(eq(groupRemovals.groupId, groupId), reachable(viewer, 'record')))
+          .orderBy(users.searchName)
+      : [],
+  ]);
   return {
     ...group,
-    isHost: group.hostId === viewer.id,
-    members: members.map((member) => ({ ...member, isHost: member.id === group.hostId })),
+    isHost,
+    members: members.map((member) => ({
+      ...member,
+      photoId: member.hasProfile ? member.photoId : null,
+      isHost: member.id === group.hostId,
+    })),
+    removed: removed.map((person) => ({ ...person, photoId: null })),
   };
 }

@@ -6,6 +6,7 @@ import { fileReport } from '../../reports/fileReport';
 import { joinChannel, leaveChannel, loadChannel } from './channel';
 import { createGroup, editGroup } from './hosting';
 import { describeGroup, findGroups, listMyGroups, requireGroup } from './read';
+import { readmitMember, removeMember } from './removals';
 import { joinGroup, leaveGroup } from './seats';
 
 export const groupRoutes: Route[] = [
@@ -21,6 +22,12 @@ export const groupRoutes: Route[] = [
   route(groupsApi.join, (ctx, { viewer, params }) => finished(joinGroup(ctx, viewer, params.id))),
   route(groupsApi.leave, (ctx, { viewer, params }) =>
     finished(leaveGroup(ctx, viewer.id, params.id)),
+  ),
+  route(groupsApi.remove, (ctx, { viewer, params }) =>
+    finished(removeMember(ctx, viewer, params.id, params.userId)),
+  ),
+  route(groupsApi.readmit, (ctx, { viewer, params }) =>
+    finished(readmitMember(ctx, viewer, params.id, params.userId)),
   ),
   route(groupsApi.report, async (ctx, { viewer, params, body }) => {
     const { id, hostId, name, about } = await requireGroup(ctx, viewer, params.id);

@@ -1,3 +1,4 @@
+import { REMOVED_FROM_GROUP } from '@core/api/club/groups';
 import { notFound, Refusal } from '@core/api/errors';
 import { desc, eq, gt } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
@@ -7,13 +8,13 @@ import { threadMembers } from '../../chat/tables';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { clubGroups } from '../tables';
-import { hasSeat, requireGroup } from './read';
+import { groupLink, hasSeat, requireGroup } from './read';
 
 const MOST_MEMBERS = 200;
 const MOST_GROUPS_JOINED = 20;
 
 /** Those who come and go take turns, so that nobody joins a group as it closes. */
-async function lockGroup(
+export async function lockGroup(
   { db }: Context,
   groupId: string,
 ): Promise<typeof clubGroups.$inferSelect> {
@@ -28,8 +29,9 @@ async function lockGroup(
 
 export async function joinGroup(ctx: Context, viewer: Viewer, groupId: string): Promise<void> {
   await lockGroup(ctx, groupId);
-  const { isJoined, size } = await requireGroup(ctx, viewer, groupId);
+  const { isJoined, isRemoved, size } = await requireGroup(ctx, viewer, groupId);
   if (isJoined) return;
+  if (isRemoved) throw new Refusal('forbidden', REMOVED_FROM_GROUP);
   if (size >= MOST_MEMBERS)
     throw new Refusal('conflict', `This group is full, at ${MOST_MEMBERS} members.`);
   if ((await ctx.db.$count(clubGroups, hasSeat(viewer.id))) >= MOST_GROUPS_JOINED)
@@ -39,7 +41,7 @@ export async function joinGroup(ctx: Context, viewer: Viewer, groupId: string): 
 
 /** A host who leaves hands over to whoever has been there longest, a current Club member if there is one. */
 export async function leaveGroup(ctx: Context, userId: string, groupId: string): Promise<void> {
-  const { hostId, name } = await lockGroup(ctx, groupId);
+  const { hostId } = await lockGroup(ctx, groupId);
   await leaveRoom(ctx, groupId, userId);
   if (hostId !== userId) return;
   const [heir] = await ctx.db
@@ -52,8 +54,8 @@ export async function leaveGroup(ctx: Context, userId: string, groupId: string):
   if (!heir) return closeRoom(ctx, groupId);
   await ctx.db.update(clubGroups).set({ hostId: heir.id }).where(eq(clubGroups.id, groupId));
   await notify(ctx, [heir.id], {
-    wording: `You now host “${name}”.`,
-    link: `/club/groups/${groupId}`,
+    wording: 'The host of one of your groups has left, so you host it now.',
+    link: groupLink(groupId),
   });
 }
 

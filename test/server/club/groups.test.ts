@@ -1,5 +1,6 @@
 import { chatApi } from '@core/api/chat';
 import { channelApi, groupsApi } from '@core/api/club/groups';
+import { noticesApi } from '@core/api/notices';
 import { profileApi } from '@core/api/profile';
 import { withdrawGrant } from '@server/club/membership/grants';
 import { reports } from '@server/reports/tables';
@@ -114,6 +115,41 @@ describe('a group', () => {
     await expect(heardBy(host, params.id)).rejects.toMatchObject({ code: 'members_only' });
   });
 
+  test('loses a member whom its host removes, who is told and stays out until let back', async () => {
+    const {
+      members: [host, rude, other],
+      params,
+    } = await groupOfThree();
+    const removal = { params: { ...params, userId: rude.id } };
+    await rude.call(profileApi.updatePreferences, { body: { isHidden: true } });
+    expect((await host.call(groupsApi.get, { params })).members[1]).toMatchObject({
+      id: rude.id,
+      hasProfile: false,
+    });
+    await expect(other.call(groupsApi.remove, removal)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+
+    await host.call(groupsApi.remove, removal);
+    await host.call(groupsApi.remove, removal);
+    await expect(heardBy(rude, params.id)).rejects.toMatchObject(NOT_FOUND);
+    await expect(rude.call(groupsApi.join, { params })).rejects.toThrow('The host removed you');
+    await expect(rude.call(groupsApi.readmit, removal)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+    const { items: notices } = await rude.call(noticesApi.list);
+    expect(notices.filter(({ link }) => link.endsWith(params.id))).toHaveLength(1);
+    expect(await host.call(groupsApi.get, { params })).toMatchObject({
+      size: 2,
+      removed: [{ id: rude.id }],
+    });
+    expect((await other.call(groupsApi.get, { params })).removed).toEqual([]);
+
+    await host.call(groupsApi.readmit, removal);
+    await rude.call(groupsApi.join, { params });
+    expect(await host.call(groupsApi.get, { params })).toMatchObject({ size: 3, removed: [] });
+  });
+
   test('can be reported, against its host', async () => {
     const [host, reporter] = [await addMember(server), await addMember(server)];
     const params = await start(host, 'Cheap rackets');
@@ -140,7 +176,6 @@ test('a city has one channel, which a member leaves behind on moving', async () 
   await leaver.call(channelApi.leave);
   await mover.call(profileApi.update, { body: { cityId: CITIES.porto } });
   expect(await mover.call(channelApi.get)).toEqual({ threadId: null, unread: 0 });
-  await mover.call(channelApi.join);
   for (const gone of [leaver, mover])
     await expect(heardBy(gone, threadId)).rejects.toMatchObject(NOT_FOUND);
 });

@@ -1,17 +1,15 @@
 /** What a group is and who is in it, with the ways to join, leave and report it. */
-import { groupsApi, type GroupDetail } from '@core/api/club/groups';
-import { counted } from '@core/text';
+import { groupsApi, REMOVED_FROM_GROUP, type GroupDetail } from '@core/api/club/groups';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import GroupMembers from '@/components/club/groups/GroupMembers';
 import {
   Action,
-  Column,
+  Callout,
   CourtBanner,
   DetailFrame,
   IconAction,
-  ItemRow,
-  Panel,
   ReportAction,
   Words,
 } from '@/components/common';
@@ -71,32 +69,22 @@ export default function GroupAboutScreen({ route: { params } }: Props): ReactNod
             isBusy={leave.isBusy}
             onPress={() => confirmLeaving(group)}
           />
+        ) : group.isRemoved ? (
+          <Callout text={REMOVED_FROM_GROUP} />
         ) : (
           <Action label="Join group" isBusy={join.isBusy} onPress={() => join.run({ params })} />
         )
       }
     >
-      {({ name, about, size, members }) => (
+      {(group) => (
         <>
           <CourtBanner>
             <Words variant="headlineSmall" tone="onCourt">
-              {name}
+              {group.name}
             </Words>
-            {about ? <Words tone="onCourtMuted">{about}</Words> : null}
+            {group.about ? <Words tone="onCourtMuted">{group.about}</Words> : null}
           </CourtBanner>
-          <Panel title={counted(size, 'member')}>
-            <Column>
-              {members.map(({ id, isHost, ...member }) => (
-                <ItemRow
-                  key={id}
-                  person={member}
-                  title={member.name}
-                  detail={isHost ? 'Host' : undefined}
-                  onPress={() => navigation.navigate('Player', { id })}
-                />
-              ))}
-            </Column>
-          </Panel>
+          <GroupMembers group={group} />
         </>
       )}
     </DetailFrame>

@@ -1,0 +1,76 @@
+/** Who is in a group. Its host can remove them here, and let them back. */
+import { groupsApi, type GroupDetail } from '@core/api/club/groups';
+import { counted } from '@core/text';
+import accountPlus from '@iconify-icons/mdi/account-plus-outline';
+import accountRemove from '@iconify-icons/mdi/account-remove-outline';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useAction } from '@/hooks';
+import { toast } from '@/stores/prompts';
+import { Column, IconAction, ItemRow, Panel, Row } from '../../common';
+
+interface Props {
+  group: GroupDetail;
+}
+
+export default function GroupMembers({ group }: Props): ReactNode {
+  const navigation = useNavigation();
+  const remove = useAction(groupsApi.remove);
+  const readmit = useAction(groupsApi.readmit, { onDone: () => toast('They can join again.') });
+
+  function confirmRemoval(userId: string, name: string): void {
+    const question = {
+      title: `Remove ${name}?`,
+      message: 'They’re told, and can’t join again unless you let them. Their messages stay.',
+      confirmLabel: 'Remove',
+    };
+    void remove.runIfSure(question, { params: { id: group.id, userId } });
+  }
+
+  return (
+    <>
+      <Panel title={counted(group.size, 'member')}>
+        <Column>
+          {group.members.map(({ id, isHost, hasProfile, ...member }) => (
+            <Row key={id}>
+              <Column grow>
+                <ItemRow
+                  person={member}
+                  title={member.name}
+                  detail={isHost ? 'Host' : undefined}
+                  end={group.isHost ? null : undefined}
+                  onPress={hasProfile ? () => navigation.navigate('Player', { id }) : undefined}
+                />
+              </Column>
+              {group.isHost && !isHost && (
+                <IconAction
+                  icon={accountRemove}
+                  label={`Remove ${member.name}`}
+                  onPress={() => confirmRemoval(id, member.name)}
+                />
+              )}
+            </Row>
+          ))}
+        </Column>
+      </Panel>
+      {group.removed.length > 0 && (
+        <Panel title="Removed">
+          {group.removed.map(({ id: userId, ...person }) => (
+            <ItemRow
+              key={userId}
+              person={person}
+              title={person.name}
+              end={
+                <IconAction
+                  icon={accountPlus}
+                  label={`Let ${person.name} join again`}
+                  onPress={() => readmit.run({ params: { id: group.id, userId } })}
+                />
+              }
+            />
+          ))}
+        </Panel>
+      )}
+    </>
+  );
+}
