@@ -4,10 +4,13 @@ import {
   ENDINGS,
   LONGEST_SCORE,
   otherSide,
+  readMatchScore,
   readScore,
   SIDES,
   writeScore,
+  type MatchScore,
   type Score,
+  type ScoreReading,
   type SetFormat,
 } from '../scoring';
 import { Refusal } from './errors';
@@ -28,12 +31,25 @@ export const scoreSchema = z.object({
   winner: z.enum(SIDES),
 });
 
-export function toWrittenScore(score: Score): WrittenScore {
-  return { score: writeScore(score), gaveUp: otherSide(score.winner) };
+/** A `MatchScore` in an answer. */
+export const matchScoreSchema = z.discriminatedUnion('ending', [
+  scoreSchema,
+  scoreSchema.extend({ ending: z.literal('unfinished'), winner: z.null() }),
+]);
+
+export function toWrittenScore(score: MatchScore): WrittenScore {
+  return { score: writeScore(score), gaveUp: otherSide(score.winner ?? 'a') };
+}
+
+function required<Read>(reading: ScoreReading<Read>): Read {
+  if (!reading.ok) throw new Refusal('invalid', reading.reason, 'score');
+  return reading.score;
 }
 
 export function requireScore({ score, gaveUp }: WrittenScore, format?: SetFormat): Score {
-  const reading = readScore(score, { format, gaveUp });
-  if (!reading.ok) throw new Refusal('invalid', reading.reason, 'score');
-  return reading.score;
+  return required(readScore(score, { format, gaveUp }));
+}
+
+export function requireMatchScore({ score, gaveUp }: WrittenScore, format: SetFormat): MatchScore {
+  return required(readMatchScore(score, { format, gaveUp }));
 }

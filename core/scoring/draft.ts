@@ -2,7 +2,15 @@
 import { chunk, dropRightWhile, takeWhile } from 'es-toolkit/array';
 import type { SetFormat } from './formats';
 import { judgeScore, type ScoreClaim } from './judgeScore';
-import { otherSide, type Score, type ScoreReading, type SetScore } from './score';
+import { readMatchScore } from './readScore';
+import {
+  otherSide,
+  type MatchEnding,
+  type MatchScore,
+  type ScoreReading,
+  type SetScore,
+} from './score';
+import { splitEnding } from './spelling';
 
 export interface ScoreDraft extends Omit<ScoreClaim, 'sets'> {
   /** Two to a set, side a first; empty until typed. */
@@ -11,26 +19,43 @@ export interface ScoreDraft extends Omit<ScoreClaim, 'sets'> {
   focus: number;
   /** The cell that took the last digit, until another key or cell is pressed. */
   typedAt: number | null;
+  /** A score written as text. While there is one it is the score, and the cells only show it. */
+  written: string;
 }
 
 export const EMPTY_SCORE_DRAFT: ScoreDraft = {
   cells: [],
   focus: 0,
   typedAt: null,
+  written: '',
   format: 'standard',
   ending: 'completed',
   gaveUp: 'b',
 };
 
-export function draftOfScore(score: Score, format: SetFormat = 'standard'): ScoreDraft {
-  const cells = score.sets.flatMap(({ a, b }) => [String(a), String(b)]);
+const cellsOf = (sets: SetScore[]): string[] => sets.flatMap(({ a, b }) => [String(a), String(b)]);
+
+export function draftOfScore(score: MatchScore, format: SetFormat = 'standard'): ScoreDraft {
   return {
     ...EMPTY_SCORE_DRAFT,
-    cells,
+    cells: cellsOf(score.sets),
     format,
     ending: score.ending,
-    gaveUp: otherSide(score.winner),
+    gaveUp: otherSide(score.winner ?? 'a'),
   };
+}
+
+/** Text that can't be read empties the cells, so that they never show another score than it. */
+export function withWritten(draft: ScoreDraft, written: string): ScoreDraft {
+  const reading = readMatchScore(written, draft);
+  const { sets, ending } = reading.ok ? reading.score : { sets: [], ending: draft.ending };
+  return { ...draft, written, ending, cells: cellsOf(sets), focus: 0, typedAt: null };
+}
+
+/** The ending that is chosen last holds, so one that was written is taken out of the text. */
+export function withEnding(draft: ScoreDraft, ending: MatchEnding): ScoreDraft {
+  if (!draft.written) return { ...draft, ending };
+  return withWritten({ ...draft, ending }, splitEnding(draft.written).games.trimEnd());
 }
 
 const begunSets = ({ cells, ending }: ScoreDraft): string[][] =>
@@ -44,7 +69,8 @@ export function filledSets(draft: ScoreDraft): SetScore[] {
   }));
 }
 
-export function judgeDraft(draft: ScoreDraft): ScoreReading {
+export function judgeDraft(draft: ScoreDraft): ScoreReading<MatchScore> {
+  if (draft.written) return readMatchScore(draft.written, draft);
   const sets = filledSets(draft);
   if (sets.length < begunSets(draft).length) {
     return { ok: false, reason: `Set ${sets.length + 1} needs both numbers.` };

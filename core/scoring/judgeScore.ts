@@ -11,7 +11,8 @@ import {
 import {
   otherSide,
   writeSet,
-  type Ending,
+  type MatchEnding,
+  type MatchScore,
   type ScoreReading,
   type SetScore,
   type Side,
@@ -21,8 +22,8 @@ import {
 export interface ScoreClaim {
   sets: SetScore[];
   format: SetFormat;
-  ending: Ending;
-  /** Means nothing in a completed match. */
+  ending: MatchEnding;
+  /** Who retired, or didn't come. */
   gaveUp: Side;
 }
 
@@ -49,7 +50,13 @@ export function findBadSet({
     const isLast = index === sets.length - 1;
     const isDecider = isLast && areLevel(sets.slice(0, index), format);
     if (isFullSet(set, format) || (isDecider && isSuperTieBreak(set))) continue;
-    if (isLast && ending === 'retired' && isUnderWay(set, format, isDecider)) continue;
+    if (
+      isLast &&
+      ending !== 'completed' &&
+      ending !== 'walkover' &&
+      isUnderWay(set, format, isDecider)
+    )
+      continue;
     if (isSuperTieBreak(set)) {
       return { index, reason: 'A super tie-break comes last, when the sets are level.' };
     }
@@ -75,6 +82,9 @@ function whyNotAMatch({ sets, format, ending }: ScoreClaim): string | null {
     return mostWon === decidingWins ? 'The match was already won, so nobody retired.' : null;
   }
   if (sets.length === 0) return 'Enter the score.';
+  if (ending === 'unfinished') {
+    return mostWon === decidingWins ? 'The match was already won, so it isn’t unfinished.' : null;
+  }
   if (won.a === won.b) return 'The sets are level. Add the deciding set.';
   return leaderOf(won) === leaderOf(sets[sets.length - 1])
     ? null
@@ -82,10 +92,11 @@ function whyNotAMatch({ sets, format, ending }: ScoreClaim): string | null {
 }
 
 /** Checks a result against the rules of the game, and works out who won. */
-export function judgeScore(claim: ScoreClaim): ScoreReading {
+export function judgeScore(claim: ScoreClaim): ScoreReading<MatchScore> {
   const { sets, format, ending, gaveUp } = claim;
   const reason = findBadSet(claim)?.reason ?? whyNotAMatch(claim);
   if (reason) return { ok: false, reason };
+  if (ending === 'unfinished') return { ok: true, score: { sets, ending, winner: null } };
   const winner = ending === 'completed' ? leaderOf(setsWon(sets, format)) : otherSide(gaveUp);
   return { ok: true, score: { sets, ending, winner } };
 }

@@ -10,7 +10,9 @@ import {
   pressNext,
   setsToShow,
   winnerOfSet,
+  withEnding,
   withFormat,
+  withWritten,
   writeScore,
   type ScoreDraft,
 } from '.';
@@ -40,6 +42,8 @@ test.each([
   ['6436810<10', '6-4 3-6 8-10'],
   ['<<63', '6-3'],
   ['6436644675', '6-4 3-6 6-4 4-6 7-5'],
+  ['6446610', '6-4 4-6 6-10'],
+  ['6446610663', '6-4 4-6 6-1 0-6 6-3'],
   ['636', 'Set 2 needs both numbers.'],
 ])('the keys %s give %s', (keys, score) => expect(outcome(type(keys))).toBe(score));
 
@@ -66,6 +70,37 @@ test.each([
   ['64361110', 2, '11-10 isn’t a valid set. A super tie-break'],
 ])('the keys %s are marked wrong at once', (keys, index, reason) => {
   expect(mistakeSoFar(type(keys))).toEqual({ index, reason: expect.stringContaining(reason) });
+});
+
+test('every third and fourth set of a long match is entered by its digits alone', () => {
+  const sets = range(8)
+    .flatMap((a) => range(8).map((b) => ({ a, b })))
+    .filter((set) => winnerOfSet(set));
+  for (const third of sets) {
+    for (const fourth of sets) {
+      const keys = `6446${third.a}${third.b}${fourth.a}${fourth.b}`;
+      expect(type(keys).cells).toEqual([...keys]);
+    }
+  }
+});
+
+/** Letter by letter, as a text field reports it. */
+const write = (text: string, draft = EMPTY_SCORE_DRAFT) =>
+  range(text.length).reduce((before, at) => withWritten(before, text.slice(0, at + 1)), draft);
+
+test('a written score is sent as it was written and chosen, or refused', () => {
+  const retired = withEnding(EMPTY_SCORE_DRAFT, 'retired');
+  expect(outcome(write('6-1', retired))).toBe('6-1 ret.');
+  expect(judgeDraft(write('4-6 3-0 ret.', retired)).score.winner).toBe('a');
+  expect(outcome(write('6-4 3-6 9-10'))).toContain('9-10 isn’t a valid set');
+  expect(write('6-4 3-6 9-10').cells).toEqual([]);
+});
+
+test('a choice made after writing applies to what was written, and a key takes over from it', () => {
+  expect(outcome(withEnding(write('6-4 5-5'), 'unfinished'))).toBe('6-4 5-5 unfinished');
+  expect(outcome(withEnding(write('6-1 ret.'), 'completed'))).toBe('6-1');
+  expect(outcome(withFormat(write('4-2'), 'short'))).toBe('4-2');
+  expect(outcome(type('63', write('6-4 9-9')))).toBe('6-3');
 });
 
 test('a chosen cell is typed over, and the rest stay', () => {

@@ -1,7 +1,7 @@
 /** What the keys do to a draft: a digit fills a cell and moves on, and a super tie-break takes two. */
 import { range } from 'es-toolkit/math';
-import { filledSets, judgeDraft, type ScoreDraft } from './draft';
-import { areLevel, FORMAT_RULES, winnerOfSet, type SetFormat } from './formats';
+import { filledSets, judgeDraft, withWritten, type ScoreDraft } from './draft';
+import { areLevel, FORMAT_RULES, isFullSet, winnerOfSet, type SetFormat } from './formats';
 import { findBadSet } from './judgeScore';
 import type { SetScore } from './score';
 
@@ -46,14 +46,25 @@ function withCell({ cells }: ScoreDraft, index: number, value: string): string[]
 
 function typeInto(draft: ScoreDraft, index: number, value: string): ScoreDraft {
   const focus = Math.min(index + 1, lastCell(draft));
-  return { ...draft, cells: withCell(draft, index, value), typedAt: index, focus };
+  return { ...draft, cells: withCell(draft, index, value), typedAt: index, focus, written: '' };
+}
+
+/** "610" reads as 6-10, which ends the match. One more digit shows that it was 6-1 and a further set. */
+function splitDecider(draft: ScoreDraft, start: number, digits: string): ScoreDraft {
+  const [a, b] = digits;
+  const isSet = digits.length === 3 && isFullSet({ a: Number(a), b: Number(b) }, draft.format);
+  if (!isSet || start + 2 > lastCell(draft)) return draft;
+  return [...digits].reduce((before, typed, at) => typeInto(before, start + at, typed), draft);
 }
 
 export function pressDigit(draft: ScoreDraft, digit: number): ScoreDraft {
   const decider = deciderUnderWay(draft);
   const digits = `${decider?.digits}${digit}`;
   const finish = decider && finishSpelledBy(digits, draft.format);
-  if (!finish) return typeInto(draft, draft.focus, String(digit));
+  if (!finish) {
+    const before = decider ? splitDecider(draft, decider.start, decider.digits) : draft;
+    return typeInto(before, before.focus, String(digit));
+  }
 
   const cut = String(finish.a).length;
   const withFirst = typeInto(draft, decider.start, digits.slice(0, cut));
@@ -91,10 +102,11 @@ export function pressNext(draft: ScoreDraft): ScoreDraft {
 export function pressErase(draft: ScoreDraft): ScoreDraft {
   const { cells, focus, typedAt } = draft;
   const index = typedAt ?? (cells[focus] ? focus : Math.max(focus - 1, 0));
-  return { ...focusCell(draft, index), cells: withCell(draft, index, '') };
+  return { ...focusCell(draft, index), cells: withCell(draft, index, ''), written: '' };
 }
 
 export function withFormat(draft: ScoreDraft, format: SetFormat): ScoreDraft {
+  if (draft.written) return withWritten({ ...draft, format }, draft.written);
   const cells = draft.cells.slice(0, FORMAT_RULES[format].mostSets * 2);
   return focusCell({ ...draft, format, cells }, draft.focus);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { gamesWon, readScore, scoreSeenBy, writeScore } from '.';
+import { gamesWon, readMatchScore, readScore, scoreSeenBy, writeScore } from '.';
 
 function read(text: string, options?: Parameters<typeof readScore>[1]) {
   const reading = readScore(text, options);
@@ -40,6 +40,27 @@ test.each([
   ['W/O', 'W/O for a'],
   ['w.o.', 'W/O for a'],
   ['Walkover', 'W/O for a'],
+  ['64 36 108', '6-4 3-6 10-8 for a'],
+  ['64 36 810', '6-4 3-6 8-10 for b'],
+  ['64 36 1210', '6-4 3-6 12-10 for a'],
+  ['64 36 10 8', '6-4 3-6 10-8 for a'],
+  ['64 36 63 61', '6-4 3-6 6-3 6-1 for a'],
+  ['76(10) 06 [108]', '7-6 0-6 10-8 for a'],
+  ['6463', '6-4 6-3 for a'],
+  ['64 21 ret', '6-4 2-1 ret. for a'],
+  ['6 4, 6 3', '6-4 6-3 for a'],
+  ['6 4 3 6 16 14', '6-4 3-6 16-14 for a'],
+  ['6-4 e 6-3', '6-4 6-3 for a'],
+  ['6-4, 3-6 and 6-3', '6-4 3-6 6-3 for a'],
+  ['6 a 4', '6-4 for a'],
+  ['6 a 4 y 7 a 5', '6-4 7-5 for a'],
+  ['6-4 3-6 STB 10-8', '6-4 3-6 10-8 for a'],
+  ['6-4 6-7 TB 10-8', '6-4 6-7 10-8 for a'],
+  ['6-4 3-6 (super tie-break: 8/10)', '6-4 3-6 8-10 for b'],
+  ['6-4 3-6 10-8 STB', '6-4 3-6 10-8 for a'],
+  ['7-6 TB 7-5 6-1', '7-6 6-1 for a'],
+  ['7-6((5)) 3-6 [[10-8]]', '7-6 3-6 10-8 for a'],
+  ['6-4 3-6 [(10-8)]', '6-4 3-6 10-8 for a'],
 ])('reads %j', (text, meaning) => expect(read(text)).toBe(meaning));
 
 test.each([
@@ -61,7 +82,12 @@ test.each([
   ['6-4(5)', 'a set that went to one'],
   ['7-6 (5-7)', 'can’t end on a 5-7 tie-break'],
   ['6-2 w/o', 'A walkover has no games'],
-  ['64 63', 'set by set'],
+  ['65', '6-5 isn’t a valid set'],
+  ['64 36 109', 'lead of two'],
+  ['6 4 6', 'set by set'],
+  ['TB 10-8', 'comes last, when the sets are level'],
+  ['6-4 5-5', '5-5 isn’t a valid set'],
+  ['6-4 5-5 unfinished', 'needs a winner'],
   ['', 'Enter the score'],
   ['6-4 '.repeat(40), 'too long'],
 ])('refuses %j', (text, reason) => expect(read(text)).toContain(reason));
@@ -72,6 +98,21 @@ test('shorter formats and the side that gave up are chosen on purpose', () => {
   expect(read('8-9(4)', { format: 'pro' })).toBe('8-9 for b');
   expect(read('8-6 8-6', { format: 'pro' })).toContain('already won');
   expect(read('6-2 3-1 ret.', { gaveUp: 'a' })).toBe('6-2 3-1 ret. for b');
+});
+
+test.each(['6-4 4-6', '6-4 5-5', '4-2', '6-4 4-6 7-7'])('time can run out at %s', (games) => {
+  const unfinished = { ok: true, score: { ending: 'unfinished', winner: null } };
+  expect(readMatchScore(games).ok).toBe(false);
+  expect(readMatchScore(games, { ending: 'unfinished' })).toMatchObject(unfinished);
+  expect(readMatchScore(`${games} (time ran out)`)).toMatchObject(unfinished);
+});
+
+test.each([
+  ['', 'Enter the score'],
+  ['5-5 6-4', '5-5 isn’t a valid set'],
+  ['6-0 6-0 6-0', 'already won'],
+])('time can’t run out at %j', (games, reason) => {
+  expect(readMatchScore(`${games} unfinished`).reason).toContain(reason);
 });
 
 test('a super tie-break counts as one game', () => {

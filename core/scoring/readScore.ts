@@ -4,45 +4,23 @@ import {
   isFullSet,
   isSuperTieBreak,
   leaderOf,
-  SUPER_TIE_BREAK_POINTS,
   TIE_BREAK_POINTS,
   type SetFormat,
 } from './formats';
 import { judgeScore, SUPER_TIE_BREAK_RULE, type ScoreClaim } from './judgeScore';
-import { writeSet, type Ending, type ScoreReading, type SetScore } from './score';
+import {
+  writeSet,
+  type MatchEnding,
+  type MatchScore,
+  type ScoreReading,
+  type SetScore,
+} from './score';
+import { splitEnding, toPlainText, toWords } from './spelling';
 
 export const LONGEST_SCORE = 120;
 
-const ENDING_WORDS: [Ending, RegExp][] = [
-  ['retired', /[([]?(?:retired|ret['’]?d|ret|rtd)\.?[)\]]?$/],
-  ['walkover', /[([]?(?:walk[ -]?over|w ?[./]? ?o)\.?[)\]]?$/],
-];
-
-const BETWEEN_NUMBERS = /(\d)\s*[-‐‑‒–—−/:x×]\s*(?=\d)/g;
-const BETWEEN_SETS = /[\s,;.]+/;
-const RAISED_POINTS = /[⁰¹²³⁴-⁹]+/g;
-// Score sheets give a super tie-break as a 1-0 set, with its points or the loser's behind.
-const AS_ONE_GAME = /(?<![\d-])(1-0|0-1)\s*\((\d{1,2})(?:-(\d{1,2}))?\)/;
 const PAIR = /^(\d{1,2})-(\d{1,2})$/;
 const BRACKETED = /^\((\d{1,2})(?:-(\d{1,2}))?\)$/;
-
-function asSuperTieBreak(_: string, set: string, first: string, second?: string): string {
-  const other = second ?? Math.max(SUPER_TIE_BREAK_POINTS, Number(first) + 2);
-  const loserFirst = [first, other].map(Number).sort((a, b) => a - b);
-  return `(${(set === '1-0' ? loserFirst.reverse() : loserFirst).join('-')})`;
-}
-
-/** Every spelling as words of three shapes: "7-6", "(5)" and "(10-8)". */
-function toWords(text: string): string[] {
-  return text
-    .replace(BETWEEN_NUMBERS, '$1-')
-    .replace(/(\d+-\d+)-/g, '$1 ')
-    .replace(/[([]\s*/g, ' (')
-    .replace(/\s*[)\]]/g, ') ')
-    .replace(AS_ONE_GAME, asSuperTieBreak)
-    .split(BETWEEN_SETS)
-    .filter(Boolean);
-}
 
 const toSet = ([, a, b]: RegExpMatchArray): SetScore => ({ a: Number(a), b: Number(b) });
 
@@ -57,7 +35,7 @@ function isTieBreakOf(set: SetScore, points: SetScore): boolean {
 }
 
 /** The sets, or why they can't be read. The points of an ordinary tie-break are checked and dropped. */
-function readSets(words: string[], format: SetFormat, ending: Ending): SetScore[] | string {
+function readSets(words: string[], format: SetFormat, ending: MatchEnding): SetScore[] | string {
   const sets: SetScore[] = [];
   for (const [index, word] of words.entries()) {
     const pair = word.match(PAIR);
@@ -89,16 +67,28 @@ function readSets(words: string[], format: SetFormat, ending: Ending): SetScore[
   return sets;
 }
 
-/** Reads a score as people write it, from side a's view. Unless told, side b is who gave up. */
-export function readScore(
+type Choices = Partial<Omit<ScoreClaim, 'sets'>>;
+
+/**
+ * Reads a score as people write it, from side a's view. An ending in the text goes before a chosen
+ * one. Unless told, side b is who gave up.
+ */
+export function readMatchScore(
   text: string,
-  { format = 'standard', gaveUp = 'b' }: Partial<Pick<ScoreClaim, 'format' | 'gaveUp'>> = {},
-): ScoreReading {
+  { format = 'standard', gaveUp = 'b', ending: chosen = 'completed' }: Choices = {},
+): ScoreReading<MatchScore> {
   const typed = text.trim();
   if (typed.length > LONGEST_SCORE) return { ok: false, reason: 'That is too long for a score.' };
-  const plain = typed.replace(RAISED_POINTS, '($&)').normalize('NFKC').toLowerCase();
-  const [ending, mark] = ENDING_WORDS.find(([, word]) => word.test(plain)) ?? ['completed', ''];
-  const sets = readSets(toWords(plain.replace(mark, '')), format, ending);
+  const { games, ending = chosen } = splitEnding(toPlainText(typed));
+  const sets = readSets(toWords(games, format), format, ending);
   if (typeof sets === 'string') return { ok: false, reason: sets };
   return judgeScore({ sets, format, ending, gaveUp });
+}
+
+/** The same for a result that must have a winner. */
+export function readScore(text: string, choices?: Choices): ScoreReading {
+  const reading = readMatchScore(text, choices);
+  if (!reading.ok) return reading;
+  const { score } = reading;
+  return score.winner ? { ok: true, score } : { ok: false, reason: 'This result needs a winner.' };
 }

@@ -13,19 +13,29 @@ export interface Score {
   winner: Side;
 }
 
-export type ScoreReading = { ok: true; score: Score } | { ok: false; reason: string };
+/** Time ran out, so nobody won. A draw needs a winner, so only a log can end this way. */
+export interface UnfinishedScore {
+  sets: SetScore[];
+  ending: 'unfinished';
+  winner: null;
+}
+
+export type MatchScore = Score | UnfinishedScore;
+export type MatchEnding = MatchScore['ending'];
+
+export type ScoreReading<Read = Score> = { ok: true; score: Read } | { ok: false; reason: string };
 
 export function otherSide(side: Side): Side {
   return side === 'a' ? 'b' : 'a';
 }
 
 /** The same result with this side as side a. */
-export function scoreSeenBy(side: Side, score: Score): Score {
+export function scoreSeenBy<Seen extends MatchScore>(side: Side, score: Seen): Seen {
   if (side === 'a') return score;
   return {
+    ...score,
     sets: score.sets.map(({ a, b }) => ({ a: b, b: a })),
-    ending: score.ending,
-    winner: otherSide(score.winner),
+    winner: score.winner && otherSide(score.winner),
   };
 }
 
@@ -33,13 +43,14 @@ export function writeSet({ a, b }: SetScore): string {
   return `${a}-${b}`;
 }
 
-const ENDING_MARKS: Record<Ending, string[]> = {
+const ENDING_MARKS: Record<MatchEnding, string[]> = {
   completed: [],
   retired: ['ret.'],
   walkover: ['W/O'],
+  unfinished: ['unfinished'],
 };
 
 /** "6-4 3-6 10-8", "6-2 3-1 ret." or "W/O", from side a's view. It doesn't say who gave up. */
-export function writeScore({ sets, ending }: Score): string {
+export function writeScore({ sets, ending }: MatchScore): string {
   return [...sets.map(writeSet), ...ENDING_MARKS[ending]].join(' ');
 }
