@@ -1,18 +1,12 @@
 /** A match as it is sent and as it is shown. */
 import { z } from 'zod';
-import {
-  DISPUTE_REASON_NAMES,
-  MATCH_STATUS_NAMES,
-  MATCH_STEPS,
-  type DisputeReason,
-  type MatchStatus,
-} from '../matches';
+import { DISPUTE_REASON_NAMES, MATCH_STATUSES, MATCH_STEPS, type DisputeReason } from '../matches';
 import { SET_FORMATS } from '../scoring';
 import { courtRef } from './courtShapes';
 import { day, discipline, id, instant, person, requiredLine, sport, text } from './fields';
 import { award } from './ranking';
-import { scoreSchema, writtenScore } from './scores';
 import { appText, nameText, ownText, playerOrGuestName } from './texts';
+import { matchScoreSchema, writtenScore } from './scores';
 
 export const LONGEST_NOTE = 1000;
 export const matchNote = text(LONGEST_NOTE);
@@ -38,6 +32,8 @@ export const matchForm = writtenScore.extend({
   isFriendly: z.boolean().default(false),
   /** A further match with the same players, day and score. */
   isRematch: z.boolean().default(false),
+  /** The match plan that it is the result of. Without it, the server looks for one. */
+  inviteId: id.optional(),
   /** An edit without one keeps the note that was there. */
   note: matchNote.optional(),
 });
@@ -63,10 +59,10 @@ export const matchSummary = z.object({
   event: z.object({ name: nameText('match', 'An event'), link: appText }).nullable(),
   partner: competitor.nullable(),
   opponents: z.array(competitor),
-  score: scoreSchema,
+  score: matchScoreSchema,
   format: z.enum(SET_FORMATS),
   isFriendly: z.boolean(),
-  status: z.enum(Object.keys(MATCH_STATUS_NAMES) as MatchStatus[]),
+  status: z.enum(MATCH_STATUSES),
   isMyTurn: z.boolean(),
   /** Null until it has earned some. */
   points: z.int().nullable(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { AGE_BANDS } from '../age';
 import { endpoint } from './endpoint';
 import {
+  day,
   discipline,
   instant,
   pageOf,
@@ -47,7 +48,8 @@ const pointsTrail = z.object({
   discipline,
   /** The total before the first step. */
   start: z.int(),
-  steps: z.array(z.object({ at: instant, total: z.int() })),
+  /** In the order of `day`, on which the match was played. It was confirmed `at`. */
+  steps: z.array(z.object({ day, at: instant, total: z.int() })),
 });
 export type PointsTrail = z.infer<typeof pointsTrail>;
 

@@ -1,3 +1,4 @@
+export * from './counts';
 export * from './lineUp';
 export * from './record';
 export * from './status';

@@ -1,5 +1,5 @@
 import type { Sport } from '../profile';
-import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
+import { scoreSeenBy, SIDES, writeScore, type MatchScore, type Side } from '../scoring';
 import { foldForSearch } from '../text';
 import type { Day } from '../time';
 
@@ -34,7 +34,7 @@ export function matchIdentity(match: {
   lineUp: LineUp;
   sport: Sport;
   playedOn: Day;
-  score: Score;
+  score: MatchScore;
 }): string {
   const [a, b] = SIDES.map((side) => keyOf(match.lineUp[side]));
   const score = scoreSeenBy(a < b ? 'a' : 'b', match.score);

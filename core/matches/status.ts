@@ -1,21 +1,26 @@
+import { mapValues } from 'es-toolkit/object';
 import { otherSide } from '../scoring';
 import { playerIdsOf, sideOf, userIdsIn, type LineUp } from './lineUp';
 
 export const DAYS_TO_CONFIRM = 7;
 
-export const MATCH_STATUS_NAMES = {
-  pending: 'Pending',
-  confirmed: 'Confirmed',
-  disputed: 'Disputed',
-  expired: 'Expired',
+/** An open match waits for someone, a standing one is accepted as told, and a closed one is neither. */
+const STATUSES = {
+  pending: { name: 'Pending', kind: 'open' },
+  confirmed: { name: 'Confirmed', kind: 'standing' },
+  disputed: { name: 'Disputed', kind: 'open' },
+  expired: { name: 'Expired', kind: 'closed' },
   /** Played with guests only, so there is nobody to confirm it. */
-  saved: 'Saved',
+  saved: { name: 'Saved', kind: 'standing' },
   /** Taken back by whoever entered it. */
-  withdrawn: 'Withdrawn',
+  withdrawn: { name: 'Withdrawn', kind: 'closed' },
   /** By an operator. */
-  void: 'Struck out',
+  void: { name: 'Struck out', kind: 'closed' },
 } as const;
-export type MatchStatus = keyof typeof MATCH_STATUS_NAMES;
+export type MatchStatus = keyof typeof STATUSES;
+
+export const MATCH_STATUSES = Object.keys(STATUSES) as MatchStatus[];
+export const MATCH_STATUS_NAMES = mapValues(STATUSES, ({ name }) => name);
 
 /** Picked, not typed: a dispute must not carry words past a block. */
 export const DISPUTE_REASON_NAMES = {
@@ -38,12 +43,12 @@ interface MatchState {
 }
 
 export function isOpen(status: MatchStatus): boolean {
-  return status === 'pending' || status === 'disputed';
+  return STATUSES[status].kind === 'open';
 }
 
 /** Whether the result is accepted as played. */
 export function stands(status: MatchStatus): boolean {
-  return status === 'confirmed' || status === 'saved';
+  return STATUSES[status].kind === 'standing';
 }
 
 /** A match expires by the clock, whether or not that has been written down yet. */

@@ -75,6 +75,8 @@ export async function recordFixtureResult(
     playedOn,
     pool: result.pool,
     reporterId: result.enteredById,
+    inviteId: earlier?.inviteId ?? null,
+    organiserId: null,
     isFriendly: false,
     isRematch: false,
   };

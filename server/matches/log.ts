@@ -1,7 +1,7 @@
 /** A player's own log of a match, and their corrections to it. */
 import { notFound, Refusal } from '@core/api/errors';
 import type { MatchForm, MatchReceipt } from '@core/api/matchShapes';
-import { requireScore } from '@core/api/scores';
+import { requireMatchScore } from '@core/api/scores';
 import { hasGuest, playerIdsOf, type LineUp } from '@core/matches';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { compact, pick, uniq } from 'es-toolkit';
@@ -40,7 +40,7 @@ async function tellingOf(
   earlier?: Match,
 ): Promise<Telling> {
   const lineUp = lineUpOf(viewer, form);
-  const score = requireScore(form, form.format);
+  const score = requireMatchScore(form, form.format);
   // A guest's name is free text, which must not get past a block.
   await requireReach(ctx, viewer, hasGuest(lineUp) ? 'reply' : 'record', playerIdsOf(lineUp));
   await requirePickableCourt(ctx, form.courtId, earlier?.courtId);
@@ -54,6 +54,8 @@ async function tellingOf(
     pool: viewer.pool,
     cityId: viewer.city.id,
     reporterId: viewer.id,
+    inviteId: null,
+    organiserId: null,
     fixtureId: null,
     event: null,
   };

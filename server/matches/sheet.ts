@@ -1,6 +1,6 @@
 import type { HistoryFilter } from '@core/api/matchHistory';
 import { matchSummary, type MatchSummary } from '@core/api/matchShapes';
-import { MATCH_STATUS_NAMES } from '@core/matches';
+import { MATCH_STATUS_NAMES, OUTCOME_NAMES, outcomeOf } from '@core/matches';
 import { DISCIPLINE_NAMES, SPORT_NAMES } from '@core/profile';
 import { SET_FORMAT_NAMES, writeScore } from '@core/scoring';
 import type { FastifyReply } from 'fastify';
@@ -17,7 +17,10 @@ const COLUMNS: Record<string, (match: MatchSummary, note: string) => string | nu
   Kind: ({ discipline }) => DISCIPLINE_NAMES[discipline],
   Partner: ({ partner }) => partner?.name ?? '',
   Opponents: ({ opponents }) => opponents.map(({ name }) => name).join(' / '),
-  Result: ({ score }) => (score.winner === 'a' ? 'Won' : 'Lost'),
+  Result(match) {
+    const outcome = outcomeOf(match);
+    return outcome ? OUTCOME_NAMES[outcome] : '';
+  },
   // With a hyphen, a spreadsheet reads 6-3 as a date.
   Score: ({ score }) => writeScore(score).replaceAll('-', '–'),
   Format: ({ format }) => SET_FORMAT_NAMES[format],

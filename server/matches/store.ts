@@ -1,6 +1,6 @@
 /** Every write to a match passes here, so that histories, points and levels always follow it. */
 import { notFound } from '@core/api/errors';
-import { awaitedIds, playerIdsOf, stands, userIdsIn } from '@core/matches';
+import { awaitedIds, counts, playerIdsOf, userIdsIn } from '@core/matches';
 import { otherSide, SIDES } from '@core/scoring';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { difference, union } from 'es-toolkit';
@@ -29,7 +29,6 @@ export async function lockMatch({ db }: Context, matchId: string): Promise<Match
 
 async function writePlayers({ db }: Context, match: Match): Promise<void> {
   const { lineUp, score } = match;
-  const counts = stands(match.status) && score.ending !== 'walkover';
   await db
     .insert(matchPlayers)
     .values(
@@ -42,7 +41,7 @@ async function writePlayers({ db }: Context, match: Match): Promise<void> {
           sport: match.sport,
           playedOn: match.playedOn,
           loggedAt: match.createdAt,
-          hasWon: counts ? score.winner === side : null,
+          hasWon: counts(match) && score.winner ? score.winner === side : null,
           isAwaited: awaitedIds(match).includes(userId),
           isWithdrawn: match.status === 'withdrawn',
         })),

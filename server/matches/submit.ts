@@ -27,6 +27,8 @@ export type Telling = Omit<
   | 'version'
   | 'status'
   | 'disputeReason'
+  | 'logged'
+  | 'confirmedById'
   | 'strengthShifts'
   | 'expiresAt'
   | 'createdAt'
@@ -93,7 +95,12 @@ async function join(ctx: Context, telling: Telling, twin: Match): Promise<void> 
     await propose(ctx, { ...telling, fixtureId, event }, twin);
     return;
   }
-  const additions = { fixtureId, event, courtId: twin.courtId ?? telling.courtId };
+  const additions = {
+    fixtureId,
+    event,
+    inviteId: twin.inviteId ?? telling.inviteId,
+    courtId: twin.courtId ?? telling.courtId,
+  };
   await ctx.db.update(matches).set(additions).where(eq(matches.id, twin.id));
   // The other side telling the same story is a confirmation.
   if (awaitsWordOf(telling.reporterId, ctx.now, twin) && twin.isFriendly === telling.isFriendly) {

@@ -1,9 +1,18 @@
 import type { Pool } from '@core/age';
 import type { Strength } from '@core/level';
-import type { DisputeReason, LineUp, MatchStatus } from '@core/matches';
+import {
+  isOpen,
+  MATCH_STATUSES,
+  PLAYED_ENDINGS,
+  stands,
+  type DisputeReason,
+  type LineUp,
+  type MatchStatus,
+} from '@core/matches';
 import type { Discipline, Sport } from '@core/profile';
-import type { Score, SetFormat, Side } from '@core/scoring';
-import { sql } from 'drizzle-orm';
+import type { MatchScore, SetFormat, Side } from '@core/scoring';
+import type { Day } from '@core/time';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -20,7 +29,23 @@ import { userReference } from '../accounts/tables';
 import { courts } from '../courts/tables';
 import { instant } from '../db/columns';
 
-export const IS_OPEN = sql`matches.status in ('pending', 'disputed')`;
+const listed = (words: string[]): SQL => sql.raw(words.map((word) => `'${word}'`).join(', '));
+
+export const IS_OPEN = sql`matches.status in (${listed(MATCH_STATUSES.filter(isOpen))})`;
+
+/** `counts` of core/matches, as a condition on `matches`. */
+export const MATCH_COUNTS = sql`(matches.status in (${listed(MATCH_STATUSES.filter(stands))})
+  and matches.score ->> 'ending' in (${listed(PLAYED_ENDINGS)}))`;
+
+export interface LoggedResult {
+  reporterId: string;
+  lineUp: LineUp;
+  score: MatchScore;
+  format: SetFormat;
+  isFriendly: boolean;
+  playedOn: Day;
+  wasConfirmed: boolean;
+}
 
 export const matches = pgTable(
   'matches',
@@ -29,24 +54,32 @@ export const matches = pgTable(
     pool: text().$type<Pool>().notNull(),
     sport: text().$type<Sport>().notNull(),
     discipline: text().$type<Discipline>().notNull(),
-    /** The reporter's city, or the tournament's. */
+    /** Where it was played: the city of its event, court or plan, or where its reporter was that day. */
     cityId: integer().notNull(),
     playedOn: date().notNull(),
     courtId: uuid().references(() => courts.id, { onDelete: 'set null' }),
     lineUp: jsonb().$type<LineUp>().notNull(),
-    score: jsonb().$type<Score>().notNull(),
+    score: jsonb().$type<MatchScore>().notNull(),
     format: text().$type<SetFormat>().notNull(),
     isFriendly: boolean().notNull(),
     isRematch: boolean().notNull(),
     /** A digest of players, sport, day and score. */
     identity: text().notNull(),
+    /** The match plan that it is the result of. */
+    inviteId: uuid(),
     fixtureId: uuid().unique(),
     event: jsonb().$type<{ name: string; link: string }>(),
+    /** Set while its event holds the result. It is then corrected there, and a dispute goes there. */
+    organiserId: uuid(),
+    /** The players' own log that the event's result took over, which they get back if it is undone. */
+    logged: jsonb().$type<LoggedResult>(),
     /** Who entered this version: a player, or an organiser. */
     reporterId: userReference(),
     version: integer().notNull().default(1),
     /** Read it through `statusAt`, which knows of an expiry that no sweep has written yet. */
     status: text().$type<MatchStatus>().notNull(),
+    confirmedById: uuid(),
+    /** Also set on a confirmed result of an event that a player has flagged. */
     disputeReason: text().$type<DisputeReason>(),
     /** How it moved each player's strength, by user id, so that this can be taken back. */
     strengthShifts: jsonb().$type<Record<string, Strength>>(),
@@ -55,6 +88,9 @@ export const matches = pgTable(
   },
   (table) => [
     index().on(table.identity),
+    index()
+      .on(table.inviteId)
+      .where(sql`invite_id is not null`),
     index().on(table.cityId, table.playedOn),
     index().on(table.expiresAt).where(IS_OPEN),
   ],
@@ -77,9 +113,10 @@ export const matchPlayers = pgTable(
     sport: text().$type<Sport>().notNull(),
     playedOn: date().notNull(),
     loggedAt: instant().notNull(),
-    /** Null unless the result stands and a ball was struck. */
+    /** Null unless the match counts and has a winner. */
     hasWon: boolean(),
     isAwaited: boolean().notNull(),
+    /** Out of this player's history. A withdrawn match stays in it for as long as it holds their note. */
     isWithdrawn: boolean().notNull().default(false),
     note: text().notNull().default(''),
   },

@@ -60,7 +60,7 @@ async function post(
   const after = await loadEntries(ctx, result, idsOf(result));
   await ctx.db.insert(ledger).values(
     lines.map(({ player: { id: userId }, ...line }) => ({
-      ...pick(result, ['matchId', 'version', 'pool', 'sport', 'discipline']),
+      ...pick(result, ['matchId', 'version', 'pool', 'sport', 'discipline', 'playedOn']),
       ...line,
       userId,
       totalAfter: after.get(userId)!.points,
@@ -98,6 +98,19 @@ const LAST_STANDING_WIN = sql`coalesce((
   where (user_id, pool, sport, discipline) = (rank_entries.user_id, rank_entries.pool, rank_entries.sport, rank_entries.discipline)
     and won_on is not null
   group by won_on having sum(ledger.points) > 0 order by won_on desc limit 1), ${NEVER_WON})`;
+
+/** The points of a match whose day was corrected stay as they are, and move to that day. */
+export async function redatePoints({ db }: Context, result: RankedResult): Promise<void> {
+  const { matchId, version, playedOn } = result;
+  await db
+    .update(ledger)
+    .set({ playedOn, wonOn: sql`case when won_on is not null then ${playedOn}::date end` })
+    .where(and(eq(ledger.matchId, matchId), eq(ledger.version, version)));
+  await db
+    .update(rankEntries)
+    .set({ lastWinOn: LAST_STANDING_WIN })
+    .where(entriesIn(result, idsOf(result)));
+}
 
 export async function reversePoints(ctx: Context, result: RankedResult): Promise<void> {
   const { db } = ctx;

@@ -16,7 +16,7 @@ import {
 import { userReference } from '../accounts/tables';
 import { instant } from '../db/columns';
 
-/** Every award of points, and every reversal of one. Rows are only ever added. */
+/** Every award of points, and every reversal of one. No row goes, and only its days can be corrected. */
 export const ledger = pgTable(
   'ledger',
   {
@@ -29,7 +29,8 @@ export const ledger = pgTable(
     discipline: text().$type<Discipline>().notNull(),
     pool: text().$type<Pool>().notNull(),
     points: integer().notNull(),
-    /** The day of the match, for its winners. */
+    playedOn: date().notNull(),
+    /** The same day, for the match's winners. */
     wonOn: date(),
     ownClass: integer().$type<RankClass>().notNull(),
     opposingClass: integer().$type<RankClass>().notNull(),
@@ -45,10 +46,11 @@ export const ledger = pgTable(
       table.pool,
       table.sport,
       table.discipline,
-      table.createdAt,
+      table.playedOn,
       table.id,
       table.points,
-      table.totalAfter,
+      table.matchId,
+      table.version,
     ),
   ],
 );

@@ -1,6 +1,6 @@
 import type { PointsTrail } from '@core/api/ranking';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { ledger, rankEntries } from './tables';
@@ -8,9 +8,9 @@ import { ledger, rankEntries } from './tables';
 const STEPS_SHOWN = 40;
 
 const stepsQuery = preparedOnce((db) => {
-  const { id, points, totalAfter, createdAt } = ledger;
+  const { id, points, playedOn, createdAt } = ledger;
   const latest = db
-    .select({ id, points, totalAfter, createdAt })
+    .select({ id, points, playedOn, createdAt })
     .from(ledger)
     .where(
       and(
@@ -18,36 +18,48 @@ const stepsQuery = preparedOnce((db) => {
         eq(ledger.pool, rankEntries.pool),
         eq(ledger.sport, rankEntries.sport),
         eq(ledger.discipline, rankEntries.discipline),
+        sql`(select count(*) = 1 from ledger posted
+          where (posted.match_id, posted.version, posted.user_id) = (ledger.match_id, ledger.version, ledger.user_id))`,
       ),
     )
-    .orderBy(desc(ledger.createdAt), desc(ledger.id))
+    .orderBy(desc(ledger.playedOn), desc(ledger.id))
     .limit(STEPS_SHOWN)
     .as('latest');
   return db
     .select({
       sport: rankEntries.sport,
       discipline: rankEntries.discipline,
+      current: rankEntries.points,
       change: latest.points,
-      total: latest.totalAfter,
+      day: latest.playedOn,
       at: latest.createdAt,
     })
     .from(rankEntries)
     .crossJoinLateral(latest)
     .where(and(eq(rankEntries.userId, sql.placeholder('userId')), isNotNull(rankEntries.band)))
-    .orderBy(desc(rankEntries.points), latest.id)
+    .orderBy(desc(rankEntries.points), latest.playedOn, latest.id)
     .prepare('points_steps');
 });
 
-/** The latest moves of a player's total in each of their rankings, the highest total first. */
+/**
+ * The latest awards that no reversal has followed, by day played, in each of a player's rankings.
+ * The highest total comes first.
+ */
 export async function loadTrails({ db }: Context, userId: string): Promise<PointsTrail[]> {
   const rows = await stepsQuery(db).execute({ userId });
   return Object.values(groupBy(rows, (row) => `${row.sport} ${row.discipline}`)).map((steps) => {
-    const [{ sport, discipline, total, change }] = steps;
+    const [{ sport, discipline, current }] = steps;
+    const totalBefore = (step: number): number =>
+      current - sumBy(steps.slice(step), ({ change }) => change);
     return {
       sport,
       discipline,
-      start: total - change,
-      steps: steps.map((step) => ({ at: step.at.toISOString(), total: step.total })),
+      start: totalBefore(0),
+      steps: steps.map(({ day, at }, step) => ({
+        day,
+        at: at.toISOString(),
+        total: totalBefore(step + 1),
+      })),
     };
   });
 }

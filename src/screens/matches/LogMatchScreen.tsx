@@ -1,6 +1,7 @@
 /** Logs a match, starting from whatever its link already knows. */
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
+import { EMPTY_SCORE_DRAFT } from '@core/scoring';
 import { dayIn } from '@core/time';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
@@ -35,6 +36,8 @@ export default function LogMatchScreen({ route }: ScreenProps<'LogMatch'>): Reac
         opponents: link.opponents?.map(personWith) ?? [],
         partner: personWith(link.partner),
         court: named?.court ?? null,
+        inviteId: link.inviteId,
+        score: { ...EMPTY_SCORE_DRAFT, ending: link.ending ?? 'completed' },
       }}
       send={(match) => matchOutbox.submit(randomUUID(), match)}
       onSent={useAfterLogging()}

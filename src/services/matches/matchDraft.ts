@@ -10,7 +10,7 @@ import {
   draftOfScore,
   EMPTY_SCORE_DRAFT,
   judgeDraft,
-  type Score,
+  type MatchScore,
   type ScoreDraft,
   type SetFormat,
 } from '@core/scoring';
@@ -27,11 +27,12 @@ export interface ReadyMatch {
   /** Someone without an id is a guest. */
   partner: Person | null;
   opponents: Person[];
-  score: Score;
+  score: MatchScore;
   format: SetFormat;
   isFriendly: boolean;
   isRematch: boolean;
   note: string;
+  inviteId?: string;
 }
 
 export interface MatchDraft extends Omit<ReadyMatch, 'opponents' | 'score' | 'format'> {
@@ -46,7 +47,15 @@ export interface DraftProps {
   change: (changes: Partial<MatchDraft>) => void;
 }
 
-const SHARED = ['sport', 'playedOn', 'court', 'isFriendly', 'isRematch', 'note'] as const;
+const SHARED = [
+  'sport',
+  'playedOn',
+  'court',
+  'isFriendly',
+  'isRematch',
+  'note',
+  'inviteId',
+] as const;
 
 export function blankDraft(sport: Sport, playedOn: Day): MatchDraft {
   return {

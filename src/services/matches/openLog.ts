@@ -6,7 +6,7 @@ import { matchesApi } from '@core/api/matches';
 import type { Discipline, Sport } from '@core/profile';
 import type { Day } from '@core/time';
 import { compact } from 'es-toolkit/array';
-import { pickBy } from 'es-toolkit/object';
+import { pick, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { serverQuery } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
@@ -22,6 +22,8 @@ export const logLink = z.object({
   discipline: ifReadable(discipline),
   day: ifReadable(day),
   courtId: ifReadable(id),
+  inviteId: ifReadable(id),
+  ending: ifReadable(z.literal('walkover')),
 });
 export type LogLink = z.output<typeof logLink>;
 
@@ -31,21 +33,24 @@ export function prefillRequest(link: LogLink): InputOf<typeof matchesApi.prefill
 }
 
 interface Known {
-  opponents: Person[];
+  opponents?: Person[];
   partner?: Person | null;
   sport?: Sport;
   discipline?: Discipline;
   day?: Day;
   court?: CourtRef | null;
+  /** The match plan that is being scored. */
+  inviteId?: string;
+  /** Opens on "They didn't come". */
+  ending?: 'walkover';
 }
 
 /** Hands the names over through the cache, so that the log opens filled in without a connection. */
-export function openLog({ opponents, partner, court = null, ...known }: Known): void {
+export function openLog({ opponents = [], partner, court = null, ...known }: Known): void {
+  const opponentIds = compact(opponents.map((person) => person.id));
   const link: LogLink = {
-    sport: known.sport,
-    discipline: known.discipline,
-    day: known.day,
-    opponents: compact(opponents.map((person) => person.id)),
+    ...pick(known, ['sport', 'discipline', 'day', 'inviteId', 'ending']),
+    opponents: opponentIds.length > 0 ? opponentIds : undefined,
     partner: partner?.id ?? undefined,
     courtId: court?.id,
   };

@@ -38,7 +38,7 @@ test('streaks follow the days played, and count only results that stand', async 
 
   const { items } = await ana.call(rankingApi.trails);
   expect(items.map(({ sport, steps }) => [sport, steps.map(({ total }) => total)])).toEqual([
-    ['tennis', [30, 60, 90, 120, 150, 155]],
+    ['tennis', [30, 60, 65, 95, 125, 155]],
     ['padel', [5]],
   ]);
 });

@@ -1,12 +1,10 @@
 /** A total as it moved from match to match, over the lines at which classes begin. */
 import type { PointsTrail } from '@core/api/ranking';
 import { CLASS_FLOORS, classForPoints, climbFrom, RANK_CLASSES } from '@core/ranking';
-import { dayIn } from '@core/time';
 import { uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
-import { useAccount } from '@/hooks';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { formatDayWith } from '@/services/format';
 import { font, useColors } from '@/theme';
@@ -22,7 +20,6 @@ const BALL = 6;
 
 export default function PointsChart({ trail: { start, steps } }: Props): ReactNode {
   const colors = useColors();
-  const { timeZone } = useAccount().city;
   const { size, onLayout } = useMeasuredSize();
   const width = size?.width ?? 0;
 
@@ -39,7 +36,7 @@ export default function PointsChart({ trail: { start, steps } }: Props): ReactNo
     LABEL_ROOM + ((top - total) / (top - bottom)) * (HEIGHT - LABEL_ROOM - 2);
   const line = `M${totals.map((total, step) => `${x(step)} ${y(total)}`).join('L')}`;
   const dates = [0, Math.floor(steps.length / 2), steps.length - 1].map((step) =>
-    formatDayWith(dayIn(timeZone, steps[step].at), { day: 'numeric', month: 'short' }),
+    formatDayWith(steps[step].day, { day: 'numeric', month: 'short' }),
   );
 
   return (

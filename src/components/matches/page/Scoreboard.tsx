@@ -23,7 +23,7 @@ interface Props {
   match: MatchDetail;
 }
 
-const GAVE_UP = { completed: null, retired: 'Retired', walkover: 'Didn’t play' };
+const GAVE_UP = { completed: null, unfinished: null, retired: 'Retired', walkover: 'Didn’t play' };
 
 function Competitor({ person }: { person: Person }): ReactNode {
   const navigation = useNavigation();

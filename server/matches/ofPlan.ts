@@ -1,0 +1,42 @@
+/** The results of a match plan. */
+import type { MatchSummary } from '@core/api/matchShapes';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
+import type { Onlooker } from '../visibility/reach';
+import { matches, matchPlayers } from './tables';
+import { lineColumns, toSummaries } from './views';
+
+/** A condition on `matches`. */
+export function isResultOf(inviteId: SQLWrapper | string): SQL {
+  return sql`matches.invite_id = ${inviteId} and matches.status <> 'withdrawn'`;
+}
+
+export function planHasResult(inviteId: SQLWrapper): SQL<boolean> {
+  return sql`exists (select from ${matches} where ${isResultOf(inviteId)})`;
+}
+
+const resultsQuery = preparedOnce((db) =>
+  db
+    .select(lineColumns)
+    .from(matches)
+    .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
+    .where(
+      and(
+        isResultOf(sql.placeholder('inviteId')),
+        eq(matchPlayers.userId, sql.placeholder('userId')),
+      ),
+    )
+    .orderBy(matches.createdAt)
+    .prepare('plan_results'),
+);
+
+/** As one of its players sees them, in the order logged. A rematch makes a second. */
+export async function loadPlanResults(
+  ctx: Context,
+  player: Onlooker,
+  inviteId: string,
+): Promise<MatchSummary[]> {
+  const lines = await resultsQuery(ctx.db).execute({ inviteId, userId: player.id });
+  return toSummaries(ctx, player, lines);
+}
