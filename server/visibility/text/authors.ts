@@ -17,7 +17,7 @@ const AUTHORS: Record<WrittenIn, SQL> = {
     union all select entry_id, user_id from entry_players`,
   match: sql`
     select id, reporter_id from matches where event is null
-    union all select matches.id, organiser_id from matches
+    union all select matches.id, tournaments.organiser_id from matches
       join tournaments on tournaments.id = right(event->>'link', 36)::uuid`,
   invite: sql`select id, host_id from invites`,
   group: sql`select id, host_id from club_groups`,
