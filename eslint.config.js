@@ -19,6 +19,7 @@ const SERVER_AREAS = [
   'mirror',
   'club',
   'schedule',
+  'standing',
   'guardians',
   'privacy',
   'moderation',

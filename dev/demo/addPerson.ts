@@ -2,12 +2,13 @@
 import type { PlayProfile } from '@core/api/profile';
 import { STARTING_LEVEL, type Sport } from '@core/profile';
 import { dayOf } from '@core/time';
-import { approveYouth } from '@server/accounts/guardianship';
 import { hashSecret } from '@server/accounts/secrets';
+import { users } from '@server/accounts/tables';
 import { loadViewer, type Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';
 import { enrol, updateProfile } from '@server/players/profile';
 import { sub } from 'date-fns/sub';
+import { eq } from 'drizzle-orm';
 import { once } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { DEMO_PASSWORD } from './logins';
@@ -52,7 +53,13 @@ export async function addPerson(ctx: Context, draft: PersonDraft): Promise<Viewe
     guardianEmail: guardian?.email ?? guardianEmail ?? anyEmail(),
     passwordHash: await passwordHash(),
   });
-  if (guardian) await approveYouth(ctx, guardian, id);
+  // Approved long ago, so without the mail that tells of it.
+  if (guardian) {
+    await ctx.db
+      .update(users)
+      .set({ guardianId: guardian.id, guardianStatus: 'approved' })
+      .where(eq(users.id, id));
+  }
   await updateProfile(ctx, await loadViewer(ctx, id), {
     levels: sports.map((sport) => ({ sport, level })),
     ...play,

@@ -49,6 +49,10 @@ export const users = pgTable(
     guardianEmail: text(),
     guardianId: uuid().references((): AnyPgColumn => users.id),
     guardianStatus: text().$type<'pending' | 'approved' | 'revoked'>(),
+    /** The adult for whom a request waits, once they have left the address that it named. */
+    askedGuardianId: uuid().references((): AnyPgColumn => users.id),
+    /** The guardian from before either crossed the youth line, who returns if that is undone. */
+    formerGuardianId: uuid().references((): AnyPgColumn => users.id),
     /** The next day on which a youth's age band changes, or notice of that is due. */
     bandReviewOn: date(),
     isHidden: boolean().notNull().default(false),
@@ -81,6 +85,12 @@ export const users = pgTable(
     index()
       .on(table.guardianId)
       .where(sql`guardian_id is not null`),
+    index()
+      .on(table.askedGuardianId)
+      .where(sql`asked_guardian_id is not null`),
+    index()
+      .on(table.formerGuardianId)
+      .where(sql`former_guardian_id is not null`),
     index('users_awaiting_guardian')
       .on(GUARDIAN_MAILBOX)
       .where(sql`guardian_status = 'pending'`),

@@ -1,7 +1,7 @@
 /** What becomes of courts and reviews when their manager or author is that no longer. */
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import type { Viewer } from '../accounts/viewer';
+import { isActiveAdult, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courts, reviews } from './tables';
 
@@ -42,9 +42,13 @@ export async function keepOnlyStars({ db }: Context, user: Viewer): Promise<void
     .where(eq(reviews.authorId, user.id));
 }
 
-/** For an adult account that turns out to be a youth's. */
-export async function applyYouthRulesToCourts(ctx: Context, user: Viewer): Promise<void> {
-  await abandonCourts(ctx, user);
-  await keepOnlyStars(ctx, user);
-  await ctx.db.update(reviews).set({ isNameless: true }).where(eq(reviews.authorId, user.id));
+/** A court is published only while its manager is an adult in good standing. */
+export async function pauseOrResumeCourts({ db }: Context, manager: Viewer): Promise<void> {
+  const isListed = isActiveAdult(manager);
+  await db
+    .update(courts)
+    .set({ status: isListed ? 'published' : 'paused' })
+    .where(
+      and(eq(courts.managerId, manager.id), eq(courts.status, isListed ? 'paused' : 'published')),
+    );
 }

@@ -42,21 +42,15 @@ commit;
 
 begin;
 
--- Points follow a player to a new city, and stay behind in a pool that the player leaves.
+-- Points follow a player to a new city.
 create or replace function move_rank_entries() returns trigger language plpgsql as $$
 begin
-  update rank_entries set
-    city_id = new.city_id,
-    band = case when pool <> new.pool then null when pool = 'adult' then 'adult' else band end,
-    band_ends_at = case when pool = 'youth' and new.pool = 'youth' then timestamptz 'epoch' end
-  where user_id = new.id;
+  update rank_entries set city_id = new.city_id where user_id = new.id;
   return null;
 end $$;
 
-create or replace trigger rank_entries_follow_user after update of city_id, pool, birth_date on users
-  for each row
-  when ((old.city_id, old.pool, old.birth_date) <> (new.city_id, new.pool, new.birth_date))
-  execute function move_rank_entries();
+create or replace trigger rank_entries_follow_user after update of city_id on users
+  for each row when (old.city_id <> new.city_id) execute function move_rank_entries();
 
 create or replace function leave_old_channel() returns trigger language plpgsql as $$
 begin
@@ -78,17 +72,6 @@ end $$;
 
 create or replace trigger connections_follow_user after update of search_name on users
   for each row when (old.search_name <> new.search_name) execute function rename_in_connections();
-
--- A court is published only while its manager's account is in good standing.
-create or replace function pause_or_resume_courts() returns trigger language plpgsql as $$
-begin
-  update courts set status = case new.standing when 'active' then 'published' else 'paused' end
-  where manager_id = new.id and status in ('published', 'paused');
-  return null;
-end $$;
-
-create or replace trigger courts_follow_manager after update on users
-  for each row when (old.standing <> new.standing) execute function pause_or_resume_courts();
 
 commit;
 

@@ -2,11 +2,9 @@ import { ageOn } from '@core/age';
 import { contradictsAge, type AgeRange } from '@core/age/storeRange';
 import { dayIn } from '@core/time';
 import { eq } from 'drizzle-orm';
-import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { withdrawFromAll } from '../invites/withdraw';
-import { notifyGuardians } from '../notices/notifyGuardians';
+import { changeAccount } from '../standing/changeAccount';
 import { ageChecks } from './tables';
 
 export async function isAgeCheckDue({ db }: Context, viewer: Viewer): Promise<boolean> {
@@ -21,13 +19,5 @@ export async function answerAgeCheck(ctx: Context, viewer: Viewer, range: AgeRan
     .onConflictDoNothing()
     .returning();
   const age = ageOn(dayIn(viewer.city.timeZone, ctx.now), viewer.birthDate);
-  if (!first || !contradictsAge(range, age)) return;
-  await ctx.db.update(users).set({ ageMismatchAt: ctx.now }).where(eq(users.id, viewer.id));
-  await withdrawFromAll(ctx, viewer);
-  await notifyGuardians(
-    ctx,
-    [viewer.id],
-    '{name}’s account is on hold: their phone’s store account gives another age. They can appeal in the app.',
-  );
-  ctx.tell([viewer.id], { type: 'changed' });
+  if (first && contradictsAge(range, age)) await changeAccount(ctx, viewer.id, { kind: 'held' });
 }

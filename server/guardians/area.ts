@@ -1,15 +1,12 @@
-import { DONE } from '@core/api/fields';
 import { guardianApi, youthApi } from '@core/api/guardians';
-import { approveYouth, revokeYouth } from '../accounts/guardianship';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
-import { withdrawFromAll } from '../invites/withdraw';
 import { activityRoutes } from './activityRoutes';
 import { answerAgeCheck, isAgeCheckDue } from './ageCheck';
 import { keepBirthdays } from './birthdays';
 import { listChildren, loadChild } from './children';
-import { disownRequest, nameGuardian } from './consent';
+import { approveYouth, disownRequest, nameGuardian, revokeYouth } from './consent';
 import { askGuardian, closeRequest, listRequests } from './requests';
 
 export const guardiansArea: Area = {
@@ -36,11 +33,9 @@ export const guardiansArea: Area = {
     route(guardianApi.approve, (ctx, { viewer, params }) =>
       finished(approveYouth(ctx, viewer, params.id)),
     ),
-    route(guardianApi.revoke, async (ctx, { viewer, params }) => {
-      await revokeYouth(ctx, viewer, params.id);
-      await withdrawFromAll(ctx, { id: params.id, pool: 'youth' });
-      return DONE;
-    }),
+    route(guardianApi.revoke, (ctx, { viewer, params }) =>
+      finished(revokeYouth(ctx, viewer, params.id)),
+    ),
     route(guardianApi.disown, (ctx, { viewer, params }) =>
       finished(disownRequest(ctx, viewer, params.id)),
     ),

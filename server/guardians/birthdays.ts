@@ -11,7 +11,7 @@ import { inTransaction, type Context } from '../context';
 import { unwrapQueryError } from '../db/errors';
 import { notify } from '../notices/notify';
 import { notifyGuardians } from '../notices/notifyGuardians';
-import { enterBand } from './growingUp';
+import { changeAccount } from '../standing/changeAccount';
 
 // Keeps one sweep's transaction short; the rest follow a minute later.
 const REVIEWS_PER_SWEEP = 50;
@@ -53,7 +53,7 @@ async function review(ctx: Context, youthId: string, today: Day): Promise<void> 
     ? daysAfter(row.reviewOn, -1)
     : dayIn(youth.city.timeZone, row.createdAt);
   if (band === 'adult' || band !== bandOn(settledOn, youth.birthDate)) {
-    await enterBand(ctx, youth, band);
+    await changeAccount(ctx, youthId, { kind: 'birthday' });
     const company = band === 'adult' ? 'with the adults' : `in ${BAND_NAMES[band]}`;
     await tellYouth(ctx, youth, `Happy birthday! You now play ${company}.`);
   }

@@ -1,18 +1,13 @@
 /** Suspending, restoring and deleting an account. */
 import { Refusal } from '@core/api/errors';
 import { and, desc, eq } from 'drizzle-orm';
-import { endAllSessions } from '../accounts/sessions';
-import { users } from '../accounts/tables';
+import type { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
-import { giveUpPlaces } from '../club/events/places';
 import type { Context } from '../context';
-import { withdrawFromAll } from '../invites/withdraw';
-import { enqueue } from '../jobs/queue';
-import { notifyGuardians } from '../notices/notifyGuardians';
-import { accountMailJob } from '../privacy/accountMail';
-import { deleteAndTellGuardian } from '../privacy/deletion';
+import { deleteAccount } from '../privacy/deletion';
 import { recordAction } from '../reports/recordAction';
 import { operatorActions } from '../reports/tables';
+import { changeAccount } from '../standing/changeAccount';
 import { requireInSight } from './parties';
 
 const SUSPENDED = 'Suspended {name}';
@@ -36,12 +31,7 @@ export async function suspendAccount(
 ): Promise<void> {
   const user = await requireNonOperator(ctx, userId);
   if (user.suspendedAt) throw new Refusal('conflict', 'This account is suspended already.');
-  await ctx.db.update(users).set({ suspendedAt: ctx.now }).where(eq(users.id, userId));
-  await withdrawFromAll(ctx, user);
-  await giveUpPlaces(ctx, userId);
-  await endAllSessions(ctx, userId);
-  await enqueue(ctx, accountMailJob, { userId, about: 'suspended' });
-  await notifyGuardians(ctx, [userId], 'We suspended {name}’s account.');
+  await changeAccount(ctx, userId, { kind: 'suspended' });
   await recordAction(ctx, operator, { wording: SUSPENDED, userId, note });
 }
 
@@ -64,11 +54,8 @@ export async function restoreAccount(
 ): Promise<void> {
   const { suspendedAt } = await requireInSight(ctx, userId);
   if (!suspendedAt) throw new Refusal('conflict', 'This account isn’t suspended.');
-  await ctx.db.update(users).set({ suspendedAt: null }).where(eq(users.id, userId));
-  await enqueue(ctx, accountMailJob, { userId, about: 'restored' });
-  await notifyGuardians(ctx, [userId], 'We lifted the suspension of {name}’s account.');
+  await changeAccount(ctx, userId, { kind: 'restored' });
   await recordAction(ctx, operator, { wording: 'Restored {name}', userId, note });
-  ctx.tell([userId], { type: 'changed' });
 }
 
 export async function eraseAccount(
@@ -80,5 +67,5 @@ export async function eraseAccount(
   await requireNonOperator(ctx, userId);
   // Recorded first, so that the deletion takes the name out of the note.
   await recordAction(ctx, operator, { wording: 'Deleted the account of {name}', userId, note });
-  await deleteAndTellGuardian(ctx, userId);
+  await deleteAccount(ctx, userId);
 }

@@ -1,6 +1,7 @@
 import { DONE } from '@core/api/fields';
 import { guardianApi } from '@core/api/guardians';
 import { privacyApi } from '@core/api/privacy';
+import { accountMailJob } from '../accounts/accountMail';
 import { readAddress } from '../accounts/address';
 import { clearSessionCookie, presentedToken } from '../accounts/credentials';
 import { endAllSessions } from '../accounts/sessions';
@@ -10,15 +11,9 @@ import { requireWard } from '../guardians/children';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { enqueue } from '../jobs/queue';
-import { accountMailJob } from './accountMail';
 import { finishAddressChange, startAddressChange } from './changeAddress';
 import { withPassword } from './confirmPassword';
-import {
-  clearLateWritesJob,
-  deleteAccount,
-  deleteAndTellGuardian,
-  listDeletionWarnings,
-} from './deletion';
+import { clearLateWritesJob, deleteAccount, listDeletionWarnings } from './deletion';
 import { collectOwnData } from './collectOwnData';
 
 export const privacyArea: Area = {
@@ -67,9 +62,7 @@ export const privacyArea: Area = {
     route(
       privacyApi.deleteAccount,
       async (outer, { viewer, body, reply }) => {
-        await withPassword(outer, viewer, body.password, (ctx) =>
-          deleteAndTellGuardian(ctx, viewer.id),
-        );
+        await withPassword(outer, viewer, body.password, (ctx) => deleteAccount(ctx, viewer.id));
         clearSessionCookie(reply);
         return DONE;
       },

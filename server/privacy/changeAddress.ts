@@ -1,13 +1,13 @@
 import { isSameMailbox } from '@core/accounts';
 import { Refusal } from '@core/api/errors';
 import { eq } from 'drizzle-orm';
+import { accountMailJob } from '../accounts/accountMail';
 import { addressOf, findUserAt, isEmail } from '../accounts/address';
 import { redeemCode, startChallenge, wrongCode } from '../accounts/challenges';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { enqueue } from '../jobs/queue';
-import { accountMailJob } from './accountMail';
 
 const unusable = (reason: string): Refusal => new Refusal('invalid', reason, 'address');
 

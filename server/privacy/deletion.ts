@@ -1,11 +1,7 @@
-import { notFound } from '@core/api/errors';
-import { and, eq, isNull } from 'drizzle-orm';
-import { users } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import { inTransaction, type Context } from '../context';
 import { enqueue, type Job } from '../jobs/queue';
-import { notifyGuardians } from '../notices/notifyGuardians';
-import type { AreaTreatments } from './treatment';
+import { changeAccount } from '../standing/changeAccount';
 import { TREATMENTS } from './treatments';
 
 const LONGEST_REQUEST_SECONDS = 300;
@@ -16,12 +12,8 @@ export async function listDeletionWarnings(ctx: Context, user: Viewer): Promise<
   return warnings;
 }
 
-export async function clearTables(
-  ctx: Context,
-  user: Viewer,
-  areas: AreaTreatments[],
-): Promise<void> {
-  for (const { onDeletion } of areas.flatMap(({ tables }) => tables)) {
+async function clearTables(ctx: Context, user: Viewer): Promise<void> {
+  for (const { onDeletion } of TREATMENTS.flatMap(({ tables }) => tables)) {
     if (typeof onDeletion === 'function') await onDeletion(ctx, user);
   }
 }
@@ -30,32 +22,12 @@ export async function clearTables(
 export const clearLateWritesJob: Job<{ userId: string }> = {
   name: 'clear_late_writes',
   run: (outer, { userId }) =>
-    inTransaction(outer, async (ctx) =>
-      clearTables(ctx, await loadViewer(ctx, userId), TREATMENTS),
-    ),
+    inTransaction(outer, async (ctx) => clearTables(ctx, await loadViewer(ctx, userId))),
 };
 
-/** Applies every table's treatment, in the caller's transaction. */
+/** Closes the account and applies every table's treatment, in the caller's transaction. */
 export async function deleteAccount(ctx: Context, userId: string): Promise<void> {
-  const [living] = await ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .for('update');
-  if (!living) throw notFound('account');
-  const user = await loadViewer(ctx, userId);
-  ctx.tell([userId], { type: 'account-closed' });
-  await clearTables(ctx, user, TREATMENTS);
+  await changeAccount(ctx, userId, { kind: 'deleted' });
+  await clearTables(ctx, await loadViewer(ctx, userId));
   await enqueue(ctx, clearLateWritesJob, { userId }, LONGEST_REQUEST_SECONDS);
-}
-
-/** For a deletion that isn't a guardian's doing. No name is left to put in their notice. */
-export async function deleteAndTellGuardian(ctx: Context, userId: string): Promise<void> {
-  await notifyGuardians(
-    ctx,
-    [userId],
-    'The account of a child of yours was deleted.',
-    () => '/guardian',
-  );
-  await deleteAccount(ctx, userId);
 }

@@ -1,7 +1,6 @@
 import { rankingApi } from '@core/api/ranking';
 import type { Area } from '../area';
 import { route } from '../http/route';
-import { moveBands } from './bands';
 import { loadRanking } from './playersRanking';
 import { renderPublicRanking } from './publicRanking';
 import { loadTrails } from './trails';
@@ -16,5 +15,4 @@ export const rankingArea: Area = {
       renderPublicRanking(ctx, params, query.cursor),
     ),
   ],
-  sweeps: [moveBands],
 };

@@ -8,7 +8,6 @@ import { toAccount, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { nameOnly, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
-import { moveBands } from './bands';
 import { PRIVATE_PLAYER, readLadder, type Rung } from './ladder';
 import { loadPlacings } from './placings';
 
@@ -30,7 +29,6 @@ export async function loadRanking(
 ): Promise<ReplyOf<typeof rankingApi.list>> {
   const { sport, discipline, band = toAccount(viewer, ctx.now).ageBand } = query;
   if ((band === 'adult') !== (viewer.pool === 'adult')) throw notFound('ranking');
-  if (viewer.pool === 'youth') await moveBands(ctx);
 
   const mine = (await loadPlacings(ctx, viewer.id)).find(
     (entry) => entry.sport === sport && entry.discipline === discipline,

@@ -1,7 +1,7 @@
 import { firstName } from '@core/text';
 import { eq } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
-import { releaseChildren } from '../../guardians/consent';
+import { dropRequests } from '../../guardians/consent';
 import { ageChecks, childRequests } from '../../guardians/tables';
 import { ownRows, type AreaTreatments } from '../treatment';
 
@@ -12,7 +12,7 @@ export const guardiansTreatments: AreaTreatments = {
     {
       table: users,
       onExport: { because: 'A child’s account is the child’s own data.' },
-      onDeletion: releaseChildren,
+      onDeletion: (ctx, user) => dropRequests(ctx, user),
     },
   ],
   async warnings({ db }, user) {

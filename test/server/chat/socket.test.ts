@@ -4,7 +4,7 @@ import { chatApi } from '@core/api/chat';
 import { LARGEST_FRAME_BYTES } from '@core/api/live';
 import { LONGEST_MESSAGE } from '@core/chat';
 import { SESSION_COOKIE } from '@server/accounts/credentials';
-import { approveYouth } from '@server/accounts/guardianship';
+import { approveYouth } from '@server/guardians/consent';
 import { openSession } from '@server/accounts/sessions';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';

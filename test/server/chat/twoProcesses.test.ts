@@ -1,6 +1,6 @@
 import { chatApi } from '@core/api/chat';
 import { LONGEST_MESSAGE } from '@core/chat';
-import { revokeYouth } from '@server/accounts/guardianship';
+import { revokeYouth } from '@server/guardians/consent';
 import { range, retry } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';

@@ -1,8 +1,7 @@
 import { profileApi } from '@core/api/profile';
 import { rankingApi } from '@core/api/ranking';
 import { classForPoints, RANK_CLASSES } from '@core/ranking';
-import { users } from '@server/accounts/tables';
-import { eq } from 'drizzle-orm';
+import { changeAccount } from '@server/standing/changeAccount';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
@@ -86,7 +85,7 @@ test('a hidden player is private, and the public page shortens names and lists n
   expect(await namesIn(rui)).toEqual([ana.name, rui.name]);
 });
 
-test('a youth’s points move up a band at midnight on their birthday, with no sweep', async () => {
+test('a youth’s points move up a band at midnight on their birthday', async () => {
   server.clock.set('2042-02-28T23:00:00Z');
   const leapling = await server.addYouth({ name: 'Leapling', birthDate: '2028-02-29' });
   const older = await server.addYouth({ name: 'Older' });
@@ -95,6 +94,7 @@ test('a youth’s points move up a band at midnight on their birthday, with no s
   expect(await namesIn(older)).toEqual(['Older']);
 
   server.clock.set('2042-03-01T00:00:00Z');
+  await server.sweep();
   expect(await namesIn(older)).toEqual(['Leapling', 'Older']);
   expect(await namesIn(older, { band: 'u14' })).toEqual([]);
 });
@@ -104,9 +104,7 @@ test('adult points start at 0', async () => {
     ['Grown', 'Friend'].map((name) => server.addYouth({ name, age: 17 })),
   );
   await playMatch(grown, friend);
-  await server.act(({ db }) =>
-    db.update(users).set({ pool: 'adult' }).where(eq(users.id, grown.id)),
-  );
+  await server.act((ctx) => changeAccount(ctx, grown.id, { kind: 'cameOfAge' }));
   expect((await rankingOf(grown)).mine).toBeNull();
   expect(await rankingOf(friend)).toMatchObject({ mine: { position: 1 }, items: [{ points: 5 }] });
 

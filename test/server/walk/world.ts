@@ -1,6 +1,6 @@
 import type { Access } from '@core/api/access';
 import type { Endpoint } from '@core/api/endpoint';
-import { revokeYouth } from '@server/accounts/guardianship';
+import { revokeYouth } from '@server/guardians/consent';
 import { suspendAccount } from '@server/moderation/standing';
 import { deleteAccount } from '@server/privacy/deletion';
 import { blocks } from '@server/visibility/tables';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { users } from '../accounts/tables';
 import type { Job } from '../jobs/queue';
+import { users } from './tables';
 
 const IF_NOT_YOU = 'If this wasn’t you, choose “Forgot password” on the sign-in screen now.';
 
@@ -12,6 +12,30 @@ const MAILS = {
   address: {
     subject: 'Your Letcord address is being changed',
     text: `Someone who knows your password asked to move your account to another address. ${IF_NOT_YOU}`,
+  },
+  approved: {
+    subject: 'Your guardian approved your Letcord account',
+    text: 'Your guardian approved your account. You can sign in and play.',
+  },
+  refused: {
+    subject: 'Your guardian didn’t approve your Letcord account',
+    text: 'Your guardian didn’t approve your account, so you can’t use it. They can change their answer in their dashboard.',
+  },
+  revoked: {
+    subject: 'Your guardian paused your Letcord account',
+    text: 'Your guardian paused your account. Your planned matches and entries in events are cancelled. They can open it again in their dashboard.',
+  },
+  requestDropped: {
+    subject: 'Name another guardian on Letcord',
+    text: 'Nobody at the address that you named will answer as your guardian. Sign in and name another.',
+  },
+  guardianLeft: {
+    subject: 'You need another guardian on Letcord',
+    text: 'Your guardian can no longer answer for you on Letcord, and your planned matches are cancelled. Sign in and name another to play again.',
+  },
+  guardianReturned: {
+    subject: 'Your guardian is back on Letcord',
+    text: 'Your guardian is back, and their approval holds again.',
   },
   suspended: {
     subject: 'Your Letcord account is suspended',
@@ -31,8 +55,10 @@ const MAILS = {
   },
 };
 
+export type MailTopic = keyof typeof MAILS;
+
 /** Mail about the account itself, which goes out whatever the user's notice settings say. */
-export const accountMailJob: Job<{ userId: string; about: keyof typeof MAILS }> = {
+export const accountMailJob: Job<{ userId: string; about: MailTopic }> = {
   name: 'account_mail',
   async run({ db, parts, settings }, { userId, about }) {
     const [{ to }] = await db.select({ to: users.email }).from(users).where(eq(users.id, userId));
