@@ -19,7 +19,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'app', include: ['src/**/*.test.ts', 'test/{app,mirror}/**/*.test.ts'] },
+        test: {
+          name: 'app',
+          include: ['src/**/*.test.ts', 'test/{app,mirror}/**/*.test.ts'],
+          alias: { 'expo-crypto': 'node:crypto' },
+        },
       },
     ],
   },

@@ -16,6 +16,8 @@ export interface Endpoint {
   produces?: string;
   /** In bytes, for a route that takes more than the server's default. */
   bodyLimit?: number;
+  /** For a route that only reads, and is a POST for the sake of its body. */
+  changesNothing?: boolean;
 }
 
 export function endpoint<const E extends Endpoint>(contract: E): E {

@@ -1,9 +1,11 @@
 import { courtsApi } from '@core/api/courts';
+import { courtDetail } from '@core/api/courtShapes';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { receivePhoto } from '../photos/receive';
 import { servePhoto } from '../photos/storage';
+import { limitText, pageReader } from '../visibility/text/limitText';
 import { renderCourtPage } from './courtPage';
 import { loadCourt } from './detail';
 import { courtForecast } from './forecast/courtForecast';
@@ -52,9 +54,14 @@ export const courtsArea: Area = {
       await requireCourtPhoto(ctx, viewer, params.id);
       return servePhoto(ctx, reply, params.id, query.size);
     }),
-    route(courtsApi.publicPage, async (ctx, { params }) =>
-      renderCourtPage(await loadCourt(ctx, null, params.id), ctx.settings.PUBLIC_URL),
-    ),
+    route(courtsApi.publicPage, async (ctx, { viewer, params }) => {
+      const court = await loadCourt(ctx, null, params.id);
+      const reader = pageReader(viewer, 'youth', court.city.country);
+      return renderCourtPage(
+        await limitText(ctx, reader, courtDetail, court),
+        ctx.settings.PUBLIC_URL,
+      );
+    }),
     ...reviewRoutes,
   ],
   sweeps: [deleteUnsavedPhotos],

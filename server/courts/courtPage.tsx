@@ -1,4 +1,4 @@
-/** A court's page for anyone with its link. It names no person and gives no contact. */
+/** A court's page for anyone with its link. Youth share it too, so it has none of the manager's prose. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtDetail } from '@core/api/courtShapes';
 import { requestFor } from '@core/api/endpoint';
@@ -6,7 +6,7 @@ import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { courtFeatures, writeHourlyPrice, writePeriod, writeRating } from '@core/courts';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
-import { PAGE_LOCALE, writeDayAndMonth } from '../http/pageDates';
+import { PAGE_LOCALE } from '../http/pageDates';
 import { renderPublicPage } from '../http/publicPage';
 import { courtLink } from './lookup';
 
@@ -14,21 +14,16 @@ const CSS = `
 .photos{display:flex;gap:8px;overflow-x:auto;scroll-snap-type:x mandatory;margin-bottom:12px}
 .photos img{width:min(88%,456px);flex:none;aspect-ratio:3/2;object-fit:cover;border-radius:16px;scroll-snap-align:start}
 .card h2{margin-top:0}
-.card p{margin:0 0 8px;white-space:pre-line}
+.card p{margin:0 0 8px}
 .open{display:block;padding:14px;border-radius:999px;background:var(--court);color:white;font-weight:700;text-align:center;text-decoration:none}`;
 
 const photoPath = (id: string): string =>
   requestFor(courtsApi.photo, { params: { id }, query: { size: 'large' } }).url;
 
 function Facts({ court }: { court: CourtDetail }): ReactNode {
-  const { offer, price, ratingCount } = court;
+  const { price, ratingCount } = court;
   return (
     <section className="card">
-      {offer && (
-        <p className="tag">
-          {offer.text} · until {writeDayAndMonth(offer.lastDay)}
-        </p>
-      )}
       {ratingCount > 0 && (
         <p>
           <strong>★ {writeRating(court.ratingAverage)}</strong> from{' '}
@@ -42,9 +37,8 @@ function Facts({ court }: { court: CourtDetail }): ReactNode {
         </p>
       )}
       {court.isPartner && <p>Letcord Club members get {PARTNER_DISCOUNT_PERCENT}% off.</p>}
-      {court.about && <p>{court.about}</p>}
       <a className="open" href={courtLink(court.id)}>
-        Contact, forecast and reviews
+        Offers, contact, forecast and reviews
       </a>
     </section>
   );

@@ -36,7 +36,6 @@ const detailQuery = preparedOnce((db) =>
     .prepare('court_detail'),
 );
 
-/** Only a signed-in adult gets the contact. */
 export async function loadCourt(
   { db, now }: Context,
   viewer: Viewer | null,
@@ -51,7 +50,6 @@ export async function loadCourt(
   if (!court) throw notFound('court');
   return {
     ...court,
-    contact: viewer?.pool === 'adult' ? court.contact : null,
     isMine: court.managerId === viewer?.id,
   };
 }

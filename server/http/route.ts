@@ -4,7 +4,9 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, inTransaction, type Context, type Runtime } from '../context';
 import { LONGEST_WAIT_MS } from '../db/connect';
+import { answerOnce, requestIdHeader, takesRequestId } from '../repeats/answerOnce';
 import { queuePerCaller } from '../turns';
+import { limitText, pageReader } from '../visibility/text/limitText';
 
 export interface Exchange {
   request: FastifyRequest;
@@ -42,6 +44,8 @@ export function route<E extends Endpoint, Prepared = undefined>(
   return { contract, handle, transaction, prepare };
 }
 
+const ANY_YOUTH = pageReader(null, 'youth', '');
+
 /** Writes can wait on locks, so one caller's never hold more than two connections. */
 const amongOwnWrites = queuePerCaller({
   name: 'the caller’s other writes',
@@ -63,6 +67,7 @@ export function mountRoute(
       summary: contract.summary,
       description: `Access: ${contract.access}`,
       security: contract.access === 'public' ? [] : [{ bearer: [] }],
+      ...(takesRequestId(contract) && { headers: requestIdHeader }),
       ...(contract.params && { params: contract.params }),
       ...(contract.query && { querystring: contract.query }),
       ...(contract.body && { body: contract.body }),
@@ -73,7 +78,7 @@ export function mountRoute(
       const call = { params, query, body, viewer, request, reply };
       const prepared = prepare && (await prepare(contextOf(runtime), call as never));
       const answer = (ctx: Context): Promise<unknown> =>
-        handle(ctx, { ...call, prepared } as never);
+        answerOnce(ctx, contract, request, () => handle(ctx, { ...call, prepared } as never));
       const perform = (): Promise<unknown> =>
         transaction ? inTransaction(contextOf(runtime), answer) : answer(contextOf(runtime));
       const result = await (contract.method === 'GET'
@@ -84,7 +89,9 @@ export function mountRoute(
           typeof result === 'string' ? `${contract.produces}; charset=utf-8` : contract.produces,
         );
       }
-      return result;
+      // What an operator is shown to judge, they are shown whole.
+      if (!contract.reply || contract.access === 'operator') return result;
+      return limitText(contextOf(runtime), viewer ?? ANY_YOUTH, contract.reply, result);
     },
   });
 }

@@ -1,17 +1,22 @@
+import { REQUEST_ID_HEADER, type Endpoint } from '@core/api/endpoint';
 import { Refusal } from '@core/api/errors';
 import { eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { createHmac } from 'node:crypto';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { takeTurns } from '../db/takeTurns';
 import { seal, unseal } from './seal';
 import { answeredRequests } from './tables';
 
-export interface IdentifiedRequest {
-  userId: string;
-  requestId: string;
-  /** Its method, address and body. */
-  content: unknown;
+export const requestIdHeader = z.looseObject({
+  [REQUEST_ID_HEADER]: z.uuid('An Idempotency-Key is a UUID.').optional(),
+});
+
+/** Signing up and in are left out: their codes work once by themselves. */
+export function takesRequestId({ method, access, changesNothing }: Endpoint): boolean {
+  return method !== 'GET' && access !== 'public' && !changesNothing;
 }
 
 const answeredQuery = preparedOnce((db) =>
@@ -25,13 +30,16 @@ const answeredQuery = preparedOnce((db) =>
 /** Does a write once, and gives its repeats the same answer. A refusal isn't kept, so a repeat tries again. */
 export async function answerOnce(
   { db, now }: Context,
-  { userId, requestId, content }: IdentifiedRequest,
+  contract: Endpoint,
+  { viewer, headers, method, url, body }: FastifyRequest,
   write: () => Promise<unknown>,
 ): Promise<unknown> {
+  const requestId = headers[REQUEST_ID_HEADER];
+  if (!requestId || !viewer || !takesRequestId(contract)) return write();
   const derive = (text: string): Buffer =>
-    createHmac('sha256', `${userId}:${requestId}`).update(text).digest();
+    createHmac('sha256', `${viewer.id}:${requestId}`).update(text).digest();
   const keyHash = derive('key').toString('base64url');
-  const requestHash = derive(JSON.stringify(content)).toString('base64url');
+  const requestHash = derive(JSON.stringify([method, url, body])).toString('base64url');
 
   await takeTurns(db, keyHash);
   const [earlier] = await answeredQuery(db).execute({ keyHash });
@@ -42,7 +50,7 @@ export async function answerOnce(
       'Your first try did go through, without these changes. Send this again only if you want both.',
     );
   }
-  const answer = await write();
+  const answer = contract.reply!.parse(await write());
   await db
     .insert(answeredRequests)
     .values({ keyHash, requestHash, sealedAnswer: seal(derive('answer'), answer), answeredAt: now })

@@ -67,7 +67,7 @@ export async function showTournament(
   return {
     ...event,
     isOrganiser,
-    about: viewer.pool === 'adult' ? notesOf(event) : '',
+    about: notesOf(event),
     organiser: isInReach ? toPerson(viewer, organiser) : null,
     contact: isInReach ? event.contact : null,
     publicUrl: publicUrlOf(ctx, event),

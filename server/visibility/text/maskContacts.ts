@@ -17,18 +17,18 @@ const ON_A_NETWORK = new RegExp(
 const DOTTED_WORD = /[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/gu;
 
 const isWebAddress = (word: string): boolean =>
-  word.includes('://') ||
-  (word.match(DOTTED_WORD) ?? []).some((host) => parse(host).isIcann || parse(host).isIp);
+  word.includes('://') || (word.match(DOTTED_WORD) ?? []).some((host) => parse(host).isIcann);
 
 const DATE = String.raw`(?:[0-2]?\d|3[01])[./-](?:[0-2]?\d|3[01])[./-]20\d\d|20\d\d-[01]\d-[0-3]\d|20\d\d ?[-/–] ?(?:20)?\d\d`;
 const POSTCODE = String.raw`\d{5}-\d{3,4}|\d{4}-\d{3}|\d{3}-\d{4}|\d{4,6}`;
-const alone = (pattern: string, flags: string): RegExp =>
-  new RegExp(String.raw`(?<!\d)(?:${pattern})(?!\d)`, flags);
-const DATES = alone(DATE, 'g');
-const A_POSTCODE = alone(POSTCODE, '');
+const alone = (pattern: string): RegExp => new RegExp(String.raw`(?<!\d)(?:${pattern})(?!\d)`, 'g');
+const DATES = alone(DATE);
+const POSTCODES = alone(POSTCODE);
 /** A postcode, with the house number that may stand before it. */
-const STREET_NUMBERS = new RegExp(String.raw`^(?:\d{1,5}(?:, | - | – ))?(?:${POSTCODE})$`);
-const DIGIT_RUN = /\+?\(?\p{Nd}(?:[^\p{L}\p{Nd}]{0,3}\p{Nd})*/gu;
+const STREET_NUMBERS = new RegExp(
+  String.raw`^(?:\d{1,5}(?:-\d{1,3})?(?:, | - | – ))?(?:${POSTCODE})$`,
+);
+const DIGIT_RUN = /\+?\(?\p{Nd}(?:(?:[^\p{L}\p{Nd}]{0,3}| ?\p{L} ?)\p{Nd})*/gu;
 const FEWEST_PHONE_DIGITS = 7;
 const MOST_LOOSE_DIGITS = 8;
 
@@ -43,9 +43,9 @@ function maskNumbers(text: string, country: string): string {
     (digitsOf(undated(run)).length >= FEWEST_PHONE_DIGITS && !STREET_NUMBERS.test(run));
   const masked = text.replace(DIGIT_RUN, (run) => (isPhone(run) ? MASK : run));
   // A number can also be spread between words.
-  const loose = digitsOf(undated(masked).replace(A_POSTCODE, ''));
-  const isSpread = loose.length > MOST_LOOSE_DIGITS || isMobile(masked);
-  return isSpread ? masked.replace(DIGIT_RUN, MASK) : masked;
+  const postcode = undated(masked).match(POSTCODES)?.at(-1) ?? '';
+  const loose = digitsOf(undated(masked)).length - digitsOf(postcode).length;
+  return loose > MOST_LOOSE_DIGITS ? masked.replace(DIGIT_RUN, MASK) : masked;
 }
 
 /** Text without a contact comes back as it was. `country` is where a mobile number would be dialled. */
