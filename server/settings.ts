@@ -3,6 +3,13 @@ import { z } from 'zod';
 const webAddress = z.url({ protocol: /^https?$/ });
 const origin = webAddress.transform((url) => new URL(url).origin);
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
+    'must be SHA-256 fingerprints: 32 pairs such as 14:6D:E9',
+  );
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -29,6 +36,11 @@ const settingsSchema = z.object({
     .regex(/^https?:\/\//, 'must start with https://')
     .optional(),
   MAP_TILES_CREDIT: z.string().default(''),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: commaList.pipe(z.array(fingerprint)).optional(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import type { Area } from '../area';
+import { appLinkRoutes } from './appLinks';
 import { route } from './route';
 
 const openApiText = memoize((app: FastifyInstance) => Buffer.from(JSON.stringify(app.swagger())));
@@ -26,5 +27,6 @@ export const serviceArea: Area = {
         : null,
     })),
     route(serviceApi.openApi, async (_, { request }) => openApiText(request.server)),
+    ...appLinkRoutes,
   ],
 };

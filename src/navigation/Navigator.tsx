@@ -22,7 +22,8 @@ const Stack = createStackNavigator<StackParams>();
 const entries = Object.entries(SCREENS) as [ScreenName, ScreenEntry][];
 
 const linking: LinkingOptions<StackParams> = {
-  prefixes: [LINK_PREFIX],
+  // The system hands over https links only for the host that the build names.
+  prefixes: [LINK_PREFIX, 'https://*'],
   config: {
     initialRouteName: 'Home',
     screens: {

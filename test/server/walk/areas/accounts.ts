@@ -1,4 +1,5 @@
 import { accountsApi } from '@core/api/accounts';
+import { appLinksApi } from '@core/api/appLinks';
 import { citiesApi } from '@core/api/cities';
 import { serviceApi } from '@core/api/service';
 import { randomUUID } from 'node:crypto';
@@ -14,6 +15,8 @@ export const walk: AreaWalk = async () => [
   { route: serviceApi.health, ...open },
   { route: serviceApi.about, ...open },
   { route: serviceApi.openApi, ...open },
+  { route: appLinksApi.apple, ...open },
+  { route: appLinksApi.android, ...open },
   { route: citiesApi.search, input: { query: { name: 'lis' } }, ...open },
   { route: citiesApi.nearest, input: { query: { lat: 38.7, lng: -9.1 } }, ...open },
   {
