@@ -1,12 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 import { join } from 'node:path';
 import 'tsx/cjs';
+import { APP_ID, APP_LINK_PATHS } from './core/appLinks';
 import { BRAND } from './core/brand';
 import { version } from './package.json';
+import { readBuildSettings, type BuildSettings } from './scripts/native/buildSettings';
+import { withHealthPolicyLink } from './scripts/native/withHealthPolicyLink';
 
 const asset = (name: string): string => join(__dirname, 'assets', name);
-
-const androidGoogleMapsApiKey = process.env.LETCORD_ANDROID_MAPS_KEY;
 
 const widget = {
   name: 'NextMatch',
@@ -19,7 +20,14 @@ const cameraPermission =
 const microphonePermission =
   'The court mirror listens for the ball to time your strokes. No sound leaves this phone.';
 
-const config: ExpoConfig = {
+/** The App Store wants a reason for whatever a library could ask for, even if the app never does. */
+const neverUses = (what: string): string => `Letcord never reads ${what}.`;
+
+/** The hosts whose https links open the app. */
+const linkHosts = ({ LETCORD_API_URL: url }: BuildSettings): string[] =>
+  url?.startsWith('https:') ? [new URL(url).hostname] : [];
+
+const describeApp = (settings: BuildSettings): ExpoConfig => ({
   name: 'Letcord',
   slug: 'letcord',
   scheme: 'letcord',
@@ -28,7 +36,9 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: asset('icon.png'),
   ios: {
-    bundleIdentifier: 'app.letcord',
+    bundleIdentifier: APP_ID,
+    buildNumber: String(settings.LETCORD_BUILD_NUMBER),
+    associatedDomains: linkHosts(settings).map((host) => `applinks:${host}`),
     // The widget learns of changes in the background.
     infoPlist: {
       UIBackgroundModes: ['fetch'],
@@ -37,15 +47,30 @@ const config: ExpoConfig = {
     entitlements: { 'com.apple.developer.declared-age-range': true },
   },
   android: {
-    package: 'app.letcord',
+    package: APP_ID,
+    versionCode: settings.LETCORD_BUILD_NUMBER,
+    intentFilters: linkHosts(settings).map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [
+        { scheme: 'https', host },
+        ...APP_LINK_PATHS.flatMap((path) => [{ path }, { pathPrefix: `${path}/` }]),
+      ],
+    })),
     permissions: [
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.health.READ_EXERCISE',
       'android.permission.health.READ_SLEEP',
       'android.permission.health.READ_STEPS',
     ],
-    // The calendar's own form adds a match, and needs neither.
-    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+    blockedPermissions: [
+      // The calendar's own form adds a match, and needs neither.
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      // Expo's template asks to draw over other apps.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: asset('mark.png'), backgroundColor: BRAND.court },
   },
   web: {
@@ -58,12 +83,18 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     'expo-localization',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
-    'react-native-health-connect',
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect needs Android 8.
+        android: { minSdkVersion: 26 },
+        // Built with the iOS 27 SDK, an app without scenes doesn't launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       '@kingstinct/react-native-healthkit',
       {
@@ -73,7 +104,7 @@ const config: ExpoConfig = {
         background: false,
       },
     ],
-    ['expo-notifications', { color: BRAND.court }],
+    ['expo-notifications', { icon: asset('notification.png'), color: BRAND.court }],
     ['expo-widgets', { widgets: [{ ...widget, supportedFamilies: ['systemSmall'] }] }],
     [
       'react-native-android-widget',
@@ -91,7 +122,7 @@ const config: ExpoConfig = {
     ],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey }],
+    ['react-native-maps', { androidGoogleMapsApiKey: settings.LETCORD_ANDROID_MAPS_KEY }],
     [
       'expo-splash-screen',
       { image: asset('mark.png'), imageWidth: 220, backgroundColor: BRAND.court },
@@ -102,18 +133,34 @@ const config: ExpoConfig = {
     ],
     [
       'expo-calendar',
-      { calendarPermission: 'Letcord adds the matches you choose to your calendar.' },
+      {
+        calendarPermission: 'Letcord adds the matches you choose to your calendar.',
+        remindersPermission: neverUses('your reminders'),
+      },
     ],
     [
       'expo-location',
-      { locationWhenInUsePermission: 'Letcord suggests your city and the courts nearest to you.' },
+      {
+        locationWhenInUsePermission: 'Letcord suggests your city and the courts nearest to you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: neverUses('your motion activity'),
+      },
     ],
   ],
   extra: {
-    hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey),
-    apiUrl: process.env.LETCORD_API_URL,
-    bugsnagKey: process.env.LETCORD_BUGSNAG_KEY,
+    hasAndroidMapsKey: Boolean(settings.LETCORD_ANDROID_MAPS_KEY),
+    apiUrl: settings.LETCORD_API_URL,
+    bugsnagKey: settings.LETCORD_BUGSNAG_KEY,
   },
-};
+});
 
-export default config;
+export function configFor(environment: Record<string, string | undefined>): ExpoConfig {
+  const settings = readBuildSettings(environment);
+  const policyUrl = settings.LETCORD_API_URL
+    ? `${settings.LETCORD_API_URL}/privacy`
+    : 'letcord://privacy';
+  return withHealthPolicyLink(describeApp(settings), policyUrl);
+}
+
+export default (): ExpoConfig => configFor(process.env);

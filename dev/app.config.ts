@@ -1,4 +1,4 @@
 import 'tsx/cjs';
-import config from '../app.config';
+import { configFor } from '../app.config';
 
-export default { ...config };
+export default configFor({ ...process.env, NODE_ENV: 'development' });

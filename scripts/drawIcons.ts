@@ -1,4 +1,4 @@
-/** Draws the icon, splash mark and favicons: a ball that has just clipped the net. */
+/** Draws the icon, splash mark, notification icon and favicons: a ball that has just clipped the net. */
 import { BRAND } from '@core/brand';
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
@@ -24,10 +24,20 @@ const mark = svg(`
   <clipPath id="safe"><circle cx="512" cy="512" r="512"/></clipPath>
   <g transform="translate(154 154) scale(.7)"><g clip-path="url(#safe)">${net}${ball}</g></g>`);
 
+// Android keeps only a notification icon's outline, so the seams are cut out.
+const outline = svg(`
+  <mask id="seams">
+    <rect width="1024" height="1024" fill="white"/>
+    <path d="M200 200q240 312 0 624M824 200q-240 312 0 624" transform="rotate(24 512 512)"
+      fill="none" stroke="black" stroke-width="72"/>
+  </mask>
+  <circle cx="512" cy="512" r="432" fill="white" mask="url(#seams)"/>`);
+
 async function drawIcons(): Promise<void> {
   await mkdir('public/icons', { recursive: true });
   await sharp(icon).removeAlpha().toFile('assets/icon.png');
   await sharp(mark).toFile('assets/mark.png');
+  await sharp(outline).resize(96).toFile('assets/notification.png');
   await sharp(icon).resize(48).toFile('assets/favicon.png');
   for (const size of [192, 512]) await sharp(icon).resize(size).toFile(`public/icons/${size}.png`);
 }

@@ -4,7 +4,7 @@ import { buildSync } from 'esbuild';
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
-import config from '../app.config';
+import { configFor } from '../app.config';
 
 // Without the court mirror's model and runtime, which are several times the size of the app.
 const OPENS_THE_APP =
@@ -14,6 +14,8 @@ const HEAD = `
 <link rel="manifest" href="/manifest.json">
 <link rel="apple-touch-icon" href="/icons/192.png">
 <script src="/registerWorker.js" defer></script>`;
+
+const config = configFor({ LETCORD_API_URL: 'same-origin' });
 
 const MANIFEST = {
   id: '/',
