@@ -5,6 +5,11 @@ import type { errorSchema } from './errors';
 import { id } from './fields';
 
 export const LIVE_PATH = '/api/live';
+/**
+ * Only our own page can set this cookie. Repeating it as the address's `proof` shows where a socket
+ * comes from when its `Origin` was lost on the way.
+ */
+export const SOCKET_PROOF_COOKIE = '__Host-letcord_socket';
 /** Room for the longest message with every character escaped. */
 export const LARGEST_FRAME_BYTES = 16 * 1024;
 export const PING_EVERY_MS = 25_000;

@@ -17,6 +17,11 @@ export function presentedToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.replace(/^Bearer /i, '') ?? cookieToken(request);
 }
 
+/** Only a browser says where a request comes from, and it has three ways of saying so. */
+export function isFromBrowser({ headers }: FastifyRequest): boolean {
+  return Boolean(headers.origin ?? headers['sec-fetch-site'] ?? headers.referer);
+}
+
 /** Signs in a user who has just proved who they are. */
 export async function grantSession(
   ctx: Context,
@@ -26,8 +31,7 @@ export async function grantSession(
   const account = toAccount(await loadViewer(ctx, userId), ctx.now);
   if (account.standing === 'revoked') throw accountBlocked(account.standing);
   const token = await openSession(ctx, userId);
-  // Only browsers name an origin.
-  if (!request.headers.origin) return { account, token };
+  if (!isFromBrowser(request)) return { account, token };
   reply.setCookie(SESSION_COOKIE, token, {
     path: '/api',
     httpOnly: true,

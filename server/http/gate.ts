@@ -1,11 +1,12 @@
 import { accessRefusal, type Access } from '@core/api/access';
 import { Refusal } from '@core/api/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { cookieToken, presentedToken } from '../accounts/credentials';
+import { cookieToken, isFromBrowser, presentedToken } from '../accounts/credentials';
 import { viewerForToken } from '../accounts/sessions';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, type Runtime } from '../context';
 import { createFloodGuard } from './floodGuard';
+import { isFromOwnPage } from './ownPage';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -21,7 +22,11 @@ function isFromAnotherSite(request: FastifyRequest, ourOrigins: string[]): boole
   const { origin, upgrade, authorization } = request.headers;
   const onlyReads = (request.method === 'GET' || request.method === 'HEAD') && !upgrade;
   if (onlyReads || authorization) return false;
-  return origin ? !ourOrigins.includes(origin) : cookieToken(request) !== undefined;
+  if (origin) return !ourOrigins.includes(origin);
+  return (
+    (isFromBrowser(request) || cookieToken(request) !== undefined) &&
+    !isFromOwnPage(request, ourOrigins)
+  );
 }
 
 /** Every request passes here before its body is read. A route that states no access is closed. */

@@ -26,7 +26,7 @@ const PARTS = {
   ],
   'Others who help us': [
     'Our mail and text message providers carry codes and notices. The map’s provider sees which part of the map you load. The forecast’s provider gets a court’s position and nothing about you. If the app crashes, Bugsnag may receive the error, the app’s version and your account number.',
-    'The web app sets one cookie, which keeps you signed in.',
+    'The web app sets two cookies: one keeps you signed in, and one lasts half a minute while chat connects.',
   ],
   'Taking it with you, or leaving': [
     'In Settings you can download all your data, or delete your account. Deleting happens at once. Confirmed matches, places in draws and the stars of reviews stay as “Former user”, so that others keep their results. Reported words are kept without your name until the report is closed.',

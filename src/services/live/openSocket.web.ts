@@ -1,7 +1,10 @@
-import { LIVE_PATH } from '@core/api/live';
+import { LIVE_PATH, SOCKET_PROOF_COOKIE } from '@core/api/live';
 import { appParts } from '../parts';
 
 /** The browser adds the sign-in's cookie. */
 export function openSocket(): WebSocket {
-  return new WebSocket((appParts().apiUrl || location.origin).replace(/^http/, 'ws') + LIVE_PATH);
+  const proof = crypto.getRandomValues(new Uint32Array(4)).join('-');
+  document.cookie = `${SOCKET_PROOF_COOKIE}=${proof}; Path=/; Secure; SameSite=Lax; Max-Age=30`;
+  const server = (appParts().apiUrl || location.origin).replace(/^http/, 'ws');
+  return new WebSocket(`${server}${LIVE_PATH}?proof=${proof}`);
 }
