@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { resumeSession } from './services/accounts/session';
 import { startCrashReports } from './services/crashes/crashReports';
+import { clearLeftCard } from './services/lockScreen';
 import { handInParts, type AppParts } from './services/parts';
 import { startWidget } from './services/widget/widget';
 
@@ -10,6 +11,7 @@ export function startApp(parts: AppParts): void {
   handInParts(parts);
   startCrashReports();
   startWidget();
+  void clearLeftCard();
   void resumeSession();
   registerRootComponent(App);
 }

@@ -3,7 +3,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 export const LONGEST_SESSION_HOURS = 4;
 export const LONGEST_SESSION_MS = milliseconds({ hours: LONGEST_SESSION_HOURS });
 export const MOST_STROKES = 6000;
-const LONGEST_BREAK_MS = milliseconds({ minutes: 30 });
+export const LONGEST_BREAK_MS = milliseconds({ minutes: 30 });
 
 interface Span {
   startedAt: string;

@@ -184,3 +184,37 @@ test('a camera that opens after its screen was left is turned off @mirror', asyn
   await page.evaluate(() => window.held.release());
   await expect.poll(() => page.evaluate(() => window.held.stream.active)).toBe(false);
 });
+
+/** Grants a wake lock as Safari does: during a tap, or once one has been granted in a tap. */
+function safariWakeLock() {
+  let isAllowed = false;
+  Object.assign(window, { locksHeld: 0 });
+  navigator.wakeLock.request = async () => {
+    isAllowed ||= window.event?.type === 'click';
+    if (!isAllowed) throw new DOMException('Permission was denied', 'NotAllowedError');
+    window.locksHeld++;
+    return { release: () => window.locksHeld-- };
+  };
+}
+
+test('a double tap starts one session, which keeps the screen on in Safari @mirror', async ({
+  server,
+  open,
+}) => {
+  const player = await server.addUser();
+  const page = await open(player, '/mirror/new', MAY_FILM);
+  const start = page.getByRole('button', { name: 'Start session' });
+  const { x, y, width, height } = await start.boundingBox();
+  await page.evaluate(safariWakeLock);
+
+  const tapWhereEndWillBe = () => page.mouse.click(x + 0.8 * width, y + height / 2);
+  await tapWhereEndWillBe();
+  await page.waitForFunction(() => document.body.innerText.includes('End session'));
+  await tapWhereEndWillBe();
+  await expect(shown(page, /Looking for you|Following you/)).toBeVisible(PATIENTLY);
+  expect((await player.call(mirrorApi.list)).items).toEqual([]);
+  expect(await page.evaluate(() => window.locksHeld)).toBeGreaterThan(0);
+
+  await press(page, 'Pause');
+  await expect.poll(() => page.evaluate(() => window.locksHeld)).toBe(0);
+});

@@ -35,7 +35,7 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
 
   const isRefused = camera?.status === 'denied';
   const footer = camera?.granted ? (
-    <Action kind="ball" icon={play} label="Start session" onPress={start} />
+    <Action kind="ball" icon={play} label="Start session" disabled={hasStarted} onPress={start} />
   ) : (
     <Action
       label={isRefused ? 'Try again' : 'Allow camera and mic'}

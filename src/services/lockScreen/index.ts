@@ -1,7 +1,8 @@
 import { once } from 'es-toolkit/function';
 import { toast } from '@/stores/prompts';
+import { reportCrash } from '../crashes/crashReports';
 import { inOrder } from './inOrder';
-import { openSurface } from './surface';
+import { clearSurface, openSurface } from './surface';
 import type { LockScreenCard } from './types';
 
 export type { LockScreenCard };
@@ -13,4 +14,9 @@ export function openLockScreen(): ((card: LockScreenCard) => Promise<void>) | nu
     toast('This session can’t show on your lock screen. It is still being counted.'),
   );
   return surface && inOrder(surface, explain);
+}
+
+/** The system keeps a card after its app was killed, so each start takes any such card down. */
+export function clearLeftCard(): Promise<void> {
+  return clearSurface().catch(reportCrash);
 }

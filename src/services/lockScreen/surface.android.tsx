@@ -1,8 +1,9 @@
-/** One ongoing notification, replaced by each card; the summary can be swiped away. */
+/** One notification, replaced by each card. Unless it is live it can be swiped away. */
 import { BRAND } from '@core/brand';
 import {
   AndroidImportance,
   AndroidNotificationVisibility,
+  dismissNotificationAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -15,6 +16,10 @@ import type { LockScreenSurface } from './types';
 const CHANNEL = 'court-mirror';
 // Android drops updates past five a second, which could lose the summary.
 const REST_MS = 300;
+
+export function clearSurface(): Promise<void> {
+  return dismissNotificationAsync(CHANNEL);
+}
 
 export function openSurface(): LockScreenSurface {
   const prepare = once(async () => {
@@ -42,7 +47,7 @@ export function openSurface(): LockScreenSurface {
         body: detail,
         color: BRAND.court,
         sound: false,
-        sticky: phase !== 'ended',
+        sticky: phase === 'live',
         autoDismiss: phase === 'ended',
       },
     });

@@ -4,3 +4,5 @@ import type { LockScreenSurface } from './types';
 export function openSurface(): LockScreenSurface | null {
   return null;
 }
+
+export async function clearSurface(): Promise<void> {}

@@ -10,6 +10,7 @@ import {
   type Frame,
 } from 'react-native-vision-camera';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+import { useIsInView } from '@/hooks/useIsInView';
 import { imagePicture } from '@/services/mirror/imagePicture';
 import type { LiveCameraProps } from './liveCameraProps';
 
@@ -22,6 +23,7 @@ export default function LiveCamera({
   maxHeight,
   children,
 }: LiveCameraProps): ReactNode {
+  const isInView = useIsInView();
   const [isBusy] = useState(() => createSynchronizable(false));
   // The app stays upright on a phone that lies on its side, while the frames turn with the phone.
   const [turn, setTurn] = useState(0);
@@ -35,6 +37,8 @@ export default function LiveCamera({
     [onPicture, onFailed, isBusy],
   );
 
+  const fail = useCallback((message: string) => onFailed(new Error(message)), [onFailed]);
+
   const onFrame = useCallback(
     (frame: Frame) => {
       'worklet';
@@ -42,14 +46,16 @@ export default function LiveCamera({
         if (isBusy.getBlocking()) return;
         // A frame's own timestamp has another unit and origin on each system.
         const t = Date.now();
-        const image = HybridFrameConverter.convertFrameToImage(frame);
         isBusy.setBlocking(true);
-        scheduleOnRN(take, image, t);
+        scheduleOnRN(take, HybridFrameConverter.convertFrameToImage(frame), t);
+      } catch (error) {
+        // VisionCamera would only log it. The camera stays busy, so it is reported once.
+        scheduleOnRN(fail, String(error));
       } finally {
         frame.dispose();
       }
     },
-    [take, isBusy],
+    [take, fail, isBusy],
   );
 
   const frames = useFrameOutput({
@@ -66,7 +72,7 @@ export default function LiveCamera({
   return (
     <View style={[styles.frame, upright]}>
       <Camera
-        isActive
+        isActive={isInView}
         device="back"
         outputs={[frames]}
         constraints={CONSTRAINTS}

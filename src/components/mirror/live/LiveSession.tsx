@@ -5,7 +5,7 @@ import pause from '@iconify-icons/mdi/pause';
 import play from '@iconify-icons/mdi/play';
 import stop from '@iconify-icons/mdi/stop';
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import {
   Action,
   PageFrame,
@@ -40,11 +40,20 @@ const CAMERA_LOST = {
     'Your strokes are safe. Check that Letcord may use the camera and that no other app has it, then resume.',
 };
 
+/** Pause and End take the place of Start session, so they wait out the second half of a double tap. */
+const DOUBLE_TAP_MS = 1000;
+
 export default function LiveSession({ session, onEnded }: Props): ReactNode {
   const loading = usePoseModel();
   const [halt, setHalt] = useState<PlacardProps | null>(null);
   const isPaused = !useIsInView() || halt !== null;
   const pipeline = useLiveSession({ session, model: loading.model, isPaused, onTimeUp: end });
+
+  const [isStarting, setStarting] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setStarting(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const onCameraFailed = useCallback((error: unknown) => {
     reportCrash(error);
@@ -77,9 +86,10 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
         kind="tonal"
         icon={halt ? play : pause}
         label={halt ? 'Resume' : 'Pause'}
+        disabled={isStarting}
         onPress={() => setHalt(halt ? null : PAUSED)}
       />
-      <Action grow icon={stop} label="End session" onPress={end} />
+      <Action grow icon={stop} label="End session" disabled={isStarting} onPress={end} />
     </Row>
   );
 

@@ -5,11 +5,11 @@ import type { Pipeline, Sight } from '@core/mirror/pipeline';
 import { BASELINE_SPOT } from '@core/mirror/pose/playerTracker';
 import accountCheck from '@iconify-icons/mdi/account-check';
 import accountSearch from '@iconify-icons/mdi/account-search-outline';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Tag, Tappable, Words } from '@/components/common';
 import { changeSession } from '@/services/mirror/runningSession';
+import { useStayAwake } from '@/services/mirror/useStayAwake';
 import CameraStage, { useStageHeight } from '../CameraStage';
 import LiveCamera from './LiveCamera';
 import SightDrawing from './SightDrawing';
@@ -35,7 +35,7 @@ export default function Viewfinder({
   // Only the start of a press says where it is, and a key press never does.
   const touched = useRef(spot);
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useStayAwake();
   useEffect(() => pipeline.aimAt(spot), [pipeline, spot]);
   useEffect(() => pipeline.flush, [pipeline]);
   const see = useCallback((picture: Picture) => pipeline.see(picture).then(setSight), [pipeline]);

@@ -1,18 +1,22 @@
-/** What the camera sees, in the shape that a session will use. */
-import { CameraView } from 'expo-camera';
+/**
+ * The session's own camera, not expo-camera's preview. On Android that one would run on the newer
+ * CameraX that VisionCamera brings, and in a browser it stays on if closed while still opening.
+ */
+import { asyncNoop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStayAwake } from '@/services/mirror/useStayAwake';
+import { toast } from '@/stores/prompts';
 import CameraStage, { useStageHeight } from '../CameraStage';
+import LiveCamera from '../live/LiveCamera';
+
+const explain = (): void => toast('The camera didn’t start. Another app may be using it.');
 
 export default function FramingPreview(): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const aspectRatio = width > height ? 16 / 9 : 9 / 16;
-  const maxWidth = useStageHeight() * aspectRatio;
+  const maxHeight = useStageHeight();
+  useStayAwake();
   return (
     <CameraStage>
-      <View aria-hidden style={{ width: '100%', maxWidth, aspectRatio }}>
-        <CameraView facing="back" style={StyleSheet.absoluteFill} />
-      </View>
+      <LiveCamera onPicture={asyncNoop} onFailed={explain} maxHeight={maxHeight} />
     </CameraStage>
   );
 }
