@@ -1,6 +1,6 @@
 /** iOS can't present a second modal over an open sheet, so its questions are system alerts. */
 import { useEffect, type ReactNode } from 'react';
-import { Alert } from 'react-native';
+import { AccessibilityInfo, Alert } from 'react-native';
 import { usePrompts } from '@/stores/prompts';
 import { ToastBar } from '../common';
 
@@ -21,5 +21,12 @@ export default function PromptHost(): ReactNode {
       },
     ]);
   }, [question]);
+
+  // iOS has no live regions. Queued, the message isn't cut off when a closing sheet moves the focus.
+  const toast = usePrompts((prompts) => prompts.toast);
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibilityWithOptions(toast.text, { queue: true });
+  }, [toast]);
+
   return <ToastBar />;
 }

@@ -9,6 +9,7 @@ import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useMirrorUploads } from '@/hooks/useMirrorUploads';
 import { usePushNotices } from '@/hooks/usePushNotices';
 import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
+import { askToKeepStorage } from '@/services/storage/deviceStorage';
 import { useSession } from '@/stores/session';
 
 /** Keeps the saved account in step with the server's. */
@@ -31,5 +32,6 @@ export default function SignedInServices(): null {
   useClubSync();
   useMirrorUploads();
   useWidgetUpdates();
+  useEffect(() => askToKeepStorage(), []);
   return null;
 }

@@ -1,6 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import { toast } from '@/stores/prompts';
 
+const DOWNLOAD_WAIT_MS = 5 * 60_000;
+
 export async function shareText(text: string): Promise<void> {
   if (navigator.share) {
     await navigator.share({ text }).catch((error: Error) => {
@@ -20,5 +22,6 @@ export async function saveFile(
 ): Promise<void> {
   const href = URL.createObjectURL(new Blob([content], { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
-  URL.revokeObjectURL(href);
+  // Safari reads the address only once the user has agreed to the download.
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_WAIT_MS);
 }

@@ -33,6 +33,11 @@ async function runInBackground(taskId: string): Promise<void> {
   BackgroundFetch.finish(taskId);
 }
 
+/** Background App Refresh is the user's to turn off, and Low Power Mode does so too. */
+async function reportUnlessTurnedOff(error: unknown): Promise<void> {
+  if ((await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE) reportCrash(error);
+}
+
 export function startWidget(): void {
   useSession.subscribe(({ account }, before) => {
     if (before.account && account?.id !== before.account.id) void showOnWidget([]);
@@ -44,5 +49,5 @@ export function startWidget(): void {
     { minimumFetchInterval: 30, enableHeadless: true, stopOnTerminate: false, startOnBoot: true },
     runInBackground,
     BackgroundFetch.finish,
-  ).catch(reportCrash);
+  ).catch(reportUnlessTurnedOff);
 }
