@@ -2,7 +2,11 @@
 import { z } from 'zod';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
 import { RANK_CLASSES } from '../ranking';
+import { issueText } from './issueText';
 import { appText, playerName } from './texts';
+
+// Every contract is built on this file, so the server and the app's forms both get these words.
+z.config({ customError: issueText });
 
 export const id = z.uuid('We can’t find that.').toLowerCase();
 export const idParams = z.object({ id });
