@@ -1,3 +1,0 @@
-<!doctype html>
-<title>Letcord</title>
-<script src="/toExpo.js"></script>
