@@ -1,6 +1,9 @@
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'es-toolkit';
 import { createHash, randomBytes } from 'node:crypto';
+import { sharedQueue, THREADS_PER_KIND } from '../turns';
+
+const inTurn = sharedQueue({ name: 'hashing', atOnce: THREADS_PER_KIND, longestWaitMs: 15_000 });
 
 export function randomToken(): string {
   return randomBytes(32).toString('base64url');
@@ -13,15 +16,16 @@ export function digest(value: string): string {
 
 /** Argon2id, for what people can guess: passwords and codes. */
 export function hashSecret(secret: string): Promise<string> {
-  return hash(secret.normalize('NFKC'));
+  return inTurn(() => hash(secret.normalize('NFKC')));
 }
 
-const decoyHash = once(() => hashSecret(randomToken()));
+const decoyHash = once(() => hash(randomToken()));
 
 /** Takes as long without a stored hash as with one, so that timing reveals no account. */
 export async function secretMatches(
   secret: string,
   storedHash: string | null | undefined,
 ): Promise<boolean> {
-  return verify(storedHash ?? (await decoyHash()), secret.normalize('NFKC'));
+  const expected = storedHash ?? (await decoyHash());
+  return inTurn(() => verify(expected, secret.normalize('NFKC')));
 }
