@@ -39,6 +39,7 @@ async function announceState(ctx: Context, userId: string): Promise<void> {
 
 export const reviewMembership: Job<{ userId: string }> = {
   name: 'review-membership',
+  pace: 'bulk',
   async run(ctx, { userId }) {
     // The account may have been deleted since the job was queued.
     if (!(await findMembership(ctx, userId))) return;
