@@ -16,6 +16,7 @@ import { rankingArea } from './ranking/area';
 import { repeatsArea } from './repeats/area';
 import { scheduleArea } from './schedule/area';
 import { tournamentsArea } from './tournaments/area';
+import { unsubscribeArea } from './unsubscribe/area';
 import { serviceArea } from './http/service';
 
 export const AREAS: Area[] = [
@@ -24,6 +25,7 @@ export const AREAS: Area[] = [
   citiesArea,
   accountsArea,
   noticesArea,
+  unsubscribeArea,
   playersArea,
   courtsArea,
   rankingArea,

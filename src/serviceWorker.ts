@@ -9,7 +9,7 @@ declare const APP_FILES: PrecacheEntry[];
 declare const self: { skipWaiting: () => Promise<void> };
 
 /** The API, and the pages that the server draws: member cards, courts, rankings and results. */
-const NOT_THE_APP = /^\/(api|card|c|r|t)\//;
+const NOT_THE_APP = /^\/(api|card|c|r|t|unsubscribe)\//;
 
 /** Too large to save for everyone, so they are kept once they have been used. */
 const COURT_MIRROR_FILES = /\/litert\/|\/microphoneTap\.js$|\.tflite$/;

@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
 import { enqueue } from '../jobs/queue';
 import { isEmail } from './address';
-import { secretMatches } from './secrets';
+import { secretMatchesAny } from './secrets';
 import { sendCodeJob } from './sendCode';
 import { challenges } from './tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from './throttle';
@@ -59,7 +59,9 @@ export async function redeemCode<Result>(
   if (tried.tries > CODE_TRIES)
     throw new Refusal('too_many', 'Too many tries. Ask for a new code.', 'code');
   const isFresh = tried.codeExpiresAt !== null && tried.codeExpiresAt > ctx.now;
-  if (!(await secretMatches(code, tried.codeHash)) || !isFresh) throw wrongCode();
+  // An address without an account was sent no code, and must take as long to refuse.
+  const hashes = tried.codeHashes.length > 0 ? tried.codeHashes : [null];
+  if (!(await secretMatchesAny(code, hashes)) || !isFresh) throw wrongCode();
 
   return inTransaction(ctx, async (transaction) => {
     const [spent] = await transaction.db

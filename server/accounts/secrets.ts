@@ -29,3 +29,11 @@ export async function secretMatches(
   const expected = storedHash ?? (await decoyHash());
   return inTurn(() => verify(expected, secret.normalize('NFKC')));
 }
+
+export async function secretMatchesAny(
+  secret: string,
+  storedHashes: (string | null)[],
+): Promise<boolean> {
+  const matches = await Promise.all(storedHashes.map((stored) => secretMatches(secret, stored)));
+  return matches.includes(true);
+}

@@ -1,50 +1,76 @@
 import { CODE_MINUTES } from '@core/accounts';
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { eq } from 'drizzle-orm';
-import { randomInt } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import type { Context } from '../context';
 import type { Mail } from '../delivery/mail';
-import type { Job } from '../jobs/queue';
+import { Undeliverable } from '../delivery/message';
+import { enqueue, type Job } from '../jobs/queue';
 import { findUserAt, isEmail } from './address';
-import { hashSecret } from './secrets';
+import { hashSecret, secretMatchesAny } from './secrets';
 import { challenges } from './tables';
+
+type Challenge = typeof challenges.$inferSelect;
+/** A text keeps to 160 characters of the GSM alphabet, which has no curly quotes, so as to be one SMS. */
+type Wording = Pick<Mail, 'subject' | 'text'>;
+
+/** In a code's first minute. After that the queue's own growing pauses apply. */
+const QUICK_RETRY_SECONDS = 2;
+
+const ALREADY_SIGNED_UP: Wording = {
+  subject: 'You already have a Letcord account',
+  text: `This address already has a Letcord account. Sign in with it, or choose "Forgot password". If you didn't ask for this, nothing has changed.`,
+};
+
+/** Lets this process repeat a code at each try, though only its hash is stored. */
+const CODE_KEY = randomBytes(32);
+
+/** Another process may have sent a code that arrived, so this one joins it and doesn't replace it. */
+async function issueCode({ db, now }: Context, { id, codeHashes }: Challenge): Promise<Wording> {
+  const number = createHmac('sha256', CODE_KEY).update(id).digest().readUIntBE(0, 6);
+  const code = String(number % 1_000_000).padStart(6, '0');
+  const added = (await secretMatchesAny(code, codeHashes)) ? [] : [await hashSecret(code)];
+  await db
+    .update(challenges)
+    .set({ codeHashes: [...codeHashes, ...added], codeExpiresAt: addMinutes(now, CODE_MINUTES) })
+    .where(eq(challenges.id, id));
+  return {
+    subject: 'Your Letcord code',
+    text: `${code} is your Letcord code. It works once, for ${CODE_MINUTES} minutes. Don't share it.`,
+  };
+}
 
 async function deliver({ parts }: Context, message: Mail): Promise<void> {
   if (isEmail(message.to)) return parts.mailer.send(message);
   if (!parts.sms) throw new Error('A code is waiting for an SMS gateway, and none is set');
-  return parts.sms.send({ to: message.to, text: message.text });
+  return parts.sms.send(message);
 }
 
 /** Makes the code as it sends it. Only the address's owner learns whether it has an account. */
 export const sendCodeJob: Job<{ challengeId: string }> = {
   name: 'send_code',
+  pace: 'awaited',
   async run(ctx, { challengeId }) {
     const [challenge] = await ctx.db
       .select()
       .from(challenges)
       .where(eq(challenges.id, challengeId));
     if (!challenge) return;
-    const { address: to, purpose } = challenge;
+    const { address: to, purpose, createdAt } = challenge;
+    const minutesWaited = differenceInMinutes(ctx.now, createdAt);
+    if (minutesWaited >= CODE_MINUTES) return;
     const hasAccount = (await findUserAt(ctx, to)) !== undefined;
-
     if (purpose === 'sign_in' && !hasAccount) return;
-    if (purpose !== 'sign_in' && hasAccount) {
-      return deliver(ctx, {
-        to,
-        subject: 'You already have a Letcord account',
-        text: 'This address already has a Letcord account. Sign in with it, or choose “Forgot password”. If you didn’t ask for this, nothing has changed.',
-      });
-    }
 
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
-    await ctx.db
-      .update(challenges)
-      .set({ codeHash: await hashSecret(code), codeExpiresAt: addMinutes(ctx.now, CODE_MINUTES) })
-      .where(eq(challenges.id, challengeId));
-    await deliver(ctx, {
-      to,
-      subject: 'Your Letcord code',
-      text: `${code} is your Letcord code. It works once, for ${CODE_MINUTES} minutes. Don’t share it.`,
-    });
+    const wording =
+      purpose !== 'sign_in' && hasAccount ? ALREADY_SIGNED_UP : await issueCode(ctx, challenge);
+    try {
+      await deliver(ctx, { ...wording, to, key: challengeId });
+    } catch (err) {
+      if (err instanceof Undeliverable || minutesWaited > 0) throw err;
+      ctx.log.warn({ err }, 'A code was not sent, and will be tried again');
+      await enqueue(ctx, sendCodeJob, { challengeId }, QUICK_RETRY_SECONDS);
+    }
   },
 };

@@ -126,7 +126,8 @@ export const challenges = pgTable('challenges', {
   /** Who asked, for a change of address. */
   userId: uuid().references(() => users.id),
   signUp: jsonb().$type<PendingSignUp>(),
-  codeHash: text(),
+  /** One for each process that has tried to send a code. */
+  codeHashes: text().array().notNull().default([]),
   codeExpiresAt: instant(),
   tries: integer().notNull().default(0),
   createdAt: instant().notNull(),

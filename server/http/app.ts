@@ -15,6 +15,7 @@ import type { Settings } from '../settings';
 import { answerError } from './errors';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
+const FORM_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
 
 /** Fastify with the plumbing that every route shares. */
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
@@ -39,6 +40,8 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
       (answer) =>
         JSON.stringify(compiled(schema).parse(answer)),
   );
+  // A page's button, or a mail program's, posts a form. No route reads its fields.
+  app.addContentTypeParser(FORM_TYPES, { parseAs: 'buffer' }, async () => undefined);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound('page');

@@ -9,6 +9,7 @@ import { groupBy } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../jobs/queue';
+import { unsubscribeUrlFor } from '../unsubscribe/link';
 import { loadStillUnseen } from './read';
 import { AWAITS_MAIL, notices } from './tables';
 
@@ -25,8 +26,10 @@ export const mailNoticesJob: Job<{ userId: string; noticeIds: string[] }> = {
     const missed = await loadStillUnseen(ctx, user, noticeIds);
     if (missed.length === 0) return;
     const { PUBLIC_URL } = ctx.settings;
+    const unsubscribeUrl = await unsubscribeUrlFor(ctx, userId);
     await ctx.parts.mailer.send({
       to: user.email,
+      unsubscribeUrl,
       subject:
         missed.length === 1
           ? noticeText(missed[0], formatWhen)
@@ -35,7 +38,7 @@ export const mailNoticesJob: Job<{ userId: string; noticeIds: string[] }> = {
         ...missed
           .slice(0, PAGE_SIZE)
           .map((notice) => `${noticeText(notice, formatWhen)}\n${PUBLIC_URL}${notice.link}`),
-        `To stop these messages, turn off “E-mail me what I miss”:\n${PUBLIC_URL}/settings`,
+        `To stop these messages:\n${unsubscribeUrl}`,
       ].join('\n\n'),
     });
   },

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { id } from './fields';
+
+const signedLink = {
+  path: '/unsubscribe/:id/:signature',
+  access: 'public',
+  params: z.object({ id, signature: z.string().regex(/^[\w-]{43}$/, 'We can’t find that link.') }),
+  produces: 'text/html',
+} as const;
+
+export const unsubscribeApi = {
+  ask: endpoint({
+    ...signedLink,
+    method: 'GET',
+    summary: 'The page that a notice mail links to. Opening it changes nothing.',
+  }),
+  confirm: endpoint({
+    ...signedLink,
+    method: 'POST',
+    summary: 'Turn off notice mail without signing in, as a mail program does (RFC 8058)',
+  }),
+};
