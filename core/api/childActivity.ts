@@ -21,10 +21,18 @@ export const childActivityApi = {
   schedule: endpoint({
     method: 'GET',
     path: '/api/guardian/children/:id/schedule',
-    summary: 'The matches that my child has agreed to',
+    summary: 'The matches that my child has agreed to or is booked for',
     access: 'adult',
     params: idParams,
     reply: z.object({ items: z.array(invite) }),
+  }),
+  callOff: endpoint({
+    method: 'POST',
+    path: '/api/guardian/children/:id/invites/:inviteId/withdrawal',
+    summary: 'Take my child out of one match',
+    access: 'adult',
+    params: idParams.extend({ inviteId: id }),
+    reply: done,
   }),
   invites: endpoint({
     ...read,

@@ -7,6 +7,7 @@ import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
 import {
   cityId,
+  day,
   discipline,
   done,
   id,
@@ -22,17 +23,38 @@ import {
   sport,
   text,
 } from './fields';
-import { prose } from './texts';
+import { courtAddress, courtLabel, nameText, prose } from './texts';
 
-const seat = z.object({ side: z.enum(SIDES), answer: z.enum(ANSWERS), isHost: z.boolean() });
+const seat = z.object({
+  side: z.enum(SIDES),
+  answer: z.enum(ANSWERS),
+  isHost: z.boolean(),
+  wantsMove: z.boolean(),
+});
 
 const matchCity = city.pick({ id: true, name: true, timeZone: true });
 export type MatchCity = z.infer<typeof matchCity>;
 
+/** It keeps its address for those who play there, even once it is no longer listed. */
+const matchCourt = courtRef.extend({ address: courtAddress, isListed: z.boolean() });
+
+const eventFixture = z.object({
+  tournamentId: id,
+  no: z.int(),
+  eventName: nameText('tournament', 'An event', 'tournamentId'),
+  /** The organiser set its time. No invite lies behind it: it opens and changes in its event. */
+  isBooked: z.boolean(),
+  /** Where a booked one is played; else empty. */
+  venue: nameText('tournament', '', 'tournamentId'),
+  court: courtLabel('tournamentId'),
+  /** Its players may enter its result. */
+  takesResult: z.boolean(),
+});
+
 /** A planned match as one player sees it. An open match is an invite to a whole city. */
 export const invite = z.object({
   id,
-  /** Rises with each new time or court. */
+  /** Rises with each change to its time, court or proposal. */
   version: z.int(),
   status: z.enum(INVITE_STATUSES),
   isCancelled: z.boolean(),
@@ -40,17 +62,25 @@ export const invite = z.object({
   discipline,
   startsAt: instant,
   city: matchCity,
-  court: courtRef.nullable(),
+  court: matchCourt.nullable(),
   note: prose('invite'),
   me: seat.nullable(),
   /** Someone who hasn't joined an open match is told only its host. */
   others: z.array(person.extend(seat.shape)),
   opening: z.object({ minLevel: level, maxLevel: level, placesLeft: z.int() }).nullable(),
+  proposal: z.object({ startsAt: instant, court: matchCourt.nullable() }).nullable(),
+  fixture: eventFixture.nullable(),
 });
 export type Invite = z.infer<typeof invite>;
 
 export const timeAndCourt = z.object({ startsAt: instant, courtId: id.nullish() });
 export type TimeAndCourt = z.infer<typeof timeAndCourt>;
+
+const proposalForm = timeAndCourt.extend({
+  /** The version that the form was filled in from. A change since then is refused. */
+  version: z.int32().optional(),
+});
+export type ProposalForm = z.infer<typeof proposalForm>;
 
 const planForm = timeAndCourt.extend({
   sport,
@@ -96,8 +126,15 @@ const setupQuery = z.object({
   playerId: id.optional(),
   courtId: id.optional(),
   cityId: queryCityId.optional(),
+  sport: sport.optional(),
 });
 export type InviteSetupQuery = z.infer<typeof setupQuery>;
+
+const meetingCity = matchCity.extend({
+  /** My next trip there, unless it is my own city. */
+  trip: z.object({ id, firstDay: day, lastDay: day }).nullable(),
+});
+export type MeetingCity = z.infer<typeof meetingCity>;
 
 const inviteSetup = z.object({
   /** Null for one who can't be found, like the court. */
@@ -105,7 +142,7 @@ const inviteSetup = z.object({
   court: courtRef.nullable(),
   sport,
   /** Where the match could be, the likeliest first. */
-  cities: z.array(matchCity),
+  cities: z.array(meetingCity),
 });
 export type InviteSetup = z.infer<typeof inviteSetup>;
 
@@ -113,7 +150,7 @@ export const invitesApi = {
   setup: endpoint({
     method: 'GET',
     path: '/api/invite-setup',
-    summary: 'What a new invite starts from, given a player, a court or a city',
+    summary: 'What a new invite starts from, given a player, a court, a city or a sport',
     access: 'player',
     query: setupQuery,
     reply: inviteSetup,
@@ -145,7 +182,7 @@ export const invitesApi = {
   answer: endpoint({
     method: 'POST',
     path: '/api/invites/:id/answer',
-    summary: 'Accept or decline the version that I saw',
+    summary: 'Accept or decline the version that I saw: the invite or, once I am in, its proposal',
     access: 'active',
     params: idParams,
     body: inviteAnswer,
@@ -157,7 +194,7 @@ export const invitesApi = {
     summary: 'Propose another time or court, which the others must accept',
     access: 'player',
     params: idParams,
-    body: timeAndCourt,
+    body: proposalForm,
     reply: done,
   }),
   addPlayer: endpoint({

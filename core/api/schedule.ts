@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { done, idParams } from './fields';
-import { invite } from './invites';
+import { done, idParams, queryNumber } from './fields';
+import { invite, timeAndCourt } from './invites';
+
+const fixtureParams = idParams.extend({ no: queryNumber.int().min(0) });
+const calendarAddress = z.object({ url: z.string().nullable() });
 
 export const scheduleApi = {
   list: endpoint({
     method: 'GET',
     path: '/api/schedule',
-    summary: 'My agreed matches that aren’t over, soonest first',
+    summary: 'My agreed matches and booked fixtures that aren’t over, soonest first',
     access: 'active',
     reply: z.object({ items: z.array(invite) }),
   }),
@@ -25,5 +28,57 @@ export const scheduleApi = {
     access: 'active',
     params: idParams,
     reply: done,
+  }),
+};
+
+export const fixturePlansApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/api/tournaments/:id/fixtures/:no/plan',
+    summary: 'The time that was proposed or agreed for a league fixture of mine',
+    access: 'active',
+    params: fixtureParams,
+    reply: z.object({ plan: invite.nullable() }),
+  }),
+  propose: endpoint({
+    method: 'POST',
+    path: '/api/tournaments/:id/fixtures/:no/plan',
+    summary: 'Propose a time and court to the other players of my league fixture',
+    access: 'player',
+    params: fixtureParams,
+    body: timeAndCourt,
+    reply: invite,
+  }),
+};
+
+const ownAddress = {
+  path: '/api/schedule/calendar-address',
+  access: 'adult',
+  reply: calendarAddress,
+} as const;
+
+export const calendarApi = {
+  address: endpoint({
+    ...ownAddress,
+    method: 'GET',
+    summary: 'The secret address of my schedule, if I have made one',
+  }),
+  replaceAddress: endpoint({
+    ...ownAddress,
+    method: 'POST',
+    summary: 'Make a secret address for my schedule, in place of any earlier one',
+  }),
+  removeAddress: endpoint({
+    ...ownAddress,
+    method: 'DELETE',
+    summary: 'Turn the secret address of my schedule off',
+  }),
+  feed: endpoint({
+    method: 'GET',
+    path: '/api/calendars/:secret/letcord.ics',
+    summary: 'A schedule for a calendar to subscribe to',
+    access: 'public',
+    params: z.object({ secret: z.base64url() }),
+    produces: 'text/calendar',
   }),
 };

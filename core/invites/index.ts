@@ -1,3 +1,4 @@
 export * from './limits';
+export * from './links';
 export * from './moves';
 export * from './status';

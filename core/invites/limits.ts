@@ -6,9 +6,11 @@ import {
   LEVEL_STEP,
   LOWEST_LEVEL,
   PLAYERS_PER_SIDE,
+  SPORT_NAMES,
   STARTING_LEVEL,
   type Discipline,
   type LevelRange,
+  type Sport,
 } from '../profile';
 
 export const FURTHEST_DAYS_AHEAD = 365;
@@ -23,6 +25,11 @@ export function timeRefusal(startsAt: Date, now: Date): Refusal | null {
   return startsAt > addDays(now, FURTHEST_DAYS_AHEAD)
     ? new Refusal('invalid', 'Choose a day within the next year.', 'startsAt')
     : null;
+}
+
+export function courtSportRefusal(court: { sports: Sport[] }, sport: Sport): Refusal | null {
+  const reason = `This court isn’t listed for ${SPORT_NAMES[sport].toLowerCase()}. Choose another.`;
+  return court.sports.includes(sport) ? null : new Refusal('invalid', reason, 'courtId');
 }
 
 /** How many can play besides the host. */

@@ -23,11 +23,20 @@ export function closedRefusal(invite: InviteState, now: Date): Refusal | null {
 export function changedRefusal(invite: { version: number }, seenVersion: number): Refusal | null {
   return invite.version === seenVersion
     ? null
-    : new Refusal('conflict', 'This match has just been moved. Look at it again.');
+    : new Refusal('conflict', 'This match has just changed. Look at it again.');
 }
 
 export function awaitsMyAnswer(invite: InviteState, now: Date): boolean {
   return invite.me?.answer === 'waiting' && !closedRefusal(invite, now);
+}
+
+/** A proposal lapses once its own time or the match's has come. */
+export function liveProposal<Invite extends InviteState>(
+  invite: Invite,
+  now: Date,
+): Invite['proposal'] | null {
+  const { proposal } = invite;
+  return proposal && !hasStarted(proposal, now) && !closedRefusal(invite, now) ? proposal : null;
 }
 
 export function proposalRefusal(invite: InviteState, now: Date): Refusal | null {
@@ -36,15 +45,21 @@ export function proposalRefusal(invite: InviteState, now: Date): Refusal | null 
     : closedRefusal(invite, now);
 }
 
+/** Whether the match can go on with one guest fewer. */
+export function canSparePlayer({ others, opening, fixture }: InviteState): boolean {
+  return !fixture && (opening !== null || stillIn(others).length > 1);
+}
+
 /** Whether this player's withdrawal ends the match for everyone, rather than freeing a place. */
-export function withdrawalCancels({ me, others, opening }: InviteState): boolean {
-  return Boolean(me?.isHost) || (!opening && stillIn(others).length < 2);
+export function withdrawalCancels(invite: InviteState): boolean {
+  return Boolean(invite.me?.isHost) || !canSparePlayer(invite);
 }
 
 export function extraPlayerRefusal(
   invite: InviteState & { discipline: Discipline },
   now: Date,
 ): Refusal | null {
+  if (invite.fixture) return new Refusal('forbidden', 'The draw decides who plays this match.');
   if (!invite.me?.isHost)
     return new Refusal('forbidden', 'Only the player who set up this match can add someone.');
   const places = invite.opening

@@ -14,6 +14,8 @@ export interface Seat {
   side: Side;
   answer: Answer;
   isHost: boolean;
+  /** Made the match's proposal, or has said yes to it. */
+  wantsMove: boolean;
 }
 
 /** The places that an open match offers to its city. */
@@ -22,25 +24,37 @@ export interface Opening extends LevelRange {
 }
 
 export interface InviteState extends Timed {
-  isCancelled: boolean;
+  status: InviteStatus;
   /** Null for someone who only looks at an open match. */
   me: Seat | null;
   others: Seat[];
   opening: Opening | null;
+  /** Another time or court. The agreed one stands until all who agreed to it want the move. */
+  proposal: Timed | null;
+  /** Set for a match of an event, whose players are those of the draw. */
+  fixture: object | null;
 }
 
 export function stillIn<Player extends Pick<Seat, 'answer'>>(players: readonly Player[]): Player[] {
   return players.filter(({ answer }) => answer !== 'declined');
 }
 
-/** A match is agreed, for those who said yes, as soon as two have. */
-export function inviteStatus(invite: InviteState, now: Date): InviteStatus {
-  const { me, others, opening } = invite;
-  if (invite.isCancelled) return 'cancelled';
-  if (me?.answer === 'declined' || (!opening && stillIn(others).length === 0)) return 'declined';
-  if (me?.answer === 'accepted' && others.some(({ answer }) => answer === 'accepted'))
-    return 'accepted';
-  return hasStarted(invite, now) ? 'expired' : 'sent';
+/** Those who declined are named only when nobody else is left. */
+export function companyOf<Player extends Pick<Seat, 'answer'>>({
+  others,
+}: {
+  others: Player[];
+}): Player[] {
+  const playing = stillIn(others);
+  return playing.length > 0 ? playing : others;
+}
+
+/** The status that the server gave, as the clock has changed it since. */
+export function inviteStatus(
+  invite: Pick<InviteState, 'status' | 'startsAt'>,
+  now: Date,
+): InviteStatus {
+  return invite.status === 'sent' && hasStarted(invite, now) ? 'expired' : invite.status;
 }
 
 /** A newcomer joins the side with fewer players, and the host's opponents when they are level. */

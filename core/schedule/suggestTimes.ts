@@ -1,7 +1,8 @@
 import { addHours } from 'date-fns/addHours';
+import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { mergeSlots, slotOverlap, type Slot } from '../profile';
-import { dayIn, daysAfter, instantAt } from '../time';
+import { dayIn, daysAfter, instantAt, type Day } from '../time';
 import { clashWith, type Timed } from './windows';
 
 const MOST_SUGGESTIONS = 4;
@@ -14,19 +15,45 @@ function sharedSlots(weeks: readonly (readonly Slot[])[]): Slot[] {
     .reduce((shared, week) => shared.flatMap((a) => week.flatMap((b) => slotOverlap(a, b) ?? [])));
 }
 
+/** The days of a trip, both ends included. */
+export interface Stay {
+  firstDay: Day;
+  lastDay: Day;
+}
+
+/** When the players are in the match's city. */
+export interface Whereabouts {
+  /** For each player who only visits it, their trips there. */
+  visits?: Stay[][];
+  /** Trips that take a player elsewhere. */
+  absences?: Stay[];
+}
+
+function daysToSearch(today: Day, { visits = [], absences = [] }: Whereabouts): Day[] {
+  const holds = (stays: Stay[], day: Day): boolean =>
+    stays.some(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+  const arrivals = visits.flat().map(({ firstDay }) => firstDay);
+  const days = [today, ...arrivals.filter((day) => day > today)].flatMap((first) =>
+    range(DAYS_SEARCHED).map((ahead) => daysAfter(first, ahead)),
+  );
+  return uniq(days)
+    .filter((day) => visits.every((stays) => holds(stays, day)) && !holds(absences, day))
+    .sort();
+}
+
 /** The next times at which everyone is usually free: the first hour of each shared slot that is clear of `agreed`. */
 export function suggestTimes(
   weeks: readonly [readonly Slot[], ...(readonly Slot[])[]],
   agreed: readonly Timed[],
   timeZone: string,
   now: Date,
+  whereabouts: Whereabouts = {},
 ): Date[] {
   const shared = sharedSlots(weeks);
   const earliest = addHours(now, SHORTEST_NOTICE_HOURS);
-  const today = dayIn(timeZone, now);
   const found: Date[] = [];
-  for (let ahead = 0; ahead < DAYS_SEARCHED && found.length < MOST_SUGGESTIONS; ahead++) {
-    const day = daysAfter(today, ahead);
+  for (const day of daysToSearch(dayIn(timeZone, now), whereabouts)) {
+    if (found.length >= MOST_SUGGESTIONS) break;
     for (const slot of shared.filter(({ weekday }) => weekday === new Date(day).getUTCDay())) {
       const start = range(slot.startHour, slot.endHour)
         .map((hour) => instantAt(timeZone, day, `${hour}:00`))

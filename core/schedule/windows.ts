@@ -1,11 +1,13 @@
 /** Which agreed match matters at a given moment. */
 import { addHours } from 'date-fns/addHours';
 import { sortBy, uniq } from 'es-toolkit/array';
+import { timeIn } from '../time';
 
 /** A match is taken to last this long. */
 export const MATCH_HOURS = 2;
 const WIDGET_LEAD_HOURS = 24;
 const IMMINENT_HOURS = 24;
+const LATE_HOURS = { from: '20:00', until: '06:00' };
 export const REMINDER_LEAD_HOURS = 2;
 const SCORE_ASKED_AFTER_HOURS = 1;
 export const SCORE_ASKED_FOR_DAYS = 7;
@@ -27,6 +29,12 @@ export function hasStarted(match: Timed, now: Date): boolean {
 /** Whether a change to this match can't wait: it is under way, or starts within 24 hours. */
 export function isImminent(match: Timed, now: Date): boolean {
   return addHours(match.startsAt, -IMMINENT_HOURS) <= now && now <= endOf(match);
+}
+
+/** A start that a guardian is warned of. */
+export function isLate(match: Timed, timeZone: string): boolean {
+  const time = timeIn(timeZone, match.startsAt);
+  return time >= LATE_HOURS.from || time < LATE_HOURS.until;
 }
 
 export function reminderTime(match: Timed): Date {

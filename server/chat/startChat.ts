@@ -1,10 +1,14 @@
 import { accessRefusal } from '@core/api/access';
 import { Refusal } from '@core/api/errors';
+import { and, eq, not } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { playsWith } from '../invites/playsWith';
 import { requirePlayers } from '../invites/requirePlayers';
 import { notifyGuardians } from '../notices/notifyGuardians';
+import { onlyConnectionsReason, takesMessagesFrom } from '../visibility/reach';
 import { pairKeyOf } from './seat';
 import { threadMembers, threads } from './tables';
 
@@ -21,7 +25,14 @@ export async function requireMayStartChat(
   playerId: string,
 ): Promise<void> {
   if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t message yourself.');
-  await requirePlayers(ctx, viewer, 'message', [playerId]);
+  // Hiding keeps strangers away, and someone whom they have chosen to play is none.
+  const purpose = (await playsWith(ctx, viewer.id, playerId)) ? 'reply' : 'approach';
+  await requirePlayers(ctx, viewer, purpose, [playerId]);
+  const [closed] = await ctx.db
+    .select({ name: users.name })
+    .from(users)
+    .where(and(eq(users.id, playerId), not(takesMessagesFrom(viewer))));
+  if (closed) throw new Refusal('forbidden', onlyConnectionsReason(closed.name));
   const refusal = accessRefusal('player', viewer);
   if (refusal) throw refusal;
 }

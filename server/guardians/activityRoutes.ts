@@ -3,7 +3,8 @@ import { DONE } from '@core/api/fields';
 import { listYouthChats } from '../chat/oversight';
 import { reportMessage } from '../chat/reportMessage';
 import { route, type Route } from '../http/route';
-import { loadSchedule } from '../invites/schedule';
+import { callOffForChild } from '../invites/callOffForChild';
+import { loadSchedule } from '../schedule/loadSchedule';
 import {
   listChildContacts,
   listChildInvites,
@@ -17,6 +18,10 @@ export const activityRoutes: Route[] = [
   route(childActivityApi.schedule, async (ctx, { viewer, params }) => {
     const agreed = await loadSchedule(ctx, await requireWard(ctx, viewer, params.id));
     return { items: agreed.map(withFirstNames) };
+  }),
+  route(childActivityApi.callOff, async (ctx, { viewer, params }) => {
+    await callOffForChild(ctx, await requireWard(ctx, viewer, params.id), params.inviteId);
+    return DONE;
   }),
   route(childActivityApi.invites, async (ctx, { viewer, params, query }) =>
     listChildInvites(ctx, await requireWard(ctx, viewer, params.id), query.cursor),

@@ -1,17 +1,16 @@
 import { Refusal } from '@core/api/errors';
-import type { InviteAnswer, TimeAndCourt } from '@core/api/invites';
-import { changedRefusal, closedRefusal, proposalRefusal, timeRefusal } from '@core/invites';
-import { and, eq } from 'drizzle-orm';
-import { spendAllowance } from '../accounts/throttle';
+import type { InviteAnswer } from '@core/api/invites';
+import { changedRefusal, closedRefusal } from '@core/invites';
 import type { Context } from '../context';
-import { requirePickableCourt } from '../courts/lookup';
 import type { Onlooker } from '../visibility/reach';
-import { announce, flagAnswer, seatIs, tellGuardiansOfYes } from './news';
-import { giveUpPlace } from './places';
+import { announce, flagAnswer, seatIs } from './news';
+import { cancelInvite, giveUpPlace } from './places';
+import { answerProposal, reviseInvite, settleProposal } from './proposals';
 import { isInTouch, lockInvite } from './read';
-import { INVITE_ALLOWANCE } from './createPlan';
-import { invites, seats } from './tables';
+import { seats } from './tables';
+import { tellGuardians } from './tellGuardians';
 
+/** A player who is already in answers the match's proposal instead. */
 export async function answerInvite(
   ctx: Context,
   viewer: Onlooker,
@@ -21,6 +20,8 @@ export async function answerInvite(
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, isInTouch(viewer));
   const changed = changedRefusal(invite, version);
   if (changed) throw changed;
+  if (invite.proposal && invite.me?.answer === 'accepted')
+    return answerProposal(ctx, viewer, row, answer);
   // A second try whose first got through.
   if (invite.me?.answer === answer && invite.status === answer) return;
   const refusal = closedRefusal(invite, ctx.now);
@@ -30,57 +31,15 @@ export async function answerInvite(
 
   if (answer === 'accepted') {
     await ctx.db.update(seats).set({ answer, isSeen: true }).where(seatIs(inviteId, viewer.id));
-    await tellGuardiansOfYes(ctx, row, viewer.id);
+    // Or the same yes from a second device would be taken for a yes to the proposal.
+    if (invite.proposal) await reviseInvite(ctx, row, {});
+    await tellGuardians(ctx, viewer, inviteId);
   } else {
     await giveUpPlace(ctx, row, viewer.id);
+    // Nobody else can take a place in a fixture.
+    if (row.fixture) await cancelInvite(ctx, inviteId);
   }
   await flagAnswer(ctx, inviteId, viewer.id);
   await announce(ctx, row, viewer.id, `{name} ${answer} the match on {when}.`);
-}
-
-/** Moves the invite itself, so its card in a chat stays true. Everyone else must say yes again. */
-export async function proposeAnotherTime(
-  ctx: Context,
-  viewer: Onlooker,
-  inviteId: string,
-  proposal: TimeAndCourt,
-): Promise<void> {
-  const { db, now } = ctx;
-  await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
-  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isInTouch(viewer));
-  const startsAt = new Date(proposal.startsAt);
-  const refusal = proposalRefusal(invite, now) ?? timeRefusal(startsAt, now);
-  if (refusal) throw refusal;
-  const currentCourtId = row.court?.id ?? null;
-  const { courtId = currentCourtId } = proposal;
-  if (+startsAt === +row.startsAt && courtId === currentCourtId)
-    throw new Refusal('invalid', 'Choose a different time or court.', 'startsAt');
-  await requirePickableCourt(ctx, courtId, currentCourtId);
-
-  await db
-    .update(invites)
-    .set({ startsAt, courtId, version: row.version + 1 })
-    .where(eq(invites.id, inviteId));
-  // Whoever has said no doesn't learn where the others will meet instead.
-  await db.delete(seats).where(and(eq(seats.inviteId, inviteId), eq(seats.answer, 'declined')));
-  await db
-    .update(seats)
-    .set({
-      startsAt,
-      answer: 'waiting',
-      box: 'received',
-      listedAt: now,
-      isSeen: false,
-      isReminded: false,
-    })
-    .where(eq(seats.inviteId, inviteId));
-  await db
-    .update(seats)
-    .set({ answer: 'accepted', box: 'sent', isSeen: true })
-    .where(seatIs(inviteId, viewer.id));
-  const wording =
-    +startsAt === +row.startsAt
-      ? '{name} proposed another court for {when}.'
-      : '{name} proposed another time: {when}.';
-  await announce(ctx, { ...row, startsAt }, viewer.id, wording);
+  await settleProposal(ctx, viewer, row);
 }

@@ -5,8 +5,8 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/thro
 import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
-import { requirePickableCourt } from '../courts/lookup';
 import { loadInviteRow, type InviteRow } from './read';
+import { requireCourtFor } from './requireCourtFor';
 import { invites, seats } from './tables';
 
 export const INVITE_ALLOWANCE: Allowance = {
@@ -20,19 +20,19 @@ export const INVITE_ALLOWANCE: Allowance = {
 export async function createPlan(
   ctx: Context,
   host: Viewer,
-  form: PlanForm,
+  form: PlanForm & { fixtureId?: string },
   opening?: Opening,
 ): Promise<InviteRow> {
   const startsAt = new Date(form.startsAt);
   const refusal = timeRefusal(startsAt, ctx.now);
   if (refusal) throw refusal;
   await spendAllowance(ctx, INVITE_ALLOWANCE, host.id);
-  await requirePickableCourt(ctx, form.courtId);
+  await requireCourtFor(ctx, form.sport, form.courtId);
   const city = form.cityId ? await requireCity(ctx, form.cityId) : host.city;
   const [{ id }] = await ctx.db
     .insert(invites)
     .values({
-      ...pick(form, ['sport', 'discipline', 'courtId', 'note']),
+      ...pick(form, ['sport', 'discipline', 'courtId', 'note', 'fixtureId']),
       ...opening,
       startsAt,
       hostId: host.id,

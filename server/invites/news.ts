@@ -1,28 +1,42 @@
 /** How a change to an invite reaches its players. */
-import { stillIn } from '@core/invites';
+import { inviteLink, stillIn } from '@core/invites';
+import type { LocalInstant } from '@core/notices';
+import { isImminent } from '@core/schedule';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
-import { notifyGuardians } from '../notices/notifyGuardians';
 import { markLinksSeen } from '../notices/seen';
 import type { InviteRow } from './read';
 import { seats } from './tables';
 
-export const inviteLink = (inviteId: string): string => `/invites/${inviteId}`;
-
 export const seatIs = (inviteId: string, userId: string): SQL | undefined =>
   and(eq(seats.inviteId, inviteId), eq(seats.userId, userId));
 
-/** Leaves a notice for the actor's fellow players, or for those given, and refreshes everyone's apps. */
+export const whenOf = ({ startsAt, city }: InviteRow): LocalInstant => ({
+  at: startsAt.toISOString(),
+  timeZone: city.timeZone,
+});
+
+interface Delivery {
+  /** All who are still in, unless given. */
+  toIds?: string[];
+  isUrgent?: boolean;
+  link?: string;
+}
+
+/** Leaves a notice for the actor's fellow players, and refreshes everyone's apps. */
 export async function announce(
   ctx: Context,
   row: InviteRow,
   actorId: string,
   wording: string,
-  toIds: string[] = stillIn(row.players).map(({ id }) => id),
+  {
+    toIds = stillIn(row.players).map(({ id }) => id),
+    isUrgent = isImminent(row, ctx.now),
+    link = inviteLink(row.id),
+  }: Delivery = {},
 ): Promise<void> {
-  const link = inviteLink(row.id);
-  await markLinksSeen(ctx, actorId, [link]);
+  await markLinksSeen(ctx, actorId, [inviteLink(row.id)]);
   await notify(
     ctx,
     toIds.filter((id) => id !== actorId),
@@ -32,7 +46,8 @@ export async function announce(
       link,
       // A block calls off a match, and the other player must not be left waiting at the court.
       crossesBlocks: true,
-      when: { at: row.startsAt.toISOString(), timeZone: row.city.timeZone },
+      when: whenOf(row),
+      isUrgent,
     },
   );
   ctx.tell([actorId], { type: 'changed' });
@@ -48,20 +63,4 @@ export async function flagAnswer(
     .update(seats)
     .set({ listedAt: now, isSeen: false })
     .where(and(eq(seats.inviteId, inviteId), eq(seats.box, 'sent'), ne(seats.userId, actorId)));
-}
-
-/** `before` is the invite as it was before this player's yes. The first yes commits the proposer too. */
-export async function tellGuardiansOfYes(
-  ctx: Context,
-  before: InviteRow,
-  playerId: string,
-): Promise<void> {
-  const agreedIds = before.players
-    .filter(({ answer }) => answer === 'accepted')
-    .map(({ id }) => id);
-  await notifyGuardians(
-    ctx,
-    agreedIds.length === 1 ? [playerId, ...agreedIds] : [playerId],
-    '{name} has agreed to meet someone for a match.',
-  );
 }

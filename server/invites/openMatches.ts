@@ -10,11 +10,12 @@ import type { Context } from '../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { listings } from '../players/tables';
 import { connectedTo, reachable, unblocked, type Onlooker } from '../visibility/reach';
-import { announce, flagAnswer, tellGuardiansOfYes } from './news';
+import { announce, flagAnswer } from './news';
 import { changePlacesLeft } from './places';
 import { inviteColumns, isSeated, loadInviteRow, lockInvite, toInvite } from './read';
 import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
+import { tellGuardians } from './tellGuardians';
 
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */
 function isOfferedTo(viewer: Onlooker, cityId: number): SQL {
@@ -113,7 +114,7 @@ export async function joinOpenMatch(
     isSeen: true,
   });
   await changePlacesLeft(ctx, row, -1);
-  await tellGuardiansOfYes(ctx, row, viewer.id);
+  await tellGuardians(ctx, viewer, inviteId);
   await flagAnswer(ctx, inviteId, viewer.id);
   await announce(ctx, row, viewer.id, '{name} joined the match on {when}.');
 }

@@ -13,6 +13,10 @@ export async function changePlacesLeft({ db }: Context, row: InviteRow, by: numb
     .where(eq(invites.id, row.id));
 }
 
+export async function cancelInvite({ db }: Context, inviteId: string): Promise<void> {
+  await db.update(invites).set({ isCancelled: true }).where(eq(invites.id, inviteId));
+}
+
 /** An open match forgets the player and offers the place again; any other invite keeps their no. */
 export async function giveUpPlace(ctx: Context, row: InviteRow, userId: string): Promise<void> {
   const seat = seatIs(row.id, userId);

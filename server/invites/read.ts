@@ -1,23 +1,36 @@
 /** Reads invites as one player sees them. */
 import { notFound } from '@core/api/errors';
 import type { Invite } from '@core/api/invites';
-import { inviteStatus, type Opening, type Seat } from '@core/invites';
+import {
+  inviteStatus,
+  liveProposal,
+  stillIn,
+  type InviteStatus,
+  type Opening,
+  type Seat,
+} from '@core/invites';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
-import { courts } from '../courts/tables';
+import { courts, IS_PUBLISHED } from '../courts/tables';
 import { toPerson, type PersonRow } from '../visibility/people';
 import { reachable, type Onlooker } from '../visibility/reach';
-import { invites, seats } from './tables';
+import { invites, IS_AGREED, seats } from './tables';
 
-export type PlayerRow = PersonRow & Seat;
+export type PlayerRow = PersonRow & Seat & { isAgreed: boolean };
 
 export type InviteRow = Omit<Invite, 'startsAt' | 'status' | 'me' | 'others'> & {
   startsAt: Date;
   players: PlayerRow[];
 };
+
+// Only a court that an operator took down loses its address.
+const courtOf = (courtId: SQL): SQL<Invite['court']> => sql`(select json_build_object(
+    'id', id, 'name', name, 'isListed', ${IS_PUBLISHED},
+    'address', case when status = 'removed' then '' else address end)
+  from ${courts} where id = ${courtId})`;
 
 /** Select these from `invites`, and pass the row to `toInvite`. */
 export const inviteColumns = {
@@ -32,32 +45,60 @@ export const inviteColumns = {
   ]),
   city: sql<Invite['city']>`(select json_build_object('id', id, 'name', name, 'timeZone', time_zone)
     from ${cities} where id = invites.city_id)`,
-  court: sql<Invite['court']>`(select json_build_object('id', id, 'name', name)
-    from ${courts} where id = invites.court_id)`,
+  court: courtOf(sql`invites.court_id`),
+  proposal: sql<
+    Invite['proposal']
+  >`case when invites.proposed_starts_at is not null then json_build_object(
+    'startsAt', invites.proposed_starts_at, 'court', ${courtOf(sql`invites.proposed_court_id`)}) end`,
+  fixture: sql<
+    Invite['fixture']
+  >`(select json_build_object('tournamentId', event.id, 'no', fixtures.no,
+      'eventName', event.name, 'takesResult', event.players_enter_results,
+      'isBooked', false, 'venue', '', 'court', '')
+    from fixtures join tournaments event on event.id = fixtures.tournament_id
+    where fixtures.id = invites.fixture_id)`,
   opening: sql<Opening | null>`case when invites.places_left is not null then json_build_object(
     'minLevel', invites.min_level, 'maxLevel', invites.max_level, 'placesLeft', invites.places_left) end`,
   players: sql<PlayerRow[]>`(select coalesce(json_agg(json_build_object(
       'id', player.id, 'name', player.name, 'photoId', player.photo_id, 'pool', player.pool,
-      'standing', player.standing, 'side', seat.side, 'answer', seat.answer,
-      'isHost', player.id = invites.host_id)
+      'standing', player.standing, 'side', seats.side, 'answer', seats.answer,
+      'wantsMove', seats.wants_move, 'isAgreed', ${IS_AGREED}, 'isHost', player.id = invites.host_id)
       order by player.id <> invites.host_id, player.search_name), '[]')
-    from ${seats} seat join ${users} player on player.id = seat.user_id
-    where seat.invite_id = invites.id)`,
+    from ${seats} join ${users} player on player.id = seats.user_id
+    where seats.invite_id = invites.id)`,
 };
 
-const seatOf = ({ side, answer, isHost }: Seat): Seat => ({ side, answer, isHost });
+const seatOf = ({ side, answer, isHost, wantsMove }: Seat): Seat => ({
+  side,
+  answer,
+  isHost,
+  wantsMove,
+});
 
-export function toInvite(viewer: Onlooker, { players, ...row }: InviteRow, now: Date): Invite {
+function statusFor(me: PlayerRow | undefined, row: InviteRow): InviteStatus {
+  if (row.isCancelled) return 'cancelled';
+  if (me?.isAgreed) return 'accepted';
+  const isLeftAlone = !row.opening && stillIn(row.players).length < 2;
+  return me?.answer === 'declined' || isLeftAlone ? 'declined' : 'sent';
+}
+
+export function toInvite(viewer: Onlooker, row: InviteRow, now: Date): Invite {
+  const { players, ...plan } = row;
   const me = players.find(({ id }) => id === viewer.id);
-  const state = {
-    ...row,
+  const invite = {
+    ...plan,
+    status: inviteStatus({ status: statusFor(me, row), startsAt: row.startsAt }, now),
     startsAt: row.startsAt.toISOString(),
     me: me ? seatOf(me) : null,
     others: players
       .filter((player) => (me ? player !== me : player.isHost))
       .map((player) => ({ ...toPerson(viewer, player), ...seatOf(player) })),
   };
-  return { ...state, status: inviteStatus(state, now) };
+  const proposal = me ? liveProposal(invite, now) : null;
+  return {
+    ...invite,
+    proposal: proposal && { ...proposal, startsAt: new Date(proposal.startsAt).toISOString() },
+  };
 }
 
 /** A condition on `invites`: the viewer is one of its players. */
@@ -66,11 +107,11 @@ export function isSeated(viewer: Onlooker): SQL {
     where seat.invite_id = invites.id and seat.user_id = ${viewer.id})`;
 }
 
-/** A condition on `invites`: it has another player whom the viewer can reach and whose `seat` passes the test. */
-export function hasCompany(viewer: Onlooker, test: SQL = sql`true`): SQL {
+/** A condition on `invites`: it has another player whom the viewer can reach. */
+function hasCompany(viewer: Onlooker): SQL {
   return sql`(select true from ${seats} seat join ${users} on ${users.id} = seat.user_id
     where seat.invite_id = invites.id and seat.user_id <> ${viewer.id}
-      and ${reachable(viewer, 'reply')} and ${test} limit 1)`;
+      and ${reachable(viewer, 'reply')} limit 1)`;
 }
 
 /** A condition on the viewer's own `invites`: one drops out when all its others are out of reach. */
@@ -114,13 +155,18 @@ export async function loadInviteRow(
   return row;
 }
 
+export interface LockedInvite {
+  row: InviteRow;
+  invite: Invite;
+}
+
 /** Changes to one invite take turns. Its players are read after the wait, in a statement of their own. */
 export async function lockInvite(
   ctx: Context,
   viewer: Onlooker,
   inviteId: string,
   mayBeSeen: SQL = isSeated(viewer),
-): Promise<{ row: InviteRow; invite: Invite }> {
+): Promise<LockedInvite> {
   await ctx.db
     .select({ id: invites.id })
     .from(invites)

@@ -1,12 +1,17 @@
+import { inviteLink } from '@core/invites';
 import { REMINDER_LEAD_HOURS } from '@core/schedule';
 import { addHours } from 'date-fns/addHours';
-import { and, eq, gt, lte, not, sql } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
-import { notify } from '../notices/notify';
-import { inviteLink } from './news';
-import { AWAITS_REMINDER, invites, seats } from './tables';
+import { notify, type NoticeDraft } from '../notices/notify';
+import { AWAITS_REMINDER, invites, IS_AGREED, seats } from './tables';
+
+export function reminderNotice(startsAt: Date, timeZone: string, link: string): NoticeDraft {
+  const when = { at: startsAt.toISOString(), timeZone };
+  return { wording: 'Your match is coming up: {when}.', when, link, isReminder: true };
+}
 
 /** Reminds each player of an agreed match once, and again if its time is moved. */
 export async function remindPlayers(ctx: Context): Promise<void> {
@@ -21,9 +26,7 @@ export async function remindPlayers(ctx: Context): Promise<void> {
         AWAITS_REMINDER,
         gt(seats.startsAt, ctx.now),
         lte(seats.startsAt, addHours(ctx.now, REMINDER_LEAD_HOURS)),
-        not(invites.isCancelled),
-        sql`exists (select from ${seats} seat where seat.invite_id = invites.id
-          and seat.user_id <> seats.user_id and seat.answer = 'accepted')`,
+        IS_AGREED,
       ),
     )
     .returning({
@@ -37,12 +40,7 @@ export async function remindPlayers(ctx: Context): Promise<void> {
     await notify(
       ctx,
       players.map(({ userId }) => userId),
-      {
-        wording: 'Your match is coming up: {when}.',
-        when: { at: startsAt.toISOString(), timeZone },
-        link: inviteLink(inviteId),
-        isReminder: true,
-      },
+      reminderNotice(startsAt, timeZone, inviteLink(inviteId)),
     );
   }
 }

@@ -87,14 +87,17 @@ async function seatGuests(
       isSeen: false,
     })),
   );
-  await announce(ctx, row, host.id, '{name} invited you to play on {when}.', guestIds);
+  await announce(ctx, row, host.id, '{name} invited you to play on {when}.', {
+    toIds: guestIds,
+    isUrgent: false,
+  });
 }
 
-/** Returns the invite's id. Inside a chat that already exists, the purpose is `reply`. */
+/** Returns the invite's id. In a chat that already exists, or for a fixture, the purpose is `reply`. */
 export async function sendInvite(
   ctx: Context,
   host: Viewer,
-  form: InviteForm,
+  form: InviteForm & { fixtureId?: string },
   purpose: 'approach' | 'reply' = 'approach',
 ): Promise<string> {
   const problem = guestProblem(form, form.discipline);

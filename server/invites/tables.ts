@@ -39,6 +39,11 @@ export const invites = pgTable(
     minLevel: real(),
     maxLevel: real(),
     placesLeft: integer(),
+    /** Another time and court for a match that is agreed. */
+    proposedStartsAt: instant(),
+    proposedCourtId: uuid().references(() => courts.id),
+    /** The league fixture that it sets a time for. */
+    fixtureId: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -46,8 +51,16 @@ export const invites = pgTable(
       .on(table.cityId, table.pool, table.startsAt, table.id, table.sport)
       .where(HAS_FREE_PLACE),
     index().on(table.hostId, table.startsAt),
+    index('invites_of_fixture')
+      .on(table.fixtureId)
+      .where(sql`fixture_id is not null`),
   ],
 );
+
+/** A condition on `seats` joined to `invites`: a match is agreed, for those who said yes, as soon as two have. */
+export const IS_AGREED = sql<boolean>`(seats.answer = 'accepted' and not invites.is_cancelled
+  and (select true from seats fellow where fellow.invite_id = seats.invite_id
+    and fellow.user_id <> seats.user_id and fellow.answer = 'accepted' limit 1) is true)`;
 
 export const AWAITS_REMINDER = sql`seats.answer = 'accepted' and not seats.is_reminded`;
 
@@ -63,10 +76,11 @@ export const seats = pgTable(
     answer: text().$type<Answer>().notNull(),
     /** The invite's, so that a schedule is one range of an index. */
     startsAt: instant().notNull(),
-    /** Sent for whoever proposed the current time. */
+    /** Sent for whoever last proposed a time. */
     box: text().$type<Box>().notNull(),
     listedAt: instant().notNull(),
     isSeen: boolean().notNull(),
+    wantsMove: boolean().notNull().default(false),
     isReminded: boolean().notNull().default(false),
     isScoreSkipped: boolean().notNull().default(false),
   },

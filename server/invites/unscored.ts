@@ -11,7 +11,7 @@ import { matches, matchPlayers } from '../matches/tables';
 import { ANY_ONLOOKER, type Onlooker } from '../visibility/reach';
 import { seatIs } from './news';
 import { inviteColumns, toInvite } from './read';
-import { isAgreedBy } from './schedule';
+import { isAgreedBy } from './agreed';
 import { invites, seats } from './tables';
 
 /** A result of that day and sport, sent since the start, with this player and another of the invite's. */

@@ -1,21 +1,22 @@
-import type { Invite } from '@core/api/invites';
-import { closedRefusal, withdrawalCancels } from '@core/invites';
+import { closedRefusal, inviteLink, stillIn, withdrawalCancels } from '@core/invites';
+import { isImminent } from '@core/schedule';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { withdrawNotices } from '../notices/notify';
+import { notify, withdrawNotices } from '../notices/notify';
 import type { Onlooker } from '../visibility/reach';
-import { announce, flagAnswer, inviteLink } from './news';
-import { giveUpPlace } from './places';
-import { lockInvite, type InviteRow } from './read';
-import { invites, seats } from './tables';
+import { announce, flagAnswer, whenOf } from './news';
+import { cancelInvite, giveUpPlace } from './places';
+import { settleProposal } from './proposals';
+import { loadInviteRow, lockInvite, type LockedInvite } from './read';
+import { seats } from './tables';
 
 async function stepOut(
   ctx: Context,
   viewer: Onlooker,
-  { row, invite }: { row: InviteRow; invite: Invite },
+  { row, invite }: LockedInvite,
 ): Promise<string> {
   if (withdrawalCancels(invite)) {
-    await ctx.db.update(invites).set({ isCancelled: true }).where(eq(invites.id, row.id));
+    await cancelInvite(ctx, row.id);
     return '{name} cancelled the match on {when}.';
   }
   await giveUpPlace(ctx, row, viewer.id);
@@ -34,30 +35,62 @@ export async function withdrawFromInvite(
   const wording = await stepOut(ctx, viewer, locked);
   await flagAnswer(ctx, inviteId, viewer.id);
   await announce(ctx, locked.row, viewer.id, wording);
+  await settleProposal(ctx, viewer, locked.row);
 }
 
-/**
- * Takes a player out of every match still to come, or those that pass a condition on `seats`.
- * Only those who had agreed to meet them are told, so that nobody waits at a court.
- */
-export async function withdrawFromAll(ctx: Context, player: Onlooker, only?: SQL): Promise<void> {
+/** Locks, one after another, a player's live matches still to come that pass a condition on `seats`. */
+export async function* lockComing(
+  ctx: Context,
+  player: Onlooker,
+  only?: SQL,
+): AsyncGenerator<LockedInvite> {
   const coming = await ctx.db
     .select({ inviteId: seats.inviteId })
     .from(seats)
     .where(and(eq(seats.userId, player.id), gt(seats.startsAt, ctx.now), only))
     .orderBy(seats.inviteId);
   for (const { inviteId } of coming) {
-    const { row, invite } = await lockInvite(ctx, player, inviteId);
-    if (closedRefusal(invite, ctx.now)) continue;
-    const wording = await stepOut(ctx, player, { row, invite });
-    // A moved invite may have been agreed at its earlier time.
-    if (invite.status === 'accepted' || invite.version > 1) {
-      await announce(ctx, row, player.id, wording);
-    } else {
-      const concernedIds = withdrawalCancels(invite)
-        ? row.players.map(({ id }) => id)
-        : [player.id];
-      await withdrawNotices(ctx, concernedIds, inviteLink(inviteId));
-    }
+    const locked = await lockInvite(ctx, player, inviteId);
+    if (!closedRefusal(locked.invite, ctx.now)) yield locked;
   }
+}
+
+/** Only those who had agreed to meet the player are told, so that nobody waits at a court. */
+export async function withdrawQuietly(
+  ctx: Context,
+  player: Onlooker,
+  { row, invite }: LockedInvite,
+): Promise<void> {
+  const wording = await stepOut(ctx, player, { row, invite });
+  const cancels = withdrawalCancels(invite);
+  const concerned = row.players.filter(({ id }) => cancels || id === player.id);
+  if (concerned.some(({ isAgreed }) => isAgreed)) await announce(ctx, row, player.id, wording);
+  else
+    await withdrawNotices(
+      ctx,
+      concerned.map(({ id }) => id),
+      inviteLink(row.id),
+    );
+  await settleProposal(ctx, player, row);
+}
+
+/** Takes a player out of every match still to come. */
+export async function withdrawFromAll(ctx: Context, player: Onlooker): Promise<void> {
+  for await (const locked of lockComing(ctx, player)) await withdrawQuietly(ctx, player, locked);
+}
+
+/** Cancels a fixture's invite that its event has overtaken. */
+export async function callOffInvite(ctx: Context, inviteId: string): Promise<void> {
+  await cancelInvite(ctx, inviteId);
+  const row = await loadInviteRow(ctx, inviteId);
+  await notify(
+    ctx,
+    stillIn(row.players).map(({ id }) => id),
+    {
+      wording: 'After a change in your league, the match that you planned for {when} is off.',
+      when: whenOf(row),
+      link: inviteLink(inviteId),
+      isUrgent: isImminent(row, ctx.now),
+    },
+  );
 }

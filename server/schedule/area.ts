@@ -1,11 +1,21 @@
 import { invitesApi } from '@core/api/invites';
-import { scheduleApi } from '@core/api/schedule';
+import { calendarApi, fixturePlansApi, scheduleApi } from '@core/api/schedule';
 import type { Area } from '../area';
 import { route } from '../http/route';
-import { loadSchedule } from '../invites/schedule';
+import { loadInvite } from '../invites/openMatches';
+import {
+  calendarFeed,
+  loadCalendarAddress,
+  removeCalendarAddress,
+  replaceCalendarAddress,
+} from './calendar';
+import { loadFixturePlan, proposeFixtureTime } from './fixturePlans';
+import { loadSchedule } from './loadSchedule';
+import { remindOfFixtures } from './remindOfFixtures';
 import { loadInviteSetup, loadSuggestedTimes } from './setup';
 
 export const scheduleArea: Area = {
+  sweeps: [remindOfFixtures],
   routes: [
     route(invitesApi.setup, (ctx, { viewer, query }) => loadInviteSetup(ctx, viewer, query)),
     route(invitesApi.suggestions, async (ctx, { viewer, query }) => {
@@ -15,5 +25,22 @@ export const scheduleArea: Area = {
     route(scheduleApi.list, async (ctx, { viewer }) => ({
       items: await loadSchedule(ctx, viewer),
     })),
+    route(fixturePlansApi.get, async (ctx, { viewer, params }) => ({
+      plan: await loadFixturePlan(ctx, viewer, params),
+    })),
+    route(fixturePlansApi.propose, async (ctx, { viewer, params, body }) =>
+      loadInvite(ctx, viewer, await proposeFixtureTime(ctx, viewer, params, body)),
+    ),
+    route(calendarApi.address, async (ctx, { viewer }) => ({
+      url: await loadCalendarAddress(ctx, viewer.id),
+    })),
+    route(calendarApi.replaceAddress, async (ctx, { viewer }) => ({
+      url: await replaceCalendarAddress(ctx, viewer.id),
+    })),
+    route(calendarApi.removeAddress, async (ctx, { viewer }) => {
+      await removeCalendarAddress(ctx, viewer.id);
+      return { url: null };
+    }),
+    route(calendarApi.feed, (ctx, { params }) => calendarFeed(ctx, params.secret)),
   ],
 };

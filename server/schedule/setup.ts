@@ -13,12 +13,13 @@ import { profiles } from '../players/tables';
 import { personColumns, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
 import { PLAYS } from '../invites/requirePlayers';
-import { loadSchedule } from '../invites/schedule';
+import { loadSchedule } from './loadSchedule';
+import { meetingCities, whereaboutsIn } from './whereabouts';
 
 export async function loadInviteSetup(
   ctx: Context,
   viewer: Viewer,
-  { playerId, courtId, cityId }: InviteSetupQuery,
+  { playerId, courtId, cityId, sport }: InviteSetupQuery,
 ): Promise<InviteSetup> {
   const [player] = playerId
     ? await ctx.db
@@ -33,16 +34,18 @@ export async function loadInviteSetup(
         .where(and(eq(courts.id, courtId), IS_PUBLISHED))
     : [];
 
-  const given = cityId ?? court?.cityId;
-  const cityIds = given ? [given] : uniq(compact([viewer.city.id, player?.cityId]));
   const everyonesSports = compact([court?.sports, player?.sports, viewer.sports]);
   return {
     player: player ? toPerson(viewer, player) : null,
     court: court ?? null,
     sport:
-      viewer.sports.find((sport) => everyonesSports.every((sports) => sports.includes(sport))) ??
+      sport ??
+      viewer.sports.find((own) => everyonesSports.every((sports) => sports.includes(own))) ??
       everyonesSports[0][0],
-    cities: await Promise.all(cityIds.map((id) => requireCity(ctx, id))),
+    cities: await meetingCities(ctx, viewer, {
+      givenId: cityId ?? court?.cityId,
+      playersId: player?.cityId,
+    }),
   };
 }
 
@@ -54,7 +57,7 @@ export async function loadSuggestedTimes(
   cityId: number | undefined,
 ): Promise<Date[]> {
   const everyone = uniq([viewer.id, ...playerIds]);
-  const { timeZone } = cityId ? await requireCity(ctx, cityId) : viewer.city;
+  const city = cityId ? await requireCity(ctx, cityId) : viewer.city;
   const found = await ctx.db
     .select({ availability: profiles.availability })
     .from(profiles)
@@ -62,5 +65,9 @@ export async function loadSuggestedTimes(
     .where(and(inArray(users.id, everyone), reachable(viewer, 'approach')));
   if (found.length < everyone.length) return [];
   const [first, ...rest] = found.map(({ availability }) => availability);
-  return suggestTimes([first, ...rest], await loadSchedule(ctx, viewer), timeZone, ctx.now);
+  const [planned, whereabouts] = await Promise.all([
+    loadSchedule(ctx, viewer),
+    whereaboutsIn(ctx, viewer, city.id, playerIds),
+  ]);
+  return suggestTimes([first, ...rest], planned, city.timeZone, ctx.now, whereabouts);
 }

@@ -11,6 +11,7 @@ import { reloader } from '@/services/live/reloader';
 import { watchNetwork } from '@/services/offline/watchNetwork';
 import { askServer, watchServer } from '@/services/offline/watchServer';
 import { sendOutbox } from '@/services/outbox/courier';
+import { useConnection } from '@/stores/connection';
 import { useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 
@@ -45,6 +46,12 @@ function onReady(): void {
   void sendOutbox();
 }
 
+/** Cuts short the waits between tries, which grow to many seconds. */
+function tryAgainNow(): void {
+  checkLive();
+  void sendOutbox();
+}
+
 export function useLiveUpdates(): void {
   useEffect(() => {
     const stops = [
@@ -52,9 +59,9 @@ export function useLiveUpdates(): void {
       openLive({ onReady, onEvent, onUnreached: askServer }),
       watchServer(),
       useOutbox.subscribe(sendOutbox),
-      watchNetwork(() => {
-        checkLive();
-        void sendOutbox();
+      watchNetwork(tryAgainNow),
+      useConnection.subscribe((connection, before) => {
+        if (connection.serverAnswers && !before.serverAnswers) tryAgainNow();
       }),
     ];
     return () => stops.forEach((stop) => stop());

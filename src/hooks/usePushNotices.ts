@@ -1,12 +1,13 @@
 /** Passes notices and reminders to the device, where an entry point has handed in a Push. */
 import { noticesApi } from '@core/api/notices';
 import { scheduleApi } from '@core/api/schedule';
+import { plannedLink } from '@core/invites';
 import { reminderTime } from '@core/schedule';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { openPath } from '@/navigation/openPath';
 import { formatTime } from '@/services/format';
-import { formatCompany, formatNotice } from '@/services/invites/words';
+import { formatNotice, formatWhichMatch } from '@/services/invites/words';
 import { appParts } from '@/services/parts';
 import type { Push } from '@/services/push/types';
 import { useAccount } from './useAccount';
@@ -41,8 +42,8 @@ function useReminders(push: Push | undefined): void {
       .map((match) =>
         push.schedule({
           id: `reminder-${match.id}`,
-          text: `Your match with ${formatCompany(match)} starts at ${formatTime(match.startsAt, match.city.timeZone)}.`,
-          link: `/invites/${match.id}`,
+          text: `Your ${formatWhichMatch(match)} starts at ${formatTime(match.startsAt, match.city.timeZone)}.`,
+          link: plannedLink(match),
           at: reminderTime(match),
         }),
       );

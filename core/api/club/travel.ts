@@ -67,7 +67,7 @@ export const travelApi = {
     summary: 'The members who live where a trip goes',
     access: 'member',
     params: idParams,
-    query: pageQuery.extend({ sport }),
+    query: pageQuery.extend({ sport, name: text(60).optional() }),
     reply: pageOf(playerSummary),
   }),
   visitors: endpoint({

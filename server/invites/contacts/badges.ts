@@ -1,6 +1,7 @@
 /** A badge counts the entries that are unseen and newer than the last opening of their tab. */
 import type { Box, ShownEntry } from '@core/api/contacts';
 import { HIGHEST_BADGE } from '@core/api/fields';
+import { inviteLink } from '@core/invites';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
@@ -12,7 +13,6 @@ import { ANY_ONLOOKER, reachable, type Onlooker } from '../../visibility/reach';
 import { connections } from '../../visibility/tables';
 import { REQUESTS_IN } from './boxes';
 import { playerLink } from './connect';
-import { inviteLink } from '../news';
 import { isListedFor } from '../read';
 import { boxOpenings, invites, seats } from '../tables';
 

@@ -3,7 +3,8 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { boxOpenings, invites, seats } from '../../invites/tables';
 import { withdrawFromAll } from '../../invites/withdraw';
-import { exportRows, ownRows, type AreaTreatments } from '../treatment';
+import { calendarAddresses } from '../../schedule/tables';
+import { deleteRows, exportRows, ownRows, type AreaTreatments } from '../treatment';
 
 async function giveUpSeats(ctx: Context, user: Viewer): Promise<void> {
   await withdrawFromAll(ctx, user);
@@ -21,5 +22,10 @@ export const invitesTreatments: AreaTreatments = {
         db.update(invites).set({ note: '' }).where(eq(invites.hostId, user.id)),
     },
     ownRows(boxOpenings.userId),
+    {
+      table: calendarAddresses,
+      onExport: { because: 'It is a secret, which the Schedule screen shows.' },
+      onDeletion: deleteRows(calendarAddresses.userId),
+    },
   ],
 };

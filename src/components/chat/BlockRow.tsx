@@ -3,6 +3,7 @@ import { blocksApi } from '@core/api/blocks';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
 import { toast } from '@/stores/prompts';
 import { ItemRow } from '../common';
 
@@ -17,7 +18,10 @@ export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNod
   const title = `Block ${name}`;
   const block = useAction(blocksApi.block, {
     onDone() {
-      toast(`You blocked ${name}. You can undo this in Settings.`);
+      toast(`You blocked ${name}. You can undo this in Settings.`, {
+        label: 'Report',
+        onPress: () => openPath('/blocked'),
+      });
       onBlocked();
     },
   });
@@ -25,7 +29,7 @@ export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNod
     const question = {
       title: `${title}?`,
       message:
-        'You won’t find, invite or message each other, and any match you have planned is off. They aren’t told of the block. Your results stay.',
+        'You won’t find, invite or message each other, or meet in a match that you have planned. They aren’t told of the block. Your results stay.',
       confirmLabel: 'Block',
     };
     void block.runIfSure(question, { params: { id: playerId } });

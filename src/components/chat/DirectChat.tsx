@@ -1,5 +1,6 @@
 /** The screen of a chat between two players. */
 import type { Chat } from '@core/api/chat';
+import type { Contest } from '@core/ranking';
 import { firstName, initials } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
@@ -20,9 +21,11 @@ interface Props {
   source: UseQueryResult<Chat>;
   /** Stands in until the server answers, so that one can write without a connection. */
   remembered: Chat | undefined;
+  /** What a proposal starts with: the sport of the list that led here. */
+  contest?: Partial<Contest>;
 }
 
-export default function DirectChat({ source, remembered }: Props): ReactNode {
+export default function DirectChat({ source, remembered, contest }: Props): ReactNode {
   const colors = useColors();
   const navigation = useNavigation();
   const { pool } = useAccount();
@@ -36,7 +39,7 @@ export default function DirectChat({ source, remembered }: Props): ReactNode {
   const propose = {
     icon: calendarPlus,
     label: 'Propose a match',
-    onPress: () => navigation.navigate('ProposeMatch', { playerId: id! }),
+    onPress: () => navigation.navigate('ProposeMatch', { playerId: id!, ...contest }),
   };
   return (
     <Conversation

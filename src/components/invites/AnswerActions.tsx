@@ -7,9 +7,11 @@ import { Action, Row } from '../common';
 
 interface Props {
   send: (answer: 'accepted' | 'declined') => Promise<unknown>;
+  yes?: string;
+  no?: string;
 }
 
-export default function AnswerActions({ send }: Props): ReactNode {
+export default function AnswerActions({ send, yes = 'Accept', no = 'Decline' }: Props): ReactNode {
   // Busy until the new state is on screen, or the buttons would come back for a moment.
   const accept = useTask(() => send('accepted').then(feelConfirmed).then(refreshServerData));
   const decline = useTask(() => send('declined').then(refreshServerData));
@@ -18,14 +20,14 @@ export default function AnswerActions({ send }: Props): ReactNode {
       <Action
         grow
         kind="outline"
-        label="Decline"
+        label={no}
         onPress={decline.run}
         isBusy={decline.isBusy}
         disabled={accept.isBusy}
       />
       <Action
         grow
-        label="Accept"
+        label={yes}
         onPress={accept.run}
         isBusy={accept.isBusy}
         disabled={decline.isBusy}

@@ -4,20 +4,31 @@ import { clashWith } from '@core/schedule';
 import calendarAlert from '@iconify-icons/mdi/calendar-alert';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
-import { formatCompany, formatStart } from '@/services/invites/words';
+import { formatStart, formatWhichMatch } from '@/services/invites/words';
 import { Callout } from '../common';
 
 interface Props {
   startsAt: string;
-  /** The invite that the time belongs to, which can't clash with itself. */
-  inviteId?: string;
+  /** The invite or fixture that the time belongs to, which can't clash with itself. */
+  match?: OwnMatch;
 }
 
-export default function ClashWarning({ startsAt, inviteId }: Props): ReactNode {
+export interface OwnMatch {
+  id?: string;
+  fixture: { tournamentId: string; no: number } | null;
+}
+
+function isSame({ id, fixture }: OwnMatch, other?: OwnMatch): boolean {
+  return fixture && other?.fixture
+    ? fixture.tournamentId === other.fixture.tournamentId && fixture.no === other.fixture.no
+    : id === other?.id;
+}
+
+export default function ClashWarning({ startsAt, match }: Props): ReactNode {
   const { city } = useAccount();
   const agreed = useServerData(scheduleApi.list, {}).data?.items ?? [];
   const clash = clashWith(
-    agreed.filter(({ id }) => id !== inviteId),
+    agreed.filter((planned) => !isSame(planned, match)),
     { startsAt },
   );
   return (
@@ -26,7 +37,7 @@ export default function ClashWarning({ startsAt, inviteId }: Props): ReactNode {
       icon={calendarAlert}
       text={
         clash &&
-        `This clashes with your match with ${formatCompany(clash)}: ${formatStart(clash, city.timeZone)}.`
+        `This clashes with your ${formatWhichMatch(clash)}: ${formatStart(clash, city.timeZone)}.`
       }
     />
   );

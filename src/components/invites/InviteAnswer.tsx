@@ -18,7 +18,7 @@ export default function InviteAnswer({ invite, now }: Props): ReactNode {
   const { id, version, startsAt } = invite;
   return (
     <Column gap="sm">
-      <ClashWarning startsAt={startsAt} inviteId={id} />
+      <ClashWarning startsAt={startsAt} match={invite} />
       <AnswerActions
         send={(answer) => call(invitesApi.answer, { params: { id }, body: { answer, version } })}
       />

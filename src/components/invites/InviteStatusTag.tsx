@@ -18,8 +18,11 @@ export const INVITE_TAGS: Record<InviteStatus, ComponentProps<typeof Tag>> = {
   expired: { label: 'Expired' },
 };
 
+export const BOOKED_TAG = { ...INVITE_TAGS.accepted, label: 'Booked' };
+
 export default function InviteStatusTag({ invite, now }: Props): ReactNode {
   const status = inviteStatus(invite, now);
+  if (invite.fixture?.isBooked) return <Tag {...BOOKED_TAG} />;
   if (awaitsMyAnswer(invite, now)) return <Tag label="Your turn to answer" tone="caution" />;
   const places = invite.opening?.placesLeft;
   if (!places || closedRefusal(invite, now)) return <Tag {...INVITE_TAGS[status]} />;

@@ -1,19 +1,20 @@
 /** A planned match in a list or a chat. It opens its page, and is answered in place. */
 import type { Invite } from '@core/api/invites';
-import { awaitsMyAnswer } from '@core/invites';
+import { awaitsMyAnswer, companyOf, plannedLink } from '@core/invites';
 import { formatLevelRange } from '@core/profile';
 import { contestName } from '@core/ranking';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
+import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
-import { companyOf, formatCompany, formatStart } from '@/services/invites/words';
+import { formatCompany, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { space } from '@/theme';
 import { ItemRow, Panel, Row, Tag, Words } from '../common';
 import InviteAnswer from './InviteAnswer';
 import InviteStatusTag from './InviteStatusTag';
+import ProposedMove from './ProposedMove';
 
 interface Props {
   invite: Invite;
@@ -23,7 +24,6 @@ interface Props {
 }
 
 export default function InviteTile({ invite, isNew, children }: Props): ReactNode {
-  const navigation = useNavigation();
   const account = useAccount();
   const now = useNow();
   return (
@@ -31,8 +31,8 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
       <ItemRow
         person={companyOf(invite)[0] ?? account}
         title={formatStart(invite, account.city.timeZone)}
-        detail={dotted(formatCompany(invite), invite.court?.name)}
-        onPress={() => navigation.navigate('Invite', { id: invite.id })}
+        detail={dotted(formatCompany(invite), formatEventAndPlace(invite))}
+        onPress={() => openPath(plannedLink(invite))}
       />
       <Row wrap>
         {isNew && <Tag label="New" tone="ball" />}
@@ -41,6 +41,7 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
         {invite.opening && <Tag label={formatLevelRange(invite.opening)} />}
       </Row>
       {invite.note ? <Words>{invite.note}</Words> : null}
+      <ProposedMove invite={invite} now={now} />
       {awaitsMyAnswer(invite, now) && <InviteAnswer invite={invite} now={now} />}
       {children}
     </Panel>

@@ -32,7 +32,7 @@ export default function JoinAction({ invite }: Props): ReactNode {
   if (refusal) return <Words tone="muted">{refusal.reason}</Words>;
   return (
     <>
-      <ClashWarning startsAt={invite.startsAt} inviteId={invite.id} />
+      <ClashWarning startsAt={invite.startsAt} match={invite} />
       <Action
         label="Join"
         isBusy={join.isBusy}

@@ -1,17 +1,17 @@
 /** Home's line about my next match. */
 import { scheduleApi } from '@core/api/schedule';
+import { plannedLink } from '@core/invites';
 import { contestName } from '@core/ranking';
 import { nextMatch } from '@core/schedule';
 import calendarClock from '@iconify-icons/mdi/calendar-clock';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
-import { formatStartAndCompany } from '@/services/invites/words';
+import { openPath } from '@/navigation/openPath';
+import { formatEventAndPlace, formatStartAndCompany } from '@/services/invites/words';
 import HeaderStrip from '../shell/HeaderStrip';
 
 export default function NextMatchStrip(): ReactNode {
-  const navigation = useNavigation();
   const { city } = useAccount();
   const match = nextMatch(useServerData(scheduleApi.list, {}).data?.items ?? [], useNow());
   if (!match) return null;
@@ -19,8 +19,8 @@ export default function NextMatchStrip(): ReactNode {
     <HeaderStrip
       icon={calendarClock}
       title={formatStartAndCompany(match, city.timeZone)}
-      detail={match.court?.name ?? contestName(match)}
-      onPress={() => navigation.navigate('Invite', { id: match.id })}
+      detail={formatEventAndPlace(match) || contestName(match)}
+      onPress={() => openPath(plannedLink(match))}
     />
   );
 }

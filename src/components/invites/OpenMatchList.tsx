@@ -35,7 +35,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
   const post = {
     label: 'Post a match',
     icon: plus,
-    onPress: () => navigation.navigate('PostOpenMatch'),
+    onPress: () => navigation.navigate('PostOpenMatch', sport && { sport }),
   };
   const audience = pool === 'youth' ? 'your connections' : `players in ${city.name}`;
   return (

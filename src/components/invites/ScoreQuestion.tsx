@@ -1,10 +1,11 @@
 /** Home's question after a match whose score nobody has logged. */
 import { scheduleApi } from '@core/api/schedule';
+import { companyOf } from '@core/invites';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { logScoreOf } from '@/services/invites/logScore';
-import { companyOf, formatStartAndCompany } from '@/services/invites/words';
+import { formatStartAndCompany } from '@/services/invites/words';
 import { Action, ItemRow, Panel, Row } from '../common';
 import { useScoresDue } from './useScoresDue';
 

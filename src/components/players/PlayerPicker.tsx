@@ -1,4 +1,5 @@
 /** A sheet that picks one player: from suggestions, from the city by name or, if allowed, a guest. */
+import { travelApi } from '@core/api/club/travel';
 import type { Person } from '@core/api/fields';
 import { playersApi } from '@core/api/players';
 import type { Sport } from '@core/profile';
@@ -20,6 +21,8 @@ interface Props {
   suggestions?: { title: string; people: Person[] };
   takenIds?: (string | null | undefined)[];
   allowsGuest?: boolean;
+  /** Searches the members of this trip's city, in place of my own city. */
+  trip?: { id: string; cityName: string };
 }
 
 function Candidates({
@@ -29,14 +32,22 @@ function Candidates({
   suggestions,
   takenIds = [],
   allowsGuest,
+  trip,
 }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const name = typed.trim();
-  const found = useServerData(
+  const query = { sport, name: useDebounced(name) };
+  const atHome = useServerData(
     playersApi.search,
-    { query: { sport, name: useDebounced(name) } },
-    { keepPrevious: true },
+    { query },
+    { keepPrevious: true, enabled: !trip },
   );
+  const away = useServerData(
+    travelApi.hosts,
+    { params: { id: trip?.id ?? '' }, query },
+    { keepPrevious: true, enabled: trip !== undefined },
+  );
+  const found = trip ? away : atHome;
 
   const isFree = ({ id }: Person): boolean => id === null || !takenIds.includes(id);
   const suggested = (suggestions?.people ?? []).filter(
@@ -76,7 +87,7 @@ function Candidates({
       )}
       {others.length > 0 && (
         <>
-          <Heading>In your city</Heading>
+          <Heading>{trip ? `Members in ${trip.cityName}` : 'In your city'}</Heading>
           <Panel tight>
             {others.map((player) => (
               <ItemRow
@@ -102,7 +113,9 @@ function Candidates({
       )}
       {!found.data && <Waiting source={found} />}
       {found.data && suggested.length + others.length === 0 && (
-        <Words tone="muted">No player of your city matches.</Words>
+        <Words tone="muted">
+          {trip ? `No member in ${trip.cityName} matches.` : 'No player of your city matches.'}
+        </Words>
       )}
     </>
   );

@@ -2,41 +2,19 @@
 import type { ChatSummary } from '@core/api/chat';
 import type { ChildContact } from '@core/api/childActivity';
 import type { Child } from '@core/api/guardians';
-import type { Invite } from '@core/api/invites';
-import { contestName } from '@core/ranking';
 import { firstName } from '@core/text';
 import { dayIn } from '@core/time';
-import calendar from '@iconify-icons/mdi/calendar-clock';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatNearDay, formatWhen } from '@/services/format';
-import { formatCompany, formatStart } from '@/services/invites/words';
-import { ItemRow, Panel, Row, Tag, Words } from '../common';
-import { INVITE_TAGS } from '../invites/InviteStatusTag';
+import { ItemRow, Panel, Words } from '../common';
 
 const CONTACT_STATES: Record<ChildContact['state'], string> = {
   connected: 'Connected',
   sent: 'Request sent',
   received: 'Request received',
 };
-
-export function MeetingTile({ invite }: { invite: Invite }): ReactNode {
-  const { timeZone } = useAccount().city;
-  return (
-    <Panel>
-      <ItemRow
-        icon={calendar}
-        title={`${formatStart(invite, timeZone)} with ${formatCompany(invite)}`}
-        detail={dotted(invite.court?.name ?? 'No court chosen', contestName(invite))}
-      />
-      <Row>
-        <Tag {...INVITE_TAGS[invite.status]} />
-      </Row>
-      {invite.note ? <Words>“{invite.note}”</Words> : null}
-    </Panel>
-  );
-}
 
 export function ChildContactTile({ contact }: { contact: ChildContact }): ReactNode {
   const { name, state, since } = contact;

@@ -1,10 +1,12 @@
-/** The players I have blocked, each with the button that undoes it. */
+/** The players I have blocked, each with a way to report them and to undo it. */
 import { blocksApi } from '@core/api/blocks';
+import { playersApi } from '@core/api/players';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import type { ReactNode } from 'react';
 import UnblockAction from '@/components/chat/UnblockAction';
-import { ItemRow, ListFrame, Panel } from '@/components/common';
+import { ItemRow, ListFrame, Panel, ReportAction, Row } from '@/components/common';
 import { useServerList } from '@/hooks';
+import { call } from '@/services/api/client';
 
 export default function BlockedPlayersScreen(): ReactNode {
   return (
@@ -17,7 +19,15 @@ export default function BlockedPlayersScreen(): ReactNode {
           <ItemRow
             person={player}
             title={player.name}
-            end={<UnblockAction playerId={player.id} />}
+            end={
+              <Row gap="xs">
+                <ReportAction
+                  title={`Report ${player.name}`}
+                  send={(body) => call(playersApi.report, { params: { id: player.id }, body })}
+                />
+                <UnblockAction playerId={player.id} />
+              </Row>
+            }
           />
         </Panel>
       )}

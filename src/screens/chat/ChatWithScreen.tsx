@@ -5,12 +5,14 @@ import DirectChat from '@/components/chat/DirectChat';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { rememberedChat } from '@/services/chat/rememberedChat';
+import { carriedContest } from '@/services/invites/carriedContest';
 
 export default function ChatWithScreen({ route }: ScreenProps<'ChatWith'>): ReactNode {
   const { playerId } = route.params;
   return (
     <DirectChat
       source={useServerData(chatApi.withPlayer, { params: { id: playerId } })}
+      contest={carriedContest(route.params)}
       remembered={rememberedChat({ playerId })}
     />
   );

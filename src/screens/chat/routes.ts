@@ -1,3 +1,4 @@
+import type { Contest } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import BlockedPlayersScreen from './BlockedPlayersScreen';
 import ChatScreen from './ChatScreen';
@@ -9,8 +10,8 @@ declare module '@/navigation/types' {
   interface ScreenParams {
     Chats: undefined;
     Chat: { id: string };
-    ChatWith: { playerId: string };
-    ProposeMatch: { playerId: string };
+    ChatWith: { playerId: string } & Partial<Contest>;
+    ProposeMatch: { playerId: string } & Partial<Contest>;
     BlockedPlayers: undefined;
   }
 }

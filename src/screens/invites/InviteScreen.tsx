@@ -10,6 +10,7 @@ import InviteBanner from '@/components/invites/page/InviteBanner';
 import InviteOptions from '@/components/invites/page/InviteOptions';
 import InvitePlayers from '@/components/invites/page/InvitePlayers';
 import JoinAction from '@/components/invites/JoinAction';
+import ProposedMove from '@/components/invites/ProposedMove';
 import WithdrawAction from '@/components/invites/page/WithdrawAction';
 import { useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
@@ -39,7 +40,8 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
         return (
           <>
             <InviteBanner invite={invite} now={now} />
-            {amIn && <ClashWarning startsAt={invite.startsAt} inviteId={id} />}
+            {amIn && <ClashWarning startsAt={invite.startsAt} match={invite} />}
+            <ProposedMove invite={invite} now={now} />
             {invite.note ? (
               <Panel>
                 <Words variant="bodyLarge">“{invite.note}”</Words>

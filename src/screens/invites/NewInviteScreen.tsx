@@ -4,6 +4,7 @@ import InviteComposer from '@/components/invites/compose/InviteComposer';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { feelConfirmed } from '@/services/device/haptics';
+import { carriedContest } from '@/services/invites/carriedContest';
 import { toast } from '@/stores/prompts';
 
 export default function NewInviteScreen({
@@ -21,6 +22,7 @@ export default function NewInviteScreen({
 
   return (
     <InviteComposer
+      {...carriedContest(route.params)}
       playerId={playerId}
       courtId={courtId}
       cityId={Number(cityId) || undefined}

@@ -2,7 +2,7 @@
 import { openMatchesApi, openPlaces } from '@core/api/invites';
 import { profileApi, type PlayProfile } from '@core/api/profile';
 import { levelsAround, mostGuests } from '@core/invites';
-import { usualDiscipline } from '@core/profile';
+import { usualDiscipline, type Sport } from '@core/profile';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -20,6 +20,7 @@ import KindFields from '@/components/invites/compose/KindFields';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import LevelRangeFields from '@/components/profile/LevelRangeFields';
 import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
 
@@ -45,16 +46,20 @@ function Audience(): ReactNode {
   );
 }
 
-function OpenMatchEditor({ levels }: Pick<PlayProfile, 'levels'>): ReactNode {
+function OpenMatchEditor({
+  levels,
+  shown,
+}: Pick<PlayProfile, 'levels'> & { shown?: Sport }): ReactNode {
   const navigation = useNavigation();
   const { city, sports } = useAccount();
+  const first = sports.find((own) => own === shown) ?? sports[0];
   const rangeIn = (sport: string) => levelsAround(levels.find((own) => own.sport === sport)?.level);
   const form = useServerForm(
     openMatchDraft,
     {
-      ...rangeIn(sports[0]),
-      sport: sports[0],
-      discipline: usualDiscipline(sports[0]),
+      ...rangeIn(first),
+      sport: first,
+      discipline: usualDiscipline(first),
       playersWanted: mostGuests('doubles'),
       startsAt: NO_TIME,
       court: null,
@@ -103,10 +108,10 @@ function OpenMatchEditor({ levels }: Pick<PlayProfile, 'levels'>): ReactNode {
   );
 }
 
-export default function PostOpenMatchScreen(): ReactNode {
+export default function PostOpenMatchScreen({ route }: ScreenProps<'PostOpenMatch'>): ReactNode {
   return (
     <EditFrame title={TITLE} source={useServerData(profileApi.get, {})}>
-      {({ levels }) => <OpenMatchEditor levels={levels} />}
+      {({ levels }) => <OpenMatchEditor levels={levels} shown={route.params?.sport} />}
     </EditFrame>
   );
 }

@@ -1,13 +1,18 @@
-/** Moves a match to another time or court. */
+/** Proposes another time or court for a match. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { stillIn } from '@core/invites';
 import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { z } from 'zod';
 import { Callout, EditFrame, PageFrame, SubmitAction } from '@/components/common';
-import { timeAndCourtOf, whenAndWhere } from '@/components/invites/compose/drafts';
+import {
+  timeAndCourtOf,
+  whenAndWhere,
+  type WhenAndWhere,
+} from '@/components/invites/compose/drafts';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import { useServerData, useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -17,22 +22,39 @@ import { toast } from '@/stores/prompts';
 
 const TITLE = 'Another time';
 
+const proposalDraft = whenAndWhere.extend({ version: z.int() });
+
+/** It starts from the latest that anyone has proposed. */
+function draftOf(invite: Invite): WhenAndWhere {
+  const { startsAt, court } = invite.proposal ?? invite;
+  return { startsAt: wallTimeIn(invite.city.timeZone, startsAt), court };
+}
+
+function consequence(invite: Invite): string {
+  const current = formatDayAndTime(invite.startsAt, invite.city.timeZone);
+  const asking = `${formatCompany(invite)} will be asked to accept it.`;
+  return invite.status === 'accepted'
+    ? `${asking} Until then the match stays on ${current}.`
+    : `This replaces ${current}. ${asking}`;
+}
+
 function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
   const navigation = useNavigation();
-  const { id, city, court, startsAt } = invite;
+  const { id, city, version } = invite;
   const others = stillIn(invite.others);
   const form = useServerForm(
-    whenAndWhere,
-    { startsAt: wallTimeIn(city.timeZone, startsAt), court },
+    proposalDraft,
+    { ...draftOf(invite), version },
     async (draft): Promise<void> => {
       await call(invitesApi.propose, {
         params: { id },
-        body: timeAndCourtOf(draft, city.timeZone),
+        body: { ...timeAndCourtOf(draft, city.timeZone), version: draft.version },
       });
       toast(others.length > 0 ? 'Proposal sent.' : 'Match moved.');
       navigation.goBack();
     },
   );
+  const [openedVersion] = useState(version);
   return (
     <FormProvider {...form}>
       <PageFrame
@@ -41,11 +63,13 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
           <SubmitAction form={form} label={others.length > 0 ? 'Send proposal' : 'Move match'} />
         }
       >
-        {others.length > 0 && (
+        {version !== openedVersion && !form.isBusy && (
           <Callout
-            text={`This replaces ${formatDayAndTime(startsAt, city.timeZone)}. ${formatCompany(invite)} will be asked to accept it.`}
+            tone="caution"
+            text="This match changed while you were here. Check the time and court."
           />
         )}
+        {others.length > 0 && <Callout text={consequence(invite)} />}
         <WhenAndWhereFields
           city={city}
           sport={invite.sport}

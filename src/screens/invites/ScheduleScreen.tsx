@@ -1,18 +1,30 @@
-/** My agreed matches, soonest first. */
+/** My agreed matches and booked fixtures, soonest first. */
 import { scheduleApi } from '@core/api/schedule';
 import calendarBlank from '@iconify-icons/mdi/calendar-blank-outline';
+import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import type { ReactNode } from 'react';
-import { ListFrame } from '@/components/common';
+import { IconAction, ListFrame } from '@/components/common';
 import InviteTile from '@/components/invites/InviteTile';
 import { useFindPlayers } from '@/components/invites/useFindPlayers';
-import { useServerData } from '@/hooks';
+import { useAccount, useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
 
-export default function ScheduleScreen(): ReactNode {
+export default function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>): ReactNode {
+  const { pool } = useAccount();
   // Home's own copy, so that the schedule opens offline without ever having been opened.
   const { data, error, refetch } = useServerData(scheduleApi.list, {});
   return (
     <ListFrame
       title="Schedule"
+      actions={
+        pool === 'adult' && (
+          <IconAction
+            icon={calendarSync}
+            label="Show in your calendar"
+            onPress={() => navigation.navigate('CalendarAddress')}
+          />
+        )
+      }
       source={{ items: data?.items, error, refetch }}
       keyOf={({ id }) => id}
       renderItem={(invite) => <InviteTile invite={invite} />}

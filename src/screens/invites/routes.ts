@@ -1,20 +1,26 @@
 import type { Box } from '@core/api/contacts';
+import type { Contest } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
+import CalendarAddressScreen from './CalendarAddressScreen';
 import ContactsScreen from './ContactsScreen';
 import InviteScreen from './InviteScreen';
 import NewInviteScreen from './NewInviteScreen';
 import NoticesScreen from './NoticesScreen';
 import PostOpenMatchScreen from './PostOpenMatchScreen';
+import ProposeFixtureTimeScreen from './ProposeFixtureTimeScreen';
 import ProposeTimeScreen from './ProposeTimeScreen';
 import ScheduleScreen from './ScheduleScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
     Contacts: { tab?: Box | 'connections' } | undefined;
-    NewInvite: { playerId?: string; courtId?: string; cityId?: string } | undefined;
+    NewInvite:
+      ({ playerId?: string; courtId?: string; cityId?: string } & Partial<Contest>) | undefined;
     Invite: { id: string };
     ProposeTime: { id: string };
-    PostOpenMatch: undefined;
+    ProposeFixtureTime: { id: string; no: string };
+    PostOpenMatch: Partial<Pick<Contest, 'sport'>> | undefined;
+    CalendarAddress: undefined;
     Schedule: undefined;
     Notices: undefined;
   }
@@ -30,6 +36,12 @@ export const invitesScreens = {
     access: 'player',
     screen: ProposeTimeScreen,
   },
+  ProposeFixtureTime: {
+    path: 'tournaments/:id/matches/:no/time',
+    title: 'Propose a time',
+    access: 'player',
+    screen: ProposeFixtureTimeScreen,
+  },
   PostOpenMatch: {
     path: 'open-matches/new',
     title: 'Post a match',
@@ -37,5 +49,11 @@ export const invitesScreens = {
     screen: PostOpenMatchScreen,
   },
   Schedule: { path: 'schedule', title: 'Schedule', access: 'player', screen: ScheduleScreen },
+  CalendarAddress: {
+    path: 'schedule/calendar',
+    title: 'Your calendar',
+    access: 'adult',
+    screen: CalendarAddressScreen,
+  },
   Notices: { path: 'notices', title: 'Notices', access: 'active', screen: NoticesScreen },
 } satisfies ScreenTable;

@@ -21,8 +21,9 @@ import {
 } from '@/components/common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import MatchTile from '@/components/matches/MatchTile';
-import { ChildChatTile, ChildContactTile, MeetingTile } from '@/components/youth/activityTiles';
+import { ChildChatTile, ChildContactTile } from '@/components/youth/activityTiles';
 import ChildRow from '@/components/youth/ChildRow';
+import MeetingTile from '@/components/youth/MeetingTile';
 import { useServerData, useServerList, type ItemOf } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
@@ -68,10 +69,10 @@ const LISTS = {
   schedule: listOf(
     childActivityApi.schedule,
     [calendar, 'hasn’t agreed to meet anyone'],
-    (invite) => <MeetingTile invite={invite} />,
+    (invite, child) => <MeetingTile invite={invite} child={child} />,
   ),
-  invites: listOf(childActivityApi.invites, [calendar, 'has no invites'], (invite) => (
-    <MeetingTile invite={invite} />
+  invites: listOf(childActivityApi.invites, [calendar, 'has no invites'], (invite, child) => (
+    <MeetingTile invite={invite} child={child} />
   )),
   chats: listOf(childActivityApi.chats, [chat, 'has no chats'], (summary, child) => (
     <ChildChatTile chat={summary} child={child} />

@@ -1,8 +1,8 @@
 import { Refusal } from '@core/api/errors';
+import type { Plan } from '@core/calendar';
 import { knownZone } from '@core/time';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import type { Plan } from './plan';
 
 // Elsewhere the system's own form adds the event, and the app needs no access to the calendar.
 const needsPermission = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17;

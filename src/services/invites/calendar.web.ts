@@ -1,8 +1,7 @@
+import { calendarFile, type Plan } from '@core/calendar';
 import { saveFile } from '../device/share';
-import { calendarFile } from './calendarFile';
-import type { Plan } from './plan';
 
 /** Saves a file that any calendar opens. */
 export async function addToCalendar(plan: Plan): Promise<void> {
-  await saveFile('letcord-match.ics', 'text/calendar', await calendarFile(plan));
+  await saveFile('letcord-match.ics', 'text/calendar', await calendarFile([plan]));
 }

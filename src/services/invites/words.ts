@@ -2,27 +2,26 @@
 import { FORMER_USER } from '@core/api/fields';
 import type { Invite } from '@core/api/invites';
 import type { Notice } from '@core/api/notices';
-import { stillIn } from '@core/invites';
+import { placeName, type Plan } from '@core/calendar';
+import { companyOf } from '@core/invites';
 import { noticeText } from '@core/notices';
 import { counted } from '@core/text';
 import { dayIn, type Instant } from '@core/time';
 import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 
-/** Those who declined are named only when nobody else is left. */
-export function companyOf({ others }: Invite): Invite['others'] {
-  const playing = stillIn(others);
-  return playing.length > 0 ? playing : others;
-}
-
 /** "Marta Reis", or "Marta, Rui, Inês". */
 export function formatCompany(invite: Invite): string {
   const company = companyOf(invite);
+  if (company.length === 0 && invite.fixture?.isBooked) return 'Opponent to be decided';
   if (company.length === 0) return invite.opening ? 'Your open match' : FORMER_USER;
   return company.length === 1 ? company[0].name : company.map(callName).join(', ');
 }
 
 /** "Tomorrow 18:00", naming the city when its clock isn't the reader's. */
-export function formatStart({ startsAt, city }: Invite, homeTimeZone: string): string {
+export function formatStart(
+  { startsAt, city }: Pick<Invite, 'startsAt' | 'city'>,
+  homeTimeZone: string,
+): string {
   const when = formatWhen(startsAt, city.timeZone);
   return city.timeZone === homeTimeZone ? when : `${when} (${city.name} time)`;
 }
@@ -30,6 +29,23 @@ export function formatStart({ startsAt, city }: Invite, homeTimeZone: string): s
 /** "Tomorrow 18:00 · Marta Reis". */
 export function formatStartAndCompany(invite: Invite, homeTimeZone: string): string {
   return dotted(formatStart(invite, homeTimeZone), formatCompany(invite));
+}
+
+/** "Winter League · Riverside Club, Court 2"; empty for a match with neither event nor court. */
+export function formatEventAndPlace(invite: Invite): string {
+  return dotted(invite.fixture?.eventName, placeName(invite));
+}
+
+/** Whole names and the address, so that a friend knows who is being met, and where. */
+export function planAsMessage({ title, start, timeZone, place }: Plan): string {
+  return [title, formatDayAndTime(start, timeZone), place, 'Arranged on Letcord'].join('\n');
+}
+
+/** "match with Marta Reis", or "match in Winter League". */
+export function formatWhichMatch(invite: Invite): string {
+  return invite.fixture
+    ? `match in ${invite.fixture.eventName}`
+    : `match with ${formatCompany(invite)}`;
 }
 
 export function formatNeed(discipline: Invite['discipline'], places: number): string {

@@ -1,5 +1,7 @@
 /** What the home-screen widget says, now and at each later change, with no app to ask. */
 import type { Invite } from '@core/api/invites';
+import { placeName } from '@core/calendar';
+import { plannedLink } from '@core/invites';
 import { contestName } from '@core/ranking';
 import { widgetTimeline } from '@core/schedule';
 import { dayIn } from '@core/time';
@@ -34,13 +36,13 @@ export const NO_MATCH: WidgetCard = {
 
 // A date, not "Tomorrow", which would still be showing after midnight.
 function cardOf(match: Invite): WidgetCard {
-  const { id, startsAt, city, court } = match;
+  const { startsAt, city } = match;
   return {
     label: formatDay(dayIn(city.timeZone, startsAt)),
     headline: formatTime(startsAt, city.timeZone),
     company: formatCompany(match),
-    place: court?.name ?? `${contestName(match)} · ${city.name}`,
-    link: `${LINK_PREFIX}invites/${id}`,
+    place: placeName(match) || `${contestName(match)} · ${city.name}`,
+    link: LINK_PREFIX + plannedLink(match).slice(1),
   };
 }
 

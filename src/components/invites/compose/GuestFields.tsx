@@ -1,6 +1,6 @@
 /** Who is invited: one opponent, or up to three players for doubles. */
 import { person } from '@core/api/fields';
-import type { InviteForm } from '@core/api/invites';
+import type { InviteForm, MatchCity } from '@core/api/invites';
 import type { Discipline, Sport } from '@core/profile';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import close from '@iconify-icons/mdi/close';
@@ -37,6 +37,7 @@ interface Props {
   value: Guests;
   onChange: (value: Guests) => void;
   sport: Sport;
+  city: MatchCity;
   discipline: Discipline;
   /** The first opponent can't be removed. */
   isOpponentFixed?: boolean;
@@ -47,6 +48,7 @@ export default function GuestFields({
   value,
   onChange,
   sport,
+  city,
   discipline,
   isOpponentFixed,
   error,
@@ -90,6 +92,7 @@ export default function GuestFields({
           isOpen
           title={WORDS[picking].prompt}
           sport={sport}
+          city={city}
           takenIds={PLACES[discipline].map((at) => value[at]?.id)}
           onClose={() => setPicking(null)}
           onPick={(guest) => onChange({ ...value, [picking]: guest })}

@@ -5,9 +5,10 @@ import {
   type InviteForm,
   type InviteSetup,
   type InviteSetupQuery,
+  type MatchCity,
 } from '@core/api/invites';
 import { everyGuest, guestProblem } from '@core/invites';
-import { usualDiscipline } from '@core/profile';
+import { usualDiscipline, type Discipline } from '@core/profile';
 import { uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -16,10 +17,12 @@ import { ChipChoices, EditFrame, FormText, PageFrame, SubmitAction } from '../..
 import { NO_TIME, planDraft, timeAndCourtOf } from './drafts';
 import GuestFields, { guestIdsOf, guests } from './GuestFields';
 import KindFields from './KindFields';
+import TripNote from './TripNote';
 import WhenAndWhereFields from './WhenAndWhereFields';
 
 interface Props extends InviteSetupQuery {
-  send: (form: InviteForm) => Promise<unknown>;
+  discipline?: Discipline;
+  send: (form: InviteForm, city: MatchCity) => Promise<unknown>;
   /** An opponent who can't be changed, such as the other player of a chat. */
   opponent?: Person;
 }
@@ -31,14 +34,19 @@ const inviteDraft = planDraft.extend({ guests, cityId }).superRefine((draft, che
   if (message) check.addIssue({ code: 'custom', path: ['guests'], message });
 });
 
-function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup }): ReactNode {
+function InviteEditor({
+  setup,
+  send,
+  opponent,
+  discipline,
+}: Props & { setup: InviteSetup }): ReactNode {
   const { sports } = useAccount();
   const cityOf = (id: number) => setup.cities.find((city) => city.id === id) ?? setup.cities[0];
   const form = useServerForm(
     inviteDraft,
     {
       sport: setup.sport,
-      discipline: usualDiscipline(setup.sport),
+      discipline: discipline ?? usualDiscipline(setup.sport),
       guests: { opponent: opponent ?? setup.player ?? undefined },
       cityId: setup.cities[0].id,
       startsAt: NO_TIME,
@@ -46,13 +54,17 @@ function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup })
       note: '',
     },
     ({ guests: invited, startsAt, court, ...plan }) =>
-      send({
-        ...plan,
-        ...guestIdsOf(invited, plan.discipline),
-        ...timeAndCourtOf({ startsAt, court }, cityOf(plan.cityId).timeZone),
-      }),
+      send(
+        {
+          ...plan,
+          ...guestIdsOf(invited, plan.discipline),
+          ...timeAndCourtOf({ startsAt, court }, cityOf(plan.cityId).timeZone),
+        },
+        cityOf(plan.cityId),
+      ),
   );
   const draft = form.watch();
+  const city = cityOf(draft.cityId);
   useLeaveGuard(Boolean(draft.note) && !form.isBusy);
 
   return (
@@ -66,6 +78,7 @@ function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup })
           }
           error={form.formState.errors.guests?.message}
           sport={draft.sport}
+          city={city}
           discipline={draft.discipline}
           isOpponentFixed={opponent !== undefined}
         />
@@ -80,8 +93,9 @@ function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup })
             }}
           />
         )}
+        <TripNote city={city} day={draft.startsAt.day} />
         <WhenAndWhereFields
-          city={cityOf(draft.cityId)}
+          city={city}
           sport={draft.sport}
           playerIds={everyGuest(guestIdsOf(draft.guests, draft.discipline))}
         />
@@ -91,11 +105,13 @@ function InviteEditor({ setup, send, opponent }: Props & { setup: InviteSetup })
   );
 }
 
-export default function InviteComposer({ send, opponent, ...given }: Props): ReactNode {
+export default function InviteComposer({ send, opponent, discipline, ...given }: Props): ReactNode {
   const query = { ...given, playerId: opponent?.id ?? given.playerId };
   return (
     <EditFrame title={TITLE} source={useServerData(invitesApi.setup, { query })}>
-      {(setup) => <InviteEditor setup={setup} send={send} opponent={opponent} />}
+      {(setup) => (
+        <InviteEditor setup={setup} send={send} opponent={opponent} discipline={discipline} />
+      )}
     </EditFrame>
   );
 }

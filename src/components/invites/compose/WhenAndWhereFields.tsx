@@ -1,18 +1,19 @@
 /** The day, time and court of a match, for any form that holds them. */
+import { courtsApi } from '@core/api/courts';
 import type { MatchCity } from '@core/api/invites';
-import { FURTHEST_DAYS_AHEAD } from '@core/invites';
+import { courtSportRefusal, FURTHEST_DAYS_AHEAD } from '@core/invites';
 import type { Sport } from '@core/profile';
 import { dayIn, daysAfter, wallTimeIn } from '@core/time';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '@/hooks';
+import { useAccount, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { FieldBox, FieldMessage, Row, WhenField } from '../../common';
 import CourtPicker from '../../courts/CourtPicker';
 import DayForecast from '../../courts/DayForecast';
-import ClashWarning from '../ClashWarning';
+import ClashWarning, { type OwnMatch } from '../ClashWarning';
 import { instantOf, wallTime, type WhenAndWhere } from './drafts';
 import SuggestedTimes from './SuggestedTimes';
 
@@ -21,11 +22,11 @@ interface Props {
   sport: Sport;
   /** The others, whose usual times the suggestions fit. */
   playerIds: string[];
-  /** The invite that is being moved. */
-  inviteId?: string;
+  /** The invite or fixture that is being given a time. */
+  match?: OwnMatch;
 }
 
-export default function WhenAndWhereFields({ city, sport, playerIds, inviteId }: Props): ReactNode {
+export default function WhenAndWhereFields({ city, sport, playerIds, match }: Props): ReactNode {
   const isAbroad = useAccount().city.timeZone !== city.timeZone;
   const today = dayIn(city.timeZone, useNow());
   const [isPicking, setPicking] = useState(false);
@@ -36,6 +37,11 @@ export default function WhenAndWhereFields({ city, sport, playerIds, inviteId }:
     field: { value: wall, onChange: setWall },
     formState: { errors },
   } = useController<WhenAndWhere, 'startsAt'>({ name: 'startsAt' });
+  const listing = useServerData(
+    courtsApi.get,
+    { params: { id: court?.id ?? '' } },
+    { enabled: court !== null },
+  ).data;
   const startsAt = wallTime.safeParse(wall).success ? instantOf(wall, city.timeZone) : undefined;
 
   return (
@@ -74,14 +80,15 @@ export default function WhenAndWhereFields({ city, sport, playerIds, inviteId }:
           hint={isAbroad ? `This is the time in ${city.name}.` : undefined}
         />
       </View>
-      {startsAt && <ClashWarning startsAt={startsAt} inviteId={inviteId} />}
+      {startsAt && <ClashWarning startsAt={startsAt} match={match} />}
       <FieldBox
         label="Court (optional)"
         text={court?.name}
         icon={mapMarker}
+        error={listing && courtSportRefusal(listing, sport)?.reason}
         onPress={() => setPicking(true)}
       />
-      {court && <DayForecast courtId={court.id} day={wall.day} />}
+      {listing && <DayForecast courtId={listing.id} day={wall.day} />}
       <CourtPicker
         isOpen={isPicking}
         onClose={() => setPicking(false)}

@@ -1,23 +1,29 @@
 /** Invite, Connect and Chat, on a player's profile. */
 import { connectionsApi } from '@core/api/contacts';
 import type { PlayerProfile } from '@core/api/players';
+import type { Discipline, Sport } from '@core/profile';
 import { firstName } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
+import { carriedContest } from '@/services/invites/carriedContest';
 import { Action, Column, Row, Words } from '../../common';
 import ConnectAction from './ConnectAction';
 import RequestAnswer from './RequestAnswer';
 
 interface Props {
   player: PlayerProfile;
+  /** What the list that led here was showing. */
+  sport?: Sport;
+  discipline?: Discipline;
 }
 
-export default function ContactActions({ player }: Props): ReactNode {
+export default function ContactActions({ player, sport, discipline }: Props): ReactNode {
   const navigation = useNavigation();
   const { id } = player;
+  const link = { playerId: id, ...carriedContest({ sport, discipline }) };
   const tie = useServerData(connectionsApi.get, { params: { id } }).data?.tie;
   return (
     <Column gap="sm">
@@ -31,7 +37,7 @@ export default function ContactActions({ player }: Props): ReactNode {
         kind="ball"
         icon={calendarPlus}
         label="Invite to play"
-        onPress={() => navigation.navigate('NewInvite', { playerId: id })}
+        onPress={() => navigation.navigate('NewInvite', link)}
       />
       <Row>
         {tie !== 'asking' && <ConnectAction player={player} tie={tie} />}
@@ -40,7 +46,7 @@ export default function ContactActions({ player }: Props): ReactNode {
           kind="tonal"
           icon={chatOutline}
           label="Chat"
-          onPress={() => navigation.navigate('ChatWith', { playerId: id })}
+          onPress={() => navigation.navigate('ChatWith', link)}
         />
       </Row>
     </Column>

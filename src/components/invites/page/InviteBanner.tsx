@@ -29,7 +29,9 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
         </Words>
         <Words tone="onCourtMuted">{dotted(court?.name ?? 'No court chosen', city.name)}</Words>
       </Column>
-      {court && <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, startsAt)} />}
+      {court?.isListed && (
+        <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, startsAt)} />
+      )}
       <Row wrap>
         <InviteStatusTag invite={invite} now={now} />
       </Row>

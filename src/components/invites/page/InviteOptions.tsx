@@ -1,18 +1,21 @@
 /** What can be done with a match besides answering it. */
-import { courtsApi } from '@core/api/courts';
 import type { Invite } from '@core/api/invites';
-import { inviteStatus, proposalRefusal } from '@core/invites';
+import { planOf } from '@core/calendar';
+import { fixtureLink, inviteStatus, proposalRefusal } from '@core/invites';
 import { endOf } from '@core/schedule';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit-outline';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus-outline';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import shareVariant from '@iconify-icons/mdi/share-variant-outline';
+import trophy from '@iconify-icons/mdi/trophy-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useServerData, useTask } from '@/hooks';
+import { useTask } from '@/hooks';
+import { openPath } from '@/navigation/openPath';
 import { shareText } from '@/services/device/share';
+import { dotted } from '@/services/format';
 import { addToCalendar } from '@/services/invites/calendar';
-import { planAsMessage, planOf } from '@/services/invites/plan';
+import { planAsMessage } from '@/services/invites/words';
 import { ItemRow, Panel } from '../../common';
 
 interface Props {
@@ -22,27 +25,32 @@ interface Props {
 
 export default function InviteOptions({ invite, now }: Props): ReactNode {
   const navigation = useNavigation();
-  const { id, court, me } = invite;
-  const address = useServerData(
-    courtsApi.get,
-    { params: { id: court?.id ?? '' } },
-    { enabled: court !== null },
-  ).data?.address;
-  const plan = planOf(invite, address);
+  const { id, court, fixture, me } = invite;
+  const plan = planOf(invite);
   const calendar = useTask(() => addToCalendar(plan));
   const share = useTask(() => shareText(planAsMessage(plan)));
 
   const isOn = inviteStatus(invite, now) === 'accepted' && now <= endOf(invite);
   const canMove = me?.answer === 'accepted' && !proposalRefusal(invite, now);
-  if (!court && !isOn && !canMove) return null;
+  if (!court && !fixture && !isOn && !canMove) return null;
   return (
     <Panel tight>
+      {fixture && (
+        <ItemRow
+          icon={trophy}
+          title={fixture.eventName}
+          detail="League match"
+          onPress={() => openPath(fixtureLink(fixture))}
+        />
+      )}
       {court && (
         <ItemRow
           icon={mapMarker}
           title={court.name}
-          detail={address}
-          onPress={() => navigation.navigate('Court', { id: court.id })}
+          detail={dotted(court.address, !court.isListed && 'No longer listed')}
+          onPress={
+            court.isListed ? () => navigation.navigate('Court', { id: court.id }) : undefined
+          }
         />
       )}
       {isOn && (

@@ -41,7 +41,9 @@ function PlayerLine({ player, invite }: { player: Player; invite: Invite }): Rea
           title={name}
           detail={describe(player, invite)}
           end={null}
-          onPress={id ? () => navigation.navigate('Player', { id }) : undefined}
+          onPress={
+            id ? () => navigation.navigate('Player', { id, sport: invite.sport }) : undefined
+          }
         />
       </Column>
       {id && (
@@ -74,6 +76,7 @@ export default function InvitePlayers({ invite, now }: Props): ReactNode {
         isOpen={isPicking}
         onClose={() => setPicking(false)}
         sport={invite.sport}
+        city={invite.city}
         takenIds={stillIn(invite.others).map(({ id }) => id)}
         onPick={({ id: playerId }) =>
           playerId && add.run({ params: { id: invite.id }, body: { playerId } })

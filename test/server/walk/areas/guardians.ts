@@ -4,6 +4,7 @@ import { guardianApi, youthApi } from '@core/api/guardians';
 import { randomUUID } from 'node:crypto';
 import { DEMO_PASSWORD } from '../../../../dev/demo/logins';
 import { say } from '../../../support/chat';
+import { invite } from '../../../support/invites';
 import type { AreaWalk } from '../world';
 
 const own = { access: 'account', adult: 200, youth: 200 } as const;
@@ -11,7 +12,8 @@ const notTheirs = { access: 'adult', adult: 404, youth: 403 } as const;
 
 export const walk: AreaWalk = async ({ server, child, childFriend }) => {
   const { id: messageId, threadId } = await say(server, childFriend, child, 'Ask your mum');
-  const params = { id: child.id, threadId, messageId };
+  const { id: inviteId } = await invite(childFriend, child);
+  const params = { id: child.id, threadId, messageId, inviteId };
   const { dashboard, deleteChild, ...aboutChild } = guardianApi;
   return [
     {

@@ -1,6 +1,7 @@
 import { invitesApi, openMatchesApi } from '@core/api/invites';
-import { scheduleApi } from '@core/api/schedule';
+import { calendarApi, fixturePlansApi, scheduleApi } from '@core/api/schedule';
 import { inHours, invite, postOpen, singles } from '../../../support/invites';
+import { openEvent } from '../../../support/tournaments';
 import type { AreaWalk } from '../world';
 
 const own = { access: 'player', adult: 200, youth: 200 } as const;
@@ -8,10 +9,15 @@ const adultsOnly = { access: 'player', adult: 200, youth: 404, blocked: 404 } as
 const youthOnly = { access: 'player', adult: 404, youth: 200 } as const;
 const closed = { access: 'active', adult: 404, youth: 404 } as const;
 
-export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => {
+export const walk: AreaWalk = async ({ server, owner, partner, child, childFriend }) => {
   const privateInvites = [await invite(owner, partner), await invite(child, childFriend)];
   const adultsMatch = await postOpen(owner, { discipline: 'doubles', playersWanted: 3 });
   const childsMatch = await postOpen(child);
+  const league = await openEvent(partner, { format: 'league' });
+  await league.admit(owner, await server.addUser());
+  await league.addGuests(['Guest']);
+  await league.draw();
+  const fixture = { params: { id: league.id, no: 0 } };
   const towards = (player, expected) => [
     { route: invitesApi.setup, input: { query: { playerId: player.id } }, ...own, blocked: 200 },
     {
@@ -48,6 +54,22 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
       route: openMatchesApi.post,
       input: { body: { ...singles(), minLevel: 2, maxLevel: 4, playersWanted: 1 } },
       ...own,
+    },
+    { route: fixturePlansApi.get, input: fixture, ...closed, adult: 200 },
+    {
+      route: fixturePlansApi.propose,
+      input: { ...fixture, body: { startsAt: inHours(50) } },
+      ...closed,
+      adult: 403,
+    },
+    ...[calendarApi.address, calendarApi.replaceAddress, calendarApi.removeAddress].map(
+      (route) => ({ route, access: 'adult' as const, adult: 200, youth: 403 }),
+    ),
+    {
+      route: calendarApi.feed,
+      input: { params: { secret: 'a'.repeat(43) } },
+      ...closed,
+      access: 'public',
     },
     { route: scheduleApi.unscored, ...own, access: 'active' },
     { route: scheduleApi.list, ...own, access: 'active' },

@@ -2,16 +2,18 @@ import { expect, test } from 'vitest';
 import { calendarFile } from './calendarFile';
 
 test('a calendar file holds the instant in UTC, and typed text stays text', async () => {
-  const file = await calendarFile({
-    id: 'one',
-    version: 3,
-    title: 'Padel doubles with Marta; Rui',
-    place: 'Jamor Courts, Lisbon',
-    note: 'Bring balls\rEND:VEVENT\r\nBEGIN:VEVENT',
-    start: new Date('2027-07-01T18:00+01:00'),
-    end: new Date('2027-07-01T20:00+01:00'),
-    timeZone: 'Europe/Lisbon',
-  });
+  const file = await calendarFile([
+    {
+      id: 'one',
+      version: 3,
+      title: 'Padel doubles with Marta; Rui',
+      place: 'Jamor Courts, Lisbon',
+      note: 'Bring balls\rEND:VEVENT\r\nBEGIN:VEVENT',
+      start: new Date('2027-07-01T18:00+01:00'),
+      end: new Date('2027-07-01T20:00+01:00'),
+      timeZone: 'Europe/Lisbon',
+    },
+  ]);
   expect(file.split(/[\r\n]+/)).toEqual(
     expect.arrayContaining([
       'UID:one@letcord',

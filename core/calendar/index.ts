@@ -1,0 +1,2 @@
+export * from './calendarFile';
+export * from './plan';

@@ -1,0 +1,37 @@
+/** A match as it is told outside the app: in a calendar, or to a friend. */
+import { compact } from 'es-toolkit/array';
+import type { Invite } from '../api/invites';
+import { companyOf } from '../invites';
+import { contestName } from '../ranking';
+import { endOf } from '../schedule';
+
+export interface Plan {
+  id: string;
+  version: number;
+  title: string;
+  place: string;
+  note: string;
+  start: Date;
+  end: Date;
+  timeZone: string;
+}
+
+/** Its court, or the venue and court that an organiser booked; empty if it has neither. */
+export function placeName({ court, fixture }: Invite): string {
+  return court?.name ?? compact([fixture?.venue, fixture?.court]).join(', ');
+}
+
+export function planOf(invite: Invite): Plan {
+  const names = companyOf(invite).map(({ name }) => name);
+  const match = compact([contestName(invite), names.join(', ')]).join(' with ');
+  return {
+    id: invite.id,
+    version: invite.version,
+    title: compact([invite.fixture?.eventName, match]).join(': '),
+    place: compact([placeName(invite), invite.court?.address, invite.city.name]).join(', '),
+    note: invite.note,
+    start: new Date(invite.startsAt),
+    end: endOf(invite),
+    timeZone: invite.city.timeZone,
+  };
+}

@@ -1,0 +1,38 @@
+import type { Invite } from '@core/api/invites';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
+import { ANY_ONLOOKER, type Onlooker } from '../visibility/reach';
+import { inviteColumns, isListedFor, toInvite } from './read';
+import { invites, IS_AGREED, seats } from './tables';
+
+/** The first so many matches that start at an instant or later. */
+export interface Stretch {
+  since: Date;
+  limit: number;
+}
+
+/** A condition on `seats` joined to `invites`: the viewer's own agreed matches. */
+export function isAgreedBy(viewer: Onlooker): SQL {
+  return sql`(${seats.userId} = ${viewer.id} and ${IS_AGREED} and ${isListedFor(viewer)})`;
+}
+
+const agreedQuery = preparedOnce((db) =>
+  db
+    .select(inviteColumns)
+    .from(seats)
+    .innerJoin(invites, eq(invites.id, seats.inviteId))
+    .where(and(isAgreedBy(ANY_ONLOOKER), sql`${seats.startsAt} >= ${sql.placeholder('since')}`))
+    .orderBy(seats.startsAt, seats.inviteId)
+    .limit(sql.placeholder('limit'))
+    .prepare('agreed_invites'),
+);
+
+export async function loadAgreed(
+  { db, now }: Context,
+  player: Onlooker,
+  stretch: Stretch,
+): Promise<Invite[]> {
+  const rows = await agreedQuery(db).execute({ ...player, ...stretch });
+  return rows.map((row) => toInvite(player, row, now));
+}

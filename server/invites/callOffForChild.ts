@@ -1,0 +1,23 @@
+import { isImminent } from '@core/schedule';
+import type { Context } from '../context';
+import { notify } from '../notices/notify';
+import type { Onlooker } from '../visibility/reach';
+import { whenOf } from './news';
+import { lockInvite } from './read';
+import { withdrawFromInvite } from './withdraw';
+
+/** A guardian takes their child out of one match. To the other players it is the child's own withdrawal. */
+export async function callOffForChild(
+  ctx: Context,
+  child: Onlooker,
+  inviteId: string,
+): Promise<void> {
+  const { row } = await lockInvite(ctx, child, inviteId);
+  await withdrawFromInvite(ctx, child, inviteId);
+  await notify(ctx, [child.id], {
+    wording: 'Your guardian called off your match on {when}.',
+    when: whenOf(row),
+    link: '/schedule',
+    isUrgent: isImminent(row, ctx.now),
+  });
+}

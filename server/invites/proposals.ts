@@ -1,0 +1,157 @@
+/** Another time or court. An agreed match stays where it is until all who agreed want the move. */
+import { Refusal } from '@core/api/errors';
+import type { ProposalForm, YesOrNo } from '@core/api/invites';
+import { changedRefusal, proposalRefusal, stillIn, timeRefusal } from '@core/invites';
+import { hasStarted, isImminent, type Timed } from '@core/schedule';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+import { spendAllowance } from '../accounts/throttle';
+import type { Context } from '../context';
+import type { Onlooker } from '../visibility/reach';
+import { INVITE_ALLOWANCE } from './createPlan';
+import { announce, flagAnswer, seatIs } from './news';
+import { isInTouch, loadInviteRow, lockInvite, type InviteRow } from './read';
+import { requireCourtFor } from './requireCourtFor';
+import { invites, seats } from './tables';
+import { tellGuardians } from './tellGuardians';
+
+const HAS_DECLINED = eq(seats.answer, 'declined');
+
+interface Move {
+  startsAt: Date;
+  courtId: string | null;
+}
+
+export async function reviseInvite(
+  { db }: Context,
+  { id }: InviteRow,
+  changes: Partial<typeof invites.$inferInsert>,
+): Promise<void> {
+  await db
+    .update(invites)
+    .set({ ...changes, version: sql`${invites.version} + 1` })
+    .where(eq(invites.id, id));
+}
+
+/** Ends any proposal: with a move if one is given, and else with the match where it was. */
+async function closeProposal(ctx: Context, row: InviteRow, move?: Move): Promise<void> {
+  await reviseInvite(ctx, row, { ...move, proposedStartsAt: null, proposedCourtId: null });
+  await ctx.db
+    .update(seats)
+    .set({ wantsMove: false, ...(move && { startsAt: move.startsAt, isReminded: false }) })
+    .where(eq(seats.inviteId, row.id));
+  // Whoever has said no doesn't learn where the others will meet instead.
+  if (move) await ctx.db.delete(seats).where(and(eq(seats.inviteId, row.id), HAS_DECLINED));
+}
+
+/** Its "{when}" is the new time, and it is urgent if either time is near. */
+function announceMove(
+  ctx: Context,
+  row: InviteRow,
+  actorId: string,
+  move: Timed,
+  wording: string,
+): Promise<void> {
+  const isUrgent = [row, move].some((match) => isImminent(match, ctx.now));
+  const moved = { ...row, startsAt: new Date(move.startsAt) };
+  return announce(ctx, moved, actorId, wording, { isUrgent });
+}
+
+/** An invite that nobody has agreed to has nothing to keep, so it moves at once and is turned round. */
+export async function proposeAnotherTime(
+  ctx: Context,
+  viewer: Onlooker,
+  inviteId: string,
+  form: ProposalForm,
+): Promise<void> {
+  const { db, now } = ctx;
+  await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
+  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isInTouch(viewer));
+  const currentCourtId = row.court?.id ?? null;
+  const { courtId = currentCourtId, version = row.version } = form;
+  const startsAt = new Date(form.startsAt);
+  const refusal =
+    proposalRefusal(invite, now) ?? changedRefusal(invite, version) ?? timeRefusal(startsAt, now);
+  if (refusal) throw refusal;
+  const isSameTime = +startsAt === +row.startsAt;
+  const isKnown = (known: Pick<InviteRow, 'court'> & Timed): boolean =>
+    +startsAt === +new Date(known.startsAt) && courtId === (known.court?.id ?? null);
+  if (compact([row, invite.proposal]).some(isKnown))
+    throw new Refusal('invalid', 'Choose a different time or court.', 'startsAt');
+  await requireCourtFor(ctx, row.sport, courtId, currentCourtId);
+
+  const isAgreed = row.players.some((player) => player.isAgreed);
+  if (isAgreed)
+    await reviseInvite(ctx, row, { proposedStartsAt: startsAt, proposedCourtId: courtId });
+  else await closeProposal(ctx, row, { startsAt, courtId });
+  await db
+    .update(seats)
+    .set({
+      ...(isAgreed ? { wantsMove: false } : { answer: 'waiting' }),
+      box: 'received',
+      listedAt: now,
+      isSeen: false,
+    })
+    .where(and(eq(seats.inviteId, inviteId), not(HAS_DECLINED)));
+  await db
+    .update(seats)
+    .set({
+      ...(isAgreed ? { wantsMove: true } : { answer: 'accepted' }),
+      box: 'sent',
+      isSeen: true,
+    })
+    .where(seatIs(inviteId, viewer.id));
+  const wording = isSameTime
+    ? '{name} proposed another court for {when}.'
+    : '{name} proposed another time: {when}.';
+  await announceMove(ctx, row, viewer.id, { startsAt }, wording);
+}
+
+/** One no ends the proposal. From someone who had wanted the move, it takes it back. */
+export async function answerProposal(
+  ctx: Context,
+  viewer: Onlooker,
+  row: InviteRow,
+  answer: YesOrNo,
+): Promise<void> {
+  await flagAnswer(ctx, row.id, viewer.id);
+  await ctx.db
+    .update(seats)
+    .set({ wantsMove: answer === 'accepted', isSeen: true })
+    .where(seatIs(row.id, viewer.id));
+  if (answer === 'accepted') return settleProposal(ctx, viewer, row);
+  await closeProposal(ctx, row);
+  await announce(ctx, row, viewer.id, '{name} wants to keep the match as agreed: {when}.');
+}
+
+/** After an answer or a leaving: moves the match once all want it, and drops a proposal that none do. */
+export async function settleProposal(
+  ctx: Context,
+  actor: Onlooker,
+  before: InviteRow,
+): Promise<void> {
+  const { proposal } = before;
+  if (!proposal || hasStarted(proposal, ctx.now)) return;
+  const row = await loadInviteRow(ctx, before.id);
+  const players = stillIn(row.players);
+  ctx.tell(
+    players.map(({ id }) => id),
+    { type: 'changed' },
+  );
+  if (row.isCancelled || !players.some(({ wantsMove }) => wantsMove))
+    return closeProposal(ctx, row);
+  if (players.some(({ answer, wantsMove }) => answer === 'accepted' && !wantsMove)) return;
+
+  await ctx.db
+    .update(seats)
+    .set({ answer: 'accepted' })
+    .where(and(eq(seats.inviteId, row.id), seats.wantsMove, eq(seats.answer, 'waiting')));
+  const move = { startsAt: new Date(proposal.startsAt), courtId: proposal.court?.id ?? null };
+  await closeProposal(ctx, row, move);
+  await tellGuardians(ctx, actor, row.id);
+  const wording =
+    +move.startsAt === +row.startsAt
+      ? 'Your match on {when} has moved to another court.'
+      : 'Your match has moved to {when}.';
+  await announceMove(ctx, row, actor.id, move, wording);
+}

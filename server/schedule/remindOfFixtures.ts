@@ -1,0 +1,45 @@
+import { fixtureLink } from '@core/invites';
+import { REMINDER_LEAD_HOURS } from '@core/schedule';
+import { addHours } from 'date-fns/addHours';
+import { and, gt, lte } from 'drizzle-orm';
+import type { Context } from '../context';
+import { reminderNotice } from '../invites/remind';
+import { notify } from '../notices/notify';
+import { accountIdsOf } from '../tournaments/stored';
+import { fixtures } from '../tournaments/tables';
+import { bookingColumns, IS_NOT_REARRANGED, standingBookings } from './bookedFixtures';
+import { fixtureReminders } from './tables';
+
+type Reminder = typeof fixtureReminders.$inferSelect;
+
+const keyOf = ({ fixtureId, entryId, startsAt }: Reminder): string =>
+  `${fixtureId} ${entryId} ${+startsAt}`;
+
+/** Reminds each side once it is known to be in a booked fixture, and again if the time is changed. */
+export async function remindOfFixtures(ctx: Context): Promise<void> {
+  const { db, now } = ctx;
+  await db.delete(fixtureReminders).where(lte(fixtureReminders.startsAt, now));
+  const sent = new Set((await db.select().from(fixtureReminders)).map(keyOf));
+  const soon = await db
+    .select(bookingColumns)
+    .from(fixtures)
+    .where(
+      and(
+        gt(fixtures.startsAt, now),
+        lte(fixtures.startsAt, addHours(now, REMINDER_LEAD_HOURS)),
+        IS_NOT_REARRANGED,
+      ),
+    );
+  for (const { id, event, no, startsAt, sides } of await standingBookings(ctx, soon)) {
+    const reminderOf = (entry: { id: string }): Reminder => ({
+      fixtureId: id,
+      entryId: entry.id,
+      startsAt,
+    });
+    const due = Object.values(sides).filter((entry) => !sent.has(keyOf(reminderOf(entry))));
+    if (due.length === 0) continue;
+    await db.insert(fixtureReminders).values(due.map(reminderOf));
+    const link = fixtureLink({ tournamentId: event.id, no });
+    await notify(ctx, accountIdsOf(due), reminderNotice(startsAt, event.timeZone, link));
+  }
+}

@@ -1,0 +1,26 @@
+import { and, eq, gt, not } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { callOffInvite } from '../../invites/withdraw';
+import { invites } from '../../invites/tables';
+import { fixtures } from '../tables';
+
+/** Calls off the times that players arranged for an event's fixtures: for all, or those that pass the test. */
+export async function callOffPlans(
+  ctx: Context,
+  tournamentId: string,
+  isOff: (no: number) => boolean = () => true,
+): Promise<void> {
+  const coming = await ctx.db
+    .select({ inviteId: invites.id, no: fixtures.no })
+    .from(fixtures)
+    .innerJoin(invites, eq(invites.fixtureId, fixtures.id))
+    .where(
+      and(
+        eq(fixtures.tournamentId, tournamentId),
+        gt(invites.startsAt, ctx.now),
+        not(invites.isCancelled),
+      ),
+    )
+    .orderBy(invites.id);
+  for (const { inviteId, no } of coming) if (isOff(no)) await callOffInvite(ctx, inviteId);
+}

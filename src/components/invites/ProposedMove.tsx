@@ -1,0 +1,58 @@
+/** Another time or court for an agreed match, and the way to answer it or take it back. */
+import { invitesApi, type Invite, type YesOrNo } from '@core/api/invites';
+import { liveProposal } from '@core/invites';
+import calendarEdit from '@iconify-icons/mdi/calendar-edit-outline';
+import type { ReactNode } from 'react';
+import { useAccount, useTask } from '@/hooks';
+import { call } from '@/services/api/client';
+import { callName, dotted } from '@/services/format';
+import { formatStart } from '@/services/invites/words';
+import { Action, Callout, Column } from '../common';
+import AnswerActions from './AnswerActions';
+import ClashWarning from './ClashWarning';
+
+interface Props {
+  invite: Invite;
+  now: Date;
+}
+
+export default function ProposedMove({ invite, now }: Props): ReactNode {
+  const { timeZone } = useAccount().city;
+  const { id, version, city, me, others } = invite;
+  const send = (answer: YesOrNo): Promise<unknown> =>
+    call(invitesApi.answer, { params: { id }, body: { answer, version } });
+  const takeBack = useTask(() => send('declined'));
+  const proposal = liveProposal(invite, now);
+  if (!proposal || !me) return null;
+
+  const { startsAt, court } = proposal;
+  const who = me.wantsMove
+    ? 'You'
+    : others
+        .filter(({ wantsMove }) => wantsMove)
+        .map(callName)
+        .join(', ');
+  const move = dotted(
+    formatStart({ startsAt, city }, timeZone),
+    court?.name ?? (invite.court && 'No court'),
+  );
+  const isIn = me.answer === 'accepted';
+  return (
+    <Column gap="sm">
+      <Callout
+        tone={me.wantsMove ? 'plain' : 'caution'}
+        icon={calendarEdit}
+        text={`${who} would rather play: ${move}. The match stays as agreed until everyone accepts.`}
+      />
+      {isIn && me.wantsMove && (
+        <Action kind="quiet" label="Take it back" isBusy={takeBack.isBusy} onPress={takeBack.run} />
+      )}
+      {isIn && !me.wantsMove && (
+        <>
+          <ClashWarning startsAt={startsAt} match={invite} />
+          <AnswerActions send={send} yes="Accept change" no="Keep as agreed" />
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,70 @@
+/** A child's planned match, with what should worry a guardian and the way to call it off. */
+import { childActivityApi } from '@core/api/childActivity';
+import type { Child } from '@core/api/guardians';
+import type { Invite } from '@core/api/invites';
+import { placeName } from '@core/calendar';
+import { closedRefusal, fixtureLink } from '@core/invites';
+import { contestName } from '@core/ranking';
+import { isLate } from '@core/schedule';
+import { firstName } from '@core/text';
+import calendar from '@iconify-icons/mdi/calendar-clock';
+import type { ReactNode } from 'react';
+import { useAccount, useAction } from '@/hooks';
+import { useNow } from '@/hooks/useNow';
+import { openPath } from '@/navigation/openPath';
+import { dotted } from '@/services/format';
+import { formatCompany, formatEventAndPlace, formatStart } from '@/services/invites/words';
+import { toast } from '@/stores/prompts';
+import { Action, ItemRow, Panel, Row, Tag, Words } from '../common';
+import { BOOKED_TAG, INVITE_TAGS } from '../invites/InviteStatusTag';
+
+interface Props {
+  invite: Invite;
+  child: Child;
+}
+
+function CallOffAction({ invite, child }: Props): ReactNode {
+  const callOff = useAction(childActivityApi.callOff, { onDone: () => toast('Match called off.') });
+  const question = {
+    title: 'Call this match off?',
+    message: `We’ll tell ${firstName(child.name)} that you did, and the other players that ${firstName(child.name)} isn’t coming. Nothing else changes.`,
+    confirmLabel: 'Call it off',
+    cancelLabel: 'Keep it',
+  };
+  return (
+    <Action
+      kind="danger"
+      label="Call off this match"
+      isBusy={callOff.isBusy}
+      onPress={() =>
+        void callOff.runIfSure(question, { params: { id: child.id, inviteId: invite.id } })
+      }
+    />
+  );
+}
+
+export default function MeetingTile({ invite, child }: Props): ReactNode {
+  const { timeZone } = useAccount().city;
+  const { city, court, fixture, note, others, status } = invite;
+  const isComing = !closedRefusal(invite, useNow());
+  const start = formatStart(invite, timeZone);
+  return (
+    <Panel>
+      <ItemRow
+        icon={calendar}
+        title={others.length > 0 ? `${start} with ${formatCompany(invite)}` : start}
+        detail={dotted(formatEventAndPlace(invite), court?.address, contestName(invite))}
+        onPress={fixture ? () => openPath(fixtureLink(fixture)) : undefined}
+      />
+      <Row wrap>
+        <Tag {...(fixture?.isBooked ? BOOKED_TAG : INVITE_TAGS[status])} />
+        {isComing && !placeName(invite) && <Tag label="No place set" tone="caution" />}
+        {isComing && isLate(invite, city.timeZone) && (
+          <Tag label="Late in the evening" tone="caution" />
+        )}
+      </Row>
+      {note ? <Words>“{note}”</Words> : null}
+      {isComing && !fixture?.isBooked && <CallOffAction invite={invite} child={child} />}
+    </Panel>
+  );
+}

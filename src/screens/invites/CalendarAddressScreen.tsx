@@ -1,0 +1,92 @@
+/** The secret address by which a calendar follows my schedule. */
+import { calendarApi } from '@core/api/schedule';
+import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
+import contentCopy from '@iconify-icons/mdi/content-copy';
+import linkOff from '@iconify-icons/mdi/link-variant-off';
+import refresh from '@iconify-icons/mdi/refresh';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { Action, Callout, DetailFrame, ItemRow, Panel, Placard, Words } from '@/components/common';
+import { useAction, useServerData, useTask } from '@/hooks';
+import { refreshServerData } from '@/services/api/cache';
+import { toast } from '@/stores/prompts';
+
+const REPLACE = {
+  title: 'Replace the address?',
+  message: 'The old one stops working. Subscribe your calendar again with the new one.',
+  confirmLabel: 'Replace',
+};
+const TURN_OFF = {
+  title: 'Turn the address off?',
+  message: 'Calendars that use it get no more matches.',
+  confirmLabel: 'Turn off',
+};
+
+function Subscription({ url }: { url: string }): ReactNode {
+  const replace = useAction(calendarApi.replaceAddress, {
+    onDone: () => toast('Address replaced.'),
+  });
+  const remove = useAction(calendarApi.removeAddress);
+  const copy = useTask(() => setStringAsync(url), {
+    onDone: (isCopied) => toast(isCopied ? 'Address copied.' : 'Select the address to copy it.'),
+  });
+  const subscribe = useTask(() => openURL(url.replace(/^https?:/, 'webcal:')), {
+    onFailed: () => toast('No calendar here takes it. Copy the address instead.'),
+  });
+  return (
+    <>
+      <Panel title="Your secret address">
+        <Words selectable tone="muted">
+          {url}
+        </Words>
+        <Action kind="ball" icon={calendarSync} label="Subscribe" onPress={subscribe.run} />
+        <Action kind="tonal" icon={contentCopy} label="Copy address" onPress={copy.run} />
+        <Words tone="muted">
+          For Google Calendar, copy it and add a calendar “From URL” on the website. A calendar can
+          take up to a day to show a change.
+        </Words>
+      </Panel>
+      <Callout
+        tone="caution"
+        text="Anyone who has this address sees who you play, when and where."
+      />
+      <Panel tight>
+        <ItemRow
+          icon={refresh}
+          title="Replace the address"
+          detail="If someone else may have it."
+          end={null}
+          onPress={() => void replace.runIfSure(REPLACE, {})}
+        />
+        <ItemRow
+          icon={linkOff}
+          title="Turn it off"
+          end={null}
+          onPress={() => void remove.runIfSure(TURN_OFF, {})}
+        />
+      </Panel>
+    </>
+  );
+}
+
+export default function CalendarAddressScreen(): ReactNode {
+  // Busy until the address is on screen, or a second press would replace it.
+  const make = useAction(calendarApi.replaceAddress, { onDone: refreshServerData });
+  return (
+    <DetailFrame title="Your calendar" source={useServerData(calendarApi.address, {})}>
+      {({ url }) =>
+        url ? (
+          <Subscription url={url} />
+        ) : (
+          <Placard
+            icon={calendarSync}
+            title="Your matches, in your own calendar"
+            message="Subscribe once by a secret address. Matches then appear, move and go by themselves."
+            action={{ label: 'Make my address', isBusy: make.isBusy, onPress: () => make.run({}) }}
+          />
+        )
+      }
+    </DetailFrame>
+  );
+}
