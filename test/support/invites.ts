@@ -1,4 +1,4 @@
-import { invitesApi, openMatchesApi } from '@core/api/invites';
+import { invitesApi, openMatchesApi, type ProposalForm } from '@core/api/invites';
 import { scheduleApi } from '@core/api/schedule';
 import { addHours } from 'date-fns/addHours';
 import type { TestServer, TestUser } from './server';
@@ -35,7 +35,7 @@ export function join(player: TestUser, { id, version }) {
   return player.call(openMatchesApi.join, { params: { id }, body: { version } });
 }
 
-export function propose(player: TestUser, { id }, body: { startsAt: string }) {
+export function propose(player: TestUser, { id }, body: ProposalForm) {
   return player.call(invitesApi.propose, { params: { id }, body });
 }
 

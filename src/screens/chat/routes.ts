@@ -1,4 +1,4 @@
-import type { Contest } from '@core/ranking';
+import type { CarriedContest } from '@/services/invites/carriedContest';
 import type { ScreenTable } from '@/navigation/types';
 import BlockedPlayersScreen from './BlockedPlayersScreen';
 import ChatScreen from './ChatScreen';
@@ -10,8 +10,8 @@ declare module '@/navigation/types' {
   interface ScreenParams {
     Chats: undefined;
     Chat: { id: string };
-    ChatWith: { playerId: string } & Partial<Contest>;
-    ProposeMatch: { playerId: string } & Partial<Contest>;
+    ChatWith: { playerId: string } & CarriedContest;
+    ProposeMatch: { playerId: string } & CarriedContest;
     BlockedPlayers: undefined;
   }
 }

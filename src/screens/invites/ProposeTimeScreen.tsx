@@ -74,7 +74,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
           city={city}
           sport={invite.sport}
           playerIds={compact(others.map((player) => player.id))}
-          inviteId={id}
+          match={invite}
         />
       </PageFrame>
     </FormProvider>

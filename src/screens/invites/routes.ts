@@ -1,5 +1,5 @@
 import type { Box } from '@core/api/contacts';
-import type { Contest } from '@core/ranking';
+import type { CarriedContest } from '@/services/invites/carriedContest';
 import type { ScreenTable } from '@/navigation/types';
 import CalendarAddressScreen from './CalendarAddressScreen';
 import ContactsScreen from './ContactsScreen';
@@ -15,11 +15,11 @@ declare module '@/navigation/types' {
   interface ScreenParams {
     Contacts: { tab?: Box | 'connections' } | undefined;
     NewInvite:
-      ({ playerId?: string; courtId?: string; cityId?: string } & Partial<Contest>) | undefined;
+      ({ playerId?: string; courtId?: string; cityId?: string } & CarriedContest) | undefined;
     Invite: { id: string };
     ProposeTime: { id: string };
     ProposeFixtureTime: { id: string; no: string };
-    PostOpenMatch: Partial<Pick<Contest, 'sport'>> | undefined;
+    PostOpenMatch: Pick<CarriedContest, 'sport'> | undefined;
     CalendarAddress: undefined;
     Schedule: undefined;
     Notices: undefined;

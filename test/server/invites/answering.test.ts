@@ -68,9 +68,9 @@ test('either side may cancel an agreed match', async () => {
   }
 });
 
-test('another time turns the invite round, and only the time that was seen can be accepted', async () => {
+test('another time turns an unanswered invite round, and only the time seen can be accepted', async () => {
   const [ana, marta] = await anaAndMarta(server);
-  const sent = await agree(ana, marta);
+  const sent = await invite(ana, marta);
   await expect(propose(marta, sent, { startsAt: sent.startsAt })).rejects.toMatchObject({
     field: 'startsAt',
   });
@@ -131,6 +131,8 @@ test('doubles goes on without someone who declines, and the host fills their pla
   });
 
   await propose(ana, sent, { startsAt: inHours(90) });
+  expect((await seenBy(ines, sent)).proposal).toBeNull();
+  await answer(hugo, await seenBy(hugo, sent), 'accepted');
   await expect(seenBy(ines, sent)).rejects.toMatchObject({ code: 'not_found' });
 });
 
