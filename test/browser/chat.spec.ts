@@ -1,7 +1,7 @@
 import { chatApi } from '@core/api/chat';
 import { dayIn, daysAfter } from '@core/time';
 import { removeMessage } from '@server/chat/oversight';
-import { loadSchedule } from '@server/invites/schedule';
+import { loadSchedule } from '@server/schedule/loadSchedule';
 import { reports } from '@server/reports/tables';
 import { range } from 'es-toolkit';
 import { say } from '../support/chat';

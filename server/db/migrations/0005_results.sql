@@ -23,7 +23,7 @@ FROM (
 ) planned
 WHERE planned.match_id = "matches"."id";--> statement-breakpoint
 UPDATE "matches" SET "city_id" = invites.city_id FROM invites
-WHERE invites.id = "matches"."invite_id" AND "fixture_id" IS NULL AND "matches"."city_id" <> invites.city_id;--> statement-breakpoint
+WHERE invites.id = "matches"."invite_id" AND "matches"."fixture_id" IS NULL AND "matches"."city_id" <> invites.city_id;--> statement-breakpoint
 UPDATE "matches" SET "city_id" = courts.city_id FROM courts
 WHERE courts.id = "matches"."court_id" AND "fixture_id" IS NULL AND "matches"."city_id" <> courts.city_id;--> statement-breakpoint
 -- Notes that someone else's withdrawal had hidden come back.

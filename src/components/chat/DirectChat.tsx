@@ -1,5 +1,6 @@
 /** The screen of a chat between two players. */
 import type { Chat } from '@core/api/chat';
+import type { ContestKind } from '@core/ranking';
 import { firstName, initials } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
@@ -9,7 +10,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
-import type { CarriedContest } from '@/services/invites/carriedContest';
 import { space, TOUCH_SIZE, useColors } from '@/theme';
 import { Callout, IconAction, Portrait, Tappable, WaitingFrame } from '../common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
@@ -22,7 +22,7 @@ interface Props {
   /** Stands in until the server answers, so that one can write without a connection. */
   remembered: Chat | undefined;
   /** What a proposal starts with: the sport of the list that led here. */
-  contest?: CarriedContest;
+  contest?: Partial<ContestKind>;
 }
 
 export default function DirectChat({ source, remembered, contest }: Props): ReactNode {

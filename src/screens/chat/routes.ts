@@ -1,4 +1,4 @@
-import type { CarriedContest } from '@/services/invites/carriedContest';
+import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import BlockedPlayersScreen from './BlockedPlayersScreen';
 import ChatScreen from './ChatScreen';
@@ -10,8 +10,8 @@ declare module '@/navigation/types' {
   interface ScreenParams {
     Chats: undefined;
     Chat: { id: string };
-    ChatWith: { playerId: string } & CarriedContest;
-    ProposeMatch: { playerId: string } & CarriedContest;
+    ChatWith: { playerId: string } & Partial<ContestKind>;
+    ProposeMatch: { playerId: string } & Partial<ContestKind>;
     BlockedPlayers: undefined;
   }
 }

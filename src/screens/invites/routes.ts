@@ -1,5 +1,5 @@
 import type { Box } from '@core/api/contacts';
-import type { CarriedContest } from '@/services/invites/carriedContest';
+import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import CalendarAddressScreen from './CalendarAddressScreen';
 import ContactsScreen from './ContactsScreen';
@@ -15,11 +15,11 @@ declare module '@/navigation/types' {
   interface ScreenParams {
     Contacts: { tab?: Box | 'connections' } | undefined;
     NewInvite:
-      ({ playerId?: string; courtId?: string; cityId?: string } & CarriedContest) | undefined;
+      ({ playerId?: string; courtId?: string; cityId?: string } & Partial<ContestKind>) | undefined;
     Invite: { id: string };
     ProposeTime: { id: string };
     ProposeFixtureTime: { id: string; no: string };
-    PostOpenMatch: Pick<CarriedContest, 'sport'> | undefined;
+    PostOpenMatch: Partial<Pick<ContestKind, 'sport'>> | undefined;
     CalendarAddress: undefined;
     Schedule: undefined;
     Notices: undefined;

@@ -6,7 +6,7 @@ import { openSession } from '@server/accounts/sessions';
 import { loadViewer } from '@server/accounts/viewer';
 import { removeMessage } from '@server/chat/oversight';
 import { messages } from '@server/chat/tables';
-import { loadSchedule } from '@server/invites/schedule';
+import { loadSchedule } from '@server/schedule/loadSchedule';
 import { invites } from '@server/invites/tables';
 import { suspendAccount } from '@server/moderation/standing';
 import { deleteAccount } from '@server/privacy/deletion';

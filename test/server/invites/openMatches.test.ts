@@ -6,7 +6,6 @@ import { askToConnect, connect, unseenNotices } from '../../support/contacts';
 import { CITIES } from '../../support/database';
 import {
   anaAndMarta,
-  answer,
   inHours,
   join,
   postOpen,
@@ -105,16 +104,18 @@ test('a youth’s open match is for their connections only', async () => {
   expect(await unseenNotices(host.guardian)).toHaveLength(1);
 });
 
-test('only its host moves it, and whoever can’t make the new time frees their place', async () => {
+test('only its host moves it, which they can once whoever is against it has left', async () => {
   const [ana, marta] = await anaAndMarta(server);
   const match = await postOpen(ana);
   await join(marta, match);
   await expect(propose(marta, match, { startsAt: inHours(70) })).rejects.toMatchObject({
     code: 'forbidden',
   });
-  await propose(ana, match, { startsAt: inHours(70) });
-  await answer(marta, await seenBy(marta, match), 'declined');
+  const startsAt = inHours(70);
+  await propose(ana, match, { startsAt });
+  await withdraw(marta, match);
   expect(await seenBy(ana, match)).toMatchObject({
+    startsAt,
     status: 'sent',
     others: [],
     opening: { placesLeft: 1 },

@@ -14,6 +14,7 @@ import { moderationApi } from '@core/api/moderation';
 import { privacyApi } from '@core/api/privacy';
 import { profileApi } from '@core/api/profile';
 import { reviewsApi } from '@core/api/reviews';
+import { calendarApi } from '@core/api/schedule';
 import { travelApi } from '@core/api/club/travel';
 import { dayIn, daysAfter } from '@core/time';
 import { randomUUID } from 'node:crypto';
@@ -55,6 +56,7 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
   );
   await agree(user, friend, { note: text });
   await postOpen(user, { note: text, discipline: 'doubles' });
+  if (user.pool === 'adult') await user.call(calendarApi.replaceAddress);
   await user.call(mirrorApi.save, at({ id: randomUUID() }, SESSION));
   await playMatch(friend, user);
   await playMatch(user, friend, { note: text });
