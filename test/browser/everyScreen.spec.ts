@@ -4,19 +4,9 @@ import { chunk, groupBy } from 'es-toolkit';
 import { addressFor, loginFor, SCREEN_PATTERNS, signInToDemo } from '../support/demoTour';
 import { expect, POSE_RUNTIME_NOTES, snap, test } from './fixtures';
 import { accessFaults, clippedText } from './inspect';
+import { moveTo } from './moveTo';
 
 test.use({ expectedNotes: POSE_RUNTIME_NOTES });
-
-/** As the browser's Forward does, which spares loading the app again. */
-async function moveTo(page: Page, path: string) {
-  await page.evaluate((to) => {
-    history.pushState(null, '', to);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-  await page.waitForTimeout(300);
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
-}
 
 async function inspect(page: Page, pattern: string) {
   const name = pattern.slice(1).replace(/\W+/g, '-');

@@ -1,0 +1,21 @@
+/** What migrations change on purpose. Any other released row must still be there, value for value. */
+import { omit } from 'es-toolkit';
+
+type Row = Record<string, any>;
+
+/** For a table whose rows are now kept elsewhere: a query that finds them. */
+export const MOVED: Record<string, string> = {};
+
+/** What a released row of a table becomes, given all the released tables. */
+export const REWRITTEN: Record<string, (row: Row, released: Record<string, Row[]>) => Row> = {
+  // The user's health link has the same id.
+  health_days: (day) => omit(day, ['consent_id']),
+
+  // No youth may read an event's name in a notice.
+  notices(notice, { users }) {
+    const isYouths = users.some(({ id, pool }) => id === notice.user_id && pool === 'youth');
+    return isYouths && notice.link.startsWith('/tournaments')
+      ? { ...notice, wording: 'There is news about an event of yours.' }
+      : notice;
+  },
+};
