@@ -35,6 +35,8 @@ const reportCase = reportSummary.extend({
   subjectId: id,
   reporter: party,
   details: z.string(),
+  /** As they were when it was sent. They are deleted when it closes. */
+  photoIds: z.array(id),
   context: z.array(contextLine),
   /** Against the same account, open or closed. */
   otherReports: z.int(),
@@ -82,6 +84,13 @@ export const moderationApi = {
     summary: 'A report; while it is open, with its context',
     params: idParams,
     reply: reportCase,
+  }),
+  reportedPhoto: endpoint({
+    ...operatorRead,
+    path: '/api/operator/reports/:id/photos/:photoId',
+    summary: 'A photo in an open report',
+    params: idParams.extend({ photoId: id }),
+    produces: 'image/webp',
   }),
   removeContent: endpoint({
     ...operatorWrite,

@@ -8,7 +8,7 @@ export const LARGEST_AMOUNT = 2_000_000_000;
 export const money = z.object({
   /** In whole minor units, such as cents. */
   amount: z.int('Check this amount.').min(0).max(LARGEST_AMOUNT, 'This amount is too large.'),
-  currency: z.string().refine(isCurrency, 'Choose a currency.'),
+  currency: z.stringFormat('currency', isCurrency, 'Choose a currency.'),
 });
 export type Money = z.infer<typeof money>;
 

@@ -1,6 +1,5 @@
 import { Refusal } from '@core/api/errors';
 import type { ReportForm } from '@core/api/reports';
-import { compact } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { fileReport } from '../reports/fileReport';
@@ -13,12 +12,11 @@ export async function reportCourt(
   courtId: string,
   form: ReportForm,
 ): Promise<void> {
-  const { managerId, name, address, offer, about } = await loadCourt(ctx, viewer, courtId);
-  const excerpt = compact([name, address, offer?.text, about]).join('\n');
+  const { managerId } = await loadCourt(ctx, viewer, courtId);
   await fileReport(
     ctx,
     viewer,
-    { subject: 'court', subjectId: courtId, accusedId: managerId, excerpt },
+    { subject: 'court', subjectId: courtId, accusedId: managerId },
     form,
   );
 }
@@ -30,15 +28,15 @@ export async function reportReview(
   reviewId: string,
   form: ReportForm,
 ): Promise<void> {
-  const { authorId, managerId, text, reply } = await requireListedReview(ctx, viewer, reviewId);
+  const { authorId, managerId, reply } = await requireListedReview(ctx, viewer, reviewId);
   const isOwn = authorId === viewer.id;
   if (isOwn && !reply) throw new Refusal('invalid', 'This is your own review. Edit it instead.');
   await fileReport(
     ctx,
     viewer,
     isOwn
-      ? { subject: 'reply', subjectId: reviewId, accusedId: managerId, excerpt: reply }
-      : { subject: 'review', subjectId: reviewId, accusedId: authorId, excerpt: text },
+      ? { subject: 'reply', subjectId: reviewId, accusedId: managerId }
+      : { subject: 'review', subjectId: reviewId, accusedId: authorId },
     form,
   );
 }

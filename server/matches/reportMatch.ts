@@ -14,11 +14,8 @@ export async function reportMatch(
   form: ReportForm,
 ): Promise<void> {
   const match = await lockOwnMatch(ctx, viewer, matchId);
-  const { sport, playedOn, score, lineUp, reporterId } = match;
-  const guests = [...lineUp.a, ...lineUp.b].flatMap((seat) =>
-    'guest' in seat ? [`guest “${seat.guest}”`] : [],
-  );
-  const excerpt = [SPORT_NAMES[sport], playedOn, writeScore(score), ...guests].join(', ');
+  const { sport, playedOn, score, reporterId } = match;
+  const heading = [SPORT_NAMES[sport], playedOn, writeScore(score)].join(', ');
   const accusedId = reporterId === viewer.id ? confirmerIds(match)[0] : reporterId;
-  await fileReport(ctx, viewer, { subject: 'match', subjectId: matchId, accusedId, excerpt }, form);
+  await fileReport(ctx, viewer, { subject: 'match', subjectId: matchId, accusedId, heading }, form);
 }

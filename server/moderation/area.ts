@@ -18,7 +18,7 @@ import { correctBirthDate } from './birthDate';
 import { findCourts, handCourtTo, voidMatchOf } from './corrections';
 import { requireInSight } from './parties';
 import { countWorkload, listQueue } from './queue';
-import { closeReport, loadReportCase, removeReported } from './reportCase';
+import { closeReport, loadReportCase, loadReportedPhoto, removeReported } from './reportCase';
 import { eraseAccount, reasonForSuspension, restoreAccount, suspendAccount } from './standing';
 
 /** A route that takes an operator's decision about one thing, with their reason. */
@@ -43,6 +43,9 @@ export const moderationArea: Area = {
     route(moderationApi.queue, (ctx, { viewer, query }) => listQueue(ctx, viewer, query.cursor)),
     route(moderationApi.report, (ctx, { viewer, params }) =>
       loadReportCase(ctx, viewer, params.id),
+    ),
+    route(moderationApi.reportedPhoto, (ctx, { viewer, params }) =>
+      loadReportedPhoto(ctx, viewer, params.id, params.photoId),
     ),
     decision(moderationApi.removeContent, removeReported),
     decision(moderationApi.closeReport, closeReport),

@@ -1,14 +1,15 @@
 import { notFound, Refusal } from '@core/api/errors';
-import type { ReportCase } from '@core/api/moderation';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { type ContextLine, type ReportCase } from '@core/api/moderation';
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { lockMatch } from '../matches/store';
 import { notify } from '../notices/notify';
+import { contentOf } from '../reports/content';
 import { recordAction } from '../reports/recordAction';
-import { reports } from '../reports/tables';
+import { reportedPhotos, reports } from '../reports/tables';
 import { describeParties } from './parties';
 import { IS_OPEN, isReadableBy, summariseReports, type ReportRow } from './queue';
 import { SUBJECTS } from './subjects';
@@ -37,23 +38,56 @@ async function requireOpenReport(
   return report;
 }
 
+async function contextOf(ctx: Context, report: ReportRow): Promise<ContextLine[]> {
+  const { text } = await contentOf(ctx, report);
+  const changed = report.excerpt.endsWith(text) ? [] : [{ label: 'Now', text, isReported: false }];
+  return [...changed, ...((await SUBJECTS[report.subject].context?.(ctx, report.subjectId)) ?? [])];
+}
+
 export async function loadReportCase(
   ctx: Context,
   operator: Viewer,
   reportId: string,
 ): Promise<ReportCase> {
   const report = await requireReport(ctx, operator, reportId);
-  const { subject, subjectId, reporterId, accusedId, details, closedAt } = report;
+  const { subjectId, reporterId, accusedId, details, closedAt } = report;
   const [[summary], parties, context, otherReports] = await Promise.all([
     summariseReports(ctx, [report]),
     describeParties(ctx, [reporterId]),
     // A closed report is no longer a reason to read anyone's chat.
-    closedAt ? [] : SUBJECTS[subject].context(ctx, subjectId),
+    closedAt ? [] : contextOf(ctx, report),
     accusedId
       ? ctx.db.$count(reports, and(eq(reports.accusedId, accusedId), ne(reports.id, reportId)))
       : 0,
   ]);
-  return { ...summary, subjectId, details, context, otherReports, reporter: parties[reporterId] };
+  const copies = await ctx.db
+    .select({ id: reportedPhotos.photoId })
+    .from(reportedPhotos)
+    .where(eq(reportedPhotos.reportId, reportId));
+  return {
+    ...summary,
+    photoIds: copies.map(({ id }) => id),
+    subjectId,
+    details,
+    context,
+    otherReports,
+    reporter: parties[reporterId],
+  };
+}
+
+export async function loadReportedPhoto(
+  ctx: Context,
+  operator: Viewer,
+  reportId: string,
+  photoId: string,
+): Promise<Buffer> {
+  await requireReport(ctx, operator, reportId);
+  const [copy] = await ctx.db
+    .select()
+    .from(reportedPhotos)
+    .where(and(eq(reportedPhotos.reportId, reportId), eq(reportedPhotos.photoId, photoId)));
+  if (!copy) throw notFound('photo');
+  return copy.picture;
 }
 
 /** A former user's words were kept only for as long as the report was open. */
@@ -70,7 +104,9 @@ async function closeReports(ctx: Context, which: SQL | undefined, outcome: strin
       details: unlessGone(reports.reporterId, reports.details),
     })
     .where(and(IS_OPEN, which))
-    .returning({ reporterId: reports.reporterId });
+    .returning({ id: reports.id, reporterId: reports.reporterId });
+  const closedIds = closed.map(({ id }) => id);
+  await ctx.db.delete(reportedPhotos).where(inArray(reportedPhotos.reportId, closedIds));
   const reporters = await describeParties(
     ctx,
     closed.map(({ reporterId }) => reporterId),

@@ -3,27 +3,20 @@ import type { ReportSubject } from '@core/api/reports';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import { removeMessage } from '../chat/oversight';
-import { closeRoom } from '../chat/rooms';
-import { clubGroups } from '../club/tables';
 import type { Context } from '../context';
-import { removeCourt, removeReview } from '../courts/oversight';
-import { courts, reviews } from '../courts/tables';
-import { voidMatch } from '../matches/answers';
-import { replacePortrait } from '../players/portraits';
-import { profiles } from '../players/tables';
-import { removeTournament } from '../tournaments/lifecycle';
-import { tournaments } from '../tournaments/tables';
+import { removeReview } from '../courts/oversight';
+import { reviews } from '../courts/tables';
 import {
-  aroundListing,
-  aroundMatch,
-  aroundMessage,
-  aroundPlayer,
-  aroundReview,
-  type ContextReader,
-} from './surroundings';
+  removeCourtContent,
+  removeEventContent,
+  removeGroupContent,
+  removeMatchContent,
+  removeProfileContent,
+} from './removals';
+import { aroundMatch, aroundMessage, aroundReview, type ContextReader } from './surroundings';
 
 interface Subject {
-  context: ContextReader;
+  context?: ContextReader;
   remove: (ctx: Context, id: string, operator: Viewer) => Promise<unknown>;
   logged: string;
   /** The notice to its author, unless removing it tells them already. */
@@ -32,13 +25,10 @@ interface Subject {
 
 export const SUBJECTS: Record<ReportSubject, Subject> = {
   player: {
-    context: aroundPlayer,
-    async remove(ctx, id) {
-      await replacePortrait(ctx, id, null);
-      await ctx.db.update(profiles).set({ about: '' }).where(eq(profiles.userId, id));
-    },
+    remove: removeProfileContent,
     logged: 'Removed a photo and profile text',
-    toAuthor: 'We removed your photo and profile text, which broke our terms.',
+    toAuthor:
+      'We removed your name, photo and profile text, which broke our terms. You can enter new ones in Edit profile.',
   },
   message: {
     context: aroundMessage,
@@ -47,8 +37,7 @@ export const SUBJECTS: Record<ReportSubject, Subject> = {
     toAuthor: 'We removed a message of yours that broke our terms.',
   },
   court: {
-    context: aroundListing(courts),
-    remove: (ctx, id, operator) => removeCourt(ctx, operator, id),
+    remove: removeCourtContent,
     logged: 'Removed a court listed',
   },
   review: {
@@ -62,16 +51,14 @@ export const SUBJECTS: Record<ReportSubject, Subject> = {
     logged: 'Removed a reply',
     toAuthor: 'We removed your reply to a review, which broke our terms.',
   },
-  match: { context: aroundMatch, remove: voidMatch, logged: 'Voided a match played' },
+  match: { context: aroundMatch, remove: removeMatchContent, logged: 'Voided a match played' },
   tournament: {
-    context: aroundListing(tournaments),
-    remove: removeTournament,
+    remove: removeEventContent,
     logged: 'Removed a tournament',
     toAuthor: 'We removed an event of yours that broke our terms.',
   },
   group: {
-    context: aroundListing(clubGroups),
-    remove: closeRoom,
+    remove: removeGroupContent,
     logged: 'Removed a group hosted',
     toAuthor: 'We removed a group of yours that broke our terms.',
   },

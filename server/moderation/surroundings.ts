@@ -3,14 +3,14 @@ import type { ContextLine } from '@core/api/moderation';
 import { MATCH_STATUS_NAMES, playerIdsOf, statusAt, type Seat } from '@core/matches';
 import { writeScore } from '@core/scoring';
 import { counted } from '@core/text';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, getTableColumns } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+import { PROPOSAL_HEADING } from '../chat/reportMessage';
 import { messages } from '../chat/tables';
-import type { clubGroups } from '../club/tables';
 import type { Context } from '../context';
 import { courts, reviews } from '../courts/tables';
+import { invites } from '../invites/tables';
 import { matches } from '../matches/tables';
-import { loadPlayProfile } from '../players/profile';
-import type { tournaments } from '../tournaments/tables';
 import { describeParties } from './parties';
 
 export type ContextReader = (ctx: Context, id: string) => Promise<ContextLine[]>;
@@ -22,16 +22,14 @@ const facts = (labelled: Record<string, string>): ContextLine[] =>
     text ? [{ label, text, isReported: false }] : [],
   );
 
-export const aroundPlayer: ContextReader = async (ctx, id) =>
-  facts({ 'Profile text, now': (await loadPlayProfile(ctx, id)).about });
-
 export const aroundMessage: ContextReader = async (ctx, id) => {
   const [reported] = await ctx.db.select().from(messages).where(eq(messages.id, id));
   if (!reported) return [];
   const { threadId, number } = reported;
   const near = await ctx.db
-    .select()
+    .select({ ...getTableColumns(messages), note: invites.note })
     .from(messages)
+    .leftJoin(invites, eq(invites.id, messages.inviteId))
     .where(
       and(
         eq(messages.threadId, threadId),
@@ -45,7 +43,7 @@ export const aroundMessage: ContextReader = async (ctx, id) => {
   );
   return near.map((message) => ({
     label: senders[message.senderId].name,
-    text: message.text || 'Proposed a match',
+    text: message.text || compact([PROPOSAL_HEADING, message.note]).join('\n'),
     isReported: message.id === id,
   }));
 };
@@ -61,7 +59,7 @@ export const aroundReview: ContextReader = async ({ db }, id) => {
   return facts({
     Court: found.court,
     Rating: counted(stars, 'star'),
-    'Review, now': text,
+    Review: text,
     'Manager’s reply': reply,
   });
 };
@@ -79,17 +77,3 @@ export const aroundMatch: ContextReader = async (ctx, id) => {
     'Entered by': people[match.reporterId].name,
   });
 };
-
-export function aroundListing(
-  table: typeof courts | typeof tournaments | typeof clubGroups,
-): ContextReader {
-  return async ({ db }, id) => {
-    const found = await db
-      .select({ name: table.name, about: table.about })
-      .from(table)
-      .where(eq(table.id, id));
-    return found.flatMap(({ name, about }) =>
-      facts({ 'Name, now': name, 'Description, now': about }),
-    );
-  };
-}

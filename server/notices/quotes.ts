@@ -39,5 +39,5 @@ export async function replaceQuotes(
   removed: { id: string; name: string },
 ): Promise<void> {
   await db.execute(sql`update notices set quotes = quotes || ${JSON.stringify({ [key]: removed })}
-    where quotes->${key}->>'id' = ${removed.id}`);
+    where quotes <> '{}' and quotes @> ${JSON.stringify({ [key]: { id: removed.id } })}`);
 }

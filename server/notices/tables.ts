@@ -29,5 +29,8 @@ export const notices = pgTable(
     index('notices_unseen').on(table.userId, table.createdAt, table.id).where(IS_UNSEEN),
     index('notices_to_mail').on(table.createdAt).where(AWAITS_MAIL),
     index().on(table.createdAt),
+    index('notices_quoting')
+      .using('gin', table.quotes.op('jsonb_path_ops'))
+      .where(sql`quotes <> '{}'`),
   ],
 );

@@ -18,13 +18,8 @@ export const playersArea: Area = {
     ),
     route(playersApi.report, async (ctx, { viewer, params, body }) => {
       // A block must not shield anyone from a report.
-      const { id, about } = await loadPlayer(ctx, viewer, 'record', params.id);
-      await fileReport(
-        ctx,
-        viewer,
-        { subject: 'player', subjectId: id, accusedId: id, excerpt: about },
-        body,
-      );
+      const { id } = await loadPlayer(ctx, viewer, 'record', params.id);
+      await fileReport(ctx, viewer, { subject: 'player', subjectId: id, accusedId: id }, body);
       return DONE;
     }),
   ],

@@ -1,10 +1,13 @@
 import type { ReportForm } from '@core/api/reports';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { reports } from './tables';
+import { photos } from '../photos/tables';
+import { contentOf } from './content';
+import { reportedPhotos, reports } from './tables';
 
 const REPORTS: Allowance = {
   name: 'reports',
@@ -13,10 +16,10 @@ const REPORTS: Allowance = {
   reason: 'You’ve sent many reports today. Write to us from the Contact page instead.',
 };
 
-type Reported = Pick<
-  typeof reports.$inferInsert,
-  'subject' | 'subjectId' | 'accusedId' | 'excerpt'
->;
+type Reported = Pick<typeof reports.$inferInsert, 'subject' | 'subjectId' | 'accusedId'> & {
+  /** Says what it is, above its own text. */
+  heading?: string;
+};
 
 async function isYouth({ db }: Context, userId: string | null | undefined): Promise<boolean> {
   return (
@@ -32,9 +35,30 @@ export async function fileReport(
   form: ReportForm,
 ): Promise<void> {
   await spendAllowance(ctx, REPORTS, viewer.id);
+  const { text, photoIds, isForYouth } = await contentOf(ctx, {
+    ...reported,
+    reporterId: viewer.id,
+  });
   const concernsYouth =
-    viewer.pool === 'youth' || form.reason === 'safety' || (await isYouth(ctx, reported.accusedId));
-  await ctx.db
+    isForYouth ||
+    viewer.pool === 'youth' ||
+    form.reason === 'safety' ||
+    (await isYouth(ctx, reported.accusedId));
+  const excerpt = compact([reported.heading, text]).join('\n');
+  const [{ id }] = await ctx.db
     .insert(reports)
-    .values({ ...reported, ...form, concernsYouth, reporterId: viewer.id, createdAt: ctx.now });
+    .values({
+      ...reported,
+      ...form,
+      excerpt,
+      concernsYouth,
+      reporterId: viewer.id,
+      createdAt: ctx.now,
+    })
+    .returning({ id: reports.id });
+  await ctx.db
+    .insert(reportedPhotos)
+    .select(
+      sql`select ${id}::uuid, id, large from ${photos} where ${inArray(photos.id, photoIds)}`,
+    );
 }

@@ -1,8 +1,17 @@
 import type { ReportReason, ReportSubject } from '@core/api/reports';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { userReference, users } from '../accounts/tables';
-import { instant } from '../db/columns';
+import { bytes, instant } from '../db/columns';
 
 export const reports = pgTable(
   'reports',
@@ -17,7 +26,7 @@ export const reports = pgTable(
     excerpt: text().notNull(),
     reason: text().$type<ReportReason>().notNull(),
     details: text().notNull(),
-    /** By or about a youth, or saying that a child is at risk. These are dealt with first. */
+    /** By or about a youth or a youth event, or saying that a child is at risk. These are dealt with first. */
     concernsYouth: boolean().notNull(),
     createdAt: instant().notNull(),
     closedAt: instant(),
@@ -29,6 +38,19 @@ export const reports = pgTable(
       .on(sql`(not concerns_youth)`, table.createdAt, table.id)
       .where(sql`closed_at is null`),
   ],
+);
+
+/** Copies of what an open report is about, so that replacing a photo hides nothing. */
+export const reportedPhotos = pgTable(
+  'reported_photos',
+  {
+    reportId: uuid()
+      .notNull()
+      .references(() => reports.id, { onDelete: 'cascade' }),
+    photoId: uuid().notNull(),
+    picture: bytes().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.reportId, table.photoId] })],
 );
 
 /** A message to the operators: against a block, or asking for a correction. */

@@ -47,9 +47,8 @@ export const tournamentsArea: Area = {
       finished(setPublicLink(ctx, viewer, params.id, body.isOn)),
     ),
     route(tournamentsApi.report, async (ctx, { viewer, params, body }) => {
-      const { id, name, venue, about, organiserId } = await loadVisible(ctx, viewer, params.id);
-      const excerpt = [name, venue, about].join('\n');
-      const reported = { subjectId: id, accusedId: organiserId, excerpt };
+      const { id, organiserId } = await loadVisible(ctx, viewer, params.id);
+      const reported = { subjectId: id, accusedId: organiserId };
       return finished(fileReport(ctx, viewer, { subject: 'tournament', ...reported }, body));
     }),
     route(tournamentsApi.resultsSheet, async (ctx, { viewer, params, reply }) => {

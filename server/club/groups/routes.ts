@@ -30,13 +30,8 @@ export const groupRoutes: Route[] = [
     finished(readmitMember(ctx, viewer, params.id, params.userId)),
   ),
   route(groupsApi.report, async (ctx, { viewer, params, body }) => {
-    const { id, hostId, name, about } = await requireGroup(ctx, viewer, params.id);
-    await fileReport(
-      ctx,
-      viewer,
-      { subject: 'group', subjectId: id, accusedId: hostId, excerpt: `${name}\n${about}`.trim() },
-      body,
-    );
+    const { id, hostId } = await requireGroup(ctx, viewer, params.id);
+    await fileReport(ctx, viewer, { subject: 'group', subjectId: id, accusedId: hostId }, body);
     return DONE;
   }),
   route(channelApi.get, (ctx, { viewer }) => loadChannel(ctx, viewer)),

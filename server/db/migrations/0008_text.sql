@@ -22,3 +22,13 @@ CREATE TABLE "answered_requests" (
 );
 --> statement-breakpoint
 CREATE INDEX "answered_requests_answered_at_index" ON "answered_requests" USING btree ("answered_at");
+--> statement-breakpoint
+CREATE TABLE "reported_photos" (
+	"report_id" uuid NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"picture" "bytea" NOT NULL,
+	CONSTRAINT "reported_photos_report_id_photo_id_pk" PRIMARY KEY("report_id","photo_id")
+);
+--> statement-breakpoint
+ALTER TABLE "reported_photos" ADD CONSTRAINT "reported_photos_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "notices_quoting" ON "notices" USING gin ("quotes" jsonb_path_ops) WHERE quotes <> '{}';

@@ -1,9 +1,7 @@
 /** An account as an operator sees it, with its reports and what was done about them. */
 import { accountModerationApi, type AccountCase } from '@core/api/moderationAccounts';
 import { counted } from '@core/text';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   Callout,
   DetailFrame,
@@ -16,6 +14,7 @@ import {
 } from '@/components/common';
 import AccountDecisions from '@/components/moderation/AccountDecisions';
 import AppealReply from '@/components/moderation/AppealReply';
+import CasePhoto from '@/components/moderation/CasePhoto';
 import LogEntry from '@/components/moderation/LogEntry';
 import PartyRow from '@/components/moderation/PartyRow';
 import ReportTile from '@/components/moderation/ReportTile';
@@ -25,7 +24,6 @@ import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { imageSource } from '@/services/api/client';
 import { dotted, formatDay } from '@/services/format';
-import { radius } from '@/theme';
 
 function Identity({ account }: { account: AccountCase }): ReactNode {
   const { id, name, childCount, disputedAge } = account;
@@ -33,12 +31,9 @@ function Identity({ account }: { account: AccountCase }): ReactNode {
     <Panel>
       <ItemRow person={{ name, photoId: null }} title={name} detail={account.address} />
       {account.hasPhoto && (
-        <Image
-          accessibilityLabel="Profile photo"
+        <CasePhoto
+          label="Profile photo"
           source={imageSource(accountModerationApi.photo, { params: { id } })}
-          cachePolicy="none"
-          contentFit="contain"
-          style={styles.photo}
         />
       )}
       <Words tone="muted">{dotted(`Born ${formatDay(account.birthDate)}`, account.cityName)}</Words>
@@ -86,5 +81,3 @@ export default function AccountCaseScreen({
     </DetailFrame>
   );
 }
-
-const styles = StyleSheet.create({ photo: { height: 200, borderRadius: radius.field } });

@@ -3,13 +3,14 @@ import { moderationApi, type ReportCase } from '@core/api/moderation';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { Column, DetailFrame, Panel, Words } from '@/components/common';
+import CasePhoto from '@/components/moderation/CasePhoto';
 import Decision from '@/components/moderation/Decision';
 import PartyRow from '@/components/moderation/PartyRow';
 import ReportHeadline from '@/components/moderation/ReportHeadline';
 import { SUBJECT_WORDING } from '@/services/moderation/words';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
-import { call } from '@/services/api/client';
+import { call, imageSource } from '@/services/api/client';
 import { dotted } from '@/services/format';
 
 function decisions({ id, subject, isOpen }: ReportCase): ReactNode {
@@ -50,6 +51,15 @@ export default function ReportCaseScreen({
                 “{report.excerpt}”
               </Words>
             ) : null}
+            {report.photoIds.map((photoId, at) => (
+              <CasePhoto
+                key={photoId}
+                label={`Reported photo ${at + 1}`}
+                source={imageSource(moderationApi.reportedPhoto, {
+                  params: { ...params, photoId },
+                })}
+              />
+            ))}
           </Panel>
           <Panel>
             {report.accused && (

@@ -11,17 +11,18 @@ export const SUBJECT_WORDING: Record<ReportSubject, SubjectWording> = {
   player: {
     name: 'Profile',
     removal: 'Remove photo and text',
-    effect: 'The profile loses its photo and its “About” text.',
+    effect:
+      'The player loses their name, photo and “About” text, and the notes on their invites and trips.',
   },
   message: {
     name: 'Message',
     removal: 'Remove message',
-    effect: 'Nobody in the chat can read it any more.',
+    effect: 'Nobody in the chat can read it any more. A match that it proposed is called off.',
   },
   court: {
     name: 'Court',
     removal: 'Remove court',
-    effect: 'It leaves the list and the map, and its manager can’t publish it again.',
+    effect: 'Its name, text and photos are deleted, and its manager can’t publish it again.',
   },
   review: {
     name: 'Review',
@@ -36,12 +37,14 @@ export const SUBJECT_WORDING: Record<ReportSubject, SubjectWording> = {
   match: {
     name: 'Match',
     removal: 'Void match',
-    effect: 'It stops counting, and every player loses the points it gave.',
+    effect:
+      'It stops counting, every player loses the points it gave, and its guests lose their names.',
   },
   tournament: {
     name: 'Tournament',
     removal: 'Remove tournament',
-    effect: 'It is deleted with its draw, and its entrants are told. Matches played in it stay.',
+    effect:
+      'It is deleted with its draw, and its entrants are told. Its matches stay, without its name or its guests’.',
   },
   group: {
     name: 'Club group',

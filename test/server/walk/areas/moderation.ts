@@ -17,7 +17,7 @@ export const walk: AreaWalk = async ({ child, childFriend, operator }) => {
   const closed = (id) => (route) => ({
     route,
     input: {
-      params: { id, subjectId: id },
+      params: { id, subjectId: id, photoId: id },
       body: route.body && { note: 'Mine', address: child.email, birthDate: child.birthDate },
     },
     access: 'operator' as const,

@@ -1,0 +1,62 @@
+/** All the text and photos of each thing that can be reported. Plain SQL, since its tables belong to later areas. */
+import type { ReportSubject } from '@core/api/reports';
+import { sql, type SQL } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit';
+import type { Context } from '../context';
+
+type ContentRow = { texts: (string | null)[]; photo_ids?: (string | null)[]; pool?: string };
+
+const CONTENT: Record<ReportSubject, (id: string, reporterId: string) => SQL> = {
+  // Of their invites, only those that the reporter could read.
+  player: (id, reporterId) => sql`
+    select array[name, about]
+        || array(select note from invites where host_id = users.id and note <> '' and (places_left is not null
+          or exists (select from seats where invite_id = invites.id and seats.user_id = ${reporterId}))
+          order by starts_at desc)
+        || array(select note from trips where trips.user_id = users.id) as texts,
+      array[photo_id] as photo_ids
+    from users left join profiles on user_id = id where id = ${id}`,
+  message: (id) => sql`
+    select array[text, note] as texts
+    from messages left join invites on invites.id = invite_id where messages.id = ${id}`,
+  court: (id) => sql`
+    select array[name, address, offer->>'text', about, contact->>'phone', contact->>'email'] as texts,
+      array(select photo_id from court_photos where court_id = courts.id order by position) as photo_ids
+    from courts where id = ${id}`,
+  review: (id) => sql`select array[text] as texts from reviews where id = ${id}`,
+  reply: (id) => sql`select array[reply] as texts from reviews where id = ${id}`,
+  match: (id) => sql`
+    select pool, array(select jsonb_path_query(line_up, '$.*.guest') #>> '{}') || (event->>'name') as texts
+    from matches where id = ${id}`,
+  tournament: (id) => sql`
+    select pool, array[name, venue, about, contact->>'phone', contact->>'email']
+        || array(select court from fixtures where tournament_id = tournaments.id order by no)
+        || array(select name from entry_players where tournament_id = tournaments.id order by name) as texts
+    from tournaments where id = ${id}`,
+  group: (id) => sql`select array[name, about] as texts from club_groups where id = ${id}`,
+};
+
+export interface Content {
+  /** A field to a line. */
+  text: string;
+  photoIds: string[];
+  isForYouth: boolean;
+}
+
+/** Empty once the thing is gone. */
+export async function contentOf(
+  { db }: Context,
+  {
+    subject,
+    subjectId,
+    reporterId,
+  }: { subject: ReportSubject; subjectId: string; reporterId: string },
+): Promise<Content> {
+  const { rows } = await db.execute<ContentRow>(CONTENT[subject](subjectId, reporterId));
+  const { texts = [], photo_ids: photoIds = [], pool } = rows[0] ?? {};
+  return {
+    text: uniq(compact(texts)).join('\n'),
+    photoIds: compact(photoIds),
+    isForYouth: pool === 'youth',
+  };
+}
