@@ -15,6 +15,7 @@ import { endpoint } from './endpoint';
 import { done, idParams, pageOf, queryCityId, text } from './fields';
 import { photoQuery, photoUpload } from './photos';
 import { reportForm } from './reports';
+import { appText } from './texts';
 
 export const courtsApi = {
   list: endpoint({
@@ -70,7 +71,7 @@ export const courtsApi = {
     summary: 'The weather of a court’s next three days; no days when it is unavailable',
     access: 'active',
     params: idParams,
-    reply: z.object({ days: z.array(dayWeather), credit: z.string() }),
+    reply: z.object({ days: z.array(dayWeather), credit: appText }),
   }),
   create: endpoint({
     method: 'POST',

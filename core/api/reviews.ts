@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { MOST_STARS } from '../courts';
 import { endpoint } from './endpoint';
-import { done, id, idParams, instant, pageOf, pageQuery, person, text } from './fields';
+import {
+  done,
+  editVersion,
+  id,
+  idParams,
+  instant,
+  pageOf,
+  pageQuery,
+  person,
+  seenVersion,
+  text,
+} from './fields';
 import { reportForm } from './reports';
 import { prose } from './texts';
 
@@ -11,7 +22,8 @@ export const reviewForm = z.object({ stars, text: text(1000) });
 export type ReviewForm = z.output<typeof reviewForm>;
 
 /** An empty reply takes the old one back. */
-export const replyForm = z.object({ reply: text(1000) });
+export const replyForm = z.object({ reply: text(1000), version: seenVersion });
+export type ReplyForm = z.output<typeof replyForm>;
 
 const review = z.object({
   id,
@@ -21,6 +33,8 @@ const review = z.object({
   reply: prose('reviewReply'),
   writtenAt: instant,
   isMine: z.boolean(),
+  /** Of the review and its reply, so that no reply lands under words that it didn't answer. */
+  version: editVersion,
 });
 export type Review = z.infer<typeof review>;
 

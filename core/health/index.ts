@@ -1,3 +1,4 @@
+export * from './addMatches';
 export * from './countStepsOnce';
 export * from './keepReadings';
 export * from './spans';

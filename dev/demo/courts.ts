@@ -92,6 +92,6 @@ export async function addDemoCourts(ctx: Context, cast: Cast): Promise<void> {
     }
     const [latest] = (await listReviews(ctx, manager, courtId)).items;
     if (latest?.text)
-      await replyToReview(ctx, manager, latest.id, 'Thank you! See you on court soon.');
+      await replyToReview(ctx, manager, latest.id, { reply: 'Thank you! See you on court soon.' });
   }
 }

@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { courtRefColumns } from '../courts/lookup';
 import { courts, IS_PUBLISHED } from '../courts/tables';
 import { HAS_FREE_PLACE, invites } from '../invites/tables';
-import { matches, matchPlayers } from '../matches/tables';
+import { MATCH_COUNTS, matches, matchPlayers } from '../matches/tables';
 
 const WEEK = 7;
 const BUSIEST_COURTS = 3;
@@ -23,7 +23,7 @@ function inWeekEnding(lastDay: Day, cityId: number): SQL | undefined {
     eq(matches.cityId, cityId),
     between(matches.playedOn, daysAfter(lastDay, 1 - WEEK), lastDay),
     eq(matches.pool, 'adult'),
-    eq(matches.status, 'confirmed'),
+    MATCH_COUNTS,
   );
 }
 

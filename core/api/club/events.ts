@@ -5,6 +5,7 @@ import {
   cityId,
   day,
   done,
+  editVersion,
   id,
   idParams,
   instant,
@@ -12,9 +13,11 @@ import {
   pageQuery,
   person,
   requiredLine,
+  seenVersion,
   text,
   timeOfDay,
 } from '../fields';
+import { appText } from '../texts';
 
 const MOST_PLACES = 500;
 const PLACES_RANGE = `Enter a number from 1 to ${MOST_PLACES}.`;
@@ -32,15 +35,16 @@ export const eventForm = z.object({
     .int(PLACES_RANGE)
     .min(1, PLACES_RANGE)
     .max(MOST_PLACES, PLACES_RANGE),
+  version: seenVersion,
 });
 export type EventForm = z.output<typeof eventForm>;
 
 const clubEvent = z.object({
   id,
-  title: z.string(),
-  about: z.string(),
+  title: appText,
+  about: appText,
   city,
-  venue: z.string(),
+  venue: appText,
   startsAt: instant,
   places: z.int(),
   placesTaken: z.int(),
@@ -49,7 +53,7 @@ const clubEvent = z.object({
 });
 export type ClubEvent = z.infer<typeof clubEvent>;
 
-const eventWithGuests = clubEvent.extend({ guests: z.array(person) });
+const eventWithGuests = clubEvent.extend({ version: editVersion, guests: z.array(person) });
 export type EventWithGuests = z.infer<typeof eventWithGuests>;
 
 export const clubEventsApi = {

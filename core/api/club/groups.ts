@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { done, id, idParams, pageOf, pageQuery, person, requiredLine, text } from '../fields';
+import {
+  done,
+  editVersion,
+  id,
+  idParams,
+  pageOf,
+  pageQuery,
+  person,
+  requiredLine,
+  seenVersion,
+  text,
+} from '../fields';
 import { reportForm } from '../reports';
 import { chatText, groupName, prose } from '../texts';
 
@@ -9,6 +20,7 @@ export const REMOVED_FROM_GROUP = 'The host removed you from this group.';
 export const groupForm = z.object({
   name: requiredLine(50, 'Give the group a name.'),
   about: text(300),
+  version: seenVersion,
 });
 export type GroupForm = z.output<typeof groupForm>;
 
@@ -28,6 +40,7 @@ const myGroup = group.extend({
 export type MyGroup = z.infer<typeof myGroup>;
 
 const groupDetail = group.extend({
+  version: editVersion,
   isJoined: z.boolean(),
   isHost: z.boolean(),
   /** By a host, so that I can't join. */

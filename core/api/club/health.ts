@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { HEALTH_HISTORY_DAYS, MOST_IN_A_DAY } from '../../health';
 import { endpoint } from '../endpoint';
 import { day, done, id, idParams, instant, pageOf, pageQuery, requiredText } from '../fields';
+import { matchSummary } from '../matchShapes';
+import { appText, derivedText, ownText } from '../texts';
 
 const steps = z.int().min(0).max(MOST_IN_A_DAY.steps);
 const minutes = z.int().min(0).max(MOST_IN_A_DAY.minutes);
@@ -15,10 +17,18 @@ const healthDay = z.object({
   workouts: z.array(workout).max(MOST_IN_A_DAY.workouts),
 });
 
+export function nameOpponents({ against }: { against: { name: string }[] }): string {
+  return against.map(({ name }) => name).join(' and ');
+}
+
 const linkedMatch = z.object({
   id,
-  opponents: z.string(),
-  hasWon: z.boolean(),
+  against: matchSummary.shape.opponents,
+  opponents: derivedText(nameOpponents),
+  /** Null when time ran out. */
+  hasWon: z.boolean().nullable(),
+  /** Of the city where it was played. */
+  timeZone: appText,
   /** The place, among the day's workouts, of the one that was this match. */
   workoutIndex: z.int().nullable(),
 });
@@ -26,7 +36,7 @@ const linkedMatch = z.object({
 const linkedDay = healthDay.extend({ matches: z.array(linkedMatch) });
 export type LinkedDay = z.infer<typeof linkedDay>;
 
-const healthLink = z.object({ consentId: id, storeName: z.string(), syncedAt: instant.nullable() });
+const healthLink = z.object({ consentId: id, storeName: ownText, syncedAt: instant.nullable() });
 export type HealthLink = z.infer<typeof healthLink>;
 
 export const healthApi = {

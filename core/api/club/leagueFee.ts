@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { money } from '../../money';
 import { endpoint } from '../endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery, person } from '../fields';
+import { ownText } from '../texts';
 
 /** Without a price, organising a league is free. */
 export const leagueFeeForm = z.object({ price: money.nullable() });
 
 const leagueCharge = z.object({
   id,
-  name: z.string(),
+  name: ownText,
   organiser: person,
   owed: money,
   isPaid: z.boolean(),

@@ -3,6 +3,7 @@ import { MEMBERSHIP_STATES, PLANS } from '../../club';
 import { address } from '../accounts';
 import { endpoint } from '../endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery, requiredText, text } from '../fields';
+import { appText, ownText } from '../texts';
 
 const membership = z.object({
   state: z.enum(MEMBERSHIP_STATES),
@@ -17,14 +18,14 @@ const membership = z.object({
 });
 export type Membership = z.infer<typeof membership>;
 
-const memberCard = membership.extend({ checkUrl: z.string() });
+const memberCard = membership.extend({ checkUrl: appText });
 export type MemberCard = z.infer<typeof memberCard>;
 
 export const grantForm = z.object({ address, months: z.int().min(1).max(24) });
 
 const grant = z.object({
   userId: id,
-  name: z.string(),
+  name: ownText,
   until: instant,
   /** It starts when their paid time ends, so each renewal moves `until`. */
   isWaiting: z.boolean(),

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { money } from '../../money';
 import { endpoint } from '../endpoint';
-import { day, done, id, idParams, pageOf, pageQuery, requiredLine, text } from '../fields';
+import {
+  day,
+  done,
+  editVersion,
+  id,
+  idParams,
+  pageOf,
+  pageQuery,
+  requiredLine,
+  seenVersion,
+  text,
+} from '../fields';
+import { appText } from '../texts';
 import { tournamentSummary } from '../tournamentShapes';
 
 /** People leave out "https://". Any other scheme is refused, since members will tap it. */
@@ -17,19 +29,23 @@ export const perkForm = z.object({
   website,
   /** Empty when the offer has no end. */
   lastDay: z.union([day, z.literal('')], 'Choose a date.'),
+  version: seenVersion,
 });
 export type PerkForm = z.output<typeof perkForm>;
 
 const perk = z.object({
   id,
-  brand: z.string(),
-  offer: z.string(),
-  details: z.string(),
-  code: z.string(),
-  website: z.string(),
+  brand: appText,
+  offer: appText,
+  details: appText,
+  code: appText,
+  website: appText,
   lastDay: day.nullable(),
 });
 export type Perk = z.infer<typeof perk>;
+
+const editablePerk = perk.extend({ version: editVersion });
+export type EditablePerk = z.infer<typeof editablePerk>;
 
 export const perksApi = {
   list: endpoint({
@@ -61,7 +77,7 @@ export const perksApi = {
     summary: 'One brand perk',
     access: 'operator',
     params: idParams,
-    reply: perk,
+    reply: editablePerk,
   }),
   publish: endpoint({
     method: 'POST',

@@ -1,7 +1,6 @@
 /** The story is told from the awards that still stand, so a voided match leaves no trace in it. */
 import type { Career } from '@core/api/club/career';
 import { CLASS_FLOORS, classForPoints, LOSS_POINTS } from '@core/ranking';
-import { dayIn } from '@core/time';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
@@ -29,12 +28,12 @@ const IS_STANDING_AWARD = and(
 const climbQuery = preparedOnce((db) =>
   db
     .select({
-      at: ledger.createdAt,
-      total: sql<number>`(sum(${ledger.points}) over (order by ${ledger.createdAt}, ${ledger.id}))::int`,
+      day: ledger.playedOn,
+      total: sql<number>`(sum(${ledger.points}) over (order by ${ledger.playedOn}, ${ledger.id}))::int`,
     })
     .from(ledger)
     .where(IS_STANDING_AWARD)
-    .orderBy(ledger.createdAt, ledger.id)
+    .orderBy(ledger.playedOn, ledger.id)
     .limit(LONGEST_CLIMB)
     .prepare('career_climb'),
 );
@@ -45,9 +44,9 @@ export async function listClassesReached(
   contest: Contest,
 ): Promise<Career['classesReached']> {
   const climb = await climbQuery(db).execute({ ...contest, userId: viewer.id });
-  return uniqBy(climb, ({ total }) => classForPoints(total)).map(({ at, total }) => ({
+  return uniqBy(climb, ({ total }) => classForPoints(total)).map(({ day, total }) => ({
     rankClass: classForPoints(total),
-    day: dayIn(viewer.city.timeZone, at),
+    day,
   }));
 }
 

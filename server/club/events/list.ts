@@ -2,7 +2,7 @@ import type { ClubEvent, EventWithGuests } from '@core/api/club/events';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import { subHours } from 'date-fns/subHours';
-import { and, asc, desc, eq, getTableColumns, gt, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, not, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import { cityColumns } from '../../cities/lookup';
@@ -13,6 +13,7 @@ import { preparedOnce } from '../../db/prepared';
 import { personColumns, toPerson } from '../../visibility/people';
 import { ANY_ONLOOKER, reachable } from '../../visibility/reach';
 import { clubEvents, eventGuests, HOLDS_PLACE, trips } from '../tables';
+import { eventColumns } from './places';
 
 const isGoing = (viewer: Viewer): SQL<boolean> =>
   sql`${clubEvents.id} in (select event_id from ${eventGuests} where user_id = ${viewer.id} and ${HOLDS_PLACE})`;
@@ -27,10 +28,10 @@ async function selectEvents(
   viewer: Viewer,
   which: SQL | undefined,
   order: typeof asc = asc,
-): Promise<ClubEvent[]> {
+): Promise<Omit<EventWithGuests, 'guests'>[]> {
   const rows = await db
     .select({
-      ...getTableColumns(clubEvents),
+      ...eventColumns,
       city: cityColumns,
       placesTaken: db.$count(eventGuests, and(eq(eventGuests.eventId, clubEvents.id), HOLDS_PLACE)),
       isGoing: isGoing(viewer),

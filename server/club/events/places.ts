@@ -1,16 +1,22 @@
 import { notFound, Refusal } from '@core/api/errors';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { versionOf } from '../../repeats/versions';
 import { clubEvents, eventGuests, HOLDS_PLACE } from '../tables';
 
-type LockedEvent = typeof clubEvents.$inferSelect & { guestIds: string[] };
+type LockedEvent = typeof clubEvents.$inferSelect & { version: number; guestIds: string[] };
+
+export const eventColumns = {
+  ...getTableColumns(clubEvents),
+  version: versionOf(...Object.values(getTableColumns(clubEvents))),
+};
 
 export const eventLink = (eventId: string): string => `/club/events/${eventId}`;
 
 /** Holds a coming event until the transaction ends, so that its last place goes to one member. */
 export async function lockEvent({ db, now }: Context, eventId: string): Promise<LockedEvent> {
   const [event] = await db
-    .select()
+    .select(eventColumns)
     .from(clubEvents)
     .where(eq(clubEvents.id, eventId))
     .for('update');

@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import { requireCity } from '../../cities/lookup';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
+import { requireVersion } from '../../repeats/versions';
 import { clubEvents } from '../tables';
 import { eventLink, lockEvent } from './places';
 
@@ -32,6 +33,7 @@ export async function publishEvent(ctx: Context, form: EventForm): Promise<strin
 
 export async function editEvent(ctx: Context, eventId: string, form: EventForm): Promise<void> {
   const { guestIds, ...before } = await lockEvent(ctx, eventId);
+  requireVersion(form.version, before.version);
   const after = await toRow(ctx, form);
   if (after.places < guestIds.length)
     throw new Refusal('invalid', `${guestIds.length} members already have a place.`, 'places');

@@ -7,9 +7,10 @@ import type { Viewer } from '../../accounts/viewer';
 import { openRoom, tellThreadChanged } from '../../chat/rooms';
 import type { Context } from '../../context';
 import { takeTurns } from '../../db/takeTurns';
+import { requireVersion } from '../../repeats/versions';
 import { clubGroups } from '../tables';
 import { requireHostedGroup } from './read';
-import { joinGroup } from './seats';
+import { joinGroup, lockGroup } from './seats';
 
 const NEW_GROUPS: Allowance = {
   name: 'new-groups',
@@ -55,7 +56,9 @@ export async function editGroup(
   groupId: string,
   form: GroupForm,
 ): Promise<void> {
-  const { cityId } = await requireHostedGroup(ctx, viewer, groupId);
+  await lockGroup(ctx, groupId);
+  const { cityId, version } = await requireHostedGroup(ctx, viewer, groupId);
+  requireVersion(form.version, version);
   const searchName = await claimName(ctx, cityId, form.name, groupId);
   await ctx.db
     .update(clubGroups)

@@ -10,6 +10,7 @@ import { roomActivity } from '../../chat/rooms';
 import { threadMembers } from '../../chat/tables';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { versionOf } from '../../repeats/versions';
 import { personColumns } from '../../visibility/people';
 import { reachable, unblocked } from '../../visibility/reach';
 import { clubGroups, groupRemovals } from '../tables';
@@ -18,6 +19,7 @@ type GroupRow = typeof clubGroups.$inferSelect & {
   size: number;
   isJoined: boolean;
   isRemoved: boolean;
+  version: number;
 };
 
 export const groupLink = (groupId: string): string => `/club/groups/${groupId}`;
@@ -37,6 +39,7 @@ function selectGroups(
     .select({
       ...getTableColumns(clubGroups),
       size: db.$count(threadMembers, eq(threadMembers.threadId, clubGroups.id)),
+      version: versionOf(clubGroups.name, clubGroups.about),
       isJoined: hasSeat(viewer.id),
       isRemoved: isRemoved(viewer.id),
     })

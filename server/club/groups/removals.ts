@@ -16,7 +16,7 @@ export async function removeMember(
   userId: string,
 ): Promise<void> {
   await lockGroup(ctx, groupId);
-  await requireHostedGroup(ctx, host, groupId);
+  const group = await requireHostedGroup(ctx, host, groupId);
   if (userId === host.id) throw new Refusal('invalid', 'To go yourself, leave the group.');
   const [member] = await ctx.db
     .select({ isJoined: hasSeat(userId), isRemoved: isRemoved(userId) })
@@ -28,7 +28,8 @@ export async function removeMember(
   await leaveRoom(ctx, groupId, userId);
   await tellThreadChanged(ctx, groupId);
   await notify(ctx, [userId], {
-    wording: 'The host of one of your groups removed you from it.',
+    wording: 'The host of {group} removed you from it.',
+    quotes: { group },
     link: groupLink(groupId),
   });
 }
@@ -39,15 +40,16 @@ export async function readmitMember(
   groupId: string,
   userId: string,
 ): Promise<void> {
-  await requireHostedGroup(ctx, host, groupId);
+  const group = await requireHostedGroup(ctx, host, groupId);
   const readmitted = await ctx.db
     .delete(groupRemovals)
     .where(and(eq(groupRemovals.groupId, groupId), eq(groupRemovals.userId, userId)))
     .returning();
   if (readmitted.length === 0) return;
   await notify(ctx, [userId], {
-    wording: '{name} says that you can join their group again.',
-    actorId: host.id,
+    wording: 'You can join {group} again.',
+    quotes: { group },
+    causedBy: host.id,
     link: groupLink(groupId),
   });
 }

@@ -41,9 +41,9 @@ export async function joinGroup(ctx: Context, viewer: Viewer, groupId: string): 
 
 /** A host who leaves hands over to whoever has been there longest, a current Club member if there is one. */
 export async function leaveGroup(ctx: Context, userId: string, groupId: string): Promise<void> {
-  const { hostId } = await lockGroup(ctx, groupId);
+  const group = await lockGroup(ctx, groupId);
   await leaveRoom(ctx, groupId, userId);
-  if (hostId !== userId) return;
+  if (group.hostId !== userId) return;
   const [heir] = await ctx.db
     .select({ id: users.id })
     .from(threadMembers)
@@ -54,7 +54,8 @@ export async function leaveGroup(ctx: Context, userId: string, groupId: string):
   if (!heir) return closeRoom(ctx, groupId);
   await ctx.db.update(clubGroups).set({ hostId: heir.id }).where(eq(clubGroups.id, groupId));
   await notify(ctx, [heir.id], {
-    wording: 'The host of one of your groups has left, so you host it now.',
+    wording: 'You now host {group}.',
+    quotes: { group },
     link: groupLink(groupId),
   });
 }

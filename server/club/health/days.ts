@@ -1,12 +1,13 @@
 import { day, type Page } from '@core/api/fields';
 import type { LinkedDay } from '@core/api/club/health';
-import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import { daysAfter } from '@core/time';
+import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { matchPlayers } from '../../matches/tables';
 import { healthDays } from '../tables';
-import { withMatches } from './matchesOfDays';
+import { daysWithMatches, MOST_DAYS_MOVED } from './daysWithMatches';
 
 export async function listHealthDays(
   ctx: Context,
@@ -15,13 +16,17 @@ export async function listHealthDays(
 ): Promise<Page<LinkedDay>> {
   const before = readCursor(cursor, day);
   const rows = await ctx.db
-    .select()
+    .select({ day: healthDays.day })
     .from(healthDays)
     .where(and(eq(healthDays.userId, viewer.id), before ? lt(healthDays.day, before) : undefined))
     .orderBy(desc(healthDays.day))
     .limit(PAGE_LIMIT);
-  const { items, next } = toPage(rows, (totals) => totals.day);
-  return { items: await withMatches(ctx, viewer, items), next };
+  const { items, next } = toPage(rows, (stored) => stored.day);
+  if (items.length === 0) return { items: [], next };
+  // Pages leave no gap, since a match abroad can take its workout to a day that has no totals.
+  const first = daysAfter(items.at(-1)!.day, next ? 0 : -MOST_DAYS_MOVED);
+  const last = before ? daysAfter(before, -1) : daysAfter(items[0].day, MOST_DAYS_MOVED);
+  return { items: await daysWithMatches(ctx, viewer, first, last), next };
 }
 
 /** Always the viewer's own totals, and none for a match that isn't theirs. */
@@ -30,13 +35,10 @@ export async function healthOnMatchDay(
   viewer: Viewer,
   matchId: string,
 ): Promise<LinkedDay | null> {
-  const rows = await ctx.db
-    .select(getTableColumns(healthDays))
-    .from(healthDays)
-    .innerJoin(
-      matchPlayers,
-      and(eq(matchPlayers.userId, healthDays.userId), eq(matchPlayers.playedOn, healthDays.day)),
-    )
-    .where(and(eq(healthDays.userId, viewer.id), eq(matchPlayers.matchId, matchId)));
-  return (await withMatches(ctx, viewer, rows)).at(0) ?? null;
+  const [line] = await ctx.db
+    .select({ playedOn: matchPlayers.playedOn })
+    .from(matchPlayers)
+    .where(and(eq(matchPlayers.userId, viewer.id), eq(matchPlayers.matchId, matchId)));
+  if (!line) return null;
+  return (await daysWithMatches(ctx, viewer, line.playedOn, line.playedOn)).at(0) ?? null;
 }

@@ -1,13 +1,20 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
-import type { Perk, PerkForm } from '@core/api/club/perks';
+import type { EditablePerk, Perk, PerkForm } from '@core/api/club/perks';
 import type { Day } from '@core/time';
-import { and, desc, eq, gte, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNull, or } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import type { Context } from '../../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
+import { requireVersion, versionOf } from '../../repeats/versions';
 import { brandPerks } from '../tables';
 
-function theOne([perk]: Perk[]): Perk {
+const editableColumns = {
+  ...getTableColumns(brandPerks),
+  version: versionOf(...Object.values(omit(getTableColumns(brandPerks), ['createdAt']))),
+};
+
+function theOne<Found>([perk]: Found[]): Found {
   if (!perk) throw notFound('perk');
   return perk;
 }
@@ -28,8 +35,8 @@ export async function listPerks({ db }: Context, cursor?: string, day?: Day): Pr
   return toPage(perks, (perk) => [perk.createdAt, perk.id]);
 }
 
-export async function requirePerk({ db }: Context, perkId: string): Promise<Perk> {
-  return theOne(await db.select().from(brandPerks).where(eq(brandPerks.id, perkId)));
+export async function requirePerk({ db }: Context, perkId: string): Promise<EditablePerk> {
+  return theOne(await db.select(editableColumns).from(brandPerks).where(eq(brandPerks.id, perkId)));
 }
 
 function refuseEnded({ lastDay }: PerkForm, today: Day): void {
@@ -50,8 +57,13 @@ export async function editPerk(
   today: Day,
 ): Promise<Perk> {
   refuseEnded(form, today);
+  const isThisOne = eq(brandPerks.id, perkId);
+  const before = theOne(
+    await db.select(editableColumns).from(brandPerks).where(isThisOne).for('update'),
+  );
+  requireVersion(form.version, before.version);
   const row = { ...form, lastDay: form.lastDay || null };
-  return theOne(await db.update(brandPerks).set(row).where(eq(brandPerks.id, perkId)).returning());
+  return theOne(await db.update(brandPerks).set(row).where(isThisOne).returning());
 }
 
 export async function removePerk({ db }: Context, perkId: string): Promise<Perk> {

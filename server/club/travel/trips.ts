@@ -1,6 +1,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { Trip, TripForm } from '@core/api/club/travel';
 import { dayIn, daysAfter, instantAt } from '@core/time';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import { cityColumns, requireCity } from '../../cities/lookup';
@@ -11,6 +12,7 @@ import { trips } from '../tables';
 
 const MOST_TRIPS = 10;
 const MOST_DAYS_AHEAD = 365;
+const KEPT_DAYS = 7;
 
 export function listTrips({ db, now }: Context, viewer: Viewer): Promise<Trip[]> {
   return db
@@ -69,7 +71,7 @@ export async function cancelTrip(ctx: Context, viewer: Viewer, tripId: string): 
   await ctx.db.delete(trips).where(eq(trips.id, tripId));
 }
 
-/** Where someone has been is nothing that we need to keep. */
+/** Where someone has been is kept only until their matches there have been logged. */
 export async function forgetPastTrips({ db, now }: Context): Promise<void> {
-  await db.delete(trips).where(lte(trips.endsAt, now));
+  await db.delete(trips).where(lte(trips.endsAt, subDays(now, KEPT_DAYS)));
 }

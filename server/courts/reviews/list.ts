@@ -7,6 +7,7 @@ import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
+import { versionOf } from '../../repeats/versions';
 import { personColumns, toPerson } from '../../visibility/people';
 import { unblocked } from '../../visibility/reach';
 import { loadCourt } from '../detail';
@@ -14,7 +15,9 @@ import { courtVisibleTo } from '../lookup';
 import { courts, reviews } from '../tables';
 
 /** A youth's stars count in the tally only: a dated row would tell adults when a child was there. */
-const IS_LISTED = sql`(${reviews.removedAt} is null and not ${reviews.isNameless})`;
+const IS_LISTED = sql`(${reviews.removedAt} is null and not ${reviews.isNameless} and ${users.pool} = 'adult')`;
+
+const version = versionOf(reviews.stars, reviews.text, reviews.reply);
 
 export async function listReviews(
   ctx: Context,
@@ -26,6 +29,7 @@ export async function listReviews(
   const rows = await ctx.db
     .select({
       ...pick(getTableColumns(reviews), ['id', 'stars', 'text', 'reply', 'writtenAt']),
+      version,
       author: personColumns,
     })
     .from(reviews)
@@ -53,11 +57,12 @@ export async function requireListedReview(
   { db }: Context,
   viewer: Viewer,
   reviewId: string,
-): Promise<typeof reviews.$inferSelect & { managerId: string }> {
+): Promise<typeof reviews.$inferSelect & { managerId: string; version: number }> {
   const [review] = await db
-    .select({ ...getTableColumns(reviews), managerId: courts.managerId })
+    .select({ ...getTableColumns(reviews), managerId: courts.managerId, version })
     .from(reviews)
     .innerJoin(courts, eq(courts.id, reviews.courtId))
+    .innerJoin(users, eq(users.id, reviews.authorId))
     .where(and(eq(reviews.id, reviewId), IS_LISTED, courtVisibleTo(viewer)));
   if (!review) throw notFound('review');
   return review;

@@ -47,7 +47,15 @@ export async function rateCourt(
   if (earlier?.removedAt)
     throw new Refusal('forbidden', 'We took down your review, so you can’t rate this court again.');
 
-  const review = { ...form, isNameless, writtenAt: ctx.now };
+  if (
+    earlier?.stars === form.stars &&
+    earlier.text === form.text &&
+    earlier.isNameless === isNameless
+  )
+    return;
+
+  // A reply answered the old words, so it goes with them.
+  const review = { ...form, isNameless, writtenAt: ctx.now, reply: '', wasAnswered: false };
   await ctx.db
     .insert(reviews)
     .values({ ...review, courtId, authorId: author.id })
@@ -58,6 +66,13 @@ export async function rateCourt(
       wording: 'A player reviewed your court.',
       causedBy: author.id,
       link: courtLink(courtId),
+    });
+  } else if (earlier?.reply && !isNameless) {
+    await notify(ctx, [court.managerId], {
+      wording: 'A player rewrote their review of {court}, so your reply no longer shows.',
+      quotes: { court },
+      causedBy: author.id,
+      link: `${courtLink(courtId)}/reviews`,
     });
   }
 }

@@ -1,9 +1,11 @@
 import { Refusal } from '@core/api/errors';
+import type { ReplyForm } from '@core/api/reviews';
 import { eq } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
+import { requireVersion } from '../../repeats/versions';
 import { courtLink } from '../lookup';
 import { reviews } from '../tables';
 import { requireListedReview } from './list';
@@ -19,18 +21,21 @@ export async function replyToReview(
   ctx: Context,
   manager: Viewer,
   reviewId: string,
-  reply: string,
+  { reply, version }: ReplyForm,
 ): Promise<void> {
+  const isThisOne = eq(reviews.id, reviewId);
+  await ctx.db.select({ id: reviews.id }).from(reviews).where(isThisOne).for('no key update');
   const review = await requireListedReview(ctx, manager, reviewId);
   if (review.managerId !== manager.id)
     throw new Refusal('forbidden', 'Only the court’s manager can reply.');
+  requireVersion(version, review.version);
   await spendAllowance(ctx, REPLIES, manager.id);
   // Told once, or taking a reply back and writing it again would be a way to pester.
   const isNews = reply !== '' && !review.wasAnswered;
   await ctx.db
     .update(reviews)
     .set({ reply, wasAnswered: review.wasAnswered || isNews })
-    .where(eq(reviews.id, reviewId));
+    .where(isThisOne);
   if (isNews) {
     await notify(ctx, [review.authorId], {
       wording: 'A court’s manager replied to your review.',

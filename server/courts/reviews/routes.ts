@@ -18,7 +18,7 @@ export const reviewRoutes: Route[] = [
     finished(withdrawReview(ctx, await lockCourt(ctx, viewer, params.id), viewer.id)),
   ),
   route(reviewsApi.reply, (ctx, { viewer, params, body }) =>
-    finished(replyToReview(ctx, viewer, params.id, body.reply)),
+    finished(replyToReview(ctx, viewer, params.id, body)),
   ),
   route(reviewsApi.report, (ctx, { viewer, params, body }) =>
     finished(reportReview(ctx, viewer, params.id, body)),

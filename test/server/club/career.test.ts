@@ -66,19 +66,19 @@ test('the rival is the most-played opponent, and the closest record breaks a tie
   expect((await careerOf(member)).rival.player.id).toBe(close.id);
 });
 
-test('the story has each class reached and the best win, and forgets a match that is struck out', async () => {
+test('the story has each class on the day played and the best win, and forgets a match that is struck out', async () => {
   const member = await addMember(server);
   const favourite = await addClass4({ name: 'Fran Favourite' });
-  await play(member, await server.addUser(), 'WW');
-  server.clock.set('2027-02-03T12:00:00Z');
-  const upset = await playMatch(member, favourite);
+  // Logged in one sitting, the latest first.
+  const upset = await playMatch(member, favourite, { playedOn: '2027-01-20' });
+  await play(member, await server.addUser(), 'WW', { playedOn: '2026-12-01' });
 
   const career = await careerOf(member);
   expect(career).toMatchObject({
     points: 100,
     classesReached: [
-      { rankClass: 5, day: '2027-02-01' },
-      { rankClass: 4, day: '2027-02-03' },
+      { rankClass: 5, day: '2026-12-01' },
+      { rankClass: 4, day: '2027-01-20' },
     ],
   });
   expect(career.bestWins[0]).toMatchObject({

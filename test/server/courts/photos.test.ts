@@ -85,6 +85,14 @@ test('a sideways phone photo comes out upright, without its GPS data', async () 
   expect(red - blue).toBeGreaterThan(200);
 });
 
+test('the clear parts of a PNG come out white', async () => {
+  const background = { r: 0, g: 0, b: 0, alpha: 0 };
+  const clear = sharp({ create: { width: 8, height: 8, channels: 4, background } }).png();
+  const response = await fetchPhoto(await uploadPhoto(manager, await clear.toBuffer()), manager);
+  const { isOpaque, channels } = await sharp(await response.arrayBuffer()).stats();
+  expect([isOpaque, ...channels.map(({ min }) => min > 250)]).toEqual([true, true, true, true]);
+});
+
 test('an upload that is never saved is its owner’s alone, and goes after two days', async () => {
   const [saved, unsaved] = await upload(2);
   await addCourt(manager, { photoIds: [saved] });

@@ -63,6 +63,28 @@ test('a manager can’t rate their court but may reply, which the author is told
   expect(await noticeCount(player)).toBe(1);
 });
 
+test('a rewritten review loses the reply to its old words, and the manager is told', async () => {
+  const { manager, player, court } = await setUp();
+  await rate(player, court, 5, 'Lovely');
+  const [review] = await reviewsOf(manager, court);
+  await reply(manager, review, 'Glad you liked it');
+  await rate(player, court, 5, 'Lovely ');
+  const [answered] = await reviewsOf(manager, court);
+  expect(answered).toMatchObject({ reply: 'Glad you liked it', writtenAt: review.writtenAt });
+
+  for (const text of ['I broke my ankle', 'I broke my leg']) await rate(player, court, 1, text);
+  const fromStaleScreen = {
+    params: review,
+    body: { reply: 'Do come again', version: answered.version },
+  };
+  await expect(manager.call(reviewsApi.reply, fromStaleScreen)).rejects.toMatchObject({
+    field: 'version',
+  });
+  expect(await reviewsOf(player, court)).toMatchObject([{ reply: '' }]);
+  await reply(manager, review, 'We are sorry');
+  expect([await noticeCount(manager), await noticeCount(player)]).toEqual([2, 2]);
+});
+
 test('a youth’s stars count, and nothing else of them shows', async () => {
   const { manager, court } = await setUp();
   const youth = await server.addYouth();

@@ -18,14 +18,19 @@ interface Props {
   totals: LinkedDay;
 }
 
+function verbFor(hasWon: boolean | null): string {
+  if (hasWon === null) return 'Played';
+  return hasWon ? 'Beat' : 'Lost to';
+}
+
 export default function HealthDayTile({
   totals: { day, steps, sleepMinutes, workouts, matches },
 }: Props): ReactNode {
   const navigation = useNavigation();
   const { timeZone } = useAccount().city;
-  const describe = (workout: Workout): string =>
+  const describe = (workout: Workout, clock: string = timeZone): string =>
     dotted(
-      formatTime(workout.startsAt, timeZone),
+      formatTime(workout.startsAt, clock),
       formatMinutes(workout.minutes),
       workout.steps > 0 && `${workout.steps.toLocaleString()} steps`,
     );
@@ -38,12 +43,14 @@ export default function HealthDayTile({
         {steps > 0 && <Tag icon={shoePrint} label={`${steps.toLocaleString()} steps`} />}
         {sleepMinutes > 0 && <Tag icon={sleep} label={`${formatMinutes(sleepMinutes)} asleep`} />}
       </Row>
-      {matches.map(({ id, opponents, hasWon, workoutIndex }) => (
+      {matches.map(({ id, opponents, hasWon, workoutIndex, timeZone: clock }) => (
         <ItemRow
           key={id}
           icon={tennis}
-          title={`${hasWon ? 'Beat' : 'Lost to'} ${opponents}`}
-          detail={workoutIndex === null ? 'No workout recorded' : describe(workouts[workoutIndex])}
+          title={`${verbFor(hasWon)} ${opponents}`}
+          detail={
+            workoutIndex === null ? 'No workout recorded' : describe(workouts[workoutIndex], clock)
+          }
           onPress={() => navigation.navigate('Match', { id })}
         />
       ))}

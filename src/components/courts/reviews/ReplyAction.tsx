@@ -10,9 +10,11 @@ interface Props {
   review: Review;
 }
 
-export default function ReplyAction({ review: { id, author, text, reply } }: Props): ReactNode {
+export default function ReplyAction({
+  review: { id, author, text, reply, version },
+}: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const form = useServerForm(replyForm, { reply }, async (body) => {
+  const form = useServerForm(replyForm, { reply, version }, async (body) => {
     await call(reviewsApi.reply, { params: { id }, body });
     setOpen(false);
   });

@@ -53,7 +53,7 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
           <Words>{reply}</Words>
         </Column>
       ) : null}
-      {canReply && <ReplyAction key={reply} review={review} />}
+      {canReply && <ReplyAction review={review} />}
     </Panel>
   );
 }

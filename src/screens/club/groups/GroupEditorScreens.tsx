@@ -1,5 +1,5 @@
 /** Starts a group, and lets its host change it. */
-import { groupForm, groupsApi, type Group } from '@core/api/club/groups';
+import { groupForm, groupsApi, type GroupDetail } from '@core/api/club/groups';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Callout, EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';
@@ -7,11 +7,11 @@ import { useLeaveGuard, useServerData, useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
-function GroupEditor({ title, group }: { title: string; group?: Group }): ReactNode {
+function GroupEditor({ title, group }: { title: string; group?: GroupDetail }): ReactNode {
   const navigation = useNavigation();
   const form = useServerForm(
     groupForm,
-    { name: group?.name ?? '', about: group?.about ?? '' },
+    { name: group?.name ?? '', about: group?.about ?? '', version: group?.version },
     async (body) => {
       if (!group)
         return navigation.dispatch(

@@ -1,5 +1,5 @@
 /** Publishes and changes a members' event. */
-import { clubEventsApi, eventForm, type ClubEvent } from '@core/api/club/events';
+import { clubEventsApi, eventForm, type EventWithGuests } from '@core/api/club/events';
 import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -19,7 +19,8 @@ function toFields({
   city,
   startsAt,
   places,
-}: ClubEvent): z.input<typeof eventForm> {
+  version,
+}: EventWithGuests): z.input<typeof eventForm> {
   return {
     title,
     about,
@@ -27,10 +28,11 @@ function toFields({
     cityId: city.id,
     ...wallTimeIn(city.timeZone, startsAt),
     places: String(places),
+    version,
   };
 }
 
-function EventEditor({ title, event }: { title: string; event?: ClubEvent }): ReactNode {
+function EventEditor({ title, event }: { title: string; event?: EventWithGuests }): ReactNode {
   const navigation = useNavigation();
   const { city } = useAccount();
   const form = useServerForm(

@@ -1,5 +1,5 @@
 /** Adds, changes and removes a brand perk. */
-import { perkForm, perksApi, type Perk } from '@core/api/club/perks';
+import { perkForm, perksApi, type EditablePerk, type Perk } from '@core/api/club/perks';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ import { call } from '@/services/api/client';
 
 const BLANK = { brand: '', offer: '', details: '', code: '', website: '' };
 
-function PerkEditor({ title, perk }: { title: string; perk?: Perk }): ReactNode {
+function PerkEditor({ title, perk }: { title: string; perk?: EditablePerk }): ReactNode {
   const navigation = useNavigation();
   const today = dayIn(useAccount().city.timeZone, new Date());
   const remove = useAction(perksApi.remove, { onDone: () => navigation.goBack() });

@@ -1,0 +1,51 @@
+import { nameOpponents, type LinkedDay } from '@core/api/club/health';
+import { addMatches } from '@core/health';
+import { daysAfter, type Day } from '@core/time';
+import { and, between, eq } from 'drizzle-orm';
+import type { Viewer } from '../../accounts/viewer';
+import { cities } from '../../cities/tables';
+import type { Context } from '../../context';
+import { invites } from '../../invites/tables';
+import { MATCH_COUNTS, matches, matchPlayers } from '../../matches/tables';
+import { lineColumns, toSummaries } from '../../matches/views';
+import { healthDays } from '../tables';
+
+/** Clocks differ by up to 26 hours, so a workout can move this far to the day of its match. */
+export const MOST_DAYS_MOVED = 2;
+
+/** The viewer's totals from one day to another, latest first, with the matches that count. */
+export async function daysWithMatches(
+  ctx: Context,
+  viewer: Viewer,
+  first: Day,
+  last: Day,
+): Promise<LinkedDay[]> {
+  const around = [daysAfter(first, -MOST_DAYS_MOVED), daysAfter(last, MOST_DAYS_MOVED)] as const;
+  const [totals, lines] = await Promise.all([
+    ctx.db
+      .select()
+      .from(healthDays)
+      .where(and(eq(healthDays.userId, viewer.id), between(healthDays.day, ...around))),
+    ctx.db
+      .select({
+        ...lineColumns,
+        hasWon: matchPlayers.hasWon,
+        timeZone: cities.timeZone,
+        agreedAt: invites.startsAt,
+      })
+      .from(matchPlayers)
+      .innerJoin(matches, and(eq(matches.id, matchPlayers.matchId), MATCH_COUNTS))
+      .innerJoin(cities, eq(cities.id, matches.cityId))
+      .leftJoin(invites, eq(invites.id, matches.inviteId))
+      .where(and(eq(matchPlayers.userId, viewer.id), between(matchPlayers.playedOn, ...around)))
+      .orderBy(matchPlayers.loggedAt),
+  ]);
+  const played = (await toSummaries(ctx, viewer, lines)).map(({ opponents: against }, index) => ({
+    ...lines[index],
+    against,
+    opponents: nameOpponents({ against }),
+    loggedAt: +lines[index].loggedAt,
+    agreedAt: lines[index].agreedAt?.getTime(),
+  }));
+  return addMatches(totals, played).filter(({ day }) => first <= day && day <= last);
+}
