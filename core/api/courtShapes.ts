@@ -15,12 +15,14 @@ import { contact, contactForm } from './contactDetails';
 import {
   cityId,
   day,
+  editVersion,
   id,
   pageQuery,
   queryCityId,
   queryFlag,
   queryNumber,
   requiredLine,
+  seenVersion,
   sport,
   text,
   timeOfDay,
@@ -66,6 +68,7 @@ export const courtForm = z.object({
   offer: offer.nullable(),
   isPartner: z.boolean(),
   isPublished: z.boolean(),
+  version: seenVersion,
 });
 export type CourtForm = z.output<typeof courtForm>;
 
@@ -99,6 +102,7 @@ export const courtDetail = courtSummary.extend({
   /** How many gave one star, two stars, and so on. */
   starCounts: z.array(z.int()),
   isMine: z.boolean(),
+  version: editVersion,
   myReview: reviewForm.extend({ text: ownText }).nullable(),
 });
 export type CourtDetail = z.infer<typeof courtDetail>;

@@ -8,7 +8,7 @@ import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { courtVisibleTo } from './lookup';
-import { courtSummaryColumns, PHOTOS_IN_ORDER } from './summary';
+import { COURT_VERSION, courtSummaryColumns, PHOTOS_IN_ORDER } from './summary';
 import { courts, reviews } from './tables';
 
 const asker = { id: sql.placeholder('viewerId'), isOperator: sql.placeholder('isOperator') };
@@ -19,6 +19,7 @@ const detailQuery = preparedOnce((db) =>
       ...courtSummaryColumns(sql.placeholder('now')),
       ...pick(getTableColumns(courts), ['managerId', 'about', 'hours', 'contact', 'starCounts']),
       city: cityColumns,
+      version: COURT_VERSION,
       photoIds: sql<string[]>`array(${PHOTOS_IN_ORDER})`,
       myReview: { stars: reviews.stars, text: reviews.text },
     })

@@ -20,6 +20,8 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/thro
 import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
+import { requireVersion } from '../repeats/versions';
+import { loadCourt } from './detail';
 import { arrangePhotos } from './gallery';
 import { lockCourt } from './lookup';
 import { readContact } from '../accounts/readContact';
@@ -88,6 +90,7 @@ export async function updateCourt(
   const court = await lockCourt(ctx, manager, courtId);
   const reason = whyUneditable({ ...court, isMine: court.managerId === manager.id });
   if (reason) throw new Refusal('forbidden', reason);
+  requireVersion(form.version, (await loadCourt(ctx, manager, courtId)).version);
   await ctx.db
     .update(courts)
     .set(await readListing(ctx, form))

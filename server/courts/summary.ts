@@ -1,12 +1,21 @@
 import type { Offer } from '@core/api/courtShapes';
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
+import { versionOf } from '../repeats/versions';
 import { courtRefColumns } from './lookup';
 import { courts } from './tables';
 
 export const pinColumns = { ...courtRefColumns, pin: { lat: courts.lat, lng: courts.lng } };
 
 export const PHOTOS_IN_ORDER = sql`select photo_id from court_photos where court_id = courts.id order by position`;
+
+/** Of all that the editor sets, so a new rating is no change. */
+export const COURT_VERSION = versionOf(
+  ...Object.values(
+    omit(getTableColumns(courts), ['starCounts', 'ratingCount', 'ratingAverage', 'createdAt']),
+  ),
+  sql`array(${PHOTOS_IN_ORDER})`,
+);
 
 const lastingColumns = {
   ...pinColumns,

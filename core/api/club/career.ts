@@ -14,9 +14,9 @@ const career = ranking.extend({
   points: z.int(),
   position: z.int().nullable(),
   worthInviting: z.array(playerSummary.extend({ points: z.int() })),
-  /** Over all sports, like the titles. */
-  rival: z
-    .object({ player: person.extend({ id }), won: z.int(), lost: z.int(), canInvite: z.boolean() })
+  /** Over all sports, like the titles. Its sport and discipline are those of the latest match. */
+  rival: ranking
+    .extend({ player: person.extend({ id }), won: z.int(), lost: z.int(), canInvite: z.boolean() })
     .nullable(),
   /** Earliest first. Class 5 is reached with the first ranked match. */
   classesReached: z.array(z.object({ rankClass, day })),

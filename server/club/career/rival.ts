@@ -4,9 +4,12 @@ import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { preparedOnce } from '../../db/prepared';
-import { matchPlayers } from '../../matches/tables';
+import { matches, matchPlayers } from '../../matches/tables';
 import { personColumns } from '../../visibility/people';
 import { ANY_ONLOOKER, reachable } from '../../visibility/reach';
+
+/** `hasWon` is set by `outcomeOf`, for matches that count and have a winner. */
+const IS_OWN_RESULT = and(eq(matchPlayers.userId, ANY_ONLOOKER.id), isNotNull(matchPlayers.hasWon));
 
 const rivalQuery = preparedOnce((db) => {
   const records = db
@@ -18,7 +21,7 @@ const rivalQuery = preparedOnce((db) => {
       latest: sql`max(${matchPlayers.playedOn})`.as('latest'),
     })
     .from(matchPlayers)
-    .where(and(eq(matchPlayers.userId, ANY_ONLOOKER.id), isNotNull(matchPlayers.hasWon)))
+    .where(IS_OWN_RESULT)
     .groupBy(sql`opponent_id`)
     .orderBy(sql`played desc`)
     .as('records');
@@ -43,7 +46,23 @@ const rivalQuery = preparedOnce((db) => {
     .prepare('career_rival');
 });
 
+const latestMatchQuery = preparedOnce((db) =>
+  db
+    .select({ sport: matches.sport, discipline: matches.discipline })
+    .from(matchPlayers)
+    .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
+    .where(
+      and(IS_OWN_RESULT, sql`${sql.placeholder('rivalId')} = any(${matchPlayers.opponentIds})`),
+    )
+    .orderBy(desc(matchPlayers.playedOn), desc(matchPlayers.loggedAt))
+    .limit(1)
+    .prepare('career_latest_with_rival'),
+);
+
 /** The most-played opponent. The closest record breaks a tie, and then the latest match. */
 export async function findRival({ db }: Context, viewer: Viewer): Promise<Career['rival']> {
-  return (await rivalQuery(db).execute(viewer)).at(0) ?? null;
+  const [rival] = await rivalQuery(db).execute(viewer);
+  if (!rival) return null;
+  const [latest] = await latestMatchQuery(db).execute({ id: viewer.id, rivalId: rival.player.id });
+  return { ...rival, ...latest };
 }

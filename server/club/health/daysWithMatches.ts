@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import { invites } from '../../invites/tables';
 import { MATCH_COUNTS, matches, matchPlayers } from '../../matches/tables';
 import { lineColumns, toSummaries } from '../../matches/views';
+import { fixtures } from '../../tournaments/tables';
 import { healthDays } from '../tables';
 
 /** Clocks differ by up to 26 hours, so a workout can move this far to the day of its match. */
@@ -31,12 +32,14 @@ export async function daysWithMatches(
         ...lineColumns,
         hasWon: matchPlayers.hasWon,
         timeZone: cities.timeZone,
-        agreedAt: invites.startsAt,
+        plannedAt: invites.startsAt,
+        bookedAt: fixtures.startsAt,
       })
       .from(matchPlayers)
       .innerJoin(matches, and(eq(matches.id, matchPlayers.matchId), MATCH_COUNTS))
       .innerJoin(cities, eq(cities.id, matches.cityId))
       .leftJoin(invites, eq(invites.id, matches.inviteId))
+      .leftJoin(fixtures, eq(fixtures.id, matches.fixtureId))
       .where(and(eq(matchPlayers.userId, viewer.id), between(matchPlayers.playedOn, ...around)))
       .orderBy(matchPlayers.loggedAt),
   ]);
@@ -45,7 +48,7 @@ export async function daysWithMatches(
     against,
     opponents: nameOpponents({ against }),
     loggedAt: +lines[index].loggedAt,
-    agreedAt: lines[index].agreedAt?.getTime(),
+    agreedAt: (lines[index].plannedAt ?? lines[index].bookedAt)?.getTime(),
   }));
   return addMatches(totals, played).filter(({ day }) => first <= day && day <= last);
 }

@@ -2,6 +2,7 @@ import { clubApi } from '@core/api/club/membership';
 import { healthApi } from '@core/api/club/health';
 import { summarise } from '@core/health';
 import { healthDays } from '@server/club/tables';
+import { matches } from '@server/matches/tables';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { agree } from '../../support/invites';
@@ -77,9 +78,12 @@ test('each match gets the workout of its time, which only its owner sees', async
     await addMember(server),
     await addMember(server, { name: 'Ivo Invited' }),
   ];
-  await agree(member, invited, { startsAt: '2027-02-10T18:00:00Z' });
+  const plan = await agree(member, invited, { startsAt: '2027-02-10T18:00:00Z' });
   server.clock.set('2027-02-10T21:00:00Z');
   const evening = await playMatch(invited, member, { playedOn: TODAY.day });
+  await server.act(({ db }) =>
+    db.update(matches).set({ inviteId: plan.id }).where(eq(matches.id, evening)),
+  );
   server.clock.set('2027-02-10T21:05:00Z');
   const morning = await playMatch(member, await server.addUser(), { playedOn: TODAY.day });
   await (

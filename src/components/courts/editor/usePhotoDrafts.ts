@@ -85,7 +85,18 @@ function createDrafts(photoIds: string[]): StoreApi<PhotoDrafts> {
 }
 
 export function usePhotoDrafts(savedIds: string[]): PhotoDrafts & { isChanged: boolean } {
-  const [store] = useState(() => createDrafts(savedIds));
+  const [store, setStore] = useState(() => createDrafts(savedIds));
   const photos = useStore(store);
-  return { ...photos, isChanged: !isEqual(photos.drafts, store.getInitialState().drafts) };
+  const startedFrom = store.getInitialState().drafts;
+  const isChanged = !isEqual(photos.drafts, startedFrom);
+  // Untouched, they follow a change made on another device, as the form's fields do.
+  if (
+    !isChanged &&
+    !isEqual(
+      startedFrom.map(({ key }) => key),
+      savedIds,
+    )
+  )
+    setStore(createDrafts(savedIds));
+  return { ...photos, isChanged };
 }
