@@ -2,6 +2,7 @@ import type { Viewer } from '@server/accounts/viewer';
 import { sendMessage } from '@server/chat/sendMessage';
 import { joinChannel } from '@server/club/groups/channel';
 import { createGroup } from '@server/club/groups/hosting';
+import { removeMember } from '@server/club/groups/removals';
 import { joinGroup } from '@server/club/groups/seats';
 import type { Context } from '@server/context';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -17,11 +18,12 @@ const CHANNEL_TALK: Talk = [
   [2, 'Two places left at the serve clinic, by the way.'],
 ];
 
-const GROUPS: { name: string; about: string; seats: number[]; talk: Talk }[] = [
+const GROUPS: { name: string; about: string; seats: number[]; removed?: number; talk: Talk }[] = [
   {
     name: 'Sunday doubles',
     about: 'Levels 3 to 4. Nine o’clock sharp, coffee after.',
-    seats: [0, 1, 2, 4],
+    seats: [0, 1, 2, 4, 6],
+    removed: 6,
     talk: [
       [0, 'Two courts booked for Sunday.'],
       [1, 'Count me in.'],
@@ -57,9 +59,10 @@ export async function addDemoGroups(ctx: Context, members: Viewer[]): Promise<vo
   const channelId = await joinChannel(ctx, members[0]);
   for (const member of members) await joinChannel(ctx, member);
   await speak(channelId, CHANNEL_TALK);
-  for (const { seats, talk, ...form } of GROUPS) {
+  for (const { seats, removed, talk, ...form } of GROUPS) {
     const groupId = await createGroup(ctx, members[seats[0]], form);
     for (const seat of seats) await joinGroup(ctx, members[seat], groupId);
+    if (removed) await removeMember(ctx, members[seats[0]], groupId, members[removed].id);
     await speak(groupId, talk);
   }
 }

@@ -3,7 +3,6 @@ import { requestFor, type Endpoint, type InputOf, type ReplyOf } from '@core/api
 import type { Page } from '@core/api/fields';
 import { useIsFocused } from '@react-navigation/native';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type UseQueryOptions,
@@ -15,7 +14,7 @@ import { call } from '@/services/api/client';
 interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;
-  /** Shows the last answer while a changed search loads. */
+  /** Shows the last answer while a search loads in which only the typed `name` has changed. */
   keepPrevious?: boolean;
 }
 
@@ -30,6 +29,19 @@ export function serverQuery<E extends Endpoint>(
   };
 }
 
+const withoutName = (url: unknown): string =>
+  String(url)
+    .split(/[?&]/)
+    .filter((part) => !part.startsWith('name='))
+    .join();
+
+/** Under another sport or filter, the last answer would pass for the new one's. */
+function previousAnswerTo<E extends Endpoint>(contract: E, input: InputOf<E>) {
+  const search = withoutName(requestFor(contract, input).url);
+  return <Data>(data: Data, previous?: { queryKey: readonly unknown[] }): Data | undefined =>
+    withoutName(previous?.queryKey[0]) === search ? data : undefined;
+}
+
 export function useServerData<E extends Endpoint>(
   contract: E,
   input: InputOf<E>,
@@ -39,7 +51,7 @@ export function useServerData<E extends Endpoint>(
     ...serverQuery(contract, input),
     ...options,
     subscribed: useIsFocused(),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious ? previousAnswerTo(contract, input) : undefined,
   });
 }
 
@@ -74,7 +86,7 @@ export function useServerList<E extends Endpoint>(
     initialPageParam: '',
     getNextPageParam: (page) => page.next,
     subscribed: useIsFocused(),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious ? previousAnswerTo(contract, input) : undefined,
   });
   return {
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),

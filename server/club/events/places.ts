@@ -1,5 +1,5 @@
 import { notFound, Refusal } from '@core/api/errors';
-import { and, eq, getTableColumns, gt, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { versionOf } from '../../repeats/versions';
 import { clubEvents, eventGuests, HOLDS_PLACE } from '../tables';
@@ -42,17 +42,9 @@ export async function takePlace(ctx: Context, userId: string, eventId: string): 
     });
 }
 
-/** At one coming event, or at all of them. */
-export async function giveUpPlaces(
-  { db, now }: Context,
-  userId: string,
-  eventId?: string,
-): Promise<void> {
-  const coming = db
-    .select({ id: clubEvents.id })
-    .from(clubEvents)
-    .where(and(gt(clubEvents.startsAt, now), eventId ? eq(clubEvents.id, eventId) : undefined));
-  await db
+export async function giveUpPlace(ctx: Context, userId: string, eventId: string): Promise<void> {
+  await lockEvent(ctx, eventId);
+  await ctx.db
     .delete(eventGuests)
-    .where(and(eq(eventGuests.userId, userId), inArray(eventGuests.eventId, coming)));
+    .where(and(eq(eventGuests.userId, userId), eq(eventGuests.eventId, eventId)));
 }

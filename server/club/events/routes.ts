@@ -6,7 +6,7 @@ import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';
 import { listComingEvents, listMyEvents, listPastEvents, loadEvent } from './list';
-import { giveUpPlaces, takePlace } from './places';
+import { giveUpPlace, takePlace } from './places';
 import { cancelEvent, editEvent, publishEvent } from './publish';
 
 function log(
@@ -32,7 +32,7 @@ export const eventRoutes: Route[] = [
     finished(takePlace(ctx, viewer.id, params.id)),
   ),
   route(clubEventsApi.giveUpPlace, (ctx, { viewer, params }) =>
-    finished(giveUpPlaces(ctx, viewer.id, params.id)),
+    finished(giveUpPlace(ctx, viewer.id, params.id)),
   ),
   route(clubEventsApi.listAll, (ctx, { viewer, query }) =>
     (query.when === 'past' ? listPastEvents : listComingEvents)(ctx, viewer, query.cursor),

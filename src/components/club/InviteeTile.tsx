@@ -1,7 +1,7 @@
 /** Someone worth playing: the row opens their profile, and the button invites them. */
 import type { City } from '@core/api/cities';
 import type { PlayerSummary } from '@core/api/players';
-import type { Sport } from '@core/profile';
+import type { Discipline, Sport } from '@core/profile';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { Column, IconAction, ItemRow, Panel, Row, Words } from '../common';
 interface Props {
   player: PlayerSummary;
   sport: Sport;
+  discipline?: Discipline;
   /** Where the match would be, and so whose clock its time is on. */
   city: City;
   note?: string;
@@ -20,7 +21,14 @@ interface Props {
   children?: ReactNode;
 }
 
-export default function InviteeTile({ player, sport, city, note, children }: Props): ReactNode {
+export default function InviteeTile({
+  player,
+  sport,
+  discipline,
+  city,
+  note,
+  children,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { primary } = useColors();
   return (
@@ -40,7 +48,12 @@ export default function InviteeTile({ player, sport, city, note, children }: Pro
           color={primary}
           label={`Invite ${player.name}`}
           onPress={() =>
-            navigation.navigate('NewInvite', { playerId: player.id, cityId: String(city.id) })
+            navigation.navigate('NewInvite', {
+              playerId: player.id,
+              cityId: String(city.id),
+              sport,
+              discipline,
+            })
           }
         />
       </Row>

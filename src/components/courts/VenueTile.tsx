@@ -1,6 +1,7 @@
 /** A court in a list, under its cover photo. It opens the court. */
 import type { CourtSummary } from '@core/api/courtShapes';
 import { courtFeatures, metresBetween, type Place } from '@core/courts';
+import type { Sport } from '@core/profile';
 import tagOutline from '@iconify-icons/mdi/tag-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,12 +19,17 @@ interface Props {
   court: CourtSummary;
   /** Where the user is, to show the distance. */
   from?: Place;
+  /** What the list is filtered by, which an invite from the court starts with. */
+  sport?: Sport;
 }
 
-export default function VenueTile({ court, from }: Props): ReactNode {
+export default function VenueTile({ court, from, sport }: Props): ReactNode {
   const navigation = useNavigation();
   return (
-    <Panel style={styles.tile} onPress={() => navigation.navigate('Court', { id: court.id })}>
+    <Panel
+      style={styles.tile}
+      onPress={() => navigation.navigate('Court', { id: court.id, sport })}
+    >
       <CourtPhoto photoId={court.coverId} size="medium" style={styles.cover} />
       <Column gap="xs" style={styles.facts}>
         <Row>

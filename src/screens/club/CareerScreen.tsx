@@ -1,52 +1,66 @@
 /** My next step, whom to invite for it, my rival and my story. */
-import { careerApi, type CareerRanking } from '@core/api/club/career';
+import { careerApi, type Career } from '@core/api/club/career';
 import { classForPoints, contestName, pointsForWin } from '@core/ranking';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import NextStepBanner from '@/components/club/career/NextStepBanner';
 import RivalPanel from '@/components/club/career/RivalPanel';
 import StoryPanels from '@/components/club/career/StoryPanels';
 import InviteeTile from '@/components/club/InviteeTile';
-import { ChipChoices, DetailFrame, Heading, Tag } from '@/components/common';
+import { ChipChoices, DetailFrame, Heading, Tag, Waiting } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { carriedContest } from '@/services/invites/carriedContest';
 
-export default function CareerScreen(): ReactNode {
+function CareerInRanking({ career }: { career: Career }): ReactNode {
   const { city } = useAccount();
-  const [query, setQuery] = useState<Partial<CareerRanking>>({});
   return (
-    <DetailFrame
-      title="Career"
-      source={useServerData(careerApi.get, { query }, { keepPrevious: true })}
-    >
-      {(career) => (
+    <>
+      <NextStepBanner career={career} />
+      {career.worthInviting.length > 0 && <Heading>Whom to invite</Heading>}
+      {career.worthInviting.map((player) => (
+        <InviteeTile
+          key={player.id}
+          player={player}
+          sport={career.sport}
+          discipline={career.discipline}
+          city={city}
+        >
+          <Tag label={`Class ${classForPoints(player.points)}`} />
+          {/* In doubles it depends on the partners too. */}
+          {career.discipline === 'singles' && (
+            <Tag
+              tone="mint"
+              label={`+${pointsForWin(classForPoints(career.points), classForPoints(player.points))} for a win`}
+            />
+          )}
+        </InviteeTile>
+      ))}
+      <RivalPanel career={career} />
+      <StoryPanels career={career} />
+    </>
+  );
+}
+
+export default function CareerScreen({ route, navigation }: ScreenProps<'Career'>): ReactNode {
+  const query = carriedContest(route.params);
+  const chosen = useServerData(careerApi.get, { query });
+  // The usual ranking's answer keeps the chips in place while another's loads.
+  return (
+    <DetailFrame title="Career" source={useServerData(careerApi.get, { query: {} })}>
+      {({ rankings, ...usual }) => (
         <>
-          {career.rankings.length > 1 && (
+          {rankings.length > 1 && (
             <ChipChoices
               inline
               label="Ranking"
-              options={career.rankings.map((ranking, value) => ({
-                value,
-                label: contestName(ranking),
-              }))}
-              value={career.rankings.map(contestName).indexOf(contestName(career))}
-              onChange={(index) => setQuery(career.rankings[index])}
+              options={rankings.map((ranking, value) => ({ value, label: contestName(ranking) }))}
+              value={rankings
+                .map(contestName)
+                .indexOf(contestName(chosen.data ?? { ...usual, ...query }))}
+              onChange={(index) => navigation.setParams(rankings[index])}
             />
           )}
-          <NextStepBanner career={career} />
-          {career.worthInviting.length > 0 && <Heading>Whom to invite</Heading>}
-          {career.worthInviting.map((player) => (
-            <InviteeTile key={player.id} player={player} sport={career.sport} city={city}>
-              <Tag label={`Class ${classForPoints(player.points)}`} />
-              {/* In doubles it depends on the partners too. */}
-              {career.discipline === 'singles' && (
-                <Tag
-                  tone="mint"
-                  label={`+${pointsForWin(classForPoints(career.points), classForPoints(player.points))} for a win`}
-                />
-              )}
-            </InviteeTile>
-          ))}
-          <RivalPanel rival={career.rival} />
-          <StoryPanels career={career} />
+          {chosen.data ? <CareerInRanking career={chosen.data} /> : <Waiting source={chosen} />}
         </>
       )}
     </DetailFrame>

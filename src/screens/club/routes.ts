@@ -1,3 +1,4 @@
+import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import CareerScreen from './CareerScreen';
 import ClubEventScreen from './ClubEventScreen';
@@ -26,7 +27,7 @@ declare module '@/navigation/types' {
     PlanTrip: undefined;
     Trip: { id: string };
     Health: undefined;
-    Career: undefined;
+    Career: Partial<ContestKind> | undefined;
     Pulse: undefined;
   }
 }

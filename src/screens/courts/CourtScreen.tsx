@@ -26,7 +26,7 @@ const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = {
 
 export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode {
   const navigation = useNavigation();
-  const { id } = route.params;
+  const { id, sport } = route.params;
   const { pool, isPlayer } = useAccount();
   useLinkSeen(`/courts/${id}`);
   return (
@@ -40,7 +40,7 @@ export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode 
           <Action
             icon={calendarPlus}
             label="Invite to play here"
-            onPress={() => navigation.navigate('NewInvite', { courtId: id })}
+            onPress={() => navigation.navigate('NewInvite', { courtId: id, sport })}
           />
         )
       }

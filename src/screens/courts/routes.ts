@@ -1,3 +1,4 @@
+import type { Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
 import CourtReviewsScreen from './CourtReviewsScreen';
 import CourtScreen from './CourtScreen';
@@ -7,7 +8,7 @@ import NewCourtScreen from './NewCourtScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Court: { id: string };
+    Court: { id: string; sport?: Sport };
     CourtReviews: { id: string };
     NewCourt: undefined;
     EditCourt: { id: string };

@@ -1,5 +1,6 @@
 /** Starts an event, as a draft. */
 import { tournamentsApi } from '@core/api/tournaments';
+import { LARGEST_GROUP } from '@core/tournament';
 import { blankEvent } from '@core/tournament/blankEvent';
 import type { ReactNode } from 'react';
 import EventBuilder from '@/components/tournaments/builder/EventBuilder';
@@ -7,13 +8,19 @@ import { useAccount } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
+const LEAGUE = { format: 'league', groupSize: LARGEST_GROUP } as const;
+
 export default function NewTournamentScreen({
+  route,
   navigation,
 }: ScreenProps<'NewTournament'>): ReactNode {
   return (
     <EventBuilder
       title="New event"
-      initial={blankEvent(useAccount().sports[0])}
+      initial={{
+        ...blankEvent(useAccount().sports[0]),
+        ...(route.params?.format === 'league' && LEAGUE),
+      }}
       save={async (body) =>
         navigation.replace('Tournament', await call(tournamentsApi.create, { body }))
       }

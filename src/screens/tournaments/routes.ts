@@ -11,7 +11,7 @@ import TournamentScreen from './TournamentScreen';
 declare module '@/navigation/types' {
   interface ScreenParams {
     MyTournaments: undefined;
-    NewTournament: undefined;
+    NewTournament: { format?: 'league' } | undefined;
     Tournament: { id: string; view?: string };
     EditTournament: { id: string };
     Entrants: { id: string };

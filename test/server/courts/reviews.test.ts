@@ -134,7 +134,11 @@ test('a report keeps the words as they stood, and names who wrote them', async (
   expect(
     await server.act(({ db }) => db.select().from(reports).orderBy(reports.excerpt)),
   ).toMatchObject([
-    { subject: 'court', accusedId: manager.id, excerpt: `${court.body.name}\nRua do Ouro 1` },
+    {
+      subject: 'court',
+      accusedId: manager.id,
+      excerpt: `${court.body.name}\nRua do Ouro 1\ndesk@example.org`,
+    },
     { subject: 'review', accusedId: player.id, excerpt: 'Rude words' },
     { subject: 'reply', accusedId: manager.id, excerpt: 'Ruder words' },
   ]);

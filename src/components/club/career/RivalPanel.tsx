@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks';
 import { Action, Column, Panel, Portrait, Row, Words } from '../../common';
 
 interface Props {
-  rival: Career['rival'];
+  career: Career;
 }
 
 function Corner({ person, label }: { person: Person; label: string }): ReactNode {
@@ -23,14 +23,20 @@ function Corner({ person, label }: { person: Person; label: string }): ReactNode
   );
 }
 
-export default function RivalPanel({ rival }: Props): ReactNode {
+export default function RivalPanel({ career }: Props): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
+  const { rival } = career;
+  const { sport, discipline } = rival ?? career;
   if (!rival) {
     return (
       <Panel title="Your rival">
         <Words tone="muted">Whoever you play most becomes your rival.</Words>
-        <Action kind="tonal" label="Log a match" onPress={() => navigation.navigate('LogMatch')} />
+        <Action
+          kind="tonal"
+          label="Log a match"
+          onPress={() => navigation.navigate('LogMatch', { sport, discipline })}
+        />
       </Panel>
     );
   }
@@ -50,7 +56,9 @@ export default function RivalPanel({ rival }: Props): ReactNode {
         <Action
           kind="tonal"
           label="Invite to a rematch"
-          onPress={() => navigation.navigate('NewInvite', { playerId: player.id })}
+          onPress={() =>
+            navigation.navigate('NewInvite', { playerId: player.id, sport, discipline })
+          }
         />
       )}
     </Panel>

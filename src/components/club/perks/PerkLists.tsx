@@ -56,7 +56,7 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
         <>
           {header}
           {leagueFee && (
-            <Panel onPress={() => navigation.navigate('NewTournament')}>
+            <Panel onPress={() => navigation.navigate('NewTournament', { format: 'league' })}>
               <Column>
                 <Words variant="titleMedium">{`${LEAGUE_FEE_DISCOUNT_PERCENT}% off organising a league`}</Words>
                 <MemberPrice full={leagueFee} percent={LEAGUE_FEE_DISCOUNT_PERCENT} />

@@ -26,7 +26,7 @@ export default function CityCourtList({ query, empty, header }: BrowseProps): Re
       source={source}
       keyOf={({ id }) => id}
       empty={empty}
-      renderItem={(court) => <VenueTile court={court} from={place} />}
+      renderItem={(court) => <VenueTile court={court} from={place} sport={query.sport} />}
       header={
         <>
           {header}

@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import type { CourtPin } from '@core/api/courtShapes';
 import { MOST_MAP_PINS } from '@core/courts';
+import type { Sport } from '@core/profile';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -27,10 +28,10 @@ import type { BrowseProps } from './browseProps';
 /** The map runs on behind the ball, down to the net. */
 const BEHIND_BALL = 56;
 
-function ChosenCourt({ pin: { id, name } }: { pin: CourtPin }): ReactNode {
+function ChosenCourt({ pin: { id, name }, sport }: { pin: CourtPin; sport?: Sport }): ReactNode {
   const navigation = useNavigation();
   const court = useServerData(courtsApi.get, { params: { id } }).data;
-  const open = (): void => navigation.navigate('Court', { id });
+  const open = (): void => navigation.navigate('Court', { id, sport });
   return (
     <Panel tight style={styles.chosen}>
       {court ? (
@@ -44,7 +45,7 @@ function ChosenCourt({ pin: { id, name } }: { pin: CourtPin }): ReactNode {
   );
 }
 
-function PinnedCourts({ courts }: { courts: CourtPin[] }): ReactNode {
+function PinnedCourts({ courts, sport }: { courts: CourtPin[]; sport?: Sport }): ReactNode {
   const { city } = useAccount();
   const [chosen, setChosen] = useState<CourtPin>();
   return (
@@ -61,7 +62,7 @@ function PinnedCourts({ courts }: { courts: CourtPin[] }): ReactNode {
         onChoose={setChosen}
         style={styles.map}
       >
-        {chosen && <ChosenCourt pin={chosen} />}
+        {chosen && <ChosenCourt pin={chosen} sport={sport} />}
       </CourtMap>
     </>
   );
@@ -92,6 +93,7 @@ export default function CityCourtMap({ query, empty, header }: BrowseProps): Rea
               .map(({ id }) => id)
               .sort()
               .join()}
+            sport={query.sport}
             courts={courts}
           />
         )}
