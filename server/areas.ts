@@ -7,6 +7,7 @@ import { courtsArea } from './courts/area';
 import { guardiansArea } from './guardians/area';
 import { invitesArea } from './invites/area';
 import { matchesArea } from './matches/area';
+import { matchLogArea } from './matchLog/area';
 import { mirrorArea } from './mirror/area';
 import { moderationArea } from './moderation/area';
 import { noticesArea } from './notices/area';
@@ -35,6 +36,7 @@ export const AREAS: Area[] = [
   tournamentsArea,
   mirrorArea,
   clubArea,
+  matchLogArea,
   scheduleArea,
   guardiansArea,
   privacyArea,

@@ -11,6 +11,7 @@ import { matchScoreSchema, writtenScore } from './scores';
 export const LONGEST_NOTE = 1000;
 export const matchNote = text(LONGEST_NOTE);
 export const matchVersion = z.int32().positive();
+export const matchStatus = z.enum(MATCH_STATUSES);
 export const disputeReason = z.enum(
   Object.keys(DISPUTE_REASON_NAMES) as DisputeReason[],
   'Choose what’s wrong.',
@@ -34,6 +35,9 @@ export const matchForm = writtenScore.extend({
   isRematch: z.boolean().default(false),
   /** The match plan that it is the result of. Without it, the server looks for one. */
   inviteId: id.optional(),
+  /** The answers to the questions that a log may be refused with, each under its own field. */
+  isSameMatch: z.boolean().optional(),
+  isFixture: z.boolean().optional(),
   /** An edit without one keeps the note that was there. */
   note: matchNote.optional(),
 });
@@ -62,7 +66,7 @@ export const matchSummary = z.object({
   score: matchScoreSchema,
   format: z.enum(SET_FORMATS),
   isFriendly: z.boolean(),
-  status: z.enum(MATCH_STATUSES),
+  status: matchStatus,
   isMyTurn: z.boolean(),
   /** Null until it has earned some. */
   points: z.int().nullable(),
@@ -77,6 +81,9 @@ export const matchDetail = matchSummary.extend({
   /** Null when an organiser entered it. */
   reporter: person.nullable(),
   confirmers: z.array(person),
+  /** Its event holds it, so its organiser corrects it. */
+  isHeldByEvent: z.boolean(),
+  inviteId: id.nullable(),
   disputeReason: disputeReason.nullable(),
   whyUnranked: appText.nullable(),
   steps: z.array(z.enum(MATCH_STEPS)),

@@ -13,6 +13,8 @@ const resultForm = z.object({
   /** `neither` turned up; null undoes the result. */
   result: z.union([writtenScore, z.literal('neither'), z.null()], 'Check the score.'),
   playedOn: day.optional(),
+  /** The answer, where the result was refused with the question whether its players logged it. */
+  isSameMatch: z.boolean().optional(),
 });
 export type ResultForm = z.output<typeof resultForm>;
 

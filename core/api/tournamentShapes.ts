@@ -31,7 +31,8 @@ import {
   timeOfDay,
   type Person,
 } from './fields';
-import { scoreSchema } from './scores';
+import { disputeReason, matchStatus } from './matchShapes';
+import { matchScoreSchema, scoreSchema } from './scores';
 import {
   appText,
   courtLabel,
@@ -184,6 +185,18 @@ const scheduledDraw = z.object({
   roundDays: z.array(appText),
 });
 
+/** The match that a fixture is in its players' histories. */
+const fixtureMatch = z.object({
+  no: z.int(),
+  /** For its players. */
+  matchId: id.nullable(),
+  status: matchStatus,
+  disputeReason: disputeReason.nullable(),
+  /** What its players logged, while the fixture has no result. */
+  logged: z.object({ score: matchScoreSchema, playedOn: day }).nullable(),
+});
+export type FixtureMatch = z.infer<typeof fixtureMatch>;
+
 export const tournament = tournamentSettings.extend({
   ...shown.shape,
   cityId,
@@ -203,5 +216,7 @@ export const tournament = tournamentSettings.extend({
   draw: scheduledDraw.nullable(),
   /** For the organiser: fixtures whose result a player says is wrong. */
   disputed: z.array(z.int()),
+  /** The viewer's own and, for the organiser, all that aren't settled. */
+  matches: z.array(fixtureMatch),
 });
 export type Tournament = z.infer<typeof tournament>;

@@ -1,7 +1,6 @@
-import type { Sport } from '../profile';
-import { scoreSeenBy, SIDES, writeScore, type MatchScore, type Side } from '../scoring';
+import { isEqual } from 'es-toolkit/predicate';
+import { otherSide, scoreSeenBy, SIDES, type MatchScore, type Side } from '../scoring';
 import { foldForSearch } from '../text';
-import type { Day } from '../time';
 
 /** One place on court: an account holder, or a guest by name. */
 export type Seat = { userId: string } | { guest: string };
@@ -29,14 +28,37 @@ const keyOf = (seats: Seat[]): string =>
     .sort()
     .join('+');
 
-/** The same for every telling of one match, whichever player tells it. */
-export function matchIdentity(match: {
+/** Which side of the other line-up is side a of the first. Undefined unless their sides are the same. */
+export function matchingSide(one: LineUp, other: LineUp): Side | undefined {
+  return SIDES.find(
+    (side) => keyOf(one.a) === keyOf(other[side]) && keyOf(one.b) === keyOf(other[otherSide(side)]),
+  );
+}
+
+export function haveSameSides(one: LineUp, other: LineUp): boolean {
+  return matchingSide(one, other) !== undefined;
+}
+
+interface Result {
   lineUp: LineUp;
-  sport: Sport;
-  playedOn: Day;
   score: MatchScore;
-}): string {
-  const [a, b] = SIDES.map((side) => keyOf(match.lineUp[side]));
-  const score = scoreSeenBy(a < b ? 'a' : 'b', match.score);
-  return [...[a, b].sort(), match.sport, match.playedOn, writeScore(score), score.winner].join('|');
+}
+
+/** The same players and score, whichever side tells it. */
+export function isSameResult(one: Result, other: Result): boolean {
+  const side = matchingSide(one.lineUp, other.lineUp);
+  return side !== undefined && isEqual(one.score, scoreSeenBy(side, other.score));
+}
+
+/** The reporter's opponents. Where there are none with an account, any other player. */
+export function confirmerIds({
+  lineUp,
+  reporterId,
+}: {
+  lineUp: LineUp;
+  reporterId: string;
+}): string[] {
+  const side = sideOf(lineUp, reporterId);
+  const opponents = side ? userIdsIn(lineUp[otherSide(side)]) : [];
+  return opponents.length > 0 ? opponents : playerIdsOf(lineUp).filter((id) => id !== reporterId);
 }

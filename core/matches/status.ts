@@ -1,6 +1,4 @@
 import { mapValues } from 'es-toolkit/object';
-import { otherSide } from '../scoring';
-import { playerIdsOf, sideOf, userIdsIn, type LineUp } from './lineUp';
 
 export const DAYS_TO_CONFIRM = 7;
 
@@ -31,17 +29,6 @@ export const DISPUTE_REASON_NAMES = {
 } as const;
 export type DisputeReason = keyof typeof DISPUTE_REASON_NAMES;
 
-export const MATCH_STEPS = ['confirm', 'dispute', 'edit', 'withdraw'] as const;
-export type MatchStep = (typeof MATCH_STEPS)[number];
-
-interface MatchState {
-  status: MatchStatus;
-  expiresAt: Date;
-  lineUp: LineUp;
-  reporterId: string;
-  fixtureId: string | null;
-}
-
 export function isOpen(status: MatchStatus): boolean {
   return STATUSES[status].kind === 'open';
 }
@@ -52,35 +39,6 @@ export function stands(status: MatchStatus): boolean {
 }
 
 /** A match expires by the clock, whether or not that has been written down yet. */
-export function statusAt(now: Date, match: Pick<MatchState, 'status' | 'expiresAt'>): MatchStatus {
+export function statusAt(now: Date, match: { status: MatchStatus; expiresAt: Date }): MatchStatus {
   return isOpen(match.status) && match.expiresAt <= now ? 'expired' : match.status;
-}
-
-/** The reporter's opponents. Where there are none with an account, any other player. */
-export function confirmerIds(match: Pick<MatchState, 'lineUp' | 'reporterId'>): string[] {
-  const { lineUp, reporterId } = match;
-  const side = sideOf(lineUp, reporterId);
-  const opponents = side ? userIdsIn(lineUp[otherSide(side)]) : [];
-  return opponents.length > 0 ? opponents : playerIdsOf(lineUp).filter((id) => id !== reporterId);
-}
-
-/** Whose turn it is. */
-export function awaitedIds(match: MatchState): string[] {
-  if (match.status === 'pending') return confirmerIds(match);
-  return match.status === 'disputed' ? [match.reporterId] : [];
-}
-
-export function stepsOpenTo(userId: string, now: Date, match: MatchState): MatchStep[] {
-  const status = statusAt(now, match);
-  const answers = confirmerIds(match).includes(userId);
-  // A fixture's result is corrected in its tournament, so that the draw follows.
-  const owns = match.reporterId === userId && !match.fixtureId;
-  const isChangeable = isOpen(status) || status === 'saved' || status === 'expired';
-  const isAllowed: Record<MatchStep, boolean> = {
-    confirm: answers && status === 'pending',
-    dispute: answers && status === 'pending',
-    edit: owns && isChangeable,
-    withdraw: owns && isChangeable,
-  };
-  return MATCH_STEPS.filter((step) => isAllowed[step]);
 }

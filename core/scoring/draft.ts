@@ -77,3 +77,8 @@ export function judgeDraft(draft: ScoreDraft): ScoreReading<MatchScore> {
   }
   return judgeScore({ ...draft, sets });
 }
+
+/** Whether a score that isn't a whole match would do as one that time ran out on. */
+export function mayBeUnfinished(draft: ScoreDraft): boolean {
+  return !judgeDraft(draft).ok && judgeDraft(withEnding(draft, 'unfinished')).ok;
+}

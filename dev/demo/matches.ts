@@ -7,7 +7,7 @@ import type { Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';
 import { courts, IS_PUBLISHED } from '@server/courts/tables';
 import { confirmMatch, disputeMatch } from '@server/matches/answers';
-import { logMatch } from '@server/matches/log';
+import { logMatch } from '@server/matchLog/log';
 import { notices } from '@server/notices/tables';
 import { listings } from '@server/players/tables';
 import { subHours } from 'date-fns/subHours';
@@ -46,6 +46,7 @@ function storiesOf({ player, member, organiser, adults, youth, youths }: Cast): 
   return [
     { daysAgo: 30, players: [player, member], score: '7-6 4-6 10-7', note },
     { daysAgo: 21, players: [player, adults[5]], score: '6-2 3-1 ret.' },
+    { daysAgo: 18, players: [player, adults[6]], score: '6-4 5-5 unfinished' },
     { daysAgo: 16, players: [member, player], score: '6-4 7-5' },
     {
       daysAgo: 12,
@@ -86,6 +87,8 @@ export async function addDemoMatches(today: Context, cast: Cast): Promise<void> 
       partner: own[1] && { userId: own[1].id },
       opponents: theirs.map(({ id }) => ({ userId: id })),
       score: details.score ?? writeScore(playOut(chance, lead())),
+      isSameMatch: false,
+      isFixture: false,
       ...details,
     });
     const { id } = await logMatch(ctx, own[0], form);

@@ -7,26 +7,11 @@ import { confirmMatch, disputeMatch, withdrawMatch } from './answers';
 import { loadMatch } from './detail';
 import { expireMatches } from './expiry';
 import { listAwaiting, listMatches } from './history';
-import { editMatch, logMatchOnce, setNote } from './log';
-import { listUsualPlayers, loadPrefill, pointsAtStake } from './logAids';
+import { setNote } from './lines';
 import { loadPlayerRecord } from './playerRecord';
 import { reportMatch } from './reportMatch';
 import { exportMatches } from './sheet';
 import { loadWinRecord } from './winRecords';
-
-const logRoutes: Route[] = [
-  route(matchesApi.log, (ctx, { viewer, body }) => logMatchOnce(ctx, viewer, body)),
-  route(matchesApi.edit, (ctx, { viewer, params, body }) =>
-    editMatch(ctx, viewer, params.id, body),
-  ),
-  route(matchesApi.usualPlayers, async (ctx, { viewer }) => ({
-    items: await listUsualPlayers(ctx, viewer),
-  })),
-  route(matchesApi.prefill, (ctx, { viewer, query }) => loadPrefill(ctx, viewer, query)),
-  route(matchesApi.stakes, async (ctx, { viewer, query }) => ({
-    pointsForWin: await pointsAtStake(ctx, viewer, query),
-  })),
-];
 
 const matchRoutes: Route[] = [
   route(matchesApi.get, (ctx, { viewer, params }) => loadMatch(ctx, viewer, params.id)),
@@ -40,7 +25,7 @@ const matchRoutes: Route[] = [
     finished(withdrawMatch(ctx, viewer, params.id)),
   ),
   route(matchesApi.setNote, (ctx, { viewer, params, body }) =>
-    finished(setNote(ctx, viewer, params.id, body.note)),
+    finished(setNote(ctx, viewer.id, params.id, body.note)),
   ),
   route(matchesApi.report, (ctx, { viewer, params, body }) =>
     finished(reportMatch(ctx, viewer, params.id, body)),
@@ -62,6 +47,6 @@ const historyRoutes: Route[] = [
 ];
 
 export const matchesArea: Area = {
-  routes: [...logRoutes, ...matchRoutes, ...historyRoutes],
+  routes: [...matchRoutes, ...historyRoutes],
   sweeps: [expireMatches],
 };

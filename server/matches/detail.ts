@@ -47,6 +47,7 @@ export async function loadMatch(
     expiresAt: match.expiresAt.toISOString(),
     reporter: sideOf(match.lineUp, match.reporterId) ? personOf(match.reporterId) : null,
     confirmers: confirmerIds(match).map(personOf),
+    isHeldByEvent: match.organiserId !== null,
     whyUnranked: whyMatchIsUnranked(match),
     steps: stepsOpenTo(viewer.id, ctx.now, match),
   };

@@ -1,33 +1,13 @@
-/** How a tournament's results reach its players' histories and the ranking. */
-import type { Pool } from '@core/age';
-import { matchIdentity } from '@core/matches';
-import type { Sport } from '@core/profile';
-import type { Score, SetFormat, Side } from '@core/scoring';
+/** How an event's results reach its players' histories. The caller has locked them, then the event. */
+import { isSameResult, mayMake, playerIdsOf, statusAt, type Actor } from '@core/matches';
 import type { Day } from '@core/time';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { mapValues, pick } from 'es-toolkit';
+import { pick, xor } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { changeMatch } from './store';
-import { submitResult, type Telling } from './submit';
-import { matches, type Match } from './tables';
-
-export interface FixtureResult {
-  fixtureId: string;
-  /** The tournament's name, and the address of its screen. */
-  event: { name: string; link: string };
-  enteredById: string;
-  cityId: number;
-  pool: Pool;
-  sport: Sport;
-  /** Today at the latest. */
-  playedOn: Day;
-  courtId: string | null;
-  /** The user ids of each side. */
-  sides: Record<Side, string[]>;
-  score: Score;
-  format: SetFormat;
-}
+import { findSameMatch } from './findSameMatch';
+import { addMatch, moveMatch } from './store';
+import { matches, type Match, type Telling } from './tables';
 
 async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | undefined> {
   const [match] = await db
@@ -38,47 +18,107 @@ async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | 
   return match;
 }
 
-/** Takes back a fixture's match and any points that it gave. Does nothing if there is none. */
-export async function withdrawFixtureResult(ctx: Context, fixtureId: string): Promise<void> {
+/** Nothing new is sent once a player has turned 18 or deleted their account. */
+async function areAllInPool({ db }: Context, { lineUp, pool }: Telling): Promise<boolean> {
+  const userIds = playerIdsOf(lineUp);
+  const isInPool = and(inArray(users.id, userIds), eq(users.pool, pool), isNull(users.deletedAt));
+  return (await db.$count(users, isInPool)) === userIds.length;
+}
+
+/** What the players logged stays theirs, as they logged it. What only the event entered goes. */
+async function detach(ctx: Context, actor: Actor, match: Match): Promise<Match> {
+  const { logged, organiserId, status } = match;
+  const isCorrected = logged !== null && !isSameResult(logged, match);
+  let own = match;
+  if (status !== 'void') {
+    const isGone = isCorrected ? !(await areAllInPool(ctx, match)) : organiserId && !logged;
+    if (isGone) return moveMatch(ctx, 'undo', actor, match);
+    if (isCorrected) {
+      own = await moveMatch(ctx, logged.wasConfirmed ? 'restore' : 'correct', actor, match, logged);
+    }
+  }
+  const { reporterId } = logged ?? own;
+  const unlinked = { fixtureId: null, event: null, organiserId: null, logged: null };
+  return moveMatch(ctx, 'release', actor, own, { ...unlinked, reporterId });
+}
+
+/** For a fixture whose result was undone, or became a walkover. */
+export async function withdrawFixtureResult(
+  ctx: Context,
+  userId: string,
+  fixtureId: string,
+): Promise<void> {
+  const actor: Actor = { as: 'event', userId };
   const match = await lockMatchOf(ctx, fixtureId);
-  if (match) await changeMatch(ctx, match, { status: 'withdrawn', fixtureId: null });
+  // A struck-out match keeps its fixture, so that entering the result again can't bring it back.
+  if (match?.status === 'void')
+    await moveMatch(ctx, 'release', actor, match, { organiserId: null });
+  else if (match) await detach(ctx, actor, match);
+}
+
+function adopt(ctx: Context, actor: Actor, match: Match, result: Telling): Promise<Match> {
+  const own = pick(match, ['reporterId', 'lineUp', 'score', 'format', 'isFriendly', 'playedOn']);
+  return moveMatch(ctx, 'adopt', actor, match, {
+    ...pick(result, ['fixtureId', 'event', 'organiserId', 'cityId']),
+    courtId: match.courtId ?? result.courtId,
+    logged: { ...own, wasConfirmed: false },
+  });
+}
+
+/** The same score again: to move its day, to send it once more, or to answer a flag. */
+async function repeat(ctx: Context, actor: Actor, match: Match, result: Telling): Promise<Match> {
+  const { playedOn } = result;
+  const status = statusAt(ctx.now, match);
+  if (status === 'disputed' || status === 'expired') {
+    return (await areAllInPool(ctx, result))
+      ? moveMatch(ctx, 'correct', actor, match, result)
+      : match;
+  }
+  if (playedOn !== match.playedOn) {
+    return moveMatch(ctx, 'redate', actor, match, { playedOn, disputeReason: null });
+  }
+  if (match.disputeReason) return moveMatch(ctx, 'uphold', actor, match, { disputeReason: null });
+  return mayMake('agree', actor, ctx.now, match) ? moveMatch(ctx, 'agree', actor, match) : match;
+}
+
+async function correct(ctx: Context, actor: Actor, match: Match, result: Telling): Promise<Match> {
+  if (!(await areAllInPool(ctx, result))) return detach(ctx, actor, match);
+  let { logged } = match;
+  if (logged?.wasConfirmed && isSameResult(logged, result)) {
+    return moveMatch(ctx, 'restore', actor, match, { ...logged, playedOn: result.playedOn });
+  }
+  if (logged && match.status === 'confirmed' && isSameResult(logged, match)) {
+    logged = { ...logged, wasConfirmed: true };
+  }
+  return moveMatch(ctx, 'correct', actor, match, { ...result, logged });
 }
 
 /**
- * Sends a result to its players as one pending match, and returns its id. The same result again changes
- * nothing; another one reverses the first's points. Null if a player has left the event's pool.
+ * Brings a fixture's one match in step with its result. Returns the day that it was played, which
+ * is the players' own where they had logged this result.
  */
 export async function recordFixtureResult(
   ctx: Context,
-  result: FixtureResult,
-): Promise<string | null> {
-  const lineUp = mapValues(result.sides, (ids) => ids.map((userId) => ({ userId })));
-  const earlier = await lockMatchOf(ctx, result.fixtureId);
-  const playedOn = earlier?.playedOn ?? result.playedOn;
-  if (earlier && matchIdentity(earlier) === matchIdentity({ ...result, lineUp, playedOn })) {
-    return earlier.id;
+  result: Telling & { fixtureId: string },
+  search: { isSameMatch?: boolean; days: Day[] },
+): Promise<Day> {
+  const actor: Actor = { as: 'event', userId: result.reporterId };
+  let match = await lockMatchOf(ctx, result.fixtureId);
+  if (match && xor(playerIdsOf(match.lineUp), playerIdsOf(result.lineUp)).length > 0) {
+    await detach(ctx, actor, match);
+    match = undefined;
+  }
+  match ??= await findSameMatch(ctx, result, search);
+  if (!match) {
+    if (await areAllInPool(ctx, result)) await addMatch(ctx, actor, result);
+    return result.playedOn;
   }
 
-  const userIds = [...result.sides.a, ...result.sides.b];
-  const isInPool = and(
-    inArray(users.id, userIds),
-    eq(users.pool, result.pool),
-    isNull(users.deletedAt),
-  );
-  if ((await ctx.db.$count(users, isInPool)) < userIds.length) {
-    await withdrawFixtureResult(ctx, result.fixtureId);
-    return null;
+  const isRepeated = isSameResult(match, result);
+  const { playedOn } = isRepeated && !match.organiserId ? match : result;
+  if (!match.organiserId) match = await adopt(ctx, actor, match, result);
+  if (match.status !== 'void') {
+    await (isRepeated ? repeat : correct)(ctx, actor, match, { ...result, playedOn });
   }
-  const telling: Telling = {
-    ...pick(result, ['fixtureId', 'event', 'cityId', 'sport', 'courtId', 'score', 'format']),
-    lineUp,
-    playedOn,
-    pool: result.pool,
-    reporterId: result.enteredById,
-    inviteId: earlier?.inviteId ?? null,
-    organiserId: null,
-    isFriendly: false,
-    isRematch: false,
-  };
-  return (await submitResult(ctx, telling, earlier)).id;
+  return playedOn;
 }

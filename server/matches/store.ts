@@ -1,98 +1,112 @@
-/** Every write to a match passes here, so that histories, points and levels always follow it. */
+/** The only writer of matches: it makes the transitions of core/matches, and all else follows them. */
 import { notFound } from '@core/api/errors';
-import { awaitedIds, counts, playerIdsOf, userIdsIn } from '@core/matches';
-import { otherSide, SIDES } from '@core/scoring';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { difference, union } from 'es-toolkit';
+import {
+  awaitedIds,
+  DAYS_TO_CONFIRM,
+  playerIdsOf,
+  statusAfter,
+  statusWhenSent,
+  TRANSITIONS,
+  type Actor,
+  type Transition,
+} from '@core/matches';
+import { addHours } from 'date-fns/addHours';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Context } from '../context';
-import { proposed } from '../db/upsert';
 import { markLinksSeen } from '../notices/seen';
+import { writeLines } from './lines';
+import { lockPlayers } from './lockPlayers';
+import { matchLink, tellOfChange } from './news';
+import { requireAllowed } from './requireAllowed';
 import { settle } from './settle';
-import { matches, matchPlayers, type Match } from './tables';
-
-export const matchLink = (matchId: string): string => `/matches/${matchId}`;
+import { matches, matchPlayers, type Match, type Telling } from './tables';
 
 /** A condition on `matches`. */
 export function playedBy(userId: string): SQL {
   return sql`${matches.id} in (select match_id from ${matchPlayers} where user_id = ${userId})`;
 }
 
-export async function lockMatch({ db }: Context, matchId: string): Promise<Match> {
-  const [match] = await db
-    .select()
-    .from(matches)
-    .where(eq(matches.id, matchId))
-    .for('no key update');
+/** Locks its players first, together with any who are about to be added to it. */
+export async function lockMatch(
+  ctx: Context,
+  matchId: string,
+  newIds: string[] = [],
+): Promise<Match> {
+  const read = () => ctx.db.select().from(matches).where(eq(matches.id, matchId));
+  const [seen] = await read();
+  if (seen) await lockPlayers(ctx, [...playerIdsOf(seen.lineUp), ...newIds]);
+  const [match] = await read().for('no key update');
   if (!match) throw notFound('match');
   return match;
 }
 
-async function writePlayers({ db }: Context, match: Match): Promise<void> {
-  const { lineUp, score } = match;
-  await db
-    .insert(matchPlayers)
-    .values(
-      SIDES.flatMap((side) =>
-        userIdsIn(lineUp[side]).map((userId) => ({
-          matchId: match.id,
-          userId,
-          side,
-          opponentIds: userIdsIn(lineUp[otherSide(side)]),
-          sport: match.sport,
-          playedOn: match.playedOn,
-          loggedAt: match.createdAt,
-          hasWon: counts(match) && score.winner ? score.winner === side : null,
-          isAwaited: awaitedIds(match).includes(userId),
-          isWithdrawn: match.status === 'withdrawn',
-        })),
-      ),
-    )
-    .onConflictDoUpdate({
-      target: [matchPlayers.matchId, matchPlayers.userId],
-      set: proposed(
-        'side',
-        'opponentIds',
-        'sport',
-        'playedOn',
-        'hasWon',
-        'isAwaited',
-        'isWithdrawn',
-      ),
-    });
-}
-
-async function follow(ctx: Context, before: Match | null, after: Match): Promise<Match> {
-  const [were, are] = [before ? playerIdsOf(before.lineUp) : [], playerIdsOf(after.lineUp)];
-  const dropped = difference(were, are);
-  if (dropped.length > 0) {
-    await ctx.db
-      .delete(matchPlayers)
-      .where(and(eq(matchPlayers.matchId, after.id), inArray(matchPlayers.userId, dropped)));
-  }
-  await writePlayers(ctx, after);
+async function follow(
+  ctx: Context,
+  name: Transition | 'add',
+  actor: Actor,
+  before: Match | null,
+  after: Match,
+): Promise<Match> {
+  await writeLines(ctx, after, actor);
   await settle(ctx, before, after);
-  for (const userId of before ? awaitedIds(before) : []) {
+  const isAnswered = before && (before.version !== after.version || before.status !== after.status);
+  for (const userId of isAnswered ? awaitedIds(before) : []) {
     await markLinksSeen(ctx, userId, [matchLink(after.id)]);
   }
-  ctx.tell(union(were, are), { type: 'changed' });
+  await tellOfChange(ctx, name, actor, before, after);
+  ctx.tell(playerIdsOf(after.lineUp), { type: 'changed' });
   return after;
 }
 
-export async function addMatch(ctx: Context, values: typeof matches.$inferInsert): Promise<Match> {
-  const [match] = await ctx.db.insert(matches).values(values).returning();
-  return follow(ctx, null, match);
+const asNewVersion = ({ now }: Context, { lineUp }: Pick<Match, 'lineUp'>) =>
+  ({
+    discipline: lineUp.a.length === 1 ? 'singles' : 'doubles',
+    disputeReason: null,
+    confirmedById: null,
+    expiresAt: addHours(now, DAYS_TO_CONFIRM * 24),
+  }) satisfies Partial<Match>;
+
+/** The caller has locked its players. */
+export async function addMatch(ctx: Context, actor: Actor, telling: Telling): Promise<Match> {
+  const [match] = await ctx.db
+    .insert(matches)
+    .values({
+      ...telling,
+      ...asNewVersion(ctx, telling),
+      status: statusWhenSent(telling),
+      createdAt: ctx.now,
+    })
+    .returning();
+  return follow(ctx, 'add', actor, null, match);
 }
 
-/** The caller has locked the match. */
-export async function changeMatch(
+type ChangesOf<Name extends Transition> = Partial<
+  Pick<Match, (typeof TRANSITIONS)[Name]['sets'][number]>
+>;
+
+/** Refuses a transition that this actor may not make now. The caller has locked a player of the match. */
+export async function moveMatch<Name extends Transition>(
   ctx: Context,
+  name: Name,
+  actor: Actor,
   match: Match,
-  changes: Partial<Match>,
+  changes: ChangesOf<Name> = {},
 ): Promise<Match> {
+  requireAllowed(ctx, name, actor, match);
+  const values: Partial<Match> = pick(changes as Partial<Match>, TRANSITIONS[name].sets);
+  const told = { ...match, ...values };
+  const status = statusAfter(name, told);
+  if (values.score) Object.assign(values, asNewVersion(ctx, told), { version: match.version + 1 });
+  if (status === 'confirmed' && match.status !== 'confirmed') {
+    Object.assign(values, { confirmedById: actor.userId, disputeReason: null });
+  }
+  // The fixture is free for another match.
+  if (status === 'withdrawn') values.fixtureId = null;
   const [changed] = await ctx.db
     .update(matches)
-    .set(changes)
+    .set({ ...values, status })
     .where(eq(matches.id, match.id))
     .returning();
-  return follow(ctx, match, changed);
+  return follow(ctx, name, actor, match, changed);
 }

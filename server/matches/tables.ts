@@ -63,8 +63,6 @@ export const matches = pgTable(
     format: text().$type<SetFormat>().notNull(),
     isFriendly: boolean().notNull(),
     isRematch: boolean().notNull(),
-    /** A digest of players, sport, day and score. */
-    identity: text().notNull(),
     /** The match plan that it is the result of. */
     inviteId: uuid(),
     fixtureId: uuid().unique(),
@@ -87,15 +85,22 @@ export const matches = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index().on(table.identity),
     index()
       .on(table.inviteId)
       .where(sql`invite_id is not null`),
+    index('matches_struck_out')
+      .on(table.fixtureId)
+      .where(sql`status = 'void'`),
     index().on(table.cityId, table.playedOn),
     index().on(table.expiresAt).where(IS_OPEN),
   ],
 );
 export type Match = typeof matches.$inferSelect;
+
+/** A match as its reporter tells it. */
+export type Telling = Omit<LoggedResult, 'wasConfirmed'> &
+  Pick<Match, 'pool' | 'sport' | 'isRematch' | 'cityId' | 'courtId'> &
+  Pick<Match, 'inviteId' | 'fixtureId' | 'event' | 'organiserId'>;
 
 const matchReference = () =>
   uuid()

@@ -13,7 +13,7 @@ import {
   organises,
   reachesOrganiser,
 } from './access';
-import { disputedFixtures } from './draws/disputes';
+import { fixtureMatches } from './draws/fixtureMatches';
 import { nameEntry } from './naming';
 import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
 
@@ -80,6 +80,6 @@ export async function showTournament(
         ({ state, isMine }) => isOrganiser || isMine || state === 'in' || state === 'withdrawn',
       ),
     draw: drawOf(event),
-    disputed: isOrganiser ? await disputedFixtures(ctx, id) : [],
+    ...(await fixtureMatches(ctx, viewer, event)),
   };
 }

@@ -1,11 +1,13 @@
 import { matchesApi } from '@core/api/matches';
+import { historyApi } from '@core/api/matchHistory';
 import { rankingApi } from '@core/api/ranking';
+import type { DisputeReason } from '@core/matches';
 import { randomUUID } from 'node:crypto';
 import type { TestUser } from './server';
 
 type Player = Pick<TestUser, 'id' | 'call'>;
 
-/** A 6-3 6-4 win at tennis on a day long past, unless the details say otherwise. */
+/** A 6-3 6-4 win at tennis on a day long past, and no other match or fixture, unless the details say otherwise. */
 export function matchBody(opponents: Player | Player[], details: object = {}) {
   return {
     logId: randomUUID(),
@@ -13,6 +15,8 @@ export function matchBody(opponents: Player | Player[], details: object = {}) {
     playedOn: '2024-05-01',
     score: '6-3 6-4',
     opponents: [opponents].flat().map(({ id }) => ({ userId: id })),
+    isSameMatch: false,
+    isFixture: false,
     ...details,
   };
 }
@@ -52,4 +56,16 @@ export function pointsOf(players: Player[], query?: object) {
   return Promise.all(
     players.map(async (player) => (await rankingOf(player, query)).mine?.points ?? 0),
   );
+}
+
+export async function historyOf(player: Player) {
+  return (await player.call(historyApi.list, { query: {} })).items;
+}
+
+export function dispute(player: Player, id: string, reason: DisputeReason = 'score', version = 1) {
+  return player.call(matchesApi.dispute, { params: { id }, body: { version, reason } });
+}
+
+export function writeNote(player: Player, id: string, note: string) {
+  return player.call(matchesApi.setNote, { params: { id }, body: { note } });
 }

@@ -2,6 +2,8 @@ ALTER TABLE "matches" ADD COLUMN "invite_id" uuid;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "organiser_id" uuid;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "logged" jsonb;--> statement-breakpoint
 ALTER TABLE "matches" ADD COLUMN "confirmed_by_id" uuid;--> statement-breakpoint
+ALTER TABLE "matches" DROP COLUMN "identity";--> statement-breakpoint
+CREATE INDEX "matches_struck_out" ON "matches" USING btree ("fixture_id") WHERE status = 'void';--> statement-breakpoint
 CREATE INDEX "matches_invite_id_index" ON "matches" USING btree ("invite_id") WHERE invite_id is not null;--> statement-breakpoint
 UPDATE "matches" SET "organiser_id" = tournaments.organiser_id
 FROM fixtures JOIN tournaments ON tournaments.id = fixtures.tournament_id WHERE fixtures.id = "matches"."fixture_id";--> statement-breakpoint

@@ -2,7 +2,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { requireScore } from '@core/api/scores';
 import type { ResultForm } from '@core/api/tournamentDraws';
-import { dayIn } from '@core/time';
+import { playerIdsOf } from '@core/matches';
 import {
   changeSince,
   likelyDay,
@@ -12,17 +12,20 @@ import {
   type FixtureView,
   type Result,
 } from '@core/tournament';
+import { whyNotPlayedOn } from '@core/tournament/whyNotPlayedOn';
+import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { lockVisible, organises, requireOrganiser } from '../access';
+import { lockPlayers } from '../../matches/lockPlayers';
+import { loadVisible, lockVisible, organises, requireOrganiser } from '../access';
 import { requireLiveDraw } from '../phases';
 import { saveProgress } from '../lifecycle';
 import { withReadableText } from '../readText';
 import { accountIdsOf, type StoredEvent } from '../stored';
 import { fixtures } from '../tables';
 import type { FixtureAddress } from './schedule';
-import { sendToPlayers } from './sendToPlayers';
+import { lineUpBetween, sendToPlayers } from './sendToPlayers';
 
 function toResult(
   { setFormat }: StoredEvent,
@@ -37,12 +40,28 @@ function playsIn(viewer: Viewer, event: StoredEvent, { a, b }: FixtureView): boo
   return accountIdsOf(sides).includes(viewer.id);
 }
 
+/** An organiser who saves a result as it stands sends it again, if it was disputed or expired. */
+async function sendAgain(
+  ctx: Context,
+  organiser: Viewer,
+  event: StoredEvent,
+  no: number,
+  { isSameMatch }: ResultForm,
+): Promise<void> {
+  const [saved] = await ctx.db
+    .select()
+    .from(fixtures)
+    .where(and(eq(fixtures.tournamentId, event.id), eq(fixtures.no, no)));
+  await sendToPlayers(ctx, organiser, event, saved, isSameMatch);
+}
+
 export async function setResult(
   ctx: Context,
   viewer: Viewer,
   { id, no }: FixtureAddress,
   form: ResultForm,
 ): Promise<void> {
+  await lockPlayers(ctx, playerIdsOf(lineUpBetween(await loadVisible(ctx, viewer, id), form.seen)));
   const event = await lockVisible(ctx, viewer, id);
   const draw = requireLiveDraw(event);
   const { nameOf } = await withReadableText(ctx, viewer, event);
@@ -53,8 +72,12 @@ export async function setResult(
 
   const result = toResult(event, form);
   const playedOn = result && (form.playedOn ?? likelyDay(fixture, event, ctx.now));
-  if (isEqual(result, draw.results[no]) && playedOn === fixture.playedOn) return;
   const unseen = changeSince(form.seen, fixture);
+  if (isEqual(result, draw.results[no]) && playedOn === fixture.playedOn) {
+    if (result && !unseen && organises(viewer, event))
+      await sendAgain(ctx, viewer, event, no, form);
+    return;
+  }
   if (unseen) throw new Refusal('conflict', unseen);
   if (!organises(viewer, event) && (draw.results[no] || result?.score?.ending !== 'completed')) {
     throw new Refusal(
@@ -62,9 +85,8 @@ export async function setResult(
       'Ask the organiser for a correction, a retirement or a walkover.',
     );
   }
-  if (playedOn && playedOn > dayIn(event.timeZone, ctx.now)) {
-    throw new Refusal('invalid', 'This date is in the future.', 'playedOn');
-  }
+  const wrongDay = playedOn && whyNotPlayedOn(playedOn, fixture, event, ctx.now);
+  if (wrongDay) throw new Refusal('invalid', wrongDay, 'playedOn');
 
   const changed = result
     ? recordResult(draw, no, result.score, nameOf)
@@ -76,6 +98,6 @@ export async function setResult(
     .values({ tournamentId: id, no, ...entered })
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: entered })
     .returning();
-  await sendToPlayers(ctx, viewer, event, saved, fixture.playedOn);
+  await sendToPlayers(ctx, viewer, event, saved, form.isSameMatch);
   await saveProgress(ctx, event, changed.draw);
 }

@@ -1,41 +1,62 @@
-import type { Day } from '@core/time';
+import { playerIdsOf, type LineUp } from '@core/matches';
+import type { Side } from '@core/scoring';
+import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { recordFixtureResult, withdrawFixtureResult } from '../../matches/fixtureResults';
-import { accountIdsOf, type StoredEvent } from '../stored';
-import type { fixtures } from '../tables';
+import type { Match } from '../../matches/tables';
+import type { StoredEvent } from '../stored';
+import { fixtures } from '../tables';
 
-/** Null if the entry has a guest. */
-function accountHoldersOf(event: StoredEvent, entryId: string | undefined): string[] | null {
-  const entry = event.entries.find(({ id }) => id === entryId);
-  return entry?.players.every(({ account }) => account) ? accountIdsOf([entry]) : null;
+/** The players of two entries. */
+export function lineUpBetween({ entries }: StoredEvent, entryIds: Record<Side, string>): LineUp {
+  const seatsOf = (side: Side): LineUp[Side] =>
+    (entries.find(({ id }) => id === entryIds[side])?.players ?? []).map(({ account, name }) =>
+      account ? { userId: account.id } : { guest: name },
+    );
+  return { a: seatsOf('a'), b: seatsOf('b') };
 }
 
-/** Keeps the players' match in step with a fixture: a completed result between account holders is one. */
+export function linkTo(
+  { id, name, cityId }: StoredEvent,
+  fixtureId: string,
+): Pick<Match, 'event' | 'cityId'> & { fixtureId: string } {
+  return { fixtureId, cityId, event: { name, link: `/tournaments/${id}` } };
+}
+
+/** Keeps the players' match in step with a fixture: whatever an account holder played is one. */
 export async function sendToPlayers(
   ctx: Context,
   enteredBy: Viewer,
   event: StoredEvent,
-  { id: fixtureId, result, playedOn }: typeof fixtures.$inferSelect,
-  earlierDay: Day | null,
+  { id, result, playedOn }: typeof fixtures.$inferSelect,
+  isSameMatch?: boolean,
 ): Promise<void> {
-  const [a, b] = [accountHoldersOf(event, result?.a), accountHoldersOf(event, result?.b)];
+  const lineUp = result && lineUpBetween(event, result);
   const score = result?.score;
-  const isMatch = a && b && playedOn && score?.ending === 'completed';
-  if (earlierDay && (!isMatch || earlierDay !== playedOn))
-    await withdrawFixtureResult(ctx, fixtureId);
-  if (!isMatch) return;
-  await recordFixtureResult(ctx, {
-    fixtureId,
-    event: { name: event.name, link: `/tournaments/${event.id}` },
-    enteredById: enteredBy.id,
-    cityId: event.cityId,
-    pool: event.pool,
-    sport: event.sport,
-    courtId: event.courtId,
-    format: event.setFormat,
-    sides: { a, b },
-    playedOn,
-    score,
-  });
+  const wasPlayed = lineUp && playedOn && score && score.ending !== 'walkover';
+  if (!wasPlayed || playerIdsOf(lineUp).length === 0) {
+    return withdrawFixtureResult(ctx, enteredBy.id, id);
+  }
+  const day = await recordFixtureResult(
+    ctx,
+    {
+      ...linkTo(event, id),
+      organiserId: event.organiserId,
+      reporterId: enteredBy.id,
+      pool: event.pool,
+      sport: event.sport,
+      courtId: event.courtId,
+      format: event.setFormat,
+      inviteId: null,
+      isFriendly: false,
+      isRematch: false,
+      lineUp,
+      playedOn,
+      score,
+    },
+    { isSameMatch, days: [event.startDay, event.endDay] },
+  );
+  if (day !== playedOn)
+    await ctx.db.update(fixtures).set({ playedOn: day }).where(eq(fixtures.id, id));
 }

@@ -1,26 +1,35 @@
 /** Whether a match was played to its end and, if not, who gave up. */
+import { withEnding, type MatchEnding } from '@core/scoring';
 import type { ReactNode } from 'react';
 import { ChipChoices, optionsFrom } from '../common';
 import type { ScoreCellsProps } from './ScoreCells';
 
-const ENDINGS = optionsFrom({ completed: 'Played out', retired: 'Retired', walkover: 'Walkover' });
+interface Props extends Pick<ScoreCellsProps, 'names' | 'draft' | 'onChange'> {
+  /** A player's own log. An event's result is a third party's, and needs a winner. */
+  isLog?: boolean;
+}
 
-export default function EndingChoices({
-  names,
-  draft,
-  onChange,
-}: Pick<ScoreCellsProps, 'names' | 'draft' | 'onChange'>): ReactNode {
+const EVENT_ENDINGS = { completed: 'Played out', retired: 'Retired', walkover: 'Walkover' };
+const LOG_ENDINGS = { ...EVENT_ENDINGS, walkover: 'They didn’t come', unfinished: 'Time ran out' };
+
+const WHO: Partial<Record<MatchEnding, string>> = {
+  retired: 'Who retired?',
+  walkover: 'Who didn’t play?',
+};
+
+export default function EndingChoices({ names, draft, onChange, isLog }: Props): ReactNode {
+  const who = WHO[draft.ending];
   return (
     <>
       <ChipChoices
         label="How it ended"
-        options={ENDINGS}
+        options={isLog ? optionsFrom(LOG_ENDINGS) : optionsFrom(EVENT_ENDINGS)}
         value={draft.ending}
-        onChange={(ending) => onChange({ ...draft, ending })}
+        onChange={(ending) => onChange(withEnding(draft, ending))}
       />
-      {draft.ending !== 'completed' && (
+      {who && (
         <ChipChoices
-          label={draft.ending === 'retired' ? 'Who retired?' : 'Who didn’t play?'}
+          label={who}
           options={optionsFrom(names)}
           value={draft.gaveUp}
           onChange={(gaveUp) => onChange({ ...draft, gaveUp })}

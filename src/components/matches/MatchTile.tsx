@@ -1,6 +1,6 @@
 /** A match in a history, with the points that it gave or the state that it is in. */
 import type { MatchSummary } from '@core/api/matchShapes';
-import { stands } from '@core/matches';
+import { outcomeOf, stands } from '@core/matches';
 import noteText from '@iconify-icons/mdi/note-text-outline';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
@@ -19,6 +19,7 @@ export default function MatchTile({ match, onPress }: Props): ReactNode {
   return (
     <ResultTile
       match={match}
+      outcome={outcomeOf(match)}
       place={(match.event ?? match.court)?.name}
       onPress={onPress}
       end={

@@ -1,4 +1,5 @@
 /** One result in a list: won or lost, against whom, when, and the score. */
+import { OUTCOME_NAMES, type Outcome } from '@core/matches';
 import { SPORT_NAMES } from '@core/profile';
 import { writeScore } from '@core/scoring';
 import type { ReactNode } from 'react';
@@ -12,6 +13,8 @@ import { Column, Panel, Row, Words } from '../common';
 
 interface Props {
   match: Pick<ReadyMatch, 'sport' | 'playedOn' | 'partner' | 'opponents' | 'score'>;
+  /** Null for a match that doesn't count, or has no winner. */
+  outcome: Outcome | null;
   place?: string;
   /** Under the score: its points, or its status. */
   end: ReactNode;
@@ -22,20 +25,27 @@ interface Props {
 // The typeface's own space is too narrow to tell "6 10" from "610".
 const EN_SPACE = '\u2002';
 
-export default function ResultTile({ match, place, end, onPress, children }: Props): ReactNode {
+export default function ResultTile({
+  match,
+  outcome,
+  place,
+  end,
+  onPress,
+  children,
+}: Props): ReactNode {
   const colors = useColors();
   const { city, sports } = useAccount();
-  const hasWon = match.score.winner === 'a';
+  const hasWon = outcome === 'won';
   return (
     <Panel onPress={onPress} style={styles.tile}>
       <Row gap="md">
         <View
           role="img"
-          aria-label={hasWon ? 'Won' : 'Lost'}
+          aria-label={outcome ? OUTCOME_NAMES[outcome] : 'No win or loss'}
           style={[styles.mark, { backgroundColor: hasWon ? colors.ball : colors.surfaceVariant }]}
         >
           <Words variant="labelLarge" style={hasWon && { color: colors.onBall }}>
-            {hasWon ? 'W' : 'L'}
+            {outcome ? OUTCOME_NAMES[outcome][0] : '–'}
           </Words>
         </View>
         <Column grow>

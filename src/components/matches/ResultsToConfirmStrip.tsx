@@ -1,6 +1,7 @@
 /** In the header: results that wait for the player, or the player's own that haven't gone out. */
 import { matchesApi } from '@core/api/matches';
 import { historyApi } from '@core/api/matchHistory';
+import { claimedOutcome, OUTCOME_NAMES } from '@core/matches';
 import { writeScore } from '@core/scoring';
 import { counted } from '@core/text';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
@@ -33,7 +34,8 @@ function Strip(): ReactNode {
     );
   }
   if (!first) return null;
-  const outcome = first.score.winner === 'a' ? 'Won' : 'Lost';
+  const outcome = claimedOutcome(first.score);
+  const claim = `${outcome ? `${OUTCOME_NAMES[outcome]} ` : ''}${writeScore(first.score)}`;
   return (
     <HeaderStrip
       icon={scoreboard}
@@ -41,7 +43,7 @@ function Strip(): ReactNode {
         first.status === 'disputed' ? 'A result was disputed' : 'Confirm a result',
         rest.length > 0 && `${rest.length} more`,
       )}
-      detail={dotted(formatSide(first.opponents), `${outcome} ${writeScore(first.score)}`)}
+      detail={dotted(formatSide(first.opponents), claim)}
       onPress={() => navigation.navigate('Match', { id: first.id })}
     />
   );

@@ -19,6 +19,7 @@ export default function UnsentMatches(): ReactNode {
     <ResultTile
       key={id}
       match={match}
+      outcome={null}
       place={match.court?.name}
       end={
         refusal ? (

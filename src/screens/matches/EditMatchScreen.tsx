@@ -29,6 +29,7 @@ export default function EditMatchScreen({
           title={TITLE}
           initial={draftOf({
             ...match,
+            inviteId: match.inviteId ?? undefined,
             partner: ifStillThere(partner),
             opponents: opponents.map(ifStillThere),
           })}

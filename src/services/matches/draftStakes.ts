@@ -1,20 +1,28 @@
 /** Who will confirm a match that is being logged, and whether it will count. */
 import type { Person } from '@core/api/fields';
-import { whyUnranked } from '@core/matches';
+import { confirmerIds, hasGuest, whyUnranked, type LineUp } from '@core/matches';
 import { compact } from 'es-toolkit/array';
-import { seatsOf, type MatchDraft } from './matchDraft';
+import { seatOf, seatsOf, type MatchDraft } from './matchDraft';
 
-const withAccounts = (seats: (Person | null)[]): Person[] => compact(seats).filter(({ id }) => id);
+const ME = 'me';
 
 export const idsOf = (seats: (Person | null)[]): string[] => compact(seats.map((seat) => seat?.id));
 
-export function confirmersOf(draft: MatchDraft): Person[] {
+function lineUpOf(draft: MatchDraft): LineUp {
   const { partners, opponents } = seatsOf(draft);
-  return withAccounts(idsOf(opponents).length > 0 ? opponents : partners);
+  return {
+    a: [{ userId: ME }, ...compact(partners).map(seatOf)],
+    b: compact(opponents).map(seatOf),
+  };
+}
+
+export function confirmersOf(draft: MatchDraft): Person[] {
+  const ids = confirmerIds({ lineUp: lineUpOf(draft), reporterId: ME });
+  const { partners, opponents } = seatsOf(draft);
+  return compact([...opponents, ...partners]).filter(({ id }) => id && ids.includes(id));
 }
 
 export function whyDraftIsUnranked(draft: MatchDraft): string | null {
-  const { partners, opponents } = seatsOf(draft);
-  const hasGuest = [...partners, ...opponents].some((seat) => seat?.id === null);
-  return whyUnranked({ ...draft.score, isFriendly: draft.isFriendly, hasGuest });
+  const { score, isFriendly } = draft;
+  return whyUnranked({ ...score, isFriendly, hasGuest: hasGuest(lineUpOf(draft)) });
 }

@@ -19,8 +19,10 @@ import { compact } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 
+export type ResultAnswers = Pick<MatchForm, 'isSameMatch' | 'isFixture'>;
+
 /** It waits on the device in this shape, so a change to it needs a migration of the outbox. */
-export interface ReadyMatch {
+export interface ReadyMatch extends ResultAnswers {
   sport: Sport;
   playedOn: Day;
   court: CourtRef | null;
@@ -114,7 +116,7 @@ export function finishDraft(draft: MatchDraft): ReadyMatch {
   };
 }
 
-const seatOf = ({ id, name }: Person): Seat => (id ? { userId: id } : { guest: name });
+export const seatOf = ({ id, name }: Person): Seat => (id ? { userId: id } : { guest: name });
 
 export function formOf({ court, partner, opponents, score, ...rest }: ReadyMatch): MatchForm {
   return {

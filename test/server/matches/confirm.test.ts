@@ -10,6 +10,8 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import {
   confirm,
+  dispute,
+  historyOf,
   logWin,
   matchBody,
   matchOf,
@@ -17,14 +19,14 @@ import {
   playMatches,
   pointsOf,
   rankingOf,
+  writeNote,
 } from '../../support/matches';
+import { noticesOf } from '../../support/notices';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
 const players = (count: number) => Promise.all(range(count).map(() => server.addUser()));
 const refusal = (code: string, reason = '') => ({ code, reason: expect.stringContaining(reason) });
-const dispute = (player, id: string) =>
-  player.call(matchesApi.dispute, { params: { id }, body: { version: 1, reason: 'score' } });
 const edit = (player, id: string, opponent, score = '6-3 7-5') =>
   player.call(matchesApi.edit, {
     params: { id },
@@ -95,9 +97,27 @@ test('a dispute goes back to the reporter, and only the corrected version can be
 test('an edit that changes the opponent takes the match from the first one', async () => {
   const [ana, rui, marta] = await players(3);
   const id = await logWin(ana, rui);
-  await edit(ana, id, marta);
-  await expect(matchOf(rui, id)).rejects.toMatchObject(refusal('not_found'));
-  expect(await awaiting(marta)).toMatchObject([{ id }]);
+  const other = await edit(ana, id, marta);
+  expect(await historyOf(rui)).toEqual([]);
+  expect([...(await awaiting(marta)), ...(await historyOf(ana))]).toMatchObject([
+    { id: other.id },
+    { id: other.id },
+  ]);
+});
+
+test('a withdrawal, or a change of opponent, leaves the other player their note and tells them', async () => {
+  const [ana, rui, marta] = await players(3);
+  const ids = [await logWin(ana, rui, { note: 'Mine' }), await logWin(ana, rui, { score: '6-0' })];
+  for (const id of ids) await writeNote(rui, id, 'Serve wide');
+  await ana.call(matchesApi.withdraw, { params: { id: ids[0] } });
+  await edit(ana, ids[1], marta);
+  expect(await historyOf(rui)).toMatchObject(
+    ids.map(() => ({ status: 'withdrawn', hasNote: true })),
+  );
+  expect((await noticesOf(rui)).filter((text) => text.includes('withdrew'))).toHaveLength(2);
+  expect(await historyOf(ana)).toHaveLength(1);
+  await writeNote(rui, ids[0], '');
+  expect(await historyOf(rui)).toMatchObject([{ id: ids[1] }]);
 });
 
 test('the 7 days hold without a sweep, restart on an edit, and end a dispute', async () => {

@@ -1,76 +1,196 @@
-import { historyApi } from '@core/api/matchHistory';
-import { requireScore } from '@core/api/scores';
-import { recordFixtureResult, withdrawFixtureResult } from '@server/matches/fixtureResults';
-import { randomUUID } from 'node:crypto';
+/** An event's results where they meet the players' own logs. */
+import { matchesApi } from '@core/api/matches';
+import { rankingApi } from '@core/api/ranking';
+import { drawsApi } from '@core/api/tournamentDraws';
+import { voidMatch } from '@server/matches/answers';
 import { expect, test } from 'vitest';
-import { CITIES } from '../../support/database';
-import { confirm, logWin, matchOf, pointsOf } from '../../support/matches';
-import { serverForFile } from '../serverForFile';
+import { addBlock } from '../../support/blocks';
+import {
+  confirm,
+  dispute,
+  historyOf,
+  logWin,
+  matchOf,
+  pointsOf,
+  writeNote,
+} from '../../support/matches';
+import { noticesOf } from '../../support/notices';
+import { openEvent } from '../../support/tournaments';
+import { serverAt } from '../club/stoppedClock';
 
-const server = await serverForFile();
-const organiser = await server.addUser({ name: 'Olga Organiser' });
+const server = await serverAt('2027-03-09T12:00:00Z');
+const DATES = { startDay: '2027-03-06', endDay: '2027-03-20' };
+const ASKED = { isSameMatch: undefined, isFixture: undefined };
+const ON_THE_8TH = { playedOn: '2027-03-08', score: '6-2 7-5' };
 
-function fixture(a, b) {
-  const fixtureId = randomUUID();
-  const enter = async (score = '6-3 6-4', enteredBy = organiser) =>
-    (await server.act((ctx) =>
-      recordFixtureResult(ctx, {
-        fixtureId,
-        event: { name: 'Lisbon Open', link: '/tournaments' },
-        enteredById: enteredBy.id,
-        cityId: CITIES.lisbon,
-        pool: a.pool,
-        sport: 'tennis',
-        playedOn: '2024-05-01',
-        courtId: null,
-        sides: { a: [a.id], b: [b.id] },
-        score: requireScore({ score, gaveUp: 'b' }),
-        format: 'standard',
-      }),
-    ))!;
-  return { enter, clear: () => server.act((ctx) => withdrawFixtureResult(ctx, fixtureId)) };
+/** A final between Ana and Rui. */
+async function final(settings = {}, addPlayer = server.addUser) {
+  const organiser = await server.addUser({ name: 'Olga Organiser' });
+  const [ana, rui] = [await addPlayer({ name: 'Ana' }), await addPlayer({ name: 'Rui' })];
+  const event = await openEvent(organiser, { format: 'knockout', ...DATES, ...settings });
+  await event.admit(ana, rui);
+  await event.draw();
+  async function enter(score: string | null, more = {}) {
+    const { params, body } = await event.resultInput(0, score);
+    await organiser.call(drawsApi.setResult, { params, body: { ...body, ...more } });
+    return (await historyOf(ana))[0]?.id;
+  }
+  async function logAndConfirm(details = {}) {
+    const id = await logWin(ana, rui, { ...ON_THE_8TH, ...details });
+    await confirm(rui, id);
+    return id;
+  }
+  return { organiser, ana, rui, event, enter, logAndConfirm, points: () => pointsOf([ana, rui]) };
 }
 
-const twoAdults = () => Promise.all([server.addUser(), server.addUser()]);
-
-test('a result entered twice counts once, and a correction reverses its points', async () => {
-  const [ana, rui] = await twoAdults();
-  const { enter, clear } = fixture(ana, rui);
-  const id = await enter();
-  await confirm(ana, id);
-  expect(await enter()).toBe(id);
-  expect(await pointsOf([ana, rui])).toEqual([30, 5]);
-
-  expect(await enter('3-6 4-6')).toBe(id);
-  expect(await pointsOf([ana, rui])).toEqual([0, 0]);
-  await confirm(rui, id, 2);
-  expect(await pointsOf([ana, rui])).toEqual([5, 30]);
-
-  await clear();
-  expect(await pointsOf([ana, rui])).toEqual([0, 0]);
-  expect((await ana.call(historyApi.list, { query: {} })).items).toEqual([]);
+test('a result that its players logged for another day is asked about, and counts once', async () => {
+  const { ana, event, enter, logAndConfirm, points } = await final();
+  const id = await logAndConfirm();
+  await expect(enter('6-2 7-5')).rejects.toMatchObject({ code: 'conflict', field: 'isSameMatch' });
+  expect((await event.view()).fixtures[0].state).toBe('ready');
+  await enter('6-2 7-5', { isSameMatch: true });
+  expect(await historyOf(ana)).toMatchObject([{ id, event: { name: 'River Open' } }]);
+  expect((await event.view()).fixtures[0].playedOn).toBe('2027-03-08');
+  expect(await points()).toEqual([30, 5]);
 });
 
-test('a player who enters their own fixture can neither confirm nor edit its match', async () => {
-  const [ana, rui] = await twoAdults();
-  const id = await fixture(ana, rui).enter('6-3 6-4', rui);
-  expect((await matchOf(rui, id)).steps).toEqual([]);
-  expect((await matchOf(ana, id)).steps).toEqual(['confirm', 'dispute']);
+test('the same result in two fixtures is two matches', async () => {
+  const { ana, event } = await final({ format: 'league', isTwiceRound: true });
+  await event.enter(0, '6-2 7-5');
+  await event.enter(1, '2-6 5-7');
+  expect(await historyOf(ana)).toMatchObject([
+    { score: { winner: 'a' } },
+    { score: { winner: 'a' } },
+  ]);
 });
 
-test('a fixture and a player’s log of it are one match, and a second fixture is another', async () => {
-  const [ana, rui] = await twoAdults();
-  const id = await logWin(ana, rui);
+test('a corrected day moves the match and its points, and keeps its note', async () => {
+  const { ana, rui, enter } = await final();
+  const id = await enter('6-2 7-5');
   await confirm(rui, id);
-  expect(await fixture(rui, ana).enter('3-6 4-6')).toBe(id);
-  expect(await matchOf(ana, id)).toMatchObject({ event: { name: 'Lisbon Open' }, points: 30 });
-  expect(await fixture(ana, rui).enter()).not.toBe(id);
+  await writeNote(ana, id, 'Windy');
+  await enter('6-2 7-5', { playedOn: '2027-03-07' });
+  expect(await historyOf(ana)).toMatchObject([{ id, playedOn: '2027-03-07', points: 30 }]);
+  expect(await matchOf(ana, id)).toMatchObject({ status: 'confirmed', note: 'Windy' });
+  expect((await ana.call(rankingApi.trails)).items).toMatchObject([
+    { steps: [{ day: '2027-03-07', total: 30 }] },
+  ]);
+  expect(await noticesOf(ana)).toContain('An organiser corrected the day of your match.');
+});
+
+test('an undone result leaves the histories, and its players are told', async () => {
+  const { ana, rui, enter, points } = await final();
+  await confirm(rui, await enter('6-2 7-5'));
+  await enter(null);
+  expect([await historyOf(ana), await points()]).toEqual([[], [0, 0]]);
+  expect(await noticesOf(ana)).toContainEqual(expect.stringContaining('undid your result'));
+});
+
+test.each([[[]], [['2-6 5-7']]])(
+  'the players’ own match outlasts an undo after the corrections %j',
+  async (scores) => {
+    const { ana, enter, logAndConfirm, points } = await final();
+    const id = await logAndConfirm();
+    await enter('6-2 7-5', { isSameMatch: true });
+    for (const score of scores) await enter(score);
+    await enter(null);
+    expect(await historyOf(ana)).toMatchObject([{ id, status: 'confirmed', event: null }]);
+    expect(await points()).toEqual([30, 5]);
+  },
+);
+
+test('no correction brings back a match that was struck out', async () => {
+  const { ana, rui, enter, points } = await final();
+  const id = await enter('6-2 7-5');
+  await confirm(rui, id);
+  await server.act((ctx) => voidMatch(ctx, id));
+  await enter('6-2 7-5', { playedOn: '2027-03-07' });
+  for (const score of ['6-2 7-6', null, '6-0 6-0']) await enter(score);
+  expect(await historyOf(ana)).toMatchObject([{ id, status: 'void' }]);
+  expect(await points()).toEqual([0, 0]);
+});
+
+test('a retirement, and a result against a guest, reach the history without points', async () => {
+  const { organiser, ana, enter } = await final();
+  await confirm(ana, await enter('6-2 3-1 ret.'));
+  const withGuest = await openEvent(organiser, { format: 'knockout', ...DATES });
+  await withGuest.admit(ana);
+  await withGuest.addGuests(['Zé']);
+  await withGuest.draw();
+  server.clock.set('2027-03-10T12:00:00Z');
+  await withGuest.enter(0, '6-1 6-1');
+  expect(await historyOf(ana)).toMatchObject([
+    { opponents: [{ name: 'Zé', isGuest: true }], isMyTurn: true },
+    { score: { ending: 'retired' }, status: 'confirmed', points: null },
+  ]);
+});
+
+test('the organiser sees why a result is disputed, for as long as it is, and can send it again', async () => {
+  const { rui, event, enter, points } = await final();
+  const id = await enter('6-2 7-5');
+  await dispute(rui, id, 'details');
+  server.clock.set('2027-03-18T12:00:00Z');
+  await server.sweep();
+  expect(await event.get()).toMatchObject({
+    disputed: [0],
+    matches: [{ no: 0, status: 'expired', disputeReason: 'details' }],
+  });
+  await enter('6-2 7-5');
+  expect((await event.get()).disputed).toEqual([]);
+  await confirm(rui, id, 2);
+  expect(await points()).toEqual([30, 5]);
+});
+
+test('the loser can flag a result that the winner confirmed, and hears if it is kept', async () => {
+  const { organiser, ana, rui, event, enter, points } = await final();
+  const id = await enter('6-2 7-5');
+  await confirm(ana, id);
+  await expect(dispute(ana, id)).rejects.toThrow('already confirmed');
+  await dispute(rui, id);
+  expect(await noticesOf(organiser)).toContainEqual(expect.stringContaining('is wrong'));
+  expect([(await event.get()).disputed, await points()]).toEqual([[0], [30, 5]]);
+  await enter('6-2 7-5');
+  expect([(await event.get()).disputed, await points()]).toEqual([[], [30, 5]]);
+  expect(await noticesOf(rui)).toContain('An organiser checked your result, and kept it.');
+});
+
+test('a log between entrants is asked about, and becomes the result where players enter them', async () => {
+  const { ana, rui, event } = await final({ playersEnterResults: true });
+  const log = (answer = {}) => logWin(rui, ana, { ...ON_THE_8TH, ...ASKED, ...answer });
+  await expect(log()).rejects.toMatchObject({ code: 'conflict', field: 'isFixture' });
+  const id = await log({ isFixture: true });
+  expect((await event.view()).fixtures[0]).toMatchObject({
+    b: { name: 'Rui', hasWon: true },
+    playedOn: '2027-03-08',
+  });
+  expect(await historyOf(ana)).toMatchObject([{ id, isMyTurn: true }]);
+  expect((await matchOf(rui, id)).steps).toEqual([]);
+});
+
+test('elsewhere such a log waits for the organiser, also across a block', async () => {
+  const { ana, rui, event, enter } = await final();
+  await addBlock(server, ana, rui);
+  await expect(logWin(rui, ana, ON_THE_8TH)).rejects.toMatchObject({ code: 'not_found' });
+  const id = await logWin(rui, ana, { ...ON_THE_8TH, isFixture: true });
+  expect((await event.get()).matches).toMatchObject([
+    { matchId: null, logged: { playedOn: '2027-03-08', score: { winner: 'b' } } },
+  ]);
+  await enter('2-6 5-7');
+  expect(await historyOf(ana)).toMatchObject([{ id, playedOn: '2027-03-08' }]);
+  await expect(rui.call(matchesApi.withdraw, { params: { id } })).rejects.toThrow('organiser');
+});
+
+test('an event takes no result from outside its dates', async () => {
+  const { enter } = await final();
+  for (const playedOn of ['2020-03-08', '2027-03-05', '2027-03-10']) {
+    await expect(enter('6-2 7-5', { playedOn })).rejects.toMatchObject({ field: 'playedOn' });
+  }
 });
 
 test('an adult organiser’s entry ranks youths in their own pool, and doesn’t name the organiser', async () => {
-  const [tiago, rita] = await Promise.all([server.addYouth(), server.addYouth()]);
-  const id = await fixture(tiago, rita).enter();
-  await confirm(rita, id);
-  expect(await pointsOf([tiago, rita], { band: 'u16' })).toEqual([30, 5]);
-  expect(JSON.stringify(await matchOf(rita, id))).not.toMatch(new RegExp(`Olga|${organiser.id}`));
+  const { organiser, rui, enter, points } = await final({ ageBand: 'u16' }, server.addYouth);
+  const id = await enter('6-3 6-4');
+  await confirm(rui, id);
+  expect(await points()).toEqual([30, 5]);
+  expect(JSON.stringify(await matchOf(rui, id))).not.toMatch(new RegExp(`Olga|${organiser.id}`));
 });

@@ -7,12 +7,21 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';
 import { CITIES } from '../../support/database';
-import { confirm, logWin, matchBody, matchOf, playMatch, pointsOf } from '../../support/matches';
+import {
+  confirm,
+  historyOf,
+  logWin,
+  matchBody,
+  matchOf,
+  playMatch,
+  pointsOf,
+  writeNote,
+} from '../../support/matches';
+import { noticesOf } from '../../support/notices';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
 const players = (count: number) => Promise.all(range(count).map(() => server.addUser()));
-const historyOf = async (player) => (await player.call(historyApi.list, { query: {} })).items;
 const loss = { score: '3-6 4-6' };
 
 describe('a log is refused', async () => {
@@ -111,6 +120,20 @@ describe('one match told twice', () => {
     const id = await logWin(ana, rui);
     expect(await logWin(rui, ana, { ...loss, isFriendly: true })).toBe(id);
     expect((await matchOf(ana, id)).status).toBe('pending');
+    expect(await noticesOf(rui)).toContainEqual(expect.stringContaining('already in as ranked'));
+  });
+
+  test('days apart is asked about, and a week apart is not', async () => {
+    const [ana, rui] = await players(2);
+    const id = await logWin(ana, rui, { playedOn: '2024-05-08' });
+    const log = (playedOn, isSameMatch?) => logWin(rui, ana, { ...loss, playedOn, isSameMatch });
+    await expect(log('2024-05-09')).rejects.toMatchObject({
+      code: 'conflict',
+      field: 'isSameMatch',
+    });
+    expect(await log('2024-05-09', true)).toBe(id);
+    expect(await historyOf(ana)).toMatchObject([{ playedOn: '2024-05-08', points: 30 }]);
+    expect([await log('2024-05-01'), await log('2024-05-09', false)]).not.toContain(id);
   });
 
   test('is two matches when marked as a rematch, which both may log', async () => {
@@ -141,9 +164,12 @@ describe('one match told twice', () => {
   test('with two scores becomes one once the wrong score is corrected', async () => {
     const [ana, rui] = await players(2);
     const id = await logWin(ana, rui, { score: '6-3 6-3' });
-    await logWin(rui, ana, loss);
+    await writeNote(rui, id, 'Slow balls');
+    const his = await logWin(rui, ana, { ...loss, note: 'Windy' });
     await ana.call(matchesApi.edit, { params: { id }, body: { ...matchBody(rui), version: 1 } });
     expect(await historyOf(ana)).toMatchObject([{ status: 'confirmed', points: 30 }]);
+    expect(await historyOf(rui)).toHaveLength(1);
+    expect((await matchOf(rui, his)).note).toBe('Windy\nSlow balls');
   });
 });
 
@@ -164,6 +190,15 @@ test.each([
   expect(await pointsOf([ana, rui])).toEqual([0, 0]);
 });
 
+test('a match that time ran out on is kept, with no winner and no points', async () => {
+  const [ana, rui] = await players(2);
+  await playMatch(ana, rui, { score: '6-4 5-5 unfinished' });
+  expect(await historyOf(rui)).toMatchObject([
+    { status: 'confirmed', points: null, score: { ending: 'unfinished', winner: null } },
+  ]);
+  expect(await rui.call(historyApi.record, { query: {} })).toMatchObject({ played: 0, streak: 0 });
+});
+
 test('a match against a guest is saved at once, unless a partner must agree', async () => {
   const [ana, rui] = await players(2);
   const alone = await logWin(ana, [], { opponents: [{ guest: 'Zé' }] });
@@ -174,15 +209,15 @@ test('a match against a guest is saved at once, unless a partner must agree', as
   expect(await matchOf(ana, together)).toMatchObject({ status: 'confirmed', points: null });
 });
 
-test('a block or a hidden profile stops no result, but a block stops a guest’s name', async () => {
+test('a hidden profile stops no result, and a block does, either way', async () => {
   const [ana, rui] = await players(2);
   await rui.call(profileApi.updatePreferences, { body: { isHidden: true } });
-  await addBlock(server, rui, ana);
   await playMatch(ana, rui);
   expect(await pointsOf([ana, rui])).toEqual([30, 5]);
+  await addBlock(server, rui, ana);
   expect((await rui.call(matchesApi.usualPlayers)).items).toEqual([]);
-  const words = { partner: { guest: 'Call' }, opponents: [{ userId: rui.id }, { guest: 'me' }] };
-  await expect(logWin(ana, [], words)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(logWin(ana, rui, { score: '6-0' })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(logWin(rui, ana)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('the latest opponents are offered first, guests too', async () => {

@@ -1,10 +1,10 @@
 /** What the usual match doesn't need: a friendly, short sets, a retirement, a rematch, a pasted score. */
 import {
-  draftOfScore,
+  judgeDraft,
   LONGEST_SCORE,
-  readScore,
   SET_FORMAT_NAMES,
   withFormat,
+  withWritten,
 } from '@core/scoring';
 import tune from '@iconify-icons/mdi/tune-variant';
 import { useState, type ReactNode } from 'react';
@@ -24,24 +24,16 @@ import {
 import EndingChoices from '../EndingChoices';
 
 function WrittenScoreField({ draft: { score }, change }: DraftProps): ReactNode {
-  const [typed, setTyped] = useState('');
-  const reading = readScore(typed, score);
-
-  function type(text: string): void {
-    setTyped(text);
-    const read = readScore(text, score);
-    if (read.ok) change({ score: draftOfScore(read.score, score.format) });
-  }
-
+  const reading = judgeDraft(score);
   return (
     <TextField
       label="Type or paste the score"
       hint="Your games first, like 7-6(5) 3/6 [10-8]"
       maxLength={LONGEST_SCORE}
       autoCorrect={false}
-      value={typed}
-      onChangeText={type}
-      error={typed && !reading.ok ? reading.reason : undefined}
+      value={score.written}
+      onChangeText={(text) => change({ score: withWritten(score, text) })}
+      error={score.written && !reading.ok ? reading.reason : undefined}
     />
   );
 }
@@ -74,6 +66,7 @@ export default function DraftOptions({ draft, change }: DraftProps): ReactNode {
           onChange={(format) => change({ score: withFormat(draft.score, format) })}
         />
         <EndingChoices
+          isLog
           names={sideNames(draft)}
           draft={draft.score}
           onChange={(score) => change({ score })}

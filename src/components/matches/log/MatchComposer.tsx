@@ -2,6 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import type { MatchReceipt } from '@core/api/matchShapes';
 import { DISCIPLINE_NAMES } from '@core/profile';
+import { mayBeUnfinished, withEnding } from '@core/scoring';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,14 +16,17 @@ import {
   finishDraft,
   type MatchDraft,
   type ReadyMatch,
+  type ResultAnswers,
 } from '@/services/matches/matchDraft';
 import { radius, space, useColors } from '@/theme';
 import { Action, Callout, Column, optionsFrom, ScreenFrame, Segments } from '../../common';
 import PrivateNote from '../PrivateNote';
+import ResultQuestion, { questionIn } from '../ResultQuestion';
 import ScoreKeypad from '../ScoreKeypad';
 import DraftChips from './DraftChips';
 import DraftOptions from './DraftOptions';
 import DraftScore from './DraftScore';
+import EndingLine from './EndingLine';
 import StakesLine from './StakesLine';
 import { useKeepInView } from './useKeepInView';
 
@@ -45,6 +49,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
   const [changes, setChanges] = useState<Partial<MatchDraft> | null>(null);
   const [failure, setFailure] = useState<Error | null>(null);
   const [sent, setSent] = useState<Parameters<Props['onSent']> | null>(null);
+  const [answers, setAnswers] = useState<ResultAnswers>({});
   const draft = { ...initial, ...changes };
 
   function change(more: Partial<MatchDraft>): void {
@@ -53,9 +58,12 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
   }
 
   const sending = useTask(
-    async () => {
-      const match = finishDraft(draft);
-      setSent([await send(match), match]);
+    async (given: ResultAnswers) => {
+      setAnswers(given);
+      const match = { ...finishDraft(draft), ...given };
+      const receipt = await send(match);
+      setFailure(null);
+      setSent([receipt, match]);
     },
     { onDone: feelConfirmed, onFailed: setFailure },
   );
@@ -67,6 +75,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
   }, [sent]);
 
   const isOnScoreboard = failure instanceof Refusal && SCOREBOARD_FIELDS.test(failure.field ?? '');
+  const question = questionIn(failure);
   const recipients = confirmersOf(draft).map(callName).join(' and ');
   return (
     <ScreenFrame title={title} actions={<DraftOptions draft={draft} change={change} />}>
@@ -91,6 +100,14 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
             error={isOnScoreboard ? failure.reason : undefined}
           />
         </Column>
+        {isOnScoreboard && mayBeUnfinished(draft.score) && (
+          <Action
+            kind="tonal"
+            label="Time ran out"
+            onPress={() => change({ score: withEnding(draft.score, 'unfinished') })}
+          />
+        )}
+        <EndingLine draft={draft} />
         <PrivateNote note={draft.note} save={async (note) => change({ note })} />
         <StakesLine draft={draft} />
       </ScrollView>
@@ -101,16 +118,24 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
           { backgroundColor: colors.surfaceVariant, paddingBottom: bottom + space.md },
         ]}
       >
-        <Callout tone="error" text={failure && !isOnScoreboard ? reasonFor(failure) : null} />
+        <Callout
+          tone="error"
+          text={failure && !isOnScoreboard && !question ? reasonFor(failure) : null}
+        />
         {draft.score.ending !== 'walkover' && (
           <ScoreKeypad draft={draft.score} onChange={(score) => change({ score })} />
         )}
         <Action
           label={recipients ? `Send to ${recipients}` : 'Save match'}
-          onPress={sending.run}
+          onPress={() => sending.run({})}
           isBusy={sending.isBusy}
         />
       </Column>
+      <ResultQuestion
+        question={question}
+        onAnswer={(answer) => sending.run({ ...answers, ...answer })}
+        onClose={() => setFailure(null)}
+      />
     </ScreenFrame>
   );
 }

@@ -14,7 +14,8 @@ interface Props {
   match: MatchDetail;
 }
 
-function Answers({ match: { id, version } }: Props): ReactNode {
+function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): ReactNode {
+  const mayConfirm = steps.includes('confirm');
   const [isDisputing, setDisputing] = useState(false);
   const confirming = useAction(matchesApi.confirm, {
     onDone() {
@@ -28,19 +29,23 @@ function Answers({ match: { id, version } }: Props): ReactNode {
       <Action
         grow
         kind="outline"
-        label="Dispute"
+        label={mayConfirm ? 'Dispute' : 'Tell the organiser it’s wrong'}
         onPress={() => setDisputing(true)}
         isBusy={disputing.isBusy}
       />
-      <Action
-        grow
-        icon={check}
-        label="Confirm"
-        onPress={() => confirming.run({ params: { id }, body: { version } })}
-        isBusy={confirming.isBusy}
-      />
+      {mayConfirm && (
+        <Action
+          grow
+          icon={check}
+          label="Confirm"
+          onPress={() => confirming.run({ params: { id }, body: { version } })}
+          isBusy={confirming.isBusy}
+        />
+      )}
       <Sheet title="What’s wrong?" isOpen={isDisputing} onClose={() => setDisputing(false)}>
-        <Words tone="muted">It goes back to whoever entered it, to be corrected.</Words>
+        <Words tone="muted">
+          It goes to {isHeldByEvent ? 'the organiser' : 'whoever logged it'}, to be corrected.
+        </Words>
         <Panel tight>
           {optionsFrom(DISPUTE_REASON_NAMES).map(({ value: reason, label }) => (
             <ItemRow
@@ -66,7 +71,7 @@ function Corrections({ match: { id, status } }: Props): ReactNode {
   function withdraw(): void {
     const question = {
       title: `${removal} this match?`,
-      message: 'It leaves the history of everyone who played in it.',
+      message: 'It won’t count for anyone who played in it, and they are told.',
       confirmLabel: removal,
     };
     void withdrawing.runIfSure(question, { params: { id } });
@@ -86,9 +91,5 @@ function Corrections({ match: { id, status } }: Props): ReactNode {
 }
 
 export default function MatchSteps({ match }: Props): ReactNode {
-  return match.steps.includes('confirm') ? (
-    <Answers match={match} />
-  ) : (
-    <Corrections match={match} />
-  );
+  return match.steps.includes('edit') ? <Corrections match={match} /> : <Answers match={match} />;
 }

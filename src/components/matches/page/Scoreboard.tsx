@@ -1,8 +1,10 @@
 /** A finished match: both sides with their sets, and a crown on the winner. */
 import type { Person } from '@core/api/fields';
 import type { MatchDetail } from '@core/api/matchShapes';
+import { claimedOutcome, stands } from '@core/matches';
 import { contestName } from '@core/ranking';
 import { SET_FORMAT_NAMES, SIDES, winnerOfSet } from '@core/scoring';
+import calendarCheck from '@iconify-icons/mdi/calendar-check';
 import mapMarker from '@iconify-icons/mdi/map-marker';
 import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
@@ -23,7 +25,7 @@ interface Props {
   match: MatchDetail;
 }
 
-const GAVE_UP = { completed: null, unfinished: null, retired: 'Retired', walkover: 'Didn’t play' };
+const GAVE_UP = { completed: null, unfinished: null, retired: 'Retired', walkover: 'Didn’t come' };
 
 function Competitor({ person }: { person: Person }): ReactNode {
   const navigation = useNavigation();
@@ -46,9 +48,10 @@ function Competitor({ person }: { person: Person }): ReactNode {
 export default function Scoreboard({ match }: Props): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
-  const { score, format, court, event } = match;
+  const { score, format, court, event, inviteId, status } = match;
   const players = { a: compact([account, match.partner]), b: match.opponents };
   const gaveUp = GAVE_UP[score.ending];
+  const hasWinner = claimedOutcome(score) && (status === 'pending' || stands(status));
   return (
     <Panel>
       <Row>
@@ -58,7 +61,7 @@ export default function Scoreboard({ match }: Props): ReactNode {
             {dotted(
               formatDayPlayed(match.playedOn, account.city.timeZone),
               format !== 'standard' && SET_FORMAT_NAMES[format],
-              match.isFriendly && 'Friendly',
+              match.isFriendly ? 'Friendly' : !match.whyUnranked && 'Ranked',
               match.isRematch && 'Rematch',
             )}
           </Words>
@@ -74,7 +77,9 @@ export default function Scoreboard({ match }: Props): ReactNode {
             players={players[side].map((person, seat) => (
               <Competitor key={seat} person={person} />
             ))}
-            tag={score.winner === side ? <WinnerTag /> : gaveUp && <Tag label={gaveUp} />}
+            tag={
+              score.winner === side ? hasWinner && <WinnerTag /> : gaveUp && <Tag label={gaveUp} />
+            }
           >
             <Row gap="xs">
               {score.sets.map((set, index) => (
@@ -89,10 +94,17 @@ export default function Scoreboard({ match }: Props): ReactNode {
           </SideLine>
         ))}
       </Column>
-      {(court ?? event) && (
+      {(court ?? event ?? inviteId) && (
         <Row wrap>
           {event && (
             <ChoiceChip icon={tournament} label={event.name} onPress={() => openPath(event.link)} />
+          )}
+          {inviteId && (
+            <ChoiceChip
+              icon={calendarCheck}
+              label="Match plan"
+              onPress={() => openPath(`/invites/${inviteId}`)}
+            />
           )}
           {court && (
             <ChoiceChip

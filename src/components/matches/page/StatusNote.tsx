@@ -11,18 +11,30 @@ interface Props {
   match: MatchDetail;
 }
 
+function askToConfirm({ whyUnranked, event }: MatchDetail, reporter: string): string {
+  if (whyUnranked) return `${reporter} entered this result. Is it right?`;
+  const question = `${reporter} entered this result as ranked, so it earns points. Is it right?`;
+  return event ? question : `${question} If you agreed on a friendly, dispute it.`;
+}
+
 function explain(match: MatchDetail): string | null {
-  const { status, isMyTurn, confirmers, disputeReason, event } = match;
+  const { status, isMyTurn, confirmers, disputeReason, isHeldByEvent } = match;
   const reporter = match.reporter ? callName(match.reporter) : 'The organiser';
+  const reason = disputeReason && `“${DISPUTE_REASON_NAMES[disputeReason]}”`;
   switch (status) {
     case 'pending':
       return isMyTurn
-        ? `${reporter} entered this result. Is it right?`
+        ? askToConfirm(match, reporter)
         : `Waiting for ${formatEither(confirmers)} to confirm.`;
     case 'disputed':
-      return `Disputed: “${disputeReason && DISPUTE_REASON_NAMES[disputeReason]}”. ${isMyTurn ? 'You' : reporter} can correct it${event ? ' in the tournament' : ''}.`;
+      if (isHeldByEvent) return `Disputed: ${reason}. The organiser can correct it in the event.`;
+      return `Disputed: ${reason}. ${isMyTurn ? 'You' : reporter} can correct it.`;
+    case 'confirmed':
+      return reason && `The organiser was told: ${reason}. It counts unless they correct it.`;
     case 'expired':
-      return `Nobody confirmed this match in ${DAYS_TO_CONFIRM} days, so it doesn’t count.`;
+      return reason
+        ? `Disputed: ${reason}. Nobody corrected it in time, so it doesn’t count.`
+        : `Nobody confirmed this match in ${DAYS_TO_CONFIRM} days, so it doesn’t count.`;
     case 'withdrawn':
       return 'This result was withdrawn, and doesn’t count.';
     case 'void':

@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
+import { flagOf, matchOfFixture } from '@/services/matches/fixtureMatch';
 import { myEntryIds } from '@/services/tournaments/entries';
 import { formatBooking } from '@/services/tournaments/words';
 import { radius, space, useColors } from '@/theme';
@@ -60,9 +61,9 @@ export default function FixtureTile({
   const navigation = useNavigation();
   const colors = useColors();
   const { a, b, no, state } = fixture;
-  const isDisputed = event.disputed.includes(no);
+  const match = matchOfFixture(event, fixture);
   const booking = isUnplayed(fixture) && formatBooking({ ...fixture, day: null }, event.timeZone);
-  const note = dotted(isDisputed && 'Disputed', caption, booking, endingNote(fixture));
+  const note = dotted(flagOf(match), caption, booking, endingNote(fixture));
   const invitesResult = event.isOrganiser && event.status === 'running' && state === 'ready';
   const open = (): void => navigation.navigate('Fixture', { id: event.id, no: String(no) });
   return (
@@ -80,7 +81,7 @@ export default function FixtureTile({
         {note !== '' && (
           <Words
             variant="bodySmall"
-            tone={isDisputed ? 'error' : 'muted'}
+            tone={match?.disputeReason ? 'error' : 'muted'}
             numberOfLines={compact ? 1 : 2}
           >
             {note}

@@ -18,7 +18,7 @@ import { loadPoints } from '../ranking/placings';
 import { nameOnly } from '../visibility/people';
 import { reachable, requireReach, type Purpose } from '../visibility/reach';
 import { connections } from '../visibility/tables';
-import { loadLines } from './history';
+import { loadLines } from '../matches/history';
 
 const MOST_SUGGESTED = 20;
 

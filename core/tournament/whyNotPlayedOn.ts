@@ -1,0 +1,21 @@
+import { dayIn, type Day } from '../time';
+import { likelyDay } from './likelyDay';
+import type { FixtureView } from './viewDraw';
+
+/**
+ * A result is from the event's dates, or from the day that its fixture has. Today is taken too, for
+ * a match that was brought forward or put off.
+ */
+export function whyNotPlayedOn(
+  day: Day,
+  fixture: FixtureView,
+  event: { timeZone: string; startDay: Day; endDay: Day },
+  now: Date,
+): string | null {
+  const today = dayIn(event.timeZone, now);
+  if (day > today) return 'This date is in the future.';
+  const isDuring = event.startDay <= day && day <= event.endDay;
+  return isDuring || day === today || day === likelyDay(fixture, event, now)
+    ? null
+    : 'This date is outside the event’s dates.';
+}

@@ -1,0 +1,100 @@
+/** A log that is the result of a fixture still to be played. */
+import { toWrittenScore } from '@core/api/scores';
+import { matchingSide } from '@core/matches';
+import { scoreSeenBy, type Side } from '@core/scoring';
+import { asSeen, viewDraw, type SeenFixture } from '@core/tournament';
+import { whyNotPlayedOn } from '@core/tournament/whyNotPlayedOn';
+import { and, eq } from 'drizzle-orm';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { asPlayer } from '../matches/answers';
+import { addMatch } from '../matches/store';
+import { matches, type Match, type Telling } from '../matches/tables';
+import { organises } from '../tournaments/access';
+import { setResult } from '../tournaments/draws/results';
+import { lineUpBetween, linkTo } from '../tournaments/draws/sendToPlayers';
+import { readEvent } from '../tournaments/recent';
+import { drawOf, lockEvent } from '../tournaments/stored';
+import { entryPlayers, fixtures, tournaments } from '../tournaments/tables';
+import { notify } from '../notices/notify';
+
+export interface UnplayedFixture {
+  tournamentId: string;
+  no: number;
+  /** A fixture that nobody has touched has no row yet. */
+  id?: string;
+  name: string;
+  seen: SeenFixture;
+  /** The fixture's side that the sender is on. */
+  side: Side;
+  /** Its players have logged it, and its organiser hasn't entered it yet. */
+  isLogged: boolean;
+}
+
+/** The first fixture between these sides that could have been played on that day. */
+export async function findUnplayedFixture(
+  ctx: Context,
+  { reporterId, sport, pool, lineUp, playedOn }: Telling,
+): Promise<UnplayedFixture | undefined> {
+  const running = await ctx.db
+    .select({ tournamentId: tournaments.id })
+    .from(entryPlayers)
+    .innerJoin(tournaments, eq(tournaments.id, entryPlayers.tournamentId))
+    .where(
+      and(
+        eq(entryPlayers.userId, reporterId),
+        eq(tournaments.status, 'running'),
+        eq(tournaments.sport, sport),
+        eq(tournaments.pool, pool),
+      ),
+    )
+    .orderBy(tournaments.startDay, tournaments.id);
+  for (const { tournamentId } of running) {
+    const event = await readEvent(ctx, tournamentId);
+    const draw = drawOf(event);
+    for (const fixture of draw ? viewDraw(draw, () => '').fixtures : []) {
+      if (fixture.state !== 'ready') continue;
+      const seen = asSeen(fixture);
+      const side = matchingSide(lineUp, lineUpBetween(event, seen));
+      if (!side || whyNotPlayedOn(playedOn, fixture, event, ctx.now)) continue;
+      const { no, name } = fixture;
+      const [row] = await ctx.db
+        .select({ id: fixtures.id, matchId: matches.id })
+        .from(fixtures)
+        .leftJoin(matches, eq(matches.fixtureId, fixtures.id))
+        .where(and(eq(fixtures.tournamentId, tournamentId), eq(fixtures.no, no)));
+      return { tournamentId, no, name, seen, side, id: row?.id, isLogged: Boolean(row?.matchId) };
+    }
+  }
+  return undefined;
+}
+
+/** It becomes the fixture's result if its sender may enter that. Otherwise it waits there for the organiser. */
+export async function logForFixture(
+  ctx: Context,
+  viewer: Viewer,
+  telling: Telling,
+  { tournamentId, no, seen, side }: UnplayedFixture,
+): Promise<Match> {
+  const event = await lockEvent(ctx, tournamentId);
+  const [{ id }] = await ctx.db
+    .insert(fixtures)
+    .values({ tournamentId, no })
+    .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: { no } })
+    .returning({ id: fixtures.id });
+  const match = await addMatch(ctx, asPlayer(viewer), { ...telling, ...linkTo(event, id) });
+
+  const { score, format, playedOn } = telling;
+  const mayEnter = event.playersEnterResults || organises(viewer, event);
+  if (mayEnter && score.ending === 'completed' && format === event.setFormat) {
+    const result = toWrittenScore(scoreSeenBy(side, score));
+    await setResult(ctx, viewer, { id: tournamentId, no }, { seen, result, playedOn });
+  } else {
+    await notify(ctx, [event.organiserId], {
+      wording: 'Players logged a match of your event. Check it and enter its result.',
+      link: `/tournaments/${tournamentId}`,
+      causedBy: viewer.id,
+    });
+  }
+  return match;
+}

@@ -1,0 +1,82 @@
+/** A player's own log of a match. */
+import { Refusal } from '@core/api/errors';
+import type { MatchForm, MatchReceipt } from '@core/api/matchShapes';
+import { playerIdsOf, statusAt } from '@core/matches';
+import { and, eq } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
+import type { Viewer } from '../accounts/viewer';
+import type { Context } from '../context';
+import { findSameMatch } from '../matches/findSameMatch';
+import { addToNote } from '../matches/lines';
+import { lockPlayers } from '../matches/lockPlayers';
+import { addMatch } from '../matches/store';
+import { asPlayer } from '../matches/answers';
+import { matchLogs, type Match, type Telling } from '../matches/tables';
+import { takeTurns } from '../db/takeTurns';
+import { requireReach } from '../visibility/reach';
+import { findUnplayedFixture, logForFixture, type UnplayedFixture } from './fixture';
+import { joinMatch } from './joinMatch';
+import { findPlan, type Plan } from './plan';
+import { lineUpOf, tellingOf } from './telling';
+
+/** A result crosses a block only for a fixture, or once for a plan that was agreed before it. */
+async function addLog(
+  ctx: Context,
+  viewer: Viewer,
+  telling: Telling,
+  { plan, fixture, isFixture }: { plan?: Plan; fixture?: UnplayedFixture; isFixture?: boolean },
+): Promise<Match> {
+  if (fixture && !fixture.isLogged && isFixture !== false) {
+    if (isFixture) return logForFixture(ctx, viewer, telling, fixture);
+    const known = `These players have a match still to play in an event (${fixture.name}).`;
+    throw new Refusal('conflict', `${known} Is this its result?`, 'isFixture');
+  }
+  const agreedIds = plan && !plan.wasLogged ? plan.playerIds : [];
+  await requireReach(ctx, viewer, 'reply', difference(playerIdsOf(telling.lineUp), agreedIds));
+  return addMatch(ctx, asPlayer(viewer), telling);
+}
+
+export async function logMatch(
+  ctx: Context,
+  viewer: Viewer,
+  form: MatchForm,
+): Promise<MatchReceipt> {
+  const playerIds = playerIdsOf(lineUpOf(viewer, form));
+  await lockPlayers(ctx, playerIds);
+  const plan = await findPlan(ctx, playerIds, form);
+  const telling = await tellingOf(ctx, viewer, form, { inviteId: plan?.id, cityId: plan?.cityId });
+  const fixture = await findUnplayedFixture(ctx, telling);
+  const { isSameMatch, isFixture } = form;
+  const known = await findSameMatch(
+    ctx,
+    { ...telling, fixtureId: fixture?.id ?? null },
+    { isSameMatch },
+  );
+
+  // Joining an expired match sends it again.
+  if (known && !known.fixtureId && statusAt(ctx.now, known) === 'expired') {
+    await requireReach(ctx, viewer, 'reply', playerIds);
+  }
+  const { id } = known
+    ? await joinMatch(ctx, telling, known)
+    : await addLog(ctx, viewer, telling, { plan, fixture, isFixture });
+  if (form.note) await addToNote(ctx, viewer.id, id, form.note);
+  return { id, hasJoined: known !== undefined };
+}
+
+/** For a device, which sends a log again until it hears back. */
+export async function logMatchOnce(
+  ctx: Context,
+  viewer: Viewer,
+  { logId, ...form }: MatchForm & { logId: string },
+): Promise<MatchReceipt> {
+  await takeTurns(ctx.db, `log ${logId}`);
+  const [known] = await ctx.db
+    .select({ id: matchLogs.matchId, hasJoined: matchLogs.hasJoined })
+    .from(matchLogs)
+    .where(and(eq(matchLogs.userId, viewer.id), eq(matchLogs.logId, logId)));
+  if (known) return known;
+  const { id, hasJoined } = await logMatch(ctx, viewer, form);
+  await ctx.db.insert(matchLogs).values({ userId: viewer.id, logId, matchId: id, hasJoined });
+  return { id, hasJoined };
+}

@@ -1,0 +1,54 @@
+import type { MatchForm } from '@core/api/matchShapes';
+import { and, desc, eq, lte, not, sql } from 'drizzle-orm';
+import { intersection } from 'es-toolkit';
+import { cities } from '../cities/tables';
+import type { Context } from '../context';
+import { invites, seats } from '../invites/tables';
+import { planHasResult } from '../matches/ofPlan';
+
+export interface Plan {
+  id: string;
+  cityId: number;
+  /** Those who said yes. */
+  playerIds: string[];
+  /** Also by a log that was withdrawn. */
+  wasLogged: boolean;
+}
+
+/**
+ * The plan that a log is the result of: the one that it names, or else one of its day and sport that
+ * has begun. The sender and another of its players must both have agreed to it.
+ */
+export async function findPlan(
+  { db, now }: Context,
+  [senderId, ...otherIds]: string[],
+  { inviteId, sport, playedOn }: MatchForm,
+): Promise<Plan | undefined> {
+  const isOfThatDay = and(
+    eq(invites.sport, sport),
+    lte(seats.startsAt, now),
+    // Wide enough for any zone; it lets the index find the day.
+    sql`${seats.startsAt} between ${playedOn}::date - 2 and ${playedOn}::date + 3`,
+    sql`(${invites.startsAt} at time zone ${cities.timeZone})::date = ${playedOn}`,
+  );
+  const plans = await db
+    .select({
+      id: invites.id,
+      cityId: invites.cityId,
+      playerIds: sql<string[]>`array(select user_id from ${seats} seat
+        where seat.invite_id = invites.id and seat.answer = 'accepted')`,
+      wasLogged: sql<boolean>`exists (select from matches where matches.invite_id = invites.id)`,
+    })
+    .from(seats)
+    .innerJoin(invites, and(eq(invites.id, seats.inviteId), not(invites.isCancelled)))
+    .innerJoin(cities, eq(cities.id, invites.cityId))
+    .where(
+      and(
+        eq(seats.userId, senderId),
+        eq(seats.answer, 'accepted'),
+        inviteId ? eq(invites.id, inviteId) : isOfThatDay,
+      ),
+    )
+    .orderBy(planHasResult(invites.id), desc(seats.startsAt));
+  return plans.find(({ playerIds }) => intersection(playerIds, otherIds).length > 0);
+}

@@ -1,0 +1,86 @@
+/** Keeps one match however often it is told. The caller has locked its players. */
+import { Refusal } from '@core/api/errors';
+import { haveSameSides, isSameResult, matchingSide, mayMake, playerIdsOf } from '@core/matches';
+import { scoreSeenBy, writeScore } from '@core/scoring';
+import { daysAfter, type Day } from '@core/time';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { minBy } from 'es-toolkit';
+import type { Context } from '../context';
+import { writeDay } from '../http/pageDates';
+import { matches, type Match, type Telling } from './tables';
+
+/** Short of a week, so that a weekly match isn't taken for the one before. */
+const DAYS_APART = 6;
+
+interface Search {
+  /** The sender's answer, once they have been asked. */
+  isSameMatch?: boolean;
+  /** The match that the telling corrects. */
+  exceptId?: string;
+  /** Further days to look as far as. */
+  days?: Day[];
+}
+
+/** Matches between the same sides: of the days around the telling's, and of its plan or fixture. */
+async function loadCandidates(
+  { db }: Context,
+  { lineUp, sport, playedOn, inviteId, fixtureId, organiserId }: Telling,
+  { exceptId, days = [] }: Search,
+): Promise<Match[]> {
+  const span = [daysAfter(playedOn, -DAYS_APART), daysAfter(playedOn, DAYS_APART), ...days].sort();
+  const isNear = sql`${matches.id} in (
+    select match_id from match_players
+      where user_id = ${playerIdsOf(lineUp)[0]} and played_on between ${span[0]} and ${span.at(-1)}
+    union all select id from matches where invite_id = ${inviteId} or fixture_id = ${fixtureId})`;
+  const near = await db
+    .select()
+    .from(matches)
+    .where(and(isNear, eq(matches.sport, sport), ne(matches.status, 'withdrawn')))
+    .orderBy(matches.createdAt, matches.id);
+  return (
+    near
+      .filter((match) => match.id !== exceptId && haveSameSides(match.lineUp, lineUp))
+      // Two results of events are two matches, however alike.
+      .filter((match) => !(match.organiserId && organiserId))
+  );
+}
+
+/** Whether the telling repeats the match to the day and the game. */
+export function isRepeatOf(match: Match, telling: Telling): boolean {
+  return match.playedOn === telling.playedOn && isSameResult(match, telling);
+}
+
+function sharesOrigin(match: Match, { inviteId, fixtureId }: Telling): boolean {
+  return [inviteId, fixtureId].some((id) => id && [match.inviteId, match.fixtureId].includes(id));
+}
+
+function question(match: Match, telling: Telling): Refusal {
+  const score = scoreSeenBy(matchingSide(telling.lineUp, match.lineUp)!, match.score);
+  const known = `These players already have ${writeScore(score)} on ${writeDay(match.playedOn)}.`;
+  return new Refusal('conflict', `${known} Is this the same match?`, 'isSameMatch');
+}
+
+/** The match that a telling repeats. Where that is only probable, it refuses with a question. */
+export async function findSameMatch(
+  ctx: Context,
+  telling: Telling,
+  search: Search,
+): Promise<Match | undefined> {
+  const candidates = await loadCandidates(ctx, telling, search);
+  const repeated = candidates.filter((match) => isRepeatOf(match, telling));
+  const awaiting = repeated.find(
+    (match) =>
+      match.isRematch === telling.isRematch &&
+      mayMake('agree', { as: 'player', userId: telling.reporterId }, ctx.now, match),
+  );
+  if (awaiting || telling.isRematch) return awaiting;
+  if (repeated.length > 0 || search.isSameMatch === false) return repeated[0];
+
+  const distance = ({ playedOn }: Match): number =>
+    Math.abs(Date.parse(playedOn) - Date.parse(telling.playedOn));
+  const alike = candidates.filter((match) => isSameResult(match, telling));
+  const probable =
+    candidates.find((match) => sharesOrigin(match, telling)) ?? minBy(alike, distance);
+  if (probable && search.isSameMatch === undefined) throw question(probable, telling);
+  return probable;
+}

@@ -1,0 +1,39 @@
+/** What the server asks before it takes a result that may be one that it already has. */
+import { Refusal } from '@core/api/errors';
+import type { ReactNode } from 'react';
+import type { ResultAnswers } from '@/services/matches/matchDraft';
+import { Action, Sheet, Words } from '../common';
+
+interface Props {
+  question: Question | null;
+  onAnswer: (answer: ResultAnswers) => void;
+  onClose: () => void;
+}
+
+const WORDS = {
+  isSameMatch: { title: 'Already logged?', yes: 'Yes, the same match', no: 'No, another match' },
+  isFixture: { title: 'Played in an event?', yes: 'Yes, it’s that match', no: 'No, another match' },
+} satisfies Record<keyof ResultAnswers, object>;
+
+interface Question {
+  field: keyof ResultAnswers;
+  reason: string;
+}
+
+/** The question that a failure is, if it is one. */
+export function questionIn(failure: Error | null): Question | null {
+  if (!(failure instanceof Refusal && failure.field && failure.field in WORDS)) return null;
+  return { field: failure.field as Question['field'], reason: failure.reason };
+}
+
+export default function ResultQuestion({ question, onAnswer, onClose }: Props): ReactNode {
+  const field = question?.field ?? 'isSameMatch';
+  const { title, yes, no } = WORDS[field];
+  return (
+    <Sheet title={title} isOpen={question !== null} onClose={onClose}>
+      <Words>{question?.reason}</Words>
+      <Action label={yes} onPress={() => onAnswer({ [field]: true })} />
+      <Action kind="outline" label={no} onPress={() => onAnswer({ [field]: false })} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import type { FixtureMatch, Tournament } from '@core/api/tournamentShapes';
+import type { FixtureView } from '@core/tournament';
+
+export function matchOfFixture(
+  { matches }: Tournament,
+  { no }: FixtureView,
+): FixtureMatch | undefined {
+  return matches.find((match) => match.no === no);
+}
+
+/** A word for a fixture whose match somebody should look at. */
+export function flagOf(match?: FixtureMatch): string | null {
+  if (match?.logged) return 'Logged by its players';
+  if (match?.disputeReason) return 'Disputed';
+  return match?.status === 'expired' ? 'Not confirmed' : null;
+}
