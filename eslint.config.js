@@ -18,6 +18,7 @@ const SERVER_AREAS = [
   'tournaments',
   'mirror',
   'club',
+  'matchLog',
   'schedule',
   'standing',
   'guardians',

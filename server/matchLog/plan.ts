@@ -1,9 +1,9 @@
 import type { MatchForm } from '@core/api/matchShapes';
-import { and, desc, eq, lte, not, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { intersection } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
-import { invites, seats } from '../invites/tables';
+import { invites, IS_AGREED, seats } from '../invites/tables';
 import { planHasResult } from '../matches/ofPlan';
 
 export interface Plan {
@@ -40,14 +40,10 @@ export async function findPlan(
       wasLogged: sql<boolean>`exists (select from matches where matches.invite_id = invites.id)`,
     })
     .from(seats)
-    .innerJoin(invites, and(eq(invites.id, seats.inviteId), not(invites.isCancelled)))
+    .innerJoin(invites, eq(invites.id, seats.inviteId))
     .innerJoin(cities, eq(cities.id, invites.cityId))
     .where(
-      and(
-        eq(seats.userId, senderId),
-        eq(seats.answer, 'accepted'),
-        inviteId ? eq(invites.id, inviteId) : isOfThatDay,
-      ),
+      and(eq(seats.userId, senderId), IS_AGREED, inviteId ? eq(invites.id, inviteId) : isOfThatDay),
     )
     .orderBy(planHasResult(invites.id), desc(seats.startsAt));
   return plans.find(({ playerIds }) => intersection(playerIds, otherIds).length > 0);

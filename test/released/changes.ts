@@ -11,6 +11,12 @@ export const REWRITTEN: Record<string, (row: Row, released: Record<string, Row[]
   // The user's health link has the same id.
   health_days: (day) => omit(day, ['consent_id']),
 
+  // A repeat is found by comparing matches, and a match is in the city of its court or its plan.
+  matches(match, { courts }) {
+    const court = match.fixture_id ? undefined : courts.find(({ id }) => id === match.court_id);
+    return { ...omit(match, ['identity']), city_id: (court ?? match).city_id };
+  },
+
   // No youth may read an event's name in a notice.
   notices(notice, { users }) {
     const isYouths = users.some(({ id, pool }) => id === notice.user_id && pool === 'youth');
