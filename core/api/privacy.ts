@@ -8,12 +8,16 @@ import {
   typedPassword,
 } from './accounts';
 import { endpoint } from './endpoint';
-import { done, idParams, instant } from './fields';
+import { done, idParams } from './fields';
+import { appText } from './texts';
 
 export const passwordCheck = z.object({ password: typedPassword });
 
 /** What deleting an account does to the courts, events, children and subscription that it has. */
-const deletionWarnings = z.object({ warnings: z.array(z.string()) });
+const deletionWarnings = z.object({ warnings: z.array(appText) });
+
+export const EXPORT_FILE_NAME = 'letcord-data.json';
+const ownData = { access: 'account', produces: 'application/json', changesNothing: true } as const;
 
 export const privacyApi = {
   changePassword: endpoint({
@@ -49,11 +53,24 @@ export const privacyApi = {
     reply: done,
   }),
   exportData: endpoint({
+    ...ownData,
     method: 'POST',
     path: '/api/me/exports',
-    summary: 'Everything that is stored about me, by table',
+    summary:
+      'Everything that is stored about me, streamed as { exportedAt, tables: { name: rows } }',
+  }),
+  exportFile: endpoint({
+    ...ownData,
+    method: 'GET',
+    path: '/api/me/exports/file',
+    summary: 'The same, for a browser’s or phone’s own downloader',
+  }),
+  mayExport: endpoint({
+    method: 'GET',
+    path: '/api/me/exports/allowance',
+    summary: 'Refuses as a download would, without starting one',
     access: 'account',
-    reply: z.object({ exportedAt: instant, tables: z.record(z.string(), z.array(z.unknown())) }),
+    reply: done,
   }),
   deletionWarnings: endpoint({
     method: 'GET',

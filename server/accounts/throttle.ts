@@ -1,6 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { addMinutes } from 'date-fns/addMinutes';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { digest } from './secrets';
 import { throttles } from './tables';
@@ -41,6 +41,20 @@ export async function spendAllowance(
     })
     .returning({ uses: throttles.uses });
   if (uses > allowance.uses) throw new Refusal('too_many', allowance.reason);
+}
+
+/** Refuses as the next use would, and counts nothing. */
+export async function requireAllowance(
+  { db, now }: Context,
+  allowance: Allowance,
+  subject: string,
+): Promise<void> {
+  const isSpent = and(
+    eq(throttles.keyHash, keyOf(allowance, subject)),
+    gt(throttles.resetsAt, now),
+    gte(throttles.uses, allowance.uses),
+  );
+  if ((await db.$count(throttles, isSpent)) > 0) throw new Refusal('too_many', allowance.reason);
 }
 
 export async function resetAllowance(

@@ -1,6 +1,7 @@
 import type { Endpoint, ParsedInputOf, ReplyOf } from '@core/api/endpoint';
 import { errorSchema } from '@core/api/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Readable } from 'node:stream';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, inTransaction, type Context, type Runtime } from '../context';
 import { LONGEST_WAIT_MS } from '../db/connect';
@@ -16,7 +17,9 @@ export interface Exchange {
 type Call<E extends Endpoint> = ParsedInputOf<E> &
   Exchange & { viewer: E['access'] extends 'public' ? Viewer | null : Viewer };
 
-type Answer<E extends Endpoint> = E extends { produces: string } ? string | Buffer : ReplyOf<E>;
+type Answer<E extends Endpoint> = E extends { produces: string }
+  ? string | Buffer | Readable
+  : ReplyOf<E>;
 
 interface RouteOptions<E extends Endpoint, Prepared> {
   /** Writes run in one transaction unless the handler opens its own; reads run in none. */

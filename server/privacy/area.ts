@@ -1,11 +1,12 @@
 import { DONE } from '@core/api/fields';
 import { guardianApi } from '@core/api/guardians';
-import { privacyApi } from '@core/api/privacy';
+import { EXPORT_FILE_NAME, privacyApi } from '@core/api/privacy';
 import { accountMailJob } from '../accounts/accountMail';
 import { readAddress } from '../accounts/address';
 import { clearSessionCookie, presentedToken } from '../accounts/credentials';
 import { endAllSessions } from '../accounts/sessions';
 import { replacePassword } from '../accounts/signIn';
+import { requireAllowance } from '../accounts/throttle';
 import type { Area } from '../area';
 import { requireWard } from '../guardians/children';
 import { finished } from '../http/finished';
@@ -14,7 +15,7 @@ import { enqueue } from '../jobs/queue';
 import { finishAddressChange, startAddressChange } from './changeAddress';
 import { withPassword } from './confirmPassword';
 import { clearLateWritesJob, deleteAccount, listDeletionWarnings } from './deletion';
-import { collectOwnData } from './collectOwnData';
+import { exportOwnData, EXPORTS } from './exportOwnData';
 
 export const privacyArea: Area = {
   jobs: [accountMailJob, clearLateWritesJob],
@@ -52,10 +53,20 @@ export const privacyArea: Area = {
       clearSessionCookie(reply);
       return DONE;
     }),
-    route(privacyApi.exportData, async (ctx, { viewer }) => ({
-      exportedAt: ctx.now.toISOString(),
-      tables: await collectOwnData(ctx, viewer),
-    })),
+    route(privacyApi.mayExport, (ctx, { viewer }) =>
+      finished(requireAllowance(ctx, EXPORTS, viewer.id)),
+    ),
+    ...[privacyApi.exportData, privacyApi.exportFile].map((contract) =>
+      route(
+        contract,
+        async (ctx, { viewer, reply }) => {
+          const data = await exportOwnData(ctx, viewer);
+          reply.header('content-disposition', `attachment; filename="${EXPORT_FILE_NAME}"`);
+          return data;
+        },
+        { transaction: false },
+      ),
+    ),
     route(privacyApi.deletionWarnings, async (ctx, { viewer }) => ({
       warnings: await listDeletionWarnings(ctx, viewer),
     })),

@@ -3,8 +3,19 @@ import { eq, or, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { readInBatches } from './readInBatches';
 
 type Step<Result> = (ctx: Context, user: Viewer) => Promise<Result>;
+
+/** Rows that may be many come in batches. */
+type Rows = Promise<object[]> | AsyncIterable<object[]>;
+
+export type Export = (ctx: Context, user: Viewer) => Rows;
+
+export async function* batchesOf(rows: Rows): AsyncGenerator<object[]> {
+  if (Symbol.asyncIterator in rows) yield* rows;
+  else yield await rows;
+}
 
 /** Stands where a step would, and says why nothing is done. */
 interface Exemption {
@@ -15,7 +26,7 @@ interface Exemption {
 export interface Treatment {
   table: PgTable;
   /** The user's own rows, for their download: no secret, and nothing private to someone else. */
-  onExport: Step<object[]> | Exemption;
+  onExport: Export | Exemption;
   /** Runs in the deletion's transaction. The user's row stays, emptied, as "Former user". */
   onDeletion: Step<unknown> | Exemption;
 }
@@ -33,13 +44,15 @@ const anyIs = (columns: UserColumns, userId: string): SQL | undefined =>
   or(...columns.map((column) => eq(column, userId)));
 
 /** Exports, whole, the rows in which any of these columns is the user. */
-export function exportRows(...columns: UserColumns): Step<object[]> {
-  return ({ db }, user) => db.select().from(columns[0].table).where(anyIs(columns, user.id));
+export function exportRows(...columns: UserColumns): Export {
+  return (ctx, user) =>
+    readInBatches(ctx, { table: columns[0].table, where: anyIs(columns, user.id) });
 }
 
 /** Exports these fields of the rows in which the column is the user. */
-export function exportFields(column: PgColumn, fields: SelectedFields): Step<object[]> {
-  return ({ db }, user) => db.select(fields).from(column.table).where(eq(column, user.id));
+export function exportFields(column: PgColumn, fields: SelectedFields): Export {
+  return (ctx, user) =>
+    readInBatches(ctx, { table: column.table, where: eq(column, user.id), fields });
 }
 
 /** Deletes the rows in which any of these columns is the user. */

@@ -2,7 +2,13 @@ import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import { messages, threadMembers, threads } from '../../chat/tables';
 import type { Context } from '../../context';
-import { ownRows, type AreaTreatments } from '../treatment';
+import { exportRows, ownRows, type AreaTreatments } from '../treatment';
+import { withNames } from '../withNames';
+
+const exportSeats = withNames<typeof threadMembers.$inferSelect>(
+  exportRows(threadMembers.userId),
+  ({ otherId }) => otherId,
+);
 
 /** A chat goes whole, for both players. A room stays, without this member. */
 async function leaveThreads({ db, tell }: Context, user: Viewer): Promise<void> {
@@ -22,7 +28,7 @@ async function leaveThreads({ db, tell }: Context, user: Viewer): Promise<void> 
 
 export const chatTreatments: AreaTreatments = {
   tables: [
-    { ...ownRows(threadMembers.userId), onDeletion: leaveThreads },
+    { table: threadMembers, onExport: exportSeats, onDeletion: leaveThreads },
     ownRows(messages.senderId),
   ],
 };

@@ -1,5 +1,31 @@
+import { noticeText } from '@core/notices';
+import { dayIn, timeIn } from '@core/time';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { listNotices } from '../../notices/read';
 import { notices } from '../../notices/tables';
 import { ownRows, type AreaTreatments } from '../treatment';
 
+const formatWhen = (at: string, timeZone: string): string =>
+  `${dayIn(timeZone, at)} at ${timeIn(timeZone, at)}`;
+
+/** As the user reads them in the app. */
+async function* exportNotices(ctx: Context, user: Viewer): AsyncGenerator<object[]> {
+  let cursor: string | undefined;
+  do {
+    const { items, next } = await listNotices(ctx, user, cursor);
+    yield items.map((notice) => ({
+      id: notice.id,
+      createdAt: notice.at,
+      text: noticeText(notice, formatWhen),
+      link: notice.link,
+      isSeen: !notice.isNew,
+    }));
+    cursor = next ?? undefined;
+  } while (cursor);
+}
+
 /** Others' notices about the user hold no name, and go on to read "Former user". */
-export const noticesTreatments: AreaTreatments = { tables: [ownRows(notices.userId)] };
+export const noticesTreatments: AreaTreatments = {
+  tables: [{ ...ownRows(notices.userId), onExport: exportNotices }],
+};

@@ -1,19 +1,18 @@
-import { eq } from 'drizzle-orm';
-import type { Viewer } from '../../accounts/viewer';
-import type { Context } from '../../context';
+import { eq, sql } from 'drizzle-orm';
 import { photos } from '../../photos/tables';
-import { ownRows, type AreaTreatments } from '../treatment';
+import { readInBatches } from '../readInBatches';
+import { ownRows, type AreaTreatments, type Export } from '../treatment';
 
-async function exportPhotos({ db }: Context, user: Viewer): Promise<object[]> {
-  const owned = await db
-    .select({ id: photos.id, createdAt: photos.createdAt, large: photos.large })
-    .from(photos)
-    .where(eq(photos.ownerId, user.id));
-  return owned.map(({ large, ...photo }) => ({
-    ...photo,
-    image: `data:image/webp;base64,${large.toString('base64')}`,
-  }));
-}
+// PostgreSQL breaks its Base64 into lines.
+const image = sql`'data:image/webp;base64,' || replace(encode(${photos.large}, 'base64'), chr(10), '')`;
+
+const exportPhotos: Export = (ctx, user) =>
+  readInBatches(ctx, {
+    table: photos,
+    where: eq(photos.ownerId, user.id),
+    fields: { id: photos.id, createdAt: photos.createdAt, image },
+    rowsAtOnce: 1,
+  });
 
 export const photosTreatments: AreaTreatments = {
   tables: [{ ...ownRows(photos.ownerId), onExport: exportPhotos }],

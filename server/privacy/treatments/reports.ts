@@ -35,6 +35,17 @@ async function maskOperatorNotes({ db }: Context, user: Viewer): Promise<void> {
   }
 }
 
+async function exportActions({ db }: Context, user: Viewer): Promise<object[]> {
+  const actions = await db
+    .select()
+    .from(operatorActions)
+    .where(eq(operatorActions.userId, user.id));
+  return actions.map(({ wording, createdAt }) => ({
+    text: wording.split('{name}').join(user.name),
+    createdAt,
+  }));
+}
+
 export const reportsTreatments: AreaTreatments = {
   tables: [
     {
@@ -48,10 +59,7 @@ export const reportsTreatments: AreaTreatments = {
     },
     {
       table: operatorActions,
-      onExport: exportFields(
-        operatorActions.userId,
-        pick(getTableColumns(operatorActions), ['wording', 'createdAt']),
-      ),
+      onExport: exportActions,
       onDeletion: maskOperatorNotes,
     },
     ownRows(appeals.userId),

@@ -1,13 +1,45 @@
+import { id } from '@core/api/fields';
+import { nameText } from '@core/api/texts';
 import { counted } from '@core/text';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { compact, omit } from 'es-toolkit';
+import { z } from 'zod';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { closeOrganisedEvents, leaveEvents } from '../../tournaments/leaving';
 import { entries, entryPlayers, tournaments } from '../../tournaments/tables';
+import { limitText } from '../../visibility/text/limitText';
 import { exportFields, type AreaTreatments } from '../treatment';
 
 const IS_UNFINISHED = ne(tournaments.status, 'finished');
+
+const exportedEntries = z.array(
+  z.looseObject({
+    eventId: id,
+    entryId: id,
+    event: nameText('tournament', 'An event', 'eventId'),
+    enteredAs: nameText('entry', '', 'entryId'),
+  }),
+);
+
+async function exportEntries(ctx: Context, user: Viewer): Promise<object[]> {
+  const entered = await ctx.db
+    .select({
+      eventId: tournaments.id,
+      entryId: entries.id,
+      event: tournaments.name,
+      startDay: tournaments.startDay,
+      enteredAs: entryPlayers.name,
+      hasAgreed: entryPlayers.hasAgreed,
+      isAccepted: entries.isAccepted,
+      isChampion: entries.isChampion,
+    })
+    .from(entryPlayers)
+    .innerJoin(entries, eq(entries.id, entryPlayers.entryId))
+    .innerJoin(tournaments, eq(tournaments.id, entries.tournamentId))
+    .where(eq(entryPlayers.userId, user.id));
+  return limitText(ctx, user, exportedEntries, entered);
+}
 
 async function forgetEntrant(ctx: Context, user: Viewer): Promise<void> {
   await leaveEvents(ctx, user.id);
@@ -26,20 +58,7 @@ export const tournamentsTreatments: AreaTreatments = {
     },
     {
       table: entryPlayers,
-      onExport: ({ db }, user) =>
-        db
-          .select({
-            event: tournaments.name,
-            startDay: tournaments.startDay,
-            enteredAs: entryPlayers.name,
-            hasAgreed: entryPlayers.hasAgreed,
-            isAccepted: entries.isAccepted,
-            isChampion: entries.isChampion,
-          })
-          .from(entryPlayers)
-          .innerJoin(entries, eq(entries.id, entryPlayers.entryId))
-          .innerJoin(tournaments, eq(tournaments.id, entries.tournamentId))
-          .where(eq(entryPlayers.userId, user.id)),
+      onExport: exportEntries,
       onDeletion: forgetEntrant,
     },
   ],

@@ -1,21 +1,27 @@
+import { eq, getTableColumns, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
-import type { Viewer } from '../../accounts/viewer';
-import type { Context } from '../../context';
 import { blocks, connections } from '../../visibility/tables';
-import { deleteRows, exportRows, type AreaTreatments } from '../treatment';
+import { readInBatches } from '../readInBatches';
+import { deleteRows, exportFields, type AreaTreatments } from '../treatment';
+import { withNames } from '../withNames';
 
-/** The other player's name is theirs, and they may be out of reach by now. */
-async function exportConnections(ctx: Context, user: Viewer): Promise<object[]> {
-  const rows = await exportRows(connections.fromId, connections.toId)(ctx, user);
-  return rows.map((row) => omit(row as typeof connections.$inferSelect, ['fromName', 'toName']));
-}
+/** Without the stored names, since the other player may be out of reach by now. */
+const exportConnections = withNames<typeof connections.$inferSelect>(
+  (ctx, user) =>
+    readInBatches(ctx, {
+      table: connections,
+      where: or(eq(connections.fromId, user.id), eq(connections.toId, user.id)),
+      fields: omit(getTableColumns(connections), ['fromName', 'toName']),
+    }),
+  ({ fromId, toId }, user) => (fromId === user.id ? toId : fromId),
+);
 
 export const visibilityTreatments: AreaTreatments = {
   tables: [
     {
       table: blocks,
       // Nobody learns who has blocked them.
-      onExport: exportRows(blocks.blockerId),
+      onExport: exportFields(blocks.blockerId, omit(getTableColumns(blocks), ['knownNames'])),
       onDeletion: deleteRows(blocks.blockerId, blocks.blockedId),
     },
     {

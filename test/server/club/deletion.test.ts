@@ -5,6 +5,7 @@ import { healthApi } from '@core/api/club/health';
 import { travelApi } from '@core/api/club/travel';
 import { publishEvent } from '@server/club/events/publish';
 import { deleteAccount, listDeletionWarnings } from '@server/privacy/deletion';
+import { batchesOf } from '@server/privacy/treatment';
 import { clubTreatments } from '@server/privacy/treatments/club';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
@@ -43,7 +44,9 @@ test('all that a member leaves in the Club is exported without its secrets, and 
 
   const exportAll = () =>
     Promise.all(
-      clubTreatments.tables.map(({ onExport }) => server.act((ctx) => onExport(ctx, user))),
+      clubTreatments.tables.map(({ onExport }) =>
+        server.act(async (ctx) => (await batchesOf(onExport(ctx, user)).next()).value ?? []),
+      ),
     );
   const exported = await exportAll();
   expect(exported.map((rows) => rows.length)).toEqual(clubTreatments.tables.map(() => 1));

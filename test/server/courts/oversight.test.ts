@@ -2,10 +2,10 @@ import { courtsApi } from '@core/api/courts';
 import { reviewsApi } from '@core/api/reviews';
 import { handOverCourt, removeCourt, removeReview } from '@server/courts/oversight';
 import { deleteAccount } from '@server/privacy/deletion';
-import { collectOwnData } from '@server/privacy/collectOwnData';
 import { courtsTreatments } from '@server/privacy/treatments/courts';
 import { describe, expect, test } from 'vitest';
 import { addOperator } from '../../support/operators';
+import { ownDataOf } from '../../support/ownData';
 import { serverForFile } from '../serverForFile';
 import { addCourt, rate, reviewsOf, uploadPhoto } from './anyCourt';
 
@@ -104,7 +104,7 @@ describe('a deleted account', () => {
 test('a download holds one’s own words, and not the other side’s', async () => {
   const { manager, player } = await setUp();
   const wordsOf = async (user) =>
-    JSON.stringify(await server.act((ctx) => collectOwnData(ctx, user)))
+    JSON.stringify(await ownDataOf(user))
       .match(/Puddles|Sorry, Alex|Ask for Rui/g)
       .sort();
   expect(await wordsOf(player)).toEqual(['Puddles']);

@@ -2,11 +2,11 @@ import { connectionsApi } from '@core/api/contacts';
 import { profileApi } from '@core/api/profile';
 import { REQUESTS_PER_DAY } from '@core/invites';
 import { partWays } from '@server/invites/partWays';
-import { collectOwnData } from '@server/privacy/collectOwnData';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { answerRequest, askToConnect, boxOf, connect, unseenNotices } from '../../support/contacts';
 import { anaAndMarta } from '../../support/invites';
+import { ownDataOf } from '../../support/ownData';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -108,7 +108,7 @@ test('connections come newest first, in pages, and are found by any part of the 
   await expect(listOf(ana, { cursor: 'forged' })).rejects.toMatchObject({ code: 'invalid' });
 });
 
-test('a connection is found by their new name, which stays out of my data export', async () => {
+test('a connection is found by their new name, and has it in my data export', async () => {
   const [ana, marta] = await anaAndMarta(server);
   await connect(ana, marta);
   await ana.call(profileApi.update, { body: { name: 'Ana Quintela' } });
@@ -117,7 +117,5 @@ test('a connection is found by their new name, which stays out of my data export
   expect((await listOf(ana, { name: 'xav' })).items).toMatchObject([{ id: marta.id }]);
   expect((await listOf(marta, { name: 'qui' })).items).toMatchObject([{ id: ana.id }]);
   expect((await listOf(ana, { name: 'reis' })).items).toEqual([]);
-  const exported = JSON.stringify(await server.act((ctx) => collectOwnData(ctx, ana)));
-  expect(exported).toContain(marta.id);
-  expect(exported).not.toMatch(/xavier/i);
+  expect((await ownDataOf(ana)).connections).toMatchObject([{ name: 'Marta Xavier' }]);
 });

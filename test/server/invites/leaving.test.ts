@@ -3,7 +3,6 @@ import { blocksApi } from '@core/api/blocks';
 import { connectionsApi } from '@core/api/contacts';
 import { invitesApi } from '@core/api/invites';
 import { deleteAccount } from '@server/privacy/deletion';
-import { collectOwnData } from '@server/privacy/collectOwnData';
 import { expect, test } from 'vitest';
 import { connect, unseenNotices } from '../../support/contacts';
 import {
@@ -16,6 +15,7 @@ import {
   scheduleOf,
   seenBy,
 } from '../../support/invites';
+import { ownDataOf } from '../../support/ownData';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -44,9 +44,7 @@ test('a deleted account’s matches are called off, its places freed and its wor
   const agreed = await agree(ana, marta, { note: 'Call me on 912 345 678' });
   const open = await postOpen(marta);
   await join(ana, open);
-  expect(JSON.stringify(await server.act((ctx) => collectOwnData(ctx, ana)))).toContain(
-    '912 345 678',
-  );
+  expect(JSON.stringify(await ownDataOf(ana))).toContain('912 345 678');
 
   await server.act((ctx) => deleteAccount(ctx, ana.id));
   expect(await seenBy(marta, agreed)).toMatchObject({ status: 'cancelled', note: '', others: [] });

@@ -4,12 +4,12 @@ import { rankingApi } from '@core/api/ranking';
 import { daysAfter } from '@core/time';
 import { voidMatch } from '@server/matches/answers';
 import { deleteAccount } from '@server/privacy/deletion';
-import { collectOwnData } from '@server/privacy/collectOwnData';
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { parse } from 'papaparse';
 import { expect, test } from 'vitest';
 import { confirm, logWin, matchOf, playMatch, pointsOf, rankingOf } from '../../support/matches';
+import { ownDataOf } from '../../support/ownData';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -86,8 +86,7 @@ test('someone who leaves takes their notes, guests and rank, and opponents keep 
   await logWin(ana, [], { opponents: [{ guest: 'Secretguest' }] });
   const removed = await logWin(ana, [], { opponents: [{ guest: 'Secretcousin' }] });
   await ana.call(matchesApi.withdraw, { params: { id: removed } });
-  const exported = async (player) =>
-    JSON.stringify(await server.act((ctx) => collectOwnData(ctx, player)));
+  const exported = async (player) => JSON.stringify(await ownDataOf(player));
   expect((await exported(ana)).match(/Secret\w+/g)?.sort()).toEqual(['Secretguest', 'Secretnote']);
   expect(await exported(rui)).not.toContain('Secret');
 

@@ -3,12 +3,12 @@ import { LONGEST_SESSION_MS, MOST_STROKES } from '@core/mirror/session';
 import { saveSession, UPLOADS } from '@server/mirror/sessions';
 import { mirrorSessions } from '@server/mirror/tables';
 import { deleteAccount } from '@server/privacy/deletion';
-import { mirrorTreatments } from '@server/privacy/treatments/mirror';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { SESSION } from '../../support/mirror/session';
+import { ownDataOf } from '../../support/ownData';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -95,10 +95,8 @@ test('a day’s allowance of sessions pages newest first, and one more is refuse
 test('sessions are in a player’s download, and go with their account', async () => {
   const player = await server.addUser();
   await save(player);
+  expect((await ownDataOf(player)).mirror_sessions).toMatchObject([{ strokes: SESSION.strokes }]);
   await server.act(async (ctx) => {
-    expect(await mirrorTreatments.tables[0].onExport(ctx, player)).toMatchObject([
-      { strokes: SESSION.strokes },
-    ]);
     await deleteAccount(ctx, player.id);
     expect(await ctx.db.$count(mirrorSessions, eq(mirrorSessions.userId, player.id))).toBe(0);
   });

@@ -16,14 +16,16 @@ import { DEMO_PASSWORD } from '../../../dev/demo/logins';
 import { pointsOf } from '../../support/matches';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
+import { ownDataOf } from '../../support/ownData';
 import { serverForFile } from '../serverForFile';
 import { enjoyTheClub, manageAndOrganise, playAndTalk } from './useEveryArea';
 
-// Every mail bounces, so its job stays queued with the refusal.
+// Every mail is put off, so its job stays queued with the refusal.
 const smtp = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
-  onRcptTo: ({ address }, _, refuse) => refuse(new Error(`<${address}>: no such user`)),
+  onRcptTo: ({ address }, _, refuse) =>
+    refuse(Object.assign(new Error(`<${address}>: no such user`), { responseCode: 450 })),
 }).listen(0, '127.0.0.1');
 await once(smtp, 'listening');
 afterAll(() => void smtp.close());
@@ -74,17 +76,15 @@ const countUnbounced = () =>
     db.$count(sql`graphile_worker.jobs`, sql`last_error is null and run_at <= now()`),
   );
 
-test('the two downloads hold every table that exports, and no secret', async () => {
-  const downloads = await Promise.all(
-    [parent, child].map((user) => user.call(privacyApi.exportData)),
-  );
+test('the two downloads hold every table that exports, and no secret or placeholder', async () => {
+  const downloads = await Promise.all([parent, child].map(ownDataOf));
   const exporting = TREATMENTS.flatMap(({ tables }) => tables)
     .filter(({ onExport }) => typeof onExport === 'function')
     .map(({ table }) => getTableName(table));
-  const used = downloads.flatMap(({ tables }) => Object.keys(tables));
+  const used = downloads.flatMap(Object.keys);
   expect(difference(exporting, used), 'Use these tables in useEveryArea.ts').toEqual([]);
   expect(JSON.stringify(downloads)).not.toMatch(
-    new RegExp(['argon2', friend.email, youngFriend.email].join('|')),
+    new RegExp(['argon2', '\\{\\w+\\}', friend.email, youngFriend.email].join('|')),
   );
 });
 

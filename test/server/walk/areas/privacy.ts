@@ -17,6 +17,8 @@ export const walk: AreaWalk = async () => [
   { route: privacyApi.signOutEverywhere, ...own },
   // The blocked adult's own rows, such as a match that they logged, name the owner by id.
   { route: privacyApi.exportData, ...own, blocked: 200 },
+  { route: privacyApi.exportFile, ...own, blocked: 200 },
+  { route: privacyApi.mayExport, ...own },
   { route: privacyApi.deletionWarnings, ...own },
   { route: privacyApi.deleteAccount, input: { body: guess }, ...refused },
 ];
