@@ -81,6 +81,12 @@ const chat = z.object({
 });
 export type Chat = z.infer<typeof chat>;
 
+const proposalCard = inviteForm.extend({
+  /** The message's, made by the app, so that a card sent twice makes one invite. */
+  id: id.optional(),
+});
+export type ProposalCard = z.infer<typeof proposalCard>;
+
 export const chatApi = {
   list: endpoint({
     method: 'GET',
@@ -119,7 +125,7 @@ export const chatApi = {
     summary: 'Invite a player, with a card in our chat',
     access: 'player',
     params: idParams,
-    body: inviteForm,
+    body: proposalCard,
     reply: message,
   }),
   messages: endpoint({

@@ -23,6 +23,7 @@ import {
   sport,
   text,
 } from './fields';
+import { matchSummary } from './matchShapes';
 import { courtAddress, courtLabel, nameText, prose } from './texts';
 
 const seat = z.object({
@@ -70,6 +71,7 @@ export const invite = z.object({
   opening: z.object({ minLevel: level, maxLevel: level, placesLeft: z.int() }).nullable(),
   proposal: z.object({ startsAt: instant, court: matchCourt.nullable() }).nullable(),
   fixture: eventFixture.nullable(),
+  hasResult: z.boolean(),
 });
 export type Invite = z.infer<typeof invite>;
 
@@ -178,6 +180,14 @@ export const invitesApi = {
     access: 'active',
     params: idParams,
     reply: invite,
+  }),
+  results: endpoint({
+    method: 'GET',
+    path: '/api/invites/:id/results',
+    summary: 'My results of a planned match: one, unless a rematch followed',
+    access: 'active',
+    params: idParams,
+    reply: z.object({ items: z.array(matchSummary) }),
   }),
   answer: endpoint({
     method: 'POST',

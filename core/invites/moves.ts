@@ -45,6 +45,10 @@ export function proposalRefusal(invite: InviteState, now: Date): Refusal | null 
     : closedRefusal(invite, now);
 }
 
+export function isOutOf({ status }: InviteState): boolean {
+  return status === 'cancelled' || status === 'declined';
+}
+
 /** Whether the match can go on with one guest fewer. */
 export function canSparePlayer({ others, opening, fixture }: InviteState): boolean {
   return !fixture && (opening !== null || stillIn(others).length > 1);

@@ -1,24 +1,30 @@
-import type { Message } from '@core/api/chat';
+import type { Message, ProposalCard } from '@core/api/chat';
 import { Refusal } from '@core/api/errors';
-import type { InviteForm } from '@core/api/invites';
 import { everyGuest } from '@core/invites';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { takeTurns } from '../db/takeTurns';
 import { sendInvite } from '../invites/send';
 import { sendMessage } from './sendMessage';
+import { messages } from './tables';
 
 /** Sends an invite, and puts its card in the chat with one of the players invited. */
 export async function proposeMatch(
   ctx: Context,
   viewer: Viewer,
   playerId: string,
-  form: InviteForm,
+  { id = randomUUID(), ...form }: ProposalCard,
 ): Promise<Message> {
   const guestIds = everyGuest(form);
   if (!guestIds.includes(playerId)) {
     throw new Refusal('invalid', 'Include the player you’re chatting with.', 'opponentIds');
   }
+  const card = { id, to: { playerId }, text: '' };
+  await takeTurns(ctx.db, `card ${id}`);
+  if ((await ctx.db.$count(messages, eq(messages.id, id))) > 0)
+    return sendMessage(ctx, viewer, card);
   // The card's own checks cover this player, but nobody else in a doubles match.
   const inviteId = await sendInvite(
     ctx,
@@ -26,5 +32,5 @@ export async function proposeMatch(
     form,
     guestIds.length === 1 ? 'reply' : 'approach',
   );
-  return sendMessage(ctx, viewer, { id: randomUUID(), to: { playerId }, text: '', inviteId });
+  return sendMessage(ctx, viewer, { ...card, inviteId });
 }

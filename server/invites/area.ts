@@ -3,10 +3,12 @@ import { scheduleApi } from '@core/api/schedule';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
+import { loadPlanResults } from '../matches/ofPlan';
 import { answerInvite } from './answer';
 import { contactRoutes } from './contacts/routes';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
 import { proposeAnotherTime } from './proposals';
+import { isSeated, loadInviteRow } from './read';
 import { remindPlayers } from './remind';
 import { inviteExtraPlayer, sendInvite } from './send';
 import { loadUnscored, skipScore } from './unscored';
@@ -20,6 +22,10 @@ export const invitesArea: Area = {
       loadInvite(ctx, viewer, await sendInvite(ctx, viewer, body)),
     ),
     route(invitesApi.get, (ctx, { viewer, params }) => loadInvite(ctx, viewer, params.id)),
+    route(invitesApi.results, async (ctx, { viewer, params }) => {
+      await loadInviteRow(ctx, params.id, isSeated(viewer));
+      return { items: await loadPlanResults(ctx, viewer, params.id) };
+    }),
     route(invitesApi.answer, (ctx, { viewer, params, body }) =>
       finished(answerInvite(ctx, viewer, params.id, body)),
     ),

@@ -1,3 +1,4 @@
+import { isOutOf } from '@core/invites';
 import { isImminent } from '@core/schedule';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
@@ -12,7 +13,8 @@ export async function callOffForChild(
   child: Onlooker,
   inviteId: string,
 ): Promise<void> {
-  const { row } = await lockInvite(ctx, child, inviteId);
+  const { row, invite } = await lockInvite(ctx, child, inviteId);
+  if (isOutOf(invite)) return;
   await withdrawFromInvite(ctx, child, inviteId);
   await notify(ctx, [child.id], {
     wording: 'Your guardian called off your match on {when}.',

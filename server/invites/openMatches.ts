@@ -95,6 +95,7 @@ export async function joinOpenMatch(
 ): Promise<void> {
   await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, isSeatedOrOffered(viewer));
+  if (invite.status === 'accepted' && !invite.me?.isHost) return;
   if (invite.me) throw new Refusal('conflict', 'You already have a place in this match.');
   const [own] = await ctx.db
     .select({ level: listings.level })

@@ -15,6 +15,7 @@ import { users } from '../accounts/tables';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { courts, IS_PUBLISHED } from '../courts/tables';
+import { planHasResult } from '../matches/ofPlan';
 import { toPerson, type PersonRow } from '../visibility/people';
 import { reachable, type Onlooker } from '../visibility/reach';
 import { invites, IS_AGREED, seats } from './tables';
@@ -31,6 +32,10 @@ const courtOf = (courtId: SQL): SQL<Invite['court']> => sql`(select json_build_o
     'id', id, 'name', name, 'isListed', ${IS_PUBLISHED},
     'address', case when status = 'removed' then '' else address end)
   from ${courts} where id = ${courtId})`;
+
+/** A condition on `invites`: a player has logged it, or its fixture has been entered. */
+export const HAS_RESULT = sql<boolean>`(${planHasResult(sql`invites.id`)}
+  or (select result is not null from fixtures where fixtures.id = invites.fixture_id) is true)`;
 
 /** Select these from `invites`, and pass the row to `toInvite`. */
 export const inviteColumns = {
@@ -57,6 +62,7 @@ export const inviteColumns = {
       'isBooked', false, 'venue', '', 'court', '')
     from fixtures join tournaments event on event.id = fixtures.tournament_id
     where fixtures.id = invites.fixture_id)`,
+  hasResult: HAS_RESULT,
   opening: sql<Opening | null>`case when invites.places_left is not null then json_build_object(
     'minLevel', invites.min_level, 'maxLevel', invites.max_level, 'placesLeft', invites.places_left) end`,
   players: sql<PlayerRow[]>`(select coalesce(json_agg(json_build_object(

@@ -1,4 +1,4 @@
-import { closedRefusal, inviteLink, stillIn, withdrawalCancels } from '@core/invites';
+import { closedRefusal, inviteLink, isOutOf, stillIn, withdrawalCancels } from '@core/invites';
 import { isImminent } from '@core/schedule';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -30,6 +30,7 @@ export async function withdrawFromInvite(
   inviteId: string,
 ): Promise<void> {
   const locked = await lockInvite(ctx, viewer, inviteId);
+  if (isOutOf(locked.invite)) return;
   const refusal = closedRefusal(locked.invite, ctx.now);
   if (refusal) throw refusal;
   const wording = await stepOut(ctx, viewer, locked);

@@ -41,6 +41,7 @@ interface Booking {
 
 export interface BookedFixture extends Booking {
   event: StoredEvent;
+  wasPlayed: boolean;
   sides: Partial<Record<Side, StoredEntry>>;
 }
 
@@ -56,7 +57,7 @@ export async function standingBookings(
       const lineUp = lineUpOf(event, booking.no);
       const wasPlayed = lineUp?.state === 'entered' && endOf(booking) < ctx.now;
       if (lineUp && (wasPlayed || (isUnplayed(lineUp) && !event.isCutShort)))
-        standing.push({ ...booking, event, sides: lineUp.sides });
+        standing.push({ ...booking, event, wasPlayed, sides: lineUp.sides });
     }
   }
   return standing;
@@ -95,6 +96,7 @@ function toPlannedMatch(
     others,
     opening: null,
     proposal: null,
+    hasResult: booking.wasPlayed,
     fixture: {
       tournamentId: event.id,
       no: booking.no,

@@ -3,6 +3,7 @@ import { NO_CONTACT } from '@core/api/contactDetails';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { announce, followersOf, saveEvent } from './announce';
+import { callOffPlans } from './draws/callOffPlans';
 import { dropEntry } from './entries/answer';
 import { changeWithdrawal } from './entries/withdraw';
 import { removeTournament } from './lifecycle';
@@ -43,6 +44,7 @@ export async function closeOrganisedEvents(ctx: Context, organiserId: string): P
     }
     await saveEvent(ctx, event, { contact: NO_CONTACT, about: '', publicSlug: null });
     if (event.status === 'finished') continue;
+    await callOffPlans(ctx, id);
     await saveEvent(ctx, event, { status: 'finished', isCutShort: true });
     await announce(ctx, event, {
       to: followersOf(event.entries),

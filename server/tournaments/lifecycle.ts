@@ -6,6 +6,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
 import { lockOwn } from './access';
+import { callOffPlans } from './draws/callOffPlans';
 import { requireDraw, requireNoResult } from './phases';
 import { followersOf, refreshScreens, saveEvent } from './announce';
 import { lockEvent, type StoredEvent } from './stored';
@@ -38,7 +39,8 @@ export async function saveProgress(
   draw: Draw,
   endsNow: boolean = false,
 ): Promise<void> {
-  const { isOver, leaders } = settleDraw(draw);
+  const { outcomes, isOver, leaders } = settleDraw(draw);
+  await callOffPlans(ctx, event.id, (no) => endsNow || outcomes[no].state !== 'ready');
   const status = isOver || endsNow ? 'finished' : 'running';
   if (status === 'running' && event.status === 'running') return refreshScreens(ctx, event);
   const isChampion = sql`(${inArray(entries.id, status === 'finished' ? leaders : [])})`;
@@ -70,6 +72,7 @@ export async function removeTournament(ctx: Context, id: string): Promise<void> 
     quotes: { event },
     link: '/tournaments',
   });
+  await callOffPlans(ctx, id);
   await ctx.db.delete(tournaments).where(eq(tournaments.id, id));
 }
 

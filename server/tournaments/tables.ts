@@ -152,7 +152,12 @@ export const fixtures = pgTable(
     court: text().notNull().default(''),
     startsAt: instant(),
   },
-  (table) => [unique('fixtures_in_plan').on(table.tournamentId, table.no)],
+  (table) => [
+    unique('fixtures_in_plan').on(table.tournamentId, table.no),
+    index('fixtures_booked')
+      .on(table.startsAt)
+      .where(sql`starts_at is not null`),
+  ],
 );
 
 /** The operator's price for organising a league: one row, or none while it is free. */

@@ -10,13 +10,16 @@ import { requireNoResult } from '../phases';
 import { announce, followersOf, saveEvent } from '../announce';
 import { stateOf, type StoredEvent } from '../stored';
 import { entries, fixtures } from '../tables';
+import { callOffPlans } from './callOffPlans';
 import { withRoundDays } from './schedule';
 import { seedOrder } from './seeding';
 
 /** Those who withdrew leave with the old draw, and so do its courts and times. */
-async function clearDraw({ db }: Context, event: StoredEvent): Promise<void> {
+async function clearDraw(ctx: Context, event: StoredEvent): Promise<void> {
+  const { db } = ctx;
   requireNoResult(event, 'The draw can’t change once a result is in. Undo the results first.');
   const ofEvent = eq(entries.tournamentId, event.id);
+  await callOffPlans(ctx, event.id);
   await db.delete(fixtures).where(eq(fixtures.tournamentId, event.id));
   await db.delete(entries).where(and(ofEvent, isNotNull(entries.withdrawalOrder)));
   await db.update(entries).set({ isChampion: false }).where(ofEvent);

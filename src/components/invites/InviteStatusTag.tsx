@@ -22,6 +22,8 @@ export const BOOKED_TAG = { ...INVITE_TAGS.accepted, label: 'Booked' };
 
 export default function InviteStatusTag({ invite, now }: Props): ReactNode {
   const status = inviteStatus(invite, now);
+  if (invite.hasResult && status === 'accepted')
+    return <Tag {...INVITE_TAGS.accepted} label="Result is in" />;
   if (invite.fixture?.isBooked) return <Tag {...BOOKED_TAG} />;
   if (awaitsMyAnswer(invite, now)) return <Tag label="Your turn to answer" tone="caution" />;
   const places = invite.opening?.placesLeft;

@@ -4,9 +4,9 @@ import { companyOf } from '@core/invites';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
-import { logScoreOf } from '@/services/invites/logScore';
 import { formatStartAndCompany } from '@/services/invites/words';
-import { Action, ItemRow, Panel, Row } from '../common';
+import { Action, ItemRow, Panel } from '../common';
+import ScoreActions from './ScoreActions';
 import { useScoresDue } from './useScoresDue';
 
 export default function ScoreQuestion(): ReactNode {
@@ -20,16 +20,16 @@ export default function ScoreQuestion(): ReactNode {
         person={companyOf(match)[0]}
         title="How did it go?"
         detail={formatStartAndCompany(match, city.timeZone)}
+        end={
+          <Action
+            kind="quiet"
+            label="Skip"
+            isBusy={skip.isBusy}
+            onPress={() => skip.run({ params: { id: match.id } })}
+          />
+        }
       />
-      <Row>
-        <Action
-          kind="outline"
-          label="Skip"
-          isBusy={skip.isBusy}
-          onPress={() => skip.run({ params: { id: match.id } })}
-        />
-        <Action grow kind="ball" label="Add the score" onPress={() => logScoreOf(match)} />
-      </Row>
+      <ScoreActions invite={match} label="Add the score" />
     </Panel>
   );
 }

@@ -6,7 +6,8 @@ import { useServerData } from '@/hooks';
 import type { ReadyMatch } from '@/services/matches/matchDraft';
 import { matchOutbox } from '@/services/matches/matchOutbox';
 
-function isResultOf({ city, startsAt, others }: Invite, result: ReadyMatch): boolean {
+function isResultOf({ id: inviteId, city, startsAt, others }: Invite, result: ReadyMatch): boolean {
+  if (result.inviteId) return result.inviteId === inviteId;
   const playerIds = [...result.opponents, result.partner].map((player) => player?.id);
   return (
     result.playedOn === dayIn(city.timeZone, startsAt) &&
@@ -14,11 +15,15 @@ function isResultOf({ city, startsAt, others }: Invite, result: ReadyMatch): boo
   );
 }
 
+/** A test for whether a match's result waits on this device to be sent. */
+export function useHasUnsentResult(): (invite: Invite) => boolean {
+  const unsent = matchOutbox.useItems();
+  return (invite) => unsent.some(({ payload }) => isResultOf(invite, payload));
+}
+
 /** Latest first. The device decides, so that the question comes and goes on a court without a signal too. */
 export function useScoresDue(now: Date): Invite[] {
   const unscored = useServerData(scheduleApi.unscored, {}).data?.items ?? [];
-  const unsent = matchOutbox.useItems();
-  return unscored.filter(
-    (match) => isScoreDue(match, now) && !unsent.some(({ payload }) => isResultOf(match, payload)),
-  );
+  const hasUnsentResult = useHasUnsentResult();
+  return unscored.filter((match) => isScoreDue(match, now) && !hasUnsentResult(match));
 }

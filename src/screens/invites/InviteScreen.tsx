@@ -3,25 +3,26 @@ import { invitesApi, type Invite } from '@core/api/invites';
 import { awaitsMyAnswer, closedRefusal, inviteStatus } from '@core/invites';
 import { hasStarted } from '@core/schedule';
 import type { ReactNode } from 'react';
-import { Action, DetailFrame, Panel, Words } from '@/components/common';
+import { DetailFrame, Panel, Words } from '@/components/common';
 import ClashWarning from '@/components/invites/ClashWarning';
 import InviteAnswer from '@/components/invites/InviteAnswer';
 import InviteBanner from '@/components/invites/page/InviteBanner';
 import InviteOptions from '@/components/invites/page/InviteOptions';
 import InvitePlayers from '@/components/invites/page/InvitePlayers';
+import InviteResults from '@/components/invites/page/InviteResults';
 import JoinAction from '@/components/invites/JoinAction';
 import ProposedMove from '@/components/invites/ProposedMove';
+import ScoreActions from '@/components/invites/ScoreActions';
 import WithdrawAction from '@/components/invites/page/WithdrawAction';
 import { useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/types';
-import { logScoreOf } from '@/services/invites/logScore';
 
 function mainAction(invite: Invite, now: Date): ReactNode {
   if (!invite.me) return <JoinAction invite={invite} />;
   if (inviteStatus(invite, now) === 'accepted' && hasStarted(invite, now))
-    return <Action kind="ball" label="Add a score" onPress={() => logScoreOf(invite)} />;
+    return !invite.hasResult && <ScoreActions invite={invite} label="Add a score" />;
   return awaitsMyAnswer(invite, now) && <InviteAnswer invite={invite} now={now} />;
 }
 
@@ -40,6 +41,7 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
         return (
           <>
             <InviteBanner invite={invite} now={now} />
+            {invite.hasResult && invite.me && <InviteResults inviteId={id} />}
             {amIn && <ClashWarning startsAt={invite.startsAt} match={invite} />}
             <ProposedMove invite={invite} now={now} />
             {invite.note ? (

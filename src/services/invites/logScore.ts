@@ -1,16 +1,29 @@
 import type { Invite } from '@core/api/invites';
+import { fixtureLink } from '@core/invites';
 import { dayIn } from '@core/time';
+import { openPath } from '@/navigation/openPath';
 import { openLog } from '../matches/openLog';
 
-/** Opens the match log with the players, sport, day and court of a match that was played. */
-export function logScoreOf({ me, others, sport, discipline, court, city, startsAt }: Invite): void {
-  const players = others.filter(({ id, answer }) => id && answer === 'accepted');
-  openLog({
+function knownOf(invite: Invite): Parameters<typeof openLog>[0] {
+  const { id, me, others, sport, discipline, court, city, startsAt } = invite;
+  const players = others.filter((player) => player.id && player.answer === 'accepted');
+  return {
+    inviteId: id,
     opponents: players.filter(({ side }) => side !== me?.side),
     partner: players.find(({ side }) => side === me?.side),
     day: dayIn(city.timeZone, startsAt),
     sport,
     discipline,
     court,
-  });
+  };
+}
+
+/** Opens the match log filled in from a plan, or its fixture's keypad where players enter those. */
+export function logScoreOf(invite: Invite): void {
+  if (invite.fixture?.takesResult) openPath(`${fixtureLink(invite.fixture)}?enter=1`);
+  else openLog(knownOf(invite));
+}
+
+export function logNoShow(invite: Invite): void {
+  openLog({ ...knownOf(invite), ending: 'walkover' });
 }

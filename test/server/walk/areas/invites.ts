@@ -38,6 +38,7 @@ export const walk: AreaWalk = async ({ server, owner, partner, child, childFrien
     ...towards(child, youthOnly),
     ...privateInvites.flatMap((match) => [
       { route: invitesApi.get, input: at(match), ...closed },
+      { route: invitesApi.results, input: at(match), ...closed },
       { route: invitesApi.answer, input: at(match, { answer: 'accepted', version: 1 }), ...closed },
       { route: invitesApi.propose, input: at(match, { startsAt: inHours(50) }), ...closed },
       { route: invitesApi.addPlayer, input: at(match, { playerId: owner.id }), ...closed },

@@ -1,0 +1,23 @@
+/** The two ways that a planned match can have gone. */
+import type { Invite } from '@core/api/invites';
+import type { ReactNode } from 'react';
+import { logNoShow, logScoreOf } from '@/services/invites/logScore';
+import { Action, Callout, Row } from '../common';
+import { useHasUnsentResult } from './useScoresDue';
+
+interface Props {
+  invite: Invite;
+  label: string;
+}
+
+export default function ScoreActions({ invite, label }: Props): ReactNode {
+  const hasUnsentResult = useHasUnsentResult();
+  if (hasUnsentResult(invite))
+    return <Callout text="Its score hasn’t been sent yet. You’ll find it in History." />;
+  return (
+    <Row wrap>
+      <Action grow kind="outline" label="They didn’t come" onPress={() => logNoShow(invite)} />
+      <Action grow kind="ball" label={label} onPress={() => logScoreOf(invite)} />
+    </Row>
+  );
+}
