@@ -7,6 +7,7 @@ import { addDemoCourts } from './courts';
 import { addDemoInvites } from './invites';
 import { addDemoMatches } from './matches';
 import { addDemoMirror } from './mirror';
+import { addDemoSchedule } from './schedule';
 import { addDemoTournaments } from './tournaments';
 import { addDemoYouth } from './youth';
 
@@ -16,6 +17,7 @@ const STEPS = [
   addDemoInvites,
   addDemoChat,
   addDemoTournaments,
+  addDemoSchedule,
   addDemoMirror,
   addDemoClub,
   addDemoYouth,

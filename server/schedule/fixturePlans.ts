@@ -2,7 +2,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { Invite, TimeAndCourt } from '@core/api/invites';
 import { hasStarted } from '@core/schedule';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, not } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -16,7 +16,7 @@ import { requireLiveDraw } from '../tournaments/phases';
 import { accountIdsOf } from '../tournaments/stored';
 import { fixtures } from '../tournaments/tables';
 
-/** The viewer's latest invite for the fixture, while it waits for an answer or is agreed. */
+/** The viewer's latest invite for the fixture that waits for an answer or is agreed. */
 export async function loadFixturePlan(
   ctx: Context,
   viewer: Viewer,
@@ -31,15 +31,21 @@ async function findPlan(
   viewer: Viewer,
   { id, no }: FixtureAddress,
 ): Promise<Invite | null> {
-  const [row] = await ctx.db
+  const rows = await ctx.db
     .select(inviteColumns)
     .from(fixtures)
     .innerJoin(invites, eq(invites.fixtureId, fixtures.id))
-    .where(and(eq(fixtures.tournamentId, id), eq(fixtures.no, no), isInTouch(viewer)))
-    .orderBy(desc(invites.createdAt))
-    .limit(1);
-  const plan = row && toInvite(viewer, row, ctx.now);
-  return plan?.status === 'sent' || plan?.status === 'accepted' ? plan : null;
+    .where(
+      and(
+        eq(fixtures.tournamentId, id),
+        eq(fixtures.no, no),
+        not(invites.isCancelled),
+        isInTouch(viewer),
+      ),
+    )
+    .orderBy(desc(invites.startsAt));
+  const plans = rows.map((row) => toInvite(viewer, row, ctx.now));
+  return plans.find(({ status }) => status === 'sent' || status === 'accepted') ?? null;
 }
 
 /** Returns the invite's id. */

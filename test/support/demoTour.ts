@@ -64,6 +64,7 @@ const THINGS: [RegExp, string][] = [
     /chats\/|threads\//,
     'thread_id from thread_members where user_id = me and other_id is not null order by last_number desc',
   ],
+  [/calendars\//, 'secret from calendar_addresses where user_id = me'],
   [/sessions\//, 'id from mirror_sessions where user_id = me'],
   [/card\//, 'card_code from memberships where user_id = me'],
   [/perks\//, 'id from brand_perks'],

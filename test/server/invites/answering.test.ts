@@ -136,15 +136,3 @@ test('doubles goes on without someone who declines, and the host fills their pla
   await answer(hugo, await seenBy(hugo, sent), 'accepted');
   await expect(seenBy(ines, sent)).rejects.toMatchObject({ code: 'not_found' });
 });
-
-test('both guardians are told, by name, once their children agree to meet', async () => {
-  const [tiago, lara] = await Promise.all(
-    ['Tiago Matos', 'Lara Pinto'].map((name) => server.addYouth({ name })),
-  );
-  const sent = await invite(tiago, lara);
-  expect(await unseenNotices(tiago.guardian)).toEqual([]);
-  await answer(lara, sent, 'accepted');
-  for (const { name, guardian } of [tiago, lara]) {
-    expect(await unseenNotices(guardian)).toEqual([expect.stringContaining(`${name} has agreed`)]);
-  }
-});

@@ -1,0 +1,60 @@
+import { calendarApi } from '@core/api/schedule';
+import { deleteAccount } from '@server/privacy/deletion';
+import { expect, test } from 'vitest';
+import { agree, anaAndMarta, invite, withdraw } from '../../support/invites';
+import { leagueOf } from '../../support/leagues';
+import { serverAt } from '../club/stoppedClock';
+import { addCourt } from '../courts/anyCourt';
+
+const server = await serverAt('2031-03-04T09:00:00Z');
+const newAddress = async (player) => (await player.call(calendarApi.replaceAddress)).url;
+const statusOf = async (url) => (await fetch(url)).status;
+
+async function linesAt(url, name) {
+  const unfolded = (await (await fetch(url)).text()).replace(/\r\n[ \t]/g, '');
+  return unfolded.match(new RegExp(`(?<=^${name}:).*`, 'gm')) ?? [];
+}
+
+test('a calendar follows agreed matches and booked fixtures, and keeps those played', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  const url = await newAddress(ana);
+  expect((await fetch(url)).headers.get('content-type')).toBe('text/calendar; charset=utf-8');
+  expect(await linesAt(url, 'BEGIN')).toEqual(['VCALENDAR']);
+
+  const court = await addCourt(marta, { name: 'Jamor' });
+  await agree(ana, marta, {
+    startsAt: '2031-03-05T18:00:00Z',
+    courtId: court.id,
+    note: 'Gate code 4411',
+  });
+  const cancelled = await agree(ana, marta, { startsAt: '2031-03-06T18:00:00Z' });
+  await invite(marta, ana, { startsAt: '2031-03-08T18:00:00Z' });
+  await (await leagueOf(server, [ana, marta])).book('2031-03-09T10:00:00Z');
+  await withdraw(marta, cancelled);
+
+  server.clock.set('2031-03-07T09:00:00Z');
+  expect(await linesAt(url, 'DTSTART')).toEqual(['20310305T180000Z', '20310309T100000Z']);
+  expect(await linesAt(url, 'SUMMARY')).toEqual([
+    'Tennis singles with Marta Reis',
+    'Winter League: Tennis singles with Marta Reis',
+  ]);
+  expect(await linesAt(url, 'LOCATION')).toEqual([
+    'Jamor\\, Rua do Ouro 1\\, Lisbon',
+    'Riverside Club\\, Court 2\\, Lisbon',
+  ]);
+  expect(String(await linesAt(url, 'DESCRIPTION'))).not.toContain('Gate code');
+});
+
+test('an address stops working once it is replaced, turned off, or its owner has left', async () => {
+  const ana = await server.addUser();
+  const first = await newAddress(ana);
+  const second = await newAddress(ana);
+  expect([await statusOf(first), await statusOf(second)]).toEqual([404, 200]);
+  expect(await ana.call(calendarApi.address)).toEqual({ url: second });
+  await ana.call(calendarApi.removeAddress);
+  expect(await statusOf(second)).toBe(404);
+
+  const third = await newAddress(ana);
+  await server.act((ctx) => deleteAccount(ctx, ana.id));
+  expect(await statusOf(third)).toBe(404);
+});
