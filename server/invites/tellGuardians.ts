@@ -1,8 +1,9 @@
 import { isLate } from '@core/schedule';
-import { compact } from 'es-toolkit';
+import { compact, without } from 'es-toolkit';
 import type { Context } from '../context';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import type { Onlooker } from '../visibility/reach';
+import { whenOf } from './news';
 import { loadInviteRow } from './read';
 
 /** After a yes or a move: each guardian learns at once whom their child will meet, when and where. */
@@ -15,9 +16,11 @@ export async function tellGuardians(
   const row = await loadInviteRow(ctx, inviteId);
   const agreedIds = row.players.filter(({ isAgreed }) => isAgreed).map(({ id }) => id);
   const wording = compact([
-    '{name} has agreed to meet someone for a match.',
-    !row.court && 'No place is set.',
+    `{name} has agreed a match with {others} on {when}${row.court ? ', at {court}.' : '. No place is set.'}`,
     isLate(row, row.city.timeZone) && 'That is late in the evening.',
   ]).join(' ');
-  await notifyGuardians(ctx, agreedIds, wording);
+  for (const childId of agreedIds) {
+    const quotes = { court: row.court ?? undefined, others: without(agreedIds, childId) };
+    await notifyGuardians(ctx, [childId], { wording, quotes, when: whenOf(row), isUrgent: true });
+  }
 }

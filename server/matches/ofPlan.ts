@@ -1,6 +1,6 @@
 /** The results of a match plan. */
 import type { MatchSummary } from '@core/api/matchShapes';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import type { Onlooker } from '../visibility/reach';
@@ -23,7 +23,10 @@ const resultsQuery = preparedOnce((db) =>
     .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
     .where(
       and(
-        isResultOf(sql.placeholder('inviteId')),
+        or(
+          isResultOf(sql.placeholder('inviteId')),
+          sql`matches.fixture_id = (select plan.fixture_id from invites plan where plan.id = ${sql.placeholder('inviteId')})`,
+        ),
         eq(matchPlayers.userId, sql.placeholder('userId')),
       ),
     )
@@ -31,7 +34,7 @@ const resultsQuery = preparedOnce((db) =>
     .prepare('plan_results'),
 );
 
-/** As one of its players sees them, in the order logged. A rematch makes a second. */
+/** As one of its players sees them, in the order logged, with its fixture's. A rematch makes a second. */
 export async function loadPlanResults(
   ctx: Context,
   player: Onlooker,

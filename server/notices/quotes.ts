@@ -1,6 +1,7 @@
 /** Users' text in a notice is kept apart from its wording, so that it passes the gate on reading. */
 import { id } from '@core/api/fields';
 import { courtLabel, courtName, eventName, groupName } from '@core/api/texts';
+import { firstName } from '@core/text';
 import { sql } from 'drizzle-orm';
 import { lowerFirst, upperFirst } from 'es-toolkit';
 import { z } from 'zod';
@@ -9,24 +10,40 @@ import type { Context } from '../context';
 const quoted = (name: z.ZodString) => z.object({ id, name }).optional();
 
 /** What "{event}" and the like stand for in a wording. */
-export const quotesSchema = z.object({
+const quotedNames = z.object({
   event: quoted(eventName),
   court: quoted(courtName),
   group: quoted(groupName),
   /** With its event's id. */
   fixtureCourt: quoted(courtLabel()),
 });
+export const quotesSchema = quotedNames.extend({
+  /** The players whom "{others}" stands for. Their first names are looked up on reading. */
+  others: z.array(id).optional(),
+});
 export type Quotes = z.infer<typeof quotesSchema>;
+type QuotedName = keyof typeof quotedNames.shape;
 
-const MARKS = new RegExp(`(, )?\\{(${Object.keys(quotesSchema.shape).join('|')})\\}`, 'g');
+const MARKS = new RegExp(`(, )?\\{(${Object.keys(quotedNames.shape).join('|')})\\}`, 'g');
+
+// The app fills in "{name}" and "{when}" afterwards, so no quote may look like either.
+const withoutMarks = (text: string): string => text.replace(/\{(\w+)\}/g, '($1)');
+
+const inWords = new Intl.ListFormat('en-GB');
+
+export function fillOthers(wording: string, names: string[]): string {
+  return wording.replace(
+    '{others}',
+    () => withoutMarks(inWords.format(names.map(firstName))) || 'someone',
+  );
+}
 
 /** A quote of which nothing is left takes the comma before it along. */
 export function fillQuotes(wording: string, stored: Quotes, readable: Quotes): string {
-  const filled = wording.replace(MARKS, (_, comma = '', key: keyof Quotes) => {
+  const filled = wording.replace(MARKS, (_, comma = '', key: QuotedName) => {
     const name = readable[key]?.name;
     if (!name) return '';
-    // The app fills in "{name}" and "{when}" afterwards, so no quote may look like either.
-    const text = name.replace(/\{(\w+)\}/g, '($1)');
+    const text = withoutMarks(name);
     return comma + (name === stored[key]?.name ? text : lowerFirst(text));
   });
   return upperFirst(filled);
@@ -35,7 +52,7 @@ export function fillQuotes(wording: string, stored: Quotes, readable: Quotes): s
 /** Puts a stand-in wherever a notice quotes something that an operator removed. */
 export async function replaceQuotes(
   { db }: Context,
-  key: keyof Quotes,
+  key: QuotedName,
   removed: { id: string; name: string },
 ): Promise<void> {
   await db.execute(sql`update notices set quotes = quotes || ${JSON.stringify({ [key]: removed })}

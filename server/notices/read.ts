@@ -3,7 +3,7 @@ import { HIGHEST_BADGE, PAGE_SIZE, type Page, type Person } from '@core/api/fiel
 import { notice, type Notice, type noticesApi } from '@core/api/notices';
 import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
@@ -14,7 +14,7 @@ import { preparedOnce } from '../db/prepared';
 import { nameOnly, personColumns, toPerson } from '../visibility/people';
 import type { Onlooker } from '../visibility/reach';
 import { limitText } from '../visibility/text/limitText';
-import { fillQuotes, quotesSchema } from './quotes';
+import { fillOthers, fillQuotes, quotesSchema } from './quotes';
 import { IS_UNSEEN, notices } from './tables';
 
 const reader = alias(users, 'reader');
@@ -26,6 +26,10 @@ const selectNotices = (db: Database, which: SQL | undefined, limit: number) =>
       at: notices.createdAt,
       isNew: sql<boolean>`${IS_UNSEEN}`,
       actor: personColumns,
+      otherNames: sql<string[]>`array(select other.name
+        from jsonb_array_elements_text(${notices.quotes}->'others') as quoted (id)
+        cross join lateral (select name from users other
+          where other.id = quoted.id::uuid and other.standing <> 'deleted' limit 1) as other)`,
       // A child is named to their guardian, across the line.
       isFamily: sql<boolean>`${users.standing} <> 'deleted'
         and (${users.guardianId} = ${reader.id} or ${reader.guardianId} = ${users.id})`,
@@ -50,14 +54,14 @@ function actorOf(viewer: Onlooker, { actor, isFamily }: NoticeRow): Person | nul
 async function toNotices(ctx: Context, viewer: Viewer, rows: NoticeRow[]): Promise<Notice[]> {
   if (rows.length === 0) return [];
   const stored = rows.map((row) => ({
-    ...row,
+    ...omit(row, ['otherNames']),
     at: row.at.toISOString(),
     actor: actorOf(viewer, row),
   }));
   const readable = await limitText(ctx, viewer, quotingNotices, stored, { isAimed: true });
   return readable.map(({ quotes, wording, ...rest }, at) => ({
     ...rest,
-    wording: fillQuotes(wording, stored[at].quotes, quotes),
+    wording: fillQuotes(fillOthers(wording, rows[at].otherNames), stored[at].quotes, quotes),
   }));
 }
 

@@ -12,7 +12,6 @@ import { requireLiveDraw } from '../phases';
 import { announce, followersOf, refreshScreens, saveEvent } from '../announce';
 import { stateOf, type StoredEvent } from '../stored';
 import { fixtures } from '../tables';
-import { callOffPlans } from './callOffPlans';
 
 export interface FixtureAddress {
   id: string;
@@ -47,10 +46,6 @@ export async function bookFixture(
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: booking });
   refreshScreens(ctx, event);
   if (!isUnplayed(outcome)) return;
-  const earlier = event.fixtures.find((fixture) => fixture.no === no)?.startsAt;
-  // A new time from the organiser replaces the one that its players had arranged.
-  if (booking.startsAt && +booking.startsAt !== Date.parse(earlier ?? ''))
-    await callOffPlans(ctx, id, (planned) => planned === no);
   const sides = event.entries.filter((entry) => [outcome.a, outcome.b].includes(entry.id));
   const at = booking.startsAt?.toISOString();
   await announce(ctx, event, {
