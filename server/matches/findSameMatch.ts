@@ -3,6 +3,7 @@ import { Refusal } from '@core/api/errors';
 import { haveSameSides, isSameResult, matchingSide, mayMake, playerIdsOf } from '@core/matches';
 import { scoreSeenBy, writeScore } from '@core/scoring';
 import { daysAfter, type Day } from '@core/time';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { minBy } from 'es-toolkit';
 import type { Context } from '../context';
@@ -11,6 +12,8 @@ import { matches, type Match, type Telling } from './tables';
 
 /** Short of a week, so that a weekly match isn't taken for the one before. */
 const DAYS_APART = 6;
+/** An event's result often bears its round's day, and not the day on which it was played. */
+const DAYS_APART_IN_EVENT = 30;
 
 interface Search {
   /** The sender's answer, once they have been asked. */
@@ -27,7 +30,8 @@ async function loadCandidates(
   { lineUp, sport, playedOn, inviteId, fixtureId, organiserId }: Telling,
   { exceptId, days = [] }: Search,
 ): Promise<Match[]> {
-  const span = [daysAfter(playedOn, -DAYS_APART), daysAfter(playedOn, DAYS_APART), ...days].sort();
+  const around = [-DAYS_APART_IN_EVENT, DAYS_APART_IN_EVENT].map((by) => daysAfter(playedOn, by));
+  const span = [...around, ...days].sort();
   const isNear = sql`${matches.id} in (
     select match_id from match_players
       where user_id = ${playerIdsOf(lineUp)[0]} and played_on between ${span[0]} and ${span.at(-1)}
@@ -50,7 +54,17 @@ export function isRepeatOf(match: Match, telling: Telling): boolean {
   return match.playedOn === telling.playedOn && isSameResult(match, telling);
 }
 
-function sharesOrigin(match: Match, { inviteId, fixtureId }: Telling): boolean {
+const daysApart = (match: Match, telling: Telling): number =>
+  Math.abs(differenceInCalendarDays(parseISO(match.playedOn), parseISO(telling.playedOn)));
+
+function isAlike(match: Match, telling: Telling): boolean {
+  const isOfEvent = Boolean(match.organiserId ?? telling.organiserId);
+  return isSameResult(match, telling) && (isOfEvent || daysApart(match, telling) <= DAYS_APART);
+}
+
+/** Whatever its score: of the telling's plan or fixture, or played in an event that very day. */
+function sharesOrigin(match: Match, { inviteId, fixtureId, playedOn }: Telling): boolean {
+  if (match.organiserId && match.playedOn === playedOn) return true;
   return [inviteId, fixtureId].some((id) => id && [match.inviteId, match.fixtureId].includes(id));
 }
 
@@ -76,11 +90,10 @@ export async function findSameMatch(
   if (awaiting || telling.isRematch) return awaiting;
   if (repeated.length > 0 || search.isSameMatch === false) return repeated[0];
 
-  const distance = ({ playedOn }: Match): number =>
-    Math.abs(Date.parse(playedOn) - Date.parse(telling.playedOn));
-  const alike = candidates.filter((match) => isSameResult(match, telling));
+  const alike = candidates.filter((match) => isAlike(match, telling));
   const probable =
-    candidates.find((match) => sharesOrigin(match, telling)) ?? minBy(alike, distance);
+    minBy(alike, (match) => daysApart(match, telling)) ??
+    candidates.find((match) => sharesOrigin(match, telling));
   if (probable && search.isSameMatch === undefined) throw question(probable, telling);
   return probable;
 }

@@ -1,0 +1,96 @@
+/** The people of the model test, and the truth about what they played and wrote. */
+import { healthApi } from '@core/api/club/health';
+import { Refusal } from '@core/api/errors';
+import { dayIn, daysAfter, type Day } from '@core/time';
+import { matches } from '@server/matches/tables';
+import { notices } from '@server/notices/tables';
+import { ledger } from '@server/ranking/tables';
+import { range } from 'es-toolkit';
+import { Random } from 'random';
+import { addMember } from '../../support/members';
+import { addOperator } from '../../support/operators';
+import type { TestUser } from '../../support/server';
+import { openEvent } from '../../support/tournaments';
+import type { serverAt } from '../club/stoppedClock';
+
+/** A match that really took place. No two have the same first sets, so any telling can be traced. */
+export interface Played {
+  winner: TestUser;
+  loser: TestUser;
+  firstSets: string;
+  day: Day;
+  inviteId?: string;
+  fixtureNo?: number;
+}
+
+const WON_SETS = ['6-0', '6-1', '6-2', '6-3', '6-4', '7-5', '7-6'];
+export const reversed = (sets: string) => sets.replace(/(\d+)-(\d+)/g, '$2-$1');
+
+export async function openWorld(server: Awaited<ReturnType<typeof serverAt>>, seed: number) {
+  const chance = new Random(seed);
+  const today = () => dayIn('Europe/Lisbon', server.clock.now());
+  const players = await Promise.all(
+    range(4).map((n) => addMember(server, { name: `Player ${n}` })),
+  );
+  const consents = await Promise.all(
+    players.map((player) => player.call(healthApi.connect, { body: { storeName: 'Watch' } })),
+  );
+  const organiser = await server.addUser();
+  const league = await openEvent(organiser, {
+    format: 'league',
+    playersEnterResults: seed % 2 === 0,
+    startDay: daysAfter(today(), -3),
+    endDay: daysAfter(today(), 60),
+  });
+  await league.admit(...players);
+  await league.draw();
+
+  return {
+    server,
+    chance,
+    today,
+    players,
+    organiser,
+    league,
+    operator: await addOperator(server),
+    played: [] as Played[],
+    unusedSets: WON_SETS.flatMap((first) =>
+      WON_SETS.map((second) => `${first} ${reversed(second)}`),
+    ),
+    /** Each text that a player has written in a note and not removed. */
+    notes: new Map<string, TestUser>(),
+
+    /** Gives the day a row in a player's Health. */
+    wearWatch(player: TestUser, day: Day) {
+      const { consentId } = consents[players.indexOf(player)];
+      const days = [{ day, steps: 9000, sleepMinutes: 400, workouts: [] }];
+      return player.call(healthApi.sync, { body: { consentId, days } });
+    },
+
+    /** Sends a request, at times twice. Resolves to its reply or its refusal; a failure throws. */
+    async send<Reply>(request: () => Promise<Reply>): Promise<Reply | Refusal> {
+      const attempt = () =>
+        request().catch((error) => {
+          if (error instanceof Refusal && !error.isPassing) return error;
+          throw error;
+        });
+      const reply = await attempt();
+      if (chance.float() < 0.25) await attempt();
+      return reply;
+    },
+
+    readTables: () =>
+      server.act(async ({ db }) => {
+        const ids = [organiser, ...players].map(({ id }) => id);
+        const all = await db.select().from(matches).orderBy(matches.createdAt);
+        return {
+          matches: all.filter(({ reporterId }) => ids.includes(reporterId)),
+          ledger: await db.select().from(ledger),
+          notices: await db.select().from(notices),
+        };
+      }),
+  };
+}
+
+export type World = Awaited<ReturnType<typeof openWorld>>;
+export type Tables = Awaited<ReturnType<World['readTables']>>;
