@@ -6,6 +6,7 @@ export default defineConfig({
     { name: 'app', testDir: 'test/browser' },
     { name: 'release', testDir: 'test/release' },
   ],
+  globalSetup: './test/support/templateDatabase.ts',
   timeout: 180_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -32,19 +32,31 @@ async function largeCities() {
   return JSON.parse(readFileSync(LARGE_CITIES_FILE, 'utf8'));
 }
 
+const newName = () => `letcord_test_${randomUUID().slice(0, 8)}`;
+
 export async function createEmptyDatabase() {
-  const name = `letcord_test_${randomUUID().slice(0, 8)}`;
+  const name = newName();
+  return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
+}
+
+async function copyDatabase(template: string) {
+  const name = newName();
+  await administer(`create database ${name} template ${template}`);
+  // No test stops PostgreSQL itself, so a commit needn't wait for the disk.
+  await administer(`alter database ${name} set synchronous_commit = off`);
   return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
 }
 
 /** A new, migrated database that knows the world's large cities. */
 export async function createTestDatabase() {
+  const { TEMPLATE_DATABASE } = process.env;
+  if (TEMPLATE_DATABASE) return copyDatabase(TEMPLATE_DATABASE);
   const database = await createEmptyDatabase();
   await migrateDatabase(database.url, async (db) => fillCities(db, await largeCities()));
   return database;
 }
 
-const nameIn = (url: string) => new URL(url).pathname.slice(1);
+export const nameIn = (url: string) => new URL(url).pathname.slice(1);
 
 /** A connection with this application name outlives a cut. */
 export const OBSERVER = 'letcord_observer';
