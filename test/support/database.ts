@@ -49,8 +49,7 @@ async function copyDatabase(template: string) {
 
 /** A new, migrated database that knows the world's large cities. */
 export async function createTestDatabase() {
-  const { TEMPLATE_DATABASE } = process.env;
-  if (TEMPLATE_DATABASE) return copyDatabase(TEMPLATE_DATABASE);
+  if (process.env.TEMPLATE_DATABASE) return copyDatabase(process.env.TEMPLATE_DATABASE);
   const database = await createEmptyDatabase();
   await migrateDatabase(database.url, async (db) => fillCities(db, await largeCities()));
   return database;
