@@ -157,7 +157,12 @@ test(
     await press(page, 'Blocked players');
     await expect(page.getByRole('button', { name: 'Unblock' })).toHaveCount(2);
     await snap(page, 'blocked-players');
-    await page.getByRole('group', { name: 'Hugo Pinto' }).getByRole('button').click();
+    await press(page, 'Report Hugo Pinto');
+    await sendReport();
+    await page
+      .getByRole('group', { name: 'Hugo Pinto' })
+      .getByRole('button', { name: 'Unblock' })
+      .click();
     await expect(page.getByRole('button', { name: 'Unblock' })).toHaveCount(1);
 
     const hugos = await open(hugo, `/chats/with/${ana.id}`);

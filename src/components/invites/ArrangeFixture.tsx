@@ -1,19 +1,16 @@
 /** For a player of an unplayed league fixture: agreeing its time, and writing to the opponent. */
-import { fixturePlansApi } from '@core/api/schedule';
 import type { Tournament } from '@core/api/tournamentShapes';
-import { inviteStatus } from '@core/invites';
 import { hasStarted } from '@core/schedule';
 import type { FixtureView } from '@core/tournament';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAccount, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { callName } from '@/services/format';
-import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
 import { Action, Column, Row } from '../common';
 import InviteTile from './InviteTile';
+import { useFixturePlan } from './useFixturePlan';
 
 interface Props {
   event: Tournament;
@@ -24,14 +21,9 @@ export default function ArrangeFixture({ event, fixture }: Props): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const { id, sport, discipline } = event;
-  const opponents = opponentsToArrangeWith(useAccount().id, event, fixture);
-  const plan = useServerData(
-    fixturePlansApi.get,
-    { params: { id, no: fixture.no } },
-    { enabled: opponents.length > 0 },
-  ).data?.plan;
+  const { opponents, plan, agreedStart } = useFixturePlan(event, fixture);
   if (opponents.length === 0) return null;
-  const hasTime = fixture.startsAt || (plan && inviteStatus(plan, now) === 'accepted');
+  const hasTime = agreedStart ?? fixture.startsAt;
   return (
     <Column gap="sm">
       {plan && <InviteTile invite={plan} />}

@@ -13,6 +13,7 @@ const PARTS = {
     'Other players see your name, photo, city, level, style, usual free times, results and ranking. They never see your e-mail, phone number, date of birth, notes or health data, nor the matches you have agreed with others. The contact that you put on a court or tournament is shown to adults.',
     'Anyone can read the adult ranking, where you are a first name and an initial, a court’s page, and a tournament whose organiser has shared its results. In Settings you can hide from search, and the public ranking then says “Private player”.',
     'Club members see the trips that you plan to their city, and what you write in their groups. Whoever scans your card sees your first name and initial.',
+    'If you make a calendar address for your schedule, whoever has it sees your matches: the players’ names, the time and the place. That includes your calendar’s provider, and those of adults you play. You can replace it or turn it off.',
     'When something is reported, our team sees it and the accounts involved. For a message, that includes the few messages around it. The team can also look up an adult’s account by its address.',
   ],
   'Under 18': [

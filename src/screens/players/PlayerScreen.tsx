@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { dotted } from '@/services/format';
 
 export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
-  const { id, sport } = route.params;
+  const { id, sport, discipline } = route.params;
   const account = useAccount();
   const isOther = id !== account.id;
   const myProfile = useServerData(profileApi.get, {}).data;
@@ -50,7 +50,9 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
                 ))}
               </Row>
             )}
-            {isOther && account.isPlayer && <ContactActions player={player} />}
+            {isOther && account.isPlayer && (
+              <ContactActions player={player} sport={sport} discipline={discipline} />
+            )}
           </Panel>
           {mine && <CompatibilityPanel mine={mine} theirs={player} sport={sport} />}
           <PlayerRecord playerId={id} />

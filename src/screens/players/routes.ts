@@ -1,10 +1,10 @@
-import type { Sport } from '@core/profile';
+import type { Discipline, Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
 import PlayerScreen from './PlayerScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Player: { id: string; sport?: Sport };
+    Player: { id: string; sport?: Sport; discipline?: Discipline };
   }
 }
 

@@ -65,7 +65,7 @@ export default function RankingScreen({
           entry={entry}
           isFirst={index === 0}
           isLast={index === items.length - 1}
-          onOpen={(id) => navigation.navigate('Player', { id, sport })}
+          onOpen={(id) => navigation.navigate('Player', { id, ...contest })}
         />
       )}
       header={

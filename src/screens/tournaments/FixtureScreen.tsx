@@ -3,8 +3,9 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import { involves, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import type { ReactNode } from 'react';
-import { DetailFrame, Placard } from '@/components/common';
+import { Action, DetailFrame, Placard } from '@/components/common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
+import { useFixturePlan } from '@/components/invites/useFixturePlan';
 import FixtureSummary from '@/components/tournaments/fixture/FixtureSummary';
 import ResultEditor from '@/components/tournaments/fixture/ResultEditor';
 import { useDrawView, useTournament } from '@/components/tournaments/useTournament';
@@ -31,6 +32,7 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
   const source = useTournament(id);
   const event = isWithdrawn(source.error) ? undefined : source.data;
   const fixture = useDrawView(event).fixtures[Number(no)];
+  const { opponents, agreedStart, isLoading } = useFixturePlan(event, fixture);
   const toEvent = (): void => navigation.popTo('Tournament', { id }, { merge: true });
 
   if (!event || !fixture) {
@@ -46,9 +48,20 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
       </DetailFrame>
     );
   }
-  return mayEnterResult(account.id, event, fixture) ? (
-    <ResultEditor key={`${id} ${no}`} event={event} fixture={fixture} onSaved={toEvent} />
-  ) : (
-    <FixtureSummary event={event} fixture={fixture} />
-  );
+  if (!mayEnterResult(account.id, event, fixture))
+    return <FixtureSummary event={event} fixture={fixture} />;
+  // A league's players first have a time to agree.
+  if (isLoading || (opponents.length > 0 && !('enter' in route.params))) {
+    const keypad = { id, no, enter: '1' };
+    const enter = (
+      <Action
+        kind="outline"
+        label="Enter the result"
+        onPress={() => navigation.push('Fixture', keypad)}
+      />
+    );
+    return <FixtureSummary event={event} fixture={fixture} footer={enter} />;
+  }
+  const planned = { ...fixture, startsAt: agreedStart ?? fixture.startsAt };
+  return <ResultEditor key={`${id} ${no}`} event={event} fixture={planned} onSaved={toEvent} />;
 }

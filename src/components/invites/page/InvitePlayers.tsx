@@ -33,6 +33,7 @@ function PlayerLine({ player, invite }: { player: Player; invite: Invite }): Rea
   const navigation = useNavigation();
   const { primary } = useColors();
   const { id, name } = player;
+  const { sport, discipline } = invite;
   return (
     <Row>
       <Column grow>
@@ -41,9 +42,7 @@ function PlayerLine({ player, invite }: { player: Player; invite: Invite }): Rea
           title={name}
           detail={describe(player, invite)}
           end={null}
-          onPress={
-            id ? () => navigation.navigate('Player', { id, sport: invite.sport }) : undefined
-          }
+          onPress={id ? () => navigation.navigate('Player', { id, sport, discipline }) : undefined}
         />
       </Column>
       {id && (
@@ -51,7 +50,7 @@ function PlayerLine({ player, invite }: { player: Player; invite: Invite }): Rea
           icon={chatOutline}
           color={primary}
           label={`Chat with ${name}`}
-          onPress={() => navigation.navigate('ChatWith', { playerId: id })}
+          onPress={() => navigation.navigate('ChatWith', { playerId: id, sport, discipline })}
         />
       )}
     </Row>

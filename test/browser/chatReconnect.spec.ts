@@ -1,0 +1,25 @@
+import { say } from '../support/chat';
+import { anaAndMarta } from '../support/invites';
+import { expect, press, shown, test } from './fixtures';
+
+test('a server that answers again wakes the socket, without its wait running out @contacts', async ({
+  server,
+  open,
+}) => {
+  const [ana, marta] = await anaAndMarta(server);
+  await say(server, marta, ana, 'Hello');
+  const page = await open(ana, '/manifest.json');
+  await page.clock.install();
+  await page.goto('/chats');
+  await expect(shown(page, 'Hello')).toBeVisible();
+
+  await server.restart(async () => {
+    await expect(shown(page, 'You’re offline')).toBeVisible();
+    // From here on no timer fires.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.waitForTimeout(500);
+  });
+  const opening = page.waitForEvent('websocket');
+  await press(page, /^Marta Reis/);
+  expect((await opening).url()).toContain('/api/live');
+});
