@@ -1,6 +1,7 @@
 /** What iOS and Android fetch before they let the app open this server's links. */
 import { z } from 'zod';
 import { endpoint } from './endpoint';
+import { appText } from './texts';
 
 export const appLinksApi = {
   apple: endpoint({
@@ -12,8 +13,8 @@ export const appLinksApi = {
       applinks: z.object({
         details: z.array(
           z.object({
-            appIDs: z.array(z.string()),
-            components: z.array(z.object({ '/': z.string() })),
+            appIDs: z.array(appText),
+            components: z.array(z.object({ '/': appText })),
           }),
         ),
       }),
@@ -26,11 +27,11 @@ export const appLinksApi = {
     access: 'public',
     reply: z.array(
       z.object({
-        relation: z.array(z.string()),
+        relation: z.array(appText),
         target: z.object({
-          namespace: z.string(),
-          package_name: z.string(),
-          sha256_cert_fingerprints: z.array(z.string()),
+          namespace: appText,
+          package_name: appText,
+          sha256_cert_fingerprints: z.array(appText),
         }),
       }),
     ),

@@ -7,6 +7,7 @@ import type { StoreAge } from './types';
 // On earlier versions the library answers "18 or over", whoever asks.
 const FIRST_IOS_WITH_AGE_RANGE = 26;
 
+// It doesn't ask `isEligibleForAgeFeaturesAsync`: youth are kept apart with or without a law.
 export const deviceStoreAge: StoreAge | undefined = {
   async readRange() {
     if (parseInt(String(Platform.Version), 10) < FIRST_IOS_WITH_AGE_RANGE) return null;
