@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
-import { done, id, idParams, person, queryList, sport } from './fields';
+import { done, id, idParams, person, queryList, requiredLine, sport } from './fields';
 import {
   disputeReason,
   matchDetail,
@@ -84,6 +84,14 @@ export const matchesApi = {
     path: '/api/match-log/players',
     summary: 'Whom I played lately, then my connections',
     access: 'player',
+    reply: z.object({ items: z.array(person) }),
+  }),
+  playersOfOtherSports: endpoint({
+    method: 'GET',
+    path: '/api/match-log/other-players',
+    summary: 'Players of my city by name, among those who list another sport than this one',
+    access: 'player',
+    query: z.object({ sport, name: requiredLine(60, 'Enter a name.') }),
     reply: z.object({ items: z.array(person) }),
   }),
   prefill: endpoint({

@@ -3,17 +3,18 @@ import type { ReplyOf } from '@core/api/endpoint';
 import type { Person } from '@core/api/fields';
 import type { matchesApi } from '@core/api/matches';
 import { playerIdsOf } from '@core/matches';
-import type { Sport } from '@core/profile';
+import { SPORTS, type Sport } from '@core/profile';
 import { classOfSide, pointsForWin, type RankClass } from '@core/ranking';
 import { otherSide } from '@core/scoring';
 import { foldForSearch } from '@core/text';
 import { and, desc, eq, inArray, ne, or } from 'drizzle-orm';
-import { compact, uniq, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy, without } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courtRefColumns, courtVisibleTo } from '../courts/lookup';
 import { courts } from '../courts/tables';
+import { searchPlayers } from '../players/search';
 import { loadPoints } from '../ranking/placings';
 import { nameOnly } from '../visibility/people';
 import { reachable, requireReach, type Purpose } from '../visibility/reach';
@@ -62,6 +63,21 @@ export async function listUsualPlayers(ctx: Context, viewer: Viewer): Promise<Pe
   return uniqBy(compact(inOrder), ({ id, name }) => id ?? foldForSearch(name)).slice(
     0,
     MOST_SUGGESTED,
+  );
+}
+
+/** A match is logged with whoever played it, also someone whose profile lacks that sport. */
+export async function findInOtherSports(
+  ctx: Context,
+  viewer: Viewer,
+  { sport, name }: { sport: Sport; name: string },
+): Promise<Person[]> {
+  const pages = await Promise.all(
+    without(SPORTS, sport).map((other) => searchPlayers(ctx, viewer, { sport: other, name })),
+  );
+  return uniqBy(
+    pages.flatMap(({ items }) => items),
+    ({ id }) => id,
   );
 }
 

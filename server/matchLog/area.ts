@@ -2,7 +2,7 @@
 import { matchesApi } from '@core/api/matches';
 import type { Area } from '../area';
 import { route, type Route } from '../http/route';
-import { listUsualPlayers, loadPrefill, pointsAtStake } from './aids';
+import { findInOtherSports, listUsualPlayers, loadPrefill, pointsAtStake } from './aids';
 import { editMatch } from './edit';
 import { logMatchOnce } from './log';
 
@@ -13,6 +13,9 @@ const routes: Route[] = [
   ),
   route(matchesApi.usualPlayers, async (ctx, { viewer }) => ({
     items: await listUsualPlayers(ctx, viewer),
+  })),
+  route(matchesApi.playersOfOtherSports, async (ctx, { viewer, query }) => ({
+    items: await findInOtherSports(ctx, viewer, query),
   })),
   route(matchesApi.prefill, (ctx, { viewer, query }) => loadPrefill(ctx, viewer, query)),
   route(matchesApi.stakes, async (ctx, { viewer, query }) => ({

@@ -1,10 +1,12 @@
 /** A sheet that picks one player: from suggestions, from the city by name or, if allowed, a guest. */
 import { travelApi } from '@core/api/club/travel';
 import type { Person } from '@core/api/fields';
+import { matchesApi } from '@core/api/matches';
 import { playersApi } from '@core/api/players';
 import type { Sport } from '@core/profile';
 import { foldForSearch } from '@core/text';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
+import { differenceBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useDebounced, useServerData } from '@/hooks';
 import { formatTraits } from '@/services/format';
@@ -21,6 +23,8 @@ interface Props {
   suggestions?: { title: string; people: Person[] };
   takenIds?: (string | null | undefined)[];
   allowsGuest?: boolean;
+  /** A typed name also finds players who don't list this sport. */
+  allowsOtherSports?: boolean;
   /** Searches the members of this trip's city, in place of my own city. */
   trip?: { id: string; cityName: string };
 }
@@ -32,6 +36,7 @@ function Candidates({
   suggestions,
   takenIds = [],
   allowsGuest,
+  allowsOtherSports,
   trip,
 }: Props): ReactNode {
   const [typed, setTyped] = useState('');
@@ -48,6 +53,12 @@ function Candidates({
     { keepPrevious: true, enabled: trip !== undefined },
   );
   const found = trip ? away : atHome;
+  const searchesOtherSports = Boolean(allowsOtherSports && query.name);
+  const inOtherSports = useServerData(
+    matchesApi.playersOfOtherSports,
+    { query },
+    { enabled: searchesOtherSports },
+  ).data?.items;
 
   const isFree = ({ id }: Person): boolean => id === null || !takenIds.includes(id);
   const suggested = (suggestions?.people ?? []).filter(
@@ -57,6 +68,12 @@ function Candidates({
     found.data?.items.filter(
       (player) => isFree(player) && !suggested.some(({ id }) => id === player.id),
     ) ?? [];
+
+  const unlisted = differenceBy(
+    inOtherSports ?? [],
+    [...suggested, ...others],
+    ({ id }) => id,
+  ).filter(isFree);
 
   function pick(person: Person): void {
     onClose();
@@ -101,6 +118,21 @@ function Candidates({
           </Panel>
         </>
       )}
+      {unlisted.length > 0 && (
+        <>
+          <Heading>From other sports</Heading>
+          <Panel tight>
+            {unlisted.map((person) => (
+              <ItemRow
+                key={person.id}
+                person={person}
+                title={person.name}
+                onPress={() => pick(person)}
+              />
+            ))}
+          </Panel>
+        </>
+      )}
       {allowsGuest && name !== '' && (
         <Panel tight>
           <ItemRow
@@ -112,7 +144,7 @@ function Candidates({
         </Panel>
       )}
       {!found.data && <Waiting source={found} />}
-      {found.data && suggested.length + others.length === 0 && (
+      {found.data && suggested.length + others.length + unlisted.length === 0 && (
         <Words tone="muted">
           {trip ? `No member in ${trip.cityName} matches.` : 'No player of your city matches.'}
         </Words>

@@ -229,6 +229,19 @@ test('the latest opponents are offered first, guests too', async () => {
   expect(items.map(({ id, name }) => id ?? name)).toEqual([marta.id, 'Zé', rui.id]);
 });
 
+test('a player who lacks the sport is found by name, and earns its points', async () => {
+  const [ana, zita] = [
+    await server.addUser({ sports: ['padel'] }),
+    await server.addUser({ name: 'Zita Mota' }),
+  ];
+  const query = { sport: 'padel', name: 'zit' } as const;
+  expect((await ana.call(matchesApi.playersOfOtherSports, { query })).items).toMatchObject([
+    { id: zita.id },
+  ]);
+  await playMatch(ana, zita, { sport: 'padel' });
+  expect(await pointsOf([ana, zita], { sport: 'padel' })).toEqual([30, 5]);
+});
+
 test('one account sends at most 100 results a day', async () => {
   const [ana, rui] = await players(2);
   for (let sent = 0; sent < 100; sent++) await logWin(ana, rui);

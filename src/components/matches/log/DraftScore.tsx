@@ -77,6 +77,7 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
         suggestions={{ title: 'Recent players and contacts', people: usual }}
         takenIds={[...partners, ...opponents].map((person) => person?.id)}
         allowsGuest
+        allowsOtherSports
       />
     </>
   );

@@ -28,7 +28,7 @@ function aimedAtPlayer(player, statuses: { adult: number; youth: number }): Expe
   const logging = { access: 'player', ...statuses, blocked: statuses.adult } as const;
   const against = { query: { opponentId: id } };
   return [
-    { route: matchesApi.log, input: () => ({ body: matchBody(player) }), ...logging },
+    { route: matchesApi.log, input: () => ({ body: matchBody(player) }), ...logging, blocked: 404 },
     { route: matchesApi.stakes, input: { query: { ...singles, opponentIds: [id] } }, ...logging },
     {
       route: matchesApi.prefill,
@@ -53,6 +53,12 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
     ...aimedAtPlayer(owner, { adult: 200, youth: 404 }),
     ...aimedAtPlayer(child, { adult: 404, youth: 200 }),
     { route: matchesApi.usualPlayers, ...own, access: 'player' },
+    {
+      route: matchesApi.playersOfOtherSports,
+      input: { query: { sport: 'padel', name: owner.name } },
+      ...own,
+      access: 'player',
+    },
     { route: historyApi.awaitingMe, ...own },
     { route: rankingApi.trails, ...own },
     { route: rankingApi.list, input: { query: singles }, ...results },
