@@ -33,7 +33,8 @@ export type ContextLine = z.infer<typeof contextLine>;
 
 const reportCase = reportSummary.extend({
   subjectId: id,
-  reporter: party,
+  /** Null for one that the server raised itself. */
+  reporter: party.nullable(),
   details: z.string(),
   /** As they were when it was sent. They are deleted when it closes. */
   photoIds: z.array(id),

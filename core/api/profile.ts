@@ -2,8 +2,19 @@ import { z } from 'zod';
 import { GOALS, HOURS_IN_WEEK, PACES, SPORTS, STYLES } from '../profile';
 import { fullName } from './accounts';
 import { endpoint } from './endpoint';
-import { cityId, done, idParams, level, slot, sport, text } from './fields';
+import {
+  cityId,
+  done,
+  editVersion,
+  idParams,
+  level,
+  seenVersion,
+  slot,
+  sport,
+  text,
+} from './fields';
 import { photoQuery, photoUpload } from './photos';
+import { ownText } from './texts';
 
 /** How someone plays. */
 export const playProfile = z.object({
@@ -17,8 +28,18 @@ export const playProfile = z.object({
 });
 export type PlayProfile = z.infer<typeof playProfile>;
 
-export const profileForm = playProfile.extend({ name: fullName, cityId });
+export const profileForm = playProfile.extend({ name: fullName, cityId, version: seenVersion });
 export type ProfileForm = z.infer<typeof profileForm>;
+
+const ownProfile = playProfile.extend({
+  name: ownText,
+  about: ownText,
+  cityId,
+  /** In sports that I have taken off my profile. */
+  formerLevels: playProfile.shape.levels,
+  version: editVersion,
+});
+export type OwnProfile = z.infer<typeof ownProfile>;
 
 const preferences = z.object({
   isHidden: z.boolean(),
@@ -33,7 +54,7 @@ export const profileApi = {
     path: '/api/me/profile',
     summary: 'How I play',
     access: 'active',
-    reply: playProfile,
+    reply: ownProfile,
   }),
   update: endpoint({
     method: 'PATCH',

@@ -18,7 +18,14 @@ import {
 export const placing = z.object({ sport, discipline, points: z.int(), position: z.int() });
 export type Placing = z.infer<typeof placing>;
 
-const rankedPlayer = z.object({ position: z.int(), points: z.int(), player: person });
+const rankedPlayer = z.object({
+  position: z.int(),
+  points: z.int(),
+  /** Ranked matches. */
+  won: z.int(),
+  lost: z.int(),
+  player: person,
+});
 export type RankedPlayer = z.infer<typeof rankedPlayer>;
 
 /** What one match gave one player, and what that changed. */
@@ -32,15 +39,25 @@ export const award = z.object({
 });
 export type Award = z.infer<typeof award>;
 
-const rankingQuery = pageQuery.extend({
-  sport,
-  discipline,
-  /** My own unless given. */
-  band: z.enum(AGE_BANDS).optional(),
-  rankClass: queryNumber.pipe(rankClass).optional(),
-  /** Where the first page begins: at the top, or just above me. */
-  from: z.enum(['top', 'me']).default('top'),
+const tableQuery = pageQuery.extend({
+  /** A calendar year, for its season table instead of the ranking. */
+  season: queryNumber.pipe(z.int().min(1900).max(9999)).optional(),
 });
+
+const rankingQuery = tableQuery
+  .extend({
+    sport,
+    discipline,
+    /** My own unless given. */
+    band: z.enum(AGE_BANDS).optional(),
+    rankClass: queryNumber.pipe(rankClass).optional(),
+    /** Where the first page begins: at the top, or just above me. */
+    from: z.enum(['top', 'me']).default('top'),
+  })
+  .refine(({ season, rankClass }) => !season || !rankClass, {
+    error: 'A season table has no classes.',
+    path: ['rankClass'],
+  });
 export type RankingQuery = z.output<typeof rankingQuery>;
 
 const pointsTrail = z.object({
@@ -57,7 +74,7 @@ export const rankingApi = {
   list: endpoint({
     method: 'GET',
     path: '/api/ranking',
-    summary: 'A page of a city’s ranking in my pool, with my own place',
+    summary: 'A page of a city’s ranking or season table in my pool, with my own place',
     access: 'active',
     query: rankingQuery,
     reply: pageOf(rankedPlayer).extend({ mine: placing.nullable(), skipsTop: z.boolean() }),
@@ -72,10 +89,10 @@ export const rankingApi = {
   publicPage: endpoint({
     method: 'GET',
     path: '/r/:cityId/:sport/:discipline',
-    summary: 'A city’s adult ranking, for anyone',
+    summary: 'A city’s adult ranking or season table, for anyone',
     access: 'public',
     params: z.object({ cityId: queryCityId, sport, discipline }),
-    query: pageQuery,
+    query: tableQuery,
     produces: 'text/html',
   }),
 };

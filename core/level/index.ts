@@ -1,2 +1,2 @@
+export * from './measureLevels';
 export * from './readStrength';
-export * from './strength';

@@ -1,60 +1,106 @@
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readStrength, startingStrength, strengthsAfter } from '.';
+import { measureLevels, readStrength } from '.';
+import { daysAfter } from '../time';
 
-const after = (a: number[], b: number[], games: [number, number]) =>
-  strengthsAfter(
-    { a: a.map(startingStrength), b: b.map(startingStrength) },
-    { a: games[0], b: games[1] },
+/** Players are letters, so "ab" is a pair. */
+const result = (a, b, won, lost, day = 0) => ({
+  day: daysAfter('2025-01-01', day),
+  a: [...a],
+  b: [...b],
+  games: { a: won, b: lost },
+});
+const measure = (results, rated = {}) => measureLevels(results, (id) => rated[id] ?? 3);
+
+const PLAYERS = [...'abcdef'];
+const anyResult = fc
+  .tuple(fc.shuffledSubarray(PLAYERS, { minLength: 4 }), fc.constantFrom(1, 2))
+  .chain(([ids, size]) =>
+    fc
+      .tuple(fc.nat(13), fc.nat(13), fc.nat(1500))
+      .map((rest) => result(ids.slice(0, size), ids.slice(-size), ...rest)),
   );
+const anyResults = fc.array(anyResult, { maxLength: 40 });
+const anyLevel = fc.integer({ min: 2, max: 14 }).map((halves) => halves / 2);
+const anyRatings = fc.record(Object.fromEntries(PLAYERS.map((id) => [id, anyLevel])));
+const always = (...parts) => fc.assert(fc.property(...parts), { seed: 5 });
 
 test('a close loss to someone much stronger raises a level', () => {
-  const { a, b } = after([2.5], [4.5], [10, 13]);
-  expect(a[0].mu).toBeGreaterThan(2.5);
-  expect(b[0].mu).toBeLessThan(4.5);
+  const levels = measure([result('a', 'b', 10, 13)], { a: 2.5, b: 4.5 });
+  expect(levels.get('a').level).toBeGreaterThan(2.5);
+  expect(levels.get('b').level).toBeLessThan(4.5);
 });
 
-test('one more game won never lowers a level, and a match lessens the doubt', () => {
-  const level = fc.integer({ min: 2, max: 14 }).map((halves) => halves / 2);
-  fc.assert(
-    fc.property(level, level, fc.nat(17), (own, other, won) => {
-      const [fewer, more] = [won, won + 1].map(
-        (games) => after([own], [other], [games, 18 - games]).a[0],
-      );
-      expect(more.mu).toBeGreaterThan(fewer.mu);
-      if (Math.abs(own - other) <= 2) expect(more.sigma).toBeLessThan(startingStrength(own).sigma);
-    }),
-    { seed: 5 },
-  );
+test('neither the order of results nor that of their sides matters', () =>
+  always(anyResults, anyRatings, (results, rated) => {
+    const turned = results
+      .toReversed()
+      .map(({ day, a, b, games }) => ({ day, a: b, b: a, games: { a: games.b, b: games.a } }));
+    expect(measure(turned, rated)).toEqual(measure(results, rated));
+  }));
+
+test('one more game won raises a level', () =>
+  always(anyResults, anyRatings, fc.nat(17), (results, rated, won) => {
+    const [fewer, more] = [won, won + 1].map((games) =>
+      measure([...results, result('a', 'z', games, 18 - games, 1500)], rated).get('a'),
+    );
+    expect(more.level).toBeGreaterThan(fewer.level);
+  }));
+
+test('one player measured among held others gets the level of the whole fit', () =>
+  always(anyResults, anyRatings, (results, rated) => {
+    const all = [...results, result('a', 'b', 12, 7)];
+    const held = measure(all, rated);
+    const whole = held.get('a');
+    held.delete('a');
+    const own = all.filter(({ a, b }) => [...a, ...b].includes('a'));
+    const alone = measureLevels(own, (id) => rated[id], held);
+    expect([...alone.keys()]).toEqual(['a']);
+    expect(alone.get('a').level).toBeCloseTo(whole.level, 3);
+  }));
+
+test('an old result fades once its players have played on', () => {
+  const after = (days) => measure([result('a', 'b', 3, 12), result('a', 'b', 12, 3, days)]);
+  expect(after(0).get('a').level).toBe(3);
+  expect(after(730).get('a').level).toBeGreaterThan(3.1);
 });
 
-test('doubles says less about one player than singles', () => {
-  const [single, double] = [after([3], [3], [12, 3]), after([3, 3], [3, 3], [12, 3])];
-  expect(double.a[0].sigma).toBeGreaterThan(single.a[0].sigma);
-  expect(double.a[1].mu).toBeGreaterThan(3);
+test('a beginner who never drops a game to a champion still gets a level', () => {
+  const levels = measure(Array(500).fill(result('a', 'b', 12, 0)), { a: 1, b: 7 });
+  expect(levels.get('a').level).toBeGreaterThan(5);
+  expect(levels.get('a').level + levels.get('b').level).toBeCloseTo(8);
+});
+
+test('a loss to someone without a self-rating says little', () => {
+  const levels = measureLevels([result('a', 'b', 4, 12)], (id) => ({ a: 5 })[id]);
+  expect(levels.get('a').level).toBeGreaterThan(4.8);
 });
 
 test.each([
-  [
-    { mu: 4.12, sigma: 0.2 },
-    { level: 4.1, certainty: 'high', suggestion: 4 },
-  ],
-  [
-    { mu: 3.3, sigma: 0.2 },
-    { level: 3.3, suggestion: null },
-  ],
-  [
-    { mu: 4.4, sigma: 0.6 },
-    { certainty: 'low', suggestion: null },
-  ],
-  [
-    { mu: 0.2, sigma: 0.2 },
-    { level: 1, suggestion: 1 },
-  ],
-  [
-    { mu: 8, sigma: 0.2 },
-    { level: 7, suggestion: 7 },
-  ],
-])('beside a self-rated 3.0, %j reads as %j', (strength, reading) => {
-  expect(readStrength({ ...strength, matches: 8 }, 3)).toMatchObject(reading);
+  ['one opponent', 'a', ['b'], 'low'],
+  ['three opponents', 'a', [...'bcd'], 'fair'],
+  ['four opponents', 'a', [...'bcde'], 'high'],
+  ['many pairs, always with one partner', 'az', ['bc', 'de', 'fg', 'hi'], 'low'],
+])('24 matches against %s', (_, side, opponents, certainty) => {
+  const results = range(24).map((n) => result(side, opponents[n % opponents.length], 12, 8));
+  expect(readStrength(measure(results).get('a'), 3)).toMatchObject({ matches: 24, certainty });
+});
+
+test('doubles says less about one player than singles', () => {
+  const [single, double] = [result('a', 'b', 12, 3), result('ac', 'bd', 12, 3)].map((only) =>
+    measure([only]).get('a'),
+  );
+  expect(double.doubt).toBeGreaterThan(single.doubt);
+  expect(double.level).toBeGreaterThan(3);
+});
+
+test.each([
+  [4.12, 0.2, { level: 4.1, certainty: 'high', suggestion: 4 }],
+  [3.3, 0.2, { level: 3.3, suggestion: null }],
+  [4.4, 0.6, { certainty: 'low', suggestion: null }],
+  [0.2, 0.2, { level: 1, suggestion: 1 }],
+  [8, 0.2, { level: 7, suggestion: 7 }],
+])('beside a self-rated 3.0, %d ± %d reads as %j', (level, doubt, reading) => {
+  expect(readStrength({ level, doubt, matches: 8, opponents: 8 }, 3)).toMatchObject(reading);
 });

@@ -1,3 +1,4 @@
 export * from './classes';
 export * from './contest';
 export * from './points';
+export * from './season';

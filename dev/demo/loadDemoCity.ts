@@ -1,5 +1,6 @@
 import { users } from '@server/accounts/tables';
 import { contextOf, inTransaction, type Runtime } from '@server/context';
+import { measureStaleLevels } from '@server/matches/strengths';
 import { addCast } from './cast';
 import { addDemoChat } from './chat';
 import { addDemoClub } from './club';
@@ -29,5 +30,6 @@ export function loadDemoCity(runtime: Runtime): Promise<void> {
     if ((await ctx.db.$count(users)) > 0) return;
     const cast = await addCast(ctx);
     for (const step of STEPS) await step(ctx, cast);
+    await measureStaleLevels(ctx);
   });
 }

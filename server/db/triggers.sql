@@ -5,28 +5,28 @@ begin;
 
 -- Takes a row that no other transaction holds, or adds one, so confirmations never wait on a tally.
 create or replace function shift_rank_tally(
-  in_city integer, in_band text, in_sport text, in_discipline text, at_points integer, change bigint
+  in_city integer, in_band text, in_sport text, in_discipline text, in_season integer, at_points integer, change bigint
 ) returns void language plpgsql as $$
 begin
   update rank_tallies set players = players + change where id = (
     select id from rank_tallies
-    where (city_id, band, sport, discipline, points) = (in_city, in_band, in_sport, in_discipline, at_points)
+    where (city_id, band, sport, discipline, season, points) = (in_city, in_band, in_sport, in_discipline, in_season, at_points)
     limit 1 for update skip locked);
   if not found then
-    insert into rank_tallies (city_id, band, sport, discipline, points, players)
-    values (in_city, in_band, in_sport, in_discipline, at_points, change);
+    insert into rank_tallies (city_id, band, sport, discipline, season, points, players)
+    values (in_city, in_band, in_sport, in_discipline, in_season, at_points, change);
   end if;
 end $$;
 
 create or replace function tally_rank_entries() returns trigger language plpgsql as $$
 begin
   if tg_op <> 'INSERT' then
-    perform shift_rank_tally(city_id, band, sport, discipline, points, -count(*))
-    from old_entries where band is not null group by city_id, band, sport, discipline, points;
+    perform shift_rank_tally(city_id, band, sport, discipline, season, points, -count(*))
+    from old_entries where band is not null group by city_id, band, sport, discipline, season, points;
   end if;
   if tg_op <> 'DELETE' then
-    perform shift_rank_tally(city_id, band, sport, discipline, points, count(*))
-    from new_entries where band is not null group by city_id, band, sport, discipline, points;
+    perform shift_rank_tally(city_id, band, sport, discipline, season, points, count(*))
+    from new_entries where band is not null group by city_id, band, sport, discipline, season, points;
   end if;
   return null;
 end $$;
@@ -42,10 +42,22 @@ commit;
 
 begin;
 
+create or replace trigger tally_inserts after insert on season_entries
+  referencing new table as new_entries execute function tally_rank_entries();
+create or replace trigger tally_updates after update on season_entries
+  referencing old table as old_entries new table as new_entries execute function tally_rank_entries();
+create or replace trigger tally_deletes after delete on season_entries
+  referencing old table as old_entries execute function tally_rank_entries();
+
+commit;
+
+begin;
+
 -- Points follow a player to a new city.
 create or replace function move_rank_entries() returns trigger language plpgsql as $$
 begin
   update rank_entries set city_id = new.city_id where user_id = new.id;
+  update season_entries set city_id = new.city_id where user_id = new.id;
   return null;
 end $$;
 

@@ -11,6 +11,7 @@ import { setNote } from './lines';
 import { loadPlayerRecord } from './playerRecord';
 import { reportMatch } from './reportMatch';
 import { exportMatches } from './sheet';
+import { measureLevelsJob, measureStaleLevels } from './strengths';
 import { loadWinRecord } from './winRecords';
 
 const matchRoutes: Route[] = [
@@ -48,5 +49,6 @@ const historyRoutes: Route[] = [
 
 export const matchesArea: Area = {
   routes: [...matchRoutes, ...historyRoutes],
-  sweeps: [expireMatches],
+  jobs: [measureLevelsJob],
+  sweeps: [expireMatches, measureStaleLevels],
 };

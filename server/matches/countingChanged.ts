@@ -1,5 +1,9 @@
+import { playerIdsOf } from '@core/matches';
+import { compact } from 'es-toolkit';
 import type { Context } from '../context';
-import { measureStrengths, restoreStrengths } from './strengths';
+import { markLevelsStale } from '../players/markLevelsStale';
+import { flagBurst } from './flagBurst';
+import { refreshSeason } from './refreshSeason';
 import type { Match } from './tables';
 
 /**
@@ -11,6 +15,13 @@ export async function countingChanged(
   was: Match | null,
   is: Match | null,
 ): Promise<void> {
-  if (was) await restoreStrengths(ctx, was);
-  if (is) await measureStrengths(ctx, is);
+  for (const match of compact([was, is])) {
+    const { lineUp, sport } = match;
+    await markLevelsStale(
+      ctx,
+      playerIdsOf(lineUp).map((userId) => ({ userId, sport })),
+    );
+    await refreshSeason(ctx, match);
+  }
+  if (is?.score.winner) await flagBurst(ctx, is, is.score.winner);
 }

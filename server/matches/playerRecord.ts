@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { loadPlayProfile } from '../players/profile';
 import { loadPlacings } from '../ranking/placings';
 import { requireReach } from '../visibility/reach';
+import { strengthColumns } from './strengths';
 import { strengths } from './tables';
 import { loadWinRecord, loadWinRecords } from './winRecords';
 
@@ -19,7 +20,10 @@ export async function loadPlayerRecord(
   await requireReach(ctx, viewer, 'approach', [playerId]);
   const [{ levels }, measured, placings, recordIn, headToHead] = await Promise.all([
     loadPlayProfile(ctx, playerId),
-    ctx.db.select().from(strengths).where(eq(strengths.userId, playerId)),
+    ctx.db
+      .select({ ...strengthColumns, sport: strengths.sport })
+      .from(strengths)
+      .where(eq(strengths.userId, playerId)),
     loadPlacings(ctx, playerId),
     loadWinRecords(ctx, playerId),
     playerId === viewer.id ? recordOf([]) : loadWinRecord(ctx, viewer.id, { opponentId: playerId }),

@@ -1,75 +1,114 @@
-import { startingStrength, strengthsAfter } from '@core/level';
-import { hasGuest, playerIdsOf, userIdsIn } from '@core/matches';
-import { STARTING_LEVEL } from '@core/profile';
-import { gamesWon, SIDES } from '@core/scoring';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { mapValues } from 'es-toolkit';
-import type { Context } from '../context';
-import { proposed } from '../db/upsert';
-import { listings } from '../players/tables';
-import { matches, strengths, type Match } from './tables';
+/** Keeps the stored levels in step with the results that stand, away from any player's request. */
+import { measureLevels, type HeldLevels } from '@core/level';
+import type { Sport } from '@core/profile';
+import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
+import { inTransaction, type Context } from '../context';
+import { enqueue, type Job } from '../jobs/queue';
+import { listings, staleLevels } from '../players/tables';
+import { loadCircle, RESULTS_PER_CIRCLE, type Circle } from './circle';
+import { strengths } from './tables';
 
-type StrengthRow = typeof strengths.$inferSelect;
+const STALE_PER_RUN = 500;
+/** About half a second's work, which is as long as one transaction should take. */
+const RESULTS_PER_RUN = 4 * RESULTS_PER_CIRCLE;
 
-/** Before a first measured match, a player's own rating is the best guess. */
-async function loadStrengths(
-  { db }: Context,
-  { lineUp, sport }: Match,
-): Promise<(userId: string) => StrengthRow> {
-  const userIds = playerIdsOf(lineUp);
-  const known = await db
-    .select()
+export const strengthColumns = {
+  level: strengths.mu,
+  doubt: strengths.sigma,
+  matches: strengths.matches,
+  opponents: strengths.opponents,
+  lastDay: strengths.lastDay,
+};
+
+/** One parameter, however long the list. */
+const isAmong = (column: SQLWrapper, values: unknown[]): SQL =>
+  sql`${column} = any(${sql.param(values)})`;
+
+async function loadHeld({ db }: Context, sport: Sport, userIds: string[]): Promise<HeldLevels> {
+  const rows = await db
+    .select({ userId: strengths.userId, level: strengths.mu, lastDay: strengths.lastDay })
     .from(strengths)
-    .where(and(inArray(strengths.userId, userIds), eq(strengths.sport, sport)));
-  const selfRated = await db
+    .where(and(isAmong(strengths.userId, userIds), eq(strengths.sport, sport)));
+  return new Map(rows.map((row) => [row.userId, row]));
+}
+
+async function loadSelfRated(
+  { db }: Context,
+  sport: Sport,
+  userIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await db
     .select({ userId: listings.userId, level: listings.level })
     .from(listings)
-    .where(and(inArray(listings.userId, userIds), eq(listings.sport, sport)));
-  return (userId) => {
-    const level = selfRated.find((row) => row.userId === userId)?.level ?? STARTING_LEVEL;
-    const guess = { userId, sport, matches: 0, ...startingStrength(level) };
-    return known.find((row) => row.userId === userId) ?? guess;
-  };
+    .where(and(isAmong(listings.userId, userIds), eq(listings.sport, sport)));
+  return new Map(rows.map(({ userId, level }) => [userId, level]));
 }
 
-/** A guest's level is unknown, and an injured player's games say little, so neither is measured. */
-export async function measureStrengths(ctx: Context, match: Match): Promise<void> {
-  if (hasGuest(match.lineUp) || match.score.ending !== 'completed') return;
-  const strengthOf = await loadStrengths(ctx, match);
-  const before = mapValues(match.lineUp, (seats) => userIdsIn(seats).map(strengthOf));
-  const after = strengthsAfter(before, gamesWon(match.score.sets));
-  const moves = SIDES.flatMap((side) =>
-    before[side].map((from, seat) => ({ from, to: after[side][seat] })),
-  );
-  await ctx.db
-    .insert(strengths)
-    .values(moves.map(({ from, to }) => ({ ...from, ...to, matches: from.matches + 1 })))
-    .onConflictDoUpdate({
-      target: [strengths.userId, strengths.sport],
-      set: proposed('mu', 'sigma', 'matches'),
-    });
-  const strengthShifts = Object.fromEntries(
-    moves.map(({ from, to }) => [
-      from.userId,
-      { mu: to.mu - from.mu, sigma: to.sigma - from.sigma },
-    ]),
-  );
-  await ctx.db.update(matches).set({ strengthShifts }).where(eq(matches.id, match.id));
+/** Only someone who has the sport on their profile keeps a level in it, so no former user does. */
+async function measureCircle(ctx: Context, sport: Sport, circle: Circle): Promise<void> {
+  const { members, beyond, results } = circle;
+  const held = await loadHeld(ctx, sport, beyond);
+  const free = [...members, ...beyond.filter((id) => !held.has(id))];
+  const selfRated = await loadSelfRated(ctx, sport, free);
+  const measured = measureLevels(results, (id) => selfRated.get(id), held);
+  const [kept, without] = partition(members, (id) => measured.has(id) && selfRated.has(id));
+  const rows = JSON.stringify(kept.map((id) => ({ id, ...measured.get(id) })));
+  await ctx.db.execute(sql`
+    with gone as (delete from ${strengths} where ${isAmong(strengths.userId, without)} and sport = ${sport})
+    insert into ${strengths} (user_id, mu, sigma, matches, opponents, last_day, sport)
+    select *, ${sport} from json_to_recordset(${rows})
+      as measured(id uuid, level float8, doubt float8, matches int, opponents int, "lastDay" date)
+    on conflict (user_id, sport) do update set (mu, sigma, matches, opponents, last_day) =
+      (excluded.mu, excluded.sigma, excluded.matches, excluded.opponents, excluded.last_day)`);
 }
 
-/** Takes back what the match moved. Later matches are not measured again. */
-export async function restoreStrengths({ db }: Context, match: Match): Promise<void> {
-  for (const [userId, shift] of Object.entries(match.strengthShifts ?? {})) {
-    const theirs = and(eq(strengths.userId, userId), eq(strengths.sport, match.sport));
-    await db.delete(strengths).where(and(theirs, eq(strengths.matches, 1)));
-    await db
-      .update(strengths)
-      .set({
-        mu: sql`${strengths.mu} - ${shift.mu}`,
-        sigma: sql`${strengths.sigma} - ${shift.sigma}`,
-        matches: sql`${strengths.matches} - 1`,
-      })
-      .where(theirs);
+/** The members who were measured together with everyone that they have met. */
+function innerMembers({ members, results }: Circle): Set<string> {
+  const [all, inner] = [new Set(members), new Set(members)];
+  for (const onCourt of results.map(({ a, b }) => [...a, ...b])) {
+    if (onCourt.some((id) => !all.has(id))) for (const id of onCourt) inner.delete(id);
   }
-  await db.update(matches).set({ strengthShifts: null }).where(eq(matches.id, match.id));
+  return inner;
 }
+
+/** The newest changes go first, so that a backlog doesn't hold them up. What is left goes to a job. */
+export async function measureStaleLevels(
+  ctx: Context,
+  resultsPerCircle: number = RESULTS_PER_CIRCLE,
+): Promise<void> {
+  const { db } = ctx;
+  const turn = await db.execute(sql`select where pg_try_advisory_xact_lock(hashtext('levels'))`);
+  if (turn.rowCount === 0) return;
+
+  // Read before any result is, so a change that this run misses keeps its own row.
+  const stale = await db
+    .select()
+    .from(staleLevels)
+    .orderBy(desc(staleLevels.id))
+    .limit(STALE_PER_RUN);
+  let waiting = stale;
+  for (let work = 0; waiting.length > 0 && work < RESULTS_PER_RUN;) {
+    const [{ userId, sport }] = waiting;
+    const circle = await loadCircle(ctx, { userId, sport }, resultsPerCircle);
+    await measureCircle(ctx, sport, circle);
+    const fresh = innerMembers(circle).add(userId);
+    const [done, rest] = partition(waiting, (row) => row.sport === sport && fresh.has(row.userId));
+    await db.delete(staleLevels).where(
+      isAmong(
+        staleLevels.id,
+        done.map(({ id }) => id),
+      ),
+    );
+    waiting = rest;
+    work += circle.results.length;
+  }
+  if (waiting.length > 0 || stale.length === STALE_PER_RUN)
+    await enqueue(ctx, measureLevelsJob, {});
+}
+
+export const measureLevelsJob: Job<object> = {
+  name: 'measure_levels',
+  pace: 'bulk',
+  run: (ctx) => inTransaction(ctx, measureStaleLevels),
+};

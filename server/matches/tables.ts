@@ -1,5 +1,4 @@
 import type { Pool } from '@core/age';
-import type { Strength } from '@core/level';
 import {
   isOpen,
   MATCH_STATUSES,
@@ -79,8 +78,6 @@ export const matches = pgTable(
     confirmedById: uuid(),
     /** Also set on a confirmed result of an event that a player has flagged. */
     disputeReason: text().$type<DisputeReason>(),
-    /** How it moved each player's strength, by user id, so that this can be taken back. */
-    strengthShifts: jsonb().$type<Record<string, Strength>>(),
     expiresAt: instant().notNull(),
     createdAt: instant().notNull(),
   },
@@ -170,7 +167,7 @@ export const winRecords = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.sport] })],
 );
 
-/** What results say of a player's level in a sport. */
+/** What results say of a player's level in a sport: `mu` is the level, and `sigma` its doubt. */
 export const strengths = pgTable(
   'strengths',
   {
@@ -179,6 +176,8 @@ export const strengths = pgTable(
     mu: doublePrecision().notNull(),
     sigma: doublePrecision().notNull(),
     matches: integer().notNull(),
+    opponents: integer().notNull(),
+    lastDay: date().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.sport] })],
 );

@@ -71,7 +71,7 @@ export async function loadReportCase(
     details,
     context,
     otherReports,
-    reporter: parties[reporterId],
+    reporter: reporterId ? parties[reporterId] : null,
   };
 }
 

@@ -1,19 +1,27 @@
 import { Refusal } from '@core/api/errors';
-import type { PlayProfile, ProfileForm } from '@core/api/profile';
-import { mergeSlots, STARTING_LEVEL, weekMask } from '@core/profile';
+import type { OwnProfile, PlayProfile, ProfileForm } from '@core/api/profile';
+import { mergeSlots, STARTING_LEVEL, weekMask, type Sport } from '@core/profile';
 import { foldForSearch } from '@core/text';
 import { eq, sql } from 'drizzle-orm';
-import { pick, uniq, uniqBy } from 'es-toolkit';
+import { differenceBy, isEqual, pick, uniq, uniqBy, xorWith } from 'es-toolkit';
 import { createUser } from '../accounts/signUp';
 import { users, type PendingSignUp } from '../accounts/tables';
-import type { Viewer } from '../accounts/viewer';
+import { loadViewer, type Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
+import { placeRankEntries } from '../ranking/bands';
+import { requireVersion, versionOf } from '../repeats/versions';
+import { markLevelsStale } from './markLevelsStale';
 import { listings, profiles } from './tables';
 
-const BLANK_PROFILE: PlayProfile = {
+type StoredProfile = PlayProfile & Pick<OwnProfile, 'formerLevels'>;
+
+const sportOf = ({ sport }: { sport: Sport }): Sport => sport;
+
+const BLANK_PROFILE: StoredProfile = {
   levels: [],
+  formerLevels: [],
   style: null,
   pace: null,
   availability: [],
@@ -21,46 +29,49 @@ const BLANK_PROFILE: PlayProfile = {
   about: '',
 };
 
-const profileQuery = preparedOnce((db) =>
-  db
-    .select({ profile: profiles, sport: listings.sport, level: listings.level })
-    .from(profiles)
-    .innerJoin(listings, eq(listings.userId, profiles.userId))
-    .innerJoin(users, eq(users.id, profiles.userId))
-    .where(eq(profiles.userId, sql.placeholder('userId')))
-    .orderBy(sql`array_position(${users.sports}, ${listings.sport})`)
-    .prepare('play_profile'),
-);
+const profileQuery = preparedOnce((db) => {
+  const { name, cityId } = users;
+  const { style, pace, availability, goals, about } = profiles;
+  const levels = sql<PlayProfile['levels']>`to_json(array(
+    select json_build_object('sport', sport, 'level', level) from ${listings}
+    where ${listings.userId} = ${users.id} order by array_position(${users.sports}, sport)))`;
+  const version = versionOf(name, cityId, levels, style, pace, availability, goals, about);
+  return db
+    .select({ name, cityId, levels, version, kept: profiles })
+    .from(users)
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('play_profile');
+});
 
 /** Checks nobody's right to see it: that is the caller's job. */
-export async function loadPlayProfile({ db }: Context, userId: string): Promise<PlayProfile> {
-  const rows = await profileQuery(db).execute({ userId });
-  if (rows.length === 0) return BLANK_PROFILE;
-  return {
-    ...pick(rows[0].profile, ['style', 'pace', 'availability', 'goals', 'about']),
-    levels: rows.map(({ sport, level }) => ({ sport, level })),
-  };
+export async function loadPlayProfile({ db }: Context, userId: string): Promise<OwnProfile> {
+  const [{ kept, ...rest }] = await profileQuery(db).execute({ userId });
+  return { ...(kept ?? BLANK_PROFILE), ...rest };
 }
 
 async function writePlayProfile(
   { db }: Context,
   userId: string,
-  profile: PlayProfile,
+  profile: StoredProfile,
 ): Promise<void> {
-  const levels = uniqBy(profile.levels, ({ sport }) => sport);
+  const levels = uniqBy(profile.levels, sportOf);
   const [user] = await db
     .update(users)
-    .set({ sports: levels.map(({ sport }) => sport) })
+    .set({ sports: levels.map(sportOf) })
     .where(eq(users.id, userId))
     .returning();
   await db.delete(listings).where(eq(listings.userId, userId));
   await db.delete(profiles).where(eq(profiles.userId, userId));
-  if (levels.length === 0) return;
 
   const { style, pace, about } = profile;
   const goals = uniq(profile.goals);
   const availability = mergeSlots(profile.availability);
-  await db.insert(profiles).values({ userId, style, pace, about, goals, availability });
+  const formerLevels = differenceBy(profile.formerLevels, levels, sportOf);
+  await db
+    .insert(profiles)
+    .values({ userId, style, pace, about, goals, availability, formerLevels });
+  if (levels.length === 0) return;
   await db.insert(listings).values(
     levels.map((sportLevel) => ({
       ...sportLevel,
@@ -85,16 +96,29 @@ export async function enrol(ctx: Context, address: string, signUp: PendingSignUp
 export async function updateProfile(
   ctx: Context,
   viewer: Viewer,
-  { name, cityId, ...play }: Partial<ProfileForm>,
+  { name, cityId, version, ...play }: Partial<ProfileForm>,
 ): Promise<void> {
   if (viewer.pool === 'youth' && play.levels?.length === 0) {
     throw new Refusal('invalid', 'Choose at least one sport.', 'levels');
   }
   if (cityId) await requireCity(ctx, cityId);
-  // This also locks the account, so that two edits can't overwrite each other's parts.
+  const isMine = eq(users.id, viewer.id);
+  await ctx.db.select({ id: users.id }).from(users).where(isMine).for('no key update');
+  const before = await loadPlayProfile(ctx, viewer.id);
+  requireVersion(version, before.version);
+
   await ctx.db
     .update(users)
     .set({ name, searchName: name && foldForSearch(name), cityId, needsFirstRun: false })
-    .where(eq(users.id, viewer.id));
-  await writePlayProfile(ctx, viewer.id, { ...(await loadPlayProfile(ctx, viewer.id)), ...play });
+    .where(isMine);
+  const after = { ...before, ...play, formerLevels: [...before.levels, ...before.formerLevels] };
+  await writePlayProfile(ctx, viewer.id, after);
+
+  const rerated = uniq(xorWith(before.levels, after.levels, isEqual).map(sportOf));
+  if (rerated.length === 0) return;
+  await markLevelsStale(
+    ctx,
+    rerated.map((sport) => ({ userId: viewer.id, sport })),
+  );
+  await placeRankEntries(ctx, await loadViewer(ctx, viewer.id));
 }

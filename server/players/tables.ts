@@ -1,4 +1,5 @@
 import type { Pool } from '@core/age';
+import type { PlayProfile } from '@core/api/profile';
 import {
   HOURS_IN_WEEK,
   type Goal,
@@ -9,6 +10,7 @@ import {
 } from '@core/profile';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   bit,
   boolean,
   foreignKey,
@@ -22,7 +24,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { range } from 'es-toolkit';
-import { users } from '../accounts/tables';
+import { userReference, users } from '../accounts/tables';
 import { instant, lexemes, searchText } from '../db/columns';
 
 export const profiles = pgTable('profiles', {
@@ -34,6 +36,15 @@ export const profiles = pgTable('profiles', {
   availability: jsonb().$type<Slot[]>().notNull(),
   goals: text().array().$type<Goal[]>().notNull(),
   about: text().notNull(),
+  /** In sports that were taken off the profile, for when they come back. */
+  formerLevels: jsonb().$type<PlayProfile['levels']>().notNull().default([]),
+});
+
+/** Measured levels that a result or a self-rating has outdated. A change adds a row, so it waits on nobody. */
+export const staleLevels = pgTable('stale_levels', {
+  id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+  userId: userReference(),
+  sport: text().$type<Sport>().notNull(),
 });
 
 /**

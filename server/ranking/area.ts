@@ -11,8 +11,8 @@ export const rankingArea: Area = {
     route(rankingApi.trails, async (ctx, { viewer }) => ({
       items: await loadTrails(ctx, viewer.id),
     })),
-    route(rankingApi.publicPage, (ctx, { params, query }) =>
-      renderPublicRanking(ctx, params, query.cursor),
+    route(rankingApi.publicPage, (ctx, { viewer, params, query }) =>
+      renderPublicRanking(ctx, viewer, { ...params, season: query.season }, query.cursor),
     ),
   ],
 };

@@ -2,20 +2,21 @@ import type { AgeBand, Pool } from '@core/age';
 import { and, eq, sql } from 'drizzle-orm';
 import { toAccount, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { rankEntries } from './tables';
+import { rankEntries, seasonEntries } from './tables';
 
 /** Where this player's points from this pool are listed now. */
 export function bandingOf(player: Viewer, pool: Pool, now: Date): { band: AgeBand | null } {
-  return { band: player.pool === pool ? toAccount(player, now).ageBand : null };
+  return { band: player.pool === pool && player.isPlayer ? toAccount(player, now).ageBand : null };
 }
 
-/** Lists a player's points in the band of their age. Those from the other pool stay, in no ranking. */
+/** Lists a player's points in the band of their age. Without a sport, or from the other pool, they stay unlisted. */
 export async function placeRankEntries({ db, now }: Context, player: Viewer): Promise<void> {
-  const band = sql`case when ${rankEntries.pool} = ${player.pool} then ${toAccount(player, now).ageBand} end`;
-  await db
-    .update(rankEntries)
-    .set({ band })
-    .where(
-      and(eq(rankEntries.userId, player.id), sql`${rankEntries.band} is distinct from ${band}`),
-    );
+  const own = bandingOf(player, player.pool, now).band;
+  for (const table of [rankEntries, seasonEntries]) {
+    const band = sql`case when ${table.pool} = ${player.pool} then ${own} end`;
+    await db
+      .update(table)
+      .set({ band })
+      .where(and(eq(table.userId, player.id), sql`${table.band} is distinct from ${band}`));
+  }
 }

@@ -1,20 +1,19 @@
-/** Reads a stretch of one ranking, by its index. */
+/** Reads a stretch of one ranking or season table, by its index. */
 import type { AgeBand } from '@core/age';
 import { id, type Page } from '@core/api/fields';
 import { CLASS_FLOORS, classAbove, classForPoints, type RankClass } from '@core/ranking';
-import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
-import { preparedOnce } from '../db/prepared';
 import { personColumns, type PersonRow } from '../visibility/people';
-import { playersDownTo, type LadderColumn, type PlacedEntry, type RankEntry } from './placings';
-import { NEVER_WON, rankEntries } from './tables';
+import { playersDownTo, preparedBySeason, type PlacedEntry, type RankEntry } from './placings';
+import { LADDER_COLUMNS, NEVER_WON, ORDER_COLUMNS, type EntryTable } from './tables';
 
-export type Ladder = Pick<RankEntry, LadderColumn> & { band: AgeBand };
+export type Ladder = Pick<RankEntry, (typeof LADDER_COLUMNS)[number]> & { band: AgeBand };
 
 const orderKey = z.object({
   points: z.int32(),
@@ -24,7 +23,8 @@ const orderKey = z.object({
 });
 type OrderKey = z.infer<typeof orderKey>;
 
-export type Rung = OrderKey & { position: number; user: PersonRow & { isHidden: boolean } };
+export type Rung = OrderKey &
+  Pick<PlacedEntry, 'position' | 'won' | 'lost'> & { user: PersonRow & { isHidden: boolean } };
 
 interface Stretch {
   cursor?: string;
@@ -39,22 +39,22 @@ const SHOWN_ABOVE = 2;
 /** Someone this near the top sees themselves without the list skipping anyone. */
 const NEAR_THE_TOP = 5;
 
-const columns = getTableColumns(rankEntries);
-const ladderColumns = pick(columns, ['cityId', 'band', 'sport', 'discipline']);
-const orderColumns = pick(columns, ['points', 'lastWinOn', 'seniority', 'userId']);
-const ladderGiven = mapValues(ladderColumns, (_, name) => sql.placeholder(name));
-const keyGiven = mapValues(orderColumns, (_, name) => sql.placeholder(name));
-
-function rungsPast(db: Database, way: 'down' | 'up') {
+function rungsPast(db: Database, table: EntryTable, way: 'down' | 'up') {
+  const ladderColumns = pick(getTableColumns(table), LADDER_COLUMNS);
+  const orderColumns = pick(getTableColumns(table), ORDER_COLUMNS);
+  const ladderGiven = mapValues(ladderColumns, (_, name) => sql.placeholder(name));
+  const keyGiven = mapValues(orderColumns, (_, name) => sql.placeholder(name));
   const order = Object.values(orderColumns);
   return db
     .select({
       ...orderColumns,
+      won: table.won,
+      lost: table.lost,
       user: { ...personColumns, isHidden: users.isHidden },
-      placesToKey: playersDownTo({ ...ladderGiven, ...keyGiven }),
+      placesToKey: playersDownTo(table, { ...ladderGiven, ...keyGiven }),
     })
-    .from(rankEntries)
-    .innerJoin(users, eq(users.id, rankEntries.userId))
+    .from(table)
+    .innerJoin(users, eq(users.id, table.userId))
     .where(
       and(
         sql`${Object.values(ladderColumns)} = ${Object.values(ladderGiven)}`,
@@ -63,11 +63,11 @@ function rungsPast(db: Database, way: 'down' | 'up') {
     )
     .orderBy(...order.map((column) => (way === 'down' ? desc(column) : asc(column))))
     .limit(way === 'down' ? PAGE_LIMIT : NEAR_THE_TOP)
-    .prepare(`rungs_${way}`);
+    .prepare(`${getTableName(table)}_${way}`);
 }
 
-const rungsBelow = preparedOnce((db) => rungsPast(db, 'down'));
-const rungsAbove = preparedOnce((db) => rungsPast(db, 'up'));
+const rungsBelow = preparedBySeason((db, table) => rungsPast(db, table, 'down'));
+const rungsAbove = preparedBySeason((db, table) => rungsPast(db, table, 'up'));
 
 /** A key just above everyone in the class, or in the whole ranking. */
 function topOf(rankClass: RankClass = 1): OrderKey {
@@ -90,12 +90,15 @@ export async function readLadder(
 
   async function keyAbove(entry?: PlacedEntry): Promise<OrderKey | undefined> {
     if (!entry || !isInClass(entry)) return undefined;
-    const above = (await rungsAbove(db).execute(entry)).filter(isInClass);
+    const above = (await rungsAbove(db, ladder.season).execute(entry)).filter(isInClass);
     return above.length < NEAR_THE_TOP ? undefined : above[SHOWN_ABOVE];
   }
 
   const after = readCursor(cursor, orderKey) ?? (await keyAbove(around));
-  const rows = await rungsBelow(db).execute({ ...(after ?? topOf(rankClass)), ...ladder });
+  const rows = await rungsBelow(db, ladder.season).execute({
+    ...(after ?? topOf(rankClass)),
+    ...ladder,
+  });
   const rungs = rows
     .filter(isInClass)
     .map((row, index) => ({ ...row, position: row.placesToKey + index + 1 }));

@@ -37,6 +37,7 @@ async function addToTotals({ db, now }: Context, contest: Contest, lines: Line[]
         userId: player.id,
         cityId: player.city.id,
         points,
+        [wonOn ? 'won' : 'lost']: Math.sign(points),
         lastWinOn: wonOn ?? NEVER_WON,
         seniority: sql`(select -extract(epoch from created_at) * 1000 from users where id = ${player.id})`,
       })),
@@ -45,6 +46,8 @@ async function addToTotals({ db, now }: Context, contest: Contest, lines: Line[]
       target: [rankEntries.userId, rankEntries.pool, rankEntries.sport, rankEntries.discipline],
       set: {
         points: sql`${rankEntries.points} + excluded.points`,
+        won: sql`${rankEntries.won} + excluded.won`,
+        lost: sql`${rankEntries.lost} + excluded.lost`,
         lastWinOn: sql`greatest(${rankEntries.lastWinOn}, excluded.last_win_on)`,
       },
     });

@@ -6,6 +6,7 @@ import {
   desc,
   eq,
   getTableColumns,
+  getTableName,
   inArray,
   isNotNull,
   sql,
@@ -13,8 +14,16 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Database } from '../db/connect';
 import { preparedOnce } from '../db/prepared';
-import { rankEntries, rankTallies } from './tables';
+import {
+  ALL_TIME,
+  rankEntries,
+  rankTallies,
+  seasonEntries,
+  type EntryTable,
+  type PlaceColumn,
+} from './tables';
 
 /** Points are kept apart by these. */
 export interface Contest extends ContestKind {
@@ -24,30 +33,38 @@ export interface Contest extends ContestKind {
 export type RankEntry = typeof rankEntries.$inferSelect;
 export type PlacedEntry = RankEntry & { position: number };
 
-export type LadderColumn = 'cityId' | 'band' | 'sport' | 'discipline';
-export type OrderColumn = 'points' | 'lastWinOn' | 'seniority' | 'userId';
-
 /** How many players of a ranking are at or above this place in its order. */
-export function playersDownTo(place: Record<LadderColumn | OrderColumn, SQLWrapper>): SQL<number> {
-  const ladder = sql`(${place.cityId}, ${place.band}, ${place.sport}, ${place.discipline})`;
+export function playersDownTo(
+  table: EntryTable,
+  place: Record<PlaceColumn, SQLWrapper>,
+): SQL<number> {
+  const ladder = sql`(${place.cityId}, ${place.band}, ${place.sport}, ${place.discipline}, ${place.season})`;
   const withMore = sql`select coalesce(sum(players), 0) from ${rankTallies} as tally
-    where (tally.city_id, tally.band, tally.sport, tally.discipline) = ${ladder}
+    where (tally.city_id, tally.band, tally.sport, tally.discipline, tally.season) = ${ladder}
       and tally.points > ${place.points}`;
-  const level = sql`select count(*) from ${rankEntries} as tied
-    where (tied.city_id, tied.band, tied.sport, tied.discipline) = ${ladder}
+  const level = sql`select count(*) from ${table} as tied
+    where (tied.city_id, tied.band, tied.sport, tied.discipline, tied.season) = ${ladder}
       and tied.points = ${place.points}
       and (tied.last_win_on, tied.seniority, tied.user_id) >= (${place.lastWinOn}, ${place.seniority}, ${place.userId})`;
   return sql<number>`((${withMore}) + (${level}))::int`;
 }
 
-const placedColumns = { ...getTableColumns(rankEntries), position: playersDownTo(rankEntries) };
+function placedIn(db: Database, table: EntryTable) {
+  return db
+    .select({ ...getTableColumns(table), position: playersDownTo(table, table) })
+    .from(table);
+}
 
-export function entriesIn(contest: Contest, userIds: string[]): SQL | undefined {
+export function entriesIn(
+  contest: Contest,
+  userIds: string[],
+  table: EntryTable = rankEntries,
+): SQL | undefined {
   return and(
-    inArray(rankEntries.userId, userIds),
-    eq(rankEntries.pool, contest.pool),
-    eq(rankEntries.sport, contest.sport),
-    eq(rankEntries.discipline, contest.discipline),
+    inArray(table.userId, userIds),
+    eq(table.pool, contest.pool),
+    eq(table.sport, contest.sport),
+    eq(table.discipline, contest.discipline),
   );
 }
 
@@ -57,7 +74,7 @@ export async function loadEntries(
   contest: Contest,
   userIds: string[],
 ): Promise<Map<string, PlacedEntry>> {
-  const rows = await db.select(placedColumns).from(rankEntries).where(entriesIn(contest, userIds));
+  const rows = await placedIn(db, rankEntries).where(entriesIn(contest, userIds));
   return new Map(rows.map((row) => [row.userId, row]));
 }
 
@@ -83,16 +100,35 @@ export async function loadPoints(
   return (userId) => points.get(userId) ?? 0;
 }
 
-const placingsQuery = preparedOnce((db) =>
-  db
-    .select(placedColumns)
-    .from(rankEntries)
-    .where(and(eq(rankEntries.userId, sql.placeholder('userId')), isNotNull(rankEntries.band)))
-    .orderBy(desc(rankEntries.points), rankEntries.sport, rankEntries.discipline)
-    .prepare('placings'),
-);
+function placingsIn(db: Database, table: EntryTable) {
+  const { userId, season, band, points, sport, discipline } = table;
+  return placedIn(db, table)
+    .where(
+      and(
+        sql`(${userId}, ${season}) = ${['userId', 'season'].map(sql.placeholder)}`,
+        isNotNull(band),
+      ),
+    )
+    .orderBy(desc(points), sport, discipline)
+    .prepare(`placings_in_${getTableName(table)}`);
+}
+
+/** Prepares a query on each table of entries, and gives the one for a season. */
+export function preparedBySeason<Query>(
+  build: (db: Database, table: EntryTable) => Query,
+): (db: Database, season: number) => Query {
+  const ofRanking = preparedOnce((db) => build(db, rankEntries));
+  const ofSeasons = preparedOnce((db) => build(db, seasonEntries));
+  return (db, season) => (season === ALL_TIME ? ofRanking : ofSeasons)(db);
+}
+
+const placingsQuery = preparedBySeason(placingsIn);
 
 /** A player's place in every ranking that lists them, the most points first. */
-export function loadPlacings({ db }: Context, userId: string): Promise<PlacedEntry[]> {
-  return placingsQuery(db).execute({ userId });
+export function loadPlacings(
+  { db }: Context,
+  userId: string,
+  season: number = ALL_TIME,
+): Promise<PlacedEntry[]> {
+  return placingsQuery(db, season).execute({ userId, season });
 }

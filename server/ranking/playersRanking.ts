@@ -10,6 +10,7 @@ import { nameOnly, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
 import { PRIVATE_PLAYER, readLadder, type Rung } from './ladder';
 import { loadPlacings } from './placings';
+import { ALL_TIME } from './tables';
 
 /** A hidden player keeps their place, and only their contacts see who holds it. */
 async function hiddenFrom({ db }: Context, viewer: Viewer, rungs: Rung[]): Promise<string[]> {
@@ -27,24 +28,26 @@ export async function loadRanking(
   viewer: Viewer,
   query: RankingQuery,
 ): Promise<ReplyOf<typeof rankingApi.list>> {
-  const { sport, discipline, band = toAccount(viewer, ctx.now).ageBand } = query;
+  const { sport, discipline, season = ALL_TIME, band = toAccount(viewer, ctx.now).ageBand } = query;
   if ((band === 'adult') !== (viewer.pool === 'adult')) throw notFound('ranking');
 
-  const mine = (await loadPlacings(ctx, viewer.id)).find(
+  const mine = (await loadPlacings(ctx, viewer.id, season)).find(
     (entry) => entry.sport === sport && entry.discipline === discipline,
   );
   const page = await readLadder(
     ctx,
-    { cityId: viewer.city.id, band, sport, discipline },
+    { cityId: viewer.city.id, band, sport, discipline, season },
     { ...query, around: query.from === 'me' && mine?.band === band ? mine : undefined },
   );
   const hiddenIds = await hiddenFrom(ctx, viewer, page.items);
   return {
     ...page,
     mine: mine ?? null,
-    items: page.items.map(({ position, points, user }) => ({
+    items: page.items.map(({ position, points, won, lost, user }) => ({
       position,
       points,
+      won,
+      lost,
       player: hiddenIds.includes(user.id) ? nameOnly(PRIVATE_PLAYER) : toPerson(viewer, user),
     })),
   };

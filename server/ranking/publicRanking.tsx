@@ -1,49 +1,69 @@
-/** A city's adult ranking as a page that needs no account. */
+/** A city's adult ranking and season tables, as pages that need no account. */
 import { requestFor } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
+import { person } from '@core/api/fields';
 import { rankingApi } from '@core/api/ranking';
+import { UNAVAILABLE_PLAYER } from '@core/api/texts';
 import { DISCIPLINES, SPORTS } from '@core/profile';
-import { classForPoints, contestName } from '@core/ranking';
+import { classForPoints, contestName, recentSeasons, SEASON_RULE, tableName } from '@core/ranking';
 import { shortName } from '@core/text';
+import { dayIn } from '@core/time';
 import { eq } from 'drizzle-orm';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
+import type { Viewer } from '../accounts/viewer';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { renderPublicPage } from '../http/publicPage';
+import { limitText, pageReader } from '../visibility/text/limitText';
 import { PRIVATE_PLAYER, readLadder, type Ladder, type Rung } from './ladder';
+import { ALL_TIME } from './tables';
 
-type Address = Omit<Ladder, 'band'>;
+type Address = Omit<Ladder, 'band' | 'season'> & { season?: number };
+
+const CONTESTS = SPORTS.flatMap((sport) =>
+  DISCIPLINES.map((discipline) => ({ sport, discipline })),
+);
 
 const CSS = `
 nav{display:flex;flex-wrap:wrap;gap:8px;margin-bottom:16px}
 nav a{padding:10px 14px;border:1px solid var(--court);border-radius:8px;font-weight:700;text-decoration:none}
 nav a[aria-current=true]{background:var(--court);color:white}
-th,td:first-child{white-space:nowrap}`;
+th,td:first-child,td.number{white-space:nowrap}`;
 
-const linkTo = (params: Address, cursor?: string): string =>
-  requestFor(rankingApi.publicPage, { params, query: { cursor } }).url;
+const linkTo = ({ season, ...params }: Address, cursor?: string): string =>
+  requestFor(rankingApi.publicPage, { params, query: { season, cursor } }).url;
+
+const namedRungs = z.array(z.object({ user: person }));
 
 const publicName = ({ user }: Rung): string =>
-  user.isHidden || user.standing !== 'active' ? PRIVATE_PLAYER : shortName(user.name);
+  user.isHidden || user.standing !== 'active' || user.name === UNAVAILABLE_PLAYER
+    ? PRIVATE_PLAYER
+    : shortName(user.name);
 
-function OtherRankings({ shown }: { shown: Address }): ReactNode {
+interface ChoicesProps {
+  label: string;
+  shown: Address;
+  choices: Partial<Address>[];
+  nameOf: (address: Address) => string;
+}
+
+function Choices({ label, shown, choices, nameOf }: ChoicesProps): ReactNode {
   return (
-    <nav aria-label="Rankings">
-      {SPORTS.flatMap((sport) =>
-        DISCIPLINES.map((discipline) => {
-          const href = linkTo({ ...shown, sport, discipline });
-          return (
-            <a key={href} href={href} aria-current={href === linkTo(shown)}>
-              {contestName({ sport, discipline })}
-            </a>
-          );
-        }),
-      )}
+    <nav aria-label={label}>
+      {choices.map((choice) => {
+        const href = linkTo({ ...shown, ...choice });
+        return (
+          <a key={href} href={href} aria-current={href === linkTo(shown)}>
+            {nameOf({ ...shown, ...choice })}
+          </a>
+        );
+      })}
     </nav>
   );
 }
 
-function Rungs({ rungs }: { rungs: Rung[] }): ReactNode {
+function Rungs({ rungs, hasClasses }: { rungs: Rung[]; hasClasses: boolean }): ReactNode {
   if (rungs.length === 0) return <p>Nobody has played a ranked match here yet.</p>;
   return (
     <table>
@@ -51,7 +71,10 @@ function Rungs({ rungs }: { rungs: Rung[] }): ReactNode {
         <tr>
           <th>#</th>
           <th>Player</th>
-          <th className="number">Class</th>
+          <th className="number">
+            <abbr title="Won and lost">W–L</abbr>
+          </th>
+          {hasClasses && <th className="number">Class</th>}
           <th className="number">Points</th>
         </tr>
       </thead>
@@ -60,7 +83,8 @@ function Rungs({ rungs }: { rungs: Rung[] }): ReactNode {
           <tr key={rung.position}>
             <td>{rung.position}</td>
             <td>{publicName(rung)}</td>
-            <td className="number">{classForPoints(rung.points)}</td>
+            <td className="number">{`${rung.won}–${rung.lost}`}</td>
+            {hasClasses && <td className="number">{classForPoints(rung.points)}</td>}
             <td className="number">{rung.points}</td>
           </tr>
         ))}
@@ -71,23 +95,35 @@ function Rungs({ rungs }: { rungs: Rung[] }): ReactNode {
 
 export async function renderPublicRanking(
   ctx: Context,
+  viewer: Viewer | null,
   address: Address,
   cursor?: string,
 ): Promise<string> {
   const [city] = await ctx.db
-    .select({ name: cities.name })
+    .select({ name: cities.name, country: cities.country, timeZone: cities.timeZone })
     .from(cities)
     .where(eq(cities.id, address.cityId));
-  if (!city) throw notFound('ranking');
-  const { items, next } = await readLadder(ctx, { ...address, band: 'adult' }, { cursor });
+  if (!city || viewer?.pool === 'youth') throw notFound('ranking');
+  const { season = ALL_TIME } = address;
+  const seasons = [undefined, ...recentSeasons(dayIn(city.timeZone, ctx.now))];
+  const { items, next } = await readLadder(ctx, { ...address, season, band: 'adult' }, { cursor });
+  const reader = pageReader(viewer, 'adult', city.country);
+  const rungs = (await limitText(ctx, reader, namedRungs, items)) as Rung[];
   return renderPublicPage({
-    title: `${contestName(address)} in ${city.name}`,
+    title: `${contestName(address)} in ${city.name}${season ? `, ${tableName(season)}` : ''}`,
     description: 'The ranking of adult amateurs, from matches that both sides confirmed.',
     css: CSS,
     content: (
       <>
+        <Choices
+          label="Tables"
+          shown={address}
+          choices={seasons.map((year) => ({ season: year }))}
+          nameOf={(choice) => tableName(choice.season)}
+        />
+        {season !== ALL_TIME && <p>{SEASON_RULE}</p>}
         <div className="card">
-          <Rungs rungs={items} />
+          <Rungs rungs={rungs} hasClasses={season === ALL_TIME} />
         </div>
         {next && (
           <nav aria-label="Pages">
@@ -95,7 +131,7 @@ export async function renderPublicRanking(
           </nav>
         )}
         <h2>All rankings in {city.name}</h2>
-        <OtherRankings shown={address} />
+        <Choices label="Rankings" shown={address} choices={CONTESTS} nameOf={contestName} />
       </>
     ),
   });

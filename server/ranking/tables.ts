@@ -1,7 +1,6 @@
 import type { AgeBand, Pool } from '@core/age';
 import type { Discipline, Sport } from '@core/profile';
 import type { RankClass } from '@core/ranking';
-import { sql } from 'drizzle-orm';
 import {
   bigint,
   date,
@@ -12,6 +11,8 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type ExtraConfigColumn,
+  type IndexBuilder,
 } from 'drizzle-orm/pg-core';
 import { userReference } from '../accounts/tables';
 import { instant } from '../db/columns';
@@ -58,43 +59,52 @@ export const ledger = pgTable(
 /** Sorts below every day on which a match can be played. */
 export const NEVER_WON = '1899-12-31';
 
-/** A player's total in one ranking. `db/triggers.sql` keeps its city and band true to the account. */
-export const rankEntries = pgTable(
-  'rank_entries',
-  {
-    userId: userReference(),
-    pool: text().$type<Pool>().notNull(),
-    sport: text().$type<Sport>().notNull(),
-    discipline: text().$type<Discipline>().notNull(),
-    cityId: integer().notNull(),
-    /** Null once the player has left this pool: the total stays, in no ranking. */
-    band: text().$type<AgeBand>(),
-    /** When a youth's band must be worked out again. */
-    bandEndsAt: instant(),
-    points: integer().notNull(),
-    lastWinOn: date().notNull(),
-    /** Minus the account's creation time, so that in every column of the order more is better. */
-    seniority: bigint({ mode: 'number' }).notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.pool, table.sport, table.discipline] }),
-    index('rank_entries_order').on(
-      table.cityId,
-      table.band,
-      table.sport,
-      table.discipline,
-      table.points,
-      table.lastWinOn,
-      table.seniority,
-      table.userId,
-    ),
-    index()
-      .on(table.bandEndsAt)
-      .where(sql`band_ends_at is not null`),
-  ],
-);
+/** Stands for a season in the ranking itself, which has none. */
+export const ALL_TIME = 0;
 
-/** How many players of a ranking have each total; a total may take several rows. Written by triggers. */
+const entryColumns = () => ({
+  userId: userReference(),
+  pool: text().$type<Pool>().notNull(),
+  sport: text().$type<Sport>().notNull(),
+  discipline: text().$type<Discipline>().notNull(),
+  season: integer().notNull().default(ALL_TIME),
+  /** `db/triggers.sql` keeps it true to the account. */
+  cityId: integer().notNull(),
+  /** Null while the player is in the other pool or plays no sport: the total stays, in no table. */
+  band: text().$type<AgeBand>(),
+  points: integer().notNull(),
+  won: integer().notNull().default(0),
+  lost: integer().notNull().default(0),
+  lastWinOn: date().notNull(),
+  /** Minus the account's creation time, so that in every column of the order more is better. */
+  seniority: bigint({ mode: 'number' }).notNull(),
+});
+
+/** These name one list of players, and these order it. */
+export const LADDER_COLUMNS = ['cityId', 'band', 'sport', 'discipline', 'season'] as const;
+export const ORDER_COLUMNS = ['points', 'lastWinOn', 'seniority', 'userId'] as const;
+export type PlaceColumn = (typeof LADDER_COLUMNS | typeof ORDER_COLUMNS)[number];
+
+function orderIndex(name: string, table: Record<PlaceColumn, ExtraConfigColumn>): IndexBuilder {
+  const [first, ...rest] = [...LADDER_COLUMNS, ...ORDER_COLUMNS].map((column) => table[column]);
+  return index(name).on(first, ...rest);
+}
+
+/** A player's total in one ranking. */
+export const rankEntries = pgTable('rank_entries', entryColumns(), (table) => [
+  primaryKey({ columns: [table.userId, table.pool, table.sport, table.discipline] }),
+  orderIndex('rank_entries_order', table),
+]);
+
+/** The same for one calendar year, by the season's rule. */
+export const seasonEntries = pgTable('season_entries', entryColumns(), (table) => [
+  primaryKey({ columns: [table.userId, table.pool, table.sport, table.discipline, table.season] }),
+  orderIndex('season_entries_order', table),
+]);
+
+export type EntryTable = typeof rankEntries | typeof seasonEntries;
+
+/** How many players of a ranking or season have each total; a total may take several rows. Written by triggers. */
 export const rankTallies = pgTable(
   'rank_tallies',
   {
@@ -103,6 +113,7 @@ export const rankTallies = pgTable(
     band: text().$type<AgeBand>().notNull(),
     sport: text().$type<Sport>().notNull(),
     discipline: text().$type<Discipline>().notNull(),
+    season: integer().notNull().default(ALL_TIME),
     points: integer().notNull(),
     players: integer().notNull(),
   },
@@ -112,6 +123,7 @@ export const rankTallies = pgTable(
       table.band,
       table.sport,
       table.discipline,
+      table.season,
       table.points,
     ),
   ],

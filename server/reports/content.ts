@@ -6,7 +6,7 @@ import type { Context } from '../context';
 
 type ContentRow = { texts: (string | null)[]; photo_ids?: (string | null)[]; pool?: string };
 
-const CONTENT: Record<ReportSubject, (id: string, reporterId: string) => SQL> = {
+const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => SQL> = {
   // Of their invites, only those that the reporter could read.
   player: (id, reporterId) => sql`
     select array[name, about]
@@ -50,7 +50,7 @@ export async function contentOf(
     subject,
     subjectId,
     reporterId,
-  }: { subject: ReportSubject; subjectId: string; reporterId: string },
+  }: { subject: ReportSubject; subjectId: string; reporterId: string | null },
 ): Promise<Content> {
   const { rows } = await db.execute<ContentRow>(CONTENT[subject](subjectId, reporterId));
   const { texts = [], photo_ids: photoIds = [], pool } = rows[0] ?? {};

@@ -17,7 +17,8 @@ export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    reporterId: userReference(),
+    /** Null for one that the server raised itself. */
+    reporterId: uuid().references(() => users.id),
     subject: text().$type<ReportSubject>().notNull(),
     subjectId: uuid().notNull(),
     /** Whose profile, words or listing it is. */

@@ -12,10 +12,14 @@ export const REWRITTEN: Record<string, (row: Row, released: Record<string, Row[]
   health_days: (day) => omit(day, ['consent_id']),
 
   // A repeat is found by comparing matches, and a match is in the city of its court or its plan.
+  // Levels are measured from the scores, and no longer moved match by match.
   matches(match, { courts }) {
     const court = match.fixture_id ? undefined : courts.find(({ id }) => id === match.court_id);
-    return { ...omit(match, ['identity']), city_id: (court ?? match).city_id };
+    return { ...omit(match, ['identity', 'strength_shifts']), city_id: (court ?? match).city_id };
   },
+
+  // Bands follow the account's own day of review.
+  rank_entries: (entry) => omit(entry, ['band_ends_at']),
 
   // No youth may read an event's name in a notice.
   notices(notice, { users }) {

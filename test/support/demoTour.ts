@@ -75,6 +75,7 @@ const THINGS: [RegExp, string][] = [
   [/travel\/|trips\//, 'id from trips where user_id = me'],
   [/groups\//, 'id from club_groups order by host_id = me desc'],
   [/reports\//, 'id from reports where closed_at is null'],
+  [/unsubscribe\//, "me, 'unsigned' as signature"],
 ];
 
 const FIXED_VALUES: Record<string, unknown> = {

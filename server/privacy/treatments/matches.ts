@@ -6,7 +6,7 @@ import { loadLines } from '../../matches/history';
 import { playedBy } from '../../matches/store';
 import { matches, matchLogs, matchPlayers, strengths, winRecords } from '../../matches/tables';
 import { toSummaries } from '../../matches/views';
-import { ledger, rankEntries } from '../../ranking/tables';
+import { ledger, rankEntries, seasonEntries } from '../../ranking/tables';
 import { exportFields, exportRows, ownRows, type AreaTreatments } from '../treatment';
 
 /** Confirmed matches stay for the other players. Open ones end, and those with only guests go. */
@@ -36,6 +36,7 @@ export const matchesTreatments: AreaTreatments = {
     ownRows(winRecords.userId),
     ownRows(strengths.userId),
     ownRows(rankEntries.userId),
+    ownRows(seasonEntries.userId),
     {
       table: ledger,
       onExport: exportRows(ledger.userId),

@@ -68,7 +68,13 @@ export default function ReportCaseScreen({
                 detail={`Reported ${report.otherReports > 0 ? counted(report.otherReports + 1, 'time') : 'once'}`}
               />
             )}
-            <PartyRow party={report.reporter} detail="Sent the report" />
+            {report.reporter ? (
+              <PartyRow party={report.reporter} detail="Sent the report" />
+            ) : (
+              <Words tone="muted">
+                Letcord noticed this by itself. The account’s page lists all of its matches.
+              </Words>
+            )}
             {report.details ? <Words selectable>“{report.details}”</Words> : null}
           </Panel>
           {report.context.length > 0 && (

@@ -22,6 +22,7 @@ import {
   writeNote,
 } from '../../support/matches';
 import { noticesOf } from '../../support/notices';
+import { measureLevelsNow } from '../../support/levels';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -155,7 +156,10 @@ test('a withdrawn match leaves both histories', async () => {
 
 test('voiding a match takes back its points, record and level, for good', async () => {
   const [ana, rui] = await players(2);
-  const recordOf = async () => (await ana.call(historyApi.playerRecord, { params: ana })).sports;
+  async function recordOf() {
+    await measureLevelsNow(server);
+    return (await ana.call(historyApi.playerRecord, { params: ana })).sports;
+  }
   await playMatch(rui, ana);
   const before = await recordOf();
   const id = await playMatch(ana, rui);

@@ -23,6 +23,7 @@ import { DEMO_PASSWORD } from '../../../dev/demo/logins';
 import { say } from '../../support/chat';
 import { CITIES } from '../../support/database';
 import { agree, postOpen } from '../../support/invites';
+import { measureLevelsNow } from '../../support/levels';
 import { playMatch } from '../../support/matches';
 import { storeProof } from '../../support/members';
 import { SESSION } from '../../support/mirror/session';
@@ -60,6 +61,7 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
   await user.call(mirrorApi.save, at({ id: randomUUID() }, SESSION));
   await playMatch(friend, user);
   await playMatch(user, friend, { note: text });
+  await measureLevelsNow(server);
 
   const event = await openEvent(organiser, {
     format: 'knockout',

@@ -3,13 +3,14 @@ import { Refusal } from '@core/api/errors';
 import { matchesApi } from '@core/api/matches';
 import { historyApi } from '@core/api/matchHistory';
 import { profileApi } from '@core/api/profile';
+import { seasonOf, seasonTotal } from '@core/ranking';
 import { voidMatch } from '@server/matches/answers';
 import { ledger } from '@server/ranking/tables';
 import { orderBy, range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
-import { confirm, logWin, matchBody, matchOf, rankingOf } from '../../support/matches';
+import { confirm, logWin, matchBody, matchOf, pointsOf, rankingOf } from '../../support/matches';
 import type { TestUser } from '../../support/server';
 import { serverForFile } from '../serverForFile';
 
@@ -24,7 +25,7 @@ const step = fc.record({
   ),
   pick: fc.nat(999),
   score: fc.constantFrom('6-3 6-4', '3-6 4-6', '6-2 ret.'),
-  playedOn: fc.constantFrom('2024-05-01', '2024-05-02', '2024-05-03'),
+  playedOn: fc.constantFrom('2023-12-31', '2024-05-01', '2024-05-02'),
 });
 
 /** Every ranked player of every season so far, as their own history has them. */
@@ -85,6 +86,12 @@ async function checkTotals(player: TestUser) {
   const rows = await server.act(({ db }) => db.select().from(ledger));
   expect(sumBy(rows, (row) => (row.userId === player.id ? row.points : 0))).toBe(points);
   expect((await rankingOf(player)).mine?.points ?? 0).toBe(points);
+  for (const season of [2023, 2024]) {
+    const results = ranked
+      .filter(({ playedOn }) => seasonOf(playedOn) === season)
+      .map((match) => ({ ...match, opponentIds: match.opponents.map(({ id }) => id) }));
+    expect(await pointsOf([player], { season })).toEqual([seasonTotal(results).points]);
+  }
   const lastWin = wins[0]?.playedOn ?? '';
   if (points > 0)
     expected.push({
@@ -92,18 +99,19 @@ async function checkTotals(player: TestUser) {
       cityId: player.city.id,
       points,
       lastWin,
+      record: [wins.length, ranked.length - wins.length],
       age: -expected.length,
     });
 }
 
 async function checkPositions(player: TestUser) {
   const inCity = expected.filter(({ cityId }) => cityId === player.city.id);
-  const sorted = orderBy(inCity, ['points', 'lastWin', 'age'], ['desc']).map(({ id }) => id);
+  const sorted = orderBy(inCity, ['points', 'lastWin', 'age'], ['desc']);
   const { items, mine } = await rankingOf(player);
-  expect(items.map((row) => [row.position, row.player.id])).toEqual(
-    sorted.slice(0, 30).map((id, index) => [index + 1, id]),
+  expect(items.map((row) => [row.position, row.player.id, row.won, row.lost])).toEqual(
+    sorted.slice(0, 30).map(({ id, record }, index) => [index + 1, id, ...record]),
   );
-  expect(mine?.position ?? 0).toBe(sorted.indexOf(player.id) + 1);
+  expect(mine?.position ?? 0).toBe(sorted.findIndex(({ id }) => id === player.id) + 1);
 }
 
 test('totals equal the ledger, and positions equal a plain sort', async () => {

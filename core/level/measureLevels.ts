@@ -1,0 +1,139 @@
+import { round } from 'es-toolkit/math';
+import { STARTING_LEVEL } from '../profile';
+import type { SetScore } from '../scoring';
+import type { Day } from '../time';
+import { addMeeting, doubtAfter, SELF_RATING_DOUBT, type Meetings } from './doubt';
+import { fitLevels, type Evidence } from './fitLevels';
+
+/** The games of one day share its form, so this many tell as much as one game apart. */
+const GAMES_PER_TRIAL = 3;
+/** A match counts half once its players have played on for a year. */
+const HALF_LIFE_MS = 365 * 24 * 60 * 60 * 1000;
+const UNRATED_DOUBT = 3;
+const HELD_DOUBT = 1e-6;
+
+export interface PlayedResult {
+  day: Day;
+  /** The ids of one or two players. */
+  a: string[];
+  b: string[];
+  games: SetScore;
+}
+
+export interface Strength {
+  /** Not cut to the ends of the scale. */
+  level: number;
+  /** A standard deviation. */
+  doubt: number;
+  matches: number;
+  opponents: number;
+  lastDay: Day;
+}
+
+/** Players whose other results aren't given, and who so keep the level that they have. */
+export type HeldLevels = Map<string, Pick<Strength, 'level' | 'lastDay'>>;
+
+interface Player {
+  place: number;
+  guess: number;
+  doubt: number;
+  matches: number;
+  lastDay: Day;
+  lastTime: number;
+  meetings: Meetings;
+}
+
+type SelfRated = (id: string) => number | undefined;
+
+function playersIn(
+  results: PlayedResult[],
+  selfRated: SelfRated,
+  held: HeldLevels,
+): Map<string, Player> {
+  const players = new Map<string, Player>();
+
+  function add(id: string): Player {
+    const kept = held.get(id);
+    const rated = kept?.level ?? selfRated(id);
+    const doubt = rated === undefined ? UNRATED_DOUBT : SELF_RATING_DOUBT;
+    const player: Player = {
+      place: players.size,
+      guess: rated ?? STARTING_LEVEL,
+      doubt: kept ? HELD_DOUBT : doubt,
+      matches: 0,
+      lastDay: kept?.lastDay ?? '',
+      lastTime: 0,
+      meetings: new Map(),
+    };
+    players.set(id, player);
+    return player;
+  }
+
+  for (const { day, a, b } of results) {
+    for (const id of a.concat(b)) {
+      const player = players.get(id) ?? add(id);
+      player.matches += 1;
+      if (day > player.lastDay) player.lastDay = day;
+    }
+  }
+  for (const player of players.values()) player.lastTime = Date.parse(player.lastDay);
+  return players;
+}
+
+function evidenceFrom(results: PlayedResult[], players: Map<string, Player>): Evidence {
+  const seats = new Int32Array(4 * results.length);
+  const shares = new Float64Array(results.length);
+  const weights = new Float64Array(results.length);
+  results.forEach(({ day, a, b, games }, match) => {
+    let age = -Date.parse(day);
+    [a[0], a[1] ?? a[0], b[0], b[1] ?? b[0]].forEach((id, seat) => {
+      const { place, lastTime } = players.get(id)!;
+      seats[4 * match + seat] = place;
+      age += lastTime / 4;
+    });
+    shares[match] = games.a / (games.a + games.b);
+    weights[match] = (2 ** (-age / HALF_LIFE_MS) * (games.a + games.b)) / GAMES_PER_TRIAL;
+  });
+  return {
+    seats,
+    shares,
+    weights,
+    guesses: Float64Array.from(players.values(), ({ guess }) => guess),
+    trust: Float64Array.from(players.values(), ({ doubt }) => doubt ** -2),
+  };
+}
+
+/**
+ * Everyone's level from the games won in these results, whatever their order. A close loss to
+ * someone stronger raises a level, and a close win over someone weaker lowers it.
+ */
+export function measureLevels(
+  results: PlayedResult[],
+  selfRated: SelfRated,
+  held: HeldLevels = new Map(),
+): Map<string, Strength> {
+  const played = results.filter(({ games }) => games.a + games.b > 0);
+  const players = playersIn(played, selfRated, held);
+  const { levels, information } = fitLevels(evidenceFrom(played, players));
+
+  function meet(side: string[], opponents: string[], match: number): void {
+    const ofEach = information[match] / side.length ** 2;
+    side.forEach((id, seat) =>
+      addMeeting(players.get(id)!.meetings, side[1 - seat], opponents, ofEach),
+    );
+  }
+  played.forEach(({ a, b }, match) => {
+    meet(a, b, match);
+    meet(b, a, match);
+  });
+
+  const strengths = new Map<string, Strength>();
+  for (const [id, { place, matches, lastDay, meetings }] of players) {
+    if (held.has(id)) continue;
+    const { doubt, opponents } = doubtAfter(meetings);
+    // Rounding takes away the last digits, which depend on the order of the sums.
+    const level = round(levels[place], 4);
+    strengths.set(id, { level, doubt: round(doubt, 4), matches, opponents, lastDay });
+  }
+  return strengths;
+}
