@@ -1,47 +1,71 @@
+import { countBy, sortBy, uniqBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { Source } from '../draw';
 import { placeInBracket, seedsByLine } from './placeInBracket';
 
 type Qualifier = Extract<Source, { kind: 'place' }>;
-type Lines = (Qualifier | null)[];
 
-/** Each runner-up takes the best free seed in the half that their group's winner isn't in. */
-function inOppositeHalves(seeded: Qualifier[]): Qualifier[] {
-  const seeds = seedsByLine(seeded.length);
-  const topHalf = new Set(seeds.slice(0, seeds.length / 2));
-  const groupCount = seeded.length / 2;
-  const waiting = seeded.slice(groupCount);
-  return seeded.map((qualifier, seed) => {
-    if (seed < groupCount) return qualifier;
-    const next = waiting.findIndex(({ group }) => topHalf.has(group) !== topHalf.has(seed));
-    return waiting.splice(next, 1)[0];
-  });
+/** A first-round line, which the seeding keeps for someone of one place. */
+interface Opening {
+  seed: number;
+  line: number;
+  quarter: number;
+  place: number;
 }
 
-/** Where group-mates would meet at once, the lower trades lines with someone of the same place. */
-function withoutRematches(placed: Lines): Lines {
-  const lines = [...placed];
-  for (const [line, mine] of lines.entries()) {
-    const opponent = lines[line ^ 1];
-    if (!mine || mine.group !== opponent?.group || mine.place < opponent.place) continue;
-    const swap = lines.findIndex((other, at) => {
-      const theirs = lines[at ^ 1];
-      return other?.place === mine.place && theirs !== null && theirs.group !== mine.group;
-    });
-    if (swap >= 0) [lines[line], lines[swap]] = [lines[swap], mine];
+const halfOf = ({ quarter }: Opening): number => Math.floor(quarter / 2);
+
+/** Group-mates each have a quarter of their own, and the first two a half. */
+function keepsApart(opening: Opening, mates: Opening[]): boolean {
+  return opening.place === 1
+    ? halfOf(opening) !== halfOf(mates[0])
+    : mates.every(({ quarter }) => quarter !== opening.quarter);
+}
+
+/** False if some quarter or half could only be filled with two of one group. */
+function canKeepApart(free: Opening[]): boolean {
+  const groupCount = free.filter(({ place }) => place === 0).length;
+  const firstTwos = free.filter(({ place }) => place < 2);
+  return [countBy(free, ({ quarter }) => quarter), countBy(firstTwos, halfOf)]
+    .flatMap((counts) => Object.values(counts))
+    .every((count) => count <= groupCount);
+}
+
+/** Each in turn takes the best opening that leaves one for all who follow. */
+function chooseOpenings(queue: Qualifier[], taken: Opening[], free: Opening[]): Opening[] | null {
+  if (free.length === 0) return taken;
+  const { group, place } = queue[taken.length];
+  if (place === 0 && !canKeepApart(free)) return null;
+  const mates = taken.slice(taken.length - place);
+  const fitting = free.filter((opening) => opening.place === place && keepsApart(opening, mates));
+  const nearestFirst = sortBy(fitting, [({ seed }) => Math.abs(seed - group)]);
+  for (const choice of uniqBy(nearestFirst, ({ quarter }) => quarter)) {
+    const left = free.filter((opening) => opening !== choice);
+    const all = chooseOpenings(queue, [...taken, choice], left);
+    if (all) return all;
   }
-  return lines;
+  return null;
 }
 
-/** First-round lines for the groups' qualifiers, seeded by place and then by group. */
-export function placeQualifiers(groups: string[][], advancing: number): Lines {
-  const seeded = range(advancing).flatMap((place) =>
-    groups.flatMap((ids, group): Qualifier[] =>
-      place < ids.length ? [{ kind: 'place', group, place }] : [],
-    ),
+/** First-round lines for the groups' qualifiers: seeded by place, with group-mates far apart. */
+export function placeQualifiers(groups: string[][], advancing: number): (Qualifier | null)[] {
+  const byGroup = groups.map((ids, group) =>
+    range(Math.min(advancing, ids.length)).map((place): Qualifier => ({
+      kind: 'place',
+      group,
+      place,
+    })),
   );
+  const seeded = sortBy(byGroup.flat(), ['place']);
   if (seeded.length < 2) return [];
-  return advancing === 2
-    ? placeInBracket(inOppositeHalves(seeded))
-    : withoutRematches(placeInBracket(seeded));
+  const seeds = seedsByLine(seeded.length);
+  const openings = seeded.map(({ place }, seed): Opening => {
+    const line = seeds.indexOf(seed);
+    return { seed, line, place, quarter: Math.floor((4 * line) / seeds.length) };
+  });
+  // Groups that send fewer choose first, because the quarters that they leave decide the rest.
+  const queue = sortBy(byGroup, ['length']).flat();
+  const lines = placeInBracket(seeded);
+  chooseOpenings(queue, [], openings)?.forEach(({ line }, at) => (lines[line] = queue[at]));
+  return lines;
 }
