@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { day, done, id, idParams, queryNumber, text, timeOfDay } from './fields';
+import { day, done, id, idParams, queryNumber, seenVersion, text } from './fields';
 import { writtenScore } from './scores';
 import { adultChange } from './tournaments';
+import { optionalTime } from './tournamentShapes';
 
 const index = queryNumber.int().min(0);
 const fixtureParams = idParams.extend({ no: index });
@@ -18,10 +19,11 @@ const resultForm = z.object({
 });
 export type ResultForm = z.output<typeof resultForm>;
 
-const bookingForm = z.object({
+export const bookingForm = z.object({
   court: text(40),
-  /** On the city's clock. */
-  start: z.object({ day, time: timeOfDay }).nullable(),
+  /** On the city's clock. An empty time sets only the day. */
+  start: z.object({ day, time: optionalTime }).nullable(),
+  version: seenVersion,
 });
 export type BookingForm = z.output<typeof bookingForm>;
 

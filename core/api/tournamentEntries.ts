@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { LONGEST_LIST, MOST_ENTRANTS } from '../tournament';
+import { LARGEST_LIST_FILE, MOST_ENTRANTS } from '../tournament';
 import { endpoint } from './endpoint';
 import { id, idParams } from './fields';
+import { ownText } from './texts';
 import { adultChange } from './tournaments';
 import { entrantName, entryPlayer } from './tournamentShapes';
 
@@ -19,6 +20,13 @@ const joinForm = z.object({
   partner: entryPlayer.optional(),
 });
 export type JoinForm = z.output<typeof joinForm>;
+
+const listFile = z.object({
+  text: ownText,
+  /** A workbook's sheets that hold anything, with tabs between cells. `text` is the first. */
+  sheets: z.array(z.object({ name: ownText, text: ownText })),
+});
+export type ListFile = z.infer<typeof listFile>;
 
 export const entriesApi = {
   add: endpoint({
@@ -72,16 +80,20 @@ export const entriesApi = {
   setSeeds: endpoint({
     method: 'PUT',
     path: '/api/tournaments/:id/seeds',
-    summary: 'Seed these entries by hand, best first',
+    summary: 'Seed these entries by hand, from seed 1; null leaves a seed to nobody',
     ...adultChange,
-    body: z.object({ entryIds: z.array(id).max(MOST_ENTRANTS) }),
+    body: z.object({ entryIds: z.array(id.nullable()).max(MOST_ENTRANTS) }),
   }),
   readFile: endpoint({
     method: 'POST',
     path: '/api/entrant-files',
-    summary: 'The text of a saved list, whatever its encoding. Nothing is stored.',
+    summary: 'The text of a saved list: an .xlsx, or text in any encoding. Nothing is stored.',
     access: 'adult',
-    body: z.object({ base64: z.base64().max(2 * LONGEST_LIST, 'This file is too large.') }),
-    reply: z.object({ text: z.string() }),
+    changesNothing: true,
+    bodyLimit: 2 * LARGEST_LIST_FILE,
+    body: z.object({
+      base64: z.base64().max(4 * Math.ceil(LARGEST_LIST_FILE / 3), 'This file is too large.'),
+    }),
+    reply: listFile,
   }),
 };

@@ -16,16 +16,19 @@ import {
   SMALLEST_GROUP,
   STAGES,
   STATUSES,
+  withoutContacts,
 } from '../tournament';
 import { contact, contactForm } from './contactDetails';
 import {
   cityId,
   day,
   discipline,
+  editVersion,
   id,
   level,
   person,
   requiredLine,
+  seenVersion,
   sport,
   text,
   timeOfDay,
@@ -45,7 +48,7 @@ import {
   proseOrNull,
 } from './texts';
 
-const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
+export const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
 const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
 
 export const tournamentSettings = z.object({
@@ -78,7 +81,7 @@ export const tournamentSettings = z.object({
 });
 
 export const tournamentForm = tournamentSettings
-  .extend({ contact: contactForm })
+  .extend({ contact: contactForm, version: seenVersion })
   .superRefine((form, ctx) => {
     const refuse = (field: keyof typeof form, message: string): void =>
       ctx.addIssue({ code: 'custom', path: [field], message });
@@ -120,7 +123,10 @@ export const tournamentSummary = tournamentSettings
   .extend(shown.shape);
 export type TournamentSummary = z.infer<typeof tournamentSummary>;
 
-export const entrantName = requiredLine(LONGEST_NAME, 'Enter a name.');
+export const entrantName = requiredLine(LONGEST_NAME, 'Enter a name.').refine(
+  (name) => withoutContacts(name) === name,
+  'Leave phone numbers and e-mail out of a name. Others can read it.',
+);
 
 /** An account holder, or a guest. */
 export const entryPlayer = z.union(
@@ -173,12 +179,15 @@ const scheduledDraw = z.object({
   ),
   results: z.array(z.object({ a: appText, b: appText, score: scoreSchema.nullable() }).nullable()),
   withdrawn: z.array(appText),
+  keptPlace: z.array(appText).optional(),
   bookings: z.array(
     z.object({
       no: z.int(),
       version: z.int(),
       court: courtLabel(),
       startsAt: appText.nullable(),
+      plannedOn: appText.nullable(),
+      bookingVersion: editVersion,
       playedOn: appText.nullable(),
     }),
   ),
@@ -199,6 +208,7 @@ export type FixtureMatch = z.infer<typeof fixtureMatch>;
 
 export const tournament = tournamentSettings.extend({
   ...shown.shape,
+  version: editVersion,
   cityId,
   timeZone: appText,
   isCutShort: z.boolean(),

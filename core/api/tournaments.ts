@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { POOLS } from '../age';
 import { money } from '../money';
+import { OWN_ENTRY_STATES } from '../tournament';
 import { endpoint } from './endpoint';
 import { done, idParams, pageOf, pageQuery, queryFlag, sport, text } from './fields';
 import { reportForm } from './reports';
-import { ENTRY_STATES, tournament, tournamentForm, tournamentSummary } from './tournamentShapes';
+import { tournament, tournamentForm, tournamentSummary } from './tournamentShapes';
 
 export const adultChange = { access: 'adult', params: idParams, reply: done } as const;
 
@@ -18,8 +19,8 @@ export type TournamentSearch = z.output<typeof listQuery>;
 
 const myTournament = tournamentSummary.extend({
   isOrganiser: z.boolean(),
-  /** Of my entry, or my child's. Here `invited` means that it waits for me. */
-  entryState: z.enum(ENTRY_STATES).nullable(),
+  /** Of my entry, or my child's. Null without one, or if the draw left it out. */
+  entryState: z.enum(OWN_ENTRY_STATES).nullable(),
 });
 export type MyTournament = z.infer<typeof myTournament>;
 

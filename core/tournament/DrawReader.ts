@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { otherSide, type Score, type Side } from '../scoring';
 import type { Draw, Result, Source } from './draw';
 import { groupTable, type TableRow } from './groupTable';
@@ -17,6 +18,11 @@ export interface Outcome extends Record<Side, Occupant> {
 
 export const isUnplayed = ({ state }: Pick<Outcome, 'state'>): boolean =>
   state === 'waiting' || state === 'ready';
+
+/** They go to the foot of their table, and those below move up. */
+export function givesWay({ withdrawn, keptPlace }: Draw, id: string): boolean {
+  return withdrawn.includes(id) && !keptPlace?.includes(id);
+}
 
 function decided(state: FixtureState, result: Result): Outcome {
   const { a, b, score } = result;
@@ -56,7 +62,9 @@ export class DrawReader {
         return null;
       case 'place': {
         const { table, isOver } = this.group(source.group);
-        return isOver ? table[source.place].id : undefined;
+        if (!isOver) return undefined;
+        const { id } = table[source.place];
+        return givesWay(this.draw, id) ? null : id;
       }
       default:
         return this.outcome(source.fixture)[source.kind];
@@ -71,7 +79,8 @@ export class DrawReader {
       if (fixture.group === group) outcomes.push(this.outcome(no));
     });
     const settled = outcomes.filter((outcome) => !isUnplayed(outcome)) as Result[];
-    const table = groupTable(this.draw.groups[group], settled);
+    const rows = groupTable(this.draw.groups[group], settled);
+    const table = partition(rows, ({ id }) => !givesWay(this.draw, id)).flat();
     const worked = { table, isOver: settled.length === outcomes.length };
     this.groups.set(group, worked);
     return worked;

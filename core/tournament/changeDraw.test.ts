@@ -117,6 +117,46 @@ test('a withdrawal keeps what was played, concedes the rest, and can be undone',
   expect(accepted(reinstateEntrant(after, '1'))).toEqual(before);
 });
 
+describe('an entrant who withdraws', () => {
+  const without = (draw, id) => accepted(withdrawEntrant(draw, id));
+  const upTo = (draw, count) => ({
+    ...draw,
+    results: playOut(draw).results.map((result, no) => (no < count ? result : null)),
+  });
+
+  test('after two group wins gives their semi-final to the next', () => {
+    const draw = playOut(without(upTo(drawOf(8), 8), '1'));
+    expect([...sidesOf(draw, 12), ...sidesOf(draw, 13)]).toEqual(['P4', 'P3', 'P5', 'P2']);
+    expect(viewOf(draw).groups[0].rows.at(-1)).toMatchObject({ id: '1', won: 2, qualifies: false });
+  });
+
+  test('at the top of a league isn’t its champion', () => {
+    const draw = without(upTo(drawOf(4, { format: 'league' }), 5), '1');
+    expect(settleDraw(playOut(draw)).champions).toEqual(['2']);
+  });
+
+  test('leaves a bye when nobody is left to move up', () => {
+    expect(sidesOf(playOut(without(drawOf(3, { advancing: 3 }), '1')), 4)).toEqual(['Bye', 'P3']);
+  });
+
+  test('concedes their semi-final once a group-mate has played the other', () => {
+    const before = play(upTo(drawOf(8), 12), [13, A_WINS]);
+    const after = without(before, '1');
+    expect(settleDraw(after).outcomes[12]).toMatchObject({ state: 'conceded', winner: '3' });
+    expect(settleDraw(accepted(reinstateEntrant(after, '1')))).toEqual(settleDraw(before));
+  });
+
+  test('doesn’t win a final that nobody else reached', () => {
+    const waiting = without(play(knockoutOf(4), [0, A_WINS]), '1');
+    expect(settleDraw(play(waiting, [1, null]))).toMatchObject({ isOver: true, champions: [] });
+  });
+});
+
+test('the final makes a champion before the third-place match is played', () => {
+  const draw = play(knockoutOf(4, { hasThirdPlace: true }), [0, A_WINS], [1, A_WINS], [3, A_WINS]);
+  expect(settleDraw(draw)).toMatchObject({ isOver: false, champions: ['1'] });
+});
+
 test('resting in a group of 3 is not a win', () => {
   const draw = drawOf(3, { format: 'league' });
   expect(draw.fixtures).toHaveLength(3);

@@ -51,12 +51,19 @@ export function undoResult(draw: Draw, no: number, nameOf?: NameOf): DrawChange 
   return unlessItUpsets(withResult(draw, no, null), nameOf);
 }
 
-/** All of the entrant's remaining fixtures become walkovers. */
+/**
+ * The entrant's remaining fixtures become walkovers, and the next in their group moves up.
+ * Where that would change who played a knockout match, they keep their place and concede it.
+ */
 export function withdrawEntrant(draw: Draw, id: string, nameOf?: NameOf): DrawChange {
-  return unlessItUpsets({ ...draw, withdrawn: [...new Set([...draw.withdrawn, id])] }, nameOf);
+  const without = { ...draw, withdrawn: [...new Set([...draw.withdrawn, id])] };
+  const givingWay = unlessItUpsets(without, nameOf);
+  if (givingWay.ok) return givingWay;
+  return unlessItUpsets({ ...without, keptPlace: [...(draw.keptPlace ?? []), id] }, nameOf);
 }
 
 export function reinstateEntrant(draw: Draw, id: string, nameOf?: NameOf): DrawChange {
-  const withdrawn = draw.withdrawn.filter((other) => other !== id);
-  return unlessItUpsets({ ...draw, withdrawn }, nameOf);
+  const isOther = (other: string): boolean => other !== id;
+  const [withdrawn, keptPlace] = [draw.withdrawn.filter(isOther), draw.keptPlace?.filter(isOther)];
+  return unlessItUpsets({ ...draw, withdrawn, keptPlace }, nameOf);
 }

@@ -36,4 +36,6 @@ export interface Draw extends Plan {
   results: (Result | null)[];
   /** In the order that they withdrew. */
   withdrawn: string[];
+  /** Those of them who keep their place in the table, because a match was played on its strength. */
+  keptPlace?: string[];
 }

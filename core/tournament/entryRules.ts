@@ -32,6 +32,24 @@ export function whyClosed(
   return event.entrantCount >= event.places ? 'This event is full.' : null;
 }
 
+export const DATES_PASSED =
+  'Its last day has passed, so nobody can find or enter it. Choose later dates, or make the draw to keep its results.';
+
+/** `invited` waits for me, and `waiting` for my partner. Of two children's, the earlier here counts. */
+export const OWN_ENTRY_STATES = ['invited', 'in', 'waiting', 'asked', 'withdrawn'] as const;
+export type OwnEntryState = (typeof OWN_ENTRY_STATES)[number];
+
+/** An entry as one of its own players sees it; null if the draw left it out. */
+export function ownEntryState(
+  { status }: { status: Status },
+  { state, awaitsMe }: { state: Exclude<OwnEntryState, 'waiting'>; awaitsMe: boolean },
+): OwnEntryState | null {
+  if (state === 'in' || state === 'withdrawn') return state;
+  if (status === 'running' || status === 'finished') return null;
+  if (awaitsMe) return 'invited';
+  return state === 'asked' ? state : 'waiting';
+}
+
 /** "Padel doubles", "U16 tennis singles". */
 export function kindOfEvent(event: ContestKind & { ageBand: AgeBand }): string {
   const kind = contestName(event);

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import type { Draw } from './draw';
-import { DrawReader, isUnplayed, type Outcome } from './DrawReader';
+import { DrawReader, givesWay, isUnplayed, type Outcome } from './DrawReader';
 import type { TableRow } from './groupTable';
 
 export interface Standings {
@@ -10,6 +10,8 @@ export interface Standings {
   isOver: boolean;
   /** The final's winner or, where there is no knockout, the top of each group. So far. */
   leaders: string[];
+  /** The leaders, once no match that is left can change them. */
+  champions: string[];
 }
 
 /** Who is in each fixture and how it ended, and the groups' tables. */
@@ -17,9 +19,12 @@ export function settleDraw(draw: Draw): Standings {
   const reader = new DrawReader(draw);
   const outcomes = draw.fixtures.map((_, no) => reader.outcome(no));
   const tables = draw.groups.map((_, group) => reader.group(group).table);
-  const leaders =
-    draw.fixtures.at(-1)?.stage === 'knockout'
-      ? [outcomes[outcomes.length - 1].winner]
-      : tables.map(([first]) => (first.won > 0 ? first.id : null));
-  return { outcomes, tables, isOver: !outcomes.some(isUnplayed), leaders: compact(leaders) };
+  const final = draw.fixtures.at(-1)?.stage === 'knockout' ? outcomes.at(-1) : undefined;
+  const leaders = final
+    ? compact([final.winner]).filter(
+        (id) => final.state === 'entered' || !draw.withdrawn.includes(id),
+      )
+    : tables.flatMap(([{ id, won }]) => (won > 0 && !givesWay(draw, id) ? id : []));
+  const isOver = !outcomes.some(isUnplayed);
+  return { outcomes, tables, isOver, leaders, champions: final || isOver ? leaders : [] };
 }

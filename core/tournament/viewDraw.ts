@@ -3,7 +3,7 @@ import { groupBy, sortBy } from 'es-toolkit/array';
 import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
 import type { Day } from '../time';
 import type { Draw, PlannedFixture, Source } from './draw';
-import { isUnplayed, type FixtureState } from './DrawReader';
+import { givesWay, isUnplayed, type FixtureState } from './DrawReader';
 import { shareWon, type TableRow, type TieBreak } from './groupTable';
 import { fixtureName, groupName, roundName, sourceName } from './names';
 import { settleDraw } from './settleDraw';
@@ -13,6 +13,10 @@ export interface Booking {
   version: number;
   court: string;
   startsAt: string | null;
+  /** Its own day, while it has no time. */
+  plannedOn: Day | null;
+  /** Changes with its court, day or time. */
+  bookingVersion: number;
   playedOn: Day | null;
 }
 
@@ -38,7 +42,7 @@ export interface FixtureView
   score: Score | null;
   /** The score from the winner's side, or what took its place; empty until then. */
   verdict: string;
-  /** Its round's day, in a league. */
+  /** The day that it was given or, in a league, its round's. */
   day: Day | null;
 }
 
@@ -65,7 +69,14 @@ export interface DrawView {
   groups: GroupView[];
 }
 
-const UNBOOKED: Booking = { version: 0, court: '', startsAt: null, playedOn: null };
+const UNBOOKED: Booking = {
+  version: 0,
+  court: '',
+  startsAt: null,
+  plannedOn: null,
+  bookingVersion: 0,
+  playedOn: null,
+};
 
 const percent = (share: number): string => `${Number((share * 100).toFixed(1))}%`;
 
@@ -111,14 +122,15 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
       return { id: null, name: isBye ? 'Bye' : standIn(source), hasWon: false, isBye };
     });
     const [name, verdict] = [fixtureName(draw, no), verdictOf(state, score)];
-    const day = draw.roundDays[round] ?? null;
     const booking = bookings.get(no) ?? UNBOOKED;
+    const day = booking.plannedOn ?? draw.roundDays[round] ?? null;
     return { ...booking, no, name, stage, group, round, state, score, verdict, day, a, b };
   });
 
   const rounds = Object.values(groupBy(fixtures, ({ stage, round }) => `${stage} ${round}`)).map(
     (own): RoundView => {
-      const [{ no, stage, round, day }] = own;
+      const [{ no, stage, round }] = own;
+      const day = draw.roundDays[round] ?? null;
       return { name: roundName(draw, draw.fixtures[no]), stage, round, day, fixtures: own };
     },
   );
@@ -128,7 +140,7 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
     rows: table.map((row, place) => ({
       ...row,
       name: nameOf(row.id),
-      qualifies: qualifyingPlaces.has(`${group}:${place}`),
+      qualifies: qualifyingPlaces.has(`${group}:${place}`) && !givesWay(draw, row.id),
       note: draw.withdrawn.includes(row.id) ? 'Withdrew' : tieNote(row),
     })),
   }));

@@ -2,13 +2,14 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { ChildRequest, GuardianErrand } from '@core/api/guardians';
 import { firstName } from '@core/text';
-import { and, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courtVisibleTo } from '../courts/lookup';
 import { courts } from '../courts/tables';
 import { notifyGuardians } from '../notices/notifyGuardians';
+import { loadVisible } from '../tournaments/access';
 import { tournaments } from '../tournaments/tables';
 import { childRequests } from './tables';
 
@@ -20,20 +21,12 @@ const NOTICES: Record<GuardianErrand['subject'], string> = {
 };
 
 async function requireVisible(
-  { db }: Context,
+  ctx: Context,
   youth: Viewer,
   { subject, subjectId }: GuardianErrand,
 ): Promise<void> {
-  const found = await (subject === 'court'
-    ? db.$count(courts, and(eq(courts.id, subjectId), courtVisibleTo(youth)))
-    : db.$count(
-        tournaments,
-        and(
-          eq(tournaments.id, subjectId),
-          eq(tournaments.pool, 'youth'),
-          ne(tournaments.status, 'draft'),
-        ),
-      ));
+  if (subject === 'tournament') return void (await loadVisible(ctx, youth, subjectId));
+  const found = await ctx.db.$count(courts, and(eq(courts.id, subjectId), courtVisibleTo(youth)));
   if (found === 0) throw notFound(subject);
 }
 

@@ -1,4 +1,5 @@
 /** Who may see an event, and who may act in it. */
+import type { Pool } from '@core/age';
 import { notFound, Refusal } from '@core/api/errors';
 import type { Day } from '@core/time';
 import { and, eq, sql } from 'drizzle-orm';
@@ -7,6 +8,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { ANY_ONLOOKER, reachable } from '../visibility/reach';
+import { audiencesOf } from './audience';
 import { readEvent } from './recent';
 import { lockEvent, type StoredEntry, type StoredEvent, type StoredPlayer } from './stored';
 
@@ -21,6 +23,10 @@ export function isGuardianOf(viewer: Viewer, { account }: StoredPlayer): boolean
 /** The viewer plays in it, or their child does. */
 export function isOwnEntry(viewer: Viewer, { players }: StoredEntry): boolean {
   return players.some((player) => player.account?.id === viewer.id || isGuardianOf(viewer, player));
+}
+
+export function isInvitedTo(viewer: { id: string }, { players }: StoredEntry): boolean {
+  return players.some(({ account, hasAgreed }) => account?.id === viewer.id && !hasAgreed);
 }
 
 const children = preparedOnce((db) =>
@@ -68,9 +74,11 @@ export async function reachesOrganiser(
   );
 }
 
-/** Only a draw outlasts its organiser's good standing, since others played in it. */
-export function isPaused({ plan, organiser }: StoredEvent): boolean {
-  return !plan && organiser.standing !== 'active';
+export const isPaused = ({ audience }: StoredEvent): boolean => audience === 'paused';
+
+/** A guardian sees youth events too. */
+export async function seesPool(ctx: Context, viewer: Viewer, pool: Pool): Promise<boolean> {
+  return pool === viewer.pool || (pool === 'youth' && isGuardian(ctx, viewer));
 }
 
 /** An organiser's notes may hold their contact. */
@@ -83,11 +91,8 @@ async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): Promise
   if (organises(viewer, event) || event.entries.some((entry) => isOwnEntry(viewer, entry))) {
     return true;
   }
-  if (event.status === 'draft') return false;
-  if (viewer.isOperator) return true;
-  if (event.isEarly && !viewer.isMember) return false;
-  if (isPaused(event)) return false;
-  return viewer.pool === event.pool || isGuardian(ctx, viewer);
+  if (viewer.isOperator) return event.status !== 'draft';
+  return audiencesOf(viewer).includes(event.audience) && seesPool(ctx, viewer, event.pool);
 }
 
 async function ifVisible(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<StoredEvent> {

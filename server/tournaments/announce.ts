@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import { notify, type NoticeDraft } from '../notices/notify';
-import type { StoredEntry, StoredEvent } from './stored';
+import { accountIdsOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
 import { tournaments } from './tables';
 
 export function followersOf(entries: StoredEntry[]): string[] {
@@ -12,6 +12,11 @@ export function followersOf(entries: StoredEntry[]): string[] {
     .filter(({ standing }) => standing !== 'deleted')
     .flatMap(({ id, pool, guardianId }) => [id, pool === 'youth' ? guardianId : null]);
   return uniq(compact(ids));
+}
+
+/** Of the entries that may still play: not withdrawn, nor left out of the draw. */
+export function followersIn({ entries, plan }: StoredEvent): string[] {
+  return followersOf(entries.filter((entry) => !plan || stateOf(entry) === 'in'));
 }
 
 interface Announcement extends Pick<NoticeDraft, 'wording' | 'when' | 'quotes'> {
@@ -39,6 +44,17 @@ export function announce(
       link: `/tournaments/${event.id}`,
     },
   );
+}
+
+/** Tells the organiser who is gone. A child's account is never attached, so their guardian is named. */
+export function announceDeparture(
+  ctx: Context,
+  event: StoredEvent,
+  { entry, by, verb }: { entry: StoredEntry; by: { id: string }; verb: string },
+): Promise<void> {
+  const child = accountIdsOf([entry]).includes(by.id) ? 'An entrant' : '{name}’s child';
+  const wording = `${event.pool === 'adult' ? '{name}' : child} ${verb} {event}.`;
+  return announce(ctx, event, { to: [event.organiserId], wording, by });
 }
 
 export function refreshScreens(ctx: Context, event: StoredEvent): void {

@@ -3,14 +3,19 @@ import { Refusal } from '@core/api/errors';
 import type { TournamentForm } from '@core/api/tournamentShapes';
 import type { Money } from '@core/money';
 import { FIXED_BY_DRAW, FIXED_BY_ENTRIES } from '@core/tournament';
+import { isEqual } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
 import { readContact } from '../accounts/readContact';
+import { requireVersion } from '../repeats/versions';
 import { lockOwn } from './access';
-import { announce, followersOf, saveEvent } from './announce';
+import { announce, followersIn, saveEvent } from './announce';
+import { moveWithFirstDay } from './draws/postpone';
+import { withRoundDays } from './draws/schedule';
 import { quoteLeagueFee } from './leagueFee';
+import { requireNotPast } from './phases';
 import type { StoredEvent } from './stored';
 import { tournaments } from './tables';
 
@@ -63,7 +68,7 @@ const differsIn = (
   fields: readonly (keyof TournamentForm)[],
   event: StoredEvent,
   form: TournamentForm,
-): boolean => fields.some((field) => event[field] !== form[field]);
+): boolean => fields.some((field) => !isEqual(event[field], form[field]));
 
 function requireChangeable(event: StoredEvent, form: TournamentForm): void {
   if (event.entries.length > 0 && differsIn(FIXED_BY_ENTRIES, event, form)) {
@@ -80,6 +85,35 @@ function requireChangeable(event: StoredEvent, form: TournamentForm): void {
   }
 }
 
+/** The dates of a drawn event, which always hold all of its rounds. */
+async function datesWithDraw(
+  ctx: Context,
+  event: StoredEvent,
+  { startDay, endDay }: TournamentForm,
+): Promise<ReturnType<typeof withRoundDays>> {
+  const isMoved = startDay !== event.startDay;
+  if (!isMoved && endDay !== event.endDay && event.roundDays.some((day) => day > endDay)) {
+    throw new Refusal('invalid', 'A round comes after this day. Move that round first.', 'endDay');
+  }
+  const roundDays = isMoved ? await moveWithFirstDay(ctx, event, startDay) : event.roundDays;
+  if (isMoved && roundDays.some((day, round) => day < startDay && day === event.roundDays[round])) {
+    const reason =
+      'A round was played before this day. Move the next round, and the later ones with it.';
+    throw new Refusal('invalid', reason, 'startDay');
+  }
+  return { ...withRoundDays({ ...event, startDay, endDay }, roundDays), startDay };
+}
+
+/** What entrants are told of, by the settings that it rests on. */
+const NEWS: [wording: string, fields: (keyof TournamentForm)[]][] = [
+  [
+    '{event} has a new date, time or venue.',
+    ['startDay', 'endDay', 'startTime', 'endTime', 'venue'],
+  ],
+  ['{event} has a new entry fee.', ['fee', 'isPartner']],
+  ['{event} has a new format.', ['format', 'setFormat']],
+];
+
 export async function updateTournament(
   ctx: Context,
   viewer: Viewer,
@@ -87,15 +121,20 @@ export async function updateTournament(
   form: TournamentForm,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
+  requireVersion(form.version, event.version);
   requireChangeable(event, form);
+  if (event.status === 'open' && form.endDay !== event.endDay) {
+    requireNotPast(ctx, { ...event, endDay: form.endDay });
+  }
   await requirePickableCourt(ctx, form.courtId, event.courtId);
   const keepsFee = form.format === event.format || event.leagueFeePaidAt !== null;
+  const settings = toColumns(form, event.country);
   await saveEvent(ctx, event, {
-    ...toColumns(form, event.country),
+    ...settings,
+    ...(event.plan && (await datesWithDraw(ctx, event, form))),
     leagueFee: keepsFee ? event.leagueFee : await feeFor(ctx, viewer, form),
   });
-  if (differsIn(['startDay', 'startTime', 'venue'], event, form)) {
-    const wording = '{event} has a new date, time or venue.';
-    await announce(ctx, event, { to: followersOf(event.entries), wording, by: viewer });
+  for (const [wording] of NEWS.filter(([, fields]) => differsIn(fields, event, settings))) {
+    await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
   }
 }

@@ -8,7 +8,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { saveEvent } from './announce';
-import { lockEvent } from './stored';
+import { lockEvent, type StoredEvent } from './stored';
 import { leaguePrice, tournaments } from './tables';
 
 /** The operator's full price, or null while organising is free. */
@@ -34,6 +34,19 @@ export async function quoteLeagueFee(
   const full = await readLeagueFee(ctx);
   const discount = organiser.isMember ? LEAGUE_FEE_DISCOUNT_PERCENT : 0;
   return full && { full, mine: percentOff(full, discount) };
+}
+
+/** Never more than the builder showed. A draft's falls when its organiser joins the Club. */
+export async function feeOwed(
+  ctx: Context,
+  organiser: Viewer,
+  { leagueFee, publishedAt }: StoredEvent,
+): Promise<Money | null> {
+  if (!leagueFee || publishedAt) return leagueFee;
+  const today = (await quoteLeagueFee(ctx, organiser))?.mine ?? null;
+  const isLess =
+    !today || (today.currency === leagueFee.currency && today.amount < leagueFee.amount);
+  return isLess ? today : leagueFee;
 }
 
 export interface LeagueCharge {

@@ -24,7 +24,7 @@ export async function leaveEvents(ctx: Context, userId: string): Promise<void> {
     if (!event.plan?.entrants.includes(entry.id)) {
       await dropEntry(ctx, { id: userId }, event, entry);
     } else if (event.status === 'running' && stateOf(entry) === 'in') {
-      await changeWithdrawal(ctx, null, event, entry, true);
+      await changeWithdrawal(ctx, { id: userId }, event, entry, true);
     }
   }
 }

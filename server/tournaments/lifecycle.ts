@@ -1,5 +1,5 @@
 /** Publishing, sharing, ending and deleting an event. */
-import { settleDraw, type Draw } from '@core/tournament';
+import { drawNews, settleDraw, type Draw, type DrawNews } from '@core/tournament';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
@@ -7,17 +7,31 @@ import type { Context } from '../context';
 import { notify } from '../notices/notify';
 import { lockOwn } from './access';
 import { callOffPlans } from './draws/callOffPlans';
-import { requireDraw, requireNoResult } from './phases';
-import { followersOf, refreshScreens, saveEvent } from './announce';
+import { requireDraw, requireNoResult, requireNotPast } from './phases';
+import { announce, followersIn, followersOf, saveEvent } from './announce';
+import { feeOwed } from './leagueFee';
 import { lockEvent, type StoredEvent } from './stored';
 import { entries, tournaments } from './tables';
 
 const SLUG_BYTES = 10;
 
+/** What is fixed when a draft goes public, whether it is opened or drawn. */
+export async function publication(
+  ctx: Context,
+  organiser: Viewer,
+  event: StoredEvent,
+): Promise<Pick<StoredEvent, 'publishedAt' | 'leagueFee'>> {
+  return {
+    publishedAt: event.publishedAt ?? ctx.now,
+    leagueFee: await feeOwed(ctx, organiser, event),
+  };
+}
+
 export async function publishTournament(ctx: Context, viewer: Viewer, id: string): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  if (event.status === 'draft')
-    await saveEvent(ctx, event, { status: 'open', publishedAt: ctx.now });
+  if (event.status !== 'draft') return;
+  requireNotPast(ctx, event);
+  await saveEvent(ctx, event, { status: 'open', ...(await publication(ctx, viewer, event)) });
 }
 
 /** A link that was turned off stays dead: turning it on again makes a new one. */
@@ -32,22 +46,32 @@ export async function setPublicLink(
   await saveEvent(ctx, event, { publicSlug });
 }
 
-/** Finishes the event and crowns its winners, or the reverse, as its draw now stands. */
+const NEWS: Record<keyof DrawNews, string> = {
+  wonWalkover: 'You have a walkover in {event}, so that match won’t be played.',
+  lostWalkover: 'A match of yours in {event} was entered as one that you didn’t turn up for.',
+  mustPlay: 'A walkover in {event} was taken back, so your match is on again.',
+  movedUp: 'After a withdrawal, you go through to the knockout of {event}.',
+};
+
+/** Follows every change to a draw: tells of walkovers, crowns winners and finishes the event, or the reverse. */
 export async function saveProgress(
   ctx: Context,
   event: StoredEvent,
   draw: Draw,
   endsNow: boolean = false,
 ): Promise<void> {
-  const { outcomes, isOver, leaders } = settleDraw(draw);
+  for (const [kind, ids] of Object.entries(drawNews(requireDraw(event), draw))) {
+    const to = followersOf(event.entries.filter(({ id }) => ids.includes(id)));
+    await announce(ctx, event, { to, wording: NEWS[kind as keyof DrawNews], by: event.organiser });
+  }
+  const { outcomes, isOver, leaders, champions } = settleDraw(draw);
   await callOffPlans(ctx, event.id, (no) => endsNow || outcomes[no].state !== 'ready');
-  const status = isOver || endsNow ? 'finished' : 'running';
-  if (status === 'running' && event.status === 'running') return refreshScreens(ctx, event);
-  const isChampion = sql`(${inArray(entries.id, status === 'finished' ? leaders : [])})`;
+  const isChampion = sql`(${inArray(entries.id, endsNow ? leaders : champions)})`;
   await ctx.db
     .update(entries)
     .set({ isChampion })
     .where(and(eq(entries.tournamentId, event.id), ne(entries.isChampion, isChampion)));
+  const status = isOver || endsNow ? 'finished' : 'running';
   await saveEvent(ctx, event, { status, isCutShort: endsNow && !isOver });
 }
 
@@ -59,7 +83,11 @@ export async function cutShort(
   isCutShort: boolean,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  await saveProgress(ctx, event, requireDraw(event), isCutShort);
+  const draw = requireDraw(event);
+  if (isCutShort ? event.status === 'finished' : !event.isCutShort) return;
+  await saveProgress(ctx, event, draw, isCutShort);
+  const wording = isCutShort ? '{event} was ended early.' : '{event} goes on after all.';
+  await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
 }
 
 /** Whatever state it is in, and nothing if it is gone. Matches that came from it stay. */

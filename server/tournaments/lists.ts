@@ -1,16 +1,19 @@
 import { day, id, type Page } from '@core/api/fields';
 import type { MyTournament, TournamentSearch } from '@core/api/tournaments';
-import type { EntryState, TournamentSummary } from '@core/api/tournamentShapes';
+import type { TournamentSummary } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
-import { and, asc, desc, eq, gte, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { ownEntryState, OWN_ENTRY_STATES } from '@core/tournament';
+import { and, asc, desc, eq, gte, ne, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
-import { isGuardian } from './access';
-import { HAS_ACTIVE_ORGANISER, isEarly, summaryColumns } from './summary';
+import { isInvitedTo, seesPool } from './access';
+import { audiencesOf, showsTo } from './audience';
+import { ENTRY, stateOf, type StoredEntry } from './stored';
+import { summaryColumns } from './summary';
 import { tournaments } from './tables';
 
 const { placeholder } = sql;
@@ -47,6 +50,7 @@ const inCity = (name: keyof typeof ORDERS, condition?: SQL) =>
           eq(tournaments.pool, placeholder('pool')),
           eq(tournaments.status, placeholder('status')),
           sql`coalesce(${tournaments.sport} = ${placeholder('sport')}, true)`,
+          showsTo(placeholder('audiences'), placeholder('now')),
           pastCursor(ORDERS[name]),
           condition,
         ),
@@ -57,22 +61,14 @@ const inCity = (name: keyof typeof ORDERS, condition?: SQL) =>
   );
 
 const drawnInCity = inCity('latest');
-const openInCity = inCity(
-  'soonest',
-  and(
-    gte(tournaments.endDay, placeholder('today')),
-    or(sql`${placeholder('isMember')}`, not(isEarly(placeholder('now')))),
-    HAS_ACTIVE_ORGANISER,
-  ),
-);
+const openInCity = inCity('soonest', gte(tournaments.endDay, placeholder('today')));
 
 export async function listTournaments(
   ctx: Context,
   viewer: Viewer,
   { status, sport, pool = viewer.pool, cursor }: TournamentSearch,
 ): Promise<Page<TournamentSummary>> {
-  const seesPool = pool === viewer.pool || (pool === 'youth' && (await isGuardian(ctx, viewer)));
-  if (!seesPool) return { items: [], next: null };
+  if (!(await seesPool(ctx, viewer, pool))) return { items: [], next: null };
   const [query, order] =
     status === 'open' ? [openInCity, ORDERS.soonest] : [drawnInCity, ORDERS.latest];
   const rows = await query(ctx.db).execute({
@@ -83,7 +79,7 @@ export async function listTournaments(
     sport: sport ?? null,
     now: ctx.now,
     today: dayIn(viewer.city.timeZone, ctx.now),
-    isMember: viewer.isMember,
+    audiences: audiencesOf(viewer),
   });
   return toPage(rows, sortKey);
 }
@@ -111,13 +107,10 @@ const mine = preparedOnce((db) =>
     .select({
       ...summaryColumns(placeholder('now')),
       isOrganiser: sql<boolean>`organiser_id = ${ME}`,
-      entryState: sql<EntryState | null>`(
-        select case when withdrawal_order is not null then 'withdrawn'
-          when tournaments.plan->'entrants' ? entries.id::text then 'in'
-          when tournaments.plan is not null then null
-          when not has_agreed then 'invited' when is_accepted then 'in' else 'asked' end
-        from entry_players join entries on entries.id = entry_id
-        where entry_players.tournament_id = tournaments.id and ${IS_OF_MY_FAMILY} limit 1)`,
+      ownEntries: sql<StoredEntry[]>`(
+        select coalesce(json_agg(${ENTRY}), '[]') from entries where entries.id = any(array(
+          select entry_id from entry_players
+          where entry_players.tournament_id = tournaments.id and ${IS_OF_MY_FAMILY})))`,
     })
     .from(tournaments)
     .where(
@@ -139,5 +132,11 @@ export async function listMyTournaments(
 ): Promise<Page<MyTournament>> {
   const values = { viewerId: viewer.id, pool: viewer.pool, unfinished, now };
   const rows = await mine(db).execute({ ...values, ...cursorValues(ORDERS.latest, cursor) });
-  return toPage(rows, sortKey);
+  const events = rows.map(({ ownEntries, ...event }) => {
+    const states = ownEntries.map((entry) =>
+      ownEntryState(event, { state: stateOf(entry), awaitsMe: isInvitedTo(viewer, entry) }),
+    );
+    return { ...event, entryState: OWN_ENTRY_STATES.find((one) => states.includes(one)) ?? null };
+  });
+  return toPage(events, sortKey);
 }

@@ -5,7 +5,8 @@ import { pick } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import { HAS_ACTIVE_ORGANISER, summaryColumns } from './summary';
+import { audiencesOf, showsTo } from './audience';
+import { summaryColumns } from './summary';
 import { entries, entryPlayers, tournaments } from './tables';
 
 const MOST_PARTNERS = 50;
@@ -25,7 +26,7 @@ export function partnerTournaments(
         eq(tournaments.pool, 'adult'),
         eq(tournaments.status, 'open'),
         eq(tournaments.isPartner, true),
-        HAS_ACTIVE_ORGANISER,
+        showsTo(audiencesOf({ isMember: true }), now),
         gte(tournaments.endDay, sql`(${now}::timestamptz at time zone ${cities.timeZone})::date`),
       ),
     )

@@ -2,14 +2,15 @@
 import { FORMER_USER, type Person } from '@core/api/fields';
 import type { Entry } from '@core/api/tournamentShapes';
 import { dottedInitials, shortName } from '@core/text';
-import { pairName } from '@core/tournament';
+import { pairName, withoutContacts } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import { nameOnly, toPerson } from '../visibility/people';
 import { isGuardianOf, organises } from './access';
 import type { StoredEntry, StoredEvent, StoredPlayer } from './stored';
 
 function asAdult(viewer: Viewer | null, { name, account }: StoredPlayer): Person {
-  if (!account) return nameOnly(name);
+  // A name that 1.0.0 stored may hold a phone number.
+  if (!account) return nameOnly(viewer ? name : withoutContacts(name).trim());
   if (viewer) return toPerson(viewer, account);
   const person = toPerson({ id: '', pool: 'adult' }, account);
   return person.id && account.isHidden ? { ...person, name: shortName(person.name) } : person;

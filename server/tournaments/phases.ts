@@ -1,6 +1,8 @@
 /** What an event must have reached, or not yet, for a change to make sense. */
 import { Refusal } from '@core/api/errors';
-import type { ScheduledDraw } from '@core/tournament';
+import { dayIn } from '@core/time';
+import { DATES_PASSED, type ScheduledDraw } from '@core/tournament';
+import type { Context } from '../context';
 import { drawOf, type StoredEvent } from './stored';
 
 export function requireDraw(event: StoredEvent): ScheduledDraw {
@@ -20,4 +22,9 @@ export function requireUndrawn(event: StoredEvent): void {
 
 export function requireNoResult({ fixtures }: StoredEvent, reason: string): void {
   if (fixtures.some(({ result }) => result)) throw new Refusal('conflict', reason);
+}
+
+/** An open event is listed until its last day, so a past one would show to nobody. */
+export function requireNotPast({ now }: Context, { endDay, timeZone }: StoredEvent): void {
+  if (endDay < dayIn(timeZone, now)) throw new Refusal('invalid', DATES_PASSED, 'endDay');
 }

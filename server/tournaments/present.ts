@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
 import {
   childrenOf,
+  isInvitedTo,
   isOwnEntry,
   loadVisible,
   notesOf,
@@ -14,6 +15,7 @@ import {
   reachesOrganiser,
 } from './access';
 import { fixtureMatches } from './draws/fixtureMatches';
+import { feeOwed } from './leagueFee';
 import { nameEntry } from './naming';
 import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
 
@@ -38,9 +40,6 @@ export async function enterableChildren(
 
 function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry {
   const { name, players } = nameEntry(viewer, event, entry);
-  const isInvited = entry.players.some(
-    ({ account, hasAgreed }) => account?.id === viewer.id && !hasAgreed,
-  );
   // Field by field: spreading is slow enough to show in a full event.
   return {
     id: entry.id,
@@ -50,7 +49,9 @@ function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry 
     players,
     state: stateOf(entry),
     isMine: isOwnEntry(viewer, entry),
-    awaitsMe: !event.plan && (isInvited || (!entry.isAccepted && organises(viewer, event))),
+    awaitsMe:
+      !event.plan &&
+      (isInvitedTo(viewer, entry) || (!entry.isAccepted && organises(viewer, event))),
   };
 }
 
@@ -61,8 +62,9 @@ export async function showTournament(
   id: string,
 ): Promise<Tournament> {
   const event = await loadVisible(ctx, viewer, id);
-  const { leagueFee, organiser } = event;
+  const { organiser } = event;
   const isOrganiser = organises(viewer, event);
+  const leagueFee = isOrganiser ? await feeOwed(ctx, viewer, event) : null;
   const isInReach = isOrganiser || (await reachesOrganiser(ctx, viewer, event));
   return {
     ...event,
@@ -71,8 +73,7 @@ export async function showTournament(
     organiser: isInReach ? toPerson(viewer, organiser) : null,
     contact: isInReach ? event.contact : null,
     publicUrl: publicUrlOf(ctx, event),
-    leagueFee:
-      isOrganiser && leagueFee ? { owed: leagueFee, isPaid: event.leagueFeePaidAt !== null } : null,
+    leagueFee: leagueFee && { owed: leagueFee, isPaid: event.leagueFeePaidAt !== null },
     children: await enterableChildren(ctx, viewer, event),
     entries: event.entries
       .map((entry) => toEntry(viewer, event, entry))

@@ -4,8 +4,8 @@ import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
+import { audienceAt } from './audience';
 import { loadEvent, STAMP, type StoredEvent } from './stored';
-import { isEarly } from './summary';
 import { tournaments } from './tables';
 
 const MOST_ROWS_KEPT = 30_000;
@@ -18,7 +18,7 @@ const kept = new LRUCache<string, StoredEvent>({
 const stampBy = (key: 'id' | 'publicSlug') =>
   preparedOnce((db) =>
     db
-      .select({ id: tournaments.id, stamp: STAMP, isEarly: isEarly(sql.placeholder('now')) })
+      .select({ id: tournaments.id, stamp: STAMP, audience: audienceAt(sql.placeholder('now')) })
       .from(tournaments)
       .where(eq(tournaments[key], sql.placeholder('value')))
       .prepare(`tournament_stamp_by_${key}`),
@@ -35,7 +35,7 @@ export async function readEvent(
   const [current] = await QUERIES[key](ctx.db).execute({ value, now: ctx.now });
   if (!current) throw notFound('event');
   const known = kept.get(current.id);
-  if (known?.stamp === current.stamp && known.isEarly === current.isEarly) return known;
+  if (known?.stamp === current.stamp && known.audience === current.audience) return known;
   const event = await loadEvent(ctx, current.id);
   kept.set(event.id, event);
   return event;

@@ -1,6 +1,6 @@
 /** An event with everything that belongs to it, read in one query. */
 import { notFound } from '@core/api/errors';
-import type { EntryState } from '@core/api/tournamentShapes';
+import { tournamentSettings, type EntryState } from '@core/api/tournamentShapes';
 import type { Booking, Result, ScheduledDraw } from '@core/tournament';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
@@ -9,7 +9,9 @@ import { users } from '../accounts/tables';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
+import { versionOf } from '../repeats/versions';
 import { personColumns, type PersonRow } from '../visibility/people';
+import { audienceAt, type Audience } from './audience';
 import { isEarly } from './summary';
 import { tournaments, type entries } from './tables';
 
@@ -30,7 +32,9 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
   timeZone: string;
   country: string;
   cityName: string;
+  audience: Audience;
   isEarly: boolean;
+  version: number;
   stamp: string;
   organiser: PersonRow;
   /** In the order of arrival. */
@@ -38,23 +42,35 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
   fixtures: (Booking & { no: number; result: Result | null })[];
 };
 
+/** A row of `entries`, with its players. */
+export const ENTRY = sql<StoredEntry>`json_build_object(
+  'id', entries.id, 'isAccepted', is_accepted, 'seed', seed,
+  'withdrawalOrder', withdrawal_order, 'keptPlace', kept_place, 'isChampion', is_champion,
+  'players', (
+    select json_agg(json_build_object('name', entry_players.name, 'hasAgreed', has_agreed, 'account', (
+      select json_build_object('id', id, 'name', name, 'photoId', photo_id, 'pool', pool,
+        'standing', standing, 'guardianId', guardian_id, 'isHidden', is_hidden)
+      from users where users.id = entry_players.user_id
+    )) order by seat)
+    from entry_players where entry_id = entries.id))`;
+
 const ENTRIES = sql<StoredEntry[]>`(
-  select coalesce(json_agg(json_build_object(
-    'id', entries.id, 'isAccepted', is_accepted, 'seed', seed,
-    'withdrawalOrder', withdrawal_order, 'isChampion', is_champion,
-    'players', (
-      select json_agg(json_build_object('name', entry_players.name, 'hasAgreed', has_agreed, 'account', (
-        select json_build_object('id', id, 'name', name, 'photoId', photo_id, 'pool', pool,
-          'standing', standing, 'guardianId', guardian_id, 'isHidden', is_hidden)
-        from users where users.id = entry_players.user_id
-      )) order by seat)
-      from entry_players where entry_id = entries.id
-    )) order by position), '[]')
+  select coalesce(json_agg(${ENTRY} order by position), '[]')
   from entries where entries.tournament_id = tournaments.id)`;
+
+const SETTINGS_VERSION = versionOf(
+  ...tournamentSettings.keyof().options.map((field) => tournaments[field]),
+  tournaments.contact,
+);
+
+/** 0 while nothing is booked, as for a fixture without a row. */
+const BOOKING_VERSION = sql`case when court = '' and starts_at is null and planned_on is null then 0
+  else ${versionOf(sql`court, starts_at, planned_on`)} end`;
 
 const FIXTURES = sql<StoredEvent['fixtures']>`(
   select coalesce(json_agg(json_build_object('no', no, 'result', result, 'version', version,
-    'court', court, 'startsAt', starts_at, 'playedOn', played_on)), '[]')
+    'court', court, 'startsAt', starts_at, 'plannedOn', planned_on, 'playedOn', played_on,
+    'bookingVersion', ${BOOKING_VERSION})), '[]')
   from fixtures where fixtures.tournament_id = tournaments.id)`;
 
 /** Differs whenever a `StoredEvent` would: with its revision, and with the accounts that it names. */
@@ -71,6 +87,8 @@ const eventById = preparedOnce((db) =>
       country: cities.country,
       cityName: cities.name,
       isEarly: isEarly(sql.placeholder('now')),
+      audience: audienceAt(sql.placeholder('now')),
+      version: SETTINGS_VERSION,
       stamp: STAMP,
       organiser: personColumns,
       entries: ENTRIES,
@@ -108,7 +126,8 @@ export function drawOf({ plan, fixtures, roundDays, ...event }: StoredEvent): Sc
   for (const { no, result } of fixtures) results[no] = result;
   const gone = event.entries.filter(({ withdrawalOrder }) => withdrawalOrder !== null);
   const withdrawn = sortBy(gone, ['withdrawalOrder']).map(({ id }) => id);
-  return { ...plan, results, withdrawn, bookings: fixtures, roundDays };
+  const keptPlace = gone.filter((entry) => entry.keptPlace).map(({ id }) => id);
+  return { ...plan, results, withdrawn, keptPlace, bookings: fixtures, roundDays };
 }
 
 export function accountIdsOf(listed: StoredEntry[]): string[] {

@@ -1,16 +1,12 @@
-import { EARLY_ACCESS_HOURS } from '@core/club';
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
+import { audienceAt } from './audience';
 import { tournaments } from './tables';
 
 /** Holds while an open event shows to members alone. */
 export function isEarly(now: Date | Placeholder): SQL<boolean> {
-  return sql`(${tournaments.hasEarlyAccess} and ${tournaments.status} = 'open'
-    and ${tournaments.publishedAt} + make_interval(hours => ${EARLY_ACCESS_HOURS}) > ${now})`;
+  return sql`(${audienceAt(now)} = 'members')`;
 }
-
-// Compared outside the brackets, the planner takes it for rare and sorts the whole city.
-export const HAS_ACTIVE_ORGANISER = sql`(select standing = 'active' from users where users.id = tournaments.organiser_id)`;
 
 const storedColumns = pick(getTableColumns(tournaments), [
   'id',

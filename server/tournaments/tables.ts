@@ -111,6 +111,8 @@ export const entries = pgTable(
     seed: smallint(),
     /** 1 for the first to withdraw. */
     withdrawalOrder: smallint(),
+    /** Withdrew after a match was played on the strength of their place in the group. */
+    keptPlace: boolean().notNull().default(false),
     isChampion: boolean().notNull().default(false),
   },
   (table) => [index().on(table.tournamentId, table.position)],
@@ -151,6 +153,8 @@ export const fixtures = pgTable(
     playedOn: date(),
     court: text().notNull().default(''),
     startsAt: instant(),
+    /** Its own day, while it has no time. */
+    plannedOn: date(),
   },
   (table) => [
     unique('fixtures_in_plan').on(table.tournamentId, table.no),

@@ -24,7 +24,7 @@ test('8 entrants in fours give two groups and semi-finals, on a public link too 
   await press(page, 'Add entrants');
   await press(page, 'Paste a list');
   const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Pick a CSV file');
+  await press(page, 'Pick an Excel or CSV file');
   const buffer = encode('Name;Seed\r\nInês Simões;1\r\nJürgen Weiß;2\r\n', 'windows-1252');
   await (await chooser).setFiles({ name: 'seeds.csv', mimeType: 'text/csv', buffer });
   await press(page, 'Add 2 players');

@@ -1,9 +1,17 @@
 /** Reads a list of entrants as people paste it from a chat or a sheet, or save it as CSV. */
+import { takeRightWhile } from 'es-toolkit/array';
+import type { Discipline } from '../../profile';
 import { foldForSearch } from '../../text';
-import { readRows, type ListRow } from './readRows';
 import { LONGEST_NAME, MOST_ENTRANTS } from '../rules';
+import type { SheetLayout } from './findColumns';
+import { playersIn, soundsLikePair, wordCount } from './readEntry';
+import { readList, type Sheet } from './readList';
+import type { ListRow } from './readRows';
+import { hasColumns, splitLines, type Line } from './splitLines';
 
 export const LONGEST_LIST = 100_000;
+export const LARGEST_LIST_FILE = 1_000_000;
+const MOST_LINES = 1000;
 
 export interface ListedEntrant {
   /** A pair is "A / B". */
@@ -22,20 +30,16 @@ export interface ListProblem {
 export interface EntrantList {
   entrants: ListedEntrant[];
   problems: ListProblem[];
+  /** Only for a list with columns. */
+  sheet?: Sheet;
 }
 
-const BRACKETED_SEED = /^[[(](\d+)[\])]|[[(](\d+)[\])]$/;
-const WRITTEN_SEED = /^#?(\d+)(?:[.,]0*|o|°|st|nd|rd|th)?$/;
+const WRITTEN_SEED = /^#?(\d+)(?:[.,]0*(?:e\+0+)?|o|°|st|nd|rd|th)?$/i;
 const NO_SEED = /^(?:[-–—0]?|n\/?a|null|none)$/i;
-const BETWEEN_PARTNERS = /(?<!<)\/|\s[&+]\s/;
-
-/** The one or two people of an entry. */
-export function playersIn(entrantName: string): string[] {
-  return entrantName
-    .split(BETWEEN_PARTNERS)
-    .map((name) => name.trim())
-    .filter(Boolean);
-}
+const NOT_IN_NAMES =
+  /\b(?:open|cup|league|liga|tournament|torne[io]o?|tournoi|turnier|lista?|liste|singles|doubles|duplas|categor\w+|tb[acd]|bye|none|n a|looking)\b/;
+const WAITING_LIST =
+  /^(?:wait(?:ing)? ?list|reserv[ae]s?|suplentes?|lista d(?:e espera|i? ?attesa)|riserve|liste dattente|warteliste)\b/;
 
 export const pairName = (names: string[]): string => names.join(' / ');
 
@@ -59,33 +63,76 @@ function readSeed(written: string, before: ListedEntrant[]): { seed?: number; do
     : { seed };
 }
 
-function doubtAbout(name: string, before: ListedEntrant[]): string | undefined {
-  if (name.includes('\uFFFD')) return 'A letter of this name couldn’t be read.';
-  if (!/\p{L}/u.test(name) || /[@:?!]|\d{4}/.test(name)) return 'This may not be a name.';
-  const folded = foldForSearch(name);
-  return before.some((other) => foldForSearch(other.name) === folded)
-    ? 'This name is listed twice. Keep it if they are two people.'
-    : undefined;
-}
-
-function addRow({ entrants, problems }: EntrantList, { line, ...row }: ListRow): void {
-  const bracketed = BRACKETED_SEED.exec(row.name);
-  const players = playersIn(row.name.replace(BRACKETED_SEED, ''));
-  const leftOut = row.leftOut ?? whyLeftOut(players, entrants.length);
-  if (leftOut) return void problems.push({ line, message: leftOut });
-
+/** Adds the entry and its players to `seen`. A first name alone is too common to count as a repeat. */
+function doubtAbout(players: string[], seen: Set<string>): string | undefined {
   const name = pairName(players);
-  const { seed, doubt } = readSeed(row.seed || (bracketed?.[1] ?? bracketed?.[2] ?? ''), entrants);
-  for (const message of [row.doubt, doubt, doubtAbout(name, entrants)]) {
-    if (message) problems.push({ line, entrant: entrants.length, message });
+  const folded = players.map(foldForSearch);
+  const keys = [String([...folded].sort()), ...folded.filter((player) => wordCount(player) > 1)];
+  const isRepeat = keys.some((key) => seen.has(key));
+  for (const key of keys) seen.add(key);
+
+  if (/\uFFFD|Ã[\u0080-\u00BF]/.test(name)) return 'A letter of this name couldn’t be read.';
+  const isOdd = (player: string): boolean => !/\p{L}/u.test(player) || NOT_IN_NAMES.test(player);
+  if (folded.some(isOdd) || /[@:?!#`[]|\d{4}|\d \S/.test(players.join())) {
+    return 'This may not be a name.';
   }
-  entrants.push(seed ? { name, seed } : { name });
+  if (players.some(soundsLikePair)) return 'One name here may be two people.';
+  return isRepeat ? 'This name is listed twice. Keep it if they are two people.' : undefined;
 }
 
-export function readEntrants(text: string): EntrantList {
-  const list: EntrantList = { entrants: [], problems: [] };
-  if (text.length > LONGEST_LIST)
-    list.problems.push({ line: 0, message: 'This list is too long.' });
-  else for (const row of readRows(text)) addRow(list, row);
-  return list;
+/** Doubts that come from where a line stands: apart at the top, above the columns, or under "Waiting list". */
+function doubtsByPlace(lines: Line[]): (line: number) => string | undefined {
+  const [first, ...rest] = lines;
+  const isOneBlock = rest.length > 2 && rest.every(({ line }, at) => line === rest[0].line + at);
+  const columned = takeRightWhile(lines, hasColumns);
+  const isTable = columned.length > 1 && columned[0] === lines.find(hasColumns);
+  const listStart = Math.max(
+    isOneBlock && rest[0].line > first.line + 1 ? rest[0].line : 0,
+    isTable ? columned[0].line : 0,
+  );
+  const waiting = lines.find(({ cells }) => WAITING_LIST.test(foldForSearch(String(cells))));
+  return (line) => {
+    if (waiting && line >= waiting.line) return 'This is on the waiting list.';
+    return line < listStart ? 'This may be the list’s title.' : undefined;
+  };
+}
+
+function collect(rows: ListRow[], lines: Line[]): EntrantList {
+  const { entrants, problems }: EntrantList = { entrants: [], problems: [] };
+  const doubtAt = doubtsByPlace(lines);
+  const seen = new Set<string>();
+  for (const { line, unread, ...row } of rows) {
+    const players = row.players.flatMap(playersIn);
+    const leftOut = row.leftOut ?? whyLeftOut(players, entrants.length);
+    if (leftOut) {
+      problems.push({ line, message: leftOut });
+      continue;
+    }
+    const name = pairName(players);
+    const { seed, doubt } = readSeed(row.seed, entrants);
+    const lost = unread.length > 0 && `“${unread.join(', ')}” was left out.`;
+    for (const message of [lost, doubt, doubtAt(line) ?? doubtAbout(players, seen)]) {
+      if (message) problems.push({ line, entrant: entrants.length, message });
+    }
+    entrants.push(seed ? { name, seed } : { name });
+  }
+  return { entrants, problems };
+}
+
+/** Without a discipline, only a slash, "&" or a partner's column makes a pair. */
+export function readEntrants(
+  text: string,
+  discipline?: Discipline,
+  picked?: SheetLayout,
+): EntrantList {
+  const split = text.length <= LONGEST_LIST && splitLines(text);
+  if (!split || split.lines.length > MOST_LINES) {
+    return { entrants: [], problems: [{ line: 0, message: 'This list is too long.' }] };
+  }
+  const { rows, sheet } = readList(split, discipline, picked);
+  const { entrants, problems } = collect(rows, split.lines);
+  if (sheet?.isUnclear) {
+    problems.unshift({ line: 0, message: 'It isn’t clear what each column holds. Check them.' });
+  }
+  return { entrants, problems, sheet };
 }

@@ -1,106 +1,77 @@
-/** Finds the name and the seed on each line of a list, with or without a header. */
-import { maxBy } from 'es-toolkit/array';
-import { parse } from 'papaparse';
-import { findHeader, type Header, type Line } from './findHeader';
+/** Finds the players and the seed on each line of a typed list, or in each row of a sheet. */
+import { compact } from 'es-toolkit/array';
+import type { Discipline } from '../../profile';
+import type { SheetLayout } from './findColumns';
+import { isLabel, readEntry, soundsLikePair, wordCount, type Reading } from './readEntry';
+import type { Line } from './splitLines';
+import { withoutContacts } from './withoutContacts';
 
-export interface ListRow {
+export interface ListRow extends Reading {
   line: number;
-  name: string;
-  seed: string;
-  doubt?: string;
   /** Why it isn't an entrant. */
   leftOut?: string;
 }
 
-const LIST_MARK = /^(?:#?\d{1,3}\s*[-–.):º°]+|\d{1,3}\s|[-–*•·]\s|•)\s*/;
-// The parser would take `"Ace" Lima` for the start of a cell that runs over the following lines.
-const QUOTED_NICKNAME = /^"([^"\n]+)"(?= \p{L})/gmu;
-const DECORATION =
-  /\d\uFE0F?\u20E3|[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\uFE0F\u200B\u200D-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/gu;
+const LIST_MARK = /^(?:#?\d{1,3}\s*[-–.,):º°]+|#?\d{1,3}\s|[-–*•·]\s|[-•])\s*/;
 
-const tidy = (cell: string): string =>
-  cell
-    .normalize()
-    .replace(DECORATION, '')
-    .replace(/[\s\p{Control}]+/gu, ' ')
-    .trim();
+export function leaveOut({ line, cells }: Line, why: string): ListRow {
+  return { line, players: [], seed: '', unread: [], leftOut: `“${cells.find(Boolean)}” ${why}.` };
+}
 
-const hasLetter = (cell: string): boolean => /\p{L}/u.test(cell);
+/** The entrants of "Ana, Bea, Caio and Dora", or nothing if the line is one entry. */
+export function readRunOnLine({ line, cells }: Line, discipline?: Discipline): ListRow[] {
+  const rows = compact(cells)
+    .flatMap((cell) =>
+      discipline !== 'doubles' && soundsLikePair(cell) ? readEntry(cell, 'doubles').players : cell,
+    )
+    .map((cell) => cell.replace(/^.*: |^and |(?<=\p{L}{3})\.$/gu, '').replace(LIST_MARK, ''))
+    .map((cell) => ({ line, ...readEntry(cell, discipline) }));
+  const names = rows.map(({ players }) => players.join(' '));
+  if (rows.length < 2 || names.some((name) => isLabel(name) || !/\p{L}/u.test(name))) return [];
+  const isSeveral =
+    discipline === 'doubles'
+      ? rows.every(({ players }) => players.length > 1)
+      : rows.length > 2 || names.every((name) => wordCount(name) > 1);
+  return isSeveral && compact(cells).length > 1 ? rows : [];
+}
 
-function toLines(text: string): Line[] {
-  const plain = text.replace(/\r\n?/g, '\n').replace(QUOTED_NICKNAME, '“$1”');
-  // The parser's own guess gives up on a list in which most lines are only a name.
-  const tables = ['\t', ';', '|', ','].map(
-    (delimiter) => parse<string[]>(plain, { delimiter, newline: '\n' }).data,
+/** Where most lines have a number or a bullet, the others are talk around the list. */
+export function readTypedLines(lines: Line[], discipline?: Discipline): ListRow[] {
+  const texts = lines.map(({ cells }) => withoutContacts(compact(cells).join(', ')));
+  const isMarkedList = texts.filter((text) => LIST_MARK.test(text)).length * 2 > lines.length;
+  const entries = texts.map((text) => text.replace(LIST_MARK, ''));
+  const turned = entries.filter((entry) => readEntry(entry, discipline).wasSurnameFirst);
+  const habit = { expectsSurnameFirst: turned.length * 2 >= lines.length };
+  return lines.map((listed, at) =>
+    (isMarkedList ? !LIST_MARK.test(texts[at]) : texts[at].endsWith(':'))
+      ? leaveOut(listed, 'doesn’t look like part of the list')
+      : { line: listed.line, ...readEntry(entries[at], discipline, habit) },
   );
-  const splitRows = (rows: string[][]): number => rows.filter(({ length }) => length > 1).length;
-  return (maxBy(tables, splitRows) ?? [])
-    .map((cells, at) => ({ line: at + 1, cells: cells.map(tidy) }))
-    .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
 }
 
-function underHeader(header: Header, lines: Line[]): ListRow[] {
-  const { names, surnames, seeds } = header;
-  return lines
-    .filter(({ line, cells }) => line > header.line && String(cells) !== String(header.cells))
-    .map(({ line, cells }) => ({
-      line,
-      name: names
-        .map((column, at) => `${cells[column] ?? ''} ${cells[surnames[at]] ?? ''}`.trim())
-        .join('/'),
-      seed: cells[seeds[0]] ?? '',
-    }));
-}
-
-/** A first line with a gap under it, where the lines that follow have none. */
-function titleOf([first, ...rest]: Line[]): Line | undefined {
-  const isOneBlock = rest.length > 2 && rest.every(({ line }, at) => line === rest[0].line + at);
-  return isOneBlock && rest[0].line > first.line + 1 ? first : undefined;
-}
-
-/** A number before the name counts the list, as in a chat. One after it is a seed. */
-function withoutHeader(lines: Line[]): ListRow[] {
-  const isMarked = ({ cells }: Line): boolean => LIST_MARK.test(cells[0]);
-  const isMarkedList = lines.filter(isMarked).length * 2 > lines.length;
-  const isCounted = lines.every(({ cells }) => /^\d+$/.test(cells[0]));
-  const title = titleOf(lines);
-  return lines.map((listed) => {
-    const cells = [listed.cells[0].replace(LIST_MARK, ''), ...listed.cells.slice(1)]
-      .slice(isCounted ? 1 : 0)
-      .filter(Boolean);
-    const name = cells.find(hasLetter) ?? cells[0] ?? '';
-    const others = cells.filter((cell) => cell !== name);
-    const seed = others.find((cell) => /^\d{1,3}$/.test(cell)) ?? '';
-    const unread = others.filter((cell) => cell !== seed).join(', ');
-    const isAside = isMarkedList ? !isMarked(listed) : name.endsWith(':');
-    return {
-      line: listed.line,
-      name,
-      seed,
-      doubt:
-        listed === title
-          ? 'This may be the list’s title.'
-          : unread && `“${unread}” was left out. Put one entrant on a line, and a pair as A / B.`,
-      leftOut: isAside ? `“${name}” doesn’t look like part of the list.` : undefined,
-    };
-  });
-}
-
-export function readRows(text: string): ListRow[] {
-  const lines = toLines(text);
-  const header = findHeader(lines);
-  if (!header) return withoutHeader(lines);
-  const above = lines
-    .filter(({ line }) => line < header.line)
-    .map(({ line, cells }) => ({
-      line,
-      name: '',
-      seed: '',
-      leftOut: `“${cells.find(Boolean)}” is above the heading, so it was read as a title.`,
-    }));
-  const below =
-    header.cells.filter(Boolean).length > 1
-      ? underHeader(header, lines)
-      : withoutHeader(lines.slice(above.length + 1));
-  return [...above, ...below];
+export function readSheetRow(
+  { line, cells }: Line,
+  { name, surname, partner, partnerSurname, seed }: SheetLayout['columns'],
+  discipline?: Discipline,
+): ListRow {
+  const filled = (...columns: (number | undefined)[]): string[] =>
+    compact(columns.map((column) => cells[column ?? -1])).filter((cell) => !/^n\/a$/i.test(cell));
+  const people = [filled(name, surname), filled(partner, partnerSurname)];
+  const isOneCell = people.flat().length === 1;
+  const readings = people.map((parts) =>
+    parts.map((part) =>
+      readEntry(withoutContacts(part).replace(LIST_MARK, ''), isOneCell ? discipline : 'singles', {
+        expectsSurnameFirst: true,
+      }),
+    ),
+  );
+  return {
+    line,
+    players: readings.flatMap((parts) => {
+      const names = parts.flatMap(({ players }) => players);
+      return parts.length > 1 ? compact([names.join(' ')]) : names;
+    }),
+    seed: filled(seed)[0] ?? readings.flat().find((reading) => reading.seed)?.seed ?? '',
+    unread: readings.flat().flatMap(({ unread }) => unread),
+  };
 }

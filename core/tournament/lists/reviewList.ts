@@ -1,6 +1,7 @@
 import { PLAYERS_PER_SIDE, type Discipline } from '../../profile';
 import { foldForSearch } from '../../text';
-import { playersIn, type EntrantList, type ListedEntrant } from './readEntrants';
+import type { EntrantList, ListedEntrant } from './readEntrants';
+import { playersIn } from './readEntry';
 
 export interface ReviewedEntrant extends ListedEntrant {
   doubts: string[];

@@ -2,7 +2,9 @@ import { chunk, countBy, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import {
   describeDraw,
+  giveSeed,
   groupName,
+  inSeedOrder,
   makeDraw,
   outlineDraw,
   placeInBracket,
@@ -129,8 +131,59 @@ describe('groups, then a knockout', () => {
     }
   });
 
-  test('with three groups and four advancing, no group-mates meet at once', () => {
-    const pairs = chunk(placeQualifiers(splitIntoGroups(seeds(15), 5), 4), 2);
-    expect(pairs.filter(([a, b]) => a?.group === b?.group)).toEqual([]);
+  test.each([3, 4])(
+    'with %i advancing, group-mates never share a quarter, nor the first two a half',
+    (advancing) => {
+      for (const count of EVERY_SIZE) {
+        for (const groupSize of [advancing, 5]) {
+          const groups = splitIntoGroups(seeds(count), groupSize);
+          const lines = placeQualifiers(groups, advancing);
+          const partsOf = (parts, places) =>
+            lines.flatMap((own, line) =>
+              own?.place < places
+                ? `${own.group} ${Math.floor((parts * line) / lines.length)}`
+                : [],
+            );
+          for (const taken of [partsOf(4, 4), partsOf(2, 2)]) {
+            expect(new Set(taken).size).toBe(taken.length);
+          }
+          // A better place is still a better seed, and so has the first claim to a bye.
+          const places = lines.map((own) => own?.place ?? null);
+          expect(places).toEqual(placeInBracket(places.filter((place) => place !== null).sort()));
+        }
+      }
+    },
+  );
+});
+
+describe('seeding by hand', () => {
+  const listed = (...given) => given.map((seed, at) => ({ id: 'abcdefgh'[at], seed }));
+  const order = (entries) =>
+    inSeedOrder(entries)
+      .map(({ id }) => id)
+      .join('');
+
+  test('seeds 5 and 8 stay fifth and eighth, and the unseeded fill the rest', () => {
+    expect(order(listed(5, 8, null, null, null, null, null, null))).toBe('cdefaghb');
+  });
+
+  test('seeds past the last entrant come last, in their order', () => {
+    expect(order(listed(9, 3, null, 7))).toBe('cbda');
+  });
+
+  test('giving a seed moves others only while they would share one', () => {
+    expect(giveSeed(listed(5, 8, null), 'c', 1)).toEqual([
+      'c',
+      null,
+      null,
+      null,
+      'a',
+      null,
+      null,
+      'b',
+    ]);
+    expect(giveSeed(listed(1, 2, 5, null), 'd', 1)).toEqual(['d', 'a', 'b', null, 'c']);
+    expect(giveSeed(listed(1, 2, 3), 'a', 3)).toEqual(['c', 'b', 'a']);
+    expect(giveSeed(listed(1, 2), 'a', null)).toEqual([null, 'b']);
   });
 });

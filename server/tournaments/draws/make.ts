@@ -7,12 +7,18 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockOwn } from '../access';
 import { requireNoResult } from '../phases';
-import { announce, followersOf, saveEvent } from '../announce';
+import { announce, followersIn, followersOf, saveEvent } from '../announce';
+import { publication } from '../lifecycle';
 import { stateOf, type StoredEvent } from '../stored';
 import { entries, fixtures } from '../tables';
 import { callOffPlans } from './callOffPlans';
 import { withRoundDays } from './schedule';
 import { seedOrder } from './seeding';
+
+const LEFT_OUT = {
+  asked: 'your request wasn’t answered',
+  invited: 'not everyone in your entry had agreed',
+};
 
 /** Those who withdrew leave with the old draw, and so do its courts and times. */
 async function clearDraw(ctx: Context, event: StoredEvent): Promise<void> {
@@ -45,10 +51,16 @@ export async function drawTournament(ctx: Context, viewer: Viewer, id: string): 
     status: 'running',
     isCutShort: false,
     entrantCount: ids.length,
-    publishedAt: event.publishedAt ?? ctx.now,
+    ...(await publication(ctx, viewer, event)),
   });
   const wording = 'The draw for {event} is out.';
   await announce(ctx, event, { to: followersOf(seeded), wording, by: viewer });
+  if (event.plan) return;
+  for (const [state, why] of Object.entries(LEFT_OUT)) {
+    const to = followersOf(event.entries.filter((entry) => stateOf(entry) === state));
+    const missed = `The draw for {event} was made without you, because ${why}.`;
+    await announce(ctx, event, { to, wording: missed, by: viewer });
+  }
 }
 
 export async function undoDraw(ctx: Context, viewer: Viewer, id: string): Promise<void> {
@@ -66,4 +78,6 @@ export async function undoDraw(ctx: Context, viewer: Viewer, id: string): Promis
     entrantCount,
     places: Math.max(event.places, entrantCount),
   });
+  const wording = 'The draw for {event} was taken back, with its courts and times.';
+  await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
 }

@@ -2,16 +2,17 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { day as daySchema } from '@core/api/fields';
 import type { BookingForm } from '@core/api/tournamentDraws';
-import { daysAfter, instantAt, type Day } from '@core/time';
+import { instantAt, type Day } from '@core/time';
 import { isUnplayed, settleDraw } from '@core/tournament';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { requireVersion } from '../../repeats/versions';
 import { lockOwn } from '../access';
 import { requireLiveDraw } from '../phases';
-import { announce, followersOf, refreshScreens, saveEvent } from '../announce';
-import { stateOf, type StoredEvent } from '../stored';
+import { announce, followersIn, followersOf, refreshScreens, saveEvent } from '../announce';
+import type { StoredEvent } from '../stored';
 import { fixtures } from '../tables';
+import { moveRounds } from './postpone';
 
 export interface FixtureAddress {
   id: string;
@@ -34,12 +35,17 @@ export async function bookFixture(
   ctx: Context,
   viewer: Viewer,
   { id, no }: FixtureAddress,
-  { court, start }: BookingForm,
+  { court, start, version }: BookingForm,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
   const outcome = settleDraw(requireLiveDraw(event)).outcomes[no];
   if (!outcome) throw notFound('match');
-  const booking = { court, startsAt: start && instantAt(event.timeZone, start.day, start.time) };
+  requireVersion(version, event.fixtures.find((own) => own.no === no)?.bookingVersion ?? 0);
+  const booking = {
+    court,
+    startsAt: start?.time ? instantAt(event.timeZone, start.day, start.time) : null,
+    plannedOn: start && !start.time ? start.day : null,
+  };
   await ctx.db
     .insert(fixtures)
     .values({ tournamentId: id, no, ...booking })
@@ -48,9 +54,10 @@ export async function bookFixture(
   if (!isUnplayed(outcome)) return;
   const sides = event.entries.filter((entry) => [outcome.a, outcome.b].includes(entry.id));
   const at = booking.startsAt?.toISOString();
+  const untimed = booking.plannedOn ? 'a new date, and no time yet' : 'no time yet';
   await announce(ctx, event, {
     to: followersOf(sides),
-    wording: `Your match in {event}: ${at ? '{when}' : 'no time yet'}, {fixtureCourt}.`,
+    wording: `Your match in {event}: ${at ? '{when}' : untimed}, {fixtureCourt}.`,
     quotes: { fixtureCourt: { id, name: court } },
     when: at ? { at, timeZone: event.timeZone } : undefined,
     by: viewer,
@@ -66,14 +73,12 @@ export async function setRoundDay(
   const event = await lockOwn(ctx, viewer, id);
   const { roundDays } = requireLiveDraw(event);
   if (!roundDays[round]) throw notFound('round');
-  const shift = differenceInCalendarDays(parseISO(day), parseISO(roundDays[round]));
-  if (shift === 0) return;
-  const moved = roundDays.map((old, at) =>
-    at === round || (movesLaterRounds && at > round) ? daysAfter(old, shift) : old,
-  );
+  if (day === roundDays[round]) return;
+  const isMoved = (at: number): boolean => at === round || (movesLaterRounds && at > round);
+  const moved = await moveRounds(ctx, event, { from: roundDays[round], to: day, isMoved });
   await saveEvent(ctx, event, withRoundDays(event, moved));
   await announce(ctx, event, {
-    to: followersOf(event.entries.filter((entry) => stateOf(entry) === 'in')),
+    to: followersIn(event),
     wording: `Round ${round + 1} of {event} has a new date.`,
     by: viewer,
   });

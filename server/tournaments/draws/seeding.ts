@@ -1,3 +1,4 @@
+import { inSeedOrder } from '@core/tournament';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { Context } from '../../context';
 import { loadPoints } from '../../ranking/placings';
@@ -7,7 +8,7 @@ import { accountIdsOf, stateOf, type StoredEntry, type StoredEvent } from '../st
 export async function seedOrder(ctx: Context, event: StoredEvent): Promise<StoredEntry[]> {
   const confirmed = event.entries.filter((entry) => stateOf(entry) === 'in');
   if (event.seeding === 'lot') return confirmed;
-  if (event.seeding === 'hand') return sortBy(confirmed, [({ seed }) => seed ?? Infinity]);
+  if (event.seeding === 'hand') return inSeedOrder(confirmed);
   const pointsOf = await loadPoints(ctx, event, accountIdsOf(confirmed));
   return sortBy(confirmed, [(entry) => -sumBy(accountIdsOf([entry]), pointsOf)]);
 }

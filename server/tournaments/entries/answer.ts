@@ -3,10 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { lockVisible, organises, requireEntry } from '../access';
+import { isInvitedTo, lockVisible, organises, requireEntry } from '../access';
 import { requireUndrawn } from '../phases';
-import { announce, followersOf } from '../announce';
-import type { StoredEntry, StoredEvent } from '../stored';
+import { announce, announceDeparture, followersOf } from '../announce';
+import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
 import { entries, entryPlayers } from '../tables';
 import { recountPlaces } from './insert';
 import type { EntryAddress } from './organise';
@@ -18,13 +18,14 @@ export async function acceptEntry(
 ): Promise<void> {
   const event = await lockVisible(ctx, viewer, id);
   const entry = requireEntry(viewer, event, entryId);
+  if (stateOf(entry) === 'in') return;
   requireUndrawn(event);
   if (!entry.isAccepted && organises(viewer, event)) {
     await ctx.db.update(entries).set({ isAccepted: true }).where(eq(entries.id, entryId));
     const wording = 'Your entry to {event} was accepted.';
     await announce(ctx, event, { to: followersOf([entry]), wording, by: viewer });
   }
-  if (entry.players.some(({ account, hasAgreed }) => account?.id === viewer.id && !hasAgreed)) {
+  if (isInvitedTo(viewer, entry)) {
     await ctx.db
       .update(entryPlayers)
       .set({ hasAgreed: true })
@@ -46,7 +47,8 @@ export async function dropEntry(
   if (!event.plan) await recountPlaces(ctx, event);
   const wording = `Your entry to {event} was ${entry.isAccepted ? 'removed' : 'declined'}.`;
   await announce(ctx, event, { to: followersOf([entry]), wording, by });
-  await announce(ctx, event, { to: [event.organiserId], wording: 'An entrant left {event}.', by });
+  const verb = isInvitedTo(by, entry) ? 'declined to play in' : 'left';
+  await announceDeparture(ctx, event, { entry, by, verb });
 }
 
 export async function removeEntry(
@@ -55,6 +57,7 @@ export async function removeEntry(
   { id, entryId }: EntryAddress,
 ): Promise<void> {
   const event = await lockVisible(ctx, viewer, id);
+  if (!event.entries.some((entry) => entry.id === entryId)) return;
   const entry = requireEntry(viewer, event, entryId);
   if (event.plan?.entrants.includes(entryId)) requireUndrawn(event);
   await dropEntry(ctx, viewer, event, entry);

@@ -2,17 +2,19 @@
 import { accessRefusal } from '@core/api/access';
 import { Refusal } from '@core/api/errors';
 import type { JoinForm } from '@core/api/tournamentEntries';
+import type { EntryPlayer } from '@core/api/tournamentShapes';
 import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { MOST_ENTRANTS, whyClosed } from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { lockVisible, organises, reachesOrganiser } from '../access';
+import { isInvitedTo, isOwnEntry, lockVisible, organises, reachesOrganiser } from '../access';
 import { announce, refreshScreens } from '../announce';
 import { enterableChildren } from '../present';
-import type { StoredEvent } from '../stored';
+import type { StoredEvent, StoredPlayer } from '../stored';
 import { entryPlayers } from '../tables';
 import { insertEntries, seatFor, type Seat } from './insert';
 
@@ -80,6 +82,19 @@ async function completesPair(
   return true;
 }
 
+/** The same request again, from a screen that hasn't heard of the first. */
+function isEnteredSo(viewer: Viewer, event: StoredEvent, { child, partner }: JoinForm): boolean {
+  const isSeated = (wanted: EntryPlayer, { account, name }: StoredPlayer): boolean =>
+    'id' in wanted ? account?.id === wanted.id : name === wanted.name;
+  const asked = compact([child ?? { id: viewer.id }, partner]);
+  return event.entries.some(
+    (entry) =>
+      isOwnEntry(viewer, entry) &&
+      !isInvitedTo(viewer, entry) &&
+      entry.players.every((player, seat) => asked[seat] && isSeated(asked[seat], player)),
+  );
+}
+
 export async function askToJoin(
   ctx: Context,
   viewer: Viewer,
@@ -87,6 +102,7 @@ export async function askToJoin(
   form: JoinForm,
 ): Promise<void> {
   const event = await lockVisible(ctx, viewer, id);
+  if (isEnteredSo(viewer, event, form)) return;
   await requireOpenTo(ctx, viewer, event);
   await spendAllowance(ctx, REQUESTS, viewer.id);
   const isForChild = event.pool === 'youth';

@@ -3,7 +3,6 @@ import { notFound, Refusal } from '@core/api/errors';
 import type { NewEntrant } from '@core/api/tournamentEntries';
 import { MOST_ENTRANTS } from '@core/tournament';
 import { and, eq, sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockOwn, requireEntry } from '../access';
@@ -53,11 +52,11 @@ export async function setSeeds(
   ctx: Context,
   viewer: Viewer,
   id: string,
-  entryIds: string[],
+  entryIds: (string | null)[],
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
   requireUndrawn(event);
-  const seeded = uniq(entryIds).map((entryId) => requireEntry(viewer, event, entryId).id);
+  const seeded = entryIds.map((entryId) => entryId && requireEntry(viewer, event, entryId).id);
   await ctx.db
     .update(entries)
     .set({ seed: sql`array_position(${sql.param(seeded)}::uuid[], ${entries.id})` })

@@ -2,9 +2,9 @@ import { entriesApi } from '@core/api/tournamentEntries';
 import { finished } from '../../http/finished';
 import { route } from '../../http/route';
 import { acceptEntry, removeEntry } from './answer';
-import { fileText } from './fileText';
 import { askToJoin } from './join';
 import { addEntrants, renameGuest, setSeeds } from './organise';
+import { readListFile } from './readListFile';
 import { setWithdrawn } from './withdraw';
 
 export const entryRoutes = [
@@ -25,9 +25,7 @@ export const entryRoutes = [
   route(entriesApi.setSeeds, (ctx, { viewer, params, body }) =>
     finished(setSeeds(ctx, viewer, params.id, body.entryIds)),
   ),
-  route(
-    entriesApi.readFile,
-    async (_, { body }) => ({ text: fileText(Buffer.from(body.base64, 'base64')) }),
-    { transaction: false },
-  ),
+  route(entriesApi.readFile, (_, { body }) => readListFile(Buffer.from(body.base64, 'base64')), {
+    transaction: false,
+  }),
 ];

@@ -6,39 +6,38 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockVisible, requireEntry, requireOrganiser } from '../access';
 import { requireLiveDraw } from '../phases';
-import { announce, followersOf } from '../announce';
+import { announce, announceDeparture, followersOf } from '../announce';
 import { saveProgress } from '../lifecycle';
 import { withReadableText } from '../readText';
 import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
 import { entries } from '../tables';
 import type { EntryAddress } from './organise';
 
-/** With no viewer, it follows from a change to a player's account. */
+/** By a viewer, or by a change to the account with this id. */
 export async function changeWithdrawal(
   ctx: Context,
-  viewer: Viewer | null,
+  by: Viewer | { id: string },
   event: StoredEvent,
   entry: StoredEntry,
   isWithdrawn: boolean,
 ): Promise<void> {
   const change = isWithdrawn ? withdrawEntrant : reinstateEntrant;
-  const { nameOf } = await withReadableText(ctx, viewer, event);
+  const { nameOf } = await withReadableText(ctx, 'pool' in by ? by : null, event);
   const changed = change(requireLiveDraw(event), entry.id, nameOf);
   if (!changed.ok) throw new Refusal('conflict', changed.reason);
   const latest = Math.max(...event.entries.map(({ withdrawalOrder }) => withdrawalOrder ?? 0));
   await ctx.db
     .update(entries)
-    .set({ withdrawalOrder: isWithdrawn ? latest + 1 : null })
+    .set({
+      withdrawalOrder: isWithdrawn ? latest + 1 : null,
+      keptPlace: Boolean(changed.draw.keptPlace?.includes(entry.id)),
+    })
     .where(eq(entries.id, entry.id));
   await saveProgress(ctx, event, changed.draw);
 
-  const by = viewer ?? undefined;
   const wording = `Your entry was ${isWithdrawn ? 'withdrawn from' : 'put back in'} {event}.`;
   await announce(ctx, event, { to: followersOf([entry]), wording, by });
-  if (isWithdrawn) {
-    const to = [event.organiserId];
-    await announce(ctx, event, { to, wording: 'An entrant withdrew from {event}.', by });
-  }
+  if (isWithdrawn) await announceDeparture(ctx, event, { entry, by, verb: 'withdrew from' });
 }
 
 /** Players may withdraw themselves; only the organiser puts anyone back. */

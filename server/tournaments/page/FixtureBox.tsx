@@ -17,6 +17,7 @@ export default function FixtureBox({ fixture, timeZone, namesGroup }: Props): Re
   const notes = compact([
     namesGroup && group !== null && groupName(group),
     start && `${writeDay(dayIn(timeZone, start))}, ${timeIn(timeZone, start)}`,
+    !verdict && fixture.plannedOn && writeDay(fixture.plannedOn),
     !verdict && court,
     endingNote(fixture),
   ]);

@@ -14,6 +14,7 @@ import { useTournament } from './useTournament';
 interface Props {
   /** Those that aren't finished. */
   events: MyTournament[];
+  onOrganise: () => void;
 }
 
 function NextFixturesIn({ id }: { id: string }): ReactNode {
@@ -21,7 +22,7 @@ function NextFixturesIn({ id }: { id: string }): ReactNode {
   return data && <NextFixtures event={data} opensEvent />;
 }
 
-export default function MyEventsSummary({ events }: Props): ReactNode {
+export default function MyEventsSummary({ events, onOrganise }: Props): ReactNode {
   const navigation = useNavigation();
   const { pool } = useAccount();
   const playing = events.filter(
@@ -62,13 +63,7 @@ export default function MyEventsSummary({ events }: Props): ReactNode {
           onPress={() => navigation.navigate('MyTournaments')}
         />
         {pool === 'adult' && (
-          <Action
-            grow
-            kind="tonal"
-            icon={plus}
-            label="Organise"
-            onPress={() => navigation.navigate('NewTournament')}
-          />
+          <Action grow kind="tonal" icon={plus} label="Organise" onPress={onOrganise} />
         )}
       </Row>
     </>

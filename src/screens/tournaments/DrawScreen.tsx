@@ -6,6 +6,7 @@ import { counted } from '@core/text';
 import { describeDraw, FEWEST_ENTRANTS } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import tune from '@iconify-icons/mdi/tune-variant';
+import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import {
   Action,
@@ -26,7 +27,15 @@ import { countEntrants, formatRules } from '@/services/tournaments/words';
 
 const TITLE = 'The draw';
 
-function Warnings({ event: { entries, status, leagueFee } }: { event: Tournament }): ReactNode {
+function seedGap({ seeding, entries }: Tournament): string | null {
+  const seeds = entries.flatMap(({ state, seed }) => (state === 'in' && seed) || []);
+  const missing = range(1, Math.max(1, ...seeds)).find((seed) => !seeds.includes(seed));
+  if (seeding !== 'hand' || !missing) return null;
+  return `Nobody has seed ${missing}. Unseeded entrants fill such gaps, in the order that they entered.`;
+}
+
+function Warnings({ event }: { event: Tournament }): ReactNode {
+  const { entries, status, leagueFee } = event;
   const { length: unconfirmed } = entries.filter(
     ({ state }) => state === 'asked' || state === 'invited',
   );
@@ -36,9 +45,10 @@ function Warnings({ event: { entries, status, leagueFee } }: { event: Tournament
       {unconfirmed > 0 && (
         <Callout
           tone="caution"
-          text={`${counted(unconfirmed, 'entry isn’t', 'entries aren’t')} confirmed, and will be left out.`}
+          text={`${counted(unconfirmed, 'entry isn’t', 'entries aren’t')} confirmed, and will be left out. Their players are told.`}
         />
       )}
+      <Callout tone="caution" text={seedGap(event)} />
       {status === 'draft' && <Callout text={`With the draw, your city sees the event${fee}.`} />}
     </>
   );

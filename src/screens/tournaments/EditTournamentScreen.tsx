@@ -20,7 +20,11 @@ export default function EditTournamentScreen({
         <EventBuilder
           title={TITLE}
           existing={event}
-          initial={{ ...tournamentSettings.parse(event), contact: event.contact ?? NO_CONTACT }}
+          initial={{
+            ...tournamentSettings.parse(event),
+            contact: event.contact ?? NO_CONTACT,
+            version: event.version,
+          }}
           save={async (body) => {
             await call(tournamentsApi.update, { params, body });
             navigation.goBack();

@@ -1,12 +1,21 @@
-/** Adds guests from a pasted list or a CSV file, after a preview that points at doubtful lines. */
-import { entriesApi } from '@core/api/tournamentEntries';
+/** Adds guests from a pasted list or a file, after a preview that points at doubtful lines. */
+import { entriesApi, type ListFile } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { counted } from '@core/text';
-import { playersIn, readEntrants, reviewList } from '@core/tournament';
+import { playersIn, readEntrants, reviewList, type SheetLayout } from '@core/tournament';
 import fileOutline from '@iconify-icons/mdi/file-delimited-outline';
 import { xor } from 'es-toolkit/array';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Action, Callout, Column, PageFrame, Panel, TextField } from '@/components/common';
+import {
+  Action,
+  Callout,
+  ChipChoices,
+  Column,
+  PageFrame,
+  Panel,
+  TextField,
+} from '@/components/common';
+import ColumnPicker from '@/components/tournaments/entries/ColumnPicker';
 import ListedLine from '@/components/tournaments/entries/ListedLine';
 import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import { useAction, useLeaveGuard, useTask } from '@/hooks';
@@ -20,11 +29,26 @@ const MOST_NOTES = 10;
 function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void }): ReactNode {
   const [text, setText] = useState('');
   const [toggled, setToggled] = useState<string[]>([]);
-  const pickFile = useTask(pickListFile, { onDone: (picked) => picked && setText(picked) });
+  const [sheets, setSheets] = useState<ListFile['sheets']>([]);
+  const [picked, setPicked] = useState<{ labels: string; layout: SheetLayout }>();
+  const pickFile = useTask(pickListFile, {
+    onDone(file) {
+      if (!file) return;
+      setText(file.text);
+      setSheets(file.sheets);
+    },
+  });
   const add = useAction(entriesApi.add, { onDone });
   useLeaveGuard(text !== '' && !add.isBusy);
 
-  const list = useMemo(() => readEntrants(text), [text]);
+  const guessed = useMemo(() => readEntrants(text, event.discipline), [text, event.discipline]);
+  // Picked columns last through the edit of a row, and not into another sheet.
+  const labels = JSON.stringify([guessed.sheet?.topLine, guessed.sheet?.choices]);
+  const layout = picked?.labels === labels ? picked.layout : undefined;
+  const list = useMemo(
+    () => (layout ? readEntrants(text, event.discipline, layout) : guessed),
+    [text, event.discipline, layout, guessed],
+  );
   const lines = reviewList(list, event).map((entrant, at, all) => {
     // By name, so that a tick stays with its entrant while other lines are edited.
     const key = `${entrant.name} ${all.slice(0, at).filter(({ name }) => name === entrant.name).length}`;
@@ -40,7 +64,7 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
       seed: entrant.seed,
       players: playersIn(entrant.name).map((name) => ({ name })),
     }));
-  const leftOut = list.problems.filter(({ entrant }) => entrant === undefined);
+  const leftOut = list.problems.filter(({ line, entrant }) => line > 0 && entrant === undefined);
   const placesLeft = event.places - event.entrantCount;
 
   return (
@@ -81,16 +105,28 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
       <Action
         kind="tonal"
         icon={fileOutline}
-        label="Pick a CSV file"
+        label="Pick an Excel or CSV file"
         isBusy={pickFile.isBusy}
         onPress={pickFile.run}
       />
-      {leftOut.slice(0, MOST_NOTES).map(({ line, message }) => (
-        <Callout
-          key={line}
-          tone="caution"
-          text={line > 0 ? `Line ${line} is left out. ${message}` : message}
+      {sheets.length > 1 && (
+        <ChipChoices
+          label="Sheet"
+          options={sheets.map(({ name }, at) => ({ value: at, label: name }))}
+          value={sheets.findIndex((sheet) => sheet.text === text)}
+          onChange={(at) => setText(sheets[at].text)}
         />
+      )}
+      <Callout tone="caution" text={list.problems.find(({ line }) => line === 0)?.message} />
+      {guessed.sheet && (
+        <ColumnPicker
+          sheet={{ ...guessed.sheet, ...layout }}
+          discipline={event.discipline}
+          onChange={(chosen) => setPicked({ labels, layout: chosen })}
+        />
+      )}
+      {leftOut.slice(0, MOST_NOTES).map(({ line, message }, at) => (
+        <Callout key={at} tone="caution" text={`Line ${line} is left out. ${message}`} />
       ))}
       {leftOut.length > MOST_NOTES && (
         <Callout tone="caution" text={`${leftOut.length} lines are left out in all.`} />

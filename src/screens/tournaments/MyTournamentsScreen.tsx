@@ -12,6 +12,7 @@ import { dotted } from '@/services/format';
 const ENTRY_NAMES = {
   asked: 'Asked to join',
   invited: 'Invited',
+  waiting: 'Waiting for your partner',
   in: 'Entered',
   withdrawn: 'Withdrew',
 };
@@ -40,7 +41,9 @@ export default function MyTournamentsScreen({
             label={dotted(
               STATUS_NAMES[event.status],
               event.isOrganiser && 'Organiser',
-              event.entryState && ENTRY_NAMES[event.entryState],
+              event.entryState
+                ? ENTRY_NAMES[event.entryState]
+                : !event.isOrganiser && 'Not in the draw',
             )}
           />
         </TournamentTile>

@@ -1,5 +1,6 @@
 /** Starts an event, as a draft. */
 import { tournamentsApi } from '@core/api/tournaments';
+import { SPORTS } from '@core/profile';
 import { LARGEST_GROUP } from '@core/tournament';
 import { blankEvent } from '@core/tournament/blankEvent';
 import type { ReactNode } from 'react';
@@ -14,11 +15,13 @@ export default function NewTournamentScreen({
   route,
   navigation,
 }: ScreenProps<'NewTournament'>): ReactNode {
+  const { sports } = useAccount();
+  const sport = SPORTS.find((known) => known === route.params?.sport) ?? sports[0];
   return (
     <EventBuilder
       title="New event"
       initial={{
-        ...blankEvent(useAccount().sports[0]),
+        ...blankEvent(sport),
         ...(route.params?.format === 'league' && LEAGUE),
       }}
       save={async (body) =>

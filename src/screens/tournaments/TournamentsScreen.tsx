@@ -27,14 +27,13 @@ export default function TournamentsScreen(): ReactNode {
   const [status, setStatus] = useState<Listed>('open');
   const [kind, setKind] = useState<Sport | 'all' | 'youth'>('all');
   const mine = useServerData(tournamentsApi.mine, { query: { unfinished: true } }).data;
-  const query = {
-    status,
-    ...(kind === 'youth' ? { pool: kind } : kind !== 'all' && { sport: kind }),
-  };
+  const sport = kind === 'all' || kind === 'youth' ? undefined : kind;
+  const query = { status, ...(kind === 'youth' ? { pool: kind } : sport && { sport }) };
+  const organise = (): void => navigation.navigate('NewTournament', sport && { sport });
 
   const fillAction: ActionProps =
     pool === 'adult'
-      ? { label: 'Organise one', onPress: () => navigation.navigate('NewTournament') }
+      ? { label: 'Organise one', onPress: organise }
       : {
           label: 'Find someone to play',
           onPress: () => navigation.navigate('Home', { screen: 'Players' }),
@@ -52,7 +51,7 @@ export default function TournamentsScreen(): ReactNode {
       }}
       header={
         <>
-          <MyEventsSummary events={mine?.items ?? []} />
+          <MyEventsSummary events={mine?.items ?? []} onOrganise={organise} />
           <Segments label="Events" options={STATUSES} value={status} onChange={setStatus} />
           <ChipChoices
             inline

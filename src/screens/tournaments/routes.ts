@@ -1,3 +1,4 @@
+import type { Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
 import DrawScreen from './DrawScreen';
 import EditTournamentScreen from './EditTournamentScreen';
@@ -11,7 +12,7 @@ import TournamentScreen from './TournamentScreen';
 declare module '@/navigation/types' {
   interface ScreenParams {
     MyTournaments: undefined;
-    NewTournament: { format?: 'league' } | undefined;
+    NewTournament: { format?: 'league'; sport?: Sport } | undefined;
     Tournament: { id: string; view?: string };
     EditTournament: { id: string };
     Entrants: { id: string };

@@ -1,5 +1,6 @@
 import type { Person } from '@core/api/fields';
 import type { EntryPlayer, Tournament } from '@core/api/tournamentShapes';
+import { dayIn } from '@core/time';
 import { involves, type FixtureView } from '@core/tournament';
 
 export function toEntryPlayer({ id, name }: Person): EntryPlayer {
@@ -14,4 +15,8 @@ export function playersOfFixture({ entries }: Tournament, fixture: FixtureView):
 /** The viewer's own entry, or their children's. */
 export function myEntryIds({ entries }: Tournament): string[] {
   return entries.filter(({ isMine }) => isMine).map(({ id }) => id);
+}
+
+export function hasMissedItsDates({ draw, endDay, timeZone }: Tournament): boolean {
+  return !draw && endDay < dayIn(timeZone, new Date());
 }

@@ -1,20 +1,26 @@
 import { Refusal } from '@core/api/errors';
-import { entriesApi } from '@core/api/tournamentEntries';
-import { LONGEST_LIST } from '@core/tournament';
+import { entriesApi, type ListFile } from '@core/api/tournamentEntries';
+import { LARGEST_LIST_FILE } from '@core/tournament';
 import { getDocumentAsync } from 'expo-document-picker';
 import { call } from '../api/client';
 import { fileBase64 } from './fileBase64';
 
 // Windows and Android often label a CSV as Excel's.
-const TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.ms-excel'];
+const TYPES = [
+  'text/*',
+  'text/csv',
+  'application/csv',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
 
 /** The text of the file that the user picks, or null if they pick none. */
-export async function pickListFile(): Promise<string | null> {
+export async function pickListFile(): Promise<ListFile | null> {
   const { assets } = await getDocumentAsync({ type: TYPES, base64: true });
   const [file] = assets ?? [];
   if (!file) return null;
-  if ((file.size ?? 0) > LONGEST_LIST) {
+  if ((file.size ?? 0) > LARGEST_LIST_FILE) {
     throw new Refusal('too_large', 'This file is too large for a list of names.');
   }
-  return (await call(entriesApi.readFile, { body: { base64: await fileBase64(file) } })).text;
+  return call(entriesApi.readFile, { body: { base64: await fileBase64(file) } });
 }

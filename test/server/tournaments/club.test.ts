@@ -1,6 +1,8 @@
+import { drawsApi } from '@core/api/tournamentDraws';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
 import { memberFee } from '@core/tournament';
+import { grantMembership } from '@server/club/membership/grants';
 import { listLeagueCharges, markLeagueFeePaid, setLeagueFee } from '@server/tournaments/leagueFee';
 import { partnerTournaments } from '@server/tournaments/lookup';
 import { expect, test } from 'vitest';
@@ -44,6 +46,25 @@ test('a league is free until the operator sets a fee; then it is owed at the pri
   ]);
   expect((await reduced.get(free)).leagueFee).toBe(null);
 });
+
+test.each([tournamentsApi.publish, drawsApi.make])(
+  'a league drafted before joining the Club has 25 per cent off by $path',
+  async (goPublic) => {
+    await server.act((ctx) => setLeagueFee(ctx, euros(4000)));
+    const joiner = await server.addUser();
+    const params = await joiner.call(tournamentsApi.create, {
+      body: eventForm({ format: 'league' }),
+    });
+    const entrants = ['Bo', 'Cy'].map((name) => ({ players: [{ name }] }));
+    await joiner.call(entriesApi.add, { params, body: { entrants } });
+    const owed = async () => (await joiner.call(tournamentsApi.get, { params })).leagueFee.owed;
+    expect(await owed()).toEqual(euros(4000));
+    await server.act((ctx) => grantMembership(ctx, joiner.email, 1));
+    expect(await owed()).toEqual(euros(3000));
+    await joiner.call(goPublic, { params });
+    expect(await owed()).toEqual(euros(3000));
+  },
+);
 
 test('with early access, members see and enter an event 48 hours sooner', async () => {
   const { id, params } = await openEvent(organiser, { hasEarlyAccess: true });

@@ -1,5 +1,8 @@
 /** The event's dates, hours and venue. */
+import type { Tournament } from '@core/api/tournamentShapes';
+import { daysAfter } from '@core/time';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { ChoiceChip, Panel, Row, TextField, WhenField } from '../../common';
 import CourtPicker from '../../courts/CourtPicker';
@@ -9,14 +12,20 @@ export default function DatesAndVenueFields({
   form,
   value,
   change,
-  cityId,
-}: FieldProps & { cityId?: number }): ReactNode {
+  existing,
+}: FieldProps & { existing?: Tournament }): ReactNode {
   const [isPicking, setPicking] = useState(false);
   const { errors } = form.formState;
   const { startDay, endDay, startTime, endTime } = value;
 
   function moveStart(day: string): void {
-    change({ startDay: day, ...((endDay === startDay || endDay < day) && { endDay: day }) });
+    if (existing && day) {
+      const length = differenceInCalendarDays(
+        parseISO(existing.endDay),
+        parseISO(existing.startDay),
+      );
+      change({ startDay: day, endDay: daysAfter(day, length) });
+    } else change({ startDay: day, ...((endDay === startDay || endDay < day) && { endDay: day }) });
   }
 
   return (
@@ -26,6 +35,7 @@ export default function DatesAndVenueFields({
         mode="date"
         value={startDay}
         error={errors.startDay?.message}
+        hint={existing?.draw ? 'Unplayed rounds and matches move with it.' : undefined}
         onChange={moveStart}
       />
       <WhenField
@@ -35,7 +45,9 @@ export default function DatesAndVenueFields({
         value={endDay}
         error={errors.endDay?.message}
         hint={
-          value.format === 'league' ? 'The draw moves it on if the rounds need longer.' : undefined
+          value.format === 'league' && !existing?.draw
+            ? 'The draw moves it on if the rounds need longer.'
+            : undefined
         }
         onChange={(day) => change({ endDay: day })}
       />
@@ -71,7 +83,7 @@ export default function DatesAndVenueFields({
         isOpen={isPicking}
         onClose={() => setPicking(false)}
         sport={value.sport}
-        cityId={cityId}
+        cityId={existing?.cityId}
         onPick={(court) =>
           change({ courtId: court?.id ?? null, venue: court?.name ?? value.venue })
         }

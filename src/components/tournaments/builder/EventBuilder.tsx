@@ -64,7 +64,7 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
           <EventKindFields {...fields} />
         )}
       </Panel>
-      <DatesAndVenueFields {...fields} cityId={existing?.cityId} />
+      <DatesAndVenueFields {...fields} existing={existing} />
       <EntryFields {...fields} />
       <Panel title="Format">
         {existing?.draw ? (

@@ -3,6 +3,7 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import { kindOfEvent, levelRange, STATUS_NAMES } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
+import { hasMissedItsDates } from '@/services/tournaments/entries';
 import { formatEventDays, formatEventHours, formatPlaces } from '@/services/tournaments/words';
 import { Column, CourtBanner, Row, Tag, Words } from '../../common';
 
@@ -12,6 +13,7 @@ interface Props {
 
 export default function EventBanner({ event }: Props): ReactNode {
   const hours = formatEventHours(event);
+  const status = event.isEarly ? 'Early access' : STATUS_NAMES[event.status];
   return (
     <CourtBanner>
       <Column gap="xs">
@@ -22,7 +24,7 @@ export default function EventBanner({ event }: Props): ReactNode {
         {hours !== '' && <Words tone="onCourt">{hours}</Words>}
       </Column>
       <Row wrap>
-        <Tag tone="ball" label={event.isEarly ? 'Early access' : STATUS_NAMES[event.status]} />
+        <Tag tone="ball" label={hasMissedItsDates(event) ? 'Dates passed' : status} />
         <Tag tone="mint" label={formatPlaces(event)} />
       </Row>
     </CourtBanner>

@@ -2,9 +2,11 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { formatMoney } from '@core/money';
 import { counted } from '@core/text';
+import { DATES_PASSED } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { hasMissedItsDates } from '@/services/tournaments/entries';
 import { Callout, ItemRow, Panel, Tag } from '../../common';
 import ContactButtons from '../../common/ContactButtons';
 import MyEntries from '../entries/MyEntries';
@@ -26,11 +28,13 @@ function feeNote({ leagueFee, status }: Tournament): string | null {
 export default function EventDetails({ event }: Props): ReactNode {
   const navigation = useNavigation();
   const { id, organiser, contact, isOrganiser } = event;
+  const isPast = hasMissedItsDates(event);
   const requests = isOrganiser ? event.entries.filter(({ awaitsMe }) => awaitsMe).length : 0;
   return (
     <>
       <EventBanner event={event} />
-      {isOrganiser && event.status === 'draft' && (
+      {isOrganiser && isPast && <Callout tone="caution" text={DATES_PASSED} />}
+      {isOrganiser && !isPast && event.status === 'draft' && (
         <Callout text="Your city can’t see this draft. Publish it to take requests, or add the entrants yourself." />
       )}
       <Callout tone={event.leagueFee?.isPaid ? 'plain' : 'caution'} text={feeNote(event)} />

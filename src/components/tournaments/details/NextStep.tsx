@@ -8,6 +8,7 @@ import { FEWEST_ENTRANTS, isYoungEnough, whyClosed } from '@core/tournament';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
+import { hasMissedItsDates } from '@/services/tournaments/entries';
 import { toast } from '@/stores/prompts';
 import { Action, Callout, Row } from '../../common';
 import AskGuardianAction from '../../youth/AskGuardianAction';
@@ -32,7 +33,15 @@ function OrganiserStep({ event }: Props): ReactNode {
     <>
       {event.children.length > 0 && <EnterAction event={event} />}
       <Row>
-        {event.status === 'draft' && (
+        {hasMissedItsDates(event) && (
+          <Action
+            grow
+            kind="tonal"
+            label="Change dates"
+            onPress={() => navigation.navigate('EditTournament', params)}
+          />
+        )}
+        {event.status === 'draft' && !hasMissedItsDates(event) && (
           <Action
             grow
             kind="tonal"

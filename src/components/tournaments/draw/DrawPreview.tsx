@@ -1,7 +1,7 @@
 /** Who would be in each group, or meet in the first round, if the draw were made now. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import { groupName, placeInBracket, splitIntoGroups } from '@core/tournament';
-import { chunk, compact } from 'es-toolkit/array';
+import { chunk, compact, keyBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
@@ -14,19 +14,27 @@ interface Props {
 }
 
 export default function DrawPreview({ event, entryIds }: Props): ReactNode {
-  const names = new Map(event.entries.map(({ id, name }) => [id, name]));
+  const entries = keyBy(event.entries, ({ id }) => id);
   const isKnockout = event.format === 'knockout';
   const boxes = isKnockout
     ? chunk(placeInBracket(entryIds), 2).map(compact)
     : splitIntoGroups(entryIds, event.groupSize);
+
+  function seedLabel(id: string): string {
+    const seed = event.seeding === 'hand' ? entries[id]?.seed : entryIds.indexOf(id) + 1;
+    return seed ? `Seed ${seed}` : '';
+  }
+
   return boxes.map((ids, at) => (
     <Panel key={at} title={isKnockout ? undefined : groupName(at)} style={styles.box}>
       {ids.map((id) => (
         <Row key={id}>
           <Words grow variant="bodyLarge">
-            {names.get(id)}
+            {entries[id]?.name}
           </Words>
-          <Words variant="bodySmall" tone="muted">{`Seed ${entryIds.indexOf(id) + 1}`}</Words>
+          <Words variant="bodySmall" tone="muted">
+            {seedLabel(id)}
+          </Words>
         </Row>
       ))}
       {ids.length === 1 && <Words tone="muted">Bye</Words>}

@@ -62,7 +62,8 @@ export default function FixtureTile({
   const colors = useColors();
   const { a, b, no, state } = fixture;
   const match = matchOfFixture(event, fixture);
-  const booking = isUnplayed(fixture) && formatBooking({ ...fixture, day: null }, event.timeZone);
+  const booking =
+    isUnplayed(fixture) && formatBooking({ ...fixture, day: fixture.plannedOn }, event.timeZone);
   const note = dotted(flagOf(match), caption, booking, endingNote(fixture));
   const invitesResult = event.isOrganiser && event.status === 'running' && state === 'ready';
   const open = (): void => navigation.navigate('Fixture', { id: event.id, no: String(no) });

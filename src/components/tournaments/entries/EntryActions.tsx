@@ -1,6 +1,7 @@
 /** The answers and ways out that an entry has now, for its organiser or its players. */
 import { entriesApi } from '@core/api/tournamentEntries';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
+import { givesWay, withdrawEntrant, type Draw } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
@@ -9,6 +10,11 @@ import { Action, Row } from '../../common';
 export interface EntryProps {
   event: Tournament;
   entry: Entry;
+}
+
+function yieldsPlace(draw: Draw, entryId: string): boolean {
+  const change = withdrawEntrant(draw, entryId);
+  return draw.groups.length > 0 && change.ok && givesWay(change.draw, entryId);
 }
 
 export default function EntryActions({ event, entry }: EntryProps): ReactNode {
@@ -37,7 +43,11 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
     );
   }
   if (!event.draw?.entrants.includes(entry.id)) {
-    const question = { title: `Take ${entry.name} off the list?`, confirmLabel: 'Take off' };
+    const question = {
+      title: `Take ${entry.name} off the list?`,
+      message: entry.players.length > 1 ? 'A pair goes as a whole.' : undefined,
+      confirmLabel: 'Take off',
+    };
     return (
       <Action
         kind="danger"
@@ -60,7 +70,7 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
   }
   const question = {
     title: `Withdraw ${entry.name}?`,
-    message: 'Every remaining match becomes a walkover. Results so far stay.',
+    message: `Results so far stay, and every remaining match becomes a walkover.${yieldsPlace(event.draw, entry.id) ? ' The next in the table moves up.' : ''}`,
     confirmLabel: 'Withdraw',
   };
   return (

@@ -1,7 +1,6 @@
 /** What an organiser can do with one entry. */
 import { entriesApi } from '@core/api/tournamentEntries';
-import { LONGEST_NAME } from '@core/tournament';
-import { sortBy } from 'es-toolkit/array';
+import { giveSeed, LONGEST_NAME } from '@core/tournament';
 import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
@@ -34,16 +33,12 @@ function GuestName({ event, entry, seat }: EntryProps & { seat: number }): React
   );
 }
 
-/** Giving a seed that is taken moves its holder, and those below, down one. */
 function SeedChoice({ event, entry }: EntryProps): ReactNode {
   const setSeeds = useAction(entriesApi.setSeeds);
-  const seeded = event.entries.filter(({ id, seed }) => seed !== null && id !== entry.id);
-  const others = sortBy(seeded, ['seed']).map(({ id }) => id);
+  const highest = Math.max(event.entrantCount, entry.seed ?? 0);
 
   function choose(seed: number | null): void {
-    const entryIds = seed
-      ? [...others.slice(0, seed - 1), entry.id, ...others.slice(seed - 1)]
-      : others;
+    const entryIds = giveSeed(event.entries, entry.id, seed);
     setSeeds.run({ params: { id: event.id }, body: { entryIds } });
   }
 
@@ -57,7 +52,7 @@ function SeedChoice({ event, entry }: EntryProps): ReactNode {
         label="Seed"
         options={[
           { value: null, label: 'None' },
-          ...range(1, others.length + 2).map((value) => ({ value, label: String(value) })),
+          ...range(1, highest + 1).map((value) => ({ value, label: String(value) })),
         ]}
         value={event.seeding === 'hand' ? entry.seed : null}
         onChange={choose}

@@ -1,5 +1,6 @@
 /** Where my entry stands, or each of my children's. */
-import type { Entry, Tournament } from '@core/api/tournamentShapes';
+import type { Tournament } from '@core/api/tournamentShapes';
+import { ownEntryState, type OwnEntryState } from '@core/tournament';
 import checkCircle from '@iconify-icons/mdi/check-circle';
 import clockOutline from '@iconify-icons/mdi/clock-outline';
 import type { ReactNode } from 'react';
@@ -11,13 +12,14 @@ interface Props {
   event: Tournament;
 }
 
-function standingOf({ draw }: Tournament, { state, awaitsMe }: Entry): string {
-  if (state === 'in') return 'Entry confirmed';
-  if (state === 'withdrawn') return 'Withdrawn';
-  if (draw) return 'Not confirmed in time for the draw';
-  if (awaitsMe) return 'You’re invited to play';
-  return state === 'asked' ? 'Waiting for the organiser' : 'Waiting for your partner';
-}
+const TITLES: Record<OwnEntryState | 'left-out', string> = {
+  invited: 'You’re invited to play',
+  in: 'Entry confirmed',
+  waiting: 'Waiting for your partner',
+  asked: 'Waiting for the organiser',
+  withdrawn: 'Withdrawn',
+  'left-out': 'Not confirmed in time for the draw',
+};
 
 export default function MyEntries({ event }: Props): ReactNode {
   const { pool } = useAccount();
@@ -27,7 +29,7 @@ export default function MyEntries({ event }: Props): ReactNode {
       <Panel key={entry.id}>
         <ItemRow
           icon={entry.state === 'in' ? checkCircle : clockOutline}
-          title={standingOf(event, entry)}
+          title={TITLES[ownEntryState(event, entry) ?? 'left-out']}
           detail={entry.name}
         />
         {pool === 'adult' && <EntryActions event={event} entry={entry} />}

@@ -1,0 +1,79 @@
+/** Decides whether a list is typed text or a sheet, and reads its rows that way. */
+import { partition } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import type { Discipline } from '../../profile';
+import {
+  findHeader,
+  guessByCells,
+  guessByHeadings,
+  widthOf,
+  type Guess,
+  type SheetLayout,
+} from './findColumns';
+import { leaveOut, readRunOnLine, readSheetRow, readTypedLines, type ListRow } from './readRows';
+import { hasColumns, type Line } from './splitLines';
+
+/** How a list's columns were read, and what the organiser can choose instead. */
+export interface Sheet extends Guess {
+  /** The line that holds the headings, if any does. */
+  topLine: number;
+  /** Each column that holds anything, by its heading or else its first cell. */
+  choices: { column: number; label: string }[];
+}
+
+function describeSheet(lines: Line[], guess: Guess): Sheet | undefined {
+  const topLine = guess.headerLine || lines.find(hasColumns)?.line;
+  if (!topLine) return undefined;
+  const table = lines.filter(({ line }) => line >= topLine);
+  const choices = range(widthOf(table)).flatMap((column) => {
+    const label = table.find(({ cells }) => cells[column])?.cells[column];
+    return label ? { column, label } : [];
+  });
+  return choices.length > 1 ? { ...guess, topLine, choices } : undefined;
+}
+
+/** Words over a column of numbers or contacts, in a language whose headings aren't known. */
+function startsWithHeadings([top, ...rest]: Line[]): boolean {
+  const isValue = (cell = ''): boolean => /[\d@]/.test(cell);
+  const headsValues = (cell: string, column: number): boolean =>
+    cell !== '' && rest.some(({ cells }) => isValue(cells[column]));
+  return !top.cells.some(isValue) && top.cells.some(headsValues);
+}
+
+export function readList(
+  { lines, isSheet }: { lines: Line[]; isSheet: boolean },
+  discipline?: Discipline,
+  picked?: SheetLayout,
+): { rows: ListRow[]; sheet?: Sheet } {
+  const header = picked ? lines.find(({ line }) => line === picked.headerLine) : findHeader(lines);
+  const [above, from] = partition(lines, ({ line }) => line < (header?.line ?? 0));
+  const body = from.filter(({ cells }) => String(cells) !== String(header?.cells));
+  const titles = above.map((line) =>
+    leaveOut(line, 'is above the heading, so it was read as a title'),
+  );
+
+  function asSheet(guess: Guess): { rows: ListRow[]; sheet?: Sheet } {
+    const rows = body.map((line) => readSheetRow(line, guess.columns, discipline));
+    return { rows: [...titles, ...rows], sheet: describeSheet(lines, guess) };
+  }
+
+  if (picked) return asSheet({ ...picked, isUnclear: false });
+  if (header && hasColumns(header)) return asSheet(guessByHeadings(header, body, discipline));
+
+  const [talk, listed] = partition(body, ({ cells }) => /[:?!]$/.test(cells.join('')));
+  const runOn = listed.length === 1 ? readRunOnLine(listed[0], discipline) : [];
+  if (runOn.length > 0) {
+    return { rows: [...titles, ...talk.map((line) => leaveOut(line, 'isn’t a name')), ...runOn] };
+  }
+  if (!body.some(hasColumns)) return { rows: [...titles, ...readTypedLines(body, discipline)] };
+
+  const guess = { ...guessByCells(body, discipline), headerLine: header?.line ?? 0 };
+  if (isSheet) {
+    const isUnclear = guess.isUnclear || startsWithHeadings(body.filter(hasColumns));
+    return asSheet({ ...guess, isUnclear });
+  }
+  // Typed lines that all lose something after a comma are columns after all.
+  const rows = readTypedLines(body, discipline);
+  const hasLostColumn = body.every(hasColumns) && rows.every(({ unread }) => unread.length > 0);
+  return hasLostColumn ? asSheet({ ...guess, isUnclear: true }) : { rows: [...titles, ...rows] };
+}

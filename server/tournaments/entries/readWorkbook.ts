@@ -1,0 +1,67 @@
+/** Turns an .xlsx into text. A small file can unpack to gigabytes, so it is measured before it is parsed. */
+import { Refusal } from '@core/api/errors';
+import type { ListFile } from '@core/api/tournamentEntries';
+import { sumBy } from 'es-toolkit';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { unparse } from 'papaparse';
+import readXlsxFile from 'read-excel-file/node';
+
+const MOST_UNPACKED_BYTES = 5_000_000;
+const MOST_CELLS = 2_000_000;
+// Deflate packs at most a thousand to one, so a step overshoots the limit by a megabyte at worst.
+const STEP_BYTES = 1024;
+const CELL_ADDRESS = /\br\s*=\s*["']([A-Z]*)([^"']*)/g;
+
+export const tooLarge = (): Refusal =>
+  new Refusal('too_large', 'This file holds too much for a list. Copy its names and paste them.');
+
+/** Counts what really comes out, since the sizes that an archive states may be false. */
+function unpack(bytes: Buffer): Map<string, Buffer> {
+  const parts = new Map<string, Buffer>();
+  let size = 0;
+  const archive = new Unzip((file) => {
+    const chunks: Uint8Array[] = [];
+    file.ondata = (error, chunk, isLast) => {
+      if (error) throw error;
+      size += chunk.length;
+      chunks.push(chunk);
+      if (isLast) parts.set(file.name, Buffer.concat(chunks));
+    };
+    file.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+    archive.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
+    if (size > MOST_UNPACKED_BYTES) throw tooLarge();
+  }
+  return parts;
+}
+
+/** The parser fills in every cell up to a sheet's farthest, however few are written. */
+function cellsSpanned(part: Buffer): number {
+  if (!part.includes('sheetData')) return 0;
+  let [rows, columns] = [1, 1];
+  for (const [, letters, row] of part.toString().matchAll(CELL_ADDRESS)) {
+    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+    [rows, columns] = [Math.max(rows, Number(row) || Infinity), Math.max(columns, column)];
+  }
+  return rows * columns;
+}
+
+/** The sheets that hold anything, with tabs between cells. None if it isn't a workbook. */
+export async function readWorkbook(bytes: Buffer): Promise<ListFile['sheets']> {
+  try {
+    const parts = unpack(bytes);
+    if (sumBy([...parts.values()], cellsSpanned) > MOST_CELLS) throw tooLarge();
+    const measured = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
+    return (await readXlsxFile(measured))
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        text: unparse(data, { delimiter: '\t', newline: '\n' }),
+      }))
+      .filter(({ text }) => text.trim());
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    return [];
+  }
+}

@@ -1,0 +1,75 @@
+/** Says which of a sheet's columns are read, and lets the organiser pick others. It opens when they are unclear. */
+import type { Discipline } from '@core/profile';
+import type { ColumnRole, Sheet, SheetLayout } from '@core/tournament';
+import tableColumn from '@iconify-icons/mdi/view-column-outline';
+import { omitBy } from 'es-toolkit/object';
+import { useState, type ReactNode } from 'react';
+import { dotted } from '@/services/format';
+import { ChipChoices, ItemRow, Panel, SwitchRow } from '../../common';
+
+interface Props {
+  sheet: Sheet;
+  discipline: Discipline;
+  onChange: (layout: SheetLayout) => void;
+}
+
+const ROLE_NAMES: Record<ColumnRole, string> = {
+  name: 'Name or first name',
+  surname: 'Surname',
+  partner: 'Partner’s name or first name',
+  partnerSurname: 'Partner’s surname',
+  seed: 'Seed',
+};
+const ROLES: Record<Discipline, ColumnRole[]> = {
+  singles: ['name', 'surname', 'seed'],
+  doubles: ['name', 'surname', 'partner', 'partnerSurname', 'seed'],
+};
+const LONGEST_LABEL = 24;
+
+const shorten = (label: string): string =>
+  label.length > LONGEST_LABEL ? `${label.slice(0, LONGEST_LABEL)}…` : label;
+
+export default function ColumnPicker({ sheet, discipline, onChange }: Props): ReactNode {
+  const [isAskedFor, setAskedFor] = useState(false);
+  const { headerLine, topLine, columns, choices } = sheet;
+  const options = choices.map(({ column, label }) => ({ value: column, label: shorten(label) }));
+
+  function pick(role: ColumnRole, column: number | null): void {
+    const others = omitBy(columns, (taken) => taken === column);
+    onChange({ headerLine, columns: { ...others, [role]: column ?? undefined } });
+  }
+
+  if (!isAskedFor && !sheet.isUnclear) {
+    const read = ROLES[discipline].map(
+      (role) => options.find(({ value }) => value === columns[role])?.label,
+    );
+    return (
+      <Panel tight>
+        <ItemRow
+          icon={tableColumn}
+          title="Change the columns"
+          detail={dotted(...read)}
+          onPress={() => setAskedFor(true)}
+        />
+      </Panel>
+    );
+  }
+  return (
+    <Panel title="Columns">
+      <SwitchRow
+        label={`Line ${topLine} holds headings`}
+        value={headerLine === topLine}
+        onChange={(isOn) => onChange({ headerLine: isOn ? topLine : 0, columns })}
+      />
+      {ROLES[discipline].map((role) => (
+        <ChipChoices<number | null>
+          key={role}
+          label={ROLE_NAMES[role]}
+          options={role === 'name' ? options : [{ value: null, label: 'None' }, ...options]}
+          value={columns[role] ?? null}
+          onChange={(column) => pick(role, column)}
+        />
+      ))}
+    </Panel>
+  );
+}

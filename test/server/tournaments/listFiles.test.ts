@@ -1,0 +1,60 @@
+import { entriesApi } from '@core/api/tournamentEntries';
+import { readEntrants } from '@core/tournament';
+import { encode } from 'iconv-lite';
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { workbook } from '../../support/workbook';
+import { serverForFile } from '../serverForFile';
+
+const server = await serverForFile();
+const organiser = await server.addUser();
+
+const readFile = (bytes) =>
+  organiser.call(entriesApi.readFile, { body: { base64: Buffer.from(bytes).toString('base64') } });
+
+test.each(['utf-8', 'windows-1252', 'utf-16'])(
+  'a file in %s keeps its accents',
+  async (encoding) => {
+    const { text } = await readFile(
+      encode('Name;Seed\r\nInês Simões;1\r\nJürgen Weiß;\r\n', encoding),
+    );
+    expect(readEntrants(text).entrants).toEqual([
+      { name: 'Inês Simões', seed: 1 },
+      { name: 'Jürgen Weiß' },
+    ]);
+  },
+);
+
+test('a file that isn’t text is refused with what to do', async () => {
+  await expect(readFile(readFileSync('assets/favicon.png'))).rejects.toThrow('Save it as CSV');
+});
+
+test('a workbook gives each sheet that holds anything', async () => {
+  const rows = [
+    ['Prénom', 'Nom', 'Téléphone', 'Seed'],
+    ['Inês', 'Simões', 912000111, 2],
+    [],
+    ['Bo', 'Li'],
+  ];
+  const { text, sheets } = await readFile(workbook({ Blank: [], Women: rows, Men: [['Cy']] }));
+  expect(sheets.map(({ name }) => name)).toEqual(['Women', 'Men']);
+  expect(readEntrants(text, 'singles').entrants).toEqual([
+    { name: 'Inês Simões', seed: 2 },
+    { name: 'Bo Li' },
+  ]);
+});
+
+test.each([
+  ['unpacks to too much', workbook({ List: [['a'.repeat(6_000_000)]] }), 'too_large'],
+  [
+    'has one cell far out',
+    workbook({ List: '<row r="90000"><c r="XFD90000"><v>1</v></c></row>' }),
+    'too_large',
+  ],
+  ['is cut off', workbook({ List: [['Bo']] }).subarray(0, 200), 'invalid'],
+])('a workbook that %s is refused', async (_, bytes, code) => {
+  await expect(readFile(bytes)).rejects.toMatchObject({
+    code,
+    reason: expect.stringMatching(/paste/),
+  });
+});
