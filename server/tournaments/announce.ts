@@ -1,8 +1,10 @@
 /** Tells people what happened in an event. A child's guardian hears all that the child does. */
+import { isImminent } from '@core/schedule';
 import { eq } from 'drizzle-orm';
-import { compact, uniq } from 'es-toolkit';
+import { compact, partition, uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import { notify, type NoticeDraft } from '../notices/notify';
+import { playingSoon } from './draws/playingSoon';
 import { accountIdsOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
 import { tournaments } from './tables';
 
@@ -19,6 +21,21 @@ export function followersIn({ entries, plan }: StoredEvent): string[] {
   return followersOf(entries.filter((entry) => !plan || stateOf(entry) === 'in'));
 }
 
+/** Mailed at once to those who were, or now are, to play within 24 hours. `event` is from before the change. */
+export async function notifyInTime(
+  ctx: Context,
+  event: StoredEvent,
+  to: string[],
+  draft: NoticeDraft,
+): Promise<void> {
+  if (to.length === 0) return;
+  const isSoon = draft.when && isImminent({ startsAt: draft.when.at }, ctx.now);
+  const soon = isSoon ? to : followersOf(playingSoon(event, ctx.now));
+  const [urgent, others] = partition(to, (id) => soon.includes(id));
+  await notify(ctx, urgent, { ...draft, isUrgent: true });
+  await notify(ctx, others, draft);
+}
+
 interface Announcement extends Pick<NoticeDraft, 'wording' | 'when' | 'quotes'> {
   to: string[];
   /** Whoever caused it. They get no notice, and "{name}" stands for them. */
@@ -31,8 +48,9 @@ export function announce(
   event: StoredEvent,
   { to, wording, by, when, quotes }: Announcement,
 ): Promise<void> {
-  return notify(
+  return notifyInTime(
     ctx,
+    event,
     to.filter((id) => id !== by?.id),
     {
       wording,

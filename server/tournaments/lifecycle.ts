@@ -4,11 +4,10 @@ import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { notify } from '../notices/notify';
 import { lockOwn } from './access';
 import { callOffPlans } from './draws/callOffPlans';
 import { requireDraw, requireNoResult, requireNotPast } from './phases';
-import { announce, followersIn, followersOf, saveEvent } from './announce';
+import { announce, followersIn, followersOf, notifyInTime, saveEvent } from './announce';
 import { feeOwed } from './leagueFee';
 import { lockEvent, type StoredEvent } from './stored';
 import { entries, tournaments } from './tables';
@@ -95,7 +94,7 @@ export async function removeTournament(ctx: Context, id: string): Promise<void> 
   if ((await ctx.db.$count(tournaments, eq(tournaments.id, id))) === 0) return;
   const event = await lockEvent(ctx, id);
   const entrants = followersOf(event.entries).filter((userId) => userId !== event.organiserId);
-  await notify(ctx, entrants, {
+  await notifyInTime(ctx, event, entrants, {
     wording: '{event} was called off.',
     quotes: { event },
     link: '/tournaments',

@@ -12,6 +12,7 @@ import { requireLiveDraw } from '../phases';
 import { announce, followersIn, followersOf, refreshScreens, saveEvent } from '../announce';
 import type { StoredEvent } from '../stored';
 import { fixtures } from '../tables';
+import { callOffPlans } from './callOffPlans';
 import { moveRounds } from './postpone';
 
 export interface FixtureAddress {
@@ -40,7 +41,8 @@ export async function bookFixture(
   const event = await lockOwn(ctx, viewer, id);
   const outcome = settleDraw(requireLiveDraw(event)).outcomes[no];
   if (!outcome) throw notFound('match');
-  requireVersion(version, event.fixtures.find((own) => own.no === no)?.bookingVersion ?? 0);
+  const earlier = event.fixtures.find((own) => own.no === no);
+  requireVersion(version, earlier?.bookingVersion ?? 0);
   const booking = {
     court,
     startsAt: start?.time ? instantAt(event.timeZone, start.day, start.time) : null,
@@ -52,6 +54,10 @@ export async function bookFixture(
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: booking });
   refreshScreens(ctx, event);
   if (!isUnplayed(outcome)) return;
+  // A new time from the organiser replaces the one that its players had arranged.
+  if (booking.startsAt && +booking.startsAt !== Date.parse(earlier?.startsAt ?? '')) {
+    await callOffPlans(ctx, id, (planned) => planned === no);
+  }
   const sides = event.entries.filter((entry) => [outcome.a, outcome.b].includes(entry.id));
   const at = booking.startsAt?.toISOString();
   const untimed = booking.plannedOn ? 'a new date, and no time yet' : 'no time yet';
