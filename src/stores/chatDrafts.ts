@@ -2,7 +2,7 @@
 import { pickBy } from 'es-toolkit/object';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { onOwnerChange } from '@/services/accounts/session';
+import { keepForOwner } from '@/services/accounts/keepForOwner';
 import { onDevice } from './persisted';
 
 interface ChatDrafts {
@@ -18,4 +18,4 @@ export function saveChatDraft(key: string, text: string): void {
   useChatDrafts.setState(({ texts }) => ({ texts: pickBy({ ...texts, [key]: text }, Boolean) }));
 }
 
-onOwnerChange(() => useChatDrafts.setState({ texts: {} }));
+keepForOwner(useChatDrafts);

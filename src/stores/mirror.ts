@@ -3,7 +3,7 @@ import type { Point } from '@core/mirror/geometry';
 import type { Hand } from '@core/mirror/strokes';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { onOwnerChange } from '@/services/accounts/session';
+import { keepForOwner } from '@/services/accounts/keepForOwner';
 import { onDevice } from './persisted';
 
 /** Written to the device at every change, so that a crash loses nothing. */
@@ -22,4 +22,4 @@ const UNUSED: Mirror = { hand: 'right', running: null };
 
 export const useMirror = create<Mirror>()(persist(() => UNUSED, onDevice('mirror')));
 
-onOwnerChange(() => useMirror.setState(UNUSED));
+keepForOwner(useMirror);

@@ -1,9 +1,9 @@
 /** What the user has sent and the server hasn't taken yet. It stays on the device until then. */
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { onOwnerChange } from '@/services/accounts/session';
 import { inEveryTab } from '@/services/outbox/inEveryTab';
 import { onDevice } from './persisted';
+import { useSession } from './session';
 
 export interface OutboxItem<Payload = unknown> {
   /** Made on the device, so that the server knows a repeat when it sees one. */
@@ -44,6 +44,11 @@ export function sendAgain(item: OutboxItem): void {
   putInOutbox({ ...item, refusal: null });
 }
 
-onOwnerChange(() => {
-  for (const { id } of useOutbox.getState().items) removeFromOutbox(id);
+export function unsentBy(ownerId: string | null): OutboxItem[] {
+  return useOutbox.getState().items.filter((item) => item.ownerId === ownerId);
+}
+
+// Only their own signing out erases a user's items. While another account is in, they wait unseen.
+useSession.subscribe(({ ownerId }, before) => {
+  if (ownerId === null) for (const { id } of unsentBy(before.ownerId)) removeFromOutbox(id);
 });

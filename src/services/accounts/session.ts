@@ -7,13 +7,6 @@ import { writeToken } from '../storage/tokenVault';
 
 const RESUME_WAIT_MS = 3000;
 
-/** Runs when this device stops belonging to its account. Every store of one user's data signs up here. */
-export function onOwnerChange(forget: () => void): void {
-  useSession.subscribe(({ ownerId }, before) => {
-    if (before.ownerId !== null && ownerId !== before.ownerId) forget();
-  });
-}
-
 // However a sign-in ends, what it fetched goes with it.
 useSession.subscribe(({ account }, before) => {
   if (!before.account || account?.id === before.account.id) return;

@@ -1,10 +1,11 @@
 import { counted } from '@core/text';
-import { useOutbox } from '@/stores/outbox';
+import { unsentBy } from '@/stores/outbox';
 import { ask } from '@/stores/prompts';
+import { useSession } from '@/stores/session';
 
-/** Signing out empties the outbox, so this asks first if something would be lost. */
+/** Signing out empties the user's outbox, so this asks first if something would be lost. */
 export async function mayLoseUnsent(): Promise<boolean> {
-  const unsent = useOutbox.getState().items.length;
+  const unsent = unsentBy(useSession.getState().ownerId).length;
   if (unsent === 0) return true;
   return ask({
     title: `Sign out with ${counted(unsent, 'unsent item')}?`,
