@@ -20,6 +20,8 @@ export type LiveEvent =
   | { type: 'changed' }
   /** Some of the user's sign-ins ended: each socket checks its own, and closes if it is gone. */
   | { type: 'sessions-ended' }
+  /** The user became or stopped being someone's guardian. Like the last, it stays on the server. */
+  | { type: 'wards-changed' }
   /** Revoked or deleted. Unlike an expired sign-in, this leaves nothing on the device, sent or not. */
   | { type: 'account-closed' }
   | { type: 'message'; message: Message; isDirect: boolean }

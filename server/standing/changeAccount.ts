@@ -40,6 +40,8 @@ export async function changeAccount<Kind extends ChangeKind>(
 
   const after = await loadViewer(ctx, userId);
   if (!deletedAt) for (const follow of FOLLOWERS) await follow(ctx, after);
-  ctx.tell(uniq(compact([userId, before.guardianId, guardianId])), { type: 'changed' });
+  const guardianIds = uniq(compact([before.guardianId, guardianId]));
+  if (guardianId !== before.guardianId) ctx.tell(guardianIds, { type: 'wards-changed' });
+  ctx.tell([userId, ...guardianIds], { type: 'changed' });
   for (const due of (await leadsTo?.(ctx, after)) ?? []) await changeAccount(ctx, ...due);
 }
