@@ -5,13 +5,13 @@ import { lt } from 'drizzle-orm';
 import type { Area } from '../area';
 import type { Context } from '../context';
 import { route } from '../http/route';
-import { readAddress } from './address';
-import { startChallenge } from './challenges';
+import { CODES, startChallenge } from './challenges';
 import { clearSessionCookie, grantSession, presentedToken } from './credentials';
 import { askGuardianJob } from './guardianship';
+import { readSignInAddress } from './readSignInAddress';
 import { sendCodeJob } from './sendCode';
 import { endSession } from './sessions';
-import { proveCode, provePassword } from './signIn';
+import { PASSWORD_TRIES, proveCode, provePassword } from './signIn';
 import { startSignUp } from './signUp';
 import { challenges, sessions, throttles } from './tables';
 import { toAccount } from './viewer';
@@ -34,15 +34,15 @@ export const accountsArea: Area = {
     route(
       accountsApi.signIn,
       async (ctx, { body, ...exchange }) => {
-        const address = readAddress(body.address, body.phoneCountry);
+        const address = await readSignInAddress(ctx, body, PASSWORD_TRIES);
         return grantSession(ctx, exchange, await provePassword(ctx, address, body.password));
       },
       { transaction: false },
     ),
-    route(accountsApi.requestCode, (ctx, { body }) =>
+    route(accountsApi.requestCode, async (ctx, { body }) =>
       startChallenge(ctx, {
         purpose: 'sign_in',
-        address: readAddress(body.address, body.phoneCountry),
+        address: await readSignInAddress(ctx, body, CODES),
       }),
     ),
     route(

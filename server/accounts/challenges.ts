@@ -15,7 +15,7 @@ type ChallengeRequest = Pick<
   'purpose' | 'address' | 'userId' | 'signUp'
 >;
 
-const CODES: Allowance = {
+export const CODES: Allowance = {
   name: 'codes',
   uses: CODES_PER_DAY,
   minutes: MINUTES_IN_DAY,

@@ -1,4 +1,6 @@
+import { compact, uniq } from 'es-toolkit';
 import {
+  getCountries,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type PhoneNumber,
@@ -11,4 +13,10 @@ export function readPhone(typed: string, country: string): PhoneNumber | undefin
     isSupportedCountry(country) ? country : undefined,
   );
   return phone?.isValid() ? phone : undefined;
+}
+
+/** In E.164 form, every valid number that this could be in some country, this country's first. */
+export function readPhoneAnywhere(typed: string, country: string): string[] {
+  const countries = typed.includes('+') ? [country] : [country, ...getCountries()];
+  return uniq(compact(countries.map((each) => readPhone(typed, each)?.number)));
 }

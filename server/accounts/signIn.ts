@@ -8,7 +8,7 @@ import { endAllSessions } from './sessions';
 import { users } from './tables';
 import { resetAllowance, spendAllowance, type Allowance } from './throttle';
 
-const PASSWORD_TRIES: Allowance = {
+export const PASSWORD_TRIES: Allowance = {
   name: 'passwords',
   uses: 10,
   minutes: 15,

@@ -18,20 +18,22 @@ export const MINUTES_IN_DAY = 24 * 60;
 const keyOf = (allowance: Allowance, subject: string): string =>
   digest(`${allowance.name}:${subject}`);
 
-/** Counts one use across all processes, and refuses past the allowance. A rollback uncounts it. */
+/** Counts one use for each, across all processes, and refuses past the allowance. A rollback uncounts it. */
 export async function spendAllowance(
   { db, now }: Context,
   allowance: Allowance,
-  subject: string,
+  ...subjects: string[]
 ): Promise<void> {
   const hasLapsed = sql`${throttles.resetsAt} <= ${now}`;
-  const [{ uses }] = await db
+  const spent = await db
     .insert(throttles)
-    .values({
-      keyHash: keyOf(allowance, subject),
-      uses: 1,
-      resetsAt: addMinutes(now, allowance.minutes),
-    })
+    .values(
+      subjects.map((subject) => ({
+        keyHash: keyOf(allowance, subject),
+        uses: 1,
+        resetsAt: addMinutes(now, allowance.minutes),
+      })),
+    )
     .onConflictDoUpdate({
       target: throttles.keyHash,
       set: {
@@ -40,7 +42,8 @@ export async function spendAllowance(
       },
     })
     .returning({ uses: throttles.uses });
-  if (uses > allowance.uses) throw new Refusal('too_many', allowance.reason);
+  if (spent.some(({ uses }) => uses > allowance.uses))
+    throw new Refusal('too_many', allowance.reason);
 }
 
 /** Refuses as the next use would, and counts nothing. */

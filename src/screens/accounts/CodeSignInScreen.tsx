@@ -22,7 +22,11 @@ export default function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>): 
     });
   }
 
-  const form = useServerForm(accountsApi.requestCode.body, { address: '' }, request);
+  const form = useServerForm(
+    accountsApi.requestCode.body,
+    { address: route.params?.address ?? '' },
+    request,
+  );
 
   if (sent) {
     return (

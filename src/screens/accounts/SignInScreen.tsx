@@ -16,6 +16,8 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
     { address: '', password: '', phoneCountry: devicePhoneCountry() },
     (body) => call(accountsApi.signIn, { body }).then(finishSignIn),
   );
+  const askForCode = (to?: 'reset'): void =>
+    navigation.navigate('CodeSignIn', { to, address: form.getValues('address') || undefined });
   return (
     <PageFrame title="Sign in" footer={<SubmitAction form={form} label="Sign in" />}>
       <AddressField control={form.control} />
@@ -27,16 +29,8 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
         autoComplete="current-password"
         onSubmitEditing={form.submit}
       />
-      <Action
-        kind="quiet"
-        label="Forgot password"
-        onPress={() => navigation.navigate('CodeSignIn', { to: 'reset' })}
-      />
-      <Action
-        kind="quiet"
-        label="Use a code instead"
-        onPress={() => navigation.navigate('CodeSignIn')}
-      />
+      <Action kind="quiet" label="Forgot password" onPress={() => askForCode('reset')} />
+      <Action kind="quiet" label="Use a code instead" onPress={() => askForCode()} />
     </PageFrame>
   );
 }

@@ -7,7 +7,7 @@ declare module '@/navigation/types' {
   interface ScreenParams {
     SignUp: { as?: 'guardian' } | undefined;
     SignIn: undefined;
-    CodeSignIn: { to?: 'reset' } | undefined;
+    CodeSignIn: { to?: 'reset'; address?: string } | undefined;
   }
 }
 

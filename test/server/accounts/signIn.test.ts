@@ -68,3 +68,27 @@ test('a sign-in ends after 180 days', async () => {
   server.clock.advance({ days: 181 });
   await expect(user.call(accountsApi.me)).rejects.toMatchObject({ code: 'signed_out' });
 });
+
+test.each([
+  ['+351913000111', '913 000 111'],
+  ['+447400123456', '07400 123456'],
+  ['+5511961234567', '(11) 96123-4567'],
+])('%s signs in as %s, wherever the device is', async (phone, address) => {
+  const { id } = await server.addUser({ email: phone });
+  for (const phoneCountry of [undefined, 'US', 'ES']) {
+    const body = { address, phoneCountry, password: DEMO_PASSWORD };
+    expect((await call(accountsApi.signIn, { body })).account.id).toBe(id);
+  }
+  await call(accountsApi.requestCode, { body: { address, phoneCountry: 'US' } });
+  expect(await server.takeCode(phone)).toMatch(/^\d{6}$/);
+});
+
+test('a number without its prefix doesn’t reveal which country has its account', async () => {
+  await server.addUser({ email: '+351913000222' });
+  const refusalFor = (address) =>
+    signIn(address, 'a wrong guess').catch((refusal) => refusal.toJSON());
+  for (let tries = 0; tries < 10; tries++)
+    expect(await refusalFor('913 000 222')).toEqual(await refusalFor('913 000 333'));
+  for (const address of ['+351913000222', '+351913000333'])
+    expect(await refusalFor(address)).toMatchObject({ code: 'too_many' });
+});
