@@ -6,6 +6,8 @@ import type { Day } from '../time';
 export const CODE_MINUTES = 10;
 export const CODE_TRIES = 5;
 export const CODES_PER_DAY = 10;
+/** How long the old address can undo a change of address. */
+export const ADDRESS_UNDO_DAYS = 7;
 
 export const mailboxOf = (email: string): string =>
   email

@@ -4,6 +4,7 @@ import { STANDINGS } from './access';
 import { city } from './cities';
 import { endpoint } from './endpoint';
 import { cityId, day, done, id, idParams, line, requiredLine, sport } from './fields';
+import { appText, ownText } from './texts';
 
 export const fullName = line(60).refine((name) => /\p{L}/u.test(name), 'Enter your name.');
 /** An e-mail address or a phone number, as typed. */
@@ -27,17 +28,17 @@ export const phoneCountry = z
 /** The signed-in user's own account. */
 export const account = z.object({
   id,
-  name: z.string(),
+  name: ownText,
   photoId: id.nullable(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
+  email: ownText.nullable(),
+  phone: ownText.nullable(),
   birthDate: day,
   city,
   sports: z.array(sport),
   pool: z.enum(POOLS),
   ageBand: z.enum(AGE_BANDS),
   standing: z.enum(STANDINGS),
-  guardianEmail: z.string().nullable(),
+  guardianEmail: ownText.nullable(),
   isPlayer: z.boolean(),
   isMember: z.boolean(),
   isOperator: z.boolean(),
@@ -60,7 +61,7 @@ export type SignUpForm = z.output<typeof signUpForm>;
 export const challengeStarted = z.object({ challengeId: id });
 
 /** A browser gets its token as a cookie, and null here. */
-const signedIn = z.object({ account, token: z.string().nullable() });
+export const signedIn = z.object({ account, token: appText.nullable() });
 export type SignedIn = z.infer<typeof signedIn>;
 
 export const accountsApi = {

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { done, id, instant, requiredText } from './fields';
+import { appText, ownText } from './texts';
 
 /** A message to the operators, with their answer once there is one. */
 export const appeal = z.object({
   id,
-  text: z.string(),
+  text: ownText,
   sentAt: instant,
-  answer: z.string().nullable(),
+  answer: appText.nullable(),
 });
 export type Appeal = z.infer<typeof appeal>;
 
@@ -17,7 +18,7 @@ export const appealsApi = {
     path: '/api/me/appeal',
     summary: 'My last message to the operators, and their reason if they suspended me',
     access: 'account',
-    reply: z.object({ appeal: appeal.nullable(), suspendedFor: z.string().nullable() }),
+    reply: z.object({ appeal: appeal.nullable(), suspendedFor: appText.nullable() }),
   }),
   send: endpoint({
     method: 'PUT',

@@ -6,10 +6,11 @@ import { done, id, idParams, instant, pageOf, pageQuery } from './fields';
 import { invite } from './invites';
 import { matchSummary } from './matchShapes';
 import { reportForm } from './reports';
+import { ownText } from './texts';
 
 const childContact = z.object({
   id,
-  name: z.string(),
+  name: ownText,
   state: z.enum(['connected', 'sent', 'received']),
   since: instant,
 });
@@ -64,8 +65,8 @@ export const childActivityApi = {
     summary: 'One chat of my child’s, newest first; nothing is marked as read',
     params: idParams.extend({ threadId: id }),
     reply: pageOf(message.extend({ proposal: invite.nullable() })).extend({
-      childName: z.string(),
-      otherName: z.string(),
+      childName: ownText,
+      otherName: ownText,
     }),
   }),
   reportMessage: endpoint({

@@ -48,6 +48,7 @@ export const accountModerationApi = {
     path: '/api/operator/account-lookups',
     summary: 'The account at exactly this address',
     access: 'operator',
+    changesNothing: true,
     body: z.object({ address }),
     reply: z.object({ id }),
   }),

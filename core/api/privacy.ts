@@ -4,11 +4,12 @@ import {
   challengeStarted,
   newPassword,
   phoneCountry,
+  signedIn,
   sixDigitCode,
   typedPassword,
 } from './accounts';
 import { endpoint } from './endpoint';
-import { done, idParams } from './fields';
+import { done, idParams, line } from './fields';
 import { appText } from './texts';
 
 export const passwordCheck = z.object({ password: typedPassword });
@@ -44,6 +45,15 @@ export const privacyApi = {
     params: idParams,
     body: z.object({ code: sixDigitCode }),
     reply: done,
+  }),
+  undoAddressChange: endpoint({
+    method: 'POST',
+    path: '/api/address-undoings',
+    summary:
+      'Move an account back to the address that got this token, and sign in with a new password',
+    access: 'public',
+    body: z.object({ token: line(100), newPassword }),
+    reply: signedIn,
   }),
   signOutEverywhere: endpoint({
     method: 'DELETE',

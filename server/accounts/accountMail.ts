@@ -1,5 +1,8 @@
+import { ADDRESS_UNDO_DAYS } from '@core/accounts';
 import { eq } from 'drizzle-orm';
 import type { Job } from '../jobs/queue';
+import { addressOf } from './address';
+import { sendTo } from './sendTo';
 import { users } from './tables';
 
 const IF_NOT_YOU = 'If this wasn’t you, choose “Forgot password” on the sign-in screen now.';
@@ -11,7 +14,7 @@ const MAILS = {
   },
   address: {
     subject: 'Your Letcord address is being changed',
-    text: `Someone who knows your password asked to move your account to another address. ${IF_NOT_YOU}`,
+    text: `Someone who knows your password asked to move your account to another address. If the move goes through, we send this address a link that undoes it for ${ADDRESS_UNDO_DAYS} days. Until then, a new password stops it.`,
   },
   approved: {
     subject: 'Your guardian approved your Letcord account',
@@ -60,10 +63,15 @@ export type MailTopic = keyof typeof MAILS;
 /** Mail about the account itself, which goes out whatever the user's notice settings say. */
 export const accountMailJob: Job<{ userId: string; about: MailTopic }> = {
   name: 'account_mail',
-  async run({ db, parts, settings }, { userId, about }) {
-    const [{ to }] = await db.select({ to: users.email }).from(users).where(eq(users.id, userId));
-    if (!to) return;
+  async run(ctx, { userId, about }) {
+    const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
+    if (user.deletedAt) return;
     const { subject, text } = MAILS[about];
-    await parts.mailer.send({ to, subject, text: `${text}\n\n${settings.PUBLIC_URL}` });
+    const { PUBLIC_URL } = ctx.settings;
+    await sendTo(ctx, addressOf(user), {
+      subject,
+      text: `${text}\n\n${PUBLIC_URL}`,
+      sms: `${subject.replace('’', "'")}. ${PUBLIC_URL}`,
+    });
   },
 };

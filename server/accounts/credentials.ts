@@ -4,6 +4,7 @@ import type { SignedIn } from '@core/api/accounts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Exchange } from '../http/route';
+import { isRevoked } from './guardianship';
 import { openSession, SESSION_DAYS } from './sessions';
 import { loadViewer, toAccount } from './viewer';
 
@@ -29,7 +30,7 @@ export async function grantSession(
   userId: string,
 ): Promise<SignedIn> {
   const account = toAccount(await loadViewer(ctx, userId), ctx.now);
-  if (account.standing === 'revoked') throw accountBlocked(account.standing);
+  if (await isRevoked(ctx, account)) throw accountBlocked('revoked');
   const token = await openSession(ctx, userId);
   if (!isFromBrowser(request)) return { account, token };
   reply.setCookie(SESSION_COOKIE, token, {

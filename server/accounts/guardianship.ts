@@ -1,6 +1,7 @@
 import { mailboxOf } from '@core/accounts';
 import { firstName } from '@core/text';
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Job } from '../jobs/queue';
 import { GUARDIAN_MAILBOX, users } from './tables';
 import type { Viewer } from './viewer';
@@ -40,4 +41,10 @@ export const askGuardianJob: Job<{ youthId: string }> = {
 export function isChildOf({ id, email }: Pick<Viewer, 'id' | 'email'>): SQL {
   return sql`(${users.guardianId} = ${id} or ${users.askedGuardianId} = ${id}
     or (${users.guardianStatus} = 'pending' and ${GUARDIAN_MAILBOX} = ${mailboxOf(email ?? '')}))`;
+}
+
+/** The standing alone doesn't say, since it names a suspension first. */
+export async function isRevoked({ db }: Context, { id, pool }: Viewer): Promise<boolean> {
+  const isTheirRevocation = and(eq(users.id, id), eq(users.guardianStatus, 'revoked'));
+  return pool === 'youth' && (await db.$count(users, isTheirRevocation)) > 0;
 }

@@ -133,6 +133,19 @@ export const challenges = pgTable('challenges', {
   createdAt: instant().notNull(),
 });
 
+/** An address that an account has left, for as long as it can undo the move. */
+export const formerAddresses = pgTable(
+  'former_addresses',
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    userId: userReference(),
+    address: text().notNull(),
+    tokenHashes: text().array().notNull().default([]),
+    leftAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
 export const throttles = pgTable(
   'throttles',
   { keyHash: text().primaryKey(), uses: integer().notNull(), resetsAt: instant().notNull() },

@@ -3,11 +3,12 @@ import { guardianApi } from '@core/api/guardians';
 import { EXPORT_FILE_NAME, privacyApi } from '@core/api/privacy';
 import { accountMailJob } from '../accounts/accountMail';
 import { readAddress } from '../accounts/address';
-import { clearSessionCookie, presentedToken } from '../accounts/credentials';
+import { clearSessionCookie, grantSession, presentedToken } from '../accounts/credentials';
 import { endAllSessions } from '../accounts/sessions';
 import { replacePassword } from '../accounts/signIn';
 import { requireAllowance } from '../accounts/throttle';
 import type { Area } from '../area';
+import { inTransaction } from '../context';
 import { requireWard } from '../guardians/children';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
@@ -16,9 +17,11 @@ import { finishAddressChange, startAddressChange } from './changeAddress';
 import { withPassword } from './confirmPassword';
 import { clearLateWritesJob, deleteAccount, listDeletionWarnings } from './deletion';
 import { exportOwnData, EXPORTS } from './exportOwnData';
+import { forgetFormerAddresses, offerUndoJob, undoAddressChange } from './undoAddressChange';
 
 export const privacyArea: Area = {
-  jobs: [accountMailJob, clearLateWritesJob],
+  jobs: [accountMailJob, clearLateWritesJob, offerUndoJob],
+  sweeps: [forgetFormerAddresses],
   routes: [
     route(
       privacyApi.changePassword,
@@ -46,6 +49,16 @@ export const privacyArea: Area = {
       privacyApi.finishAddressChange,
       (ctx, { viewer, params, body }) =>
         finished(finishAddressChange(ctx, viewer, { ...params, ...body })),
+      { transaction: false },
+    ),
+    route(
+      privacyApi.undoAddressChange,
+      async (outer, { body, ...exchange }) =>
+        grantSession(
+          outer,
+          exchange,
+          await inTransaction(outer, (ctx) => undoAddressChange(ctx, body)),
+        ),
       { transaction: false },
     ),
     route(privacyApi.signOutEverywhere, async (ctx, { viewer, reply }) => {

@@ -4,10 +4,12 @@ import { eq } from 'drizzle-orm';
 import { accountMailJob } from '../accounts/accountMail';
 import { addressOf, findUserAt, isEmail } from '../accounts/address';
 import { redeemCode, startChallenge, wrongCode } from '../accounts/challenges';
-import { users } from '../accounts/tables';
+import { formerAddresses, users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { enqueue } from '../jobs/queue';
+import { moveToAddress } from './moveToAddress';
+import { offerUndoJob } from './undoAddressChange';
 
 const unusable = (reason: string): Refusal => new Refusal('invalid', reason, 'address');
 
@@ -46,15 +48,12 @@ export function finishAddressChange(
     async (ctx, { userId, address }) => {
       if (userId !== viewer.id || (await findUserAt(ctx, address))) throw wrongCode();
       await requireUsable(ctx, viewer, address);
-      await ctx.db
-        .update(users)
-        .set(isEmail(address) ? { email: address, phone: null } : { email: null, phone: address })
-        .where(eq(users.id, viewer.id));
-      await ctx.db
-        .update(users)
-        .set({ guardianEmail: address })
-        .where(eq(users.guardianId, viewer.id));
-      ctx.tell([viewer.id], { type: 'changed' });
+      await moveToAddress(ctx, viewer.id, address);
+      const [former] = await ctx.db
+        .insert(formerAddresses)
+        .values({ userId, address: addressOf(viewer), leftAt: ctx.now })
+        .returning({ formerAddressId: formerAddresses.id });
+      await enqueue(ctx, offerUndoJob, former);
     },
   );
 }

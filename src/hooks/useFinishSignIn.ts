@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { takeRightWhile } from 'es-toolkit/array';
 import { beginSession } from '@/services/accounts/session';
 
-const SIGN_IN_SCREENS = ['SignUp', 'SignIn', 'CodeSignIn'];
+const SIGN_IN_SCREENS = ['SignUp', 'SignIn', 'CodeSignIn', 'UndoAddressChange'];
 
 /** Starts the session, and goes back to the screen that asked for a sign-in. */
 export function useFinishSignIn(): (signedIn: SignedIn) => Promise<void> {

@@ -1,13 +1,13 @@
 import { eq, getTableColumns, inArray, or } from 'drizzle-orm';
 import { compact, omit } from 'es-toolkit';
 import { endAllSessions } from '../../accounts/sessions';
-import { challenges, sessions, users } from '../../accounts/tables';
+import { challenges, formerAddresses, sessions, users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { exportFields, type AreaTreatments } from '../treatment';
+import { deleteRows, exportFields, type AreaTreatments } from '../treatment';
 
 /** The row stays, so that results can point at it. Nothing in it tells who it was. */
-function emptyUserRow({ db, now }: Context, user: Viewer): Promise<unknown> {
+function emptyUserRow({ db }: Context, user: Viewer): Promise<unknown> {
   return db
     .update(users)
     .set({
@@ -22,10 +22,11 @@ function emptyUserRow({ db, now }: Context, user: Viewer): Promise<unknown> {
       guardianEmail: null,
       guardianId: null,
       guardianStatus: null,
+      askedGuardianId: null,
+      formerGuardianId: null,
       bandReviewOn: null,
       isOperator: false,
       memberUntil: new Date(0),
-      deletedAt: now,
     })
     .where(eq(users.id, user.id));
 }
@@ -48,10 +49,15 @@ export const accountsTreatments: AreaTreatments = {
           ),
     },
     {
+      table: formerAddresses,
+      onExport: { because: 'It is kept for a week, only so that its holder can undo the move.' },
+      onDeletion: deleteRows(formerAddresses.userId),
+    },
+    {
       table: users,
       onExport: exportFields(
         users.id,
-        omit(getTableColumns(users), ['passwordHash', 'searchName']),
+        omit(getTableColumns(users), ['passwordHash', 'searchName', 'askedGuardianId']),
       ),
       onDeletion: emptyUserRow,
     },

@@ -35,7 +35,7 @@ export default function AccountDecisions({ account }: Props): ReactNode {
       </Panel>
       <Decision
         label={account.disputedAge ? 'Settle birth date' : 'Correct birth date'}
-        effect="This lifts a block by the store’s age check. A change across 18 cancels planned matches and starts the points at 0. An adult who becomes a youth loses their courts, events and Club data for good, and needs a guardian."
+        effect="This lifts a block by the store’s age check. A change across 18 cancels planned matches, entries and unconfirmed results. An adult who becomes a youth needs a guardian. Their points, courts, events and Club data are hidden, and return if you correct the date back."
         send={(body) =>
           call(accountModerationApi.correctBirthDate, { params, body: { ...body, birthDate } })
         }

@@ -23,7 +23,7 @@ export default function ChildTile({ child }: Props): ReactNode {
   function confirmRevoking(): void {
     const question = {
       title: `Revoke ${name}’s access?`,
-      message: `${name} is signed out and hidden from other players, and planned matches are cancelled. Nothing is deleted, and you can restore access.`,
+      message: `${name} is signed out and hidden from other players. Planned matches are cancelled, and entries in events are withdrawn. Nothing else is lost, and you can restore access.`,
       confirmLabel: 'Revoke access',
     };
     void revoke.runIfSure(question, { params: { id } });

@@ -2,12 +2,14 @@ import type { ScreenTable } from '@/navigation/types';
 import ChangeAddressScreen from './ChangeAddressScreen';
 import ChangePasswordScreen from './ChangePasswordScreen';
 import DeleteAccountScreen from './DeleteAccountScreen';
+import UndoAddressChangeScreen from './UndoAddressChangeScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
     ChangeAddress: undefined;
     ChangePassword: undefined;
     DeleteAccount: undefined;
+    UndoAddressChange: { token?: string } | undefined;
   }
 }
 
@@ -19,6 +21,12 @@ export const privacyScreens = {
     title: 'New address',
     access,
     screen: ChangeAddressScreen,
+  },
+  UndoAddressChange: {
+    path: 'account/undo',
+    title: 'Take back your account',
+    access: 'public',
+    screen: UndoAddressChangeScreen,
   },
   ChangePassword: {
     path: 'account/password',

@@ -12,6 +12,7 @@ import { agree } from '../../support/invites';
 import { noticesOf } from '../../support/notices';
 import { startTestServer } from '../../support/server';
 import { openSocket } from '../../support/socket';
+import { openEvent } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -128,4 +129,35 @@ test('a youth can leave by themselves, and their guardian is told', async () => 
   const youth = await server.addYouth();
   await youth.call(privacyApi.deleteAccount, password);
   expect(await noticesOf(youth.guardian)).toEqual(['The account of a child of yours was deleted.']);
+});
+
+test('revoking takes the child out of a draw', async () => {
+  const [youth, ...others] = [
+    await server.addYouth(),
+    await server.addYouth(),
+    await server.addYouth(),
+  ];
+  const event = await openEvent(await server.addUser(), { ageBand: 'u18', format: 'knockout' });
+  await event.admit(youth, ...others);
+  await event.draw();
+  await youth.guardian.call(guardianApi.revoke, about(youth));
+  expect((await event.get()).entries.map(({ state }) => state)).toEqual(['withdrawn', 'in', 'in']);
+});
+
+test('a youth is told of each answer and of their guardian’s leaving, by text if they have no e-mail', async () => {
+  const guardian = await server.addUser();
+  const phone = '+351913000444';
+  const youth = await server.addUser({ age: 15, email: phone, guardianEmail: guardian.email });
+  for (const [route, told] of [
+    [guardianApi.revoke, "didn't approve"],
+    [guardianApi.approve, 'approved'],
+    [guardianApi.revoke, 'paused'],
+    [guardianApi.approve, 'approved'],
+  ]) {
+    await guardian.call(route, about(youth));
+    await guardian.call(route, about(youth));
+    expect((await server.takeMail(phone)).text).toContain(`Your guardian ${told}`);
+  }
+  await guardian.call(privacyApi.deleteAccount, password);
+  expect((await server.takeMail(phone)).text).toContain('You need another guardian');
 });

@@ -1,5 +1,5 @@
 import { accountsApi } from '@core/api/accounts';
-import { guardianApi } from '@core/api/guardians';
+import { guardianApi, youthApi } from '@core/api/guardians';
 import { privacyApi } from '@core/api/privacy';
 import { expect, test } from 'vitest';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
@@ -12,6 +12,16 @@ const startMove = (user, address) =>
   user.call(privacyApi.changeAddress, { body: { address, password: DEMO_PASSWORD } });
 const finishMove = (user, { challengeId }, code) =>
   user.call(privacyApi.finishAddressChange, { params: { id: challengeId }, body: { code } });
+const undo = (token) =>
+  server.nobody.call(privacyApi.undoAddressChange, { body: { token, newPassword: 'mine again' } });
+
+/** Returns the token in the link that the old address gets. */
+async function moveAway(user, from, to) {
+  const move = await startMove(user, to);
+  await server.takeMail(from);
+  await finishMove(user, move, await server.takeCode(to));
+  return (await server.takeMail(from)).text.match(/account\/undo\?token=(\S+)/)[1];
+}
 
 test('a new password signs out every other device, and is mailed about', async () => {
   const user = await server.addUser();
@@ -74,4 +84,49 @@ test('a guardian keeps their child through a change of address, but they never s
   await finishMove(guardian, move, await server.takeCode('dad@example.org'));
   expect((await youth.call(accountsApi.me)).guardianEmail).toBe('dad@example.org');
   expect((await guardian.call(guardianApi.dashboard)).children).toHaveLength(1);
+});
+
+test('the old address takes the account back, once, and the intruder’s addresses can’t', async () => {
+  const user = await server.addUser();
+  const token = await moveAway(user, user.email, '+351912345602');
+  const intruders = await moveAway(user, '+351912345602', 'intruder@example.org');
+
+  expect((await undo(token)).account).toMatchObject({
+    id: user.id,
+    email: user.email,
+    phone: null,
+  });
+  expect(await isSignedIn(user)).toBe(false);
+  await expect(signInAgain(server, user.email)).rejects.toMatchObject({ field: 'password' });
+  expect(await isSignedIn(await signInAgain(server, user.email, 'mine again'))).toBe(true);
+  for (const spent of [token, intruders])
+    await expect(undo(spent)).rejects.toMatchObject({ code: 'invalid' });
+});
+
+test('a waiting request follows its guardian to a new address, which the youth isn’t shown', async () => {
+  const mum = await server.addUser();
+  const youth = await server.addUser({ age: 14, guardianEmail: mum.email });
+  await server.takeMail(mum.email);
+  await moveAway(mum, mum.email, 'mum@example.org');
+  expect((await youth.call(accountsApi.me)).guardianEmail).toBe(mum.email);
+
+  await youth.call(youthApi.nameGuardian, { body: { guardianEmail: mum.email } });
+  expect((await server.takeMail('mum@example.org')).subject).toMatch(/approval is needed/);
+  await mum.call(guardianApi.approve, { params: youth });
+  expect(await youth.call(accountsApi.me)).toMatchObject({
+    standing: 'active',
+    guardianEmail: 'mum@example.org',
+  });
+});
+
+test('a change of address can be undone for seven days', async () => {
+  const [early, late] = [await server.addUser(), await server.addUser()];
+  const tokens = [
+    await moveAway(early, early.email, 'early@example.org'),
+    await moveAway(late, late.email, 'late@example.org'),
+  ];
+  server.clock.advance({ days: 6, hours: 22 });
+  expect((await undo(tokens[0])).account.email).toBe(early.email);
+  server.clock.advance({ hours: 4 });
+  await expect(undo(tokens[1])).rejects.toMatchObject({ code: 'invalid' });
 });

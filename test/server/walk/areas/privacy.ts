@@ -14,6 +14,12 @@ export const walk: AreaWalk = async () => [
     input: { params: { id: randomUUID() }, body: { code: '000000' } },
     ...refused,
   },
+  {
+    route: privacyApi.undoAddressChange,
+    input: { body: { ...guess, token: 'a guess' } },
+    ...refused,
+    access: 'public',
+  },
   { route: privacyApi.signOutEverywhere, ...own },
   // The blocked adult's own rows, such as a match that they logged, name the owner by id.
   { route: privacyApi.exportData, ...own, blocked: 200 },

@@ -1,0 +1,56 @@
+/** Opened by the link that the old address was sent: takes the account back, under a new password. */
+import { privacyApi } from '@core/api/privacy';
+import linkOff from '@iconify-icons/mdi/link-off';
+import type { ReactNode } from 'react';
+import { Action, FormText, PageFrame, Placard, SubmitAction, Words } from '@/components/common';
+import { useServerForm } from '@/hooks';
+import { useFinishSignIn } from '@/hooks/useFinishSignIn';
+import type { ScreenProps } from '@/navigation/types';
+import { call } from '@/services/api/client';
+import { toast } from '@/stores/prompts';
+
+const TITLE = 'Take back your account';
+const passwordForm = privacyApi.undoAddressChange.body.pick({ newPassword: true });
+
+export default function UndoAddressChangeScreen({
+  navigation,
+  route,
+}: ScreenProps<'UndoAddressChange'>): ReactNode {
+  const { token = '' } = route.params ?? {};
+  const finishSignIn = useFinishSignIn();
+  const form = useServerForm(passwordForm, { newPassword: '' }, async (typed) => {
+    await finishSignIn(await call(privacyApi.undoAddressChange, { body: { ...typed, token } }));
+    toast('Your account is back at your address.');
+  });
+
+  if (!token) {
+    return (
+      <PageFrame title={TITLE}>
+        <Placard
+          icon={linkOff}
+          title="This link is incomplete"
+          message="Open the whole link in the message that we sent to your old address."
+        />
+      </PageFrame>
+    );
+  }
+
+  return (
+    <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Undo the change" />}>
+      <Words variant="bodyLarge">
+        Your account goes back to the address that got this link, and every other device is signed
+        out. Whoever moved it knew your password, so choose a new one.
+      </Words>
+      <FormText
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint="At least 8 characters."
+        secureTextEntry
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+      />
+      <Action kind="quiet" label="Contact" onPress={() => navigation.navigate('Contact')} />
+    </PageFrame>
+  );
+}
