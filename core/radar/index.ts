@@ -2,6 +2,8 @@ import { sumBy } from 'es-toolkit/math';
 import { mergeSlots, PACES, slotOverlap, type Pace, type Slot, type Style } from '../profile';
 import { counted } from '../text';
 
+export * from './wholePoints';
+
 export const RADAR_SIZE = 20;
 
 /** The most that each part adds to the score of 100. */

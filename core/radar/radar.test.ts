@@ -1,6 +1,7 @@
+import { range, sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { compatibility } from '.';
+import { compatibility, wholePoints } from '.';
 import { LEVELS, mergeSlots, PACES, STYLES, weekMask } from '../profile';
 
 const slot = (weekday, startHour, endHour) => ({ weekday, startHour, endHour });
@@ -58,4 +59,25 @@ test('the score stays within 0 to 100, however the same hours are cut into slots
     }),
     { seed: 1 },
   );
+});
+
+test('the parts as shown add up to the score as shown', () => {
+  expect(wholePoints([100 / 3, 25 / 3, 10, 15], 200 / 3)).toEqual([34, 8, 10, 15]);
+  const evenings = (count) => range(count).map((weekday) => slot(weekday, 18, 20));
+  for (const level of LEVELS) {
+    for (const slots of range(64)) {
+      const { score, breakdown } = compatibility(
+        { ...me, availability: evenings(slots % 8) },
+        { ...me, level, availability: evenings(slots >> 3) },
+      );
+      const shown = wholePoints(
+        breakdown.map(({ points }) => points),
+        score,
+      );
+      expect(sum(shown)).toBe(Math.round(score));
+      breakdown.forEach(({ points }, part) =>
+        expect(Math.abs(shown[part] - points)).toBeLessThan(1),
+      );
+    }
+  }
 });

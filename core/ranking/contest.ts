@@ -10,3 +10,6 @@ export interface ContestKind {
 export function contestName({ sport, discipline }: ContestKind): string {
   return `${SPORT_NAMES[sport]} ${discipline}`;
 }
+
+/** Someone this near the top of a list sees themselves without it skipping anyone. */
+export const NEAR_THE_TOP = 5;

@@ -1,7 +1,13 @@
 /** Reads a stretch of one ranking or season table, by its index. */
 import type { AgeBand } from '@core/age';
 import { id, type Page } from '@core/api/fields';
-import { CLASS_FLOORS, classAbove, classForPoints, type RankClass } from '@core/ranking';
+import {
+  CLASS_FLOORS,
+  classAbove,
+  classForPoints,
+  NEAR_THE_TOP,
+  type RankClass,
+} from '@core/ranking';
 import { and, asc, desc, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
@@ -36,8 +42,6 @@ interface Stretch {
 export const PRIVATE_PLAYER = 'Private player';
 
 const SHOWN_ABOVE = 2;
-/** Someone this near the top sees themselves without the list skipping anyone. */
-const NEAR_THE_TOP = 5;
 
 function rungsPast(db: Database, table: EntryTable, way: 'down' | 'up') {
   const ladderColumns = pick(getTableColumns(table), LADDER_COLUMNS);

@@ -4,6 +4,7 @@ import { deleteAccount } from '@server/privacy/deletion';
 import { readFileSync } from 'node:fs';
 import { addCourt } from '../server/courts/anyCourt';
 import { CITIES } from '../support/database';
+import { measureLevelsNow } from '../support/levels';
 import { logWin, playMatch, playMatches, pointsOf } from '../support/matches';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
 import { keyIn, positionOf } from './scoring';
@@ -117,6 +118,8 @@ test(
     const [file] = await Promise.all([page.waitForEvent('download'), press(page, 'Export as CSV')]);
     expect(readFileSync(await file.path(), 'utf8')).toMatch(/Uncle Zé,Won,4–2 2–1 ret\..*His knee/);
 
+    await playMatches(3, ana, await server.addUser({ level: 3 }));
+    await measureLevelsNow(server);
     await page.goto('/profile');
     const levelOf = async () => (await ana.call(profileApi.get)).levels[0].level;
     await expect(shown(page, 'Your results put you above')).toBeVisible();
@@ -170,7 +173,7 @@ test(
     await expect(page.getByRole('button', { name: /^\d+ .* \d+$/ })).toHaveText([/You/]);
     await snap(page, 'ranking-youth');
     await openTab(page, 'U14');
-    await expect(page.getByRole('button', { name: '1 Rita Lopes 5' })).toBeVisible();
+    await expect(page.getByRole('button', { name: '1 Rita Lopes 0 won · 1 lost 5' })).toBeVisible();
     await openTab(page, 'U18');
     await expect(shown(page, 'Nobody in Lisbon is ranked here yet')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Share this ranking' })).toHaveCount(0);

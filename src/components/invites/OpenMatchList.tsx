@@ -6,6 +6,7 @@ import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
+import { useShownContest } from '@/hooks/useShownContest';
 import { Action, ChipChoices, ListFrame, optionsFrom } from '../common';
 import InviteTile from './InviteTile';
 import JoinAction from './JoinAction';
@@ -27,6 +28,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
   const [filter, setFilter] = useState<Filter>('fitsMe');
   const fitsMe = filter === 'fitsMe';
   const sport = sports.find((own) => own === filter);
+  useShownContest({ sport });
   const source = useServerList(
     openMatchesApi.list,
     { query: { fitsMe, sport } },

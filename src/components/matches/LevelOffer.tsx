@@ -18,7 +18,7 @@ export default function LevelOffer({ sport, level, selfRated }: Props): ReactNod
     async () => {
       const profile = await call(profileApi.get, {});
       const levels = profile.levels.map((own) => (own.sport === sport ? { sport, level } : own));
-      await call(profileApi.update, { body: { levels } });
+      await call(profileApi.update, { body: { levels, version: profile.version } });
     },
     { onDone: () => toast(`Your level is now ${formatLevel(level)}.`) },
   );

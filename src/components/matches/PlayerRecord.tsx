@@ -10,6 +10,8 @@ import SportRecordPanel from './SportRecordPanel';
 
 interface Props {
   playerId: string;
+  /** Offered on someone else's profile. */
+  onLog?: () => void;
 }
 
 function formatLead({ played, won }: WinRecord): string {
@@ -18,7 +20,7 @@ function formatLead({ played, won }: WinRecord): string {
   return `You ${won > lost ? 'lead' : 'trail'} ${won}–${lost}`;
 }
 
-export default function PlayerRecord({ playerId }: Props): ReactNode {
+export default function PlayerRecord({ playerId, onLog }: Props): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
   const isMine = playerId === account.id;
@@ -38,11 +40,7 @@ export default function PlayerRecord({ playerId }: Props): ReactNode {
               onPress: () => navigation.navigate('History', { opponentId: playerId }),
             })}
           />
-          <Action
-            kind="tonal"
-            label="Log a match"
-            onPress={() => navigation.navigate('LogMatch', { opponents: playerId })}
-          />
+          {onLog && <Action kind="tonal" label="Log a match" onPress={onLog} />}
         </Panel>
       )}
       {sports.map((record) => (

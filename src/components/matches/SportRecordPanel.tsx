@@ -17,9 +17,10 @@ interface Props extends SportRecord {
 const CERTAINTY_NAMES = { low: 'An early guess', fair: 'Fairly sure', high: 'Quite sure' };
 
 function formatCertainty(measured: MeasuredLevel | null): string {
-  if (!measured) return 'The measured level appears after a first confirmed match.';
+  if (!measured) return 'The measured level appears within a minute of a first confirmed match.';
   const { certainty, margin, matches } = measured;
-  return `${CERTAINTY_NAMES[certainty]}: measured to about ±${formatLevel(margin)} from the games of ${counted(matches, 'match', 'matches')}.`;
+  const advice = certainty === 'high' ? '' : ' Matches against different people make it surer.';
+  return `${CERTAINTY_NAMES[certainty]}: measured to about ±${formatLevel(margin)} from the games of ${counted(matches, 'match', 'matches')}.${advice}`;
 }
 
 export default function SportRecordPanel({

@@ -1,7 +1,7 @@
 /** The radar's score for one player, part by part. */
 import type { PlayProfile } from '@core/api/profile';
 import { SPORT_NAMES, type Sport } from '@core/profile';
-import { compatibility, RADAR_WEIGHTS } from '@core/radar';
+import { compatibility, RADAR_WEIGHTS, wholePoints } from '@core/radar';
 import type { ReactNode } from 'react';
 import { Column, ItemRow, Meter, Panel, Row, Words } from '../common';
 import ScoreRing from './ScoreRing';
@@ -25,6 +25,10 @@ export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Prop
     { ...mine, level: shared.level },
     { ...theirs, level: shared.theirLevel },
   );
+  const shown = wholePoints(
+    breakdown.map(({ points }) => points),
+    score,
+  );
   return (
     <Panel>
       <ItemRow
@@ -32,12 +36,12 @@ export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Prop
         detail={SPORT_NAMES[shared.sport]}
         end={<ScoreRing score={score} />}
       />
-      {breakdown.map(({ part, points, text }) => (
+      {breakdown.map(({ part, points, text }, index) => (
         <Column key={part} gap="xs">
           <Row>
             <Words grow>{text}</Words>
             <Words tone="muted">
-              {Math.round(points)} of {RADAR_WEIGHTS[part]}
+              {shown[index]} of {RADAR_WEIGHTS[part]}
             </Words>
           </Row>
           <Meter label={text} share={points / RADAR_WEIGHTS[part]} />

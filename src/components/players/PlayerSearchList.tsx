@@ -4,23 +4,22 @@ import { GOAL_NAMES, SPORT_NAMES } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useDebounced, useServerList } from '@/hooks';
+import { useShownContest } from '@/hooks/useShownContest';
 import VisitorsRow from '../club/travel/VisitorsRow';
 import { Column, ListFrame, Row, SearchField, Tag, type PlacardProps } from '../common';
+import type { PlayerListProps } from './listProps';
 import MemberTag from './MemberTag';
 import PartnerTile from './PartnerTile';
 import SearchFilters, { countFilters, NO_FILTERS, type Filters } from './SearchFilters';
 import { useEmptyCity } from './useEmptyCity';
 
-interface Props {
-  header: ReactNode;
-}
-
-export default function PlayerSearchList({ header }: Props): ReactNode {
+export default function PlayerSearchList({ header, picked, onPick }: PlayerListProps): ReactNode {
   const { sports } = useAccount();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<Partial<Filters>>({});
-  const filters: Filters = { sport: sports[0], ...NO_FILTERS, ...chosen };
+  const filters: Filters = { ...NO_FILTERS, ...chosen, sport: picked ?? sports[0] };
   const { sport, slots, goal } = filters;
+  useShownContest({ sport });
   const query = {
     ...filters,
     name: useDebounced(typed),
@@ -36,7 +35,7 @@ export default function PlayerSearchList({ header }: Props): ReactNode {
       label: 'Show everyone',
       onPress() {
         setTyped('');
-        setChosen({ sport });
+        setChosen({});
       },
     },
   };
@@ -59,7 +58,9 @@ export default function PlayerSearchList({ header }: Props): ReactNode {
             </Column>
             <SearchFilters
               value={filters}
-              onChange={(change) => setChosen({ ...chosen, ...change })}
+              onChange={(change) =>
+                change.sport ? onPick(change.sport) : setChosen({ ...chosen, ...change })
+              }
             />
           </Row>
           <VisitorsRow />

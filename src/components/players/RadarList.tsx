@@ -1,23 +1,21 @@
 /** The players who suit me best, each with the reasons why. */
 import { playersApi } from '@core/api/players';
-import { SPORT_NAMES, type Sport } from '@core/profile';
-import { useState, type ReactNode } from 'react';
+import { SPORT_NAMES } from '@core/profile';
+import type { ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
+import { useShownContest } from '@/hooks/useShownContest';
 import { ChipChoices, ListFrame, optionsFrom, Tag } from '../common';
+import type { PlayerListProps } from './listProps';
 import PartnerTile from './PartnerTile';
 import ScoreRing from './ScoreRing';
 import { useEmptyCity } from './useEmptyCity';
 
-interface Props {
-  header: ReactNode;
-}
-
 const REASONS_SHOWN = 3;
 
-export default function RadarList({ header }: Props): ReactNode {
+export default function RadarList({ header, picked, onPick }: PlayerListProps): ReactNode {
   const { sports } = useAccount();
-  const [picked, setPicked] = useState<Sport>();
   const sport = sports.find((own) => own === picked) ?? sports[0];
+  useShownContest({ sport });
   return (
     <ListFrame
       source={useServerList(playersApi.radar, { query: { sport } })}
@@ -32,7 +30,7 @@ export default function RadarList({ header }: Props): ReactNode {
               label="Sport"
               options={optionsFrom(SPORT_NAMES, sports)}
               value={sport}
-              onChange={setPicked}
+              onChange={onPick}
             />
           )}
         </>

@@ -1,6 +1,6 @@
-import { profileApi, profileForm, type PlayProfile, type ProfileForm } from '@core/api/profile';
+import { profileApi, profileForm, type OwnProfile, type ProfileForm } from '@core/api/profile';
 import { useWatch } from 'react-hook-form';
-import { useAccount, useServerForm, type ServerForm } from '@/hooks';
+import { useServerForm, type ServerForm } from '@/hooks';
 import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 
@@ -10,9 +10,8 @@ interface ProfileEditing {
   change: (changes: Partial<ProfileForm>) => void;
 }
 
-export function useProfileForm(profile: PlayProfile, onSaved?: () => void): ProfileEditing {
-  const { name, city } = useAccount();
-  const form = useServerForm(profileForm, { ...profile, name, cityId: city.id }, async (body) => {
+export function useProfileForm(profile: OwnProfile, onSaved?: () => void): ProfileEditing {
+  const form = useServerForm(profileForm, profile, async (body) => {
     await call(profileApi.update, { body });
     await refreshServerData();
     onSaved?.();

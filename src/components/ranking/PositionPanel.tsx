@@ -1,6 +1,6 @@
-/** The player's own place, class and points, and the way to the next class. */
+/** The player's own place and points; in the ranking also the class, and the way to the next. */
 import type { Placing } from '@core/api/ranking';
-import { classForPoints, climbFrom, LOSS_POINTS, type Climb } from '@core/ranking';
+import { classForPoints, climbFrom, LOSS_POINTS, SEASON_RULE, type Climb } from '@core/ranking';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ interface Props {
   mine: Placing | null;
   /** The ranking that the position is in, such as "U16 tennis singles". */
   rankingName: string;
+  season?: number;
 }
 
 function formatClimb(climb: Climb | null): string {
@@ -20,27 +21,28 @@ function formatClimb(climb: Climb | null): string {
   return `${pointsToGo} points to Class ${nextClass}: ${pointsToGo <= LOSS_POINTS ? 'one more match' : wins}`;
 }
 
-export default function PositionPanel({ mine, rankingName }: Props): ReactNode {
+export default function PositionPanel({ mine, rankingName, season }: Props): ReactNode {
   const points = mine?.points ?? 0;
   const climb = climbFrom(points);
+  const nextStep = mine
+    ? formatClimb(climb)
+    : 'One confirmed match, won or lost, puts you in the ranking.';
   return (
     <Panel role="region" aria-label="Your position" style={styles.panel}>
       <Row>
         <Column grow>
-          <Words tone="muted">{`Your position in ${rankingName}`}</Words>
+          <Words tone="muted">{`Your ${season ? `${season} ` : ''}position in ${rankingName}`}</Words>
           <Words variant={mine ? 'displaySmall' : 'headlineSmall'}>
             {mine ? `#${mine.position}` : 'Not ranked yet'}
           </Words>
         </Column>
         <Column gap="xs" style={styles.points}>
-          <Tag tone="ball" label={`Class ${classForPoints(points)}`} />
+          {!season && <Tag tone="ball" label={`Class ${classForPoints(points)}`} />}
           <Words variant="titleLarge">{`${points} pts`}</Words>
         </Column>
       </Row>
-      <Meter label="Way to the next class" share={climb?.share ?? 1} />
-      <Words tone="muted">
-        {mine ? formatClimb(climb) : 'One confirmed match, won or lost, puts you in the ranking.'}
-      </Words>
+      {!season && <Meter label="Way to the next class" share={climb?.share ?? 1} />}
+      <Words tone="muted">{season ? SEASON_RULE : nextStep}</Words>
     </Panel>
   );
 }

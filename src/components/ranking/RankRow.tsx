@@ -3,8 +3,9 @@ import type { RankedPlayer } from '@core/api/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
+import { dotted } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
-import { Portrait, Tappable, Words } from '../common';
+import { Column, Portrait, Tappable, Words } from '../common';
 
 interface Props {
   entry: RankedPlayer;
@@ -15,7 +16,7 @@ interface Props {
 
 export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): ReactNode {
   const colors = useColors();
-  const { position, points, player } = entry;
+  const { position, points, won, lost, player } = entry;
   const isMe = player.id === useAccount().id;
   return (
     <View
@@ -35,9 +36,14 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
           {position}
         </Words>
         <Portrait person={player} size={36} />
-        <Words variant="titleMedium" numberOfLines={1} grow>
-          {isMe ? 'You' : player.name}
-        </Words>
+        <Column grow>
+          <Words variant="titleMedium" numberOfLines={1}>
+            {isMe ? 'You' : player.name}
+          </Words>
+          <Words variant="bodySmall" tone="muted">
+            {dotted(`${won} won`, `${lost} lost`)}
+          </Words>
+        </Column>
         <Words variant="titleMedium">{points}</Words>
       </Tappable>
     </View>

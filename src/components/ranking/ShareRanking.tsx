@@ -11,13 +11,14 @@ import { IconAction } from '../common';
 
 interface Props {
   contest: ContestKind;
+  season?: number;
 }
 
-export default function ShareRanking({ contest }: Props): ReactNode {
+export default function ShareRanking({ contest, season }: Props): ReactNode {
   const params = { ...contest, cityId: useAccount().city.id };
   const publicUrl = usePublicUrl();
   const sharing = useTask(() =>
-    shareText(publicUrl + requestFor(rankingApi.publicPage, { params, query: {} }).url),
+    shareText(publicUrl + requestFor(rankingApi.publicPage, { params, query: { season } }).url),
   );
   return (
     <IconAction

@@ -3,7 +3,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '@/hooks';
-import { openPath } from '@/navigation/openPath';
+import { shownContest } from '@/hooks/useShownContest';
+import { openLog } from '@/services/matches/openLog';
 import { COLUMN_WIDTH, space, useColors } from '@/theme';
 import { Tappable, Words } from '../common';
 import BallButton from './BallButton';
@@ -23,7 +24,7 @@ export default function NetFooter({
   const height = NET_HEIGHT + insets.bottom;
   return (
     <View style={styles.footer}>
-      {isPlayer && <BallButton onPress={() => openPath('/log')} />}
+      {isPlayer && <BallButton onPress={() => openLog(shownContest())} />}
       <View style={{ height }}>
         <NetDrawing width={width} height={height} />
         <View

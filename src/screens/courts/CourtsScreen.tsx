@@ -15,6 +15,7 @@ import CityCourtList from '@/components/courts/browse/CityCourtList';
 import CityCourtMap from '@/components/courts/browse/CityCourtMap';
 import CourtFilters, { type Filters } from '@/components/courts/browse/CourtFilters';
 import { useAccount, useDebounced } from '@/hooks';
+import { useShownContest } from '@/hooks/useShownContest';
 import { openPath } from '@/navigation/openPath';
 import type { TabParams } from '@/navigation/types';
 
@@ -27,6 +28,7 @@ export default function CourtsScreen({
   const { city, pool } = useAccount();
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
+  useShownContest(filters);
   const wanted = { ...filters, name: useDebounced(typed.trim()) };
   const view = route.params?.view === 'map' ? 'map' : 'list';
   const Courts = view === 'map' ? CityCourtMap : CityCourtList;

@@ -18,7 +18,7 @@ export default function HistoryScreen({ route, navigation }: ScreenProps<'Histor
   const { sport, opponentId } = route.params ?? {};
   const input = { query: { sport, opponentId } };
   const matches = useServerList(historyApi.list, input);
-  const record = useServerData(historyApi.record, input, { keepPrevious: true }).data;
+  const record = useServerData(historyApi.record, input).data;
   const exporting = useTask(() => download(historyApi.export, input, 'letcord-matches.csv'));
   const showAll = (): void => navigation.setParams({ sport: undefined, opponentId: undefined });
 

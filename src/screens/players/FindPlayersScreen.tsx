@@ -1,6 +1,7 @@
 /** The Players tab: three ways to find someone to play. */
+import type { Sport } from '@core/profile';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { chosenOption, optionsFrom, Segments } from '@/components/common';
 import OpenMatchList from '@/components/invites/OpenMatchList';
 import ScoreQuestion from '@/components/invites/ScoreQuestion';
@@ -17,8 +18,11 @@ export default function FindPlayersScreen({
 }: BottomTabScreenProps<TabParams, 'Players'>): ReactNode {
   const view = chosenOption(VIEWS, route.params?.view);
   const List = LISTS[view];
+  const [sport, setSport] = useState<Sport>();
   return (
     <List
+      picked={sport}
+      onPick={setSport}
       header={
         <>
           <ScoreQuestion />

@@ -1,8 +1,10 @@
 /** A player's full profile. */
 import { Refusal } from '@core/api/errors';
+import { person } from '@core/api/fields';
 import { playersApi } from '@core/api/players';
-import { profileApi } from '@core/api/profile';
-import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES } from '@core/profile';
+import { profileApi, type PlayProfile } from '@core/api/profile';
+import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES, usualDiscipline } from '@core/profile';
+import type { ContestKind } from '@core/ranking';
 import type { ReactNode } from 'react';
 import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
 import { DetailFrame, Panel, Row, Tag, Words } from '@/components/common';
@@ -15,9 +17,12 @@ import WeekGrid from '@/components/profile/WeekGrid';
 import { useAccount, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { dotted } from '@/services/format';
+import { carriedContest } from '@/services/invites/carriedContest';
+import { openLog } from '@/services/matches/openLog';
 
 export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
-  const { id, sport, discipline } = route.params;
+  const { id } = route.params;
+  const cameFrom = carriedContest(route.params);
   const account = useAccount();
   const isOther = id !== account.id;
   const myProfile = useServerData(profileApi.get, {}).data;
@@ -25,6 +30,14 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
   const source = useServerData(playersApi.profile, { params: { id } });
   if (isOther && source.error instanceof Refusal && source.error.code === 'not_found')
     return <ClosedProfile id={id} />;
+
+  /** What the last screen showed, or else a sport of theirs, if possible one that I play too. */
+  function contestWith({ levels }: PlayProfile): ContestKind {
+    const theirs = levels.map((own) => own.sport);
+    const sport = cameFrom.sport ?? account.sports.find((own) => theirs.includes(own)) ?? theirs[0];
+    return { sport, discipline: cameFrom.discipline ?? usualDiscipline(sport) };
+  }
+
   return (
     <DetailFrame
       title="Player"
@@ -51,11 +64,14 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
               </Row>
             )}
             {isOther && account.isPlayer && (
-              <ContactActions player={player} sport={sport} discipline={discipline} />
+              <ContactActions player={player} {...contestWith(player)} />
             )}
           </Panel>
-          {mine && <CompatibilityPanel mine={mine} theirs={player} sport={sport} />}
-          <PlayerRecord playerId={id} />
+          {mine && <CompatibilityPanel mine={mine} theirs={player} sport={cameFrom.sport} />}
+          <PlayerRecord
+            playerId={id}
+            onLog={() => openLog({ ...contestWith(player), opponents: [person.parse(player)] })}
+          />
           <Panel title="Usually free">
             {player.availability.length > 0 ? (
               <>

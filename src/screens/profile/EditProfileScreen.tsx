@@ -1,5 +1,6 @@
 /** Everything about me that others see, and the way to delete the account. */
-import { profileApi, type PlayProfile } from '@core/api/profile';
+import type { City } from '@core/api/cities';
+import { profileApi, type OwnProfile } from '@core/api/profile';
 import { SPORT_NAMES, STARTING_LEVEL } from '@core/profile';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -17,21 +18,35 @@ import PhotoEditor from '@/components/profile/PhotoEditor';
 import PlayFields from '@/components/profile/PlayFields';
 import { useProfileForm } from '@/components/profile/useProfileForm';
 import { useAccount, useLeaveGuard, useServerData } from '@/hooks';
-import { toast } from '@/stores/prompts';
+import { ask, toast, type Question } from '@/stores/prompts';
 
 const TITLE = 'Edit profile';
 
-function ProfileEditor({ profile }: { profile: PlayProfile }): ReactNode {
+const STOP_PLAYING: Question = {
+  title: 'Save without a sport?',
+  message:
+    'You leave search and the rankings, and can’t invite anyone or log a match. Your levels, times, About and points are kept, and come back when you pick a sport again.',
+  confirmLabel: 'Save without a sport',
+  cancelLabel: 'Keep editing',
+};
+
+function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
   const navigation = useNavigation();
-  const [city, setCity] = useState(useAccount().city);
+  const account = useAccount();
+  const [city = account.city, setCity] = useState<City>();
   const { form, value, change } = useProfileForm(profile, () => {
     toast('Profile saved.');
     navigation.goBack();
   });
   useLeaveGuard(form.formState.isDirty && !form.isBusy);
 
+  async function submit(): Promise<void> {
+    const stopsPlaying = value.levels.length === 0 && profile.levels.length > 0;
+    if (!stopsPlaying || (await ask(STOP_PLAYING))) form.submit();
+  }
+
   return (
-    <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Save" />}>
+    <PageFrame title={TITLE} footer={<SubmitAction form={{ ...form, submit }} label="Save" />}>
       <PhotoEditor />
       <FormText control={form.control} name="name" label="Full name" autoCapitalize="words" />
       <CityField
@@ -54,7 +69,9 @@ function ProfileEditor({ profile }: { profile: PlayProfile }): ReactNode {
           change({
             levels: sports.map(
               (sport) =>
-                [...value.levels, ...profile.levels].find((own) => own.sport === sport) ?? {
+                [...value.levels, ...profile.levels, ...profile.formerLevels].find(
+                  (own) => own.sport === sport,
+                ) ?? {
                   sport,
                   level: STARTING_LEVEL,
                 },

@@ -1,5 +1,5 @@
 /** One short step after sign-up, so that the radar has something to match on. */
-import { profileApi, type PlayProfile } from '@core/api/profile';
+import { profileApi, type OwnProfile } from '@core/api/profile';
 import type { ReactNode } from 'react';
 import { EditFrame, PageFrame, SubmitAction, Words } from '@/components/common';
 import PhotoEditor from '@/components/profile/PhotoEditor';
@@ -9,7 +9,7 @@ import { useServerData } from '@/hooks';
 
 const TITLE = 'How do you play?';
 
-function FirstRunForm({ profile }: { profile: PlayProfile }): ReactNode {
+function FirstRunForm({ profile }: { profile: OwnProfile }): ReactNode {
   const { form, value, change } = useProfileForm(profile);
   return (
     <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Start playing" />}>

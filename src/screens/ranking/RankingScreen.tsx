@@ -1,7 +1,7 @@
 /** The Ranking tab. It opens on the player's own stretch of the list. */
 import { BAND_NAMES, type AgeBand } from '@core/age';
 import { rankingApi } from '@core/api/ranking';
-import { contestName, RANK_CLASSES, type RankClass } from '@core/ranking';
+import { contestName, NEAR_THE_TOP, RANK_CLASSES, type RankClass } from '@core/ranking';
 import arrowUp from '@iconify-icons/mdi/arrow-collapse-up';
 import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
 import podium from '@iconify-icons/mdi/podium';
@@ -20,9 +20,12 @@ import {
 import ContestChoices, { contestsFor } from '@/components/ranking/ContestChoices';
 import PositionPanel from '@/components/ranking/PositionPanel';
 import RankRow from '@/components/ranking/RankRow';
+import SeasonChoices from '@/components/ranking/SeasonChoices';
 import ShareRanking from '@/components/ranking/ShareRanking';
 import { useAccount, useServerList } from '@/hooks';
+import { useShownContest } from '@/hooks/useShownContest';
 import type { TabParams } from '@/navigation/types';
+import { openLog } from '@/services/matches/openLog';
 
 const YOUTH_BANDS = optionsFrom(BAND_NAMES, ['u14', 'u16', 'u18']);
 const CLASS_OPTIONS = [
@@ -35,25 +38,32 @@ export default function RankingScreen({
   navigation: tab,
 }: BottomTabScreenProps<TabParams, 'Ranking'>): ReactNode {
   const navigation = useNavigation();
-  const { sports, pool, ageBand, city } = useAccount();
+  const { id: myId, sports, pool, ageBand, city } = useAccount();
   const contests = contestsFor(sports);
   const contest =
     contests.find(
       ({ sport, discipline }) =>
         sport === params?.sport && discipline === (params.discipline ?? discipline),
     ) ?? contests[0];
-  const { sport } = contest;
+  useShownContest(contest);
   const played = contestName(contest).toLowerCase();
   const [chosenBand, setBand] = useState<AgeBand | null>(null);
-  const [rankClass, setRankClass] = useState<RankClass | null>(null);
+  const [season, setSeason] = useState<number>();
+  const [chosenClass, setRankClass] = useState<RankClass | null>(null);
   const [from, setFrom] = useState<'me' | 'top'>('me');
   const band = (pool === 'youth' && chosenBand) || ageBand;
-  const ranking = useServerList(
-    rankingApi.list,
-    { query: { ...contest, band, from, rankClass: rankClass ?? undefined } },
-    { keepPrevious: true },
-  );
+  const rankClass = season ? null : chosenClass;
+  const ranking = useServerList(rankingApi.list, {
+    query: { ...contest, band, season, from, rankClass: rankClass ?? undefined },
+  });
   const { firstPage, items = [] } = ranking;
+  const showsMe = items.slice(0, NEAR_THE_TOP).some(({ player }) => player.id === myId);
+
+  function showMyPlace(): void {
+    setBand(null);
+    setRankClass(null);
+    setFrom('me');
+  }
 
   return (
     <ListFrame
@@ -74,17 +84,20 @@ export default function RankingScreen({
             <Column grow>
               <ContestChoices value={contest} onChange={tab.setParams} />
             </Column>
-            {pool === 'adult' && <ShareRanking contest={contest} />}
+            {pool === 'adult' && <ShareRanking contest={contest} season={season} />}
           </Row>
+          <SeasonChoices value={season} onChange={setSeason} />
           {firstPage && (
             <PositionPanel
               mine={firstPage.mine}
+              season={season}
               rankingName={pool === 'youth' ? `${BAND_NAMES[ageBand]} ${played}` : played}
             />
           )}
-          {pool === 'youth' ? (
+          {pool === 'youth' && (
             <Segments label="Age group" options={YOUTH_BANDS} value={band} onChange={setBand} />
-          ) : (
+          )}
+          {pool === 'adult' && !season && (
             <ChipChoices
               inline
               label="Class"
@@ -101,13 +114,8 @@ export default function RankingScreen({
               onPress={() => setFrom('top')}
             />
           )}
-          {from === 'top' && firstPage?.mine && !firstPage.skipsTop && (
-            <Action
-              kind="quiet"
-              icon={crosshairs}
-              label="Show my place"
-              onPress={() => setFrom('me')}
-            />
+          {firstPage?.mine && !showsMe && (
+            <Action kind="quiet" icon={crosshairs} label="Show my place" onPress={showMyPlace} />
           )}
         </>
       }
@@ -115,9 +123,9 @@ export default function RankingScreen({
         icon: podium,
         title: rankClass
           ? `Nobody is in Class ${rankClass}`
-          : `Nobody in ${city.name} is ranked here yet`,
+          : `Nobody in ${city.name} ${season ? `has a result in ${season}` : 'is ranked here yet'}`,
         message: 'Every confirmed match earns points.',
-        action: { label: 'Log a match', onPress: () => navigation.navigate('LogMatch', { sport }) },
+        action: { label: 'Log a match', onPress: () => openLog(contest) },
       }}
     />
   );

@@ -67,7 +67,7 @@ export default function EntrantsScreen({
       />
       {event && opened && (
         <Sheet isOpen title={opened.name} onClose={close}>
-          <ProfileLinks people={opened.players} onLeave={close} />
+          <ProfileLinks event={event} people={opened.players} onLeave={close} />
           {event.isOrganiser && <EntryEditor event={event} entry={opened} />}
         </Sheet>
       )}

@@ -15,6 +15,7 @@ import {
 import MyEventsSummary from '@/components/tournaments/MyEventsSummary';
 import TournamentTile from '@/components/tournaments/TournamentTile';
 import { useAccount, useServerData, useServerList } from '@/hooks';
+import { useShownContest } from '@/hooks/useShownContest';
 
 type Listed = TournamentSearch['status'];
 
@@ -28,6 +29,7 @@ export default function TournamentsScreen(): ReactNode {
   const [kind, setKind] = useState<Sport | 'all' | 'youth'>('all');
   const mine = useServerData(tournamentsApi.mine, { query: { unfinished: true } }).data;
   const sport = kind === 'all' || kind === 'youth' ? undefined : kind;
+  useShownContest({ sport });
   const query = { status, ...(kind === 'youth' ? { pool: kind } : sport && { sport }) };
   const organise = (): void => navigation.navigate('NewTournament', sport && { sport });
 

@@ -27,14 +27,17 @@ interface Props {
 
 const GAVE_UP = { completed: null, unfinished: null, retired: 'Retired', walkover: 'Didn’t come' };
 
-function Competitor({ person }: { person: Person }): ReactNode {
+function Competitor({
+  person,
+  match: { sport, discipline },
+}: Props & { person: Person }): ReactNode {
   const navigation = useNavigation();
   const isMe = person.id === useAccount().id;
   const id = isMe ? null : person.id;
   const Frame = id ? Tappable : View;
   return (
     <Frame
-      {...(id && { onPress: () => navigation.navigate('Player', { id }) })}
+      {...(id && { onPress: () => navigation.navigate('Player', { id, sport, discipline }) })}
       style={styles.competitor}
     >
       <Portrait person={person} size={32} />
@@ -75,7 +78,7 @@ export default function Scoreboard({ match }: Props): ReactNode {
             side={side}
             playersWidth={132}
             players={players[side].map((person, seat) => (
-              <Competitor key={seat} person={person} />
+              <Competitor key={seat} person={person} match={match} />
             ))}
             tag={
               score.winner === side ? hasWinner && <WinnerTag /> : gaveUp && <Tag label={gaveUp} />

@@ -1,16 +1,22 @@
 /** Rows that open the profiles of those who have one, other than me. */
 import type { Person } from '@core/api/fields';
+import type { ContestKind } from '@core/ranking';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { ItemRow, Panel } from '../../common';
 
 interface Props {
+  event: ContestKind;
   people: Person[];
   onLeave?: () => void;
 }
 
-export default function ProfileLinks({ people, onLeave }: Props): ReactNode {
+export default function ProfileLinks({
+  event: { sport, discipline },
+  people,
+  onLeave,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const me = useAccount();
   const others = people.flatMap(({ id, ...person }) =>
@@ -27,7 +33,7 @@ export default function ProfileLinks({ people, onLeave }: Props): ReactNode {
           detail="Open profile"
           onPress={() => {
             onLeave?.();
-            navigation.navigate('Player', { id: person.id });
+            navigation.navigate('Player', { id: person.id, sport, discipline });
           }}
         />
       ))}

@@ -1,0 +1,9 @@
+import type { Sport } from '@core/profile';
+import type { ReactNode } from 'react';
+
+/** What the search and the radar both take. The sport picked in one holds in the other. */
+export interface PlayerListProps {
+  header: ReactNode;
+  picked: Sport | undefined;
+  onPick: (sport: Sport) => void;
+}

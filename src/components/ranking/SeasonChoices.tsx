@@ -1,0 +1,23 @@
+/** Switches between the ranking and the latest season tables. */
+import { recentSeasons, tableName } from '@core/ranking';
+import { dayIn } from '@core/time';
+import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
+import { Segments } from '../common';
+
+interface Props {
+  value: number | undefined;
+  onChange: (season: number | undefined) => void;
+}
+
+export default function SeasonChoices({ value, onChange }: Props): ReactNode {
+  const seasons = [undefined, ...recentSeasons(dayIn(useAccount().city.timeZone, new Date()))];
+  return (
+    <Segments
+      label="Table"
+      options={seasons.map(tableName).map((label) => ({ value: label, label }))}
+      value={tableName(value)}
+      onChange={(name) => onChange(seasons.find((season) => tableName(season) === name))}
+    />
+  );
+}
