@@ -26,10 +26,10 @@ export const bookingColumns = {
   startsAt: sql`${fixtures.startsAt}`.mapWith(fixtures.startsAt),
 };
 
-/** A condition on `fixtures`. A time that its players agreed later takes the booking's place. */
+/** A condition on `fixtures`. A time that all its players agreed later takes the booking's place. */
 export const IS_NOT_REARRANGED = sql`not exists (select from ${invites}
   join ${seats} on seats.invite_id = invites.id
-  where invites.fixture_id = fixtures.id and seats.side = 'b' and ${IS_AGREED})`;
+  where invites.fixture_id = fixtures.id group by invites.id having bool_and(${IS_AGREED}))`;
 
 interface Booking {
   id: string;

@@ -1,5 +1,6 @@
 /** Every way into the invite form brings along what was being looked at. */
 import { travelApi } from '@core/api/club/travel';
+import { dayIn, daysAfter } from '@core/time';
 import { range } from 'es-toolkit';
 import { addCourt } from '../server/courts/anyCourt';
 import { boxOf, connect } from '../support/contacts';
@@ -8,10 +9,10 @@ import { playMatch } from '../support/matches';
 import { addMember } from '../support/members';
 import { expect, openTab, press, shown, snap, test } from './fixtures';
 import { moveTo } from './moveTo';
-import { atTime, button, TUESDAY } from './planning';
+import { button } from './planning';
 
 const choice = (page, name) => page.getByRole('radio', { name, exact: true });
-test.beforeEach(({ server }) => server.clock.set(TUESDAY));
+const suggestions = (page) => page.getByRole('radio', { name: /18:00$/ });
 
 async function enterBy(page, path, ...presses) {
   await moveTo(page, path);
@@ -32,7 +33,7 @@ test('the sport, and singles or doubles, reach the form from each screen @contac
   await connect(ana, pia);
   await playMatch(marta, ana, { sport: 'padel' });
   const court = await addCourt(marta, { sports: ['tennis', 'padel'] });
-  const page = await atTime(open(ana));
+  const page = await open(ana);
 
   const ranking = '/ranking?sport=padel&discipline=singles';
   for (const [discipline, ...way] of [
@@ -71,10 +72,11 @@ test('on a trip, the form has that city, its clock, its days and its members @cl
       addMember(server, { name, availability, cityId: CITIES.tokyo }),
     ),
   );
+  const firstDay = daysAfter(dayIn('Asia/Tokyo', new Date()), 60);
   const trip = await ana.call(travelApi.plan, {
-    body: { cityId: CITIES.tokyo, firstDay: '2031-05-10', lastDay: '2031-05-11' },
+    body: { cityId: CITIES.tokyo, firstDay, lastDay: daysAfter(firstDay, 1) },
   });
-  const page = await atTime(open(ana));
+  const page = await open(ana);
   for (const way of [
     [`/club/travel/${trip.id}`, 'Invite Yuki Sato'],
     [`/chats/with/${yuki.id}`, 'Propose a match'],
@@ -84,7 +86,7 @@ test('on a trip, the form has that city, its clock, its days and its members @cl
     await expect(shown(page, 'This is the time in Tokyo.'), String(way)).toBeVisible();
   }
 
-  await choice(page, 'Sat 10 May 18:00').click();
+  await suggestions(page).first().click();
   await openTab(page, 'Doubles');
   await press(page, 'Add your partner');
   await expect(shown(page, 'Members in Tokyo')).toBeVisible();
@@ -93,9 +95,9 @@ test('on a trip, the form has that city, its clock, its days and its members @cl
   await press(page, 'Send invite');
   await expect
     .poll(() => boxOf(yuki, 'received'))
-    .toMatchObject([{ invite: { startsAt: '2031-05-10T09:00:00.000Z', city: { name: 'Tokyo' } } }]);
+    .toMatchObject([{ invite: { startsAt: `${firstDay}T09:00:00.000Z`, city: { name: 'Tokyo' } } }]);
 
-  const hers = await atTime(open(yuki));
+  const hers = await open(yuki);
   await enterBy(hers, '/club/travel', 'Invite Ana Silva');
-  await expect(choice(hers, 'Sat 10 May 18:00')).toBeVisible();
+  await expect(suggestions(hers)).toHaveCount(2);
 });

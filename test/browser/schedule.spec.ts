@@ -62,7 +62,7 @@ test('an open form follows the other player’s court, and a declined change lea
   await expect(button(page, /Court \(optional\).*Jamor Courts/)).toBeVisible();
   await snap(page, 'proposal-stale');
   await press(page, 'Send proposal');
-  await expect(shown(page, 'You would rather play: Fri 7 Mar 19:30 · Jamor Courts.')).toBeVisible();
+  await expect(shown(page, 'You would rather play Fri 7 Mar 19:30 · Jamor Courts.')).toBeVisible();
 
   await propose(marta, match, { startsAt: '2031-03-09T10:00:00Z' });
   await expect(button(page, 'Accept change')).toBeVisible();

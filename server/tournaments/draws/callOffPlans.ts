@@ -24,3 +24,20 @@ export async function callOffPlans(
     .orderBy(invites.id);
   for (const { inviteId, no } of coming) if (isOff(no)) await callOffInvite(ctx, inviteId);
 }
+
+/** The organiser's new time replaces all that the fixture's players had arranged, past times too. */
+export async function overrulePlans(ctx: Context, tournamentId: string, no: number): Promise<void> {
+  await callOffPlans(ctx, tournamentId, (planned) => planned === no);
+  await ctx.db
+    .update(invites)
+    .set({ fixtureId: null })
+    .from(fixtures)
+    .where(
+      and(
+        eq(fixtures.tournamentId, tournamentId),
+        eq(fixtures.no, no),
+        eq(invites.fixtureId, fixtures.id),
+        not(invites.isCancelled),
+      ),
+    );
+}

@@ -8,21 +8,20 @@ export interface FixtureLineUp {
   sides: Partial<Record<Side, StoredEntry>>;
 }
 
+function lineUpsOf(event: StoredEvent): FixtureLineUp[] {
+  const draw = drawOf(event);
+  const playing = new Map(event.entries.filter((entry) => stateOf(entry) === 'in').map((entry) => [entry.id, entry]));
+  return (draw ? settleDraw(draw).outcomes : []).map((outcome) => {
+    const sides = SIDES.map((side) => [side, playing.get(outcome[side] ?? '')]);
+    return { state: outcome.state, sides: Object.fromEntries(sides.filter(([, entry]) => entry)) };
+  });
+}
+
 // An event is never changed once read, so its draw is settled once.
-const settled = new WeakMap<StoredEvent, Standings['outcomes']>();
+const settled = new WeakMap<StoredEvent, FixtureLineUp[]>();
 
 /** Who is in a fixture as the draw now stands; nothing if it has no such fixture. */
 export function lineUpOf(event: StoredEvent, no: number): FixtureLineUp | undefined {
-  if (!settled.has(event)) {
-    const draw = drawOf(event);
-    settled.set(event, draw ? settleDraw(draw).outcomes : []);
-  }
-  const outcome = settled.get(event)?.[no];
-  if (!outcome) return undefined;
-  const sides = SIDES.flatMap((side) =>
-    event.entries
-      .filter((entry) => entry.id === outcome[side] && stateOf(entry) === 'in')
-      .map((entry) => [side, entry]),
-  );
-  return { state: outcome.state, sides: Object.fromEntries(sides) };
+  if (!settled.has(event)) settled.set(event, lineUpsOf(event));
+  return settled.get(event)?.[no];
 }

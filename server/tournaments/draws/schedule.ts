@@ -12,7 +12,7 @@ import { requireLiveDraw } from '../phases';
 import { announce, followersIn, followersOf, refreshScreens, saveEvent } from '../announce';
 import type { StoredEvent } from '../stored';
 import { fixtures } from '../tables';
-import { callOffPlans } from './callOffPlans';
+import { overrulePlans } from './callOffPlans';
 import { moveRounds } from './postpone';
 
 export interface FixtureAddress {
@@ -54,9 +54,8 @@ export async function bookFixture(
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: booking });
   refreshScreens(ctx, event);
   if (!isUnplayed(outcome)) return;
-  // A new time from the organiser replaces the one that its players had arranged.
   if (booking.startsAt && +booking.startsAt !== Date.parse(earlier?.startsAt ?? '')) {
-    await callOffPlans(ctx, id, (planned) => planned === no);
+    await overrulePlans(ctx, id, no);
   }
   const sides = event.entries.filter((entry) => [outcome.a, outcome.b].includes(entry.id));
   const at = booking.startsAt?.toISOString();

@@ -42,7 +42,7 @@ export default function ProposedMove({ invite, now }: Props): ReactNode {
       <Callout
         tone={me.wantsMove ? 'plain' : 'caution'}
         icon={calendarEdit}
-        text={`${who} would rather play: ${move}. The match stays as agreed until everyone accepts.`}
+        text={`${who} would rather play ${move}. The match stays as agreed until everyone accepts.`}
       />
       {isIn && me.wantsMove && (
         <Action kind="quiet" label="Take it back" isBusy={takeBack.isBusy} onPress={takeBack.run} />

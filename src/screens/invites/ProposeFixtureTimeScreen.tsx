@@ -49,7 +49,7 @@ function FixtureTimeEditor({ event, fixture, setup, opponentIds, onSent }: Props
           isStill
           event={event}
           fixture={fixture}
-          caption={dotted(event.name, fixture.name, fixture.day && formatDay(fixture.day))}
+          caption={dotted(event.name, fixture.name, !fixture.startsAt && fixture.day && formatDay(fixture.day))}
         />
         <WhenAndWhereFields
           city={setup.cities[0]}

@@ -84,7 +84,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
 export default function ProposeTimeScreen({ route }: ScreenProps<'ProposeTime'>): ReactNode {
   return (
     <EditFrame title={TITLE} source={useServerData(invitesApi.get, { params: route.params })}>
-      {(invite) => <ProposalEditor invite={invite} />}
+      {(invite) => <ProposalEditor key={invite.id} invite={invite} />}
     </EditFrame>
   );
 }

@@ -106,6 +106,25 @@ test('a fixture has one time: whichever its players or the organiser set last', 
   expect(await timesOf(ana)).toEqual([TONIGHT]);
 });
 
+test('a match that was rained off shows at the time that the organiser then books', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  const league = await leagueOf(server, [ana, marta]);
+  await answer(marta, await league.propose(ana, TONIGHT), 'accepted');
+  server.clock.set('2031-03-05T09:00:00Z');
+  await league.book(SUNDAY);
+  expect(await timesOf(ana)).toEqual([SUNDAY]);
+});
+
+test('a booking moved to or from the next 24 hours is mailed at once', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  const league = await leagueOf(server, [ana, marta]);
+  await league.book(FRIDAY);
+  await league.book(TONIGHT);
+  expect((await server.takeMail(ana.email)).subject).toContain('Tuesday 4 March at 18:00');
+  await league.book(SUNDAY);
+  expect((await server.takeMail(ana.email)).subject).toContain('Sunday 9 March at 10:00');
+});
+
 test('only its players arrange a fixture, and its result becomes their plan’s', async () => {
   const [ana, marta] = await anaAndMarta(server);
   const rui = await server.addUser();

@@ -107,8 +107,10 @@ function InviteEditor({
 
 export default function InviteComposer({ send, opponent, discipline, ...given }: Props): ReactNode {
   const query = { ...given, playerId: opponent?.id ?? given.playerId };
+  // A link to another invite starts a new form.
+  const key = JSON.stringify([query, discipline]);
   return (
-    <EditFrame title={TITLE} source={useServerData(invitesApi.setup, { query })}>
+    <EditFrame key={key} title={TITLE} source={useServerData(invitesApi.setup, { query })}>
       {(setup) => (
         <InviteEditor setup={setup} send={send} opponent={opponent} discipline={discipline} />
       )}
