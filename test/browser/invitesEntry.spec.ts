@@ -95,7 +95,9 @@ test('on a trip, the form has that city, its clock, its days and its members @cl
   await press(page, 'Send invite');
   await expect
     .poll(() => boxOf(yuki, 'received'))
-    .toMatchObject([{ invite: { startsAt: `${firstDay}T09:00:00.000Z`, city: { name: 'Tokyo' } } }]);
+    .toMatchObject([
+      { invite: { startsAt: `${firstDay}T09:00:00.000Z`, city: { name: 'Tokyo' } } },
+    ]);
 
   const hers = await open(yuki);
   await enterBy(hers, '/club/travel', 'Invite Ana Silva');

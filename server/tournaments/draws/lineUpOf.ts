@@ -10,7 +10,9 @@ export interface FixtureLineUp {
 
 function lineUpsOf(event: StoredEvent): FixtureLineUp[] {
   const draw = drawOf(event);
-  const playing = new Map(event.entries.filter((entry) => stateOf(entry) === 'in').map((entry) => [entry.id, entry]));
+  const playing = new Map(
+    event.entries.filter((entry) => stateOf(entry) === 'in').map((entry) => [entry.id, entry]),
+  );
   return (draw ? settleDraw(draw).outcomes : []).map((outcome) => {
     const sides = SIDES.map((side) => [side, playing.get(outcome[side] ?? '')]);
     return { state: outcome.state, sides: Object.fromEntries(sides.filter(([, entry]) => entry)) };

@@ -49,7 +49,11 @@ function FixtureTimeEditor({ event, fixture, setup, opponentIds, onSent }: Props
           isStill
           event={event}
           fixture={fixture}
-          caption={dotted(event.name, fixture.name, !fixture.startsAt && fixture.day && formatDay(fixture.day))}
+          caption={dotted(
+            event.name,
+            fixture.name,
+            !fixture.startsAt && fixture.day && formatDay(fixture.day),
+          )}
         />
         <WhenAndWhereFields
           city={setup.cities[0]}
