@@ -1,4 +1,6 @@
+import { travelApi } from '@core/api/club/travel';
 import { dayIn, daysAfter, daysUpTo } from '@core/time';
+import { addCourt } from '../server/courts/anyCourt';
 import { CITIES } from '../support/database';
 import { playMatch } from '../support/matches';
 import { addMember } from '../support/members';
@@ -47,6 +49,8 @@ test('a member reads their career, the pulse, and the health of a match @club', 
 
   const desktop = await open(marta, '/club/health');
   await expect(shown(desktop, 'Beat Rui Neves')).toBeVisible();
+  await expect(shown(desktop, 'This phone isn’t syncing.')).toBeVisible();
+  await snap(desktop, 'health-other-phone');
   for (const step of ['Health settings', 'Disconnect health', 'Disconnect and delete'])
     await press(desktop, step);
   await expect(shown(desktop, 'See what each match took')).toBeVisible();
@@ -91,6 +95,48 @@ test('a traveller shows as visiting, and arranges a match on that city’s clock
   await expect(host.getByRole('button', { name: 'Invite Marta Reis' })).toBeVisible();
 });
 
+test('the sport in view reaches the forms behind the career, a trip and a court @club', async ({
+  server,
+  open,
+}) => {
+  const sports = ['tennis', 'padel'];
+  const marta = await addMember(server, { sports });
+  await server.addUser({ name: 'Rui Neves', sports });
+  await addMember(server, { name: 'Kenji Sato', cityId: CITIES.tokyo, sports });
+  await addCourt(await server.addUser({ sports: [] }), { name: 'Jamor Courts', sports });
+  const trip = await marta.call(travelApi.plan, {
+    body: { cityId: CITIES.tokyo, firstDay: inDays(3), lastDay: inDays(5) },
+  });
+  const page = await open(marta, '/club/career');
+  const padel = page.getByRole('radio', { name: /^Padel/ });
+  async function expectPadelBehind(button) {
+    await press(page, button);
+    await expect(page).toHaveURL(/\/(invite|log)\?.*sport=padel/);
+    await press(page, 'Back');
+  }
+
+  await expect(shown(page, 'Your rival')).toBeVisible();
+  await page.context().setOffline(true);
+  await padel.click();
+  await expect(padel).toBeChecked();
+  await expect(shown(page, 'Your rival')).toBeHidden();
+  await snap(page, 'career-offline');
+  await page.context().setOffline(false);
+  await page.reload();
+  await expectPadelBehind('Invite Rui Neves');
+  await expectPadelBehind('Log a match');
+
+  await page.goto(`/club/travel/${trip.id}`);
+  await padel.click();
+  await expectPadelBehind('Invite Kenji Sato');
+
+  await page.goto('/courts');
+  await press(page, /^Filters/);
+  await padel.click();
+  for (const step of ['Show courts', /Jamor Courts/]) await press(page, step);
+  await expectPadelBehind('Invite to play here');
+});
+
 test('two members meet in a group and in the city channel @club', async ({ server, open }) => {
   const marta = await open(await addMember(server, { name: 'Marta Reis' }), '/club/groups');
   await press(marta, 'Start a group');
@@ -103,6 +149,13 @@ test('two members meet in a group and in the city channel @club', async ({ serve
   await fill(rui, 'Message', 'Count me in');
   await press(rui, 'Send');
   await expect(marta.getByRole('log')).toContainText('Count me in');
+
+  for (const step of ['About this group', 'Remove Rui Neves', 'Remove']) await press(marta, step);
+  await expect(shown(rui, 'The host removed you from this group.')).toBeVisible();
+  await snap(rui, 'group-removed');
+  await snap(marta, 'group-host');
+  await press(marta, 'Let Rui Neves join again');
+  await press(rui, 'Join group');
   for (const step of ['About this group', 'Leave group', 'Leave']) await press(rui, step);
   await expect(rui.getByRole('button', { name: /Sunday doubles 1 member/ })).toBeVisible();
 

@@ -68,6 +68,9 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
   );
   await expect(shown(page, '€30')).toBeVisible();
   await snap(page, 'perks-tournaments');
+  await press(page, /off organising a league/);
+  await expect(page.getByRole('radio', { name: /^League/ })).toBeChecked();
+  await press(page, 'Back');
   await openTab(page, 'Brands');
   await expect(page.getByRole('button', { name: 'Copy LET20' })).toBeVisible();
   for (const step of ['Back', /^Events/, /Serve clinic/, 'Take a place']) await press(page, step);

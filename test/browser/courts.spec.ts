@@ -1,7 +1,7 @@
 import { courtsApi } from '@core/api/courts';
 import sharp from 'sharp';
 import { addCourt } from '../server/courts/anyCourt';
-import { pixelBomb, sidewaysPhoto } from '../server/courts/oddPictures';
+import { clearPicture, pixelBomb, sidewaysPhoto } from '../server/courts/oddPictures';
 import { choose, file, fillEssentials, photoFile, pickFiles, standingAt } from './courtEditor';
 import { expect, fill, press, shown, snap, test } from './fixtures';
 
@@ -18,7 +18,7 @@ test('a court is published with photos, found, rated and hidden @courts', async 
   const editor = await open(manager, '/courts');
   await press(editor, 'List the first court');
   await fillEssentials(editor, 'Jamor Courts');
-  await pickFiles(editor, await photoFile('green'), file(await sidewaysPhoto()));
+  await pickFiles(editor, file(await clearPicture(), 'image/png'), file(await sidewaysPhoto()));
   await press(editor, 'Move photo 2 up');
   await press(editor, 'Publish');
   await expect(editor.getByRole('alert').last()).toHaveText('Place the pin.');
@@ -46,6 +46,17 @@ test('a court is published with photos, found, rated and hidden @courts', async 
     width: 200,
     height: 400,
   });
+  const logo = await manager.send(courtsApi.photo, {
+    params: { id: court.photoIds[1] },
+    query: {},
+  });
+  expect(
+    Math.min(
+      ...(await sharp(await logo.arrayBuffer())
+        .raw()
+        .toBuffer()),
+    ),
+  ).toBeGreaterThan(250);
 
   const page = await open(await server.addUser({ name: 'Ana Silva' }), '/courts');
   await fill(page, 'Find a court', 'jamor');

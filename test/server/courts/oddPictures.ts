@@ -1,4 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib';
+import sharp from 'sharp';
 import { plainPicture } from './anyCourt';
 
 /** As a phone held upright saves it: on its side, with a note to turn it. Upright, its top is red. */
@@ -29,4 +30,11 @@ export function pixelBomb() {
     ...chunk('IDAT', deflateSync(Buffer.alloc((side / 8 + 1) * side))),
     ...chunk('IEND'),
   ]);
+}
+
+export function clearPicture() {
+  const background = { r: 0, g: 0, b: 0, alpha: 0 };
+  return sharp({ create: { width: 30, height: 20, channels: 4, background } })
+    .png()
+    .toBuffer();
 }

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../serverForFile';
 import { addCourt, plainPicture, uploadPhoto } from './anyCourt';
-import { pixelBomb, sidewaysPhoto } from './oddPictures';
+import { clearPicture, pixelBomb, sidewaysPhoto } from './oddPictures';
 
 const server = await serverForFile();
 const manager = await server.addUser();
@@ -86,9 +86,7 @@ test('a sideways phone photo comes out upright, without its GPS data', async () 
 });
 
 test('the clear parts of a PNG come out white', async () => {
-  const background = { r: 0, g: 0, b: 0, alpha: 0 };
-  const clear = sharp({ create: { width: 8, height: 8, channels: 4, background } }).png();
-  const response = await fetchPhoto(await uploadPhoto(manager, await clear.toBuffer()), manager);
+  const response = await fetchPhoto(await uploadPhoto(manager, await clearPicture()), manager);
   const { isOpaque, channels } = await sharp(await response.arrayBuffer()).stats();
   expect([isOpaque, ...channels.map(({ min }) => min > 250)]).toEqual([true, true, true, true]);
 });
