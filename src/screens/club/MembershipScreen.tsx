@@ -43,7 +43,8 @@ export default function MembershipScreen(): ReactNode {
                   {membership.plan
                     ? 'Change or cancel it in your store account’s subscriptions. '
                     : ''}
-                  {`If it runs out, your benefits last ${GRACE_DAYS} more days.`}
+                  {!membership.giftStartsAt &&
+                    `If it runs out, your benefits last ${GRACE_DAYS} more days.`}
                 </Words>
               )}
             </Panel>

@@ -56,8 +56,9 @@ test('the rival is the most-played opponent, and the closest record breaks a tie
     canInvite: true,
   });
 
-  await play(member, oneSided, 'L', { isFriendly: true });
+  await play(member, oneSided, 'L', { isFriendly: true, sport: 'padel', playedOn: '2027-01-25' });
   expect((await careerOf(member)).rival).toMatchObject({
+    sport: 'padel',
     player: { id: oneSided.id },
     won: 3,
     lost: 1,

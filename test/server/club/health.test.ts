@@ -1,12 +1,16 @@
 import { clubApi } from '@core/api/club/membership';
 import { healthApi } from '@core/api/club/health';
+import { pulseApi } from '@core/api/club/pulse';
+import { travelApi } from '@core/api/club/travel';
 import { summarise } from '@core/health';
+import { daysUpTo } from '@core/time';
 import { healthDays } from '@server/club/tables';
-import { matches } from '@server/matches/tables';
+import { voidMatch } from '@server/matches/answers';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { CITIES } from '../../support/database';
 import { agree } from '../../support/invites';
-import { playMatch } from '../../support/matches';
+import { dispute, logWin, playMatch } from '../../support/matches';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
 import { serverAt } from './stoppedClock';
@@ -78,12 +82,9 @@ test('each match gets the workout of its time, which only its owner sees', async
     await addMember(server),
     await addMember(server, { name: 'Ivo Invited' }),
   ];
-  const plan = await agree(member, invited, { startsAt: '2027-02-10T18:00:00Z' });
+  await agree(member, invited, { startsAt: '2027-02-10T18:00:00Z' });
   server.clock.set('2027-02-10T21:00:00Z');
   const evening = await playMatch(invited, member, { playedOn: TODAY.day });
-  await server.act(({ db }) =>
-    db.update(matches).set({ inviteId: plan.id }).where(eq(matches.id, evening)),
-  );
   server.clock.set('2027-02-10T21:05:00Z');
   const morning = await playMatch(member, await server.addUser(), { playedOn: TODAY.day });
   await (
@@ -98,6 +99,66 @@ test('each match gets the workout of its time, which only its owner sees', async
   expect((await member.call(healthApi.days)).items).toEqual([day]);
   expect(await invited.call(healthApi.ofMatch, { params: { id: evening } })).toEqual({ day: null });
   expect(await invited.call(healthApi.days)).toMatchObject({ items: [], link: null });
+});
+
+test('only a match that counts is listed or takes a workout', async () => {
+  const member = await addMember(server);
+  const details = { playedOn: TODAY.day };
+  const objector = await server.addUser();
+  await (
+    await connect(member)
+  )(TODAY);
+  await dispute(objector, await logWin(member, objector, details));
+  await logWin(member, await server.addUser(), details);
+  const struckOut = await playMatch(member, await server.addUser(), details);
+  await server.act((ctx) => voidMatch(ctx, struckOut));
+  server.clock.set('2027-02-10T09:00:00Z');
+  const played = await playMatch(member, await server.addUser(), details);
+
+  // By the second look, the unanswered and the disputed one have expired.
+  for (const day of ['2027-02-11', '2027-02-20']) {
+    server.clock.set(day);
+    const { items } = await member.call(healthApi.days);
+    expect(items[0].matches).toMatchObject([{ id: played, workoutIndex: 0 }]);
+  }
+});
+
+test('a morning match on a trip takes its workout from the evening before at home, and joins that city’s pulse', async () => {
+  const [traveller, local] = [
+    await addMember(server, { cityId: CITIES.saoPaulo }),
+    await addMember(server, { cityId: CITIES.tokyo }),
+  ];
+  const { day } = TODAY;
+  await traveller.call(travelApi.plan, {
+    body: { cityId: CITIES.tokyo, firstDay: day, lastDay: day },
+  });
+  const inTokyo = { ...MORNING_HIT, startsAt: '2027-02-09T23:00:00.000Z' };
+  await (
+    await connect(traveller)
+  )({ ...TODAY, day: '2027-02-09', workouts: [inTokyo] });
+  // Logged back at home.
+  server.clock.set('2027-02-13');
+  await server.sweep();
+  const id = await playMatch(traveller, local, { playedOn: day });
+
+  const { items } = await traveller.call(healthApi.days);
+  expect(items).toMatchObject([
+    { day, workouts: [inTokyo], matches: [{ id, workoutIndex: 0, timeZone: 'Asia/Tokyo' }] },
+    { day: '2027-02-09', workouts: [], steps: TODAY.steps },
+  ]);
+  expect(await traveller.call(healthApi.ofMatch, { params: { id } })).toEqual({ day: items[0] });
+  expect(await local.call(pulseApi.get)).toMatchObject({ players: 2 });
+  expect(await traveller.call(pulseApi.get)).toMatchObject({ players: 0 });
+});
+
+test('a long history comes in pages, each day once', async () => {
+  const member = await addMember(server);
+  const days = daysUpTo(TODAY.day, 45);
+  const rows = days.map((day) => ({ ...TODAY, day, workouts: [], userId: member.id }));
+  await server.act(({ db }) => db.insert(healthDays).values(rows));
+  const first = await member.call(healthApi.days);
+  const second = await member.call(healthApi.days, { query: { cursor: first.next } });
+  expect([...first.items, ...second.items].map(({ day }) => day)).toEqual(days.toReversed());
 });
 
 test('disconnecting deletes everything, even a sync that is under way', async () => {

@@ -1,8 +1,8 @@
 /** Who is in a group. Its host can remove them here, and let them back. */
 import { groupsApi, type GroupDetail } from '@core/api/club/groups';
 import { counted } from '@core/text';
-import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import accountRemove from '@iconify-icons/mdi/account-remove-outline';
+import undo from '@iconify-icons/mdi/undo';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
@@ -62,7 +62,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
               title={person.name}
               end={
                 <IconAction
-                  icon={accountPlus}
+                  icon={undo}
                   label={`Let ${person.name} join again`}
                   onPress={() => readmit.run({ params: { id: group.id, userId } })}
                 />
