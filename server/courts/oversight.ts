@@ -23,18 +23,23 @@ export async function handOverCourt(
   if (managerId === court.managerId)
     throw new Refusal('conflict', 'They manage this court already.');
 
-  await withdrawReview(ctx, court, managerId);
+  const hadRated = await withdrawReview(ctx, court, managerId);
   await forgetManager(ctx, [courtId]);
   await ctx.db
     .update(courts)
     .set({ managerId, status: court.status === 'published' ? 'published' : 'hidden' })
     .where(eq(courts.id, courtId));
+  const handed = '{court} is now yours to manage. Add your contact to it.';
   await notify(ctx, [managerId], {
-    wording: 'A court is now yours to manage. Add your contact to it.',
+    wording: hadRated
+      ? `${handed} A manager can’t rate their court, so your rating is gone.`
+      : handed,
+    quotes: { court },
     link: `${courtLink(courtId)}/edit`,
   });
   await notify(ctx, [court.managerId], {
-    wording: 'We handed a court that you listed to its manager.',
+    wording: 'We handed {court}, which you listed, to its manager.',
+    quotes: { court },
     link: '/my-courts',
   });
 }

@@ -77,14 +77,16 @@ export async function rateCourt(
   }
 }
 
+/** Returns whether there was one. */
 export async function withdrawReview(
   ctx: Context,
   court: LockedCourt,
   authorId: string,
-): Promise<void> {
+): Promise<boolean> {
   const [withdrawn] = await ctx.db
     .delete(reviews)
     .where(and(writtenBy(authorId, court.id), isNull(reviews.removedAt)))
     .returning({ stars: reviews.stars });
   if (withdrawn) await moveStars(ctx, court, { from: withdrawn.stars });
+  return withdrawn !== undefined;
 }

@@ -15,6 +15,7 @@ UPDATE "memberships" SET "granted_from" = least("granted_until", greatest("joine
 	(SELECT max("expires_at") FROM "subscriptions" WHERE "user_id" = "memberships"."user_id"))),
 	"plan" = (SELECT "plan" FROM "subscriptions" WHERE "user_id" = "memberships"."user_id" ORDER BY "expires_at" DESC LIMIT 1)
 WHERE "granted_until" IS NOT NULL;--> statement-breakpoint
+UPDATE "memberships" SET "review_at" = "granted_from" WHERE "plan" IS NOT NULL AND "review_at" > "granted_from";--> statement-breakpoint
 -- Those who have already moved leave their old city's channel.
 DELETE FROM "thread_members" USING "city_channels", "users"
 WHERE "city_channels"."thread_id" = "thread_members"."thread_id" AND "users"."id" = "thread_members"."user_id"

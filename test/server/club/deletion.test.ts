@@ -41,6 +41,9 @@ test('all that a member leaves in the Club is exported without its secrets, and 
   await user.call(clubEventsApi.takePlace, { params: { id: eventId } });
   const group = await user.call(groupsApi.create, { body: { name: 'Sundays', about: '' } });
   await heir.call(groupsApi.join, { params: group });
+  const theirs = await heir.call(groupsApi.create, { body: { name: 'Mondays', about: '' } });
+  await user.call(groupsApi.join, { params: theirs });
+  await heir.call(groupsApi.remove, { params: { ...theirs, userId: user.id } });
 
   const exportAll = () =>
     Promise.all(

@@ -123,4 +123,7 @@ export async function enjoyTheClub({ server, operator }, user, friend) {
   const group = await user.call(groupsApi.create, { body: { name: 'Early birds', about: text } });
   await friend.call(groupsApi.join, at(group));
   await say(server, { ...user, isMember: true }, { threadId: group.id }, text);
+  const theirs = await friend.call(groupsApi.create, { body: { name: 'Night owls', about: '' } });
+  await user.call(groupsApi.join, { params: theirs });
+  await friend.call(groupsApi.remove, { params: { ...theirs, userId: user.id } });
 }
