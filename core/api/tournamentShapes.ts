@@ -189,6 +189,7 @@ const scheduledDraw = z.object({
       plannedOn: appText.nullable(),
       bookingVersion: editVersion,
       playedOn: appText.nullable(),
+      isStruckOut: z.boolean(),
     }),
   ),
   roundDays: z.array(appText),

@@ -22,3 +22,4 @@ export * from './planning/seeds';
 export * from './settleDraw';
 export * from './planning/splitIntoGroups';
 export * from './viewDraw';
+export * from './whyNotPlayedOn';

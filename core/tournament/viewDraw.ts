@@ -18,6 +18,8 @@ export interface Booking {
   /** Changes with its court, day or time. */
   bookingVersion: number;
   playedOn: Day | null;
+  /** By an operator. Its result keeps its place in the draw, and earns nothing. */
+  isStruckOut: boolean;
 }
 
 export interface ScheduledDraw extends Draw {
@@ -76,6 +78,7 @@ const UNBOOKED: Booking = {
   plannedOn: null,
   bookingVersion: 0,
   playedOn: null,
+  isStruckOut: false,
 };
 
 const percent = (share: number): string => `${Number((share * 100).toFixed(1))}%`;
@@ -159,7 +162,8 @@ export function nextFixtureOf({ fixtures }: DrawView, entryId: string): FixtureV
 }
 
 /** What a fixture's games don't say of how it ended. */
-export function endingNote({ score, state, verdict }: FixtureView): string {
+export function endingNote({ score, state, verdict, isStruckOut }: FixtureView): string {
+  if (score && isStruckOut) return 'Struck out';
   if (state === 'bye' || score?.ending === 'completed') return '';
   return score?.ending === 'retired' ? 'Retired' : verdict;
 }

@@ -2,8 +2,7 @@
 import { toWrittenScore } from '@core/api/scores';
 import { matchingSide } from '@core/matches';
 import { scoreSeenBy, type Side } from '@core/scoring';
-import { asSeen, viewDraw, type SeenFixture } from '@core/tournament';
-import { whyNotPlayedOn } from '@core/tournament/whyNotPlayedOn';
+import { asSeen, viewDraw, whyNotPlayedOn, type SeenFixture } from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';

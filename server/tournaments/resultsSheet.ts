@@ -16,7 +16,7 @@ export function resultsSheet(reply: FastifyReply, event: ReadableEvent): string 
   const rows = rounds.flatMap((round) =>
     round.fixtures
       .filter(({ state }) => state !== 'bye')
-      .map(({ a, b, group, court, startsAt, playedOn, day, verdict }) => {
+      .map(({ a, b, group, court, startsAt, playedOn, day, verdict, isStruckOut }) => {
         return [
           round.name,
           group === null ? '' : groupName(group),
@@ -26,7 +26,7 @@ export function resultsSheet(reply: FastifyReply, event: ReadableEvent): string 
           a.name,
           b.name,
           [a, b].find(({ hasWon }) => hasWon)?.name ?? '',
-          neverADate(verdict),
+          verdict && isStruckOut ? `${verdict} (struck out)` : neverADate(verdict),
         ];
       }),
   );

@@ -67,14 +67,19 @@ const SETTINGS_VERSION = versionOf(
 const BOOKING_VERSION = sql`case when court = '' and starts_at is null and planned_on is null then 0
   else ${versionOf(sql`court, starts_at, planned_on`)} end`;
 
+// Few matches are ever struck out, so this starts from them and not from the event's fixtures.
+const IS_STRUCK_OUT = sql`fixtures.id = any(array(
+  select fixture_id from matches where matches.status = 'void' and fixture_id is not null))`;
+
 const FIXTURES = sql<StoredEvent['fixtures']>`(
   select coalesce(json_agg(json_build_object('no', no, 'result', result, 'version', version,
     'court', court, 'startsAt', starts_at, 'plannedOn', planned_on, 'playedOn', played_on,
-    'bookingVersion', ${BOOKING_VERSION})), '[]')
+    'bookingVersion', ${BOOKING_VERSION}, 'isStruckOut', ${IS_STRUCK_OUT})), '[]')
   from fixtures where fixtures.tournament_id = tournaments.id)`;
 
-/** Differs whenever a `StoredEvent` would: with its revision, and with the accounts that it names. */
+/** Differs whenever a `StoredEvent` would: with its revision, its struck-out matches and the accounts that it names. */
 export const STAMP = sql<string>`tournaments.revision || (
+  select count(*)::text from fixtures where tournament_id = tournaments.id and ${IS_STRUCK_OUT}) || (
   select md5(string_agg((id, name, photo_id, pool, standing, guardian_id, is_hidden)::text, '' order by id))
   from users where id = any(tournaments.organiser_id || array(
     select user_id from entry_players where tournament_id = tournaments.id and user_id is not null)))`;

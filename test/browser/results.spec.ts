@@ -63,10 +63,10 @@ test(
     await confirm(ana, (await historyOf(ana))[0].id);
 
     const his = await open(rui, `/matches/${(await historyOf(rui))[0].id}`);
-    await snap(his, 'match-of-event');
     await press(his, 'Tell the organiser it’s wrong');
     await press(his, 'The score is wrong');
     await expect(shown(his, 'It counts unless they correct it')).toBeVisible();
+    await snap(his, 'match-flagged');
 
     const desk = await open(olga, `/tournaments/${event.id}`);
     await desk

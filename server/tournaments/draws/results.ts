@@ -9,10 +9,10 @@ import {
   recordResult,
   undoResult,
   viewDraw,
+  whyNotPlayedOn,
   type FixtureView,
   type Result,
 } from '@core/tournament';
-import { whyNotPlayedOn } from '@core/tournament/whyNotPlayedOn';
 import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';

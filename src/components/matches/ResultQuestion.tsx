@@ -1,6 +1,6 @@
 /** What the server asks before it takes a result that may be one that it already has. */
 import { Refusal } from '@core/api/errors';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { ResultAnswers } from '@/services/matches/matchDraft';
 import { Action, Sheet, Words } from '../common';
 
@@ -27,11 +27,13 @@ export function questionIn(failure: Error | null): Question | null {
 }
 
 export default function ResultQuestion({ question, onAnswer, onClose }: Props): ReactNode {
-  const field = question?.field ?? 'isSameMatch';
+  // Kept, so that the words don't change while the sheet closes.
+  const [{ field, reason }, setShown] = useState<Question>({ field: 'isSameMatch', reason: '' });
+  if (question && question.reason !== reason) setShown(question);
   const { title, yes, no } = WORDS[field];
   return (
     <Sheet title={title} isOpen={question !== null} onClose={onClose}>
-      <Words>{question?.reason}</Words>
+      <Words>{reason}</Words>
       <Action label={yes} onPress={() => onAnswer({ [field]: true })} />
       <Action kind="outline" label={no} onPress={() => onAnswer({ [field]: false })} />
     </Sheet>

@@ -51,13 +51,12 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
   if (!mayEnterResult(account.id, event, fixture))
     return <FixtureSummary event={event} fixture={fixture} />;
   // A league's players first have a time to agree.
-  if (isLoading || (opponents.length > 0 && !('enter' in route.params))) {
-    const keypad = { id, no, enter: '1' };
+  if (isLoading || (opponents.length > 0 && !route.params.enter)) {
     const enter = (
       <Action
         kind="outline"
         label="Enter the result"
-        onPress={() => navigation.push('Fixture', keypad)}
+        onPress={() => navigation.push('Fixture', { id, no, enter: '1' })}
       />
     );
     return <FixtureSummary event={event} fixture={fixture} footer={enter} />;

@@ -18,7 +18,8 @@ declare module '@/navigation/types' {
     Entrants: { id: string };
     ImportEntrants: { id: string };
     Draw: { id: string };
-    Fixture: { id: string; no: string };
+    /** `enter` opens on the keypad a match that its players could still arrange. */
+    Fixture: { id: string; no: string; enter?: string };
   }
 }
 

@@ -15,7 +15,7 @@ import {
   writeNote,
 } from '../../support/matches';
 import { noticesOf } from '../../support/notices';
-import { openEvent } from '../../support/tournaments';
+import { openEvent, textAt } from '../../support/tournaments';
 import { serverAt } from '../club/stoppedClock';
 
 const server = await serverAt('2027-03-09T12:00:00Z');
@@ -98,6 +98,27 @@ test.each([[[]], [['2-6 5-7']]])(
     expect(await points()).toEqual([30, 5]);
   },
 );
+
+test('a struck-out result is marked in its event and on its public page', async () => {
+  const { event, enter } = await final();
+  const id = await enter('6-2 7-5');
+  const url = await event.share();
+  expect(await textAt(url)).not.toContain('Struck out');
+  await server.act((ctx) => voidMatch(ctx, id));
+  expect((await event.view()).fixtures[0].isStruckOut).toBe(true);
+  expect(await textAt(url)).toContain('Struck out');
+});
+
+test('a log that differs from that day’s event result, or repeats it weeks off, is asked about', async () => {
+  const { ana, rui, enter } = await final();
+  await enter('6-2 7-5', { playedOn: '2027-03-08' });
+  server.clock.set('2027-03-20T12:00:00Z');
+  for (const told of [{ score: '6-2 7-6' }, { playedOn: '2027-03-19' }]) {
+    await expect(logWin(ana, rui, { ...ON_THE_8TH, ...ASKED, ...told })).rejects.toMatchObject({
+      field: 'isSameMatch',
+    });
+  }
+});
 
 test('no correction brings back a match that was struck out', async () => {
   const { ana, rui, enter, points } = await final();

@@ -4,6 +4,7 @@ import trophy from '@iconify-icons/mdi/trophy';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
 import { Column, CourtBanner, Glyph, Row, Words } from '../../common';
+import { useDrawView } from '../useTournament';
 
 interface Props {
   event: Tournament;
@@ -12,6 +13,7 @@ interface Props {
 export default function ChampionBanner({ event }: Props): ReactNode {
   const colors = useColors();
   const champions = event.entries.filter(({ isChampion }) => isChampion);
+  const final = useDrawView(event).fixtures.findLast(({ stage }) => stage === 'knockout');
   if (champions.length === 0) return null;
   return (
     <CourtBanner>
@@ -26,6 +28,7 @@ export default function ChampionBanner({ event }: Props): ReactNode {
           >
             {champions.map(({ name }) => name).join(', ')}
           </Words>
+          {final?.isStruckOut && <Words tone="onCourtMuted">Letcord struck the final out.</Words>}
         </Column>
       </Row>
     </CourtBanner>

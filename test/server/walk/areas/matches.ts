@@ -74,6 +74,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
       input: { params: { ...singles, cityId: CITIES.lisbon } },
       ...own,
       access: 'public',
+      youth: 404,
     },
   ];
 };
