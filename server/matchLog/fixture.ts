@@ -2,20 +2,21 @@
 import { toWrittenScore } from '@core/api/scores';
 import { matchingSide } from '@core/matches';
 import { scoreSeenBy, type Side } from '@core/scoring';
-import { asSeen, viewDraw, whyNotPlayedOn, type SeenFixture } from '@core/tournament';
+import { asSeen, viewDraw, type SeenFixture } from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { asPlayer } from '../matches/answers';
 import { addMatch } from '../matches/store';
 import { matches, type Match, type Telling } from '../matches/tables';
+import { notify } from '../notices/notify';
 import { organises } from '../tournaments/access';
 import { setResult } from '../tournaments/draws/results';
 import { lineUpBetween, linkTo } from '../tournaments/draws/sendToPlayers';
+import { whyNotThatDay } from '../tournaments/draws/whyNotThatDay';
 import { readEvent } from '../tournaments/recent';
 import { drawOf, lockEvent } from '../tournaments/stored';
 import { entryPlayers, fixtures, tournaments } from '../tournaments/tables';
-import { notify } from '../notices/notify';
 
 export interface UnplayedFixture {
   tournamentId: string;
@@ -55,7 +56,7 @@ export async function findUnplayedFixture(
       if (fixture.state !== 'ready') continue;
       const seen = asSeen(fixture);
       const side = matchingSide(lineUp, lineUpBetween(event, seen));
-      if (!side || whyNotPlayedOn(playedOn, fixture, event, ctx.now)) continue;
+      if (!side || (await whyNotThatDay(ctx, playedOn, fixture, event))) continue;
       const { no, name } = fixture;
       const [row] = await ctx.db
         .select({ id: fixtures.id, matchId: matches.id })

@@ -53,7 +53,8 @@ export async function disputeMatch(
 }
 
 export async function withdrawMatch(ctx: Context, viewer: Viewer, matchId: string): Promise<void> {
-  await moveMatch(ctx, 'withdraw', asPlayer(viewer), await lockOwnMatch(ctx, viewer, matchId));
+  const match = await lockOwnMatch(ctx, viewer, matchId);
+  if (match.status !== 'withdrawn') await moveMatch(ctx, 'withdraw', asPlayer(viewer), match);
 }
 
 /** Ends every unanswered match of someone who leaves their pool, or Letcord. */

@@ -9,7 +9,6 @@ import {
   recordResult,
   undoResult,
   viewDraw,
-  whyNotPlayedOn,
   type FixtureView,
   type Result,
 } from '@core/tournament';
@@ -26,6 +25,7 @@ import { accountIdsOf, type StoredEvent } from '../stored';
 import { fixtures } from '../tables';
 import type { FixtureAddress } from './schedule';
 import { lineUpBetween, sendToPlayers } from './sendToPlayers';
+import { whyNotThatDay } from './whyNotThatDay';
 
 function toResult(
   { setFormat }: StoredEvent,
@@ -85,7 +85,7 @@ export async function setResult(
       'Ask the organiser for a correction, a retirement or a walkover.',
     );
   }
-  const wrongDay = playedOn && whyNotPlayedOn(playedOn, fixture, event, ctx.now);
+  const wrongDay = playedOn && (await whyNotThatDay(ctx, playedOn, fixture, event));
   if (wrongDay) throw new Refusal('invalid', wrongDay, 'playedOn');
 
   const changed = result
