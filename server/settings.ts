@@ -30,7 +30,7 @@ const settingsSchema = z.object({
   SMS_GATEWAY_URL: webAddress.optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   FORECAST_URL: webAddress.optional(),
-  FORECAST_CREDIT: z.string().default('Weather data by Open-Meteo.com'),
+  FORECAST_CREDIT: z.string().default(''),
   MAP_TILES_URL: z
     .string()
     .regex(/^https?:\/\//, 'must start with https://')
@@ -45,12 +45,19 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>;
 
+/** Open-Meteo's licence asks for this credit. Only the operator knows whose data another server has. */
+function usualForecastCredit({ FORECAST_URL }: Settings): string {
+  const isOpenMeteo = FORECAST_URL && /(^|\.)open-meteo\.com$/.test(new URL(FORECAST_URL).hostname);
+  return isOpenMeteo ? 'Weather data by Open-Meteo.com' : '';
+}
+
 /** Throws one message that names every missing or wrong setting, and none of their values. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = settingsSchema.safeParse(given);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => {
+  // An operator is better served by the validator's exact words than by the ones that users get.
+  const { data, error } = settingsSchema.safeParse(given, { error: z.locales.en().localeError });
+  if (data) return { ...data, FORECAST_CREDIT: data.FORECAST_CREDIT || usualForecastCredit(data) };
+  const problems = error.issues.map(({ path, message }) => {
     const name = String(path[0]);
     return `  ${name}: ${name in given ? message : 'is not set'}`;
   });

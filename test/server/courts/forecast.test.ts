@@ -8,7 +8,9 @@ import { addCourt } from './anyCourt';
 
 const source = await startForecastServer();
 afterAll(source.stop);
-const server = await serverForFile({ settings: { FORECAST_URL: `${source.url}?apikey=ours` } });
+const server = await serverForFile({
+  settings: { FORECAST_URL: `${source.url}?apikey=ours`, FORECAST_CREDIT: 'Weather by IPMA' },
+});
 source.now = server.clock.now;
 const manager = await server.addUser();
 
@@ -26,7 +28,7 @@ beforeEach(() => {
 test('three days come with their sky, high, low, rain and wind, and the source’s credit', async () => {
   const { params } = await newCourt();
   expect(await manager.call(courtsApi.forecast, { params })).toMatchObject({
-    credit: 'Weather data by Open-Meteo.com',
+    credit: 'Weather by IPMA',
     days: [
       { day: '2026-02-06', sky: 'overcast', high: -0.2, low: -9.2, rainPercent: 0, windKmh: 4.8 },
       { day: '2026-02-07', sky: 'snow', rainMm: 0.4 },
