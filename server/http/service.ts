@@ -1,17 +1,22 @@
 import { serviceApi } from '@core/api/service';
 import { sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { memoize, withTimeout } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import type { Area } from '../area';
+import { Unavailable } from '../turns';
 import { appLinkRoutes } from './appLinks';
 import { route } from './route';
+
+const HEALTH_TIMEOUT_MS = 5000;
 
 const openApiText = memoize((app: FastifyInstance) => Buffer.from(JSON.stringify(app.swagger())));
 
 export const serviceArea: Area = {
   routes: [
     route(serviceApi.health, async ({ db }) => {
-      await db.execute(sql`select 1`);
+      await withTimeout(() => db.execute(sql`select 1`), HEALTH_TIMEOUT_MS).catch((cause) => {
+        throw new Unavailable('The database didn’t answer', { cause });
+      });
       return { healthy: true as const };
     }),
     route(serviceApi.about, async ({ settings, parts }) => ({
