@@ -8,6 +8,12 @@ export const MOVED: Record<string, string> = {};
 
 /** What a released row of a table becomes, given all the released tables. */
 export const REWRITTEN: Record<string, (row: Row, released: Record<string, Row[]>) => Row> = {
+  // A code that is sent again by another process joins the first.
+  challenges: ({ code_hash, ...challenge }) => ({
+    ...challenge,
+    code_hashes: code_hash ? [code_hash] : [],
+  }),
+
   // The user's health link has the same id.
   health_days: (day) => omit(day, ['consent_id']),
 

@@ -3,6 +3,7 @@ import type { Endpoint } from '@core/api/endpoint';
 import { openSession } from '@server/accounts/sessions';
 import { AREAS } from '@server/areas';
 import type { Context } from '@server/context';
+import { signUserId } from '@server/unsubscribe/link';
 import { sql } from 'drizzle-orm';
 import { readdirSync, readFileSync } from 'node:fs';
 import { z } from 'zod';
@@ -75,7 +76,6 @@ const THINGS: [RegExp, string][] = [
   [/travel\/|trips\//, 'id from trips where user_id = me'],
   [/groups\//, 'id from club_groups order by host_id = me desc'],
   [/reports\//, 'id from reports where closed_at is null'],
-  [/unsubscribe\//, "me, 'unsigned' as signature"],
 ];
 
 const FIXED_VALUES: Record<string, unknown> = {
@@ -88,10 +88,11 @@ const FIXED_VALUES: Record<string, unknown> = {
   lng: -9.14,
 };
 
-async function idsFor({ db }: Context, pattern: string, userId: string) {
+async function idsFor(ctx: Context, pattern: string, userId: string) {
+  if (pattern.startsWith('/unsubscribe/')) return Object.values(await signUserId(ctx, userId));
   const [, query] = THINGS.find(([names]) => names.test(pattern)) ?? [];
   if (!query) throw new Error(`The tour has nothing to open ${pattern} with`);
-  const { rows } = await db.execute<Record<string, string>>(
+  const { rows } = await ctx.db.execute<Record<string, string>>(
     sql`select things.* from (select ${userId}::uuid as me) as opener, lateral (select ${sql.raw(query)} limit 1) as things`,
   );
   return Object.values(rows[0] ?? {});
