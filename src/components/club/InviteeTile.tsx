@@ -40,7 +40,7 @@ export default function InviteeTile({
             title={player.name}
             detail={formatTraits(player)}
             end={null}
-            onPress={() => navigation.navigate('Player', { id: player.id, sport })}
+            onPress={() => navigation.navigate('Player', { id: player.id, sport, discipline })}
           />
         </Column>
         <IconAction

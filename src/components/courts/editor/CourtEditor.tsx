@@ -41,7 +41,12 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
   const photos = usePhotoDrafts(draft.photoIds);
   const wasPublished = saved?.status === 'published';
   const form = useServerForm(courtForm, { ...draft, cityId: city.id }, async (body) => {
-    await save({ ...body, photoIds: await photos.uploadedIds() });
+    // Sent without waiting, a save keeps its request id for a retry.
+    const ids = photos.drafts.flatMap(({ photoId }) => photoId ?? []);
+    await save({
+      ...body,
+      photoIds: ids.length < photos.drafts.length ? await photos.uploadedIds() : ids,
+    });
     feelConfirmed();
     toast(body.isPublished && !wasPublished ? 'Your court is published.' : 'Court saved.');
   });

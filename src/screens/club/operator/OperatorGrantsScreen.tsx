@@ -27,7 +27,7 @@ function GrantForm({ onGranted }: { onGranted: () => void }): ReactNode {
     onGranted();
     toast(isWaiting ? `${name} has a plan, so the gift follows it.` : `${name} is a member.`);
   });
-  const { field: months } = useController({ control: form.control, name: 'months' });
+  const { field: months, fieldState } = useController({ control: form.control, name: 'months' });
   return (
     <Panel title="Grant a membership">
       <FormText
@@ -43,6 +43,7 @@ function GrantForm({ onGranted }: { onGranted: () => void }): ReactNode {
         options={LENGTHS}
         value={months.value}
         onChange={months.onChange}
+        error={fieldState.error?.message}
       />
       <SubmitAction form={form} label="Grant" />
     </Panel>
