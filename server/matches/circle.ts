@@ -41,22 +41,21 @@ export async function loadCircle(
   mostResults: number,
 ): Promise<Circle> {
   const results = new Map<string, PlayedResult>();
-  const nearestFirst = new Set([userId]);
-  const members: string[] = [];
-  while (members.length < nearestFirst.size && results.size < mostResults) {
-    const userIds = [...nearestFirst].slice(members.length, members.length + PLAYERS_PER_QUERY);
+  const met = new Set([userId]);
+  const [members, beyond]: string[][] = [[], [userId]];
+  while (beyond.length > 0 && results.size < mostResults) {
+    const userIds = beyond.splice(0, PLAYERS_PER_QUERY);
     members.push(...userIds);
     for (const { id, day, lineUp, score } of await matchesQuery(db).execute({ userIds, sport })) {
       // A guest's level is unknown, and an injured player's games say little.
       if (hasGuest(lineUp) || score.ending === 'retired') continue;
       const { a, b } = mapValues(lineUp, userIdsIn);
       results.set(id, { day, a, b, games: gamesWon(score.sets) });
-      for (const met of [...a, ...b]) nearestFirst.add(met);
+      for (const other of [...a, ...b].filter((each) => !met.has(each))) {
+        met.add(other);
+        beyond.push(other);
+      }
     }
   }
-  return {
-    members,
-    beyond: [...nearestFirst].slice(members.length),
-    results: [...results.values()],
-  };
+  return { members, beyond, results: [...results.values()] };
 }

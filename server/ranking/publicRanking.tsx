@@ -21,6 +21,7 @@ import { ALL_TIME } from './tables';
 
 type Address = Omit<Ladder, 'band' | 'season'> & { season?: number };
 
+const PEOPLE = z.array(person);
 const CONTESTS = SPORTS.flatMap((sport) =>
   DISCIPLINES.map((discipline) => ({ sport, discipline })),
 );
@@ -29,12 +30,10 @@ const CSS = `
 nav{display:flex;flex-wrap:wrap;gap:8px;margin-bottom:16px}
 nav a{padding:10px 14px;border:1px solid var(--court);border-radius:8px;font-weight:700;text-decoration:none}
 nav a[aria-current=true]{background:var(--court);color:white}
-th,td:first-child,td.number{white-space:nowrap}`;
+th,td:first-child{white-space:nowrap}`;
 
 const linkTo = ({ season, ...params }: Address, cursor?: string): string =>
   requestFor(rankingApi.publicPage, { params, query: { season, cursor } }).url;
-
-const namedRungs = z.array(z.object({ user: person }));
 
 const publicName = ({ user }: Rung): string =>
   user.isHidden || user.standing !== 'active' || user.name === UNAVAILABLE_PLAYER
@@ -108,7 +107,16 @@ export async function renderPublicRanking(
   const seasons = [undefined, ...recentSeasons(dayIn(city.timeZone, ctx.now))];
   const { items, next } = await readLadder(ctx, { ...address, season, band: 'adult' }, { cursor });
   const reader = pageReader(viewer, 'adult', city.country);
-  const rungs = (await limitText(ctx, reader, namedRungs, items)) as Rung[];
+  const people = await limitText(
+    ctx,
+    reader,
+    PEOPLE,
+    items.map(({ user }) => user),
+  );
+  const rungs = items.map((rung, index) => ({
+    ...rung,
+    user: { ...rung.user, name: people[index].name },
+  }));
   return renderPublicPage({
     title: `${contestName(address)} in ${city.name}${season ? `, ${tableName(season)}` : ''}`,
     description: 'The ranking of adult amateurs, from matches that both sides confirmed.',

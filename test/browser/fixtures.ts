@@ -77,6 +77,10 @@ export function openTab(page: Page, name: string | RegExp) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
+export function choose(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
 export function fill(page: Page, label: string | RegExp, value: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
 }

@@ -1,5 +1,7 @@
 /** Every migration passes through the databases that earlier releases filled. */
 import { migrateDatabase } from '@server/db/migrate';
+import { refreshSeason } from '@server/matches/refreshSeason';
+import { matches } from '@server/matches/tables';
 import { differenceWith, isEqual, pick } from 'es-toolkit';
 import { createRequire } from 'node:module';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -7,6 +9,7 @@ import { MOVED, REWRITTEN } from '../released/changes';
 import { RELEASES, restoreDatabase, rowsOf, statusOf, upgradeServer } from '../released/releases';
 import { createEmptyDatabase } from '../support/database';
 import { READS, requestOf } from '../support/demoTour';
+import { measureLevelsNow } from '../support/levels';
 
 // Its ES module build can't load its own dependencies.
 const drizzleKit = createRequire(import.meta.url)('drizzle-kit/api');
@@ -92,6 +95,24 @@ describe.each(RELEASES)('a database of version $version', (release) => {
       await expect.poll(() => rowsOf(database.url, waiting), { timeout: 30_000 }).toEqual([]);
       for (const reader of ['ana', 'parent', 'suspended'])
         await server.takeMail(`${reader}@letcord.test`);
+    });
+
+    test('has the season tables and levels of its results', async () => {
+      const seasons = () =>
+        rowsOf(database.url, 'select * from season_entries order by 1, 2, 3, 4, 5');
+      const migrated = await seasons();
+      await rowsOf(database.url, 'delete from season_entries');
+      const tallied = 'select sum(players)::int from rank_tallies where season > 0';
+      expect(await rowsOf(database.url, tallied)).toEqual([{ sum: 0 }]);
+      await server.act(async (ctx) => {
+        for (const match of await ctx.db.select().from(matches)) await refreshSeason(ctx, match);
+      });
+      expect(await seasons()).toEqual(migrated);
+
+      await measureLevelsNow(server);
+      expect(await rowsOf(database.url, 'select min(opponents) from strengths')).toEqual([
+        { min: 1 },
+      ]);
     });
 
     test.each(Object.entries(release.users))('answers %s', async (_, user) => {
