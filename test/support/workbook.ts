@@ -22,7 +22,7 @@ export function workbook(sheets: Record<string, unknown[][] | string>): Buffer {
     ...Object.fromEntries(
       listed.map(([, rows], at) => [
         `xl/worksheets/sheet${at + 1}.xml`,
-        `<worksheet><sheetData>${Array.isArray(rows) ? rows.map(rowXml).join('') : rows}</sheetData></worksheet>`,
+        `<worksheet xmlns:r="${RELATIONSHIPS}"><sheetData>${Array.isArray(rows) ? rows.map(rowXml).join('') : rows}</sheetData></worksheet>`,
       ]),
     ),
   };

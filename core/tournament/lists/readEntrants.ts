@@ -34,7 +34,7 @@ export interface EntrantList {
   sheet?: Sheet;
 }
 
-const WRITTEN_SEED = /^#?(\d+)(?:[.,]0*(?:e\+0+)?|o|°|st|nd|rd|th)?$/i;
+const WRITTEN_SEED = /^#?(\d+)(?:[.,]?0*e\+0+|[.,]0*|o|°|st|nd|rd|th)?$/i;
 const NO_SEED = /^(?:[-–—0]?|n\/?a|null|none)$/i;
 const NOT_IN_NAMES =
   /\b(?:open|cup|league|liga|tournament|torne[io]o?|tournoi|turnier|lista?|liste|singles|doubles|duplas|categor\w+|tb[acd]|bye|none|n a|looking)\b/;

@@ -6,11 +6,13 @@ import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { unparse } from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 
-const MOST_UNPACKED_BYTES = 5_000_000;
+// A sheet converted from .xls can have 8 MB of empty rows.
+const MOST_UNPACKED_BYTES = 10_000_000;
 const MOST_CELLS = 2_000_000;
 // Deflate packs at most a thousand to one, so a step overshoots the limit by a megabyte at worst.
 const STEP_BYTES = 1024;
-const CELL_ADDRESS = /\br\s*=\s*["']([A-Z]*)([^"']*)/g;
+/** Of a cell, or without letters of a row. */
+const ADDRESS = /(?<!xmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
 
 export const tooLarge = (): Refusal =>
   new Refusal('too_large', 'This file holds too much for a list. Copy its names and paste them.');
@@ -40,12 +42,14 @@ function unpack(bytes: Buffer): Map<string, Buffer> {
 /** The parser fills in every cell up to a sheet's farthest, however few are written. */
 function cellsSpanned(part: Buffer): number {
   if (!part.includes('sheetData')) return 0;
-  let [rows, columns] = [1, 1];
-  for (const [, letters, row] of part.toString().matchAll(CELL_ADDRESS)) {
+  let [lastRow, lastRowWithCells, lastColumn] = [0, 0, 0];
+  for (const [, letters, row] of part.toString().matchAll(ADDRESS)) {
     const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-    [rows, columns] = [Math.max(rows, Number(row) || Infinity), Math.max(columns, column)];
+    lastRow = Math.max(lastRow, Number(row) || Infinity);
+    lastColumn = Math.max(lastColumn, column);
+    if (letters) lastRowWithCells = lastRow;
   }
-  return rows * columns;
+  return lastRow + lastRowWithCells * lastColumn;
 }
 
 /** The sheets that hold anything, with tabs between cells. None if it isn't a workbook. */
@@ -55,6 +59,7 @@ export async function readWorkbook(bytes: Buffer): Promise<ListFile['sheets']> {
     if (sumBy([...parts.values()], cellsSpanned) > MOST_CELLS) throw tooLarge();
     const measured = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
     return (await readXlsxFile(measured))
+      .filter(({ data }) => data) // A chart's sheet has none.
       .map(({ sheet, data }) => ({
         name: sheet,
         text: unparse(data, { delimiter: '\t', newline: '\n' }),

@@ -44,8 +44,13 @@ test('a workbook gives each sheet that holds anything', async () => {
   ]);
 });
 
+test('an empty last row that only has a height is no obstacle', async () => {
+  const rows = '<row r="1"><c r="C1"><v>7</v></c></row><row r="1048576" ht="12.8"/>';
+  expect((await readFile(workbook({ List: rows }))).text).toBe('\t\t7');
+});
+
 test.each([
-  ['unpacks to too much', workbook({ List: [['a'.repeat(6_000_000)]] }), 'too_large'],
+  ['unpacks to too much', workbook({ List: [['a'.repeat(11_000_000)]] }), 'too_large'],
   [
     'has one cell far out',
     workbook({ List: '<row r="90000"><c r="XFD90000"><v>1</v></c></row>' }),
