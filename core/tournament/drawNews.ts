@@ -4,7 +4,10 @@ import type { Outcome } from './DrawReader';
 import { settleDraw } from './settleDraw';
 
 /** The entrants to whom each happened. They weren't on court for it, so they can't know. */
-export type DrawNews = Record<'wonWalkover' | 'lostWalkover' | 'mustPlay' | 'movedUp', string[]>;
+export type DrawNews = Record<
+  'wonWalkover' | 'lostWalkover' | 'mustPlay' | 'movedUp' | 'rearranged',
+  string[]
+>;
 
 const isWalkover = ({ state, score }: Outcome): boolean =>
   score ? score.ending === 'walkover' : state === 'entered';
@@ -21,6 +24,9 @@ export function drawNews(before: Draw, after: Draw): DrawNews {
   const qualifiers = (outcomes: Outcome[]): string[] =>
     outcomes.filter((_, no) => after.fixtures[no].stage === 'knockout').flatMap(sidesOf);
   const isWithdrawal = after.withdrawn.length > before.withdrawn.length;
+  const displaced = old.filter(
+    ({ a, b }, no) => (a && a !== fresh[no].a) || (b && b !== fresh[no].b),
+  );
   const stillIn = (ids: string[]): string[] =>
     difference(uniq(ids), [...before.withdrawn, ...after.withdrawn]);
   return {
@@ -29,6 +35,7 @@ export function drawNews(before: Draw, after: Draw): DrawNews {
       walkovers.flatMap((one) => sidesOf(one).filter((id) => id !== one.winner)),
     ),
     mustPlay: stillIn(reopened.flatMap(sidesOf)),
+    rearranged: stillIn(displaced.flatMap(sidesOf)),
     movedUp: isWithdrawal ? stillIn(difference(qualifiers(fresh), qualifiers(old))) : [],
   };
 }

@@ -49,6 +49,7 @@ const NEWS: Record<keyof DrawNews, string> = {
   wonWalkover: 'You have a walkover in {event}, so that match won’t be played.',
   lostWalkover: 'A match of yours in {event} was entered as one that you didn’t turn up for.',
   mustPlay: 'A walkover in {event} was taken back, so your match is on again.',
+  rearranged: 'The bracket of {event} has changed for you.',
   movedUp: 'After a withdrawal, you go through to the knockout of {event}.',
 };
 

@@ -39,7 +39,8 @@ export async function bookFixture(
   { court, start, version }: BookingForm,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  const outcome = settleDraw(requireLiveDraw(event)).outcomes[no];
+  const draw = requireLiveDraw(event);
+  const outcome = settleDraw(draw).outcomes[no];
   if (!outcome) throw notFound('match');
   const earlier = event.fixtures.find((own) => own.no === no);
   requireVersion(version, earlier?.bookingVersion ?? 0);
@@ -59,7 +60,11 @@ export async function bookFixture(
   }
   const sides = event.entries.filter((entry) => [outcome.a, outcome.b].includes(entry.id));
   const at = booking.startsAt?.toISOString();
-  const untimed = booking.plannedOn ? 'a new date, and no time yet' : 'no time yet';
+  const knownDay = earlier?.plannedOn ?? draw.roundDays[draw.fixtures[no].round] ?? event.startDay;
+  const untimed =
+    booking.plannedOn && booking.plannedOn !== knownDay
+      ? 'a new date, and no time yet'
+      : 'no time yet';
   await announce(ctx, event, {
     to: followersOf(sides),
     wording: `Your match in {event}: ${at ? '{when}' : untimed}, {fixtureCourt}.`,

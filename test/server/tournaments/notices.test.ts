@@ -50,7 +50,7 @@ test('both sides hear of a walkover that the organiser enters', async () => {
 });
 
 test('the third of a group takes a withdrawn winner’s place, and is told', async () => {
-  const { ana, cy, event } = await eventOfThree();
+  const { organiser, ana, bo, cy, event } = await eventOfThree();
   await event.draw();
   await play(event, 0, 1, 2);
   await withdraw(ana, await event.entryOf(ana));
@@ -59,6 +59,10 @@ test('the third of a group takes a withdrawn winner’s place, and is told', asy
     b: { name: 'Cy Dunn' },
   });
   expect(await heardBy(cy)).toContain('you go through');
+  expect(await heardBy(bo)).toContain('has changed for you');
+  expect(await heardBy(cy)).not.toContain('has changed for you');
+  await withdraw(organiser, await event.entryOf(ana), false);
+  expect(await heardBy(cy)).toContain('has changed for you');
 });
 
 test('a place that a played semi-final rests on is kept, and the final crowns before third place', async () => {
