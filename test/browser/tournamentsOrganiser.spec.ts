@@ -1,6 +1,8 @@
+import { daysAfter } from '@core/time';
 import { encode } from 'iconv-lite';
 import { readFileSync } from 'node:fs';
 import { drawnEvent, eventForm, guestNames, openEvent } from '../support/tournaments';
+import { workbook } from '../support/workbook';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
 import { keyIn } from './scoring';
 
@@ -151,4 +153,97 @@ test('a league’s organiser pairs, seeds and withdraws entrants, and moves a ro
   await page.goto(`/tournaments/${event.id}`);
   await page.getByRole('radio', { name: 'Results' }).click();
   await expect(page.getByRole('button', { name: /Walkover$/ })).toHaveCount(3);
+});
+
+test('an organiser picks a workbook’s sheet and columns, and its seeds stay as given @tournaments', async ({
+  server,
+  open,
+}) => {
+  const organiser = await server.addUser();
+  const event = await openEvent(organiser, { format: 'knockout' });
+  const page = await open(organiser, `/tournaments/${event.id}/entrants`);
+  await press(page, 'Paste a list');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Pick an Excel or CSV file');
+  const buffer = workbook({
+    Men: [
+      ['Nom', 'Prénom'],
+      ['Roy', 'Luc'],
+    ],
+    Women: [
+      ['Nazwisko', 'Imię', 'Telefon', 'Seed'],
+      ['Nowak', 'Ewa', 600100200, 3],
+      ['Lis', 'Ola', 600100201],
+      ['Bąk', 'Iga', 600100202],
+    ],
+  });
+  await (await chooser).setFiles({ name: 'list.xlsx', mimeType: 'application/zip', buffer });
+  await expect(page.getByRole('checkbox', { name: 'Luc Roy' })).toBeChecked();
+  await snap(page, 'event-import-sheet');
+  await page.getByRole('radio', { name: 'Women' }).click();
+  await expect(shown(page, 'It isn’t clear what each column holds.')).toBeVisible();
+  for (const [role, name] of [
+    ['Name or first name', 'Imię'],
+    ['Surname', 'Nazwisko'],
+  ]) {
+    await page.getByRole('radiogroup', { name: role }).getByRole('radio', { name }).click();
+  }
+  await snap(page, 'event-import-columns');
+  await press(page, 'Add 3 players');
+
+  await press(page, /Iga Bąk/);
+  await page.getByRole('radio', { name: '1' }).click();
+  await expect(page.getByRole('radio', { name: '1' })).toBeChecked();
+  await press(page, 'Close');
+  await press(page, 'Preview the draw');
+  await expect(shown(page, 'Nobody has seed 2.')).toBeVisible();
+  await expect(shown(page, 'Ewa Nowak').locator('..')).toContainText('Seed 3');
+  await snap(page, 'event-preview-seeds');
+});
+
+test('a fixture keeps a date without a time, and moves with its postponed league @tournaments', async ({
+  server,
+  open,
+}) => {
+  const organiser = await server.addUser();
+  const startDay = '2099-05-04';
+  const event = await drawnEvent(organiser, guestNames(3), {
+    format: 'league',
+    startDay,
+    endDay: startDay,
+  });
+  const page = await open(organiser, `/tournaments/${event.id}/matches/0`);
+  await press(page, /4 May/);
+  await fill(page, 'Date', daysAfter(startDay, 2));
+  await snap(page, 'event-booking-day');
+  await press(page, 'Save court and time');
+  await expect(page.getByRole('button', { name: /6 May/ })).toBeVisible();
+
+  await page.goto(`/tournaments/${event.id}`);
+  await press(page, 'More');
+  await press(page, 'Edit event');
+  await fill(page, 'First day', daysAfter(startDay, 10));
+  await snap(page, 'event-postponing');
+  await press(page, 'Save');
+  await expect(shown(page, 'Round 3 · 28 May 2099')).toBeVisible();
+  await expect(page.getByRole('button', { name: /16 May/ })).toBeVisible();
+  await snap(page, 'event-postponed');
+});
+
+test('a new event takes the list’s sport, and a draft with past dates says so @tournaments', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.addUser(), '/tournaments');
+  await page.getByRole('radio', { name: 'Padel' }).click();
+  await press(page, /^Organise$/);
+  await fill(page, 'Event name', 'Old Cup');
+  await fill(page, 'First day', '2024-03-02');
+  await fill(page, 'Venue', 'Riverside Club');
+  await fill(page, 'E-mail', 'desk@river.test');
+  await press(page, 'Save draft');
+  await expect(shown(page, 'Padel doubles')).toBeVisible();
+  await expect(shown(page, 'Its last day has passed')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Publish' })).toHaveCount(0);
+  await snap(page, 'event-past');
 });
