@@ -35,3 +35,9 @@ export const REWRITTEN: Record<string, (row: Row, released: Record<string, Row[]
       : notice;
   },
 };
+
+/** Addresses that a user may no longer read. */
+export const CLOSED_READS: Record<string, RegExp> = {
+  // To a youth, adults look as if they did not exist.
+  tiago: /^\/r\//,
+};

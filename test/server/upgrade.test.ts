@@ -5,7 +5,7 @@ import { matches } from '@server/matches/tables';
 import { differenceWith, isEqual, pick } from 'es-toolkit';
 import { createRequire } from 'node:module';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { MOVED, REWRITTEN } from '../released/changes';
+import { CLOSED_READS, MOVED, REWRITTEN } from '../released/changes';
 import { RELEASES, restoreDatabase, rowsOf, statusOf, upgradeServer } from '../released/releases';
 import { createEmptyDatabase } from '../support/database';
 import { READS, requestOf } from '../support/demoTour';
@@ -115,8 +115,11 @@ describe.each(RELEASES)('a database of version $version', (release) => {
       ]);
     });
 
-    test.each(Object.entries(release.users))('answers %s', async (_, user) => {
-      for (const url of user.reads) expect.soft(await statusOf(server, user, url), url).toBe(200);
+    test.each(Object.entries(release.users))('answers %s', async (name, user) => {
+      for (const url of user.reads)
+        expect
+          .soft(await statusOf(server, user, url), url)
+          .toBe(CLOSED_READS[name]?.test(url) ? 404 : 200);
       for (const contract of READS) {
         const url = await server.act((ctx) => requestOf(ctx, contract, user.id));
         if (!url || user.reads.includes(url)) continue;
