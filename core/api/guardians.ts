@@ -5,7 +5,7 @@ import { email } from './accounts';
 import { endpoint } from './endpoint';
 import { day, done, id, idParams } from './fields';
 import { passwordCheck } from './privacy';
-import { ownText } from './texts';
+import { courtName, derivedText, eventName, ownText } from './texts';
 
 /** What a youth can ask their guardian to take up for them. */
 export const guardianErrand = z.object({ subject: z.enum(['court', 'tournament']), subjectId: id });
@@ -60,10 +60,20 @@ const child = z.object({
 });
 export type Child = z.infer<typeof child>;
 
+const requestSubject = z.object({
+  court: z.object({ id, name: courtName }).nullable(),
+  event: z.object({ id, name: eventName }).nullable(),
+});
+
+export function nameOfSubject({ court, event }: z.infer<typeof requestSubject>): string {
+  return (court ?? event)?.name ?? 'An event that was deleted';
+}
+
 const childRequest = guardianErrand.extend({
+  ...requestSubject.shape,
   id,
   childName: ownText,
-  subjectName: z.string(),
+  subjectName: derivedText(nameOfSubject),
 });
 export type ChildRequest = z.infer<typeof childRequest>;
 

@@ -7,10 +7,10 @@ import { answerAgeCheck, isAgeCheckDue } from './ageCheck';
 import { keepBirthdays } from './birthdays';
 import { listChildren, loadChild } from './children';
 import { approveYouth, disownRequest, nameGuardian, revokeYouth } from './consent';
-import { askGuardian, closeRequest, listRequests } from './requests';
+import { askGuardian, closeEnteredRequests, closeRequest, listRequests } from './requests';
 
 export const guardiansArea: Area = {
-  sweeps: [keepBirthdays],
+  sweeps: [keepBirthdays, closeEnteredRequests],
   routes: [
     ...activityRoutes,
     route(youthApi.nameGuardian, (ctx, { viewer, body }) =>

@@ -1,8 +1,8 @@
 /** "Ask my guardian": a youth points at a court or an event, and the guardian takes it from there. */
 import { notFound, Refusal } from '@core/api/errors';
-import type { ChildRequest, GuardianErrand } from '@core/api/guardians';
+import { nameOfSubject, type ChildRequest, type GuardianErrand } from '@core/api/guardians';
 import { firstName } from '@core/text';
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, not, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -10,10 +10,13 @@ import { courtVisibleTo } from '../courts/lookup';
 import { courts } from '../courts/tables';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { loadVisible } from '../tournaments/access';
-import { tournaments } from '../tournaments/tables';
+import { entryPlayers, tournaments } from '../tournaments/tables';
 import { childRequests } from './tables';
 
 const MOST_OPEN_REQUESTS = 20;
+
+const IS_ENTERED = sql`exists (select from ${entryPlayers}
+  where (tournament_id, user_id) = (child_requests.subject_id, child_requests.child_id))`;
 
 const NOTICES: Record<GuardianErrand['subject'], string> = {
   court: '{name} asks you to contact a court.',
@@ -56,16 +59,29 @@ export async function askGuardian(
 }
 
 export async function listRequests({ db }: Context, guardian: Viewer): Promise<ChildRequest[]> {
-  const subjectName = sql<string>`coalesce(${courts.name}, ${tournaments.name}, 'An event that was deleted')`;
   const rows = await db
-    .select({ ...getTableColumns(childRequests), subjectName, name: users.name })
+    .select({
+      ...getTableColumns(childRequests),
+      name: users.name,
+      court: { id: courts.id, name: courts.name },
+      event: { id: tournaments.id, name: tournaments.name },
+    })
     .from(childRequests)
     .innerJoin(users, eq(users.id, childRequests.childId))
     .leftJoin(courts, eq(courts.id, childRequests.subjectId))
     .leftJoin(tournaments, eq(tournaments.id, childRequests.subjectId))
-    .where(eq(users.guardianId, guardian.id))
+    .where(and(eq(users.guardianId, guardian.id), not(IS_ENTERED)))
     .orderBy(desc(childRequests.askedAt));
-  return rows.map((row) => ({ ...row, childName: firstName(row.name) }));
+  return rows.map((row) => ({
+    ...row,
+    childName: firstName(row.name),
+    subjectName: nameOfSubject(row),
+  }));
+}
+
+/** They are out of sight already. This keeps one from coming back if the entry is later withdrawn. */
+export function closeEnteredRequests({ db }: Context): Promise<unknown> {
+  return db.delete(childRequests).where(IS_ENTERED);
 }
 
 export async function closeRequest({ db }: Context, guardian: Viewer, id: string): Promise<void> {

@@ -11,6 +11,7 @@ import { agree, invite } from '../../support/invites';
 import { playMatch } from '../../support/matches';
 import { noticesOf } from '../../support/notices';
 import { addOperator } from '../../support/operators';
+import { openEvent } from '../../support/tournaments';
 import { addCourt } from '../courts/anyCourt';
 import { serverForFile } from '../serverForFile';
 
@@ -107,4 +108,18 @@ test('asking twice makes one request, which only the guardian can close', async 
   });
   await child.guardian.call(guardianApi.closeRequest, { params });
   expect((await child.guardian.call(guardianApi.dashboard)).requests).toEqual([]);
+});
+
+test('a request to enter an event goes once the child is entered, and stays gone', async () => {
+  const child = await server.addYouth();
+  const event = await openEvent(await server.addUser(), { ageBand: 'u18' });
+  const requests = async () => (await child.guardian.call(guardianApi.dashboard)).requests;
+  await child.call(youthApi.askGuardian, { body: { subject: 'tournament', subjectId: event.id } });
+  expect(await requests()).toMatchObject([{ subjectName: 'River Open' }]);
+  await event.admit(child);
+  expect(await requests()).toEqual([]);
+
+  await server.sweep();
+  await child.guardian.call(guardianApi.revoke, { params: child });
+  expect(await requests()).toEqual([]);
 });
