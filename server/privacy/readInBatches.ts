@@ -1,3 +1,4 @@
+import type { Page } from '@core/api/fields';
 import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import {
   getTableConfig,
@@ -42,4 +43,16 @@ export async function* readInBatches(
       .where(and(where, sql`${key} in ${some.map(Object.values)}`))
       .orderBy(...key);
   }
+}
+
+/** Every page of one of the app's lists. */
+export async function* readPages<Item>(
+  list: (cursor?: string) => Promise<Page<Item>>,
+): AsyncGenerator<Item[]> {
+  let cursor: string | undefined;
+  do {
+    const { items, next } = await list(cursor);
+    yield items;
+    cursor = next ?? undefined;
+  } while (cursor);
 }

@@ -1,12 +1,15 @@
+import { matchSummary } from '@core/api/matchShapes';
 import { and, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { withdrawUnconfirmedMatches } from '../../matches/answers';
-import { loadLines } from '../../matches/history';
+import { listMatches } from '../../matches/history';
 import { playedBy } from '../../matches/store';
 import { matches, matchLogs, matchPlayers, strengths, winRecords } from '../../matches/tables';
-import { toSummaries } from '../../matches/views';
 import { ledger, rankEntries, seasonEntries } from '../../ranking/tables';
+import { limitText } from '../../visibility/text/limitText';
+import { readPages } from '../readInBatches';
 import { exportFields, exportRows, ownRows, type AreaTreatments } from '../treatment';
 
 /** Confirmed matches stay for the other players. Open ones end, and those with only guests go. */
@@ -16,12 +19,19 @@ async function leaveMatches(ctx: Context, user: Viewer): Promise<void> {
   await ctx.db.delete(matches).where(and(playedBy(user.id), hasOneAccount));
 }
 
+const summaries = z.array(matchSummary);
+
+async function* exportMatches(ctx: Context, user: Viewer): AsyncGenerator<object[]> {
+  for await (const page of readPages((cursor) => listMatches(ctx, user, { cursor })))
+    yield limitText(ctx, user, summaries, page);
+}
+
 export const matchesTreatments: AreaTreatments = {
   tables: [
     ownRows(matchLogs.userId),
     {
       table: matches,
-      onExport: async (ctx, user) => toSummaries(ctx, user, await loadLines(ctx, user.id, {})),
+      onExport: exportMatches,
       onDeletion: leaveMatches,
     },
     {

@@ -4,6 +4,7 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { listNotices } from '../../notices/read';
 import { notices } from '../../notices/tables';
+import { readPages } from '../readInBatches';
 import { ownRows, type AreaTreatments } from '../treatment';
 
 const formatWhen = (at: string, timeZone: string): string =>
@@ -11,18 +12,15 @@ const formatWhen = (at: string, timeZone: string): string =>
 
 /** As the user reads them in the app. */
 async function* exportNotices(ctx: Context, user: Viewer): AsyncGenerator<object[]> {
-  let cursor: string | undefined;
-  do {
-    const { items, next } = await listNotices(ctx, user, cursor);
-    yield items.map((notice) => ({
+  for await (const page of readPages((cursor) => listNotices(ctx, user, cursor))) {
+    yield page.map((notice) => ({
       id: notice.id,
       createdAt: notice.at,
       text: noticeText(notice, formatWhen),
       link: notice.link,
       isSeen: !notice.isNew,
     }));
-    cursor = next ?? undefined;
-  } while (cursor);
+  }
 }
 
 /** Others' notices about the user hold no name, and go on to read "Former user". */
