@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { done, id, instant, requiredText } from './fields';
+import { done, editVersion, id, instant, requiredText } from './fields';
 import { appText, ownText } from './texts';
 
 /** A message to the operators, with their answer once there is one. */
 export const appeal = z.object({
   id,
   text: ownText,
+  version: editVersion,
   sentAt: instant,
   answer: appText.nullable(),
 });

@@ -3,7 +3,16 @@ import { POOLS } from '../age';
 import { STANDINGS } from './access';
 import { appeal } from './appeals';
 import { endpoint } from './endpoint';
-import { done, id, idParams, instant, pageOf, pageQuery, requiredText } from './fields';
+import {
+  done,
+  id,
+  idParams,
+  instant,
+  pageOf,
+  pageQuery,
+  requiredText,
+  seenVersion,
+} from './fields';
 import { REPORT_SUBJECTS, reportForm } from './reports';
 
 /** An account as an operator's lists name it. A deleted one goes by a pseudonym. */
@@ -114,6 +123,7 @@ export const moderationApi = {
     ...operatorWrite,
     path: '/api/operator/appeals/:id/answer',
     summary: 'Answer an appeal; its sender reads the note',
+    body: reasonForm.extend({ version: seenVersion }),
   }),
   log: endpoint({
     ...operatorRead,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { address } from './accounts';
 import { appeal } from './appeals';
 import { endpoint } from './endpoint';
-import { day, id, idParams, pageOf, pageQuery, text } from './fields';
+import { day, editVersion, id, idParams, pageOf, pageQuery, seenVersion, text } from './fields';
 import { youthApi } from './guardians';
 import { matchSummary } from './matchShapes';
 import {
@@ -17,6 +17,8 @@ import {
 const accountCase = party.extend({
   address: z.string(),
   birthDate: day,
+  /** Of the birth date. */
+  version: editVersion,
   cityName: z.string(),
   hasPhoto: z.boolean(),
   isOperator: z.boolean(),
@@ -80,7 +82,7 @@ export const accountModerationApi = {
     ...operatorWrite,
     path: '/api/operator/accounts/:id/birth-date',
     summary: 'Correct or confirm a birth date, which lifts the block of a store’s age check',
-    body: reasonForm.extend({ birthDate: day }),
+    body: reasonForm.extend({ birthDate: day, version: seenVersion }),
   }),
   matches: endpoint({
     ...operatorRead,

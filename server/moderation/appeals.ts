@@ -2,7 +2,7 @@ import type { Appeal } from '@core/api/appeals';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import type { Party } from '@core/api/moderation';
-import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { accountMailJob } from '../accounts/accountMail';
 import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
@@ -10,6 +10,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { enqueue } from '../jobs/queue';
+import { requireVersion, versionOf } from '../repeats/versions';
 import { recordAction } from '../reports/recordAction';
 import { appeals } from '../reports/tables';
 import { describeParties, isOthersCase } from './parties';
@@ -26,7 +27,9 @@ const IS_UNANSWERED = isNull(appeals.answer);
 export const awaitsAnswerBy = (operator: Viewer): SQL | undefined =>
   and(IS_UNANSWERED, isOthersCase(operator, appeals.userId));
 
-const toAppeal = (row: typeof appeals.$inferSelect): Appeal => ({
+const appealColumns = { ...getTableColumns(appeals), version: versionOf(appeals.text) };
+
+const toAppeal = (row: typeof appeals.$inferSelect & { version: number }): Appeal => ({
   ...row,
   sentAt: row.sentAt.toISOString(),
 });
@@ -43,13 +46,13 @@ export async function sendAppeal(ctx: Context, viewer: Viewer, text: string): Pr
 export async function latestAppeal({ db }: Context, userId: string): Promise<Appeal | null> {
   const isCurrent = sql`(${appeals.answeredAt} < greatest(${users.suspendedAt}, ${users.ageMismatchAt})) is not true`;
   const [latest] = await db
-    .select({ appeal: appeals })
+    .select(appealColumns)
     .from(appeals)
     .innerJoin(users, eq(users.id, appeals.userId))
     .where(and(eq(appeals.userId, userId), isCurrent))
     .orderBy(desc(appeals.sentAt))
     .limit(1);
-  return latest ? toAppeal(latest.appeal) : null;
+  return latest ? toAppeal(latest) : null;
 }
 
 export async function listAppeals(
@@ -59,7 +62,7 @@ export async function listAppeals(
 ): Promise<Page<Appeal & { sender: Party }>> {
   const after = readCursor(cursor, instantAndId);
   const rows = await ctx.db
-    .select()
+    .select(appealColumns)
     .from(appeals)
     .where(
       and(awaitsAnswerBy(operator), after && sql`(${appeals.sentAt}, ${appeals.id}) > ${after}`),
@@ -80,15 +83,17 @@ export async function answerAppeal(
   ctx: Context,
   operator: Viewer,
   appealId: string,
-  answer: string,
+  { note: answer, version }: { note: string; version?: number },
 ): Promise<void> {
   const [answered] = await ctx.db
     .update(appeals)
     .set({ answer, answeredAt: ctx.now })
     .where(and(eq(appeals.id, appealId), awaitsAnswerBy(operator)))
-    .returning({ userId: appeals.userId });
+    .returning(appealColumns);
   if (!answered) throw notFound('message');
-  await enqueue(ctx, accountMailJob, { ...answered, about: 'answered' });
-  await recordAction(ctx, operator, { ...answered, wording: 'Answered {name}', note: answer });
-  ctx.tell([answered.userId], { type: 'changed' });
+  requireVersion(version, answered.version);
+  const { userId } = answered;
+  await enqueue(ctx, accountMailJob, { userId, about: 'answered' });
+  await recordAction(ctx, operator, { userId, wording: 'Answered {name}', note: answer });
+  ctx.tell([userId], { type: 'changed' });
 }

@@ -52,7 +52,9 @@ export const moderationArea: Area = {
     route(moderationApi.appeals, (ctx, { viewer, query }) =>
       listAppeals(ctx, viewer, query.cursor),
     ),
-    decision(moderationApi.answerAppeal, answerAppeal),
+    route(moderationApi.answerAppeal, (ctx, { viewer, params, body }) =>
+      finished(answerAppeal(ctx, viewer, params.id, body)),
+    ),
     route(moderationApi.log, (ctx, { viewer, query }) => listActions(ctx, viewer, query)),
 
     route(accountModerationApi.find, async (ctx, { viewer, body }) => {

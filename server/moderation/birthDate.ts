@@ -3,6 +3,7 @@ import { Refusal } from '@core/api/errors';
 import { dayIn, type Day } from '@core/time';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { requireVersion } from '../repeats/versions';
 import { recordAction } from '../reports/recordAction';
 import { changeAccount } from '../standing/changeAccount';
 import { requireInSight } from './parties';
@@ -12,9 +13,9 @@ export async function correctBirthDate(
   ctx: Context,
   operator: Viewer,
   userId: string,
-  { birthDate, note }: { birthDate: Day; note: string },
+  { birthDate, note, version }: { birthDate: Day; note: string; version?: number },
 ): Promise<void> {
-  await requireInSight(ctx, userId);
+  requireVersion(version, (await requireInSight(ctx, userId)).version);
   const user = await loadViewer(ctx, userId);
   const today = dayIn(user.city.timeZone, ctx.now);
   const age = ageOn(today, birthDate);

@@ -1,13 +1,14 @@
 /** Whom an operator may see, and under what name. */
 import { notFound } from '@core/api/errors';
 import type { Party } from '@core/api/moderation';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { compact, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { pseudonymFor } from '../privacy/pseudonym';
+import { versionOf } from '../repeats/versions';
 import { appeals, operatorActions, reports } from '../reports/tables';
 import { personColumns } from '../visibility/people';
 
@@ -28,9 +29,9 @@ export function isOthersCase(operator: Viewer, concerned: PgColumn): SQL {
 export async function requireInSight(
   { db }: Context,
   userId: string,
-): Promise<typeof users.$inferSelect> {
+): Promise<typeof users.$inferSelect & { version: number }> {
   const [user] = await db
-    .select()
+    .select({ ...getTableColumns(users), version: versionOf(users.birthDate) })
     .from(users)
     .where(and(eq(users.id, userId), IS_IN_SIGHT))
     .for('no key update');

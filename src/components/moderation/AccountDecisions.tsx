@@ -37,7 +37,10 @@ export default function AccountDecisions({ account }: Props): ReactNode {
         label={account.disputedAge ? 'Settle birth date' : 'Correct birth date'}
         effect="This lifts a block by the store’s age check. A change across 18 cancels planned matches, entries and unconfirmed results. An adult who becomes a youth needs a guardian. Their points, courts, events and Club data are hidden, and return if you correct the date back."
         send={(body) =>
-          call(accountModerationApi.correctBirthDate, { params, body: { ...body, birthDate } })
+          call(accountModerationApi.correctBirthDate, {
+            params,
+            body: { ...body, birthDate, version: account.version },
+          })
         }
       >
         <WhenField mode="date" label="Date of birth" value={birthDate} onChange={setPickedDay} />

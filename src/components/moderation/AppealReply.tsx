@@ -10,7 +10,7 @@ interface Props {
   appeal: Appeal;
 }
 
-export default function AppealReply({ appeal: { id, text, answer } }: Props): ReactNode {
+export default function AppealReply({ appeal: { id, text, answer, version } }: Props): ReactNode {
   return (
     <>
       <Words selectable>{text}</Words>
@@ -22,7 +22,9 @@ export default function AppealReply({ appeal: { id, text, answer } }: Props): Re
           noteLabel="Your answer"
           isShared
           effect="This closes the message. It changes nothing on the account."
-          send={(body) => call(moderationApi.answerAppeal, { params: { id }, body })}
+          send={(body) =>
+            call(moderationApi.answerAppeal, { params: { id }, body: { ...body, version } })
+          }
         />
       )}
     </>

@@ -129,3 +129,19 @@ test('a court whose manager left is found and handed on', async () => {
   expect((await heir.call(courtsApi.mine)).items).toMatchObject([{ id: court.id }]);
   expect(await logOf(heir)).toEqual(['Handed a court to Hel: Quinta da Marinha']);
 });
+
+test('a stale screen neither undoes a colleague’s birth date nor answers a message unread', async () => {
+  const user = await server.addUser();
+  const write = (text) => user.call(appealsApi.send, { body: { text } });
+  await write('I am 40.');
+  const { version, appeal } = await operator.call(api.account, { params: user });
+  await act(api.correctBirthDate, user, { ...aged(40), version });
+  await write('Sorry, 41.');
+
+  for (const stale of [
+    () => act(api.correctBirthDate, user, { ...aged(34), version }),
+    () => act(moderationApi.answerAppeal, appeal, { version: appeal.version }),
+  ])
+    await expect(stale()).rejects.toMatchObject({ code: 'conflict' });
+  expect((await user.call(appealsApi.mine)).appeal.answer).toBeNull();
+});
