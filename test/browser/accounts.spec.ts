@@ -87,8 +87,11 @@ test('a forgotten password is reset by code, and a link survives the sign-in @fi
   await signIn(page, ana.email, 'not my password');
   await expect(shown(page, 'That address and password don’t match.')).toBeVisible();
 
+  await press(page, 'Use a code instead');
+  await expect(shown(page, 'We’ll send a six-digit code')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'E-mail or phone' })).toHaveValue(ana.email);
+  await press(page, 'Back');
   await press(page, 'Forgot password');
-  await fill(page, 'E-mail or phone', ana.email);
   await press(page, 'Send code');
   await fill(page, 'Six-digit code', await server.takeCode(ana.email));
   await fill(page, 'New password', 'a new password');

@@ -108,6 +108,8 @@ test('a guardian follows their children, and revoking clears an app on another s
     await press(guardian, /Leonor: Yes!/);
     await expect(shown(guardian, 'Are you free on Saturday?')).toBeVisible();
     await expect(guardian.getByRole('textbox')).toHaveCount(0);
+    await say(server, leo, tiago, 'Ten o’clock?');
+    await expect(shown(guardian, 'Ten o’clock?')).toBeVisible();
     await snap(guardian, 'child-chat');
 
     await guardian.goto('/guardian');

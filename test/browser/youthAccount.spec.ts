@@ -1,3 +1,4 @@
+import { privacyApi } from '@core/api/privacy';
 import { readFile } from 'node:fs/promises';
 import { DEMO_PASSWORD } from '../../dev/demo/logins';
 import { addCourt } from '../server/courts/anyCourt';
@@ -73,4 +74,33 @@ test('a player changes password and address, takes their data and reads the term
     await snap(page, title);
     await press(page, 'Back');
   }
+});
+
+test('the old address takes back an account that someone else moved @youth', async ({
+  server,
+  open,
+}) => {
+  const ana = await server.addUser();
+  const address = 'intruder@example.org';
+  const move = await ana.call(privacyApi.changeAddress, {
+    body: { address, password: DEMO_PASSWORD },
+  });
+  await server.takeMail(ana.email);
+  await ana.call(privacyApi.finishAddressChange, {
+    params: { id: move.challengeId },
+    body: { code: await server.takeCode(address) },
+  });
+
+  const [link] = (await server.takeMail(ana.email)).text.match(/http\S+/);
+  const page = await open(null, link);
+  await fill(page, 'New password', 'mine again');
+  await snap(page, 'undo-address');
+  await press(page, 'Undo the change');
+  await expect(page.getByRole('tab', { name: 'Ranking' })).toBeVisible();
+
+  await page.goto(link);
+  await fill(page, 'New password', 'and again');
+  await press(page, 'Undo the change');
+  await expect(shown(page, 'This link has been used')).toBeVisible();
+  await snap(page, 'undo-address-spent');
 });
