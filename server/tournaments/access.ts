@@ -4,7 +4,7 @@ import { notFound, Refusal } from '@core/api/errors';
 import type { Day } from '@core/time';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import type { Viewer } from '../accounts/viewer';
+import { isActiveAdult, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { ANY_ONLOOKER, reachable } from '../visibility/reach';
@@ -59,7 +59,13 @@ const organiserInReach = preparedOnce((db) =>
   db
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.id, sql.placeholder('organiserId')), reachable(ANY_ONLOOKER, 'reply')))
+    .where(
+      and(
+        eq(users.id, sql.placeholder('organiserId')),
+        eq(users.pool, 'adult'),
+        reachable(ANY_ONLOOKER, 'reply'),
+      ),
+    )
     .prepare('organiser_in_reach'),
 );
 
@@ -83,7 +89,7 @@ export async function seesPool(ctx: Context, viewer: Viewer, pool: Pool): Promis
 
 /** An organiser's notes may hold their contact. */
 export function notesOf({ about, organiser }: StoredEvent): string {
-  return organiser.standing === 'active' ? about : '';
+  return isActiveAdult(organiser) ? about : '';
 }
 
 async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<boolean> {

@@ -3,14 +3,14 @@ import { EARLY_ACCESS_HOURS } from '@core/club';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { tournaments } from './tables';
 
-/** `paused` while its organiser isn't in good standing. A draw outlasts that, since others played in it. */
+/** `paused` while its organiser isn't an adult in good standing. A draw outlasts that, since others played in it. */
 export type Audience = 'paused' | 'draft' | 'members' | 'everyone';
 
 type Now = Date | Placeholder;
 
 const audience = (now: Now): SQL => sql`case
   when ${tournaments.plan} is not null then 'everyone'
-  when (select standing <> 'active' from users where users.id = tournaments.organiser_id) then 'paused'
+  when (select (standing, users.pool) <> ('active', 'adult') from users where users.id = tournaments.organiser_id) then 'paused'
   when ${tournaments.status} = 'draft' then 'draft'
   when ${tournaments.hasEarlyAccess}
     and ${tournaments.publishedAt} + make_interval(hours => ${EARLY_ACCESS_HOURS}) > ${now} then 'members'

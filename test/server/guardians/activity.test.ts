@@ -44,7 +44,9 @@ test('a guardian sees all that their child does, and of the other youth only a f
   ]);
   expect(JSON.stringify(seen)).not.toMatch(new RegExp(`Secretname|${friend.id}|thoughts`));
   expect(await child.call(chatApi.unread)).toEqual({ count: 1 });
-  expect((await noticesOf(child.guardian))[0]).toMatch(/^Tiago Matos has agreed to meet/);
+  expect((await noticesOf(child.guardian))[0]).toMatch(
+    /^Tiago Matos has agreed a match with Leo on/,
+  );
 });
 
 test('a guardian reads the note of an invite that their child never took up', async () => {
