@@ -24,6 +24,8 @@ type Answer<E extends Endpoint> = E extends { produces: string }
 interface RouteOptions<E extends Endpoint, Prepared> {
   /** Writes run in one transaction unless the handler opens its own; reads run in none. */
   transaction?: boolean;
+  /** False for a large answer that is mostly photos, which takes long to pack and shrinks little. */
+  compress?: false;
   /** Slow work that must hold no connection. It runs first, and the handler gets its result as `prepared`. */
   prepare?: (ctx: Context, call: NoInfer<Call<E>>) => Promise<Prepared>;
 }
@@ -31,6 +33,7 @@ interface RouteOptions<E extends Endpoint, Prepared> {
 export interface Route {
   contract: Endpoint;
   transaction: boolean;
+  compress?: false;
   prepare?: (ctx: Context, call: never) => Promise<unknown>;
   handle: (ctx: Context, call: never) => Promise<unknown>;
 }
@@ -42,9 +45,9 @@ export function route<E extends Endpoint, Prepared = undefined>(
     ctx: Context,
     call: Call<E> & { prepared: NoInfer<Prepared> },
   ) => Promise<NoInfer<Answer<E>>>,
-  { transaction = contract.method !== 'GET', prepare }: RouteOptions<E, Prepared> = {},
+  { transaction = contract.method !== 'GET', ...options }: RouteOptions<E, Prepared> = {},
 ): Route {
-  return { contract, handle, transaction, prepare };
+  return { contract, handle, transaction, ...options };
 }
 
 const ANY_YOUTH = pageReader(null, 'youth', '');
@@ -59,12 +62,13 @@ const amongOwnWrites = queuePerCaller({
 export function mountRoute(
   app: FastifyInstance,
   runtime: Runtime,
-  { contract, handle, transaction, prepare }: Route,
+  { contract, handle, transaction, prepare, compress }: Route,
 ): void {
   app.route({
     method: contract.method,
     url: contract.path,
     bodyLimit: contract.bodyLimit,
+    compress,
     config: { access: contract.access },
     schema: {
       summary: contract.summary,

@@ -77,7 +77,7 @@ export const privacyArea: Area = {
           reply.header('content-disposition', `attachment; filename="${EXPORT_FILE_NAME}"`);
           return data;
         },
-        { transaction: false },
+        { transaction: false, compress: false },
       ),
     ),
     route(privacyApi.deletionWarnings, async (ctx, { viewer }) => ({

@@ -6,6 +6,8 @@ import { photos } from '@server/photos/tables';
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { randomBytes } from 'node:crypto';
+import { get } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
 import { connect } from '../../support/contacts';
@@ -14,6 +16,14 @@ import { openEvent } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile({ settings: { DATABASE_CONNECTIONS: '2' } });
+const startDownload = ({ token }) =>
+  new Promise((resolve) =>
+    get(
+      server.url + privacyApi.exportFile.path,
+      { headers: { authorization: `Bearer ${token}` } },
+      resolve,
+    ),
+  );
 
 test('contacts and notices are named as the app names them', async () => {
   const [ana, rui] = [await server.addUser(), await server.addUser({ name: 'Rui Reis' })];
@@ -52,13 +62,13 @@ test('readers who stall hold no connection, and the rest is read only as they go
       select owner_id, small, medium, large, created_at from photos, generate_series(2, 40)`);
   });
 
-  const stalled = await Promise.all(range(3).map(() => user.send(privacyApi.exportFile)));
+  const stalled = await Promise.all(range(3).map(() => startDownload(user)));
   expect((await user.send(accountsApi.me)).ok).toBe(true);
   await user.call(profileApi.update, { body: { about: 'Written after the download began' } });
 
   const [first, ...abandoned] = stalled;
-  for (const { body } of abandoned) await body.cancel();
-  const { tables } = await first.json();
+  for (const download of abandoned) download.destroy();
+  const { tables } = await json(first);
   const image = `data:image/webp;base64,${large.toString('base64')}`;
   expect(tables.photos.filter((exported) => exported.image === image)).toHaveLength(40);
   expect(tables.profiles[0].about).toBe('Written after the download began');
