@@ -8,10 +8,12 @@ import { writeToken } from '../storage/tokenVault';
 const RESUME_WAIT_MS = 3000;
 
 // However a sign-in ends, what it fetched goes with it.
-useSession.subscribe(({ account }, before) => {
+useSession.subscribe(({ account, token }, before) => {
   if (!before.account || account?.id === before.account.id) return;
   queryClient.getQueryCache().clear();
   void persistOptions.persister.removeClient();
+  // A token that the server refused. One that couldn't be read may still be good.
+  if (!account && token) void writeToken(null);
 });
 
 export async function beginSession({ account, token }: SignedIn): Promise<void> {
