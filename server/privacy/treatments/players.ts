@@ -1,5 +1,7 @@
+import { SPORTS } from '@core/profile';
+import { markLevelsStale } from '../../players/markLevelsStale';
 import { listings, profiles, staleLevels } from '../../players/tables';
-import { deleteRows, exportFields, ownRows, type AreaTreatments } from '../treatment';
+import { exportFields, ownRows, type AreaTreatments } from '../treatment';
 
 export const playersTreatments: AreaTreatments = {
   tables: [
@@ -7,7 +9,12 @@ export const playersTreatments: AreaTreatments = {
     {
       table: staleLevels,
       onExport: { because: 'A row only asks for a level to be measured, and lasts a minute.' },
-      onDeletion: deleteRows(staleLevels.userId),
+      // The self-ratings go, and opponents' levels rested on them.
+      onDeletion: (ctx, user) =>
+        markLevelsStale(
+          ctx,
+          SPORTS.map((sport) => ({ userId: user.id, sport })),
+        ),
     },
     {
       ...ownRows(listings.userId),
