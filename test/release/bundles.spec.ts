@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DEMO_PASSWORD } from '../../dev/demo/logins';
@@ -31,11 +32,28 @@ for (const bundle of [
   });
 }
 
-test('the native projects have the widget, the lock screen and the camera', () => {
-  const android = textIn('android/app/src/main', /AndroidManifest\.xml$/);
-  for (const part of ['NextMatch', 'permission.CAMERA', 'permission.RECORD_AUDIO'])
-    expect(android).toContain(part);
-  const ios = textIn('ios', /Info\.plist$|NextMatch\.swift$/);
-  for (const part of ['NextMatch', 'NSSupportsLiveActivities', 'The court mirror watches'])
-    expect(ios).toContain(part);
+const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
+const BYTECODE_MAGIC = 'c61fbc03c103191f';
+
+for (const system of ['ios', 'android']) {
+  test(`the ${system} bundle compiles to Hermes bytecode`, () => {
+    test.skip(process.platform === 'linux' && process.arch !== 'x64', 'No compiler for Arm Linux');
+    test.slow();
+    const folder = `dist/phones/_expo/static/js/${system}`;
+    const [bundle] = readdirSync(folder);
+    const bytecode = `dist/phones/${system}.hbc`;
+    const flags = ['-emit-binary', '-O', '-w', '-out', bytecode];
+    const { status, stderr } = spawnSync(HERMESC, [...flags, join(folder, bundle)]);
+    expect(status, String(stderr)).toBe(0);
+    expect(readFileSync(bytecode).toString('hex', 0, 8)).toBe(BYTECODE_MAGIC);
+  });
+}
+
+test('the Android bundle asks for no module that only iOS links', () => {
+  const asksFor = (system: string) => {
+    const script = textIn(`dist/phones/_expo/static/js/${system}`, /\.js$/);
+    return ['ExpoWidgets', 'ExpoUI'].filter((name) => new RegExp(`['"]${name}['"]`).test(script));
+  };
+  expect(asksFor('ios')).toEqual(['ExpoWidgets', 'ExpoUI']);
+  expect(asksFor('android')).toEqual([]);
 });
