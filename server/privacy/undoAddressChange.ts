@@ -47,7 +47,7 @@ export async function undoAddressChange(
   if (!former) {
     throw new Refusal(
       'invalid',
-      `This link has been used, or is over ${ADDRESS_UNDO_DAYS} days old. Sign in, or write to us from Contact.`,
+      `This link has been used, or is over ${ADDRESS_UNDO_DAYS} days old. Sign in, or contact us.`,
     );
   }
   const { id, userId, address } = former;

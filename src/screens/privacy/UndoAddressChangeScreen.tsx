@@ -50,7 +50,7 @@ export default function UndoAddressChangeScreen({
         autoComplete="new-password"
         onSubmitEditing={form.submit}
       />
-      <Action kind="quiet" label="Contact" onPress={() => navigation.navigate('Contact')} />
+      <Action kind="quiet" label="Contact us" onPress={() => navigation.navigate('Contact')} />
     </PageFrame>
   );
 }
