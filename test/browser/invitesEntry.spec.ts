@@ -100,6 +100,6 @@ test('on a trip, the form has that city, its clock, its days and its members @cl
     ]);
 
   const hers = await open(yuki);
-  await enterBy(hers, '/club/travel', 'Invite Ana Silva');
+  await enterBy(hers, '/club/travel?view=visitors', 'Invite Ana Silva');
   await expect(suggestions(hers)).toHaveCount(2);
 });
