@@ -1,10 +1,12 @@
 /** An event's results where they meet the players' own logs. */
 import { matchesApi } from '@core/api/matches';
 import { rankingApi } from '@core/api/ranking';
+import { fixturePlansApi } from '@core/api/schedule';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { voidMatch } from '@server/matches/answers';
 import { expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';
+import { answer } from '../../support/invites';
 import {
   confirm,
   dispute,
@@ -206,6 +208,20 @@ test('an event takes no result from outside its dates', async () => {
   for (const playedOn of ['2020-03-08', '2027-03-05', '2027-03-10']) {
     await expect(enter('6-2 7-5', { playedOn })).rejects.toMatchObject({ field: 'playedOn' });
   }
+});
+
+test('it does take the day that a league’s players agreed on', async () => {
+  const { ana, rui, event, enter } = await final({ format: 'league' });
+  const params = { id: event.id, no: 0 };
+  const plan = await ana.call(fixturePlansApi.propose, {
+    params,
+    body: { startsAt: '2027-03-22T18:00:00Z' },
+  });
+  await answer(rui, plan, 'accepted');
+  server.clock.set('2027-03-24T12:00:00Z');
+  await expect(enter('6-2 7-5', { playedOn: '2027-03-23' })).rejects.toThrow('outside');
+  await enter('6-2 7-5', { playedOn: '2027-03-22' });
+  expect(await historyOf(ana)).toMatchObject([{ playedOn: '2027-03-22' }]);
 });
 
 test('an adult organiser’s entry ranks youths in their own pool, and doesn’t name the organiser', async () => {
