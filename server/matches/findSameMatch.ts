@@ -15,7 +15,7 @@ const DAYS_APART = 6;
 /** An event's result often bears its round's day, and not the day on which it was played. */
 const DAYS_APART_IN_EVENT = 30;
 
-interface Search {
+export interface Search {
   /** The sender's answer, once they have been asked. */
   isSameMatch?: boolean;
   /** The match that the telling corrects. */
@@ -62,10 +62,12 @@ function isAlike(match: Match, telling: Telling): boolean {
   return isSameResult(match, telling) && (isOfEvent || daysApart(match, telling) <= DAYS_APART);
 }
 
-/** Whatever its score: of the telling's plan or fixture, or played in an event that very day. */
-function sharesOrigin(match: Match, { inviteId, fixtureId, playedOn }: Telling): boolean {
-  if (match.organiserId && match.playedOn === playedOn) return true;
-  return [inviteId, fixtureId].some((id) => id && [match.inviteId, match.fixtureId].includes(id));
+/** Whatever its score: of the telling's plan or fixture, or an event's result that may be mistyped. */
+function sharesOrigin(match: Match, telling: Telling): boolean {
+  const mostDays = match.status === 'confirmed' ? 0 : DAYS_APART;
+  if (match.organiserId && daysApart(match, telling) <= mostDays) return true;
+  const origins = [match.inviteId, match.fixtureId];
+  return [telling.inviteId, telling.fixtureId].some((id) => id && origins.includes(id));
 }
 
 function question(match: Match, telling: Telling): Refusal {

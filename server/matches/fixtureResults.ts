@@ -5,9 +5,12 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { pick, xor } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
-import { findSameMatch } from './findSameMatch';
+import { findSameMatch, isRepeatOf, type Search } from './findSameMatch';
+import { moveNotes } from './lines';
 import { addMatch, moveMatch } from './store';
 import { matches, type Match, type Telling } from './tables';
+
+type FixtureResult = Telling & { fixtureId: string };
 
 async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | undefined> {
   const [match] = await db
@@ -93,22 +96,36 @@ async function correct(ctx: Context, actor: Actor, match: Match, result: Telling
   return moveMatch(ctx, 'correct', actor, match, { ...result, logged });
 }
 
+/** The match that a result is: its fixture's, unless a correction shows it to be another. */
+async function findMatchFor(
+  ctx: Context,
+  actor: Actor,
+  result: FixtureResult,
+  search: Search,
+): Promise<Match | undefined> {
+  const linked = await lockMatchOf(ctx, result.fixtureId);
+  if (!linked) return findSameMatch(ctx, result, search);
+  const hasSamePlayers = xor(playerIdsOf(linked.lineUp), playerIdsOf(result.lineUp)).length === 0;
+  if (hasSamePlayers && (linked.status === 'void' || isRepeatOf(linked, result))) return linked;
+
+  const other = await findSameMatch(ctx, result, { ...search, exceptId: linked.id });
+  if (hasSamePlayers && !other) return linked;
+  const { status } = await detach(ctx, actor, linked);
+  if (other && status === 'withdrawn') await moveNotes(ctx, linked, other);
+  return other;
+}
+
 /**
  * Brings a fixture's one match in step with its result. Returns the day that it was played, which
  * is the players' own where they had logged this result.
  */
 export async function recordFixtureResult(
   ctx: Context,
-  result: Telling & { fixtureId: string },
-  search: { isSameMatch?: boolean; days: Day[] },
+  result: FixtureResult,
+  search: Search,
 ): Promise<Day> {
   const actor: Actor = { as: 'event', userId: result.reporterId };
-  let match = await lockMatchOf(ctx, result.fixtureId);
-  if (match && xor(playerIdsOf(match.lineUp), playerIdsOf(result.lineUp)).length > 0) {
-    await detach(ctx, actor, match);
-    match = undefined;
-  }
-  match ??= await findSameMatch(ctx, result, search);
+  let match = await findMatchFor(ctx, actor, result, search);
   if (!match) {
     if (await areAllInPool(ctx, result)) await addMatch(ctx, actor, result);
     return result.playedOn;

@@ -56,6 +56,16 @@ test('a result that its players logged for another day is asked about, and count
   expect(await points()).toEqual([30, 5]);
 });
 
+test('a mistyped result that is corrected joins the players’ own match, with its notes', async () => {
+  const { ana, enter, logAndConfirm, points } = await final();
+  const id = await logAndConfirm();
+  await writeNote(ana, await enter('6-2 7-6'), 'Windy');
+  await expect(enter('6-2 7-5')).rejects.toMatchObject({ field: 'isSameMatch' });
+  await enter('6-2 7-5', { isSameMatch: true });
+  expect(await historyOf(ana)).toMatchObject([{ id, hasNote: true }]);
+  expect(await points()).toEqual([30, 5]);
+});
+
 test('the same result in two fixtures is two matches', async () => {
   const { ana, event } = await final({ format: 'league', isTwiceRound: true });
   await event.enter(0, '6-2 7-5');

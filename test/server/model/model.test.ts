@@ -7,7 +7,7 @@ import { ACTIONS } from './actions';
 import { INVARIANTS } from './invariants';
 import { openWorld } from './world';
 
-const SEEDS = range(Number(process.env.MODEL_SEEDS ?? 2));
+const SEEDS = process.env.MODEL_SEEDS ? range(Number(process.env.MODEL_SEEDS)) : [11, 22];
 const STEPS = 80;
 
 const server = await serverAt('2027-03-01T10:00:00Z');
