@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
+import { appText } from './texts';
 
 export const serviceApi = {
   health: endpoint({
@@ -15,10 +16,10 @@ export const serviceApi = {
     summary: 'Who runs this server, and what it offers',
     access: 'public',
     reply: z.object({
-      publicUrl: z.string(),
+      publicUrl: appText,
       sendsSms: z.boolean(),
-      operator: z.object({ name: z.string(), address: z.string(), email: z.string() }),
-      mapTiles: z.object({ url: z.string(), credit: z.string() }).nullable(),
+      operator: z.object({ name: appText, address: appText, email: appText }),
+      mapTiles: z.object({ url: appText, credit: appText }).nullable(),
     }),
   }),
   openApi: endpoint({

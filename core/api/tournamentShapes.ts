@@ -26,6 +26,7 @@ import {
   editVersion,
   id,
   level,
+  line,
   person,
   requiredLine,
   seenVersion,
@@ -123,10 +124,10 @@ export const tournamentSummary = tournamentSettings
   .extend(shown.shape);
 export type TournamentSummary = z.infer<typeof tournamentSummary>;
 
-export const entrantName = requiredLine(LONGEST_NAME, 'Enter a name.').refine(
-  (name) => withoutContacts(name) === name,
-  'Leave phone numbers and e-mail out of a name. Others can read it.',
-);
+/** A phone number or address beside it is left out, since others read it. */
+export const entrantName = line(LONGEST_NAME)
+  .overwrite((name) => withoutContacts(name).replace(/\s+/g, ' ').trim())
+  .min(1, 'Enter a name.');
 
 /** An account holder, or a guest. */
 export const entryPlayer = z.union(

@@ -5,8 +5,10 @@ import type { Page, Person } from '@core/api/fields';
 import type { Stretch } from '@core/chat';
 import { firstName } from '@core/text';
 import { eq } from 'drizzle-orm';
-import type { Viewer } from '../accounts/viewer';
+import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { invites, seats } from '../invites/tables';
+import { lockComing, withdrawQuietly } from '../invites/withdraw';
 import { nameOnly, type PersonRow } from '../visibility/people';
 import { loadChats } from './listChats';
 import { loadStretch } from './readMessages';
@@ -47,8 +49,17 @@ export async function readYouthChat(
   return { ...stretch, other: nameSender(other) };
 }
 
-/** Takes a message out of its thread for everyone. One that is gone already is no error. */
+async function removeProposal(ctx: Context, inviteId: string, senderId: string): Promise<void> {
+  const sender = await loadViewer(ctx, senderId);
+  for await (const locked of lockComing(ctx, sender, eq(seats.inviteId, inviteId)))
+    await withdrawQuietly(ctx, sender, locked);
+  await ctx.db.update(invites).set({ note: '' }).where(eq(invites.id, inviteId));
+}
+
+/** Takes a message out of its thread for everyone, with any match that it proposed. One that is gone already is no error. */
 export async function removeMessage(ctx: Context, messageId: string): Promise<void> {
   const [removed] = await ctx.db.delete(messages).where(eq(messages.id, messageId)).returning();
-  if (removed) await tellThreadChanged(ctx, removed.threadId);
+  if (!removed) return;
+  if (removed.inviteId) await removeProposal(ctx, removed.inviteId, removed.senderId);
+  await tellThreadChanged(ctx, removed.threadId);
 }

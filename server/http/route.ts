@@ -7,6 +7,7 @@ import { contextOf, inTransaction, type Context, type Runtime } from '../context
 import { LONGEST_WAIT_MS } from '../db/connect';
 import { answerOnce, requestIdHeader, takesRequestId } from '../repeats/answerOnce';
 import { queuePerCaller } from '../turns';
+import { undeclaredTexts } from '../visibility/text/findTexts';
 import { limitText, pageReader } from '../visibility/text/limitText';
 
 export interface Exchange {
@@ -59,11 +60,18 @@ const amongOwnWrites = queuePerCaller({
   longestWaitMs: LONGEST_WAIT_MS,
 });
 
+function requireDeclaredText({ method, path, access, reply }: Endpoint): void {
+  const undeclared = reply && access !== 'operator' ? undeclaredTexts(reply) : [];
+  if (undeclared.length > 0)
+    throw new Error(`${method} ${path} must say who may read ${undeclared.join(', ')}`);
+}
+
 export function mountRoute(
   app: FastifyInstance,
   runtime: Runtime,
   { contract, handle, transaction, prepare, compress }: Route,
 ): void {
+  requireDeclaredText(contract);
   app.route({
     method: contract.method,
     url: contract.path,

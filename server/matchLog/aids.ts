@@ -53,8 +53,15 @@ export async function listUsualPlayers(ctx: Context, viewer: Viewer): Promise<Pe
     ...connectedIds,
   ]);
 
+  const inReach = new Set([viewer.id, ...people.map(({ id }) => id)]);
   const seats = [
-    ...lines.flatMap(({ lineUp, side }) => [...lineUp[otherSide(side)], ...lineUp[side]]),
+    ...lines.flatMap(({ lineUp, side, event }) => {
+      // Otherwise an organiser, or someone out of reach, may have written the guests' names.
+      const offersGuests = !event && playerIdsOf(lineUp).every((id) => inReach.has(id));
+      return [...lineUp[otherSide(side)], ...lineUp[side]].filter(
+        (seat) => offersGuests || 'userId' in seat,
+      );
+    }),
     ...connectedIds.map((userId) => ({ userId })),
   ];
   const inOrder = seats.map((seat) =>

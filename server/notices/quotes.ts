@@ -44,7 +44,7 @@ export function fillQuotes(wording: string, stored: Quotes, readable: Quotes): s
     const name = readable[key]?.name;
     if (!name) return '';
     const text = withoutMarks(name);
-    return comma + (name === stored[key]?.name ? text : lowerFirst(text));
+    return comma + (name === stored[key]?.name || comma ? text : lowerFirst(text));
   });
   return upperFirst(filled);
 }

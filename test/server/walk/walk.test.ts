@@ -20,7 +20,7 @@ function expectedStatus(who: string, expectation: Expectation, request: object) 
   if (who === 'guardian') return guardian;
   if (who === 'blocked')
     return blocked ?? (adult === 200 && JSON.stringify(request).includes(owner.id) ? 404 : adult);
-  if (access === 'public') return others;
+  if (access === 'public') return who === 'pendingYouth' ? (expectation.others ?? youth) : others;
   if (SIGNED_OUT.includes(who)) return 401;
   return access === 'account' ? others : 403;
 }

@@ -60,6 +60,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
         route: tournamentsApi.publicPage,
         input: { params: { slug } },
         ...everyone,
+        youth: readers.youth,
         access: 'public',
       },
       {

@@ -1,0 +1,136 @@
+import { blocksApi } from '@core/api/blocks';
+import { chatApi } from '@core/api/chat';
+import { courtsApi } from '@core/api/courts';
+import { endpoint } from '@core/api/endpoint';
+import { moderationApi } from '@core/api/moderation';
+import { profileApi } from '@core/api/profile';
+import { drawsApi } from '@core/api/tournamentDraws';
+import { tournamentsApi } from '@core/api/tournaments';
+import { mountRoute, route } from '@server/http/route';
+import fastify from 'fastify';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { seenBy, singles } from '../../support/invites';
+import { noticesOf } from '../../support/notices';
+import { addOperator } from '../../support/operators';
+import { eventForm, openEvent } from '../../support/tournaments';
+import { addCourt, uploadPhoto } from '../courts/anyCourt';
+import { serverForFile } from '../serverForFile';
+
+const server = await serverForFile();
+const operator = await addOperator(server);
+
+async function report(reporter, api, params) {
+  await reporter.call(api.report, { params, body: { reason: 'abuse' } });
+  const { items } = await operator.call(moderationApi.queue);
+  const cases = await Promise.all(
+    items.map(({ id }) => operator.call(moderationApi.report, { params: { id } })),
+  );
+  return cases.find(({ subjectId }) => subjectId === params.id)!;
+}
+
+test('a route whose reply has undeclared text can’t be mounted', () => {
+  const reply = z.object({ items: z.array(z.object({ motto: z.string().nullable() })) });
+  const contract = endpoint({
+    method: 'GET',
+    path: '/mottos',
+    summary: '',
+    access: 'active',
+    reply,
+  });
+  expect(() =>
+    mountRoute(
+      fastify(),
+      {} as never,
+      route(contract, async () => ({ items: [] })),
+    ),
+  ).toThrow('GET /mottos must say who may read .items.*.motto');
+});
+
+test('real addresses and dates are taken, and a youth reads the address whole', async () => {
+  const written = {
+    address: 'Rua de Cedofeita, 22 - 4050-174 Porto',
+    about: 'Saison 01.04.2027 - 30.09.2027',
+  };
+  const { params } = await addCourt(await server.addUser(), written);
+  const youth = await server.addYouth();
+  expect(await youth.call(courtsApi.get, { params })).toMatchObject({ ...written, about: '' });
+  expect(await youth.guardian.call(courtsApi.get, { params })).toMatchObject(written);
+});
+
+test('a child gets a court’s number and a guest’s initials, and their guardian and an operator the rest', async () => {
+  const [organiser, youth] = [await server.addUser(), await server.addYouth()];
+  const event = await openEvent(organiser, {
+    ageBand: 'u16',
+    format: 'knockout',
+    name: 'DM @coach',
+  });
+  await event.admit(youth);
+  await event.addGuests(['Text Me']);
+  await event.draw();
+  const court = 'Court 2, message me on 912 345 678';
+  const start = { day: eventForm().startDay, time: '10:00' };
+  await organiser.call(drawsApi.book, { params: { id: event.id, no: 0 }, body: { court, start } });
+
+  expect(await event.get(youth)).toMatchObject({
+    name: 'DM •••',
+    entries: [{ name: 'Yan Youth' }, { name: 'T.M.' }],
+    draw: { bookings: [{ court: 'Court 2' }] },
+  });
+  expect((await noticesOf(youth))[0]).toMatch(/^Your match in an event: \S+, Court 2\.$/);
+  expect((await noticesOf(youth.guardian))[0]).toContain(court);
+  const { excerpt, concernsYouth } = await report(youth.guardian, tournamentsApi, event.params);
+  expect(excerpt.split('\n')).toEqual(expect.arrayContaining([court, 'Text Me']));
+  expect(concernsYouth).toBe(true);
+});
+
+test('across a block, names stay as long as they don’t change', async () => {
+  const [manager, player] = [await server.addUser({ name: 'Max Manager' }), await server.addUser()];
+  const { params, body } = await addCourt(manager, { name: 'Jamor', about: 'Six courts' });
+  await player.call(blocksApi.block, { params: manager });
+  const seen = () => player.call(courtsApi.get, { params });
+  expect(await seen()).toMatchObject({
+    name: 'Jamor',
+    address: body.address,
+    about: '',
+    contact: null,
+  });
+
+  await manager.call(courtsApi.update, { params, body: { ...body, name: 'Unblock me' } });
+  await manager.call(profileApi.update, { body: { name: 'Unblock Me' } });
+  expect(await seen()).toMatchObject({ name: 'A court', address: body.address });
+  expect((await player.call(blocksApi.list)).items).toMatchObject([{ name: 'Max Manager' }]);
+});
+
+test('removing a proposal takes its note and calls its match off', async () => {
+  const [sender, child] = [await server.addYouth(), await server.addYouth()];
+  const body = { ...singles(), opponentIds: [child.id], note: 'A threat' };
+  const message = await sender.call(chatApi.propose, { params: child, body });
+  const { id, excerpt } = await report(child, chatApi, message);
+  expect(excerpt).toBe('Proposed a match\nA threat');
+  await operator.call(moderationApi.removeContent, { params: { id }, body: { note: 'Abuse' } });
+  expect(await seenBy(child, { id: message.inviteId })).toMatchObject({
+    note: '',
+    isCancelled: true,
+  });
+});
+
+test('a report keeps a photo that was replaced, until it closes', async () => {
+  const manager = await server.addUser();
+  const photoId = await uploadPhoto(manager);
+  const { params, body } = await addCourt(manager, { photoIds: [photoId] });
+  const { id, photoIds } = await report(await server.addUser(), courtsApi, params);
+  await manager.call(courtsApi.update, {
+    params,
+    body: { ...body, name: 'Innocent', photoIds: [] },
+  });
+  const statusOfCopy = async () =>
+    (await operator.send(moderationApi.reportedPhoto, { params: { id, photoId } })).status;
+
+  expect([photoIds, await statusOfCopy()]).toEqual([[photoId], 200]);
+  expect((await operator.call(moderationApi.report, { params: { id } })).context).toMatchObject([
+    { label: 'Now', text: expect.stringContaining('Innocent') },
+  ]);
+  await operator.call(moderationApi.closeReport, { params: { id }, body: { note: 'Mended' } });
+  expect(await statusOfCopy()).toBe(404);
+});
