@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { done, idParams, queryNumber } from './fields';
 import { invite, timeAndCourt } from './invites';
+import { appText } from './texts';
 
 const fixtureParams = idParams.extend({ no: queryNumber.int().min(0) });
-const calendarAddress = z.object({ url: z.string().nullable() });
+const calendarAddress = z.object({ url: appText.nullable() });
 
 export const scheduleApi = {
   list: endpoint({
