@@ -31,6 +31,7 @@ const PARTS = {
   ],
   'Taking it with you, or leaving': [
     'In Settings you can download all your data, or delete your account. Deleting happens at once. Confirmed matches, places in draws and the stars of reviews stay as “Former user”, so that others keep their results. Reported words are kept without your name until the report is closed.',
+    'When you change your e-mail or phone number, we keep the old one for a week, so that it can undo the change.',
     'To correct your date of birth, write to us from Contact.',
   ],
 };
