@@ -37,9 +37,14 @@ async function startRunner({ transact }: Runtime, options: RunnerOptions): Promi
   const stop = (): void => void runner.stop().catch(noop);
   // The request may have taken a job, and its answer been lost. The pause lets the other workers' fail too.
   events.once('worker:getJob:error', () => setTimeout(stop, RETRY_MS));
+  // Not `runner.promise`, which never settles once a second batch has followed one that failed.
+  const workersEnded = new Promise((resolve) => {
+    events.once('pool:gracefulShutdown:complete', resolve);
+    events.once('pool:gracefulShutdown:error', resolve);
+  });
   return {
     stop,
-    stopped: runner.promise,
+    stopped: workersEnded.then(stop),
     handBack: () =>
       transact(async (db) => {
         await db.execute(sql`select graphile_worker.force_unlock_workers(array[${poolId}])`);

@@ -1,18 +1,14 @@
 import { accountsApi } from '@core/api/accounts';
 import { openPool, transactionsOn } from '@server/db/connect';
-import { delay, noop } from 'es-toolkit';
+import { delay, noop, range } from 'es-toolkit';
 import { EventEmitter, once } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import { whileUnreachable } from '../support/database';
+import { countJobs, PATIENTLY } from './delivery/queued';
 import { serverForFile } from './serverForFile';
 
 const post = new EventEmitter();
-const mailer = {
-  send: vi.fn(async () => {
-    post.emit('handed in');
-    await once(post, 'taken');
-  }),
-};
+const mailer = { send: vi.fn(({ to }) => once(post, `taken for ${to}`)) };
 const server = await serverForFile({ settings: { LOG_LEVEL: 'silent' }, parts: { mailer } });
 
 test('a connection that dies as its transaction begins leaves room for another', async () => {
@@ -27,22 +23,24 @@ test('a connection that dies as its transaction begins leaves room for another',
   await pool.end();
 });
 
-test('a mail that leaves while the database is away is marked as sent once it is back', async () => {
-  const { email } = await server.addUser();
-  await Promise.all([
-    once(post, 'handed in'),
-    server.nobody.call(accountsApi.requestCode, { body: { address: email } }),
-  ]);
+test('mails that leave while the database is away are marked as sent once it is back, and jobs go on', async () => {
+  const [later, ...early] = await Promise.all(range(5).map(() => server.addUser()));
+  const requestCode = ({ email }) =>
+    server.nobody.call(accountsApi.requestCode, { body: { address: email } });
+  const untilHandedIn = (count) =>
+    expect.poll(() => mailer.send, PATIENTLY).toHaveBeenCalledTimes(count);
+  await Promise.all(early.map(requestCode));
+  await untilHandedIn(early.length);
 
   await whileUnreachable(server.databaseUrl, async () => {
-    post.emit('taken');
-    await delay(500);
+    for (const { email } of early) {
+      post.emit(`taken for ${email}`);
+      await delay(300);
+    }
   });
 
-  const unsent = () =>
-    server.act(({ db }) =>
-      db.execute(`select from graphile_worker.jobs where task_identifier = 'send_code'`),
-    );
-  await vi.waitFor(async () => expect((await unsent()).rowCount).toBe(0), { timeout: 20_000 });
-  expect(mailer.send).toHaveBeenCalledOnce();
+  await expect.poll(() => countJobs(server, 'send_code'), PATIENTLY).toBe(0);
+  await requestCode(later);
+  await untilHandedIn(early.length + 1);
+  post.emit(`taken for ${later.email}`);
 });
