@@ -13,6 +13,7 @@ import { acceptEntry } from '@server/tournaments/entries/answer';
 import { addEntrants } from '@server/tournaments/entries/organise';
 import { publishTournament, setPublicLink } from '@server/tournaments/lifecycle';
 import { loadEvent } from '@server/tournaments/stored';
+import { addDays } from 'date-fns/addDays';
 import { and, arrayContains, eq } from 'drizzle-orm';
 import { chance } from './chance';
 
@@ -50,7 +51,12 @@ export async function openDemoEvent(
     contact: { phone: '', email: 'events@letcord.test' },
     ...form,
   });
-  await publishTournament(ctx, organiser, id);
+  // One that began in the past was published by then.
+  await publishTournament(
+    { ...ctx, now: addDays(ctx.now, days[0] < 0 ? days[0] - 1 : 0) },
+    organiser,
+    id,
+  );
   await setPublicLink(ctx, organiser, id, true);
   await addEntrants(ctx, organiser, id, [
     ...sides.map((side) => ({ players: side.map((player) => ({ id: player.id })) })),
