@@ -4,7 +4,7 @@ import { playersApi } from '@core/api/players';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import type { ReactNode } from 'react';
 import UnblockAction from '@/components/chat/UnblockAction';
-import { ItemRow, ListFrame, Panel, ReportAction, Row } from '@/components/common';
+import { ItemRow, ListFrame, Panel, ReportAction } from '@/components/common';
 import { useServerList } from '@/hooks';
 import { call } from '@/services/api/client';
 
@@ -20,15 +20,13 @@ export default function BlockedPlayersScreen(): ReactNode {
             person={player}
             title={player.name}
             end={
-              <Row gap="xs">
-                <ReportAction
-                  title={`Report ${player.name}`}
-                  send={(body) => call(playersApi.report, { params: { id: player.id }, body })}
-                />
-                <UnblockAction playerId={player.id} />
-              </Row>
+              <ReportAction
+                title={`Report ${player.name}`}
+                send={(body) => call(playersApi.report, { params: { id: player.id }, body })}
+              />
             }
           />
+          <UnblockAction playerId={player.id} />
         </Panel>
       )}
       empty={{
