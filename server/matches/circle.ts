@@ -10,7 +10,7 @@ import { preparedOnce } from '../db/prepared';
 import { MATCH_COUNTS, matches, matchPlayers } from './tables';
 
 /** A circle stops growing here, so that measuring it costs the same in a city of any size. */
-export const RESULTS_PER_CIRCLE = 5000;
+export const RESULTS_PER_CIRCLE = 2000;
 const PLAYERS_PER_QUERY = 25;
 
 export interface Circle {

@@ -30,6 +30,7 @@ const CSS = `
 nav{display:flex;flex-wrap:wrap;gap:8px;margin-bottom:16px}
 nav a{padding:10px 14px;border:1px solid var(--court);border-radius:8px;font-weight:700;text-decoration:none}
 nav a[aria-current=true]{background:var(--court);color:white}
+small{display:block}
 th,td:first-child{white-space:nowrap}`;
 
 const linkTo = ({ season, ...params }: Address, cursor?: string): string =>
@@ -70,9 +71,6 @@ function Rungs({ rungs, hasClasses }: { rungs: Rung[]; hasClasses: boolean }): R
         <tr>
           <th>#</th>
           <th>Player</th>
-          <th className="number">
-            <abbr title="Won and lost">W–L</abbr>
-          </th>
           {hasClasses && <th className="number">Class</th>}
           <th className="number">Points</th>
         </tr>
@@ -81,8 +79,10 @@ function Rungs({ rungs, hasClasses }: { rungs: Rung[]; hasClasses: boolean }): R
         {rungs.map((rung) => (
           <tr key={rung.position}>
             <td>{rung.position}</td>
-            <td>{publicName(rung)}</td>
-            <td className="number">{`${rung.won}–${rung.lost}`}</td>
+            <td>
+              {publicName(rung)}
+              <small>{`${rung.won} won · ${rung.lost} lost`}</small>
+            </td>
             {hasClasses && <td className="number">{classForPoints(rung.points)}</td>}
             <td className="number">{rung.points}</td>
           </tr>

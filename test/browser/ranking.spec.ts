@@ -42,7 +42,7 @@ test(
     await page.goto(`/r/${CITIES.lisbon}/tennis/singles`);
     await snap(page, 'ranking-public');
     await page.getByRole('link', { name: `${season} season` }).click();
-    await expect(page.getByRole('row', { name: '1 Ana S. 5–0 150' })).toBeVisible();
+    await expect(page.getByRole('row', { name: '1 Ana S. 5 won · 0 lost 150' })).toBeVisible();
   },
 );
 

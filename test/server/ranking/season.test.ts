@@ -47,8 +47,10 @@ describe('22 one-set wins over one friend in a day', async () => {
         /(<[^>]*>)+/g,
         ' ',
       );
-    expect(await textOf({})).toContain('1 Nuno 22–0 1 660');
-    expect(await textOf({ season })).toContain('1 Ana 5–0 150 2 Nuno 22–0 120');
+    expect(await textOf({})).toContain('1 Nuno 22 won · 0 lost 1 660');
+    expect(await textOf({ season })).toContain(
+      '1 Ana 5 won · 0 lost 150 2 Nuno 22 won · 0 lost 120',
+    );
   });
 
   test('are on no public page that a youth may open, and show no new name across a block', async () => {
