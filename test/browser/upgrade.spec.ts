@@ -7,7 +7,7 @@ import { version } from '../../package.json';
 import { RELEASES, restoreDatabase, upgradeServer } from '../released/releases';
 import { clientFor } from '../support/client';
 import { bubble, composer, savedOnDevice } from './chatting';
-import { test as base, expect, shown } from './fixtures';
+import { test as base, expect, press, shown } from './fixtures';
 import { moveTo } from './moveTo';
 
 for (const release of RELEASES) {
@@ -58,7 +58,15 @@ for (const release of RELEASES) {
     hasSignal = true;
     await page.goto(`/chats/${threadId}`);
     await expect(composer(page)).toHaveValue('Half a thought');
-    await expect.poll(() => savedOnDevice(page), { timeout: 60_000 }).not.toContain('"queuedAt"');
+    // The two have an event's result on that day and an unplayed fixture, so the server asks.
+    await moveTo(page, '/history');
+    await press(page, 'Fix and send');
+    await press(page, 'Send to Marta');
+    for (const question of ['Already logged?', 'Played in an event?']) {
+      await expect(shown(page, question)).toBeVisible();
+      await press(page, 'No, another match');
+    }
+    await expect.poll(() => savedOnDevice(page)).not.toContain('"queuedAt"');
 
     const { items: messages } = await ana.call(chatApi.messages, { params: { id: threadId } });
     expect(messages.filter(({ text }) => text === 'Written without a signal')).toHaveLength(1);
