@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { scheduleNotificationAsync } from 'expo-notifications';
+import { dismissNotificationAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { createLiveActivity } from 'expo-widgets';
 import { Platform } from 'react-native';
-import { openLockScreen } from '@/services/lockScreen';
+import { clearLeftCard, openLockScreen } from '@/services/lockScreen';
 
 /** Each headline that the system was given, and whether it was there to stay. */
 function handedOver() {
@@ -30,4 +30,22 @@ test('the lock screen follows a session in order, and ends on its summary', asyn
     ['9 strokes', true],
     ['12 strokes', false],
   ]);
+});
+
+test('a killed session’s card doesn’t claim to go on, and the next start takes it down', async () => {
+  await openLockScreen()!({ sequence: 1, phase: 'paused', strokeCount: 2, detail: '' });
+  if (Platform.OS === 'android') {
+    const [{ identifier, content }] = scheduleNotificationAsync.mock.lastCall;
+    expect(content.sticky).toBe(false);
+    await clearLeftCard();
+    expect(dismissNotificationAsync).toHaveBeenCalledWith(identifier);
+  } else {
+    const { start, getInstances } = createLiveActivity();
+    const left = start.mock.results.at(-1).value;
+    const [, staleDate] = left.update.mock.lastCall;
+    expect(Math.round((staleDate - Date.now()) / 60_000)).toBe(30);
+    getInstances.mockReturnValue([left]);
+    await clearLeftCard();
+    expect(left.end).toHaveBeenLastCalledWith('immediate');
+  }
 });

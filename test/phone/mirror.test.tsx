@@ -1,11 +1,13 @@
 /** The phone's side of a live session, against stand-ins built from the native libraries' types. */
+import Bugsnag from '@bugsnag/expo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { HybridFrameConverter } from 'react-native-vision-camera';
 import LiveSession from '@/components/mirror/live/LiveSession';
 import { startSession } from '@/services/mirror/runningSession';
 import { useMirror } from '@/stores/mirror';
 import { useOutbox } from '@/stores/outbox';
 import { landmarksAt } from '../support/mirror/madeUpPlayer';
+import { setAppState } from './system';
 
 const mockPhone = { onFrame: null, cards: [], openFrames: 0, isListening: false };
 
@@ -19,7 +21,6 @@ jest.mock('@/components/common/Sheet', () => () => null);
 jest.mock('@/services/lockScreen', () => ({
   openLockScreen: () => (card) => mockPhone.cards.push(card),
 }));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///pose' }) }) },
 }));
@@ -81,12 +82,6 @@ async function film(ms) {
   }
 }
 
-const setAppState = (state) =>
-  act(async () => {
-    AppState.currentState = state;
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
-  });
-
 function Live() {
   const running = useMirror((mirror) => mirror.running);
   return running && <LiveSession session={running} onEnded={() => {}} />;
@@ -115,3 +110,32 @@ test('a phone counts from its frames, pauses while locked, and ends with the sum
     { payload: { strokes: [{ type: 'serve' }, { type: 'backhand' }] } },
   ]);
 }, 120_000);
+
+test('a frame that can’t be read stops the camera, is reported once, and can be resumed from', async () => {
+  jest.useFakeTimers({ now: 0 });
+  startSession(false);
+  render(<Live />);
+  await screen.findByText('Looking for you');
+  const convert = jest.spyOn(HybridFrameConverter, 'convertFrameToImage').mockImplementation(() => {
+    throw new Error('Unknown pixel format');
+  });
+
+  await film(1500);
+  expect(screen.getByText('The camera stopped')).toBeOnTheScreen();
+  expect(Bugsnag.notify).toHaveBeenCalledTimes(1);
+  expect(mockPhone.openFrames).toBe(0);
+
+  convert.mockRestore();
+  await act(async () => fireEvent.press(screen.getByText('Resume')));
+  await film(500);
+  expect(screen.getByText('Following you')).toBeOnTheScreen();
+});
+
+test('the second half of a double tap on Start doesn’t end the session', async () => {
+  jest.useFakeTimers({ now: 0 });
+  startSession(false);
+  render(<Live />);
+  await act(() => jest.advanceTimersByTimeAsync(400));
+  await act(async () => fireEvent.press(screen.getByText('End session')));
+  expect(useMirror.getState().running).not.toBeNull();
+});

@@ -12,10 +12,15 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@bugsnag/expo', () => ({ isStarted: () => true, notify: jest.fn() }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('react-native-vision-camera', () => ({ Camera: 'Camera', useFrameOutput: jest.fn() }));
 jest.mock('expo-audio', () => ({ useAudioStream: jest.fn() }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-camera', () => {
   const unasked = [
     { granted: false, canAskAgain: true, status: 'undetermined' },
@@ -45,7 +50,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-widgets', () => {
   const widget = { updateTimeline: jest.fn(), reload: jest.fn() };
   const activity = { update: jest.fn(), end: jest.fn() };
-  const activities = { getInstances: () => [], start: jest.fn(() => activity) };
+  const activities = { getInstances: jest.fn(() => []), start: jest.fn(() => activity) };
   return { createWidget: () => widget, createLiveActivity: () => activities };
 });
 jest.mock('react-native-android-widget', () => ({
@@ -55,6 +60,8 @@ jest.mock('react-native-android-widget', () => ({
 }));
 jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn(async () => 2),
+  STATUS_AVAILABLE: 2,
+  status: jest.fn(async () => 2),
   registerHeadlessTask: jest.fn(),
   scheduleTask: jest.fn(),
   finish: jest.fn(),
@@ -66,4 +73,5 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(async () => {}),
 }));

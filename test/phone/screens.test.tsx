@@ -1,12 +1,24 @@
 import { accountsApi } from '@core/api/accounts';
+import { chatApi } from '@core/api/chat';
 import { Refusal } from '@core/api/errors';
 import { playersApi } from '@core/api/players';
+import { tournamentsApi } from '@core/api/tournaments';
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { refreshServerData } from '@/services/api/cache';
-import { launch, settle } from './launch';
+import { toast } from '@/stores/prompts';
+import { dateTimeFormatWithout } from '../support/oldZoneList';
+import { launch, press, settle } from './launch';
 import { RECORDING, startStandIn } from './standIn';
+
+// Android 8 and 9 don't know this zone, so on Android every screen is shown in it.
+if (Platform.OS === 'android') {
+  Intl.DateTimeFormat = dateTimeFormatWithout('Europe/Kyiv');
+  const inKyiv = (key: string, value: unknown) => (key === 'timeZone' ? 'Europe/Kyiv' : value);
+  Object.assign(RECORDING, JSON.parse(JSON.stringify(RECORDING, inKyiv)));
+}
 
 const visits = Object.entries(RECORDING).flatMap(([login, { screens }]) =>
   Object.entries(screens).map(([pattern, path]) => ({ pattern, path, login })),
@@ -21,11 +33,6 @@ test.each(visits)('$pattern shows its data to the $login', async ({ path, login 
   ).toEqual([]);
   expect(screen.queryAllByLabelText('Loading').length).toBe(0);
 });
-
-async function press(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
 
 test('a refused sign-in says why; an accepted one keeps its token in the secure store', async () => {
   const standIn = startStandIn('player');
@@ -51,4 +58,37 @@ test('a list stays, under the offline banner, when the server can’t be reached
   await settle();
   expect(screen.getByText(/offline/i)).toBeOnTheScreen();
   expect(screen.getByText(standIn.recorded(playersApi.search).items[0].name)).toBeOnTheScreen();
+});
+
+test('a link from a mail opens its screen', async () => {
+  await launch(startStandIn('player').account, 'https://letcord.test/settings');
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['a player', '/players/:id', /^More options$/],
+  ['an event', '/tournaments/:id', /^More$/],
+  ['a message', '/chats/:id', /: Rude words/],
+])('the report on %s opens in the modal that its menu is in', async (_, pattern, menu) => {
+  const { account, answer, recorded } = startStandIn('player');
+  const page = recorded(chatApi.messages);
+  const theirs = page.items.find(({ sender }) => sender.id !== account.id);
+  answer(chatApi.messages, { ...page, items: [{ ...theirs, inviteId: null, text: 'Rude words' }] });
+  answer(tournamentsApi.get, { ...recorded(tournamentsApi.get), isOrganiser: false });
+  await launch(account, visits.find((visit) => visit.pattern === pattern)!.path);
+
+  await press(menu);
+  const { instance } = screen.UNSAFE_getByType(Modal);
+  await press(/^Report/);
+  expect(screen.getByRole('button', { name: 'Send report' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Modal).instance === instance).toBe(true);
+});
+
+test('a toast reaches the screen reader once', async () => {
+  await launch(startStandIn('player').account, '/settings');
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  act(() => toast('Saved'));
+  // Android reads a live region, which iOS doesn't have.
+  expect(screen.UNSAFE_getByProps({ role: 'status', 'aria-live': 'polite' })).toBeDefined();
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['Saved', { queue: true }]] : []);
 });

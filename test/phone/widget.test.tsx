@@ -1,3 +1,4 @@
+import Bugsnag from '@bugsnag/expo';
 import { Refusal } from '@core/api/errors';
 import { scheduleApi } from '@core/api/schedule';
 import { beforeEach, expect, jest, test } from '@jest/globals';
@@ -79,3 +80,19 @@ test.each([
   await end();
   expect(await linkAt('2027-01-10T12:01Z')).toBe(NOTHING);
 });
+
+test.each([
+  ['restricted', 0, 0],
+  ['turned off', 1, 0],
+  ['available', 2, 1],
+])(
+  'a task that can’t start while refresh is %s (%i) sends %i reports',
+  async (_, status, reports) => {
+    jest.mocked(Bugsnag.notify).mockClear();
+    jest.mocked(BackgroundFetch.status).mockResolvedValueOnce(status);
+    jest.mocked(BackgroundFetch.configure).mockRejectedValueOnce(new Error(String(status)));
+    startWidget();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(Bugsnag.notify).toHaveBeenCalledTimes(reports);
+  },
+);
