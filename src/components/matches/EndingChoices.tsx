@@ -4,10 +4,7 @@ import type { ReactNode } from 'react';
 import { ChipChoices, optionsFrom } from '../common';
 import type { ScoreCellsProps } from './ScoreCells';
 
-interface Props extends Pick<ScoreCellsProps, 'names' | 'draft' | 'onChange'> {
-  /** A player's own log. An event's result is a third party's, and needs a winner. */
-  isLog?: boolean;
-}
+type Props = Pick<ScoreCellsProps, 'names' | 'draft' | 'onChange' | 'isLog'>;
 
 const EVENT_ENDINGS = { completed: 'Played out', retired: 'Retired', walkover: 'Walkover' };
 const LOG_ENDINGS = { ...EVENT_ENDINGS, walkover: 'They didn’t come', unfinished: 'Time ran out' };

@@ -28,6 +28,8 @@ export interface ScoreCellsProps {
   renderPlayers?: (side: Side) => ReactNode[];
   /** Why the score was refused on sending. */
   error?: string;
+  /** A player's own log. Unlike an event's result, it needs no winner. */
+  isLog?: boolean;
 }
 
 const RING = 2;
@@ -38,9 +40,11 @@ export default function ScoreCells({
   onChange,
   renderPlayers,
   error,
+  isLog,
 }: ScoreCellsProps): ReactNode {
   const colors = useColors();
   const reading = judgeDraft(draft);
+  const winner = reading.ok && !(isLog && draft.ending === 'walkover') && reading.score.winner;
   const mistake = mistakeSoFar(draft);
   const marked = markedCell(draft);
   const setWinners = filledSets(draft).map((set) => winnerOfSet(set, draft.format));
@@ -75,7 +79,7 @@ export default function ScoreCells({
               </Words>,
             ]
           }
-          tag={reading.ok && reading.score.winner === side && <WinnerTag />}
+          tag={winner === side && <WinnerTag />}
         >
           {sets.map((set) => cell(side, set))}
         </SideLine>

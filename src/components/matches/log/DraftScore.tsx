@@ -53,6 +53,7 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
   return (
     <>
       <ScoreCells
+        isLog
         names={sideNames(draft)}
         draft={draft.score}
         onChange={(score) => change({ score })}

@@ -12,9 +12,10 @@ interface Props {
 }
 
 function askToConfirm({ whyUnranked, event }: MatchDetail, reporter: string): string {
-  if (whyUnranked) return `${reporter} entered this result. Is it right?`;
-  const question = `${reporter} entered this result as ranked, so it earns points. Is it right?`;
-  return event ? question : `${question} If you agreed on a friendly, dispute it.`;
+  const question = `${reporter} entered this result. Is it right?`;
+  if (whyUnranked) return question;
+  const ranked = `${question} It is ranked, so it earns points.`;
+  return event ? ranked : `${ranked} If you agreed on a friendly, dispute it.`;
 }
 
 function explain(match: MatchDetail): string | null {
