@@ -3,14 +3,16 @@ import { Refusal } from '@core/api/errors';
 import type { ListFile } from '@core/api/tournamentEntries';
 import { sumBy } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import { unparse } from 'papaparse';
-import readXlsxFile from 'read-excel-file/node';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { parseWorkbook } from './parseWorkbook';
 
 // A sheet converted from .xls can have 8 MB of empty rows.
 const MOST_UNPACKED_BYTES = 10_000_000;
 const MOST_CELLS = 2_000_000;
 // Deflate packs at most a thousand to one, so a step overshoots the limit by a megabyte at worst.
 const STEP_BYTES = 1024;
+/** Other requests are served in between. */
+const BYTES_PER_TURN = 250_000;
 /** Of a cell, or without letters of a row. */
 const ADDRESS = /(?<!xmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
 
@@ -18,9 +20,9 @@ export const tooLarge = (): Refusal =>
   new Refusal('too_large', 'This file holds too much for a list. Copy its names and paste them.');
 
 /** Counts what really comes out, since the sizes that an archive states may be false. */
-function unpack(bytes: Buffer): Map<string, Buffer> {
+async function unpack(bytes: Buffer): Promise<Map<string, Buffer>> {
   const parts = new Map<string, Buffer>();
-  let size = 0;
+  let [size, nextPause] = [0, BYTES_PER_TURN];
   const archive = new Unzip((file) => {
     const chunks: Uint8Array[] = [];
     file.ondata = (error, chunk, isLast) => {
@@ -35,6 +37,9 @@ function unpack(bytes: Buffer): Map<string, Buffer> {
   for (let at = 0; at < bytes.length; at += STEP_BYTES) {
     archive.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
     if (size > MOST_UNPACKED_BYTES) throw tooLarge();
+    if (size < nextPause) continue;
+    nextPause = size + BYTES_PER_TURN;
+    await nextTurn();
   }
   return parts;
 }
@@ -54,19 +59,14 @@ function cellsSpanned(part: Buffer): number {
 
 /** The sheets that hold anything, with tabs between cells. None if it isn't a workbook. */
 export async function readWorkbook(bytes: Buffer): Promise<ListFile['sheets']> {
-  try {
-    const parts = unpack(bytes);
-    if (sumBy([...parts.values()], cellsSpanned) > MOST_CELLS) throw tooLarge();
-    const measured = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
-    return (await readXlsxFile(measured))
-      .filter(({ data }) => data) // A chart's sheet has none.
-      .map(({ sheet, data }) => ({
-        name: sheet,
-        text: unparse(data, { delimiter: '\t', newline: '\n' }),
-      }))
-      .filter(({ text }) => text.trim());
-  } catch (error) {
+  const parts = await unpack(bytes).catch((error) => {
     if (error instanceof Refusal) throw error;
-    return [];
-  }
+    return null;
+  });
+  if (!parts) return [];
+  if (sumBy([...parts.values()], cellsSpanned) > MOST_CELLS) throw tooLarge();
+  await nextTurn();
+  const sheets = await parseWorkbook(zipSync(Object.fromEntries(parts), { level: 0 }));
+  if (!sheets) throw tooLarge();
+  return sheets.filter(({ text }) => text.trim());
 }

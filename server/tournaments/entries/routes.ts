@@ -25,7 +25,7 @@ export const entryRoutes = [
   route(entriesApi.setSeeds, (ctx, { viewer, params, body }) =>
     finished(setSeeds(ctx, viewer, params.id, body.entryIds)),
   ),
-  route(entriesApi.readFile, (_, { body }) => readListFile(Buffer.from(body.base64, 'base64')), {
+  route(entriesApi.readFile, (ctx, { viewer, body }) => readListFile(ctx, viewer, body.base64), {
     transaction: false,
   }),
 ];

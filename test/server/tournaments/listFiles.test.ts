@@ -1,5 +1,6 @@
 import { entriesApi } from '@core/api/tournamentEntries';
 import { readEntrants } from '@core/tournament';
+import { zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
@@ -9,8 +10,8 @@ import { serverForFile } from '../serverForFile';
 const server = await serverForFile();
 const organiser = await server.addUser();
 
-const readFile = (bytes) =>
-  organiser.call(entriesApi.readFile, { body: { base64: Buffer.from(bytes).toString('base64') } });
+const readFile = (bytes, by = organiser) =>
+  by.call(entriesApi.readFile, { body: { base64: Buffer.from(bytes).toString('base64') } });
 
 test.each(['utf-8', 'windows-1252', 'utf-16'])(
   'a file in %s keeps its accents',
@@ -56,10 +57,24 @@ test.each([
     workbook({ List: '<row r="90000"><c r="XFD90000"><v>1</v></c></row>' }),
     'too_large',
   ],
+  ['holds too much text', workbook({ List: [['a'.repeat(3_000_000)]] }), 'too_large'],
+  ['has broken XML', workbook({ List: '<row r="1"><c r="A1"></row>' }), 'invalid'],
+  ['is another kind of archive', zipSync({ 'content.xml': Buffer.from('<a/>') }), 'invalid'],
   ['is cut off', workbook({ List: [['Bo']] }).subarray(0, 200), 'invalid'],
 ])('a workbook that %s is refused', async (_, bytes, code) => {
   await expect(readFile(bytes)).rejects.toMatchObject({
     code,
     reason: expect.stringMatching(/paste/),
   });
+});
+
+test('one account has 30 files read in an hour, refused ones included', async () => {
+  const eager = await server.addUser();
+  for (let sent = 0; sent < 30; sent++) {
+    await expect(readFile('Bo\n'.repeat(110_000), eager)).rejects.toMatchObject({
+      code: 'too_large',
+    });
+  }
+  await expect(readFile('Bo', eager)).rejects.toMatchObject({ code: 'too_many' });
+  expect((await readFile('Bo')).text).toBe('Bo');
 });
