@@ -1,4 +1,5 @@
 /** Hides phone numbers, mail and web addresses and handles in a name or a street address. */
+import { digitsOf, hasPhoneDigits } from '@core/text/phoneDigits';
 import { isSupportedCountry, isValidPhoneNumber } from 'libphonenumber-js/mobile';
 import { parse } from 'tldts';
 
@@ -29,18 +30,15 @@ const STREET_NUMBERS = new RegExp(
   String.raw`^(?:\d{1,5}(?:-\d{1,3})?(?:, | - | – ))?(?:${POSTCODE})$`,
 );
 const DIGIT_RUN = /\+?\(?\p{Nd}(?:(?:[^\p{L}\p{Nd}]{0,3}| ?\p{L} ?)\p{Nd})*/gu;
-const FEWEST_PHONE_DIGITS = 7;
 const MOST_LOOSE_DIGITS = 8;
 
-const digitsOf = (text: string): string => text.replace(/\P{Nd}/gu, '');
 const undated = (text: string): string => text.replace(DATES, '');
 
 function maskNumbers(text: string, country: string): string {
   const isMobile = (part: string): boolean =>
     isSupportedCountry(country) && isValidPhoneNumber(digitsOf(part), country);
   const isPhone = (run: string): boolean =>
-    isMobile(run) ||
-    (digitsOf(undated(run)).length >= FEWEST_PHONE_DIGITS && !STREET_NUMBERS.test(run));
+    isMobile(run) || (hasPhoneDigits(undated(run)) && !STREET_NUMBERS.test(run));
   const masked = text.replace(DIGIT_RUN, (run) => (isPhone(run) ? MASK : run));
   // A number can also be spread between words.
   const postcode = undated(masked).match(POSTCODES)?.at(-1) ?? '';
