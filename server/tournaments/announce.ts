@@ -64,14 +64,32 @@ export function announce(
   );
 }
 
+const DEPARTURES = {
+  left: {
+    adult: '{name} left {event}.',
+    guardian: '{name}’s child left {event}.',
+    child: 'An entrant left {event}.',
+  },
+  declined: {
+    adult: '{name} declined to play in {event}.',
+    guardian: '{name}’s child declined to play in {event}.',
+    child: 'An entrant declined to play in {event}.',
+  },
+  withdrew: {
+    adult: '{name} withdrew from {event}.',
+    guardian: '{name}’s child withdrew from {event}.',
+    child: 'An entrant withdrew from {event}.',
+  },
+};
+
 /** Tells the organiser who is gone. A child's account is never attached, so their guardian is named. */
 export function announceDeparture(
   ctx: Context,
   event: StoredEvent,
-  { entry, by, verb }: { entry: StoredEntry; by: { id: string }; verb: string },
+  { entry, by, how }: { entry: StoredEntry; by: { id: string }; how: keyof typeof DEPARTURES },
 ): Promise<void> {
-  const child = accountIdsOf([entry]).includes(by.id) ? 'An entrant' : '{name}’s child';
-  const wording = `${event.pool === 'adult' ? '{name}' : child} ${verb} {event}.`;
+  const forYouth = accountIdsOf([entry]).includes(by.id) ? 'child' : 'guardian';
+  const wording = DEPARTURES[how][event.pool === 'adult' ? 'adult' : forYouth];
   return announce(ctx, event, { to: [event.organiserId], wording, by });
 }
 

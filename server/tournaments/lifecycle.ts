@@ -58,11 +58,11 @@ export async function saveProgress(
   ctx: Context,
   event: StoredEvent,
   draw: Draw,
-  endsNow: boolean = false,
+  { endsNow = false, by = event.organiser }: { endsNow?: boolean; by?: { id: string } } = {},
 ): Promise<void> {
   for (const [kind, ids] of Object.entries(drawNews(requireDraw(event), draw))) {
     const to = followersOf(event.entries.filter(({ id }) => ids.includes(id)));
-    await announce(ctx, event, { to, wording: NEWS[kind as keyof DrawNews], by: event.organiser });
+    await announce(ctx, event, { to, wording: NEWS[kind as keyof DrawNews], by });
   }
   const { outcomes, isOver, leaders, champions } = settleDraw(draw);
   await callOffPlans(ctx, event.id, (no) => endsNow || outcomes[no].state !== 'ready');
@@ -85,7 +85,7 @@ export async function cutShort(
   const event = await lockOwn(ctx, viewer, id);
   const draw = requireDraw(event);
   if (isCutShort ? event.status === 'finished' : !event.isCutShort) return;
-  await saveProgress(ctx, event, draw, isCutShort);
+  await saveProgress(ctx, event, draw, { endsNow: isCutShort });
   const wording = isCutShort ? '{event} was ended early.' : '{event} goes on after all.';
   await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
 }

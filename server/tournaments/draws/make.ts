@@ -16,8 +16,9 @@ import { withRoundDays } from './schedule';
 import { seedOrder } from './seeding';
 
 const LEFT_OUT = {
-  asked: 'your request wasn’t answered',
-  invited: 'not everyone in your entry had agreed',
+  asked: 'The draw for {event} was made without you, because your request wasn’t answered.',
+  invited:
+    'The draw for {event} was made without you, because not everyone in your entry had agreed.',
 };
 
 /** Those who withdrew leave with the old draw, and so do its courts and times. */
@@ -56,9 +57,8 @@ export async function drawTournament(ctx: Context, viewer: Viewer, id: string): 
   const wording = 'The draw for {event} is out.';
   await announce(ctx, event, { to: followersOf(seeded), wording, by: viewer });
   if (event.plan) return;
-  for (const [state, why] of Object.entries(LEFT_OUT)) {
+  for (const [state, missed] of Object.entries(LEFT_OUT)) {
     const to = followersOf(event.entries.filter((entry) => stateOf(entry) === state));
-    const missed = `The draw for {event} was made without you, because ${why}.`;
     await announce(ctx, event, { to, wording: missed, by: viewer });
   }
 }

@@ -45,10 +45,12 @@ export async function dropEntry(
 ): Promise<void> {
   await ctx.db.delete(entries).where(eq(entries.id, entry.id));
   if (!event.plan) await recountPlaces(ctx, event);
-  const wording = `Your entry to {event} was ${entry.isAccepted ? 'removed' : 'declined'}.`;
+  const wording = entry.isAccepted
+    ? 'Your entry to {event} was removed.'
+    : 'Your entry to {event} was declined.';
   await announce(ctx, event, { to: followersOf([entry]), wording, by });
-  const verb = isInvitedTo(by, entry) ? 'declined to play in' : 'left';
-  await announceDeparture(ctx, event, { entry, by, verb });
+  const how = isInvitedTo(by, entry) ? 'declined' : 'left';
+  await announceDeparture(ctx, event, { entry, by, how });
 }
 
 export async function removeEntry(

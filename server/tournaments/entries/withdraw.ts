@@ -33,11 +33,13 @@ export async function changeWithdrawal(
       keptPlace: Boolean(changed.draw.keptPlace?.includes(entry.id)),
     })
     .where(eq(entries.id, entry.id));
-  await saveProgress(ctx, event, changed.draw);
+  await saveProgress(ctx, event, changed.draw, { by });
 
-  const wording = `Your entry was ${isWithdrawn ? 'withdrawn from' : 'put back in'} {event}.`;
+  const wording = isWithdrawn
+    ? 'Your entry was withdrawn from {event}.'
+    : 'Your entry was put back in {event}.';
   await announce(ctx, event, { to: followersOf([entry]), wording, by });
-  if (isWithdrawn) await announceDeparture(ctx, event, { entry, by, verb: 'withdrew from' });
+  if (isWithdrawn) await announceDeparture(ctx, event, { entry, by, how: 'withdrew' });
 }
 
 /** Players may withdraw themselves; only the organiser puts anyone back. */

@@ -41,6 +41,17 @@ test('a withdrawal names who, and opponents hear of the walkover and of its undo
   expect(await heardBy(bo)).toContain('your match is on again');
 });
 
+test('an organiser who plays hears of the walkover that a withdrawal gives them', async () => {
+  const { organiser, ana, event } = await eventOfThree({ format: 'league' });
+  await organiser.call(entriesApi.add, {
+    params: { id: event.id },
+    body: { entrants: [{ players: [{ id: organiser.id }] }] },
+  });
+  await event.draw();
+  await withdraw(ana, await event.entryOf(ana));
+  expect(await heardBy(organiser)).toContain('You have a walkover in River Open');
+});
+
 test('both sides hear of a walkover that the organiser enters', async () => {
   const { bo, cy, event } = await eventOfThree({ format: 'knockout' });
   await event.draw();
