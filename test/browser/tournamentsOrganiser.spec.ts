@@ -163,6 +163,12 @@ test('an organiser picks a workbook’s sheet and columns, and its seeds stay as
   const event = await openEvent(organiser, { format: 'knockout' });
   const page = await open(organiser, `/tournaments/${event.id}/entrants`);
   await press(page, 'Paste a list');
+  await fill(page, 'Names', 'Ana, Porto\nRui, Braga');
+  await expect(shown(page, '“Ana, Porto” was read as “Porto Ana”.')).toBeVisible();
+  await snap(page, 'event-import-comma');
+  await page.getByRole('radio', { name: 'Ana' }).first().click();
+  await expect(page.getByRole('checkbox', { name: 'Rui', exact: true })).toBeChecked();
+
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Pick an Excel or CSV file');
   const buffer = workbook({

@@ -2,12 +2,19 @@
 import { compact, maxBy, uniqBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { Discipline } from '../../profile';
-import { isLabel, readEntry, wordCount } from './readEntry';
+import { isClub, isLabel, isTeamLabel, readEntry, wordCount } from './readEntry';
 import { readHeading, type Heading } from './readHeading';
 import type { Line } from './splitLines';
 import { withoutContacts } from './withoutContacts';
 
-export type ColumnRole = 'name' | 'surname' | 'partner' | 'partnerSurname' | 'seed';
+export type ColumnRole =
+  | 'name'
+  | 'surname'
+  | 'secondSurname'
+  | 'partner'
+  | 'partnerSurname'
+  | 'partnerSecondSurname'
+  | 'seed';
 
 export interface SheetLayout {
   /** The line of the headings, or 0 without any. */
@@ -25,7 +32,6 @@ const LINES_ABOVE_AT_MOST = 10;
 const LINES_SAMPLED = 30;
 const WIDEST_SHEET = 60;
 const HIGHEST_LIKELY_SEED = 16;
-const CLUB = /\b(?:[A-Z]?T[CV]|CT|[Cc]lube?|[Tt][eéê]nn?is|[Pp][aá]del)\b/;
 
 export const widthOf = (lines: Line[]): number =>
   Math.min(WIDEST_SHEET, Math.max(0, ...lines.map(({ cells }) => cells.length)));
@@ -46,7 +52,7 @@ export function findHeader(lines: Line[]): Line | undefined {
 
 /** A column's first filled cells, and what most of them are like. */
 interface Sample extends Record<
-  `is${'Text' | 'OneWord' | 'Pairs' | 'Numbers' | 'Clubs'}`,
+  `is${'Text' | 'OneWord' | 'Pairs' | 'Numbers' | 'Clubs' | 'Teams'}`,
   boolean
 > {
   column: number;
@@ -71,7 +77,8 @@ function sample(lines: Line[], column: number): Sample {
     isOneWord: mostly((cell) => wordCount(nameIn(cell)) === 1),
     isPairs: mostly((cell) => readEntry(cell, 'doubles').players.length === 2),
     isNumbers: mostly((cell) => /^\d{1,3}$/.test(cell)),
-    isClubs: mostly((cell) => CLUB.test(cell)),
+    isClubs: mostly(isClub),
+    isTeams: mostly(isTeamLabel),
   };
 }
 
@@ -80,7 +87,12 @@ export function guessByHeadings(header: Line, body: Line[], discipline?: Discipl
     ...readHeading(header.cells[column] ?? ''),
     ...sample(body, column),
   }));
-  const filled = all.filter(({ cells }) => cells.length > 0);
+  // Straight after "Apellido 1", "Apellido 2" is the same person's.
+  const surnameAfter = (before?: Sample): Sample | undefined =>
+    before && [0, 1].every((step) => all[before.column + step]?.kind === 'surname')
+      ? all[before.column + 1]
+      : undefined;
+  const filled = all.filter(({ cells }, at) => cells.length > 0 && !surnameAfter(all[at - 1]));
   const under = (kind: Heading['kind'], isPartner = false) =>
     filled.filter((column) => column.kind === kind && column.isPartner === isPartner);
   const unknown = all.filter(({ kind, isText }) => kind === 'unknown' && isText);
@@ -98,7 +110,7 @@ export function guessByHeadings(header: Line, body: Line[], discipline?: Discipl
     });
   });
   // Beside one name, "Team" is their club and "Dupla" their partner.
-  const spare = [...under('team'), ...under('surname'), ...unknown];
+  const spare = [...under('team'), ...under('surname'), ...unknown].filter(({ isText }) => isText);
   const name = people.at(0)?.first ?? spare.at(0);
   const surname = people.at(0)?.second;
   const lacksPartner = discipline === 'doubles' && people.length < 2 && !name?.isPairs;
@@ -110,20 +122,25 @@ export function guessByHeadings(header: Line, body: Line[], discipline?: Discipl
   const isUnused = (column: Sample): boolean =>
     !compact(used).some((other) => other === column || repeats(other, column));
   const mayLackSurname = !surname && name?.isOneWord;
+  // In Brazil, "Apelido" beside a whole name is a nickname.
+  const mayBeNickname =
+    surname && !name?.isOneWord && /apelido/i.test(header.cells[surname.column]);
   return {
     headerLine: header.line,
     columns: {
       name: name?.column,
       surname: surname?.column,
+      secondSurname: surnameAfter(surname)?.column,
       partner: partner?.first?.column,
       partnerSurname: partner?.second?.column,
+      partnerSecondSurname: surnameAfter(partner?.second)?.column,
       seed: under('seed').at(0)?.column,
     },
     isUnclear:
       lacksPartner ||
       people.length + under('team').length === 0 ||
       filled.filter(({ kind }) => /name|given/.test(kind)).some(isUnused) ||
-      Boolean(mayLackSurname && unknown.some(isUnused)),
+      Boolean(mayBeNickname || (mayLackSurname && unknown.some(isUnused))),
   };
 }
 
@@ -147,6 +164,12 @@ export function guessByCells(lines: Line[], discipline?: Discipline): Guess {
     Object.assign(columns, { surname: second, partner: third, partnerSurname: fourth });
   } else if (needsPartner) columns.partner = second;
   else if (isSplit) columns.surname = second;
-  const isUnclear = texts.length > (needsPartner ? 2 : 1) || seeds.length > (seed ? 1 : 0);
+  const mayBeOnePerson =
+    needsPartner &&
+    texts.length === 2 &&
+    texts.some(({ isOneWord }) => isOneWord) &&
+    !all.some(({ isTeams }) => isTeams);
+  const isUnclear =
+    mayBeOnePerson || texts.length > (needsPartner ? 2 : 1) || seeds.length > (seed ? 1 : 0);
   return { headerLine: 0, columns, isUnclear };
 }

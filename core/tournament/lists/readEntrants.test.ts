@@ -71,6 +71,8 @@ test.each([
   ['Ana (maybe)', 1, { line: 1, entrant: 0 }, /“maybe” was left out/],
   ['Bo Li 4', 1, { line: 1, entrant: 0 }, /“4” was left out/],
   ['Ana and Bo', 1, { line: 1, entrant: 0 }, /two people/],
+  ['Ana\nGrupo B', 2, { line: 2, entrant: 1 }, /may not be a name/],
+  ['Ana + partner', 1, { line: 1, entrant: 0 }, /may not be a name/],
   ['Autumn Cup\nAna', 2, { line: 1, entrant: 0 }, /may not be a name/],
   ['1. Ana\n2. Bo\nReserves:\n1. Cy', 3, { line: 4, entrant: 2 }, /waiting list/],
   ['Ana / Bo / Cy', 0, { line: 1 }, /more than two/],
@@ -115,6 +117,10 @@ test.each([
   'Name,Club\n"Simões, Inês",Foz\n"van Dam, Piet",Foz',
   '1. Simões, Inês\n2. van Dam, Piet - paid',
   'Inês Simões, Piet van Dam',
+  'Title,First,Last\nMs,Inês,Simões\nMr,Piet,van Dam',
+  'Vereinsname;Spielername\nTC Rot;Inês Simões\nSV Au;Piet van Dam',
+  'Nome do responsável,Nome do aluno\nDi Sá,Inês Simões\nEva Gil,Piet van Dam',
+  'Inês Simões NC - R$ 50\nPiet van Dam 12,50€',
   'Inês Simões 3,5\nPiet van Dam (level 4) paid',
   'Inês Simões\t+351 912 000 111\tyes\nPiet van Dam\tpiet@example.org\tno',
 ])('singles are read without a doubt from %j', (text) => {
@@ -136,6 +142,9 @@ test.each([
   'Li, Bo / Gil, Eva',
   'Bo Li 912000111 - Eva Gil - pago',
   '3) Bo Li, Eva Gil',
+  'Bo Li w/ Eva Gil',
+  'Bo Li u. Eva Gil',
+  'Nombre 1;Apellido 1;Nombre 2;Apellido 2\nBo;Li;Eva;Gil',
 ])('a pair is read without a doubt from %j', (text) => {
   expect(readEntrants(text, 'doubles')).toMatchObject({
     entrants: [{ name: 'Bo Li / Eva Gil' }],
@@ -147,6 +156,15 @@ test.each([
   ['Eva Sousa e Melo', 'singles', ['Eva Sousa e Melo']],
   ['Eva Sousa e Melo - Bo Li', 'doubles', ['Eva Sousa e Melo / Bo Li']],
   ['Playing: Bo, Cy, Di and Ed', 'singles', ['Bo', 'Cy', 'Di', 'Ed']],
+  ['Nombre;Apellido 1;Apellido 2\nEva;Ruiz;Gil', 'singles', ['Eva Ruiz Gil']],
+  [
+    'Nombre;Apellido 1;Apellido 2;Compañero\nEva;Ruiz;Gil;Bo Li',
+    'doubles',
+    ['Eva Ruiz Gil / Bo Li'],
+  ],
+  ['Smith, J\nJones, T.', 'singles', ['J Smith', 'T. Jones']],
+  ['Eva Gil - CT Porto', 'doubles', ['Eva Gil']],
+  ['[09/01/27, 10:11] Eva Gil: me too', 'singles', ['Eva Gil']],
   ['Bo/Cy, Di/Ed', 'doubles', ['Bo / Cy', 'Di / Ed']],
   ['Ruiz Gil, Eva\nLi, Bo', 'singles', ['Eva Ruiz Gil', 'Bo Li']],
   ['Gary Player;Tennis Club Foz\nEva Teles;CT Sul', 'singles', ['Gary Player', 'Eva Teles']],
@@ -158,6 +176,11 @@ test.each([
   ['Nazwisko;Imię\nKowalski;Jan', 'singles', 1, { name: 1, surname: 0 }, 'Jan Kowalski'],
   ['Zawodnik;Numer\nJan Kowalski;600100200', 'singles', 1, { name: 0 }, 'Jan Kowalski'],
   ['Name;Achternaam\nPiet;van Dam', 'singles', 1, { name: 0, surname: 1 }, 'Piet van Dam'],
+  ['Ana, Porto', 'singles', 0, { name: 0 }, 'Ana'],
+  ['Lima, Ana', 'doubles', 0, { name: 1, surname: 0 }, 'Ana Lima'],
+  ['Meier;Jana', 'doubles', 0, { name: 1, surname: 0 }, 'Jana Meier'],
+  ['Ana Lima, Porto', 'doubles', 0, { name: 0 }, 'Ana Lima'],
+  ['Nome,Apelido\nJoão da Silva,Juca', 'singles', 1, { name: 0 }, 'João da Silva'],
   ['Aces,Bo,Eva', 'doubles', 0, { name: 1, partner: 2 }, 'Bo / Eva'],
 ])(
   'the columns of %j are unclear until they are picked',
@@ -169,6 +192,24 @@ test.each([
     });
   },
 );
+
+test('a guessed comma is quoted, and picking its meaning leaves the other lines alone', () => {
+  const text = 'Who is in?\n1. Bo Li\n2. Ana, Porto\n3. Eva Gil (2)';
+  expect(readEntrants(text, 'singles').problems[0].message).toMatch(
+    '“2. Ana, Porto” was read as “Porto Ana”',
+  );
+  expect(readEntrants(text, 'singles', { headerLine: 0, columns: { name: 0 } }).entrants).toEqual([
+    { name: 'Bo Li' },
+    { name: 'Ana' },
+    { name: 'Eva Gil', seed: 2 },
+  ]);
+});
+
+test('in doubles, one word after a whole name and a dash is pointed at', () => {
+  expect(readEntrants('Ana Lima - Porto\nBo - Cy', 'doubles').problems).toEqual([
+    { line: 1, entrant: 0, message: 'This may be one player and a remark.' },
+  ]);
+});
 
 test('no part of a phone number reaches a name, however it is written or placed', () => {
   const shapes = [

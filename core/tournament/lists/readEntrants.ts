@@ -37,7 +37,9 @@ export interface EntrantList {
 const WRITTEN_SEED = /^#?(\d+)(?:[.,]?0*e\+0+|[.,]0*|o|°|st|nd|rd|th)?$/i;
 const NO_SEED = /^(?:[-–—0]?|n\/?a|null|none)$/i;
 const NOT_IN_NAMES =
-  /\b(?:open|cup|league|liga|tournament|torne[io]o?|tournoi|turnier|lista?|liste|singles|doubles|duplas|categor\w+|tb[acd]|bye|none|n a|looking)\b/;
+  /\b(?:open|cup|league|liga|tournament|torne[io]o?|tournoi|turnier|lista?|liste|singles|doubles|duplas|categor\w+|tb[acd]|bye|none|n a|looking|partner(?:in)?|parceir[oa]|partenaire|companer[oa])\b/;
+const SECTION =
+  /^(?:(?:box|group|groupe|grupo|gruppe|girone|poule|chave|division|divisao) (?:\d+|[a-z])|(?:wo)?men ?s?|ladies|mixed|(?:herren|damen)(?: \d+)?|hommes|femmes|messieurs|dames|mixte|(?:masculin|fem[ei]nin|mi[sx]t)[oa]s?)$/;
 const WAITING_LIST =
   /^(?:wait(?:ing)? ?list|reserv[ae]s?|suplentes?|lista d(?:e espera|i? ?attesa)|riserve|liste dattente|warteliste)\b/;
 
@@ -72,7 +74,8 @@ function doubtAbout(players: string[], seen: Set<string>): string | undefined {
   for (const key of keys) seen.add(key);
 
   if (/\uFFFD|Ã[\u0080-\u00BF]/.test(name)) return 'A letter of this name couldn’t be read.';
-  const isOdd = (player: string): boolean => !/\p{L}/u.test(player) || NOT_IN_NAMES.test(player);
+  const isOdd = (player: string): boolean =>
+    !/\p{L}/u.test(player) || NOT_IN_NAMES.test(player) || SECTION.test(player);
   if (folded.some(isOdd) || /[@:?!#`[]|\d{4}|\d \S/.test(players.join())) {
     return 'This may not be a name.';
   }
@@ -111,12 +114,23 @@ function collect(rows: ListRow[], lines: Line[]): EntrantList {
     const name = pairName(players);
     const { seed, doubt } = readSeed(row.seed, entrants);
     const lost = unread.length > 0 && `“${unread.join(', ')}” was left out.`;
-    for (const message of [lost, doubt, doubtAt(line) ?? doubtAbout(players, seen)]) {
+    const isDashed = row.isGuess && !lines.some((own) => own.line === line && hasColumns(own));
+    const split = isDashed && 'This may be one player and a remark.';
+    for (const message of [lost, split, doubt, doubtAt(line) ?? doubtAbout(players, seen)]) {
       if (message) problems.push({ line, entrant: entrants.length, message });
     }
     entrants.push(seed ? { name, seed } : { name });
   }
   return { entrants, problems };
+}
+
+function whyUnclear(rows: ListRow[], lines: Line[]): string {
+  for (const { line, cells } of lines.filter(hasColumns)) {
+    const row = rows.find((own) => own.isGuess && own.line === line);
+    if (!row) continue;
+    return `“${cells.join(', ')}” was read as “${pairName(row.players)}”. If that is wrong, pick what each column holds.`;
+  }
+  return 'It isn’t clear what each column holds. Check them.';
 }
 
 /** Without a discipline, only a slash, "&" or a partner's column makes a pair. */
@@ -131,8 +145,6 @@ export function readEntrants(
   }
   const { rows, sheet } = readList(split, discipline, picked);
   const { entrants, problems } = collect(rows, split.lines);
-  if (sheet?.isUnclear) {
-    problems.unshift({ line: 0, message: 'It isn’t clear what each column holds. Check them.' });
-  }
+  if (sheet?.isUnclear) problems.unshift({ line: 0, message: whyUnclear(rows, split.lines) });
   return { entrants, problems, sheet };
 }

@@ -12,6 +12,8 @@ export interface Reading {
   unread: string[];
   /** A name was written as "Lima, Ana". */
   wasSurnameFirst?: boolean;
+  /** Its comma or dash could as well mean something else, as in "Ana, Porto". */
+  isGuess?: boolean;
 }
 
 const SEED_WORD =
@@ -22,31 +24,41 @@ const SEED = new RegExp(
 );
 const LEVEL =
   /\b(?:level|lvl|n[ií]vel|niveau|livello|ntrp|utr|lk)\.?:? ?\d+(?:[.,]\d+)?|\b\d{1,2}[./]\d{1,2}\b\+?/giu;
+const UNRANKED = /(?<=[ (])NC(?=$|[ ),])/g;
+const AMOUNT = /(?:R?\$|[€£]) ?\d+(?:[.,]\d+)?|\d+(?:[.,]\d+)? ?€/g;
 const PAID = 'paid|unpaid|pag[oa]|pagad[oa]|pagat[oa]|payée?|bezahlt|confirmed|confirmad[oa]';
 const PAID_AFTER_NAME = new RegExp(` (?:${PAID}|${PAID.toUpperCase()}|ok|OK)$`);
 const HARMLESS = new RegExp(`^(?:${PAID}|payee?|ok|yes|no|sim|nao|si|oui|non|ja|nein|.?)$`);
 const TEAM_LABEL = /^(?:team|pair|dupla|equip[aeo]|pareja|coppia|squadra|paar) ?(?:\d+| [a-z])$/;
 
+const CLUB = /\b(?:[A-Z]?T[CV]|CT|[Cc]lube?|[Tt][eéê]nn?is|[Pp][aá]del)\b/;
+
 const IN_BRACKETS = /\(([^()]*)\)|\[([^[\]]*)\]/g;
 const BETWEEN_PARTS = /(?:^| )\p{Pd}+ ?|\p{Pd}+(?: |$)|:(?: |$)|[;|–—]/u;
-const BETWEEN_PARTNERS = /(?<!<)\/|\s[&+]\s|(?<=\p{L}{2})[&+](?=\p{Lu}\p{L})/u;
-const JOINING_WORD = / (?:and|with|e|com|y|con|et|avec|und|mit) /i;
+const BETWEEN_PARTNERS = /\s[wc]\/|(?<!<)\/|\s[&+]\s|(?<=\p{L}{2})[&+](?=\p{Lu}\p{L})/u;
+const JOINING_WORD = / (?:and|with|e|com|y|con|et|avec|und|u\.|mit) /i;
 const PARTICLES = /^(?:(?:d[aeiou]s?|del|della|l[aeo]s?|v[ao]n|de[nr]) )+/i;
+const INITIAL_LAST = /^([^ ,]+), (\p{Lu}\.?)$/u;
 const SUFFIX = /^(?:jr|sr|ii|iii)\.?$/i;
 
 const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
 const squeeze = (text: string): string => text.replace(/ +/g, ' ').trim();
 
-/** Among names with capitals, a part without one is no name. */
+const isCapitals = (text: string): boolean => text === text.toUpperCase();
+
+export const isClub = (text: string): boolean => CLUB.test(text);
+export const isTeamLabel = (text: string): boolean => TEAM_LABEL.test(foldForSearch(text));
+
+/** A club is no name, and among names with capitals neither is a part without one. */
 const isRemarkIn = (names: string, part: string): boolean =>
-  /\p{Lu}/u.test(names) && !/\p{Lu}|\p{Lo}/u.test(part);
+  isClub(part) || (/\p{Lu}/u.test(names) && !/\p{Lu}|\p{Lo}/u.test(part));
 
 export const wordCount = (name: string): number => name.replace(PARTICLES, '').split(' ').length;
 
 /** "Paid", "yes", a category's letter or "Team 1": it stands beside a name, and isn't one. */
 export function isLabel(text: string): boolean {
   const folded = foldForSearch(text);
-  return /^[ -~]*$/.test(folded) && (HARMLESS.test(folded) || TEAM_LABEL.test(folded));
+  return /^[ -~]*$/.test(folded) && (HARMLESS.test(folded) || isTeamLabel(text));
 }
 
 /** The one or two people of an entry. */
@@ -67,11 +79,16 @@ function partsOf(text: string, between: RegExp | string): string[] {
   return named.some(hasLetter) ? named : parts;
 }
 
+/** "LIMA" beside "Ana" does, and so does "van Dam". */
+const looksLikeSurname = (part: string, other: string): boolean =>
+  (isCapitals(part) && !isCapitals(other)) || (PARTICLES.test(part) && /^\p{Ll}/u.test(part));
+
 class EntryReader implements Reading {
   players: string[];
   seed = '';
   unread: string[] = [];
   wasSurnameFirst = false;
+  isGuess = false;
 
   constructor(
     text: string,
@@ -81,6 +98,10 @@ class EntryReader implements Reading {
     const bare = this.withoutAsides(text, discipline === 'doubles');
     const sides = discipline === 'doubles' ? this.pairIn(bare) : playersIn(bare);
     this.players = compact(sides.map((side) => this.personIn(side)));
+    // In "Li, Bo / Gil, Eva" the commas have no other meaning left.
+    if (this.wasSurnameFirst && sides.length > 1 && sides.every((side) => side.includes(','))) {
+      this.isGuess = false;
+    }
   }
 
   private withoutAsides(text: string, isPair: boolean): string {
@@ -90,7 +111,9 @@ class EntryReader implements Reading {
     };
     return withoutContacts(text)
       .replace(SEED, takeSeed)
+      .replace(AMOUNT, ' ')
       .replace(LEVEL, ' ')
+      .replace(UNRANKED, ' ')
       .replace(/, ?(\d{1,3}) *(?=,|$)/, takeSeed)
       .replace(IN_BRACKETS, (_, round?: string, square?: string) => {
         const aside = squeeze(round ?? square ?? '');
@@ -116,15 +139,23 @@ class EntryReader implements Reading {
     const sides = dashed.length === 2 && parts.length === 4 ? dashed : parts;
     const [remarks, names] = partition(sides, (side) => isRemarkIn(text, side));
     this.unread.push(...remarks);
+    // A word by itself may be a surname or a town. Two first names are joined by a dash, though.
+    const loneWords = names.filter((name) => wordCount(name) === 1).length;
+    this.isGuess =
+      names.length === 2 &&
+      (dashed.length === 1 ? loneWords > 0 : loneWords === 1) &&
+      !text.split(/[,:\p{Pd}]/u).some(isTeamLabel);
     return names.length === 1 ? names[0].split(JOINING_WORD) : names;
   }
 
   private personIn(text: string): string {
     const [written = '', ...remarks] = partsOf(text, BETWEEN_PARTS);
-    const [first = '', ...rest] = partsOf(written, ',').map((part) => this.withoutTail(part));
+    const parts = INITIAL_LAST.exec(written)?.slice(1) ?? partsOf(written, ',');
+    const [first = '', ...rest] = parts.map((part) => this.withoutTail(part));
     let name = first;
     if (rest.length > 0 && SUFFIX.test(rest[0])) name = `${first} ${rest.shift()}`;
     else if (rest.length === 1 && this.isSurnameFirst(first, rest[0])) {
+      this.isGuess ||= !looksLikeSurname(first, rest[0]);
       name = `${rest.shift()} ${first}`;
       this.wasSurnameFirst = true;
     }
@@ -143,10 +174,8 @@ class EntryReader implements Reading {
 
   /** "Lima, Ana" and "GARCÍA LÓPEZ, Ana" are. In "Ana Lima, Porto" the comma may start a remark. */
   private isSurnameFirst(before: string, after: string): boolean {
-    const isCapitals = (text: string): boolean => text === text.toUpperCase();
     if (isRemarkIn(before, after) || !hasLetter(before) || !hasLetter(after)) return false;
-    if (this.expectsSurnameFirst || wordCount(before) === 1) return true;
-    return isCapitals(before) && !isCapitals(after);
+    return this.expectsSurnameFirst || wordCount(before) === 1 || looksLikeSurname(before, after);
   }
 }
 

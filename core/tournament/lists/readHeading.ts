@@ -12,7 +12,7 @@ export interface Heading {
 const oneOf = (words: string): RegExp => new RegExp(`^(?:${words.trim().replace(/\s+/g, '|')})$`);
 
 const WORDS = {
-  name: oneOf('names? fullname namen nomes? nomi nombres? noms? nominativo'),
+  name: oneOf('names? fullname namen nomes? nomi nombres? noms? nominativo spielername'),
   given: oneOf('firstname forename prenoms? vorname'),
   surname: oneOf('lastname surname apelidos? sobrenome apellidos? cognome nachname familienname'),
   player: oneOf(`players? entrants? participants? participantes? partecipant[ei] jogador(?:a|es)?
@@ -28,8 +28,8 @@ const WORDS = {
     whatsapp contact contac?to timestamp carimbo zeitstempel horodateur temporal cronologiche
     date data fecha datum time hora age idade edad eta alter birth\\w* jahrgang gender sexo? sexe
     level nivel niveau livello lk ntrp utr rating ranking rank points classement classifica
-    categor\\w+ clube? verein circolo city cidade ciudad ville country licen[cs]e id username
-    notes? comments? emergency parents? guardians? event`),
+    categor\\w+ clube? verein(?:sname)? circolo city cidade ciudad ville country licen[cs]e id username
+    notes? comments? emergency parents? guardians? responsavel encarregad[oa] event`),
   filler: oneOf(`your the of and or what whats who is s full doubles completo complet do da de del
     della du des di e y et und seu teu tu su tuo votre dein ihr vor vollstandiger no
     number optional first [a1]`),
@@ -52,6 +52,7 @@ export function readHeading(cell: string): Heading {
   const words = foldForSearch(cell.replace(/\([^()]*\)/g, ''))
     .replace(/(?<=\p{L})\d/gu, ' $&')
     .replace(/\b(?:(?:first|given) names?|primeiro nome|nome proprio|vor)\b/, 'firstname')
+    .replace(/^(?:first|last)$/, '$&name')
     .replace(/\bfirst (?=(?:and )?last)/, 'firstname ')
     .replace(/\b(?:(?:last|family) name|ultimo nome|nom de famille)\b/, 'lastname')
     .replace(/\b(?:cabe[cz]a|tete|testa) d[ei] (?:serie|chave)\b/, 'seed')

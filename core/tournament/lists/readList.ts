@@ -32,6 +32,21 @@ function describeSheet(lines: Line[], guess: Guess): Sheet | undefined {
   return choices.length > 1 ? { ...guess, topLine, choices } : undefined;
 }
 
+/** Where a comma's meaning was guessed, its two sides are offered as columns. */
+function describeCommas(lines: Line[], rows: ListRow[], headerLine: number): Sheet | undefined {
+  const at = rows.findIndex(({ isGuess }, row) => isGuess && hasColumns(lines[row]));
+  if (at < 0) return undefined;
+  const { line, cells } = lines[at];
+  const choices = cells.flatMap((label, column) => (label ? { column, label } : []));
+  const [before, after] = choices
+    .filter(({ label }) => /\p{L}/u.test(label))
+    .map(({ column }) => column);
+  const columns = rows[at].wasSurnameFirst
+    ? { surname: before, name: after }
+    : { name: before, partner: after };
+  return { headerLine, topLine: headerLine || line, columns, choices, isUnclear: true };
+}
+
 /** Words over a column of numbers or contacts, in a language whose headings aren't known. */
 function startsWithHeadings([top, ...rest]: Line[]): boolean {
   const isValue = (cell = ''): boolean => /[\d@]/.test(cell);
@@ -48,22 +63,29 @@ export function readList(
   const header = picked ? lines.find(({ line }) => line === picked.headerLine) : findHeader(lines);
   const [above, from] = partition(lines, ({ line }) => line < (header?.line ?? 0));
   const body = from.filter(({ cells }) => String(cells) !== String(header?.cells));
-  const titles = above.map((line) =>
-    leaveOut(line, 'is above the heading, so it was read as a title'),
-  );
+  const titles = above.map((line) => leaveOut(line, 'title'));
 
   function asSheet(guess: Guess): { rows: ListRow[]; sheet?: Sheet } {
     const rows = body.map((line) => readSheetRow(line, guess.columns, discipline));
     return { rows: [...titles, ...rows], sheet: describeSheet(lines, guess) };
   }
 
+  if (picked && !header && !isSheet) {
+    // Picking what a typed list's commas mean leaves its other lines as they were read.
+    const rows = readTypedLines(body, discipline).map((row, at) =>
+      hasColumns(body[at]) && (row.isGuess || row.unread.length > 0)
+        ? readSheetRow(body[at], picked.columns, discipline)
+        : row,
+    );
+    return { rows, sheet: describeSheet(lines, { ...picked, isUnclear: false }) };
+  }
   if (picked) return asSheet({ ...picked, isUnclear: false });
   if (header && hasColumns(header)) return asSheet(guessByHeadings(header, body, discipline));
 
   const [talk, listed] = partition(body, ({ cells }) => /[:?!]$/.test(cells.join('')));
   const runOn = listed.length === 1 ? readRunOnLine(listed[0], discipline) : [];
   if (runOn.length > 0) {
-    return { rows: [...titles, ...talk.map((line) => leaveOut(line, 'isn’t a name')), ...runOn] };
+    return { rows: [...titles, ...talk.map((line) => leaveOut(line, 'talk')), ...runOn] };
   }
   if (!body.some(hasColumns)) return { rows: [...titles, ...readTypedLines(body, discipline)] };
 
@@ -75,5 +97,6 @@ export function readList(
   // Typed lines that all lose something after a comma are columns after all.
   const rows = readTypedLines(body, discipline);
   const hasLostColumn = body.every(hasColumns) && rows.every(({ unread }) => unread.length > 0);
-  return hasLostColumn ? asSheet({ ...guess, isUnclear: true }) : { rows: [...titles, ...rows] };
+  if (hasLostColumn) return asSheet({ ...guess, isUnclear: true });
+  return { rows: [...titles, ...rows], sheet: describeCommas(body, rows, guess.headerLine) };
 }

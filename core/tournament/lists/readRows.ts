@@ -1,7 +1,7 @@
 /** Finds the players and the seed on each line of a typed list, or in each row of a sheet. */
 import { compact } from 'es-toolkit/array';
 import type { Discipline } from '../../profile';
-import type { SheetLayout } from './findColumns';
+import type { ColumnRole, SheetLayout } from './findColumns';
 import { isLabel, readEntry, soundsLikePair, wordCount, type Reading } from './readEntry';
 import type { Line } from './splitLines';
 import { withoutContacts } from './withoutContacts';
@@ -14,8 +14,13 @@ export interface ListRow extends Reading {
 
 const LIST_MARK = /^(?:#?\d{1,3}\s*[-–.,):º°]+|#?\d{1,3}\s|[-–*•·]\s|[-•])\s*/;
 
-export function leaveOut({ line, cells }: Line, why: string): ListRow {
-  return { line, players: [], seed: '', unread: [], leftOut: `“${cells.find(Boolean)}” ${why}.` };
+const LEFT_OUT = {
+  talk: (text: string) => `“${text}” doesn’t look like part of the list.`,
+  title: (text: string) => `“${text}” is above the heading, so it was read as a title.`,
+};
+
+export function leaveOut({ line, cells }: Line, why: keyof typeof LEFT_OUT): ListRow {
+  return { line, players: [], seed: '', unread: [], leftOut: LEFT_OUT[why](compact(cells)[0]) };
 }
 
 /** The entrants of "Ana, Bea, Caio and Dora", or nothing if the line is one entry. */
@@ -40,23 +45,35 @@ export function readTypedLines(lines: Line[], discipline?: Discipline): ListRow[
   const texts = lines.map(({ cells }) => withoutContacts(compact(cells).join(', ')));
   const isMarkedList = texts.filter((text) => LIST_MARK.test(text)).length * 2 > lines.length;
   const entries = texts.map((text) => text.replace(LIST_MARK, ''));
-  const turned = entries.filter((entry) => readEntry(entry, discipline).wasSurnameFirst);
+  const turned = entries
+    .map((entry) => readEntry(entry, discipline))
+    .filter(({ wasSurnameFirst }) => wasSurnameFirst);
   const habit = { expectsSurnameFirst: turned.length * 2 >= lines.length };
-  return lines.map((listed, at) =>
-    (isMarkedList ? !LIST_MARK.test(texts[at]) : texts[at].endsWith(':'))
-      ? leaveOut(listed, 'doesn’t look like part of the list')
-      : { line: listed.line, ...readEntry(entries[at], discipline, habit) },
-  );
+  // One "van Dam, Piet" shows how the others are meant.
+  const isHabitSure = habit.expectsSurnameFirst && turned.some(({ isGuess }) => !isGuess);
+  return lines.map((listed, at) => {
+    if (isMarkedList ? !LIST_MARK.test(texts[at]) : texts[at].endsWith(':')) {
+      return leaveOut(listed, 'talk');
+    }
+    const reading = readEntry(entries[at], discipline, habit);
+    const isGuess = reading.isGuess && !(reading.wasSurnameFirst && isHabitSure);
+    return { line: listed.line, ...reading, isGuess };
+  });
 }
 
 export function readSheetRow(
   { line, cells }: Line,
-  { name, surname, partner, partnerSurname, seed }: SheetLayout['columns'],
+  columns: SheetLayout['columns'],
   discipline?: Discipline,
 ): ListRow {
-  const filled = (...columns: (number | undefined)[]): string[] =>
-    compact(columns.map((column) => cells[column ?? -1])).filter((cell) => !/^n\/a$/i.test(cell));
-  const people = [filled(name, surname), filled(partner, partnerSurname)];
+  const filled = (...roles: ColumnRole[]): string[] =>
+    compact(roles.map((role) => cells[columns[role] ?? -1])).filter(
+      (cell) => !/^n\/a$/i.test(cell),
+    );
+  const people = [
+    filled('name', 'surname', 'secondSurname'),
+    filled('partner', 'partnerSurname', 'partnerSecondSurname'),
+  ];
   const isOneCell = people.flat().length === 1;
   const readings = people.map((parts) =>
     parts.map((part) =>
@@ -71,7 +88,7 @@ export function readSheetRow(
       const names = parts.flatMap(({ players }) => players);
       return parts.length > 1 ? compact([names.join(' ')]) : names;
     }),
-    seed: filled(seed)[0] ?? readings.flat().find((reading) => reading.seed)?.seed ?? '',
+    seed: filled('seed')[0] ?? readings.flat().find((reading) => reading.seed)?.seed ?? '',
     unread: readings.flat().flatMap(({ unread }) => unread),
   };
 }

@@ -12,8 +12,11 @@ export const hasColumns = ({ cells }: Line): boolean => compact(cells).length > 
 // The parser would take `"Ace" Lima` for the start of a cell that runs over the following lines.
 const QUOTED_NICKNAME = /^"([^"\n]+)"(?= \p{L})/gmu;
 const LEVEL_COMMA = /,(?<=\p{L}(?<!guest|player|team) (?:- |\()?[1-7],)(?=[05]\b)/giu;
+const AMOUNT_COMMA = /,(?<= \d{1,3},)(?=\d\d ?€)|,(?<= R?[$€] ?\d{1,3},)(?=\d\d\b)/g;
 const DECORATION =
   /\d\uFE0F?\u20E3|[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\uFE0F\u200B\u200D-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/gu;
+// WhatsApp writes it before each copied message.
+const CHAT_TIME = /^\u200E?\[\d[\d/.:]+,? \d[\d/.:]+\] /gm;
 const EXCEL_SEPARATOR_LINE = /^\uFEFF?sep=.$/m;
 // Both are past what an event or a name can hold, so what they cut is refused anyway.
 const MOST_COLUMNS = 300;
@@ -32,7 +35,9 @@ export function splitLines(text: string): { lines: Line[]; isSheet: boolean } {
   const plain = text
     .replace(/\r\n?/g, '\n')
     .replace(EXCEL_SEPARATOR_LINE, '')
+    .replace(CHAT_TIME, '')
     .replace(QUOTED_NICKNAME, '“$1”')
+    .replace(AMOUNT_COMMA, '.')
     .replace(LEVEL_COMMA, '.');
   // The parser's own guess gives up on a list in which most lines are only a name.
   const tables = ['\t', ';', '|', ','].map((delimiter) => {

@@ -120,7 +120,8 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
       <Callout tone="caution" text={list.problems.find(({ line }) => line === 0)?.message} />
       {guessed.sheet && (
         <ColumnPicker
-          sheet={{ ...guessed.sheet, ...layout }}
+          sheet={guessed.sheet}
+          picked={layout}
           discipline={event.discipline}
           onChange={(chosen) => setPicked({ labels, layout: chosen })}
         />

@@ -8,7 +8,9 @@ import { dotted } from '@/services/format';
 import { ChipChoices, ItemRow, Panel, SwitchRow } from '../../common';
 
 interface Props {
+  /** As it was guessed. */
   sheet: Sheet;
+  picked?: SheetLayout;
   discipline: Discipline;
   onChange: (layout: SheetLayout) => void;
 }
@@ -16,22 +18,37 @@ interface Props {
 const ROLE_NAMES: Record<ColumnRole, string> = {
   name: 'Name or first name',
   surname: 'Surname',
+  secondSurname: 'Second surname',
   partner: 'Partner’s name or first name',
   partnerSurname: 'Partner’s surname',
+  partnerSecondSurname: 'Partner’s second surname',
   seed: 'Seed',
 };
 const ROLES: Record<Discipline, ColumnRole[]> = {
-  singles: ['name', 'surname', 'seed'],
-  doubles: ['name', 'surname', 'partner', 'partnerSurname', 'seed'],
+  singles: ['name', 'surname', 'secondSurname', 'seed'],
+  doubles: [
+    'name',
+    'surname',
+    'secondSurname',
+    'partner',
+    'partnerSurname',
+    'partnerSecondSurname',
+    'seed',
+  ],
 };
+/** Offered only for a sheet whose headings name them. */
+const RARE_ROLES: ColumnRole[] = ['secondSurname', 'partnerSecondSurname'];
 const LONGEST_LABEL = 24;
 
 const shorten = (label: string): string =>
   label.length > LONGEST_LABEL ? `${label.slice(0, LONGEST_LABEL)}…` : label;
 
-export default function ColumnPicker({ sheet, discipline, onChange }: Props): ReactNode {
+export default function ColumnPicker({ sheet, picked, discipline, onChange }: Props): ReactNode {
   const [isAskedFor, setAskedFor] = useState(false);
-  const { headerLine, topLine, columns, choices } = sheet;
+  const { headerLine, topLine, columns, choices } = { ...sheet, ...picked };
+  const roles = ROLES[discipline].filter(
+    (role) => !RARE_ROLES.includes(role) || sheet.columns[role] !== undefined,
+  );
   const options = choices.map(({ column, label }) => ({ value: column, label: shorten(label) }));
 
   function pick(role: ColumnRole, column: number | null): void {
@@ -40,9 +57,7 @@ export default function ColumnPicker({ sheet, discipline, onChange }: Props): Re
   }
 
   if (!isAskedFor && !sheet.isUnclear) {
-    const read = ROLES[discipline].map(
-      (role) => options.find(({ value }) => value === columns[role])?.label,
-    );
+    const read = roles.map((role) => options.find(({ value }) => value === columns[role])?.label);
     return (
       <Panel tight>
         <ItemRow
@@ -61,7 +76,7 @@ export default function ColumnPicker({ sheet, discipline, onChange }: Props): Re
         value={headerLine === topLine}
         onChange={(isOn) => onChange({ headerLine: isOn ? topLine : 0, columns })}
       />
-      {ROLES[discipline].map((role) => (
+      {roles.map((role) => (
         <ChipChoices<number | null>
           key={role}
           label={ROLE_NAMES[role]}
