@@ -45,7 +45,7 @@ const eventFixture = z.object({
   eventName: nameText('tournament', 'An event', 'tournamentId'),
   /** The organiser set its time. No invite lies behind it: it opens and changes in its event. */
   isBooked: z.boolean(),
-  /** Where a booked one is played; else empty. */
+  /** What the organiser has booked for this time; else empty. */
   venue: nameText('tournament', '', 'tournamentId'),
   court: courtLabel('tournamentId'),
   /** Its players may enter its result. */

@@ -187,6 +187,8 @@ const scheduledDraw = z.object({
       version: z.int(),
       court: courtLabel(),
       startsAt: appText.nullable(),
+      /** Its players chose this time, which only they, their guardians and the organiser get. */
+      isAgreed: z.boolean().optional(),
       plannedOn: appText.nullable(),
       bookingVersion: editVersion,
       playedOn: appText.nullable(),

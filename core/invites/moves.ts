@@ -45,8 +45,8 @@ export function proposalRefusal(invite: InviteState, now: Date): Refusal | null 
     : closedRefusal(invite, now);
 }
 
-export function isOutOf({ status }: InviteState): boolean {
-  return status === 'cancelled' || status === 'declined';
+export function isOutOf({ me, status }: InviteState): boolean {
+  return !me || status === 'cancelled' || status === 'declined';
 }
 
 /** Whether the match can go on with one guest fewer. */

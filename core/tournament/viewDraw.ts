@@ -13,6 +13,8 @@ export interface Booking {
   version: number;
   court: string;
   startsAt: string | null;
+  /** Its players chose this time. */
+  isAgreed?: boolean;
   /** Its own day, while it has no time. */
   plannedOn: Day | null;
   /** Changes with its court, day or time. */

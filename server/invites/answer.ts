@@ -1,12 +1,13 @@
-import { Refusal } from '@core/api/errors';
+import { notFound, Refusal } from '@core/api/errors';
 import type { InviteAnswer } from '@core/api/invites';
 import { changedRefusal, closedRefusal } from '@core/invites';
+import { or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Onlooker } from '../visibility/reach';
 import { announce, flagAnswer, seatIs } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { answerProposal, reviseInvite, settleProposal } from './proposals';
-import { isInTouch, lockInvite } from './read';
+import { isInTouch, lockInvite, mayHaveLeft } from './read';
 import { seats } from './tables';
 import { tellGuardians } from './tellGuardians';
 
@@ -17,16 +18,21 @@ export async function answerInvite(
   inviteId: string,
   { answer, version }: InviteAnswer,
 ): Promise<void> {
-  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isInTouch(viewer));
+  const mayBeSeen = or(isInTouch(viewer), mayHaveLeft(viewer));
+  const { row, invite } = await lockInvite(ctx, viewer, inviteId, mayBeSeen);
+  if (!invite.me && answer === 'declined') return;
+  if (!invite.me) throw notFound('match');
   const changed = changedRefusal(invite, version);
   if (changed) throw changed;
-  if (invite.proposal && invite.me?.answer === 'accepted')
+  if (invite.proposal && invite.me.answer === 'accepted')
     return answerProposal(ctx, viewer, row, answer);
   // A second try whose first got through.
-  if (invite.me?.answer === answer && invite.status === answer) return;
+  if (invite.me.answer === answer && invite.status === answer) return;
   const refusal = closedRefusal(invite, ctx.now);
   if (refusal) throw refusal;
-  if (invite.me?.answer !== 'waiting')
+  // The same, while a fixture's other players have yet to answer.
+  if (invite.fixture && invite.me.answer === answer) return;
+  if (invite.me.answer !== 'waiting')
     throw new Refusal('conflict', 'This invite isn’t waiting for your answer.');
 
   if (answer === 'accepted') {

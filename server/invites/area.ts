@@ -1,5 +1,4 @@
 import { invitesApi, openMatchesApi } from '@core/api/invites';
-import { scheduleApi } from '@core/api/schedule';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
@@ -11,7 +10,6 @@ import { proposeAnotherTime } from './proposals';
 import { isSeated, loadInviteRow } from './read';
 import { remindPlayers } from './remind';
 import { inviteExtraPlayer, sendInvite } from './send';
-import { loadUnscored, skipScore } from './unscored';
 import { withdrawFromInvite } from './withdraw';
 
 export const invitesArea: Area = {
@@ -44,12 +42,6 @@ export const invitesArea: Area = {
     ),
     route(openMatchesApi.join, (ctx, { viewer, params, body }) =>
       finished(joinOpenMatch(ctx, viewer, params.id, body.version)),
-    ),
-    route(scheduleApi.unscored, async (ctx, { viewer }) => ({
-      items: await loadUnscored(ctx, viewer),
-    })),
-    route(scheduleApi.skipScore, (ctx, { viewer, params }) =>
-      finished(skipScore(ctx, viewer, params.id)),
     ),
   ],
 };

@@ -1,10 +1,8 @@
-import { isOutOf } from '@core/invites';
 import { isImminent } from '@core/schedule';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
 import type { Onlooker } from '../visibility/reach';
 import { whenOf } from './news';
-import { lockInvite } from './read';
 import { withdrawFromInvite } from './withdraw';
 
 /** A guardian takes their child out of one match. To the other players it is the child's own withdrawal. */
@@ -13,9 +11,8 @@ export async function callOffForChild(
   child: Onlooker,
   inviteId: string,
 ): Promise<void> {
-  const { row, invite } = await lockInvite(ctx, child, inviteId);
-  if (isOutOf(invite)) return;
-  await withdrawFromInvite(ctx, child, inviteId);
+  const row = await withdrawFromInvite(ctx, child, inviteId);
+  if (!row) return;
   await notify(ctx, [child.id], {
     wording: 'Your guardian called off your match on {when}.',
     when: whenOf(row),

@@ -57,7 +57,10 @@ function announceMove(
   return announce(ctx, moved, actorId, wording, { isUrgent });
 }
 
-/** An invite that nobody has agreed to has nothing to keep, so it moves at once and is turned round. */
+/**
+ * An invite that nobody has agreed to has nothing to keep, so it moves at once and is turned round.
+ * A guest can't do that to a doubles, where the host's no would leave the match without its host.
+ */
 export async function proposeAnotherTime(
   ctx: Context,
   viewer: Onlooker,
@@ -80,14 +83,16 @@ export async function proposeAnotherTime(
     throw new Refusal('invalid', 'Choose a different time or court.', 'startsAt');
   await requireCourtFor(ctx, row.sport, courtId, currentCourtId);
 
-  const isAgreed = row.players.some((player) => player.isAgreed);
-  if (isAgreed)
+  const staysPut =
+    row.players.some(({ isAgreed }) => isAgreed) ||
+    (row.discipline === 'doubles' && !invite.me?.isHost);
+  if (staysPut)
     await reviseInvite(ctx, row, { proposedStartsAt: startsAt, proposedCourtId: courtId });
   else await closeProposal(ctx, row, { startsAt, courtId });
   await db
     .update(seats)
     .set({
-      ...(isAgreed ? { wantsMove: false } : { answer: 'waiting' }),
+      ...(staysPut ? { wantsMove: false } : { answer: 'waiting' }),
       box: 'received',
       listedAt: now,
       isSeen: false,
@@ -96,7 +101,7 @@ export async function proposeAnotherTime(
   await db
     .update(seats)
     .set({
-      ...(isAgreed ? { wantsMove: true } : { answer: 'accepted' }),
+      ...(staysPut ? { wantsMove: true } : { answer: 'accepted' }),
       box: 'sent',
       isSeen: true,
     })

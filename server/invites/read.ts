@@ -33,9 +33,13 @@ const courtOf = (courtId: SQL): SQL<Invite['court']> => sql`(select json_build_o
     'address', case when status = 'removed' then '' else address end)
   from ${courts} where id = ${courtId})`;
 
-/** A condition on `invites`: a player has logged it, or its fixture has been entered. */
+/** A condition on `fixtures`: it has been entered, or its players' log waits for the organiser. */
+export const FIXTURE_HAS_RESULT = sql<boolean>`(fixtures.result is not null or (
+  select matches.status <> 'withdrawn' from matches where matches.fixture_id = fixtures.id) is true)`;
+
+/** A condition on `invites`: a player has logged it, or its fixture has a result. */
 export const HAS_RESULT = sql<boolean>`(${planHasResult(sql`invites.id`)}
-  or (select result is not null from fixtures where fixtures.id = invites.fixture_id) is true)`;
+  or (select ${FIXTURE_HAS_RESULT} from fixtures where fixtures.id = invites.fixture_id) is true)`;
 
 /** Select these from `invites`, and pass the row to `toInvite`. */
 export const inviteColumns = {
@@ -59,7 +63,9 @@ export const inviteColumns = {
     Invite['fixture']
   >`(select json_build_object('tournamentId', event.id, 'no', fixtures.no,
       'eventName', event.name, 'takesResult', event.players_enter_results,
-      'isBooked', false, 'venue', '', 'court', '')
+      'isBooked', false,
+      'venue', case when fixtures.starts_at = invites.starts_at then event.venue else '' end,
+      'court', case when fixtures.starts_at = invites.starts_at then fixtures.court else '' end)
     from fixtures join tournaments event on event.id = fixtures.tournament_id
     where fixtures.id = invites.fixture_id)`,
   hasResult: HAS_RESULT,
@@ -111,6 +117,11 @@ export function toInvite(viewer: Onlooker, row: InviteRow, now: Date): Invite {
 export function isSeated(viewer: Onlooker): SQL {
   return sql`exists (select from ${seats} seat
     where seat.invite_id = invites.id and seat.user_id = ${viewer.id})`;
+}
+
+/** A condition on `invites`. An open match forgets those who leave, so the viewer may be one of them. */
+export function mayHaveLeft(viewer: Onlooker): SQL {
+  return sql`(invites.places_left is not null and invites.pool = ${viewer.pool} and not ${isSeated(viewer)})`;
 }
 
 /** A condition on `invites`: it has another player whom the viewer can reach. */

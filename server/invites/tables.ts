@@ -57,10 +57,18 @@ export const invites = pgTable(
   ],
 );
 
-/** A condition on `seats` joined to `invites`: a match is agreed, for those who said yes, as soon as two have. */
+/** A condition on `invites`. */
+export const IS_AGREED_BY_ALL = sql`(not invites.is_cancelled and (
+  select bool_and(fellow.answer = 'accepted') from seats fellow where fellow.invite_id = invites.id) is true)`;
+
+/**
+ * A condition on `seats` joined to `invites`: a match is agreed, for those who said yes, as soon as
+ * two have. A fixture can't be played without any of its players, so it needs them all.
+ */
 export const IS_AGREED = sql<boolean>`(seats.answer = 'accepted' and not invites.is_cancelled
   and (select true from seats fellow where fellow.invite_id = seats.invite_id
-    and fellow.user_id <> seats.user_id and fellow.answer = 'accepted' limit 1) is true)`;
+    and fellow.user_id <> seats.user_id and fellow.answer = 'accepted' limit 1) is true
+  and (invites.fixture_id is null or ${IS_AGREED_BY_ALL}))`;
 
 export const AWAITS_REMINDER = sql`seats.answer = 'accepted' and not seats.is_reminded`;
 

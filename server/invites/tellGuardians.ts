@@ -16,7 +16,9 @@ export async function tellGuardians(
   const row = await loadInviteRow(ctx, inviteId);
   const agreedIds = row.players.filter(({ isAgreed }) => isAgreed).map(({ id }) => id);
   const wording = compact([
-    `{name} has agreed a match with {others} on {when}${row.court ? ', at {court}.' : '. No place is set.'}`,
+    row.court
+      ? '{name} has agreed a match with {others} on {when}, at {court}.'
+      : '{name} has agreed a match with {others} on {when}. No place is set.',
     isLate(row, row.city.timeZone) && 'That is late in the evening.',
   ]).join(' ');
   for (const childId of agreedIds) {

@@ -1,13 +1,20 @@
 import { closedRefusal, inviteLink, isOutOf, stillIn, withdrawalCancels } from '@core/invites';
 import { isImminent } from '@core/schedule';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify, withdrawNotices } from '../notices/notify';
 import type { Onlooker } from '../visibility/reach';
 import { announce, flagAnswer, whenOf } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { settleProposal } from './proposals';
-import { loadInviteRow, lockInvite, type LockedInvite } from './read';
+import {
+  isSeated,
+  loadInviteRow,
+  lockInvite,
+  mayHaveLeft,
+  type InviteRow,
+  type LockedInvite,
+} from './read';
 import { seats } from './tables';
 
 async function stepOut(
@@ -23,20 +30,21 @@ async function stepOut(
   return '{name} left the match on {when}.';
 }
 
-/** Cancels the match, or leaves one that can go on without this player. */
+/** Cancels the match, or leaves one that can go on without this player. Returns it, unless they were out already. */
 export async function withdrawFromInvite(
   ctx: Context,
   viewer: Onlooker,
   inviteId: string,
-): Promise<void> {
-  const locked = await lockInvite(ctx, viewer, inviteId);
-  if (isOutOf(locked.invite)) return;
+): Promise<InviteRow | null> {
+  const locked = await lockInvite(ctx, viewer, inviteId, or(isSeated(viewer), mayHaveLeft(viewer)));
+  if (isOutOf(locked.invite)) return null;
   const refusal = closedRefusal(locked.invite, ctx.now);
   if (refusal) throw refusal;
   const wording = await stepOut(ctx, viewer, locked);
   await flagAnswer(ctx, inviteId, viewer.id);
   await announce(ctx, locked.row, viewer.id, wording);
   await settleProposal(ctx, viewer, locked.row);
+  return locked.row;
 }
 
 /** Locks, one after another, a player's live matches still to come that pass a condition on `seats`. */

@@ -1,6 +1,7 @@
 import { invitesApi } from '@core/api/invites';
 import { calendarApi, fixturePlansApi, scheduleApi } from '@core/api/schedule';
 import type { Area } from '../area';
+import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { loadInvite } from '../invites/openMatches';
 import {
@@ -13,6 +14,7 @@ import { loadFixturePlan, proposeFixtureTime } from './fixturePlans';
 import { loadSchedule } from './loadSchedule';
 import { remindOfFixtures } from './remindOfFixtures';
 import { loadInviteSetup, loadSuggestedTimes } from './setup';
+import { loadUnscored, skipScore } from './unscored';
 
 export const scheduleArea: Area = {
   sweeps: [remindOfFixtures],
@@ -25,6 +27,12 @@ export const scheduleArea: Area = {
     route(scheduleApi.list, async (ctx, { viewer }) => ({
       items: await loadSchedule(ctx, viewer),
     })),
+    route(scheduleApi.unscored, async (ctx, { viewer }) => ({
+      items: await loadUnscored(ctx, viewer),
+    })),
+    route(scheduleApi.skipScore, (ctx, { viewer, params }) =>
+      finished(skipScore(ctx, viewer, params.id)),
+    ),
     route(fixturePlansApi.get, async (ctx, { viewer, params }) => ({
       plan: await loadFixturePlan(ctx, viewer, params),
     })),

@@ -43,7 +43,7 @@ function toPlannedMatch(
     others,
     opening: null,
     proposal: null,
-    hasResult: booking.wasPlayed,
+    hasResult: booking.hasResult,
     fixture: {
       tournamentId: event.id,
       no: booking.no,

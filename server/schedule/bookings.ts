@@ -6,7 +6,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import { invites, IS_AGREED, seats } from '../invites/tables';
+import { FIXTURE_HAS_RESULT } from '../invites/read';
+import { invites, IS_AGREED_BY_ALL } from '../invites/tables';
 import { lineUpOf } from '../tournaments/draws/lineUpOf';
 import { readEvent } from '../tournaments/recent';
 import type { StoredEntry, StoredEvent } from '../tournaments/stored';
@@ -18,12 +19,12 @@ export const bookingColumns = {
   no: fixtures.no,
   court: fixtures.court,
   startsAt: sql`${fixtures.startsAt}`.mapWith(fixtures.startsAt),
+  hasResult: FIXTURE_HAS_RESULT,
 };
 
 /** A condition on `fixtures`. A time that all its players agreed later takes the booking's place. */
 export const IS_NOT_REARRANGED = sql`not exists (select from ${invites}
-  join ${seats} on seats.invite_id = invites.id
-  where invites.fixture_id = fixtures.id group by invites.id having bool_and(${IS_AGREED}))`;
+  where invites.fixture_id = fixtures.id and ${IS_AGREED_BY_ALL})`;
 
 interface Booking {
   id: string;
@@ -31,11 +32,11 @@ interface Booking {
   no: number;
   court: string;
   startsAt: Date;
+  hasResult: boolean;
 }
 
 export interface BookedFixture extends Booking {
   event: StoredEvent;
-  wasPlayed: boolean;
   sides: Partial<Record<Side, StoredEntry>>;
 }
 
@@ -50,7 +51,7 @@ export function standingBookings(
     if (!lineUp) return [];
     const wasPlayed = lineUp.state === 'entered' && endOf(booking) < now;
     const stands = wasPlayed || (isUnplayed(lineUp) && !event.isCutShort);
-    return stands ? { ...booking, event, wasPlayed, sides: lineUp.sides } : [];
+    return stands ? { ...booking, event, sides: lineUp.sides } : [];
   });
 }
 

@@ -9,15 +9,25 @@ export const calendarAddresses = pgTable('calendar_addresses', {
   secret: text().notNull().unique(),
 });
 
+const fixtureReference = () =>
+  uuid()
+    .notNull()
+    .references(() => fixtures.id, { onDelete: 'cascade' });
+
 /** An entrant has been reminded of a fixture at this time. */
 export const fixtureReminders = pgTable(
   'fixture_reminders',
   {
-    fixtureId: uuid()
-      .notNull()
-      .references(() => fixtures.id, { onDelete: 'cascade' }),
+    fixtureId: fixtureReference(),
     entryId: uuid().notNull(),
     startsAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.fixtureId, table.entryId, table.startsAt] })],
+);
+
+/** A player isn't asked for the score of a fixture that is booked for this time. */
+export const skippedFixtures = pgTable(
+  'skipped_fixtures',
+  { userId: userReference(), fixtureId: fixtureReference(), startsAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.fixtureId, table.userId, table.startsAt] })],
 );

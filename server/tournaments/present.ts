@@ -14,6 +14,7 @@ import {
   organises,
   reachesOrganiser,
 } from './access';
+import { fixturesAsAgreed } from './draws/agreedTimes';
 import { fixtureMatches } from './draws/fixtureMatches';
 import { feeOwed } from './leagueFee';
 import { nameEntry } from './naming';
@@ -80,7 +81,7 @@ export async function showTournament(
       .filter(
         ({ state, isMine }) => isOrganiser || isMine || state === 'in' || state === 'withdrawn',
       ),
-    draw: drawOf(event),
+    draw: drawOf({ ...event, fixtures: await fixturesAsAgreed(ctx, viewer, event) }),
     ...(await fixtureMatches(ctx, viewer, event)),
   };
 }

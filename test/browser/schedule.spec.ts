@@ -37,6 +37,12 @@ test('a league fixture is booked, rearranged by its players, and scored from Hom
   await expect(shown(page, 'Agreed')).toBeVisible();
   await snap(page, 'fixture-agreed');
 
+  const organisers = await atTime(
+    open(league.organiser, `/tournaments/${league.id}/matches/${league.fixture.no}`),
+  );
+  await expect(button(organisers, /19:00.*Agreed by its players/)).toBeVisible();
+  await snap(organisers, 'fixture-agreed-for-organiser');
+
   server.clock.set('2031-03-06T09:00:00Z');
   await moveTo(page, '/players');
   await atTime(page, '2031-03-06T09:00:00Z');
@@ -46,6 +52,24 @@ test('a league fixture is booked, rearranged by its players, and scored from Hom
   await expect
     .poll(() => historyOf(marta))
     .toMatchObject([{ playedOn: '2031-03-05', event: { name: 'Winter League' } }]);
+});
+
+test('Home asks how a booked fixture went, and its keypad has that day @tournaments', async ({
+  server,
+  open,
+}) => {
+  const [ana, marta] = await anaAndMarta(server);
+  await (await leagueOf(server, [ana, marta])).book(FRIDAY);
+  server.clock.set('2031-03-08T09:00:00Z');
+  const page = await atTime(open(ana), '2031-03-08T09:00:00Z');
+  await expect(shown(page, 'How did it go?')).toBeVisible();
+  await snap(page, 'how-did-the-fixture-go');
+  await press(page, 'Add the score');
+  await keyIn(page, '6364');
+  await press(page, /^Save/);
+  await expect.poll(() => historyOf(marta)).toMatchObject([{ playedOn: '2031-03-07' }]);
+  await moveTo(page, '/players');
+  await expect(shown(page, 'How did it go?')).toBeHidden();
 });
 
 test('an open form follows the other player’s court, and a declined change leaves the match @contacts', async ({

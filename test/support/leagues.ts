@@ -1,13 +1,14 @@
 import { fixturePlansApi } from '@core/api/schedule';
 import { drawsApi } from '@core/api/tournamentDraws';
+import { entriesApi } from '@core/api/tournamentEntries';
 import { dayIn, wallTimeIn } from '@core/time';
 import type { TestServer, TestUser } from './server';
 import { openEvent } from './tournaments';
 
-/** A drawn league of these players and guests, and the fixture between its first two entrants. */
+/** A drawn league of these players or pairs, and guests, and the fixture between its first two entrants. */
 export async function leagueOf(
   server: TestServer,
-  players: TestUser[],
+  players: (TestUser | TestUser[])[],
   changes = {},
   guests = ['Gil Guest'],
 ) {
@@ -22,7 +23,14 @@ export async function leagueOf(
     playersEnterResults: true,
     ...changes,
   });
-  await event.admit(...players);
+  for (const entrant of players) {
+    if (Array.isArray(entrant)) {
+      const entrants = [{ players: entrant.map(({ id }) => ({ id })) }];
+      await organiser.call(entriesApi.add, { params: event.params, body: { entrants } });
+      for (const player of entrant)
+        await player.call(entriesApi.accept, { params: await event.entryOf(player) });
+    } else await event.admit(entrant);
+  }
   await event.addGuests(guests);
   await event.draw();
   const firstTwo = (await event.get()).entries.slice(0, 2).map(({ id }) => id);

@@ -15,6 +15,15 @@ CREATE TABLE "fixture_reminders" (
 	CONSTRAINT "fixture_reminders_fixture_id_entry_id_starts_at_pk" PRIMARY KEY("fixture_id","entry_id","starts_at")
 );
 --> statement-breakpoint
+CREATE TABLE "skipped_fixtures" (
+	"user_id" uuid NOT NULL,
+	"fixture_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "skipped_fixtures_fixture_id_user_id_starts_at_pk" PRIMARY KEY("fixture_id","user_id","starts_at")
+);
+--> statement-breakpoint
+ALTER TABLE "skipped_fixtures" ADD CONSTRAINT "skipped_fixtures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skipped_fixtures" ADD CONSTRAINT "skipped_fixtures_fixture_id_fixtures_id_fk" FOREIGN KEY ("fixture_id") REFERENCES "public"."fixtures"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_proposed_court_id_courts_id_fk" FOREIGN KEY ("proposed_court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_addresses" ADD CONSTRAINT "calendar_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixture_reminders" ADD CONSTRAINT "fixture_reminders_fixture_id_fixtures_id_fk" FOREIGN KEY ("fixture_id") REFERENCES "public"."fixtures"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

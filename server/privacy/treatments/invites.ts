@@ -3,7 +3,7 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { boxOpenings, invites, seats } from '../../invites/tables';
 import { withdrawFromAll } from '../../invites/withdraw';
-import { calendarAddresses } from '../../schedule/tables';
+import { calendarAddresses, skippedFixtures } from '../../schedule/tables';
 import { deleteRows, exportRows, ownRows, type AreaTreatments } from '../treatment';
 
 async function giveUpSeats(ctx: Context, user: Viewer): Promise<void> {
@@ -22,6 +22,7 @@ export const invitesTreatments: AreaTreatments = {
         db.update(invites).set({ note: '' }).where(eq(invites.hostId, user.id)),
     },
     ownRows(boxOpenings.userId),
+    ownRows(skippedFixtures.userId),
     {
       table: calendarAddresses,
       onExport: { because: 'It is a secret, which the Schedule screen shows.' },

@@ -12,6 +12,7 @@ import { requireLiveDraw } from '../phases';
 import { announce, followersIn, followersOf, refreshScreens, saveEvent } from '../announce';
 import type { StoredEvent } from '../stored';
 import { fixtures } from '../tables';
+import { fixturesAsAgreed } from './agreedTimes';
 import { overrulePlans } from './callOffPlans';
 import { moveRounds } from './postpone';
 
@@ -42,7 +43,7 @@ export async function bookFixture(
   const draw = requireLiveDraw(event);
   const outcome = settleDraw(draw).outcomes[no];
   if (!outcome) throw notFound('match');
-  const earlier = event.fixtures.find((own) => own.no === no);
+  const earlier = (await fixturesAsAgreed(ctx, viewer, event)).find((own) => own.no === no);
   requireVersion(version, earlier?.bookingVersion ?? 0);
   const booking = {
     court,
@@ -55,9 +56,10 @@ export async function bookFixture(
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: booking });
   refreshScreens(ctx, event);
   if (!isUnplayed(outcome)) return;
-  if (booking.startsAt && +booking.startsAt !== Date.parse(earlier?.startsAt ?? '')) {
-    await overrulePlans(ctx, id, no);
-  }
+  const overrules = booking.startsAt
+    ? +booking.startsAt !== Date.parse(earlier?.startsAt ?? '')
+    : earlier?.isAgreed;
+  if (overrules) await overrulePlans(ctx, id, no);
   const sides = event.entries.filter((entry) => [outcome.a, outcome.b].includes(entry.id));
   const at = booking.startsAt?.toISOString();
   const knownDay = earlier?.plannedOn ?? draw.roundDays[draw.fixtures[no].round] ?? event.startDay;

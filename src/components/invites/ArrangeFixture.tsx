@@ -1,4 +1,5 @@
 /** For a player of an unplayed league fixture: agreeing its time, and writing to the opponent. */
+import { fixturePlansApi } from '@core/api/schedule';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { hasStarted } from '@core/schedule';
 import type { FixtureView } from '@core/tournament';
@@ -6,11 +7,12 @@ import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { callName } from '@/services/format';
+import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
 import { Action, Column, Row } from '../common';
 import InviteTile from './InviteTile';
-import { useFixturePlan } from './useFixturePlan';
 
 interface Props {
   event: Tournament;
@@ -21,9 +23,12 @@ export default function ArrangeFixture({ event, fixture }: Props): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const { id, sport, discipline } = event;
-  const { opponents, plan, agreedStart } = useFixturePlan(event, fixture);
-  if (opponents.length === 0) return null;
-  const hasTime = agreedStart ?? fixture.startsAt;
+  const opponents = opponentsToArrangeWith(useAccount().id, event, fixture);
+  const enabled = opponents.length > 0;
+  const params = { id, no: fixture.no };
+  const plan = useServerData(fixturePlansApi.get, { params }, { enabled }).data?.plan;
+  if (!enabled) return null;
+  const hasTime = fixture.startsAt !== null;
   return (
     <Column gap="sm">
       {plan && <InviteTile invite={plan} />}

@@ -14,9 +14,13 @@ export default function ScoreActions({ invite, label }: Props): ReactNode {
   const hasUnsentResult = useHasUnsentResult();
   if (hasUnsentResult(invite))
     return <Callout text="Its score hasn’t been sent yet. You’ll find it in History." />;
+  // The log can't name an event's guest, so their walkover is entered with the fixture's score.
+  const hasGuest = invite.fixture?.isBooked && invite.others.some(({ id }) => !id);
   return (
     <Row wrap>
-      <Action grow kind="outline" label="They didn’t come" onPress={() => logNoShow(invite)} />
+      {!hasGuest && (
+        <Action grow kind="outline" label="They didn’t come" onPress={() => logNoShow(invite)} />
+      )}
       <Action grow kind="ball" label={label} onPress={() => logScoreOf(invite)} />
     </Row>
   );

@@ -5,12 +5,12 @@ import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import type { ReactNode } from 'react';
 import { Action, DetailFrame, Placard } from '@/components/common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
-import { useFixturePlan } from '@/components/invites/useFixturePlan';
 import FixtureSummary from '@/components/tournaments/fixture/FixtureSummary';
 import ResultEditor from '@/components/tournaments/fixture/ResultEditor';
 import { useDrawView, useTournament } from '@/components/tournaments/useTournament';
 import { useAccount } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
+import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
 
 function mayEnterResult(userId: string, event: Tournament, fixture: FixtureView): boolean {
   if (event.isCutShort) return false;
@@ -32,7 +32,6 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
   const source = useTournament(id);
   const event = isWithdrawn(source.error) ? undefined : source.data;
   const fixture = useDrawView(event).fixtures[Number(no)];
-  const { opponents, agreedStart, isLoading } = useFixturePlan(event, fixture);
   const toEvent = (): void => navigation.popTo('Tournament', { id }, { merge: true });
 
   if (!event || !fixture) {
@@ -51,7 +50,7 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
   if (!mayEnterResult(account.id, event, fixture))
     return <FixtureSummary event={event} fixture={fixture} />;
   // A league's players first have a time to agree.
-  if (isLoading || (opponents.length > 0 && !route.params.enter)) {
+  if (opponentsToArrangeWith(account.id, event, fixture).length > 0 && !route.params.enter) {
     const enter = (
       <Action
         kind="outline"
@@ -61,6 +60,5 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
     );
     return <FixtureSummary event={event} fixture={fixture} footer={enter} />;
   }
-  const planned = { ...fixture, startsAt: agreedStart ?? fixture.startsAt };
-  return <ResultEditor key={`${id} ${no}`} event={event} fixture={planned} onSaved={toEvent} />;
+  return <ResultEditor key={`${id} ${no}`} event={event} fixture={fixture} onSaved={toEvent} />;
 }

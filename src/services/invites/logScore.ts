@@ -8,7 +8,7 @@ function knownOf(invite: Invite): Parameters<typeof openLog>[0] {
   const { id, me, others, sport, discipline, court, city, startsAt } = invite;
   const players = others.filter((player) => player.id && player.answer === 'accepted');
   return {
-    inviteId: id,
+    inviteId: invite.fixture?.isBooked ? undefined : id,
     opponents: players.filter(({ side }) => side !== me?.side),
     partner: players.find(({ side }) => side === me?.side),
     day: dayIn(city.timeZone, startsAt),

@@ -1,8 +1,17 @@
 /** What a guardian learns of their child's plans, and can do about them. */
 import { childActivityApi } from '@core/api/childActivity';
 import { expect, test } from 'vitest';
-import { unseenNotices } from '../../support/contacts';
-import { agree, answer, invite, propose, scheduleOf, seenBy } from '../../support/invites';
+import { connect, unseenNotices } from '../../support/contacts';
+import {
+  agree,
+  answer,
+  invite,
+  join,
+  postOpen,
+  propose,
+  scheduleOf,
+  seenBy,
+} from '../../support/invites';
 import { serverAt } from '../club/stoppedClock';
 import { addCourt } from '../courts/anyCourt';
 
@@ -44,4 +53,18 @@ test('a guardian calls one match off, and the child’s other plans stay', async
     'Your guardian called off your match on ….',
   ]);
   expect(await unseenNotices(lara)).toContain('Tiago Matos cancelled the match on ….');
+});
+
+test('calling off an open match twice takes the child out once', async () => {
+  const [tiago, lara] = await children();
+  await connect(tiago, lara);
+  const match = await postOpen(lara, { startsAt: '2031-03-08T17:00:00Z' });
+  await join(tiago, match);
+  const params = { id: tiago.id, inviteId: match.id };
+  await tiago.guardian.call(childActivityApi.callOff, { params });
+  await tiago.guardian.call(childActivityApi.callOff, { params });
+  expect(await seenBy(lara, match)).toMatchObject({ opening: { placesLeft: 1 } });
+  expect((await unseenNotices(tiago)).filter((text) => text.includes('called off'))).toHaveLength(
+    1,
+  );
 });

@@ -1,10 +1,20 @@
 /** A host and those who joined their match. */
 import { blocksApi } from '@core/api/blocks';
+import { invitesApi } from '@core/api/invites';
 import { profileApi } from '@core/api/profile';
 import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
 import { unseenNotices } from '../../support/contacts';
-import { anaAndMarta, invite, join, postOpen, scheduleOf, seenBy } from '../../support/invites';
+import {
+  anaAndMarta,
+  answer,
+  invite,
+  join,
+  postOpen,
+  scheduleOf,
+  seenBy,
+  withdraw,
+} from '../../support/invites';
 import { leagueOf } from '../../support/leagues';
 import { serverForFile } from '../serverForFile';
 
@@ -41,4 +51,21 @@ test('a hidden player can be messaged by those whom they chose to play, and no o
   for (const sender of [ana, rival])
     expect(await say(server, sender, marta, 'Hello')).toMatchObject({ number: 1 });
   await expect(say(server, inviter, marta, 'Hello')).rejects.toMatchObject(notFound);
+});
+
+test('leaving or declining an open match again, from a stale screen, changes nothing', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  const rui = await server.addUser();
+  const match = await postOpen(ana, { discipline: 'doubles', playersWanted: 3 });
+  await join(marta, match);
+  await ana.call(invitesApi.addPlayer, { params: match, body: { playerId: rui.id } });
+  await withdraw(marta, match);
+  await answer(rui, match, 'declined');
+  const told = await unseenNotices(ana);
+
+  await withdraw(marta, match);
+  await answer(rui, match, 'declined');
+  await expect(answer(rui, match, 'accepted')).rejects.toMatchObject(notFound);
+  expect(await unseenNotices(ana)).toEqual(told);
+  expect(await seenBy(ana, match)).toMatchObject({ status: 'sent', opening: { placesLeft: 3 } });
 });

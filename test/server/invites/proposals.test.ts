@@ -3,7 +3,15 @@ import { expect, test } from 'vitest';
 import fc from 'fast-check';
 import { scheduleApi } from '@core/api/schedule';
 import { unseenNotices } from '../../support/contacts';
-import { agree, anaAndMarta, answer, propose, seenBy, withdraw } from '../../support/invites';
+import {
+  agree,
+  anaAndMarta,
+  answer,
+  invite,
+  propose,
+  seenBy,
+  withdraw,
+} from '../../support/invites';
 import { serverAt } from '../club/stoppedClock';
 import { addCourt } from '../courts/anyCourt';
 
@@ -48,6 +56,17 @@ test('a doubles host who declines a new time keeps her place, and the agreed tim
       proposal: null,
     });
   expect(await unseenNotices(marta)).toContain('Ana Silva wants to keep the match as agreed: ….');
+});
+
+test('she also keeps it when the new time comes before anyone’s yes', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  const rui = await server.addUser();
+  const doubles = { startsAt: FRIDAY, discipline: 'doubles', partnerId: rui.id };
+  const match = await invite(ana, marta, doubles);
+  await propose(marta, match, { startsAt: SUNDAY });
+  await reply(ana, match, 'declined');
+  await reply(rui, match, 'accepted');
+  expect(await seenBy(ana, match)).toMatchObject({ status: 'accepted', startsAt: FRIDAY });
 });
 
 test('it moves once all have accepted', async () => {
