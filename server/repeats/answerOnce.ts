@@ -5,8 +5,10 @@ import type { FastifyRequest } from 'fastify';
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { LONGEST_WAIT_MS } from '../db/connect';
 import { preparedOnce } from '../db/prepared';
 import { takeTurns } from '../db/takeTurns';
+import { queuePerCaller } from '../turns';
 import { seal, unseal } from './seal';
 import { answeredRequests } from './tables';
 
@@ -27,6 +29,13 @@ const answeredQuery = preparedOnce((db) =>
     .prepare('answered_request'),
 );
 
+/** The database's lock ends with a transaction, so it doesn't hold for a route that opens its own. */
+const amongRepeats = queuePerCaller({
+  name: 'an earlier try of this request',
+  atOnce: 1,
+  longestWaitMs: LONGEST_WAIT_MS,
+});
+
 /** Does a write once, and gives its repeats the same answer. A refusal isn't kept, so a repeat tries again. */
 export async function answerOnce(
   { db, now }: Context,
@@ -41,19 +50,26 @@ export async function answerOnce(
   const keyHash = derive('key').toString('base64url');
   const requestHash = derive(JSON.stringify([method, url, body])).toString('base64url');
 
-  await takeTurns(db, keyHash);
-  const [earlier] = await answeredQuery(db).execute({ keyHash });
-  if (earlier?.requestHash === requestHash) return unseal(derive('answer'), earlier.sealedAnswer);
-  if (earlier) {
-    throw new Refusal(
-      'conflict',
-      'Your first try did go through, without these changes. Send this again only if you want both.',
-    );
-  }
-  const answer = contract.reply!.parse(await write());
-  await db
-    .insert(answeredRequests)
-    .values({ keyHash, requestHash, sealedAnswer: seal(derive('answer'), answer), answeredAt: now })
-    .onConflictDoNothing();
-  return answer;
+  return amongRepeats(keyHash, async () => {
+    await takeTurns(db, keyHash);
+    const [earlier] = await answeredQuery(db).execute({ keyHash });
+    if (earlier?.requestHash === requestHash) return unseal(derive('answer'), earlier.sealedAnswer);
+    if (earlier) {
+      throw new Refusal(
+        'conflict',
+        'Your first try did go through, without these changes. Send this again only if you want both.',
+      );
+    }
+    const answer = contract.reply!.parse(await write());
+    await db
+      .insert(answeredRequests)
+      .values({
+        keyHash,
+        requestHash,
+        sealedAnswer: seal(derive('answer'), answer),
+        answeredAt: now,
+      })
+      .onConflictDoNothing();
+    return answer;
+  });
 }

@@ -1,0 +1,27 @@
+/** Sends every writing route twice with one request id. Each file in areas/ uses its routes. */
+import { accountsApi } from '@core/api/accounts';
+import { AREAS } from '@server/areas';
+import { expect, test } from 'vitest';
+import { serverForFile } from '../serverForFile';
+import { nameOf, startRepeater, type Writes } from './repeater';
+
+/** These take no request id, and give a new code or sign-in each time: see signingIn.test.ts. */
+const GIVE_ANOTHER = [accountsApi.signUp, accountsApi.signIn, accountsApi.requestCode];
+
+const server = await serverForFile();
+const repeater = await startRepeater(server);
+const files = import.meta.glob<Record<string, Writes>>('./areas/*.ts', { eager: true });
+
+test.each(Object.values(files).flatMap(Object.entries))(
+  '%s: each write, sent twice, has one effect and one answer',
+  (_, writes) => expect(writes(repeater)).resolves.toBeUndefined(),
+);
+
+test('that was every writing route', () => {
+  const reads = AREAS.flatMap(({ routes }) => routes.map(({ contract }) => contract)).filter(
+    ({ method, changesNothing }) => method !== 'GET' && changesNothing,
+  );
+  const covered = [...repeater.tried, ...[...reads, ...GIVE_ANOTHER].map(nameOf)];
+  const writing = server.routes.filter((route) => !/^(GET|HEAD|OPTIONS) /.test(route));
+  expect(covered.toSorted()).toEqual(writing.toSorted());
+});
