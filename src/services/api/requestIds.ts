@@ -5,17 +5,17 @@ import { isEqual } from 'es-toolkit/predicate';
 import { randomUUID } from 'expo-crypto';
 
 export interface Sender {
-  unanswered: { request: RequestLine; id: string }[];
+  /** Only the latest can be retried, since a later write may have undone an earlier one. */
+  unanswered?: { request: RequestLine; id: string };
   isRetryOf: (earlier: RequestLine, request: RequestLine) => boolean;
 }
 
 /** Shared, so that after one press undoes another the first is new again. */
-export const buttons: Sender = { unanswered: [], isRetryOf: isEqual };
+export const buttons: Sender = { isRetryOf: isEqual };
 
 /** A form makes one thing, even if it was changed between tries. */
 export function newFormSender(): Sender {
   return {
-    unanswered: [],
     isRetryOf: (earlier, request) =>
       request.method === 'POST' ? earlier.url === request.url : isEqual(earlier, request),
   };
@@ -23,23 +23,26 @@ export function newFormSender(): Sender {
 
 let sending: Sender | undefined;
 
-/** The writes that the work starts before it first waits are this sender's. */
+/** A write that the work starts before it first waits is this sender's. */
 export async function sendAs<Result>(sender: Sender, work: () => Promise<Result>): Promise<Result> {
   sending = sender;
   const outcome = (async () => work())();
   sending = undefined;
   const isAnswered = await outcome.then(
     () => true,
-    (error: unknown) => !(error instanceof Refusal && error.isPassing),
+    // Any other refusal may come before the server has looked for an earlier try.
+    (error: unknown) => error instanceof Refusal && error.code === 'conflict',
   );
-  if (isAnswered) sender.unanswered = [];
+  if (isAnswered) sender.unanswered = undefined;
   return outcome;
 }
 
 export function requestIdFor(request: RequestLine): string {
-  const earlier = sending?.unanswered.find((sent) => sending?.isRetryOf(sent.request, request));
-  if (earlier) return earlier.id;
   const id = randomUUID();
-  sending?.unanswered.push({ request, id });
+  if (!sending) return id;
+  const { unanswered, isRetryOf } = sending;
+  if (unanswered && isRetryOf(unanswered.request, request)) return unanswered.id;
+  buttons.unanswered = undefined;
+  sending.unanswered = { request, id };
   return id;
 }

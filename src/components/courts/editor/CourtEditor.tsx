@@ -5,6 +5,7 @@ import { currencyOf } from '@core/money';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLeaveGuard, useServerForm } from '@/hooks';
+import { newFormSender, sendAs } from '@/services/api/requestIds';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
 import CityField from '../../cities/CityField';
@@ -40,13 +41,11 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
   const [city, setCity] = useState(initial.city);
   const photos = usePhotoDrafts(draft.photoIds);
   const wasPublished = saved?.status === 'published';
+  // The save waits for the uploads, and the form's own request id doesn't last past a wait.
+  const [sender] = useState(newFormSender);
   const form = useServerForm(courtForm, { ...draft, cityId: city.id }, async (body) => {
-    // Sent without waiting, a save keeps its request id for a retry.
-    const ids = photos.drafts.flatMap(({ photoId }) => photoId ?? []);
-    await save({
-      ...body,
-      photoIds: ids.length < photos.drafts.length ? await photos.uploadedIds() : ids,
-    });
+    const photoIds = await photos.uploadedIds();
+    await sendAs(sender, () => save({ ...body, photoIds }));
     feelConfirmed();
     toast(body.isPublished && !wasPublished ? 'Your court is published.' : 'Court saved.');
   });
