@@ -10,11 +10,15 @@ export function keepReadings(sent: HealthDay[], stored: HealthDay[]): HealthDay[
   return sent.map(({ day, steps, sleepMinutes, workouts }) => {
     const before = stored.find((totals) => totals.day === day);
     const unmoved = before?.workouts.filter(({ startsAt }) => !sentStarts.includes(startsAt));
+    const counted = workouts.map((workout) => {
+      const same = before?.workouts.find(({ startsAt }) => startsAt === workout.startsAt);
+      return { ...workout, steps: workout.steps || (same?.steps ?? 0) };
+    });
     return {
       day,
       steps: steps || (before?.steps ?? 0),
       sleepMinutes: sleepMinutes || (before?.sleepMinutes ?? 0),
-      workouts: workouts.length > 0 ? workouts : (unmoved ?? []),
+      workouts: workouts.length > 0 ? counted : (unmoved ?? []),
     };
   });
 }
