@@ -50,7 +50,7 @@ export default function DirectChat({ source, remembered, contest }: Props): Reac
         <Tappable
           aria-label={`View profile: ${initials(name)}`}
           disabled={!id || isBlockedByMe}
-          onPress={() => navigation.navigate('Player', { id: id! })}
+          onPress={() => navigation.navigate('Player', { id: id!, ...contest })}
           style={styles.portrait}
         >
           <Portrait person={chat.other} size={TOUCH_SIZE} />
