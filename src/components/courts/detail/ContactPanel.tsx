@@ -1,6 +1,7 @@
 /** How to book: the manager's phone and e-mail or, for a youth, their guardian. */
 import type { CourtDetail } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
+import { useAccount } from '@/hooks';
 import { ContactButtons, Panel, Words } from '../../common';
 import AskGuardianAction from '../../youth/AskGuardianAction';
 
@@ -9,7 +10,7 @@ interface Props {
 }
 
 export default function ContactPanel({ court: { id, name, contact } }: Props): ReactNode {
-  if (!contact) {
+  if (useAccount().pool === 'youth') {
     return (
       <Panel title="Want to play here?">
         <Words tone="muted">Your guardian gets the manager’s contact, and can book for you.</Words>
@@ -17,6 +18,8 @@ export default function ContactPanel({ court: { id, name, contact } }: Props): R
       </Panel>
     );
   }
+  // Withheld across a block, which the one who is blocked isn't told of.
+  if (!contact) return null;
   return (
     <Panel title="Contact the manager">
       {contact.phone || contact.email ? (

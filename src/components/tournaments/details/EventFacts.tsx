@@ -25,7 +25,7 @@ export default function EventFacts({ event }: Props): ReactNode {
       <Column gap="sm">
         <ItemRow
           icon={mapMarker}
-          title={event.venue}
+          title={event.venue || 'The venue isn’t shown'}
           onPress={courtId ? () => navigation.navigate('Court', { id: courtId }) : undefined}
         />
         <ItemRow
