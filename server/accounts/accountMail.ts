@@ -10,7 +10,7 @@ const IF_NOT_YOU = 'If this wasn’t you, choose “Forgot password” on the si
 const MAILS = {
   password: {
     subject: 'Your Letcord password was changed',
-    text: `Your password was changed, and your other devices were signed out. ${IF_NOT_YOU}`,
+    text: `Your password was changed, and your other devices were signed out. Any calendar address for your schedule was turned off. ${IF_NOT_YOU}`,
   },
   address: {
     subject: 'Your Letcord address is being changed',

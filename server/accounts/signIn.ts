@@ -1,5 +1,5 @@
 import { Refusal } from '@core/api/errors';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { findUserAt } from './address';
 import { redeemCode, wrongCode } from './challenges';
@@ -31,7 +31,17 @@ export async function provePassword(
   return user.id;
 }
 
-/** Also ends every other sign-in, in case the old password was known to someone else. */
+/** Ends each way in that an intruder may have kept. Plain SQL, since calendars belong to a later area. */
+export async function endAllAccess(
+  ctx: Context,
+  userId: string,
+  keptToken?: string,
+): Promise<void> {
+  await endAllSessions(ctx, userId, keptToken);
+  await ctx.db.execute(sql`delete from calendar_addresses where user_id = ${userId}`);
+}
+
+/** Also ends all other access, in case the old password was known to someone else. */
 export async function replacePassword(
   ctx: Context,
   userId: string,
@@ -42,7 +52,7 @@ export async function replacePassword(
     .update(users)
     .set({ passwordHash: await hashSecret(password) })
     .where(eq(users.id, userId));
-  await endAllSessions(ctx, userId, keptToken);
+  await endAllAccess(ctx, userId, keptToken);
 }
 
 /** Returns the user's id. */

@@ -4,8 +4,7 @@ import { EXPORT_FILE_NAME, privacyApi } from '@core/api/privacy';
 import { accountMailJob } from '../accounts/accountMail';
 import { readAddress } from '../accounts/address';
 import { clearSessionCookie, grantSession, presentedToken } from '../accounts/credentials';
-import { endAllSessions } from '../accounts/sessions';
-import { replacePassword } from '../accounts/signIn';
+import { endAllAccess, replacePassword } from '../accounts/signIn';
 import { requireAllowance } from '../accounts/throttle';
 import type { Area } from '../area';
 import { inTransaction } from '../context';
@@ -62,7 +61,7 @@ export const privacyArea: Area = {
       { transaction: false },
     ),
     route(privacyApi.signOutEverywhere, async (ctx, { viewer, reply }) => {
-      await endAllSessions(ctx, viewer.id);
+      await endAllAccess(ctx, viewer.id);
       clearSessionCookie(reply);
       return DONE;
     }),

@@ -21,7 +21,7 @@ export default function AccountMenu(): ReactNode {
     const question = {
       title: 'Sign out everywhere?',
       message:
-        'Every phone and browser is signed out, this one too. Anything not yet sent is lost.',
+        'Every phone and browser is signed out, this one too, and any calendar address is turned off. Anything not yet sent is lost.',
       confirmLabel: 'Sign out',
     };
     void signOutEverywhere.runIfSure(question, {});

@@ -27,7 +27,7 @@ export default function ChangePasswordScreen({
         control={form.control}
         name="newPassword"
         label="New password"
-        hint="At least 8 characters. Your other devices will be signed out."
+        hint="At least 8 characters. Your other devices will be signed out, and any calendar address turned off."
         secureTextEntry
         autoComplete="new-password"
         onSubmitEditing={form.submit}

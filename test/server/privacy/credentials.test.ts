@@ -1,6 +1,7 @@
 import { accountsApi } from '@core/api/accounts';
 import { guardianApi, youthApi } from '@core/api/guardians';
 import { privacyApi } from '@core/api/privacy';
+import { calendarApi } from '@core/api/schedule';
 import { expect, test } from 'vitest';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
 import { signInAgain } from '../../support/signIn';
@@ -49,6 +50,21 @@ test('signing out everywhere ends every sign-in', async () => {
   const laptop = await signInAgain(server, user.email);
   await user.call(privacyApi.signOutEverywhere);
   expect([await isSignedIn(user), await isSignedIn(laptop)]).toEqual([false, false]);
+});
+
+test.each([
+  [
+    'a new password',
+    privacyApi.changePassword,
+    { password: DEMO_PASSWORD, newPassword: 'a better one' },
+  ],
+  ['signing out everywhere', privacyApi.signOutEverywhere, undefined],
+])('%s ends the calendar address', async (_, contract, body) => {
+  const user = await server.addUser();
+  const { url } = await user.call(calendarApi.replaceAddress);
+  expect((await fetch(url)).status).toBe(200);
+  await user.call(contract, { body });
+  expect((await fetch(url)).status).toBe(404);
 });
 
 test('a proved address replaces the old one, which is warned', async () => {
