@@ -28,7 +28,7 @@ import {
   timeOfDay,
 } from './fields';
 import { reviewForm } from './reviews';
-import { courtAddress, courtName, ownText, prose, proseOrNull } from './texts';
+import { courtAddress, courtName, ownText, photosOf, prose, proseOrNull } from './texts';
 
 const surface = z.enum(SURFACES, 'Choose a surface.');
 const lat = z.number().min(-85).max(85);
@@ -81,7 +81,7 @@ export const courtSummary = courtPin.extend({
   surfaces: z.array(surface),
   isCovered: z.boolean(),
   isLit: z.boolean(),
-  coverId: id.nullable(),
+  coverId: photosOf('court', id.nullable()),
   /** 0 without a review. */
   ratingAverage: z.number(),
   ratingCount: z.int(),
@@ -96,7 +96,7 @@ export type CourtSummary = z.infer<typeof courtSummary>;
 export const courtDetail = courtSummary.extend({
   about: prose('court'),
   city,
-  photoIds: z.array(id),
+  photoIds: photosOf('court', z.array(id)),
   hours: z.array(openingPeriod),
   contact: proseOrNull('court', contact),
   /** How many gave one star, two stars, and so on. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
 import { RANK_CLASSES } from '../ranking';
 import { issueText } from './issueText';
-import { appText, playerName } from './texts';
+import { appText, photosOf, playerName } from './texts';
 
 // Every contract is built on this file, so the server and the app's forms both get these words.
 z.config({ customError: issueText });
@@ -104,6 +104,10 @@ export function pageOf<Item extends z.ZodType>(
 }
 
 /** Someone as others see them. Without an id there is no profile to open: a guest or a former user. */
-export const person = z.object({ id: id.nullable(), name: playerName, photoId: id.nullable() });
+export const person = z.object({
+  id: id.nullable(),
+  name: playerName,
+  photoId: photosOf('profile', id.nullable()),
+});
 export type Person = z.infer<typeof person>;
 export const FORMER_USER = 'Former user';

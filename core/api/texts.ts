@@ -24,7 +24,11 @@ interface Source {
 }
 
 export type LimitedText = Source &
-  ({ kind: 'prose' | 'guestName' | 'courtLabel' } | { kind: 'name'; standIn: string });
+  (
+    | { kind: 'prose' | 'guestName' | 'courtLabel' }
+    | { kind: 'photos' }
+    | { kind: 'name'; standIn: string }
+  );
 
 export type TextRule =
   LimitedText | { kind: 'open' } | { kind: 'derived'; from: (holder: never) => string };
@@ -66,6 +70,14 @@ export function nameText(writtenIn: WrittenIn, standIn: string, idKey?: string):
   return declared({ kind: 'name', writtenIn, standIn, idKey }, z.string());
 }
 
+/** The id of a photo, or a list of them. A photo can hold words, so none newer than a block crosses it. */
+export function photosOf<Shape extends z.ZodType<string | string[] | null>>(
+  writtenIn: WrittenIn,
+  shape: Shape,
+): Shape {
+  return declared({ kind: 'photos', writtenIn }, shape);
+}
+
 /** Beside a true `isGuest`, only initials wherever `prose` would be empty. Else a `playerName`. */
 export function playerOrGuestName(writtenIn: WrittenIn, idKey?: string): z.ZodString {
   return declared({ kind: 'guestName', writtenIn, idKey }, z.string());
@@ -82,10 +94,13 @@ export function derivedText<Holder>(from: (holder: Holder) => string): z.ZodStri
 }
 
 export const UNAVAILABLE_PLAYER = 'Unavailable player';
+const UNNAMED_EVENT = 'An event';
 
 export const playerName = nameText('profile', UNAVAILABLE_PLAYER);
 export const courtName = nameText('court', 'A court');
 export const courtAddress = nameText('court', '');
-export const eventName = nameText('tournament', 'An event');
+export const eventName = nameText('tournament', UNNAMED_EVENT);
+/** Beside its `organiserId`, where it is kept for longer than the event. */
+export const quotedEventName = nameText('profile', UNNAMED_EVENT, 'organiserId');
 export const eventVenue = nameText('tournament', '');
 export const groupName = nameText('group', 'A group');

@@ -136,6 +136,8 @@ export const clubGroups = pgTable(
       .references(() => threads.id, { onDelete: 'cascade' }),
     cityId: cityReference(),
     hostId: userReference(),
+    /** The earlier host who wrote its name and description, until the present one edits them. */
+    writerId: uuid().references(() => users.id),
     name: text().notNull(),
     searchName: searchText().notNull(),
     about: text().notNull(),
@@ -143,6 +145,7 @@ export const clubGroups = pgTable(
   (table) => [
     unique('club_groups_by_name').on(table.cityId, table.searchName),
     index().on(table.hostId),
+    index().on(table.writerId),
   ],
 );
 

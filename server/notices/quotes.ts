@@ -1,6 +1,6 @@
 /** Users' text in a notice is kept apart from its wording, so that it passes the gate on reading. */
 import { id } from '@core/api/fields';
-import { courtLabel, courtName, eventName, groupName } from '@core/api/texts';
+import { courtLabel, courtName, groupName, quotedEventName } from '@core/api/texts';
 import { firstName } from '@core/text';
 import { sql } from 'drizzle-orm';
 import { lowerFirst, upperFirst } from 'es-toolkit';
@@ -11,7 +11,7 @@ const quoted = (name: z.ZodString) => z.object({ id, name }).optional();
 
 /** What "{event}" and the like stand for in a wording. */
 const quotedNames = z.object({
-  event: quoted(eventName),
+  event: z.object({ id, organiserId: id, name: quotedEventName }).optional(),
   court: quoted(courtName),
   group: quoted(groupName),
   /** With its event's id. */
@@ -55,6 +55,6 @@ export async function replaceQuotes(
   key: QuotedName,
   removed: { id: string; name: string },
 ): Promise<void> {
-  await db.execute(sql`update notices set quotes = quotes || ${JSON.stringify({ [key]: removed })}
+  await db.execute(sql`update notices set quotes = jsonb_set(quotes, array[${key}, 'name'], to_jsonb(${removed.name}::text))
     where quotes <> '{}' and quotes @> ${JSON.stringify({ [key]: { id: removed.id } })}`);
 }

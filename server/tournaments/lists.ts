@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
+import { ANY_ONLOOKER, unblocked } from '../visibility/reach';
 import { isInvitedTo, seesPool } from './access';
 import { audiencesOf, showsTo } from './audience';
 import { ENTRY, stateOf, type StoredEntry } from './stored';
@@ -51,6 +52,7 @@ const inCity = (name: keyof typeof ORDERS, condition?: SQL) =>
           eq(tournaments.status, placeholder('status')),
           sql`coalesce(${tournaments.sport} = ${placeholder('sport')}, true)`,
           showsTo(placeholder('audiences'), placeholder('now')),
+          unblocked(ANY_ONLOOKER, tournaments.organiserId),
           pastCursor(ORDERS[name]),
           condition,
         ),
@@ -73,6 +75,7 @@ export async function listTournaments(
     status === 'open' ? [openInCity, ORDERS.soonest] : [drawnInCity, ORDERS.latest];
   const rows = await query(ctx.db).execute({
     ...cursorValues(order, cursor),
+    id: viewer.id,
     cityId: viewer.city.id,
     pool,
     status,

@@ -10,7 +10,7 @@ export const blocks = pgTable(
     blockedId: userReference(),
     /** As it was then, for the blocker's list. */
     blockedName: text().notNull().default(''),
-    /** The names and addresses that either had in print then. No newer ones cross the block. */
+    /** The names, addresses and photos' ids that either had in print then. No newer ones cross the block. */
     knownNames: text().array().notNull().default([]),
     createdAt: instant().notNull(),
   },

@@ -62,7 +62,7 @@ export async function editGroup(
   const searchName = await claimName(ctx, cityId, form.name, groupId);
   await ctx.db
     .update(clubGroups)
-    .set({ ...form, searchName })
+    .set({ ...form, searchName, writerId: null })
     .where(eq(clubGroups.id, groupId));
   await tellThreadChanged(ctx, groupId);
 }

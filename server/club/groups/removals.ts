@@ -30,6 +30,7 @@ export async function removeMember(
   await notify(ctx, [userId], {
     wording: 'The host of {group} removed you from it.',
     quotes: { group },
+    causedBy: host.id,
     link: groupLink(groupId),
   });
 }

@@ -52,10 +52,14 @@ export async function leaveGroup(ctx: Context, userId: string, groupId: string):
     .orderBy(desc(gt(users.memberUntil, ctx.now)), threadMembers.joinedAt)
     .limit(1);
   if (!heir) return closeRoom(ctx, groupId);
-  await ctx.db.update(clubGroups).set({ hostId: heir.id }).where(eq(clubGroups.id, groupId));
+  await ctx.db
+    .update(clubGroups)
+    .set({ hostId: heir.id, writerId: group.writerId ?? userId })
+    .where(eq(clubGroups.id, groupId));
   await notify(ctx, [heir.id], {
     wording: 'You now host {group}.',
     quotes: { group },
+    causedBy: userId,
     link: groupLink(groupId),
   });
 }

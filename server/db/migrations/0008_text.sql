@@ -9,11 +9,16 @@ ALTER TABLE "blocks" ADD COLUMN "blocked_name" text DEFAULT '' NOT NULL, ADD COL
 UPDATE "blocks" SET
   "blocked_name" = (SELECT "name" FROM "users" WHERE "id" = "blocked_id"),
   "known_names" = array(
-    SELECT "name" FROM "users" WHERE "id" IN ("blocker_id", "blocked_id")
+    SELECT unnest(array_remove(array["name", "photo_id"::text], NULL)) FROM "users" WHERE "id" IN ("blocker_id", "blocked_id")
     UNION SELECT unnest(array["name", "address"]) FROM "courts" WHERE "manager_id" IN ("blocker_id", "blocked_id")
+    UNION SELECT "photo_id"::text FROM "court_photos" JOIN "courts" ON "courts"."id" = "court_id"
+      WHERE "manager_id" IN ("blocker_id", "blocked_id")
     UNION SELECT unnest(array["name", "venue"]) FROM "tournaments"
       WHERE "organiser_id" IN ("blocker_id", "blocked_id") AND "status" <> 'draft'
     UNION SELECT "name" FROM "club_groups" WHERE "host_id" IN ("blocker_id", "blocked_id"));--> statement-breakpoint
+ALTER TABLE "club_groups" ADD COLUMN "writer_id" uuid;--> statement-breakpoint
+ALTER TABLE "club_groups" ADD CONSTRAINT "club_groups_writer_id_users_id_fk" FOREIGN KEY ("writer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "club_groups_writer_id_index" ON "club_groups" USING btree ("writer_id");--> statement-breakpoint
 CREATE TABLE "answered_requests" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"request_hash" text NOT NULL,

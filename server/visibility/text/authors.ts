@@ -20,7 +20,7 @@ const AUTHORS: Record<WrittenIn, SQL> = {
     union all select matches.id, tournaments.organiser_id from matches
       join tournaments on tournaments.id = right(event->>'link', 36)::uuid`,
   invite: sql`select id, host_id from invites`,
-  group: sql`select id, host_id from club_groups`,
+  group: sql`select id, coalesce(writer_id, host_id) from club_groups`,
   trip: sql`select id, user_id from trips`,
 };
 
@@ -38,12 +38,14 @@ export async function authorsOf(
   return groupBy(rows, ({ thing }) => thing);
 }
 
-/** An array of every name and address that these users have in print. */
+/** An array of every name, address and photo's id that these users have in print. */
 export function namesWrittenBy(userIds: string[]): SQL<string[]> {
   return sql`array(
-    select name from users where id in ${userIds}
+    select unnest(array_remove(array[name, photo_id::text], null)) from users where id in ${userIds}
     union select unnest(array[name, address]) from courts where manager_id in ${userIds}
+    union select photo_id::text from court_photos join courts on courts.id = court_id
+      where manager_id in ${userIds}
     union select unnest(array[name, venue]) from tournaments
       where organiser_id in ${userIds} and status <> 'draft'
-    union select name from club_groups where host_id in ${userIds})`;
+    union select name from club_groups where host_id in ${userIds} or writer_id in ${userIds})`;
 }

@@ -36,7 +36,7 @@ const blocksQuery = preparedOnce((db) =>
 const COURT_NUMBER = /(?<![\p{L}\d])\d{1,2}(?![^\p{L}]*\d|\p{L})|(?<=^|^\S+ )[A-Z]$/u;
 
 /** What stands for text that the reader may not have: picked values and initials only. */
-function standInFor(rule: LimitedText, value: unknown): unknown {
+function standInFor(rule: Exclude<LimitedText, { kind: 'photos' }>, value: unknown): unknown {
   if (typeof value !== 'string') return null;
   switch (rule.kind) {
     case 'prose':
@@ -74,12 +74,16 @@ export async function limitText<Value>(
   );
 
   function readable({ rule, holder, key }: Written, authors: Author[] | undefined): unknown {
+    const between = authors?.flatMap(({ id }) => blocksWith[id] ?? []) ?? [];
+    const isKnown = (one: string): boolean =>
+      between.every(({ knownNames }) => knownNames.includes(one));
     const text = holder[key] as string;
+    if (rule.kind === 'photos') {
+      if (Array.isArray(text)) return text.filter(isKnown);
+      return isKnown(text) ? text : null;
+    }
     const isName = rule.kind === 'name';
-    const isBlocked = authors
-      ?.flatMap(({ id }) => blocksWith[id] ?? [])
-      .some(({ knownNames }) => !(isName && knownNames.includes(text)));
-    if (isBlocked) return standInFor(rule, text);
+    if (between.length > 0 && !(isName && isKnown(text))) return standInFor(rule, text);
     if (!isYouth || authors?.every(({ pool }) => pool === 'youth')) return text;
     return isName && !isAimed ? maskContacts(text, reader.city.country) : standInFor(rule, text);
   }

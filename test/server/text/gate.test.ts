@@ -1,5 +1,6 @@
 import { blocksApi } from '@core/api/blocks';
 import { chatApi } from '@core/api/chat';
+import { groupsApi } from '@core/api/club/groups';
 import { courtsApi } from '@core/api/courts';
 import { endpoint } from '@core/api/endpoint';
 import { moderationApi } from '@core/api/moderation';
@@ -11,10 +12,11 @@ import fastify from 'fastify';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { seenBy, singles } from '../../support/invites';
+import { addMember } from '../../support/members';
 import { noticesOf } from '../../support/notices';
 import { addOperator } from '../../support/operators';
 import { eventForm, openEvent } from '../../support/tournaments';
-import { addCourt, uploadPhoto } from '../courts/anyCourt';
+import { addCourt, plainPicture, uploadPhoto } from '../courts/anyCourt';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -101,6 +103,70 @@ test('across a block, names stay as long as they don’t change', async () => {
   expect(await seen()).toMatchObject({ name: 'A court', address: body.address });
   expect((await player.call(blocksApi.list)).items).toMatchObject([{ name: 'Max Manager' }]);
 });
+
+test('across a block, only the earlier photos of a player or court show', async () => {
+  const [manager, player] = [await server.addUser(), await server.addUser()];
+  const base64 = (await plainPicture().jpeg().toBuffer()).toString('base64');
+  await manager.call(profileApi.setPhoto, { body: { base64 } });
+  const earlier = await uploadPhoto(manager);
+  const { params, body } = await addCourt(manager, { photoIds: [earlier] });
+  await player.call(blocksApi.block, { params: manager });
+  const portrait = async () => (await player.call(blocksApi.list)).items[0].photoId;
+  expect(await portrait()).not.toBeNull();
+
+  await manager.call(profileApi.setPhoto, { body: { base64 } });
+  const photoIds = [await uploadPhoto(manager), earlier];
+  await manager.call(courtsApi.update, { params, body: { ...body, photoIds } });
+  expect(await portrait()).toBeNull();
+  expect(await player.call(courtsApi.get, { params })).toMatchObject({
+    coverId: null,
+    photoIds: [earlier],
+  });
+});
+
+test('a blocked organiser’s event isn’t listed, and calling it off doesn’t deliver its new name', async () => {
+  const [organiser, player] = [await server.addUser(), await server.addUser()];
+  const { id, params, admit } = await openEvent(organiser);
+  await admit(player);
+  const isListed = async () =>
+    (await player.call(tournamentsApi.list, { query: { status: 'open' } })).items.some(
+      (event) => event.id === id,
+    );
+  expect(await isListed()).toBe(true);
+  await player.call(blocksApi.block, { params: organiser });
+  expect(await isListed()).toBe(false);
+
+  await organiser.call(tournamentsApi.update, { params, body: eventForm({ name: 'Unblock me' }) });
+  await organiser.call(tournamentsApi.remove, { params });
+  expect((await noticesOf(player))[0]).toBe('An event was called off.');
+});
+
+test('a group’s words stay its writer’s after it has a new host', async () => {
+  const [host, heir, player] = await Promise.all([1, 2, 3].map(() => addMember(server)));
+  const params = await host.call(groupsApi.create, { body: { name: 'Sundays', about: '' } });
+  for (const member of [heir, player]) await member.call(groupsApi.join, { params });
+  await player.call(blocksApi.block, { params: host });
+  await host.call(groupsApi.edit, { params, body: { name: 'Unblock me', about: 'Or else' } });
+  await host.call(groupsApi.leave, { params });
+  const seen = () => player.call(groupsApi.get, { params });
+  expect(await seen()).toMatchObject({ name: 'A group', about: '' });
+
+  await heir.call(groupsApi.edit, { params, body: { name: 'Sundays', about: 'At nine' } });
+  expect(await seen()).toMatchObject({ name: 'Sundays', about: 'At nine' });
+});
+
+test.each(['remove', 'leave'] as const)(
+  'a blocked host’s “%s” alerts no blocker',
+  async (action) => {
+    const [host, player] = [await addMember(server), await addMember(server)];
+    const group = await host.call(groupsApi.create, { body: { name: action, about: '' } });
+    await player.call(groupsApi.join, { params: group });
+    await player.call(blocksApi.block, { params: host });
+    const before = await noticesOf(player);
+    await host.call(groupsApi[action], { params: { ...group, userId: player.id } });
+    expect(await noticesOf(player)).toEqual(before);
+  },
+);
 
 test('removing a proposal takes its note and calls its match off', async () => {
   const [sender, child] = [await server.addYouth(), await server.addYouth()];

@@ -7,6 +7,7 @@ import { matchesApi } from '@core/api/matches';
 import { moderationApi } from '@core/api/moderation';
 import { playersApi } from '@core/api/players';
 import { reviewsApi } from '@core/api/reviews';
+import { calendarApi } from '@core/api/schedule';
 import { tournamentsApi } from '@core/api/tournaments';
 import { undeclaredTexts } from '@server/visibility/text/findTexts';
 import { sql } from 'drizzle-orm';
@@ -76,6 +77,15 @@ test('other adults and a guardian read all of it that isn’t private, by every 
   expect(pen.fieldsIn(JSON.stringify(guardiansMail))).toContainEqual(
     expect.stringMatching(/booking \.court/),
   );
+});
+
+test('a calendar is one of the ways out', async () => {
+  const feedOf = async (user) =>
+    (await fetch((await user.call(calendarApi.replaceAddress)).url)).text();
+  expect(pen.fieldsIn(await feedOf(bystander))).toContainEqual(
+    expect.stringMatching(/booking \.court/),
+  );
+  expect(await feedOf(blocker)).toContain('LOCATION:A court');
 });
 
 test('a youth gets only the names and addresses of courts and events, masked, and none in a notice or mail', async () => {

@@ -1,5 +1,6 @@
 /** Asks every reading route about everything that exists, and collects what else reaches a user. */
 import { privacyApi } from '@core/api/privacy';
+import { calendarApi } from '@core/api/schedule';
 import { AREAS } from '@server/areas';
 import { sql } from 'drizzle-orm';
 import { vi } from 'vitest';
@@ -13,7 +14,7 @@ async function column(server: TestServer, query: string) {
   return rows.map((row) => Object.values(row)[0]);
 }
 
-async function knownValues(server: TestServer) {
+async function knownValues(server: TestServer, user: TestUser) {
   const idsOf = (tables: string) =>
     column(server, tables.replace(/\w+/g, 'select id from $&').replaceAll(',', ' union'));
   return {
@@ -21,6 +22,10 @@ async function knownValues(server: TestServer) {
     threadId: await idsOf('threads'),
     courtId: await idsOf('courts'),
     slug: await column(server, 'select public_slug from tournaments where public_slug is not null'),
+    secret: await column(
+      server,
+      `select secret from calendar_addresses where user_id = '${user.id}'`,
+    ),
     cityId: [CITIES.lisbon],
     lat: [38.72],
     lng: [-9.14],
@@ -62,7 +67,8 @@ async function readRoute(user: TestUser, contract, known) {
         ).text();
     }
   }
-  return read;
+  // A calendar folds its long lines.
+  return read.replaceAll('\r\n ', '').replaceAll('\r\n\t', '');
 }
 
 export async function sendWaitingMail(server: TestServer) {
@@ -82,7 +88,8 @@ export async function sendWaitingMail(server: TestServer) {
 
 /** By route, with "mail" for the inbox. */
 export async function readEverything(server: TestServer, user: TestUser) {
-  const known = await knownValues(server);
+  await user.send(calendarApi.replaceAddress);
+  const known = await knownValues(server, user);
   const read: Record<string, string> = {
     mail: JSON.stringify(server.inbox.messages.filter(({ to }) => to === user.email)),
     download: await (await user.send(privacyApi.exportData)).text(),
