@@ -169,7 +169,12 @@ export function guessByCells(lines: Line[], discipline?: Discipline): Guess {
     texts.length === 2 &&
     texts.some(({ isOneWord }) => isOneWord) &&
     !all.some(({ isTeams }) => isTeams);
+  const mayHaveInitials =
+    name?.isOneWord && all.at(name.column + 1)?.cells.some((cell) => /^\p{Lu}\.?$/u.test(cell));
   const isUnclear =
-    mayBeOnePerson || texts.length > (needsPartner ? 2 : 1) || seeds.length > (seed ? 1 : 0);
+    mayHaveInitials ||
+    mayBeOnePerson ||
+    texts.length > (needsPartner ? 2 : 1) ||
+    seeds.length > (seed ? 1 : 0);
   return { headerLine: 0, columns, isUnclear };
 }

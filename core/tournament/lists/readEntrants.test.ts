@@ -181,6 +181,7 @@ test.each([
   ['Meier;Jana', 'doubles', 0, { name: 1, surname: 0 }, 'Jana Meier'],
   ['Ana Lima, Porto', 'doubles', 0, { name: 0 }, 'Ana Lima'],
   ['Nome,Apelido\nJoão da Silva,Juca', 'singles', 1, { name: 0 }, 'João da Silva'],
+  ['Smith;J', 'singles', 0, { name: 1, surname: 0 }, 'J Smith'],
   ['Aces,Bo,Eva', 'doubles', 0, { name: 1, partner: 2 }, 'Bo / Eva'],
 ])(
   'the columns of %j are unclear until they are picked',
