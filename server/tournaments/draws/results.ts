@@ -99,5 +99,5 @@ export async function setResult(
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: entered })
     .returning();
   await sendToPlayers(ctx, viewer, event, saved, form.isSameMatch);
-  await saveProgress(ctx, event, changed.draw);
+  await saveProgress(ctx, event, changed.draw, { by: viewer });
 }
