@@ -1,10 +1,12 @@
 /** The log opens on the sport, and on singles or doubles, that the last screen was showing. */
 import type { Page } from '@playwright/test';
+import { agree } from '../support/invites';
 import { playMatch } from '../support/matches';
 import { addMember } from '../support/members';
 import { openEvent } from '../support/tournaments';
 import { choose, expect, openTab, press, test } from './fixtures';
 import { moveTo } from './moveTo';
+import { atTime, TUESDAY } from './planning';
 
 const tag = { tag: '@matches' };
 const sports = ['tennis', 'padel'];
@@ -92,3 +94,16 @@ test(
     }
   },
 );
+
+test('a plan that has been played logs its own match', tag, async ({ server, open }) => {
+  server.clock.set(TUESDAY);
+  const ana = await server.addUser({ sports });
+  const rui = await server.addUser({ name: 'Rui Neves', sports });
+  const plan = await agree(ana, rui, { sport: 'padel', startsAt: '2031-03-04T18:00:00Z' });
+  const nextDay = '2031-03-05T09:00:00Z';
+  server.clock.set(nextDay);
+  const page = await atTime(open(ana), nextDay);
+  await expectLog(page, 'Add the score', 'Padel singles', rui.name);
+  await moveTo(page, `/invites/${plan.id}`);
+  await expectLog(page, 'Add a score', 'Padel singles', rui.name);
+});
