@@ -111,6 +111,7 @@ export async function updateProfile(
     .update(users)
     .set({ name, searchName: name && foldForSearch(name), cityId, needsFirstRun: false })
     .where(isMine);
+  if (cityId && cityId !== viewer.city.id) ctx.tell([viewer.id], { type: 'changed' });
   const after = { ...before, ...play, formerLevels: [...before.levels, ...before.formerLevels] };
   await writePlayProfile(ctx, viewer.id, after);
 

@@ -10,6 +10,7 @@ import { describe, expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';
 import { say } from '../../support/chat';
 import { CITIES } from '../../support/database';
+import { openSocket } from '../../support/socket';
 import { addMember } from '../../support/members';
 import { serverForFile } from '../serverForFile';
 
@@ -174,7 +175,9 @@ test('a city has one channel, which a member leaves behind on moving', async () 
     expect(await listener.call(channelApi.get)).toEqual({ threadId, unread: 1 });
 
   await leaver.call(channelApi.leave);
+  const otherDevice = await openSocket(server, mover);
   await mover.call(profileApi.update, { body: { cityId: CITIES.porto } });
+  await otherDevice.next('changed');
   expect(await mover.call(channelApi.get)).toEqual({ threadId: null, unread: 0 });
   for (const gone of [leaver, mover])
     await expect(heardBy(gone, threadId)).rejects.toMatchObject(NOT_FOUND);
