@@ -50,8 +50,8 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
       <Heading>{`${city.name}, the last seven days`}</Heading>
       <StatTiles
         stats={[
-          { value: total.toLocaleString(), label: 'Matches' },
-          { value: players.toLocaleString(), label: 'Players' },
+          { value: total.toLocaleString(), label: total === 1 ? 'Match' : 'Matches' },
+          { value: players.toLocaleString(), label: players === 1 ? 'Player' : 'Players' },
           { value: openMatches.toLocaleString(), label: 'Open to join' },
         ]}
       />
