@@ -7,7 +7,7 @@ import { requireCity } from '../../cities/lookup';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { requireVersion } from '../../repeats/versions';
-import { clubEvents } from '../tables';
+import { clubEvents, eventGuests } from '../tables';
 import { eventLink, lockEvent } from './places';
 
 async function toRow(
@@ -52,7 +52,10 @@ export async function editEvent(ctx: Context, eventId: string, form: EventForm):
 
 /** Returns the title that it had. */
 export async function cancelEvent(ctx: Context, eventId: string): Promise<string> {
-  const { title, guestIds } = await lockEvent(ctx, eventId);
+  const { title } = await lockEvent(ctx, eventId);
+  // Also those whose place was released, who might renew for the sake of it.
+  const guests = await ctx.db.select().from(eventGuests).where(eq(eventGuests.eventId, eventId));
+  const guestIds = guests.map(({ userId }) => userId);
   await ctx.db.delete(clubEvents).where(eq(clubEvents.id, eventId));
   await notify(ctx, guestIds, { wording: `“${title}” has been cancelled.`, link: '/club/events' });
   return title;

@@ -109,9 +109,10 @@ test('guests keep their places through an edit, and hear of a move or a cancella
 });
 
 test('a member who lapses is warned, told, and on renewing has the places that are still free', async () => {
-  const [roomy, filled] = [
+  const [roomy, filled, cancelled] = [
     await publish({ day: '2027-06-20' }),
     await publish({ day: '2027-06-21', places: 1 }),
+    await publish({ day: '2027-06-22' }),
   ];
   const member = await server.addUser();
   const pay = (receipt) =>
@@ -119,12 +120,12 @@ test('a member who lapses is warned, told, and on renewing has the places that a
       body: { proof: storeProof(server, { subscriptionId: member.id, ...receipt }) },
     });
   await pay({ expiresAt: new Date('2027-06-02') });
-  for (const params of [roomy, filled]) await take(member, params);
+  for (const params of [roomy, filled, cancelled]) await take(member, params);
   const noticesWith = async (words) =>
     (await server.noticesOf(member)).filter((notice) => notice.includes(words));
   for (const [day, words, count] of [
     ['2027-06-02', 'and your places at events', 1],
-    ['2027-06-05', 'was released. Renew', 2],
+    ['2027-06-05', 'was released. Renew', 3],
   ]) {
     server.clock.set(day);
     await server.sweep();
@@ -135,6 +136,8 @@ test('a member who lapses is warned, told, and on renewing has the places that a
     guests: [],
   });
   await take(await addMember(server), filled);
+  await operator.call(clubEventsApi.cancel, { params: cancelled });
+  expect(await noticesWith('has been cancelled')).toHaveLength(1);
 
   await pay();
   await pay();
