@@ -30,8 +30,9 @@ export const groupRoutes: Route[] = [
     finished(readmitMember(ctx, viewer, params.id, params.userId)),
   ),
   route(groupsApi.report, async (ctx, { viewer, params, body }) => {
-    const { id, hostId } = await requireGroup(ctx, viewer, params.id);
-    await fileReport(ctx, viewer, { subject: 'group', subjectId: id, accusedId: hostId }, body);
+    const { id, hostId, writerId } = await requireGroup(ctx, viewer, params.id);
+    const accusedId = writerId ?? hostId;
+    await fileReport(ctx, viewer, { subject: 'group', subjectId: id, accusedId }, body);
     return DONE;
   }),
   route(channelApi.get, (ctx, { viewer }) => loadChannel(ctx, viewer)),

@@ -1,5 +1,5 @@
 import { membershipState } from '@core/club';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import { leaveAllGroups } from '../../club/groups/seats';
@@ -18,7 +18,9 @@ import { exportFields, exportRows, ownRows, type AreaTreatments } from '../treat
 
 /** A group passes to its next host under the same name, without the words that this one wrote. */
 async function leaveGroups(ctx: Context, user: Viewer): Promise<void> {
-  await ctx.db.update(clubGroups).set({ about: '' }).where(eq(clubGroups.hostId, user.id));
+  const { hostId, writerId } = clubGroups;
+  const isWriter = or(eq(writerId, user.id), and(isNull(writerId), eq(hostId, user.id)));
+  await ctx.db.update(clubGroups).set({ about: '' }).where(isWriter);
   await leaveAllGroups(ctx, user.id);
 }
 

@@ -8,6 +8,7 @@ import { profileApi } from '@core/api/profile';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { tournamentsApi } from '@core/api/tournaments';
 import { mountRoute, route } from '@server/http/route';
+import { deleteAccount } from '@server/privacy/deletion';
 import fastify from 'fastify';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
@@ -150,6 +151,9 @@ test('a group’s words stay its writer’s after it has a new host', async () =
   await host.call(groupsApi.leave, { params });
   const seen = () => player.call(groupsApi.get, { params });
   expect(await seen()).toMatchObject({ name: 'A group', about: '' });
+  expect((await report(heir, groupsApi, params)).accused).toMatchObject({ id: host.id });
+  await server.act((ctx) => deleteAccount(ctx, host.id));
+  expect(await heir.call(groupsApi.get, { params })).toMatchObject({ about: '' });
 
   await heir.call(groupsApi.edit, { params, body: { name: 'Sundays', about: 'At nine' } });
   expect(await seen()).toMatchObject({ name: 'Sundays', about: 'At nine' });
