@@ -93,11 +93,15 @@ describe('a send is refused, and the socket stays healthy', () => {
     ['a long text', { text: 'a'.repeat(LONGEST_MESSAGE + 1) }, 'Use at most 2000 characters.'],
     ['a NUL', { text: 'a\0b' }, 'can’t save'],
     ['half an emoji', { text: '\ud83c' }, 'can’t save'],
-    ['a text that is no text', { text: { $ne: 1 } }, 'Invalid'],
+    ['a text that is no text', { text: { $ne: 1 } }, 'Check this value.'],
     ['a bad id', { id: '1; drop table' }, 'can’t find that'],
-    ['no destination', { to: {} }, 'Invalid'],
-    ['an unknown type', { type: 'shout' }, 'Invalid'],
-    ['a huge number', { type: 'read', threadId: randomUUID(), number: 2 ** 40 }, 'Too big'],
+    ['no destination', { to: {} }, 'Check this value.'],
+    ['an unknown type', { type: 'shout' }, 'Check this value.'],
+    [
+      'a huge number',
+      { type: 'read', threadId: randomUUID(), number: 2 ** 40 },
+      'That number is too large.',
+    ],
   ])('with %s', async (_, fault, reason) => {
     const [ana, bea] = [await adult(), await adult()];
     const frame = {
