@@ -30,7 +30,7 @@ export const accountsArea: Area = {
   jobs: [sendCodeJob, askGuardianJob],
   sweeps: [forgetLapsed],
   routes: [
-    route(accountsApi.signUp, (ctx, { body }) => startSignUp(ctx, body)),
+    route(accountsApi.signUp, (ctx, { body }) => startSignUp(ctx, body), { transaction: false }),
     route(
       accountsApi.signIn,
       async (ctx, { body, ...exchange }) => {

@@ -6,7 +6,7 @@ import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { uniq } from 'es-toolkit';
 import { requireCity } from '../cities/lookup';
-import type { Context } from '../context';
+import { inTransaction, type Context } from '../context';
 import { enqueue } from '../jobs/queue';
 import { isEmail, readAddress } from './address';
 import { startChallenge } from './challenges';
@@ -23,11 +23,13 @@ export async function startSignUp(
   const refusal = signUpRefusal(form, dayIn(city.timeZone, ctx.now));
   if (refusal) throw refusal;
   const { address, password, ...details } = form;
-  return startChallenge(ctx, {
-    purpose: 'sign_up',
+  const request = {
+    purpose: 'sign_up' as const,
     address: readAddress(address, city.country),
+    // Hashing has a queue, which is no place to hold a transaction.
     signUp: { ...details, passwordHash: await hashSecret(password) },
-  });
+  };
+  return inTransaction(ctx, (transaction) => startChallenge(transaction, request));
 }
 
 /** Creates the account of a proved address, and returns its id. */

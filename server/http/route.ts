@@ -4,9 +4,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Readable } from 'node:stream';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, inTransaction, type Context, type Runtime } from '../context';
-import { LONGEST_WAIT_MS } from '../db/connect';
+import { amongOwnWrites, amongWritesTo } from '../db/writeQueues';
 import { answerOnce, requestIdHeader, takesRequestId } from '../repeats/answerOnce';
-import { queuePerCaller } from '../turns';
 import { undeclaredTexts } from '../visibility/text/findTexts';
 import { limitText, pageReader } from '../visibility/text/limitText';
 
@@ -53,13 +52,6 @@ export function route<E extends Endpoint, Prepared = undefined>(
 
 const ANY_YOUTH = pageReader(null, 'youth', '');
 
-/** Writes can wait on locks, so one caller's never hold more than two connections. */
-const amongOwnWrites = queuePerCaller({
-  name: 'the caller’s other writes',
-  atOnce: 2,
-  longestWaitMs: LONGEST_WAIT_MS,
-});
-
 function requireDeclaredText({ method, path, access, reply }: Endpoint): void {
   const undeclared = reply && access !== 'operator' ? undeclaredTexts(reply) : [];
   if (undeclared.length > 0)
@@ -94,8 +86,12 @@ export function mountRoute(
       const prepared = prepare && (await prepare(contextOf(runtime), call as never));
       const answer = (ctx: Context): Promise<unknown> =>
         answerOnce(ctx, contract, request, () => handle(ctx, { ...call, prepared } as never));
-      const perform = (): Promise<unknown> =>
-        transaction ? inTransaction(contextOf(runtime), answer) : answer(contextOf(runtime));
+      const atomically = (): Promise<unknown> => inTransaction(contextOf(runtime), answer);
+      const perform = (): Promise<unknown> => {
+        if (!transaction) return answer(contextOf(runtime));
+        const { id } = params as { id?: string };
+        return id ? amongWritesTo(id, atomically) : atomically();
+      };
       const result = await (contract.method === 'GET'
         ? perform()
         : amongOwnWrites(viewer?.id ?? request.ip, perform));

@@ -13,6 +13,7 @@ import { attempt } from 'es-toolkit';
 import { viewerForToken } from '../accounts/sessions';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, inTransaction, type Context, type Runtime } from '../context';
+import { amongOwnWrites } from '../db/writeQueues';
 import { refusalFor } from '../refusalFor';
 import type { FanOut } from './fanOut';
 
@@ -104,7 +105,9 @@ export class Line {
     const viewer = await viewerForToken(outer, this.token);
     const refusal = accessRefusal('active', viewer);
     if (refusal) throw refusal;
-    const reply = await inTransaction(outer, (ctx) => answer(ctx, viewer!, call));
+    const reply = await amongOwnWrites(viewer!.id, () =>
+      inTransaction(outer, (ctx) => answer(ctx, viewer!, call)),
+    );
     // Should this process die before the others hear, the app has no answer and asks again.
     await fanOut.sent();
     return reply;
