@@ -6,7 +6,7 @@ import { createHmac, randomBytes } from 'node:crypto';
 import type { Context } from '../context';
 import type { Mail } from '../delivery/mail';
 import { Undeliverable } from '../delivery/message';
-import { enqueue, type Job } from '../jobs/queue';
+import { dequeue, enqueue, type Job } from '../jobs/queue';
 import { findUserAt, isEmail } from './address';
 import { hashSecret, secretMatchesAny } from './secrets';
 import { challenges } from './tables';
@@ -15,7 +15,9 @@ type Challenge = typeof challenges.$inferSelect;
 /** A text keeps to 160 characters of the GSM alphabet, which has no curly quotes, so as to be one SMS. */
 type Wording = Pick<Mail, 'subject' | 'text'>;
 
-/** In a code's first minute. After that the queue's own growing pauses apply. */
+/** Counted from the start of a try, so it is longer than the wait for a silent mail server. */
+const RETRY_SECONDS = 25;
+/** After a failure in a code's first minute. */
 const QUICK_RETRY_SECONDS = 2;
 
 const ALREADY_SIGNED_UP: Wording = {
@@ -63,14 +65,23 @@ export const sendCodeJob: Job<{ challengeId: string }> = {
     const hasAccount = (await findUserAt(ctx, to)) !== undefined;
     if (purpose === 'sign_in' && !hasAccount) return;
 
+    const tryAgainIn = (seconds: number): Promise<void> =>
+      enqueue(ctx, sendCodeJob, { challengeId }, seconds, challengeId);
+    // Queued before this try, so that another process makes it if this one is killed.
+    await tryAgainIn(RETRY_SECONDS);
     const wording =
       purpose !== 'sign_in' && hasAccount ? ALREADY_SIGNED_UP : await issueCode(ctx, challenge);
     try {
       await deliver(ctx, { ...wording, to, key: challengeId });
     } catch (err) {
-      if (err instanceof Undeliverable || minutesWaited > 0) throw err;
+      if (err instanceof Undeliverable) {
+        await dequeue(ctx, challengeId);
+        throw err;
+      }
       ctx.log.warn({ err }, 'A code was not sent, and will be tried again');
-      await enqueue(ctx, sendCodeJob, { challengeId }, QUICK_RETRY_SECONDS);
+      if (minutesWaited === 0) await tryAgainIn(QUICK_RETRY_SECONDS);
+      return;
     }
+    await dequeue(ctx, challengeId);
   },
 };

@@ -1,5 +1,7 @@
 import { accountsApi } from '@core/api/accounts';
+import { accountMailJob } from '@server/accounts/accountMail';
 import { openPool, transactionsOn } from '@server/db/connect';
+import { enqueue } from '@server/jobs/queue';
 import { delay, noop, range } from 'es-toolkit';
 import { EventEmitter, once } from 'node:events';
 import { expect, test, vi } from 'vitest';
@@ -23,13 +25,20 @@ test('a connection that dies as its transaction begins leaves room for another',
   await pool.end();
 });
 
-test('mails that leave while the database is away are marked as sent once it is back, and jobs go on', async () => {
+const requestCode = ({ email }) =>
+  server.nobody.call(accountsApi.requestCode, { body: { address: email } });
+const tellOfPassword = ({ id }) =>
+  server.act((ctx) => enqueue(ctx, accountMailJob, { userId: id, about: 'password' }));
+
+test.each([
+  ['codes', 'send_code', requestCode],
+  ['other mails', accountMailJob.name, tellOfPassword],
+])('%s that leave during an outage are sent once, and jobs go on', async (_, job, queueMail) => {
+  mailer.send.mockClear();
   const [later, ...early] = await Promise.all(range(5).map(() => server.addUser()));
-  const requestCode = ({ email }) =>
-    server.nobody.call(accountsApi.requestCode, { body: { address: email } });
   const untilHandedIn = (count) =>
     expect.poll(() => mailer.send, PATIENTLY).toHaveBeenCalledTimes(count);
-  await Promise.all(early.map(requestCode));
+  await Promise.all(early.map(queueMail));
   await untilHandedIn(early.length);
 
   await whileUnreachable(server.databaseUrl, async () => {
@@ -39,8 +48,8 @@ test('mails that leave while the database is away are marked as sent once it is 
     }
   });
 
-  await expect.poll(() => countJobs(server, 'send_code'), PATIENTLY).toBe(0);
-  await requestCode(later);
+  await expect.poll(() => countJobs(server, job), PATIENTLY).toBe(0);
+  await queueMail(later);
   await untilHandedIn(early.length + 1);
   post.emit(`taken for ${later.email}`);
 });

@@ -78,6 +78,24 @@ test('a code that is put off with a 451 is due again in seconds, and then works'
   expect((await signIn(challengeId, mail)).account.id).toBe(id);
 });
 
+test('until a code has left, its next try waits where any process can take it', async () => {
+  const { email } = await server.addUser();
+  const post = new EventEmitter();
+  manner.afterText.mockReturnValue(once(post, 'resumed'));
+  await requestCode(email);
+  await mailsTo(email);
+
+  const { rowCount } = await server.act(({ db }) =>
+    db.execute(`select from graphile_worker.jobs where task_identifier = 'send_code'
+      and locked_by is null and run_at < now() + interval '30 seconds'`),
+  );
+  post.emit('resumed');
+
+  expect(rowCount).toBe(1);
+  await expect.poll(() => countJobs(server, 'send_code'), PATIENTLY).toBe(0);
+  expect(smtp.mailsTo(email)).toHaveLength(1);
+});
+
 test('a mail whose acceptance was lost comes again with the same Message-ID and text', async () => {
   const [ana, bea] = [await server.addUser(), await server.addUser()];
   manner.afterText.mockImplementation(({ to }) => smtp.mailsTo(to).length === 1 && smtp.hangUp());
