@@ -54,7 +54,6 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // TypeScript checks these, without parsing every dependency.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { chromiumOptions, PHONE } from './test/support/chromium';
 
 export default defineConfig({
@@ -9,7 +10,7 @@ export default defineConfig({
   globalSetup: './test/support/templateDatabase.ts',
   timeout: 180_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   retries: process.env.CI ? 1 : 0,
   forbidOnly: true,
   reporter: 'list',

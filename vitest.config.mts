@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,12 +6,17 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 180_000,
-    maxWorkers: 2,
+    // More would use up PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     experimental: { fsModuleCache: true },
     projects: [
       {
         extends: true,
-        test: { name: 'rules', include: ['{core,server}/**/*.test.ts'], isolate: false },
+        test: {
+          name: 'rules',
+          include: ['{core,server}/**/*.test.ts', 'test/code/*.test.ts'],
+          isolate: false,
+        },
       },
       {
         extends: true,

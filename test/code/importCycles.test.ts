@@ -1,0 +1,50 @@
+/** ESLint's rule for this takes minutes, and esbuild gives the same graph in a second. */
+import { build } from 'esbuild';
+import { readdirSync } from 'node:fs';
+import { expect, test } from 'vitest';
+
+const FOLDERS = ['core', 'server', 'src', 'dev', 'test', 'bench', 'scripts'];
+
+function cyclesIn(importsOf: Record<string, string[]>) {
+  const cycles: string[] = [];
+  const checked = new Set<string>();
+  function visit(file: string, path: string[]) {
+    if (path.includes(file)) cycles.push([...path.slice(path.indexOf(file)), file].join(' → '));
+    if (checked.has(file)) return;
+    checked.add(file);
+    for (const imported of importsOf[file] ?? []) visit(imported, [...path, file]);
+  }
+  for (const file of Object.keys(importsOf)) visit(file, []);
+  return cycles;
+}
+
+test('a cycle is found, and a shared import is none', () => {
+  expect(cyclesIn({ a: ['b', 'd'], b: ['c', 'd'], c: ['b'] })).toEqual(['b → c → b']);
+});
+
+test('no files import each other in a circle, types aside', async () => {
+  const files = FOLDERS.flatMap((folder) =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' })
+      .filter((name) => /(?<!\.d)\.tsx?$/.test(name))
+      .map((name) => `./${folder}/${name}`),
+  );
+  const { metafile } = await build({
+    stdin: {
+      contents: files.map((file) => `import ${JSON.stringify(file)}`).join('\n'),
+      resolveDir: '.',
+    },
+    bundle: true,
+    format: 'esm',
+    packages: 'external',
+    external: ['*.png', '*.json'],
+    metafile: true,
+    write: false,
+    logLevel: 'silent',
+  });
+  const graph = Object.entries(metafile.inputs).map(([file, { imports }]) => [
+    file,
+    imports.map(({ path }) => path),
+  ]);
+  expect(Object.fromEntries(graph)['server/http/route.ts']).toContain('core/api/errors.ts');
+  expect(cyclesIn(Object.fromEntries(graph))).toEqual([]);
+});
