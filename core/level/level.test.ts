@@ -78,6 +78,26 @@ test('a loss to someone without a self-rating says little', () => {
 });
 
 test.each([
+  ['no games', result('a', 'b', 0, 0)],
+  ['no opponent', result('a', '', 12, 3)],
+  ['one player on both sides', result('ac', 'ad', 12, 3)],
+])('a result with %s says nothing', (_, empty) => {
+  const real = result('a', 'z', 12, 7);
+  expect(measure([empty]).size).toBe(0);
+  expect(measure([real, empty])).toEqual(measure([real]));
+});
+
+test.each([
+  ['a day that is none', { day: 'last week' }],
+  ['three on a side', { a: [...'ace'] }],
+  ['games below zero', { games: { a: 6, b: -1 } }],
+  ['games that are no number', { games: { a: NaN, b: 3 } }],
+])('a result with %s is refused, and doesn’t spoil everyone’s level', (_, fault) => {
+  const results = [result('y', 'z', 12, 0), { ...result('a', 'b', 12, 3), ...fault }];
+  expect(() => measure(results)).toThrow(RangeError);
+});
+
+test.each([
   ['one opponent', 'a', ['b'], 'low'],
   ['three opponents', 'a', [...'bcd'], 'fair'],
   ['four opponents', 'a', [...'bcde'], 'high'],

@@ -45,6 +45,23 @@ interface Player {
 
 type SelfRated = (id: string) => number | undefined;
 
+/** One result that can't be read would spoil the whole fit, so it is refused. */
+function comparesPlayers(result: PlayedResult): boolean {
+  const { day, a, b, games } = result;
+  const isReadable =
+    Number.isFinite(Date.parse(day)) &&
+    a.length <= 2 &&
+    b.length <= 2 &&
+    games.a >= 0 &&
+    games.b >= 0;
+  if (!isReadable) {
+    throw new RangeError(
+      `A result needs a day, at most two players a side and games from 0: ${JSON.stringify(result)}`,
+    );
+  }
+  return games.a + games.b > 0 && a.length > 0 && b.length > 0 && !a.some((id) => b.includes(id));
+}
+
 function playersIn(
   results: PlayedResult[],
   selfRated: SelfRated,
@@ -105,14 +122,15 @@ function evidenceFrom(results: PlayedResult[], players: Map<string, Player>): Ev
 
 /**
  * Everyone's level from the games won in these results, whatever their order. A close loss to
- * someone stronger raises a level, and a close win over someone weaker lowers it.
+ * someone stronger raises a level, and a close win over someone weaker lowers it. A result without
+ * games or without two separate sides is left out, and gives nobody a level.
  */
 export function measureLevels(
   results: PlayedResult[],
   selfRated: SelfRated,
   held: HeldLevels = new Map(),
 ): Map<string, Strength> {
-  const played = results.filter(({ games }) => games.a + games.b > 0);
+  const played = results.filter(comparesPlayers);
   const players = playersIn(played, selfRated, held);
   const { levels, information } = fitLevels(evidenceFrom(played, players));
 
