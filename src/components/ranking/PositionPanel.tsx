@@ -31,7 +31,11 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
     <Panel role="region" aria-label="Your position" style={styles.panel}>
       <Row>
         <Column grow>
-          <Words tone="muted">{`Your ${season ? `${season} ` : ''}position in ${rankingName}`}</Words>
+          <Words tone="muted">
+            {season
+              ? `Your ${season} position in ${rankingName}`
+              : `Your position in ${rankingName}`}
+          </Words>
           <Words variant={mine ? 'displaySmall' : 'headlineSmall'}>
             {mine ? `#${mine.position}` : 'Not ranked yet'}
           </Words>

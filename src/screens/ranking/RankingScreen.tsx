@@ -33,6 +33,13 @@ const CLASS_OPTIONS = [
   ...RANK_CLASSES.map((value) => ({ value, label: `Class ${value}` })),
 ];
 
+function emptyTitle(cityName: string, rankClass: RankClass | null, season?: number): string {
+  if (rankClass) return `Nobody is in Class ${rankClass}`;
+  return season
+    ? `Nobody in ${cityName} has a result in ${season}`
+    : `Nobody in ${cityName} is ranked here yet`;
+}
+
 export default function RankingScreen({
   route: { params },
   navigation: tab,
@@ -121,9 +128,7 @@ export default function RankingScreen({
       }
       empty={{
         icon: podium,
-        title: rankClass
-          ? `Nobody is in Class ${rankClass}`
-          : `Nobody in ${city.name} ${season ? `has a result in ${season}` : 'is ranked here yet'}`,
+        title: emptyTitle(city.name, rankClass, season),
         message: 'Every confirmed match earns points.',
         action: { label: 'Log a match', onPress: () => openLog(contest) },
       }}
