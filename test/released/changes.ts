@@ -3,8 +3,10 @@ import { omit } from 'es-toolkit';
 
 type Row = Record<string, any>;
 
-/** For a table whose rows are now kept elsewhere: a query that finds them. */
-export const MOVED: Record<string, string> = {};
+/** For a table whose rows are now kept elsewhere, or among new ones: a query that finds them. */
+export const MOVED: Record<string, string> = {
+  rank_tallies: 'select * from rank_tallies where season = 0',
+};
 
 /** What a released row of a table becomes, given all the released tables. */
 export const REWRITTEN: Record<string, (row: Row, released: Record<string, Row[]>) => Row> = {

@@ -65,7 +65,7 @@ describe.each(RELEASES)('a database of version $version', (release) => {
   });
   afterAll(() => database.drop());
 
-  test('keeps every row and value', async () => {
+  test('keeps every row and value, and doubles none', async () => {
     const migrated = await contentOf(database.url, { ...wholeTables, ...MOVED });
     for (const table in released) {
       const rows = released[table].map((row) => REWRITTEN[table]?.(row, released) ?? row);
@@ -73,6 +73,7 @@ describe.each(RELEASES)('a database of version $version', (release) => {
       const now = migrated[table].map((row) => pick(row, Object.keys(rows[0])));
       const lost = differenceWith(rows, now, isEqual);
       if (lost.length > 0) expect.soft(differenceWith(now, rows, isEqual), table).toEqual(lost);
+      expect.soft(now.length, table).toBe(rows.length);
     }
   });
 
@@ -108,6 +109,14 @@ describe.each(RELEASES)('a database of version $version', (release) => {
         for (const match of await ctx.db.select().from(matches)) await refreshSeason(ctx, match);
       });
       expect(await seasons()).toEqual(migrated);
+
+      const records = (table) =>
+        rowsOf(
+          database.url,
+          `select user_id, pool, sport, discipline, sum(won) as won, sum(lost) as lost
+          from ${table} group by 1, 2, 3, 4 order by 1, 2, 3, 4`,
+        );
+      expect(await records('rank_entries')).toEqual(await records('season_entries'));
 
       await measureLevelsNow(server);
       expect(await rowsOf(database.url, 'select min(opponents) from strengths')).toEqual([

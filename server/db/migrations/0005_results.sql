@@ -11,6 +11,7 @@ UPDATE "matches" SET "logged" = jsonb_build_object('reporterId', match_logs.user
   'format', format, 'isFriendly', is_friendly, 'playedOn', played_on, 'wasConfirmed', status = 'confirmed')
 FROM match_logs WHERE match_logs.match_id = "matches"."id" AND NOT has_joined AND "organiser_id" IS NOT NULL;--> statement-breakpoint
 -- A match is the result of the latest plan of its day and sport that two of its players had begun.
+-- Where only an event entered it, they must be opponents: partners' plans are other matches.
 UPDATE "matches" SET "invite_id" = planned.invite_id
 FROM (
   SELECT DISTINCT ON (line.match_id) line.match_id, invites.id AS invite_id
@@ -21,6 +22,7 @@ FROM (
     AND line.played_on = (invites.starts_at AT TIME ZONE cities.time_zone)::date AND line.logged_at >= invites.starts_at
   WHERE NOT invites.is_cancelled
   GROUP BY line.match_id, invites.id HAVING count(*) > 1
+    AND (count(DISTINCT line.side) = 2 OR EXISTS (SELECT FROM match_logs WHERE match_logs.match_id = line.match_id))
   ORDER BY line.match_id, invites.starts_at DESC
 ) planned
 WHERE planned.match_id = "matches"."id";--> statement-breakpoint
@@ -28,6 +30,9 @@ UPDATE "matches" SET "city_id" = invites.city_id FROM invites
 WHERE invites.id = "matches"."invite_id" AND "matches"."fixture_id" IS NULL AND "matches"."city_id" <> invites.city_id;--> statement-breakpoint
 UPDATE "matches" SET "city_id" = courts.city_id FROM courts
 WHERE courts.id = "matches"."court_id" AND "fixture_id" IS NULL AND "matches"."city_id" <> courts.city_id;--> statement-breakpoint
+-- A disputed result of an event waits for its organiser.
+UPDATE "match_players" SET "is_awaited" = false FROM "matches"
+WHERE "matches"."id" = "match_id" AND "is_awaited" AND "status" = 'disputed' AND "organiser_id" IS NOT NULL;--> statement-breakpoint
 -- Notes that someone else's withdrawal had hidden come back.
 UPDATE "match_players" SET "is_withdrawn" = false FROM "matches"
 WHERE "matches"."id" = "match_id" AND "is_withdrawn" AND "note" <> '' AND ("user_id" <> "reporter_id" OR "event" IS NOT NULL);--> statement-breakpoint
