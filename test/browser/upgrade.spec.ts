@@ -44,11 +44,12 @@ for (const release of RELEASES) {
       await moveTo(page, '/history');
       await expect(shown(page, '7-5 6-1')).toBeVisible();
       // Saved answers are only copies, and a new version number starts without them.
-      if (release.version !== version) return;
-      await moveTo(page, `/chats/${threadId}`);
-      await expect(bubble(page, 'You: Written without a signal, Waiting')).toBeVisible();
-      await moveTo(page, '/ranking');
-      await expect(shown(page, 'Marta Reis')).toBeVisible();
+      if (release.version === version) {
+        await moveTo(page, `/chats/${threadId}`);
+        await expect(bubble(page, 'You: Written without a signal, Waiting')).toBeVisible();
+        await moveTo(page, '/ranking');
+        await expect(shown(page, 'Marta Reis')).toBeVisible();
+      }
       for (const address of device.screens) {
         await moveTo(page, address);
         await expect(shown(page, 'Something broke'), address).toBeHidden();
