@@ -1,11 +1,13 @@
 /** A write is safe to repeat, and to send from a stale screen. */
 import { groupsApi } from '@core/api/club/groups';
+import { courtsApi } from '@core/api/courts';
 import { openMatchesApi } from '@core/api/invites';
 import type { Page } from '@playwright/test';
 import { addCourt } from '../server/courts/anyCourt';
 import { anaAndMarta, postOpen } from '../support/invites';
 import { addMember } from '../support/members';
 import { openEvent } from '../support/tournaments';
+import { fillEssentials, photoFile, pickFiles } from './courtEditor';
 import { expect, fill, press, shown, snap, test } from './fixtures';
 import { atTime, button, TUESDAY } from './planning';
 
@@ -19,6 +21,17 @@ function watchWrites(page: Page, path: RegExp) {
   return statuses;
 }
 
+function loseNextAnswer(page: Page, url: string) {
+  return page.route(
+    url,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
 test('Post match, sent again after a lost answer, posts one @contacts', async ({
   server,
   open,
@@ -28,14 +41,7 @@ test('Post match, sent again after a lost answer, posts one @contacts', async ({
     availability: [{ weekday: 3, startHour: 18, endHour: 21 }],
   });
   const page = await atTime(open(ana, '/players?view=open'));
-  await page.route(
-    '**/api/open-matches',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await loseNextAnswer(page, '**/api/open-matches');
   await press(page, 'Post a match');
   await page
     .getByRole('radio', { name: /18:00$/ })
@@ -50,6 +56,28 @@ test('Post match, sent again after a lost answer, posts one @contacts', async ({
   await press(page, 'Post match');
   await expect(page).toHaveURL(`/invites/${posted.items[0].id}`);
   expect(await marta.call(openMatchesApi.list)).toEqual(posted);
+});
+
+test('a court published while its photo uploads, and again, is listed once @courts', async ({
+  server,
+  open,
+}) => {
+  const manager = await server.addUser();
+  const page = await open(manager, '/courts');
+  await press(page, 'List the first court');
+  await fillEssentials(page, 'Jamor Courts');
+  for (const step of ['Place the pin', 'Zoom in', 'Put the pin here']) await press(page, step);
+  await loseNextAnswer(page, '**/api/courts');
+  await page.route('**/api/court-photos', async (route) => {
+    await press(page, 'Publish');
+    await route.continue();
+  });
+  await pickFiles(page, await photoFile('teal'));
+  await expect(shown(page, 'We can’t reach Letcord. Check')).toBeVisible();
+
+  await press(page, 'Publish');
+  await expect(shown(page, 'Your court is published.')).toBeVisible();
+  expect((await manager.call(courtsApi.mine)).items).toHaveLength(1);
 });
 
 test('a double click adds pasted entrants once @tournaments', async ({ server, open }) => {
