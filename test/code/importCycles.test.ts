@@ -37,6 +37,7 @@ test('no files import each other in a circle, types aside', async () => {
     format: 'esm',
     packages: 'external',
     external: ['*.png', '*.json'],
+    resolveExtensions: ['.ts', '.tsx', '.ios.tsx', '.js'],
     metafile: true,
     write: false,
     logLevel: 'silent',
