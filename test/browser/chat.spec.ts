@@ -123,6 +123,7 @@ test(
     await bubble(page, 'Cheap rackets').click();
     await snap(page, 'message-menu');
     await press(page, 'Report message');
+    await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
     await sendReport();
     await press(page, 'More options');
     await snap(page, 'player-menu');

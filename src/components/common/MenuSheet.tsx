@@ -1,5 +1,7 @@
 /** A menu that can turn into a report. It is one sheet, as iOS may not open one while another closes. */
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
 import ReportFields, { type Report } from './ReportFields';
 import Sheet from './Sheet';
 
@@ -10,6 +12,9 @@ interface Props {
   report: Report;
   children: (startReport: () => void) => ReactNode;
 }
+
+/** The row that had a keyboard's focus is gone. */
+const takeFocus = (form: View | null): void => form?.focus();
 
 export default function MenuSheet({ title, isOpen, onClose, report, children }: Props): ReactNode {
   const [isReporting, setReporting] = useState(false);
@@ -22,10 +27,16 @@ export default function MenuSheet({ title, isOpen, onClose, report, children }: 
   return (
     <Sheet title={isReporting ? report.title : title} isOpen={isOpen} onClose={close}>
       {isReporting ? (
-        <ReportFields send={report.send} onSent={close} />
+        <View ref={takeFocus} tabIndex={-1} style={styles.form}>
+          <ReportFields send={report.send} onSent={close} />
+        </View>
       ) : (
         children(() => setReporting(true))
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.md, outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -66,7 +66,7 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
                 </View>
               </BottomSheetScrollView>
             </BottomSheet>
-            <ToastBar />
+            <ToastBar atTop={!tall} />
           </View>
         </KeyboardAvoidingView>
         {/* After the sheet, since a browser puts the focus on whatever comes first. */}

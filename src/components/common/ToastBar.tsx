@@ -16,10 +16,15 @@ const dismiss = (): void => usePrompts.setState({ toast: null });
 
 const useBars = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-export default function ToastBar(): ReactNode {
+interface Props {
+  /** Clear of a sheet that fills the bottom of the screen. */
+  atTop?: boolean;
+}
+
+export default function ToastBar({ atTop }: Props): ReactNode {
   const id = useId();
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isOnTop = useBars(({ ids }) => ids.at(-1) === id);
   const toast = usePrompts((prompts) => prompts.toast);
   useEffect(() => {
@@ -41,7 +46,8 @@ export default function ToastBar(): ReactNode {
       aria-live="polite"
       style={[
         styles.bar,
-        { backgroundColor: colors.inverseSurface, marginBottom: bottom },
+        { backgroundColor: colors.inverseSurface },
+        atTop ? { top: top + space.sm } : { bottom: bottom + FOOTER_REACH },
         !action && styles.untouchable,
       ]}
     >
@@ -70,7 +76,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: FOOTER_REACH,
     paddingHorizontal: space.lg,
     borderRadius: radius.field,
   },
