@@ -48,7 +48,7 @@ test('four players log, correct, confirm and rank a padel match', tag, async ({ 
   await press(hers, 'Confirm');
 
   await press(page, 'See the ranking');
-  await expect(page.getByRole('button', { name: 'Rui Neves 30' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Rui Neves 1 won · 0 lost 30' })).toBeVisible();
   const padel = { sport: 'padel', discipline: 'doubles' };
   expect(await pointsOf([ana, rui, marta, joana], padel)).toEqual([30, 30, 5, 5]);
   const { items } = await rui.call(historyApi.list, { query: {} });
@@ -57,7 +57,7 @@ test('four players log, correct, confirm and rank a padel match', tag, async ({ 
   ]);
 
   const anyone = await open(null, `/r/${CITIES.lisbon}/padel/doubles`);
-  await expect(anyone.getByRole('row', { name: /Joana P\. 5 5/ })).toBeVisible();
+  await expect(anyone.getByRole('row', { name: /Joana P\. 0 won · 1 lost 5 5/ })).toBeVisible();
   await snap(anyone, 'public-ranking');
 });
 
