@@ -21,7 +21,13 @@ export const visibilityTreatments: AreaTreatments = {
     {
       table: blocks,
       // Nobody learns who has blocked them.
-      onExport: exportFields(blocks.blockerId, omit(getTableColumns(blocks), ['knownNames'])),
+      onExport: withNames(
+        exportFields(
+          blocks.blockerId,
+          omit(getTableColumns(blocks), ['knownNames', 'blockedName']),
+        ),
+        ({ blockedId }: { blockedId: string }) => blockedId,
+      ),
       onDeletion: deleteRows(blocks.blockerId, blocks.blockedId),
     },
     {

@@ -74,7 +74,8 @@ export async function limitText<Value>(
   );
 
   function readable({ rule, holder, key }: Written, authors: Author[] | undefined): unknown {
-    const between = authors?.flatMap(({ id }) => blocksWith[id] ?? []) ?? [];
+    // What has outlived its source may be anyone's.
+    const between = authors?.flatMap(({ id }) => blocksWith[id] ?? []) ?? ownBlocks;
     const isKnown = (one: string): boolean =>
       between.every(({ knownNames }) => knownNames.includes(one));
     const text = holder[key] as string;
