@@ -45,6 +45,19 @@ export function proposalRefusal(invite: InviteState, now: Date): Refusal | null 
     : closedRefusal(invite, now);
 }
 
+/**
+ * Whether this player's new time replaces the old one without waiting for an answer. A guest's never
+ * does in doubles, where the host's no would then leave the match without its host.
+ */
+export function movesAtOnce({
+  me,
+  others,
+  discipline,
+}: InviteState & { discipline: Discipline }): boolean {
+  const yeses = [me, ...others].filter((seat) => seat?.answer === 'accepted');
+  return yeses.length < 2 && (discipline === 'singles' || Boolean(me?.isHost));
+}
+
 export function isOutOf({ me, status }: InviteState): boolean {
   return !me || status === 'cancelled' || status === 'declined';
 }

@@ -1,7 +1,7 @@
 /** Another time or court. An agreed match stays where it is until all who agreed want the move. */
 import { Refusal } from '@core/api/errors';
 import type { ProposalForm, YesOrNo } from '@core/api/invites';
-import { changedRefusal, proposalRefusal, stillIn, timeRefusal } from '@core/invites';
+import { changedRefusal, movesAtOnce, proposalRefusal, stillIn, timeRefusal } from '@core/invites';
 import { hasStarted, isImminent, type Timed } from '@core/schedule';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
@@ -57,10 +57,7 @@ function announceMove(
   return announce(ctx, moved, actorId, wording, { isUrgent });
 }
 
-/**
- * An invite that nobody has agreed to has nothing to keep, so it moves at once and is turned round.
- * A guest can't do that to a doubles, where the host's no would leave the match without its host.
- */
+/** An invite that moves at once is turned round: its other players must answer it. */
 export async function proposeAnotherTime(
   ctx: Context,
   viewer: Onlooker,
@@ -83,9 +80,7 @@ export async function proposeAnotherTime(
     throw new Refusal('invalid', 'Choose a different time or court.', 'startsAt');
   await requireCourtFor(ctx, row.sport, courtId, currentCourtId);
 
-  const staysPut =
-    row.players.some(({ isAgreed }) => isAgreed) ||
-    (row.discipline === 'doubles' && !invite.me?.isHost);
+  const staysPut = !movesAtOnce(invite);
   if (staysPut)
     await reviseInvite(ctx, row, { proposedStartsAt: startsAt, proposedCourtId: courtId });
   else await closeProposal(ctx, row, { startsAt, courtId });
@@ -126,7 +121,7 @@ export async function answerProposal(
     .where(seatIs(row.id, viewer.id));
   if (answer === 'accepted') return settleProposal(ctx, viewer, row);
   await closeProposal(ctx, row);
-  await announce(ctx, row, viewer.id, '{name} wants to keep the match as agreed: {when}.');
+  await announce(ctx, row, viewer.id, '{name} wants to keep the match as planned: {when}.');
 }
 
 /** After an answer or a leaving: moves the match once all want it, and drops a proposal that none do. */

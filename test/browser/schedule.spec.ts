@@ -91,7 +91,7 @@ test('an open form follows the other player’s court, and a declined change lea
   await propose(marta, match, { startsAt: '2031-03-09T10:00:00Z' });
   await expect(button(page, 'Accept change')).toBeVisible();
   await snap(page, 'proposal-received');
-  await press(page, 'Keep as agreed');
+  await press(page, 'Keep as planned');
   await expect(shown(page, 'would rather play')).toBeHidden();
   expect(await seenBy(marta, match)).toMatchObject({ status: 'accepted', startsAt: FRIDAY });
 });

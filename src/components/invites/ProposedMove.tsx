@@ -26,23 +26,24 @@ export default function ProposedMove({ invite, now }: Props): ReactNode {
   if (!proposal || !me) return null;
 
   const { startsAt, court } = proposal;
-  const who = me.wantsMove
-    ? 'You'
-    : others
-        .filter(({ wantsMove }) => wantsMove)
-        .map(callName)
-        .join(', ');
+  const movers = others
+    .filter(({ wantsMove }) => wantsMove)
+    .map(callName)
+    .join(', ');
   const move = dotted(
     formatStart({ startsAt, city }, timeZone),
     court?.name ?? (invite.court && 'No court'),
   );
+  const wish = me.wantsMove
+    ? `You would rather play ${move}.`
+    : `${movers} would rather play ${move}.`;
   const isIn = me.answer === 'accepted';
   return (
     <Column gap="sm">
       <Callout
         tone={me.wantsMove ? 'plain' : 'caution'}
         icon={calendarEdit}
-        text={`${who} would rather play ${move}. The match stays as agreed until everyone accepts.`}
+        text={`${wish} The match stays as planned until everyone accepts.`}
       />
       {isIn && me.wantsMove && (
         <Action kind="quiet" label="Take it back" isBusy={takeBack.isBusy} onPress={takeBack.run} />
@@ -50,7 +51,7 @@ export default function ProposedMove({ invite, now }: Props): ReactNode {
       {isIn && !me.wantsMove && (
         <>
           <ClashWarning startsAt={startsAt} match={invite} />
-          <AnswerActions send={send} yes="Accept change" no="Keep as agreed" />
+          <AnswerActions send={send} yes="Accept change" no="Keep as planned" />
         </>
       )}
     </Column>

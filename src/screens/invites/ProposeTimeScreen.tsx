@@ -1,6 +1,6 @@
 /** Proposes another time or court for a match. */
 import { invitesApi, type Invite } from '@core/api/invites';
-import { stillIn } from '@core/invites';
+import { movesAtOnce, stillIn } from '@core/invites';
 import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
@@ -33,9 +33,9 @@ function draftOf(invite: Invite): WhenAndWhere {
 function consequence(invite: Invite): string {
   const current = formatDayAndTime(invite.startsAt, invite.city.timeZone);
   const asking = `${formatCompany(invite)} will be asked to accept it.`;
-  return invite.status === 'accepted'
-    ? `${asking} Until then the match stays on ${current}.`
-    : `This replaces ${current}. ${asking}`;
+  return movesAtOnce(invite)
+    ? `This replaces ${current}. ${asking}`
+    : `${asking} Until then the match stays on ${current}.`;
 }
 
 function ProposalEditor({ invite }: { invite: Invite }): ReactNode {

@@ -55,7 +55,7 @@ test('a doubles host who declines a new time keeps her place, and the agreed tim
       startsAt: FRIDAY,
       proposal: null,
     });
-  expect(await unseenNotices(marta)).toContain('Ana Silva wants to keep the match as agreed: ….');
+  expect(await unseenNotices(marta)).toContain('Ana Silva wants to keep the match as planned: ….');
 });
 
 test('she also keeps it when the new time comes before anyone’s yes', async () => {
