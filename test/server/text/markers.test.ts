@@ -3,6 +3,7 @@ import { blocksApi } from '@core/api/blocks';
 import { chatApi } from '@core/api/chat';
 import { groupsApi } from '@core/api/club/groups';
 import { courtsApi } from '@core/api/courts';
+import { PING_EVERY_MS } from '@core/api/live';
 import { matchesApi } from '@core/api/matches';
 import { moderationApi } from '@core/api/moderation';
 import { playersApi } from '@core/api/players';
@@ -12,7 +13,7 @@ import { tournamentsApi } from '@core/api/tournaments';
 import { undeclaredTexts } from '@server/visibility/text/findTexts';
 import { sql } from 'drizzle-orm';
 import { difference, uniq } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
 import { addMember } from '../../support/members';
 import { noticesOf } from '../../support/notices';
@@ -33,6 +34,11 @@ await blocker.call(blocksApi.block, { params: writer });
 const noticesAtBlock = await noticesOf(blocker);
 const sockets = new Map();
 for (const user of [youth, blocker, bystander]) sockets.set(user, await openSocket(server, user));
+const pings = setInterval(
+  () => sockets.forEach(({ call }) => call({ type: 'ping' })),
+  PING_EVERY_MS,
+);
+afterAll(() => clearInterval(pings));
 await writeEverywhere(server, pen, cast);
 await sendWaitingMail(server);
 
