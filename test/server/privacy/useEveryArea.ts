@@ -14,7 +14,8 @@ import { moderationApi } from '@core/api/moderation';
 import { privacyApi } from '@core/api/privacy';
 import { profileApi } from '@core/api/profile';
 import { reviewsApi } from '@core/api/reviews';
-import { calendarApi } from '@core/api/schedule';
+import { calendarApi, scheduleApi } from '@core/api/schedule';
+import { drawsApi } from '@core/api/tournamentDraws';
 import { travelApi } from '@core/api/club/travel';
 import { dayIn, daysAfter } from '@core/time';
 import { randomUUID } from 'node:crypto';
@@ -69,6 +70,12 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
   });
   await event.admit(user, friend);
   await event.draw();
+  await organiser.call(drawsApi.book, {
+    params: { id: event.id, no: 0 },
+    body: { court: '', start: { day: inDays(10), time: '10:00' } },
+  });
+  const booked = (await user.call(scheduleApi.list)).items.find(({ fixture }) => fixture);
+  await user.call(scheduleApi.skipScore, at(booked));
   await event.enter(0, '6-1 6-1');
 
   const reason = 'abuse';
