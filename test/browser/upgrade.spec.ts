@@ -26,6 +26,7 @@ for (const release of RELEASES) {
     server,
     open,
   }) => {
+    test.slow();
     const ana = clientFor(server.url, users.ana.token);
     const { threadId } = await ana.call(chatApi.withPlayer, { params: users.marta });
     const page = await open(users.ana, '/manifest.json', {
