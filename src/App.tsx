@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashNotice from './components/shell/CrashNotice';
 import PaperGlyph from './components/shell/PaperGlyph';
 import PromptHost from './components/shell/PromptHost';
-import Navigator from './navigation/Navigator';
+import Navigator from './screens/shell/Navigator';
 import { persistOptions, queryClient } from './services/api/cache';
 import { reportCrash } from './services/crashes/crashReports';
 import { useSession } from './stores/session';

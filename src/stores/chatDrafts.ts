@@ -2,7 +2,7 @@
 import { pickBy } from 'es-toolkit/object';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { keepForOwner } from '@/services/accounts/keepForOwner';
+import { keepForOwner } from './keepForOwner';
 import { onDevice } from './persisted';
 
 interface ChatDrafts {

@@ -3,7 +3,7 @@ import type { Point } from '@core/mirror/geometry';
 import type { Hand } from '@core/mirror/strokes';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { keepForOwner } from '@/services/accounts/keepForOwner';
+import { keepForOwner } from './keepForOwner';
 import { onDevice } from './persisted';
 
 /** Written to the device at every change, so that a crash loses nothing. */

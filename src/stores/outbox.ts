@@ -1,7 +1,7 @@
 /** What the user has sent and the server hasn't taken yet. It stays on the device until then. */
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { inEveryTab } from '@/services/outbox/inEveryTab';
+import { inEveryTab } from './inEveryTab';
 import { onDevice } from './persisted';
 import { useSession } from './session';
 

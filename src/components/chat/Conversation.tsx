@@ -13,7 +13,7 @@ import { isWithdrawn } from '@/services/api/isWithdrawn';
 import MessageComposer from './MessageComposer';
 import MessageMenu from './MessageMenu';
 import MessageRow from './MessageRow';
-import { useThread } from './useThread';
+import { useThread } from '@/hooks/chat/useThread';
 
 interface Props {
   /** Null in a chat that has no message yet. */

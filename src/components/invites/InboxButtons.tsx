@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { useColors } from '@/theme';
 import { IconAction } from '../common';
-import { useContactBadges } from './contacts/useContactBadges';
+import { useContactBadges } from '@/hooks/invites/useContactBadges';
 
 export default function InboxButtons(): ReactNode {
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ import { useAccount, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { formatEventAndPlace, formatStartAndCompany } from '@/services/invites/words';
-import HeaderStrip from '../shell/HeaderStrip';
+import HeaderStrip from '../common/HeaderStrip';
 
 export default function NextMatchStrip(): ReactNode {
   const { city } = useAccount();

@@ -3,7 +3,7 @@ import type { Invite } from '@core/api/invites';
 import type { ReactNode } from 'react';
 import { logNoShow, logScoreOf } from '@/services/invites/logScore';
 import { Action, Callout, Row } from '../common';
-import { useHasUnsentResult } from './useScoresDue';
+import { useHasUnsentResult } from '@/hooks/invites/useScoresDue';
 
 interface Props {
   invite: Invite;

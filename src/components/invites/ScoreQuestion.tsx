@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/useNow';
 import { formatStartAndCompany } from '@/services/invites/words';
 import { Action, ItemRow, Panel } from '../common';
 import ScoreActions from './ScoreActions';
-import { useScoresDue } from './useScoresDue';
+import { useScoresDue } from '@/hooks/invites/useScoresDue';
 
 export default function ScoreQuestion(): ReactNode {
   const { city } = useAccount();

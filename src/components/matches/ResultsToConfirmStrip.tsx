@@ -12,7 +12,7 @@ import { useAccount, useServerData } from '@/hooks';
 import { dotted } from '@/services/format';
 import { matchOutbox } from '@/services/matches/matchOutbox';
 import { formatSide } from '@/services/matches/words';
-import HeaderStrip from '../shell/HeaderStrip';
+import HeaderStrip from '../common/HeaderStrip';
 
 function Strip(): ReactNode {
   const navigation = useNavigation();

@@ -5,13 +5,13 @@ import accountSearch from '@iconify-icons/mdi/account-search';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useDebounced, useServerList } from '@/hooks';
 import { useShownContest } from '@/hooks/useShownContest';
-import VisitorsRow from '../club/travel/VisitorsRow';
+import VisitorsRow from './VisitorsRow';
 import { Column, ListFrame, Row, SearchField, Tag, type PlacardProps } from '../common';
 import type { PlayerListProps } from './listProps';
-import MemberTag from './MemberTag';
+import MemberTag from '../profile/MemberTag';
 import PartnerTile from './PartnerTile';
 import SearchFilters, { countFilters, NO_FILTERS, type Filters } from './SearchFilters';
-import { useEmptyCity } from './useEmptyCity';
+import { useEmptyCity } from '@/hooks/players/useEmptyCity';
 
 export default function PlayerSearchList({ header, picked, onPick }: PlayerListProps): ReactNode {
   const { sports } = useAccount();

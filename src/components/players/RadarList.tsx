@@ -8,7 +8,7 @@ import { ChipChoices, ListFrame, optionsFrom, Tag } from '../common';
 import type { PlayerListProps } from './listProps';
 import PartnerTile from './PartnerTile';
 import ScoreRing from './ScoreRing';
-import { useEmptyCity } from './useEmptyCity';
+import { useEmptyCity } from '@/hooks/players/useEmptyCity';
 
 const REASONS_SHOWN = 3;
 

@@ -2,7 +2,7 @@
 import type { Person } from '@core/api/fields';
 import type { ReactNode } from 'react';
 import { Column, Portrait, Row, Words } from '../common';
-import MemberTag from '../players/MemberTag';
+import MemberTag from './MemberTag';
 
 interface Props {
   person: Person & { isMember: boolean };

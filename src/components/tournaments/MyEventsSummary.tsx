@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks';
 import { Action, ItemRow, Panel, Row, Tag } from '../common';
 import NextFixtures from './draw/NextFixtures';
 import TournamentTile from './TournamentTile';
-import { useTournament } from './useTournament';
+import { useTournament } from '@/hooks/tournaments/useTournament';
 
 interface Props {
   /** Those that aren't finished. */

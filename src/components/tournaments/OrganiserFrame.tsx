@@ -4,7 +4,7 @@ import lockOutline from '@iconify-icons/mdi/lock-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { EditFrame, PageFrame, Placard } from '../common';
-import { useTournament } from './useTournament';
+import { useTournament } from '@/hooks/tournaments/useTournament';
 
 interface Props {
   title: string;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { chosenOption, Segments } from '@/components/common';
 import BoxList from '@/components/invites/contacts/BoxList';
 import ConnectionList from '@/components/invites/contacts/ConnectionList';
-import { useContactBadges } from '@/components/invites/contacts/useContactBadges';
+import { useContactBadges } from '@/hooks/invites/useContactBadges';
 import type { ScreenProps } from '@/navigation/types';
 
 export default function ContactsScreen({ route, navigation }: ScreenProps<'Contacts'>): ReactNode {

@@ -4,7 +4,7 @@ import bell from '@iconify-icons/mdi/bell-outline';
 import type { ReactNode } from 'react';
 import { ListFrame } from '@/components/common';
 import NoticeTile from '@/components/notices/NoticeTile';
-import { useFindPlayers } from '@/components/invites/useFindPlayers';
+import { useFindPlayers } from '@/hooks/invites/useFindPlayers';
 import { useAccount, useServerList } from '@/hooks';
 import { useNoticesSeen } from '@/hooks/useNoticesSeen';
 import { useWasNew } from '@/hooks/useSeen';

@@ -10,7 +10,7 @@ import { EditFrame, PageFrame, Placard, SubmitAction, WaitingFrame } from '@/com
 import { NO_TIME, timeAndCourtOf, whenAndWhere } from '@/components/invites/compose/drafts';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import FixtureTile from '@/components/tournaments/draw/FixtureTile';
-import { useDrawView, useTournament } from '@/components/tournaments/useTournament';
+import { useDrawView, useTournament } from '@/hooks/tournaments/useTournament';
 import { useAccount, useServerData, useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';

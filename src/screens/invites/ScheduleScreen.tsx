@@ -5,7 +5,7 @@ import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import type { ReactNode } from 'react';
 import { IconAction, ListFrame } from '@/components/common';
 import InviteTile from '@/components/invites/InviteTile';
-import { useFindPlayers } from '@/components/invites/useFindPlayers';
+import { useFindPlayers } from '@/hooks/invites/useFindPlayers';
 import { useAccount, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 

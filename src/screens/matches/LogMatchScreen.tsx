@@ -6,7 +6,7 @@ import { dayIn } from '@core/time';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import MatchComposer from '@/components/matches/log/MatchComposer';
-import { useAfterLogging } from '@/components/matches/log/useAfterLogging';
+import { useAfterLogging } from '@/hooks/matches/useAfterLogging';
 import { useAccount, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { blankDraft, type MatchDraft } from '@/services/matches/matchDraft';

@@ -3,7 +3,7 @@ import checkCircle from '@iconify-icons/mdi/check-circle-outline';
 import { useState, type ReactNode } from 'react';
 import { PageFrame, Placard } from '@/components/common';
 import MatchComposer from '@/components/matches/log/MatchComposer';
-import { useAfterLogging } from '@/components/matches/log/useAfterLogging';
+import { useAfterLogging } from '@/hooks/matches/useAfterLogging';
 import type { ScreenProps } from '@/navigation/types';
 import { reasonFor } from '@/services/api/reasonFor';
 import { draftOf } from '@/services/matches/matchDraft';

@@ -3,7 +3,7 @@ import camera from '@iconify-icons/mdi/camera-outline';
 import type { ReactNode } from 'react';
 import { Action, ListFrame, type ActionProps } from '@/components/common';
 import SessionTile from '@/components/mirror/SessionTile';
-import { usePastSessions } from '@/components/mirror/usePastSessions';
+import { usePastSessions } from '@/hooks/mirror/usePastSessions';
 import type { ScreenProps } from '@/navigation/types';
 import { useMirror } from '@/stores/mirror';
 

@@ -1,4 +1,4 @@
-import { loadedOnOpening } from '@/navigation/loadedOnOpening';
+import { loadedOnOpening } from '../shell/loadedOnOpening';
 import type { ScreenTable } from '@/navigation/types';
 import MirrorScreen from './MirrorScreen';
 import MirrorSessionScreen from './MirrorSessionScreen';

@@ -10,7 +10,7 @@ import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
 import { DetailFrame, Panel, Row, Tag, Words } from '@/components/common';
 import ContactActions from '@/components/invites/contacts/ContactActions';
 import PlayerRecord from '@/components/matches/PlayerRecord';
-import ClosedProfile from '@/components/players/ClosedProfile';
+import ClosedProfile from '@/components/chat/ClosedProfile';
 import CompatibilityPanel from '@/components/players/CompatibilityPanel';
 import ProfileHero from '@/components/profile/ProfileHero';
 import WeekGrid from '@/components/profile/WeekGrid';

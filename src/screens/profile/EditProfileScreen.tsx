@@ -16,7 +16,7 @@ import {
 } from '@/components/common';
 import PhotoEditor from '@/components/profile/PhotoEditor';
 import PlayFields from '@/components/profile/PlayFields';
-import { useProfileForm } from '@/components/profile/useProfileForm';
+import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useAccount, useLeaveGuard, useServerData } from '@/hooks';
 import { ask, toast, type Question } from '@/stores/prompts';
 

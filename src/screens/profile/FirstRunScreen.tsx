@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { EditFrame, PageFrame, SubmitAction, Words } from '@/components/common';
 import PhotoEditor from '@/components/profile/PhotoEditor';
 import PlayFields from '@/components/profile/PlayFields';
-import { useProfileForm } from '@/components/profile/useProfileForm';
+import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useServerData } from '@/hooks';
 
 const TITLE = 'How do you play?';

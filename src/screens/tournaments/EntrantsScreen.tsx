@@ -8,7 +8,7 @@ import AddEntrants from '@/components/tournaments/entries/AddEntrants';
 import EntryEditor from '@/components/tournaments/entries/EntryEditor';
 import EntryTile from '@/components/tournaments/entries/EntryTile';
 import ProfileLinks from '@/components/tournaments/entries/ProfileLinks';
-import { useTournament } from '@/components/tournaments/useTournament';
+import { useTournament } from '@/hooks/tournaments/useTournament';
 import type { ScreenProps } from '@/navigation/types';
 
 export default function EntrantsScreen({

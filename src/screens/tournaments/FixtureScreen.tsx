@@ -7,7 +7,7 @@ import { Action, DetailFrame, Placard } from '@/components/common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import FixtureSummary from '@/components/tournaments/fixture/FixtureSummary';
 import ResultEditor from '@/components/tournaments/fixture/ResultEditor';
-import { useDrawView, useTournament } from '@/components/tournaments/useTournament';
+import { useDrawView, useTournament } from '@/hooks/tournaments/useTournament';
 import { useAccount } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';

@@ -5,7 +5,7 @@ import EventDetails from '@/components/tournaments/details/EventDetails';
 import EventMenu from '@/components/tournaments/details/EventMenu';
 import NextStep, { hasNextStep } from '@/components/tournaments/details/NextStep';
 import DrawnEvent from '@/components/tournaments/draw/DrawnEvent';
-import { useTournament } from '@/components/tournaments/useTournament';
+import { useTournament } from '@/hooks/tournaments/useTournament';
 import { useAccount } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 

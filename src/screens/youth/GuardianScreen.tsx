@@ -11,7 +11,7 @@ import ErrandPanel from '@/components/youth/ErrandPanel';
 import Safeguards from '@/components/youth/Safeguards';
 import { useAccount, useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
-import Gate from '@/navigation/Gate';
+import Gate from '../shell/Gate';
 import { useSession } from '@/stores/session';
 
 function Introduction(): ReactNode {

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action, Callout, Row, Words } from '../../common';
 import PlanChoices from './PlanChoices';
-import { useCheckout } from './useCheckout';
+import { useCheckout } from '@/hooks/club/useCheckout';
 
 interface Props {
   verb: 'Join' | 'Renew';

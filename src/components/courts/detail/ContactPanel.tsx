@@ -3,7 +3,7 @@ import type { CourtDetail } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { ContactButtons, Panel, Words } from '../../common';
-import AskGuardianAction from '../../youth/AskGuardianAction';
+import AskGuardianAction from '../../accounts/AskGuardianAction';
 
 interface Props {
   court: CourtDetail;

@@ -26,7 +26,7 @@ import LookalikeWarning from './LookalikeWarning';
 import PhotosField from './PhotosField';
 import PinField from './PinField';
 import PromotionFields from './PromotionFields';
-import { usePhotoDrafts } from './usePhotoDrafts';
+import { usePhotoDrafts } from '@/hooks/courts/usePhotoDrafts';
 
 interface Props {
   title: string;

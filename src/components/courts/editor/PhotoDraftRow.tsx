@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';
 import { Column, FieldMessage, IconAction, Meter, Row, Words } from '../../common';
 import CourtPhoto from '../CourtPhoto';
-import type { PhotoDrafts } from './usePhotoDrafts';
+import type { PhotoDrafts } from '@/hooks/courts/usePhotoDrafts';
 
 interface Props {
   photos: PhotoDrafts;

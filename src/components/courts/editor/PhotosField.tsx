@@ -7,7 +7,7 @@ import { useTask } from '@/hooks';
 import { pickPhotos } from '@/services/device/pickPhotos';
 import { Action, FieldMessage, Panel } from '../../common';
 import PhotoDraftRow from './PhotoDraftRow';
-import type { PhotoDrafts } from './usePhotoDrafts';
+import type { PhotoDrafts } from '@/hooks/courts/usePhotoDrafts';
 
 interface Props {
   photos: PhotoDrafts;

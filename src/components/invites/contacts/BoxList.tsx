@@ -9,7 +9,7 @@ import { call } from '@/services/api/client';
 import { ListFrame, type PlacardProps } from '../../common';
 import InviteTile from '../InviteTile';
 import RequestTile from './RequestTile';
-import { useFindPlayers } from '../useFindPlayers';
+import { useFindPlayers } from '@/hooks/invites/useFindPlayers';
 
 interface Props {
   box: Box;

@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useDebounced, useServerList } from '@/hooks';
 import { space, useColors } from '@/theme';
 import { Column, IconAction, ItemRow, ListFrame, Panel, SearchField } from '../../common';
-import { useFindPlayers } from '../useFindPlayers';
+import { useFindPlayers } from '@/hooks/invites/useFindPlayers';
 
 interface Props {
   header: ReactNode;

@@ -28,7 +28,7 @@ import DraftOptions from './DraftOptions';
 import DraftScore from './DraftScore';
 import EndingLine from './EndingLine';
 import StakesLine from './StakesLine';
-import { useKeepInView } from './useKeepInView';
+import { useKeepInView } from '@/hooks/matches/useKeepInView';
 
 interface Props {
   title: string;

@@ -21,10 +21,10 @@ import { feelConfirmed } from '@/services/device/haptics';
 import { changeSession, finishSession } from '@/services/mirror/runningSession';
 import type { RunningSession } from '@/stores/mirror';
 import { ask } from '@/stores/prompts';
-import { usePoseModel } from '../usePoseModel';
+import { usePoseModel } from '@/hooks/mirror/usePoseModel';
 import LiveTally from './LiveTally';
 import MicrophoneTag from './MicrophoneTag';
-import { useLiveSession } from './useLiveSession';
+import { useLiveSession } from '@/hooks/mirror/useLiveSession';
 import Viewfinder from './Viewfinder';
 
 interface Props {

@@ -6,7 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Tag } from '@/components/common';
 import { keepListening } from '@/services/mirror/keepListening';
 import { changeSession } from '@/services/mirror/runningSession';
-import { useMicrophone } from '@/services/mirror/useMicrophone';
+import { useMicrophone } from '@/hooks/mirror/useMicrophone';
 
 interface Props {
   onSound: (sound: Sound) => void;

@@ -9,7 +9,7 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { Row, Tag, Tappable, Words } from '@/components/common';
 import { changeSession } from '@/services/mirror/runningSession';
-import { useStayAwake } from '@/services/mirror/useStayAwake';
+import { useStayAwake } from '@/hooks/mirror/useStayAwake';
 import CameraStage, { useStageHeight } from '../CameraStage';
 import LiveCamera from './LiveCamera';
 import SightDrawing from './SightDrawing';

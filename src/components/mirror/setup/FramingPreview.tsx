@@ -4,7 +4,7 @@
  */
 import { asyncNoop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
-import { useStayAwake } from '@/services/mirror/useStayAwake';
+import { useStayAwake } from '@/hooks/mirror/useStayAwake';
 import { toast } from '@/stores/prompts';
 import CameraStage, { useStageHeight } from '../CameraStage';
 import LiveCamera from '../live/LiveCamera';

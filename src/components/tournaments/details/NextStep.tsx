@@ -11,7 +11,7 @@ import { useAccount, useAction } from '@/hooks';
 import { hasMissedItsDates } from '@/services/tournaments/entries';
 import { toast } from '@/stores/prompts';
 import { Action, Callout, Row } from '../../common';
-import AskGuardianAction from '../../youth/AskGuardianAction';
+import AskGuardianAction from '../../accounts/AskGuardianAction';
 import EnterAction from '../entries/EnterAction';
 
 interface Props {

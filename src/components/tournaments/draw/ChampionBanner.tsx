@@ -4,7 +4,7 @@ import trophy from '@iconify-icons/mdi/trophy';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
 import { Column, CourtBanner, Glyph, Row, Words } from '../../common';
-import { useDrawView } from '../useTournament';
+import { useDrawView } from '@/hooks/tournaments/useTournament';
 
 interface Props {
   event: Tournament;

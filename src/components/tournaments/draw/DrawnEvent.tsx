@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
 import { Callout, chosenOption, Segments } from '../../common';
 import EventDetails from '../details/EventDetails';
-import { useDrawView } from '../useTournament';
+import { useDrawView } from '@/hooks/tournaments/useTournament';
 import Bracket from './Bracket';
 import ChampionBanner from './ChampionBanner';
 import FixtureList from './FixtureList';

@@ -10,7 +10,7 @@ import { dotted } from '@/services/format';
 import { formatBooking } from '@/services/tournaments/words';
 import { useColors } from '@/theme';
 import { Glyph, ItemRow, Panel, Row, Tag, Words } from '../../common';
-import { useDrawView } from '../useTournament';
+import { useDrawView } from '@/hooks/tournaments/useTournament';
 
 interface Props {
   event: Tournament;

@@ -1,5 +1,5 @@
 /** expo-audio has no stream of samples in a browser, so this is Web Audio. */
-import type { OpenMicrophone } from './keepListening';
+import type { OpenMicrophone } from '@/services/mirror/keepListening';
 
 // What clears up a voice would take the ball's sound for noise.
 const UNTREATED = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };

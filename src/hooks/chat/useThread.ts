@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useIsInView } from '@/hooks/useIsInView';
+import { useIsInView } from '../useIsInView';
 import { markRead } from '@/services/chat/readMarks';
 import {
   forgetOlderMessages,

@@ -1,5 +1,5 @@
 import { contactsApi, type Box } from '@core/api/contacts';
-import { useServerData } from '@/hooks';
+import { useServerData } from '..';
 
 export function useContactBadges(): Record<Box, number> {
   return useServerData(contactsApi.badges, {}).data ?? { received: 0, sent: 0 };

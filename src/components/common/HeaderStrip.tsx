@@ -3,7 +3,7 @@ import chevronRight from '@iconify-icons/mdi/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import { Column, Glyph, Tappable, Words, type Icon } from '../common';
+import { Column, Glyph, Tappable, Words, type Icon } from '.';
 
 // Alone it fills the header; beside another it is this wide, and leaves that one showing.
 const LEAST_WIDTH = 288;

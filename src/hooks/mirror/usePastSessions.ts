@@ -1,7 +1,7 @@
 import { mirrorApi, type MirrorSession, type MirrorSessionLine } from '@core/api/mirror';
 import { countByType } from '@core/mirror/strokes';
 import { orderBy, uniqBy } from 'es-toolkit/array';
-import { useServerList, type ListSource } from '@/hooks';
+import { useServerList, type ListSource } from '..';
 import { sessionUploads } from '@/services/mirror/uploads';
 import { useMirror } from '@/stores/mirror';
 

@@ -1,6 +1,6 @@
 import type { Mutate, StoreApi } from 'zustand';
-import { useSession } from '@/stores/session';
-import { deviceStorage } from '../storage/deviceStorage';
+import { useSession } from './session';
+import { deviceStorage } from '@/services/storage/deviceStorage';
 
 /**
  * For a store of one user's unsent work. Signing out erases it. When another account signs in

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ActionProps } from '../common';
+import type { ActionProps } from '@/components/common';
 
 /** The button of an empty list that fills as the user meets people. */
 export function useFindPlayers(): ActionProps {

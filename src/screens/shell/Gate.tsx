@@ -2,11 +2,11 @@
 import { accessRefusal, type Access } from '@core/api/access';
 import type { ReactNode } from 'react';
 import { AccountContext } from '@/hooks';
-import WelcomeScreen from '@/screens/accounts/WelcomeScreen';
-import PaywallScreen from '@/screens/club/PaywallScreen';
-import FirstRunScreen from '@/screens/profile/FirstRunScreen';
-import ClosedScreen from '@/screens/shell/ClosedScreen';
-import AccountOnHoldScreen from '@/screens/youth/AccountOnHoldScreen';
+import WelcomeScreen from '../accounts/WelcomeScreen';
+import PaywallScreen from '../club/PaywallScreen';
+import FirstRunScreen from '../profile/FirstRunScreen';
+import ClosedScreen from './ClosedScreen';
+import AccountOnHoldScreen from '../youth/AccountOnHoldScreen';
 import { useSession } from '@/stores/session';
 
 interface Props {

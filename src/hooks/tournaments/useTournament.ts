@@ -3,7 +3,7 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import { viewDraw, type DrawView } from '@core/tournament';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useServerData } from '@/hooks';
+import { useServerData } from '..';
 
 // Those in an event hear of changes at once; this is for those who only follow it.
 const FOLLOW_MS = 30_000;

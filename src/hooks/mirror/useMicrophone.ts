@@ -1,6 +1,6 @@
 import { useAudioStream } from 'expo-audio';
 import { useCallback } from 'react';
-import type { OpenMicrophone } from './keepListening';
+import type { OpenMicrophone } from '@/services/mirror/keepListening';
 
 const SAMPLE_RATE = 16_000;
 

@@ -1,6 +1,6 @@
 import { profileApi, profileForm, type OwnProfile, type ProfileForm } from '@core/api/profile';
 import { useWatch } from 'react-hook-form';
-import { useServerForm, type ServerForm } from '@/hooks';
+import { useServerForm, type ServerForm } from '..';
 import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 

@@ -5,8 +5,8 @@ import {
   type PermissionResponse,
 } from 'expo-camera';
 import { useEffect } from 'react';
-import { useTask, type Runnable } from '@/hooks';
-import { useIsInView } from '@/hooks/useIsInView';
+import { useTask, type Runnable } from '..';
+import { useIsInView } from '../useIsInView';
 
 interface Permissions {
   /** Null until the device has answered. */

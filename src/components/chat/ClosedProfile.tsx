@@ -2,7 +2,7 @@
 import { notFound } from '@core/api/errors';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
-import PlayerSafetyMenu from '../chat/PlayerSafetyMenu';
+import PlayerSafetyMenu from './PlayerSafetyMenu';
 import { PageFrame, Placard } from '../common';
 
 interface Props {

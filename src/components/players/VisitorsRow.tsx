@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
 import { dotted, formatDays } from '@/services/format';
-import { ItemRow, Panel } from '../../common';
+import { ItemRow, Panel } from '../common';
 
 export default function VisitorsRow(): ReactNode {
   const navigation = useNavigation();

@@ -14,13 +14,13 @@ import ResultsToConfirmStrip from '@/components/matches/ResultsToConfirmStrip';
 import NetFooter from '@/components/shell/NetFooter';
 import TabHeader from '@/components/shell/TabHeader';
 import { useAccount } from '@/hooks';
-import CourtsScreen from '@/screens/courts/CourtsScreen';
-import FindPlayersScreen from '@/screens/players/FindPlayersScreen';
-import ProfileScreen from '@/screens/profile/ProfileScreen';
-import RankingScreen from '@/screens/ranking/RankingScreen';
-import TournamentsScreen from '@/screens/tournaments/TournamentsScreen';
+import CourtsScreen from '../courts/CourtsScreen';
+import FindPlayersScreen from '../players/FindPlayersScreen';
+import ProfileScreen from '../profile/ProfileScreen';
+import RankingScreen from '../ranking/RankingScreen';
+import TournamentsScreen from '../tournaments/TournamentsScreen';
 import Gate from './Gate';
-import type { TabParams } from './types';
+import type { TabParams } from '@/navigation/types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

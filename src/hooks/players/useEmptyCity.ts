@@ -1,9 +1,9 @@
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import accountGroup from '@iconify-icons/mdi/account-group';
-import { useAccount, useTask } from '@/hooks';
-import { usePublicUrl } from '@/hooks/usePublicUrl';
+import { useAccount, useTask } from '..';
+import { usePublicUrl } from '../usePublicUrl';
 import { shareText } from '@/services/device/share';
-import type { PlacardProps } from '../common';
+import type { PlacardProps } from '@/components/common';
 
 /** What the first player of a city sees in place of a list. */
 export function useEmptyCity(sport: Sport): PlacardProps {

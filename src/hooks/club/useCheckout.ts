@@ -2,7 +2,7 @@ import { clubApi } from '@core/api/club/membership';
 import type { Plan } from '@core/club';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useAccount, useServerData, useTask, type Runnable } from '@/hooks';
+import { useAccount, useServerData, useTask, type Runnable } from '..';
 import { reasonFor } from '@/services/api/reasonFor';
 import type { PlanOffer } from '@/services/billing/billing';
 import { buyPlan, restorePurchase, WELCOME } from '@/services/billing/purchases';
@@ -10,7 +10,7 @@ import { feelConfirmed } from '@/services/device/haptics';
 import { appParts } from '@/services/parts';
 import { toast } from '@/stores/prompts';
 import { usePurchases } from '@/stores/purchases';
-import type { Tone } from '../../common';
+import type { Tone } from '@/components/common';
 
 interface Checkout {
   /** Whether this app has a store, and its server a way to check a purchase. */

@@ -2,7 +2,7 @@ import type { Invite } from '@core/api/invites';
 import { scheduleApi } from '@core/api/schedule';
 import { isScoreDue } from '@core/schedule';
 import { dayIn } from '@core/time';
-import { useServerData } from '@/hooks';
+import { useServerData } from '..';
 import type { ReadyMatch } from '@/services/matches/matchDraft';
 import { matchOutbox } from '@/services/matches/matchOutbox';
 

@@ -14,9 +14,9 @@ import SignedInServices from '@/components/shell/SignedInServices';
 import { AccountContext } from '@/hooks';
 import { useSession } from '@/stores/session';
 import Gate from './Gate';
-import { LINK_PREFIX, onPathOpened } from './openPath';
+import { LINK_PREFIX, onPathOpened } from '@/navigation/openPath';
 import { SCREENS } from './screens';
-import type { ScreenEntry, ScreenName, StackParams } from './types';
+import type { ScreenEntry, ScreenName, StackParams } from '@/navigation/types';
 
 const Stack = createStackNavigator<StackParams>();
 const entries = Object.entries(SCREENS) as [ScreenName, ScreenEntry][];

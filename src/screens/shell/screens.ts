@@ -1,0 +1,42 @@
+import { accountsScreens } from '../accounts/routes';
+import { chatScreens } from '../chat/routes';
+import { clubScreens } from '../club/routes';
+import { courtsScreens } from '../courts/routes';
+import { invitesScreens } from '../invites/routes';
+import { legalScreens } from '../legal/routes';
+import { matchesScreens } from '../matches/routes';
+import { mirrorScreens } from '../mirror/routes';
+import { moderationScreens } from '../moderation/routes';
+import { playersScreens } from '../players/routes';
+import { privacyScreens } from '../privacy/routes';
+import { profileScreens } from '../profile/routes';
+import { tournamentsScreens } from '../tournaments/routes';
+import { youthScreens } from '../youth/routes';
+import NotFoundScreen from './NotFoundScreen';
+import HomeTabs from './HomeTabs';
+import type { ScreenTable } from '@/navigation/types';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    NotFound: undefined;
+  }
+}
+
+export const SCREENS: Required<ScreenTable> = {
+  Home: { path: '', title: 'Home', access: 'active', screen: HomeTabs },
+  ...accountsScreens,
+  ...profileScreens,
+  ...playersScreens,
+  ...courtsScreens,
+  ...matchesScreens,
+  ...invitesScreens,
+  ...chatScreens,
+  ...tournamentsScreens,
+  ...mirrorScreens,
+  ...clubScreens,
+  ...youthScreens,
+  ...privacyScreens,
+  ...moderationScreens,
+  ...legalScreens,
+  NotFound: { path: '*', title: 'Not found', access: 'public', screen: NotFoundScreen },
+};
