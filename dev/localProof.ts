@@ -1,10 +1,10 @@
 /** The test store's receipts. Its key is no secret, so only the dev server takes them. */
-import type { Plan } from '@core/club';
+import type { SubscriptionPlan } from '@core/club';
 import { sha256 } from 'js-sha256';
 
 export interface LocalReceipt {
   subscriptionId: string;
-  plan: Plan;
+  plan: SubscriptionPlan;
   expiresAt: Date;
   statedAt: Date;
 }

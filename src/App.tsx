@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashNotice from './components/shell/CrashNotice';
-import PaperGlyph from './components/shell/PaperGlyph';
+import PaperIcon from './components/shell/PaperIcon';
 import PromptHost from './components/shell/PromptHost';
 import Navigator from './screens/shell/Navigator';
 import { persistOptions, queryClient } from './services/api/cache';
@@ -16,7 +16,7 @@ import { reportCrash } from './services/crashes/crashReports';
 import { useSession } from './stores/session';
 import { COLUMN_WIDTH, FONT_FILES, useChosenTheme } from './theme';
 
-const paperSettings = { icon: PaperGlyph };
+const paperSettings = { icon: PaperIcon };
 
 export default function App(): ReactNode {
   const theme = useChosenTheme();

@@ -8,8 +8,8 @@ import { passwordCheck } from './privacy';
 import { courtName, derivedText, eventName, ownText } from './texts';
 
 /** What a youth can ask their guardian to take up for them. */
-export const guardianErrand = z.object({ subject: z.enum(['court', 'tournament']), subjectId: id });
-export type GuardianErrand = z.infer<typeof guardianErrand>;
+export const guardianRequest = z.object({ subject: z.enum(['court', 'tournament']), subjectId: id });
+export type GuardianRequest = z.infer<typeof guardianRequest>;
 
 const ageBound = z.int().min(0).max(150).nullable();
 
@@ -27,7 +27,7 @@ export const youthApi = {
     path: '/api/me/guardian/requests',
     summary: 'Ask my guardian to contact a court or enter me in an event',
     access: 'active',
-    body: guardianErrand,
+    body: guardianRequest,
     reply: done,
   }),
   ageCheck: endpoint({
@@ -69,7 +69,7 @@ export function nameOfSubject({ court, event }: z.infer<typeof requestSubject>):
   return (court ?? event)?.name ?? 'An event that was deleted';
 }
 
-const childRequest = guardianErrand.extend({
+const childRequest = guardianRequest.extend({
   ...requestSubject.shape,
   id,
   childName: ownText,

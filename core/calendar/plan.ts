@@ -5,7 +5,7 @@ import { companyOf } from '../invites';
 import { contestName } from '../ranking';
 import { endOf } from '../schedule';
 
-export interface Plan {
+export interface CalendarEvent {
   id: string;
   version: number;
   title: string;
@@ -21,7 +21,7 @@ export function placeName({ court, fixture }: Invite): string {
   return court?.name ?? compact([fixture?.venue, fixture?.court]).join(', ');
 }
 
-export function planOf(invite: Invite): Plan {
+export function planOf(invite: Invite): CalendarEvent {
   const names = companyOf(invite).map(({ name }) => name);
   const match = compact([contestName(invite), names.join(', ')]).join(' with ');
   return {

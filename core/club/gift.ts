@@ -2,7 +2,7 @@
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { subMonths } from 'date-fns/subMonths';
-import { PLAN_MONTHS, type Plan } from './membership';
+import { PLAN_MONTHS, type SubscriptionPlan } from './membership';
 
 export interface Gift {
   from: Date;
@@ -12,7 +12,7 @@ export interface Gift {
 /** Moves what is left of a gift behind the paid time, or up to now if that was cut short. */
 export function placeGift(
   gift: Gift,
-  paid: { plan: Plan; expiresAt: Date } | undefined,
+  paid: { plan: SubscriptionPlan; expiresAt: Date } | undefined,
   now: Date,
 ): Gift {
   const restart = (usedUntil: Date, from: Date): Gift =>

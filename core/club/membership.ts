@@ -1,10 +1,10 @@
 import { addHours } from 'date-fns/addHours';
 
 export const PLANS = ['monthly', 'yearly'] as const;
-export type Plan = (typeof PLANS)[number];
-export const PLAN_NAMES: Record<Plan, string> = { monthly: 'Monthly', yearly: 'Yearly' };
-export const PLAN_PERIODS: Record<Plan, string> = { monthly: 'month', yearly: 'year' };
-export const PLAN_MONTHS: Record<Plan, number> = { monthly: 1, yearly: 12 };
+export type SubscriptionPlan = (typeof PLANS)[number];
+export const PLAN_NAMES: Record<SubscriptionPlan, string> = { monthly: 'Monthly', yearly: 'Yearly' };
+export const PLAN_PERIODS: Record<SubscriptionPlan, string> = { monthly: 'month', yearly: 'year' };
+export const PLAN_MONTHS: Record<SubscriptionPlan, number> = { monthly: 1, yearly: 12 };
 
 export const MEMBERSHIP_STATES = ['active', 'grace', 'expired'] as const;
 export type MembershipState = (typeof MEMBERSHIP_STATES)[number];

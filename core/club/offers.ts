@@ -1,5 +1,5 @@
 import type { Money } from '../money';
-import { PLAN_MONTHS, PLANS, type Plan } from './membership';
+import { PLAN_MONTHS, PLANS, type SubscriptionPlan } from './membership';
 
 /** What a member saves. `percentOff` in core/money turns these into prices. */
 export const PARTNER_DISCOUNT_PERCENT = 10;
@@ -9,7 +9,7 @@ export const LEAGUE_FEE_DISCOUNT_PERCENT = 25;
 export const EARLY_ACCESS_HOURS = 48;
 
 /** What a year costs less than twelve months, rounded down so that it is never overstated. */
-export function yearlySavingPercent(offers: { plan: Plan; price: Money }[]): number {
+export function yearlySavingPercent(offers: { plan: SubscriptionPlan; price: Money }[]): number {
   const [monthly, yearly] = PLANS.map(
     (plan) => offers.find((offer) => offer.plan === plan)?.price.amount,
   );

@@ -9,7 +9,7 @@ export type Answer = (typeof ANSWERS)[number];
 export const INVITE_STATUSES = ['sent', 'accepted', 'declined', 'expired', 'cancelled'] as const;
 export type InviteStatus = (typeof INVITE_STATUSES)[number];
 
-export interface Seat {
+export interface InvitePlayer {
   /** The host plays on side a. */
   side: Side;
   answer: Answer;
@@ -26,8 +26,8 @@ export interface Opening extends LevelRange {
 export interface InviteState extends Timed {
   status: InviteStatus;
   /** Null for someone who only looks at an open match. */
-  me: Seat | null;
-  others: Seat[];
+  me: InvitePlayer | null;
+  others: InvitePlayer[];
   opening: Opening | null;
   /** Another time or court. The agreed one stands until all who agreed to it want the move. */
   proposal: Timed | null;
@@ -35,12 +35,12 @@ export interface InviteState extends Timed {
   fixture: object | null;
 }
 
-export function stillIn<Player extends Pick<Seat, 'answer'>>(players: readonly Player[]): Player[] {
+export function stillIn<Player extends Pick<InvitePlayer, 'answer'>>(players: readonly Player[]): Player[] {
   return players.filter(({ answer }) => answer !== 'declined');
 }
 
 /** Those who declined are named only when nobody else is left. */
-export function companyOf<Player extends Pick<Seat, 'answer'>>({
+export function companyOf<Player extends Pick<InvitePlayer, 'answer'>>({
   others,
 }: {
   others: Player[];
@@ -58,7 +58,7 @@ export function inviteStatus(
 }
 
 /** A newcomer joins the side with fewer players, and the host's opponents when they are level. */
-export function sideWithRoom(players: readonly Pick<Seat, 'side' | 'answer'>[]): Side {
+export function sideWithRoom(players: readonly Pick<InvitePlayer, 'side' | 'answer'>[]): Side {
   const count = (side: Side): number => stillIn(players).filter((own) => own.side === side).length;
   return count('a') < count('b') ? 'a' : 'b';
 }

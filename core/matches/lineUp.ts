@@ -3,10 +3,10 @@ import { otherSide, scoreSeenBy, SIDES, type MatchScore, type Side } from '../sc
 import { foldForSearch } from '../text';
 
 /** One place on court: an account holder, or a guest by name. */
-export type Seat = { userId: string } | { guest: string };
-export type LineUp = Record<Side, Seat[]>;
+export type LineUpPlayer = { userId: string } | { guest: string };
+export type LineUp = Record<Side, LineUpPlayer[]>;
 
-export function userIdsIn(seats: Seat[]): string[] {
+export function userIdsIn(seats: LineUpPlayer[]): string[] {
   return seats.flatMap((seat) => ('userId' in seat ? [seat.userId] : []));
 }
 
@@ -22,7 +22,7 @@ export function sideOf(lineUp: LineUp, userId: string): Side | undefined {
   return SIDES.find((side) => userIdsIn(lineUp[side]).includes(userId));
 }
 
-const keyOf = (seats: Seat[]): string =>
+const keyOf = (seats: LineUpPlayer[]): string =>
   seats
     .map((seat) => ('userId' in seat ? seat.userId : foldForSearch(seat.guest) || seat.guest))
     .sort()

@@ -18,7 +18,7 @@ export interface PlannedFixture extends Record<Side, Source> {
   round: number;
 }
 
-export interface Plan {
+export interface DrawPlan {
   /** In seed order, best first. */
   entrants: string[];
   groups: string[][];
@@ -31,7 +31,7 @@ export interface Result extends Record<Side, string> {
   score: Score | null;
 }
 
-export interface Draw extends Plan {
+export interface Draw extends DrawPlan {
   /** By fixture number. */
   results: (Result | null)[];
   /** In the order that they withdrew. */

@@ -1,6 +1,6 @@
 /** What groups, rounds, fixtures and unknown sides are called. */
 import { range } from 'es-toolkit/math';
-import type { Plan, PlannedFixture, Source } from './draw';
+import type { DrawPlan, PlannedFixture, Source } from './draw';
 
 const LETTERS = range(26).map((at) => String.fromCharCode(65 + at));
 const LAST_ROUNDS = ['Final', 'Semi-final', 'Quarter-final'];
@@ -12,11 +12,11 @@ export function groupName(group: number): string {
   return `Group ${first}${LETTERS[group % LETTERS.length]}`;
 }
 
-const roundsToFinal = ({ fixtures }: Plan, round: number): number =>
+const roundsToFinal = ({ fixtures }: DrawPlan, round: number): number =>
   fixtures[fixtures.length - 1].round - round;
 
 /** "Round 2", "Round of 16", "Semi-finals". */
-export function roundName(plan: Plan, { stage, round }: PlannedFixture): string {
+export function roundName(plan: DrawPlan, { stage, round }: PlannedFixture): string {
   if (stage === 'group') return `Round ${round + 1}`;
   if (stage === 'third-place') return 'Third place';
   const toGo = roundsToFinal(plan, round);
@@ -25,7 +25,7 @@ export function roundName(plan: Plan, { stage, round }: PlannedFixture): string 
 }
 
 /** "Group A, round 2", "Round of 16, match 3", "Semi-final 1", "Final". */
-export function fixtureName(plan: Plan, no: number): string {
+export function fixtureName(plan: DrawPlan, no: number): string {
   const fixture = plan.fixtures[no];
   const round = roundName(plan, fixture);
   if (fixture.group !== null) {
@@ -40,7 +40,7 @@ export function fixtureName(plan: Plan, no: number): string {
 }
 
 /** Stands for a side that has no entrant, or none yet: "Winner of Group A". */
-export function sourceName(plan: Plan, source: Source): string {
+export function sourceName(plan: DrawPlan, source: Source): string {
   switch (source.kind) {
     case 'place':
       return `${PLACES[source.place]} ${groupName(source.group)}`;

@@ -1,5 +1,5 @@
 /** A store on this device. Its prompts stand where a real store's sheets would, and nothing is charged. */
-import { membershipState, PLAN_MONTHS, PLAN_NAMES, PLANS, type Plan } from '@core/club';
+import { membershipState, PLAN_MONTHS, PLAN_NAMES, PLANS, type SubscriptionPlan } from '@core/club';
 import { formatMoney, type Money } from '@core/money';
 import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
@@ -10,7 +10,7 @@ import { ask } from '@/stores/prompts';
 import { useSession } from '@/stores/session';
 import { readLocalProof, writeLocalProof, type LocalReceipt } from '../localProof';
 
-const PRICES: Record<Plan, Money> = {
+const PRICES: Record<SubscriptionPlan, Money> = {
   monthly: { amount: 699, currency: 'EUR' },
   yearly: { amount: 5999, currency: 'EUR' },
 };
@@ -32,7 +32,7 @@ function toSubscription(receipt: LocalReceipt): StoreSubscription {
   };
 }
 
-async function charge(plan: Plan): Promise<StoreSubscription> {
+async function charge(plan: SubscriptionPlan): Promise<StoreSubscription> {
   const held = await heldReceipt();
   const now = new Date();
   const subscription = toSubscription({

@@ -18,7 +18,7 @@ import type { Cast } from './cast';
 import { chance } from './chance';
 import { playOut } from './playOut';
 
-interface Plan extends Partial<z.input<typeof matchForm>> {
+interface DemoMatch extends Partial<z.input<typeof matchForm>> {
   daysAgo: number;
   /** The reporter and an opponent; in doubles, then the partner and the other opponent. */
   players: Viewer[];
@@ -28,7 +28,7 @@ interface Plan extends Partial<z.input<typeof matchForm>> {
 const SEASON_DAYS = 150;
 
 /** Those early in the list play most. */
-function season(people: Viewer[], count: number, sport: Sport, onCourt: number): Plan[] {
+function season(people: Viewer[], count: number, sport: Sport, onCourt: number): DemoMatch[] {
   const regulars = people.filter(({ sports }) => sports.includes(sport));
   return range(count).map(() => {
     const drawn = regulars.map((player, index) => ({ player, wait: chance.float() * (index + 9) }));
@@ -41,7 +41,7 @@ function season(people: Viewer[], count: number, sport: Sport, onCourt: number):
   });
 }
 
-function storiesOf({ player, member, organiser, adults, youth, youths }: Cast): Plan[] {
+function storiesOf({ player, member, organiser, adults, youth, youths }: Cast): DemoMatch[] {
   const note = 'Deep returns to the backhand worked. Keep the toss in front.';
   return [
     { daysAgo: 30, players: [player, member], score: '7-6 4-6 10-7', note },
@@ -71,7 +71,7 @@ export async function addDemoMatches(today: Context, cast: Cast): Promise<void> 
   const levelOf = ({ id }: Viewer): number =>
     selfRated.find(({ userId }) => userId === id)!.level + (id === cast.player.id ? 0.6 : 0);
 
-  async function play({ daysAgo, players, answer = 'confirm', ...details }: Plan): Promise<void> {
+  async function play({ daysAgo, players, answer = 'confirm', ...details }: DemoMatch): Promise<void> {
     const ctx = { ...today, now: subHours(today.now, daysAgo * 24) };
     const { sport = 'tennis' } = details;
     const [own, theirs] = [0, 1].map((side) => players.filter((_, seat) => seat % 2 === side));

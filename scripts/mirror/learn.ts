@@ -8,19 +8,19 @@ const PEAK_RATE = 0.003;
 const WEIGHT_DECAY = 0.05;
 const LABEL_SMOOTHING = 0.03;
 
-/** Adds to the layer's gradient, and returns the blame that falls on its input. */
-function blameLayer(
+/** Adds to the layer's gradient, and returns the outputGradient that falls on its input. */
+function backpropagateLayer(
   { inputs, outputs, span, stride, weights }: Layer,
   input: Float32Array,
-  blame: Float32Array,
+  outputGradient: Float32Array,
   gradient: Float32Array,
 ): Float32Array {
   const reads = span * inputs;
   const passedBack = new Float32Array(input.length);
-  for (let step = 0; step < blame.length / outputs; step++) {
+  for (let step = 0; step < outputGradient.length / outputs; step++) {
     const from = step * outputs;
     for (let output = 0; output < outputs; output++) {
-      gradient[reads * outputs + output] += blame[from + output];
+      gradient[reads * outputs + output] += outputGradient[from + output];
     }
     for (let read = 0; read < reads; read++) {
       const at = step * stride * inputs + read;
@@ -29,8 +29,8 @@ function blameLayer(
       const row = read * outputs;
       let sum = 0;
       for (let output = 0; output < outputs; output++) {
-        gradient[row + output] += value * blame[from + output];
-        sum += weights[row + output] * blame[from + output];
+        gradient[row + output] += value * outputGradient[from + output];
+        sum += weights[row + output] * outputGradient[from + output];
       }
       passedBack[at] += sum;
     }
@@ -45,7 +45,7 @@ function gradientsFor(layers: Layer[], batch: Example[]): Float32Array[] {
     const wanted = (index: number): number =>
       LABEL_SMOOTHING / CLASSES.length + (CLASSES[index] === label ? 1 - LABEL_SMOOTHING : 0);
     layers.reduceRight<Float32Array>(
-      (blame, layer, index) => blameLayer(layer, stages[index], blame, gradients[index]),
+      (outputGradient, layer, index) => backpropagateLayer(layer, stages[index], outputGradient, gradients[index]),
       stages[layers.length].map((chance, index) => chance - wanted(index)),
     );
   }

@@ -4,10 +4,10 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { describePeople } from '../visibility/people';
 import { toOther } from './other';
-import { closedReason, findSeat, type Seat } from './seat';
+import { closedReason, findSeat, type ThreadMembership } from './seat';
 import { requireMayStartChat } from './startChat';
 
-export function toChat(viewer: Viewer, seat: Seat): Chat {
+export function toChat(viewer: Viewer, seat: ThreadMembership): Chat {
   if (!seat.other) throw notFound('chat');
   return {
     threadId: seat.threadId,

@@ -7,7 +7,7 @@ import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
-import { ANY_ONLOOKER, type Onlooker } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER, type ViewerRef } from '../visibility/reach';
 import { isLatestMessage } from './latest';
 import { otherColumns, toOther, type OtherRow } from './other';
 import { unreadCount } from './readMarks';
@@ -30,7 +30,7 @@ const chatsQuery = preparedOnce((db) =>
     .leftJoin(messages, isLatestMessage())
     .where(
       and(
-        eq(userId, ANY_ONLOOKER.id),
+        eq(userId, VIEWER_PLACEHOLDER.id),
         sql`(${lastAt}, ${threadId}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
         sql`(${sql.placeholder('withBlocked')} or not ${otherColumns.isBlockedByMe})`,
       ),
@@ -47,7 +47,7 @@ interface Listing {
 
 export async function loadChats(
   { db }: Context,
-  owner: Onlooker,
+  owner: ViewerRef,
   { withBlocked, nameOther }: Listing,
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
@@ -73,7 +73,7 @@ export async function loadChats(
 /** A chat with someone whom the viewer blocked is left out until the block is lifted. */
 export function listChats(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
   const nameOther = (other: OtherRow): Person => toOther(viewer, other);
@@ -86,13 +86,13 @@ const unreadQuery = preparedOnce((db) =>
     .from(threadMembers)
     .innerJoin(users, eq(users.id, otherId))
     .where(
-      and(eq(userId, ANY_ONLOOKER.id), gt(lastNumber, readNumber), not(otherColumns.isBlockedByMe)),
+      and(eq(userId, VIEWER_PLACEHOLDER.id), gt(lastNumber, readNumber), not(otherColumns.isBlockedByMe)),
     )
     .limit(MOST_UNREAD)
     .prepare('unread_messages'),
 );
 
-export async function countUnread({ db }: Context, viewer: Onlooker): Promise<number> {
+export async function countUnread({ db }: Context, viewer: ViewerRef): Promise<number> {
   const count = sumBy(await unreadQuery(db).execute(viewer), ({ unread }) => unread);
   return Math.min(count, MOST_UNREAD);
 }

@@ -3,21 +3,21 @@ import type { Person } from '@core/api/fields';
 import { sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { personColumns, toPerson, type PersonRow } from '../visibility/people';
-import { ANY_ONLOOKER, reachable, type Onlooker } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER, reachable, type ViewerRef } from '../visibility/reach';
 import { blocks } from '../visibility/tables';
 
 /** Select these from a join on `users`, in a prepared query. */
 export const otherColumns = {
   ...personColumns,
-  isInReach: sql<boolean>`${reachable(ANY_ONLOOKER, 'reply')}`,
+  isInReach: sql<boolean>`${reachable(VIEWER_PLACEHOLDER, 'reply')}`,
   isBlockedByMe: sql<boolean>`(${users.id} in (
-    select blocked_id from ${blocks} where blocker_id = ${ANY_ONLOOKER.id}))`,
+    select blocked_id from ${blocks} where blocker_id = ${VIEWER_PLACEHOLDER.id}))`,
 };
 
 export type OtherRow = PersonRow & { isInReach: boolean; isBlockedByMe: boolean };
 
 /** Someone who blocked the viewer looks like a suspended account, so their words can still be reported. */
-export function toOther(viewer: Onlooker, other: OtherRow): Person {
+export function toOther(viewer: ViewerRef, other: OtherRow): Person {
   const isShown = other.isInReach || other.isBlockedByMe;
   return toPerson(viewer, isShown ? other : { ...other, standing: 'suspended' });
 }

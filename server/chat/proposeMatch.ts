@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { takeTurns } from '../db/takeTurns';
+import { lockByName } from '../db/lockByName';
 import { sendInvite } from '../invites/send';
 import { sendMessage } from './sendMessage';
 import { messages } from './tables';
@@ -22,7 +22,7 @@ export async function proposeMatch(
     throw new Refusal('invalid', 'Include the player you’re chatting with.', 'opponentIds');
   }
   const card = { id, to: { playerId }, text: '' };
-  await takeTurns(ctx.db, `card ${id}`);
+  await lockByName(ctx.db, `card ${id}`);
   if ((await ctx.db.$count(messages, eq(messages.id, id))) > 0)
     return sendMessage(ctx, viewer, card);
   // The card's own checks cover this player, but nobody else in a doubles match.

@@ -7,7 +7,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { personColumns, toPerson, type PersonRow } from '../visibility/people';
-import { ANY_ONLOOKER, unblocked } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { toOther } from './other';
 import { requireSeat } from './seat';
 import { messages } from './tables';
@@ -41,7 +41,7 @@ const stretchQuery = preparedOnce((db) =>
         eq(messages.threadId, sql.placeholder('threadId')),
         gt(messages.number, sql.placeholder('after')),
         lte(messages.number, sql.placeholder('upTo')),
-        unblocked(ANY_ONLOOKER, messages.senderId),
+        unblocked(VIEWER_PLACEHOLDER, messages.senderId),
       ),
     )
     .orderBy(desc(messages.number))

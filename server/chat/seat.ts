@@ -10,15 +10,15 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import {
-  ANY_ONLOOKER,
+  VIEWER_PLACEHOLDER,
   onlyConnectionsReason,
   takesMessagesFrom,
-  type Onlooker,
+  type ViewerRef,
 } from '../visibility/reach';
 import { otherColumns, type OtherRow } from './other';
 import { messages, threadMembers, threads } from './tables';
 
-export interface Seat {
+export interface ThreadMembership {
   threadId: string;
   pool: Pool;
   lastNumber: number;
@@ -31,7 +31,7 @@ export interface Seat {
   isWelcome: boolean | null;
 }
 
-export function pairKeyOf(viewer: Onlooker, playerId: string): string {
+export function pairKeyOf(viewer: ViewerRef, playerId: string): string {
   return [viewer.pool, ...[viewer.id, playerId].sort()].join(' ');
 }
 
@@ -48,7 +48,7 @@ const [seatByThread, seatByPair] = (['id', 'pairKey'] as const).map((key) =>
         isReminded: threadMembers.isReminded,
         other: otherColumns,
         otherReadNumber: opposite.readNumber,
-        isWelcome: sql<boolean | null>`${takesMessagesFrom(ANY_ONLOOKER)} or exists (
+        isWelcome: sql<boolean | null>`${takesMessagesFrom(VIEWER_PLACEHOLDER)} or exists (
           select from ${messages}
           where ${messages.threadId} = ${threads.id} and ${messages.senderId} = ${users.id})`,
       })
@@ -57,7 +57,7 @@ const [seatByThread, seatByPair] = (['id', 'pairKey'] as const).map((key) =>
       .leftJoin(users, eq(users.id, threadMembers.otherId))
       .leftJoin(opposite, and(eq(opposite.threadId, threads.id), eq(opposite.userId, users.id)))
       .where(
-        and(eq(threadMembers.userId, ANY_ONLOOKER.id), eq(threads[key], sql.placeholder('key'))),
+        and(eq(threadMembers.userId, VIEWER_PLACEHOLDER.id), eq(threads[key], sql.placeholder('key'))),
       )
       .prepare(`seat_by_${key}`),
   ),
@@ -67,7 +67,7 @@ export async function findSeat(
   { db }: Context,
   viewer: Viewer,
   at: Destination,
-): Promise<Seat | null> {
+): Promise<ThreadMembership | null> {
   const [seat] = await ('threadId' in at
     ? seatByThread(db).execute({ ...viewer, key: at.threadId })
     : seatByPair(db).execute({ ...viewer, key: pairKeyOf(viewer, at.playerId) }));
@@ -77,14 +77,14 @@ export async function findSeat(
   return seat;
 }
 
-export async function requireSeat(ctx: Context, viewer: Viewer, at: Destination): Promise<Seat> {
+export async function requireSeat(ctx: Context, viewer: Viewer, at: Destination): Promise<ThreadMembership> {
   const seat = await findSeat(ctx, viewer, at);
   if (!seat) throw notFound('chat');
   return seat;
 }
 
 /** Why the viewer can't write here, or null. Being blocked reads like any other absence. */
-export function closedReason(viewer: Viewer, { pool, other, isWelcome }: Seat): string | null {
+export function closedReason(viewer: Viewer, { pool, other, isWelcome }: ThreadMembership): string | null {
   if (pool !== viewer.pool)
     return 'This chat closed when your age group changed. You can still read it.';
   if (!other) return null;

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
 import { toMessage } from './readMessages';
 import { roomAudience } from './rooms';
-import { closedReason, findSeat, requireSeat, type Seat } from './seat';
+import { closedReason, findSeat, requireSeat, type ThreadMembership } from './seat';
 import { startChat } from './startChat';
 import { messages, threadMembers, threads } from './tables';
 
@@ -27,7 +27,7 @@ export interface MessageDraft {
 
 type MessageRow = typeof messages.$inferSelect;
 
-async function takeSeat(ctx: Context, viewer: Viewer, to: Destination): Promise<Seat> {
+async function takeSeat(ctx: Context, viewer: Viewer, to: Destination): Promise<ThreadMembership> {
   const seat = await findSeat(ctx, viewer, to);
   if (seat) return seat;
   if ('playerId' in to) await startChat(ctx, viewer, to.playerId);
@@ -45,7 +45,7 @@ async function lockNextNumber({ db }: Context, threadId: string): Promise<number
   return thread.lastNumber + 1;
 }
 
-async function append({ db }: Context, { other }: Seat, row: MessageRow): Promise<void> {
+async function append({ db }: Context, { other }: ThreadMembership, row: MessageRow): Promise<void> {
   const { threadId, number, senderId, sentAt } = row;
   const { userId, readNumber } = threadMembers;
   const stored = db.$with('stored').as(db.insert(messages).values(row));

@@ -1,4 +1,4 @@
-import type { MembershipState, Plan } from '@core/club';
+import type { MembershipState, SubscriptionPlan } from '@core/club';
 import type { Workout } from '@core/health';
 import { sql } from 'drizzle-orm';
 import {
@@ -24,7 +24,7 @@ export const subscriptions = pgTable(
   {
     subscriptionId: text().primaryKey(),
     userId: userReference(),
-    plan: text().$type<Plan>().notNull(),
+    plan: text().$type<SubscriptionPlan>().notNull(),
     expiresAt: instant().notNull(),
     statedAt: instant().notNull(),
     proof: text().notNull(),
@@ -47,7 +47,7 @@ export const memberships = pgTable(
     /** Of the subscription or grant that lasts longest; null when there is neither. */
     expiresAt: instant(),
     /** Of the subscription that lasts longest. */
-    plan: text().$type<Plan>(),
+    plan: text().$type<SubscriptionPlan>(),
     /** The state that its holder last heard of. */
     announced: text().$type<MembershipState>().notNull().default('active'),
     /** When its state next changes, or the store is next asked. */

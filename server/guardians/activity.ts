@@ -16,7 +16,7 @@ import { describeInvites, inviteColumns, toInvite } from '../invites/read';
 import { invites, seats } from '../invites/tables';
 import { listMatches } from '../matches/history';
 import { nameOnly } from '../visibility/people';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { connections } from '../visibility/tables';
 
 /** Someone without an id is a label already, such as "Former user", or a name that the child typed. */
@@ -49,7 +49,7 @@ export async function listChildInvites(
 
 export async function listMatchesByFirstName(
   ctx: Context,
-  player: Onlooker,
+  player: ViewerRef,
   cursor?: string,
 ): Promise<Page<MatchSummary>> {
   const { items, next } = await listMatches(ctx, player, { cursor });

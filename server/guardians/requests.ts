@@ -1,6 +1,6 @@
 /** "Ask my guardian": a youth points at a court or an event, and the guardian takes it from there. */
 import { notFound, Refusal } from '@core/api/errors';
-import { nameOfSubject, type ChildRequest, type GuardianErrand } from '@core/api/guardians';
+import { nameOfSubject, type ChildRequest, type GuardianRequest } from '@core/api/guardians';
 import { firstName } from '@core/text';
 import { and, desc, eq, getTableColumns, inArray, not, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -18,7 +18,7 @@ const MOST_OPEN_REQUESTS = 20;
 const IS_ENTERED = sql`exists (select from ${entryPlayers}
   where (tournament_id, user_id) = (child_requests.subject_id, child_requests.child_id))`;
 
-const NOTICES: Record<GuardianErrand['subject'], string> = {
+const NOTICES: Record<GuardianRequest['subject'], string> = {
   court: '{name} asks you to contact a court.',
   tournament: '{name} asks you to enter them in an event.',
 };
@@ -26,7 +26,7 @@ const NOTICES: Record<GuardianErrand['subject'], string> = {
 async function requireVisible(
   ctx: Context,
   youth: Viewer,
-  { subject, subjectId }: GuardianErrand,
+  { subject, subjectId }: GuardianRequest,
 ): Promise<void> {
   if (subject === 'tournament') return void (await loadVisible(ctx, youth, subjectId));
   const found = await ctx.db.$count(courts, and(eq(courts.id, subjectId), courtVisibleTo(youth)));
@@ -37,13 +37,13 @@ async function requireVisible(
 export async function askGuardian(
   ctx: Context,
   youth: Viewer,
-  errand: GuardianErrand,
+  request: GuardianRequest,
 ): Promise<void> {
   if (youth.pool !== 'youth') throw new Refusal('forbidden', 'This is for youth accounts only.');
-  await requireVisible(ctx, youth, errand);
+  await requireVisible(ctx, youth, request);
   const [added] = await ctx.db
     .insert(childRequests)
-    .values({ ...errand, childId: youth.id, askedAt: ctx.now })
+    .values({ ...request, childId: youth.id, askedAt: ctx.now })
     .onConflictDoNothing()
     .returning();
   if (!added) return;
@@ -55,7 +55,7 @@ export async function askGuardian(
       `Your guardian has ${MOST_OPEN_REQUESTS} of your requests to look at first.`,
     );
   }
-  await notifyGuardians(ctx, [youth.id], NOTICES[errand.subject], () => '/guardian');
+  await notifyGuardians(ctx, [youth.id], NOTICES[request.subject], () => '/guardian');
 }
 
 export async function listRequests({ db }: Context, guardian: Viewer): Promise<ChildRequest[]> {

@@ -1,4 +1,4 @@
-import type { GuardianErrand } from '@core/api/guardians';
+import type { GuardianRequest } from '@core/api/guardians';
 import { pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
@@ -9,7 +9,7 @@ export const childRequests = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     childId: userReference(),
-    subject: text().$type<GuardianErrand['subject']>().notNull(),
+    subject: text().$type<GuardianRequest['subject']>().notNull(),
     subjectId: uuid().notNull(),
     askedAt: instant().notNull(),
   },

@@ -2,7 +2,7 @@ import type { Invite } from '@core/api/invites';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import { ANY_ONLOOKER, type Onlooker } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER, type ViewerRef } from '../visibility/reach';
 import { inviteColumns, isListedFor, toInvite } from './read';
 import { invites, IS_AGREED, seats } from './tables';
 
@@ -13,7 +13,7 @@ export interface Stretch {
 }
 
 /** A condition on `seats` joined to `invites`: the viewer's own agreed matches. */
-export function isAgreedBy(viewer: Onlooker): SQL {
+export function isAgreedBy(viewer: ViewerRef): SQL {
   return sql`(${seats.userId} = ${viewer.id} and ${IS_AGREED} and ${isListedFor(viewer)})`;
 }
 
@@ -22,7 +22,7 @@ const agreedQuery = preparedOnce((db) =>
     .select(inviteColumns)
     .from(seats)
     .innerJoin(invites, eq(invites.id, seats.inviteId))
-    .where(and(isAgreedBy(ANY_ONLOOKER), sql`${seats.startsAt} >= ${sql.placeholder('since')}`))
+    .where(and(isAgreedBy(VIEWER_PLACEHOLDER), sql`${seats.startsAt} >= ${sql.placeholder('since')}`))
     .orderBy(seats.startsAt, seats.inviteId)
     .limit(sql.placeholder('limit'))
     .prepare('agreed_invites'),
@@ -30,7 +30,7 @@ const agreedQuery = preparedOnce((db) =>
 
 export async function loadAgreed(
   { db, now }: Context,
-  player: Onlooker,
+  player: ViewerRef,
   stretch: Stretch,
 ): Promise<Invite[]> {
   const rows = await agreedQuery(db).execute({ ...player, ...stretch });

@@ -3,7 +3,7 @@ import type { InviteAnswer } from '@core/api/invites';
 import { changedRefusal, closedRefusal } from '@core/invites';
 import { or } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { announce, flagAnswer, seatIs } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { answerProposal, reviseInvite, settleProposal } from './proposals';
@@ -14,7 +14,7 @@ import { tellGuardians } from './tellGuardians';
 /** A player who is already in answers the match's proposal instead. */
 export async function answerInvite(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   inviteId: string,
   { answer, version }: InviteAnswer,
 ): Promise<void> {

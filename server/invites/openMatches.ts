@@ -9,7 +9,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { listings } from '../players/tables';
-import { connectedTo, reachable, unblocked, type Onlooker } from '../visibility/reach';
+import { connectedTo, reachable, unblocked, type ViewerRef } from '../visibility/reach';
 import { announce, flagAnswer } from './news';
 import { changePlacesLeft } from './places';
 import { inviteColumns, isSeated, loadInviteRow, lockInvite, toInvite } from './read';
@@ -18,7 +18,7 @@ import { HAS_FREE_PLACE, invites, seats } from './tables';
 import { tellGuardians } from './tellGuardians';
 
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */
-function isOfferedTo(viewer: Onlooker, cityId: number): SQL {
+function isOfferedTo(viewer: ViewerRef, cityId: number): SQL {
   return sql`(invites.places_left is not null and invites.city_id = ${cityId} and invites.pool = ${viewer.pool}
     and (invites.pool = 'adult' or invites.host_id = ${viewer.id} or ${connectedTo(viewer, invites.hostId)})
     and (select ${reachable(viewer, 'approach')} from ${users} where ${users.id} = invites.host_id)

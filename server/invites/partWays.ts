@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Context } from '../context';
 import { withdrawNotices } from '../notices/notify';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { disconnect } from './contacts/connect';
 import { announce, seatIs } from './news';
 import { changePlacesLeft } from './places';
@@ -15,7 +15,7 @@ import { lockComing, withdrawQuietly } from './withdraw';
 /** A block is silent, so to the guest it looks like any cancellation. */
 async function removeGuest(
   ctx: Context,
-  host: Onlooker,
+  host: ViewerRef,
   row: InviteRow,
   guestId: string,
 ): Promise<void> {
@@ -37,7 +37,7 @@ async function removeGuest(
 }
 
 /** What a block undoes: the connection or request between the two, and their matches still to come. */
-export async function partWays(ctx: Context, blocker: Onlooker, otherId: string): Promise<void> {
+export async function partWays(ctx: Context, blocker: ViewerRef, otherId: string): Promise<void> {
   await disconnect(ctx, blocker, otherId);
   const isShared = sql`exists (select from ${seats} seat where seat.invite_id = seats.invite_id
     and seat.user_id = ${otherId} and seat.answer <> 'declined')`;

@@ -7,7 +7,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { spendAllowance } from '../accounts/throttle';
 import type { Context } from '../context';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { INVITE_ALLOWANCE } from './createPlan';
 import { announce, flagAnswer, seatIs } from './news';
 import { isInTouch, loadInviteRow, lockInvite, type InviteRow } from './read';
@@ -60,7 +60,7 @@ function announceMove(
 /** An invite that moves at once is turned round: its other players must answer it. */
 export async function proposeAnotherTime(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   inviteId: string,
   form: ProposalForm,
 ): Promise<void> {
@@ -110,7 +110,7 @@ export async function proposeAnotherTime(
 /** One no ends the proposal. From someone who had wanted the move, it takes it back. */
 export async function answerProposal(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   row: InviteRow,
   answer: YesOrNo,
 ): Promise<void> {
@@ -127,7 +127,7 @@ export async function answerProposal(
 /** After an answer or a leaving: moves the match once all want it, and drops a proposal that none do. */
 export async function settleProposal(
   ctx: Context,
-  actor: Onlooker,
+  actor: ViewerRef,
   before: InviteRow,
 ): Promise<void> {
   const { proposal } = before;

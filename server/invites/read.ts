@@ -7,7 +7,7 @@ import {
   stillIn,
   type InviteStatus,
   type Opening,
-  type Seat,
+  type InvitePlayer,
 } from '@core/invites';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
@@ -17,10 +17,10 @@ import type { Context } from '../context';
 import { courts, IS_PUBLISHED } from '../courts/tables';
 import { planHasResult } from '../matches/ofPlan';
 import { toPerson, type PersonRow } from '../visibility/people';
-import { reachable, type Onlooker } from '../visibility/reach';
+import { reachable, type ViewerRef } from '../visibility/reach';
 import { invites, IS_AGREED, seats } from './tables';
 
-export type PlayerRow = PersonRow & Seat & { isAgreed: boolean };
+export type PlayerRow = PersonRow & InvitePlayer & { isAgreed: boolean };
 
 export type InviteRow = Omit<Invite, 'startsAt' | 'status' | 'me' | 'others'> & {
   startsAt: Date;
@@ -80,7 +80,7 @@ export const inviteColumns = {
     where seats.invite_id = invites.id)`,
 };
 
-const seatOf = ({ side, answer, isHost, wantsMove }: Seat): Seat => ({
+const seatOf = ({ side, answer, isHost, wantsMove }: InvitePlayer): InvitePlayer => ({
   side,
   answer,
   isHost,
@@ -94,7 +94,7 @@ function statusFor(me: PlayerRow | undefined, row: InviteRow): InviteStatus {
   return me?.answer === 'declined' || isLeftAlone ? 'declined' : 'sent';
 }
 
-export function toInvite(viewer: Onlooker, row: InviteRow, now: Date): Invite {
+export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
   const { players, ...plan } = row;
   const me = players.find(({ id }) => id === viewer.id);
   const invite = {
@@ -114,36 +114,36 @@ export function toInvite(viewer: Onlooker, row: InviteRow, now: Date): Invite {
 }
 
 /** A condition on `invites`: the viewer is one of its players. */
-export function isSeated(viewer: Onlooker): SQL {
+export function isSeated(viewer: ViewerRef): SQL {
   return sql`exists (select from ${seats} seat
     where seat.invite_id = invites.id and seat.user_id = ${viewer.id})`;
 }
 
 /** A condition on `invites`. An open match forgets those who leave, so the viewer may be one of them. */
-export function mayHaveLeft(viewer: Onlooker): SQL {
+export function mayHaveLeft(viewer: ViewerRef): SQL {
   return sql`(invites.places_left is not null and invites.pool = ${viewer.pool} and not ${isSeated(viewer)})`;
 }
 
 /** A condition on `invites`: it has another player whom the viewer can reach. */
-function hasCompany(viewer: Onlooker): SQL {
+function hasCompany(viewer: ViewerRef): SQL {
   return sql`(select true from ${seats} seat join ${users} on ${users.id} = seat.user_id
     where seat.invite_id = invites.id and seat.user_id <> ${viewer.id}
       and ${reachable(viewer, 'reply')} limit 1)`;
 }
 
 /** A condition on the viewer's own `invites`: one drops out when all its others are out of reach. */
-export function isListedFor(viewer: Onlooker): SQL {
+export function isListedFor(viewer: ViewerRef): SQL {
   return sql`(${hasCompany(viewer)} or (invites.places_left is not null and invites.host_id = ${viewer.id}))`;
 }
 
-export function isInTouch(viewer: Onlooker): SQL {
+export function isInTouch(viewer: ViewerRef): SQL {
   return sql`(${isSeated(viewer)} and ${isListedFor(viewer)})`;
 }
 
 /** Loads many of the viewer's own invites in one query, and returns a look-up by id. */
 export async function describeInvites(
   { db, now }: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   inviteIds: string[],
 ): Promise<(inviteId: string | null) => Invite | null> {
   const rows =
@@ -180,7 +180,7 @@ export interface LockedInvite {
 /** Changes to one invite take turns. Its players are read after the wait, in a statement of their own. */
 export async function lockInvite(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   inviteId: string,
   mayBeSeen: SQL = isSeated(viewer),
 ): Promise<LockedInvite> {

@@ -2,14 +2,14 @@ import { isLate } from '@core/schedule';
 import { compact, without } from 'es-toolkit';
 import type { Context } from '../context';
 import { notifyGuardians } from '../notices/notifyGuardians';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { whenOf } from './news';
 import { loadInviteRow } from './read';
 
 /** After a yes or a move: each guardian learns at once whom their child will meet, when and where. */
 export async function tellGuardians(
   ctx: Context,
-  actor: Onlooker,
+  actor: ViewerRef,
   inviteId: string,
 ): Promise<void> {
   if (actor.pool !== 'youth') return;

@@ -3,7 +3,7 @@ import { isImminent } from '@core/schedule';
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify, withdrawNotices } from '../notices/notify';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { announce, flagAnswer, whenOf } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { settleProposal } from './proposals';
@@ -19,7 +19,7 @@ import { seats } from './tables';
 
 async function stepOut(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   { row, invite }: LockedInvite,
 ): Promise<string> {
   if (withdrawalCancels(invite)) {
@@ -33,7 +33,7 @@ async function stepOut(
 /** Cancels the match, or leaves one that can go on without this player. Returns it, unless they were out already. */
 export async function withdrawFromInvite(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   inviteId: string,
 ): Promise<InviteRow | null> {
   const locked = await lockInvite(ctx, viewer, inviteId, or(isSeated(viewer), mayHaveLeft(viewer)));
@@ -50,7 +50,7 @@ export async function withdrawFromInvite(
 /** Locks, one after another, a player's live matches still to come that pass a condition on `seats`. */
 export async function* lockComing(
   ctx: Context,
-  player: Onlooker,
+  player: ViewerRef,
   only?: SQL,
 ): AsyncGenerator<LockedInvite> {
   const coming = await ctx.db
@@ -67,7 +67,7 @@ export async function* lockComing(
 /** Only those who had agreed to meet the player are told, so that nobody waits at a court. */
 export async function withdrawQuietly(
   ctx: Context,
-  player: Onlooker,
+  player: ViewerRef,
   { row, invite }: LockedInvite,
 ): Promise<void> {
   const wording = await stepOut(ctx, player, { row, invite });
@@ -84,7 +84,7 @@ export async function withdrawQuietly(
 }
 
 /** Takes a player out of every match still to come. */
-export async function withdrawFromAll(ctx: Context, player: Onlooker): Promise<void> {
+export async function withdrawFromAll(ctx: Context, player: ViewerRef): Promise<void> {
   for await (const locked of lockComing(ctx, player)) await withdrawQuietly(ctx, player, locked);
 }
 

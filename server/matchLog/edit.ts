@@ -13,7 +13,7 @@ import type { Match } from '../matches/tables';
 import { requireReach } from '../visibility/reach';
 import { joinMatch } from './joinMatch';
 import { findPlan } from './plan';
-import { lineUpOf, tellingOf, type Origin } from './telling';
+import { lineUpOf, tellingOf, type Origin } from './readResult';
 
 /** A match stays with its fixture and plan for as long as its sides and sport do. */
 async function originOf(

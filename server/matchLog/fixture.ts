@@ -8,7 +8,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { asPlayer } from '../matches/answers';
 import { addMatch } from '../matches/store';
-import { matches, type Match, type Telling } from '../matches/tables';
+import { matches, type Match, type ReportedResult } from '../matches/tables';
 import { notify } from '../notices/notify';
 import { organises } from '../tournaments/access';
 import { setResult } from '../tournaments/draws/results';
@@ -34,7 +34,7 @@ export interface UnplayedFixture {
 /** The first fixture between these sides that could have been played on that day. */
 export async function findUnplayedFixture(
   ctx: Context,
-  { reporterId, sport, pool, lineUp, playedOn }: Telling,
+  { reporterId, sport, pool, lineUp, playedOn }: ReportedResult,
 ): Promise<UnplayedFixture | undefined> {
   const running = await ctx.db
     .select({ tournamentId: tournaments.id })
@@ -73,7 +73,7 @@ export async function findUnplayedFixture(
 export async function logForFixture(
   ctx: Context,
   viewer: Viewer,
-  telling: Telling,
+  telling: ReportedResult,
   { tournamentId, no, seen, side }: UnplayedFixture,
 ): Promise<Match> {
   const event = await lockEvent(ctx, tournamentId);

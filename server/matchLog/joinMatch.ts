@@ -3,11 +3,11 @@ import type { Context } from '../context';
 import { isRepeatOf } from '../matches/findSameMatch';
 import { matchLink } from '../matches/news';
 import { moveMatch } from '../matches/store';
-import type { Match, Telling } from '../matches/tables';
+import type { Match, ReportedResult } from '../matches/tables';
 import { notify } from '../notices/notify';
 
 /** What a further log of a match does to it. The other side telling the same result confirms it. */
-export async function joinMatch(ctx: Context, telling: Telling, known: Match): Promise<Match> {
+export async function joinMatch(ctx: Context, telling: ReportedResult, known: Match): Promise<Match> {
   const actor: Actor = { as: 'player', userId: telling.reporterId };
   const { fixtureId, event } = known.fixtureId ? known : telling;
   const addsPlace = !known.courtId && !known.fixtureId && (telling.courtId ?? telling.inviteId);

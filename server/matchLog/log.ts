@@ -11,20 +11,20 @@ import { addToNote } from '../matches/lines';
 import { lockPlayers } from '../matches/lockPlayers';
 import { addMatch } from '../matches/store';
 import { asPlayer } from '../matches/answers';
-import { matchLogs, type Match, type Telling } from '../matches/tables';
-import { takeTurns } from '../db/takeTurns';
+import { matchLogs, type Match, type ReportedResult } from '../matches/tables';
+import { lockByName } from '../db/lockByName';
 import { requireReach } from '../visibility/reach';
 import { findUnplayedFixture, logForFixture, type UnplayedFixture } from './fixture';
 import { joinMatch } from './joinMatch';
-import { findPlan, type Plan } from './plan';
-import { lineUpOf, tellingOf } from './telling';
+import { findPlan, type PlannedMatch } from './plan';
+import { lineUpOf, tellingOf } from './readResult';
 
 /** A result crosses a block only for a fixture, or once for a plan that was agreed before it. */
 async function addLog(
   ctx: Context,
   viewer: Viewer,
-  telling: Telling,
-  { plan, fixture, isFixture }: { plan?: Plan; fixture?: UnplayedFixture; isFixture?: boolean },
+  telling: ReportedResult,
+  { plan, fixture, isFixture }: { plan?: PlannedMatch; fixture?: UnplayedFixture; isFixture?: boolean },
 ): Promise<Match> {
   if (fixture && !fixture.isLogged && isFixture !== false) {
     if (isFixture) return logForFixture(ctx, viewer, telling, fixture);
@@ -70,7 +70,7 @@ export async function logMatchOnce(
   viewer: Viewer,
   { logId, ...form }: MatchForm & { logId: string },
 ): Promise<MatchReceipt> {
-  await takeTurns(ctx.db, `log ${logId}`);
+  await lockByName(ctx.db, `log ${logId}`);
   const [known] = await ctx.db
     .select({ id: matchLogs.matchId, hasJoined: matchLogs.hasJoined })
     .from(matchLogs)

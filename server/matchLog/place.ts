@@ -9,7 +9,7 @@ import { cities } from '../cities/tables';
 import { trips } from '../club/tables';
 import type { Context } from '../context';
 import { courts } from '../courts/tables';
-import type { Telling } from '../matches/tables';
+import type { ReportedResult } from '../matches/tables';
 
 /** The city of its court, or of its plan, or of the sender's trip that day, or else the sender's own. */
 export async function cityOfMatch(
@@ -30,7 +30,7 @@ export async function cityOfMatch(
 /** In its own city or a player's: a traveller plays on days that home hasn't reached. */
 export async function hasDayBegun(
   { db, now }: Context,
-  { playedOn, cityId, lineUp }: Telling,
+  { playedOn, cityId, lineUp }: ReportedResult,
 ): Promise<boolean> {
   const places = await db.select({ timeZone: cities.timeZone }).from(cities)
     .where(sql`id in (select city_id from ${users} where users.id in ${playerIdsOf(lineUp)}

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { invites, IS_AGREED, seats } from '../invites/tables';
 import { planHasResult } from '../matches/ofPlan';
 
-export interface Plan {
+export interface PlannedMatch {
   id: string;
   cityId: number;
   /** Those who said yes. */
@@ -23,7 +23,7 @@ export async function findPlan(
   { db, now }: Context,
   [senderId, ...otherIds]: string[],
   { inviteId, sport, playedOn }: MatchForm,
-): Promise<Plan | undefined> {
+): Promise<PlannedMatch | undefined> {
   const isOfThatDay = and(
     eq(invites.sport, sport),
     lte(seats.startsAt, now),

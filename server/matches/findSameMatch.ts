@@ -8,7 +8,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import { minBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { writeDay } from '../http/pageDates';
-import { matches, type Match, type Telling } from './tables';
+import { matches, type Match, type ReportedResult } from './tables';
 
 /** Short of a week, so that a weekly match isn't taken for the one before. */
 const DAYS_APART = 6;
@@ -27,7 +27,7 @@ export interface Search {
 /** Matches between the same sides: of the days around the telling's, and of its plan or fixture. */
 async function loadCandidates(
   { db }: Context,
-  { lineUp, sport, playedOn, inviteId, fixtureId, organiserId }: Telling,
+  { lineUp, sport, playedOn, inviteId, fixtureId, organiserId }: ReportedResult,
   { exceptId, days = [] }: Search,
 ): Promise<Match[]> {
   const around = [-DAYS_APART_IN_EVENT, DAYS_APART_IN_EVENT].map((by) => daysAfter(playedOn, by));
@@ -50,27 +50,27 @@ async function loadCandidates(
 }
 
 /** Whether the telling repeats the match to the day and the game. */
-export function isRepeatOf(match: Match, telling: Telling): boolean {
+export function isRepeatOf(match: Match, telling: ReportedResult): boolean {
   return match.playedOn === telling.playedOn && isSameResult(match, telling);
 }
 
-const daysApart = (match: Match, telling: Telling): number =>
+const daysApart = (match: Match, telling: ReportedResult): number =>
   Math.abs(differenceInCalendarDays(parseISO(match.playedOn), parseISO(telling.playedOn)));
 
-function isAlike(match: Match, telling: Telling): boolean {
+function isAlike(match: Match, telling: ReportedResult): boolean {
   const isOfEvent = Boolean(match.organiserId ?? telling.organiserId);
   return isSameResult(match, telling) && (isOfEvent || daysApart(match, telling) <= DAYS_APART);
 }
 
 /** Whatever its score: of the telling's plan or fixture, or an event's result that may be mistyped. */
-function sharesOrigin(match: Match, telling: Telling): boolean {
+function sharesOrigin(match: Match, telling: ReportedResult): boolean {
   const mostDays = match.status === 'confirmed' ? 0 : DAYS_APART;
   if (match.organiserId && daysApart(match, telling) <= mostDays) return true;
   const origins = [match.inviteId, match.fixtureId];
   return [telling.inviteId, telling.fixtureId].some((id) => id && origins.includes(id));
 }
 
-function question(match: Match, telling: Telling): Refusal {
+function question(match: Match, telling: ReportedResult): Refusal {
   const score = scoreSeenBy(matchingSide(telling.lineUp, match.lineUp)!, match.score);
   const known = `These players already have ${writeScore(score)} on ${writeDay(match.playedOn)}.`;
   return new Refusal('conflict', `${known} Is this the same match?`, 'isSameMatch');
@@ -79,7 +79,7 @@ function question(match: Match, telling: Telling): Refusal {
 /** The match that a telling repeats. Where that is only probable, it refuses with a question. */
 export async function findSameMatch(
   ctx: Context,
-  telling: Telling,
+  telling: ReportedResult,
   search: Search,
 ): Promise<Match | undefined> {
   const candidates = await loadCandidates(ctx, telling, search);

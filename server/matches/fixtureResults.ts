@@ -8,9 +8,9 @@ import type { Context } from '../context';
 import { findSameMatch, isRepeatOf, type Search } from './findSameMatch';
 import { moveNotes } from './lines';
 import { addMatch, moveMatch } from './store';
-import { matches, type Match, type Telling } from './tables';
+import { matches, type Match, type ReportedResult } from './tables';
 
-type FixtureResult = Telling & { fixtureId: string };
+type FixtureResult = ReportedResult & { fixtureId: string };
 
 async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | undefined> {
   const [match] = await db
@@ -22,7 +22,7 @@ async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | 
 }
 
 /** Nothing new is sent once a player has turned 18 or deleted their account. */
-async function areAllInPool({ db }: Context, { lineUp, pool }: Telling): Promise<boolean> {
+async function areAllInPool({ db }: Context, { lineUp, pool }: ReportedResult): Promise<boolean> {
   const userIds = playerIdsOf(lineUp);
   const isInPool = and(inArray(users.id, userIds), eq(users.pool, pool), isNull(users.deletedAt));
   return (await db.$count(users, isInPool)) === userIds.length;
@@ -59,7 +59,7 @@ export async function withdrawFixtureResult(
   else if (match) await detach(ctx, actor, match);
 }
 
-function adopt(ctx: Context, actor: Actor, match: Match, result: Telling): Promise<Match> {
+function adopt(ctx: Context, actor: Actor, match: Match, result: ReportedResult): Promise<Match> {
   const own = pick(match, ['reporterId', 'lineUp', 'score', 'format', 'isFriendly', 'playedOn']);
   return moveMatch(ctx, 'adopt', actor, match, {
     ...pick(result, ['fixtureId', 'event', 'organiserId', 'cityId']),
@@ -69,7 +69,7 @@ function adopt(ctx: Context, actor: Actor, match: Match, result: Telling): Promi
 }
 
 /** The same score again: to move its day, to send it once more, or to answer a flag. */
-async function repeat(ctx: Context, actor: Actor, match: Match, result: Telling): Promise<Match> {
+async function repeat(ctx: Context, actor: Actor, match: Match, result: ReportedResult): Promise<Match> {
   const { playedOn } = result;
   const status = statusAt(ctx.now, match);
   if (status === 'disputed' || status === 'expired') {
@@ -84,7 +84,7 @@ async function repeat(ctx: Context, actor: Actor, match: Match, result: Telling)
   return mayMake('agree', actor, ctx.now, match) ? moveMatch(ctx, 'agree', actor, match) : match;
 }
 
-async function correct(ctx: Context, actor: Actor, match: Match, result: Telling): Promise<Match> {
+async function correct(ctx: Context, actor: Actor, match: Match, result: ReportedResult): Promise<Match> {
   if (!(await areAllInPool(ctx, result))) return detach(ctx, actor, match);
   let { logged } = match;
   if (logged?.wasConfirmed && isSameResult(logged, result)) {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { matches, matchPlayers } from './tables';
 import { lineColumns, toSummaries, type Line } from './views';
 
@@ -61,7 +61,7 @@ export function loadLines(
 /** A page of a player's matches as that player sees them, without their notes. */
 export async function listMatches(
   ctx: Context,
-  player: Onlooker,
+  player: ViewerRef,
   query: HistoryFilter & { cursor?: string } = {},
 ): Promise<Page<MatchSummary>> {
   const lines = await loadLines(ctx, player.id, { ...query, limit: PAGE_LIMIT });
@@ -91,7 +91,7 @@ const awaitingQuery = preparedOnce((db) =>
 );
 
 /** The matches in which it is this player's turn, the first to expire first. */
-export async function listAwaiting(ctx: Context, player: Onlooker): Promise<MatchSummary[]> {
+export async function listAwaiting(ctx: Context, player: ViewerRef): Promise<MatchSummary[]> {
   const lines = await awaitingQuery(ctx.db).execute({ userId: player.id, now: ctx.now });
   return toSummaries(ctx, player, lines);
 }

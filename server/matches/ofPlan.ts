@@ -3,7 +3,7 @@ import type { MatchSummary } from '@core/api/matchShapes';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { matches, matchPlayers } from './tables';
 import { lineColumns, toSummaries } from './views';
 
@@ -37,7 +37,7 @@ const resultsQuery = preparedOnce((db) =>
 /** As one of its players sees them, in the order logged, with its fixture's. A rematch makes a second. */
 export async function loadPlanResults(
   ctx: Context,
-  player: Onlooker,
+  player: ViewerRef,
   inviteId: string,
 ): Promise<MatchSummary[]> {
   const lines = await resultsQuery(ctx.db).execute({ inviteId, userId: player.id });

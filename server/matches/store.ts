@@ -20,7 +20,7 @@ import { lockPlayers } from './lockPlayers';
 import { matchLink, tellOfChange } from './news';
 import { requireAllowed } from './requireAllowed';
 import { settle } from './settle';
-import { matches, matchPlayers, type Match, type Telling } from './tables';
+import { matches, matchPlayers, type Match, type ReportedResult } from './tables';
 
 /** A condition on `matches`. */
 export function playedBy(userId: string): SQL {
@@ -68,7 +68,7 @@ const asNewVersion = ({ now }: Context, { lineUp }: Pick<Match, 'lineUp'>) =>
   }) satisfies Partial<Match>;
 
 /** The caller has locked its players. */
-export async function addMatch(ctx: Context, actor: Actor, telling: Telling): Promise<Match> {
+export async function addMatch(ctx: Context, actor: Actor, telling: ReportedResult): Promise<Match> {
   const [match] = await ctx.db
     .insert(matches)
     .values({

@@ -95,7 +95,7 @@ export const matches = pgTable(
 export type Match = typeof matches.$inferSelect;
 
 /** A match as its reporter tells it. */
-export type Telling = Omit<LoggedResult, 'wasConfirmed'> &
+export type ReportedResult = Omit<LoggedResult, 'wasConfirmed'> &
   Pick<Match, 'pool' | 'sport' | 'isRematch' | 'cityId' | 'courtId'> &
   Pick<Match, 'inviteId' | 'fixtureId' | 'event' | 'organiserId'>;
 

@@ -1,7 +1,7 @@
 /** A match as one of its players sees it. */
 import type { Person } from '@core/api/fields';
 import type { MatchSummary } from '@core/api/matchShapes';
-import { playerIdsOf, statusAt, type Seat } from '@core/matches';
+import { playerIdsOf, statusAt, type LineUpPlayer } from '@core/matches';
 import { otherSide, scoreSeenBy } from '@core/scoring';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import { courts } from '../courts/tables';
 import { ledger } from '../ranking/tables';
 import { describePeople, nameOnly } from '../visibility/people';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { matches, matchPlayers } from './tables';
 
 /** Select these from `matchPlayers` joined to `matches`. */
@@ -40,7 +40,7 @@ export type PersonById = (userId: string) => Person;
 
 export function describePlayers(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   lines: Pick<Line, 'lineUp'>[],
 ): Promise<PersonById> {
   return describePeople(
@@ -52,12 +52,12 @@ export function describePlayers(
 
 export function toSummary(
   { now }: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   line: Line,
   personOf: PersonById,
 ): MatchSummary {
   const { lineUp, side } = line;
-  const competitorIn = (seat: Seat): MatchSummary['opponents'][number] =>
+  const competitorIn = (seat: LineUpPlayer): MatchSummary['opponents'][number] =>
     'guest' in seat
       ? { ...nameOnly(seat.guest), isGuest: true }
       : { ...personOf(seat.userId), isGuest: false };
@@ -78,7 +78,7 @@ export function toSummary(
 
 export async function toSummaries(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   lines: Line[],
 ): Promise<MatchSummary[]> {
   const personOf = await describePlayers(ctx, viewer, lines);

@@ -1,4 +1,4 @@
-import { playerIdsOf, type Seat } from '@core/matches';
+import { playerIdsOf, type LineUpPlayer } from '@core/matches';
 import { SPORT_NAMES } from '@core/profile';
 import { writeScore } from '@core/scoring';
 import { firstName } from '@core/text';
@@ -21,7 +21,7 @@ export async function nameSubjects(ctx: Context, ids: string[]): Promise<Map<str
     played.flatMap(({ lineUp }) => playerIdsOf(lineUp)),
   );
 
-  function nameOf(seat: Seat): string {
+  function nameOf(seat: LineUpPlayer): string {
     if (!('userId' in seat)) return 'a guest';
     const { name, standing } = players[seat.userId];
     return standing === 'deleted' ? name : firstName(name);

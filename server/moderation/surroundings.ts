@@ -1,6 +1,6 @@
 /** What an operator reads around a reported thing. Nothing, once that thing is gone. */
 import type { ContextLine } from '@core/api/moderation';
-import { MATCH_STATUS_NAMES, playerIdsOf, statusAt, type Seat } from '@core/matches';
+import { MATCH_STATUS_NAMES, playerIdsOf, statusAt, type LineUpPlayer } from '@core/matches';
 import { writeScore } from '@core/scoring';
 import { counted } from '@core/text';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
@@ -68,7 +68,7 @@ export const aroundMatch: ContextReader = async (ctx, id) => {
   const [match] = await ctx.db.select().from(matches).where(eq(matches.id, id));
   if (!match) return [];
   const people = await describeParties(ctx, [match.reporterId, ...playerIdsOf(match.lineUp)]);
-  const side = (seats: Seat[]): string =>
+  const side = (seats: LineUpPlayer[]): string =>
     seats.map((seat) => ('guest' in seat ? seat.guest : people[seat.userId].name)).join(' and ');
   return facts({
     Players: `${side(match.lineUp.a)} against ${side(match.lineUp.b)}`,

@@ -12,7 +12,7 @@ import type { Database } from '../db/connect';
 import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
 import { nameOnly, personColumns, toPerson } from '../visibility/people';
-import type { Onlooker } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { limitText } from '../visibility/text/limitText';
 import { fillOthers, fillQuotes, quotesSchema } from './quotes';
 import { IS_UNSEEN, notices } from './tables';
@@ -45,7 +45,7 @@ type NoticeRow = Awaited<ReturnType<typeof selectNotices>>[number];
 
 const quotingNotices = z.array(notice.extend({ quotes: quotesSchema }));
 
-function actorOf(viewer: Onlooker, { actor, isFamily }: NoticeRow): Person | null {
+function actorOf(viewer: ViewerRef, { actor, isFamily }: NoticeRow): Person | null {
   if (!actor) return null;
   if (!isFamily) return toPerson(viewer, actor);
   return nameOnly(viewer.pool === 'youth' ? 'Your guardian' : actor.name);

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { photos } from '../photos/tables';
-import { reachable, type Onlooker } from '../visibility/reach';
+import { reachable, type ViewerRef } from '../visibility/reach';
 
 /** Points the profile at a stored photo, or at none, and deletes the one it had. */
 export async function replacePortrait(
@@ -23,7 +23,7 @@ export async function replacePortrait(
 /** A portrait shows wherever its owner's name does, results and rankings included. */
 export async function requirePortrait(
   { db }: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   photoId: string,
 ): Promise<void> {
   const [owner] = await db

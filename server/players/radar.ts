@@ -10,7 +10,7 @@ import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import { ANY_ONLOOKER, findable } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER, findable } from '../visibility/reach';
 import { loadPlayProfile } from './profile';
 import { ableToReach, bucketsBestFirst, type BucketPart } from './radarBuckets';
 import { listings, profiles } from './tables';
@@ -37,7 +37,7 @@ const bestQueryFor = memoize((slotCount: number) =>
         lateral (
           select user_id, level, ${shared} as shared from ${listings}
           where bucket = ${given('place')}::text || traits and free_days between first and last
-            and ${findable(ANY_ONLOOKER, listings)}
+            and ${findable(VIEWER_PLACEHOLDER, listings)}
           offset 0
         ) as listed
       order by score desc, user_id limit ${given('size')}

@@ -8,12 +8,12 @@ import { toAccount, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { nameOnly, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
-import { PRIVATE_PLAYER, readLadder, type Rung } from './ladder';
+import { PRIVATE_PLAYER, readRankingRows, type RankingRow } from './rankingRows';
 import { loadPlacings } from './placings';
 import { ALL_TIME } from './tables';
 
 /** A hidden player keeps their place, and only their contacts see who holds it. */
-async function hiddenFrom({ db }: Context, viewer: Viewer, rungs: Rung[]): Promise<string[]> {
+async function hiddenFrom({ db }: Context, viewer: Viewer, rungs: RankingRow[]): Promise<string[]> {
   const hiddenIds = rungs.filter(({ user }) => user.isHidden).map(({ userId }) => userId);
   if (hiddenIds.length === 0) return [];
   const strangers = await db
@@ -34,7 +34,7 @@ export async function loadRanking(
   const mine = (await loadPlacings(ctx, viewer.id, season)).find(
     (entry) => entry.sport === sport && entry.discipline === discipline,
   );
-  const page = await readLadder(
+  const page = await readRankingRows(
     ctx,
     { cityId: viewer.city.id, band, sport, discipline, season },
     { ...query, around: query.from === 'me' && mine?.band === band ? mine : undefined },

@@ -16,10 +16,10 @@ import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { renderPublicPage } from '../http/publicPage';
 import { limitText, pageReader } from '../visibility/text/limitText';
-import { PRIVATE_PLAYER, readLadder, type Ladder, type Rung } from './ladder';
+import { PRIVATE_PLAYER, readRankingRows, type RankingScope, type RankingRow } from './rankingRows';
 import { ALL_TIME } from './tables';
 
-type Address = Omit<Ladder, 'band' | 'season'> & { season?: number };
+type Address = Omit<RankingScope, 'band' | 'season'> & { season?: number };
 
 const PEOPLE = z.array(person);
 const CONTESTS = SPORTS.flatMap((sport) =>
@@ -36,7 +36,7 @@ th,td:first-child{white-space:nowrap}`;
 const linkTo = ({ season, ...params }: Address, cursor?: string): string =>
   requestFor(rankingApi.publicPage, { params, query: { season, cursor } }).url;
 
-const publicName = ({ user }: Rung): string =>
+const publicName = ({ user }: RankingRow): string =>
   user.isHidden || user.standing !== 'active' || user.name === UNAVAILABLE_PLAYER
     ? PRIVATE_PLAYER
     : shortName(user.name);
@@ -63,7 +63,7 @@ function Choices({ label, shown, choices, nameOf }: ChoicesProps): ReactNode {
   );
 }
 
-function Rungs({ rungs, hasClasses }: { rungs: Rung[]; hasClasses: boolean }): ReactNode {
+function RankingTable({ rungs, hasClasses }: { rungs: RankingRow[]; hasClasses: boolean }): ReactNode {
   if (rungs.length === 0) return <p>Nobody has played a ranked match here yet.</p>;
   return (
     <table>
@@ -105,7 +105,7 @@ export async function renderPublicRanking(
   if (!city || viewer?.pool === 'youth') throw notFound('ranking');
   const { season = ALL_TIME } = address;
   const seasons = [undefined, ...recentSeasons(dayIn(city.timeZone, ctx.now))];
-  const { items, next } = await readLadder(ctx, { ...address, season, band: 'adult' }, { cursor });
+  const { items, next } = await readRankingRows(ctx, { ...address, season, band: 'adult' }, { cursor });
   const reader = pageReader(viewer, 'adult', city.country);
   const people = await limitText(
     ctx,
@@ -131,7 +131,7 @@ export async function renderPublicRanking(
         />
         {season !== ALL_TIME && <p>{SEASON_RULE}</p>}
         <div className="card">
-          <Rungs rungs={rungs} hasClasses={season === ALL_TIME} />
+          <RankingTable rungs={rungs} hasClasses={season === ALL_TIME} />
         </div>
         {next && (
           <nav aria-label="Pages">

@@ -81,12 +81,12 @@ const entryColumns = () => ({
 });
 
 /** These name one list of players, and these order it. */
-export const LADDER_COLUMNS = ['cityId', 'band', 'sport', 'discipline', 'season'] as const;
+export const SCOPE_COLUMNS = ['cityId', 'band', 'sport', 'discipline', 'season'] as const;
 export const ORDER_COLUMNS = ['points', 'lastWinOn', 'seniority', 'userId'] as const;
-export type PlaceColumn = (typeof LADDER_COLUMNS | typeof ORDER_COLUMNS)[number];
+export type PlaceColumn = (typeof SCOPE_COLUMNS | typeof ORDER_COLUMNS)[number];
 
 function orderIndex(name: string, table: Record<PlaceColumn, ExtraConfigColumn>): IndexBuilder {
-  const [first, ...rest] = [...LADDER_COLUMNS, ...ORDER_COLUMNS].map((column) => table[column]);
+  const [first, ...rest] = [...SCOPE_COLUMNS, ...ORDER_COLUMNS].map((column) => table[column]);
   return index(name).on(first, ...rest);
 }
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { LONGEST_WAIT_MS } from '../db/connect';
 import { preparedOnce } from '../db/prepared';
-import { takeTurns } from '../db/takeTurns';
+import { lockByName } from '../db/lockByName';
 import { queuePerCaller } from '../turns';
 import { seal, unseal } from './seal';
 import { answeredRequests } from './tables';
@@ -51,7 +51,7 @@ export async function answerOnce(
   const requestHash = derive(JSON.stringify([method, url, body])).toString('base64url');
 
   return amongRepeats(keyHash, async () => {
-    await takeTurns(db, keyHash);
+    await lockByName(db, keyHash);
     const [earlier] = await answeredQuery(db).execute({ keyHash });
     if (earlier?.requestHash === requestHash) return unseal(derive('answer'), earlier.sealedAnswer);
     if (earlier) {

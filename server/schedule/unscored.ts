@@ -13,7 +13,7 @@ import { seatIs } from '../invites/news';
 import { HAS_RESULT, inviteColumns, toInvite } from '../invites/read';
 import { invites, seats } from '../invites/tables';
 import { fixtures } from '../tournaments/tables';
-import { ANY_ONLOOKER } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER } from '../visibility/reach';
 import { loadBookedFixtures } from './bookedFixtures';
 import { skippedFixtures } from './tables';
 
@@ -24,7 +24,7 @@ const unscoredInvites = preparedOnce((db) =>
     .innerJoin(invites, eq(invites.id, seats.inviteId))
     .where(
       and(
-        isAgreedBy(ANY_ONLOOKER),
+        isAgreedBy(VIEWER_PLACEHOLDER),
         sql`${seats.startsAt} between ${sql.placeholder('from')} and ${sql.placeholder('to')}`,
         not(seats.isScoreSkipped),
         not(HAS_RESULT),

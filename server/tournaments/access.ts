@@ -7,7 +7,7 @@ import { users } from '../accounts/tables';
 import { isActiveAdult, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import { ANY_ONLOOKER, reachable } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER, reachable } from '../visibility/reach';
 import { audiencesOf } from './audience';
 import { readEvent } from './recent';
 import { lockEvent, type StoredEntry, type StoredEvent, type StoredPlayer } from './stored';
@@ -63,7 +63,7 @@ const organiserInReach = preparedOnce((db) =>
       and(
         eq(users.id, sql.placeholder('organiserId')),
         eq(users.pool, 'adult'),
-        reachable(ANY_ONLOOKER, 'reply'),
+        reachable(VIEWER_PLACEHOLDER, 'reply'),
       ),
     )
     .prepare('organiser_in_reach'),

@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
-import { ANY_ONLOOKER, unblocked } from '../visibility/reach';
+import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { isInvitedTo, seesPool } from './access';
 import { audiencesOf, showsTo } from './audience';
 import { ENTRY, stateOf, type StoredEntry } from './stored';
@@ -52,7 +52,7 @@ const inCity = (name: keyof typeof ORDERS, condition?: SQL) =>
           eq(tournaments.status, placeholder('status')),
           sql`coalesce(${tournaments.sport} = ${placeholder('sport')}, true)`,
           showsTo(placeholder('audiences'), placeholder('now')),
-          unblocked(ANY_ONLOOKER, tournaments.organiserId),
+          unblocked(VIEWER_PLACEHOLDER, tournaments.organiserId),
           pastCursor(ORDERS[name]),
           condition,
         ),

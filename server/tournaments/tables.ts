@@ -3,7 +3,7 @@ import type { Contact } from '@core/api/contactDetails';
 import type { Money } from '@core/money';
 import type { Discipline, Sport } from '@core/profile';
 import type { SetFormat } from '@core/scoring';
-import type { Format, Plan, Result, Seeding, Status } from '@core/tournament';
+import type { Format, DrawPlan, Result, Seeding, Status } from '@core/tournament';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -65,7 +65,7 @@ export const tournaments = pgTable(
     playersEnterResults: boolean().notNull(),
     isPartner: boolean().notNull(),
     hasEarlyAccess: boolean().notNull(),
-    plan: jsonb().$type<Plan>(),
+    plan: jsonb().$type<DrawPlan>(),
     /** A league's day for each round. */
     roundDays: text().array().notNull().default([]),
     /** Finished with fixtures still to play. */

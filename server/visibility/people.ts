@@ -5,7 +5,7 @@ import { pick, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import type { Onlooker } from './reach';
+import type { ViewerRef } from './reach';
 
 /** Select these from a join on `users`, and pass the row to `toPerson`. */
 export const personColumns = pick(getTableColumns(users), [
@@ -22,7 +22,7 @@ export type PersonRow = Pick<typeof users.$inferSelect, keyof typeof personColum
 export const nameOnly = (name: string): Person => ({ id: null, name, photoId: null });
 
 export function toPerson(
-  viewer: Onlooker,
+  viewer: ViewerRef,
   { id, name, photoId, pool, standing }: PersonRow,
 ): Person {
   if (standing === 'deleted') return nameOnly(FORMER_USER);
@@ -44,7 +44,7 @@ const peopleQuery = preparedOnce((db) =>
 /** Loads many people in one query, and returns a look-up by id. */
 export async function describePeople(
   { db }: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   userIds: string[],
 ): Promise<(userId: string) => Person> {
   const rows = userIds.length > 0 ? await peopleQuery(db).execute({ ids: uniq(userIds) }) : [];

@@ -10,13 +10,13 @@ import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { blocks, connections } from './tables';
 
-export type Onlooker = Pick<Viewer, 'id' | 'pool'>;
+export type ViewerRef = Pick<Viewer, 'id' | 'pool'>;
 
 /** Stands for the viewer in the conditions of a prepared query, which is then executed with the real one. */
-export const ANY_ONLOOKER = {
+export const VIEWER_PLACEHOLDER = {
   id: sql.placeholder('id'),
   pool: sql.placeholder('pool'),
-} as unknown as Onlooker;
+} as unknown as ViewerRef;
 
 /**
  * What the viewer wants with someone. Each asks for all that the one before it does, and more:
@@ -28,7 +28,7 @@ export const ANY_ONLOOKER = {
 export type Purpose = 'record' | 'reply' | 'approach' | 'message';
 
 /** Holds unless the viewer and this user have a block between them, either way. */
-export function unblocked(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL {
+export function unblocked(viewer: Pick<ViewerRef, 'id'>, userId: SQLWrapper): SQL {
   return sql`${userId} not in (
     select blocked_id from ${blocks} where blocker_id = ${viewer.id}
     union all select blocker_id from ${blocks} where blocked_id = ${viewer.id})`;
@@ -52,24 +52,24 @@ export async function blockedWith(
 }
 
 /** One look-up for each user asked about, however many connections the viewer has. */
-function hasConnection({ id }: Pick<Onlooker, 'id'>, userId: SQLWrapper, test: SQL): SQL {
+function hasConnection({ id }: Pick<ViewerRef, 'id'>, userId: SQLWrapper, test: SQL): SQL {
   return sql`((select ${test} from ${connections} as tie
     where least(tie.from_id, tie.to_id) = least(${id}::uuid, ${userId})
       and greatest(tie.from_id, tie.to_id) = greatest(${id}::uuid, ${userId})) is true)`;
 }
 
 /** Holds once one of the two has accepted the other's request. */
-export function connectedTo(viewer: Pick<Onlooker, 'id'>, userId: SQLWrapper): SQL {
+export function connectedTo(viewer: Pick<ViewerRef, 'id'>, userId: SQLWrapper): SQL {
   return hasConnection(viewer, userId, sql`tie.status = 'accepted'`);
 }
 
 /** The viewer, someone connected to them, or someone asking to be. */
-function isContact(viewer: Onlooker): SQL {
+function isContact(viewer: ViewerRef): SQL {
   const counts = sql`tie.status = 'accepted' or (tie.status = 'pending' and tie.to_id = ${viewer.id})`;
   return sql`(users.id = ${viewer.id} or ${hasConnection(viewer, sql`users.id`, counts)})`;
 }
 
-export function takesMessagesFrom(viewer: Onlooker): SQL {
+export function takesMessagesFrom(viewer: ViewerRef): SQL {
   return sql`(not ${users.onlyConnectionsMessage} or ${isContact(viewer)})`;
 }
 
@@ -78,7 +78,7 @@ export function onlyConnectionsReason(name: string): string {
 }
 
 /** A condition on the `users` table. */
-export function reachable(viewer: Onlooker, purpose: Purpose): SQL {
+export function reachable(viewer: ViewerRef, purpose: Purpose): SQL {
   switch (purpose) {
     case 'record':
       return sql`(${users.pool} = ${viewer.pool} and ${users.standing} = 'active')`;
@@ -93,7 +93,7 @@ export function reachable(viewer: Onlooker, purpose: Purpose): SQL {
 
 /** Who shows up in search and on the radar, for any table that carries these columns of `users`. */
 export function findable(
-  viewer: Onlooker,
+  viewer: ViewerRef,
   row: Record<'userId' | 'pool' | 'isFindable', SQLWrapper>,
 ): SQL {
   return sql`(${row.isFindable} and ${row.pool} = ${viewer.pool} and ${row.userId} <> ${viewer.id}
@@ -103,12 +103,12 @@ export function findable(
 const reachQueryFor = memoize((purpose: Purpose) =>
   preparedOnce((db) =>
     db
-      .select({ name: users.name, isOpen: sql<boolean>`${reachable(ANY_ONLOOKER, purpose)}` })
+      .select({ name: users.name, isOpen: sql<boolean>`${reachable(VIEWER_PLACEHOLDER, purpose)}` })
       .from(users)
       .where(
         and(
           sql`${users.id} = any(${sql.placeholder('userIds')})`,
-          reachable(ANY_ONLOOKER, purpose === 'message' ? 'approach' : purpose),
+          reachable(VIEWER_PLACEHOLDER, purpose === 'message' ? 'approach' : purpose),
         ),
       )
       .prepare(`reach_to_${purpose}`),
@@ -118,7 +118,7 @@ const reachQueryFor = memoize((purpose: Purpose) =>
 /** Anyone out of reach looks as if they did not exist. */
 export async function requireReach(
   { db }: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   purpose: Purpose,
   userIds: string[],
 ): Promise<void> {

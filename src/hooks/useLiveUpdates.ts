@@ -10,7 +10,7 @@ import { checkLive, openLive } from '@/services/live/live';
 import { reloader } from '@/services/live/reloader';
 import { watchNetwork } from '@/services/offline/watchNetwork';
 import { askServer, watchServer } from '@/services/offline/watchServer';
-import { sendOutbox } from '@/services/outbox/courier';
+import { sendOutbox } from '@/services/outbox/sendOutbox';
 import { useConnection } from '@/stores/connection';
 import { useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';

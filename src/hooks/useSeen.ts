@@ -1,4 +1,4 @@
-/** Telling the server what the user has seen. */
+/** ReportedResult the server what the user has seen. */
 import { PAGE_SIZE } from '@core/api/fields';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';

@@ -22,7 +22,7 @@ async function coldStart(answer: (text: string) => string | void, userId = 'ana'
   const { useSession, sessionRestored } = await import('@/stores/session');
   const { useOutbox, sendAgain } = await import('@/stores/outbox');
   const drafts = await import('@/stores/chatDrafts');
-  const { sendOutbox } = await import('@/services/outbox/courier');
+  const { sendOutbox } = await import('@/services/outbox/sendOutbox');
   const { outboxFor } = await import('@/services/outbox/outboxFor');
   const send = async (text) => {
     const code = answer(text);

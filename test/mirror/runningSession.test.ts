@@ -27,7 +27,7 @@ async function openApp() {
   const app = {
     ...(await import('@/services/mirror/runningSession')),
     ...(await import('@/services/mirror/onLockScreen')),
-    ...(await import('@/services/outbox/courier')),
+    ...(await import('@/services/outbox/sendOutbox')),
   };
   const { useMirror } = await import('@/stores/mirror');
   app.rescueSession();

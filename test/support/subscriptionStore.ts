@@ -1,4 +1,4 @@
-import { membershipState, PLAN_MONTHS, type Plan } from '@core/club';
+import { membershipState, PLAN_MONTHS, type SubscriptionPlan } from '@core/club';
 import type { PurchaseCheck } from '@server/club/membership/purchaseCheck';
 import { addMonths } from 'date-fns';
 import { randomUUID } from 'node:crypto';
@@ -6,7 +6,7 @@ import type { Billing, StoreSubscription } from '@/services/billing/billing';
 
 interface Subscription {
   subscriptionId: string;
-  plan: Plan;
+  plan: SubscriptionPlan;
   expiresAt: Date;
   /** One for each payment. The store answers any of them with the subscription as it stands. */
   proofs: string[];
@@ -16,7 +16,7 @@ interface Subscription {
 export function openSubscriptionStore(now: () => Date) {
   const customers = new Map<string, Subscription>();
 
-  function charge(customer: string, plan: Plan) {
+  function charge(customer: string, plan: SubscriptionPlan) {
     const held = customers.get(customer);
     customers.set(customer, {
       subscriptionId: held?.subscriptionId ?? randomUUID(),

@@ -6,10 +6,10 @@ import type { Context } from '../../context';
 import { preparedOnce } from '../../db/prepared';
 import { matches, matchPlayers } from '../../matches/tables';
 import { personColumns } from '../../visibility/people';
-import { ANY_ONLOOKER, reachable } from '../../visibility/reach';
+import { VIEWER_PLACEHOLDER, reachable } from '../../visibility/reach';
 
 /** `hasWon` is set by `outcomeOf`, for matches that count and have a winner. */
-const IS_OWN_RESULT = and(eq(matchPlayers.userId, ANY_ONLOOKER.id), isNotNull(matchPlayers.hasWon));
+const IS_OWN_RESULT = and(eq(matchPlayers.userId, VIEWER_PLACEHOLDER.id), isNotNull(matchPlayers.hasWon));
 
 const rivalQuery = preparedOnce((db) => {
   const records = db
@@ -29,10 +29,10 @@ const rivalQuery = preparedOnce((db) => {
   const opponent = db
     .select({
       ...personColumns,
-      canInvite: sql<boolean>`${reachable(ANY_ONLOOKER, 'approach')}`.as('can_invite'),
+      canInvite: sql<boolean>`${reachable(VIEWER_PLACEHOLDER, 'approach')}`.as('can_invite'),
     })
     .from(users)
-    .where(and(eq(users.id, records.opponentId), reachable(ANY_ONLOOKER, 'record')))
+    .where(and(eq(users.id, records.opponentId), reachable(VIEWER_PLACEHOLDER, 'record')))
     .limit(1)
     .as('opponent');
   const { won, lost } = records;

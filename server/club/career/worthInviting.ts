@@ -11,7 +11,7 @@ import { summaryColumns } from '../../players/summary';
 import { listings } from '../../players/tables';
 import { loadPoints, type Contest } from '../../ranking/placings';
 import { rankEntries } from '../../ranking/tables';
-import { ANY_ONLOOKER, findable } from '../../visibility/reach';
+import { VIEWER_PLACEHOLDER, findable } from '../../visibility/reach';
 
 type Invitees = Career['worthInviting'];
 
@@ -40,7 +40,7 @@ const nearestAboveQuery = preparedOnce((db) => {
     .orderBy(rankEntries.points)
     .limit(PLAYERS_LOOKED_AT)
     .as('above');
-  const myLevel = sql`(select level from ${listings} where user_id = ${ANY_ONLOOKER.id} and sport = ${sport})`;
+  const myLevel = sql`(select level from ${listings} where user_id = ${VIEWER_PLACEHOLDER.id} and sport = ${sport})`;
   return db
     .select({ ...summaryColumns, points: above.points })
     .from(above)
@@ -48,7 +48,7 @@ const nearestAboveQuery = preparedOnce((db) => {
     .innerJoin(users, eq(users.id, above.userId))
     .where(
       and(
-        findable(ANY_ONLOOKER, listings),
+        findable(VIEWER_PLACEHOLDER, listings),
         sql`abs(${listings.level} - ${myLevel}) <= ${WIDEST_LEVEL_GAP}`,
       ),
     )

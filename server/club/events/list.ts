@@ -11,7 +11,7 @@ import type { Context } from '../../context';
 import { instantAndId, olderThan, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { preparedOnce } from '../../db/prepared';
 import { personColumns, toPerson } from '../../visibility/people';
-import { ANY_ONLOOKER, reachable } from '../../visibility/reach';
+import { VIEWER_PLACEHOLDER, reachable } from '../../visibility/reach';
 import { clubEvents, eventGuests, HOLDS_PLACE, trips } from '../tables';
 import { eventColumns } from './places';
 
@@ -109,7 +109,7 @@ const guestsInReach = preparedOnce((db) =>
     .select({ id: users.id, name: users.name, photoId: users.photoId })
     .from(users)
     .innerJoin(eventGuests, IS_GUEST)
-    .where(reachable(ANY_ONLOOKER, 'approach'))
+    .where(reachable(VIEWER_PLACEHOLDER, 'approach'))
     .orderBy(users.searchName)
     .prepare('event_guests_in_reach'),
 );

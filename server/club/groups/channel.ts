@@ -5,7 +5,7 @@ import type { Viewer } from '../../accounts/viewer';
 import { joinRoom, leaveRoom, openRoom, roomActivity } from '../../chat/rooms';
 import { threadMembers } from '../../chat/tables';
 import type { Context } from '../../context';
-import { takeTurns } from '../../db/takeTurns';
+import { lockByName } from '../../db/lockByName';
 import { cityChannels } from '../tables';
 
 async function joinedChannel(
@@ -30,7 +30,7 @@ export async function loadChannel(ctx: Context, viewer: Viewer): Promise<Channel
 }
 
 async function roomOfCity(ctx: Context, cityId: number): Promise<string> {
-  await takeTurns(ctx.db, `channel ${cityId}`);
+  await lockByName(ctx.db, `channel ${cityId}`);
   const [known] = await ctx.db.select().from(cityChannels).where(eq(cityChannels.cityId, cityId));
   if (known) return known.threadId;
   const threadId = await openRoom(ctx);

@@ -6,7 +6,7 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/t
 import type { Viewer } from '../../accounts/viewer';
 import { openRoom, tellThreadChanged } from '../../chat/rooms';
 import type { Context } from '../../context';
-import { takeTurns } from '../../db/takeTurns';
+import { lockByName } from '../../db/lockByName';
 import { requireVersion } from '../../repeats/versions';
 import { clubGroups } from '../tables';
 import { requireHostedGroup } from './read';
@@ -28,7 +28,7 @@ async function claimName(
 ): Promise<string> {
   const searchName = foldForSearch(name);
   if (!searchName) throw new Refusal('invalid', 'Put some letters or digits in the name.', 'name');
-  await takeTurns(db, `group ${cityId} ${searchName}`);
+  await lockByName(db, `group ${cityId} ${searchName}`);
   const isTaken = and(
     eq(clubGroups.cityId, cityId),
     eq(clubGroups.searchName, searchName),

@@ -1,9 +1,9 @@
-import type { Plan } from '@core/club';
+import type { SubscriptionPlan } from '@core/club';
 
 export interface CheckedPurchase {
   /** The store's id of the subscription, the same through every renewal. */
   subscriptionId: string;
-  plan: Plan;
+  plan: SubscriptionPlan;
   expiresAt: Date;
   /** When the store said so. The latest word stands, so an old proof can't undo a refund. */
   statedAt: Date;

@@ -9,7 +9,7 @@ import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
 import { preparedOnce } from '../../db/prepared';
 import { markLinksSeen } from '../../notices/seen';
-import { ANY_ONLOOKER, reachable, type Onlooker } from '../../visibility/reach';
+import { VIEWER_PLACEHOLDER, reachable, type ViewerRef } from '../../visibility/reach';
 import { connections } from '../../visibility/tables';
 import { REQUESTS_IN } from './boxes';
 import { playerLink } from './connect';
@@ -17,7 +17,7 @@ import { isListedFor } from '../read';
 import { boxOpenings, invites, seats } from '../tables';
 
 function countNew(box: Box): SQL<number> {
-  const me = ANY_ONLOOKER;
+  const me = VIEWER_PLACEHOLDER;
   const { mine, theirs, at, isNew } = REQUESTS_IN[box];
   const lastOpening = sql`coalesce((select shown_up_to from ${boxOpenings}
     where user_id = ${me.id} and box = ${box}), 'epoch')`;
@@ -38,7 +38,7 @@ const badgesQuery = preparedOnce((db) =>
     .prepare('contact_badges'),
 );
 
-export async function loadBadges({ db }: Context, viewer: Onlooker): Promise<Record<Box, number>> {
+export async function loadBadges({ db }: Context, viewer: ViewerRef): Promise<Record<Box, number>> {
   const [badges] = await badgesQuery(db).execute(viewer);
   return badges;
 }
@@ -46,7 +46,7 @@ export async function loadBadges({ db }: Context, viewer: Onlooker): Promise<Rec
 /** An entry that changed after the tab showed it stays new. */
 export async function markShown(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   box: Box,
   entries: ShownEntry[],
 ): Promise<void> {

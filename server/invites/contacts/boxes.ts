@@ -6,7 +6,7 @@ import { orderBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
-import { reachable, type Onlooker } from '../../visibility/reach';
+import { reachable, type ViewerRef } from '../../visibility/reach';
 import { CHANGED_AT, connections } from '../../visibility/tables';
 import { inviteColumns, isListedFor, toInvite } from '../read';
 import { invites, seats } from '../tables';
@@ -31,7 +31,7 @@ export const REQUESTS_IN = {
 
 async function requestEntries(
   { db }: Context,
-  player: Onlooker,
+  player: ViewerRef,
   box: Box,
   cursor?: string,
 ): Promise<ContactEntry[]> {
@@ -56,7 +56,7 @@ async function requestEntries(
 
 async function inviteEntries(
   { db, now }: Context,
-  player: Onlooker,
+  player: ViewerRef,
   box: Box,
   cursor?: string,
 ): Promise<ContactEntry[]> {
@@ -86,7 +86,7 @@ async function inviteEntries(
 /** Reading marks nothing as seen, so a guardian may look too. */
 export async function listBox(
   ctx: Context,
-  player: Onlooker,
+  player: ViewerRef,
   box: Box,
   cursor?: string,
 ): Promise<Page<ContactEntry>> {

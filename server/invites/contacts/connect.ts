@@ -7,10 +7,10 @@ import { addDays } from 'date-fns/addDays';
 import { sql, type SQL } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Context } from '../../context';
-import { takeTurns } from '../../db/takeTurns';
+import { lockByName } from '../../db/lockByName';
 import { notify, withdrawNotices } from '../../notices/notify';
 import { markLinksSeen } from '../../notices/seen';
-import { requireReach, type Onlooker } from '../../visibility/reach';
+import { requireReach, type ViewerRef } from '../../visibility/reach';
 import { connections } from '../../visibility/tables';
 import { requirePlayers } from '../requirePlayers';
 
@@ -38,18 +38,18 @@ async function readTie({ db, now }: Context, myId: string, otherId: string): Pro
 
 /** Locks the pair rather than its row, since two crossing requests start without one. */
 async function lockTie(ctx: Context, myId: string, otherId: string): Promise<Tie> {
-  await takeTurns(ctx.db, `connection ${[myId, otherId].sort().join()}`);
+  await lockByName(ctx.db, `connection ${[myId, otherId].sort().join()}`);
   return readTie(ctx, myId, otherId);
 }
 
-export async function loadTie(ctx: Context, viewer: Onlooker, otherId: string): Promise<Tie> {
+export async function loadTie(ctx: Context, viewer: ViewerRef, otherId: string): Promise<Tie> {
   await requireReach(ctx, viewer, 'approach', [otherId]);
   return readTie(ctx, viewer.id, otherId);
 }
 
 export async function answerRequest(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   askerId: string,
   status: YesOrNo,
 ): Promise<void> {
@@ -74,7 +74,7 @@ export async function answerRequest(
 
 export async function requestConnection(
   ctx: Context,
-  viewer: Onlooker,
+  viewer: ViewerRef,
   otherId: string,
 ): Promise<Tie> {
   if (otherId === viewer.id) throw new Refusal('invalid', 'You can’t connect with yourself.');
@@ -107,7 +107,7 @@ export async function requestConnection(
 }
 
 /** Ends a connection or a waiting request, and its notices. A decline stays, so its wait can't be dodged. */
-export async function disconnect(ctx: Context, viewer: Onlooker, otherId: string): Promise<void> {
+export async function disconnect(ctx: Context, viewer: ViewerRef, otherId: string): Promise<void> {
   const tie = await lockTie(ctx, viewer.id, otherId);
   if (tie === 'none' || tie === 'declined') return;
   await ctx.db.delete(connections).where(between(viewer.id, otherId));

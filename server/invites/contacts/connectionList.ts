@@ -8,7 +8,7 @@ import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { preparedOnce } from '../../db/prepared';
-import { ANY_ONLOOKER, reachable, type Onlooker } from '../../visibility/reach';
+import { VIEWER_PLACEHOLDER, reachable, type ViewerRef } from '../../visibility/reach';
 import { CHANGED_AT, connections } from '../../visibility/tables';
 
 const given = sql.placeholder;
@@ -27,11 +27,11 @@ const through = (name: string, mine: PgColumn, theirs: PgColumn, theirName: PgCo
       .innerJoin(users, eq(users.id, theirs))
       .where(
         and(
-          eq(mine, ANY_ONLOOKER.id),
+          eq(mine, VIEWER_PLACEHOLDER.id),
           sql`${connections.status} = 'accepted'`,
           sql`(${CHANGED_AT}, ${connections.id}) < (${given('beforeAt')}, ${given('beforeId')})`,
           sql`' ' || ${theirName} like all (${given('patterns')})`,
-          reachable(ANY_ONLOOKER, 'reply'),
+          reachable(VIEWER_PLACEHOLDER, 'reply'),
         ),
       )
       .orderBy(desc(CHANGED_AT), desc(connections.id))
@@ -47,7 +47,7 @@ const EITHER_WAY = [
 /** A player's connections, newest first. Every word of `name` must start a word of theirs. */
 export async function listConnections(
   { db }: Context,
-  player: Onlooker,
+  player: ViewerRef,
   { name = '', cursor }: ConnectionQuery = {},
 ): Promise<ReplyOf<typeof connectionsApi.list>> {
   const [beforeAt, beforeId] = readCursor(cursor, instantAndId) ?? ['infinity', player.id];

@@ -12,10 +12,10 @@ import { announce, saveEvent } from '../announce';
 import { accountIdsOf, type StoredEvent } from '../stored';
 import { entries, entryPlayers } from '../tables';
 
-export type Seat = Pick<typeof entryPlayers.$inferSelect, 'userId' | 'name' | 'hasAgreed'>;
+export type NewEntryPlayer = Pick<typeof entryPlayers.$inferSelect, 'userId' | 'name' | 'hasAgreed'>;
 
 export interface EntryDraft {
-  seats: Seat[];
+  seats: NewEntryPlayer[];
   isAccepted: boolean;
   seed?: number;
 }
@@ -28,7 +28,7 @@ const INVITATIONS_TO_ONE_PLAYER: Allowance = {
 };
 
 /** An account holder other than the viewer has yet to agree. */
-export function seatFor(viewer: Viewer, player: EntryPlayer): Seat {
+export function seatFor(viewer: Viewer, player: EntryPlayer): NewEntryPlayer {
   return 'id' in player
     ? { userId: player.id, name: '', hasAgreed: player.id === viewer.id }
     : { userId: null, name: player.name, hasAgreed: true };

@@ -16,7 +16,7 @@ import { announce, refreshScreens } from '../announce';
 import { enterableChildren } from '../present';
 import type { StoredEvent, StoredPlayer } from '../stored';
 import { entryPlayers } from '../tables';
-import { insertEntries, seatFor, type Seat } from './insert';
+import { insertEntries, seatFor, type NewEntryPlayer } from './insert';
 
 const REQUESTS: Allowance = {
   name: 'event-requests',
@@ -43,7 +43,7 @@ async function childSeat(
   guardian: Viewer,
   event: StoredEvent,
   { child, partner }: JoinForm,
-): Promise<Seat> {
+): Promise<NewEntryPlayer> {
   const children = await enterableChildren(ctx, guardian, event);
   if (!child || !children.some(({ id }) => id === child.id)) {
     const reason = 'Choose a child of yours who is young enough and isn’t entered yet.';
@@ -54,7 +54,7 @@ async function childSeat(
   return { userId: child.id, name: child.name, hasAgreed: true };
 }
 
-function ownSeat(viewer: Viewer, { child }: JoinForm): Seat {
+function ownSeat(viewer: Viewer, { child }: JoinForm): NewEntryPlayer {
   if (child) throw new Refusal('invalid', 'This event is for adults.', 'child');
   const refusal = accessRefusal('player', viewer);
   if (refusal) throw refusal;
@@ -65,7 +65,7 @@ function ownSeat(viewer: Viewer, { child }: JoinForm): Seat {
 async function completesPair(
   ctx: Context,
   event: StoredEvent,
-  [child, partner]: Seat[],
+  [child, partner]: NewEntryPlayer[],
 ): Promise<boolean> {
   const folded = (players: { name: string }[]): string =>
     players.map(({ name }) => foldForSearch(name)).join();

@@ -1,5 +1,5 @@
 /** What a youth has in place of a manager's or organiser's contact. */
-import { youthApi, type GuardianErrand } from '@core/api/guardians';
+import { youthApi, type GuardianRequest } from '@core/api/guardians';
 import check from '@iconify-icons/mdi/check';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { useAction } from '@/hooks';
 import { toast } from '@/stores/prompts';
 import { Action } from '../common';
 
-interface Props extends GuardianErrand {
+interface Props extends GuardianRequest {
   grow?: boolean;
 }
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { useServerForm, useTask } from '@/hooks';
 import { useFinishSignIn } from '@/hooks/useFinishSignIn';
 import { toast } from '@/stores/prompts';
-import { Action, FormText, PageFrame, SubmitAction, Words } from '../common';
+import { Action, FormText, PageFrame, SubmitAction, AppText } from '../common';
 
 const codeForm = z.object({ code: sixDigitCode, newPassword: newPassword.optional() });
 
@@ -40,9 +40,9 @@ export default function CodeStep({
   usePreventRemove(!form.isBusy, onChangeAddress);
   return (
     <PageFrame title="Enter your code" footer={<SubmitAction form={form} label={submitLabel} />}>
-      <Words variant="bodyLarge">
+      <AppText variant="bodyLarge">
         {sentTo} It works for {CODE_MINUTES} minutes.
-      </Words>
+      </AppText>
       <FormText
         control={form.control}
         name="code"

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { formatTime } from '@/services/format';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
-import { Glyph, Row, Tappable, Words } from '../common';
+import { SvgIcon, Row, Tappable, AppText } from '../common';
 
 const PROGRESS_ICONS = {
   'Not sent': alertCircleOutline,
@@ -53,20 +53,20 @@ export default function Bubble({
       ]}
     >
       {showsSender && (
-        <Words variant="labelMedium" tone="accent" numberOfLines={1}>
+        <AppText variant="labelMedium" tone="accent" numberOfLines={1}>
           {senderName}
-        </Words>
+        </AppText>
       )}
       <Row wrap style={styles.content}>
-        <Words variant="bodyLarge" tone={progress ? 'onCourt' : 'plain'} style={styles.text}>
+        <AppText variant="bodyLarge" tone={progress ? 'onCourt' : 'plain'} style={styles.text}>
           {text}
-        </Words>
+        </AppText>
         <Row gap="xs" style={styles.stamp}>
-          <Words variant="bodySmall" tone={progress ? 'onCourtMuted' : 'muted'}>
+          <AppText variant="bodySmall" tone={progress ? 'onCourtMuted' : 'muted'}>
             {time ?? progress}
-          </Words>
+          </AppText>
           {progress && (
-            <Glyph
+            <SvgIcon
               icon={PROGRESS_ICONS[progress]}
               size={16}
               color={progress === 'Read' ? colors.ball : colors.onCourtMuted}

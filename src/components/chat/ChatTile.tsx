@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAccount } from '@/hooks';
 import type { UnsentMessage } from '@/services/chat/messageOutbox';
 import { formatNearDay, formatTime } from '@/services/format';
-import { Column, CountBadge, Panel, Portrait, Row, Words } from '../common';
+import { Column, CountBadge, Panel, Portrait, Row, AppText } from '../common';
 
 interface Props {
   chat: ChatSummary;
@@ -43,22 +43,22 @@ export default function ChatTile({
         <Portrait person={other} />
         <Column grow>
           <Row>
-            <Words variant="titleMedium" numberOfLines={1} grow>
+            <AppText variant="titleMedium" numberOfLines={1} grow>
               {other.name}
-            </Words>
-            <Words variant="bodySmall" tone="muted">
+            </AppText>
+            <AppText variant="bodySmall" tone="muted">
               {stamp}
-            </Words>
+            </AppText>
           </Row>
           <Row>
-            <Words
+            <AppText
               variant={unread > 0 ? 'labelLarge' : 'bodyMedium'}
               tone={unread > 0 ? 'plain' : 'muted'}
               numberOfLines={1}
               grow
             >
               {preview}
-            </Words>
+            </AppText>
             {unread > 0 && (
               <View role="img" aria-label={`${unread} unread`}>
                 <CountBadge count={unread} />

@@ -3,7 +3,7 @@ import { notFound } from '@core/api/errors';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import PlayerSafetyMenu from './PlayerSafetyMenu';
-import { PageFrame, Placard } from '../common';
+import { PageFrame, StatusMessage } from '../common';
 
 interface Props {
   id: string;
@@ -12,7 +12,7 @@ interface Props {
 export default function ClosedProfile({ id }: Props): ReactNode {
   return (
     <PageFrame title="Player" actions={<PlayerSafetyMenu player={{ id }} />}>
-      <Placard
+      <StatusMessage
         icon={lockOutline}
         title={notFound('player').reason}
         message="Their profile may be private. If they are bothering you, block or report them from the menu above."

@@ -8,7 +8,7 @@ import { useAccount } from '@/hooks';
 import { messageOutbox } from '@/services/chat/messageOutbox';
 import { timelineOf } from '@/services/chat/timeline';
 import { space } from '@/theme';
-import { Placard, ScreenFrame, Waiting, type PlacardProps } from '../common';
+import { StatusMessage, ScreenFrame, Waiting, type StatusMessageProps } from '../common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import MessageComposer from './MessageComposer';
 import MessageMenu from './MessageMenu';
@@ -23,7 +23,7 @@ interface Props {
   title: string;
   picture?: ReactNode;
   actions?: ReactNode;
-  empty: PlacardProps;
+  empty: StatusMessageProps;
   /** Stays above the messages. */
   notice?: ReactNode;
   /** A button before the message field. */
@@ -81,7 +81,7 @@ export default function Conversation({
       <Divider />
       {rows.length === 0 && !missing ? (
         <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
-          <Placard {...empty} />
+          <StatusMessage {...empty} />
         </ScrollView>
       ) : (
         <FlatList

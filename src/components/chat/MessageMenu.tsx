@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { call } from '@/services/api/client';
-import { ItemRow, MenuSheet, Panel, Words } from '../common';
+import { ItemRow, MenuSheet, Panel, AppText } from '../common';
 import BlockRow from './BlockRow';
 import { copyMessage } from './copyMessage';
 
@@ -41,9 +41,9 @@ export default function MessageMenu({ message, isRoom, onClose }: Props): ReactN
     >
       {(startReport) => (
         <>
-          <Words tone="muted" numberOfLines={3}>
+          <AppText tone="muted" numberOfLines={3}>
             {text}
-          </Words>
+          </AppText>
           <Panel tight>
             <ItemRow
               icon={contentCopy}

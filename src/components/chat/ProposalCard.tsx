@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount, useServerData } from '@/hooks';
 import { dotted, formatTime } from '@/services/format';
 import { space, useColors } from '@/theme';
-import { Callout, Glyph, Panel, Row, Waiting, Words } from '../common';
+import { Callout, SvgIcon, Panel, Row, Waiting, AppText } from '../common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import InviteTile from '../invites/InviteTile';
 
@@ -36,10 +36,10 @@ export default function ProposalCard({ inviteId, senderName, sentAt }: Props): R
   return (
     <View style={styles.proposal}>
       <Row gap="xs">
-        <Glyph icon={calendarPlus} size={16} color={colors.onSurfaceVariant} />
-        <Words variant="labelMedium" tone="muted" grow>
+        <SvgIcon icon={calendarPlus} size={16} color={colors.onSurfaceVariant} />
+        <AppText variant="labelMedium" tone="muted" grow>
           {dotted(`${firstName(senderName)} proposed a match`, formatTime(sentAt, timeZone))}
-        </Words>
+        </AppText>
       </Row>
       {card()}
     </View>

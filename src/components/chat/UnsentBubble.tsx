@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { UnsentMessage } from '@/services/chat/messageOutbox';
 import { removeFromOutbox, sendAgain } from '@/stores/outbox';
 import { space } from '@/theme';
-import { Action, Row, Words } from '../common';
+import { Action, Row, AppText } from '../common';
 import Bubble from './Bubble';
 import { copyMessage } from './copyMessage';
 
@@ -24,9 +24,9 @@ export default function UnsentBubble({ item }: Props): ReactNode {
       />
       {item.refusal && (
         <>
-          <Words role="alert" tone="error" style={styles.reason}>
+          <AppText role="alert" tone="error" style={styles.reason}>
             {item.refusal}
-          </Words>
+          </AppText>
           <Row style={styles.choices}>
             <Action kind="quiet" label="Delete" onPress={() => removeFromOutbox(item.id)} />
             <Action kind="quiet" label="Send again" onPress={() => sendAgain(item)} />

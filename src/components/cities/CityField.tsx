@@ -7,7 +7,7 @@ import { useDebounced, useServerData, useTask } from '@/hooks';
 import { call } from '@/services/api/client';
 import { currentPosition } from '@/services/device/position';
 import { dotted } from '@/services/format';
-import { Action, FieldBox, ItemRow, Panel, SearchField, Sheet, Waiting, Words } from '../common';
+import { Action, FieldBox, ItemRow, Panel, SearchField, Sheet, Waiting, AppText } from '../common';
 
 interface Props {
   label?: string;
@@ -37,7 +37,7 @@ function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactNode {
   function results(): ReactNode {
     if (!found.data) return <Waiting source={found} />;
     if (found.data.items.length === 0)
-      return <Words tone="muted">No city by that name. Try the nearest larger one.</Words>;
+      return <AppText tone="muted">No city by that name. Try the nearest larger one.</AppText>;
     return (
       <Panel tight>
         {found.data.items.map((city) => (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openPath } from '@/navigation/openPath';
 import { radius, space, useColors } from '@/theme';
-import { Glyph, Panel, Row, Words } from '../common';
+import { SvgIcon, Panel, Row, AppText } from '../common';
 import type { Benefit } from './benefits';
 import UnreadTag from './UnreadTag';
 
@@ -22,14 +22,14 @@ export default function AreaTile({ icon, title, detail, path, unread = 0 }: Prop
     >
       <Row style={styles.top}>
         <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
-          <Glyph icon={icon} size={22} color={colors.primary} />
+          <SvgIcon icon={icon} size={22} color={colors.primary} />
         </View>
         <UnreadTag count={unread} />
       </Row>
-      <Words variant="titleMedium">{title}</Words>
-      <Words variant="bodySmall" tone="muted">
+      <AppText variant="titleMedium">{title}</AppText>
+      <AppText variant="bodySmall" tone="muted">
         {detail}
-      </Words>
+      </AppText>
     </Panel>
   );
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
 import { radius, space, useColors } from '@/theme';
-import { CourtBanner, Glyph, ItemRow, Panel, Tappable, Words } from '../common';
+import { CourtBanner, SvgIcon, ItemRow, Panel, Tappable, AppText } from '../common';
 import ClubMark from './ClubMark';
 
 export default function ClubEntry(): ReactNode {
@@ -18,12 +18,12 @@ export default function ClubEntry(): ReactNode {
     <Panel style={styles.panel}>
       <Tappable onPress={() => navigation.navigate('Club')}>
         <CourtBanner style={styles.banner}>
-          <ClubMark end={<Glyph icon={chevronRight} color={onCourt} />} />
-          <Words tone="onCourt">
+          <ClubMark end={<SvgIcon icon={chevronRight} color={onCourt} />} />
+          <AppText tone="onCourt">
             {isMember
               ? 'Your card, perks, events and more'
               : 'Save on courts, meet members and plan your climb'}
-          </Words>
+          </AppText>
         </CourtBanner>
       </Tappable>
       <View style={styles.row}>

@@ -2,7 +2,7 @@
 import starFourPoints from '@iconify-icons/mdi/star-four-points';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
-import { Glyph, Row, Words } from '../common';
+import { SvgIcon, Row, AppText } from '../common';
 
 interface Props {
   end?: ReactNode;
@@ -12,10 +12,10 @@ export default function ClubMark({ end }: Props): ReactNode {
   const { ball } = useColors();
   return (
     <Row>
-      <Glyph icon={starFourPoints} size={20} color={ball} />
-      <Words variant="titleMedium" grow style={{ color: ball }}>
+      <SvgIcon icon={starFourPoints} size={20} color={ball} />
+      <AppText variant="titleMedium" grow style={{ color: ball }}>
         Letcord Club
-      </Words>
+      </AppText>
       {end}
     </Row>
   );

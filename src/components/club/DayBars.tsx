@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, formatDayWith } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
-import { Row, Words } from '../common';
+import { Row, AppText } from '../common';
 
 interface Props {
   /** What is counted, such as "steps". */
@@ -30,7 +30,7 @@ export default function DayBars({ unit, days }: Props): ReactNode {
           aria-label={`${formatDay(day)}, ${unit}: ${value}`}
           style={styles.day}
         >
-          <Words variant="labelSmall">{brief(value)}</Words>
+          <AppText variant="labelSmall">{brief(value)}</AppText>
           <View
             style={[
               styles.bar,
@@ -41,9 +41,9 @@ export default function DayBars({ unit, days }: Props): ReactNode {
               },
             ]}
           />
-          <Words variant="labelSmall" tone="muted" numberOfLines={1}>
+          <AppText variant="labelSmall" tone="muted" numberOfLines={1}>
             {formatDayWith(day, { weekday: 'short' })}
-          </Words>
+          </AppText>
         </View>
       ))}
     </Row>

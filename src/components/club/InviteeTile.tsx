@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatTraits } from '@/services/format';
 import { space, useColors } from '@/theme';
-import { Column, IconAction, ItemRow, Panel, Row, Words } from '../common';
+import { Column, IconAction, ItemRow, Panel, Row, AppText } from '../common';
 
 interface Props {
   player: PlayerSummary;
@@ -60,7 +60,7 @@ export default function InviteeTile({
       {children ? (
         <Column gap="sm" style={styles.more}>
           <Row wrap>{children}</Row>
-          {note ? <Words>{note}</Words> : null}
+          {note ? <AppText>{note}</AppText> : null}
         </Column>
       ) : null}
     </Panel>

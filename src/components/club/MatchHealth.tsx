@@ -3,7 +3,7 @@ import { healthApi } from '@core/api/club/health';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { formatMinutes } from '@/services/format/club';
-import { Column, Heading, StatTiles, Words } from '../common';
+import { Column, Heading, StatTiles, AppText } from '../common';
 
 interface Props {
   matchId: string;
@@ -25,7 +25,7 @@ export default function MatchHealth({ matchId }: Props): ReactNode {
     <>
       <Column>
         <Heading>Your health that day</Heading>
-        <Words tone="muted">Only you see this.</Words>
+        <AppText tone="muted">Only you see this.</AppText>
       </Column>
       <StatTiles
         stats={[

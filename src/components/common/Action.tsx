@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
-import { paperIcon, type Icon } from './Glyph';
+import { paperIcon, type Icon } from './SvgIcon';
 
 export interface ActionProps {
   label: string;

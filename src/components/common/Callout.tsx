@@ -4,10 +4,10 @@ import informationOutline from '@iconify-icons/mdi/information-outline';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';
-import Glyph, { type Icon } from './Glyph';
+import SvgIcon, { type Icon } from './SvgIcon';
 import Row from './Row';
 import { useTone, type Tone } from './Tag';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   text: string | null | undefined;
@@ -21,14 +21,14 @@ export default function Callout({ text, tone = 'plain', icon }: Props): ReactNod
   const isError = tone === 'error';
   return (
     <Row role={isError ? 'alert' : undefined} style={[styles.callout, { backgroundColor }]}>
-      <Glyph
+      <SvgIcon
         icon={icon ?? (isError ? alertCircleOutline : informationOutline)}
         size={20}
         color={color}
       />
-      <Words grow style={{ color }}>
+      <AppText grow style={{ color }}>
         {text}
-      </Words>
+      </AppText>
     </Row>
   );
 }

@@ -10,7 +10,7 @@ import { dotted } from '@/services/format';
 import Action from './Action';
 import Column from './Column';
 import Row from './Row';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   contact: Contact;
@@ -46,9 +46,9 @@ export default function ContactButtons({ contact: { phone, email }, subject }: P
           />
         )}
       </Row>
-      <Words selectable centred variant="bodySmall" tone="muted">
+      <AppText selectable centred variant="bodySmall" tone="muted">
         {dotted(phone, email)}
-      </Words>
+      </AppText>
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { HIGHEST_BADGE } from '@core/api/fields';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   count: number;
@@ -15,9 +15,9 @@ export default function CountBadge({ count, style }: Props): ReactNode {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.ball }, style]}>
-      <Words variant="labelSmall" maxFontSizeMultiplier={1.2} style={{ color: colors.onBall }}>
+      <AppText variant="labelSmall" maxFontSizeMultiplier={1.2} style={{ color: colors.onBall }}>
         {count < HIGHEST_BADGE ? count : `${HIGHEST_BADGE - 1}+`}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import chevronRight from '@iconify-icons/mdi/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import { Column, Glyph, Tappable, Words, type Icon } from '.';
+import { Column, SvgIcon, Tappable, AppText, type Icon } from '.';
 
 // Alone it fills the header; beside another it is this wide, and leaves that one showing.
 const LEAST_WIDTH = 288;
@@ -24,16 +24,16 @@ export default function HeaderStrip({ icon, title, detail, onPress }: Props): Re
       onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width > LEAST_WIDTH + 1)}
       style={[styles.strip, { backgroundColor: colors.courtGlass }]}
     >
-      <Glyph icon={icon} color={colors.onCourt} />
+      <SvgIcon icon={icon} color={colors.onCourt} />
       <Column grow>
-        <Words variant="titleMedium" tone="onCourt" numberOfLines={1}>
+        <AppText variant="titleMedium" tone="onCourt" numberOfLines={1}>
           {title}
-        </Words>
-        <Words tone="onCourt" numberOfLines={1}>
+        </AppText>
+        <AppText tone="onCourt" numberOfLines={1}>
           {detail}
-        </Words>
+        </AppText>
       </Column>
-      {isRoomy && <Glyph icon={chevronRight} color={colors.onCourt} />}
+      {isRoomy && <SvgIcon icon={chevronRight} color={colors.onCourt} />}
     </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 /** The title of a part of a screen. */
 import type { ReactNode } from 'react';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   children: string;
@@ -8,8 +8,8 @@ interface Props {
 
 export default function Heading({ children }: Props): ReactNode {
   return (
-    <Words variant="titleMedium" role="heading" aria-level={2}>
+    <AppText variant="titleMedium" role="heading" aria-level={2}>
       {children}
-    </Words>
+    </AppText>
   );
 }

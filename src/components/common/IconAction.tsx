@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE, useColors } from '@/theme';
 import CountBadge from './CountBadge';
-import Glyph, { type Icon } from './Glyph';
+import SvgIcon, { type Icon } from './SvgIcon';
 import Tappable from './Tappable';
 
 interface Props {
@@ -31,7 +31,7 @@ export default function IconAction({
       disabled={disabled}
       style={styles.target}
     >
-      <Glyph icon={icon} color={disabled ? colors.onSurfaceDisabled : color} />
+      <SvgIcon icon={icon} color={disabled ? colors.onSurfaceDisabled : color} />
       <CountBadge count={count} style={styles.count} />
     </Tappable>
   );

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useColors } from '@/theme';
 import Column from './Column';
-import Glyph, { type Icon } from './Glyph';
+import SvgIcon, { type Icon } from './SvgIcon';
 import Portrait from './Portrait';
 import Tappable from './Tappable';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   title: string;
@@ -26,14 +26,14 @@ export default function ItemRow({ title, detail, icon, person, end, onPress }: P
   return (
     <Frame {...(onPress && { onPress })} style={[styles.row, onPress && styles.roomy]}>
       {person && <Portrait person={person} />}
-      {icon && <Glyph icon={icon} color={colors.primary} />}
+      {icon && <SvgIcon icon={icon} color={colors.primary} />}
       <Column grow>
-        <Words variant="titleMedium" numberOfLines={2}>
+        <AppText variant="titleMedium" numberOfLines={2}>
           {title}
-        </Words>
-        {detail ? <Words tone="muted">{detail}</Words> : null}
+        </AppText>
+        {detail ? <AppText tone="muted">{detail}</AppText> : null}
       </Column>
-      {end === undefined && onPress ? <Glyph icon={chevronRight} color={colors.outline} /> : end}
+      {end === undefined && onPress ? <SvgIcon icon={chevronRight} color={colors.outline} /> : end}
     </Frame>
   );
 }

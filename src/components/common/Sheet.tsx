@@ -9,7 +9,7 @@ import { COLUMN_WIDTH, radius, space, useColors } from '@/theme';
 import IconAction from './IconAction';
 import Row from './Row';
 import ToastBar from './ToastBar';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   title: string;
@@ -57,9 +57,9 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
                 <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
                   <View style={[styles.grip, { backgroundColor: colors.outline }]} />
                   <Row>
-                    <Words variant="titleLarge" role="heading" aria-level={2} grow>
+                    <AppText variant="titleLarge" role="heading" aria-level={2} grow>
                       {title}
-                    </Words>
+                    </AppText>
                     <IconAction icon={close} label="Close" onPress={onClose} />
                   </Row>
                   {children}

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '@/theme';
 import Panel from './Panel';
 import Row from './Row';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   stats: { value: string | number; label: string }[];
@@ -18,12 +18,12 @@ export default function StatTiles({ stats }: Props): ReactNode {
     <Row wrap style={styles.tiles}>
       {stats.map(({ value, label }) => (
         <Panel key={label} accessible style={[styles.tile, { flexBasis: NARROWEST * fontScale }]}>
-          <Words variant={stats.length > 3 ? 'titleLarge' : 'headlineSmall'} centred>
+          <AppText variant={stats.length > 3 ? 'titleLarge' : 'headlineSmall'} centred>
             {value}
-          </Words>
-          <Words tone="muted" centred>
+          </AppText>
+          <AppText tone="muted" centred>
             {label}
-          </Words>
+          </AppText>
         </Panel>
       ))}
     </Row>

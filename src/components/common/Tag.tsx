@@ -2,9 +2,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import Glyph, { type Icon } from './Glyph';
+import SvgIcon, { type Icon } from './SvgIcon';
 import Row from './Row';
-import Words from './Words';
+import AppText from './AppText';
 
 const TONES = {
   plain: ['surfaceVariant', 'onSurface'],
@@ -32,10 +32,10 @@ export default function Tag({ label, tone = 'plain', icon }: Props): ReactNode {
   const { backgroundColor, color } = useTone(tone);
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor }]}>
-      {icon && <Glyph icon={icon} size={14} color={color} />}
-      <Words variant="labelMedium" style={[styles.label, { color }]}>
+      {icon && <SvgIcon icon={icon} size={14} color={color} />}
+      <AppText variant="labelMedium" style={[styles.label, { color }]}>
         {label}
-      </Words>
+      </AppText>
     </Row>
   );
 }

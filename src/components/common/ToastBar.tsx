@@ -8,7 +8,7 @@ import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import Row from './Row';
 import { FOOTER_REACH } from './frames/ScreenFrame';
 import Tappable from './Tappable';
-import Words from './Words';
+import AppText from './AppText';
 
 const SHOWN_MS = 5000;
 
@@ -51,9 +51,9 @@ export default function ToastBar({ atTop }: Props): ReactNode {
         !action && styles.untouchable,
       ]}
     >
-      <Words grow style={[styles.text, { color: colors.inverseOnSurface }]}>
+      <AppText grow style={[styles.text, { color: colors.inverseOnSurface }]}>
         {text}
-      </Words>
+      </AppText>
       {action && (
         <Tappable
           style={styles.action}
@@ -62,9 +62,9 @@ export default function ToastBar({ atTop }: Props): ReactNode {
             action.onPress();
           }}
         >
-          <Words variant="labelLarge" style={{ color: colors.inversePrimary }}>
+          <AppText variant="labelLarge" style={{ color: colors.inversePrimary }}>
             {action.label}
-          </Words>
+          </AppText>
         </Tappable>
       )}
     </Row>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { reasonFor } from '@/services/api/reasonFor';
 import { space, useColors } from '@/theme';
-import Placard from './Placard';
+import StatusMessage from './StatusMessage';
 
 interface Props {
   source: { error: Error | null; refetch: () => unknown };
@@ -28,7 +28,7 @@ export default function Waiting({
       />
     );
   return (
-    <Placard
+    <StatusMessage
       icon={error instanceof Refusal && error.isPassing ? cloudOffOutline : tennisBall}
       title={reasonFor(error)}
       action={{ label: 'Try again', kind: 'tonal', onPress: refetch }}

@@ -5,7 +5,7 @@ import type { Sport } from '@core/profile';
 import mapMarkerOff from '@iconify-icons/mdi/map-marker-off-outline';
 import { useState, type ReactNode } from 'react';
 import { useDebounced, useServerList } from '@/hooks';
-import { Action, ItemRow, Panel, SearchField, Sheet, Waiting, Words } from '../common';
+import { Action, ItemRow, Panel, SearchField, Sheet, Waiting, AppText } from '../common';
 import CourtRow from './CourtRow';
 
 interface Props {
@@ -41,7 +41,7 @@ function Candidates({ sport, cityId, onPick, onClose }: Props): ReactNode {
         ))}
       </Panel>
       {!found.items && <Waiting source={found} />}
-      {found.items?.length === 0 && <Words tone="muted">No listed court matches.</Words>}
+      {found.items?.length === 0 && <AppText tone="muted">No listed court matches.</AppText>}
       {found.loadMore && <Action kind="quiet" label="Show more" onPress={found.loadMore} />}
     </>
   );

@@ -3,7 +3,7 @@ import type { CourtSummary } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';
-import { Column, Tappable, Words } from '../common';
+import { Column, Tappable, AppText } from '../common';
 import CourtPhoto from './CourtPhoto';
 
 interface Props {
@@ -18,12 +18,12 @@ export default function CourtRow({ court, onPress, children }: Props): ReactNode
     <Tappable onPress={() => onPress()} style={styles.row}>
       <CourtPhoto photoId={court.coverId} size="small" style={styles.cover} />
       <Column grow>
-        <Words variant="titleMedium" numberOfLines={2}>
+        <AppText variant="titleMedium" numberOfLines={2}>
           {court.name}
-        </Words>
-        <Words tone="muted" numberOfLines={1}>
+        </AppText>
+        <AppText tone="muted" numberOfLines={1}>
           {court.address}
-        </Words>
+        </AppText>
         {children}
       </Column>
     </Tappable>

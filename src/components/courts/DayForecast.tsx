@@ -7,7 +7,7 @@ import { useServerData } from '@/hooks';
 import { formatRain, formatTemperature } from '@/services/courts/units';
 import { dotted } from '@/services/format';
 import { useColors } from '@/theme';
-import { Glyph, Row, Words } from '../common';
+import { SvgIcon, Row, AppText } from '../common';
 import { SKY_ICONS } from './skyIcons';
 
 interface Props {
@@ -26,14 +26,14 @@ export default function DayForecast({ courtId, day, onCourt }: Props): ReactNode
   const rain = formatRain(weather);
   return (
     <Row>
-      <Glyph icon={SKY_ICONS[weather.sky]} size={18} color={color} />
-      <Words grow style={{ color }}>
+      <SvgIcon icon={SKY_ICONS[weather.sky]} size={18} color={color} />
+      <AppText grow style={{ color }}>
         {dotted(
           SKY_NAMES[weather.sky],
           `${formatTemperature(weather.high)} / ${formatTemperature(weather.low)}`,
           rain && `Rain ${rain}`,
         )}
-      </Words>
+      </AppText>
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import starFourPoints from '@iconify-icons/mdi/star-four-points';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { formatClubPrice } from '@/services/courts/words';
-import { Row, Tag, Words } from '../common';
+import { Row, Tag, AppText } from '../common';
 
 interface Props {
   court: Pick<CourtSummary, 'price' | 'isPartner'>;
@@ -18,7 +18,7 @@ export default function PriceLine({ court: { price, isPartner } }: Props): React
   if (!price && !hasClubPrice) return null;
   return (
     <Row wrap>
-      {price && <Words variant="titleSmall">{writeHourlyPrice(price)}</Words>}
+      {price && <AppText variant="titleSmall">{writeHourlyPrice(price)}</AppText>}
       {hasClubPrice && (
         <Tag
           tone={isMember ? 'ball' : 'mint'}

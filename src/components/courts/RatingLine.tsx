@@ -5,7 +5,7 @@ import { counted } from '@core/text';
 import star from '@iconify-icons/mdi/star';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
-import { Glyph, Row, Words } from '../common';
+import { SvgIcon, Row, AppText } from '../common';
 
 interface Props {
   court: Pick<CourtSummary, 'ratingAverage' | 'ratingCount'>;
@@ -13,7 +13,7 @@ interface Props {
 
 export default function RatingLine({ court: { ratingAverage, ratingCount } }: Props): ReactNode {
   const colors = useColors();
-  if (ratingCount === 0) return <Words tone="muted">Not rated yet</Words>;
+  if (ratingCount === 0) return <AppText tone="muted">Not rated yet</AppText>;
   const average = writeRating(ratingAverage);
   return (
     <Row
@@ -22,9 +22,9 @@ export default function RatingLine({ court: { ratingAverage, ratingCount } }: Pr
       role="img"
       aria-label={`${average} stars from ${counted(ratingCount, 'rating')}`}
     >
-      <Glyph icon={star} size={18} color={colors.star} />
-      <Words variant="labelLarge">{average}</Words>
-      <Words tone="muted">({ratingCount})</Words>
+      <SvgIcon icon={star} size={18} color={colors.star} />
+      <AppText variant="labelLarge">{average}</AppText>
+      <AppText tone="muted">({ratingCount})</AppText>
     </Row>
   );
 }

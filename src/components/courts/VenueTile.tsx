@@ -10,7 +10,7 @@ import { formatDistance } from '@/services/courts/units';
 import { formatOffer } from '@/services/courts/words';
 import { dotted } from '@/services/format';
 import { radius, space } from '@/theme';
-import { Column, Panel, Row, Tag, Words } from '../common';
+import { Column, Panel, Row, Tag, AppText } from '../common';
 import CourtPhoto from './CourtPhoto';
 import PriceLine from './PriceLine';
 import RatingLine from './RatingLine';
@@ -33,15 +33,15 @@ export default function VenueTile({ court, from, sport }: Props): ReactNode {
       <CourtPhoto photoId={court.coverId} size="medium" style={styles.cover} />
       <Column gap="xs" style={styles.facts}>
         <Row>
-          <Words variant="titleMedium" numberOfLines={2} grow>
+          <AppText variant="titleMedium" numberOfLines={2} grow>
             {court.name}
-          </Words>
+          </AppText>
           <RatingLine court={court} />
         </Row>
-        <Words tone="muted" numberOfLines={1}>
+        <AppText tone="muted" numberOfLines={1}>
           {dotted(from && formatDistance(metresBetween(from, court.pin)), court.address)}
-        </Words>
-        <Words tone="muted">{dotted(...courtFeatures(court))}</Words>
+        </AppText>
+        <AppText tone="muted">{dotted(...courtFeatures(court))}</AppText>
         <PriceLine court={court} />
       </Column>
       {court.offer && (

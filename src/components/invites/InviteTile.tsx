@@ -11,7 +11,7 @@ import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
 import { formatCompany, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { space } from '@/theme';
-import { ItemRow, Panel, Row, Tag, Words } from '../common';
+import { ItemRow, Panel, Row, Tag, AppText } from '../common';
 import InviteAnswer from './InviteAnswer';
 import InviteStatusTag from './InviteStatusTag';
 import ProposedMove from './ProposedMove';
@@ -40,7 +40,7 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
         <Tag label={contestName(invite)} />
         {invite.opening && <Tag label={formatLevelRange(invite.opening)} />}
       </Row>
-      {invite.note ? <Words>{invite.note}</Words> : null}
+      {invite.note ? <AppText>{invite.note}</AppText> : null}
       <ProposedMove invite={invite} now={now} />
       {awaitsMyAnswer(invite, now) && <InviteAnswer invite={invite} now={now} />}
       {children}

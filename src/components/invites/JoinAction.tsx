@@ -8,7 +8,7 @@ import { useAction, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
-import { Action, Words } from '../common';
+import { Action, AppText } from '../common';
 import ClashWarning from './ClashWarning';
 
 interface Props {
@@ -29,7 +29,7 @@ export default function JoinAction({ invite }: Props): ReactNode {
   });
   const myLevel = levels?.find(({ sport }) => sport === invite.sport)?.level;
   const refusal = levels && joinRefusal(invite, myLevel, now);
-  if (refusal) return <Words tone="muted">{refusal.reason}</Words>;
+  if (refusal) return <AppText tone="muted">{refusal.reason}</AppText>;
   return (
     <>
       <ClashWarning startsAt={invite.startsAt} match={invite} />

@@ -2,7 +2,7 @@
 import { serviceApi } from '@core/api/service';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
-import { DetailFrame, Panel, Words } from '../common';
+import { DetailFrame, Panel, AppText } from '../common';
 
 interface Props {
   title: string;
@@ -15,16 +15,16 @@ export default function Article({ title, parts }: Props): ReactNode {
     <DetailFrame title={title} source={useServerData(serviceApi.about, {})}>
       {({ operator }) => (
         <>
-          <Words variant="bodyLarge" selectable>
+          <AppText variant="bodyLarge" selectable>
             “We” are {operator.name}, {operator.address}, who run Letcord. Write to us at{' '}
             {operator.email}.
-          </Words>
+          </AppText>
           {Object.entries(parts).map(([heading, paragraphs]) => (
             <Panel key={heading} title={heading}>
               {paragraphs.map((paragraph) => (
-                <Words key={paragraph} selectable>
+                <AppText key={paragraph} selectable>
                   {paragraph}
-                </Words>
+                </AppText>
               ))}
             </Panel>
           ))}

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, TOUCH_SIZE, useColors } from '@/theme';
-import { Words } from '../common';
+import { AppText } from '../common';
 
 interface Props {
   games: string | number;
@@ -23,13 +23,13 @@ export default function GamesBox({ games, look, size = TOUCH_SIZE }: Props): Rea
     <View
       style={[styles.box, { minWidth: size, minHeight: size, backgroundColor: colors[ground] }]}
     >
-      <Words
+      <AppText
         variant={size < TOUCH_SIZE ? 'titleMedium' : 'titleLarge'}
         maxFontSizeMultiplier={1.4}
         style={{ color: colors[ink] }}
       >
         {games}
-      </Words>
+      </AppText>
     </View>
   );
 }

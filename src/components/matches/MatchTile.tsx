@@ -4,7 +4,7 @@ import { outcomeOf, stands } from '@core/matches';
 import noteText from '@iconify-icons/mdi/note-text-outline';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
-import { Glyph, Words } from '../common';
+import { SvgIcon, AppText } from '../common';
 import MatchStatusTag from './MatchStatusTag';
 import ResultTile from './ResultTile';
 
@@ -24,9 +24,9 @@ export default function MatchTile({ match, onPress }: Props): ReactNode {
       onPress={onPress}
       end={
         <>
-          {match.hasNote && <Glyph icon={noteText} size={16} color={colors.onSurfaceVariant} />}
+          {match.hasNote && <SvgIcon icon={noteText} size={16} color={colors.onSurfaceVariant} />}
           {stands(match.status) ? (
-            <Words tone="muted">{match.points ? `+${match.points}` : unranked}</Words>
+            <AppText tone="muted">{match.points ? `+${match.points}` : unranked}</AppText>
           ) : (
             <MatchStatusTag match={match} />
           )}

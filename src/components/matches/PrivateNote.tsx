@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useTask } from '@/hooks';
 import { mayDiscard } from '@/hooks/useLeaveGuard';
 import { space } from '@/theme';
-import { Action, Glyph, Panel, Row, Sheet, TextField, Words } from '../common';
+import { Action, SvgIcon, Panel, Row, Sheet, TextField, AppText } from '../common';
 
 interface Props {
   note: string;
@@ -31,10 +31,10 @@ export default function PrivateNote({ note, save }: Props): ReactNode {
         style={styles.panel}
       >
         <Row gap="md">
-          <Glyph icon={noteEdit} />
-          <Words grow tone={note ? 'plain' : 'muted'}>
+          <SvgIcon icon={noteEdit} />
+          <AppText grow tone={note ? 'plain' : 'muted'}>
             {note || 'Add a private note'}
-          </Words>
+          </AppText>
         </Row>
       </Panel>
       {typed !== null && (

@@ -2,7 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import { useState, type ReactNode } from 'react';
 import type { ResultAnswers } from '@/services/matches/matchDraft';
-import { Action, Sheet, Words } from '../common';
+import { Action, Sheet, AppText } from '../common';
 
 interface Props {
   question: Question | null;
@@ -33,7 +33,7 @@ export default function ResultQuestion({ question, onAnswer, onClose }: Props): 
   const { title, yes, no } = WORDS[field];
   return (
     <Sheet title={title} isOpen={question !== null} onClose={onClose}>
-      <Words>{reason}</Words>
+      <AppText>{reason}</AppText>
       <Action label={yes} onPress={() => onAnswer({ [field]: true })} />
       <Action kind="outline" label={no} onPress={() => onAnswer({ [field]: false })} />
     </Sheet>

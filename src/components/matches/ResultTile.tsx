@@ -9,7 +9,7 @@ import { callName, dotted, formatDayPlayed } from '@/services/format';
 import type { ReadyMatch } from '@/services/matches/matchDraft';
 import { formatSide } from '@/services/matches/words';
 import { radius, space, useColors } from '@/theme';
-import { Column, Panel, Row, Words } from '../common';
+import { Column, Panel, Row, AppText } from '../common';
 
 interface Props {
   match: Pick<ReadyMatch, 'sport' | 'playedOn' | 'partner' | 'opponents' | 'score'>;
@@ -44,26 +44,26 @@ export default function ResultTile({
           aria-label={outcome ? OUTCOME_NAMES[outcome] : 'No win or loss'}
           style={[styles.mark, { backgroundColor: hasWon ? colors.ball : colors.surfaceVariant }]}
         >
-          <Words variant="labelLarge" style={hasWon && { color: colors.onBall }}>
+          <AppText variant="labelLarge" style={hasWon && { color: colors.onBall }}>
             {outcome ? OUTCOME_NAMES[outcome][0] : '–'}
-          </Words>
+          </AppText>
         </View>
         <Column grow>
           <Row wrap style={styles.headline}>
-            <Words variant="titleMedium" numberOfLines={2} style={styles.names}>
+            <AppText variant="titleMedium" numberOfLines={2} style={styles.names}>
               {formatSide(match.opponents)}
-            </Words>
-            <Words variant="titleMedium">{writeScore(match.score).replaceAll(' ', EN_SPACE)}</Words>
+            </AppText>
+            <AppText variant="titleMedium">{writeScore(match.score).replaceAll(' ', EN_SPACE)}</AppText>
           </Row>
           <Row>
-            <Words tone="muted" numberOfLines={2} grow>
+            <AppText tone="muted" numberOfLines={2} grow>
               {dotted(
                 formatDayPlayed(match.playedOn, city.timeZone),
                 match.sport !== sports[0] && SPORT_NAMES[match.sport],
                 match.partner && `with ${callName(match.partner)}`,
                 place,
               )}
-            </Words>
+            </AppText>
             {end}
           </Row>
         </Column>

@@ -15,7 +15,7 @@ import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import { FieldMessage, Panel, Tappable, Words } from '../common';
+import { FieldMessage, Panel, Tappable, AppText } from '../common';
 import GamesBox from './GamesBox';
 import SideLine from './SideLine';
 import WinnerTag from './WinnerTag';
@@ -74,9 +74,9 @@ export default function ScoreCells({
           side={side}
           players={
             renderPlayers?.(side) ?? [
-              <Words key={side} variant="titleMedium" numberOfLines={2} style={styles.name}>
+              <AppText key={side} variant="titleMedium" numberOfLines={2} style={styles.name}>
                 {names[side]}
-              </Words>,
+              </AppText>,
             ]
           }
           tag={winner === side && <WinnerTag />}

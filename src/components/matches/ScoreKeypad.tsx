@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useHardwareKeys } from '@/hooks/useHardwareKeys';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
-import { Glyph, Row, Tappable, Words } from '../common';
+import { SvgIcon, Row, Tappable, AppText } from '../common';
 
 interface Props {
   draft: ScoreDraft;
@@ -55,15 +55,15 @@ export default function ScoreKeypad({ draft, onChange }: Props): ReactNode {
               style={[styles.key, { backgroundColor: colors.surface }]}
             >
               {key === 'Erase' ? (
-                <Glyph icon={backspace} size={22} />
+                <SvgIcon icon={backspace} size={22} />
               ) : (
-                <Words
+                <AppText
                   variant={key === 'Next' ? 'titleSmall' : 'titleLarge'}
                   maxFontSizeMultiplier={1.3}
                   selectable={false}
                 >
                   {key}
-                </Words>
+                </AppText>
               )}
             </Tappable>
           ))}

@@ -7,7 +7,7 @@ import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { dotted } from '@/services/format';
-import { Column, Panel, Row, Tag, Words } from '../common';
+import { Column, Panel, Row, Tag, AppText } from '../common';
 import LevelOffer from './LevelOffer';
 
 interface Props extends SportRecord {
@@ -41,22 +41,22 @@ export default function SportRecordPanel({
       <Row wrap>
         {figures.map(([label, value]) => (
           <Column key={label} accessible style={styles.figure}>
-            <Words variant="headlineSmall">{value}</Words>
-            <Words tone="muted">{label}</Words>
+            <AppText variant="headlineSmall">{value}</AppText>
+            <AppText tone="muted">{label}</AppText>
           </Column>
         ))}
       </Row>
-      <Words variant="bodySmall" tone="muted">
+      <AppText variant="bodySmall" tone="muted">
         {formatCertainty(measured)}
-      </Words>
+      </AppText>
       {isMine && measured?.suggestion ? (
         <LevelOffer sport={sport} level={measured.suggestion} selfRated={selfRated} />
       ) : null}
       {placings.map(({ discipline, position, points }) => (
         <Row key={discipline}>
-          <Words variant="titleSmall" grow>
+          <AppText variant="titleSmall" grow>
             {dotted(`${DISCIPLINE_NAMES[discipline]} #${position}`, `${points} pts`)}
-          </Words>
+          </AppText>
           <Tag tone="mint" label={`Class ${classForPoints(points)}`} />
         </Row>
       ))}

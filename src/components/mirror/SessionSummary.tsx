@@ -2,7 +2,7 @@ import type { MirrorSession } from '@core/api/mirror';
 import { durationMs } from '@core/mirror/session';
 import { countByType, longestRally, STROKE_TYPES } from '@core/mirror/strokes';
 import type { ReactNode } from 'react';
-import { Callout, Column, Meter, Panel, Row, StatTiles, Words } from '@/components/common';
+import { Callout, Column, Meter, Panel, Row, StatTiles, AppText } from '@/components/common';
 import { useAccount } from '@/hooks';
 import { dotted, formatTime, formatWhen } from '@/services/format';
 import { formatDuration, STROKE_NAMES } from '@/services/mirror/words';
@@ -36,10 +36,10 @@ export default function SessionSummary({ session }: Props): ReactNode {
           return (
             <Column key={type} gap="xs">
               <Row>
-                <Words grow>{STROKE_NAMES[type]}</Words>
-                <Words variant="labelLarge">
+                <AppText grow>{STROKE_NAMES[type]}</AppText>
+                <AppText variant="labelLarge">
                   {dotted(String(counts[type]), `${Math.round(100 * share)}%`)}
-                </Words>
+                </AppText>
               </Row>
               <Meter label={STROKE_NAMES[type]} share={share} />
             </Column>
@@ -54,10 +54,10 @@ export default function SessionSummary({ session }: Props): ReactNode {
           ends={[formatTime(startedAt, timeZone), formatTime(endedAt, timeZone)]}
         />
       </Panel>
-      <Words tone="muted">
+      <AppText tone="muted">
         A rally counts your own strokes, and a smash counts as a serve.
         {micGaps > 0 && ' The camera kept counting while the microphone was out.'}
-      </Words>
+      </AppText>
     </>
   );
 }

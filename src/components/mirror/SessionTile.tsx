@@ -5,7 +5,7 @@ import { counted } from '@core/text';
 import { sum } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, ItemRow, Panel, Row, Tag, Words } from '@/components/common';
+import { Column, ItemRow, Panel, Row, Tag, AppText } from '@/components/common';
 import { useAccount } from '@/hooks';
 import { dotted, formatWhen } from '@/services/format';
 import { formatDuration, STROKE_NAMES } from '@/services/mirror/words';
@@ -29,12 +29,12 @@ export default function SessionTile({ line, state, onPress }: Props): ReactNode 
       <Row gap="xs" wrap>
         {STROKE_TYPES.map((type) => (
           <Column key={type} style={styles.count}>
-            <Words variant="titleMedium" tone="accent">
+            <AppText variant="titleMedium" tone="accent">
               {line.counts[type]}
-            </Words>
-            <Words variant="bodySmall" tone="muted">
+            </AppText>
+            <AppText variant="bodySmall" tone="muted">
               {STROKE_NAMES[type]}
-            </Words>
+            </AppText>
           </Column>
         ))}
       </Row>

@@ -4,7 +4,7 @@ import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Column, Row, Words } from '@/components/common';
+import { Column, Row, AppText } from '@/components/common';
 import { STROKE_NAMES } from '@/services/mirror/words';
 import { space, useColors } from '@/theme';
 
@@ -36,8 +36,8 @@ export default function StrokeTimeline({ strokes, from, to, ends }: Props): Reac
         return (
           <Row key={type} accessible role="img" aria-label={counted(played.length, type)}>
             <Row gap="xs" style={{ width }}>
-              <Words grow>{STROKE_NAMES[type]}</Words>
-              <Words variant="labelLarge">{played.length}</Words>
+              <AppText grow>{STROKE_NAMES[type]}</AppText>
+              <AppText variant="labelLarge">{played.length}</AppText>
             </Row>
             <View style={[styles.lane, { backgroundColor: colors.surfaceVariant }]}>
               <Svg
@@ -58,9 +58,9 @@ export default function StrokeTimeline({ strokes, from, to, ends }: Props): Reac
       })}
       <Row style={[styles.ends, { marginLeft: width + space.sm }]}>
         {ends.map((end, index) => (
-          <Words key={index} variant="bodySmall" tone="muted">
+          <AppText key={index} variant="bodySmall" tone="muted">
             {end}
-          </Words>
+          </AppText>
         ))}
       </Row>
     </Column>

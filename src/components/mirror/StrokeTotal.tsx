@@ -2,7 +2,7 @@
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, CourtBanner, Tag, Words } from '@/components/common';
+import { Column, CourtBanner, Tag, AppText } from '@/components/common';
 import { radius, space, useColors } from '@/theme';
 
 interface Props {
@@ -15,14 +15,14 @@ export default function StrokeTotal({ count, detail, tag }: Props): ReactNode {
   const colors = useColors();
   return (
     <CourtBanner role="group" aria-label={counted(count, 'stroke')} style={styles.banner}>
-      <Words variant="displayMedium" aria-live="polite" style={{ color: colors.ball }}>
+      <AppText variant="displayMedium" aria-live="polite" style={{ color: colors.ball }}>
         {count}
-      </Words>
+      </AppText>
       <Column grow>
-        <Words variant="titleMedium" tone="onCourt">
+        <AppText variant="titleMedium" tone="onCourt">
           {count === 1 ? 'stroke' : 'strokes'}
-        </Words>
-        <Words tone="onCourtMuted">{detail}</Words>
+        </AppText>
+        <AppText tone="onCourtMuted">{detail}</AppText>
       </Column>
       {tag ? <Tag tone="ball" label={tag} /> : null}
     </CourtBanner>

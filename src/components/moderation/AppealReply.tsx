@@ -3,7 +3,7 @@ import type { Appeal } from '@core/api/appeals';
 import { moderationApi } from '@core/api/moderation';
 import type { ReactNode } from 'react';
 import { call } from '@/services/api/client';
-import { Callout, Words } from '../common';
+import { Callout, AppText } from '../common';
 import Decision from './Decision';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 export default function AppealReply({ appeal: { id, text, answer, version } }: Props): ReactNode {
   return (
     <>
-      <Words selectable>{text}</Words>
+      <AppText selectable>{text}</AppText>
       {answer ? (
         <Callout tone="mint" text={`Answered: ${answer}`} />
       ) : (

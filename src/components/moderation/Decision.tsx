@@ -3,7 +3,7 @@ import { reasonForm } from '@core/api/moderation';
 import { useState, type ReactNode } from 'react';
 import { useServerForm } from '@/hooks';
 import { toast } from '@/stores/prompts';
-import { Action, FormText, Sheet, SubmitAction, Words, type ActionProps } from '../common';
+import { Action, FormText, Sheet, SubmitAction, AppText, type ActionProps } from '../common';
 
 interface Props extends Pick<ActionProps, 'label' | 'kind'> {
   effect: string;
@@ -43,7 +43,7 @@ export default function Decision({
     <>
       {opener(open)}
       <Sheet title={label} isOpen={isOpen} onClose={() => setOpen(false)}>
-        <Words>{effect}</Words>
+        <AppText>{effect}</AppText>
         {children}
         <FormText
           control={form.control}

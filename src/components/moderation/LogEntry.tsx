@@ -3,7 +3,7 @@ import type { LoggedAction } from '@core/api/moderation';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatWhen } from '@/services/format';
-import { Column, Panel, Words } from '../common';
+import { Column, Panel, AppText } from '../common';
 
 interface Props {
   action: LoggedAction;
@@ -16,11 +16,11 @@ export default function LogEntry({
   return (
     <Panel>
       <Column gap="xs">
-        <Words variant="titleMedium">{text}</Words>
-        {note ? <Words>{note}</Words> : null}
-        <Words variant="bodySmall" tone="muted">
+        <AppText variant="titleMedium">{text}</AppText>
+        {note ? <AppText>{note}</AppText> : null}
+        <AppText variant="bodySmall" tone="muted">
           {dotted(operatorName ?? 'Server command', when)}
-        </Words>
+        </AppText>
       </Column>
     </Panel>
   );

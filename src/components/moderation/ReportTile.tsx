@@ -2,7 +2,7 @@
 import type { ReportSummary } from '@core/api/moderation';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Panel, Words } from '../common';
+import { Panel, AppText } from '../common';
 import ReportHeadline from './ReportHeadline';
 
 interface Props {
@@ -14,7 +14,7 @@ export default function ReportTile({ report }: Props): ReactNode {
   return (
     <Panel onPress={() => navigation.navigate('ReportCase', { id: report.id })}>
       <ReportHeadline report={report} />
-      {report.excerpt ? <Words numberOfLines={2}>“{report.excerpt}”</Words> : null}
+      {report.excerpt ? <AppText numberOfLines={2}>“{report.excerpt}”</AppText> : null}
     </Panel>
   );
 }

@@ -9,7 +9,7 @@ import { openPath } from '@/navigation/openPath';
 import { formatWhen } from '@/services/format';
 import { formatNotice } from '@/services/invites/words';
 import { radius, space, useColors } from '@/theme';
-import { Column, Glyph, Panel, Portrait, Tag, Words } from '../common';
+import { Column, SvgIcon, Panel, Portrait, Tag, AppText } from '../common';
 
 interface Props {
   notice: Notice;
@@ -25,14 +25,14 @@ export default function NoticeTile({ notice, isNew }: Props): ReactNode {
         <Portrait person={notice.actor} />
       ) : (
         <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
-          <Glyph icon={notice.isReminder ? alarm : tennisBall} color={colors.primary} />
+          <SvgIcon icon={notice.isReminder ? alarm : tennisBall} color={colors.primary} />
         </View>
       )}
       <Column grow gap="xs">
-        <Words variant={isNew ? 'titleSmall' : 'bodyMedium'}>{formatNotice(notice)}</Words>
-        <Words variant="bodySmall" tone="muted">
+        <AppText variant={isNew ? 'titleSmall' : 'bodyMedium'}>{formatNotice(notice)}</AppText>
+        <AppText variant="bodySmall" tone="muted">
           {formatWhen(notice.at, city.timeZone)}
-        </Words>
+        </AppText>
       </Column>
       {isNew && <Tag label="New" tone="ball" />}
     </Panel>

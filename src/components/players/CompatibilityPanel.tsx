@@ -3,7 +3,7 @@ import type { PlayProfile } from '@core/api/profile';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import { compatibility, RADAR_WEIGHTS, wholePoints } from '@core/radar';
 import type { ReactNode } from 'react';
-import { Column, ItemRow, Meter, Panel, Row, Words } from '../common';
+import { Column, ItemRow, Meter, Panel, Row, AppText } from '../common';
 import ScoreRing from './ScoreRing';
 
 interface Props {
@@ -39,10 +39,10 @@ export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Prop
       {breakdown.map(({ part, points, text }, index) => (
         <Column key={part} gap="xs">
           <Row>
-            <Words grow>{text}</Words>
-            <Words tone="muted">
+            <AppText grow>{text}</AppText>
+            <AppText tone="muted">
               {shown[index]} of {RADAR_WEIGHTS[part]}
-            </Words>
+            </AppText>
           </Row>
           <Meter label={text} share={points / RADAR_WEIGHTS[part]} />
         </Column>

@@ -10,7 +10,7 @@ import { differenceBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useDebounced, useServerData } from '@/hooks';
 import { formatTraits } from '@/services/format';
-import { Heading, ItemRow, Panel, SearchField, Sheet, Waiting, Words } from '../common';
+import { Heading, ItemRow, Panel, SearchField, Sheet, Waiting, AppText } from '../common';
 
 interface Props {
   title: string;
@@ -84,7 +84,7 @@ function Candidates({
     <>
       <SearchField label="Search by name" value={typed} onChange={setTyped} />
       {allowsGuest && name === '' && (
-        <Words tone="muted">No account? Type their name to add a guest.</Words>
+        <AppText tone="muted">No account? Type their name to add a guest.</AppText>
       )}
       {suggestions && suggested.length > 0 && (
         <>
@@ -145,9 +145,9 @@ function Candidates({
       )}
       {!found.data && <Waiting source={found} />}
       {found.data && suggested.length + others.length + unlisted.length === 0 && (
-        <Words tone="muted">
+        <AppText tone="muted">
           {trip ? `No member in ${trip.cityName} matches.` : 'No player of your city matches.'}
-        </Words>
+        </AppText>
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount, useDebounced, useServerList } from '@/hooks';
 import { useShownContest } from '@/hooks/useShownContest';
 import VisitorsRow from './VisitorsRow';
-import { Column, ListFrame, Row, SearchField, Tag, type PlacardProps } from '../common';
+import { Column, ListFrame, Row, SearchField, Tag, type StatusMessageProps } from '../common';
 import type { PlayerListProps } from './listProps';
 import MemberTag from '../profile/MemberTag';
 import PartnerTile from './PartnerTile';
@@ -27,7 +27,7 @@ export default function PlayerSearchList({ header, picked, onPick }: PlayerListP
     slots: slots.map(({ weekday, startHour, endHour }) => `${weekday}-${startHour}-${endHour}`),
   };
   const emptyCity = useEmptyCity(sport);
-  const noneMatch: PlacardProps = {
+  const noneMatch: StatusMessageProps = {
     icon: accountSearch,
     title: 'Nobody matches that',
     message: 'Try a wider level range, or more times.',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '@/theme';
-import { Words } from '../common';
+import { AppText } from '../common';
 
 interface Props {
   score: number;
@@ -26,9 +26,9 @@ export default function ScoreRing({ score }: Props): ReactNode {
           strokeDasharray={[(ROUND * score) / 100, ROUND]}
         />
       </Svg>
-      <Words variant="titleMedium" allowFontScaling={false}>
+      <AppText variant="titleMedium" allowFontScaling={false}>
         {Math.round(score)}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { passwordCheck } from '@core/api/privacy';
 import type { ReactNode } from 'react';
 import { useServerForm } from '@/hooks';
 import { ask } from '@/stores/prompts';
-import { Callout, Panel, SubmitAction, Words } from '../common';
+import { Callout, Panel, SubmitAction, AppText } from '../common';
 import PasswordField from './PasswordField';
 
 interface Props {
@@ -29,17 +29,17 @@ export default function DeletionForm({ whose, warnings = [], remove }: Props): R
         <Callout key={warning} tone="caution" text={warning} />
       ))}
       <Panel title="What goes">
-        <Words>
+        <AppText>
           The profile, photos, contacts, chats, invites, notes, points, health data and court mirror
           sessions. The e-mail or phone number is free to sign up again.
-        </Words>
+        </AppText>
       </Panel>
       <Panel title="What stays, as “Former user”">
-        <Words>
+        <AppText>
           Confirmed matches, places in draws and the stars of reviews, so that opponents keep their
           points. Names given to courts, events and groups stay too. Reported words are kept without
           a name until the report is closed.
-        </Words>
+        </AppText>
       </Panel>
       <PasswordField form={form} />
       <SubmitAction form={form} kind="danger" label="Delete account" />

@@ -2,7 +2,7 @@
 import type { PlayProfile } from '@core/api/profile';
 import { GOAL_NAMES, PACE_NAMES, SPORT_NAMES, STYLE_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
-import { ChipChoices, Column, optionsFrom, Panel, Words } from '../common';
+import { ChipChoices, Column, optionsFrom, Panel, AppText } from '../common';
 import { LEVEL_DESCRIPTIONS } from './levelDescriptions';
 import LevelStepper from './LevelStepper';
 import WeekGrid from './WeekGrid';
@@ -29,7 +29,7 @@ export default function PlayFields({ value, onChange }: Props): ReactNode {
                 })
               }
             />
-            <Words tone="muted">{LEVEL_DESCRIPTIONS[level]}</Words>
+            <AppText tone="muted">{LEVEL_DESCRIPTIONS[level]}</AppText>
           </Column>
         ))}
       </Panel>

@@ -1,7 +1,7 @@
 /** The photo and name at the top of a profile. */
 import type { Person } from '@core/api/fields';
 import type { ReactNode } from 'react';
-import { Column, Portrait, Row, Words } from '../common';
+import { Column, Portrait, Row, AppText } from '../common';
 import MemberTag from './MemberTag';
 
 interface Props {
@@ -14,8 +14,8 @@ export default function ProfileHero({ person, detail }: Props): ReactNode {
     <Row gap="lg">
       <Portrait person={person} size={80} />
       <Column gap="xs" grow>
-        <Words variant="titleLarge">{person.name}</Words>
-        <Words tone="muted">{detail}</Words>
+        <AppText variant="titleLarge">{person.name}</AppText>
+        <AppText tone="muted">{detail}</AppText>
         {person.isMember && (
           <Row>
             <MemberTag />

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatHour, formatWeekday } from '@/services/format';
 import { radius, TOUCH_SIZE, useColors } from '@/theme';
-import { Glyph, Tappable, Words } from '../common';
+import { SvgIcon, Tappable, AppText } from '../common';
 
 interface Props {
   slots: Slot[];
@@ -57,7 +57,7 @@ function Block({ block, slots, onChange, comparedWith = [] }: Props & { block: S
       ]}
     >
       {isFree && (
-        <Glyph
+        <SvgIcon
           icon={isShared ? star : check}
           size={16}
           color={isShared ? colors.onBall : colors.onPrimary}
@@ -94,7 +94,7 @@ export default function WeekGrid(props: Props): ReactNode {
       <View style={styles.line}>
         <View style={styles.day} />
         {BLOCK_STARTS.map((hour) => (
-          <Words
+          <AppText
             key={hour}
             variant="labelSmall"
             tone="muted"
@@ -103,19 +103,19 @@ export default function WeekGrid(props: Props): ReactNode {
             style={styles.hour}
           >
             {formatHour(hour)}
-          </Words>
+          </AppText>
         ))}
       </View>
       {weekdaysInOrder().map((weekday) => (
         <View key={weekday} style={styles.line}>
-          <Words
+          <AppText
             variant="labelMedium"
             maxFontSizeMultiplier={1.2}
             numberOfLines={1}
             style={styles.day}
           >
             {formatWeekday(weekday)}
-          </Words>
+          </AppText>
           {BLOCK_STARTS.map((startHour) => (
             <Block
               key={startHour}

@@ -5,7 +5,7 @@ import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
-import { Column, Meter, Panel, Row, Tag, Words } from '../common';
+import { Column, Meter, Panel, Row, Tag, AppText } from '../common';
 
 interface Props {
   mine: Placing | null;
@@ -31,22 +31,22 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
     <Panel role="region" aria-label="Your position" style={styles.panel}>
       <Row>
         <Column grow>
-          <Words tone="muted">
+          <AppText tone="muted">
             {season
               ? `Your ${season} position in ${rankingName}`
               : `Your position in ${rankingName}`}
-          </Words>
-          <Words variant={mine ? 'displaySmall' : 'headlineSmall'}>
+          </AppText>
+          <AppText variant={mine ? 'displaySmall' : 'headlineSmall'}>
             {mine ? `#${mine.position}` : 'Not ranked yet'}
-          </Words>
+          </AppText>
         </Column>
         <Column gap="xs" style={styles.points}>
           {!season && <Tag tone="ball" label={`Class ${classForPoints(points)}`} />}
-          <Words variant="titleLarge">{`${points} pts`}</Words>
+          <AppText variant="titleLarge">{`${points} pts`}</AppText>
         </Column>
       </Row>
       {!season && <Meter label="Way to the next class" share={climb?.share ?? 1} />}
-      <Words tone="muted">{season ? SEASON_RULE : nextStep}</Words>
+      <AppText tone="muted">{season ? SEASON_RULE : nextStep}</AppText>
     </Panel>
   );
 }

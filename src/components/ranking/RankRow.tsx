@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
-import { Column, Portrait, Tappable, Words } from '../common';
+import { Column, Portrait, Tappable, AppText } from '../common';
 
 interface Props {
   entry: RankedPlayer;
@@ -32,19 +32,19 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
         onPress={() => player.id && onOpen(player.id)}
         style={[styles.row, isMe && { backgroundColor: colors.primaryContainer }]}
       >
-        <Words variant="titleSmall" centred style={styles.position}>
+        <AppText variant="titleSmall" centred style={styles.position}>
           {position}
-        </Words>
+        </AppText>
         <Portrait person={player} size={36} />
         <Column grow>
-          <Words variant="titleMedium" numberOfLines={1}>
+          <AppText variant="titleMedium" numberOfLines={1}>
             {isMe ? 'You' : player.name}
-          </Words>
-          <Words variant="bodySmall" tone="muted">
+          </AppText>
+          <AppText variant="bodySmall" tone="muted">
             {dotted(`${won} won`, `${lost} lost`)}
-          </Words>
+          </AppText>
         </Column>
-        <Words variant="titleMedium">{points}</Words>
+        <AppText variant="titleMedium">{points}</AppText>
       </Tappable>
     </View>
   );

@@ -3,7 +3,7 @@ import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Placard } from '../common';
+import { StatusMessage } from '../common';
 
 export default function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactNode {
   // A browser would reopen the broken screen from its address.
@@ -11,7 +11,7 @@ export default function CrashNotice({ resetErrorBoundary }: FallbackProps): Reac
     Platform.OS === 'web' ? window.location.assign('/') : resetErrorBoundary();
   return (
     <View style={styles.screen}>
-      <Placard
+      <StatusMessage
         icon={tennisBall}
         title="That one went into the net"
         message="Something broke on this screen. Your matches and messages are safe."

@@ -6,7 +6,7 @@ import { useAccount } from '@/hooks';
 import { shownContest } from '@/hooks/useShownContest';
 import { openLog } from '@/services/matches/openLog';
 import { COLUMN_WIDTH, space, useColors } from '@/theme';
-import { Tappable, Words } from '../common';
+import { Tappable, AppText } from '../common';
 import BallButton from './BallButton';
 import NetDrawing from './NetDrawing';
 
@@ -44,14 +44,14 @@ export default function NetFooter({
                 style={styles.tab}
               >
                 {descriptors[key].options.tabBarIcon?.({ focused, color, size: 24 })}
-                <Words
+                <AppText
                   variant="labelSmall"
                   maxFontSizeMultiplier={1.2}
                   numberOfLines={1}
                   style={{ color }}
                 >
                   {name}
-                </Words>
+                </AppText>
               </Tappable>
             );
           })}

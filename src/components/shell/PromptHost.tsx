@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { usePrompts } from '@/stores/prompts';
 import { radius, space, useColors } from '@/theme';
-import { Action, Panel, Row, ToastBar, Words } from '../common';
+import { Action, Panel, Row, ToastBar, AppText } from '../common';
 
 export default function PromptHost(): ReactNode {
   const colors = useColors();
@@ -20,10 +20,10 @@ export default function PromptHost(): ReactNode {
         >
           <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
             <Panel style={styles.dialog}>
-              <Words variant="titleLarge" role="heading" aria-level={2}>
+              <AppText variant="titleLarge" role="heading" aria-level={2}>
                 {question.title}
-              </Words>
-              {question.message ? <Words tone="muted">{question.message}</Words> : null}
+              </AppText>
+              {question.message ? <AppText tone="muted">{question.message}</AppText> : null}
               <Row wrap style={styles.answers}>
                 <Action
                   kind="quiet"

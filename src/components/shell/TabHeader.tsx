@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '@/hooks';
 import { space, useColors } from '@/theme';
 import ChatsButton from '../chat/ChatsButton';
-import { Column, CourtBanner, Glyph, Row, Words } from '../common';
+import { Column, CourtBanner, SvgIcon, Row, AppText } from '../common';
 import InboxButtons from '../invites/InboxButtons';
 
 interface Props {
@@ -27,12 +27,12 @@ export default function TabHeader({ title, children }: Props): ReactNode {
       <Row style={styles.line}>
         <Column grow>
           <Row gap="xs">
-            <Glyph icon={mapMarker} size={14} color={colors.onCourtMuted} />
-            <Words tone="onCourtMuted" numberOfLines={1} grow>
+            <SvgIcon icon={mapMarker} size={14} color={colors.onCourtMuted} />
+            <AppText tone="onCourtMuted" numberOfLines={1} grow>
               {city.name}
-            </Words>
+            </AppText>
           </Row>
-          <Words
+          <AppText
             variant={title.length > 8 ? 'headlineSmall' : 'headlineMedium'}
             tone="onCourt"
             role="heading"
@@ -42,7 +42,7 @@ export default function TabHeader({ title, children }: Props): ReactNode {
             style={styles.title}
           >
             {title}
-          </Words>
+          </AppText>
         </Column>
         <InboxButtons />
         <ChatsButton />

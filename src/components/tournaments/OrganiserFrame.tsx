@@ -3,7 +3,7 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { EditFrame, PageFrame, Placard } from '../common';
+import { EditFrame, PageFrame, StatusMessage } from '../common';
 import { useTournament } from '@/hooks/tournaments/useTournament';
 
 interface Props {
@@ -21,7 +21,7 @@ export default function OrganiserFrame({ title, id, children }: Props): ReactNod
           children(event)
         ) : (
           <PageFrame title={title}>
-            <Placard
+            <StatusMessage
               icon={lockOutline}
               title="Only the organiser can do this"
               action={{

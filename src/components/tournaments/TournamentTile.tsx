@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { dotted, formatDayWith } from '@/services/format';
 import { formatEventDays, formatFee, formatPlaces } from '@/services/tournaments/words';
 import { radius, space, useColors } from '@/theme';
-import { Column, Panel, Row, Tag, Words } from '../common';
+import { Column, Panel, Row, Tag, AppText } from '../common';
 
 interface Props {
   tournament: TournamentSummary;
@@ -25,18 +25,18 @@ export default function TournamentTile({ tournament: event, children }: Props): 
     <Panel onPress={() => navigation.navigate('Tournament', { id: event.id })}>
       <Row gap="md" style={styles.top}>
         <Column aria-hidden style={[styles.leaf, { backgroundColor: colors.primaryContainer }]}>
-          <Words variant="titleLarge">{formatDayWith(event.startDay, { day: 'numeric' })}</Words>
-          <Words variant="labelMedium">{formatDayWith(event.startDay, { month: 'short' })}</Words>
+          <AppText variant="titleLarge">{formatDayWith(event.startDay, { day: 'numeric' })}</AppText>
+          <AppText variant="labelMedium">{formatDayWith(event.startDay, { month: 'short' })}</AppText>
         </Column>
         <Column grow>
-          <Words variant="titleMedium" numberOfLines={2}>
+          <AppText variant="titleMedium" numberOfLines={2}>
             {event.name}
-          </Words>
-          <Words tone="muted">{dotted(kindOfEvent(event), FORMAT_NAMES[event.format])}</Words>
-          <Words tone="muted">{formatEventDays(event)}</Words>
-          <Words tone="muted" numberOfLines={1}>
+          </AppText>
+          <AppText tone="muted">{dotted(kindOfEvent(event), FORMAT_NAMES[event.format])}</AppText>
+          <AppText tone="muted">{formatEventDays(event)}</AppText>
+          <AppText tone="muted" numberOfLines={1}>
             {event.venue}
-          </Words>
+          </AppText>
         </Column>
       </Row>
       <Row wrap>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
-import { Action, ItemRow, Panel, Row, Words } from '../common';
+import { Action, ItemRow, Panel, Row, AppText } from '../common';
 
 interface Props {
   child: Child;
@@ -43,9 +43,9 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
         title={name}
         detail={`Aged ${age}, asks for your approval`}
       />
-      <Words tone="muted">
+      <AppText tone="muted">
         By approving you declare that you are {firstName(name)}’s parent or legal guardian.
-      </Words>
+      </AppText>
       <Row>
         <Action
           grow

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { formatDay } from '@/services/format';
-import { Action, Panel, Row, Words } from '../common';
+import { Action, Panel, Row, AppText } from '../common';
 import ChildRow from './ChildRow';
 
 interface Props {
@@ -33,11 +33,11 @@ export default function ChildTile({ child }: Props): ReactNode {
     <Panel role="group" aria-label={child.name}>
       <ChildRow child={child} />
       {nextBand && (
-        <Words tone="muted">
+        <AppText tone="muted">
           {nextBand.band === 'adult'
             ? `Your access ends on ${formatDay(nextBand.day)}, when ${name} turns 18.`
             : `Moves up to ${BAND_NAMES[nextBand.band]} on ${formatDay(nextBand.day)}.`}
-        </Words>
+        </AppText>
       )}
       <Row>
         {consent === 'revoked' ? (

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useAccount, useServerForm } from '@/hooks';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
-import { FormText, Panel, Placard, SubmitAction } from '../common';
+import { FormText, Panel, StatusMessage, SubmitAction } from '../common';
 
 export default function GuardianWait(): ReactNode {
   const guardianEmail = useAccount().guardianEmail ?? '';
@@ -17,13 +17,13 @@ export default function GuardianWait(): ReactNode {
   return (
     <>
       {guardianEmail ? (
-        <Placard
+        <StatusMessage
           icon={emailFast}
           title="Waiting for your guardian"
           message={`We’ve written to ${guardianEmail}. Letcord opens here by itself once they approve.`}
         />
       ) : (
-        <Placard
+        <StatusMessage
           icon={shieldAccount}
           title="You need a guardian’s approval"
           message="Enter the e-mail of a parent or guardian, and we’ll ask them."

@@ -15,7 +15,7 @@ import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
 import { formatCompany, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { toast } from '@/stores/prompts';
-import { Action, ItemRow, Panel, Row, Tag, Words } from '../common';
+import { Action, ItemRow, Panel, Row, Tag, AppText } from '../common';
 import { BOOKED_TAG, INVITE_TAGS } from '../invites/InviteStatusTag';
 
 interface Props {
@@ -63,7 +63,7 @@ export default function MeetingTile({ invite, child }: Props): ReactNode {
           <Tag label="Late in the evening" tone="caution" />
         )}
       </Row>
-      {note ? <Words>“{note}”</Words> : null}
+      {note ? <AppText>“{note}”</AppText> : null}
       {isComing && !fixture?.isBooked && <CallOffAction invite={invite} child={child} />}
     </Panel>
   );

@@ -5,7 +5,7 @@ import eye from '@iconify-icons/mdi/eye-outline';
 import pause from '@iconify-icons/mdi/pause-circle-outline';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
-import { Glyph, Panel, Row, Words } from '../common';
+import { SvgIcon, Panel, Row, AppText } from '../common';
 
 const SAFEGUARDS = [
   { icon: accountGroup, text: 'Youth only find and chat with other youth accounts.' },
@@ -23,8 +23,8 @@ export default function Safeguards(): ReactNode {
     <Panel title="How youth accounts work">
       {SAFEGUARDS.map(({ icon, text }) => (
         <Row key={text} gap="md">
-          <Glyph icon={icon} color={colors.primary} />
-          <Words grow>{text}</Words>
+          <SvgIcon icon={icon} color={colors.primary} />
+          <AppText grow>{text}</AppText>
         </Row>
       ))}
     </Panel>

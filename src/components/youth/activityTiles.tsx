@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatNearDay, formatWhen } from '@/services/format';
-import { ItemRow, Panel, Words } from '../common';
+import { ItemRow, Panel, AppText } from '../common';
 
 const CONTACT_STATES: Record<ChildContact['state'], string> = {
   connected: 'Connected',
@@ -42,9 +42,9 @@ export function ChildChatTile({ chat, child }: { chat: ChatSummary; child: Child
         detail={last ? formatWhen(last.sentAt, timeZone) : 'No messages'}
       />
       {last && (
-        <Words numberOfLines={2}>
+        <AppText numberOfLines={2}>
           {last.isMine ? firstName(child.name) : other.name}: {last.text || 'Proposed a match'}
-        </Words>
+        </AppText>
       )}
     </Panel>
   );

@@ -1,5 +1,5 @@
 import { clubApi } from '@core/api/club/membership';
-import type { Plan } from '@core/club';
+import type { SubscriptionPlan } from '@core/club';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount, useServerData, useTask, type Runnable } from '..';
@@ -21,8 +21,8 @@ interface Checkout {
   refusal: string | undefined;
   plans: UseQueryResult<PlanOffer[]>;
   /** The plan to offer first: the one held before, if any. */
-  usualPlan: Plan;
-  buy: Runnable<Plan>;
+  usualPlan: SubscriptionPlan;
+  buy: Runnable<SubscriptionPlan>;
   restore: Runnable<void>;
   /** How the last try ended, unless it made a member. */
   outcome: { text: string; tone: Tone } | undefined;
@@ -51,7 +51,7 @@ export function useCheckout(): Checkout {
       queryKey: ['store-plans'],
       queryFn: billing ? () => billing.getPlans() : skipToken,
     }),
-    buy: useTask((plan: Plan) => buyPlan(account.id, plan), {
+    buy: useTask((plan: SubscriptionPlan) => buyPlan(account.id, plan), {
       onFailed,
       onDone(result) {
         setOutcome(undefined);

@@ -3,10 +3,10 @@ import accountGroup from '@iconify-icons/mdi/account-group';
 import { useAccount, useTask } from '..';
 import { usePublicUrl } from '../usePublicUrl';
 import { shareText } from '@/services/device/share';
-import type { PlacardProps } from '@/components/common';
+import type { StatusMessageProps } from '@/components/common';
 
 /** What the first player of a city sees in place of a list. */
-export function useEmptyCity(sport: Sport): PlacardProps {
+export function useEmptyCity(sport: Sport): StatusMessageProps {
   const { city, pool } = useAccount();
   const kind = `${pool === 'youth' ? 'youth ' : ''}${SPORT_NAMES[sport].toLowerCase()}`;
   const publicUrl = usePublicUrl() ?? '';

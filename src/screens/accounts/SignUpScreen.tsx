@@ -20,7 +20,7 @@ import {
   PageFrame,
   Row,
   SubmitAction,
-  Words,
+  AppText,
 } from '@/components/common';
 import { useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -125,15 +125,15 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
         error={errors.sports?.message}
       />
       {age >= ADULT_AGE && (
-        <Words variant="bodySmall" tone="muted">
+        <AppText variant="bodySmall" tone="muted">
           Here only as a guardian, court manager or organiser? Choose none, and you’ll have no
           player profile.
-        </Words>
+        </AppText>
       )}
       <Row gap="xs" wrap>
-        <Words variant="bodySmall" tone="muted">
+        <AppText variant="bodySmall" tone="muted">
           By continuing you accept:
-        </Words>
+        </AppText>
         <Action kind="quiet" label="Terms" onPress={() => navigation.navigate('Terms')} />
         <Action kind="quiet" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
       </Row>

@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Action, Column, CourtBanner, Glyph, Row, Words } from '@/components/common';
+import { Action, Column, CourtBanner, SvgIcon, Row, AppText } from '@/components/common';
 import { space, useColors } from '@/theme';
 import mark from '../../../assets/mark.png';
 
@@ -29,20 +29,20 @@ export default function WelcomeScreen(): ReactNode {
         <SafeAreaView style={styles.content}>
           <Column gap="sm" style={styles.hero}>
             <Image source={mark} accessibilityLabel="" style={styles.mark} />
-            <Words variant="displayMedium" tone="onCourt" role="heading" aria-level={1}>
+            <AppText variant="displayMedium" tone="onCourt" role="heading" aria-level={1}>
               Letcord
-            </Words>
-            <Words variant="bodyLarge" tone="onCourtMuted" centred>
+            </AppText>
+            <AppText variant="bodyLarge" tone="onCourtMuted" centred>
               Tennis, padel and beach tennis, with people near you.
-            </Words>
+            </AppText>
           </Column>
           <Column gap="md">
             {PROMISES.map(({ icon, text }) => (
               <Row key={text} gap="md">
-                <Glyph icon={icon} color={colors.ball} />
-                <Words variant="bodyLarge" tone="onCourt" grow>
+                <SvgIcon icon={icon} color={colors.ball} />
+                <AppText variant="bodyLarge" tone="onCourt" grow>
                   {text}
-                </Words>
+                </AppText>
               </Row>
             ))}
           </Column>

@@ -6,7 +6,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import CardFace from '@/components/club/membership/CardFace';
 import QrCode from '@/components/club/membership/QrCode';
-import { Action, DetailFrame, Words } from '@/components/common';
+import { Action, DetailFrame, AppText } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
 import { describeMembership } from '@/services/format/club';
 
@@ -18,13 +18,13 @@ export default function MemberCardScreen(): ReactNode {
         <>
           <CardFace membership={card}>
             <QrCode text={card.checkUrl} label="The code that a partner scans" />
-            <Words tone="onCourt" centred>
+            <AppText tone="onCourt" centred>
               {describeMembership(card, city.timeZone)}
-            </Words>
+            </AppText>
           </CardFace>
-          <Words tone="muted" centred>
+          <AppText tone="muted" centred>
             {`Show it at a partner’s desk for ${PARTNER_DISCOUNT_PERCENT}% off. They scan it with any phone camera.`}
-          </Words>
+          </AppText>
           <Action
             kind="quiet"
             icon={open}

@@ -4,7 +4,7 @@ import { GRACE_DAYS, PLAN_NAMES } from '@core/club';
 import type { ReactNode } from 'react';
 import { STANDING_BENEFITS } from '@/components/club/benefits';
 import Checkout from '@/components/club/membership/Checkout';
-import { DetailFrame, ItemRow, Panel, Tag, Words } from '@/components/common';
+import { DetailFrame, ItemRow, Panel, Tag, AppText } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
 import { describeMembership, describeWaitingGift } from '@/services/format/club';
 
@@ -29,7 +29,7 @@ export default function MembershipScreen(): ReactNode {
                   )
                 }
               />
-              <Words>
+              <AppText>
                 {membership.giftStartsAt
                   ? describeWaitingGift(
                       membership.giftStartsAt,
@@ -37,15 +37,15 @@ export default function MembershipScreen(): ReactNode {
                       city.timeZone,
                     )
                   : describeMembership(membership, city.timeZone)}
-              </Words>
+              </AppText>
               {isActive && (
-                <Words tone="muted">
+                <AppText tone="muted">
                   {membership.plan
                     ? 'Change or cancel it in your store account’s subscriptions. '
                     : ''}
                   {!membership.giftStartsAt &&
                     `If it runs out, your benefits last ${GRACE_DAYS} more days.`}
-                </Words>
+                </AppText>
               )}
             </Panel>
             {!isActive && <Checkout verb="Renew" />}

@@ -12,7 +12,7 @@ import {
   ItemRow,
   PageFrame,
   Panel,
-  Words,
+  AppText,
 } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
 import { describeMembership } from '@/services/format/club';
@@ -26,12 +26,12 @@ export default function PaywallScreen(): ReactNode {
     <PageFrame title="Join the Club">
       <CourtBanner>
         <ClubMark />
-        <Words variant="headlineSmall" tone="onCourt">
+        <AppText variant="headlineSmall" tone="onCourt">
           Play more, pay less, climb sooner
-        </Words>
-        <Words tone="onCourtMuted">
+        </AppText>
+        <AppText tone="onCourtMuted">
           Partners, courts, tournaments and the ranking stay free. The Club adds the rest.
-        </Words>
+        </AppText>
       </CourtBanner>
       {membership?.state === 'expired' && (
         <Callout tone="caution" text={describeMembership(membership, city.timeZone)} />

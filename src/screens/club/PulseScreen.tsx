@@ -14,10 +14,10 @@ import {
   ItemRow,
   Meter,
   Panel,
-  Placard,
+  StatusMessage,
   Row,
   StatTiles,
-  Words,
+  AppText,
 } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
@@ -37,7 +37,7 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
   const peak = Math.max(...days.map(({ matches }) => matches));
   if (total === 0) {
     return (
-      <Placard
+      <StatusMessage
         icon={pulseIcon}
         title={`A quiet week in ${city.name}`}
         message="No match has been confirmed here in the last seven days."
@@ -64,14 +64,14 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
             isMarked: matches === peak,
           }))}
         />
-        <Words tone="muted">{describeChange(total - matchesTheWeekBefore)}</Words>
+        <AppText tone="muted">{describeChange(total - matchesTheWeekBefore)}</AppText>
       </Panel>
       <Panel title="By sport">
         {sports.map(({ sport, matches }) => (
           <Column key={sport} gap="xs">
             <Row>
-              <Words grow>{SPORT_NAMES[sport]}</Words>
-              <Words tone="muted">{countMatches(matches)}</Words>
+              <AppText grow>{SPORT_NAMES[sport]}</AppText>
+              <AppText tone="muted">{countMatches(matches)}</AppText>
             </Row>
             <Meter label={SPORT_NAMES[sport]} share={matches / total} />
           </Column>

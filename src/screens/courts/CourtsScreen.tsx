@@ -9,7 +9,7 @@ import {
   Row,
   SearchField,
   Segments,
-  type PlacardProps,
+  type StatusMessageProps,
 } from '@/components/common';
 import CityCourtList from '@/components/courts/browse/CityCourtList';
 import CityCourtMap from '@/components/courts/browse/CityCourtMap';
@@ -33,7 +33,7 @@ export default function CourtsScreen({
   const view = route.params?.view === 'map' ? 'map' : 'list';
   const Courts = view === 'map' ? CityCourtMap : CityCourtList;
 
-  const noneMatch: PlacardProps = {
+  const noneMatch: StatusMessageProps = {
     icon: magnify,
     title: 'No court matches that',
     action: {
@@ -44,7 +44,7 @@ export default function CourtsScreen({
       },
     },
   };
-  const noneListed: PlacardProps = {
+  const noneListed: StatusMessageProps = {
     icon: mapMarkerRadius,
     title: `No courts in ${city.name} yet`,
     ...(pool === 'adult'

@@ -4,7 +4,7 @@ import { courtsApi } from '@core/api/courts';
 import { whyUneditable } from '@core/courts';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
-import { EditFrame, PageFrame, Placard } from '@/components/common';
+import { EditFrame, PageFrame, StatusMessage } from '@/components/common';
 import CourtEditor from '@/components/courts/editor/CourtEditor';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,7 +26,7 @@ export default function EditCourtScreen({
         const isPublished = court.status === 'published';
         return reason ? (
           <PageFrame title={TITLE}>
-            <Placard
+            <StatusMessage
               icon={lockOutline}
               title={reason}
               action={{ label: 'See the court', onPress: showCourt }}

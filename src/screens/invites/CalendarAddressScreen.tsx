@@ -7,7 +7,7 @@ import refresh from '@iconify-icons/mdi/refresh';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { Action, Callout, DetailFrame, ItemRow, Panel, Placard, Words } from '@/components/common';
+import { Action, Callout, DetailFrame, ItemRow, Panel, StatusMessage, AppText } from '@/components/common';
 import { useAction, useServerData, useTask } from '@/hooks';
 import { refreshServerData } from '@/services/api/cache';
 import { toast } from '@/stores/prompts';
@@ -37,15 +37,15 @@ function Subscription({ url }: { url: string }): ReactNode {
   return (
     <>
       <Panel title="Your secret address">
-        <Words selectable tone="muted">
+        <AppText selectable tone="muted">
           {url}
-        </Words>
+        </AppText>
         <Action kind="ball" icon={calendarSync} label="Subscribe" onPress={subscribe.run} />
         <Action kind="tonal" icon={contentCopy} label="Copy address" onPress={copy.run} />
-        <Words tone="muted">
+        <AppText tone="muted">
           For Google Calendar, copy it and add a calendar “From URL” on the website. A calendar can
           take up to a day to show a change.
-        </Words>
+        </AppText>
       </Panel>
       <Callout
         tone="caution"
@@ -79,7 +79,7 @@ export default function CalendarAddressScreen(): ReactNode {
         url ? (
           <Subscription url={url} />
         ) : (
-          <Placard
+          <StatusMessage
             icon={calendarSync}
             title="Your matches, in your own calendar"
             message="Subscribe once by a secret address. Matches then appear, move and go by themselves."

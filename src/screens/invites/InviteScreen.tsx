@@ -3,7 +3,7 @@ import { invitesApi, type Invite } from '@core/api/invites';
 import { awaitsMyAnswer, closedRefusal, inviteStatus } from '@core/invites';
 import { hasStarted } from '@core/schedule';
 import type { ReactNode } from 'react';
-import { DetailFrame, Panel, Words } from '@/components/common';
+import { DetailFrame, Panel, AppText } from '@/components/common';
 import ClashWarning from '@/components/invites/ClashWarning';
 import InviteAnswer from '@/components/invites/InviteAnswer';
 import InviteBanner from '@/components/invites/page/InviteBanner';
@@ -46,7 +46,7 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
             <ProposedMove invite={invite} now={now} />
             {invite.note ? (
               <Panel>
-                <Words variant="bodyLarge">“{invite.note}”</Words>
+                <AppText variant="bodyLarge">“{invite.note}”</AppText>
               </Panel>
             ) : null}
             <InvitePlayers invite={invite} now={now} />

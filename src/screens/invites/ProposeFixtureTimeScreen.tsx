@@ -6,7 +6,7 @@ import type { FixtureView } from '@core/tournament';
 import calendarRemove from '@iconify-icons/mdi/calendar-remove-outline';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { EditFrame, PageFrame, Placard, SubmitAction, WaitingFrame } from '@/components/common';
+import { EditFrame, PageFrame, StatusMessage, SubmitAction, WaitingFrame } from '@/components/common';
 import { NO_TIME, timeAndCourtOf, whenAndWhere } from '@/components/invites/compose/drafts';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import FixtureTile from '@/components/tournaments/draw/FixtureTile';
@@ -86,7 +86,7 @@ export default function ProposeFixtureTimeScreen({
   if (opponents.length === 0) {
     return (
       <PageFrame title={TITLE}>
-        <Placard
+        <StatusMessage
           icon={calendarRemove}
           title="This match isn’t yours to arrange"
           action={{ label: 'See the match', onPress: toFixture }}

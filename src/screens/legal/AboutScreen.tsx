@@ -2,7 +2,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CourtBanner, PageFrame, Panel, Words } from '@/components/common';
+import { CourtBanner, PageFrame, Panel, AppText } from '@/components/common';
 import LegalRows from '@/components/legal/LegalRows';
 import { buildConfig } from '@/services/device/buildConfig';
 import { space } from '@/theme';
@@ -13,27 +13,27 @@ export default function AboutScreen(): ReactNode {
     <PageFrame title="About">
       <CourtBanner style={styles.banner}>
         <Image source={mark} accessibilityLabel="" style={styles.mark} />
-        <Words variant="headlineMedium" tone="onCourt">
+        <AppText variant="headlineMedium" tone="onCourt">
           Letcord
-        </Words>
-        <Words tone="onCourtMuted">Version {buildConfig.version}</Words>
+        </AppText>
+        <AppText tone="onCourtMuted">Version {buildConfig.version}</AppText>
       </CourtBanner>
       <Panel>
-        <Words variant="bodyLarge">
+        <AppText variant="bodyLarge">
           Letcord helps amateur tennis, padel and beach tennis players find a partner, a court and a
           tournament, and watch their ranking move.
-        </Words>
-        <Words tone="muted">A let cord is the ball that clips the net and drops over.</Words>
+        </AppText>
+        <AppText tone="muted">A let cord is the ball that clips the net and drops over.</AppText>
       </Panel>
       <Panel tight>
         <LegalRows />
       </Panel>
       <Panel title="Made with">
-        <Words tone="muted">
+        <AppText tone="muted">
           Cities from GeoNames (CC BY 4.0). The Manrope typeface (SIL Open Font License). Material
           Design Icons and MediaPipe’s pose model (Apache 2.0). Strokes learned from Tennis-MoCap,
           by Pulgarin-Giraldo and others (CC BY-SA 3.0).
-        </Words>
+        </AppText>
       </Panel>
     </PageFrame>
   );

@@ -1,7 +1,7 @@
 /** How to reach whoever runs this server. */
 import { serviceApi } from '@core/api/service';
 import type { ReactNode } from 'react';
-import { Callout, ContactButtons, DetailFrame, Panel, Words } from '@/components/common';
+import { Callout, ContactButtons, DetailFrame, Panel, AppText } from '@/components/common';
 import AppealPanel from '@/components/youth/AppealPanel';
 import { useServerData } from '@/hooks';
 import { useSession } from '@/stores/session';
@@ -19,9 +19,9 @@ export default function ContactScreen(): ReactNode {
             />
           )}
           <Panel title={name}>
-            <Words selectable tone="muted">
+            <AppText selectable tone="muted">
               {address}
-            </Words>
+            </AppText>
             <ContactButtons contact={{ email, phone: '' }} subject="Letcord" />
           </Panel>
           <Callout text="If someone is in danger, call the emergency services first." />

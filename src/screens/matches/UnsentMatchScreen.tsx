@@ -1,7 +1,7 @@
 /** A log that the server refused, with all that was typed, to be put right. */
 import checkCircle from '@iconify-icons/mdi/check-circle-outline';
 import { useState, type ReactNode } from 'react';
-import { PageFrame, Placard } from '@/components/common';
+import { PageFrame, StatusMessage } from '@/components/common';
 import MatchComposer from '@/components/matches/log/MatchComposer';
 import { useAfterLogging } from '@/hooks/matches/useAfterLogging';
 import type { ScreenProps } from '@/navigation/types';
@@ -21,7 +21,7 @@ export default function UnsentMatchScreen({ route }: ScreenProps<'UnsentMatch'>)
   if (!item) {
     return (
       <PageFrame title={TITLE}>
-        <Placard icon={checkCircle} title="This match is no longer waiting to be sent." />
+        <StatusMessage icon={checkCircle} title="This match is no longer waiting to be sent." />
       </PageFrame>
     );
   }

@@ -1,6 +1,6 @@
 import camera from '@iconify-icons/mdi/camera-outline';
 import { useEffect, useState, type ReactNode } from 'react';
-import { PageFrame, Placard } from '@/components/common';
+import { PageFrame, StatusMessage } from '@/components/common';
 import LiveSession from '@/components/mirror/live/LiveSession';
 import type { ScreenProps } from '@/navigation/types';
 import { useMirror } from '@/stores/mirror';
@@ -17,7 +17,7 @@ export default function MirrorLiveScreen({ navigation }: ScreenProps<'MirrorLive
   return (
     <PageFrame title="Court mirror">
       {!endedId && (
-        <Placard
+        <StatusMessage
           icon={camera}
           title="No session is running"
           action={{ label: 'New session', onPress: () => navigation.replace('MirrorSetup') }}

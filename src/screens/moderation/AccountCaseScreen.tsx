@@ -10,7 +10,7 @@ import {
   Panel,
   Row,
   Tag,
-  Words,
+  AppText,
 } from '@/components/common';
 import AccountDecisions from '@/components/moderation/AccountDecisions';
 import AppealReply from '@/components/moderation/AppealReply';
@@ -36,7 +36,7 @@ function Identity({ account }: { account: AccountCase }): ReactNode {
           source={imageSource(accountModerationApi.photo, { params: { id } })}
         />
       )}
-      <Words tone="muted">{dotted(`Born ${formatDay(account.birthDate)}`, account.cityName)}</Words>
+      <AppText tone="muted">{dotted(`Born ${formatDay(account.birthDate)}`, account.cityName)}</AppText>
       <Row wrap>
         <StandingTag standing={account.standing} />
         {account.pool === 'youth' && <Tag tone="ball" label="Youth" />}

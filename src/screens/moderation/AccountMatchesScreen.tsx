@@ -2,7 +2,7 @@
 import { accountModerationApi } from '@core/api/moderationAccounts';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactNode } from 'react';
-import { ListFrame, Words } from '@/components/common';
+import { ListFrame, AppText } from '@/components/common';
 import MatchTile from '@/components/matches/MatchTile';
 import Decision from '@/components/moderation/Decision';
 import { SUBJECT_WORDING } from '@/services/moderation/words';
@@ -17,7 +17,7 @@ export default function AccountMatchesScreen({
   return (
     <ListFrame
       title="Their matches"
-      header={<Words tone="muted">Tap a match to void it.</Words>}
+      header={<AppText tone="muted">Tap a match to void it.</AppText>}
       source={useServerList(accountModerationApi.matches, { params, query: {} })}
       keyOf={({ id }) => id}
       renderItem={(match) => (

@@ -2,7 +2,7 @@
 import { moderationApi, type ReportCase } from '@core/api/moderation';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
-import { Column, DetailFrame, Panel, Words } from '@/components/common';
+import { Column, DetailFrame, Panel, AppText } from '@/components/common';
 import CasePhoto from '@/components/moderation/CasePhoto';
 import Decision from '@/components/moderation/Decision';
 import PartyRow from '@/components/moderation/PartyRow';
@@ -47,9 +47,9 @@ export default function ReportCaseScreen({
           <Panel>
             <ReportHeadline report={report} />
             {report.excerpt ? (
-              <Words variant="bodyLarge" selectable>
+              <AppText variant="bodyLarge" selectable>
                 “{report.excerpt}”
-              </Words>
+              </AppText>
             ) : null}
             {report.photoIds.map((photoId, at) => (
               <CasePhoto
@@ -71,20 +71,20 @@ export default function ReportCaseScreen({
             {report.reporter ? (
               <PartyRow party={report.reporter} detail="Sent the report" />
             ) : (
-              <Words tone="muted">
+              <AppText tone="muted">
                 Letcord noticed this by itself. The account’s page lists all of its matches.
-              </Words>
+              </AppText>
             )}
-            {report.details ? <Words selectable>“{report.details}”</Words> : null}
+            {report.details ? <AppText selectable>“{report.details}”</AppText> : null}
           </Panel>
           {report.context.length > 0 && (
             <Panel title="Context">
               {report.context.map(({ label, text, isReported }, index) => (
                 <Column key={index}>
-                  <Words variant="labelLarge" tone={isReported ? 'error' : 'muted'}>
+                  <AppText variant="labelLarge" tone={isReported ? 'error' : 'muted'}>
                     {dotted(label, isReported && 'Reported')}
-                  </Words>
-                  <Words selectable>{text}</Words>
+                  </AppText>
+                  <AppText selectable>{text}</AppText>
                 </Column>
               ))}
             </Panel>

@@ -7,7 +7,7 @@ import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES, usualDiscipline } from '@core/prof
 import type { ContestKind } from '@core/ranking';
 import type { ReactNode } from 'react';
 import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
-import { DetailFrame, Panel, Row, Tag, Words } from '@/components/common';
+import { DetailFrame, Panel, Row, Tag, AppText } from '@/components/common';
 import ContactActions from '@/components/invites/contacts/ContactActions';
 import PlayerRecord from '@/components/matches/PlayerRecord';
 import ClosedProfile from '@/components/chat/ClosedProfile';
@@ -55,7 +55,7 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
                 player.pace && `${PACE_NAMES[player.pace]} pace`,
               )}
             />
-            {player.about ? <Words>{player.about}</Words> : null}
+            {player.about ? <AppText>{player.about}</AppText> : null}
             {player.goals.length > 0 && (
               <Row wrap>
                 {player.goals.map((goal) => (
@@ -76,10 +76,10 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
             {player.availability.length > 0 ? (
               <>
                 <WeekGrid slots={player.availability} comparedWith={mine?.availability} />
-                {mine && <Words tone="muted">A star marks the times when you are free too.</Words>}
+                {mine && <AppText tone="muted">A star marks the times when you are free too.</AppText>}
               </>
             ) : (
-              <Words tone="muted">No times set yet.</Words>
+              <AppText tone="muted">No times set yet.</AppText>
             )}
           </Panel>
         </>

@@ -2,7 +2,7 @@
 import { privacyApi } from '@core/api/privacy';
 import linkOff from '@iconify-icons/mdi/link-off';
 import type { ReactNode } from 'react';
-import { Action, FormText, PageFrame, Placard, SubmitAction, Words } from '@/components/common';
+import { Action, FormText, PageFrame, StatusMessage, SubmitAction, AppText } from '@/components/common';
 import { useServerForm } from '@/hooks';
 import { useFinishSignIn } from '@/hooks/useFinishSignIn';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,7 +26,7 @@ export default function UndoAddressChangeScreen({
   if (!token) {
     return (
       <PageFrame title={TITLE}>
-        <Placard
+        <StatusMessage
           icon={linkOff}
           title="This link is incomplete"
           message="Open the whole link in the message that we sent to your old address."
@@ -37,10 +37,10 @@ export default function UndoAddressChangeScreen({
 
   return (
     <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Undo the change" />}>
-      <Words variant="bodyLarge">
+      <AppText variant="bodyLarge">
         Your account goes back to the address that got this link, and every other device is signed
         out. Whoever moved it knew your password, so choose a new one.
-      </Words>
+      </AppText>
       <FormText
         control={form.control}
         name="newPassword"

@@ -1,7 +1,7 @@
 /** One short step after sign-up, so that the radar has something to match on. */
 import { profileApi, type OwnProfile } from '@core/api/profile';
 import type { ReactNode } from 'react';
-import { EditFrame, PageFrame, SubmitAction, Words } from '@/components/common';
+import { EditFrame, PageFrame, SubmitAction, AppText } from '@/components/common';
 import PhotoEditor from '@/components/profile/PhotoEditor';
 import PlayFields from '@/components/profile/PlayFields';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
@@ -13,9 +13,9 @@ function FirstRunForm({ profile }: { profile: OwnProfile }): ReactNode {
   const { form, value, change } = useProfileForm(profile);
   return (
     <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Start playing" />}>
-      <Words tone="muted">
+      <AppText tone="muted">
         This is how we find partners who suit you. You can change all of it later.
-      </Words>
+      </AppText>
       <PhotoEditor />
       <PlayFields value={value} onChange={change} />
     </PageFrame>

@@ -3,7 +3,7 @@ import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
-import { PageFrame, Placard } from '@/components/common';
+import { PageFrame, StatusMessage } from '@/components/common';
 
 interface Props {
   reason: string;
@@ -21,7 +21,7 @@ export default function ClosedScreen({ reason, needsSport }: Props): ReactNode {
       };
   return (
     <PageFrame title={isTab ? undefined : 'Letcord'}>
-      <Placard icon={tennisBall} title={reason} action={action} />
+      <StatusMessage icon={tennisBall} title={reason} action={action} />
     </PageFrame>
   );
 }

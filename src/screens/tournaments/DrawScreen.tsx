@@ -16,8 +16,8 @@ import {
   DetailFrame,
   ItemRow,
   Panel,
-  Placard,
-  Words,
+  StatusMessage,
+  AppText,
 } from '@/components/common';
 import DrawPreview from '@/components/tournaments/draw/DrawPreview';
 import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
@@ -76,7 +76,7 @@ function DrawMaker({
     >
       {({ entryIds }) =>
         entryIds.length < FEWEST_ENTRANTS ? (
-          <Placard
+          <StatusMessage
             icon={accountGroup}
             title={`A draw needs ${FEWEST_ENTRANTS} confirmed entrants`}
             action={{ label: 'Add entrants', onPress: () => navigation.popTo('Entrants', params) }}
@@ -84,14 +84,14 @@ function DrawMaker({
         ) : (
           <>
             <CourtBanner>
-              <Words variant="titleLarge" tone="onCourt">
+              <AppText variant="titleLarge" tone="onCourt">
                 {countEntrants(entryIds.length, event)}
-              </Words>
+              </AppText>
               <Column gap="xs">
                 {describeDraw(entryIds.length, event).map((sentence) => (
-                  <Words key={sentence} variant="bodyLarge" tone="onCourt">
+                  <AppText key={sentence} variant="bodyLarge" tone="onCourt">
                     {sentence}
-                  </Words>
+                  </AppText>
                 ))}
               </Column>
             </CourtBanner>

@@ -3,7 +3,7 @@ import { FEWEST_ENTRANTS } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import { sortBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { Action, ListFrame, Sheet, Words } from '@/components/common';
+import { Action, ListFrame, Sheet, AppText } from '@/components/common';
 import AddEntrants from '@/components/tournaments/entries/AddEntrants';
 import EntryEditor from '@/components/tournaments/entries/EntryEditor';
 import EntryTile from '@/components/tournaments/entries/EntryTile';
@@ -54,7 +54,7 @@ export default function EntrantsScreen({
           isAdding && (
             <>
               <AddEntrants event={event} />
-              <Words tone="muted">{`${event.entrantCount} of ${event.places} places taken`}</Words>
+              <AppText tone="muted">{`${event.entrantCount} of ${event.places} places taken`}</AppText>
             </>
           )
         }

@@ -3,7 +3,7 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import { involves, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import type { ReactNode } from 'react';
-import { Action, DetailFrame, Placard } from '@/components/common';
+import { Action, DetailFrame, StatusMessage } from '@/components/common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import FixtureSummary from '@/components/tournaments/fixture/FixtureSummary';
 import ResultEditor from '@/components/tournaments/fixture/ResultEditor';
@@ -38,7 +38,7 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
     return (
       <DetailFrame title="Match" source={source}>
         {() => (
-          <Placard
+          <StatusMessage
             icon={scoreboard}
             title="This match isn’t in the draw"
             action={{ label: 'See the event', onPress: toEvent }}

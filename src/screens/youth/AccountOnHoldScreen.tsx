@@ -3,7 +3,7 @@ import { appealsApi } from '@core/api/appeals';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import SignOutAction from '@/components/accounts/SignOutAction';
-import { PageFrame, Panel, Placard } from '@/components/common';
+import { PageFrame, Panel, StatusMessage } from '@/components/common';
 import OwnDataRows from '@/components/privacy/OwnDataRows';
 import AppealPanel from '@/components/youth/AppealPanel';
 import GuardianWait from '@/components/youth/GuardianWait';
@@ -21,7 +21,7 @@ function BlockNotice({ reason }: Props): ReactNode {
   const suspendedFor = useServerData(appealsApi.mine, {}).data?.suspendedFor ?? undefined;
   return (
     <>
-      <Placard
+      <StatusMessage
         icon={lockOutline}
         title={reason}
         message={standing === 'age_mismatch' ? AGE_ADVICE : suspendedFor}

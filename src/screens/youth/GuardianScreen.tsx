@@ -4,10 +4,10 @@ import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { Action, DetailFrame, Heading, PageFrame, Placard } from '@/components/common';
+import { Action, DetailFrame, Heading, PageFrame, StatusMessage } from '@/components/common';
 import ApprovalPanel from '@/components/youth/ApprovalPanel';
 import ChildTile from '@/components/youth/ChildTile';
-import ErrandPanel from '@/components/youth/ErrandPanel';
+import ChildRequestPanel from '@/components/youth/ChildRequestPanel';
 import Safeguards from '@/components/youth/Safeguards';
 import { useAccount, useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
@@ -29,7 +29,7 @@ function Introduction(): ReactNode {
         </>
       }
     >
-      <Placard
+      <StatusMessage
         icon={shieldAccount}
         title="Your child needs your approval to play"
         message="Use the e-mail address that we wrote to. You don’t have to play yourself."
@@ -43,7 +43,7 @@ function NoChildren(): ReactNode {
   const navigation = useNavigation();
   const { email } = useAccount();
   return (
-    <Placard
+    <StatusMessage
       icon={shieldAccount}
       title="Nobody has named you as their guardian"
       message={
@@ -77,7 +77,7 @@ function Dashboard(): ReactNode {
             ))}
             {requests.length > 0 && <Heading>Asked of you</Heading>}
             {requests.map((request) => (
-              <ErrandPanel key={request.id} request={request} />
+              <ChildRequestPanel key={request.id} request={request} />
             ))}
             <Safeguards />
           </>

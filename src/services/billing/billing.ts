@@ -1,13 +1,13 @@
-import type { MembershipState, Plan } from '@core/club';
+import type { MembershipState, SubscriptionPlan } from '@core/club';
 import type { Money } from '@core/money';
 
 export interface PlanOffer {
-  plan: Plan;
+  plan: SubscriptionPlan;
   price: Money;
 }
 
 export interface StoreSubscription {
-  plan: Plan;
+  plan: SubscriptionPlan;
   state: MembershipState;
   expiresAt: Date;
   /** What the server's purchase check takes. Only this makes a member. */
@@ -23,7 +23,7 @@ export type PurchaseResult =
 /** The store that sells the Club. */
 export interface Billing {
   getPlans: () => Promise<PlanOffer[]>;
-  purchase: (plan: Plan) => Promise<PurchaseResult>;
+  purchase: (plan: SubscriptionPlan) => Promise<PurchaseResult>;
   /** Asks the store afresh, and may prompt for its sign-in. */
   restore: () => Promise<StoreSubscription | null>;
   /** What the device knows of the subscription, without any prompt. */

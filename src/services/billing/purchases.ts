@@ -1,7 +1,7 @@
 /** Carries the store's proofs to the server, which alone decides who is a member. */
 import { clubApi, type Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
-import { JOINING_CLOSED, type Plan } from '@core/club';
+import { JOINING_CLOSED, type SubscriptionPlan } from '@core/club';
 import { toast } from '@/stores/prompts';
 import { usePurchases, purchasesRestored } from '@/stores/purchases';
 import { refreshServerData } from '../api/cache';
@@ -63,7 +63,7 @@ async function requireOwnSubscription(billing: Billing): Promise<void> {
 
 export async function buyPlan(
   buyerId: string,
-  plan: Plan,
+  plan: SubscriptionPlan,
 ): Promise<'joined' | 'waiting' | 'refused' | 'cancelled'> {
   const billing = await requireOpenShop();
   await requireOwnSubscription(billing);

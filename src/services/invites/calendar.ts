@@ -1,5 +1,5 @@
 import { Refusal } from '@core/api/errors';
-import type { Plan } from '@core/calendar';
+import type { CalendarEvent } from '@core/calendar';
 import { knownZone } from '@core/time';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 const needsPermission = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17;
 
 /** Opens the phone's form for a new event, filled in. */
-export async function addToCalendar(plan: Plan): Promise<void> {
+export async function addToCalendar(plan: CalendarEvent): Promise<void> {
   if (needsPermission && !(await requestCalendarPermissionsAsync()).granted)
     throw new Refusal('forbidden', 'Allow the calendar for Letcord in your settings to use this.');
   await createEventInCalendarAsync({

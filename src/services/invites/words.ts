@@ -2,7 +2,7 @@
 import { FORMER_USER } from '@core/api/fields';
 import type { Invite } from '@core/api/invites';
 import type { Notice } from '@core/api/notices';
-import { placeName, type Plan } from '@core/calendar';
+import { placeName, type CalendarEvent } from '@core/calendar';
 import { companyOf } from '@core/invites';
 import { noticeText } from '@core/notices';
 import { counted } from '@core/text';
@@ -37,7 +37,7 @@ export function formatEventAndPlace(invite: Invite): string {
 }
 
 /** Whole names and the address, so that a friend knows who is being met, and where. */
-export function planAsMessage({ title, start, timeZone, place }: Plan): string {
+export function planAsMessage({ title, start, timeZone, place }: CalendarEvent): string {
   return [title, formatDayAndTime(start, timeZone), place, 'Arranged on Letcord'].join('\n');
 }
 

@@ -4,7 +4,7 @@ import { Refusal } from '@core/api/errors';
 import type { Person } from '@core/api/fields';
 import type { MatchForm } from '@core/api/matchShapes';
 import { toWrittenScore } from '@core/api/scores';
-import type { Seat } from '@core/matches';
+import type { LineUpPlayer } from '@core/matches';
 import { PLAYERS_PER_SIDE, usualDiscipline, type Discipline, type Sport } from '@core/profile';
 import {
   draftOfScore,
@@ -116,7 +116,7 @@ export function finishDraft(draft: MatchDraft): ReadyMatch {
   };
 }
 
-export const seatOf = ({ id, name }: Person): Seat => (id ? { userId: id } : { guest: name });
+export const seatOf = ({ id, name }: Person): LineUpPlayer => (id ? { userId: id } : { guest: name });
 
 export function formOf({ court, partner, opponents, score, ...rest }: ReadyMatch): MatchForm {
   return {

@@ -4,7 +4,7 @@ import { putInOutbox, removeFromOutbox, useOutbox, type OutboxItem } from '@/sto
 import { toast } from '@/stores/prompts';
 import { useSession } from '@/stores/session';
 import { reasonFor } from '../api/reasonFor';
-import { carriers } from './courier';
+import { senders } from './sendOutbox';
 
 const FORM_WAIT_MS = 4000;
 
@@ -29,7 +29,7 @@ export function outboxFor<Payload, Reply = unknown>(
 ): OutboxOf<Payload, Reply> {
   const forms = new Map<string, { resolve(reply: Reply): void; reject(error: unknown): void }>();
 
-  carriers.set(kind, {
+  senders.set(kind, {
     async send({ id, payload }) {
       const reply = await send(payload as Payload, id);
       forms.get(id)?.resolve(reply);

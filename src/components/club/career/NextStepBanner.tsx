@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
 import { radius, useColors } from '@/theme';
-import { CourtBanner, Row, Tag, Words } from '../../common';
+import { CourtBanner, Row, Tag, AppText } from '../../common';
 
 interface Props {
   career: Pick<Career, 'points' | 'position'>;
@@ -20,16 +20,16 @@ export default function NextStepBanner({ career: { points, position } }: Props):
   return (
     <CourtBanner>
       <Row>
-        <Words tone="onCourtMuted" grow>
+        <AppText tone="onCourtMuted" grow>
           {dotted(`${points} points`, position !== null && `#${position} in your city`)}
-        </Words>
+        </AppText>
         <Tag tone="ball" label={`Class ${rankClass}`} />
       </Row>
-      <Words variant="headlineMedium" tone="onCourt">
+      <AppText variant="headlineMedium" tone="onCourt">
         {climb
           ? `${counted(climb.winsToGo, 'win')} to Class ${climb.nextClass}`
           : 'You’re in the top class'}
-      </Words>
+      </AppText>
       {climb && (
         <>
           <View style={[styles.bar, { backgroundColor: colors.courtGlass }]}>
@@ -37,11 +37,11 @@ export default function NextStepBanner({ career: { points, position } }: Props):
               style={[styles.bar, { width: `${climb.share * 100}%`, backgroundColor: colors.ball }]}
             />
           </View>
-          <Words tone="onCourtMuted">
+          <AppText tone="onCourtMuted">
             {`${counted(climb.pointsToGo, 'point')} to go.`}
             {upsets < climb.winsToGo &&
               ` ${counted(upsets, 'win')} over a higher class would do it.`}
-          </Words>
+          </AppText>
         </>
       )}
     </CourtBanner>

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
-import { Action, Column, Panel, Portrait, Row, Words } from '../../common';
+import { Action, Column, Panel, Portrait, Row, AppText } from '../../common';
 
 interface Props {
   career: Career;
@@ -16,9 +16,9 @@ function Corner({ person, label }: { person: Person; label: string }): ReactNode
   return (
     <Column grow gap="xs" style={styles.corner}>
       <Portrait person={person} size={56} />
-      <Words variant="labelLarge" centred numberOfLines={2}>
+      <AppText variant="labelLarge" centred numberOfLines={2}>
         {label}
-      </Words>
+      </AppText>
     </Column>
   );
 }
@@ -31,7 +31,7 @@ export default function RivalPanel({ career }: Props): ReactNode {
   if (!rival) {
     return (
       <Panel title="Your rival">
-        <Words tone="muted">Whoever you play most becomes your rival.</Words>
+        <AppText tone="muted">Whoever you play most becomes your rival.</AppText>
         <Action
           kind="tonal"
           label="Log a match"
@@ -46,12 +46,12 @@ export default function RivalPanel({ career }: Props): ReactNode {
     <Panel title="Your rival">
       <Row>
         <Corner person={account} label="You" />
-        <Words variant="displaySmall">{`${won}–${lost}`}</Words>
+        <AppText variant="displaySmall">{`${won}–${lost}`}</AppText>
         <Corner person={player} label={player.name} />
       </Row>
-      <Words tone="muted" centred>
+      <AppText tone="muted" centred>
         {`${won === lost ? 'Level' : leader} after ${counted(won + lost, 'match', 'matches')}.`}
-      </Words>
+      </AppText>
       {canInvite && (
         <Action
           kind="tonal"

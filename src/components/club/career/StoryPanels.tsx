@@ -9,7 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { dotted, formatDay } from '@/services/format';
-import { Column, ItemRow, Panel, Tag, Words } from '../../common';
+import { Column, ItemRow, Panel, Tag, AppText } from '../../common';
 
 interface Props {
   career: Career;
@@ -35,7 +35,7 @@ export default function StoryPanels({
     <>
       <Panel title="The story so far">
         {moments.length === 0 && (
-          <Words tone="muted">It starts with your first confirmed match.</Words>
+          <AppText tone="muted">It starts with your first confirmed match.</AppText>
         )}
         {moments.map(({ day, ...moment }, index) => (
           <ItemRow key={index} {...moment} detail={formatDay(day)} />

@@ -3,7 +3,7 @@ import type { EventWithGuests } from '@core/api/club/events';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatWhen } from '@/services/format';
-import { Column, CourtBanner, ItemRow, Meter, Panel, Row, Words } from '../../common';
+import { Column, CourtBanner, ItemRow, Meter, Panel, Row, AppText } from '../../common';
 import PlacesTag from './PlacesTag';
 
 interface Props {
@@ -16,14 +16,14 @@ export default function ClubEventDetails({ event }: Props): ReactNode {
   return (
     <>
       <CourtBanner>
-        <Words variant="headlineSmall" tone="onCourt">
+        <AppText variant="headlineSmall" tone="onCourt">
           {title}
-        </Words>
+        </AppText>
         <Column>
-          <Words variant="titleMedium" tone="onCourt">
+          <AppText variant="titleMedium" tone="onCourt">
             {formatWhen(startsAt, city.timeZone)}
-          </Words>
-          <Words tone="onCourtMuted">{`${venue}, ${city.name}`}</Words>
+          </AppText>
+          <AppText tone="onCourtMuted">{`${venue}, ${city.name}`}</AppText>
         </Column>
         <Row>
           <PlacesTag event={event} />
@@ -31,7 +31,7 @@ export default function ClubEventDetails({ event }: Props): ReactNode {
       </CourtBanner>
       {about ? (
         <Panel>
-          <Words>{about}</Words>
+          <AppText>{about}</AppText>
         </Panel>
       ) : null}
       <Panel title={`${placesTaken} of ${places} going`}>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { dotted, formatDayWith, formatTime } from '@/services/format';
 import { radius, space } from '@/theme';
-import { Column, CourtBanner, Panel, Row, Words } from '../../common';
+import { Column, CourtBanner, Panel, Row, AppText } from '../../common';
 import PlacesTag from './PlacesTag';
 
 interface Props {
@@ -19,22 +19,22 @@ export default function ClubEventTile({ event, onPress }: Props): ReactNode {
   return (
     <Panel onPress={onPress} style={styles.tile}>
       <CourtBanner style={styles.date}>
-        <Words variant="labelMedium" tone="onCourtMuted">
+        <AppText variant="labelMedium" tone="onCourtMuted">
           {formatDayWith(day, { month: 'short' })}
-        </Words>
-        <Words variant="headlineSmall" tone="onCourt">
+        </AppText>
+        <AppText variant="headlineSmall" tone="onCourt">
           {formatDayWith(day, { day: 'numeric' })}
-        </Words>
+        </AppText>
       </CourtBanner>
       <Column grow gap="xs">
-        <Words variant="titleMedium">{title}</Words>
-        <Words tone="muted">
+        <AppText variant="titleMedium">{title}</AppText>
+        <AppText tone="muted">
           {dotted(
             `${formatDayWith(day, { weekday: 'short' })} ${formatTime(startsAt, city.timeZone)}`,
             venue,
             city.name,
           )}
-        </Words>
+        </AppText>
         <Row>
           <PlacesTag event={event} />
         </Row>

@@ -2,7 +2,7 @@
 import type { Group } from '@core/api/club/groups';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Column, Panel, Portrait, Row, Words } from '../../common';
+import { Column, Panel, Portrait, Row, AppText } from '../../common';
 import UnreadTag from '../UnreadTag';
 
 interface Props {
@@ -18,10 +18,10 @@ export default function GroupTile({ group: { id, name }, detail, unread = 0 }: P
       <Row gap="md">
         <Portrait person={{ name, photoId: null }} />
         <Column grow>
-          <Words variant="titleMedium">{name}</Words>
-          <Words tone="muted" numberOfLines={2}>
+          <AppText variant="titleMedium">{name}</AppText>
+          <AppText tone="muted" numberOfLines={2}>
             {detail}
-          </Words>
+          </AppText>
         </Column>
         <UnreadTag count={unread} />
       </Row>

@@ -5,13 +5,13 @@ import trashCan from '@iconify-icons/mdi/trash-can-outline';
 import watch from '@iconify-icons/mdi/watch';
 import type { ReactNode } from 'react';
 import { appParts } from '@/services/parts';
-import { Callout, ItemRow, Panel, Placard } from '../../common';
+import { Callout, ItemRow, Panel, StatusMessage } from '../../common';
 import SyncHealthAction from './SyncHealthAction';
 
 export default function HealthConsentPanel(): ReactNode {
   return (
     <>
-      <Placard
+      <StatusMessage
         icon={heartPulse}
         title="See what each match took"
         message="Your workouts, steps and sleep, beside the matches they belong to."

@@ -4,7 +4,7 @@ import { daysUpTo } from '@core/time';
 import { mean, sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { formatMinutes } from '@/services/format/club';
-import { Panel, StatTiles, Words } from '../../common';
+import { Panel, StatTiles, AppText } from '../../common';
 import DayBars from '../DayBars';
 
 interface Props {
@@ -60,9 +60,9 @@ export default function HealthWeek({ days }: Props): ReactNode {
             isMarked: matches.length > 0,
           }))}
         />
-        <Words variant="bodySmall" tone="muted">
+        <AppText variant="bodySmall" tone="muted">
           Match days are yellow.
-        </Words>
+        </AppText>
       </Panel>
     </>
   );

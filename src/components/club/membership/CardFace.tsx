@@ -8,7 +8,7 @@ import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
 import { formatMemberSince } from '@/services/format/club';
 import { space, useColors } from '@/theme';
-import { Column, CourtBanner, Portrait, Row, Words } from '../../common';
+import { Column, CourtBanner, Portrait, Row, AppText } from '../../common';
 import ClubMark from '../ClubMark';
 
 interface Props {
@@ -34,17 +34,17 @@ export default function CardFace({ membership, end, children }: Props): ReactNod
       <Row gap="md">
         <Portrait person={account} size={56} />
         <Column grow>
-          <Words variant="titleLarge" tone="onCourt">
+          <AppText variant="titleLarge" tone="onCourt">
             {account.name}
-          </Words>
-          <Words tone="onCourtMuted">
+          </AppText>
+          <AppText tone="onCourtMuted">
             {membership
               ? dotted(
                   formatMemberNumber(membership.number),
                   formatMemberSince(membership, account.city.timeZone),
                 )
               : 'Member'}
-          </Words>
+          </AppText>
         </Column>
       </Row>
       {children}

@@ -1,10 +1,10 @@
 /** Chooses a plan and buys it, or says why nothing can be bought. */
-import { JOINING_CLOSED, PLAN_PERIODS, type Plan } from '@core/club';
+import { JOINING_CLOSED, PLAN_PERIODS, type SubscriptionPlan } from '@core/club';
 import { formatMoney } from '@core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Action, Callout, Row, Words } from '../../common';
+import { Action, Callout, Row, AppText } from '../../common';
 import PlanChoices from './PlanChoices';
 import { useCheckout } from '@/hooks/club/useCheckout';
 
@@ -15,7 +15,7 @@ interface Props {
 export default function Checkout({ verb }: Props): ReactNode {
   const navigation = useNavigation();
   const { isOpen, isWaiting, refusal, plans, usualPlan, buy, restore, outcome } = useCheckout();
-  const [wanted, setWanted] = useState<Plan>();
+  const [wanted, setWanted] = useState<SubscriptionPlan>();
   if (!isOpen) return <Callout text={JOINING_CLOSED} />;
   if (isWaiting && !buy.isBusy) {
     return (
@@ -45,9 +45,9 @@ export default function Checkout({ verb }: Props): ReactNode {
             isBusy={buy.isBusy}
             onPress={() => buy.run(chosen.plan)}
           />
-          <Words variant="bodySmall" tone="muted" centred>
+          <AppText variant="bodySmall" tone="muted" centred>
             Renews until you cancel it in the store.
-          </Words>
+          </AppText>
         </>
       ) : (
         <>

@@ -1,16 +1,16 @@
 /** The plans side by side, one of them chosen. */
-import { PLAN_NAMES, PLAN_PERIODS, yearlySavingPercent, type Plan } from '@core/club';
+import { PLAN_NAMES, PLAN_PERIODS, yearlySavingPercent, type SubscriptionPlan } from '@core/club';
 import { formatMoney } from '@core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PlanOffer } from '@/services/billing/billing';
 import { radius, space, useColors } from '@/theme';
-import { Row, Tag, Tappable, Words } from '../../common';
+import { Row, Tag, Tappable, AppText } from '../../common';
 
 interface Props {
   offers: PlanOffer[];
-  value: Plan;
-  onChange: (plan: Plan) => void;
+  value: SubscriptionPlan;
+  onChange: (plan: SubscriptionPlan) => void;
 }
 
 export default function PlanChoices({ offers, value, onChange }: Props): ReactNode {
@@ -31,11 +31,11 @@ export default function PlanChoices({ offers, value, onChange }: Props): ReactNo
               : { borderColor: colors.outlineVariant, backgroundColor: colors.surface },
           ]}
         >
-          <Words variant="labelLarge">{PLAN_NAMES[plan]}</Words>
-          <Words tone="muted">
-            <Words variant="titleLarge">{formatMoney(price)}</Words>
+          <AppText variant="labelLarge">{PLAN_NAMES[plan]}</AppText>
+          <AppText tone="muted">
+            <AppText variant="titleLarge">{formatMoney(price)}</AppText>
             {` a\u00a0${PLAN_PERIODS[plan]}`}
-          </Words>
+          </AppText>
           {plan === 'yearly' && saving > 0 && (
             <Row style={styles.saving}>
               <Tag tone="ball" label={`Save ${saving}%`} />

@@ -8,7 +8,7 @@ import { Linking } from 'react-native';
 import { useTask } from '@/hooks';
 import { dotted, formatDay } from '@/services/format';
 import { toast } from '@/stores/prompts';
-import { Action, Column, Panel, Portrait, Row, Words } from '../../common';
+import { Action, Column, Panel, Portrait, Row, AppText } from '../../common';
 
 interface Props {
   perk: Perk;
@@ -23,11 +23,11 @@ export default function BrandPerkTile({
       <Row gap="md">
         <Portrait person={{ name: brand, photoId: null }} />
         <Column grow>
-          <Words variant="titleMedium">{offer}</Words>
-          <Words tone="muted">{dotted(brand, lastDay && `Until ${formatDay(lastDay)}`)}</Words>
+          <AppText variant="titleMedium">{offer}</AppText>
+          <AppText tone="muted">{dotted(brand, lastDay && `Until ${formatDay(lastDay)}`)}</AppText>
         </Column>
       </Row>
-      {details ? <Words>{details}</Words> : null}
+      {details ? <AppText>{details}</AppText> : null}
       {code || website ? (
         <Row wrap>
           {code ? (

@@ -3,7 +3,7 @@ import { formatMoney, percentOff, type Money } from '@core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
-import { Row, Tag, Words } from '../../common';
+import { Row, Tag, AppText } from '../../common';
 
 interface Props {
   full: Money | null;
@@ -19,7 +19,7 @@ export default function MemberPrice({ full, percent, per = '' }: Props): ReactNo
         tone="ball"
         label={full ? `${formatMoney(percentOff(full, percent))} ${per}`.trim() : `${percent}% off`}
       />
-      {full && <Words tone="muted">{`instead of ${formatMoney(full)}`}</Words>}
+      {full && <AppText tone="muted">{`instead of ${formatMoney(full)}`}</AppText>}
     </Row>
   );
 }

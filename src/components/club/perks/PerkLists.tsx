@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { dotted, formatDay } from '@/services/format';
-import { Column, ListFrame, Panel, Words } from '../../common';
+import { Column, ListFrame, Panel, AppText } from '../../common';
 import CourtRow from '../../courts/CourtRow';
 import BrandPerkTile from './BrandPerkTile';
 import MemberPrice from './MemberPrice';
@@ -58,7 +58,7 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
           {leagueFee && (
             <Panel onPress={() => navigation.navigate('NewTournament', { format: 'league' })}>
               <Column>
-                <Words variant="titleMedium">{`${LEAGUE_FEE_DISCOUNT_PERCENT}% off organising a league`}</Words>
+                <AppText variant="titleMedium">{`${LEAGUE_FEE_DISCOUNT_PERCENT}% off organising a league`}</AppText>
                 <MemberPrice full={leagueFee} percent={LEAGUE_FEE_DISCOUNT_PERCENT} />
               </Column>
             </Panel>
@@ -75,10 +75,10 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
       renderItem={({ id, name, sport, startDay, venue, fee, isEarly }) => (
         <Panel onPress={() => navigation.navigate('Tournament', { id })}>
           <Column>
-            <Words variant="titleMedium">{name}</Words>
-            <Words tone="muted">
+            <AppText variant="titleMedium">{name}</AppText>
+            <AppText tone="muted">
               {dotted(isEarly && 'Early access', SPORT_NAMES[sport], formatDay(startDay), venue)}
-            </Words>
+            </AppText>
             {fee?.amount ? <MemberPrice full={fee} percent={PARTNER_DISCOUNT_PERCENT} /> : null}
           </Column>
         </Panel>

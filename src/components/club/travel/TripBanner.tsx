@@ -4,7 +4,7 @@ import airplane from '@iconify-icons/mdi/airplane';
 import type { ReactNode } from 'react';
 import { formatDays } from '@/services/format';
 import { useColors } from '@/theme';
-import { Column, CourtBanner, Glyph, Row, Words } from '../../common';
+import { Column, CourtBanner, SvgIcon, Row, AppText } from '../../common';
 
 interface Props {
   trip: Trip;
@@ -17,17 +17,17 @@ export default function TripBanner({ trip: { city, ...stay }, caption }: Props):
     <CourtBanner>
       <Row>
         <Column grow>
-          <Words tone="onCourtMuted">{city.countryName}</Words>
-          <Words variant="headlineMedium" tone="onCourt">
+          <AppText tone="onCourtMuted">{city.countryName}</AppText>
+          <AppText variant="headlineMedium" tone="onCourt">
             {city.name}
-          </Words>
-          <Words variant="titleMedium" tone="onCourt">
+          </AppText>
+          <AppText variant="titleMedium" tone="onCourt">
             {formatDays(stay.firstDay, stay.lastDay)}
-          </Words>
+          </AppText>
         </Column>
-        <Glyph icon={airplane} size={32} color={ball} />
+        <SvgIcon icon={airplane} size={32} color={ball} />
       </Row>
-      <Words tone="onCourtMuted">{caption}</Words>
+      <AppText tone="onCourtMuted">{caption}</AppText>
     </CourtBanner>
   );
 }

@@ -7,7 +7,7 @@ import Column from '../Column';
 import FieldMessage from './FieldMessage';
 import type { Option } from './options';
 import Row from '../Row';
-import Words from '../Words';
+import AppText from '../AppText';
 
 type Key = string | number | null;
 
@@ -64,9 +64,9 @@ export default function ChipChoices<Value extends Key | Key[]>({
   }
   return (
     <Column>
-      <Words variant="labelLarge" tone="muted">
+      <AppText variant="labelLarge" tone="muted">
         {label}
-      </Words>
+      </AppText>
       {chips}
       <FieldMessage error={error} />
     </Column>

@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
-import Glyph, { type Icon } from '../Glyph';
+import SvgIcon, { type Icon } from '../SvgIcon';
 import Row from '../Row';
 import Tappable from '../Tappable';
-import Words from '../Words';
+import AppText from '../AppText';
 
 interface Props {
   label: string;
@@ -40,10 +40,10 @@ export default function ChoiceChip({
             : { borderColor: colors.outline },
         ]}
       >
-        {icon && <Glyph icon={icon} size={16} color={color} />}
-        <Words variant="labelLarge" numberOfLines={1} style={[styles.label, { color }]}>
+        {icon && <SvgIcon icon={icon} size={16} color={color} />}
+        <AppText variant="labelLarge" numberOfLines={1} style={[styles.label, { color }]}>
           {label}
-        </Words>
+        </AppText>
       </Row>
     </Tappable>
   );

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, useColors } from '@/theme';
 import Column from '../Column';
 import FieldMessage from './FieldMessage';
-import Glyph, { type Icon } from '../Glyph';
+import SvgIcon, { type Icon } from '../SvgIcon';
 import Tappable from '../Tappable';
-import Words from '../Words';
+import AppText from '../AppText';
 
 interface Props {
   label: string;
@@ -40,15 +40,15 @@ export default function FieldBox({
         ]}
       >
         <Column grow>
-          <Words
+          <AppText
             variant={text || children ? 'bodySmall' : 'bodyLarge'}
             tone={error ? 'error' : 'muted'}
           >
             {label}
-          </Words>
-          {text ? <Words variant="bodyLarge">{text}</Words> : children}
+          </AppText>
+          {text ? <AppText variant="bodyLarge">{text}</AppText> : children}
         </Column>
-        {icon && <Glyph icon={icon} color={colors.onSurfaceVariant} />}
+        {icon && <SvgIcon icon={icon} color={colors.onSurfaceVariant} />}
       </Frame>
       <FieldMessage error={error} hint={hint} />
     </View>

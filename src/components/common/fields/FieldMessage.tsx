@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
-import Words from '../Words';
+import AppText from '../AppText';
 
 interface Props {
   error?: string;
@@ -12,14 +12,14 @@ interface Props {
 export default function FieldMessage({ error, hint }: Props): ReactNode {
   if (!error && !hint) return null;
   return (
-    <Words
+    <AppText
       variant="bodySmall"
       tone={error ? 'error' : 'muted'}
       role={error ? 'alert' : undefined}
       style={styles.message}
     >
       {error ?? hint}
-    </Words>
+    </AppText>
   );
 }
 

@@ -4,7 +4,7 @@ import magnify from '@iconify-icons/mdi/magnify';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { font, radius, space, TOUCH_SIZE, useColors } from '@/theme';
-import Glyph from '../Glyph';
+import SvgIcon from '../SvgIcon';
 import IconAction from '../IconAction';
 
 interface Props {
@@ -37,7 +37,7 @@ export default function SearchField({ label, value, onChange, autoFocus }: Props
         style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
       />
       <View style={styles.lens}>
-        <Glyph icon={magnify} size={20} color={colors.onSurfaceVariant} />
+        <SvgIcon icon={magnify} size={20} color={colors.onSurfaceVariant} />
       </View>
       {value !== '' && (
         <View style={styles.clear}>

@@ -5,7 +5,7 @@ import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import CountBadge from '../CountBadge';
 import type { Option } from './options';
 import Tappable from '../Tappable';
-import Words from '../Words';
+import AppText from '../AppText';
 
 interface Props<Value extends string> {
   label: string;
@@ -36,14 +36,14 @@ export default function Segments<Value extends string>({
             option.value === value && { backgroundColor: primaryContainer },
           ]}
         >
-          <Words
+          <AppText
             variant="labelLarge"
             centred
             maxFontSizeMultiplier={options.length > 3 ? 1.2 : 1.5}
             style={styles.label}
           >
             {option.label}
-          </Words>
+          </AppText>
           <CountBadge count={count} />
         </Tappable>
       ))}

@@ -4,7 +4,7 @@ import plus from '@iconify-icons/mdi/plus-circle-outline';
 import type { ReactNode } from 'react';
 import IconAction from '../IconAction';
 import Row from '../Row';
-import Words from '../Words';
+import AppText from '../AppText';
 
 export interface StepperProps {
   label: string;
@@ -27,18 +27,18 @@ export default function Stepper({
 }: StepperProps): ReactNode {
   return (
     <Row gap="xs">
-      <Words variant="titleMedium" grow>
+      <AppText variant="titleMedium" grow>
         {label}
-      </Words>
+      </AppText>
       <IconAction
         icon={minus}
         label={`${label}: lower`}
         disabled={value <= min}
         onPress={() => onChange(value - step)}
       />
-      <Words variant="titleLarge" aria-live="polite">
+      <AppText variant="titleLarge" aria-live="polite">
         {format(value)}
-      </Words>
+      </AppText>
       <IconAction
         icon={plus}
         label={`${label}: higher`}

@@ -6,7 +6,7 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { font, radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import FieldMessage from './FieldMessage';
 import IconAction from '../IconAction';
-import Words from '../Words';
+import AppText from '../AppText';
 
 export interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {
   label: string;
@@ -46,7 +46,7 @@ export default function TextField({
           },
         ]}
       />
-      <Words
+      <AppText
         aria-hidden
         variant="bodySmall"
         tone={error ? 'error' : 'muted'}
@@ -54,7 +54,7 @@ export default function TextField({
         style={[styles.label, input.multiline && { backgroundColor: colors.surface }]}
       >
         {label}
-      </Words>
+      </AppText>
       {secureTextEntry && (
         <View style={styles.reveal}>
           <IconAction

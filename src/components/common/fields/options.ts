@@ -1,4 +1,4 @@
-import type { Icon } from '../Glyph';
+import type { Icon } from '../SvgIcon';
 
 export interface Option<Value> {
   value: Value;

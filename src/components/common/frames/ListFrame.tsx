@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListSource } from '@/hooks';
 import { space } from '@/theme';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
-import Placard, { type PlacardProps } from '../Placard';
+import StatusMessage, { type StatusMessageProps } from '../StatusMessage';
 import ScreenFrame, { useContentPadding, type FrameProps } from './ScreenFrame';
 import Waiting from '../Waiting';
 
@@ -12,7 +12,7 @@ interface Props<Item> extends FrameProps {
   source: ListSource<Item>;
   keyOf: (item: Item, index: number) => string;
   renderItem: (item: Item, index: number) => ReactElement;
-  empty: PlacardProps;
+  empty: StatusMessageProps;
   /** Scrolls with the list, above it: filters, totals. */
   header?: ReactNode;
   /** Rows touch, to read as one table. */
@@ -61,7 +61,7 @@ export default function ListFrame<Item>({
         ListHeaderComponent={
           header ? <View style={[styles.spaced, joined && styles.apart]}>{header}</View> : null
         }
-        ListEmptyComponent={items ? <Placard {...empty} /> : <Waiting source={source} />}
+        ListEmptyComponent={items ? <StatusMessage {...empty} /> : <Waiting source={source} />}
         ListFooterComponent={
           items && source.loadMore ? <Waiting source={source} label="Loading more" /> : null
         }

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme';
 import IconAction from '../IconAction';
 import Row from '../Row';
-import Words from '../Words';
+import AppText from '../AppText';
 
 interface Props {
   title: string;
@@ -24,9 +24,9 @@ export default function TopBar({ title, picture, actions }: Props): ReactNode {
     <Row gap="xs" style={[styles.bar, { marginTop: top }, !canGoBack && styles.indented]}>
       {canGoBack && <IconAction icon={arrowLeft} label="Back" onPress={navigation.goBack} />}
       {picture}
-      <Words variant="titleLarge" role="heading" aria-level={1} numberOfLines={2} grow>
+      <AppText variant="titleLarge" role="heading" aria-level={1} numberOfLines={2} grow>
         {title}
-      </Words>
+      </AppText>
       {actions}
     </Row>
   );

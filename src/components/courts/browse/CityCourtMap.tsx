@@ -14,11 +14,11 @@ import {
   FOOTER_REACH,
   ItemRow,
   Panel,
-  Placard,
+  StatusMessage,
   ScreenFrame,
   useContentPadding,
   Waiting,
-  Words,
+  AppText,
 } from '../../common';
 import CourtRow from '../CourtRow';
 import CourtMap from '../map/CourtMap';
@@ -51,9 +51,9 @@ function PinnedCourts({ courts, sport }: { courts: CourtPin[]; sport?: Sport }):
   return (
     <>
       {courts.length === MOST_MAP_PINS && (
-        <Words variant="bodySmall" tone="muted">
+        <AppText variant="bodySmall" tone="muted">
           These are the {MOST_MAP_PINS} best rated. Search or filter to see others.
-        </Words>
+        </AppText>
       )}
       <CourtMap
         cityId={city.id}
@@ -83,7 +83,7 @@ export default function CityCourtMap({ query, empty, header }: BrowseProps): Rea
         {!courts && <Waiting source={source} />}
         {courts?.length === 0 && (
           <ScrollView keyboardShouldPersistTaps="handled">
-            <Placard {...empty} />
+            <StatusMessage {...empty} />
           </ScrollView>
         )}
         {courts && courts.length > 0 && (

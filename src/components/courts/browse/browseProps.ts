@@ -1,10 +1,10 @@
 import type { CourtFilters } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
-import type { PlacardProps } from '../../common';
+import type { StatusMessageProps } from '../../common';
 
 /** What the list and the map of a city's courts both take. */
 export interface BrowseProps {
   query: CourtFilters;
-  empty: PlacardProps;
+  empty: StatusMessageProps;
   header: ReactNode;
 }

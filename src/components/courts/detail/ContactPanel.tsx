@@ -2,7 +2,7 @@
 import type { CourtDetail } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { ContactButtons, Panel, Words } from '../../common';
+import { ContactButtons, Panel, AppText } from '../../common';
 import AskGuardianAction from '../../accounts/AskGuardianAction';
 
 interface Props {
@@ -13,7 +13,7 @@ export default function ContactPanel({ court: { id, name, contact } }: Props): R
   if (useAccount().pool === 'youth') {
     return (
       <Panel title="Want to play here?">
-        <Words tone="muted">Your guardian gets the manager’s contact, and can book for you.</Words>
+        <AppText tone="muted">Your guardian gets the manager’s contact, and can book for you.</AppText>
         <AskGuardianAction subject="court" subjectId={id} />
       </Panel>
     );
@@ -25,7 +25,7 @@ export default function ContactPanel({ court: { id, name, contact } }: Props): R
       {contact.phone || contact.email ? (
         <ContactButtons contact={contact} subject={`Playing at ${name}`} />
       ) : (
-        <Words tone="muted">The manager hasn’t added a contact yet.</Words>
+        <AppText tone="muted">The manager hasn’t added a contact yet.</AppText>
       )}
     </Panel>
   );

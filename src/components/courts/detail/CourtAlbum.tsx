@@ -3,7 +3,7 @@ import type { CourtDetail } from '@core/api/courtShapes';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius } from '@/theme';
-import { Takeover } from '../../common';
+import { FullScreenModal } from '../../common';
 import CourtPhoto from '../CourtPhoto';
 import PhotoPager from './PhotoPager';
 
@@ -18,9 +18,9 @@ export default function CourtAlbum({ court: { name, photoIds } }: Props): ReactN
     <>
       <PhotoPager photoIds={photoIds} onOpen={setOpened} style={styles.strip} />
       {opened !== undefined && (
-        <Takeover title={name} onClose={() => setOpened(undefined)}>
+        <FullScreenModal title={name} onClose={() => setOpened(undefined)}>
           <PhotoPager photoIds={photoIds} first={opened} style={styles.whole} />
-        </Takeover>
+        </FullScreenModal>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { courtFeatures, isOpenAt } from '@core/courts';
 import tagOutline from '@iconify-icons/mdi/tag-outline';
 import type { ReactNode } from 'react';
 import { formatOffer } from '@/services/courts/words';
-import { Callout, Column, Panel, Row, Tag, Words } from '../../common';
+import { Callout, Column, Panel, Row, Tag, AppText } from '../../common';
 import PriceLine from '../PriceLine';
 import RatingLine from '../RatingLine';
 
@@ -17,15 +17,15 @@ export default function CourtFacts({ court }: Props): ReactNode {
   return (
     <Panel>
       <Column gap="xs">
-        <Words variant="headlineSmall" role="heading" aria-level={2}>
+        <AppText variant="headlineSmall" role="heading" aria-level={2}>
           {court.name}
-        </Words>
+        </AppText>
         <Row wrap gap="md">
           <RatingLine court={court} />
           {court.hours.length > 0 && (
-            <Words variant="labelLarge" tone={isOpen ? 'accent' : 'muted'}>
+            <AppText variant="labelLarge" tone={isOpen ? 'accent' : 'muted'}>
               {isOpen ? 'Open now' : 'Closed now'}
-            </Words>
+            </AppText>
           )}
         </Row>
       </Column>
@@ -34,7 +34,7 @@ export default function CourtFacts({ court }: Props): ReactNode {
           <Tag key={feature} label={feature} />
         ))}
       </Row>
-      {court.about ? <Words>{court.about}</Words> : null}
+      {court.about ? <AppText>{court.about}</AppText> : null}
       <PriceLine court={court} />
       <Callout tone="ball" icon={tagOutline} text={court.offer && formatOffer(court.offer)} />
     </Panel>

@@ -12,7 +12,7 @@ import { useServerData } from '@/hooks';
 import { formatRain, formatTemperature, formatWind } from '@/services/courts/units';
 import { dotted, formatNearDay } from '@/services/format';
 import { useColors } from '@/theme';
-import { Callout, Column, Glyph, Panel, Row, Waiting, Words, type Icon } from '../../common';
+import { Callout, Column, SvgIcon, Panel, Row, Waiting, AppText, type Icon } from '../../common';
 import { SKY_ICONS } from '../skyIcons';
 
 interface Props {
@@ -36,28 +36,28 @@ function OneDay({ weather, timeZone }: { weather: DayWeather; timeZone: string }
   const measure = (icon: Icon, text: string | null): ReactNode =>
     text !== null && (
       <Row gap="xs">
-        <Glyph icon={icon} size={14} color={colors.onSurfaceVariant} />
-        <Words variant="bodySmall" tone="muted">
+        <SvgIcon icon={icon} size={14} color={colors.onSurfaceVariant} />
+        <AppText variant="bodySmall" tone="muted">
           {text}
-        </Words>
+        </AppText>
       </Row>
     );
   return (
     <Column grow gap="xs" accessible role="img" aria-label={spoken} style={styles.day}>
-      <Words variant="labelLarge" centred>
+      <AppText variant="labelLarge" centred>
         {day}
-      </Words>
-      <Glyph
+      </AppText>
+      <SvgIcon
         icon={SKY_ICONS[weather.sky]}
         size={36}
         color={weather.sky === 'clear' ? colors.star : colors.primary}
       />
-      <Words variant="bodySmall" centred>
+      <AppText variant="bodySmall" centred>
         {sky}
-      </Words>
-      <Words variant="titleMedium" centred>
-        {high} <Words tone="muted">{low}</Words>
-      </Words>
+      </AppText>
+      <AppText variant="titleMedium" centred>
+        {high} <AppText tone="muted">{low}</AppText>
+      </AppText>
       {measure(waterOutline, rain)}
       {measure(weatherWindy, wind)}
     </Column>
@@ -83,9 +83,9 @@ export default function ForecastPanel({ court: { id, city } }: Props): ReactNode
         </Row>
       )}
       {data?.credit ? (
-        <Words variant="bodySmall" tone="muted" centred>
+        <AppText variant="bodySmall" tone="muted" centred>
           {data.credit}
-        </Words>
+        </AppText>
       ) : null}
     </Panel>
   );

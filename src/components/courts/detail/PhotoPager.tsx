@@ -5,7 +5,7 @@ import { clamp } from 'es-toolkit/math';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import { IconAction, Row, Tappable, Words } from '../../common';
+import { IconAction, Row, Tappable, AppText } from '../../common';
 import CourtPhoto from '../CourtPhoto';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
@@ -71,9 +71,9 @@ export default function PhotoPager({ photoIds, first = 0, onOpen, style }: Props
             color={colors.onCourt}
             onPress={() => turnTo(shown - 1)}
           />
-          <Words variant="labelMedium" tone="onCourt">
+          <AppText variant="labelMedium" tone="onCourt">
             {shown + 1} / {count}
-          </Words>
+          </AppText>
           <IconAction
             icon={chevronRight}
             label="Next photo"

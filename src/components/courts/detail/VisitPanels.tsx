@@ -4,7 +4,7 @@ import { metresBetween, writePeriod } from '@core/courts';
 import type { ReactNode } from 'react';
 import { useMyPlace } from '@/services/courts/myPlace';
 import { formatDistance } from '@/services/courts/units';
-import { Column, Panel, Row, Words } from '../../common';
+import { Column, Panel, Row, AppText } from '../../common';
 import PinPreview from '../map/PinPreview';
 
 interface Props {
@@ -21,12 +21,12 @@ export default function VisitPanels({
       <Panel title="Where">
         <PinPreview cityId={city.id} name={name} pin={pin} />
         <Column>
-          <Words variant="bodyLarge" selectable>
+          <AppText variant="bodyLarge" selectable>
             {address}
-          </Words>
-          <Words tone="muted">
+          </AppText>
+          <AppText tone="muted">
             {distance} from {place ? 'you' : `the centre of ${city.name}`}
-          </Words>
+          </AppText>
         </Column>
       </Panel>
       {hours.length > 0 && (
@@ -35,8 +35,8 @@ export default function VisitPanels({
             const { days, times } = writePeriod(period);
             return (
               <Row key={index}>
-                <Words grow>{days}</Words>
-                <Words variant="labelLarge">{times}</Words>
+                <AppText grow>{days}</AppText>
+                <AppText variant="labelLarge">{times}</AppText>
               </Row>
             );
           })}

@@ -17,7 +17,7 @@ import {
   Panel,
   SubmitAction,
   SwitchRow,
-  Words,
+  AppText,
 } from '../../common';
 import type { CourtDraft, Editing } from './editing';
 import FeatureFields from './FeatureFields';
@@ -93,7 +93,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
         <PinField {...editing} city={city} courtId={saved?.id} />
       </Panel>
       <Panel title="Contact">
-        <Words tone="muted">One is enough. Only signed-in adults see it.</Words>
+        <AppText tone="muted">One is enough. Only signed-in adults see it.</AppText>
         <ContactFields control={control} />
       </Panel>
       <Panel title="Price and hours (optional)">

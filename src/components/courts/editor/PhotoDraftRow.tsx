@@ -7,7 +7,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';
-import { Column, FieldMessage, IconAction, Meter, Row, Words } from '../../common';
+import { Column, FieldMessage, IconAction, Meter, Row, AppText } from '../../common';
 import CourtPhoto from '../CourtPhoto';
 import type { PhotoDrafts } from '@/hooks/courts/usePhotoDrafts';
 
@@ -31,7 +31,7 @@ export default function PhotoDraftRow({
           <CourtPhoto photoId={photoId ?? null} size="small" style={styles.thumb} />
         )}
         <Column grow gap="xs" style={styles.status}>
-          <Words variant="labelLarge">{index === 0 ? 'Cover' : `Photo ${index + 1}`}</Words>
+          <AppText variant="labelLarge">{index === 0 ? 'Cover' : `Photo ${index + 1}`}</AppText>
           {!photoId && !failure && <Meter label={`Uploading ${name}`} share={sentShare} />}
         </Column>
         {failure ? (

@@ -9,7 +9,7 @@ import { useServerData } from '@/hooks';
 import { formatDistance } from '@/services/courts/units';
 import { ZOOM, type Viewport } from '@/services/courts/viewport';
 import { useColors } from '@/theme';
-import { Action, Glyph, Takeover, Words } from '../../common';
+import { Action, SvgIcon, FullScreenModal, AppText } from '../../common';
 import CourtMap from '../map/CourtMap';
 
 interface Props {
@@ -34,8 +34,8 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
   const listed = useServerData(courtsApi.pins, { query: { cityId: city.id } }).data?.items;
   const others = useMemo(() => listed?.filter(({ id }) => id !== courtId) ?? [], [listed, courtId]);
   return (
-    <Takeover title="Place the pin" onClose={onClose}>
-      <Words tone="muted">Drag or tap the map until the pin stands on your court.</Words>
+    <FullScreenModal title="Place the pin" onClose={onClose}>
+      <AppText tone="muted">Drag or tap the map until the pin stands on your court.</AppText>
       <CourtMap
         cityId={city.id}
         courts={others}
@@ -44,12 +44,12 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
         style={styles.map}
       >
         <View style={styles.needle}>
-          <Glyph icon={mapMarker} size={NEEDLE_SIZE} color={colors.error} />
+          <SvgIcon icon={mapMarker} size={NEEDLE_SIZE} color={colors.error} />
         </View>
       </CourtMap>
-      <Words centred tone="muted">
+      <AppText centred tone="muted">
         {formatDistance(metresBetween(centre, city))} from the centre of {city.name}
-      </Words>
+      </AppText>
       <Action
         label="Put the pin here"
         onPress={() => {
@@ -57,7 +57,7 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
           onClose();
         }}
       />
-    </Takeover>
+    </FullScreenModal>
   );
 }
 

@@ -10,7 +10,7 @@ import {
   type PinGroup,
 } from '@/services/courts/pinLayout';
 import { radius, space, useColors } from '@/theme';
-import { Glyph, Words } from '../../common';
+import { SvgIcon, AppText } from '../../common';
 
 interface Props {
   group: PinGroup;
@@ -27,7 +27,7 @@ export default function PinDrawing({ group: { courts, labelSide }, isChosen }: P
       {labelSide === which && (
         <View style={[styles.label, raised, { backgroundColor: colors.surface }]}>
           {labelLines(courts[0].name).map((line, index) => (
-            <Words
+            <AppText
               key={index}
               centred
               variant="labelSmall"
@@ -36,7 +36,7 @@ export default function PinDrawing({ group: { courts, labelSide }, isChosen }: P
               style={styles.line}
             >
               {line}
-            </Words>
+            </AppText>
           ))}
         </View>
       )}
@@ -53,11 +53,11 @@ export default function PinDrawing({ group: { courts, labelSide }, isChosen }: P
         ]}
       >
         {courts.length === 1 ? (
-          <Glyph icon={tennis} size={16} color={ink} />
+          <SvgIcon icon={tennis} size={16} color={ink} />
         ) : (
-          <Words variant="labelMedium" allowFontScaling={false} style={{ color: ink }}>
+          <AppText variant="labelMedium" allowFontScaling={false} style={{ color: ink }}>
             {courts.length}
-          </Words>
+          </AppText>
         )}
       </View>
       {side('below')}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDistance, roundDistanceWithin } from '@/services/courts/units';
 import { metresPerPoint, type Viewport } from '@/services/courts/viewport';
 import { radius, space, useColors } from '@/theme';
-import { Words } from '../../common';
+import { AppText } from '../../common';
 
 interface Props {
   viewport: Viewport;
@@ -24,9 +24,9 @@ export default function ScaleBar({ viewport }: Props): ReactNode {
       aria-label={`Scale: ${distance}`}
       style={[styles.scale, { backgroundColor: colors.surface }]}
     >
-      <Words variant="labelSmall" tone="muted">
+      <AppText variant="labelSmall" tone="muted">
         {distance}
-      </Words>
+      </AppText>
       <View
         style={[styles.bar, { width: metres / perPoint, borderColor: colors.onSurfaceVariant }]}
       />

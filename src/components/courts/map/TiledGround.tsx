@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactNode }
 import { StyleSheet } from 'react-native';
 import { ZOOM, type Viewport } from '@/services/courts/viewport';
 import { radius, space, useColors } from '@/theme';
-import { Words } from '../../common';
+import { AppText } from '../../common';
 import type { GroundProps } from './groundProps';
 import MarkLayer from './MarkLayer';
 
@@ -61,13 +61,13 @@ export default function TiledGround({ tiles, ...ground }: Props): ReactNode {
       <div ref={element} role="application" aria-label="Street map" style={filling} />
       <MarkLayer {...ground} />
       {tiles.credit !== '' && (
-        <Words
+        <AppText
           variant="bodySmall"
           tone="muted"
           style={[styles.credit, { backgroundColor: colors.surface }]}
         >
           {tiles.credit}
-        </Words>
+        </AppText>
       )}
     </>
   );

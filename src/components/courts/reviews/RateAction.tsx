@@ -8,7 +8,7 @@ import { useAccount, useAction, useServerForm } from '@/hooks';
 import { call } from '@/services/api/client';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
-import { Action, FormText, Sheet, SubmitAction, Words } from '../../common';
+import { Action, FormText, Sheet, SubmitAction, AppText } from '../../common';
 import Stars from './Stars';
 
 interface Props {
@@ -55,9 +55,9 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
       )}
       <Sheet title={`Rate ${name}`} isOpen={isOpen} onClose={() => setOpen(false)}>
         <Stars value={stars.value} onChange={stars.onChange} />
-        <Words centred variant="labelLarge" tone={fieldState.error ? 'error' : 'muted'}>
+        <AppText centred variant="labelLarge" tone={fieldState.error ? 'error' : 'muted'}>
           {fieldState.error?.message ?? VERDICTS[stars.value]}
-        </Words>
+        </AppText>
         {pool === 'adult' ? (
           <FormText
             control={form.control}
@@ -67,9 +67,9 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
             multiline
           />
         ) : (
-          <Words centred tone="muted">
+          <AppText centred tone="muted">
             Your stars count towards the average. Nobody sees your name.
-          </Words>
+          </AppText>
         )}
         <SubmitAction form={form} label="Save rating" />
       </Sheet>

@@ -5,7 +5,7 @@ import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
-import { Column, Meter, Panel, Row, Words } from '../../common';
+import { Column, Meter, Panel, Row, AppText } from '../../common';
 import RateAction from './RateAction';
 import Stars from './Stars';
 
@@ -17,9 +17,9 @@ export default function RatingsPanel({ court }: Props): ReactNode {
   const { ratingAverage, ratingCount, starCounts } = court;
   const bars = starCounts.map((count, index) => (
     <Row key={index}>
-      <Words variant="bodySmall" tone="muted" style={styles.digit}>
+      <AppText variant="bodySmall" tone="muted" style={styles.digit}>
         {index + 1}
-      </Words>
+      </AppText>
       <Column grow>
         <Meter label={`Share with ${counted(index + 1, 'star')}`} share={count / ratingCount} />
       </Column>
@@ -28,15 +28,15 @@ export default function RatingsPanel({ court }: Props): ReactNode {
   return (
     <Panel title="Ratings">
       {ratingCount === 0 ? (
-        <Words tone="muted">Nobody has rated this court yet.</Words>
+        <AppText tone="muted">Nobody has rated this court yet.</AppText>
       ) : (
         <Row gap="xl">
           <Column gap="xs" style={styles.average}>
-            <Words variant="displaySmall">{writeRating(ratingAverage)}</Words>
+            <AppText variant="displaySmall">{writeRating(ratingAverage)}</AppText>
             <Stars value={Math.round(ratingAverage)} />
-            <Words variant="bodySmall" tone="muted">
+            <AppText variant="bodySmall" tone="muted">
               {counted(ratingCount, 'rating')}
-            </Words>
+            </AppText>
           </Column>
           <Column grow>{bars.reverse()}</Column>
         </Row>

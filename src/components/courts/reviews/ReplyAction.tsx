@@ -4,7 +4,7 @@ import replyOutline from '@iconify-icons/mdi/reply-outline';
 import { useState, type ReactNode } from 'react';
 import { useServerForm } from '@/hooks';
 import { call } from '@/services/api/client';
-import { Action, FormText, Row, Sheet, SubmitAction, Words } from '../../common';
+import { Action, FormText, Row, Sheet, SubmitAction, AppText } from '../../common';
 
 interface Props {
   review: Review;
@@ -27,7 +27,7 @@ export default function ReplyAction({
         onPress={() => setOpen(true)}
       />
       <Sheet title={`Reply to ${author.name}`} isOpen={isOpen} onClose={() => setOpen(false)}>
-        {text ? <Words tone="muted">{text}</Words> : null}
+        {text ? <AppText tone="muted">{text}</AppText> : null}
         <FormText
           control={form.control}
           name="reply"

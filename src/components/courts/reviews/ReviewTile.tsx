@@ -7,7 +7,7 @@ import { useAccount } from '@/hooks';
 import { call } from '@/services/api/client';
 import { formatNearDay } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
-import { Column, Panel, Portrait, ReportAction, Row, Words } from '../../common';
+import { Column, Panel, Portrait, ReportAction, Row, AppText } from '../../common';
 import ReplyAction from './ReplyAction';
 import Stars from './Stars';
 
@@ -26,14 +26,14 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
       <Row gap="md">
         <Portrait person={author} size={40} />
         <Column grow>
-          <Words variant="titleSmall" numberOfLines={1}>
+          <AppText variant="titleSmall" numberOfLines={1}>
             {isMine ? 'You' : author.name}
-          </Words>
+          </AppText>
           <Row wrap style={styles.verdict}>
             <Stars value={stars} />
-            <Words variant="bodySmall" tone="muted">
+            <AppText variant="bodySmall" tone="muted">
               {formatNearDay(dayIn(timeZone, writtenAt), timeZone)}
-            </Words>
+            </AppText>
           </Row>
         </Column>
         {(!isMine || reply !== '') && (
@@ -44,13 +44,13 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
           />
         )}
       </Row>
-      {text ? <Words>{text}</Words> : null}
+      {text ? <AppText>{text}</AppText> : null}
       {reply ? (
         <Column style={[styles.reply, { backgroundColor: colors.surfaceVariant }]}>
-          <Words variant="labelMedium" tone="muted">
+          <AppText variant="labelMedium" tone="muted">
             The manager replied
-          </Words>
-          <Words>{reply}</Words>
+          </AppText>
+          <AppText>{reply}</AppText>
         </Column>
       ) : null}
       {canReply && <ReplyAction review={review} />}

@@ -7,7 +7,7 @@ import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE, useColors } from '@/theme';
-import { Glyph, Row, Tappable } from '../../common';
+import { SvgIcon, Row, Tappable } from '../../common';
 
 interface Props {
   value: number;
@@ -19,7 +19,7 @@ const STEPS = range(1, MOST_STARS + 1);
 export default function Stars({ value, onChange }: Props): ReactNode {
   const colors = useColors();
   const draw = (step: number, size: number): ReactNode => (
-    <Glyph
+    <SvgIcon
       key={step}
       size={size}
       icon={step <= value ? star : starOutline}

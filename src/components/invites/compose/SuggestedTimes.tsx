@@ -3,7 +3,7 @@ import { invitesApi, type MatchCity } from '@core/api/invites';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { formatWhen } from '@/services/format';
-import { ChipChoices, Words } from '../../common';
+import { ChipChoices, AppText } from '../../common';
 
 interface Props {
   playerIds: string[];
@@ -21,7 +21,7 @@ export default function SuggestedTimes({ playerIds, city, value, onPick }: Props
   if (times.length === 0) {
     return (
       playerIds.length > 0 && (
-        <Words tone="muted">You have no usual times in common. Pick one.</Words>
+        <AppText tone="muted">You have no usual times in common. Pick one.</AppText>
       )
     );
   }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useServerList } from '@/hooks';
 import { useReportSeen, useWasNew } from '@/hooks/useSeen';
 import { call } from '@/services/api/client';
-import { ListFrame, type PlacardProps } from '../../common';
+import { ListFrame, type StatusMessageProps } from '../../common';
 import InviteTile from '../InviteTile';
 import RequestTile from './RequestTile';
 import { useFindPlayers } from '@/hooks/invites/useFindPlayers';
@@ -17,7 +17,7 @@ interface Props {
   header: ReactNode;
 }
 
-const EMPTY: Record<Box, PlacardProps> = {
+const EMPTY: Record<Box, StatusMessageProps> = {
   received: {
     icon: inboxArrowDown,
     title: 'Nothing received yet',

@@ -9,7 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { carriedContest } from '@/services/invites/carriedContest';
-import { Action, Column, Row, Words } from '../../common';
+import { Action, Column, Row, AppText } from '../../common';
 import ConnectAction from './ConnectAction';
 import RequestAnswer from './RequestAnswer';
 
@@ -29,7 +29,7 @@ export default function ContactActions({ player, sport, discipline }: Props): Re
     <Column gap="sm">
       {tie === 'asking' && (
         <>
-          <Words variant="titleSmall">{firstName(player.name)} wants to connect</Words>
+          <AppText variant="titleSmall">{firstName(player.name)} wants to connect</AppText>
           <RequestAnswer askerId={id} />
         </>
       )}

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
 import { formatStart } from '@/services/invites/words';
-import { Column, CourtBanner, Row, Words } from '../../common';
+import { Column, CourtBanner, Row, AppText } from '../../common';
 import DayForecast from '../../courts/DayForecast';
 import InviteStatusTag from '../InviteStatusTag';
 
@@ -21,13 +21,13 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
   return (
     <CourtBanner>
       <Column gap="xs">
-        <Words tone="onCourtMuted">
+        <AppText tone="onCourtMuted">
           {dotted(contestName(invite), opening && formatLevelRange(opening))}
-        </Words>
-        <Words variant="headlineSmall" tone="onCourt" role="heading" aria-level={2}>
+        </AppText>
+        <AppText variant="headlineSmall" tone="onCourt" role="heading" aria-level={2}>
           {formatStart(invite, useAccount().city.timeZone)}
-        </Words>
-        <Words tone="onCourtMuted">{dotted(court?.name ?? 'No court chosen', city.name)}</Words>
+        </AppText>
+        <AppText tone="onCourtMuted">{dotted(court?.name ?? 'No court chosen', city.name)}</AppText>
       </Column>
       {court?.isListed && (
         <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, startsAt)} />

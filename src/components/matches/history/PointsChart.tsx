@@ -8,7 +8,7 @@ import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { formatDayWith } from '@/services/format';
 import { font, useColors } from '@/theme';
-import { Row, Words } from '../../common';
+import { Row, AppText } from '../../common';
 
 interface Props {
   trail: PointsTrail;
@@ -83,9 +83,9 @@ export default function PointsChart({ trail: { start, steps } }: Props): ReactNo
         {uniq(dates)
           .reverse()
           .map((date) => (
-            <Words key={date} variant="bodySmall" tone="muted">
+            <AppText key={date} variant="bodySmall" tone="muted">
               {date}
-            </Words>
+            </AppText>
           ))}
       </Row>
     </View>

@@ -4,7 +4,7 @@ import type { Sport } from '@core/profile';
 import { contestName } from '@core/ranking';
 import { useState, type ReactNode } from 'react';
 import { useServerData } from '@/hooks';
-import { ChipChoices, Heading, Panel, Row, Words } from '../../common';
+import { ChipChoices, Heading, Panel, Row, AppText } from '../../common';
 import PointsChart from './PointsChart';
 
 interface Props {
@@ -21,7 +21,7 @@ export default function PointsPanel({ sport }: Props): ReactNode {
     <Panel>
       <Row wrap>
         <Heading>Points</Heading>
-        <Words tone="muted">{`${shown.steps.at(-1)?.total} in ${contestName(shown).toLowerCase()}`}</Words>
+        <AppText tone="muted">{`${shown.steps.at(-1)?.total} in ${contestName(shown).toLowerCase()}`}</AppText>
       </Row>
       <PointsChart trail={shown} />
       {trails.length > 1 && (

@@ -8,7 +8,7 @@ import { useServerData } from '@/hooks';
 import { seatsOf, type DraftProps } from '@/services/matches/matchDraft';
 import { sideNames } from '@/services/matches/words';
 import { space, TOUCH_SIZE, useColors } from '@/theme';
-import { Glyph, Tappable, Words } from '../../common';
+import { SvgIcon, Tappable, AppText } from '../../common';
 import PlayerPicker from '../../players/PlayerPicker';
 import ScoreCells from '../ScoreCells';
 
@@ -39,14 +39,14 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
       onPress={() => setPicking(seat)}
       style={styles.seat}
     >
-      {!person && <Glyph icon={accountPlus} size={20} color={colors.secondary} />}
-      <Words
+      {!person && <SvgIcon icon={accountPlus} size={20} color={colors.secondary} />}
+      <AppText
         variant="titleMedium"
         numberOfLines={2}
         style={[styles.name, !person && [styles.empty, { color: colors.secondary }]]}
       >
         {person?.name ?? roleOf(seat)}
-      </Words>
+      </AppText>
     </Tappable>
   );
 
@@ -62,9 +62,9 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
           side === 'b'
             ? opponents.map(seatButton)
             : [
-                <Words key="me" variant="titleMedium">
+                <AppText key="me" variant="titleMedium">
                   You
-                </Words>,
+                </AppText>,
                 ...partners.map((partner) => seatButton(partner, 'partner')),
               ]
         }

@@ -8,7 +8,7 @@ import { useServerData } from '@/hooks';
 import { confirmersOf, idsOf, whyDraftIsUnranked } from '@/services/matches/draftStakes';
 import { seatsOf, type MatchDraft } from '@/services/matches/matchDraft';
 import { formatEither } from '@/services/matches/words';
-import { Words } from '../../common';
+import { AppText } from '../../common';
 
 interface Props {
   draft: MatchDraft;
@@ -31,9 +31,9 @@ export default function StakesLine({ draft }: Props): ReactNode {
 
   const confirmers = formatEither(confirmersOf(draft));
   return (
-    <Words tone="muted">
+    <AppText tone="muted">
       {confirmers && `${confirmers} has ${DAYS_TO_CONFIRM} days to confirm. `}
       {whyDraftIsUnranked(draft) ?? earnings()}
-    </Words>
+    </AppText>
   );
 }

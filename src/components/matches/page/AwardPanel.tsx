@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
-import { Action, Callout, Panel, Row, Words } from '../../common';
+import { Action, Callout, Panel, Row, AppText } from '../../common';
 
 interface Props {
   match: MatchDetail;
@@ -18,10 +18,10 @@ type Fact = [label: string, value: string];
 
 const factRow = ([label, value]: Fact): ReactNode => (
   <Row key={label} accessible>
-    <Words tone="muted" grow>
+    <AppText tone="muted" grow>
       {label}
-    </Words>
-    <Words variant="titleSmall">{value}</Words>
+    </AppText>
+    <AppText variant="titleSmall">{value}</AppText>
   </Row>
 );
 
@@ -48,7 +48,7 @@ export default function AwardPanel({ match, award }: Props): ReactNode {
   ]);
   return (
     <Panel>
-      <Words variant="headlineSmall" role="heading" aria-level={2}>{`+${points} points`}</Words>
+      <AppText variant="headlineSmall" role="heading" aria-level={2}>{`+${points} points`}</AppText>
       {newClass !== classForPoints(totalAfter - points) && (
         <Callout tone="ball" icon={trendingUp} text={`You moved up to Class ${newClass}.`} />
       )}

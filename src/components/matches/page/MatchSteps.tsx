@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { refreshServerData } from '@/services/api/cache';
 import { feelConfirmed } from '@/services/device/haptics';
-import { Action, ItemRow, optionsFrom, Panel, Row, Sheet, Words } from '../../common';
+import { Action, ItemRow, optionsFrom, Panel, Row, Sheet, AppText } from '../../common';
 
 interface Props {
   match: MatchDetail;
@@ -43,9 +43,9 @@ function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): React
         />
       )}
       <Sheet title="What’s wrong?" isOpen={isDisputing} onClose={() => setDisputing(false)}>
-        <Words tone="muted">
+        <AppText tone="muted">
           It goes to {isHeldByEvent ? 'the organiser' : 'whoever logged it'}, to be corrected.
-        </Words>
+        </AppText>
         <Panel tight>
           {optionsFrom(DISPUTE_REASON_NAMES).map(({ value: reason, label }) => (
             <ItemRow

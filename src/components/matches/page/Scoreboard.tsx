@@ -15,7 +15,7 @@ import { useAccount } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { dotted, formatDayPlayed } from '@/services/format';
 import { space, TOUCH_SIZE } from '@/theme';
-import { ChoiceChip, Column, Panel, Portrait, Row, Tag, Tappable, Words } from '../../common';
+import { ChoiceChip, Column, Panel, Portrait, Row, Tag, Tappable, AppText } from '../../common';
 import GamesBox from '../GamesBox';
 import MatchStatusTag from '../MatchStatusTag';
 import SideLine from '../SideLine';
@@ -41,9 +41,9 @@ function Competitor({
       style={styles.competitor}
     >
       <Portrait person={person} size={32} />
-      <Words variant="titleMedium" numberOfLines={2} style={styles.name}>
+      <AppText variant="titleMedium" numberOfLines={2} style={styles.name}>
         {isMe ? 'You' : person.name}
-      </Words>
+      </AppText>
     </Frame>
   );
 }
@@ -59,15 +59,15 @@ export default function Scoreboard({ match }: Props): ReactNode {
     <Panel>
       <Row>
         <Column grow>
-          <Words variant="titleMedium">{contestName(match)}</Words>
-          <Words tone="muted">
+          <AppText variant="titleMedium">{contestName(match)}</AppText>
+          <AppText tone="muted">
             {dotted(
               formatDayPlayed(match.playedOn, account.city.timeZone),
               format !== 'standard' && SET_FORMAT_NAMES[format],
               match.isFriendly ? 'Friendly' : !match.whyUnranked && 'Ranked',
               match.isRematch && 'Rematch',
             )}
-          </Words>
+          </AppText>
         </Column>
         <MatchStatusTag match={match} />
       </Row>

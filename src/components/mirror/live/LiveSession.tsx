@@ -9,11 +9,11 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import {
   Action,
   PageFrame,
-  Placard,
+  StatusMessage,
   Row,
   Tag,
   Waiting,
-  type PlacardProps,
+  type StatusMessageProps,
 } from '@/components/common';
 import { useIsInView } from '@/hooks/useIsInView';
 import { reportCrash } from '@/services/crashes/crashReports';
@@ -45,7 +45,7 @@ const DOUBLE_TAP_MS = 1000;
 
 export default function LiveSession({ session, onEnded }: Props): ReactNode {
   const loading = usePoseModel();
-  const [halt, setHalt] = useState<PlacardProps | null>(null);
+  const [halt, setHalt] = useState<StatusMessageProps | null>(null);
   const isPaused = !useIsInView() || halt !== null;
   const pipeline = useLiveSession({ session, model: loading.model, isPaused, onTimeUp: end });
 
@@ -95,7 +95,7 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
 
   return (
     <PageFrame title="Court mirror" footer={footer}>
-      {isPaused && <Placard {...(halt ?? PAUSED)} />}
+      {isPaused && <StatusMessage {...(halt ?? PAUSED)} />}
       {!isPaused && !pipeline && <Waiting source={loading} />}
       {!isPaused && pipeline && (
         <Viewfinder pipeline={pipeline} spot={session.spot} onFailed={onCameraFailed}>

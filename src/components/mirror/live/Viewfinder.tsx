@@ -7,7 +7,7 @@ import accountCheck from '@iconify-icons/mdi/account-check';
 import accountSearch from '@iconify-icons/mdi/account-search-outline';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row, Tag, Tappable, Words } from '@/components/common';
+import { Row, Tag, Tappable, AppText } from '@/components/common';
 import { changeSession } from '@/services/mirror/runningSession';
 import { useStayAwake } from '@/hooks/mirror/useStayAwake';
 import CameraStage, { useStageHeight } from '../CameraStage';
@@ -72,7 +72,7 @@ export default function Viewfinder({
         {children}
       </Row>
       {!tapped && (
-        <Words tone="muted">Tap yourself in the picture, or the spot where you’ll stand.</Words>
+        <AppText tone="muted">Tap yourself in the picture, or the spot where you’ll stand.</AppText>
       )}
     </>
   );

@@ -14,7 +14,7 @@ import {
   Panel,
   SubmitAction,
   SwitchRow,
-  Words,
+  AppText,
 } from '../../common';
 import ContactFields from '../../common/fields/ContactFields';
 import EntryFields from './EntryFields';
@@ -88,9 +88,9 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
         />
       </Panel>
       <Panel title="Contact">
-        <Words tone="muted">
+        <AppText tone="muted">
           Adults who are signed in see this. The public page doesn’t show it.
-        </Words>
+        </AppText>
         <ContactFields control={control} />
       </Panel>
       <FormText control={control} name="about" label="Notes for entrants (optional)" multiline />

@@ -2,7 +2,7 @@
 import { BAND_NAMES } from '@core/age';
 import { DISCIPLINE_NAMES, SPORT_NAMES, usualDiscipline } from '@core/profile';
 import type { ReactNode } from 'react';
-import { ChipChoices, optionsFrom, Words } from '../../common';
+import { ChipChoices, optionsFrom, AppText } from '../../common';
 import type { FieldProps } from './fieldProps';
 
 const BANDS = optionsFrom(BAND_NAMES).reverse();
@@ -29,10 +29,10 @@ export default function EventKindFields({ value, change }: FieldProps): ReactNod
         onChange={(ageBand) => change({ ageBand })}
       />
       {value.ageBand !== 'adult' && (
-        <Words tone="muted">
+        <AppText tone="muted">
           Guardians make the entries. You see the names that they give, and can’t contact the
           children.
-        </Words>
+        </AppText>
       )}
     </>
   );

@@ -11,7 +11,7 @@ import {
   type Format,
 } from '@core/tournament';
 import type { ReactNode } from 'react';
-import { ChipChoices, Column, optionsFrom, SwitchRow, Words } from '../../common';
+import { ChipChoices, Column, optionsFrom, SwitchRow, AppText } from '../../common';
 import Stepper from '../../common/fields/Stepper';
 import type { FieldProps } from './fieldProps';
 
@@ -93,7 +93,7 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
         onChange={(setFormat) => change({ setFormat })}
       />
       {value.setFormat !== 'standard' && (
-        <Words tone="muted">Only sets to 6 earn ranking points.</Words>
+        <AppText tone="muted">Only sets to 6 earn ranking points.</AppText>
       )}
       <ChipChoices
         label="Seeding"

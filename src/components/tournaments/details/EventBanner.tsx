@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
 import { hasMissedItsDates } from '@/services/tournaments/entries';
 import { formatEventDays, formatEventHours, formatPlaces } from '@/services/tournaments/words';
-import { Column, CourtBanner, Row, Tag, Words } from '../../common';
+import { Column, CourtBanner, Row, Tag, AppText } from '../../common';
 
 interface Props {
   event: Tournament;
@@ -17,11 +17,11 @@ export default function EventBanner({ event }: Props): ReactNode {
   return (
     <CourtBanner>
       <Column gap="xs">
-        <Words tone="onCourtMuted">{dotted(kindOfEvent(event), levelRange(event))}</Words>
-        <Words variant="titleLarge" tone="onCourt">
+        <AppText tone="onCourtMuted">{dotted(kindOfEvent(event), levelRange(event))}</AppText>
+        <AppText variant="titleLarge" tone="onCourt">
           {formatEventDays(event)}
-        </Words>
-        {hours !== '' && <Words tone="onCourt">{hours}</Words>}
+        </AppText>
+        {hours !== '' && <AppText tone="onCourt">{hours}</AppText>}
       </Column>
       <Row wrap>
         <Tag tone="ball" label={hasMissedItsDates(event) ? 'Dates passed' : status} />

@@ -9,7 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
 import { formatFee, formatRules } from '@/services/tournaments/words';
-import { Column, ItemRow, Panel, Words } from '../../common';
+import { Column, ItemRow, Panel, AppText } from '../../common';
 
 interface Props {
   event: Tournament;
@@ -21,7 +21,7 @@ export default function EventFacts({ event }: Props): ReactNode {
   const reduced = memberFee(event);
   return (
     <Panel>
-      {event.about !== '' && <Words selectable>{event.about}</Words>}
+      {event.about !== '' && <AppText selectable>{event.about}</AppText>}
       <Column gap="sm">
         <ItemRow
           icon={mapMarker}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { space, useColors } from '@/theme';
-import { Column, Words } from '../../common';
+import { Column, AppText } from '../../common';
 import FixtureTile from './FixtureTile';
 
 interface Props {
@@ -45,9 +45,9 @@ export default function BracketTree({ event, rounds }: Props): ReactNode {
         const height = SLOT_HEIGHT * scale * 2 ** depth;
         return (
           <Column key={name}>
-            <Words variant="labelLarge" tone="muted" style={depth > 0 && styles.pastFork}>
+            <AppText variant="labelLarge" tone="muted" style={depth > 0 && styles.pastFork}>
               {name}
-            </Words>
+            </AppText>
             {fixtures.map((fixture) => (
               <View key={fixture.no} style={[styles.slot, { height }]}>
                 {depth > 0 && <Fork height={height} />}

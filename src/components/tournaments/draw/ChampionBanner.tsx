@@ -3,7 +3,7 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import trophy from '@iconify-icons/mdi/trophy';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
-import { Column, CourtBanner, Glyph, Row, Words } from '../../common';
+import { Column, CourtBanner, SvgIcon, Row, AppText } from '../../common';
 import { useDrawView } from '@/hooks/tournaments/useTournament';
 
 interface Props {
@@ -18,17 +18,17 @@ export default function ChampionBanner({ event }: Props): ReactNode {
   return (
     <CourtBanner>
       <Row gap="md">
-        <Glyph icon={trophy} size={40} color={colors.ball} />
+        <SvgIcon icon={trophy} size={40} color={colors.ball} />
         <Column grow>
-          <Words tone="onCourtMuted">{champions.length > 1 ? 'Group winners' : 'Champion'}</Words>
-          <Words
+          <AppText tone="onCourtMuted">{champions.length > 1 ? 'Group winners' : 'Champion'}</AppText>
+          <AppText
             variant={champions.length > 1 ? 'titleMedium' : 'titleLarge'}
             tone="onCourt"
             numberOfLines={4}
           >
             {champions.map(({ name }) => name).join(', ')}
-          </Words>
-          {final?.isStruckOut && <Words tone="onCourtMuted">Letcord struck the final out.</Words>}
+          </AppText>
+          {final?.isStruckOut && <AppText tone="onCourtMuted">Letcord struck the final out.</AppText>}
         </Column>
       </Row>
     </CourtBanner>

@@ -5,7 +5,7 @@ import { chunk, compact, keyBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
-import { Panel, Row, Words } from '../../common';
+import { Panel, Row, AppText } from '../../common';
 
 interface Props {
   event: Tournament;
@@ -29,15 +29,15 @@ export default function DrawPreview({ event, entryIds }: Props): ReactNode {
     <Panel key={at} title={isKnockout ? undefined : groupName(at)} style={styles.box}>
       {ids.map((id) => (
         <Row key={id}>
-          <Words grow variant="bodyLarge">
+          <AppText grow variant="bodyLarge">
             {entries[id]?.name}
-          </Words>
-          <Words variant="bodySmall" tone="muted">
+          </AppText>
+          <AppText variant="bodySmall" tone="muted">
             {seedLabel(id)}
-          </Words>
+          </AppText>
         </Row>
       ))}
-      {ids.length === 1 && <Words tone="muted">Bye</Words>}
+      {ids.length === 1 && <AppText tone="muted">Bye</AppText>}
     </Panel>
   ));
 }

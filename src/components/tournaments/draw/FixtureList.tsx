@@ -5,7 +5,7 @@ import { groupName, involves, isUnplayed, type DrawView, type FixtureView } from
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import { Fragment, useState, type ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
-import { Action, ChipChoices, optionsFrom, Placard, SearchField } from '../../common';
+import { Action, ChipChoices, optionsFrom, StatusMessage, SearchField } from '../../common';
 import FixtureTile from './FixtureTile';
 import RoundHeading from './RoundHeading';
 
@@ -72,7 +72,7 @@ export default function FixtureList({ event, view }: Props): ReactNode {
         <Action kind="quiet" label="Show more" onPress={() => setLimit(limit + SHOWN_AT_ONCE)} />
       )}
       {lines.length === 0 && (
-        <Placard
+        <StatusMessage
           icon={scoreboard}
           title={filter === 'played' && !sought ? 'No results yet' : 'No matches here'}
           action={{

@@ -11,7 +11,7 @@ import { flagOf, matchOfFixture } from '@/services/matches/fixtureMatch';
 import { myEntryIds } from '@/services/tournaments/entries';
 import { formatBooking } from '@/services/tournaments/words';
 import { radius, space, useColors } from '@/theme';
-import { Glyph, Panel, Row, Tag, Words } from '../../common';
+import { SvgIcon, Panel, Row, Tag, AppText } from '../../common';
 
 interface Props {
   event: Tournament;
@@ -34,18 +34,18 @@ function SideLine({
   const variant = hasWon ? 'titleSmall' : 'bodyMedium';
   return (
     <Row gap="xs">
-      <Words grow variant={variant} tone={id ? 'plain' : 'muted'} numberOfLines={compact ? 1 : 2}>
+      <AppText grow variant={variant} tone={id ? 'plain' : 'muted'} numberOfLines={compact ? 1 : 2}>
         {name}
-      </Words>
+      </AppText>
       {hasWon && fixture.score && (
         <View role="img" aria-label="won">
-          <Glyph icon={crown} size={14} color={colors.primary} />
+          <SvgIcon icon={crown} size={14} color={colors.primary} />
         </View>
       )}
       {fixture.score?.sets.map((set, at) => (
-        <Words key={at} variant={variant} style={styles.games}>
+        <AppText key={at} variant={variant} style={styles.games}>
           {set[side]}
-        </Words>
+        </AppText>
       ))}
     </Row>
   );
@@ -80,13 +80,13 @@ export default function FixtureTile({
           <SideLine key={side} fixture={fixture} side={side} compact={compact} />
         ))}
         {note !== '' && (
-          <Words
+          <AppText
             variant="bodySmall"
             tone={match?.disputeReason ? 'error' : 'muted'}
             numberOfLines={compact ? 1 : 2}
           >
             {note}
-          </Words>
+          </AppText>
         )}
       </View>
       {invitesResult && !compact && <Tag tone="mint" label="Enter result" />}

@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
 import { formatBooking } from '@/services/tournaments/words';
 import { useColors } from '@/theme';
-import { Glyph, ItemRow, Panel, Row, Tag, Words } from '../../common';
+import { SvgIcon, ItemRow, Panel, Row, Tag, AppText } from '../../common';
 import { useDrawView } from '@/hooks/tournaments/useTournament';
 
 interface Props {
@@ -36,12 +36,12 @@ export default function NextFixtures({ event, opensEvent }: Props): ReactNode {
       <Panel key={id} onPress={open}>
         <Row wrap>
           <Tag tone="ball" label={isMyPool ? 'Your next match' : `Next for ${name}`} />
-          <Words variant="labelLarge">{formatBooking(fixture, event.timeZone)}</Words>
+          <AppText variant="labelLarge">{formatBooking(fixture, event.timeZone)}</AppText>
         </Row>
         <ItemRow
           title={`Against ${opponent.name}`}
           detail={dotted(opensEvent && event.name, fixture.name)}
-          end={<Glyph icon={chevronRight} color={colors.outline} />}
+          end={<SvgIcon icon={chevronRight} color={colors.outline} />}
         />
       </Panel>
     );

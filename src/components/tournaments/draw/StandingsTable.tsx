@@ -3,7 +3,7 @@ import type { GroupView, RowView } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import { Column, Panel, Row, Words } from '../../common';
+import { Column, Panel, Row, AppText } from '../../common';
 
 interface Props {
   group: GroupView;
@@ -26,11 +26,11 @@ export default function StandingsTable({ group, myEntryIds }: Props): ReactNode 
   return (
     <Panel role="table" aria-label={group.name} style={styles.table}>
       <Row role="row" style={styles.line}>
-        <Words role="columnheader" variant="titleMedium" grow>
+        <AppText role="columnheader" variant="titleMedium" grow>
           {group.name}
-        </Words>
+        </AppText>
         {columns.map(({ title, width }) => (
-          <Words
+          <AppText
             key={title}
             role="columnheader"
             variant="labelSmall"
@@ -39,7 +39,7 @@ export default function StandingsTable({ group, myEntryIds }: Props): ReactNode 
             style={{ width: width * fontScale }}
           >
             {title}
-          </Words>
+          </AppText>
         ))}
       </Row>
       {group.rows.map((row, place) => (
@@ -53,23 +53,23 @@ export default function StandingsTable({ group, myEntryIds }: Props): ReactNode 
         >
           <Row role="rowheader" style={styles.who}>
             <View style={[styles.place, row.qualifies && { backgroundColor: colors.primary }]}>
-              <Words variant="labelMedium" style={row.qualifies && { color: colors.onPrimary }}>
+              <AppText variant="labelMedium" style={row.qualifies && { color: colors.onPrimary }}>
                 {place + 1}
-              </Words>
+              </AppText>
             </View>
             <Column grow>
-              <Words variant="titleSmall" numberOfLines={3}>
+              <AppText variant="titleSmall" numberOfLines={3}>
                 {row.name}
-              </Words>
+              </AppText>
               {row.note !== '' && (
-                <Words variant="bodySmall" tone="muted">
+                <AppText variant="bodySmall" tone="muted">
                   {row.note}
-                </Words>
+                </AppText>
               )}
             </Column>
           </Row>
           {columns.map(({ title, width, of }, at) => (
-            <Words
+            <AppText
               key={title}
               role="cell"
               variant={at === 0 ? 'titleSmall' : 'bodySmall'}
@@ -77,7 +77,7 @@ export default function StandingsTable({ group, myEntryIds }: Props): ReactNode 
               style={{ width: width * fontScale }}
             >
               {of(row)}
-            </Words>
+            </AppText>
           ))}
         </Row>
       ))}

@@ -4,7 +4,7 @@ import { giveSeed, LONGEST_NAME } from '@core/tournament';
 import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { Action, ChipChoices, Column, TextField, Words } from '../../common';
+import { Action, ChipChoices, Column, TextField, AppText } from '../../common';
 import EntryActions, { type EntryProps } from './EntryActions';
 
 function GuestName({ event, entry, seat }: EntryProps & { seat: number }): ReactNode {
@@ -44,9 +44,9 @@ function SeedChoice({ event, entry }: EntryProps): ReactNode {
 
   return (
     <Column>
-      <Words variant="labelLarge" tone="muted" aria-hidden>
+      <AppText variant="labelLarge" tone="muted" aria-hidden>
         {event.seeding === 'hand' ? 'Seed' : 'Seed (choosing one switches to seeding by hand)'}
-      </Words>
+      </AppText>
       <ChipChoices<number | null>
         inline
         label="Seed"

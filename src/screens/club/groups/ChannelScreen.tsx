@@ -4,7 +4,7 @@ import bullhorn from '@iconify-icons/mdi/bullhorn-outline';
 import exit from '@iconify-icons/mdi/exit-to-app';
 import type { ReactNode } from 'react';
 import Conversation from '@/components/chat/Conversation';
-import { DetailFrame, IconAction, Placard } from '@/components/common';
+import { DetailFrame, IconAction, StatusMessage } from '@/components/common';
 import { useAccount, useAction, useServerData } from '@/hooks';
 
 export default function ChannelScreen(): ReactNode {
@@ -31,7 +31,7 @@ export default function ChannelScreen(): ReactNode {
   return (
     <DetailFrame title={title} source={channel}>
       {() => (
-        <Placard
+        <StatusMessage
           icon={bullhorn}
           title={`Talk with the members of ${city.name}`}
           message="Any of them can read what you write here. You won’t hear from anyone you’ve blocked."

@@ -11,7 +11,7 @@ import {
   DetailFrame,
   IconAction,
   ReportAction,
-  Words,
+  AppText,
 } from '@/components/common';
 import { useAction, useServerData } from '@/hooks';
 import { call } from '@/services/api/client';
@@ -79,10 +79,10 @@ export default function GroupAboutScreen({ route: { params } }: Props): ReactNod
       {(group) => (
         <>
           <CourtBanner>
-            <Words variant="headlineSmall" tone="onCourt">
+            <AppText variant="headlineSmall" tone="onCourt">
               {group.name}
-            </Words>
-            {group.about ? <Words tone="onCourtMuted">{group.about}</Words> : null}
+            </AppText>
+            {group.about ? <AppText tone="onCourtMuted">{group.about}</AppText> : null}
           </CourtBanner>
           <GroupMembers group={group} />
         </>

@@ -12,7 +12,7 @@ import {
   Panel,
   SubmitAction,
   SwitchRow,
-  Words,
+  AppText,
 } from '@/components/common';
 import { useAccount, useAction, useServerData, useServerForm, useServerList } from '@/hooks';
 import { call } from '@/services/api/client';
@@ -33,9 +33,9 @@ function FeeForm({ price }: { price: Money | null }): ReactNode {
   } = useController({ control: form.control, name: 'price' });
   return (
     <Panel>
-      <Words tone="muted">
+      <AppText tone="muted">
         Letcord shows organisers the price and records what they owe. Collecting it is up to you.
-      </Words>
+      </AppText>
       <MoneyField
         label="Price per league"
         currency={currencyOf(city.country)}

@@ -20,7 +20,7 @@ interface Props extends TextProps<never> {
   grow?: boolean;
 }
 
-export default function Words({
+export default function AppText({
   tone = 'plain',
   variant = 'bodyMedium',
   centred,

@@ -9,7 +9,7 @@ import Column from './Column';
 import IconAction from './IconAction';
 import Row from './Row';
 import ToastBar from './ToastBar';
-import Words from './Words';
+import AppText from './AppText';
 
 interface Props {
   title: string;
@@ -17,7 +17,7 @@ interface Props {
   children: ReactNode;
 }
 
-export default function Takeover({ title, onClose, children }: Props): ReactNode {
+export default function FullScreenModal({ title, onClose, children }: Props): ReactNode {
   const { background } = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -35,9 +35,9 @@ export default function Takeover({ title, onClose, children }: Props): ReactNode
       >
         <Column grow gap="md" style={styles.column}>
           <Row>
-            <Words variant="titleLarge" role="heading" aria-level={2} numberOfLines={2} grow>
+            <AppText variant="titleLarge" role="heading" aria-level={2} numberOfLines={2} grow>
               {title}
-            </Words>
+            </AppText>
             <IconAction icon={close} label="Close" onPress={onClose} />
           </Row>
           {children}

@@ -18,7 +18,7 @@ interface Props {
 /** Every icon of the set is one path on a 24-point grid. */
 const outlineOf = memoize((icon: Icon) => icon.body.match(/ d="([^"]+)"/)?.[1]);
 
-export default function Glyph({ icon, size = 24, color }: Props): ReactNode {
+export default function SvgIcon({ icon, size = 24, color }: Props): ReactNode {
   const colors = useColors();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" style={styles.glyph} aria-hidden>
@@ -31,7 +31,7 @@ export default function Glyph({ icon, size = 24, color }: Props): ReactNode {
 export const paperIcon = memoize(
   (icon: Icon) =>
     function PaperIcon({ size, color }: Omit<Props, 'icon'>): ReactNode {
-      return <Glyph icon={icon} size={size} color={color} />;
+      return <SvgIcon icon={icon} size={size} color={color} />;
     },
 );
 

@@ -17,9 +17,9 @@ import type { Database } from '../db/connect';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { personColumns, type PersonRow } from '../visibility/people';
 import { playersDownTo, preparedBySeason, type PlacedEntry, type RankEntry } from './placings';
-import { LADDER_COLUMNS, NEVER_WON, ORDER_COLUMNS, type EntryTable } from './tables';
+import { SCOPE_COLUMNS, NEVER_WON, ORDER_COLUMNS, type EntryTable } from './tables';
 
-export type Ladder = Pick<RankEntry, (typeof LADDER_COLUMNS)[number]> & { band: AgeBand };
+export type RankingScope = Pick<RankEntry, (typeof SCOPE_COLUMNS)[number]> & { band: AgeBand };
 
 const orderKey = z.object({
   points: z.int32(),
@@ -29,7 +29,7 @@ const orderKey = z.object({
 });
 type OrderKey = z.infer<typeof orderKey>;
 
-export type Rung = OrderKey &
+export type RankingRow = OrderKey &
   Pick<PlacedEntry, 'position' | 'won' | 'lost'> & { user: PersonRow & { isHidden: boolean } };
 
 interface Stretch {
@@ -43,10 +43,10 @@ export const PRIVATE_PLAYER = 'Private player';
 
 const SHOWN_ABOVE = 2;
 
-function rungsPast(db: Database, table: EntryTable, way: 'down' | 'up') {
-  const ladderColumns = pick(getTableColumns(table), LADDER_COLUMNS);
+function rowsPast(db: Database, table: EntryTable, way: 'down' | 'up') {
+  const scopeColumns = pick(getTableColumns(table), SCOPE_COLUMNS);
   const orderColumns = pick(getTableColumns(table), ORDER_COLUMNS);
-  const ladderGiven = mapValues(ladderColumns, (_, name) => sql.placeholder(name));
+  const scopeGiven = mapValues(scopeColumns, (_, name) => sql.placeholder(name));
   const keyGiven = mapValues(orderColumns, (_, name) => sql.placeholder(name));
   const order = Object.values(orderColumns);
   return db
@@ -55,13 +55,13 @@ function rungsPast(db: Database, table: EntryTable, way: 'down' | 'up') {
       won: table.won,
       lost: table.lost,
       user: { ...personColumns, isHidden: users.isHidden },
-      placesToKey: playersDownTo(table, { ...ladderGiven, ...keyGiven }),
+      placesToKey: playersDownTo(table, { ...scopeGiven, ...keyGiven }),
     })
     .from(table)
     .innerJoin(users, eq(users.id, table.userId))
     .where(
       and(
-        sql`${Object.values(ladderColumns)} = ${Object.values(ladderGiven)}`,
+        sql`${Object.values(scopeColumns)} = ${Object.values(scopeGiven)}`,
         sql`${order} ${sql.raw(way === 'down' ? '<' : '>')} ${Object.values(keyGiven)}`,
       ),
     )
@@ -70,8 +70,8 @@ function rungsPast(db: Database, table: EntryTable, way: 'down' | 'up') {
     .prepare(`${getTableName(table)}_${way}`);
 }
 
-const rungsBelow = preparedBySeason((db, table) => rungsPast(db, table, 'down'));
-const rungsAbove = preparedBySeason((db, table) => rungsPast(db, table, 'up'));
+const rowsBelow = preparedBySeason((db, table) => rowsPast(db, table, 'down'));
+const rowsAbove = preparedBySeason((db, table) => rowsPast(db, table, 'up'));
 
 /** A key just above everyone in the class, or in the whole ranking. */
 function topOf(rankClass: RankClass = 1): OrderKey {
@@ -84,22 +84,22 @@ function topOf(rankClass: RankClass = 1): OrderKey {
   };
 }
 
-export async function readLadder(
+export async function readRankingRows(
   { db }: Context,
-  ladder: Ladder,
+  ladder: RankingScope,
   { cursor, rankClass, around }: Stretch,
-): Promise<Page<Rung> & { skipsTop: boolean }> {
+): Promise<Page<RankingRow> & { skipsTop: boolean }> {
   const isInClass = ({ points }: OrderKey): boolean =>
     !rankClass || classForPoints(points) === rankClass;
 
   async function keyAbove(entry?: PlacedEntry): Promise<OrderKey | undefined> {
     if (!entry || !isInClass(entry)) return undefined;
-    const above = (await rungsAbove(db, ladder.season).execute(entry)).filter(isInClass);
+    const above = (await rowsAbove(db, ladder.season).execute(entry)).filter(isInClass);
     return above.length < NEAR_THE_TOP ? undefined : above[SHOWN_ABOVE];
   }
 
   const after = readCursor(cursor, orderKey) ?? (await keyAbove(around));
-  const rows = await rungsBelow(db, ladder.season).execute({
+  const rows = await rowsBelow(db, ladder.season).execute({
     ...(after ?? topOf(rankClass)),
     ...ladder,
   });

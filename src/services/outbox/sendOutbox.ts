@@ -6,13 +6,13 @@ import { reasonFor } from '../api/reasonFor';
 import { reportCrash } from '../crashes/crashReports';
 import { backoffMs } from '../offline/backoff';
 
-export interface Carrier {
+export interface OutboxSender {
   send: (item: OutboxItem) => Promise<void>;
   onRefused: (item: OutboxItem, error: unknown) => void;
 }
 
 /** By the kind of item that each sends. */
-export const carriers = new Map<string, Carrier>();
+export const senders = new Map<string, OutboxSender>();
 
 // Past this the fault lies with the item, which must not hold up the rest for ever.
 const MOST_SERVER_ERRORS = 10;
@@ -27,7 +27,7 @@ function nextItem(): OutboxItem | undefined {
   return useOutbox
     .getState()
     .items.find(
-      ({ kind, ownerId, refusal }) => ownerId === accountId && !refusal && carriers.has(kind),
+      ({ kind, ownerId, refusal }) => ownerId === accountId && !refusal && senders.has(kind),
     );
 }
 
@@ -39,7 +39,7 @@ function isWorthRetrying(error: unknown): boolean {
 
 /** False when the item got no answer, and still waits. */
 async function deliver(item: OutboxItem): Promise<boolean> {
-  const { send, onRefused } = carriers.get(item.kind)!;
+  const { send, onRefused } = senders.get(item.kind)!;
   try {
     await send(item);
     // A newer copy may have taken its place meanwhile, and has yet to go.

@@ -8,7 +8,7 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/thro
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
-import type { Match, Telling } from '../matches/tables';
+import type { Match, ReportedResult } from '../matches/tables';
 import { requireReach } from '../visibility/reach';
 import { cityOfMatch, hasDayBegun } from './place';
 
@@ -39,13 +39,13 @@ export async function tellingOf(
   viewer: Viewer,
   form: MatchForm,
   { inviteId = null, fixtureId = null, event = null, cityId, courtId }: Origin,
-): Promise<Telling> {
+): Promise<ReportedResult> {
   const lineUp = lineUpOf(viewer, form);
   const score = requireMatchScore(form, form.format);
   // A guest's name is free text, which never gets past a block.
   await requireReach(ctx, viewer, hasGuest(lineUp) ? 'reply' : 'record', playerIdsOf(lineUp));
   await requirePickableCourt(ctx, form.courtId, courtId);
-  const telling: Telling = {
+  const telling: ReportedResult = {
     ...pick(form, ['sport', 'playedOn', 'courtId', 'format', 'isFriendly', 'isRematch']),
     lineUp,
     score,

@@ -3,30 +3,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useColors } from '@/theme';
 import Action, { type ActionProps } from './Action';
-import Glyph, { type Icon } from './Glyph';
-import Words from './Words';
+import SvgIcon, { type Icon } from './SvgIcon';
+import AppText from './AppText';
 
-export interface PlacardProps {
+export interface StatusMessageProps {
   icon: Icon;
   title: string;
   message?: string;
   action?: ActionProps;
 }
 
-export default function Placard({ icon, title, message, action }: PlacardProps): ReactNode {
+export default function StatusMessage({ icon, title, message, action }: StatusMessageProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.placard}>
       <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
-        <Glyph icon={icon} size={36} color={colors.primary} />
+        <SvgIcon icon={icon} size={36} color={colors.primary} />
       </View>
-      <Words variant="titleMedium" centred>
+      <AppText variant="titleMedium" centred>
         {title}
-      </Words>
+      </AppText>
       {message ? (
-        <Words tone="muted" centred>
+        <AppText tone="muted" centred>
           {message}
-        </Words>
+        </AppText>
       ) : null}
       {action && <Action {...action} />}
     </View>

@@ -2,7 +2,7 @@
 import check from '@iconify-icons/mdi/check';
 import close from '@iconify-icons/mdi/close';
 import type { ReactNode } from 'react';
-import { Glyph, type Icon } from '../common';
+import { SvgIcon, type Icon } from '../common';
 
 const ICONS: Record<string, Icon> = { check, close };
 
@@ -12,6 +12,6 @@ interface Props {
   color?: string;
 }
 
-export default function PaperGlyph({ name, size, color }: Props): ReactNode {
-  return <Glyph icon={ICONS[name]} size={size} color={color} />;
+export default function PaperIcon({ name, size, color }: Props): ReactNode {
+  return <SvgIcon icon={ICONS[name]} size={size} color={color} />;
 }

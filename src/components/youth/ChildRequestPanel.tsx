@@ -21,7 +21,7 @@ interface Props {
   request: ChildRequest;
 }
 
-export default function ErrandPanel({ request }: Props): ReactNode {
+export default function ChildRequestPanel({ request }: Props): ReactNode {
   const { id, subject, subjectId, subjectName, childName } = request;
   const { icon, folder, wish, label } = ERRANDS[subject];
   const close = useAction(guardianApi.closeRequest);
