@@ -1,0 +1,4 @@
+export * from './currentLocale';
+export * from './languages';
+export * from './lists';
+export * from './translate';

@@ -1,0 +1,45 @@
+/** Keeps the app in the language that the user chose, or else in the device's. */
+import './pluralRules';
+import { Refusal } from '@core/api/errors';
+import { addCatalogue, languageOf, readLocaleFrom, t, USUAL_LOCALES, type Catalogue, type Language } from '@core/language';
+import { once } from 'es-toolkit/function';
+import { getLocales } from 'expo-localization';
+import { useLocale } from '@/stores/locale';
+import { useSettings } from '@/stores/settings';
+
+// In a browser each is a script of its own, fetched only when it is chosen.
+const CATALOGUES: Record<Language, () => Promise<{ default: Catalogue }>> = {
+  en: async () => ({ default: {} }),
+  pt: () => import('@core/language/catalogues/app.pt.json'),
+  es: () => import('@core/language/catalogues/app.es.json'),
+};
+
+/** Dates follow the device's region for as long as that goes with the language. */
+function localeFor(choice: Language | null): string {
+  const ofDevice = getLocales().map(({ languageTag }) => languageTag);
+  const language = choice ?? ofDevice.map(languageOf).find(Boolean) ?? 'en';
+  return ofDevice.find((tag) => (languageOf(tag) ?? 'en') === language) ?? USUAL_LOCALES[language];
+}
+
+async function show(choice: Language | null): Promise<void> {
+  const locale = localeFor(choice);
+  const language = languageOf(locale) ?? 'en';
+  const catalogue = await CATALOGUES[language]().catch(() => {
+    throw new Refusal('unavailable', t('This language couldn’t load. Check your connection.'));
+  });
+  addCatalogue(language, catalogue.default);
+  useLocale.setState({ locale });
+}
+
+/** Null follows the device. */
+export async function chooseLanguage(choice: Language | null): Promise<void> {
+  await show(choice);
+  useSettings.setState({ language: choice });
+}
+
+/** Settles once text can be shown. Whatever words text outside a screen, as the widget does, waits for it. */
+export const languageLoaded = once(async (): Promise<void> => {
+  readLocaleFrom(() => useLocale.getState().locale ?? USUAL_LOCALES.en);
+  await useSettings.persist.rehydrate();
+  await show(useSettings.getState().language).catch(() => show('en'));
+});
