@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const translatedText = require('./scripts/language/translatedTextRule');
 
 // A server area imports only those before it.
 const SERVER_AREAS = [
@@ -86,6 +87,19 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['{core,server,src}/**'],
+    ignores: [
+      '**/*.test.*',
+      // These speak to PostgreSQL, or to whoever runs the server.
+      'server/**/tables.ts',
+      'server/{settings,operator}.ts',
+      'server/db/{columns,connect,migrate}.ts',
+      'server/live/channel.ts',
+    ],
+    plugins: { letcord: { rules: { 'translated-text': translatedText } } },
+    rules: { 'letcord/translated-text': 'error' },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

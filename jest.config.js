@@ -10,6 +10,8 @@ const NEEDS_BABEL = [
   '@gorhom',
   '@mediapipe',
   'country-to-currency',
+  'intl-messageformat',
+  '@formatjs',
 ];
 
 const phone = (system) => ({

@@ -14,7 +14,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'rules',
-          include: ['{core,server}/**/*.test.ts', 'test/code/*.test.ts'],
+          include: ['{core,server}/**/*.test.ts', 'test/{code,language}/*.test.ts'],
           isolate: false,
         },
       },

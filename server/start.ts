@@ -10,6 +10,7 @@ import { addGate } from './http/gate';
 import { mountRoute } from './http/route';
 import { serveWebApp } from './http/webApp';
 import { QUEUE_CONNECTIONS, startWorker } from './jobs/worker';
+import { startTranslating } from './language/inLanguage';
 import { openFanOut } from './live/fanOut';
 import type { Parts } from './parts';
 import type { Settings } from './settings';
@@ -23,6 +24,7 @@ export interface RunningServer {
 }
 
 export async function startServer(settings: Settings, parts: Parts): Promise<RunningServer> {
+  startTranslating();
   await migrateDatabase(settings.DATABASE_URL, (db) => fillCities(db, worldPlaces()));
 
   const app = await createApp(settings);

@@ -13,6 +13,7 @@ import PromptHost from './components/shell/PromptHost';
 import Navigator from './screens/shell/Navigator';
 import { persistOptions, queryClient } from './services/api/cache';
 import { reportCrash } from './services/crashes/crashReports';
+import { useLocale } from './stores/locale';
 import { useSession } from './stores/session';
 import { COLUMN_WIDTH, FONT_FILES, useChosenTheme } from './theme';
 
@@ -22,7 +23,8 @@ export default function App(): ReactNode {
   const theme = useChosenTheme();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isRestored = useSession((session) => session.isRestored);
-  if (!isRestored || !(hasFonts || fontError)) return null;
+  const locale = useLocale((shown) => shown.locale);
+  if (!isRestored || !locale || !(hasFonts || fontError)) return null;
 
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.surround }]}>
@@ -31,7 +33,7 @@ export default function App(): ReactNode {
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <PaperProvider theme={theme} settings={paperSettings}>
               <ErrorBoundary FallbackComponent={CrashNotice} onError={reportCrash}>
-                <Navigator />
+                <Navigator key={locale} />
               </ErrorBoundary>
               <PromptHost />
             </PaperProvider>

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import { resumeSession } from './services/accounts/session';
 import { startCrashReports } from './services/crashes/crashReports';
+import { languageLoaded } from './services/language/appLanguage';
 import { clearLeftCard } from './services/lockScreen';
 import { handInParts, type AppParts } from './services/parts';
 import { startWidget } from './services/widget/widget';
@@ -10,6 +11,7 @@ import { startWidget } from './services/widget/widget';
 export function startApp(parts: AppParts): void {
   handInParts(parts);
   startCrashReports();
+  void languageLoaded();
   startWidget();
   void clearLeftCard();
   void resumeSession();

@@ -10,6 +10,7 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import { answerInAcceptedLanguage } from '../language/requests';
 import { socketOptions } from '../live/socketOptions';
 import type { Settings } from '../settings';
 import { answerError } from './errors';
@@ -46,6 +47,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw notFound('page');
   });
+  answerInAcceptedLanguage(app);
   // Before any hook that can refuse, or a refused upgrade's connection would be left open.
   await app.register(websocket, socketOptions);
   app.addHook('onRequest', async (_, reply) => {

@@ -1,3 +1,4 @@
+import type { Language } from '@core/language';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { onDevice } from './persisted';
@@ -6,8 +7,10 @@ export type Appearance = 'light' | 'dark' | 'automatic';
 
 interface Settings {
   appearance: Appearance;
+  /** Null follows the device. */
+  language: Language | null;
 }
 
 export const useSettings = create<Settings>()(
-  persist((): Settings => ({ appearance: 'automatic' }), onDevice('settings')),
+  persist((): Settings => ({ appearance: 'automatic', language: null }), onDevice('settings')),
 );

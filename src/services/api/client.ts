@@ -7,6 +7,7 @@ import {
   type ReplyOf,
 } from '@core/api/endpoint';
 import { errorSchema, Refusal, unreachable } from '@core/api/errors';
+import { currentLanguage } from '@core/language';
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
@@ -54,6 +55,7 @@ export async function call<E extends Endpoint>(
       data: body,
       headers: {
         ...authHeaders(),
+        'Accept-Language': currentLanguage(),
         'Content-Type': body !== undefined && 'application/json',
         [REQUEST_ID_HEADER]: method !== 'GET' && requestIdFor({ method, url, body }),
       },

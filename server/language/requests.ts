@@ -1,0 +1,10 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { acceptedLanguage, inLanguage } from './inLanguage';
+
+export function answerInAcceptedLanguage(app: FastifyInstance): void {
+  const carryOn = (request: FastifyRequest, _: unknown, done: () => void): void =>
+    inLanguage(acceptedLanguage(request), done);
+  app.addHook('onRequest', carryOn);
+  // Reading a body leaves the first hook's context.
+  app.addHook('preValidation', carryOn);
+}
