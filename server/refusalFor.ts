@@ -1,4 +1,5 @@
 import { Refusal, serverError } from '@core/api/errors';
+import { t } from '@core/language';
 import type { FastifyBaseLogger } from 'fastify';
 import { isTimeout, isUnreachable, unwrapQueryError } from './db/errors';
 import { Unavailable } from './turns';
@@ -9,7 +10,7 @@ export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {
   const err = unwrapQueryError(error);
   if (error instanceof Unavailable || isUnreachable(error) || isTimeout(error)) {
     log.warn({ err }, 'A call was turned away for now');
-    return new Refusal('unavailable', 'Letcord can’t do this just now. Try again in a moment.');
+    return new Refusal('unavailable', t('Letcord can’t do this just now. Try again in a moment.'));
   }
   log.error({ err }, 'A call failed');
   return serverError();

@@ -1,6 +1,7 @@
 import { ADULT_AGE, ageOn, YOUNGEST_AGE } from '../age';
 import type { SignUpForm } from '../api/accounts';
 import { Refusal } from '../api/errors';
+import { t } from '../language';
 import type { Day } from '../time';
 
 export const CODE_MINUTES = 10;
@@ -21,7 +22,7 @@ export function isSameMailbox(a: string, b: string): boolean {
 }
 
 export function sharedMailbox(): Refusal {
-  return new Refusal('invalid', 'Your guardian needs an address of their own.', 'guardianEmail');
+  return new Refusal('invalid', t('Your guardian needs an address of their own.'), 'guardianEmail');
 }
 
 /** Why someone of this age can't sign up with these details, or null when they can. */
@@ -30,7 +31,7 @@ export function signUpRefusal(
   today: Day,
 ): Refusal | null {
   const age = ageOn(today, form.birthDate);
-  if (age < 0) return new Refusal('invalid', 'This date is in the future.', 'birthDate');
+  if (age < 0) return new Refusal('invalid', t('This date is in the future.'), 'birthDate');
   if (age < YOUNGEST_AGE) {
     return new Refusal(
       'invalid',
@@ -48,6 +49,6 @@ export function signUpRefusal(
   }
   if (isSameMailbox(form.guardianEmail, form.address)) return sharedMailbox();
   return form.sports.length === 0
-    ? new Refusal('invalid', 'Choose at least one sport.', 'sports')
+    ? new Refusal('invalid', t('Choose at least one sport.'), 'sports')
     : null;
 }

@@ -1,4 +1,5 @@
 import type { Pool } from '../age';
+import { t } from '../language';
 import { notFound, Refusal } from './errors';
 
 export const STANDINGS = [
@@ -40,7 +41,7 @@ export function accountBlocked(standing: Exclude<Standing, 'active'>): Refusal {
 /** Why this caller is turned away, or null when they may pass. */
 export function accessRefusal(access: Access, caller: Entitlements | null): Refusal | null {
   if (access === 'public') return null;
-  if (!caller) return new Refusal('signed_out', 'Sign in to continue.');
+  if (!caller) return new Refusal('signed_out', t('Sign in to continue.'));
   if (access === 'account') return null;
   if (caller.standing !== 'active') return accountBlocked(caller.standing);
 
@@ -50,12 +51,14 @@ export function accessRefusal(access: Access, caller: Entitlements | null): Refu
     case 'player':
       return caller.isPlayer
         ? null
-        : new Refusal('forbidden', 'Add a sport to your profile to play.');
+        : new Refusal('forbidden', t('Add a sport to your profile to play.'));
     case 'adult':
-      return caller.pool === 'adult' ? null : new Refusal('forbidden', 'This is for adults only.');
+      return caller.pool === 'adult'
+        ? null
+        : new Refusal('forbidden', t('This is for adults only.'));
     case 'member':
       if (caller.pool !== 'adult') return notFound('page');
-      return caller.isMember ? null : new Refusal('members_only', 'This is for Club members.');
+      return caller.isMember ? null : new Refusal('members_only', t('This is for Club members.'));
     case 'operator':
       return caller.isOperator ? null : notFound('page');
   }

@@ -1,23 +1,26 @@
 import { z } from 'zod';
 import { AGE_BANDS, POOLS } from '../age';
+import { tError } from '../language';
 import { STANDINGS } from './access';
 import { city } from './cities';
 import { endpoint } from './endpoint';
 import { cityId, day, done, id, idParams, line, requiredLine, sport } from './fields';
 import { appText, ownText } from './texts';
 
-export const fullName = line(60).refine((name) => /\p{L}/u.test(name), 'Enter your name.');
+export const fullName = line(60).refine((name) => /\p{L}/u.test(name), tError('Enter your name.'));
 /** An e-mail address or a phone number, as typed. */
 export const address = requiredLine(254, 'Enter your e-mail or phone number.');
-export const email = line(254).toLowerCase().pipe(z.email('Check this e-mail address.'));
-export const typedPassword = z.string().min(1, 'Enter your password.').max(200);
+export const email = line(254)
+  .toLowerCase()
+  .pipe(z.email(tError('Check this e-mail address.')));
+export const typedPassword = z.string().min(1, tError('Enter your password.')).max(200);
 export const newPassword = z
   .string()
-  .min(8, 'Use at least 8 characters.')
-  .max(200, 'Use at most 200 characters.');
+  .min(8, tError('Use at least 8 characters.'))
+  .max(200, tError('Use at most 200 characters.'));
 export const sixDigitCode = line(20)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'Enter the six digits.');
+  .regex(/^\d{6}$/, tError('Enter the six digits.'));
 
 /** The country in which to read a phone number typed without its prefix. */
 export const phoneCountry = z
@@ -54,7 +57,7 @@ export const signUpForm = z.object({
   cityId,
   /** Empty for an adult who doesn't play. */
   sports: z.array(sport).max(3),
-  guardianEmail: z.union([email, z.literal('')], 'Check this e-mail address.').optional(),
+  guardianEmail: z.union([email, z.literal('')], tError('Check this e-mail address.')).optional(),
 });
 export type SignUpForm = z.output<typeof signUpForm>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import { email } from './accounts';
 import { line } from './fields';
 
@@ -14,7 +15,10 @@ export const contactForm = z
     phone: line(40),
     email: line(254)
       .toLowerCase()
-      .refine((typed) => !typed || email.safeParse(typed).success, 'Check this e-mail address.'),
+      .refine(
+        (typed) => !typed || email.safeParse(typed).success,
+        tError('Check this e-mail address.'),
+      ),
   })
   .refine((typed) => typed.phone || typed.email, {
     path: ['phone'],

@@ -8,6 +8,7 @@ import {
   TOO_MANY_PHOTOS,
 } from '../courts';
 import { SKIES } from '../forecast';
+import { tError } from '../language';
 import { money } from '../money';
 import { SPORTS } from '../profile';
 import { city } from './cities';
@@ -30,14 +31,14 @@ import {
 import { reviewForm } from './reviews';
 import { courtAddress, courtName, ownText, photosOf, prose, proseOrNull } from './texts';
 
-const surface = z.enum(SURFACES, 'Choose a surface.');
+const surface = z.enum(SURFACES, tError('Choose a surface.'));
 const lat = z.number().min(-85).max(85);
 const lng = z.number().min(-180).max(180);
 export const queryLat = queryNumber.pipe(lat);
 export const queryLng = queryNumber.pipe(lng);
 
 const openingPeriod = z.object({
-  weekdays: z.array(z.int().min(0).max(6)).min(1, 'Choose at least one day.').max(7),
+  weekdays: z.array(z.int().min(0).max(6)).min(1, tError('Choose at least one day.')).max(7),
   opens: timeOfDay,
   closes: timeOfDay,
 });
@@ -52,14 +53,14 @@ export type CourtRef = z.infer<typeof courtRef>;
 export const courtForm = z.object({
   name: requiredLine(80, 'Enter the court’s name.'),
   about: text(600),
-  sports: z.array(sport).min(1, 'Choose at least one sport.').max(SPORTS.length),
-  surfaces: z.array(surface).min(1, 'Choose at least one surface.').max(SURFACES.length),
+  sports: z.array(sport).min(1, tError('Choose at least one sport.')).max(SPORTS.length),
+  surfaces: z.array(surface).min(1, tError('Choose at least one surface.')).max(SURFACES.length),
   isCovered: z.boolean(),
   isLit: z.boolean(),
   /** The cover first. */
   photoIds: z.array(id).max(MOST_COURT_PHOTOS, TOO_MANY_PHOTOS),
   cityId,
-  pin: z.object({ lat, lng }, 'Place the pin.'),
+  pin: z.object({ lat, lng }, tError('Place the pin.')),
   address: requiredLine(160, 'Enter the address.'),
   contact: contactForm,
   hours: z.array(openingPeriod).max(MOST_OPENING_PERIODS),
@@ -123,7 +124,7 @@ export const courtSearch = courtFilters
   .extend({ ...pageQuery.shape, lat: queryLat.optional(), lng: queryLng.optional() })
   .refine(
     (query) => (query.lat === undefined) === (query.lng === undefined),
-    'A position needs both a latitude and a longitude.',
+    tError('A position needs both a latitude and a longitude.'),
   );
 export type CourtSearch = z.output<typeof courtSearch>;
 

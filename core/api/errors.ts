@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { t } from '../language';
 
 export const STATUS_BY_CODE = {
   invalid: 400,
@@ -50,17 +51,20 @@ export function notFound(thing: string): Refusal {
 export function changedMeanwhile(): Refusal {
   return new Refusal(
     'conflict',
-    'This changed while you were editing. Check it, then save again.',
+    t('This changed while you were editing. Check it, then save again.'),
     'version',
   );
 }
 
 /** What the app makes of a call that got no answer. */
 export function unreachable(): Refusal {
-  return new Refusal('unavailable', 'We can’t reach Letcord. Check your connection and try again.');
+  return new Refusal(
+    'unavailable',
+    t('We can’t reach Letcord. Check your connection and try again.'),
+  );
 }
 
 /** Stands for a failure whose cause is for the log alone. */
 export function serverError(): Refusal {
-  return new Refusal('server_error', 'Something went wrong on our side. Try again.');
+  return new Refusal('server_error', t('Something went wrong on our side. Try again.'));
 }

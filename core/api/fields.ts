@@ -1,5 +1,6 @@
 /** Schemas that every area builds its contracts from. */
 import { z } from 'zod';
+import { tError } from '../language';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
 import { RANK_CLASSES } from '../ranking';
 import { issueText } from './issueText';
@@ -8,20 +9,20 @@ import { appText, photosOf, playerName } from './texts';
 // Every contract is built on this file, so the server and the app's forms both get these words.
 z.config({ customError: issueText });
 
-export const id = z.uuid('We can’t find that.').toLowerCase();
+export const id = z.uuid(tError('We can’t find that.')).toLowerCase();
 export const idParams = z.object({ id });
-export const cityId = z.int32('Choose a city.').positive('Choose a city.');
+export const cityId = z.int32(tError('Choose a city.')).positive(tError('Choose a city.'));
 
 const inOurEra = (text: string): boolean => text >= '1900' && text < '2200';
-export const day = z.iso.date('Choose a date.').refine(inOurEra, 'Check the year.');
+export const day = z.iso.date(tError('Choose a date.')).refine(inOurEra, tError('Check the year.'));
 /** HH:mm on a city's clock. */
 export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
 export const instant = z.iso
   .datetime('Choose a date and time.')
-  .refine(inOurEra, 'Check the year.');
+  .refine(inOurEra, tError('Check the year.'));
 
-export const sport = z.enum(SPORTS, 'Choose a sport.');
-export const discipline = z.enum(DISCIPLINES, 'Choose singles or doubles.');
+export const sport = z.enum(SPORTS, tError('Choose a sport.'));
+export const discipline = z.enum(DISCIPLINES, tError('Choose singles or doubles.'));
 export const level = z.number().min(LOWEST_LEVEL).max(HIGHEST_LEVEL).multipleOf(LEVEL_STEP);
 
 export const rankClass = z.literal(RANK_CLASSES);
@@ -31,7 +32,10 @@ export const slot = z
     startHour: z.int().min(0).max(23),
     endHour: z.int().min(1).max(24),
   })
-  .refine(({ startHour, endHour }) => startHour < endHour, 'A slot must end after it starts.');
+  .refine(
+    ({ startHour, endHour }) => startHour < endHour,
+    tError('A slot must end after it starts.'),
+  );
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
@@ -42,7 +46,7 @@ export function text(maxLength: number): z.ZodString {
     .string()
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine((value) => !UNSTORABLE.test(value), 'This has a character that we can’t save.');
+    .refine((value) => !UNSTORABLE.test(value), tError('This has a character that we can’t save.'));
 }
 
 export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {

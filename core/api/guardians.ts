@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { AGE_BANDS } from '../age';
+import { t } from '../language';
 import { STANDINGS } from './access';
 import { email } from './accounts';
 import { endpoint } from './endpoint';
@@ -8,7 +9,10 @@ import { passwordCheck } from './privacy';
 import { courtName, derivedText, eventName, ownText } from './texts';
 
 /** What a youth can ask their guardian to take up for them. */
-export const guardianRequest = z.object({ subject: z.enum(['court', 'tournament']), subjectId: id });
+export const guardianRequest = z.object({
+  subject: z.enum(['court', 'tournament']),
+  subjectId: id,
+});
 export type GuardianRequest = z.infer<typeof guardianRequest>;
 
 const ageBound = z.int().min(0).max(150).nullable();
@@ -66,7 +70,7 @@ const requestSubject = z.object({
 });
 
 export function nameOfSubject({ court, event }: z.infer<typeof requestSubject>): string {
-  return (court ?? event)?.name ?? 'An event that was deleted';
+  return (court ?? event)?.name ?? t('An event that was deleted');
 }
 
 const childRequest = guardianRequest.extend({

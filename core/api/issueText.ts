@@ -1,6 +1,7 @@
 /** What a person is told when a rule that has no sentence of its own is broken. */
 import { isNil } from 'es-toolkit';
 import type { z } from 'zod';
+import { t } from '../language';
 
 type Issue = z.core.$ZodRawIssue;
 type IssueOf<Code> = Extract<Issue, { code: Code }>;
@@ -28,7 +29,7 @@ function tooBig({ origin, maximum, inclusive }: IssueOf<'too_big'>): string {
   const most = written(maximum);
   if (origin === 'string') return `Use at most ${most} characters.`;
   if (origin === 'array') return `That’s too many. There is room for ${most}.`;
-  if (maximum >= 2 ** 31 - 1) return 'That number is too large.';
+  if (maximum >= 2 ** 31 - 1) return t('That number is too large.');
   return inclusive ? `Enter ${most} or less.` : `Enter less than ${most}.`;
 }
 
@@ -36,7 +37,7 @@ function tooSmall({ origin, minimum, inclusive }: IssueOf<'too_small'>): string 
   const least = written(minimum);
   if (origin === 'string') return minimum > 1 ? `Use at least ${least} characters.` : NOT_FILLED_IN;
   if (origin === 'array') return `Add at least ${least}.`;
-  if (minimum <= -(2 ** 31)) return 'That number is too small.';
+  if (minimum <= -(2 ** 31)) return t('That number is too small.');
   return inclusive ? `Enter ${least} or more.` : `Enter more than ${least}.`;
 }
 
@@ -49,7 +50,7 @@ export function issueText(issue: Issue): string {
     case 'not_multiple_of':
       return `Use steps of ${issue.divisor}.`;
     case 'invalid_value':
-      return 'Choose one of the options.';
+      return t('Choose one of the options.');
     case 'invalid_format':
       return BY_FORMAT[issue.format] ?? ANYTHING_ELSE;
     case 'invalid_type':

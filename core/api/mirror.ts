@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import {
   durationMs,
   LONGEST_SESSION_HOURS,
@@ -23,7 +24,7 @@ const mirrorSession = z.object({
 export type MirrorSession = z.infer<typeof mirrorSession>;
 
 const sessionUpload = mirrorSession
-  .refine((session) => durationMs(session) >= 0, 'A session must end after it starts.')
+  .refine((session) => durationMs(session) >= 0, tError('A session must end after it starts.'))
   .refine(
     (session) => durationMs(session) <= LONGEST_SESSION_MS,
     `A session lasts at most ${LONGEST_SESSION_HOURS} hours.`,
@@ -31,7 +32,7 @@ const sessionUpload = mirrorSession
   .refine(
     (session) =>
       session.strokes.reduce((last, { t }) => Math.max(last, t), 0) <= durationMs(session),
-    'Every stroke must fall within its session.',
+    tError('Every stroke must fall within its session.'),
   );
 
 const sessionLine = z.object({

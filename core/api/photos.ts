@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 
 const PHOTO_MAX_MEGABYTES = 8;
 export const PHOTO_MAX_MEGAPIXELS = 50;
@@ -13,6 +14,6 @@ export const photoQuery = z.object({
 
 /** The parts of a contract that takes one picture. */
 export const photoUpload = {
-  body: z.object({ base64: z.string().min(1, 'Choose a photo.') }),
+  body: z.object({ base64: z.string().min(1, tError('Choose a photo.')) }),
   bodyLimit: Math.ceil((PHOTO_MAX_MEGABYTES * 2 ** 20 * 4) / 3),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import { text } from './fields';
 
 export const REPORT_REASON_NAMES = {
@@ -24,7 +25,7 @@ export type ReportSubject = (typeof REPORT_SUBJECTS)[number];
 
 /** The body of every area's report route. */
 export const reportForm = z.object({
-  reason: z.enum(Object.keys(REPORT_REASON_NAMES) as ReportReason[], 'Choose a reason.'),
+  reason: z.enum(Object.keys(REPORT_REASON_NAMES) as ReportReason[], tError('Choose a reason.')),
   details: text(1000).default(''),
 });
 export type ReportForm = z.output<typeof reportForm>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MOST_STARS } from '../courts';
+import { tError } from '../language';
 import { endpoint } from './endpoint';
 import {
   done,
@@ -16,7 +17,10 @@ import {
 import { reportForm } from './reports';
 import { prose } from './texts';
 
-const stars = z.int('Choose your stars.').min(1, 'Choose your stars.').max(MOST_STARS);
+const stars = z
+  .int(tError('Choose your stars.'))
+  .min(1, tError('Choose your stars.'))
+  .max(MOST_STARS);
 
 export const reviewForm = z.object({ stars, text: text(1000) });
 export type ReviewForm = z.output<typeof reviewForm>;

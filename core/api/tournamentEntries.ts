@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import { LARGEST_LIST_FILE, MOST_ENTRANTS } from '../tournament';
 import { endpoint } from './endpoint';
 import { id, idParams } from './fields';
@@ -92,7 +93,9 @@ export const entriesApi = {
     changesNothing: true,
     bodyLimit: 2 * LARGEST_LIST_FILE,
     body: z.object({
-      base64: z.base64().max(4 * Math.ceil(LARGEST_LIST_FILE / 3), 'This file is too large.'),
+      base64: z
+        .base64()
+        .max(4 * Math.ceil(LARGEST_LIST_FILE / 3), tError('This file is too large.')),
     }),
     reply: listFile,
   }),

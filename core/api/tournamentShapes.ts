@@ -1,6 +1,7 @@
 /** What travels to and from the tournament routes. */
 import { z } from 'zod';
 import { AGE_BANDS } from '../age';
+import { t, tError } from '../language';
 import { money } from '../money';
 import { SET_FORMATS } from '../scoring';
 import {
@@ -49,7 +50,7 @@ import {
   proseOrNull,
 } from './texts';
 
-export const optionalTime = z.union([timeOfDay, z.literal('')], 'Choose a time.');
+export const optionalTime = z.union([timeOfDay, z.literal('')], tError('Choose a time.'));
 const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
 
 export const tournamentSettings = z.object({
@@ -86,13 +87,13 @@ export const tournamentForm = tournamentSettings
   .superRefine((form, ctx) => {
     const refuse = (field: keyof typeof form, message: string): void =>
       ctx.addIssue({ code: 'custom', path: [field], message });
-    if (form.endDay < form.startDay) refuse('endDay', 'It can’t end before it starts.');
+    if (form.endDay < form.startDay) refuse('endDay', t('It can’t end before it starts.'));
     if (form.endDay === form.startDay && form.endTime && form.endTime <= form.startTime) {
-      refuse('endTime', 'It can’t end before it starts.');
+      refuse('endTime', t('It can’t end before it starts.'));
     }
-    if (form.maxLevel < form.minLevel) refuse('maxLevel', 'This is below the lowest level.');
+    if (form.maxLevel < form.minLevel) refuse('maxLevel', t('This is below the lowest level.'));
     if (form.format === 'groups' && form.advancing > form.groupSize) {
-      refuse('advancing', 'That is more than a group holds.');
+      refuse('advancing', t('That is more than a group holds.'));
     }
   });
 export type TournamentForm = z.output<typeof tournamentForm>;
@@ -127,7 +128,7 @@ export type TournamentSummary = z.infer<typeof tournamentSummary>;
 /** A phone number or address beside it is left out, since others read it. */
 export const entrantName = line(LONGEST_NAME)
   .overwrite((name) => withoutContacts(name).replace(/\s+/g, ' ').trim())
-  .min(1, 'Enter a name.');
+  .min(1, tError('Enter a name.'));
 
 /** An account holder, or a guest. */
 export const entryPlayer = z.union(

@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import { endpoint } from './endpoint';
 import { id } from './fields';
 
 const signedLink = {
   path: '/unsubscribe/:id/:signature',
   access: 'public',
-  params: z.object({ id, signature: z.string().regex(/^[\w-]{43}$/, 'We can’t find that link.') }),
+  params: z.object({
+    id,
+    signature: z.string().regex(/^[\w-]{43}$/, tError('We can’t find that link.')),
+  }),
   produces: 'text/html',
 } as const;
 

@@ -2,7 +2,10 @@ import { addHours } from 'date-fns/addHours';
 
 export const PLANS = ['monthly', 'yearly'] as const;
 export type SubscriptionPlan = (typeof PLANS)[number];
-export const PLAN_NAMES: Record<SubscriptionPlan, string> = { monthly: 'Monthly', yearly: 'Yearly' };
+export const PLAN_NAMES: Record<SubscriptionPlan, string> = {
+  monthly: 'Monthly',
+  yearly: 'Yearly',
+};
 export const PLAN_PERIODS: Record<SubscriptionPlan, string> = { monthly: 'month', yearly: 'year' };
 export const PLAN_MONTHS: Record<SubscriptionPlan, number> = { monthly: 1, yearly: 12 };
 

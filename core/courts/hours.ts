@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { t } from '../language';
 import { knownZone, timeIn } from '../time';
 
 /** Times are HH:mm on the city's clock. One that closes no later than it opens runs past midnight. */
@@ -40,7 +41,7 @@ function writeWeekdays(weekdays: number[], locale?: string): string {
     if (weekdays.includes(weekday)) runs[runs.length - 1].push(weekday);
     else runs.push([]);
   }
-  if (runs.length === 1) return 'Every day';
+  if (runs.length === 1) return t('Every day');
   return runs
     .flatMap((run) =>
       run.length > 2 ? `${name(run[0])}–${name(run[run.length - 1])}` : run.map(name),
@@ -57,6 +58,6 @@ export function writePeriod(
     onWeekday(0, time).toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' });
   return {
     days: writeWeekdays(weekdays, locale),
-    times: opens === closes ? '24 hours' : `${clock(opens)} – ${clock(closes)}`,
+    times: opens === closes ? t('24 hours') : `${clock(opens)} – ${clock(closes)}`,
   };
 }

@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { formatMoney, type Money } from '../money';
 import { SPORT_NAMES, type Sport } from '../profile';
 
@@ -18,8 +19,8 @@ export type CourtStatus = (typeof COURT_STATUSES)[number];
 
 /** Why someone can't change a court, or null when they can. */
 export function whyUneditable(court: { isMine: boolean; status: CourtStatus }): string | null {
-  if (!court.isMine) return 'Only its manager can change this court.';
-  return court.status === 'removed' ? 'We took this court down, so it can’t be changed.' : null;
+  if (!court.isMine) return t('Only its manager can change this court.');
+  return court.status === 'removed' ? t('We took this court down, so it can’t be changed.') : null;
 }
 
 export const MOST_COURT_PHOTOS = 8;
@@ -42,8 +43,8 @@ export function courtFeatures({ sports, surfaces, isCovered, isLit }: Features):
   return [
     ...sports.map((sport) => SPORT_NAMES[sport]),
     ...surfaces.map((surface) => SURFACE_NAMES[surface]),
-    ...(isCovered ? ['Covered'] : []),
-    ...(isLit ? ['Floodlit'] : []),
+    ...(isCovered ? [t('Covered')] : []),
+    ...(isLit ? [t('Floodlit')] : []),
   ];
 }
 
@@ -53,5 +54,5 @@ export function writeRating(average: number): string {
 }
 
 export function writeHourlyPrice(price: Money, locale?: string): string {
-  return price.amount > 0 ? `${formatMoney(price, locale)} an hour` : 'Free';
+  return price.amount > 0 ? `${formatMoney(price, locale)} an hour` : t('Free');
 }

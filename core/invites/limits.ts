@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { compact, uniq } from 'es-toolkit/array';
 import { Refusal } from '../api/errors';
+import { t } from '../language';
 import {
   HIGHEST_LEVEL,
   LEVEL_STEP,
@@ -21,9 +22,9 @@ export const DAYS_BEFORE_ASKING_AGAIN = 30;
 /** Why a match can't be set for this time, or null when it can. */
 export function timeRefusal(startsAt: Date, now: Date): Refusal | null {
   if (startsAt <= now)
-    return new Refusal('invalid', 'This time has passed. Choose a later one.', 'startsAt');
+    return new Refusal('invalid', t('This time has passed. Choose a later one.'), 'startsAt');
   return startsAt > addDays(now, FURTHEST_DAYS_AHEAD)
-    ? new Refusal('invalid', 'Choose a day within the next year.', 'startsAt')
+    ? new Refusal('invalid', t('Choose a day within the next year.'), 'startsAt')
     : null;
 }
 
@@ -57,9 +58,9 @@ export function everyGuest({ opponentIds, partnerId }: Guests): string[] {
 /** What is wrong with this choice of players, or null. */
 export function guestProblem(guests: Guests, discipline: Discipline): string | null {
   const ids = everyGuest(guests);
-  if (ids.length === 0) return 'Choose who to invite.';
-  if (uniq(ids).length < ids.length) return 'Each player can take only one place.';
+  if (ids.length === 0) return t('Choose who to invite.');
+  if (uniq(ids).length < ids.length) return t('Each player can take only one place.');
   return discipline === 'singles' && (guests.partnerId || ids.length > 1)
-    ? 'Singles is against one opponent.'
+    ? t('Singles is against one opponent.')
     : null;
 }

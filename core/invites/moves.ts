@@ -1,5 +1,6 @@
 /** What a player may do with an invite. Each check gives the reason against, or null. */
 import { Refusal } from '../api/errors';
+import { t } from '../language';
 import { SPORT_NAMES, type Discipline, type Sport } from '../profile';
 import { hasStarted } from '../schedule';
 import { mostGuests } from './limits';
@@ -15,7 +16,7 @@ const CLOSED_REASONS: Partial<Record<InviteStatus, string>> = {
 export function closedRefusal(invite: InviteState, now: Date): Refusal | null {
   const reason =
     CLOSED_REASONS[inviteStatus(invite, now)] ??
-    (hasStarted(invite, now) && 'This match has already started.');
+    (hasStarted(invite, now) && t('This match has already started.'));
   return reason ? new Refusal('conflict', reason) : null;
 }
 
@@ -23,7 +24,7 @@ export function closedRefusal(invite: InviteState, now: Date): Refusal | null {
 export function changedRefusal(invite: { version: number }, seenVersion: number): Refusal | null {
   return invite.version === seenVersion
     ? null
-    : new Refusal('conflict', 'This match has just changed. Look at it again.');
+    : new Refusal('conflict', t('This match has just changed. Look at it again.'));
 }
 
 export function awaitsMyAnswer(invite: InviteState, now: Date): boolean {
@@ -41,7 +42,7 @@ export function liveProposal<Invite extends InviteState>(
 
 export function proposalRefusal(invite: InviteState, now: Date): Refusal | null {
   return invite.opening && !invite.me?.isHost
-    ? new Refusal('forbidden', 'Only the player who posted this match can move it.')
+    ? new Refusal('forbidden', t('Only the player who posted this match can move it.'))
     : closedRefusal(invite, now);
 }
 
@@ -76,9 +77,9 @@ export function extraPlayerRefusal(
   invite: InviteState & { discipline: Discipline },
   now: Date,
 ): Refusal | null {
-  if (invite.fixture) return new Refusal('forbidden', 'The draw decides who plays this match.');
+  if (invite.fixture) return new Refusal('forbidden', t('The draw decides who plays this match.'));
   if (!invite.me?.isHost)
-    return new Refusal('forbidden', 'Only the player who set up this match can add someone.');
+    return new Refusal('forbidden', t('Only the player who set up this match can add someone.'));
   const places = invite.opening
     ? invite.opening.placesLeft
     : mostGuests(invite.discipline) - stillIn(invite.others).length;
@@ -86,7 +87,7 @@ export function extraPlayerRefusal(
 }
 
 function matchIsFull(): Refusal {
-  return new Refusal('conflict', 'This match is full: the last place has been taken.');
+  return new Refusal('conflict', t('This match is full: the last place has been taken.'));
 }
 
 /** `level` is the player's own in the match's sport, if they play it. */
@@ -103,6 +104,6 @@ export function joinRefusal(
     return new Refusal('forbidden', `Add ${sport} to your profile to join.`);
   }
   return level < invite.opening.minLevel || level > invite.opening.maxLevel
-    ? new Refusal('forbidden', 'Your level is outside this match’s range.')
+    ? new Refusal('forbidden', t('Your level is outside this match’s range.'))
     : null;
 }

@@ -35,7 +35,9 @@ export interface InviteState extends Timed {
   fixture: object | null;
 }
 
-export function stillIn<Player extends Pick<InvitePlayer, 'answer'>>(players: readonly Player[]): Player[] {
+export function stillIn<Player extends Pick<InvitePlayer, 'answer'>>(
+  players: readonly Player[],
+): Player[] {
   return players.filter(({ answer }) => answer !== 'declined');
 }
 

@@ -45,7 +45,10 @@ export function translatedTable<Table extends object>(build: () => Table): Table
   const built = memoize((_: Language) => build());
   const table = {} as Table;
   for (const key of Object.keys(build()) as (keyof Table)[]) {
-    Object.defineProperty(table, key, { enumerable: true, get: () => built(currentLanguage())[key] });
+    Object.defineProperty(table, key, {
+      enumerable: true,
+      get: () => built(currentLanguage())[key],
+    });
   }
   return table;
 }

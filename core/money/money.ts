@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
+import { tError } from '../language';
 import { decimalsOf, isCurrency } from './currencies';
 
 /** Fits a PostgreSQL integer. */
@@ -7,8 +8,11 @@ export const LARGEST_AMOUNT = 2_000_000_000;
 
 export const money = z.object({
   /** In whole minor units, such as cents. */
-  amount: z.int('Check this amount.').min(0).max(LARGEST_AMOUNT, 'This amount is too large.'),
-  currency: z.stringFormat('currency', isCurrency, 'Choose a currency.'),
+  amount: z
+    .int(tError('Check this amount.'))
+    .min(0)
+    .max(LARGEST_AMOUNT, tError('This amount is too large.')),
+  currency: z.stringFormat('currency', isCurrency, tError('Choose a currency.')),
 });
 export type Money = z.infer<typeof money>;
 

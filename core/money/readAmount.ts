@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { decimalsOf } from './currencies';
 import { LARGEST_AMOUNT, type Money } from './money';
 
@@ -24,7 +25,7 @@ export function readAmount(typed: string, currency: string): AmountReading {
     .trim()
     .replace(NO_CENTS, '');
   const match = GROUPED.exec(text) ?? PLAIN.exec(text);
-  if (!match || !/\d/.test(text)) return refuse('Enter an amount in digits, such as 18.');
+  if (!match || !/\d/.test(text)) return refuse(t('Enter an amount in digits, such as 18.'));
 
   const whole = match[1].replace(/\D/g, '');
   if (decimals > 0 && THOUSANDS_OR_DECIMALS.test(text)) {
@@ -35,10 +36,10 @@ export function readAmount(typed: string, currency: string): AmountReading {
 
   const fraction = (match.at(-1) ?? '').replace(/0+$/, '');
   if (fraction.length > decimals) {
-    return refuse(decimals === 0 ? 'Use a whole amount.' : `Use at most ${decimals} decimals.`);
+    return refuse(decimals === 0 ? t('Use a whole amount.') : `Use at most ${decimals} decimals.`);
   }
   const amount = Number(whole + fraction.padEnd(decimals, '0'));
   return amount > LARGEST_AMOUNT
-    ? refuse('This amount is too large.')
+    ? refuse(t('This amount is too large.'))
     : { ok: true, money: { amount, currency } };
 }

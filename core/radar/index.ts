@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
+import { t } from '../language';
 import { mergeSlots, PACES, slotOverlap, type Pace, type Slot, type Style } from '../profile';
 import { counted } from '../text';
 
@@ -40,25 +41,29 @@ function levelReason(me: Traits, other: Traits): Reason {
   const gap = Math.abs(me.level - other.level);
   const points = RADAR_WEIGHTS.level * Math.max(0, 1 - gap / LEVEL_GAP_WORTH_NOTHING);
   const text =
-    gap === 0 ? 'Same level' : gap <= 0.5 ? 'Same level ±0.5' : `Levels ${gap.toFixed(1)} apart`;
+    gap === 0
+      ? t('Same level')
+      : gap <= 0.5
+        ? t('Same level ±0.5')
+        : `Levels ${gap.toFixed(1)} apart`;
   return { part: 'level', points, text };
 }
 
 function paceReason(me: Traits, other: Traits): Reason {
-  if (!me.pace || !other.pace) return { part: 'pace', points: 0, text: 'Pace not set' };
+  if (!me.pace || !other.pace) return { part: 'pace', points: 0, text: t('Pace not set') };
   const gap = Math.abs(PACES.indexOf(me.pace) - PACES.indexOf(other.pace));
   return {
     part: 'pace',
     points: RADAR_WEIGHTS.pace * (1 - gap / 2),
-    text: ['Same pace', 'Similar pace', 'Different pace'][gap],
+    text: [t('Same pace'), t('Similar pace'), t('Different pace')][gap],
   };
 }
 
 function styleReason(me: Traits, other: Traits): Reason {
-  if (!me.style || !other.style) return { part: 'style', points: 0, text: 'Style not set' };
+  if (!me.style || !other.style) return { part: 'style', points: 0, text: t('Style not set') };
   return me.style === other.style || [me.style, other.style].includes('all-court')
-    ? { part: 'style', points: RADAR_WEIGHTS.style, text: 'Styles fit' }
-    : { part: 'style', points: 0, text: 'Different styles' };
+    ? { part: 'style', points: RADAR_WEIGHTS.style, text: t('Styles fit') }
+    : { part: 'style', points: 0, text: t('Different styles') };
 }
 
 function scheduleReason(me: RadarPlayer, other: RadarPlayer): Reason {
@@ -69,7 +74,7 @@ function scheduleReason(me: RadarPlayer, other: RadarPlayer): Reason {
   return {
     part: 'schedule',
     points: (RADAR_WEIGHTS.schedule * shared) / Math.max(own.length, 1),
-    text: shared === 0 ? 'No shared slots' : counted(shared, 'shared slot'),
+    text: shared === 0 ? t('No shared slots') : counted(shared, 'shared slot'),
   };
 }
 

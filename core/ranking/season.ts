@@ -1,6 +1,7 @@
 /** The season table: the ranking's points by calendar year, with a limit on any one opponent. */
 import { groupBy, orderBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { t } from '../language';
 import type { Day } from '../time';
 
 export const RESULTS_PER_OPPONENT = 4;
@@ -32,7 +33,7 @@ export function recentSeasons(today: Day): number[] {
 }
 
 /** Without a season, the table is the ranking itself. */
-export const tableName = (season?: number): string => (season ? `${season} season` : 'All time');
+export const tableName = (season?: number): string => (season ? `${season} season` : t('All time'));
 
 /** The same for every result against one opponent or pair. */
 export function opponentsKey({ opponentIds }: Pick<EarnedResult, 'opponentIds'>): string {

@@ -1,3 +1,4 @@
+import { t } from '../language';
 import {
   areLevel,
   FORMAT_RULES,
@@ -58,7 +59,7 @@ export function findBadSet({
     )
       continue;
     if (isSuperTieBreak(set)) {
-      return { index, reason: 'A super tie-break comes last, when the sets are level.' };
+      return { index, reason: t('A super tie-break comes last, when the sets are level.') };
     }
     const isPastAnySet = Math.max(set.a, set.b) > FORMAT_RULES[format].games + 1;
     const rule = isDecider && isPastAnySet ? SUPER_TIE_BREAK_RULE : setRule(format);
@@ -69,26 +70,30 @@ export function findBadSet({
 
 function whyNotAMatch({ sets, format, ending }: ScoreClaim): string | null {
   if (ending === 'walkover') {
-    return sets.length > 0 ? 'A walkover has no games. If play began, it is a retirement.' : null;
+    return sets.length > 0
+      ? t('A walkover has no games. If play began, it is a retirement.')
+      : null;
   }
   const { mostSets } = FORMAT_RULES[format];
   const won = setsWon(sets, format);
   const mostWon = Math.max(won.a, won.b);
   const decidingWins = Math.ceil(mostSets / 2);
   if (sets.length > mostSets || mostWon > decidingWins) {
-    return 'The match was already won before its last set.';
+    return t('The match was already won before its last set.');
   }
   if (ending === 'retired') {
-    return mostWon === decidingWins ? 'The match was already won, so nobody retired.' : null;
+    return mostWon === decidingWins ? t('The match was already won, so nobody retired.') : null;
   }
-  if (sets.length === 0) return 'Enter the score.';
+  if (sets.length === 0) return t('Enter the score.');
   if (ending === 'unfinished') {
-    return mostWon === decidingWins ? 'The match was already won, so it isn’t unfinished.' : null;
+    return mostWon === decidingWins
+      ? t('The match was already won, so it isn’t unfinished.')
+      : null;
   }
-  if (won.a === won.b) return 'The sets are level. Add the deciding set.';
+  if (won.a === won.b) return t('The sets are level. Add the deciding set.');
   return leaderOf(won) === leaderOf(sets[sets.length - 1])
     ? null
-    : 'The winner takes the last set. Remove the extra set, or add the deciding one.';
+    : t('The winner takes the last set. Remove the extra set, or add the deciding one.');
 }
 
 /** Checks a result against the rules of the game, and works out who won. */

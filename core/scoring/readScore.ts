@@ -1,3 +1,4 @@
+import { t } from '../language';
 import {
   areLevel,
   endsRaceTo,
@@ -44,13 +45,13 @@ function readSets(words: string[], format: SetFormat, ending: MatchEnding): SetS
       continue;
     }
     const bracketed = word.match(BRACKETED);
-    if (!bracketed) return 'Write the score set by set, like 6-4 3-6 10-8.';
+    if (!bracketed) return t('Write the score set by set, like 6-4 3-6 10-8.');
 
     const before = words[index - 1]?.match(PAIR);
     const tiedSet = before && wentToTieBreak(toSet(before), format) ? toSet(before) : null;
     if (bracketed[2] === undefined) {
       if (tiedSet) continue;
-      return 'Tie-break points follow a set that went to one, like 7-6(5).';
+      return t('Tie-break points follow a set that went to one, like 7-6(5).');
     }
 
     const points = toSet(bracketed);
@@ -78,7 +79,8 @@ export function readMatchScore(
   { format = 'standard', gaveUp = 'b', ending: chosen = 'completed' }: Choices = {},
 ): ScoreReading<MatchScore> {
   const typed = text.trim();
-  if (typed.length > LONGEST_SCORE) return { ok: false, reason: 'That is too long for a score.' };
+  if (typed.length > LONGEST_SCORE)
+    return { ok: false, reason: t('That is too long for a score.') };
   const { games, ending = chosen } = splitEnding(toPlainText(typed));
   const sets = readSets(toWords(games, format), format, ending);
   if (typeof sets === 'string') return { ok: false, reason: sets };
@@ -90,5 +92,7 @@ export function readScore(text: string, choices?: Choices): ScoreReading {
   const reading = readMatchScore(text, choices);
   if (!reading.ok) return reading;
   const { score } = reading;
-  return score.winner ? { ok: true, score } : { ok: false, reason: 'This result needs a winner.' };
+  return score.winner
+    ? { ok: true, score }
+    : { ok: false, reason: t('This result needs a winner.') };
 }

@@ -1,6 +1,7 @@
 /** Who may enter an event, and what it costs them. */
 import { AGE_BANDS, BAND_NAMES, type AgeBand } from '../age';
 import { PARTNER_DISCOUNT_PERCENT } from '../club';
+import { t } from '../language';
 import { percentOff, type Money } from '../money';
 import { formatLevelRange, HIGHEST_LEVEL, LOWEST_LEVEL, type LevelRange } from '../profile';
 import { contestName, type ContestKind } from '../ranking';
@@ -28,8 +29,8 @@ export function whyClosed(
   event: { status: Status; endDay: Day; places: number; entrantCount: number },
   today: Day,
 ): string | null {
-  if (event.status !== 'open' || event.endDay < today) return 'Entries are closed.';
-  return event.entrantCount >= event.places ? 'This event is full.' : null;
+  if (event.status !== 'open' || event.endDay < today) return t('Entries are closed.');
+  return event.entrantCount >= event.places ? t('This event is full.') : null;
 }
 
 export const DATES_PASSED =
@@ -57,6 +58,6 @@ export function kindOfEvent(event: ContestKind & { ageBand: AgeBand }): string {
 }
 
 export function levelRange({ minLevel, maxLevel }: LevelRange): string {
-  if (minLevel === LOWEST_LEVEL && maxLevel === HIGHEST_LEVEL) return 'All levels';
+  if (minLevel === LOWEST_LEVEL && maxLevel === HIGHEST_LEVEL) return t('All levels');
   return formatLevelRange({ minLevel, maxLevel });
 }

@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { foldForSearch } from '../text';
 import { isUnplayed } from './DrawReader';
 import { involves, type DrawView, type FixtureView } from './viewDraw';
@@ -18,7 +19,7 @@ export function changeSince(seen: SeenFixture, fixture: FixtureView): string | n
   const { a, b, version, score, verdict } = fixture;
   if (a.id !== seen.a || b.id !== seen.b) return `This match is now ${a.name} v ${b.name}.`;
   if (version === seen.version) return null;
-  if (!verdict) return 'Someone undid this result in the meantime.';
+  if (!verdict) return t('Someone undid this result in the meantime.');
   const winner = score ? ` for ${fixture[score.winner].name}` : '';
   return `Someone entered “${verdict}”${winner} in the meantime.`;
 }

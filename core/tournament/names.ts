@@ -1,5 +1,6 @@
 /** What groups, rounds, fixtures and unknown sides are called. */
 import { range } from 'es-toolkit/math';
+import { t } from '../language';
 import type { DrawPlan, PlannedFixture, Source } from './draw';
 
 const LETTERS = range(26).map((at) => String.fromCharCode(65 + at));
@@ -18,7 +19,7 @@ const roundsToFinal = ({ fixtures }: DrawPlan, round: number): number =>
 /** "Round 2", "Round of 16", "Semi-finals". */
 export function roundName(plan: DrawPlan, { stage, round }: PlannedFixture): string {
   if (stage === 'group') return `Round ${round + 1}`;
-  if (stage === 'third-place') return 'Third place';
+  if (stage === 'third-place') return t('Third place');
   const toGo = roundsToFinal(plan, round);
   if (toGo >= LAST_ROUNDS.length) return `Round of ${2 ** (toGo + 1)}`;
   return toGo === 0 ? LAST_ROUNDS[0] : `${LAST_ROUNDS[toGo]}s`;
@@ -49,6 +50,6 @@ export function sourceName(plan: DrawPlan, source: Source): string {
     case 'loser':
       return `Loser of ${fixtureName(plan, source.fixture)}`;
     default:
-      return 'Bye';
+      return t('Bye');
   }
 }

@@ -1,5 +1,6 @@
 /** A draw in words, as the app, the public page and the sheet of results all show it. */
 import { groupBy, sortBy } from 'es-toolkit/array';
+import { t } from '../language';
 import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
 import type { Day } from '../time';
 import type { Draw, PlannedFixture, Source } from './draw';
@@ -87,10 +88,10 @@ const percent = (share: number): string => `${Number((share * 100).toFixed(1))}%
 
 const TIE_NOTES: Record<TieBreak, (row: TableRow) => string> = {
   played: ({ played }) => `By matches played: ${played}`,
-  'head-to-head': () => 'By head to head',
+  'head-to-head': () => t('By head to head'),
   sets: ({ sets }) => `By sets won: ${percent(shareWon(sets))}`,
   games: ({ games }) => `By games won: ${percent(shareWon(games))}`,
-  seed: () => 'By seed',
+  seed: () => t('By seed'),
 };
 
 function tieNote(row: TableRow): string {
@@ -98,10 +99,10 @@ function tieNote(row: TableRow): string {
 }
 
 function verdictOf(state: FixtureState, score: Score | null): string {
-  if (score?.ending === 'walkover') return 'Walkover';
+  if (score?.ending === 'walkover') return t('Walkover');
   if (score) return writeScore(scoreSeenBy(score.winner, score));
-  if (state === 'entered') return 'Neither turned up';
-  return state === 'bye' ? 'Bye' : '';
+  if (state === 'entered') return t('Neither turned up');
+  return state === 'bye' ? t('Bye') : '';
 }
 
 export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): DrawView {
@@ -124,7 +125,7 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
       if (source.kind === 'place') qualifyingPlaces.add(`${source.group}:${source.place}`);
       const isBye = id === null;
       if (id) return { id, name: nameOf(id), hasWon: id === winner, isBye };
-      return { id: null, name: isBye ? 'Bye' : standIn(source), hasWon: false, isBye };
+      return { id: null, name: isBye ? t('Bye') : standIn(source), hasWon: false, isBye };
     });
     const [name, verdict] = [fixtureName(draw, no), verdictOf(state, score)];
     const booking = bookings.get(no) ?? UNBOOKED;
@@ -141,12 +142,12 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
   );
 
   const groups = tables.map((table, group) => ({
-    name: tables.length > 1 || qualifyingPlaces.size > 0 ? groupName(group) : 'Table',
+    name: tables.length > 1 || qualifyingPlaces.size > 0 ? groupName(group) : t('Table'),
     rows: table.map((row, place) => ({
       ...row,
       name: nameOf(row.id),
       qualifies: qualifyingPlaces.has(`${group}:${place}`) && !givesWay(draw, row.id),
-      note: draw.withdrawn.includes(row.id) ? 'Withdrew' : tieNote(row),
+      note: draw.withdrawn.includes(row.id) ? t('Withdrew') : tieNote(row),
     })),
   }));
   return { fixtures, rounds, groups };
@@ -165,7 +166,7 @@ export function nextFixtureOf({ fixtures }: DrawView, entryId: string): FixtureV
 
 /** What a fixture's games don't say of how it ended. */
 export function endingNote({ score, state, verdict, isStruckOut }: FixtureView): string {
-  if (score && isStruckOut) return 'Struck out';
+  if (score && isStruckOut) return t('Struck out');
   if (state === 'bye' || score?.ending === 'completed') return '';
-  return score?.ending === 'retired' ? 'Retired' : verdict;
+  return score?.ending === 'retired' ? t('Retired') : verdict;
 }

@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { dayIn, type Day } from '../time';
 import { likelyDay } from './likelyDay';
 import type { FixtureView } from './viewDraw';
@@ -13,9 +14,9 @@ export function whyNotPlayedOn(
   now: Date,
 ): string | null {
   const today = dayIn(event.timeZone, now);
-  if (day > today) return 'This date is in the future.';
+  if (day > today) return t('This date is in the future.');
   const isDuring = event.startDay <= day && day <= event.endDay;
   return isDuring || day === today || day === likelyDay(fixture, event, now)
     ? null
-    : 'This date is outside the event’s dates.';
+    : t('This date is outside the event’s dates.');
 }

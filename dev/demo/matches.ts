@@ -71,7 +71,12 @@ export async function addDemoMatches(today: Context, cast: Cast): Promise<void> 
   const levelOf = ({ id }: Viewer): number =>
     selfRated.find(({ userId }) => userId === id)!.level + (id === cast.player.id ? 0.6 : 0);
 
-  async function play({ daysAgo, players, answer = 'confirm', ...details }: DemoMatch): Promise<void> {
+  async function play({
+    daysAgo,
+    players,
+    answer = 'confirm',
+    ...details
+  }: DemoMatch): Promise<void> {
     const ctx = { ...today, now: subHours(today.now, daysAgo * 24) };
     const { sport = 'tennis' } = details;
     const [own, theirs] = [0, 1].map((side) => players.filter((_, seat) => seat % 2 === side));

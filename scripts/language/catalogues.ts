@@ -20,7 +20,11 @@ export function readCatalogues(): CatalogueFile[] {
   return Object.entries({ app, server }).flatMap(([part, messages]) =>
     without(LANGUAGES, 'en').map((language) => {
       const path = `core/language/catalogues/${part}.${language}.json`;
-      return { path, messages, translations: existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {} };
+      return {
+        path,
+        messages,
+        translations: existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {},
+      };
     }),
   );
 }

@@ -15,14 +15,19 @@ const DEFINES_THEM = join('core', 'language', 'translate.ts');
 
 function valueNamesIn(values: ts.Expression | undefined): string[] | null {
   if (!values) return [];
-  if (!ts.isObjectLiteralExpression(values) || values.properties.some(ts.isSpreadAssignment)) return null;
+  if (!ts.isObjectLiteralExpression(values) || values.properties.some(ts.isSpreadAssignment))
+    return null;
   return values.properties.map(({ name }) => (name as ts.Identifier).text);
 }
 
 export function messagesIn(file: string, source: string): FoundMessage[] {
   const found: FoundMessage[] = [];
   function visit(node: ts.Node): void {
-    if (ts.isCallExpression(node) && ts.isIdentifier(node.expression) && /^t(Error)?$/.test(node.expression.text)) {
+    if (
+      ts.isCallExpression(node) &&
+      ts.isIdentifier(node.expression) &&
+      /^t(Error)?$/.test(node.expression.text)
+    ) {
       const [text, values] = node.arguments;
       const message = ts.isStringLiteralLike(text) ? text.text : null;
       found.push({ file, message, valueNames: valueNamesIn(values) });

@@ -35,9 +35,11 @@ module.exports = {
       if (isCode || TRANSLATES.test(callee) || HOLDS_NO_TEXT.test(nameOf(taker))) return;
       const isScreenName = /^\w+$/.test(text) || !/\.(replace|push)$/.test(callee);
       if (TAKES_NO_TEXT.test(callee) && isScreenName) return;
-      const isShown = taker.type.startsWith('JSX') && (!taker.name || HOLDS_TEXT.test(nameOf(taker)));
+      const isShown =
+        taker.type.startsWith('JSX') && (!taker.name || HOLDS_TEXT.test(nameOf(taker)));
       const pattern = isShown ? /\p{L}{2}/u : LOOKS_LIKE_TEXT;
-      if (pattern.test(text.replace(UNTRANSLATED_NAMES, ''))) context.report({ node, messageId: 'bare' });
+      if (pattern.test(text.replace(UNTRANSLATED_NAMES, '')))
+        context.report({ node, messageId: 'bare' });
     }
 
     return {

@@ -45,7 +45,8 @@ function gradientsFor(layers: Layer[], batch: Example[]): Float32Array[] {
     const wanted = (index: number): number =>
       LABEL_SMOOTHING / CLASSES.length + (CLASSES[index] === label ? 1 - LABEL_SMOOTHING : 0);
     layers.reduceRight<Float32Array>(
-      (outputGradient, layer, index) => backpropagateLayer(layer, stages[index], outputGradient, gradients[index]),
+      (outputGradient, layer, index) =>
+        backpropagateLayer(layer, stages[index], outputGradient, gradients[index]),
       stages[layers.length].map((chance, index) => chance - wanted(index)),
     );
   }

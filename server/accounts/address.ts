@@ -1,5 +1,6 @@
 import { email } from '@core/api/accounts';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { readPhone } from './phones';
@@ -22,7 +23,7 @@ export function readAddress(typed: string, country: string = ''): string {
   if (!phone) {
     throw new Refusal(
       'invalid',
-      'Check this number, and start it with + and the country code.',
+      t('Check this number, and start it with + and the country code.'),
       'address',
     );
   }

@@ -1,5 +1,6 @@
 import { CODE_TRIES, CODES_PER_DAY } from '@core/accounts';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
 import { enqueue } from '../jobs/queue';
@@ -23,14 +24,18 @@ export const CODES: Allowance = {
 };
 
 export const wrongCode = (): Refusal =>
-  new Refusal('invalid', 'That code is wrong or has expired.', 'code');
+  new Refusal('invalid', t('That code is wrong or has expired.'), 'code');
 
 export async function startChallenge(
   ctx: Context,
   request: ChallengeRequest,
 ): Promise<{ challengeId: string }> {
   if (!isEmail(request.address) && !ctx.parts.sms) {
-    throw new Refusal('invalid', 'We can’t send text messages. Use an e-mail address.', 'address');
+    throw new Refusal(
+      'invalid',
+      t('We can’t send text messages. Use an e-mail address.'),
+      'address',
+    );
   }
   await spendAllowance(ctx, CODES, request.address);
   const [started] = await ctx.db
@@ -57,7 +62,7 @@ export async function redeemCode<Result>(
     .returning();
   if (!tried) throw wrongCode();
   if (tried.tries > CODE_TRIES)
-    throw new Refusal('too_many', 'Too many tries. Ask for a new code.', 'code');
+    throw new Refusal('too_many', t('Too many tries. Ask for a new code.'), 'code');
   const isFresh = tried.codeExpiresAt !== null && tried.codeExpiresAt > ctx.now;
   // An address without an account was sent no code, and must take as long to refuse.
   const hashes = tried.codeHashes.length > 0 ? tried.codeHashes : [null];

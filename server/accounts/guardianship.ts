@@ -1,4 +1,5 @@
 import { mailboxOf } from '@core/accounts';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -27,11 +28,11 @@ export const askGuardianJob: Job<{ youthId: string }> = {
     );
     await parts.mailer.send({
       to: (askedGuardianId && asked[0].email) ?? guardianEmail,
-      subject: 'Your approval is needed on Letcord',
+      subject: t('Your approval is needed on Letcord'),
       text: [
         `${firstName(youth.name)} named you as their guardian on Letcord, the app for amateur tennis, padel and beach tennis. Their account does nothing until you approve it.`,
         `Sign in or make an account with this address, then press Approve:\n${settings.PUBLIC_URL}/guardian`,
-        'If you don’t know them, ignore this message.',
+        t('If you don’t know them, ignore this message.'),
       ].join('\n\n'),
     });
   },

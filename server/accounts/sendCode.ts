@@ -1,4 +1,5 @@
 import { CODE_MINUTES } from '@core/accounts';
+import { t } from '@core/language';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { eq } from 'drizzle-orm';
@@ -38,7 +39,7 @@ async function issueCode({ db, now }: Context, { id, codeHashes }: Challenge): P
     .set({ codeHashes: [...codeHashes, ...added], codeExpiresAt: addMinutes(now, CODE_MINUTES) })
     .where(eq(challenges.id, id));
   return {
-    subject: 'Your Letcord code',
+    subject: t('Your Letcord code'),
     text: `${code} is your Letcord code. It works once, for ${CODE_MINUTES} minutes. Don't share it.`,
   };
 }

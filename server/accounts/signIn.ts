@@ -1,4 +1,5 @@
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { findUserAt } from './address';
@@ -20,7 +21,7 @@ export async function provePassword(
   ctx: Context,
   address: string,
   password: string,
-  whenWrong: string = 'That address and password don’t match.',
+  whenWrong: string = t('That address and password don’t match.'),
 ): Promise<string> {
   await spendAllowance(ctx, PASSWORD_TRIES, address);
   const user = await findUserAt(ctx, address);

@@ -2,6 +2,7 @@ import { signUpRefusal } from '@core/accounts';
 import { ageOn, poolForAge } from '@core/age';
 import type { SignUpForm } from '@core/api/accounts';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { uniq } from 'es-toolkit';
@@ -54,7 +55,7 @@ export async function createUser(
     })
     .onConflictDoNothing()
     .returning({ id: users.id });
-  if (!user) throw new Refusal('conflict', 'You already have an account. Sign in instead.');
+  if (!user) throw new Refusal('conflict', t('You already have an account. Sign in instead.'));
   if (pool === 'youth') await enqueue(ctx, askGuardianJob, { youthId: user.id });
   return user.id;
 }

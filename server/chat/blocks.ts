@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { Page, Person } from '@core/api/fields';
+import { t } from '@core/language';
 import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
@@ -13,7 +14,7 @@ import { blocks } from '../visibility/tables';
 import { findSeat } from './seat';
 
 export async function blockPlayer(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
-  if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t block yourself.');
+  if (playerId === viewer.id) throw new Refusal('invalid', t('You can’t block yourself.'));
   const haveChat = (await findSeat(ctx, viewer, { playerId }))?.other?.pool === viewer.pool;
   if (!haveChat) await requireReach(ctx, viewer, 'record', [playerId]);
   await addBlock(ctx, viewer.id, playerId);

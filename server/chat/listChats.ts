@@ -86,7 +86,11 @@ const unreadQuery = preparedOnce((db) =>
     .from(threadMembers)
     .innerJoin(users, eq(users.id, otherId))
     .where(
-      and(eq(userId, VIEWER_PLACEHOLDER.id), gt(lastNumber, readNumber), not(otherColumns.isBlockedByMe)),
+      and(
+        eq(userId, VIEWER_PLACEHOLDER.id),
+        gt(lastNumber, readNumber),
+        not(otherColumns.isBlockedByMe),
+      ),
     )
     .limit(MOST_UNREAD)
     .prepare('unread_messages'),

@@ -1,6 +1,7 @@
 import type { Message, ProposalCard } from '@core/api/chat';
 import { Refusal } from '@core/api/errors';
 import { everyGuest } from '@core/invites';
+import { t } from '@core/language';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
@@ -19,7 +20,7 @@ export async function proposeMatch(
 ): Promise<Message> {
   const guestIds = everyGuest(form);
   if (!guestIds.includes(playerId)) {
-    throw new Refusal('invalid', 'Include the player you’re chatting with.', 'opponentIds');
+    throw new Refusal('invalid', t('Include the player you’re chatting with.'), 'opponentIds');
   }
   const card = { id, to: { playerId }, text: '' };
   await lockByName(ctx.db, `card ${id}`);

@@ -3,6 +3,7 @@ import type { Pool } from '@core/age';
 import { accessRefusal } from '@core/api/access';
 import type { Destination } from '@core/api/chat';
 import { notFound } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
@@ -57,7 +58,10 @@ const [seatByThread, seatByPair] = (['id', 'pairKey'] as const).map((key) =>
       .leftJoin(users, eq(users.id, threadMembers.otherId))
       .leftJoin(opposite, and(eq(opposite.threadId, threads.id), eq(opposite.userId, users.id)))
       .where(
-        and(eq(threadMembers.userId, VIEWER_PLACEHOLDER.id), eq(threads[key], sql.placeholder('key'))),
+        and(
+          eq(threadMembers.userId, VIEWER_PLACEHOLDER.id),
+          eq(threads[key], sql.placeholder('key')),
+        ),
       )
       .prepare(`seat_by_${key}`),
   ),
@@ -77,18 +81,25 @@ export async function findSeat(
   return seat;
 }
 
-export async function requireSeat(ctx: Context, viewer: Viewer, at: Destination): Promise<ThreadMembership> {
+export async function requireSeat(
+  ctx: Context,
+  viewer: Viewer,
+  at: Destination,
+): Promise<ThreadMembership> {
   const seat = await findSeat(ctx, viewer, at);
   if (!seat) throw notFound('chat');
   return seat;
 }
 
 /** Why the viewer can't write here, or null. Being blocked reads like any other absence. */
-export function closedReason(viewer: Viewer, { pool, other, isWelcome }: ThreadMembership): string | null {
+export function closedReason(
+  viewer: Viewer,
+  { pool, other, isWelcome }: ThreadMembership,
+): string | null {
   if (pool !== viewer.pool)
-    return 'This chat closed when your age group changed. You can still read it.';
+    return t('This chat closed when your age group changed. You can still read it.');
   if (!other) return null;
-  if (other.isBlockedByMe) return 'You blocked this player.';
-  if (!other.isInReach) return 'This player can’t be messaged any more.';
+  if (other.isBlockedByMe) return t('You blocked this player.');
+  if (!other.isInReach) return t('This player can’t be messaged any more.');
   return isWelcome ? null : onlyConnectionsReason(other.name);
 }

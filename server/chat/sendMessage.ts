@@ -1,5 +1,6 @@
 import type { Destination, Message } from '@core/api/chat';
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, sql } from 'drizzle-orm';
 import { spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
@@ -45,7 +46,11 @@ async function lockNextNumber({ db }: Context, threadId: string): Promise<number
   return thread.lastNumber + 1;
 }
 
-async function append({ db }: Context, { other }: ThreadMembership, row: MessageRow): Promise<void> {
+async function append(
+  { db }: Context,
+  { other }: ThreadMembership,
+  row: MessageRow,
+): Promise<void> {
   const { threadId, number, senderId, sentAt } = row;
   const { userId, readNumber } = threadMembers;
   const stored = db.$with('stored').as(db.insert(messages).values(row));
@@ -90,7 +95,7 @@ export async function sendMessage(
     };
     await append(ctx, seat, row);
   } else if (row.senderId !== viewer.id || row.threadId !== threadId) {
-    throw new Refusal('conflict', 'This message clashes with another. Write it again.');
+    throw new Refusal('conflict', t('This message clashes with another. Write it again.'));
   }
 
   const message = toMessage(row, toPerson(viewer, viewer));

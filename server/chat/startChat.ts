@@ -1,5 +1,6 @@
 import { accessRefusal } from '@core/api/access';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, not } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
@@ -24,7 +25,7 @@ export async function requireMayStartChat(
   viewer: Viewer,
   playerId: string,
 ): Promise<void> {
-  if (playerId === viewer.id) throw new Refusal('invalid', 'You can’t message yourself.');
+  if (playerId === viewer.id) throw new Refusal('invalid', t('You can’t message yourself.'));
   // Hiding keeps strangers away, and someone whom they have chosen to play is none.
   const purpose = (await playsWith(ctx, viewer.id, playerId)) ? 'reply' : 'approach';
   await requirePlayers(ctx, viewer, purpose, [playerId]);

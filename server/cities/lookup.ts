@@ -1,5 +1,6 @@
 import type { City } from '@core/api/cities';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { and, between, desc, eq, getTableColumns, like, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
@@ -14,7 +15,7 @@ export const cityColumns = omit(getTableColumns(cities), ['population', 'areaWor
 
 export async function requireCity({ db }: Context, cityId: number): Promise<City> {
   const [city] = await db.select(cityColumns).from(cities).where(eq(cities.id, cityId));
-  if (!city) throw new Refusal('invalid', 'Choose a city from the list.', 'cityId');
+  if (!city) throw new Refusal('invalid', t('Choose a city from the list.'), 'cityId');
   return city;
 }
 
@@ -80,6 +81,6 @@ export async function nearestCity({ db }: Context, lat: number, lng: number): Pr
     )
     .orderBy(sql`(${cities.population} + 1) / (${distanceSquared} + 0.002) desc`)
     .limit(1);
-  if (!city) throw new Refusal('not_found', 'We found no city near you. Type its name instead.');
+  if (!city) throw new Refusal('not_found', t('We found no city near you. Type its name instead.'));
   return city;
 }

@@ -4,6 +4,7 @@ import type { CourtDetail } from '@core/api/courtShapes';
 import { requestFor } from '@core/api/endpoint';
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { courtFeatures, writeHourlyPrice, writePeriod, writeRating } from '@core/courts';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { PAGE_LOCALE } from '../http/pageDates';
@@ -38,7 +39,7 @@ function Facts({ court }: { court: CourtDetail }): ReactNode {
       )}
       {court.isPartner && <p>Letcord Club members get {PARTNER_DISCOUNT_PERCENT}% off.</p>}
       <a className="open" href={courtLink(court.id)}>
-        Offers, contact, forecast and reviews
+        {t('Offers, contact, forecast and reviews')}
       </a>
     </section>
   );
@@ -47,7 +48,7 @@ function Facts({ court }: { court: CourtDetail }): ReactNode {
 function Hours({ court }: { court: CourtDetail }): ReactNode {
   return (
     <section className="card">
-      <h2>Opening hours</h2>
+      <h2>{t('Opening hours')}</h2>
       <table>
         <tbody>
           {court.hours
@@ -73,7 +74,7 @@ export function renderCourtPage(court: CourtDetail, publicUrl: string): string {
     content: (
       <>
         {court.photoIds.length > 0 && (
-          <section className="photos" aria-label="Photos" tabIndex={0}>
+          <section className="photos" aria-label={t('Photos')} tabIndex={0}>
             {court.photoIds.map((id, index) => (
               <img key={id} src={photoPath(id)} alt={`Photo ${index + 1}`} loading="lazy" />
             ))}

@@ -1,5 +1,6 @@
 /** What other areas need to know of a court. */
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -44,6 +45,6 @@ export async function requirePickableCourt(
 ): Promise<void> {
   if (!courtId || courtId === currentId) return;
   if ((await db.$count(courts, and(eq(courts.id, courtId), IS_PUBLISHED))) === 0) {
-    throw new Refusal('invalid', 'That court is no longer listed. Choose another.', 'courtId');
+    throw new Refusal('invalid', t('That court is no longer listed. Choose another.'), 'courtId');
   }
 }

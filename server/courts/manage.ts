@@ -11,6 +11,7 @@ import {
   SURFACES,
   whyUneditable,
 } from '@core/courts';
+import { t } from '@core/language';
 import { SPORTS } from '@core/profile';
 import { foldForSearch } from '@core/text';
 import { dayIn, daysAfter } from '@core/time';
@@ -42,7 +43,7 @@ function checkAgainstCity({ pin, offer }: CourtForm, city: City, now: Date): voi
   }
   const today = dayIn(city.timeZone, now);
   if (offer && (offer.lastDay < today || offer.lastDay > daysAfter(today, LONGEST_OFFER_DAYS))) {
-    throw new Refusal('invalid', 'Choose a last day within the coming year.', 'offer.lastDay');
+    throw new Refusal('invalid', t('Choose a last day within the coming year.'), 'offer.lastDay');
   }
 }
 
@@ -71,7 +72,11 @@ export async function createCourt(ctx: Context, manager: Viewer, form: CourtForm
   if (managed.length >= MOST_COURTS_MANAGED)
     throw new Refusal('too_many', `One account manages at most ${MOST_COURTS_MANAGED} courts.`);
   if (managed.some((court) => court.name === form.name && isLikelyDuplicate(court, form)))
-    throw new Refusal('conflict', 'You’ve listed this court already. It’s in My courts.', 'name');
+    throw new Refusal(
+      'conflict',
+      t('You’ve listed this court already. It’s in My courts.'),
+      'name',
+    );
 
   const [{ id }] = await ctx.db
     .insert(courts)

@@ -1,5 +1,6 @@
 /** What an operator does to courts and reviews. The caller records it. */
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, isNull } from 'drizzle-orm';
 import { isActiveAdult, loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -19,9 +20,9 @@ export async function handOverCourt(
 ): Promise<void> {
   const court = await lockCourt(ctx, operator, courtId);
   if (!isActiveAdult(await loadViewer(ctx, managerId)))
-    throw new Refusal('invalid', 'Only an active adult account can manage a court.');
+    throw new Refusal('invalid', t('Only an active adult account can manage a court.'));
   if (managerId === court.managerId)
-    throw new Refusal('conflict', 'They manage this court already.');
+    throw new Refusal('conflict', t('They manage this court already.'));
 
   const hadRated = await withdrawReview(ctx, court, managerId);
   await forgetManager(ctx, [courtId]);

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { ReportForm } from '@core/api/reports';
+import { t } from '@core/language';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { fileReport } from '../reports/fileReport';
@@ -30,7 +31,7 @@ export async function reportReview(
 ): Promise<void> {
   const { authorId, managerId, reply } = await requireListedReview(ctx, viewer, reviewId);
   const isOwn = authorId === viewer.id;
-  if (isOwn && !reply) throw new Refusal('invalid', 'This is your own review. Edit it instead.');
+  if (isOwn && !reply) throw new Refusal('invalid', t('This is your own review. Edit it instead.'));
   await fileReport(
     ctx,
     viewer,

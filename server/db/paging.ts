@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { id, instant, PAGE_SIZE, type Page } from '@core/api/fields';
+import { t } from '@core/language';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -25,7 +26,7 @@ export function readCursor<Key>(
   try {
     return sortKey.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new Refusal('invalid', 'This list has moved on. Open it again.', 'cursor');
+    throw new Refusal('invalid', t('This list has moved on. Open it again.'), 'cursor');
   }
 }
 

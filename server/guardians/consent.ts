@@ -1,6 +1,7 @@
 /** Naming a guardian, and the guardian's answers. */
 import { isSameMailbox, sharedMailbox } from '@core/accounts';
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { accountMailJob } from '../accounts/accountMail';
 import { askGuardianJob, isChildOf } from '../accounts/guardianship';
@@ -30,7 +31,7 @@ export async function nameGuardian(
     .set({ guardianEmail, ...(isAnother && { askedGuardianId: null, formerGuardianId: null }) })
     .where(and(eq(users.id, youth.id), eq(users.standing, 'awaiting_guardian')))
     .returning({ youthId: users.id });
-  if (!waiting) throw new Refusal('conflict', 'Your account isn’t waiting for a guardian.');
+  if (!waiting) throw new Refusal('conflict', t('Your account isn’t waiting for a guardian.'));
   await spendAllowance(ctx, GUARDIAN_MAILS, youth.id);
   await enqueue(ctx, askGuardianJob, waiting);
 }
@@ -48,7 +49,10 @@ async function lockConsent(
     .for('no key update');
   if (!youth) throw notFound('child');
   if (!guardian.email)
-    throw new Refusal('conflict', 'As a guardian you need an e-mail address. Change yours first.');
+    throw new Refusal(
+      'conflict',
+      t('As a guardian you need an e-mail address. Change yours first.'),
+    );
   return youth.consent;
 }
 

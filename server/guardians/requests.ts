@@ -1,6 +1,7 @@
 /** "Ask my guardian": a youth points at a court or an event, and the guardian takes it from there. */
 import { notFound, Refusal } from '@core/api/errors';
 import { nameOfSubject, type ChildRequest, type GuardianRequest } from '@core/api/guardians';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { and, desc, eq, getTableColumns, inArray, not, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -39,7 +40,7 @@ export async function askGuardian(
   youth: Viewer,
   request: GuardianRequest,
 ): Promise<void> {
-  if (youth.pool !== 'youth') throw new Refusal('forbidden', 'This is for youth accounts only.');
+  if (youth.pool !== 'youth') throw new Refusal('forbidden', t('This is for youth accounts only.'));
   await requireVisible(ctx, youth, request);
   const [added] = await ctx.db
     .insert(childRequests)

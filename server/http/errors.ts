@@ -1,4 +1,5 @@
 import { Refusal, STATUS_BY_CODE } from '@core/api/errors';
+import { t } from '@core/language';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { refusalFor } from '../refusalFor';
 import { renderPublicPage } from './publicPage';
@@ -7,12 +8,12 @@ const RETRY_AFTER_SECONDS = 5;
 
 function unreadableRequest(error: FastifyError): Refusal | null {
   if (error.validation) {
-    const [{ message = 'Check this value.', instancePath }] = error.validation;
+    const [{ message = t('Check this value.'), instancePath }] = error.validation;
     return new Refusal('invalid', message, instancePath.slice(1).replaceAll('/', '.') || undefined);
   }
-  if (error.statusCode === 413) return new Refusal('too_large', 'This is too large to send.');
+  if (error.statusCode === 413) return new Refusal('too_large', t('This is too large to send.'));
   if (error.statusCode && error.statusCode < 500) {
-    return new Refusal('invalid', 'We couldn’t read this request.');
+    return new Refusal('invalid', t('We couldn’t read this request.'));
   }
   return null;
 }
@@ -34,8 +35,8 @@ export function answerError(
       renderPublicPage({
         title: refusal.reason,
         description: refusal.isPassing
-          ? 'Reload this page to try again.'
-          : 'The link may be wrong, or turned off.',
+          ? t('Reload this page to try again.')
+          : t('The link may be wrong, or turned off.'),
       }),
     );
   }

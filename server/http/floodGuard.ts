@@ -1,5 +1,6 @@
 /** Turns away floods. Each process counts for itself; limits that protect an account are in the database. */
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -34,6 +35,6 @@ export async function createFloodGuard(
     const usage = await count(request);
     if (usage.isAllowed || !usage.isExceeded) return;
     reply.header('retry-after', usage.ttlInSeconds);
-    throw new Refusal('too_many', 'That’s a lot of requests at once. Try again in a minute.');
+    throw new Refusal('too_many', t('That’s a lot of requests at once. Try again in a minute.'));
   };
 }

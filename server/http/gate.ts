@@ -1,5 +1,6 @@
 import { accessRefusal, type Access } from '@core/api/access';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { cookieToken, isFromBrowser, presentedToken } from '../accounts/credentials';
 import { viewerForToken } from '../accounts/sessions';
@@ -37,7 +38,7 @@ export async function addGate(app: FastifyInstance, runtime: Runtime): Promise<v
   app.addHook('onRequest', async (request, reply) => {
     if (request.is404) return;
     if (isFromAnotherSite(request, ourOrigins)) {
-      throw new Refusal('forbidden', 'This request came from another site.');
+      throw new Refusal('forbidden', t('This request came from another site.'));
     }
     const token = presentedToken(request);
     request.viewer = token ? await viewerForToken(contextOf(runtime), token) : null;

@@ -1,5 +1,6 @@
 /** The frame of every page that needs no account or script. React keeps users' text as text. */
 import { BRAND } from '@core/brand';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
@@ -64,7 +65,7 @@ export function renderPublicPage({
         </header>
         <main>{content}</main>
         <footer>
-          <a href="/">Find a partner, a court and a tournament on Letcord</a>
+          <a href="/">{t('Find a partner, a court and a tournament on Letcord')}</a>
         </footer>
       </body>
     </html>,

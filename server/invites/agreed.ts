@@ -22,7 +22,9 @@ const agreedQuery = preparedOnce((db) =>
     .select(inviteColumns)
     .from(seats)
     .innerJoin(invites, eq(invites.id, seats.inviteId))
-    .where(and(isAgreedBy(VIEWER_PLACEHOLDER), sql`${seats.startsAt} >= ${sql.placeholder('since')}`))
+    .where(
+      and(isAgreedBy(VIEWER_PLACEHOLDER), sql`${seats.startsAt} >= ${sql.placeholder('since')}`),
+    )
     .orderBy(seats.startsAt, seats.inviteId)
     .limit(sql.placeholder('limit'))
     .prepare('agreed_invites'),

@@ -1,6 +1,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { InviteAnswer } from '@core/api/invites';
 import { changedRefusal, closedRefusal } from '@core/invites';
+import { t } from '@core/language';
 import { or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { ViewerRef } from '../visibility/reach';
@@ -33,7 +34,7 @@ export async function answerInvite(
   // The same, while a fixture's other players have yet to answer.
   if (invite.fixture && invite.me.answer === answer) return;
   if (invite.me.answer !== 'waiting')
-    throw new Refusal('conflict', 'This invite isn’t waiting for your answer.');
+    throw new Refusal('conflict', t('This invite isn’t waiting for your answer.'));
 
   if (answer === 'accepted') {
     await ctx.db.update(seats).set({ answer, isSeen: true }).where(seatIs(inviteId, viewer.id));

@@ -2,6 +2,7 @@ import type { Page } from '@core/api/fields';
 import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
 import { Refusal } from '@core/api/errors';
 import { changedRefusal, closedRefusal, joinRefusal, sideWithRoom } from '@core/invites';
+import { t } from '@core/language';
 import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
@@ -34,7 +35,7 @@ export async function loadInvite(ctx: Context, viewer: Viewer, inviteId: string)
   const row = await loadInviteRow(ctx, inviteId, isSeatedOrOffered(viewer));
   const invite = toInvite(viewer, row, ctx.now);
   if (!invite.me && (!invite.opening?.placesLeft || closedRefusal(invite, ctx.now)))
-    throw new Refusal('not_found', 'This match is no longer looking for players.');
+    throw new Refusal('not_found', t('This match is no longer looking for players.'));
   return invite;
 }
 
@@ -96,7 +97,7 @@ export async function joinOpenMatch(
   await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, isSeatedOrOffered(viewer));
   if (invite.status === 'accepted' && !invite.me?.isHost) return;
-  if (invite.me) throw new Refusal('conflict', 'You already have a place in this match.');
+  if (invite.me) throw new Refusal('conflict', t('You already have a place in this match.'));
   const [own] = await ctx.db
     .select({ level: listings.level })
     .from(listings)

@@ -2,6 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import type { ProposalForm, YesOrNo } from '@core/api/invites';
 import { changedRefusal, movesAtOnce, proposalRefusal, stillIn, timeRefusal } from '@core/invites';
+import { t } from '@core/language';
 import { hasStarted, isImminent, type Timed } from '@core/schedule';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
@@ -77,7 +78,7 @@ export async function proposeAnotherTime(
   const isKnown = (known: Pick<InviteRow, 'court'> & Timed): boolean =>
     +startsAt === +new Date(known.startsAt) && courtId === (known.court?.id ?? null);
   if (compact([row, invite.proposal]).some(isKnown))
-    throw new Refusal('invalid', 'Choose a different time or court.', 'startsAt');
+    throw new Refusal('invalid', t('Choose a different time or court.'), 'startsAt');
   await requireCourtFor(ctx, row.sport, courtId, currentCourtId);
 
   const staysPut = !movesAtOnce(invite);

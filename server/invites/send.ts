@@ -1,6 +1,7 @@
 import { Refusal } from '@core/api/errors';
 import type { InviteForm } from '@core/api/invites';
 import { everyGuest, extraPlayerRefusal, guestProblem, sideWithRoom, stillIn } from '@core/invites';
+import { t } from '@core/language';
 import type { Side } from '@core/scoring';
 import { firstName } from '@core/text';
 import { and, eq, inArray, ne, not } from 'drizzle-orm';
@@ -29,7 +30,7 @@ async function requireInvitable(
   if (row.note && purpose === 'approach' && (await ctx.db.$count(users, takesNoMessage)) > 0) {
     throw new Refusal(
       'forbidden',
-      'They only take messages from connections, so their invite can’t have a note.',
+      t('They only take messages from connections, so their invite can’t have a note.'),
       'note',
     );
   }
@@ -62,7 +63,7 @@ async function seatGuests(
 ): Promise<void> {
   const guestIds = guests.map(({ userId }) => userId);
   if (guestIds.includes(host.id))
-    throw new Refusal('invalid', 'You can’t invite yourself.', 'opponentIds');
+    throw new Refusal('invalid', t('You can’t invite yourself.'), 'opponentIds');
   await requireInvitable(ctx, host, row, guestIds, purpose);
   const atOdds = await blockedWith(
     ctx,
@@ -72,7 +73,10 @@ async function seatGuests(
   const playing = [...guestIds, ...stillIn(row.players).map(({ id }) => id)];
   // A block is silent, so the host learns neither whose it is nor that it is one.
   if (playing.some((id) => atOdds.includes(id)))
-    throw new Refusal('conflict', 'We can’t invite these players together. Choose someone else.');
+    throw new Refusal(
+      'conflict',
+      t('We can’t invite these players together. Choose someone else.'),
+    );
   await ctx.db
     .delete(seats)
     .where(and(eq(seats.inviteId, row.id), inArray(seats.userId, [...guestIds, ...atOdds])));

@@ -1,5 +1,11 @@
 /** Gives each request, socket call and mail a language of its own. Anything else is in English. */
-import { addCatalogue, LANGUAGES, readLocaleFrom, USUAL_LOCALES, type Language } from '@core/language';
+import {
+  addCatalogue,
+  LANGUAGES,
+  readLocaleFrom,
+  USUAL_LOCALES,
+  type Language,
+} from '@core/language';
 import appInSpanish from '@core/language/catalogues/app.es.json';
 import appInPortuguese from '@core/language/catalogues/app.pt.json';
 import serverInSpanish from '@core/language/catalogues/server.es.json';

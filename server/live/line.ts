@@ -8,6 +8,7 @@ import {
   type LiveReply,
   type ServerFrame,
 } from '@core/api/live';
+import { t } from '@core/language';
 import type { WebSocket } from '@fastify/websocket';
 import { attempt } from 'es-toolkit';
 import { viewerForToken } from '../accounts/sessions';
@@ -71,7 +72,7 @@ export class Line {
   private take(text: string): void {
     if (this.socket.readyState !== this.socket.OPEN) return;
     if (++this.unanswered > MOST_UNANSWERED || this.countFrame() > MOST_FRAMES_A_MINUTE) {
-      return this.socket.close(CLOSE_CODES.overLimit, 'Too many frames.');
+      return this.socket.close(CLOSE_CODES.overLimit, t('Too many frames.'));
     }
     const [, frame] = attempt(() => callFrame.parse(JSON.parse(text)));
     const ref = frame?.ref ?? 0;
@@ -94,7 +95,7 @@ export class Line {
   }
 
   private async answer(frame: object | null): Promise<LiveReply<LiveCall>> {
-    if (!frame) throw new Refusal('invalid', 'A frame is a JSON object with a ref.');
+    if (!frame) throw new Refusal('invalid', t('A frame is a JSON object with a ref.'));
     const { data: call, error } = liveCall.safeParse(frame);
     if (!call)
       throw new Refusal('invalid', error.issues[0].message, error.issues[0].path.join('.'));

@@ -1,4 +1,5 @@
 import { LIVE_PATH, type LiveEvent } from '@core/api/live';
+import { t } from '@core/language';
 import type { WebSocket } from '@fastify/websocket';
 import { compact, uniq } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
@@ -49,7 +50,7 @@ export function serveSockets(app: FastifyInstance, service: LineService): void {
   async function accept(socket: WebSocket, userId: string, token: string): Promise<void> {
     if (!fanOut.isListening()) return socket.close(CLOSE_CODES.tryAgain);
     if (linesOf(userId).length >= MOST_SOCKETS_PER_USER) {
-      return socket.close(CLOSE_CODES.overLimit, 'Letcord is open in too many places.');
+      return socket.close(CLOSE_CODES.overLimit, t('Letcord is open in too many places.'));
     }
     const line = new Line(service, socket, token);
     linesByUser.set(userId, [...linesOf(userId), line]);

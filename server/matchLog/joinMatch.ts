@@ -7,7 +7,11 @@ import type { Match, ReportedResult } from '../matches/tables';
 import { notify } from '../notices/notify';
 
 /** What a further log of a match does to it. The other side telling the same result confirms it. */
-export async function joinMatch(ctx: Context, telling: ReportedResult, known: Match): Promise<Match> {
+export async function joinMatch(
+  ctx: Context,
+  telling: ReportedResult,
+  known: Match,
+): Promise<Match> {
   const actor: Actor = { as: 'player', userId: telling.reporterId };
   const { fixtureId, event } = known.fixtureId ? known : telling;
   const addsPlace = !known.courtId && !known.fixtureId && (telling.courtId ?? telling.inviteId);

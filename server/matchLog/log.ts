@@ -24,7 +24,11 @@ async function addLog(
   ctx: Context,
   viewer: Viewer,
   telling: ReportedResult,
-  { plan, fixture, isFixture }: { plan?: PlannedMatch; fixture?: UnplayedFixture; isFixture?: boolean },
+  {
+    plan,
+    fixture,
+    isFixture,
+  }: { plan?: PlannedMatch; fixture?: UnplayedFixture; isFixture?: boolean },
 ): Promise<Match> {
   if (fixture && !fixture.isLogged && isFixture !== false) {
     if (isFixture) return logForFixture(ctx, viewer, telling, fixture);

@@ -2,6 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import type { MatchForm } from '@core/api/matchShapes';
 import { requireMatchScore } from '@core/api/scores';
+import { t } from '@core/language';
 import { hasGuest, playerIdsOf, type LineUp } from '@core/matches';
 import { compact, pick, uniq } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
@@ -23,9 +24,10 @@ export function lineUpOf(viewer: Viewer, { partner, opponents }: MatchForm): Lin
   const lineUp = { a: compact([{ userId: viewer.id }, partner]), b: opponents };
   const [, ...others] = playerIdsOf(lineUp);
   const refusal = (reason: string): Refusal => new Refusal('invalid', reason, 'opponents');
-  if (others.includes(viewer.id)) throw refusal('You can’t be your own opponent or partner.');
-  if (uniq(others).length < others.length) throw refusal('A player can only be on court once.');
-  if (lineUp.a.length !== lineUp.b.length) throw refusal('Doubles needs two players on each side.');
+  if (others.includes(viewer.id)) throw refusal(t('You can’t be your own opponent or partner.'));
+  if (uniq(others).length < others.length) throw refusal(t('A player can only be on court once.'));
+  if (lineUp.a.length !== lineUp.b.length)
+    throw refusal(t('Doubles needs two players on each side.'));
   return lineUp;
 }
 
@@ -58,7 +60,7 @@ export async function tellingOf(
     organiserId: null,
   };
   if (!(await hasDayBegun(ctx, telling))) {
-    throw new Refusal('invalid', 'This date is in the future.', 'playedOn');
+    throw new Refusal('invalid', t('This date is in the future.'), 'playedOn');
   }
   await spendAllowance(ctx, RESULTS_SENT, viewer.id);
   return telling;

@@ -1,5 +1,6 @@
 /** What can be done to a match once it is in: confirm, dispute, withdraw, strike out. */
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { confirmerIds, mayMake, sideOf, type Actor, type DisputeReason } from '@core/matches';
 import { and, gt } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
@@ -14,7 +15,7 @@ export const asPlayer = ({ id }: Pick<Viewer, 'id'>): Actor => ({ as: 'player', 
 export function requireOwnMatch(viewer: Viewer, match: Match, seenVersion?: number): Match {
   if (!sideOf(match.lineUp, viewer.id)) throw notFound('match');
   if (seenVersion && seenVersion !== match.version) {
-    throw new Refusal('conflict', 'This match was changed after you opened it. Check it again.');
+    throw new Refusal('conflict', t('This match was changed after you opened it. Check it again.'));
   }
   return match;
 }

@@ -69,7 +69,12 @@ function adopt(ctx: Context, actor: Actor, match: Match, result: ReportedResult)
 }
 
 /** The same score again: to move its day, to send it once more, or to answer a flag. */
-async function repeat(ctx: Context, actor: Actor, match: Match, result: ReportedResult): Promise<Match> {
+async function repeat(
+  ctx: Context,
+  actor: Actor,
+  match: Match,
+  result: ReportedResult,
+): Promise<Match> {
   const { playedOn } = result;
   const status = statusAt(ctx.now, match);
   if (status === 'disputed' || status === 'expired') {
@@ -84,7 +89,12 @@ async function repeat(ctx: Context, actor: Actor, match: Match, result: Reported
   return mayMake('agree', actor, ctx.now, match) ? moveMatch(ctx, 'agree', actor, match) : match;
 }
 
-async function correct(ctx: Context, actor: Actor, match: Match, result: ReportedResult): Promise<Match> {
+async function correct(
+  ctx: Context,
+  actor: Actor,
+  match: Match,
+  result: ReportedResult,
+): Promise<Match> {
   if (!(await areAllInPool(ctx, result))) return detach(ctx, actor, match);
   let { logged } = match;
   if (logged?.wasConfirmed && isSameResult(logged, result)) {

@@ -68,7 +68,11 @@ const asNewVersion = ({ now }: Context, { lineUp }: Pick<Match, 'lineUp'>) =>
   }) satisfies Partial<Match>;
 
 /** The caller has locked its players. */
-export async function addMatch(ctx: Context, actor: Actor, telling: ReportedResult): Promise<Match> {
+export async function addMatch(
+  ctx: Context,
+  actor: Actor,
+  telling: ReportedResult,
+): Promise<Match> {
   const [match] = await ctx.db
     .insert(matches)
     .values({

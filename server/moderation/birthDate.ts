@@ -1,5 +1,6 @@
 import { ageOn, poolForAge, YOUNGEST_AGE } from '@core/age';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { dayIn, type Day } from '@core/time';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -29,6 +30,6 @@ export async function correctBirthDate(
   if (poolForAge(age) === 'youth') await requireNonOperator(ctx, userId);
   await changeAccount(ctx, userId, { kind: 'birthDateSettled', birthDate });
   // Neither date is kept here, since the log outlives the account.
-  const verb = birthDate === user.birthDate ? 'Confirmed' : 'Corrected';
+  const verb = birthDate === user.birthDate ? t('Confirmed') : t('Corrected');
   await recordAction(ctx, operator, { wording: `${verb} the birth date of {name}`, userId, note });
 }

@@ -2,6 +2,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { PAGE_SIZE } from '@core/api/fields';
 import type { CourtOnFile } from '@core/api/moderationAccounts';
+import { t } from '@core/language';
 import { sideOf } from '@core/matches';
 import { searchTerms } from '@core/text';
 import { and, eq, like } from 'drizzle-orm';
@@ -31,7 +32,8 @@ export async function voidMatchOf(
   const match = await lockMatch(ctx, subjectId);
   if (!sideOf(match.lineUp, userId)) throw notFound('match');
   await requireInSight(ctx, userId);
-  if (match.status === 'void') throw new Refusal('conflict', 'This match is struck out already.');
+  if (match.status === 'void')
+    throw new Refusal('conflict', t('This match is struck out already.'));
   await voidMatch(ctx, subjectId);
   await recordAction(ctx, operator, {
     ...correction,

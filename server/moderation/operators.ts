@@ -1,4 +1,5 @@
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { eq } from 'drizzle-orm';
 import { findUserAt, readAddress } from '../accounts/address';
 import { users } from '../accounts/tables';
@@ -15,7 +16,7 @@ export async function setOperator(
   const user = await findUserAt(ctx, readAddress(address));
   if (!user) throw notFound('account');
   if (isOperator && !isActiveAdult(user))
-    throw new Refusal('forbidden', 'Only an adult in good standing can be an operator.');
+    throw new Refusal('forbidden', t('Only an adult in good standing can be an operator.'));
   if (user.isOperator !== isOperator) {
     await ctx.db.update(users).set({ isOperator }).where(eq(users.id, user.id));
     await recordAction(ctx, null, {

@@ -1,5 +1,6 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { type ContextLine, type ReportCase } from '@core/api/moderation';
+import { t } from '@core/language';
 import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
@@ -34,13 +35,15 @@ async function requireOpenReport(
   reportId: string,
 ): Promise<ReportRow> {
   const report = await requireReport(ctx, operator, reportId);
-  if (report.closedAt) throw new Refusal('conflict', 'This report has been dealt with already.');
+  if (report.closedAt) throw new Refusal('conflict', t('This report has been dealt with already.'));
   return report;
 }
 
 async function contextOf(ctx: Context, report: ReportRow): Promise<ContextLine[]> {
   const { text } = await contentOf(ctx, report);
-  const changed = report.excerpt.endsWith(text) ? [] : [{ label: 'Now', text, isReported: false }];
+  const changed = report.excerpt.endsWith(text)
+    ? []
+    : [{ label: t('Now'), text, isReported: false }];
   return [...changed, ...((await SUBJECTS[report.subject].context?.(ctx, report.subjectId)) ?? [])];
 }
 
@@ -125,7 +128,7 @@ export async function closeReport(
   note: string,
 ): Promise<void> {
   const { accusedId: userId } = await requireOpenReport(ctx, operator, reportId);
-  await closeReports(ctx, eq(reports.id, reportId), 'We’ve looked into it.');
+  await closeReports(ctx, eq(reports.id, reportId), t('We’ve looked into it.'));
   const wording = userId ? 'Closed a report about {name}' : 'Closed a report';
   await recordAction(ctx, operator, { wording, userId, subjectId: reportId, note });
 }
@@ -148,7 +151,7 @@ export async function removeReported(
   await closeReports(
     ctx,
     and(eq(reports.subject, subject), eq(reports.subjectId, subjectId)),
-    'We took down what you reported.',
+    t('We took down what you reported.'),
   );
   const author = userId && (await describeParties(ctx, [userId]))[userId];
   if (toAuthor && author && author.standing !== 'deleted')

@@ -1,5 +1,6 @@
 /** Suspending, restoring and deleting an account. */
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, desc, eq } from 'drizzle-orm';
 import type { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
@@ -19,7 +20,7 @@ export async function requireNonOperator(
 ): Promise<typeof users.$inferSelect> {
   const user = await requireInSight(ctx, userId);
   if (user.isOperator)
-    throw new Refusal('forbidden', 'Take away their operator role on the server first.');
+    throw new Refusal('forbidden', t('Take away their operator role on the server first.'));
   return user;
 }
 
@@ -30,7 +31,7 @@ export async function suspendAccount(
   note: string,
 ): Promise<void> {
   const user = await requireNonOperator(ctx, userId);
-  if (user.suspendedAt) throw new Refusal('conflict', 'This account is suspended already.');
+  if (user.suspendedAt) throw new Refusal('conflict', t('This account is suspended already.'));
   await changeAccount(ctx, userId, { kind: 'suspended' });
   await recordAction(ctx, operator, { wording: SUSPENDED, userId, note });
 }
@@ -53,7 +54,7 @@ export async function restoreAccount(
   note: string,
 ): Promise<void> {
   const { suspendedAt } = await requireInSight(ctx, userId);
-  if (!suspendedAt) throw new Refusal('conflict', 'This account isn’t suspended.');
+  if (!suspendedAt) throw new Refusal('conflict', t('This account isn’t suspended.'));
   await changeAccount(ctx, userId, { kind: 'restored' });
   await recordAction(ctx, operator, { wording: 'Restored {name}', userId, note });
 }

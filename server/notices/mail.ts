@@ -1,5 +1,6 @@
 /** Mails people what they haven't seen in the app. */
 import { PAGE_SIZE } from '@core/api/fields';
+import { t } from '@core/language';
 import { MAIL_AFTER_MINUTES, noticeText } from '@core/notices';
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
@@ -16,7 +17,7 @@ import { AWAITS_MAIL, notices } from './tables';
 const NOTICES_PER_SWEEP = 2000;
 
 const formatWhen = (at: string, timeZone: string): string =>
-  format(new TZDate(at, timeZone), "EEEE d MMMM 'at' HH:mm");
+  format(new TZDate(at, timeZone), t("EEEE d MMMM 'at' HH:mm"));
 
 export const mailNoticesJob: Job<{ userId: string; noticeIds: string[] }> = {
   name: 'mail_notices_at_once',

@@ -1,6 +1,7 @@
 import type { ReplyOf } from '@core/api/endpoint';
 import { HIGHEST_BADGE, PAGE_SIZE, type Page, type Person } from '@core/api/fields';
 import { notice, type Notice, type noticesApi } from '@core/api/notices';
+import { t } from '@core/language';
 import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { omit, pick } from 'es-toolkit';
@@ -48,7 +49,7 @@ const quotingNotices = z.array(notice.extend({ quotes: quotesSchema }));
 function actorOf(viewer: ViewerRef, { actor, isFamily }: NoticeRow): Person | null {
   if (!actor) return null;
   if (!isFamily) return toPerson(viewer, actor);
-  return nameOnly(viewer.pool === 'youth' ? 'Your guardian' : actor.name);
+  return nameOnly(viewer.pool === 'youth' ? t('Your guardian') : actor.name);
 }
 
 async function toNotices(ctx: Context, viewer: Viewer, rows: NoticeRow[]): Promise<Notice[]> {

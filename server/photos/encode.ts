@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { PHOTO_MAX_MEGAPIXELS, PHOTO_SIDES, type PhotoSize } from '@core/api/photos';
+import { t } from '@core/language';
 import sharp from 'sharp';
 
 export type EncodedPhoto = Record<PhotoSize, Buffer>;
@@ -12,7 +13,7 @@ sharp.cache(false);
 function refuseUnreadable(): never {
   throw new Refusal(
     'invalid',
-    'That file isn’t a photo we can read. Use JPEG, PNG or WebP.',
+    t('That file isn’t a photo we can read. Use JPEG, PNG or WebP.'),
     'photo',
   );
 }

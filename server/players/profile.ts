@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { OwnProfile, PlayProfile, ProfileForm } from '@core/api/profile';
+import { t } from '@core/language';
 import { mergeSlots, STARTING_LEVEL, weekMask, type Sport } from '@core/profile';
 import { foldForSearch } from '@core/text';
 import { eq, sql } from 'drizzle-orm';
@@ -99,7 +100,7 @@ export async function updateProfile(
   { name, cityId, version, ...play }: Partial<ProfileForm>,
 ): Promise<void> {
   if (viewer.pool === 'youth' && play.levels?.length === 0) {
-    throw new Refusal('invalid', 'Choose at least one sport.', 'levels');
+    throw new Refusal('invalid', t('Choose at least one sport.'), 'levels');
   }
   if (cityId) await requireCity(ctx, cityId);
   const isMine = eq(users.id, viewer.id);

@@ -1,5 +1,6 @@
 import { isSameMailbox } from '@core/accounts';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { eq } from 'drizzle-orm';
 import { accountMailJob } from '../accounts/accountMail';
 import { addressOf, findUserAt, isEmail } from '../accounts/address';
@@ -15,16 +16,16 @@ const unusable = (reason: string): Refusal => new Refusal('invalid', reason, 'ad
 
 /** A guardian and their child never share an inbox, and a guardian always has one. */
 async function requireUsable({ db }: Context, viewer: Viewer, address: string): Promise<void> {
-  if (address === addressOf(viewer)) throw unusable('This is your address already.');
+  if (address === addressOf(viewer)) throw unusable(t('This is your address already.'));
   const children = await db
     .select({ email: users.email })
     .from(users)
     .where(eq(users.guardianId, viewer.id));
   if (children.length > 0 && !isEmail(address))
-    throw unusable('As a guardian you need an e-mail address.');
+    throw unusable(t('As a guardian you need an e-mail address.'));
   const family = [viewer.guardianEmail, ...children.map(({ email }) => email)];
   if (family.some((theirs) => theirs && isSameMailbox(theirs, address)))
-    throw unusable('A guardian and their child each need an address of their own.');
+    throw unusable(t('A guardian and their child each need an address of their own.'));
 }
 
 export async function startAddressChange(

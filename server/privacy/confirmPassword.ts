@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { addressOf } from '../accounts/address';
 import { provePassword } from '../accounts/signIn';
 import type { Viewer } from '../accounts/viewer';
@@ -13,6 +14,6 @@ export async function withPassword<Result>(
   password: string,
   work: (ctx: Context) => Promise<Result>,
 ): Promise<Result> {
-  await provePassword(ctx, addressOf(viewer), password, 'That isn’t your password.');
+  await provePassword(ctx, addressOf(viewer), password, t('That isn’t your password.'));
   return inTransaction(ctx, work);
 }

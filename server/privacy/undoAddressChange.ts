@@ -1,6 +1,7 @@
 /** The old address can take an account back, in case whoever moved it wasn't its owner. */
 import { ADDRESS_UNDO_DAYS } from '@core/accounts';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { subDays } from 'date-fns/subDays';
 import { and, arrayContains, eq, gte, lte, not, sql, type SQL } from 'drizzle-orm';
 import { findUserAt } from '../accounts/address';
@@ -27,7 +28,7 @@ export const offerUndoJob: Job<{ formerAddressId: number }> = {
     if (!former) return;
     const link = `${ctx.settings.PUBLIC_URL}/account/undo?token=${token}`;
     await sendTo(ctx, former.address, {
-      subject: 'Your Letcord address was changed',
+      subject: t('Your Letcord address was changed'),
       text: `Your account was moved to another address, and this one no longer signs in.\n\nIf this wasn’t you, take the account back and choose a new password. The link works for ${ADDRESS_UNDO_DAYS} days:\n${link}`,
       sms: `Your Letcord address was changed. Not you? Undo it within ${ADDRESS_UNDO_DAYS} days: ${link}`,
     });
@@ -55,7 +56,7 @@ export async function undoAddressChange(
   if (holder && holder.id !== userId) {
     throw new Refusal(
       'conflict',
-      'Another account has this address now. Move or delete that one first.',
+      t('Another account has this address now. Move or delete that one first.'),
     );
   }
   await moveToAddress(ctx, userId, address);

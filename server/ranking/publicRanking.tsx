@@ -4,6 +4,7 @@ import { notFound } from '@core/api/errors';
 import { person } from '@core/api/fields';
 import { rankingApi } from '@core/api/ranking';
 import { UNAVAILABLE_PLAYER } from '@core/api/texts';
+import { t } from '@core/language';
 import { DISCIPLINES, SPORTS } from '@core/profile';
 import { classForPoints, contestName, recentSeasons, SEASON_RULE, tableName } from '@core/ranking';
 import { shortName } from '@core/text';
@@ -63,16 +64,22 @@ function Choices({ label, shown, choices, nameOf }: ChoicesProps): ReactNode {
   );
 }
 
-function RankingTable({ rungs, hasClasses }: { rungs: RankingRow[]; hasClasses: boolean }): ReactNode {
-  if (rungs.length === 0) return <p>Nobody has played a ranked match here yet.</p>;
+function RankingTable({
+  rungs,
+  hasClasses,
+}: {
+  rungs: RankingRow[];
+  hasClasses: boolean;
+}): ReactNode {
+  if (rungs.length === 0) return <p>{t('Nobody has played a ranked match here yet.')}</p>;
   return (
     <table>
       <thead>
         <tr>
           <th>#</th>
-          <th>Player</th>
-          {hasClasses && <th className="number">Class</th>}
-          <th className="number">Points</th>
+          <th>{t('Player')}</th>
+          {hasClasses && <th className="number">{t('Class')}</th>}
+          <th className="number">{t('Points')}</th>
         </tr>
       </thead>
       <tbody>
@@ -105,7 +112,11 @@ export async function renderPublicRanking(
   if (!city || viewer?.pool === 'youth') throw notFound('ranking');
   const { season = ALL_TIME } = address;
   const seasons = [undefined, ...recentSeasons(dayIn(city.timeZone, ctx.now))];
-  const { items, next } = await readRankingRows(ctx, { ...address, season, band: 'adult' }, { cursor });
+  const { items, next } = await readRankingRows(
+    ctx,
+    { ...address, season, band: 'adult' },
+    { cursor },
+  );
   const reader = pageReader(viewer, 'adult', city.country);
   const people = await limitText(
     ctx,
@@ -119,12 +130,12 @@ export async function renderPublicRanking(
   }));
   return renderPublicPage({
     title: `${contestName(address)} in ${city.name}${season ? `, ${tableName(season)}` : ''}`,
-    description: 'The ranking of adult amateurs, from matches that both sides confirmed.',
+    description: t('The ranking of adult amateurs, from matches that both sides confirmed.'),
     css: CSS,
     content: (
       <>
         <Choices
-          label="Tables"
+          label={t('Tables')}
           shown={address}
           choices={seasons.map((year) => ({ season: year }))}
           nameOf={(choice) => tableName(choice.season)}
@@ -134,12 +145,12 @@ export async function renderPublicRanking(
           <RankingTable rungs={rungs} hasClasses={season === ALL_TIME} />
         </div>
         {next && (
-          <nav aria-label="Pages">
-            <a href={linkTo(address, next)}>Next players</a>
+          <nav aria-label={t('Pages')}>
+            <a href={linkTo(address, next)}>{t('Next players')}</a>
           </nav>
         )}
         <h2>All rankings in {city.name}</h2>
-        <Choices label="Rankings" shown={address} choices={CONTESTS} nameOf={contestName} />
+        <Choices label={t('Rankings')} shown={address} choices={CONTESTS} nameOf={contestName} />
       </>
     ),
   });

@@ -1,5 +1,6 @@
 import { REQUEST_ID_HEADER, type Endpoint } from '@core/api/endpoint';
 import { Refusal } from '@core/api/errors';
+import { t, tError } from '@core/language';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { createHmac } from 'node:crypto';
@@ -13,7 +14,7 @@ import { seal, unseal } from './seal';
 import { answeredRequests } from './tables';
 
 export const requestIdHeader = z.looseObject({
-  [REQUEST_ID_HEADER]: z.uuid('An Idempotency-Key is a UUID.').optional(),
+  [REQUEST_ID_HEADER]: z.uuid(tError('An Idempotency-Key is a UUID.')).optional(),
 });
 
 /** Signing up and in are left out: their codes work once by themselves. */
@@ -57,7 +58,9 @@ export async function answerOnce(
     if (earlier) {
       throw new Refusal(
         'conflict',
-        'Your first try did go through, without these changes. Send this again only if you want both.',
+        t(
+          'Your first try did go through, without these changes. Send this again only if you want both.',
+        ),
       );
     }
     const answer = contract.reply!.parse(await write());

@@ -1,6 +1,7 @@
 /** The players of a league fixture agree its time by an invite that is tied to it. */
 import { notFound, Refusal } from '@core/api/errors';
 import type { Invite, TimeAndCourt } from '@core/api/invites';
+import { t } from '@core/language';
 import { hasStarted } from '@core/schedule';
 import { and, desc, eq, not } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
@@ -60,21 +61,24 @@ export async function proposeFixtureTime(
   const lineUp = lineUpOf(event, no);
   if (!lineUp) throw notFound('match');
   if (event.format !== 'league')
-    throw new Refusal('forbidden', 'The organiser sets the times in this event.');
-  if (lineUp.state !== 'ready') throw new Refusal('conflict', 'This match is already settled.');
+    throw new Refusal('forbidden', t('The organiser sets the times in this event.'));
+  if (lineUp.state !== 'ready') throw new Refusal('conflict', t('This match is already settled.'));
   const [own, opposing] = partition(Object.values(lineUp.sides), (entry) =>
     accountIdsOf([entry]).includes(viewer.id),
   );
-  if (own.length === 0) throw new Refusal('forbidden', 'Only its players can propose a time.');
+  if (own.length === 0) throw new Refusal('forbidden', t('Only its players can propose a time.'));
   const opponentIds = accountIdsOf(opposing);
   if (opponentIds.length === 0)
-    throw new Refusal('conflict', 'Your opponent isn’t on Letcord. Ask the organiser for a time.');
+    throw new Refusal(
+      'conflict',
+      t('Your opponent isn’t on Letcord. Ask the organiser for a time.'),
+    );
   const earlier = await findPlan(ctx, viewer, { id, no });
   // One whose time has come and gone, rained off perhaps, can be set again.
   if (earlier && !hasStarted(earlier, ctx.now))
     throw new Refusal(
       'conflict',
-      'A time has already been proposed for this match. Go back to see it.',
+      t('A time has already been proposed for this match. Go back to see it.'),
     );
 
   const [{ fixtureId }] = await ctx.db

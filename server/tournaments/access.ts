@@ -1,6 +1,7 @@
 /** Who may see an event, and who may act in it. */
 import type { Pool } from '@core/age';
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import type { Day } from '@core/time';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -115,7 +116,8 @@ export async function lockVisible(ctx: Context, viewer: Viewer, id: string): Pro
 }
 
 export function requireOrganiser(viewer: Viewer, event: StoredEvent): StoredEvent {
-  if (!organises(viewer, event)) throw new Refusal('forbidden', 'Only the organiser can do this.');
+  if (!organises(viewer, event))
+    throw new Refusal('forbidden', t('Only the organiser can do this.'));
   return event;
 }
 

@@ -1,6 +1,7 @@
 /** Creating an event and changing its settings. */
 import { Refusal } from '@core/api/errors';
 import type { TournamentForm } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import type { Money } from '@core/money';
 import { FIXED_BY_DRAW, FIXED_BY_ENTRIES } from '@core/tournament';
 import { isEqual } from 'es-toolkit';
@@ -74,11 +75,11 @@ function requireChangeable(event: StoredEvent, form: TournamentForm): void {
   if (event.entries.length > 0 && differsIn(FIXED_BY_ENTRIES, event, form)) {
     throw new Refusal(
       'conflict',
-      'The sport, and who it is for, can’t change once it has entrants.',
+      t('The sport, and who it is for, can’t change once it has entrants.'),
     );
   }
   if (event.plan && differsIn(FIXED_BY_DRAW, event, form)) {
-    throw new Refusal('conflict', 'The format can’t change once the draw is made.');
+    throw new Refusal('conflict', t('The format can’t change once the draw is made.'));
   }
   if (form.places < event.entrantCount) {
     throw new Refusal('invalid', `${event.entrantCount} places are taken already.`, 'places');
@@ -93,12 +94,17 @@ async function datesWithDraw(
 ): Promise<ReturnType<typeof withRoundDays>> {
   const isMoved = startDay !== event.startDay;
   if (!isMoved && endDay !== event.endDay && event.roundDays.some((day) => day > endDay)) {
-    throw new Refusal('invalid', 'A round comes after this day. Move that round first.', 'endDay');
+    throw new Refusal(
+      'invalid',
+      t('A round comes after this day. Move that round first.'),
+      'endDay',
+    );
   }
   const roundDays = isMoved ? await moveWithFirstDay(ctx, event, startDay) : event.roundDays;
   if (isMoved && roundDays.some((day, round) => day < startDay && day === event.roundDays[round])) {
-    const reason =
-      'A round was played before this day. Move the next round, and the later ones with it.';
+    const reason = t(
+      'A round was played before this day. Move the next round, and the later ones with it.',
+    );
     throw new Refusal('invalid', reason, 'startDay');
   }
   return { ...withRoundDays({ ...event, startDay, endDay }, roundDays), startDay };

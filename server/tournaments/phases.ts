@@ -1,5 +1,6 @@
 /** What an event must have reached, or not yet, for a change to make sense. */
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import { DATES_PASSED, type ScheduledDraw } from '@core/tournament';
 import type { Context } from '../context';
@@ -7,17 +8,17 @@ import { drawOf, type StoredEvent } from './stored';
 
 export function requireDraw(event: StoredEvent): ScheduledDraw {
   const draw = drawOf(event);
-  if (!draw) throw new Refusal('conflict', 'The draw hasn’t been made.');
+  if (!draw) throw new Refusal('conflict', t('The draw hasn’t been made.'));
   return draw;
 }
 
 export function requireLiveDraw(event: StoredEvent): ScheduledDraw {
-  if (event.isCutShort) throw new Refusal('conflict', 'This event was ended early.');
+  if (event.isCutShort) throw new Refusal('conflict', t('This event was ended early.'));
   return requireDraw(event);
 }
 
 export function requireUndrawn(event: StoredEvent): void {
-  if (event.plan) throw new Refusal('conflict', 'The draw is made, so entries can’t change.');
+  if (event.plan) throw new Refusal('conflict', t('The draw is made, so entries can’t change.'));
 }
 
 export function requireNoResult({ fixtures }: StoredEvent, reason: string): void {

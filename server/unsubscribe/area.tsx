@@ -1,4 +1,5 @@
 import { unsubscribeApi } from '@core/api/unsubscribe';
+import { t } from '@core/language';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Area } from '../area';
@@ -15,13 +16,14 @@ export const unsubscribeArea: Area = {
     route(unsubscribeApi.ask, async (ctx, { params }) => {
       await requireSigned(ctx, params);
       return renderPublicPage({
-        title: 'Stop these e-mails?',
-        description:
+        title: t('Stop these e-mails?'),
+        description: t(
           'Your notices will still be in the app. Codes and mail about your account still come.',
+        ),
         css: BUTTON_CSS,
         content: (
           <form method="post">
-            <button>Stop e-mailing me what I miss</button>
+            <button>{t('Stop e-mailing me what I miss')}</button>
           </form>
         ),
       });
@@ -31,9 +33,9 @@ export const unsubscribeArea: Area = {
       await ctx.db.update(users).set({ wantsNoticeMail: false }).where(eq(users.id, params.id));
       ctx.tell([params.id], { type: 'changed' });
       return renderPublicPage({
-        title: 'These e-mails have stopped',
-        description: 'We won’t e-mail you what you miss.',
-        content: <a href="/settings">Turn them on again in Settings</a>,
+        title: t('These e-mails have stopped'),
+        description: t('We won’t e-mail you what you miss.'),
+        content: <a href="/settings">{t('Turn them on again in Settings')}</a>,
       });
     }),
   ],

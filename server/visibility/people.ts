@@ -1,5 +1,6 @@
 /** How someone is named in a result, list or notice, whatever has become of their account. */
 import { FORMER_USER, type Person } from '@core/api/fields';
+import { t } from '@core/language';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { pick, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
@@ -28,8 +29,8 @@ export function toPerson(
   if (standing === 'deleted') return nameOnly(FORMER_USER);
   // Old results cross the line once one of their players has turned 18.
   if (pool !== viewer.pool)
-    return nameOnly(pool === 'youth' ? 'Youth player' : 'Former youth player');
-  if (standing !== 'active' && id !== viewer.id) return nameOnly('Unavailable player');
+    return nameOnly(pool === 'youth' ? t('Youth player') : t('Former youth player'));
+  if (standing !== 'active' && id !== viewer.id) return nameOnly(t('Unavailable player'));
   return { id, name, photoId };
 }
 

@@ -1,11 +1,12 @@
+import { t } from '@core/language';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { ask } from '@/stores/prompts';
 
 export function mayDiscard(): Promise<boolean> {
   return ask({
-    title: 'Discard your changes?',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
+    title: t('Discard your changes?'),
+    confirmLabel: t('Discard'),
+    cancelLabel: t('Keep editing'),
     isDestructive: true,
   });
 }

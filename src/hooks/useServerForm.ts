@@ -1,4 +1,5 @@
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import {
@@ -56,6 +57,6 @@ export function useServerForm<Input extends FieldValues, Output>(
     submit: () => void (isBusy || form.handleSubmit(run)()),
     problem:
       root?.message ??
-      (Object.keys(atFields).length > 0 ? 'Check what’s marked in red.' : undefined),
+      (Object.keys(atFields).length > 0 ? t('Check what’s marked in red.') : undefined),
   };
 }

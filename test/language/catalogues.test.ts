@@ -19,12 +19,19 @@ const valueNamesOf = (message: string) =>
   ).sort();
 
 const choicesOf = (message: string) =>
-  uniq(partsOf(message).flatMap(({ type, options }) => (type === TYPE.select ? Object.keys(options) : []))).sort();
+  uniq(
+    partsOf(message).flatMap(({ type, options }) =>
+      type === TYPE.select ? Object.keys(options) : [],
+    ),
+  ).sort();
 
 test('every text is written out, and is given the values that it names', () => {
   const faulty = ['core', 'src', 'server']
     .flatMap(findMessages)
-    .filter(({ message, valueNames }) => !message || (valueNames && !isEqual(valueNames.sort(), valueNamesOf(message))));
+    .filter(
+      ({ message, valueNames }) =>
+        !message || (valueNames && !isEqual(valueNames.sort(), valueNamesOf(message))),
+    );
   expect(faulty).toEqual([]);
 });
 
@@ -40,7 +47,8 @@ describe.each(readCatalogues())('$path', ({ messages, translations }) => {
   test('keeps each text’s values and choices', () => {
     const changed = Object.entries(translations).filter(
       ([message, translation]) =>
-        translation && [valueNamesOf, choicesOf].some((of) => !isEqual(of(message), of(translation))),
+        translation &&
+        [valueNamesOf, choicesOf].some((of) => !isEqual(of(message), of(translation))),
     );
     expect(changed).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../../language';
 import { money } from '../../money';
 import { endpoint } from '../endpoint';
 import {
@@ -19,7 +20,7 @@ import { tournamentSummary } from '../tournamentShapes';
 /** People leave out "https://". Any other scheme is refused, since members will tap it. */
 const website = text(300)
   .overwrite((typed) => (!typed || /^[a-z][a-z\d+-]*:/i.test(typed) ? typed : `https://${typed}`))
-  .refine((url) => !url || z.httpUrl().safeParse(url).success, 'Check this web address.');
+  .refine((url) => !url || z.httpUrl().safeParse(url).success, tError('Check this web address.'));
 
 export const perkForm = z.object({
   brand: requiredLine(60, 'Name the brand.'),
@@ -28,7 +29,7 @@ export const perkForm = z.object({
   code: text(40),
   website,
   /** Empty when the offer has no end. */
-  lastDay: z.union([day, z.literal('')], 'Choose a date.'),
+  lastDay: z.union([day, z.literal('')], tError('Choose a date.')),
   version: seenVersion,
 });
 export type PerkForm = z.output<typeof perkForm>;

@@ -1,5 +1,6 @@
 /** Reads a list of entrants as people paste it from a chat or a sheet, or save it as CSV. */
 import { takeRightWhile } from 'es-toolkit/array';
+import { t } from '../../language';
 import type { Discipline } from '../../profile';
 import { foldForSearch } from '../../text';
 import { LONGEST_NAME, MOST_ENTRANTS } from '../rules';
@@ -46,10 +47,10 @@ const WAITING_LIST =
 export const pairName = (names: string[]): string => names.join(' / ');
 
 function whyLeftOut(players: string[], taken: number): string | undefined {
-  if (players.length === 0) return 'This line has no name.';
-  if (/^totals?:?$/i.test(players[0])) return 'This line is a total.';
-  if (players.length > 2) return 'This line has more than two names.';
-  if (players.some(({ length }) => length > LONGEST_NAME)) return 'This is too long for a name.';
+  if (players.length === 0) return t('This line has no name.');
+  if (/^totals?:?$/i.test(players[0])) return t('This line is a total.');
+  if (players.length > 2) return t('This line has more than two names.');
+  if (players.some(({ length }) => length > LONGEST_NAME)) return t('This is too long for a name.');
   if (taken === MOST_ENTRANTS) return `An event takes at most ${MOST_ENTRANTS} entrants.`;
   return undefined;
 }
@@ -73,14 +74,14 @@ function doubtAbout(players: string[], seen: Set<string>): string | undefined {
   const isRepeat = keys.some((key) => seen.has(key));
   for (const key of keys) seen.add(key);
 
-  if (/\uFFFD|Ã[\u0080-\u00BF]/.test(name)) return 'A letter of this name couldn’t be read.';
+  if (/\uFFFD|Ã[\u0080-\u00BF]/.test(name)) return t('A letter of this name couldn’t be read.');
   const isOdd = (player: string): boolean =>
     !/\p{L}/u.test(player) || NOT_IN_NAMES.test(player) || SECTION.test(player);
   if (folded.some(isOdd) || /[@:?!#`[]|\d{4}|\d \S/.test(players.join())) {
-    return 'This may not be a name.';
+    return t('This may not be a name.');
   }
-  if (players.some(soundsLikePair)) return 'One name here may be two people.';
-  return isRepeat ? 'This name is listed twice. Keep it if they are two people.' : undefined;
+  if (players.some(soundsLikePair)) return t('One name here may be two people.');
+  return isRepeat ? t('This name is listed twice. Keep it if they are two people.') : undefined;
 }
 
 /** Doubts that come from where a line stands: apart at the top, above the columns, or under "Waiting list". */
@@ -95,8 +96,8 @@ function doubtsByPlace(lines: Line[]): (line: number) => string | undefined {
   );
   const waiting = lines.find(({ cells }) => WAITING_LIST.test(foldForSearch(String(cells))));
   return (line) => {
-    if (waiting && line >= waiting.line) return 'This is on the waiting list.';
-    return line < listStart ? 'This may be the list’s title.' : undefined;
+    if (waiting && line >= waiting.line) return t('This is on the waiting list.');
+    return line < listStart ? t('This may be the list’s title.') : undefined;
   };
 }
 
@@ -115,7 +116,7 @@ function collect(rows: ListRow[], lines: Line[]): EntrantList {
     const { seed, doubt } = readSeed(row.seed, entrants);
     const lost = unread.length > 0 && `“${unread.join(', ')}” was left out.`;
     const isDashed = row.isGuess && !lines.some((own) => own.line === line && hasColumns(own));
-    const split = isDashed && 'This may be one player and a remark.';
+    const split = isDashed && t('This may be one player and a remark.');
     for (const message of [lost, split, doubt, doubtAt(line) ?? doubtAbout(players, seen)]) {
       if (message) problems.push({ line, entrant: entrants.length, message });
     }
@@ -130,7 +131,7 @@ function whyUnclear(rows: ListRow[], lines: Line[]): string {
     if (!row) continue;
     return `“${cells.join(', ')}” was read as “${pairName(row.players)}”. If that is wrong, pick what each column holds.`;
   }
-  return 'It isn’t clear what each column holds. Check them.';
+  return t('It isn’t clear what each column holds. Check them.');
 }
 
 /** Without a discipline, only a slash, "&" or a partner's column makes a pair. */
@@ -141,7 +142,7 @@ export function readEntrants(
 ): EntrantList {
   const split = text.length <= LONGEST_LIST && splitLines(text);
   if (!split || split.lines.length > MOST_LINES) {
-    return { entrants: [], problems: [{ line: 0, message: 'This list is too long.' }] };
+    return { entrants: [], problems: [{ line: 0, message: t('This list is too long.') }] };
   }
   const { rows, sheet } = readList(split, discipline, picked);
   const { entrants, problems } = collect(rows, split.lines);

@@ -1,3 +1,4 @@
+import { t } from '../../language';
 import { PLAYERS_PER_SIDE, type Discipline } from '../../profile';
 import { foldForSearch } from '../../text';
 import type { EntrantList, ListedEntrant } from './readEntrants';
@@ -28,7 +29,7 @@ export function reviewList({ entrants, problems }: EntrantList, event: Event): R
       return { name, doubts: [UNFIT[event.discipline]], verdict: 'unfit' };
     }
     if (knownNames.has(foldForSearch(name))) {
-      return { name, doubts: ['This name is in the event already.'], verdict: 'known' };
+      return { name, doubts: [t('This name is in the event already.')], verdict: 'known' };
     }
     return event.entries.some((entry) => entry.seed === seed)
       ? { name, doubts: [...doubts, `Seed ${seed} is taken, so it has none.`], verdict: 'new' }

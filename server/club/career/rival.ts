@@ -9,7 +9,10 @@ import { personColumns } from '../../visibility/people';
 import { VIEWER_PLACEHOLDER, reachable } from '../../visibility/reach';
 
 /** `hasWon` is set by `outcomeOf`, for matches that count and have a winner. */
-const IS_OWN_RESULT = and(eq(matchPlayers.userId, VIEWER_PLACEHOLDER.id), isNotNull(matchPlayers.hasWon));
+const IS_OWN_RESULT = and(
+  eq(matchPlayers.userId, VIEWER_PLACEHOLDER.id),
+  isNotNull(matchPlayers.hasWon),
+);
 
 const rivalQuery = preparedOnce((db) => {
   const records = db

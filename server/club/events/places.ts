@@ -1,4 +1,5 @@
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { versionOf } from '../../repeats/versions';
@@ -21,7 +22,7 @@ export async function lockEvent({ db, now }: Context, eventId: string): Promise<
     .where(eq(clubEvents.id, eventId))
     .for('update');
   if (!event) throw notFound('event');
-  if (event.startsAt <= now) throw new Refusal('conflict', 'This event has already started.');
+  if (event.startsAt <= now) throw new Refusal('conflict', t('This event has already started.'));
   const guests = await db
     .select()
     .from(eventGuests)
@@ -32,7 +33,7 @@ export async function lockEvent({ db, now }: Context, eventId: string): Promise<
 export async function takePlace(ctx: Context, userId: string, eventId: string): Promise<void> {
   const { places, guestIds } = await lockEvent(ctx, eventId);
   if (guestIds.includes(userId)) return;
-  if (guestIds.length >= places) throw new Refusal('conflict', 'The last place has been taken.');
+  if (guestIds.length >= places) throw new Refusal('conflict', t('The last place has been taken.'));
   await ctx.db
     .insert(eventGuests)
     .values({ eventId, userId, createdAt: ctx.now })

@@ -1,5 +1,6 @@
 import type { EventForm } from '@core/api/club/events';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { instantAt } from '@core/time';
 import { addYears } from 'date-fns/addYears';
 import { eq } from 'drizzle-orm';
@@ -17,9 +18,9 @@ async function toRow(
   const { timeZone } = await requireCity(ctx, form.cityId);
   const startsAt = instantAt(timeZone, day, time);
   if (startsAt <= ctx.now)
-    throw new Refusal('invalid', 'Choose a time that is still to come.', 'day');
+    throw new Refusal('invalid', t('Choose a time that is still to come.'), 'day');
   if (startsAt > addYears(ctx.now, 2))
-    throw new Refusal('invalid', 'Choose a day within two years.', 'day');
+    throw new Refusal('invalid', t('Choose a day within two years.'), 'day');
   return { ...form, startsAt };
 }
 

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { GroupForm } from '@core/api/club/groups';
+import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { and, eq, ne } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
@@ -27,7 +28,8 @@ async function claimName(
   groupId: string,
 ): Promise<string> {
   const searchName = foldForSearch(name);
-  if (!searchName) throw new Refusal('invalid', 'Put some letters or digits in the name.', 'name');
+  if (!searchName)
+    throw new Refusal('invalid', t('Put some letters or digits in the name.'), 'name');
   await lockByName(db, `group ${cityId} ${searchName}`);
   const isTaken = and(
     eq(clubGroups.cityId, cityId),
@@ -35,7 +37,7 @@ async function claimName(
     ne(clubGroups.id, groupId),
   );
   if (await db.$count(clubGroups, isTaken))
-    throw new Refusal('conflict', 'A group in this city already has that name.', 'name');
+    throw new Refusal('conflict', t('A group in this city already has that name.'), 'name');
   return searchName;
 }
 

@@ -1,6 +1,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { text, type Page } from '@core/api/fields';
 import type { Group, GroupDetail, MyGroup } from '@core/api/club/groups';
+import { t } from '@core/language';
 import { searchTerms } from '@core/text';
 import { and, eq, getTableColumns, gt, like, not, or, sql, type SQL } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
@@ -74,7 +75,7 @@ export async function requireHostedGroup(
 ): Promise<GroupRow> {
   const group = await requireGroup(ctx, viewer, groupId);
   if (group.hostId !== viewer.id)
-    throw new Refusal('forbidden', 'Only its host can change a group.');
+    throw new Refusal('forbidden', t('Only its host can change a group.'));
   return group;
 }
 

@@ -1,5 +1,6 @@
 /** A host removes a member, who then stays out until a host lets them back. */
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import { leaveRoom, tellThreadChanged } from '../../chat/rooms';
@@ -17,7 +18,7 @@ export async function removeMember(
 ): Promise<void> {
   await lockGroup(ctx, groupId);
   const group = await requireHostedGroup(ctx, host, groupId);
-  if (userId === host.id) throw new Refusal('invalid', 'To go yourself, leave the group.');
+  if (userId === host.id) throw new Refusal('invalid', t('To go yourself, leave the group.'));
   const [member] = await ctx.db
     .select({ isJoined: hasSeat(userId), isRemoved: isRemoved(userId) })
     .from(clubGroups)

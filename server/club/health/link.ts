@@ -1,6 +1,7 @@
 import { Refusal } from '@core/api/errors';
 import type { HealthLink } from '@core/api/club/health';
 import { HEALTH_HISTORY_DAYS, isEmptyDay, keepReadings, type HealthDay } from '@core/health';
+import { t } from '@core/language';
 import { dayIn, daysAfter } from '@core/time';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
@@ -49,13 +50,13 @@ export async function saveHealthDays(
     .where(eq(healthLinks.userId, viewer.id))
     .returning();
   if (link?.consentId !== consentId)
-    throw new Refusal('conflict', 'Health is no longer connected on this phone.');
+    throw new Refusal('conflict', t('Health is no longer connected on this phone.'));
 
   const today = dayIn(viewer.city.timeZone, now);
   // A day to spare at each end, for a sync that crosses midnight.
   const firstDay = daysAfter(today, -HEALTH_HISTORY_DAYS);
   if (days.some(({ day }) => day < firstDay || day > daysAfter(today, 1)))
-    throw new Refusal('invalid', 'Check the date on this phone, and sync again.', 'days');
+    throw new Refusal('invalid', t('Check the date on this phone, and sync again.'), 'days');
   const sent = uniqBy(days, ({ day }) => day);
   const stored = await db
     .select()

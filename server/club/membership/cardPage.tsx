@@ -1,5 +1,6 @@
 /** What a partner sees on scanning a card. */
 import { formatMemberNumber, PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { t } from '@core/language';
 import { shortName } from '@core/text';
 import { and, eq, gt } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
@@ -32,16 +33,16 @@ export async function renderCardCheck({ db, now }: Context, cardCode: string): P
 
   if (!holder) {
     return renderPublicPage({
-      title: 'Not valid',
-      description: 'Letcord Club card',
+      title: t('Not valid'),
+      description: t('Letcord Club card'),
       css: CSS,
       content: (
         <section className="card">
           <svg className="verdict refused" viewBox="0 0 24 24" aria-hidden>
             <path d="M6 6l12 12M18 6L6 18" />
           </svg>
-          <h2>No current membership</h2>
-          <p>This card gives no member benefits. If it was just renewed, scan it again.</p>
+          <h2>{t('No current membership')}</h2>
+          <p>{t('This card gives no member benefits. If it was just renewed, scan it again.')}</p>
         </section>
       ),
     });
@@ -52,8 +53,8 @@ export async function renderCardCheck({ db, now }: Context, cardCode: string): P
     timeZone: holder.timeZone,
   });
   return renderPublicPage({
-    title: 'Valid',
-    description: 'Letcord Club card',
+    title: t('Valid'),
+    description: t('Letcord Club card'),
     css: CSS,
     content: (
       <section className="card">

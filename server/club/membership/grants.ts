@@ -2,6 +2,7 @@ import type { Grant } from '@core/api/club/membership';
 import { notFound, Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import { GRACE_HOURS } from '@core/club';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
@@ -27,7 +28,7 @@ export async function grantMembership(
   if (!user || !isActiveAdult(user))
     throw new Refusal(
       'invalid',
-      'No adult’s account in good standing has this address.',
+      t('No adult’s account in good standing has this address.'),
       'address',
     );
   const membership = await lockMembership(ctx, user.id);

@@ -1,6 +1,7 @@
 import type { Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
 import { JOINING_CLOSED } from '@core/club';
+import { t } from '@core/language';
 import { and, eq, lte } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../context';
 import { subscriptions } from '../tables';
@@ -11,9 +12,9 @@ async function askStore({ parts, log }: Context, proof: string): Promise<Checked
   if (!parts.checkPurchase) throw new Refusal('forbidden', JOINING_CLOSED);
   const purchase = await parts.checkPurchase(proof).catch((err: unknown) => {
     log.warn({ err }, 'The store didn’t answer a purchase check');
-    throw new Refusal('unavailable', 'The store isn’t answering. We’ll try again shortly.');
+    throw new Refusal('unavailable', t('The store isn’t answering. We’ll try again shortly.'));
   });
-  if (!purchase) throw new Refusal('invalid', 'The store doesn’t recognise this purchase.');
+  if (!purchase) throw new Refusal('invalid', t('The store doesn’t recognise this purchase.'));
   return purchase;
 }
 
@@ -35,7 +36,7 @@ export async function redeemProof(
     if (holder.userId !== userId)
       throw new Refusal(
         'conflict',
-        'This store account’s subscription belongs to another Letcord account.',
+        t('This store account’s subscription belongs to another Letcord account.'),
       );
     await ctx.db
       .update(subscriptions)

@@ -1,6 +1,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import type { EditablePerk, Perk, PerkForm } from '@core/api/club/perks';
+import { t } from '@core/language';
 import type { Day } from '@core/time';
 import { and, desc, eq, getTableColumns, gte, isNull, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
@@ -41,7 +42,7 @@ export async function requirePerk({ db }: Context, perkId: string): Promise<Edit
 
 function refuseEnded({ lastDay }: PerkForm, today: Day): void {
   if (lastDay && lastDay < today)
-    throw new Refusal('invalid', 'That day has passed, so no member would see this.', 'lastDay');
+    throw new Refusal('invalid', t('That day has passed, so no member would see this.'), 'lastDay');
 }
 
 export async function publishPerk({ db, now }: Context, form: PerkForm, today: Day): Promise<Perk> {

@@ -1,4 +1,5 @@
 import { perksApi, type Perk } from '@core/api/club/perks';
+import { t } from '@core/language';
 import { dayIn, type Day } from '@core/time';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -34,12 +35,12 @@ export const perkRoutes: Route[] = [
   route(perksApi.listAll, (ctx, { query }) => listPerks(ctx, query.cursor)),
   route(perksApi.inspect, (ctx, { params }) => requirePerk(ctx, params.id)),
   route(perksApi.publish, async (ctx, { viewer, body }) =>
-    logged(ctx, viewer, 'Published', await publishPerk(ctx, body, todayFor(ctx, viewer))),
+    logged(ctx, viewer, t('Published'), await publishPerk(ctx, body, todayFor(ctx, viewer))),
   ),
   route(perksApi.edit, async (ctx, { viewer, params, body }) =>
-    logged(ctx, viewer, 'Changed', await editPerk(ctx, params.id, body, todayFor(ctx, viewer))),
+    logged(ctx, viewer, t('Changed'), await editPerk(ctx, params.id, body, todayFor(ctx, viewer))),
   ),
   route(perksApi.remove, async (ctx, { viewer, params }) =>
-    finished(logged(ctx, viewer, 'Removed', await removePerk(ctx, params.id))),
+    finished(logged(ctx, viewer, t('Removed'), await removePerk(ctx, params.id))),
   ),
 ];

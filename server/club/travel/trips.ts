@@ -1,5 +1,6 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { Trip, TripForm } from '@core/api/club/travel';
+import { t } from '@core/language';
 import { dayIn, daysAfter, instantAt } from '@core/time';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
@@ -44,7 +45,7 @@ export async function planTrip(ctx: Context, viewer: Viewer, form: TripForm): Pr
   if (form.lastDay < today)
     throw new Refusal('invalid', `That day is already over in ${name}.`, 'lastDay');
   if (form.firstDay > daysAfter(today, MOST_DAYS_AHEAD))
-    throw new Refusal('invalid', 'Choose a day within a year.', 'firstDay');
+    throw new Refusal('invalid', t('Choose a day within a year.'), 'firstDay');
 
   await lockMembership(ctx, viewer.id);
   const planned = await listTrips(ctx, viewer);

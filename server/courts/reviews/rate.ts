@@ -1,6 +1,7 @@
 /** Every change of a court's stars runs under that court's lock, so its tally equals its reviews. */
 import type { ReviewForm } from '@core/api/reviews';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
@@ -38,14 +39,17 @@ export async function rateCourt(
 ): Promise<void> {
   const isNameless = author.pool === 'youth';
   if (isNameless && form.text)
-    throw new Refusal('invalid', 'Players under 18 rate with stars only.', 'text');
+    throw new Refusal('invalid', t('Players under 18 rate with stars only.'), 'text');
   await spendAllowance(ctx, RATINGS, author.id);
   const court = await lockCourt(ctx, author, courtId);
   if (court.managerId === author.id)
-    throw new Refusal('forbidden', 'You can’t rate a court that you manage.');
+    throw new Refusal('forbidden', t('You can’t rate a court that you manage.'));
   const [earlier] = await ctx.db.select().from(reviews).where(writtenBy(author.id, courtId));
   if (earlier?.removedAt)
-    throw new Refusal('forbidden', 'We took down your review, so you can’t rate this court again.');
+    throw new Refusal(
+      'forbidden',
+      t('We took down your review, so you can’t rate this court again.'),
+    );
 
   if (
     earlier?.stars === form.stars &&

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { ReplyForm } from '@core/api/reviews';
+import { t } from '@core/language';
 import { eq } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
@@ -27,7 +28,7 @@ export async function replyToReview(
   await ctx.db.select({ id: reviews.id }).from(reviews).where(isThisOne).for('no key update');
   const review = await requireListedReview(ctx, manager, reviewId);
   if (review.managerId !== manager.id)
-    throw new Refusal('forbidden', 'Only the court’s manager can reply.');
+    throw new Refusal('forbidden', t('Only the court’s manager can reply.'));
   requireVersion(version, review.version);
   await spendAllowance(ctx, REPLIES, manager.id);
   // Told once, or taking a reply back and writing it again would be a way to pester.

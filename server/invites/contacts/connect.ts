@@ -3,6 +3,7 @@ import type { Tie } from '@core/api/contacts';
 import { notFound, Refusal } from '@core/api/errors';
 import type { YesOrNo } from '@core/api/invites';
 import { DAYS_BEFORE_ASKING_AGAIN, REQUESTS_PER_DAY } from '@core/invites';
+import { t } from '@core/language';
 import { addDays } from 'date-fns/addDays';
 import { sql, type SQL } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
@@ -77,7 +78,7 @@ export async function requestConnection(
   viewer: ViewerRef,
   otherId: string,
 ): Promise<Tie> {
-  if (otherId === viewer.id) throw new Refusal('invalid', 'You can’t connect with yourself.');
+  if (otherId === viewer.id) throw new Refusal('invalid', t('You can’t connect with yourself.'));
   const tie = await lockTie(ctx, viewer.id, otherId);
   await requirePlayers(ctx, viewer, 'approach', [otherId]);
   if (tie === 'declined') {

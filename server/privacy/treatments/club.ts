@@ -1,4 +1,5 @@
 import { membershipState } from '@core/club';
+import { t } from '@core/language';
 import { and, eq, getTableColumns, isNull, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
@@ -49,7 +50,9 @@ export const clubTreatments: AreaTreatments = {
     const paid = await db.select().from(subscriptions).where(eq(subscriptions.userId, user.id));
     return paid.some(({ expiresAt }) => membershipState(expiresAt, now) !== 'expired')
       ? [
-          'Your Club membership ends, but the store goes on charging until you cancel the subscription there.',
+          t(
+            'Your Club membership ends, but the store goes on charging until you cancel the subscription there.',
+          ),
         ]
       : [];
   },

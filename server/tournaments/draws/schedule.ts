@@ -2,6 +2,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { day as daySchema } from '@core/api/fields';
 import type { BookingForm } from '@core/api/tournamentDraws';
+import { t } from '@core/language';
 import { instantAt, type Day } from '@core/time';
 import { isUnplayed, settleDraw } from '@core/tournament';
 import type { Viewer } from '../../accounts/viewer';
@@ -28,7 +29,7 @@ export function withRoundDays(
 ): Pick<StoredEvent, 'roundDays' | 'startDay' | 'endDay'> {
   const days = [event.startDay, event.endDay, ...roundDays].sort();
   if (!days.every((day) => daySchema.safeParse(day).success)) {
-    throw new Refusal('invalid', 'Check the year.', 'day');
+    throw new Refusal('invalid', t('Check the year.'), 'day');
   }
   return { roundDays, startDay: days[0], endDay: days[days.length - 1] };
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { EntryPlayer } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { PLAYERS_PER_SIDE } from '@core/profile';
 import { counted } from '@core/text';
 import { and, eq } from 'drizzle-orm';
@@ -12,7 +13,10 @@ import { announce, saveEvent } from '../announce';
 import { accountIdsOf, type StoredEvent } from '../stored';
 import { entries, entryPlayers } from '../tables';
 
-export type NewEntryPlayer = Pick<typeof entryPlayers.$inferSelect, 'userId' | 'name' | 'hasAgreed'>;
+export type NewEntryPlayer = Pick<
+  typeof entryPlayers.$inferSelect,
+  'userId' | 'name' | 'hasAgreed'
+>;
 
 export interface EntryDraft {
   seats: NewEntryPlayer[];
@@ -57,7 +61,7 @@ function requireFitting(event: StoredEvent, drafts: EntryDraft[]): void {
     ...drafts.flatMap(({ seats }) => seats.flatMap(({ userId }) => userId ?? [])),
   ];
   if (new Set(accountIds).size < accountIds.length) {
-    throw new Refusal('conflict', 'A player can only be entered once.');
+    throw new Refusal('conflict', t('A player can only be entered once.'));
   }
 }
 

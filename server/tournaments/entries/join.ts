@@ -3,6 +3,7 @@ import { accessRefusal } from '@core/api/access';
 import { Refusal } from '@core/api/errors';
 import type { JoinForm } from '@core/api/tournamentEntries';
 import type { EntryPlayer } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { MOST_ENTRANTS, whyClosed } from '@core/tournament';
@@ -34,7 +35,7 @@ async function requireOpenTo(ctx: Context, viewer: Viewer, event: StoredEvent): 
     !(await reachesOrganiser(ctx, viewer, event)) ||
     event.entries.length >= MOST_ENTRIES_WITH_REQUESTS
   ) {
-    throw new Refusal('conflict', 'This event isn’t taking requests.');
+    throw new Refusal('conflict', t('This event isn’t taking requests.'));
   }
 }
 
@@ -46,16 +47,16 @@ async function childSeat(
 ): Promise<NewEntryPlayer> {
   const children = await enterableChildren(ctx, guardian, event);
   if (!child || !children.some(({ id }) => id === child.id)) {
-    const reason = 'Choose a child of yours who is young enough and isn’t entered yet.';
+    const reason = t('Choose a child of yours who is young enough and isn’t entered yet.');
     throw new Refusal('invalid', reason, 'child');
   }
   if (partner && 'id' in partner)
-    throw new Refusal('invalid', 'Give the partner’s name.', 'partner');
+    throw new Refusal('invalid', t('Give the partner’s name.'), 'partner');
   return { userId: child.id, name: child.name, hasAgreed: true };
 }
 
 function ownSeat(viewer: Viewer, { child }: JoinForm): NewEntryPlayer {
-  if (child) throw new Refusal('invalid', 'This event is for adults.', 'child');
+  if (child) throw new Refusal('invalid', t('This event is for adults.'), 'child');
   const refusal = accessRefusal('player', viewer);
   if (refusal) throw refusal;
   return seatFor(viewer, { id: viewer.id });

@@ -1,6 +1,7 @@
 /** What only the organiser does with entries. */
 import { notFound, Refusal } from '@core/api/errors';
 import type { NewEntrant } from '@core/api/tournamentEntries';
+import { t } from '@core/language';
 import { MOST_ENTRANTS } from '@core/tournament';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
@@ -32,7 +33,7 @@ export async function addEntrants(
     seed,
   }));
   if (event.pool === 'youth' && drafts.some(({ seats }) => seats.some(({ userId }) => userId))) {
-    throw new Refusal('forbidden', 'In a youth event, guardians enter their own children.');
+    throw new Refusal('forbidden', t('In a youth event, guardians enter their own children.'));
   }
   const seeds = [...event.entries, ...entrants].flatMap(({ seed }) => seed ?? []);
   const repeated = seeds.find((seed, at) => seeds.indexOf(seed) < at);

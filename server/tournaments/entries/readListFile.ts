@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { ListFile } from '@core/api/tournamentEntries';
+import { t } from '@core/language';
 import { LONGEST_LIST } from '@core/tournament';
 import { detect } from 'chardet';
 import { decode, encodingExists } from 'iconv-lite';
@@ -34,7 +35,7 @@ async function textIn(bytes: Buffer): Promise<ListFile> {
   const sheets = isWorkbook ? await readWorkbook(bytes) : [];
   const text = isWorkbook ? sheets.at(0)?.text : decodeText(bytes);
   if (!text || text.includes('\0')) {
-    const reason = 'We found no list in this file. Save it as CSV or .xlsx, or paste its names.';
+    const reason = t('We found no list in this file. Save it as CSV or .xlsx, or paste its names.');
     throw new Refusal('invalid', reason);
   }
   if ([{ text }, ...sheets].some((sheet) => sheet.text.length > LONGEST_LIST)) throw tooLarge();

@@ -1,6 +1,7 @@
 /** Turns an .xlsx into text. A small file can unpack to gigabytes, so it is measured before it is parsed. */
 import { Refusal } from '@core/api/errors';
 import type { ListFile } from '@core/api/tournamentEntries';
+import { t } from '@core/language';
 import { sumBy } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { setImmediate as nextTurn } from 'node:timers/promises';
@@ -17,7 +18,10 @@ const BYTES_PER_TURN = 250_000;
 const ADDRESS = /(?<!xmlns:)\br\s*=\s*["']([A-Z]*)([^"']*)/g;
 
 export const tooLarge = (): Refusal =>
-  new Refusal('too_large', 'This file holds too much for a list. Copy its names and paste them.');
+  new Refusal(
+    'too_large',
+    t('This file holds too much for a list. Copy its names and paste them.'),
+  );
 
 /** Counts what really comes out, since the sizes that an archive states may be false. */
 async function unpack(bytes: Buffer): Promise<Map<string, Buffer>> {

@@ -1,5 +1,6 @@
 /** Leaving an event after its draw. */
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { reinstateEntrant, withdrawEntrant } from '@core/tournament';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
@@ -54,6 +55,6 @@ export async function setWithdrawn(
   if (!requireLiveDraw(event).entrants.includes(entryId)) throw notFound('entrant');
   if (isWithdrawn === (stateOf(entry) === 'withdrawn')) return;
   if (!isWithdrawn) requireOrganiser(viewer, event);
-  else if (event.status === 'finished') throw new Refusal('conflict', 'This event is over.');
+  else if (event.status === 'finished') throw new Refusal('conflict', t('This event is over.'));
   await changeWithdrawal(ctx, viewer, event, entry, isWithdrawn);
 }

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import {
   bracketSections,
   ROUNDS_IN_SECTION,
@@ -22,10 +23,10 @@ function Table({ group }: { group: GroupView }): ReactNode {
         <thead>
           <tr>
             <th>{group.name}</th>
-            <th>Won</th>
-            <th>Lost</th>
-            <th>Sets</th>
-            <th>Games</th>
+            <th>{t('Won')}</th>
+            <th>{t('Lost')}</th>
+            <th>{t('Sets')}</th>
+            <th>{t('Games')}</th>
           </tr>
         </thead>
         <tbody>
@@ -50,7 +51,7 @@ function Table({ group }: { group: GroupView }): ReactNode {
 
 function Tree({ rounds, timeZone }: { rounds: RoundView[]; timeZone: string }): ReactNode {
   return (
-    <div className="bracket" tabIndex={0} role="group" aria-label="Bracket">
+    <div className="bracket" tabIndex={0} role="group" aria-label={t('Bracket')}>
       {rounds.map(({ name, fixtures }) => (
         <div key={name}>
           <h3>{name}</h3>
@@ -72,7 +73,7 @@ function Bracket({ view, timeZone }: Props): ReactNode {
   return chunk(knockout, ROUNDS_IN_SECTION).flatMap((stage) =>
     bracketSections(stage).map(({ name, rounds }, _, sections) => (
       <section key={rounds[0].fixtures[0].no} className="tree">
-        <h2>{sections.length > 1 ? `Knockout: ${name.toLowerCase()}` : 'Knockout'}</h2>
+        <h2>{sections.length > 1 ? `Knockout: ${name.toLowerCase()}` : t('Knockout')}</h2>
         <Tree rounds={rounds} timeZone={timeZone} />
       </section>
     )),
@@ -105,7 +106,7 @@ export default function DrawSections(props: Props): ReactNode {
     <>
       {groups.length > 0 && (
         <section>
-          <h2>Standings</h2>
+          <h2>{t('Standings')}</h2>
           <div className="grid tables">
             {groups.map((group) => (
               <Table key={group.name} group={group} />

@@ -1,4 +1,5 @@
 /** The page behind an event's public link. It shows no contact, and children only as initials. */
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { counted } from '@core/text';
 import { FORMAT_NAMES, kindOfEvent, levelRange, STATUS_NAMES, viewDraw } from '@core/tournament';
@@ -19,7 +20,7 @@ function Facts({ event }: { event: ReadableEvent }): ReactNode {
   const facts = compact([
     FORMAT_NAMES[event.format],
     levelRange(event),
-    isOpen && (event.fee ? formatMoney(event.fee, 'en') : 'Free'),
+    isOpen && (event.fee ? formatMoney(event.fee, 'en') : t('Free')),
     isOpen
       ? `${counted(event.places - event.entrantCount, 'place')} left`
       : counted(event.entrantCount, 'entrant'),
@@ -27,12 +28,16 @@ function Facts({ event }: { event: ReadableEvent }): ReactNode {
   return (
     <div className="card">
       <p>
-        <span className="tag">{event.isCutShort ? 'Ended early' : STATUS_NAMES[event.status]}</span>{' '}
+        <span className="tag">
+          {event.isCutShort ? t('Ended early') : STATUS_NAMES[event.status]}
+        </span>{' '}
         {facts.join(' · ')}
       </p>
       {event.about && <p className="about">{event.about}</p>}
       <p className="to-app">
-        <a href={`/tournaments/${event.id}`}>{isOpen ? 'Enter on Letcord' : 'Open in Letcord'}</a>
+        <a href={`/tournaments/${event.id}`}>
+          {isOpen ? t('Enter on Letcord') : t('Open in Letcord')}
+        </a>
       </p>
     </div>
   );
@@ -47,7 +52,7 @@ function EventPage({ event }: { event: ReadableEvent }): ReactNode {
     <>
       {champions.length > 0 && (
         <div className="card champion">
-          <small>{champions.length > 1 ? 'Group winners' : 'Champion'}</small>
+          <small>{champions.length > 1 ? t('Group winners') : t('Champion')}</small>
           {champions.map(({ id }) => nameOf(id)).join(', ')}
         </div>
       )}
@@ -55,7 +60,7 @@ function EventPage({ event }: { event: ReadableEvent }): ReactNode {
       {draw && <DrawSections view={viewDraw(draw, nameOf)} timeZone={event.timeZone} />}
       {!draw && confirmed.length > 0 && (
         <section>
-          <h2>Entrants</h2>
+          <h2>{t('Entrants')}</h2>
           <ul className="grid">
             {confirmed.map(({ id }) => (
               <li key={id}>{nameOf(id)}</li>

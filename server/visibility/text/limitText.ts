@@ -1,6 +1,7 @@
 /** The one gate that users' text passes on its way out: in answers, notices, mail, exports and pages. */
 import type { Pool } from '@core/age';
 import type { LimitedText, WrittenIn } from '@core/api/texts';
+import { t } from '@core/language';
 import { dottedInitials } from '@core/text';
 import { eq, or, sql } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
@@ -44,7 +45,7 @@ function standInFor(rule: Exclude<LimitedText, { kind: 'photos' }>, value: unkno
     case 'name':
       return rule.standIn;
     case 'guestName':
-      return dottedInitials(value) || 'Guest';
+      return dottedInitials(value) || t('Guest');
     case 'courtLabel':
       return value.match(COURT_NUMBER)?.map((number) => `Court ${number}`)[0] ?? '';
   }

@@ -1,5 +1,6 @@
 /** The e-mail field, which also takes a phone number where the server can text one. */
 import { serviceApi } from '@core/api/service';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import type { Control, Path } from 'react-hook-form';
 import { useServerData } from '@/hooks';
@@ -19,7 +20,7 @@ export default function AddressField<Values extends { address: string }, Output>
     <FormText
       {...props}
       name={'address' as Path<Values>}
-      label={sendsSms ? 'E-mail or phone' : 'E-mail'}
+      label={sendsSms ? t('E-mail or phone') : t('E-mail')}
       inputMode="email"
       autoComplete="username"
       autoCapitalize="none"

@@ -1,5 +1,6 @@
 /** What a youth has in place of a manager's or organiser's contact. */
 import { youthApi, type GuardianRequest } from '@core/api/guardians';
+import { t } from '@core/language';
 import check from '@iconify-icons/mdi/check';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
 import { useState, type ReactNode } from 'react';
@@ -16,13 +17,13 @@ export default function AskGuardianAction({ grow, ...body }: Props): ReactNode {
   const askGuardian = useAction(youthApi.askGuardian, {
     onDone() {
       setAsked(true);
-      toast('We’ve passed it on to your guardian.');
+      toast(t('We’ve passed it on to your guardian.'));
     },
   });
   return (
     <Action
       icon={isAsked ? check : shieldAccount}
-      label={isAsked ? 'Guardian asked' : 'Ask my guardian'}
+      label={isAsked ? t('Guardian asked') : t('Ask my guardian')}
       grow={grow}
       disabled={isAsked}
       isBusy={askGuardian.isBusy}

@@ -1,6 +1,7 @@
 /** Takes the six-digit code that was sent to an address, and signs in if it earns a sign-in. */
 import { CODE_MINUTES } from '@core/accounts';
 import { newPassword, sixDigitCode, type SignedIn } from '@core/api/accounts';
+import { t } from '@core/language';
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -35,18 +36,21 @@ export default function CodeStep({
     { code: '', newPassword: asksNewPassword ? '' : undefined },
     (answer) => redeem(answer).then((signedIn) => signedIn && finishSignIn(signedIn)),
   );
-  const again = useTask(resend, { onDone: () => toast('A new code is on its way.') });
+  const again = useTask(resend, { onDone: () => toast(t('A new code is on its way.')) });
   // Back leads to the form, which still holds what was typed.
   usePreventRemove(!form.isBusy, onChangeAddress);
   return (
-    <PageFrame title="Enter your code" footer={<SubmitAction form={form} label={submitLabel} />}>
+    <PageFrame
+      title={t('Enter your code')}
+      footer={<SubmitAction form={form} label={submitLabel} />}
+    >
       <AppText variant="bodyLarge">
         {sentTo} It works for {CODE_MINUTES} minutes.
       </AppText>
       <FormText
         control={form.control}
         name="code"
-        label="Six-digit code"
+        label={t('Six-digit code')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -56,14 +60,14 @@ export default function CodeStep({
         <FormText
           control={form.control}
           name="newPassword"
-          label="New password"
+          label={t('New password')}
           secureTextEntry
           autoComplete="new-password"
           onSubmitEditing={form.submit}
         />
       )}
-      <Action kind="quiet" label="Send a new code" isBusy={again.isBusy} onPress={again.run} />
-      <Action kind="quiet" label="Use another address" onPress={onChangeAddress} />
+      <Action kind="quiet" label={t('Send a new code')} isBusy={again.isBusy} onPress={again.run} />
+      <Action kind="quiet" label={t('Use another address')} onPress={onChangeAddress} />
     </PageFrame>
   );
 }

@@ -1,4 +1,5 @@
 /** Signs out of this device. */
+import { t } from '@core/language';
 import logout from '@iconify-icons/mdi/logout';
 import type { ReactNode } from 'react';
 import { useTask } from '@/hooks';
@@ -11,6 +12,12 @@ export default function SignOutAction(): ReactNode {
     if (await mayLoseUnsent()) await signOut();
   });
   return (
-    <Action kind="quiet" icon={logout} label="Sign out" isBusy={leave.isBusy} onPress={leave.run} />
+    <Action
+      kind="quiet"
+      icon={logout}
+      label={t('Sign out')}
+      isBusy={leave.isBusy}
+      onPress={leave.run}
+    />
   );
 }

@@ -1,5 +1,6 @@
 /** A menu row that blocks a player, after asking. */
 import { blocksApi } from '@core/api/blocks';
+import { t } from '@core/language';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
@@ -19,7 +20,7 @@ export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNod
   const block = useAction(blocksApi.block, {
     onDone() {
       toast(`You blocked ${name}. You can undo this in Settings.`, {
-        label: 'Report',
+        label: t('Report'),
         onPress: () => openPath('/blocked'),
       });
       onBlocked();
@@ -28,9 +29,10 @@ export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNod
   function confirm(): void {
     const question = {
       title: `${title}?`,
-      message:
+      message: t(
         'You won’t find, invite or message each other, or meet in a match that you have planned. They aren’t told of the block. Your results stay.',
-      confirmLabel: 'Block',
+      ),
+      confirmLabel: t('Block'),
     };
     void block.runIfSure(question, { params: { id: playerId } });
   }

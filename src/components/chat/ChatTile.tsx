@@ -1,5 +1,6 @@
 /** A chat in the list: who it is with, what was said last, and how much is unread. */
 import type { ChatSummary } from '@core/api/chat';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -16,8 +17,8 @@ interface Props {
 }
 
 function previewOf(last: ChatSummary['last']): string {
-  if (!last) return 'No messages';
-  if (last.inviteId) return last.isMine ? 'You proposed a match' : 'Proposed a match';
+  if (!last) return t('No messages');
+  if (last.inviteId) return last.isMine ? t('You proposed a match') : t('Proposed a match');
   return last.isMine ? `You: ${last.text}` : last.text;
 }
 

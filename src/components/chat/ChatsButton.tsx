@@ -1,5 +1,6 @@
 /** The header's way into the chats, with the count of unread messages. */
 import { chatApi } from '@core/api/chat';
+import { t } from '@core/language';
 import chat from '@iconify-icons/mdi/chat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,7 +19,7 @@ export default function ChatsButton(): ReactNode {
   return (
     <IconAction
       icon={chat}
-      label="Chats"
+      label={t('Chats')}
       color={colors.onCourt}
       count={data?.count}
       onPress={() => navigation.navigate('Chats')}

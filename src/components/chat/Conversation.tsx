@@ -1,5 +1,6 @@
 /** A whole screen for one thread: a room, or with `playerId` a chat between two. */
 import type { Message } from '@core/api/chat';
+import { t } from '@core/language';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
@@ -88,7 +89,7 @@ export default function Conversation({
           ref={list}
           inverted
           role="log"
-          aria-label="Messages"
+          aria-label={t('Messages')}
           tabIndex={0}
           data={rows}
           keyExtractor={({ id }) => id}

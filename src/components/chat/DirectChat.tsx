@@ -1,5 +1,6 @@
 /** The screen of a chat between two players. */
 import type { Chat } from '@core/api/chat';
+import { t } from '@core/language';
 import type { ContestKind } from '@core/ranking';
 import { firstName, initials } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
@@ -31,14 +32,14 @@ export default function DirectChat({ source, remembered, contest }: Props): Reac
   const { pool } = useAccount();
   const chat = source.data ?? remembered;
   if (!chat || isWithdrawn(source.error)) {
-    return <WaitingFrame title="Chat" source={source} />;
+    return <WaitingFrame title={t('Chat')} source={source} />;
   }
 
   const { threadId, blockableId, closedReason, isBlockedByMe } = chat;
   const { id, name } = chat.other;
   const propose = {
     icon: calendarPlus,
-    label: 'Propose a match',
+    label: t('Propose a match'),
     onPress: () => navigation.navigate('ProposeMatch', { playerId: id!, ...contest }),
   };
   return (
@@ -59,17 +60,17 @@ export default function DirectChat({ source, remembered, contest }: Props): Reac
       actions={blockableId && <PlayerSafetyMenu player={{ id: blockableId, name }} chat={chat} />}
       notice={
         pool === 'youth' && (
-          <Callout icon={shieldAccount} text="Your guardian and theirs can read this chat." />
+          <Callout icon={shieldAccount} text={t('Your guardian and theirs can read this chat.')} />
         )
       }
       accessory={<IconAction {...propose} color={colors.primary} />}
       empty={
         closedReason
-          ? { icon: chatOutline, title: 'No messages' }
+          ? { icon: chatOutline, title: t('No messages') }
           : {
               icon: chatOutline,
               title: `Say hello to ${firstName(name)}`,
-              message: 'Ask when they like to play, or suggest a time straight away.',
+              message: t('Ask when they like to play, or suggest a time straight away.'),
               action: { ...propose, kind: 'tonal' },
             }
       }

@@ -1,5 +1,6 @@
 /** Where a message is written. What is typed stays on the device until it is sent. */
 import { messageText } from '@core/api/chat';
+import { t } from '@core/language';
 import sendIcon from '@iconify-icons/mdi/send';
 import { useRef, type ReactNode } from 'react';
 import {
@@ -53,8 +54,8 @@ export default function MessageComposer({ draftKey, onSend, accessory }: Props):
           <TextInput
             ref={input}
             multiline
-            aria-label="Message"
-            placeholder="Message"
+            aria-label={t('Message')}
+            placeholder={t('Message')}
             placeholderTextColor={colors.onSurfaceVariant}
             selectionColor={colors.primary}
             value={typed}
@@ -77,7 +78,7 @@ export default function MessageComposer({ draftKey, onSend, accessory }: Props):
         >
           <IconAction
             icon={sendIcon}
-            label="Send"
+            label={t('Send')}
             color={colors.onBall}
             disabled={!text}
             onPress={send}

@@ -1,5 +1,6 @@
 /** What can be done with a message that was pressed. */
 import { chatApi, type Message } from '@core/api/chat';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import accountOutline from '@iconify-icons/mdi/account-outline';
 import contentCopy from '@iconify-icons/mdi/content-copy';
@@ -32,10 +33,10 @@ export default function MessageMenu({ message, isRoom, onClose }: Props): ReactN
   return (
     <MenuSheet
       isOpen
-      title={isMine ? 'Your message' : sender.name}
+      title={isMine ? t('Your message') : sender.name}
       onClose={onClose}
       report={{
-        title: 'Report message',
+        title: t('Report message'),
         send: (body) => call(chatApi.report, { params: { id }, body }),
       }}
     >
@@ -47,18 +48,20 @@ export default function MessageMenu({ message, isRoom, onClose }: Props): ReactN
           <Panel tight>
             <ItemRow
               icon={contentCopy}
-              title="Copy"
+              title={t('Copy')}
               end={null}
               onPress={() => copyMessage(text).then(onClose)}
             />
             {playerId && (
               <ItemRow
                 icon={accountOutline}
-                title="View profile"
+                title={t('View profile')}
                 onPress={() => openProfile(playerId)}
               />
             )}
-            {!isMine && <ItemRow icon={flagOutline} title="Report message" onPress={startReport} />}
+            {!isMine && (
+              <ItemRow icon={flagOutline} title={t('Report message')} onPress={startReport} />
+            )}
             {playerId && (
               <BlockRow playerId={playerId} name={firstName(sender.name)} onBlocked={onClose} />
             )}

@@ -1,6 +1,7 @@
 /** The menu on a player's profile and on the chat with them: report and block. */
 import type { Chat } from '@core/api/chat';
 import { playersApi } from '@core/api/players';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import dotsVertical from '@iconify-icons/mdi/dots-vertical';
 import flagOutline from '@iconify-icons/mdi/flag-outline';
@@ -34,9 +35,9 @@ export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props):
   if (isAbsent && chat.isBlockedByMe) return null;
   return (
     <>
-      <IconAction icon={dotsVertical} label="More options" onPress={() => setOpen(true)} />
+      <IconAction icon={dotsVertical} label={t('More options')} onPress={() => setOpen(true)} />
       <MenuSheet
-        title={name ?? 'This player'}
+        title={name ?? t('This player')}
         isOpen={isOpen}
         onClose={close}
         report={{

@@ -1,5 +1,6 @@
 /** An invite inside a chat, as it stands now. */
 import { invitesApi } from '@core/api/invites';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import type { ReactNode } from 'react';
@@ -23,9 +24,9 @@ export default function ProposalCard({ inviteId, senderName, sentAt }: Props): R
   const invite = useServerData(invitesApi.get, { params: { id: inviteId } });
 
   function card(): ReactNode {
-    if (isWithdrawn(invite.error)) return <Callout text="This match is no longer on." />;
+    if (isWithdrawn(invite.error)) return <Callout text={t('This match is no longer on.')} />;
     if (invite.data) return <InviteTile invite={invite.data} />;
-    if (invite.error) return <Callout text="Its details will load when you’re back online." />;
+    if (invite.error) return <Callout text={t('Its details will load when you’re back online.')} />;
     return (
       <Panel>
         <Waiting source={invite} />

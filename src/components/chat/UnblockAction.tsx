@@ -1,4 +1,5 @@
 import { blocksApi } from '@core/api/blocks';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { toast } from '@/stores/prompts';
@@ -9,11 +10,11 @@ interface Props {
 }
 
 export default function UnblockAction({ playerId }: Props): ReactNode {
-  const unblock = useAction(blocksApi.unblock, { onDone: () => toast('The block is lifted.') });
+  const unblock = useAction(blocksApi.unblock, { onDone: () => toast(t('The block is lifted.')) });
   return (
     <Action
       kind="tonal"
-      label="Unblock"
+      label={t('Unblock')}
       isBusy={unblock.isBusy}
       onPress={() => unblock.run({ params: { id: playerId } })}
     />

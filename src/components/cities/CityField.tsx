@@ -1,5 +1,6 @@
 /** Picks a city of the world by name, or from where the device is. */
 import { citiesApi, type City } from '@core/api/cities';
+import { t } from '@core/language';
 import crosshairsGps from '@iconify-icons/mdi/crosshairs-gps';
 import mapMarker from '@iconify-icons/mdi/map-marker';
 import { useState, type ReactNode } from 'react';
@@ -37,7 +38,9 @@ function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactNode {
   function results(): ReactNode {
     if (!found.data) return <Waiting source={found} />;
     if (found.data.items.length === 0)
-      return <AppText tone="muted">No city by that name. Try the nearest larger one.</AppText>;
+      return (
+        <AppText tone="muted">{t('No city by that name. Try the nearest larger one.')}</AppText>
+      );
     return (
       <Panel tight>
         {found.data.items.map((city) => (
@@ -54,14 +57,14 @@ function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactNode {
 
   return (
     <>
-      <SearchField label="Search cities" value={typed} onChange={setTyped} autoFocus />
+      <SearchField label={t('Search cities')} value={typed} onChange={setTyped} autoFocus />
       {isLongEnough ? (
         results()
       ) : (
         <Action
           kind="tonal"
           icon={crosshairsGps}
-          label="Use my location"
+          label={t('Use my location')}
           isBusy={locate.isBusy}
           onPress={locate.run}
         />
@@ -71,7 +74,7 @@ function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactNode {
 }
 
 export default function CityField({
-  label = 'City',
+  label = t('City'),
   value,
   onChange,
   ...messages

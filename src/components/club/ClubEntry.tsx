@@ -1,4 +1,5 @@
 /** The way into the Club from the Profile tab. Youth see none. */
+import { t } from '@core/language';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import stairsUp from '@iconify-icons/mdi/stairs-up';
 import { useNavigation } from '@react-navigation/native';
@@ -21,13 +22,17 @@ export default function ClubEntry(): ReactNode {
           <ClubMark end={<SvgIcon icon={chevronRight} color={onCourt} />} />
           <AppText tone="onCourt">
             {isMember
-              ? 'Your card, perks, events and more'
-              : 'Save on courts, meet members and plan your climb'}
+              ? t('Your card, perks, events and more')
+              : t('Save on courts, meet members and plan your climb')}
           </AppText>
         </CourtBanner>
       </Tappable>
       <View style={styles.row}>
-        <ItemRow icon={stairsUp} title="Career" onPress={() => navigation.navigate('Career')} />
+        <ItemRow
+          icon={stairsUp}
+          title={t('Career')}
+          onPress={() => navigation.navigate('Career')}
+        />
       </View>
     </Panel>
   );

@@ -1,4 +1,5 @@
 /** The Club's name on a green banner. */
+import { t } from '@core/language';
 import starFourPoints from '@iconify-icons/mdi/star-four-points';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
@@ -14,7 +15,7 @@ export default function ClubMark({ end }: Props): ReactNode {
     <Row>
       <SvgIcon icon={starFourPoints} size={20} color={ball} />
       <AppText variant="titleMedium" grow style={{ color: ball }}>
-        Letcord Club
+        {t('Letcord Club')}
       </AppText>
       {end}
     </Row>

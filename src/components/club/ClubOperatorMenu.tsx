@@ -1,4 +1,5 @@
 /** The Club's rows on the operator's home. */
+import { t } from '@core/language';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import gift from '@iconify-icons/mdi/gift-outline';
 import sale from '@iconify-icons/mdi/sale';
@@ -13,22 +14,22 @@ export default function ClubOperatorMenu(): ReactNode {
     <>
       <ItemRow
         icon={sale}
-        title="Brand perks"
+        title={t('Brand perks')}
         onPress={() => navigation.navigate('OperatorPerks')}
       />
       <ItemRow
         icon={calendarStar}
-        title="Members’ events"
+        title={t('Members’ events')}
         onPress={() => navigation.navigate('OperatorEvents')}
       />
       <ItemRow
         icon={tournament}
-        title="League fee"
+        title={t('League fee')}
         onPress={() => navigation.navigate('OperatorLeagueFee')}
       />
       <ItemRow
         icon={gift}
-        title="Granted memberships"
+        title={t('Granted memberships')}
         onPress={() => navigation.navigate('OperatorGrants')}
       />
     </>

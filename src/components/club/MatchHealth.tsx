@@ -1,5 +1,6 @@
 /** A member's own workout, steps and sleep, on the page of a match. */
 import { healthApi } from '@core/api/club/health';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { formatMinutes } from '@/services/format/club';
@@ -24,18 +25,18 @@ export default function MatchHealth({ matchId }: Props): ReactNode {
   return (
     <>
       <Column>
-        <Heading>Your health that day</Heading>
-        <AppText tone="muted">Only you see this.</AppText>
+        <Heading>{t('Your health that day')}</Heading>
+        <AppText tone="muted">{t('Only you see this.')}</AppText>
       </Column>
       <StatTiles
         stats={[
-          { label: 'On court', value: workout ? formatMinutes(workout.minutes) : '–' },
+          { label: t('On court'), value: workout ? formatMinutes(workout.minutes) : '–' },
           {
-            label: workout ? 'Match steps' : 'Day’s steps',
+            label: workout ? t('Match steps') : t('Day’s steps'),
             value: steps > 0 ? steps.toLocaleString() : '–',
           },
           {
-            label: 'Sleep before',
+            label: t('Sleep before'),
             value: totals.sleepMinutes > 0 ? formatMinutes(totals.sleepMinutes) : '–',
           },
         ]}

@@ -1,6 +1,7 @@
 /** Calls or writes to a manager or an organiser, in the device's own apps. */
 import type { Contact } from '@core/api/contactDetails';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import emailOutline from '@iconify-icons/mdi/email-outline';
 import phoneOutline from '@iconify-icons/mdi/phone-outline';
 import { openURL } from 'expo-linking';
@@ -21,7 +22,7 @@ interface Props {
 export default function ContactButtons({ contact: { phone, email }, subject }: Props): ReactNode {
   const open = useTask((url: string) =>
     openURL(url).catch(() => {
-      throw new Refusal('invalid', 'This device has no app for that. Copy the contact instead.');
+      throw new Refusal('invalid', t('This device has no app for that. Copy the contact instead.'));
     }),
   );
   return (
@@ -32,7 +33,7 @@ export default function ContactButtons({ contact: { phone, email }, subject }: P
             grow
             kind="tonal"
             icon={phoneOutline}
-            label="Call"
+            label={t('Call')}
             onPress={() => open.run(`tel:${phone.replaceAll(' ', '')}`)}
           />
         )}
@@ -41,7 +42,7 @@ export default function ContactButtons({ contact: { phone, email }, subject }: P
             grow
             kind="tonal"
             icon={emailOutline}
-            label="Write"
+            label={t('Write')}
             onPress={() => open.run(`mailto:${email}?subject=${encodeURIComponent(subject)}`)}
           />
         )}

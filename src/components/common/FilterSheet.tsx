@@ -1,4 +1,5 @@
 /** A chip that counts a list's filters, and opens them in a bottom sheet. */
+import { t } from '@core/language';
 import tune from '@iconify-icons/mdi/tune-variant';
 import { useState, type ReactNode } from 'react';
 import Action from './Action';
@@ -20,14 +21,14 @@ export default function FilterSheet({ count, doneLabel, onReset, children }: Pro
     <>
       <ChoiceChip
         icon={tune}
-        label={count > 0 ? `Filters · ${count}` : 'Filters'}
+        label={count > 0 ? `Filters · ${count}` : t('Filters')}
         selected={count > 0}
         onPress={() => setOpen(true)}
       />
-      <Sheet title="Filters" isOpen={isOpen} onClose={() => setOpen(false)}>
+      <Sheet title={t('Filters')} isOpen={isOpen} onClose={() => setOpen(false)}>
         {children}
         <Row>
-          <Action kind="outline" label="Reset" onPress={onReset} />
+          <Action kind="outline" label={t('Reset')} onPress={onReset} />
           <Action grow label={doneLabel} onPress={() => setOpen(false)} />
         </Row>
       </Sheet>

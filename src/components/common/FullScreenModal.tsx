@@ -1,4 +1,5 @@
 /** Covers the screen, for what a sheet's own drag would get in the way of: a map, or photos. */
+import { t } from '@core/language';
 import close from '@iconify-icons/mdi/close';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
@@ -38,7 +39,7 @@ export default function FullScreenModal({ title, onClose, children }: Props): Re
             <AppText variant="titleLarge" role="heading" aria-level={2} numberOfLines={2} grow>
               {title}
             </AppText>
-            <IconAction icon={close} label="Close" onPress={onClose} />
+            <IconAction icon={close} label={t('Close')} onPress={onClose} />
           </Row>
           {children}
           <ToastBar />

@@ -1,5 +1,6 @@
 /** Asks why something is being reported, and sends it to the operator's queue. */
 import { REPORT_REASON_NAMES, reportForm, type ReportForm } from '@core/api/reports';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useServerForm } from '@/hooks';
@@ -23,7 +24,7 @@ export default function ReportFields({ send, onSent }: Props): ReactNode {
   const form = useServerForm(reportForm, { details: '' }, async (body): Promise<void> => {
     await send(body);
     onSent();
-    toast('Thank you. We’ll look at your report.');
+    toast(t('Thank you. We’ll look at your report.'));
   });
   return (
     <>
@@ -32,7 +33,7 @@ export default function ReportFields({ send, onSent }: Props): ReactNode {
         name="reason"
         render={({ field, fieldState }) => (
           <ChipChoices
-            label="What’s wrong?"
+            label={t('What’s wrong?')}
             options={optionsFrom(REPORT_REASON_NAMES)}
             value={field.value}
             onChange={field.onChange}
@@ -43,11 +44,11 @@ export default function ReportFields({ send, onSent }: Props): ReactNode {
       <FormText
         control={form.control}
         name="details"
-        label="Details (optional)"
-        hint="They won’t learn who reported it."
+        label={t('Details (optional)')}
+        hint={t('They won’t learn who reported it.')}
         multiline
       />
-      <SubmitAction form={form} label="Send report" />
+      <SubmitAction form={form} label={t('Send report')} />
     </>
   );
 }

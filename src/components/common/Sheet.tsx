@@ -1,4 +1,5 @@
 /** A bottom sheet. It sits in a modal, which traps focus and closes on Back or Escape. */
+import { t } from '@core/language';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import close from '@iconify-icons/mdi/close';
 import type { ReactNode } from 'react';
@@ -60,7 +61,7 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
                     <AppText variant="titleLarge" role="heading" aria-level={2} grow>
                       {title}
                     </AppText>
-                    <IconAction icon={close} label="Close" onPress={onClose} />
+                    <IconAction icon={close} label={t('Close')} onPress={onClose} />
                   </Row>
                   {children}
                 </View>

@@ -13,7 +13,12 @@ export interface StatusMessageProps {
   action?: ActionProps;
 }
 
-export default function StatusMessage({ icon, title, message, action }: StatusMessageProps): ReactNode {
+export default function StatusMessage({
+  icon,
+  title,
+  message,
+  action,
+}: StatusMessageProps): ReactNode {
   const colors = useColors();
   return (
     <View style={styles.placard}>

@@ -1,5 +1,6 @@
 /** Stands in for data that hasn't come: a spinner, or why it failed and a way to try again. */
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ interface Props {
 
 export default function Waiting({
   source: { error, refetch },
-  label = 'Loading',
+  label = t('Loading'),
 }: Props): ReactNode {
   const colors = useColors();
   if (!error)
@@ -31,7 +32,7 @@ export default function Waiting({
     <StatusMessage
       icon={error instanceof Refusal && error.isPassing ? cloudOffOutline : tennisBall}
       title={reasonFor(error)}
-      action={{ label: 'Try again', kind: 'tonal', onPress: refetch }}
+      action={{ label: t('Try again'), kind: 'tonal', onPress: refetch }}
     />
   );
 }

@@ -1,6 +1,7 @@
 /** A sheet that picks one of a city's courts, or none. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtRef } from '@core/api/courtShapes';
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import mapMarkerOff from '@iconify-icons/mdi/map-marker-off-outline';
 import { useState, type ReactNode } from 'react';
@@ -33,23 +34,23 @@ function Candidates({ sport, cityId, onPick, onClose }: Props): ReactNode {
 
   return (
     <>
-      <SearchField label="Search courts" value={typed} onChange={setTyped} />
+      <SearchField label={t('Search courts')} value={typed} onChange={setTyped} />
       <Panel tight>
-        <ItemRow icon={mapMarkerOff} title="No court" end={null} onPress={() => pick(null)} />
+        <ItemRow icon={mapMarkerOff} title={t('No court')} end={null} onPress={() => pick(null)} />
         {found.items?.map((court) => (
           <CourtRow key={court.id} court={court} onPress={() => pick(court)} />
         ))}
       </Panel>
       {!found.items && <Waiting source={found} />}
-      {found.items?.length === 0 && <AppText tone="muted">No listed court matches.</AppText>}
-      {found.loadMore && <Action kind="quiet" label="Show more" onPress={found.loadMore} />}
+      {found.items?.length === 0 && <AppText tone="muted">{t('No listed court matches.')}</AppText>}
+      {found.loadMore && <Action kind="quiet" label={t('Show more')} onPress={found.loadMore} />}
     </>
   );
 }
 
 export default function CourtPicker(props: Props): ReactNode {
   return (
-    <Sheet tall title="Choose a court" isOpen={props.isOpen} onClose={props.onClose}>
+    <Sheet tall title={t('Choose a court')} isOpen={props.isOpen} onClose={props.onClose}>
       <Candidates {...props} />
     </Sheet>
   );

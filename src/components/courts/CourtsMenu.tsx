@@ -1,4 +1,5 @@
 /** The Profile tab's way to the courts that I manage. */
+import { t } from '@core/language';
 import mapMarkerRadius from '@iconify-icons/mdi/map-marker-radius-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ export default function CourtsMenu(): ReactNode {
   return (
     <ItemRow
       icon={mapMarkerRadius}
-      title="My courts"
+      title={t('My courts')}
       onPress={() => navigation.navigate('MyCourts')}
     />
   );

@@ -1,6 +1,7 @@
 /** A court's average and how many rated it. */
 import type { CourtSummary } from '@core/api/courtShapes';
 import { writeRating } from '@core/courts';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import star from '@iconify-icons/mdi/star';
 import type { ReactNode } from 'react';
@@ -13,7 +14,7 @@ interface Props {
 
 export default function RatingLine({ court: { ratingAverage, ratingCount } }: Props): ReactNode {
   const colors = useColors();
-  if (ratingCount === 0) return <AppText tone="muted">Not rated yet</AppText>;
+  if (ratingCount === 0) return <AppText tone="muted">{t('Not rated yet')}</AppText>;
   const average = writeRating(ratingAverage);
   return (
     <Row

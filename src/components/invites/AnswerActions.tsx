@@ -1,4 +1,5 @@
 /** Accept and Decline, side by side. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useTask } from '@/hooks';
 import { refreshServerData } from '@/services/api/cache';
@@ -11,7 +12,11 @@ interface Props {
   no?: string;
 }
 
-export default function AnswerActions({ send, yes = 'Accept', no = 'Decline' }: Props): ReactNode {
+export default function AnswerActions({
+  send,
+  yes = t('Accept'),
+  no = t('Decline'),
+}: Props): ReactNode {
   // Busy until the new state is on screen, or the buttons would come back for a moment.
   const accept = useTask(() => send('accepted').then(feelConfirmed).then(refreshServerData));
   const decline = useTask(() => send('declined').then(refreshServerData));

@@ -1,6 +1,7 @@
 /** For a player of an unplayed league fixture: agreeing its time, and writing to the opponent. */
 import { fixturePlansApi } from '@core/api/schedule';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { hasStarted } from '@core/schedule';
 import type { FixtureView } from '@core/tournament';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
@@ -36,7 +37,7 @@ export default function ArrangeFixture({ event, fixture }: Props): ReactNode {
         <Action
           kind={hasTime ? 'outline' : 'ball'}
           icon={calendarPlus}
-          label={hasTime ? 'Propose another time' : 'Propose a time'}
+          label={hasTime ? t('Propose another time') : t('Propose a time')}
           onPress={() => navigation.navigate('ProposeFixtureTime', { id, no: String(fixture.no) })}
         />
       )}

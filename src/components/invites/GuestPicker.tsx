@@ -1,6 +1,7 @@
 /** Picks someone to invite, offering connections first. On a trip it searches that city's members. */
 import { connectionsApi } from '@core/api/contacts';
 import { invitesApi, type MatchCity } from '@core/api/invites';
+import { t } from '@core/language';
 import type { ComponentProps, ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import PlayerPicker from '../players/PlayerPicker';
@@ -24,7 +25,7 @@ export default function GuestPicker({ city, ...picker }: Props): ReactNode {
     <PlayerPicker
       {...picker}
       trip={trip && account.isMember ? { id: trip.id, cityName: city.name } : undefined}
-      suggestions={{ title: 'Your connections', people: connections.data?.items ?? [] }}
+      suggestions={{ title: t('Your connections'), people: connections.data?.items ?? [] }}
     />
   );
 }

@@ -1,5 +1,6 @@
 /** The header's way to notices and contacts, each with its count of new items. */
 import { noticesApi } from '@core/api/notices';
+import { t } from '@core/language';
 import accountMultiple from '@iconify-icons/mdi/account-multiple';
 import bell from '@iconify-icons/mdi/bell';
 import { useNavigation } from '@react-navigation/native';
@@ -18,7 +19,7 @@ export default function InboxButtons(): ReactNode {
     <>
       <IconAction
         icon={bell}
-        label="Notices"
+        label={t('Notices')}
         color={onCourt}
         count={useServerData(noticesApi.unseen, {}).data?.count}
         onPress={() => navigation.navigate('Notices')}
@@ -26,7 +27,7 @@ export default function InboxButtons(): ReactNode {
       {isPlayer && (
         <IconAction
           icon={accountMultiple}
-          label="Contacts"
+          label={t('Contacts')}
           color={onCourt}
           count={received + sent}
           onPress={() =>

@@ -1,6 +1,7 @@
 /** The three answers to an invite, under a warning if it clashes. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { proposalRefusal } from '@core/invites';
+import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { call } from '@/services/api/client';
@@ -25,7 +26,7 @@ export default function InviteAnswer({ invite, now }: Props): ReactNode {
       {!proposalRefusal(invite, now) && (
         <Action
           kind="quiet"
-          label="Propose another time"
+          label={t('Propose another time')}
           onPress={() => navigation.navigate('ProposeTime', { id })}
         />
       )}

@@ -1,6 +1,7 @@
 /** A planned match in a list or a chat. It opens its page, and is answered in place. */
 import type { Invite } from '@core/api/invites';
 import { awaitsMyAnswer, companyOf, plannedLink } from '@core/invites';
+import { t } from '@core/language';
 import { formatLevelRange } from '@core/profile';
 import { contestName } from '@core/ranking';
 import type { ReactNode } from 'react';
@@ -35,7 +36,7 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
         onPress={() => openPath(plannedLink(invite))}
       />
       <Row wrap>
-        {isNew && <Tag label="New" tone="ball" />}
+        {isNew && <Tag label={t('New')} tone="ball" />}
         <InviteStatusTag invite={invite} now={now} />
         <Tag label={contestName(invite)} />
         {invite.opening && <Tag label={formatLevelRange(invite.opening)} />}

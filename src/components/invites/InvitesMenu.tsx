@@ -1,4 +1,5 @@
 /** The Profile tab's rows for what is planned, and with whom. */
+import { t } from '@core/language';
 import accountMultiple from '@iconify-icons/mdi/account-multiple-outline';
 import calendarClock from '@iconify-icons/mdi/calendar-clock-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -11,12 +12,12 @@ export default function InvitesMenu(): ReactNode {
     <>
       <ItemRow
         icon={calendarClock}
-        title="Schedule"
+        title={t('Schedule')}
         onPress={() => navigation.navigate('Schedule')}
       />
       <ItemRow
         icon={accountMultiple}
-        title="My connections"
+        title={t('My connections')}
         onPress={() => navigation.navigate('Contacts', { tab: 'connections' })}
       />
     </>

@@ -2,6 +2,7 @@
 import { openMatchesApi, type Invite } from '@core/api/invites';
 import { profileApi } from '@core/api/profile';
 import { joinRefusal } from '@core/invites';
+import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction, useServerData } from '@/hooks';
@@ -23,7 +24,7 @@ export default function JoinAction({ invite }: Props): ReactNode {
   const join = useAction(openMatchesApi.join, {
     onDone() {
       feelConfirmed();
-      toast('You’re in.');
+      toast(t('You’re in.'));
       navigation.navigate('Invite', params);
     },
   });
@@ -34,7 +35,7 @@ export default function JoinAction({ invite }: Props): ReactNode {
     <>
       <ClashWarning startsAt={invite.startsAt} match={invite} />
       <Action
-        label="Join"
+        label={t('Join')}
         isBusy={join.isBusy}
         onPress={() => join.run({ params, body: { version: invite.version } })}
       />

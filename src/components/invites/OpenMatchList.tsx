@@ -1,5 +1,6 @@
 /** Matches in my city that are looking for players. */
 import { openMatchesApi } from '@core/api/invites';
+import { t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import accountMultiplePlus from '@iconify-icons/mdi/account-multiple-plus-outline';
 import plus from '@iconify-icons/mdi/plus';
@@ -35,7 +36,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
     { refetchInterval: REFRESH_MS },
   );
   const post = {
-    label: 'Post a match',
+    label: t('Post a match'),
     icon: plus,
     onPress: () => navigation.navigate('PostOpenMatch', sport && { sport }),
   };
@@ -46,7 +47,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
       keyOf={({ id }) => id}
       empty={{
         icon: accountMultiplePlus,
-        title: fitsMe ? 'No open matches at your level' : 'No open matches yet',
+        title: fitsMe ? t('No open matches at your level') : t('No open matches yet'),
         message: `Post a time, and ${audience} can join you.`,
         action: post,
       }}
@@ -55,7 +56,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
           {header}
           <ChipChoices
             inline
-            label="Show"
+            label={t('Show')}
             options={optionsFrom(FILTER_NAMES, [
               'fitsMe',
               'all',

@@ -1,6 +1,7 @@
 /** Another time or court for an agreed match, and the way to answer it or take it back. */
 import { invitesApi, type Invite, type YesOrNo } from '@core/api/invites';
 import { liveProposal } from '@core/invites';
+import { t } from '@core/language';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit-outline';
 import type { ReactNode } from 'react';
 import { useAccount, useTask } from '@/hooks';
@@ -32,7 +33,7 @@ export default function ProposedMove({ invite, now }: Props): ReactNode {
     .join(', ');
   const move = dotted(
     formatStart({ startsAt, city }, timeZone),
-    court?.name ?? (invite.court && 'No court'),
+    court?.name ?? (invite.court && t('No court')),
   );
   const wish = me.wantsMove
     ? `You would rather play ${move}.`
@@ -46,12 +47,17 @@ export default function ProposedMove({ invite, now }: Props): ReactNode {
         text={`${wish} The match stays as planned until everyone accepts.`}
       />
       {isIn && me.wantsMove && (
-        <Action kind="quiet" label="Take it back" isBusy={takeBack.isBusy} onPress={takeBack.run} />
+        <Action
+          kind="quiet"
+          label={t('Take it back')}
+          isBusy={takeBack.isBusy}
+          onPress={takeBack.run}
+        />
       )}
       {isIn && !me.wantsMove && (
         <>
           <ClashWarning startsAt={startsAt} match={invite} />
-          <AnswerActions send={send} yes="Accept change" no="Keep as planned" />
+          <AnswerActions send={send} yes={t('Accept change')} no={t('Keep as planned')} />
         </>
       )}
     </Column>

@@ -1,6 +1,7 @@
 /** Home's question after a match whose score nobody has logged. */
 import { scheduleApi } from '@core/api/schedule';
 import { companyOf } from '@core/invites';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
@@ -18,18 +19,18 @@ export default function ScoreQuestion(): ReactNode {
     <Panel>
       <ItemRow
         person={companyOf(match)[0]}
-        title="How did it go?"
+        title={t('How did it go?')}
         detail={formatStartAndCompany(match, city.timeZone)}
         end={
           <Action
             kind="quiet"
-            label="Skip"
+            label={t('Skip')}
             isBusy={skip.isBusy}
             onPress={() => skip.run({ params: { id: match.id } })}
           />
         }
       />
-      <ScoreActions invite={match} label="Add the score" />
+      <ScoreActions invite={match} label={t('Add the score')} />
     </Panel>
   );
 }

@@ -1,4 +1,5 @@
 /** Whether a match was played to its end and, if not, who gave up. */
+import { t } from '@core/language';
 import { withEnding, type MatchEnding } from '@core/scoring';
 import type { ReactNode } from 'react';
 import { ChipChoices, optionsFrom } from '../common';
@@ -19,7 +20,7 @@ export default function EndingChoices({ names, draft, onChange, isLog }: Props):
   return (
     <>
       <ChipChoices
-        label="How it ended"
+        label={t('How it ended')}
         options={isLog ? optionsFrom(LOG_ENDINGS) : optionsFrom(EVENT_ENDINGS)}
         value={draft.ending}
         onChange={(ending) => onChange(withEnding(draft, ending))}

@@ -1,5 +1,6 @@
 /** A match in a history, with the points that it gave or the state that it is in. */
 import type { MatchSummary } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { outcomeOf, stands } from '@core/matches';
 import noteText from '@iconify-icons/mdi/note-text-outline';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ interface Props {
 
 export default function MatchTile({ match, onPress }: Props): ReactNode {
   const colors = useColors();
-  const unranked = match.isFriendly ? 'Friendly' : 'Unranked';
+  const unranked = match.isFriendly ? t('Friendly') : t('Unranked');
   return (
     <ResultTile
       match={match}

@@ -1,5 +1,6 @@
 /** The Profile tab's way into the match history. */
 import { historyApi } from '@core/api/matchHistory';
+import { t } from '@core/language';
 import { winPercent } from '@core/matches';
 import { counted } from '@core/text';
 import history from '@iconify-icons/mdi/history';
@@ -15,11 +16,11 @@ export default function MatchesMenu(): ReactNode {
   return (
     <ItemRow
       icon={history}
-      title="History"
+      title={t('History')}
       detail={
         record?.played
           ? dotted(counted(record.played, 'match', 'matches'), `${winPercent(record)}% won`)
-          : 'Matches, streaks and notes'
+          : t('Matches, streaks and notes')
       }
       onPress={() => navigation.navigate('History')}
     />

@@ -1,5 +1,6 @@
 /** On a profile: the viewer's record against the player, then their level and results in each sport. */
 import { historyApi } from '@core/api/matchHistory';
+import { t } from '@core/language';
 import type { WinRecord } from '@core/matches';
 import swords from '@iconify-icons/mdi/sword-cross';
 import { useNavigation } from '@react-navigation/native';
@@ -33,14 +34,14 @@ export default function PlayerRecord({ playerId, onLog }: Props): ReactNode {
         <Panel>
           <ItemRow
             icon={swords}
-            title="Head to head"
-            detail="You haven’t played each other yet"
+            title={t('Head to head')}
+            detail={t('You haven’t played each other yet')}
             {...(headToHead.played > 0 && {
               detail: formatLead(headToHead),
               onPress: () => navigation.navigate('History', { opponentId: playerId }),
             })}
           />
-          {onLog && <Action kind="tonal" label="Log a match" onPress={onLog} />}
+          {onLog && <Action kind="tonal" label={t('Log a match')} onPress={onLog} />}
         </Panel>
       )}
       {sports.map((record) => (

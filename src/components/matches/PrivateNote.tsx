@@ -1,5 +1,6 @@
 /** A player's own note on a match, and the sheet that edits it. */
 import { LONGEST_NOTE } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import noteEdit from '@iconify-icons/mdi/note-edit-outline';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -33,22 +34,22 @@ export default function PrivateNote({ note, save }: Props): ReactNode {
         <Row gap="md">
           <SvgIcon icon={noteEdit} />
           <AppText grow tone={note ? 'plain' : 'muted'}>
-            {note || 'Add a private note'}
+            {note || t('Add a private note')}
           </AppText>
         </Row>
       </Panel>
       {typed !== null && (
-        <Sheet title="Private note" isOpen onClose={close}>
+        <Sheet title={t('Private note')} isOpen onClose={close}>
           <TextField
-            label="Note"
-            hint="Only you can read it."
+            label={t('Note')}
+            hint={t('Only you can read it.')}
             multiline
             maxLength={LONGEST_NOTE}
             value={typed}
             onChangeText={setTyped}
           />
           <Action
-            label="Save note"
+            label={t('Save note')}
             onPress={() => saving.run(typed.trim())}
             isBusy={saving.isBusy}
           />

@@ -1,4 +1,5 @@
 /** One result in a list: won or lost, against whom, when, and the score. */
+import { t } from '@core/language';
 import { OUTCOME_NAMES, type Outcome } from '@core/matches';
 import { SPORT_NAMES } from '@core/profile';
 import { writeScore } from '@core/scoring';
@@ -41,7 +42,7 @@ export default function ResultTile({
       <Row gap="md">
         <View
           role="img"
-          aria-label={outcome ? OUTCOME_NAMES[outcome] : 'No win or loss'}
+          aria-label={outcome ? OUTCOME_NAMES[outcome] : t('No win or loss')}
           style={[styles.mark, { backgroundColor: hasWon ? colors.ball : colors.surfaceVariant }]}
         >
           <AppText variant="labelLarge" style={hasWon && { color: colors.onBall }}>
@@ -53,7 +54,9 @@ export default function ResultTile({
             <AppText variant="titleMedium" numberOfLines={2} style={styles.names}>
               {formatSide(match.opponents)}
             </AppText>
-            <AppText variant="titleMedium">{writeScore(match.score).replaceAll(' ', EN_SPACE)}</AppText>
+            <AppText variant="titleMedium">
+              {writeScore(match.score).replaceAll(' ', EN_SPACE)}
+            </AppText>
           </Row>
           <Row>
             <AppText tone="muted" numberOfLines={2} grow>

@@ -1,6 +1,7 @@
 /** In the header: results that wait for the player, or the player's own that haven't gone out. */
 import { matchesApi } from '@core/api/matches';
 import { historyApi } from '@core/api/matchHistory';
+import { t } from '@core/language';
 import { claimedOutcome, OUTCOME_NAMES } from '@core/matches';
 import { writeScore } from '@core/scoring';
 import { counted } from '@core/text';
@@ -28,7 +29,7 @@ function Strip(): ReactNode {
       <HeaderStrip
         icon={cloudUpload}
         title={`${counted(items.length, 'match', 'matches')} ${state}`}
-        detail={items[0].refusal ?? 'Sent as soon as you’re online'}
+        detail={items[0].refusal ?? t('Sent as soon as you’re online')}
         onPress={() => navigation.navigate('History')}
       />
     );
@@ -40,7 +41,7 @@ function Strip(): ReactNode {
     <HeaderStrip
       icon={scoreboard}
       title={dotted(
-        first.status === 'disputed' ? 'A result was disputed' : 'Confirm a result',
+        first.status === 'disputed' ? t('A result was disputed') : t('Confirm a result'),
         rest.length > 0 && `${rest.length} more`,
       )}
       detail={dotted(formatSide(first.opponents), claim)}

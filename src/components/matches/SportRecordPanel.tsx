@@ -1,5 +1,6 @@
 /** One sport on a profile: the self-rated level beside the measured one, results and places. */
 import type { MeasuredLevel, SportRecord } from '@core/api/matchHistory';
+import { t } from '@core/language';
 import { winPercent } from '@core/matches';
 import { DISCIPLINE_NAMES, formatLevel, SPORT_NAMES } from '@core/profile';
 import { classForPoints } from '@core/ranking';
@@ -17,7 +18,7 @@ interface Props extends SportRecord {
 const CERTAINTY_NAMES = { low: 'An early guess', fair: 'Fairly sure', high: 'Quite sure' };
 
 function formatCertainty(measured: MeasuredLevel | null): string {
-  if (!measured) return 'The measured level appears within a minute of a first confirmed match.';
+  if (!measured) return t('The measured level appears within a minute of a first confirmed match.');
   const { certainty, margin, matches } = measured;
   const advice = certainty === 'high' ? '' : ' Matches against different people make it surer.';
   return `${CERTAINTY_NAMES[certainty]}: measured to about ±${formatLevel(margin)} from the games of ${counted(matches, 'match', 'matches')}.${advice}`;
@@ -32,9 +33,9 @@ export default function SportRecordPanel({
   isMine,
 }: Props): ReactNode {
   const figures = [
-    ['Self-rated', formatLevel(selfRated)],
-    ['Measured', measured ? formatLevel(measured.level) : '–'],
-    record.played > 0 ? [`Won of ${record.played}`, `${winPercent(record)}%`] : ['Matches', '0'],
+    [t('Self-rated'), formatLevel(selfRated)],
+    [t('Measured'), measured ? formatLevel(measured.level) : '–'],
+    record.played > 0 ? [`Won of ${record.played}`, `${winPercent(record)}%`] : [t('Matches'), '0'],
   ];
   return (
     <Panel title={SPORT_NAMES[sport]}>

@@ -1,4 +1,5 @@
 import type { MirrorSession } from '@core/api/mirror';
+import { t } from '@core/language';
 import { durationMs } from '@core/mirror/session';
 import { countByType, longestRally, STROKE_TYPES } from '@core/mirror/strokes';
 import type { ReactNode } from 'react';
@@ -22,15 +23,21 @@ export default function SessionSummary({ session }: Props): ReactNode {
       <StrokeTotal count={strokes.length} detail={formatWhen(startedAt, timeZone)} />
       <StatTiles
         stats={[
-          { value: formatDuration(durationMs(session)), label: 'Duration' },
-          { value: longestRally(strokes), label: 'Longest rally' },
-          hadMicrophone ? { value: micGaps, label: 'Mic gaps' } : { value: 'Off', label: 'Mic' },
+          { value: formatDuration(durationMs(session)), label: t('Duration') },
+          { value: longestRally(strokes), label: t('Longest rally') },
+          hadMicrophone
+            ? { value: micGaps, label: t('Mic gaps') }
+            : { value: t('Off'), label: t('Mic') },
         ]}
       />
       {strokes.length === 0 && (
-        <Callout text="No strokes were seen. Next time, check that the picture shows you from behind, head to toe, and says “Following you”." />
+        <Callout
+          text={t(
+            'No strokes were seen. Next time, check that the picture shows you from behind, head to toe, and says “Following you”.',
+          )}
+        />
       )}
-      <Panel title="Strokes by type">
+      <Panel title={t('Strokes by type')}>
         {STROKE_TYPES.map((type) => {
           const share = counts[type] / Math.max(1, strokes.length);
           return (
@@ -46,7 +53,7 @@ export default function SessionSummary({ session }: Props): ReactNode {
           );
         })}
       </Panel>
-      <Panel title="Timeline">
+      <Panel title={t('Timeline')}>
         <StrokeTimeline
           strokes={strokes}
           from={0}

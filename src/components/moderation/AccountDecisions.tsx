@@ -1,5 +1,6 @@
 /** What an operator can do to an account. */
 import { accountModerationApi, type AccountCase } from '@core/api/moderationAccounts';
+import { t } from '@core/language';
 import mapMarker from '@iconify-icons/mdi/map-marker-radius';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import { useNavigation } from '@react-navigation/native';
@@ -22,20 +23,22 @@ export default function AccountDecisions({ account }: Props): ReactNode {
       <Panel tight>
         <ItemRow
           icon={tennisBall}
-          title="Their matches"
+          title={t('Their matches')}
           onPress={() => navigation.navigate('AccountMatches', params)}
         />
         {account.pool === 'adult' && account.standing === 'active' && (
           <ItemRow
             icon={mapMarker}
-            title="Hand them a court"
+            title={t('Hand them a court')}
             onPress={() => navigation.navigate('HandCourt', params)}
           />
         )}
       </Panel>
       <Decision
-        label={account.disputedAge ? 'Settle birth date' : 'Correct birth date'}
-        effect="This lifts a block by the store’s age check. A change across 18 cancels planned matches, entries and unconfirmed results. An adult who becomes a youth needs a guardian. Their points, courts, events and Club data are hidden, and return if you correct the date back."
+        label={account.disputedAge ? t('Settle birth date') : t('Correct birth date')}
+        effect={t(
+          'This lifts a block by the store’s age check. A change across 18 cancels planned matches, entries and unconfirmed results. An adult who becomes a youth needs a guardian. Their points, courts, events and Club data are hidden, and return if you correct the date back.',
+        )}
         send={(body) =>
           call(accountModerationApi.correctBirthDate, {
             params,
@@ -43,29 +46,38 @@ export default function AccountDecisions({ account }: Props): ReactNode {
           })
         }
       >
-        <WhenField mode="date" label="Date of birth" value={birthDate} onChange={setPickedDay} />
+        <WhenField
+          mode="date"
+          label={t('Date of birth')}
+          value={birthDate}
+          onChange={setPickedDay}
+        />
       </Decision>
       {account.isSuspended && (
         <Decision
-          label="Restore account"
-          effect="They can play again, and we tell them so."
+          label={t('Restore account')}
+          effect={t('They can play again, and we tell them so.')}
           send={(body) => call(accountModerationApi.restore, { params, body })}
         />
       )}
       {!account.isSuspended && !account.isOperator && (
         <Decision
           kind="danger"
-          label="Suspend account"
+          label={t('Suspend account')}
           isShared
-          effect="They are signed out and hidden from everyone, and their planned matches are cancelled. They can appeal."
+          effect={t(
+            'They are signed out and hidden from everyone, and their planned matches are cancelled. They can appeal.',
+          )}
           send={(body) => call(accountModerationApi.suspend, { params, body })}
         />
       )}
       {!account.isOperator && (
         <Decision
           kind="danger"
-          label="Delete account"
-          effect="For someone under 13, or who asked and can’t sign in. It can’t be undone, and the address can sign up again."
+          label={t('Delete account')}
+          effect={t(
+            'For someone under 13, or who asked and can’t sign in. It can’t be undone, and the address can sign up again.',
+          )}
           send={async (body) => {
             await call(accountModerationApi.erase, { params, body });
             navigation.goBack();

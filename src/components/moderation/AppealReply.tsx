@@ -1,6 +1,7 @@
 /** A user's message to the team, with its answer or the way to give one. */
 import type { Appeal } from '@core/api/appeals';
 import { moderationApi } from '@core/api/moderation';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { call } from '@/services/api/client';
 import { Callout, AppText } from '../common';
@@ -18,10 +19,10 @@ export default function AppealReply({ appeal: { id, text, answer, version } }: P
         <Callout tone="mint" text={`Answered: ${answer}`} />
       ) : (
         <Decision
-          label="Answer"
-          noteLabel="Your answer"
+          label={t('Answer')}
+          noteLabel={t('Your answer')}
           isShared
-          effect="This closes the message. It changes nothing on the account."
+          effect={t('This closes the message. It changes nothing on the account.')}
           send={(body) =>
             call(moderationApi.answerAppeal, { params: { id }, body: { ...body, version } })
           }

@@ -1,5 +1,6 @@
 /** An operator's button. It says what will happen, and takes the reason that goes in the log. */
 import { reasonForm } from '@core/api/moderation';
+import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import { useServerForm } from '@/hooks';
 import { toast } from '@/stores/prompts';
@@ -21,7 +22,7 @@ export default function Decision({
   label,
   kind = 'tonal',
   effect,
-  noteLabel = 'Reason',
+  noteLabel = t('Reason'),
   isShared,
   send,
   opener = (open) => <Action kind={kind} label={label} onPress={open} />,
@@ -31,7 +32,7 @@ export default function Decision({
   const form = useServerForm(reasonForm, { note: '' }, async (body): Promise<void> => {
     await send(body);
     setOpen(false);
-    toast('Done, and written in the log.');
+    toast(t('Done, and written in the log.'));
   });
 
   function open(): void {
@@ -49,10 +50,10 @@ export default function Decision({
           control={form.control}
           name="note"
           label={noteLabel}
-          hint={isShared ? 'They will read this.' : 'Only operators read this.'}
+          hint={isShared ? t('They will read this.') : t('Only operators read this.')}
           multiline
         />
-        <SubmitAction form={form} label="Confirm" />
+        <SubmitAction form={form} label={t('Confirm')} />
       </Sheet>
     </>
   );

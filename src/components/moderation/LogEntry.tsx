@@ -1,5 +1,6 @@
 /** One thing that an operator did. */
 import type { LoggedAction } from '@core/api/moderation';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatWhen } from '@/services/format';
@@ -19,7 +20,7 @@ export default function LogEntry({
         <AppText variant="titleMedium">{text}</AppText>
         {note ? <AppText>{note}</AppText> : null}
         <AppText variant="bodySmall" tone="muted">
-          {dotted(operatorName ?? 'Server command', when)}
+          {dotted(operatorName ?? t('Server command'), when)}
         </AppText>
       </Column>
     </Panel>

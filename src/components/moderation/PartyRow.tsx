@@ -1,5 +1,6 @@
 /** An account in a report or a list, leading to its page unless it was deleted. */
 import type { Party } from '@core/api/moderation';
+import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/navigation/types';
@@ -21,7 +22,7 @@ export default function PartyRow({
     <ItemRow
       person={{ name, photoId: null }}
       title={name}
-      detail={dotted(detail, pool === 'youth' && 'Youth')}
+      detail={dotted(detail, pool === 'youth' && t('Youth'))}
       end={
         standing === 'active' ? undefined : (
           <Column>

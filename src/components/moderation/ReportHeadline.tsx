@@ -1,6 +1,7 @@
 /** Why something was reported, what it is, whose, and when. */
 import type { ReportSummary } from '@core/api/moderation';
 import { REPORT_REASON_NAMES } from '@core/api/reports';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted, formatWhen } from '@/services/format';
@@ -20,7 +21,11 @@ export default function ReportHeadline({ report }: Props): ReactNode {
       detail={dotted(SUBJECT_WORDING[subject].name, accused?.name, when)}
       end={
         <Column>
-          {isOpen ? concernsYouth && <Tag tone="ball" label="Youth" /> : <Tag label="Closed" />}
+          {isOpen ? (
+            concernsYouth && <Tag tone="ball" label={t('Youth')} />
+          ) : (
+            <Tag label={t('Closed')} />
+          )}
         </Column>
       }
     />

@@ -1,5 +1,6 @@
 /** One notice. It opens what it is about. */
 import type { Notice } from '@core/api/notices';
+import { t } from '@core/language';
 import alarm from '@iconify-icons/mdi/alarm';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactNode } from 'react';
@@ -34,7 +35,7 @@ export default function NoticeTile({ notice, isNew }: Props): ReactNode {
           {formatWhen(notice.at, city.timeZone)}
         </AppText>
       </Column>
-      {isNew && <Tag label="New" tone="ball" />}
+      {isNew && <Tag label={t('New')} tone="ball" />}
     </Panel>
   );
 }

@@ -1,5 +1,6 @@
 /** The radar's score for one player, part by part. */
 import type { PlayProfile } from '@core/api/profile';
+import { t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import { compatibility, RADAR_WEIGHTS, wholePoints } from '@core/radar';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Prop
   return (
     <Panel>
       <ItemRow
-        title="How well you match"
+        title={t('How well you match')}
         detail={SPORT_NAMES[shared.sport]}
         end={<ScoreRing score={score} />}
       />

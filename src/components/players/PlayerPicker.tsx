@@ -3,6 +3,7 @@ import { travelApi } from '@core/api/club/travel';
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
 import { playersApi } from '@core/api/players';
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import { foldForSearch } from '@core/text';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
@@ -82,9 +83,9 @@ function Candidates({
 
   return (
     <>
-      <SearchField label="Search by name" value={typed} onChange={setTyped} />
+      <SearchField label={t('Search by name')} value={typed} onChange={setTyped} />
       {allowsGuest && name === '' && (
-        <AppText tone="muted">No account? Type their name to add a guest.</AppText>
+        <AppText tone="muted">{t('No account? Type their name to add a guest.')}</AppText>
       )}
       {suggestions && suggested.length > 0 && (
         <>
@@ -95,7 +96,7 @@ function Candidates({
                 key={person.id ?? person.name}
                 person={person}
                 title={person.name}
-                detail={person.id ? undefined : 'Guest'}
+                detail={person.id ? undefined : t('Guest')}
                 onPress={() => pick(person)}
               />
             ))}
@@ -104,7 +105,7 @@ function Candidates({
       )}
       {others.length > 0 && (
         <>
-          <Heading>{trip ? `Members in ${trip.cityName}` : 'In your city'}</Heading>
+          <Heading>{trip ? `Members in ${trip.cityName}` : t('In your city')}</Heading>
           <Panel tight>
             {others.map((player) => (
               <ItemRow
@@ -120,7 +121,7 @@ function Candidates({
       )}
       {unlisted.length > 0 && (
         <>
-          <Heading>From other sports</Heading>
+          <Heading>{t('From other sports')}</Heading>
           <Panel tight>
             {unlisted.map((person) => (
               <ItemRow
@@ -138,7 +139,7 @@ function Candidates({
           <ItemRow
             icon={accountPlus}
             title={`Add “${name}” as a guest`}
-            detail="For someone without an account"
+            detail={t('For someone without an account')}
             onPress={() => pick({ id: null, name, photoId: null })}
           />
         </Panel>
@@ -146,7 +147,7 @@ function Candidates({
       {!found.data && <Waiting source={found} />}
       {found.data && suggested.length + others.length + unlisted.length === 0 && (
         <AppText tone="muted">
-          {trip ? `No member in ${trip.cityName} matches.` : 'No player of your city matches.'}
+          {trip ? `No member in ${trip.cityName} matches.` : t('No player of your city matches.')}
         </AppText>
       )}
     </>

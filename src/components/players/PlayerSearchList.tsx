@@ -1,5 +1,6 @@
 /** The city's players, by name and filters. */
 import { playersApi } from '@core/api/players';
+import { t } from '@core/language';
 import { GOAL_NAMES, SPORT_NAMES } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import { useState, type ReactNode } from 'react';
@@ -29,10 +30,10 @@ export default function PlayerSearchList({ header, picked, onPick }: PlayerListP
   const emptyCity = useEmptyCity(sport);
   const noneMatch: StatusMessageProps = {
     icon: accountSearch,
-    title: 'Nobody matches that',
-    message: 'Try a wider level range, or more times.',
+    title: t('Nobody matches that'),
+    message: t('Try a wider level range, or more times.'),
     action: {
-      label: 'Show everyone',
+      label: t('Show everyone'),
       onPress() {
         setTyped('');
         setChosen({});

@@ -1,5 +1,6 @@
 /** The players who suit me best, each with the reasons why. */
 import { playersApi } from '@core/api/players';
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
@@ -27,7 +28,7 @@ export default function RadarList({ header, picked, onPick }: PlayerListProps): 
           {sports.length > 1 && (
             <ChipChoices
               inline
-              label="Sport"
+              label={t('Sport')}
               options={optionsFrom(SPORT_NAMES, sports)}
               value={sport}
               onChange={onPick}

@@ -1,4 +1,5 @@
 /** The filters of the player search, in a bottom sheet. The list follows each change. */
+import { t } from '@core/language';
 import {
   GOAL_NAMES,
   HIGHEST_LEVEL,
@@ -42,24 +43,28 @@ interface Props {
 export default function SearchFilters({ value, onChange }: Props): ReactNode {
   const count = countFilters(value);
   return (
-    <FilterSheet count={count} doneLabel="Show players" onReset={() => onChange(NO_FILTERS)}>
+    <FilterSheet count={count} doneLabel={t('Show players')} onReset={() => onChange(NO_FILTERS)}>
       <ChipChoices
         inline
-        label="Sport"
+        label={t('Sport')}
         options={optionsFrom(SPORT_NAMES)}
         value={value.sport}
         onChange={(sport) => onChange({ sport })}
       />
       <Panel tight>
-        <LevelRangeFields labels={['From level', 'To level']} value={value} onChange={onChange} />
+        <LevelRangeFields
+          labels={[t('From level'), t('To level')]}
+          value={value}
+          onChange={onChange}
+        />
       </Panel>
       <ChipChoices
-        label="Goal"
-        options={[{ value: null, label: 'Any goal' }, ...optionsFrom(GOAL_NAMES)]}
+        label={t('Goal')}
+        options={[{ value: null, label: t('Any goal') }, ...optionsFrom(GOAL_NAMES)]}
         value={value.goal}
         onChange={(goal) => onChange({ goal })}
       />
-      <Panel title="Free at any of these times">
+      <Panel title={t('Free at any of these times')}>
         <WeekGrid slots={value.slots} onChange={(slots) => onChange({ slots })} />
       </Panel>
     </FilterSheet>

@@ -1,5 +1,6 @@
 /** Tells a member, above the player search, that other members are coming to town. */
 import { travelApi } from '@core/api/club/travel';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import airplane from '@iconify-icons/mdi/airplane';
 import { useNavigation } from '@react-navigation/native';
@@ -19,7 +20,10 @@ export default function VisitorsRow(): ReactNode {
       <ItemRow
         icon={airplane}
         title={`${firstName(next.player.name)} is visiting`}
-        detail={dotted(formatDays(next.firstDay, next.lastDay), later.length > 0 && 'More to come')}
+        detail={dotted(
+          formatDays(next.firstDay, next.lastDay),
+          later.length > 0 && t('More to come'),
+        )}
         onPress={() => navigation.navigate('Travel', { view: 'visitors' })}
       />
     </Panel>

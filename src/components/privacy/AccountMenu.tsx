@@ -1,5 +1,6 @@
 /** The part of Settings that is about the account itself. */
 import { privacyApi } from '@core/api/privacy';
+import { t } from '@core/language';
 import at from '@iconify-icons/mdi/at';
 import devices from '@iconify-icons/mdi/devices';
 import information from '@iconify-icons/mdi/information-outline';
@@ -19,10 +20,11 @@ export default function AccountMenu(): ReactNode {
 
   function confirmSignOut(): void {
     const question = {
-      title: 'Sign out everywhere?',
-      message:
+      title: t('Sign out everywhere?'),
+      message: t(
         'Every phone and browser is signed out, this one too, and any calendar address is turned off. Anything not yet sent is lost.',
-      confirmLabel: 'Sign out',
+      ),
+      confirmLabel: t('Sign out'),
     };
     void signOutEverywhere.runIfSure(question, {});
   }
@@ -32,20 +34,29 @@ export default function AccountMenu(): ReactNode {
       <Panel tight>
         <ItemRow
           icon={at}
-          title={email ? 'Change e-mail' : 'Change phone number'}
+          title={email ? t('Change e-mail') : t('Change phone number')}
           detail={email ?? phone ?? ''}
           onPress={() => navigation.navigate('ChangeAddress')}
         />
         <ItemRow
           icon={keyOutline}
-          title="Change password"
+          title={t('Change password')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <ItemRow icon={devices} title="Sign out everywhere" end={null} onPress={confirmSignOut} />
+        <ItemRow
+          icon={devices}
+          title={t('Sign out everywhere')}
+          end={null}
+          onPress={confirmSignOut}
+        />
         <OwnDataRows />
       </Panel>
       <Panel tight>
-        <ItemRow icon={information} title="About" onPress={() => navigation.navigate('About')} />
+        <ItemRow
+          icon={information}
+          title={t('About')}
+          onPress={() => navigation.navigate('About')}
+        />
         <LegalRows />
       </Panel>
     </>

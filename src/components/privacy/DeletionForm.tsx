@@ -1,5 +1,6 @@
 /** Says what a deletion does, then asks for the password and a last confirmation. */
 import { passwordCheck } from '@core/api/privacy';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useServerForm } from '@/hooks';
 import { ask } from '@/stores/prompts';
@@ -17,8 +18,8 @@ export default function DeletionForm({ whose, warnings = [], remove }: Props): R
   const form = useServerForm(passwordCheck, { password: '' }, async (body) => {
     const isSure = await ask({
       title: `Delete ${whose} account for good?`,
-      message: 'It happens at once, and nobody can undo it.',
-      confirmLabel: 'Delete for good',
+      message: t('It happens at once, and nobody can undo it.'),
+      confirmLabel: t('Delete for good'),
       isDestructive: true,
     });
     if (isSure) await remove(body);
@@ -28,21 +29,22 @@ export default function DeletionForm({ whose, warnings = [], remove }: Props): R
       {warnings.map((warning) => (
         <Callout key={warning} tone="caution" text={warning} />
       ))}
-      <Panel title="What goes">
+      <Panel title={t('What goes')}>
         <AppText>
-          The profile, photos, contacts, chats, invites, notes, points, health data and court mirror
-          sessions. The e-mail or phone number is free to sign up again.
+          {t(
+            'The profile, photos, contacts, chats, invites, notes, points, health data and court mirror sessions. The e-mail or phone number is free to sign up again.',
+          )}
         </AppText>
       </Panel>
-      <Panel title="What stays, as “Former user”">
+      <Panel title={t('What stays, as “Former user”')}>
         <AppText>
-          Confirmed matches, places in draws and the stars of reviews, so that opponents keep their
-          points. Names given to courts, events and groups stay too. Reported words are kept without
-          a name until the report is closed.
+          {t(
+            'Confirmed matches, places in draws and the stars of reviews, so that opponents keep their points. Names given to courts, events and groups stay too. Reported words are kept without a name until the report is closed.',
+          )}
         </AppText>
       </Panel>
       <PasswordField form={form} />
-      <SubmitAction form={form} kind="danger" label="Delete account" />
+      <SubmitAction form={form} kind="danger" label={t('Delete account')} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 /** Taking my data with me, and leaving. */
 import { EXPORT_FILE_NAME, privacyApi } from '@core/api/privacy';
+import { t } from '@core/language';
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import downloadOutline from '@iconify-icons/mdi/download-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -27,14 +28,16 @@ export default function OwnDataRows(): ReactNode {
     <>
       <ItemRow
         icon={downloadOutline}
-        title="Download my data"
-        detail={save.isBusy ? 'Downloading your file…' : 'All that we hold about you, in one file'}
+        title={t('Download my data')}
+        detail={
+          save.isBusy ? t('Downloading your file…') : t('All that we hold about you, in one file')
+        }
         end={null}
         onPress={() => save.isBusy || save.run()}
       />
       <ItemRow
         icon={deleteOutline}
-        title="Delete account"
+        title={t('Delete account')}
         onPress={() => navigation.navigate('DeleteAccount')}
       />
     </>

@@ -1,4 +1,5 @@
 /** The signed-in user's own password, asked before anything that can't be undone. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
 import type { ServerForm } from '@/hooks';
@@ -15,8 +16,8 @@ export default function PasswordField<Values extends { password: string }, Outpu
     <FormText
       control={form.control}
       name={'password' as Path<Values>}
-      label="Your password"
-      hint="Forgotten it? Sign out and choose “Forgot password”."
+      label={t('Your password')}
+      hint={t('Forgotten it? Sign out and choose “Forgot password”.')}
       secureTextEntry
       autoComplete="current-password"
       onSubmitEditing={form.submit}

@@ -1,4 +1,5 @@
 /** A lowest and a highest level, neither of which can pass the other. */
+import { t } from '@core/language';
 import type { LevelRange } from '@core/profile';
 import type { ReactNode } from 'react';
 import LevelStepper from './LevelStepper';
@@ -12,7 +13,7 @@ interface Props {
 export default function LevelRangeFields({
   value,
   onChange,
-  labels: [lowest, highest] = ['Lowest level', 'Highest level'],
+  labels: [lowest, highest] = [t('Lowest level'), t('Highest level')],
 }: Props): ReactNode {
   return (
     <>

@@ -1,5 +1,6 @@
 /** My photo, with the buttons that change it at once. */
 import { profileApi } from '@core/api/profile';
+import { t } from '@core/language';
 import camera from '@iconify-icons/mdi/camera-outline';
 import type { ReactNode } from 'react';
 import { useAccount, useAction, useTask } from '@/hooks';
@@ -24,12 +25,17 @@ export default function PhotoEditor(): ReactNode {
       <Action
         kind="tonal"
         icon={camera}
-        label={account.photoId ? 'Change photo' : 'Add a photo'}
+        label={account.photoId ? t('Change photo') : t('Add a photo')}
         isBusy={choose.isBusy}
         onPress={choose.run}
       />
       {account.photoId && (
-        <Action kind="quiet" label="Remove" isBusy={remove.isBusy} onPress={() => remove.run({})} />
+        <Action
+          kind="quiet"
+          label={t('Remove')}
+          isBusy={remove.isBusy}
+          onPress={() => remove.run({})}
+        />
       )}
     </Row>
   );

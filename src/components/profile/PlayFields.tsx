@@ -1,5 +1,6 @@
 /** How someone plays: the part of the profile that the first run and the editor share. */
 import type { PlayProfile } from '@core/api/profile';
+import { t } from '@core/language';
 import { GOAL_NAMES, PACE_NAMES, SPORT_NAMES, STYLE_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
 import { ChipChoices, Column, optionsFrom, Panel, AppText } from '../common';
@@ -35,25 +36,25 @@ export default function PlayFields({ value, onChange }: Props): ReactNode {
       </Panel>
       <Panel>
         <ChipChoices
-          label="Style"
+          label={t('Style')}
           options={optionsFrom(STYLE_NAMES)}
           value={value.style}
           onChange={(style) => onChange({ style })}
         />
         <ChipChoices
-          label="Pace"
+          label={t('Pace')}
           options={optionsFrom(PACE_NAMES)}
           value={value.pace}
           onChange={(pace) => onChange({ pace })}
         />
         <ChipChoices
-          label="Goals"
+          label={t('Goals')}
           options={optionsFrom(GOAL_NAMES)}
           value={value.goals}
           onChange={(goals) => onChange({ goals })}
         />
       </Panel>
-      <Panel title="When are you usually free?">
+      <Panel title={t('When are you usually free?')}>
         <WeekGrid
           slots={value.availability}
           onChange={(availability) => onChange({ availability })}

@@ -1,4 +1,5 @@
 /** Picks the ranking to show. The player's own sports come first, each as it is usually played. */
+import { t } from '@core/language';
 import { DISCIPLINES, SPORTS, usualDiscipline, type Sport } from '@core/profile';
 import { contestName, type ContestKind } from '@core/ranking';
 import { sortBy, union } from 'es-toolkit/array';
@@ -27,7 +28,7 @@ export default function ContestChoices({ value, onChange }: Props): ReactNode {
   return (
     <ChipChoices
       inline
-      label="Ranking"
+      label={t('Ranking')}
       options={names.map((label, index) => ({ value: index, label }))}
       value={names.indexOf(contestName(value))}
       onChange={(index) => onChange(contests[index])}

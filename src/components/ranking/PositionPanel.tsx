@@ -1,5 +1,6 @@
 /** The player's own place and points; in the ranking also the class, and the way to the next. */
 import type { Placing } from '@core/api/ranking';
+import { t } from '@core/language';
 import { classForPoints, climbFrom, LOSS_POINTS, SEASON_RULE, type Climb } from '@core/ranking';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 function formatClimb(climb: Climb | null): string {
-  if (!climb) return 'You’re in the top class.';
+  if (!climb) return t('You’re in the top class.');
   const { pointsToGo, winsToGo, nextClass } = climb;
   const wins = winsToGo === 1 ? 'one more win' : counted(winsToGo, 'more win');
   return `${pointsToGo} points to Class ${nextClass}: ${pointsToGo <= LOSS_POINTS ? 'one more match' : wins}`;
@@ -26,9 +27,9 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
   const climb = climbFrom(points);
   const nextStep = mine
     ? formatClimb(climb)
-    : 'One confirmed match, won or lost, puts you in the ranking.';
+    : t('One confirmed match, won or lost, puts you in the ranking.');
   return (
-    <Panel role="region" aria-label="Your position" style={styles.panel}>
+    <Panel role="region" aria-label={t('Your position')} style={styles.panel}>
       <Row>
         <Column grow>
           <AppText tone="muted">
@@ -37,7 +38,7 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
               : `Your position in ${rankingName}`}
           </AppText>
           <AppText variant={mine ? 'displaySmall' : 'headlineSmall'}>
-            {mine ? `#${mine.position}` : 'Not ranked yet'}
+            {mine ? `#${mine.position}` : t('Not ranked yet')}
           </AppText>
         </Column>
         <Column gap="xs" style={styles.points}>
@@ -45,7 +46,7 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
           <AppText variant="titleLarge">{`${points} pts`}</AppText>
         </Column>
       </Row>
-      {!season && <Meter label="Way to the next class" share={climb?.share ?? 1} />}
+      {!season && <Meter label={t('Way to the next class')} share={climb?.share ?? 1} />}
       <AppText tone="muted">{season ? SEASON_RULE : nextStep}</AppText>
     </Panel>
   );

@@ -1,5 +1,6 @@
 /** One line of the ranking. The lines touch, and together make one card. */
 import type { RankedPlayer } from '@core/api/ranking';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
@@ -38,7 +39,7 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
         <Portrait person={player} size={36} />
         <Column grow>
           <AppText variant="titleMedium" numberOfLines={1}>
-            {isMe ? 'You' : player.name}
+            {isMe ? t('You') : player.name}
           </AppText>
           <AppText variant="bodySmall" tone="muted">
             {dotted(`${won} won`, `${lost} lost`)}

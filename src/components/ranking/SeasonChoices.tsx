@@ -1,4 +1,5 @@
 /** Switches between the ranking and the latest season tables. */
+import { t } from '@core/language';
 import { recentSeasons, tableName } from '@core/ranking';
 import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
@@ -14,7 +15,7 @@ export default function SeasonChoices({ value, onChange }: Props): ReactNode {
   const seasons = [undefined, ...recentSeasons(dayIn(useAccount().city.timeZone, new Date()))];
   return (
     <Segments
-      label="Table"
+      label={t('Table')}
       options={seasons.map(tableName).map((label) => ({ value: label, label }))}
       value={tableName(value)}
       onChange={(name) => onChange(seasons.find((season) => tableName(season) === name))}

@@ -1,6 +1,7 @@
 /** Shares the link at which anyone can read the city's adult ranking. */
 import { requestFor } from '@core/api/endpoint';
 import { rankingApi } from '@core/api/ranking';
+import { t } from '@core/language';
 import type { ContestKind } from '@core/ranking';
 import shareVariant from '@iconify-icons/mdi/share-variant-outline';
 import type { ReactNode } from 'react';
@@ -23,7 +24,7 @@ export default function ShareRanking({ contest, season }: Props): ReactNode {
   return (
     <IconAction
       icon={shareVariant}
-      label="Share this ranking"
+      label={t('Share this ranking')}
       onPress={sharing.run}
       disabled={!publicUrl}
     />

@@ -1,4 +1,5 @@
 /** The ball resting on the net's tape: the app's main action. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -15,7 +16,7 @@ export default function BallButton({ onPress }: Props): ReactNode {
   const colors = useColors();
   return (
     <Tappable
-      aria-label="Log match"
+      aria-label={t('Log match')}
       onPress={onPress}
       style={[
         styles.ball,

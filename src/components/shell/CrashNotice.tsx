@@ -1,4 +1,5 @@
 /** Shown in place of the app after an error that no screen handled. */
+import { t } from '@core/language';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
@@ -13,9 +14,9 @@ export default function CrashNotice({ resetErrorBoundary }: FallbackProps): Reac
     <View style={styles.screen}>
       <StatusMessage
         icon={tennisBall}
-        title="That one went into the net"
-        message="Something broke on this screen. Your matches and messages are safe."
-        action={{ label: 'Back to Home', onPress: goHome }}
+        title={t('That one went into the net')}
+        message={t('Something broke on this screen. Your matches and messages are safe.')}
+        action={{ label: t('Back to Home'), onPress: goHome }}
       />
     </View>
   );

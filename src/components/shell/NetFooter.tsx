@@ -1,4 +1,5 @@
 /** The tab bar, drawn as a net. */
+import { t } from '@core/language';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -29,7 +30,7 @@ export default function NetFooter({
         <NetDrawing width={width} height={height} />
         <View
           role="tablist"
-          aria-label="Main"
+          aria-label={t('Main')}
           style={[styles.tabs, { paddingBottom: insets.bottom + space.xs }]}
         >
           {state.routes.map(({ key, name }, index) => {

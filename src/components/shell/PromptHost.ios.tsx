@@ -1,4 +1,5 @@
 /** iOS can't present a second modal over an open sheet, so its questions are system alerts. */
+import { t } from '@core/language';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Alert } from 'react-native';
 import { usePrompts } from '@/stores/prompts';
@@ -10,7 +11,7 @@ export default function PromptHost(): ReactNode {
     if (!question) return;
     Alert.alert(question.title, question.message, [
       {
-        text: question.cancelLabel ?? 'Cancel',
+        text: question.cancelLabel ?? t('Cancel'),
         style: 'cancel',
         onPress: () => question.answer(false),
       },

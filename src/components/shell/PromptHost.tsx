@@ -1,4 +1,5 @@
 /** Shows the question or the passing message that is up. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { usePrompts } from '@/stores/prompts';
@@ -27,7 +28,7 @@ export default function PromptHost(): ReactNode {
               <Row wrap style={styles.answers}>
                 <Action
                   kind="quiet"
-                  label={question.cancelLabel ?? 'Cancel'}
+                  label={question.cancelLabel ?? t('Cancel')}
                   onPress={() => question.answer(false)}
                 />
                 <Action

@@ -1,5 +1,6 @@
 /** The top of the Tournaments tab: my next fixtures, invitations, and the way into organising. */
 import type { MyTournament } from '@core/api/tournaments';
+import { t } from '@core/language';
 import plus from '@iconify-icons/mdi/plus';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import tournament from '@iconify-icons/mdi/tournament';
@@ -38,7 +39,7 @@ export default function MyEventsSummary({ events, onOrganise }: Props): ReactNod
         .filter(({ entryState }) => entryState === 'invited')
         .map((event) => (
           <TournamentTile key={event.id} tournament={event}>
-            <Tag tone="ball" label="You’re invited" />
+            <Tag tone="ball" label={t('You’re invited')} />
           </TournamentTile>
         ))}
       {running.length > 0 && (
@@ -48,7 +49,7 @@ export default function MyEventsSummary({ events, onOrganise }: Props): ReactNod
               key={id}
               icon={scoreboard}
               title={name}
-              detail="You are running this event"
+              detail={t('You are running this event')}
               onPress={() => navigation.navigate('Tournament', { id })}
             />
           ))}
@@ -59,11 +60,11 @@ export default function MyEventsSummary({ events, onOrganise }: Props): ReactNod
           grow
           kind="tonal"
           icon={tournament}
-          label={events.length > 0 ? `My events (${events.length})` : 'My events'}
+          label={events.length > 0 ? `My events (${events.length})` : t('My events')}
           onPress={() => navigation.navigate('MyTournaments')}
         />
         {pool === 'adult' && (
-          <Action grow kind="tonal" icon={plus} label="Organise" onPress={onOrganise} />
+          <Action grow kind="tonal" icon={plus} label={t('Organise')} onPress={onOrganise} />
         )}
       </Row>
     </>

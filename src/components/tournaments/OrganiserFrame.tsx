@@ -1,5 +1,6 @@
 /** Opens a screen on a fresh copy of an event, for its organiser alone. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -23,9 +24,9 @@ export default function OrganiserFrame({ title, id, children }: Props): ReactNod
           <PageFrame title={title}>
             <StatusMessage
               icon={lockOutline}
-              title="Only the organiser can do this"
+              title={t('Only the organiser can do this')}
               action={{
-                label: 'See the event',
+                label: t('See the event'),
                 onPress: () => navigation.navigate('Tournament', { id }),
               }}
             />

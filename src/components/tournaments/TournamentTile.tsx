@@ -1,5 +1,6 @@
 /** An event in a list. It opens the event. */
 import type { TournamentSummary } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { FORMAT_NAMES, kindOfEvent, levelRange, memberFee } from '@core/tournament';
 import { useNavigation } from '@react-navigation/native';
@@ -25,8 +26,12 @@ export default function TournamentTile({ tournament: event, children }: Props): 
     <Panel onPress={() => navigation.navigate('Tournament', { id: event.id })}>
       <Row gap="md" style={styles.top}>
         <Column aria-hidden style={[styles.leaf, { backgroundColor: colors.primaryContainer }]}>
-          <AppText variant="titleLarge">{formatDayWith(event.startDay, { day: 'numeric' })}</AppText>
-          <AppText variant="labelMedium">{formatDayWith(event.startDay, { month: 'short' })}</AppText>
+          <AppText variant="titleLarge">
+            {formatDayWith(event.startDay, { day: 'numeric' })}
+          </AppText>
+          <AppText variant="labelMedium">
+            {formatDayWith(event.startDay, { month: 'short' })}
+          </AppText>
         </Column>
         <Column grow>
           <AppText variant="titleMedium" numberOfLines={2}>
@@ -41,7 +46,7 @@ export default function TournamentTile({ tournament: event, children }: Props): 
       </Row>
       <Row wrap>
         {children}
-        {event.isEarly && <Tag tone="ball" label="Early access" />}
+        {event.isEarly && <Tag tone="ball" label={t('Early access')} />}
         <Tag tone={isOpen ? 'mint' : 'plain'} label={formatPlaces(event)} />
         <Tag label={levelRange(event)} />
         <Tag

@@ -1,4 +1,5 @@
 /** The Profile tab's way into my events. */
+import { t } from '@core/language';
 import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ export default function TournamentsMenu(): ReactNode {
   return (
     <ItemRow
       icon={tournament}
-      title="My events"
+      title={t('My events')}
       onPress={() => navigation.navigate('MyTournaments')}
     />
   );

@@ -1,5 +1,6 @@
 /** Writes to the operators, and shows what became of the last message. */
 import { appealsApi, type Appeal } from '@core/api/appeals';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useServerData, useServerForm } from '@/hooks';
 import { call } from '@/services/api/client';
@@ -18,7 +19,7 @@ function AppealForm({ hint, last }: Pick<Props, 'hint'> & { last: Appeal | null 
     { text: isWaiting ? last.text : '' },
     async (body) => {
       await call(appealsApi.send, { body });
-      toast('Message sent.');
+      toast(t('Message sent.'));
     },
   );
   return (
@@ -27,11 +28,19 @@ function AppealForm({ hint, last }: Pick<Props, 'hint'> & { last: Appeal | null 
         tone="mint"
         text={
           last &&
-          (isWaiting ? 'We have your message, and will answer here.' : `Our answer: ${last.answer}`)
+          (isWaiting
+            ? t('We have your message, and will answer here.')
+            : `Our answer: ${last.answer}`)
         }
       />
-      <FormText control={form.control} name="text" label="Your message" hint={hint} multiline />
-      <SubmitAction form={form} label={isWaiting ? 'Update message' : 'Send message'} />
+      <FormText
+        control={form.control}
+        name="text"
+        label={t('Your message')}
+        hint={hint}
+        multiline
+      />
+      <SubmitAction form={form} label={isWaiting ? t('Update message') : t('Send message')} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 /** A youth's request for approval, answered in place. */
 import { guardianApi, type Child } from '@core/api/guardians';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
@@ -20,18 +21,19 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
     },
   });
   const refuse = useAction(guardianApi.revoke, {
-    onDone: () => toast('Refused. You can change your mind here.'),
+    onDone: () => toast(t('Refused. You can change your mind here.')),
   });
   const disown = useAction(guardianApi.disown, {
-    onDone: () => toast('Thank you. We’ll ask them for another address.'),
+    onDone: () => toast(t('Thank you. We’ll ask them for another address.')),
   });
 
   function confirmRefusal(): void {
     const question = {
       title: `Refuse, as ${firstName(name)}’s guardian?`,
-      message:
+      message: t(
         'They can’t sign in or ask another adult until you change your mind. If you don’t know them, choose “This isn’t my child” instead.',
-      confirmLabel: 'Refuse access',
+      ),
+      confirmLabel: t('Refuse access'),
     };
     void refuse.runIfSure(question, input);
   }
@@ -50,15 +52,20 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
         <Action
           grow
           kind="outline"
-          label="Refuse"
+          label={t('Refuse')}
           isBusy={refuse.isBusy}
           onPress={confirmRefusal}
         />
-        <Action grow label="Approve" isBusy={approve.isBusy} onPress={() => approve.run(input)} />
+        <Action
+          grow
+          label={t('Approve')}
+          isBusy={approve.isBusy}
+          onPress={() => approve.run(input)}
+        />
       </Row>
       <Action
         kind="quiet"
-        label="This isn’t my child"
+        label={t('This isn’t my child')}
         isBusy={disown.isBusy}
         onPress={() => disown.run(input)}
       />

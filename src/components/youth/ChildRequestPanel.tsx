@@ -1,5 +1,6 @@
 /** What a child asked their guardian to do, with the way to the court or event. */
 import { guardianApi, type ChildRequest } from '@core/api/guardians';
+import { t } from '@core/language';
 import mapMarker from '@iconify-icons/mdi/map-marker-radius';
 import tournament from '@iconify-icons/mdi/tournament';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ export default function ChildRequestPanel({ request }: Props): ReactNode {
         <Action
           grow
           kind="outline"
-          label="Done"
+          label={t('Done')}
           isBusy={close.isBusy}
           onPress={() => close.run({ params: { id } })}
         />

@@ -1,6 +1,7 @@
 /** One child on the dashboard, with the guardian's controls. */
 import { BAND_NAMES } from '@core/age';
 import { guardianApi, type Child } from '@core/api/guardians';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -24,7 +25,7 @@ export default function ChildTile({ child }: Props): ReactNode {
     const question = {
       title: `Revoke ${name}’s access?`,
       message: `${name} is signed out and hidden from other players. Planned matches are cancelled, and entries in events are withdrawn. Nothing else is lost, and you can restore access.`,
-      confirmLabel: 'Revoke access',
+      confirmLabel: t('Revoke access'),
     };
     void revoke.runIfSure(question, { params: { id } });
   }
@@ -44,7 +45,7 @@ export default function ChildTile({ child }: Props): ReactNode {
           <Action
             grow
             kind="outline"
-            label="Restore"
+            label={t('Restore')}
             isBusy={restore.isBusy}
             onPress={() => restore.run({ params: { id } })}
           />
@@ -52,17 +53,17 @@ export default function ChildTile({ child }: Props): ReactNode {
           <Action
             grow
             kind="danger"
-            label="Revoke"
+            label={t('Revoke')}
             isBusy={revoke.isBusy}
             onPress={confirmRevoking}
           />
         )}
-        <Action grow label="Activity" onPress={() => navigation.navigate('Child', { id })} />
+        <Action grow label={t('Activity')} onPress={() => navigation.navigate('Child', { id })} />
       </Row>
       {consent === 'revoked' && (
         <Action
           kind="quiet"
-          label="Delete account"
+          label={t('Delete account')}
           onPress={() => navigation.navigate('DeleteChild', { id })}
         />
       )}

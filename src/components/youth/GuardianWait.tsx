@@ -1,5 +1,6 @@
 /** A youth's account until a guardian has approved it. */
 import { youthApi } from '@core/api/guardians';
+import { t } from '@core/language';
 import emailFast from '@iconify-icons/mdi/email-fast-outline';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
 import type { ReactNode } from 'react';
@@ -19,27 +20,27 @@ export default function GuardianWait(): ReactNode {
       {guardianEmail ? (
         <StatusMessage
           icon={emailFast}
-          title="Waiting for your guardian"
+          title={t('Waiting for your guardian')}
           message={`We’ve written to ${guardianEmail}. Letcord opens here by itself once they approve.`}
         />
       ) : (
         <StatusMessage
           icon={shieldAccount}
-          title="You need a guardian’s approval"
-          message="Enter the e-mail of a parent or guardian, and we’ll ask them."
+          title={t('You need a guardian’s approval')}
+          message={t('Enter the e-mail of a parent or guardian, and we’ll ask them.')}
         />
       )}
       <Panel>
         <FormText
           control={form.control}
           name="guardianEmail"
-          label="Guardian’s e-mail"
-          hint={guardianEmail ? 'Mistyped? Correct it here.' : undefined}
+          label={t('Guardian’s e-mail')}
+          hint={guardianEmail ? t('Mistyped? Correct it here.') : undefined}
           inputMode="email"
           autoCapitalize="none"
           onSubmitEditing={form.submit}
         />
-        <SubmitAction form={form} label={guardianEmail ? 'Send again' : 'Ask for approval'} />
+        <SubmitAction form={form} label={guardianEmail ? t('Send again') : t('Ask for approval')} />
       </Panel>
     </>
   );

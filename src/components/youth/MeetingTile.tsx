@@ -4,6 +4,7 @@ import type { Child } from '@core/api/guardians';
 import type { Invite } from '@core/api/invites';
 import { placeName } from '@core/calendar';
 import { closedRefusal, fixtureLink } from '@core/invites';
+import { t } from '@core/language';
 import { contestName } from '@core/ranking';
 import { isLate } from '@core/schedule';
 import { firstName } from '@core/text';
@@ -24,17 +25,19 @@ interface Props {
 }
 
 function CallOffAction({ invite, child }: Props): ReactNode {
-  const callOff = useAction(childActivityApi.callOff, { onDone: () => toast('Match called off.') });
+  const callOff = useAction(childActivityApi.callOff, {
+    onDone: () => toast(t('Match called off.')),
+  });
   const question = {
-    title: 'Call this match off?',
+    title: t('Call this match off?'),
     message: `We’ll tell ${firstName(child.name)} that you did, and the other players that ${firstName(child.name)} isn’t coming. Nothing else changes.`,
-    confirmLabel: 'Call it off',
-    cancelLabel: 'Keep it',
+    confirmLabel: t('Call it off'),
+    cancelLabel: t('Keep it'),
   };
   return (
     <Action
       kind="danger"
-      label="Call off this match"
+      label={t('Call off this match')}
       isBusy={callOff.isBusy}
       onPress={() =>
         void callOff.runIfSure(question, { params: { id: child.id, inviteId: invite.id } })
@@ -58,9 +61,9 @@ export default function MeetingTile({ invite, child }: Props): ReactNode {
       />
       <Row wrap>
         <Tag {...(fixture?.isBooked ? BOOKED_TAG : INVITE_TAGS[status])} />
-        {isComing && !placeName(invite) && <Tag label="No place set" tone="caution" />}
+        {isComing && !placeName(invite) && <Tag label={t('No place set')} tone="caution" />}
         {isComing && isLate(invite, city.timeZone) && (
-          <Tag label="Late in the evening" tone="caution" />
+          <Tag label={t('Late in the evening')} tone="caution" />
         )}
       </Row>
       {note ? <AppText>“{note}”</AppText> : null}

@@ -1,6 +1,7 @@
 /** The Profile tab's way into the guardian's and the operator's areas. */
 import { guardianApi } from '@core/api/guardians';
 import { moderationApi } from '@core/api/moderation';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import gavel from '@iconify-icons/mdi/gavel';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
@@ -22,7 +23,7 @@ export default function OversightMenu(): ReactNode {
     return (
       <ItemRow
         icon={shieldAccount}
-        title="My guardian"
+        title={t('My guardian')}
         detail={`${guardianEmail} sees your contacts, chats, matches and schedule.`}
         onPress={() => navigation.navigate('Privacy')}
       />
@@ -34,7 +35,7 @@ export default function OversightMenu(): ReactNode {
     <>
       <ItemRow
         icon={shieldAccount}
-        title="Guardian dashboard"
+        title={t('Guardian dashboard')}
         detail={dotted(...children.map(({ name }) => firstName(name)))}
         end={badgeFor(unanswered.length + requests.length)}
         onPress={() => navigation.navigate('Guardian')}
@@ -42,7 +43,7 @@ export default function OversightMenu(): ReactNode {
       {isOperator && (
         <ItemRow
           icon={gavel}
-          title="Operator"
+          title={t('Operator')}
           end={badgeFor(workload ? workload.reports + workload.appeals : 0)}
           onPress={() => navigation.navigate('Operator')}
         />

@@ -1,4 +1,5 @@
 /** What a guardian can count on. */
+import { t } from '@core/language';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import bell from '@iconify-icons/mdi/bell-outline';
 import eye from '@iconify-icons/mdi/eye-outline';
@@ -20,7 +21,7 @@ const SAFEGUARDS = [
 export default function Safeguards(): ReactNode {
   const colors = useColors();
   return (
-    <Panel title="How youth accounts work">
+    <Panel title={t('How youth accounts work')}>
       {SAFEGUARDS.map(({ icon, text }) => (
         <Row key={text} gap="md">
           <SvgIcon icon={icon} color={colors.primary} />

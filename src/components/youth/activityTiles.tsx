@@ -2,6 +2,7 @@
 import type { ChatSummary } from '@core/api/chat';
 import type { ChildContact } from '@core/api/childActivity';
 import type { Child } from '@core/api/guardians';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
@@ -39,11 +40,11 @@ export function ChildChatTile({ chat, child }: { chat: ChatSummary; child: Child
       <ItemRow
         person={other}
         title={other.name}
-        detail={last ? formatWhen(last.sentAt, timeZone) : 'No messages'}
+        detail={last ? formatWhen(last.sentAt, timeZone) : t('No messages')}
       />
       {last && (
         <AppText numberOfLines={2}>
-          {last.isMine ? firstName(child.name) : other.name}: {last.text || 'Proposed a match'}
+          {last.isMine ? firstName(child.name) : other.name}: {last.text || t('Proposed a match')}
         </AppText>
       )}
     </Panel>

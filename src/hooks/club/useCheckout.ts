@@ -1,5 +1,6 @@
 import { clubApi } from '@core/api/club/membership';
 import type { SubscriptionPlan } from '@core/club';
+import { t } from '@core/language';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount, useServerData, useTask, type Runnable } from '..';
@@ -57,14 +58,15 @@ export function useCheckout(): Checkout {
         setOutcome(undefined);
         if (result === 'joined') celebrate(WELCOME);
         if (result === 'cancelled')
-          setOutcome({ text: 'Purchase cancelled. Nothing was charged.', tone: 'plain' });
+          setOutcome({ text: t('Purchase cancelled. Nothing was charged.'), tone: 'plain' });
       },
     }),
     restore: useTask(() => restorePurchase(account.id), {
       onFailed,
       onDone({ state }) {
-        if (state === 'active') celebrate('Your membership is restored.');
-        else setOutcome({ text: 'We found your subscription, but it has run out.', tone: 'plain' });
+        if (state === 'active') celebrate(t('Your membership is restored.'));
+        else
+          setOutcome({ text: t('We found your subscription, but it has run out.'), tone: 'plain' });
       },
     }),
   };

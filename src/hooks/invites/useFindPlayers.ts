@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ActionProps } from '@/components/common';
 
@@ -5,7 +6,7 @@ import type { ActionProps } from '@/components/common';
 export function useFindPlayers(): ActionProps {
   const navigation = useNavigation();
   return {
-    label: 'Find players',
+    label: t('Find players'),
     onPress: () =>
       navigation.dispatch(
         StackActions.popTo('Home', { screen: 'Players', params: { view: 'radar' } }),

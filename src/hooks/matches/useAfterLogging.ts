@@ -1,4 +1,5 @@
 import type { MatchReceipt } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import type { ReadyMatch } from '@/services/matches/matchDraft';
@@ -12,11 +13,11 @@ export function useAfterLogging(): (receipt: MatchReceipt | null, match: ReadyMa
     if (!receipt) return navigation.dispatch(StackActions.popTo('History'));
     navigation.dispatch(StackActions.replace('Match', { id: receipt.id }));
     if (!receipt.hasJoined) return;
-    toast('This match was already logged, so it counts once.', {
-      label: 'We played twice',
+    toast(t('This match was already logged, so it counts once.'), {
+      label: t('We played twice'),
       onPress() {
         matchOutbox.add(randomUUID(), { ...match, isRematch: true });
-        toast('Logged as a rematch.');
+        toast(t('Logged as a rematch.'));
       },
     });
   };

@@ -1,4 +1,5 @@
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import type { PoseModel } from '@core/mirror/pose/readPose';
 import { useEffect } from 'react';
 import { create } from 'zustand';
@@ -23,7 +24,10 @@ const useLoading = create<Loading>((set, get) => ({
       set({ model: await loadPoseModel() });
     } catch (cause) {
       reportCrash(cause);
-      const error = new Refusal('unavailable', 'The mirror couldn’t load. Check your connection.');
+      const error = new Refusal(
+        'unavailable',
+        t('The mirror couldn’t load. Check your connection.'),
+      );
       set({ hasBegun: false, error });
     }
   },

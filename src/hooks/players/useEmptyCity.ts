@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import accountGroup from '@iconify-icons/mdi/account-group';
 import { useAccount, useTask } from '..';
@@ -14,7 +15,7 @@ export function useEmptyCity(sport: Sport): StatusMessageProps {
   return {
     icon: accountGroup,
     title: `No other ${kind} players in ${city.name} yet`,
-    message: 'Bring the people you already play with, and start the city’s ranking.',
-    action: { label: 'Tell a friend', onPress: share.run },
+    message: t('Bring the people you already play with, and start the city’s ranking.'),
+    action: { label: t('Tell a friend'), onPress: share.run },
   };
 }

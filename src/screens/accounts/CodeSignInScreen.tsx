@@ -1,5 +1,6 @@
 /** Sends a code to an address, to sign in with it or to choose a new password. */
 import { accountsApi } from '@core/api/accounts';
+import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import AddressField from '@/components/accounts/AddressField';
 import CodeStep from '@/components/accounts/CodeStep';
@@ -32,7 +33,7 @@ export default function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>): 
     return (
       <CodeStep
         sentTo={`If ${sent.address} has an account, we sent it a code.`}
-        submitLabel={isReset ? 'Save password and sign in' : 'Sign in'}
+        submitLabel={isReset ? t('Save password and sign in') : t('Sign in')}
         asksNewPassword={isReset}
         redeem={(body) =>
           call(accountsApi.signInWithCode, { params: { id: sent.challengeId }, body })
@@ -45,12 +46,12 @@ export default function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>): 
 
   return (
     <PageFrame
-      title={isReset ? 'Reset password' : 'Sign in with a code'}
-      footer={<SubmitAction form={form} label="Send code" />}
+      title={isReset ? t('Reset password') : t('Sign in with a code')}
+      footer={<SubmitAction form={form} label={t('Send code')} />}
     >
       <AddressField
         control={form.control}
-        hint="We’ll send a six-digit code to the address you signed up with."
+        hint={t('We’ll send a six-digit code to the address you signed up with.')}
         onSubmitEditing={form.submit}
       />
     </PageFrame>

@@ -1,5 +1,6 @@
 /** Sign-in by password. */
 import { accountsApi } from '@core/api/accounts';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import AddressField from '@/components/accounts/AddressField';
 import { Action, FormText, PageFrame, SubmitAction } from '@/components/common';
@@ -19,18 +20,18 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   const askForCode = (to?: 'reset'): void =>
     navigation.navigate('CodeSignIn', { to, address: form.getValues('address') || undefined });
   return (
-    <PageFrame title="Sign in" footer={<SubmitAction form={form} label="Sign in" />}>
+    <PageFrame title={t('Sign in')} footer={<SubmitAction form={form} label={t('Sign in')} />}>
       <AddressField control={form.control} />
       <FormText
         control={form.control}
         name="password"
-        label="Password"
+        label={t('Password')}
         secureTextEntry
         autoComplete="current-password"
         onSubmitEditing={form.submit}
       />
-      <Action kind="quiet" label="Forgot password" onPress={() => askForCode('reset')} />
-      <Action kind="quiet" label="Use a code instead" onPress={() => askForCode()} />
+      <Action kind="quiet" label={t('Forgot password')} onPress={() => askForCode('reset')} />
+      <Action kind="quiet" label={t('Use a code instead')} onPress={() => askForCode()} />
     </PageFrame>
   );
 }

@@ -3,6 +3,7 @@ import { signUpRefusal } from '@core/accounts';
 import { ADULT_AGE, ageOn, YOUNGEST_AGE } from '@core/age';
 import { accountsApi, signUpForm, type SignUpForm } from '@core/api/accounts';
 import type { City } from '@core/api/cities';
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import { dayIn, dayOf } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
@@ -63,7 +64,7 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
     return (
       <CodeStep
         sentTo={`We sent a code to ${sent.body.address}.`}
-        submitLabel="Create account"
+        submitLabel={t('Create account')}
         redeem={(body) =>
           call(accountsApi.finishSignUp, { params: { id: sent.challengeId }, body })
         }
@@ -74,11 +75,14 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
   }
 
   return (
-    <PageFrame title="Create account" footer={<SubmitAction form={form} label="Continue" />}>
+    <PageFrame
+      title={t('Create account')}
+      footer={<SubmitAction form={form} label={t('Continue')} />}
+    >
       <FormText
         control={control}
         name="name"
-        label="Full name"
+        label={t('Full name')}
         autoComplete="name"
         autoCapitalize="words"
       />
@@ -86,8 +90,8 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
       <FormText
         control={control}
         name="password"
-        label="Password"
-        hint="At least 8 characters."
+        label={t('Password')}
+        hint={t('At least 8 characters.')}
         secureTextEntry
         autoComplete="new-password"
       />
@@ -95,16 +99,16 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
         control={control}
         name="birthDate"
         mode="date"
-        label="Date of birth"
-        hint="Other players never see it."
+        label={t('Date of birth')}
+        hint={t('Other players never see it.')}
         max={today}
       />
       {((age >= YOUNGEST_AGE && age < ADULT_AGE) || errors.guardianEmail) && (
         <FormText
           control={control}
           name="guardianEmail"
-          label="Guardian’s e-mail"
-          hint="A parent or guardian approves your account before you can play."
+          label={t('Guardian’s e-mail')}
+          hint={t('A parent or guardian approves your account before you can play.')}
           inputMode="email"
           autoCapitalize="none"
         />
@@ -118,7 +122,7 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
         }}
       />
       <ChipChoices
-        label="What do you play?"
+        label={t('What do you play?')}
         options={optionsFrom(SPORT_NAMES)}
         value={sports}
         onChange={(picked) => form.setValue('sports', picked, { shouldValidate: true })}
@@ -126,16 +130,17 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
       />
       {age >= ADULT_AGE && (
         <AppText variant="bodySmall" tone="muted">
-          Here only as a guardian, court manager or organiser? Choose none, and you’ll have no
-          player profile.
+          {t(
+            'Here only as a guardian, court manager or organiser? Choose none, and you’ll have no player profile.',
+          )}
         </AppText>
       )}
       <Row gap="xs" wrap>
         <AppText variant="bodySmall" tone="muted">
-          By continuing you accept:
+          {t('By continuing you accept:')}
         </AppText>
-        <Action kind="quiet" label="Terms" onPress={() => navigation.navigate('Terms')} />
-        <Action kind="quiet" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <Action kind="quiet" label={t('Terms')} onPress={() => navigation.navigate('Terms')} />
+        <Action kind="quiet" label={t('Privacy')} onPress={() => navigation.navigate('Privacy')} />
       </Row>
     </PageFrame>
   );

@@ -1,4 +1,5 @@
 /** What someone who isn't signed in sees first, at any address. */
+import { t } from '@core/language';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import podium from '@iconify-icons/mdi/podium';
 import tournament from '@iconify-icons/mdi/tournament';
@@ -33,7 +34,7 @@ export default function WelcomeScreen(): ReactNode {
               Letcord
             </AppText>
             <AppText variant="bodyLarge" tone="onCourtMuted" centred>
-              Tennis, padel and beach tennis, with people near you.
+              {t('Tennis, padel and beach tennis, with people near you.')}
             </AppText>
           </Column>
           <Column gap="md">
@@ -49,10 +50,14 @@ export default function WelcomeScreen(): ReactNode {
           <Column gap="md">
             <Action
               kind="ball"
-              label="Create account"
+              label={t('Create account')}
               onPress={() => navigation.navigate('SignUp')}
             />
-            <Action kind="tonal" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+            <Action
+              kind="tonal"
+              label={t('Sign in')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
           </Column>
         </SafeAreaView>
       </ScrollView>

@@ -1,6 +1,7 @@
 /** The players I have blocked, each with a way to report them and to undo it. */
 import { blocksApi } from '@core/api/blocks';
 import { playersApi } from '@core/api/players';
+import { t } from '@core/language';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import type { ReactNode } from 'react';
 import UnblockAction from '@/components/chat/UnblockAction';
@@ -11,7 +12,7 @@ import { call } from '@/services/api/client';
 export default function BlockedPlayersScreen(): ReactNode {
   return (
     <ListFrame
-      title="Blocked players"
+      title={t('Blocked players')}
       source={useServerList(blocksApi.list, { query: {} })}
       keyOf={({ id }) => id}
       renderItem={(player) => (
@@ -31,8 +32,8 @@ export default function BlockedPlayersScreen(): ReactNode {
       )}
       empty={{
         icon: accountCancel,
-        title: 'You haven’t blocked anyone',
-        message: 'To block a player, use the menu on their profile or in your chat with them.',
+        title: t('You haven’t blocked anyone'),
+        message: t('To block a player, use the menu on their profile or in your chat with them.'),
       }}
     />
   );

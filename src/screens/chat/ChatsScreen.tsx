@@ -1,5 +1,6 @@
 /** My chats, the latest first, under any message that no chat of the list would show as unsent. */
 import { chatApi } from '@core/api/chat';
+import { t } from '@core/language';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { partition } from 'es-toolkit/array';
 import { useEffect, type ReactNode } from 'react';
@@ -24,7 +25,7 @@ export default function ChatsScreen({ navigation }: ScreenProps<'Chats'>): React
   const strayNames = [...new Set(strays.map(({ payload }) => payload.toName))];
   return (
     <ListFrame
-      title="Chats"
+      title={t('Chats')}
       source={chats}
       keyOf={({ threadId }) => threadId}
       renderItem={(chat) => (
@@ -47,10 +48,10 @@ export default function ChatsScreen({ navigation }: ScreenProps<'Chats'>): React
       }
       empty={{
         icon: chatOutline,
-        title: 'No chats yet',
-        message: 'Find a player who suits you, and say hello from their profile.',
+        title: t('No chats yet'),
+        message: t('Find a player who suits you, and say hello from their profile.'),
         action: {
-          label: 'Find players',
+          label: t('Find players'),
           onPress: () => navigation.popTo('Home', { screen: 'Players' }),
         },
       }}

@@ -1,6 +1,7 @@
 /** An invite whose card appears in the chat that it was made from. It waits its turn like any message. */
 import { chatApi, type Chat } from '@core/api/chat';
 import type { InviteForm, MatchCity } from '@core/api/invites';
+import { t } from '@core/language';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { EditFrame } from '@/components/common';
@@ -34,7 +35,7 @@ export default function ProposeMatchScreen({
   }
 
   return (
-    <EditFrame title="Invite to play" source={source}>
+    <EditFrame title={t('Invite to play')} source={source}>
       {(chat) => (
         <InviteComposer
           {...carriedContest(route.params)}

@@ -1,5 +1,6 @@
 /** My next step, whom to invite for it, my rival and my story. */
 import { careerApi, type Career } from '@core/api/club/career';
+import { t } from '@core/language';
 import { classForPoints, contestName, pointsForWin } from '@core/ranking';
 import type { ReactNode } from 'react';
 import NextStepBanner from '@/components/club/career/NextStepBanner';
@@ -16,7 +17,7 @@ function CareerInRanking({ career }: { career: Career }): ReactNode {
   return (
     <>
       <NextStepBanner career={career} />
-      {career.worthInviting.length > 0 && <Heading>Whom to invite</Heading>}
+      {career.worthInviting.length > 0 && <Heading>{t('Whom to invite')}</Heading>}
       {career.worthInviting.map((player) => (
         <InviteeTile
           key={player.id}
@@ -46,13 +47,13 @@ export default function CareerScreen({ route, navigation }: ScreenProps<'Career'
   const chosen = useServerData(careerApi.get, { query });
   // The usual ranking's answer keeps the chips in place while another's loads.
   return (
-    <DetailFrame title="Career" source={useServerData(careerApi.get, { query: {} })}>
+    <DetailFrame title={t('Career')} source={useServerData(careerApi.get, { query: {} })}>
       {({ rankings, ...usual }) => (
         <>
           {rankings.length > 1 && (
             <ChipChoices
               inline
-              label="Ranking"
+              label={t('Ranking')}
               options={rankings.map((ranking, value) => ({ value, label: contestName(ranking) }))}
               value={rankings
                 .map(contestName)

@@ -1,5 +1,6 @@
 /** One members' event, and my place at it. */
 import { clubEventsApi, type EventWithGuests } from '@core/api/club/events';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import ClubEventDetails from '@/components/club/events/ClubEventDetails';
 import { Action, Callout, DetailFrame } from '@/components/common';
@@ -15,10 +16,10 @@ export default function ClubEventScreen({
 
   function confirmGivingUp(): void {
     const question = {
-      title: 'Give up your place?',
-      message: 'Another member can take it straight away.',
-      confirmLabel: 'Give it up',
-      cancelLabel: 'Keep it',
+      title: t('Give up your place?'),
+      message: t('Another member can take it straight away.'),
+      confirmLabel: t('Give it up'),
+      cancelLabel: t('Keep it'),
     };
     void giveUp.runIfSure(question, { params });
   }
@@ -29,21 +30,21 @@ export default function ClubEventScreen({
       return (
         <Action
           kind="outline"
-          label="Give up my place"
+          label={t('Give up my place')}
           isBusy={giveUp.isBusy}
           onPress={confirmGivingUp}
         />
       );
     if (placesTaken >= places)
-      return <Callout text="Every place is taken. One opens here if a member drops out." />;
+      return <Callout text={t('Every place is taken. One opens here if a member drops out.')} />;
     return (
-      <Action label="Take a place" isBusy={take.isBusy} onPress={() => take.run({ params })} />
+      <Action label={t('Take a place')} isBusy={take.isBusy} onPress={() => take.run({ params })} />
     );
   }
 
   return (
     <DetailFrame
-      title="Members’ event"
+      title={t('Members’ event')}
       source={useServerData(clubEventsApi.get, { params })}
       footer={footer}
     >

@@ -1,5 +1,6 @@
 /** Coming members' events, at home and wherever I travel. */
 import { clubEventsApi } from '@core/api/club/events';
+import { t } from '@core/language';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import type { ReactNode } from 'react';
 import ClubEventTile from '@/components/club/events/ClubEventTile';
@@ -11,7 +12,7 @@ export default function ClubEventsScreen({ navigation }: ScreenProps<'ClubEvents
   const { city } = useAccount();
   return (
     <ListFrame
-      title="Members’ events"
+      title={t('Members’ events')}
       source={useServerList(clubEventsApi.list, { query: {} })}
       keyOf={({ id }) => id}
       renderItem={(event) => (
@@ -23,8 +24,8 @@ export default function ClubEventsScreen({ navigation }: ScreenProps<'ClubEvents
       empty={{
         icon: calendarStar,
         title: `Nothing planned in ${city.name} yet`,
-        message: 'Events in the cities you travel to show here too.',
-        action: { label: 'Plan a trip', onPress: () => navigation.navigate('PlanTrip') },
+        message: t('Events in the cities you travel to show here too.'),
+        action: { label: t('Plan a trip'), onPress: () => navigation.navigate('PlanTrip') },
       }}
     />
   );

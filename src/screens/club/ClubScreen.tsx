@@ -1,6 +1,7 @@
 /** A member's home: their card, and the way into every benefit. */
 import { clubApi } from '@core/api/club/membership';
 import { channelApi, groupsApi } from '@core/api/club/groups';
+import { t } from '@core/language';
 import cog from '@iconify-icons/mdi/cog-outline';
 import qrcode from '@iconify-icons/mdi/qrcode';
 import { sumBy } from 'es-toolkit/math';
@@ -22,17 +23,20 @@ export default function ClubScreen({ navigation }: ScreenProps<'Club'>): ReactNo
   };
   const manage = (): void => navigation.navigate('Membership');
   return (
-    <PageFrame title="Club" actions={<IconAction icon={cog} label="Membership" onPress={manage} />}>
+    <PageFrame
+      title={t('Club')}
+      actions={<IconAction icon={cog} label={t('Membership')} onPress={manage} />}
+    >
       <Tappable onPress={() => navigation.navigate('MemberCard')}>
         <CardFace
           membership={membership}
-          end={<Tag tone="ball" icon={qrcode} label="Show card" />}
+          end={<Tag tone="ball" icon={qrcode} label={t('Show card')} />}
         />
       </Tappable>
       {membership?.state === 'grace' && (
         <>
           <Callout tone="caution" text={describeMembership(membership, city.timeZone)} />
-          <Action label="Renew" onPress={manage} />
+          <Action label={t('Renew')} onPress={manage} />
         </>
       )}
       <Row wrap gap="md">

@@ -1,5 +1,6 @@
 /** My workouts, steps and sleep by day, once I have consented. */
 import { healthApi } from '@core/api/club/health';
+import { t } from '@core/language';
 import heartPulse from '@iconify-icons/mdi/heart-pulse';
 import type { ReactNode } from 'react';
 import HealthConsentPanel from '@/components/club/health/HealthConsentPanel';
@@ -15,14 +16,14 @@ export default function HealthScreen(): ReactNode {
   const link = days.firstPage?.link;
   if (link === null) {
     return (
-      <PageFrame title="Health">
+      <PageFrame title={t('Health')}>
         <HealthConsentPanel />
       </PageFrame>
     );
   }
   return (
     <ListFrame
-      title="Health"
+      title={t('Health')}
       actions={link && <HealthLinkMenu link={link} />}
       header={
         link && (
@@ -37,7 +38,7 @@ export default function HealthScreen(): ReactNode {
       renderItem={(totals) => <HealthDayTile totals={totals} />}
       empty={{
         icon: heartPulse,
-        title: 'Nothing has synced yet',
+        title: t('Nothing has synced yet'),
         message: `Check in ${link?.storeName} that Letcord may read your workouts, steps and sleep.`,
       }}
     />

@@ -1,6 +1,7 @@
 /** The card that a partner scans. It is drawn from the saved copy, so it opens offline. */
 import { clubApi } from '@core/api/club/membership';
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { t } from '@core/language';
 import open from '@iconify-icons/mdi/open-in-new';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
@@ -13,11 +14,11 @@ import { describeMembership } from '@/services/format/club';
 export default function MemberCardScreen(): ReactNode {
   const { city } = useAccount();
   return (
-    <DetailFrame title="Membership card" source={useServerData(clubApi.card, {})}>
+    <DetailFrame title={t('Membership card')} source={useServerData(clubApi.card, {})}>
       {(card) => (
         <>
           <CardFace membership={card}>
-            <QrCode text={card.checkUrl} label="The code that a partner scans" />
+            <QrCode text={card.checkUrl} label={t('The code that a partner scans')} />
             <AppText tone="onCourt" centred>
               {describeMembership(card, city.timeZone)}
             </AppText>
@@ -28,7 +29,7 @@ export default function MemberCardScreen(): ReactNode {
           <Action
             kind="quiet"
             icon={open}
-            label="See what a partner sees"
+            label={t('See what a partner sees')}
             onPress={() => openBrowserAsync(card.checkUrl)}
           />
         </>

@@ -1,4 +1,5 @@
 /** What a member saves with partner courts, tournaments and brands. */
+import { t } from '@core/language';
 import qrcode from '@iconify-icons/mdi/qrcode';
 import type { ReactNode } from 'react';
 import { BrandPerks, PartnerCourts, PartnerTournaments } from '@/components/club/perks/PerkLists';
@@ -13,17 +14,17 @@ export default function PerksScreen({ route, navigation }: ScreenProps<'Perks'>)
   const List = LISTS[view];
   return (
     <List
-      title="Perks"
+      title={t('Perks')}
       actions={
         <IconAction
           icon={qrcode}
-          label="Show card"
+          label={t('Show card')}
           onPress={() => navigation.navigate('MemberCard')}
         />
       }
       header={
         <Segments
-          label="Kind of perk"
+          label={t('Kind of perk')}
           options={VIEWS}
           value={view}
           onChange={(next) => navigation.setParams({ view: next })}

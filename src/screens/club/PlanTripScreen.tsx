@@ -1,5 +1,6 @@
 /** Where I am going, and when. */
 import { travelApi, tripForm } from '@core/api/club/travel';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,24 +21,31 @@ export default function PlanTripScreen({ navigation }: ScreenProps<'PlanTrip'>):
   const firstDay = useWatch({ control, name: 'firstDay' });
   useLeaveGuard(form.formState.isDirty && !form.isBusy);
   return (
-    <PageFrame title="Plan a trip" footer={<SubmitAction form={form} label="Save trip" />}>
-      <FormCity control={control} name="cityId" label="Destination" />
-      <FormWhen control={control} name="firstDay" mode="date" label="First day" min={today} />
+    <PageFrame
+      title={t('Plan a trip')}
+      footer={<SubmitAction form={form} label={t('Save trip')} />}
+    >
+      <FormCity control={control} name="cityId" label={t('Destination')} />
+      <FormWhen control={control} name="firstDay" mode="date" label={t('First day')} min={today} />
       <FormWhen
         control={control}
         name="lastDay"
         mode="date"
-        label="Last day"
+        label={t('Last day')}
         min={firstDay || today}
       />
       <FormText
         control={control}
         name="note"
-        label="Note (optional)"
-        hint="Such as when you’re free to play."
+        label={t('Note (optional)')}
+        hint={t('Such as when you’re free to play.')}
         multiline
       />
-      <Callout text="Members who live there will see your dates and your note, unless your profile is hidden." />
+      <Callout
+        text={t(
+          'Members who live there will see your dates and your note, unless your profile is hidden.',
+        )}
+      />
     </PageFrame>
   );
 }

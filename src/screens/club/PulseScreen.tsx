@@ -1,5 +1,6 @@
 /** The city's week in totals. */
 import { pulseApi, type Pulse } from '@core/api/club/pulse';
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import { counted } from '@core/text';
 import pulseIcon from '@iconify-icons/mdi/pulse';
@@ -25,7 +26,7 @@ import { openPath } from '@/navigation/openPath';
 const countMatches = (count: number): string => counted(count, 'match', 'matches');
 
 function describeChange(change: number): string {
-  if (change === 0) return 'As many as the week before.';
+  if (change === 0) return t('As many as the week before.');
   return `${Math.abs(change)} ${change > 0 ? 'more' : 'fewer'} than the week before.`;
 }
 
@@ -40,8 +41,8 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
       <StatusMessage
         icon={pulseIcon}
         title={`A quiet week in ${city.name}`}
-        message="No match has been confirmed here in the last seven days."
-        action={{ label: 'Find someone to play', onPress: () => openPath('/players') }}
+        message={t('No match has been confirmed here in the last seven days.')}
+        action={{ label: t('Find someone to play'), onPress: () => openPath('/players') }}
       />
     );
   }
@@ -50,12 +51,12 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
       <Heading>{`${city.name}, the last seven days`}</Heading>
       <StatTiles
         stats={[
-          { value: total.toLocaleString(), label: total === 1 ? 'Match' : 'Matches' },
-          { value: players.toLocaleString(), label: players === 1 ? 'Player' : 'Players' },
-          { value: openMatches.toLocaleString(), label: 'Open to join' },
+          { value: total.toLocaleString(), label: total === 1 ? t('Match') : t('Matches') },
+          { value: players.toLocaleString(), label: players === 1 ? t('Player') : t('Players') },
+          { value: openMatches.toLocaleString(), label: t('Open to join') },
         ]}
       />
-      <Panel title="Matches by day">
+      <Panel title={t('Matches by day')}>
         <DayBars
           unit="matches"
           days={days.map(({ day, matches }) => ({
@@ -66,7 +67,7 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
         />
         <AppText tone="muted">{describeChange(total - matchesTheWeekBefore)}</AppText>
       </Panel>
-      <Panel title="By sport">
+      <Panel title={t('By sport')}>
         {sports.map(({ sport, matches }) => (
           <Column key={sport} gap="xs">
             <Row>
@@ -78,7 +79,7 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
         ))}
       </Panel>
       {courts.length > 0 && (
-        <Panel title="Busiest courts">
+        <Panel title={t('Busiest courts')}>
           <Column>
             {courts.map(({ id, name, matches }) => (
               <ItemRow
@@ -97,7 +98,7 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
 
 export default function PulseScreen(): ReactNode {
   return (
-    <DetailFrame title="City pulse" source={useServerData(pulseApi.get, {})}>
+    <DetailFrame title={t('City pulse')} source={useServerData(pulseApi.get, {})}>
       {(pulse) => <Week pulse={pulse} />}
     </DetailFrame>
   );

@@ -1,5 +1,6 @@
 /** My trips, and the members who are coming to my city. */
 import { travelApi } from '@core/api/club/travel';
+import { t } from '@core/language';
 import airplane from '@iconify-icons/mdi/airplane';
 import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
@@ -15,23 +16,23 @@ const VIEWS = optionsFrom({ trips: 'My trips', visitors: 'Visitors' });
 
 function Trips({ header }: { header: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const plan = { label: 'Plan a trip', onPress: () => navigation.navigate('PlanTrip') };
+  const plan = { label: t('Plan a trip'), onPress: () => navigation.navigate('PlanTrip') };
   return (
     <ListFrame
-      title="Travel"
+      title={t('Travel')}
       header={header}
       actions={<IconAction icon={plus} {...plan} />}
       source={useServerList(travelApi.trips, {})}
       keyOf={({ id }) => id}
       empty={{
         icon: airplane,
-        title: 'Going somewhere?',
-        message: 'Add your dates to meet that city’s members and arrange a match.',
+        title: t('Going somewhere?'),
+        message: t('Add your dates to meet that city’s members and arrange a match.'),
         action: plan,
       }}
       renderItem={(trip) => (
         <Tappable onPress={() => navigation.navigate('Trip', { id: trip.id })}>
-          <TripBanner trip={trip} caption="See its members, and arrange a match" />
+          <TripBanner trip={trip} caption={t('See its members, and arrange a match')} />
         </Tappable>
       )}
     />
@@ -43,16 +44,16 @@ function Visitors({ header }: { header: ReactNode }): ReactNode {
   const { city } = useAccount();
   return (
     <ListFrame
-      title="Travel"
+      title={t('Travel')}
       header={header}
       source={useServerList(travelApi.visitors, { query: {} })}
       keyOf={({ id }) => id}
       empty={{
         icon: airplane,
         title: `No members are visiting ${city.name}`,
-        message: 'They show here as soon as they plan a trip.',
+        message: t('They show here as soon as they plan a trip.'),
         action: {
-          label: 'Plan your own trip',
+          label: t('Plan your own trip'),
           kind: 'tonal',
           onPress: () => navigation.navigate('PlanTrip'),
         },
@@ -77,7 +78,7 @@ export default function TravelScreen({ route, navigation }: ScreenProps<'Travel'
     <List
       header={
         <Segments
-          label="Travel"
+          label={t('Travel')}
           options={VIEWS}
           value={view}
           onChange={(next) => navigation.setParams({ view: next })}

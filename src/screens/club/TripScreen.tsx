@@ -1,6 +1,7 @@
 /** One trip, and the members who live where it goes. */
 import type { City } from '@core/api/cities';
 import { travelApi } from '@core/api/club/travel';
+import { t } from '@core/language';
 import { SPORT_NAMES, SPORTS } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import trashCan from '@iconify-icons/mdi/trash-can-outline';
@@ -25,19 +26,19 @@ export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): 
 
   function confirmCancelling(): void {
     const question = {
-      title: 'Cancel this trip?',
-      message: 'Matches that you’ve arranged there stay in your schedule.',
-      confirmLabel: 'Cancel it',
-      cancelLabel: 'Keep it',
+      title: t('Cancel this trip?'),
+      message: t('Matches that you’ve arranged there stay in your schedule.'),
+      confirmLabel: t('Cancel it'),
+      cancelLabel: t('Keep it'),
     };
     void cancel.runIfSure(question, { params });
   }
 
   return (
     <ListFrame
-      title="Trip"
+      title={t('Trip')}
       actions={
-        trip && <IconAction icon={trashCan} label="Cancel trip" onPress={confirmCancelling} />
+        trip && <IconAction icon={trashCan} label={t('Cancel trip')} onPress={confirmCancelling} />
       }
       header={
         trip && (
@@ -46,7 +47,7 @@ export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): 
             <Heading>{`Members in ${trip.city.name}`}</Heading>
             <ChipChoices
               inline
-              label="Sport"
+              label={t('Sport')}
               options={optionsFrom(SPORT_NAMES)}
               value={sport}
               onChange={setSport}
@@ -63,7 +64,7 @@ export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): 
       empty={{
         icon: accountSearch,
         title: `No members there play ${SPORT_NAMES[sport].toLowerCase()} yet`,
-        message: 'Anyone who joins before your trip ends will see that you’re visiting.',
+        message: t('Anyone who joins before your trip ends will see that you’re visiting.'),
       }}
     />
   );

@@ -1,6 +1,7 @@
 /** All of a court's reviews, the newest first. */
 import { courtsApi } from '@core/api/courts';
 import { reviewsApi } from '@core/api/reviews';
+import { t } from '@core/language';
 import starOutline from '@iconify-icons/mdi/star-outline';
 import type { ReactNode } from 'react';
 import { ListFrame } from '@/components/common';
@@ -14,12 +15,12 @@ export default function CourtReviewsScreen({ route }: ScreenProps<'CourtReviews'
   const court = useServerData(courtsApi.get, { params }).data;
   return (
     <ListFrame
-      title={court?.name ?? 'Reviews'}
+      title={court?.name ?? t('Reviews')}
       source={useServerList(reviewsApi.list, { params, query: {} })}
       header={court && <RatingsPanel court={court} />}
       keyOf={({ id }) => id}
       renderItem={(review) => <ReviewTile review={review} canReply={court?.isMine ?? false} />}
-      empty={{ icon: starOutline, title: 'No reviews yet' }}
+      empty={{ icon: starOutline, title: t('No reviews yet') }}
     />
   );
 }

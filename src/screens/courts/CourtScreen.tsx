@@ -1,6 +1,7 @@
 /** One court: its photos, weather, contact, place, hours and reviews. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtStatus } from '@core/courts';
+import { t } from '@core/language';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import eyeOffOutline from '@iconify-icons/mdi/eye-off-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -31,7 +32,7 @@ export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode 
   useLinkSeen(`/courts/${id}`);
   return (
     <DetailFrame
-      title="Court"
+      title={t('Court')}
       source={useServerData(courtsApi.get, { params: { id } })}
       actions={(court) => <CourtActions court={court} />}
       footer={({ status }) =>
@@ -39,7 +40,7 @@ export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode 
         status === 'published' && (
           <Action
             icon={calendarPlus}
-            label="Invite to play here"
+            label={t('Invite to play here')}
             onPress={() => navigation.navigate('NewInvite', { courtId: id, sport })}
           />
         )

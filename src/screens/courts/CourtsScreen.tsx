@@ -1,4 +1,5 @@
 /** The Courts tab: the city's courts as a list or on a map, under one search and one set of filters. */
+import { t } from '@core/language';
 import magnify from '@iconify-icons/mdi/magnify';
 import mapMarkerRadius from '@iconify-icons/mdi/map-marker-radius';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
@@ -35,9 +36,9 @@ export default function CourtsScreen({
 
   const noneMatch: StatusMessageProps = {
     icon: magnify,
-    title: 'No court matches that',
+    title: t('No court matches that'),
     action: {
-      label: 'Show all courts',
+      label: t('Show all courts'),
       onPress() {
         setTyped('');
         setFilters({});
@@ -49,10 +50,10 @@ export default function CourtsScreen({
     title: `No courts in ${city.name} yet`,
     ...(pool === 'adult'
       ? {
-          message: 'Do you run one? Listing it is free and takes two minutes.',
-          action: { label: 'List the first court', onPress: () => openPath('/courts/new') },
+          message: t('Do you run one? Listing it is free and takes two minutes.'),
+          action: { label: t('List the first court'), onPress: () => openPath('/courts/new') },
         }
-      : { message: 'They show up here once their managers list them.' }),
+      : { message: t('They show up here once their managers list them.') }),
   };
 
   return (
@@ -62,14 +63,14 @@ export default function CourtsScreen({
       header={
         <>
           <Segments
-            label="Show courts as"
+            label={t('Show courts as')}
             options={VIEWS}
             value={view}
             onChange={(next) => navigation.setParams({ view: next })}
           />
           <Row>
             <Column grow>
-              <SearchField label="Find a court" value={typed} onChange={setTyped} />
+              <SearchField label={t('Find a court')} value={typed} onChange={setTyped} />
             </Column>
             <CourtFilters value={filters} onChange={setFilters} />
           </Row>

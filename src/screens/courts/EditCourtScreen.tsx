@@ -2,6 +2,7 @@
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { courtsApi } from '@core/api/courts';
 import { whyUneditable } from '@core/courts';
+import { t } from '@core/language';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import { EditFrame, PageFrame, StatusMessage } from '@/components/common';
@@ -29,7 +30,7 @@ export default function EditCourtScreen({
             <StatusMessage
               icon={lockOutline}
               title={reason}
-              action={{ label: 'See the court', onPress: showCourt }}
+              action={{ label: t('See the court'), onPress: showCourt }}
             />
           </PageFrame>
         ) : (

@@ -1,6 +1,7 @@
 /** The courts that I manage, hidden ones too. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtStatus } from '@core/courts';
+import { t } from '@core/language';
 import mapMarkerPlus from '@iconify-icons/mdi/map-marker-plus-outline';
 import plus from '@iconify-icons/mdi/plus';
 import type { ReactNode } from 'react';
@@ -31,19 +32,19 @@ export default function MyCourtsScreen({ navigation }: ScreenProps<'MyCourts'>):
   const source = useServerList(courtsApi.mine, {});
   const add: ActionProps = {
     icon: plus,
-    label: 'List a court',
+    label: t('List a court'),
     onPress: () => navigation.navigate('NewCourt'),
   };
   return (
     <ListFrame
-      title="My courts"
+      title={t('My courts')}
       source={source}
       keyOf={({ id }) => id}
       footer={source.items?.length ? <Action {...add} /> : null}
       empty={{
         icon: mapMarkerPlus,
-        title: 'Do you run a court?',
-        message: 'List it for free, so that the players of your city can find it.',
+        title: t('Do you run a court?'),
+        message: t('List it for free, so that the players of your city can find it.'),
         action: add,
       }}
       renderItem={(court) => (

@@ -1,6 +1,7 @@
 /** Lists a court, with me as its manager. */
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { courtsApi } from '@core/api/courts';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import CourtEditor from '@/components/courts/editor/CourtEditor';
 import { useAccount } from '@/hooks';
@@ -11,7 +12,7 @@ export default function NewCourtScreen({ navigation }: ScreenProps<'NewCourt'>):
   const { city } = useAccount();
   return (
     <CourtEditor
-      title="List a court"
+      title={t('List a court')}
       city={city}
       draft={{
         name: '',

@@ -1,5 +1,6 @@
 /** The secret address by which a calendar follows my schedule. */
 import { calendarApi } from '@core/api/schedule';
+import { t } from '@core/language';
 import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import contentCopy from '@iconify-icons/mdi/content-copy';
 import linkOff from '@iconify-icons/mdi/link-variant-off';
@@ -7,7 +8,15 @@ import refresh from '@iconify-icons/mdi/refresh';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { Action, Callout, DetailFrame, ItemRow, Panel, StatusMessage, AppText } from '@/components/common';
+import {
+  Action,
+  Callout,
+  DetailFrame,
+  ItemRow,
+  Panel,
+  StatusMessage,
+  AppText,
+} from '@/components/common';
 import { useAction, useServerData, useTask } from '@/hooks';
 import { refreshServerData } from '@/services/api/cache';
 import { toast } from '@/stores/prompts';
@@ -25,43 +34,45 @@ const TURN_OFF = {
 
 function Subscription({ url }: { url: string }): ReactNode {
   const replace = useAction(calendarApi.replaceAddress, {
-    onDone: () => toast('Address replaced.'),
+    onDone: () => toast(t('Address replaced.')),
   });
   const remove = useAction(calendarApi.removeAddress);
   const copy = useTask(() => setStringAsync(url), {
-    onDone: (isCopied) => toast(isCopied ? 'Address copied.' : 'Select the address to copy it.'),
+    onDone: (isCopied) =>
+      toast(isCopied ? t('Address copied.') : t('Select the address to copy it.')),
   });
   const subscribe = useTask(() => openURL(url.replace(/^https?:/, 'webcal:')), {
-    onFailed: () => toast('No calendar here takes it. Copy the address instead.'),
+    onFailed: () => toast(t('No calendar here takes it. Copy the address instead.')),
   });
   return (
     <>
-      <Panel title="Your secret address">
+      <Panel title={t('Your secret address')}>
         <AppText selectable tone="muted">
           {url}
         </AppText>
-        <Action kind="ball" icon={calendarSync} label="Subscribe" onPress={subscribe.run} />
-        <Action kind="tonal" icon={contentCopy} label="Copy address" onPress={copy.run} />
+        <Action kind="ball" icon={calendarSync} label={t('Subscribe')} onPress={subscribe.run} />
+        <Action kind="tonal" icon={contentCopy} label={t('Copy address')} onPress={copy.run} />
         <AppText tone="muted">
-          For Google Calendar, copy it and add a calendar “From URL” on the website. A calendar can
-          take up to a day to show a change.
+          {t(
+            'For Google Calendar, copy it and add a calendar “From URL” on the website. A calendar can take up to a day to show a change.',
+          )}
         </AppText>
       </Panel>
       <Callout
         tone="caution"
-        text="Anyone who has this address sees who you play, when and where."
+        text={t('Anyone who has this address sees who you play, when and where.')}
       />
       <Panel tight>
         <ItemRow
           icon={refresh}
-          title="Replace the address"
-          detail="If someone else may have it."
+          title={t('Replace the address')}
+          detail={t('If someone else may have it.')}
           end={null}
           onPress={() => void replace.runIfSure(REPLACE, {})}
         />
         <ItemRow
           icon={linkOff}
-          title="Turn it off"
+          title={t('Turn it off')}
           end={null}
           onPress={() => void remove.runIfSure(TURN_OFF, {})}
         />
@@ -74,16 +85,22 @@ export default function CalendarAddressScreen(): ReactNode {
   // Busy until the address is on screen, or a second press would replace it.
   const make = useAction(calendarApi.replaceAddress, { onDone: refreshServerData });
   return (
-    <DetailFrame title="Your calendar" source={useServerData(calendarApi.address, {})}>
+    <DetailFrame title={t('Your calendar')} source={useServerData(calendarApi.address, {})}>
       {({ url }) =>
         url ? (
           <Subscription url={url} />
         ) : (
           <StatusMessage
             icon={calendarSync}
-            title="Your matches, in your own calendar"
-            message="Subscribe once by a secret address. Matches then appear, move and go by themselves."
-            action={{ label: 'Make my address', isBusy: make.isBusy, onPress: () => make.run({}) }}
+            title={t('Your matches, in your own calendar')}
+            message={t(
+              'Subscribe once by a secret address. Matches then appear, move and go by themselves.',
+            )}
+            action={{
+              label: t('Make my address'),
+              isBusy: make.isBusy,
+              onPress: () => make.run({}),
+            }}
           />
         )
       }

@@ -1,4 +1,5 @@
 /** What I received, what I sent, and who I am connected with. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { chosenOption, Segments } from '@/components/common';
 import BoxList from '@/components/invites/contacts/BoxList';
@@ -9,14 +10,14 @@ import type { ScreenProps } from '@/navigation/types';
 export default function ContactsScreen({ route, navigation }: ScreenProps<'Contacts'>): ReactNode {
   const badges = useContactBadges();
   const tabs = [
-    { value: 'received', label: 'Received', count: badges.received },
-    { value: 'sent', label: 'Sent', count: badges.sent },
-    { value: 'connections', label: 'Connections' },
+    { value: 'received', label: t('Received'), count: badges.received },
+    { value: 'sent', label: t('Sent'), count: badges.sent },
+    { value: 'connections', label: t('Connections') },
   ] as const;
   const tab = chosenOption(tabs, route.params?.tab);
   const header = (
     <Segments
-      label="Contacts"
+      label={t('Contacts')}
       options={tabs}
       value={tab}
       onChange={(next) => navigation.setParams({ tab: next })}

@@ -1,6 +1,7 @@
 /** One invite or open match: when, where and with whom, and all that can be done about it. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { awaitsMyAnswer, closedRefusal, inviteStatus } from '@core/invites';
+import { t } from '@core/language';
 import { hasStarted } from '@core/schedule';
 import type { ReactNode } from 'react';
 import { DetailFrame, Panel, AppText } from '@/components/common';
@@ -22,7 +23,7 @@ import type { ScreenProps } from '@/navigation/types';
 function mainAction(invite: Invite, now: Date): ReactNode {
   if (!invite.me) return <JoinAction invite={invite} />;
   if (inviteStatus(invite, now) === 'accepted' && hasStarted(invite, now))
-    return !invite.hasResult && <ScoreActions invite={invite} label="Add a score" />;
+    return !invite.hasResult && <ScoreActions invite={invite} label={t('Add a score')} />;
   return awaitsMyAnswer(invite, now) && <InviteAnswer invite={invite} now={now} />;
 }
 
@@ -32,7 +33,7 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
   useLinkSeen(`/invites/${id}`);
   return (
     <DetailFrame
-      title="Match plan"
+      title={t('Match plan')}
       source={useServerData(invitesApi.get, { params: { id } })}
       footer={(invite) => mainAction(invite, now)}
     >

@@ -1,4 +1,5 @@
 import { invitesApi, type InviteForm } from '@core/api/invites';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import InviteComposer from '@/components/invites/compose/InviteComposer';
 import type { ScreenProps } from '@/navigation/types';
@@ -16,7 +17,7 @@ export default function NewInviteScreen({
   async function send(body: InviteForm): Promise<void> {
     const { id } = await call(invitesApi.send, { body });
     feelConfirmed();
-    toast('Invite sent.');
+    toast(t('Invite sent.'));
     navigation.replace('Invite', { id });
   }
 

@@ -1,5 +1,6 @@
 /** Everything that I have been told, latest first. */
 import { noticesApi } from '@core/api/notices';
+import { t } from '@core/language';
 import bell from '@iconify-icons/mdi/bell-outline';
 import type { ReactNode } from 'react';
 import { ListFrame } from '@/components/common';
@@ -18,16 +19,16 @@ export default function NoticesScreen(): ReactNode {
   useNoticesSeen(notices);
   return (
     <ListFrame
-      title="Notices"
+      title={t('Notices')}
       source={source}
       keyOf={({ id }) => id}
       renderItem={(notice) => <NoticeTile notice={notice} isNew={wasNew(notice)} />}
       empty={{
         icon: bell,
-        title: 'No notices yet',
+        title: t('No notices yet'),
         message: isPlayer
-          ? 'Invites, answers and results to confirm arrive here.'
-          : 'Whatever needs your attention arrives here.',
+          ? t('Invites, answers and results to confirm arrive here.')
+          : t('Whatever needs your attention arrives here.'),
         action: isPlayer ? findPlayers : undefined,
       }}
     />

@@ -2,6 +2,7 @@
 import { openMatchesApi, openPlaces } from '@core/api/invites';
 import { profileApi, type PlayProfile } from '@core/api/profile';
 import { levelsAround, mostGuests } from '@core/invites';
+import { t } from '@core/language';
 import { usualDiscipline, type Sport } from '@core/profile';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -38,7 +39,7 @@ function Audience(): ReactNode {
   const { pool, city } = useAccount();
   const isHidden = useServerData(profileApi.preferences, {}).data?.isHidden;
   const audience =
-    pool === 'youth' || isHidden ? 'Only your connections' : `Players in ${city.name}`;
+    pool === 'youth' || isHidden ? t('Only your connections') : `Players in ${city.name}`;
   return (
     <Callout
       text={`${audience} will see your name, the time and the court until the match is full.`}
@@ -72,7 +73,7 @@ function OpenMatchEditor({
         playersWanted: Math.min(plan.playersWanted, mostGuests(plan.discipline)),
       };
       const { id } = await call(openMatchesApi.post, { body });
-      toast('Match posted.');
+      toast(t('Match posted.'));
       navigation.dispatch(StackActions.replace('Invite', { id }));
     },
   );
@@ -81,7 +82,7 @@ function OpenMatchEditor({
 
   return (
     <FormProvider {...form}>
-      <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Post match" />}>
+      <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Post match')} />}>
         <KindFields
           sports={sports}
           onSportChange={(picked) => {
@@ -91,7 +92,7 @@ function OpenMatchEditor({
         />
         {discipline === 'doubles' && (
           <ChipChoices
-            label="Who do you need?"
+            label={t('Who do you need?')}
             options={WANTED}
             value={playersWanted}
             onChange={(wanted) => form.setValue('playersWanted', wanted)}
@@ -101,7 +102,7 @@ function OpenMatchEditor({
           <LevelRangeFields value={{ minLevel, maxLevel }} onChange={form.setValues} />
         </Panel>
         <WhenAndWhereFields city={city} sport={sport} playerIds={[]} />
-        <FormText control={form.control} name="note" label="Note (optional)" />
+        <FormText control={form.control} name="note" label={t('Note (optional)')} />
         <Audience />
       </PageFrame>
     </FormProvider>

@@ -2,11 +2,18 @@
 import { invitesApi, type InviteSetup } from '@core/api/invites';
 import { fixturePlansApi } from '@core/api/schedule';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import type { FixtureView } from '@core/tournament';
 import calendarRemove from '@iconify-icons/mdi/calendar-remove-outline';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { EditFrame, PageFrame, StatusMessage, SubmitAction, WaitingFrame } from '@/components/common';
+import {
+  EditFrame,
+  PageFrame,
+  StatusMessage,
+  SubmitAction,
+  WaitingFrame,
+} from '@/components/common';
 import { NO_TIME, timeAndCourtOf, whenAndWhere } from '@/components/invites/compose/drafts';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import FixtureTile from '@/components/tournaments/draw/FixtureTile';
@@ -38,13 +45,13 @@ function FixtureTimeEditor({ event, fixture, setup, opponentIds, onSent }: Props
         params: { id: event.id, no },
         body: timeAndCourtOf(draft, event.timeZone),
       });
-      toast('Proposal sent.');
+      toast(t('Proposal sent.'));
       onSent();
     },
   );
   return (
     <FormProvider {...form}>
-      <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Send proposal" />}>
+      <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Send proposal')} />}>
         <FixtureTile
           isStill
           event={event}
@@ -88,8 +95,8 @@ export default function ProposeFixtureTimeScreen({
       <PageFrame title={TITLE}>
         <StatusMessage
           icon={calendarRemove}
-          title="This match isn’t yours to arrange"
-          action={{ label: 'See the match', onPress: toFixture }}
+          title={t('This match isn’t yours to arrange')}
+          action={{ label: t('See the match'), onPress: toFixture }}
         />
       </PageFrame>
     );

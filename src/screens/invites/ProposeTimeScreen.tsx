@@ -1,6 +1,7 @@
 /** Proposes another time or court for a match. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { movesAtOnce, stillIn } from '@core/invites';
+import { t } from '@core/language';
 import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
@@ -50,7 +51,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
         params: { id },
         body: { ...timeAndCourtOf(draft, city.timeZone), version: draft.version },
       });
-      toast(others.length > 0 ? 'Proposal sent.' : 'Match moved.');
+      toast(others.length > 0 ? t('Proposal sent.') : t('Match moved.'));
       navigation.goBack();
     },
   );
@@ -60,13 +61,16 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
       <PageFrame
         title={TITLE}
         footer={
-          <SubmitAction form={form} label={others.length > 0 ? 'Send proposal' : 'Move match'} />
+          <SubmitAction
+            form={form}
+            label={others.length > 0 ? t('Send proposal') : t('Move match')}
+          />
         }
       >
         {version !== openedVersion && !form.isBusy && (
           <Callout
             tone="caution"
-            text="This match changed while you were here. Check the time and court."
+            text={t('This match changed while you were here. Check the time and court.')}
           />
         )}
         {others.length > 0 && <Callout text={consequence(invite)} />}

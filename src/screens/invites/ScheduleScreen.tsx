@@ -1,5 +1,6 @@
 /** My agreed matches and booked fixtures, soonest first. */
 import { scheduleApi } from '@core/api/schedule';
+import { t } from '@core/language';
 import calendarBlank from '@iconify-icons/mdi/calendar-blank-outline';
 import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import type { ReactNode } from 'react';
@@ -15,12 +16,12 @@ export default function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>):
   const { data, error, refetch } = useServerData(scheduleApi.list, {});
   return (
     <ListFrame
-      title="Schedule"
+      title={t('Schedule')}
       actions={
         pool === 'adult' && (
           <IconAction
             icon={calendarSync}
-            label="Show in your calendar"
+            label={t('Show in your calendar')}
             onPress={() => navigation.navigate('CalendarAddress')}
           />
         )
@@ -30,8 +31,8 @@ export default function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>):
       renderItem={(invite) => <InviteTile invite={invite} />}
       empty={{
         icon: calendarBlank,
-        title: 'No matches planned',
-        message: 'Invite a player or join an open match, and it shows here.',
+        title: t('No matches planned'),
+        message: t('Invite a player or join an open match, and it shows here.'),
         action: useFindPlayers(),
       }}
     />

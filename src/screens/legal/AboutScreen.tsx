@@ -1,4 +1,5 @@
 /** What Letcord is, its version, and the credit that its data asks for. */
+import { t } from '@core/language';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,7 @@ import mark from '../../../assets/mark.png';
 
 export default function AboutScreen(): ReactNode {
   return (
-    <PageFrame title="About">
+    <PageFrame title={t('About')}>
       <CourtBanner style={styles.banner}>
         <Image source={mark} accessibilityLabel="" style={styles.mark} />
         <AppText variant="headlineMedium" tone="onCourt">
@@ -20,19 +21,22 @@ export default function AboutScreen(): ReactNode {
       </CourtBanner>
       <Panel>
         <AppText variant="bodyLarge">
-          Letcord helps amateur tennis, padel and beach tennis players find a partner, a court and a
-          tournament, and watch their ranking move.
+          {t(
+            'Letcord helps amateur tennis, padel and beach tennis players find a partner, a court and a tournament, and watch their ranking move.',
+          )}
         </AppText>
-        <AppText tone="muted">A let cord is the ball that clips the net and drops over.</AppText>
+        <AppText tone="muted">
+          {t('A let cord is the ball that clips the net and drops over.')}
+        </AppText>
       </Panel>
       <Panel tight>
         <LegalRows />
       </Panel>
-      <Panel title="Made with">
+      <Panel title={t('Made with')}>
         <AppText tone="muted">
-          Cities from GeoNames (CC BY 4.0). The Manrope typeface (SIL Open Font License). Material
-          Design Icons and MediaPipe’s pose model (Apache 2.0). Strokes learned from Tennis-MoCap,
-          by Pulgarin-Giraldo and others (CC BY-SA 3.0).
+          {t(
+            'Cities from GeoNames (CC BY 4.0). The Manrope typeface (SIL Open Font License). Material Design Icons and MediaPipe’s pose model (Apache 2.0). Strokes learned from Tennis-MoCap, by Pulgarin-Giraldo and others (CC BY-SA 3.0).',
+          )}
         </AppText>
       </Panel>
     </PageFrame>

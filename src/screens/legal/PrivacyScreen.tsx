@@ -1,4 +1,5 @@
 /** What is stored, who sees it, and how to take it away. It must change whenever those do. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import Article from '@/components/legal/Article';
 
@@ -37,5 +38,5 @@ const PARTS = {
 };
 
 export default function PrivacyScreen(): ReactNode {
-  return <Article title="Privacy" parts={PARTS} />;
+  return <Article title={t('Privacy')} parts={PARTS} />;
 }

@@ -1,4 +1,5 @@
 /** The rules that an account accepts at sign-up. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import Article from '@/components/legal/Article';
 
@@ -28,5 +29,5 @@ const PARTS = {
 };
 
 export default function TermsScreen(): ReactNode {
-  return <Article title="Terms" parts={PARTS} />;
+  return <Article title={t('Terms')} parts={PARTS} />;
 }

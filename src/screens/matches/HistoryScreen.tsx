@@ -1,5 +1,6 @@
 /** A player's matches, with their record and points above them. */
 import { historyApi } from '@core/api/matchHistory';
+import { t } from '@core/language';
 import { winPercent } from '@core/matches';
 import trayArrowDown from '@iconify-icons/mdi/tray-arrow-down';
 import tennis from '@iconify-icons/mdi/tennis';
@@ -24,11 +25,11 @@ export default function HistoryScreen({ route, navigation }: ScreenProps<'Histor
 
   return (
     <ListFrame
-      title="History"
+      title={t('History')}
       actions={
         <IconAction
           icon={trayArrowDown}
-          label="Export as CSV"
+          label={t('Export as CSV')}
           onPress={exporting.run}
           disabled={exporting.isBusy || !matches.items?.length}
         />
@@ -45,10 +46,10 @@ export default function HistoryScreen({ route, navigation }: ScreenProps<'Histor
           {record && record.played > 0 && (
             <StatTiles
               stats={[
-                { value: record.played, label: record.played === 1 ? 'Match' : 'Matches' },
-                { value: `${winPercent(record)}%`, label: 'Won' },
-                { value: formatStreak(record.streak), label: 'Streak' },
-                { value: formatStreak(record.bestStreak), label: 'Best' },
+                { value: record.played, label: record.played === 1 ? t('Match') : t('Matches') },
+                { value: `${winPercent(record)}%`, label: t('Won') },
+                { value: formatStreak(record.streak), label: t('Streak') },
+                { value: formatStreak(record.bestStreak), label: t('Best') },
               ]}
             />
           )}
@@ -59,14 +60,14 @@ export default function HistoryScreen({ route, navigation }: ScreenProps<'Histor
         sport || opponentId
           ? {
               icon: tennis,
-              title: 'No matches like that yet',
-              action: { label: 'Show all matches', kind: 'tonal', onPress: showAll },
+              title: t('No matches like that yet'),
+              action: { label: t('Show all matches'), kind: 'tonal', onPress: showAll },
             }
           : {
               icon: tennis,
-              title: 'No matches yet – log your first',
-              message: 'Your wins, streaks and points will show here.',
-              action: { label: 'Log a match', onPress: () => navigation.navigate('LogMatch') },
+              title: t('No matches yet – log your first'),
+              message: t('Your wins, streaks and points will show here.'),
+              action: { label: t('Log a match'), onPress: () => navigation.navigate('LogMatch') },
             }
       }
     />

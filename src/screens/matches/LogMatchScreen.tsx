@@ -1,6 +1,7 @@
 /** Logs a match, starting from whatever its link already knows. */
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
+import { t } from '@core/language';
 import { EMPTY_SCORE_DRAFT } from '@core/scoring';
 import { dayIn } from '@core/time';
 import { randomUUID } from 'expo-crypto';
@@ -29,7 +30,7 @@ export default function LogMatchScreen({ route }: ScreenProps<'LogMatch'>): Reac
     named?.people.find((person) => person.id === id) ?? null;
   return (
     <MatchComposer
-      title="Log match"
+      title={t('Log match')}
       initial={{
         ...blankDraft(link.sport ?? sports[0], link.day ?? dayIn(city.timeZone, new Date())),
         discipline: link.discipline ?? disciplineIn(link),

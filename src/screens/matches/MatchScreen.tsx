@@ -1,5 +1,6 @@
 /** One match: its score, what it waits for or what it earned, and the player's own note. */
 import { matchesApi } from '@core/api/matches';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import MatchHealth from '@/components/club/MatchHealth';
 import { Callout, DetailFrame, ReportAction } from '@/components/common';
@@ -18,12 +19,12 @@ export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode 
   useLinkSeen(`/matches/${params.id}`);
   return (
     <DetailFrame
-      title="Match"
+      title={t('Match')}
       source={useServerData(matchesApi.get, { params })}
       actions={({ status }) =>
         status !== 'saved' && (
           <ReportAction
-            title="Report this match"
+            title={t('Report this match')}
             send={(body) => call(matchesApi.report, { params, body })}
           />
         )

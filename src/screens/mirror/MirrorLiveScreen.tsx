@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import camera from '@iconify-icons/mdi/camera-outline';
 import { useEffect, useState, type ReactNode } from 'react';
 import { PageFrame, StatusMessage } from '@/components/common';
@@ -15,12 +16,12 @@ export default function MirrorLiveScreen({ navigation }: ScreenProps<'MirrorLive
 
   if (running) return <LiveSession key={running.id} session={running} onEnded={setEndedId} />;
   return (
-    <PageFrame title="Court mirror">
+    <PageFrame title={t('Court mirror')}>
       {!endedId && (
         <StatusMessage
           icon={camera}
-          title="No session is running"
-          action={{ label: 'New session', onPress: () => navigation.replace('MirrorSetup') }}
+          title={t('No session is running')}
+          action={{ label: t('New session'), onPress: () => navigation.replace('MirrorSetup') }}
         />
       )}
     </PageFrame>

@@ -1,4 +1,5 @@
 /** Past sessions, and the way into a new one. */
+import { t } from '@core/language';
 import camera from '@iconify-icons/mdi/camera-outline';
 import type { ReactNode } from 'react';
 import { Action, ListFrame, type ActionProps } from '@/components/common';
@@ -13,7 +14,7 @@ export default function MirrorScreen({ navigation }: ScreenProps<'Mirror'>): Rea
   const start: ActionProps = {
     kind: 'ball',
     icon: camera,
-    label: 'New session',
+    label: t('New session'),
     onPress: () => navigation.navigate('MirrorSetup'),
   };
 
@@ -24,7 +25,7 @@ export default function MirrorScreen({ navigation }: ScreenProps<'Mirror'>): Rea
 
   return (
     <ListFrame
-      title="Court mirror"
+      title={t('Court mirror')}
       source={sessions}
       keyOf={({ id }) => id}
       renderItem={(line) => (
@@ -32,9 +33,10 @@ export default function MirrorScreen({ navigation }: ScreenProps<'Mirror'>): Rea
       )}
       empty={{
         icon: camera,
-        title: 'No sessions yet – play your first',
-        message:
+        title: t('No sessions yet – play your first'),
+        message: t(
           'Prop your phone behind the baseline, and it counts your forehands, backhands, serves and volleys.',
+        ),
         action: start,
       }}
       footer={sessions.items?.length !== 0 && <Action {...start} />}

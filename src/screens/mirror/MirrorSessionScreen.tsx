@@ -1,5 +1,6 @@
 /** A session's summary, from the outbox until the server has it. */
 import { mirrorApi } from '@core/api/mirror';
+import { t } from '@core/language';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import trash from '@iconify-icons/mdi/trash-can-outline';
 import type { ReactNode } from 'react';
@@ -23,7 +24,11 @@ export default function MirrorSessionScreen({
 
   async function remove(): Promise<void> {
     if (
-      !(await ask({ title: 'Delete this session?', confirmLabel: 'Delete', isDestructive: true }))
+      !(await ask({
+        title: t('Delete this session?'),
+        confirmLabel: t('Delete'),
+        isDestructive: true,
+      }))
     )
       return;
     if (!unsent) return removal.run({ params });
@@ -33,25 +38,25 @@ export default function MirrorSessionScreen({
 
   return (
     <DetailFrame
-      title="Session summary"
+      title={t('Session summary')}
       source={unsent ? { data: unsent.payload, error: null, refetch: saved.refetch } : saved}
       actions={() => (
         <IconAction
           icon={trash}
-          label="Delete session"
+          label={t('Delete session')}
           onPress={remove}
           disabled={removal.isBusy}
         />
       )}
       footer={() =>
-        unsent?.refusal && <Action label="Send again" onPress={() => sendAgain(unsent)} />
+        unsent?.refusal && <Action label={t('Send again')} onPress={() => sendAgain(unsent)} />
       }
     >
       {(session) => (
         <>
           <Callout tone="error" text={unsent?.refusal} />
           {unsent?.refusal === null && (
-            <Callout icon={cloudUpload} text="Kept on this device until it can be uploaded." />
+            <Callout icon={cloudUpload} text={t('Kept on this device until it can be uploaded.')} />
           )}
           <SessionSummary session={session} />
         </>

@@ -1,4 +1,5 @@
 /** Before a session: permissions, where the phone goes, and which hand plays. */
+import { t } from '@core/language';
 import cameraOff from '@iconify-icons/mdi/camera-off-outline';
 import microphoneOff from '@iconify-icons/mdi/microphone-off';
 import play from '@iconify-icons/mdi/play';
@@ -35,41 +36,49 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
 
   const isRefused = camera?.status === 'denied';
   const footer = camera?.granted ? (
-    <Action kind="ball" icon={play} label="Start session" disabled={hasStarted} onPress={start} />
+    <Action
+      kind="ball"
+      icon={play}
+      label={t('Start session')}
+      disabled={hasStarted}
+      onPress={start}
+    />
   ) : (
     <Action
-      label={isRefused ? 'Try again' : 'Allow camera and mic'}
+      label={isRefused ? t('Try again') : t('Allow camera and mic')}
       onPress={request.run}
       isBusy={request.isBusy}
     />
   );
 
   return (
-    <PageFrame title="Set up the mirror" footer={footer}>
+    <PageFrame title={t('Set up the mirror')} footer={footer}>
       {isRefused && (
         <RefusalNote
           icon={cameraOff}
           tone="error"
-          consequence="The mirror can’t see your strokes without the camera."
+          consequence={t('The mirror can’t see your strokes without the camera.')}
         />
       )}
       {camera?.granted && (
         <>
           <ChipChoices
-            label="I play with my"
+            label={t('I play with my')}
             options={HANDS}
             value={hand}
             onChange={(chosen) => useMirror.setState({ hand: chosen })}
           />
           {!hasStarted && <FramingPreview />}
           {microphone?.status === 'undetermined' && (
-            <Action kind="tonal" label="Also listen for the ball" onPress={request.run} />
+            <Action kind="tonal" label={t('Also listen for the ball')} onPress={request.run} />
           )}
           {microphone?.status === 'denied' && (
             <RefusalNote
               icon={microphoneOff}
               tone="plain"
-              consequence="Without the microphone the camera counts alone, and may miss a soft stroke."
+              consequence={t(
+                'Without the microphone the camera counts alone, and may miss a soft stroke.',
+              )}
             />
           )}
         </>

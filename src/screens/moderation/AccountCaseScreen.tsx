@@ -1,5 +1,6 @@
 /** An account as an operator sees it, with its reports and what was done about them. */
 import { accountModerationApi, type AccountCase } from '@core/api/moderationAccounts';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import {
@@ -32,15 +33,17 @@ function Identity({ account }: { account: AccountCase }): ReactNode {
       <ItemRow person={{ name, photoId: null }} title={name} detail={account.address} />
       {account.hasPhoto && (
         <CasePhoto
-          label="Profile photo"
+          label={t('Profile photo')}
           source={imageSource(accountModerationApi.photo, { params: { id } })}
         />
       )}
-      <AppText tone="muted">{dotted(`Born ${formatDay(account.birthDate)}`, account.cityName)}</AppText>
+      <AppText tone="muted">
+        {dotted(`Born ${formatDay(account.birthDate)}`, account.cityName)}
+      </AppText>
       <Row wrap>
         <StandingTag standing={account.standing} />
-        {account.pool === 'youth' && <Tag tone="ball" label="Youth" />}
-        {account.isOperator && <Tag label="Operator" />}
+        {account.pool === 'youth' && <Tag tone="ball" label={t('Youth')} />}
+        {account.isOperator && <Tag label={t('Operator')} />}
         {childCount > 0 && (
           <Tag label={`Guardian of ${counted(childCount, 'child', 'children')}`} />
         )}
@@ -49,7 +52,7 @@ function Identity({ account }: { account: AccountCase }): ReactNode {
         tone="caution"
         text={disputedAge && `The app store gave the age as ${formatAgeRange(disputedAge)}.`}
       />
-      {account.guardian && <PartyRow party={account.guardian} detail="Guardian" />}
+      {account.guardian && <PartyRow party={account.guardian} detail={t('Guardian')} />}
     </Panel>
   );
 }
@@ -58,21 +61,24 @@ export default function AccountCaseScreen({
   route: { params },
 }: ScreenProps<'AccountCase'>): ReactNode {
   return (
-    <DetailFrame title="Account" source={useServerData(accountModerationApi.account, { params })}>
+    <DetailFrame
+      title={t('Account')}
+      source={useServerData(accountModerationApi.account, { params })}
+    >
       {(account) => (
         <>
           <Identity account={account} />
           {account.appeal && (
-            <Panel title="Their message">
+            <Panel title={t('Their message')}>
               <AppealReply appeal={account.appeal} />
             </Panel>
           )}
           <AccountDecisions account={account} />
-          {account.reports.length > 0 && <Heading>Reports against them</Heading>}
+          {account.reports.length > 0 && <Heading>{t('Reports against them')}</Heading>}
           {account.reports.map((report) => (
             <ReportTile key={report.id} report={report} />
           ))}
-          {account.actions.length > 0 && <Heading>What was done</Heading>}
+          {account.actions.length > 0 && <Heading>{t('What was done')}</Heading>}
           {account.actions.map((action) => (
             <LogEntry key={action.id} action={action} />
           ))}

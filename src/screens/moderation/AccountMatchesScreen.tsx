@@ -1,5 +1,6 @@
 /** An account's matches, any of which an operator can void. */
 import { accountModerationApi } from '@core/api/moderationAccounts';
+import { t } from '@core/language';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactNode } from 'react';
 import { ListFrame, AppText } from '@/components/common';
@@ -16,8 +17,8 @@ export default function AccountMatchesScreen({
   const { removal, effect } = SUBJECT_WORDING.match;
   return (
     <ListFrame
-      title="Their matches"
-      header={<AppText tone="muted">Tap a match to void it.</AppText>}
+      title={t('Their matches')}
+      header={<AppText tone="muted">{t('Tap a match to void it.')}</AppText>}
       source={useServerList(accountModerationApi.matches, { params, query: {} })}
       keyOf={({ id }) => id}
       renderItem={(match) => (
@@ -37,7 +38,7 @@ export default function AccountMatchesScreen({
           <MatchTile match={match} />
         </Decision>
       )}
-      empty={{ icon: tennisBall, title: 'This account has no matches' }}
+      empty={{ icon: tennisBall, title: t('This account has no matches') }}
     />
   );
 }

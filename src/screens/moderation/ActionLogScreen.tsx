@@ -1,5 +1,6 @@
 /** Everything that operators did, newest first. */
 import { moderationApi } from '@core/api/moderation';
+import { t } from '@core/language';
 import history from '@iconify-icons/mdi/history';
 import type { ReactNode } from 'react';
 import { ListFrame } from '@/components/common';
@@ -9,11 +10,11 @@ import { useServerList } from '@/hooks';
 export default function ActionLogScreen(): ReactNode {
   return (
     <ListFrame
-      title="Action log"
+      title={t('Action log')}
       source={useServerList(moderationApi.log, { query: {} })}
       keyOf={({ id }) => String(id)}
       renderItem={(action) => <LogEntry action={action} />}
-      empty={{ icon: history, title: 'Nothing has been done yet' }}
+      empty={{ icon: history, title: t('Nothing has been done yet') }}
     />
   );
 }

@@ -1,5 +1,6 @@
 /** Users' messages that wait for an answer, oldest first. */
 import { moderationApi } from '@core/api/moderation';
+import { t } from '@core/language';
 import checkAll from '@iconify-icons/mdi/check-all';
 import type { ReactNode } from 'react';
 import { ListFrame, Panel } from '@/components/common';
@@ -13,7 +14,7 @@ export default function AppealsScreen({ navigation }: ScreenProps<'Appeals'>): R
   const { timeZone } = useAccount().city;
   return (
     <ListFrame
-      title="Appeals and requests"
+      title={t('Appeals and requests')}
       source={useServerList(moderationApi.appeals, { query: {} })}
       keyOf={({ id }) => id}
       renderItem={(appeal) => (
@@ -24,10 +25,10 @@ export default function AppealsScreen({ navigation }: ScreenProps<'Appeals'>): R
       )}
       empty={{
         icon: checkAll,
-        title: 'Every message has its answer',
+        title: t('Every message has its answer'),
         action: {
           kind: 'tonal',
-          label: 'Go to reports',
+          label: t('Go to reports'),
           onPress: () => navigation.navigate('ReportQueue'),
         },
       }}

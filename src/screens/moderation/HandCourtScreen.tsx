@@ -1,5 +1,6 @@
 /** Finds a court in any city, and hands it to this account. */
 import { accountModerationApi } from '@core/api/moderationAccounts';
+import { t } from '@core/language';
 import mapMarker from '@iconify-icons/mdi/map-marker-radius';
 import { useState, type ReactNode } from 'react';
 import { ItemRow, ListFrame, Panel, SearchField } from '@/components/common';
@@ -14,18 +15,19 @@ export default function HandCourtScreen({
 }: ScreenProps<'HandCourt'>): ReactNode {
   const [typed, setTyped] = useState('');
   const query = { name: useDebounced(typed) };
-  const heir = useServerData(accountModerationApi.account, { params }).data?.name ?? 'This account';
+  const heir =
+    useServerData(accountModerationApi.account, { params }).data?.name ?? t('This account');
   return (
     <ListFrame
-      title="Hand over a court"
-      header={<SearchField label="Court’s name or street" value={typed} onChange={setTyped} />}
+      title={t('Hand over a court')}
+      header={<SearchField label={t('Court’s name or street')} value={typed} onChange={setTyped} />}
       source={useServerList(accountModerationApi.courts, { query }, { keepPrevious: true })}
       keyOf={({ id }) => id}
       renderItem={({ id: subjectId, name, cityName, managerName }) => (
         <Panel>
           <ItemRow title={name} detail={dotted(cityName, `Managed by ${managerName}`)} />
           <Decision
-            label="Hand over"
+            label={t('Hand over')}
             effect={`${heir} becomes the manager of ${name}. The contact, offer and replies of ${managerName} are cleared; the reviews stay.`}
             send={(body) =>
               call(accountModerationApi.handCourt, { params: { ...params, subjectId }, body })
@@ -35,8 +37,8 @@ export default function HandCourtScreen({
       )}
       empty={{
         icon: mapMarker,
-        title: query.name ? 'No court has that name' : 'Type the court’s name',
-        message: 'We look in every city, at hidden courts too.',
+        title: query.name ? t('No court has that name') : t('Type the court’s name'),
+        message: t('We look in every city, at hidden courts too.'),
       }}
     />
   );

@@ -1,6 +1,7 @@
 /** The operator's home: what is waiting, and the way to any account. */
 import { moderationApi } from '@core/api/moderation';
 import { accountModerationApi } from '@core/api/moderationAccounts';
+import { t } from '@core/language';
 import emailOutline from '@iconify-icons/mdi/email-outline';
 import flag from '@iconify-icons/mdi/flag-outline';
 import history from '@iconify-icons/mdi/history';
@@ -17,39 +18,39 @@ export default function OperatorScreen({ navigation }: ScreenProps<'Operator'>):
     navigation.navigate('AccountCase', await call(accountModerationApi.find, { body })),
   );
   return (
-    <DetailFrame title="Operator" source={useServerData(moderationApi.workload, {})}>
+    <DetailFrame title={t('Operator')} source={useServerData(moderationApi.workload, {})}>
       {({ reports, youthReports, appeals }) => (
         <>
           <StatTiles
             stats={[
-              { value: reports, label: 'Open reports' },
-              { value: youthReports, label: 'About youth' },
-              { value: appeals, label: 'To answer' },
+              { value: reports, label: t('Open reports') },
+              { value: youthReports, label: t('About youth') },
+              { value: appeals, label: t('To answer') },
             ]}
           />
           <Panel tight>
             <ItemRow
               icon={flag}
-              title="Reports"
+              title={t('Reports')}
               onPress={() => navigation.navigate('ReportQueue')}
             />
             <ItemRow
               icon={emailOutline}
-              title="Appeals and requests"
+              title={t('Appeals and requests')}
               onPress={() => navigation.navigate('Appeals')}
             />
             <ItemRow
               icon={history}
-              title="Action log"
+              title={t('Action log')}
               onPress={() => navigation.navigate('ActionLog')}
             />
           </Panel>
-          <Panel title="Find an account">
+          <Panel title={t('Find an account')}>
             <AddressField
               control={lookUp.control}
-              hint="To correct a birth date, void a match or hand over a court."
+              hint={t('To correct a birth date, void a match or hand over a court.')}
             />
-            <SubmitAction form={lookUp} kind="tonal" label="Open account" />
+            <SubmitAction form={lookUp} kind="tonal" label={t('Open account')} />
           </Panel>
           <Panel tight>
             <ClubOperatorMenu />

@@ -1,5 +1,6 @@
 /** One report, what surrounds it, and what can be done about it. */
 import { moderationApi, type ReportCase } from '@core/api/moderation';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { Column, DetailFrame, Panel, AppText } from '@/components/common';
@@ -25,8 +26,8 @@ function decisions({ id, subject, isOpen }: ReportCase): ReactNode {
         send={(body) => call(moderationApi.removeContent, { params: { id }, body })}
       />
       <Decision
-        label="Close report"
-        effect="What was reported stays as it is."
+        label={t('Close report')}
+        effect={t('What was reported stays as it is.')}
         send={(body) => call(moderationApi.closeReport, { params: { id }, body })}
       />
     </>
@@ -38,7 +39,7 @@ export default function ReportCaseScreen({
 }: ScreenProps<'ReportCase'>): ReactNode {
   return (
     <DetailFrame
-      title="Report"
+      title={t('Report')}
       source={useServerData(moderationApi.report, { params })}
       footer={decisions}
     >
@@ -69,20 +70,20 @@ export default function ReportCaseScreen({
               />
             )}
             {report.reporter ? (
-              <PartyRow party={report.reporter} detail="Sent the report" />
+              <PartyRow party={report.reporter} detail={t('Sent the report')} />
             ) : (
               <AppText tone="muted">
-                Letcord noticed this by itself. The account’s page lists all of its matches.
+                {t('Letcord noticed this by itself. The account’s page lists all of its matches.')}
               </AppText>
             )}
             {report.details ? <AppText selectable>“{report.details}”</AppText> : null}
           </Panel>
           {report.context.length > 0 && (
-            <Panel title="Context">
+            <Panel title={t('Context')}>
               {report.context.map(({ label, text, isReported }, index) => (
                 <Column key={index}>
                   <AppText variant="labelLarge" tone={isReported ? 'error' : 'muted'}>
-                    {dotted(label, isReported && 'Reported')}
+                    {dotted(label, isReported && t('Reported'))}
                   </AppText>
                   <AppText selectable>{text}</AppText>
                 </Column>

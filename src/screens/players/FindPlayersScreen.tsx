@@ -1,4 +1,5 @@
 /** The Players tab: three ways to find someone to play. */
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
@@ -27,7 +28,7 @@ export default function FindPlayersScreen({
         <>
           <ScoreQuestion />
           <Segments
-            label="Find players by"
+            label={t('Find players by')}
             options={VIEWS}
             value={view}
             onChange={(next) => navigation.setParams({ view: next })}

@@ -3,6 +3,7 @@ import { Refusal } from '@core/api/errors';
 import { person } from '@core/api/fields';
 import { playersApi } from '@core/api/players';
 import { profileApi, type PlayProfile } from '@core/api/profile';
+import { t } from '@core/language';
 import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES, usualDiscipline } from '@core/profile';
 import type { ContestKind } from '@core/ranking';
 import type { ReactNode } from 'react';
@@ -40,7 +41,7 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
 
   return (
     <DetailFrame
-      title="Player"
+      title={t('Player')}
       source={source}
       actions={(player) => isOther && <PlayerSafetyMenu player={player} />}
     >
@@ -72,14 +73,18 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
             playerId={id}
             onLog={() => openLog({ ...contestWith(player), opponents: [person.parse(player)] })}
           />
-          <Panel title="Usually free">
+          <Panel title={t('Usually free')}>
             {player.availability.length > 0 ? (
               <>
                 <WeekGrid slots={player.availability} comparedWith={mine?.availability} />
-                {mine && <AppText tone="muted">A star marks the times when you are free too.</AppText>}
+                {mine && (
+                  <AppText tone="muted">
+                    {t('A star marks the times when you are free too.')}
+                  </AppText>
+                )}
               </>
             ) : (
-              <AppText tone="muted">No times set yet.</AppText>
+              <AppText tone="muted">{t('No times set yet.')}</AppText>
             )}
           </Panel>
         </>

@@ -1,5 +1,6 @@
 /** A new e-mail or phone number, then the code that proves it. */
 import { privacyApi } from '@core/api/privacy';
+import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import AddressField from '@/components/accounts/AddressField';
 import CodeStep from '@/components/accounts/CodeStep';
@@ -28,10 +29,10 @@ export default function ChangeAddressScreen({
     return (
       <CodeStep
         sentTo={`We sent a code to ${sent.body.address}.`}
-        submitLabel="Save address"
+        submitLabel={t('Save address')}
         redeem={async (body) => {
           await call(privacyApi.finishAddressChange, { params: { id: sent.challengeId }, body });
-          toast('Address changed.');
+          toast(t('Address changed.'));
           navigation.goBack();
         }}
         resend={() => start(sent.body)}
@@ -41,7 +42,10 @@ export default function ChangeAddressScreen({
   }
 
   return (
-    <PageFrame title="New address" footer={<SubmitAction form={form} label="Send code" />}>
+    <PageFrame
+      title={t('New address')}
+      footer={<SubmitAction form={form} label={t('Send code')} />}
+    >
       <AddressField control={form.control} hint={`It takes the place of ${email ?? phone}.`} />
       <PasswordField form={form} />
     </PageFrame>

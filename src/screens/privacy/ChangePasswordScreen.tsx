@@ -1,5 +1,6 @@
 /** A new password, given the old one. */
 import { privacyApi } from '@core/api/privacy';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { FormText, PageFrame, SubmitAction } from '@/components/common';
 import PasswordField from '@/components/privacy/PasswordField';
@@ -16,18 +17,23 @@ export default function ChangePasswordScreen({
     { password: '', newPassword: '' },
     async (body) => {
       await call(privacyApi.changePassword, { body });
-      toast('Password changed.');
+      toast(t('Password changed.'));
       navigation.goBack();
     },
   );
   return (
-    <PageFrame title="Change password" footer={<SubmitAction form={form} label="Save password" />}>
+    <PageFrame
+      title={t('Change password')}
+      footer={<SubmitAction form={form} label={t('Save password')} />}
+    >
       <PasswordField form={form} />
       <FormText
         control={form.control}
         name="newPassword"
-        label="New password"
-        hint="At least 8 characters. Your other devices will be signed out, and any calendar address turned off."
+        label={t('New password')}
+        hint={t(
+          'At least 8 characters. Your other devices will be signed out, and any calendar address turned off.',
+        )}
         secureTextEntry
         autoComplete="new-password"
         onSubmitEditing={form.submit}

@@ -1,5 +1,6 @@
 /** Leaving Letcord. Any account can, also one that is blocked. */
 import { privacyApi } from '@core/api/privacy';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { EditFrame, PageFrame } from '@/components/common';
 import DeletionForm from '@/components/privacy/DeletionForm';
@@ -18,7 +19,7 @@ export default function DeleteAccountScreen({
     await call(privacyApi.deleteAccount, { body });
     await forgetSession();
     navigation.popToTop();
-    toast('Your account is deleted.');
+    toast(t('Your account is deleted.'));
   }
 
   return (

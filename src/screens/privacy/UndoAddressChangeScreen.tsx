@@ -1,8 +1,16 @@
 /** Opened by the link that the old address was sent: takes the account back, under a new password. */
 import { privacyApi } from '@core/api/privacy';
+import { t } from '@core/language';
 import linkOff from '@iconify-icons/mdi/link-off';
 import type { ReactNode } from 'react';
-import { Action, FormText, PageFrame, StatusMessage, SubmitAction, AppText } from '@/components/common';
+import {
+  Action,
+  FormText,
+  PageFrame,
+  StatusMessage,
+  SubmitAction,
+  AppText,
+} from '@/components/common';
 import { useServerForm } from '@/hooks';
 import { useFinishSignIn } from '@/hooks/useFinishSignIn';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,7 +28,7 @@ export default function UndoAddressChangeScreen({
   const finishSignIn = useFinishSignIn();
   const form = useServerForm(passwordForm, { newPassword: '' }, async (typed) => {
     await finishSignIn(await call(privacyApi.undoAddressChange, { body: { ...typed, token } }));
-    toast('Your account is back at your address.');
+    toast(t('Your account is back at your address.'));
   });
 
   if (!token) {
@@ -28,29 +36,30 @@ export default function UndoAddressChangeScreen({
       <PageFrame title={TITLE}>
         <StatusMessage
           icon={linkOff}
-          title="This link is incomplete"
-          message="Open the whole link in the message that we sent to your old address."
+          title={t('This link is incomplete')}
+          message={t('Open the whole link in the message that we sent to your old address.')}
         />
       </PageFrame>
     );
   }
 
   return (
-    <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Undo the change" />}>
+    <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Undo the change')} />}>
       <AppText variant="bodyLarge">
-        Your account goes back to the address that got this link, and every other device is signed
-        out. Whoever moved it knew your password, so choose a new one.
+        {t(
+          'Your account goes back to the address that got this link, and every other device is signed out. Whoever moved it knew your password, so choose a new one.',
+        )}
       </AppText>
       <FormText
         control={form.control}
         name="newPassword"
-        label="New password"
-        hint="At least 8 characters."
+        label={t('New password')}
+        hint={t('At least 8 characters.')}
         secureTextEntry
         autoComplete="new-password"
         onSubmitEditing={form.submit}
       />
-      <Action kind="quiet" label="Contact us" onPress={() => navigation.navigate('Contact')} />
+      <Action kind="quiet" label={t('Contact us')} onPress={() => navigation.navigate('Contact')} />
     </PageFrame>
   );
 }

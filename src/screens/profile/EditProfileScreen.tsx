@@ -1,6 +1,7 @@
 /** Everything about me that others see, and the way to delete the account. */
 import type { City } from '@core/api/cities';
 import { profileApi, type OwnProfile } from '@core/api/profile';
+import { t } from '@core/language';
 import { SPORT_NAMES, STARTING_LEVEL } from '@core/profile';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -35,7 +36,7 @@ function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
   const account = useAccount();
   const [city = account.city, setCity] = useState<City>();
   const { form, value, change } = useProfileForm(profile, () => {
-    toast('Profile saved.');
+    toast(t('Profile saved.'));
     navigation.goBack();
   });
   useLeaveGuard(form.formState.isDirty && !form.isBusy);
@@ -46,22 +47,22 @@ function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
   }
 
   return (
-    <PageFrame title={TITLE} footer={<SubmitAction form={{ ...form, submit }} label="Save" />}>
+    <PageFrame title={TITLE} footer={<SubmitAction form={{ ...form, submit }} label={t('Save')} />}>
       <PhotoEditor />
-      <FormText control={form.control} name="name" label="Full name" autoCapitalize="words" />
+      <FormText control={form.control} name="name" label={t('Full name')} autoCapitalize="words" />
       <CityField
         value={city}
-        hint="Your points move with you."
+        hint={t('Your points move with you.')}
         onChange={(picked) => {
           setCity(picked);
           change({ cityId: picked.id });
         }}
       />
       {value.levels.length > 0 && (
-        <FormText control={form.control} name="about" label="About you" multiline />
+        <FormText control={form.control} name="about" label={t('About you')} multiline />
       )}
       <ChipChoices
-        label="Sports"
+        label={t('Sports')}
         options={optionsFrom(SPORT_NAMES)}
         value={value.levels.map(({ sport }) => sport)}
         error={form.formState.errors.levels?.message}
@@ -82,7 +83,7 @@ function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
       <PlayFields value={value} onChange={change} />
       <Action
         kind="danger"
-        label="Delete account"
+        label={t('Delete account')}
         onPress={() => navigation.navigate('DeleteAccount')}
       />
     </PageFrame>

@@ -1,5 +1,6 @@
 /** One short step after sign-up, so that the radar has something to match on. */
 import { profileApi, type OwnProfile } from '@core/api/profile';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { EditFrame, PageFrame, SubmitAction, AppText } from '@/components/common';
 import PhotoEditor from '@/components/profile/PhotoEditor';
@@ -12,9 +13,9 @@ const TITLE = 'How do you play?';
 function FirstRunForm({ profile }: { profile: OwnProfile }): ReactNode {
   const { form, value, change } = useProfileForm(profile);
   return (
-    <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Start playing" />}>
+    <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Start playing')} />}>
       <AppText tone="muted">
-        This is how we find partners who suit you. You can change all of it later.
+        {t('This is how we find partners who suit you. You can change all of it later.')}
       </AppText>
       <PhotoEditor />
       <PlayFields value={value} onChange={change} />

@@ -1,4 +1,5 @@
 /** The Profile tab: who I am, and the way into everything that is mine. */
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import cog from '@iconify-icons/mdi/cog-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
@@ -31,7 +32,7 @@ export default function ProfileScreen(): ReactNode {
         <Action
           kind="tonal"
           icon={pencil}
-          label="Edit profile"
+          label={t('Edit profile')}
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Panel>
@@ -50,7 +51,7 @@ export default function ProfileScreen(): ReactNode {
         <CourtsMenu />
         <TournamentsMenu />
         <OversightMenu />
-        <ItemRow icon={cog} title="Settings" onPress={() => navigation.navigate('Settings')} />
+        <ItemRow icon={cog} title={t('Settings')} onPress={() => navigation.navigate('Settings')} />
       </Panel>
       <SignOutAction />
     </PageFrame>

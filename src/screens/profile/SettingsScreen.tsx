@@ -1,5 +1,6 @@
 /** Appearance, privacy and the account itself. */
 import { profileApi, type Preferences } from '@core/api/profile';
+import { t } from '@core/language';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -42,10 +43,10 @@ export default function SettingsScreen(): ReactNode {
   const preferences = useServerData(profileApi.preferences, {});
   const update = useAction(profileApi.updatePreferences);
   return (
-    <PageFrame title="Settings">
-      <Panel title="Appearance">
+    <PageFrame title={t('Settings')}>
+      <Panel title={t('Appearance')}>
         <Segments
-          label="Appearance"
+          label={t('Appearance')}
           options={APPEARANCES}
           value={appearance}
           onChange={(picked) => useSettings.setState({ appearance: picked })}
@@ -66,7 +67,7 @@ export default function SettingsScreen(): ReactNode {
         )}
         <ItemRow
           icon={accountCancel}
-          title="Blocked players"
+          title={t('Blocked players')}
           onPress={() => navigation.navigate('BlockedPlayers')}
         />
       </Panel>

@@ -1,6 +1,7 @@
 /** The Ranking tab. It opens on the player's own stretch of the list. */
 import { BAND_NAMES, type AgeBand } from '@core/age';
 import { rankingApi } from '@core/api/ranking';
+import { t } from '@core/language';
 import { contestName, NEAR_THE_TOP, RANK_CLASSES, type RankClass } from '@core/ranking';
 import arrowUp from '@iconify-icons/mdi/arrow-collapse-up';
 import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
@@ -102,12 +103,17 @@ export default function RankingScreen({
             />
           )}
           {pool === 'youth' && (
-            <Segments label="Age group" options={YOUTH_BANDS} value={band} onChange={setBand} />
+            <Segments
+              label={t('Age group')}
+              options={YOUTH_BANDS}
+              value={band}
+              onChange={setBand}
+            />
           )}
           {pool === 'adult' && !season && (
             <ChipChoices
               inline
-              label="Class"
+              label={t('Class')}
               options={CLASS_OPTIONS}
               value={rankClass}
               onChange={setRankClass}
@@ -117,20 +123,25 @@ export default function RankingScreen({
             <Action
               kind="quiet"
               icon={arrowUp}
-              label="Show the top"
+              label={t('Show the top')}
               onPress={() => setFrom('top')}
             />
           )}
           {firstPage?.mine && !showsMe && (
-            <Action kind="quiet" icon={crosshairs} label="Show my place" onPress={showMyPlace} />
+            <Action
+              kind="quiet"
+              icon={crosshairs}
+              label={t('Show my place')}
+              onPress={showMyPlace}
+            />
           )}
         </>
       }
       empty={{
         icon: podium,
         title: emptyTitle(city.name, rankClass, season),
-        message: 'Every confirmed match earns points.',
-        action: { label: 'Log a match', onPress: () => openLog(contest) },
+        message: t('Every confirmed match earns points.'),
+        action: { label: t('Log a match'), onPress: () => openLog(contest) },
       }}
     />
   );

@@ -1,4 +1,5 @@
 /** In place of a screen that doesn't exist, or isn't for this user. */
+import { t } from '@core/language';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
@@ -14,9 +15,9 @@ export default function ClosedScreen({ reason, needsSport }: Props): ReactNode {
   const navigation = useNavigation();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const action = needsSport
-    ? { label: 'Choose a sport', onPress: () => navigation.navigate('EditProfile') }
+    ? { label: t('Choose a sport'), onPress: () => navigation.navigate('EditProfile') }
     : {
-        label: 'Back to Home',
+        label: t('Back to Home'),
         onPress: () => navigation.navigate('Home', undefined, { pop: true }),
       };
   return (

@@ -1,6 +1,7 @@
 /** Says what the draw will be, and makes it. */
 import { drawsApi } from '@core/api/tournamentDraws';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { counted } from '@core/text';
 import { describeDraw, FEWEST_ENTRANTS } from '@core/tournament';
@@ -67,7 +68,7 @@ function DrawMaker({
       footer={({ entryIds }) =>
         entryIds.length >= FEWEST_ENTRANTS && (
           <Action
-            label={event.draw ? 'Replace the draw' : 'Make the draw'}
+            label={event.draw ? t('Replace the draw') : t('Make the draw')}
             isBusy={make.isBusy}
             onPress={() => make.run({ params })}
           />
@@ -79,7 +80,10 @@ function DrawMaker({
           <StatusMessage
             icon={accountGroup}
             title={`A draw needs ${FEWEST_ENTRANTS} confirmed entrants`}
-            action={{ label: 'Add entrants', onPress: () => navigation.popTo('Entrants', params) }}
+            action={{
+              label: t('Add entrants'),
+              onPress: () => navigation.popTo('Entrants', params),
+            }}
           />
         ) : (
           <>
@@ -99,13 +103,13 @@ function DrawMaker({
             <Panel tight>
               <ItemRow
                 icon={tune}
-                title="Change the format"
+                title={t('Change the format')}
                 detail={formatRules(event)}
                 onPress={() => navigation.navigate('EditTournament', params)}
               />
             </Panel>
             {event.seeding === 'lot' ? (
-              <Callout text="Who meets whom is drawn by lot when you make the draw." />
+              <Callout text={t('Who meets whom is drawn by lot when you make the draw.')} />
             ) : (
               <DrawPreview event={event} entryIds={entryIds} />
             )}

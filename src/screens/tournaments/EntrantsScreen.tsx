@@ -1,4 +1,5 @@
 /** An event's entrants. The organiser answers, adds, seeds and withdraws them here. */
+import { t } from '@core/language';
 import { FEWEST_ENTRANTS } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import { sortBy } from 'es-toolkit/array';
@@ -30,7 +31,7 @@ export default function EntrantsScreen({
   return (
     <>
       <ListFrame
-        title="Entrants"
+        title={t('Entrants')}
         source={{ items, error, refetch }}
         keyOf={({ id }) => id}
         renderItem={(entry) => (
@@ -40,12 +41,12 @@ export default function EntrantsScreen({
         )}
         empty={{
           icon: accountGroup,
-          title: 'No entrants yet',
+          title: t('No entrants yet'),
           ...(isAdding
-            ? { message: 'Players with an account are asked to agree. Guests only need a name.' }
+            ? { message: t('Players with an account are asked to agree. Guests only need a name.') }
             : {
                 action: {
-                  label: 'See how to enter',
+                  label: t('See how to enter'),
                   onPress: () => navigation.popTo('Tournament', params),
                 },
               }),
@@ -61,7 +62,10 @@ export default function EntrantsScreen({
         footer={
           isAdding &&
           event.entrantCount >= FEWEST_ENTRANTS && (
-            <Action label="Preview the draw" onPress={() => navigation.navigate('Draw', params)} />
+            <Action
+              label={t('Preview the draw')}
+              onPress={() => navigation.navigate('Draw', params)}
+            />
           )
         }
       />

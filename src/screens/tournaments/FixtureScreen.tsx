@@ -1,5 +1,6 @@
 /** One match of an event: its result to enter or to read, and its court and time. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { involves, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import type { ReactNode } from 'react';
@@ -36,12 +37,12 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
 
   if (!event || !fixture) {
     return (
-      <DetailFrame title="Match" source={source}>
+      <DetailFrame title={t('Match')} source={source}>
         {() => (
           <StatusMessage
             icon={scoreboard}
-            title="This match isn’t in the draw"
-            action={{ label: 'See the event', onPress: toEvent }}
+            title={t('This match isn’t in the draw')}
+            action={{ label: t('See the event'), onPress: toEvent }}
           />
         )}
       </DetailFrame>
@@ -54,7 +55,7 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
     const enter = (
       <Action
         kind="outline"
-        label="Enter the result"
+        label={t('Enter the result')}
         onPress={() => navigation.push('Fixture', { id, no, enter: '1' })}
       />
     );

@@ -1,6 +1,7 @@
 /** Adds guests from a pasted list or a file, after a preview that points at doubtful lines. */
 import { entriesApi, type ListFile } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import { playersIn, readEntrants, reviewList, type SheetLayout } from '@core/tournament';
 import fileOutline from '@iconify-icons/mdi/file-delimited-outline';
@@ -95,7 +96,7 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
       <TextField
         multiline
         numberOfLines={7}
-        label="Names"
+        label={t('Names')}
         hint={`Type them, or paste from a chat or a sheet. Put one ${event.discipline === 'doubles' ? 'pair on each line, as A / B' : 'name on each line'}.`}
         autoCapitalize="words"
         autoCorrect={false}
@@ -105,13 +106,13 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
       <Action
         kind="tonal"
         icon={fileOutline}
-        label="Pick an Excel or CSV file"
+        label={t('Pick an Excel or CSV file')}
         isBusy={pickFile.isBusy}
         onPress={pickFile.run}
       />
       {sheets.length > 1 && (
         <ChipChoices
-          label="Sheet"
+          label={t('Sheet')}
           options={sheets.map(({ name }, at) => ({ value: at, label: name }))}
           value={sheets.findIndex((sheet) => sheet.text === text)}
           onChange={(at) => setText(sheets[at].text)}
@@ -133,10 +134,10 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
         <Callout tone="caution" text={`${leftOut.length} lines are left out in all.`} />
       )}
       {event.seeding !== 'hand' && entrants.some(({ seed }) => seed) && (
-        <Callout text="This list has seeds, so the event will be seeded by hand." />
+        <Callout text={t('This list has seeds, so the event will be seeded by hand.')} />
       )}
       {lines.length > 0 && (
-        <Panel title="Added as guests">
+        <Panel title={t('Added as guests')}>
           <Column>
             {lines.map(({ key, ...line }) => (
               <ListedLine key={key} {...line} onToggle={() => setToggled(xor(toggled, [key]))} />

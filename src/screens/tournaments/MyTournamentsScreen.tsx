@@ -1,5 +1,6 @@
 /** Every event that I organise, or that I or my children are entered in. */
 import { tournamentsApi } from '@core/api/tournaments';
+import { t } from '@core/language';
 import { STATUS_NAMES } from '@core/tournament';
 import tournament from '@iconify-icons/mdi/tournament';
 import type { ReactNode } from 'react';
@@ -22,15 +23,15 @@ export default function MyTournamentsScreen({
 }: ScreenProps<'MyTournaments'>): ReactNode {
   return (
     <ListFrame
-      title="My events"
+      title={t('My events')}
       source={useServerList(tournamentsApi.mine, { query: {} })}
       keyOf={({ id }) => id}
       empty={{
         icon: tournament,
-        title: 'No events yet',
-        message: 'Those that you enter or organise are kept here.',
+        title: t('No events yet'),
+        message: t('Those that you enter or organise are kept here.'),
         action: {
-          label: 'See open events',
+          label: t('See open events'),
           onPress: () => navigation.popTo('Home', { screen: 'Tournaments' }),
         },
       }}
@@ -40,10 +41,10 @@ export default function MyTournamentsScreen({
             tone={event.status === 'finished' ? 'mint' : 'ball'}
             label={dotted(
               STATUS_NAMES[event.status],
-              event.isOrganiser && 'Organiser',
+              event.isOrganiser && t('Organiser'),
               event.entryState
                 ? ENTRY_NAMES[event.entryState]
-                : !event.isOrganiser && 'Not in the draw',
+                : !event.isOrganiser && t('Not in the draw'),
             )}
           />
         </TournamentTile>

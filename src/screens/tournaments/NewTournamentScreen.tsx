@@ -1,5 +1,6 @@
 /** Starts an event, as a draft. */
 import { tournamentsApi } from '@core/api/tournaments';
+import { t } from '@core/language';
 import { SPORTS } from '@core/profile';
 import { LARGEST_GROUP } from '@core/tournament';
 import { blankEvent } from '@core/tournament/blankEvent';
@@ -19,7 +20,7 @@ export default function NewTournamentScreen({
   const sport = SPORTS.find((known) => known === route.params?.sport) ?? sports[0];
   return (
     <EventBuilder
-      title="New event"
+      title={t('New event')}
       initial={{
         ...blankEvent(sport),
         ...(route.params?.format === 'league' && LEAGUE),

@@ -1,4 +1,5 @@
 /** One event: its details until the draw, and then its matches, tables and bracket. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { DetailFrame } from '@/components/common';
 import EventDetails from '@/components/tournaments/details/EventDetails';
@@ -17,7 +18,7 @@ export default function TournamentScreen({
   const source = useTournament(route.params.id);
   return (
     <DetailFrame
-      title={source.data?.name ?? 'Event'}
+      title={source.data?.name ?? t('Event')}
       source={source}
       actions={(event) => <EventMenu event={event} />}
       footer={(event) => hasNextStep(event, account) && <NextStep event={event} />}

@@ -1,5 +1,6 @@
 /** The Tournaments tab: what is mine, then the city's events. */
 import { tournamentsApi, type TournamentSearch } from '@core/api/tournaments';
+import { t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import { STATUS_NAMES } from '@core/tournament';
 import tournament from '@iconify-icons/mdi/tournament';
@@ -35,9 +36,9 @@ export default function TournamentsScreen(): ReactNode {
 
   const fillAction: ActionProps =
     pool === 'adult'
-      ? { label: 'Organise one', onPress: organise }
+      ? { label: t('Organise one'), onPress: organise }
       : {
-          label: 'Find someone to play',
+          label: t('Find someone to play'),
           onPress: () => navigation.navigate('Home', { screen: 'Players' }),
         };
 
@@ -49,15 +50,16 @@ export default function TournamentsScreen(): ReactNode {
       empty={{
         icon: tournament,
         title: `No ${status} events ${kind === 'all' ? `in ${city.name}` : 'of this kind'}`,
-        action: kind === 'all' ? fillAction : { label: 'Show all', onPress: () => setKind('all') },
+        action:
+          kind === 'all' ? fillAction : { label: t('Show all'), onPress: () => setKind('all') },
       }}
       header={
         <>
           <MyEventsSummary events={mine?.items ?? []} onOrganise={organise} />
-          <Segments label="Events" options={STATUSES} value={status} onChange={setStatus} />
+          <Segments label={t('Events')} options={STATUSES} value={status} onChange={setStatus} />
           <ChipChoices
             inline
-            label="Kind"
+            label={t('Kind')}
             options={KINDS.filter(({ value }) => value !== 'youth' || mine?.isGuardian)}
             value={kind}
             onChange={setKind}

@@ -1,5 +1,6 @@
 /** All that an account sees while it isn't in good standing. It can always appeal or leave. */
 import { appealsApi } from '@core/api/appeals';
+import { t } from '@core/language';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import SignOutAction from '@/components/accounts/SignOutAction';
@@ -26,7 +27,7 @@ function BlockNotice({ reason }: Props): ReactNode {
         title={reason}
         message={standing === 'age_mismatch' ? AGE_ADVICE : suspendedFor}
       />
-      <AppealPanel title="Appeal" hint="Say why you think this is a mistake." />
+      <AppealPanel title={t('Appeal')} hint={t('Say why you think this is a mistake.')} />
     </>
   );
 }
@@ -34,7 +35,7 @@ function BlockNotice({ reason }: Props): ReactNode {
 export default function AccountOnHoldScreen({ reason }: Props): ReactNode {
   const { standing, guardianEmail } = useAccount();
   return (
-    <PageFrame title="Your account">
+    <PageFrame title={t('Your account')}>
       {standing === 'awaiting_guardian' ? (
         <GuardianWait key={guardianEmail} />
       ) : (

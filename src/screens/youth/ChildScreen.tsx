@@ -2,6 +2,7 @@
 import { childActivityApi } from '@core/api/childActivity';
 import type { InputOf } from '@core/api/endpoint';
 import { guardianApi, type Child } from '@core/api/guardians';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import accountMultiple from '@iconify-icons/mdi/account-multiple-outline';
 import accountRemove from '@iconify-icons/mdi/account-remove-outline';
@@ -102,18 +103,18 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
       actions={
         <IconAction
           icon={accountRemove}
-          label="Delete this account"
+          label={t('Delete this account')}
           onPress={() => navigation.navigate('DeleteChild', { id })}
         />
       }
       header={
         <>
           <ChildRow child={source.data} />
-          <Segments label="Show" options={TABS} value={tab} onChange={show} />
+          <Segments label={t('Show')} options={TABS} value={tab} onChange={show} />
           {tab === 'schedule' && (
             <ChipChoices
               inline
-              label="Invites"
+              label={t('Invites')}
               options={SCHEDULE_VIEWS}
               value={view}
               onChange={show}

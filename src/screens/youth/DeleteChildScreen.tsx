@@ -1,5 +1,6 @@
 /** A guardian deletes their child's account. */
 import { guardianApi } from '@core/api/guardians';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import type { ReactNode } from 'react';
 import { DetailFrame, ItemRow } from '@/components/common';
@@ -16,17 +17,21 @@ export default function DeleteChildScreen({
   async function remove(body: { password: string }): Promise<void> {
     await call(guardianApi.deleteChild, { params, body });
     navigation.popTo('Guardian');
-    toast('The account is deleted.');
+    toast(t('The account is deleted.'));
   }
 
   return (
     <DetailFrame
-      title="Delete child’s account"
+      title={t('Delete child’s account')}
       source={useServerData(guardianApi.child, { params })}
     >
       {({ name }) => (
         <>
-          <ItemRow person={{ name, photoId: null }} title={name} detail="Your own account stays." />
+          <ItemRow
+            person={{ name, photoId: null }}
+            title={name}
+            detail={t('Your own account stays.')}
+          />
           <DeletionForm whose={`${firstName(name)}’s`} remove={remove} />
         </>
       )}

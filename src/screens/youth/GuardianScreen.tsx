@@ -1,5 +1,6 @@
 /** Where a guardian's mailed link leads: their children, and what each is waiting for. */
 import { guardianApi } from '@core/api/guardians';
+import { t } from '@core/language';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array';
@@ -18,21 +19,21 @@ function Introduction(): ReactNode {
   const navigation = useNavigation();
   return (
     <PageFrame
-      title="For guardians"
+      title={t('For guardians')}
       footer={
         <>
           <Action
-            label="Create account"
+            label={t('Create account')}
             onPress={() => navigation.navigate('SignUp', { as: 'guardian' })}
           />
-          <Action kind="tonal" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <Action kind="tonal" label={t('Sign in')} onPress={() => navigation.navigate('SignIn')} />
         </>
       }
     >
       <StatusMessage
         icon={shieldAccount}
-        title="Your child needs your approval to play"
-        message="Use the e-mail address that we wrote to. You don’t have to play yourself."
+        title={t('Your child needs your approval to play')}
+        message={t('Use the e-mail address that we wrote to. You don’t have to play yourself.')}
       />
       <Safeguards />
     </PageFrame>
@@ -45,15 +46,15 @@ function NoChildren(): ReactNode {
   return (
     <StatusMessage
       icon={shieldAccount}
-      title="Nobody has named you as their guardian"
+      title={t('Nobody has named you as their guardian')}
       message={
         email
           ? `Have your child, aged 13 to 17, create an account and enter ${email} as their guardian’s e-mail.`
-          : 'A child names their guardian by e-mail, and your account has a phone number.'
+          : t('A child names their guardian by e-mail, and your account has a phone number.')
       }
       action={{
         kind: 'tonal',
-        label: 'Use another address',
+        label: t('Use another address'),
         onPress: () => navigation.navigate('ChangeAddress'),
       }}
     />
@@ -63,7 +64,7 @@ function NoChildren(): ReactNode {
 function Dashboard(): ReactNode {
   useLinkSeen('/guardian');
   return (
-    <DetailFrame title="Guardian dashboard" source={useServerData(guardianApi.dashboard, {})}>
+    <DetailFrame title={t('Guardian dashboard')} source={useServerData(guardianApi.dashboard, {})}>
       {({ children, requests }) => {
         const [waiting, answered] = partition(children, ({ consent }) => consent === 'pending');
         return (
@@ -75,7 +76,7 @@ function Dashboard(): ReactNode {
             {answered.map((child) => (
               <ChildTile key={child.id} child={child} />
             ))}
-            {requests.length > 0 && <Heading>Asked of you</Heading>}
+            {requests.length > 0 && <Heading>{t('Asked of you')}</Heading>}
             {requests.map((request) => (
               <ChildRequestPanel key={request.id} request={request} />
             ))}

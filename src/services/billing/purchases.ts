@@ -2,6 +2,7 @@
 import { clubApi, type Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
 import { JOINING_CLOSED, type SubscriptionPlan } from '@core/club';
+import { t } from '@core/language';
 import { toast } from '@/stores/prompts';
 import { usePurchases, purchasesRestored } from '@/stores/purchases';
 import { refreshServerData } from '../api/cache';
@@ -45,7 +46,7 @@ async function requireOpenShop(): Promise<Billing> {
   const { billing } = appParts();
   const { checksPurchases } = await call(clubApi.standing, {}).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.code === 'unavailable')) throw error;
-    throw new Refusal('unavailable', 'Purchases need a connection. Nothing was charged.');
+    throw new Refusal('unavailable', t('Purchases need a connection. Nothing was charged.'));
   });
   if (!billing || !checksPurchases) throw new Refusal('forbidden', JOINING_CLOSED);
   return billing;
@@ -78,7 +79,7 @@ export async function restorePurchase(buyerId: string): Promise<Membership> {
   const billing = await requireOpenShop();
   const subscription = await billing.restore();
   if (!subscription)
-    throw new Refusal('not_found', 'The store has no Club purchase for this store account.');
+    throw new Refusal('not_found', t('The store has no Club purchase for this store account.'));
   return redeem(buyerId, subscription.proof);
 }
 
@@ -91,7 +92,9 @@ export async function catchUpWithStore(accountId: string): Promise<void> {
   if (waiting[accountId]) {
     const outcome = await deliver(accountId, waiting[accountId]);
     toast(
-      outcome === 'joined' ? WELCOME : 'Your purchase wasn’t accepted. The Club’s page says why.',
+      outcome === 'joined'
+        ? WELCOME
+        : t('Your purchase wasn’t accepted. The Club’s page says why.'),
     );
   } else {
     const subscription = await appParts().billing?.status();

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { PHOTO_SIDES } from '@core/api/photos';
+import { t } from '@core/language';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
@@ -15,7 +16,7 @@ const MOST_PICKED = { megapixels: 110, megabytes: 40 };
 const MAY_BE_TRANSPARENT = /^image\/(png|webp|gif|avif|svg)/;
 
 function refuseUnreadable(): never {
-  throw new Refusal('invalid', 'That file isn’t a photo we can read.', 'photo');
+  throw new Refusal('invalid', t('That file isn’t a photo we can read.'), 'photo');
 }
 
 /** Empty when the user cancels. */

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { toast } from '@/stores/prompts';
 
 /** The browser fetches the file itself, with its cookie, and shows how far it is. */
@@ -7,5 +8,5 @@ export async function saveFromServer(
   { uri }: { uri: string },
 ): Promise<void> {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-  toast('Your download has started.');
+  toast(t('Your download has started.'));
 }

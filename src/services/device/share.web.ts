@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { setStringAsync } from 'expo-clipboard';
 import { toast } from '@/stores/prompts';
 
@@ -11,7 +12,7 @@ export async function shareText(text: string): Promise<void> {
     });
   } else {
     await setStringAsync(text);
-    toast('Copied. Paste it where you want to share it.');
+    toast(t('Copied. Paste it where you want to share it.'));
   }
 }
 

@@ -1,4 +1,5 @@
 /** Dates and times in the device's locale, on the clock of the city they happen in. */
+import { t } from '@core/language';
 import { dayIn, daysAfter, knownZone, type Day, type Instant } from '@core/time';
 import { memoize } from 'es-toolkit/function';
 
@@ -33,9 +34,9 @@ export function formatDays(first: Day, last: Day): string {
 export function formatNearDay(day: Day, timeZone: string): string {
   const today = dayIn(timeZone, new Date());
   const names = {
-    [today]: 'Today',
-    [daysAfter(today, 1)]: 'Tomorrow',
-    [daysAfter(today, -1)]: 'Yesterday',
+    [today]: t('Today'),
+    [daysAfter(today, 1)]: t('Tomorrow'),
+    [daysAfter(today, -1)]: t('Yesterday'),
   };
   return names[day] ?? formatDay(day);
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { Span } from '@core/health';
+import { t } from '@core/language';
 import {
   CategoryValueSleepAnalysis,
   isHealthDataAvailable,
@@ -31,7 +32,7 @@ const spanOf = ({ startDate, endDate }: { startDate: Date; endDate: Date }): Spa
 /** HealthKit asks once, and never says what was allowed: what wasn't reads as empty. */
 async function requestAccess(): Promise<void> {
   if (!isHealthDataAvailable())
-    throw new Refusal('forbidden', 'Apple Health isn’t available on this device.');
+    throw new Refusal('forbidden', t('Apple Health isn’t available on this device.'));
   await requestAuthorization({ toRead: [STEPS, SLEEP, 'HKWorkoutTypeIdentifier'] });
 }
 

@@ -4,6 +4,7 @@ import type { Invite } from '@core/api/invites';
 import type { Notice } from '@core/api/notices';
 import { placeName, type CalendarEvent } from '@core/calendar';
 import { companyOf } from '@core/invites';
+import { t } from '@core/language';
 import { noticeText } from '@core/notices';
 import { counted } from '@core/text';
 import { dayIn, type Instant } from '@core/time';
@@ -12,8 +13,8 @@ import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 /** "Marta Reis", or "Marta, Rui, Inês". */
 export function formatCompany(invite: Invite): string {
   const company = companyOf(invite);
-  if (company.length === 0 && invite.fixture?.isBooked) return 'Opponent to be decided';
-  if (company.length === 0) return invite.opening ? 'Your open match' : FORMER_USER;
+  if (company.length === 0 && invite.fixture?.isBooked) return t('Opponent to be decided');
+  if (company.length === 0) return invite.opening ? t('Your open match') : FORMER_USER;
   return company.length === 1 ? company[0].name : company.map(callName).join(', ');
 }
 
@@ -38,7 +39,7 @@ export function formatEventAndPlace(invite: Invite): string {
 
 /** Whole names and the address, so that a friend knows who is being met, and where. */
 export function planAsMessage({ title, start, timeZone, place }: CalendarEvent): string {
-  return [title, formatDayAndTime(start, timeZone), place, 'Arranged on Letcord'].join('\n');
+  return [title, formatDayAndTime(start, timeZone), place, t('Arranged on Letcord')].join('\n');
 }
 
 /** "match with Marta Reis", or "match in Winter League". */
@@ -50,7 +51,7 @@ export function formatWhichMatch(invite: Invite): string {
 
 export function formatNeed(discipline: Invite['discipline'], places: number): string {
   if (places > 1) return `Needs ${counted(places, 'player')}`;
-  return discipline === 'doubles' ? 'Needs a fourth' : 'Needs an opponent';
+  return discipline === 'doubles' ? t('Needs a fourth') : t('Needs an opponent');
 }
 
 /** "Sat 9 Jan at 18:00": never "tomorrow", since it may be read on another day. */

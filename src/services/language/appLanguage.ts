@@ -1,7 +1,15 @@
 /** Keeps the app in the language that the user chose, or else in the device's. */
 import './pluralRules';
 import { Refusal } from '@core/api/errors';
-import { addCatalogue, languageOf, readLocaleFrom, t, USUAL_LOCALES, type Catalogue, type Language } from '@core/language';
+import {
+  addCatalogue,
+  languageOf,
+  readLocaleFrom,
+  t,
+  USUAL_LOCALES,
+  type Catalogue,
+  type Language,
+} from '@core/language';
 import { once } from 'es-toolkit/function';
 import { getLocales } from 'expo-localization';
 import { useLocale } from '@/stores/locale';

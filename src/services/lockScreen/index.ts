@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { once } from 'es-toolkit/function';
 import { toast } from '@/stores/prompts';
 import { reportCrash } from '../crashes/crashReports';
@@ -11,7 +12,7 @@ export type { LockScreenCard };
 export function openLockScreen(): ((card: LockScreenCard) => Promise<void>) | null {
   const surface = openSurface();
   const explain = once(() =>
-    toast('This session can’t show on your lock screen. It is still being counted.'),
+    toast(t('This session can’t show on your lock screen. It is still being counted.')),
   );
   return surface && inOrder(surface, explain);
 }

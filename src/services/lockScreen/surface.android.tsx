@@ -1,5 +1,6 @@
 /** One notification, replaced by each card. Unless it is live it can be swiped away. */
 import { BRAND } from '@core/brand';
+import { t } from '@core/language';
 import {
   AndroidImportance,
   AndroidNotificationVisibility,
@@ -25,7 +26,7 @@ export function openSurface(): LockScreenSurface {
   const prepare = once(async () => {
     showNotificationsWhileOpen();
     await setNotificationChannelAsync(CHANNEL, {
-      name: 'Court mirror',
+      name: t('Court mirror'),
       // Anything lower is hidden from the lock screen by default.
       importance: AndroidImportance.DEFAULT,
       lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,

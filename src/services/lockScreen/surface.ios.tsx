@@ -1,5 +1,6 @@
 /** A Live Activity. Its small banner is what a paired watch shows. */
 import { BRAND } from '@core/brand';
+import { t } from '@core/language';
 import { LONGEST_BREAK_MS } from '@core/mirror/session';
 import { Image, Text, VStack } from '@expo/ui/swift-ui';
 import {
@@ -33,7 +34,7 @@ function MirrorActivity(
       spacing={2}
       modifiers={[padding({ all: 14 * scale }), activityBackgroundTint(brand.court)]}
     >
-      {line(isStale ? 'Session stopped' : status, 13, brand.mint)}
+      {line(isStale ? t('Session stopped') : status, 13, brand.mint)}
       {line(headline, 30 * scale, brand.ball)}
       {line(detail, 13, brand.page)}
     </VStack>

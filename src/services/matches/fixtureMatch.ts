@@ -1,4 +1,5 @@
 import type { FixtureMatch, Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import type { FixtureView } from '@core/tournament';
 
 export function matchOfFixture(
@@ -10,7 +11,7 @@ export function matchOfFixture(
 
 /** A word for a fixture whose match somebody should look at. */
 export function flagOf(match?: FixtureMatch): string | null {
-  if (match?.logged) return 'Logged by its players';
-  if (match?.disputeReason) return 'Disputed';
-  return match?.status === 'expired' ? 'Not confirmed' : null;
+  if (match?.logged) return t('Logged by its players');
+  if (match?.disputeReason) return t('Disputed');
+  return match?.status === 'expired' ? t('Not confirmed') : null;
 }

@@ -116,7 +116,8 @@ export function finishDraft(draft: MatchDraft): ReadyMatch {
   };
 }
 
-export const seatOf = ({ id, name }: Person): LineUpPlayer => (id ? { userId: id } : { guest: name });
+export const seatOf = ({ id, name }: Person): LineUpPlayer =>
+  id ? { userId: id } : { guest: name };
 
 export function formOf({ court, partner, opponents, score, ...rest }: ReadyMatch): MatchForm {
   return {

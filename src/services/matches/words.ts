@@ -1,4 +1,5 @@
 import type { Person } from '@core/api/fields';
+import { t } from '@core/language';
 import type { WinRecord } from '@core/matches';
 import type { Side } from '@core/scoring';
 import { compact } from 'es-toolkit/array';
@@ -23,5 +24,5 @@ export function formatStreak(streak: WinRecord['streak']): string {
 
 export function sideNames(draft: MatchDraft): Record<Side, string> {
   const opponents = compact(seatsOf(draft).opponents);
-  return { a: 'You', b: opponents.length > 0 ? formatSide(opponents) : 'Opponent' };
+  return { a: t('You'), b: opponents.length > 0 ? formatSide(opponents) : t('Opponent') };
 }

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import { unsentBy } from '@/stores/outbox';
 import { ask } from '@/stores/prompts';
@@ -9,9 +10,11 @@ export async function mayLoseUnsent(): Promise<boolean> {
   if (unsent === 0) return true;
   return ask({
     title: `Sign out with ${counted(unsent, 'unsent item')}?`,
-    message: 'Signing out deletes the messages, matches and sessions that this device hasn’t sent.',
-    confirmLabel: 'Delete and sign out',
-    cancelLabel: 'Stay signed in',
+    message: t(
+      'Signing out deletes the messages, matches and sessions that this device hasn’t sent.',
+    ),
+    confirmLabel: t('Delete and sign out'),
+    cancelLabel: t('Stay signed in'),
     isDestructive: true,
   });
 }

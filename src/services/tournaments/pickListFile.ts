@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { entriesApi, type ListFile } from '@core/api/tournamentEntries';
+import { t } from '@core/language';
 import { LARGEST_LIST_FILE } from '@core/tournament';
 import { getDocumentAsync } from 'expo-document-picker';
 import { call } from '../api/client';
@@ -20,7 +21,7 @@ export async function pickListFile(): Promise<ListFile | null> {
   const [file] = assets ?? [];
   if (!file) return null;
   if ((file.size ?? 0) > LARGEST_LIST_FILE) {
-    throw new Refusal('too_large', 'This file is too large for a list of names.');
+    throw new Refusal('too_large', t('This file is too large for a list of names.'));
   }
   return call(entriesApi.readFile, { body: { base64: await fileBase64(file) } });
 }

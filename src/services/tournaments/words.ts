@@ -1,5 +1,6 @@
 /** Events and fixtures in words, in the device's locale. */
 import type { Tournament, TournamentSummary } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { SET_FORMAT_NAMES } from '@core/scoring';
 import { counted } from '@core/text';
@@ -19,7 +20,7 @@ export function formatEventHours({ startTime, endTime }: Tournament): string {
 }
 
 export function formatFee({ fee }: TournamentSummary): string {
-  return fee ? formatMoney(fee) : 'Free';
+  return fee ? formatMoney(fee) : t('Free');
 }
 
 export function countEntrants(
@@ -32,7 +33,7 @@ export function countEntrants(
 export function formatPlaces(event: TournamentSummary): string {
   const left = event.places - event.entrantCount;
   if (event.status !== 'open') return countEntrants(event.entrantCount, event);
-  return left > 0 ? `${counted(left, 'place')} left` : 'Full';
+  return left > 0 ? `${counted(left, 'place')} left` : t('Full');
 }
 
 export function formatRules(event: Tournament): string {
@@ -40,8 +41,8 @@ export function formatRules(event: Tournament): string {
   return dotted(
     format !== 'knockout' && groupSize < LARGEST_GROUP && `Groups of up to ${groupSize}`,
     format === 'groups' && `Top ${event.advancing} through`,
-    format === 'league' && (event.isTwiceRound ? 'Twice round' : 'Once round'),
-    format !== 'league' && event.hasThirdPlace && 'Third-place match',
+    format === 'league' && (event.isTwiceRound ? t('Twice round') : t('Once round')),
+    format !== 'league' && event.hasThirdPlace && t('Third-place match'),
     SET_FORMAT_NAMES[event.setFormat],
     `Seeded ${SEEDING_NAMES[event.seeding].toLowerCase()}`,
   );

@@ -1,5 +1,6 @@
 /** Where I stand, and how many wins lie between me and the next class. */
 import type { Career } from '@core/api/club/career';
+import { t } from '@core/language';
 import { classForPoints, climbFrom, pointsForWin } from '@core/ranking';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
@@ -28,7 +29,7 @@ export default function NextStepBanner({ career: { points, position } }: Props):
       <AppText variant="headlineMedium" tone="onCourt">
         {climb
           ? `${counted(climb.winsToGo, 'win')} to Class ${climb.nextClass}`
-          : 'You’re in the top class'}
+          : t('You’re in the top class')}
       </AppText>
       {climb && (
         <>

@@ -1,6 +1,7 @@
 /** My record against the opponent I have played most. */
 import type { Career } from '@core/api/club/career';
 import type { Person } from '@core/api/fields';
+import { t } from '@core/language';
 import { counted, firstName } from '@core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -30,22 +31,22 @@ export default function RivalPanel({ career }: Props): ReactNode {
   const { sport, discipline } = rival ?? career;
   if (!rival) {
     return (
-      <Panel title="Your rival">
-        <AppText tone="muted">Whoever you play most becomes your rival.</AppText>
+      <Panel title={t('Your rival')}>
+        <AppText tone="muted">{t('Whoever you play most becomes your rival.')}</AppText>
         <Action
           kind="tonal"
-          label="Log a match"
+          label={t('Log a match')}
           onPress={() => navigation.navigate('LogMatch', { sport, discipline })}
         />
       </Panel>
     );
   }
   const { player, won, lost, canInvite } = rival;
-  const leader = won > lost ? 'You lead' : `${firstName(player.name)} leads`;
+  const leader = won > lost ? t('You lead') : `${firstName(player.name)} leads`;
   return (
-    <Panel title="Your rival">
+    <Panel title={t('Your rival')}>
       <Row>
-        <Corner person={account} label="You" />
+        <Corner person={account} label={t('You')} />
         <AppText variant="displaySmall">{`${won}–${lost}`}</AppText>
         <Corner person={player} label={player.name} />
       </Row>
@@ -55,7 +56,7 @@ export default function RivalPanel({ career }: Props): ReactNode {
       {canInvite && (
         <Action
           kind="tonal"
-          label="Invite to a rematch"
+          label={t('Invite to a rematch')}
           onPress={() =>
             navigation.navigate('NewInvite', { playerId: player.id, sport, discipline })
           }

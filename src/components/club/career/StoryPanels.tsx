@@ -1,5 +1,6 @@
 /** The story so far: classes reached and titles by date, then the best wins. */
 import type { Career } from '@core/api/club/career';
+import { t } from '@core/language';
 import { classForPoints } from '@core/ranking';
 import { writeScore } from '@core/scoring';
 import flag from '@iconify-icons/mdi/flag-checkered';
@@ -21,7 +22,7 @@ export default function StoryPanels({
   const navigation = useNavigation();
   const steps = classesReached.map(({ rankClass, day }) =>
     rankClass === classForPoints(0)
-      ? { day, icon: flag, title: 'First ranked match' }
+      ? { day, icon: flag, title: t('First ranked match') }
       : { day, icon: stairsUp, title: `Reached Class ${rankClass}` },
   );
   const triumphs = titles.map(({ id, name, endDay }) => ({
@@ -33,16 +34,16 @@ export default function StoryPanels({
   const moments = sortBy([...steps, ...triumphs], ['day']).reverse();
   return (
     <>
-      <Panel title="The story so far">
+      <Panel title={t('The story so far')}>
         {moments.length === 0 && (
-          <AppText tone="muted">It starts with your first confirmed match.</AppText>
+          <AppText tone="muted">{t('It starts with your first confirmed match.')}</AppText>
         )}
         {moments.map(({ day, ...moment }, index) => (
           <ItemRow key={index} {...moment} detail={formatDay(day)} />
         ))}
       </Panel>
       {bestWins.length > 0 && (
-        <Panel title="Best wins">
+        <Panel title={t('Best wins')}>
           <Column>
             {bestWins.map(({ id, opponents, score, playedOn, opposingClass }) => (
               <ItemRow

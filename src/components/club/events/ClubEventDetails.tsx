@@ -1,5 +1,6 @@
 /** An event as a member and an operator both see it. */
 import type { EventWithGuests } from '@core/api/club/events';
+import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatWhen } from '@/services/format';
@@ -35,7 +36,7 @@ export default function ClubEventDetails({ event }: Props): ReactNode {
         </Panel>
       ) : null}
       <Panel title={`${placesTaken} of ${places} going`}>
-        <Meter label="Places taken" share={placesTaken / places} />
+        <Meter label={t('Places taken')} share={placesTaken / places} />
         {guests.length > 0 && (
           <Column>
             {guests.map(({ id, ...guest }, index) => (

@@ -1,4 +1,5 @@
 import type { ClubEvent } from '@core/api/club/events';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import check from '@iconify-icons/mdi/check';
 import type { ReactNode } from 'react';
@@ -13,8 +14,8 @@ export default function PlacesTag({
   event: { hasStarted, isGoing, places, placesTaken },
 }: Props): ReactNode {
   if (hasStarted)
-    return <Tag label={dotted('Sign-up has closed', counted(placesTaken, 'guest'))} />;
-  if (isGoing) return <Tag tone="ball" icon={check} label="You’re going" />;
-  if (placesTaken >= places) return <Tag label="Full" />;
+    return <Tag label={dotted(t('Sign-up has closed'), counted(placesTaken, 'guest'))} />;
+  if (isGoing) return <Tag tone="ball" icon={check} label={t('You’re going')} />;
+  if (placesTaken >= places) return <Tag label={t('Full')} />;
   return <Tag tone="mint" label={`${counted(places - placesTaken, 'place')} left`} />;
 }

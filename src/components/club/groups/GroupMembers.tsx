@@ -1,5 +1,6 @@
 /** Who is in a group. Its host can remove them here, and let them back. */
 import { groupsApi, type GroupDetail } from '@core/api/club/groups';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import accountRemove from '@iconify-icons/mdi/account-remove-outline';
 import undo from '@iconify-icons/mdi/undo';
@@ -16,13 +17,13 @@ interface Props {
 export default function GroupMembers({ group }: Props): ReactNode {
   const navigation = useNavigation();
   const remove = useAction(groupsApi.remove);
-  const readmit = useAction(groupsApi.readmit, { onDone: () => toast('They can join again.') });
+  const readmit = useAction(groupsApi.readmit, { onDone: () => toast(t('They can join again.')) });
 
   function confirmRemoval(userId: string, name: string): void {
     const question = {
       title: `Remove ${name}?`,
-      message: 'They’re told, and can’t join again unless you let them. Their messages stay.',
-      confirmLabel: 'Remove',
+      message: t('They’re told, and can’t join again unless you let them. Their messages stay.'),
+      confirmLabel: t('Remove'),
     };
     void remove.runIfSure(question, { params: { id: group.id, userId } });
   }
@@ -37,7 +38,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
                 <ItemRow
                   person={member}
                   title={member.name}
-                  detail={isHost ? 'Host' : undefined}
+                  detail={isHost ? t('Host') : undefined}
                   end={group.isHost ? null : undefined}
                   onPress={hasProfile ? () => navigation.navigate('Player', { id }) : undefined}
                 />
@@ -54,7 +55,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
         </Column>
       </Panel>
       {group.removed.length > 0 && (
-        <Panel title="Removed">
+        <Panel title={t('Removed')}>
           {group.removed.map(({ id: userId, ...person }) => (
             <ItemRow
               key={userId}

@@ -1,4 +1,5 @@
 /** Withdraws consent and deletes the totals. It works after a membership has ended, too. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useTask } from '@/hooks';
 import { disconnectHealth } from '@/services/health/sync';
@@ -7,19 +8,26 @@ import { Action } from '../../common';
 
 export default function DisconnectHealthAction(): ReactNode {
   const disconnect = useTask(disconnectHealth, {
-    onDone: () => toast('Your health data is deleted from Letcord.'),
+    onDone: () => toast(t('Your health data is deleted from Letcord.')),
   });
 
   function confirm(): void {
     const question = {
-      title: 'Disconnect health?',
-      message: 'Letcord deletes every total that it holds. What’s on your phone and watch stays.',
-      confirmLabel: 'Disconnect and delete',
+      title: t('Disconnect health?'),
+      message: t(
+        'Letcord deletes every total that it holds. What’s on your phone and watch stays.',
+      ),
+      confirmLabel: t('Disconnect and delete'),
     };
     void disconnect.runIfSure(question);
   }
 
   return (
-    <Action kind="danger" label="Disconnect health" isBusy={disconnect.isBusy} onPress={confirm} />
+    <Action
+      kind="danger"
+      label={t('Disconnect health')}
+      isBusy={disconnect.isBusy}
+      onPress={confirm}
+    />
   );
 }

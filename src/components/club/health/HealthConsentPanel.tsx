@@ -1,4 +1,5 @@
 /** Says what would be read and kept, and asks for consent. */
+import { t } from '@core/language';
 import eyeOff from '@iconify-icons/mdi/eye-off-outline';
 import heartPulse from '@iconify-icons/mdi/heart-pulse';
 import trashCan from '@iconify-icons/mdi/trash-can-outline';
@@ -13,29 +14,29 @@ export default function HealthConsentPanel(): ReactNode {
     <>
       <StatusMessage
         icon={heartPulse}
-        title="See what each match took"
-        message="Your workouts, steps and sleep, beside the matches they belong to."
+        title={t('See what each match took')}
+        message={t('Your workouts, steps and sleep, beside the matches they belong to.')}
       />
       <Panel>
         <ItemRow
           icon={watch}
-          title="Totals only"
-          detail="We keep each day’s steps and sleep, and each workout’s time and steps."
+          title={t('Totals only')}
+          detail={t('We keep each day’s steps and sleep, and each workout’s time and steps.')}
         />
         <ItemRow
           icon={eyeOff}
-          title="Only you see them"
-          detail="Never an opponent, a partner or an advertiser."
+          title={t('Only you see them')}
+          detail={t('Never an opponent, a partner or an advertiser.')}
         />
         <ItemRow
           icon={trashCan}
-          title="Gone when you say"
-          detail="Disconnecting deletes them all."
+          title={t('Gone when you say')}
+          detail={t('Disconnecting deletes them all.')}
         />
       </Panel>
       <SyncHealthAction link={null} />
       {!appParts().healthStore && (
-        <Callout text="Connect in the Letcord app on your phone. What it syncs shows here." />
+        <Callout text={t('Connect in the Letcord app on your phone. What it syncs shows here.')} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 /** One day's totals, its workouts, and the matches that they were. */
 import type { LinkedDay } from '@core/api/club/health';
 import type { Workout } from '@core/health';
+import { t } from '@core/language';
 import run from '@iconify-icons/mdi/run';
 import shoePrint from '@iconify-icons/mdi/shoe-print';
 import sleep from '@iconify-icons/mdi/sleep';
@@ -19,8 +20,8 @@ interface Props {
 }
 
 function verbFor(hasWon: boolean | null): string {
-  if (hasWon === null) return 'Played';
-  return hasWon ? 'Beat' : 'Lost to';
+  if (hasWon === null) return t('Played');
+  return hasWon ? t('Beat') : t('Lost to');
 }
 
 export default function HealthDayTile({
@@ -49,7 +50,9 @@ export default function HealthDayTile({
           icon={tennis}
           title={`${verbFor(hasWon)} ${opponents}`}
           detail={
-            workoutIndex === null ? 'No workout recorded' : describe(workouts[workoutIndex], clock)
+            workoutIndex === null
+              ? t('No workout recorded')
+              : describe(workouts[workoutIndex], clock)
           }
           onPress={() => navigation.navigate('Match', { id })}
         />
@@ -58,7 +61,7 @@ export default function HealthDayTile({
         <ItemRow
           key={workout.startsAt}
           icon={workout.isRacketSport ? tennis : run}
-          title={workout.isRacketSport ? 'On court' : 'Workout'}
+          title={workout.isRacketSport ? t('On court') : t('Workout')}
           detail={describe(workout)}
         />
       ))}

@@ -1,5 +1,6 @@
 /** Where the totals come from, with the ways to sync and to disconnect. */
 import type { HealthLink } from '@core/api/club/health';
+import { t } from '@core/language';
 import cog from '@iconify-icons/mdi/cog-outline';
 import watch from '@iconify-icons/mdi/watch';
 import { useState, type ReactNode } from 'react';
@@ -18,15 +19,15 @@ export default function HealthLinkMenu({ link }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <IconAction icon={cog} label="Health settings" onPress={() => setOpen(true)} />
-      <Sheet title="Health settings" isOpen={isOpen} onClose={() => setOpen(false)}>
+      <IconAction icon={cog} label={t('Health settings')} onPress={() => setOpen(true)} />
+      <Sheet title={t('Health settings')} isOpen={isOpen} onClose={() => setOpen(false)}>
         <ItemRow
           icon={watch}
           title={link.storeName}
           detail={
             link.syncedAt
               ? `Last synced: ${formatWhen(link.syncedAt, city.timeZone)}`
-              : 'Not synced yet'
+              : t('Not synced yet')
           }
         />
         <SyncHealthAction link={link} />

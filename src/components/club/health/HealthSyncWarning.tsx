@@ -1,5 +1,6 @@
 /** Says so when the totals have stopped coming, or this phone isn't the one that sends them. */
 import type { HealthLink } from '@core/api/club/health';
+import { t } from '@core/language';
 import { dayIn, daysAfter, type Day } from '@core/time';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
@@ -22,7 +23,9 @@ export default function HealthSyncWarning({ link, latestDay }: Props): ReactNode
   if (!useSyncsHere(link) && appParts().healthStore) {
     return (
       <>
-        <Callout text="This phone isn’t syncing. Connecting it takes over from the one that was." />
+        <Callout
+          text={t('This phone isn’t syncing. Connecting it takes over from the one that was.')}
+        />
         <SyncHealthAction link={link} kind="tonal" />
       </>
     );

@@ -1,5 +1,6 @@
 /** The last seven synced days at a glance. */
 import type { LinkedDay } from '@core/api/club/health';
+import { t } from '@core/language';
 import { daysUpTo } from '@core/time';
 import { mean, sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
@@ -35,23 +36,23 @@ export default function HealthWeek({ days }: Props): ReactNode {
       <StatTiles
         stats={[
           {
-            label: 'Daily steps',
+            label: t('Daily steps'),
             value: usual(
               week.map(({ steps }) => steps),
               (steps) => steps.toLocaleString(),
             ),
           },
           {
-            label: 'Nightly sleep',
+            label: t('Nightly sleep'),
             value: usual(
               week.map(({ sleepMinutes }) => sleepMinutes),
               formatMinutes,
             ),
           },
-          { label: 'Workouts', value: formatMinutes(sumBy(workouts, ({ minutes }) => minutes)) },
+          { label: t('Workouts'), value: formatMinutes(sumBy(workouts, ({ minutes }) => minutes)) },
         ]}
       />
-      <Panel title="A week in steps">
+      <Panel title={t('A week in steps')}>
         <DayBars
           unit="steps"
           days={week.map(({ day, steps, matches }) => ({
@@ -61,7 +62,7 @@ export default function HealthWeek({ days }: Props): ReactNode {
           }))}
         />
         <AppText variant="bodySmall" tone="muted">
-          Match days are yellow.
+          {t('Match days are yellow.')}
         </AppText>
       </Panel>
     </>

@@ -1,5 +1,6 @@
 /** Syncs from this device, first asking for consent if it hasn't been given here. */
 import type { HealthLink } from '@core/api/club/health';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount, useTask } from '@/hooks';
 import type { HealthStore } from '@/services/health/healthStore';
@@ -32,7 +33,7 @@ export default function SyncHealthAction({ link, kind }: Props): ReactNode {
   return (
     <Action
       kind={kind}
-      label={isLinkedHere ? 'Sync now' : `Connect ${healthStore.name}`}
+      label={isLinkedHere ? t('Sync now') : `Connect ${healthStore.name}`}
       isBusy={isBusy}
       onPress={() => run(healthStore)}
     />

@@ -1,6 +1,7 @@
 /** The membership card, with a court drawn behind the name. */
 import type { Membership } from '@core/api/club/membership';
 import { formatMemberNumber } from '@core/club';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -43,7 +44,7 @@ export default function CardFace({ membership, end, children }: Props): ReactNod
                   formatMemberNumber(membership.number),
                   formatMemberSince(membership, account.city.timeZone),
                 )
-              : 'Member'}
+              : t('Member')}
           </AppText>
         </Column>
       </Row>

@@ -1,5 +1,6 @@
 /** Chooses a plan and buys it, or says why nothing can be bought. */
 import { JOINING_CLOSED, PLAN_PERIODS, type SubscriptionPlan } from '@core/club';
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -21,7 +22,9 @@ export default function Checkout({ verb }: Props): ReactNode {
     return (
       <Callout
         tone="caution"
-        text="Your purchase is safe on this device. Your membership starts as soon as we can confirm it."
+        text={t(
+          'Your purchase is safe on this device. Your membership starts as soon as we can confirm it.',
+        )}
       />
     );
   }
@@ -46,17 +49,20 @@ export default function Checkout({ verb }: Props): ReactNode {
             onPress={() => buy.run(chosen.plan)}
           />
           <AppText variant="bodySmall" tone="muted" centred>
-            Renews until you cancel it in the store.
+            {t('Renews until you cancel it in the store.')}
           </AppText>
         </>
       ) : (
         <>
           {!plans.isFetching && (
-            <Callout tone="error" text="We couldn’t get the prices. Purchases need a connection." />
+            <Callout
+              tone="error"
+              text={t('We couldn’t get the prices. Purchases need a connection.')}
+            />
           )}
           <Action
             kind="tonal"
-            label="Get the prices"
+            label={t('Get the prices')}
             isBusy={plans.isFetching}
             onPress={plans.refetch}
           />
@@ -65,12 +71,12 @@ export default function Checkout({ verb }: Props): ReactNode {
       <Row wrap style={styles.links}>
         <Action
           kind="quiet"
-          label="Restore purchase"
+          label={t('Restore purchase')}
           isBusy={restore.isBusy}
           onPress={restore.run}
         />
-        <Action kind="quiet" label="Terms" onPress={() => navigation.navigate('Terms')} />
-        <Action kind="quiet" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <Action kind="quiet" label={t('Terms')} onPress={() => navigation.navigate('Terms')} />
+        <Action kind="quiet" label={t('Privacy')} onPress={() => navigation.navigate('Privacy')} />
       </Row>
     </>
   );

@@ -1,5 +1,6 @@
 /** The plans side by side, one of them chosen. */
 import { PLAN_NAMES, PLAN_PERIODS, yearlySavingPercent, type SubscriptionPlan } from '@core/club';
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +18,7 @@ export default function PlanChoices({ offers, value, onChange }: Props): ReactNo
   const colors = useColors();
   const saving = yearlySavingPercent(offers);
   return (
-    <Row role="radiogroup" aria-label="Plan" style={styles.plans}>
+    <Row role="radiogroup" aria-label={t('Plan')} style={styles.plans}>
       {offers.map(({ plan, price }) => (
         <Tappable
           key={plan}

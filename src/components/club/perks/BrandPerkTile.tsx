@@ -1,5 +1,6 @@
 /** A brand's offer, with its code to copy and its shop to open. */
 import type { Perk } from '@core/api/club/perks';
+import { t } from '@core/language';
 import copy from '@iconify-icons/mdi/content-copy';
 import open from '@iconify-icons/mdi/open-in-new';
 import { setStringAsync } from 'expo-clipboard';
@@ -17,7 +18,7 @@ interface Props {
 export default function BrandPerkTile({
   perk: { brand, offer, details, code, website, lastDay },
 }: Props): ReactNode {
-  const copyCode = useTask(() => setStringAsync(code), { onDone: () => toast('Code copied.') });
+  const copyCode = useTask(() => setStringAsync(code), { onDone: () => toast(t('Code copied.')) });
   return (
     <Panel>
       <Row gap="md">
@@ -38,7 +39,7 @@ export default function BrandPerkTile({
               grow
               kind="outline"
               icon={open}
-              label="Open website"
+              label={t('Open website')}
               onPress={() => Linking.openURL(website)}
             />
           ) : null}

@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import { perksApi } from '@core/api/club/perks';
 import { LEAGUE_FEE_DISCOUNT_PERCENT, PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import sale from '@iconify-icons/mdi/sale';
 import { useNavigation } from '@react-navigation/native';
@@ -31,8 +32,8 @@ export function PartnerCourts(frame: Props): ReactNode {
       empty={{
         icon: sale,
         title: `No partner courts in ${city.name} yet`,
-        message: 'Any court’s manager can become a partner. Ask yours.',
-        action: { label: 'See all courts', onPress: () => openPath('/courts') },
+        message: t('Any court’s manager can become a partner. Ask yours.'),
+        action: { label: t('See all courts'), onPress: () => openPath('/courts') },
       }}
       renderItem={(court) => (
         <Panel tight>
@@ -69,15 +70,15 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
       keyOf={({ id }) => id}
       empty={{
         icon: sale,
-        title: 'No partner tournaments are open',
-        action: { label: 'See all tournaments', onPress: () => openPath('/tournaments') },
+        title: t('No partner tournaments are open'),
+        action: { label: t('See all tournaments'), onPress: () => openPath('/tournaments') },
       }}
       renderItem={({ id, name, sport, startDay, venue, fee, isEarly }) => (
         <Panel onPress={() => navigation.navigate('Tournament', { id })}>
           <Column>
             <AppText variant="titleMedium">{name}</AppText>
             <AppText tone="muted">
-              {dotted(isEarly && 'Early access', SPORT_NAMES[sport], formatDay(startDay), venue)}
+              {dotted(isEarly && t('Early access'), SPORT_NAMES[sport], formatDay(startDay), venue)}
             </AppText>
             {fee?.amount ? <MemberPrice full={fee} percent={PARTNER_DISCOUNT_PERCENT} /> : null}
           </Column>
@@ -95,8 +96,8 @@ export function BrandPerks(frame: Props): ReactNode {
       keyOf={({ id }) => id}
       empty={{
         icon: sale,
-        title: 'No brand offers right now',
-        message: 'New ones show here as soon as they start.',
+        title: t('No brand offers right now'),
+        message: t('New ones show here as soon as they start.'),
       }}
       renderItem={(perk) => <BrandPerkTile perk={perk} />}
     />

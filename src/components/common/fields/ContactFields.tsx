@@ -1,5 +1,6 @@
 /** The phone and e-mail of a form that has a `contactForm` under the name `contact`. */
 import type { Contact } from '@core/api/contactDetails';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { get, useFormState, type Control, type Path } from 'react-hook-form';
 import Column from '../Column';
@@ -20,7 +21,7 @@ export default function ContactFields<Values extends { contact: Contact }, Outpu
         <FormText
           control={control}
           name={'contact.phone' as Path<Values>}
-          label="Phone"
+          label={t('Phone')}
           inputMode="tel"
           autoComplete="tel"
         />
@@ -30,7 +31,7 @@ export default function ContactFields<Values extends { contact: Contact }, Outpu
       <FormText
         control={control}
         name={'contact.email' as Path<Values>}
-        label="E-mail"
+        label={t('E-mail')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

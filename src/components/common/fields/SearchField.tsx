@@ -1,4 +1,5 @@
 /** A rounded search box that can be cleared. */
+import { t } from '@core/language';
 import close from '@iconify-icons/mdi/close';
 import magnify from '@iconify-icons/mdi/magnify';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -41,7 +42,7 @@ export default function SearchField({ label, value, onChange, autoFocus }: Props
       </View>
       {value !== '' && (
         <View style={styles.clear}>
-          <IconAction icon={close} label="Clear search" onPress={() => onChange('')} />
+          <IconAction icon={close} label={t('Clear search')} onPress={() => onChange('')} />
         </View>
       )}
     </View>

@@ -1,4 +1,5 @@
 /** A labelled text input with its message underneath. */
+import { t } from '@core/language';
 import eyeOffOutline from '@iconify-icons/mdi/eye-off-outline';
 import eyeOutline from '@iconify-icons/mdi/eye-outline';
 import { useState, type ComponentPropsWithRef, type ReactNode } from 'react';
@@ -59,7 +60,7 @@ export default function TextField({
         <View style={styles.reveal}>
           <IconAction
             icon={isRevealed ? eyeOffOutline : eyeOutline}
-            label={isRevealed ? 'Hide what I type' : 'Show what I type'}
+            label={isRevealed ? t('Hide what I type') : t('Show what I type')}
             color={colors.onSurfaceVariant}
             onPress={() => setRevealed(!isRevealed)}
           />

@@ -1,4 +1,5 @@
 /** A day or a time of day, from the phone's own picker. */
+import { t } from '@core/language';
 import { dayOf } from '@core/time';
 import calendar from '@iconify-icons/mdi/calendar';
 import clockOutline from '@iconify-icons/mdi/clock-outline';
@@ -50,7 +51,7 @@ export default function WhenField({
       <Sheet title={box.label} isOpen={isOpen} onClose={() => setOpen(false)}>
         <DateTimePicker {...picker} display="spinner" themeVariant={dark ? 'dark' : 'light'} />
         <Action
-          label="Done"
+          label={t('Done')}
           onPress={() => {
             pick(shown);
             setOpen(false);

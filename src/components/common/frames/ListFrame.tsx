@@ -1,4 +1,5 @@
 /** A screen that is a list. It owns the loading, empty, error and offline states, and paging. */
+import { t } from '@core/language';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListSource } from '@/hooks';
@@ -63,7 +64,7 @@ export default function ListFrame<Item>({
         }
         ListEmptyComponent={items ? <StatusMessage {...empty} /> : <Waiting source={source} />}
         ListFooterComponent={
-          items && source.loadMore ? <Waiting source={source} label="Loading more" /> : null
+          items && source.loadMore ? <Waiting source={source} label={t('Loading more')} /> : null
         }
         onEndReached={source.loadMore}
         onEndReachedThreshold={1}

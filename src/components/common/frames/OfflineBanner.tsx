@@ -1,4 +1,5 @@
 /** Says that what is on screen may be out of date. */
+import { t } from '@core/language';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,11 @@ export default function OfflineBanner(): ReactNode {
   if (!useConnection(isOffline)) return null;
   return (
     <View role="status" style={styles.banner}>
-      <Tag tone="caution" icon={cloudOffOutline} label="You’re offline. Showing what was saved." />
+      <Tag
+        tone="caution"
+        icon={cloudOffOutline}
+        label={t('You’re offline. Showing what was saved.')}
+      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 /** The Back button, title and actions of a screen that isn't a tab. */
+import { t } from '@core/language';
 import arrowLeft from '@iconify-icons/mdi/arrow-left';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -22,7 +23,7 @@ export default function TopBar({ title, picture, actions }: Props): ReactNode {
   const canGoBack = navigation.canGoBack();
   return (
     <Row gap="xs" style={[styles.bar, { marginTop: top }, !canGoBack && styles.indented]}>
-      {canGoBack && <IconAction icon={arrowLeft} label="Back" onPress={navigation.goBack} />}
+      {canGoBack && <IconAction icon={arrowLeft} label={t('Back')} onPress={navigation.goBack} />}
       {picture}
       <AppText variant="titleLarge" role="heading" aria-level={1} numberOfLines={2} grow>
         {title}

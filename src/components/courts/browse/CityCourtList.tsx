@@ -1,5 +1,6 @@
 /** The city's courts as photo cards: the best rated first, or the nearest. */
 import { courtsApi } from '@core/api/courts';
+import { t } from '@core/language';
 import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -33,10 +34,10 @@ export default function CityCourtList({ query, empty, header }: BrowseProps): Re
           <Row wrap style={styles.bar}>
             <ChipChoices
               inline
-              label="Order"
+              label={t('Order')}
               options={optionsFrom({
-                rating: 'Best rated',
-                distance: locate.isBusy ? 'Locating…' : 'Nearest',
+                rating: t('Best rated'),
+                distance: locate.isBusy ? t('Locating…') : t('Nearest'),
               })}
               value={order}
               onChange={(next) => (next === 'distance' ? locate.run() : setOrder(next))}
@@ -44,7 +45,7 @@ export default function CityCourtList({ query, empty, header }: BrowseProps): Re
             {pool === 'adult' && (
               <ChoiceChip
                 icon={plus}
-                label="List a court"
+                label={t('List a court')}
                 onPress={() => navigation.navigate('NewCourt')}
               />
             )}

@@ -1,6 +1,7 @@
 /** The filters of the courts' list and map, in a bottom sheet. Both follow each change. */
 import type { CourtFilters as Query } from '@core/api/courtShapes';
 import { SURFACE_NAMES } from '@core/courts';
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
@@ -26,23 +27,23 @@ export default function CourtFilters({ value, onChange }: Props): ReactNode {
     />
   );
   return (
-    <FilterSheet count={count} doneLabel="Show courts" onReset={() => onChange({})}>
+    <FilterSheet count={count} doneLabel={t('Show courts')} onReset={() => onChange({})}>
       <ChipChoices
-        label="Sport"
+        label={t('Sport')}
         options={[ANY, ...optionsFrom(SPORT_NAMES)]}
         value={value.sport ?? null}
         onChange={(sport) => onChange({ ...value, sport: sport ?? undefined })}
       />
       <ChipChoices
-        label="Surface"
+        label={t('Surface')}
         options={[ANY, ...optionsFrom(SURFACE_NAMES)]}
         value={value.surface ?? null}
         onChange={(surface) => onChange({ ...value, surface: surface ?? undefined })}
       />
       <Panel tight>
-        {flag('isCovered', 'Covered')}
-        {flag('isLit', 'Floodlit')}
-        {pool === 'adult' && flag('isPartner', 'Club partner')}
+        {flag('isCovered', t('Covered'))}
+        {flag('isLit', t('Floodlit'))}
+        {pool === 'adult' && flag('isPartner', t('Club partner'))}
       </Panel>
     </FilterSheet>
   );

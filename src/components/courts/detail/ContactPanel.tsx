@@ -1,5 +1,6 @@
 /** How to book: the manager's phone and e-mail or, for a youth, their guardian. */
 import type { CourtDetail } from '@core/api/courtShapes';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { ContactButtons, Panel, AppText } from '../../common';
@@ -12,8 +13,10 @@ interface Props {
 export default function ContactPanel({ court: { id, name, contact } }: Props): ReactNode {
   if (useAccount().pool === 'youth') {
     return (
-      <Panel title="Want to play here?">
-        <AppText tone="muted">Your guardian gets the manager’s contact, and can book for you.</AppText>
+      <Panel title={t('Want to play here?')}>
+        <AppText tone="muted">
+          {t('Your guardian gets the manager’s contact, and can book for you.')}
+        </AppText>
         <AskGuardianAction subject="court" subjectId={id} />
       </Panel>
     );
@@ -21,11 +24,11 @@ export default function ContactPanel({ court: { id, name, contact } }: Props): R
   // Withheld across a block, which the one who is blocked isn't told of.
   if (!contact) return null;
   return (
-    <Panel title="Contact the manager">
+    <Panel title={t('Contact the manager')}>
       {contact.phone || contact.email ? (
         <ContactButtons contact={contact} subject={`Playing at ${name}`} />
       ) : (
-        <AppText tone="muted">The manager hasn’t added a contact yet.</AppText>
+        <AppText tone="muted">{t('The manager hasn’t added a contact yet.')}</AppText>
       )}
     </Panel>
   );

@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import type { CourtDetail } from '@core/api/courtShapes';
 import { requestFor } from '@core/api/endpoint';
+import { t } from '@core/language';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import shareVariant from '@iconify-icons/mdi/share-variant-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -30,7 +31,7 @@ export default function CourtActions({ court: { id, name, status, isMine } }: Pr
       {status === 'published' && (
         <IconAction
           icon={shareVariant}
-          label="Share this court"
+          label={t('Share this court')}
           disabled={!publicUrl}
           onPress={share.run}
         />
@@ -38,13 +39,13 @@ export default function CourtActions({ court: { id, name, status, isMine } }: Pr
       {isMine && status !== 'removed' && (
         <IconAction
           icon={pencil}
-          label="Edit court"
+          label={t('Edit court')}
           onPress={() => navigation.navigate('EditCourt', params)}
         />
       )}
       {!isMine && (
         <ReportAction
-          title="Report this court"
+          title={t('Report this court')}
           send={(body) => call(courtsApi.report, { params, body })}
         />
       )}

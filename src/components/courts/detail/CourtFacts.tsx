@@ -1,6 +1,7 @@
 /** What a court is: its name, rating, features, price and offer. */
 import type { CourtDetail } from '@core/api/courtShapes';
 import { courtFeatures, isOpenAt } from '@core/courts';
+import { t } from '@core/language';
 import tagOutline from '@iconify-icons/mdi/tag-outline';
 import type { ReactNode } from 'react';
 import { formatOffer } from '@/services/courts/words';
@@ -24,7 +25,7 @@ export default function CourtFacts({ court }: Props): ReactNode {
           <RatingLine court={court} />
           {court.hours.length > 0 && (
             <AppText variant="labelLarge" tone={isOpen ? 'accent' : 'muted'}>
-              {isOpen ? 'Open now' : 'Closed now'}
+              {isOpen ? t('Open now') : t('Closed now')}
             </AppText>
           )}
         </Row>

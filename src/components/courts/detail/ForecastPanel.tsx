@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import type { CourtDetail } from '@core/api/courtShapes';
 import { comingWeather, SKY_NAMES, type DayWeather } from '@core/forecast';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';
 import waterOutline from '@iconify-icons/mdi/water-outline';
@@ -70,9 +71,9 @@ export default function ForecastPanel({ court: { id, city } }: Props): ReactNode
   // A copy saved on the device may be of days that have passed.
   const days = comingWeather(data?.days ?? [], dayIn(city.timeZone, new Date()));
   if (failureCount > 0 || (!isPending && days.length === 0))
-    return <Callout icon={cloudOffOutline} text="Forecast unavailable" />;
+    return <Callout icon={cloudOffOutline} text={t('Forecast unavailable')} />;
   return (
-    <Panel title="Forecast">
+    <Panel title={t('Forecast')}>
       {isPending ? (
         <Waiting source={source} />
       ) : (

@@ -1,4 +1,5 @@
 /** Photos side by side, turned by a swipe or by the arrows. */
+import { t } from '@core/language';
 import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import { clamp } from 'es-toolkit/math';
@@ -67,7 +68,7 @@ export default function PhotoPager({ photoIds, first = 0, onOpen, style }: Props
         <Row style={[styles.turner, { backgroundColor: colors.shade }]}>
           <IconAction
             icon={chevronLeft}
-            label="Previous photo"
+            label={t('Previous photo')}
             color={colors.onCourt}
             onPress={() => turnTo(shown - 1)}
           />
@@ -76,7 +77,7 @@ export default function PhotoPager({ photoIds, first = 0, onOpen, style }: Props
           </AppText>
           <IconAction
             icon={chevronRight}
-            label="Next photo"
+            label={t('Next photo')}
             color={colors.onCourt}
             onPress={() => turnTo(shown + 1)}
           />

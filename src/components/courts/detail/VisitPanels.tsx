@@ -1,6 +1,7 @@
 /** Where a court is, and when it is open. */
 import type { CourtDetail } from '@core/api/courtShapes';
 import { metresBetween, writePeriod } from '@core/courts';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useMyPlace } from '@/services/courts/myPlace';
 import { formatDistance } from '@/services/courts/units';
@@ -18,7 +19,7 @@ export default function VisitPanels({
   const distance = formatDistance(metresBetween(place ?? city, pin));
   return (
     <>
-      <Panel title="Where">
+      <Panel title={t('Where')}>
         <PinPreview cityId={city.id} name={name} pin={pin} />
         <Column>
           <AppText variant="bodyLarge" selectable>
@@ -30,7 +31,7 @@ export default function VisitPanels({
         </Column>
       </Panel>
       {hours.length > 0 && (
-        <Panel title="Opening hours">
+        <Panel title={t('Opening hours')}>
           {hours.map((period, index) => {
             const { days, times } = writePeriod(period);
             return (

@@ -1,6 +1,7 @@
 /** The form behind a new court and a changed one. */
 import type { City } from '@core/api/cities';
 import { courtForm, type CourtDetail, type CourtForm } from '@core/api/courtShapes';
+import { t } from '@core/language';
 import { currencyOf } from '@core/money';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -47,7 +48,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
     const photoIds = await photos.uploadedIds();
     await sendAs(sender, () => save({ ...body, photoIds }));
     feelConfirmed();
-    toast(body.isPublished && !wasPublished ? 'Your court is published.' : 'Court saved.');
+    toast(body.isPublished && !wasPublished ? t('Your court is published.') : t('Court saved.'));
   });
   const {
     control,
@@ -63,7 +64,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
   const problem =
     (errors.sports ?? errors.surfaces ?? errors.pin ?? errors.price?.amount)?.message ??
     form.problem;
-  const whenPublished = wasPublished ? 'Save' : 'Publish';
+  const whenPublished = wasPublished ? t('Save') : t('Publish');
 
   return (
     <PageFrame
@@ -71,13 +72,13 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
       footer={
         <SubmitAction
           form={{ ...form, problem }}
-          label={value.isPublished ? whenPublished : 'Save as hidden'}
+          label={value.isPublished ? whenPublished : t('Save as hidden')}
         />
       }
     >
       <FeatureFields {...editing} />
       <PhotosField photos={photos} error={errors.photoIds?.message} />
-      <Panel title="Where">
+      <Panel title={t('Where')}>
         <CityField
           value={city}
           error={errors.cityId?.message}
@@ -86,20 +87,25 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
             change('cityId')(picked.id);
           }}
         />
-        <FormText control={control} name="address" label="Address" autoComplete="street-address" />
+        <FormText
+          control={control}
+          name="address"
+          label={t('Address')}
+          autoComplete="street-address"
+        />
         {value.pin && dirtyFields.pin && (
           <LookalikeWarning name={value.name} pin={value.pin} courtId={saved?.id} />
         )}
         <PinField {...editing} city={city} courtId={saved?.id} />
       </Panel>
-      <Panel title="Contact">
-        <AppText tone="muted">One is enough. Only signed-in adults see it.</AppText>
+      <Panel title={t('Contact')}>
+        <AppText tone="muted">{t('One is enough. Only signed-in adults see it.')}</AppText>
         <ContactFields control={control} />
       </Panel>
-      <Panel title="Price and hours (optional)">
+      <Panel title={t('Price and hours (optional)')}>
         <MoneyField
-          label="Price per hour"
-          hint="For one court. Enter 0 if it’s free."
+          label={t('Price per hour')}
+          hint={t('For one court. Enter 0 if it’s free.')}
           currency={currencyOf(city.country)}
           value={value.price}
           error={errors.price?.amount?.message}
@@ -110,8 +116,10 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
       <PromotionFields {...editing} timeZone={city.timeZone} />
       <Panel tight>
         <SwitchRow
-          label="Published"
-          detail={value.isPublished ? 'Players can find it.' : 'Hidden: only you can open it.'}
+          label={t('Published')}
+          detail={
+            value.isPublished ? t('Players can find it.') : t('Hidden: only you can open it.')
+          }
           value={value.isPublished}
           onChange={change('isPublished')}
         />

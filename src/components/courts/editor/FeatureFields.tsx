@@ -1,5 +1,6 @@
 /** A court's name, and what can be played there on what. */
 import { SURFACE_NAMES } from '@core/courts';
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
 import { ChipChoices, Column, FormText, optionsFrom, Panel, SwitchRow } from '../../common';
@@ -8,24 +9,24 @@ import type { Editing } from './editing';
 export default function FeatureFields({ control, value, errors, change }: Editing): ReactNode {
   return (
     <Panel>
-      <FormText control={control} name="name" label="Name" autoCapitalize="words" />
+      <FormText control={control} name="name" label={t('Name')} autoCapitalize="words" />
       <ChipChoices
-        label="Sports"
+        label={t('Sports')}
         options={optionsFrom(SPORT_NAMES)}
         value={value.sports}
         error={errors.sports?.message}
         onChange={change('sports')}
       />
       <ChipChoices
-        label="Surfaces"
+        label={t('Surfaces')}
         options={optionsFrom(SURFACE_NAMES)}
         value={value.surfaces}
         error={errors.surfaces?.message}
         onChange={change('surfaces')}
       />
       <Column>
-        <SwitchRow label="Covered" value={value.isCovered} onChange={change('isCovered')} />
-        <SwitchRow label="Floodlit" value={value.isLit} onChange={change('isLit')} />
+        <SwitchRow label={t('Covered')} value={value.isCovered} onChange={change('isCovered')} />
+        <SwitchRow label={t('Floodlit')} value={value.isLit} onChange={change('isLit')} />
       </Column>
     </Panel>
   );

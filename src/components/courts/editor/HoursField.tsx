@@ -1,5 +1,6 @@
 /** Opening hours, as sets of days that share their times. */
 import { MOST_OPENING_PERIODS, WEEK_FROM_MONDAY, type OpeningPeriod } from '@core/courts';
+import { t } from '@core/language';
 import clockPlus from '@iconify-icons/mdi/clock-plus-outline';
 import { difference } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
@@ -23,7 +24,7 @@ export default function HoursField({ value: { hours }, errors, change }: Editing
       {hours.map((period, index) => (
         <Column key={index} gap="xs" role="group" aria-label={`Opening hours ${index + 1}`}>
           <ChipChoices
-            label="Open on"
+            label={t('Open on')}
             options={WEEK_FROM_MONDAY.map((day) => ({ value: day, label: formatWeekday(day) }))}
             value={period.weekdays}
             error={errors.hours?.[index]?.weekdays?.message}
@@ -44,7 +45,7 @@ export default function HoursField({ value: { hours }, errors, change }: Editing
           </Row>
           <Action
             kind="quiet"
-            label="Remove these hours"
+            label={t('Remove these hours')}
             onPress={() => setHours(hours.filter((_, at) => at !== index))}
           />
         </Column>
@@ -53,7 +54,7 @@ export default function HoursField({ value: { hours }, errors, change }: Editing
         <Action
           kind="tonal"
           icon={clockPlus}
-          label={hours.length > 0 ? 'Add other hours' : 'Add opening hours'}
+          label={hours.length > 0 ? t('Add other hours') : t('Add opening hours')}
           onPress={() =>
             setHours([...hours, { weekdays: daysLeft, opens: '08:00', closes: '22:00' }])
           }

@@ -1,6 +1,7 @@
 /** Points at listed courts that this one may duplicate. It never stands in the way of saving. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtPin } from '@core/api/courtShapes';
+import { t } from '@core/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useDebounced, useServerData } from '@/hooks';
@@ -25,7 +26,9 @@ export default function LookalikeWarning({ name, pin, courtId }: Props): ReactNo
     <Column>
       <Callout
         tone="caution"
-        text="This court may be listed already. If one of these is yours, open it and report it, and we’ll hand it over to you."
+        text={t(
+          'This court may be listed already. If one of these is yours, open it and report it, and we’ll hand it over to you.',
+        )}
       />
       {lookalikes.map((court) => (
         <ItemRow

@@ -1,4 +1,5 @@
 /** One photo in the editor: its upload, and the buttons that move or remove it. */
+import { t } from '@core/language';
 import arrowDown from '@iconify-icons/mdi/arrow-down';
 import arrowUp from '@iconify-icons/mdi/arrow-up';
 import refresh from '@iconify-icons/mdi/refresh';
@@ -31,7 +32,7 @@ export default function PhotoDraftRow({
           <CourtPhoto photoId={photoId ?? null} size="small" style={styles.thumb} />
         )}
         <Column grow gap="xs" style={styles.status}>
-          <AppText variant="labelLarge">{index === 0 ? 'Cover' : `Photo ${index + 1}`}</AppText>
+          <AppText variant="labelLarge">{index === 0 ? t('Cover') : `Photo ${index + 1}`}</AppText>
           {!photoId && !failure && <Meter label={`Uploading ${name}`} share={sentShare} />}
         </Column>
         {failure ? (

@@ -1,6 +1,7 @@
 /** A court's photos in their order, and the button that picks more. */
 import { Refusal } from '@core/api/errors';
 import { MOST_COURT_PHOTOS, TOO_MANY_PHOTOS } from '@core/courts';
+import { t } from '@core/language';
 import imagePlus from '@iconify-icons/mdi/image-plus-outline';
 import type { ReactNode } from 'react';
 import { useTask } from '@/hooks';
@@ -26,14 +27,14 @@ export default function PhotosField({ photos, error }: Props): ReactNode {
       throw new Refusal('invalid', `${TOO_MANY_PHOTOS} We left out ${picked.length - room}.`);
   });
   return (
-    <Panel title="Photos">
+    <Panel title={t('Photos')}>
       {photos.drafts.map(({ key }, index) => (
         <PhotoDraftRow key={key} photos={photos} index={index} />
       ))}
       <Action
         kind="tonal"
         icon={imagePlus}
-        label="Add photos"
+        label={t('Add photos')}
         isBusy={pick.isBusy}
         onPress={pick.run}
       />

@@ -1,5 +1,6 @@
 /** A court's pin: placed on the map, or taken from where the device is. */
 import type { City } from '@core/api/cities';
+import { t } from '@core/language';
 import crosshairsGps from '@iconify-icons/mdi/crosshairs-gps';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import { useState, type ReactNode } from 'react';
@@ -26,20 +27,20 @@ export default function PinField({
   const locate = useTask(findMe, { onDone: change('pin') });
   return (
     <Column gap="sm">
-      {pin && <PinPreview cityId={city.id} name={name.trim() || 'Your court'} pin={pin} />}
+      {pin && <PinPreview cityId={city.id} name={name.trim() || t('Your court')} pin={pin} />}
       <Row wrap>
         <Action
           grow
           kind="tonal"
           icon={mapMarker}
-          label={pin ? 'Move the pin' : 'Place the pin'}
+          label={pin ? t('Move the pin') : t('Place the pin')}
           onPress={() => setPlacing(true)}
         />
         <Action
           grow
           kind="outline"
           icon={crosshairsGps}
-          label="I’m there now"
+          label={t('I’m there now')}
           isBusy={locate.isBusy}
           onPress={locate.run}
         />

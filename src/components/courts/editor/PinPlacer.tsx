@@ -2,6 +2,7 @@
 import type { City } from '@core/api/cities';
 import { courtsApi } from '@core/api/courts';
 import { isNearCity, metresBetween, type Place } from '@core/courts';
+import { t } from '@core/language';
 import mapMarker from '@iconify-icons/mdi/map-marker';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,8 +35,8 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
   const listed = useServerData(courtsApi.pins, { query: { cityId: city.id } }).data?.items;
   const others = useMemo(() => listed?.filter(({ id }) => id !== courtId) ?? [], [listed, courtId]);
   return (
-    <FullScreenModal title="Place the pin" onClose={onClose}>
-      <AppText tone="muted">Drag or tap the map until the pin stands on your court.</AppText>
+    <FullScreenModal title={t('Place the pin')} onClose={onClose}>
+      <AppText tone="muted">{t('Drag or tap the map until the pin stands on your court.')}</AppText>
       <CourtMap
         cityId={city.id}
         courts={others}
@@ -51,7 +52,7 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
         {formatDistance(metresBetween(centre, city))} from the centre of {city.name}
       </AppText>
       <Action
-        label="Put the pin here"
+        label={t('Put the pin here')}
         onPress={() => {
           onPlace({ lat: centre.lat, lng: centre.lng });
           onClose();

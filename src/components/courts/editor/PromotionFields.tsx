@@ -1,6 +1,7 @@
 /** What draws players to a court: a description, a dated offer and the Club's discount. */
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { LONGEST_OFFER_DAYS } from '@core/courts';
+import { t } from '@core/language';
 import { dayIn, daysAfter } from '@core/time';
 import type { ReactNode } from 'react';
 import { FormText, Panel, SwitchRow, TextField, WhenField } from '../../common';
@@ -22,11 +23,11 @@ export default function PromotionFields({
   const today = dayIn(timeZone, new Date());
   const setOffer = change('offer');
   return (
-    <Panel title="Promote it (optional)">
-      <FormText control={control} name="about" label="About the court" multiline />
+    <Panel title={t('Promote it (optional)')}>
+      <FormText control={control} name="about" label={t('About the court')} multiline />
       <SwitchRow
-        label="Run an offer"
-        detail="It shows on your card until its last day."
+        label={t('Run an offer')}
+        detail={t('It shows on your card until its last day.')}
         value={offer !== null}
         onChange={(isOn) =>
           setOffer(isOn ? { text: '', lastDay: daysAfter(today, USUAL_OFFER_DAYS) } : null)
@@ -35,15 +36,15 @@ export default function PromotionFields({
       {offer && (
         <>
           <TextField
-            label="Offer"
-            hint="Such as “Second hour free before noon”."
+            label={t('Offer')}
+            hint={t('Such as “Second hour free before noon”.')}
             value={offer.text}
             error={errors.offer?.text?.message}
             onChangeText={(text) => setOffer({ ...offer, text })}
           />
           <WhenField
             mode="date"
-            label="Last day"
+            label={t('Last day')}
             value={offer.lastDay}
             min={today}
             max={daysAfter(today, LONGEST_OFFER_DAYS)}
@@ -53,7 +54,7 @@ export default function PromotionFields({
         </>
       )}
       <SwitchRow
-        label="Club partner"
+        label={t('Club partner')}
         detail={`You give ${PARTNER_DISCOUNT_PERCENT}% off to members who show their card, and are listed in their perks.`}
         value={isPartner}
         onChange={change('isPartner')}

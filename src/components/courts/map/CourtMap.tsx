@@ -1,4 +1,5 @@
 /** Courts on a map that fills the room its style gives it. Children lie over the map. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, useColors } from '@/theme';
@@ -16,7 +17,7 @@ export default function CourtMap({ style, children, ...map }: Props): ReactNode 
   return (
     <View
       role="group"
-      aria-label="Map"
+      aria-label={t('Map')}
       onLayout={onLayout}
       style={[
         styles.frame,

@@ -1,5 +1,6 @@
 /** Zooms a map, and finds the user on it. */
 import type { Place } from '@core/courts';
+import { t } from '@core/language';
 import crosshairsGps from '@iconify-icons/mdi/crosshairs-gps';
 import minus from '@iconify-icons/mdi/minus';
 import plus from '@iconify-icons/mdi/plus';
@@ -23,19 +24,19 @@ export default function MapButtons({ zoom, onZoom, onFound }: Props): ReactNode 
     <Panel style={styles.buttons}>
       <IconAction
         icon={minus}
-        label="Zoom out"
+        label={t('Zoom out')}
         disabled={zoom <= ZOOM.least}
         onPress={() => onZoom(-1)}
       />
       <IconAction
         icon={plus}
-        label="Zoom in"
+        label={t('Zoom in')}
         disabled={zoom >= ZOOM.most}
         onPress={() => onZoom(1)}
       />
       <IconAction
         icon={crosshairsGps}
-        label="Show where I am"
+        label={t('Show where I am')}
         disabled={locate.isBusy}
         onPress={locate.run}
       />

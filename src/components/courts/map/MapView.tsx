@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import type { CourtPin } from '@core/api/courtShapes';
 import type { Place } from '@core/courts';
+import { t } from '@core/language';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { useMyPlace } from '@/services/courts/myPlace';
@@ -86,7 +87,8 @@ export default function MapView({
       onPress: onChoose && (() => open(group)),
     };
   });
-  if (myPlace) marks.push({ key: 'me', place: myPlace, label: 'You are here', drawing: <MyDot /> });
+  if (myPlace)
+    marks.push({ key: 'me', place: myPlace, label: t('You are here'), drawing: <MyDot /> });
 
   return (
     <>

@@ -1,4 +1,5 @@
 /** Street tiles in a browser. */
+import { t } from '@core/language';
 import { map as createMap, tileLayer, type LeafletMouseEvent, type Map } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactNode } from 'react';
@@ -58,7 +59,7 @@ export default function TiledGround({ tiles, ...ground }: Props): ReactNode {
 
   return (
     <>
-      <div ref={element} role="application" aria-label="Street map" style={filling} />
+      <div ref={element} role="application" aria-label={t('Street map')} style={filling} />
       <MarkLayer {...ground} />
       {tiles.credit !== '' && (
         <AppText

@@ -1,6 +1,7 @@
 /** The newest few reviews on a court's page, and the way to the rest. */
 import type { CourtDetail } from '@core/api/courtShapes';
 import { reviewsApi } from '@core/api/reviews';
+import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useServerList } from '@/hooks';
@@ -25,7 +26,7 @@ export default function LatestReviews({ court: { id, isMine } }: Props): ReactNo
       {source.items.length > SHOWN && (
         <Action
           kind="outline"
-          label="All reviews"
+          label={t('All reviews')}
           onPress={() => navigation.navigate('CourtReviews', { id })}
         />
       )}

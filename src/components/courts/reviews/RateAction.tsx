@@ -1,6 +1,7 @@
 /** Opens the rating form. What was typed is still there after the sheet is closed. */
 import type { CourtDetail } from '@core/api/courtShapes';
 import { reviewForm, reviewsApi } from '@core/api/reviews';
+import { t } from '@core/language';
 import starOutline from '@iconify-icons/mdi/star-outline';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -25,15 +26,15 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
     await call(reviewsApi.write, { params, body });
     setOpen(false);
     feelConfirmed();
-    toast('Thank you for your rating.');
+    toast(t('Thank you for your rating.'));
   });
   const { field: stars, fieldState } = useController({ control: form.control, name: 'stars' });
   const withdraw = useAction(reviewsApi.withdraw, {
-    onDone: () => toast('Your rating is deleted.'),
+    onDone: () => toast(t('Your rating is deleted.')),
   });
 
   function confirmWithdrawal(): void {
-    const question = { title: 'Delete your rating?', confirmLabel: 'Delete' };
+    const question = { title: t('Delete your rating?'), confirmLabel: t('Delete') };
     void withdraw.runIfSure(question, { params });
   }
 
@@ -42,13 +43,13 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
       <Action
         kind="tonal"
         icon={starOutline}
-        label={myReview ? 'Edit my rating' : 'Rate this court'}
+        label={myReview ? t('Edit my rating') : t('Rate this court')}
         onPress={() => setOpen(true)}
       />
       {myReview && (
         <Action
           kind="quiet"
-          label="Delete my rating"
+          label={t('Delete my rating')}
           isBusy={withdraw.isBusy}
           onPress={confirmWithdrawal}
         />
@@ -62,16 +63,16 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
           <FormText
             control={form.control}
             name="text"
-            label="Your review (optional)"
-            hint="Adult players see it with your name."
+            label={t('Your review (optional)')}
+            hint={t('Adult players see it with your name.')}
             multiline
           />
         ) : (
           <AppText centred tone="muted">
-            Your stars count towards the average. Nobody sees your name.
+            {t('Your stars count towards the average. Nobody sees your name.')}
           </AppText>
         )}
-        <SubmitAction form={form} label="Save rating" />
+        <SubmitAction form={form} label={t('Save rating')} />
       </Sheet>
     </>
   );

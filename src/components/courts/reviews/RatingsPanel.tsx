@@ -1,6 +1,7 @@
 /** A court's average, how its stars are spread, and the way to add one's own. */
 import type { CourtDetail } from '@core/api/courtShapes';
 import { writeRating } from '@core/courts';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -26,9 +27,9 @@ export default function RatingsPanel({ court }: Props): ReactNode {
     </Row>
   ));
   return (
-    <Panel title="Ratings">
+    <Panel title={t('Ratings')}>
       {ratingCount === 0 ? (
-        <AppText tone="muted">Nobody has rated this court yet.</AppText>
+        <AppText tone="muted">{t('Nobody has rated this court yet.')}</AppText>
       ) : (
         <Row gap="xl">
           <Column gap="xs" style={styles.average}>

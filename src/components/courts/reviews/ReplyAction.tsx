@@ -1,5 +1,6 @@
 /** Opens the manager's answer to a review. */
 import { replyForm, reviewsApi, type Review } from '@core/api/reviews';
+import { t } from '@core/language';
 import replyOutline from '@iconify-icons/mdi/reply-outline';
 import { useState, type ReactNode } from 'react';
 import { useServerForm } from '@/hooks';
@@ -23,7 +24,7 @@ export default function ReplyAction({
       <Action
         kind="quiet"
         icon={replyOutline}
-        label={reply ? 'Edit reply' : 'Reply'}
+        label={reply ? t('Edit reply') : t('Reply')}
         onPress={() => setOpen(true)}
       />
       <Sheet title={`Reply to ${author.name}`} isOpen={isOpen} onClose={() => setOpen(false)}>
@@ -31,11 +32,11 @@ export default function ReplyAction({
         <FormText
           control={form.control}
           name="reply"
-          label="Your reply"
-          hint={reply ? 'Clear it to take your reply back.' : 'It shows under the review.'}
+          label={t('Your reply')}
+          hint={reply ? t('Clear it to take your reply back.') : t('It shows under the review.')}
           multiline
         />
-        <SubmitAction form={form} label="Save reply" />
+        <SubmitAction form={form} label={t('Save reply')} />
       </Sheet>
     </Row>
   );

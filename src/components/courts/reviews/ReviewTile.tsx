@@ -1,5 +1,6 @@
 /** One review, with the manager's reply. */
 import { reviewsApi, type Review } from '@core/api/reviews';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,14 +21,14 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
   const { id, author, stars, text, reply, writtenAt, isMine } = review;
   const colors = useColors();
   const { timeZone } = useAccount().city;
-  const reportTitle = isMine ? 'Report the reply' : 'Report this review';
+  const reportTitle = isMine ? t('Report the reply') : t('Report this review');
   return (
     <Panel>
       <Row gap="md">
         <Portrait person={author} size={40} />
         <Column grow>
           <AppText variant="titleSmall" numberOfLines={1}>
-            {isMine ? 'You' : author.name}
+            {isMine ? t('You') : author.name}
           </AppText>
           <Row wrap style={styles.verdict}>
             <Stars value={stars} />
@@ -48,7 +49,7 @@ export default function ReviewTile({ review, canReply }: Props): ReactNode {
       {reply ? (
         <Column style={[styles.reply, { backgroundColor: colors.surfaceVariant }]}>
           <AppText variant="labelMedium" tone="muted">
-            The manager replied
+            {t('The manager replied')}
           </AppText>
           <AppText>{reply}</AppText>
         </Column>

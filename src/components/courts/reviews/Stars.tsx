@@ -1,5 +1,6 @@
 /** Five stars, filled up to a rating. With `onChange` each one is a choice. */
 import { MOST_STARS } from '@core/courts';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import star from '@iconify-icons/mdi/star';
 import starOutline from '@iconify-icons/mdi/star-outline';
@@ -34,7 +35,7 @@ export default function Stars({ value, onChange }: Props): ReactNode {
     );
   }
   return (
-    <Row role="radiogroup" aria-label="Your rating" style={styles.choices}>
+    <Row role="radiogroup" aria-label={t('Your rating')} style={styles.choices}>
       {STEPS.map((step) => (
         <Tappable
           key={step}

@@ -1,6 +1,7 @@
 /** Who is invited: one opponent, or up to three players for doubles. */
 import { person } from '@core/api/fields';
 import type { InviteForm, MatchCity } from '@core/api/invites';
+import { t } from '@core/language';
 import type { Discipline, Sport } from '@core/profile';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import close from '@iconify-icons/mdi/close';
@@ -84,7 +85,7 @@ export default function GuestFields({
       <FieldMessage
         error={error}
         hint={
-          discipline === 'doubles' ? 'You can leave places free and fill them later.' : undefined
+          discipline === 'doubles' ? t('You can leave places free and fill them later.') : undefined
         }
       />
       {picking && (

@@ -8,6 +8,7 @@ import {
   type MatchCity,
 } from '@core/api/invites';
 import { everyGuest, guestProblem } from '@core/invites';
+import { t } from '@core/language';
 import { usualDiscipline, type Discipline } from '@core/profile';
 import { uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
@@ -69,7 +70,7 @@ function InviteEditor({
 
   return (
     <FormProvider {...form}>
-      <PageFrame title={TITLE} footer={<SubmitAction form={form} label="Send invite" />}>
+      <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Send invite')} />}>
         <KindFields sports={uniq([...sports, setup.sport])} />
         <GuestFields
           value={draft.guests}
@@ -84,7 +85,7 @@ function InviteEditor({
         />
         {setup.cities.length > 1 && (
           <ChipChoices
-            label="City"
+            label={t('City')}
             options={setup.cities.map(({ id, name }) => ({ value: id, label: name }))}
             value={draft.cityId}
             onChange={(id) => {
@@ -99,7 +100,7 @@ function InviteEditor({
           sport={draft.sport}
           playerIds={everyGuest(guestIdsOf(draft.guests, draft.discipline))}
         />
-        <FormText control={form.control} name="note" label="Note (optional)" />
+        <FormText control={form.control} name="note" label={t('Note (optional)')} />
       </PageFrame>
     </FormProvider>
   );

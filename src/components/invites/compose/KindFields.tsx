@@ -1,4 +1,5 @@
 /** Singles or doubles, and the sport. */
+import { t } from '@core/language';
 import { DISCIPLINE_NAMES, SPORT_NAMES, usualDiscipline, type Sport } from '@core/profile';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -22,7 +23,7 @@ export default function KindFields({ sports, onSportChange }: Props): ReactNode 
       {sports.length > 1 && (
         <ChipChoices
           inline
-          label="Sport"
+          label={t('Sport')}
           options={optionsFrom(SPORT_NAMES, sports)}
           value={sport}
           onChange={(picked) => {
@@ -33,7 +34,7 @@ export default function KindFields({ sports, onSportChange }: Props): ReactNode 
         />
       )}
       <Segments
-        label="Singles or doubles"
+        label={t('Singles or doubles')}
         options={optionsFrom(DISCIPLINE_NAMES)}
         value={discipline}
         onChange={setDiscipline}

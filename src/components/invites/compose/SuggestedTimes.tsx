@@ -1,5 +1,6 @@
 /** The next times at which everyone is usually free, one tap each. */
 import { invitesApi, type MatchCity } from '@core/api/invites';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { formatWhen } from '@/services/format';
@@ -21,7 +22,7 @@ export default function SuggestedTimes({ playerIds, city, value, onPick }: Props
   if (times.length === 0) {
     return (
       playerIds.length > 0 && (
-        <AppText tone="muted">You have no usual times in common. Pick one.</AppText>
+        <AppText tone="muted">{t('You have no usual times in common. Pick one.')}</AppText>
       )
     );
   }

@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import type { MatchCity } from '@core/api/invites';
 import { courtSportRefusal, FURTHEST_DAYS_AHEAD } from '@core/invites';
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import { dayIn, daysAfter, wallTimeIn } from '@core/time';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
@@ -56,7 +57,7 @@ export default function WhenAndWhereFields({ city, sport, playerIds, match }: Pr
         <Row wrap style={styles.when}>
           <View style={styles.day}>
             <WhenField
-              label="Day"
+              label={t('Day')}
               mode="date"
               min={today}
               max={daysAfter(today, FURTHEST_DAYS_AHEAD - 1)}
@@ -67,7 +68,7 @@ export default function WhenAndWhereFields({ city, sport, playerIds, match }: Pr
           </View>
           <View style={styles.time}>
             <WhenField
-              label="Time"
+              label={t('Time')}
               mode="time"
               value={wall.time}
               onChange={(time) => setWall({ ...wall, time })}
@@ -82,7 +83,7 @@ export default function WhenAndWhereFields({ city, sport, playerIds, match }: Pr
       </View>
       {startsAt && <ClashWarning startsAt={startsAt} match={match} />}
       <FieldBox
-        label="Court (optional)"
+        label={t('Court (optional)')}
         text={court?.name}
         icon={mapMarker}
         error={listing && courtSportRefusal(listing, sport)?.reason}

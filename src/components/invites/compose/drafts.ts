@@ -2,10 +2,11 @@
 import { courtRef } from '@core/api/courtShapes';
 import { day } from '@core/api/fields';
 import { inviteForm, type TimeAndCourt } from '@core/api/invites';
+import { tError } from '@core/language';
 import { instantAt, type WallTime } from '@core/time';
 import { z } from 'zod';
 
-export const wallTime = z.object({ day, time: z.iso.time('Choose a time.') });
+export const wallTime = z.object({ day, time: z.iso.time(tError('Choose a time.')) });
 export const NO_TIME: WallTime = { day: '', time: '' };
 
 export const whenAndWhere = z.object({ startsAt: wallTime, court: courtRef.nullable() });

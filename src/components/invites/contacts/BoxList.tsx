@@ -1,5 +1,6 @@
 /** Received or Sent. What it shows, it reports as seen. */
 import { contactsApi, type Box } from '@core/api/contacts';
+import { t } from '@core/language';
 import inboxArrowDown from '@iconify-icons/mdi/inbox-arrow-down-outline';
 import send from '@iconify-icons/mdi/send-outline';
 import type { ReactNode } from 'react';
@@ -45,7 +46,7 @@ export default function BoxList({ box, hasBadge, header }: Props): ReactNode {
   );
   return (
     <ListFrame
-      title="Contacts"
+      title={t('Contacts')}
       header={header}
       source={source}
       keyOf={({ id }) => id}

@@ -1,5 +1,6 @@
 /** The button that asks to connect, takes the request back, or ends the connection. */
 import { connectionsApi, type ContactPerson, type Tie } from '@core/api/contacts';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import accountCheck from '@iconify-icons/mdi/account-check';
 import accountClock from '@iconify-icons/mdi/account-clock-outline';
@@ -20,27 +21,27 @@ export default function ConnectAction({ player, tie }: Props): ReactNode {
   const remove = useAction(connectionsApi.remove);
   const request = useAction(connectionsApi.request, {
     onDone: (now) =>
-      toast(now.tie === 'connected' ? `You and ${name} are now connected.` : 'Request sent.'),
+      toast(now.tie === 'connected' ? `You and ${name} are now connected.` : t('Request sent.')),
   });
 
   const undo = (title: string, confirmLabel: string) => () =>
-    remove.runIfSure({ title, confirmLabel, cancelLabel: 'Keep' }, input);
+    remove.runIfSure({ title, confirmLabel, cancelLabel: t('Keep') }, input);
   const undoing = { grow: true, kind: 'outline', isBusy: remove.isBusy } as const;
 
   if (tie === 'connected') {
-    const onPress = undo(`Remove ${name} from your connections?`, 'Remove');
-    return <Action {...undoing} icon={accountCheck} label="Connected" onPress={onPress} />;
+    const onPress = undo(`Remove ${name} from your connections?`, t('Remove'));
+    return <Action {...undoing} icon={accountCheck} label={t('Connected')} onPress={onPress} />;
   }
   if (tie === 'asked') {
-    const onPress = undo(`Take back your request to ${name}?`, 'Take back');
-    return <Action {...undoing} icon={accountClock} label="Requested" onPress={onPress} />;
+    const onPress = undo(`Take back your request to ${name}?`, t('Take back'));
+    return <Action {...undoing} icon={accountClock} label={t('Requested')} onPress={onPress} />;
   }
   return (
     <Action
       grow
       kind="tonal"
       icon={accountPlus}
-      label="Connect"
+      label={t('Connect')}
       isBusy={request.isBusy}
       onPress={() => request.run(input)}
     />

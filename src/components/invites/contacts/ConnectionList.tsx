@@ -1,5 +1,6 @@
 /** My connections, each a tap away from an invite or a chat. */
 import { connectionsApi } from '@core/api/contacts';
+import { t } from '@core/language';
 import accountMultiple from '@iconify-icons/mdi/account-multiple-outline';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
@@ -21,24 +22,24 @@ export default function ConnectionList({ header }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const name = useDebounced(typed.trim());
   const nobodyYet = {
-    title: 'No connections yet',
-    message: 'Connect with players you’d like to meet again.',
+    title: t('No connections yet'),
+    message: t('Connect with players you’d like to meet again.'),
     action: useFindPlayers(),
   };
   const noneMatch = {
-    title: 'No connection has that name',
-    action: { label: 'Show all', onPress: () => setTyped('') },
+    title: t('No connection has that name'),
+    action: { label: t('Show all'), onPress: () => setTyped('') },
   };
   return (
     <ListFrame
-      title="Contacts"
+      title={t('Contacts')}
       source={useServerList(connectionsApi.list, { query: { name } }, { keepPrevious: true })}
       keyOf={({ id }) => id}
       empty={{ icon: accountMultiple, ...(name ? noneMatch : nobodyYet) }}
       header={
         <>
           {header}
-          <SearchField label="Search connections" value={typed} onChange={setTyped} />
+          <SearchField label={t('Search connections')} value={typed} onChange={setTyped} />
         </>
       }
       renderItem={(person) => (

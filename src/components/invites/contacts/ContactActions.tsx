@@ -1,6 +1,7 @@
 /** Invite, Connect and Chat, on a player's profile. */
 import { connectionsApi } from '@core/api/contacts';
 import type { PlayerProfile } from '@core/api/players';
+import { t } from '@core/language';
 import type { Discipline, Sport } from '@core/profile';
 import { firstName } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
@@ -36,7 +37,7 @@ export default function ContactActions({ player, sport, discipline }: Props): Re
       <Action
         kind="ball"
         icon={calendarPlus}
-        label="Invite to play"
+        label={t('Invite to play')}
         onPress={() => navigation.navigate('NewInvite', link)}
       />
       <Row>
@@ -45,7 +46,7 @@ export default function ContactActions({ player, sport, discipline }: Props): Re
           grow
           kind="tonal"
           icon={chatOutline}
-          label="Chat"
+          label={t('Chat')}
           onPress={() => navigation.navigate('ChatWith', link)}
         />
       </Row>

@@ -1,5 +1,6 @@
 /** A request to connect, in Received or Sent. */
 import type { Box, RequestEntry } from '@core/api/contacts';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -39,7 +40,7 @@ export default function RequestTile({
         person={person}
         title={person.name}
         detail={dotted(DETAILS[box][status], formatNearDay(dayIn(timeZone, at), timeZone))}
-        end={isNew ? <Tag label="New" tone="ball" /> : undefined}
+        end={isNew ? <Tag label={t('New')} tone="ball" /> : undefined}
         onPress={() => navigation.navigate('Player', { id: person.id })}
       />
       {awaitsMe && <RequestAnswer askerId={person.id} />}

@@ -1,5 +1,6 @@
 /** When a match is, and its weather. */
 import type { Invite } from '@core/api/invites';
+import { t } from '@core/language';
 import { formatLevelRange } from '@core/profile';
 import { contestName } from '@core/ranking';
 import { dayIn } from '@core/time';
@@ -27,7 +28,9 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
         <AppText variant="headlineSmall" tone="onCourt" role="heading" aria-level={2}>
           {formatStart(invite, useAccount().city.timeZone)}
         </AppText>
-        <AppText tone="onCourtMuted">{dotted(court?.name ?? 'No court chosen', city.name)}</AppText>
+        <AppText tone="onCourtMuted">
+          {dotted(court?.name ?? t('No court chosen'), city.name)}
+        </AppText>
       </Column>
       {court?.isListed && (
         <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, startsAt)} />

@@ -2,6 +2,7 @@
 import type { Invite } from '@core/api/invites';
 import { planOf } from '@core/calendar';
 import { fixtureLink, inviteStatus, proposalRefusal } from '@core/invites';
+import { t } from '@core/language';
 import { endOf } from '@core/schedule';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit-outline';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus-outline';
@@ -39,7 +40,7 @@ export default function InviteOptions({ invite, now }: Props): ReactNode {
         <ItemRow
           icon={trophy}
           title={fixture.eventName}
-          detail="League match"
+          detail={t('League match')}
           onPress={() => openPath(fixtureLink(fixture))}
         />
       )}
@@ -47,7 +48,7 @@ export default function InviteOptions({ invite, now }: Props): ReactNode {
         <ItemRow
           icon={mapMarker}
           title={court.name}
-          detail={dotted(court.address, !court.isListed && 'No longer listed')}
+          detail={dotted(court.address, !court.isListed && t('No longer listed'))}
           onPress={
             court.isListed ? () => navigation.navigate('Court', { id: court.id }) : undefined
           }
@@ -57,14 +58,14 @@ export default function InviteOptions({ invite, now }: Props): ReactNode {
         <>
           <ItemRow
             icon={calendarPlus}
-            title="Add to calendar"
+            title={t('Add to calendar')}
             end={null}
             onPress={() => calendar.run()}
           />
           <ItemRow
             icon={shareVariant}
-            title="Share the plan"
-            detail="Tell a friend who you’re meeting, and where."
+            title={t('Share the plan')}
+            detail={t('Tell a friend who you’re meeting, and where.')}
             end={null}
             onPress={() => share.run()}
           />
@@ -73,7 +74,7 @@ export default function InviteOptions({ invite, now }: Props): ReactNode {
       {canMove && (
         <ItemRow
           icon={calendarEdit}
-          title="Propose another time or court"
+          title={t('Propose another time or court')}
           onPress={() => navigation.navigate('ProposeTime', { id })}
         />
       )}

@@ -1,6 +1,7 @@
 /** Who else is in a match and what they answered, with a way to fill a free place. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { extraPlayerRefusal, stillIn, type Answer } from '@core/invites';
+import { t } from '@core/language';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -25,8 +26,11 @@ const ANSWER_NAMES: Record<Answer, string> = {
 };
 
 function describe(player: Player, { me }: Invite): string {
-  if (!me) return 'Posted this match';
-  return dotted(player.side === me.side ? 'Your partner' : 'Opponent', ANSWER_NAMES[player.answer]);
+  if (!me) return t('Posted this match');
+  return dotted(
+    player.side === me.side ? t('Your partner') : t('Opponent'),
+    ANSWER_NAMES[player.answer],
+  );
 }
 
 function PlayerLine({ player, invite }: { player: Player; invite: Invite }): ReactNode {
@@ -68,10 +72,10 @@ export default function InvitePlayers({ invite, now }: Props): ReactNode {
         <PlayerLine key={player.id ?? index} player={player} invite={invite} />
       ))}
       {hasRoom && (
-        <ItemRow icon={accountPlus} title="Invite a player" onPress={() => setPicking(true)} />
+        <ItemRow icon={accountPlus} title={t('Invite a player')} onPress={() => setPicking(true)} />
       )}
       <GuestPicker
-        title="Invite a player"
+        title={t('Invite a player')}
         isOpen={isPicking}
         onClose={() => setPicking(false)}
         sport={invite.sport}

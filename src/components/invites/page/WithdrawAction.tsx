@@ -1,6 +1,7 @@
 /** Cancels a match, or leaves one that can go on without me. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { stillIn, withdrawalCancels } from '@core/invites';
+import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
@@ -17,18 +18,18 @@ export default function WithdrawAction({ invite }: Props): ReactNode {
   const cancels = withdrawalCancels(invite);
   const withdraw = useAction(invitesApi.withdraw, {
     onDone() {
-      toast(cancels ? 'Match cancelled.' : 'You’ve left the match.');
+      toast(cancels ? t('Match cancelled.') : t('You’ve left the match.'));
       navigation.goBack();
     },
   });
 
   function confirm(): void {
     const question = {
-      title: cancels ? 'Cancel this match?' : 'Leave this match?',
+      title: cancels ? t('Cancel this match?') : t('Leave this match?'),
       message:
         stillIn(invite.others).length > 0 ? `We’ll tell ${formatCompany(invite)}.` : undefined,
-      confirmLabel: cancels ? 'Cancel it' : 'Leave',
-      cancelLabel: cancels ? 'Keep it' : 'Stay',
+      confirmLabel: cancels ? t('Cancel it') : t('Leave'),
+      cancelLabel: cancels ? t('Keep it') : t('Stay'),
     };
     void withdraw.runIfSure(question, { params: { id: invite.id } });
   }
@@ -36,7 +37,7 @@ export default function WithdrawAction({ invite }: Props): ReactNode {
   return (
     <Action
       kind="danger"
-      label={cancels ? 'Cancel match' : 'Leave match'}
+      label={cancels ? t('Cancel match') : t('Leave match')}
       isBusy={withdraw.isBusy}
       onPress={confirm}
     />

@@ -1,6 +1,7 @@
 /** Narrows the history to one opponent or one sport. */
 import { matchesApi } from '@core/api/matches';
 import type { HistoryFilter } from '@core/api/matchHistory';
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import close from '@iconify-icons/mdi/close';
@@ -37,27 +38,30 @@ export default function HistoryFilters({
           selected
           role="checkbox"
           icon={close}
-          label={opponent ? `vs ${callName(opponent)}` : 'Opponent'}
+          label={opponent ? `vs ${callName(opponent)}` : t('Opponent')}
           onPress={() => onChange({ opponentId: undefined })}
         />
       ) : (
-        <ChoiceChip icon={accountSearch} label="Opponent" onPress={() => setPicking(true)} />
+        <ChoiceChip icon={accountSearch} label={t('Opponent')} onPress={() => setPicking(true)} />
       )}
       <Column grow>
         <ChipChoices
           inline
-          label="Sport"
+          label={t('Sport')}
           options={SPORT_OPTIONS}
           value={sport ?? null}
           onChange={(chosen) => onChange({ sport: chosen ?? undefined })}
         />
       </Column>
       <PlayerPicker
-        title="Matches against"
+        title={t('Matches against')}
         isOpen={isPicking}
         onClose={() => setPicking(false)}
         sport={sport ?? sports[0]}
-        suggestions={{ title: 'Recent players and contacts', people: usual.filter(({ id }) => id) }}
+        suggestions={{
+          title: t('Recent players and contacts'),
+          people: usual.filter(({ id }) => id),
+        }}
         onPick={({ id }) => onChange({ opponentId: id ?? undefined })}
       />
     </Row>

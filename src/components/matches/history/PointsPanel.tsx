@@ -1,5 +1,6 @@
 /** The points chart of one of the player's rankings, with a choice where they have several. */
 import { rankingApi } from '@core/api/ranking';
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import { contestName } from '@core/ranking';
 import { useState, type ReactNode } from 'react';
@@ -20,14 +21,14 @@ export default function PointsPanel({ sport }: Props): ReactNode {
   return (
     <Panel>
       <Row wrap>
-        <Heading>Points</Heading>
+        <Heading>{t('Points')}</Heading>
         <AppText tone="muted">{`${shown.steps.at(-1)?.total} in ${contestName(shown).toLowerCase()}`}</AppText>
       </Row>
       <PointsChart trail={shown} />
       {trails.length > 1 && (
         <ChipChoices
           inline
-          label="Ranking shown"
+          label={t('Ranking shown')}
           options={trails.map(contestName).map((name) => ({ value: name, label: name }))}
           value={contestName(shown)}
           onChange={setChosen}

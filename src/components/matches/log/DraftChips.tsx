@@ -1,4 +1,5 @@
 /** Sport, day and court. Each starts on the usual answer and opens a sheet to change it. */
+import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import { dayIn, daysAfter } from '@core/time';
 import calendar from '@iconify-icons/mdi/calendar';
@@ -41,32 +42,32 @@ export default function DraftChips({ draft, change }: DraftProps): ReactNode {
       />
       <ChoiceChip
         icon={mapMarker}
-        label={draft.court?.name ?? 'Court'}
+        label={draft.court?.name ?? t('Court')}
         onPress={() => setOpened('court')}
       />
-      <Sheet title="What did you play?" isOpen={opened === 'sport'} onClose={close}>
+      <Sheet title={t('What did you play?')} isOpen={opened === 'sport'} onClose={close}>
         <ChipChoices
-          label="Sport"
+          label={t('Sport')}
           options={optionsFrom(SPORT_NAMES)}
           value={draft.sport}
           onChange={(sport) => pick({ sport })}
         />
       </Sheet>
-      <Sheet title="When did you play?" isOpen={opened === 'day'} onClose={close}>
+      <Sheet title={t('When did you play?')} isOpen={opened === 'day'} onClose={close}>
         <ChipChoices
-          label="Lately"
+          label={t('Lately')}
           options={recentDays.map((day) => ({ value: day, label: formatNearDay(day, timeZone) }))}
           value={draft.playedOn}
           onChange={(playedOn) => pick({ playedOn })}
         />
         <WhenField
-          label="Another day"
+          label={t('Another day')}
           mode="date"
           max={today}
           value={draft.playedOn}
           onChange={(playedOn) => playedOn && change({ playedOn })}
         />
-        <Action label="Done" onPress={close} />
+        <Action label={t('Done')} onPress={close} />
       </Sheet>
       <CourtPicker
         sport={draft.sport}

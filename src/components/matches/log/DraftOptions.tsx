@@ -1,4 +1,5 @@
 /** What the usual match doesn't need: a friendly, short sets, a retirement, a rematch, a pasted score. */
+import { t } from '@core/language';
 import {
   judgeDraft,
   LONGEST_SCORE,
@@ -27,8 +28,8 @@ function WrittenScoreField({ draft: { score }, change }: DraftProps): ReactNode 
   const reading = judgeDraft(score);
   return (
     <TextField
-      label="Type or paste the score"
-      hint="Your games first, like 7-6(5) 3/6 [10-8]"
+      label={t('Type or paste the score')}
+      hint={t('Your games first, like 7-6(5) 3/6 [10-8]')}
       maxLength={LONGEST_SCORE}
       autoCorrect={false}
       value={score.written}
@@ -43,24 +44,24 @@ export default function DraftOptions({ draft, change }: DraftProps): ReactNode {
   const close = (): void => setOpen(false);
   return (
     <>
-      <Action kind="quiet" icon={tune} label="Options" onPress={() => setOpen(true)} />
-      <Sheet tall title="Match options" isOpen={isOpen} onClose={close}>
+      <Action kind="quiet" icon={tune} label={t('Options')} onPress={() => setOpen(true)} />
+      <Sheet tall title={t('Match options')} isOpen={isOpen} onClose={close}>
         <Panel tight>
           <SwitchRow
-            label="Friendly"
-            detail="In your history, without points"
+            label={t('Friendly')}
+            detail={t('In your history, without points')}
             value={draft.isFriendly}
             onChange={(isFriendly) => change({ isFriendly })}
           />
           <SwitchRow
-            label="Rematch"
-            detail="Same players, day and score again"
+            label={t('Rematch')}
+            detail={t('Same players, day and score again')}
             value={draft.isRematch}
             onChange={(isRematch) => change({ isRematch })}
           />
         </Panel>
         <ChipChoices
-          label="Sets"
+          label={t('Sets')}
           options={optionsFrom(SET_FORMAT_NAMES)}
           value={draft.score.format}
           onChange={(format) => change({ score: withFormat(draft.score, format) })}
@@ -73,7 +74,7 @@ export default function DraftOptions({ draft, change }: DraftProps): ReactNode {
         />
         <WrittenScoreField draft={draft} change={change} />
         <Callout tone="caution" text={whyDraftIsUnranked(draft)} />
-        <Action label="Done" onPress={close} />
+        <Action label={t('Done')} onPress={close} />
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
 /** The log's scoreboard: each name opens the player picker, and each cell takes the keypad. */
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
+import { t } from '@core/language';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -63,7 +64,7 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
             ? opponents.map(seatButton)
             : [
                 <AppText key="me" variant="titleMedium">
-                  You
+                  {t('You')}
                 </AppText>,
                 ...partners.map((partner) => seatButton(partner, 'partner')),
               ]
@@ -75,7 +76,7 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
         onClose={() => setPicking(null)}
         sport={draft.sport}
         onPick={fillSeat}
-        suggestions={{ title: 'Recent players and contacts', people: usual }}
+        suggestions={{ title: t('Recent players and contacts'), people: usual }}
         takenIds={[...partners, ...opponents].map((person) => person?.id)}
         allowsGuest
         allowsOtherSports

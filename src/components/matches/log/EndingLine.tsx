@@ -1,4 +1,5 @@
 /** Says how the match being logged ended, so that what Options holds is never sent unseen. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import type { MatchDraft } from '@/services/matches/matchDraft';
 import { sideNames } from '@/services/matches/words';
@@ -14,7 +15,7 @@ export default function EndingLine({ draft }: Props): ReactNode {
     completed: null,
     retired: `${name} retired.`,
     walkover: `${name} didn’t come.`,
-    unfinished: 'Time ran out.',
+    unfinished: t('Time ran out.'),
   };
   return <Callout text={lines[draft.score.ending]} />;
 }

@@ -1,6 +1,7 @@
 /** The screen that logs a match or corrects one: who, where and when above, the keypad below. */
 import { Refusal } from '@core/api/errors';
 import type { MatchReceipt } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { DISCIPLINE_NAMES } from '@core/profile';
 import { mayBeUnfinished, withEnding } from '@core/scoring';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -87,7 +88,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
       >
         <Callout tone="caution" text={notice} />
         <Segments
-          label="Singles or doubles"
+          label={t('Singles or doubles')}
           options={optionsFrom(DISCIPLINE_NAMES)}
           value={disciplineOf(draft)}
           onChange={(discipline) => change({ discipline })}
@@ -103,7 +104,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
         {isOnScoreboard && mayBeUnfinished(draft.score) && (
           <Action
             kind="tonal"
-            label="Time ran out"
+            label={t('Time ran out')}
             onPress={() => change({ score: withEnding(draft.score, 'unfinished') })}
           />
         )}
@@ -126,7 +127,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
           <ScoreKeypad draft={draft.score} onChange={(score) => change({ score })} />
         )}
         <Action
-          label={recipients ? `Send to ${recipients}` : 'Save match'}
+          label={recipients ? `Send to ${recipients}` : t('Save match')}
           onPress={() => sending.run({})}
           isBusy={sending.isBusy}
         />

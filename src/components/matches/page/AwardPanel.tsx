@@ -1,6 +1,7 @@
 /** The points that a match gave, why, and what they changed. */
 import type { MatchDetail } from '@core/api/matchShapes';
 import type { Award } from '@core/api/ranking';
+import { t } from '@core/language';
 import { classForPoints, WIN_POINTS } from '@core/ranking';
 import trendingUp from '@iconify-icons/mdi/trending-up';
 import { useNavigation } from '@react-navigation/native';
@@ -39,12 +40,12 @@ export default function AwardPanel({ match, award }: Props): ReactNode {
   const bonus = Math.max(points - WIN_POINTS, 0);
   const newClass = classForPoints(totalAfter);
   const reasons = compact<Fact | false>([
-    [match.score.winner === 'a' ? 'For the win' : 'For playing', `+${points - bonus}`],
+    [match.score.winner === 'a' ? t('For the win') : t('For playing'), `+${points - bonus}`],
     bonus > 0 && [`For beating Class ${opposingClass} from Class ${ownClass}`, `+${bonus}`],
   ]);
   const changes = compact<Fact | false>([
-    ['Your points', `${totalAfter - points} → ${totalAfter}`],
-    award.positionAfter !== null && ['Your position', formatMove(award)],
+    [t('Your points'), `${totalAfter - points} → ${totalAfter}`],
+    award.positionAfter !== null && [t('Your position'), formatMove(award)],
   ]);
   return (
     <Panel>
@@ -57,7 +58,7 @@ export default function AwardPanel({ match, award }: Props): ReactNode {
       {changes.map(factRow)}
       <Action
         kind="tonal"
-        label="See the ranking"
+        label={t('See the ranking')}
         onPress={() =>
           navigation.navigate(
             'Home',

@@ -1,6 +1,7 @@
 /** What the viewer can do about a match: confirm or dispute it, or edit or withdraw their own. */
 import { matchesApi } from '@core/api/matches';
 import type { MatchDetail } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { DISPUTE_REASON_NAMES } from '@core/matches';
 import check from '@iconify-icons/mdi/check';
 import { useNavigation } from '@react-navigation/native';
@@ -29,7 +30,7 @@ function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): React
       <Action
         grow
         kind="outline"
-        label={mayConfirm ? 'Dispute' : 'Tell the organiser it’s wrong'}
+        label={mayConfirm ? t('Dispute') : t('Tell the organiser it’s wrong')}
         onPress={() => setDisputing(true)}
         isBusy={disputing.isBusy}
       />
@@ -37,12 +38,12 @@ function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): React
         <Action
           grow
           icon={check}
-          label="Confirm"
+          label={t('Confirm')}
           onPress={() => confirming.run({ params: { id }, body: { version } })}
           isBusy={confirming.isBusy}
         />
       )}
-      <Sheet title="What’s wrong?" isOpen={isDisputing} onClose={() => setDisputing(false)}>
+      <Sheet title={t('What’s wrong?')} isOpen={isDisputing} onClose={() => setDisputing(false)}>
         <AppText tone="muted">
           It goes to {isHeldByEvent ? 'the organiser' : 'whoever logged it'}, to be corrected.
         </AppText>
@@ -66,12 +67,12 @@ function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): React
 function Corrections({ match: { id, status } }: Props): ReactNode {
   const navigation = useNavigation();
   const withdrawing = useAction(matchesApi.withdraw, { onDone: () => navigation.goBack() });
-  const removal = status === 'saved' || status === 'expired' ? 'Remove' : 'Withdraw';
+  const removal = status === 'saved' || status === 'expired' ? t('Remove') : t('Withdraw');
 
   function withdraw(): void {
     const question = {
       title: `${removal} this match?`,
-      message: 'It won’t count for anyone who played in it, and they are told.',
+      message: t('It won’t count for anyone who played in it, and they are told.'),
       confirmLabel: removal,
     };
     void withdrawing.runIfSure(question, { params: { id } });
@@ -83,7 +84,7 @@ function Corrections({ match: { id, status } }: Props): ReactNode {
       <Action
         grow
         kind={status === 'disputed' ? 'main' : 'tonal'}
-        label={status === 'expired' ? 'Send again' : 'Edit'}
+        label={status === 'expired' ? t('Send again') : t('Edit')}
         onPress={() => navigation.navigate('EditMatch', { id })}
       />
     </Row>

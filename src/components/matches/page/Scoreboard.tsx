@@ -1,6 +1,7 @@
 /** A finished match: both sides with their sets, and a crown on the winner. */
 import type { Person } from '@core/api/fields';
 import type { MatchDetail } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { claimedOutcome, stands } from '@core/matches';
 import { contestName } from '@core/ranking';
 import { SET_FORMAT_NAMES, SIDES, winnerOfSet } from '@core/scoring';
@@ -42,7 +43,7 @@ function Competitor({
     >
       <Portrait person={person} size={32} />
       <AppText variant="titleMedium" numberOfLines={2} style={styles.name}>
-        {isMe ? 'You' : person.name}
+        {isMe ? t('You') : person.name}
       </AppText>
     </Frame>
   );
@@ -64,8 +65,8 @@ export default function Scoreboard({ match }: Props): ReactNode {
             {dotted(
               formatDayPlayed(match.playedOn, account.city.timeZone),
               format !== 'standard' && SET_FORMAT_NAMES[format],
-              match.isFriendly ? 'Friendly' : !match.whyUnranked && 'Ranked',
-              match.isRematch && 'Rematch',
+              match.isFriendly ? t('Friendly') : !match.whyUnranked && t('Ranked'),
+              match.isRematch && t('Rematch'),
             )}
           </AppText>
         </Column>
@@ -105,7 +106,7 @@ export default function Scoreboard({ match }: Props): ReactNode {
           {inviteId && (
             <ChoiceChip
               icon={calendarCheck}
-              label="Match plan"
+              label={t('Match plan')}
               onPress={() => openPath(`/invites/${inviteId}`)}
             />
           )}

@@ -1,5 +1,6 @@
 /** What a match is waiting for, or why it doesn't count. */
 import type { MatchDetail } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { DAYS_TO_CONFIRM, DISPUTE_REASON_NAMES, isOpen } from '@core/matches';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
@@ -20,7 +21,7 @@ function askToConfirm({ whyUnranked, event }: MatchDetail, reporter: string): st
 
 function explain(match: MatchDetail): string | null {
   const { status, isMyTurn, confirmers, disputeReason, isHeldByEvent } = match;
-  const reporter = match.reporter ? callName(match.reporter) : 'The organiser';
+  const reporter = match.reporter ? callName(match.reporter) : t('The organiser');
   const reason = disputeReason && `“${DISPUTE_REASON_NAMES[disputeReason]}”`;
   switch (status) {
     case 'pending':
@@ -37,9 +38,9 @@ function explain(match: MatchDetail): string | null {
         ? `Disputed: ${reason}. Nobody corrected it in time, so it doesn’t count.`
         : `Nobody confirmed this match in ${DAYS_TO_CONFIRM} days, so it doesn’t count.`;
     case 'withdrawn':
-      return 'This result was withdrawn, and doesn’t count.';
+      return t('This result was withdrawn, and doesn’t count.');
     case 'void':
-      return 'Letcord struck this match out, with any points that it gave.';
+      return t('Letcord struck this match out, with any points that it gave.');
     default:
       return null;
   }

@@ -1,4 +1,5 @@
 /** A running session, as a whole screen. */
+import { t } from '@core/language';
 import cameraOff from '@iconify-icons/mdi/camera-off-outline';
 import microphoneOff from '@iconify-icons/mdi/microphone-off';
 import pause from '@iconify-icons/mdi/pause';
@@ -71,9 +72,9 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
   usePreventRemove(true, async () => {
     if (
       await ask({
-        title: 'End this session?',
-        confirmLabel: 'End and save',
-        cancelLabel: 'Keep playing',
+        title: t('End this session?'),
+        confirmLabel: t('End and save'),
+        cancelLabel: t('Keep playing'),
       })
     )
       end();
@@ -85,16 +86,16 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
         grow
         kind="tonal"
         icon={halt ? play : pause}
-        label={halt ? 'Resume' : 'Pause'}
+        label={halt ? t('Resume') : t('Pause')}
         disabled={isStarting}
         onPress={() => setHalt(halt ? null : PAUSED)}
       />
-      <Action grow icon={stop} label="End session" disabled={isStarting} onPress={end} />
+      <Action grow icon={stop} label={t('End session')} disabled={isStarting} onPress={end} />
     </Row>
   );
 
   return (
-    <PageFrame title="Court mirror" footer={footer}>
+    <PageFrame title={t('Court mirror')} footer={footer}>
       {isPaused && <StatusMessage {...(halt ?? PAUSED)} />}
       {!isPaused && !pipeline && <Waiting source={loading} />}
       {!isPaused && pipeline && (
@@ -102,7 +103,7 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
           {session.hadMicrophone ? (
             <MicrophoneTag onSound={pipeline.hear} />
           ) : (
-            <Tag icon={microphoneOff} label="Camera only" />
+            <Tag icon={microphoneOff} label={t('Camera only')} />
           )}
         </Viewfinder>
       )}

@@ -1,5 +1,6 @@
 /** The count so far, and the last minute stroke by stroke. */
 import type { MirrorSession } from '@core/api/mirror';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { Panel } from '@/components/common';
 import { useNow } from '@/hooks/useNow';
@@ -29,7 +30,7 @@ export default function LiveTally({ session: { startedAt, strokes } }: Props): R
           strokes={strokes}
           from={elapsed - SHOWN_MS}
           to={elapsed}
-          ends={['A minute ago', 'Now']}
+          ends={[t('A minute ago'), t('Now')]}
         />
       </Panel>
     </>

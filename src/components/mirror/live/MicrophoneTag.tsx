@@ -1,4 +1,5 @@
 /** Listens for as long as it is shown, and says whether the microphone is working. */
+import { t } from '@core/language';
 import type { Sound } from '@core/mirror/sound/impacts';
 import microphone from '@iconify-icons/mdi/microphone';
 import microphoneOff from '@iconify-icons/mdi/microphone-off';
@@ -30,8 +31,8 @@ export default function MicrophoneTag({ onSound }: Props): ReactNode {
   );
 
   return isInGap ? (
-    <Tag tone="caution" icon={microphoneOff} label="Restarting microphone" />
+    <Tag tone="caution" icon={microphoneOff} label={t('Restarting microphone')} />
   ) : (
-    <Tag tone="mint" icon={microphone} label="Listening" />
+    <Tag tone="mint" icon={microphone} label={t('Listening')} />
   );
 }

@@ -1,4 +1,5 @@
 /** The camera with what the mirror sees drawn over it. A tap says whom to follow. */
+import { t } from '@core/language';
 import type { Point, Size } from '@core/mirror/geometry';
 import type { Picture } from '@core/mirror/picture';
 import type { Pipeline, Sight } from '@core/mirror/pipeline';
@@ -45,7 +46,7 @@ export default function Viewfinder({
       <CameraStage>
         <LiveCamera onPicture={see} onFailed={onFailed} maxHeight={maxHeight}>
           <Tappable
-            aria-label="Follow the player here"
+            aria-label={t('Follow the player here')}
             onLayout={({ nativeEvent }) => (size.current = nativeEvent.layout)}
             onPressIn={({ nativeEvent: { locationX, locationY } }) => {
               if (locationX === undefined) return;
@@ -65,14 +66,16 @@ export default function Viewfinder({
       </CameraStage>
       <Row wrap>
         {sight?.joints ? (
-          <Tag tone="mint" icon={accountCheck} label="Following you" />
+          <Tag tone="mint" icon={accountCheck} label={t('Following you')} />
         ) : (
-          <Tag tone="caution" icon={accountSearch} label="Looking for you" />
+          <Tag tone="caution" icon={accountSearch} label={t('Looking for you')} />
         )}
         {children}
       </Row>
       {!tapped && (
-        <AppText tone="muted">Tap yourself in the picture, or the spot where you’ll stand.</AppText>
+        <AppText tone="muted">
+          {t('Tap yourself in the picture, or the spot where you’ll stand.')}
+        </AppText>
       )}
     </>
   );

@@ -2,6 +2,7 @@
  * The session's own camera, not expo-camera's preview. On Android that one would run on the newer
  * CameraX that VisionCamera brings, and in a browser it stays on if closed while still opening.
  */
+import { t } from '@core/language';
 import { asyncNoop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
 import { useStayAwake } from '@/hooks/mirror/useStayAwake';
@@ -9,7 +10,7 @@ import { toast } from '@/stores/prompts';
 import CameraStage, { useStageHeight } from '../CameraStage';
 import LiveCamera from '../live/LiveCamera';
 
-const explain = (): void => toast('The camera didn’t start. Another app may be using it.');
+const explain = (): void => toast(t('The camera didn’t start. Another app may be using it.'));
 
 export default function FramingPreview(): ReactNode {
   const maxHeight = useStageHeight();

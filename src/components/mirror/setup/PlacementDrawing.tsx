@@ -1,4 +1,5 @@
 /** A court from above, with the phone behind the baseline and what it sees. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
@@ -12,7 +13,7 @@ export default function PlacementDrawing(): ReactNode {
   return (
     <CourtBanner
       role="img"
-      aria-label="The phone stands behind the middle of your baseline, facing the net"
+      aria-label={t('The phone stands behind the middle of your baseline, facing the net')}
       style={styles.banner}
     >
       <Svg width="100%" height={150} viewBox="0 0 320 150">

@@ -1,4 +1,5 @@
 /** Says what a missing permission costs, and how to give it. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { Action, Callout, type Icon, type Tone } from '@/components/common';
 import { permissionHelp } from '@/services/mirror/permissionHelp';
@@ -14,7 +15,7 @@ export default function RefusalNote({ icon, tone, consequence }: Props): ReactNo
   return (
     <>
       <Callout icon={icon} tone={tone} text={`${consequence} ${steps}`} />
-      {openSettings && <Action kind="tonal" label="Open Settings" onPress={openSettings} />}
+      {openSettings && <Action kind="tonal" label={t('Open Settings')} onPress={openSettings} />}
     </>
   );
 }

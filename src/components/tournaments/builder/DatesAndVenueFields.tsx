@@ -1,5 +1,6 @@
 /** The event's dates, hours and venue. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { daysAfter } from '@core/time';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
@@ -29,52 +30,56 @@ export default function DatesAndVenueFields({
   }
 
   return (
-    <Panel title="When and where">
+    <Panel title={t('When and where')}>
       <WhenField
-        label="First day"
+        label={t('First day')}
         mode="date"
         value={startDay}
         error={errors.startDay?.message}
-        hint={existing?.draw ? 'Unplayed rounds and matches move with it.' : undefined}
+        hint={existing?.draw ? t('Unplayed rounds and matches move with it.') : undefined}
         onChange={moveStart}
       />
       <WhenField
-        label="Last day"
+        label={t('Last day')}
         mode="date"
         min={startDay || undefined}
         value={endDay}
         error={errors.endDay?.message}
         hint={
           value.format === 'league' && !existing?.draw
-            ? 'The draw moves it on if the rounds need longer.'
+            ? t('The draw moves it on if the rounds need longer.')
             : undefined
         }
         onChange={(day) => change({ endDay: day })}
       />
       <WhenField
-        label="Starts at (optional)"
+        label={t('Starts at (optional)')}
         mode="time"
         value={startTime}
         onChange={(time) => change({ startTime: time })}
       />
       <WhenField
-        label="Ends at (optional)"
+        label={t('Ends at (optional)')}
         mode="time"
         value={endTime}
         error={errors.endTime?.message}
         onChange={(time) => change({ endTime: time })}
       />
       <TextField
-        label="Venue"
+        label={t('Venue')}
         value={value.venue}
         error={errors.venue?.message ?? errors.courtId?.message}
         onChangeText={(venue) => change({ venue, courtId: null })}
       />
       <Row wrap>
-        <ChoiceChip icon={mapMarker} label="Pick a listed court" onPress={() => setPicking(true)} />
+        <ChoiceChip
+          icon={mapMarker}
+          label={t('Pick a listed court')}
+          onPress={() => setPicking(true)}
+        />
         {startTime + endTime !== '' && (
           <ChoiceChip
-            label="Clear the times"
+            label={t('Clear the times')}
             onPress={() => change({ startTime: '', endTime: '' })}
           />
         )}

@@ -1,5 +1,6 @@
 /** Who may enter, how many, and for how much. */
 import { EARLY_ACCESS_HOURS, PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { t } from '@core/language';
 import { currencyOf } from '@core/money';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
@@ -13,29 +14,29 @@ export default function EntryFields({ form, value, change }: FieldProps): ReactN
   const { errors } = form.formState;
   const isForAdults = value.ageBand === 'adult';
   return (
-    <Panel title="Entry">
+    <Panel title={t('Entry')}>
       <TextField
-        label="Places"
+        label={t('Places')}
         inputMode="numeric"
         maxLength={4}
         value={String(value.places || '')}
         error={errors.places?.message}
-        hint={value.discipline === 'doubles' ? 'A pair takes one place.' : undefined}
+        hint={value.discipline === 'doubles' ? t('A pair takes one place.') : undefined}
         onChangeText={(typed) => change({ places: Number(typed.replace(/\D/g, '')) })}
       />
       <MoneyField
-        label="Entry fee"
+        label={t('Entry fee')}
         currency={currencyOf(city.country)}
         value={value.fee}
         error={errors.fee?.amount?.message}
-        hint="Entrants pay you directly. Leave it empty if it’s free."
+        hint={t('Entrants pay you directly. Leave it empty if it’s free.')}
         onChange={(fee) => change({ fee })}
       />
       <Column>
         <LevelRangeFields value={value} onChange={change} />
         {isForAdults && value.fee && (
           <SwitchRow
-            label="Club partner"
+            label={t('Club partner')}
             detail={`Members pay ${PARTNER_DISCOUNT_PERCENT}% less, and find it among their perks.`}
             value={value.isPartner}
             onChange={(isPartner) => change({ isPartner })}
@@ -43,7 +44,7 @@ export default function EntryFields({ form, value, change }: FieldProps): ReactN
         )}
         {isForAdults && (
           <SwitchRow
-            label="Early access"
+            label={t('Early access')}
             detail={`Only Club members see it for its first ${EARLY_ACCESS_HOURS} hours.`}
             value={value.hasEarlyAccess}
             onChange={(hasEarlyAccess) => change({ hasEarlyAccess })}

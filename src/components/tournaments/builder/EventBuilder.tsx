@@ -1,5 +1,6 @@
 /** The form of a new event or of one that exists. What can no longer change is only stated. */
 import { tournamentForm, type Tournament, type TournamentForm } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { describeDraw, FORMAT_NAMES, kindOfEvent } from '@core/tournament';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
@@ -50,15 +51,15 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
   return (
     <PageFrame
       title={title}
-      footer={<SubmitAction form={form} label={existing ? 'Save' : 'Save draft'} />}
+      footer={<SubmitAction form={form} label={existing ? t('Save') : t('Save draft')} />}
     >
       <Panel>
-        <FormText control={control} name="name" label="Event name" autoCapitalize="words" />
+        <FormText control={control} name="name" label={t('Event name')} autoCapitalize="words" />
         {existing?.entries.length ? (
           <ItemRow
             icon={lockOutline}
             title={kindOfEvent(existing)}
-            detail="Fixed while it has entrants"
+            detail={t('Fixed while it has entrants')}
           />
         ) : (
           <EventKindFields {...fields} />
@@ -66,7 +67,7 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
       </Panel>
       <DatesAndVenueFields {...fields} existing={existing} />
       <EntryFields {...fields} />
-      <Panel title="Format">
+      <Panel title={t('Format')}>
         {existing?.draw ? (
           <ItemRow
             icon={lockOutline}
@@ -81,19 +82,24 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
         )}
         {value.format === 'league' && existing?.format !== 'league' && <LeaguePrice />}
         <SwitchRow
-          label="Players enter results"
-          detail="Each can enter the score of their own match. Only you correct one."
+          label={t('Players enter results')}
+          detail={t('Each can enter the score of their own match. Only you correct one.')}
           value={value.playersEnterResults}
           onChange={(playersEnterResults) => fields.change({ playersEnterResults })}
         />
       </Panel>
-      <Panel title="Contact">
+      <Panel title={t('Contact')}>
         <AppText tone="muted">
-          Adults who are signed in see this. The public page doesn’t show it.
+          {t('Adults who are signed in see this. The public page doesn’t show it.')}
         </AppText>
         <ContactFields control={control} />
       </Panel>
-      <FormText control={control} name="about" label="Notes for entrants (optional)" multiline />
+      <FormText
+        control={control}
+        name="about"
+        label={t('Notes for entrants (optional)')}
+        multiline
+      />
     </PageFrame>
   );
 }

@@ -1,5 +1,6 @@
 /** The sport, and who the event is for. */
 import { BAND_NAMES } from '@core/age';
+import { t } from '@core/language';
 import { DISCIPLINE_NAMES, SPORT_NAMES, usualDiscipline } from '@core/profile';
 import type { ReactNode } from 'react';
 import { ChipChoices, optionsFrom, AppText } from '../../common';
@@ -11,27 +12,28 @@ export default function EventKindFields({ value, change }: FieldProps): ReactNod
   return (
     <>
       <ChipChoices
-        label="Sport"
+        label={t('Sport')}
         options={optionsFrom(SPORT_NAMES)}
         value={value.sport}
         onChange={(sport) => change({ sport, discipline: usualDiscipline(sport) })}
       />
       <ChipChoices
-        label="Played as"
+        label={t('Played as')}
         options={optionsFrom(DISCIPLINE_NAMES)}
         value={value.discipline}
         onChange={(discipline) => change({ discipline })}
       />
       <ChipChoices
-        label="For"
+        label={t('For')}
         options={BANDS}
         value={value.ageBand}
         onChange={(ageBand) => change({ ageBand })}
       />
       {value.ageBand !== 'adult' && (
         <AppText tone="muted">
-          Guardians make the entries. You see the names that they give, and can’t contact the
-          children.
+          {t(
+            'Guardians make the entries. You see the names that they give, and can’t contact the children.',
+          )}
         </AppText>
       )}
     </>

@@ -1,4 +1,5 @@
 /** How the event is drawn and scored. */
+import { t } from '@core/language';
 import { SET_FORMAT_NAMES } from '@core/scoring';
 import {
   FORMAT_NAMES,
@@ -30,7 +31,7 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
   return (
     <>
       <ChipChoices
-        label="Draw"
+        label={t('Draw')}
         options={optionsFrom(FORMAT_NAMES)}
         value={format}
         onChange={chooseFormat}
@@ -38,7 +39,7 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
       <Column>
         {isLeague && (
           <SwitchRow
-            label="Split into groups"
+            label={t('Split into groups')}
             value={isSplit}
             onChange={(splits) =>
               change({ groupSize: splits ? USUAL_LEAGUE_GROUP : LARGEST_GROUP })
@@ -47,7 +48,7 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
         )}
         {(format === 'groups' || (isLeague && isSplit)) && (
           <Stepper
-            label="Group size"
+            label={t('Group size')}
             min={SMALLEST_GROUP}
             max={LARGEST_GROUP}
             value={groupSize}
@@ -56,7 +57,7 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
         )}
         {format === 'groups' && (
           <Stepper
-            label="Through from each"
+            label={t('Through from each')}
             min={1}
             max={Math.min(MOST_ADVANCING, groupSize)}
             value={advancing}
@@ -66,37 +67,37 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
         {isLeague ? (
           <>
             <Stepper
-              label="Days between rounds"
+              label={t('Days between rounds')}
               min={1}
               max={LONGEST_ROUND_DAYS}
               value={value.daysPerRound}
               onChange={(daysPerRound) => change({ daysPerRound })}
             />
             <SwitchRow
-              label="Everyone meets twice"
+              label={t('Everyone meets twice')}
               value={value.isTwiceRound}
               onChange={(isTwiceRound) => change({ isTwiceRound })}
             />
           </>
         ) : (
           <SwitchRow
-            label="Third-place match"
+            label={t('Third-place match')}
             value={value.hasThirdPlace}
             onChange={(hasThirdPlace) => change({ hasThirdPlace })}
           />
         )}
       </Column>
       <ChipChoices
-        label="Scoring"
+        label={t('Scoring')}
         options={optionsFrom(SET_FORMAT_NAMES)}
         value={value.setFormat}
         onChange={(setFormat) => change({ setFormat })}
       />
       {value.setFormat !== 'standard' && (
-        <AppText tone="muted">Only sets to 6 earn ranking points.</AppText>
+        <AppText tone="muted">{t('Only sets to 6 earn ranking points.')}</AppText>
       )}
       <ChipChoices
-        label="Seeding"
+        label={t('Seeding')}
         options={optionsFrom(SEEDING_NAMES)}
         value={value.seeding}
         onChange={(seeding) => change({ seeding })}

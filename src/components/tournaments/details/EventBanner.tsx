@@ -1,5 +1,6 @@
 /** What kind of event it is, when, and how full. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { kindOfEvent, levelRange, STATUS_NAMES } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
@@ -13,7 +14,7 @@ interface Props {
 
 export default function EventBanner({ event }: Props): ReactNode {
   const hours = formatEventHours(event);
-  const status = event.isEarly ? 'Early access' : STATUS_NAMES[event.status];
+  const status = event.isEarly ? t('Early access') : STATUS_NAMES[event.status];
   return (
     <CourtBanner>
       <Column gap="xs">
@@ -24,7 +25,7 @@ export default function EventBanner({ event }: Props): ReactNode {
         {hours !== '' && <AppText tone="onCourt">{hours}</AppText>}
       </Column>
       <Row wrap>
-        <Tag tone="ball" label={hasMissedItsDates(event) ? 'Dates passed' : status} />
+        <Tag tone="ball" label={hasMissedItsDates(event) ? t('Dates passed') : status} />
         <Tag tone="mint" label={formatPlaces(event)} />
       </Row>
     </CourtBanner>

@@ -1,5 +1,6 @@
 /** Everything about an event but its draw. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { counted } from '@core/text';
 import { DATES_PASSED } from '@core/tournament';
@@ -35,14 +36,18 @@ export default function EventDetails({ event }: Props): ReactNode {
       <EventBanner event={event} />
       {isOrganiser && isPast && <Callout tone="caution" text={DATES_PASSED} />}
       {isOrganiser && !isPast && event.status === 'draft' && (
-        <Callout text="Your city can’t see this draft. Publish it to take requests, or add the entrants yourself." />
+        <Callout
+          text={t(
+            'Your city can’t see this draft. Publish it to take requests, or add the entrants yourself.',
+          )}
+        />
       )}
       <Callout tone={event.leagueFee?.isPaid ? 'plain' : 'caution'} text={feeNote(event)} />
       <MyEntries event={event} />
       <Panel tight>
         <ItemRow
           icon={accountGroup}
-          title="Entrants"
+          title={t('Entrants')}
           detail={
             event.draw
               ? `${event.entrantCount} in the draw`
@@ -55,7 +60,7 @@ export default function EventDetails({ event }: Props): ReactNode {
       <EventFacts event={event} />
       {organiser && contact && !isOrganiser && (
         <Panel>
-          <ItemRow person={organiser} title="Contact the organiser" detail={organiser.name} />
+          <ItemRow person={organiser} title={t('Contact the organiser')} detail={organiser.name} />
           <ContactButtons contact={contact} subject={event.name} />
         </Panel>
       )}

@@ -1,5 +1,6 @@
 /** An event's notes, venue, fee and format. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { FORMAT_NAMES, memberFee } from '@core/tournament';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
@@ -25,13 +26,13 @@ export default function EventFacts({ event }: Props): ReactNode {
       <Column gap="sm">
         <ItemRow
           icon={mapMarker}
-          title={event.venue || 'The venue isn’t shown'}
+          title={event.venue || t('The venue isn’t shown')}
           onPress={courtId ? () => navigation.navigate('Court', { id: courtId }) : undefined}
         />
         <ItemRow
           icon={ticket}
           title={dotted(formatFee(event), reduced && `${formatMoney(reduced)} for Club members`)}
-          detail={fee ? 'For each entry, paid to the organiser' : undefined}
+          detail={fee ? t('For each entry, paid to the organiser') : undefined}
         />
         <ItemRow icon={tournament} title={FORMAT_NAMES[event.format]} detail={formatRules(event)} />
       </Column>

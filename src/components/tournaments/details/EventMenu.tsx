@@ -2,6 +2,7 @@
 import { drawsApi } from '@core/api/tournamentDraws';
 import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
@@ -67,44 +68,44 @@ export default function EventMenu({ event }: Props): ReactNode {
 
   return (
     <>
-      <IconAction icon={dotsVertical} label="More" onPress={() => setOpen(true)} />
+      <IconAction icon={dotsVertical} label={t('More')} onPress={() => setOpen(true)} />
       <MenuSheet
-        title="This event"
+        title={t('This event')}
         isOpen={isOpen}
         onClose={close}
         report={{
-          title: 'Report this event',
+          title: t('Report this event'),
           send: (body) => call(tournamentsApi.report, { params, body }),
         }}
       >
         {(startReport) => (
           <Panel tight>
             {isOrganiser &&
-              row(pencil, 'Edit event', () => navigation.navigate('EditTournament', params))}
+              row(pencil, t('Edit event'), () => navigation.navigate('EditTournament', params))}
             {isOrganiser &&
-              row(accountGroup, 'Entrants and withdrawals', () =>
+              row(accountGroup, t('Entrants and withdrawals'), () =>
                 navigation.navigate('Entrants', params),
               )}
-            {draw && row(downloadOutline, 'Export results as CSV', exportResults.run)}
+            {draw && row(downloadOutline, t('Export results as CSV'), exportResults.run)}
             {isOrganiser ? (
               <>
                 {draw &&
                   !hasResults &&
-                  row(undo, 'Redo the draw', () => undoDraw.runIfSure(UNDO_DRAW, { params }))}
+                  row(undo, t('Redo the draw'), () => undoDraw.runIfSure(UNDO_DRAW, { params }))}
                 {hasResults &&
                   event.status === 'running' &&
-                  row(flagCheckered, 'End early', () =>
+                  row(flagCheckered, t('End early'), () =>
                     cutShort.runIfSure(END_EARLY, { params, body: { isCutShort: true } }),
                   )}
                 {event.isCutShort &&
-                  row(undo, 'Take it up again', () =>
+                  row(undo, t('Take it up again'), () =>
                     cutShort.run({ params, body: { isCutShort: false } }),
                   )}
                 {!hasResults &&
-                  row(deleteOutline, 'Delete event', () => remove.runIfSure(DELETE, { params }))}
+                  row(deleteOutline, t('Delete event'), () => remove.runIfSure(DELETE, { params }))}
               </>
             ) : (
-              <ItemRow icon={flagOutline} title="Report this event" onPress={startReport} />
+              <ItemRow icon={flagOutline} title={t('Report this event')} onPress={startReport} />
             )}
           </Panel>
         )}

@@ -3,6 +3,7 @@ import { poolOfBand } from '@core/age';
 import type { Account } from '@core/api/accounts';
 import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import { FEWEST_ENTRANTS, isYoungEnough, whyClosed } from '@core/tournament';
 import { useNavigation } from '@react-navigation/native';
@@ -27,7 +28,7 @@ export function hasNextStep(event: Tournament, { pool, isPlayer }: Account): boo
 
 function OrganiserStep({ event }: Props): ReactNode {
   const navigation = useNavigation();
-  const publish = useAction(tournamentsApi.publish, { onDone: () => toast('Published.') });
+  const publish = useAction(tournamentsApi.publish, { onDone: () => toast(t('Published.')) });
   const params = { id: event.id };
   return (
     <>
@@ -37,7 +38,7 @@ function OrganiserStep({ event }: Props): ReactNode {
           <Action
             grow
             kind="tonal"
-            label="Change dates"
+            label={t('Change dates')}
             onPress={() => navigation.navigate('EditTournament', params)}
           />
         )}
@@ -45,7 +46,7 @@ function OrganiserStep({ event }: Props): ReactNode {
           <Action
             grow
             kind="tonal"
-            label="Publish"
+            label={t('Publish')}
             isBusy={publish.isBusy}
             onPress={() => publish.run({ params })}
           />
@@ -53,13 +54,13 @@ function OrganiserStep({ event }: Props): ReactNode {
         {event.entrantCount < FEWEST_ENTRANTS ? (
           <Action
             grow
-            label="Add entrants"
+            label={t('Add entrants')}
             onPress={() => navigation.navigate('Entrants', params)}
           />
         ) : (
           <Action
             grow
-            label="Preview the draw"
+            label={t('Preview the draw')}
             onPress={() => navigation.navigate('Draw', params)}
           />
         )}
@@ -75,6 +76,6 @@ export default function NextStep({ event }: Props): ReactNode {
   if (closed) return <Callout text={closed} />;
   if (pool === 'adult') return <EnterAction event={event} />;
   if (!isYoungEnough(ageBand, event.ageBand))
-    return <Callout text="This event is for younger players." />;
+    return <Callout text={t('This event is for younger players.')} />;
   return <AskGuardianAction subject="tournament" subjectId={event.id} />;
 }

@@ -1,6 +1,7 @@
 /** The event's public page: its switch for the organiser, and ways to open and share it. */
 import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import openInNew from '@iconify-icons/mdi/open-in-new';
 import shareVariant from '@iconify-icons/mdi/share-variant-outline';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -34,10 +35,10 @@ export default function PublicLink({
   }
 
   return (
-    <Panel title={isOrganiser ? undefined : 'Public link'}>
+    <Panel title={isOrganiser ? undefined : t('Public link')}>
       {isOrganiser && (
         <SwitchRow
-          label="Public link"
+          label={t('Public link')}
           detail={`Anyone who has it sees the draw and results, with ${ageBand === 'adult' ? 'names' : 'initials only'}.`}
           value={publicUrl !== null}
           onChange={turn}
@@ -49,14 +50,14 @@ export default function PublicLink({
             grow
             kind="tonal"
             icon={openInNew}
-            label="Open page"
+            label={t('Open page')}
             onPress={() => open.run(publicUrl)}
           />
           <Action
             grow
             kind="tonal"
             icon={shareVariant}
-            label="Share"
+            label={t('Share')}
             onPress={() => share.run(`${name}: ${publicUrl}`)}
           />
         </Row>

@@ -1,5 +1,6 @@
 /** The knockout. A large one is read a section of 16 lines at a time, opening where I am. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { bracketSections, involves, isUnplayed, type DrawView } from '@core/tournament';
 import { useState, type ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
@@ -35,7 +36,7 @@ export default function Bracket({ event, view }: Props): ReactNode {
         {rounds.length > 1 && (
           <ChipChoices
             inline
-            label="From"
+            label={t('From')}
             options={rounds.map(({ name }, at) => ({ value: at, label: name }))}
             value={round}
             onChange={(next) => setChosen({ round: next })}
@@ -44,7 +45,7 @@ export default function Bracket({ event, view }: Props): ReactNode {
         {sections.length > 1 && (
           <ChipChoices
             inline
-            label="Part of the draw"
+            label={t('Part of the draw')}
             options={sections.map(({ name }, at) => ({ value: at, label: name }))}
             value={section}
             onChange={(next) => setChosen({ round, section: next })}

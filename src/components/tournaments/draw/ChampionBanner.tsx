@@ -1,5 +1,6 @@
 /** Who won; nothing until someone has. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import trophy from '@iconify-icons/mdi/trophy';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
@@ -20,7 +21,9 @@ export default function ChampionBanner({ event }: Props): ReactNode {
       <Row gap="md">
         <SvgIcon icon={trophy} size={40} color={colors.ball} />
         <Column grow>
-          <AppText tone="onCourtMuted">{champions.length > 1 ? 'Group winners' : 'Champion'}</AppText>
+          <AppText tone="onCourtMuted">
+            {champions.length > 1 ? t('Group winners') : t('Champion')}
+          </AppText>
           <AppText
             variant={champions.length > 1 ? 'titleMedium' : 'titleLarge'}
             tone="onCourt"
@@ -28,7 +31,9 @@ export default function ChampionBanner({ event }: Props): ReactNode {
           >
             {champions.map(({ name }) => name).join(', ')}
           </AppText>
-          {final?.isStruckOut && <AppText tone="onCourtMuted">Letcord struck the final out.</AppText>}
+          {final?.isStruckOut && (
+            <AppText tone="onCourtMuted">{t('Letcord struck the final out.')}</AppText>
+          )}
         </Column>
       </Row>
     </CourtBanner>

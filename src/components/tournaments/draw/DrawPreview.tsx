@@ -1,5 +1,6 @@
 /** Who would be in each group, or meet in the first round, if the draw were made now. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { groupName, placeInBracket, splitIntoGroups } from '@core/tournament';
 import { chunk, compact, keyBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
@@ -37,7 +38,7 @@ export default function DrawPreview({ event, entryIds }: Props): ReactNode {
           </AppText>
         </Row>
       ))}
-      {ids.length === 1 && <AppText tone="muted">Bye</AppText>}
+      {ids.length === 1 && <AppText tone="muted">{t('Bye')}</AppText>}
     </Panel>
   ));
 }

@@ -1,5 +1,6 @@
 /** An event that has its draw: matches, tables, bracket and details, one at a time. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
@@ -22,19 +23,22 @@ interface Props {
 export default function DrawnEvent({ event, part, onChangePart }: Props): ReactNode {
   const view = useDrawView(event);
   const parts = compact([
-    { value: 'matches', label: 'Matches' },
+    { value: 'matches', label: t('Matches') },
     view.groups.length > 0 && {
       value: 'groups',
-      label: view.groups.length > 1 ? 'Groups' : 'Table',
+      label: view.groups.length > 1 ? t('Groups') : t('Table'),
     },
-    view.rounds.some(({ stage }) => stage === 'knockout') && { value: 'bracket', label: 'Bracket' },
-    { value: 'details', label: 'Details' },
+    view.rounds.some(({ stage }) => stage === 'knockout') && {
+      value: 'bracket',
+      label: t('Bracket'),
+    },
+    { value: 'details', label: t('Details') },
   ]);
   const shown = chosenOption(parts, part);
   return (
     <>
       <ChampionBanner event={event} />
-      {event.isCutShort && <Callout text="This event was ended early." />}
+      {event.isCutShort && <Callout text={t('This event was ended early.')} />}
       <NextFixtures event={event} />
       {event.disputed.map((no) => (
         <FixtureTile
@@ -44,7 +48,12 @@ export default function DrawnEvent({ event, part, onChangePart }: Props): ReactN
           caption={view.fixtures[no].name}
         />
       ))}
-      <Segments label="Part of the event" options={parts} value={shown} onChange={onChangePart} />
+      <Segments
+        label={t('Part of the event')}
+        options={parts}
+        value={shown}
+        onChange={onChangePart}
+      />
       {shown === 'matches' && <FixtureList event={event} view={view} />}
       {shown === 'groups' &&
         view.groups.map((group) => (

@@ -1,5 +1,6 @@
 /** An event's matches, round by round: those to play, the results, or one entrant's. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { groupName, involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
@@ -52,7 +53,7 @@ export default function FixtureList({ event, view }: Props): ReactNode {
     <>
       <ChipChoices
         inline
-        label="Show"
+        label={t('Show')}
         options={optionsFrom(FILTER_NAMES).filter(
           ({ value }) => value !== 'mine' || mine.length > 0,
         )}
@@ -60,7 +61,7 @@ export default function FixtureList({ event, view }: Props): ReactNode {
         onChange={setChosen}
       />
       {event.entrantCount >= SEARCHED_FROM_ENTRANTS && (
-        <SearchField label="Find a name" value={typed} onChange={setTyped} />
+        <SearchField label={t('Find a name')} value={typed} onChange={setTyped} />
       )}
       {lines.slice(0, limit).map(({ fixture, opens }) => (
         <Fragment key={fixture.no}>
@@ -69,14 +70,18 @@ export default function FixtureList({ event, view }: Props): ReactNode {
         </Fragment>
       ))}
       {lines.length > limit && (
-        <Action kind="quiet" label="Show more" onPress={() => setLimit(limit + SHOWN_AT_ONCE)} />
+        <Action
+          kind="quiet"
+          label={t('Show more')}
+          onPress={() => setLimit(limit + SHOWN_AT_ONCE)}
+        />
       )}
       {lines.length === 0 && (
         <StatusMessage
           icon={scoreboard}
-          title={filter === 'played' && !sought ? 'No results yet' : 'No matches here'}
+          title={filter === 'played' && !sought ? t('No results yet') : t('No matches here')}
           action={{
-            label: 'Show the others',
+            label: t('Show the others'),
             kind: 'tonal',
             onPress: () =>
               sought ? setTyped('') : setChosen(filter === 'unplayed' ? 'played' : 'unplayed'),

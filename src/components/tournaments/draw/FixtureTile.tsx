@@ -1,5 +1,6 @@
 /** A fixture's two sides with their games, over a line for its time or how it ended. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { SIDES, type Side } from '@core/scoring';
 import { endingNote, involves, isUnplayed, type FixtureView } from '@core/tournament';
 import crown from '@iconify-icons/mdi/crown';
@@ -89,7 +90,7 @@ export default function FixtureTile({
           </AppText>
         )}
       </View>
-      {invitesResult && !compact && <Tag tone="mint" label="Enter result" />}
+      {invitesResult && !compact && <Tag tone="mint" label={t('Enter result')} />}
     </Panel>
   );
 }

@@ -1,6 +1,7 @@
 /** My next match in an event, or each of my children's. */
 import { poolOfBand } from '@core/age';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { nextFixtureOf } from '@core/tournament';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import { useNavigation } from '@react-navigation/native';
@@ -35,7 +36,7 @@ export default function NextFixtures({ event, opensEvent }: Props): ReactNode {
     return (
       <Panel key={id} onPress={open}>
         <Row wrap>
-          <Tag tone="ball" label={isMyPool ? 'Your next match' : `Next for ${name}`} />
+          <Tag tone="ball" label={isMyPool ? t('Your next match') : `Next for ${name}`} />
           <AppText variant="labelLarge">{formatBooking(fixture, event.timeZone)}</AppText>
         </Row>
         <ItemRow

@@ -1,6 +1,7 @@
 /** A round's name and, in a league, its date, which the organiser can move. */
 import { drawsApi } from '@core/api/tournamentDraws';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import type { RoundView } from '@core/tournament';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit';
 import { useState, type ReactNode } from 'react';
@@ -29,14 +30,14 @@ function RoundDayForm({ event, round, onDone }: Props & { onDone: () => void }):
   const params = { id: event.id, round: round.round };
   return (
     <>
-      <WhenField label="Date" mode="date" value={day} onChange={setDay} />
+      <WhenField label={t('Date')} mode="date" value={day} onChange={setDay} />
       <SwitchRow
-        label="Move later rounds too"
+        label={t('Move later rounds too')}
         value={movesLaterRounds}
         onChange={setMovesLaterRounds}
       />
       <Action
-        label="Save date"
+        label={t('Save date')}
         isBusy={save.isBusy}
         onPress={() => save.run({ params, body: { day, movesLaterRounds } })}
       />

@@ -2,6 +2,7 @@
 import type { Person } from '@core/api/fields';
 import { entriesApi } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { PLAYERS_PER_SIDE } from '@core/profile';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import clipboardText from '@iconify-icons/mdi/clipboard-text-outline';
@@ -34,12 +35,17 @@ export default function AddEntrants({ event }: Props): ReactNode {
     <>
       {firstOfPair ? (
         <Panel>
-          <ItemRow person={firstOfPair} title={firstOfPair.name} detail="Needs a partner" />
+          <ItemRow person={firstOfPair} title={firstOfPair.name} detail={t('Needs a partner')} />
           <Row>
-            <Action grow kind="outline" label="Cancel" onPress={() => setFirstOfPair(undefined)} />
             <Action
               grow
-              label="Choose partner"
+              kind="outline"
+              label={t('Cancel')}
+              onPress={() => setFirstOfPair(undefined)}
+            />
+            <Action
+              grow
+              label={t('Choose partner')}
               isBusy={add.isBusy}
               onPress={() => setPicking(true)}
             />
@@ -52,7 +58,7 @@ export default function AddEntrants({ event }: Props): ReactNode {
               grow
               kind="tonal"
               icon={accountPlus}
-              label={event.discipline === 'doubles' ? 'Add a pair' : 'Add a player'}
+              label={event.discipline === 'doubles' ? t('Add a pair') : t('Add a player')}
               isBusy={add.isBusy}
               onPress={() => setPicking(true)}
             />
@@ -61,18 +67,18 @@ export default function AddEntrants({ event }: Props): ReactNode {
             grow
             kind="tonal"
             icon={clipboardText}
-            label="Paste a list"
+            label={t('Paste a list')}
             onPress={() => navigation.navigate('ImportEntrants', params)}
           />
         </Row>
       )}
       <PlayerPicker
         allowsGuest
-        title={firstOfPair ? 'Choose their partner' : 'Choose a player'}
+        title={firstOfPair ? t('Choose their partner') : t('Choose a player')}
         isOpen={isPicking}
         onClose={() => setPicking(false)}
         sport={event.sport}
-        suggestions={{ title: 'You', people: account.isPlayer ? [account] : [] }}
+        suggestions={{ title: t('You'), people: account.isPlayer ? [account] : [] }}
         takenIds={[
           firstOfPair?.id,
           ...event.entries.flatMap(({ players }) => players.map(({ id }) => id)),

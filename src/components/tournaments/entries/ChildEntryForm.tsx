@@ -1,6 +1,7 @@
 /** A guardian enters their child, under the name that the organiser will see. */
 import { entriesApi } from '@core/api/tournamentEntries';
 import { entrantName, type Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useServerForm } from '@/hooks';
@@ -40,7 +41,7 @@ export default function ChildEntryForm({ event, onDone }: Props): ReactNode {
     <>
       {children.length > 1 && (
         <ChipChoices
-          label="Who plays?"
+          label={t('Who plays?')}
           options={children.map(({ id, name }) => ({ value: id, label: name }))}
           value={childId}
           onChange={choose}
@@ -49,20 +50,22 @@ export default function ChildEntryForm({ event, onDone }: Props): ReactNode {
       <FormText
         control={form.control}
         name="child"
-        label="Name for the organiser"
-        hint="The organiser can’t see or contact your child’s account. Public pages show initials."
+        label={t('Name for the organiser')}
+        hint={t(
+          'The organiser can’t see or contact your child’s account. Public pages show initials.',
+        )}
         autoCapitalize="words"
       />
       {isPair && (
         <FormText
           control={form.control}
           name="partner"
-          label="Partner’s name"
-          hint="If their guardian enters the same two names, the results count for both."
+          label={t('Partner’s name')}
+          hint={t('If their guardian enters the same two names, the results count for both.')}
           autoCapitalize="words"
         />
       )}
-      <SubmitAction form={form} label="Send the entry" />
+      <SubmitAction form={form} label={t('Send the entry')} />
     </>
   );
 }

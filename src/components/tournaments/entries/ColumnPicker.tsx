@@ -1,4 +1,5 @@
 /** Says which of a sheet's columns are read, and lets the organiser pick others. It opens when they are unclear. */
+import { t } from '@core/language';
 import type { Discipline } from '@core/profile';
 import type { ColumnRole, Sheet, SheetLayout } from '@core/tournament';
 import tableColumn from '@iconify-icons/mdi/view-column-outline';
@@ -62,7 +63,7 @@ export default function ColumnPicker({ sheet, picked, discipline, onChange }: Pr
       <Panel tight>
         <ItemRow
           icon={tableColumn}
-          title="Change the columns"
+          title={t('Change the columns')}
           detail={dotted(...read)}
           onPress={() => setAskedFor(true)}
         />
@@ -70,7 +71,7 @@ export default function ColumnPicker({ sheet, picked, discipline, onChange }: Pr
     );
   }
   return (
-    <Panel title="Columns">
+    <Panel title={t('Columns')}>
       <SwitchRow
         label={`Line ${topLine} holds headings`}
         value={headerLine === topLine}
@@ -80,7 +81,7 @@ export default function ColumnPicker({ sheet, picked, discipline, onChange }: Pr
         <ChipChoices<number | null>
           key={role}
           label={ROLE_NAMES[role]}
-          options={role === 'name' ? options : [{ value: null, label: 'None' }, ...options]}
+          options={role === 'name' ? options : [{ value: null, label: t('None') }, ...options]}
           value={columns[role] ?? null}
           onChange={(column) => pick(role, column)}
         />

@@ -1,6 +1,7 @@
 /** The way into an open event: for me, for me and a partner, or for my child. */
 import { entriesApi } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
@@ -22,8 +23,8 @@ export default function EnterAction({ event }: Props): ReactNode {
   if (event.children.length > 0) {
     return (
       <>
-        <Action label="Enter my child" onPress={() => setOpen(true)} />
-        <Sheet title="Enter your child" isOpen={isOpen} onClose={close}>
+        <Action label={t('Enter my child')} onPress={() => setOpen(true)} />
+        <Sheet title={t('Enter your child')} isOpen={isOpen} onClose={close}>
           <ChildEntryForm event={event} onDone={close} />
         </Sheet>
       </>
@@ -32,7 +33,7 @@ export default function EnterAction({ event }: Props): ReactNode {
   return (
     <>
       <Action
-        label="Ask to join"
+        label={t('Ask to join')}
         isBusy={join.isBusy}
         onPress={() =>
           event.discipline === 'doubles' ? setOpen(true) : join.run({ params, body: {} })
@@ -40,7 +41,7 @@ export default function EnterAction({ event }: Props): ReactNode {
       />
       <PlayerPicker
         allowsGuest
-        title="Who is your partner?"
+        title={t('Who is your partner?')}
         isOpen={isOpen}
         onClose={close}
         sport={event.sport}

@@ -1,6 +1,7 @@
 /** The answers and ways out that an entry has now, for its organiser or its players. */
 import { entriesApi } from '@core/api/tournamentEntries';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import { givesWay, withdrawEntrant, type Draw } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
@@ -30,28 +31,33 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
         <Action
           grow
           kind="outline"
-          label="Decline"
+          label={t('Decline')}
           onPress={() =>
             remove.runIfSure(
-              { title: 'Decline this entry?', confirmLabel: 'Decline entry' },
+              { title: t('Decline this entry?'), confirmLabel: t('Decline entry') },
               { params },
             )
           }
         />
-        <Action grow label="Accept" isBusy={accept.isBusy} onPress={() => accept.run({ params })} />
+        <Action
+          grow
+          label={t('Accept')}
+          isBusy={accept.isBusy}
+          onPress={() => accept.run({ params })}
+        />
       </Row>
     );
   }
   if (!event.draw?.entrants.includes(entry.id)) {
     const question = {
       title: `Take ${entry.name} off the list?`,
-      message: entry.players.length > 1 ? 'A pair goes as a whole.' : undefined,
-      confirmLabel: 'Take off',
+      message: entry.players.length > 1 ? t('A pair goes as a whole.') : undefined,
+      confirmLabel: t('Take off'),
     };
     return (
       <Action
         kind="danger"
-        label={entry.isMine ? 'Leave this event' : 'Remove'}
+        label={entry.isMine ? t('Leave this event') : t('Remove')}
         onPress={() => remove.runIfSure(question, { params })}
       />
     );
@@ -61,7 +67,7 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
       event.isOrganiser && (
         <Action
           kind="tonal"
-          label="Put back in the draw"
+          label={t('Put back in the draw')}
           isBusy={putBack.isBusy}
           onPress={() => putBack.run({ params, body: { isWithdrawn: false } })}
         />
@@ -71,13 +77,13 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
   const question = {
     title: `Withdraw ${entry.name}?`,
     message: `Results so far stay, and every remaining match becomes a walkover.${yieldsPlace(event.draw, entry.id) ? ' The next in the table moves up.' : ''}`,
-    confirmLabel: 'Withdraw',
+    confirmLabel: t('Withdraw'),
   };
   return (
     event.status === 'running' && (
       <Action
         kind="danger"
-        label="Withdraw from the event"
+        label={t('Withdraw from the event')}
         onPress={() => withdraw.runIfSure(question, { params, body: { isWithdrawn: true } })}
       />
     )

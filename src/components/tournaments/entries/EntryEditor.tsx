@@ -1,5 +1,6 @@
 /** What an organiser can do with one entry. */
 import { entriesApi } from '@core/api/tournamentEntries';
+import { t } from '@core/language';
 import { giveSeed, LONGEST_NAME } from '@core/tournament';
 import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +16,7 @@ function GuestName({ event, entry, seat }: EntryProps & { seat: number }): React
   return (
     <>
       <TextField
-        label="Guest’s name"
+        label={t('Guest’s name')}
         autoCapitalize="words"
         maxLength={LONGEST_NAME}
         value={name}
@@ -24,7 +25,7 @@ function GuestName({ event, entry, seat }: EntryProps & { seat: number }): React
       {name.trim() !== saved && (
         <Action
           kind="tonal"
-          label="Save name"
+          label={t('Save name')}
           isBusy={rename.isBusy}
           onPress={() => rename.run({ params, body: { seat, name } })}
         />
@@ -45,13 +46,15 @@ function SeedChoice({ event, entry }: EntryProps): ReactNode {
   return (
     <Column>
       <AppText variant="labelLarge" tone="muted" aria-hidden>
-        {event.seeding === 'hand' ? 'Seed' : 'Seed (choosing one switches to seeding by hand)'}
+        {event.seeding === 'hand'
+          ? t('Seed')
+          : t('Seed (choosing one switches to seeding by hand)')}
       </AppText>
       <ChipChoices<number | null>
         inline
-        label="Seed"
+        label={t('Seed')}
         options={[
-          { value: null, label: 'None' },
+          { value: null, label: t('None') },
           ...range(1, highest + 1).map((value) => ({ value, label: String(value) })),
         ]}
         value={event.seeding === 'hand' ? entry.seed : null}

@@ -1,4 +1,5 @@
 /** An entry in the list of entrants, with its answer buttons while it waits for me. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
 import { ItemRow, Panel, Tag } from '../../common';
@@ -23,7 +24,7 @@ export default function EntryTile({ event, entry, onOpen }: Props): ReactNode {
       <ItemRow
         person={players[0]}
         title={name}
-        detail={dotted(players.every(({ isGuest }) => isGuest) && 'Guest', STATE_NOTES[state])}
+        detail={dotted(players.every(({ isGuest }) => isGuest) && t('Guest'), STATE_NOTES[state])}
         end={
           seed && event.seeding === 'hand' ? <Tag tone="mint" label={`Seed ${seed}`} /> : undefined
         }

@@ -1,5 +1,6 @@
 /** Rows that open the profiles of those who have one, other than me. */
 import type { Person } from '@core/api/fields';
+import { t } from '@core/language';
 import type { ContestKind } from '@core/ranking';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -30,7 +31,7 @@ export default function ProfileLinks({
           key={person.id}
           person={person}
           title={person.name}
-          detail="Open profile"
+          detail={t('Open profile')}
           onPress={() => {
             onLeave?.();
             navigation.navigate('Player', { id: person.id, sport, discipline });

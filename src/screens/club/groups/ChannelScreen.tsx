@@ -1,5 +1,6 @@
 /** The one conversation that all of a city's members share. */
 import { channelApi } from '@core/api/club/groups';
+import { t } from '@core/language';
 import bullhorn from '@iconify-icons/mdi/bullhorn-outline';
 import exit from '@iconify-icons/mdi/exit-to-app';
 import type { ReactNode } from 'react';
@@ -19,11 +20,13 @@ export default function ChannelScreen(): ReactNode {
       <Conversation
         threadId={channel.data.threadId}
         title={title}
-        actions={<IconAction icon={exit} label="Leave the channel" onPress={() => leave.run({})} />}
+        actions={
+          <IconAction icon={exit} label={t('Leave the channel')} onPress={() => leave.run({})} />
+        }
         empty={{
           icon: bullhorn,
-          title: 'Nobody has spoken yet',
-          message: 'Ask for a fourth, or say which courts are dry.',
+          title: t('Nobody has spoken yet'),
+          message: t('Ask for a fourth, or say which courts are dry.'),
         }}
       />
     );
@@ -34,8 +37,14 @@ export default function ChannelScreen(): ReactNode {
         <StatusMessage
           icon={bullhorn}
           title={`Talk with the members of ${city.name}`}
-          message="Any of them can read what you write here. You won’t hear from anyone you’ve blocked."
-          action={{ label: 'Join the channel', isBusy: join.isBusy, onPress: () => join.run({}) }}
+          message={t(
+            'Any of them can read what you write here. You won’t hear from anyone you’ve blocked.',
+          )}
+          action={{
+            label: t('Join the channel'),
+            isBusy: join.isBusy,
+            onPress: () => join.run({}),
+          }}
         />
       )}
     </DetailFrame>

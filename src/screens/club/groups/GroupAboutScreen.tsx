@@ -1,5 +1,6 @@
 /** What a group is and who is in it, with the ways to join, leave and report it. */
 import { groupsApi, REMOVED_FROM_GROUP, type GroupDetail } from '@core/api/club/groups';
+import { t } from '@core/language';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -21,10 +22,11 @@ interface Props {
 }
 
 function whatLeavingDoes({ size, isHost }: GroupDetail): string {
-  if (size === 1) return 'You’re its last member, so the group and its messages will be deleted.';
+  if (size === 1)
+    return t('You’re its last member, so the group and its messages will be deleted.');
   return isHost
-    ? 'Its longest-standing member becomes the host.'
-    : 'Your messages stay, and you can join again.';
+    ? t('Its longest-standing member becomes the host.')
+    : t('Your messages stay, and you can join again.');
 }
 
 export default function GroupAboutScreen({ route: { params } }: Props): ReactNode {
@@ -36,27 +38,27 @@ export default function GroupAboutScreen({ route: { params } }: Props): ReactNod
 
   function confirmLeaving(group: GroupDetail): void {
     const question = {
-      title: 'Leave this group?',
+      title: t('Leave this group?'),
       message: whatLeavingDoes(group),
-      confirmLabel: 'Leave',
+      confirmLabel: t('Leave'),
     };
     void leave.runIfSure(question, { params });
   }
 
   return (
     <DetailFrame
-      title="Group"
+      title={t('Group')}
       source={useServerData(groupsApi.get, { params })}
       actions={({ isHost }) =>
         isHost ? (
           <IconAction
             icon={pencil}
-            label="Edit group"
+            label={t('Edit group')}
             onPress={() => navigation.navigate('EditClubGroup', params)}
           />
         ) : (
           <ReportAction
-            title="Report this group"
+            title={t('Report this group')}
             send={(body) => call(groupsApi.report, { params, body })}
           />
         )
@@ -65,14 +67,18 @@ export default function GroupAboutScreen({ route: { params } }: Props): ReactNod
         group.isJoined ? (
           <Action
             kind="danger"
-            label="Leave group"
+            label={t('Leave group')}
             isBusy={leave.isBusy}
             onPress={() => confirmLeaving(group)}
           />
         ) : group.isRemoved ? (
           <Callout text={REMOVED_FROM_GROUP} />
         ) : (
-          <Action label="Join group" isBusy={join.isBusy} onPress={() => join.run({ params })} />
+          <Action
+            label={t('Join group')}
+            isBusy={join.isBusy}
+            onPress={() => join.run({ params })}
+          />
         )
       }
     >

@@ -1,5 +1,6 @@
 /** Starts a group, and lets its host change it. */
 import { groupForm, groupsApi, type GroupDetail } from '@core/api/club/groups';
+import { t } from '@core/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Callout, EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';
@@ -25,29 +26,34 @@ function GroupEditor({ title, group }: { title: string; group?: GroupDetail }): 
   return (
     <PageFrame
       title={title}
-      footer={<SubmitAction form={form} label={group ? 'Save' : 'Start group'} />}
+      footer={<SubmitAction form={form} label={group ? t('Save') : t('Start group')} />}
     >
-      <FormText control={form.control} name="name" label="Name" hint="Such as “Sunday doubles”." />
+      <FormText
+        control={form.control}
+        name="name"
+        label={t('Name')}
+        hint={t('Such as “Sunday doubles”.')}
+      />
       <FormText
         control={form.control}
         name="about"
-        label="About (optional)"
-        hint="Who it’s for, and when you play."
+        label={t('About (optional)')}
+        hint={t('Who it’s for, and when you play.')}
         multiline
       />
-      <Callout text="Any Club member in the city can join, and read what was said before." />
+      <Callout text={t('Any Club member in the city can join, and read what was said before.')} />
     </PageFrame>
   );
 }
 
 export function NewGroupScreen(): ReactNode {
-  return <GroupEditor title="New group" />;
+  return <GroupEditor title={t('New group')} />;
 }
 
 export function EditGroupScreen({ route: { params } }: ScreenProps<'EditClubGroup'>): ReactNode {
   return (
-    <EditFrame title="Edit group" source={useServerData(groupsApi.get, { params })}>
-      {(group) => <GroupEditor title="Edit group" group={group} />}
+    <EditFrame title={t('Edit group')} source={useServerData(groupsApi.get, { params })}>
+      {(group) => <GroupEditor title={t('Edit group')} group={group} />}
     </EditFrame>
   );
 }

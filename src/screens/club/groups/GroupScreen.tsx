@@ -1,5 +1,6 @@
 /** A group's conversation or, before joining, what the group is about. */
 import { groupsApi } from '@core/api/club/groups';
+import { t } from '@core/language';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import type { ReactNode } from 'react';
 import Conversation from '@/components/chat/Conversation';
@@ -18,14 +19,14 @@ export default function GroupScreen({ route, navigation }: ScreenProps<'ClubGrou
       actions={
         <IconAction
           icon={accountGroup}
-          label="About this group"
+          label={t('About this group')}
           onPress={() => navigation.navigate('ClubGroupAbout', route.params)}
         />
       }
       empty={{
         icon: accountGroup,
-        title: 'No messages yet',
-        message: 'Any member in your city can join this group and read it.',
+        title: t('No messages yet'),
+        message: t('Any member in your city can join this group and read it.'),
       }}
     />
   );

@@ -1,5 +1,6 @@
 /** My groups, then the others of my city. */
 import { groupsApi } from '@core/api/club/groups';
+import { t } from '@core/language';
 import { counted, firstName } from '@core/text';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import plus from '@iconify-icons/mdi/plus';
@@ -19,10 +20,10 @@ export default function GroupsScreen({ navigation }: ScreenProps<'ClubGroups'>):
     { query: { name: useDebounced(typed) } },
     { keepPrevious: true },
   );
-  const start = { label: 'Start a group', onPress: () => navigation.navigate('NewClubGroup') };
+  const start = { label: t('Start a group'), onPress: () => navigation.navigate('NewClubGroup') };
   return (
     <ListFrame
-      title="Groups"
+      title={t('Groups')}
       actions={<IconAction icon={plus} {...start} />}
       header={
         <>
@@ -34,12 +35,12 @@ export default function GroupsScreen({ navigation }: ScreenProps<'ClubGroups'>):
               detail={
                 last
                   ? `${last.sender.id === id ? 'You' : firstName(last.sender.name)}: ${last.text}`
-                  : 'No messages yet'
+                  : t('No messages yet')
               }
             />
           ))}
           <Heading>{`Find a group in ${city.name}`}</Heading>
-          <SearchField label="Search groups" value={typed} onChange={setTyped} />
+          <SearchField label={t('Search groups')} value={typed} onChange={setTyped} />
         </>
       }
       source={others}
@@ -49,8 +50,8 @@ export default function GroupsScreen({ navigation }: ScreenProps<'ClubGroups'>):
       )}
       empty={{
         icon: accountGroup,
-        title: typed ? 'No group by that name' : 'No groups to join yet',
-        message: 'Gather the people you’d like to play every week.',
+        title: typed ? t('No group by that name') : t('No groups to join yet'),
+        message: t('Gather the people you’d like to play every week.'),
         action: start,
       }}
     />

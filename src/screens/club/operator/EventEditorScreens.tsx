@@ -1,5 +1,6 @@
 /** Publishes and changes a members' event. */
 import { clubEventsApi, eventForm, type EventWithGuests } from '@core/api/club/events';
+import { t } from '@core/language';
 import { wallTimeIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -50,35 +51,35 @@ function EventEditor({ title, event }: { title: string; event?: EventWithGuests 
   return (
     <PageFrame
       title={title}
-      footer={<SubmitAction form={form} label={event ? 'Save' : 'Publish'} />}
+      footer={<SubmitAction form={form} label={event ? t('Save') : t('Publish')} />}
     >
-      <FormText control={control} name="title" label="Title" />
+      <FormText control={control} name="title" label={t('Title')} />
       <FormCity control={control} name="cityId" initial={event?.city ?? city} />
-      <FormText control={control} name="venue" label="Venue" />
-      <FormWhen control={control} name="day" mode="date" label="Day" />
+      <FormText control={control} name="venue" label={t('Venue')} />
+      <FormWhen control={control} name="day" mode="date" label={t('Day')} />
       <FormWhen
         control={control}
         name="time"
         mode="time"
-        label="Time"
-        hint="On that city’s clock."
+        label={t('Time')}
+        hint={t('On that city’s clock.')}
       />
-      <FormText control={control} name="places" label="Places" inputMode="numeric" />
-      <FormText control={control} name="about" label="About (optional)" multiline />
+      <FormText control={control} name="places" label={t('Places')} inputMode="numeric" />
+      <FormText control={control} name="about" label={t('About (optional)')} multiline />
     </PageFrame>
   );
 }
 
 export function NewClubEventScreen(): ReactNode {
-  return <EventEditor title="New event" />;
+  return <EventEditor title={t('New event')} />;
 }
 
 export function EditClubEventScreen({
   route: { params },
 }: ScreenProps<'EditClubEvent'>): ReactNode {
   return (
-    <EditFrame title="Edit event" source={useServerData(clubEventsApi.inspect, { params })}>
-      {(event) => <EventEditor title="Edit event" event={event} />}
+    <EditFrame title={t('Edit event')} source={useServerData(clubEventsApi.inspect, { params })}>
+      {(event) => <EventEditor title={t('Edit event')} event={event} />}
     </EditFrame>
   );
 }

@@ -1,5 +1,6 @@
 /** An event with its whole guest list, and the ways to change or cancel it. */
 import { clubEventsApi } from '@core/api/club/events';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import ClubEventDetails from '@/components/club/events/ClubEventDetails';
 import { Action, DetailFrame, Row } from '@/components/common';
@@ -14,17 +15,17 @@ export default function OperatorEventScreen({
 
   function confirmCancelling(): void {
     const question = {
-      title: 'Cancel this event?',
-      message: 'Everyone who has a place will be told.',
-      confirmLabel: 'Cancel it',
-      cancelLabel: 'Keep it',
+      title: t('Cancel this event?'),
+      message: t('Everyone who has a place will be told.'),
+      confirmLabel: t('Cancel it'),
+      cancelLabel: t('Keep it'),
     };
     void cancel.runIfSure(question, { params });
   }
 
   return (
     <DetailFrame
-      title="Members’ event"
+      title={t('Members’ event')}
       source={useServerData(clubEventsApi.inspect, { params })}
       footer={({ hasStarted }) =>
         !hasStarted && (
@@ -32,13 +33,13 @@ export default function OperatorEventScreen({
             <Action
               grow
               kind="danger"
-              label="Cancel event"
+              label={t('Cancel event')}
               isBusy={cancel.isBusy}
               onPress={confirmCancelling}
             />
             <Action
               grow
-              label="Edit"
+              label={t('Edit')}
               onPress={() => navigation.navigate('EditClubEvent', params)}
             />
           </Row>

@@ -1,5 +1,6 @@
 /** Members' events in every city, for the operator. */
 import { clubEventsApi } from '@core/api/club/events';
+import { t } from '@core/language';
 import calendarStar from '@iconify-icons/mdi/calendar-star';
 import plus from '@iconify-icons/mdi/plus';
 import type { ReactNode } from 'react';
@@ -15,14 +16,14 @@ export default function OperatorEventsScreen({
   navigation,
 }: ScreenProps<'OperatorEvents'>): ReactNode {
   const when = chosenOption(TIMES, route.params?.when);
-  const add = { label: 'Add an event', onPress: () => navigation.navigate('NewClubEvent') };
+  const add = { label: t('Add an event'), onPress: () => navigation.navigate('NewClubEvent') };
   return (
     <ListFrame
-      title="Members’ events"
+      title={t('Members’ events')}
       actions={<IconAction icon={plus} {...add} />}
       header={
         <Segments
-          label="When"
+          label={t('When')}
           options={TIMES}
           value={when}
           onChange={(next) => navigation.setParams({ when: next })}
@@ -32,7 +33,7 @@ export default function OperatorEventsScreen({
       keyOf={({ id }) => id}
       empty={{
         icon: calendarStar,
-        title: when === 'past' ? 'No event has been held yet' : 'No events are coming up',
+        title: when === 'past' ? t('No event has been held yet') : t('No events are coming up'),
         action: add,
       }}
       renderItem={(event) => (

@@ -1,5 +1,6 @@
 /** Gives someone a membership, and lists those that were given. */
 import { clubApi, grantForm, type Grant } from '@core/api/club/membership';
+import { t } from '@core/language';
 import { counted } from '@core/text';
 import close from '@iconify-icons/mdi/close';
 import gift from '@iconify-icons/mdi/gift-outline';
@@ -29,23 +30,23 @@ function GrantForm({ onGranted }: { onGranted: () => void }): ReactNode {
   });
   const { field: months, fieldState } = useController({ control: form.control, name: 'months' });
   return (
-    <Panel title="Grant a membership">
+    <Panel title={t('Grant a membership')}>
       <FormText
         control={form.control}
         name="address"
-        label="Their e-mail or phone"
+        label={t('Their e-mail or phone')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
       />
       <ChipChoices
-        label="Added to any time they have"
+        label={t('Added to any time they have')}
         options={LENGTHS}
         value={months.value}
         onChange={months.onChange}
         error={fieldState.error?.message}
       />
-      <SubmitAction form={form} label="Grant" />
+      <SubmitAction form={form} label={t('Grant')} />
     </Panel>
   );
 }
@@ -58,26 +59,26 @@ export default function OperatorGrantsScreen(): ReactNode {
   function confirmWithdrawal({ userId, name }: Grant): void {
     const question = {
       title: `Take it back from ${name}?`,
-      message: 'It ends at once. Any time that they paid for stays.',
-      confirmLabel: 'Take it back',
+      message: t('It ends at once. Any time that they paid for stays.'),
+      confirmLabel: t('Take it back'),
     };
     void withdraw.runIfSure(question, { params: { id: userId } });
   }
 
   return (
     <ListFrame
-      title="Granted memberships"
+      title={t('Granted memberships')}
       header={<GrantForm key={formKey} onGranted={clearForm} />}
       source={useServerList(clubApi.grants, { query: {} })}
       keyOf={({ userId }) => userId}
-      empty={{ icon: gift, title: 'No granted memberships are running' }}
+      empty={{ icon: gift, title: t('No granted memberships are running') }}
       renderItem={(grant) => (
         <Panel>
           <ItemRow
             title={grant.name}
             detail={
               grant.isWaiting
-                ? 'Starts when their paid plan ends'
+                ? t('Starts when their paid plan ends')
                 : `Until ${formatFullDate(grant.until, city.timeZone)}`
             }
             end={

@@ -1,6 +1,7 @@
 /** What organising a league costs, and which leagues have paid. */
 import { leagueFeeApi, leagueFeeForm } from '@core/api/club/leagueFee';
 import { LEAGUE_FEE_DISCOUNT_PERCENT } from '@core/club';
+import { t } from '@core/language';
 import { currencyOf, formatMoney, percentOff, type Money } from '@core/money';
 import cash from '@iconify-icons/mdi/cash-multiple';
 import type { ReactNode } from 'react';
@@ -25,7 +26,7 @@ function FeeForm({ price }: { price: Money | null }): ReactNode {
   const { city } = useAccount();
   const form = useServerForm(leagueFeeForm, { price }, async (body) => {
     await call(leagueFeeApi.set, { body });
-    toast('Saved for leagues made from now on.');
+    toast(t('Saved for leagues made from now on.'));
   });
   const {
     field: { value, onChange },
@@ -34,21 +35,23 @@ function FeeForm({ price }: { price: Money | null }): ReactNode {
   return (
     <Panel>
       <AppText tone="muted">
-        Letcord shows organisers the price and records what they owe. Collecting it is up to you.
+        {t(
+          'Letcord shows organisers the price and records what they owe. Collecting it is up to you.',
+        )}
       </AppText>
       <MoneyField
-        label="Price per league"
+        label={t('Price per league')}
         currency={currencyOf(city.country)}
         value={value}
         onChange={onChange}
-        error={fieldState.invalid ? 'Check this amount.' : undefined}
+        error={fieldState.invalid ? t('Check this amount.') : undefined}
         hint={
           value?.amount
             ? `Members pay ${formatMoney(percentOff(value, LEAGUE_FEE_DISCOUNT_PERCENT))}.`
-            : 'Without a price, organising is free.'
+            : t('Without a price, organising is free.')
         }
       />
-      <SubmitAction form={form} label="Save" />
+      <SubmitAction form={form} label={t('Save')} />
     </Panel>
   );
 }
@@ -65,7 +68,7 @@ export default function OperatorLeagueFeeScreen(): ReactNode {
           header={<FeeForm price={price} />}
           source={charges}
           keyOf={({ id }) => id}
-          empty={{ icon: cash, title: 'No league has been charged yet' }}
+          empty={{ icon: cash, title: t('No league has been charged yet') }}
           renderItem={({ id, name, organiser, owed, since, isPaid }) => (
             <Panel tight>
               <SwitchRow

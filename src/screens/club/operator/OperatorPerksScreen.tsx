@@ -1,5 +1,6 @@
 /** Every brand perk, for the operator. */
 import { perksApi } from '@core/api/club/perks';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import plus from '@iconify-icons/mdi/plus';
 import sale from '@iconify-icons/mdi/sale';
@@ -13,17 +14,17 @@ export default function OperatorPerksScreen({
   navigation,
 }: ScreenProps<'OperatorPerks'>): ReactNode {
   const today = dayIn(useAccount().city.timeZone, new Date());
-  const add = { label: 'Add a perk', onPress: () => navigation.navigate('NewPerk') };
+  const add = { label: t('Add a perk'), onPress: () => navigation.navigate('NewPerk') };
   return (
     <ListFrame
-      title="Brand perks"
+      title={t('Brand perks')}
       actions={<IconAction icon={plus} {...add} />}
       source={useServerList(perksApi.listAll, { query: {} })}
       keyOf={({ id }) => id}
       empty={{
         icon: sale,
-        title: 'No perks yet',
-        message: 'Members in every city see the perks that you add.',
+        title: t('No perks yet'),
+        message: t('Members in every city see the perks that you add.'),
         action: add,
       }}
       renderItem={({ id, brand, offer, lastDay }) => (
@@ -31,7 +32,7 @@ export default function OperatorPerksScreen({
           <ItemRow
             title={brand}
             detail={dotted(offer, lastDay && `Last day ${formatDay(lastDay)}`)}
-            end={lastDay && lastDay < today ? <Tag label="Ended" /> : undefined}
+            end={lastDay && lastDay < today ? <Tag label={t('Ended')} /> : undefined}
             onPress={() => navigation.navigate('EditPerk', { id })}
           />
         </Panel>

@@ -1,5 +1,6 @@
 /** Adds, changes and removes a brand perk. */
 import { perkForm, perksApi, type EditablePerk, type Perk } from '@core/api/club/perks';
+import { t } from '@core/language';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -35,34 +36,39 @@ function PerkEditor({ title, perk }: { title: string; perk?: EditablePerk }): Re
   useLeaveGuard(form.formState.isDirty && !form.isBusy && !remove.isBusy);
 
   function confirmRemoval({ id, brand }: Perk): void {
-    const question = { title: `Remove the ${brand} perk?`, confirmLabel: 'Remove' };
+    const question = { title: `Remove the ${brand} perk?`, confirmLabel: t('Remove') };
     void remove.runIfSure(question, { params: { id } });
   }
 
   return (
     <PageFrame
       title={title}
-      footer={<SubmitAction form={form} label={perk ? 'Save' : 'Publish'} />}
+      footer={<SubmitAction form={form} label={perk ? t('Save') : t('Publish')} />}
     >
-      <FormText control={control} name="brand" label="Brand" />
+      <FormText control={control} name="brand" label={t('Brand')} />
       <FormText
         control={control}
         name="offer"
-        label="Offer"
-        hint="Such as “20% off strings and grips”."
+        label={t('Offer')}
+        hint={t('Such as “20% off strings and grips”.')}
       />
-      <FormText control={control} name="details" label="How to claim it (optional)" multiline />
+      <FormText
+        control={control}
+        name="details"
+        label={t('How to claim it (optional)')}
+        multiline
+      />
       <FormText
         control={control}
         name="code"
-        label="Discount code (optional)"
+        label={t('Discount code (optional)')}
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <FormText
         control={control}
         name="website"
-        label="Website (optional)"
+        label={t('Website (optional)')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -71,20 +77,20 @@ function PerkEditor({ title, perk }: { title: string; perk?: EditablePerk }): Re
         control={control}
         name="lastDay"
         mode="date"
-        label="Last day (optional)"
+        label={t('Last day (optional)')}
         min={today}
       />
       {lastDay ? (
         <Action
           kind="quiet"
-          label="Remove the last day"
+          label={t('Remove the last day')}
           onPress={() => form.setValue('lastDay', '', { shouldDirty: true })}
         />
       ) : null}
       {perk && (
         <Action
           kind="danger"
-          label="Remove perk"
+          label={t('Remove perk')}
           isBusy={remove.isBusy}
           onPress={() => confirmRemoval(perk)}
         />
@@ -94,13 +100,13 @@ function PerkEditor({ title, perk }: { title: string; perk?: EditablePerk }): Re
 }
 
 export function NewPerkScreen(): ReactNode {
-  return <PerkEditor title="New perk" />;
+  return <PerkEditor title={t('New perk')} />;
 }
 
 export function EditPerkScreen({ route: { params } }: ScreenProps<'EditPerk'>): ReactNode {
   return (
-    <EditFrame title="Edit perk" source={useServerData(perksApi.inspect, { params })}>
-      {(perk) => <PerkEditor title="Edit perk" perk={perk} />}
+    <EditFrame title={t('Edit perk')} source={useServerData(perksApi.inspect, { params })}>
+      {(perk) => <PerkEditor title={t('Edit perk')} perk={perk} />}
     </EditFrame>
   );
 }
