@@ -14,6 +14,8 @@ export interface OutboxItem<Payload = unknown> {
   queuedAt: string;
   /** The server's reason for saying no; null while the item waits. */
   refusal: string | null;
+  /** The field that the refusal is about. */
+  refusedField?: string;
 }
 
 interface Outbox {

@@ -20,22 +20,37 @@ interface Question {
   reason: string;
 }
 
+export function questionOf(field: string | undefined, reason: string): Question | null {
+  return field && field in WORDS ? { field: field as Question['field'], reason } : null;
+}
+
 /** The question that a failure is, if it is one. */
 export function questionIn(failure: Error | null): Question | null {
-  if (!(failure instanceof Refusal && failure.field && failure.field in WORDS)) return null;
-  return { field: failure.field as Question['field'], reason: failure.reason };
+  return failure instanceof Refusal ? questionOf(failure.field, failure.reason) : null;
+}
+
+export function QuestionWithAnswers({
+  field,
+  reason,
+  onAnswer,
+}: Question & Pick<Props, 'onAnswer'>): ReactNode {
+  const { yes, no } = WORDS[field];
+  return (
+    <>
+      <Words>{reason}</Words>
+      <Action label={yes} onPress={() => onAnswer({ [field]: true })} />
+      <Action kind="outline" label={no} onPress={() => onAnswer({ [field]: false })} />
+    </>
+  );
 }
 
 export default function ResultQuestion({ question, onAnswer, onClose }: Props): ReactNode {
   // Kept, so that the words don't change while the sheet closes.
   const [{ field, reason }, setShown] = useState<Question>({ field: 'isSameMatch', reason: '' });
   if (question && question.reason !== reason) setShown(question);
-  const { title, yes, no } = WORDS[field];
   return (
-    <Sheet title={title} isOpen={question !== null} onClose={onClose}>
-      <Words>{reason}</Words>
-      <Action label={yes} onPress={() => onAnswer({ [field]: true })} />
-      <Action kind="outline" label={no} onPress={() => onAnswer({ [field]: false })} />
+    <Sheet title={WORDS[field].title} isOpen={question !== null} onClose={onClose}>
+      <QuestionWithAnswers field={field} reason={reason} onAnswer={onAnswer} />
     </Sheet>
   );
 }

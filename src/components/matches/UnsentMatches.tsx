@@ -6,6 +6,7 @@ import { matchOutbox } from '@/services/matches/matchOutbox';
 import { removeFromOutbox } from '@/stores/outbox';
 import { ask } from '@/stores/prompts';
 import { Action, Callout, Row, Tag } from '../common';
+import { questionOf, QuestionWithAnswers } from './ResultQuestion';
 import ResultTile from './ResultTile';
 
 async function discard(id: string): Promise<void> {
@@ -15,33 +16,42 @@ async function discard(id: string): Promise<void> {
 
 export default function UnsentMatches(): ReactNode {
   const navigation = useNavigation();
-  return matchOutbox.useItems().map(({ id, payload: match, refusal }) => (
-    <ResultTile
-      key={id}
-      match={match}
-      outcome={null}
-      place={match.court?.name}
-      end={
-        refusal ? (
-          <Tag tone="error" label="Not sent" />
-        ) : (
-          <Tag tone="caution" icon={cloudUpload} label="Waiting to send" />
-        )
-      }
-    >
-      {refusal !== null && (
-        <>
-          <Callout tone="error" text={refusal} />
-          <Row>
-            <Action grow kind="danger" label="Discard" onPress={() => discard(id)} />
-            <Action
-              grow
-              label="Fix and send"
-              onPress={() => navigation.navigate('UnsentMatch', { id })}
-            />
-          </Row>
-        </>
-      )}
-    </ResultTile>
-  ));
+  return matchOutbox.useItems().map(({ id, payload: match, refusal, refusedField }) => {
+    const question = refusal === null ? null : questionOf(refusedField, refusal);
+    return (
+      <ResultTile
+        key={id}
+        match={match}
+        outcome={null}
+        place={match.court?.name}
+        end={
+          refusal ? (
+            <Tag tone="error" label="Not sent" />
+          ) : (
+            <Tag tone="caution" icon={cloudUpload} label="Waiting to send" />
+          )
+        }
+      >
+        {question && (
+          <QuestionWithAnswers
+            {...question}
+            onAnswer={(answer) => matchOutbox.add(id, { ...match, ...answer })}
+          />
+        )}
+        {refusal !== null && !question && (
+          <>
+            <Callout tone="error" text={refusal} />
+            <Row>
+              <Action grow kind="danger" label="Discard" onPress={() => discard(id)} />
+              <Action
+                grow
+                label="Fix and send"
+                onPress={() => navigation.navigate('UnsentMatch', { id })}
+              />
+            </Row>
+          </>
+        )}
+      </ResultTile>
+    );
+  });
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { PageFrame, Placard } from '@/components/common';
 import MatchComposer from '@/components/matches/log/MatchComposer';
 import { useAfterLogging } from '@/components/matches/log/useAfterLogging';
+import { questionIn } from '@/components/matches/ResultQuestion';
 import type { ScreenProps } from '@/navigation/types';
 import { reasonFor } from '@/services/api/reasonFor';
 import { draftOf } from '@/services/matches/matchDraft';
@@ -32,7 +33,12 @@ export default function UnsentMatchScreen({ route }: ScreenProps<'UnsentMatch'>)
       notice={item.refusal}
       send={(match) =>
         matchOutbox.submit(item.id, match).catch((error) => {
-          putInOutbox({ ...item, payload: match, refusal: reasonFor(error) });
+          putInOutbox({
+            ...item,
+            payload: match,
+            refusal: reasonFor(error),
+            refusedField: questionIn(error)?.field,
+          });
           throw error;
         })
       }

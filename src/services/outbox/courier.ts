@@ -48,7 +48,8 @@ async function deliver(item: OutboxItem): Promise<boolean> {
     if (isWorthRetrying(error)) return false;
     if (!(error instanceof Refusal)) reportCrash(error);
     if (useOutbox.getState().items.includes(item)) {
-      putInOutbox({ ...item, refusal: reasonFor(error) });
+      const refusedField = error instanceof Refusal ? error.field : undefined;
+      putInOutbox({ ...item, refusal: reasonFor(error), refusedField });
       onRefused(item, error);
     }
   }
