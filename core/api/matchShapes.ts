@@ -35,6 +35,8 @@ export const matchForm = writtenScore.extend({
   isRematch: z.boolean().default(false),
   /** The match plan that it is the result of. Without it, the server looks for one. */
   inviteId: id.optional(),
+  /** The sender can put questions to its user, so it is also asked those that have a safe default. */
+  canAnswer: z.boolean().optional(),
   /** The answers to the questions that a log may be refused with, each under its own field. */
   isSameMatch: z.boolean().optional(),
   isFixture: z.boolean().optional(),

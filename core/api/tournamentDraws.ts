@@ -14,6 +14,8 @@ const resultForm = z.object({
   /** `neither` turned up; null undoes the result. */
   result: z.union([writtenScore, z.literal('neither'), z.null()], 'Check the score.'),
   playedOn: day.optional(),
+  /** Asks before joining the same result that its players logged for a day close by. */
+  canAnswer: z.boolean().optional(),
   /** The answer, where the result was refused with the question whether its players logged it. */
   isSameMatch: z.boolean().optional(),
 });

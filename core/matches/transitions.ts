@@ -12,10 +12,13 @@ export interface MatchState {
   disputeReason: DisputeReason | null;
 }
 
-/** `event` is whoever may enter a fixture's result, and `departure` a player's leaving their pool. */
+/**
+ * `event` is whoever may enter a fixture's result, `departure` a player's leaving their pool, and
+ * `removal` the deletion of a fixture with its draw or event.
+ */
 export type Actor =
   | { as: 'player' | 'event'; userId: string }
-  | { as: 'operator' | 'expiry' | 'departure'; userId?: undefined };
+  | { as: 'operator' | 'expiry' | 'departure' | 'removal'; userId?: undefined };
 
 /** What a player can be to a match. */
 const PARTS = {
@@ -72,10 +75,18 @@ export const TRANSITIONS = {
   /** A flagged result is saved again as it is. */
   uphold: { by: ['event'], from: ['confirmed'], sets: ['disputeReason'] },
   /** Back to what the players had confirmed before the event corrected it. */
-  restore: { by: ['event'], from: LIVE, to: 'confirmed', sets: RESULT },
+  restore: { by: ['event', 'removal'], from: LIVE, to: 'confirmed', sets: RESULT },
+  /** Back to a player's log that the other side never confirmed. */
+  reopen: { by: ['event', 'removal'], from: LIVE, to: 'sent', sets: RESULT },
   /** The event lets go of a match that stays with its players. */
-  release: { by: ['event'], from: LISTED, sets: [...FIXTURE, ...HOLD, 'reporterId'] },
+  release: {
+    by: ['event', 'removal'],
+    from: LISTED,
+    sets: [...FIXTURE, ...HOLD, 'reporterId', 'disputeReason'],
+  },
   undo: { by: ['event'], from: LIVE, to: 'withdrawn', sets: [] },
+  /** An organiser's entry that nobody could correct any more. */
+  drop: { by: ['removal'], from: LIVE, to: 'withdrawn', sets: [] },
 
   strikeOut: { by: ['operator'], from: LIVE, to: 'void', sets: [] },
   /** Writes down what the clock has already decided. */

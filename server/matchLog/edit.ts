@@ -11,6 +11,7 @@ import { requireAllowed } from '../matches/requireAllowed';
 import { addMatch, lockMatch, moveMatch } from '../matches/store';
 import type { Match } from '../matches/tables';
 import { requireReach } from '../visibility/reach';
+import { requireFixtureDay } from './fixture';
 import { joinMatch } from './joinMatch';
 import { findPlan } from './plan';
 import { lineUpOf, tellingOf, type Origin } from './telling';
@@ -44,6 +45,9 @@ export async function editMatch(
   const match = requireOwnMatch(viewer, await lockMatch(ctx, matchId, playerIds), version);
   requireAllowed(ctx, 'edit', actor, match);
   const telling = await tellingOf(ctx, viewer, form, await originOf(ctx, viewer, form, match));
+  if (telling.fixtureId && telling.playedOn !== match.playedOn) {
+    await requireFixtureDay(ctx, telling.fixtureId, telling.playedOn);
+  }
   // Across a block, only a fixture's result or the correction that a dispute asked for.
   const wasAskedFor =
     statusAt(ctx.now, match) === 'disputed' && haveSameSides(match.lineUp, telling.lineUp);

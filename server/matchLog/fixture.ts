@@ -1,7 +1,9 @@
 /** A log that is the result of a fixture still to be played. */
+import { Refusal } from '@core/api/errors';
 import { toWrittenScore } from '@core/api/scores';
 import { matchingSide } from '@core/matches';
 import { scoreSeenBy, type Side } from '@core/scoring';
+import type { Day } from '@core/time';
 import { asSeen, viewDraw, type SeenFixture } from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
@@ -14,6 +16,7 @@ import { organises } from '../tournaments/access';
 import { setResult } from '../tournaments/draws/results';
 import { lineUpBetween, linkTo } from '../tournaments/draws/sendToPlayers';
 import { whyNotThatDay } from '../tournaments/draws/whyNotThatDay';
+import { requireDraw } from '../tournaments/phases';
 import { readEvent } from '../tournaments/recent';
 import { drawOf, lockEvent } from '../tournaments/stored';
 import { entryPlayers, fixtures, tournaments } from '../tournaments/tables';
@@ -67,6 +70,15 @@ export async function findUnplayedFixture(
     }
   }
   return undefined;
+}
+
+/** A log's day becomes its fixture's, so it has to be one that the event would take. */
+export async function requireFixtureDay(ctx: Context, fixtureId: string, day: Day): Promise<void> {
+  const [row] = await ctx.db.select().from(fixtures).where(eq(fixtures.id, fixtureId));
+  const event = await readEvent(ctx, row.tournamentId);
+  const fixture = viewDraw(requireDraw(event), () => '').fixtures[row.no];
+  const reason = await whyNotThatDay(ctx, day, fixture, event);
+  if (reason) throw new Refusal('invalid', reason, 'playedOn');
 }
 
 /** It becomes the fixture's result if its sender may enter that. Otherwise it waits there for the organiser. */

@@ -21,14 +21,16 @@ export async function joinMatch(ctx: Context, telling: Telling, known: Match): P
 
   const isAlike = isSameResult(match, telling);
   if (mayMake('resend', actor, ctx.now, match) && (isAlike || !match.organiserId)) {
-    const { playedOn } = match.organiserId ? match : telling;
-    return moveMatch(ctx, 'resend', actor, match, { ...telling, playedOn });
+    const { playedOn, isFriendly } = match.fixtureId ? match : telling;
+    return moveMatch(ctx, 'resend', actor, match, { ...telling, playedOn, isFriendly });
   }
   const assent = isRepeatOf(match, telling) ? 'agree' : 'confirm';
   if (!isAlike || !mayMake(assent, actor, ctx.now, match)) return match;
   if (match.isFriendly === telling.isFriendly) return moveMatch(ctx, assent, actor, match);
   await notify(ctx, [telling.reporterId], {
-    wording: `The match that you logged was already in as ${match.isFriendly ? 'a friendly' : 'ranked'}, so it isn’t confirmed yet.`,
+    wording: match.isFriendly
+      ? 'The match that you logged was already in as a friendly, so it isn’t confirmed yet.'
+      : 'The match that you logged was already in as ranked, so it isn’t confirmed yet.',
     link: matchLink(match.id),
   });
   return match;

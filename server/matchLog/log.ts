@@ -46,7 +46,8 @@ export async function logMatch(
   const plan = await findPlan(ctx, playerIds, form);
   const telling = await tellingOf(ctx, viewer, form, { inviteId: plan?.id, cityId: plan?.cityId });
   const fixture = await findUnplayedFixture(ctx, telling);
-  const { isSameMatch, isFixture } = form;
+  // Left out of its fixture, a log is still found when the event's result is entered.
+  const { isSameMatch, isFixture = form.canAnswer ? undefined : false } = form;
   const known = await findSameMatch(
     ctx,
     { ...telling, fixtureId: fixture?.id ?? null },

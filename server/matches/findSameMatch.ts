@@ -18,6 +18,8 @@ const DAYS_APART_IN_EVENT = 30;
 export interface Search {
   /** The sender's answer, once they have been asked. */
   isSameMatch?: boolean;
+  /** Takes the same result of a day close by for the same match, without asking. */
+  joinsUnasked?: boolean;
   /** The match that the telling corrects. */
   exceptId?: string;
   /** Further days to look as far as. */
@@ -96,6 +98,7 @@ export async function findSameMatch(
   const probable =
     minBy(alike, (match) => daysApart(match, telling)) ??
     candidates.find((match) => sharesOrigin(match, telling));
-  if (probable && search.isSameMatch === undefined) throw question(probable, telling);
-  return probable;
+  if (!probable || search.isSameMatch) return probable;
+  if (search.joinsUnasked && daysApart(probable, telling) <= DAYS_APART) return probable;
+  throw question(probable, telling);
 }

@@ -1,14 +1,23 @@
 /** How an event's results reach its players' histories. The caller has locked them, then the event. */
-import { isSameResult, mayMake, playerIdsOf, statusAt, type Actor } from '@core/matches';
+import {
+  confirmerIds,
+  isSameResult,
+  mayMake,
+  playerIdsOf,
+  sideOf,
+  stands,
+  statusAt,
+  type Actor,
+} from '@core/matches';
 import type { Day } from '@core/time';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { pick, xor } from 'es-toolkit';
+import { intersection, pick, xor } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { findSameMatch, isRepeatOf, type Search } from './findSameMatch';
 import { moveNotes } from './lines';
 import { addMatch, moveMatch } from './store';
-import { matches, type Match, type Telling } from './tables';
+import { matches, type LoggedResult, type Match, type Telling } from './tables';
 
 type FixtureResult = Telling & { fixtureId: string };
 
@@ -28,21 +37,47 @@ async function areAllInPool({ db }: Context, { lineUp, pool }: Telling): Promise
   return (await db.$count(users, isInPool)) === userIds.length;
 }
 
+/**
+ * Whether a match is still what its players logged. An organiser's entry that only the logger's own
+ * side confirmed is not: without the event, it would count on one side's word.
+ */
+function isAsLogged(match: Match, logged: LoggedResult): boolean {
+  const { reporterId, confirmedById } = match;
+  const hasOtherSidesWord =
+    intersection(confirmerIds(logged), [reporterId, confirmedById]).length > 0;
+  return (
+    isSameResult(logged, match) &&
+    (confirmedById ? hasOtherSidesWord : reporterId === logged.reporterId)
+  );
+}
+
+function release(ctx: Context, actor: Actor, match: Match): Promise<Match> {
+  const { reporterId } = match.logged ?? match;
+  // A flag has no organiser to go to any more.
+  const disputeReason = match.status === 'confirmed' ? null : match.disputeReason;
+  const unlinked = { fixtureId: null, event: null, organiserId: null, logged: null };
+  return moveMatch(ctx, 'release', actor, match, { ...unlinked, reporterId, disputeReason });
+}
+
 /** What the players logged stays theirs, as they logged it. What only the event entered goes. */
 async function detach(ctx: Context, actor: Actor, match: Match): Promise<Match> {
   const { logged, organiserId, status } = match;
-  const isCorrected = logged !== null && !isSameResult(logged, match);
-  let own = match;
-  if (status !== 'void') {
-    const isGone = isCorrected ? !(await areAllInPool(ctx, match)) : organiserId && !logged;
-    if (isGone) return moveMatch(ctx, 'undo', actor, match);
-    if (isCorrected) {
-      own = await moveMatch(ctx, logged.wasConfirmed ? 'restore' : 'correct', actor, match, logged);
-    }
+  if (status === 'void' || !organiserId || (logged && isAsLogged(match, logged))) {
+    return release(ctx, actor, match);
   }
-  const { reporterId } = logged ?? own;
-  const unlinked = { fixtureId: null, event: null, organiserId: null, logged: null };
-  return moveMatch(ctx, 'release', actor, own, { ...unlinked, reporterId });
+  if (!logged || !(await areAllInPool(ctx, match))) {
+    return moveMatch(ctx, actor.as === 'removal' ? 'drop' : 'undo', actor, match);
+  }
+  const back = logged.wasConfirmed ? 'restore' : 'reopen';
+  return release(ctx, actor, await moveMatch(ctx, back, actor, match, logged));
+}
+
+/** For a fixture that is deleted. A result that stands, or that a player entered, stays theirs. */
+export async function releaseFixtureMatch(ctx: Context, fixtureId: string): Promise<void> {
+  const match = await lockMatchOf(ctx, fixtureId);
+  if (!match) return;
+  const isKept = !match.logged && (stands(match.status) || sideOf(match.lineUp, match.reporterId));
+  await (isKept ? release : detach)(ctx, { as: 'removal' }, match);
 }
 
 /** For a fixture whose result was undone, or became a walkover. */
@@ -90,7 +125,7 @@ async function correct(ctx: Context, actor: Actor, match: Match, result: Telling
   if (logged?.wasConfirmed && isSameResult(logged, result)) {
     return moveMatch(ctx, 'restore', actor, match, { ...logged, playedOn: result.playedOn });
   }
-  if (logged && match.status === 'confirmed' && isSameResult(logged, match)) {
+  if (logged && match.status === 'confirmed' && isAsLogged(match, logged)) {
     logged = { ...logged, wasConfirmed: true };
   }
   return moveMatch(ctx, 'correct', actor, match, { ...result, logged });
@@ -106,7 +141,9 @@ async function findMatchFor(
   const linked = await lockMatchOf(ctx, result.fixtureId);
   if (!linked) return findSameMatch(ctx, result, search);
   const hasSamePlayers = xor(playerIdsOf(linked.lineUp), playerIdsOf(result.lineUp)).length === 0;
-  if (hasSamePlayers && (linked.status === 'void' || isRepeatOf(linked, result))) return linked;
+  // Once it is confirmed, a new day alone never makes it another match.
+  const isUnchanged = (linked.status === 'confirmed' ? isSameResult : isRepeatOf)(linked, result);
+  if (hasSamePlayers && (linked.status === 'void' || isUnchanged)) return linked;
 
   const other = await findSameMatch(ctx, result, { ...search, exceptId: linked.id });
   if (hasSamePlayers && !other) return linked;

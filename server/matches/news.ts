@@ -34,7 +34,9 @@ const NEWS: Record<Transition | 'add', Partial<Record<Audience, string>>> = {
   redate: { players: '{name} corrected the day of your match.' },
   uphold: { players: '{name} checked your result, and kept it.' },
   restore: { players: 'Your match is back to the result that you had confirmed.' },
-  release: { players: '{name} took your match out of the event. It stays in your history.' },
+  reopen: { players: 'Your match is back to the result that was first logged.' },
+  release: { players: 'Your match is no longer part of its event. It stays in your history.' },
+  drop: { players: 'A result of yours was withdrawn, since its event was removed.' },
   undo: { players: '{name} undid your result in an event, so it doesn’t count.' },
   strikeOut: {
     players: 'One of your matches was struck out, and no longer counts.',

@@ -1,6 +1,7 @@
 /** Takes down all that `server/reports/content.ts` shows of a thing, wherever else it is quoted too. */
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import { closeRoom } from '../chat/rooms';
 import { trips } from '../club/tables';
@@ -10,12 +11,13 @@ import { removeCourt } from '../courts/oversight';
 import { courts } from '../courts/tables';
 import { invites } from '../invites/tables';
 import { voidMatch } from '../matches/answers';
+import { lockPlayers } from '../matches/lockPlayers';
 import { matches } from '../matches/tables';
 import { replaceQuotes } from '../notices/quotes';
 import { replacePortrait } from '../players/portraits';
 import { updateProfile } from '../players/profile';
 import { removeTournament } from '../tournaments/lifecycle';
-import { fixtures } from '../tournaments/tables';
+import { entryPlayers } from '../tournaments/tables';
 import { blocks } from '../visibility/tables';
 
 const UNNAMED_PLAYER = 'Unnamed player';
@@ -71,18 +73,26 @@ export async function removeMatchContent(ctx: Context, id: string): Promise<void
 }
 
 export async function removeEventContent(ctx: Context, id: string): Promise<void> {
-  const name = 'Removed event';
-  const isOfEvent = inArray(
-    matches.fixtureId,
-    ctx.db.select({ id: fixtures.id }).from(fixtures).where(eq(fixtures.tournamentId, id)),
-  );
-  await unnameGuests(ctx, isOfEvent);
-  await ctx.db
+  const entrants = await ctx.db
+    .select({ userId: entryPlayers.userId })
+    .from(entryPlayers)
+    .where(eq(entryPlayers.tournamentId, id));
+  await lockPlayers(ctx, compact(entrants.map(({ userId }) => userId)));
+  // By its link, since a result that was undone has no fixture, and stays with whoever wrote a note on it.
+  const named = await ctx.db
     .update(matches)
-    .set({ event: sql`${matches.event} || ${JSON.stringify({ name })}` })
-    .where(isOfEvent);
+    .set({ event: null })
+    .where(sql`${matches.event} ->> 'link' = ${`/tournaments/${id}`}`)
+    .returning({ id: matches.id });
   await removeTournament(ctx, id);
-  await replaceQuotes(ctx, 'event', { id, name });
+  await unnameGuests(
+    ctx,
+    inArray(
+      matches.id,
+      named.map((match) => match.id),
+    ),
+  );
+  await replaceQuotes(ctx, 'event', { id, name: 'Removed event' });
   await replaceQuotes(ctx, 'fixtureCourt', { id, name: '' });
 }
 

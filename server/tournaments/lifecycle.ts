@@ -6,6 +6,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { lockOwn } from './access';
 import { callOffPlans } from './draws/callOffPlans';
+import { releaseMatches } from './draws/releaseMatches';
 import { requireDraw, requireNoResult, requireNotPast } from './phases';
 import { announce, followersIn, followersOf, notifyInTime, saveEvent } from './announce';
 import { feeOwed } from './leagueFee';
@@ -90,7 +91,7 @@ export async function cutShort(
   await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
 }
 
-/** Whatever state it is in, and nothing if it is gone. Matches that came from it stay. */
+/** Whatever state it is in, and nothing if it is gone. Where it has results, the caller has locked its players. */
 export async function removeTournament(ctx: Context, id: string): Promise<void> {
   if ((await ctx.db.$count(tournaments, eq(tournaments.id, id))) === 0) return;
   const event = await lockEvent(ctx, id);
@@ -101,6 +102,7 @@ export async function removeTournament(ctx: Context, id: string): Promise<void> 
     link: '/tournaments',
   });
   await callOffPlans(ctx, id);
+  await releaseMatches(ctx, event);
   await ctx.db.delete(tournaments).where(eq(tournaments.id, id));
 }
 

@@ -50,6 +50,44 @@ test(
 );
 
 test(
+  'a log that waited for a signal is asked about in History, and so is the organiser’s entry',
+  tag,
+  async ({ server, open }) => {
+    const [olga, ana, rui] = await Promise.all(
+      ['Olga Dias', 'Ana Silva', 'Rui Neves'].map((name) => server.addUser({ name })),
+    );
+    const event = await openEvent(olga, {
+      format: 'knockout',
+      startDay: inDays(-3),
+      endDay: inDays(3),
+    });
+    await event.admit(ana, rui);
+    await event.draw();
+    await logWin(ana, rui, { score: '6-2 7-5', playedOn: inDays(-2) });
+
+    const his = await open(rui, `/log?opponents=${ana.id}&sport=tennis`);
+    await expect(his.getByRole('button', { name: 'Send to Ana' })).toBeVisible();
+    await his.context().setOffline(true);
+    await keyIn(his, '2657');
+    await press(his, 'Send to Ana');
+    await expect(shown(his, /^Waiting to send$/)).toBeVisible();
+    await his.context().setOffline(false);
+    await expect(his.getByRole('button', { name: 'No, another match' })).toBeVisible();
+    await snap(his, 'history-asks');
+    await press(his, 'Yes, the same match');
+    await expect.poll(() => pointsOf([ana, rui])).toEqual([30, 5]);
+
+    const desk = await open(olga, `/tournaments/${event.id}/matches/0`);
+    await keyIn(desk, '6275');
+    await press(desk, 'Save result');
+    await press(desk, 'Yes, the same match');
+    await expect
+      .poll(() => historyOf(ana))
+      .toMatchObject([{ points: 30, event: { name: 'River Open' } }]);
+  },
+);
+
+test(
   'the loser flags a result that the winner confirmed, and the organiser reads why',
   tag,
   async ({ server, open }) => {

@@ -15,6 +15,7 @@ export function matchBody(opponents: Player | Player[], details: object = {}) {
     playedOn: '2024-05-01',
     score: '6-3 6-4',
     opponents: [opponents].flat().map(({ id }) => ({ userId: id })),
+    canAnswer: true,
     isSameMatch: false,
     isFixture: false,
     ...details,

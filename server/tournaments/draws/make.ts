@@ -12,6 +12,7 @@ import { publication } from '../lifecycle';
 import { stateOf, type StoredEvent } from '../stored';
 import { entries, fixtures } from '../tables';
 import { callOffPlans } from './callOffPlans';
+import { releaseMatches } from './releaseMatches';
 import { withRoundDays } from './schedule';
 import { seedOrder } from './seeding';
 
@@ -27,6 +28,7 @@ async function clearDraw(ctx: Context, event: StoredEvent): Promise<void> {
   requireNoResult(event, 'The draw can’t change once a result is in. Undo the results first.');
   const ofEvent = eq(entries.tournamentId, event.id);
   await callOffPlans(ctx, event.id);
+  await releaseMatches(ctx, event);
   await db.delete(fixtures).where(eq(fixtures.tournamentId, event.id));
   await db.delete(entries).where(and(ofEvent, isNotNull(entries.withdrawalOrder)));
   await db.update(entries).set({ isChampion: false }).where(ofEvent);

@@ -46,13 +46,13 @@ async function sendAgain(
   organiser: Viewer,
   event: StoredEvent,
   no: number,
-  { isSameMatch }: ResultForm,
+  form: ResultForm,
 ): Promise<void> {
   const [saved] = await ctx.db
     .select()
     .from(fixtures)
     .where(and(eq(fixtures.tournamentId, event.id), eq(fixtures.no, no)));
-  await sendToPlayers(ctx, organiser, event, saved, isSameMatch);
+  await sendToPlayers(ctx, organiser, event, saved, form);
 }
 
 export async function setResult(
@@ -98,6 +98,6 @@ export async function setResult(
     .values({ tournamentId: id, no, ...entered })
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: entered })
     .returning();
-  await sendToPlayers(ctx, viewer, event, saved, form.isSameMatch);
+  await sendToPlayers(ctx, viewer, event, saved, form);
   await saveProgress(ctx, event, changed.draw, { by: viewer });
 }

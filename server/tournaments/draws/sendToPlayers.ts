@@ -1,3 +1,4 @@
+import type { ResultForm } from '@core/api/tournamentDraws';
 import { playerIdsOf, type LineUp } from '@core/matches';
 import type { Side } from '@core/scoring';
 import { eq } from 'drizzle-orm';
@@ -30,7 +31,7 @@ export async function sendToPlayers(
   enteredBy: Viewer,
   event: StoredEvent,
   { id, result, playedOn }: typeof fixtures.$inferSelect,
-  isSameMatch?: boolean,
+  { isSameMatch, canAnswer }: ResultForm,
 ): Promise<void> {
   const lineUp = result && lineUpBetween(event, result);
   const score = result?.score;
@@ -55,7 +56,7 @@ export async function sendToPlayers(
       playedOn,
       score,
     },
-    { isSameMatch, days: [event.startDay, event.endDay] },
+    { isSameMatch, joinsUnasked: !canAnswer, days: [event.startDay, event.endDay] },
   );
   if (day !== playedOn)
     await ctx.db.update(fixtures).set({ playedOn: day }).where(eq(fixtures.id, id));

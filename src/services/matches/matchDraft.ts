@@ -122,6 +122,7 @@ export function formOf({ court, partner, opponents, score, ...rest }: ReadyMatch
   return {
     ...rest,
     ...toWrittenScore(score),
+    canAnswer: true,
     courtId: court?.id ?? null,
     partner: partner && seatOf(partner),
     opponents: opponents.map(seatOf),

@@ -3,7 +3,9 @@ import { matchesApi } from '@core/api/matches';
 import { rankingApi } from '@core/api/ranking';
 import { fixturePlansApi } from '@core/api/schedule';
 import { drawsApi } from '@core/api/tournamentDraws';
+import { tournamentsApi } from '@core/api/tournaments';
 import { voidMatch } from '@server/matches/answers';
+import { removeEventContent } from '@server/moderation/removals';
 import { expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';
 import { answer } from '../../support/invites';
@@ -12,6 +14,7 @@ import {
   dispute,
   historyOf,
   logWin,
+  matchBody,
   matchOf,
   pointsOf,
   writeNote,
@@ -34,7 +37,10 @@ async function final(settings = {}, addPlayer = server.addUser) {
   await event.draw();
   async function enter(score: string | null, more = {}) {
     const { params, body } = await event.resultInput(0, score);
-    await organiser.call(drawsApi.setResult, { params, body: { ...body, ...more } });
+    await organiser.call(drawsApi.setResult, {
+      params,
+      body: { ...body, canAnswer: true, ...more },
+    });
     return (await historyOf(ana))[0]?.id;
   }
   async function logAndConfirm(details = {}) {
@@ -53,6 +59,14 @@ test('a result that its players logged for another day is asked about, and count
   await enter('6-2 7-5', { isSameMatch: true });
   expect(await historyOf(ana)).toMatchObject([{ id, event: { name: 'River Open' } }]);
   expect((await event.view()).fixtures[0].playedOn).toBe('2027-03-08');
+  expect(await points()).toEqual([30, 5]);
+});
+
+test('callers that can answer no question get one match too', async () => {
+  const { ana, enter, logAndConfirm, points } = await final();
+  const id = await logAndConfirm({ ...ASKED, canAnswer: undefined });
+  await enter('6-2 7-5', { playedOn: '2027-03-09', canAnswer: undefined });
+  expect(await historyOf(ana)).toMatchObject([{ id, event: { name: 'River Open' } }]);
   expect(await points()).toEqual([30, 5]);
 });
 
@@ -90,6 +104,16 @@ test('a corrected day moves the match and its points, and keeps its note', async
   expect(await noticesOf(ana)).toContain('An organiser corrected the day of your match.');
 });
 
+test('a corrected day keeps the confirmed match, though an unconfirmed log is like it', async () => {
+  const { ana, rui, enter, points } = await final();
+  const id = await enter('6-2 7-5');
+  await confirm(rui, id);
+  await logWin(ana, rui, ON_THE_8TH);
+  await enter('6-2 7-5', { playedOn: '2027-03-08' });
+  expect(await matchOf(ana, id)).toMatchObject({ status: 'confirmed', playedOn: '2027-03-08' });
+  expect(await points()).toEqual([30, 5]);
+});
+
 test('an undone result leaves the histories, and its players are told', async () => {
   const { ana, rui, enter, points } = await final();
   await confirm(rui, await enter('6-2 7-5'));
@@ -110,6 +134,70 @@ test.each([[[]], [['2-6 5-7']]])(
     expect(await points()).toEqual([30, 5]);
   },
 );
+
+test('an undo leaves no log confirmed on its own sender’s word', async () => {
+  const { ana, rui, enter, points } = await final();
+  const id = await logWin(ana, rui, { ...ON_THE_8TH, isFixture: true });
+  await dispute(rui, id);
+  await enter('6-2 7-5');
+  await confirm(ana, id, 2);
+  await enter(null);
+  expect(await matchOf(rui, id)).toMatchObject({ steps: ['confirm', 'dispute'] });
+  expect(await points()).toEqual([0, 0]);
+});
+
+test.each([
+  ['drawn again', drawsApi.make],
+  ['opened again', drawsApi.undo],
+  ['deleted', tournamentsApi.remove],
+])('a log is its players’ alone once its event is %s', async (_, endpoint) => {
+  const { organiser, ana, event, logAndConfirm, points } = await final();
+  const id = await logAndConfirm({ isFixture: true });
+  await organiser.call(endpoint, { params: event.params });
+  expect(await historyOf(ana)).toMatchObject([{ id, event: null }]);
+  expect(await points()).toEqual([30, 5]);
+});
+
+test('a removed event keeps hold of no match', async () => {
+  const [flagged, disputed, corrected, undone] = [
+    await final(),
+    await final(),
+    await final(),
+    await final(),
+  ];
+  const flaggedId = await flagged.enter('6-2 7-5');
+  await confirm(flagged.ana, flaggedId);
+  await dispute(flagged.rui, flaggedId);
+  await dispute(disputed.rui, await disputed.enter('6-2 7-5'));
+  await corrected.logAndConfirm({ isFixture: true });
+  await corrected.enter('2-6 5-7');
+  await writeNote(undone.ana, await undone.enter('6-2 7-5'), 'Windy');
+  await undone.enter(null);
+  for (const { event } of [flagged, disputed, corrected, undone]) {
+    await server.act((ctx) => removeEventContent(ctx, event.id));
+  }
+  expect
+    .soft(await matchOf(flagged.rui, flaggedId))
+    .toMatchObject({ points: 5, event: null, isHeldByEvent: false, disputeReason: null });
+  expect.soft(await historyOf(disputed.ana)).toEqual([]);
+  expect.soft(await noticesOf(disputed.ana)).toContainEqual(expect.stringContaining('was removed'));
+  expect.soft(await corrected.points()).toEqual([30, 5]);
+  expect.soft(await historyOf(undone.ana)).toMatchObject([{ hasNote: true, event: null }]);
+});
+
+test('a player who sends an expired result again can’t make it a friendly', async () => {
+  const { ana, rui, enter, points } = await final();
+  const id = await enter('6-2 7-5');
+  server.clock.set('2027-03-18T12:00:00Z');
+  await logWin(rui, ana, {
+    playedOn: '2027-03-09',
+    score: '2-6 5-7',
+    isFriendly: true,
+    isSameMatch: true,
+  });
+  await confirm(ana, id, 2);
+  expect(await points()).toEqual([30, 5]);
+});
 
 test('a struck-out result is marked in its event and on its public page', async () => {
   const { event, enter } = await final();
@@ -218,6 +306,15 @@ test('an event takes no result from outside its dates', async () => {
   for (const playedOn of ['2020-03-08', '2027-03-05', '2027-03-10']) {
     await expect(enter('6-2 7-5', { playedOn })).rejects.toMatchObject({ field: 'playedOn' });
   }
+});
+
+test('nor by an edit of the players’ log', async () => {
+  const { ana, rui } = await final();
+  const id = await logWin(ana, rui, { ...ON_THE_8TH, isFixture: true });
+  const moveTo = (playedOn: string) =>
+    ana.call(matchesApi.edit, { params: { id }, body: matchBody(rui, { playedOn, version: 1 }) });
+  await expect(moveTo('2020-03-08')).rejects.toMatchObject({ field: 'playedOn' });
+  await moveTo('2027-03-07');
 });
 
 test('it does take the day that a league’s players agreed on', async () => {
