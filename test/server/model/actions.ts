@@ -54,7 +54,7 @@ async function answering(
   request: (answers: object) => Promise<unknown>,
 ) {
   const { firstSets, fixtureNo } = played;
-  const answers = {};
+  const answers = { canAnswer: true };
   for (;;) {
     const reply = await world.send(() => request(answers));
     if (!(reply instanceof Refusal)) return reply;
@@ -186,7 +186,8 @@ export const ACTIONS: Record<string, Action> = {
 
   enterResult: {
     weight: 6,
-    onConfirmed: ['correct', 'redate', 'restore'],
+    // A corrected score can show the result to be another match, which undoes this one.
+    onConfirmed: ['correct', 'redate', 'restore', 'undo', 'reopen'],
     async run(world) {
       const played = lately(
         world,
@@ -205,7 +206,7 @@ export const ACTIONS: Record<string, Action> = {
 
   undoResult: {
     weight: 2,
-    onConfirmed: ['undo', 'restore', 'correct'],
+    onConfirmed: ['undo', 'restore', 'reopen'],
     async run({ chance, league, organiser, send }) {
       const entered = chance.choice((await league.view()).fixtures.filter(({ score }) => score));
       if (!entered) return;

@@ -42,9 +42,26 @@ export const INVARIANTS: Record<string, (world: World, step: Step) => unknown> =
         .map((name) => ({ to: 'confirmed', ...TRANSITIONS[name] }))
         .filter(({ to }) => is.status === to.replace('sent', 'pending'))
         .filter(({ sets }) => changed.every((field) => sets.includes(field)));
-      expect(fitting).not.toEqual([]);
+      expect(fitting, `now ${is.status}, with a new ${changed.join(', ')}`).not.toEqual([]);
       const told = news.filter(({ link }) => link.endsWith(was.id)).map(({ userId }) => userId);
       expect(told).toEqual(expect.arrayContaining(playerIdsOf(was.lineUp)));
+    }
+  },
+
+  'a fixture that keeps its score keeps its confirmed match'(_, { before, after }) {
+    for (const was of before.matches.filter(
+      ({ status, organiserId }) => status === 'confirmed' && organiserId,
+    )) {
+      const is = after.matches.find(({ fixtureId }) => fixtureId === was.fixtureId);
+      if (is && isSameResult(was, is)) expect(is.id).toBe(was.id);
+    }
+  },
+
+  'a match that is struck out or withdrawn stays so'(_, { before, after }) {
+    for (const { id, status } of before.matches.filter((match) =>
+      ['void', 'withdrawn'].includes(match.status),
+    )) {
+      expect(after.matches.find((match) => match.id === id)).toMatchObject({ status });
     }
   },
 
