@@ -75,6 +75,8 @@ export async function findUnplayedFixture(
 /** A log's day becomes its fixture's, so it has to be one that the event would take. */
 export async function requireFixtureDay(ctx: Context, fixtureId: string, day: Day): Promise<void> {
   const [row] = await ctx.db.select().from(fixtures).where(eq(fixtures.id, fixtureId));
+  // Stored matches can still name the fixture of an event that was removed.
+  if (!row) return;
   const event = await readEvent(ctx, row.tournamentId);
   const fixture = viewDraw(requireDraw(event), () => '').fixtures[row.no];
   const reason = await whyNotThatDay(ctx, day, fixture, event);
