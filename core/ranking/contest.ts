@@ -1,3 +1,4 @@
+import { currentLocale, t } from '../language';
 import { SPORT_NAMES, type Discipline, type Sport } from '../profile';
 
 /** Each has a ranking of its own. */
@@ -8,7 +9,13 @@ export interface ContestKind {
 
 /** "Padel doubles". */
 export function contestName({ sport, discipline }: ContestKind): string {
-  return `${SPORT_NAMES[sport]} ${discipline}`;
+  const values = { sport: SPORT_NAMES[sport] };
+  return discipline === 'singles' ? t('{sport} singles', values) : t('{sport} doubles', values);
+}
+
+/** "padel doubles", for the middle of a sentence. */
+export function lowerContestName(contest: ContestKind): string {
+  return contestName(contest).toLocaleLowerCase(currentLocale());
 }
 
 /** Someone this near the top of a list sees themselves without it skipping anyone. */
