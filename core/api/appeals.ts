@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import { endpoint } from './endpoint';
 import { done, editVersion, id, instant, requiredText } from './fields';
 import { appText, ownText } from './texts';
@@ -26,7 +27,7 @@ export const appealsApi = {
     path: '/api/me/appeal',
     summary: 'Appeal a block or ask for a correction; it replaces a message not yet answered',
     access: 'account',
-    body: z.object({ text: requiredText(2000, 'Tell us what’s wrong.') }),
+    body: z.object({ text: requiredText(2000, tError('Tell us what’s wrong.')) }),
     reply: done,
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LONGEST_MESSAGE } from '../chat';
+import { tError } from '../language';
 import { endpoint } from './endpoint';
 import {
   done,
@@ -18,7 +19,7 @@ import { appText, chatText } from './texts';
 
 /** A message's place in its thread, from 1; 0 lies before the first. */
 export const messageNumber = z.int32().min(0);
-export const messageText = requiredText(LONGEST_MESSAGE, 'Write a message.');
+export const messageText = requiredText(LONGEST_MESSAGE, tError('Write a message.'));
 
 export const message = z.object({
   id,

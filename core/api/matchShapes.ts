@@ -1,5 +1,6 @@
 /** A match as it is sent and as it is shown. */
 import { z } from 'zod';
+import { tError } from '../language';
 import { DISPUTE_REASON_NAMES, MATCH_STATUSES, MATCH_STEPS, type DisputeReason } from '../matches';
 import { SET_FORMATS } from '../scoring';
 import { courtRef } from './courtShapes';
@@ -18,7 +19,10 @@ export const disputeReason = z.enum(
 );
 
 const seat = z.union(
-  [z.object({ userId: id }), z.object({ guest: requiredLine(60, 'Enter the guest’s name.') })],
+  [
+    z.object({ userId: id }),
+    z.object({ guest: requiredLine(60, tError('Enter the guest’s name.')) }),
+  ],
   'Choose a player, or name a guest in up to 60 characters.',
 );
 

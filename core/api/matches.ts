@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
 import { done, id, idParams, person, queryList, requiredLine, sport } from './fields';
@@ -91,7 +92,7 @@ export const matchesApi = {
     path: '/api/match-log/other-players',
     summary: 'Players of my city by name, among those who list another sport than this one',
     access: 'player',
-    query: z.object({ sport, name: requiredLine(60, 'Enter a name.') }),
+    query: z.object({ sport, name: requiredLine(60, tError('Enter a name.')) }),
     reply: z.object({ items: z.array(person) }),
   }),
   prefill: endpoint({

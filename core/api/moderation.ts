@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { POOLS } from '../age';
+import { tError } from '../language';
 import { STANDINGS } from './access';
 import { appeal } from './appeals';
 import { endpoint } from './endpoint';
@@ -63,7 +64,7 @@ export const loggedAction = z.object({
 });
 export type LoggedAction = z.infer<typeof loggedAction>;
 
-export const reasonForm = z.object({ note: requiredText(1000, 'Give a reason.') });
+export const reasonForm = z.object({ note: requiredText(1000, tError('Give a reason.')) });
 
 export const operatorRead = { method: 'GET', access: 'operator' } as const;
 export const operatorWrite = {

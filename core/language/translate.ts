@@ -6,6 +6,7 @@ import type { Language } from './languages';
 
 export type Catalogue = Record<string, string>;
 export type TextValues = Record<string, string | number | boolean>;
+export type RuleMessage = { error: () => string };
 
 const catalogues: Record<Language, Catalogue> = { en: {}, pt: {}, es: {} };
 
@@ -36,7 +37,7 @@ export function t(message: string, values?: TextValues): string {
 }
 
 /** A zod rule's message, which is translated when the rule is broken. */
-export function tError(message: string, values?: TextValues): { error: () => string } {
+export function tError(message: string, values?: TextValues): RuleMessage {
   return { error: () => t(message, values) };
 }
 

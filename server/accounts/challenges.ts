@@ -20,7 +20,7 @@ export const CODES: Allowance = {
   name: 'codes',
   uses: CODES_PER_DAY,
   minutes: MINUTES_IN_DAY,
-  reason: 'We’ve sent this address too many codes today. Try again tomorrow.',
+  reason: () => t('We’ve sent this address too many codes today. Try again tomorrow.'),
 };
 
 export const wrongCode = (): Refusal =>

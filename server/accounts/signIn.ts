@@ -13,7 +13,7 @@ export const PASSWORD_TRIES: Allowance = {
   name: 'passwords',
   uses: 10,
   minutes: 15,
-  reason: 'Too many tries. Wait 15 minutes, or sign in with a code.',
+  reason: () => t('Too many tries. Wait 15 minutes, or sign in with a code.'),
 };
 
 /** Returns the user's id. Call it outside a transaction, so that a wrong try stays counted. */

@@ -10,7 +10,7 @@ export interface Allowance {
   uses: number;
   minutes: number;
   /** What the user is told once it is spent. */
-  reason: string;
+  reason: () => string;
 }
 
 export const MINUTES_IN_DAY = 24 * 60;
@@ -43,7 +43,7 @@ export async function spendAllowance(
     })
     .returning({ uses: throttles.uses });
   if (spent.some(({ uses }) => uses > allowance.uses))
-    throw new Refusal('too_many', allowance.reason);
+    throw new Refusal('too_many', allowance.reason());
 }
 
 /** Refuses as the next use would, and counts nothing. */
@@ -57,7 +57,7 @@ export async function requireAllowance(
     gt(throttles.resetsAt, now),
     gte(throttles.uses, allowance.uses),
   );
-  if ((await db.$count(throttles, isSpent)) > 0) throw new Refusal('too_many', allowance.reason);
+  if ((await db.$count(throttles, isSpent)) > 0) throw new Refusal('too_many', allowance.reason());
 }
 
 export async function resetAllowance(

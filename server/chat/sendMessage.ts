@@ -16,7 +16,7 @@ const MESSAGES: Allowance = {
   name: 'messages',
   uses: 1000,
   minutes: 60,
-  reason: 'You’ve sent a great many messages. Try again in an hour.',
+  reason: () => t('You’ve sent a great many messages. Try again in an hour.'),
 };
 
 export interface MessageDraft {

@@ -17,7 +17,7 @@ export const NEW_CHATS: Allowance = {
   name: 'new-chats',
   uses: 50,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve started many chats today. You can start more tomorrow.',
+  reason: () => t('You’ve started many chats today. You can start more tomorrow.'),
 };
 
 export async function requireMayStartChat(

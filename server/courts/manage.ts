@@ -33,7 +33,7 @@ const NEW_COURTS: Allowance = {
   name: 'courts',
   uses: 20,
   minutes: MINUTES_IN_DAY,
-  reason: 'That’s all the courts we take in a day. Try again tomorrow.',
+  reason: () => t('That’s all the courts we take in a day. Try again tomorrow.'),
 };
 
 function checkAgainstCity({ pin, offer }: CourtForm, city: City, now: Date): void {

@@ -16,7 +16,7 @@ const GUARDIAN_MAILS: Allowance = {
   name: 'guardian mails',
   uses: 5,
   minutes: MINUTES_IN_DAY,
-  reason: 'We’ve sent five e-mails for you today. Try again tomorrow.',
+  reason: () => t('We’ve sent five e-mails for you today. Try again tomorrow.'),
 };
 
 export async function nameGuardian(

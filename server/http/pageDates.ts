@@ -1,26 +1,28 @@
-/** Dates on public pages, which are drawn without knowing their reader's locale. */
+/** Dates on public pages and in mail, in their reader's language. */
+import { currentLocale } from '@core/language';
 import type { Day } from '@core/time';
+import { memoize } from 'es-toolkit';
 
 export const PAGE_LOCALE = 'en-GB';
 
-const formatter = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-  new Intl.DateTimeFormat(PAGE_LOCALE, { ...options, timeZone: 'UTC' });
+const byLocale = (options: Intl.DateTimeFormatOptions): ((locale: string) => Intl.DateTimeFormat) =>
+  memoize((locale: string) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
 
-const SHORT = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
-const MEDIUM = formatter({ day: 'numeric', month: 'long' });
-const LONG = formatter({ dateStyle: 'long' });
+const short = byLocale({ weekday: 'short', day: 'numeric', month: 'short' });
+const medium = byLocale({ day: 'numeric', month: 'long' });
+const long = byLocale({ dateStyle: 'long' });
 
 /** "Sat 9 Jan". */
 export function writeDay(day: Day): string {
-  return SHORT.format(new Date(day));
+  return short(currentLocale()).format(new Date(day));
 }
 
 /** "9 January". */
 export function writeDayAndMonth(day: Day): string {
-  return MEDIUM.format(new Date(day));
+  return medium(currentLocale()).format(new Date(day));
 }
 
 /** "31 August 2027", or "9 – 10 January 2027". */
 export function writeDays(first: Day, last: Day): string {
-  return LONG.formatRange(new Date(first), new Date(last));
+  return long(currentLocale()).formatRange(new Date(first), new Date(last));
 }

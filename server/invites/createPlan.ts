@@ -1,5 +1,6 @@
 import type { PlanForm } from '@core/api/invites';
 import { INVITES_PER_DAY, timeRefusal, type Opening } from '@core/invites';
+import { t } from '@core/language';
 import { pick } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
@@ -13,7 +14,7 @@ export const INVITE_ALLOWANCE: Allowance = {
   name: 'invites',
   uses: INVITES_PER_DAY,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve arranged a lot of matches today. Try again tomorrow.',
+  reason: () => t('You’ve arranged a lot of matches today. Try again tomorrow.'),
 };
 
 /** Creates an invite that so far holds only its host. */

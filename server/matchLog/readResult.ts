@@ -17,7 +17,7 @@ const RESULTS_SENT: Allowance = {
   name: 'results',
   uses: 100,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve sent 100 results in a day. Send the rest tomorrow.',
+  reason: () => t('You’ve sent 100 results in a day. Send the rest tomorrow.'),
 };
 
 export function lineUpOf(viewer: Viewer, { partner, opponents }: MatchForm): LineUp {

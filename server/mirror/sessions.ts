@@ -1,6 +1,7 @@
 import { notFound } from '@core/api/errors';
 import { id as anId, instant, type Page } from '@core/api/fields';
 import type { MirrorSession, MirrorSessionLine } from '@core/api/mirror';
+import { t } from '@core/language';
 import { countByType } from '@core/mirror/strokes';
 import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
@@ -14,7 +15,7 @@ export const UPLOADS: Allowance = {
   name: 'mirror-uploads',
   uses: 100,
   minutes: MINUTES_IN_DAY,
-  reason: 'That’s a lot of sessions for one day. Send this one tomorrow.',
+  reason: () => t('That’s a lot of sessions for one day. Send this one tomorrow.'),
 };
 
 const isSession = (userId: string, id: string): SQL | undefined =>

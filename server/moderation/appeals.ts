@@ -2,6 +2,7 @@ import type { Appeal } from '@core/api/appeals';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import type { Party } from '@core/api/moderation';
+import { t } from '@core/language';
 import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { accountMailJob } from '../accounts/accountMail';
 import { users } from '../accounts/tables';
@@ -19,7 +20,7 @@ const APPEALS: Allowance = {
   name: 'appeals',
   uses: 5,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve written to us five times today. Try again tomorrow.',
+  reason: () => t('You’ve written to us five times today. Try again tomorrow.'),
 };
 
 const IS_UNANSWERED = isNull(appeals.answer);

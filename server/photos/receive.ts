@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Context } from '../context';
 import { queuePerCaller, sharedQueue, THREADS_PER_KIND } from '../turns';
@@ -7,7 +8,7 @@ const UPLOADS: Allowance = {
   name: 'photos',
   uses: 200,
   minutes: MINUTES_IN_DAY,
-  reason: 'That’s all the photos we take in a day. Try again tomorrow.',
+  reason: () => t('That’s all the photos we take in a day. Try again tomorrow.'),
 };
 
 const ENCODING = { name: 'a photo’s turn', longestWaitMs: 45_000 };

@@ -1,4 +1,5 @@
 /** "Download my data". It is read as it is sent, and holds no connection while its reader catches up. */
+import { t } from '@core/language';
 import { getTableName } from 'drizzle-orm';
 import { Readable } from 'node:stream';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
@@ -11,7 +12,7 @@ export const EXPORTS: Allowance = {
   name: 'exports',
   uses: 5,
   minutes: MINUTES_IN_DAY,
-  reason: 'You can download your data five times a day. Try again tomorrow.',
+  reason: () => t('You can download your data five times a day. Try again tomorrow.'),
 };
 
 /** One JSON object, with the user's rows under the name of each table that has any, a row to a line. */

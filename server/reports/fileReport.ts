@@ -1,4 +1,5 @@
 import type { ReportForm } from '@core/api/reports';
+import { t } from '@core/language';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { users } from '../accounts/tables';
@@ -13,7 +14,7 @@ const REPORTS: Allowance = {
   name: 'reports',
   uses: 30,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve sent many reports today. Write to us from the Contact page instead.',
+  reason: () => t('You’ve sent many reports today. Write to us from the Contact page instead.'),
 };
 
 type Reported = Pick<typeof reports.$inferInsert, 'subject' | 'subjectId' | 'accusedId'> & {

@@ -24,7 +24,7 @@ const NEW_EVENTS: Allowance = {
   name: 'tournaments',
   uses: 30,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve started many events today. Try again tomorrow.',
+  reason: () => t('You’ve started many events today. Try again tomorrow.'),
 };
 
 function toColumns(form: TournamentForm, country: string): TournamentForm {

@@ -24,7 +24,7 @@ export type ScreenProps<Name extends ScreenName> = StackScreenProps<StackParams,
 export interface ScreenEntry<Name extends ScreenName = ScreenName> {
   path: string;
   /** Shown in the browser's tab. */
-  title: string;
+  title: () => string;
   access: Access;
   screen: ComponentType<ScreenProps<Name>>;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../../language';
 import { endpoint } from '../endpoint';
 import {
   done,
@@ -18,7 +19,7 @@ import { chatText, groupName, prose } from '../texts';
 export const REMOVED_FROM_GROUP = 'The host removed you from this group.';
 
 export const groupForm = z.object({
-  name: requiredLine(50, 'Give the group a name.'),
+  name: requiredLine(50, tError('Give the group a name.')),
   about: text(300),
   version: seenVersion,
 });

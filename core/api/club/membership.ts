@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MEMBERSHIP_STATES, PLANS } from '../../club';
+import { tError } from '../../language';
 import { address } from '../accounts';
 import { endpoint } from '../endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery, requiredText, text } from '../fields';
@@ -49,7 +50,7 @@ export const clubApi = {
     path: '/api/club/purchases',
     summary: 'Hand in a store’s proof of a purchase or renewal',
     access: 'adult',
-    body: z.object({ proof: requiredText(32_000, 'The store sent no receipt.') }),
+    body: z.object({ proof: requiredText(32_000, tError('The store sent no receipt.')) }),
     reply: membership,
   }),
   card: endpoint({

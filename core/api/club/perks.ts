@@ -23,8 +23,8 @@ const website = text(300)
   .refine((url) => !url || z.httpUrl().safeParse(url).success, tError('Check this web address.'));
 
 export const perkForm = z.object({
-  brand: requiredLine(60, 'Name the brand.'),
-  offer: requiredLine(100, 'Say what members get.'),
+  brand: requiredLine(60, tError('Name the brand.')),
+  offer: requiredLine(100, tError('Say what members get.')),
   details: text(600),
   code: text(40),
   website,

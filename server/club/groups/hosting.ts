@@ -17,7 +17,7 @@ const NEW_GROUPS: Allowance = {
   name: 'new-groups',
   uses: 5,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve started five groups today. Try again tomorrow.',
+  reason: () => t('You’ve started five groups today. Try again tomorrow.'),
 };
 
 /** Holds a name until the transaction ends, and returns it as it is searched. */

@@ -2,6 +2,7 @@ import { clubApi } from '@core/api/club/membership';
 import { requestFor } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import { DONE } from '@core/api/fields';
+import { t } from '@core/language';
 import { readAddress } from '../../accounts/address';
 import { spendAllowance, type Allowance } from '../../accounts/throttle';
 import { route, type Route } from '../../http/route';
@@ -16,7 +17,7 @@ const PURCHASE_CHECKS: Allowance = {
   name: 'purchase-checks',
   uses: 60,
   minutes: 60,
-  reason: 'We’ve asked the store many times. Try again in an hour.',
+  reason: () => t('We’ve asked the store many times. Try again in an hour.'),
 };
 
 export const membershipRoutes: Route[] = [

@@ -14,7 +14,7 @@ const RATINGS: Allowance = {
   name: 'reviews',
   uses: 30,
   minutes: MINUTES_IN_DAY,
-  reason: 'That’s all the ratings we take in a day. Try again tomorrow.',
+  reason: () => t('That’s all the ratings we take in a day. Try again tomorrow.'),
 };
 
 const writtenBy = (authorId: string, courtId: string): SQL | undefined =>

@@ -15,7 +15,7 @@ const REPLIES: Allowance = {
   name: 'replies',
   uses: 100,
   minutes: MINUTES_IN_DAY,
-  reason: 'That’s all the replies we take in a day. Try again tomorrow.',
+  reason: () => t('That’s all the replies we take in a day. Try again tomorrow.'),
 };
 
 export async function replyToReview(

@@ -19,7 +19,7 @@ const REQUEST_ALLOWANCE: Allowance = {
   name: 'connection requests',
   uses: REQUESTS_PER_DAY,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve sent a lot of requests today. Try again tomorrow.',
+  reason: () => t('You’ve sent a lot of requests today. Try again tomorrow.'),
 };
 
 export const playerLink = (playerId: string): string => `/players/${playerId}`;

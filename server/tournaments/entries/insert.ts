@@ -28,7 +28,7 @@ const INVITATIONS_TO_ONE_PLAYER: Allowance = {
   name: 'event-invitations',
   uses: 10,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve invited this player many times today.',
+  reason: () => t('You’ve invited this player many times today.'),
 };
 
 /** An account holder other than the viewer has yet to agree. */

@@ -23,7 +23,7 @@ const REQUESTS: Allowance = {
   name: 'event-requests',
   uses: 30,
   minutes: MINUTES_IN_DAY,
-  reason: 'You’ve asked to join many events today. Try again tomorrow.',
+  reason: () => t('You’ve asked to join many events today. Try again tomorrow.'),
 };
 
 const MOST_ENTRIES_WITH_REQUESTS = 2 * MOST_ENTRANTS;

@@ -17,7 +17,7 @@ const LIST_FILES: Allowance = {
   name: 'entrant files',
   uses: 30,
   minutes: 60,
-  reason: 'That’s all the files we read in an hour. Copy the names and paste them.',
+  reason: () => t('That’s all the files we read in an hour. Copy the names and paste them.'),
 };
 
 const READING = { name: 'a list file’s turn', atOnce: 1, longestWaitMs: 30_000 };

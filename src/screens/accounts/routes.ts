@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import CodeSignInScreen from './CodeSignInScreen';
 import SignInScreen from './SignInScreen';
@@ -12,11 +13,16 @@ declare module '@/navigation/types' {
 }
 
 export const accountsScreens = {
-  SignUp: { path: 'sign-up', title: 'Create account', access: 'public', screen: SignUpScreen },
-  SignIn: { path: 'sign-in', title: 'Sign in', access: 'public', screen: SignInScreen },
+  SignUp: {
+    path: 'sign-up',
+    title: () => t('Create account'),
+    access: 'public',
+    screen: SignUpScreen,
+  },
+  SignIn: { path: 'sign-in', title: () => t('Sign in'), access: 'public', screen: SignInScreen },
   CodeSignIn: {
     path: 'sign-in/code',
-    title: 'Sign in with a code',
+    title: () => t('Sign in with a code'),
     access: 'public',
     screen: CodeSignInScreen,
   },

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import BlockedPlayersScreen from './BlockedPlayersScreen';
@@ -17,23 +18,23 @@ declare module '@/navigation/types' {
 }
 
 export const chatScreens = {
-  Chats: { path: 'chats', title: 'Chats', access: 'active', screen: ChatsScreen },
-  Chat: { path: 'chats/:id', title: 'Chat', access: 'active', screen: ChatScreen },
+  Chats: { path: 'chats', title: () => t('Chats'), access: 'active', screen: ChatsScreen },
+  Chat: { path: 'chats/:id', title: () => t('Chat'), access: 'active', screen: ChatScreen },
   ChatWith: {
     path: 'chats/with/:playerId',
-    title: 'Chat',
+    title: () => t('Chat'),
     access: 'active',
     screen: ChatWithScreen,
   },
   ProposeMatch: {
     path: 'chats/with/:playerId/propose',
-    title: 'Propose a match',
+    title: () => t('Propose a match'),
     access: 'player',
     screen: ProposeMatchScreen,
   },
   BlockedPlayers: {
     path: 'blocked',
-    title: 'Blocked players',
+    title: () => t('Blocked players'),
     access: 'active',
     screen: BlockedPlayersScreen,
   },

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import CareerScreen from './CareerScreen';
@@ -36,18 +37,43 @@ declare module '@/navigation/types' {
 const access = 'member';
 
 export const clubScreens = {
-  Club: { path: 'club', title: 'Club', access, screen: ClubScreen },
-  Membership: { path: 'club/membership', title: 'Membership', access, screen: MembershipScreen },
-  MemberCard: { path: 'club/card', title: 'Membership card', access, screen: MemberCardScreen },
-  Perks: { path: 'club/perks', title: 'Perks', access, screen: PerksScreen },
-  ClubEvents: { path: 'club/events', title: 'Members’ events', access, screen: ClubEventsScreen },
-  ClubEvent: { path: 'club/events/:id', title: 'Members’ event', access, screen: ClubEventScreen },
-  Travel: { path: 'club/travel', title: 'Travel', access, screen: TravelScreen },
-  PlanTrip: { path: 'club/travel/new', title: 'Plan a trip', access, screen: PlanTripScreen },
-  Trip: { path: 'club/travel/:id', title: 'Trip', access, screen: TripScreen },
-  Health: { path: 'club/health', title: 'Health', access, screen: HealthScreen },
-  Career: { path: 'club/career', title: 'Career', access, screen: CareerScreen },
-  Pulse: { path: 'club/pulse', title: 'City pulse', access, screen: PulseScreen },
+  Club: { path: 'club', title: () => t('Club'), access, screen: ClubScreen },
+  Membership: {
+    path: 'club/membership',
+    title: () => t('Membership'),
+    access,
+    screen: MembershipScreen,
+  },
+  MemberCard: {
+    path: 'club/card',
+    title: () => t('Membership card'),
+    access,
+    screen: MemberCardScreen,
+  },
+  Perks: { path: 'club/perks', title: () => t('Perks'), access, screen: PerksScreen },
+  ClubEvents: {
+    path: 'club/events',
+    title: () => t('Members’ events'),
+    access,
+    screen: ClubEventsScreen,
+  },
+  ClubEvent: {
+    path: 'club/events/:id',
+    title: () => t('Members’ event'),
+    access,
+    screen: ClubEventScreen,
+  },
+  Travel: { path: 'club/travel', title: () => t('Travel'), access, screen: TravelScreen },
+  PlanTrip: {
+    path: 'club/travel/new',
+    title: () => t('Plan a trip'),
+    access,
+    screen: PlanTripScreen,
+  },
+  Trip: { path: 'club/travel/:id', title: () => t('Trip'), access, screen: TripScreen },
+  Health: { path: 'club/health', title: () => t('Health'), access, screen: HealthScreen },
+  Career: { path: 'club/career', title: () => t('Career'), access, screen: CareerScreen },
+  Pulse: { path: 'club/pulse', title: () => t('City pulse'), access, screen: PulseScreen },
   ...clubGroupScreens,
   ...clubOperatorScreens,
 } satisfies ScreenTable;

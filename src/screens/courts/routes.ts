@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
 import CourtReviewsScreen from './CourtReviewsScreen';
@@ -17,19 +18,29 @@ declare module '@/navigation/types' {
 }
 
 export const courtsScreens = {
-  Court: { path: 'courts/:id', title: 'Court', access: 'active', screen: CourtScreen },
+  Court: { path: 'courts/:id', title: () => t('Court'), access: 'active', screen: CourtScreen },
   CourtReviews: {
     path: 'courts/:id/reviews',
-    title: 'Reviews',
+    title: () => t('Reviews'),
     access: 'adult',
     screen: CourtReviewsScreen,
   },
-  NewCourt: { path: 'courts/new', title: 'List a court', access: 'adult', screen: NewCourtScreen },
+  NewCourt: {
+    path: 'courts/new',
+    title: () => t('List a court'),
+    access: 'adult',
+    screen: NewCourtScreen,
+  },
   EditCourt: {
     path: 'courts/:id/edit',
-    title: 'Edit court',
+    title: () => t('Edit court'),
     access: 'adult',
     screen: EditCourtScreen,
   },
-  MyCourts: { path: 'my-courts', title: 'My courts', access: 'adult', screen: MyCourtsScreen },
+  MyCourts: {
+    path: 'my-courts',
+    title: () => t('My courts'),
+    access: 'adult',
+    screen: MyCourtsScreen,
+  },
 } satisfies ScreenTable;

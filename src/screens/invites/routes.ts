@@ -1,4 +1,5 @@
 import type { Box } from '@core/api/contacts';
+import { t } from '@core/language';
 import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import CalendarAddressScreen from './CalendarAddressScreen';
@@ -27,33 +28,53 @@ declare module '@/navigation/types' {
 }
 
 export const invitesScreens = {
-  Contacts: { path: 'contacts', title: 'Contacts', access: 'player', screen: ContactsScreen },
-  NewInvite: { path: 'invite', title: 'Invite to play', access: 'player', screen: NewInviteScreen },
-  Invite: { path: 'invites/:id', title: 'Match plan', access: 'active', screen: InviteScreen },
+  Contacts: {
+    path: 'contacts',
+    title: () => t('Contacts'),
+    access: 'player',
+    screen: ContactsScreen,
+  },
+  NewInvite: {
+    path: 'invite',
+    title: () => t('Invite to play'),
+    access: 'player',
+    screen: NewInviteScreen,
+  },
+  Invite: {
+    path: 'invites/:id',
+    title: () => t('Match plan'),
+    access: 'active',
+    screen: InviteScreen,
+  },
   ProposeTime: {
     path: 'invites/:id/time',
-    title: 'Another time',
+    title: () => t('Another time'),
     access: 'player',
     screen: ProposeTimeScreen,
   },
   ProposeFixtureTime: {
     path: 'tournaments/:id/matches/:no/time',
-    title: 'Propose a time',
+    title: () => t('Propose a time'),
     access: 'player',
     screen: ProposeFixtureTimeScreen,
   },
   PostOpenMatch: {
     path: 'open-matches/new',
-    title: 'Post a match',
+    title: () => t('Post a match'),
     access: 'player',
     screen: PostOpenMatchScreen,
   },
-  Schedule: { path: 'schedule', title: 'Schedule', access: 'player', screen: ScheduleScreen },
+  Schedule: {
+    path: 'schedule',
+    title: () => t('Schedule'),
+    access: 'player',
+    screen: ScheduleScreen,
+  },
   CalendarAddress: {
     path: 'schedule/calendar',
-    title: 'Your calendar',
+    title: () => t('Your calendar'),
     access: 'adult',
     screen: CalendarAddressScreen,
   },
-  Notices: { path: 'notices', title: 'Notices', access: 'active', screen: NoticesScreen },
+  Notices: { path: 'notices', title: () => t('Notices'), access: 'active', screen: NoticesScreen },
 } satisfies ScreenTable;

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import AboutScreen from './AboutScreen';
 import ContactScreen from './ContactScreen';
@@ -14,8 +15,8 @@ declare module '@/navigation/types' {
 }
 
 export const legalScreens = {
-  About: { path: 'about', title: 'About', access: 'public', screen: AboutScreen },
-  Privacy: { path: 'privacy', title: 'Privacy', access: 'public', screen: PrivacyScreen },
-  Terms: { path: 'terms', title: 'Terms', access: 'public', screen: TermsScreen },
-  Contact: { path: 'contact', title: 'Contact', access: 'public', screen: ContactScreen },
+  About: { path: 'about', title: () => t('About'), access: 'public', screen: AboutScreen },
+  Privacy: { path: 'privacy', title: () => t('Privacy'), access: 'public', screen: PrivacyScreen },
+  Terms: { path: 'terms', title: () => t('Terms'), access: 'public', screen: TermsScreen },
+  Contact: { path: 'contact', title: () => t('Contact'), access: 'public', screen: ContactScreen },
 } satisfies ScreenTable;

@@ -1,4 +1,5 @@
 import type { HistoryFilter } from '@core/api/matchHistory';
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import type { LogLink } from '@/services/matches/openLog';
 import EditMatchScreen from './EditMatchScreen';
@@ -18,14 +19,19 @@ declare module '@/navigation/types' {
 }
 
 export const matchesScreens = {
-  LogMatch: { path: 'log', title: 'Log match', access: 'player', screen: LogMatchScreen },
-  UnsentMatch: { path: 'log/:id', title: 'Log match', access: 'player', screen: UnsentMatchScreen },
-  Match: { path: 'matches/:id', title: 'Match', access: 'active', screen: MatchScreen },
+  LogMatch: { path: 'log', title: () => t('Log match'), access: 'player', screen: LogMatchScreen },
+  UnsentMatch: {
+    path: 'log/:id',
+    title: () => t('Log match'),
+    access: 'player',
+    screen: UnsentMatchScreen,
+  },
+  Match: { path: 'matches/:id', title: () => t('Match'), access: 'active', screen: MatchScreen },
   EditMatch: {
     path: 'matches/:id/edit',
-    title: 'Edit match',
+    title: () => t('Edit match'),
     access: 'player',
     screen: EditMatchScreen,
   },
-  History: { path: 'history', title: 'History', access: 'player', screen: HistoryScreen },
+  History: { path: 'history', title: () => t('History'), access: 'player', screen: HistoryScreen },
 } satisfies ScreenTable;

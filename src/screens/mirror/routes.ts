@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { loadedOnOpening } from '../shell/loadedOnOpening';
 import type { ScreenTable } from '@/navigation/types';
 import MirrorScreen from './MirrorScreen';
@@ -12,7 +13,7 @@ declare module '@/navigation/types' {
   }
 }
 
-const title = 'Court mirror';
+const title = (): string => t('Court mirror');
 const cameraScreens = () => import('./cameraScreens');
 
 export const mirrorScreens = {
@@ -31,7 +32,7 @@ export const mirrorScreens = {
   },
   MirrorSession: {
     path: 'mirror/sessions/:id',
-    title: 'Session summary',
+    title: () => t('Session summary'),
     access: 'player',
     screen: MirrorSessionScreen,
   },

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import AccountCaseScreen from './AccountCaseScreen';
 import AccountMatchesScreen from './AccountMatchesScreen';
@@ -24,27 +25,42 @@ declare module '@/navigation/types' {
 const access = 'operator';
 
 export const moderationScreens = {
-  Operator: { path: 'operator', title: 'Operator', access, screen: OperatorScreen },
-  ReportQueue: { path: 'operator/reports', title: 'Reports', access, screen: ReportQueueScreen },
-  ReportCase: { path: 'operator/reports/:id', title: 'Report', access, screen: ReportCaseScreen },
-  Appeals: { path: 'operator/appeals', title: 'Appeals', access, screen: AppealsScreen },
+  Operator: { path: 'operator', title: () => t('Operator'), access, screen: OperatorScreen },
+  ReportQueue: {
+    path: 'operator/reports',
+    title: () => t('Reports'),
+    access,
+    screen: ReportQueueScreen,
+  },
+  ReportCase: {
+    path: 'operator/reports/:id',
+    title: () => t('Report'),
+    access,
+    screen: ReportCaseScreen,
+  },
+  Appeals: { path: 'operator/appeals', title: () => t('Appeals'), access, screen: AppealsScreen },
   AccountCase: {
     path: 'operator/accounts/:id',
-    title: 'Account',
+    title: () => t('Account'),
     access,
     screen: AccountCaseScreen,
   },
   AccountMatches: {
     path: 'operator/accounts/:id/matches',
-    title: 'Their matches',
+    title: () => t('Their matches'),
     access,
     screen: AccountMatchesScreen,
   },
   HandCourt: {
     path: 'operator/accounts/:id/court',
-    title: 'Hand over a court',
+    title: () => t('Hand over a court'),
     access,
     screen: HandCourtScreen,
   },
-  ActionLog: { path: 'operator/log', title: 'Action log', access, screen: ActionLogScreen },
+  ActionLog: {
+    path: 'operator/log',
+    title: () => t('Action log'),
+    access,
+    screen: ActionLogScreen,
+  },
 } satisfies ScreenTable;

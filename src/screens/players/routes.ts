@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { Discipline, Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
 import PlayerScreen from './PlayerScreen';
@@ -9,5 +10,5 @@ declare module '@/navigation/types' {
 }
 
 export const playersScreens = {
-  Player: { path: 'players/:id', title: 'Player', access: 'active', screen: PlayerScreen },
+  Player: { path: 'players/:id', title: () => t('Player'), access: 'active', screen: PlayerScreen },
 } satisfies ScreenTable;

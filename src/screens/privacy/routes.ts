@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import ChangeAddressScreen from './ChangeAddressScreen';
 import ChangePasswordScreen from './ChangePasswordScreen';
@@ -18,25 +19,25 @@ const access = 'account';
 export const privacyScreens = {
   ChangeAddress: {
     path: 'account/address',
-    title: 'New address',
+    title: () => t('New address'),
     access,
     screen: ChangeAddressScreen,
   },
   UndoAddressChange: {
     path: 'account/undo',
-    title: 'Take back your account',
+    title: () => t('Take back your account'),
     access: 'public',
     screen: UndoAddressChangeScreen,
   },
   ChangePassword: {
     path: 'account/password',
-    title: 'Change password',
+    title: () => t('Change password'),
     access,
     screen: ChangePasswordScreen,
   },
   DeleteAccount: {
     path: 'account/delete',
-    title: 'Delete account',
+    title: () => t('Delete account'),
     access,
     screen: DeleteAccountScreen,
   },

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import EditProfileScreen from './EditProfileScreen';
 import SettingsScreen from './SettingsScreen';
@@ -12,9 +13,14 @@ declare module '@/navigation/types' {
 export const profileScreens = {
   EditProfile: {
     path: 'profile/edit',
-    title: 'Edit profile',
+    title: () => t('Edit profile'),
     access: 'active',
     screen: EditProfileScreen,
   },
-  Settings: { path: 'settings', title: 'Settings', access: 'active', screen: SettingsScreen },
+  Settings: {
+    path: 'settings',
+    title: () => t('Settings'),
+    access: 'active',
+    screen: SettingsScreen,
+  },
 } satisfies ScreenTable;

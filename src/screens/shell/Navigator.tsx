@@ -74,7 +74,7 @@ export default function Navigator(): ReactNode {
               key={name}
               name={name}
               component={screen}
-              options={{ title }}
+              options={{ title: title() }}
               layout={({ children }) => <Gate access={access}>{children}</Gate>}
             />
           ))}

@@ -6,7 +6,7 @@ const NOT_LOADED = new Refusal('unavailable', 'This screen couldn’t load. Chec
 
 /** A screen whose code stays out of the app's first load. Unlike `lazy`, it can try again. */
 export function loadedOnOpening<Props extends object>(
-  title: string,
+  title: () => string,
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
   return function LoadedScreen(props: Props): ReactNode {
@@ -24,7 +24,7 @@ export function loadedOnOpening<Props extends object>(
 
     if (Screen) return <Screen {...props} />;
     return (
-      <WaitingFrame title={title} source={{ error, refetch: () => setState({ error: null }) }} />
+      <WaitingFrame title={title()} source={{ error, refetch: () => setState({ error: null }) }} />
     );
   };
 }

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { accountsScreens } from '../accounts/routes';
 import { chatScreens } from '../chat/routes';
 import { clubScreens } from '../club/routes';
@@ -23,7 +24,7 @@ declare module '@/navigation/types' {
 }
 
 export const SCREENS: Required<ScreenTable> = {
-  Home: { path: '', title: 'Home', access: 'active', screen: HomeTabs },
+  Home: { path: '', title: () => t('Home'), access: 'active', screen: HomeTabs },
   ...accountsScreens,
   ...profileScreens,
   ...playersScreens,
@@ -38,5 +39,5 @@ export const SCREENS: Required<ScreenTable> = {
   ...privacyScreens,
   ...moderationScreens,
   ...legalScreens,
-  NotFound: { path: '*', title: 'Not found', access: 'public', screen: NotFoundScreen },
+  NotFound: { path: '*', title: () => t('Not found'), access: 'public', screen: NotFoundScreen },
 };

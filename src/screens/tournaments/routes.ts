@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
 import DrawScreen from './DrawScreen';
@@ -26,44 +27,49 @@ declare module '@/navigation/types' {
 export const tournamentsScreens = {
   MyTournaments: {
     path: 'tournaments/mine',
-    title: 'My events',
+    title: () => t('My events'),
     access: 'active',
     screen: MyTournamentsScreen,
   },
   NewTournament: {
     path: 'tournaments/new',
-    title: 'New event',
+    title: () => t('New event'),
     access: 'adult',
     screen: NewTournamentScreen,
   },
   Tournament: {
     path: 'tournaments/:id',
-    title: 'Event',
+    title: () => t('Event'),
     access: 'active',
     screen: TournamentScreen,
   },
   EditTournament: {
     path: 'tournaments/:id/edit',
-    title: 'Edit event',
+    title: () => t('Edit event'),
     access: 'adult',
     screen: EditTournamentScreen,
   },
   Entrants: {
     path: 'tournaments/:id/entrants',
-    title: 'Entrants',
+    title: () => t('Entrants'),
     access: 'active',
     screen: EntrantsScreen,
   },
   ImportEntrants: {
     path: 'tournaments/:id/import',
-    title: 'Add from a list',
+    title: () => t('Add from a list'),
     access: 'adult',
     screen: ImportEntrantsScreen,
   },
-  Draw: { path: 'tournaments/:id/draw', title: 'The draw', access: 'adult', screen: DrawScreen },
+  Draw: {
+    path: 'tournaments/:id/draw',
+    title: () => t('The draw'),
+    access: 'adult',
+    screen: DrawScreen,
+  },
   Fixture: {
     path: 'tournaments/:id/matches/:no',
-    title: 'Match',
+    title: () => t('Match'),
     access: 'active',
     screen: FixtureScreen,
   },

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import ChildChatScreen from './ChildChatScreen';
 import ChildScreen, { type ChildView } from './ChildScreen';
@@ -17,20 +18,25 @@ export const youthScreens = {
   // Public, so that the mailed link can explain itself before it asks for a sign-in.
   Guardian: {
     path: 'guardian',
-    title: 'Guardian dashboard',
+    title: () => t('Guardian dashboard'),
     access: 'public',
     screen: GuardianScreen,
   },
-  Child: { path: 'guardian/children/:id', title: 'Activity', access: 'adult', screen: ChildScreen },
+  Child: {
+    path: 'guardian/children/:id',
+    title: () => t('Activity'),
+    access: 'adult',
+    screen: ChildScreen,
+  },
   ChildChat: {
     path: 'guardian/children/:id/chats/:threadId',
-    title: 'Chat',
+    title: () => t('Chat'),
     access: 'adult',
     screen: ChildChatScreen,
   },
   DeleteChild: {
     path: 'guardian/children/:id/delete',
-    title: 'Delete account',
+    title: () => t('Delete account'),
     access: 'adult',
     screen: DeleteChildScreen,
   },

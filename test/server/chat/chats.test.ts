@@ -141,7 +141,7 @@ test('new chats stop at the day’s limit, old ones go on, and the list pages la
     server.clock.advance({ seconds: 1 });
     await say(server, ana, other, 'Fancy a hit?');
   }
-  await expect(say(server, ana, extra, 'Hi')).rejects.toMatchObject({ reason: NEW_CHATS.reason });
+  await expect(say(server, ana, extra, 'Hi')).rejects.toMatchObject({ reason: NEW_CHATS.reason() });
   expect((await extra.call(chatApi.list)).items).toEqual([]);
 
   const first = await ana.call(chatApi.list);

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import ChannelScreen from './ChannelScreen';
 import GroupAboutScreen from './GroupAboutScreen';
@@ -19,19 +20,29 @@ declare module '@/navigation/types' {
 const access = 'member';
 
 export const clubGroupScreens = {
-  CityChannel: { path: 'club/channel', title: 'City channel', access, screen: ChannelScreen },
-  ClubGroups: { path: 'club/groups', title: 'Groups', access, screen: GroupsScreen },
-  NewClubGroup: { path: 'club/groups/new', title: 'New group', access, screen: NewGroupScreen },
-  ClubGroup: { path: 'club/groups/:id', title: 'Group', access, screen: GroupScreen },
+  CityChannel: {
+    path: 'club/channel',
+    title: () => t('City channel'),
+    access,
+    screen: ChannelScreen,
+  },
+  ClubGroups: { path: 'club/groups', title: () => t('Groups'), access, screen: GroupsScreen },
+  NewClubGroup: {
+    path: 'club/groups/new',
+    title: () => t('New group'),
+    access,
+    screen: NewGroupScreen,
+  },
+  ClubGroup: { path: 'club/groups/:id', title: () => t('Group'), access, screen: GroupScreen },
   ClubGroupAbout: {
     path: 'club/groups/:id/about',
-    title: 'Group',
+    title: () => t('Group'),
     access,
     screen: GroupAboutScreen,
   },
   EditClubGroup: {
     path: 'club/groups/:id/edit',
-    title: 'Edit group',
+    title: () => t('Edit group'),
     access,
     screen: EditGroupScreen,
   },

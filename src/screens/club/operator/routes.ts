@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import { EditClubEventScreen, NewClubEventScreen } from './EventEditorScreens';
 import OperatorEventScreen from './OperatorEventScreen';
@@ -26,45 +27,55 @@ const access = 'operator';
 export const clubOperatorScreens = {
   OperatorPerks: {
     path: 'operator/perks',
-    title: 'Brand perks',
+    title: () => t('Brand perks'),
     access,
     screen: OperatorPerksScreen,
   },
-  NewPerk: { path: 'operator/perks/new', title: 'New perk', access, screen: NewPerkScreen },
-  EditPerk: { path: 'operator/perks/:id', title: 'Edit perk', access, screen: EditPerkScreen },
+  NewPerk: {
+    path: 'operator/perks/new',
+    title: () => t('New perk'),
+    access,
+    screen: NewPerkScreen,
+  },
+  EditPerk: {
+    path: 'operator/perks/:id',
+    title: () => t('Edit perk'),
+    access,
+    screen: EditPerkScreen,
+  },
   OperatorEvents: {
     path: 'operator/events',
-    title: 'Members’ events',
+    title: () => t('Members’ events'),
     access,
     screen: OperatorEventsScreen,
   },
   OperatorEvent: {
     path: 'operator/events/:id',
-    title: 'Members’ event',
+    title: () => t('Members’ event'),
     access,
     screen: OperatorEventScreen,
   },
   NewClubEvent: {
     path: 'operator/events/new',
-    title: 'New event',
+    title: () => t('New event'),
     access,
     screen: NewClubEventScreen,
   },
   EditClubEvent: {
     path: 'operator/events/:id/edit',
-    title: 'Edit event',
+    title: () => t('Edit event'),
     access,
     screen: EditClubEventScreen,
   },
   OperatorLeagueFee: {
     path: 'operator/league-fee',
-    title: 'League fee',
+    title: () => t('League fee'),
     access,
     screen: OperatorLeagueFeeScreen,
   },
   OperatorGrants: {
     path: 'operator/grants',
-    title: 'Granted memberships',
+    title: () => t('Granted memberships'),
     access,
     screen: OperatorGrantsScreen,
   },
