@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AGE_BANDS, POOLS } from '../age';
-import { tError } from '../language';
+import { LANGUAGES, tError } from '../language';
 import { STANDINGS } from './access';
 import { city } from './cities';
 import { endpoint } from './endpoint';
@@ -46,6 +46,8 @@ export const account = z.object({
   isMember: z.boolean(),
   isOperator: z.boolean(),
   needsFirstRun: z.boolean(),
+  /** Of its mail, texts and pushes. Null until one is set. */
+  language: z.enum(LANGUAGES).nullable(),
 });
 export type Account = z.infer<typeof account>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../language';
 import { GOALS, HOURS_IN_WEEK, PACES, SPORTS, STYLES } from '../profile';
 import { fullName } from './accounts';
 import { endpoint } from './endpoint';
@@ -74,9 +75,10 @@ export const profileApi = {
   updatePreferences: endpoint({
     method: 'PATCH',
     path: '/api/me/preferences',
-    summary: 'Change my privacy and e-mail choices',
-    access: 'active',
-    body: preferences.partial(),
+    summary: 'Change my privacy and e-mail choices, or my language',
+    // An account that is waiting or suspended gets mail too.
+    access: 'account',
+    body: preferences.extend({ language: z.enum(LANGUAGES) }).partial(),
     reply: done,
   }),
   setPhoto: endpoint({

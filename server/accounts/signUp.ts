@@ -2,7 +2,7 @@ import { signUpRefusal } from '@core/accounts';
 import { ageOn, poolForAge } from '@core/age';
 import type { SignUpForm } from '@core/api/accounts';
 import { Refusal } from '@core/api/errors';
-import { t } from '@core/language';
+import { currentLanguage, t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { uniq } from 'es-toolkit';
@@ -48,6 +48,7 @@ export async function createUser(
       ...(isEmail(address) ? { email: address } : { phone: address }),
       ...(pool === 'youth' && { guardianEmail, guardianStatus: 'pending' as const }),
       pool,
+      language: currentLanguage(),
       sports: uniq(details.sports),
       searchName: foldForSearch(details.name),
       needsFirstRun: details.sports.length > 0,

@@ -1,6 +1,7 @@
 import type { Pool } from '@core/age';
 import type { Standing } from '@core/api/access';
 import type { SignUpForm } from '@core/api/accounts';
+import type { Language } from '@core/language';
 import type { Sport } from '@core/profile';
 import { sql, type NotNull } from 'drizzle-orm';
 import {
@@ -45,6 +46,8 @@ export const users = pgTable(
     cityId: cityReference(),
     /** Main sport first; empty for an adult who doesn't play. */
     sports: text().array().$type<Sport[]>().notNull(),
+    /** Of its mail, texts and pushes. Null, which reads as English, until its app has sent one. */
+    language: text().$type<Language>(),
     needsFirstRun: boolean().notNull().default(false),
     guardianEmail: text(),
     guardianId: uuid().references((): AnyPgColumn => users.id),

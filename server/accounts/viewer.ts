@@ -25,6 +25,7 @@ export const viewerColumns = {
     'standing',
     'guardianEmail',
     'isOperator',
+    'language',
     'needsFirstRun',
     'memberUntil',
   ]),

@@ -9,8 +9,13 @@ interface Settings {
   appearance: Appearance;
   /** Null follows the device. */
   language: Language | null;
+  /** The account that was signed in when it was chosen, until the server has the choice. */
+  languageUnsentFor: string | null;
 }
 
 export const useSettings = create<Settings>()(
-  persist((): Settings => ({ appearance: 'automatic', language: null }), onDevice('settings')),
+  persist(
+    (): Settings => ({ appearance: 'automatic', language: null, languageUnsentFor: null }),
+    onDevice('settings'),
+  ),
 );

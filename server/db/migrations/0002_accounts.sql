@@ -22,3 +22,5 @@ CREATE TABLE "former_addresses" (
 --> statement-breakpoint
 ALTER TABLE "former_addresses" ADD CONSTRAINT "former_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "former_addresses_user_id_index" ON "former_addresses" USING btree ("user_id");
+--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "language" text;

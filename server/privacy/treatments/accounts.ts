@@ -19,6 +19,7 @@ function emptyUserRow({ db }: Context, user: Viewer): Promise<unknown> {
       passwordHash: null,
       birthDate: '1900-01-01',
       sports: [],
+      language: null,
       guardianEmail: null,
       guardianId: null,
       guardianStatus: null,

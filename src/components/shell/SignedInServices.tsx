@@ -3,6 +3,7 @@ import { accountsApi } from '@core/api/accounts';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { serverQuery } from '@/hooks';
+import { useAccountLanguage } from '@/hooks/useAccountLanguage';
 import { useAgeCheck } from '@/hooks/useAgeCheck';
 import { useClubSync } from '@/hooks/useClubSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -26,6 +27,7 @@ function useFreshAccount(): void {
 
 export default function SignedInServices(): null {
   useFreshAccount();
+  useAccountLanguage();
   useLiveUpdates();
   usePushNotices();
   useAgeCheck();

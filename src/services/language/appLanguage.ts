@@ -13,6 +13,7 @@ import {
 import { once } from 'es-toolkit/function';
 import { getLocales } from 'expo-localization';
 import { useLocale } from '@/stores/locale';
+import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
 
 // In a browser each is a script of its own, fetched only when it is chosen.
@@ -42,7 +43,10 @@ async function show(choice: Language | null): Promise<void> {
 /** Null follows the device. */
 export async function chooseLanguage(choice: Language | null): Promise<void> {
   await show(choice);
-  useSettings.setState({ language: choice });
+  useSettings.setState({
+    language: choice,
+    languageUnsentFor: useSession.getState().account?.id ?? null,
+  });
 }
 
 /** Settles once text can be shown. Whatever words text outside a screen, as the widget does, waits for it. */

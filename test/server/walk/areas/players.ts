@@ -17,7 +17,12 @@ export const walk: AreaWalk = async ({ owner, child }) => {
     { route: profileApi.get, ...own },
     { route: profileApi.update, input: { body: { pace: 'fast' } }, ...own },
     { route: profileApi.preferences, ...own },
-    { route: profileApi.updatePreferences, input: { body: { isHidden: false } }, ...own },
+    {
+      route: profileApi.updatePreferences,
+      input: { body: { isHidden: false } },
+      ...own,
+      access: 'account',
+    },
     { route: profileApi.setPhoto, input: photo, ...own },
     { route: profileApi.removePhoto, ...own },
     { route: profileApi.portrait, input: { params: { id: child.photoId } }, ...youthOnly },
