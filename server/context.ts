@@ -41,10 +41,10 @@ export async function inTransaction<Result>(
           ...ctx,
           db,
           transact: (inner) => db.transaction(inner),
-          tell: (...told) => held.push(told),
+          tell: (...published) => held.push(published),
         }),
       );
-      for (const told of held) ctx.tell(...told);
+      for (const published of held) ctx.tell(...published);
       return result;
     } catch (error) {
       if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;

@@ -2,7 +2,7 @@ import { Refusal, serverError } from '@core/api/errors';
 import { t } from '@core/language';
 import type { FastifyBaseLogger } from 'fastify';
 import { isTimeout, isUnreachable, unwrapQueryError } from './db/errors';
-import { Unavailable } from './turns';
+import { Unavailable } from './queues';
 
 /** What a caller is told of a failure. Its cause goes to the log alone. */
 export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {

@@ -21,7 +21,7 @@ export type LiveEvent =
   /** Some of the user's sign-ins ended: each socket checks its own, and closes if it is gone. */
   | { type: 'sessions-ended' }
   /** The user became or stopped being someone's guardian. Like the last, it stays on the server. */
-  | { type: 'wards-changed' }
+  | { type: 'children-changed' }
   /** Revoked or deleted. Unlike an expired sign-in, this leaves nothing on the device, sent or not. */
   | { type: 'account-closed' }
   | { type: 'message'; message: Message; isDirect: boolean }

@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'es-toolkit';
 import { createHash, randomBytes } from 'node:crypto';
-import { sharedQueue, THREADS_PER_KIND } from '../turns';
+import { sharedQueue, THREADS_PER_KIND } from '../queues';
 
 const inTurn = sharedQueue({ name: 'hashing', atOnce: THREADS_PER_KIND, longestWaitMs: 15_000 });
 

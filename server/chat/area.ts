@@ -3,7 +3,7 @@ import { chatApi } from '@core/api/chat';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
-import type { LineService } from '../live/line';
+import type { SocketService } from '../live/connection';
 import { serveSockets } from '../live/serveSockets';
 import { blockPlayer, listBlocked, unblockPlayer } from './blocks';
 import { describeChatWith, toChat } from './describeChat';
@@ -16,7 +16,7 @@ import { reportMessage } from './reportMessage';
 import { requireSeat } from './seat';
 import { sendMessage } from './sendMessage';
 
-const answer: LineService['answer'] = async (ctx, viewer, call) => {
+const answer: SocketService['answer'] = async (ctx, viewer, call) => {
   if (call.type === 'send') return sendMessage(ctx, viewer, call);
   await markRead(ctx, viewer, call.threadId, call.number);
   return null;

@@ -1,7 +1,7 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool, type Client, type PoolClient } from 'pg';
-import { sharedQueue, Unavailable } from '../turns';
+import { sharedQueue, Unavailable } from '../queues';
 import { isUnreachable } from './errors';
 
 /** The pool, or a transaction on it. */

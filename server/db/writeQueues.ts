@@ -1,5 +1,5 @@
 /** Writes that may wait on the same lock queue here first, so that they hold only two connections. */
-import { queuePerCaller } from '../turns';
+import { queuePerCaller } from '../queues';
 import { LONGEST_WAIT_MS } from './connect';
 
 /** By account, over HTTP and sockets alike, or by address for a caller who has none. */

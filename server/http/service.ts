@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { memoize, withTimeout } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import type { Area } from '../area';
-import { Unavailable } from '../turns';
+import { Unavailable } from '../queues';
 import { appLinkRoutes } from './appLinks';
 import { route } from './route';
 

@@ -7,18 +7,18 @@ import { openChannel, type Channel } from './channel';
 
 const RETRY_MS = 250;
 
-type Told = [userIds: readonly string[], event: LiveEvent];
+type Published = [userIds: readonly string[], event: LiveEvent];
 
 /**
  * Carries live events to every server process, through PostgreSQL's NOTIFY. Events go in batches
  * after their commit, because a NOTIFY inside a transaction makes all such commits take turns.
  */
 export interface FanOut {
-  publish: (...told: Told) => void;
+  publish: (...published: Published) => void;
   /** Settles once everything published so far has been handed to the database. */
   sent: () => Promise<void>;
   /** After `lost`, events are missed until `isListening` holds again. */
-  incoming: EventEmitter<{ told: Told; lost: [] }>;
+  incoming: EventEmitter<{ published: Published; lost: [] }>;
   isListening: () => boolean;
   close: () => Promise<void>;
 }
@@ -27,12 +27,13 @@ export async function openFanOut(pool: Pool, log: FastifyBaseLogger): Promise<Fa
   const incoming: FanOut['incoming'] = new EventEmitter();
   const connect = (): Promise<Channel> =>
     openChannel(pool.options, (text) => {
-      for (const told of JSON.parse(text) as Told[]) incoming.emit('told', ...told);
+      for (const published of JSON.parse(text) as Published[])
+        incoming.emit('published', ...published);
     });
 
   let channel: Channel | null = await connect();
   let isClosing = false;
-  let batch: Told[] = [];
+  let batch: Published[] = [];
   let sent = Promise.resolve();
 
   async function stayConnected(): Promise<void> {

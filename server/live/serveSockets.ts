@@ -4,67 +4,70 @@ import type { WebSocket } from '@fastify/websocket';
 import { compact, uniq } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { presentedToken } from '../accounts/credentials';
-import { CLOSE_CODES, Line, type LineService } from './line';
-import { Wards } from './wards';
+import { CLOSE_CODES, Connection, type SocketService } from './connection';
+import { GuardedChildren } from './guardedChildren';
 
 const MOST_SOCKETS_PER_USER = 20;
 const MOST_UNSENT_BYTES = 1024 * 1024;
 
 /** Takes the apps' sockets, and passes each user's events on to theirs. */
-export function serveSockets(app: FastifyInstance, service: LineService): void {
+export function serveSockets(app: FastifyInstance, service: SocketService): void {
   const { fanOut } = service;
-  const linesByUser = new Map<string, Line[]>();
-  const linesOf = (userId: string): Line[] => linesByUser.get(userId) ?? [];
+  const connectionsByUser = new Map<string, Connection[]>();
+  const connectionsOf = (userId: string): Connection[] => connectionsByUser.get(userId) ?? [];
 
-  const wards = new Wards(service.runtime.db, (userId) => linesByUser.has(userId));
+  const children = new GuardedChildren(service.runtime.db, (userId) =>
+    connectionsByUser.has(userId),
+  );
 
-  async function loadWards(userId: string): Promise<void> {
-    await wards.load(userId).catch(() => {
-      for (const { socket } of linesOf(userId)) socket.close(CLOSE_CODES.tryAgain);
+  async function loadChildren(userId: string): Promise<void> {
+    await children.load(userId).catch(() => {
+      for (const { socket } of connectionsOf(userId)) socket.close(CLOSE_CODES.tryAgain);
     });
   }
 
   function pass(userIds: readonly string[], event: LiveEvent): void {
     const text = JSON.stringify(event);
-    for (const line of userIds.flatMap(linesOf)) {
-      if (event.type === 'sessions-ended') void line.checkSignIn();
-      else if (line.socket.bufferedAmount > MOST_UNSENT_BYTES) line.socket.terminate();
-      else line.socket.send(text);
+    for (const connection of userIds.flatMap(connectionsOf)) {
+      if (event.type === 'sessions-ended') void connection.checkSignIn();
+      else if (connection.socket.bufferedAmount > MOST_UNSENT_BYTES) connection.socket.terminate();
+      else connection.socket.send(text);
     }
   }
 
-  fanOut.incoming.on('told', (userIds, event) => {
-    if (event.type === 'wards-changed')
-      return userIds.filter((id) => linesByUser.has(id)).forEach(loadWards);
+  fanOut.incoming.on('published', (userIds, event) => {
+    if (event.type === 'children-changed')
+      return userIds.filter((id) => connectionsByUser.has(id)).forEach(loadChildren);
     pass(userIds, event);
     // A guardian's screens show their child's activity, so they reload whenever the child's do.
-    const guardianIds = uniq(compact(userIds.map((id) => wards.guardianOf.get(id))));
+    const guardianIds = uniq(compact(userIds.map((id) => children.guardianOf.get(id))));
     if (guardianIds.length > 0 && event.type !== 'read') pass(guardianIds, { type: 'changed' });
   });
 
   // Apps catch up whenever they connect, so closing makes good whatever this process misses.
   fanOut.incoming.on('lost', () => {
-    for (const { socket } of [...linesByUser.values()].flat()) socket.close(CLOSE_CODES.tryAgain);
+    for (const { socket } of [...connectionsByUser.values()].flat())
+      socket.close(CLOSE_CODES.tryAgain);
   });
 
   async function accept(socket: WebSocket, userId: string, token: string): Promise<void> {
     if (!fanOut.isListening()) return socket.close(CLOSE_CODES.tryAgain);
-    if (linesOf(userId).length >= MOST_SOCKETS_PER_USER) {
+    if (connectionsOf(userId).length >= MOST_SOCKETS_PER_USER) {
       return socket.close(CLOSE_CODES.overLimit, t('Letcord is open in too many places.'));
     }
-    const line = new Line(service, socket, token);
-    linesByUser.set(userId, [...linesOf(userId), line]);
+    const connection = new Connection(service, socket, token);
+    connectionsByUser.set(userId, [...connectionsOf(userId), connection]);
     socket.on('close', () => {
-      const others = linesOf(userId).filter((other) => other !== line);
-      if (others.length > 0) linesByUser.set(userId, others);
+      const others = connectionsOf(userId).filter((other) => other !== connection);
+      if (others.length > 0) connectionsByUser.set(userId, others);
       else {
-        linesByUser.delete(userId);
-        wards.forget(userId);
+        connectionsByUser.delete(userId);
+        children.forget(userId);
       }
     });
     // The sign-in may have ended between the gate and here, where nothing was listening for it.
-    await Promise.all([line.checkSignIn(), loadWards(userId)]);
-    line.send({ type: 'ready', userId });
+    await Promise.all([connection.checkSignIn(), loadChildren(userId)]);
+    connection.send({ type: 'ready', userId });
   }
 
   // Open to blocked accounts too: a waiting youth learns of their guardian's approval here.

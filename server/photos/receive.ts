@@ -1,7 +1,7 @@
 import { t } from '@core/language';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Context } from '../context';
-import { queuePerCaller, sharedQueue, THREADS_PER_KIND } from '../turns';
+import { queuePerCaller, sharedQueue, THREADS_PER_KIND } from '../queues';
 import { encodePhoto, type EncodedPhoto } from './encode';
 
 const UPLOADS: Allowance = {

@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { LONGEST_WAIT_MS } from '../db/connect';
 import { preparedOnce } from '../db/prepared';
 import { lockByName } from '../db/lockByName';
-import { queuePerCaller } from '../turns';
+import { queuePerCaller } from '../queues';
 import { seal, unseal } from './seal';
 import { answeredRequests } from './tables';
 

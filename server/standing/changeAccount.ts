@@ -41,7 +41,7 @@ export async function changeAccount<Kind extends ChangeKind>(
   const after = await loadViewer(ctx, userId);
   if (!deletedAt) for (const follow of FOLLOWERS) await follow(ctx, after);
   const guardianIds = uniq(compact([before.guardianId, guardianId]));
-  if (guardianId !== before.guardianId) ctx.tell(guardianIds, { type: 'wards-changed' });
+  if (guardianId !== before.guardianId) ctx.tell(guardianIds, { type: 'children-changed' });
   ctx.tell([userId, ...guardianIds], { type: 'changed' });
   for (const due of (await leadsTo?.(ctx, after)) ?? []) await changeAccount(ctx, ...due);
 }

@@ -11,6 +11,7 @@ import { reloader } from '@/services/live/reloader';
 import { watchNetwork } from '@/services/offline/watchNetwork';
 import { askServer, watchServer } from '@/services/offline/watchServer';
 import { sendOutbox } from '@/services/outbox/sendOutbox';
+import { OUTBOX_SENDERS } from '@/services/outboxSenders';
 import { useConnection } from '@/stores/connection';
 import { useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
@@ -19,6 +20,8 @@ const reloadScreen = reloader({});
 const reloadRoomLists = reloader({
   predicate: ({ queryKey: [url] }) => url === groupsApi.mine.path || url === channelApi.get.path,
 });
+
+const sendWaiting = (): void => void sendOutbox(OUTBOX_SENDERS);
 
 function onEvent(event: LiveEvent): void {
   if (event.type === 'changed') reloadScreen();
@@ -43,13 +46,13 @@ function onEvent(event: LiveEvent): void {
 function onReady(): void {
   sendReadMarks();
   reloadScreen();
-  void sendOutbox();
+  sendWaiting();
 }
 
 /** Cuts short the waits between tries, which grow to many seconds. */
 function tryAgainNow(): void {
   checkLive();
-  void sendOutbox();
+  sendWaiting();
 }
 
 export function useLiveUpdates(): void {
@@ -58,7 +61,7 @@ export function useLiveUpdates(): void {
       // A socket gives no reason for failing to open.
       openLive({ onReady, onEvent, onUnreached: askServer }),
       watchServer(),
-      useOutbox.subscribe(sendOutbox),
+      useOutbox.subscribe(sendWaiting),
       watchNetwork(tryAgainNow),
       useConnection.subscribe((connection, before) => {
         if (connection.serverAnswers && !before.serverAnswers) tryAgainNow();

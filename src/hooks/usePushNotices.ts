@@ -6,12 +6,12 @@ import { reminderTime } from '@core/schedule';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { openPath } from '@/navigation/openPath';
+import { serverQuery } from '@/services/api/serverQuery';
 import { formatTime } from '@/services/format';
 import { formatNotice, formatWhichMatch } from '@/services/invites/words';
 import { appParts } from '@/services/parts';
 import type { Push } from '@/services/push/types';
 import { useAccount } from './useAccount';
-import { serverQuery } from './useServerData';
 
 /** What was already waiting when the app opened is left to the badge. */
 function useArrivals(push: Push | undefined): void {

@@ -2,31 +2,16 @@
 import { requestFor, type Endpoint, type InputOf, type ReplyOf } from '@core/api/endpoint';
 import type { Page } from '@core/api/fields';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { call } from '@/services/api/client';
+import { serverQuery } from '@/services/api/serverQuery';
 
 interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;
   /** Shows the last answer while a search loads in which only the typed `name` has changed. */
   keepPrevious?: boolean;
-}
-
-/** For reading outside a screen, or reaching into the cache. */
-export function serverQuery<E extends Endpoint>(
-  contract: E,
-  input: InputOf<E>,
-): UseQueryOptions<ReplyOf<E>> {
-  return {
-    queryKey: [requestFor(contract, input).url],
-    queryFn: ({ signal }) => call(contract, input, { signal }),
-  };
 }
 
 const withoutName = (url: unknown): string =>
@@ -96,3 +81,5 @@ export function useServerList<E extends Endpoint>(
     loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
   };
 }
+
+export { serverQuery };

@@ -1,9 +1,9 @@
 import { scheduleApi } from '@core/api/schedule';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { serverQuery } from '@/services/api/serverQuery';
 import { showOnWidget } from '@/services/widget/widget';
 import { useAccount } from './useAccount';
-import { serverQuery } from './useServerData';
 
 /** Gives the widget each schedule that the open app learns of. */
 export function useWidgetUpdates(): void {

@@ -32,8 +32,9 @@ async function coldStart(answer: (text: string) => string | void, userId = 'ana'
   const [messages, matches] = [outboxFor('message', send), outboxFor('match', send)];
   await sessionRestored;
   await session.beginSession({ account: { id: userId }, token: null });
-  useOutbox.subscribe(sendOutbox);
-  void sendOutbox();
+  const sendWaiting = () => sendOutbox([messages.sender, matches.sender]);
+  useOutbox.subscribe(sendWaiting);
+  void sendWaiting();
   const items = () => useOutbox.getState().items;
   return { messages, matches, items, sendAgain, useSession, ...session, ...drafts };
 }
@@ -101,6 +102,19 @@ test('a refused item keeps its text and the reason, holds up nothing, and can go
   app.sendAgain(app.items()[0]);
   await aWhile();
   expect([sent, app.items()]).toEqual([['kind', 'rude'], []]);
+});
+
+test('an item of an unknown kind is kept and mentioned, and holds up nothing', async () => {
+  const sent = [];
+  const app = await coldStart((text) => void sent.push(text));
+  const { outboxFor } = await import('@/services/outbox/outboxFor');
+  const { usePrompts } = await import('@/stores/prompts');
+  outboxFor('from-a-later-version', vi.fn()).add('1', 'first');
+  app.messages.add('2', 'second');
+  await aWhile();
+  expect(sent).toEqual(['second']);
+  expect(app.items()).toMatchObject([{ payload: 'first', refusal: null }]);
+  expect(usePrompts.getState().toast.text).toContain('Update it to send that.');
 });
 
 test('an item that always breaks the server is set aside in the end', async () => {

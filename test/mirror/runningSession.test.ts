@@ -13,7 +13,6 @@ vi.mock('@/services/device/buildConfig', () => ({ buildConfig: {} }));
 vi.mock('@/services/crashes/crashReports', () => ({}));
 vi.mock('@/services/api/client', () => ({ call }));
 vi.mock('@/services/lockScreen', () => ({ openLockScreen: () => (card) => cards.push(card) }));
-vi.mock('@react-navigation/native', () => ({}));
 vi.mock('expo-crypto', () => import('node:crypto'));
 
 /** Opens the app from what the device holds, as after a crash. */
@@ -27,6 +26,7 @@ async function openApp() {
   const app = {
     ...(await import('@/services/mirror/runningSession')),
     ...(await import('@/services/mirror/onLockScreen')),
+    ...(await import('@/services/mirror/uploads')),
     ...(await import('@/services/outbox/sendOutbox')),
   };
   const { useMirror } = await import('@/stores/mirror');
@@ -59,7 +59,7 @@ test('a session that a crash cut short is uploaded the next day, ending where it
   await playOneServe();
   vi.setSystemTime('2026-05-05T09:00:00Z');
   const app = await openApp();
-  await app.sendOutbox();
+  await app.sendOutbox([app.sessionUploads.sender]);
   expect(uploads()).toMatchObject([
     { endedAt: '2026-05-04T17:00:05.000Z', strokes: [{ t: 4000, type: 'serve' }] },
   ]);
@@ -69,7 +69,7 @@ test('a session that a crash cut short is uploaded the next day, ending where it
 test('a session carried on after a crash is sent whole, even if it ends while its first part is on the way', async () => {
   await playOneServe();
   const app = await openApp();
-  const sending = app.sendOutbox();
+  const sending = app.sendOutbox([app.sessionUploads.sender]);
   app.hitAfter(3000, 'forehand');
   app.finishSession();
   await sending;

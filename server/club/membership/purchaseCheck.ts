@@ -11,10 +11,3 @@ export interface CheckedPurchase {
 
 /** Asks the store about a proof: null if it isn't genuine, and a rejection if the store can't be reached. */
 export type PurchaseCheck = (proof: string) => Promise<CheckedPurchase | null>;
-
-declare module '../../parts' {
-  interface Parts {
-    /** Without one the server accepts no purchase. */
-    checkPurchase?: PurchaseCheck;
-  }
-}

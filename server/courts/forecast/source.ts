@@ -3,9 +3,3 @@ import type { DayWeather } from '@core/forecast';
 
 /** The coming days at a place, cut at that zone's midnights. Rejects when it can't tell. */
 export type ForecastSource = (place: Place, timeZone: string) => Promise<DayWeather[]>;
-
-declare module '../../parts' {
-  interface Parts {
-    forecasts?: ForecastSource;
-  }
-}

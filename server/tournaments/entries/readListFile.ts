@@ -6,7 +6,7 @@ import { detect } from 'chardet';
 import { decode, encodingExists } from 'iconv-lite';
 import { spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Context } from '../../context';
-import { queuePerCaller, sharedQueue } from '../../turns';
+import { queuePerCaller, sharedQueue } from '../../queues';
 import { readWorkbook, tooLarge } from './readWorkbook';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');

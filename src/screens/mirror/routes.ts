@@ -1,5 +1,5 @@
 import { t } from '@core/language';
-import { loadedOnOpening } from '../shell/loadedOnOpening';
+import { loadedOnOpening } from '@/components/common/frames/loadedOnOpening';
 import type { ScreenTable } from '@/navigation/types';
 import MirrorScreen from './MirrorScreen';
 import MirrorSessionScreen from './MirrorSessionScreen';

@@ -6,7 +6,7 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import { milliseconds } from 'date-fns/milliseconds';
 import { isWithdrawn } from './isWithdrawn';
 import { buildConfig } from '../device/buildConfig';
-import { fitCache } from '../offline/fitCache';
+import { fitCache } from './fitCache';
 import { deviceStorage } from '../storage/deviceStorage';
 
 const KEEP_MS = milliseconds({ days: 14 });

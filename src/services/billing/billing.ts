@@ -29,10 +29,3 @@ export interface Billing {
   /** What the device knows of the subscription, without any prompt. */
   status: () => Promise<StoreSubscription | null>;
 }
-
-declare module '../parts' {
-  interface AppParts {
-    /** Without one the app sells nothing. */
-    billing?: Billing;
-  }
-}

@@ -8,9 +8,3 @@ export interface HealthStore {
   /** Whatever may be read; a kind that wasn't allowed comes back empty. */
   read: (from: Date, to: Date) => Promise<HealthSamples>;
 }
-
-declare module '../parts' {
-  interface AppParts {
-    healthStore?: HealthStore;
-  }
-}

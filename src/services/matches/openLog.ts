@@ -8,9 +8,9 @@ import type { Day } from '@core/time';
 import { compact } from 'es-toolkit/array';
 import { pick, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
-import { serverQuery } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { queryClient } from '../api/cache';
+import { serverQuery } from '../api/serverQuery';
 
 const ifReadable = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
 

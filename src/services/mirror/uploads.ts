@@ -1,7 +1,7 @@
 import { mirrorApi, type MirrorSession } from '@core/api/mirror';
-import { serverQuery } from '@/hooks/useServerData';
 import { queryClient, refreshServerData } from '../api/cache';
 import { call } from '../api/client';
+import { serverQuery } from '../api/serverQuery';
 import { outboxFor } from '../outbox/outboxFor';
 
 export const sessionUploads = outboxFor('mirror-session', async (body: MirrorSession, id) => {

@@ -4,11 +4,12 @@ import { putInOutbox, removeFromOutbox, useOutbox, type OutboxItem } from '@/sto
 import { toast } from '@/stores/prompts';
 import { useSession } from '@/stores/session';
 import { reasonFor } from '../api/reasonFor';
-import { senders } from './sendOutbox';
+import type { OutboxSender } from './sendOutbox';
 
 const FORM_WAIT_MS = 4000;
 
 export interface OutboxOf<Payload, Reply> {
+  sender: OutboxSender;
   add: (id: string, payload: Payload) => void;
   /**
    * For a form: adds the item and gives the server a moment. Resolves to its reply, or to null if
@@ -20,7 +21,7 @@ export interface OutboxOf<Payload, Reply> {
 }
 
 /**
- * One kind of thing that can be sent without a connection. Call it at the top of a module.
+ * One kind of thing that can be sent without a connection. List it in `outboxSenders.ts`.
  * `send` may run more than once for an item, so the server must know it again by its id.
  */
 export function outboxFor<Payload, Reply = unknown>(
@@ -29,7 +30,8 @@ export function outboxFor<Payload, Reply = unknown>(
 ): OutboxOf<Payload, Reply> {
   const forms = new Map<string, { resolve(reply: Reply): void; reject(error: unknown): void }>();
 
-  senders.set(kind, {
+  const sender: OutboxSender = {
+    kind,
     async send({ id, payload }) {
       const reply = await send(payload as Payload, id);
       forms.get(id)?.resolve(reply);
@@ -40,7 +42,7 @@ export function outboxFor<Payload, Reply = unknown>(
       removeFromOutbox(id);
       form.reject(error);
     },
-  });
+  };
 
   function add(id: string, payload: Payload): void {
     const ownerId = useSession.getState().ownerId!;
@@ -69,5 +71,5 @@ export function outboxFor<Payload, Reply = unknown>(
     ) as OutboxItem<Payload>[];
   }
 
-  return { add, submit, useItems };
+  return { sender, add, submit, useItems };
 }

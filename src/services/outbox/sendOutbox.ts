@@ -1,18 +1,25 @@
 /** Takes the outbox to the server: one item at a time, oldest first, until each has an answer. */
 import { Refusal } from '@core/api/errors';
-import { putInOutbox, removeFromOutbox, useOutbox, type OutboxItem } from '@/stores/outbox';
+import { t } from '@core/language';
+import { once } from 'es-toolkit/function';
+import {
+  putInOutbox,
+  removeFromOutbox,
+  unsentBy,
+  useOutbox,
+  type OutboxItem,
+} from '@/stores/outbox';
+import { toast } from '@/stores/prompts';
 import { useSession } from '@/stores/session';
 import { reasonFor } from '../api/reasonFor';
 import { reportCrash } from '../crashes/crashReports';
 import { backoffMs } from '../offline/backoff';
 
 export interface OutboxSender {
+  kind: string;
   send: (item: OutboxItem) => Promise<void>;
   onRefused: (item: OutboxItem, error: unknown) => void;
 }
-
-/** By the kind of item that each sends. */
-export const senders = new Map<string, OutboxSender>();
 
 // Past this the fault lies with the item, which must not hold up the rest for ever.
 const MOST_SERVER_ERRORS = 10;
@@ -22,13 +29,21 @@ let failures = 0;
 let serverErrors = 0;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-function nextItem(): OutboxItem | undefined {
-  const accountId = useSession.getState().account?.id;
-  return useOutbox
-    .getState()
-    .items.find(
-      ({ kind, ownerId, refusal }) => ownerId === accountId && !refusal && senders.has(kind),
-    );
+function waitingItems(): OutboxItem[] {
+  return unsentBy(useSession.getState().account?.id ?? null).filter(({ refusal }) => !refusal);
+}
+
+/** A newer version queued it, and can still send it, so it stays. */
+const warnOfUnknownKind = once(() =>
+  toast(t('This version of Letcord can’t send something that you saved. Update it to send that.')),
+);
+
+function nextDelivery(senders: OutboxSender[]): [OutboxItem, OutboxSender] | undefined {
+  for (const item of waitingItems()) {
+    const sender = senders.find(({ kind }) => kind === item.kind);
+    if (sender) return [item, sender];
+    warnOfUnknownKind();
+  }
 }
 
 function isWorthRetrying(error: unknown): boolean {
@@ -38,8 +53,7 @@ function isWorthRetrying(error: unknown): boolean {
 }
 
 /** False when the item got no answer, and still waits. */
-async function deliver(item: OutboxItem): Promise<boolean> {
-  const { send, onRefused } = senders.get(item.kind)!;
+async function deliver(item: OutboxItem, { send, onRefused }: OutboxSender): Promise<boolean> {
   try {
     await send(item);
     // A newer copy may have taken its place meanwhile, and has yet to go.
@@ -57,12 +71,12 @@ async function deliver(item: OutboxItem): Promise<boolean> {
   return true;
 }
 
-export async function sendOutbox(): Promise<void> {
+export async function sendOutbox(senders: OutboxSender[]): Promise<void> {
   if (isSending) return;
   isSending = true;
   clearTimeout(retryTimer);
-  let item = nextItem();
-  while (item && (await deliver(item))) item = nextItem();
+  let next = nextDelivery(senders);
+  while (next && (await deliver(...next))) next = nextDelivery(senders);
   isSending = false;
-  if (item) retryTimer = setTimeout(sendOutbox, backoffMs(failures++));
+  if (next) retryTimer = setTimeout(() => sendOutbox(senders), backoffMs(failures++));
 }

@@ -21,9 +21,3 @@ export interface Push {
   /** Returns a way to call the notice off before it is due. */
   schedule: (notice: LocalNotice) => () => void;
 }
-
-declare module '../parts' {
-  interface AppParts {
-    push?: Push;
-  }
-}

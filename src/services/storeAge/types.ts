@@ -5,9 +5,3 @@ export interface StoreAge {
   /** May show the store's own prompt. Null where this device can't tell; rejects if it failed to. */
   readRange: () => Promise<AgeRange | null>;
 }
-
-declare module '../parts' {
-  interface AppParts {
-    storeAge?: StoreAge;
-  }
-}

@@ -4,7 +4,7 @@ import { guardianApi, youthApi } from '@core/api/guardians';
 import { playersApi } from '@core/api/players';
 import { privacyApi } from '@core/api/privacy';
 import { scheduleApi } from '@core/api/schedule';
-import { CLOSE_CODES } from '@server/live/line';
+import { CLOSE_CODES } from '@server/live/connection';
 import { expect, onTestFinished, test } from 'vitest';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
 import { clientFor } from '../../support/client';

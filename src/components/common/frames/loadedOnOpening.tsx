@@ -1,6 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { WaitingFrame } from '@/components/common';
+import WaitingFrame from './WaitingFrame';
 
 const NOT_LOADED = new Refusal('unavailable', 'This screen couldn’t load. Check your connection.');
 

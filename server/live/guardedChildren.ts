@@ -3,7 +3,7 @@ import { users } from '../accounts/tables';
 import type { Database } from '../db/connect';
 
 /** The children of those guardians who have an app open on this process. */
-export class Wards {
+export class GuardedChildren {
   private readonly childrenOf = new Map<string, string[]>();
   readonly guardianOf = new Map<string, string>();
 

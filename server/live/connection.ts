@@ -25,7 +25,7 @@ const LONGEST_SILENCE_MS = 6 * PING_EVERY_MS;
 const MOST_UNANSWERED = 100;
 const MOST_FRAMES_A_MINUTE = 3000;
 
-export interface LineService {
+export interface SocketService {
   runtime: Runtime;
   fanOut: FanOut;
   /** Runs in a transaction, for an account in good standing. */
@@ -37,13 +37,13 @@ export interface LineService {
 }
 
 /** One open socket. Its calls are answered one at a time, in the order in which they came. */
-export class Line {
+export class Connection {
   private lastAnswer: Promise<void> = Promise.resolve();
   private unanswered = 0;
   private minute = { startedAt: performance.now(), frames: 0 };
 
   constructor(
-    private readonly service: LineService,
+    private readonly service: SocketService,
     readonly socket: WebSocket,
     private readonly token: string,
   ) {

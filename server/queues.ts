@@ -8,7 +8,7 @@ export const THREADS_PER_KIND = availableParallelism() < 4 ? 1 : 2;
 /** Something that the work needs is busy or away, so the same work may succeed later. */
 export class Unavailable extends Error {}
 
-export type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+export type RunQueued = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 interface Queue {
   /** What is waited for, as the log names it. */
@@ -17,7 +17,7 @@ interface Queue {
   longestWaitMs: number;
 }
 
-export function sharedQueue({ name, atOnce, longestWaitMs }: Queue): InTurn {
+export function sharedQueue({ name, atOnce, longestWaitMs }: Queue): RunQueued {
   const tooLong = new Unavailable(`Waited ${longestWaitMs} ms for ${name}`);
   const places = withTimeout(new Semaphore(atOnce), longestWaitMs, tooLong);
   return (work) => places.runExclusive(work);
@@ -27,12 +27,12 @@ export function sharedQueue({ name, atOnce, longestWaitMs }: Queue): InTurn {
 export function queuePerCaller(
   queue: Queue,
 ): <Result>(caller: string, work: () => Promise<Result>) => Promise<Result> {
-  const callers = new Map<string, { inTurn: InTurn; unfinished: number }>();
+  const callers = new Map<string, { runQueued: RunQueued; unfinished: number }>();
   return (caller, work) => {
-    const own = callers.get(caller) ?? { inTurn: sharedQueue(queue), unfinished: 0 };
+    const own = callers.get(caller) ?? { runQueued: sharedQueue(queue), unfinished: 0 };
     callers.set(caller, own);
     own.unfinished++;
-    return own.inTurn(work).finally(() => {
+    return own.runQueued(work).finally(() => {
       if (--own.unfinished === 0) callers.delete(caller);
     });
   };
