@@ -10,7 +10,7 @@ import { call } from '@/services/api/client';
 import { reasonFor } from '@/services/api/reasonFor';
 import { buttons, sendAs, type Sender } from '@/services/api/requestIds';
 import { reportCrash } from '@/services/crashes/crashReports';
-import { ask, toast, type Question } from '@/stores/prompts';
+import { ask, toast, usePrompts, type Question } from '@/stores/prompts';
 
 interface Outcomes<Result> {
   onDone?: (result: Result) => unknown;
@@ -26,6 +26,14 @@ export interface Runnable<Input> {
 }
 
 const DOUBLE_PRESS_MS = 500;
+
+/** A press that follows a question is meant, however soon it comes. */
+function doublePressOver(): Promise<void> {
+  return new Promise((resolve) => {
+    const stopWatching = usePrompts.subscribe(({ question }) => question && resolve());
+    void delay(DOUBLE_PRESS_MS).then(stopWatching).then(resolve);
+  });
+}
 
 /** Anything that a press starts and that may fail: the user always hears why, and it happens once. */
 export function useTask<Input = void, Result = unknown>(
@@ -50,7 +58,7 @@ export function useTask<Input = void, Result = unknown>(
     const press = { input };
     presses.add(press);
     // `onError` has dealt with a failure, and the next press is a retry.
-    void Promise.all([mutateAsync(input), delay(DOUBLE_PRESS_MS)])
+    void Promise.all([doublePressOver(), mutateAsync(input)])
       .catch(noop)
       .then(() => presses.delete(press));
   }
