@@ -35,7 +35,7 @@ export function signUpRefusal(
   if (age < YOUNGEST_AGE) {
     return new Refusal(
       'invalid',
-      `You must be at least ${YOUNGEST_AGE} to use Letcord.`,
+      t('You must be at least {age} to use Letcord.', { age: YOUNGEST_AGE }),
       'birthDate',
     );
   }
@@ -43,7 +43,7 @@ export function signUpRefusal(
   if (!form.guardianEmail) {
     return new Refusal(
       'invalid',
-      `Under ${ADULT_AGE}, you need a guardian’s e-mail to sign up.`,
+      t('Under {age}, you need a guardian’s e-mail to sign up.', { age: ADULT_AGE }),
       'guardianEmail',
     );
   }

@@ -1,3 +1,4 @@
+import { t, translatedTable } from '../language';
 import type { Day } from '../time';
 
 export const YOUNGEST_AGE = 13;
@@ -9,12 +10,12 @@ export type Pool = (typeof POOLS)[number];
 export const AGE_BANDS = ['u14', 'u16', 'u18', 'adult'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];
 
-export const BAND_NAMES: Record<AgeBand, string> = {
-  u14: 'U14',
-  u16: 'U16',
-  u18: 'U18',
-  adult: 'Adults',
-};
+export const BAND_NAMES = translatedTable<Record<AgeBand, string>>(() => ({
+  u14: t('U14'),
+  u16: t('U16'),
+  u18: t('U18'),
+  adult: t('Adults'),
+}));
 
 /** The age at which each band begins. */
 export const BAND_STARTS: Record<AgeBand, number> = {

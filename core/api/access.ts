@@ -1,5 +1,5 @@
 import type { Pool } from '../age';
-import { t } from '../language';
+import { t, translatedTable } from '../language';
 import { notFound, Refusal } from './errors';
 
 export const STANDINGS = [
@@ -26,13 +26,13 @@ export interface Entitlements {
   isOperator: boolean;
 }
 
-const BLOCKED_REASONS: Record<Exclude<Standing, 'active'>, string> = {
-  awaiting_guardian: 'Your guardian hasn’t approved this account yet.',
-  revoked: 'Your guardian has paused this account.',
-  age_mismatch: 'Your birth date doesn’t match the age on your store account.',
-  suspended: 'This account is suspended.',
-  deleted: 'This account was deleted.',
-};
+const BLOCKED_REASONS = translatedTable<Record<Exclude<Standing, 'active'>, string>>(() => ({
+  awaiting_guardian: t('Your guardian hasn’t approved this account yet.'),
+  revoked: t('Your guardian has paused this account.'),
+  age_mismatch: t('Your birth date doesn’t match the age on your store account.'),
+  suspended: t('This account is suspended.'),
+  deleted: t('This account was deleted.'),
+}));
 
 export function accountBlocked(standing: Exclude<Standing, 'active'>): Refusal {
   return new Refusal('account_blocked', BLOCKED_REASONS[standing]);

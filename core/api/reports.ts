@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { tError } from '../language';
+import { t, tError, translatedTable } from '../language';
 import { text } from './fields';
 
-export const REPORT_REASON_NAMES = {
-  abuse: 'Abuse or harassment',
-  safety: 'A child may be at risk',
-  spam: 'Spam or a scam',
-  untrue: 'False or misleading',
-  other: 'Something else',
-} as const;
+export const REPORT_REASON_NAMES = translatedTable(() => ({
+  abuse: t('Abuse or harassment'),
+  safety: t('A child may be at risk'),
+  spam: t('Spam or a scam'),
+  untrue: t('False or misleading'),
+  other: t('Something else'),
+}));
 export type ReportReason = keyof typeof REPORT_REASON_NAMES;
 
 export const REPORT_SUBJECTS = [

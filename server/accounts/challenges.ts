@@ -13,7 +13,7 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from './throttle';
 type Challenge = typeof challenges.$inferSelect;
 type ChallengeRequest = Pick<
   typeof challenges.$inferInsert,
-  'purpose' | 'address' | 'userId' | 'signUp'
+  'purpose' | 'address' | 'userId' | 'signUp' | 'language'
 >;
 
 export const CODES: Allowance = {

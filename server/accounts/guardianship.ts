@@ -3,9 +3,23 @@ import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Mail } from '../delivery/mail';
 import type { Job } from '../jobs/queue';
+import { inLanguageOf } from './accountLanguage';
 import { GUARDIAN_MAILBOX, users } from './tables';
 import type { Viewer } from './viewer';
+
+const requestMail = (name: string, publicUrl: string): Pick<Mail, 'subject' | 'text'> => ({
+  subject: t('Your approval is needed on Letcord'),
+  text: [
+    t(
+      '{name} named you as their guardian on Letcord, the app for amateur tennis, padel and beach tennis. Their account does nothing until you approve it.',
+      { name: firstName(name) },
+    ),
+    `${t('Sign in or make an account with this address, then press Approve:')}\n${publicUrl}/guardian`,
+    t('If you don’t know them, ignore this message.'),
+  ].join('\n\n'),
+});
 
 /** The link only opens the dashboard: approving takes a sign-in at this address and a press. */
 export const askGuardianJob: Job<{ youthId: string }> = {
@@ -15,7 +29,7 @@ export const askGuardianJob: Job<{ youthId: string }> = {
     if (youth?.guardianStatus !== 'pending' || !youth.guardianEmail) return;
     const { guardianEmail, askedGuardianId } = youth;
     const asked = await db
-      .select({ id: users.id, email: users.email })
+      .select({ id: users.id, email: users.email, language: users.language })
       .from(users)
       .where(
         askedGuardianId
@@ -26,14 +40,10 @@ export const askGuardianJob: Job<{ youthId: string }> = {
       asked.map(({ id }) => id),
       { type: 'changed' },
     );
+    const reader = asked.find(({ language }) => language) ?? youth;
     await parts.mailer.send({
       to: (askedGuardianId && asked[0].email) ?? guardianEmail,
-      subject: t('Your approval is needed on Letcord'),
-      text: [
-        `${firstName(youth.name)} named you as their guardian on Letcord, the app for amateur tennis, padel and beach tennis. Their account does nothing until you approve it.`,
-        `Sign in or make an account with this address, then press Approve:\n${settings.PUBLIC_URL}/guardian`,
-        t('If you don’t know them, ignore this message.'),
-      ].join('\n\n'),
+      ...inLanguageOf(reader, () => requestMail(youth.name, settings.PUBLIC_URL)),
     });
   },
 };

@@ -8,12 +8,14 @@ import type { Context } from '../context';
 import type { Mail } from '../delivery/mail';
 import { Undeliverable } from '../delivery/message';
 import { dequeue, enqueue, type Job } from '../jobs/queue';
+import { inLanguage } from '../language/inLanguage';
 import { findUserAt, isEmail } from './address';
 import { hashSecret, secretMatchesAny } from './secrets';
+import { inSmsAlphabet } from './smsAlphabet';
 import { challenges } from './tables';
 
 type Challenge = typeof challenges.$inferSelect;
-/** A text keeps to 160 characters of the GSM alphabet, which has no curly quotes, so as to be one SMS. */
+/** A text keeps to 160 characters in every language, so as to be one SMS. */
 type Wording = Pick<Mail, 'subject' | 'text'>;
 
 /** Counted from the start of a try, so it is longer than the wait for a silent mail server. */
@@ -21,16 +23,18 @@ const RETRY_SECONDS = 25;
 /** After a failure in a code's first minute. */
 const QUICK_RETRY_SECONDS = 2;
 
-const ALREADY_SIGNED_UP: Wording = {
-  subject: 'You already have a Letcord account',
-  text: `This address already has a Letcord account. Sign in with it, or choose "Forgot password". If you didn't ask for this, nothing has changed.`,
-};
+const alreadySignedUp = (): Wording => ({
+  subject: t('You already have a Letcord account'),
+  text: t(
+    'This address already has a Letcord account. Sign in with it, or choose "Forgot password". If you didn\'t ask for this, nothing has changed.',
+  ),
+});
 
 /** Lets this process repeat a code at each try, though only its hash is stored. */
 const CODE_KEY = randomBytes(32);
 
 /** Another process may have sent a code that arrived, so this one joins it and doesn't replace it. */
-async function issueCode({ db, now }: Context, { id, codeHashes }: Challenge): Promise<Wording> {
+async function issueCode({ db, now }: Context, { id, codeHashes }: Challenge): Promise<string> {
   const number = createHmac('sha256', CODE_KEY).update(id).digest().readUIntBE(0, 6);
   const code = String(number % 1_000_000).padStart(6, '0');
   const added = (await secretMatchesAny(code, codeHashes)) ? [] : [await hashSecret(code)];
@@ -38,16 +42,21 @@ async function issueCode({ db, now }: Context, { id, codeHashes }: Challenge): P
     .update(challenges)
     .set({ codeHashes: [...codeHashes, ...added], codeExpiresAt: addMinutes(now, CODE_MINUTES) })
     .where(eq(challenges.id, id));
-  return {
-    subject: t('Your Letcord code'),
-    text: `${code} is your Letcord code. It works once, for ${CODE_MINUTES} minutes. Don't share it.`,
-  };
+  return code;
 }
+
+const codeWording = (code: string): Wording => ({
+  subject: t('Your Letcord code'),
+  text: t("{code} is your Letcord code. It works once, for {minutes} minutes. Don't share it.", {
+    code,
+    minutes: CODE_MINUTES,
+  }),
+});
 
 async function deliver({ parts }: Context, message: Mail): Promise<void> {
   if (isEmail(message.to)) return parts.mailer.send(message);
   if (!parts.sms) throw new Error('A code is waiting for an SMS gateway, and none is set');
-  return parts.sms.send(message);
+  return parts.sms.send({ ...message, text: inSmsAlphabet(message.text) });
 }
 
 /** Makes the code as it sends it. Only the address's owner learns whether it has an account. */
@@ -63,15 +72,17 @@ export const sendCodeJob: Job<{ challengeId: string }> = {
     const { address: to, purpose, createdAt } = challenge;
     const minutesWaited = differenceInMinutes(ctx.now, createdAt);
     if (minutesWaited >= CODE_MINUTES) return;
-    const hasAccount = (await findUserAt(ctx, to)) !== undefined;
-    if (purpose === 'sign_in' && !hasAccount) return;
+    const holder = await findUserAt(ctx, to);
+    if (purpose === 'sign_in' && !holder) return;
 
     const tryAgainIn = (seconds: number): Promise<void> =>
       enqueue(ctx, sendCodeJob, { challengeId }, seconds, challengeId);
     // Queued before this try, so that another process makes it if this one is killed.
     await tryAgainIn(RETRY_SECONDS);
-    const wording =
-      purpose !== 'sign_in' && hasAccount ? ALREADY_SIGNED_UP : await issueCode(ctx, challenge);
+    const code = purpose !== 'sign_in' && holder ? null : await issueCode(ctx, challenge);
+    const wording = inLanguage(holder?.language ?? challenge.language, () =>
+      code ? codeWording(code) : alreadySignedUp(),
+    );
     try {
       await deliver(ctx, { ...wording, to, key: challengeId });
     } catch (err) {

@@ -1,10 +1,11 @@
 import type { Context } from '../context';
 import { isEmail } from './address';
+import { inSmsAlphabet } from './smsAlphabet';
 
 interface Wording {
   subject: string;
   text: string;
-  /** Short, and without curly quotes, so as to be one SMS. */
+  /** At most 160 characters in every language, so as to be one SMS. */
   sms: string;
 }
 
@@ -14,5 +15,7 @@ export async function sendTo(
   to: string,
   { sms, ...mail }: Wording,
 ): Promise<void> {
-  await (isEmail(to) ? parts.mailer.send({ to, ...mail }) : parts.sms?.send({ to, text: sms }));
+  await (isEmail(to)
+    ? parts.mailer.send({ to, ...mail })
+    : parts.sms?.send({ to, text: inSmsAlphabet(sms) }));
 }

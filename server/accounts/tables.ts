@@ -1,7 +1,7 @@
 import type { Pool } from '@core/age';
 import type { Standing } from '@core/api/access';
 import type { SignUpForm } from '@core/api/accounts';
-import type { Language } from '@core/language';
+import { currentLanguage, type Language } from '@core/language';
 import type { Sport } from '@core/profile';
 import { sql, type NotNull } from 'drizzle-orm';
 import {
@@ -128,6 +128,8 @@ export const challenges = pgTable('challenges', {
   address: text().notNull(),
   /** Who asked, for a change of address. */
   userId: uuid().references(() => users.id),
+  /** Of the code, unless the address's own account has one. By default the request's. */
+  language: text().$type<Language>().notNull().$defaultFn(currentLanguage),
   signUp: jsonb().$type<PendingSignUp>(),
   /** One for each process that has tried to send a code. */
   codeHashes: text().array().notNull().default([]),

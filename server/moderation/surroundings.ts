@@ -1,8 +1,8 @@
 /** What an operator reads around a reported thing. Nothing, once that thing is gone. */
 import type { ContextLine } from '@core/api/moderation';
+import { listAll, t } from '@core/language';
 import { MATCH_STATUS_NAMES, playerIdsOf, statusAt, type LineUpPlayer } from '@core/matches';
 import { writeScore } from '@core/scoring';
-import { counted } from '@core/text';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { PROPOSAL_HEADING } from '../chat/reportMessage';
@@ -57,10 +57,10 @@ export const aroundReview: ContextReader = async ({ db }, id) => {
   if (!found) return [];
   const { stars, text, reply } = found.review;
   return facts({
-    Court: found.court,
-    Rating: counted(stars, 'star'),
-    Review: text,
-    'Manager’s reply': reply,
+    [t('Court')]: found.court,
+    [t('Rating')]: t('{count, plural, one {# star} other {# stars}}', { count: stars }),
+    [t('noun::Review')]: text,
+    [t('Manager’s reply')]: reply,
   });
 };
 
@@ -68,12 +68,17 @@ export const aroundMatch: ContextReader = async (ctx, id) => {
   const [match] = await ctx.db.select().from(matches).where(eq(matches.id, id));
   if (!match) return [];
   const people = await describeParties(ctx, [match.reporterId, ...playerIdsOf(match.lineUp)]);
-  const side = (seats: LineUpPlayer[]): string =>
-    seats.map((seat) => ('guest' in seat ? seat.guest : people[seat.userId].name)).join(' and ');
+  const side = (players: LineUpPlayer[]): string =>
+    listAll(
+      players.map((player) => ('guest' in player ? player.guest : people[player.userId].name)),
+    );
   return facts({
-    Players: `${side(match.lineUp.a)} against ${side(match.lineUp.b)}`,
-    Score: writeScore(match.score),
-    Status: MATCH_STATUS_NAMES[statusAt(ctx.now, match)],
-    'Entered by': people[match.reporterId].name,
+    [t('Players')]: t('{first} against {second}', {
+      first: side(match.lineUp.a),
+      second: side(match.lineUp.b),
+    }),
+    [t('Score')]: writeScore(match.score),
+    [t('Status')]: MATCH_STATUS_NAMES[statusAt(ctx.now, match)],
+    [t('Entered by')]: people[match.reporterId].name,
   });
 };

@@ -35,7 +35,12 @@ export async function startAddressChange(
 ): Promise<{ challengeId: string }> {
   await requireUsable(ctx, viewer, address);
   await enqueue(ctx, accountMailJob, { userId: viewer.id, about: 'address' });
-  return startChallenge(ctx, { purpose: 'new_address', address, userId: viewer.id });
+  return startChallenge(ctx, {
+    purpose: 'new_address',
+    address,
+    userId: viewer.id,
+    language: viewer.language ?? undefined,
+  });
 }
 
 export function finishAddressChange(

@@ -4,11 +4,13 @@ import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { subDays } from 'date-fns/subDays';
 import { and, arrayContains, eq, gte, lte, not, sql, type SQL } from 'drizzle-orm';
+import { inLanguageOf } from '../accounts/accountLanguage';
 import { findUserAt } from '../accounts/address';
 import { digest, randomToken } from '../accounts/secrets';
 import { sendTo } from '../accounts/sendTo';
 import { replacePassword } from '../accounts/signIn';
 import { challenges, formerAddresses } from '../accounts/tables';
+import { loadViewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { Job } from '../jobs/queue';
 import { moveToAddress } from './moveToAddress';
@@ -27,11 +29,18 @@ export const offerUndoJob: Job<{ formerAddressId: number }> = {
       .returning();
     if (!former) return;
     const link = `${ctx.settings.PUBLIC_URL}/account/undo?token=${token}`;
-    await sendTo(ctx, former.address, {
+    const wording = inLanguageOf(await loadViewer(ctx, former.userId), () => ({
       subject: t('Your Letcord address was changed'),
-      text: `Your account was moved to another address, and this one no longer signs in.\n\nIf this wasn’t you, take the account back and choose a new password. The link works for ${ADDRESS_UNDO_DAYS} days:\n${link}`,
-      sms: `Your Letcord address was changed. Not you? Undo it within ${ADDRESS_UNDO_DAYS} days: ${link}`,
-    });
+      text: t(
+        'Your account was moved to another address, and this one no longer signs in.\n\nIf this wasn’t you, take the account back and choose a new password. The link works for {days} days:\n{link}',
+        { days: ADDRESS_UNDO_DAYS, link },
+      ),
+      sms: t('Your Letcord address changed. Not you? Undo within {days} days: {link}', {
+        days: ADDRESS_UNDO_DAYS,
+        link,
+      }),
+    }));
+    await sendTo(ctx, former.address, wording);
   },
 };
 
@@ -48,7 +57,9 @@ export async function undoAddressChange(
   if (!former) {
     throw new Refusal(
       'invalid',
-      `This link has been used, or is over ${ADDRESS_UNDO_DAYS} days old. Sign in, or contact us.`,
+      t('This link has been used, or is over {days} days old. Sign in, or contact us.', {
+        days: ADDRESS_UNDO_DAYS,
+      }),
     );
   }
   const { id, userId, address } = former;

@@ -18,12 +18,12 @@ const guardians = alias(users, 'guardians');
 
 /** A guardian who is deleted or under age leaves their children, and returns if that is undone. */
 export async function changesOfGuardian({ db }: Context, { id }: Viewer): Promise<DueChange[]> {
-  const ties = await db
+  const children = await db
     .select({
       childId: users.id,
       guardian: { id: guardians.id, email: guardians.email },
       isCurrent: sql<boolean>`${users.guardianId} is not null`,
-      mayStand: sql<boolean>`${guardians.pool} = 'adult' and ${guardians.deletedAt} is null
+      isEligible: sql<boolean>`${guardians.pool} = 'adult' and ${guardians.deletedAt} is null
         and ${guardians.email} is not null`,
     })
     .from(users)
@@ -39,10 +39,10 @@ export async function changesOfGuardian({ db }: Context, { id }: Viewer): Promis
       ),
     )
     .orderBy(users.id);
-  return ties
-    .filter(({ isCurrent, mayStand }) => isCurrent !== mayStand)
-    .map(({ childId, guardian, mayStand }) => [
+  return children
+    .filter(({ isCurrent, isEligible }) => isCurrent !== isEligible)
+    .map(({ childId, guardian, isEligible }) => [
       childId,
-      mayStand ? { kind: 'guardianReturned', guardian } : { kind: 'guardianLeft' },
+      isEligible ? { kind: 'guardianReturned', guardian } : { kind: 'guardianLeft' },
     ]);
 }

@@ -1,5 +1,6 @@
 /** The one place that decides who may see or reach whom. */
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -53,19 +54,19 @@ export async function blockedWith(
 
 /** One look-up for each user asked about, however many connections the viewer has. */
 function hasConnection({ id }: Pick<ViewerRef, 'id'>, userId: SQLWrapper, test: SQL): SQL {
-  return sql`((select ${test} from ${connections} as tie
-    where least(tie.from_id, tie.to_id) = least(${id}::uuid, ${userId})
-      and greatest(tie.from_id, tie.to_id) = greatest(${id}::uuid, ${userId})) is true)`;
+  return sql`((select ${test} from ${connections} as pair
+    where least(pair.from_id, pair.to_id) = least(${id}::uuid, ${userId})
+      and greatest(pair.from_id, pair.to_id) = greatest(${id}::uuid, ${userId})) is true)`;
 }
 
 /** Holds once one of the two has accepted the other's request. */
 export function connectedTo(viewer: Pick<ViewerRef, 'id'>, userId: SQLWrapper): SQL {
-  return hasConnection(viewer, userId, sql`tie.status = 'accepted'`);
+  return hasConnection(viewer, userId, sql`pair.status = 'accepted'`);
 }
 
 /** The viewer, someone connected to them, or someone asking to be. */
 function isContact(viewer: ViewerRef): SQL {
-  const counts = sql`tie.status = 'accepted' or (tie.status = 'pending' and tie.to_id = ${viewer.id})`;
+  const counts = sql`pair.status = 'accepted' or (pair.status = 'pending' and pair.to_id = ${viewer.id})`;
   return sql`(users.id = ${viewer.id} or ${hasConnection(viewer, sql`users.id`, counts)})`;
 }
 
@@ -74,7 +75,7 @@ export function takesMessagesFrom(viewer: ViewerRef): SQL {
 }
 
 export function onlyConnectionsReason(name: string): string {
-  return `${firstName(name)} only takes messages from connections.`;
+  return t('{name} only takes messages from connections.', { name: firstName(name) });
 }
 
 /** A condition on the `users` table. */

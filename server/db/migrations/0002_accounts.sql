@@ -24,3 +24,6 @@ ALTER TABLE "former_addresses" ADD CONSTRAINT "former_addresses_user_id_users_id
 CREATE INDEX "former_addresses_user_id_index" ON "former_addresses" USING btree ("user_id");
 --> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "language" text;
+--> statement-breakpoint
+ALTER TABLE "challenges" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> statement-breakpoint
+ALTER TABLE "challenges" ALTER COLUMN "language" DROP DEFAULT;

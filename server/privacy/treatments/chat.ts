@@ -13,7 +13,7 @@ const exportSeats = withNames<typeof threadMembers.$inferSelect>(
 /** A chat goes whole, for both players. A room stays, without this member. */
 async function leaveThreads({ db, tell }: Context, user: Viewer): Promise<void> {
   const isMine = eq(threadMembers.userId, user.id);
-  const seats = await db.select().from(threadMembers).where(isMine);
+  const memberships = await db.select().from(threadMembers).where(isMine);
   const myChats = db
     .select({ id: threadMembers.threadId })
     .from(threadMembers)
@@ -21,7 +21,7 @@ async function leaveThreads({ db, tell }: Context, user: Viewer): Promise<void> 
   await db.delete(threads).where(inArray(threads.id, myChats));
   await db.delete(threadMembers).where(isMine);
   tell(
-    seats.flatMap(({ otherId }) => otherId ?? []),
+    memberships.flatMap(({ otherId }) => otherId ?? []),
     { type: 'changed' },
   );
 }

@@ -1,4 +1,4 @@
-import { counted } from '@core/text';
+import { t } from '@core/language';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
@@ -23,9 +23,11 @@ async function reviewsAndReplies({ db }: Context, user: Viewer): Promise<object[
 async function warnings({ db }: Context, user: Viewer): Promise<string[]> {
   const managed = await db.$count(courts, eq(courts.managerId, user.id));
   if (managed === 0) return [];
-  const which = managed === 1 ? 'court' : counted(managed, 'court');
   return [
-    `The ${which} that you manage will be hidden, without your photos, contact and replies. Matches played there keep the name.`,
+    t(
+      '{managed, plural, one {The court that you manage will be hidden, without your photos, contact and replies.} other {The # courts that you manage will be hidden, without your photos, contact and replies.}} Matches played there keep the name.',
+      { managed },
+    ),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { eq } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
@@ -19,8 +20,12 @@ export const guardiansTreatments: AreaTreatments = {
     const children = await db.select().from(users).where(eq(users.guardianId, user.id));
     return children.map(({ name, guardianStatus }) =>
       guardianStatus === 'revoked'
-        ? `${firstName(name)}’s account will stay paused, and you won’t be able to restore or delete it.`
-        : `${firstName(name)} will be signed out, and can’t play until another guardian approves.`,
+        ? t('{name}’s account will stay paused, and you won’t be able to restore or delete it.', {
+            name: firstName(name),
+          })
+        : t('{name} will be signed out, and can’t play until another guardian approves.', {
+            name: firstName(name),
+          }),
     );
   },
 };

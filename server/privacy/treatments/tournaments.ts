@@ -1,6 +1,6 @@
 import { id } from '@core/api/fields';
 import { nameText } from '@core/api/texts';
-import { counted } from '@core/text';
+import { t } from '@core/language';
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import { compact, omit } from 'es-toolkit';
 import { z } from 'zod';
@@ -74,8 +74,14 @@ export const tournamentsTreatments: AreaTreatments = {
       .where(and(eq(entryPlayers.userId, user.id), IS_UNFINISHED));
     return compact([
       organised > 0 &&
-        `${counted(organised, 'unfinished event')} that you organise will end. Results so far stay.`,
-      entered.length > 0 && `You will be withdrawn from ${counted(entered.length, 'event')}.`,
+        t(
+          '{count, plural, one {# unfinished event that you organise will end.} other {# unfinished events that you organise will end.}} Results so far stay.',
+          { count: organised },
+        ),
+      entered.length > 0 &&
+        t('You will be withdrawn from {count, plural, one {# event} other {# events}}.', {
+          count: entered.length,
+        }),
     ]);
   },
 };

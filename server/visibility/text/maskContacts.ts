@@ -10,6 +10,7 @@ const SPELLED_DOT =
 const SPELLED_AT = /\s*[([{]\s*(?:@|at|arroba)\s*[)\]}]\s*|\s+arroba\s+/giu;
 const MAIL_OR_HANDLE = /\S*@\S+|\S+@\s+\S+|\S+\s+@\s+\S+\.\p{L}\S*|#\p{L}\S+|\S*[\p{L}\d]_\S*/gu;
 const NETWORKS =
+  // eslint-disable-next-line letcord/translated-text -- a pattern
   'insta(?:gram)?|ig|snap(?:chat)?|tik ?tok|telegram|whats ?app|wpp|discord|facebook|fb|skype|kik|wechat|twitter|gmail|hotmail';
 const ON_A_NETWORK = new RegExp(
   String.raw`(?:\S+\s+(?:on|at|no|en|@)\s+)?(?<![\p{L}\d])(?:${NETWORKS})(?!\p{L})[\s:=@-]*\S*`,

@@ -45,7 +45,7 @@ export default function CodeStep({
       footer={<SubmitAction form={form} label={submitLabel} />}
     >
       <AppText variant="bodyLarge">
-        {sentTo} It works for {CODE_MINUTES} minutes.
+        {sentTo} {t('It works for {minutes} minutes.', { minutes: CODE_MINUTES })}
       </AppText>
       <FormText
         control={form.control}

@@ -16,7 +16,7 @@ export default function AppealReply({ appeal: { id, text, answer, version } }: P
     <>
       <AppText selectable>{text}</AppText>
       {answer ? (
-        <Callout tone="mint" text={`Answered: ${answer}`} />
+        <Callout tone="mint" text={t('Answered: {answer}', { answer })} />
       ) : (
         <Decision
           label={t('Answer')}

@@ -8,16 +8,16 @@ import { Callout, Panel, SubmitAction, AppText } from '../common';
 import PasswordField from './PasswordField';
 
 interface Props {
-  /** "your", or "Tiago’s". */
-  whose: string;
+  /** The last confirmation, which says whose account it is. */
+  question: string;
   warnings?: string[];
   remove: (body: { password: string }) => Promise<unknown>;
 }
 
-export default function DeletionForm({ whose, warnings = [], remove }: Props): ReactNode {
+export default function DeletionForm({ question, warnings = [], remove }: Props): ReactNode {
   const form = useServerForm(passwordCheck, { password: '' }, async (body) => {
     const isSure = await ask({
-      title: `Delete ${whose} account for good?`,
+      title: question,
       message: t('It happens at once, and nobody can undo it.'),
       confirmLabel: t('Delete for good'),
       isDestructive: true,

@@ -30,7 +30,7 @@ function AppealForm({ hint, last }: Pick<Props, 'hint'> & { last: Appeal | null 
           last &&
           (isWaiting
             ? t('We have your message, and will answer here.')
-            : `Our answer: ${last.answer}`)
+            : t('Our answer: {answer}', { answer: last.answer ?? '' }))
         }
       />
       <FormText

@@ -17,7 +17,7 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
   const approve = useAction(guardianApi.approve, {
     onDone() {
       feelConfirmed();
-      toast(`You approved ${firstName(name)}’s account.`);
+      toast(t('You approved {name}’s account.', { name: firstName(name) }));
     },
   });
   const refuse = useAction(guardianApi.revoke, {
@@ -29,7 +29,7 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
 
   function confirmRefusal(): void {
     const question = {
-      title: `Refuse, as ${firstName(name)}’s guardian?`,
+      title: t('Refuse, as {name}’s guardian?', { name: firstName(name) }),
       message: t(
         'They can’t sign in or ask another adult until you change your mind. If you don’t know them, choose “This isn’t my child” instead.',
       ),
@@ -43,10 +43,12 @@ export default function ApprovalPanel({ child: { id, name, age } }: Props): Reac
       <ItemRow
         person={{ name, photoId: null }}
         title={name}
-        detail={`Aged ${age}, asks for your approval`}
+        detail={t('Aged {age}, asks for your approval', { age })}
       />
       <AppText tone="muted">
-        By approving you declare that you are {firstName(name)}’s parent or legal guardian.
+        {t('By approving you declare that you are {name}’s parent or legal guardian.', {
+          name: firstName(name),
+        })}
       </AppText>
       <Row>
         <Action

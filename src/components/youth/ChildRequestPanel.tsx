@@ -8,15 +8,20 @@ import { useAction } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 import { Action, ItemRow, Panel, Row } from '../common';
 
-const ERRANDS = {
-  court: { icon: mapMarker, folder: 'courts', wish: 'play at this court', label: 'Open court' },
+const subjectsFor = (name: string) => ({
+  court: {
+    icon: mapMarker,
+    folder: 'courts',
+    wish: t('{name} would like to play at this court.', { name }),
+    label: t('action::Open court'),
+  },
   tournament: {
     icon: tournament,
     folder: 'tournaments',
-    wish: 'enter this event',
-    label: 'Open event',
+    wish: t('{name} would like to enter this event.', { name }),
+    label: t('action::Open event'),
   },
-};
+});
 
 interface Props {
   request: ChildRequest;
@@ -24,11 +29,11 @@ interface Props {
 
 export default function ChildRequestPanel({ request }: Props): ReactNode {
   const { id, subject, subjectId, subjectName, childName } = request;
-  const { icon, folder, wish, label } = ERRANDS[subject];
+  const { icon, folder, wish, label } = subjectsFor(childName)[subject];
   const close = useAction(guardianApi.closeRequest);
   return (
     <Panel role="group" aria-label={subjectName}>
-      <ItemRow icon={icon} title={subjectName} detail={`${childName} would like to ${wish}.`} />
+      <ItemRow icon={icon} title={subjectName} detail={wish} />
       <Row>
         <Action
           grow

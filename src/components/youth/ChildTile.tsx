@@ -23,8 +23,11 @@ export default function ChildTile({ child }: Props): ReactNode {
 
   function confirmRevoking(): void {
     const question = {
-      title: `Revoke ${name}’s access?`,
-      message: `${name} is signed out and hidden from other players. Planned matches are cancelled, and entries in events are withdrawn. Nothing else is lost, and you can restore access.`,
+      title: t('Revoke {name}’s access?', { name }),
+      message: t(
+        '{name} is signed out and hidden from other players. Planned matches are cancelled, and entries in events are withdrawn. Nothing else is lost, and you can restore access.',
+        { name },
+      ),
       confirmLabel: t('Revoke access'),
     };
     void revoke.runIfSure(question, { params: { id } });
@@ -36,8 +39,14 @@ export default function ChildTile({ child }: Props): ReactNode {
       {nextBand && (
         <AppText tone="muted">
           {nextBand.band === 'adult'
-            ? `Your access ends on ${formatDay(nextBand.day)}, when ${name} turns 18.`
-            : `Moves up to ${BAND_NAMES[nextBand.band]} on ${formatDay(nextBand.day)}.`}
+            ? t('Your access ends on {day}, when {name} turns 18.', {
+                day: formatDay(nextBand.day),
+                name,
+              })
+            : t('Moves up to {band} on {day}.', {
+                band: BAND_NAMES[nextBand.band],
+                day: formatDay(nextBand.day),
+              })}
         </AppText>
       )}
       <Row>

@@ -13,7 +13,7 @@ export default function GuardianWait(): ReactNode {
   const guardianEmail = useAccount().guardianEmail ?? '';
   const form = useServerForm(youthApi.nameGuardian.body, { guardianEmail }, async (body) => {
     await call(youthApi.nameGuardian, { body });
-    toast(`Sent to ${body.guardianEmail}.`);
+    toast(t('Sent to {address}.', { address: body.guardianEmail }));
   });
   return (
     <>
@@ -21,7 +21,10 @@ export default function GuardianWait(): ReactNode {
         <StatusMessage
           icon={emailFast}
           title={t('Waiting for your guardian')}
-          message={`We’ve written to ${guardianEmail}. Letcord opens here by itself once they approve.`}
+          message={t(
+            'We’ve written to {address}. Letcord opens here by itself once they approve.',
+            { address: guardianEmail },
+          )}
         />
       ) : (
         <StatusMessage

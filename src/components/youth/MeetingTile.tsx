@@ -30,7 +30,10 @@ function CallOffAction({ invite, child }: Props): ReactNode {
   });
   const question = {
     title: t('Call this match off?'),
-    message: `We’ll tell ${firstName(child.name)} that you did, and the other players that ${firstName(child.name)} isn’t coming. Nothing else changes.`,
+    message: t(
+      'We’ll tell {name} that you did, and the other players that {name} isn’t coming. Nothing else changes.',
+      { name: firstName(child.name) },
+    ),
     confirmLabel: t('Call it off'),
     cancelLabel: t('Keep it'),
   };
@@ -55,7 +58,11 @@ export default function MeetingTile({ invite, child }: Props): ReactNode {
     <Panel>
       <ItemRow
         icon={calendar}
-        title={others.length > 0 ? `${start} with ${formatCompany(invite)}` : start}
+        title={
+          others.length > 0
+            ? t('{when} with {names}', { when: start, names: formatCompany(invite) })
+            : start
+        }
         detail={dotted(formatEventAndPlace(invite), court?.address, contestName(invite))}
         onPress={fixture ? () => openPath(fixtureLink(fixture)) : undefined}
       />

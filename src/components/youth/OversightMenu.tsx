@@ -24,7 +24,9 @@ export default function OversightMenu(): ReactNode {
       <ItemRow
         icon={shieldAccount}
         title={t('My guardian')}
-        detail={`${guardianEmail} sees your contacts, chats, matches and schedule.`}
+        detail={t('{address} sees your contacts, chats, matches and schedule.', {
+          address: guardianEmail ?? '',
+        })}
         onPress={() => navigation.navigate('Privacy')}
       />
     );

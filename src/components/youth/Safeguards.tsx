@@ -8,21 +8,21 @@ import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
 import { SvgIcon, Panel, Row, AppText } from '../common';
 
-const SAFEGUARDS = [
-  { icon: accountGroup, text: 'Youth only find and chat with other youth accounts.' },
+const safeguards = () => [
+  { icon: accountGroup, text: t('Youth only find and chat with other youth accounts.') },
   {
     icon: eye,
-    text: 'You can read their contacts, chats, matches and schedule, and they know it.',
+    text: t('You can read their contacts, chats, matches and schedule, and they know it.'),
   },
-  { icon: bell, text: 'We tell you when they agree to meet someone.' },
-  { icon: pause, text: 'You can revoke access or delete the account at any time.' },
+  { icon: bell, text: t('We tell you when they agree to meet someone.') },
+  { icon: pause, text: t('You can revoke access or delete the account at any time.') },
 ];
 
 export default function Safeguards(): ReactNode {
   const colors = useColors();
   return (
     <Panel title={t('How youth accounts work')}>
-      {SAFEGUARDS.map(({ icon, text }) => (
+      {safeguards().map(({ icon, text }) => (
         <Row key={text} gap="md">
           <SvgIcon icon={icon} color={colors.primary} />
           <AppText grow>{text}</AppText>

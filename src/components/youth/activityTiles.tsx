@@ -2,7 +2,7 @@
 import type { ChatSummary } from '@core/api/chat';
 import type { ChildContact } from '@core/api/childActivity';
 import type { Child } from '@core/api/guardians';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { firstName } from '@core/text';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
@@ -11,11 +11,11 @@ import { useAccount } from '@/hooks';
 import { dotted, formatNearDay, formatWhen } from '@/services/format';
 import { ItemRow, Panel, AppText } from '../common';
 
-const CONTACT_STATES: Record<ChildContact['state'], string> = {
-  connected: 'Connected',
-  sent: 'Request sent',
-  received: 'Request received',
-};
+const CONTACT_STATES = translatedTable<Record<ChildContact['state'], string>>(() => ({
+  connected: t('Connected'),
+  sent: t('Request sent'),
+  received: t('Request received'),
+}));
 
 export function ChildContactTile({ contact }: { contact: ChildContact }): ReactNode {
   const { name, state, since } = contact;

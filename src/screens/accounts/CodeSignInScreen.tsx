@@ -32,7 +32,7 @@ export default function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>): 
   if (sent) {
     return (
       <CodeStep
-        sentTo={`If ${sent.address} has an account, we sent it a code.`}
+        sentTo={t('If {address} has an account, we sent it a code.', { address: sent.address })}
         submitLabel={isReset ? t('Save password and sign in') : t('Sign in')}
         asksNewPassword={isReset}
         redeem={(body) =>

@@ -63,7 +63,7 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
   if (sent) {
     return (
       <CodeStep
-        sentTo={`We sent a code to ${sent.body.address}.`}
+        sentTo={t('We sent a code to {address}.', { address: sent.body.address })}
         submitLabel={t('Create account')}
         redeem={(body) =>
           call(accountsApi.finishSignUp, { params: { id: sent.challengeId }, body })

@@ -1,7 +1,6 @@
 /** An account as an operator sees it, with its reports and what was done about them. */
 import { accountModerationApi, type AccountCase } from '@core/api/moderationAccounts';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import {
   Callout,
@@ -19,7 +18,7 @@ import CasePhoto from '@/components/moderation/CasePhoto';
 import LogEntry from '@/components/moderation/LogEntry';
 import PartyRow from '@/components/moderation/PartyRow';
 import ReportTile from '@/components/moderation/ReportTile';
-import { formatAgeRange } from '@/services/moderation/words';
+import { describeStoreAge } from '@/services/moderation/words';
 import StandingTag from '@/components/youth/StandingTag';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -38,20 +37,21 @@ function Identity({ account }: { account: AccountCase }): ReactNode {
         />
       )}
       <AppText tone="muted">
-        {dotted(`Born ${formatDay(account.birthDate)}`, account.cityName)}
+        {dotted(t('Born {day}', { day: formatDay(account.birthDate) }), account.cityName)}
       </AppText>
       <Row wrap>
         <StandingTag standing={account.standing} />
         {account.pool === 'youth' && <Tag tone="ball" label={t('Youth')} />}
         {account.isOperator && <Tag label={t('Operator')} />}
         {childCount > 0 && (
-          <Tag label={`Guardian of ${counted(childCount, 'child', 'children')}`} />
+          <Tag
+            label={t('Guardian of {count, plural, one {# child} other {# children}}', {
+              count: childCount,
+            })}
+          />
         )}
       </Row>
-      <Callout
-        tone="caution"
-        text={disputedAge && `The app store gave the age as ${formatAgeRange(disputedAge)}.`}
-      />
+      <Callout tone="caution" text={disputedAge && describeStoreAge(disputedAge)} />
       {account.guardian && <PartyRow party={account.guardian} detail={t('Guardian')} />}
     </Panel>
   );

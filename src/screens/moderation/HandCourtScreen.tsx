@@ -15,7 +15,7 @@ export default function HandCourtScreen({
 }: ScreenProps<'HandCourt'>): ReactNode {
   const [typed, setTyped] = useState('');
   const query = { name: useDebounced(typed) };
-  const heir =
+  const newManager =
     useServerData(accountModerationApi.account, { params }).data?.name ?? t('This account');
   return (
     <ListFrame
@@ -25,10 +25,16 @@ export default function HandCourtScreen({
       keyOf={({ id }) => id}
       renderItem={({ id: subjectId, name, cityName, managerName }) => (
         <Panel>
-          <ItemRow title={name} detail={dotted(cityName, `Managed by ${managerName}`)} />
+          <ItemRow
+            title={name}
+            detail={dotted(cityName, t('Managed by {name}', { name: managerName }))}
+          />
           <Decision
             label={t('Hand over')}
-            effect={`${heir} becomes the manager of ${name}. The contact, offer and replies of ${managerName} are cleared; the reviews stay.`}
+            effect={t(
+              '{newManager} becomes the manager of {court}. The contact, offer and replies of {oldManager} are cleared; the reviews stay.',
+              { newManager, court: name, oldManager: managerName },
+            )}
             send={(body) =>
               call(accountModerationApi.handCourt, { params: { ...params, subjectId }, body })
             }

@@ -1,7 +1,6 @@
 /** One report, what surrounds it, and what can be done about it. */
 import { moderationApi, type ReportCase } from '@core/api/moderation';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { Column, DetailFrame, Panel, AppText } from '@/components/common';
 import CasePhoto from '@/components/moderation/CasePhoto';
@@ -22,7 +21,7 @@ function decisions({ id, subject, isOpen }: ReportCase): ReactNode {
       <Decision
         kind="danger"
         label={removal}
-        effect={`${effect} Every report about it is closed.`}
+        effect={`${effect} ${t('Every report about it is closed.')}`}
         send={(body) => call(moderationApi.removeContent, { params: { id }, body })}
       />
       <Decision
@@ -39,7 +38,7 @@ export default function ReportCaseScreen({
 }: ScreenProps<'ReportCase'>): ReactNode {
   return (
     <DetailFrame
-      title={t('Report')}
+      title={t('noun::Report')}
       source={useServerData(moderationApi.report, { params })}
       footer={decisions}
     >
@@ -55,7 +54,7 @@ export default function ReportCaseScreen({
             {report.photoIds.map((photoId, at) => (
               <CasePhoto
                 key={photoId}
-                label={`Reported photo ${at + 1}`}
+                label={t('Reported photo {number}', { number: at + 1 })}
                 source={imageSource(moderationApi.reportedPhoto, {
                   params: { ...params, photoId },
                 })}
@@ -66,7 +65,9 @@ export default function ReportCaseScreen({
             {report.accused && (
               <PartyRow
                 party={report.accused}
-                detail={`Reported ${report.otherReports > 0 ? counted(report.otherReports + 1, 'time') : 'once'}`}
+                detail={t('Reported {count, plural, one {once} other {# times}}', {
+                  count: report.otherReports + 1,
+                })}
               />
             )}
             {report.reporter ? (
@@ -83,7 +84,7 @@ export default function ReportCaseScreen({
               {report.context.map(({ label, text, isReported }, index) => (
                 <Column key={index}>
                   <AppText variant="labelLarge" tone={isReported ? 'error' : 'muted'}>
-                    {dotted(label, isReported && t('Reported'))}
+                    {dotted(label, isReported && t('content::Reported'))}
                   </AppText>
                   <AppText selectable>{text}</AppText>
                 </Column>

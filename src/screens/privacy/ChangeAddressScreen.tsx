@@ -28,7 +28,7 @@ export default function ChangeAddressScreen({
   if (sent) {
     return (
       <CodeStep
-        sentTo={`We sent a code to ${sent.body.address}.`}
+        sentTo={t('We sent a code to {address}.', { address: sent.body.address })}
         submitLabel={t('Save address')}
         redeem={async (body) => {
           await call(privacyApi.finishAddressChange, { params: { id: sent.challengeId }, body });
@@ -46,7 +46,10 @@ export default function ChangeAddressScreen({
       title={t('New address')}
       footer={<SubmitAction form={form} label={t('Send code')} />}
     >
-      <AddressField control={form.control} hint={`It takes the place of ${email ?? phone}.`} />
+      <AddressField
+        control={form.control}
+        hint={t('It takes the place of {address}.', { address: email ?? phone ?? '' })}
+      />
       <PasswordField form={form} />
     </PageFrame>
   );

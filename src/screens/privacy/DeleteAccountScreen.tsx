@@ -10,8 +10,6 @@ import { forgetSession } from '@/services/accounts/session';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
 
-const TITLE = 'Delete account';
-
 export default function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactNode {
@@ -23,10 +21,14 @@ export default function DeleteAccountScreen({
   }
 
   return (
-    <EditFrame title={TITLE} source={useServerData(privacyApi.deletionWarnings, {})}>
+    <EditFrame title={t('Delete account')} source={useServerData(privacyApi.deletionWarnings, {})}>
       {({ warnings }) => (
-        <PageFrame title={TITLE}>
-          <DeletionForm whose="your" warnings={warnings} remove={remove} />
+        <PageFrame title={t('Delete account')}>
+          <DeletionForm
+            question={t('Delete your account for good?')}
+            warnings={warnings}
+            remove={remove}
+          />
         </PageFrame>
       )}
     </EditFrame>

@@ -17,7 +17,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
 
-const TITLE = 'Take back your account';
 const passwordForm = privacyApi.undoAddressChange.body.pick({ newPassword: true });
 
 export default function UndoAddressChangeScreen({
@@ -33,7 +32,7 @@ export default function UndoAddressChangeScreen({
 
   if (!token) {
     return (
-      <PageFrame title={TITLE}>
+      <PageFrame title={t('Take back your account')}>
         <StatusMessage
           icon={linkOff}
           title={t('This link is incomplete')}
@@ -44,7 +43,10 @@ export default function UndoAddressChangeScreen({
   }
 
   return (
-    <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Undo the change')} />}>
+    <PageFrame
+      title={t('Take back your account')}
+      footer={<SubmitAction form={form} label={t('Undo the change')} />}
+    >
       <AppText variant="bodyLarge">
         {t(
           'Your account goes back to the address that got this link, and every other device is signed out. Whoever moved it knew your password, so choose a new one.',

@@ -14,8 +14,10 @@ interface Props {
   reason: string;
 }
 
-const AGE_ADVICE =
-  'Youth and adults are kept apart, so your account is on hold. If you mistyped the date, or this phone is signed in to someone else’s store account, tell us below.';
+const ageAdvice = () =>
+  t(
+    'Youth and adults are kept apart, so your account is on hold. If you mistyped the date, or this phone is signed in to someone else’s store account, tell us below.',
+  );
 
 function BlockNotice({ reason }: Props): ReactNode {
   const { standing } = useAccount();
@@ -25,7 +27,7 @@ function BlockNotice({ reason }: Props): ReactNode {
       <StatusMessage
         icon={lockOutline}
         title={reason}
-        message={standing === 'age_mismatch' ? AGE_ADVICE : suspendedFor}
+        message={standing === 'age_mismatch' ? ageAdvice() : suspendedFor}
       />
       <AppealPanel title={t('Appeal')} hint={t('Say why you think this is a mistake.')} />
     </>

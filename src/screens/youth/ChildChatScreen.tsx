@@ -1,5 +1,6 @@
 /** One of a child's chats, which their guardian can read and report but not write in. */
 import { childActivityApi } from '@core/api/childActivity';
+import { listAll, t } from '@core/language';
 import { dayIn } from '@core/time';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -19,7 +20,7 @@ type ChildMessage = ItemOf<typeof childActivityApi.messages>;
 function textOf({ text, proposal }: ChildMessage, timeZone: string): string {
   if (text) return text;
   return dotted(
-    'Proposed a match',
+    t('Proposed a match'),
     proposal && formatStart(proposal, timeZone),
     proposal?.court?.name,
     proposal?.note,
@@ -35,22 +36,22 @@ export default function ChildChatScreen({
   const { items, firstPage } = source;
   if (!items || !firstPage || isWithdrawn(source.error)) {
     return (
-      <ScreenFrame title="Chat">
+      <ScreenFrame title={t('Chat')}>
         <Waiting source={source} />
       </ScreenFrame>
     );
   }
 
   const { childName, otherName } = firstPage;
-  const hint = `Read-only. Tap a message from ${otherName} to report it.`;
+  const hint = t('Read-only. Tap a message from {name} to report it.', { name: otherName });
   const dayOf = (message?: ChildMessage): string =>
     message ? dayIn(timeZone, message.sentAt) : '';
   return (
-    <ScreenFrame title={`${childName} and ${otherName}`} footer={<Callout text={hint} />}>
+    <ScreenFrame title={listAll([childName, otherName])} footer={<Callout text={hint} />}>
       <FlatList
         inverted
         role="log"
-        aria-label="Messages"
+        aria-label={t('Messages')}
         tabIndex={0}
         data={items}
         keyExtractor={({ id }) => id}
@@ -81,7 +82,7 @@ export default function ChildChatScreen({
       {messageId && (
         <ReportSheet
           isOpen
-          title="Report this message"
+          title={t('Report this message')}
           onClose={() => setMessageId(undefined)}
           send={(body) =>
             call(childActivityApi.reportMessage, { params: { id: params.id, messageId }, body })

@@ -29,16 +29,16 @@ import { useServerData, useServerList, type ItemOf } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
 
-const TITLE = 'Activity';
-const TABS = optionsFrom({
-  schedule: 'Schedule',
-  chats: 'Chats',
-  contacts: 'Contacts',
-  matches: 'Matches',
-});
-const SCHEDULE_VIEWS = optionsFrom({ schedule: 'Coming up', invites: 'All invites' });
-const VIEWS = [...TABS, ...SCHEDULE_VIEWS];
-export type ChildView = (typeof VIEWS)[number]['value'];
+const tabs = () =>
+  optionsFrom({
+    schedule: t('Schedule'),
+    chats: t('Chats'),
+    contacts: t('Contacts'),
+    matches: t('Matches'),
+  });
+const scheduleViews = () => optionsFrom({ schedule: t('Coming up'), invites: t('All invites') });
+const views = () => [...tabs(), ...scheduleViews()];
+export type ChildView = ReturnType<typeof views>[number]['value'];
 
 interface ListProps {
   child: Child;
@@ -48,7 +48,7 @@ interface ListProps {
 
 function listOf<Contract extends (typeof childActivityApi)[ChildView]>(
   contract: Contract,
-  [icon, whenEmpty]: [Icon, string],
+  [icon, whenEmpty]: [Icon, (name: string) => string],
   draw: (item: ItemOf<Contract>, child: Child) => ReactElement,
 ): (props: ListProps) => ReactNode {
   return function ActivityList({ child, ...frame }) {
@@ -56,11 +56,11 @@ function listOf<Contract extends (typeof childActivityApi)[ChildView]>(
     return (
       <ListFrame
         {...frame}
-        title={TITLE}
+        title={t('Activity')}
         source={useServerList(contract, input)}
         keyOf={(_, index) => String(index)}
         renderItem={(item) => draw(item, child)}
-        empty={{ icon, title: `${firstName(child.name)} ${whenEmpty}` }}
+        empty={{ icon, title: whenEmpty(firstName(child.name)) }}
       />
     );
   };
@@ -69,33 +69,41 @@ function listOf<Contract extends (typeof childActivityApi)[ChildView]>(
 const LISTS = {
   schedule: listOf(
     childActivityApi.schedule,
-    [calendar, 'hasn’t agreed to meet anyone'],
+    [calendar, (name) => t('{name} hasn’t agreed to meet anyone', { name })],
     (invite, child) => <MeetingTile invite={invite} child={child} />,
   ),
-  invites: listOf(childActivityApi.invites, [calendar, 'has no invites'], (invite, child) => (
-    <MeetingTile invite={invite} child={child} />
-  )),
-  chats: listOf(childActivityApi.chats, [chat, 'has no chats'], (summary, child) => (
-    <ChildChatTile chat={summary} child={child} />
-  )),
-  contacts: listOf(childActivityApi.contacts, [accountMultiple, 'has no contacts'], (contact) => (
-    <ChildContactTile contact={contact} />
-  )),
-  matches: listOf(childActivityApi.matches, [tennisBall, 'has no matches yet'], (match) => (
-    <MatchTile match={match} />
-  )),
+  invites: listOf(
+    childActivityApi.invites,
+    [calendar, (name) => t('{name} has no invites', { name })],
+    (invite, child) => <MeetingTile invite={invite} child={child} />,
+  ),
+  chats: listOf(
+    childActivityApi.chats,
+    [chat, (name) => t('{name} has no chats', { name })],
+    (summary, child) => <ChildChatTile chat={summary} child={child} />,
+  ),
+  contacts: listOf(
+    childActivityApi.contacts,
+    [accountMultiple, (name) => t('{name} has no contacts', { name })],
+    (contact) => <ChildContactTile contact={contact} />,
+  ),
+  matches: listOf(
+    childActivityApi.matches,
+    [tennisBall, (name) => t('{name} has no matches yet', { name })],
+    (match) => <MatchTile match={match} />,
+  ),
 };
 
 export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactNode {
   const { id } = route.params;
   const source = useServerData(guardianApi.child, { params: { id } });
-  const view = chosenOption<ChildView>(VIEWS, route.params.view);
+  const view = chosenOption<ChildView>(views(), route.params.view);
   const tab = view === 'invites' ? 'schedule' : view;
   const show = (next: ChildView): void => navigation.setParams({ view: next });
   const List = LISTS[view];
   useLinkSeen(`/guardian/children/${id}${view === 'schedule' ? '' : `?view=${view}`}`);
   if (!source.data || isWithdrawn(source.error)) {
-    return <WaitingFrame title={TITLE} source={source} />;
+    return <WaitingFrame title={t('Activity')} source={source} />;
   }
   return (
     <List
@@ -110,12 +118,12 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
       header={
         <>
           <ChildRow child={source.data} />
-          <Segments label={t('Show')} options={TABS} value={tab} onChange={show} />
+          <Segments label={t('Show')} options={tabs()} value={tab} onChange={show} />
           {tab === 'schedule' && (
             <ChipChoices
               inline
               label={t('Invites')}
-              options={SCHEDULE_VIEWS}
+              options={scheduleViews()}
               value={view}
               onChange={show}
             />

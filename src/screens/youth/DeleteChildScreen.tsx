@@ -32,7 +32,10 @@ export default function DeleteChildScreen({
             title={name}
             detail={t('Your own account stays.')}
           />
-          <DeletionForm whose={`${firstName(name)}’s`} remove={remove} />
+          <DeletionForm
+            question={t('Delete {name}’s account for good?', { name: firstName(name) })}
+            remove={remove}
+          />
         </>
       )}
     </DetailFrame>

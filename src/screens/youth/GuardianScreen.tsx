@@ -49,7 +49,10 @@ function NoChildren(): ReactNode {
       title={t('Nobody has named you as their guardian')}
       message={
         email
-          ? `Have your child, aged 13 to 17, create an account and enter ${email} as their guardian’s e-mail.`
+          ? t(
+              'Have your child, aged 13 to 17, create an account and enter {address} as their guardian’s e-mail.',
+              { address: email },
+            )
           : t('A child names their guardian by e-mail, and your account has a phone number.')
       }
       action={{

@@ -1,5 +1,6 @@
 import type { AgeRange } from '@core/age/storeRange';
 import type { ReportSubject } from '@core/api/reports';
+import { t, translatedTable } from '@core/language';
 
 interface SubjectWording {
   name: string;
@@ -7,55 +8,61 @@ interface SubjectWording {
   effect: string;
 }
 
-export const SUBJECT_WORDING: Record<ReportSubject, SubjectWording> = {
+export const SUBJECT_WORDING = translatedTable<Record<ReportSubject, SubjectWording>>(() => ({
   player: {
-    name: 'Profile',
-    removal: 'Remove photo and text',
-    effect:
+    name: t('Profile'),
+    removal: t('Remove photo and text'),
+    effect: t(
       'The player loses their name, photo and “About” text, and the notes on their invites and trips.',
+    ),
   },
   message: {
-    name: 'Message',
-    removal: 'Remove message',
-    effect: 'Nobody in the chat can read it any more. A match that it proposed is called off.',
+    name: t('noun::Message'),
+    removal: t('Remove message'),
+    effect: t('Nobody in the chat can read it any more. A match that it proposed is called off.'),
   },
   court: {
-    name: 'Court',
-    removal: 'Remove court',
-    effect: 'Its name, text and photos are deleted, and its manager can’t publish it again.',
+    name: t('Court'),
+    removal: t('Remove court'),
+    effect: t('Its name, text and photos are deleted, and its manager can’t publish it again.'),
   },
   review: {
-    name: 'Review',
-    removal: 'Remove review',
-    effect: 'Its words go, and its stars stop counting.',
+    name: t('noun::Review'),
+    removal: t('Remove review'),
+    effect: t('Its words go, and its stars stop counting.'),
   },
   reply: {
-    name: 'Manager’s reply',
-    removal: 'Remove reply',
-    effect: 'The review stays, without the reply.',
+    name: t('Manager’s reply'),
+    removal: t('Remove reply'),
+    effect: t('The review stays, without the reply.'),
   },
   match: {
-    name: 'Match',
-    removal: 'Void match',
-    effect:
+    name: t('noun::Match'),
+    removal: t('Void match'),
+    effect: t(
       'It stops counting, every player loses the points it gave, and its guests lose their names.',
+    ),
   },
   tournament: {
-    name: 'Tournament',
-    removal: 'Remove tournament',
-    effect:
+    name: t('Tournament'),
+    removal: t('Remove tournament'),
+    effect: t(
       'It is deleted with its draw, and its entrants are told. Its matches stay, without its name or its guests’.',
+    ),
   },
   group: {
-    name: 'Club group',
-    removal: 'Remove group',
-    effect: 'The group and its messages are deleted.',
+    name: t('Club group'),
+    removal: t('Remove group'),
+    effect: t('The group and its messages are deleted.'),
   },
-};
+}));
 
-/** "13 to 17", "18 or over", "12 or under". */
-export function formatAgeRange({ lowerBound, upperBound }: AgeRange): string {
-  if (upperBound === null) return `${lowerBound} or over`;
-  if (lowerBound === upperBound) return String(upperBound);
-  return lowerBound ? `${lowerBound} to ${upperBound}` : `${upperBound} or under`;
+export function describeStoreAge({ lowerBound, upperBound }: AgeRange): string {
+  if (upperBound === null)
+    return t('The app store gave the age as {age} or over.', { age: lowerBound ?? 0 });
+  if (lowerBound === upperBound)
+    return t('The app store gave the age as {age}.', { age: upperBound });
+  return lowerBound
+    ? t('The app store gave the age as {lowerBound} to {upperBound}.', { lowerBound, upperBound })
+    : t('The app store gave the age as {age} or under.', { age: upperBound });
 }

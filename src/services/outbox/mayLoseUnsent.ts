@@ -1,5 +1,4 @@
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import { unsentBy } from '@/stores/outbox';
 import { ask } from '@/stores/prompts';
 import { useSession } from '@/stores/session';
@@ -9,7 +8,9 @@ export async function mayLoseUnsent(): Promise<boolean> {
   const unsent = unsentBy(useSession.getState().ownerId).length;
   if (unsent === 0) return true;
   return ask({
-    title: `Sign out with ${counted(unsent, 'unsent item')}?`,
+    title: t('Sign out with {count, plural, one {# unsent item} other {# unsent items}}?', {
+      count: unsent,
+    }),
     message: t(
       'Signing out deletes the messages, matches and sessions that this device hasn’t sent.',
     ),
