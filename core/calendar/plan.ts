@@ -2,6 +2,7 @@
 import { compact } from 'es-toolkit/array';
 import type { Invite } from '../api/invites';
 import { companyOf } from '../invites';
+import { t } from '../language';
 import { contestName } from '../ranking';
 import { endOf } from '../schedule';
 
@@ -23,7 +24,9 @@ export function placeName({ court, fixture }: Invite): string {
 
 export function planOf(invite: Invite): CalendarEvent {
   const names = companyOf(invite).map(({ name }) => name);
-  const match = compact([contestName(invite), names.join(', ')]).join(' with ');
+  const contest = contestName(invite);
+  const match =
+    names.length > 0 ? t('{contest} with {names}', { contest, names: names.join(', ') }) : contest;
   return {
     id: invite.id,
     version: invite.version,

@@ -1,4 +1,4 @@
-export * from './stretch';
+export * from './threadSlice';
 
 export const LONGEST_MESSAGE = 2000;
 /** Unread messages are counted up to this. */

@@ -7,7 +7,6 @@ import {
   LEVEL_STEP,
   LOWEST_LEVEL,
   PLAYERS_PER_SIDE,
-  SPORT_NAMES,
   STARTING_LEVEL,
   type Discipline,
   type LevelRange,
@@ -29,7 +28,10 @@ export function timeRefusal(startsAt: Date, now: Date): Refusal | null {
 }
 
 export function courtSportRefusal(court: { sports: Sport[] }, sport: Sport): Refusal | null {
-  const reason = `This court isn’t listed for ${SPORT_NAMES[sport].toLowerCase()}. Choose another.`;
+  const reason = t(
+    'This court isn’t listed for {sport, select, tennis {tennis} padel {padel} other {beach tennis}}. Choose another.',
+    { sport },
+  );
   return court.sports.includes(sport) ? null : new Refusal('invalid', reason, 'courtId');
 }
 

@@ -1,16 +1,16 @@
 /** What a player may do with an invite. Each check gives the reason against, or null. */
 import { Refusal } from '../api/errors';
-import { t } from '../language';
-import { SPORT_NAMES, type Discipline, type Sport } from '../profile';
+import { t, translatedTable } from '../language';
+import { type Discipline, type Sport } from '../profile';
 import { hasStarted } from '../schedule';
 import { mostGuests } from './limits';
 import { inviteStatus, stillIn, type InviteState, type InviteStatus } from './status';
 
-const CLOSED_REASONS: Partial<Record<InviteStatus, string>> = {
-  cancelled: 'This match was cancelled.',
-  declined: 'This invite was declined.',
-  expired: 'The time of this match has passed.',
-};
+const CLOSED_REASONS: Partial<Record<InviteStatus, string>> = translatedTable(() => ({
+  cancelled: t('This match was cancelled.'),
+  declined: t('This invite was declined.'),
+  expired: t('The time of this match has passed.'),
+}));
 
 /** Any answer, new time or cancellation needs an invite that is live and hasn't started. */
 export function closedRefusal(invite: InviteState, now: Date): Refusal | null {
@@ -55,7 +55,7 @@ export function movesAtOnce({
   others,
   discipline,
 }: InviteState & { discipline: Discipline }): boolean {
-  const yeses = [me, ...others].filter((seat) => seat?.answer === 'accepted');
+  const yeses = [me, ...others].filter((participant) => participant?.answer === 'accepted');
   return yeses.length < 2 && (discipline === 'singles' || Boolean(me?.isHost));
 }
 
@@ -100,8 +100,11 @@ export function joinRefusal(
   if (closed) return closed;
   if (!invite.opening?.placesLeft) return matchIsFull();
   if (level === undefined) {
-    const sport = SPORT_NAMES[invite.sport].toLowerCase();
-    return new Refusal('forbidden', `Add ${sport} to your profile to join.`);
+    const reason = t(
+      'Add {sport, select, tennis {tennis} padel {padel} other {beach tennis}} to your profile to join.',
+      { sport: invite.sport },
+    );
+    return new Refusal('forbidden', reason);
   }
   return level < invite.opening.minLevel || level > invite.opening.maxLevel
     ? new Refusal('forbidden', t('Your level is outside this match’s range.'))

@@ -2,7 +2,7 @@
 import type { ChatSummary, Message, MessageRange } from '@core/api/chat';
 import { notFound } from '@core/api/errors';
 import type { Page, Person } from '@core/api/fields';
-import type { Stretch } from '@core/chat';
+import type { ThreadSlice } from '@core/chat';
 import { firstName } from '@core/text';
 import { eq } from 'drizzle-orm';
 import { loadViewer, type Viewer } from '../accounts/viewer';
@@ -11,7 +11,7 @@ import { invites, seats } from '../invites/tables';
 import { lockComing, withdrawQuietly } from '../invites/withdraw';
 import { nameOnly, type PersonRow } from '../visibility/people';
 import { loadChats } from './listChats';
-import { loadStretch } from './readMessages';
+import { loadSlice } from './readMessages';
 import { tellThreadChanged } from './rooms';
 import { requireSeat } from './seat';
 import { messages } from './tables';
@@ -41,12 +41,12 @@ export async function readYouthChat(
   child: Viewer,
   threadId: string,
   range: MessageRange,
-): Promise<Stretch<Message> & { other: Person }> {
+): Promise<ThreadSlice<Message> & { other: Person }> {
   const { lastNumber, other } = await requireSeat(ctx, child, { threadId });
   if (!other) throw notFound('chat');
   const nameSender = (sender: PersonRow): Person => asGuardianSees(child, sender);
-  const stretch = await loadStretch(ctx, { threadId, lastNumber, nameSender }, range);
-  return { ...stretch, other: nameSender(other) };
+  const slice = await loadSlice(ctx, { threadId, lastNumber, nameSender }, range);
+  return { ...slice, other: nameSender(other) };
 }
 
 async function removeProposal(ctx: Context, inviteId: string, senderId: string): Promise<void> {

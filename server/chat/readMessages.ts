@@ -1,6 +1,6 @@
 import type { Message, MessageRange, ThreadWindow } from '@core/api/chat';
 import { PAGE_SIZE, type Person } from '@core/api/fields';
-import { newestOf, type Stretch } from '@core/chat';
+import { newestOf, type ThreadSlice } from '@core/chat';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
@@ -31,7 +31,7 @@ interface Reading {
   blocksOf?: string;
 }
 
-const stretchQuery = preparedOnce((db) =>
+const sliceQuery = preparedOnce((db) =>
   db
     .select({ message: messages, sender: personColumns })
     .from(messages)
@@ -46,19 +46,19 @@ const stretchQuery = preparedOnce((db) =>
     )
     .orderBy(desc(messages.number))
     .limit(sql.placeholder('limit'))
-    .prepare('message_stretch'),
+    .prepare('thread_slice'),
 );
 
 /** Checks nobody's right to read: that is the caller's job. */
-export async function loadStretch(
+export async function loadSlice(
   { db }: Context,
   { threadId, lastNumber, nameSender, blocksOf }: Reading,
   range: MessageRange,
-): Promise<Stretch<Message>> {
+): Promise<ThreadSlice<Message>> {
   const upTo = Math.min(range.upTo ?? lastNumber, lastNumber);
   const after = Math.min(range.after ?? 0, upTo);
   const most = range.after === undefined ? PAGE_SIZE : LONGEST_CATCH_UP;
-  const rows = await stretchQuery(db).execute({
+  const rows = await sliceQuery(db).execute({
     threadId,
     after,
     upTo,
@@ -86,7 +86,7 @@ export async function readMessages(
     blocksOf: other ? undefined : viewer.id,
   };
   return {
-    ...(await loadStretch(ctx, reading, range)),
+    ...(await loadSlice(ctx, reading, range)),
     readByMe: readNumber,
     readByOther: other?.isInReach ? otherReadNumber! : 0,
   };

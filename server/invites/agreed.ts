@@ -7,7 +7,7 @@ import { inviteColumns, isListedFor, toInvite } from './read';
 import { invites, IS_AGREED, seats } from './tables';
 
 /** The first so many matches that start at an instant or later. */
-export interface Stretch {
+export interface ScheduleRange {
   since: Date;
   limit: number;
 }
@@ -33,8 +33,8 @@ const agreedQuery = preparedOnce((db) =>
 export async function loadAgreed(
   { db, now }: Context,
   player: ViewerRef,
-  stretch: Stretch,
+  range: ScheduleRange,
 ): Promise<Invite[]> {
-  const rows = await agreedQuery(db).execute({ ...player, ...stretch });
+  const rows = await agreedQuery(db).execute({ ...player, ...range });
   return rows.map((row) => toInvite(player, row, now));
 }

@@ -19,8 +19,8 @@ export async function cancelInvite({ db }: Context, inviteId: string): Promise<v
 
 /** An open match forgets the player and offers the place again; any other invite keeps their no. */
 export async function giveUpPlace(ctx: Context, row: InviteRow, userId: string): Promise<void> {
-  const seat = seatIs(row.id, userId);
-  if (row.opening) await ctx.db.delete(seats).where(seat);
-  else await ctx.db.update(seats).set({ answer: 'declined', isSeen: true }).where(seat);
+  const isPlayer = seatIs(row.id, userId);
+  if (row.opening) await ctx.db.delete(seats).where(isPlayer);
+  else await ctx.db.update(seats).set({ answer: 'declined', isSeen: true }).where(isPlayer);
   await changePlacesLeft(ctx, row, 1);
 }

@@ -80,7 +80,7 @@ export const inviteColumns = {
     where seats.invite_id = invites.id)`,
 };
 
-const seatOf = ({ side, answer, isHost, wantsMove }: InvitePlayer): InvitePlayer => ({
+const toParticipant = ({ side, answer, isHost, wantsMove }: InvitePlayer): InvitePlayer => ({
   side,
   answer,
   isHost,
@@ -101,10 +101,10 @@ export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
     ...plan,
     status: inviteStatus({ status: statusFor(me, row), startsAt: row.startsAt }, now),
     startsAt: row.startsAt.toISOString(),
-    me: me ? seatOf(me) : null,
+    me: me ? toParticipant(me) : null,
     others: players
       .filter((player) => (me ? player !== me : player.isHost))
-      .map((player) => ({ ...toPerson(viewer, player), ...seatOf(player) })),
+      .map((player) => ({ ...toPerson(viewer, player), ...toParticipant(player) })),
   };
   const proposal = me ? liveProposal(invite, now) : null;
   return {
@@ -115,8 +115,8 @@ export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
 
 /** A condition on `invites`: the viewer is one of its players. */
 export function isSeated(viewer: ViewerRef): SQL {
-  return sql`exists (select from ${seats} seat
-    where seat.invite_id = invites.id and seat.user_id = ${viewer.id})`;
+  return sql`exists (select from ${seats} participant
+    where participant.invite_id = invites.id and participant.user_id = ${viewer.id})`;
 }
 
 /** A condition on `invites`. An open match forgets those who leave, so the viewer may be one of them. */
@@ -125,15 +125,15 @@ export function mayHaveLeft(viewer: ViewerRef): SQL {
 }
 
 /** A condition on `invites`: it has another player whom the viewer can reach. */
-function hasCompany(viewer: ViewerRef): SQL {
-  return sql`(select true from ${seats} seat join ${users} on ${users.id} = seat.user_id
-    where seat.invite_id = invites.id and seat.user_id <> ${viewer.id}
+function hasReachablePlayer(viewer: ViewerRef): SQL {
+  return sql`(select true from ${seats} participant join ${users} on ${users.id} = participant.user_id
+    where participant.invite_id = invites.id and participant.user_id <> ${viewer.id}
       and ${reachable(viewer, 'reply')} limit 1)`;
 }
 
 /** A condition on the viewer's own `invites`: one drops out when all its others are out of reach. */
 export function isListedFor(viewer: ViewerRef): SQL {
-  return sql`(${hasCompany(viewer)} or (invites.places_left is not null and invites.host_id = ${viewer.id}))`;
+  return sql`(${hasReachablePlayer(viewer)} or (invites.places_left is not null and invites.host_id = ${viewer.id}))`;
 }
 
 export function isInTouch(viewer: ViewerRef): SQL {

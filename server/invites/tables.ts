@@ -72,7 +72,7 @@ export const IS_AGREED = sql<boolean>`(seats.answer = 'accepted' and not invites
 
 export const AWAITS_REMINDER = sql`seats.answer = 'accepted' and not seats.is_reminded`;
 
-/** One player's place in an invite, and the line that it takes in their Contacts. */
+/** An invite's participants: each one's answer, and their entry in Contacts. */
 export const seats = pgTable(
   'seats',
   {

@@ -18,7 +18,7 @@ function toPlannedMatch(
   { event, ...booking }: BookedFixture,
   sides: z.infer<typeof namedSides>,
 ): Invite {
-  const seats = SIDES.flatMap((side) =>
+  const participants = SIDES.flatMap((side) =>
     (sides[side]?.players ?? []).map((person) => ({
       ...person,
       side,
@@ -27,7 +27,7 @@ function toPlannedMatch(
       wantsMove: false,
     })),
   );
-  const [[me], others] = partition(seats, ({ id }) => id === player.id);
+  const [[me], others] = partition(participants, ({ id }) => id === player.id);
   return {
     id: booking.id,
     version: 1,

@@ -4,7 +4,7 @@ import { subHours } from 'date-fns/subHours';
 import { sortBy } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { loadAgreed, type Stretch } from '../invites/agreed';
+import { loadAgreed, type ScheduleRange } from '../invites/agreed';
 import { loadBookedFixtures } from './bookedFixtures';
 
 const LONGEST_SCHEDULE = 100;
@@ -13,11 +13,11 @@ const LONGEST_SCHEDULE = 100;
 export async function loadSchedule(
   ctx: Context,
   player: Viewer,
-  stretch: Stretch = { since: subHours(ctx.now, MATCH_HOURS), limit: LONGEST_SCHEDULE },
+  range: ScheduleRange = { since: subHours(ctx.now, MATCH_HOURS), limit: LONGEST_SCHEDULE },
 ): Promise<Invite[]> {
   const planned = await Promise.all([
-    loadAgreed(ctx, player, stretch),
-    loadBookedFixtures(ctx, player, stretch.since),
+    loadAgreed(ctx, player, range),
+    loadBookedFixtures(ctx, player, range.since),
   ]);
-  return sortBy(planned.flat(), ['startsAt', 'id']).slice(0, stretch.limit);
+  return sortBy(planned.flat(), ['startsAt', 'id']).slice(0, range.limit);
 }

@@ -6,14 +6,14 @@ import { withdrawFromAll } from '../../invites/withdraw';
 import { calendarAddresses, skippedFixtures } from '../../schedule/tables';
 import { deleteRows, exportRows, ownRows, type AreaTreatments } from '../treatment';
 
-async function giveUpSeats(ctx: Context, user: Viewer): Promise<void> {
+async function leaveInvites(ctx: Context, user: Viewer): Promise<void> {
   await withdrawFromAll(ctx, user);
   await ctx.db.delete(seats).where(eq(seats.userId, user.id));
 }
 
 export const invitesTreatments: AreaTreatments = {
   tables: [
-    { table: seats, onExport: exportRows(seats.userId), onDeletion: giveUpSeats },
+    { table: seats, onExport: exportRows(seats.userId), onDeletion: leaveInvites },
     {
       table: invites,
       onExport: exportRows(invites.hostId),

@@ -10,16 +10,19 @@ import { ItemRow } from '../common';
 
 interface Props {
   playerId: string;
-  /** A first name, or words that stand for one. */
-  name: string;
+  /** Their first name, if it is known. */
+  name?: string;
   onBlocked: () => void;
 }
 
 export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNode {
-  const title = `Block ${name}`;
+  const title = name ? t('Block {name}', { name }) : t('Block this player');
   const block = useAction(blocksApi.block, {
     onDone() {
-      toast(`You blocked ${name}. You can undo this in Settings.`, {
+      const done = name
+        ? t('You blocked {name}. You can undo this in Settings.', { name })
+        : t('You blocked this player. You can undo this in Settings.');
+      toast(done, {
         label: t('Report'),
         onPress: () => openPath('/blocked'),
       });
@@ -28,7 +31,7 @@ export default function BlockRow({ playerId, name, onBlocked }: Props): ReactNod
   });
   function confirm(): void {
     const question = {
-      title: `${title}?`,
+      title: name ? t('Block {name}?', { name }) : t('Block this player?'),
       message: t(
         'You won’t find, invite or message each other, or meet in a match that you have planned. They aren’t told of the block. Your results stay.',
       ),

@@ -19,7 +19,7 @@ interface Props {
 function previewOf(last: ChatSummary['last']): string {
   if (!last) return t('No messages');
   if (last.inviteId) return last.isMine ? t('You proposed a match') : t('Proposed a match');
-  return last.isMine ? `You: ${last.text}` : last.text;
+  return last.isMine ? t('You: {text}', { text: last.text }) : last.text;
 }
 
 /** The time if it was today, or else the day. */
@@ -36,7 +36,7 @@ export default function ChatTile({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const { timeZone } = useAccount().city;
-  const preview = waiting ? `Waiting: ${waiting.payload.text}` : previewOf(last);
+  const preview = waiting ? t('Waiting: {text}', { text: waiting.payload.text }) : previewOf(last);
   const stamp = last && formatStamp(last.sentAt, timeZone);
   return (
     <Panel onPress={() => navigation.navigate('Chat', { id: threadId })}>
@@ -61,7 +61,12 @@ export default function ChatTile({
               {preview}
             </AppText>
             {unread > 0 && (
-              <View role="img" aria-label={`${unread} unread`}>
+              <View
+                role="img"
+                aria-label={t('{count, plural, one {# unread} other {# unread}}', {
+                  count: unread,
+                })}
+              >
                 <CountBadge count={unread} />
               </View>
             )}

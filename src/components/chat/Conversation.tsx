@@ -50,11 +50,11 @@ export default function Conversation({
   const thread = useThread(threadId);
   const outbox = messageOutbox.useItems();
   const isRoom = playerId === undefined;
-  const isShut = isWithdrawn(thread.error);
-  const held = isShut ? undefined : thread.held;
-  const missing = threadId && !held ? thread : thread.older;
+  const isClosed = isWithdrawn(thread.error);
+  const cached = isClosed ? undefined : thread.cached;
+  const missing = threadId && !cached ? thread : thread.older;
 
-  const messages = held?.items;
+  const messages = cached?.items;
   const rows = useMemo(() => {
     const unsent = outbox.filter(({ payload: { to } }) =>
       'threadId' in to ? to.threadId === threadId : to.playerId === playerId,
@@ -76,7 +76,7 @@ export default function Conversation({
       title={title}
       picture={picture}
       actions={actions}
-      footer={!isShut && (footer || composer)}
+      footer={!isClosed && (footer || composer)}
     >
       {notice ? <View style={styles.notice}>{notice}</View> : null}
       <Divider />
@@ -97,7 +97,7 @@ export default function Conversation({
             <MessageRow
               row={item}
               isRoom={isRoom}
-              readByOther={held?.readByOther ?? 0}
+              readByOther={cached?.readByOther ?? 0}
               onPick={setPicked}
             />
           )}

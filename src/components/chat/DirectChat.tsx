@@ -49,7 +49,7 @@ export default function DirectChat({ source, remembered, contest }: Props): Reac
       title={name}
       picture={
         <Tappable
-          aria-label={`View profile: ${initials(name)}`}
+          aria-label={t('View profile: {initials}', { initials: initials(name) })}
           disabled={!id || isBlockedByMe}
           onPress={() => navigation.navigate('Player', { id: id!, ...contest })}
           style={styles.portrait}
@@ -69,7 +69,7 @@ export default function DirectChat({ source, remembered, contest }: Props): Reac
           ? { icon: chatOutline, title: t('No messages') }
           : {
               icon: chatOutline,
-              title: `Say hello to ${firstName(name)}`,
+              title: t('Say hello to {name}', { name: firstName(name) }),
               message: t('Ask when they like to play, or suggest a time straight away.'),
               action: { ...propose, kind: 'tonal' },
             }

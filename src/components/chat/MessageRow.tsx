@@ -1,5 +1,6 @@
 /** One row of a thread: its day's divider, if it opens one, and its message. */
 import type { Message } from '@core/api/chat';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
@@ -27,9 +28,8 @@ export default function MessageRow({ row, isRoom, readByOther, onPick }: Props):
     if ('unsent' in row) return <UnsentBubble item={row.unsent} />;
     const { sender, number, text, inviteId, sentAt } = row.message;
     const isMine = sender.id === account.id;
-    const senderName = isMine ? 'You' : sender.name;
-    if (inviteId)
-      return <ProposalCard inviteId={inviteId} senderName={senderName} sentAt={sentAt} />;
+    const senderName = isMine ? t('You') : sender.name;
+    if (inviteId) return <ProposalCard inviteId={inviteId} sender={sender} sentAt={sentAt} />;
 
     const bubble = { senderName, text, sentAt, onPress: () => onPick(row.message) };
     if (isMine) {

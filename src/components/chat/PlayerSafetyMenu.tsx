@@ -23,8 +23,8 @@ export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props):
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const isAbsent = chat?.other.id === null;
-  const called = isAbsent || !name ? 'this player' : firstName(name);
-  const reportTitle = `Report ${called}`;
+  const knownName = name && !isAbsent ? firstName(name) : undefined;
+  const reportTitle = knownName ? t('Report {name}', { name: knownName }) : t('Report this player');
 
   function onBlocked(): void {
     close();
@@ -48,7 +48,9 @@ export default function PlayerSafetyMenu({ player: { id, name }, chat }: Props):
         {(startReport) => (
           <Panel tight>
             {!isAbsent && <ItemRow icon={flagOutline} title={reportTitle} onPress={startReport} />}
-            {!chat?.isBlockedByMe && <BlockRow playerId={id} name={called} onBlocked={onBlocked} />}
+            {!chat?.isBlockedByMe && (
+              <BlockRow playerId={id} name={knownName} onBlocked={onBlocked} />
+            )}
           </Panel>
         )}
       </MenuSheet>

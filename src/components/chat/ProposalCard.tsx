@@ -1,4 +1,5 @@
 /** An invite inside a chat, as it stands now. */
+import type { Message } from '@core/api/chat';
 import { invitesApi } from '@core/api/invites';
 import { t } from '@core/language';
 import { firstName } from '@core/text';
@@ -14,13 +15,17 @@ import InviteTile from '../invites/InviteTile';
 
 interface Props {
   inviteId: string;
-  senderName: string;
+  sender: Message['sender'];
   sentAt: string;
 }
 
-export default function ProposalCard({ inviteId, senderName, sentAt }: Props): ReactNode {
+export default function ProposalCard({ inviteId, sender, sentAt }: Props): ReactNode {
   const colors = useColors();
-  const { timeZone } = useAccount().city;
+  const account = useAccount();
+  const caption =
+    sender.id === account.id
+      ? t('You proposed a match')
+      : t('{name} proposed a match', { name: firstName(sender.name) });
   const invite = useServerData(invitesApi.get, { params: { id: inviteId } });
 
   function card(): ReactNode {
@@ -39,7 +44,7 @@ export default function ProposalCard({ inviteId, senderName, sentAt }: Props): R
       <Row gap="xs">
         <SvgIcon icon={calendarPlus} size={16} color={colors.onSurfaceVariant} />
         <AppText variant="labelMedium" tone="muted" grow>
-          {dotted(`${firstName(senderName)} proposed a match`, formatTime(sentAt, timeZone))}
+          {dotted(caption, formatTime(sentAt, account.city.timeZone))}
         </AppText>
       </Row>
       {card()}

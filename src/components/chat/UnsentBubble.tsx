@@ -1,4 +1,5 @@
 /** A message that waits for a connection, or that the server refused. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UnsentMessage } from '@/services/chat/messageOutbox';
@@ -17,7 +18,7 @@ export default function UnsentBubble({ item }: Props): ReactNode {
   return (
     <View>
       <Bubble
-        senderName="You"
+        senderName={t('You')}
         text={text}
         progress={item.refusal ? 'Not sent' : 'Waiting'}
         onPress={() => copyMessage(text)}
@@ -28,8 +29,8 @@ export default function UnsentBubble({ item }: Props): ReactNode {
             {item.refusal}
           </AppText>
           <Row style={styles.choices}>
-            <Action kind="quiet" label="Delete" onPress={() => removeFromOutbox(item.id)} />
-            <Action kind="quiet" label="Send again" onPress={() => sendAgain(item)} />
+            <Action kind="quiet" label={t('Delete')} onPress={() => removeFromOutbox(item.id)} />
+            <Action kind="quiet" label={t('Send again')} onPress={() => sendAgain(item)} />
           </Row>
         </>
       )}

@@ -48,7 +48,7 @@ export default function ArrangeFixture({ event, fixture }: Props): ReactNode {
             grow
             kind="tonal"
             icon={chatOutline}
-            label={`Chat with ${callName(opponent)}`}
+            label={t('Chat with {name}', { name: callName(opponent) })}
             onPress={() =>
               navigation.navigate('ChatWith', { playerId: opponent.id, sport, discipline })
             }

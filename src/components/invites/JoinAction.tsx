@@ -24,7 +24,7 @@ export default function JoinAction({ invite }: Props): ReactNode {
   const join = useAction(openMatchesApi.join, {
     onDone() {
       feelConfirmed();
-      toast(t('You’re in.'));
+      toast(t('invite::You’re in.'));
       navigation.navigate('Invite', params);
     },
   });
@@ -35,7 +35,7 @@ export default function JoinAction({ invite }: Props): ReactNode {
     <>
       <ClashWarning startsAt={invite.startsAt} match={invite} />
       <Action
-        label={t('Join')}
+        label={t('open match::Join')}
         isBusy={join.isBusy}
         onPress={() => join.run({ params, body: { version: invite.version } })}
       />

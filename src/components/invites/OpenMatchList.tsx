@@ -21,8 +21,6 @@ const REFRESH_MS = 60_000;
 
 type Filter = 'fitsMe' | 'all' | Sport;
 
-const FILTER_NAMES: Record<Filter, string> = { fitsMe: 'My level', all: 'All', ...SPORT_NAMES };
-
 export default function OpenMatchList({ header }: Props): ReactNode {
   const navigation = useNavigation();
   const { sports, pool, city } = useAccount();
@@ -40,7 +38,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
     icon: plus,
     onPress: () => navigation.navigate('PostOpenMatch', sport && { sport }),
   };
-  const audience = pool === 'youth' ? 'your connections' : `players in ${city.name}`;
+  const filterNames = { fitsMe: t('My level'), all: t('sports::All'), ...SPORT_NAMES };
   return (
     <ListFrame
       source={source}
@@ -48,7 +46,10 @@ export default function OpenMatchList({ header }: Props): ReactNode {
       empty={{
         icon: accountMultiplePlus,
         title: fitsMe ? t('No open matches at your level') : t('No open matches yet'),
-        message: `Post a time, and ${audience} can join you.`,
+        message:
+          pool === 'youth'
+            ? t('Post a time, and your connections can join you.')
+            : t('Post a time, and players in {city} can join you.', { city: city.name }),
         action: post,
       }}
       header={
@@ -57,7 +58,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
           <ChipChoices
             inline
             label={t('Show')}
-            options={optionsFrom(FILTER_NAMES, [
+            options={optionsFrom(filterNames, [
               'fitsMe',
               'all',
               ...(sports.length > 1 ? sports : []),

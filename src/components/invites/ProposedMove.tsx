@@ -1,7 +1,7 @@
 /** Another time or court for an agreed match, and the way to answer it or take it back. */
 import { invitesApi, type Invite, type YesOrNo } from '@core/api/invites';
 import { liveProposal } from '@core/invites';
-import { t } from '@core/language';
+import { listAll, t } from '@core/language';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit-outline';
 import type { ReactNode } from 'react';
 import { useAccount, useTask } from '@/hooks';
@@ -27,29 +27,28 @@ export default function ProposedMove({ invite, now }: Props): ReactNode {
   if (!proposal || !me) return null;
 
   const { startsAt, court } = proposal;
-  const movers = others
-    .filter(({ wantsMove }) => wantsMove)
-    .map(callName)
-    .join(', ');
-  const move = dotted(
+  const proposers = others.filter(({ wantsMove }) => wantsMove).map(callName);
+  const timeAndCourt = dotted(
     formatStart({ startsAt, city }, timeZone),
     court?.name ?? (invite.court && t('No court')),
   );
-  const wish = me.wantsMove
-    ? `You would rather play ${move}.`
-    : `${movers} would rather play ${move}.`;
+  const text = me.wantsMove
+    ? t(
+        'You would rather play {timeAndCourt}. The match stays as planned until everyone accepts.',
+        { timeAndCourt },
+      )
+    : t(
+        '{count, plural, one {{names} would rather play {timeAndCourt}.} other {{names} would rather play {timeAndCourt}.}} The match stays as planned until everyone accepts.',
+        { count: proposers.length, names: listAll(proposers), timeAndCourt },
+      );
   const isIn = me.answer === 'accepted';
   return (
     <Column gap="sm">
-      <Callout
-        tone={me.wantsMove ? 'plain' : 'caution'}
-        icon={calendarEdit}
-        text={`${wish} The match stays as planned until everyone accepts.`}
-      />
+      <Callout tone={me.wantsMove ? 'plain' : 'caution'} icon={calendarEdit} text={text} />
       {isIn && me.wantsMove && (
         <Action
           kind="quiet"
-          label={t('Take it back')}
+          label={t('proposal::Take it back')}
           isBusy={takeBack.isBusy}
           onPress={takeBack.run}
         />

@@ -7,7 +7,7 @@ import {
   forgetOlderMessages,
   loadOlderMessages,
   threadQuery,
-  type HeldThread,
+  type CachedThread,
 } from '@/services/chat/threadCache';
 
 interface Loading {
@@ -16,7 +16,7 @@ interface Loading {
 }
 
 export interface Thread extends Loading {
-  held: HeldThread | undefined;
+  cached: CachedThread | undefined;
   /** Present while earlier messages remain. */
   older: Loading | null;
 }
@@ -25,13 +25,13 @@ export interface Thread extends Loading {
 export function useThread(threadId: string | null): Thread {
   const isInView = useIsInView();
   const {
-    data: held,
+    data: cached,
     error,
     refetch,
   } = useQuery({ ...threadQuery(threadId), subscribed: useIsFocused() });
   const paging = useMutation({ mutationFn: loadOlderMessages });
 
-  const unreadUpTo = held && held.upTo > held.readByMe ? held.upTo : null;
+  const unreadUpTo = cached && cached.upTo > cached.readByMe ? cached.upTo : null;
   useEffect(() => {
     if (threadId && unreadUpTo && isInView) markRead(threadId, unreadUpTo);
   }, [threadId, unreadUpTo, isInView]);
@@ -39,8 +39,8 @@ export function useThread(threadId: string | null): Thread {
   useEffect(() => (threadId ? () => forgetOlderMessages(threadId) : undefined), [threadId]);
 
   const older =
-    threadId && held && held.after > 0
+    threadId && cached && cached.after > 0
       ? { error: paging.error, refetch: () => paging.isPending || paging.mutate(threadId) }
       : null;
-  return { held, error, refetch, older };
+  return { cached, error, refetch, older };
 }

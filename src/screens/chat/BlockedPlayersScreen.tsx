@@ -22,7 +22,7 @@ export default function BlockedPlayersScreen(): ReactNode {
             title={player.name}
             end={
               <ReportAction
-                title={`Report ${player.name}`}
+                title={t('Report {name}', { name: player.name })}
                 send={(body) => call(playersApi.report, { params: { id: player.id }, body })}
               />
             }

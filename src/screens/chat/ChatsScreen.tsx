@@ -18,11 +18,11 @@ const threadOf = ({ payload: { to } }: UnsentMessage): string | null =>
 export default function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactNode {
   const chats = useServerList(chatApi.list, { query: {} });
   useEffect(() => saveLatestChats(chats.items ?? []), [chats.items]);
-  const [waiting, strays] = partition(
+  const [waiting, unlisted] = partition(
     messageOutbox.useItems(),
     (item) => threadOf(item) !== null && !item.refusal,
   );
-  const strayNames = [...new Set(strays.map(({ payload }) => payload.toName))];
+  const recipientNames = [...new Set(unlisted.map(({ payload }) => payload.toName))];
   return (
     <ListFrame
       title={t('Chats')}
@@ -35,10 +35,10 @@ export default function ChatsScreen({ navigation }: ScreenProps<'Chats'>): React
         />
       )}
       header={
-        strays.length > 0 &&
-        strayNames.map((name) => (
-          <Panel key={name} title={`To ${name}`}>
-            {strays
+        unlisted.length > 0 &&
+        recipientNames.map((name) => (
+          <Panel key={name} title={t('To {name}', { name })}>
+            {unlisted
               .filter(({ payload }) => payload.toName === name)
               .map((item) => (
                 <UnsentBubble key={item.id} item={item} />

@@ -24,7 +24,7 @@ export default function ProposeMatchScreen({
     await messageOutbox.submit(randomUUID(), {
       to: threadId ? { threadId } : { playerId },
       toName: other.name,
-      text: `Match proposal: ${formatDayAndTime(form.startsAt, city.timeZone)}`,
+      text: t('Match proposal: {when}', { when: formatDayAndTime(form.startsAt, city.timeZone) }),
       proposal: { playerId, form },
     });
     feelConfirmed();

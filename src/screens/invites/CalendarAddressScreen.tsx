@@ -1,6 +1,6 @@
 /** The secret address by which a calendar follows my schedule. */
 import { calendarApi } from '@core/api/schedule';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import calendarSync from '@iconify-icons/mdi/calendar-sync-outline';
 import contentCopy from '@iconify-icons/mdi/content-copy';
 import linkOff from '@iconify-icons/mdi/link-variant-off';
@@ -21,16 +21,16 @@ import { useAction, useServerData, useTask } from '@/hooks';
 import { refreshServerData } from '@/services/api/cache';
 import { toast } from '@/stores/prompts';
 
-const REPLACE = {
-  title: 'Replace the address?',
-  message: 'The old one stops working. Subscribe your calendar again with the new one.',
-  confirmLabel: 'Replace',
-};
-const TURN_OFF = {
-  title: 'Turn the address off?',
-  message: 'Calendars that use it get no more matches.',
-  confirmLabel: 'Turn off',
-};
+const REPLACE = translatedTable(() => ({
+  title: t('Replace the address?'),
+  message: t('The old one stops working. Subscribe your calendar again with the new one.'),
+  confirmLabel: t('Replace'),
+}));
+const TURN_OFF = translatedTable(() => ({
+  title: t('Turn the address off?'),
+  message: t('Calendars that use it get no more matches.'),
+  confirmLabel: t('Turn off'),
+}));
 
 function Subscription({ url }: { url: string }): ReactNode {
   const replace = useAction(calendarApi.replaceAddress, {
@@ -39,7 +39,7 @@ function Subscription({ url }: { url: string }): ReactNode {
   const remove = useAction(calendarApi.removeAddress);
   const copy = useTask(() => setStringAsync(url), {
     onDone: (isCopied) =>
-      toast(isCopied ? t('Address copied.') : t('Select the address to copy it.')),
+      toast(isCopied ? t('web::Address copied.') : t('Select the address to copy it.')),
   });
   const subscribe = useTask(() => openURL(url.replace(/^https?:/, 'webcal:')), {
     onFailed: () => toast(t('No calendar here takes it. Copy the address instead.')),
@@ -50,8 +50,13 @@ function Subscription({ url }: { url: string }): ReactNode {
         <AppText selectable tone="muted">
           {url}
         </AppText>
-        <Action kind="ball" icon={calendarSync} label={t('Subscribe')} onPress={subscribe.run} />
-        <Action kind="tonal" icon={contentCopy} label={t('Copy address')} onPress={copy.run} />
+        <Action
+          kind="ball"
+          icon={calendarSync}
+          label={t('calendar::Subscribe')}
+          onPress={subscribe.run}
+        />
+        <Action kind="tonal" icon={contentCopy} label={t('web::Copy address')} onPress={copy.run} />
         <AppText tone="muted">
           {t(
             'For Google Calendar, copy it and add a calendar “From URL” on the website. A calendar can take up to a day to show a change.',

@@ -10,8 +10,8 @@ import type { ScreenProps } from '@/navigation/types';
 export default function ContactsScreen({ route, navigation }: ScreenProps<'Contacts'>): ReactNode {
   const badges = useContactBadges();
   const tabs = [
-    { value: 'received', label: t('Received'), count: badges.received },
-    { value: 'sent', label: t('Sent'), count: badges.sent },
+    { value: 'received', label: t('inbox::Received'), count: badges.received },
+    { value: 'sent', label: t('inbox::Sent'), count: badges.sent },
     { value: 'connections', label: t('Connections') },
   ] as const;
   const tab = chosenOption(tabs, route.params?.tab);

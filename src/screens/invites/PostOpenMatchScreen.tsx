@@ -25,24 +25,26 @@ import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
 
-const TITLE = 'Post a match';
-
-const WANTED = [
-  { value: 1, label: 'A fourth' },
-  { value: 2, label: 'Two players' },
-  { value: 3, label: 'Three players' },
-];
+const screenTitle = (): string => t('Post a match');
 
 const openMatchDraft = planDraft.extend(openPlaces.shape);
 
 function Audience(): ReactNode {
   const { pool, city } = useAccount();
   const isHidden = useServerData(profileApi.preferences, {}).data?.isHidden;
-  const audience =
-    pool === 'youth' || isHidden ? t('Only your connections') : `Players in ${city.name}`;
+
   return (
     <Callout
-      text={`${audience} will see your name, the time and the court until the match is full.`}
+      text={
+        pool === 'youth' || isHidden
+          ? t(
+              'Only your connections will see your name, the time and the court until the match is full.',
+            )
+          : t(
+              'Players in {city} will see your name, the time and the court until the match is full.',
+              { city: city.name },
+            )
+      }
     />
   );
 }
@@ -82,7 +84,10 @@ function OpenMatchEditor({
 
   return (
     <FormProvider {...form}>
-      <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Post match')} />}>
+      <PageFrame
+        title={screenTitle()}
+        footer={<SubmitAction form={form} label={t('Post match')} />}
+      >
         <KindFields
           sports={sports}
           onSportChange={(picked) => {
@@ -93,7 +98,11 @@ function OpenMatchEditor({
         {discipline === 'doubles' && (
           <ChipChoices
             label={t('Who do you need?')}
-            options={WANTED}
+            options={[
+              { value: 1, label: t('A fourth') },
+              { value: 2, label: t('Two players') },
+              { value: 3, label: t('Three players') },
+            ]}
             value={playersWanted}
             onChange={(wanted) => form.setValue('playersWanted', wanted)}
           />
@@ -111,7 +120,7 @@ function OpenMatchEditor({
 
 export default function PostOpenMatchScreen({ route }: ScreenProps<'PostOpenMatch'>): ReactNode {
   return (
-    <EditFrame title={TITLE} source={useServerData(profileApi.get, {})}>
+    <EditFrame title={screenTitle()} source={useServerData(profileApi.get, {})}>
       {({ levels }) => <OpenMatchEditor levels={levels} shown={route.params?.sport} />}
     </EditFrame>
   );

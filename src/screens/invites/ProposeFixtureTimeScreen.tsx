@@ -25,7 +25,7 @@ import { dotted, formatDay } from '@/services/format';
 import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
 import { toast } from '@/stores/prompts';
 
-const TITLE = 'Propose a time';
+const screenTitle = (): string => t('Propose a time');
 
 interface Props {
   event: Tournament;
@@ -51,7 +51,10 @@ function FixtureTimeEditor({ event, fixture, setup, opponentIds, onSent }: Props
   );
   return (
     <FormProvider {...form}>
-      <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Send proposal')} />}>
+      <PageFrame
+        title={screenTitle()}
+        footer={<SubmitAction form={form} label={t('Send proposal')} />}
+      >
         <FixtureTile
           isStill
           event={event}
@@ -86,13 +89,13 @@ export default function ProposeFixtureTimeScreen({
     { query: { cityId: event?.cityId, courtId: event?.courtId ?? undefined } },
     { enabled: event !== undefined },
   );
-  if (!event) return <WaitingFrame title={TITLE} source={source} />;
+  if (!event) return <WaitingFrame title={screenTitle()} source={source} />;
 
   const toFixture = (): void => navigation.popTo('Fixture', params);
   const opponents = fixture ? opponentsToArrangeWith(account.id, event, fixture) : [];
   if (opponents.length === 0) {
     return (
-      <PageFrame title={TITLE}>
+      <PageFrame title={screenTitle()}>
         <StatusMessage
           icon={calendarRemove}
           title={t('This match isn’t yours to arrange')}
@@ -102,7 +105,7 @@ export default function ProposeFixtureTimeScreen({
     );
   }
   return (
-    <EditFrame title={TITLE} source={setup}>
+    <EditFrame title={screenTitle()} source={setup}>
       {(loaded) => (
         <FixtureTimeEditor
           event={event}

@@ -21,7 +21,7 @@ import { call } from '@/services/api/client';
 import { formatCompany, formatDayAndTime } from '@/services/invites/words';
 import { toast } from '@/stores/prompts';
 
-const TITLE = 'Another time';
+const screenTitle = (): string => t('Another time');
 
 const proposalDraft = whenAndWhere.extend({ version: z.int() });
 
@@ -32,11 +32,14 @@ function draftOf(invite: Invite): WhenAndWhere {
 }
 
 function consequence(invite: Invite): string {
-  const current = formatDayAndTime(invite.startsAt, invite.city.timeZone);
-  const asking = `${formatCompany(invite)} will be asked to accept it.`;
+  const when = formatDayAndTime(invite.startsAt, invite.city.timeZone);
+  const names = formatCompany(invite);
   return movesAtOnce(invite)
-    ? `This replaces ${current}. ${asking}`
-    : `${asking} Until then the match stays on ${current}.`;
+    ? t('This replaces {when}. {names} will be asked to accept it.', { names, when })
+    : t('{names} will be asked to accept it. Until then the match stays on {when}.', {
+        names,
+        when,
+      });
 }
 
 function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
@@ -59,7 +62,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
   return (
     <FormProvider {...form}>
       <PageFrame
-        title={TITLE}
+        title={screenTitle()}
         footer={
           <SubmitAction
             form={form}
@@ -87,7 +90,10 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
 
 export default function ProposeTimeScreen({ route }: ScreenProps<'ProposeTime'>): ReactNode {
   return (
-    <EditFrame title={TITLE} source={useServerData(invitesApi.get, { params: route.params })}>
+    <EditFrame
+      title={screenTitle()}
+      source={useServerData(invitesApi.get, { params: route.params })}
+    >
       {(invite) => <ProposalEditor key={invite.id} invite={invite} />}
     </EditFrame>
   );

@@ -2,13 +2,13 @@
 import { noop } from 'es-toolkit/function';
 import { callLive } from '../live/live';
 import { showAsRead } from './listCache';
-import { heldOf, heldThreadIds, takeInReadMark } from './threadCache';
+import { cachedThread, cachedThreadIds, takeInReadMark } from './threadCache';
 
 function sendReadMark(threadId: string): void {
-  const held = heldOf(threadId);
-  if (!held || held.readHere <= held.readByMe) return;
+  const cached = cachedThread(threadId);
+  if (!cached || cached.readHere <= cached.readByMe) return;
   // One that fails goes again with the next socket.
-  callLive({ type: 'read', threadId, number: held.readHere }).catch(noop);
+  callLive({ type: 'read', threadId, number: cached.readHere }).catch(noop);
 }
 
 export function markRead(threadId: string, number: number): void {
@@ -18,5 +18,5 @@ export function markRead(threadId: string, number: number): void {
 }
 
 export function sendReadMarks(): void {
-  heldThreadIds().forEach(sendReadMark);
+  cachedThreadIds().forEach(sendReadMark);
 }

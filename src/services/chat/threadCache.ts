@@ -1,4 +1,4 @@
-/** The messages that the device holds of each thread: one unbroken stretch, ending at the newest. */
+/** The messages that the device holds of each thread: one unbroken slice, ending at the newest. */
 import {
   chatApi,
   type ChatSummary,
@@ -6,7 +6,7 @@ import {
   type MessageRange,
   type ThreadWindow,
 } from '@core/api/chat';
-import { joinStretches, newestOf, stretchesTouch, stretchOf } from '@core/chat';
+import { mergeSlices, newestOf, slicesTouch, sliceOf } from '@core/chat';
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import { isWithdrawn } from '../api/isWithdrawn';
 import { queryClient } from '../api/cache';
@@ -16,12 +16,12 @@ import { reload } from '../live/reloader';
 const KEPT_WHEN_CLOSED = 60;
 const CHATS_SAVED_AHEAD = 5;
 
-export interface HeldThread extends ThreadWindow {
+export interface CachedThread extends ThreadWindow {
   /** How far it has been read on this device, which the server may not know yet. */
   readHere: number;
 }
 
-const NOTHING_HELD: HeldThread = {
+const EMPTY_THREAD: CachedThread = {
   after: 0,
   upTo: 0,
   items: [],
@@ -33,49 +33,49 @@ const NOTHING_HELD: HeldThread = {
 const ALL_THREADS = ['thread'];
 const threadKey = (threadId: string | null): unknown[] => [...ALL_THREADS, threadId];
 
-export function heldOf(threadId: string): HeldThread | undefined {
+export function cachedThread(threadId: string): CachedThread | undefined {
   return queryClient.getQueryData(threadKey(threadId));
 }
 
-export function heldThreadIds(): string[] {
+export function cachedThreadIds(): string[] {
   return queryClient
     .getQueriesData({ queryKey: ALL_THREADS })
     .map(([[, threadId]]) => threadId as string);
 }
 
-function change(threadId: string, edit: (held: HeldThread) => Partial<HeldThread>): void {
-  const state = queryClient.getQueryState<HeldThread>(threadKey(threadId));
+function change(threadId: string, edit: (cached: CachedThread) => Partial<CachedThread>): void {
+  const state = queryClient.getQueryState<CachedThread>(threadKey(threadId));
   // A write would wipe out the refusal that keeps a withdrawn thread from being shown or saved.
   if (!state?.data || isWithdrawn(state.error)) return;
   queryClient.setQueryData(threadKey(threadId), { ...state.data, ...edit(state.data) });
 }
 
-/** A range, joined to whatever is held by the time it arrives. */
+/** A range, joined to whatever is cached by the time it arrives. */
 async function fetchMessages(
   threadId: string,
   range: MessageRange,
   signal?: AbortSignal,
-): Promise<HeldThread> {
+): Promise<CachedThread> {
   const fresh = await call(
     chatApi.messages,
     { params: { id: threadId }, query: range },
     { signal },
   );
-  const held = heldOf(threadId) ?? NOTHING_HELD;
+  const cached = cachedThread(threadId) ?? EMPTY_THREAD;
   return {
-    ...held,
-    ...joinStretches(held, fresh),
-    readByMe: Math.max(fresh.readByMe, held.readByMe),
-    readByOther: Math.max(fresh.readByOther, held.readByOther),
+    ...cached,
+    ...mergeSlices(cached, fresh),
+    readByMe: Math.max(fresh.readByMe, cached.readByMe),
+    readByOther: Math.max(fresh.readByOther, cached.readByOther),
   };
 }
 
-export function threadQuery(threadId: string | null): UseQueryOptions<HeldThread> {
+export function threadQuery(threadId: string | null): UseQueryOptions<CachedThread> {
   return {
     queryKey: threadKey(threadId),
-    // From the first number held, not the last, so that a removed message goes from here too.
+    // From the first number cached, not the last, so that a removed message goes from here too.
     queryFn: threadId
-      ? ({ signal }) => fetchMessages(threadId, { after: heldOf(threadId)?.after }, signal)
+      ? ({ signal }) => fetchMessages(threadId, { after: cachedThread(threadId)?.after }, signal)
       : skipToken,
   };
 }
@@ -83,27 +83,27 @@ export function threadQuery(threadId: string | null): UseQueryOptions<HeldThread
 /** So that the latest chats open at once, and without a connection. */
 export function saveLatestChats(chats: ChatSummary[]): void {
   for (const { threadId, last } of chats.slice(0, CHATS_SAVED_AHEAD)) {
-    const isUpToDate = heldOf(threadId)?.items.at(-1)?.sentAt === last?.sentAt;
+    const isUpToDate = cachedThread(threadId)?.items.at(-1)?.sentAt === last?.sentAt;
     if (!isUpToDate) void queryClient.prefetchQuery(threadQuery(threadId));
   }
 }
 
 export async function loadOlderMessages(threadId: string): Promise<void> {
-  const longer = await fetchMessages(threadId, { upTo: heldOf(threadId)?.after });
+  const longer = await fetchMessages(threadId, { upTo: cachedThread(threadId)?.after });
   change(threadId, () => longer);
 }
 
 export function forgetOlderMessages(threadId: string): void {
-  change(threadId, (held) => newestOf(held, KEPT_WHEN_CLOSED));
+  change(threadId, (cached) => newestOf(cached, KEPT_WHEN_CLOSED));
 }
 
 /** A message whose number doesn't follow on means that some were missed, and those are fetched. */
 export function takeInMessage(message: Message): void {
   const queryKey = threadKey(message.threadId);
-  const fresh = stretchOf(message);
-  const held = heldOf(message.threadId) ?? NOTHING_HELD;
-  if (stretchesTouch(held, fresh)) {
-    queryClient.setQueryData(queryKey, { ...held, ...joinStretches(held, fresh) });
+  const fresh = sliceOf(message);
+  const cached = cachedThread(message.threadId) ?? EMPTY_THREAD;
+  if (slicesTouch(cached, fresh)) {
+    queryClient.setQueryData(queryKey, { ...cached, ...mergeSlices(cached, fresh) });
   } else {
     reload({ queryKey });
   }
@@ -114,5 +114,5 @@ export function takeInReadMark(
   mark: 'readHere' | 'readByMe' | 'readByOther',
   number: number,
 ): void {
-  change(threadId, (held) => ({ [mark]: Math.max(held[mark], number) }));
+  change(threadId, (cached) => ({ [mark]: Math.max(cached[mark], number) }));
 }

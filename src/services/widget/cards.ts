@@ -2,6 +2,7 @@
 import type { Invite } from '@core/api/invites';
 import { placeName } from '@core/calendar';
 import { plannedLink } from '@core/invites';
+import { t, translatedTable } from '@core/language';
 import { contestName } from '@core/ranking';
 import { widgetTimeline } from '@core/schedule';
 import { dayIn } from '@core/time';
@@ -26,13 +27,13 @@ export interface TimedCard {
   card: WidgetCard;
 }
 
-export const NO_MATCH: WidgetCard = {
+export const NO_MATCH: WidgetCard = translatedTable(() => ({
   label: 'Letcord',
-  headline: 'No match',
-  company: 'in the next 24 hours',
-  place: 'Find a partner',
+  headline: t('widget::No match'),
+  company: t('widget::in the next 24 hours'),
+  place: t('widget::Find a partner'),
   link: `${LINK_PREFIX}players`,
-};
+}));
 
 // A date, not "Tomorrow", which would still be showing after midnight.
 function cardOf(match: Invite): WidgetCard {

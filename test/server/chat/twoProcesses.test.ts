@@ -57,9 +57,9 @@ test('two first messages that cross make one chat, and a reader following along 
 
   const followed = [];
   for (let after = 0; after < 80;) {
-    const stretch = await read(ana, threadId, { after });
-    followed.push(...stretch.items);
-    after = stretch.upTo;
+    const slice = await read(ana, threadId, { after });
+    followed.push(...slice.items);
+    after = slice.upTo;
     await sending[Math.min(after, 79)];
   }
   expect(followed.map(({ number }) => number)).toEqual(range(1, 81));

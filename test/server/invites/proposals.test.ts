@@ -117,9 +117,9 @@ test('whatever its players do, each one’s schedule holds only a time that they
           await answer(player, seen, action);
           if (action === 'accepted') saidYes[who].push(seen.proposal.startsAt);
         }
-        for (const [seat, each] of players.entries()) {
+        for (const [position, each] of players.entries()) {
           for (const { startsAt } of (await each.call(scheduleApi.list)).items)
-            expect(saidYes[seat]).toContain(startsAt);
+            expect(saidYes[position]).toContain(startsAt);
         }
       }
     },

@@ -32,7 +32,7 @@ test('a wrong invite is refused at its field, and leaves nothing behind', async 
   expect(await boxOf(ana, 'sent')).toEqual([]);
 });
 
-test('no invite crosses the youth line, even as one of three', async () => {
+test('no invite crosses between pools, even as one of three', async () => {
   const [ana, marta] = await anaAndMarta(server);
   const youth = await server.addYouth();
   const missing = { code: 'not_found' };

@@ -1,7 +1,7 @@
 /** Who is invited: one opponent, or up to three players for doubles. */
 import { person } from '@core/api/fields';
 import type { InviteForm, MatchCity } from '@core/api/invites';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import type { Discipline, Sport } from '@core/profile';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import close from '@iconify-icons/mdi/close';
@@ -18,11 +18,11 @@ export const guests = z.partialRecord(place, person.optional());
 type Guests = z.infer<typeof guests>;
 
 const PLACES: Record<Discipline, Place[]> = { singles: ['opponent'], doubles: place.options };
-const WORDS: Record<Place, { role: string; prompt: string }> = {
-  opponent: { role: 'Opponent', prompt: 'Choose an opponent' },
-  secondOpponent: { role: 'Opponent', prompt: 'Add a second opponent' },
-  partner: { role: 'Your partner', prompt: 'Add your partner' },
-};
+const LABELS: Record<Place, { role: string; prompt: string }> = translatedTable(() => ({
+  opponent: { role: t('Opponent'), prompt: t('Choose an opponent') },
+  secondOpponent: { role: t('Opponent'), prompt: t('Add a second opponent') },
+  partner: { role: t('Your partner'), prompt: t('Add your partner') },
+}));
 
 /** Places that only doubles has are kept in the form, and left out of a singles invite. */
 export function guestIdsOf(
@@ -63,19 +63,19 @@ export default function GuestFields({
         <ItemRow
           key={at}
           icon={accountPlus}
-          title={WORDS[at].prompt}
+          title={LABELS[at].prompt}
           onPress={() => setPicking(at)}
         />
       );
     const removal = !(isOpponentFixed && at === 'opponent') && (
       <IconAction
         icon={close}
-        label={`Remove ${guest.name}`}
+        label={t('Remove {name}', { name: guest.name })}
         onPress={() => onChange({ ...value, [at]: undefined })}
       />
     );
     return (
-      <ItemRow key={at} person={guest} title={guest.name} detail={WORDS[at].role} end={removal} />
+      <ItemRow key={at} person={guest} title={guest.name} detail={LABELS[at].role} end={removal} />
     );
   }
 
@@ -91,7 +91,7 @@ export default function GuestFields({
       {picking && (
         <GuestPicker
           isOpen
-          title={WORDS[picking].prompt}
+          title={LABELS[picking].prompt}
           sport={sport}
           city={city}
           takenIds={PLACES[discipline].map((at) => value[at]?.id)}

@@ -28,7 +28,7 @@ interface Props extends InviteSetupQuery {
   opponent?: Person;
 }
 
-const TITLE = 'Invite to play';
+const screenTitle = (): string => t('Invite to play');
 
 const inviteDraft = planDraft.extend({ guests, cityId }).superRefine((draft, check) => {
   const message = guestProblem(guestIdsOf(draft.guests, draft.discipline), draft.discipline);
@@ -70,7 +70,10 @@ function InviteEditor({
 
   return (
     <FormProvider {...form}>
-      <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Send invite')} />}>
+      <PageFrame
+        title={screenTitle()}
+        footer={<SubmitAction form={form} label={t('Send invite')} />}
+      >
         <KindFields sports={uniq([...sports, setup.sport])} />
         <GuestFields
           value={draft.guests}
@@ -111,7 +114,7 @@ export default function InviteComposer({ send, opponent, discipline, ...given }:
   // A link to another invite starts a new form.
   const key = JSON.stringify([query, discipline]);
   return (
-    <EditFrame key={key} title={TITLE} source={useServerData(invitesApi.setup, { query })}>
+    <EditFrame key={key} title={screenTitle()} source={useServerData(invitesApi.setup, { query })}>
       {(setup) => (
         <InviteEditor setup={setup} send={send} opponent={opponent} discipline={discipline} />
       )}

@@ -13,8 +13,6 @@ interface Props {
   onPick: (instant: string) => void;
 }
 
-const LABELS = ['You’re usually free', 'You’re both free', 'You’re all free'];
-
 export default function SuggestedTimes({ playerIds, city, value, onPick }: Props): ReactNode {
   const times = useServerData(invitesApi.suggestions, { query: { playerIds, cityId: city.id } })
     .data?.items;
@@ -28,7 +26,10 @@ export default function SuggestedTimes({ playerIds, city, value, onPick }: Props
   }
   return (
     <ChipChoices
-      label={LABELS[Math.min(playerIds.length, LABELS.length - 1)]}
+      label={t(
+        '{others, plural, =0 {You’re usually free} one {You’re both free} other {You’re all free}}',
+        { others: playerIds.length },
+      )}
       options={times.map((time) => ({ value: time, label: formatWhen(time, city.timeZone) }))}
       value={value}
       onChange={onPick}

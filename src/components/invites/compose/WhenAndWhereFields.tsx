@@ -78,7 +78,7 @@ export default function WhenAndWhereFields({ city, sport, playerIds, match }: Pr
         </Row>
         <FieldMessage
           error={errors.startsAt?.message}
-          hint={isAbroad ? `This is the time in ${city.name}.` : undefined}
+          hint={isAbroad ? t('This is the time in {city}.', { city: city.name }) : undefined}
         />
       </View>
       {startsAt && <ClashWarning startsAt={startsAt} match={match} />}

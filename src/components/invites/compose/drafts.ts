@@ -1,4 +1,4 @@
-/** A planned match's forms as people fill them in: a day and a time on the city's wall, and picked things. */
+/** A planned match's forms as people fill them in: a day and a time on the city's clock, and a court. */
 import { courtRef } from '@core/api/courtShapes';
 import { day } from '@core/api/fields';
 import { inviteForm, type TimeAndCourt } from '@core/api/invites';

@@ -1,6 +1,6 @@
 /** Received or Sent. What it shows, it reports as seen. */
 import { contactsApi, type Box } from '@core/api/contacts';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import inboxArrowDown from '@iconify-icons/mdi/inbox-arrow-down-outline';
 import send from '@iconify-icons/mdi/send-outline';
 import type { ReactNode } from 'react';
@@ -18,18 +18,18 @@ interface Props {
   header: ReactNode;
 }
 
-const EMPTY: Record<Box, StatusMessageProps> = {
+const EMPTY: Record<Box, StatusMessageProps> = translatedTable(() => ({
   received: {
     icon: inboxArrowDown,
-    title: 'Nothing received yet',
-    message: 'Invites and requests to connect arrive here. Why not serve first?',
+    title: t('Nothing received yet'),
+    message: t('Invites and requests to connect arrive here. Why not serve first?'),
   },
   sent: {
     icon: send,
-    title: 'Nothing sent yet',
-    message: 'Open a player’s profile to invite them or connect.',
+    title: t('Nothing sent yet'),
+    message: t('Open a player’s profile to invite them or connect.'),
   },
-};
+}));
 
 export default function BoxList({ box, hasBadge, header }: Props): ReactNode {
   const source = useServerList(contactsApi.list, { params: { box }, query: {} });

@@ -12,28 +12,34 @@ import { Action } from '../../common';
 
 interface Props {
   player: ContactPerson;
-  tie: Tie | undefined;
+  status: Tie | undefined;
 }
 
-export default function ConnectAction({ player, tie }: Props): ReactNode {
+export default function ConnectAction({ player, status }: Props): ReactNode {
   const name = firstName(player.name);
   const input = { params: { id: player.id } };
   const remove = useAction(connectionsApi.remove);
   const request = useAction(connectionsApi.request, {
     onDone: (now) =>
-      toast(now.tie === 'connected' ? `You and ${name} are now connected.` : t('Request sent.')),
+      toast(
+        now.tie === 'connected'
+          ? t('You and {name} are now connected.', { name })
+          : t('Request sent.'),
+      ),
   });
 
   const undo = (title: string, confirmLabel: string) => () =>
     remove.runIfSure({ title, confirmLabel, cancelLabel: t('Keep') }, input);
   const undoing = { grow: true, kind: 'outline', isBusy: remove.isBusy } as const;
 
-  if (tie === 'connected') {
-    const onPress = undo(`Remove ${name} from your connections?`, t('Remove'));
-    return <Action {...undoing} icon={accountCheck} label={t('Connected')} onPress={onPress} />;
+  if (status === 'connected') {
+    const onPress = undo(t('Remove {name} from your connections?', { name }), t('Remove'));
+    return (
+      <Action {...undoing} icon={accountCheck} label={t('players::Connected')} onPress={onPress} />
+    );
   }
-  if (tie === 'asked') {
-    const onPress = undo(`Take back your request to ${name}?`, t('Take back'));
+  if (status === 'asked') {
+    const onPress = undo(t('Take back your request to {name}?', { name }), t('Take back'));
     return <Action {...undoing} icon={accountClock} label={t('Requested')} onPress={onPress} />;
   }
   return (

@@ -55,13 +55,13 @@ export default function ConnectionList({ header }: Props): ReactNode {
           <IconAction
             icon={chatOutline}
             color={primary}
-            label={`Chat with ${person.name}`}
+            label={t('Chat with {name}', { name: person.name })}
             onPress={() => navigation.navigate('ChatWith', { playerId: person.id })}
           />
           <IconAction
             icon={calendarPlus}
             color={primary}
-            label={`Invite ${person.name}`}
+            label={t('Invite {name}', { name: person.name })}
             onPress={() => navigation.navigate('NewInvite', { playerId: person.id })}
           />
         </Panel>

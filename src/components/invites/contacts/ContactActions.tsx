@@ -25,12 +25,14 @@ export default function ContactActions({ player, sport, discipline }: Props): Re
   const navigation = useNavigation();
   const { id } = player;
   const link = { playerId: id, ...carriedContest({ sport, discipline }) };
-  const tie = useServerData(connectionsApi.get, { params: { id } }).data?.tie;
+  const status = useServerData(connectionsApi.get, { params: { id } }).data?.tie;
   return (
     <Column gap="sm">
-      {tie === 'asking' && (
+      {status === 'asking' && (
         <>
-          <AppText variant="titleSmall">{firstName(player.name)} wants to connect</AppText>
+          <AppText variant="titleSmall">
+            {t('{name} wants to connect', { name: firstName(player.name) })}
+          </AppText>
           <RequestAnswer askerId={id} />
         </>
       )}
@@ -41,7 +43,7 @@ export default function ContactActions({ player, sport, discipline }: Props): Re
         onPress={() => navigation.navigate('NewInvite', link)}
       />
       <Row>
-        {tie !== 'asking' && <ConnectAction player={player} tie={tie} />}
+        {status !== 'asking' && <ConnectAction player={player} status={status} />}
         <Action
           grow
           kind="tonal"

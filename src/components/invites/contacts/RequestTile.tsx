@@ -1,6 +1,6 @@
 /** A request to connect, in Received or Sent. */
 import type { Box, RequestEntry } from '@core/api/contacts';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -17,14 +17,18 @@ interface Props {
   isNew: boolean;
 }
 
-const DETAILS: Record<Box, Record<RequestEntry['status'], string>> = {
-  received: { pending: 'Wants to connect', accepted: 'Connected', declined: 'You declined' },
-  sent: {
-    pending: 'Request sent',
-    accepted: 'Accepted your request',
-    declined: 'Declined your request',
+const DETAILS: Record<Box, Record<RequestEntry['status'], string>> = translatedTable(() => ({
+  received: {
+    pending: t('Wants to connect'),
+    accepted: t('players::Connected'),
+    declined: t('You declined'),
   },
-};
+  sent: {
+    pending: t('Request sent'),
+    accepted: t('Accepted your request'),
+    declined: t('Declined your request'),
+  },
+}));
 
 export default function RequestTile({
   request: { person, status, at },

@@ -1,7 +1,7 @@
 /** Who else is in a match and what they answered, with a way to fill a free place. */
 import { invitesApi, type Invite } from '@core/api/invites';
 import { extraPlayerRefusal, stillIn, type Answer } from '@core/invites';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -19,11 +19,11 @@ interface Props {
 
 type Player = Invite['others'][number];
 
-const ANSWER_NAMES: Record<Answer, string> = {
-  waiting: 'No answer yet',
-  accepted: 'Said yes',
-  declined: 'Can’t play',
-};
+const ANSWER_NAMES: Record<Answer, string> = translatedTable(() => ({
+  waiting: t('No answer yet'),
+  accepted: t('Said yes'),
+  declined: t('Can’t play'),
+}));
 
 function describe(player: Player, { me }: Invite): string {
   if (!me) return t('Posted this match');
@@ -33,7 +33,7 @@ function describe(player: Player, { me }: Invite): string {
   );
 }
 
-function PlayerLine({ player, invite }: { player: Player; invite: Invite }): ReactNode {
+function PlayerRow({ player, invite }: { player: Player; invite: Invite }): ReactNode {
   const navigation = useNavigation();
   const { primary } = useColors();
   const { id, name } = player;
@@ -53,7 +53,7 @@ function PlayerLine({ player, invite }: { player: Player; invite: Invite }): Rea
         <IconAction
           icon={chatOutline}
           color={primary}
-          label={`Chat with ${name}`}
+          label={t('Chat with {name}', { name })}
           onPress={() => navigation.navigate('ChatWith', { playerId: id, sport, discipline })}
         />
       )}
@@ -69,7 +69,7 @@ export default function InvitePlayers({ invite, now }: Props): ReactNode {
   return (
     <Panel tight>
       {invite.others.map((player, index) => (
-        <PlayerLine key={player.id ?? index} player={player} invite={invite} />
+        <PlayerRow key={player.id ?? index} player={player} invite={invite} />
       ))}
       {hasRoom && (
         <ItemRow icon={accountPlus} title={t('Invite a player')} onPress={() => setPicking(true)} />

@@ -27,8 +27,10 @@ export default function WithdrawAction({ invite }: Props): ReactNode {
     const question = {
       title: cancels ? t('Cancel this match?') : t('Leave this match?'),
       message:
-        stillIn(invite.others).length > 0 ? `We’ll tell ${formatCompany(invite)}.` : undefined,
-      confirmLabel: cancels ? t('Cancel it') : t('Leave'),
+        stillIn(invite.others).length > 0
+          ? t('We’ll tell {names}.', { names: formatCompany(invite) })
+          : undefined,
+      confirmLabel: cancels ? t('match::Cancel it') : t('Leave'),
       cancelLabel: cancels ? t('Keep it') : t('Stay'),
     };
     void withdraw.runIfSure(question, { params: { id: invite.id } });

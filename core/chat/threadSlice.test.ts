@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { joinStretches, newestOf, stretchOf } from '.';
+import { mergeSlices, newestOf, sliceOf } from '.';
 
 const bounds = fc.tuple(fc.nat(40), fc.nat(40)).map((ends) => ends.sort((a, b) => a - b));
 /** A thread in which some numbers have no message. */
@@ -12,14 +12,14 @@ const cut = (numbers, [after, upTo]) => ({
   items: numbers.filter((number) => number > after && number <= upTo).map((number) => ({ number })),
 });
 
-test('in whatever order parts arrive, what is held is whole, in order and ends at the newest', () => {
+test('in whatever order parts arrive, what is cached is whole, in order and ends at the newest', () => {
   fc.assert(
     fc.property(thread, fc.array(bounds, { minLength: 1 }), (numbers, parts) => {
-      const held = parts.reduce(
-        (sofar, part) => joinStretches(sofar, cut(numbers, part)),
+      const cached = parts.reduce(
+        (sofar, part) => mergeSlices(sofar, cut(numbers, part)),
         undefined,
       );
-      expect(held).toEqual(cut(numbers, [held.after, Math.max(...parts.flat())]));
+      expect(cached).toEqual(cut(numbers, [cached.after, Math.max(...parts.flat())]));
     }),
     { seed: 5, numRuns: 1000 },
   );
@@ -37,11 +37,11 @@ test('the newest part is whole too', () => {
   );
 });
 
-test('the next message and an older page both lengthen what is held', () => {
-  const held = joinStretches(cut([3, 4], [2, 4]), stretchOf({ number: 5 }));
-  expect(joinStretches(held, cut([1, 2], [0, 2]))).toEqual(cut([1, 2, 3, 4, 5], [0, 5]));
+test('the next message and an older page both lengthen what is cached', () => {
+  const cached = mergeSlices(cut([3, 4], [2, 4]), sliceOf({ number: 5 }));
+  expect(mergeSlices(cached, cut([1, 2], [0, 2]))).toEqual(cut([1, 2, 3, 4, 5], [0, 5]));
 });
 
 test('a message that a fresh reading lacks has been removed', () => {
-  expect(joinStretches(cut([1, 2, 3], [0, 3]), cut([3], [1, 3]))).toEqual(cut([1, 3], [0, 3]));
+  expect(mergeSlices(cut([1, 2, 3], [0, 3]), cut([3], [1, 3]))).toEqual(cut([1, 3], [0, 3]));
 });
