@@ -5,23 +5,16 @@ import { APP_ID, APP_LINK_PATHS } from './core/appLinks';
 import { BRAND } from './core/brand';
 import { version } from './package.json';
 import { readBuildSettings, type BuildSettings } from './scripts/native/buildSettings';
+import { ENGLISH, withSystemTexts } from './scripts/native/systemTexts';
 import { withHealthPolicyLink } from './scripts/native/withHealthPolicyLink';
 
 const asset = (name: string): string => join(__dirname, 'assets', name);
 
 const widget = {
   name: 'NextMatch',
-  displayName: 'Next match',
-  description: 'Your next match, from a day before it starts.',
+  displayName: ENGLISH.widgetLabel,
+  description: ENGLISH.widgetDescription,
 };
-
-const cameraPermission =
-  'The court mirror watches you play to count your strokes. No picture leaves this phone.';
-const microphonePermission =
-  'The court mirror listens for the ball to time your strokes. No sound leaves this phone.';
-
-/** The App Store wants a reason for whatever a library could ask for, even if the app never does. */
-const neverUses = (what: string): string => `Letcord never reads ${what}.`;
 
 /** The hosts whose https links open the app. */
 const linkHosts = ({ LETCORD_API_URL: url }: BuildSettings): string[] =>
@@ -39,8 +32,9 @@ const describeApp = (settings: BuildSettings): ExpoConfig => ({
     bundleIdentifier: APP_ID,
     buildNumber: String(settings.LETCORD_BUILD_NUMBER),
     associatedDomains: linkHosts(settings).map((host) => `applinks:${host}`),
-    // The widget learns of changes in the background.
     infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // The widget learns of changes in the background.
       UIBackgroundModes: ['fetch'],
       BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
     },
@@ -98,9 +92,8 @@ const describeApp = (settings: BuildSettings): ExpoConfig => ({
     [
       '@kingstinct/react-native-healthkit',
       {
-        NSHealthShareUsageDescription:
-          'Letcord shows your workouts, steps and sleep beside your matches, to you alone.',
-        NSHealthUpdateUsageDescription: 'Letcord never writes to Apple Health.',
+        NSHealthShareUsageDescription: ENGLISH.healthRead,
+        NSHealthUpdateUsageDescription: ENGLISH.healthWrite,
         background: false,
       },
     ],
@@ -112,7 +105,7 @@ const describeApp = (settings: BuildSettings): ExpoConfig => ({
         widgets: [
           {
             ...widget,
-            label: widget.displayName,
+            label: '@string/widget_nextmatch_label',
             minWidth: '140dp',
             minHeight: '110dp',
             resizeMode: 'horizontal|vertical',
@@ -120,31 +113,35 @@ const describeApp = (settings: BuildSettings): ExpoConfig => ({
         ],
       },
     ],
-    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
-    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: ENGLISH.camera,
+        microphonePermission: ENGLISH.microphone,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-audio', { microphonePermission: ENGLISH.microphone, enableBackgroundPlayback: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: settings.LETCORD_ANDROID_MAPS_KEY }],
     [
       'expo-splash-screen',
       { image: asset('mark.png'), imageWidth: 220, backgroundColor: BRAND.court },
     ],
-    [
-      'expo-image-picker',
-      { photosPermission: 'Letcord uses the photos you pick for your profile and courts.' },
-    ],
+    ['expo-image-picker', { photosPermission: ENGLISH.photos }],
     [
       'expo-calendar',
       {
-        calendarPermission: 'Letcord adds the matches you choose to your calendar.',
-        remindersPermission: neverUses('your reminders'),
+        calendarPermission: ENGLISH.calendar,
+        remindersPermission: ENGLISH.reminders,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Letcord suggests your city and the courts nearest to you.',
+        locationWhenInUsePermission: ENGLISH.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: neverUses('your motion activity'),
+        motionUsagePermission: ENGLISH.motion,
       },
     ],
   ],
@@ -160,7 +157,7 @@ export function configFor(environment: Record<string, string | undefined>): Expo
   const policyUrl = settings.LETCORD_API_URL
     ? `${settings.LETCORD_API_URL}/privacy`
     : 'letcord://privacy';
-  return withHealthPolicyLink(describeApp(settings), policyUrl);
+  return withHealthPolicyLink(withSystemTexts(describeApp(settings)), policyUrl);
 }
 
 export default (): ExpoConfig => configFor(process.env);

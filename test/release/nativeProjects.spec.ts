@@ -1,6 +1,8 @@
 /** What Xcode and Gradle would be given. `test:release` generates it as build 42 of letcord.example. */
+import { LANGUAGES } from '@core/language/languages';
 import plist from '@expo/plist';
 import { expect, test } from '@playwright/test';
+import { intersection, pickBy, without } from 'es-toolkit';
 import { AndroidConfig } from 'expo/config-plugins';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
@@ -89,6 +91,33 @@ test('iOS asks for these things only, each in our own words', () => {
     'Reminders',
   ]);
   for (const [, words] of purposes) expect(words).toMatch(/^(Letcord|The court mirror) /);
+});
+
+test('each permission prompt and the Android widget’s label are in every language', async () => {
+  const entriesIn = (file: string, entry: RegExp) =>
+    Object.fromEntries([...read(file).matchAll(entry)].map(([, key, text]) => [key, text]));
+  const widgetTexts = (folder: string) =>
+    entriesIn(`android/app/src/main/res/${folder}/strings.xml`, /name="(widget_\w+)">"?(.+?)"?</g);
+  const prompts = pickBy(plistIn('Letcord/Info.plist'), (_, key) =>
+    key.endsWith('UsageDescription'),
+  );
+  const english = { ...prompts, ...widgetTexts('values') };
+
+  const { receiver } = await androidManifest();
+  const label = named(receiver, '.widget.NextMatch').$['android:label'];
+  expect(english[label.replace('@string/', '')]).toBe('Next match');
+
+  for (const language of without(LANGUAGES, 'en')) {
+    const translated = {
+      ...entriesIn(
+        `ios/Letcord/Supporting/${language}.lproj/InfoPlist.strings`,
+        /^(\w+) = "([^"]+)";$/gm,
+      ),
+      ...widgetTexts(`values-b+${language}`),
+    };
+    expect(Object.keys(translated).sort()).toEqual(Object.keys(english).sort());
+    expect(intersection(Object.values(translated), Object.values(english))).toEqual([]);
+  }
 });
 
 test('the iOS entitlements are those that the docs list', () => {
