@@ -18,7 +18,11 @@ const phone = (system) => ({
   preset: `jest-expo/${system}`,
   displayName: system,
   roots: ['<rootDir>/test/phone'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeModules.ts'],
+  setupFiles: [
+    '<rootDir>/test/phone/hermesIntl.ts',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/phone/nativeModules.ts',
+  ],
   resolver: 'react-native-worklets/jest/resolver',
   transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`, '/babel-preset/'],

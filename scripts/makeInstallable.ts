@@ -1,5 +1,7 @@
 /** Gives an exported web build its manifest and its service worker. */
 import { BRAND } from '@core/brand';
+import { LANGUAGES, type Language } from '@core/language';
+import { without } from 'es-toolkit';
 import { buildSync } from 'esbuild';
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -41,9 +43,22 @@ const page = join(folder, 'index.html');
 writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${HEAD}</head>`));
 writeFileSync(join(folder, 'manifest.json'), JSON.stringify(MANIFEST));
 
-const appFiles = readdirSync(folder, { recursive: true, encoding: 'utf8' })
-  .map((name) => name.replaceAll(sep, '/'))
-  .filter((name) => OPENS_THE_APP.test(name))
+const names = readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) =>
+  name.replaceAll(sep, '/'),
+);
+
+function catalogueFile(language: Language): string {
+  const found = names.find((name) => new RegExp(`^_expo/.+/${language}-\\w+\\.js$`).test(name));
+  if (!found) throw new Error(`The build has no script for the language "${language}"`);
+  return `/${found}`;
+}
+
+const catalogueFiles = Object.fromEntries(
+  without(LANGUAGES, 'en').map((language) => [language, catalogueFile(language)]),
+);
+
+const appFiles = names
+  .filter((name) => OPENS_THE_APP.test(name) && !Object.values(catalogueFiles).includes(`/${name}`))
   .map((name) => ({
     url: `/${name}`,
     // A name with a hash in it needs none, and is then taken from what the page has just loaded.
@@ -59,5 +74,5 @@ buildSync({
   outdir: folder,
   bundle: true,
   minify: true,
-  define: { APP_FILES: JSON.stringify(appFiles) },
+  define: { APP_FILES: JSON.stringify(appFiles), CATALOGUE_FILES: JSON.stringify(catalogueFiles) },
 });

@@ -23,8 +23,8 @@ export default function App(): ReactNode {
   const theme = useChosenTheme();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isRestored = useSession((session) => session.isRestored);
-  const locale = useLocale((shown) => shown.locale);
-  if (!isRestored || !locale || !(hasFonts || fontError)) return null;
+  const hasLanguage = useLocale(({ locale }) => locale !== null);
+  if (!isRestored || !hasLanguage || !(hasFonts || fontError)) return null;
 
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.surround }]}>
@@ -33,7 +33,7 @@ export default function App(): ReactNode {
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <PaperProvider theme={theme} settings={paperSettings}>
               <ErrorBoundary FallbackComponent={CrashNotice} onError={reportCrash}>
-                <Navigator key={locale} />
+                <Navigator />
               </ErrorBoundary>
               <PromptHost />
             </PaperProvider>

@@ -22,5 +22,5 @@ export const contactForm = z
   })
   .refine((typed) => typed.phone || typed.email, {
     path: ['phone'],
-    message: 'Give a phone number or an e-mail address.',
+    ...tError('Give a phone number or an e-mail address.'),
   });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { t } from '../language';
+import { t, translatedTable } from '../language';
 
 export const STATUS_BY_CODE = {
   invalid: 400,
@@ -43,9 +43,41 @@ export class Refusal extends Error {
   }
 }
 
+const NOT_FOUND = translatedTable(() => ({
+  account: t('We can’t find that account.'),
+  calendar: t('We can’t find that calendar.'),
+  card: t('We can’t find that card.'),
+  chat: t('We can’t find that chat.'),
+  child: t('We can’t find that child.'),
+  court: t('We can’t find that court.'),
+  entrant: t('We can’t find that entrant.'),
+  entry: t('We can’t find that entry.'),
+  event: t('We can’t find that event.'),
+  'granted membership': t('We can’t find that granted membership.'),
+  group: t('We can’t find that group.'),
+  guest: t('We can’t find that guest.'),
+  league: t('We can’t find that league.'),
+  link: t('We can’t find that link.'),
+  match: t('We can’t find that match.'),
+  member: t('We can’t find that member.'),
+  message: t('We can’t find that message.'),
+  page: t('We can’t find that page.'),
+  perk: t('We can’t find that perk.'),
+  photo: t('We can’t find that photo.'),
+  player: t('We can’t find that player.'),
+  ranking: t('We can’t find that ranking.'),
+  report: t('We can’t find that report.'),
+  request: t('We can’t find that request.'),
+  review: t('We can’t find that review.'),
+  round: t('We can’t find that round.'),
+  route: t('We can’t find that route.'),
+  session: t('We can’t find that session.'),
+  trip: t('We can’t find that trip.'),
+}));
+
 /** Also the answer for what exists but may not be seen. */
-export function notFound(thing: string): Refusal {
-  return new Refusal('not_found', `We can’t find that ${thing}.`);
+export function notFound(thing: keyof typeof NOT_FOUND): Refusal {
+  return new Refusal('not_found', NOT_FOUND[thing]);
 }
 
 export function changedMeanwhile(): Refusal {

@@ -16,9 +16,9 @@ export const cityId = z.int32(tError('Choose a city.')).positive(tError('Choose 
 const inOurEra = (text: string): boolean => text >= '1900' && text < '2200';
 export const day = z.iso.date(tError('Choose a date.')).refine(inOurEra, tError('Check the year.'));
 /** HH:mm on a city's clock. */
-export const timeOfDay = z.iso.time({ precision: -1, error: 'Choose a time.' });
+export const timeOfDay = z.iso.time({ precision: -1, ...tError('Choose a time.') });
 export const instant = z.iso
-  .datetime('Choose a date and time.')
+  .datetime(tError('Choose a date and time.'))
   .refine(inOurEra, tError('Check the year.'));
 
 export const sport = z.enum(SPORTS, tError('Choose a sport.'));
@@ -45,7 +45,7 @@ export function text(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .max(maxLength, tError('Use at most {most} characters.', { most: maxLength }))
     .refine((value) => !UNSTORABLE.test(value), tError('This has a character that we can’t save.'));
 }
 

@@ -1,44 +1,47 @@
 /** What a person is told when a rule that has no sentence of its own is broken. */
 import { isNil } from 'es-toolkit';
 import type { z } from 'zod';
-import { t } from '../language';
+import { currentLocale, t, translatedTable } from '../language';
 
 type Issue = z.core.$ZodRawIssue;
 type IssueOf<Code> = Extract<Issue, { code: Code }>;
 
-const NOT_FILLED_IN = 'Fill this in.';
-const ANYTHING_ELSE = 'Check this value.';
+const notFilledIn = (): string => t('Fill this in.');
+const anythingElse = (): string => t('Check this value.');
 
-const BY_TYPE: Record<string, string> = {
-  number: 'Enter a number.',
-  int: 'Enter a whole number.',
-  boolean: 'Choose yes or no.',
-};
+const BY_TYPE: Record<string, string> = translatedTable(() => ({
+  number: t('Enter a number.'),
+  int: t('Enter a whole number.'),
+  boolean: t('Choose yes or no.'),
+}));
 
-const BY_FORMAT: Record<string, string> = {
-  email: 'Check this e-mail address.',
-  url: 'Check this web address.',
-  date: 'Choose a date.',
-  time: 'Choose a time.',
-  datetime: 'Choose a date and time.',
-};
+const BY_FORMAT: Record<string, string> = translatedTable(() => ({
+  email: t('Check this e-mail address.'),
+  url: t('Check this web address.'),
+  date: t('Choose a date.'),
+  time: t('Choose a time.'),
+  datetime: t('Choose a date and time.'),
+}));
 
-const written = (number: number | bigint): string => Number(number).toLocaleString('en');
+const written = (number: number | bigint): string => Number(number).toLocaleString(currentLocale());
 
 function tooBig({ origin, maximum, inclusive }: IssueOf<'too_big'>): string {
   const most = written(maximum);
-  if (origin === 'string') return `Use at most ${most} characters.`;
-  if (origin === 'array') return `That’s too many. There is room for ${most}.`;
+  if (origin === 'string') return t('Use at most {most} characters.', { most });
+  if (origin === 'array') return t('That’s too many. There is room for {most}.', { most });
   if (maximum >= 2 ** 31 - 1) return t('That number is too large.');
-  return inclusive ? `Enter ${most} or less.` : `Enter less than ${most}.`;
+  return inclusive ? t('Enter {most} or less.', { most }) : t('Enter less than {most}.', { most });
 }
 
 function tooSmall({ origin, minimum, inclusive }: IssueOf<'too_small'>): string {
   const least = written(minimum);
-  if (origin === 'string') return minimum > 1 ? `Use at least ${least} characters.` : NOT_FILLED_IN;
-  if (origin === 'array') return `Add at least ${least}.`;
+  if (origin === 'string')
+    return minimum > 1 ? t('Use at least {least} characters.', { least }) : notFilledIn();
+  if (origin === 'array') return t('Add at least {least}.', { least });
   if (minimum <= -(2 ** 31)) return t('That number is too small.');
-  return inclusive ? `Enter ${least} or more.` : `Enter more than ${least}.`;
+  return inclusive
+    ? t('Enter {least} or more.', { least })
+    : t('Enter more than {least}.', { least });
 }
 
 export function issueText(issue: Issue): string {
@@ -48,14 +51,14 @@ export function issueText(issue: Issue): string {
     case 'too_small':
       return tooSmall(issue);
     case 'not_multiple_of':
-      return `Use steps of ${issue.divisor}.`;
+      return t('Use steps of {step}.', { step: written(issue.divisor) });
     case 'invalid_value':
       return t('Choose one of the options.');
     case 'invalid_format':
-      return BY_FORMAT[issue.format] ?? ANYTHING_ELSE;
+      return BY_FORMAT[issue.format] ?? anythingElse();
     case 'invalid_type':
-      return BY_TYPE[issue.expected] ?? (isNil(issue.input) ? NOT_FILLED_IN : ANYTHING_ELSE);
+      return BY_TYPE[issue.expected] ?? (isNil(issue.input) ? notFilledIn() : anythingElse());
     default:
-      return ANYTHING_ELSE;
+      return anythingElse();
   }
 }

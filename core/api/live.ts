@@ -1,5 +1,6 @@
 /** The socket's contract. Every frame is one JSON object. */
 import { z } from 'zod';
+import { LANGUAGES } from '../language';
 import { destination, messageNumber, messageText, type Message } from './chat';
 import type { errorSchema } from './errors';
 import { id } from './fields';
@@ -10,6 +11,8 @@ export const LIVE_PATH = '/api/live';
  * comes from when its `Origin` was lost on the way.
  */
 export const SOCKET_PROOF_COOKIE = '__Host-letcord_socket';
+/** A browser can't set a socket's `Accept-Language`, so the address may name the language. */
+export const liveQuery = z.object({ language: z.enum(LANGUAGES).optional().catch(undefined) });
 /** Room for the longest message with every character escaped. */
 export const LARGEST_FRAME_BYTES = 16 * 1024;
 export const PING_EVERY_MS = 25_000;

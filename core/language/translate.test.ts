@@ -16,6 +16,7 @@ test.each([
   ['en-US', 1, '1 ball for Ana'],
   ['de-DE', 2, '2 balls for Ana'],
   ['pt-BR', 0, '0 bolas para Ana'],
+  ['pt-BR', 12_000, '12.000 bolas para Ana'],
   ['pt-PT', 1, '1 bola para Ana'],
 ])('in %s, %i reads “%s”', (tag, count, text) => {
   locale = tag;

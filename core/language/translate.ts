@@ -1,8 +1,8 @@
 /** Text for people is written in English where it is used, in ICU syntax, and looked up by that English. */
 import { memoize } from 'es-toolkit/function';
-import { IntlMessageFormat } from 'intl-messageformat';
-import { currentLanguage } from './currentLocale';
-import type { Language } from './languages';
+import { IntlMessageFormat, type Formatters } from 'intl-messageformat';
+import { currentLanguage, currentLocale } from './currentLocale';
+import { languageOf, type Language } from './languages';
 
 export type Catalogue = Record<string, string>;
 export type TextValues = Record<string, string | number | boolean>;
@@ -13,12 +13,26 @@ const catalogues: Record<Language, Catalogue> = { en: {}, pt: {}, es: {} };
 // Brazil's own rule gives "0 jogo", which nobody there says.
 const PLURAL_LOCALES: Record<Language, string> = { en: 'en', pt: 'pt-PT', es: 'es' };
 
-const formatsIn = memoize((language: Language) =>
-  memoize(
+/** Building a formatter is slow, so each is built once. */
+function byOptions<Formatter>(
+  build: (options?: object) => Formatter,
+): (locales: unknown, options?: object) => Formatter {
+  const built = memoize(build, { getCacheKey: (options) => JSON.stringify(options) });
+  return (_, options) => built(options);
+}
+
+const formatsIn = memoize((locale: string) => {
+  const pluralLocale = PLURAL_LOCALES[languageOf(locale) ?? 'en'];
+  const formatters: Formatters = {
+    getPluralRules: byOptions((options) => new Intl.PluralRules(pluralLocale, options)),
+    getNumberFormat: byOptions((options) => new Intl.NumberFormat(locale, options)),
+    getDateTimeFormat: byOptions((options) => new Intl.DateTimeFormat(locale, options)),
+  };
+  return memoize(
     (message: string) =>
-      new IntlMessageFormat(message, PLURAL_LOCALES[language], undefined, { ignoreTag: true }),
-  ),
-);
+      new IntlMessageFormat(message, locale, {}, { ignoreTag: true, formatters }),
+  );
+});
 
 export function addCatalogue(language: Language, catalogue: Catalogue): void {
   Object.assign(catalogues[language], catalogue);
@@ -31,9 +45,8 @@ export function withoutMeaning(message: string): string {
 
 /** `t('{count, plural, one {# match} other {# matches}}', { count })`, in the current language. */
 export function t(message: string, values?: TextValues): string {
-  const language = currentLanguage();
-  const translated = catalogues[language][message] || withoutMeaning(message);
-  return values ? (formatsIn(language)(translated).format(values) as string) : translated;
+  const translated = catalogues[currentLanguage()][message] || withoutMeaning(message);
+  return values ? (formatsIn(currentLocale())(translated).format(values) as string) : translated;
 }
 
 /** A zod rule's message, which is translated when the rule is broken. */

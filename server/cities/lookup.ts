@@ -2,16 +2,20 @@ import type { City } from '@core/api/cities';
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
-import { and, between, desc, eq, getTableColumns, like, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, like, or, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Context } from '../context';
+import { countriesStartingWith, nameOfCountry } from './countries';
 import { cities, cityNames } from './tables';
 
 const SUGGESTIONS = 25;
 const WHOLE_NAME_BOOST = 20;
 const NEARBY_DEGREES = 0.6;
 
-export const cityColumns = omit(getTableColumns(cities), ['population', 'areaWords']);
+export const cityColumns = {
+  ...omit(getTableColumns(cities), ['population', 'areaWords']),
+  countryName: sql`${cities.country}`.mapWith(nameOfCountry),
+};
 
 export async function requireCity({ db }: Context, cityId: number): Promise<City> {
   const [city] = await db.select(cityColumns).from(cities).where(eq(cities.id, cityId));
@@ -47,7 +51,10 @@ function citiesInArea({ db }: Context, name: string, areaWords: string[]): Promi
     .where(
       and(
         eq(cityNames.spelling, name),
-        ...areaWords.map((word) => like(cities.areaWords, `% ${word}%`)),
+        or(
+          and(...areaWords.map((word) => like(cities.areaWords, `% ${word}%`))),
+          inArray(cities.country, countriesStartingWith(areaWords.join(' '))),
+        ),
       ),
     )
     .orderBy(desc(cityNames.weight))

@@ -1,6 +1,7 @@
 import { Refusal, STATUS_BY_CODE } from '@core/api/errors';
 import { t } from '@core/language';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { acceptedLanguage, inLanguage } from '../language/inLanguage';
 import { refusalFor } from '../refusalFor';
 import { renderPublicPage } from './publicPage';
 
@@ -18,12 +19,7 @@ function unreadableRequest(error: FastifyError): Refusal | null {
   return null;
 }
 
-/** Answers any failure in the API's error shape, or as a page where a page was asked for. */
-export function answerError(
-  error: FastifyError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
+function sendRefusal(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = unreadableRequest(error) ?? refusalFor(error, request.log);
   if (refusal.code === 'unavailable') reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.status(STATUS_BY_CODE[refusal.code]);
@@ -40,4 +36,14 @@ export function answerError(
       }),
     );
   }
+}
+
+/** Answers any failure in the API's error shape, or as a page where a page was asked for. */
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  // An unreadable address or body fails outside the hooks that set the language.
+  inLanguage(acceptedLanguage(request), () => sendRefusal(error, request, reply));
 }

@@ -1,6 +1,6 @@
 /** The frame of every page that needs no account or script. React keeps users' text as text. */
 import { BRAND } from '@core/brand';
-import { t } from '@core/language';
+import { currentLanguage, t } from '@core/language';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
@@ -43,7 +43,7 @@ export function renderPublicPage({
   content,
 }: PublicPage): string {
   return `<!doctype html>${renderToStaticMarkup(
-    <html lang="en">
+    <html lang={currentLanguage()}>
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -8,13 +8,14 @@ import {
   type LiveReply,
   type ServerFrame,
 } from '@core/api/live';
-import { t } from '@core/language';
+import { t, type Language } from '@core/language';
 import type { WebSocket } from '@fastify/websocket';
 import { attempt } from 'es-toolkit';
 import { viewerForToken } from '../accounts/sessions';
 import type { Viewer } from '../accounts/viewer';
 import { contextOf, inTransaction, type Context, type Runtime } from '../context';
 import { amongOwnWrites } from '../db/writeQueues';
+import { inLanguage } from '../language/inLanguage';
 import { refusalFor } from '../refusalFor';
 import type { FanOut } from './fanOut';
 
@@ -46,12 +47,13 @@ export class Connection {
     private readonly service: SocketService,
     readonly socket: WebSocket,
     private readonly token: string,
+    language: Language,
   ) {
     const silence = setTimeout(() => socket.terminate(), LONGEST_SILENCE_MS);
     socket.on('close', () => clearTimeout(silence));
     socket.on('message', (data) => {
       silence.refresh();
-      this.take(String(data));
+      inLanguage(language, () => this.take(String(data)));
     });
   }
 

@@ -1,9 +1,10 @@
-import { LIVE_PATH, type LiveEvent } from '@core/api/live';
+import { LIVE_PATH, liveQuery, type LiveEvent } from '@core/api/live';
 import { t } from '@core/language';
 import type { WebSocket } from '@fastify/websocket';
 import { compact, uniq } from 'es-toolkit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { presentedToken } from '../accounts/credentials';
+import { acceptedLanguage, inLanguage } from '../language/inLanguage';
 import { CLOSE_CODES, Connection, type SocketService } from './connection';
 import { GuardedChildren } from './guardedChildren';
 
@@ -50,12 +51,15 @@ export function serveSockets(app: FastifyInstance, service: SocketService): void
       socket.close(CLOSE_CODES.tryAgain);
   });
 
-  async function accept(socket: WebSocket, userId: string, token: string): Promise<void> {
+  async function accept(socket: WebSocket, request: FastifyRequest): Promise<void> {
+    const userId = request.viewer!.id;
+    const language = liveQuery.parse(request.query).language ?? acceptedLanguage(request);
     if (!fanOut.isListening()) return socket.close(CLOSE_CODES.tryAgain);
     if (connectionsOf(userId).length >= MOST_SOCKETS_PER_USER) {
-      return socket.close(CLOSE_CODES.overLimit, t('Letcord is open in too many places.'));
+      const reason = inLanguage(language, () => t('Letcord is open in too many places.'));
+      return socket.close(CLOSE_CODES.overLimit, reason);
     }
-    const connection = new Connection(service, socket, token);
+    const connection = new Connection(service, socket, presentedToken(request)!, language);
     connectionsByUser.set(userId, [...connectionsOf(userId), connection]);
     socket.on('close', () => {
       const others = connectionsOf(userId).filter((other) => other !== connection);
@@ -71,7 +75,5 @@ export function serveSockets(app: FastifyInstance, service: SocketService): void
   }
 
   // Open to blocked accounts too: a waiting youth learns of their guardian's approval here.
-  app.get(LIVE_PATH, { websocket: true, config: { access: 'account' } }, (socket, request) =>
-    accept(socket, request.viewer!.id, presentedToken(request)!),
-  );
+  app.get(LIVE_PATH, { websocket: true, config: { access: 'account' } }, accept);
 }

@@ -38,7 +38,7 @@ export async function encodePhoto(file: Buffer): Promise<EncodedPhoto> {
   if (width * height > PHOTO_MAX_MEGAPIXELS * 1e6) {
     throw new Refusal(
       'too_large',
-      `A photo can have at most ${PHOTO_MAX_MEGAPIXELS} megapixels.`,
+      t('A photo can have at most {most} megapixels.', { most: PHOTO_MAX_MEGAPIXELS }),
       'photo',
     );
   }

@@ -11,7 +11,7 @@ const UPLOADS: Allowance = {
   reason: () => t('That’s all the photos we take in a day. Try again tomorrow.'),
 };
 
-const ENCODING = { name: 'a photo’s turn', longestWaitMs: 45_000 };
+const ENCODING = { name: 'photo-encoding', longestWaitMs: 45_000 };
 const amongOwnPhotos = queuePerCaller({ ...ENCODING, atOnce: 1 });
 const amongAllPhotos = sharedQueue({ ...ENCODING, atOnce: THREADS_PER_KIND });
 

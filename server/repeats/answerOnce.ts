@@ -32,7 +32,7 @@ const answeredQuery = preparedOnce((db) =>
 
 /** The database's lock ends with a transaction, so it doesn't hold for a route that opens its own. */
 const amongRepeats = queuePerCaller({
-  name: 'an earlier try of this request',
+  name: 'earlier-try',
   atOnce: 1,
   longestWaitMs: LONGEST_WAIT_MS,
 });

@@ -1,14 +1,16 @@
 /** Passes notices and reminders to the device, where an entry point has handed in a Push. */
+import type { Invite } from '@core/api/invites';
 import { noticesApi } from '@core/api/notices';
 import { scheduleApi } from '@core/api/schedule';
 import { plannedLink } from '@core/invites';
+import { t } from '@core/language';
 import { reminderTime } from '@core/schedule';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { openPath } from '@/navigation/openPath';
 import { serverQuery } from '@/services/api/serverQuery';
 import { formatTime } from '@/services/format';
-import { formatNotice, formatWhichMatch } from '@/services/invites/words';
+import { formatNotice, formatCompany } from '@/services/invites/words';
 import { appParts } from '@/services/parts';
 import type { Push } from '@/services/push/types';
 import { useAccount } from './useAccount';
@@ -32,6 +34,13 @@ function useArrivals(push: Push | undefined): void {
   }, [push, unseen]);
 }
 
+function reminderText(match: Invite): string {
+  const time = formatTime(match.startsAt, match.city.timeZone);
+  return match.fixture
+    ? t('Your match in {event} starts at {time}.', { event: match.fixture.eventName, time })
+    : t('Your match with {names} starts at {time}.', { names: formatCompany(match), time });
+}
+
 /** Set on the device, so that they come without a signal too. */
 function useReminders(push: Push | undefined): void {
   const { data } = useQuery({ ...serverQuery(scheduleApi.list, {}), enabled: push !== undefined });
@@ -42,7 +51,7 @@ function useReminders(push: Push | undefined): void {
       .map((match) =>
         push.schedule({
           id: `reminder-${match.id}`,
-          text: `Your ${formatWhichMatch(match)} starts at ${formatTime(match.startsAt, match.city.timeZone)}.`,
+          text: reminderText(match),
           link: plannedLink(match),
           at: reminderTime(match),
         }),

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '@/App';
 import { beginSession, forgetSession } from '@/services/accounts/session';
+import { languageLoaded } from '@/services/language/appLanguage';
 import { handInParts } from '@/services/parts';
 import { sessionRestored, useSession } from '@/stores/session';
 import { sockets, StandInSocket } from './sockets';
@@ -42,7 +43,7 @@ export async function press(name: string | RegExp) {
 
 /** Starts the whole app at a path or a link, signed in to this account or to none. */
 export async function launch(account, path = '/') {
-  await sessionRestored;
+  await Promise.all([sessionRestored, languageLoaded()]);
   if (account) await beginSession({ account, token: 'a-token' });
   useSession.setState({ isRestored: true });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path.replace(/^\//, 'letcord://'));

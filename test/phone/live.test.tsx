@@ -41,7 +41,10 @@ async function openChat(login: string) {
 test('the token goes in a header, and never in the address', async () => {
   const { socket } = await openChat('player');
   expect(socket.url).toBe('wss://letcord.test/api/live');
-  expect(socket.options.headers).toEqual({ Authorization: 'Bearer a-token' });
+  expect(socket.options.headers).toEqual({
+    Authorization: 'Bearer a-token',
+    'Accept-Language': 'en',
+  });
 });
 
 test('back from the background, it reconnects at once and asks for what it missed', async () => {

@@ -1,8 +1,11 @@
-import { expect, test } from '@jest/globals';
+import { beforeAll, expect, test } from '@jest/globals';
 import { dismissNotificationAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { createLiveActivity } from 'expo-widgets';
 import { Platform } from 'react-native';
+import { languageLoaded } from '@/services/language/appLanguage';
 import { clearLeftCard, openLockScreen } from '@/services/lockScreen';
+
+beforeAll(() => languageLoaded());
 
 /** Each headline that the system was given, and whether it was there to stay. */
 function handedOver() {

@@ -49,7 +49,7 @@ export function startStandIn(login: string) {
       authorization: headers.Authorization,
     });
     const recorded = contract.method === 'GET' && !given.has(contract) && answers[contract.path];
-    const { status, data } = recorded || asAnswer(given.get(contract) ?? notFound('answer'));
+    const { status, data } = recorded || asAnswer(given.get(contract) ?? notFound('route'));
     const schema = status === 200 ? contract.reply! : errorSchema;
     const response = { status, statusText: '', data: schema.parse(data), headers: {}, config };
     if (status !== 200) throw new AxiosError('Refused', undefined, config, null, response);

@@ -1,4 +1,5 @@
 /** A button that is only an icon, with an optional count of new items. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE, useColors } from '@/theme';
@@ -26,7 +27,9 @@ export default function IconAction({
   const colors = useColors();
   return (
     <Tappable
-      aria-label={count > 0 ? `${label}, ${count} new` : label}
+      aria-label={
+        count > 0 ? t('{label}, {count, plural, other {# new}}', { label, count }) : label
+      }
       onPress={() => onPress()}
       disabled={disabled}
       style={styles.target}

@@ -21,7 +21,7 @@ export default function StatusMessage({
 }: StatusMessageProps): ReactNode {
   const colors = useColors();
   return (
-    <View style={styles.placard}>
+    <View style={styles.message}>
       <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
         <SvgIcon icon={icon} size={36} color={colors.primary} />
       </View>
@@ -39,7 +39,7 @@ export default function StatusMessage({
 }
 
 const styles = StyleSheet.create({
-  placard: {
+  message: {
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.xxl,

@@ -51,7 +51,7 @@ export default function NetFooter({
                   numberOfLines={1}
                   style={{ color }}
                 >
-                  {name}
+                  {descriptors[key].options.title}
                 </AppText>
               </Tappable>
             );

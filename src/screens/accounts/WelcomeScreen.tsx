@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import LanguageButton from '@/components/accounts/LanguageButton';
 import { Action, Column, CourtBanner, SvgIcon, Row, AppText } from '@/components/common';
 import { space, useColors } from '@/theme';
 import mark from '../../../assets/mark.png';
@@ -60,6 +61,9 @@ export default function WelcomeScreen(): ReactNode {
             />
           </Column>
         </SafeAreaView>
+        <SafeAreaView edges={['top', 'right']} style={styles.corner}>
+          <LanguageButton />
+        </SafeAreaView>
       </ScrollView>
     </CourtBanner>
   );
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, borderRadius: 0, padding: 0 },
   fill: { flexGrow: 1 },
   content: { flexGrow: 1, padding: space.xl, gap: space.xxl },
+  corner: { position: 'absolute', top: space.xs, right: 0 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   mark: { width: 220, height: 220, margin: -space.xl },
 });

@@ -1,9 +1,10 @@
-/** Appearance, privacy and the account itself. */
+/** Appearance, language, privacy and the account itself. */
 import { profileApi, type Preferences } from '@core/api/profile';
 import { t } from '@core/language';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import LanguageChoices from '@/components/accounts/LanguageChoices';
 import {
   ItemRow,
   optionsFrom,
@@ -51,6 +52,7 @@ export default function SettingsScreen(): ReactNode {
           value={appearance}
           onChange={(picked) => useSettings.setState({ appearance: picked })}
         />
+        <LanguageChoices />
       </Panel>
       <Panel tight>
         {preferences.data ? (

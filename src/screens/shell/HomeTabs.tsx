@@ -1,4 +1,5 @@
 /** Home: five tabs between the green header and the net. */
+import { t, translatedTable } from '@core/language';
 import accountCircle from '@iconify-icons/mdi/account-circle';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import mapMarkerRadius from '@iconify-icons/mdi/map-marker-radius';
@@ -24,6 +25,15 @@ import type { TabParams } from '@/navigation/types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+const TAB_TITLES = translatedTable((): Record<keyof TabParams, string> => ({
+  Players: t('Players'),
+  Courts: t('Courts'),
+  Tournaments: t('Tournaments'),
+  Ranking: t('Ranking'),
+  Profile: t('Profile'),
+}));
+
+// eslint-disable-next-line letcord/translated-text -- names of routes
 const PLAYERS_ONLY: (keyof TabParams)[] = ['Players', 'Ranking'];
 
 function TabPage({ name, children }: { name: keyof TabParams; children: ReactNode }): ReactNode {
@@ -31,7 +41,7 @@ function TabPage({ name, children }: { name: keyof TabParams; children: ReactNod
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={[styles.page, isHidden && styles.hidden]}>
-      <TabHeader title={name}>
+      <TabHeader title={TAB_TITLES[name]}>
         {name === 'Players' && <NextMatchStrip />}
         {PLAYERS_ONLY.includes(name) && <ResultsToConfirmStrip />}
       </TabHeader>
@@ -47,7 +57,7 @@ export default function HomeTabs(): ReactNode {
       initialRouteName={isPlayer ? 'Players' : 'Profile'}
       backBehavior="history"
       tabBar={(props) => <NetFooter {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({ headerShown: false, title: TAB_TITLES[route.name] })}
       screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
     >
       <Tabs.Screen

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import SignedInServices from '@/components/shell/SignedInServices';
 import { AccountContext } from '@/hooks';
+import { useLanguageRestart } from '@/hooks/useLanguageRestart';
 import { useSession } from '@/stores/session';
 import Gate from './Gate';
 import { LINK_PREFIX, onPathOpened } from '@/navigation/openPath';
@@ -51,8 +52,12 @@ function PathOpener(): null {
 export default function Navigator(): ReactNode {
   const { dark, colors } = useTheme();
   const account = useSession((session) => session.account);
+  const [{ locale, initialState }, container] = useLanguageRestart();
   return (
     <NavigationContainer
+      key={locale}
+      ref={container}
+      initialState={initialState}
       linking={linking}
       theme={{
         ...DefaultTheme,

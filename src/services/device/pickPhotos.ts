@@ -39,7 +39,10 @@ export async function shrinkPhoto({
 }: ImagePickerAsset): Promise<PickedPhoto> {
   const { megapixels, megabytes } = MOST_PICKED;
   if (width * height > megapixels * 1e6 || fileSize > megabytes * 2 ** 20) {
-    const reason = `That photo is too large. Use one under ${megapixels} megapixels and ${megabytes} MB.`;
+    const reason = t(
+      'That photo is too large. Use one under {megapixels} megapixels and {megabytes} MB.',
+      { megapixels, megabytes },
+    );
     throw new Refusal('too_large', reason, 'photo');
   }
   const edit = ImageManipulator.manipulate(uri);

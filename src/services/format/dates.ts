@@ -1,15 +1,16 @@
-/** Dates and times in the device's locale, on the clock of the city they happen in. */
-import { t } from '@core/language';
+/** Dates and times in the reader's locale, on the clock of the city they happen in. */
+import { currentLocale, t } from '@core/language';
 import { dayIn, daysAfter, knownZone, type Day, type Instant } from '@core/time';
 import { memoize } from 'es-toolkit/function';
 
 // Building a formatter is slow, and lists use the same few for every row.
-const formatter = memoize(
-  (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(undefined, options),
-  {
+const formattersIn = memoize((locale: string) =>
+  memoize((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options), {
     getCacheKey: (options) => JSON.stringify(options),
-  },
+  }),
 );
+const formatter = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+  formattersIn(currentLocale())(options);
 
 export function formatDayWith(day: Day, options: Intl.DateTimeFormatOptions): string {
   return formatter({ ...options, timeZone: 'UTC' }).format(new Date(day));
@@ -71,7 +72,7 @@ export function formatWeekday(
   return formatDayWith(daysAfter(A_SUNDAY, weekday), { weekday: width });
 }
 
-/** An HH:mm as the device writes it. */
+/** An HH:mm as the reader writes it. */
 export function formatTimeOfDay(time: string): string {
   return formatTime(`${A_SUNDAY}T${time}Z`, 'UTC');
 }

@@ -1,4 +1,5 @@
 import type { Person } from '@core/api/fields';
+import { t } from '@core/language';
 import { formatLevel, PACE_NAMES, STYLE_NAMES, type Pace, type Style } from '@core/profile';
 import { firstName } from '@core/text';
 import { dotted } from './dotted';
@@ -14,7 +15,7 @@ export function formatTraits({
   pace: Pace | null;
 }): string {
   return dotted(
-    `Level ${formatLevel(level)}`,
+    t('Level {level}', { level: formatLevel(level) }),
     style && STYLE_NAMES[style],
     pace && PACE_NAMES[pace],
   );

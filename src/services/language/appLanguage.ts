@@ -15,19 +15,20 @@ import { getLocales } from 'expo-localization';
 import { useLocale } from '@/stores/locale';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
+import { tellBrowser } from './tellBrowser';
 
 // In a browser each is a script of its own, fetched only when it is chosen.
 const CATALOGUES: Record<Language, () => Promise<{ default: Catalogue }>> = {
   en: async () => ({ default: {} }),
-  pt: () => import('@core/language/catalogues/app.pt.json'),
-  es: () => import('@core/language/catalogues/app.es.json'),
+  pt: () => import('./catalogues/pt'),
+  es: () => import('./catalogues/es'),
 };
 
 /** Dates follow the device's region for as long as that goes with the language. */
 function localeFor(choice: Language | null): string {
   const ofDevice = getLocales().map(({ languageTag }) => languageTag);
   const language = choice ?? ofDevice.map(languageOf).find(Boolean) ?? 'en';
-  return ofDevice.find((tag) => (languageOf(tag) ?? 'en') === language) ?? USUAL_LOCALES[language];
+  return ofDevice.find((tag) => languageOf(tag) === language) ?? USUAL_LOCALES[language];
 }
 
 async function show(choice: Language | null): Promise<void> {
@@ -38,6 +39,7 @@ async function show(choice: Language | null): Promise<void> {
   });
   addCatalogue(language, catalogue.default);
   useLocale.setState({ locale });
+  tellBrowser(language);
 }
 
 /** Null follows the device. */

@@ -1,4 +1,5 @@
 import { LIVE_PATH } from '@core/api/live';
+import { currentLanguage } from '@core/language';
 import { authHeaders } from '../api/client';
 import { appParts } from '../parts';
 
@@ -7,5 +8,6 @@ type PhoneSocket = new (url: string, protocols: undefined, options: object) => W
 
 export function openSocket(): WebSocket {
   const url = appParts().apiUrl.replace(/^http/, 'ws') + LIVE_PATH;
-  return new (WebSocket as PhoneSocket)(url, undefined, { headers: authHeaders() });
+  const headers = { ...authHeaders(), 'Accept-Language': currentLanguage() };
+  return new (WebSocket as PhoneSocket)(url, undefined, { headers });
 }

@@ -1,11 +1,11 @@
-import { counted } from '@core/text';
+import { t, translatedTable } from '@core/language';
 import type { LockScreenCard, LockScreenSurface } from './types';
 
-const STATUS = {
-  live: 'Court mirror',
-  paused: 'Paused while the camera is off',
-  ended: 'Session over',
-};
+const STATUS = translatedTable(() => ({
+  live: t('Court mirror'),
+  paused: t('Paused while the camera is off'),
+  ended: t('Session over'),
+}));
 
 /**
  * Sends cards one at a time, since the system may finish overlapping calls in any order.
@@ -23,7 +23,7 @@ export function inOrder(
     await surface({
       ...card,
       status: STATUS[card.phase],
-      headline: counted(card.strokeCount, 'stroke'),
+      headline: t('{count, plural, one {# stroke} other {# strokes}}', { count: card.strokeCount }),
     });
   }
 

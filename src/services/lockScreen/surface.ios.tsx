@@ -18,11 +18,11 @@ import {
 import type { ReactNode } from 'react';
 import type { LockScreenSurface, WordedCard } from './types';
 
-type Props = WordedCard & { brand: typeof BRAND };
+type Props = WordedCard & { brand: typeof BRAND; staleStatus: string };
 
 // This function is run by the system, outside the app, and can use only its props.
 function MirrorActivity(
-  { status, headline, detail, strokeCount, phase, brand }: Props,
+  { status, staleStatus, headline, detail, strokeCount, phase, brand }: Props,
   { isStale }: LiveActivityEnvironment,
 ): LiveActivityLayout {
   'widget';
@@ -34,7 +34,7 @@ function MirrorActivity(
       spacing={2}
       modifiers={[padding({ all: 14 * scale }), activityBackgroundTint(brand.court)]}
     >
-      {line(isStale ? t('Session stopped') : status, 13, brand.mint)}
+      {line(isStale ? staleStatus : status, 13, brand.mint)}
       {line(headline, 30 * scale, brand.ball)}
       {line(detail, 13, brand.page)}
     </VStack>
@@ -68,7 +68,7 @@ export async function clearSurface(): Promise<void> {
 export function openSurface(): LockScreenSurface {
   let activity: LiveActivity<Props> | undefined;
   return async (card) => {
-    const props = { ...card, brand: BRAND };
+    const props = { ...card, brand: BRAND, staleStatus: t('Session stopped') };
     activity ??= activities.start(props);
     if (card.phase === 'ended') await activity.end('default', props);
     else await activity.update(props, new Date(Date.now() + FRESH_MS[card.phase]));

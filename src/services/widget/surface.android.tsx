@@ -12,6 +12,7 @@ import BackgroundFetch from 'react-native-background-fetch';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { onDevice } from '@/stores/persisted';
+import { languageLoaded } from '../language/appLanguage';
 import { NO_MATCH, WIDGET_NAME, type TimedCard, type WidgetCard } from './cards';
 
 const kept = createStore<{ cards: TimedCard[] }>()(
@@ -51,7 +52,8 @@ function draw({ label, headline, company, place, link }: WidgetCard): JSX.Elemen
 }
 
 export async function redraw(): Promise<void> {
-  await restored;
+  // The system may call this with no app open.
+  await Promise.all([restored, languageLoaded()]);
   const now = Date.now();
   const { cards } = kept.getState();
   const due = cards.findLast(({ from }) => from <= now)?.card ?? NO_MATCH;

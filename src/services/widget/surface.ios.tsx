@@ -1,6 +1,5 @@
 /** The system takes a whole timeline, and moves along it by itself. */
 import { BRAND } from '@core/brand';
-import { t } from '@core/language';
 import { Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   containerBackground,
@@ -13,13 +12,13 @@ import { createWidget } from 'expo-widgets';
 import type { JSX } from 'react';
 import { WIDGET_NAME, type TimedCard, type WidgetCard } from './cards';
 
-/** Empty until the app has first been opened. */
+/** Empty until the app has first been opened, and until then no language is known. */
 type Props = { card?: WidgetCard; brand?: typeof BRAND };
 
 // This function is run by the system, outside the app, and can use only its props.
 function NextMatchWidget({ card, brand }: Props): JSX.Element {
   'widget';
-  if (!card || !brand) return <Text>{t('Open Letcord to see your next match')}</Text>;
+  if (!card || !brand) return <Text>Letcord</Text>;
   const line = (text: string, size: number, color: string): JSX.Element => (
     <Text modifiers={[font({ size, weight: 'semibold' }), foregroundStyle(color), lineLimit(1)]}>
       {text}

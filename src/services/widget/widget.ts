@@ -6,17 +6,19 @@ import BackgroundFetch from 'react-native-background-fetch';
 import { sessionRestored, useSession } from '@/stores/session';
 import { call } from '../api/client';
 import { reportCrash } from '../crashes/crashReports';
+import { languageLoaded } from '../language/appLanguage';
 import { cardsFor } from './cards';
 import { redraw, showCards } from './surface';
 
 const accountId = (): string | undefined => useSession.getState().account?.id;
 
-export function showOnWidget(schedule: Invite[]): Promise<void> {
-  return showCards(cardsFor(schedule, new Date())).catch(reportCrash);
+export async function showOnWidget(schedule: Invite[]): Promise<void> {
+  await languageLoaded();
+  await showCards(cardsFor(schedule, new Date())).catch(reportCrash);
 }
 
 async function catchUp(): Promise<void> {
-  await sessionRestored;
+  await Promise.all([sessionRestored, languageLoaded()]);
   const askedAs = accountId();
   if (!askedAs) return showOnWidget([]);
   try {

@@ -1,4 +1,5 @@
 /** Segmented buttons that switch between a few views. Paper's are under 44 high and take no count. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
@@ -27,7 +28,11 @@ export default function Segments<Value extends string>({
         <Tappable
           key={option.value}
           role="tab"
-          aria-label={count > 0 ? `${option.label}, ${count} new` : option.label}
+          aria-label={
+            count > 0
+              ? t('{label}, {count, plural, other {# new}}', { label: option.label, count })
+              : option.label
+          }
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           style={[

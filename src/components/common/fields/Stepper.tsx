@@ -1,4 +1,5 @@
 /** Steps a number up and down between two limits. */
+import { t } from '@core/language';
 import minus from '@iconify-icons/mdi/minus-circle-outline';
 import plus from '@iconify-icons/mdi/plus-circle-outline';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ export default function Stepper({
       </AppText>
       <IconAction
         icon={minus}
-        label={`${label}: lower`}
+        label={t('{label}: lower', { label })}
         disabled={value <= min}
         onPress={() => onChange(value - step)}
       />
@@ -41,7 +42,7 @@ export default function Stepper({
       </AppText>
       <IconAction
         icon={plus}
-        label={`${label}: higher`}
+        label={t('{label}: higher', { label })}
         disabled={value >= max}
         onPress={() => onChange(value + step)}
       />

@@ -1,5 +1,5 @@
 /** A day or a time of day, from the phone's own picker. */
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import { dayOf } from '@core/time';
 import calendar from '@iconify-icons/mdi/calendar';
 import clockOutline from '@iconify-icons/mdi/clock-outline';
@@ -49,7 +49,12 @@ export default function WhenField({
         }
       />
       <Sheet title={box.label} isOpen={isOpen} onClose={() => setOpen(false)}>
-        <DateTimePicker {...picker} display="spinner" themeVariant={dark ? 'dark' : 'light'} />
+        <DateTimePicker
+          {...picker}
+          display="spinner"
+          locale={currentLocale()}
+          themeVariant={dark ? 'dark' : 'light'}
+        />
         <Action
           label={t('Done')}
           onPress={() => {

@@ -1,8 +1,10 @@
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import WaitingFrame from './WaitingFrame';
 
-const NOT_LOADED = new Refusal('unavailable', 'This screen couldn’t load. Check your connection.');
+const notLoaded = (): Refusal =>
+  new Refusal('unavailable', t('This screen couldn’t load. Check your connection.'));
 
 /** A screen whose code stays out of the app's first load. Unlike `lazy`, it can try again. */
 export function loadedOnOpening<Props extends object>(
@@ -18,7 +20,7 @@ export function loadedOnOpening<Props extends object>(
       if (error) return;
       load().then(
         (loaded) => setState({ Screen: loaded, error: null }),
-        () => setState({ error: NOT_LOADED }),
+        () => setState({ error: notLoaded() }),
       );
     }, [error]);
 
