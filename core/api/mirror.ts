@@ -17,7 +17,7 @@ const mirrorSession = z.object({
   endedAt: instant,
   strokes: z
     .array(z.object({ t: z.int().min(0), type: strokeType }))
-    .max(MOST_STROKES, `A session holds at most ${MOST_STROKES} strokes.`),
+    .max(MOST_STROKES, tError('A session holds at most {count} strokes.', { count: MOST_STROKES })),
   hadMicrophone: z.boolean(),
   micGaps: z.int32().min(0),
 });
@@ -27,7 +27,7 @@ const sessionUpload = mirrorSession
   .refine((session) => durationMs(session) >= 0, tError('A session must end after it starts.'))
   .refine(
     (session) => durationMs(session) <= LONGEST_SESSION_MS,
-    `A session lasts at most ${LONGEST_SESSION_HOURS} hours.`,
+    tError('A session lasts at most {hours} hours.', { hours: LONGEST_SESSION_HOURS }),
   )
   .refine(
     (session) =>

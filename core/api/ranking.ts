@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { AGE_BANDS } from '../age';
+import { tError } from '../language';
 import { endpoint } from './endpoint';
 import {
   day,
@@ -55,7 +56,7 @@ const rankingQuery = tableQuery
     from: z.enum(['top', 'me']).default('top'),
   })
   .refine(({ season, rankClass }) => !season || !rankClass, {
-    error: 'A season table has no classes.',
+    ...tError('A season table has no classes.'),
     path: ['rankClass'],
   });
 export type RankingQuery = z.output<typeof rankingQuery>;

@@ -1,7 +1,14 @@
 import { sumBy } from 'es-toolkit/math';
 import { t } from '../language';
-import { mergeSlots, PACES, slotOverlap, type Pace, type Slot, type Style } from '../profile';
-import { counted } from '../text';
+import {
+  formatLevel,
+  mergeSlots,
+  PACES,
+  slotOverlap,
+  type Pace,
+  type Slot,
+  type Style,
+} from '../profile';
 
 export * from './wholePoints';
 
@@ -37,36 +44,41 @@ export interface Compatibility {
   breakdown: Reason[];
 }
 
-function levelReason(me: Traits, other: Traits): Reason {
+/** Worded only on demand, since most scores are never shown. */
+type PartScore = Omit<Reason, 'text'> & { describe: () => string };
+
+function scoreLevel(me: Traits, other: Traits): PartScore {
   const gap = Math.abs(me.level - other.level);
-  const points = RADAR_WEIGHTS.level * Math.max(0, 1 - gap / LEVEL_GAP_WORTH_NOTHING);
-  const text =
-    gap === 0
-      ? t('Same level')
-      : gap <= 0.5
-        ? t('Same level ±0.5')
-        : `Levels ${gap.toFixed(1)} apart`;
-  return { part: 'level', points, text };
+  return {
+    part: 'level',
+    points: RADAR_WEIGHTS.level * Math.max(0, 1 - gap / LEVEL_GAP_WORTH_NOTHING),
+    describe() {
+      if (gap > 0.5) return t('Levels {gap} apart', { gap: formatLevel(gap) });
+      return gap === 0 ? t('Same level') : t('Same level ±0.5');
+    },
+  };
 }
 
-function paceReason(me: Traits, other: Traits): Reason {
-  if (!me.pace || !other.pace) return { part: 'pace', points: 0, text: t('Pace not set') };
+function scorePace(me: Traits, other: Traits): PartScore {
+  if (!me.pace || !other.pace)
+    return { part: 'pace', points: 0, describe: () => t('Pace not set') };
   const gap = Math.abs(PACES.indexOf(me.pace) - PACES.indexOf(other.pace));
   return {
     part: 'pace',
     points: RADAR_WEIGHTS.pace * (1 - gap / 2),
-    text: [t('Same pace'), t('Similar pace'), t('Different pace')][gap],
+    describe: () => [t('Same pace'), t('Similar pace'), t('Different pace')][gap],
   };
 }
 
-function styleReason(me: Traits, other: Traits): Reason {
-  if (!me.style || !other.style) return { part: 'style', points: 0, text: t('Style not set') };
+function scoreStyle(me: Traits, other: Traits): PartScore {
+  if (!me.style || !other.style)
+    return { part: 'style', points: 0, describe: () => t('Style not set') };
   return me.style === other.style || [me.style, other.style].includes('all-court')
-    ? { part: 'style', points: RADAR_WEIGHTS.style, text: t('Styles fit') }
-    : { part: 'style', points: 0, text: t('Different styles') };
+    ? { part: 'style', points: RADAR_WEIGHTS.style, describe: () => t('Styles fit') }
+    : { part: 'style', points: 0, describe: () => t('Different styles') };
 }
 
-function scheduleReason(me: RadarPlayer, other: RadarPlayer): Reason {
+function scoreSchedule(me: RadarPlayer, other: RadarPlayer): PartScore {
   const own = mergeSlots(me.availability);
   const shared = own.filter((slot) =>
     other.availability.some((theirs) => slotOverlap(slot, theirs)),
@@ -74,27 +86,42 @@ function scheduleReason(me: RadarPlayer, other: RadarPlayer): Reason {
   return {
     part: 'schedule',
     points: (RADAR_WEIGHTS.schedule * shared) / Math.max(own.length, 1),
-    text: shared === 0 ? t('No shared slots') : counted(shared, 'shared slot'),
+    describe: () =>
+      shared === 0
+        ? t('No shared slots')
+        : t('{count, plural, one {# shared slot} other {# shared slots}}', { count: shared }),
   };
 }
 
-const traitReasons = (me: Traits, other: Traits): Reason[] => [
-  levelReason(me, other),
-  paceReason(me, other),
-  styleReason(me, other),
+const scoreTraits = (me: Traits, other: Traits): PartScore[] => [
+  scoreLevel(me, other),
+  scorePace(me, other),
+  scoreStyle(me, other),
 ];
+
+const scoreParts = (me: RadarPlayer, other: RadarPlayer): PartScore[] => [
+  ...scoreTraits(me, other),
+  scoreSchedule(me, other),
+];
+
+const total = (parts: PartScore[]): number => sumBy(parts, ({ points }) => points);
 
 /** The score without its schedule part, which is the same for everyone with these traits. */
 export function traitScore(me: Traits, other: Traits): number {
-  return sumBy(traitReasons(me, other), ({ points }) => points);
+  return total(scoreTraits(me, other));
 }
 
+export function radarScore(me: RadarPlayer, other: RadarPlayer): number {
+  return total(scoreParts(me, other));
+}
+
+/** The score with its reasons, in the current language. */
 export function compatibility(me: RadarPlayer, other: RadarPlayer): Compatibility {
-  const parts = [...traitReasons(me, other), scheduleReason(me, other)];
-  const score = sumBy(parts, ({ points }) => points);
-  const breakdown = parts.sort((a, b) => RADAR_WEIGHTS[b.part] - RADAR_WEIGHTS[a.part]);
+  const breakdown = scoreParts(me, other)
+    .map(({ describe, ...part }) => ({ ...part, text: describe() }))
+    .sort((a, b) => RADAR_WEIGHTS[b.part] - RADAR_WEIGHTS[a.part]);
   return {
-    score,
+    score: radarScore(me, other),
     breakdown,
     reasons: breakdown.filter(({ points }) => points > 0).sort((a, b) => b.points - a.points),
   };

@@ -6,7 +6,10 @@ import type { Day } from '../time';
 
 export const RESULTS_PER_OPPONENT = 4;
 
-export const SEASON_RULE = `A season counts each player’s best ${RESULTS_PER_OPPONENT} results against any one opponent or pair.`;
+export const seasonRule = (): string =>
+  t('A season counts each player’s best {count} results against any one opponent or pair.', {
+    count: RESULTS_PER_OPPONENT,
+  });
 
 /** What one match earned one player. */
 export interface EarnedResult {
@@ -33,7 +36,8 @@ export function recentSeasons(today: Day): number[] {
 }
 
 /** Without a season, the table is the ranking itself. */
-export const tableName = (season?: number): string => (season ? `${season} season` : t('All time'));
+export const tableName = (season?: number): string =>
+  season ? t('{season} season', { season }) : t('All time');
 
 /** The same for every result against one opponent or pair. */
 export function opponentsKey({ opponentIds }: Pick<EarnedResult, 'opponentIds'>): string {

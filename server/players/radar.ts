@@ -2,6 +2,7 @@
 import type { ReplyOf } from '@core/api/endpoint';
 import { Refusal } from '@core/api/errors';
 import type { playersApi, PlayerSummary } from '@core/api/players';
+import { t } from '@core/language';
 import { SPORT_NAMES, weekMask, type Slot, type Sport } from '@core/profile';
 import { compatibility, RADAR_SIZE, RADAR_WEIGHTS } from '@core/radar';
 import { eq, sql } from 'drizzle-orm';
@@ -28,10 +29,12 @@ const bestQueryFor = memoize((slotCount: number) =>
       (slot) => sql`(bit_count(week & ${given(`slot${slot}`)}) > 0)::int`,
     );
     const shared = sql.join([sql`0`, ...sharesSlot], sql` + `);
-    const fromSchedule = `${RADAR_WEIGHTS.schedule} * shared::float8 / ${Math.max(slotCount, 1)}`;
+    const fromSchedule = sql.raw(
+      `${RADAR_WEIGHTS.schedule} * shared::float8 / ${Math.max(slotCount, 1)}`,
+    );
     // "offset 0" keeps each stretch a look-up of its own in the index.
     const best = sql`(
-      select user_id, level, base + ${sql.raw(fromSchedule)} as score
+      select user_id, level, base + ${fromSchedule} as score
       from json_to_recordset(${given('buckets')}) as wanted (traits text, base float8, firsts int[], lasts int[]),
         unnest(firsts, lasts) as stretch (first, last),
         lateral (
@@ -72,7 +75,7 @@ export async function loadRadar(
   if (!level)
     throw new Refusal(
       'invalid',
-      `Add ${SPORT_NAMES[sport]} to your profile to see its radar.`,
+      t('Add {sport} to your profile to see its radar.', { sport: SPORT_NAMES[sport] }),
       'sport',
     );
   const me = { ...profile, level };

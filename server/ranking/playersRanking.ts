@@ -2,19 +2,20 @@
 import type { ReplyOf } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import type { rankingApi, RankingQuery } from '@core/api/ranking';
+import { t } from '@core/language';
 import { and, inArray, not } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { toAccount, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { nameOnly, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
-import { PRIVATE_PLAYER, readRankingRows, type RankingRow } from './rankingRows';
+import { readRankingRows, type RankingRow } from './rankingRows';
 import { loadPlacings } from './placings';
 import { ALL_TIME } from './tables';
 
 /** A hidden player keeps their place, and only their contacts see who holds it. */
-async function hiddenFrom({ db }: Context, viewer: Viewer, rungs: RankingRow[]): Promise<string[]> {
-  const hiddenIds = rungs.filter(({ user }) => user.isHidden).map(({ userId }) => userId);
+async function hiddenFrom({ db }: Context, viewer: Viewer, rows: RankingRow[]): Promise<string[]> {
+  const hiddenIds = rows.filter(({ user }) => user.isHidden).map(({ userId }) => userId);
   if (hiddenIds.length === 0) return [];
   const strangers = await db
     .select({ id: users.id })
@@ -48,7 +49,7 @@ export async function loadRanking(
       points,
       won,
       lost,
-      player: hiddenIds.includes(user.id) ? nameOnly(PRIVATE_PLAYER) : toPerson(viewer, user),
+      player: hiddenIds.includes(user.id) ? nameOnly(t('Private player')) : toPerson(viewer, user),
     })),
   };
 }

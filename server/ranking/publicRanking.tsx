@@ -6,7 +6,14 @@ import { rankingApi } from '@core/api/ranking';
 import { UNAVAILABLE_PLAYER } from '@core/api/texts';
 import { t } from '@core/language';
 import { DISCIPLINES, SPORTS } from '@core/profile';
-import { classForPoints, contestName, recentSeasons, SEASON_RULE, tableName } from '@core/ranking';
+import {
+  classForPoints,
+  contestName,
+  formatWonLost,
+  recentSeasons,
+  seasonRule,
+  tableName,
+} from '@core/ranking';
 import { shortName } from '@core/text';
 import { dayIn } from '@core/time';
 import { eq } from 'drizzle-orm';
@@ -17,7 +24,7 @@ import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { renderPublicPage } from '../http/publicPage';
 import { limitText, pageReader } from '../visibility/text/limitText';
-import { PRIVATE_PLAYER, readRankingRows, type RankingScope, type RankingRow } from './rankingRows';
+import { readRankingRows, type RankingScope, type RankingRow } from './rankingRows';
 import { ALL_TIME } from './tables';
 
 type Address = Omit<RankingScope, 'band' | 'season'> & { season?: number };
@@ -39,7 +46,7 @@ const linkTo = ({ season, ...params }: Address, cursor?: string): string =>
 
 const publicName = ({ user }: RankingRow): string =>
   user.isHidden || user.standing !== 'active' || user.name === UNAVAILABLE_PLAYER
-    ? PRIVATE_PLAYER
+    ? t('Private player')
     : shortName(user.name);
 
 interface ChoicesProps {
@@ -65,13 +72,13 @@ function Choices({ label, shown, choices, nameOf }: ChoicesProps): ReactNode {
 }
 
 function RankingTable({
-  rungs,
+  rows,
   hasClasses,
 }: {
-  rungs: RankingRow[];
+  rows: RankingRow[];
   hasClasses: boolean;
 }): ReactNode {
-  if (rungs.length === 0) return <p>{t('Nobody has played a ranked match here yet.')}</p>;
+  if (rows.length === 0) return <p>{t('Nobody has played a ranked match here yet.')}</p>;
   return (
     <table>
       <thead>
@@ -83,15 +90,15 @@ function RankingTable({
         </tr>
       </thead>
       <tbody>
-        {rungs.map((rung) => (
-          <tr key={rung.position}>
-            <td>{rung.position}</td>
+        {rows.map((row) => (
+          <tr key={row.position}>
+            <td>{row.position}</td>
             <td>
-              {publicName(rung)}
-              <small>{`${rung.won} won · ${rung.lost} lost`}</small>
+              {publicName(row)}
+              <small>{formatWonLost(row)}</small>
             </td>
-            {hasClasses && <td className="number">{classForPoints(rung.points)}</td>}
-            <td className="number">{rung.points}</td>
+            {hasClasses && <td className="number">{classForPoints(row.points)}</td>}
+            <td className="number">{row.points}</td>
           </tr>
         ))}
       </tbody>
@@ -124,12 +131,15 @@ export async function renderPublicRanking(
     PEOPLE,
     items.map(({ user }) => user),
   );
-  const rungs = items.map((rung, index) => ({
-    ...rung,
-    user: { ...rung.user, name: people[index].name },
+  const rows = items.map((row, index) => ({
+    ...row,
+    user: { ...row.user, name: people[index].name },
   }));
+  const contest = contestName(address);
   return renderPublicPage({
-    title: `${contestName(address)} in ${city.name}${season ? `, ${tableName(season)}` : ''}`,
+    title: season
+      ? t('{contest} in {city}, {season} season', { contest, city: city.name, season })
+      : t('{contest} in {city}', { contest, city: city.name }),
     description: t('The ranking of adult amateurs, from matches that both sides confirmed.'),
     css: CSS,
     content: (
@@ -140,16 +150,16 @@ export async function renderPublicRanking(
           choices={seasons.map((year) => ({ season: year }))}
           nameOf={(choice) => tableName(choice.season)}
         />
-        {season !== ALL_TIME && <p>{SEASON_RULE}</p>}
+        {season !== ALL_TIME && <p>{seasonRule()}</p>}
         <div className="card">
-          <RankingTable rungs={rungs} hasClasses={season === ALL_TIME} />
+          <RankingTable rows={rows} hasClasses={season === ALL_TIME} />
         </div>
         {next && (
           <nav aria-label={t('Pages')}>
             <a href={linkTo(address, next)}>{t('Next players')}</a>
           </nav>
         )}
-        <h2>All rankings in {city.name}</h2>
+        <h2>{t('All rankings in {city}', { city: city.name })}</h2>
         <Choices label={t('Rankings')} shown={address} choices={CONTESTS} nameOf={contestName} />
       </>
     ),

@@ -1,4 +1,4 @@
-/** Reads a stretch of one ranking or season table, by its index. */
+/** Reads a page of one ranking or season table, by its index. */
 import type { AgeBand } from '@core/age';
 import { id, type Page } from '@core/api/fields';
 import {
@@ -32,14 +32,12 @@ type OrderKey = z.infer<typeof orderKey>;
 export type RankingRow = OrderKey &
   Pick<PlacedEntry, 'position' | 'won' | 'lost'> & { user: PersonRow & { isHidden: boolean } };
 
-interface Stretch {
+interface PageRequest {
   cursor?: string;
   rankClass?: RankClass;
-  /** An entry of this ladder, for the first page to begin just above. */
+  /** An entry of this ranking, for the first page to begin just above. */
   around?: PlacedEntry;
 }
-
-export const PRIVATE_PLAYER = 'Private player';
 
 const SHOWN_ABOVE = 2;
 
@@ -86,25 +84,25 @@ function topOf(rankClass: RankClass = 1): OrderKey {
 
 export async function readRankingRows(
   { db }: Context,
-  ladder: RankingScope,
-  { cursor, rankClass, around }: Stretch,
+  scope: RankingScope,
+  { cursor, rankClass, around }: PageRequest,
 ): Promise<Page<RankingRow> & { skipsTop: boolean }> {
   const isInClass = ({ points }: OrderKey): boolean =>
     !rankClass || classForPoints(points) === rankClass;
 
   async function keyAbove(entry?: PlacedEntry): Promise<OrderKey | undefined> {
     if (!entry || !isInClass(entry)) return undefined;
-    const above = (await rowsAbove(db, ladder.season).execute(entry)).filter(isInClass);
+    const above = (await rowsAbove(db, scope.season).execute(entry)).filter(isInClass);
     return above.length < NEAR_THE_TOP ? undefined : above[SHOWN_ABOVE];
   }
 
   const after = readCursor(cursor, orderKey) ?? (await keyAbove(around));
-  const rows = await rowsBelow(db, ladder.season).execute({
+  const rows = await rowsBelow(db, scope.season).execute({
     ...(after ?? topOf(rankClass)),
-    ...ladder,
+    ...scope,
   });
-  const rungs = rows
+  const placed = rows
     .filter(isInClass)
     .map((row, index) => ({ ...row, position: row.placesToKey + index + 1 }));
-  return { ...toPage(rungs, (rung) => orderKey.parse(rung)), skipsTop: after !== undefined };
+  return { ...toPage(placed, (row) => orderKey.parse(row)), skipsTop: after !== undefined };
 }

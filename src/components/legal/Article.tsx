@@ -1,5 +1,6 @@
 /** A text in titled parts, under the name of whoever runs this server. */
 import { serviceApi } from '@core/api/service';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { DetailFrame, Panel, AppText } from '../common';
@@ -13,11 +14,14 @@ interface Props {
 export default function Article({ title, parts }: Props): ReactNode {
   return (
     <DetailFrame title={title} source={useServerData(serviceApi.about, {})}>
-      {({ operator }) => (
+      {({ operator: { name, address, email } }) => (
         <>
           <AppText variant="bodyLarge" selectable>
-            “We” are {operator.name}, {operator.address}, who run Letcord. Write to us at{' '}
-            {operator.email}.
+            {t('“We” are {name}, {address}, who run Letcord. Write to us at {email}.', {
+              name,
+              address,
+              email,
+            })}
           </AppText>
           {Object.entries(parts).map(([heading, paragraphs]) => (
             <Panel key={heading} title={heading}>

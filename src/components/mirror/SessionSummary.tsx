@@ -27,7 +27,7 @@ export default function SessionSummary({ session }: Props): ReactNode {
           { value: longestRally(strokes), label: t('Longest rally') },
           hadMicrophone
             ? { value: micGaps, label: t('Mic gaps') }
-            : { value: t('Off'), label: t('Mic') },
+            : { value: t('microphone::Off'), label: t('Mic') },
         ]}
       />
       {strokes.length === 0 && (
@@ -62,9 +62,13 @@ export default function SessionSummary({ session }: Props): ReactNode {
         />
       </Panel>
       <AppText tone="muted">
-        A rally counts your own strokes, and a smash counts as a serve.
-        {micGaps > 0 && ' The camera kept counting while the microphone was out.'}
+        {t('A rally counts your own strokes, and a smash counts as a serve.')}
       </AppText>
+      {micGaps > 0 && (
+        <AppText tone="muted">
+          {t('The camera kept counting while the microphone was out.')}
+        </AppText>
+      )}
     </>
   );
 }

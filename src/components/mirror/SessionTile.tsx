@@ -1,36 +1,43 @@
-import type { MirrorSessionLine } from '@core/api/mirror';
+import { t, translatedTable } from '@core/language';
 import { durationMs } from '@core/mirror/session';
 import { STROKE_TYPES } from '@core/mirror/strokes';
-import { counted } from '@core/text';
 import { sum } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, ItemRow, Panel, Row, Tag, AppText } from '@/components/common';
 import { useAccount } from '@/hooks';
+import type { PastSession } from '@/hooks/mirror/usePastSessions';
 import { dotted, formatWhen } from '@/services/format';
-import { formatDuration, STROKE_NAMES } from '@/services/mirror/words';
+import { formatDuration, formatStrokeTotal, STROKE_NAMES } from '@/services/mirror/words';
 
 interface Props {
-  line: MirrorSessionLine;
-  /** For one that the server doesn't have whole. */
-  state?: string;
+  session: PastSession;
   onPress: () => void;
 }
 
-export default function SessionTile({ line, state, onPress }: Props): ReactNode {
+const STATE_NAMES = translatedTable(() => ({
+  running: t('Tap to resume'),
+  waiting: t('Waiting to upload'),
+  refused: t('session::Not saved'),
+}));
+
+export default function SessionTile({ session, onPress }: Props): ReactNode {
   const { timeZone } = useAccount().city;
   return (
     <Panel onPress={onPress}>
       <ItemRow
-        title={counted(sum(Object.values(line.counts)), 'stroke')}
-        detail={dotted(formatWhen(line.startedAt, timeZone), formatDuration(durationMs(line)))}
-        end={state ? <Tag tone="caution" label={state} /> : null}
+        title={formatStrokeTotal(sum(Object.values(session.counts)))}
+        detail={dotted(
+          formatWhen(session.startedAt, timeZone),
+          formatDuration(durationMs(session)),
+        )}
+        end={session.state && <Tag tone="caution" label={STATE_NAMES[session.state]} />}
       />
       <Row gap="xs" wrap>
         {STROKE_TYPES.map((type) => (
           <Column key={type} style={styles.count}>
             <AppText variant="titleMedium" tone="accent">
-              {line.counts[type]}
+              {session.counts[type]}
             </AppText>
             <AppText variant="bodySmall" tone="muted">
               {STROKE_NAMES[type]}

@@ -1,11 +1,10 @@
 /** A lane for each type of stroke, with a mark wherever one was played. */
 import { STROKE_TYPES, type Stroke } from '@core/mirror/strokes';
-import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Column, Row, AppText } from '@/components/common';
-import { STROKE_NAMES } from '@/services/mirror/words';
+import { formatStrokeCount, STROKE_NAMES } from '@/services/mirror/words';
 import { space, useColors } from '@/theme';
 
 interface Props {
@@ -34,7 +33,7 @@ export default function StrokeTimeline({ strokes, from, to, ends }: Props): Reac
       {STROKE_TYPES.map((type) => {
         const played = strokes.filter((stroke) => stroke.type === type);
         return (
-          <Row key={type} accessible role="img" aria-label={counted(played.length, type)}>
+          <Row key={type} accessible role="img" aria-label={formatStrokeCount(type, played.length)}>
             <Row gap="xs" style={{ width }}>
               <AppText grow>{STROKE_NAMES[type]}</AppText>
               <AppText variant="labelLarge">{played.length}</AppText>

@@ -1,8 +1,9 @@
 /** The count, large enough to read from a few steps away. */
-import { counted } from '@core/text';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, CourtBanner, Tag, AppText } from '@/components/common';
+import { formatStrokeTotal } from '@/services/mirror/words';
 import { radius, space, useColors } from '@/theme';
 
 interface Props {
@@ -14,13 +15,13 @@ interface Props {
 export default function StrokeTotal({ count, detail, tag }: Props): ReactNode {
   const colors = useColors();
   return (
-    <CourtBanner role="group" aria-label={counted(count, 'stroke')} style={styles.banner}>
+    <CourtBanner role="group" aria-label={formatStrokeTotal(count)} style={styles.banner}>
       <AppText variant="displayMedium" aria-live="polite" style={{ color: colors.ball }}>
         {count}
       </AppText>
       <Column grow>
         <AppText variant="titleMedium" tone="onCourt">
-          {count === 1 ? 'stroke' : 'strokes'}
+          {t('{count, plural, one {stroke} other {strokes}}', { count })}
         </AppText>
         <AppText tone="onCourtMuted">{detail}</AppText>
       </Column>

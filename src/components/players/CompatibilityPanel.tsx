@@ -42,7 +42,7 @@ export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Prop
           <Row>
             <AppText grow>{text}</AppText>
             <AppText tone="muted">
-              {shown[index]} of {RADAR_WEIGHTS[part]}
+              {t('{points} of {most}', { points: shown[index], most: RADAR_WEIGHTS[part] })}
             </AppText>
           </Row>
           <Meter label={text} share={points / RADAR_WEIGHTS[part]} />

@@ -105,7 +105,9 @@ function Candidates({
       )}
       {others.length > 0 && (
         <>
-          <Heading>{trip ? `Members in ${trip.cityName}` : t('In your city')}</Heading>
+          <Heading>
+            {trip ? t('Members in {city}', { city: trip.cityName }) : t('In your city')}
+          </Heading>
           <Panel tight>
             {others.map((player) => (
               <ItemRow
@@ -138,7 +140,7 @@ function Candidates({
         <Panel tight>
           <ItemRow
             icon={accountPlus}
-            title={`Add “${name}” as a guest`}
+            title={t('Add “{name}” as a guest', { name })}
             detail={t('For someone without an account')}
             onPress={() => pick({ id: null, name, photoId: null })}
           />
@@ -147,7 +149,9 @@ function Candidates({
       {!found.data && <Waiting source={found} />}
       {found.data && suggested.length + others.length + unlisted.length === 0 && (
         <AppText tone="muted">
-          {trip ? `No member in ${trip.cityName} matches.` : t('No player of your city matches.')}
+          {trip
+            ? t('No member in {city} matches.', { city: trip.cityName })
+            : t('No player of your city matches.')}
         </AppText>
       )}
     </>

@@ -52,7 +52,7 @@ export default function PlayerSearchList({ header, picked, onPick }: PlayerListP
           <Row>
             <Column grow>
               <SearchField
-                label={`${SPORT_NAMES[sport]} players`}
+                label={t('{sport} players', { sport: SPORT_NAMES[sport] })}
                 value={typed}
                 onChange={setTyped}
               />

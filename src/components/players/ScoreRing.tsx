@@ -1,4 +1,5 @@
 /** A compatibility score out of 100, as a ring. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -16,7 +17,12 @@ const ROUND = 2 * Math.PI * RING.r;
 export default function ScoreRing({ score }: Props): ReactNode {
   const colors = useColors();
   return (
-    <View accessible role="img" aria-label={`${Math.round(score)} out of 100`} style={styles.ring}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('{score} out of 100', { score: Math.round(score) })}
+      style={styles.ring}
+    >
       <Svg width={SIZE} height={SIZE} style={styles.fromTop}>
         <Circle {...RING} stroke={colors.outlineVariant} />
         <Circle

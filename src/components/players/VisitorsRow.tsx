@@ -19,7 +19,7 @@ export default function VisitorsRow(): ReactNode {
     <Panel tight>
       <ItemRow
         icon={airplane}
-        title={`${firstName(next.player.name)} is visiting`}
+        title={t('{name} is visiting', { name: firstName(next.player.name) })}
         detail={dotted(
           formatDays(next.firstDay, next.lastDay),
           later.length > 0 && t('More to come'),

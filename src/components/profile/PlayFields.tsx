@@ -22,7 +22,7 @@ export default function PlayFields({ value, onChange }: Props): ReactNode {
         {levels.map(({ sport, level }) => (
           <Column key={sport}>
             <LevelStepper
-              label={`${SPORT_NAMES[sport]} level`}
+              label={t('{sport} level', { sport: SPORT_NAMES[sport] })}
               value={level}
               onChange={(next) =>
                 onChange({

@@ -1,4 +1,5 @@
 /** A week in blocks of three hours. Without `onChange` it only shows. */
+import { t } from '@core/language';
 import { mergeSlots, slotOverlap, type Slot } from '@core/profile';
 import check from '@iconify-icons/mdi/check';
 import star from '@iconify-icons/mdi/star';
@@ -46,7 +47,11 @@ function Block({ block, slots, onChange, comparedWith = [] }: Props & { block: S
   const colors = useColors();
   const isFree = touches(slots, block);
   const isShared = isFree && touches(comparedWith, block);
-  const label = `${formatWeekday(block.weekday, 'long')} ${formatHour(block.startHour)} to ${formatHour(block.endHour)}`;
+  const label = t('{weekday} {start} to {end}', {
+    weekday: formatWeekday(block.weekday, 'long'),
+    start: formatHour(block.startHour),
+    end: formatHour(block.endHour),
+  });
   const fill = (
     <View
       style={[
@@ -91,7 +96,7 @@ function Block({ block, slots, onChange, comparedWith = [] }: Props & { block: S
 export default function WeekGrid(props: Props): ReactNode {
   return (
     <View>
-      <View style={styles.line}>
+      <View style={styles.row}>
         <View style={styles.day} />
         {BLOCK_STARTS.map((hour) => (
           <AppText
@@ -107,7 +112,7 @@ export default function WeekGrid(props: Props): ReactNode {
         ))}
       </View>
       {weekdaysInOrder().map((weekday) => (
-        <View key={weekday} style={styles.line}>
+        <View key={weekday} style={styles.row}>
           <AppText
             variant="labelMedium"
             maxFontSizeMultiplier={1.2}
@@ -130,7 +135,7 @@ export default function WeekGrid(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   day: { width: 34 },
   hour: { paddingLeft: 2 },
   cell: { flex: 1, height: 28, padding: 2 },

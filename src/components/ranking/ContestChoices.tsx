@@ -24,13 +24,15 @@ export function contestsFor(ownSports: Sport[]): ContestKind[] {
 
 export default function ContestChoices({ value, onChange }: Props): ReactNode {
   const contests = contestsFor(useAccount().sports);
-  const names = contests.map(contestName);
+
   return (
     <ChipChoices
       inline
       label={t('Ranking')}
-      options={names.map((label, index) => ({ value: index, label }))}
-      value={names.indexOf(contestName(value))}
+      options={contests.map((contest, index) => ({ value: index, label: contestName(contest) }))}
+      value={contests.findIndex(
+        ({ sport, discipline }) => sport === value.sport && discipline === value.discipline,
+      )}
       onChange={(index) => onChange(contests[index])}
     />
   );

@@ -1,8 +1,7 @@
 /** The player's own place and points; in the ranking also the class, and the way to the next. */
 import type { Placing } from '@core/api/ranking';
 import { t } from '@core/language';
-import { classForPoints, climbFrom, LOSS_POINTS, SEASON_RULE, type Climb } from '@core/ranking';
-import { counted } from '@core/text';
+import { classForPoints, climbFrom, LOSS_POINTS, seasonRule, type Climb } from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
@@ -18,8 +17,15 @@ interface Props {
 function formatClimb(climb: Climb | null): string {
   if (!climb) return t('You’re in the top class.');
   const { pointsToGo, winsToGo, nextClass } = climb;
-  const wins = winsToGo === 1 ? 'one more win' : counted(winsToGo, 'more win');
-  return `${pointsToGo} points to Class ${nextClass}: ${pointsToGo <= LOSS_POINTS ? 'one more match' : wins}`;
+  return pointsToGo <= LOSS_POINTS
+    ? t('{points} points to Class {rankClass}: one more match', {
+        points: pointsToGo,
+        rankClass: nextClass,
+      })
+    : t(
+        '{points} points to Class {rankClass}: {wins, plural, one {one more win} other {# more wins}}',
+        { points: pointsToGo, rankClass: nextClass, wins: winsToGo },
+      );
 }
 
 export default function PositionPanel({ mine, rankingName, season }: Props): ReactNode {
@@ -34,20 +40,25 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
         <Column grow>
           <AppText tone="muted">
             {season
-              ? `Your ${season} position in ${rankingName}`
-              : `Your position in ${rankingName}`}
+              ? t('Your {season} position in {ranking}', { season, ranking: rankingName })
+              : t('Your position in {ranking}', { ranking: rankingName })}
           </AppText>
           <AppText variant={mine ? 'displaySmall' : 'headlineSmall'}>
             {mine ? `#${mine.position}` : t('Not ranked yet')}
           </AppText>
         </Column>
         <Column gap="xs" style={styles.points}>
-          {!season && <Tag tone="ball" label={`Class ${classForPoints(points)}`} />}
-          <AppText variant="titleLarge">{`${points} pts`}</AppText>
+          {!season && (
+            <Tag
+              tone="ball"
+              label={t('Class {rankClass}', { rankClass: classForPoints(points) })}
+            />
+          )}
+          <AppText variant="titleLarge">{t('{points} pts', { points })}</AppText>
         </Column>
       </Row>
       {!season && <Meter label={t('Way to the next class')} share={climb?.share ?? 1} />}
-      <AppText tone="muted">{season ? SEASON_RULE : nextStep}</AppText>
+      <AppText tone="muted">{season ? seasonRule() : nextStep}</AppText>
     </Panel>
   );
 }

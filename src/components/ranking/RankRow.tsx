@@ -1,10 +1,10 @@
-/** One line of the ranking. The lines touch, and together make one card. */
+/** One row of the ranking. The rows touch, and together make one card. */
 import type { RankedPlayer } from '@core/api/ranking';
 import { t } from '@core/language';
+import { formatWonLost } from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
-import { dotted } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
 import { Column, Portrait, Tappable, AppText } from '../common';
 
@@ -17,7 +17,7 @@ interface Props {
 
 export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): ReactNode {
   const colors = useColors();
-  const { position, points, won, lost, player } = entry;
+  const { position, points, player } = entry;
   const isMe = player.id === useAccount().id;
   return (
     <View
@@ -42,7 +42,7 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
             {isMe ? t('You') : player.name}
           </AppText>
           <AppText variant="bodySmall" tone="muted">
-            {dotted(`${won} won`, `${lost} lost`)}
+            {formatWonLost(entry)}
           </AppText>
         </Column>
         <AppText variant="titleMedium">{points}</AppText>

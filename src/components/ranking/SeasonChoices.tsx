@@ -15,10 +15,10 @@ export default function SeasonChoices({ value, onChange }: Props): ReactNode {
   const seasons = [undefined, ...recentSeasons(dayIn(useAccount().city.timeZone, new Date()))];
   return (
     <Segments
-      label={t('Table')}
-      options={seasons.map(tableName).map((label) => ({ value: label, label }))}
-      value={tableName(value)}
-      onChange={(name) => onChange(seasons.find((season) => tableName(season) === name))}
+      label={t('ranking::Table')}
+      options={seasons.map((season) => ({ value: String(season), label: tableName(season) }))}
+      value={String(value)}
+      onChange={(chosen) => onChange(seasons.find((season) => String(season) === chosen))}
     />
   );
 }

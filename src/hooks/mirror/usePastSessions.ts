@@ -5,11 +5,12 @@ import { useServerList, type ListSource } from '..';
 import { sessionUploads } from '@/services/mirror/uploads';
 import { useMirror } from '@/stores/mirror';
 
-interface PastSession extends MirrorSessionLine {
-  state?: 'Tap to resume' | 'Waiting to upload' | 'Not saved';
+export interface PastSession extends MirrorSessionLine {
+  /** For one that the server doesn't have whole. */
+  state?: 'running' | 'waiting' | 'refused';
 }
 
-function lineOf(
+function toPastSession(
   id: string,
   { startedAt, endedAt, strokes }: MirrorSession,
   state: PastSession['state'],
@@ -22,11 +23,11 @@ export function usePastSessions(): ListSource<PastSession> {
   const saved = useServerList(mirrorApi.list, { query: {} });
   const running = useMirror((mirror) => mirror.running);
   const local = [
-    ...(running ? [lineOf(running.id, running, 'Tap to resume')] : []),
+    ...(running ? [toPastSession(running.id, running, 'running')] : []),
     ...sessionUploads
       .useItems()
       .map(({ id, payload, refusal }) =>
-        lineOf(id, payload, refusal ? 'Not saved' : 'Waiting to upload'),
+        toPastSession(id, payload, refusal ? 'refused' : 'waiting'),
       ),
   ];
   if (local.length === 0) return saved;

@@ -1,4 +1,4 @@
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import accountGroup from '@iconify-icons/mdi/account-group';
 import { useAccount, useTask } from '..';
@@ -9,12 +9,15 @@ import type { StatusMessageProps } from '@/components/common';
 /** What the first player of a city sees in place of a list. */
 export function useEmptyCity(sport: Sport): StatusMessageProps {
   const { city, pool } = useAccount();
-  const kind = `${pool === 'youth' ? 'youth ' : ''}${SPORT_NAMES[sport].toLowerCase()}`;
+  const values = { sport: SPORT_NAMES[sport].toLocaleLowerCase(currentLocale()), city: city.name };
   const publicUrl = usePublicUrl() ?? '';
-  const share = useTask(() => shareText(`Play with me on Letcord ${publicUrl}`));
+  const share = useTask(() => shareText(t('Play with me on Letcord {url}', { url: publicUrl })));
   return {
     icon: accountGroup,
-    title: `No other ${kind} players in ${city.name} yet`,
+    title:
+      pool === 'youth'
+        ? t('No other youth {sport} players in {city} yet', values)
+        : t('No other {sport} players in {city} yet', values),
     message: t('Bring the people you already play with, and start the city’s ranking.'),
     action: { label: t('Tell a friend'), onPress: share.run },
   };

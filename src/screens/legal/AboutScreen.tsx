@@ -17,7 +17,9 @@ export default function AboutScreen(): ReactNode {
         <AppText variant="headlineMedium" tone="onCourt">
           Letcord
         </AppText>
-        <AppText tone="onCourtMuted">Version {buildConfig.version}</AppText>
+        <AppText tone="onCourtMuted">
+          {t('Version {version}', { version: buildConfig.version ?? '' })}
+        </AppText>
       </CourtBanner>
       <Panel>
         <AppText variant="bodyLarge">

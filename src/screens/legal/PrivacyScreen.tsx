@@ -3,40 +3,75 @@ import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import Article from '@/components/legal/Article';
 
-const PARTS = {
-  'What we keep': [
-    'Your name, e-mail or phone number, date of birth and city, and a scrambled form of your password that can’t be read back.',
-    'What you add: your profile and photos, contacts, invites, messages, matches, notes, reviews, courts, tournaments and court mirror sessions. For Club members, also the membership, trips, and any steps, sleep and workouts they choose to link.',
-    'We count requests from each internet address to stop abuse, and keep what you write to our team.',
-    'We show no ads, follow nobody across other apps, and sell nothing about you.',
+const parts = (): Record<string, string[]> => ({
+  [t('What we keep')]: [
+    t(
+      'Your name, e-mail or phone number, date of birth, city and language, and a scrambled form of your password that can’t be read back.',
+    ),
+    t(
+      'What you add: your profile and photos, contacts, invites, messages, matches, notes, reviews, courts, tournaments and court mirror sessions. For Club members, also the membership, trips, and any steps, sleep and workouts they choose to link.',
+    ),
+    t(
+      'We count requests from each internet address to stop abuse, and keep what you write to our team.',
+    ),
+    t('So that a change sent twice is made once, we keep our answer to it for 3 days, encrypted.'),
+    t('We show no ads, follow nobody across other apps, and sell nothing about you.'),
   ],
-  'Who sees it': [
-    'Other players see your name, photo, city, level, style, usual free times, results and ranking. They never see your e-mail, phone number, date of birth, notes or health data, nor the matches you have agreed with others. The contact that you put on a court or tournament is shown to adults.',
-    'Anyone can read the adult ranking, where you are a first name and an initial, a court’s page, and a tournament whose organiser has shared its results. In Settings you can hide from search, and the public ranking then says “Private player”.',
-    'Club members see the trips that you plan to their city, and what you write in their groups. Whoever scans your card sees your first name and initial.',
-    'If you make a calendar address for your schedule, whoever has it sees your matches: the players’ names, the time and the place. That includes your calendar’s provider, and those of adults you play. You can replace it or turn it off.',
-    'When something is reported, our team sees it and the accounts involved. For a message, that includes the few messages around it. The team can also look up an adult’s account by its address.',
+  [t('Who sees it')]: [
+    t(
+      'Other players see your name, photo, city, level, style, goals, About text, usual free times, results and ranking. They never see your e-mail, phone number, date of birth, match notes or health data, nor the matches you have agreed with others. An organiser sees the time that you agree for a fixture in their event. The contact that you put on a court or tournament is shown to adults.',
+    ),
+    t(
+      'Anyone can read the adult ranking, where you are a first name and an initial, a court’s page, and a tournament whose organiser has shared its results. In Settings you can hide from search, and the public ranking then says “Private player”.',
+    ),
+    t(
+      'Club members see the trips that you plan to their city, and what you write in their groups. Whoever scans your card sees your first name and initial.',
+    ),
+    t(
+      'If you make a calendar address for your schedule, whoever has it sees your matches: the players’ names, the time and the place. That includes your calendar’s provider, and those of adults you play. You can replace it or turn it off.',
+    ),
+    t(
+      'When something is reported, our team sees it and the accounts involved. For a message, that includes the few messages around it. We keep a copy of the reported words and photos, even if you change them. Many wins over one opponent in a week are reported automatically. The team can also look up an adult’s account by its address.',
+    ),
   ],
-  'Under 18': [
-    'An account for ages 13 to 17 does nothing until a guardian approves it. Youth only find and talk to other youth. Adults can’t see them, and youth rankings aren’t public.',
-    'A guardian sees their child’s contacts, chats, matches and schedule, with the other players’ first names and messages. They can pause or delete the account. An organiser sees the name that a guardian enters in an event; public pages show only initials.',
-    'Where your phone offers it, we ask its app store for your age range, and keep that range. You may decline.',
+  [t('Under 18')]: [
+    t(
+      'An account for ages 13 to 17 does nothing until a guardian approves it. Youth only find and talk to other youth. Adults can’t see them, and youth rankings aren’t public.',
+    ),
+    t(
+      'A guardian sees their child’s contacts, chats, matches and schedule, with the other players’ first names and messages. They are told when a match is agreed, and can call it off. They can also pause or delete the account. An organiser sees the name that a guardian enters in an event; public pages show only initials.',
+    ),
+    t(
+      'Where your phone offers it, we ask its app store for your age range, and keep that range. You may decline.',
+    ),
   ],
-  'Camera, microphone and location': [
-    'The court mirror works on your device. No picture or sound leaves it: we keep only what it counted.',
-    'Your position is used when you ask for your city or the nearest courts, and isn’t stored. We strip the place from photos that you upload.',
+  [t('Camera, microphone and location')]: [
+    t(
+      'The court mirror works on your device. No picture or sound leaves it: we keep only what it counted.',
+    ),
+    t(
+      'Your position is used when you ask for your city or the nearest courts, and isn’t stored. We strip the place from photos that you upload.',
+    ),
   ],
-  'Others who help us': [
-    'Our mail and text message providers carry codes and notices. The map’s provider sees which part of the map you load. The forecast’s provider gets a court’s position and nothing about you. If the app crashes, Bugsnag may receive the error, the app’s version and your account number.',
-    'The web app sets two cookies: one keeps you signed in, and one lasts half a minute while chat connects.',
+  [t('Others who help us')]: [
+    t(
+      'Our mail and text message providers carry codes and notices. The map’s provider sees which part of the map you load. The forecast’s provider gets a court’s position and nothing about you. If the app crashes, Bugsnag may receive the error, the app’s version and your account number.',
+    ),
+    t(
+      'The web app sets two cookies: one keeps you signed in, and one lasts half a minute while chat connects.',
+    ),
   ],
-  'Taking it with you, or leaving': [
-    'In Settings you can download all your data, or delete your account. Deleting happens at once. Confirmed matches, places in draws and the stars of reviews stay as “Former user”, so that others keep their results. Reported words are kept without your name until the report is closed.',
-    'When you change your e-mail or phone number, we keep the old one for a week, so that it can undo the change.',
-    'To correct your date of birth, write to us from Contact.',
+  [t('Taking it with you, or leaving')]: [
+    t(
+      'In Settings you can download all your data, or delete your account. Deleting happens at once. Confirmed matches, places in draws and the stars of reviews stay as “Former user”, so that others keep their results. Reported words are kept without your name until the report is closed.',
+    ),
+    t(
+      'When you change your e-mail or phone number, we keep the old one for a week, so that it can undo the change.',
+    ),
+    t('To correct your date of birth, write to us from Contact.'),
   ],
-};
+});
 
 export default function PrivacyScreen(): ReactNode {
-  return <Article title={t('Privacy')} parts={PARTS} />;
+  return <Article title={t('Privacy')} parts={parts()} />;
 }

@@ -28,9 +28,7 @@ export default function MirrorScreen({ navigation }: ScreenProps<'Mirror'>): Rea
       title={t('Court mirror')}
       source={sessions}
       keyOf={({ id }) => id}
-      renderItem={(line) => (
-        <SessionTile line={line} state={line.state} onPress={() => open(line.id)} />
-      )}
+      renderItem={(session) => <SessionTile session={session} onPress={() => open(session.id)} />}
       empty={{
         icon: camera,
         title: t('No sessions yet – play your first'),

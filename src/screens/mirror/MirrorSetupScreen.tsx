@@ -15,8 +15,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { startSession } from '@/services/mirror/runningSession';
 import { useMirror } from '@/stores/mirror';
 
-const HANDS = optionsFrom({ left: 'Left hand', right: 'Right hand' });
-
 export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSetup'>): ReactNode {
   const hand = useMirror((mirror) => mirror.hand);
   const { camera, microphone, request } = usePermissions();
@@ -64,7 +62,7 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
         <>
           <ChipChoices
             label={t('I play with my')}
-            options={HANDS}
+            options={optionsFrom({ left: t('Left hand'), right: t('Right hand') })}
             value={hand}
             onChange={(chosen) => useMirror.setState({ hand: chosen })}
           />

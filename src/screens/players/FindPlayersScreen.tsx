@@ -10,14 +10,18 @@ import PlayerSearchList from '@/components/players/PlayerSearchList';
 import RadarList from '@/components/players/RadarList';
 import type { TabParams } from '@/navigation/types';
 
-const VIEWS = optionsFrom({ search: 'Search', radar: 'Radar', open: 'Open matches' });
 const LISTS = { search: PlayerSearchList, radar: RadarList, open: OpenMatchList };
 
 export default function FindPlayersScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParams, 'Players'>): ReactNode {
-  const view = chosenOption(VIEWS, route.params?.view);
+  const views = optionsFrom({
+    search: t('Search'),
+    radar: t('Radar'),
+    open: t('segment::Open matches'),
+  });
+  const view = chosenOption(views, route.params?.view);
   const List = LISTS[view];
   const [sport, setSport] = useState<Sport>();
   return (
@@ -29,7 +33,7 @@ export default function FindPlayersScreen({
           <ScoreQuestion />
           <Segments
             label={t('Find players by')}
-            options={VIEWS}
+            options={views}
             value={view}
             onChange={(next) => navigation.setParams({ view: next })}
           />

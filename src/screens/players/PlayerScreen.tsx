@@ -3,8 +3,8 @@ import { Refusal } from '@core/api/errors';
 import { person } from '@core/api/fields';
 import { playersApi } from '@core/api/players';
 import { profileApi, type PlayProfile } from '@core/api/profile';
-import { t } from '@core/language';
-import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES, usualDiscipline } from '@core/profile';
+import { t, translatedTable } from '@core/language';
+import { GOAL_NAMES, STYLE_NAMES, usualDiscipline } from '@core/profile';
 import type { ContestKind } from '@core/ranking';
 import type { ReactNode } from 'react';
 import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
@@ -20,6 +20,12 @@ import type { ScreenProps } from '@/navigation/types';
 import { dotted } from '@/services/format';
 import { carriedContest } from '@/services/invites/carriedContest';
 import { openLog } from '@/services/matches/openLog';
+
+const PACE_LABELS = translatedTable(() => ({
+  slow: t('Slow pace'),
+  medium: t('Medium pace'),
+  fast: t('Fast pace'),
+}));
 
 export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
   const { id } = route.params;
@@ -53,7 +59,7 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
               detail={dotted(
                 player.cityName,
                 player.style && STYLE_NAMES[player.style],
-                player.pace && `${PACE_NAMES[player.pace]} pace`,
+                player.pace && PACE_LABELS[player.pace],
               )}
             />
             {player.about ? <AppText>{player.about}</AppText> : null}

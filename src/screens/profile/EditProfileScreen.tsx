@@ -21,15 +21,14 @@ import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useAccount, useLeaveGuard, useServerData } from '@/hooks';
 import { ask, toast, type Question } from '@/stores/prompts';
 
-const TITLE = 'Edit profile';
-
-const STOP_PLAYING: Question = {
-  title: 'Save without a sport?',
-  message:
+const stopPlayingQuestion = (): Question => ({
+  title: t('Save without a sport?'),
+  message: t(
     'You leave search and the rankings, and can’t invite anyone or log a match. Your levels, times, About and points are kept, and come back when you pick a sport again.',
-  confirmLabel: 'Save without a sport',
-  cancelLabel: 'Keep editing',
-};
+  ),
+  confirmLabel: t('Save without a sport'),
+  cancelLabel: t('Keep editing'),
+});
 
 function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
   const navigation = useNavigation();
@@ -43,11 +42,14 @@ function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
 
   async function submit(): Promise<void> {
     const stopsPlaying = value.levels.length === 0 && profile.levels.length > 0;
-    if (!stopsPlaying || (await ask(STOP_PLAYING))) form.submit();
+    if (!stopsPlaying || (await ask(stopPlayingQuestion()))) form.submit();
   }
 
   return (
-    <PageFrame title={TITLE} footer={<SubmitAction form={{ ...form, submit }} label={t('Save')} />}>
+    <PageFrame
+      title={t('Edit profile')}
+      footer={<SubmitAction form={{ ...form, submit }} label={t('Save')} />}
+    >
       <PhotoEditor />
       <FormText control={form.control} name="name" label={t('Full name')} autoCapitalize="words" />
       <CityField
@@ -92,7 +94,7 @@ function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
 
 export default function EditProfileScreen(): ReactNode {
   return (
-    <EditFrame title={TITLE} source={useServerData(profileApi.get, {})}>
+    <EditFrame title={t('Edit profile')} source={useServerData(profileApi.get, {})}>
       {(profile) => <ProfileEditor profile={profile} />}
     </EditFrame>
   );

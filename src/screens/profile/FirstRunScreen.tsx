@@ -8,12 +8,13 @@ import PlayFields from '@/components/profile/PlayFields';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useServerData } from '@/hooks';
 
-const TITLE = 'How do you play?';
-
 function FirstRunForm({ profile }: { profile: OwnProfile }): ReactNode {
   const { form, value, change } = useProfileForm(profile);
   return (
-    <PageFrame title={TITLE} footer={<SubmitAction form={form} label={t('Start playing')} />}>
+    <PageFrame
+      title={t('How do you play?')}
+      footer={<SubmitAction form={form} label={t('Start playing')} />}
+    >
       <AppText tone="muted">
         {t('This is how we find partners who suit you. You can change all of it later.')}
       </AppText>
@@ -25,7 +26,7 @@ function FirstRunForm({ profile }: { profile: OwnProfile }): ReactNode {
 
 export default function FirstRunScreen(): ReactNode {
   return (
-    <EditFrame title={TITLE} source={useServerData(profileApi.get, {})}>
+    <EditFrame title={t('How do you play?')} source={useServerData(profileApi.get, {})}>
       {(profile) => <FirstRunForm profile={profile} />}
     </EditFrame>
   );

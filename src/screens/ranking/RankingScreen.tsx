@@ -1,8 +1,8 @@
-/** The Ranking tab. It opens on the player's own stretch of the list. */
+/** The Ranking tab. It opens on the player's own part of the list. */
 import { BAND_NAMES, type AgeBand } from '@core/age';
 import { rankingApi } from '@core/api/ranking';
 import { t } from '@core/language';
-import { contestName, NEAR_THE_TOP, RANK_CLASSES, type RankClass } from '@core/ranking';
+import { lowerContestName, NEAR_THE_TOP, RANK_CLASSES, type RankClass } from '@core/ranking';
 import arrowUp from '@iconify-icons/mdi/arrow-collapse-up';
 import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
 import podium from '@iconify-icons/mdi/podium';
@@ -17,6 +17,7 @@ import {
   optionsFrom,
   Row,
   Segments,
+  type Option,
 } from '@/components/common';
 import ContestChoices, { contestsFor } from '@/components/ranking/ContestChoices';
 import PositionPanel from '@/components/ranking/PositionPanel';
@@ -28,17 +29,21 @@ import { useShownContest } from '@/hooks/useShownContest';
 import type { TabParams } from '@/navigation/types';
 import { openLog } from '@/services/matches/openLog';
 
-const YOUTH_BANDS = optionsFrom(BAND_NAMES, ['u14', 'u16', 'u18']);
-const CLASS_OPTIONS = [
-  { value: null, label: 'All' },
-  ...RANK_CLASSES.map((value) => ({ value, label: `Class ${value}` })),
+const YOUTH_BANDS = ['u14', 'u16', 'u18'] as const;
+
+const classOptions = (): Option<RankClass | null>[] => [
+  { value: null, label: t('classes::All') },
+  ...RANK_CLASSES.map((rankClass) => ({
+    value: rankClass,
+    label: t('Class {rankClass}', { rankClass }),
+  })),
 ];
 
-function emptyTitle(cityName: string, rankClass: RankClass | null, season?: number): string {
-  if (rankClass) return `Nobody is in Class ${rankClass}`;
+function emptyTitle(city: string, rankClass: RankClass | null, season?: number): string {
+  if (rankClass) return t('Nobody is in Class {rankClass}', { rankClass });
   return season
-    ? `Nobody in ${cityName} has a result in ${season}`
-    : `Nobody in ${cityName} is ranked here yet`;
+    ? t('Nobody in {city} has a result in {season}', { city, season })
+    : t('Nobody in {city} is ranked here yet', { city });
 }
 
 export default function RankingScreen({
@@ -54,7 +59,7 @@ export default function RankingScreen({
         sport === params?.sport && discipline === (params.discipline ?? discipline),
     ) ?? contests[0];
   useShownContest(contest);
-  const played = contestName(contest).toLowerCase();
+  const played = lowerContestName(contest);
   const [chosenBand, setBand] = useState<AgeBand | null>(null);
   const [season, setSeason] = useState<number>();
   const [chosenClass, setRankClass] = useState<RankClass | null>(null);
@@ -99,13 +104,17 @@ export default function RankingScreen({
             <PositionPanel
               mine={firstPage.mine}
               season={season}
-              rankingName={pool === 'youth' ? `${BAND_NAMES[ageBand]} ${played}` : played}
+              rankingName={
+                pool === 'youth'
+                  ? t('{band} {contest}', { band: BAND_NAMES[ageBand], contest: played })
+                  : played
+              }
             />
           )}
           {pool === 'youth' && (
             <Segments
               label={t('Age group')}
-              options={YOUTH_BANDS}
+              options={optionsFrom(BAND_NAMES, YOUTH_BANDS)}
               value={band}
               onChange={setBand}
             />
@@ -114,7 +123,7 @@ export default function RankingScreen({
             <ChipChoices
               inline
               label={t('Class')}
-              options={CLASS_OPTIONS}
+              options={classOptions()}
               value={rankClass}
               onChange={setRankClass}
             />

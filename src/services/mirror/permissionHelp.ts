@@ -1,7 +1,8 @@
+import { t } from '@core/language';
 import { openSettings } from 'expo-linking';
 
 /** How a refusal is undone. */
-export const permissionHelp: { steps: string; openSettings?: () => void } = {
-  steps: 'Turn it on for Letcord in Settings.',
+export const permissionHelp: { steps: () => string; openSettings?: () => void } = {
+  steps: () => t('Turn it on for Letcord in Settings.'),
   openSettings,
 };

@@ -1,5 +1,5 @@
 /** A running session, as a whole screen. */
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import cameraOff from '@iconify-icons/mdi/camera-off-outline';
 import microphoneOff from '@iconify-icons/mdi/microphone-off';
 import pause from '@iconify-icons/mdi/pause';
@@ -7,15 +7,7 @@ import play from '@iconify-icons/mdi/play';
 import stop from '@iconify-icons/mdi/stop';
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import {
-  Action,
-  PageFrame,
-  StatusMessage,
-  Row,
-  Tag,
-  Waiting,
-  type StatusMessageProps,
-} from '@/components/common';
+import { Action, PageFrame, StatusMessage, Row, Tag, Waiting } from '@/components/common';
 import { useIsInView } from '@/hooks/useIsInView';
 import { reportCrash } from '@/services/crashes/crashReports';
 import { feelConfirmed } from '@/services/device/haptics';
@@ -33,21 +25,28 @@ interface Props {
   onEnded: (id: string) => void;
 }
 
-const PAUSED = { icon: pause, title: 'Paused', message: 'The camera and microphone are off.' };
-const CAMERA_LOST = {
-  icon: cameraOff,
-  title: 'The camera stopped',
-  message:
-    'Your strokes are safe. Check that Letcord may use the camera and that no other app has it, then resume.',
-};
+const PAUSE_MESSAGES = translatedTable(() => ({
+  paused: {
+    icon: pause,
+    title: t('session::Paused'),
+    message: t('The camera and microphone are off.'),
+  },
+  cameraFailed: {
+    icon: cameraOff,
+    title: t('The camera stopped'),
+    message: t(
+      'Your strokes are safe. Check that Letcord may use the camera and that no other app has it, then resume.',
+    ),
+  },
+}));
 
 /** Pause and End take the place of Start session, so they wait out the second half of a double tap. */
 const DOUBLE_TAP_MS = 1000;
 
 export default function LiveSession({ session, onEnded }: Props): ReactNode {
   const loading = usePoseModel();
-  const [halt, setHalt] = useState<StatusMessageProps | null>(null);
-  const isPaused = !useIsInView() || halt !== null;
+  const [pauseReason, setPauseReason] = useState<keyof typeof PAUSE_MESSAGES | null>(null);
+  const isPaused = !useIsInView() || pauseReason !== null;
   const pipeline = useLiveSession({ session, model: loading.model, isPaused, onTimeUp: end });
 
   const [isStarting, setStarting] = useState(true);
@@ -58,7 +57,7 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
 
   const onCameraFailed = useCallback((error: unknown) => {
     reportCrash(error);
-    setHalt(CAMERA_LOST);
+    setPauseReason('cameraFailed');
   }, []);
 
   function end(): void {
@@ -85,10 +84,10 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
       <Action
         grow
         kind="tonal"
-        icon={halt ? play : pause}
-        label={halt ? t('Resume') : t('Pause')}
+        icon={pauseReason ? play : pause}
+        label={pauseReason ? t('session::Resume') : t('session::Pause')}
         disabled={isStarting}
-        onPress={() => setHalt(halt ? null : PAUSED)}
+        onPress={() => setPauseReason(pauseReason ? null : 'paused')}
       />
       <Action grow icon={stop} label={t('End session')} disabled={isStarting} onPress={end} />
     </Row>
@@ -96,7 +95,7 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
 
   return (
     <PageFrame title={t('Court mirror')} footer={footer}>
-      {isPaused && <StatusMessage {...(halt ?? PAUSED)} />}
+      {isPaused && <StatusMessage {...PAUSE_MESSAGES[pauseReason ?? 'paused']} />}
       {!isPaused && !pipeline && <Waiting source={loading} />}
       {!isPaused && pipeline && (
         <Viewfinder pipeline={pipeline} spot={session.spot} onFailed={onCameraFailed}>

@@ -14,7 +14,7 @@ export default function RefusalNote({ icon, tone, consequence }: Props): ReactNo
   const { steps, openSettings } = permissionHelp;
   return (
     <>
-      <Callout icon={icon} tone={tone} text={`${consequence} ${steps}`} />
+      <Callout icon={icon} tone={tone} text={`${consequence} ${steps()}`} />
       {openSettings && <Action kind="tonal" label={t('Open Settings')} onPress={openSettings} />}
     </>
   );
