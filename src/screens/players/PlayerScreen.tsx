@@ -6,7 +6,7 @@ import { profileApi, type PlayProfile } from '@core/api/profile';
 import { t, translatedTable } from '@core/language';
 import { GOAL_NAMES, STYLE_NAMES, usualDiscipline } from '@core/profile';
 import type { ContestKind } from '@core/ranking';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
 import { DetailFrame, Panel, Row, Tag, AppText } from '@/components/common';
 import ContactActions from '@/components/invites/contacts/ContactActions';
@@ -35,8 +35,12 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
   const myProfile = useServerData(profileApi.get, {}).data;
   const mine = isOther && account.isPlayer ? myProfile : undefined;
   const source = useServerData(playersApi.profile, { params: { id } });
-  if (isOther && source.error instanceof Refusal && source.error.code === 'not_found')
-    return <ClosedProfile id={id} />;
+  // A refetch clears the error for a moment, which must not close an open report.
+  const [closedId, setClosedId] = useState<string>();
+  const notFoundId =
+    source.error instanceof Refusal && source.error.code === 'not_found' ? id : undefined;
+  if (!source.isPending && closedId !== notFoundId) setClosedId(notFoundId);
+  if (isOther && closedId === id) return <ClosedProfile id={id} />;
 
   /** What the last screen showed, or else a sport of theirs, if possible one that I play too. */
   function contestWith({ levels }: PlayProfile): ContestKind {
