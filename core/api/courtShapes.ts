@@ -1,12 +1,6 @@
 /** What travels to and from the court routes. */
 import { z } from 'zod';
-import {
-  COURT_STATUSES,
-  MOST_COURT_PHOTOS,
-  MOST_OPENING_PERIODS,
-  SURFACES,
-  TOO_MANY_PHOTOS,
-} from '../courts';
+import { COURT_STATUSES, MOST_COURT_PHOTOS, MOST_OPENING_PERIODS, SURFACES } from '../courts';
 import { SKIES } from '../forecast';
 import { tError } from '../language';
 import { money } from '../money';
@@ -43,7 +37,7 @@ const openingPeriod = z.object({
   closes: timeOfDay,
 });
 
-const offer = z.object({ text: requiredLine(60, 'Say what the offer is.'), lastDay: day });
+const offer = z.object({ text: requiredLine(60, tError('Say what the offer is.')), lastDay: day });
 export type Offer = z.infer<typeof offer>;
 
 /** A court as a match, an invite or an event names it. */
@@ -51,17 +45,22 @@ export const courtRef = z.object({ id, name: courtName });
 export type CourtRef = z.infer<typeof courtRef>;
 
 export const courtForm = z.object({
-  name: requiredLine(80, 'Enter the court’s name.'),
+  name: requiredLine(80, tError('Enter the court’s name.')),
   about: text(600),
   sports: z.array(sport).min(1, tError('Choose at least one sport.')).max(SPORTS.length),
   surfaces: z.array(surface).min(1, tError('Choose at least one surface.')).max(SURFACES.length),
   isCovered: z.boolean(),
   isLit: z.boolean(),
   /** The cover first. */
-  photoIds: z.array(id).max(MOST_COURT_PHOTOS, TOO_MANY_PHOTOS),
+  photoIds: z
+    .array(id)
+    .max(
+      MOST_COURT_PHOTOS,
+      tError('A court can have at most {most} photos.', { most: MOST_COURT_PHOTOS }),
+    ),
   cityId,
   pin: z.object({ lat, lng }, tError('Place the pin.')),
-  address: requiredLine(160, 'Enter the address.'),
+  address: requiredLine(160, tError('Enter the address.')),
   contact: contactForm,
   hours: z.array(openingPeriod).max(MOST_OPENING_PERIODS),
   /** For one court and one hour. */

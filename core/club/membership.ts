@@ -1,12 +1,12 @@
 import { addHours } from 'date-fns/addHours';
+import { t, translatedTable } from '../language';
 
 export const PLANS = ['monthly', 'yearly'] as const;
 export type SubscriptionPlan = (typeof PLANS)[number];
-export const PLAN_NAMES: Record<SubscriptionPlan, string> = {
-  monthly: 'Monthly',
-  yearly: 'Yearly',
-};
-export const PLAN_PERIODS: Record<SubscriptionPlan, string> = { monthly: 'month', yearly: 'year' };
+export const PLAN_NAMES: Record<SubscriptionPlan, string> = translatedTable(() => ({
+  monthly: t('plan::Monthly'),
+  yearly: t('plan::Yearly'),
+}));
 export const PLAN_MONTHS: Record<SubscriptionPlan, number> = { monthly: 1, yearly: 12 };
 
 export const MEMBERSHIP_STATES = ['active', 'grace', 'expired'] as const;
@@ -16,7 +16,7 @@ export const GRACE_DAYS = 3;
 /** Grace is counted in hours, so that a change of the clocks doesn't move its end. */
 export const GRACE_HOURS = GRACE_DAYS * 24;
 
-export const JOINING_CLOSED = 'Joining the Club isn’t open yet.';
+export const joiningClosedText = (): string => t('Joining the Club isn’t open yet.');
 
 /** When member features end. */
 export function graceEnd(expiresAt: Date): Date {
@@ -29,5 +29,5 @@ export function membershipState(expiresAt: Date, now: Date): MembershipState {
 }
 
 export function formatMemberNumber(number: number): string {
-  return `No. ${String(number).padStart(6, '0')}`;
+  return t('No. {number}', { number: String(number).padStart(6, '0') });
 }

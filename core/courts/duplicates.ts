@@ -6,13 +6,13 @@ const SAME_GROUNDS_METRES = 150;
 /** A pin placed by hand can be this far off. */
 export const SAME_NAME_METRES = 2000;
 
-const SAYS_NOTHING =
+const COMMON_WORD =
   /^(the|and|courts?|clube?|cent(re|er|ro)|tenn?is|padel|beach|sports?|park|academy|arena|municipal|.{1,2})$/;
 
-const tellingWords = (name: string): string[] =>
+const distinctiveWords = (name: string): string[] =>
   foldForSearch(name)
     .split(' ')
-    .filter((word) => word && !SAYS_NOTHING.test(word));
+    .filter((word) => word && !COMMON_WORD.test(word));
 
 interface Listing {
   name: string;
@@ -23,6 +23,6 @@ export function isLikelyDuplicate(a: Listing, b: Listing): boolean {
   const metres = metresBetween(a.pin, b.pin);
   if (metres > SAME_NAME_METRES) return false;
   if (metres <= SAME_GROUNDS_METRES || foldForSearch(a.name) === foldForSearch(b.name)) return true;
-  const words = tellingWords(b.name);
-  return tellingWords(a.name).some((word) => words.includes(word));
+  const words = distinctiveWords(b.name);
+  return distinctiveWords(a.name).some((word) => words.includes(word));
 }

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { t } from '../language';
+import { currentLocale, t } from '../language';
 import { knownZone, timeIn } from '../time';
 
 /** Times are HH:mm on the city's clock. One that closes no later than it opens runs past midnight. */
@@ -33,7 +33,7 @@ export function isOpenAt(
 const onWeekday = (weekday: number, time: string = '00:00'): Date =>
   new Date(`2023-01-0${weekday + 1}T${time}Z`);
 
-function writeWeekdays(weekdays: number[], locale?: string): string {
+function writeWeekdays(weekdays: number[], locale: string): string {
   const name = (weekday: number): string =>
     onWeekday(weekday).toLocaleDateString(locale, { weekday: 'short', timeZone: 'UTC' });
   const runs: number[][] = [[]];
@@ -49,10 +49,10 @@ function writeWeekdays(weekdays: number[], locale?: string): string {
     .join(', ');
 }
 
-/** "Mon–Fri" and "08:00–22:00", in the device's locale unless one is given. */
+/** "Mon–Fri" and "08:00–22:00", in the reader's locale unless one is given. */
 export function writePeriod(
   { weekdays, opens, closes }: OpeningPeriod,
-  locale?: string,
+  locale: string = currentLocale(),
 ): { days: string; times: string } {
   const clock = (time: string): string =>
     onWeekday(0, time).toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' });

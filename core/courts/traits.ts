@@ -1,15 +1,15 @@
-import { t } from '../language';
+import { currentLocale, t, translatedTable } from '../language';
 import { formatMoney, type Money } from '../money';
 import { SPORT_NAMES, type Sport } from '../profile';
 
-export const SURFACE_NAMES = {
-  clay: 'Clay',
-  hard: 'Hard',
-  grass: 'Grass',
-  turf: 'Artificial grass',
-  carpet: 'Carpet',
-  sand: 'Sand',
-} as const;
+export const SURFACE_NAMES = translatedTable(() => ({
+  clay: t('surface::Clay'),
+  hard: t('surface::Hard'),
+  grass: t('surface::Grass'),
+  turf: t('surface::Artificial grass'),
+  carpet: t('surface::Carpet'),
+  sand: t('surface::Sand'),
+}));
 export type Surface = keyof typeof SURFACE_NAMES;
 export const SURFACES = Object.keys(SURFACE_NAMES) as Surface[];
 
@@ -24,7 +24,6 @@ export function whyUneditable(court: { isMine: boolean; status: CourtStatus }): 
 }
 
 export const MOST_COURT_PHOTOS = 8;
-export const TOO_MANY_PHOTOS = `A court can have at most ${MOST_COURT_PHOTOS} photos.`;
 
 export const MOST_STARS = 5;
 export const MOST_MAP_PINS = 200;
@@ -43,16 +42,18 @@ export function courtFeatures({ sports, surfaces, isCovered, isLit }: Features):
   return [
     ...sports.map((sport) => SPORT_NAMES[sport]),
     ...surfaces.map((surface) => SURFACE_NAMES[surface]),
-    ...(isCovered ? [t('Covered')] : []),
-    ...(isLit ? [t('Floodlit')] : []),
+    ...(isCovered ? [t('court::Covered')] : []),
+    ...(isLit ? [t('court::Floodlit')] : []),
   ];
 }
 
-/** One decimal, a half rounded up: `toFixed` alone writes 4.35 as 4.3. */
+/** One decimal, with a half rounded up: 4.35 is written as 4.4. */
 export function writeRating(average: number): string {
-  return (Math.round(average * 10) / 10).toFixed(1);
+  return (Math.round(average * 10) / 10).toLocaleString(currentLocale(), {
+    minimumFractionDigits: 1,
+  });
 }
 
-export function writeHourlyPrice(price: Money, locale?: string): string {
-  return price.amount > 0 ? `${formatMoney(price, locale)} an hour` : t('Free');
+export function writeHourlyPrice(price: Money): string {
+  return price.amount > 0 ? t('{price} an hour', { price: formatMoney(price) }) : t('price::Free');
 }

@@ -1,18 +1,19 @@
+import { t, translatedTable } from '../language';
 import { daysAfter, type Day } from '../time';
 
 export const FORECAST_DAYS = 3;
 
-export const SKY_NAMES = {
-  clear: 'Clear',
-  'partly-cloudy': 'Partly cloudy',
-  overcast: 'Overcast',
-  fog: 'Fog',
-  drizzle: 'Drizzle',
-  rain: 'Rain',
-  showers: 'Showers',
-  snow: 'Snow',
-  thunder: 'Thunder',
-} as const;
+export const SKY_NAMES = translatedTable(() => ({
+  clear: t('sky::Clear'),
+  'partly-cloudy': t('sky::Partly cloudy'),
+  overcast: t('sky::Overcast'),
+  fog: t('sky::Fog'),
+  drizzle: t('sky::Drizzle'),
+  rain: t('sky::Rain'),
+  showers: t('sky::Showers'),
+  snow: t('sky::Snow'),
+  thunder: t('sky::Thunder'),
+}));
 export type Sky = keyof typeof SKY_NAMES;
 export const SKIES = Object.keys(SKY_NAMES) as Sky[];
 

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
-import { tError } from '../language';
+import { currentLocale, tError } from '../language';
 import { decimalsOf, isCurrency } from './currencies';
 
 /** Fits a PostgreSQL integer. */
@@ -28,14 +28,17 @@ function majorUnits({ amount, currency }: Money): number {
 const shownDecimals = (price: Money): number =>
   Number.isInteger(majorUnits(price)) ? 0 : decimalsOf(price.currency);
 
-/** As it stands in a text field: "18" or "16.20". */
+/** As it stands in a text field: "18", "16.20" or, in Portuguese, "16,20". */
 export function writeAmount(price: Money): string {
-  return majorUnits(price).toFixed(shownDecimals(price));
+  return majorUnits(price).toLocaleString(currentLocale(), {
+    useGrouping: false,
+    minimumFractionDigits: shownDecimals(price),
+  });
 }
 
 // Building a formatter is slow, and a list uses the same one for every row.
 const formatter = memoize(
-  ([locale, currency, decimals]: [string | undefined, string, number]) =>
+  ([locale, currency, decimals]: [string, string, number]) =>
     new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
@@ -45,7 +48,7 @@ const formatter = memoize(
   { getCacheKey: String },
 );
 
-/** "€18" or "€16.20", in the device's locale unless one is given. */
-export function formatMoney(price: Money, locale?: string): string {
+/** "€18" or "€16.20", in the reader's locale unless one is given. */
+export function formatMoney(price: Money, locale: string = currentLocale()): string {
   return formatter([locale, price.currency, shownDecimals(price)]).format(majorUnits(price));
 }

@@ -31,12 +31,22 @@ export function readAmount(typed: string, currency: string): AmountReading {
   if (decimals > 0 && THOUSANDS_OR_DECIMALS.test(text)) {
     // Where a coin is a thousandth, "1.250" is how a price is written.
     if (decimals === 3) return { ok: true, money: { amount: Number(whole), currency } };
-    return refuse(`“${text}” could mean two amounts. Write ${whole}, or use ${decimals} decimals.`);
+    return refuse(
+      t('“{text}” could mean two amounts. Write {whole}, or use {decimals} decimals.', {
+        text,
+        whole,
+        decimals,
+      }),
+    );
   }
 
   const fraction = (match.at(-1) ?? '').replace(/0+$/, '');
   if (fraction.length > decimals) {
-    return refuse(decimals === 0 ? t('Use a whole amount.') : `Use at most ${decimals} decimals.`);
+    return refuse(
+      decimals === 0
+        ? t('Use a whole amount.')
+        : t('Use at most {decimals} decimals.', { decimals }),
+    );
   }
   const amount = Number(whole + fraction.padEnd(decimals, '0'));
   return amount > LARGEST_AMOUNT

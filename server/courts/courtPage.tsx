@@ -5,9 +5,7 @@ import { requestFor } from '@core/api/endpoint';
 import { PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { courtFeatures, writeHourlyPrice, writePeriod, writeRating } from '@core/courts';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import type { ReactNode } from 'react';
-import { PAGE_LOCALE } from '../http/pageDates';
 import { renderPublicPage } from '../http/publicPage';
 import { courtLink } from './lookup';
 
@@ -27,17 +25,25 @@ function Facts({ court }: { court: CourtDetail }): ReactNode {
     <section className="card">
       {ratingCount > 0 && (
         <p>
-          <strong>★ {writeRating(court.ratingAverage)}</strong> from{' '}
-          {counted(ratingCount, 'rating')}
+          <strong>
+            {t('★ {average} from {count, plural, one {# rating} other {# ratings}}', {
+              average: writeRating(court.ratingAverage),
+              count: ratingCount,
+            })}
+          </strong>
         </p>
       )}
       <p>{courtFeatures(court).join(' · ')}</p>
       {price && (
         <p>
-          <strong>{writeHourlyPrice(price, PAGE_LOCALE)}</strong>
+          <strong>{writeHourlyPrice(price)}</strong>
         </p>
       )}
-      {court.isPartner && <p>Letcord Club members get {PARTNER_DISCOUNT_PERCENT}% off.</p>}
+      {court.isPartner && (
+        <p>
+          {t('Letcord Club members get {percent}% off.', { percent: PARTNER_DISCOUNT_PERCENT })}
+        </p>
+      )}
       <a className="open" href={courtLink(court.id)}>
         {t('Offers, contact, forecast and reviews')}
       </a>
@@ -52,7 +58,7 @@ function Hours({ court }: { court: CourtDetail }): ReactNode {
       <table>
         <tbody>
           {court.hours
-            .map((period) => writePeriod(period, PAGE_LOCALE))
+            .map((period) => writePeriod(period))
             .map(({ days, times }, index) => (
               <tr key={index}>
                 <th scope="row">{days}</th>
@@ -76,7 +82,12 @@ export function renderCourtPage(court: CourtDetail, publicUrl: string): string {
         {court.photoIds.length > 0 && (
           <section className="photos" aria-label={t('Photos')} tabIndex={0}>
             {court.photoIds.map((id, index) => (
-              <img key={id} src={photoPath(id)} alt={`Photo ${index + 1}`} loading="lazy" />
+              <img
+                key={id}
+                src={photoPath(id)}
+                alt={t('Photo {number}', { number: index + 1 })}
+                loading="lazy"
+              />
             ))}
           </section>
         )}

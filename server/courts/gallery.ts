@@ -1,5 +1,6 @@
 /** A court's photos: uploaded one by one, then named in order when the court is saved. */
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
@@ -38,7 +39,9 @@ export async function arrangePhotos(
     .for('update');
   const missing = photoIds.findIndex((photoId) => !usable.some(({ id }) => id === photoId));
   if (missing >= 0) {
-    const reason = `We no longer have photo ${missing + 1}. Remove it, and add it again.`;
+    const reason = t('We no longer have photo {number}. Remove it, and add it again.', {
+      number: missing + 1,
+    });
     throw new Refusal('invalid', reason, 'photoIds');
   }
   const dropped = usable.filter((photo) => photo.courtId && !photoIds.includes(photo.id));

@@ -38,7 +38,9 @@ const NEW_COURTS: Allowance = {
 
 function checkAgainstCity({ pin, offer }: CourtForm, city: City, now: Date): void {
   if (!isNearCity(pin, city)) {
-    const reason = `This pin is far from ${city.name}. Move it, or choose a nearer city.`;
+    const reason = t('This pin is far from {city}. Move it, or choose a nearer city.', {
+      city: city.name,
+    });
     throw new Refusal('invalid', reason, 'pin');
   }
   const today = dayIn(city.timeZone, now);
@@ -70,7 +72,10 @@ export async function createCourt(ctx: Context, manager: Viewer, form: CourtForm
   await spendAllowance(ctx, NEW_COURTS, manager.id);
   const managed = await courtsManagedBy(ctx, manager.id);
   if (managed.length >= MOST_COURTS_MANAGED)
-    throw new Refusal('too_many', `One account manages at most ${MOST_COURTS_MANAGED} courts.`);
+    throw new Refusal(
+      'too_many',
+      t('One account manages at most {most} courts.', { most: MOST_COURTS_MANAGED }),
+    );
   if (managed.some((court) => court.name === form.name && isLikelyDuplicate(court, form)))
     throw new Refusal(
       'conflict',

@@ -18,10 +18,10 @@ import { useAccount } from './useAccount';
 import { serverQuery } from './useServerData';
 
 const PROOF_RETRY_MS = milliseconds({ minutes: 1.5 });
-const HEALTH_REST_MS = milliseconds({ minutes: 10 });
+const HEALTH_SYNC_INTERVAL_MS = milliseconds({ minutes: 10 });
 
 /** A refusal only means that the next try will do it. */
-function quietly(work: Promise<unknown>): void {
+function ignoreRefusal(work: Promise<unknown>): void {
   work.catch((error: Error) => error instanceof Refusal || reportCrash(error));
 }
 
@@ -35,11 +35,11 @@ function useStoreCatchUp({ id, pool }: Account): void {
   const canSend = !useConnection(isOffline);
   const isWaiting = usePurchases(({ waiting }) => waiting[id] !== undefined);
   useEffect(() => {
-    if (pool === 'adult' && canSend) return whenInFront(() => quietly(catchUpWithStore(id)));
+    if (pool === 'adult' && canSend) return whenInFront(() => ignoreRefusal(catchUpWithStore(id)));
   }, [id, pool, canSend]);
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setInterval(() => quietly(catchUpWithStore(id)), PROOF_RETRY_MS);
+    const timer = setInterval(() => ignoreRefusal(catchUpWithStore(id)), PROOF_RETRY_MS);
     return () => clearInterval(timer);
   }, [id, isWaiting]);
 }
@@ -49,7 +49,7 @@ function useHealthSync({ isMember, city: { timeZone } }: Account): void {
     const { healthStore } = appParts();
     if (!isMember || !healthStore) return;
     return whenInFront(
-      throttle(() => quietly(syncHealth(healthStore, timeZone)), HEALTH_REST_MS, {
+      throttle(() => ignoreRefusal(syncHealth(healthStore, timeZone)), HEALTH_SYNC_INTERVAL_MS, {
         edges: ['leading'],
       }),
     );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../../language';
 import { city } from '../cities';
 import { endpoint } from '../endpoint';
 import {
@@ -20,13 +21,13 @@ import {
 import { appText } from '../texts';
 
 const MOST_PLACES = 500;
-const PLACES_RANGE = `Enter a number from 1 to ${MOST_PLACES}.`;
+const PLACES_RANGE = tError('Enter a number from 1 to {most}.', { most: MOST_PLACES });
 
 export const eventForm = z.object({
-  title: requiredLine(80, 'Give the event a title.'),
+  title: requiredLine(80, tError('Give the event a title.')),
   about: text(2000),
   cityId,
-  venue: requiredLine(120, 'Say where it is.'),
+  venue: requiredLine(120, tError('Say where it is.')),
   /** On the city's clock. */
   day,
   time: timeOfDay,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { HEALTH_HISTORY_DAYS, MOST_IN_A_DAY } from '../../health';
+import { listAll, tError } from '../../language';
 import { endpoint } from '../endpoint';
 import { day, done, id, idParams, instant, pageOf, pageQuery, requiredText } from '../fields';
 import { matchSummary } from '../matchShapes';
@@ -18,7 +19,7 @@ const healthDay = z.object({
 });
 
 export function nameOpponents({ against }: { against: { name: string }[] }): string {
-  return against.map(({ name }) => name).join(' and ');
+  return listAll(against.map(({ name }) => name));
 }
 
 const linkedMatch = z.object({
@@ -53,7 +54,7 @@ export const healthApi = {
     path: '/api/club/health/link',
     summary: 'Consent to the keeping of my daily totals',
     access: 'member',
-    body: z.object({ storeName: requiredText(40, 'Name the health store.') }),
+    body: z.object({ storeName: requiredText(40, tError('Name the health store.')) }),
     reply: healthLink,
   }),
   sync: endpoint({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { t } from '../../language';
 import { daysAfter } from '../../time';
 import { city } from '../cities';
 import { endpoint } from '../endpoint';
@@ -12,11 +13,14 @@ export const tripForm = z
   .object({ cityId, firstDay: day, lastDay: day, note: text(200).default('') })
   .refine(({ firstDay, lastDay }) => firstDay <= lastDay, {
     path: ['lastDay'],
-    error: 'The last day can’t be before the first.',
+    error: () => t('The last day can’t be before the first.'),
   })
   .refine(({ firstDay, lastDay }) => lastDay < daysAfter(firstDay, LONGEST_TRIP_DAYS), {
     path: ['lastDay'],
-    error: `A trip lasts ${LONGEST_TRIP_DAYS} days at most. For longer, change your city.`,
+    error: () =>
+      t('A trip lasts {days} days at most. For longer, change your city.', {
+        days: LONGEST_TRIP_DAYS,
+      }),
     when: ({ issues }) => issues.length === 0,
   });
 export type TripForm = z.output<typeof tripForm>;

@@ -1,4 +1,4 @@
-/** The story is told from the awards that still stand, so a voided match leaves no trace in it. */
+/** A career's classes reached and best wins. Points that were reversed are left out. */
 import type { Career } from '@core/api/club/career';
 import { CLASS_FLOORS, classForPoints, LOSS_POINTS } from '@core/ranking';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
@@ -13,11 +13,11 @@ import { ledger } from '../../ranking/tables';
 
 const BEST_WINS = 3;
 /** By then even someone who never won has reached every class. */
-const LONGEST_CLIMB = CLASS_FLOORS[1] / LOSS_POINTS;
+const MOST_MATCHES_TO_TOP_CLASS = CLASS_FLOORS[1] / LOSS_POINTS;
 
 const given = sql.placeholder;
 
-const IS_STANDING_AWARD = and(
+const IS_UNREVERSED_AWARD = and(
   ...(['userId', 'pool', 'sport', 'discipline'] as const).map((column) =>
     eq(ledger[column], given(column)),
   ),
@@ -25,16 +25,16 @@ const IS_STANDING_AWARD = and(
     select match_id, version from ${ledger} where user_id = ${given('userId')} and points < 0)`,
 );
 
-const climbQuery = preparedOnce((db) =>
+const runningTotalsQuery = preparedOnce((db) =>
   db
     .select({
       day: ledger.playedOn,
       total: sql<number>`(sum(${ledger.points}) over (order by ${ledger.playedOn}, ${ledger.id}))::int`,
     })
     .from(ledger)
-    .where(IS_STANDING_AWARD)
+    .where(IS_UNREVERSED_AWARD)
     .orderBy(ledger.playedOn, ledger.id)
-    .limit(LONGEST_CLIMB)
+    .limit(MOST_MATCHES_TO_TOP_CLASS)
     .prepare('career_climb'),
 );
 
@@ -43,8 +43,8 @@ export async function listClassesReached(
   viewer: Viewer,
   contest: Contest,
 ): Promise<Career['classesReached']> {
-  const climb = await climbQuery(db).execute({ ...contest, userId: viewer.id });
-  return uniqBy(climb, ({ total }) => classForPoints(total)).map(({ day, total }) => ({
+  const totals = await runningTotalsQuery(db).execute({ ...contest, userId: viewer.id });
+  return uniqBy(totals, ({ total }) => classForPoints(total)).map(({ day, total }) => ({
     rankClass: classForPoints(total),
     day,
   }));
@@ -55,7 +55,7 @@ const bestWinsQuery = preparedOnce((db) => {
   const best = db
     .select({ matchId, opposingClass, ownClass })
     .from(ledger)
-    .where(and(IS_STANDING_AWARD, isNotNull(wonOn)))
+    .where(and(IS_UNREVERSED_AWARD, isNotNull(wonOn)))
     .orderBy(opposingClass, desc(ownClass), desc(wonOn), ledger.id)
     .limit(BEST_WINS)
     .as('best');
@@ -77,10 +77,10 @@ export async function listBestWins(
   viewer: Viewer,
   contest: Contest,
 ): Promise<Career['bestWins']> {
-  const lines = await bestWinsQuery(ctx.db).execute({ ...contest, userId: viewer.id });
-  const summaries = await toSummaries(ctx, viewer, lines);
+  const rows = await bestWinsQuery(ctx.db).execute({ ...contest, userId: viewer.id });
+  const summaries = await toSummaries(ctx, viewer, rows);
   return summaries.map((summary, index) => ({
     ...summary,
-    opposingClass: lines[index].opposingClass,
+    opposingClass: rows[index].opposingClass,
   }));
 }

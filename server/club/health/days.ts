@@ -35,10 +35,10 @@ export async function healthOnMatchDay(
   viewer: Viewer,
   matchId: string,
 ): Promise<LinkedDay | null> {
-  const [line] = await ctx.db
+  const [match] = await ctx.db
     .select({ playedOn: matchPlayers.playedOn })
     .from(matchPlayers)
     .where(and(eq(matchPlayers.userId, viewer.id), eq(matchPlayers.matchId, matchId)));
-  if (!line) return null;
-  return (await daysWithMatches(ctx, viewer, line.playedOn, line.playedOn)).at(0) ?? null;
+  if (!match) return null;
+  return (await daysWithMatches(ctx, viewer, match.playedOn, match.playedOn)).at(0) ?? null;
 }

@@ -22,7 +22,7 @@ export async function daysWithMatches(
   last: Day,
 ): Promise<LinkedDay[]> {
   const around = [daysAfter(first, -MOST_DAYS_MOVED), daysAfter(last, MOST_DAYS_MOVED)] as const;
-  const [totals, lines] = await Promise.all([
+  const [totals, rows] = await Promise.all([
     ctx.db
       .select()
       .from(healthDays)
@@ -43,12 +43,12 @@ export async function daysWithMatches(
       .where(and(eq(matchPlayers.userId, viewer.id), between(matchPlayers.playedOn, ...around)))
       .orderBy(matchPlayers.loggedAt),
   ]);
-  const played = (await toSummaries(ctx, viewer, lines)).map(({ opponents: against }, index) => ({
-    ...lines[index],
+  const played = (await toSummaries(ctx, viewer, rows)).map(({ opponents: against }, index) => ({
+    ...rows[index],
     against,
     opponents: nameOpponents({ against }),
-    loggedAt: +lines[index].loggedAt,
-    agreedAt: (lines[index].plannedAt ?? lines[index].bookedAt)?.getTime(),
+    loggedAt: +rows[index].loggedAt,
+    agreedAt: (rows[index].plannedAt ?? rows[index].bookedAt)?.getTime(),
   }));
   return addMatches(totals, played).filter(({ day }) => first <= day && day <= last);
 }

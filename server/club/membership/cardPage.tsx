@@ -1,12 +1,11 @@
 /** What a partner sees on scanning a card. */
 import { formatMemberNumber, PARTNER_DISCOUNT_PERCENT } from '@core/club';
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import { shortName } from '@core/text';
 import { and, eq, gt } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import { cities } from '../../cities/tables';
 import type { Context } from '../../context';
-import { PAGE_LOCALE } from '../../http/pageDates';
 import { renderPublicPage } from '../../http/publicPage';
 import { memberships } from '../tables';
 
@@ -33,7 +32,7 @@ export async function renderCardCheck({ db, now }: Context, cardCode: string): P
 
   if (!holder) {
     return renderPublicPage({
-      title: t('Not valid'),
+      title: t('card::Not valid'),
       description: t('Letcord Club card'),
       css: CSS,
       content: (
@@ -47,13 +46,13 @@ export async function renderCardCheck({ db, now }: Context, cardCode: string): P
       ),
     });
   }
-  const checkedAt = now.toLocaleString(PAGE_LOCALE, {
+  const checkedAt = now.toLocaleString(currentLocale(), {
     dateStyle: 'medium',
     timeStyle: 'long',
     timeZone: holder.timeZone,
   });
   return renderPublicPage({
-    title: t('Valid'),
+    title: t('card::Valid'),
     description: t('Letcord Club card'),
     css: CSS,
     content: (
@@ -62,9 +61,11 @@ export async function renderCardCheck({ db, now }: Context, cardCode: string): P
           <path d="M4 13l5 5L20 7" />
         </svg>
         <h2>{shortName(holder.name)}</h2>
-        <p>{`Member ${formatMemberNumber(holder.number)}`}</p>
-        <p className="tag">{`${PARTNER_DISCOUNT_PERCENT}% off with partners`}</p>
-        <p>{`Checked ${checkedAt}`}</p>
+        <p>{t('Member {number}', { number: formatMemberNumber(holder.number) })}</p>
+        <p className="tag">
+          {t('{percent}% off with partners', { percent: PARTNER_DISCOUNT_PERCENT })}
+        </p>
+        <p>{t('Checked {when}', { when: checkedAt })}</p>
       </section>
     ),
   });

@@ -1,6 +1,6 @@
 import type { Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
-import { JOINING_CLOSED } from '@core/club';
+import { joiningClosedText } from '@core/club';
 import { t } from '@core/language';
 import { and, eq, lte } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../context';
@@ -9,7 +9,7 @@ import type { CheckedPurchase } from './purchaseCheck';
 import { lockMembership, settleMembership, toMembership } from './settle';
 
 async function askStore({ parts, log }: Context, proof: string): Promise<CheckedPurchase> {
-  if (!parts.checkPurchase) throw new Refusal('forbidden', JOINING_CLOSED);
+  if (!parts.checkPurchase) throw new Refusal('forbidden', joiningClosedText());
   const purchase = await parts.checkPurchase(proof).catch((err: unknown) => {
     log.warn({ err }, 'The store didn’t answer a purchase check');
     throw new Refusal('unavailable', t('The store isn’t answering. We’ll try again shortly.'));

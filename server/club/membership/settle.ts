@@ -41,7 +41,7 @@ export function toMembership(row: MembershipRow | undefined, now: Date): Members
   };
 }
 
-/** Holds the account until the transaction ends, so that changes to its membership take turns. */
+/** Holds the account until the transaction ends, so that changes to its membership run one at a time. */
 export async function lockMembership(ctx: Context, userId: string): Promise<MembershipRow> {
   const [{ deletedAt }] = await ctx.db
     .select({ deletedAt: users.deletedAt })
@@ -58,7 +58,7 @@ export async function lockMembership(ctx: Context, userId: string): Promise<Memb
   return created;
 }
 
-/** Opens or shuts the gate, and has the places at coming events follow. */
+/** Starts or ends member access, and releases or restores the places at coming events. */
 async function settleBenefits(ctx: Context, userId: string, endsAt: Date): Promise<void> {
   const isThem = eq(users.id, userId);
   const [user] = await ctx.db
@@ -92,7 +92,7 @@ export async function settleMembership(
   const memberUntil = expiresAt ? graceEnd(expiresAt) : NEVER;
 
   const nextChange = compact([paid?.expiresAt, expiresAt, memberUntil]).find((at) => at > now);
-  const nextLook =
+  const nextReview =
     nextChange && paid ? min([nextChange, addHours(now, STORE_CHECK_HOURS)]) : nextChange;
   const [settled] = await db
     .update(memberships)
@@ -101,8 +101,8 @@ export async function settleMembership(
       grantedUntil: gift?.until ?? null,
       plan: paid?.plan ?? null,
       expiresAt,
-      // One that was running and has been cut short is wound up at once.
-      reviewAt: nextLook ?? (before.reviewAt && now),
+      // One that was running and has been cut short is reviewed at once.
+      reviewAt: nextReview ?? (before.reviewAt && now),
       announced: expiresAt && expiresAt > now ? 'active' : before.announced,
     })
     .where(eq(memberships.userId, userId))

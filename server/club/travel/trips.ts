@@ -41,9 +41,17 @@ export async function planTrip(ctx: Context, viewer: Viewer, form: TripForm): Pr
   const { id: cityId, name, timeZone } = await requireCity(ctx, form.cityId);
   const today = dayIn(timeZone, ctx.now);
   if (cityId === viewer.city.id)
-    throw new Refusal('invalid', `${name} is your own city. Choose another.`, 'cityId');
+    throw new Refusal(
+      'invalid',
+      t('{city} is your own city. Choose another.', { city: name }),
+      'cityId',
+    );
   if (form.lastDay < today)
-    throw new Refusal('invalid', `That day is already over in ${name}.`, 'lastDay');
+    throw new Refusal(
+      'invalid',
+      t('That day is already over in {city}.', { city: name }),
+      'lastDay',
+    );
   if (form.firstDay > daysAfter(today, MOST_DAYS_AHEAD))
     throw new Refusal('invalid', t('Choose a day within a year.'), 'firstDay');
 
@@ -53,11 +61,14 @@ export async function planTrip(ctx: Context, viewer: Viewer, form: TripForm): Pr
   if (clash)
     throw new Refusal(
       'conflict',
-      `You’re already in ${clash.city.name} on those days.`,
+      t('You’re already in {city} on those days.', { city: clash.city.name }),
       'firstDay',
     );
   if (planned.length >= MOST_TRIPS)
-    throw new Refusal('conflict', `You have ${MOST_TRIPS} trips planned. Cancel one first.`);
+    throw new Refusal(
+      'conflict',
+      t('You have {most} trips planned. Cancel one first.', { most: MOST_TRIPS }),
+    );
 
   const endsAt = instantAt(timeZone, daysAfter(form.lastDay, 1));
   const [{ id }] = await ctx.db

@@ -1,4 +1,5 @@
 /** A bar for each of a few days. */
+import { t } from '@core/language';
 import type { Day } from '@core/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,17 +8,17 @@ import { radius, space, useColors } from '@/theme';
 import { Row, AppText } from '../common';
 
 interface Props {
-  /** What is counted, such as "steps". */
-  unit: string;
+  /** What a screen reader says for a bar. */
+  describe: (bar: { day: string; value: number }) => string;
   days: { day: Day; value: number; isMarked: boolean }[];
 }
 
 const TALLEST = 96;
 
 const brief = (value: number): string =>
-  value < 1000 ? String(value) : `${Math.round(value / 1000)}k`;
+  value < 1000 ? String(value) : t('{thousands}k', { thousands: Math.round(value / 1000) });
 
-export default function DayBars({ unit, days }: Props): ReactNode {
+export default function DayBars({ describe, days }: Props): ReactNode {
   const colors = useColors();
   const most = Math.max(1, ...days.map(({ value }) => value));
   return (
@@ -27,7 +28,7 @@ export default function DayBars({ unit, days }: Props): ReactNode {
           key={day}
           accessible
           role="img"
-          aria-label={`${formatDay(day)}, ${unit}: ${value}`}
+          aria-label={describe({ day: formatDay(day), value })}
           style={styles.day}
         >
           <AppText variant="labelSmall">{brief(value)}</AppText>

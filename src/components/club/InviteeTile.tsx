@@ -1,6 +1,7 @@
 /** Someone worth playing: the row opens their profile, and the button invites them. */
 import type { City } from '@core/api/cities';
 import type { PlayerSummary } from '@core/api/players';
+import { t } from '@core/language';
 import type { Discipline, Sport } from '@core/profile';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import { useNavigation } from '@react-navigation/native';
@@ -46,7 +47,7 @@ export default function InviteeTile({
         <IconAction
           icon={calendarPlus}
           color={primary}
-          label={`Invite ${player.name}`}
+          label={t('Invite {name}', { name: player.name })}
           onPress={() =>
             navigation.navigate('NewInvite', {
               playerId: player.id,

@@ -1,6 +1,6 @@
 /** A member's own workout, steps and sleep, on the page of a match. */
 import { healthApi } from '@core/api/club/health';
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { formatMinutes } from '@/services/format/club';
@@ -33,7 +33,7 @@ export default function MatchHealth({ matchId }: Props): ReactNode {
           { label: t('On court'), value: workout ? formatMinutes(workout.minutes) : '–' },
           {
             label: workout ? t('Match steps') : t('Day’s steps'),
-            value: steps > 0 ? steps.toLocaleString() : '–',
+            value: steps > 0 ? steps.toLocaleString(currentLocale()) : '–',
           },
           {
             label: t('Sleep before'),

@@ -4,6 +4,7 @@ import {
   LEAGUE_FEE_DISCOUNT_PERCENT,
   PARTNER_DISCOUNT_PERCENT,
 } from '@core/club';
+import { t } from '@core/language';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import airplane from '@iconify-icons/mdi/airplane';
 import bullhorn from '@iconify-icons/mdi/bullhorn-outline';
@@ -24,74 +25,80 @@ export interface Benefit {
   detail: string;
 }
 
-export const MEMBER_AREAS: (Benefit & { path: string })[] = [
+export const memberAreas = (): (Benefit & { path: string })[] => [
   {
     icon: sale,
-    title: 'Perks',
-    detail: `${PARTNER_DISCOUNT_PERCENT}% off with partners, and brand offers`,
+    title: t('Perks'),
+    detail: t('{percent}% off with partners, and brand offers', {
+      percent: PARTNER_DISCOUNT_PERCENT,
+    }),
     path: '/club/perks',
   },
   {
     icon: stairsUp,
-    title: 'Career',
-    detail: 'Your rival, your story and your next step',
+    title: t('Career'),
+    detail: t('Your rival, your story and your next step'),
     path: '/club/career',
   },
   {
     icon: calendarStar,
-    title: 'Events',
-    detail: 'Clinics and socials for members only',
+    title: t('Events'),
+    detail: t('Clinics and socials for members only'),
     path: '/club/events',
   },
   {
     icon: airplane,
-    title: 'Travel',
-    detail: 'Play with members in any city you visit',
+    title: t('Travel'),
+    detail: t('Play with members in any city you visit'),
     path: '/club/travel',
   },
   {
     icon: bullhorn,
-    title: 'City channel',
-    detail: 'Talk with every member in town',
+    title: t('City channel'),
+    detail: t('Talk with every member in town'),
     path: '/club/channel',
   },
   {
     icon: accountGroup,
-    title: 'Groups',
-    detail: 'Find your regulars, or gather your own',
+    title: t('Groups'),
+    detail: t('Find your regulars, or gather your own'),
     path: '/club/groups',
   },
   {
     icon: pulse,
-    title: 'City pulse',
-    detail: 'When and where your city plays',
+    title: t('City pulse'),
+    detail: t('When and where your city plays'),
     path: '/club/pulse',
   },
   {
     icon: heartPulse,
-    title: 'Health',
-    detail: 'Steps, sleep and workouts by match',
+    title: t('Health'),
+    detail: t('Steps, sleep and workouts by match'),
     path: '/club/health',
   },
 ];
 
-/** These need no opening: they are simply on. */
-export const STANDING_BENEFITS: Benefit[] = [
-  { icon: starFourPoints, title: 'First in player search', detail: 'Highlighted as a Club member' },
+/** These have no screen of their own. */
+export const alwaysOnBenefits = (): Benefit[] => [
+  {
+    icon: starFourPoints,
+    title: t('First in player search'),
+    detail: t('Highlighted as a Club member'),
+  },
   {
     icon: clockFast,
-    title: 'Early access',
-    detail: `See selected tournaments ${EARLY_ACCESS_HOURS} hours sooner`,
+    title: t('Early access'),
+    detail: t('See selected tournaments {hours} hours sooner', { hours: EARLY_ACCESS_HOURS }),
   },
   {
     icon: tournament,
-    title: `${LEAGUE_FEE_DISCOUNT_PERCENT}% off any league fee`,
-    detail: 'When you organise a league',
+    title: t('{percent}% off any league fee', { percent: LEAGUE_FEE_DISCOUNT_PERCENT }),
+    detail: t('When you organise a league'),
   },
 ];
 
-export const CARD_BENEFIT: Benefit = {
+export const cardBenefit = (): Benefit => ({
   icon: qrcode,
-  title: 'Membership card',
-  detail: 'On your phone, even without a signal',
-};
+  title: t('Membership card'),
+  detail: t('On your phone, even without a signal'),
+});

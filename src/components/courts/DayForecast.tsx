@@ -1,6 +1,7 @@
 /** One line of weather for a court on a day; nothing when the forecast doesn't reach that day. */
 import { courtsApi } from '@core/api/courts';
 import { SKY_NAMES } from '@core/forecast';
+import { t } from '@core/language';
 import type { Day } from '@core/time';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
@@ -31,7 +32,7 @@ export default function DayForecast({ courtId, day, onCourt }: Props): ReactNode
         {dotted(
           SKY_NAMES[weather.sky],
           `${formatTemperature(weather.high)} / ${formatTemperature(weather.low)}`,
-          rain && `Rain ${rain}`,
+          rain && t('Rain {rain}', { rain }),
         )}
       </AppText>
     </Row>

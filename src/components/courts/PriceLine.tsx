@@ -4,7 +4,7 @@ import { writeHourlyPrice } from '@core/courts';
 import starFourPoints from '@iconify-icons/mdi/star-four-points';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { formatClubPrice } from '@/services/courts/words';
+import { formatClubPrice } from '@/services/courts/format';
 import { Row, Tag, AppText } from '../common';
 
 interface Props {

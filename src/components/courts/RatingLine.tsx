@@ -2,7 +2,6 @@
 import type { CourtSummary } from '@core/api/courtShapes';
 import { writeRating } from '@core/courts';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import star from '@iconify-icons/mdi/star';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
@@ -21,7 +20,10 @@ export default function RatingLine({ court: { ratingAverage, ratingCount } }: Pr
       gap="xs"
       accessible
       role="img"
-      aria-label={`${average} stars from ${counted(ratingCount, 'rating')}`}
+      aria-label={t('{average} stars from {count, plural, one {# rating} other {# ratings}}', {
+        average,
+        count: ratingCount,
+      })}
     >
       <SvgIcon icon={star} size={18} color={colors.star} />
       <AppText variant="labelLarge">{average}</AppText>

@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDistance } from '@/services/courts/units';
-import { formatOffer } from '@/services/courts/words';
+import { formatOffer } from '@/services/courts/format';
 import { dotted } from '@/services/format';
 import { radius, space } from '@/theme';
 import { Column, Panel, Row, Tag, AppText } from '../common';

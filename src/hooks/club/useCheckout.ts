@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useAccount, useServerData, useTask, type Runnable } from '..';
 import { reasonFor } from '@/services/api/reasonFor';
 import type { PlanOffer } from '@/services/billing/billing';
-import { buyPlan, restorePurchase, WELCOME } from '@/services/billing/purchases';
+import { buyPlan, restorePurchase } from '@/services/billing/purchases';
 import { feelConfirmed } from '@/services/device/haptics';
 import { appParts } from '@/services/parts';
 import { toast } from '@/stores/prompts';
@@ -56,7 +56,7 @@ export function useCheckout(): Checkout {
       onFailed,
       onDone(result) {
         setOutcome(undefined);
-        if (result === 'joined') celebrate(WELCOME);
+        if (result === 'joined') celebrate(t('Welcome to the Club.'));
         if (result === 'cancelled')
           setOutcome({ text: t('Purchase cancelled. Nothing was charged.'), tone: 'plain' });
       },

@@ -1,6 +1,7 @@
 /** The editor's photos. Each uploads as soon as it is picked, one at a time. */
 import { courtsApi } from '@core/api/courts';
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { isEqual } from 'es-toolkit/predicate';
 import { randomUUID } from 'expo-crypto';
 import type { ImagePickerAsset } from 'expo-image-picker';
@@ -77,7 +78,10 @@ function createDrafts(photoIds: string[]): StoreApi<PhotoDrafts> {
         await uploads;
         return get().drafts.map(({ photoId }, index) => {
           if (photoId) return photoId;
-          throw new Refusal('invalid', `Photo ${index + 1} isn’t uploaded. Retry or remove it.`);
+          throw new Refusal(
+            'invalid',
+            t('Photo {number} isn’t uploaded. Retry or remove it.', { number: index + 1 }),
+          );
         });
       },
     };

@@ -26,12 +26,14 @@ function CareerInRanking({ career }: { career: Career }): ReactNode {
           discipline={career.discipline}
           city={city}
         >
-          <Tag label={`Class ${classForPoints(player.points)}`} />
+          <Tag label={t('Class {rankClass}', { rankClass: classForPoints(player.points) })} />
           {/* In doubles it depends on the partners too. */}
           {career.discipline === 'singles' && (
             <Tag
               tone="mint"
-              label={`+${pointsForWin(classForPoints(career.points), classForPoints(player.points))} for a win`}
+              label={t('+{points} for a win', {
+                points: pointsForWin(classForPoints(career.points), classForPoints(player.points)),
+              })}
             />
           )}
         </InviteeTile>

@@ -23,7 +23,7 @@ export default function ClubEventsScreen({ navigation }: ScreenProps<'ClubEvents
       )}
       empty={{
         icon: calendarStar,
-        title: `Nothing planned in ${city.name} yet`,
+        title: t('Nothing planned in {city} yet', { city: city.name }),
         message: t('Events in the cities you travel to show here too.'),
         action: { label: t('Plan a trip'), onPress: () => navigation.navigate('PlanTrip') },
       }}

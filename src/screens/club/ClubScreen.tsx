@@ -7,7 +7,7 @@ import qrcode from '@iconify-icons/mdi/qrcode';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import AreaTile from '@/components/club/AreaTile';
-import { MEMBER_AREAS } from '@/components/club/benefits';
+import { memberAreas } from '@/components/club/benefits';
 import CardFace from '@/components/club/membership/CardFace';
 import { Action, Callout, IconAction, PageFrame, Row, Tag, Tappable } from '@/components/common';
 import { useAccount, useServerData, useServerList } from '@/hooks';
@@ -40,7 +40,7 @@ export default function ClubScreen({ navigation }: ScreenProps<'Club'>): ReactNo
         </>
       )}
       <Row wrap gap="md">
-        {MEMBER_AREAS.map((area) => (
+        {memberAreas().map((area) => (
           <AreaTile key={area.path} {...area} unread={unread[area.path]} />
         ))}
       </Row>

@@ -39,7 +39,9 @@ export default function HealthScreen(): ReactNode {
       empty={{
         icon: heartPulse,
         title: t('Nothing has synced yet'),
-        message: `Check in ${link?.storeName} that Letcord may read your workouts, steps and sleep.`,
+        message: t('Check in {app} that Letcord may read your workouts, steps and sleep.', {
+          app: link?.storeName ?? '',
+        }),
       }}
     />
   );

@@ -24,7 +24,10 @@ export default function MemberCardScreen(): ReactNode {
             </AppText>
           </CardFace>
           <AppText tone="muted" centred>
-            {`Show it at a partner’s desk for ${PARTNER_DISCOUNT_PERCENT}% off. They scan it with any phone camera.`}
+            {t(
+              'Show it at a partner’s desk for {percent}% off. They scan it with any phone camera.',
+              { percent: PARTNER_DISCOUNT_PERCENT },
+            )}
           </AppText>
           <Action
             kind="quiet"

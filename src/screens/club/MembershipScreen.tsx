@@ -1,8 +1,9 @@
 /** My plan and its dates and, in grace, the way to renew. */
 import { clubApi } from '@core/api/club/membership';
-import { GRACE_DAYS, PLAN_NAMES } from '@core/club';
+import { GRACE_DAYS } from '@core/club';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
-import { STANDING_BENEFITS } from '@/components/club/benefits';
+import { alwaysOnBenefits } from '@/components/club/benefits';
 import Checkout from '@/components/club/membership/Checkout';
 import { DetailFrame, ItemRow, Panel, Tag, AppText } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
@@ -10,22 +11,21 @@ import { describeMembership, describeWaitingGift } from '@/services/format/club'
 
 export default function MembershipScreen(): ReactNode {
   const { city } = useAccount();
+  const planTitles = { monthly: t('Monthly plan'), yearly: t('Yearly plan') };
   return (
-    <DetailFrame title="Membership" source={useServerData(clubApi.card, {})}>
+    <DetailFrame title={t('Membership')} source={useServerData(clubApi.card, {})}>
       {(membership) => {
         const isActive = membership.state === 'active';
         return (
           <>
             <Panel>
               <ItemRow
-                title={
-                  membership.plan ? `${PLAN_NAMES[membership.plan]} plan` : 'A gift from Letcord'
-                }
+                title={membership.plan ? planTitles[membership.plan] : t('A gift from Letcord')}
                 end={
                   isActive ? (
-                    <Tag tone="mint" label="Active" />
+                    <Tag tone="mint" label={t('membership::Active')} />
                   ) : (
-                    <Tag tone="caution" label="Grace period" />
+                    <Tag tone="caution" label={t('Grace period')} />
                   )
                 }
               />
@@ -41,16 +41,16 @@ export default function MembershipScreen(): ReactNode {
               {isActive && (
                 <AppText tone="muted">
                   {membership.plan
-                    ? 'Change or cancel it in your store account’s subscriptions. '
+                    ? `${t('Change or cancel it in your store account’s subscriptions.')} `
                     : ''}
                   {!membership.giftStartsAt &&
-                    `If it runs out, your benefits last ${GRACE_DAYS} more days.`}
+                    t('If it runs out, your benefits last {days} more days.', { days: GRACE_DAYS })}
                 </AppText>
               )}
             </Panel>
-            {!isActive && <Checkout verb="Renew" />}
-            <Panel title="Always on for you">
-              {STANDING_BENEFITS.map((benefit) => (
+            {!isActive && <Checkout isRenewal />}
+            <Panel title={t('Always on for you')}>
+              {alwaysOnBenefits().map((benefit) => (
                 <ItemRow key={benefit.title} {...benefit} />
               ))}
             </Panel>

@@ -6,11 +6,15 @@ import { BrandPerks, PartnerCourts, PartnerTournaments } from '@/components/club
 import { chosenOption, IconAction, optionsFrom, Segments } from '@/components/common';
 import type { ScreenProps } from '@/navigation/types';
 
-const VIEWS = optionsFrom({ courts: 'Courts', tournaments: 'Tournaments', brands: 'Brands' });
 const LISTS = { courts: PartnerCourts, tournaments: PartnerTournaments, brands: BrandPerks };
 
 export default function PerksScreen({ route, navigation }: ScreenProps<'Perks'>): ReactNode {
-  const view = chosenOption(VIEWS, route.params?.view);
+  const views = optionsFrom({
+    courts: t('Courts'),
+    tournaments: t('Tournaments'),
+    brands: t('Brands'),
+  });
+  const view = chosenOption(views, route.params?.view);
   const List = LISTS[view];
   return (
     <List
@@ -25,7 +29,7 @@ export default function PerksScreen({ route, navigation }: ScreenProps<'Perks'>)
       header={
         <Segments
           label={t('Kind of perk')}
-          options={VIEWS}
+          options={views}
           value={view}
           onChange={(next) => navigation.setParams({ view: next })}
         />

@@ -1,8 +1,7 @@
 /** The city's week in totals. */
 import { pulseApi, type Pulse } from '@core/api/club/pulse';
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
-import { counted } from '@core/text';
 import pulseIcon from '@iconify-icons/mdi/pulse';
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit/math';
@@ -23,11 +22,15 @@ import {
 import { useAccount, useServerData } from '@/hooks';
 import { openPath } from '@/navigation/openPath';
 
-const countMatches = (count: number): string => counted(count, 'match', 'matches');
+const countMatches = (count: number): string =>
+  t('{count, plural, one {# match} other {# matches}}', { count });
 
 function describeChange(change: number): string {
   if (change === 0) return t('As many as the week before.');
-  return `${Math.abs(change)} ${change > 0 ? 'more' : 'fewer'} than the week before.`;
+  const count = Math.abs(change);
+  return change > 0
+    ? t('{count} more than the week before.', { count })
+    : t('{count} fewer than the week before.', { count });
 }
 
 function Week({ pulse }: { pulse: Pulse }): ReactNode {
@@ -40,7 +43,7 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
     return (
       <StatusMessage
         icon={pulseIcon}
-        title={`A quiet week in ${city.name}`}
+        title={t('A quiet week in {city}', { city: city.name })}
         message={t('No match has been confirmed here in the last seven days.')}
         action={{ label: t('Find someone to play'), onPress: () => openPath('/players') }}
       />
@@ -48,17 +51,23 @@ function Week({ pulse }: { pulse: Pulse }): ReactNode {
   }
   return (
     <>
-      <Heading>{`${city.name}, the last seven days`}</Heading>
+      <Heading>{t('{city}, the last seven days', { city: city.name })}</Heading>
       <StatTiles
         stats={[
-          { value: total.toLocaleString(), label: total === 1 ? t('Match') : t('Matches') },
-          { value: players.toLocaleString(), label: players === 1 ? t('Player') : t('Players') },
-          { value: openMatches.toLocaleString(), label: t('Open to join') },
+          {
+            value: total.toLocaleString(currentLocale()),
+            label: total === 1 ? t('Match') : t('Matches'),
+          },
+          {
+            value: players.toLocaleString(currentLocale()),
+            label: players === 1 ? t('Player') : t('Players'),
+          },
+          { value: openMatches.toLocaleString(currentLocale()), label: t('matches::Open to join') },
         ]}
       />
       <Panel title={t('Matches by day')}>
         <DayBars
-          unit="matches"
+          describe={({ day, value }) => t('{day}, matches: {value}', { day, value })}
           days={days.map(({ day, matches }) => ({
             day,
             value: matches,

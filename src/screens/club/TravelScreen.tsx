@@ -12,8 +12,6 @@ import { useAccount, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { formatDays } from '@/services/format';
 
-const VIEWS = optionsFrom({ trips: 'My trips', visitors: 'Visitors' });
-
 function Trips({ header }: { header: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const plan = { label: t('Plan a trip'), onPress: () => navigation.navigate('PlanTrip') };
@@ -50,7 +48,7 @@ function Visitors({ header }: { header: ReactNode }): ReactNode {
       keyOf={({ id }) => id}
       empty={{
         icon: airplane,
-        title: `No members are visiting ${city.name}`,
+        title: t('No members are visiting {city}', { city: city.name }),
         message: t('They show here as soon as they plan a trip.'),
         action: {
           label: t('Plan your own trip'),
@@ -63,7 +61,7 @@ function Visitors({ header }: { header: ReactNode }): ReactNode {
           <Tag
             tone="mint"
             icon={airplane}
-            label={`Visiting ${formatDays(stay.firstDay, stay.lastDay)}`}
+            label={t('Visiting {days}', { days: formatDays(stay.firstDay, stay.lastDay) })}
           />
         </InviteeTile>
       )}
@@ -72,6 +70,7 @@ function Visitors({ header }: { header: ReactNode }): ReactNode {
 }
 
 export default function TravelScreen({ route, navigation }: ScreenProps<'Travel'>): ReactNode {
+  const views = optionsFrom({ trips: t('My trips'), visitors: t('Visitors') });
   const view = route.params?.view === 'visitors' ? 'visitors' : 'trips';
   const List = view === 'trips' ? Trips : Visitors;
   return (
@@ -79,7 +78,7 @@ export default function TravelScreen({ route, navigation }: ScreenProps<'Travel'
       header={
         <Segments
           label={t('Travel')}
-          options={VIEWS}
+          options={views}
           value={view}
           onChange={(next) => navigation.setParams({ view: next })}
         />

@@ -15,13 +15,16 @@ import type { ScreenProps } from '@/navigation/types';
 import { formatTime } from '@/services/format';
 
 const clockNote = ({ name, timeZone }: City): string =>
-  `Invites from here are in ${name} time, where it’s ${formatTime(new Date(), timeZone)} now.`;
+  t('Invites from here are in {city} time, where it’s {time} now.', {
+    city: name,
+    time: formatTime(new Date(), timeZone),
+  });
 
 export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): ReactNode {
   const navigation = useNavigation();
   const [sport, setSport] = useState(useAccount().sports.at(0) ?? SPORTS[0]);
   const trip = useServerData(travelApi.trip, { params }).data;
-  const hosts = useServerList(travelApi.hosts, { params, query: { sport } });
+  const members = useServerList(travelApi.hosts, { params, query: { sport } });
   const cancel = useAction(travelApi.cancel, { onDone: () => navigation.goBack() });
 
   function confirmCancelling(): void {
@@ -44,7 +47,7 @@ export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): 
         trip && (
           <>
             <TripBanner trip={trip} caption={clockNote(trip.city)} />
-            <Heading>{`Members in ${trip.city.name}`}</Heading>
+            <Heading>{t('Members in {city}', { city: trip.city.name })}</Heading>
             <ChipChoices
               inline
               label={t('Sport')}
@@ -56,14 +59,17 @@ export default function TripScreen({ route: { params } }: ScreenProps<'Trip'>): 
         )
       }
       source={{
-        ...hosts,
-        items: trip && hosts.items?.map((player) => ({ player, city: trip.city })),
+        ...members,
+        items: trip && members.items?.map((player) => ({ player, city: trip.city })),
       }}
       keyOf={({ player }) => player.id}
-      renderItem={(host) => <InviteeTile {...host} sport={sport} />}
+      renderItem={(member) => <InviteeTile {...member} sport={sport} />}
       empty={{
         icon: accountSearch,
-        title: `No members there play ${SPORT_NAMES[sport].toLowerCase()} yet`,
+        title: t(
+          'No members there play {sport, select, tennis {tennis} padel {padel} other {beach tennis}} yet',
+          { sport },
+        ),
         message: t('Anyone who joins before your trip ends will see that you’re visiting.'),
       }}
     />

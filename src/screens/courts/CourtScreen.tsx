@@ -1,7 +1,7 @@
 /** One court: its photos, weather, contact, place, hours and reviews. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtStatus } from '@core/courts';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import eyeOffOutline from '@iconify-icons/mdi/eye-off-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -19,11 +19,11 @@ import { useAccount, useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
 
-const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = {
-  hidden: 'This court is hidden. Players can’t find it until it is published.',
-  paused: 'Players can’t find this court while its manager’s account is blocked.',
-  removed: 'We took this court down. Write to us if that was a mistake.',
-};
+const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = translatedTable(() => ({
+  hidden: t('This court is hidden. Players can’t find it until it is published.'),
+  paused: t('Players can’t find this court while its manager’s account is blocked.'),
+  removed: t('We took this court down. Write to us if that was a mistake.'),
+}));
 
 export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode {
   const navigation = useNavigation();

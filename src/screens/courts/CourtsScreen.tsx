@@ -20,8 +20,6 @@ import { useShownContest } from '@/hooks/useShownContest';
 import { openPath } from '@/navigation/openPath';
 import type { TabParams } from '@/navigation/types';
 
-const VIEWS = optionsFrom({ list: 'List', map: 'Map' });
-
 export default function CourtsScreen({
   route,
   navigation,
@@ -31,6 +29,7 @@ export default function CourtsScreen({
   const [filters, setFilters] = useState<Filters>({});
   useShownContest(filters);
   const wanted = { ...filters, name: useDebounced(typed.trim()) };
+  const views = optionsFrom({ list: t('List'), map: t('Map') });
   const view = route.params?.view === 'map' ? 'map' : 'list';
   const Courts = view === 'map' ? CityCourtMap : CityCourtList;
 
@@ -47,7 +46,7 @@ export default function CourtsScreen({
   };
   const noneListed: StatusMessageProps = {
     icon: mapMarkerRadius,
-    title: `No courts in ${city.name} yet`,
+    title: t('No courts in {city} yet', { city: city.name }),
     ...(pool === 'adult'
       ? {
           message: t('Do you run one? Listing it is free and takes two minutes.'),
@@ -64,7 +63,7 @@ export default function CourtsScreen({
         <>
           <Segments
             label={t('Show courts as')}
-            options={VIEWS}
+            options={views}
             value={view}
             onChange={(next) => navigation.setParams({ view: next })}
           />

@@ -12,21 +12,20 @@ import type { ScreenProps } from '@/navigation/types';
 import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 
-const TITLE = 'Edit court';
-
 export default function EditCourtScreen({
   route,
   navigation,
 }: ScreenProps<'EditCourt'>): ReactNode {
+  const title = t('Edit court');
   const params = { id: route.params.id };
   const showCourt = (): void => navigation.popTo('Court', params);
   return (
-    <EditFrame title={TITLE} source={useServerData(courtsApi.get, { params })}>
+    <EditFrame title={title} source={useServerData(courtsApi.get, { params })}>
       {(court) => {
         const reason = whyUneditable(court);
         const isPublished = court.status === 'published';
         return reason ? (
-          <PageFrame title={TITLE}>
+          <PageFrame title={title}>
             <StatusMessage
               icon={lockOutline}
               title={reason}
@@ -35,7 +34,7 @@ export default function EditCourtScreen({
           </PageFrame>
         ) : (
           <CourtEditor
-            title={TITLE}
+            title={title}
             saved={court}
             city={court.city}
             draft={{ ...court, contact: court.contact ?? NO_CONTACT, isPublished }}

@@ -1,7 +1,7 @@
 /** The courts that I manage, hidden ones too. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtStatus } from '@core/courts';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import mapMarkerPlus from '@iconify-icons/mdi/map-marker-plus-outline';
 import plus from '@iconify-icons/mdi/plus';
 import type { ReactNode } from 'react';
@@ -21,12 +21,12 @@ import { useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { space } from '@/theme';
 
-const STATUS_TAGS: Record<CourtStatus, { label: string; tone: Tone }> = {
-  published: { label: 'Published', tone: 'mint' },
-  hidden: { label: 'Hidden', tone: 'caution' },
-  paused: { label: 'Paused', tone: 'caution' },
-  removed: { label: 'Taken down', tone: 'error' },
-};
+const STATUS_TAGS: Record<CourtStatus, { label: string; tone: Tone }> = translatedTable(() => ({
+  published: { label: t('court::Published'), tone: 'mint' },
+  hidden: { label: t('court::Hidden'), tone: 'caution' },
+  paused: { label: t('court::Paused'), tone: 'caution' },
+  removed: { label: t('court::Taken down'), tone: 'error' },
+}));
 
 export default function MyCourtsScreen({ navigation }: ScreenProps<'MyCourts'>): ReactNode {
   const source = useServerList(courtsApi.mine, {});
@@ -50,7 +50,7 @@ export default function MyCourtsScreen({ navigation }: ScreenProps<'MyCourts'>):
       renderItem={(court) => (
         <Panel tight>
           <CourtRow court={court} onPress={() => navigation.navigate('Court', { id: court.id })}>
-            <Row wrap style={styles.standing}>
+            <Row wrap style={styles.status}>
               <Tag {...STATUS_TAGS[court.status]} />
               <RatingLine court={court} />
             </Row>
@@ -61,4 +61,4 @@ export default function MyCourtsScreen({ navigation }: ScreenProps<'MyCourts'>):
   );
 }
 
-const styles = StyleSheet.create({ standing: { marginTop: space.xs } });
+const styles = StyleSheet.create({ status: { marginTop: space.xs } });

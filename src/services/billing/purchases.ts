@@ -1,7 +1,7 @@
 /** Carries the store's proofs to the server, which alone decides who is a member. */
 import { clubApi, type Membership } from '@core/api/club/membership';
 import { Refusal } from '@core/api/errors';
-import { JOINING_CLOSED, type SubscriptionPlan } from '@core/club';
+import { joiningClosedText, type SubscriptionPlan } from '@core/club';
 import { t } from '@core/language';
 import { toast } from '@/stores/prompts';
 import { usePurchases, purchasesRestored } from '@/stores/purchases';
@@ -9,8 +9,6 @@ import { refreshServerData } from '../api/cache';
 import { call } from '../api/client';
 import { appParts } from '../parts';
 import type { Billing } from './billing';
-
-export const WELCOME = 'Welcome to the Club.';
 
 function note(list: 'waiting' | 'refused', buyerId: string, value: string | undefined): void {
   usePurchases.setState((lists) => ({ [list]: { ...lists[list], [buyerId]: value } }));
@@ -42,13 +40,13 @@ async function deliver(buyerId: string, proof: string): Promise<'joined' | 'refu
 }
 
 /** Nobody is sent to pay unless the server is there to honour it. */
-async function requireOpenShop(): Promise<Billing> {
+async function requireBilling(): Promise<Billing> {
   const { billing } = appParts();
   const { checksPurchases } = await call(clubApi.standing, {}).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.code === 'unavailable')) throw error;
     throw new Refusal('unavailable', t('Purchases need a connection. Nothing was charged.'));
   });
-  if (!billing || !checksPurchases) throw new Refusal('forbidden', JOINING_CLOSED);
+  if (!billing || !checksPurchases) throw new Refusal('forbidden', joiningClosedText());
   return billing;
 }
 
@@ -66,17 +64,17 @@ export async function buyPlan(
   buyerId: string,
   plan: SubscriptionPlan,
 ): Promise<'joined' | 'waiting' | 'refused' | 'cancelled'> {
-  const billing = await requireOpenShop();
+  const billing = await requireBilling();
   await requireOwnSubscription(billing);
   const result = await billing.purchase(plan);
   if (result.outcome === 'cancelled') return 'cancelled';
   if (result.outcome === 'failed')
-    throw new Refusal('invalid', `${result.reason} Nothing was charged.`);
+    throw new Refusal('invalid', `${result.reason} ${t('Nothing was charged.')}`);
   return deliver(buyerId, result.subscription.proof).catch(() => 'waiting');
 }
 
 export async function restorePurchase(buyerId: string): Promise<Membership> {
-  const billing = await requireOpenShop();
+  const billing = await requireBilling();
   const subscription = await billing.restore();
   if (!subscription)
     throw new Refusal('not_found', t('The store has no Club purchase for this store account.'));
@@ -93,7 +91,7 @@ export async function catchUpWithStore(accountId: string): Promise<void> {
     const outcome = await deliver(accountId, waiting[accountId]);
     toast(
       outcome === 'joined'
-        ? WELCOME
+        ? t('Welcome to the Club.')
         : t('Your purchase wasn’t accepted. The Club’s page says why.'),
     );
   } else {

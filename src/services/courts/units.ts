@@ -1,5 +1,7 @@
 /** Distances and weather in the units of the device's region. */
+/* eslint-disable letcord/translated-text -- unit symbols are the same in every language */
 import type { DayWeather } from '@core/forecast';
+import { currentLocale } from '@core/language';
 import { getLocales } from 'expo-localization';
 
 const METRES_IN_MILE = 1609.344;
@@ -15,7 +17,7 @@ function usesMiles(): boolean {
 const usesFahrenheit = (): boolean => getLocales()[0].temperatureUnit === 'fahrenheit';
 
 const figure = (value: number, decimals: number = 0): string =>
-  value.toLocaleString(undefined, { maximumFractionDigits: decimals });
+  value.toLocaleString(currentLocale(), { maximumFractionDigits: decimals });
 
 export function formatDistance(metres: number): string {
   if (usesMiles()) {

@@ -1,5 +1,6 @@
 import { Refusal } from '@core/api/errors';
 import type { Span } from '@core/health';
+import { t } from '@core/language';
 import {
   ExerciseType,
   getGrantedPermissions,
@@ -13,7 +14,9 @@ import {
 } from 'react-native-health-connect';
 import type { HealthStore } from './healthStore';
 
-const KINDS = ['Steps', 'SleepSession', 'ExerciseSession'] as const;
+// eslint-disable-next-line letcord/translated-text -- a record type of Health Connect
+const STEPS = 'Steps';
+const KINDS = [STEPS, 'SleepSession', 'ExerciseSession'] as const;
 type Kind = (typeof KINDS)[number];
 
 const ASLEEP: number[] = [
@@ -37,7 +40,7 @@ const spanOf = ({ startTime, endTime }: { startTime: string; endTime: string }):
 
 async function open(): Promise<void> {
   if ((await getSdkStatus()) !== SdkAvailabilityStatus.SDK_AVAILABLE)
-    throw new Refusal('forbidden', 'Install or update Health Connect, then try again.');
+    throw new Refusal('forbidden', t('Install or update Health Connect, then try again.'));
   await initialize();
 }
 
@@ -64,6 +67,7 @@ async function readAll<Wanted extends Kind>(
 }
 
 export const platformHealthStore: HealthStore = {
+  // eslint-disable-next-line letcord/translated-text -- a product's name
   name: 'Health Connect',
 
   async requestAccess() {
@@ -74,14 +78,14 @@ export const platformHealthStore: HealthStore = {
     if (granted.length === 0)
       throw new Refusal(
         'forbidden',
-        'Nothing was allowed. You can allow Letcord in Health Connect’s settings.',
+        t('Nothing was allowed. You can allow Letcord in Health Connect’s settings.'),
       );
   },
 
   async read(from, to) {
     await open();
     const [steps, nights, workouts] = await Promise.all([
-      readAll('Steps', from, to),
+      readAll(STEPS, from, to),
       readAll('SleepSession', from, to),
       readAll('ExerciseSession', from, to),
     ]);

@@ -37,6 +37,7 @@ async function requestAccess(): Promise<void> {
 }
 
 export const platformHealthStore: HealthStore = {
+  // eslint-disable-next-line letcord/translated-text -- a product's name
   name: 'Apple Health',
   requestAccess,
 

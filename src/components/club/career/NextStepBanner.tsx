@@ -2,7 +2,6 @@
 import type { Career } from '@core/api/club/career';
 import { t } from '@core/language';
 import { classForPoints, climbFrom, pointsForWin } from '@core/ranking';
-import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
@@ -22,13 +21,19 @@ export default function NextStepBanner({ career: { points, position } }: Props):
     <CourtBanner>
       <Row>
         <AppText tone="onCourtMuted" grow>
-          {dotted(`${points} points`, position !== null && `#${position} in your city`)}
+          {dotted(
+            t('{count, plural, one {# point} other {# points}}', { count: points }),
+            position !== null && t('#{position} in your city', { position }),
+          )}
         </AppText>
-        <Tag tone="ball" label={`Class ${rankClass}`} />
+        <Tag tone="ball" label={t('Class {rankClass}', { rankClass })} />
       </Row>
       <AppText variant="headlineMedium" tone="onCourt">
         {climb
-          ? `${counted(climb.winsToGo, 'win')} to Class ${climb.nextClass}`
+          ? t('{count, plural, one {# win} other {# wins}} to Class {rankClass}', {
+              count: climb.winsToGo,
+              rankClass: climb.nextClass,
+            })
           : t('You’re in the top class')}
       </AppText>
       {climb && (
@@ -39,9 +44,11 @@ export default function NextStepBanner({ career: { points, position } }: Props):
             />
           </View>
           <AppText tone="onCourtMuted">
-            {`${counted(climb.pointsToGo, 'point')} to go.`}
+            {t('{count, plural, one {# point} other {# points}} to go.', {
+              count: climb.pointsToGo,
+            })}
             {upsets < climb.winsToGo &&
-              ` ${counted(upsets, 'win')} over a higher class would do it.`}
+              ` ${t('{count, plural, one {# win} other {# wins}} over a higher class would do it.', { count: upsets })}`}
           </AppText>
         </>
       )}

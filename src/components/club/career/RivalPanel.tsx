@@ -2,7 +2,7 @@
 import type { Career } from '@core/api/club/career';
 import type { Person } from '@core/api/fields';
 import { t } from '@core/language';
-import { counted, firstName } from '@core/text';
+import { firstName } from '@core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,15 +13,24 @@ interface Props {
   career: Career;
 }
 
-function Corner({ person, label }: { person: Person; label: string }): ReactNode {
+function NamedPortrait({ person, label }: { person: Person; label: string }): ReactNode {
   return (
-    <Column grow gap="xs" style={styles.corner}>
+    <Column grow gap="xs" style={styles.portrait}>
       <Portrait person={person} size={56} />
       <AppText variant="labelLarge" centred numberOfLines={2}>
         {label}
       </AppText>
     </Column>
   );
+}
+
+function describeRecord(name: string, won: number, lost: number): string {
+  const count = won + lost;
+  if (won === lost)
+    return t('Level after {count, plural, one {# match} other {# matches}}.', { count });
+  return won > lost
+    ? t('You lead after {count, plural, one {# match} other {# matches}}.', { count })
+    : t('{name} leads after {count, plural, one {# match} other {# matches}}.', { name, count });
 }
 
 export default function RivalPanel({ career }: Props): ReactNode {
@@ -42,16 +51,15 @@ export default function RivalPanel({ career }: Props): ReactNode {
     );
   }
   const { player, won, lost, canInvite } = rival;
-  const leader = won > lost ? t('You lead') : `${firstName(player.name)} leads`;
   return (
     <Panel title={t('Your rival')}>
       <Row>
-        <Corner person={account} label={t('You')} />
+        <NamedPortrait person={account} label={t('You')} />
         <AppText variant="displaySmall">{`${won}–${lost}`}</AppText>
-        <Corner person={player} label={player.name} />
+        <NamedPortrait person={player} label={player.name} />
       </Row>
       <AppText tone="muted" centred>
-        {`${won === lost ? 'Level' : leader} after ${counted(won + lost, 'match', 'matches')}.`}
+        {describeRecord(firstName(player.name), won, lost)}
       </AppText>
       {canInvite && (
         <Action
@@ -66,4 +74,4 @@ export default function RivalPanel({ career }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ corner: { alignItems: 'center', alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ portrait: { alignItems: 'center', alignSelf: 'flex-start' } });

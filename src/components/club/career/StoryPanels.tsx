@@ -1,6 +1,6 @@
 /** The story so far: classes reached and titles by date, then the best wins. */
 import type { Career } from '@core/api/club/career';
-import { t } from '@core/language';
+import { listAll, t } from '@core/language';
 import { classForPoints } from '@core/ranking';
 import { writeScore } from '@core/scoring';
 import flag from '@iconify-icons/mdi/flag-checkered';
@@ -23,23 +23,23 @@ export default function StoryPanels({
   const steps = classesReached.map(({ rankClass, day }) =>
     rankClass === classForPoints(0)
       ? { day, icon: flag, title: t('First ranked match') }
-      : { day, icon: stairsUp, title: `Reached Class ${rankClass}` },
+      : { day, icon: stairsUp, title: t('Reached Class {rankClass}', { rankClass }) },
   );
-  const triumphs = titles.map(({ id, name, endDay }) => ({
+  const titlesWon = titles.map(({ id, name, endDay }) => ({
     day: endDay,
     icon: trophy,
-    title: `Won ${name}`,
+    title: t('Won {tournament}', { tournament: name }),
     onPress: () => navigation.navigate('Tournament', { id }),
   }));
-  const moments = sortBy([...steps, ...triumphs], ['day']).reverse();
+  const milestones = sortBy([...steps, ...titlesWon], ['day']).reverse();
   return (
     <>
       <Panel title={t('The story so far')}>
-        {moments.length === 0 && (
+        {milestones.length === 0 && (
           <AppText tone="muted">{t('It starts with your first confirmed match.')}</AppText>
         )}
-        {moments.map(({ day, ...moment }, index) => (
-          <ItemRow key={index} {...moment} detail={formatDay(day)} />
+        {milestones.map(({ day, ...milestone }, index) => (
+          <ItemRow key={index} {...milestone} detail={formatDay(day)} />
         ))}
       </Panel>
       {bestWins.length > 0 && (
@@ -48,9 +48,11 @@ export default function StoryPanels({
             {bestWins.map(({ id, opponents, score, playedOn, opposingClass }) => (
               <ItemRow
                 key={id}
-                title={opponents.map(({ name }) => name).join(' and ')}
+                title={listAll(opponents.map(({ name }) => name))}
                 detail={dotted(writeScore(score), formatDay(playedOn))}
-                end={<Tag tone="mint" label={`Class ${opposingClass}`} />}
+                end={
+                  <Tag tone="mint" label={t('Class {rankClass}', { rankClass: opposingClass })} />
+                }
                 onPress={() => navigation.navigate('Match', { id })}
               />
             ))}

@@ -35,7 +35,7 @@ export default function ClubEventDetails({ event }: Props): ReactNode {
           <AppText>{about}</AppText>
         </Panel>
       ) : null}
-      <Panel title={`${placesTaken} of ${places} going`}>
+      <Panel title={t('{placesTaken} of {places} going', { placesTaken, places })}>
         <Meter label={t('Places taken')} share={placesTaken / places} />
         {guests.length > 0 && (
           <Column>

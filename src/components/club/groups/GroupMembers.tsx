@@ -1,7 +1,6 @@
 /** Who is in a group. Its host can remove them here, and let them back. */
 import { groupsApi, type GroupDetail } from '@core/api/club/groups';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import accountRemove from '@iconify-icons/mdi/account-remove-outline';
 import undo from '@iconify-icons/mdi/undo';
 import { useNavigation } from '@react-navigation/native';
@@ -21,7 +20,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
 
   function confirmRemoval(userId: string, name: string): void {
     const question = {
-      title: `Remove ${name}?`,
+      title: t('Remove {name}?', { name }),
       message: t('They’re told, and can’t join again unless you let them. Their messages stay.'),
       confirmLabel: t('Remove'),
     };
@@ -30,7 +29,9 @@ export default function GroupMembers({ group }: Props): ReactNode {
 
   return (
     <>
-      <Panel title={counted(group.size, 'member')}>
+      <Panel
+        title={t('group::{count, plural, one {# member} other {# members}}', { count: group.size })}
+      >
         <Column>
           {group.members.map(({ id, isHost, hasProfile, ...member }) => (
             <Row key={id}>
@@ -38,7 +39,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
                 <ItemRow
                   person={member}
                   title={member.name}
-                  detail={isHost ? t('Host') : undefined}
+                  detail={isHost ? t('group::Host') : undefined}
                   end={group.isHost ? null : undefined}
                   onPress={hasProfile ? () => navigation.navigate('Player', { id }) : undefined}
                 />
@@ -46,7 +47,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
               {group.isHost && !isHost && (
                 <IconAction
                   icon={accountRemove}
-                  label={`Remove ${member.name}`}
+                  label={t('Remove {name}', { name: member.name })}
                   onPress={() => confirmRemoval(id, member.name)}
                 />
               )}
@@ -55,7 +56,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
         </Column>
       </Panel>
       {group.removed.length > 0 && (
-        <Panel title={t('Removed')}>
+        <Panel title={t('members::Removed')}>
           {group.removed.map(({ id: userId, ...person }) => (
             <ItemRow
               key={userId}
@@ -64,7 +65,7 @@ export default function GroupMembers({ group }: Props): ReactNode {
               end={
                 <IconAction
                   icon={undo}
-                  label={`Let ${person.name} join again`}
+                  label={t('Let {name} join again', { name: person.name })}
                   onPress={() => readmit.run({ params: { id: group.id, userId } })}
                 />
               }

@@ -1,7 +1,7 @@
 /** One day's totals, its workouts, and the matches that they were. */
 import type { LinkedDay } from '@core/api/club/health';
 import type { Workout } from '@core/health';
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import run from '@iconify-icons/mdi/run';
 import shoePrint from '@iconify-icons/mdi/shoe-print';
 import sleep from '@iconify-icons/mdi/sleep';
@@ -19,10 +19,16 @@ interface Props {
   totals: LinkedDay;
 }
 
-function verbFor(hasWon: boolean | null): string {
-  if (hasWon === null) return t('Played');
-  return hasWon ? t('Beat') : t('Lost to');
+function describeResult(hasWon: boolean | null, opponents: string): string {
+  if (hasWon === null) return t('Played {opponents}', { opponents });
+  return hasWon ? t('Beat {opponents}', { opponents }) : t('Lost to {opponents}', { opponents });
 }
+
+const formatSteps = (count: number): string =>
+  t('{count, plural, one {{steps} step} other {{steps} steps}}', {
+    count,
+    steps: count.toLocaleString(currentLocale()),
+  });
 
 export default function HealthDayTile({
   totals: { day, steps, sleepMinutes, workouts, matches },
@@ -33,7 +39,7 @@ export default function HealthDayTile({
     dotted(
       formatTime(workout.startsAt, clock),
       formatMinutes(workout.minutes),
-      workout.steps > 0 && `${workout.steps.toLocaleString()} steps`,
+      workout.steps > 0 && formatSteps(workout.steps),
     );
   const others = workouts.filter(
     (_, index) => !matches.some(({ workoutIndex }) => workoutIndex === index),
@@ -41,14 +47,19 @@ export default function HealthDayTile({
   return (
     <Panel title={formatNearDay(day, timeZone)} style={styles.tile}>
       <Row wrap>
-        {steps > 0 && <Tag icon={shoePrint} label={`${steps.toLocaleString()} steps`} />}
-        {sleepMinutes > 0 && <Tag icon={sleep} label={`${formatMinutes(sleepMinutes)} asleep`} />}
+        {steps > 0 && <Tag icon={shoePrint} label={formatSteps(steps)} />}
+        {sleepMinutes > 0 && (
+          <Tag
+            icon={sleep}
+            label={t('{duration} asleep', { duration: formatMinutes(sleepMinutes) })}
+          />
+        )}
       </Row>
       {matches.map(({ id, opponents, hasWon, workoutIndex, timeZone: clock }) => (
         <ItemRow
           key={id}
           icon={tennis}
-          title={`${verbFor(hasWon)} ${opponents}`}
+          title={describeResult(hasWon, opponents)}
           detail={
             workoutIndex === null
               ? t('No workout recorded')

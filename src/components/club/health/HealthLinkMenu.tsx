@@ -26,7 +26,7 @@ export default function HealthLinkMenu({ link }: Props): ReactNode {
           title={link.storeName}
           detail={
             link.syncedAt
-              ? `Last synced: ${formatWhen(link.syncedAt, city.timeZone)}`
+              ? t('Last synced: {when}', { when: formatWhen(link.syncedAt, city.timeZone) })
               : t('Not synced yet')
           }
         />

@@ -34,7 +34,10 @@ export default function HealthSyncWarning({ link, latestDay }: Props): ReactNode
   return (
     <Callout
       tone="caution"
-      text={`Nothing new since ${formatDay(latestDay)}. Check in ${link.storeName} that Letcord may read your data, then open Letcord on that phone.`}
+      text={t(
+        'Nothing new since {day}. Check in {app} that Letcord may read your data, then open Letcord on that phone.',
+        { day: formatDay(latestDay), app: link.storeName },
+      )}
     />
   );
 }

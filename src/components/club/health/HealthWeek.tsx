@@ -1,6 +1,6 @@
 /** The last seven synced days at a glance. */
 import type { LinkedDay } from '@core/api/club/health';
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import { daysUpTo } from '@core/time';
 import { mean, sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A day without a reading is a watch left off, not a zero. */
-function usual(readings: number[], format: (value: number) => string): string {
+function formatAverage(readings: number[], format: (value: number) => string): string {
   const taken = readings.filter(Boolean);
   return taken.length > 0 ? format(Math.round(mean(taken))) : '–';
 }
@@ -37,14 +37,14 @@ export default function HealthWeek({ days }: Props): ReactNode {
         stats={[
           {
             label: t('Daily steps'),
-            value: usual(
+            value: formatAverage(
               week.map(({ steps }) => steps),
-              (steps) => steps.toLocaleString(),
+              (steps) => steps.toLocaleString(currentLocale()),
             ),
           },
           {
             label: t('Nightly sleep'),
-            value: usual(
+            value: formatAverage(
               week.map(({ sleepMinutes }) => sleepMinutes),
               formatMinutes,
             ),
@@ -54,7 +54,7 @@ export default function HealthWeek({ days }: Props): ReactNode {
       />
       <Panel title={t('A week in steps')}>
         <DayBars
-          unit="steps"
+          describe={({ day, value }) => t('{day}, steps: {value}', { day, value })}
           days={week.map(({ day, steps, matches }) => ({
             day,
             value: steps,

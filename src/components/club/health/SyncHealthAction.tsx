@@ -1,6 +1,6 @@
 /** Syncs from this device, first asking for consent if it hasn't been given here. */
 import type { HealthLink } from '@core/api/club/health';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount, useTask } from '@/hooks';
 import type { HealthStore } from '@/services/health/healthStore';
@@ -15,11 +15,11 @@ interface Props {
   kind?: ActionProps['kind'];
 }
 
-const OUTCOMES: Record<SyncOutcome, string> = {
-  synced: 'Your health totals are up to date.',
-  empty: 'There was nothing to read. Check that Letcord is allowed to.',
-  notConnected: 'Health is no longer connected on this phone.',
-};
+const OUTCOMES: Record<SyncOutcome, string> = translatedTable(() => ({
+  synced: t('Your health totals are up to date.'),
+  empty: t('There was nothing to read. Check that Letcord is allowed to.'),
+  notConnected: t('Health is no longer connected on this phone.'),
+}));
 
 export default function SyncHealthAction({ link, kind }: Props): ReactNode {
   const { timeZone } = useAccount().city;
@@ -33,7 +33,7 @@ export default function SyncHealthAction({ link, kind }: Props): ReactNode {
   return (
     <Action
       kind={kind}
-      label={isLinkedHere ? t('Sync now') : `Connect ${healthStore.name}`}
+      label={isLinkedHere ? t('Sync now') : t('Connect {app}', { app: healthStore.name })}
       isBusy={isBusy}
       onPress={() => run(healthStore)}
     />

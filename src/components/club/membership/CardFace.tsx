@@ -44,7 +44,7 @@ export default function CardFace({ membership, end, children }: Props): ReactNod
                   formatMemberNumber(membership.number),
                   formatMemberSince(membership, account.city.timeZone),
                 )
-              : t('Member')}
+              : t('club::Member')}
           </AppText>
         </Column>
       </Row>

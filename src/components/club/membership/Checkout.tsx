@@ -1,23 +1,36 @@
 /** Chooses a plan and buys it, or says why nothing can be bought. */
-import { JOINING_CLOSED, PLAN_PERIODS, type SubscriptionPlan } from '@core/club';
+import { joiningClosedText, type SubscriptionPlan } from '@core/club';
 import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { PlanOffer } from '@/services/billing/billing';
 import { Action, Callout, Row, AppText } from '../../common';
 import PlanChoices from './PlanChoices';
 import { useCheckout } from '@/hooks/club/useCheckout';
 
 interface Props {
-  verb: 'Join' | 'Renew';
+  isRenewal: boolean;
 }
 
-export default function Checkout({ verb }: Props): ReactNode {
+function buyLabel(offer: PlanOffer, isRenewal: boolean): string {
+  const price = formatMoney(offer.price);
+  return {
+    monthly: isRenewal
+      ? t('Renew for {price} a month', { price })
+      : t('Join for {price} a month', { price }),
+    yearly: isRenewal
+      ? t('Renew for {price} a year', { price })
+      : t('Join for {price} a year', { price }),
+  }[offer.plan];
+}
+
+export default function Checkout({ isRenewal }: Props): ReactNode {
   const navigation = useNavigation();
   const { isOpen, isWaiting, refusal, plans, usualPlan, buy, restore, outcome } = useCheckout();
   const [wanted, setWanted] = useState<SubscriptionPlan>();
-  if (!isOpen) return <Callout text={JOINING_CLOSED} />;
+  if (!isOpen) return <Callout text={joiningClosedText()} />;
   if (isWaiting && !buy.isBusy) {
     return (
       <Callout
@@ -36,7 +49,7 @@ export default function Checkout({ verb }: Props): ReactNode {
       {refusal && (
         <Callout
           tone="error"
-          text={`${refusal} If you were charged, try “Restore purchase”, or ask the store for a refund.`}
+          text={`${refusal} ${t('If you were charged, try “Restore purchase”, or ask the store for a refund.')}`}
         />
       )}
       <Callout text={outcome?.text} tone={outcome?.tone} />
@@ -44,7 +57,7 @@ export default function Checkout({ verb }: Props): ReactNode {
         <>
           <PlanChoices offers={offers} value={chosen.plan} onChange={setWanted} />
           <Action
-            label={`${verb} for ${formatMoney(chosen.price)} a ${PLAN_PERIODS[chosen.plan]}`}
+            label={buyLabel(chosen, isRenewal)}
             isBusy={buy.isBusy}
             onPress={() => buy.run(chosen.plan)}
           />

@@ -1,6 +1,6 @@
 /** The plans side by side, one of them chosen. */
-import { PLAN_NAMES, PLAN_PERIODS, yearlySavingPercent, type SubscriptionPlan } from '@core/club';
-import { t } from '@core/language';
+import { PLAN_NAMES, yearlySavingPercent, type SubscriptionPlan } from '@core/club';
+import { t, translatedTable } from '@core/language';
 import { formatMoney } from '@core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,11 +14,16 @@ interface Props {
   onChange: (plan: SubscriptionPlan) => void;
 }
 
+const PLAN_PERIODS: Record<SubscriptionPlan, string> = translatedTable(() => ({
+  monthly: t('price unit::a month'),
+  yearly: t('price unit::a year'),
+}));
+
 export default function PlanChoices({ offers, value, onChange }: Props): ReactNode {
   const colors = useColors();
   const saving = yearlySavingPercent(offers);
   return (
-    <Row role="radiogroup" aria-label={t('Plan')} style={styles.plans}>
+    <Row role="radiogroup" aria-label={t('subscription::Plan')} style={styles.plans}>
       {offers.map(({ plan, price }) => (
         <Tappable
           key={plan}
@@ -34,12 +39,12 @@ export default function PlanChoices({ offers, value, onChange }: Props): ReactNo
         >
           <AppText variant="labelLarge">{PLAN_NAMES[plan]}</AppText>
           <AppText tone="muted">
-            <AppText variant="titleLarge">{formatMoney(price)}</AppText>
-            {` a\u00a0${PLAN_PERIODS[plan]}`}
+            <AppText variant="titleLarge">{formatMoney(price)}</AppText>{' '}
+            {PLAN_PERIODS[plan].replaceAll(' ', '\u00a0')}
           </AppText>
           {plan === 'yearly' && saving > 0 && (
             <Row style={styles.saving}>
-              <Tag tone="ball" label={`Save ${saving}%`} />
+              <Tag tone="ball" label={t('Save {percent}%', { percent: saving })} />
             </Row>
           )}
         </Tappable>

@@ -25,14 +25,22 @@ export default function BrandPerkTile({
         <Portrait person={{ name: brand, photoId: null }} />
         <Column grow>
           <AppText variant="titleMedium">{offer}</AppText>
-          <AppText tone="muted">{dotted(brand, lastDay && `Until ${formatDay(lastDay)}`)}</AppText>
+          <AppText tone="muted">
+            {dotted(brand, lastDay && t('Until {day}', { day: formatDay(lastDay) }))}
+          </AppText>
         </Column>
       </Row>
       {details ? <AppText>{details}</AppText> : null}
       {code || website ? (
         <Row wrap>
           {code ? (
-            <Action grow kind="tonal" icon={copy} label={`Copy ${code}`} onPress={copyCode.run} />
+            <Action
+              grow
+              kind="tonal"
+              icon={copy}
+              label={t('Copy {code}', { code })}
+              onPress={copyCode.run}
+            />
           ) : null}
           {website ? (
             <Action

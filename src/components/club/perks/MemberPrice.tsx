@@ -1,4 +1,5 @@
 /** What a member pays, beside the full price. */
+import { t } from '@core/language';
 import { formatMoney, percentOff, type Money } from '@core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,18 +9,19 @@ import { Row, Tag, AppText } from '../../common';
 interface Props {
   full: Money | null;
   percent: number;
-  /** Such as "an hour". */
-  per?: string;
+  format?: (price: Money) => string;
 }
 
-export default function MemberPrice({ full, percent, per = '' }: Props): ReactNode {
+export default function MemberPrice({ full, percent, format = formatMoney }: Props): ReactNode {
   return (
     <Row wrap style={styles.price}>
       <Tag
         tone="ball"
-        label={full ? `${formatMoney(percentOff(full, percent))} ${per}`.trim() : `${percent}% off`}
+        label={full ? format(percentOff(full, percent)) : t('{percent}% off', { percent })}
       />
-      {full && <AppText tone="muted">{`instead of ${formatMoney(full)}`}</AppText>}
+      {full && (
+        <AppText tone="muted">{t('instead of {price}', { price: formatMoney(full) })}</AppText>
+      )}
     </Row>
   );
 }

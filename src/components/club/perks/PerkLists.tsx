@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import { perksApi } from '@core/api/club/perks';
 import { LEAGUE_FEE_DISCOUNT_PERCENT, PARTNER_DISCOUNT_PERCENT } from '@core/club';
+import { writeHourlyPrice } from '@core/courts';
 import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import sale from '@iconify-icons/mdi/sale';
@@ -31,14 +32,18 @@ export function PartnerCourts(frame: Props): ReactNode {
       keyOf={({ id }) => id}
       empty={{
         icon: sale,
-        title: `No partner courts in ${city.name} yet`,
+        title: t('No partner courts in {city} yet', { city: city.name }),
         message: t('Any court’s manager can become a partner. Ask yours.'),
         action: { label: t('See all courts'), onPress: () => openPath('/courts') },
       }}
       renderItem={(court) => (
         <Panel tight>
           <CourtRow court={court} onPress={() => navigation.navigate('Court', { id: court.id })}>
-            <MemberPrice full={court.price} percent={PARTNER_DISCOUNT_PERCENT} per="an hour" />
+            <MemberPrice
+              full={court.price}
+              percent={PARTNER_DISCOUNT_PERCENT}
+              format={writeHourlyPrice}
+            />
           </CourtRow>
         </Panel>
       )}
@@ -59,7 +64,11 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
           {leagueFee && (
             <Panel onPress={() => navigation.navigate('NewTournament', { format: 'league' })}>
               <Column>
-                <AppText variant="titleMedium">{`${LEAGUE_FEE_DISCOUNT_PERCENT}% off organising a league`}</AppText>
+                <AppText variant="titleMedium">
+                  {t('{percent}% off organising a league', {
+                    percent: LEAGUE_FEE_DISCOUNT_PERCENT,
+                  })}
+                </AppText>
                 <MemberPrice full={leagueFee} percent={LEAGUE_FEE_DISCOUNT_PERCENT} />
               </Column>
             </Panel>

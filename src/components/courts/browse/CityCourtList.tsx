@@ -34,7 +34,7 @@ export default function CityCourtList({ query, empty, header }: BrowseProps): Re
           <Row wrap style={styles.bar}>
             <ChipChoices
               inline
-              label={t('Order')}
+              label={t('sort::Order')}
               options={optionsFrom({
                 rating: t('Best rated'),
                 distance: locate.isBusy ? t('Locating…') : t('Nearest'),

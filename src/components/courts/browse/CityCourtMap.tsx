@@ -2,6 +2,7 @@
 import { courtsApi } from '@core/api/courts';
 import type { CourtPin } from '@core/api/courtShapes';
 import { MOST_MAP_PINS } from '@core/courts';
+import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -52,7 +53,9 @@ function PinnedCourts({ courts, sport }: { courts: CourtPin[]; sport?: Sport }):
     <>
       {courts.length === MOST_MAP_PINS && (
         <AppText variant="bodySmall" tone="muted">
-          These are the {MOST_MAP_PINS} best rated. Search or filter to see others.
+          {t('These are the {most} best rated. Search or filter to see others.', {
+            most: MOST_MAP_PINS,
+          })}
         </AppText>
       )}
       <CourtMap

@@ -14,10 +14,9 @@ interface Props {
   onChange: (filters: Filters) => void;
 }
 
-const ANY = { value: null, label: 'Any' };
-
 export default function CourtFilters({ value, onChange }: Props): ReactNode {
   const { pool } = useAccount();
+  const anyOption = { value: null, label: t('Any') };
   const count = Object.values(value).filter(Boolean).length;
   const flag = (name: 'isCovered' | 'isLit' | 'isPartner', label: string): ReactNode => (
     <SwitchRow
@@ -30,19 +29,19 @@ export default function CourtFilters({ value, onChange }: Props): ReactNode {
     <FilterSheet count={count} doneLabel={t('Show courts')} onReset={() => onChange({})}>
       <ChipChoices
         label={t('Sport')}
-        options={[ANY, ...optionsFrom(SPORT_NAMES)]}
+        options={[anyOption, ...optionsFrom(SPORT_NAMES)]}
         value={value.sport ?? null}
         onChange={(sport) => onChange({ ...value, sport: sport ?? undefined })}
       />
       <ChipChoices
         label={t('Surface')}
-        options={[ANY, ...optionsFrom(SURFACE_NAMES)]}
+        options={[anyOption, ...optionsFrom(SURFACE_NAMES)]}
         value={value.surface ?? null}
         onChange={(surface) => onChange({ ...value, surface: surface ?? undefined })}
       />
       <Panel tight>
-        {flag('isCovered', t('Covered'))}
-        {flag('isLit', t('Floodlit'))}
+        {flag('isCovered', t('court::Covered'))}
+        {flag('isLit', t('court::Floodlit'))}
         {pool === 'adult' && flag('isPartner', t('Club partner'))}
       </Panel>
     </FilterSheet>

@@ -26,7 +26,7 @@ export default function ContactPanel({ court: { id, name, contact } }: Props): R
   return (
     <Panel title={t('Contact the manager')}>
       {contact.phone || contact.email ? (
-        <ContactButtons contact={contact} subject={`Playing at ${name}`} />
+        <ContactButtons contact={contact} subject={t('Playing at {court}', { court: name })} />
       ) : (
         <AppText tone="muted">{t('The manager hasn’t added a contact yet.')}</AppText>
       )}

@@ -23,7 +23,10 @@ export default function CourtActions({ court: { id, name, status, isMine } }: Pr
   const params = { id };
   const share = useTask(() =>
     shareText(
-      `${name} on Letcord: ${publicUrl}${requestFor(courtsApi.publicPage, { params }).url}`,
+      t('{name} on Letcord: {link}', {
+        name,
+        link: `${publicUrl}${requestFor(courtsApi.publicPage, { params }).url}`,
+      }),
     ),
   );
   return (

@@ -4,7 +4,7 @@ import { courtFeatures, isOpenAt } from '@core/courts';
 import { t } from '@core/language';
 import tagOutline from '@iconify-icons/mdi/tag-outline';
 import type { ReactNode } from 'react';
-import { formatOffer } from '@/services/courts/words';
+import { formatOffer } from '@/services/courts/format';
 import { Callout, Column, Panel, Row, Tag, AppText } from '../../common';
 import PriceLine from '../PriceLine';
 import RatingLine from '../RatingLine';

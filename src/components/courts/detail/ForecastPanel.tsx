@@ -29,10 +29,10 @@ function OneDay({ weather, timeZone }: { weather: DayWeather; timeZone: string }
   const spoken = dotted(
     day,
     sky,
-    `High ${high}`,
-    `Low ${low}`,
-    rain && `Rain ${rain}`,
-    wind && `Wind ${wind}`,
+    t('High {high}', { high }),
+    t('Low {low}', { low }),
+    rain && t('Rain {rain}', { rain }),
+    wind && t('Wind {wind}', { wind }),
   );
   const measure = (icon: Icon, text: string | null): ReactNode =>
     text !== null && (

@@ -49,14 +49,14 @@ export default function PhotoPager({ photoIds, first = 0, onOpen, style }: Props
               key={photoId}
               {...(onOpen && {
                 onPress: () => onOpen(index),
-                'aria-label': `Enlarge photo ${index + 1}`,
+                'aria-label': t('Enlarge photo {number}', { number: index + 1 }),
               })}
             >
               <CourtPhoto
                 // Only the neighbours are fetched ahead.
                 photoId={Math.abs(index - shown) <= 1 ? photoId : null}
                 size="large"
-                label={`Photo ${index + 1} of ${count}`}
+                label={t('Photo {number} of {count}', { number: index + 1, count })}
                 isWhole={!onOpen}
                 style={size}
               />
@@ -65,7 +65,7 @@ export default function PhotoPager({ photoIds, first = 0, onOpen, style }: Props
         </ScrollView>
       )}
       {count > 1 && (
-        <Row style={[styles.turner, { backgroundColor: colors.shade }]}>
+        <Row style={[styles.arrows, { backgroundColor: colors.shade }]}>
           <IconAction
             icon={chevronLeft}
             label={t('Previous photo')}
@@ -89,7 +89,7 @@ export default function PhotoPager({ photoIds, first = 0, onOpen, style }: Props
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, overflow: 'hidden' },
-  turner: {
+  arrows: {
     position: 'absolute',
     right: space.sm,
     bottom: space.sm,

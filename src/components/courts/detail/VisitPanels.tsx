@@ -26,7 +26,9 @@ export default function VisitPanels({
             {address}
           </AppText>
           <AppText tone="muted">
-            {distance} from {place ? 'you' : `the centre of ${city.name}`}
+            {place
+              ? t('{distance} from you', { distance })
+              : t('{distance} from the centre of {city}', { distance, city: city.name })}
           </AppText>
         </Column>
       </Panel>

@@ -90,7 +90,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
         <FormText
           control={control}
           name="address"
-          label={t('Address')}
+          label={t('street::Address')}
           autoComplete="street-address"
         />
         {value.pin && dirtyFields.pin && (
@@ -116,7 +116,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
       <PromotionFields {...editing} timeZone={city.timeZone} />
       <Panel tight>
         <SwitchRow
-          label={t('Published')}
+          label={t('court::Published')}
           detail={
             value.isPublished ? t('Players can find it.') : t('Hidden: only you can open it.')
           }

@@ -25,8 +25,12 @@ export default function FeatureFields({ control, value, errors, change }: Editin
         onChange={change('surfaces')}
       />
       <Column>
-        <SwitchRow label={t('Covered')} value={value.isCovered} onChange={change('isCovered')} />
-        <SwitchRow label={t('Floodlit')} value={value.isLit} onChange={change('isLit')} />
+        <SwitchRow
+          label={t('court::Covered')}
+          value={value.isCovered}
+          onChange={change('isCovered')}
+        />
+        <SwitchRow label={t('court::Floodlit')} value={value.isLit} onChange={change('isLit')} />
       </Column>
     </Panel>
   );

@@ -1,6 +1,6 @@
 /** Opening hours, as sets of days that share their times. */
 import { MOST_OPENING_PERIODS, WEEK_FROM_MONDAY, type OpeningPeriod } from '@core/courts';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import clockPlus from '@iconify-icons/mdi/clock-plus-outline';
 import { difference } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
@@ -9,7 +9,10 @@ import { formatWeekday } from '@/services/format';
 import { Action, ChipChoices, Column, Row, WhenField } from '../../common';
 import type { Editing } from './editing';
 
-const TIME_LABELS = { opens: 'Opens', closes: 'Closes' } as const;
+const TIME_LABELS = translatedTable(() => ({
+  opens: t('hours::Opens'),
+  closes: t('hours::Closes'),
+}));
 
 export default function HoursField({ value: { hours }, errors, change }: Editing): ReactNode {
   const setHours = change('hours');
@@ -22,7 +25,12 @@ export default function HoursField({ value: { hours }, errors, change }: Editing
   return (
     <>
       {hours.map((period, index) => (
-        <Column key={index} gap="xs" role="group" aria-label={`Opening hours ${index + 1}`}>
+        <Column
+          key={index}
+          gap="xs"
+          role="group"
+          aria-label={t('Opening hours {number}', { number: index + 1 })}
+        >
           <ChipChoices
             label={t('Open on')}
             options={WEEK_FROM_MONDAY.map((day) => ({ value: day, label: formatWeekday(day) }))}

@@ -34,7 +34,9 @@ export default function LookalikeWarning({ name, pin, courtId }: Props): ReactNo
         <ItemRow
           key={court.id}
           title={court.name}
-          detail={`${formatDistance(metresBetween(pin, court.pin))} from your pin`}
+          detail={t('{distance} from your pin', {
+            distance: formatDistance(metresBetween(pin, court.pin)),
+          })}
           onPress={() => navigation.dispatch(StackActions.push('Court', { id: court.id }))}
         />
       ))}

@@ -22,7 +22,7 @@ export default function PhotoDraftRow({
   index,
 }: Props): ReactNode {
   const { key, photoId, previewUri, sentShare = 0, failure } = drafts[index];
-  const name = `photo ${index + 1}`;
+  const number = index + 1;
   return (
     <Column>
       <Row style={styles.row}>
@@ -32,30 +32,42 @@ export default function PhotoDraftRow({
           <CourtPhoto photoId={photoId ?? null} size="small" style={styles.thumb} />
         )}
         <Column grow gap="xs" style={styles.status}>
-          <AppText variant="labelLarge">{index === 0 ? t('Cover') : `Photo ${index + 1}`}</AppText>
-          {!photoId && !failure && <Meter label={`Uploading ${name}`} share={sentShare} />}
+          <AppText variant="labelLarge">
+            {index === 0 ? t('photo::Cover') : t('Photo {number}', { number })}
+          </AppText>
+          {!photoId && !failure && (
+            <Meter label={t('Uploading photo {number}', { number })} share={sentShare} />
+          )}
         </Column>
         {failure ? (
           failure.retry && (
-            <IconAction icon={refresh} label={`Retry ${name}`} onPress={failure.retry} />
+            <IconAction
+              icon={refresh}
+              label={t('Retry photo {number}', { number })}
+              onPress={failure.retry}
+            />
           )
         ) : (
           <>
             <IconAction
               icon={arrowUp}
-              label={`Move ${name} up`}
+              label={t('Move photo {number} up', { number })}
               disabled={index === 0}
               onPress={() => move(index, index - 1)}
             />
             <IconAction
               icon={arrowDown}
-              label={`Move ${name} down`}
+              label={t('Move photo {number} down', { number })}
               disabled={index === drafts.length - 1}
               onPress={() => move(index, index + 1)}
             />
           </>
         )}
-        <IconAction icon={trashCan} label={`Remove ${name}`} onPress={() => remove(key)} />
+        <IconAction
+          icon={trashCan}
+          label={t('Remove photo {number}', { number })}
+          onPress={() => remove(key)}
+        />
       </Row>
       <FieldMessage error={failure?.reason} />
     </Column>

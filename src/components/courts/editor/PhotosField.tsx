@@ -1,6 +1,6 @@
 /** A court's photos in their order, and the button that picks more. */
 import { Refusal } from '@core/api/errors';
-import { MOST_COURT_PHOTOS, TOO_MANY_PHOTOS } from '@core/courts';
+import { MOST_COURT_PHOTOS } from '@core/courts';
 import { t } from '@core/language';
 import imagePlus from '@iconify-icons/mdi/image-plus-outline';
 import type { ReactNode } from 'react';
@@ -19,12 +19,22 @@ export default function PhotosField({ photos, error }: Props): ReactNode {
   const count = photos.drafts.length;
   const pick = useTask(async () => {
     const room = MOST_COURT_PHOTOS - count;
-    if (room === 0) throw new Refusal('invalid', `${TOO_MANY_PHOTOS} Remove one first.`);
+    if (room === 0)
+      throw new Refusal(
+        'invalid',
+        t('A court can have at most {most} photos. Remove one first.', { most: MOST_COURT_PHOTOS }),
+      );
     const picked = await pickPhotos(room);
     picked.slice(0, room).forEach((photo) => photos.add(photo));
     // A browser's picker takes no limit.
     if (picked.length > room)
-      throw new Refusal('invalid', `${TOO_MANY_PHOTOS} We left out ${picked.length - room}.`);
+      throw new Refusal(
+        'invalid',
+        t('A court can have at most {most} photos. We left out {count}.', {
+          most: MOST_COURT_PHOTOS,
+          count: picked.length - room,
+        }),
+      );
   });
   return (
     <Panel title={t('Photos')}>
@@ -40,7 +50,7 @@ export default function PhotosField({ photos, error }: Props): ReactNode {
       />
       <FieldMessage
         error={error}
-        hint={`${count} of ${MOST_COURT_PHOTOS}. The first is the cover.`}
+        hint={t('{count} of {most}. The first is the cover.', { count, most: MOST_COURT_PHOTOS })}
       />
     </Panel>
   );

@@ -21,9 +21,9 @@ interface Props {
   onClose: () => void;
 }
 
-const NEEDLE_SIZE = 48;
+const PIN_SIZE = 48;
 /** The icon's tip is 22 of its 24 points down. */
-const NEEDLE_TIP = (NEEDLE_SIZE * 22) / 24;
+const PIN_TIP = (PIN_SIZE * 22) / 24;
 
 export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Props): ReactNode {
   const colors = useColors();
@@ -44,12 +44,15 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
         onCentre={setCentre}
         style={styles.map}
       >
-        <View style={styles.needle}>
-          <SvgIcon icon={mapMarker} size={NEEDLE_SIZE} color={colors.error} />
+        <View style={styles.pin}>
+          <SvgIcon icon={mapMarker} size={PIN_SIZE} color={colors.error} />
         </View>
       </CourtMap>
       <AppText centred tone="muted">
-        {formatDistance(metresBetween(centre, city))} from the centre of {city.name}
+        {t('{distance} from the centre of {city}', {
+          distance: formatDistance(metresBetween(centre, city)),
+          city: city.name,
+        })}
       </AppText>
       <Action
         label={t('Put the pin here')}
@@ -64,12 +67,12 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  needle: {
+  pin: {
     position: 'absolute',
     top: '50%',
     left: '50%',
-    marginTop: -NEEDLE_TIP,
-    marginLeft: -NEEDLE_SIZE / 2,
+    marginTop: -PIN_TIP,
+    marginLeft: -PIN_SIZE / 2,
     pointerEvents: 'none',
   },
 });

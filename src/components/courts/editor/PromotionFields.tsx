@@ -55,7 +55,10 @@ export default function PromotionFields({
       )}
       <SwitchRow
         label={t('Club partner')}
-        detail={`You give ${PARTNER_DISCOUNT_PERCENT}% off to members who show their card, and are listed in their perks.`}
+        detail={t(
+          'You give {percent}% off to members who show their card, and are listed in their perks.',
+          { percent: PARTNER_DISCOUNT_PERCENT },
+        )}
         value={isPartner}
         onChange={change('isPartner')}
       />

@@ -15,8 +15,8 @@ import {
   type Size,
   type Viewport,
 } from '@/services/courts/viewport';
-import Ground from './Ground';
-import type { MapMark } from './groundProps';
+import BaseMap from './BaseMap';
+import type { MapMark } from './baseMapProps';
 import MapButtons from './MapButtons';
 import MyDot from './MyDot';
 import PinDrawing from './PinDrawing';
@@ -28,7 +28,7 @@ export interface MapViewProps {
   /** The first view; without it, the one that holds all the courts. */
   start?: Viewport;
   chosenId?: string;
-  /** With nothing, when the ground is tapped. */
+  /** With nothing, when the base map is tapped. */
   onChoose?: (court?: CourtPin) => void;
   /** For picking a place: a tap then brings that place to the middle. */
   onCentre?: (centre: Place) => void;
@@ -65,7 +65,7 @@ export default function MapView({
   );
   useEffect(() => onCentre?.(centre), [onCentre, centre]);
 
-  /** Zooms in on a group. Courts that no zoom can part are chosen in turn. */
+  /** Zooms in on a group. Courts that no zoom can separate are chosen in turn. */
   function open({ courts: members }: PinGroup): void {
     const closer = frame(members, ZOOM.most);
     if (members.length > 1 && closer.zoom > zoom + 0.5) return setViewport(closer);
@@ -80,7 +80,13 @@ export default function MapView({
     return {
       key: first.id,
       place: first.pin,
-      label: rest.length > 0 ? `${rest.length + 1} courts around ${first.name}` : first.name,
+      label:
+        rest.length > 0
+          ? t('{count, plural, one {# court} other {# courts}} around {name}', {
+              count: rest.length + 1,
+              name: first.name,
+            })
+          : first.name,
       drawing: (
         <PinDrawing group={group} isChosen={group.courts.some(({ id }) => id === chosenId)} />
       ),
@@ -92,7 +98,7 @@ export default function MapView({
 
   return (
     <>
-      <Ground
+      <BaseMap
         viewport={viewport}
         size={size}
         marks={marks}

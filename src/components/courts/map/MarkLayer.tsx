@@ -1,13 +1,13 @@
-/** Lays marks over a ground that doesn't carry them itself. */
+/** Lays marks over a base map that doesn't carry them itself. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LABEL } from '@/services/courts/pinLayout';
 import { isInView, spotOf } from '@/services/courts/viewport';
 import { TOUCH_SIZE } from '@/theme';
 import { Tappable } from '../../common';
-import type { GroundProps } from './groundProps';
+import type { BaseMapProps } from './baseMapProps';
 
-export default function MarkLayer({ marks, viewport, size }: GroundProps): ReactNode {
+export default function MarkLayer({ marks, viewport, size }: BaseMapProps): ReactNode {
   return marks.map(({ key, place, label, drawing, onPress }) => {
     const { x, y } = spotOf(place, viewport, size);
     if (!isInView({ x, y }, size)) return null;

@@ -11,7 +11,7 @@ import {
   type Viewport,
 } from '@/services/courts/viewport';
 import { font, useColors } from '@/theme';
-import type { GroundProps } from './groundProps';
+import type { BaseMapProps } from './baseMapProps';
 
 const TOWN_RADIUS_METRES = 2200;
 const GRID_STEP = 32;
@@ -28,22 +28,27 @@ function gridLines(viewport: Viewport, size: Size): string {
   ].join('');
 }
 
-export default function PlainDrawing({ viewport, size, landmarks, towns }: GroundProps): ReactNode {
+export default function PlainDrawing({
+  viewport,
+  size,
+  landmarks,
+  towns,
+}: BaseMapProps): ReactNode {
   const colors = useColors();
-  const haze = useId();
+  const gradientId = useId();
   const townRadius = TOWN_RADIUS_METRES / metresPerPoint(viewport);
   return (
     <Svg {...size}>
       <Defs>
         {/* No edge, since only the middle of a town is known. */}
-        <RadialGradient id={haze}>
+        <RadialGradient id={gradientId}>
           <Stop offset={0.25} stopColor={colors.primaryContainer} stopOpacity={0.9} />
           <Stop offset={1} stopColor={colors.primaryContainer} stopOpacity={0} />
         </RadialGradient>
       </Defs>
       {landmarks.map((town) => {
         const { x, y } = spotOf(town, viewport, size);
-        return <Circle key={town.id} cx={x} cy={y} r={townRadius} fill={`url(#${haze})`} />;
+        return <Circle key={town.id} cx={x} cy={y} r={townRadius} fill={`url(#${gradientId})`} />;
       })}
       <Path d={gridLines(viewport, size)} stroke={colors.surface} strokeOpacity={0.7} />
       {towns.map(({ id, name, ...place }) => {

@@ -1,4 +1,5 @@
 /** A bar as long as a round distance. */
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, roundDistanceWithin } from '@/services/courts/units';
@@ -21,7 +22,7 @@ export default function ScaleBar({ viewport }: Props): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={`Scale: ${distance}`}
+      aria-label={t('Scale: {distance}', { distance })}
       style={[styles.scale, { backgroundColor: colors.surface }]}
     >
       <AppText variant="labelSmall" tone="muted">

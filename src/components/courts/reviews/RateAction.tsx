@@ -16,11 +16,17 @@ interface Props {
   court: CourtDetail;
 }
 
-const VERDICTS = ['Tap a star', 'Poor', 'Fair', 'Good', 'Very good', 'Excellent'];
-
 function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
   const { pool } = useAccount();
   const [isOpen, setOpen] = useState(false);
+  const starLabels = [
+    t('Tap a star'),
+    t('rating::Poor'),
+    t('rating::Fair'),
+    t('rating::Good'),
+    t('rating::Very good'),
+    t('rating::Excellent'),
+  ];
   const params = { id };
   const form = useServerForm(reviewForm, myReview ?? { stars: 0, text: '' }, async (body) => {
     await call(reviewsApi.write, { params, body });
@@ -54,10 +60,14 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
           onPress={confirmWithdrawal}
         />
       )}
-      <Sheet title={`Rate ${name}`} isOpen={isOpen} onClose={() => setOpen(false)}>
+      <Sheet
+        title={t('Rate {court}', { court: name })}
+        isOpen={isOpen}
+        onClose={() => setOpen(false)}
+      >
         <Stars value={stars.value} onChange={stars.onChange} />
         <AppText centred variant="labelLarge" tone={fieldState.error ? 'error' : 'muted'}>
-          {fieldState.error?.message ?? VERDICTS[stars.value]}
+          {fieldState.error?.message ?? starLabels[stars.value]}
         </AppText>
         {pool === 'adult' ? (
           <FormText

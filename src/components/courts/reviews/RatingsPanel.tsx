@@ -2,7 +2,6 @@
 import type { CourtDetail } from '@core/api/courtShapes';
 import { writeRating } from '@core/courts';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
@@ -22,7 +21,12 @@ export default function RatingsPanel({ court }: Props): ReactNode {
         {index + 1}
       </AppText>
       <Column grow>
-        <Meter label={`Share with ${counted(index + 1, 'star')}`} share={count / ratingCount} />
+        <Meter
+          label={t('Share with {count, plural, one {# star} other {# stars}}', {
+            count: index + 1,
+          })}
+          share={count / ratingCount}
+        />
       </Column>
     </Row>
   ));
@@ -36,7 +40,7 @@ export default function RatingsPanel({ court }: Props): ReactNode {
             <AppText variant="displaySmall">{writeRating(ratingAverage)}</AppText>
             <Stars value={Math.round(ratingAverage)} />
             <AppText variant="bodySmall" tone="muted">
-              {counted(ratingCount, 'rating')}
+              {t('{count, plural, one {# rating} other {# ratings}}', { count: ratingCount })}
             </AppText>
           </Column>
           <Column grow>{bars.reverse()}</Column>

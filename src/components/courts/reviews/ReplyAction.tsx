@@ -27,7 +27,11 @@ export default function ReplyAction({
         label={reply ? t('Edit reply') : t('Reply')}
         onPress={() => setOpen(true)}
       />
-      <Sheet title={`Reply to ${author.name}`} isOpen={isOpen} onClose={() => setOpen(false)}>
+      <Sheet
+        title={t('Reply to {name}', { name: author.name })}
+        isOpen={isOpen}
+        onClose={() => setOpen(false)}
+      >
         {text ? <AppText tone="muted">{text}</AppText> : null}
         <FormText
           control={form.control}

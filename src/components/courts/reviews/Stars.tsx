@@ -1,7 +1,6 @@
 /** Five stars, filled up to a rating. With `onChange` each one is a choice. */
 import { MOST_STARS } from '@core/courts';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import star from '@iconify-icons/mdi/star';
 import starOutline from '@iconify-icons/mdi/star-outline';
 import { range } from 'es-toolkit/math';
@@ -17,6 +16,9 @@ interface Props {
 
 const STEPS = range(1, MOST_STARS + 1);
 
+const formatStars = (count: number): string =>
+  t('{count, plural, one {# star} other {# stars}}', { count });
+
 export default function Stars({ value, onChange }: Props): ReactNode {
   const colors = useColors();
   const draw = (step: number, size: number): ReactNode => (
@@ -29,7 +31,7 @@ export default function Stars({ value, onChange }: Props): ReactNode {
   );
   if (!onChange) {
     return (
-      <Row accessible role="img" aria-label={counted(value, 'star')} style={styles.shown}>
+      <Row accessible role="img" aria-label={formatStars(value)} style={styles.shown}>
         {STEPS.map((step) => draw(step, 16))}
       </Row>
     );
@@ -40,7 +42,7 @@ export default function Stars({ value, onChange }: Props): ReactNode {
         <Tappable
           key={step}
           role="radio"
-          aria-label={counted(step, 'star')}
+          aria-label={formatStars(step)}
           aria-checked={step === value}
           onPress={() => onChange(step)}
         >

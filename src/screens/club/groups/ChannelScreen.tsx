@@ -13,7 +13,7 @@ export default function ChannelScreen(): ReactNode {
   const channel = useServerData(channelApi.get, {});
   const join = useAction(channelApi.join);
   const leave = useAction(channelApi.leave);
-  const title = `${city.name} channel`;
+  const title = t('{city} channel', { city: city.name });
 
   if (channel.data?.threadId) {
     return (
@@ -36,7 +36,7 @@ export default function ChannelScreen(): ReactNode {
       {() => (
         <StatusMessage
           icon={bullhorn}
-          title={`Talk with the members of ${city.name}`}
+          title={t('Talk with the members of {city}', { city: city.name })}
           message={t(
             'Any of them can read what you write here. You won’t hear from anyone you’ve blocked.',
           )}

@@ -1,7 +1,7 @@
 /** My groups, then the others of my city. */
 import { groupsApi } from '@core/api/club/groups';
 import { t } from '@core/language';
-import { counted, firstName } from '@core/text';
+import { firstName } from '@core/text';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import plus from '@iconify-icons/mdi/plus';
 import { useState, type ReactNode } from 'react';
@@ -34,19 +34,25 @@ export default function GroupsScreen({ navigation }: ScreenProps<'ClubGroups'>):
               unread={unread}
               detail={
                 last
-                  ? `${last.sender.id === id ? 'You' : firstName(last.sender.name)}: ${last.text}`
+                  ? `${last.sender.id === id ? t('You') : firstName(last.sender.name)}: ${last.text}`
                   : t('No messages yet')
               }
             />
           ))}
-          <Heading>{`Find a group in ${city.name}`}</Heading>
+          <Heading>{t('Find a group in {city}', { city: city.name })}</Heading>
           <SearchField label={t('Search groups')} value={typed} onChange={setTyped} />
         </>
       }
       source={others}
       keyOf={(group) => group.id}
       renderItem={(group) => (
-        <GroupTile group={group} detail={dotted(counted(group.size, 'member'), group.about)} />
+        <GroupTile
+          group={group}
+          detail={dotted(
+            t('group::{count, plural, one {# member} other {# members}}', { count: group.size }),
+            group.about,
+          )}
+        />
       )}
       empty={{
         icon: accountGroup,

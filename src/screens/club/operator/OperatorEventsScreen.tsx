@@ -9,13 +9,12 @@ import { chosenOption, IconAction, ListFrame, optionsFrom, Segments } from '@/co
 import { useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 
-const TIMES = optionsFrom({ coming: 'Now and coming', past: 'Past' });
-
 export default function OperatorEventsScreen({
   route,
   navigation,
 }: ScreenProps<'OperatorEvents'>): ReactNode {
-  const when = chosenOption(TIMES, route.params?.when);
+  const times = optionsFrom({ coming: t('Now and coming'), past: t('events::Past') });
+  const when = chosenOption(times, route.params?.when);
   const add = { label: t('Add an event'), onPress: () => navigation.navigate('NewClubEvent') };
   return (
     <ListFrame
@@ -24,7 +23,7 @@ export default function OperatorEventsScreen({
       header={
         <Segments
           label={t('When')}
-          options={TIMES}
+          options={times}
           value={when}
           onChange={(next) => navigation.setParams({ when: next })}
         />

@@ -1,7 +1,6 @@
 /** Gives someone a membership, and lists those that were given. */
 import { clubApi, grantForm, type Grant } from '@core/api/club/membership';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import close from '@iconify-icons/mdi/close';
 import gift from '@iconify-icons/mdi/gift-outline';
 import { useReducer, type ReactNode } from 'react';
@@ -20,13 +19,17 @@ import { call } from '@/services/api/client';
 import { formatFullDate } from '@/services/format';
 import { toast } from '@/stores/prompts';
 
-const LENGTHS = [1, 3, 6, 12].map((months) => ({ value: months, label: counted(months, 'month') }));
+const GIFT_MONTHS = [1, 3, 6, 12];
 
 function GrantForm({ onGranted }: { onGranted: () => void }): ReactNode {
   const form = useServerForm(grantForm, { address: '', months: 1 }, async (body) => {
     const { name, isWaiting } = await call(clubApi.grant, { body });
     onGranted();
-    toast(isWaiting ? `${name} has a plan, so the gift follows it.` : `${name} is a member.`);
+    toast(
+      isWaiting
+        ? t('{name} has a plan, so the gift follows it.', { name })
+        : t('{name} is a member.', { name }),
+    );
   });
   const { field: months, fieldState } = useController({ control: form.control, name: 'months' });
   return (
@@ -41,7 +44,10 @@ function GrantForm({ onGranted }: { onGranted: () => void }): ReactNode {
       />
       <ChipChoices
         label={t('Added to any time they have')}
-        options={LENGTHS}
+        options={GIFT_MONTHS.map((count) => ({
+          value: count,
+          label: t('{count, plural, one {# month} other {# months}}', { count }),
+        }))}
         value={months.value}
         onChange={months.onChange}
         error={fieldState.error?.message}
@@ -58,9 +64,9 @@ export default function OperatorGrantsScreen(): ReactNode {
 
   function confirmWithdrawal({ userId, name }: Grant): void {
     const question = {
-      title: `Take it back from ${name}?`,
+      title: t('Take it back from {name}?', { name }),
       message: t('It ends at once. Any time that they paid for stays.'),
-      confirmLabel: t('Take it back'),
+      confirmLabel: t('gift::Take it back'),
     };
     void withdraw.runIfSure(question, { params: { id: userId } });
   }
@@ -79,12 +85,12 @@ export default function OperatorGrantsScreen(): ReactNode {
             detail={
               grant.isWaiting
                 ? t('Starts when their paid plan ends')
-                : `Until ${formatFullDate(grant.until, city.timeZone)}`
+                : t('Until {day}', { day: formatFullDate(grant.until, city.timeZone) })
             }
             end={
               <IconAction
                 icon={close}
-                label={`Take back from ${grant.name}`}
+                label={t('Take back from {name}', { name: grant.name })}
                 onPress={() => confirmWithdrawal(grant)}
               />
             }

@@ -20,8 +20,6 @@ import { call } from '@/services/api/client';
 import { dotted, formatFullDate } from '@/services/format';
 import { toast } from '@/stores/prompts';
 
-const TITLE = 'League fee';
-
 function FeeForm({ price }: { price: Money | null }): ReactNode {
   const { city } = useAccount();
   const form = useServerForm(leagueFeeForm, { price }, async (body) => {
@@ -47,7 +45,9 @@ function FeeForm({ price }: { price: Money | null }): ReactNode {
         error={fieldState.invalid ? t('Check this amount.') : undefined}
         hint={
           value?.amount
-            ? `Members pay ${formatMoney(percentOff(value, LEAGUE_FEE_DISCOUNT_PERCENT))}.`
+            ? t('Members pay {price}.', {
+                price: formatMoney(percentOff(value, LEAGUE_FEE_DISCOUNT_PERCENT)),
+              })
             : t('Without a price, organising is free.')
         }
       />
@@ -58,13 +58,14 @@ function FeeForm({ price }: { price: Money | null }): ReactNode {
 
 export default function OperatorLeagueFeeScreen(): ReactNode {
   const { city } = useAccount();
+  const title = t('League fee');
   const charges = useServerList(leagueFeeApi.charges, { query: {} });
   const markPaid = useAction(leagueFeeApi.markPaid);
   return (
-    <EditFrame title={TITLE} source={useServerData(leagueFeeApi.get, {})}>
+    <EditFrame title={title} source={useServerData(leagueFeeApi.get, {})}>
       {({ price }) => (
         <ListFrame
-          title={TITLE}
+          title={title}
           header={<FeeForm price={price} />}
           source={charges}
           keyOf={({ id }) => id}
@@ -74,7 +75,9 @@ export default function OperatorLeagueFeeScreen(): ReactNode {
               <SwitchRow
                 label={name}
                 detail={dotted(
-                  `${formatMoney(owed)} ${isPaid ? 'paid' : 'owed'}`,
+                  isPaid
+                    ? t('{amount} paid', { amount: formatMoney(owed) })
+                    : t('{amount} owed', { amount: formatMoney(owed) }),
                   organiser.name,
                   formatFullDate(since, city.timeZone),
                 )}

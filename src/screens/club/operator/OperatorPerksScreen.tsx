@@ -31,8 +31,8 @@ export default function OperatorPerksScreen({
         <Panel tight>
           <ItemRow
             title={brand}
-            detail={dotted(offer, lastDay && `Last day ${formatDay(lastDay)}`)}
-            end={lastDay && lastDay < today ? <Tag label={t('Ended')} /> : undefined}
+            detail={dotted(offer, lastDay && t('Last day {day}', { day: formatDay(lastDay) }))}
+            end={lastDay && lastDay < today ? <Tag label={t('perk::Ended')} /> : undefined}
             onPress={() => navigation.navigate('EditPerk', { id })}
           />
         </Panel>

@@ -36,7 +36,7 @@ function PerkEditor({ title, perk }: { title: string; perk?: EditablePerk }): Re
   useLeaveGuard(form.formState.isDirty && !form.isBusy && !remove.isBusy);
 
   function confirmRemoval({ id, brand }: Perk): void {
-    const question = { title: `Remove the ${brand} perk?`, confirmLabel: t('Remove') };
+    const question = { title: t('Remove the {brand} perk?', { brand }), confirmLabel: t('Remove') };
     void remove.runIfSure(question, { params: { id } });
   }
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
 import { isInView, placeAt, spotOf, type Size, type Viewport } from '@/services/courts/viewport';
-import type { GroundProps } from './groundProps';
+import type { BaseMapProps } from './baseMapProps';
 
 const GLIDE_MS = 250;
 
@@ -22,14 +22,14 @@ function toRegion(viewport: Viewport, size: Size): Region {
   };
 }
 
-export default function PhoneGround({
+export default function PhoneBaseMap({
   viewport,
   size,
   marks,
   onMove,
   onTap,
   isStill,
-}: GroundProps): ReactNode {
+}: BaseMapProps): ReactNode {
   const { dark } = useTheme();
   const map = useRef<MapView>(null);
   /** What the map shows already, so that its own moves aren't played back to it. */

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { dragged, placeAt, zoomed } from '@/services/courts/viewport';
-import type { GroundProps } from './groundProps';
+import type { BaseMapProps } from './baseMapProps';
 import MarkLayer from './MarkLayer';
 import PlainDrawing from './PlainDrawing';
 
-export default function PlainGround(props: GroundProps): ReactNode {
+export default function PlainBaseMap(props: BaseMapProps): ReactNode {
   const { viewport, size, onMove, onTap } = props;
   const gesture = Gesture.Race(
     Gesture.Simultaneous(

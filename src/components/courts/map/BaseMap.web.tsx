@@ -4,19 +4,19 @@ import { lazy, Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useServerData } from '@/hooks';
 import { isOffline, useConnection } from '@/stores/connection';
-import type { GroundProps } from './groundProps';
-import PlainGround from './PlainGround';
+import type { BaseMapProps } from './baseMapProps';
+import PlainBaseMap from './PlainBaseMap';
 
-const TiledGround = lazy(() => import('./TiledGround'));
+const TiledBaseMap = lazy(() => import('./TiledBaseMap'));
 
-export default function Ground(props: GroundProps): ReactNode {
+export default function BaseMap(props: BaseMapProps): ReactNode {
   const tiles = useServerData(serviceApi.about, {}).data?.mapTiles;
-  const plain = <PlainGround {...props} />;
+  const plain = <PlainBaseMap {...props} />;
   if (useConnection(isOffline) || !tiles) return plain;
   return (
     <ErrorBoundary fallback={plain}>
       <Suspense fallback={plain}>
-        <TiledGround {...props} tiles={tiles} />
+        <TiledBaseMap {...props} tiles={tiles} />
       </Suspense>
     </ErrorBoundary>
   );

@@ -14,11 +14,11 @@ export interface MapMark {
 }
 
 /** What every kind of map takes: the phone's own, the web's tiles, and the plain one. */
-export interface GroundProps {
+export interface BaseMapProps {
   viewport: Viewport;
   size: Size;
   marks: MapMark[];
-  /** For a ground that names no places of its own: all towns, and those with room for a name. */
+  /** For a base map that names no places of its own: all towns, and those with room for a name. */
   landmarks: Landmark[];
   towns: Landmark[];
   onMove: Dispatch<SetStateAction<Viewport>>;

@@ -7,15 +7,15 @@ import { StyleSheet } from 'react-native';
 import { ZOOM, type Viewport } from '@/services/courts/viewport';
 import { radius, space, useColors } from '@/theme';
 import { AppText } from '../../common';
-import type { GroundProps } from './groundProps';
+import type { BaseMapProps } from './baseMapProps';
 import MarkLayer from './MarkLayer';
 
-interface Props extends GroundProps {
+interface Props extends BaseMapProps {
   tiles: { url: string; credit: string };
 }
 
-export default function TiledGround({ tiles, ...ground }: Props): ReactNode {
-  const { viewport, size, isStill } = ground;
+export default function TiledBaseMap({ tiles, ...props }: Props): ReactNode {
+  const { viewport, size, isStill } = props;
   const colors = useColors();
   const element = useRef<HTMLDivElement>(null);
   const map = useRef<Map>(null);
@@ -26,12 +26,12 @@ export default function TiledGround({ tiles, ...ground }: Props): ReactNode {
     leaflet.setView(viewport.centre, viewport.zoom, { animate: false }),
   );
   const tap = useEffectEvent(({ latlng: { lat, lng } }: LeafletMouseEvent) =>
-    ground.onTap({ lat, lng }),
+    props.onTap({ lat, lng }),
   );
   const report = useEffectEvent((leaflet: Map) => {
     const { lat, lng } = leaflet.getCenter().wrap();
     shown.current = { centre: { lat, lng }, zoom: leaflet.getZoom() };
-    ground.onMove(shown.current);
+    props.onMove(shown.current);
   });
 
   useEffect(() => {
@@ -60,7 +60,7 @@ export default function TiledGround({ tiles, ...ground }: Props): ReactNode {
   return (
     <>
       <div ref={element} role="application" aria-label={t('Street map')} style={filling} />
-      <MarkLayer {...ground} />
+      <MarkLayer {...props} />
       {tiles.credit !== '' && (
         <AppText
           variant="bodySmall"
