@@ -15,28 +15,35 @@ export const matchVersion = z.int32().positive();
 export const matchStatus = z.enum(MATCH_STATUSES);
 export const disputeReason = z.enum(
   Object.keys(DISPUTE_REASON_NAMES) as DisputeReason[],
-  'Choose what’s wrong.',
+  tError('Choose what’s wrong.'),
 );
 
-const seat = z.union(
+const player = z.union(
   [
     z.object({ userId: id }),
     z.object({ guest: requiredLine(60, tError('Enter the guest’s name.')) }),
   ],
-  'Choose a player, or name a guest in up to 60 characters.',
+  tError('Choose a player, or name a guest in up to 60 characters.'),
 );
 
-/** The sender is on side a. */
-export const matchForm = writtenScore.extend({
+/** What a log says of its match, under the same names in the draft, the outbox, the form and the row. */
+const matchFields = z.object({
   sport,
   playedOn: day,
-  courtId: id.nullable().default(null),
-  partner: seat.nullable().default(null),
-  opponents: z.array(seat).min(1, 'Choose your opponent.').max(2),
-  format: z.enum(SET_FORMATS).default('standard'),
   isFriendly: z.boolean().default(false),
   /** A further match with the same players, day and score. */
   isRematch: z.boolean().default(false),
+});
+export type MatchFields = z.output<typeof matchFields>;
+export const MATCH_FIELDS = matchFields.keyof().options;
+
+/** The sender is on side a. */
+export const matchForm = writtenScore.extend({
+  ...matchFields.shape,
+  courtId: id.nullable().default(null),
+  partner: player.nullable().default(null),
+  opponents: z.array(player).min(1, tError('Choose your opponent.')).max(2),
+  format: z.enum(SET_FORMATS).default('standard'),
   /** The match plan that it is the result of. Without it, the server looks for one. */
   inviteId: id.optional(),
   /** The sender can put questions to its user, so it is also asked those that have a safe default. */
@@ -72,6 +79,7 @@ export const matchSummary = z.object({
   score: matchScoreSchema,
   format: z.enum(SET_FORMATS),
   isFriendly: z.boolean(),
+  isRematch: z.boolean(),
   status: matchStatus,
   isMyTurn: z.boolean(),
   /** Null until it has earned some. */
@@ -82,7 +90,6 @@ export type MatchSummary = z.infer<typeof matchSummary>;
 
 export const matchDetail = matchSummary.extend({
   version: matchVersion,
-  isRematch: z.boolean(),
   expiresAt: instant,
   /** Null when an organiser entered it. */
   reporter: person.nullable(),

@@ -7,7 +7,7 @@ import {
   readMatchScore,
   readScore,
   SIDES,
-  writeScore,
+  writeSet,
   type MatchScore,
   type Score,
   type ScoreReading,
@@ -37,8 +37,10 @@ export const matchScoreSchema = z.discriminatedUnion('ending', [
   scoreSchema.extend({ ending: z.literal('unfinished'), winner: z.null() }),
 ]);
 
-export function toWrittenScore(score: MatchScore): WrittenScore {
-  return { score: writeScore(score), gaveUp: otherSide(score.winner ?? 'a') };
+/** Unlike `writeScore`, it is the same in every language. */
+export function toWrittenScore({ sets, ending, winner }: MatchScore): WrittenScore {
+  const words = [...sets.map(writeSet), ...(ending === 'completed' ? [] : [ending])];
+  return { score: words.join(' '), gaveUp: otherSide(winner ?? 'a') };
 }
 
 function required<Read>(reading: ScoreReading<Read>): Read {

@@ -1,3 +1,4 @@
+import { t, translatedTable } from '../language';
 import type { MatchEnding, MatchScore } from '../scoring';
 import { stands, type MatchStatus } from './status';
 
@@ -27,4 +28,7 @@ export function outcomeOf(match: Result): Outcome | null {
   return counts(match) ? claimedOutcome(match.score) : null;
 }
 
-export const OUTCOME_NAMES: Record<Outcome, string> = { won: 'Won', lost: 'Lost' };
+export const OUTCOME_NAMES = translatedTable((): Record<Outcome, string> => ({
+  won: t('outcome::Won'),
+  lost: t('outcome::Lost'),
+}));

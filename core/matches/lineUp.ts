@@ -6,8 +6,8 @@ import { foldForSearch } from '../text';
 export type LineUpPlayer = { userId: string } | { guest: string };
 export type LineUp = Record<Side, LineUpPlayer[]>;
 
-export function userIdsIn(seats: LineUpPlayer[]): string[] {
-  return seats.flatMap((seat) => ('userId' in seat ? [seat.userId] : []));
+export function userIdsIn(players: LineUpPlayer[]): string[] {
+  return players.flatMap((player) => ('userId' in player ? [player.userId] : []));
 }
 
 export function playerIdsOf({ a, b }: LineUp): string[] {
@@ -15,16 +15,18 @@ export function playerIdsOf({ a, b }: LineUp): string[] {
 }
 
 export function hasGuest({ a, b }: LineUp): boolean {
-  return [...a, ...b].some((seat) => 'guest' in seat);
+  return [...a, ...b].some((player) => 'guest' in player);
 }
 
 export function sideOf(lineUp: LineUp, userId: string): Side | undefined {
   return SIDES.find((side) => userIdsIn(lineUp[side]).includes(userId));
 }
 
-const keyOf = (seats: LineUpPlayer[]): string =>
-  seats
-    .map((seat) => ('userId' in seat ? seat.userId : foldForSearch(seat.guest) || seat.guest))
+const keyOf = (players: LineUpPlayer[]): string =>
+  players
+    .map((player) =>
+      'userId' in player ? player.userId : foldForSearch(player.guest) || player.guest,
+    )
     .sort()
     .join('+');
 

@@ -1,41 +1,49 @@
-import { mapValues } from 'es-toolkit/object';
+import { t, translatedTable } from '../language';
 
 export const DAYS_TO_CONFIRM = 7;
 
-/** An open match waits for someone, a standing one is accepted as told, and a closed one is neither. */
+/** An open match waits for someone, a standing one is accepted as reported, and a closed one is neither. */
 const STATUSES = {
-  pending: { name: 'Pending', kind: 'open' },
-  confirmed: { name: 'Confirmed', kind: 'standing' },
-  disputed: { name: 'Disputed', kind: 'open' },
-  expired: { name: 'Expired', kind: 'closed' },
+  pending: 'open',
+  confirmed: 'standing',
+  disputed: 'open',
+  expired: 'closed',
   /** Played with guests only, so there is nobody to confirm it. */
-  saved: { name: 'Saved', kind: 'standing' },
+  saved: 'standing',
   /** Taken back by whoever entered it. */
-  withdrawn: { name: 'Withdrawn', kind: 'closed' },
+  withdrawn: 'closed',
   /** By an operator. */
-  void: { name: 'Struck out', kind: 'closed' },
+  void: 'closed',
 } as const;
 export type MatchStatus = keyof typeof STATUSES;
 
 export const MATCH_STATUSES = Object.keys(STATUSES) as MatchStatus[];
-export const MATCH_STATUS_NAMES = mapValues(STATUSES, ({ name }) => name);
+export const MATCH_STATUS_NAMES = translatedTable((): Record<MatchStatus, string> => ({
+  pending: t('match::Pending'),
+  confirmed: t('match::Confirmed'),
+  disputed: t('match::Disputed'),
+  expired: t('match::Expired'),
+  saved: t('match::Saved'),
+  withdrawn: t('match::Withdrawn'),
+  void: t('match::Struck out'),
+}));
 
 /** Picked, not typed: a dispute must not carry words past a block. */
-export const DISPUTE_REASON_NAMES = {
-  score: 'The score is wrong',
-  details: 'The date, sport or players are wrong',
-  stakes: 'It was agreed as a friendly, or as ranked',
-  unplayed: 'We didn’t play this match',
-} as const;
+export const DISPUTE_REASON_NAMES = translatedTable(() => ({
+  score: t('The score is wrong'),
+  details: t('The date, sport or players are wrong'),
+  stakes: t('It was agreed as a friendly, or as ranked'),
+  unplayed: t('We didn’t play this match'),
+}));
 export type DisputeReason = keyof typeof DISPUTE_REASON_NAMES;
 
 export function isOpen(status: MatchStatus): boolean {
-  return STATUSES[status].kind === 'open';
+  return STATUSES[status] === 'open';
 }
 
 /** Whether the result is accepted as played. */
 export function stands(status: MatchStatus): boolean {
-  return STATUSES[status].kind === 'standing';
+  return STATUSES[status] === 'standing';
 }
 
 /** A match expires by the clock, whether or not that has been written down yet. */

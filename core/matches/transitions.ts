@@ -46,7 +46,15 @@ const UNCONFIRMED = ['pending', 'disputed', 'expired', 'saved'] as const;
 const LIVE = [...UNCONFIRMED, 'confirmed'] as const;
 const LISTED = [...LIVE, 'void'] as const;
 
-const RESULT = ['reporterId', 'lineUp', 'score', 'format', 'isFriendly', 'playedOn'] as const;
+/** What makes one version of a match. */
+export const RESULT_FIELDS = [
+  'reporterId',
+  'lineUp',
+  'score',
+  'format',
+  'isFriendly',
+  'playedOn',
+] as const;
 const PLACE = ['courtId', 'cityId', 'inviteId'] as const;
 const FIXTURE = ['fixtureId', 'event'] as const;
 const HOLD = ['organiserId', 'logged'] as const;
@@ -61,23 +69,23 @@ export const TRANSITIONS = {
     by: ['author'],
     from: UNCONFIRMED,
     to: 'sent',
-    sets: [...RESULT, ...PLACE, ...FIXTURE, 'sport', 'isRematch'],
+    sets: [...RESULT_FIELDS, ...PLACE, ...FIXTURE, 'sport', 'isRematch'],
   },
   withdraw: { by: ['author'], from: UNCONFIRMED, to: 'withdrawn', sets: [] },
   /** A second log of a match adds what the first lacked. */
   join: { by: ['player'], from: LISTED, sets: [...PLACE, ...FIXTURE] },
-  resend: { by: ['player'], from: ['expired'], to: 'sent', sets: RESULT },
+  resend: { by: ['player'], from: ['expired'], to: 'sent', sets: RESULT_FIELDS },
 
   /** An event's result turns out to be a match that its players logged. */
   adopt: { by: ['event'], from: LISTED, sets: [...PLACE, ...FIXTURE, ...HOLD] },
-  correct: { by: ['event'], from: LIVE, to: 'sent', sets: [...RESULT, 'logged'] },
+  correct: { by: ['event'], from: LIVE, to: 'sent', sets: [...RESULT_FIELDS, 'logged'] },
   redate: { by: ['event'], from: LIVE, sets: ['playedOn', 'disputeReason'] },
   /** A flagged result is saved again as it is. */
   uphold: { by: ['event'], from: ['confirmed'], sets: ['disputeReason'] },
   /** Back to what the players had confirmed before the event corrected it. */
-  restore: { by: ['event', 'removal'], from: LIVE, to: 'confirmed', sets: RESULT },
+  restore: { by: ['event', 'removal'], from: LIVE, to: 'confirmed', sets: RESULT_FIELDS },
   /** Back to a player's log that the other side never confirmed. */
-  reopen: { by: ['event', 'removal'], from: LIVE, to: 'sent', sets: RESULT },
+  reopen: { by: ['event', 'removal'], from: LIVE, to: 'sent', sets: RESULT_FIELDS },
   /** The event lets go of a match that stays with its players. */
   release: {
     by: ['event', 'removal'],

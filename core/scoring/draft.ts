@@ -1,5 +1,6 @@
 /** A score while it is being entered. */
 import { chunk, dropRightWhile, takeWhile } from 'es-toolkit/array';
+import { t } from '../language';
 import type { SetFormat } from './formats';
 import { judgeScore, type ScoreClaim } from './judgeScore';
 import { readMatchScore } from './readScore';
@@ -73,7 +74,10 @@ export function judgeDraft(draft: ScoreDraft): ScoreReading<MatchScore> {
   if (draft.written) return readMatchScore(draft.written, draft);
   const sets = filledSets(draft);
   if (sets.length < begunSets(draft).length) {
-    return { ok: false, reason: `Set ${sets.length + 1} needs both numbers.` };
+    return {
+      ok: false,
+      reason: t('Set {number} needs both numbers.', { number: sets.length + 1 }),
+    };
   }
   return judgeScore({ ...draft, sets });
 }

@@ -1,12 +1,13 @@
+import { t, translatedTable } from '../language';
 import type { SetScore, Side } from './score';
 
 export const SET_FORMATS = ['standard', 'short', 'pro'] as const;
 export type SetFormat = (typeof SET_FORMATS)[number];
-export const SET_FORMAT_NAMES: Record<SetFormat, string> = {
-  standard: 'Sets to 6',
-  short: 'Sets to 4',
-  pro: 'Pro set to 8',
-};
+export const SET_FORMAT_NAMES = translatedTable((): Record<SetFormat, string> => ({
+  standard: t('Sets to 6'),
+  short: t('Sets to 4'),
+  pro: t('Pro set to 8'),
+}));
 
 interface FormatRules {
   games: number;

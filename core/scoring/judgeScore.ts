@@ -28,11 +28,20 @@ export interface ScoreClaim {
   gaveUp: Side;
 }
 
-export const SUPER_TIE_BREAK_RULE = `A super tie-break goes to ${SUPER_TIE_BREAK_POINTS} and ends on a lead of two.`;
+export function superTieBreakRule(): string {
+  return t('A super tie-break goes to {points} and ends on a lead of two.', {
+    points: SUPER_TIE_BREAK_POINTS,
+  });
+}
 
 function setRule(format: SetFormat): string {
   const { games, loserAtMost } = FORMAT_RULES[format];
-  return `A set ends ${games}-0 to ${games}-${loserAtMost}, ${games + 1}-${games - 1} or ${games + 1}-${games}.`;
+  return t('A set ends {widest} to {closest}, {extended} or {tieBreak}.', {
+    widest: `${games}-0`,
+    closest: `${games}-${loserAtMost}`,
+    extended: `${games + 1}-${games - 1}`,
+    tieBreak: `${games + 1}-${games}`,
+  });
 }
 
 function isUnderWay({ a, b }: SetScore, format: SetFormat, isDecider: boolean): boolean {
@@ -62,8 +71,8 @@ export function findBadSet({
       return { index, reason: t('A super tie-break comes last, when the sets are level.') };
     }
     const isPastAnySet = Math.max(set.a, set.b) > FORMAT_RULES[format].games + 1;
-    const rule = isDecider && isPastAnySet ? SUPER_TIE_BREAK_RULE : setRule(format);
-    return { index, reason: `${writeSet(set)} isn’t a valid set. ${rule}` };
+    const rule = isDecider && isPastAnySet ? superTieBreakRule() : setRule(format);
+    return { index, reason: `${t('{set} isn’t a valid set.', { set: writeSet(set) })} ${rule}` };
   }
   return null;
 }

@@ -8,7 +8,7 @@ import {
   TIE_BREAK_POINTS,
   type SetFormat,
 } from './formats';
-import { judgeScore, SUPER_TIE_BREAK_RULE, type ScoreClaim } from './judgeScore';
+import { judgeScore, superTieBreakRule, type ScoreClaim } from './judgeScore';
 import {
   writeSet,
   type MatchEnding,
@@ -60,9 +60,12 @@ function readSets(words: string[], format: SetFormat, ending: MatchEnding): SetS
     if (isSuperTieBreak(points) && (!tiedSet || (mustDecide && areLevel(sets, format)))) {
       sets.push(points);
     } else if (!tiedSet) {
-      return SUPER_TIE_BREAK_RULE;
+      return superTieBreakRule();
     } else if (!isTieBreakOf(tiedSet, points)) {
-      return `A ${writeSet(tiedSet)} set can’t end on a ${writeSet(points)} tie-break.`;
+      return t('A {set} set can’t end on a {points} tie-break.', {
+        set: writeSet(tiedSet),
+        points: writeSet(points),
+      });
     }
   }
   return sets;

@@ -1,3 +1,4 @@
+import { t, translatedTable } from '../language';
 export const SIDES = ['a', 'b'] as const;
 export type Side = (typeof SIDES)[number];
 
@@ -43,12 +44,12 @@ export function writeSet({ a, b }: SetScore): string {
   return `${a}-${b}`;
 }
 
-const ENDING_MARKS: Record<MatchEnding, string[]> = {
+const ENDING_MARKS = translatedTable((): Record<MatchEnding, string[]> => ({
   completed: [],
-  retired: ['ret.'],
-  walkover: ['W/O'],
-  unfinished: ['unfinished'],
-};
+  retired: [t('score::ret.')],
+  walkover: [t('score::W/O')],
+  unfinished: [t('score::unfinished')],
+}));
 
 /** "6-4 3-6 10-8", "6-2 3-1 ret." or "W/O", from side a's view. It doesn't say who gave up. */
 export function writeScore({ sets, ending }: MatchScore): string {

@@ -3,9 +3,12 @@ import { isFullSet, isSuperTieBreak, SUPER_TIE_BREAK_POINTS, type SetFormat } fr
 import type { MatchEnding } from './score';
 
 const ENDING_WORDS: [MatchEnding, RegExp][] = [
-  ['retired', /[([]*(?:retired|ret['’]?d|ret|rtd)\.?[)\]]*\s*$/i],
+  [
+    'retired',
+    /[([]*(?:retired|retirad[ao]|desist(?:[eê]ncia)?|aband(?:ono)?|ret['’]?d|ret|rtd)\.?[)\]]*\s*$/i,
+  ],
   ['walkover', /[([]*(?:walk[ -]?over|w ?[./]? ?o)\.?[)\]]*\s*$/i],
-  ['unfinished', /[([]*(?:unfinished|time ran out)\.?[)\]]*\s*$/i],
+  ['unfinished', /[([]*(?:unfinished|time ran out|inacabad[ao]|sin terminar)\.?[)\]]*\s*$/i],
 ];
 
 const RAISED_POINTS = /[⁰¹²³⁴-⁹]+/g;

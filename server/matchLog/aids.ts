@@ -54,18 +54,18 @@ export async function listUsualPlayers(ctx: Context, viewer: Viewer): Promise<Pe
   ]);
 
   const inReach = new Set([viewer.id, ...people.map(({ id }) => id)]);
-  const seats = [
+  const players = [
     ...lines.flatMap(({ lineUp, side, event }) => {
       // Otherwise an organiser, or someone out of reach, may have written the guests' names.
       const offersGuests = !event && playerIdsOf(lineUp).every((id) => inReach.has(id));
       return [...lineUp[otherSide(side)], ...lineUp[side]].filter(
-        (seat) => offersGuests || 'userId' in seat,
+        (player) => offersGuests || 'userId' in player,
       );
     }),
     ...connectedIds.map((userId) => ({ userId })),
   ];
-  const inOrder = seats.map((seat) =>
-    'guest' in seat ? nameOnly(seat.guest) : people.find(({ id }) => id === seat.userId),
+  const inOrder = players.map((player) =>
+    'guest' in player ? nameOnly(player.guest) : people.find(({ id }) => id === player.userId),
   );
   return uniqBy(compact(inOrder), ({ id, name }) => id ?? foldForSearch(name)).slice(
     0,

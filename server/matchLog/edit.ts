@@ -14,7 +14,7 @@ import { requireReach } from '../visibility/reach';
 import { requireFixtureDay } from './fixture';
 import { joinMatch } from './joinMatch';
 import { findPlan } from './plan';
-import { lineUpOf, tellingOf, type Origin } from './readResult';
+import { lineUpOf, readResult, type Origin } from './readResult';
 
 /** A match stays with its fixture and plan for as long as its sides and sport do. */
 async function originOf(
@@ -44,27 +44,27 @@ export async function editMatch(
   const playerIds = playerIdsOf(lineUpOf(viewer, form));
   const match = requireOwnMatch(viewer, await lockMatch(ctx, matchId, playerIds), version);
   requireAllowed(ctx, 'edit', actor, match);
-  const telling = await tellingOf(ctx, viewer, form, await originOf(ctx, viewer, form, match));
-  if (telling.fixtureId && telling.playedOn !== match.playedOn) {
-    await requireFixtureDay(ctx, telling.fixtureId, telling.playedOn);
+  const reported = await readResult(ctx, viewer, form, await originOf(ctx, viewer, form, match));
+  if (reported.fixtureId && reported.playedOn !== match.playedOn) {
+    await requireFixtureDay(ctx, reported.fixtureId, reported.playedOn);
   }
   // Across a block, only a fixture's result or the correction that a dispute asked for.
   const wasAskedFor =
-    statusAt(ctx.now, match) === 'disputed' && haveSameSides(match.lineUp, telling.lineUp);
-  if (!telling.fixtureId && !wasAskedFor) await requireReach(ctx, viewer, 'reply', playerIds);
+    statusAt(ctx.now, match) === 'disputed' && haveSameSides(match.lineUp, reported.lineUp);
+  if (!reported.fixtureId && !wasAskedFor) await requireReach(ctx, viewer, 'reply', playerIds);
   if (form.note !== undefined) await setNote(ctx, viewer.id, matchId, form.note);
 
   const isUnchanged =
-    isRepeatOf(match, telling) && match.sport === form.sport && match.isRematch === form.isRematch;
+    isRepeatOf(match, reported) && match.sport === form.sport && match.isRematch === form.isRematch;
   const known = isUnchanged
     ? undefined
-    : await findSameMatch(ctx, telling, { isSameMatch: form.isSameMatch, exceptId: matchId });
+    : await findSameMatch(ctx, reported, { isSameMatch: form.isSameMatch, exceptId: matchId });
   if (!known && isSubset(playerIds, playerIdsOf(match.lineUp))) {
-    await moveMatch(ctx, 'edit', actor, match, telling);
+    await moveMatch(ctx, 'edit', actor, match, reported);
     return { id: matchId, hasJoined: false };
   }
   await moveMatch(ctx, 'withdraw', actor, match);
-  const other = await (known ? joinMatch(ctx, telling, known) : addMatch(ctx, actor, telling));
+  const other = await (known ? joinMatch(ctx, reported, known) : addMatch(ctx, actor, reported));
   await moveNotes(ctx, match, other);
   return { id: other.id, hasJoined: known !== undefined };
 }

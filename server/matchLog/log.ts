@@ -1,6 +1,7 @@
 /** A player's own log of a match. */
 import { Refusal } from '@core/api/errors';
 import type { MatchForm, MatchReceipt } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { playerIdsOf, statusAt } from '@core/matches';
 import { and, eq } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
@@ -17,13 +18,13 @@ import { requireReach } from '../visibility/reach';
 import { findUnplayedFixture, logForFixture, type UnplayedFixture } from './fixture';
 import { joinMatch } from './joinMatch';
 import { findPlan, type PlannedMatch } from './plan';
-import { lineUpOf, tellingOf } from './readResult';
+import { lineUpOf, readResult } from './readResult';
 
 /** A result crosses a block only for a fixture, or once for a plan that was agreed before it. */
 async function addLog(
   ctx: Context,
   viewer: Viewer,
-  telling: ReportedResult,
+  reported: ReportedResult,
   {
     plan,
     fixture,
@@ -31,13 +32,16 @@ async function addLog(
   }: { plan?: PlannedMatch; fixture?: UnplayedFixture; isFixture?: boolean },
 ): Promise<Match> {
   if (fixture && !fixture.isLogged && isFixture !== false) {
-    if (isFixture) return logForFixture(ctx, viewer, telling, fixture);
-    const known = `These players have a match still to play in an event (${fixture.name}).`;
-    throw new Refusal('conflict', `${known} Is this its result?`, 'isFixture');
+    if (isFixture) return logForFixture(ctx, viewer, reported, fixture);
+    const reason = t(
+      'These players have a match still to play in an event ({fixture}). Is this its result?',
+      { fixture: fixture.name },
+    );
+    throw new Refusal('conflict', reason, 'isFixture');
   }
   const agreedIds = plan && !plan.wasLogged ? plan.playerIds : [];
-  await requireReach(ctx, viewer, 'reply', difference(playerIdsOf(telling.lineUp), agreedIds));
-  return addMatch(ctx, asPlayer(viewer), telling);
+  await requireReach(ctx, viewer, 'reply', difference(playerIdsOf(reported.lineUp), agreedIds));
+  return addMatch(ctx, asPlayer(viewer), reported);
 }
 
 export async function logMatch(
@@ -48,13 +52,16 @@ export async function logMatch(
   const playerIds = playerIdsOf(lineUpOf(viewer, form));
   await lockPlayers(ctx, playerIds);
   const plan = await findPlan(ctx, playerIds, form);
-  const telling = await tellingOf(ctx, viewer, form, { inviteId: plan?.id, cityId: plan?.cityId });
-  const fixture = await findUnplayedFixture(ctx, telling);
+  const reported = await readResult(ctx, viewer, form, {
+    inviteId: plan?.id,
+    cityId: plan?.cityId,
+  });
+  const fixture = await findUnplayedFixture(ctx, reported);
   // Left out of its fixture, a log is still found when the event's result is entered.
   const { isSameMatch, isFixture = form.canAnswer ? undefined : false } = form;
   const known = await findSameMatch(
     ctx,
-    { ...telling, fixtureId: fixture?.id ?? null },
+    { ...reported, fixtureId: fixture?.id ?? null },
     { isSameMatch },
   );
 
@@ -63,8 +70,8 @@ export async function logMatch(
     await requireReach(ctx, viewer, 'reply', playerIds);
   }
   const { id } = known
-    ? await joinMatch(ctx, telling, known)
-    : await addLog(ctx, viewer, telling, { plan, fixture, isFixture });
+    ? await joinMatch(ctx, reported, known)
+    : await addLog(ctx, viewer, reported, { plan, fixture, isFixture });
   if (form.note) await addToNote(ctx, viewer.id, id, form.note);
   return { id, hasJoined: known !== undefined };
 }

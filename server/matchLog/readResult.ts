@@ -1,6 +1,6 @@
 /** A log's form, checked and turned into a match. */
 import { Refusal } from '@core/api/errors';
-import type { MatchForm } from '@core/api/matchShapes';
+import { MATCH_FIELDS, type MatchForm } from '@core/api/matchShapes';
 import { requireMatchScore } from '@core/api/scores';
 import { t } from '@core/language';
 import { hasGuest, playerIdsOf, type LineUp } from '@core/matches';
@@ -36,7 +36,7 @@ export type Origin = Partial<
   Pick<Match, 'inviteId' | 'fixtureId' | 'event' | 'cityId' | 'courtId'>
 >;
 
-export async function tellingOf(
+export async function readResult(
   ctx: Context,
   viewer: Viewer,
   form: MatchForm,
@@ -47,8 +47,8 @@ export async function tellingOf(
   // A guest's name is free text, which never gets past a block.
   await requireReach(ctx, viewer, hasGuest(lineUp) ? 'reply' : 'record', playerIdsOf(lineUp));
   await requirePickableCourt(ctx, form.courtId, courtId);
-  const telling: ReportedResult = {
-    ...pick(form, ['sport', 'playedOn', 'courtId', 'format', 'isFriendly', 'isRematch']),
+  const reported: ReportedResult = {
+    ...pick(form, [...MATCH_FIELDS, 'courtId', 'format']),
     lineUp,
     score,
     pool: viewer.pool,
@@ -59,9 +59,9 @@ export async function tellingOf(
     event,
     organiserId: null,
   };
-  if (!(await hasDayBegun(ctx, telling))) {
+  if (!(await hasDayBegun(ctx, reported))) {
     throw new Refusal('invalid', t('This date is in the future.'), 'playedOn');
   }
   await spendAllowance(ctx, RESULTS_SENT, viewer.id);
-  return telling;
+  return reported;
 }

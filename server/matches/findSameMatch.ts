@@ -1,5 +1,6 @@
-/** Keeps one match however often it is told. The caller has locked its players. */
+/** Keeps one match however often it is reported. The caller has locked its players. */
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { haveSameSides, isSameResult, matchingSide, mayMake, playerIdsOf } from '@core/matches';
 import { scoreSeenBy, writeScore } from '@core/scoring';
 import { daysAfter, type Day } from '@core/time';
@@ -20,13 +21,13 @@ export interface Search {
   isSameMatch?: boolean;
   /** Takes the same result of a day close by for the same match, without asking. */
   joinsUnasked?: boolean;
-  /** The match that the telling corrects. */
+  /** The match that the result corrects. */
   exceptId?: string;
   /** Further days to look as far as. */
   days?: Day[];
 }
 
-/** Matches between the same sides: of the days around the telling's, and of its plan or fixture. */
+/** Matches between the same sides: of the days around the result's, and of its plan or fixture. */
 async function loadCandidates(
   { db }: Context,
   { lineUp, sport, playedOn, inviteId, fixtureId, organiserId }: ReportedResult,
@@ -51,54 +52,57 @@ async function loadCandidates(
   );
 }
 
-/** Whether the telling repeats the match to the day and the game. */
-export function isRepeatOf(match: Match, telling: ReportedResult): boolean {
-  return match.playedOn === telling.playedOn && isSameResult(match, telling);
+/** Whether the result repeats the match to the day and the game. */
+export function isRepeatOf(match: Match, reported: ReportedResult): boolean {
+  return match.playedOn === reported.playedOn && isSameResult(match, reported);
 }
 
-const daysApart = (match: Match, telling: ReportedResult): number =>
-  Math.abs(differenceInCalendarDays(parseISO(match.playedOn), parseISO(telling.playedOn)));
+const daysApart = (match: Match, reported: ReportedResult): number =>
+  Math.abs(differenceInCalendarDays(parseISO(match.playedOn), parseISO(reported.playedOn)));
 
-function isAlike(match: Match, telling: ReportedResult): boolean {
-  const isOfEvent = Boolean(match.organiserId ?? telling.organiserId);
-  return isSameResult(match, telling) && (isOfEvent || daysApart(match, telling) <= DAYS_APART);
+function isAlike(match: Match, reported: ReportedResult): boolean {
+  const isOfEvent = Boolean(match.organiserId ?? reported.organiserId);
+  return isSameResult(match, reported) && (isOfEvent || daysApart(match, reported) <= DAYS_APART);
 }
 
-/** Whatever its score: of the telling's plan or fixture, or an event's result that may be mistyped. */
-function sharesOrigin(match: Match, telling: ReportedResult): boolean {
+/** Whatever its score: of the result's plan or fixture, or an event's result that may be mistyped. */
+function sharesOrigin(match: Match, reported: ReportedResult): boolean {
   const mostDays = match.status === 'confirmed' ? 0 : DAYS_APART;
-  if (match.organiserId && daysApart(match, telling) <= mostDays) return true;
+  if (match.organiserId && daysApart(match, reported) <= mostDays) return true;
   const origins = [match.inviteId, match.fixtureId];
-  return [telling.inviteId, telling.fixtureId].some((id) => id && origins.includes(id));
+  return [reported.inviteId, reported.fixtureId].some((id) => id && origins.includes(id));
 }
 
-function question(match: Match, telling: ReportedResult): Refusal {
-  const score = scoreSeenBy(matchingSide(telling.lineUp, match.lineUp)!, match.score);
-  const known = `These players already have ${writeScore(score)} on ${writeDay(match.playedOn)}.`;
-  return new Refusal('conflict', `${known} Is this the same match?`, 'isSameMatch');
+function question(match: Match, reported: ReportedResult): Refusal {
+  const score = scoreSeenBy(matchingSide(reported.lineUp, match.lineUp)!, match.score);
+  const reason = t('These players already have {score} on {day}. Is this the same match?', {
+    score: writeScore(score),
+    day: writeDay(match.playedOn),
+  });
+  return new Refusal('conflict', reason, 'isSameMatch');
 }
 
-/** The match that a telling repeats. Where that is only probable, it refuses with a question. */
+/** The match that a result repeats. Where that is only probable, it refuses with a question. */
 export async function findSameMatch(
   ctx: Context,
-  telling: ReportedResult,
+  reported: ReportedResult,
   search: Search,
 ): Promise<Match | undefined> {
-  const candidates = await loadCandidates(ctx, telling, search);
-  const repeated = candidates.filter((match) => isRepeatOf(match, telling));
+  const candidates = await loadCandidates(ctx, reported, search);
+  const repeated = candidates.filter((match) => isRepeatOf(match, reported));
   const awaiting = repeated.find(
     (match) =>
-      match.isRematch === telling.isRematch &&
-      mayMake('agree', { as: 'player', userId: telling.reporterId }, ctx.now, match),
+      match.isRematch === reported.isRematch &&
+      mayMake('agree', { as: 'player', userId: reported.reporterId }, ctx.now, match),
   );
-  if (awaiting || telling.isRematch) return awaiting;
+  if (awaiting || reported.isRematch) return awaiting;
   if (repeated.length > 0 || search.isSameMatch === false) return repeated[0];
 
-  const alike = candidates.filter((match) => isAlike(match, telling));
+  const alike = candidates.filter((match) => isAlike(match, reported));
   const probable =
-    minBy(alike, (match) => daysApart(match, telling)) ??
-    candidates.find((match) => sharesOrigin(match, telling));
+    minBy(alike, (match) => daysApart(match, reported)) ??
+    candidates.find((match) => sharesOrigin(match, reported));
   if (!probable || search.isSameMatch) return probable;
-  if (search.joinsUnasked && daysApart(probable, telling) <= DAYS_APART) return probable;
-  throw question(probable, telling);
+  if (search.joinsUnasked && daysApart(probable, reported) <= DAYS_APART) return probable;
+  throw question(probable, reported);
 }

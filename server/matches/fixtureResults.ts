@@ -4,6 +4,7 @@ import {
   isSameResult,
   mayMake,
   playerIdsOf,
+  RESULT_FIELDS,
   sideOf,
   stands,
   statusAt,
@@ -95,7 +96,7 @@ export async function withdrawFixtureResult(
 }
 
 function adopt(ctx: Context, actor: Actor, match: Match, result: ReportedResult): Promise<Match> {
-  const own = pick(match, ['reporterId', 'lineUp', 'score', 'format', 'isFriendly', 'playedOn']);
+  const own = pick(match, RESULT_FIELDS);
   return moveMatch(ctx, 'adopt', actor, match, {
     ...pick(result, ['fixtureId', 'event', 'organiserId', 'cityId']),
     courtId: match.courtId ?? result.courtId,

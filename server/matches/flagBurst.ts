@@ -38,6 +38,7 @@ export async function flagBurst(ctx: Context, match: Match, winner: Side): Promi
     subject: 'match',
     subjectId: match.id,
     accusedId,
+    // eslint-disable-next-line letcord/translated-text -- stored as evidence, for any operator
     excerpt: `${BURST_WINS} or more ranked wins over one ${winnerIds.length > 1 ? 'pair' : 'opponent'}, confirmed within ${BURST_DAYS} days`,
     reason: 'untrue',
     details: '',

@@ -1,4 +1,5 @@
 import { Refusal } from '@core/api/errors';
+import { t, translatedTable } from '@core/language';
 import {
   DAYS_TO_CONFIRM,
   mayMake,
@@ -10,18 +11,18 @@ import {
 import type { Context } from '../context';
 import type { Match } from './tables';
 
-const TOO_LATE: Partial<Record<MatchStatus, string>> = {
-  confirmed: 'This match is already confirmed.',
-  disputed: 'This match was disputed, and waits for a correction.',
-  expired: `This match expired: nobody confirmed it in ${DAYS_TO_CONFIRM} days.`,
-  withdrawn: 'This match was withdrawn.',
-  void: 'This match was struck out.',
-};
+const TOO_LATE = translatedTable((): Partial<Record<MatchStatus, string>> => ({
+  confirmed: t('This match is already confirmed.'),
+  disputed: t('This match was disputed, and waits for a correction.'),
+  expired: t('This match expired: nobody confirmed it in {days} days.', { days: DAYS_TO_CONFIRM }),
+  withdrawn: t('This match was withdrawn.'),
+  void: t('This match was struck out.'),
+}));
 
-const NOT_YOURS: Partial<Record<Transition, string>> = {
-  confirm: 'A result is confirmed by the other side.',
-  dispute: 'A result is disputed by the other side.',
-};
+const NOT_YOURS = translatedTable((): Partial<Record<Transition, string>> => ({
+  confirm: t('A result is confirmed by the other side.'),
+  dispute: t('A result is disputed by the other side.'),
+}));
 
 export function requireAllowed(
   { now }: Context,
@@ -32,6 +33,8 @@ export function requireAllowed(
   if (mayMake(name, actor, now, match)) return;
   const tooLate = TOO_LATE[statusAt(now, match)];
   if (tooLate) throw new Refusal('conflict', tooLate);
-  const owner = match.organiserId ? 'its event’s organiser' : 'whoever logged it';
-  throw new Refusal('forbidden', NOT_YOURS[name] ?? `Only ${owner} can change this match.`);
+  const notOwner = match.organiserId
+    ? t('Only its event’s organiser can change this match.')
+    : t('Only whoever logged it can change this match.');
+  throw new Refusal('forbidden', NOT_YOURS[name] ?? notOwner);
 }

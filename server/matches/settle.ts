@@ -23,8 +23,8 @@ function resultOf(match: Match, players: Viewer[]): RankedResult {
     matchId: match.id,
     // Only a completed match is awarded points.
     winner: match.score.winner!,
-    sides: mapValues(match.lineUp, (seats) =>
-      players.filter(({ id }) => userIdsIn(seats).includes(id)),
+    sides: mapValues(match.lineUp, (side) =>
+      players.filter(({ id }) => userIdsIn(side).includes(id)),
     ),
   };
 }

@@ -71,14 +71,14 @@ const asNewVersion = ({ now }: Context, { lineUp }: Pick<Match, 'lineUp'>) =>
 export async function addMatch(
   ctx: Context,
   actor: Actor,
-  telling: ReportedResult,
+  reported: ReportedResult,
 ): Promise<Match> {
   const [match] = await ctx.db
     .insert(matches)
     .values({
-      ...telling,
-      ...asNewVersion(ctx, telling),
-      status: statusWhenSent(telling),
+      ...reported,
+      ...asNewVersion(ctx, reported),
+      status: statusWhenSent(reported),
       createdAt: ctx.now,
     })
     .returning();
@@ -99,9 +99,10 @@ export async function moveMatch<Name extends Transition>(
 ): Promise<Match> {
   requireAllowed(ctx, name, actor, match);
   const values: Partial<Match> = pick(changes as Partial<Match>, TRANSITIONS[name].sets);
-  const told = { ...match, ...values };
-  const status = statusAfter(name, told);
-  if (values.score) Object.assign(values, asNewVersion(ctx, told), { version: match.version + 1 });
+  const updated = { ...match, ...values };
+  const status = statusAfter(name, updated);
+  if (values.score)
+    Object.assign(values, asNewVersion(ctx, updated), { version: match.version + 1 });
   if (status === 'confirmed' && match.status !== 'confirmed') {
     Object.assign(values, { confirmedById: actor.userId, disputeReason: null });
   }

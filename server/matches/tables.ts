@@ -1,4 +1,5 @@
 import type { Pool } from '@core/age';
+import type { MatchFields } from '@core/api/matchShapes';
 import {
   isOpen,
   MATCH_STATUSES,
@@ -96,7 +97,8 @@ export type Match = typeof matches.$inferSelect;
 
 /** A match as its reporter tells it. */
 export type ReportedResult = Omit<LoggedResult, 'wasConfirmed'> &
-  Pick<Match, 'pool' | 'sport' | 'isRematch' | 'cityId' | 'courtId'> &
+  MatchFields &
+  Pick<Match, 'pool' | 'cityId' | 'courtId'> &
   Pick<Match, 'inviteId' | 'fixtureId' | 'event' | 'organiserId'>;
 
 const matchReference = () =>

@@ -1,6 +1,6 @@
 /** A match as one of its players sees it. */
 import type { Person } from '@core/api/fields';
-import type { MatchSummary } from '@core/api/matchShapes';
+import { MATCH_FIELDS, type MatchSummary } from '@core/api/matchShapes';
 import { playerIdsOf, statusAt, type LineUpPlayer } from '@core/matches';
 import { otherSide, scoreSeenBy } from '@core/scoring';
 import { getTableColumns, sql } from 'drizzle-orm';
@@ -13,19 +13,15 @@ import { describePeople, nameOnly } from '../visibility/people';
 import type { ViewerRef } from '../visibility/reach';
 import { matches, matchPlayers } from './tables';
 
+const SHOWN_AS_STORED = [...MATCH_FIELDS, 'id', 'discipline', 'event', 'format'] as const;
+
 /** Select these from `matchPlayers` joined to `matches`. */
 export const lineColumns = {
   ...pick(getTableColumns(matches), [
-    'id',
-    'sport',
-    'discipline',
-    'playedOn',
+    ...SHOWN_AS_STORED,
     'courtId',
-    'event',
     'lineUp',
     'score',
-    'format',
-    'isFriendly',
     'status',
     'expiresAt',
   ]),
@@ -57,14 +53,14 @@ export function toSummary(
   personOf: PersonById,
 ): MatchSummary {
   const { lineUp, side } = line;
-  const competitorIn = (seat: LineUpPlayer): MatchSummary['opponents'][number] =>
-    'guest' in seat
-      ? { ...nameOnly(seat.guest), isGuest: true }
-      : { ...personOf(seat.userId), isGuest: false };
-  const partner = lineUp[side].find((seat) => 'guest' in seat || seat.userId !== viewer.id);
+  const competitorIn = (player: LineUpPlayer): MatchSummary['opponents'][number] =>
+    'guest' in player
+      ? { ...nameOnly(player.guest), isGuest: true }
+      : { ...personOf(player.userId), isGuest: false };
+  const partner = lineUp[side].find((player) => 'guest' in player || player.userId !== viewer.id);
   const status = statusAt(now, line);
   return {
-    ...pick(line, ['id', 'sport', 'discipline', 'playedOn', 'event', 'format', 'isFriendly']),
+    ...pick(line, SHOWN_AS_STORED),
     court: line.courtId ? { id: line.courtId, name: line.courtName } : null,
     partner: partner ? competitorIn(partner) : null,
     opponents: lineUp[otherSide(side)].map(competitorIn),

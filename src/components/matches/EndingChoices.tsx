@@ -1,5 +1,5 @@
 /** Whether a match was played to its end and, if not, who gave up. */
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { withEnding, type MatchEnding } from '@core/scoring';
 import type { ReactNode } from 'react';
 import { ChipChoices, optionsFrom } from '../common';
@@ -7,13 +7,21 @@ import type { ScoreCellsProps } from './ScoreCells';
 
 type Props = Pick<ScoreCellsProps, 'names' | 'draft' | 'onChange' | 'isLog'>;
 
-const EVENT_ENDINGS = { completed: 'Played out', retired: 'Retired', walkover: 'Walkover' };
-const LOG_ENDINGS = { ...EVENT_ENDINGS, walkover: 'They didn’t come', unfinished: 'Time ran out' };
+const EVENT_ENDINGS = translatedTable(() => ({
+  completed: t('ending::Played out'),
+  retired: t('ending::Retired'),
+  walkover: t('ending::Walkover'),
+}));
+const LOG_ENDINGS = translatedTable(() => ({
+  ...EVENT_ENDINGS,
+  walkover: t('They didn’t come'),
+  unfinished: t('Time ran out'),
+}));
 
-const WHO: Partial<Record<MatchEnding, string>> = {
-  retired: 'Who retired?',
-  walkover: 'Who didn’t play?',
-};
+const WHO = translatedTable((): Partial<Record<MatchEnding, string>> => ({
+  retired: t('Who retired?'),
+  walkover: t('Who didn’t play?'),
+}));
 
 export default function EndingChoices({ names, draft, onChange, isLog }: Props): ReactNode {
   const who = WHO[draft.ending];

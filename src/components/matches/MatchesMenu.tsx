@@ -2,7 +2,6 @@
 import { historyApi } from '@core/api/matchHistory';
 import { t } from '@core/language';
 import { winPercent } from '@core/matches';
-import { counted } from '@core/text';
 import history from '@iconify-icons/mdi/history';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -19,7 +18,10 @@ export default function MatchesMenu(): ReactNode {
       title={t('History')}
       detail={
         record?.played
-          ? dotted(counted(record.played, 'match', 'matches'), `${winPercent(record)}% won`)
+          ? dotted(
+              t('{count, plural, one {# match} other {# matches}}', { count: record.played }),
+              t('{percent}% won', { percent: winPercent(record) }),
+            )
           : t('Matches, streaks and notes')
       }
       onPress={() => navigation.navigate('History')}

@@ -17,8 +17,10 @@ interface Props {
 
 function formatLead({ played, won }: WinRecord): string {
   const lost = played - won;
-  if (won === lost) return `You’re level at ${won}–${lost}`;
-  return `You ${won > lost ? 'lead' : 'trail'} ${won}–${lost}`;
+  if (won === lost) return t('You’re level at {won}–{lost}', { won, lost });
+  return won > lost
+    ? t('You lead {won}–{lost}', { won, lost })
+    : t('You trail {won}–{lost}', { won, lost });
 }
 
 export default function PlayerRecord({ playerId, onLog }: Props): ReactNode {

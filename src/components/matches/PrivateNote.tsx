@@ -27,7 +27,7 @@ export default function PrivateNote({ note, save }: Props): ReactNode {
   return (
     <>
       <Panel
-        aria-label={note ? `Edit your private note: ${note}` : undefined}
+        aria-label={note ? t('Edit your private note: {note}', { note }) : undefined}
         onPress={() => setTyped(note)}
         style={styles.panel}
       >

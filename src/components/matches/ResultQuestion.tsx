@@ -1,5 +1,6 @@
 /** What the server asks before it takes a result that may be one that it already has. */
 import { Refusal } from '@core/api/errors';
+import { t, translatedTable } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import type { ResultAnswers } from '@/services/matches/matchDraft';
 import { Action, Sheet, AppText } from '../common';
@@ -10,10 +11,21 @@ interface Props {
   onClose: () => void;
 }
 
-const WORDS = {
-  isSameMatch: { title: 'Already logged?', yes: 'Yes, the same match', no: 'No, another match' },
-  isFixture: { title: 'Played in an event?', yes: 'Yes, it’s that match', no: 'No, another match' },
-} satisfies Record<keyof ResultAnswers, object>;
+const WORDS = translatedTable(
+  () =>
+    ({
+      isSameMatch: {
+        title: t('Already logged?'),
+        yes: t('Yes, the same match'),
+        no: t('No, another match'),
+      },
+      isFixture: {
+        title: t('Played in an event?'),
+        yes: t('Yes, it’s that match'),
+        no: t('No, another match'),
+      },
+    }) satisfies Record<keyof ResultAnswers, object>,
+);
 
 interface Question {
   field: keyof ResultAnswers;

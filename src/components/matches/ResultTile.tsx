@@ -63,7 +63,7 @@ export default function ResultTile({
               {dotted(
                 formatDayPlayed(match.playedOn, city.timeZone),
                 match.sport !== sports[0] && SPORT_NAMES[match.sport],
-                match.partner && `with ${callName(match.partner)}`,
+                match.partner && t('with {name}', { name: callName(match.partner) }),
                 place,
               )}
             </AppText>

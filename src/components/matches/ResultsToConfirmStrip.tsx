@@ -4,7 +4,6 @@ import { historyApi } from '@core/api/matchHistory';
 import { t } from '@core/language';
 import { claimedOutcome, OUTCOME_NAMES } from '@core/matches';
 import { writeScore } from '@core/scoring';
-import { counted } from '@core/text';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -24,11 +23,16 @@ function Strip(): ReactNode {
   const refused = unsent.filter(({ refusal }) => refusal);
 
   if (unsent.length > 0) {
-    const [items, state] = refused.length > 0 ? [refused, 'not sent'] : [unsent, 'waiting to send'];
+    const items = refused.length > 0 ? refused : unsent;
+    const count = items.length;
     return (
       <HeaderStrip
         icon={cloudUpload}
-        title={`${counted(items.length, 'match', 'matches')} ${state}`}
+        title={
+          refused.length > 0
+            ? t('{count, plural, one {# match} other {# matches}} not sent', { count })
+            : t('{count, plural, one {# match} other {# matches}} waiting to send', { count })
+        }
         detail={items[0].refusal ?? t('Sent as soon as you’re online')}
         onPress={() => navigation.navigate('History')}
       />
@@ -42,7 +46,7 @@ function Strip(): ReactNode {
       icon={scoreboard}
       title={dotted(
         first.status === 'disputed' ? t('A result was disputed') : t('Confirm a result'),
-        rest.length > 0 && `${rest.length} more`,
+        rest.length > 0 && t('{count} more', { count: rest.length }),
       )}
       detail={dotted(formatSide(first.opponents), claim)}
       onPress={() => navigation.navigate('Match', { id: first.id })}

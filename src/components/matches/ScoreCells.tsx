@@ -1,4 +1,5 @@
 /** The two sides with a cell for each set, and what is wrong with the score so far. */
+import { t } from '@core/language';
 import {
   filledSets,
   focusCell,
@@ -53,11 +54,16 @@ export default function ScoreCells({
   function cell(side: Side, set: number): ReactNode {
     const index = set * 2 + SIDES.indexOf(side);
     const games = draft.cells[index] ?? '';
+    const place = { number: set + 1, name: names[side] };
     const look = setWinners[set] === side ? 'won' : 'plain';
     return (
       <Tappable
         key={set}
-        aria-label={`Set ${set + 1}, ${names[side]}: ${games || 'empty'}`}
+        aria-label={
+          games
+            ? t('Set {number}, {name}: {games}', { ...place, games })
+            : t('Set {number}, {name}: empty', place)
+        }
         onPress={() => onChange(focusCell(draft, index))}
         style={[styles.ring, { borderColor: index === marked ? colors.primary : colors.surface }]}
       >

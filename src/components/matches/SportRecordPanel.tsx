@@ -1,10 +1,9 @@
 /** One sport on a profile: the self-rated level beside the measured one, results and places. */
 import type { MeasuredLevel, SportRecord } from '@core/api/matchHistory';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { winPercent } from '@core/matches';
 import { DISCIPLINE_NAMES, formatLevel, SPORT_NAMES } from '@core/profile';
 import { classForPoints } from '@core/ranking';
-import { counted } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { dotted } from '@/services/format';
@@ -15,13 +14,22 @@ interface Props extends SportRecord {
   isMine: boolean;
 }
 
-const CERTAINTY_NAMES = { low: 'An early guess', fair: 'Fairly sure', high: 'Quite sure' };
+const CERTAINTY_NAMES = translatedTable(() => ({
+  low: t('An early guess'),
+  fair: t('Fairly sure'),
+  high: t('Quite sure'),
+}));
 
 function formatCertainty(measured: MeasuredLevel | null): string {
   if (!measured) return t('The measured level appears within a minute of a first confirmed match.');
   const { certainty, margin, matches } = measured;
-  const advice = certainty === 'high' ? '' : ' Matches against different people make it surer.';
-  return `${CERTAINTY_NAMES[certainty]}: measured to about ±${formatLevel(margin)} from the games of ${counted(matches, 'match', 'matches')}.${advice}`;
+  const basis = t(
+    '{certainty}: measured to about ±{margin} from the games of {count, plural, one {# match} other {# matches}}.',
+    { certainty: CERTAINTY_NAMES[certainty], margin: formatLevel(margin), count: matches },
+  );
+  return certainty === 'high'
+    ? basis
+    : `${basis} ${t('Matches against different people make it surer.')}`;
 }
 
 export default function SportRecordPanel({
@@ -35,7 +43,9 @@ export default function SportRecordPanel({
   const figures = [
     [t('Self-rated'), formatLevel(selfRated)],
     [t('Measured'), measured ? formatLevel(measured.level) : '–'],
-    record.played > 0 ? [`Won of ${record.played}`, `${winPercent(record)}%`] : [t('Matches'), '0'],
+    record.played > 0
+      ? [t('Won of {count}', { count: record.played }), `${winPercent(record)}%`]
+      : [t('Matches'), '0'],
   ];
   return (
     <Panel title={SPORT_NAMES[sport]}>
@@ -56,9 +66,9 @@ export default function SportRecordPanel({
       {placings.map(({ discipline, position, points }) => (
         <Row key={discipline}>
           <AppText variant="titleSmall" grow>
-            {dotted(`${DISCIPLINE_NAMES[discipline]} #${position}`, `${points} pts`)}
+            {dotted(`${DISCIPLINE_NAMES[discipline]} #${position}`, t('{points} pts', { points }))}
           </AppText>
-          <Tag tone="mint" label={`Class ${classForPoints(points)}`} />
+          <Tag tone="mint" label={t('Class {rankClass}', { rankClass: classForPoints(points) })} />
         </Row>
       ))}
     </Panel>

@@ -1,4 +1,5 @@
 /** Logs that wait on this device, or that the server refused. Each opens with what was typed. */
+import { t } from '@core/language';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -10,7 +11,11 @@ import { questionOf, QuestionWithAnswers } from './ResultQuestion';
 import ResultTile from './ResultTile';
 
 async function discard(id: string): Promise<void> {
-  const question = { title: 'Discard this match?', confirmLabel: 'Discard', isDestructive: true };
+  const question = {
+    title: t('Discard this match?'),
+    confirmLabel: t('Discard'),
+    isDestructive: true,
+  };
   if (await ask(question)) removeFromOutbox(id);
 }
 
@@ -26,9 +31,9 @@ export default function UnsentMatches(): ReactNode {
         place={match.court?.name}
         end={
           refusal ? (
-            <Tag tone="error" label="Not sent" />
+            <Tag tone="error" label={t('match::Not sent')} />
           ) : (
-            <Tag tone="caution" icon={cloudUpload} label="Waiting to send" />
+            <Tag tone="caution" icon={cloudUpload} label={t('Waiting to send')} />
           )
         }
       >
@@ -42,10 +47,10 @@ export default function UnsentMatches(): ReactNode {
           <>
             <Callout tone="error" text={refusal} />
             <Row>
-              <Action grow kind="danger" label="Discard" onPress={() => discard(id)} />
+              <Action grow kind="danger" label={t('Discard')} onPress={() => discard(id)} />
               <Action
                 grow
-                label="Fix and send"
+                label={t('Fix and send')}
                 onPress={() => navigation.navigate('UnsentMatch', { id })}
               />
             </Row>

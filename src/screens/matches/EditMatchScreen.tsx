@@ -2,6 +2,7 @@
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
 import type { MatchDetail } from '@core/api/matchShapes';
+import { t } from '@core/language';
 import { DISPUTE_REASON_NAMES } from '@core/matches';
 import type { ReactNode } from 'react';
 import { EditFrame } from '@/components/common';
@@ -11,11 +12,9 @@ import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { draftOf, formOf } from '@/services/matches/matchDraft';
 
-const TITLE = 'Edit match';
-
-/** The seat of someone who can no longer be named is left empty. */
-const ifStillThere = (seated: MatchDetail['partner']): Person | null =>
-  seated?.id || seated?.isGuest ? seated : null;
+/** The place of someone who can no longer be named is left empty. */
+const ifStillThere = (player: MatchDetail['partner']): Person | null =>
+  player?.id || player?.isGuest ? player : null;
 
 export default function EditMatchScreen({
   route,
@@ -23,17 +22,20 @@ export default function EditMatchScreen({
 }: ScreenProps<'EditMatch'>): ReactNode {
   const params = { id: route.params.id };
   return (
-    <EditFrame title={TITLE} source={useServerData(matchesApi.get, { params })}>
+    <EditFrame title={t('Edit match')} source={useServerData(matchesApi.get, { params })}>
       {({ version, disputeReason, partner, opponents, ...match }) => (
         <MatchComposer
-          title={TITLE}
+          title={t('Edit match')}
           initial={draftOf({
             ...match,
             inviteId: match.inviteId ?? undefined,
             partner: ifStillThere(partner),
             opponents: opponents.map(ifStillThere),
           })}
-          notice={disputeReason && `Disputed: “${DISPUTE_REASON_NAMES[disputeReason]}”`}
+          notice={
+            disputeReason &&
+            t('Disputed: “{reason}”', { reason: DISPUTE_REASON_NAMES[disputeReason] })
+          }
           send={(edited) => call(matchesApi.edit, { params, body: { ...formOf(edited), version } })}
           onSent={(receipt) => navigation.popTo('Match', { id: (receipt ?? params).id })}
         />

@@ -47,9 +47,9 @@ export default function HistoryScreen({ route, navigation }: ScreenProps<'Histor
             <StatTiles
               stats={[
                 { value: record.played, label: record.played === 1 ? t('Match') : t('Matches') },
-                { value: `${winPercent(record)}%`, label: t('Won') },
+                { value: `${winPercent(record)}%`, label: t('share of matches::Won') },
                 { value: formatStreak(record.streak), label: t('Streak') },
-                { value: formatStreak(record.bestStreak), label: t('Best') },
+                { value: formatStreak(record.bestStreak), label: t('streak::Best') },
               ]}
             />
           )}

@@ -1,4 +1,5 @@
 /** A log that the server refused, with all that was typed, to be put right. */
+import { t } from '@core/language';
 import checkCircle from '@iconify-icons/mdi/check-circle-outline';
 import { useState, type ReactNode } from 'react';
 import { PageFrame, StatusMessage } from '@/components/common';
@@ -11,8 +12,6 @@ import { draftOf } from '@/services/matches/matchDraft';
 import { matchOutbox } from '@/services/matches/matchOutbox';
 import { putInOutbox } from '@/stores/outbox';
 
-const TITLE = 'Log match';
-
 export default function UnsentMatchScreen({ route }: ScreenProps<'UnsentMatch'>): ReactNode {
   const afterLogging = useAfterLogging();
   const stored = matchOutbox.useItems().find(({ id }) => id === route.params.id);
@@ -21,14 +20,17 @@ export default function UnsentMatchScreen({ route }: ScreenProps<'UnsentMatch'>)
   if (stored && !item) setItem(stored);
   if (!item) {
     return (
-      <PageFrame title={TITLE}>
-        <StatusMessage icon={checkCircle} title="This match is no longer waiting to be sent." />
+      <PageFrame title={t('Log match')}>
+        <StatusMessage
+          icon={checkCircle}
+          title={t('This match is no longer waiting to be sent.')}
+        />
       </PageFrame>
     );
   }
   return (
     <MatchComposer
-      title={TITLE}
+      title={t('Log match')}
       initial={draftOf(item.payload)}
       notice={item.refusal}
       send={(match) =>

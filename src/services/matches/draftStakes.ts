@@ -2,23 +2,24 @@
 import type { Person } from '@core/api/fields';
 import { confirmerIds, hasGuest, whyUnranked, type LineUp } from '@core/matches';
 import { compact } from 'es-toolkit/array';
-import { seatOf, seatsOf, type MatchDraft } from './matchDraft';
+import { toLineUpPlayer, playersOf, type MatchDraft } from './matchDraft';
 
 const ME = 'me';
 
-export const idsOf = (seats: (Person | null)[]): string[] => compact(seats.map((seat) => seat?.id));
+export const idsOf = (players: (Person | null)[]): string[] =>
+  compact(players.map((player) => player?.id));
 
 function lineUpOf(draft: MatchDraft): LineUp {
-  const { partners, opponents } = seatsOf(draft);
+  const { partners, opponents } = playersOf(draft);
   return {
-    a: [{ userId: ME }, ...compact(partners).map(seatOf)],
-    b: compact(opponents).map(seatOf),
+    a: [{ userId: ME }, ...compact(partners).map(toLineUpPlayer)],
+    b: compact(opponents).map(toLineUpPlayer),
   };
 }
 
 export function confirmersOf(draft: MatchDraft): Person[] {
   const ids = confirmerIds({ lineUp: lineUpOf(draft), reporterId: ME });
-  const { partners, opponents } = seatsOf(draft);
+  const { partners, opponents } = playersOf(draft);
   return compact([...opponents, ...partners]).filter(({ id }) => id && ids.includes(id));
 }
 

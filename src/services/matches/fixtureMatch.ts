@@ -12,6 +12,6 @@ export function matchOfFixture(
 /** A word for a fixture whose match somebody should look at. */
 export function flagOf(match?: FixtureMatch): string | null {
   if (match?.logged) return t('Logged by its players');
-  if (match?.disputeReason) return t('Disputed');
+  if (match?.disputeReason) return t('match::Disputed');
   return match?.status === 'expired' ? t('Not confirmed') : null;
 }

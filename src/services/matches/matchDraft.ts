@@ -2,8 +2,9 @@
 import type { CourtRef } from '@core/api/courtShapes';
 import { Refusal } from '@core/api/errors';
 import type { Person } from '@core/api/fields';
-import type { MatchForm } from '@core/api/matchShapes';
+import { MATCH_FIELDS, type MatchFields, type MatchForm } from '@core/api/matchShapes';
 import { toWrittenScore } from '@core/api/scores';
+import { t } from '@core/language';
 import type { LineUpPlayer } from '@core/matches';
 import { PLAYERS_PER_SIDE, usualDiscipline, type Discipline, type Sport } from '@core/profile';
 import {
@@ -22,17 +23,13 @@ import { pick } from 'es-toolkit/object';
 export type ResultAnswers = Pick<MatchForm, 'isSameMatch' | 'isFixture'>;
 
 /** It waits on the device in this shape, so a change to it needs a migration of the outbox. */
-export interface ReadyMatch extends ResultAnswers {
-  sport: Sport;
-  playedOn: Day;
+export interface ReadyMatch extends MatchFields, ResultAnswers {
   court: CourtRef | null;
   /** Someone without an id is a guest. */
   partner: Person | null;
   opponents: Person[];
   score: MatchScore;
   format: SetFormat;
-  isFriendly: boolean;
-  isRematch: boolean;
   note: string;
   inviteId?: string;
 }
@@ -49,15 +46,7 @@ export interface DraftProps {
   change: (changes: Partial<MatchDraft>) => void;
 }
 
-const SHARED = [
-  'sport',
-  'playedOn',
-  'court',
-  'isFriendly',
-  'isRematch',
-  'note',
-  'inviteId',
-] as const;
+const SHARED = [...MATCH_FIELDS, 'court', 'note', 'inviteId'] as const;
 
 export function blankDraft(sport: Sport, playedOn: Day): MatchDraft {
   return {
@@ -88,23 +77,23 @@ export function disciplineOf({ discipline, sport }: MatchDraft): Discipline {
   return discipline ?? usualDiscipline(sport);
 }
 
-/** The seats in use. Going from doubles to singles and back loses nobody. */
-export function seatsOf(draft: MatchDraft): Record<'partners' | 'opponents', (Person | null)[]> {
+/** The players on court, with null for one not chosen yet. Going from doubles to singles and back loses nobody. */
+export function playersOf(draft: MatchDraft): Record<'partners' | 'opponents', (Person | null)[]> {
   const perSide = PLAYERS_PER_SIDE[disciplineOf(draft)];
   return {
     partners: perSide > 1 ? [draft.partner] : [],
-    opponents: range(perSide).map((seat) => draft.opponents[seat] ?? null),
+    opponents: range(perSide).map((index) => draft.opponents[index] ?? null),
   };
 }
 
 /** Throws a `Refusal` that names what is still missing. */
 export function finishDraft(draft: MatchDraft): ReadyMatch {
-  const { partners, opponents } = seatsOf(draft);
+  const { partners, opponents } = playersOf(draft);
   if (opponents.includes(null)) {
-    const reason = opponents.length > 1 ? 'Choose both opponents.' : 'Choose your opponent.';
+    const reason = opponents.length > 1 ? t('Choose both opponents.') : t('Choose your opponent.');
     throw new Refusal('invalid', reason, 'opponents');
   }
-  if (partners.includes(null)) throw new Refusal('invalid', 'Choose your partner.', 'partner');
+  if (partners.includes(null)) throw new Refusal('invalid', t('Choose your partner.'), 'partner');
   const reading = judgeDraft(draft.score);
   if (!reading.ok) throw new Refusal('invalid', reading.reason, 'score');
   return {
@@ -116,7 +105,7 @@ export function finishDraft(draft: MatchDraft): ReadyMatch {
   };
 }
 
-export const seatOf = ({ id, name }: Person): LineUpPlayer =>
+export const toLineUpPlayer = ({ id, name }: Person): LineUpPlayer =>
   id ? { userId: id } : { guest: name };
 
 export function formOf({ court, partner, opponents, score, ...rest }: ReadyMatch): MatchForm {
@@ -125,7 +114,7 @@ export function formOf({ court, partner, opponents, score, ...rest }: ReadyMatch
     ...toWrittenScore(score),
     canAnswer: true,
     courtId: court?.id ?? null,
-    partner: partner && seatOf(partner),
-    opponents: opponents.map(seatOf),
+    partner: partner && toLineUpPlayer(partner),
+    opponents: opponents.map(toLineUpPlayer),
   };
 }

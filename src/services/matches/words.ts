@@ -1,10 +1,10 @@
 import type { Person } from '@core/api/fields';
-import { t } from '@core/language';
+import { listAny, t } from '@core/language';
 import type { WinRecord } from '@core/matches';
 import type { Side } from '@core/scoring';
 import { compact } from 'es-toolkit/array';
 import { callName } from '../format';
-import { seatsOf, type MatchDraft } from './matchDraft';
+import { playersOf, type MatchDraft } from './matchDraft';
 
 /** "Marta Reis", or "Marta & Rui". */
 export function formatSide(people: Person[]): string {
@@ -13,16 +13,18 @@ export function formatSide(people: Person[]): string {
 
 /** "Marta", or "Marta or Rui". */
 export function formatEither(people: Person[]): string {
-  return people.map(callName).join(' or ');
+  return listAny(people.map(callName));
 }
 
 /** "W2", "L1", or a dash before any match. */
 export function formatStreak(streak: WinRecord['streak']): string {
   if (streak === 0) return '–';
-  return streak > 0 ? `W${streak}` : `L${-streak}`;
+  return streak > 0
+    ? t('streak::W{count}', { count: streak })
+    : t('streak::L{count}', { count: -streak });
 }
 
 export function sideNames(draft: MatchDraft): Record<Side, string> {
-  const opponents = compact(seatsOf(draft).opponents);
+  const opponents = compact(playersOf(draft).opponents);
   return { a: t('You'), b: opponents.length > 0 ? formatSide(opponents) : t('Opponent') };
 }

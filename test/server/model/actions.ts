@@ -8,7 +8,7 @@ import { addHours } from 'date-fns/addHours';
 import { agree, inHours } from '../../support/invites';
 import { confirm, dispute, matchBody, matchOf, writeNote } from '../../support/matches';
 import type { TestUser } from '../../support/server';
-import { isTrue, playedIn, tell } from './tellings';
+import { isTrue, playedIn, report } from './reports';
 import { reversed, type Played, type Tables, type World } from './world';
 
 export interface Action {
@@ -104,7 +104,7 @@ export const ACTIONS: Record<string, Action> = {
       const played = lately(world, world.played)!;
       const [sender, opponent] = world.chance.shuffle([played.winner, played.loser]);
       const body = matchBody(opponent, {
-        ...tell(world, played, sender === played.winner),
+        ...report(world, played, sender === played.winner),
         inviteId: world.chance.bool() ? played.inviteId : undefined,
         isFriendly: world.chance.float() < 0.1,
         note: newNote(world),
@@ -150,7 +150,7 @@ export const ACTIONS: Record<string, Action> = {
       const played = playedIn(world, match);
       const isWinner = player === played.winner;
       const body = matchBody(isWinner ? played.loser : played.winner, {
-        ...tell(world, played, isWinner),
+        ...report(world, played, isWinner),
         version: match.version,
         isSameMatch: undefined,
       });
@@ -194,7 +194,7 @@ export const ACTIONS: Record<string, Action> = {
         world.played.filter(({ fixtureNo }) => fixtureNo !== undefined),
       )!;
       const { a } = (await world.league.view()).fixtures[played.fixtureNo];
-      const { score, playedOn } = tell(world, played, a.name === played.winner.name);
+      const { score, playedOn } = report(world, played, a.name === played.winner.name);
       const { params, body } = await world.league.resultInput(played.fixtureNo, score);
       const sender = world.chance.float() < 0.8 ? world.organiser : played.loser;
       const day = world.chance.bool() ? { playedOn } : {};

@@ -11,7 +11,7 @@ import { countBy, differenceBy, isEqual, sumBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { historyOf } from '../../support/matches';
 import type { Action } from './actions';
-import { playedIn } from './tellings';
+import { playedIn } from './reports';
 import type { Tables, World } from './world';
 
 interface Step {

@@ -13,7 +13,7 @@ import type { TestUser } from '../../support/server';
 import { openEvent } from '../../support/tournaments';
 import type { serverAt } from '../club/stoppedClock';
 
-/** A match that really took place. No two have the same first sets, so any telling can be traced. */
+/** A match that really took place. No two have the same first sets, so any report can be traced. */
 export interface Played {
   winner: TestUser;
   loser: TestUser;

@@ -16,8 +16,6 @@ interface Props {
   onChange: (changes: HistoryFilter) => void;
 }
 
-const SPORT_OPTIONS = [{ value: null, label: 'All' }, ...optionsFrom(SPORT_NAMES)];
-
 export default function HistoryFilters({
   filter: { sport, opponentId },
   onChange,
@@ -38,7 +36,7 @@ export default function HistoryFilters({
           selected
           role="checkbox"
           icon={close}
-          label={opponent ? `vs ${callName(opponent)}` : t('Opponent')}
+          label={opponent ? t('vs {name}', { name: callName(opponent) }) : t('Opponent')}
           onPress={() => onChange({ opponentId: undefined })}
         />
       ) : (
@@ -48,7 +46,7 @@ export default function HistoryFilters({
         <ChipChoices
           inline
           label={t('Sport')}
-          options={SPORT_OPTIONS}
+          options={[{ value: null, label: t('sports::All') }, ...optionsFrom(SPORT_NAMES)]}
           value={sport ?? null}
           onChange={(chosen) => onChange({ sport: chosen ?? undefined })}
         />

@@ -1,5 +1,6 @@
 /** A total as it moved from match to match, over the lines at which classes begin. */
 import type { PointsTrail } from '@core/api/ranking';
+import { t } from '@core/language';
 import { CLASS_FLOORS, classForPoints, climbFrom, RANK_CLASSES } from '@core/ranking';
 import { uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
@@ -11,14 +12,14 @@ import { font, useColors } from '@/theme';
 import { Row, AppText } from '../../common';
 
 interface Props {
-  trail: PointsTrail;
+  history: PointsTrail;
 }
 
 const HEIGHT = 150;
 const LABEL_ROOM = 18;
 const BALL = 6;
 
-export default function PointsChart({ trail: { start, steps } }: Props): ReactNode {
+export default function PointsChart({ history: { start, steps } }: Props): ReactNode {
   const colors = useColors();
   const { size, onLayout } = useMeasuredSize();
   const width = size?.width ?? 0;
@@ -42,7 +43,12 @@ export default function PointsChart({ trail: { start, steps } }: Props): ReactNo
   return (
     <View
       role="img"
-      aria-label={`Points went from ${start} on ${dates[0]} to ${latest} on ${dates[2]}`}
+      aria-label={t('Points went from {start} on {firstDay} to {latest} on {lastDay}', {
+        start,
+        firstDay: dates[0],
+        latest,
+        lastDay: dates[2],
+      })}
       onLayout={onLayout}
     >
       <Svg width={width} height={HEIGHT} aria-hidden>
@@ -64,7 +70,7 @@ export default function PointsChart({ trail: { start, steps } }: Props): ReactNo
                 fontSize={11}
                 fill={colors.onSurfaceVariant}
               >
-                {`Class ${rankClass}`}
+                {t('Class {rankClass}', { rankClass })}
               </Text>
             </G>
           );

@@ -2,7 +2,7 @@
 import { rankingApi } from '@core/api/ranking';
 import { t } from '@core/language';
 import type { Sport } from '@core/profile';
-import { contestName } from '@core/ranking';
+import { contestName, lowerContestName, type ContestKind } from '@core/ranking';
 import { useState, type ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { ChipChoices, Heading, Panel, Row, AppText } from '../../common';
@@ -12,25 +12,35 @@ interface Props {
   sport?: Sport;
 }
 
+const keyOf = ({ sport, discipline }: ContestKind): string => `${sport}/${discipline}`;
+
 export default function PointsPanel({ sport }: Props): ReactNode {
   const [chosen, setChosen] = useState('');
   const all = useServerData(rankingApi.trails, {}).data?.items ?? [];
-  const trails = all.filter((trail) => !sport || trail.sport === sport);
-  const shown = trails.find((trail) => contestName(trail) === chosen) ?? trails[0];
+  const histories = all.filter((history) => !sport || history.sport === sport);
+  const shown = histories.find((history) => keyOf(history) === chosen) ?? histories[0];
   if (!shown) return null;
   return (
     <Panel>
       <Row wrap>
         <Heading>{t('Points')}</Heading>
-        <AppText tone="muted">{`${shown.steps.at(-1)?.total} in ${contestName(shown).toLowerCase()}`}</AppText>
+        <AppText tone="muted">
+          {t('{points} in {contest}', {
+            points: shown.steps.at(-1)!.total,
+            contest: lowerContestName(shown),
+          })}
+        </AppText>
       </Row>
-      <PointsChart trail={shown} />
-      {trails.length > 1 && (
+      <PointsChart history={shown} />
+      {histories.length > 1 && (
         <ChipChoices
           inline
           label={t('Ranking shown')}
-          options={trails.map(contestName).map((name) => ({ value: name, label: name }))}
-          value={contestName(shown)}
+          options={histories.map((history) => ({
+            value: keyOf(history),
+            label: contestName(history),
+          }))}
+          value={keyOf(shown)}
           onChange={setChosen}
         />
       )}

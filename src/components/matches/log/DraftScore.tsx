@@ -6,7 +6,7 @@ import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerData } from '@/hooks';
-import { seatsOf, type DraftProps } from '@/services/matches/matchDraft';
+import { playersOf, type DraftProps } from '@/services/matches/matchDraft';
 import { sideNames } from '@/services/matches/words';
 import { space, TOUCH_SIZE, useColors } from '@/theme';
 import { SvgIcon, Tappable, AppText } from '../../common';
@@ -17,28 +17,45 @@ interface Props extends DraftProps {
   error?: string;
 }
 
-/** The partner's seat, or an opponent's by its index. */
-type SeatKey = 'partner' | number;
+/** The partner's slot, or an opponent's by its index. */
+type SlotKey = 'partner' | number;
 
-const roleOf = (seat: SeatKey | null): string => (seat === 'partner' ? 'partner' : 'opponent');
+function labelsOf(
+  slot: SlotKey | null,
+  name = '',
+): Record<'role' | 'add' | 'change' | 'choose', string> {
+  return slot === 'partner'
+    ? {
+        role: t('Partner'),
+        add: t('Add partner'),
+        change: t('{name}, change partner', { name }),
+        choose: t('Choose your partner'),
+      }
+    : {
+        role: t('Opponent'),
+        add: t('Add opponent'),
+        change: t('{name}, change opponent', { name }),
+        choose: t('Choose your opponent'),
+      };
+}
 
 export default function DraftScore({ draft, change, error }: Props): ReactNode {
   const colors = useColors();
-  const [picking, setPicking] = useState<SeatKey | null>(null);
+  const [picking, setPicking] = useState<SlotKey | null>(null);
   const usual = useServerData(matchesApi.usualPlayers, {}).data?.items ?? [];
-  const { partners, opponents } = seatsOf(draft);
+  const { partners, opponents } = playersOf(draft);
 
-  function fillSeat(person: Person): void {
+  function fillSlot(person: Person): void {
     if (picking === 'partner') return change({ partner: person });
-    change({ opponents: opponents.map((seated, seat) => (seat === picking ? person : seated)) });
+    change({ opponents: opponents.map((chosen, slot) => (slot === picking ? person : chosen)) });
   }
 
-  const seatButton = (person: Person | null, seat: SeatKey): ReactNode => (
+  const slotButton = (person: Person | null, slot: SlotKey): ReactNode => (
     <Tappable
-      key={seat}
-      aria-label={person ? `${person.name}, change ${roleOf(seat)}` : `Add ${roleOf(seat)}`}
-      onPress={() => setPicking(seat)}
-      style={styles.seat}
+      key={slot}
+      aria-label={person ? labelsOf(slot, person.name).change : labelsOf(slot).add}
+      onPress={() => setPicking(slot)}
+      style={styles.slot}
     >
       {!person && <SvgIcon icon={accountPlus} size={20} color={colors.secondary} />}
       <AppText
@@ -46,7 +63,7 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
         numberOfLines={2}
         style={[styles.name, !person && [styles.empty, { color: colors.secondary }]]}
       >
-        {person?.name ?? roleOf(seat)}
+        {person?.name ?? labelsOf(slot).role}
       </AppText>
     </Tappable>
   );
@@ -61,21 +78,21 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
         error={error}
         renderPlayers={(side) =>
           side === 'b'
-            ? opponents.map(seatButton)
+            ? opponents.map(slotButton)
             : [
                 <AppText key="me" variant="titleMedium">
                   {t('You')}
                 </AppText>,
-                ...partners.map((partner) => seatButton(partner, 'partner')),
+                ...partners.map((partner) => slotButton(partner, 'partner')),
               ]
         }
       />
       <PlayerPicker
-        title={`Choose your ${roleOf(picking)}`}
+        title={labelsOf(picking).choose}
         isOpen={picking !== null}
         onClose={() => setPicking(null)}
         sport={draft.sport}
-        onPick={fillSeat}
+        onPick={fillSlot}
         suggestions={{ title: t('Recent players and contacts'), people: usual }}
         takenIds={[...partners, ...opponents].map((person) => person?.id)}
         allowsGuest
@@ -86,7 +103,7 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  seat: {
+  slot: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
@@ -95,5 +112,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   name: { flexShrink: 1, minWidth: 0 },
-  empty: { textTransform: 'capitalize', textDecorationLine: 'underline' },
+  empty: { textDecorationLine: 'underline' },
 });

@@ -1,7 +1,8 @@
 /** Says how the match being logged ended, so that what Options holds is never sent unseen. */
 import { t } from '@core/language';
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import type { MatchDraft } from '@/services/matches/matchDraft';
+import { playersOf, type MatchDraft } from '@/services/matches/matchDraft';
 import { sideNames } from '@/services/matches/words';
 import { Callout } from '../../common';
 
@@ -10,11 +11,17 @@ interface Props {
 }
 
 export default function EndingLine({ draft }: Props): ReactNode {
-  const name = sideNames(draft)[draft.score.gaveUp];
+  const name = sideNames(draft).b;
+  const isMine = draft.score.gaveUp === 'a';
+  const count = compact(playersOf(draft).opponents).length || 1;
   const lines = {
     completed: null,
-    retired: `${name} retired.`,
-    walkover: `${name} didn’t come.`,
+    retired: isMine
+      ? t('You retired.')
+      : t('{count, plural, other {{name} retired.}}', { name, count }),
+    walkover: isMine
+      ? t('You didn’t come.')
+      : t('{count, plural, other {{name} didn’t come.}}', { name, count }),
     unfinished: t('Time ran out.'),
   };
   return <Callout text={lines[draft.score.ending]} />;

@@ -1,7 +1,7 @@
 /** The screen that logs a match or corrects one: who, where and when above, the keypad below. */
 import { Refusal } from '@core/api/errors';
 import type { MatchReceipt } from '@core/api/matchShapes';
-import { t } from '@core/language';
+import { listAll, t } from '@core/language';
 import { DISCIPLINE_NAMES } from '@core/profile';
 import { mayBeUnfinished, withEnding } from '@core/scoring';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -77,7 +77,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
 
   const isOnScoreboard = failure instanceof Refusal && SCOREBOARD_FIELDS.test(failure.field ?? '');
   const question = questionIn(failure);
-  const recipients = confirmersOf(draft).map(callName).join(' and ');
+  const recipients = listAll(confirmersOf(draft).map(callName));
   return (
     <ScreenFrame title={title} actions={<DraftOptions draft={draft} change={change} />}>
       <ScrollView
@@ -127,7 +127,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
           <ScoreKeypad draft={draft.score} onChange={(score) => change({ score })} />
         )}
         <Action
-          label={recipients ? `Send to ${recipients}` : t('Save match')}
+          label={recipients ? t('Send to {names}', { names: recipients }) : t('Save match')}
           onPress={() => sending.run({})}
           isBusy={sending.isBusy}
         />

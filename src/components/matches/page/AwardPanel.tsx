@@ -27,9 +27,9 @@ const factRow = ([label, value]: Fact): ReactNode => (
 );
 
 function formatMove({ positionBefore, positionAfter }: Award): string {
-  if (positionBefore === null) return `New at #${positionAfter}`;
+  if (positionBefore === null) return t('New at #{position}', { position: String(positionAfter) });
   return positionBefore === positionAfter
-    ? `Still #${positionAfter}`
+    ? t('Still #{position}', { position: String(positionAfter) })
     : `#${positionBefore} → #${positionAfter}`;
 }
 
@@ -41,7 +41,10 @@ export default function AwardPanel({ match, award }: Props): ReactNode {
   const newClass = classForPoints(totalAfter);
   const reasons = compact<Fact | false>([
     [match.score.winner === 'a' ? t('For the win') : t('For playing'), `+${points - bonus}`],
-    bonus > 0 && [`For beating Class ${opposingClass} from Class ${ownClass}`, `+${bonus}`],
+    bonus > 0 && [
+      t('For beating Class {opposingClass} from Class {ownClass}', { opposingClass, ownClass }),
+      `+${bonus}`,
+    ],
   ]);
   const changes = compact<Fact | false>([
     [t('Your points'), `${totalAfter - points} → ${totalAfter}`],
@@ -49,9 +52,15 @@ export default function AwardPanel({ match, award }: Props): ReactNode {
   ]);
   return (
     <Panel>
-      <AppText variant="headlineSmall" role="heading" aria-level={2}>{`+${points} points`}</AppText>
+      <AppText variant="headlineSmall" role="heading" aria-level={2}>
+        {t('+{points} points', { points })}
+      </AppText>
       {newClass !== classForPoints(totalAfter - points) && (
-        <Callout tone="ball" icon={trendingUp} text={`You moved up to Class ${newClass}.`} />
+        <Callout
+          tone="ball"
+          icon={trendingUp}
+          text={t('You moved up to Class {rankClass}.', { rankClass: newClass })}
+        />
       )}
       {reasons.map(factRow)}
       <Divider />

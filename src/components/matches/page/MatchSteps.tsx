@@ -45,7 +45,9 @@ function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): React
       )}
       <Sheet title={t('What’s wrong?')} isOpen={isDisputing} onClose={() => setDisputing(false)}>
         <AppText tone="muted">
-          It goes to {isHeldByEvent ? 'the organiser' : 'whoever logged it'}, to be corrected.
+          {isHeldByEvent
+            ? t('It goes to the organiser, to be corrected.')
+            : t('It goes to whoever logged it, to be corrected.')}
         </AppText>
         <Panel tight>
           {optionsFrom(DISPUTE_REASON_NAMES).map(({ value: reason, label }) => (
@@ -67,11 +69,14 @@ function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): React
 function Corrections({ match: { id, status } }: Props): ReactNode {
   const navigation = useNavigation();
   const withdrawing = useAction(matchesApi.withdraw, { onDone: () => navigation.goBack() });
-  const removal = status === 'saved' || status === 'expired' ? t('Remove') : t('Withdraw');
+  const [removal, title] =
+    status === 'saved' || status === 'expired'
+      ? [t('Remove'), t('Remove this match?')]
+      : [t('result::Withdraw'), t('Withdraw this match?')];
 
   function withdraw(): void {
     const question = {
-      title: `${removal} this match?`,
+      title,
       message: t('It won’t count for anyone who played in it, and they are told.'),
       confirmLabel: removal,
     };

@@ -1,7 +1,7 @@
 /** A finished match: both sides with their sets, and a crown on the winner. */
 import type { Person } from '@core/api/fields';
 import type { MatchDetail } from '@core/api/matchShapes';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { claimedOutcome, stands } from '@core/matches';
 import { contestName } from '@core/ranking';
 import { SET_FORMAT_NAMES, SIDES, winnerOfSet } from '@core/scoring';
@@ -26,7 +26,12 @@ interface Props {
   match: MatchDetail;
 }
 
-const GAVE_UP = { completed: null, unfinished: null, retired: 'Retired', walkover: 'Didn’t come' };
+const GAVE_UP = translatedTable(() => ({
+  completed: null,
+  unfinished: null,
+  retired: t('side::Retired'),
+  walkover: t('side::Didn’t come'),
+}));
 
 function Competitor({
   person,
@@ -78,8 +83,8 @@ export default function Scoreboard({ match }: Props): ReactNode {
             key={side}
             side={side}
             playersWidth={132}
-            players={players[side].map((person, seat) => (
-              <Competitor key={seat} person={person} match={match} />
+            players={players[side].map((person, index) => (
+              <Competitor key={index} person={person} match={match} />
             ))}
             tag={
               score.winner === side ? hasWinner && <WinnerTag /> : gaveUp && <Tag label={gaveUp} />

@@ -2,6 +2,7 @@
 import type { MatchDetail } from '@core/api/matchShapes';
 import { t } from '@core/language';
 import { DAYS_TO_CONFIRM, DISPUTE_REASON_NAMES, isOpen } from '@core/matches';
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { callName, formatWhen } from '@/services/format';
@@ -12,31 +13,42 @@ interface Props {
   match: MatchDetail;
 }
 
-function askToConfirm({ whyUnranked, event }: MatchDetail, reporter: string): string {
-  const question = `${reporter} entered this result. Is it right?`;
-  if (whyUnranked) return question;
-  const ranked = `${question} It is ranked, so it earns points.`;
-  return event ? ranked : `${ranked} If you agreed on a friendly, dispute it.`;
+function askToConfirm({ whyUnranked, event, reporter }: MatchDetail): string {
+  return compact([
+    reporter
+      ? t('{name} entered this result. Is it right?', { name: callName(reporter) })
+      : t('The organiser entered this result. Is it right?'),
+    !whyUnranked && t('It is ranked, so it earns points.'),
+    !whyUnranked && !event && t('If you agreed on a friendly, dispute it.'),
+  ]).join(' ');
 }
 
 function explain(match: MatchDetail): string | null {
-  const { status, isMyTurn, confirmers, disputeReason, isHeldByEvent } = match;
-  const reporter = match.reporter ? callName(match.reporter) : t('The organiser');
-  const reason = disputeReason && `“${DISPUTE_REASON_NAMES[disputeReason]}”`;
+  const { status, isMyTurn, confirmers, disputeReason, isHeldByEvent, reporter } = match;
+  const reason = disputeReason ? DISPUTE_REASON_NAMES[disputeReason] : '';
   switch (status) {
     case 'pending':
       return isMyTurn
-        ? askToConfirm(match, reporter)
-        : `Waiting for ${formatEither(confirmers)} to confirm.`;
+        ? askToConfirm(match)
+        : t('Waiting for {names} to confirm.', { names: formatEither(confirmers) });
     case 'disputed':
-      if (isHeldByEvent) return `Disputed: ${reason}. The organiser can correct it in the event.`;
-      return `Disputed: ${reason}. ${isMyTurn ? 'You' : reporter} can correct it.`;
+      if (isHeldByEvent || !reporter) {
+        return t('Disputed: “{reason}”. The organiser can correct it in the event.', { reason });
+      }
+      return isMyTurn
+        ? t('Disputed: “{reason}”. You can correct it.', { reason })
+        : t('Disputed: “{reason}”. {name} can correct it.', { reason, name: callName(reporter) });
     case 'confirmed':
-      return reason && `The organiser was told: ${reason}. It counts unless they correct it.`;
+      return (
+        disputeReason &&
+        t('The organiser was told: “{reason}”. It counts unless they correct it.', { reason })
+      );
     case 'expired':
       return reason
-        ? `Disputed: ${reason}. Nobody corrected it in time, so it doesn’t count.`
-        : `Nobody confirmed this match in ${DAYS_TO_CONFIRM} days, so it doesn’t count.`;
+        ? t('Disputed: “{reason}”. Nobody corrected it in time, so it doesn’t count.', { reason })
+        : t('Nobody confirmed this match in {days} days, so it doesn’t count.', {
+            days: DAYS_TO_CONFIRM,
+          });
     case 'withdrawn':
       return t('This result was withdrawn, and doesn’t count.');
     case 'void':
@@ -51,6 +63,9 @@ export default function StatusNote({ match }: Props): ReactNode {
   const text = explain(match);
   if (!isOpen(match.status)) return <Callout text={text} />;
   return (
-    <Callout tone="caution" text={`${text}\nExpires: ${formatWhen(match.expiresAt, timeZone)}`} />
+    <Callout
+      tone="caution"
+      text={`${text}\n${t('Expires: {when}', { when: formatWhen(match.expiresAt, timeZone) })}`}
+    />
   );
 }

@@ -1,4 +1,4 @@
-/** How people tell a played match: mostly right, and at times with a slip of score or day. */
+/** How people report a played match: mostly right, and at times with a slip of score or day. */
 import { scoreSeenBy, writeScore } from '@core/scoring';
 import { daysAfter } from '@core/time';
 import type { Match } from '@server/matches/tables';
@@ -14,7 +14,7 @@ export function playedIn({ played }: World, match: Match): Played {
 
 export const isTrue = (match: Match) => fromWinner(match).endsWith(LAST_SET);
 
-export function tell({ chance }: World, { firstSets, day }: Played, isFromWinner: boolean) {
+export function report({ chance }: World, { firstSets, day }: Played, isFromWinner: boolean) {
   const score = `${firstSets} ${chance.float() < 0.75 ? LAST_SET : '10-6'}`;
   return {
     score: isFromWinner ? score : reversed(score),
