@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tError } from '../language';
 import { endpoint } from './endpoint';
 import { day, done, id, idParams, queryNumber, seenVersion, text } from './fields';
 import { writtenScore } from './scores';
@@ -12,7 +13,7 @@ const resultForm = z.object({
   /** The fixture as this device saw it. */
   seen: z.object({ version: z.int(), a: id, b: id }),
   /** `neither` turned up; null undoes the result. */
-  result: z.union([writtenScore, z.literal('neither'), z.null()], 'Check the score.'),
+  result: z.union([writtenScore, z.literal('neither'), z.null()], tError('Check the score.')),
   playedOn: day.optional(),
   /** Asks before joining the same result that its players logged for a day close by. */
   canAnswer: z.boolean().optional(),

@@ -51,10 +51,13 @@ import {
 } from './texts';
 
 export const optionalTime = z.union([timeOfDay, z.literal('')], tError('Choose a time.'));
-const PLACES_RULE = `An event takes ${FEWEST_ENTRANTS} to ${MOST_ENTRANTS} entrants.`;
+const PLACES_RULE = tError('An event takes {min} to {max} entrants.', {
+  min: FEWEST_ENTRANTS,
+  max: MOST_ENTRANTS,
+});
 
 export const tournamentSettings = z.object({
-  name: requiredLine(80, 'Give the event a name.'),
+  name: requiredLine(80, tError('Give the event a name.')),
   about: text(2000),
   sport,
   discipline,
@@ -63,7 +66,7 @@ export const tournamentSettings = z.object({
   endDay: day,
   startTime: optionalTime,
   endTime: optionalTime,
-  venue: requiredLine(120, 'Say where it is played.'),
+  venue: requiredLine(120, tError('Say where it is played.')),
   courtId: id.nullable(),
   fee: money.nullable(),
   minLevel: level,
@@ -133,7 +136,7 @@ export const entrantName = line(LONGEST_NAME)
 /** An account holder, or a guest. */
 export const entryPlayer = z.union(
   [z.object({ id }), z.object({ name: entrantName })],
-  `Choose a player, or give a name of at most ${LONGEST_NAME} characters.`,
+  tError('Choose a player, or give a name of at most {max} characters.', { max: LONGEST_NAME }),
 );
 export type EntryPlayer = z.output<typeof entryPlayer>;
 

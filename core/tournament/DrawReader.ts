@@ -20,7 +20,7 @@ export const isUnplayed = ({ state }: Pick<Outcome, 'state'>): boolean =>
   state === 'waiting' || state === 'ready';
 
 /** They go to the foot of their table, and those below move up. */
-export function givesWay({ withdrawn, keptPlace }: Draw, id: string): boolean {
+export function hasLostPlace({ withdrawn, keptPlace }: Draw, id: string): boolean {
   return withdrawn.includes(id) && !keptPlace?.includes(id);
 }
 
@@ -64,7 +64,7 @@ export class DrawReader {
         const { table, isOver } = this.group(source.group);
         if (!isOver) return undefined;
         const { id } = table[source.place];
-        return givesWay(this.draw, id) ? null : id;
+        return hasLostPlace(this.draw, id) ? null : id;
       }
       default:
         return this.outcome(source.fixture)[source.kind];
@@ -80,7 +80,7 @@ export class DrawReader {
     });
     const settled = outcomes.filter((outcome) => !isUnplayed(outcome)) as Result[];
     const rows = groupTable(this.draw.groups[group], settled);
-    const table = partition(rows, ({ id }) => !givesWay(this.draw, id)).flat();
+    const table = partition(rows, ({ id }) => !hasLostPlace(this.draw, id)).flat();
     const worked = { table, isOver: settled.length === outcomes.length };
     this.groups.set(group, worked);
     return worked;

@@ -1,11 +1,15 @@
 import { chunk } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
+import { t } from '../language';
 import type { RoundView } from './viewDraw';
 
 /** Sixteen lines down to one winner: as much as fits a phone or a sheet of paper. */
 export const ROUNDS_IN_SECTION = 4;
 
-const HALVES = ['Top half', 'Bottom half'];
+function sectionName(section: number, count: number): string {
+  if (count !== 2) return t('Section {number}', { number: section + 1 });
+  return section === 0 ? t('Top half') : t('Bottom half');
+}
 
 export interface BracketSection {
   name: string;
@@ -17,7 +21,7 @@ export function bracketSections(knockoutRounds: RoundView[]): BracketSection[] {
   const rounds = knockoutRounds.slice(0, ROUNDS_IN_SECTION);
   const count = rounds.at(-1)?.fixtures.length ?? 0;
   return range(count).map((section) => ({
-    name: count === HALVES.length ? HALVES[section] : `Section ${section + 1}`,
+    name: sectionName(section, count),
     rounds: rounds.map(({ fixtures, ...round }) => ({
       ...round,
       fixtures: chunk(fixtures, fixtures.length / count)[section],

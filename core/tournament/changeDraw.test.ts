@@ -101,7 +101,7 @@ test('a result entered twice counts once', () => {
 test('a double no-show lets the next opponent through, and nobody else', () => {
   const draw = play(knockoutOf(4, { hasThirdPlace: true }), [0, null], [1, A_WINS]);
   expect(settleDraw(draw)).toMatchObject({ isOver: true, leaders: ['3'] });
-  expect(viewOf(draw).fixtures.map(({ verdict }) => verdict)).toEqual([
+  expect(viewOf(draw).fixtures.map(({ resultText }) => resultText)).toEqual([
     'Neither turned up',
     '6-3 6-4',
     'Bye',

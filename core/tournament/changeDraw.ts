@@ -1,4 +1,5 @@
 /** Every change to a running draw. None may alter who played a match that has a result. */
+import { t, translatedTable } from '../language';
 import type { Score } from '../scoring';
 import type { Draw, Result } from './draw';
 import { DrawReader } from './DrawReader';
@@ -9,22 +10,26 @@ export type DrawChange = { ok: true; draw: Draw } | { ok: false; reason: string 
 /** Puts entrants' names into a refusal. */
 type NameOf = (id: string) => string;
 
-const NOT_ENTERABLE = {
-  waiting: 'This match doesn’t have both of its sides yet.',
-  bye: 'A bye has no result.',
-  conceded: 'A withdrawal settled this match. Put the entrant back first.',
-};
+const NOT_ENTERABLE = translatedTable(() => ({
+  waiting: t('This match doesn’t have both of its sides yet.'),
+  bye: t('A bye has no result.'),
+  conceded: t('A withdrawal settled this match. Put the entrant back first.'),
+}));
 
-function unlessItUpsets(draw: Draw, nameOf: NameOf = String): DrawChange {
+function checkPlayedMatches(draw: Draw, nameOf: NameOf = String): DrawChange {
   const reader = new DrawReader(draw);
   const no = draw.results.findIndex((result, at) => {
     const { a, b } = draw.fixtures[at];
     return result && (result.a !== reader.occupant(a) || result.b !== reader.occupant(b));
   });
-  const upset = draw.results[no];
-  if (!upset) return { ok: true, draw };
-  const match = `${fixtureName(draw, no)} (${nameOf(upset.a)} v ${nameOf(upset.b)})`;
-  return { ok: false, reason: `${match} depends on this and was played. Undo its result first.` };
+  const conflict = draw.results[no];
+  if (!conflict) return { ok: true, draw };
+  const reason = t('{match} ({a} v {b}) depends on this and was played. Undo its result first.', {
+    match: fixtureName(draw, no),
+    a: nameOf(conflict.a),
+    b: nameOf(conflict.b),
+  });
+  return { ok: false, reason };
 }
 
 function withResult(draw: Draw, no: number, result: Result | null): Draw {
@@ -44,11 +49,11 @@ export function recordResult(
   if (state !== 'ready' && state !== 'entered') return { ok: false, reason: NOT_ENTERABLE[state] };
   const changed = withResult(draw, no, { a, b, score } as Result);
   // Nothing that waits on an unplayed match can have been played.
-  return state === 'ready' ? { ok: true, draw: changed } : unlessItUpsets(changed, nameOf);
+  return state === 'ready' ? { ok: true, draw: changed } : checkPlayedMatches(changed, nameOf);
 }
 
 export function undoResult(draw: Draw, no: number, nameOf?: NameOf): DrawChange {
-  return unlessItUpsets(withResult(draw, no, null), nameOf);
+  return checkPlayedMatches(withResult(draw, no, null), nameOf);
 }
 
 /**
@@ -57,13 +62,13 @@ export function undoResult(draw: Draw, no: number, nameOf?: NameOf): DrawChange 
  */
 export function withdrawEntrant(draw: Draw, id: string, nameOf?: NameOf): DrawChange {
   const without = { ...draw, withdrawn: [...new Set([...draw.withdrawn, id])] };
-  const givingWay = unlessItUpsets(without, nameOf);
-  if (givingWay.ok) return givingWay;
-  return unlessItUpsets({ ...without, keptPlace: [...(draw.keptPlace ?? []), id] }, nameOf);
+  const losingPlace = checkPlayedMatches(without, nameOf);
+  if (losingPlace.ok) return losingPlace;
+  return checkPlayedMatches({ ...without, keptPlace: [...(draw.keptPlace ?? []), id] }, nameOf);
 }
 
 export function reinstateEntrant(draw: Draw, id: string, nameOf?: NameOf): DrawChange {
   const isOther = (other: string): boolean => other !== id;
   const [withdrawn, keptPlace] = [draw.withdrawn.filter(isOther), draw.keptPlace?.filter(isOther)];
-  return unlessItUpsets({ ...draw, withdrawn, keptPlace }, nameOf);
+  return checkPlayedMatches({ ...draw, withdrawn, keptPlace }, nameOf);
 }

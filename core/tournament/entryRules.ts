@@ -4,7 +4,7 @@ import { PARTNER_DISCOUNT_PERCENT } from '../club';
 import { t } from '../language';
 import { percentOff, type Money } from '../money';
 import { formatLevelRange, HIGHEST_LEVEL, LOWEST_LEVEL, type LevelRange } from '../profile';
-import { contestName, type ContestKind } from '../ranking';
+import { contestName, lowerContestName, type ContestKind } from '../ranking';
 import type { Day } from '../time';
 import type { Status } from './rules';
 
@@ -33,8 +33,10 @@ export function whyClosed(
   return event.entrantCount >= event.places ? t('This event is full.') : null;
 }
 
-export const DATES_PASSED =
-  'Its last day has passed, so nobody can find or enter it. Choose later dates, or make the draw to keep its results.';
+export const datesPassedMessage = (): string =>
+  t(
+    'Its last day has passed, so nobody can find or enter it. Choose later dates, or make the draw to keep its results.',
+  );
 
 /** `invited` waits for me, and `waiting` for my partner. Of two children's, the earlier here counts. */
 export const OWN_ENTRY_STATES = ['invited', 'in', 'waiting', 'asked', 'withdrawn'] as const;
@@ -53,8 +55,11 @@ export function ownEntryState(
 
 /** "Padel doubles", "U16 tennis singles". */
 export function kindOfEvent(event: ContestKind & { ageBand: AgeBand }): string {
-  const kind = contestName(event);
-  return event.ageBand === 'adult' ? kind : `${BAND_NAMES[event.ageBand]} ${kind.toLowerCase()}`;
+  if (event.ageBand === 'adult') return contestName(event);
+  return t('event::{band} {contest}', {
+    band: BAND_NAMES[event.ageBand],
+    contest: lowerContestName(event),
+  });
 }
 
 export function levelRange({ minLevel, maxLevel }: LevelRange): string {

@@ -16,12 +16,17 @@ export function asSeen({ version, a, b }: FixtureView): SeenFixture {
 
 /** What has happened to a fixture since it was seen, or null if nothing has. */
 export function changeSince(seen: SeenFixture, fixture: FixtureView): string | null {
-  const { a, b, version, score, verdict } = fixture;
-  if (a.id !== seen.a || b.id !== seen.b) return `This match is now ${a.name} v ${b.name}.`;
+  const { a, b, version, score, resultText } = fixture;
+  if (a.id !== seen.a || b.id !== seen.b)
+    return t('This match is now {a} v {b}.', { a: a.name, b: b.name });
   if (version === seen.version) return null;
-  if (!verdict) return t('Someone undid this result in the meantime.');
-  const winner = score ? ` for ${fixture[score.winner].name}` : '';
-  return `Someone entered “${verdict}”${winner} in the meantime.`;
+  if (!resultText) return t('Someone undid this result in the meantime.');
+  return score
+    ? t('Someone entered “{result}” for {winner} in the meantime.', {
+        result: resultText,
+        winner: fixture[score.winner].name,
+      })
+    : t('Someone entered “{result}” in the meantime.', { result: resultText });
 }
 
 /** Closer together than this, two matches can't share a court or an entrant. */

@@ -5,7 +5,7 @@ import { tallyGroup, type Tally, type WonAndLost } from './tallyGroup';
 export type TieBreak = 'played' | 'head-to-head' | 'sets' | 'games' | 'seed';
 
 export interface TableRow extends Tally {
-  /** What fixed this place among those level on wins; null when nobody was. */
+  /** What fixed this place among those tied on wins; null when nobody was. */
   tieBreak: TieBreak | null;
 }
 
@@ -13,14 +13,14 @@ export function shareWon({ won, lost }: WonAndLost): number {
   return won === 0 ? 0 : won / (won + lost);
 }
 
-interface Measure {
+interface Criterion {
   name: TieBreak | null;
   of: (tally: Tally) => number;
-  /** Two who are level go by their own match before it. */
+  /** Two who are tied go by their own match before it. */
   followsHeadToHead: boolean;
 }
 
-const MEASURES: Measure[] = [
+const CRITERIA: Criterion[] = [
   { name: null, of: ({ won }) => won, followsHeadToHead: false },
   { name: 'played', of: ({ played }) => played, followsHeadToHead: false },
   { name: 'sets', of: ({ sets }) => shareWon(sets), followsHeadToHead: true },
@@ -37,28 +37,30 @@ function winsOver(winner: Tally, loser: Tally, results: Result[]): number {
   ).length;
 }
 
-/** Orders those who are level on every measure before this step. */
-function untie(level: Tally[], step: number, results: Result[]): TableRow[] {
-  const { name, of, followsHeadToHead } = MEASURES[step];
-  if (level.length === 2 && followsHeadToHead) {
-    const [one, other] = level;
+/** Orders those who are tied on every criterion before this step. */
+function breakTies(tied: Tally[], step: number, results: Result[]): TableRow[] {
+  const { name, of, followsHeadToHead } = CRITERIA[step];
+  if (tied.length === 2 && followsHeadToHead) {
+    const [one, other] = tied;
     const lead = winsOver(one, other, results) - winsOver(other, one, results);
     const pair = lead > 0 ? [one, other] : [other, one];
     if (lead !== 0) return pair.map((tally) => ({ tieBreak: 'head-to-head', ...tally }));
   }
   const rows: TableRow[] = [];
-  const sorted = [...level].sort((one, other) => of(other) - of(one));
+  const sorted = [...tied].sort((one, other) => of(other) - of(one));
   while (rows.length < sorted.length) {
     const best = sorted[rows.length];
-    const tied = sorted.filter((tally) => of(tally) === of(best));
+    const stillTied = sorted.filter((tally) => of(tally) === of(best));
     rows.push(
-      ...(tied.length > 1 ? untie(tied, step + 1, results) : [{ tieBreak: name, ...best }]),
+      ...(stillTied.length > 1
+        ? breakTies(stillTied, step + 1, results)
+        : [{ tieBreak: name, ...best }]),
     );
   }
   return rows;
 }
 
-/** A group from first to last, for entrants in seed order. Each row says why a tie fell as it did. */
+/** A group from first to last, for entrants in seed order. Each row says what broke its tie. */
 export function groupTable(ids: string[], results: Result[]): TableRow[] {
-  return untie(tallyGroup(ids, results), 0, results);
+  return breakTies(tallyGroup(ids, results), 0, results);
 }

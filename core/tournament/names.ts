@@ -4,13 +4,22 @@ import { t } from '../language';
 import type { DrawPlan, PlannedFixture, Source } from './draw';
 
 const LETTERS = range(26).map((at) => String.fromCharCode(65 + at));
-const LAST_ROUNDS = ['Final', 'Semi-final', 'Quarter-final'];
-const PLACES = ['Winner of', 'Runner-up of', 'Third in', 'Fourth in'];
+
+const PLACE_NAMES: ((letter: string) => string)[] = [
+  (letter) => t('Winner of Group {letter}', { letter }),
+  (letter) => t('Runner-up of Group {letter}', { letter }),
+  (letter) => t('Third in Group {letter}', { letter }),
+  (letter) => t('Fourth in Group {letter}', { letter }),
+];
 
 /** Group Z is followed by Group AA. */
-export function groupName(group: number): string {
+function groupLetter(group: number): string {
   const first = LETTERS[Math.floor(group / LETTERS.length) - 1] ?? '';
-  return `Group ${first}${LETTERS[group % LETTERS.length]}`;
+  return first + LETTERS[group % LETTERS.length];
+}
+
+export function groupName(group: number): string {
+  return t('Group {letter}', { letter: groupLetter(group) });
 }
 
 const roundsToFinal = ({ fixtures }: DrawPlan, round: number): number =>
@@ -18,11 +27,11 @@ const roundsToFinal = ({ fixtures }: DrawPlan, round: number): number =>
 
 /** "Round 2", "Round of 16", "Semi-finals". */
 export function roundName(plan: DrawPlan, { stage, round }: PlannedFixture): string {
-  if (stage === 'group') return `Round ${round + 1}`;
+  if (stage === 'group') return t('Round {number}', { number: round + 1 });
   if (stage === 'third-place') return t('Third place');
   const toGo = roundsToFinal(plan, round);
-  if (toGo >= LAST_ROUNDS.length) return `Round of ${2 ** (toGo + 1)}`;
-  return toGo === 0 ? LAST_ROUNDS[0] : `${LAST_ROUNDS[toGo]}s`;
+  const lastRounds = [t('round::Final'), t('Semi-finals'), t('Quarter-finals'), t('Round of 16')];
+  return lastRounds[toGo] ?? t('Round of {size}', { size: 2 ** (toGo + 1) });
 }
 
 /** "Group A, round 2", "Round of 16, match 3", "Semi-final 1", "Final". */
@@ -30,25 +39,33 @@ export function fixtureName(plan: DrawPlan, no: number): string {
   const fixture = plan.fixtures[no];
   const round = roundName(plan, fixture);
   if (fixture.group !== null) {
-    return plan.groups.length > 1 ? `${groupName(fixture.group)}, ${round.toLowerCase()}` : round;
+    return plan.groups.length > 1
+      ? t('Group {letter}, round {number}', {
+          letter: groupLetter(fixture.group),
+          number: fixture.round + 1,
+        })
+      : round;
   }
   const toGo = roundsToFinal(plan, fixture.round);
   if (toGo === 0) return round;
   const first = plan.fixtures.findIndex(
     (other) => other.stage === fixture.stage && other.round === fixture.round,
   );
-  return `${LAST_ROUNDS[toGo] ?? `${round}, match`} ${no - first + 1}`;
+  const number = no - first + 1;
+  if (toGo === 1) return t('Semi-final {number}', { number });
+  if (toGo === 2) return t('Quarter-final {number}', { number });
+  return t('{round}, match {number}', { round, number });
 }
 
 /** Stands for a side that has no entrant, or none yet: "Winner of Group A". */
 export function sourceName(plan: DrawPlan, source: Source): string {
   switch (source.kind) {
     case 'place':
-      return `${PLACES[source.place]} ${groupName(source.group)}`;
+      return PLACE_NAMES[source.place](groupLetter(source.group));
     case 'winner':
-      return `Winner of ${fixtureName(plan, source.fixture)}`;
+      return t('Winner of {match}', { match: fixtureName(plan, source.fixture) });
     case 'loser':
-      return `Loser of ${fixtureName(plan, source.fixture)}`;
+      return t('Loser of {match}', { match: fixtureName(plan, source.fixture) });
     default:
       return t('Bye');
   }

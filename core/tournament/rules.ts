@@ -1,28 +1,29 @@
+import { t, translatedTable } from '../language';
 /** What an organiser chooses about an event, and its limits. */
 export const FORMATS = ['groups', 'knockout', 'league'] as const;
 export type Format = (typeof FORMATS)[number];
-export const FORMAT_NAMES: Record<Format, string> = {
-  groups: 'Groups + knockout',
-  knockout: 'Knockout',
-  league: 'League',
-};
+export const FORMAT_NAMES: Record<Format, string> = translatedTable(() => ({
+  groups: t('Groups + knockout'),
+  knockout: t('Knockout'),
+  league: t('League'),
+}));
 
 export const SEEDINGS = ['ranking', 'hand', 'lot'] as const;
 export type Seeding = (typeof SEEDINGS)[number];
-export const SEEDING_NAMES: Record<Seeding, string> = {
-  ranking: 'By ranking',
-  hand: 'By hand',
-  lot: 'By lot',
-};
+export const SEEDING_NAMES: Record<Seeding, string> = translatedTable(() => ({
+  ranking: t('By ranking'),
+  hand: t('By hand'),
+  lot: t('By lot'),
+}));
 
 export const STATUSES = ['draft', 'open', 'running', 'finished'] as const;
 export type Status = (typeof STATUSES)[number];
-export const STATUS_NAMES: Record<Status, string> = {
-  draft: 'Draft',
-  open: 'Open',
-  running: 'Running',
-  finished: 'Finished',
-};
+export const STATUS_NAMES: Record<Status, string> = translatedTable(() => ({
+  draft: t('event status::Draft'),
+  open: t('event status::Open'),
+  running: t('event status::Running'),
+  finished: t('event status::Finished'),
+}));
 
 export const FEWEST_ENTRANTS = 2;
 export const MOST_ENTRANTS = 256;

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import type { Draw } from './draw';
-import { DrawReader, givesWay, isUnplayed, type Outcome } from './DrawReader';
+import { DrawReader, hasLostPlace, isUnplayed, type Outcome } from './DrawReader';
 import type { TableRow } from './groupTable';
 
 export interface Standings {
@@ -24,7 +24,7 @@ export function settleDraw(draw: Draw): Standings {
     ? compact([final.winner]).filter(
         (id) => final.state === 'entered' || !draw.withdrawn.includes(id),
       )
-    : tables.flatMap(([{ id, won }]) => (won > 0 && !givesWay(draw, id) ? id : []));
+    : tables.flatMap(([{ id, won }]) => (won > 0 && !hasLostPlace(draw, id) ? id : []));
   const isOver = !outcomes.some(isUnplayed);
   return { outcomes, tables, isOver, leaders, champions: final || isOver ? leaders : [] };
 }

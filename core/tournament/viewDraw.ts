@@ -1,10 +1,11 @@
 /** A draw in words, as the app, the public page and the sheet of results all show it. */
 import { groupBy, sortBy } from 'es-toolkit/array';
-import { t } from '../language';
+import { memoize } from 'es-toolkit/function';
+import { currentLocale, listAny, t } from '../language';
 import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
 import type { Day } from '../time';
 import type { Draw, PlannedFixture, Source } from './draw';
-import { givesWay, isUnplayed, type FixtureState } from './DrawReader';
+import { hasLostPlace, isUnplayed, type FixtureState } from './DrawReader';
 import { shareWon, type TableRow, type TieBreak } from './groupTable';
 import { fixtureName, groupName, roundName, sourceName } from './names';
 import { settleDraw } from './settleDraw';
@@ -46,7 +47,7 @@ export interface FixtureView
   state: FixtureState;
   score: Score | null;
   /** The score from the winner's side, or what took its place; empty until then. */
-  verdict: string;
+  resultText: string;
   /** The day that it was given or, in a league, its round's. */
   day: Day | null;
 }
@@ -58,7 +59,7 @@ export interface RoundView extends Pick<FixtureView, 'name' | 'stage' | 'round' 
 export interface RowView extends TableRow {
   name: string;
   qualifies: boolean;
-  /** Why a tie fell as it did, or that they withdrew. */
+  /** What broke their tie, or that they withdrew. */
   note: string;
 }
 
@@ -84,13 +85,16 @@ const UNBOOKED: Booking = {
   isStruckOut: false,
 };
 
-const percent = (share: number): string => `${Number((share * 100).toFixed(1))}%`;
+const percentFormat = memoize(
+  (locale: string) => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 1 }),
+);
+const percent = (share: number): string => percentFormat(currentLocale()).format(share);
 
 const TIE_NOTES: Record<TieBreak, (row: TableRow) => string> = {
-  played: ({ played }) => `By matches played: ${played}`,
+  played: ({ played }) => t('By matches played: {count}', { count: played }),
   'head-to-head': () => t('By head to head'),
-  sets: ({ sets }) => `By sets won: ${percent(shareWon(sets))}`,
-  games: ({ games }) => `By games won: ${percent(shareWon(games))}`,
+  sets: ({ sets }) => t('By sets won: {percent}', { percent: percent(shareWon(sets)) }),
+  games: ({ games }) => t('By games won: {percent}', { percent: percent(shareWon(games)) }),
   seed: () => t('By seed'),
 };
 
@@ -98,7 +102,7 @@ function tieNote(row: TableRow): string {
   return row.tieBreak && row.won + row.lost > 0 ? TIE_NOTES[row.tieBreak](row) : '';
 }
 
-function verdictOf(state: FixtureState, score: Score | null): string {
+function resultTextOf(state: FixtureState, score: Score | null): string {
   if (score?.ending === 'walkover') return t('Walkover');
   if (score) return writeScore(scoreSeenBy(score.winner, score));
   if (state === 'entered') return t('Neither turned up');
@@ -110,10 +114,10 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
   const bookings = new Map(draw.bookings.map((booking) => [booking.no, booking]));
   const qualifyingPlaces = new Set<string>();
 
-  function standIn(source: Source): string {
+  function placeholderName(source: Source): string {
     const feeder = source.kind === 'winner' ? outcomes[source.fixture] : undefined;
     return feeder?.a && feeder.b
-      ? `${nameOf(feeder.a)} or ${nameOf(feeder.b)}`
+      ? listAny([nameOf(feeder.a), nameOf(feeder.b)])
       : sourceName(draw, source);
   }
 
@@ -125,12 +129,12 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
       if (source.kind === 'place') qualifyingPlaces.add(`${source.group}:${source.place}`);
       const isBye = id === null;
       if (id) return { id, name: nameOf(id), hasWon: id === winner, isBye };
-      return { id: null, name: isBye ? t('Bye') : standIn(source), hasWon: false, isBye };
+      return { id: null, name: isBye ? t('Bye') : placeholderName(source), hasWon: false, isBye };
     });
-    const [name, verdict] = [fixtureName(draw, no), verdictOf(state, score)];
+    const [name, resultText] = [fixtureName(draw, no), resultTextOf(state, score)];
     const booking = bookings.get(no) ?? UNBOOKED;
     const day = booking.plannedOn ?? draw.roundDays[round] ?? null;
-    return { ...booking, no, name, stage, group, round, state, score, verdict, day, a, b };
+    return { ...booking, no, name, stage, group, round, state, score, resultText, day, a, b };
   });
 
   const rounds = Object.values(groupBy(fixtures, ({ stage, round }) => `${stage} ${round}`)).map(
@@ -142,12 +146,12 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
   );
 
   const groups = tables.map((table, group) => ({
-    name: tables.length > 1 || qualifyingPlaces.size > 0 ? groupName(group) : t('Table'),
+    name: tables.length > 1 || qualifyingPlaces.size > 0 ? groupName(group) : t('standings::Table'),
     rows: table.map((row, place) => ({
       ...row,
       name: nameOf(row.id),
-      qualifies: qualifyingPlaces.has(`${group}:${place}`) && !givesWay(draw, row.id),
-      note: draw.withdrawn.includes(row.id) ? t('Withdrew') : tieNote(row),
+      qualifies: qualifyingPlaces.has(`${group}:${place}`) && !hasLostPlace(draw, row.id),
+      note: draw.withdrawn.includes(row.id) ? t('entry::Withdrew') : tieNote(row),
     })),
   }));
   return { fixtures, rounds, groups };
@@ -165,8 +169,8 @@ export function nextFixtureOf({ fixtures }: DrawView, entryId: string): FixtureV
 }
 
 /** What a fixture's games don't say of how it ended. */
-export function endingNote({ score, state, verdict, isStruckOut }: FixtureView): string {
+export function endingNote({ score, state, resultText, isStruckOut }: FixtureView): string {
   if (score && isStruckOut) return t('Struck out');
   if (state === 'bye' || score?.ending === 'completed') return '';
-  return score?.ending === 'retired' ? t('Retired') : verdict;
+  return score?.ending === 'retired' ? t('Retired') : resultText;
 }

@@ -42,11 +42,11 @@ export function nameEntry(
   return {
     id: entry.id,
     name: pairName(people.map(({ name }) => name)),
-    players: people.map(({ id, name, photoId }, seat) => ({
+    players: people.map(({ id, name, photoId }, position) => ({
       id,
       name,
       photoId,
-      isGuest: !entry.players[seat].account,
+      isGuest: !entry.players[position].account,
     })),
   };
 }

@@ -2,7 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { dayIn } from '@core/time';
-import { DATES_PASSED, type ScheduledDraw } from '@core/tournament';
+import { datesPassedMessage, type ScheduledDraw } from '@core/tournament';
 import type { Context } from '../context';
 import { drawOf, type StoredEvent } from './stored';
 
@@ -27,5 +27,5 @@ export function requireNoResult({ fixtures }: StoredEvent, reason: string): void
 
 /** An open event is listed until its last day, so a past one would show to nobody. */
 export function requireNotPast({ now }: Context, { endDay, timeZone }: StoredEvent): void {
-  if (endDay < dayIn(timeZone, now)) throw new Refusal('invalid', DATES_PASSED, 'endDay');
+  if (endDay < dayIn(timeZone, now)) throw new Refusal('invalid', datesPassedMessage(), 'endDay');
 }

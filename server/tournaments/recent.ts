@@ -8,10 +8,10 @@ import { audienceAt } from './audience';
 import { loadEvent, STAMP, type StoredEvent } from './stored';
 import { tournaments } from './tables';
 
-const MOST_ROWS_KEPT = 30_000;
+const MOST_ROWS_CACHED = 30_000;
 
-const kept = new LRUCache<string, StoredEvent>({
-  maxSize: MOST_ROWS_KEPT,
+const cache = new LRUCache<string, StoredEvent>({
+  maxSize: MOST_ROWS_CACHED,
   sizeCalculation: ({ entries, plan }) => 1 + entries.length + (plan?.fixtures.length ?? 0),
 });
 
@@ -34,9 +34,9 @@ export async function readEvent(
 ): Promise<StoredEvent> {
   const [current] = await QUERIES[key](ctx.db).execute({ value, now: ctx.now });
   if (!current) throw notFound('event');
-  const known = kept.get(current.id);
+  const known = cache.get(current.id);
   if (known?.stamp === current.stamp && known.audience === current.audience) return known;
   const event = await loadEvent(ctx, current.id);
-  kept.set(event.id, event);
+  cache.set(event.id, event);
   return event;
 }

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { dayIn, timeIn } from '@core/time';
 import { groupName, viewDraw } from '@core/tournament';
 import type { FastifyReply } from 'fastify';
@@ -5,7 +6,17 @@ import { csvDownload } from '../http/csv';
 import { requireDraw } from './phases';
 import type { ReadableEvent } from './readText';
 
-const HEADINGS = ['Round', 'Group', 'Date', 'Time', 'Court', 'Side A', 'Side B', 'Winner', 'Score'];
+const headings = (): string[] => [
+  t('Round'),
+  t('Group'),
+  t('Date'),
+  t('Time'),
+  t('Court'),
+  t('Side A'),
+  t('Side B'),
+  t('Winner'),
+  t('Score'),
+];
 
 // A spreadsheet would turn a lone "6-4" into the 4th of June.
 const neverADate = (score: string): string => score.replace(/^(\d+)-(\d+)$/, '$1–$2');
@@ -16,7 +27,7 @@ export function resultsSheet(reply: FastifyReply, event: ReadableEvent): string 
   const rows = rounds.flatMap((round) =>
     round.fixtures
       .filter(({ state }) => state !== 'bye')
-      .map(({ a, b, group, court, startsAt, playedOn, day, verdict, isStruckOut }) => {
+      .map(({ a, b, group, court, startsAt, playedOn, day, resultText, isStruckOut }) => {
         return [
           round.name,
           group === null ? '' : groupName(group),
@@ -26,9 +37,11 @@ export function resultsSheet(reply: FastifyReply, event: ReadableEvent): string 
           a.name,
           b.name,
           [a, b].find(({ hasWon }) => hasWon)?.name ?? '',
-          verdict && isStruckOut ? `${verdict} (struck out)` : neverADate(verdict),
+          resultText && isStruckOut
+            ? t('{result} (struck out)', { result: resultText })
+            : neverADate(resultText),
         ];
       }),
   );
-  return csvDownload(reply, 'results.csv', HEADINGS, rows);
+  return csvDownload(reply, 'results.csv', headings(), rows);
 }

@@ -23,7 +23,7 @@ export interface ListedEntrant {
 export interface ListProblem {
   /** From 1; 0 for the list as a whole. */
   line: number;
-  /** The index of the entrant that it casts doubt on. Without one, the line was left out. */
+  /** The index of the entrant that it warns about. Without one, the line was left out. */
   entrant?: number;
   message: string;
 }
@@ -51,23 +51,29 @@ function whyLeftOut(players: string[], taken: number): string | undefined {
   if (/^totals?:?$/i.test(players[0])) return t('This line is a total.');
   if (players.length > 2) return t('This line has more than two names.');
   if (players.some(({ length }) => length > LONGEST_NAME)) return t('This is too long for a name.');
-  if (taken === MOST_ENTRANTS) return `An event takes at most ${MOST_ENTRANTS} entrants.`;
+  if (taken === MOST_ENTRANTS)
+    return t('An event takes at most {max} entrants.', { max: MOST_ENTRANTS });
   return undefined;
 }
 
-function readSeed(written: string, before: ListedEntrant[]): { seed?: number; doubt?: string } {
+function readSeed(written: string, before: ListedEntrant[]): { seed?: number; warning?: string } {
   if (NO_SEED.test(written)) return {};
   const seed = Number(WRITTEN_SEED.exec(written.normalize('NFKC'))?.[1]);
   if (!(seed >= 1 && seed <= MOST_ENTRANTS)) {
-    return { doubt: `“${written}” isn’t a seed from 1 to ${MOST_ENTRANTS}, so it has none.` };
+    return {
+      warning: t('“{text}” isn’t a seed from 1 to {max}, so it has none.', {
+        text: written,
+        max: MOST_ENTRANTS,
+      }),
+    };
   }
   return before.some((other) => other.seed === seed)
-    ? { doubt: `Seed ${seed} is taken, so it has none.` }
+    ? { warning: t('Seed {seed} is taken, so it has none.', { seed }) }
     : { seed };
 }
 
 /** Adds the entry and its players to `seen`. A first name alone is too common to count as a repeat. */
-function doubtAbout(players: string[], seen: Set<string>): string | undefined {
+function warningAbout(players: string[], seen: Set<string>): string | undefined {
   const name = pairName(players);
   const folded = players.map(foldForSearch);
   const keys = [String([...folded].sort()), ...folded.filter((player) => wordCount(player) > 1)];
@@ -84,8 +90,8 @@ function doubtAbout(players: string[], seen: Set<string>): string | undefined {
   return isRepeat ? t('This name is listed twice. Keep it if they are two people.') : undefined;
 }
 
-/** Doubts that come from where a line stands: apart at the top, above the columns, or under "Waiting list". */
-function doubtsByPlace(lines: Line[]): (line: number) => string | undefined {
+/** Warnings that come from where a line stands: apart at the top, above the columns, or under "Waiting list". */
+function warningsByPosition(lines: Line[]): (line: number) => string | undefined {
   const [first, ...rest] = lines;
   const isOneBlock = rest.length > 2 && rest.every(({ line }, at) => line === rest[0].line + at);
   const columned = takeRightWhile(lines, hasColumns);
@@ -103,7 +109,7 @@ function doubtsByPlace(lines: Line[]): (line: number) => string | undefined {
 
 function collect(rows: ListRow[], lines: Line[]): EntrantList {
   const { entrants, problems }: EntrantList = { entrants: [], problems: [] };
-  const doubtAt = doubtsByPlace(lines);
+  const warningAt = warningsByPosition(lines);
   const seen = new Set<string>();
   for (const { line, unread, ...row } of rows) {
     const players = row.players.flatMap(playersIn);
@@ -113,11 +119,11 @@ function collect(rows: ListRow[], lines: Line[]): EntrantList {
       continue;
     }
     const name = pairName(players);
-    const { seed, doubt } = readSeed(row.seed, entrants);
-    const lost = unread.length > 0 && `“${unread.join(', ')}” was left out.`;
+    const { seed, warning } = readSeed(row.seed, entrants);
+    const lost = unread.length > 0 && t('“{text}” was left out.', { text: unread.join(', ') });
     const isDashed = row.isGuess && !lines.some((own) => own.line === line && hasColumns(own));
     const split = isDashed && t('This may be one player and a remark.');
-    for (const message of [lost, split, doubt, doubtAt(line) ?? doubtAbout(players, seen)]) {
+    for (const message of [lost, split, warning, warningAt(line) ?? warningAbout(players, seen)]) {
       if (message) problems.push({ line, entrant: entrants.length, message });
     }
     entrants.push(seed ? { name, seed } : { name });
@@ -129,7 +135,10 @@ function whyUnclear(rows: ListRow[], lines: Line[]): string {
   for (const { line, cells } of lines.filter(hasColumns)) {
     const row = rows.find((own) => own.isGuess && own.line === line);
     if (!row) continue;
-    return `“${cells.join(', ')}” was read as “${pairName(row.players)}”. If that is wrong, pick what each column holds.`;
+    return t('“{text}” was read as “{name}”. If that is wrong, pick what each column holds.', {
+      text: cells.join(', '),
+      name: pairName(row.players),
+    });
   }
   return t('It isn’t clear what each column holds. Check them.');
 }

@@ -17,6 +17,7 @@ export interface Reading {
 }
 
 const SEED_WORD =
+  // eslint-disable-next-line letcord/translated-text -- matched in lists, never shown
   'seed(?:ed)?|cabe[çcz]a de (?:s[eé]rie|chave)|t[êe]te de s[ée]rie|testa di serie|setzplatz';
 const SEED = new RegExp(
   `\\b(?:${SEED_WORD}) ?(?:n[oº°]?\\.?|[#:])? ?(\\d{1,3})\\b|\\b(\\d{1,3})(?:st|nd|rd|th|[ºª°.]) (?:${SEED_WORD})|[[(](\\d{1,3})[\\])](?! ?\\d{4})|#(\\d{1,3})\\b`,

@@ -1,4 +1,5 @@
 /** What a column's heading or a form's question asks for, in six languages. */
+/* eslint-disable letcord/translated-text -- these words are matched in lists, never shown */
 import { foldForSearch } from '../../text';
 
 export interface Heading {

@@ -82,10 +82,10 @@ export function readList(
   if (picked) return asSheet({ ...picked, isUnclear: false });
   if (header && hasColumns(header)) return asSheet(guessByHeadings(header, body, discipline));
 
-  const [talk, listed] = partition(body, ({ cells }) => /[:?!]$/.test(cells.join('')));
+  const [chat, listed] = partition(body, ({ cells }) => /[:?!]$/.test(cells.join('')));
   const runOn = listed.length === 1 ? readRunOnLine(listed[0], discipline) : [];
   if (runOn.length > 0) {
-    return { rows: [...titles, ...talk.map((line) => leaveOut(line, 'talk')), ...runOn] };
+    return { rows: [...titles, ...chat.map((line) => leaveOut(line, 'chat')), ...runOn] };
   }
   if (!body.some(hasColumns)) return { rows: [...titles, ...readTypedLines(body, discipline)] };
 

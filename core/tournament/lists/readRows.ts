@@ -1,5 +1,6 @@
 /** Finds the players and the seed on each line of a typed list, or in each row of a sheet. */
 import { compact } from 'es-toolkit/array';
+import { t } from '../../language';
 import type { Discipline } from '../../profile';
 import type { ColumnRole, SheetLayout } from './findColumns';
 import { isLabel, readEntry, soundsLikePair, wordCount, type Reading } from './readEntry';
@@ -15,8 +16,8 @@ export interface ListRow extends Reading {
 const LIST_MARK = /^(?:#?\d{1,3}\s*[-–.,):º°]+|#?\d{1,3}\s|[-–*•·]\s|[-•])\s*/;
 
 const LEFT_OUT = {
-  talk: (text: string) => `“${text}” doesn’t look like part of the list.`,
-  title: (text: string) => `“${text}” is above the heading, so it was read as a title.`,
+  chat: (text: string) => t('“{text}” doesn’t look like part of the list.', { text }),
+  title: (text: string) => t('“{text}” is above the heading, so it was read as a title.', { text }),
 };
 
 export function leaveOut({ line, cells }: Line, why: keyof typeof LEFT_OUT): ListRow {
@@ -40,7 +41,7 @@ export function readRunOnLine({ line, cells }: Line, discipline?: Discipline): L
   return isSeveral && compact(cells).length > 1 ? rows : [];
 }
 
-/** Where most lines have a number or a bullet, the others are talk around the list. */
+/** Where most lines have a number or a bullet, the others are chat around the list. */
 export function readTypedLines(lines: Line[], discipline?: Discipline): ListRow[] {
   const texts = lines.map(({ cells }) => withoutContacts(compact(cells).join(', ')));
   const isMarkedList = texts.filter((text) => LIST_MARK.test(text)).length * 2 > lines.length;
@@ -53,7 +54,7 @@ export function readTypedLines(lines: Line[], discipline?: Discipline): ListRow[
   const isHabitSure = habit.expectsSurnameFirst && turned.some(({ isGuess }) => !isGuess);
   return lines.map((listed, at) => {
     if (isMarkedList ? !LIST_MARK.test(texts[at]) : texts[at].endsWith(':')) {
-      return leaveOut(listed, 'talk');
+      return leaveOut(listed, 'chat');
     }
     const reading = readEntry(entries[at], discipline, habit);
     const isGuess = reading.isGuess && !(reading.wasSurnameFirst && isHabitSure);

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { counted } from '../../text';
+import { listAll, t } from '../../language';
 import { makeDraw } from './makeDraw';
 import type { DrawRules } from '../rules';
 
@@ -31,28 +31,47 @@ export function outlineDraw(entrantCount: number, rules: DrawRules): DrawOutline
   };
 }
 
-const matches = (count: number): string => counted(count, 'match', 'matches');
+function describeGroups({ groupSizes, groupFixtures, groupRounds }: DrawOutline): string {
+  const groups = Object.values(groupBy(groupSizes, Number))
+    .reverse()
+    .map((sizes) =>
+      t('{count, plural, one {# group} other {# groups}} of {size}', {
+        count: sizes.length,
+        size: sizes[0],
+      }),
+    );
+  return t(
+    '{groups}: {matches, plural, one {# match} other {# matches}} in {rounds, plural, one {# round} other {# rounds}}.',
+    { groups: listAll(groups), matches: groupFixtures, rounds: groupRounds },
+  );
+}
+
+function describeKnockout({ groupSizes, qualifiers, byes, knockoutMatches }: DrawOutline): string {
+  const counts = { qualifiers, byes, matches: knockoutMatches };
+  if (groupSizes.length > 0) {
+    return byes > 0
+      ? t(
+          '{qualifiers} qualify for a knockout, with {byes, plural, one {# bye} other {# byes}}: {matches, plural, one {# match} other {# matches}}.',
+          counts,
+        )
+      : t(
+          '{qualifiers} qualify for a knockout: {matches, plural, one {# match} other {# matches}}.',
+          counts,
+        );
+  }
+  return byes > 0
+    ? t(
+        'A knockout of {qualifiers}, with {byes, plural, one {# bye} other {# byes}}: {matches, plural, one {# match} other {# matches}}.',
+        counts,
+      )
+    : t('A knockout of {qualifiers}: {matches, plural, one {# match} other {# matches}}.', counts);
+}
 
 /** What the draw will be, a sentence for each stage. */
 export function describeDraw(entrantCount: number, rules: DrawRules): string[] {
   const outline = outlineDraw(entrantCount, rules);
-  const { groupSizes, qualifiers, byes } = outline;
   const sentences = [];
-  if (groupSizes.length > 0) {
-    const groups = Object.values(groupBy(groupSizes, Number))
-      .reverse()
-      .map((sizes) => `${counted(sizes.length, 'group')} of ${sizes[0]}`)
-      .join(' and ');
-    const rounds = counted(outline.groupRounds, 'round');
-    sentences.push(`${groups}: ${matches(outline.groupFixtures)} in ${rounds}.`);
-  }
-  if (qualifiers > 0) {
-    const who =
-      groupSizes.length > 0
-        ? `${qualifiers} qualify for a knockout`
-        : `A knockout of ${qualifiers}`;
-    const resting = byes > 0 ? `, with ${counted(byes, 'bye')}` : '';
-    sentences.push(`${who}${resting}: ${matches(outline.knockoutMatches)}.`);
-  }
+  if (outline.groupSizes.length > 0) sentences.push(describeGroups(outline));
+  if (outline.qualifiers > 0) sentences.push(describeKnockout(outline));
   return sentences;
 }

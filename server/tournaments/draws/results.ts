@@ -2,6 +2,7 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { requireScore } from '@core/api/scores';
 import type { ResultForm } from '@core/api/tournamentDraws';
+import { t } from '@core/language';
 import { playerIdsOf } from '@core/matches';
 import {
   changeSince,
@@ -82,7 +83,7 @@ export async function setResult(
   if (!organises(viewer, event) && (draw.results[no] || result?.score?.ending !== 'completed')) {
     throw new Refusal(
       'forbidden',
-      'Ask the organiser for a correction, a retirement or a walkover.',
+      t('Ask the organiser for a correction, a retirement or a walkover.'),
     );
   }
   const wrongDay = playedOn && (await whyNotThatDay(ctx, playedOn, fixture, event));

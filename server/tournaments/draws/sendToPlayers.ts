@@ -11,11 +11,11 @@ import { fixtures } from '../tables';
 
 /** The players of two entries. */
 export function lineUpBetween({ entries }: StoredEvent, entryIds: Record<Side, string>): LineUp {
-  const seatsOf = (side: Side): LineUp[Side] =>
+  const playersOf = (side: Side): LineUp[Side] =>
     (entries.find(({ id }) => id === entryIds[side])?.players ?? []).map(({ account, name }) =>
       account ? { userId: account.id } : { guest: name },
     );
-  return { a: seatsOf('a'), b: seatsOf('b') };
+  return { a: playersOf('a'), b: playersOf('b') };
 }
 
 export function linkTo(

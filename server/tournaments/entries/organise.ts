@@ -37,10 +37,13 @@ export async function addEntrants(
   }
   const seeds = [...event.entries, ...entrants].flatMap(({ seed }) => seed ?? []);
   const repeated = seeds.find((seed, at) => seeds.indexOf(seed) < at);
-  if (repeated) throw new Refusal('conflict', `Seed ${repeated} is taken.`);
+  if (repeated) throw new Refusal('conflict', t('Seed {seed} is taken.', { seed: repeated }));
   const needed = event.entrantCount + entrants.length;
   if (needed > MOST_ENTRANTS)
-    throw new Refusal('conflict', `An event takes at most ${MOST_ENTRANTS} entrants.`);
+    throw new Refusal(
+      'conflict',
+      t('An event takes at most {max} entrants.', { max: MOST_ENTRANTS }),
+    );
   const places = addsPlaces ? Math.max(event.places, needed) : event.places;
   await insertEntries(ctx, viewer, { ...event, places }, drafts);
   await saveEvent(ctx, event, {

@@ -14,13 +14,13 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MOST_TEXT_BYTES = 3 * LONGEST_LIST;
 
 const LIST_FILES: Allowance = {
-  name: 'entrant files',
+  name: 'entrant-files',
   uses: 30,
   minutes: 60,
   reason: () => t('That’s all the files we read in an hour. Copy the names and paste them.'),
 };
 
-const READING = { name: 'a list file’s turn', atOnce: 1, longestWaitMs: 30_000 };
+const READING = { name: 'entrant-file', atOnce: 1, longestWaitMs: 30_000 };
 const amongOwnFiles = queuePerCaller(READING);
 const amongAllFiles = sharedQueue(READING);
 

@@ -23,10 +23,10 @@ function Table({ group }: { group: GroupView }): ReactNode {
         <thead>
           <tr>
             <th>{group.name}</th>
-            <th>{t('Won')}</th>
-            <th>{t('Lost')}</th>
-            <th>{t('Sets')}</th>
-            <th>{t('Games')}</th>
+            <th>{t('standings::Won')}</th>
+            <th>{t('standings::Lost')}</th>
+            <th>{t('standings::Sets')}</th>
+            <th>{t('standings::Games')}</th>
           </tr>
         </thead>
         <tbody>
@@ -73,7 +73,7 @@ function Bracket({ view, timeZone }: Props): ReactNode {
   return chunk(knockout, ROUNDS_IN_SECTION).flatMap((stage) =>
     bracketSections(stage).map(({ name, rounds }, _, sections) => (
       <section key={rounds[0].fixtures[0].no} className="tree">
-        <h2>{sections.length > 1 ? `Knockout: ${name.toLowerCase()}` : t('Knockout')}</h2>
+        <h2>{sections.length > 1 ? t('Knockout: {section}', { section: name }) : t('Knockout')}</h2>
         <Tree rounds={rounds} timeZone={timeZone} />
       </section>
     )),

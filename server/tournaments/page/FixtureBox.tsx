@@ -12,13 +12,13 @@ interface Props {
 }
 
 export default function FixtureBox({ fixture, timeZone, namesGroup }: Props): ReactNode {
-  const { score, startsAt, court, group, verdict } = fixture;
-  const start = startsAt && !verdict ? new Date(startsAt) : null;
+  const { score, startsAt, court, group, resultText } = fixture;
+  const start = startsAt && !resultText ? new Date(startsAt) : null;
   const notes = compact([
     namesGroup && group !== null && groupName(group),
     start && `${writeDay(dayIn(timeZone, start))}, ${timeIn(timeZone, start)}`,
-    !verdict && fixture.plannedOn && writeDay(fixture.plannedOn),
-    !verdict && court,
+    !resultText && fixture.plannedOn && writeDay(fixture.plannedOn),
+    !resultText && court,
     endingNote(fixture),
   ]);
   return (

@@ -1,7 +1,6 @@
 /** The page behind an event's public link. It shows no contact, and children only as initials. */
-import { t } from '@core/language';
+import { currentLanguage, currentLocale, t, type Language } from '@core/language';
 import { formatMoney } from '@core/money';
-import { counted } from '@core/text';
 import { FORMAT_NAMES, kindOfEvent, levelRange, STATUS_NAMES, viewDraw } from '@core/tournament';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -20,10 +19,12 @@ function Facts({ event }: { event: ReadableEvent }): ReactNode {
   const facts = compact([
     FORMAT_NAMES[event.format],
     levelRange(event),
-    isOpen && (event.fee ? formatMoney(event.fee, 'en') : t('Free')),
+    isOpen && (event.fee ? formatMoney(event.fee, currentLocale()) : t('fee::Free')),
     isOpen
-      ? `${counted(event.places - event.entrantCount, 'place')} left`
-      : counted(event.entrantCount, 'entrant'),
+      ? t('{count, plural, one {# place left} other {# places left}}', {
+          count: event.places - event.entrantCount,
+        })
+      : t('{count, plural, one {# entrant} other {# entrants}}', { count: event.entrantCount }),
   ]);
   return (
     <div className="card">
@@ -72,14 +73,19 @@ function EventPage({ event }: { event: ReadableEvent }): ReactNode {
   );
 }
 
+function hoursOf({ startTime: start, endTime: end }: ReadableEvent): string {
+  if (start && end) return t('from {start} to {end}', { start, end });
+  if (start) return t('from {start}', { start });
+  return end && t('to {end}', { end });
+}
+
 function render({ settings }: Context, event: ReadableEvent): string {
-  const { startTime, endTime } = event;
   return renderPublicPage({
     title: event.name,
     description: compact([
       kindOfEvent(event),
       writeDays(event.startDay, event.endDay),
-      compact([startTime && `from ${startTime}`, endTime && `to ${endTime}`]).join(' '),
+      hoursOf(event),
       `${event.venue}, ${event.cityName}`,
     ]).join(' · '),
     imageUrl: `${settings.PUBLIC_URL}/icons/512.png`,
@@ -88,18 +94,19 @@ function render({ settings }: Context, event: ReadableEvent): string {
   });
 }
 
-const rendered = new WeakMap<StoredEvent, string>();
+const rendered = new WeakMap<StoredEvent, Partial<Record<Language, string>>>();
 
-/** For those without a sign-in it is drawn once for each state of an event, however many follow it. */
+/** For those without a sign-in it is drawn once for each language and state of an event, however many follow it. */
 export async function renderEventPage(
   ctx: Context,
   viewer: Viewer | null,
   event: StoredEvent,
 ): Promise<string> {
-  const kept = !viewer && rendered.get(event);
-  if (kept) return kept;
+  const language = currentLanguage();
+  const cached = !viewer && rendered.get(event)?.[language];
+  if (cached) return cached;
   const reader = pageReader(viewer, event.pool, event.country);
   const page = render(ctx, await withReadableText(ctx, null, event, reader));
-  if (!viewer) rendered.set(event, page);
+  if (!viewer) rendered.set(event, { ...rendered.get(event), [language]: page });
   return page;
 }

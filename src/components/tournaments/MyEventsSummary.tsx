@@ -60,7 +60,9 @@ export default function MyEventsSummary({ events, onOrganise }: Props): ReactNod
           grow
           kind="tonal"
           icon={tournament}
-          label={events.length > 0 ? `My events (${events.length})` : t('My events')}
+          label={
+            events.length > 0 ? t('My events ({count})', { count: events.length }) : t('My events')
+          }
           onPress={() => navigation.navigate('MyTournaments')}
         />
         {pool === 'adult' && (

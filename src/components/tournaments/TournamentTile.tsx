@@ -25,7 +25,7 @@ export default function TournamentTile({ tournament: event, children }: Props): 
   return (
     <Panel onPress={() => navigation.navigate('Tournament', { id: event.id })}>
       <Row gap="md" style={styles.top}>
-        <Column aria-hidden style={[styles.leaf, { backgroundColor: colors.primaryContainer }]}>
+        <Column aria-hidden style={[styles.date, { backgroundColor: colors.primaryContainer }]}>
           <AppText variant="titleLarge">
             {formatDayWith(event.startDay, { day: 'numeric' })}
           </AppText>
@@ -50,7 +50,10 @@ export default function TournamentTile({ tournament: event, children }: Props): 
         <Tag tone={isOpen ? 'mint' : 'plain'} label={formatPlaces(event)} />
         <Tag label={levelRange(event)} />
         <Tag
-          label={dotted(formatFee(event), isOpen && reduced && `Club ${formatMoney(reduced)}`)}
+          label={dotted(
+            formatFee(event),
+            isOpen && reduced && t('Club {price}', { price: formatMoney(reduced) }),
+          )}
         />
       </Row>
     </Panel>
@@ -59,5 +62,5 @@ export default function TournamentTile({ tournament: event, children }: Props): 
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
-  leaf: { minWidth: 52, alignItems: 'center', padding: space.sm, borderRadius: radius.field },
+  date: { minWidth: 52, alignItems: 'center', padding: space.sm, borderRadius: radius.field },
 });

@@ -3,7 +3,6 @@ import { drawsApi } from '@core/api/tournamentDraws';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { formatMoney } from '@core/money';
-import { counted } from '@core/text';
 import { describeDraw, FEWEST_ENTRANTS } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import tune from '@iconify-icons/mdi/tune-variant';
@@ -26,13 +25,14 @@ import { useAction, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { countEntrants, formatRules } from '@/services/tournaments/words';
 
-const TITLE = 'The draw';
-
 function seedGap({ seeding, entries }: Tournament): string | null {
   const seeds = entries.flatMap(({ state, seed }) => (state === 'in' && seed) || []);
   const missing = range(1, Math.max(1, ...seeds)).find((seed) => !seeds.includes(seed));
   if (seeding !== 'hand' || !missing) return null;
-  return `Nobody has seed ${missing}. Unseeded entrants fill such gaps, in the order that they entered.`;
+  return t(
+    'Nobody has seed {seed}. Unseeded entrants fill such gaps, in the order that they entered.',
+    { seed: missing },
+  );
 }
 
 function Warnings({ event }: { event: Tournament }): ReactNode {
@@ -40,17 +40,24 @@ function Warnings({ event }: { event: Tournament }): ReactNode {
   const { length: unconfirmed } = entries.filter(
     ({ state }) => state === 'asked' || state === 'invited',
   );
-  const fee = leagueFee ? `, and its fee of ${formatMoney(leagueFee.owed)} is owed` : '';
+  const publishing = leagueFee
+    ? t('With the draw, your city sees the event, and its fee of {fee} is owed.', {
+        fee: formatMoney(leagueFee.owed),
+      })
+    : t('With the draw, your city sees the event.');
   return (
     <>
       {unconfirmed > 0 && (
         <Callout
           tone="caution"
-          text={`${counted(unconfirmed, 'entry isn’t', 'entries aren’t')} confirmed, and will be left out. Their players are told.`}
+          text={t(
+            '{count, plural, one {# entry isn’t confirmed, and will be left out.} other {# entries aren’t confirmed, and will be left out.}} Their players are told.',
+            { count: unconfirmed },
+          )}
         />
       )}
       <Callout tone="caution" text={seedGap(event)} />
-      {status === 'draft' && <Callout text={`With the draw, your city sees the event${fee}.`} />}
+      {status === 'draft' && <Callout text={publishing} />}
     </>
   );
 }
@@ -63,7 +70,7 @@ function DrawMaker({
   const make = useAction(drawsApi.make, { onDone: () => navigation.popTo('Tournament', params) });
   return (
     <DetailFrame
-      title={TITLE}
+      title={t('The draw')}
       source={useServerData(drawsApi.preview, { params })}
       footer={({ entryIds }) =>
         entryIds.length >= FEWEST_ENTRANTS && (
@@ -79,7 +86,7 @@ function DrawMaker({
         entryIds.length < FEWEST_ENTRANTS ? (
           <StatusMessage
             icon={accountGroup}
-            title={`A draw needs ${FEWEST_ENTRANTS} confirmed entrants`}
+            title={t('A draw needs {count} confirmed entrants', { count: FEWEST_ENTRANTS })}
             action={{
               label: t('Add entrants'),
               onPress: () => navigation.popTo('Entrants', params),
@@ -122,7 +129,7 @@ function DrawMaker({
 
 export default function DrawScreen({ route, navigation }: ScreenProps<'Draw'>): ReactNode {
   return (
-    <OrganiserFrame title={TITLE} id={route.params.id}>
+    <OrganiserFrame title={t('The draw')} id={route.params.id}>
       {(event) => <DrawMaker event={event} navigation={navigation} />}
     </OrganiserFrame>
   );

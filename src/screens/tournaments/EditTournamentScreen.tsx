@@ -2,23 +2,22 @@
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { tournamentsApi } from '@core/api/tournaments';
 import { tournamentSettings } from '@core/api/tournamentShapes';
+import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import EventBuilder from '@/components/tournaments/builder/EventBuilder';
 import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
-const TITLE = 'Edit event';
-
 export default function EditTournamentScreen({
   route: { params },
   navigation,
 }: ScreenProps<'EditTournament'>): ReactNode {
   return (
-    <OrganiserFrame title={TITLE} id={params.id}>
+    <OrganiserFrame title={t('Edit event')} id={params.id}>
       {(event) => (
         <EventBuilder
-          title={TITLE}
+          title={t('Edit event')}
           existing={event}
           initial={{
             ...tournamentSettings.parse(event),

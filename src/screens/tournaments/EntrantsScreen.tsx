@@ -55,7 +55,12 @@ export default function EntrantsScreen({
           isAdding && (
             <>
               <AddEntrants event={event} />
-              <AppText tone="muted">{`${event.entrantCount} of ${event.places} places taken`}</AppText>
+              <AppText tone="muted">
+                {t('{taken} of {places} places taken', {
+                  taken: event.entrantCount,
+                  places: event.places,
+                })}
+              </AppText>
             </>
           )
         }

@@ -2,7 +2,6 @@
 import { entriesApi, type ListFile } from '@core/api/tournamentEntries';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import { playersIn, readEntrants, reviewList, type SheetLayout } from '@core/tournament';
 import fileOutline from '@iconify-icons/mdi/file-delimited-outline';
 import { xor } from 'es-toolkit/array';
@@ -22,9 +21,7 @@ import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import { useAction, useLeaveGuard, useTask } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { pickListFile } from '@/services/tournaments/pickListFile';
-import { countEntrants } from '@/services/tournaments/words';
 
-const TITLE = 'Add from a list';
 const MOST_NOTES = 10;
 
 function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void }): ReactNode {
@@ -56,7 +53,7 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
     return {
       key,
       entrant,
-      isTicked: entrant.verdict === (toggled.includes(key) ? 'known' : 'new'),
+      isTicked: entrant.status === (toggled.includes(key) ? 'known' : 'new'),
     };
   });
   const entrants = lines
@@ -70,17 +67,27 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
 
   return (
     <PageFrame
-      title={TITLE}
+      title={t('Add from a list')}
       footer={
         <>
           {entrants.length > placesLeft && (
             <Callout
               tone="caution"
-              text={`This adds ${counted(entrants.length - placesLeft, 'place')} to the event.`}
+              text={t('This adds {count, plural, one {# place} other {# places}} to the event.', {
+                count: entrants.length - placesLeft,
+              })}
             />
           )}
           <Action
-            label={`Add ${countEntrants(entrants.length, event)}`}
+            label={
+              event.discipline === 'doubles'
+                ? t('{count, plural, one {Add # pair} other {Add # pairs}}', {
+                    count: entrants.length,
+                  })
+                : t('{count, plural, one {Add # player} other {Add # players}}', {
+                    count: entrants.length,
+                  })
+            }
             disabled={entrants.length === 0}
             isBusy={add.isBusy}
             onPress={() =>
@@ -97,7 +104,11 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
         multiline
         numberOfLines={7}
         label={t('Names')}
-        hint={`Type them, or paste from a chat or a sheet. Put one ${event.discipline === 'doubles' ? 'pair on each line, as A / B' : 'name on each line'}.`}
+        hint={
+          event.discipline === 'doubles'
+            ? t('Type them, or paste from a chat or a sheet. Put one pair on each line, as A / B.')
+            : t('Type them, or paste from a chat or a sheet. Put one name on each line.')
+        }
         autoCapitalize="words"
         autoCorrect={false}
         value={text}
@@ -128,10 +139,17 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
         />
       )}
       {leftOut.slice(0, MOST_NOTES).map(({ line, message }, at) => (
-        <Callout key={at} tone="caution" text={`Line ${line} is left out. ${message}`} />
+        <Callout
+          key={at}
+          tone="caution"
+          text={t('Line {line} is left out. {reason}', { line, reason: message })}
+        />
       ))}
       {leftOut.length > MOST_NOTES && (
-        <Callout tone="caution" text={`${leftOut.length} lines are left out in all.`} />
+        <Callout
+          tone="caution"
+          text={t('{count} lines are left out in all.', { count: leftOut.length })}
+        />
       )}
       {event.seeding !== 'hand' && entrants.some(({ seed }) => seed) && (
         <Callout text={t('This list has seeds, so the event will be seeded by hand.')} />
@@ -154,7 +172,7 @@ export default function ImportEntrantsScreen({
   navigation,
 }: ScreenProps<'ImportEntrants'>): ReactNode {
   return (
-    <OrganiserFrame title={TITLE} id={params.id}>
+    <OrganiserFrame title={t('Add from a list')} id={params.id}>
       {(event) => (
         <ListImporter event={event} onDone={() => navigation.popTo('Entrants', params)} />
       )}

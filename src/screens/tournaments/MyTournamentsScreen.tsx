@@ -1,6 +1,6 @@
 /** Every event that I organise, or that I or my children are entered in. */
 import { tournamentsApi } from '@core/api/tournaments';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { STATUS_NAMES } from '@core/tournament';
 import tournament from '@iconify-icons/mdi/tournament';
 import type { ReactNode } from 'react';
@@ -10,13 +10,13 @@ import { useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { dotted } from '@/services/format';
 
-const ENTRY_NAMES = {
-  asked: 'Asked to join',
-  invited: 'Invited',
-  waiting: 'Waiting for your partner',
-  in: 'Entered',
-  withdrawn: 'Withdrew',
-};
+const ENTRY_NAMES = translatedTable(() => ({
+  asked: t('Asked to join'),
+  invited: t('entry::Invited'),
+  waiting: t('Waiting for your partner'),
+  in: t('entry::Entered'),
+  withdrawn: t('entry::Withdrew'),
+}));
 
 export default function MyTournamentsScreen({
   navigation,

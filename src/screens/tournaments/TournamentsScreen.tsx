@@ -1,8 +1,7 @@
 /** The Tournaments tab: what is mine, then the city's events. */
 import { tournamentsApi, type TournamentSearch } from '@core/api/tournaments';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
-import { STATUS_NAMES } from '@core/tournament';
 import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -20,8 +19,23 @@ import { useShownContest } from '@/hooks/useShownContest';
 
 type Listed = TournamentSearch['status'];
 
-const STATUSES = optionsFrom<Listed>(STATUS_NAMES, ['open', 'running', 'finished']);
-const KINDS = optionsFrom({ all: 'All', youth: 'Youth', ...SPORT_NAMES });
+const LIST_NAMES: Record<Listed, string> = translatedTable(() => ({
+  open: t('events::Open'),
+  running: t('events::Running'),
+  finished: t('events::Finished'),
+}));
+
+const NONE_OF_KIND: Record<Listed, string> = translatedTable(() => ({
+  open: t('No open events of this kind'),
+  running: t('No running events of this kind'),
+  finished: t('No finished events of this kind'),
+}));
+
+const NONE_IN_CITY: Record<Listed, (city: string) => string> = {
+  open: (city) => t('No open events in {city}', { city }),
+  running: (city) => t('No running events in {city}', { city }),
+  finished: (city) => t('No finished events in {city}', { city }),
+};
 
 export default function TournamentsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -32,6 +46,7 @@ export default function TournamentsScreen(): ReactNode {
   const sport = kind === 'all' || kind === 'youth' ? undefined : kind;
   useShownContest({ sport });
   const query = { status, ...(kind === 'youth' ? { pool: kind } : sport && { sport }) };
+  const kinds = optionsFrom({ all: t('events::All'), youth: t('events::Youth'), ...SPORT_NAMES });
   const organise = (): void => navigation.navigate('NewTournament', sport && { sport });
 
   const fillAction: ActionProps =
@@ -49,18 +64,23 @@ export default function TournamentsScreen(): ReactNode {
       renderItem={(event) => <TournamentTile tournament={event} />}
       empty={{
         icon: tournament,
-        title: `No ${status} events ${kind === 'all' ? `in ${city.name}` : 'of this kind'}`,
+        title: kind === 'all' ? NONE_IN_CITY[status](city.name) : NONE_OF_KIND[status],
         action:
           kind === 'all' ? fillAction : { label: t('Show all'), onPress: () => setKind('all') },
       }}
       header={
         <>
           <MyEventsSummary events={mine?.items ?? []} onOrganise={organise} />
-          <Segments label={t('Events')} options={STATUSES} value={status} onChange={setStatus} />
+          <Segments
+            label={t('Events')}
+            options={optionsFrom(LIST_NAMES)}
+            value={status}
+            onChange={setStatus}
+          />
           <ChipChoices
             inline
             label={t('Kind')}
-            options={KINDS.filter(({ value }) => value !== 'youth' || mine?.isGuardian)}
+            options={kinds.filter(({ value }) => value !== 'youth' || mine?.isGuardian)}
             value={kind}
             onChange={setKind}
           />

@@ -1,10 +1,9 @@
 /** Events and fixtures in words, in the device's locale. */
 import type { Tournament, TournamentSummary } from '@core/api/tournamentShapes';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { formatMoney } from '@core/money';
 import { SET_FORMAT_NAMES } from '@core/scoring';
-import { counted } from '@core/text';
-import { LARGEST_GROUP, SEEDING_NAMES, type FixtureView } from '@core/tournament';
+import { LARGEST_GROUP, type FixtureView } from '@core/tournament';
 import { dotted, formatDays, formatNearDay, formatTimeOfDay, formatWhen } from '../format';
 
 export function formatEventDays({ startDay, endDay }: TournamentSummary): string {
@@ -14,37 +13,49 @@ export function formatEventDays({ startDay, endDay }: TournamentSummary): string
 export function formatEventHours({ startTime, endTime }: Tournament): string {
   if (startTime && endTime) return `${formatTimeOfDay(startTime)} – ${formatTimeOfDay(endTime)}`;
   return dotted(
-    startTime && `From ${formatTimeOfDay(startTime)}`,
-    endTime && `Until ${formatTimeOfDay(endTime)}`,
+    startTime && t('hours::From {time}', { time: formatTimeOfDay(startTime) }),
+    endTime && t('hours::Until {time}', { time: formatTimeOfDay(endTime) }),
   );
 }
 
 export function formatFee({ fee }: TournamentSummary): string {
-  return fee ? formatMoney(fee) : t('Free');
+  return fee ? formatMoney(fee) : t('fee::Free');
 }
 
 export function countEntrants(
   count: number,
   { discipline }: Pick<Tournament, 'discipline'>,
 ): string {
-  return counted(count, discipline === 'doubles' ? 'pair' : 'player');
+  return discipline === 'doubles'
+    ? t('{count, plural, one {# pair} other {# pairs}}', { count })
+    : t('{count, plural, one {# player} other {# players}}', { count });
 }
 
 export function formatPlaces(event: TournamentSummary): string {
   const left = event.places - event.entrantCount;
   if (event.status !== 'open') return countEntrants(event.entrantCount, event);
-  return left > 0 ? `${counted(left, 'place')} left` : t('Full');
+  return left > 0
+    ? t('{count, plural, one {# place left} other {# places left}}', { count: left })
+    : t('event::Full');
 }
+
+const SEEDING_NOTES = translatedTable(() => ({
+  ranking: t('Seeded by ranking'),
+  hand: t('Seeded by hand'),
+  lot: t('Seeded by lot'),
+}));
 
 export function formatRules(event: Tournament): string {
   const { format, groupSize } = event;
   return dotted(
-    format !== 'knockout' && groupSize < LARGEST_GROUP && `Groups of up to ${groupSize}`,
-    format === 'groups' && `Top ${event.advancing} through`,
+    format !== 'knockout' &&
+      groupSize < LARGEST_GROUP &&
+      t('Groups of up to {size}', { size: groupSize }),
+    format === 'groups' && t('Top {count} through', { count: event.advancing }),
     format === 'league' && (event.isTwiceRound ? t('Twice round') : t('Once round')),
     format !== 'league' && event.hasThirdPlace && t('Third-place match'),
     SET_FORMAT_NAMES[event.setFormat],
-    `Seeded ${SEEDING_NAMES[event.seeding].toLowerCase()}`,
+    SEEDING_NOTES[event.seeding],
   );
 }
 

@@ -84,7 +84,7 @@ test('a place that a played semi-final rests on is kept, and the final crowns be
   await withdraw(organiser, entry);
   expect((await event.view()).fixtures[6]).toMatchObject({
     a: { name: 'Guest 1' },
-    verdict: 'Walkover',
+    resultText: 'Walkover',
   });
   await withdraw(organiser, entry, false);
 

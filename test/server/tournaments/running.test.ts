@@ -41,9 +41,9 @@ test('of two devices entering one result, the second is told what the first ente
   const outcomes = await Promise.allSettled(
     inputs.map((input) => organiser.call(drawsApi.setResult, input)),
   );
-  const { verdict } = (await event.view()).fixtures[0];
+  const { resultText } = (await event.view()).fixtures[0];
   expect(outcomes.flatMap(({ reason }) => reason?.reason ?? [])).toEqual([
-    expect.stringContaining(`Someone entered “${verdict}” for Guest`),
+    expect.stringContaining(`Someone entered “${resultText}” for Guest`),
   ]);
 
   const accepted = inputs[outcomes.findIndex(({ status }) => status === 'fulfilled')];

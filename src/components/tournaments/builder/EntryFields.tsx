@@ -14,9 +14,9 @@ export default function EntryFields({ form, value, change }: FieldProps): ReactN
   const { errors } = form.formState;
   const isForAdults = value.ageBand === 'adult';
   return (
-    <Panel title={t('Entry')}>
+    <Panel title={t('event::Entry')}>
       <TextField
-        label={t('Places')}
+        label={t('event::Places')}
         inputMode="numeric"
         maxLength={4}
         value={String(value.places || '')}
@@ -37,7 +37,9 @@ export default function EntryFields({ form, value, change }: FieldProps): ReactN
         {isForAdults && value.fee && (
           <SwitchRow
             label={t('Club partner')}
-            detail={`Members pay ${PARTNER_DISCOUNT_PERCENT}% less, and find it among their perks.`}
+            detail={t('Members pay {percent}% less, and find it among their perks.', {
+              percent: PARTNER_DISCOUNT_PERCENT,
+            })}
             value={value.isPartner}
             onChange={(isPartner) => change({ isPartner })}
           />
@@ -45,7 +47,9 @@ export default function EntryFields({ form, value, change }: FieldProps): ReactN
         {isForAdults && (
           <SwitchRow
             label={t('Early access')}
-            detail={`Only Club members see it for its first ${EARLY_ACCESS_HOURS} hours.`}
+            detail={t('Only Club members see it for its first {hours} hours.', {
+              hours: EARLY_ACCESS_HOURS,
+            })}
             value={value.hasEarlyAccess}
             onChange={(hasEarlyAccess) => change({ hasEarlyAccess })}
           />

@@ -6,7 +6,7 @@ import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLeaveGuard, useServerForm } from '@/hooks';
-import { countEntrants, formatRules } from '@/services/tournaments/words';
+import { formatRules } from '@/services/tournaments/words';
 import {
   Callout,
   FormText,
@@ -35,7 +35,9 @@ interface Props {
 function whenFull(value: TournamentForm): string | null {
   if (!tournamentForm.shape.places.safeParse(value.places).success) return null;
   return [
-    `With all ${countEntrants(value.places, value)}:`,
+    value.discipline === 'doubles'
+      ? t('With all {count} pairs:', { count: value.places })
+      : t('With all {count} players:', { count: value.places }),
     ...describeDraw(value.places, value),
   ].join('\n');
 }
@@ -71,7 +73,7 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
         {existing?.draw ? (
           <ItemRow
             icon={lockOutline}
-            title={`${FORMAT_NAMES[existing.format]}, fixed by the draw`}
+            title={t('{format}, fixed by the draw', { format: FORMAT_NAMES[existing.format] })}
             detail={formatRules(existing)}
           />
         ) : (

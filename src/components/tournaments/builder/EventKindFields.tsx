@@ -6,8 +6,6 @@ import type { ReactNode } from 'react';
 import { ChipChoices, optionsFrom, AppText } from '../../common';
 import type { FieldProps } from './fieldProps';
 
-const BANDS = optionsFrom(BAND_NAMES).reverse();
-
 export default function EventKindFields({ value, change }: FieldProps): ReactNode {
   return (
     <>
@@ -24,8 +22,8 @@ export default function EventKindFields({ value, change }: FieldProps): ReactNod
         onChange={(discipline) => change({ discipline })}
       />
       <ChipChoices
-        label={t('For')}
-        options={BANDS}
+        label={t('age band::For')}
+        options={optionsFrom(BAND_NAMES).reverse()}
         value={value.ageBand}
         onChange={(ageBand) => change({ ageBand })}
       />

@@ -31,7 +31,7 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
   return (
     <>
       <ChipChoices
-        label={t('Draw')}
+        label={t('event::Draw')}
         options={optionsFrom(FORMAT_NAMES)}
         value={format}
         onChange={chooseFormat}

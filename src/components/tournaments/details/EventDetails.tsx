@@ -2,8 +2,7 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { formatMoney } from '@core/money';
-import { counted } from '@core/text';
-import { DATES_PASSED } from '@core/tournament';
+import { datesPassedMessage } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -21,9 +20,11 @@ interface Props {
 
 function feeNote({ leagueFee, status }: Tournament): string | null {
   if (!leagueFee) return null;
-  const fee = `The league fee of ${formatMoney(leagueFee.owed)}`;
-  if (leagueFee.isPaid) return `${fee} is paid.`;
-  return `${fee} is owed to Letcord${status === 'draft' ? ' once you publish or make the draw' : ''}.`;
+  const fee = formatMoney(leagueFee.owed);
+  if (leagueFee.isPaid) return t('The league fee of {fee} is paid.', { fee });
+  return status === 'draft'
+    ? t('The league fee of {fee} is owed to Letcord once you publish or make the draw.', { fee })
+    : t('The league fee of {fee} is owed to Letcord.', { fee });
 }
 
 export default function EventDetails({ event }: Props): ReactNode {
@@ -34,7 +35,7 @@ export default function EventDetails({ event }: Props): ReactNode {
   return (
     <>
       <EventBanner event={event} />
-      {isOrganiser && isPast && <Callout tone="caution" text={DATES_PASSED} />}
+      {isOrganiser && isPast && <Callout tone="caution" text={datesPassedMessage()} />}
       {isOrganiser && !isPast && event.status === 'draft' && (
         <Callout
           text={t(
@@ -50,10 +51,22 @@ export default function EventDetails({ event }: Props): ReactNode {
           title={t('Entrants')}
           detail={
             event.draw
-              ? `${event.entrantCount} in the draw`
-              : `${event.entrantCount} of ${event.places} places taken`
+              ? t('{count} in the draw', { count: event.entrantCount })
+              : t('{taken} of {places} places taken', {
+                  taken: event.entrantCount,
+                  places: event.places,
+                })
           }
-          end={requests > 0 ? <Tag tone="ball" label={counted(requests, 'request')} /> : undefined}
+          end={
+            requests > 0 ? (
+              <Tag
+                tone="ball"
+                label={t('{count, plural, one {# request} other {# requests}}', {
+                  count: requests,
+                })}
+              />
+            ) : undefined
+          }
           onPress={() => navigation.navigate('Entrants', { id })}
         />
       </Panel>

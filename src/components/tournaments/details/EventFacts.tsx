@@ -31,7 +31,10 @@ export default function EventFacts({ event }: Props): ReactNode {
         />
         <ItemRow
           icon={ticket}
-          title={dotted(formatFee(event), reduced && `${formatMoney(reduced)} for Club members`)}
+          title={dotted(
+            formatFee(event),
+            reduced && t('{price} for Club members', { price: formatMoney(reduced) }),
+          )}
           detail={fee ? t('For each entry, paid to the organiser') : undefined}
         />
         <ItemRow icon={tournament} title={FORMAT_NAMES[event.format]} detail={formatRules(event)} />

@@ -23,21 +23,21 @@ interface Props {
   event: Tournament;
 }
 
-const UNDO_DRAW = {
-  title: 'Take the draw back?',
-  message: 'Entries open again, and you can make a new draw. Courts and times are cleared.',
-  confirmLabel: 'Take back',
-};
-const END_EARLY = {
-  title: 'End the event now?',
-  message: 'Unplayed matches stay unplayed. A league is won by whoever leads it.',
-  confirmLabel: 'End it',
-};
-const DELETE = {
-  title: 'Delete this event?',
-  message: 'Its entrants are told that it is off.',
-  confirmLabel: 'Delete',
-};
+const undoDrawQuestion = () => ({
+  title: t('Take the draw back?'),
+  message: t('Entries open again, and you can make a new draw. Courts and times are cleared.'),
+  confirmLabel: t('draw::Take back'),
+});
+const endEarlyQuestion = () => ({
+  title: t('End the event now?'),
+  message: t('Unplayed matches stay unplayed. A league is won by whoever leads it.'),
+  confirmLabel: t('End it'),
+});
+const deleteQuestion = () => ({
+  title: t('Delete this event?'),
+  message: t('Its entrants are told that it is off.'),
+  confirmLabel: t('Delete'),
+});
 
 export default function EventMenu({ event }: Props): ReactNode {
   const navigation = useNavigation();
@@ -54,7 +54,7 @@ export default function EventMenu({ event }: Props): ReactNode {
     download(
       tournamentsApi.resultsSheet,
       { params },
-      `${foldForSearch(`${event.name} results`)}.csv`,
+      `${foldForSearch(t('{event} results', { event: event.name }))}.csv`,
     ),
   );
 
@@ -91,18 +91,22 @@ export default function EventMenu({ event }: Props): ReactNode {
               <>
                 {draw &&
                   !hasResults &&
-                  row(undo, t('Redo the draw'), () => undoDraw.runIfSure(UNDO_DRAW, { params }))}
+                  row(undo, t('Redo the draw'), () =>
+                    undoDraw.runIfSure(undoDrawQuestion(), { params }),
+                  )}
                 {hasResults &&
                   event.status === 'running' &&
                   row(flagCheckered, t('End early'), () =>
-                    cutShort.runIfSure(END_EARLY, { params, body: { isCutShort: true } }),
+                    cutShort.runIfSure(endEarlyQuestion(), { params, body: { isCutShort: true } }),
                   )}
                 {event.isCutShort &&
                   row(undo, t('Take it up again'), () =>
                     cutShort.run({ params, body: { isCutShort: false } }),
                   )}
                 {!hasResults &&
-                  row(deleteOutline, t('Delete event'), () => remove.runIfSure(DELETE, { params }))}
+                  row(deleteOutline, t('Delete event'), () =>
+                    remove.runIfSure(deleteQuestion(), { params }),
+                  )}
               </>
             ) : (
               <ItemRow icon={flagOutline} title={t('Report this event')} onPress={startReport} />

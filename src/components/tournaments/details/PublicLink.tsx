@@ -14,11 +14,11 @@ interface Props {
   event: Tournament;
 }
 
-const TURN_OFF = {
-  title: 'Turn the link off?',
-  message: 'It stops working for good. Turning it on again makes a new one.',
-  confirmLabel: 'Turn off',
-};
+const turnOffQuestion = () => ({
+  title: t('Turn the link off?'),
+  message: t('It stops working for good. Turning it on again makes a new one.'),
+  confirmLabel: t('Turn off'),
+});
 
 export default function PublicLink({
   event: { id, name, publicUrl, isOrganiser, ageBand },
@@ -31,7 +31,7 @@ export default function PublicLink({
   function turn(isOn: boolean): void {
     const input = { params: { id }, body: { isOn } };
     if (isOn) setLink.run(input);
-    else void setLink.runIfSure(TURN_OFF, input);
+    else void setLink.runIfSure(turnOffQuestion(), input);
   }
 
   return (
@@ -39,7 +39,11 @@ export default function PublicLink({
       {isOrganiser && (
         <SwitchRow
           label={t('Public link')}
-          detail={`Anyone who has it sees the draw and results, with ${ageBand === 'adult' ? 'names' : 'initials only'}.`}
+          detail={
+            ageBand === 'adult'
+              ? t('Anyone who has it sees the draw and results, with names.')
+              : t('Anyone who has it sees the draw and results, with initials only.')
+          }
           value={publicUrl !== null}
           onChange={turn}
         />

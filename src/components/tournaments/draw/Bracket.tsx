@@ -36,7 +36,7 @@ export default function Bracket({ event, view }: Props): ReactNode {
         {rounds.length > 1 && (
           <ChipChoices
             inline
-            label={t('From')}
+            label={t('round::From')}
             options={rounds.map(({ name }, at) => ({ value: at, label: name }))}
             value={round}
             onChange={(next) => setChosen({ round: next })}

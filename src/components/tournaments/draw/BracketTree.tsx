@@ -16,18 +16,18 @@ interface Props {
 
 const TILE_WIDTHS = { singles: 224, doubles: 272 };
 const SLOT_HEIGHT = 88;
-const FORK_WIDTH = 28;
+const CONNECTOR_WIDTH = 28;
 const BEND = 8;
 
 /** Joins the middles of a slot's two halves to its own. */
-function Fork({ height }: { height: number }): ReactNode {
+function Connector({ height }: { height: number }): ReactNode {
   const { outline } = useColors();
-  const [stem, top, bottom] = [FORK_WIDTH / 2, height / 4, (height * 3) / 4];
-  const prongs = `M0 ${top}H${stem - BEND}q${BEND} 0 ${BEND} ${BEND}V${bottom - BEND}q0 ${BEND} ${-BEND} ${BEND}H0`;
+  const [middle, top, bottom] = [CONNECTOR_WIDTH / 2, height / 4, (height * 3) / 4];
+  const branches = `M0 ${top}H${middle - BEND}q${BEND} 0 ${BEND} ${BEND}V${bottom - BEND}q0 ${BEND} ${-BEND} ${BEND}H0`;
   return (
-    <Svg width={FORK_WIDTH} height={height} aria-hidden>
+    <Svg width={CONNECTOR_WIDTH} height={height} aria-hidden>
       <Path
-        d={`${prongs}M${stem} ${height / 2}H${FORK_WIDTH}`}
+        d={`${branches}M${middle} ${height / 2}H${CONNECTOR_WIDTH}`}
         stroke={outline}
         strokeWidth={1.5}
         fill="none"
@@ -40,17 +40,17 @@ export default function BracketTree({ event, rounds }: Props): ReactNode {
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const width = TILE_WIDTHS[event.discipline] * scale;
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.window} contentContainerStyle={styles.tree}>
+    <ScrollView horizontal tabIndex={0} style={styles.scroller} contentContainerStyle={styles.tree}>
       {rounds.map(({ name, fixtures }, depth) => {
         const height = SLOT_HEIGHT * scale * 2 ** depth;
         return (
           <Column key={name}>
-            <AppText variant="labelLarge" tone="muted" style={depth > 0 && styles.pastFork}>
+            <AppText variant="labelLarge" tone="muted" style={depth > 0 && styles.pastConnector}>
               {name}
             </AppText>
             {fixtures.map((fixture) => (
               <View key={fixture.no} style={[styles.slot, { height }]}>
-                {depth > 0 && <Fork height={height} />}
+                {depth > 0 && <Connector height={height} />}
                 <View style={{ width }}>
                   <FixtureTile compact event={event} fixture={fixture} />
                 </View>
@@ -64,8 +64,8 @@ export default function BracketTree({ event, rounds }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  window: { marginHorizontal: -space.lg },
+  scroller: { marginHorizontal: -space.lg },
   tree: { paddingHorizontal: space.lg },
-  pastFork: { marginLeft: FORK_WIDTH },
+  pastConnector: { marginLeft: CONNECTOR_WIDTH },
   slot: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -23,7 +23,7 @@ export default function DrawPreview({ event, entryIds }: Props): ReactNode {
 
   function seedLabel(id: string): string {
     const seed = event.seeding === 'hand' ? entries[id]?.seed : entryIds.indexOf(id) + 1;
-    return seed ? `Seed ${seed}` : '';
+    return seed ? t('Seed {seed}', { seed }) : '';
   }
 
   return boxes.map((ids, at) => (

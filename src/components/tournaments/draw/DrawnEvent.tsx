@@ -26,7 +26,7 @@ export default function DrawnEvent({ event, part, onChangePart }: Props): ReactN
     { value: 'matches', label: t('Matches') },
     view.groups.length > 0 && {
       value: 'groups',
-      label: view.groups.length > 1 ? t('Groups') : t('Table'),
+      label: view.groups.length > 1 ? t('Groups') : t('standings::Table'),
     },
     view.rounds.some(({ stage }) => stage === 'knockout') && {
       value: 'bracket',

@@ -1,6 +1,6 @@
 /** An event's matches, round by round: those to play, the results, or one entrant's. */
 import type { Tournament } from '@core/api/tournamentShapes';
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { groupName, involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
@@ -15,7 +15,11 @@ interface Props {
   view: DrawView;
 }
 
-const FILTER_NAMES = { unplayed: 'To play', played: 'Results', mine: 'Mine' };
+const FILTER_NAMES = translatedTable(() => ({
+  unplayed: t('To play'),
+  played: t('Results'),
+  mine: t('matches::Mine'),
+}));
 type Filter = keyof typeof FILTER_NAMES;
 
 const SHOWN_AT_ONCE = 50;

@@ -39,7 +39,7 @@ function SideLine({
         {name}
       </AppText>
       {hasWon && fixture.score && (
-        <View role="img" aria-label="won">
+        <View role="img" aria-label={t('won')}>
           <SvgIcon icon={crown} size={14} color={colors.primary} />
         </View>
       )}

@@ -36,11 +36,14 @@ export default function NextFixtures({ event, opensEvent }: Props): ReactNode {
     return (
       <Panel key={id} onPress={open}>
         <Row wrap>
-          <Tag tone="ball" label={isMyPool ? t('Your next match') : `Next for ${name}`} />
+          <Tag
+            tone="ball"
+            label={isMyPool ? t('Your next match') : t('Next for {name}', { name })}
+          />
           <AppText variant="labelLarge">{formatBooking(fixture, event.timeZone)}</AppText>
         </Row>
         <ItemRow
-          title={`Against ${opponent.name}`}
+          title={t('Against {name}', { name: opponent.name })}
           detail={dotted(opensEvent && event.name, fixture.name)}
           end={<SvgIcon icon={chevronRight} color={colors.outline} />}
         />

@@ -56,7 +56,7 @@ export default function RoundHeading({ event, round }: Props): ReactNode {
       {round.day && event.isOrganiser && event.status === 'running' && (
         <IconAction
           icon={calendarEdit}
-          label={`Move ${round.name}`}
+          label={t('Move Round {number}', { number: round.round + 1 })}
           onPress={() => setOpen(true)}
         />
       )}

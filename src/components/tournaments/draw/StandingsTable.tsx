@@ -1,4 +1,5 @@
 /** One group's table. A marked place goes through, and a tie says what broke it. */
+import { t } from '@core/language';
 import type { GroupView, RowView } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,11 +11,15 @@ interface Props {
   myEntryIds: string[];
 }
 
-const COLUMNS: { title: string; width: number; of: (row: RowView) => string | number }[] = [
-  { title: 'Won', width: 28, of: ({ won }) => won },
-  { title: 'Lost', width: 28, of: ({ lost }) => lost },
-  { title: 'Sets', width: 40, of: ({ sets }) => `${sets.won}-${sets.lost}` },
-  { title: 'Games', width: 52, of: ({ games }) => `${games.won}-${games.lost}` },
+const allColumns = (): {
+  title: string;
+  width: number;
+  of: (row: RowView) => string | number;
+}[] => [
+  { title: t('standings::Won'), width: 28, of: ({ won }) => won },
+  { title: t('standings::Lost'), width: 28, of: ({ lost }) => lost },
+  { title: t('standings::Sets'), width: 40, of: ({ sets }) => `${sets.won}-${sets.lost}` },
+  { title: t('standings::Games'), width: 52, of: ({ games }) => `${games.won}-${games.lost}` },
 ];
 
 const NARROWEST_WITH_GAMES = 350;
@@ -22,7 +27,8 @@ const NARROWEST_WITH_GAMES = 350;
 export default function StandingsTable({ group, myEntryIds }: Props): ReactNode {
   const colors = useColors();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const columns = windowWidth / fontScale < NARROWEST_WITH_GAMES ? COLUMNS.slice(0, -1) : COLUMNS;
+  const columns =
+    windowWidth / fontScale < NARROWEST_WITH_GAMES ? allColumns().slice(0, -1) : allColumns();
   return (
     <Panel role="table" aria-label={group.name} style={styles.table}>
       <Row role="row" style={styles.line}>

@@ -1,5 +1,5 @@
 /** Says which of a sheet's columns are read, and lets the organiser pick others. It opens when they are unclear. */
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import type { Discipline } from '@core/profile';
 import type { ColumnRole, Sheet, SheetLayout } from '@core/tournament';
 import tableColumn from '@iconify-icons/mdi/view-column-outline';
@@ -16,15 +16,15 @@ interface Props {
   onChange: (layout: SheetLayout) => void;
 }
 
-const ROLE_NAMES: Record<ColumnRole, string> = {
-  name: 'Name or first name',
-  surname: 'Surname',
-  secondSurname: 'Second surname',
-  partner: 'Partner’s name or first name',
-  partnerSurname: 'Partner’s surname',
-  partnerSecondSurname: 'Partner’s second surname',
-  seed: 'Seed',
-};
+const ROLE_NAMES: Record<ColumnRole, string> = translatedTable(() => ({
+  name: t('Name or first name'),
+  surname: t('Surname'),
+  secondSurname: t('Second surname'),
+  partner: t('Partner’s name or first name'),
+  partnerSurname: t('Partner’s surname'),
+  partnerSecondSurname: t('Partner’s second surname'),
+  seed: t('Seed'),
+}));
 const ROLES: Record<Discipline, ColumnRole[]> = {
   singles: ['name', 'surname', 'secondSurname', 'seed'],
   doubles: [
@@ -73,7 +73,7 @@ export default function ColumnPicker({ sheet, picked, discipline, onChange }: Pr
   return (
     <Panel title={t('Columns')}>
       <SwitchRow
-        label={`Line ${topLine} holds headings`}
+        label={t('Line {line} holds headings', { line: topLine })}
         value={headerLine === topLine}
         onChange={(isOn) => onChange({ headerLine: isOn ? topLine : 0, columns })}
       />
@@ -81,7 +81,9 @@ export default function ColumnPicker({ sheet, picked, discipline, onChange }: Pr
         <ChipChoices<number | null>
           key={role}
           label={ROLE_NAMES[role]}
-          options={role === 'name' ? options : [{ value: null, label: t('None') }, ...options]}
+          options={
+            role === 'name' ? options : [{ value: null, label: t('column::None') }, ...options]
+          }
           value={columns[role] ?? null}
           onChange={(column) => pick(role, column)}
         />

@@ -2,7 +2,7 @@
 import { entriesApi } from '@core/api/tournamentEntries';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { givesWay, withdrawEntrant, type Draw } from '@core/tournament';
+import { hasLostPlace, withdrawEntrant, type Draw } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
@@ -13,9 +13,9 @@ export interface EntryProps {
   entry: Entry;
 }
 
-function yieldsPlace(draw: Draw, entryId: string): boolean {
+function wouldLosePlace(draw: Draw, entryId: string): boolean {
   const change = withdrawEntrant(draw, entryId);
-  return draw.groups.length > 0 && change.ok && givesWay(change.draw, entryId);
+  return draw.groups.length > 0 && change.ok && hasLostPlace(change.draw, entryId);
 }
 
 export default function EntryActions({ event, entry }: EntryProps): ReactNode {
@@ -50,7 +50,7 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
   }
   if (!event.draw?.entrants.includes(entry.id)) {
     const question = {
-      title: `Take ${entry.name} off the list?`,
+      title: t('Take {name} off the list?', { name: entry.name }),
       message: entry.players.length > 1 ? t('A pair goes as a whole.') : undefined,
       confirmLabel: t('Take off'),
     };
@@ -75,9 +75,13 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
     );
   }
   const question = {
-    title: `Withdraw ${entry.name}?`,
-    message: `Results so far stay, and every remaining match becomes a walkover.${yieldsPlace(event.draw, entry.id) ? ' The next in the table moves up.' : ''}`,
-    confirmLabel: t('Withdraw'),
+    title: t('Withdraw {name}?', { name: entry.name }),
+    message: wouldLosePlace(event.draw, entry.id)
+      ? t(
+          'Results so far stay, and every remaining match becomes a walkover. The next in the table moves up.',
+        )
+      : t('Results so far stay, and every remaining match becomes a walkover.'),
+    confirmLabel: t('entry::Withdraw'),
   };
   return (
     event.status === 'running' && (

@@ -8,8 +8,8 @@ import { useAction } from '@/hooks';
 import { Action, ChipChoices, Column, TextField, AppText } from '../../common';
 import EntryActions, { type EntryProps } from './EntryActions';
 
-function GuestName({ event, entry, seat }: EntryProps & { seat: number }): ReactNode {
-  const saved = entry.players[seat].name;
+function GuestName({ event, entry, position }: EntryProps & { position: number }): ReactNode {
+  const saved = entry.players[position].name;
   const [name, setName] = useState(saved);
   const rename = useAction(entriesApi.renameGuest);
   const params = { id: event.id, entryId: entry.id };
@@ -27,7 +27,7 @@ function GuestName({ event, entry, seat }: EntryProps & { seat: number }): React
           kind="tonal"
           label={t('Save name')}
           isBusy={rename.isBusy}
-          onPress={() => rename.run({ params, body: { seat, name } })}
+          onPress={() => rename.run({ params, body: { seat: position, name } })}
         />
       )}
     </>
@@ -54,7 +54,7 @@ function SeedChoice({ event, entry }: EntryProps): ReactNode {
         inline
         label={t('Seed')}
         options={[
-          { value: null, label: t('None') },
+          { value: null, label: t('seed::None') },
           ...range(1, highest + 1).map((value) => ({ value, label: String(value) })),
         ]}
         value={event.seeding === 'hand' ? entry.seed : null}
@@ -69,7 +69,8 @@ export default function EntryEditor(props: EntryProps): ReactNode {
   return (
     <>
       {entry.players.map(
-        ({ isGuest }, seat) => isGuest && <GuestName key={seat} {...props} seat={seat} />,
+        ({ isGuest }, position) =>
+          isGuest && <GuestName key={position} {...props} position={position} />,
       )}
       {!event.draw && entry.state !== 'asked' && <SeedChoice {...props} />}
       <EntryActions {...props} />

@@ -1,5 +1,5 @@
 /** An entry in the list of entrants, with its answer buttons while it waits for me. */
-import { t } from '@core/language';
+import { t, translatedTable } from '@core/language';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
 import { ItemRow, Panel, Tag } from '../../common';
@@ -9,12 +9,12 @@ interface Props extends EntryProps {
   onOpen: () => void;
 }
 
-const STATE_NOTES = {
-  asked: 'Asked to join',
-  invited: 'Hasn’t agreed yet',
+const STATE_NOTES = translatedTable(() => ({
+  asked: t('Asked to join'),
+  invited: t('Hasn’t agreed yet'),
   in: '',
-  withdrawn: 'Withdrew',
-};
+  withdrawn: t('entry::Withdrew'),
+}));
 
 export default function EntryTile({ event, entry, onOpen }: Props): ReactNode {
   const { name, players, state, seed, awaitsMe } = entry;
@@ -26,7 +26,9 @@ export default function EntryTile({ event, entry, onOpen }: Props): ReactNode {
         title={name}
         detail={dotted(players.every(({ isGuest }) => isGuest) && t('Guest'), STATE_NOTES[state])}
         end={
-          seed && event.seeding === 'hand' ? <Tag tone="mint" label={`Seed ${seed}`} /> : undefined
+          seed && event.seeding === 'hand' ? (
+            <Tag tone="mint" label={t('Seed {seed}', { seed })} />
+          ) : undefined
         }
         onPress={hasMore ? onOpen : undefined}
       />

@@ -1,4 +1,5 @@
-/** One entrant of a pasted list, with a tick to add it and any doubts about it. */
+/** One entrant of a pasted list, with a tick to add it and any warnings about it. */
+import { t } from '@core/language';
 import type { ReviewedEntrant } from '@core/tournament';
 import unticked from '@iconify-icons/mdi/checkbox-blank-outline';
 import ticked from '@iconify-icons/mdi/checkbox-marked';
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export default function ListedLine({ entrant, isTicked, onToggle }: Props): ReactNode {
-  const isUnfit = entrant.verdict === 'unfit';
+  const isUnfit = entrant.status === 'unfit';
   const box = isTicked ? ticked : unticked;
   return (
     <Column>
@@ -21,10 +22,10 @@ export default function ListedLine({ entrant, isTicked, onToggle }: Props): Reac
         <ItemRow
           icon={isUnfit ? barred : box}
           title={entrant.name}
-          end={entrant.seed && <Tag tone="mint" label={`Seed ${entrant.seed}`} />}
+          end={entrant.seed && <Tag tone="mint" label={t('Seed {seed}', { seed: entrant.seed })} />}
         />
       </Tappable>
-      <Callout tone="caution" text={entrant.doubts.join(' ')} />
+      <Callout tone="caution" text={entrant.warnings.join(' ')} />
     </Column>
   );
 }

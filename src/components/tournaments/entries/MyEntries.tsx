@@ -1,5 +1,6 @@
 /** Where my entry stands, or each of my children's. */
 import type { Tournament } from '@core/api/tournamentShapes';
+import { t, translatedTable } from '@core/language';
 import { ownEntryState, type OwnEntryState } from '@core/tournament';
 import checkCircle from '@iconify-icons/mdi/check-circle';
 import clockOutline from '@iconify-icons/mdi/clock-outline';
@@ -12,14 +13,14 @@ interface Props {
   event: Tournament;
 }
 
-const TITLES: Record<OwnEntryState | 'left-out', string> = {
-  invited: 'You’re invited to play',
-  in: 'Entry confirmed',
-  waiting: 'Waiting for your partner',
-  asked: 'Waiting for the organiser',
-  withdrawn: 'Withdrawn',
-  'left-out': 'Not confirmed in time for the draw',
-};
+const TITLES: Record<OwnEntryState | 'left-out', string> = translatedTable(() => ({
+  invited: t('You’re invited to play'),
+  in: t('Entry confirmed'),
+  waiting: t('Waiting for your partner'),
+  asked: t('Waiting for the organiser'),
+  withdrawn: t('entry::Withdrawn'),
+  'left-out': t('Not confirmed in time for the draw'),
+}));
 
 export default function MyEntries({ event }: Props): ReactNode {
   const { pool } = useAccount();
