@@ -46,13 +46,13 @@ export const messageRange = z.object({
 });
 export type MessageRange = z.output<typeof messageRange>;
 
-const messageStretch = z.object({
+const threadSlice = z.object({
   after: messageNumber,
   upTo: messageNumber,
   items: z.array(message),
 });
 
-const threadWindow = messageStretch.extend({
+const threadWindow = threadSlice.extend({
   /** How far I have read, and how far the other player has; always 0 for them in a room. */
   readByMe: messageNumber,
   readByOther: messageNumber,

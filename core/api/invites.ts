@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ANSWERS, INVITE_STATUSES, mostGuests } from '../invites';
+import { tError } from '../language';
 import { PLAYERS_PER_SIDE } from '../profile';
 import { SIDES } from '../scoring';
 import { city } from './cities';
@@ -26,7 +27,7 @@ import {
 import { matchSummary } from './matchShapes';
 import { courtAddress, courtLabel, nameText, prose } from './texts';
 
-const seat = z.object({
+const participant = z.object({
   side: z.enum(SIDES),
   answer: z.enum(ANSWERS),
   isHost: z.boolean(),
@@ -65,9 +66,9 @@ export const invite = z.object({
   city: matchCity,
   court: matchCourt.nullable(),
   note: prose('invite'),
-  me: seat.nullable(),
+  me: participant.nullable(),
   /** Someone who hasn't joined an open match is told only its host. */
-  others: z.array(person.extend(seat.shape)),
+  others: z.array(person.extend(participant.shape)),
   opening: z.object({ minLevel: level, maxLevel: level, placesLeft: z.int() }).nullable(),
   proposal: z.object({ startsAt: instant, court: matchCourt.nullable() }).nullable(),
   fixture: eventFixture.nullable(),
@@ -109,11 +110,11 @@ export const openMatchForm = planForm
   .omit({ cityId: true })
   .extend(openPlaces.shape)
   .refine(({ minLevel, maxLevel }) => minLevel <= maxLevel, {
-    error: 'The lowest level can’t be above the highest.',
+    ...tError('The lowest level can’t be above the highest.'),
     path: ['maxLevel'],
   })
   .refine((form) => form.playersWanted <= mostGuests(form.discipline), {
-    error: 'There isn’t room for that many players.',
+    ...tError('There isn’t room for that many players.'),
     path: ['playersWanted'],
   });
 export type OpenMatchForm = z.infer<typeof openMatchForm>;

@@ -13,7 +13,7 @@ import { markRead } from './readMarks';
 import { readMessages } from './readMessages';
 import { remindOfUnread } from './remindOfUnread';
 import { reportMessage } from './reportMessage';
-import { requireSeat } from './seat';
+import { requireMembership } from './seat';
 import { sendMessage } from './sendMessage';
 
 const answer: SocketService['answer'] = async (ctx, viewer, call) => {
@@ -29,7 +29,7 @@ export const chatArea: Area = {
     route(chatApi.list, (ctx, { viewer, query }) => listChats(ctx, viewer, query.cursor)),
     route(chatApi.unread, async (ctx, { viewer }) => ({ count: await countUnread(ctx, viewer) })),
     route(chatApi.get, async (ctx, { viewer, params }) =>
-      toChat(viewer, await requireSeat(ctx, viewer, { threadId: params.id })),
+      toChat(viewer, await requireMembership(ctx, viewer, { threadId: params.id })),
     ),
     route(chatApi.withPlayer, (ctx, { viewer, params }) =>
       describeChatWith(ctx, viewer, params.id),

@@ -11,11 +11,11 @@ import { addBlock } from '../visibility/addBlock';
 import { personColumns, toPerson } from '../visibility/people';
 import { requireReach } from '../visibility/reach';
 import { blocks } from '../visibility/tables';
-import { findSeat } from './seat';
+import { findMembership } from './seat';
 
 export async function blockPlayer(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
   if (playerId === viewer.id) throw new Refusal('invalid', t('You can’t block yourself.'));
-  const haveChat = (await findSeat(ctx, viewer, { playerId }))?.other?.pool === viewer.pool;
+  const haveChat = (await findMembership(ctx, viewer, { playerId }))?.other?.pool === viewer.pool;
   if (!haveChat) await requireReach(ctx, viewer, 'record', [playerId]);
   await addBlock(ctx, viewer.id, playerId);
   await partWays(ctx, viewer, playerId);

@@ -4,18 +4,20 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { describePeople } from '../visibility/people';
 import { toOther } from './other';
-import { closedReason, findSeat, type ThreadMembership } from './seat';
+import { closedReason, findMembership, type ThreadMembership } from './seat';
 import { requireMayStartChat } from './startChat';
 
-export function toChat(viewer: Viewer, seat: ThreadMembership): Chat {
-  if (!seat.other) throw notFound('chat');
+export function toChat(viewer: Viewer, membership: ThreadMembership): Chat {
+  if (!membership.other) throw notFound('chat');
   return {
-    threadId: seat.threadId,
-    other: toOther(viewer, seat.other),
+    threadId: membership.threadId,
+    other: toOther(viewer, membership.other),
     blockableId:
-      seat.pool === viewer.pool && seat.other.pool === viewer.pool ? seat.other.id : null,
-    closedReason: closedReason(viewer, seat),
-    isBlockedByMe: seat.other.isBlockedByMe,
+      membership.pool === viewer.pool && membership.other.pool === viewer.pool
+        ? membership.other.id
+        : null,
+    closedReason: closedReason(viewer, membership),
+    isBlockedByMe: membership.other.isBlockedByMe,
   };
 }
 
@@ -25,8 +27,8 @@ export async function describeChatWith(
   viewer: Viewer,
   playerId: string,
 ): Promise<Chat> {
-  const seat = await findSeat(ctx, viewer, { playerId });
-  if (seat) return toChat(viewer, seat);
+  const membership = await findMembership(ctx, viewer, { playerId });
+  if (membership) return toChat(viewer, membership);
 
   const reason = await requireMayStartChat(ctx, viewer, playerId).catch((error) => {
     if (error instanceof Refusal && error.code === 'forbidden') return error.reason;

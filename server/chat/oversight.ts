@@ -13,7 +13,7 @@ import { nameOnly, type PersonRow } from '../visibility/people';
 import { loadChats } from './listChats';
 import { loadSlice } from './readMessages';
 import { tellThreadChanged } from './rooms';
-import { requireSeat } from './seat';
+import { requireMembership } from './seat';
 import { messages } from './tables';
 
 /** Only the child has an id; anyone else is a first name, which allows no contact. */
@@ -42,7 +42,7 @@ export async function readYouthChat(
   threadId: string,
   range: MessageRange,
 ): Promise<ThreadSlice<Message> & { other: Person }> {
-  const { lastNumber, other } = await requireSeat(ctx, child, { threadId });
+  const { lastNumber, other } = await requireMembership(ctx, child, { threadId });
   if (!other) throw notFound('chat');
   const nameSender = (sender: PersonRow): Person => asGuardianSees(child, sender);
   const slice = await loadSlice(ctx, { threadId, lastNumber, nameSender }, range);

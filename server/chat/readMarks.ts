@@ -3,7 +3,7 @@ import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { markLinksSeen } from '../notices/seen';
-import { requireSeat } from './seat';
+import { requireMembership } from './seat';
 import { messages, threadMembers } from './tables';
 
 export const chatLink = (threadId: string): string => `/chats/${threadId}`;
@@ -29,7 +29,7 @@ export async function markRead(
   threadId: string,
   upTo: number,
 ): Promise<void> {
-  const { lastNumber, isReminded, other } = await requireSeat(ctx, viewer, { threadId });
+  const { lastNumber, isReminded, other } = await requireMembership(ctx, viewer, { threadId });
   const number = Math.min(upTo, lastNumber);
   await ctx.db
     .update(threadMembers)

@@ -9,7 +9,7 @@ import { preparedOnce } from '../db/prepared';
 import { personColumns, toPerson, type PersonRow } from '../visibility/people';
 import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { toOther } from './other';
-import { requireSeat } from './seat';
+import { requireMembership } from './seat';
 import { messages } from './tables';
 
 /** Someone further behind than this gets the newest, and pages back from there. */
@@ -75,7 +75,7 @@ export async function readMessages(
   threadId: string,
   range: MessageRange,
 ): Promise<ThreadWindow> {
-  const { lastNumber, readNumber, other, otherReadNumber } = await requireSeat(ctx, viewer, {
+  const { lastNumber, readNumber, other, otherReadNumber } = await requireMembership(ctx, viewer, {
     threadId,
   });
   const reading: Reading = {

@@ -38,7 +38,7 @@ export function pairKeyOf(viewer: ViewerRef, playerId: string): string {
 
 const opposite = alias(threadMembers, 'opposite');
 
-const [seatByThread, seatByPair] = (['id', 'pairKey'] as const).map((key) =>
+const [byThread, byPair] = (['id', 'pairKey'] as const).map((key) =>
   preparedOnce((db) =>
     db
       .select({
@@ -63,32 +63,32 @@ const [seatByThread, seatByPair] = (['id', 'pairKey'] as const).map((key) =>
           eq(threads[key], sql.placeholder('key')),
         ),
       )
-      .prepare(`seat_by_${key}`),
+      .prepare(`thread_membership_by_${key}`),
   ),
 );
 
-export async function findSeat(
+export async function findMembership(
   { db }: Context,
   viewer: Viewer,
   at: Destination,
 ): Promise<ThreadMembership | null> {
-  const [seat] = await ('threadId' in at
-    ? seatByThread(db).execute({ ...viewer, key: at.threadId })
-    : seatByPair(db).execute({ ...viewer, key: pairKeyOf(viewer, at.playerId) }));
-  if (!seat) return null;
-  const refusal = seat.other ? null : accessRefusal('member', viewer);
+  const [membership] = await ('threadId' in at
+    ? byThread(db).execute({ ...viewer, key: at.threadId })
+    : byPair(db).execute({ ...viewer, key: pairKeyOf(viewer, at.playerId) }));
+  if (!membership) return null;
+  const refusal = membership.other ? null : accessRefusal('member', viewer);
   if (refusal) throw refusal;
-  return seat;
+  return membership;
 }
 
-export async function requireSeat(
+export async function requireMembership(
   ctx: Context,
   viewer: Viewer,
   at: Destination,
 ): Promise<ThreadMembership> {
-  const seat = await findSeat(ctx, viewer, at);
-  if (!seat) throw notFound('chat');
-  return seat;
+  const membership = await findMembership(ctx, viewer, at);
+  if (!membership) throw notFound('chat');
+  return membership;
 }
 
 /** Why the viewer can't write here, or null. Being blocked reads like any other absence. */

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
 import { toMessage } from './readMessages';
 import { roomAudience } from './rooms';
-import { closedReason, findSeat, requireSeat, type ThreadMembership } from './seat';
+import { closedReason, findMembership, requireMembership, type ThreadMembership } from './seat';
 import { startChat } from './startChat';
 import { messages, threadMembers, threads } from './tables';
 
@@ -28,11 +28,15 @@ export interface MessageDraft {
 
 type MessageRow = typeof messages.$inferSelect;
 
-async function takeSeat(ctx: Context, viewer: Viewer, to: Destination): Promise<ThreadMembership> {
-  const seat = await findSeat(ctx, viewer, to);
-  if (seat) return seat;
+async function findOrStartChat(
+  ctx: Context,
+  viewer: Viewer,
+  to: Destination,
+): Promise<ThreadMembership> {
+  const membership = await findMembership(ctx, viewer, to);
+  if (membership) return membership;
   if ('playerId' in to) await startChat(ctx, viewer, to.playerId);
-  return requireSeat(ctx, viewer, to);
+  return requireMembership(ctx, viewer, to);
 }
 
 /** The lock lasts until the commit, so a thread's numbers become visible in order. */
@@ -75,10 +79,10 @@ export async function sendMessage(
   viewer: Viewer,
   { id, to, text, inviteId }: MessageDraft,
 ): Promise<Message> {
-  const seat = await takeSeat(ctx, viewer, to);
-  const { threadId, other } = seat;
+  const membership = await findOrStartChat(ctx, viewer, to);
+  const { threadId, other } = membership;
   const number = await lockNextNumber(ctx, threadId);
-  const reason = closedReason(viewer, seat);
+  const reason = closedReason(viewer, membership);
 
   let [row] = await ctx.db.select().from(messages).where(eq(messages.id, id));
   if (!row) {
@@ -93,7 +97,7 @@ export async function sendMessage(
       senderId: viewer.id,
       sentAt: ctx.now,
     };
-    await append(ctx, seat, row);
+    await append(ctx, membership, row);
   } else if (row.senderId !== viewer.id || row.threadId !== threadId) {
     throw new Refusal('conflict', t('This message clashes with another. Write it again.'));
   }

@@ -7,9 +7,10 @@ import { calendarFile, planOf } from '@core/calendar';
 import { plannedLink } from '@core/invites';
 import { subDays } from 'date-fns/subDays';
 import { eq, inArray } from 'drizzle-orm';
+import { inLanguageOf } from '../accounts/accountLanguage';
 import { randomToken } from '../accounts/secrets';
 import { users } from '../accounts/tables';
-import { loadViewers } from '../accounts/viewer';
+import { loadViewers, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { limitText } from '../visibility/text/limitText';
 import { loadSchedule } from './loadSchedule';
@@ -43,13 +44,7 @@ export async function removeCalendarAddress({ db }: Context, userId: string): Pr
 }
 
 /** Notes are messages between the players, so they aren't handed to a calendar's service. */
-export async function calendarFeed(ctx: Context, secret: string): Promise<string> {
-  const holder = ctx.db
-    .select({ id: calendarAddresses.userId })
-    .from(calendarAddresses)
-    .where(eq(calendarAddresses.secret, secret));
-  const [owner] = await loadViewers(ctx, inArray(users.id, holder));
-  if (!owner || accessRefusal('adult', owner)) throw notFound('calendar');
+async function scheduleAsCalendar(ctx: Context, owner: Viewer): Promise<string> {
   const matches = await loadSchedule(ctx, owner, {
     since: subDays(ctx.now, DAYS_KEPT),
     limit: MOST_MATCHES,
@@ -60,4 +55,14 @@ export async function calendarFeed(ctx: Context, secret: string): Promise<string
     note: ctx.settings.PUBLIC_URL + plannedLink(match),
   }));
   return calendarFile(plans, 'Letcord');
+}
+
+export async function calendarFeed(ctx: Context, secret: string): Promise<string> {
+  const holder = ctx.db
+    .select({ id: calendarAddresses.userId })
+    .from(calendarAddresses)
+    .where(eq(calendarAddresses.secret, secret));
+  const [owner] = await loadViewers(ctx, inArray(users.id, holder));
+  if (!owner || accessRefusal('adult', owner)) throw notFound('calendar');
+  return inLanguageOf(owner, () => scheduleAsCalendar(ctx, owner));
 }

@@ -1,10 +1,12 @@
 /** Says so when a time runs into a match that I have already agreed. */
+import type { Invite } from '@core/api/invites';
 import { scheduleApi } from '@core/api/schedule';
+import { t } from '@core/language';
 import { clashWith } from '@core/schedule';
 import calendarAlert from '@iconify-icons/mdi/calendar-alert';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
-import { formatStart, formatWhichMatch } from '@/services/invites/words';
+import { formatCompany, formatStart } from '@/services/invites/words';
 import { Callout } from '../common';
 
 interface Props {
@@ -24,6 +26,19 @@ function isSame({ id, fixture }: OwnMatch, other?: OwnMatch): boolean {
     : id === other?.id;
 }
 
+function describeClash(agreed: Invite, homeTimeZone: string): string {
+  const when = formatStart(agreed, homeTimeZone);
+  return agreed.fixture
+    ? t('This clashes with your match in {event}: {when}.', {
+        event: agreed.fixture.eventName,
+        when,
+      })
+    : t('This clashes with your match with {names}: {when}.', {
+        names: formatCompany(agreed),
+        when,
+      });
+}
+
 export default function ClashWarning({ startsAt, match }: Props): ReactNode {
   const { city } = useAccount();
   const agreed = useServerData(scheduleApi.list, {}).data?.items ?? [];
@@ -35,10 +50,7 @@ export default function ClashWarning({ startsAt, match }: Props): ReactNode {
     <Callout
       tone="caution"
       icon={calendarAlert}
-      text={
-        clash &&
-        `This clashes with your ${formatWhichMatch(clash)}: ${formatStart(clash, city.timeZone)}.`
-      }
+      text={clash && describeClash(clash, city.timeZone)}
     />
   );
 }

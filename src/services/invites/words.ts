@@ -6,7 +6,6 @@ import { placeName, type CalendarEvent } from '@core/calendar';
 import { companyOf } from '@core/invites';
 import { t } from '@core/language';
 import { noticeText } from '@core/notices';
-import { counted } from '@core/text';
 import { dayIn, type Instant } from '@core/time';
 import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 
@@ -24,7 +23,9 @@ export function formatStart(
   homeTimeZone: string,
 ): string {
   const when = formatWhen(startsAt, city.timeZone);
-  return city.timeZone === homeTimeZone ? when : `${when} (${city.name} time)`;
+  return city.timeZone === homeTimeZone
+    ? when
+    : t('{when} ({city} time)', { when, city: city.name });
 }
 
 /** "Tomorrow 18:00 · Marta Reis". */
@@ -42,21 +43,18 @@ export function planAsMessage({ title, start, timeZone, place }: CalendarEvent):
   return [title, formatDayAndTime(start, timeZone), place, t('Arranged on Letcord')].join('\n');
 }
 
-/** "match with Marta Reis", or "match in Winter League". */
-export function formatWhichMatch(invite: Invite): string {
-  return invite.fixture
-    ? `match in ${invite.fixture.eventName}`
-    : `match with ${formatCompany(invite)}`;
-}
-
 export function formatNeed(discipline: Invite['discipline'], places: number): string {
-  if (places > 1) return `Needs ${counted(places, 'player')}`;
+  if (places > 1)
+    return t('{count, plural, one {Needs # player} other {Needs # players}}', { count: places });
   return discipline === 'doubles' ? t('Needs a fourth') : t('Needs an opponent');
 }
 
 /** "Sat 9 Jan at 18:00": never "tomorrow", since it may be read on another day. */
 export function formatDayAndTime(instant: Instant, timeZone: string): string {
-  return `${formatDay(dayIn(timeZone, instant))} at ${formatTime(instant, timeZone)}`;
+  return t('{day} at {time}', {
+    day: formatDay(dayIn(timeZone, instant)),
+    time: formatTime(instant, timeZone),
+  });
 }
 
 export function formatNotice(notice: Notice): string {

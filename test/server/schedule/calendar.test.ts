@@ -1,5 +1,7 @@
 import { calendarApi } from '@core/api/schedule';
+import { users } from '@server/accounts/tables';
 import { deleteAccount } from '@server/privacy/deletion';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { agree, anaAndMarta, invite, withdraw } from '../../support/invites';
 import { leagueOf } from '../../support/leagues';
@@ -43,6 +45,16 @@ test('a calendar follows agreed matches and booked fixtures, and keeps those pla
     'Riverside Club\\, Court 2\\, Lisbon',
   ]);
   expect(String(await linesAt(url, 'DESCRIPTION'))).not.toContain('Gate code');
+});
+
+test('a calendar is in its account’s language, whatever its reader asks for', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  await server.act(({ db }) =>
+    db.update(users).set({ language: 'pt' }).where(eq(users.id, ana.id)),
+  );
+  await agree(ana, marta, { startsAt: '2031-03-12T18:00:00Z' });
+  const answer = await fetch(await newAddress(ana), { headers: { 'accept-language': 'es' } });
+  expect(await answer.text()).toContain('SUMMARY:Simples de tênis com Marta Reis');
 });
 
 test('an address stops working once it is replaced, turned off, or its owner has left', async () => {
