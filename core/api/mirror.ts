@@ -35,13 +35,13 @@ const sessionUpload = mirrorSession
     tError('Every stroke must fall within its session.'),
   );
 
-const sessionLine = z.object({
+const sessionListItem = z.object({
   id,
   startedAt: instant,
   endedAt: instant,
   counts: z.record(strokeType, z.int()),
 });
-export type MirrorSessionLine = z.infer<typeof sessionLine>;
+export type MirrorSessionListItem = z.infer<typeof sessionListItem>;
 
 export const mirrorApi = {
   list: endpoint({
@@ -50,7 +50,7 @@ export const mirrorApi = {
     summary: 'My court mirror sessions, newest first',
     access: 'player',
     query: pageQuery,
-    reply: pageOf(sessionLine),
+    reply: pageOf(sessionListItem),
   }),
   get: endpoint({
     method: 'GET',

@@ -61,7 +61,7 @@ const rankingQuery = tableQuery
   });
 export type RankingQuery = z.output<typeof rankingQuery>;
 
-const pointsTrail = z.object({
+const pointsHistory = z.object({
   sport,
   discipline,
   /** The total before the first step. */
@@ -69,7 +69,7 @@ const pointsTrail = z.object({
   /** In the order of `day`, on which the match was played. It was confirmed `at`. */
   steps: z.array(z.object({ day, at: instant, total: z.int() })),
 });
-export type PointsTrail = z.infer<typeof pointsTrail>;
+export type PointsHistory = z.infer<typeof pointsHistory>;
 
 export const rankingApi = {
   list: endpoint({
@@ -80,12 +80,12 @@ export const rankingApi = {
     query: rankingQuery,
     reply: pageOf(rankedPlayer).extend({ mine: placing.nullable(), skipsTop: z.boolean() }),
   }),
-  trails: endpoint({
+  pointsHistory: endpoint({
     method: 'GET',
     path: '/api/me/points',
     summary: 'How my points have moved lately, in each of my rankings',
     access: 'active',
-    reply: z.object({ items: z.array(pointsTrail) }),
+    reply: z.object({ items: z.array(pointsHistory) }),
   }),
   publicPage: endpoint({
     method: 'GET',

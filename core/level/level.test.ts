@@ -48,14 +48,14 @@ test('one more game won raises a level', () =>
     expect(more.level).toBeGreaterThan(fewer.level);
   }));
 
-test('one player measured among held others gets the level of the whole fit', () =>
+test('one player measured among fixed others gets the level of the whole fit', () =>
   always(anyResults, anyRatings, (results, rated) => {
     const all = [...results, result('a', 'b', 12, 7)];
-    const held = measure(all, rated);
-    const whole = held.get('a');
-    held.delete('a');
+    const fixed = measure(all, rated);
+    const whole = fixed.get('a');
+    fixed.delete('a');
     const own = all.filter(({ a, b }) => [...a, ...b].includes('a'));
-    const alone = measureLevels(own, (id) => rated[id], held);
+    const alone = measureLevels(own, (id) => rated[id], fixed);
     expect([...alone.keys()]).toEqual(['a']);
     expect(alone.get('a').level).toBeCloseTo(whole.level, 3);
   }));
@@ -111,7 +111,7 @@ test('doubles says less about one player than singles', () => {
   const [single, double] = [result('a', 'b', 12, 3), result('ac', 'bd', 12, 3)].map((only) =>
     measure([only]).get('a'),
   );
-  expect(double.doubt).toBeGreaterThan(single.doubt);
+  expect(double.uncertainty).toBeGreaterThan(single.uncertainty);
   expect(double.level).toBeGreaterThan(3);
 });
 
@@ -121,6 +121,6 @@ test.each([
   [4.4, 0.6, { certainty: 'low', suggestion: null }],
   [0.2, 0.2, { level: 1, suggestion: 1 }],
   [8, 0.2, { level: 7, suggestion: 7 }],
-])('beside a self-rated 3.0, %d ± %d reads as %j', (level, doubt, reading) => {
-  expect(readStrength({ level, doubt, matches: 8, opponents: 8 }, 3)).toMatchObject(reading);
+])('beside a self-rated 3.0, %d ± %d reads as %j', (level, uncertainty, reading) => {
+  expect(readStrength({ level, uncertainty, matches: 8, opponents: 8 }, 3)).toMatchObject(reading);
 });

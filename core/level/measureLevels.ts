@@ -2,15 +2,20 @@ import { round } from 'es-toolkit/math';
 import { STARTING_LEVEL } from '../profile';
 import type { SetScore } from '../scoring';
 import type { Day } from '../time';
-import { addMeeting, doubtAfter, SELF_RATING_DOUBT, type Meetings } from './doubt';
-import { fitLevels, type Evidence } from './fitLevels';
+import {
+  addMeeting,
+  uncertaintyAfter,
+  SELF_RATING_UNCERTAINTY,
+  type Meetings,
+} from './uncertainty';
+import { fitLevels, type FitInput } from './fitLevels';
 
 /** The games of one day share its form, so this many tell as much as one game apart. */
 const GAMES_PER_TRIAL = 3;
 /** A match counts half once its players have played on for a year. */
 const HALF_LIFE_MS = 365 * 24 * 60 * 60 * 1000;
-const UNRATED_DOUBT = 3;
-const HELD_DOUBT = 1e-6;
+const UNRATED_UNCERTAINTY = 3;
+const FIXED_UNCERTAINTY = 1e-6;
 
 export interface PlayedResult {
   day: Day;
@@ -24,19 +29,19 @@ export interface Strength {
   /** Not cut to the ends of the scale. */
   level: number;
   /** A standard deviation. */
-  doubt: number;
+  uncertainty: number;
   matches: number;
   opponents: number;
   lastDay: Day;
 }
 
 /** Players whose other results aren't given, and who so keep the level that they have. */
-export type HeldLevels = Map<string, Pick<Strength, 'level' | 'lastDay'>>;
+export type FixedLevels = Map<string, Pick<Strength, 'level' | 'lastDay'>>;
 
 interface Player {
-  place: number;
-  guess: number;
-  doubt: number;
+  playerIndex: number;
+  priorLevel: number;
+  uncertainty: number;
   matches: number;
   lastDay: Day;
   lastTime: number;
@@ -65,18 +70,18 @@ function comparesPlayers(result: PlayedResult): boolean {
 function playersIn(
   results: PlayedResult[],
   selfRated: SelfRated,
-  held: HeldLevels,
+  fixed: FixedLevels,
 ): Map<string, Player> {
   const players = new Map<string, Player>();
 
   function add(id: string): Player {
-    const kept = held.get(id);
+    const kept = fixed.get(id);
     const rated = kept?.level ?? selfRated(id);
-    const doubt = rated === undefined ? UNRATED_DOUBT : SELF_RATING_DOUBT;
+    const uncertainty = rated === undefined ? UNRATED_UNCERTAINTY : SELF_RATING_UNCERTAINTY;
     const player: Player = {
-      place: players.size,
-      guess: rated ?? STARTING_LEVEL,
-      doubt: kept ? HELD_DOUBT : doubt,
+      playerIndex: players.size,
+      priorLevel: rated ?? STARTING_LEVEL,
+      uncertainty: kept ? FIXED_UNCERTAINTY : uncertainty,
       matches: 0,
       lastDay: kept?.lastDay ?? '',
       lastTime: 0,
@@ -97,26 +102,26 @@ function playersIn(
   return players;
 }
 
-function evidenceFrom(results: PlayedResult[], players: Map<string, Player>): Evidence {
-  const seats = new Int32Array(4 * results.length);
+function toFitInput(results: PlayedResult[], players: Map<string, Player>): FitInput {
+  const lineUps = new Int32Array(4 * results.length);
   const shares = new Float64Array(results.length);
   const weights = new Float64Array(results.length);
   results.forEach(({ day, a, b, games }, match) => {
     let age = -Date.parse(day);
-    [a[0], a[1] ?? a[0], b[0], b[1] ?? b[0]].forEach((id, seat) => {
-      const { place, lastTime } = players.get(id)!;
-      seats[4 * match + seat] = place;
+    [a[0], a[1] ?? a[0], b[0], b[1] ?? b[0]].forEach((id, index) => {
+      const { playerIndex, lastTime } = players.get(id)!;
+      lineUps[4 * match + index] = playerIndex;
       age += lastTime / 4;
     });
     shares[match] = games.a / (games.a + games.b);
     weights[match] = (2 ** (-age / HALF_LIFE_MS) * (games.a + games.b)) / GAMES_PER_TRIAL;
   });
   return {
-    seats,
+    lineUps,
     shares,
     weights,
-    guesses: Float64Array.from(players.values(), ({ guess }) => guess),
-    trust: Float64Array.from(players.values(), ({ doubt }) => doubt ** -2),
+    priorLevels: Float64Array.from(players.values(), ({ priorLevel }) => priorLevel),
+    priorPrecisions: Float64Array.from(players.values(), ({ uncertainty }) => uncertainty ** -2),
   };
 }
 
@@ -128,16 +133,16 @@ function evidenceFrom(results: PlayedResult[], players: Map<string, Player>): Ev
 export function measureLevels(
   results: PlayedResult[],
   selfRated: SelfRated,
-  held: HeldLevels = new Map(),
+  fixed: FixedLevels = new Map(),
 ): Map<string, Strength> {
   const played = results.filter(comparesPlayers);
-  const players = playersIn(played, selfRated, held);
-  const { levels, information } = fitLevels(evidenceFrom(played, players));
+  const players = playersIn(played, selfRated, fixed);
+  const { levels, information } = fitLevels(toFitInput(played, players));
 
   function meet(side: string[], opponents: string[], match: number): void {
     const ofEach = information[match] / side.length ** 2;
-    side.forEach((id, seat) =>
-      addMeeting(players.get(id)!.meetings, side[1 - seat], opponents, ofEach),
+    side.forEach((id, index) =>
+      addMeeting(players.get(id)!.meetings, side[1 - index], opponents, ofEach),
     );
   }
   played.forEach(({ a, b }, match) => {
@@ -146,12 +151,12 @@ export function measureLevels(
   });
 
   const strengths = new Map<string, Strength>();
-  for (const [id, { place, matches, lastDay, meetings }] of players) {
-    if (held.has(id)) continue;
-    const { doubt, opponents } = doubtAfter(meetings);
+  for (const [id, { playerIndex, matches, lastDay, meetings }] of players) {
+    if (fixed.has(id)) continue;
+    const { uncertainty, opponents } = uncertaintyAfter(meetings);
     // Rounding takes away the last digits, which depend on the order of the sums.
-    const level = round(levels[place], 4);
-    strengths.set(id, { level, doubt: round(doubt, 4), matches, opponents, lastDay });
+    const level = round(levels[playerIndex], 4);
+    strengths.set(id, { level, uncertainty: round(uncertainty, 4), matches, opponents, lastDay });
   }
   return strengths;
 }

@@ -15,7 +15,7 @@ function certaintyOf(margin: number, opponents: number): MeasuredLevel['certaint
 /** A strength as a player reads it, beside the level that they gave themselves. */
 export function readStrength(strength: Strength, selfRated: number): MeasuredLevel {
   const level = round(clamp(strength.level, LOWEST_LEVEL, HIGHEST_LEVEL), 1);
-  const margin = round(strength.doubt, 1);
+  const margin = round(strength.uncertainty, 1);
   const certainty = certaintyOf(margin, strength.opponents);
   const differsClearly = certainty !== 'low' && Math.abs(level - selfRated) >= LEVEL_STEP;
   const suggestion = differsClearly ? Math.round(level / LEVEL_STEP) * LEVEL_STEP : null;

@@ -9,14 +9,14 @@ import { strokeCounter } from './strokeCounter';
 import type { Hand, Stroke } from './strokes';
 
 /** What was made of one picture, in its pixels. */
-export interface Sight extends Size {
+export interface Detection extends Size {
   joints: Point[] | null;
   ballTrail: Point[];
 }
 
 export interface Pipeline extends Pick<PlayerTracker, 'aimAt'> {
   /** Takes one picture at a time; the caller skips those that come meanwhile. */
-  see: (picture: Picture) => Promise<Sight>;
+  see: (picture: Picture) => Promise<Detection>;
   hear: (sound: Sound) => void;
   /** Counts a swing that is still being judged, when the camera stops. */
   flush: () => void;
@@ -31,7 +31,7 @@ export function openPipeline(
   const followBall = ballTracker();
   const counter = strokeCounter(hand, onStroke);
 
-  async function see(picture: Picture): Promise<Sight> {
+  async function see(picture: Picture): Promise<Detection> {
     const [ballTrail, joints] = await Promise.all([followBall(picture), player.follow(picture)]);
     counter.see({ t: picture.t, joints: joints ?? [] });
     return { width: picture.width, height: picture.height, joints, ballTrail };

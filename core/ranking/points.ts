@@ -14,7 +14,7 @@ export function pointsForWin(ownClass: RankClass, opposingClass: RankClass): num
   return WIN_POINTS + (opposingClass < ownClass ? HIGHER_CLASS_BONUS : 0);
 }
 
-export interface Climb {
+export interface ClassProgress {
   nextClass: RankClass;
   pointsToGo: number;
   /** Without counting on a bonus. */
@@ -24,7 +24,7 @@ export interface Climb {
 }
 
 /** The way to the next class; null in Class 1. */
-export function climbFrom(points: number): Climb | null {
+export function classProgress(points: number): ClassProgress | null {
   const rankClass = classForPoints(points);
   const nextClass = classAbove(rankClass);
   if (!nextClass) return null;

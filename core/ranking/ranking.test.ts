@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { classForPoints, classOfSide, climbFrom, pointsForWin, seasonTotal } from '.';
+import { classForPoints, classOfSide, classProgress, pointsForWin, seasonTotal } from '.';
 
 test('classes begin at 100, 250, 400 and 600 points', () => {
   const points = [0, 99, 100, 249, 250, 399, 400, 599, 600, 5000];
@@ -16,11 +16,11 @@ test('a pair has the class of its mean points', () => {
   expect([classOfSide([0, 195]), classOfSide([0, 200])]).toEqual([5, 4]);
 });
 
-test('the climb counts whole wins to the next class', () => {
-  expect(climbFrom(0)).toEqual({ nextClass: 4, pointsToGo: 100, winsToGo: 4, share: 0 });
-  expect(climbFrom(500)).toEqual({ nextClass: 1, pointsToGo: 100, winsToGo: 4, share: 0.5 });
-  expect(climbFrom(395)).toMatchObject({ nextClass: 2, pointsToGo: 5, winsToGo: 1 });
-  expect(climbFrom(600)).toBeNull();
+test('the progress counts whole wins to the next class', () => {
+  expect(classProgress(0)).toEqual({ nextClass: 4, pointsToGo: 100, winsToGo: 4, share: 0 });
+  expect(classProgress(500)).toEqual({ nextClass: 1, pointsToGo: 100, winsToGo: 4, share: 0.5 });
+  expect(classProgress(395)).toMatchObject({ nextClass: 2, pointsToGo: 5, winsToGo: 1 });
+  expect(classProgress(600)).toBeNull();
 });
 
 test('a season counts the best four results against each opponent or pair', () => {

@@ -1,5 +1,5 @@
 /** Keeps the stored levels in step with the results that stand, away from any player's request. */
-import { measureLevels, type HeldLevels } from '@core/level';
+import { measureLevels, type FixedLevels } from '@core/level';
 import type { Sport } from '@core/profile';
 import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
@@ -15,7 +15,7 @@ const RESULTS_PER_RUN = 4 * RESULTS_PER_CIRCLE;
 
 export const strengthColumns = {
   level: strengths.mu,
-  doubt: strengths.sigma,
+  uncertainty: strengths.sigma,
   matches: strengths.matches,
   opponents: strengths.opponents,
   lastDay: strengths.lastDay,
@@ -25,7 +25,11 @@ export const strengthColumns = {
 const isAmong = (column: SQLWrapper, values: unknown[]): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
-async function loadHeld({ db }: Context, sport: Sport, userIds: string[]): Promise<HeldLevels> {
+async function loadFixedLevels(
+  { db }: Context,
+  sport: Sport,
+  userIds: string[],
+): Promise<FixedLevels> {
   const rows = await db
     .select({ userId: strengths.userId, level: strengths.mu, lastDay: strengths.lastDay })
     .from(strengths)
@@ -48,17 +52,17 @@ async function loadSelfRated(
 /** Only someone who has the sport on their profile keeps a level in it, so no former user does. */
 async function measureCircle(ctx: Context, sport: Sport, circle: Circle): Promise<void> {
   const { members, beyond, results } = circle;
-  const held = await loadHeld(ctx, sport, beyond);
-  const free = [...members, ...beyond.filter((id) => !held.has(id))];
+  const fixed = await loadFixedLevels(ctx, sport, beyond);
+  const free = [...members, ...beyond.filter((id) => !fixed.has(id))];
   const selfRated = await loadSelfRated(ctx, sport, free);
-  const measured = measureLevels(results, (id) => selfRated.get(id), held);
+  const measured = measureLevels(results, (id) => selfRated.get(id), fixed);
   const [kept, without] = partition(members, (id) => measured.has(id) && selfRated.has(id));
   const rows = JSON.stringify(kept.map((id) => ({ id, ...measured.get(id) })));
   await ctx.db.execute(sql`
     with gone as (delete from ${strengths} where ${isAmong(strengths.userId, without)} and sport = ${sport})
     insert into ${strengths} (user_id, mu, sigma, matches, opponents, last_day, sport)
     select *, ${sport} from json_to_recordset(${rows})
-      as measured(id uuid, level float8, doubt float8, matches int, opponents int, "lastDay" date)
+      as measured(id uuid, level float8, uncertainty float8, matches int, opponents int, "lastDay" date)
     on conflict (user_id, sport) do update set (mu, sigma, matches, opponents, last_day) =
       (excluded.mu, excluded.sigma, excluded.matches, excluded.opponents, excluded.last_day)`);
 }
@@ -78,8 +82,8 @@ export async function measureStaleLevels(
   resultsPerCircle: number = RESULTS_PER_CIRCLE,
 ): Promise<void> {
   const { db } = ctx;
-  const turn = await db.execute(sql`select where pg_try_advisory_xact_lock(hashtext('levels'))`);
-  if (turn.rowCount === 0) return;
+  const lock = await db.execute(sql`select where pg_try_advisory_xact_lock(hashtext('levels'))`);
+  if (lock.rowCount === 0) return;
 
   // Read before any result is, so a change that this run misses keeps its own row.
   const stale = await db

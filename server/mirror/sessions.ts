@@ -1,6 +1,6 @@
 import { notFound } from '@core/api/errors';
 import { id as anId, instant, type Page } from '@core/api/fields';
-import type { MirrorSession, MirrorSessionLine } from '@core/api/mirror';
+import type { MirrorSession, MirrorSessionListItem } from '@core/api/mirror';
 import { t } from '@core/language';
 import { countByType } from '@core/mirror/strokes';
 import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
@@ -58,7 +58,7 @@ export async function listSessions(
   { db }: Context,
   userId: string,
   cursor?: string,
-): Promise<Page<MirrorSessionLine>> {
+): Promise<Page<MirrorSessionListItem>> {
   const { id, startedAt, endedAt, counts } = mirrorSessions;
   const after = readCursor(cursor, z.tuple([instant, anId]));
   const rows = await db
@@ -74,7 +74,7 @@ export async function listSessions(
     .limit(PAGE_LIMIT);
   return toPage(
     rows.map((row) => ({ ...row, ...spanOf(row) })),
-    (line) => [line.startedAt, line.id],
+    (item) => [item.startedAt, item.id],
   );
 }
 

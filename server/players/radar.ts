@@ -32,11 +32,11 @@ const bestQueryFor = memoize((slotCount: number) =>
     const fromSchedule = sql.raw(
       `${RADAR_WEIGHTS.schedule} * shared::float8 / ${Math.max(slotCount, 1)}`,
     );
-    // "offset 0" keeps each stretch a look-up of its own in the index.
+    // "offset 0" keeps each range a look-up of its own in the index.
     const best = sql`(
       select user_id, level, base + ${fromSchedule} as score
       from json_to_recordset(${given('buckets')}) as wanted (traits text, base float8, firsts int[], lasts int[]),
-        unnest(firsts, lasts) as stretch (first, last),
+        unnest(firsts, lasts) as day_range (first, last),
         lateral (
           select user_id, level, ${shared} as shared from ${listings}
           where bucket = ${given('place')}::text || traits and free_days between first and last

@@ -10,7 +10,7 @@ export interface Bucket {
   base: number;
 }
 
-/** The stretches of `listings.freeDays` that are worth reading in a bucket. */
+/** The ranges of `listings.freeDays` that are worth reading in a bucket. */
 export type BucketPart = Bucket & { firsts: number[]; lasts: number[] };
 
 const EVERY_SET_OF_DAYS = range(2 ** 7);

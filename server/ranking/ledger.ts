@@ -6,7 +6,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { mapValues, omit, pick } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { bandingOf } from './bands';
+import { listedBand } from './bands';
 import { entriesIn, loadEntries, type Contest, type PlacedEntry } from './placings';
 import { ledger, NEVER_WON, rankEntries } from './tables';
 
@@ -18,7 +18,7 @@ export interface RankedResult extends Contest {
   sides: Record<Side, Viewer[]>;
 }
 
-type Line = Pick<
+type PointsChange = Pick<
   typeof ledger.$inferSelect,
   'kind' | 'points' | 'wonOn' | 'ownClass' | 'opposingClass'
 > & { player: Viewer };
@@ -27,13 +27,17 @@ const playersOf = ({ sides }: RankedResult): Viewer[] => [...sides.a, ...sides.b
 const idsOf = (result: RankedResult): string[] => playersOf(result).map(({ id }) => id);
 const positionOf = (entry?: PlacedEntry): number | null => (entry?.band ? entry.position : null);
 
-async function addToTotals({ db, now }: Context, contest: Contest, lines: Line[]): Promise<void> {
+async function addToTotals(
+  { db, now }: Context,
+  contest: Contest,
+  changes: PointsChange[],
+): Promise<void> {
   await db
     .insert(rankEntries)
     .values(
-      lines.map(({ player, points, wonOn }) => ({
+      changes.map(({ player, points, wonOn }) => ({
         ...pick(contest, ['pool', 'sport', 'discipline']),
-        ...bandingOf(player, contest.pool, now),
+        ...listedBand(player, contest.pool, now),
         userId: player.id,
         cityId: player.city.id,
         points,
@@ -53,18 +57,18 @@ async function addToTotals({ db, now }: Context, contest: Contest, lines: Line[]
     });
 }
 
-async function post(
+async function writeChanges(
   ctx: Context,
   result: RankedResult,
   before: Map<string, PlacedEntry>,
-  lines: Line[],
+  changes: PointsChange[],
 ): Promise<void> {
-  await addToTotals(ctx, result, lines);
+  await addToTotals(ctx, result, changes);
   const after = await loadEntries(ctx, result, idsOf(result));
   await ctx.db.insert(ledger).values(
-    lines.map(({ player: { id: userId }, ...line }) => ({
+    changes.map(({ player: { id: userId }, ...change }) => ({
       ...pick(result, ['matchId', 'version', 'pool', 'sport', 'discipline', 'playedOn']),
-      ...line,
+      ...change,
       userId,
       totalAfter: after.get(userId)!.points,
       positionBefore: positionOf(before.get(userId)),
@@ -79,13 +83,13 @@ export async function awardPoints(ctx: Context, result: RankedResult): Promise<v
   const classes = mapValues(result.sides, (players) =>
     classOfSide(players.map(({ id }) => before.get(id)?.points ?? 0)),
   );
-  const lines = SIDES.flatMap((side) => {
+  const changes = SIDES.flatMap((side) => {
     const [ownClass, opposingClass] = [classes[side], classes[otherSide(side)]];
     const earned =
       side === result.winner
         ? { points: pointsForWin(ownClass, opposingClass), wonOn: result.playedOn }
         : { points: LOSS_POINTS, wonOn: null };
-    return result.sides[side].map((player): Line => ({
+    return result.sides[side].map((player): PointsChange => ({
       kind: 'award',
       player,
       ownClass,
@@ -93,7 +97,7 @@ export async function awardPoints(ctx: Context, result: RankedResult): Promise<v
       ...earned,
     }));
   });
-  await post(ctx, result, before, lines);
+  await writeChanges(ctx, result, before, changes);
 }
 
 const LAST_STANDING_WIN = sql`coalesce((
@@ -129,13 +133,13 @@ export async function reversePoints(ctx: Context, result: RankedResult): Promise
       ),
     );
   if (awards.length === 0) return;
-  const lines = awards.map((award): Line => ({
+  const changes = awards.map((award): PointsChange => ({
     ...omit(award, ['id']),
     kind: 'reversal',
     points: -award.points,
     player: playersOf(result).find(({ id }) => id === award.userId)!,
   }));
-  await post(ctx, result, await loadEntries(ctx, result, userIds), lines);
+  await writeChanges(ctx, result, await loadEntries(ctx, result, userIds), changes);
   const theirs = entriesIn(result, userIds);
   await db.delete(rankEntries).where(and(theirs, eq(rankEntries.points, 0)));
   await db.update(rankEntries).set({ lastWinOn: LAST_STANDING_WIN }).where(theirs);

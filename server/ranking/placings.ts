@@ -42,11 +42,11 @@ export function playersDownTo(
   const withMore = sql`select coalesce(sum(players), 0) from ${rankTallies} as tally
     where (tally.city_id, tally.band, tally.sport, tally.discipline, tally.season) = ${scope}
       and tally.points > ${place.points}`;
-  const level = sql`select count(*) from ${table} as tied
+  const withSame = sql`select count(*) from ${table} as tied
     where (tied.city_id, tied.band, tied.sport, tied.discipline, tied.season) = ${scope}
       and tied.points = ${place.points}
       and (tied.last_win_on, tied.seniority, tied.user_id) >= (${place.lastWinOn}, ${place.seniority}, ${place.userId})`;
-  return sql<number>`((${withMore}) + (${level}))::int`;
+  return sql<number>`((${withMore}) + (${withSame}))::int`;
 }
 
 function placedIn(db: Database, table: EntryTable) {

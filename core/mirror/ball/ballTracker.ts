@@ -1,7 +1,7 @@
 import type { Point } from '../geometry';
 import type { Picture, Pixels } from '../picture';
 import { ballFlight, extendFlights, type Flight } from './flights';
-import { findSpecks } from './specks';
+import { findCandidates } from './candidates';
 
 const LONGER_SIDE = 480;
 
@@ -20,7 +20,7 @@ export function ballTracker(): (picture: Picture) => Promise<Point[]> {
     const [first, second] = earlier.filter(
       (other) => other.width === pixels.width && other.height === pixels.height,
     );
-    flights = extendFlights(flights, second ? findSpecks(pixels, [first, second]) : [], t);
+    flights = extendFlights(flights, second ? findCandidates(pixels, [first, second]) : [], t);
     earlier = [...earlier.slice(-1), pixels];
     return ballFlight(flights).map(({ x, y }) => ({ x: (x + 0.5) / scale, y: (y + 0.5) / scale }));
   };

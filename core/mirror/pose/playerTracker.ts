@@ -36,7 +36,7 @@ function searchCrop({ x, y }: Point, { width, height }: Size, attempt: number): 
   return { centre: { x: x + shift * side, y }, side };
 }
 
-interface Pursuit {
+interface Tracking {
   spot: Point;
   attempts: number;
   last?: { crop: Crop; t: number; frames: number };
@@ -44,33 +44,33 @@ interface Pursuit {
 }
 
 /** Looks by turns at the chosen spot and where the player was last seen. */
-function nextSearch(pursuit: Pursuit, size: Size): Crop {
-  const { spot, last } = pursuit;
-  const attempt = pursuit.attempts++;
+function nextSearch(tracking: Tracking, size: Size): Crop {
+  const { spot, last } = tracking;
+  const attempt = tracking.attempts++;
   const home = { x: spot.x * size.width, y: spot.y * size.height };
   if (!last) return searchCrop(home, size, attempt);
   return searchCrop(attempt % 2 ? home : last.crop.centre, size, Math.floor(attempt / 2));
 }
 
-function hasStayedPut(pursuit: Pursuit, { centre, side }: Crop, t: number): boolean {
+function hasStayedPut(tracking: Tracking, { centre, side }: Crop, t: number): boolean {
   if (
-    !pursuit.stillSince ||
-    distance(centre, pursuit.stillSince.place) > STILL_WITHIN_SIDES * side
+    !tracking.stillSince ||
+    distance(centre, tracking.stillSince.place) > STILL_WITHIN_SIDES * side
   ) {
-    pursuit.stillSince = { place: centre, t };
+    tracking.stillSince = { place: centre, t };
   }
-  return t - pursuit.stillSince.t > STILL_MS;
+  return t - tracking.stillSince.t > STILL_MS;
 }
 
 export function playerTracker(model: PoseModel): PlayerTracker {
   const readPose = poseReader(model);
-  let current: Pursuit = { spot: BASELINE_SPOT, attempts: 0 };
+  let current: Tracking = { spot: BASELINE_SPOT, attempts: 0 };
   let previousT = -Infinity;
 
   async function follow(picture: Picture): Promise<Point[] | null> {
-    // A tap while the model runs starts a new pursuit, which this frame must not touch.
-    const pursuit = current;
-    const { last } = pursuit;
+    // A tap while the model runs starts tracking afresh, which this frame must not affect.
+    const tracking = current;
+    const { last } = tracking;
     const isFresh =
       last &&
       (last.t === previousT || (last.frames >= SETTLING_FRAMES && picture.t - last.t <= HOLD_MS));
@@ -79,7 +79,7 @@ export function playerTracker(model: PoseModel): PlayerTracker {
 
     const { joints, presence, fit } = await readPose(
       picture,
-      held?.crop ?? nextSearch(pursuit, picture),
+      held?.crop ?? nextSearch(tracking, picture),
     );
     const share = fit.side / Math.min(picture.width, picture.height);
     const isSeen = presence >= (held ? PRESENCE_TO_KEEP : PRESENCE_TO_FIND);
@@ -88,10 +88,10 @@ export function playerTracker(model: PoseModel): PlayerTracker {
     const frames = (held?.frames ?? 0) + 1;
     const isSettled = held && frames >= SETTLING_FRAMES;
     const side = isSettled ? held.crop.side + (fit.side - held.crop.side) * SIZE_EASING : fit.side;
-    pursuit.last = { crop: { centre: fit.centre, side }, t: picture.t, frames };
+    tracking.last = { crop: { centre: fit.centre, side }, t: picture.t, frames };
     if (!isSettled) return null;
-    pursuit.attempts = 0;
-    if (hasStayedPut(pursuit, fit, picture.t)) aimAt(current.spot);
+    tracking.attempts = 0;
+    if (hasStayedPut(tracking, fit, picture.t)) aimAt(current.spot);
     return joints;
   }
 

@@ -2,13 +2,13 @@
 import { bodyLength, JOINT_COUNT, mirrored, type PoseFrame } from '../pose/skeleton';
 import type { Hand } from '../strokes';
 import { WINDOW_STEPS } from './features';
-import { readWindow, swingFrom, type Reading, type Swing } from './judge';
+import { readWindow, swingFrom, type Reading, type Swing } from './classify';
 import { slidingWindow, type SlidingWindow } from './slidingWindow';
 
 const LEAST_CHANCE = 0.15;
 /** Of two swings closer than this, the weaker is the other's backswing or follow-through. */
 const LEAST_SWING_GAP_MS = 800;
-const LONGEST_BLINK_MS = 500;
+const LONGEST_FRAME_GAP_MS = 500;
 /** A body that changes size this much from one frame to the next is not the same body. */
 const SIZE_JUMP = 2;
 
@@ -32,7 +32,7 @@ function isSameBody(a: PoseFrame, b: PoseFrame): boolean {
 }
 
 export function swingFinder(hand: Hand, onSwing: (swing: Swing) => void): SwingFinder {
-  let sight: { window: SlidingWindow; latest: PoseFrame } | undefined;
+  let track: { window: SlidingWindow; latest: PoseFrame } | undefined;
   let run: Reading[] = [];
   let held: Swing | undefined;
 
@@ -59,29 +59,29 @@ export function swingFinder(hand: Hand, onSwing: (swing: Swing) => void): SwingF
     }
   }
 
-  function loseSight(): void {
-    sight?.window.end();
-    sight = undefined;
+  function endTrack(): void {
+    track?.window.end();
+    track = undefined;
     closeRun();
   }
 
   function see(seen: PoseFrame): void {
-    if (!Number.isFinite(seen.t) || (sight && seen.t <= sight.latest.t)) return;
-    if (sight && seen.t - sight.latest.t > LONGEST_BLINK_MS) loseSight();
-    if (!sight) releaseBefore(seen.t);
+    if (!Number.isFinite(seen.t) || (track && seen.t <= track.latest.t)) return;
+    if (track && seen.t - track.latest.t > LONGEST_FRAME_GAP_MS) endTrack();
+    if (!track) releaseBefore(seen.t);
     if (!isWhole(seen)) return;
 
     const frame = hand === 'left' ? { t: seen.t, joints: mirrored(seen.joints) } : seen;
-    if (sight && !isSameBody(sight.latest, frame)) loseSight();
-    sight?.window.add(frame);
-    sight = {
-      window: sight?.window ?? slidingWindow(frame, (t, poses) => take(readWindow(t, poses))),
+    if (track && !isSameBody(track.latest, frame)) endTrack();
+    track?.window.add(frame);
+    track = {
+      window: track?.window ?? slidingWindow(frame, (t, poses) => take(readWindow(t, poses))),
       latest: frame,
     };
   }
 
   function flush(): void {
-    loseSight();
+    endTrack();
     releaseBefore(Infinity);
   }
 

@@ -1,5 +1,5 @@
 import type { Career } from '@core/api/club/career';
-import { CLASS_FLOORS, climbFrom } from '@core/ranking';
+import { CLASS_FLOORS, classProgress } from '@core/ranking';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
@@ -74,13 +74,13 @@ export async function listWorthInviting(
   points: number,
 ): Promise<Invitees> {
   if (!viewer.sports.includes(contest.sport)) return [];
-  const climb = climbFrom(points);
-  const above = climb
+  const progress = classProgress(points);
+  const above = progress
     ? await nearestAboveQuery(ctx.db).execute({
         ...contest,
         id: viewer.id,
         cityId: viewer.city.id,
-        floor: CLASS_FLOORS[climb.nextClass],
+        floor: CLASS_FLOORS[progress.nextClass],
       })
     : [];
   const others = above.length < SUGGESTIONS ? await bestOnRadar(ctx, viewer, contest) : [];

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Callout, Column, Meter, Panel, Row, StatTiles, AppText } from '@/components/common';
 import { useAccount } from '@/hooks';
 import { dotted, formatTime, formatWhen } from '@/services/format';
-import { formatDuration, STROKE_NAMES } from '@/services/mirror/words';
+import { formatDuration, STROKE_NAMES } from '@/services/mirror/formatSession';
 import StrokeTimeline from './StrokeTimeline';
 import StrokeTotal from './StrokeTotal';
 

@@ -8,7 +8,7 @@ import { Column, ItemRow, Panel, Row, Tag, AppText } from '@/components/common';
 import { useAccount } from '@/hooks';
 import type { PastSession } from '@/hooks/mirror/usePastSessions';
 import { dotted, formatWhen } from '@/services/format';
-import { formatDuration, formatStrokeTotal, STROKE_NAMES } from '@/services/mirror/words';
+import { formatDuration, formatStrokeTotal, STROKE_NAMES } from '@/services/mirror/formatSession';
 
 interface Props {
   session: PastSession;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Column, Row, AppText } from '@/components/common';
-import { formatStrokeCount, STROKE_NAMES } from '@/services/mirror/words';
+import { formatStrokeCount, STROKE_NAMES } from '@/services/mirror/formatSession';
 import { space, useColors } from '@/theme';
 
 interface Props {

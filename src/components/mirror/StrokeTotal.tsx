@@ -3,7 +3,7 @@ import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, CourtBanner, Tag, AppText } from '@/components/common';
-import { formatStrokeTotal } from '@/services/mirror/words';
+import { formatStrokeTotal } from '@/services/mirror/formatSession';
 import { radius, space, useColors } from '@/theme';
 
 interface Props {

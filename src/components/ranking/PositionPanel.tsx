@@ -1,7 +1,13 @@
 /** The player's own place and points; in the ranking also the class, and the way to the next. */
 import type { Placing } from '@core/api/ranking';
 import { t } from '@core/language';
-import { classForPoints, climbFrom, LOSS_POINTS, seasonRule, type Climb } from '@core/ranking';
+import {
+  classForPoints,
+  classProgress,
+  LOSS_POINTS,
+  seasonRule,
+  type ClassProgress,
+} from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
@@ -14,9 +20,9 @@ interface Props {
   season?: number;
 }
 
-function formatClimb(climb: Climb | null): string {
-  if (!climb) return t('You’re in the top class.');
-  const { pointsToGo, winsToGo, nextClass } = climb;
+function formatProgress(progress: ClassProgress | null): string {
+  if (!progress) return t('You’re in the top class.');
+  const { pointsToGo, winsToGo, nextClass } = progress;
   return pointsToGo <= LOSS_POINTS
     ? t('{points} points to Class {rankClass}: one more match', {
         points: pointsToGo,
@@ -30,9 +36,9 @@ function formatClimb(climb: Climb | null): string {
 
 export default function PositionPanel({ mine, rankingName, season }: Props): ReactNode {
   const points = mine?.points ?? 0;
-  const climb = climbFrom(points);
+  const progress = classProgress(points);
   const nextStep = mine
-    ? formatClimb(climb)
+    ? formatProgress(progress)
     : t('One confirmed match, won or lost, puts you in the ranking.');
   return (
     <Panel role="region" aria-label={t('Your position')} style={styles.panel}>
@@ -57,7 +63,7 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
           <AppText variant="titleLarge">{t('{points} pts', { points })}</AppText>
         </Column>
       </Row>
-      {!season && <Meter label={t('Way to the next class')} share={climb?.share ?? 1} />}
+      {!season && <Meter label={t('Way to the next class')} share={progress?.share ?? 1} />}
       <AppText tone="muted">{season ? seasonRule() : nextStep}</AppText>
     </Panel>
   );

@@ -8,7 +8,7 @@ import { useMirror, type RunningSession } from '@/stores/mirror';
 
 const HEARTBEAT_MS = 10_000;
 
-interface Circumstances {
+interface Options {
   session: RunningSession;
   model: PoseModel | null;
   isPaused: boolean;
@@ -16,20 +16,15 @@ interface Circumstances {
 }
 
 /** Feeds strokes into the session, keeps it alive, and shows it on the lock screen. */
-export function useLiveSession({
-  session,
-  model,
-  isPaused,
-  onTimeUp,
-}: Circumstances): Pipeline | null {
-  const beat = useEffectEvent(() => {
+export function useLiveSession({ session, model, isPaused, onTimeUp }: Options): Pipeline | null {
+  const heartbeat = useEffectEvent(() => {
     if (canGoOn(session, new Date()) && session.strokes.length < MOST_STROKES) changeSession();
     else onTimeUp();
   });
   useEffect(() => {
-    beat();
+    heartbeat();
     if (isPaused) return;
-    const timer = setInterval(beat, HEARTBEAT_MS);
+    const timer = setInterval(heartbeat, HEARTBEAT_MS);
     return () => clearInterval(timer);
   }, [isPaused]);
 

@@ -1,11 +1,11 @@
-import { mirrorApi, type MirrorSession, type MirrorSessionLine } from '@core/api/mirror';
+import { mirrorApi, type MirrorSession, type MirrorSessionListItem } from '@core/api/mirror';
 import { countByType } from '@core/mirror/strokes';
 import { orderBy, uniqBy } from 'es-toolkit/array';
 import { useServerList, type ListSource } from '..';
 import { sessionUploads } from '@/services/mirror/uploads';
 import { useMirror } from '@/stores/mirror';
 
-export interface PastSession extends MirrorSessionLine {
+export interface PastSession extends MirrorSessionListItem {
   /** For one that the server doesn't have whole. */
   state?: 'running' | 'waiting' | 'refused';
 }

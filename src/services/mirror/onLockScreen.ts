@@ -3,7 +3,7 @@ import { countByType } from '@core/mirror/strokes';
 import { useMirror, type RunningSession } from '@/stores/mirror';
 import { dotted } from '../format';
 import { openLockScreen, type LockScreenCard } from '../lockScreen';
-import { formatCounts, formatDuration } from './words';
+import { formatCounts, formatDuration } from './formatSession';
 
 export type Phase = LockScreenCard['phase'];
 

@@ -98,7 +98,7 @@ test('a corrected day moves the match and its points, and keeps its note', async
   await enter('6-2 7-5', { playedOn: '2027-03-07' });
   expect(await historyOf(ana)).toMatchObject([{ id, playedOn: '2027-03-07', points: 30 }]);
   expect(await matchOf(ana, id)).toMatchObject({ status: 'confirmed', note: 'Windy' });
-  expect((await ana.call(rankingApi.trails)).items).toMatchObject([
+  expect((await ana.call(rankingApi.pointsHistory)).items).toMatchObject([
     { steps: [{ day: '2027-03-07', total: 30 }] },
   ]);
   expect(await noticesOf(ana)).toContain('An organiser corrected the day of your match.');

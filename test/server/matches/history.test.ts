@@ -36,7 +36,7 @@ test('streaks follow the days played, and count only results that stand', async 
   const { headToHead } = await rui.call(historyApi.playerRecord, { params: ana });
   expect(headToHead).toMatchObject({ played: 6, won: 1 });
 
-  const { items } = await ana.call(rankingApi.trails);
+  const { items } = await ana.call(rankingApi.pointsHistory);
   expect(items.map(({ sport, steps }) => [sport, steps.map(({ total }) => total)])).toEqual([
     ['tennis', [30, 60, 65, 95, 125, 155]],
     ['padel', [5]],

@@ -50,7 +50,7 @@ describe('in a city longer than a page', async () => {
     );
   });
 
-  test('each player’s own stretch begins two above them, or at the top when that is near', async () => {
+  test('each player’s own page begins two above them, or at the top when that is near', async () => {
     for (const person of people) {
       const { mine, items, skipsTop } = await rankingOf(person, { from: 'me' });
       const index = all.findIndex(({ player }) => player.id === person.id);

@@ -1,7 +1,7 @@
 /** Where I stand, and how many wins lie between me and the next class. */
 import type { Career } from '@core/api/club/career';
 import { t } from '@core/language';
-import { classForPoints, climbFrom, pointsForWin } from '@core/ranking';
+import { classForPoints, classProgress, pointsForWin } from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
@@ -15,8 +15,10 @@ interface Props {
 export default function NextStepBanner({ career: { points, position } }: Props): ReactNode {
   const colors = useColors();
   const rankClass = classForPoints(points);
-  const climb = climbFrom(points);
-  const upsets = climb ? Math.ceil(climb.pointsToGo / pointsForWin(rankClass, climb.nextClass)) : 0;
+  const progress = classProgress(points);
+  const upsets = progress
+    ? Math.ceil(progress.pointsToGo / pointsForWin(rankClass, progress.nextClass))
+    : 0;
   return (
     <CourtBanner>
       <Row>
@@ -29,25 +31,28 @@ export default function NextStepBanner({ career: { points, position } }: Props):
         <Tag tone="ball" label={t('Class {rankClass}', { rankClass })} />
       </Row>
       <AppText variant="headlineMedium" tone="onCourt">
-        {climb
+        {progress
           ? t('{count, plural, one {# win} other {# wins}} to Class {rankClass}', {
-              count: climb.winsToGo,
-              rankClass: climb.nextClass,
+              count: progress.winsToGo,
+              rankClass: progress.nextClass,
             })
           : t('You’re in the top class')}
       </AppText>
-      {climb && (
+      {progress && (
         <>
           <View style={[styles.bar, { backgroundColor: colors.courtGlass }]}>
             <View
-              style={[styles.bar, { width: `${climb.share * 100}%`, backgroundColor: colors.ball }]}
+              style={[
+                styles.bar,
+                { width: `${progress.share * 100}%`, backgroundColor: colors.ball },
+              ]}
             />
           </View>
           <AppText tone="onCourtMuted">
             {t('{count, plural, one {# point} other {# points}} to go.', {
-              count: climb.pointsToGo,
+              count: progress.pointsToGo,
             })}
-            {upsets < climb.winsToGo &&
+            {upsets < progress.winsToGo &&
               ` ${t('{count, plural, one {# win} other {# wins}} over a higher class would do it.', { count: upsets })}`}
           </AppText>
         </>

@@ -1,7 +1,7 @@
 /** A total as it moved from match to match, over the lines at which classes begin. */
-import type { PointsTrail } from '@core/api/ranking';
+import type { PointsHistory } from '@core/api/ranking';
 import { t } from '@core/language';
-import { CLASS_FLOORS, classForPoints, climbFrom, RANK_CLASSES } from '@core/ranking';
+import { CLASS_FLOORS, classForPoints, classProgress, RANK_CLASSES } from '@core/ranking';
 import { uniq } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { font, useColors } from '@/theme';
 import { Row, AppText } from '../../common';
 
 interface Props {
-  history: PointsTrail;
+  history: PointsHistory;
 }
 
 const HEIGHT = 150;
@@ -26,9 +26,9 @@ export default function PointsChart({ history: { start, steps } }: Props): React
 
   const totals = [start, ...steps.map(({ total }) => total)];
   const [highest, latest] = [Math.max(...totals), totals[steps.length]];
-  const top = highest + (climbFrom(highest)?.pointsToGo ?? 0);
+  const top = highest + (classProgress(highest)?.pointsToGo ?? 0);
   const lowest = Math.min(...totals);
-  const bottom = climbFrom(lowest) ? CLASS_FLOORS[classForPoints(lowest)] : lowest;
+  const bottom = classProgress(lowest) ? CLASS_FLOORS[classForPoints(lowest)] : lowest;
   const classes = RANK_CLASSES.filter(
     (rankClass) => CLASS_FLOORS[rankClass] > bottom && CLASS_FLOORS[rankClass] <= top,
   );

@@ -16,7 +16,7 @@ const keyOf = ({ sport, discipline }: ContestKind): string => `${sport}/${discip
 
 export default function PointsPanel({ sport }: Props): ReactNode {
   const [chosen, setChosen] = useState('');
-  const all = useServerData(rankingApi.trails, {}).data?.items ?? [];
+  const all = useServerData(rankingApi.pointsHistory, {}).data?.items ?? [];
   const histories = all.filter((history) => !sport || history.sport === sport);
   const shown = histories.find((history) => keyOf(history) === chosen) ?? histories[0];
   if (!shown) return null;

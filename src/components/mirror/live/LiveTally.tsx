@@ -4,7 +4,7 @@ import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { Panel } from '@/components/common';
 import { useNow } from '@/hooks/useNow';
-import { formatDuration, STROKE_NAMES } from '@/services/mirror/words';
+import { formatDuration, STROKE_NAMES } from '@/services/mirror/formatSession';
 import StrokeTimeline from '../StrokeTimeline';
 import StrokeTotal from '../StrokeTotal';
 

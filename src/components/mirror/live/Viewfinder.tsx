@@ -2,7 +2,7 @@
 import { t } from '@core/language';
 import type { Point, Size } from '@core/mirror/geometry';
 import type { Picture } from '@core/mirror/picture';
-import type { Pipeline, Sight } from '@core/mirror/pipeline';
+import type { Pipeline, Detection } from '@core/mirror/pipeline';
 import { BASELINE_SPOT } from '@core/mirror/pose/playerTracker';
 import accountCheck from '@iconify-icons/mdi/account-check';
 import accountSearch from '@iconify-icons/mdi/account-search-outline';
@@ -11,9 +11,9 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Tag, Tappable, AppText } from '@/components/common';
 import { changeSession } from '@/services/mirror/runningSession';
 import { useStayAwake } from '@/hooks/mirror/useStayAwake';
-import CameraStage, { useStageHeight } from '../CameraStage';
+import CameraCard, { useCameraHeight } from '../CameraCard';
 import LiveCamera from './LiveCamera';
-import SightDrawing from './SightDrawing';
+import DetectionOverlay from './DetectionOverlay';
 
 interface Props {
   pipeline: Pipeline;
@@ -29,8 +29,8 @@ export default function Viewfinder({
   onFailed,
   children,
 }: Props): ReactNode {
-  const maxHeight = useStageHeight();
-  const [sight, setSight] = useState<Sight>();
+  const maxHeight = useCameraHeight();
+  const [detection, setDetection] = useState<Detection>();
   const spot = tapped ?? BASELINE_SPOT;
   const size = useRef<Size>({ width: 1, height: 1 });
   // Only the start of a press says where it is, and a key press never does.
@@ -39,11 +39,14 @@ export default function Viewfinder({
   useStayAwake();
   useEffect(() => pipeline.aimAt(spot), [pipeline, spot]);
   useEffect(() => pipeline.flush, [pipeline]);
-  const see = useCallback((picture: Picture) => pipeline.see(picture).then(setSight), [pipeline]);
+  const see = useCallback(
+    (picture: Picture) => pipeline.see(picture).then(setDetection),
+    [pipeline],
+  );
 
   return (
     <>
-      <CameraStage>
+      <CameraCard>
         <LiveCamera onPicture={see} onFailed={onFailed} maxHeight={maxHeight}>
           <Tappable
             aria-label={t('Follow the player here')}
@@ -59,13 +62,13 @@ export default function Viewfinder({
             style={StyleSheet.absoluteFill}
           >
             <View style={styles.drawing}>
-              {sight && <SightDrawing sight={sight} spot={spot} />}
+              {detection && <DetectionOverlay detection={detection} spot={spot} />}
             </View>
           </Tappable>
         </LiveCamera>
-      </CameraStage>
+      </CameraCard>
       <Row wrap>
-        {sight?.joints ? (
+        {detection?.joints ? (
           <Tag tone="mint" icon={accountCheck} label={t('Following you')} />
         ) : (
           <Tag tone="caution" icon={accountSearch} label={t('Looking for you')} />

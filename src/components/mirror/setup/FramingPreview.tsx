@@ -7,17 +7,17 @@ import { asyncNoop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
 import { useStayAwake } from '@/hooks/mirror/useStayAwake';
 import { toast } from '@/stores/prompts';
-import CameraStage, { useStageHeight } from '../CameraStage';
+import CameraCard, { useCameraHeight } from '../CameraCard';
 import LiveCamera from '../live/LiveCamera';
 
 const explain = (): void => toast(t('The camera didn’t start. Another app may be using it.'));
 
 export default function FramingPreview(): ReactNode {
-  const maxHeight = useStageHeight();
+  const maxHeight = useCameraHeight();
   useStayAwake();
   return (
-    <CameraStage>
+    <CameraCard>
       <LiveCamera onPicture={asyncNoop} onFailed={explain} maxHeight={maxHeight} />
-    </CameraStage>
+    </CameraCard>
   );
 }

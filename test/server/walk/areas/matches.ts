@@ -60,7 +60,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
       access: 'player',
     },
     { route: historyApi.awaitingMe, ...own },
-    { route: rankingApi.trails, ...own },
+    { route: rankingApi.pointsHistory, ...own },
     { route: rankingApi.list, input: { query: singles }, ...results },
     { route: rankingApi.list, input: { query: { ...singles, band: 'u16' } }, ...own, adult: 404 },
     {

@@ -1,14 +1,14 @@
 /** How much a player's matches leave unknown about their level. */
 
-export const SELF_RATING_DOUBT = 0.7;
+export const SELF_RATING_UNCERTAINTY = 0.7;
 /** Matches with one person fix only the gap to that person, whose own level is this unsure. */
-const OTHERS_DOUBT = 0.6;
+const OTHERS_UNCERTAINTY = 0.6;
 
 /** What a player's matches tell, by partner (none in singles) and then by opponent. */
 export type Meetings = Map<string | undefined, Map<string, number>>;
 
 const throughOnePerson = (information: number): number =>
-  information / (1 + information * OTHERS_DOUBT ** 2);
+  information / (1 + information * OTHERS_UNCERTAINTY ** 2);
 
 export function addMeeting(
   meetings: Meetings,
@@ -21,10 +21,10 @@ export function addMeeting(
   for (const id of opponents) met.set(id, (met.get(id) ?? 0) + information / opponents.length);
 }
 
-/** `doubt` is a standard deviation, in levels. */
-export function doubtAfter(meetings: Meetings): { doubt: number; opponents: number } {
+/** `uncertainty` is a standard deviation, in levels. */
+export function uncertaintyAfter(meetings: Meetings): { uncertainty: number; opponents: number } {
   const opponents = new Set<string>();
-  let known = SELF_RATING_DOUBT ** -2;
+  let known = SELF_RATING_UNCERTAINTY ** -2;
   for (const [partner, met] of meetings) {
     let ofSide = 0;
     for (const [id, information] of met) {
@@ -33,5 +33,5 @@ export function doubtAfter(meetings: Meetings): { doubt: number; opponents: numb
     }
     known += partner === undefined ? ofSide : throughOnePerson(ofSide);
   }
-  return { doubt: known ** -0.5, opponents: opponents.size };
+  return { uncertainty: known ** -0.5, opponents: opponents.size };
 }

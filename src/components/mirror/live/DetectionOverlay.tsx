@@ -1,21 +1,21 @@
 /** The skeleton and the ball's trail, or a ring on the spot where the player is being looked for. */
 import type { Point } from '@core/mirror/geometry';
-import type { Sight } from '@core/mirror/pipeline';
+import type { Detection } from '@core/mirror/pipeline';
 import { BONES } from '@core/mirror/pose/skeleton';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '@/theme';
 
 interface Props {
-  sight: Sight;
+  detection: Detection;
   spot: Point;
 }
 
 const lineThrough = (points: Point[]): string =>
   `M${points.map(({ x, y }) => `${Math.round(x)} ${Math.round(y)}`).join('L')}`;
 
-export default function SightDrawing({
-  sight: { width, height, joints, ballTrail },
+export default function DetectionOverlay({
+  detection: { width, height, joints, ballTrail },
   spot,
 }: Props): ReactNode {
   const colors = useColors();

@@ -6,10 +6,10 @@ const BRIGHTER_BY = 16;
 const CELL = 8;
 const MOST_PIXELS = 60;
 /** More than this, and it is the camera that moved. */
-const MOST_SPECKS = 40;
+const MOST_CANDIDATES = 40;
 
 /** Compares the green channel, in which a ball is bright, with that of the two frames before. */
-export function findSpecks(
+export function findCandidates(
   { bytes, order, width, height }: Pixels,
   earlier: [Pixels, Pixels],
 ): Point[] {
@@ -39,14 +39,15 @@ export function findSpecks(
     return sum;
   }
 
-  const specks: Point[] = [];
-  for (let cell = 0; cell < cells && specks.length <= MOST_SPECKS; cell++) {
+  const candidates: Point[] = [];
+  for (let cell = 0; cell < cells && candidates.length <= MOST_CANDIDATES; cell++) {
     if (counts[cell] === 0) continue;
     const pixels = sumAround(counts, cell, 1);
     if (pixels > MOST_PIXELS || sumAround(counts, cell, 2) > pixels) continue;
     const x = sumAround(sumsX, cell, 1) / pixels;
     const y = sumAround(sumsY, cell, 1) / pixels;
-    if (!specks.some((speck) => speck.x === x && speck.y === y)) specks.push({ x, y });
+    if (!candidates.some((candidate) => candidate.x === x && candidate.y === y))
+      candidates.push({ x, y });
   }
-  return specks.length > MOST_SPECKS ? [] : specks;
+  return candidates.length > MOST_CANDIDATES ? [] : candidates;
 }

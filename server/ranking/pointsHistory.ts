@@ -1,4 +1,4 @@
-import type { PointsTrail } from '@core/api/ranking';
+import type { PointsHistory } from '@core/api/ranking';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 import type { Context } from '../context';
@@ -45,7 +45,7 @@ const stepsQuery = preparedOnce((db) => {
  * The latest awards that no reversal has followed, by day played, in each of a player's rankings.
  * The highest total comes first.
  */
-export async function loadTrails({ db }: Context, userId: string): Promise<PointsTrail[]> {
+export async function loadPointsHistory({ db }: Context, userId: string): Promise<PointsHistory[]> {
   const rows = await stepsQuery(db).execute({ userId });
   return Object.values(groupBy(rows, (row) => `${row.sport} ${row.discipline}`)).map((steps) => {
     const [{ sport, discipline, current }] = steps;

@@ -8,16 +8,16 @@ interface Props {
 }
 
 /** How tall the picture may be, leaving room for the count beneath it. */
-export function useStageHeight(): number {
+export function useCameraHeight(): number {
   const { width, height } = useWindowDimensions();
   return Math.min(0.4 * Math.max(width, height), 0.45 * height);
 }
 
-export default function CameraStage({ children }: Props): ReactNode {
+export default function CameraCard({ children }: Props): ReactNode {
   const colors = useColors();
-  return <View style={[styles.stage, { backgroundColor: colors.court }]}>{children}</View>;
+  return <View style={[styles.card, { backgroundColor: colors.court }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', borderRadius: radius.card, overflow: 'hidden' },
+  card: { alignItems: 'center', borderRadius: radius.card, overflow: 'hidden' },
 });
