@@ -9,7 +9,7 @@ import { appText, ownText } from './texts';
 
 export const fullName = line(60).refine((name) => /\p{L}/u.test(name), tError('Enter your name.'));
 /** An e-mail address or a phone number, as typed. */
-export const address = requiredLine(254, 'Enter your e-mail or phone number.');
+export const address = requiredLine(254, tError('Enter your e-mail or phone number.'));
 export const email = line(254)
   .toLowerCase()
   .pipe(z.email(tError('Check this e-mail address.')));

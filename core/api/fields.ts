@@ -114,4 +114,3 @@ export const person = z.object({
   photoId: photosOf('profile', id.nullable()),
 });
 export type Person = z.infer<typeof person>;
-export const FORMER_USER = 'Former user';

@@ -43,11 +43,11 @@ const matchCourt = courtRef.extend({ address: courtAddress, isListed: z.boolean(
 const eventFixture = z.object({
   tournamentId: id,
   no: z.int(),
-  eventName: nameText('tournament', 'An event', 'tournamentId'),
+  eventName: nameText('tournament', 'event', 'tournamentId'),
   /** The organiser set its time. No invite lies behind it: it opens and changes in its event. */
   isBooked: z.boolean(),
   /** What the organiser has booked for this time; else empty. */
-  venue: nameText('tournament', '', 'tournamentId'),
+  venue: nameText('tournament', null, 'tournamentId'),
   court: courtLabel('tournamentId'),
   /** Its players may enter its result. */
   takesResult: z.boolean(),

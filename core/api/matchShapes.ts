@@ -73,7 +73,7 @@ export const matchSummary = z.object({
   playedOn: day,
   court: courtRef.nullable(),
   /** The tournament that it was played in. */
-  event: z.object({ name: nameText('match', 'An event'), link: appText }).nullable(),
+  event: z.object({ name: nameText('match', 'event'), link: appText }).nullable(),
   partner: competitor.nullable(),
   opponents: z.array(competitor),
   score: matchScoreSchema,

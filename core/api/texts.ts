@@ -3,6 +3,7 @@
  * `server/visibility/text` applies them. The author is found from the nearest `id` around the field.
  */
 import { z } from 'zod';
+import { t, translatedTable } from '../language';
 
 /** Whose words they are, by what the id names. */
 export type WrittenIn =
@@ -17,6 +18,33 @@ export type WrittenIn =
   | 'group'
   | 'trip';
 
+type NamedThing = 'player' | 'court' | 'event' | 'group';
+
+/** In place of a name that the reader may not have. */
+export const STAND_INS = translatedTable<Record<NamedThing, string>>(() => ({
+  player: t('Unavailable player'),
+  court: t('A court'),
+  event: t('An event'),
+  group: t('A group'),
+}));
+
+/** Stored in place of a name that an operator removed. It reads as one of `REMOVED_NAMES`. */
+export const REMOVED_NAME = '—';
+
+const REMOVED_NAMES = translatedTable<Record<NamedThing, string>>(() => ({
+  player: t('Unnamed player'),
+  court: t('Removed court'),
+  event: t('Removed event'),
+  group: t('Removed group'),
+}));
+
+/** Words a removed name, and leaves any other as it is. */
+export const readName = (of: NamedThing, stored: string): string =>
+  stored === REMOVED_NAME ? REMOVED_NAMES[of] : stored;
+
+/** In place of a deleted account's name. */
+export const formerUser = (): string => t('Former user');
+
 interface Source {
   writtenIn: WrittenIn;
   /** The key of the id, where it isn't `id`. */
@@ -27,7 +55,7 @@ export type LimitedText = Source &
   (
     | { kind: 'prose' | 'guestName' | 'courtLabel' }
     | { kind: 'photos' }
-    | { kind: 'name'; standIn: string }
+    | { kind: 'name'; of: NamedThing | null }
   );
 
 export type TextRule =
@@ -65,9 +93,10 @@ export function proseOrNull<Shape extends z.ZodType>(
 /**
  * A name or address that people need to find something. A youth gets it with contacts masked.
  * Across a block it shows only while it is what it was when the block began.
+ * Otherwise it reads as its stand-in, or is empty if it is `of` nothing that has one.
  */
-export function nameText(writtenIn: WrittenIn, standIn: string, idKey?: string): z.ZodString {
-  return declared({ kind: 'name', writtenIn, standIn, idKey }, z.string());
+export function nameText(writtenIn: WrittenIn, of: NamedThing | null, idKey?: string): z.ZodString {
+  return declared({ kind: 'name', writtenIn, of, idKey }, z.string());
 }
 
 /** The id of a photo, or a list of them. A photo can hold words, so none newer than a block crosses it. */
@@ -93,14 +122,11 @@ export function derivedText<Holder>(from: (holder: Holder) => string): z.ZodStri
   return declared({ kind: 'derived', from }, z.string());
 }
 
-export const UNAVAILABLE_PLAYER = 'Unavailable player';
-const UNNAMED_EVENT = 'An event';
-
-export const playerName = nameText('profile', UNAVAILABLE_PLAYER);
-export const courtName = nameText('court', 'A court');
-export const courtAddress = nameText('court', '');
-export const eventName = nameText('tournament', UNNAMED_EVENT);
+export const playerName = nameText('profile', 'player');
+export const courtName = nameText('court', 'court');
+export const courtAddress = nameText('court', null);
+export const eventName = nameText('tournament', 'event');
 /** Beside its `organiserId`, where it is kept for longer than the event. */
-export const quotedEventName = nameText('profile', UNNAMED_EVENT, 'organiserId');
-export const eventVenue = nameText('tournament', '');
-export const groupName = nameText('group', 'A group');
+export const quotedEventName = nameText('profile', 'event', 'organiserId');
+export const eventVenue = nameText('tournament', null);
+export const groupName = nameText('group', 'group');

@@ -1,6 +1,7 @@
 import { bandOn } from '@core/age';
 import type { Account } from '@core/api/accounts';
 import { notFound } from '@core/api/errors';
+import { readName } from '@core/api/texts';
 import { dayIn } from '@core/time';
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
@@ -58,7 +59,8 @@ export function isActiveAdult({ pool, standing }: Pick<Viewer, 'pool' | 'standin
   return pool === 'adult' && standing === 'active';
 }
 
-export function toAccount(viewer: Viewer, now: Date): Account {
+export function toAccount(stored: Viewer, now: Date): Account {
+  const viewer = { ...stored, name: readName('player', stored.name) };
   if (viewer.pool === 'adult') return { ...viewer, ageBand: 'adult' };
   const band = bandOn(dayIn(viewer.city.timeZone, now), viewer.birthDate);
   // An account is youth until the change at 18 has been carried out.

@@ -13,6 +13,7 @@ import { enqueue } from '../jobs/queue';
 import { changeAccount } from '../standing/changeAccount';
 
 const GUARDIAN_MAILS: Allowance = {
+  // eslint-disable-next-line letcord/translated-text -- a stored key
   name: 'guardian mails',
   uses: 5,
   minutes: MINUTES_IN_DAY,

@@ -1,4 +1,5 @@
 import type { AccountCase } from '@core/api/moderationAccounts';
+import { readName } from '@core/api/texts';
 import { eq } from 'drizzle-orm';
 import { addressOf } from '../accounts/address';
 import { users } from '../accounts/tables';
@@ -30,6 +31,7 @@ export async function loadAccountCase(
   return {
     ...user,
     address: addressOf(user),
+    name: readName('player', user.name),
     cityName: city.name,
     hasPhoto: user.photoId !== null,
     isSuspended: user.suspendedAt !== null,

@@ -1,6 +1,7 @@
 /** Whom an operator may see, and under what name. */
 import { notFound } from '@core/api/errors';
 import type { Party } from '@core/api/moderation';
+import { readName } from '@core/api/texts';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { compact, uniq } from 'es-toolkit';
@@ -25,7 +26,7 @@ export function isOthersCase(operator: Viewer, concerned: PgColumn): SQL {
     || array(select id from users where guardian_id = ${operator.id}))) is not true`;
 }
 
-/** In a transaction the row stays locked, so two operators' decisions take turns. */
+/** In a transaction the row stays locked, so two operators' decisions run one after the other. */
 export async function requireInSight(
   { db }: Context,
   userId: string,
@@ -51,7 +52,10 @@ export async function describeParties(
   return Object.fromEntries(
     rows.map((row) => [
       row.id,
-      row.standing === 'deleted' ? { ...row, name: pseudonymFor(row.id) } : row,
+      {
+        ...row,
+        name: row.standing === 'deleted' ? pseudonymFor(row.id) : readName('player', row.name),
+      },
     ]),
   );
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { underPseudonym } from './pseudonym';
 
 const will = { id: '4f2a0000', name: 'Will Sá', email: 'w.sa+1@example.org', phone: null };
-const HIDDEN = '[Former user 4F2A]';
+const HIDDEN = '[#4F2A]';
 
 test.each([
   ['the whole name in any case', will, 'I am WILL  sá.', `I am ${HIDDEN}.`],

@@ -3,7 +3,7 @@ import { requestFor } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import { person } from '@core/api/fields';
 import { rankingApi } from '@core/api/ranking';
-import { UNAVAILABLE_PLAYER } from '@core/api/texts';
+import { STAND_INS } from '@core/api/texts';
 import { t } from '@core/language';
 import { DISCIPLINES, SPORTS } from '@core/profile';
 import {
@@ -45,7 +45,7 @@ const linkTo = ({ season, ...params }: Address, cursor?: string): string =>
   requestFor(rankingApi.publicPage, { params, query: { season, cursor } }).url;
 
 const publicName = ({ user }: RankingRow): string =>
-  user.isHidden || user.standing !== 'active' || user.name === UNAVAILABLE_PLAYER
+  user.isHidden || user.standing !== 'active' || user.name === STAND_INS.player
     ? t('Private player')
     : shortName(user.name);
 

@@ -1,5 +1,6 @@
 /** What entrants are called, for each kind of reader. The public is no viewer. */
-import { FORMER_USER, type Person } from '@core/api/fields';
+import { type Person } from '@core/api/fields';
+import { formerUser } from '@core/api/texts';
 import type { Entry } from '@core/api/tournamentShapes';
 import { dottedInitials, shortName } from '@core/text';
 import { pairName, withoutContacts } from '@core/tournament';
@@ -24,7 +25,7 @@ function peopleOf(viewer: Viewer | null, event: StoredEvent, entry: StoredEntry)
       organises(viewer, event) ||
       entry.players.some((player) => isGuardianOf(viewer, player)));
   return entry.players.map(({ name, account }) => {
-    if (account?.standing === 'deleted') return nameOnly(FORMER_USER);
+    if (account?.standing === 'deleted') return nameOnly(formerUser());
     if (viewer && account && (viewer.pool === 'youth' || viewer.id === account.id)) {
       return toPerson(viewer, account);
     }

@@ -1,6 +1,5 @@
 /** An event's text as one reader may have it, for a page, a sheet or a refusal. */
-import { FORMER_USER } from '@core/api/fields';
-import { courtLabel } from '@core/api/texts';
+import { courtLabel, formerUser } from '@core/api/texts';
 import { namedEntry, tournament } from '@core/api/tournamentShapes';
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
@@ -37,6 +36,6 @@ export async function withReadableText(
     ...event,
     ...text,
     fixtures: event.fixtures.map((fixture, at) => ({ ...fixture, court: courts[at] })),
-    nameOf: (entryId) => names.get(entryId) ?? FORMER_USER,
+    nameOf: (entryId) => names.get(entryId) ?? formerUser(),
   };
 }

@@ -1,5 +1,6 @@
 /** How someone is named in a result, list or notice, whatever has become of their account. */
-import { FORMER_USER, type Person } from '@core/api/fields';
+import { type Person } from '@core/api/fields';
+import { formerUser, readName, STAND_INS } from '@core/api/texts';
 import { t } from '@core/language';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { pick, uniq } from 'es-toolkit';
@@ -26,12 +27,12 @@ export function toPerson(
   viewer: ViewerRef,
   { id, name, photoId, pool, standing }: PersonRow,
 ): Person {
-  if (standing === 'deleted') return nameOnly(FORMER_USER);
-  // Old results cross the line once one of their players has turned 18.
+  if (standing === 'deleted') return nameOnly(formerUser());
+  // Old results mix the pools once one of their players has turned 18.
   if (pool !== viewer.pool)
     return nameOnly(pool === 'youth' ? t('Youth player') : t('Former youth player'));
-  if (standing !== 'active' && id !== viewer.id) return nameOnly(t('Unavailable player'));
-  return { id, name, photoId };
+  if (standing !== 'active' && id !== viewer.id) return nameOnly(STAND_INS.player);
+  return { id, name: readName('player', name), photoId };
 }
 
 const peopleQuery = preparedOnce((db) =>
@@ -50,5 +51,5 @@ export async function describePeople(
 ): Promise<(userId: string) => Person> {
   const rows = userIds.length > 0 ? await peopleQuery(db).execute({ ids: uniq(userIds) }) : [];
   const people = new Map(rows.map((row) => [row.id, toPerson(viewer, row)]));
-  return (userId) => people.get(userId) ?? nameOnly(FORMER_USER);
+  return (userId) => people.get(userId) ?? nameOnly(formerUser());
 }

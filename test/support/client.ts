@@ -8,7 +8,7 @@ import {
 import { Refusal } from '@core/api/errors';
 
 /** Calls the API over HTTP, as the holder of a token or as nobody. */
-export function clientFor(baseUrl: string, token?: string) {
+export function clientFor(baseUrl: string, token?: string, language?: string) {
   function send<E extends Endpoint>(contract: E, input = {} as InputOf<E>, requestId?: string) {
     const { method, url, body } = requestFor(contract, input);
     return fetch(baseUrl + url, {
@@ -16,6 +16,7 @@ export function clientFor(baseUrl: string, token?: string) {
       body: JSON.stringify(body),
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
+        ...(language && { 'accept-language': language }),
         ...(requestId && { [REQUEST_ID_HEADER]: requestId }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },

@@ -17,8 +17,8 @@ const exportedEntries = z.array(
   z.looseObject({
     eventId: id,
     entryId: id,
-    event: nameText('tournament', 'An event', 'eventId'),
-    enteredAs: nameText('entry', '', 'entryId'),
+    event: nameText('tournament', 'event', 'eventId'),
+    enteredAs: nameText('entry', null, 'entryId'),
   }),
 );
 

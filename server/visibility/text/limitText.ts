@@ -1,6 +1,6 @@
 /** The one gate that users' text passes on its way out: in answers, notices, mail, exports and pages. */
 import type { Pool } from '@core/age';
-import type { LimitedText, WrittenIn } from '@core/api/texts';
+import { STAND_INS, type LimitedText, type WrittenIn } from '@core/api/texts';
 import { t } from '@core/language';
 import { dottedInitials } from '@core/text';
 import { eq, or, sql } from 'drizzle-orm';
@@ -12,6 +12,7 @@ import { blocks } from '../tables';
 import { authorsOf, type Author } from './authors';
 import { findTexts, limitsText, type FoundText } from './findTexts';
 import { maskContacts } from './maskContacts';
+import { holdsRemovedName, wordRemovedNames } from './removedNames';
 
 export interface Reader {
   id: string | null;
@@ -43,11 +44,11 @@ function standInFor(rule: Exclude<LimitedText, { kind: 'photos' }>, value: unkno
     case 'prose':
       return '';
     case 'name':
-      return rule.standIn;
+      return rule.of ? STAND_INS[rule.of] : '';
     case 'guestName':
       return dottedInitials(value) || t('Guest');
     case 'courtLabel':
-      return value.match(COURT_NUMBER)?.map((number) => `Court ${number}`)[0] ?? '';
+      return value.match(COURT_NUMBER)?.map((number) => t('Court {number}', { number }))[0] ?? '';
   }
 }
 
@@ -69,7 +70,7 @@ export async function limitText<Value>(
   if (!limitsText(schema)) return value;
   const isYouth = reader.pool === 'youth';
   const ownBlocks = reader.id ? await blocksQuery(ctx.db).execute({ id: reader.id }) : [];
-  if (!isYouth && ownBlocks.length === 0) return value;
+  if (!isYouth && ownBlocks.length === 0 && !holdsRemovedName(value)) return value;
   const blocksWith = groupBy(ownBlocks, ({ blockerId, blockedId }) =>
     blockerId === reader.id ? blockedId : blockerId,
   );
@@ -97,6 +98,7 @@ export async function limitText<Value>(
     const authors = await authorsOf(ctx, writtenIn as WrittenIn, uniq(texts.map(({ id }) => id)));
     for (const text of texts) text.holder[text.key] = readable(text, authors[text.id]);
   }
+  wordRemovedNames(found);
   for (const { rule, holder, key } of found) {
     if (rule.kind === 'derived') holder[key] = rule.from(holder as never);
   }

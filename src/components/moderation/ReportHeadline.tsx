@@ -24,7 +24,7 @@ export default function ReportHeadline({ report }: Props): ReactNode {
           {isOpen ? (
             concernsYouth && <Tag tone="ball" label={t('Youth')} />
           ) : (
-            <Tag label={t('Closed')} />
+            <Tag label={t('report::Closed')} />
           )}
         </Column>
       }

@@ -1,7 +1,7 @@
 /** How a planned match is put into words. */
-import { FORMER_USER } from '@core/api/fields';
 import type { Invite } from '@core/api/invites';
 import type { Notice } from '@core/api/notices';
+import { formerUser } from '@core/api/texts';
 import { placeName, type CalendarEvent } from '@core/calendar';
 import { companyOf } from '@core/invites';
 import { t } from '@core/language';
@@ -13,7 +13,7 @@ import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 export function formatCompany(invite: Invite): string {
   const company = companyOf(invite);
   if (company.length === 0 && invite.fixture?.isBooked) return t('Opponent to be decided');
-  if (company.length === 0) return invite.opening ? t('Your open match') : FORMER_USER;
+  if (company.length === 0) return invite.opening ? t('Your open match') : formerUser();
   return company.length === 1 ? company[0].name : company.map(callName).join(', ');
 }
 
