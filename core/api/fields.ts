@@ -1,6 +1,6 @@
 /** Schemas that every area builds its contracts from. */
 import { z } from 'zod';
-import { t, tError, type RuleMessage } from '../language';
+import { tError, type RuleMessage } from '../language';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
 import { RANK_CLASSES } from '../ranking';
 import { issueText } from './issueText';

@@ -12,34 +12,34 @@ import {
   readChildChat,
   withFirstNames,
 } from './activity';
-import { requireWard } from './children';
+import { requireChild } from './children';
 
 export const activityRoutes: Route[] = [
   route(childActivityApi.schedule, async (ctx, { viewer, params }) => {
-    const agreed = await loadSchedule(ctx, await requireWard(ctx, viewer, params.id));
+    const agreed = await loadSchedule(ctx, await requireChild(ctx, viewer, params.id));
     return { items: agreed.map(withFirstNames) };
   }),
   route(childActivityApi.callOff, async (ctx, { viewer, params }) => {
-    await callOffForChild(ctx, await requireWard(ctx, viewer, params.id), params.inviteId);
+    await callOffForChild(ctx, await requireChild(ctx, viewer, params.id), params.inviteId);
     return DONE;
   }),
   route(childActivityApi.invites, async (ctx, { viewer, params, query }) =>
-    listChildInvites(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+    listChildInvites(ctx, await requireChild(ctx, viewer, params.id), query.cursor),
   ),
   route(childActivityApi.contacts, async (ctx, { viewer, params, query }) =>
-    listChildContacts(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+    listChildContacts(ctx, await requireChild(ctx, viewer, params.id), query.cursor),
   ),
   route(childActivityApi.matches, async (ctx, { viewer, params, query }) =>
-    listMatchesByFirstName(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+    listMatchesByFirstName(ctx, await requireChild(ctx, viewer, params.id), query.cursor),
   ),
   route(childActivityApi.chats, async (ctx, { viewer, params, query }) =>
-    listYouthChats(ctx, await requireWard(ctx, viewer, params.id), query.cursor),
+    listYouthChats(ctx, await requireChild(ctx, viewer, params.id), query.cursor),
   ),
   route(childActivityApi.messages, async (ctx, { viewer, params, query }) =>
-    readChildChat(ctx, await requireWard(ctx, viewer, params.id), params.threadId, query.cursor),
+    readChildChat(ctx, await requireChild(ctx, viewer, params.id), params.threadId, query.cursor),
   ),
   route(childActivityApi.reportMessage, async (ctx, { viewer, params, body }) => {
-    const child = await requireWard(ctx, viewer, params.id);
+    const child = await requireChild(ctx, viewer, params.id);
     await reportMessage(ctx, child, params.messageId, body, viewer);
     return DONE;
   }),

@@ -46,7 +46,7 @@ export async function loadChild(ctx: Context, guardian: Viewer, childId: string)
 }
 
 /** The account of a child for whom this guardian has answered. */
-export async function requireWard(
+export async function requireChild(
   ctx: Context,
   guardian: Viewer,
   childId: string,

@@ -8,7 +8,7 @@ import { endAllAccess, replacePassword } from '../accounts/signIn';
 import { requireAllowance } from '../accounts/throttle';
 import type { Area } from '../area';
 import { inTransaction } from '../context';
-import { requireWard } from '../guardians/children';
+import { requireChild } from '../guardians/children';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
 import { enqueue } from '../jobs/queue';
@@ -94,7 +94,7 @@ export const privacyArea: Area = {
     route(
       guardianApi.deleteChild,
       async (outer, { viewer, params, body }) => {
-        const child = await requireWard(outer, viewer, params.id);
+        const child = await requireChild(outer, viewer, params.id);
         await withPassword(outer, viewer, body.password, (ctx) => deleteAccount(ctx, child.id));
         return DONE;
       },

@@ -86,7 +86,8 @@ test('leaving hides nothing from an open report but the name, and the words go w
   const [open] = (await queue()).items;
   const alias = open.accused.name;
   expect(alias).toMatch(/^Former user \w{4}$/);
-  expect((await caseOf(open)).excerpt).toBe(`Pay [${alias}] at [${alias}]`);
+  const code = alias.slice(-4);
+  expect((await caseOf(open)).excerpt).toBe(`Pay [#${code}] at [#${code}]`);
   await decide(moderationApi.closeReport, open);
   expect((await caseOf(open)).excerpt).toBe('');
 });
