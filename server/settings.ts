@@ -45,18 +45,12 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>;
 
-/** Open-Meteo's licence asks for this credit. Only the operator knows whose data another server has. */
-function usualForecastCredit({ FORECAST_URL }: Settings): string {
-  const isOpenMeteo = FORECAST_URL && /(^|\.)open-meteo\.com$/.test(new URL(FORECAST_URL).hostname);
-  return isOpenMeteo ? 'Weather data by Open-Meteo.com' : '';
-}
-
 /** Throws one message that names every missing or wrong setting, and none of their values. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   // An operator is better served by the validator's exact words than by the ones that users get.
   const { data, error } = settingsSchema.safeParse(given, { error: z.locales.en().localeError });
-  if (data) return { ...data, FORECAST_CREDIT: data.FORECAST_CREDIT || usualForecastCredit(data) };
+  if (data) return data;
   const problems = error.issues.map(({ path, message }) => {
     const name = String(path[0]);
     return `  ${name}: ${name in given ? message : 'is not set'}`;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import {
   currencyOf,
   formatMoney,
@@ -9,6 +9,7 @@ import {
   readAmount,
   writeAmount,
 } from '.';
+import { readLocaleFrom, USUAL_LOCALES } from '../language';
 
 const anyMoney = fc.record({
   amount: fc.integer({ min: 0, max: LARGEST_AMOUNT }),
@@ -50,7 +51,15 @@ test.each([
   expect(readAmount(typed, currency)).toEqual({ ok: false, reason: expect.stringMatching(reason) });
 });
 
-test('an amount reads back as it was written', () => {
+test.each([
+  ['en-GB', '1216.20'],
+  ['pt-BR', '1216,20'],
+  ['es-ES', '1216,20'],
+  ['es-MX', '1216.20'],
+])('in %s an amount is written as %s, and reads back the same', (locale, written) => {
+  readLocaleFrom(() => locale);
+  onTestFinished(() => readLocaleFrom(() => USUAL_LOCALES.en));
+  expect(writeAmount({ amount: 121_620, currency: 'EUR' })).toBe(written);
   fc.assert(
     fc.property(anyMoney, (price) => {
       expect(readAmount(writeAmount(price), price.currency)).toEqual({ ok: true, money: price });

@@ -9,6 +9,7 @@ import { limitText, pageReader } from '../visibility/text/limitText';
 import { renderCourtPage } from './courtPage';
 import { loadCourt } from './detail';
 import { courtForecast } from './forecast/courtForecast';
+import { forecastCredit } from './forecast/credit';
 import { deleteUnsavedPhotos, requireCourtPhoto, uploadCourtPhoto } from './gallery';
 import { createCourt, updateCourt } from './manage';
 import { findLandmarks, findLookalikes } from './nearby';
@@ -34,7 +35,7 @@ export const courtsArea: Area = {
     route(courtsApi.get, (ctx, { viewer, params }) => loadCourt(ctx, viewer, params.id)),
     route(courtsApi.forecast, async (ctx, { viewer, params }) => ({
       days: await courtForecast(ctx, viewer, params.id),
-      credit: ctx.settings.FORECAST_URL ? ctx.settings.FORECAST_CREDIT : '',
+      credit: forecastCredit(ctx.settings),
     })),
     route(courtsApi.create, async (ctx, { viewer, body }) => ({
       id: await createCourt(ctx, viewer, body),

@@ -1,5 +1,5 @@
 /** My next step, whom to invite for it, my rival and my story. */
-import { careerApi, type Career } from '@core/api/club/career';
+import { careerApi, type Career, type CareerRanking } from '@core/api/club/career';
 import { t } from '@core/language';
 import { classForPoints, contestName, pointsForWin } from '@core/ranking';
 import type { ReactNode } from 'react';
@@ -11,6 +11,11 @@ import { ChipChoices, DetailFrame, Heading, Tag, Waiting } from '@/components/co
 import { useAccount, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { carriedContest } from '@/services/invites/carriedContest';
+
+const isSameRanking =
+  (a: CareerRanking) =>
+  (b: CareerRanking): boolean =>
+    a.sport === b.sport && a.discipline === b.discipline;
 
 function CareerInRanking({ career }: { career: Career }): ReactNode {
   const { city } = useAccount();
@@ -57,9 +62,7 @@ export default function CareerScreen({ route, navigation }: ScreenProps<'Career'
               inline
               label={t('Ranking')}
               options={rankings.map((ranking, value) => ({ value, label: contestName(ranking) }))}
-              value={rankings
-                .map(contestName)
-                .indexOf(contestName(chosen.data ?? { ...usual, ...query }))}
+              value={rankings.findIndex(isSameRanking(chosen.data ?? { ...usual, ...query }))}
               onChange={(index) => navigation.setParams(rankings[index])}
             />
           )}

@@ -115,6 +115,22 @@ test('the public page keeps text as text, previews its cover, and gives no conta
   expect(page).not.toMatch(/<script|desk@example/);
 });
 
+test('the public page writes its price and hours as each reader does', async () => {
+  const { id } = await addCourt(manager, {
+    name: 'Three Readers',
+    price: { amount: 1620, currency: 'EUR' },
+    hours: [{ weekdays: [1, 2, 3, 4, 5], opens: '08:00', closes: '22:00' }],
+  });
+  const [english, portuguese, spanish] = await Promise.all(
+    ['en', 'pt', 'es'].map(async (language) =>
+      (await fetch(`${server.url}/c/${id}`, { headers: { 'accept-language': language } })).text(),
+    ),
+  );
+  expect(english).toMatch(/€16\.20.*Mon–Fri/);
+  expect(portuguese).toMatch(/€\s16,20.*seg\.–sex\./);
+  expect(spanish).toMatch(/16,20\s€.*lun–vie/);
+});
+
 test('an offer ends at midnight in the court’s city', async () => {
   const offer = { text: 'Half price', lastDay: '2026-06-01' };
   const court = await addCourt(manager, {
