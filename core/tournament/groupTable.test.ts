@@ -43,7 +43,7 @@ test.each([
 
 test.each([
   [
-    'two level go by their own match, whatever the sets',
+    'two who are tied go by their own match, whatever the sets',
     'B A 7-6 0-6 7-6, A C 6-0 6-0, A D 6-0 6-0, B C 7-6 0-6 7-6, D B 6-0 6-0, C D 7-6 7-6',
     'B head-to-head, A head-to-head, C head-to-head, D head-to-head',
   ],
@@ -51,6 +51,16 @@ test.each([
     'conceding a walkover costs a tie, even against someone beaten',
     'A B 6-0 6-0, C A W/O, A D 6-0 6-0, B C 6-4 6-4, B D 6-4 6-4, D C 6-4 6-4',
     'B played, A played, D head-to-head, C head-to-head',
+  ],
+  [
+    'three who beat each other go by their share of sets',
+    'A B 6-4 6-4, B C 6-4 4-6 6-4, C A 6-4 4-6 6-4',
+    'A sets, C sets, B sets, D wins',
+  ],
+  [
+    'two who are still tied on games go by their own match',
+    'A B 6-0 6-0, B C 6-0 6-3, C A 6-2 7-6',
+    'A games, B head-to-head, C head-to-head, D wins',
   ],
   [
     'a perfect circle goes by seed',

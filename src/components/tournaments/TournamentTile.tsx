@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { dotted, formatDayWith } from '@/services/format';
-import { formatEventDays, formatFee, formatPlaces } from '@/services/tournaments/words';
+import { formatEventDays, formatFee, formatPlaces } from '@/services/tournaments/format';
 import { radius, space, useColors } from '@/theme';
 import { Column, Panel, Row, Tag, AppText } from '../common';
 

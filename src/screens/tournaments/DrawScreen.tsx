@@ -23,7 +23,7 @@ import DrawPreview from '@/components/tournaments/draw/DrawPreview';
 import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import { useAction, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
-import { countEntrants, formatRules } from '@/services/tournaments/words';
+import { countEntrants, formatRules } from '@/services/tournaments/format';
 
 function seedGap({ seeding, entries }: Tournament): string | null {
   const seeds = entries.flatMap(({ state, seed }) => (state === 'in' && seed) || []);

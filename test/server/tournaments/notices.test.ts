@@ -76,7 +76,7 @@ test('the third of a group takes a withdrawn winner’s place, and is told', asy
   expect(await heardBy(cy)).toContain('has changed for you');
 });
 
-test('a place that a played semi-final rests on is kept, and the final crowns before third place', async () => {
+test('a place that a played semi-final rests on is kept, and the final decides the title before third place', async () => {
   const organiser = await server.addUser();
   const event = await drawnEvent(organiser, guestNames(6), { groupSize: 3, hasThirdPlace: true });
   await play(event, 0, 1, 2, 3, 4, 5, 7);

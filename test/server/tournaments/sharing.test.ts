@@ -39,6 +39,15 @@ test('the page follows at once what another process changed, in the event or in 
   expect(await textAt(url)).toContain('<li>Ana S.</li>');
 });
 
+test('each reader gets the page in their own language, whoever read it before', async () => {
+  const url = await (await drawnEvent(organiser, guestNames(8))).share();
+  const headings = Object.entries({ 'pt-BR': 'Semifinais', es: 'Semifinales', en: 'Semi-finals' });
+  for (const [language, heading] of [...headings, ...headings]) {
+    const page = await fetch(url, { headers: { 'accept-language': language } });
+    expect(await page.text()).toContain(`<h3>${heading}</h3>`);
+  }
+});
+
 test('a bracket of 64 prints as four sections and its last rounds, with every match once', async () => {
   const event = await drawnEvent(organiser, guestNames(64), { format: 'knockout' });
   const trees = (await textAt(await event.share())).split('class="bracket"').slice(1);

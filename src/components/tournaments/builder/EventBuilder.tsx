@@ -6,7 +6,7 @@ import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLeaveGuard, useServerForm } from '@/hooks';
-import { formatRules } from '@/services/tournaments/words';
+import { formatRules } from '@/services/tournaments/format';
 import {
   Callout,
   FormText,

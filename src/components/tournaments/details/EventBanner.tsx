@@ -5,7 +5,7 @@ import { kindOfEvent, levelRange, STATUS_NAMES } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
 import { hasMissedItsDates } from '@/services/tournaments/entries';
-import { formatEventDays, formatEventHours, formatPlaces } from '@/services/tournaments/words';
+import { formatEventDays, formatEventHours, formatPlaces } from '@/services/tournaments/format';
 import { Column, CourtBanner, Row, Tag, AppText } from '../../common';
 
 interface Props {

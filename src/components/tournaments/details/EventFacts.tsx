@@ -9,7 +9,7 @@ import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
-import { formatFee, formatRules } from '@/services/tournaments/words';
+import { formatFee, formatRules } from '@/services/tournaments/format';
 import { Column, ItemRow, Panel, AppText } from '../../common';
 
 interface Props {

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
 import { flagOf, matchOfFixture } from '@/services/matches/fixtureMatch';
 import { myEntryIds } from '@/services/tournaments/entries';
-import { formatBooking } from '@/services/tournaments/words';
+import { formatBooking } from '@/services/tournaments/format';
 import { radius, space, useColors } from '@/theme';
 import { SvgIcon, Panel, Row, Tag, AppText } from '../../common';
 

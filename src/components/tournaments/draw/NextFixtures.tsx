@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
-import { formatBooking } from '@/services/tournaments/words';
+import { formatBooking } from '@/services/tournaments/format';
 import { useColors } from '@/theme';
 import { SvgIcon, ItemRow, Panel, Row, Tag, AppText } from '../../common';
 import { useDrawView } from '@/hooks/tournaments/useTournament';
