@@ -27,15 +27,72 @@ const SERVER_AREAS = [
   'moderation',
 ];
 
+// So it is in the app, for its layers and for the areas within two of them.
+const APP_LAYERS = ['stores', 'theme', 'navigation', 'services', 'hooks', 'components', 'screens'];
+const SERVICE_AREAS = [
+  'storage',
+  'language',
+  'format',
+  'device',
+  'crashes',
+  'api',
+  'offline',
+  'live',
+  'outbox',
+  'billing',
+  'health',
+  'push',
+  'storeAge',
+  'lockScreen',
+  'accounts',
+  'courts',
+  'matches',
+  'invites',
+  'chat',
+  'tournaments',
+  'mirror',
+  'moderation',
+  'widget',
+];
+const COMPONENT_AREAS = [
+  'common',
+  'cities',
+  'legal',
+  'accounts',
+  'notices',
+  'profile',
+  'ranking',
+  'players',
+  'courts',
+  'matches',
+  'invites',
+  'chat',
+  'tournaments',
+  'mirror',
+  'club',
+  'youth',
+  'privacy',
+  'moderation',
+  'shell',
+];
+
+const inOrder = (parent, folders) =>
+  folders.slice(0, -1).map((folder, index) => ({
+    target: `${parent}/${folder}`,
+    from: folders.slice(index + 1).map((later) => `${parent}/${later}`),
+    // The device's storage lies beneath the stores that it keeps.
+    ...(folder === 'stores' && { except: ['./storage'] }),
+  }));
+
 const zones = [
   { target: './core', from: ['./src', './server'] },
   { target: './src', from: './server' },
   { target: './server', from: './src' },
   { target: ['./index.ts', './src', './core', './server'], from: ['./dev', './test', './bench'] },
-  ...SERVER_AREAS.slice(0, -1).map((area, index) => ({
-    target: `./server/${area}`,
-    from: SERVER_AREAS.slice(index + 1).map((later) => `./server/${later}`),
-  })),
+  ...inOrder('./server', SERVER_AREAS),
+  ...inOrder('./src', APP_LAYERS),
+  ...inOrder('./src/services', SERVICE_AREAS),
+  ...inOrder('./src/components', COMPONENT_AREAS),
 ];
 
 module.exports = defineConfig([

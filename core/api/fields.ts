@@ -49,7 +49,7 @@ export function text(maxLength: number): z.ZodString {
     .refine((value) => !UNSTORABLE.test(value), tError('This has a character that we can’t save.'));
 }
 
-export function requiredText(maxLength: number, whenEmpty: RuleMessage | string): z.ZodString {
+export function requiredText(maxLength: number, whenEmpty: RuleMessage): z.ZodString {
   return text(maxLength).min(1, whenEmpty);
 }
 
@@ -63,7 +63,7 @@ export function line(maxLength: number): z.ZodString {
   return text(maxLength).overwrite(toOneLine);
 }
 
-export function requiredLine(maxLength: number, whenEmpty: RuleMessage | string): z.ZodString {
+export function requiredLine(maxLength: number, whenEmpty: RuleMessage): z.ZodString {
   return line(maxLength).min(1, whenEmpty);
 }
 

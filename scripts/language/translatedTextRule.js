@@ -31,7 +31,8 @@ module.exports = {
       const isCode =
         /^(TS|Import|Export|SwitchCase|TaggedTemplate|ExpressionStatement)/.test(taker.type) ||
         /^[!=]==$/.test(taker.operator) ||
-        taker.key === node;
+        taker.key === node ||
+        (nameOf(taker) === 'name' && taker.parent.name?.property?.name === 'Screen');
       if (isCode || TRANSLATES.test(callee) || HOLDS_NO_TEXT.test(nameOf(taker))) return;
       const isScreenName = /^\w+$/.test(text) || !/\.(replace|push)$/.test(callee);
       if (TAKES_NO_TEXT.test(callee) && isScreenName) return;

@@ -21,6 +21,7 @@ const SIGN_IN_FIRST = 530;
 
 /** A 5xx to the recipient or the text. One to our sign-in or sender is for the operator to mend, and the mail waits. */
 const isPermanent = ({ command = '', responseCode = 0 }: SmtpFailure): boolean =>
+  // eslint-disable-next-line letcord/translated-text -- SMTP commands
   ['RCPT TO', 'DATA'].includes(command) && responseCode >= 500 && responseCode !== SIGN_IN_FIRST;
 
 export function smtpMailer(url: string, from: string): Mailer {

@@ -24,6 +24,7 @@ export function gatewaySms(url: string, token?: string): SmsSender {
       });
       await body?.cancel();
       if (ok) return;
+      // eslint-disable-next-line letcord/translated-text -- for the log
       const message = `The SMS gateway answered ${status}`;
       throw PERMANENT_STATUSES.includes(status) ? new Undeliverable(message) : new Error(message);
     },

@@ -14,7 +14,7 @@ const isSigningIn = ({ method, routeOptions }: FastifyRequest): boolean =>
 
 /** Accounts count apart, so that a club behind one address never shares an allowance. */
 function callerOf(request: FastifyRequest): string {
-  if (isSigningIn(request)) return `signing in from ${normalizeIP(request.ip)}`;
+  if (isSigningIn(request)) return `sign-in:${normalizeIP(request.ip)}`;
   return request.viewer?.id ?? normalizeIP(request.ip);
 }
 

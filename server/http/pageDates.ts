@@ -3,8 +3,6 @@ import { currentLocale } from '@core/language';
 import type { Day } from '@core/time';
 import { memoize } from 'es-toolkit';
 
-export const PAGE_LOCALE = 'en-GB';
-
 const byLocale = (options: Intl.DateTimeFormatOptions): ((locale: string) => Intl.DateTimeFormat) =>
   memoize((locale: string) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
 

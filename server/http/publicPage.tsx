@@ -42,6 +42,7 @@ export function renderPublicPage({
   css = '',
   content,
 }: PublicPage): string {
+  // eslint-disable-next-line letcord/translated-text -- markup
   return `<!doctype html>${renderToStaticMarkup(
     <html lang={currentLanguage()}>
       <head>

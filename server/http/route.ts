@@ -72,6 +72,7 @@ export function mountRoute(
     config: { access: contract.access },
     schema: {
       summary: contract.summary,
+      // eslint-disable-next-line letcord/translated-text -- for the OpenAPI document
       description: `Access: ${contract.access}`,
       security: contract.access === 'public' ? [] : [{ bearer: [] }],
       ...(takesRequestId(contract) && { headers: requestIdHeader }),

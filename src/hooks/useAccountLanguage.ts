@@ -5,8 +5,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
+import { serverQuery } from '@/services/api/serverQuery';
 import { useSettings } from '@/stores/settings';
-import { serverQuery } from './useServerData';
 
 async function sendLanguage(): Promise<void> {
   const language = currentLanguage();

@@ -7,6 +7,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { throttle } from 'es-toolkit/function';
 import { useEffect } from 'react';
 import { queryClient } from '@/services/api/cache';
+import { serverQuery } from '@/services/api/serverQuery';
 import { catchUpWithStore } from '@/services/billing/purchases';
 import { reportCrash } from '@/services/crashes/crashReports';
 import { onAppStateChange } from '@/services/device/appState';
@@ -15,7 +16,6 @@ import { appParts } from '@/services/parts';
 import { isOffline, useConnection } from '@/stores/connection';
 import { usePurchases } from '@/stores/purchases';
 import { useAccount } from './useAccount';
-import { serverQuery } from './useServerData';
 
 const PROOF_RETRY_MS = milliseconds({ minutes: 1.5 });
 const HEALTH_SYNC_INTERVAL_MS = milliseconds({ minutes: 10 });

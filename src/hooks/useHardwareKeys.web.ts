@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type Ref } from 'react';
 import type { View } from 'react-native';
 
-const TAKES_ITS_OWN_KEYS = 'input, textarea, [aria-modal]';
+const TAKES_ITS_OWN_KEYS = 'input,textarea,[aria-modal]';
 
 /** Hears the keyboard for the view that gets this ref, unless a field or a sheet above it has it. */
 export function useHardwareKeys(onKey: (key: string) => void): Ref<View> {

@@ -81,5 +81,3 @@ export function useServerList<E extends Endpoint>(
     loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
   };
 }
-
-export { serverQuery };

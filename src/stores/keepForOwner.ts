@@ -10,6 +10,7 @@ export function keepForOwner<State>(
   store: Mutate<StoreApi<State>, [['zustand/persist', State]]>,
 ): void {
   const { name, version } = store.persist.getOptions();
+  // eslint-disable-next-line letcord/translated-text -- a stored key
   const keyFor = (ownerId: string): string => `${name} of ${ownerId}`;
   useSession.subscribe(async ({ ownerId }, before) => {
     if (ownerId === before.ownerId) return;

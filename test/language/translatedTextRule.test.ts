@@ -14,6 +14,7 @@ tester.run('translated-text', rule, {
     "() => t('{name} won the match.', { name })",
     "const name = z.string().min(1, tError('Enter a name.'))",
     "const SIDES = translatedTable(() => ({ left: t('Left') }))",
+    "<Tabs.Screen name='Courts' />",
     "navigation.navigate('Settings')",
     "throw new Error('The draw has no rounds')",
     "log.warn('A call failed')",

@@ -21,7 +21,7 @@ export default function FilterSheet({ count, doneLabel, onReset, children }: Pro
     <>
       <ChoiceChip
         icon={tune}
-        label={count > 0 ? `Filters · ${count}` : t('Filters')}
+        label={count > 0 ? t('Filters · {count}', { count }) : t('Filters')}
         selected={count > 0}
         onPress={() => setOpen(true)}
       />

@@ -2,7 +2,6 @@
 import { accountsApi } from '@core/api/accounts';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { serverQuery } from '@/hooks';
 import { useAccountLanguage } from '@/hooks/useAccountLanguage';
 import { useAgeCheck } from '@/hooks/useAgeCheck';
 import { useClubSync } from '@/hooks/useClubSync';
@@ -10,6 +9,7 @@ import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useMirrorUploads } from '@/hooks/useMirrorUploads';
 import { usePushNotices } from '@/hooks/usePushNotices';
 import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
+import { serverQuery } from '@/services/api/serverQuery';
 import { askToKeepStorage } from '@/services/storage/deviceStorage';
 import { useSession } from '@/stores/session';
 

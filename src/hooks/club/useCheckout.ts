@@ -11,7 +11,6 @@ import { feelConfirmed } from '@/services/device/haptics';
 import { appParts } from '@/services/parts';
 import { toast } from '@/stores/prompts';
 import { usePurchases } from '@/stores/purchases';
-import type { Tone } from '@/components/common';
 
 interface Checkout {
   /** Whether this app has a store, and its server a way to check a purchase. */
@@ -26,7 +25,7 @@ interface Checkout {
   buy: Runnable<SubscriptionPlan>;
   restore: Runnable<void>;
   /** How the last try ended, unless it made a member. */
-  outcome: { text: string; tone: Tone } | undefined;
+  outcome: { text: string; tone: 'plain' | 'error' } | undefined;
 }
 
 export function useCheckout(): Checkout {

@@ -1,9 +1,8 @@
 import { t } from '@core/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ActionProps } from '@/components/common';
 
 /** The button of an empty list that fills as the user meets people. */
-export function useFindPlayers(): ActionProps {
+export function useFindPlayers(): { label: string; onPress: () => void } {
   const navigation = useNavigation();
   return {
     label: t('Find players'),

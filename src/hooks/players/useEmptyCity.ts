@@ -4,10 +4,16 @@ import accountGroup from '@iconify-icons/mdi/account-group';
 import { useAccount, useTask } from '..';
 import { usePublicUrl } from '../usePublicUrl';
 import { shareText } from '@/services/device/share';
-import type { StatusMessageProps } from '@/components/common';
+
+interface EmptyCity {
+  icon: typeof accountGroup;
+  title: string;
+  message: string;
+  action: { label: string; onPress: () => void };
+}
 
 /** What the first player of a city sees in place of a list. */
-export function useEmptyCity(sport: Sport): StatusMessageProps {
+export function useEmptyCity(sport: Sport): EmptyCity {
   const { city, pool } = useAccount();
   const values = { sport: SPORT_NAMES[sport].toLocaleLowerCase(currentLocale()), city: city.name };
   const publicUrl = usePublicUrl() ?? '';
