@@ -74,7 +74,7 @@ export const appText = declared({ kind: 'open' }, z.string());
 /** Written by its reader, or shown to a guardian or operator who oversees its writer. */
 export const ownText = declared({ kind: 'open' }, z.string());
 
-/** Read by a thread's members. Nothing can be added to one across the youth line or a block. */
+/** Read by a thread's members. Nothing can be added to one between the pools or across a block. */
 export const chatText = declared({ kind: 'open' }, z.string());
 
 /** Empty for a youth if an adult wrote it, and across a block. */

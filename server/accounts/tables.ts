@@ -54,7 +54,7 @@ export const users = pgTable(
     guardianStatus: text().$type<'pending' | 'approved' | 'revoked'>(),
     /** The adult for whom a request waits, once they have left the address that it named. */
     askedGuardianId: uuid().references((): AnyPgColumn => users.id),
-    /** The guardian from before either crossed the youth line, who returns if that is undone. */
+    /** The guardian from before either changed pool, who returns if that is undone. */
     formerGuardianId: uuid().references((): AnyPgColumn => users.id),
     /** The next day on which a youth's age band changes, or notice of that is due. */
     bandReviewOn: date(),

@@ -14,10 +14,10 @@ import { Action, Column, CourtBanner, SvgIcon, Row, AppText } from '@/components
 import { space, useColors } from '@/theme';
 import mark from '../../../assets/mark.png';
 
-const PROMISES = [
-  { icon: accountSearch, text: 'Partners at your level, free when you are' },
-  { icon: tournament, text: 'Courts and tournaments in your city' },
-  { icon: podium, text: 'A ranking that moves with every match' },
+const benefits = () => [
+  { icon: accountSearch, text: t('Partners at your level, free when you are') },
+  { icon: tournament, text: t('Courts and tournaments in your city') },
+  { icon: podium, text: t('A ranking that moves with every match') },
 ];
 
 export default function WelcomeScreen(): ReactNode {
@@ -39,7 +39,7 @@ export default function WelcomeScreen(): ReactNode {
             </AppText>
           </Column>
           <Column gap="md">
-            {PROMISES.map(({ icon, text }) => (
+            {benefits().map(({ icon, text }) => (
               <Row key={text} gap="md">
                 <SvgIcon icon={icon} color={colors.ball} />
                 <AppText variant="bodyLarge" tone="onCourt" grow>

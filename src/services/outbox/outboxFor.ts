@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { useShallow } from 'zustand/react/shallow';
 import { isOffline, useConnection } from '@/stores/connection';
 import { putInOutbox, removeFromOutbox, useOutbox, type OutboxItem } from '@/stores/outbox';
@@ -38,7 +39,7 @@ export function outboxFor<Payload, Reply = unknown>(
     },
     onRefused({ id }, error) {
       const form = forms.get(id);
-      if (!form) return toast(`Not sent. ${reasonFor(error)}`);
+      if (!form) return toast(t('Not sent. {reason}', { reason: reasonFor(error) }));
       removeFromOutbox(id);
       form.reject(error);
     },

@@ -64,6 +64,9 @@ test('a guardian with an account is asked in their own language', async () => {
 
 test('a code follows the request only while the account has no language', async () => {
   const ana = await server.addUser();
+  await server.act(({ db }) =>
+    db.update(users).set({ language: null }).where(eq(users.id, ana.id)),
+  );
   const askInSpanish = async () => {
     await visitorIn('es').call(accountsApi.requestCode, { body: { address: ana.email } });
     return subjectTo(ana.email);

@@ -120,14 +120,14 @@ test('voiding a match takes back both players’ points, once', async () => {
 });
 
 test('a court whose manager left is found and handed on', async () => {
-  const [first, heir] = [await server.addUser(), await server.addUser({ name: 'Hel' })];
+  const [first, newManager] = [await server.addUser(), await server.addUser({ name: 'Hel' })];
   const court = await addCourt(first, { name: 'Quinta da Marinha' });
   await act(api.erase, first);
   const { items } = await operator.call(api.courts, { query: { name: 'MARINHA qui' } });
   expect(items).toMatchObject([{ id: court.id, managerName: expect.stringMatching(/^Former/) }]);
-  await act(api.handCourt, heir, { subjectId: court.id });
-  expect((await heir.call(courtsApi.mine)).items).toMatchObject([{ id: court.id }]);
-  expect(await logOf(heir)).toEqual(['Handed a court to Hel: Quinta da Marinha']);
+  await act(api.handCourt, newManager, { subjectId: court.id });
+  expect((await newManager.call(courtsApi.mine)).items).toMatchObject([{ id: court.id }]);
+  expect(await logOf(newManager)).toEqual(['Handed a court to Hel: Quinta da Marinha']);
 });
 
 test('a stale screen neither undoes a colleague’s birth date nor answers a message unread', async () => {

@@ -60,9 +60,9 @@ test('a suspended organiser’s draw stays, without their contact or notes', asy
 });
 
 test('a suspended manager’s court is handed on hidden, for its new manager to publish', async () => {
-  const [manager, heir] = [await server.addUser(), await server.addUser()];
+  const [manager, newManager] = [await server.addUser(), await server.addUser()];
   const court = await addCourt(manager);
   await act(api.suspend, manager);
-  await act(api.handCourt, heir, court.id);
-  expect((await heir.call(courtsApi.mine)).items).toMatchObject([{ status: 'hidden' }]);
+  await act(api.handCourt, newManager, court.id);
+  expect((await newManager.call(courtsApi.mine)).items).toMatchObject([{ status: 'hidden' }]);
 });
