@@ -18,23 +18,21 @@ import AccountMenu from '@/components/privacy/AccountMenu';
 import { useAction, useServerData } from '@/hooks';
 import { useSettings } from '@/stores/settings';
 
-const APPEARANCES = optionsFrom({ automatic: 'Automatic', light: 'Light', dark: 'Dark' });
-
-const SWITCHES: { key: keyof Preferences; label: string; detail: string }[] = [
+const switches = (): { key: keyof Preferences; label: string; detail: string }[] => [
   {
     key: 'isHidden',
-    label: 'Hide me from search',
-    detail: 'Only your connections can find you. Your results still count.',
+    label: t('Hide me from search'),
+    detail: t('Only your connections can find you. Your results still count.'),
   },
   {
     key: 'onlyConnectionsMessage',
-    label: 'Only connections may message me',
-    detail: 'Others can still ask to connect.',
+    label: t('Only connections may message me'),
+    detail: t('Others can still ask to connect.'),
   },
   {
     key: 'wantsNoticeMail',
-    label: 'E-mail me what I miss',
-    detail: 'Invites and results that you haven’t seen in the app.',
+    label: t('E-mail me what I miss'),
+    detail: t('Invites and results that you haven’t seen in the app.'),
   },
 ];
 
@@ -48,7 +46,11 @@ export default function SettingsScreen(): ReactNode {
       <Panel title={t('Appearance')}>
         <Segments
           label={t('Appearance')}
-          options={APPEARANCES}
+          options={optionsFrom({
+            automatic: t('appearance::Automatic'),
+            light: t('appearance::Light'),
+            dark: t('appearance::Dark'),
+          })}
           value={appearance}
           onChange={(picked) => useSettings.setState({ appearance: picked })}
         />
@@ -56,7 +58,7 @@ export default function SettingsScreen(): ReactNode {
       </Panel>
       <Panel tight>
         {preferences.data ? (
-          SWITCHES.map(({ key, ...text }) => (
+          switches().map(({ key, ...text }) => (
             <SwitchRow
               key={key}
               {...text}
