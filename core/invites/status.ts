@@ -42,7 +42,7 @@ export function stillIn<Player extends Pick<InvitePlayer, 'answer'>>(
 }
 
 /** Those who declined are named only when nobody else is left. */
-export function companyOf<Player extends Pick<InvitePlayer, 'answer'>>({
+export function otherPlayersOf<Player extends Pick<InvitePlayer, 'answer'>>({
   others,
 }: {
   others: Player[];

@@ -6,8 +6,6 @@ import type { Context } from '../context';
 import { fileReport } from '../reports/fileReport';
 import { messages, threadMembers } from './tables';
 
-export const PROPOSAL_HEADING = 'Proposed a match';
-
 /** Anyone in the thread can, or their guardian, also across a block or once the chat has closed. */
 export async function reportMessage(
   ctx: Context,
@@ -17,7 +15,7 @@ export async function reportMessage(
   reporter: Viewer = viewer,
 ): Promise<void> {
   const [reported] = await ctx.db
-    .select({ subjectId: messages.id, accusedId: messages.senderId, inviteId: messages.inviteId })
+    .select({ subjectId: messages.id, accusedId: messages.senderId })
     .from(messages)
     .innerJoin(threadMembers, eq(threadMembers.threadId, messages.threadId))
     .where(
@@ -28,6 +26,6 @@ export async function reportMessage(
       ),
     );
   if (!reported) throw notFound('message');
-  const heading = reported.inviteId ? PROPOSAL_HEADING : undefined;
-  await fileReport(ctx, reporter, { subject: 'message', ...reported, heading }, form);
+
+  await fileReport(ctx, reporter, { subject: 'message', ...reported }, form);
 }

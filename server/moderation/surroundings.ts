@@ -5,7 +5,6 @@ import { MATCH_STATUS_NAMES, playerIdsOf, statusAt, type LineUpPlayer } from '@c
 import { writeScore } from '@core/scoring';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
-import { PROPOSAL_HEADING } from '../chat/reportMessage';
 import { messages } from '../chat/tables';
 import type { Context } from '../context';
 import { courts, reviews } from '../courts/tables';
@@ -43,7 +42,7 @@ export const aroundMessage: ContextReader = async (ctx, id) => {
   );
   return near.map((message) => ({
     label: senders[message.senderId].name,
-    text: message.text || compact([PROPOSAL_HEADING, message.note]).join('\n'),
+    text: message.text || compact([t('Proposed a match'), message.note]).join('\n'),
     isReported: message.id === id,
   }));
 };

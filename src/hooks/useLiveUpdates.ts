@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { forgetSession } from '@/services/accounts/session';
 import { reloadChatList } from '@/services/chat/listCache';
 import { sendReadMarks } from '@/services/chat/readMarks';
-import { takeInMessage, takeInReadMark } from '@/services/chat/threadCache';
+import { cacheMessage, cacheReadMark } from '@/services/chat/threadCache';
 import { checkLive, openLive } from '@/services/live/live';
 import { reloader } from '@/services/live/reloader';
 import { watchNetwork } from '@/services/offline/watchNetwork';
@@ -27,7 +27,7 @@ function onEvent(event: LiveEvent): void {
   if (event.type === 'changed') reloadScreen();
   if (event.type === 'account-closed') void forgetSession();
   if (event.type === 'message') {
-    takeInMessage(event.message);
+    cacheMessage(event.message);
     if (event.isDirect) reloadChatList();
     else reloadRoomLists();
     // The chat may be open already, from before it had a thread.
@@ -35,7 +35,7 @@ function onEvent(event: LiveEvent): void {
   }
   if (event.type === 'read') {
     const isMine = event.readerId === useSession.getState().account?.id;
-    takeInReadMark(event.threadId, isMine ? 'readByMe' : 'readByOther', event.number);
+    cacheReadMark(event.threadId, isMine ? 'readByMe' : 'readByOther', event.number);
     if (isMine) {
       reloadChatList();
       reloadRoomLists();

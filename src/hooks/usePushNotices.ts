@@ -10,7 +10,7 @@ import { useEffect, useRef } from 'react';
 import { openPath } from '@/navigation/openPath';
 import { serverQuery } from '@/services/api/serverQuery';
 import { formatTime } from '@/services/format';
-import { formatNotice, formatCompany } from '@/services/invites/words';
+import { formatNotice, formatOtherPlayers } from '@/services/invites/words';
 import { appParts } from '@/services/parts';
 import type { Push } from '@/services/push/types';
 import { useAccount } from './useAccount';
@@ -38,7 +38,7 @@ function reminderText(match: Invite): string {
   const time = formatTime(match.startsAt, match.city.timeZone);
   return match.fixture
     ? t('Your match in {event} starts at {time}.', { event: match.fixture.eventName, time })
-    : t('Your match with {names} starts at {time}.', { names: formatCompany(match), time });
+    : t('Your match with {names} starts at {time}.', { names: formatOtherPlayers(match), time });
 }
 
 /** Set on the device, so that they come without a signal too. */

@@ -1,4 +1,5 @@
 /** One message's words, with its time and, on one's own, how far it has got. */
+import { t, translatedTable } from '@core/language';
 import alertCircleOutline from '@iconify-icons/mdi/alert-circle-outline';
 import check from '@iconify-icons/mdi/check';
 import checkAll from '@iconify-icons/mdi/check-all';
@@ -10,19 +11,19 @@ import { formatTime } from '@/services/format';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import { SvgIcon, Row, Tappable, AppText } from '../common';
 
-const PROGRESS_ICONS = {
-  'Not sent': alertCircleOutline,
-  Waiting: clockOutline,
-  Sent: check,
-  Read: checkAll,
-};
+const PROGRESS = translatedTable(() => ({
+  refused: { label: t('message::Not sent'), icon: alertCircleOutline },
+  waiting: { label: t('message::Waiting'), icon: clockOutline },
+  sent: { label: t('message::Sent'), icon: check },
+  read: { label: t('message::Read'), icon: checkAll },
+}));
 
 interface Props {
   senderName: string;
   text: string;
   sentAt?: string;
   /** Given on one's own messages only. */
-  progress?: keyof typeof PROGRESS_ICONS;
+  progress?: keyof typeof PROGRESS;
   showsSender?: boolean;
   onPress: () => void;
 }
@@ -38,9 +39,10 @@ export default function Bubble({
   const colors = useColors();
   const { city } = useAccount();
   const time = sentAt && formatTime(sentAt, city.timeZone);
+  const progressLabel = progress && PROGRESS[progress].label;
   return (
     <Tappable
-      aria-label={[`${senderName}: ${text}`, time, progress].filter(Boolean).join(', ')}
+      aria-label={[`${senderName}: ${text}`, time, progressLabel].filter(Boolean).join(', ')}
       onPress={onPress}
       onLongPress={onPress}
       style={[
@@ -63,13 +65,13 @@ export default function Bubble({
         </AppText>
         <Row gap="xs" style={styles.stamp}>
           <AppText variant="bodySmall" tone={progress ? 'onCourtMuted' : 'muted'}>
-            {time ?? progress}
+            {time ?? progressLabel}
           </AppText>
           {progress && (
             <SvgIcon
-              icon={PROGRESS_ICONS[progress]}
+              icon={PROGRESS[progress].icon}
               size={16}
-              color={progress === 'Read' ? colors.ball : colors.onCourtMuted}
+              color={progress === 'read' ? colors.ball : colors.onCourtMuted}
             />
           )}
         </Row>

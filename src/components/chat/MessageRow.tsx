@@ -33,7 +33,7 @@ export default function MessageRow({ row, isRoom, readByOther, onPick }: Props):
 
     const bubble = { senderName, text, sentAt, onPress: () => onPick(row.message) };
     if (isMine) {
-      return <Bubble {...bubble} progress={number <= readByOther ? 'Read' : 'Sent'} />;
+      return <Bubble {...bubble} progress={number <= readByOther ? 'read' : 'sent'} />;
     }
     const showsSender = isRoom && row.opensRun;
     return (

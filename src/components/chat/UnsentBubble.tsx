@@ -20,7 +20,7 @@ export default function UnsentBubble({ item }: Props): ReactNode {
       <Bubble
         senderName={t('You')}
         text={text}
-        progress={item.refusal ? 'Not sent' : 'Waiting'}
+        progress={item.refusal ? 'refused' : 'waiting'}
         onPress={() => copyMessage(text)}
       />
       {item.refusal && (

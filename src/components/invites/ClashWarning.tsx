@@ -6,7 +6,7 @@ import { clashWith } from '@core/schedule';
 import calendarAlert from '@iconify-icons/mdi/calendar-alert';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
-import { formatCompany, formatStart } from '@/services/invites/words';
+import { formatOtherPlayers, formatStart } from '@/services/invites/words';
 import { Callout } from '../common';
 
 interface Props {
@@ -34,7 +34,7 @@ function describeClash(agreed: Invite, homeTimeZone: string): string {
         when,
       })
     : t('This clashes with your match with {names}: {when}.', {
-        names: formatCompany(agreed),
+        names: formatOtherPlayers(agreed),
         when,
       });
 }

@@ -22,8 +22,6 @@ export const INVITE_TAGS = translatedTable(
   }),
 );
 
-export const BOOKED_TAG = translatedTable(() => INVITE_TAGS.booked);
-
 export default function InviteStatusTag({ invite, now }: Props): ReactNode {
   const status = inviteStatus(invite, now);
   if (invite.hasResult && status === 'accepted')

@@ -1,6 +1,6 @@
 /** A planned match in a list or a chat. It opens its page, and is answered in place. */
 import type { Invite } from '@core/api/invites';
-import { awaitsMyAnswer, companyOf, plannedLink } from '@core/invites';
+import { awaitsMyAnswer, otherPlayersOf, plannedLink } from '@core/invites';
 import { t } from '@core/language';
 import { formatLevelRange } from '@core/profile';
 import { contestName } from '@core/ranking';
@@ -10,7 +10,7 @@ import { useAccount } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
-import { formatCompany, formatEventAndPlace, formatStart } from '@/services/invites/words';
+import { formatOtherPlayers, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { space } from '@/theme';
 import { ItemRow, Panel, Row, Tag, AppText } from '../common';
 import InviteAnswer from './InviteAnswer';
@@ -30,9 +30,9 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
   return (
     <Panel style={styles.tile}>
       <ItemRow
-        person={companyOf(invite)[0] ?? account}
+        person={otherPlayersOf(invite)[0] ?? account}
         title={formatStart(invite, account.city.timeZone)}
-        detail={dotted(formatCompany(invite), formatEventAndPlace(invite))}
+        detail={dotted(formatOtherPlayers(invite), formatEventAndPlace(invite))}
         onPress={() => openPath(plannedLink(invite))}
       />
       <Row wrap>

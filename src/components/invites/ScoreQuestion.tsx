@@ -1,6 +1,6 @@
 /** Home's question after a match whose score nobody has logged. */
 import { scheduleApi } from '@core/api/schedule';
-import { companyOf } from '@core/invites';
+import { otherPlayersOf } from '@core/invites';
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
@@ -18,7 +18,7 @@ export default function ScoreQuestion(): ReactNode {
   return (
     <Panel>
       <ItemRow
-        person={companyOf(match)[0]}
+        person={otherPlayersOf(match)[0]}
         title={t('How did it go?')}
         detail={formatStartAndCompany(match, city.timeZone)}
         end={

@@ -14,10 +14,10 @@ import { useAccount, useAction } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
-import { formatCompany, formatEventAndPlace, formatStart } from '@/services/invites/words';
+import { formatOtherPlayers, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { toast } from '@/stores/prompts';
 import { Action, ItemRow, Panel, Row, Tag, AppText } from '../common';
-import { BOOKED_TAG, INVITE_TAGS } from '../invites/InviteStatusTag';
+import { INVITE_TAGS } from '../invites/InviteStatusTag';
 
 interface Props {
   invite: Invite;
@@ -60,14 +60,14 @@ export default function MeetingTile({ invite, child }: Props): ReactNode {
         icon={calendar}
         title={
           others.length > 0
-            ? t('{when} with {names}', { when: start, names: formatCompany(invite) })
+            ? t('{when} with {names}', { when: start, names: formatOtherPlayers(invite) })
             : start
         }
         detail={dotted(formatEventAndPlace(invite), court?.address, contestName(invite))}
         onPress={fixture ? () => openPath(fixtureLink(fixture)) : undefined}
       />
       <Row wrap>
-        <Tag {...(fixture?.isBooked ? BOOKED_TAG : INVITE_TAGS[status])} />
+        <Tag {...INVITE_TAGS[fixture?.isBooked ? 'booked' : status]} />
         {isComing && !placeName(invite) && <Tag label={t('No place set')} tone="caution" />}
         {isComing && isLate(invite, city.timeZone) && (
           <Tag label={t('Late in the evening')} tone="caution" />

@@ -18,7 +18,7 @@ import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields'
 import { useServerData, useServerForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
-import { formatCompany, formatDayAndTime } from '@/services/invites/words';
+import { formatOtherPlayers, formatDayAndTime } from '@/services/invites/words';
 import { toast } from '@/stores/prompts';
 
 const screenTitle = (): string => t('Another time');
@@ -33,7 +33,7 @@ function draftOf(invite: Invite): WhenAndWhere {
 
 function consequence(invite: Invite): string {
   const when = formatDayAndTime(invite.startsAt, invite.city.timeZone);
-  const names = formatCompany(invite);
+  const names = formatOtherPlayers(invite);
   return movesAtOnce(invite)
     ? t('This replaces {when}. {names} will be asked to accept it.', { names, when })
     : t('{names} will be asked to accept it. Until then the match stays on {when}.', {

@@ -67,7 +67,7 @@ export default function ChildChatScreen({
               <Bubble
                 senderName={item.sender.name}
                 showsSender={!isChilds}
-                progress={isChilds ? 'Sent' : undefined}
+                progress={isChilds ? 'sent' : undefined}
                 text={textOf(item, timeZone)}
                 sentAt={item.sentAt}
                 onPress={() => (isChilds ? toast(hint) : setMessageId(item.id))}

@@ -6,7 +6,7 @@ import { queryClient } from '../api/cache';
 import { call } from '../api/client';
 import { callLive } from '../live/live';
 import { outboxFor } from '../outbox/outboxFor';
-import { takeInMessage } from './threadCache';
+import { cacheMessage } from './threadCache';
 
 interface Outgoing {
   to: Destination;
@@ -24,7 +24,7 @@ export const messageOutbox = outboxFor<Outgoing>('message', async ({ to, text, p
     ? call(chatApi.propose, { params: { id: proposal.playerId }, body: { ...proposal.form, id } })
     : callLive({ type: 'send', id, to, text }));
   // In place before it leaves the outbox, so that its bubble never blinks.
-  takeInMessage(message);
+  cacheMessage(message);
   if ('playerId' in to) {
     queryClient.setQueryData<Chat>(
       [requestFor(chatApi.withPlayer, { params: { id: to.playerId } }).url],

@@ -2,7 +2,7 @@
 import { noop } from 'es-toolkit/function';
 import { callLive } from '../live/live';
 import { showAsRead } from './listCache';
-import { cachedThread, cachedThreadIds, takeInReadMark } from './threadCache';
+import { cachedThread, cachedThreadIds, cacheReadMark } from './threadCache';
 
 function sendReadMark(threadId: string): void {
   const cached = cachedThread(threadId);
@@ -12,7 +12,7 @@ function sendReadMark(threadId: string): void {
 }
 
 export function markRead(threadId: string, number: number): void {
-  takeInReadMark(threadId, 'readHere', number);
+  cacheReadMark(threadId, 'readHere', number);
   showAsRead(threadId);
   sendReadMark(threadId);
 }

@@ -98,7 +98,7 @@ export function forgetOlderMessages(threadId: string): void {
 }
 
 /** A message whose number doesn't follow on means that some were missed, and those are fetched. */
-export function takeInMessage(message: Message): void {
+export function cacheMessage(message: Message): void {
   const queryKey = threadKey(message.threadId);
   const fresh = sliceOf(message);
   const cached = cachedThread(message.threadId) ?? EMPTY_THREAD;
@@ -109,7 +109,7 @@ export function takeInMessage(message: Message): void {
   }
 }
 
-export function takeInReadMark(
+export function cacheReadMark(
   threadId: string,
   mark: 'readHere' | 'readByMe' | 'readByOther',
   number: number,

@@ -3,18 +3,18 @@ import type { Invite } from '@core/api/invites';
 import type { Notice } from '@core/api/notices';
 import { formerUser } from '@core/api/texts';
 import { placeName, type CalendarEvent } from '@core/calendar';
-import { companyOf } from '@core/invites';
+import { otherPlayersOf } from '@core/invites';
 import { t } from '@core/language';
 import { noticeText } from '@core/notices';
 import { dayIn, type Instant } from '@core/time';
 import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 
 /** "Marta Reis", or "Marta, Rui, Inês". */
-export function formatCompany(invite: Invite): string {
-  const company = companyOf(invite);
-  if (company.length === 0 && invite.fixture?.isBooked) return t('Opponent to be decided');
-  if (company.length === 0) return invite.opening ? t('Your open match') : formerUser();
-  return company.length === 1 ? company[0].name : company.map(callName).join(', ');
+export function formatOtherPlayers(invite: Invite): string {
+  const players = otherPlayersOf(invite);
+  if (players.length === 0 && invite.fixture?.isBooked) return t('Opponent to be decided');
+  if (players.length === 0) return invite.opening ? t('Your open match') : formerUser();
+  return players.length === 1 ? players[0].name : players.map(callName).join(', ');
 }
 
 /** "Tomorrow 18:00", naming the city when its clock isn't the reader's. */
@@ -30,7 +30,7 @@ export function formatStart(
 
 /** "Tomorrow 18:00 · Marta Reis". */
 export function formatStartAndCompany(invite: Invite, homeTimeZone: string): string {
-  return dotted(formatStart(invite, homeTimeZone), formatCompany(invite));
+  return dotted(formatStart(invite, homeTimeZone), formatOtherPlayers(invite));
 }
 
 /** "Winter League · Riverside Club, Court 2"; empty for a match with neither event nor court. */

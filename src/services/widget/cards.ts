@@ -8,7 +8,7 @@ import { widgetTimeline } from '@core/schedule';
 import { dayIn } from '@core/time';
 import { LINK_PREFIX } from '@/navigation/openPath';
 import { formatDay, formatTime } from '../format';
-import { formatCompany } from '../invites/words';
+import { formatOtherPlayers } from '../invites/words';
 
 /** As the build's settings name it. */
 export const WIDGET_NAME = 'NextMatch';
@@ -41,7 +41,7 @@ function cardOf(match: Invite): WidgetCard {
   return {
     label: formatDay(dayIn(city.timeZone, startsAt)),
     headline: formatTime(startsAt, city.timeZone),
-    company: formatCompany(match),
+    company: formatOtherPlayers(match),
     place: placeName(match) || `${contestName(match)} · ${city.name}`,
     link: LINK_PREFIX + plannedLink(match).slice(1),
   };

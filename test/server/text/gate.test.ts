@@ -177,7 +177,7 @@ test('removing a proposal takes its note and calls its match off', async () => {
   const body = { ...singles(), opponentIds: [child.id], note: 'A threat' };
   const message = await sender.call(chatApi.propose, { params: child, body });
   const { id, excerpt } = await report(child, chatApi, message);
-  expect(excerpt).toBe('Proposed a match\nA threat');
+  expect(excerpt).toBe('A threat');
   await operator.call(moderationApi.removeContent, { params: { id }, body: { note: 'Abuse' } });
   expect(await seenBy(child, { id: message.inviteId })).toMatchObject({
     note: '',

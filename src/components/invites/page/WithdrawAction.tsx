@@ -5,7 +5,7 @@ import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { formatCompany } from '@/services/invites/words';
+import { formatOtherPlayers } from '@/services/invites/words';
 import { toast } from '@/stores/prompts';
 import { Action } from '../../common';
 
@@ -28,7 +28,7 @@ export default function WithdrawAction({ invite }: Props): ReactNode {
       title: cancels ? t('Cancel this match?') : t('Leave this match?'),
       message:
         stillIn(invite.others).length > 0
-          ? t('We’ll tell {names}.', { names: formatCompany(invite) })
+          ? t('We’ll tell {names}.', { names: formatOtherPlayers(invite) })
           : undefined,
       confirmLabel: cancels ? t('match::Cancel it') : t('Leave'),
       cancelLabel: cancels ? t('Keep it') : t('Stay'),
