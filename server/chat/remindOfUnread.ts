@@ -31,7 +31,7 @@ export async function remindOfUnread(ctx: Context): Promise<void> {
     ctx,
     due.map((chat) => ({
       userId: chat.userId,
-      wording: '{name} sent you a message.',
+      kind: 'messageUnread',
       actorId: chat.actorId,
       link: chatLink(chat.threadId),
     })),

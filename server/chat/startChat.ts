@@ -57,7 +57,7 @@ export async function startChat(ctx: Context, viewer: Viewer, playerId: string):
   await notifyGuardians(
     ctx,
     [viewer.id, playerId],
-    '{name} has a new chat.',
+    { kind: 'childHasNewChat' },
     (childId) => `/guardian/children/${childId}?view=chats`,
   );
 }

@@ -30,17 +30,14 @@ export async function handOverCourt(
     .update(courts)
     .set({ managerId, status: court.status === 'published' ? 'published' : 'hidden' })
     .where(eq(courts.id, courtId));
-  const handed = '{court} is now yours to manage. Add your contact to it.';
   await notify(ctx, [managerId], {
-    wording: hadRated
-      ? `${handed} A manager can’t rate their court, so your rating is gone.`
-      : handed,
-    quotes: { court },
+    kind: hadRated ? 'ratedCourtReceived' : 'courtReceived',
+    court,
     link: `${courtLink(courtId)}/edit`,
   });
   await notify(ctx, [court.managerId], {
-    wording: 'We handed {court}, which you listed, to its manager.',
-    quotes: { court },
+    kind: 'courtHandedOver',
+    court,
     link: '/my-courts',
   });
 }
@@ -50,7 +47,7 @@ export async function removeCourt(ctx: Context, operator: Viewer, courtId: strin
   if (court.status === 'removed') return;
   await ctx.db.update(courts).set({ status: 'removed' }).where(eq(courts.id, courtId));
   await notify(ctx, [court.managerId], {
-    wording: 'We took down a court that you listed.',
+    kind: 'courtRemoved',
     link: courtLink(courtId),
   });
 }
@@ -71,7 +68,8 @@ export async function removeReview(
   if (!removed) return;
   await moveStars(ctx, court, { from: removed.stars });
   await notify(ctx, [authorId], {
-    wording: 'We took down your review of a court.',
+    kind: 'reviewRemoved',
+    court,
     link: courtLink(courtId),
   });
 }

@@ -1,14 +1,13 @@
-import { ADULT_AGE, BAND_NAMES, bandOn } from '@core/age';
+import { bandOn } from '@core/age';
 import { BAND_NOTICE_DAYS, nextBandChange, type BandChange } from '@core/age/birthdays';
 import { dayIn, daysAfter, type Day } from '@core/time';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { toViewer, viewerColumns, type Viewer } from '../accounts/viewer';
 import { cities } from '../cities/tables';
 import { inTransaction, type Context } from '../context';
 import { unwrapQueryError } from '../db/errors';
+import type { NoticeContent } from '../notices/kinds';
 import { notify } from '../notices/notify';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { changeAccount } from '../standing/changeAccount';
@@ -18,24 +17,16 @@ const REVIEWS_PER_SWEEP = 50;
 
 const IS_GROWING_UP = sql`${users.pool} = 'youth' and ${users.deletedAt} is null`;
 
-function tellYouth(ctx: Context, youth: Viewer, wording: string): Promise<void> {
-  return notify(ctx, youth.standing === 'active' ? [youth.id] : [], { wording, link: '/ranking' });
+function tellYouth(ctx: Context, youth: Viewer, content: NoticeContent): Promise<void> {
+  return notify(ctx, youth.standing === 'active' ? [youth.id] : [], {
+    ...content,
+    link: '/ranking',
+  });
 }
 
-async function giveNotice(ctx: Context, youth: Viewer, { band, day }: BandChange): Promise<void> {
-  const on = `On ${format(parseISO(day), 'd MMMM')}`;
-  const [toYouth, toGuardian] =
-    band === 'adult'
-      ? [
-          `${on} you turn ${ADULT_AGE} and join the adults. Your youth chats and invites close, and your points start at 0.`,
-          `${on} {name} turns ${ADULT_AGE}. Their account becomes an adult’s, and your access ends.`,
-        ]
-      : [
-          `${on} you move up to ${BAND_NAMES[band]}. Your points come with you.`,
-          `${on} {name} moves up to ${BAND_NAMES[band]}.`,
-        ];
-  await tellYouth(ctx, youth, toYouth);
-  await notifyGuardians(ctx, [youth.id], toGuardian);
+async function giveNotice(ctx: Context, youth: Viewer, values: BandChange): Promise<void> {
+  await tellYouth(ctx, youth, { kind: 'bandChangeComing', values });
+  await notifyGuardians(ctx, [youth.id], { kind: 'childBandChangeComing', values });
 }
 
 async function review(ctx: Context, youthId: string, today: Day): Promise<void> {
@@ -54,8 +45,7 @@ async function review(ctx: Context, youthId: string, today: Day): Promise<void> 
     : dayIn(youth.city.timeZone, row.createdAt);
   if (band === 'adult' || band !== bandOn(settledOn, youth.birthDate)) {
     await changeAccount(ctx, youthId, { kind: 'birthday' });
-    const company = band === 'adult' ? 'with the adults' : `in ${BAND_NAMES[band]}`;
-    await tellYouth(ctx, youth, `Happy birthday! You now play ${company}.`);
+    await tellYouth(ctx, youth, { kind: 'bandChanged', values: { band } });
   }
 
   const next = nextBandChange(today, youth.birthDate);

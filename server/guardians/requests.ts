@@ -9,6 +9,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courtVisibleTo } from '../courts/lookup';
 import { courts } from '../courts/tables';
+import type { NoticeContent } from '../notices/kinds';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { loadVisible } from '../tournaments/access';
 import { entryPlayers, tournaments } from '../tournaments/tables';
@@ -19,19 +20,20 @@ const MOST_OPEN_REQUESTS = 20;
 const IS_ENTERED = sql`exists (select from ${entryPlayers}
   where (tournament_id, user_id) = (child_requests.subject_id, child_requests.child_id))`;
 
-const NOTICES: Record<GuardianRequest['subject'], string> = {
-  court: '{name} asks you to contact a court.',
-  tournament: '{name} asks you to enter them in an event.',
-};
-
-async function requireVisible(
+/** Refuses a court or event that the youth can't see. */
+async function noticeFor(
   ctx: Context,
   youth: Viewer,
   { subject, subjectId }: GuardianRequest,
-): Promise<void> {
-  if (subject === 'tournament') return void (await loadVisible(ctx, youth, subjectId));
-  const found = await ctx.db.$count(courts, and(eq(courts.id, subjectId), courtVisibleTo(youth)));
-  if (found === 0) throw notFound(subject);
+): Promise<NoticeContent<'actorId'>> {
+  if (subject === 'tournament')
+    return { kind: 'childAsksForEvent', event: await loadVisible(ctx, youth, subjectId) };
+  const [court] = await ctx.db
+    .select({ id: courts.id, name: courts.name })
+    .from(courts)
+    .where(and(eq(courts.id, subjectId), courtVisibleTo(youth)));
+  if (!court) throw notFound(subject);
+  return { kind: 'childAsksForCourt', court };
 }
 
 /** Asking again for the same thing changes nothing. */
@@ -41,7 +43,7 @@ export async function askGuardian(
   request: GuardianRequest,
 ): Promise<void> {
   if (youth.pool !== 'youth') throw new Refusal('forbidden', t('This is for youth accounts only.'));
-  await requireVisible(ctx, youth, request);
+  const notice = await noticeFor(ctx, youth, request);
   const [added] = await ctx.db
     .insert(childRequests)
     .values({ ...request, childId: youth.id, askedAt: ctx.now })
@@ -53,10 +55,12 @@ export async function askGuardian(
   ) {
     throw new Refusal(
       'too_many',
-      `Your guardian has ${MOST_OPEN_REQUESTS} of your requests to look at first.`,
+      t('Your guardian has {most} of your requests to look at first.', {
+        most: MOST_OPEN_REQUESTS,
+      }),
     );
   }
-  await notifyGuardians(ctx, [youth.id], NOTICES[request.subject], () => '/guardian');
+  await notifyGuardians(ctx, [youth.id], notice, () => '/guardian');
 }
 
 export async function listRequests({ db }: Context, guardian: Viewer): Promise<ChildRequest[]> {

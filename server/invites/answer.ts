@@ -47,6 +47,6 @@ export async function answerInvite(
     if (row.fixture) await cancelInvite(ctx, inviteId);
   }
   await flagAnswer(ctx, inviteId, viewer.id);
-  await announce(ctx, row, viewer.id, `{name} ${answer} the match on {when}.`);
+  await announce(ctx, row, viewer.id, answer === 'accepted' ? 'inviteAccepted' : 'inviteDeclined');
   await settleProposal(ctx, viewer, row);
 }

@@ -14,7 +14,7 @@ export async function callOffForChild(
   const row = await withdrawFromInvite(ctx, child, inviteId);
   if (!row) return;
   await notify(ctx, [child.id], {
-    wording: 'Your guardian called off your match on {when}.',
+    kind: 'calledOffByGuardian',
     when: whenOf(row),
     link: '/schedule',
     isUrgent: isImminent(row, ctx.now),

@@ -4,6 +4,7 @@ import type { LocalInstant } from '@core/notices';
 import { isImminent } from '@core/schedule';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { KindAbout } from '../notices/kinds';
 import { notify } from '../notices/notify';
 import { markLinksSeen } from '../notices/seen';
 import type { InviteRow } from './read';
@@ -17,6 +18,8 @@ export const whenOf = ({ startsAt, city }: InviteRow): LocalInstant => ({
   timeZone: city.timeZone,
 });
 
+export type InviteNoticeKind = KindAbout<'when', 'actorId'>;
+
 interface Delivery {
   /** All who are still in, unless given. */
   toIds?: string[];
@@ -29,7 +32,7 @@ export async function announce(
   ctx: Context,
   row: InviteRow,
   actorId: string,
-  wording: string,
+  kind: InviteNoticeKind,
   {
     toIds = stillIn(row.players).map(({ id }) => id),
     isUrgent = isImminent(row, ctx.now),
@@ -41,7 +44,7 @@ export async function announce(
     ctx,
     toIds.filter((id) => id !== actorId),
     {
-      wording,
+      kind,
       actorId,
       link,
       // A block calls off a match, and the other player must not be left waiting at the court.

@@ -27,12 +27,12 @@ function isOfferedTo(viewer: ViewerRef, cityId: number): SQL {
       where seat.invite_id = invites.id))`;
 }
 
-const isSeatedOrOffered = (viewer: Viewer): SQL =>
+const isOwnOrOffered = (viewer: Viewer): SQL =>
   sql`(${isSeated(viewer)} or ${isOfferedTo(viewer, viewer.city.id)})`;
 
 /** Once it stops taking players, an open match is as private as any other. */
 export async function loadInvite(ctx: Context, viewer: Viewer, inviteId: string): Promise<Invite> {
-  const row = await loadInviteRow(ctx, inviteId, isSeatedOrOffered(viewer));
+  const row = await loadInviteRow(ctx, inviteId, isOwnOrOffered(viewer));
   const invite = toInvite(viewer, row, ctx.now);
   if (!invite.me && (!invite.opening?.placesLeft || closedRefusal(invite, ctx.now)))
     throw new Refusal('not_found', t('This match is no longer looking for players.'));
@@ -95,7 +95,7 @@ export async function joinOpenMatch(
   seenVersion: number,
 ): Promise<void> {
   await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
-  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isSeatedOrOffered(viewer));
+  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isOwnOrOffered(viewer));
   if (invite.status === 'accepted' && !invite.me?.isHost) return;
   if (invite.me) throw new Refusal('conflict', t('You already have a place in this match.'));
   const [own] = await ctx.db
@@ -118,5 +118,5 @@ export async function joinOpenMatch(
   await changePlacesLeft(ctx, row, -1);
   await tellGuardians(ctx, viewer, inviteId);
   await flagAnswer(ctx, inviteId, viewer.id);
-  await announce(ctx, row, viewer.id, '{name} joined the match on {when}.');
+  await announce(ctx, row, viewer.id, 'playerJoined');
 }

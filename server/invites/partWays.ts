@@ -25,11 +25,11 @@ async function removeGuest(
   const agreedIds = row.players.filter(({ isAgreed }) => isAgreed).map(({ id }) => id);
   const [removed, staying] = partition(agreedIds, (id) => id === guestId);
   if (removed.length > 0) {
-    await announce(ctx, row, host.id, '{name} cancelled the match on {when}.', {
+    await announce(ctx, row, host.id, 'inviteCancelled', {
       toIds: removed,
       link: '/schedule',
     });
-    await announce(ctx, row, host.id, 'A place is free again in your match on {when}.', {
+    await announce(ctx, row, host.id, 'placeFreed', {
       toIds: staying,
     });
   }

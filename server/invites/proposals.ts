@@ -10,7 +10,7 @@ import { spendAllowance } from '../accounts/throttle';
 import type { Context } from '../context';
 import type { ViewerRef } from '../visibility/reach';
 import { INVITE_ALLOWANCE } from './createPlan';
-import { announce, flagAnswer, seatIs } from './news';
+import { announce, flagAnswer, seatIs, type InviteNoticeKind } from './news';
 import { isInTouch, loadInviteRow, lockInvite, type InviteRow } from './read';
 import { requireCourtFor } from './requireCourtFor';
 import { invites, seats } from './tables';
@@ -51,11 +51,11 @@ function announceMove(
   row: InviteRow,
   actorId: string,
   move: Timed,
-  wording: string,
+  kind: InviteNoticeKind,
 ): Promise<void> {
   const isUrgent = [row, move].some((match) => isImminent(match, ctx.now));
   const moved = { ...row, startsAt: new Date(move.startsAt) };
-  return announce(ctx, moved, actorId, wording, { isUrgent });
+  return announce(ctx, moved, actorId, kind, { isUrgent });
 }
 
 /** An invite that moves at once is turned round: its other players must answer it. */
@@ -81,14 +81,14 @@ export async function proposeAnotherTime(
     throw new Refusal('invalid', t('Choose a different time or court.'), 'startsAt');
   await requireCourtFor(ctx, row.sport, courtId, currentCourtId);
 
-  const staysPut = !movesAtOnce(invite);
-  if (staysPut)
+  const needsAgreement = !movesAtOnce(invite);
+  if (needsAgreement)
     await reviseInvite(ctx, row, { proposedStartsAt: startsAt, proposedCourtId: courtId });
   else await closeProposal(ctx, row, { startsAt, courtId });
   await db
     .update(seats)
     .set({
-      ...(staysPut ? { wantsMove: false } : { answer: 'waiting' }),
+      ...(needsAgreement ? { wantsMove: false } : { answer: 'waiting' }),
       box: 'received',
       listedAt: now,
       isSeen: false,
@@ -97,15 +97,13 @@ export async function proposeAnotherTime(
   await db
     .update(seats)
     .set({
-      ...(staysPut ? { wantsMove: true } : { answer: 'accepted' }),
+      ...(needsAgreement ? { wantsMove: true } : { answer: 'accepted' }),
       box: 'sent',
       isSeen: true,
     })
     .where(seatIs(inviteId, viewer.id));
-  const wording = isSameTime
-    ? '{name} proposed another court for {when}.'
-    : '{name} proposed another time: {when}.';
-  await announceMove(ctx, row, viewer.id, { startsAt }, wording);
+  const kind = isSameTime ? 'courtProposed' : 'timeProposed';
+  await announceMove(ctx, row, viewer.id, { startsAt }, kind);
 }
 
 /** One no ends the proposal. From someone who had wanted the move, it takes it back. */
@@ -122,7 +120,7 @@ export async function answerProposal(
     .where(seatIs(row.id, viewer.id));
   if (answer === 'accepted') return settleProposal(ctx, viewer, row);
   await closeProposal(ctx, row);
-  await announce(ctx, row, viewer.id, '{name} wants to keep the match as planned: {when}.');
+  await announce(ctx, row, viewer.id, 'proposalDeclined');
 }
 
 /** After an answer or a leaving: moves the match once all want it, and drops a proposal that none do. */
@@ -150,9 +148,6 @@ export async function settleProposal(
   const move = { startsAt: new Date(proposal.startsAt), courtId: proposal.court?.id ?? null };
   await closeProposal(ctx, row, move);
   await tellGuardians(ctx, actor, row.id);
-  const wording =
-    +move.startsAt === +row.startsAt
-      ? 'Your match on {when} has moved to another court.'
-      : 'Your match has moved to {when}.';
-  await announceMove(ctx, row, actor.id, move, wording);
+  const kind = +move.startsAt === +row.startsAt ? 'matchCourtChanged' : 'matchTimeChanged';
+  await announceMove(ctx, row, actor.id, move, kind);
 }

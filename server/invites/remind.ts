@@ -5,13 +5,8 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
-import { notify, type NoticeDraft } from '../notices/notify';
+import { notify } from '../notices/notify';
 import { AWAITS_REMINDER, invites, IS_AGREED, seats } from './tables';
-
-export function reminderNotice(startsAt: Date, timeZone: string, link: string): NoticeDraft {
-  const when = { at: startsAt.toISOString(), timeZone };
-  return { wording: 'Your match is coming up: {when}.', when, link, isReminder: true };
-}
 
 /** Reminds each player of an agreed match once, and again if its time is moved. */
 export async function remindPlayers(ctx: Context): Promise<void> {
@@ -40,7 +35,12 @@ export async function remindPlayers(ctx: Context): Promise<void> {
     await notify(
       ctx,
       players.map(({ userId }) => userId),
-      reminderNotice(startsAt, timeZone, inviteLink(inviteId)),
+      {
+        kind: 'matchComing',
+        when: { at: startsAt.toISOString(), timeZone },
+        link: inviteLink(inviteId),
+        isReminder: true,
+      },
     );
   }
 }

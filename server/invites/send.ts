@@ -51,10 +51,13 @@ async function requireInvitable(
       ),
     );
   if (twice)
-    throw new Refusal('conflict', `You’ve already invited ${firstName(twice.name)} for this time.`);
+    throw new Refusal(
+      'conflict',
+      t('You’ve already invited {name} for this time.', { name: firstName(twice.name) }),
+    );
 }
 
-async function seatGuests(
+async function inviteGuests(
   ctx: Context,
   host: Viewer,
   row: InviteRow,
@@ -65,21 +68,21 @@ async function seatGuests(
   if (guestIds.includes(host.id))
     throw new Refusal('invalid', t('You can’t invite yourself.'), 'opponentIds');
   await requireInvitable(ctx, host, row, guestIds, purpose);
-  const atOdds = await blockedWith(
+  const blockedIds = await blockedWith(
     ctx,
     [...guestIds, ...row.players.map(({ id }) => id)],
     guestIds,
   );
   const playing = [...guestIds, ...stillIn(row.players).map(({ id }) => id)];
   // A block is silent, so the host learns neither whose it is nor that it is one.
-  if (playing.some((id) => atOdds.includes(id)))
+  if (playing.some((id) => blockedIds.includes(id)))
     throw new Refusal(
       'conflict',
       t('We can’t invite these players together. Choose someone else.'),
     );
   await ctx.db
     .delete(seats)
-    .where(and(eq(seats.inviteId, row.id), inArray(seats.userId, [...guestIds, ...atOdds])));
+    .where(and(eq(seats.inviteId, row.id), inArray(seats.userId, [...guestIds, ...blockedIds])));
   await ctx.db.insert(seats).values(
     guests.map((guest) => ({
       ...guest,
@@ -91,7 +94,7 @@ async function seatGuests(
       isSeen: false,
     })),
   );
-  await announce(ctx, row, host.id, '{name} invited you to play on {when}.', {
+  await announce(ctx, row, host.id, 'inviteSent', {
     toIds: guestIds,
     isUrgent: false,
   });
@@ -111,7 +114,7 @@ export async function sendInvite(
     userId,
     side: userId === form.partnerId ? ('a' as const) : ('b' as const),
   }));
-  await seatGuests(ctx, host, row, guests, purpose);
+  await inviteGuests(ctx, host, row, guests, purpose);
   return row.id;
 }
 
@@ -125,6 +128,6 @@ export async function inviteExtraPlayer(
   const { row, invite } = await lockInvite(ctx, host, inviteId);
   const refusal = extraPlayerRefusal(invite, ctx.now);
   if (refusal) throw refusal;
-  await seatGuests(ctx, host, row, [{ userId, side: sideWithRoom(row.players) }], 'approach');
+  await inviteGuests(ctx, host, row, [{ userId, side: sideWithRoom(row.players) }], 'approach');
   await changePlacesLeft(ctx, row, -1);
 }

@@ -1,5 +1,5 @@
 import { isLate } from '@core/schedule';
-import { compact, without } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import type { Context } from '../context';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import type { ViewerRef } from '../visibility/reach';
@@ -15,14 +15,21 @@ export async function tellGuardians(
   if (actor.pool !== 'youth') return;
   const row = await loadInviteRow(ctx, inviteId);
   const agreedIds = row.players.filter(({ isAgreed }) => isAgreed).map(({ id }) => id);
-  const wording = compact([
-    row.court
-      ? '{name} has agreed a match with {others} on {when}, at {court}.'
-      : '{name} has agreed a match with {others} on {when}. No place is set.',
-    isLate(row, row.city.timeZone) && 'That is late in the evening.',
-  ]).join(' ');
+  const { court } = row;
+  const values = { isLate: isLate(row, row.city.timeZone) };
   for (const childId of agreedIds) {
-    const quotes = { court: row.court ?? undefined, others: without(agreedIds, childId) };
-    await notifyGuardians(ctx, [childId], { wording, quotes, when: whenOf(row), isUrgent: true });
+    const match = {
+      others: without(agreedIds, childId),
+      when: whenOf(row),
+      values,
+      isUrgent: true,
+    };
+    await notifyGuardians(
+      ctx,
+      [childId],
+      court
+        ? { ...match, kind: 'childAgreedMatchAtCourt', court }
+        : { ...match, kind: 'childAgreedMatch' },
+    );
   }
 }

@@ -3,8 +3,9 @@ import { isImminent } from '@core/schedule';
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify, withdrawNotices } from '../notices/notify';
+import { quoteEvent } from '../notices/quotes';
 import type { ViewerRef } from '../visibility/reach';
-import { announce, flagAnswer, whenOf } from './news';
+import { announce, flagAnswer, whenOf, type InviteNoticeKind } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { settleProposal } from './proposals';
 import {
@@ -17,17 +18,17 @@ import {
 } from './read';
 import { seats } from './tables';
 
-async function stepOut(
+async function leaveOrCancel(
   ctx: Context,
   viewer: ViewerRef,
   { row, invite }: LockedInvite,
-): Promise<string> {
+): Promise<InviteNoticeKind> {
   if (withdrawalCancels(invite)) {
     await cancelInvite(ctx, row.id);
-    return '{name} cancelled the match on {when}.';
+    return 'inviteCancelled';
   }
   await giveUpPlace(ctx, row, viewer.id);
-  return '{name} left the match on {when}.';
+  return 'playerLeft';
 }
 
 /** Cancels the match, or leaves one that can go on without this player. Returns it, unless they were out already. */
@@ -40,9 +41,9 @@ export async function withdrawFromInvite(
   if (isOutOf(locked.invite)) return null;
   const refusal = closedRefusal(locked.invite, ctx.now);
   if (refusal) throw refusal;
-  const wording = await stepOut(ctx, viewer, locked);
+  const kind = await leaveOrCancel(ctx, viewer, locked);
   await flagAnswer(ctx, inviteId, viewer.id);
-  await announce(ctx, locked.row, viewer.id, wording);
+  await announce(ctx, locked.row, viewer.id, kind);
   await settleProposal(ctx, viewer, locked.row);
   return locked.row;
 }
@@ -70,10 +71,10 @@ export async function withdrawQuietly(
   player: ViewerRef,
   { row, invite }: LockedInvite,
 ): Promise<void> {
-  const wording = await stepOut(ctx, player, { row, invite });
+  const kind = await leaveOrCancel(ctx, player, { row, invite });
   const cancels = withdrawalCancels(invite);
   const concerned = row.players.filter(({ id }) => cancels || id === player.id);
-  if (concerned.some(({ isAgreed }) => isAgreed)) await announce(ctx, row, player.id, wording);
+  if (concerned.some(({ isAgreed }) => isAgreed)) await announce(ctx, row, player.id, kind);
   else
     await withdrawNotices(
       ctx,
@@ -96,7 +97,8 @@ export async function callOffInvite(ctx: Context, inviteId: string): Promise<voi
     ctx,
     stillIn(row.players).map(({ id }) => id),
     {
-      wording: 'After a change in your league, the match that you planned for {when} is off.',
+      kind: 'fixturePlanCalledOff',
+      event: (await quoteEvent(ctx, row.fixture!.tournamentId))!,
       when: whenOf(row),
       link: inviteLink(inviteId),
       isUrgent: isImminent(row, ctx.now),

@@ -87,7 +87,7 @@ export async function requireFixtureDay(ctx: Context, fixtureId: string, day: Da
 export async function logForFixture(
   ctx: Context,
   viewer: Viewer,
-  telling: ReportedResult,
+  log: ReportedResult,
   { tournamentId, no, seen, side }: UnplayedFixture,
 ): Promise<Match> {
   const event = await lockEvent(ctx, tournamentId);
@@ -96,16 +96,18 @@ export async function logForFixture(
     .values({ tournamentId, no })
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: { no } })
     .returning({ id: fixtures.id });
-  const match = await addMatch(ctx, asPlayer(viewer), { ...telling, ...linkTo(event, id) });
+  const match = await addMatch(ctx, asPlayer(viewer), { ...log, ...linkTo(event, id) });
 
-  const { score, format, playedOn } = telling;
+  const { score, format, playedOn } = log;
   const mayEnter = event.playersEnterResults || organises(viewer, event);
   if (mayEnter && score.ending === 'completed' && format === event.setFormat) {
     const result = toWrittenScore(scoreSeenBy(side, score));
     await setResult(ctx, viewer, { id: tournamentId, no }, { seen, result, playedOn });
   } else {
     await notify(ctx, [event.organiserId], {
-      wording: 'Players logged a match of your event. Check it and enter its result.',
+      kind: 'eventResultLogged',
+      match,
+      event,
       link: `/tournaments/${tournamentId}`,
       causedBy: viewer.id,
     });

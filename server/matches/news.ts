@@ -1,8 +1,10 @@
-/** Who hears of each change to a match, and in what words. */
+/** Who hears of each change to a match, and by which kind of notice. */
 import { confirmerIds, playerIdsOf, sideOf, type Actor, type Transition } from '@core/matches';
 import { compact, without } from 'es-toolkit';
 import type { Context } from '../context';
+import type { KindAbout } from '../notices/kinds';
 import { notify } from '../notices/notify';
+import { quoteEvent, type Quotes } from '../notices/quotes';
 import type { Match } from './tables';
 
 export const matchLink = (matchId: string): string => `/matches/${matchId}`;
@@ -16,38 +18,44 @@ const AUDIENCES = {
 } satisfies Record<string, (match: Match) => string[]>;
 type Audience = keyof typeof AUDIENCES;
 
-const CONFIRMED = { players: '{name} confirmed your match.' };
-const CALLED_WRONG = 'A player says that a result in your event is wrong.';
+type ResultKind = KindAbout<'match'>;
 
-const NEWS: Record<Transition | 'add', Partial<Record<Audience, string>>> = {
-  add: { confirmers: '{name} sent a result for you to confirm.' },
-  confirm: CONFIRMED,
-  agree: CONFIRMED,
-  dispute: { reporter: '{name} disputed a result that you entered.', organiser: CALLED_WRONG },
-  flag: { players: '{name} asked the organiser to check your result.', organiser: CALLED_WRONG },
-  edit: { confirmers: '{name} sent a result again for you to confirm.' },
-  withdraw: { players: '{name} withdrew a result.' },
+const NEWS: Record<Transition | 'add', Partial<Record<Audience, ResultKind>>> = {
+  add: { confirmers: 'resultSent' },
+  confirm: { players: 'resultConfirmed' },
+  agree: { players: 'resultConfirmed' },
+  dispute: { reporter: 'resultDisputed', organiser: 'eventResultDisputed' },
+  flag: { players: 'resultFlagged', organiser: 'eventResultDisputed' },
+  edit: { confirmers: 'resultSentAgain' },
+  withdraw: { players: 'resultWithdrawn' },
   join: {},
-  resend: { confirmers: '{name} sent a result again for you to confirm.' },
+  resend: { confirmers: 'resultSentAgain' },
   adopt: {},
-  correct: { players: '{name} entered your result again, and it needs a new confirmation.' },
-  redate: { players: '{name} corrected the day of your match.' },
-  uphold: { players: '{name} checked your result, and kept it.' },
-  restore: { players: 'Your match is back to the result that you had confirmed.' },
-  reopen: { players: 'Your match is back to the result that was first logged.' },
-  release: { players: 'Your match is no longer part of its event. It stays in your history.' },
-  drop: { players: 'A result of yours was withdrawn, since its event was removed.' },
-  undo: { players: '{name} undid your result in an event, so it doesn’t count.' },
+  correct: { players: 'resultCorrected' },
+  redate: { players: 'resultRedated' },
+  uphold: { players: 'resultUpheld' },
+  restore: { players: 'resultRestored' },
+  reopen: { players: 'resultReopened' },
+  release: { players: 'resultLeftEvent' },
+  drop: { players: 'resultLostEvent' },
+  undo: { players: 'resultUndone' },
   strikeOut: {
-    players: 'One of your matches was struck out, and no longer counts.',
-    organiser: 'A result in your event was struck out, and earns no points.',
+    players: 'resultStruckOut',
+    organiser: 'eventResultStruckOut',
   },
   expire: {
-    reporter: 'A match that you logged expired without a confirmation.',
-    organiser: 'A result in your event expired without a confirmation.',
+    reporter: 'resultExpired',
+    organiser: 'eventResultExpired',
   },
-  leave: { players: 'A result was withdrawn, since one of its players can no longer answer it.' },
+  leave: { players: 'resultLostPlayer' },
 };
+
+export async function quoteEventOf(
+  ctx: Context,
+  { event }: Pick<Match, 'event'>,
+): Promise<Quotes['event']> {
+  return event ? quoteEvent(ctx, event.link.split('/').at(-1)!) : undefined;
+}
 
 export async function tellOfChange(
   ctx: Context,
@@ -57,11 +65,13 @@ export async function tellOfChange(
   match: Match,
 ): Promise<void> {
   const isByPlayer = sideOf(match.lineUp, userId) !== undefined;
-  for (const [audience, wording] of Object.entries(NEWS[name]) as [Audience, string][]) {
-    const namesActor = isByPlayer && wording.includes('{name}');
+  const event = await quoteEventOf(ctx, { event: match.event ?? before?.event ?? null });
+  for (const [audience, kind] of Object.entries(NEWS[name]) as [Audience, ResultKind][]) {
     await notify(ctx, without(AUDIENCES[audience](match), userId), {
-      wording: namesActor ? wording : wording.replace('{name}', 'An organiser'),
-      actorId: namesActor ? userId : undefined,
+      kind,
+      match,
+      event, // An organiser isn't told who complained, and a player who left isn't pointed out.
+      actorId: isByPlayer && audience !== 'organiser' && name !== 'leave' ? userId : undefined,
       causedBy: userId || undefined,
       // Nobody loses a confirmed result without a word.
       crossesBlocks: before?.status === 'confirmed' && match.status !== 'confirmed',

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { wordAction } from '../reports/actionKinds';
 import { operatorActions } from '../reports/tables';
 import { nameSubjects } from './nameSubjects';
 import { describeParties, isOthersCase } from './parties';
@@ -33,11 +34,11 @@ export async function listActions(
   );
   const subjects = await nameSubjects(ctx, compact(rows.map(({ subjectId }) => subjectId)));
   return toPage(
-    rows.map(({ id, wording, note, userId, subjectId, operatorId, createdAt }) => ({
+    rows.map(({ id, kind, values, note, userId, subjectId, operatorId, createdAt }) => ({
       id,
       note,
       text: compact([
-        userId ? wording.split('{name}').join(parties[userId].name) : wording,
+        wordAction({ kind, values }, userId ? parties[userId].name : undefined),
         subjectId && subjects.get(subjectId),
       ]).join(': '),
       operatorName: operatorId && parties[operatorId].name,

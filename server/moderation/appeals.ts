@@ -95,6 +95,6 @@ export async function answerAppeal(
   requireVersion(version, answered.version);
   const { userId } = answered;
   await enqueue(ctx, accountMailJob, { userId, about: 'answered' });
-  await recordAction(ctx, operator, { userId, wording: 'Answered {name}', note: answer });
+  await recordAction(ctx, operator, { userId, kind: 'appealAnswered', note: answer });
   ctx.tell([userId], { type: 'changed' });
 }

@@ -23,13 +23,13 @@ export async function correctBirthDate(
   if (age < YOUNGEST_AGE) {
     throw new Refusal(
       'invalid',
-      `Nobody under ${YOUNGEST_AGE} may have an account. Delete it instead.`,
+      t('Nobody under {age} may have an account. Delete it instead.', { age: YOUNGEST_AGE }),
       'birthDate',
     );
   }
   if (poolForAge(age) === 'youth') await requireNonOperator(ctx, userId);
   await changeAccount(ctx, userId, { kind: 'birthDateSettled', birthDate });
   // Neither date is kept here, since the log outlives the account.
-  const verb = birthDate === user.birthDate ? t('Confirmed') : t('Corrected');
-  await recordAction(ctx, operator, { wording: `${verb} the birth date of {name}`, userId, note });
+  const kind = birthDate === user.birthDate ? 'birthDateConfirmed' : 'birthDateCorrected';
+  await recordAction(ctx, operator, { kind, userId, note });
 }

@@ -15,7 +15,6 @@ import { voidMatch } from '../matches/answers';
 import { lockMatch } from '../matches/store';
 import { recordAction } from '../reports/recordAction';
 import { describeParties, requireInSight } from './parties';
-import { SUBJECTS } from './subjects';
 
 interface Correction {
   userId: string;
@@ -35,10 +34,7 @@ export async function voidMatchOf(
   if (match.status === 'void')
     throw new Refusal('conflict', t('This match is struck out already.'));
   await voidMatch(ctx, subjectId);
-  await recordAction(ctx, operator, {
-    ...correction,
-    wording: `${SUBJECTS.match.logged} by {name}`,
-  });
+  await recordAction(ctx, operator, { ...correction, kind: 'matchVoided' });
 }
 
 /** In every city, hidden and removed ones too. */
@@ -71,5 +67,5 @@ export async function handCourtTo(
 ): Promise<void> {
   await requireInSight(ctx, correction.userId);
   await handOverCourt(ctx, operator, correction.subjectId, correction.userId);
-  await recordAction(ctx, operator, { ...correction, wording: 'Handed a court to {name}' });
+  await recordAction(ctx, operator, { ...correction, kind: 'courtHandedOver' });
 }

@@ -1,3 +1,4 @@
+import { listAll, t } from '@core/language';
 import { playerIdsOf, type LineUpPlayer } from '@core/matches';
 import { SPORT_NAMES } from '@core/profile';
 import { writeScore } from '@core/scoring';
@@ -21,20 +22,25 @@ export async function nameSubjects(ctx: Context, ids: string[]): Promise<Map<str
     played.flatMap(({ lineUp }) => playerIdsOf(lineUp)),
   );
 
-  function nameOf(seat: LineUpPlayer): string {
-    if (!('userId' in seat)) return 'a guest';
-    const { name, standing } = players[seat.userId];
+  function nameOf(player: LineUpPlayer): string {
+    if (!('userId' in player)) return t('a guest');
+    const { name, standing } = players[player.userId];
     return standing === 'deleted' ? name : firstName(name);
   }
 
   return new Map([
     ...listed.map(({ id, name }) => [id, name] as const),
     ...played.map(({ id, lineUp, score, sport, playedOn }) => {
-      const sides = [lineUp.a, lineUp.b].map((seats) => seats.map(nameOf).join(' and '));
+      const [first, second] = [lineUp.a, lineUp.b].map((side) => listAll(side.map(nameOf)));
       const day = writeDays(playedOn, playedOn);
       return [
         id,
-        [sides.join(' v '), writeScore(score), SPORT_NAMES[sport], day].join(', '),
+        [
+          t('{first} v {second}', { first, second }),
+          writeScore(score),
+          SPORT_NAMES[sport],
+          day,
+        ].join(', '),
       ] as const;
     }),
   ]);

@@ -20,7 +20,7 @@ export async function setOperator(
   if (user.isOperator !== isOperator) {
     await ctx.db.update(users).set({ isOperator }).where(eq(users.id, user.id));
     await recordAction(ctx, null, {
-      wording: isOperator ? 'Made {name} an operator' : 'Took the operator role from {name}',
+      kind: isOperator ? 'operatorAdded' : 'operatorRemoved',
       userId: user.id,
     });
   }

@@ -12,8 +12,9 @@ import { courts } from '../courts/tables';
 import { invites } from '../invites/tables';
 import { voidMatch } from '../matches/answers';
 import { lockPlayers } from '../matches/lockPlayers';
+import { lockMatch } from '../matches/store';
 import { matches } from '../matches/tables';
-import { replaceQuotes } from '../notices/quotes';
+import { removeQuotes } from '../notices/quotes';
 import { replacePortrait } from '../players/portraits';
 import { updateProfile } from '../players/profile';
 import { removeTournament } from '../tournaments/lifecycle';
@@ -54,7 +55,7 @@ export async function removeCourtContent(
     })
     .where(eq(courts.id, id));
   await arrangePhotos(ctx, operator, id, []);
-  await replaceQuotes(ctx, 'court', { id, name });
+  await removeQuotes(ctx, 'court', id);
 }
 
 async function unnameGuests({ db }: Context, which: SQL): Promise<void> {
@@ -68,8 +69,11 @@ async function unnameGuests({ db }: Context, which: SQL): Promise<void> {
 }
 
 export async function removeMatchContent(ctx: Context, id: string): Promise<void> {
-  await voidMatch(ctx, id);
+  await lockMatch(ctx, id);
+  // First, so that the notices of the strike-out quote no guest.
   await unnameGuests(ctx, eq(matches.id, id));
+  await removeQuotes(ctx, 'match', id);
+  await voidMatch(ctx, id);
 }
 
 export async function removeEventContent(ctx: Context, id: string): Promise<void> {
@@ -92,11 +96,10 @@ export async function removeEventContent(ctx: Context, id: string): Promise<void
       named.map((match) => match.id),
     ),
   );
-  await replaceQuotes(ctx, 'event', { id, name: 'Removed event' });
-  await replaceQuotes(ctx, 'fixtureCourt', { id, name: '' });
+  await removeQuotes(ctx, 'event', id);
 }
 
 export async function removeGroupContent(ctx: Context, id: string): Promise<void> {
   await closeRoom(ctx, id);
-  await replaceQuotes(ctx, 'group', { id, name: 'Removed group' });
+  await removeQuotes(ctx, 'group', id);
 }

@@ -98,7 +98,11 @@ const unlessGone = (author: PgColumn, words: PgColumn): SQL =>
   sql`case when exists (select from ${users} where ${users.id} = ${author} and ${users.standing} = 'deleted')
     then '' else ${words} end`;
 
-async function closeReports(ctx: Context, which: SQL | undefined, outcome: string): Promise<void> {
+async function closeReports(
+  ctx: Context,
+  which: SQL | undefined,
+  kind: 'reportClosed' | 'reportUpheld',
+): Promise<void> {
   const closed = await ctx.db
     .update(reports)
     .set({
@@ -117,7 +121,7 @@ async function closeReports(ctx: Context, which: SQL | undefined, outcome: strin
   await notify(
     ctx,
     Object.keys(reporters).filter((id) => reporters[id].standing === 'active'),
-    { wording: `Thank you for your report. ${outcome}`, link: '/terms' },
+    { kind, link: '/terms' },
   );
 }
 
@@ -128,9 +132,9 @@ export async function closeReport(
   note: string,
 ): Promise<void> {
   const { accusedId: userId } = await requireOpenReport(ctx, operator, reportId);
-  await closeReports(ctx, eq(reports.id, reportId), t('We’ve looked into it.'));
-  const wording = userId ? 'Closed a report about {name}' : 'Closed a report';
-  await recordAction(ctx, operator, { wording, userId, subjectId: reportId, note });
+  await closeReports(ctx, eq(reports.id, reportId), 'reportClosed');
+  const kind = userId ? 'reportAboutUserClosed' : 'reportClosed';
+  await recordAction(ctx, operator, { kind, userId, subjectId: reportId, note });
 }
 
 export async function removeReported(
@@ -151,11 +155,10 @@ export async function removeReported(
   await closeReports(
     ctx,
     and(eq(reports.subject, subject), eq(reports.subjectId, subjectId)),
-    t('We took down what you reported.'),
+    'reportUpheld',
   );
   const author = userId && (await describeParties(ctx, [userId]))[userId];
   if (toAuthor && author && author.standing !== 'deleted')
-    await notify(ctx, [author.id], { wording: toAuthor, link: '/terms' });
-  const wording = userId ? `${logged} by {name}` : logged;
-  await recordAction(ctx, operator, { wording, userId, subjectId, note });
+    await notify(ctx, [author.id], { kind: toAuthor, link: '/terms' });
+  await recordAction(ctx, operator, { kind: logged, userId, subjectId, note });
 }

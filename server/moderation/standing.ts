@@ -11,8 +11,6 @@ import { operatorActions } from '../reports/tables';
 import { changeAccount } from '../standing/changeAccount';
 import { requireInSight } from './parties';
 
-const SUSPENDED = 'Suspended {name}';
-
 /** Operators can't lock each other out: that takes the server command first. */
 export async function requireNonOperator(
   ctx: Context,
@@ -33,7 +31,7 @@ export async function suspendAccount(
   const user = await requireNonOperator(ctx, userId);
   if (user.suspendedAt) throw new Refusal('conflict', t('This account is suspended already.'));
   await changeAccount(ctx, userId, { kind: 'suspended' });
-  await recordAction(ctx, operator, { wording: SUSPENDED, userId, note });
+  await recordAction(ctx, operator, { kind: 'accountSuspended', userId, note });
 }
 
 export async function reasonForSuspension({ db }: Context, user: Viewer): Promise<string | null> {
@@ -41,7 +39,7 @@ export async function reasonForSuspension({ db }: Context, user: Viewer): Promis
   const [latest] = await db
     .select({ note: operatorActions.note })
     .from(operatorActions)
-    .where(and(eq(operatorActions.userId, user.id), eq(operatorActions.wording, SUSPENDED)))
+    .where(and(eq(operatorActions.userId, user.id), eq(operatorActions.kind, 'accountSuspended')))
     .orderBy(desc(operatorActions.id))
     .limit(1);
   return latest?.note ?? null;
@@ -56,7 +54,7 @@ export async function restoreAccount(
   const { suspendedAt } = await requireInSight(ctx, userId);
   if (!suspendedAt) throw new Refusal('conflict', t('This account isn’t suspended.'));
   await changeAccount(ctx, userId, { kind: 'restored' });
-  await recordAction(ctx, operator, { wording: 'Restored {name}', userId, note });
+  await recordAction(ctx, operator, { kind: 'accountRestored', userId, note });
 }
 
 export async function eraseAccount(
@@ -67,6 +65,6 @@ export async function eraseAccount(
 ): Promise<void> {
   await requireNonOperator(ctx, userId);
   // Recorded first, so that the deletion takes the name out of the note.
-  await recordAction(ctx, operator, { wording: 'Deleted the account of {name}', userId, note });
+  await recordAction(ctx, operator, { kind: 'accountDeleted', userId, note });
   await deleteAccount(ctx, userId);
 }

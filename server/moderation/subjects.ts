@@ -6,6 +6,8 @@ import { removeMessage } from '../chat/oversight';
 import type { Context } from '../context';
 import { removeReview } from '../courts/oversight';
 import { reviews } from '../courts/tables';
+import type { MODERATION_NOTICES } from '../notices/kinds/moderation';
+import type { PlainActionKind } from '../reports/actionKinds';
 import {
   removeCourtContent,
   removeEventContent,
@@ -18,48 +20,47 @@ import { aroundMatch, aroundMessage, aroundReview, type ContextReader } from './
 interface Subject {
   context?: ContextReader;
   remove: (ctx: Context, id: string, operator: Viewer) => Promise<unknown>;
-  logged: string;
+  logged: PlainActionKind;
   /** The notice to its author, unless removing it tells them already. */
-  toAuthor?: string;
+  toAuthor?: keyof typeof MODERATION_NOTICES;
 }
 
 export const SUBJECTS: Record<ReportSubject, Subject> = {
   player: {
     remove: removeProfileContent,
-    logged: 'Removed a photo and profile text',
-    toAuthor:
-      'We removed your name, photo and profile text, which broke our terms. You can enter new ones in Edit profile.',
+    logged: 'profileRemoved',
+    toAuthor: 'profileRemoved',
   },
   message: {
     context: aroundMessage,
     remove: removeMessage,
-    logged: 'Removed a message',
-    toAuthor: 'We removed a message of yours that broke our terms.',
+    logged: 'messageRemoved',
+    toAuthor: 'messageRemoved',
   },
   court: {
     remove: removeCourtContent,
-    logged: 'Removed a court listed',
+    logged: 'courtRemoved',
   },
   review: {
     context: aroundReview,
     remove: (ctx, id, operator) => removeReview(ctx, operator, id),
-    logged: 'Removed a review',
+    logged: 'reviewRemoved',
   },
   reply: {
     context: aroundReview,
     remove: ({ db }, id) => db.update(reviews).set({ reply: '' }).where(eq(reviews.id, id)),
-    logged: 'Removed a reply',
-    toAuthor: 'We removed your reply to a review, which broke our terms.',
+    logged: 'replyRemoved',
+    toAuthor: 'replyRemoved',
   },
-  match: { context: aroundMatch, remove: removeMatchContent, logged: 'Voided a match played' },
+  match: { context: aroundMatch, remove: removeMatchContent, logged: 'matchVoided' },
   tournament: {
     remove: removeEventContent,
-    logged: 'Removed a tournament',
-    toAuthor: 'We removed an event of yours that broke our terms.',
+    logged: 'eventRemoved',
+    toAuthor: 'eventRemoved',
   },
   group: {
     remove: removeGroupContent,
-    logged: 'Removed a group hosted',
-    toAuthor: 'We removed a group of yours that broke our terms.',
+    logged: 'groupRemoved',
+    toAuthor: 'groupRemoved',
   },
 };

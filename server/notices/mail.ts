@@ -1,12 +1,12 @@
 /** Mails people what they haven't seen in the app. */
 import { PAGE_SIZE } from '@core/api/fields';
-import { t } from '@core/language';
+import { currentLocale, t } from '@core/language';
 import { MAIL_AFTER_MINUTES, noticeText } from '@core/notices';
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { timeIn } from '@core/time';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
+import { inLanguageOf } from '../accounts/accountLanguage';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../jobs/queue';
@@ -16,32 +16,51 @@ import { AWAITS_MAIL, notices } from './tables';
 
 const NOTICES_PER_SWEEP = 2000;
 
-const formatWhen = (at: string, timeZone: string): string =>
-  format(new TZDate(at, timeZone), t("EEEE d MMMM 'at' HH:mm"));
+function formatWhen(at: string, timeZone: string): string {
+  const day = new Date(at).toLocaleDateString(currentLocale(), {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    timeZone,
+  });
+  return t('{day} at {time}', { day, time: timeIn(timeZone, at) });
+}
+
+async function mailUnseen(
+  ctx: Context,
+  user: { id: string; email: string },
+  noticeIds: string[],
+): Promise<void> {
+  const missed = await loadStillUnseen(ctx, user, noticeIds);
+  if (missed.length === 0) return;
+  const { PUBLIC_URL } = ctx.settings;
+  const unsubscribeUrl = await unsubscribeUrlFor(ctx, user.id);
+  await ctx.parts.mailer.send({
+    to: user.email,
+    unsubscribeUrl,
+    subject:
+      missed.length === 1
+        ? noticeText(missed[0], formatWhen)
+        : t(
+            '{count, plural, one {# thing is waiting for you on Letcord} other {# things are waiting for you on Letcord}}',
+            { count: missed.length },
+          ),
+    text: [
+      ...missed
+        .slice(0, PAGE_SIZE)
+        .map((notice) => `${noticeText(notice, formatWhen)}\n${PUBLIC_URL}${notice.link}`),
+      `${t('To stop these messages:')}\n${unsubscribeUrl}`,
+    ].join('\n\n'),
+  });
+}
 
 export const mailNoticesJob: Job<{ userId: string; noticeIds: string[] }> = {
   name: 'mail_notices_at_once',
   async run(ctx, { userId, noticeIds }) {
     const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
     if (!user?.email || !user.wantsNoticeMail || user.standing !== 'active') return;
-    const missed = await loadStillUnseen(ctx, user, noticeIds);
-    if (missed.length === 0) return;
-    const { PUBLIC_URL } = ctx.settings;
-    const unsubscribeUrl = await unsubscribeUrlFor(ctx, userId);
-    await ctx.parts.mailer.send({
-      to: user.email,
-      unsubscribeUrl,
-      subject:
-        missed.length === 1
-          ? noticeText(missed[0], formatWhen)
-          : `${missed.length} things are waiting for you on Letcord`,
-      text: [
-        ...missed
-          .slice(0, PAGE_SIZE)
-          .map((notice) => `${noticeText(notice, formatWhen)}\n${PUBLIC_URL}${notice.link}`),
-        `To stop these messages:\n${unsubscribeUrl}`,
-      ].join('\n\n'),
-    });
+    const reader = { id: userId, email: user.email };
+    await inLanguageOf(user, () => mailUnseen(ctx, reader, noticeIds));
   },
 };
 

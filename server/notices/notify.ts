@@ -1,28 +1,22 @@
-import type { LocalInstant } from '@core/notices';
 import { and, eq, inArray } from 'drizzle-orm';
 import { chunk, difference, uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import { enqueue } from '../jobs/queue';
 import { blockedWith } from '../visibility/reach';
+import type { NoticeContent } from './kinds';
 import { mailNoticesJob } from './mail';
-import { quotesSchema, type Quotes } from './quotes';
+import type { Subjects } from './names';
+import { quotesSchema } from './quotes';
 import { notices } from './tables';
 
 /** A statement takes at most 65,535 values. */
 const NOTICES_PER_STATEMENT = 1000;
 
-export interface NoticeDraft {
-  /** One sentence. "{name}" stands for the actor and is filled in on reading, so no name is stored. */
-  wording: string;
-  actorId?: string;
-  /** What "{event}", "{court}" and the like stand for. Users' text never goes in the wording. */
-  quotes?: Quotes;
+interface Delivery {
   /** Whose doing it is, where that isn't the actor. Nobody who has a block with them is told. */
   causedBy?: string;
   /** Reaches even those who have such a block. */
   crossesBlocks?: boolean;
-  /** What "{when}" stands for; it is put into the reader's own words. */
-  when?: LocalInstant;
   /** A device that has Push raises a reminder by its own clock, so this one isn't raised again. */
   isReminder?: boolean;
   /** Mailed at once, not after the usual wait. */
@@ -30,6 +24,8 @@ export interface NoticeDraft {
   /** The address of the screen that it opens, such as "/matches/…". */
   link: string;
 }
+
+export type NoticeDraft = NoticeContent & Partial<Subjects> & Delivery;
 
 type AddressedDraft = NoticeDraft & { userId: string };
 
@@ -40,7 +36,7 @@ async function store(ctx: Context, drafts: AddressedDraft[]): Promise<void> {
       .values(
         some.map((draft) => ({
           ...draft,
-          quotes: quotesSchema.parse(draft.quotes ?? {}),
+          quotes: quotesSchema.parse(draft),
           isMailSettled: draft.isUrgent,
           createdAt: ctx.now,
         })),

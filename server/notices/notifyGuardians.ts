@@ -1,16 +1,16 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
+import type { NoticeContent } from './kinds';
 import { notify, type NoticeDraft } from './notify';
 
 /** Tells the guardian of each youth among these users; "{name}" is their child. Adults are skipped. */
 export async function notifyGuardians(
   ctx: Context,
   userIds: string[],
-  news: string | Omit<NoticeDraft, 'link'>,
+  draft: NoticeContent<'actorId'> & Pick<NoticeDraft, 'isUrgent'>,
   linkTo: (childId: string) => string = (childId) => `/guardian/children/${childId}`,
 ): Promise<void> {
-  const draft = typeof news === 'string' ? { wording: news } : news;
   const children = await ctx.db
     .select({ id: users.id, guardianId: users.guardianId })
     .from(users)

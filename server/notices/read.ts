@@ -2,6 +2,7 @@ import type { ReplyOf } from '@core/api/endpoint';
 import { HIGHEST_BADGE, PAGE_SIZE, type Page, type Person } from '@core/api/fields';
 import { notice, type Notice, type noticesApi } from '@core/api/notices';
 import { t } from '@core/language';
+import { playerIdsOf } from '@core/matches';
 import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { omit, pick } from 'es-toolkit';
@@ -12,10 +13,12 @@ import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
-import { nameOnly, personColumns, toPerson } from '../visibility/people';
+import { describePeople, nameOnly, personColumns, toPerson } from '../visibility/people';
 import type { ViewerRef } from '../visibility/reach';
 import { limitText } from '../visibility/text/limitText';
-import { fillOthers, fillQuotes, quotesSchema } from './quotes';
+import { wordNotice } from './kinds';
+import { namesFor } from './names';
+import { namedQuotes, withPlayersNamed } from './quotes';
 import { IS_UNSEEN, notices } from './tables';
 
 const reader = alias(users, 'reader');
@@ -23,7 +26,15 @@ const reader = alias(users, 'reader');
 const selectNotices = (db: Database, which: SQL | undefined, limit: number) =>
   db
     .select({
-      ...pick(getTableColumns(notices), ['id', 'wording', 'quotes', 'when', 'link', 'isReminder']),
+      ...pick(getTableColumns(notices), [
+        'id',
+        'kind',
+        'values',
+        'quotes',
+        'when',
+        'link',
+        'isReminder',
+      ]),
       at: notices.createdAt,
       isNew: sql<boolean>`${IS_UNSEEN}`,
       actor: personColumns,
@@ -31,7 +42,7 @@ const selectNotices = (db: Database, which: SQL | undefined, limit: number) =>
         from jsonb_array_elements_text(${notices.quotes}->'others') as quoted (id)
         cross join lateral (select name from users other
           where other.id = quoted.id::uuid and other.standing <> 'deleted' limit 1) as other)`,
-      // A child is named to their guardian, across the line.
+      // A child is named to their guardian, though they are in different pools.
       isFamily: sql<boolean>`${users.standing} <> 'deleted'
         and (${users.guardianId} = ${reader.id} or ${reader.guardianId} = ${users.id})`,
     })
@@ -44,7 +55,7 @@ const selectNotices = (db: Database, which: SQL | undefined, limit: number) =>
 
 type NoticeRow = Awaited<ReturnType<typeof selectNotices>>[number];
 
-const quotingNotices = z.array(notice.extend({ quotes: quotesSchema }));
+const quotingNotices = z.array(notice.omit({ wording: true }).extend({ quotes: namedQuotes }));
 
 function actorOf(viewer: ViewerRef, { actor, isFamily }: NoticeRow): Person | null {
   if (!actor) return null;
@@ -54,16 +65,27 @@ function actorOf(viewer: ViewerRef, { actor, isFamily }: NoticeRow): Person | nu
 
 async function toNotices(ctx: Context, viewer: Viewer, rows: NoticeRow[]): Promise<Notice[]> {
   if (rows.length === 0) return [];
-  const stored = rows.map((row) => ({
-    ...omit(row, ['otherNames']),
+  const playerIds = rows.flatMap(({ quotes }) =>
+    quotes.match ? playerIdsOf(quotes.match.lineUp) : [],
+  );
+  const personOf = await describePeople(ctx, viewer, playerIds);
+  const whole = rows.map((row) => ({
+    ...omit(row, ['kind', 'values', 'otherNames']),
     at: row.at.toISOString(),
     actor: actorOf(viewer, row),
+    quotes: withPlayersNamed(row.quotes, personOf),
   }));
-  const readable = await limitText(ctx, viewer, quotingNotices, stored, { isAimed: true });
-  return readable.map(({ quotes, wording, ...rest }, at) => ({
-    ...rest,
-    wording: fillQuotes(fillOthers(wording, rows[at].otherNames), stored[at].quotes, quotes),
-  }));
+  const limited = await limitText(ctx, viewer, quotingNotices, whole, { isAimed: true });
+  return limited.map(({ quotes: readable, ...rest }, at) => {
+    const { kind, values, otherNames, actor } = rows[at];
+    const names = namesFor({
+      whole: whole[at].quotes,
+      readable,
+      otherNames,
+      hasActor: actor !== null,
+    });
+    return { ...rest, wording: wordNotice(kind, names, values) };
+  });
 }
 
 export async function listNotices(

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
+import type { StoredKind } from './kinds';
 import type { Quotes } from './quotes';
 
 export const IS_UNSEEN = sql`notices.seen_at is null`;
@@ -14,7 +15,9 @@ export const notices = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     userId: userReference(),
     actorId: uuid().references(() => users.id),
-    wording: text().notNull(),
+    kind: text().$type<StoredKind>().notNull(),
+    /** Our own values. Users' text goes in `quotes`. */
+    values: jsonb().$type<object>().notNull().default({}),
     quotes: jsonb().$type<Quotes>().notNull().default({}),
     when: jsonb().$type<LocalInstant>(),
     link: text().notNull(),

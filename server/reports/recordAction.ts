@@ -1,10 +1,9 @@
 import type { Context } from '../context';
+import type { ActionContent } from './actionKinds';
 import { operatorActions } from './tables';
 
-export type ActionDraft = Pick<
-  typeof operatorActions.$inferInsert,
-  'wording' | 'userId' | 'subjectId' | 'note'
->;
+export type ActionDraft = ActionContent &
+  Pick<typeof operatorActions.$inferInsert, 'userId' | 'subjectId' | 'note'>;
 
 /** Every operator's write calls this in its own transaction. A server command has no operator. */
 export async function recordAction(

@@ -4,6 +4,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -12,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { userReference, users } from '../accounts/tables';
 import { bytes, instant } from '../db/columns';
+import type { StoredActionKind } from './actionKinds';
 
 export const reports = pgTable(
   'reports',
@@ -83,8 +85,9 @@ export const operatorActions = pgTable(
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
     /** Null for a server command. */
     operatorId: uuid().references(() => users.id),
-    /** Such as "Suspended {name}": the name is filled in on reading, so none is stored. */
-    wording: text().notNull(),
+    /** It is worded on reading, so no sentence and no name is stored. */
+    kind: text().$type<StoredActionKind>().notNull(),
+    values: jsonb().$type<object>().notNull().default({}),
     /** The account that it concerned. */
     userId: uuid().references(() => users.id),
     /** The match, court, report or other thing that it concerned. */

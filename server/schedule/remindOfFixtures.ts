@@ -4,7 +4,6 @@ import { addHours } from 'date-fns/addHours';
 import { and, gt, lte } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../context';
-import { reminderNotice } from '../invites/remind';
 import { notify } from '../notices/notify';
 import { readEvent } from '../tournaments/recent';
 import { accountIdsOf } from '../tournaments/stored';
@@ -54,7 +53,12 @@ export async function remindOfFixtures(ctx: Context): Promise<void> {
     const due = Object.values(sides).filter((entry) => !sent.has(keyOf(reminderOf(entry))));
     if (due.length === 0) continue;
     await db.insert(fixtureReminders).values(due.map(reminderOf));
-    const link = fixtureLink({ tournamentId: event.id, no });
-    await notify(ctx, accountIdsOf(due), reminderNotice(startsAt, event.timeZone, link));
+    await notify(ctx, accountIdsOf(due), {
+      kind: 'fixtureComing',
+      event,
+      when: { at: startsAt.toISOString(), timeZone: event.timeZone },
+      link: fixtureLink({ tournamentId: event.id, no }),
+      isReminder: true,
+    });
   }
 }

@@ -10,6 +10,7 @@ import { pauseOrResumeCourts } from '../courts/leaving';
 import { withdrawFromAll } from '../invites/withdraw';
 import { enqueue } from '../jobs/queue';
 import { withdrawUnconfirmedMatches } from '../matches/answers';
+import type { KindAbout } from '../notices/kinds';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { placeRankEntries } from '../ranking/bands';
 import { closeOrganisedEvents, leaveEvents } from '../tournaments/leaving';
@@ -48,8 +49,11 @@ function mail(about: MailTopic): Effect {
   return (ctx, { id }) => enqueue(ctx, accountMailJob, { userId: id, about });
 }
 
-function tellGuardian(wording: string, linkTo?: () => string): Effect {
-  return (ctx, { id }) => notifyGuardians(ctx, [id], wording, linkTo);
+function tellGuardian(
+  kind: Extract<KindAbout<never, 'actorId'>, `child${string}`>,
+  linkTo?: () => string,
+): Effect {
+  return (ctx, { id }) => notifyGuardians(ctx, [id], { kind }, linkTo);
 }
 
 function unlessRevoked(effect: Effect): Effect {
@@ -106,25 +110,15 @@ export const EFFECTS: { [Kind in ChangeKind]: Row<ChangeDetails[Kind]> } = {
   },
   suspended: {
     sets: ({ now }) => ({ suspendedAt: now }),
-    effects: [
-      cancelPlans,
-      signOut,
-      mail('suspended'),
-      tellGuardian('We suspended {name}’s account.'),
-    ],
+    effects: [cancelPlans, signOut, mail('suspended'), tellGuardian('childSuspended')],
   },
   restored: {
     sets: () => ({ suspendedAt: null }),
-    effects: [mail('restored'), tellGuardian('We lifted the suspension of {name}’s account.')],
+    effects: [mail('restored'), tellGuardian('childRestored')],
   },
   held: {
     sets: ({ now }) => ({ ageMismatchAt: now }),
-    effects: [
-      cancelPlans,
-      tellGuardian(
-        '{name}’s account is on hold: their phone’s store account gives another age. They can appeal in the app.',
-      ),
-    ],
+    effects: [cancelPlans, tellGuardian('childOnHold')],
   },
   birthDateSettled: {
     sets: ({ birthDate, account, now }) => ({
@@ -142,13 +136,7 @@ export const EFFECTS: { [Kind in ChangeKind]: Row<ChangeDetails[Kind]> } = {
   },
   cameOfAge: {
     sets: ({ account }) => ({ pool: 'adult', ...withoutGuardian(account) }),
-    effects: [
-      ...leavePool,
-      tellGuardian(
-        '{name} is an adult now, and your access to their account has ended.',
-        toDashboard,
-      ),
-    ],
+    effects: [...leavePool, tellGuardian('childCameOfAge', toDashboard)],
     leadsTo: changesOfGuardian,
   },
   foundUnderAge: {
@@ -164,7 +152,7 @@ export const EFFECTS: { [Kind in ChangeKind]: Row<ChangeDetails[Kind]> } = {
       ...leavePool,
       wipeOpenApps,
       signOut,
-      tellGuardian('The account of a child of yours was deleted.', toDashboard),
+      tellGuardian('childDeleted', toDashboard),
     ],
     leadsTo: changesOfGuardian,
   },

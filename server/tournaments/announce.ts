@@ -3,6 +3,7 @@ import { isImminent } from '@core/schedule';
 import { eq } from 'drizzle-orm';
 import { compact, partition, uniq } from 'es-toolkit';
 import type { Context } from '../context';
+import type { NoticeContent } from '../notices/kinds';
 import { notify, type NoticeDraft } from '../notices/notify';
 import { playingSoon } from './draws/playingSoon';
 import { accountIdsOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
@@ -36,51 +37,42 @@ export async function notifyInTime(
   await notify(ctx, others, draft);
 }
 
-interface Announcement extends Pick<NoticeDraft, 'wording' | 'when' | 'quotes'> {
+type Announcement = NoticeContent<'event'> & {
   to: string[];
-  /** Whoever caused it. They get no notice, and "{name}" stands for them. */
+  /** Whoever caused it, and so gets no notice. Only a kind that names them takes an `actorId`, so that no adult is attached to a child's. */
   by?: { id: string };
-}
+};
 
-/** In the wording, "{event}" stands for its name. */
 export function announce(
   ctx: Context,
   event: StoredEvent,
-  { to, wording, by, when, quotes }: Announcement,
+  { to, by, ...content }: Announcement,
 ): Promise<void> {
   return notifyInTime(
     ctx,
     event,
     to.filter((id) => id !== by?.id),
-    {
-      wording,
-      quotes: { ...quotes, event },
-      causedBy: by?.id,
-      // Only where it is needed, so that no adult is attached to a notice for a child.
-      actorId: wording.includes('{name}') ? by?.id : undefined,
-      when,
-      link: `/tournaments/${event.id}`,
-    },
+    { ...content, event, causedBy: by?.id, link: `/tournaments/${event.id}` },
   );
 }
 
 const DEPARTURES = {
   left: {
-    adult: '{name} left {event}.',
-    guardian: '{name}’s child left {event}.',
-    child: 'An entrant left {event}.',
+    adult: 'entrantLeft',
+    guardian: 'childEntrantLeft',
+    child: 'unnamedEntrantLeft',
   },
   declined: {
-    adult: '{name} declined to play in {event}.',
-    guardian: '{name}’s child declined to play in {event}.',
-    child: 'An entrant declined to play in {event}.',
+    adult: 'entrantDeclined',
+    guardian: 'childEntrantDeclined',
+    child: 'unnamedEntrantDeclined',
   },
   withdrew: {
-    adult: '{name} withdrew from {event}.',
-    guardian: '{name}’s child withdrew from {event}.',
-    child: 'An entrant withdrew from {event}.',
+    adult: 'entrantWithdrew',
+    guardian: 'childEntrantWithdrew',
+    child: 'unnamedEntrantWithdrew',
   },
-};
+} as const;
 
 /** Tells the organiser who is gone. A child's account is never attached, so their guardian is named. */
 export function announceDeparture(
@@ -88,9 +80,12 @@ export function announceDeparture(
   event: StoredEvent,
   { entry, by, how }: { entry: StoredEntry; by: { id: string }; how: keyof typeof DEPARTURES },
 ): Promise<void> {
-  const forYouth = accountIdsOf([entry]).includes(by.id) ? 'child' : 'guardian';
-  const wording = DEPARTURES[how][event.pool === 'adult' ? 'adult' : forYouth];
-  return announce(ctx, event, { to: [event.organiserId], wording, by });
+  const { adult, guardian, child } = DEPARTURES[how];
+  const to = [event.organiserId];
+  if (event.pool === 'youth' && accountIdsOf([entry]).includes(by.id))
+    return announce(ctx, event, { to, kind: child, by });
+  const kind = event.pool === 'adult' ? adult : guardian;
+  return announce(ctx, event, { to, kind, actorId: by.id, by });
 }
 
 export function refreshScreens(ctx: Context, event: StoredEvent): void {

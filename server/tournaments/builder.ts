@@ -10,6 +10,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
 import { readContact } from '../accounts/readContact';
+import type { KindAbout } from '../notices/kinds';
 import { requireVersion } from '../repeats/versions';
 import { lockOwn } from './access';
 import { announce, followersIn, saveEvent } from './announce';
@@ -82,7 +83,13 @@ function requireChangeable(event: StoredEvent, form: TournamentForm): void {
     throw new Refusal('conflict', t('The format can’t change once the draw is made.'));
   }
   if (form.places < event.entrantCount) {
-    throw new Refusal('invalid', `${event.entrantCount} places are taken already.`, 'places');
+    throw new Refusal(
+      'invalid',
+      t('{count, plural, one {# place is taken already.} other {# places are taken already.}}', {
+        count: event.entrantCount,
+      }),
+      'places',
+    );
   }
 }
 
@@ -111,13 +118,10 @@ async function datesWithDraw(
 }
 
 /** What entrants are told of, by the settings that it rests on. */
-const NEWS: [wording: string, fields: (keyof TournamentForm)[]][] = [
-  [
-    '{event} has a new date, time or venue.',
-    ['startDay', 'endDay', 'startTime', 'endTime', 'venue'],
-  ],
-  ['{event} has a new entry fee.', ['fee', 'isPartner']],
-  ['{event} has a new format.', ['format', 'setFormat']],
+const NEWS: [kind: KindAbout<'event'>, fields: (keyof TournamentForm)[]][] = [
+  ['eventMoved', ['startDay', 'endDay', 'startTime', 'endTime', 'venue']],
+  ['eventFeeChanged', ['fee', 'isPartner']],
+  ['eventFormatChanged', ['format', 'setFormat']],
 ];
 
 export async function updateTournament(
@@ -140,7 +144,7 @@ export async function updateTournament(
     ...(event.plan && (await datesWithDraw(ctx, event, form))),
     leagueFee: keepsFee ? event.leagueFee : await feeFor(ctx, viewer, form),
   });
-  for (const [wording] of NEWS.filter(([, fields]) => differsIn(fields, event, settings))) {
-    await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
+  for (const [kind] of NEWS.filter(([, fields]) => differsIn(fields, event, settings))) {
+    await announce(ctx, event, { to: followersIn(event), kind, by: viewer });
   }
 }

@@ -48,7 +48,7 @@ export async function closeOrganisedEvents(ctx: Context, organiserId: string): P
     await saveEvent(ctx, event, { status: 'finished', isCutShort: true });
     await announce(ctx, event, {
       to: followersOf(event.entries),
-      wording: '{event} has ended, because its organiser left Letcord.',
+      kind: 'eventLostOrganiser',
       by: { id: organiserId },
     });
   }

@@ -1,9 +1,11 @@
 /** Publishing, sharing, ending and deleting an event. */
+import { t } from '@core/language';
 import { drawNews, settleDraw, type Draw, type DrawNews } from '@core/tournament';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import type { KindAbout } from '../notices/kinds';
 import { lockOwn } from './access';
 import { callOffPlans } from './draws/callOffPlans';
 import { releaseMatches } from './draws/releaseMatches';
@@ -46,12 +48,12 @@ export async function setPublicLink(
   await saveEvent(ctx, event, { publicSlug });
 }
 
-const NEWS: Record<keyof DrawNews, string> = {
-  wonWalkover: 'You have a walkover in {event}, so that match won’t be played.',
-  lostWalkover: 'A match of yours in {event} was entered as one that you didn’t turn up for.',
-  mustPlay: 'A walkover in {event} was taken back, so your match is on again.',
-  rearranged: 'The bracket of {event} has changed for you.',
-  movedUp: 'After a withdrawal, you go through to the knockout of {event}.',
+const NEWS: Record<keyof DrawNews, KindAbout<'event'>> = {
+  wonWalkover: 'walkoverWon',
+  lostWalkover: 'walkoverLost',
+  mustPlay: 'walkoverUndone',
+  rearranged: 'bracketChanged',
+  movedUp: 'movedUpToKnockout',
 };
 
 /** Follows every change to a draw: tells of walkovers, crowns winners and finishes the event, or the reverse. */
@@ -61,9 +63,9 @@ export async function saveProgress(
   draw: Draw,
   { endsNow = false, by = event.organiser }: { endsNow?: boolean; by?: { id: string } } = {},
 ): Promise<void> {
-  for (const [kind, ids] of Object.entries(drawNews(requireDraw(event), draw))) {
+  for (const [change, ids] of Object.entries(drawNews(requireDraw(event), draw))) {
     const to = followersOf(event.entries.filter(({ id }) => ids.includes(id)));
-    await announce(ctx, event, { to, wording: NEWS[kind as keyof DrawNews], by });
+    await announce(ctx, event, { to, kind: NEWS[change as keyof DrawNews], by });
   }
   const { outcomes, isOver, leaders, champions } = settleDraw(draw);
   await callOffPlans(ctx, event.id, (no) => endsNow || outcomes[no].state !== 'ready');
@@ -87,8 +89,8 @@ export async function cutShort(
   const draw = requireDraw(event);
   if (isCutShort ? event.status === 'finished' : !event.isCutShort) return;
   await saveProgress(ctx, event, draw, { endsNow: isCutShort });
-  const wording = isCutShort ? '{event} was ended early.' : '{event} goes on after all.';
-  await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
+  const kind = isCutShort ? 'eventCutShort' : 'eventResumed';
+  await announce(ctx, event, { to: followersIn(event), kind, by: viewer });
 }
 
 /** Whatever state it is in, and nothing if it is gone. Where it has results, the caller has locked its players. */
@@ -97,8 +99,8 @@ export async function removeTournament(ctx: Context, id: string): Promise<void> 
   const event = await lockEvent(ctx, id);
   const entrants = followersOf(event.entries).filter((userId) => userId !== event.organiserId);
   await notifyInTime(ctx, event, entrants, {
-    wording: '{event} was called off.',
-    quotes: { event },
+    kind: 'eventCalledOff',
+    event,
     link: '/tournaments',
   });
   await callOffPlans(ctx, id);
@@ -108,6 +110,6 @@ export async function removeTournament(ctx: Context, id: string): Promise<void> 
 
 export async function deleteTournament(ctx: Context, viewer: Viewer, id: string): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  requireNoResult(event, 'An event with results can’t be deleted. End it early instead.');
+  requireNoResult(event, t('An event with results can’t be deleted. End it early instead.'));
   await removeTournament(ctx, id);
 }

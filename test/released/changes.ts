@@ -29,13 +29,9 @@ export const REWRITTEN: Record<string, (row: Row, released: Record<string, Row[]
   // Bands follow the account's own day of review.
   rank_entries: (entry) => omit(entry, ['band_ends_at']),
 
-  // No youth may read an event's name in a notice.
-  notices(notice, { users }) {
-    const isYouths = users.some(({ id, pool }) => id === notice.user_id && pool === 'youth');
-    return isYouths && notice.link.startsWith('/tournaments')
-      ? { ...notice, wording: 'There is news about an event of yours.' }
-      : notice;
-  },
+  // Sentences became kinds and values, which test/server/notices/released.test.ts reads back.
+  notices: (notice) => omit(notice, ['wording']),
+  operator_actions: (action) => omit(action, ['wording']),
 };
 
 /** Addresses that a user may no longer read. */

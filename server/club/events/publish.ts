@@ -37,7 +37,14 @@ export async function editEvent(ctx: Context, eventId: string, form: EventForm):
   requireVersion(form.version, before.version);
   const after = await toRow(ctx, form);
   if (after.places < guestIds.length)
-    throw new Refusal('invalid', `${guestIds.length} members already have a place.`, 'places');
+    throw new Refusal(
+      'invalid',
+      t(
+        '{count, plural, one {# member already has a place.} other {# members already have a place.}}',
+        { count: guestIds.length },
+      ),
+      'places',
+    );
   await ctx.db.update(clubEvents).set(after).where(eq(clubEvents.id, eventId));
   if (
     +after.startsAt !== +before.startsAt ||
@@ -45,7 +52,8 @@ export async function editEvent(ctx: Context, eventId: string, form: EventForm):
     after.cityId !== before.cityId
   ) {
     await notify(ctx, guestIds, {
-      wording: `“${after.title}” has a new time or place.`,
+      kind: 'clubEventMoved',
+      values: { title: after.title },
       link: eventLink(eventId),
     });
   }
@@ -58,6 +66,10 @@ export async function cancelEvent(ctx: Context, eventId: string): Promise<string
   const guests = await ctx.db.select().from(eventGuests).where(eq(eventGuests.eventId, eventId));
   const guestIds = guests.map(({ userId }) => userId);
   await ctx.db.delete(clubEvents).where(eq(clubEvents.id, eventId));
-  await notify(ctx, guestIds, { wording: `“${title}” has been cancelled.`, link: '/club/events' });
+  await notify(ctx, guestIds, {
+    kind: 'clubEventCancelled',
+    values: { title },
+    link: '/club/events',
+  });
   return title;
 }

@@ -10,6 +10,7 @@ import { eventLink, takePlace } from './places';
 
 interface Place {
   eventId: string;
+  title: string;
   when: LocalInstant;
 }
 
@@ -19,27 +20,32 @@ export async function comingPlaces(
   which: SQL = HOLDS_PLACE,
 ): Promise<Place[]> {
   const rows = await db
-    .select({ eventId: clubEvents.id, at: clubEvents.startsAt, timeZone: cities.timeZone })
+    .select({
+      eventId: clubEvents.id,
+      title: clubEvents.title,
+      at: clubEvents.startsAt,
+      timeZone: cities.timeZone,
+    })
     .from(eventGuests)
     .innerJoin(clubEvents, eq(clubEvents.id, eventGuests.eventId))
     .innerJoin(cities, eq(cities.id, clubEvents.cityId))
     .where(and(eq(eventGuests.userId, userId), gt(clubEvents.startsAt, now), which))
     .orderBy(clubEvents.id);
-  return rows.map(({ eventId, at, timeZone }) => ({
-    eventId,
+  return rows.map(({ at, timeZone, ...event }) => ({
+    ...event,
     when: { at: at.toISOString(), timeZone },
   }));
 }
 
-const WAYS_BACK = {
-  membership: 'Renew, and it’s yours again if there’s still room.',
-  account: 'It comes back with your account if there’s still room.',
-};
+const RELEASED = {
+  membership: 'clubPlaceReleasedWithMembership',
+  account: 'clubPlaceReleasedWithAccount',
+} as const;
 
 export async function releasePlaces(
   ctx: Context,
   userId: string,
-  lost: keyof typeof WAYS_BACK,
+  lost: keyof typeof RELEASED,
 ): Promise<void> {
   const places = await comingPlaces(ctx, userId);
   const eventIds = places.map(({ eventId }) => eventId);
@@ -47,21 +53,21 @@ export async function releasePlaces(
     .update(eventGuests)
     .set({ isReleased: true })
     .where(and(eq(eventGuests.userId, userId), inArray(eventGuests.eventId, eventIds)));
-  const wording = `Your place at the members’ event on {when} was released. ${WAYS_BACK[lost]}`;
-  for (const { eventId, when } of places)
-    await notify(ctx, [userId], { wording, when, link: eventLink(eventId) });
+  const kind = RELEASED[lost];
+  for (const { eventId, title, when } of places)
+    await notify(ctx, [userId], { kind, values: { title }, when, link: eventLink(eventId) });
 }
 
 export async function restorePlaces(ctx: Context, userId: string): Promise<void> {
-  for (const { eventId, when } of await comingPlaces(ctx, userId, not(HOLDS_PLACE))) {
-    const wording = await takePlace(ctx, userId, eventId).then(
-      () => 'Your place at the members’ event on {when} is yours again.',
+  for (const { eventId, title, when } of await comingPlaces(ctx, userId, not(HOLDS_PLACE))) {
+    const kind = await takePlace(ctx, userId, eventId).then(
+      () => 'clubPlaceRestored' as const,
       (error: unknown) => {
         if (!(error instanceof Refusal)) throw error;
-        return 'The members’ event on {when} has filled up, so we couldn’t give your place back.';
+        return 'clubPlaceLost' as const;
       },
     );
-    await notify(ctx, [userId], { wording, when, link: eventLink(eventId) });
+    await notify(ctx, [userId], { kind, values: { title }, when, link: eventLink(eventId) });
   }
   await ctx.db.delete(eventGuests).where(and(eq(eventGuests.userId, userId), not(HOLDS_PLACE)));
 }

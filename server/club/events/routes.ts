@@ -4,6 +4,7 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
+import type { PlainActionKind } from '../../reports/actionKinds';
 import { recordAction } from '../../reports/recordAction';
 import { listComingEvents, listMyEvents, listPastEvents, loadEvent } from './list';
 import { giveUpPlace, takePlace } from './places';
@@ -12,12 +13,12 @@ import { cancelEvent, editEvent, publishEvent } from './publish';
 function log(
   ctx: Context,
   operator: Viewer,
-  verb: string,
+  kind: PlainActionKind,
   subjectId: string,
   title: string,
 ): Promise<void> {
   return recordAction(ctx, operator, {
-    wording: `${verb} a members’ event`,
+    kind,
     subjectId,
     note: title,
   });
@@ -42,15 +43,15 @@ export const eventRoutes: Route[] = [
   ),
   route(clubEventsApi.publish, async (ctx, { viewer, body }) => {
     const id = await publishEvent(ctx, body);
-    await log(ctx, viewer, 'Published', id, body.title);
+    await log(ctx, viewer, 'clubEventPublished', id, body.title);
     return { id };
   }),
   route(clubEventsApi.edit, async (ctx, { viewer, params, body }) => {
     await editEvent(ctx, params.id, body);
-    await log(ctx, viewer, 'Changed', params.id, body.title);
+    await log(ctx, viewer, 'clubEventChanged', params.id, body.title);
     return DONE;
   }),
   route(clubEventsApi.cancel, async (ctx, { viewer, params }) =>
-    finished(log(ctx, viewer, 'Cancelled', params.id, await cancelEvent(ctx, params.id))),
+    finished(log(ctx, viewer, 'clubEventCancelled', params.id, await cancelEvent(ctx, params.id))),
   ),
 ];

@@ -29,8 +29,8 @@ export async function removeMember(
   await leaveRoom(ctx, groupId, userId);
   await tellThreadChanged(ctx, groupId);
   await notify(ctx, [userId], {
-    wording: 'The host of {group} removed you from it.',
-    quotes: { group },
+    kind: 'removedFromGroup',
+    group,
     causedBy: host.id,
     link: groupLink(groupId),
   });
@@ -49,8 +49,8 @@ export async function readmitMember(
     .returning();
   if (readmitted.length === 0) return;
   await notify(ctx, [userId], {
-    wording: 'You can join {group} again.',
-    quotes: { group },
+    kind: 'readmittedToGroup',
+    group,
     causedBy: host.id,
     link: groupLink(groupId),
   });

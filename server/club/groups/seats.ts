@@ -1,5 +1,6 @@
 import { REMOVED_FROM_GROUP } from '@core/api/club/groups';
 import { notFound, Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { desc, eq, gt } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
@@ -13,7 +14,7 @@ import { groupLink, hasSeat, requireGroup } from './read';
 const MOST_MEMBERS = 200;
 const MOST_GROUPS_JOINED = 20;
 
-/** Those who come and go take turns, so that nobody joins a group as it closes. */
+/** Joining and leaving lock the group, so that nobody joins a group as it closes. */
 export async function lockGroup(
   { db }: Context,
   groupId: string,
@@ -33,9 +34,15 @@ export async function joinGroup(ctx: Context, viewer: Viewer, groupId: string): 
   if (isJoined) return;
   if (isRemoved) throw new Refusal('forbidden', REMOVED_FROM_GROUP);
   if (size >= MOST_MEMBERS)
-    throw new Refusal('conflict', `This group is full, at ${MOST_MEMBERS} members.`);
+    throw new Refusal(
+      'conflict',
+      t('This group is full, at {most} members.', { most: MOST_MEMBERS }),
+    );
   if ((await ctx.db.$count(clubGroups, hasSeat(viewer.id))) >= MOST_GROUPS_JOINED)
-    throw new Refusal('conflict', `You’re in ${MOST_GROUPS_JOINED} groups. Leave one first.`);
+    throw new Refusal(
+      'conflict',
+      t('You’re in {most} groups. Leave one first.', { most: MOST_GROUPS_JOINED }),
+    );
   await joinRoom(ctx, groupId, viewer.id);
 }
 
@@ -44,21 +51,21 @@ export async function leaveGroup(ctx: Context, userId: string, groupId: string):
   const group = await lockGroup(ctx, groupId);
   await leaveRoom(ctx, groupId, userId);
   if (group.hostId !== userId) return;
-  const [heir] = await ctx.db
+  const [nextHost] = await ctx.db
     .select({ id: users.id })
     .from(threadMembers)
     .innerJoin(users, eq(users.id, threadMembers.userId))
     .where(eq(threadMembers.threadId, groupId))
     .orderBy(desc(gt(users.memberUntil, ctx.now)), threadMembers.joinedAt)
     .limit(1);
-  if (!heir) return closeRoom(ctx, groupId);
+  if (!nextHost) return closeRoom(ctx, groupId);
   await ctx.db
     .update(clubGroups)
-    .set({ hostId: heir.id, writerId: group.writerId ?? userId })
+    .set({ hostId: nextHost.id, writerId: group.writerId ?? userId })
     .where(eq(clubGroups.id, groupId));
-  await notify(ctx, [heir.id], {
-    wording: 'You now host {group}.',
-    quotes: { group },
+  await notify(ctx, [nextHost.id], {
+    kind: 'madeGroupHost',
+    group,
     causedBy: userId,
     link: groupLink(groupId),
   });

@@ -3,7 +3,6 @@ import { notFound, Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import { GRACE_HOURS } from '@core/club';
 import { t } from '@core/language';
-import { counted } from '@core/text';
 import { addMonths } from 'date-fns/addMonths';
 import { max } from 'date-fns/max';
 import { subHours } from 'date-fns/subHours';
@@ -39,14 +38,14 @@ export async function grantMembership(
   if (grantedUntil > addMonths(ctx.now, 12 * MOST_YEARS_AHEAD))
     throw new Refusal(
       'invalid',
-      `A membership runs ${MOST_YEARS_AHEAD} years ahead at most.`,
+      t('A membership runs {years} years ahead at most.', { years: MOST_YEARS_AHEAD }),
       'months',
     );
   await settleMembership(ctx, { ...membership, grantedFrom, grantedUntil });
   const isWaiting = grantedFrom > ctx.now;
-  const given = `You’ve been given ${counted(months, 'month')} of the Club.`;
   await notify(ctx, [user.id], {
-    wording: isWaiting ? `${given} The gift starts when your paid plan ends.` : given,
+    kind: isWaiting ? 'membershipGivenForLater' : 'membershipGiven',
+    values: { months },
     link: isWaiting ? '/club/membership' : '/club',
   });
   return { userId: user.id, name: user.name, until: grantedUntil.toISOString(), isWaiting };
@@ -56,7 +55,7 @@ export async function withdrawGrant(ctx: Context, userId: string): Promise<void>
   if (!(await findMembership(ctx, userId))?.grantedUntil) throw notFound('granted membership');
   await settleMembership(ctx, { ...(await lockMembership(ctx, userId)), grantedUntil: null });
   await notify(ctx, [userId], {
-    wording: 'The Club membership that you were given has been taken back.',
+    kind: 'membershipTakenBack',
     link: '/club/membership',
   });
 }

@@ -27,14 +27,14 @@ async function announceState(ctx: Context, userId: string): Promise<void> {
   if (state === settled.announced) return;
   await ctx.db.update(memberships).set({ announced: state }).where(eq(memberships.userId, userId));
   const hasPlaces = (await comingPlaces(ctx, userId)).length > 0;
-  const atStake = hasPlaces ? 'your benefits and your places at events' : 'your benefits';
-  await notify(ctx, [userId], {
-    wording:
-      state === 'grace'
-        ? `Your Club membership has run out. Renew within ${GRACE_DAYS} days to keep ${atStake}.`
-        : 'Your Club membership has ended. Everything free stays free.',
-    link: '/club/membership',
-  });
+  const link = '/club/membership';
+  await notify(
+    ctx,
+    [userId],
+    state === 'grace'
+      ? { kind: 'membershipRanOut', values: { days: GRACE_DAYS, hasPlaces }, link }
+      : { kind: 'membershipEnded', link },
+  );
 }
 
 export const reviewMembership: Job<{ userId: string }> = {

@@ -60,7 +60,8 @@ export const membershipRoutes: Route[] = [
       body.months,
     );
     await recordAction(ctx, viewer, {
-      wording: `Gave {name} a ${body.months}-month membership`,
+      kind: 'membershipGiven',
+      values: { months: body.months },
       userId: grant.userId,
     });
     return grant;
@@ -68,7 +69,7 @@ export const membershipRoutes: Route[] = [
   route(clubApi.withdrawGrant, async (ctx, { viewer, params }) => {
     await withdrawGrant(ctx, params.id);
     await recordAction(ctx, viewer, {
-      wording: 'Took back the membership given to {name}',
+      kind: 'membershipTakenBack',
       userId: params.id,
     });
     return DONE;

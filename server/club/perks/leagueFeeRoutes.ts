@@ -1,6 +1,5 @@
 import { DONE } from '@core/api/fields';
 import { leagueFeeApi } from '@core/api/club/leagueFee';
-import { formatMoney } from '@core/money';
 import { route, type Route } from '../../http/route';
 import { recordAction } from '../../reports/recordAction';
 import {
@@ -15,11 +14,11 @@ export const leagueFeeRoutes: Route[] = [
   route(leagueFeeApi.get, async (ctx) => ({ price: await readLeagueFee(ctx) })),
   route(leagueFeeApi.set, async (ctx, { viewer, body: { price } }) => {
     await setLeagueFee(ctx, price);
-    await recordAction(ctx, viewer, {
-      wording: price?.amount
-        ? `Set the league fee to ${formatMoney(price, 'en')}`
-        : 'Made leagues free to organise',
-    });
+    await recordAction(
+      ctx,
+      viewer,
+      price?.amount ? { kind: 'leagueFeeSet', values: { price } } : { kind: 'leagueFeeDropped' },
+    );
     return DONE;
   }),
   route(leagueFeeApi.charges, async (ctx, { viewer, query }) => {
@@ -41,7 +40,7 @@ export const leagueFeeRoutes: Route[] = [
   route(leagueFeeApi.markPaid, async (ctx, { viewer, params, body: { isPaid } }) => {
     await markLeagueFeePaid(ctx, params.id, isPaid);
     await recordAction(ctx, viewer, {
-      wording: `Marked a league’s fee as ${isPaid ? 'paid' : 'unpaid'}`,
+      kind: isPaid ? 'leagueFeeMarkedPaid' : 'leagueFeeMarkedUnpaid',
       subjectId: params.id,
     });
     return DONE;

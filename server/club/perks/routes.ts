@@ -1,10 +1,10 @@
 import { perksApi, type Perk } from '@core/api/club/perks';
-import { t } from '@core/language';
 import { dayIn, type Day } from '@core/time';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
+import type { PlainActionKind } from '../../reports/actionKinds';
 import { recordAction } from '../../reports/recordAction';
 import { readLeagueFee } from '../../tournaments/leagueFee';
 import { partnerTournaments } from '../../tournaments/lookup';
@@ -12,9 +12,14 @@ import { editPerk, listPerks, publishPerk, removePerk, requirePerk } from './bra
 
 const todayFor = ({ now }: Context, { city }: Viewer): Day => dayIn(city.timeZone, now);
 
-async function logged(ctx: Context, operator: Viewer, verb: string, perk: Perk): Promise<Perk> {
+async function logged(
+  ctx: Context,
+  operator: Viewer,
+  kind: PlainActionKind,
+  perk: Perk,
+): Promise<Perk> {
   await recordAction(ctx, operator, {
-    wording: `${verb} a perk`,
+    kind,
     subjectId: perk.id,
     note: `${perk.brand}: ${perk.offer}`,
   });
@@ -35,12 +40,12 @@ export const perkRoutes: Route[] = [
   route(perksApi.listAll, (ctx, { query }) => listPerks(ctx, query.cursor)),
   route(perksApi.inspect, (ctx, { params }) => requirePerk(ctx, params.id)),
   route(perksApi.publish, async (ctx, { viewer, body }) =>
-    logged(ctx, viewer, t('Published'), await publishPerk(ctx, body, todayFor(ctx, viewer))),
+    logged(ctx, viewer, 'perkPublished', await publishPerk(ctx, body, todayFor(ctx, viewer))),
   ),
   route(perksApi.edit, async (ctx, { viewer, params, body }) =>
-    logged(ctx, viewer, t('Changed'), await editPerk(ctx, params.id, body, todayFor(ctx, viewer))),
+    logged(ctx, viewer, 'perkChanged', await editPerk(ctx, params.id, body, todayFor(ctx, viewer))),
   ),
   route(perksApi.remove, async (ctx, { viewer, params }) =>
-    finished(logged(ctx, viewer, t('Removed'), await removePerk(ctx, params.id))),
+    finished(logged(ctx, viewer, 'perkRemoved', await removePerk(ctx, params.id))),
   ),
 ];

@@ -67,14 +67,15 @@ export async function rateCourt(
   await moveStars(ctx, court, { from: earlier?.stars, to: form.stars });
   if (!earlier && !isNameless) {
     await notify(ctx, [court.managerId], {
-      wording: 'A player reviewed your court.',
+      kind: 'courtReviewed',
+      court,
       causedBy: author.id,
       link: courtLink(courtId),
     });
   } else if (earlier?.reply && !isNameless) {
     await notify(ctx, [court.managerId], {
-      wording: 'A player rewrote their review of {court}, so your reply no longer shows.',
-      quotes: { court },
+      kind: 'reviewRewritten',
+      court,
       causedBy: author.id,
       link: `${courtLink(courtId)}/reviews`,
     });

@@ -8,7 +8,7 @@ import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { requireVersion } from '../../repeats/versions';
 import { courtLink } from '../lookup';
-import { reviews } from '../tables';
+import { courts, reviews } from '../tables';
 import { requireListedReview } from './list';
 
 const REPLIES: Allowance = {
@@ -38,8 +38,13 @@ export async function replyToReview(
     .set({ reply, wasAnswered: review.wasAnswered || isNews })
     .where(isThisOne);
   if (isNews) {
+    const [court] = await ctx.db
+      .select({ id: courts.id, name: courts.name })
+      .from(courts)
+      .where(eq(courts.id, review.courtId));
     await notify(ctx, [review.authorId], {
-      wording: 'A court’s manager replied to your review.',
+      kind: 'reviewAnswered',
+      court,
       causedBy: manager.id,
       link: `${courtLink(review.courtId)}/reviews`,
     });

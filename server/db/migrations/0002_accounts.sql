@@ -1,9 +1,4 @@
 ALTER TABLE "appeals" ADD COLUMN "answered_at" timestamp (3) with time zone;--> statement-breakpoint
-UPDATE "appeals" SET "answered_at" = coalesce((
-	SELECT min("created_at") FROM "operator_actions"
-	WHERE "user_id" = "appeals"."user_id" AND "wording" = 'Answered {name}' AND "created_at" >= "appeals"."sent_at"
-), "sent_at") WHERE "answer" IS NOT NULL;
---> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "asked_guardian_id" uuid;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_asked_guardian_id_users_id_fk" FOREIGN KEY ("asked_guardian_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_asked_guardian_id_index" ON "users" USING btree ("asked_guardian_id") WHERE asked_guardian_id is not null;--> statement-breakpoint

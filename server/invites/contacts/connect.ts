@@ -16,6 +16,7 @@ import { connections } from '../../visibility/tables';
 import { requirePlayers } from '../requirePlayers';
 
 const REQUEST_ALLOWANCE: Allowance = {
+  // eslint-disable-next-line letcord/translated-text -- a stored key
   name: 'connection requests',
   uses: REQUESTS_PER_DAY,
   minutes: MINUTES_IN_DAY,
@@ -65,7 +66,7 @@ export async function answerRequest(
   await markLinksSeen(ctx, viewer.id, [playerLink(askerId)]);
   if (status === 'accepted') {
     await notify(ctx, [askerId], {
-      wording: 'You and {name} are now connected.',
+      kind: 'connectionAccepted',
       actorId: viewer.id,
       link: playerLink(viewer.id),
     });
@@ -84,7 +85,9 @@ export async function requestConnection(
   if (tie === 'declined') {
     throw new Refusal(
       'conflict',
-      `Your request was declined. You can ask again ${DAYS_BEFORE_ASKING_AGAIN} days after that.`,
+      t('Your request was declined. You can ask again {days} days after that.', {
+        days: DAYS_BEFORE_ASKING_AGAIN,
+      }),
     );
   }
   if (tie === 'asking') {
@@ -99,7 +102,7 @@ export async function requestConnection(
     .insert(connections)
     .values({ fromId: viewer.id, toId: otherId, status: 'pending', createdAt: ctx.now });
   await notify(ctx, [otherId], {
-    wording: '{name} wants to connect.',
+    kind: 'connectionRequested',
     actorId: viewer.id,
     link: playerLink(viewer.id),
   });

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, ne, or } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { wordAction } from '../../reports/actionKinds';
 import { appeals, operatorActions, reports } from '../../reports/tables';
 import { underPseudonym } from '../pseudonym';
 import { exportFields, ownRows, type AreaTreatments } from '../treatment';
@@ -40,8 +41,8 @@ async function exportActions({ db }: Context, user: Viewer): Promise<object[]> {
     .select()
     .from(operatorActions)
     .where(eq(operatorActions.userId, user.id));
-  return actions.map(({ wording, createdAt }) => ({
-    text: wording.split('{name}').join(user.name),
+  return actions.map(({ createdAt, ...action }) => ({
+    text: wordAction(action, user.name),
     createdAt,
   }));
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
 import { daysAfter } from '@core/time';
 import { FEWEST_ENTRANTS, makeDraw } from '@core/tournament';
 import { and, eq, isNotNull } from 'drizzle-orm';
@@ -17,15 +18,14 @@ import { withRoundDays } from './schedule';
 import { seedOrder } from './seeding';
 
 const LEFT_OUT = {
-  asked: 'The draw for {event} was made without you, because your request wasn’t answered.',
-  invited:
-    'The draw for {event} was made without you, because not everyone in your entry had agreed.',
-};
+  asked: 'drawnWithoutRequest',
+  invited: 'drawnWithoutAgreement',
+} as const;
 
 /** Those who withdrew leave with the old draw, and so do its courts and times. */
 async function clearDraw(ctx: Context, event: StoredEvent): Promise<void> {
   const { db } = ctx;
-  requireNoResult(event, 'The draw can’t change once a result is in. Undo the results first.');
+  requireNoResult(event, t('The draw can’t change once a result is in. Undo the results first.'));
   const ofEvent = eq(entries.tournamentId, event.id);
   await callOffPlans(ctx, event.id);
   await releaseMatches(ctx, event);
@@ -40,7 +40,10 @@ export async function drawTournament(ctx: Context, viewer: Viewer, id: string): 
   if (event.plan) await clearDraw(ctx, event);
   const seeded = await seedOrder(ctx, event);
   if (seeded.length < FEWEST_ENTRANTS) {
-    throw new Refusal('conflict', `A draw needs at least ${FEWEST_ENTRANTS} confirmed entrants.`);
+    throw new Refusal(
+      'conflict',
+      t('A draw needs at least {fewest} confirmed entrants.', { fewest: FEWEST_ENTRANTS }),
+    );
   }
   const ids = seeded.map((entry) => entry.id);
   const draw = makeDraw(event.seeding === 'lot' ? shuffle(ids) : ids, event);
@@ -56,12 +59,12 @@ export async function drawTournament(ctx: Context, viewer: Viewer, id: string): 
     entrantCount: ids.length,
     ...(await publication(ctx, viewer, event)),
   });
-  const wording = 'The draw for {event} is out.';
-  await announce(ctx, event, { to: followersOf(seeded), wording, by: viewer });
+  const kind = 'drawMade';
+  await announce(ctx, event, { to: followersOf(seeded), kind, by: viewer });
   if (event.plan) return;
   for (const [state, missed] of Object.entries(LEFT_OUT)) {
     const to = followersOf(event.entries.filter((entry) => stateOf(entry) === state));
-    await announce(ctx, event, { to, wording: missed, by: viewer });
+    await announce(ctx, event, { to, kind: missed, by: viewer });
   }
 }
 
@@ -80,6 +83,6 @@ export async function undoDraw(ctx: Context, viewer: Viewer, id: string): Promis
     entrantCount,
     places: Math.max(event.places, entrantCount),
   });
-  const wording = 'The draw for {event} was taken back, with its courts and times.';
-  await announce(ctx, event, { to: followersIn(event), wording, by: viewer });
+  const kind = 'drawUndone';
+  await announce(ctx, event, { to: followersIn(event), kind, by: viewer });
 }

@@ -22,7 +22,7 @@ export interface FixtureAddress {
   no: number;
 }
 
-/** An event's dates stretch to hold all of its rounds. */
+/** An event's dates are extended to hold all of its rounds. */
 export function withRoundDays(
   event: StoredEvent,
   roundDays: Day[],
@@ -65,16 +65,15 @@ export async function bookFixture(
   const at = booking.startsAt?.toISOString();
   const knownDay = earlier?.plannedOn ?? draw.roundDays[draw.fixtures[no].round] ?? event.startDay;
   const untimed =
-    booking.plannedOn && booking.plannedOn !== knownDay
-      ? 'a new date, and no time yet'
-      : 'no time yet';
-  await announce(ctx, event, {
-    to: followersOf(sides),
-    wording: `Your match in {event}: ${at ? '{when}' : untimed}, {fixtureCourt}.`,
-    quotes: { fixtureCourt: { id, name: court } },
-    when: at ? { at, timeZone: event.timeZone } : undefined,
-    by: viewer,
-  });
+    booking.plannedOn && booking.plannedOn !== knownDay ? 'fixtureRedated' : 'fixtureUntimed';
+  const notice = { to: followersOf(sides), fixtureCourt: { id, name: court }, by: viewer };
+  await announce(
+    ctx,
+    event,
+    at
+      ? { ...notice, kind: 'fixtureBooked', when: { at, timeZone: event.timeZone } }
+      : { ...notice, kind: untimed },
+  );
 }
 
 export async function setRoundDay(
@@ -92,7 +91,8 @@ export async function setRoundDay(
   await saveEvent(ctx, event, withRoundDays(event, moved));
   await announce(ctx, event, {
     to: followersIn(event),
-    wording: `Round ${round + 1} of {event} has a new date.`,
+    kind: 'roundMoved',
+    values: { round: round + 1 },
     by: viewer,
   });
 }

@@ -22,8 +22,8 @@ export async function acceptEntry(
   requireUndrawn(event);
   if (!entry.isAccepted && organises(viewer, event)) {
     await ctx.db.update(entries).set({ isAccepted: true }).where(eq(entries.id, entryId));
-    const wording = 'Your entry to {event} was accepted.';
-    await announce(ctx, event, { to: followersOf([entry]), wording, by: viewer });
+    const kind = 'entryAccepted';
+    await announce(ctx, event, { to: followersOf([entry]), kind, by: viewer });
   }
   if (isInvitedTo(viewer, entry)) {
     await ctx.db
@@ -31,7 +31,7 @@ export async function acceptEntry(
       .set({ hasAgreed: true })
       .where(and(eq(entryPlayers.entryId, entryId), eq(entryPlayers.userId, viewer.id)));
     const to = uniq([event.organiserId, ...followersOf([entry])]);
-    await announce(ctx, event, { to, wording: '{name} agreed to play in {event}.', by: viewer });
+    await announce(ctx, event, { to, kind: 'entryAgreed', actorId: viewer.id, by: viewer });
   }
   await recountPlaces(ctx, event);
 }
@@ -45,10 +45,8 @@ export async function dropEntry(
 ): Promise<void> {
   await ctx.db.delete(entries).where(eq(entries.id, entry.id));
   if (!event.plan) await recountPlaces(ctx, event);
-  const wording = entry.isAccepted
-    ? 'Your entry to {event} was removed.'
-    : 'Your entry to {event} was declined.';
-  await announce(ctx, event, { to: followersOf([entry]), wording, by });
+  const kind = entry.isAccepted ? 'entryRemoved' : 'entryDeclined';
+  await announce(ctx, event, { to: followersOf([entry]), kind, by });
   const how = isInvitedTo(by, entry) ? 'declined' : 'left';
   await announceDeparture(ctx, event, { entry, by, how });
 }

@@ -2,7 +2,6 @@ import { Refusal } from '@core/api/errors';
 import type { EntryPlayer } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { PLAYERS_PER_SIDE } from '@core/profile';
-import { counted } from '@core/text';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
@@ -45,16 +44,25 @@ export async function recountPlaces(ctx: Context, event: StoredEvent): Promise<v
     and(eq(entries.tournamentId, event.id), eq(entries.isAccepted, true)),
   );
   if (entrantCount > event.places) {
-    const left = counted(event.places - event.entrantCount, 'place');
-    throw new Refusal('conflict', `This event has ${left} left. Edit it to add more.`);
+    const left = event.places - event.entrantCount;
+    throw new Refusal(
+      'conflict',
+      t(
+        'This event has {left, plural, one {# place} other {# places}} left. Edit it to add more.',
+        { left },
+      ),
+    );
   }
   await saveEvent(ctx, event, { entrantCount });
 }
 
 function requireFitting(event: StoredEvent, drafts: EntryDraft[]): void {
   if (drafts.some(({ seats }) => seats.length !== PLAYERS_PER_SIDE[event.discipline])) {
-    const needed = event.discipline === 'singles' ? 'one player' : 'a pair';
-    throw new Refusal('invalid', `Each entry of this event is ${needed}.`);
+    const reason =
+      event.discipline === 'singles'
+        ? t('Each entry of this event is one player.')
+        : t('Each entry of this event is a pair.');
+    throw new Refusal('invalid', reason);
   }
   const accountIds = [
     ...accountIdsOf(event.entries),
@@ -75,7 +83,7 @@ async function invite(
   for (const userId of to) {
     await spendAllowance(ctx, INVITATIONS_TO_ONE_PLAYER, `${viewer.id}:${userId}`);
   }
-  await announce(ctx, event, { to, wording: '{name} invited you to play in {event}.', by: viewer });
+  await announce(ctx, event, { to, kind: 'entryInvited', actorId: viewer.id, by: viewer });
 }
 
 /** Stores new entries, and invites those in them who have yet to agree. */

@@ -114,7 +114,8 @@ export async function askToJoin(
   await insertEntries(ctx, viewer, event, [{ seats, isAccepted: organises(viewer, event) }]);
   await announce(ctx, event, {
     to: [event.organiserId],
-    wording: `{name} asked to ${isForChild ? 'enter their child in' : 'join'} {event}.`,
+    kind: isForChild ? 'childEntryRequested' : 'entryRequested',
+    actorId: viewer.id,
     by: viewer,
   });
 }

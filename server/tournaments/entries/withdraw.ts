@@ -36,10 +36,8 @@ export async function changeWithdrawal(
     .where(eq(entries.id, entry.id));
   await saveProgress(ctx, event, changed.draw, { by });
 
-  const wording = isWithdrawn
-    ? 'Your entry was withdrawn from {event}.'
-    : 'Your entry was put back in {event}.';
-  await announce(ctx, event, { to: followersOf([entry]), wording, by });
+  const kind = isWithdrawn ? 'entryWithdrawn' : 'entryReinstated';
+  await announce(ctx, event, { to: followersOf([entry]), kind, by });
   if (isWithdrawn) await announceDeparture(ctx, event, { entry, by, how: 'withdrew' });
 }
 

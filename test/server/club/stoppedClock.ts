@@ -1,5 +1,5 @@
-import { notices } from '@server/notices/tables';
-import { eq } from 'drizzle-orm';
+import { loadViewer } from '@server/accounts/viewer';
+import { listNotices } from '@server/notices/read';
 import { beforeEach } from 'vitest';
 import { serverForFile } from '../serverForFile';
 
@@ -11,10 +11,8 @@ export async function serverAt(start: string) {
   beforeEach(() => clock.set(start));
 
   async function noticesOf({ id }: { id: string }) {
-    const rows = await server.act(({ db }) =>
-      db.select().from(notices).where(eq(notices.userId, id)).orderBy(notices.createdAt),
-    );
-    return rows.map(({ wording }) => wording);
+    const { items } = await server.act(async (ctx) => listNotices(ctx, await loadViewer(ctx, id)));
+    return items.map(({ wording }) => wording).reverse();
   }
   return { ...server, clock, noticesOf };
 }

@@ -32,7 +32,7 @@ const leaveNotice = (users, isUrgent) =>
     notify(
       ctx,
       users.map(({ id }) => id),
-      { wording: 'Your match has moved.', link: '/', isUrgent },
+      { kind: 'membershipEnded', link: '/', isUrgent },
     ),
   );
 

@@ -102,7 +102,9 @@ test('asking twice makes one request, which only the guardian can close', async 
   await Promise.all([1, 2].map(() => child.call(youthApi.askGuardian, { body })));
   const { requests } = await child.guardian.call(guardianApi.dashboard);
   expect(requests).toMatchObject([{ childName: 'Tiago', subjectName: 'Jamor Courts' }]);
-  expect(await noticesOf(child.guardian)).toEqual(['Tiago Matos asks you to contact a court.']);
+  expect(await noticesOf(child.guardian)).toEqual([
+    'Tiago Matos asks you to contact Jamor Courts.',
+  ]);
 
   const params = { id: requests[0].id };
   await expect(friend.guardian.call(guardianApi.closeRequest, { params })).rejects.toMatchObject({

@@ -99,14 +99,14 @@ test('the list runs latest first, in pages, and keeps 90 days', async () => {
   await server.act(async (ctx) => {
     for (const age of range(0, 120, 2))
       await notify({ ...ctx, now: subDays(ctx.now, age + 1) }, [ana.id], {
-        wording: `${age}`,
-        link: '/',
+        kind: 'membershipEnded',
+        link: `/${age}`,
       });
   });
   await server.sweep();
   const first = await ana.call(noticesApi.list, { query: {} });
   const second = await ana.call(noticesApi.list, { query: { cursor: first.next } });
-  expect([...first.items, ...second.items].map(({ wording }) => Number(wording))).toEqual(
+  expect([...first.items, ...second.items].map(({ link }) => Number(link.slice(1)))).toEqual(
     range(0, 90, 2),
   );
 

@@ -142,7 +142,7 @@ test('the 7 days hold without a sweep, restart on an edit, and end a dispute', a
   const told = () =>
     server.act(({ db }) => db.select().from(notices).where(eq(notices.userId, ana.id)));
   await expect
-    .poll(async () => (await told()).filter(({ wording }) => wording.includes('expired')))
+    .poll(async () => (await told()).filter(({ kind }) => kind === 'resultExpired'))
     .toHaveLength(2);
 });
 

@@ -101,7 +101,9 @@ test('a corrected day moves the match and its points, and keeps its note', async
   expect((await ana.call(rankingApi.pointsHistory)).items).toMatchObject([
     { steps: [{ day: '2027-03-07', total: 30 }] },
   ]);
-  expect(await noticesOf(ana)).toContain('An organiser corrected the day of your match.');
+  expect(await noticesOf(ana)).toContain(
+    'An organiser corrected the day of your match. Ana v Rui · 6-2 7-5 · River Open',
+  );
 });
 
 test('a corrected day keeps the confirmed match, though an unconfirmed log is like it', async () => {
@@ -272,7 +274,9 @@ test('the loser can flag a result that the winner confirmed, and hears if it is 
   expect([(await event.get()).disputed, await points()]).toEqual([[0], [30, 5]]);
   await enter('6-2 7-5');
   expect([(await event.get()).disputed, await points()]).toEqual([[], [30, 5]]);
-  expect(await noticesOf(rui)).toContain('An organiser checked your result, and kept it.');
+  expect(await noticesOf(rui)).toContain(
+    'An organiser checked your result, and kept it. Ana v Rui · 6-2 7-5 · River Open',
+  );
 });
 
 test('a log between entrants is asked about, and becomes the result where players enter them', async () => {
