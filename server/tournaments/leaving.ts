@@ -12,12 +12,12 @@ import { entryPlayers, tournaments } from './tables';
 
 /** Entries that aren't in a draw go, and running ones are withdrawn. What was played stays. */
 export async function leaveEvents(ctx: Context, userId: string): Promise<void> {
-  const seats = await ctx.db
+  const entered = await ctx.db
     .select({ tournamentId: entryPlayers.tournamentId })
     .from(entryPlayers)
     .where(eq(entryPlayers.userId, userId))
     .orderBy(entryPlayers.tournamentId);
-  for (const { tournamentId } of seats) {
+  for (const { tournamentId } of entered) {
     const event = await lockEvent(ctx, tournamentId);
     const entry = event.entries.find((listed) => accountIdsOf([listed]).includes(userId));
     if (!entry) continue;

@@ -125,6 +125,7 @@ export const entryPlayers = pgTable(
     entryId: uuid()
       .notNull()
       .references(() => entries.id, { onDelete: 'cascade' }),
+    /** 0, or 1 for the second of a pair. */
     seat: smallint().notNull(),
     tournamentId: tournamentId(),
     /** Null for a guest. */

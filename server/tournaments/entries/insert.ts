@@ -18,7 +18,7 @@ export type NewEntryPlayer = Pick<
 >;
 
 export interface EntryDraft {
-  seats: NewEntryPlayer[];
+  players: NewEntryPlayer[];
   isAccepted: boolean;
   seed?: number;
 }
@@ -31,7 +31,7 @@ const INVITATIONS_TO_ONE_PLAYER: Allowance = {
 };
 
 /** An account holder other than the viewer has yet to agree. */
-export function seatFor(viewer: Viewer, player: EntryPlayer): NewEntryPlayer {
+export function toNewPlayer(viewer: Viewer, player: EntryPlayer): NewEntryPlayer {
   return 'id' in player
     ? { userId: player.id, name: '', hasAgreed: player.id === viewer.id }
     : { userId: null, name: player.name, hasAgreed: true };
@@ -57,7 +57,7 @@ export async function recountPlaces(ctx: Context, event: StoredEvent): Promise<v
 }
 
 function requireFitting(event: StoredEvent, drafts: EntryDraft[]): void {
-  if (drafts.some(({ seats }) => seats.length !== PLAYERS_PER_SIDE[event.discipline])) {
+  if (drafts.some(({ players }) => players.length !== PLAYERS_PER_SIDE[event.discipline])) {
     const reason =
       event.discipline === 'singles'
         ? t('Each entry of this event is one player.')
@@ -66,7 +66,7 @@ function requireFitting(event: StoredEvent, drafts: EntryDraft[]): void {
   }
   const accountIds = [
     ...accountIdsOf(event.entries),
-    ...drafts.flatMap(({ seats }) => seats.flatMap(({ userId }) => userId ?? [])),
+    ...drafts.flatMap(({ players }) => players.flatMap(({ userId }) => userId ?? [])),
   ];
   if (new Set(accountIds).size < accountIds.length) {
     throw new Refusal('conflict', t('A player can only be entered once.'));
@@ -95,15 +95,15 @@ export async function insertEntries(
 ): Promise<void> {
   requireFitting(event, drafts);
   const rows = drafts.map((draft) => ({ ...draft, id: randomUUID(), tournamentId: event.id }));
-  const seats = rows.flatMap(({ id: entryId, tournamentId, ...row }) =>
-    row.seats.map((player, seat) => ({ ...player, entryId, tournamentId, seat })),
+  const players = rows.flatMap(({ id: entryId, tournamentId, ...row }) =>
+    row.players.map((player, index) => ({ ...player, entryId, tournamentId, seat: index })),
   );
-  const invited = seats.flatMap(({ userId, hasAgreed }) => (userId && !hasAgreed ? userId : []));
+  const invited = players.flatMap(({ userId, hasAgreed }) => (userId && !hasAgreed ? userId : []));
   if (invited.length > 0) await invite(ctx, viewer, event, invited);
   await ctx.db.insert(entries).values(rows);
-  await ctx.db.insert(entryPlayers).values(seats);
+  await ctx.db.insert(entryPlayers).values(players);
   ctx.tell(
-    seats.flatMap(({ userId }) => userId ?? []),
+    players.flatMap(({ userId }) => userId ?? []),
     { type: 'changed' },
   );
   await recountPlaces(ctx, event);

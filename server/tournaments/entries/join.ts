@@ -17,7 +17,7 @@ import { announce, refreshScreens } from '../announce';
 import { enterableChildren } from '../present';
 import type { StoredEvent, StoredPlayer } from '../stored';
 import { entryPlayers } from '../tables';
-import { insertEntries, seatFor, type NewEntryPlayer } from './insert';
+import { insertEntries, toNewPlayer, type NewEntryPlayer } from './insert';
 
 const REQUESTS: Allowance = {
   name: 'event-requests',
@@ -39,7 +39,7 @@ async function requireOpenTo(ctx: Context, viewer: Viewer, event: StoredEvent): 
   }
 }
 
-async function childSeat(
+async function childAsPlayer(
   ctx: Context,
   guardian: Viewer,
   event: StoredEvent,
@@ -55,11 +55,11 @@ async function childSeat(
   return { userId: child.id, name: child.name, hasAgreed: true };
 }
 
-function ownSeat(viewer: Viewer, { child }: JoinForm): NewEntryPlayer {
+function viewerAsPlayer(viewer: Viewer, { child }: JoinForm): NewEntryPlayer {
   if (child) throw new Refusal('invalid', t('This event is for adults.'), 'child');
   const refusal = accessRefusal('player', viewer);
   if (refusal) throw refusal;
-  return seatFor(viewer, { id: viewer.id });
+  return toNewPlayer(viewer, { id: viewer.id });
 }
 
 /** Guardians can't look up other children, so two who name each other's child make one pair. */
@@ -84,15 +84,19 @@ async function completesPair(
 }
 
 /** The same request again, from a screen that hasn't heard of the first. */
-function isEnteredSo(viewer: Viewer, event: StoredEvent, { child, partner }: JoinForm): boolean {
-  const isSeated = (wanted: EntryPlayer, { account, name }: StoredPlayer): boolean =>
+function isAlreadyEntered(
+  viewer: Viewer,
+  event: StoredEvent,
+  { child, partner }: JoinForm,
+): boolean {
+  const isSamePlayer = (wanted: EntryPlayer, { account, name }: StoredPlayer): boolean =>
     'id' in wanted ? account?.id === wanted.id : name === wanted.name;
   const asked = compact([child ?? { id: viewer.id }, partner]);
   return event.entries.some(
     (entry) =>
       isOwnEntry(viewer, entry) &&
       !isInvitedTo(viewer, entry) &&
-      entry.players.every((player, seat) => asked[seat] && isSeated(asked[seat], player)),
+      entry.players.every((player, index) => asked[index] && isSamePlayer(asked[index], player)),
   );
 }
 
@@ -103,15 +107,17 @@ export async function askToJoin(
   form: JoinForm,
 ): Promise<void> {
   const event = await lockVisible(ctx, viewer, id);
-  if (isEnteredSo(viewer, event, form)) return;
+  if (isAlreadyEntered(viewer, event, form)) return;
   await requireOpenTo(ctx, viewer, event);
   await spendAllowance(ctx, REQUESTS, viewer.id);
   const isForChild = event.pool === 'youth';
-  const seats = [isForChild ? await childSeat(ctx, viewer, event, form) : ownSeat(viewer, form)];
-  if (form.partner) seats.push(seatFor(viewer, form.partner));
-  if (isForChild && form.partner && (await completesPair(ctx, event, seats))) return;
+  const players = [
+    isForChild ? await childAsPlayer(ctx, viewer, event, form) : viewerAsPlayer(viewer, form),
+  ];
+  if (form.partner) players.push(toNewPlayer(viewer, form.partner));
+  if (isForChild && form.partner && (await completesPair(ctx, event, players))) return;
 
-  await insertEntries(ctx, viewer, event, [{ seats, isAccepted: organises(viewer, event) }]);
+  await insertEntries(ctx, viewer, event, [{ players, isAccepted: organises(viewer, event) }]);
   await announce(ctx, event, {
     to: [event.organiserId],
     kind: isForChild ? 'childEntryRequested' : 'entryRequested',

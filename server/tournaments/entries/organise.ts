@@ -10,7 +10,7 @@ import { lockOwn, requireEntry } from '../access';
 import { requireUndrawn } from '../phases';
 import { refreshScreens, saveEvent } from '../announce';
 import { entries, entryPlayers } from '../tables';
-import { insertEntries, seatFor } from './insert';
+import { insertEntries, toNewPlayer } from './insert';
 
 export interface EntryAddress {
   id: string;
@@ -28,11 +28,14 @@ export async function addEntrants(
   const event = await lockOwn(ctx, viewer, id);
   requireUndrawn(event);
   const drafts = entrants.map(({ players, seed }) => ({
-    seats: players.map((player) => seatFor(viewer, player)),
+    players: players.map((player) => toNewPlayer(viewer, player)),
     isAccepted: true,
     seed,
   }));
-  if (event.pool === 'youth' && drafts.some(({ seats }) => seats.some(({ userId }) => userId))) {
+  if (
+    event.pool === 'youth' &&
+    drafts.some(({ players }) => players.some(({ userId }) => userId))
+  ) {
     throw new Refusal('forbidden', t('In a youth event, guardians enter their own children.'));
   }
   const seeds = [...event.entries, ...entrants].flatMap(({ seed }) => seed ?? []);
