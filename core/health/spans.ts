@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
-/** A stretch of time, in milliseconds since 1970. */
+/** A period of time, in milliseconds since 1970. */
 export interface Span {
   start: number;
   end: number;

@@ -3,7 +3,7 @@ import { sendMessage } from '@server/chat/sendMessage';
 import { joinChannel } from '@server/club/groups/channel';
 import { createGroup } from '@server/club/groups/hosting';
 import { removeMember } from '@server/club/groups/removals';
-import { joinGroup } from '@server/club/groups/seats';
+import { joinGroup } from '@server/club/groups/members';
 import type { Context } from '@server/context';
 import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'node:crypto';
@@ -18,11 +18,11 @@ const CHANNEL_TALK: Talk = [
   [2, 'Two places left at the serve clinic, by the way.'],
 ];
 
-const GROUPS: { name: string; about: string; seats: number[]; removed?: number; talk: Talk }[] = [
+const GROUPS: { name: string; about: string; joiners: number[]; removed?: number; talk: Talk }[] = [
   {
     name: 'Sunday doubles',
     about: 'Levels 3 to 4. Nine o’clock sharp, coffee after.',
-    seats: [0, 1, 2, 4, 6],
+    joiners: [0, 1, 2, 4, 6],
     removed: 6,
     talk: [
       [0, 'Two courts booked for Sunday.'],
@@ -33,13 +33,13 @@ const GROUPS: { name: string; about: string; seats: number[]; removed?: number; 
   {
     name: 'Early birds',
     about: 'An hour of singles before work.',
-    seats: [3, 5, 6],
+    joiners: [3, 5, 6],
     talk: [[3, 'Seven tomorrow?']],
   },
   {
     name: 'Padel after work',
     about: 'Weekday evenings, beginners welcome.',
-    seats: [2, 1, 5, 6, 7],
+    joiners: [2, 1, 5, 6, 7],
     talk: [],
   },
 ];
@@ -59,10 +59,10 @@ export async function addDemoGroups(ctx: Context, members: Viewer[]): Promise<vo
   const channelId = await joinChannel(ctx, members[0]);
   for (const member of members) await joinChannel(ctx, member);
   await speak(channelId, CHANNEL_TALK);
-  for (const { seats, removed, talk, ...form } of GROUPS) {
-    const groupId = await createGroup(ctx, members[seats[0]], form);
-    for (const seat of seats) await joinGroup(ctx, members[seat], groupId);
-    if (removed) await removeMember(ctx, members[seats[0]], groupId, members[removed].id);
+  for (const { joiners, removed, talk, ...form } of GROUPS) {
+    const groupId = await createGroup(ctx, members[joiners[0]], form);
+    for (const joiner of joiners) await joinGroup(ctx, members[joiner], groupId);
+    if (removed) await removeMember(ctx, members[joiners[0]], groupId, members[removed].id);
     await speak(groupId, talk);
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tError } from '../../language';
+import { t, tError } from '../../language';
 import { endpoint } from '../endpoint';
 import {
   done,
@@ -16,7 +16,7 @@ import {
 import { reportForm } from '../reports';
 import { chatText, groupName, prose } from '../texts';
 
-export const REMOVED_FROM_GROUP = 'The host removed you from this group.';
+export const removedFromGroupText = (): string => t('The host removed you from this group.');
 
 export const groupForm = z.object({
   name: requiredLine(50, tError('Give the group a name.')),

@@ -11,7 +11,7 @@ import { lockByName } from '../../db/lockByName';
 import { requireVersion } from '../../repeats/versions';
 import { clubGroups } from '../tables';
 import { requireHostedGroup } from './read';
-import { joinGroup, lockGroup } from './seats';
+import { joinGroup, lockGroup } from './members';
 
 const NEW_GROUPS: Allowance = {
   name: 'new-groups',

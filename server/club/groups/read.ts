@@ -25,7 +25,7 @@ type GroupRow = typeof clubGroups.$inferSelect & {
 
 export const groupLink = (groupId: string): string => `/club/groups/${groupId}`;
 
-export const hasSeat = (userId: string): SQL<boolean> =>
+export const isInGroup = (userId: string): SQL<boolean> =>
   sql`exists (select from ${threadMembers} where thread_id = ${clubGroups.id} and user_id = ${userId})`;
 
 export const isRemoved = (userId: string): SQL<boolean> =>
@@ -41,7 +41,7 @@ function selectGroups(
       ...getTableColumns(clubGroups),
       size: db.$count(threadMembers, eq(threadMembers.threadId, clubGroups.id)),
       version: versionOf(clubGroups.name, clubGroups.about),
-      isJoined: hasSeat(viewer.id),
+      isJoined: isInGroup(viewer.id),
       isRemoved: isRemoved(viewer.id),
     })
     .from(clubGroups)
@@ -62,7 +62,7 @@ export async function requireGroup(
   const [group] = await selectGroups(
     ctx,
     viewer,
-    and(eq(clubGroups.id, groupId), or(hasSeat(viewer.id), isOpenTo(viewer))),
+    and(eq(clubGroups.id, groupId), or(isInGroup(viewer.id), isOpenTo(viewer))),
   );
   if (!group) throw notFound('group');
   return group;
@@ -80,7 +80,7 @@ export async function requireHostedGroup(
 }
 
 export async function listMyGroups(ctx: Context, viewer: Viewer): Promise<MyGroup[]> {
-  const groups = await selectGroups(ctx, viewer, hasSeat(viewer.id));
+  const groups = await selectGroups(ctx, viewer, isInGroup(viewer.id));
   const activityOf = await roomActivity(
     ctx,
     viewer,
@@ -105,7 +105,7 @@ export async function findGroups(
     viewer,
     and(
       isOpenTo(viewer),
-      not(hasSeat(viewer.id)),
+      not(isInGroup(viewer.id)),
       not(isRemoved(viewer.id)),
       after ? gt(clubGroups.searchName, after) : undefined,
       ...words.map((word) => like(clubGroups.searchName, `%${word}%`)),

@@ -7,8 +7,8 @@ import { leaveRoom, tellThreadChanged } from '../../chat/rooms';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { clubGroups, groupRemovals } from '../tables';
-import { groupLink, hasSeat, isRemoved, requireHostedGroup } from './read';
-import { lockGroup } from './seats';
+import { groupLink, isInGroup, isRemoved, requireHostedGroup } from './read';
+import { lockGroup } from './members';
 
 export async function removeMember(
   ctx: Context,
@@ -20,7 +20,7 @@ export async function removeMember(
   const group = await requireHostedGroup(ctx, host, groupId);
   if (userId === host.id) throw new Refusal('invalid', t('To go yourself, leave the group.'));
   const [member] = await ctx.db
-    .select({ isJoined: hasSeat(userId), isRemoved: isRemoved(userId) })
+    .select({ isJoined: isInGroup(userId), isRemoved: isRemoved(userId) })
     .from(clubGroups)
     .where(eq(clubGroups.id, groupId));
   if (member.isRemoved) return;

@@ -7,7 +7,7 @@ import { joinChannel, leaveChannel, loadChannel } from './channel';
 import { createGroup, editGroup } from './hosting';
 import { describeGroup, findGroups, listMyGroups, requireGroup } from './read';
 import { readmitMember, removeMember } from './removals';
-import { joinGroup, leaveGroup } from './seats';
+import { joinGroup, leaveGroup } from './members';
 
 export const groupRoutes: Route[] = [
   route(groupsApi.mine, async (ctx, { viewer }) => ({ items: await listMyGroups(ctx, viewer) })),

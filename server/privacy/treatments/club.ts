@@ -3,7 +3,7 @@ import { t } from '@core/language';
 import { and, eq, getTableColumns, isNull, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
-import { leaveAllGroups } from '../../club/groups/seats';
+import { leaveAllGroups } from '../../club/groups/members';
 import {
   clubGroups,
   eventGuests,

@@ -16,7 +16,7 @@ const server = await serverAt('2027-06-01T09:00:00Z');
 const day = '2027-06-01';
 
 test('all that a member leaves in the Club is exported without its secrets, and then deleted', async () => {
-  const [user, heir] = [await server.addUser(), await addMember(server)];
+  const [user, nextHost] = [await server.addUser(), await addMember(server)];
   const proof = storeProof(server);
   await user.call(clubApi.redeem, { body: { proof } });
   const { checkUrl } = await user.call(clubApi.card);
@@ -40,10 +40,10 @@ test('all that a member leaves in the Club is exported without its secrets, and 
   );
   await user.call(clubEventsApi.takePlace, { params: { id: eventId } });
   const group = await user.call(groupsApi.create, { body: { name: 'Sundays', about: '' } });
-  await heir.call(groupsApi.join, { params: group });
-  const theirs = await heir.call(groupsApi.create, { body: { name: 'Mondays', about: '' } });
+  await nextHost.call(groupsApi.join, { params: group });
+  const theirs = await nextHost.call(groupsApi.create, { body: { name: 'Mondays', about: '' } });
   await user.call(groupsApi.join, { params: theirs });
-  await heir.call(groupsApi.remove, { params: { ...theirs, userId: user.id } });
+  await nextHost.call(groupsApi.remove, { params: { ...theirs, userId: user.id } });
 
   const exportAll = () =>
     Promise.all(
@@ -62,7 +62,7 @@ test('all that a member leaves in the Club is exported without its secrets, and 
   await server.act((ctx) => deleteAccount(ctx, user.id));
   expect((await exportAll()).flat()).toEqual([]);
   expect(await (await fetch(checkUrl)).text()).toContain('Not valid');
-  expect(await heir.call(groupsApi.get, { params: group })).toMatchObject({
+  expect(await nextHost.call(groupsApi.get, { params: group })).toMatchObject({
     isHost: true,
     size: 1,
   });

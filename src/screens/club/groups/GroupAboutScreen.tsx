@@ -1,5 +1,5 @@
 /** What a group is and who is in it, with the ways to join, leave and report it. */
-import { groupsApi, REMOVED_FROM_GROUP, type GroupDetail } from '@core/api/club/groups';
+import { groupsApi, removedFromGroupText, type GroupDetail } from '@core/api/club/groups';
 import { t } from '@core/language';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -72,7 +72,7 @@ export default function GroupAboutScreen({ route: { params } }: Props): ReactNod
             onPress={() => confirmLeaving(group)}
           />
         ) : group.isRemoved ? (
-          <Callout text={REMOVED_FROM_GROUP} />
+          <Callout text={removedFromGroupText()} />
         ) : (
           <Action
             label={t('Join group')}

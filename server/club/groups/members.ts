@@ -1,4 +1,4 @@
-import { REMOVED_FROM_GROUP } from '@core/api/club/groups';
+import { removedFromGroupText } from '@core/api/club/groups';
 import { notFound, Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { desc, eq, gt } from 'drizzle-orm';
@@ -9,7 +9,7 @@ import { threadMembers } from '../../chat/tables';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { clubGroups } from '../tables';
-import { groupLink, hasSeat, requireGroup } from './read';
+import { groupLink, isInGroup, requireGroup } from './read';
 
 const MOST_MEMBERS = 200;
 const MOST_GROUPS_JOINED = 20;
@@ -32,13 +32,13 @@ export async function joinGroup(ctx: Context, viewer: Viewer, groupId: string): 
   await lockGroup(ctx, groupId);
   const { isJoined, isRemoved, size } = await requireGroup(ctx, viewer, groupId);
   if (isJoined) return;
-  if (isRemoved) throw new Refusal('forbidden', REMOVED_FROM_GROUP);
+  if (isRemoved) throw new Refusal('forbidden', removedFromGroupText());
   if (size >= MOST_MEMBERS)
     throw new Refusal(
       'conflict',
       t('This group is full, at {most} members.', { most: MOST_MEMBERS }),
     );
-  if ((await ctx.db.$count(clubGroups, hasSeat(viewer.id))) >= MOST_GROUPS_JOINED)
+  if ((await ctx.db.$count(clubGroups, isInGroup(viewer.id))) >= MOST_GROUPS_JOINED)
     throw new Refusal(
       'conflict',
       t('You’re in {most} groups. Leave one first.', { most: MOST_GROUPS_JOINED }),
@@ -72,6 +72,6 @@ export async function leaveGroup(ctx: Context, userId: string, groupId: string):
 }
 
 export async function leaveAllGroups(ctx: Context, userId: string): Promise<void> {
-  const groups = await ctx.db.select().from(clubGroups).where(hasSeat(userId));
+  const groups = await ctx.db.select().from(clubGroups).where(isInGroup(userId));
   for (const { id } of groups) await leaveGroup(ctx, userId, id);
 }
