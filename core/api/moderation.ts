@@ -17,13 +17,13 @@ import {
 import { REPORT_SUBJECTS, reportForm } from './reports';
 
 /** An account as an operator's lists name it. A deleted one goes by a pseudonym. */
-export const party = z.object({
+export const accountSummary = z.object({
   id,
   name: z.string(),
   pool: z.enum(POOLS),
   standing: z.enum(STANDINGS),
 });
-export type Party = z.infer<typeof party>;
+export type AccountSummary = z.infer<typeof accountSummary>;
 
 export const reportSummary = z.object({
   id,
@@ -31,7 +31,7 @@ export const reportSummary = z.object({
   reason: reportForm.shape.reason,
   excerpt: z.string(),
   concernsYouth: z.boolean(),
-  accused: party.nullable(),
+  accused: accountSummary.nullable(),
   createdAt: instant,
   isOpen: z.boolean(),
 });
@@ -44,7 +44,7 @@ export type ContextLine = z.infer<typeof contextLine>;
 const reportCase = reportSummary.extend({
   subjectId: id,
   /** Null for one that the server raised itself. */
-  reporter: party.nullable(),
+  reporter: accountSummary.nullable(),
   details: z.string(),
   /** As they were when it was sent. They are deleted when it closes. */
   photoIds: z.array(id),
@@ -118,7 +118,7 @@ export const moderationApi = {
     path: '/api/operator/appeals',
     summary: 'Unanswered appeals and requests, oldest first',
     query: pageQuery,
-    reply: pageOf(appeal.extend({ sender: party })),
+    reply: pageOf(appeal.extend({ sender: accountSummary })),
   }),
   answerAppeal: endpoint({
     ...operatorWrite,

@@ -9,12 +9,12 @@ import {
   loggedAction,
   operatorRead,
   operatorWrite,
-  party,
+  accountSummary,
   reasonForm,
   reportSummary,
 } from './moderation';
 
-const accountCase = party.extend({
+const accountCase = accountSummary.extend({
   address: z.string(),
   birthDate: day,
   /** Of the birth date. */
@@ -25,7 +25,7 @@ const accountCase = party.extend({
   isSuspended: z.boolean(),
   /** What the store said, for as long as that blocks the account. */
   disputedAge: youthApi.answerAgeCheck.body.nullable(),
-  guardian: party.nullable(),
+  guardian: accountSummary.nullable(),
   childCount: z.int(),
   appeal: appeal.nullable(),
   /** The newest page of each. */

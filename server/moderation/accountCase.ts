@@ -10,7 +10,7 @@ import { ageChecks } from '../guardians/tables';
 import { operatorActions } from '../reports/tables';
 import { listActions } from './actionLog';
 import { latestAppeal } from './appeals';
-import { describeParties, requireInSight } from './parties';
+import { describeAccounts, requireVisibleAccount } from './visibleAccounts';
 import { listReportsAgainst } from './queue';
 
 export async function loadAccountCase(
@@ -18,11 +18,11 @@ export async function loadAccountCase(
   operator: Viewer,
   userId: string,
 ): Promise<AccountCase> {
-  const user = await requireInSight(ctx, userId);
+  const user = await requireVisibleAccount(ctx, userId);
   const [city, [storeAge], family, childCount, appeal, reports, actions] = await Promise.all([
     requireCity(ctx, user.cityId),
     ctx.db.select().from(ageChecks).where(eq(ageChecks.userId, userId)),
-    describeParties(ctx, [user.guardianId]),
+    describeAccounts(ctx, [user.guardianId]),
     ctx.db.$count(users, eq(users.guardianId, userId)),
     latestAppeal(ctx, userId),
     listReportsAgainst(ctx, operator, userId),

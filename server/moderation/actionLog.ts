@@ -9,7 +9,7 @@ import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { wordAction } from '../reports/actionKinds';
 import { operatorActions } from '../reports/tables';
 import { nameSubjects } from './nameSubjects';
-import { describeParties, isOthersCase } from './parties';
+import { describeAccounts, isOthersCase } from './visibleAccounts';
 
 export async function listActions(
   ctx: Context,
@@ -28,7 +28,7 @@ export async function listActions(
     .where(and(only, before ? lt(operatorActions.id, before) : undefined))
     .orderBy(desc(operatorActions.id))
     .limit(PAGE_LIMIT);
-  const parties = await describeParties(
+  const accounts = await describeAccounts(
     ctx,
     rows.flatMap(({ operatorId, userId }) => [operatorId, userId]),
   );
@@ -38,10 +38,10 @@ export async function listActions(
       id,
       note,
       text: compact([
-        wordAction({ kind, values }, userId ? parties[userId].name : undefined),
+        wordAction({ kind, values }, userId ? accounts[userId].name : undefined),
         subjectId && subjects.get(subjectId),
       ]).join(': '),
-      operatorName: operatorId && parties[operatorId].name,
+      operatorName: operatorId && accounts[operatorId].name,
       createdAt: createdAt.toISOString(),
     })),
     ({ id }) => id,

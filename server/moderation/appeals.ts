@@ -1,7 +1,7 @@
 import type { Appeal } from '@core/api/appeals';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
-import type { Party } from '@core/api/moderation';
+import type { AccountSummary } from '@core/api/moderation';
 import { t } from '@core/language';
 import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { accountMailJob } from '../accounts/accountMail';
@@ -14,7 +14,7 @@ import { enqueue } from '../jobs/queue';
 import { requireVersion, versionOf } from '../repeats/versions';
 import { recordAction } from '../reports/recordAction';
 import { appeals } from '../reports/tables';
-import { describeParties, isOthersCase } from './parties';
+import { describeAccounts, isOthersCase } from './visibleAccounts';
 
 const APPEALS: Allowance = {
   name: 'appeals',
@@ -60,7 +60,7 @@ export async function listAppeals(
   ctx: Context,
   operator: Viewer,
   cursor?: string,
-): Promise<Page<Appeal & { sender: Party }>> {
+): Promise<Page<Appeal & { sender: AccountSummary }>> {
   const after = readCursor(cursor, instantAndId);
   const rows = await ctx.db
     .select(appealColumns)
@@ -70,12 +70,12 @@ export async function listAppeals(
     )
     .orderBy(appeals.sentAt, appeals.id)
     .limit(PAGE_LIMIT);
-  const parties = await describeParties(
+  const accounts = await describeAccounts(
     ctx,
     rows.map(({ userId }) => userId),
   );
   return toPage(
-    rows.map((row) => ({ ...toAppeal(row), sender: parties[row.userId] })),
+    rows.map((row) => ({ ...toAppeal(row), sender: accounts[row.userId] })),
     ({ sentAt, id }) => [sentAt, id],
   );
 }

@@ -16,7 +16,7 @@ import { listActions } from './actionLog';
 import { answerAppeal, latestAppeal, listAppeals, sendAppeal } from './appeals';
 import { correctBirthDate } from './birthDate';
 import { findCourts, handCourtTo, voidMatchOf } from './corrections';
-import { requireInSight } from './parties';
+import { requireVisibleAccount } from './visibleAccounts';
 import { countWorkload, listQueue } from './queue';
 import { closeReport, loadReportCase, loadReportedPhoto, removeReported } from './reportCase';
 import { eraseAccount, reasonForSuspension, restoreAccount, suspendAccount } from './standing';
@@ -60,13 +60,13 @@ export const moderationArea: Area = {
     route(accountModerationApi.find, async (ctx, { viewer, body }) => {
       const user = await findUserAt(ctx, readAddress(body.address, viewer.city.country));
       if (!user) throw notFound('account');
-      return requireInSight(ctx, user.id);
+      return requireVisibleAccount(ctx, user.id);
     }),
     route(accountModerationApi.account, (ctx, { viewer, params }) =>
       loadAccountCase(ctx, viewer, params.id),
     ),
     route(accountModerationApi.photo, async (ctx, { params, reply }) => {
-      const { photoId } = await requireInSight(ctx, params.id);
+      const { photoId } = await requireVisibleAccount(ctx, params.id);
       if (!photoId) throw notFound('photo');
       const photo = await servePhoto(ctx, reply, photoId, 'medium');
       reply.header('cache-control', 'no-store');
@@ -78,7 +78,7 @@ export const moderationArea: Area = {
       finished(correctBirthDate(ctx, viewer, params.id, body)),
     ),
     route(accountModerationApi.matches, async (ctx, { params, query }) =>
-      listMatchesByFirstName(ctx, await requireInSight(ctx, params.id), query.cursor),
+      listMatchesByFirstName(ctx, await requireVisibleAccount(ctx, params.id), query.cursor),
     ),
     route(accountModerationApi.voidMatch, (ctx, { viewer, params: { id, subjectId }, body }) =>
       finished(voidMatchOf(ctx, viewer, { userId: id, subjectId, ...body })),

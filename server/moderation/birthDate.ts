@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { requireVersion } from '../repeats/versions';
 import { recordAction } from '../reports/recordAction';
 import { changeAccount } from '../standing/changeAccount';
-import { requireInSight } from './parties';
+import { requireVisibleAccount } from './visibleAccounts';
 import { requireNonOperator } from './standing';
 
 export async function correctBirthDate(
@@ -16,7 +16,7 @@ export async function correctBirthDate(
   userId: string,
   { birthDate, note, version }: { birthDate: Day; note: string; version?: number },
 ): Promise<void> {
-  requireVersion(version, (await requireInSight(ctx, userId)).version);
+  requireVersion(version, (await requireVisibleAccount(ctx, userId)).version);
   const user = await loadViewer(ctx, userId);
   const today = dayIn(user.city.timeZone, ctx.now);
   const age = ageOn(today, birthDate);

@@ -14,7 +14,7 @@ import { courts } from '../courts/tables';
 import { voidMatch } from '../matches/answers';
 import { lockMatch } from '../matches/store';
 import { recordAction } from '../reports/recordAction';
-import { describeParties, requireInSight } from './parties';
+import { describeAccounts, requireVisibleAccount } from './visibleAccounts';
 
 interface Correction {
   userId: string;
@@ -30,7 +30,7 @@ export async function voidMatchOf(
   const { userId, subjectId } = correction;
   const match = await lockMatch(ctx, subjectId);
   if (!sideOf(match.lineUp, userId)) throw notFound('match');
-  await requireInSight(ctx, userId);
+  await requireVisibleAccount(ctx, userId);
   if (match.status === 'void')
     throw new Refusal('conflict', t('This match is struck out already.'));
   await voidMatch(ctx, subjectId);
@@ -53,7 +53,7 @@ export async function findCourts(ctx: Context, name: string): Promise<CourtOnFil
     .where(and(...words.map((word) => like(courts.searchWords, `% ${word}%`))))
     .orderBy(courts.searchWords)
     .limit(PAGE_SIZE);
-  const managers = await describeParties(
+  const managers = await describeAccounts(
     ctx,
     rows.map(({ managerId }) => managerId),
   );
@@ -65,7 +65,7 @@ export async function handCourtTo(
   operator: Viewer,
   correction: Correction,
 ): Promise<void> {
-  await requireInSight(ctx, correction.userId);
+  await requireVisibleAccount(ctx, correction.userId);
   await handOverCourt(ctx, operator, correction.subjectId, correction.userId);
   await recordAction(ctx, operator, { ...correction, kind: 'courtHandedOver' });
 }

@@ -1,3 +1,4 @@
+import { readName } from '@core/api/texts';
 import { listAll, t } from '@core/language';
 import { playerIdsOf, type LineUpPlayer } from '@core/matches';
 import { SPORT_NAMES } from '@core/profile';
@@ -8,7 +9,7 @@ import type { Context } from '../context';
 import { courts } from '../courts/tables';
 import { writeDays } from '../http/pageDates';
 import { matches } from '../matches/tables';
-import { describeParties } from './parties';
+import { describeAccounts } from './visibleAccounts';
 
 /** Says which match or court each of these ids is, for the log. Other ids get no name. */
 export async function nameSubjects(ctx: Context, ids: string[]): Promise<Map<string, string>> {
@@ -17,7 +18,7 @@ export async function nameSubjects(ctx: Context, ids: string[]): Promise<Map<str
     .select({ id: courts.id, name: courts.name })
     .from(courts)
     .where(inArray(courts.id, ids));
-  const players = await describeParties(
+  const players = await describeAccounts(
     ctx,
     played.flatMap(({ lineUp }) => playerIdsOf(lineUp)),
   );
@@ -29,7 +30,7 @@ export async function nameSubjects(ctx: Context, ids: string[]): Promise<Map<str
   }
 
   return new Map([
-    ...listed.map(({ id, name }) => [id, name] as const),
+    ...listed.map(({ id, name }) => [id, readName('court', name)] as const),
     ...played.map(({ id, lineUp, score, sport, playedOn }) => {
       const [first, second] = [lineUp.a, lineUp.b].map((side) => listAll(side.map(nameOf)));
       const day = writeDays(playedOn, playedOn);

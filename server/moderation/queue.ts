@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { appeals, reports } from '../reports/tables';
 import { awaitsAnswerBy } from './appeals';
-import { describeParties, isOthersCase } from './parties';
+import { describeAccounts, isOthersCase } from './visibleAccounts';
 
 export type ReportRow = typeof reports.$inferSelect;
 
@@ -17,13 +17,13 @@ const QUEUE_ORDER = sql`(not ${reports.concernsYouth}), ${reports.createdAt}, ${
 export const isReadableBy = (operator: Viewer): SQL => isOthersCase(operator, reports.accusedId);
 
 export async function summariseReports(ctx: Context, rows: ReportRow[]): Promise<ReportSummary[]> {
-  const parties = await describeParties(
+  const accounts = await describeAccounts(
     ctx,
     rows.map(({ accusedId }) => accusedId),
   );
   return rows.map((row) => ({
     ...row,
-    accused: row.accusedId ? parties[row.accusedId] : null,
+    accused: row.accusedId ? accounts[row.accusedId] : null,
     createdAt: row.createdAt.toISOString(),
     isOpen: row.closedAt === null,
   }));

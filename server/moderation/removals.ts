@@ -1,5 +1,6 @@
 /** Takes down all that `server/reports/content.ts` shows of a thing, wherever else it is quoted too. */
 import { NO_CONTACT } from '@core/api/contactDetails';
+import { REMOVED_NAME } from '@core/api/texts';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { loadViewer, type Viewer } from '../accounts/viewer';
@@ -21,18 +22,16 @@ import { removeTournament } from '../tournaments/lifecycle';
 import { entryPlayers } from '../tournaments/tables';
 import { blocks } from '../visibility/tables';
 
-const UNNAMED_PLAYER = 'Unnamed player';
-
 export async function removeProfileContent(ctx: Context, userId: string): Promise<void> {
   const player = await loadViewer(ctx, userId);
   if (player.standing === 'deleted') return;
   await replacePortrait(ctx, userId, null);
-  await updateProfile(ctx, player, { name: UNNAMED_PLAYER, about: '' });
+  await updateProfile(ctx, player, { name: REMOVED_NAME, about: '' });
   await ctx.db.update(invites).set({ note: '' }).where(eq(invites.hostId, userId));
   await ctx.db.update(trips).set({ note: '' }).where(eq(trips.userId, userId));
   await ctx.db
     .update(blocks)
-    .set({ blockedName: UNNAMED_PLAYER })
+    .set({ blockedName: REMOVED_NAME })
     .where(eq(blocks.blockedId, userId));
 }
 
@@ -41,13 +40,13 @@ export async function removeCourtContent(
   id: string,
   operator: Viewer,
 ): Promise<void> {
-  const name = 'Removed court';
+  const name = REMOVED_NAME;
   await removeCourt(ctx, operator, id);
   await ctx.db
     .update(courts)
     .set({
       name,
-      searchWords: ' removed court',
+      searchWords: '',
       address: '',
       about: '',
       offer: null,
@@ -60,10 +59,11 @@ export async function removeCourtContent(
 
 async function unnameGuests({ db }: Context, which: SQL): Promise<void> {
   const guest = String.raw`"guest": "([^"\\]|\\.)*"`;
+  const unnamed = `"guest": "${REMOVED_NAME}"`;
   await db
     .update(matches)
     .set({
-      lineUp: sql`regexp_replace(${matches.lineUp}::text, ${guest}, '"guest": "Guest"', 'g')::jsonb`,
+      lineUp: sql`regexp_replace(${matches.lineUp}::text, ${guest}, ${unnamed}, 'g')::jsonb`,
     })
     .where(which);
 }

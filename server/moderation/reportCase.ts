@@ -11,7 +11,7 @@ import { notify } from '../notices/notify';
 import { contentOf } from '../reports/content';
 import { recordAction } from '../reports/recordAction';
 import { reportedPhotos, reports } from '../reports/tables';
-import { describeParties } from './parties';
+import { describeAccounts } from './visibleAccounts';
 import { IS_OPEN, isReadableBy, summariseReports, type ReportRow } from './queue';
 import { SUBJECTS } from './subjects';
 
@@ -54,9 +54,9 @@ export async function loadReportCase(
 ): Promise<ReportCase> {
   const report = await requireReport(ctx, operator, reportId);
   const { subjectId, reporterId, accusedId, details, closedAt } = report;
-  const [[summary], parties, context, otherReports] = await Promise.all([
+  const [[summary], accounts, context, otherReports] = await Promise.all([
     summariseReports(ctx, [report]),
-    describeParties(ctx, [reporterId]),
+    describeAccounts(ctx, [reporterId]),
     // A closed report is no longer a reason to read anyone's chat.
     closedAt ? [] : contextOf(ctx, report),
     accusedId
@@ -74,7 +74,7 @@ export async function loadReportCase(
     details,
     context,
     otherReports,
-    reporter: reporterId ? parties[reporterId] : null,
+    reporter: reporterId ? accounts[reporterId] : null,
   };
 }
 
@@ -114,7 +114,7 @@ async function closeReports(
     .returning({ id: reports.id, reporterId: reports.reporterId });
   const closedIds = closed.map(({ id }) => id);
   await ctx.db.delete(reportedPhotos).where(inArray(reportedPhotos.reportId, closedIds));
-  const reporters = await describeParties(
+  const reporters = await describeAccounts(
     ctx,
     closed.map(({ reporterId }) => reporterId),
   );
@@ -157,7 +157,7 @@ export async function removeReported(
     and(eq(reports.subject, subject), eq(reports.subjectId, subjectId)),
     'reportUpheld',
   );
-  const author = userId && (await describeParties(ctx, [userId]))[userId];
+  const author = userId && (await describeAccounts(ctx, [userId]))[userId];
   if (toAuthor && author && author.standing !== 'deleted')
     await notify(ctx, [author.id], { kind: toAuthor, link: '/terms' });
   await recordAction(ctx, operator, { kind: logged, userId, subjectId, note });

@@ -9,14 +9,14 @@ import { deleteAccount } from '../privacy/deletion';
 import { recordAction } from '../reports/recordAction';
 import { operatorActions } from '../reports/tables';
 import { changeAccount } from '../standing/changeAccount';
-import { requireInSight } from './parties';
+import { requireVisibleAccount } from './visibleAccounts';
 
 /** Operators can't lock each other out: that takes the server command first. */
 export async function requireNonOperator(
   ctx: Context,
   userId: string,
 ): Promise<typeof users.$inferSelect> {
-  const user = await requireInSight(ctx, userId);
+  const user = await requireVisibleAccount(ctx, userId);
   if (user.isOperator)
     throw new Refusal('forbidden', t('Take away their operator role on the server first.'));
   return user;
@@ -51,7 +51,7 @@ export async function restoreAccount(
   userId: string,
   note: string,
 ): Promise<void> {
-  const { suspendedAt } = await requireInSight(ctx, userId);
+  const { suspendedAt } = await requireVisibleAccount(ctx, userId);
   if (!suspendedAt) throw new Refusal('conflict', t('This account isn’t suspended.'));
   await changeAccount(ctx, userId, { kind: 'restored' });
   await recordAction(ctx, operator, { kind: 'accountRestored', userId, note });

@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import { courts, reviews } from '../courts/tables';
 import { invites } from '../invites/tables';
 import { matches } from '../matches/tables';
-import { describeParties } from './parties';
+import { describeAccounts } from './visibleAccounts';
 
 export type ContextReader = (ctx: Context, id: string) => Promise<ContextLine[]>;
 
@@ -36,7 +36,7 @@ export const aroundMessage: ContextReader = async (ctx, id) => {
       ),
     )
     .orderBy(messages.number);
-  const senders = await describeParties(
+  const senders = await describeAccounts(
     ctx,
     near.map(({ senderId }) => senderId),
   );
@@ -66,7 +66,7 @@ export const aroundReview: ContextReader = async ({ db }, id) => {
 export const aroundMatch: ContextReader = async (ctx, id) => {
   const [match] = await ctx.db.select().from(matches).where(eq(matches.id, id));
   if (!match) return [];
-  const people = await describeParties(ctx, [match.reporterId, ...playerIdsOf(match.lineUp)]);
+  const people = await describeAccounts(ctx, [match.reporterId, ...playerIdsOf(match.lineUp)]);
   const side = (players: LineUpPlayer[]): string =>
     listAll(
       players.map((player) => ('guest' in player ? player.guest : people[player.userId].name)),

@@ -1,3 +1,4 @@
+import { t } from '@core/language';
 import { noticeText } from '@core/notices';
 import { dayIn, timeIn } from '@core/time';
 import type { Viewer } from '../../accounts/viewer';
@@ -8,7 +9,7 @@ import { readPages } from '../readInBatches';
 import { ownRows, type AreaTreatments } from '../treatment';
 
 const formatWhen = (at: string, timeZone: string): string =>
-  `${dayIn(timeZone, at)} at ${timeIn(timeZone, at)}`;
+  t('{day} at {time}', { day: dayIn(timeZone, at), time: timeIn(timeZone, at) });
 
 /** As the user reads them in the app. */
 async function* exportNotices(ctx: Context, user: Viewer): AsyncGenerator<object[]> {

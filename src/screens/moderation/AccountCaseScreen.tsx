@@ -16,7 +16,7 @@ import AccountDecisions from '@/components/moderation/AccountDecisions';
 import AppealReply from '@/components/moderation/AppealReply';
 import CasePhoto from '@/components/moderation/CasePhoto';
 import LogEntry from '@/components/moderation/LogEntry';
-import PartyRow from '@/components/moderation/PartyRow';
+import AccountRow from '@/components/moderation/AccountRow';
 import ReportTile from '@/components/moderation/ReportTile';
 import { describeStoreAge } from '@/services/moderation/words';
 import StandingTag from '@/components/youth/StandingTag';
@@ -52,7 +52,7 @@ function Identity({ account }: { account: AccountCase }): ReactNode {
         )}
       </Row>
       <Callout tone="caution" text={disputedAge && describeStoreAge(disputedAge)} />
-      {account.guardian && <PartyRow party={account.guardian} detail={t('Guardian')} />}
+      {account.guardian && <AccountRow account={account.guardian} detail={t('Guardian')} />}
     </Panel>
   );
 }

@@ -5,7 +5,7 @@ import checkAll from '@iconify-icons/mdi/check-all';
 import type { ReactNode } from 'react';
 import { ListFrame, Panel } from '@/components/common';
 import AppealReply from '@/components/moderation/AppealReply';
-import PartyRow from '@/components/moderation/PartyRow';
+import AccountRow from '@/components/moderation/AccountRow';
 import { useAccount, useServerList } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { formatWhen } from '@/services/format';
@@ -19,7 +19,7 @@ export default function AppealsScreen({ navigation }: ScreenProps<'Appeals'>): R
       keyOf={({ id }) => id}
       renderItem={(appeal) => (
         <Panel>
-          <PartyRow party={appeal.sender} detail={formatWhen(appeal.sentAt, timeZone)} />
+          <AccountRow account={appeal.sender} detail={formatWhen(appeal.sentAt, timeZone)} />
           <AppealReply appeal={appeal} />
         </Panel>
       )}

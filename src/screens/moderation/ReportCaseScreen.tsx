@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Column, DetailFrame, Panel, AppText } from '@/components/common';
 import CasePhoto from '@/components/moderation/CasePhoto';
 import Decision from '@/components/moderation/Decision';
-import PartyRow from '@/components/moderation/PartyRow';
+import AccountRow from '@/components/moderation/AccountRow';
 import ReportHeadline from '@/components/moderation/ReportHeadline';
 import { SUBJECT_WORDING } from '@/services/moderation/words';
 import { useServerData } from '@/hooks';
@@ -63,15 +63,15 @@ export default function ReportCaseScreen({
           </Panel>
           <Panel>
             {report.accused && (
-              <PartyRow
-                party={report.accused}
+              <AccountRow
+                account={report.accused}
                 detail={t('Reported {count, plural, one {once} other {# times}}', {
                   count: report.otherReports + 1,
                 })}
               />
             )}
             {report.reporter ? (
-              <PartyRow party={report.reporter} detail={t('Sent the report')} />
+              <AccountRow account={report.reporter} detail={t('Sent the report')} />
             ) : (
               <AppText tone="muted">
                 {t('Letcord noticed this by itself. The account’s page lists all of its matches.')}

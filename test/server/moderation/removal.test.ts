@@ -8,8 +8,10 @@ import { profileApi } from '@core/api/profile';
 import { REPORT_SUBJECTS } from '@core/api/reports';
 import { reviewsApi } from '@core/api/reviews';
 import { tournamentsApi } from '@core/api/tournaments';
+import { removeCourtContent, removeProfileContent } from '@server/moderation/removals';
 import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
+import { clientFor } from '../../support/client';
 import { playMatch } from '../../support/matches';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
@@ -87,3 +89,22 @@ test.each(REPORT_SUBJECTS)(
     });
   },
 );
+
+test('a removed name is worded in each reader’s language', async () => {
+  const [author, reader] = [await server.addUser(), await server.addUser()];
+  const court = await addCourt(author);
+  await server.act(async (ctx) => {
+    await removeProfileContent(ctx, author.id);
+    await removeCourtContent(ctx, court.id, operator);
+  });
+  const namesIn = async (language) => [
+    (
+      await clientFor(server.url, reader.token, language).call(playersApi.profile, {
+        params: { id: author.id },
+      })
+    ).name,
+    (await clientFor(server.url, author.token, language).call(courtsApi.mine)).items[0].name,
+  ];
+  expect(await namesIn('en')).toEqual(['Unnamed player', 'Removed court']);
+  expect(await namesIn('pt')).toEqual(['Jogador sem nome', 'Quadra removida']);
+});

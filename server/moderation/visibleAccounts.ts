@@ -1,6 +1,6 @@
 /** Whom an operator may see, and under what name. */
 import { notFound } from '@core/api/errors';
-import type { Party } from '@core/api/moderation';
+import type { AccountSummary } from '@core/api/moderation';
 import { readName } from '@core/api/texts';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -14,7 +14,7 @@ import { appeals, operatorActions, reports } from '../reports/tables';
 import { personColumns } from '../visibility/people';
 
 /** A youth stays out of an operator's sight until there is a reason to look. */
-const IS_IN_SIGHT = sql`${users.standing} <> 'deleted' and (
+const IS_VISIBLE = sql`${users.standing} <> 'deleted' and (
   ${users.pool} = 'adult' or ${users.standing} in ('revoked', 'age_mismatch')
   or exists (select from ${reports} where accused_id = users.id or reporter_id = users.id)
   or exists (select from ${appeals} where user_id = users.id)
@@ -27,24 +27,24 @@ export function isOthersCase(operator: Viewer, concerned: PgColumn): SQL {
 }
 
 /** In a transaction the row stays locked, so two operators' decisions run one after the other. */
-export async function requireInSight(
+export async function requireVisibleAccount(
   { db }: Context,
   userId: string,
 ): Promise<typeof users.$inferSelect & { version: number }> {
   const [user] = await db
     .select({ ...getTableColumns(users), version: versionOf(users.birthDate) })
     .from(users)
-    .where(and(eq(users.id, userId), IS_IN_SIGHT))
+    .where(and(eq(users.id, userId), IS_VISIBLE))
     .for('no key update');
   if (!user) throw notFound('account');
   return user;
 }
 
 /** Loads many accounts in one query, and returns them by id. */
-export async function describeParties(
+export async function describeAccounts(
   { db }: Context,
   userIds: (string | null)[],
-): Promise<Record<string, Party>> {
+): Promise<Record<string, AccountSummary>> {
   const rows = await db
     .select(personColumns)
     .from(users)

@@ -1,5 +1,5 @@
 /** An account in a report or a list, leading to its page unless it was deleted. */
-import type { Party } from '@core/api/moderation';
+import type { AccountSummary } from '@core/api/moderation';
 import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,12 +9,12 @@ import { Column, ItemRow } from '../common';
 import StandingTag from '../youth/StandingTag';
 
 interface Props {
-  party: Party;
+  account: AccountSummary;
   detail: string;
 }
 
-export default function PartyRow({
-  party: { id, name, pool, standing },
+export default function AccountRow({
+  account: { id, name, pool, standing },
   detail,
 }: Props): ReactNode {
   const navigation = useNavigation<ScreenProps<'Operator'>['navigation']>();
