@@ -37,8 +37,3 @@ export function shortName(name: string): string {
   const [first, ...rest] = wordsOf(name);
   return [first, ...rest.slice(-1).map((last) => `${initialOf(last)}.`)].join(' ');
 }
-
-/** "1 match", "3 matches". */
-export function counted(count: number, one: string, many: string = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
-}

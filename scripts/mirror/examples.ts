@@ -10,7 +10,7 @@ import {
 } from '@core/mirror/swings/features';
 import { clamp, groupBy, range } from 'es-toolkit';
 import { film } from './camera';
-import { anyOf, around, happens, within } from './dice';
+import { anyOf, around, happens, within } from './random';
 import { bodyAt, FRAME_MS, type Take } from './motionCapture';
 import { anotherBody } from './otherBodies';
 import { scrambled, withPoseFaults } from './poseFaults';

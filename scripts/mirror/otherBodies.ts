@@ -1,6 +1,6 @@
 /** Gives a recorded movement to a player of another build and style. */
 import { ANKLE, ELBOW, HIP, KNEE, RIGHT, SHOULDER, WRIST } from '@core/mirror/pose/skeleton';
-import { around, within } from './dice';
+import { around, within } from './random';
 import type { Body, Vector } from './motionCapture';
 
 /** The capture's markers make limbs shorter than a pose model does, upper arms most of all. */

@@ -10,7 +10,7 @@ import {
   twinOf,
   WRIST,
 } from '@core/mirror/pose/skeleton';
-import { around, happens, within } from './dice';
+import { around, happens, within } from './random';
 
 type Fault = (poses: Point[][]) => Point[][];
 

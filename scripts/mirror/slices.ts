@@ -1,7 +1,7 @@
 /** The capture has no sliced backhands. One is a backhand volley whose arm sweeps on, out to the side. */
 import { ELBOW, RIGHT, SHOULDER, WRIST } from '@core/mirror/pose/skeleton';
 import { clamp, meanBy } from 'es-toolkit';
-import { within } from './dice';
+import { within } from './random';
 import { bodyAt, mixed, type Body, type Take, type Vector } from './motionCapture';
 
 const UPPER_ARM_CM = 23;

@@ -3,7 +3,7 @@ import { CLASSES, FEATURES_PER_STEP } from '@core/mirror/swings/features';
 import type { Layer } from '@core/mirror/swings/network';
 import { writeFileSync } from 'node:fs';
 import { dataFolder } from './dataFolder';
-import { around } from './dice';
+import { around } from './random';
 import { exampleSource } from './examples';
 import { learn } from './learn';
 import { readMotionCapture } from './motionCapture';

@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 
-const PATIENCE_MS = 10_000;
+const LONGEST_WAIT_MS = 10_000;
 
 /** Answers the requests under way, then closes. Left alone, a browser would hold its connection open. */
 export async function drain(app: FastifyInstance): Promise<void> {
   const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
-  const giveUp = setTimeout(() => app.server.closeAllConnections(), PATIENCE_MS);
+  const giveUp = setTimeout(() => app.server.closeAllConnections(), LONGEST_WAIT_MS);
   await app.close();
   clearInterval(closeIdle);
   clearTimeout(giveUp);

@@ -95,11 +95,11 @@ export function keepConnected(open: () => WebSocket, listener: LiveListener): Li
     if (!socket || !isReady) throw unreachable();
     const ref = ++lastRef;
     socket.send(JSON.stringify({ ...request, ref }));
-    const patience = setTimeout(reconnect, ANSWER_WAIT_MS);
+    const answerTimer = setTimeout(reconnect, ANSWER_WAIT_MS);
     return new Promise<LiveReply<Call>>((resolve, reject) => {
       waiting.set(ref, { resolve, reject });
     }).finally(() => {
-      clearTimeout(patience);
+      clearTimeout(answerTimer);
       waiting.delete(ref);
     });
   }

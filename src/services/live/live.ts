@@ -6,14 +6,14 @@ import { keepConnected, type LiveConnection, type LiveListener } from './keepCon
 import { openSocket } from './openSocket';
 
 let connection: LiveConnection | null = null;
-let speakerId: string | null = null;
+let socketUserId: string | null = null;
 
 /** Returns the function that closes it. */
 export function openLive(listener: LiveListener): () => void {
   connection = keepConnected(openSocket, {
     ...listener,
     onReady(userId) {
-      speakerId = userId;
+      socketUserId = userId;
       listener.onReady(userId);
     },
   });
@@ -29,6 +29,6 @@ export function checkLive(): void {
 
 export async function callLive<Call extends LiveCall>(call: Call): Promise<LiveReply<Call>> {
   // Another tab may have signed someone else in, whose cookie this socket then carries.
-  if (!connection || speakerId !== useSession.getState().account?.id) throw unreachable();
+  if (!connection || socketUserId !== useSession.getState().account?.id) throw unreachable();
   return connection.call(call);
 }
