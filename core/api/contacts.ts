@@ -57,8 +57,8 @@ export const contactsApi = {
 };
 
 /** `asked`: my request waits. `asking`: theirs does. `declined`: mine was, too recently to repeat. */
-const tie = z.enum(['none', 'asked', 'asking', 'connected', 'declined']);
-export type Tie = z.infer<typeof tie>;
+const connectionState = z.enum(['none', 'asked', 'asking', 'connected', 'declined']);
+export type ConnectionState = z.infer<typeof connectionState>;
 
 const connectionQuery = pageQuery.extend({ name: text(60).optional() });
 export type ConnectionQuery = z.infer<typeof connectionQuery>;
@@ -78,7 +78,7 @@ export const connectionsApi = {
     summary: 'How I stand with a player',
     access: 'active',
     params: idParams,
-    reply: z.object({ tie }),
+    reply: z.object({ tie: connectionState }),
   }),
   request: endpoint({
     method: 'POST',
@@ -86,7 +86,7 @@ export const connectionsApi = {
     summary: 'Ask to connect; if they have asked too, that connects us',
     access: 'player',
     params: idParams,
-    reply: z.object({ tie }),
+    reply: z.object({ tie: connectionState }),
   }),
   answer: endpoint({
     method: 'POST',

@@ -13,7 +13,7 @@ import { markRead } from './readMarks';
 import { readMessages } from './readMessages';
 import { remindOfUnread } from './remindOfUnread';
 import { reportMessage } from './reportMessage';
-import { requireMembership } from './seat';
+import { requireMembership } from './membership';
 import { sendMessage } from './sendMessage';
 
 const answer: SocketService['answer'] = async (ctx, viewer, call) => {

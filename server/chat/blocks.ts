@@ -6,19 +6,19 @@ import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
-import { partWays } from '../invites/partWays';
+import { applyBlock } from '../invites/applyBlock';
 import { addBlock } from '../visibility/addBlock';
 import { personColumns, toPerson } from '../visibility/people';
 import { requireReach } from '../visibility/reach';
 import { blocks } from '../visibility/tables';
-import { findMembership } from './seat';
+import { findMembership } from './membership';
 
 export async function blockPlayer(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
   if (playerId === viewer.id) throw new Refusal('invalid', t('You can’t block yourself.'));
   const haveChat = (await findMembership(ctx, viewer, { playerId }))?.other?.pool === viewer.pool;
   if (!haveChat) await requireReach(ctx, viewer, 'record', [playerId]);
   await addBlock(ctx, viewer.id, playerId);
-  await partWays(ctx, viewer, playerId);
+  await applyBlock(ctx, viewer, playerId);
   ctx.tell([viewer.id], { type: 'changed' });
 }
 

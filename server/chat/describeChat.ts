@@ -4,7 +4,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { describePeople } from '../visibility/people';
 import { toOther } from './other';
-import { closedReason, findMembership, type ThreadMembership } from './seat';
+import { closedReason, findMembership, type ThreadMembership } from './membership';
 import { requireMayStartChat } from './startChat';
 
 export function toChat(viewer: Viewer, membership: ThreadMembership): Chat {

@@ -13,7 +13,7 @@ import { nameOnly, type PersonRow } from '../visibility/people';
 import { loadChats } from './listChats';
 import { loadSlice } from './readMessages';
 import { tellThreadChanged } from './rooms';
-import { requireMembership } from './seat';
+import { requireMembership } from './membership';
 import { messages } from './tables';
 
 /** Only the child has an id; anyone else is a first name, which allows no contact. */

@@ -3,7 +3,7 @@ import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { markLinksSeen } from '../notices/seen';
-import { requireMembership } from './seat';
+import { requireMembership } from './membership';
 import { messages, threadMembers } from './tables';
 
 export const chatLink = (threadId: string): string => `/chats/${threadId}`;

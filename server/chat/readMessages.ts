@@ -9,7 +9,7 @@ import { preparedOnce } from '../db/prepared';
 import { personColumns, toPerson, type PersonRow } from '../visibility/people';
 import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { toOther } from './other';
-import { requireMembership } from './seat';
+import { requireMembership } from './membership';
 import { messages } from './tables';
 
 /** Someone further behind than this gets the newest, and pages back from there. */

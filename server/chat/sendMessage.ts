@@ -8,7 +8,12 @@ import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
 import { toMessage } from './readMessages';
 import { roomAudience } from './rooms';
-import { closedReason, findMembership, requireMembership, type ThreadMembership } from './seat';
+import {
+  closedReason,
+  findMembership,
+  requireMembership,
+  type ThreadMembership,
+} from './membership';
 import { startChat } from './startChat';
 import { messages, threadMembers, threads } from './tables';
 

@@ -10,7 +10,7 @@ import { playsWith } from '../invites/playsWith';
 import { requirePlayers } from '../invites/requirePlayers';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { onlyConnectionsReason, takesMessagesFrom } from '../visibility/reach';
-import { pairKeyOf } from './seat';
+import { pairKeyOf } from './membership';
 import { threadMembers, threads } from './tables';
 
 export const NEW_CHATS: Allowance = {
@@ -49,10 +49,10 @@ export async function startChat(ctx: Context, viewer: Viewer, playerId: string):
   if (!thread) return;
 
   await spendAllowance(ctx, NEW_CHATS, viewer.id);
-  const seat = { threadId: thread.id, joinedAt: ctx.now };
+  const membership = { threadId: thread.id, joinedAt: ctx.now };
   await ctx.db.insert(threadMembers).values([
-    { ...seat, userId: viewer.id, otherId: playerId },
-    { ...seat, userId: playerId, otherId: viewer.id },
+    { ...membership, userId: viewer.id, otherId: playerId },
+    { ...membership, userId: playerId, otherId: viewer.id },
   ]);
   await notifyGuardians(
     ctx,

@@ -5,10 +5,10 @@ import { t } from '@core/language';
 import { or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { ViewerRef } from '../visibility/reach';
-import { announce, flagAnswer, seatIs } from './news';
+import { announce, flagAnswer, isParticipantRow } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { answerProposal, reviseInvite, settleProposal } from './proposals';
-import { isInTouch, lockInvite, mayHaveLeft } from './read';
+import { isVisibleTo, lockInvite, mayHaveLeft } from './read';
 import { seats } from './tables';
 import { tellGuardians } from './tellGuardians';
 
@@ -19,7 +19,7 @@ export async function answerInvite(
   inviteId: string,
   { answer, version }: InviteAnswer,
 ): Promise<void> {
-  const mayBeSeen = or(isInTouch(viewer), mayHaveLeft(viewer));
+  const mayBeSeen = or(isVisibleTo(viewer), mayHaveLeft(viewer));
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, mayBeSeen);
   if (!invite.me && answer === 'declined') return;
   if (!invite.me) throw notFound('match');
@@ -37,7 +37,10 @@ export async function answerInvite(
     throw new Refusal('conflict', t('This invite isn’t waiting for your answer.'));
 
   if (answer === 'accepted') {
-    await ctx.db.update(seats).set({ answer, isSeen: true }).where(seatIs(inviteId, viewer.id));
+    await ctx.db
+      .update(seats)
+      .set({ answer, isSeen: true })
+      .where(isParticipantRow(inviteId, viewer.id));
     // Or the same yes from a second device would be taken for a yes to the proposal.
     if (invite.proposal) await reviseInvite(ctx, row, {});
     await tellGuardians(ctx, viewer, inviteId);

@@ -7,7 +7,7 @@ import { answerInvite } from './answer';
 import { contactRoutes } from './contacts/routes';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
 import { proposeAnotherTime } from './proposals';
-import { isSeated, loadInviteRow } from './read';
+import { isParticipant, loadInviteRow } from './read';
 import { remindPlayers } from './remind';
 import { inviteExtraPlayer, sendInvite } from './send';
 import { withdrawFromInvite } from './withdraw';
@@ -21,7 +21,7 @@ export const invitesArea: Area = {
     ),
     route(invitesApi.get, (ctx, { viewer, params }) => loadInvite(ctx, viewer, params.id)),
     route(invitesApi.results, async (ctx, { viewer, params }) => {
-      await loadInviteRow(ctx, params.id, isSeated(viewer));
+      await loadInviteRow(ctx, params.id, isParticipant(viewer));
       return { items: await loadPlanResults(ctx, viewer, params.id) };
     }),
     route(invitesApi.answer, (ctx, { viewer, params, body }) =>

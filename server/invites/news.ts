@@ -10,7 +10,7 @@ import { markLinksSeen } from '../notices/seen';
 import type { InviteRow } from './read';
 import { seats } from './tables';
 
-export const seatIs = (inviteId: string, userId: string): SQL | undefined =>
+export const isParticipantRow = (inviteId: string, userId: string): SQL | undefined =>
   and(eq(seats.inviteId, inviteId), eq(seats.userId, userId));
 
 export const whenOf = ({ startsAt, city }: InviteRow): LocalInstant => ({

@@ -13,7 +13,7 @@ import { listings } from '../players/tables';
 import { connectedTo, reachable, unblocked, type ViewerRef } from '../visibility/reach';
 import { announce, flagAnswer } from './news';
 import { changePlacesLeft } from './places';
-import { inviteColumns, isSeated, loadInviteRow, lockInvite, toInvite } from './read';
+import { inviteColumns, isParticipant, loadInviteRow, lockInvite, toInvite } from './read';
 import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
 import { tellGuardians } from './tellGuardians';
@@ -23,12 +23,12 @@ function isOfferedTo(viewer: ViewerRef, cityId: number): SQL {
   return sql`(invites.places_left is not null and invites.city_id = ${cityId} and invites.pool = ${viewer.pool}
     and (invites.pool = 'adult' or invites.host_id = ${viewer.id} or ${connectedTo(viewer, invites.hostId)})
     and (select ${reachable(viewer, 'approach')} from ${users} where ${users.id} = invites.host_id)
-    and (select bool_and(${unblocked(viewer, sql`seat.user_id`)}) from ${seats} seat
-      where seat.invite_id = invites.id))`;
+    and (select bool_and(${unblocked(viewer, sql`participant.user_id`)}) from ${seats} participant
+      where participant.invite_id = invites.id))`;
 }
 
 const isOwnOrOffered = (viewer: Viewer): SQL =>
-  sql`(${isSeated(viewer)} or ${isOfferedTo(viewer, viewer.city.id)})`;
+  sql`(${isParticipant(viewer)} or ${isOfferedTo(viewer, viewer.city.id)})`;
 
 /** Once it stops taking players, an open match is as private as any other. */
 export async function loadInvite(ctx: Context, viewer: Viewer, inviteId: string): Promise<Invite> {

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { seatIs } from './news';
+import { isParticipantRow } from './news';
 import type { InviteRow } from './read';
 import { invites, seats } from './tables';
 
@@ -19,7 +19,7 @@ export async function cancelInvite({ db }: Context, inviteId: string): Promise<v
 
 /** An open match forgets the player and offers the place again; any other invite keeps their no. */
 export async function giveUpPlace(ctx: Context, row: InviteRow, userId: string): Promise<void> {
-  const isPlayer = seatIs(row.id, userId);
+  const isPlayer = isParticipantRow(row.id, userId);
   if (row.opening) await ctx.db.delete(seats).where(isPlayer);
   else await ctx.db.update(seats).set({ answer: 'declined', isSeen: true }).where(isPlayer);
   await changePlacesLeft(ctx, row, 1);

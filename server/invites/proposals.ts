@@ -10,8 +10,8 @@ import { spendAllowance } from '../accounts/throttle';
 import type { Context } from '../context';
 import type { ViewerRef } from '../visibility/reach';
 import { INVITE_ALLOWANCE } from './createPlan';
-import { announce, flagAnswer, seatIs, type InviteNoticeKind } from './news';
-import { isInTouch, loadInviteRow, lockInvite, type InviteRow } from './read';
+import { announce, flagAnswer, isParticipantRow, type InviteNoticeKind } from './news';
+import { isVisibleTo, loadInviteRow, lockInvite, type InviteRow } from './read';
 import { requireCourtFor } from './requireCourtFor';
 import { invites, seats } from './tables';
 import { tellGuardians } from './tellGuardians';
@@ -67,7 +67,7 @@ export async function proposeAnotherTime(
 ): Promise<void> {
   const { db, now } = ctx;
   await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
-  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isInTouch(viewer));
+  const { row, invite } = await lockInvite(ctx, viewer, inviteId, isVisibleTo(viewer));
   const currentCourtId = row.court?.id ?? null;
   const { courtId = currentCourtId, version = row.version } = form;
   const startsAt = new Date(form.startsAt);
@@ -101,7 +101,7 @@ export async function proposeAnotherTime(
       box: 'sent',
       isSeen: true,
     })
-    .where(seatIs(inviteId, viewer.id));
+    .where(isParticipantRow(inviteId, viewer.id));
   const kind = isSameTime ? 'courtProposed' : 'timeProposed';
   await announceMove(ctx, row, viewer.id, { startsAt }, kind);
 }
@@ -117,7 +117,7 @@ export async function answerProposal(
   await ctx.db
     .update(seats)
     .set({ wantsMove: answer === 'accepted', isSeen: true })
-    .where(seatIs(row.id, viewer.id));
+    .where(isParticipantRow(row.id, viewer.id));
   if (answer === 'accepted') return settleProposal(ctx, viewer, row);
   await closeProposal(ctx, row);
   await announce(ctx, row, viewer.id, 'proposalDeclined');

@@ -114,14 +114,14 @@ export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
 }
 
 /** A condition on `invites`: the viewer is one of its players. */
-export function isSeated(viewer: ViewerRef): SQL {
+export function isParticipant(viewer: ViewerRef): SQL {
   return sql`exists (select from ${seats} participant
     where participant.invite_id = invites.id and participant.user_id = ${viewer.id})`;
 }
 
 /** A condition on `invites`. An open match forgets those who leave, so the viewer may be one of them. */
 export function mayHaveLeft(viewer: ViewerRef): SQL {
-  return sql`(invites.places_left is not null and invites.pool = ${viewer.pool} and not ${isSeated(viewer)})`;
+  return sql`(invites.places_left is not null and invites.pool = ${viewer.pool} and not ${isParticipant(viewer)})`;
 }
 
 /** A condition on `invites`: it has another player whom the viewer can reach. */
@@ -136,8 +136,8 @@ export function isListedFor(viewer: ViewerRef): SQL {
   return sql`(${hasReachablePlayer(viewer)} or (invites.places_left is not null and invites.host_id = ${viewer.id}))`;
 }
 
-export function isInTouch(viewer: ViewerRef): SQL {
-  return sql`(${isSeated(viewer)} and ${isListedFor(viewer)})`;
+export function isVisibleTo(viewer: ViewerRef): SQL {
+  return sql`(${isParticipant(viewer)} and ${isListedFor(viewer)})`;
 }
 
 /** Loads many of the viewer's own invites in one query, and returns a look-up by id. */
@@ -151,7 +151,7 @@ export async function describeInvites(
       ? await db
           .select(inviteColumns)
           .from(invites)
-          .where(and(inArray(invites.id, inviteIds), isSeated(viewer)))
+          .where(and(inArray(invites.id, inviteIds), isParticipant(viewer)))
       : [];
   const found = new Map<string | null, Invite>(
     rows.map((row) => [row.id, toInvite(viewer, row, now)]),
@@ -182,7 +182,7 @@ export async function lockInvite(
   ctx: Context,
   viewer: ViewerRef,
   inviteId: string,
-  mayBeSeen: SQL = isSeated(viewer),
+  mayBeSeen: SQL = isParticipant(viewer),
 ): Promise<LockedInvite> {
   await ctx.db
     .select({ id: invites.id })

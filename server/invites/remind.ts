@@ -30,7 +30,7 @@ export async function remindPlayers(ctx: Context): Promise<void> {
       startsAt: seats.startsAt,
       timeZone: cities.timeZone,
     });
-  for (const players of Object.values(groupBy(due, (seat) => seat.inviteId))) {
+  for (const players of Object.values(groupBy(due, (participant) => participant.inviteId))) {
     const [{ inviteId, startsAt, timeZone }] = players;
     await notify(
       ctx,

@@ -9,7 +9,7 @@ import { announce, flagAnswer, whenOf, type InviteNoticeKind } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { settleProposal } from './proposals';
 import {
-  isSeated,
+  isParticipant,
   loadInviteRow,
   lockInvite,
   mayHaveLeft,
@@ -37,7 +37,12 @@ export async function withdrawFromInvite(
   viewer: ViewerRef,
   inviteId: string,
 ): Promise<InviteRow | null> {
-  const locked = await lockInvite(ctx, viewer, inviteId, or(isSeated(viewer), mayHaveLeft(viewer)));
+  const locked = await lockInvite(
+    ctx,
+    viewer,
+    inviteId,
+    or(isParticipant(viewer), mayHaveLeft(viewer)),
+  );
   if (isOutOf(locked.invite)) return null;
   const refusal = closedRefusal(locked.invite, ctx.now);
   if (refusal) throw refusal;

@@ -7,7 +7,7 @@ import { and, desc, eq, not } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { inviteColumns, isInTouch, toInvite } from '../invites/read';
+import { inviteColumns, isVisibleTo, toInvite } from '../invites/read';
 import { sendInvite } from '../invites/send';
 import { invites } from '../invites/tables';
 import { loadVisible, lockVisible } from '../tournaments/access';
@@ -41,7 +41,7 @@ async function findPlan(
         eq(fixtures.tournamentId, id),
         eq(fixtures.no, no),
         not(invites.isCancelled),
-        isInTouch(viewer),
+        isVisibleTo(viewer),
       ),
     )
     .orderBy(desc(invites.startsAt));

@@ -9,7 +9,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { isAgreedBy } from '../invites/agreed';
-import { seatIs } from '../invites/news';
+import { isParticipantRow } from '../invites/news';
 import { HAS_RESULT, inviteColumns, toInvite } from '../invites/read';
 import { invites, seats } from '../invites/tables';
 import { fixtures } from '../tournaments/tables';
@@ -83,7 +83,7 @@ export async function skipScore(ctx: Context, player: Viewer, id: string): Promi
   const { rowCount } = await ctx.db
     .update(seats)
     .set({ isScoreSkipped: true })
-    .where(seatIs(id, player.id));
+    .where(isParticipantRow(id, player.id));
   if (!rowCount) await skipFixture(ctx, player, id);
   ctx.tell([player.id], { type: 'changed' });
 }

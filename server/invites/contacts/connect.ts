@@ -1,5 +1,5 @@
 /** Requests to connect, and their answers. */
-import type { Tie } from '@core/api/contacts';
+import type { ConnectionState } from '@core/api/contacts';
 import { notFound, Refusal } from '@core/api/errors';
 import type { YesOrNo } from '@core/api/invites';
 import { DAYS_BEFORE_ASKING_AGAIN, REQUESTS_PER_DAY } from '@core/invites';
@@ -29,7 +29,11 @@ const between = (a: string, b: string): SQL =>
   sql`least(from_id, to_id) = least(${a}::uuid, ${b}::uuid)
     and greatest(from_id, to_id) = greatest(${a}::uuid, ${b}::uuid)`;
 
-async function readTie({ db, now }: Context, myId: string, otherId: string): Promise<Tie> {
+async function readConnectionState(
+  { db, now }: Context,
+  myId: string,
+  otherId: string,
+): Promise<ConnectionState> {
   const [row] = await db.select().from(connections).where(between(myId, otherId));
   if (!row) return 'none';
   const isMine = row.fromId === myId;
@@ -39,14 +43,22 @@ async function readTie({ db, now }: Context, myId: string, otherId: string): Pro
 }
 
 /** Locks the pair rather than its row, since two crossing requests start without one. */
-async function lockTie(ctx: Context, myId: string, otherId: string): Promise<Tie> {
+async function lockConnection(
+  ctx: Context,
+  myId: string,
+  otherId: string,
+): Promise<ConnectionState> {
   await lockByName(ctx.db, `connection ${[myId, otherId].sort().join()}`);
-  return readTie(ctx, myId, otherId);
+  return readConnectionState(ctx, myId, otherId);
 }
 
-export async function loadTie(ctx: Context, viewer: ViewerRef, otherId: string): Promise<Tie> {
+export async function loadConnectionState(
+  ctx: Context,
+  viewer: ViewerRef,
+  otherId: string,
+): Promise<ConnectionState> {
   await requireReach(ctx, viewer, 'approach', [otherId]);
-  return readTie(ctx, viewer.id, otherId);
+  return readConnectionState(ctx, viewer.id, otherId);
 }
 
 export async function answerRequest(
@@ -55,10 +67,10 @@ export async function answerRequest(
   askerId: string,
   status: YesOrNo,
 ): Promise<void> {
-  const tie = await lockTie(ctx, viewer.id, askerId);
+  const state = await lockConnection(ctx, viewer.id, askerId);
   await requireReach(ctx, viewer, 'reply', [askerId]);
-  if (tie === 'connected' && status === 'accepted') return;
-  if (tie !== 'asking') throw notFound('request');
+  if (state === 'connected' && status === 'accepted') return;
+  if (state !== 'asking') throw notFound('request');
   await ctx.db
     .update(connections)
     .set({ status, answeredAt: ctx.now, seenByTo: true })
@@ -78,11 +90,11 @@ export async function requestConnection(
   ctx: Context,
   viewer: ViewerRef,
   otherId: string,
-): Promise<Tie> {
+): Promise<ConnectionState> {
   if (otherId === viewer.id) throw new Refusal('invalid', t('You can’t connect with yourself.'));
-  const tie = await lockTie(ctx, viewer.id, otherId);
+  const state = await lockConnection(ctx, viewer.id, otherId);
   await requirePlayers(ctx, viewer, 'approach', [otherId]);
-  if (tie === 'declined') {
+  if (state === 'declined') {
     throw new Refusal(
       'conflict',
       t('Your request was declined. You can ask again {days} days after that.', {
@@ -90,11 +102,11 @@ export async function requestConnection(
       }),
     );
   }
-  if (tie === 'asking') {
+  if (state === 'asking') {
     await answerRequest(ctx, viewer, otherId, 'accepted');
     return 'connected';
   }
-  if (tie !== 'none') return tie;
+  if (state !== 'none') return state;
 
   await spendAllowance(ctx, REQUEST_ALLOWANCE, viewer.id);
   await ctx.db.delete(connections).where(between(viewer.id, otherId));
@@ -112,8 +124,8 @@ export async function requestConnection(
 
 /** Ends a connection or a waiting request, and its notices. A decline stays, so its wait can't be dodged. */
 export async function disconnect(ctx: Context, viewer: ViewerRef, otherId: string): Promise<void> {
-  const tie = await lockTie(ctx, viewer.id, otherId);
-  if (tie === 'none' || tie === 'declined') return;
+  const state = await lockConnection(ctx, viewer.id, otherId);
+  if (state === 'none' || state === 'declined') return;
   await ctx.db.delete(connections).where(between(viewer.id, otherId));
   await withdrawNotices(ctx, [viewer.id], playerLink(otherId));
   await withdrawNotices(ctx, [otherId], playerLink(viewer.id));

@@ -3,7 +3,7 @@ import { finished } from '../../http/finished';
 import { route, type Route } from '../../http/route';
 import { loadBadges, markShown } from './badges';
 import { listBox } from './boxes';
-import { answerRequest, disconnect, loadTie, requestConnection } from './connect';
+import { answerRequest, disconnect, loadConnectionState, requestConnection } from './connect';
 import { listConnections } from './connectionList';
 
 export const contactRoutes: Route[] = [
@@ -16,7 +16,7 @@ export const contactRoutes: Route[] = [
   ),
   route(connectionsApi.list, (ctx, { viewer, query }) => listConnections(ctx, viewer, query)),
   route(connectionsApi.get, async (ctx, { viewer, params }) => ({
-    tie: await loadTie(ctx, viewer, params.id),
+    tie: await loadConnectionState(ctx, viewer, params.id),
   })),
   route(connectionsApi.request, async (ctx, { viewer, params }) => ({
     tie: await requestConnection(ctx, viewer, params.id),

@@ -1,7 +1,7 @@
 import { connectionsApi } from '@core/api/contacts';
 import { profileApi } from '@core/api/profile';
 import { REQUESTS_PER_DAY } from '@core/invites';
-import { partWays } from '@server/invites/partWays';
+import { applyBlock } from '@server/invites/applyBlock';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { answerRequest, askToConnect, boxOf, connect, unseenNotices } from '../../support/contacts';
@@ -54,7 +54,7 @@ test('a declined request can’t be repeated for 30 days, whatever the asker tri
   await askToConnect(ana, marta);
   await answerRequest(marta, ana, 'declined');
   await remove(ana, marta);
-  await server.act((ctx) => partWays(ctx, ana, marta.id));
+  await server.act((ctx) => applyBlock(ctx, ana, marta.id));
   server.clock.advance({ days: 29 });
   await expect(askToConnect(ana, marta)).rejects.toMatchObject({ code: 'conflict' });
   server.clock.advance({ days: 1, hours: 1 });

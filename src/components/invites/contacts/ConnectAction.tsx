@@ -1,5 +1,5 @@
 /** The button that asks to connect, takes the request back, or ends the connection. */
-import { connectionsApi, type ContactPerson, type Tie } from '@core/api/contacts';
+import { connectionsApi, type ContactPerson, type ConnectionState } from '@core/api/contacts';
 import { t } from '@core/language';
 import { firstName } from '@core/text';
 import accountCheck from '@iconify-icons/mdi/account-check';
@@ -12,7 +12,7 @@ import { Action } from '../../common';
 
 interface Props {
   player: ContactPerson;
-  status: Tie | undefined;
+  status: ConnectionState | undefined;
 }
 
 export default function ConnectAction({ player, status }: Props): ReactNode {

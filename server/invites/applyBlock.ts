@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { withdrawNotices } from '../notices/notify';
 import type { ViewerRef } from '../visibility/reach';
 import { disconnect } from './contacts/connect';
-import { announce, seatIs } from './news';
+import { announce, isParticipantRow } from './news';
 import { changePlacesLeft } from './places';
 import { settleProposal } from './proposals';
 import type { InviteRow } from './read';
@@ -19,7 +19,7 @@ async function removeGuest(
   row: InviteRow,
   guestId: string,
 ): Promise<void> {
-  await ctx.db.delete(seats).where(seatIs(row.id, guestId));
+  await ctx.db.delete(seats).where(isParticipantRow(row.id, guestId));
   await changePlacesLeft(ctx, row, 1);
   await withdrawNotices(ctx, [guestId], inviteLink(row.id));
   const agreedIds = row.players.filter(({ isAgreed }) => isAgreed).map(({ id }) => id);
@@ -37,10 +37,10 @@ async function removeGuest(
 }
 
 /** What a block undoes: the connection or request between the two, and their matches still to come. */
-export async function partWays(ctx: Context, blocker: ViewerRef, otherId: string): Promise<void> {
+export async function applyBlock(ctx: Context, blocker: ViewerRef, otherId: string): Promise<void> {
   await disconnect(ctx, blocker, otherId);
-  const isShared = sql`exists (select from ${seats} seat where seat.invite_id = seats.invite_id
-    and seat.user_id = ${otherId} and seat.answer <> 'declined')`;
+  const isShared = sql`exists (select from ${seats} participant where participant.invite_id = seats.invite_id
+    and participant.user_id = ${otherId} and participant.answer <> 'declined')`;
   for await (const locked of lockComing(ctx, blocker, isShared)) {
     const { row, invite } = locked;
     if (invite.me?.isHost && canSparePlayer(invite)) await removeGuest(ctx, blocker, row, otherId);
