@@ -33,3 +33,24 @@ export function clippedText(page: Page) {
       .map((text) => text.textContent);
   });
 }
+
+/** Text that ends in an ellipsis, or that has a word broken over two lines. */
+export function shortenedText(page: Page) {
+  return page.evaluate(() => {
+    const breaksAWord = ({ firstChild: node }: Element) =>
+      node instanceof Text &&
+      [...node.data.matchAll(/\p{L}{4,}/gu)].some(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+      });
+    const isCut = (text: Element) =>
+      getComputedStyle(text).overflow !== 'visible' &&
+      (text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 4);
+    return [...document.querySelectorAll('[dir]')]
+      .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+      .filter((text) => isCut(text) || breaksAWord(text))
+      .map((text) => text.textContent!);
+  });
+}
