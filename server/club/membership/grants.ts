@@ -52,6 +52,7 @@ export async function grantMembership(
 }
 
 export async function withdrawGrant(ctx: Context, userId: string): Promise<void> {
+  // eslint-disable-next-line letcord/translated-text -- the key of a sentence
   if (!(await findMembership(ctx, userId))?.grantedUntil) throw notFound('granted membership');
   await settleMembership(ctx, { ...(await lockMembership(ctx, userId)), grantedUntil: null });
   await notify(ctx, [userId], {

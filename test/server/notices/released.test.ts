@@ -16,9 +16,12 @@ import {
 import { clientFor } from '../../support/client';
 
 const [release] = RELEASES;
-const { ana, tiago: youth, suspended } = release.users;
+const { ana, tiago: youth } = release.users;
 const { url, drop } = await restoreDatabase(release);
+const [suspended] = await rowsOf(url, `select id from users where standing = 'suspended'`);
 const [event] = await rowsOf(url, 'select id, organiser_id from tournaments');
+// Or the gate would hide from Ana the names of things that are gone.
+await rowsOf(url, 'delete from blocks');
 
 function insert(table: string, columns: string, rows: object[]) {
   const stored = rows.map((row) => ({ ...row, created_at: release.capturedAt }));

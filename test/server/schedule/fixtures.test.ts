@@ -81,7 +81,7 @@ test.each(Object.entries(ENDINGS))(
     await end(league, marta);
     expect(await scheduleOf(ana)).toEqual([]);
     expect(await unseenNotices(ana)).toContain(
-      'After a change in River Open, the match that you planned for … is off.',
+      'After a change in Winter League, the match that you planned for … is off.',
     );
   },
 );
