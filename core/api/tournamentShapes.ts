@@ -85,6 +85,23 @@ export const tournamentSettings = z.object({
   hasEarlyAccess: z.boolean(),
 });
 
+/** What all the categories of an event have in common. Any other setting is a category's own. */
+export const SHARED_SETTINGS = [
+  'name',
+  'about',
+  'sport',
+  'startDay',
+  'endDay',
+  'startTime',
+  'endTime',
+  'venue',
+  'courtId',
+  'contact',
+  'fee',
+  'isPartner',
+  'hasEarlyAccess',
+] as const;
+
 export const tournamentForm = tournamentSettings
   .extend({ contact: contactForm, version: seenVersion })
   .superRefine((form, ctx) => {

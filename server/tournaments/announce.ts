@@ -1,7 +1,8 @@
 /** Tells people what happened in an event. A child's guardian hears all that the child does. */
+import { SHARED_SETTINGS } from '@core/api/tournamentShapes';
 import { isImminent } from '@core/schedule';
-import { eq } from 'drizzle-orm';
-import { compact, partition, uniq } from 'es-toolkit';
+import { and, eq } from 'drizzle-orm';
+import { compact, omit, partition, pick, uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import type { NoticeContent } from '../notices/kinds';
 import { notify, type NoticeDraft } from '../notices/notify';
@@ -92,12 +93,25 @@ export function refreshScreens(ctx: Context, event: StoredEvent): void {
   ctx.tell(uniq([event.organiserId, ...followersOf(event.entries)]), { type: 'changed' });
 }
 
-/** Changes the event's own row, and refreshes the screens of those in it. */
+const SHARED_COLUMNS = [...SHARED_SETTINGS, 'publicSlug', 'publishedAt'] as const;
+
+/** Changes a category, and in all the others what they share. Refreshes the screens of those in it. */
 export async function saveEvent(
   ctx: Context,
   event: StoredEvent,
   changes: Partial<typeof tournaments.$inferInsert>,
 ): Promise<void> {
-  await ctx.db.update(tournaments).set(changes).where(eq(tournaments.id, event.id));
+  const ofEvent = eq(tournaments.eventId, event.eventId);
+  const writes = [
+    [pick(changes, SHARED_COLUMNS), ofEvent],
+    [
+      changes.publishedAt ? { status: 'open' as const } : {},
+      and(ofEvent, eq(tournaments.status, 'draft')),
+    ],
+    [omit(changes, SHARED_COLUMNS), eq(tournaments.id, event.id)],
+  ] as const;
+  for (const [values, rows] of writes) {
+    if (Object.keys(values).length > 0) await ctx.db.update(tournaments).set(values).where(rows);
+  }
   refreshScreens(ctx, event);
 }

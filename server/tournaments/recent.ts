@@ -1,6 +1,6 @@
 /** Many people follow one event, so a process keeps what it last read and only asks whether that still holds. */
 import { notFound } from '@core/api/errors';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
@@ -15,16 +15,19 @@ const cache = new LRUCache<string, StoredEvent>({
   sizeCalculation: ({ entries, plan }) => 1 + entries.length + (plan?.fixtures.length ?? 0),
 });
 
-const stampBy = (key: 'id' | 'publicSlug') =>
+const stampBy = (key: 'id' | 'publicSlug', condition?: SQL) =>
   preparedOnce((db) =>
     db
       .select({ id: tournaments.id, stamp: STAMP, audience: audienceAt(sql.placeholder('now')) })
       .from(tournaments)
-      .where(eq(tournaments[key], sql.placeholder('value')))
+      .where(and(eq(tournaments[key], sql.placeholder('value')), condition))
       .prepare(`tournament_stamp_by_${key}`),
   );
 
-const QUERIES = { id: stampBy('id'), publicSlug: stampBy('publicSlug') };
+const QUERIES = {
+  id: stampBy('id'),
+  publicSlug: stampBy('publicSlug', isNull(tournaments.firstCategoryId)),
+};
 
 /** The event as it is now. Readers share it, so none may change it. */
 export async function readEvent(

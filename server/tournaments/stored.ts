@@ -16,6 +16,7 @@ import { isEarly } from './summary';
 import { tournaments, type entries } from './tables';
 
 export interface StoredPlayer {
+  personId: string;
   name: string;
   hasAgreed: boolean;
   account: (PersonRow & { guardianId: string | null; isHidden: boolean }) | null;
@@ -28,6 +29,11 @@ export interface StoredEntry extends Omit<
   players: StoredPlayer[];
 }
 
+export type StoredCategory = Pick<
+  typeof tournaments.$inferSelect,
+  'id' | 'categoryName' | 'status' | 'entrantCount'
+>;
+
 export type StoredEvent = typeof tournaments.$inferSelect & {
   timeZone: string;
   country: string;
@@ -37,6 +43,8 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
   version: number;
   stamp: string;
   organiser: PersonRow;
+  /** All of the event's, this one included, in the order they were added. */
+  categories: StoredCategory[];
   /** In the order of arrival. */
   entries: StoredEntry[];
   fixtures: (Booking & { no: number; result: Result | null })[];
@@ -47,7 +55,8 @@ export const ENTRY = sql<StoredEntry>`json_build_object(
   'id', entries.id, 'isAccepted', is_accepted, 'seed', seed,
   'withdrawalOrder', withdrawal_order, 'keptPlace', kept_place, 'isChampion', is_champion,
   'players', (
-    select json_agg(json_build_object('name', entry_players.name, 'hasAgreed', has_agreed, 'account', (
+    select json_agg(json_build_object('personId', person_id, 'name', entry_players.name,
+      'hasAgreed', has_agreed, 'account', (
       select json_build_object('id', id, 'name', name, 'photoId', photo_id, 'pool', pool,
         'standing', standing, 'guardianId', guardian_id, 'isHidden', is_hidden)
       from users where users.id = entry_players.user_id
@@ -57,6 +66,11 @@ export const ENTRY = sql<StoredEntry>`json_build_object(
 const ENTRIES = sql<StoredEntry[]>`(
   select coalesce(json_agg(${ENTRY} order by position), '[]')
   from entries where entries.tournament_id = tournaments.id)`;
+
+const CATEGORIES = sql<StoredCategory[]>`(
+  select json_agg(json_build_object('id', category.id, 'categoryName', category.category_name,
+    'status', category.status, 'entrantCount', category.entrant_count) order by category.category_no)
+  from tournaments category where category.event_id = tournaments.event_id)`;
 
 const SETTINGS_VERSION = versionOf(
   ...tournamentSettings.keyof().options.map((field) => tournaments[field]),
@@ -78,7 +92,8 @@ const FIXTURES = sql<StoredEvent['fixtures']>`(
   from fixtures where fixtures.tournament_id = tournaments.id)`;
 
 /** Differs whenever a `StoredEvent` would: with its revision, its struck-out matches and the accounts that it names. */
-export const STAMP = sql<string>`tournaments.revision || (
+export const STAMP = sql<string>`(
+  select revision::text from tournaments whole where whole.id = tournaments.event_id) || (
   select count(*)::text from fixtures where tournament_id = tournaments.id and ${IS_STRUCK_OUT}) || (
   select md5(string_agg((id, name, photo_id, pool, standing, guardian_id, is_hidden)::text, '' order by id))
   from users where id = any(tournaments.organiser_id || array(
@@ -96,6 +111,7 @@ const eventById = preparedOnce((db) =>
       version: SETTINGS_VERSION,
       stamp: STAMP,
       organiser: personColumns,
+      categories: CATEGORIES,
       entries: ENTRIES,
       fixtures: FIXTURES,
     })
@@ -113,10 +129,16 @@ export async function loadEvent({ db, now }: Context, id: string): Promise<Store
   return event;
 }
 
-/** Every change of an event, its entries or its fixtures starts here, so they run one at a time. */
+/** Every change of an event, its entries or its fixtures starts here, so they run one at a time, in all its categories. */
 export async function lockEvent(ctx: Context, id: string): Promise<StoredEvent> {
-  await ctx.db.update(tournaments).set({ revision: randomUUID() }).where(eq(tournaments.id, id));
-  return loadEvent(ctx, id);
+  const [locked] = await ctx.db
+    .update(tournaments)
+    .set({ revision: randomUUID() })
+    .where(eq(tournaments.id, sql`(select event_id from tournaments where id = ${id})`))
+    .returning({ id: tournaments.id });
+  const event = await loadEvent(ctx, id);
+  // The first category can be removed while this waits for its row.
+  return locked?.id === event.eventId ? event : lockEvent(ctx, id);
 }
 
 export function stateOf({ isAccepted, withdrawalOrder, players }: StoredEntry): EntryState {

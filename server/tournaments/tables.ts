@@ -17,17 +17,30 @@ import {
   smallint,
   text,
   unique,
+  uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { userReference, users } from '../accounts/tables';
 import { cityReference } from '../cities/tables';
 import { courts } from '../courts/tables';
 import { instant } from '../db/columns';
 
+/** A row is one category of an event. `saveEvent` writes what they share to all of them. */
 export const tournaments = pgTable(
   'tournaments',
   {
     id: uuid().primaryKey().defaultRandom(),
+    /** Null in the first category itself. */
+    firstCategoryId: uuid().references((): AnyPgColumn => tournaments.id),
+    /** The id of the event's first category, which stands for the whole. */
+    eventId: uuid()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(first_category_id, id)`),
+    /** May be empty while the event has no other category. */
+    categoryName: text().notNull().default(''),
+    /** Rises in the order they were added. */
+    categoryNo: smallint().notNull().default(0),
     organiserId: userReference(),
     cityId: cityReference(),
     status: text().$type<Status>().notNull(),
@@ -70,11 +83,11 @@ export const tournaments = pgTable(
     roundDays: text().array().notNull().default([]),
     /** Finished with fixtures still to play. */
     isCutShort: boolean().notNull().default(false),
-    publicSlug: text().unique(),
+    publicSlug: text(),
     /** What organising it costs, as the builder showed. Owed once it is published. */
     leagueFee: jsonb().$type<Money>(),
     leagueFeePaidAt: instant(),
-    /** New with every change to the event, its entries or its fixtures. */
+    /** In the first category, new with every change to the event, its entries or its fixtures. */
     revision: uuid().notNull().defaultRandom(),
     createdAt: instant().notNull(),
     publishedAt: instant(),
@@ -88,6 +101,10 @@ export const tournaments = pgTable(
       table.id,
     ),
     index('tournaments_of_organiser').on(table.organiserId, table.startDay, table.id),
+    index('tournaments_of_event').on(table.eventId, table.categoryNo),
+    uniqueIndex('tournaments_by_link')
+      .on(table.publicSlug)
+      .where(sql`first_category_id is null`),
     index('tournaments_with_fee')
       .on(table.publishedAt, table.id)
       .where(sql`league_fee is not null`),
@@ -128,6 +145,8 @@ export const entryPlayers = pgTable(
     /** 0, or 1 for the second of a pair. */
     seat: smallint().notNull(),
     tournamentId: tournamentId(),
+    /** The same for one person in every category of the event. */
+    personId: uuid().notNull().defaultRandom(),
     /** Null for a guest. */
     userId: uuid().references(() => users.id),
     /** A guest's name, or a child's as their guardian entered it. Empty for an adult's account. */
