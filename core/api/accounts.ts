@@ -36,7 +36,9 @@ export const account = z.object({
   email: ownText.nullable(),
   phone: ownText.nullable(),
   birthDate: day,
+  /** The metro area of my town. */
   city,
+  town: city,
   sports: z.array(sport),
   pool: z.enum(POOLS),
   ageBand: z.enum(AGE_BANDS),

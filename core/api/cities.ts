@@ -16,21 +16,28 @@ export const city = z.object({
 });
 export type City = z.infer<typeof city>;
 
+/** A place of the list, with the metro area that it is part of. */
+const town = city.extend({ cityId, cityName: appText });
+export type Town = z.infer<typeof town>;
+
+export const townRef = city.pick({ id: true, name: true });
+export type TownRef = z.infer<typeof townRef>;
+
 export const citiesApi = {
   search: endpoint({
     method: 'GET',
     path: '/api/cities',
-    summary: 'Find cities by name, optionally followed by a region or country',
+    summary: 'Find towns by name, optionally followed by a region or country',
     access: 'public',
     query: z.object({ name: text(100).default('') }),
-    reply: z.object({ items: z.array(city) }),
+    reply: z.object({ items: z.array(town) }),
   }),
   nearest: endpoint({
     method: 'GET',
     path: '/api/cities/nearest',
-    summary: 'Suggest the city for a position',
+    summary: 'Suggest the town for a position',
     access: 'public',
     query: z.object({ lat: queryNumber.min(-90).max(90), lng: queryNumber.min(-180).max(180) }),
-    reply: city,
+    reply: town,
   }),
 };

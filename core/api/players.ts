@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { GOALS } from '../profile';
 import { RADAR_WEIGHTS, type RadarPart } from '../radar';
+import { townRef } from './cities';
 import { endpoint } from './endpoint';
 import {
   done,
@@ -10,6 +11,7 @@ import {
   pageOf,
   pageQuery,
   person,
+  queryFlag,
   queryList,
   queryNumber,
   slot,
@@ -22,6 +24,7 @@ import { appText, prose } from './texts';
 
 export const playerSummary = person.extend({
   id,
+  town: townRef,
   level,
   style: playProfile.shape.style,
   pace: playProfile.shape.pace,
@@ -51,6 +54,9 @@ const searchQuery = pageQuery.extend({
   /** Free for an hour of any of these. */
   slots: queryList(querySlot).optional(),
   goal: z.enum(GOALS).optional(),
+  onlyMyTown: queryFlag.optional(),
+  /** Looks in the areas around mine instead. It finds nobody without a name. */
+  inNeighbours: queryFlag.optional(),
 });
 export type PlayerSearch = z.output<typeof searchQuery>;
 
@@ -58,6 +64,7 @@ const playerProfile = person.extend({
   ...playProfile.shape,
   id,
   about: prose('profile'),
+  /** Of their town. */
   cityName: appText,
   isMember: z.boolean(),
 });
@@ -77,7 +84,7 @@ export const playersApi = {
     path: '/api/radar',
     summary: 'The 20 players who suit me best',
     access: 'player',
-    query: z.object({ sport }),
+    query: z.object({ sport, onlyMyTown: queryFlag.optional() }),
     reply: z.object({
       items: z.array(playerSummary.extend({ score: z.number(), reasons: z.array(reason) })),
     }),

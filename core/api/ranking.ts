@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AGE_BANDS } from '../age';
 import { tError } from '../language';
+import { townRef } from './cities';
 import { endpoint } from './endpoint';
 import {
   day,
@@ -10,6 +11,7 @@ import {
   pageQuery,
   person,
   queryCityId,
+  queryFlag,
   queryNumber,
   rankClass,
   sport,
@@ -26,6 +28,8 @@ const rankedPlayer = z.object({
   won: z.int(),
   lost: z.int(),
   player: person,
+  /** Null for a player whom I may not see. */
+  town: townRef.nullable(),
 });
 export type RankedPlayer = z.infer<typeof rankedPlayer>;
 
@@ -52,6 +56,8 @@ const rankingQuery = tableQuery
     /** My own unless given. */
     band: z.enum(AGE_BANDS).optional(),
     rankClass: queryNumber.pipe(rankClass).optional(),
+    /** They keep their positions in the area, and the list begins at its top. */
+    onlyMyTown: queryFlag.optional(),
     /** Where the first page begins: at the top, or just above me. */
     from: z.enum(['top', 'me']).default('top'),
   })

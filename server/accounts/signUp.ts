@@ -6,7 +6,7 @@ import { currentLanguage, t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { dayIn } from '@core/time';
 import { uniq } from 'es-toolkit';
-import { requireCity } from '../cities/lookup';
+import { placeIn, requireCity, requireTown } from '../cities/lookup';
 import { inTransaction, type Context } from '../context';
 import { enqueue } from '../jobs/queue';
 import { isEmail, readAddress } from './address';
@@ -39,12 +39,13 @@ export async function createUser(
   address: string,
   { guardianEmail, ...details }: PendingSignUp,
 ): Promise<string> {
-  const city = await requireCity(ctx, details.cityId);
-  const pool = poolForAge(ageOn(dayIn(city.timeZone, ctx.now), details.birthDate));
+  const town = await requireTown(ctx, details.cityId);
+  const pool = poolForAge(ageOn(dayIn(town.timeZone, ctx.now), details.birthDate));
   const [user] = await ctx.db
     .insert(users)
     .values({
       ...details,
+      ...placeIn(town),
       ...(isEmail(address) ? { email: address } : { phone: address }),
       ...(pool === 'youth' && { guardianEmail, guardianStatus: 'pending' as const }),
       pool,

@@ -44,6 +44,7 @@ export const users = pgTable(
     birthDate: date().notNull(),
     pool: text().$type<Pool>().notNull(),
     cityId: cityReference(),
+    townId: cityReference(),
     /** Main sport first; empty for an adult who doesn't play. */
     sports: text().array().$type<Sport[]>().notNull(),
     /** Of its mail, texts and pushes. Null, which reads as English, until its app has sent one. */
@@ -80,11 +81,13 @@ export const users = pgTable(
     unique('users_listing_key').on(
       table.id,
       table.cityId,
+      table.townId,
       table.pool,
       table.isFindable,
       table.memberUntil,
       table.searchName,
     ),
+    index().on(table.townId),
     index()
       .on(table.guardianId)
       .where(sql`guardian_id is not null`),

@@ -1,9 +1,10 @@
 import { bandOn } from '@core/age';
 import type { Account } from '@core/api/accounts';
+import type { City } from '@core/api/cities';
 import { notFound } from '@core/api/errors';
 import { readName } from '@core/api/texts';
 import { dayIn } from '@core/time';
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { cityColumns } from '../cities/lookup';
 import { cities } from '../cities/tables';
@@ -12,6 +13,9 @@ import { users } from './tables';
 
 /** The account on whose behalf an operation runs. */
 export type Viewer = Omit<Account, 'ageBand'>;
+
+/** A town has the country and time zone of its area. */
+type OwnTown = Omit<City, 'country' | 'countryName' | 'timeZone'>;
 
 export const viewerColumns = {
   ...pick(getTableColumns(users), [
@@ -31,12 +35,22 @@ export const viewerColumns = {
     'memberUntil',
   ]),
   city: cityColumns,
+  town: sql<OwnTown>`(select json_build_object('id', town.id, 'name', town.name, 'region', town.region,
+    'lat', town.lat, 'lng', town.lng) from cities town where town.id = users.town_id)`,
 };
 
-type ViewerRow = Omit<Viewer, 'isPlayer' | 'isMember'> & { memberUntil: Date };
+type ViewerRow = Omit<Viewer, 'isPlayer' | 'isMember' | 'town'> & {
+  memberUntil: Date;
+  town: OwnTown;
+};
 
 export function toViewer({ memberUntil, ...row }: ViewerRow, now: Date): Viewer {
-  return { ...row, isPlayer: row.sports.length > 0, isMember: memberUntil > now };
+  return {
+    ...row,
+    town: { ...row.city, ...row.town },
+    isPlayer: row.sports.length > 0,
+    isMember: memberUntil > now,
+  };
 }
 
 /** The accounts that pass a condition on `users`. */

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/connect';
+import { formAreas } from './formAreas';
 import { cities, cityNames } from './tables';
 import type { Place } from './worldPlaces';
 
@@ -22,11 +23,7 @@ async function insertPlaces(db: Database, places: Place[]): Promise<void> {
     select unnest("otherSpellings"), population / ${OTHER_SPELLING_DISCOUNT}, id from place`);
 }
 
-/** Loads the list of cities into a database that has none. */
-export async function fillCities(
-  db: Database,
-  places: AsyncIterable<Place> | Place[],
-): Promise<void> {
+async function loadOnce(db: Database, places: AsyncIterable<Place> | Place[]): Promise<void> {
   const [existing] = await db.select({ id: cities.id }).from(cities).limit(1);
   if (existing) return;
   await db.transaction(async (transaction) => {
@@ -36,5 +33,13 @@ export async function fillCities(
     }
     await insertPlaces(transaction, batch);
   });
-  await db.execute(sql`vacuum analyze ${cities}, ${cityNames}`);
+}
+
+/** Loads the list of towns into a database that has none, and groups a list that has no areas. */
+export async function fillCities(
+  db: Database,
+  places: AsyncIterable<Place> | Place[],
+): Promise<void> {
+  await loadOnce(db, places);
+  if (await formAreas(db)) await db.execute(sql`vacuum analyze ${cities}, ${cityNames}`);
 }

@@ -9,7 +9,10 @@ import {
 } from 'drizzle-orm/pg-core';
 import { searchText } from '../db/columns';
 
-/** Places from GeoNames, under their GeoNames ids. */
+/**
+ * Towns from GeoNames, under their GeoNames ids. In other tables a `cityId` is always a hub's, and stands
+ * for its whole metro area; a `townId` is any town's.
+ */
 export const cities = pgTable(
   'cities',
   {
@@ -24,6 +27,8 @@ export const cities = pgTable(
     population: integer().notNull(),
     /** Folded names and codes of the region and country, each after a space. */
     areaWords: text().notNull(),
+    /** The town after which its area is named; a hub's is itself. Null only until the server first starts. */
+    hubId: integer(),
   },
   (table) => [index().on(table.lat, table.lng)],
 );

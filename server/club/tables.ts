@@ -83,6 +83,7 @@ export const clubEvents = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     cityId: cityReference(),
+    townId: cityReference(),
     title: text().notNull(),
     about: text().notNull(),
     venue: text().notNull(),

@@ -56,8 +56,8 @@ begin;
 -- Points follow a player to a new city.
 create or replace function move_rank_entries() returns trigger language plpgsql as $$
 begin
-  update rank_entries set city_id = new.city_id where user_id = new.id;
-  update season_entries set city_id = new.city_id where user_id = new.id;
+  update rank_entries set city_id = new.city_id where user_id = new.id and city_id <> new.city_id;
+  update season_entries set city_id = new.city_id where user_id = new.id and city_id <> new.city_id;
   return null;
 end $$;
 

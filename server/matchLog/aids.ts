@@ -80,7 +80,11 @@ export async function findInOtherSports(
   { sport, name }: { sport: Sport; name: string },
 ): Promise<Person[]> {
   const pages = await Promise.all(
-    without(SPORTS, sport).map((other) => searchPlayers(ctx, viewer, { sport: other, name })),
+    [false, true].flatMap((inNeighbours) =>
+      without(SPORTS, sport).map((other) =>
+        searchPlayers(ctx, viewer, { sport: other, name, inNeighbours }),
+      ),
+    ),
   );
   return uniqBy(
     pages.flatMap(({ items }) => items),

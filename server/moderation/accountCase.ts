@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { addressOf } from '../accounts/address';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
-import { requireCity } from '../cities/lookup';
+import { requireTown } from '../cities/lookup';
 import type { Context } from '../context';
 import { ageChecks } from '../guardians/tables';
 import { operatorActions } from '../reports/tables';
@@ -20,7 +20,7 @@ export async function loadAccountCase(
 ): Promise<AccountCase> {
   const user = await requireVisibleAccount(ctx, userId);
   const [city, [storeAge], family, childCount, appeal, reports, actions] = await Promise.all([
-    requireCity(ctx, user.cityId),
+    requireTown(ctx, user.townId),
     ctx.db.select().from(ageChecks).where(eq(ageChecks.userId, userId)),
     describeAccounts(ctx, [user.guardianId]),
     ctx.db.$count(users, eq(users.guardianId, userId)),

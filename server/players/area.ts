@@ -12,7 +12,7 @@ export const playersArea: Area = {
   routes: [
     ...profileRoutes,
     route(playersApi.search, (ctx, { viewer, query }) => searchPlayers(ctx, viewer, query)),
-    route(playersApi.radar, (ctx, { viewer, query }) => loadRadar(ctx, viewer, query.sport)),
+    route(playersApi.radar, (ctx, { viewer, query }) => loadRadar(ctx, viewer, query.sport, query)),
     route(playersApi.profile, (ctx, { viewer, params }) =>
       loadPlayer(ctx, viewer, 'approach', params.id),
     ),

@@ -18,7 +18,7 @@ export async function loadPlayer(
   const [user] = await ctx.db
     .select({ ...personColumns, cityName: cities.name, memberUntil: users.memberUntil })
     .from(users)
-    .innerJoin(cities, eq(cities.id, users.cityId))
+    .innerJoin(cities, eq(cities.id, users.townId))
     .where(and(eq(users.id, playerId), reachable(viewer, purpose)));
   const profile = user && (await loadPlayProfile(ctx, playerId));
   if (!profile?.levels.length) throw notFound('player');

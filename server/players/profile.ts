@@ -8,7 +8,7 @@ import { differenceBy, isEqual, pick, uniq, uniqBy, xorWith } from 'es-toolkit';
 import { createUser } from '../accounts/signUp';
 import { users, type PendingSignUp } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
-import { requireCity } from '../cities/lookup';
+import { placeIn, requireTown } from '../cities/lookup';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { placeRankEntries } from '../ranking/bands';
@@ -31,7 +31,8 @@ const BLANK_PROFILE: StoredProfile = {
 };
 
 const profileQuery = preparedOnce((db) => {
-  const { name, cityId } = users;
+  // The form names the town that was chosen, so saving it unchanged moves nobody.
+  const { name, townId: cityId } = users;
   const { style, pace, availability, goals, about } = profiles;
   const levels = sql<PlayProfile['levels']>`to_json(array(
     select json_build_object('sport', sport, 'level', level) from ${listings}
@@ -76,7 +77,7 @@ async function writePlayProfile(
   await db.insert(listings).values(
     levels.map((sportLevel) => ({
       ...sportLevel,
-      ...pick(user, ['cityId', 'pool', 'isFindable', 'memberUntil', 'searchName']),
+      ...pick(user, ['cityId', 'townId', 'pool', 'isFindable', 'memberUntil', 'searchName']),
       userId,
       goals,
       style: style ?? ('unset' as const),
@@ -102,7 +103,7 @@ export async function updateProfile(
   if (viewer.pool === 'youth' && play.levels?.length === 0) {
     throw new Refusal('invalid', t('Choose at least one sport.'), 'levels');
   }
-  if (cityId) await requireCity(ctx, cityId);
+  const place = cityId ? placeIn(await requireTown(ctx, cityId)) : undefined;
   const isMine = eq(users.id, viewer.id);
   await ctx.db.select({ id: users.id }).from(users).where(isMine).for('no key update');
   const before = await loadPlayProfile(ctx, viewer.id);
@@ -110,9 +111,9 @@ export async function updateProfile(
 
   await ctx.db
     .update(users)
-    .set({ name, searchName: name && foldForSearch(name), cityId, needsFirstRun: false })
+    .set({ name, searchName: name && foldForSearch(name), ...place, needsFirstRun: false })
     .where(isMine);
-  if (cityId && cityId !== viewer.city.id) ctx.tell([viewer.id], { type: 'changed' });
+  if (cityId && cityId !== viewer.town.id) ctx.tell([viewer.id], { type: 'changed' });
   const after = { ...before, ...play, formerLevels: [...before.levels, ...before.formerLevels] };
   await writePlayProfile(ctx, viewer.id, after);
 

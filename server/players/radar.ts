@@ -9,6 +9,7 @@ import { eq, sql } from 'drizzle-orm';
 import { memoize, range, uniqBy } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
+import { townRefOf } from '../cities/columns';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { VIEWER_PLACEHOLDER, findable } from '../visibility/reach';
@@ -23,7 +24,7 @@ const BATCH_GROWTH = 4;
 
 const given = sql.placeholder;
 
-const bestQueryFor = memoize((slotCount: number) =>
+const bestQuery = (slotCount: number, scope: 'city' | 'town') =>
   preparedOnce((db) => {
     const sharesSlot = range(slotCount).map(
       (slot) => sql`(bit_count(week & ${given(`slot${slot}`)}) > 0)::int`,
@@ -41,6 +42,7 @@ const bestQueryFor = memoize((slotCount: number) =>
           select user_id, level, ${shared} as shared from ${listings}
           where bucket = ${given('place')}::text || traits and free_days between first and last
             and ${findable(VIEWER_PLACEHOLDER, listings)}
+            ${scope === 'town' ? sql`and town_id = ${given('townId')}` : undefined}
           offset 0
         ) as listed
       order by score desc, user_id limit ${given('size')}
@@ -50,6 +52,7 @@ const bestQueryFor = memoize((slotCount: number) =>
         id: users.id,
         name: users.name,
         photoId: users.photoId,
+        town: townRefOf(sql`users.town_id`),
         style: profiles.style,
         pace: profiles.pace,
         availability: profiles.availability,
@@ -60,15 +63,17 @@ const bestQueryFor = memoize((slotCount: number) =>
       .innerJoin(best, sql`best.user_id = ${users.id}`)
       .innerJoin(profiles, eq(profiles.userId, users.id))
       .where(sql`score >= ${given('toBeat')}`)
-      .prepare(`radar_${slotCount}`);
-  }),
-);
+      .prepare(`${scope}_radar_${slotCount}`);
+  });
+
+const bestInCity = memoize((slotCount: number) => bestQuery(slotCount, 'city'));
+const bestInTown = memoize((slotCount: number) => bestQuery(slotCount, 'town'));
 
 export async function loadRadar(
   ctx: Context,
   viewer: Viewer,
   sport: Sport,
-  size: number = RADAR_SIZE,
+  { size = RADAR_SIZE, onlyMyTown }: { size?: number; onlyMyTown?: boolean } = {},
 ): Promise<ReplyOf<typeof playersApi.radar>> {
   const profile = await loadPlayProfile(ctx, viewer.id);
   const level = profile.levels.find((own) => own.sport === sport)?.level;
@@ -84,13 +89,14 @@ export async function loadRadar(
     ...viewer,
     ...Object.fromEntries(slots.map((slot, index) => [`slot${index}`, weekMask([slot])])),
     place: `${viewer.city.id} ${viewer.pool} ${sport} `,
+    townId: viewer.town.id,
     size,
   };
 
   let best: Candidate[] = [];
   const toBeat = (): number => best[size - 1]?.score ?? 0;
   async function read(buckets: BucketPart[]): Promise<void> {
-    const query = bestQueryFor(slots.length)(ctx.db);
+    const query = (onlyMyTown ? bestInTown : bestInCity)(slots.length)(ctx.db);
     const found = await query.execute({
       ...values,
       buckets: JSON.stringify(buckets),

@@ -7,6 +7,7 @@ import { and, arrayContains, arrayOverlaps, eq, gt, gte, lte, sql, type SQL } fr
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
+import { neighbouringCityIds } from '../cities/neighbours';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { findable } from '../visibility/reach';
@@ -26,12 +27,14 @@ const foundColumns = {
 };
 
 /** Every typed word starts a word of the name. */
-function nameMatches(cityId: number, typed: string, isMember: boolean): SQL | undefined {
-  const words = searchTerms(typed);
+function nameMatches(cityIds: number[], words: string[], isMember: boolean): SQL | undefined {
   if (words.length === 0) return undefined;
-  const terms = words.map((word) => `'${cityId}_${word}'${[...word].length > 2 ? ':*' : ''}`);
-  if (isMember) terms.push(`'${cityId}_+'`);
-  return sql`${listings.nameWords} @@ ${terms.join(' & ')}::tsquery`;
+  const inCities = cityIds.map((cityId) => {
+    const terms = words.map((word) => `'${cityId}_${word}'${[...word].length > 2 ? ':*' : ''}`);
+    if (isMember) terms.push(`'${cityId}_+'`);
+    return terms.join(' & ');
+  });
+  return sql`${listings.nameWords} @@ ${inCities.join(' | ')}::tsquery`;
 }
 
 function isFreeIn(slots: Slot[]): SQL {
@@ -41,11 +44,13 @@ function isFreeIn(slots: Slot[]): SQL {
 
 function filters(
   viewer: Viewer,
-  { sport, minLevel, maxLevel, slots, goal }: PlayerSearch,
+  { sport, minLevel, maxLevel, slots, goal, onlyMyTown, inNeighbours }: PlayerSearch,
 ): SQL | undefined {
   return and(
     findable(viewer, listings),
-    eq(listings.cityId, viewer.city.id),
+    onlyMyTown ? eq(listings.townId, viewer.town.id) : undefined,
+    // A town is in one area, and the words of a name say which areas.
+    onlyMyTown || inNeighbours ? undefined : eq(listings.cityId, viewer.city.id),
     eq(listings.sport, sport),
     minLevel ? gte(listings.level, minLevel) : undefined,
     maxLevel ? lte(listings.level, maxLevel) : undefined,
@@ -55,11 +60,18 @@ function filters(
 }
 
 export async function searchPlayers(
-  { db, now }: Context,
+  ctx: Context,
   viewer: Viewer,
   search: PlayerSearch,
 ): Promise<ReplyOf<typeof playersApi.search>> {
+  const { db, now } = ctx;
   const after = readCursor(search.cursor, sortKey);
+  const words = searchTerms(search.name ?? '');
+  const cityIds = search.inNeighbours
+    ? await neighbouringCityIds(ctx, viewer.town)
+    : [viewer.city.id];
+  if (search.inNeighbours && (words.length === 0 || cityIds.length === 0))
+    return { items: [], next: null };
   // Members and the rest are read apart, each in the order of its own index.
   const read = async (isMember: boolean) => {
     const found = await db
@@ -68,7 +80,7 @@ export async function searchPlayers(
       .where(
         and(
           filters(viewer, search),
-          nameMatches(viewer.city.id, search.name ?? '', isMember),
+          nameMatches(cityIds, words, isMember),
           isMember
             ? and(HAS_BEEN_MEMBER, gt(listings.memberUntil, now))
             : lte(listings.memberUntil, now),

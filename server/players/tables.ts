@@ -74,6 +74,7 @@ export const listings = pgTable(
     week: bit({ dimensions: HOURS_IN_WEEK }).notNull(),
     goals: text().array().$type<Goal[]>().notNull(),
     cityId: integer().notNull(),
+    townId: integer().notNull(),
     pool: text().$type<Pool>().notNull(),
     isFindable: boolean().notNull(),
     memberUntil: instant().notNull(),
@@ -97,6 +98,7 @@ export const listings = pgTable(
       columns: [
         table.userId,
         table.cityId,
+        table.townId,
         table.pool,
         table.isFindable,
         table.memberUntil,
@@ -105,6 +107,7 @@ export const listings = pgTable(
       foreignColumns: [
         users.id,
         users.cityId,
+        users.townId,
         users.pool,
         users.isFindable,
         users.memberUntil,
@@ -116,6 +119,12 @@ export const listings = pgTable(
       .where(sql`is_findable`),
     index('listings_by_name')
       .on(table.cityId, table.pool, table.sport, table.searchName, table.userId, table.level)
+      .where(sql`is_findable`),
+    index('listings_town_radar')
+      .on(table.townId, table.bucket, table.freeDays)
+      .where(sql`is_findable`),
+    index('listings_by_town')
+      .on(table.townId, table.pool, table.sport, table.searchName, table.userId, table.level)
       .where(sql`is_findable`),
     index('listings_by_level')
       .on(table.cityId, table.pool, table.sport, table.level)

@@ -3,7 +3,7 @@ import type { ReplyOf } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import type { rankingApi, RankingQuery } from '@core/api/ranking';
 import { t } from '@core/language';
-import { and, inArray, not } from 'drizzle-orm';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { toAccount, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -24,6 +24,10 @@ async function hiddenFrom({ db }: Context, viewer: Viewer, rows: RankingRow[]): 
   return strangers.map(({ id }) => id);
 }
 
+/** A condition on `users`. Leaving a nameless row in would tell its player's town. */
+const isInTownOf = (viewer: Viewer): SQL | undefined =>
+  and(eq(users.townId, viewer.town.id), reachable(viewer, 'approach'));
+
 export async function loadRanking(
   ctx: Context,
   viewer: Viewer,
@@ -38,18 +42,21 @@ export async function loadRanking(
   const page = await readRankingRows(
     ctx,
     { cityId: viewer.city.id, band, sport, discipline, season },
-    { ...query, around: query.from === 'me' && mine?.band === band ? mine : undefined },
+    {
+      ...query,
+      around: query.from === 'me' && mine?.band === band ? mine : undefined,
+      among: query.onlyMyTown ? isInTownOf(viewer) : undefined,
+    },
   );
   const hiddenIds = await hiddenFrom(ctx, viewer, page.items);
   return {
     ...page,
     mine: mine ?? null,
-    items: page.items.map(({ position, points, won, lost, user }) => ({
-      position,
-      points,
-      won,
-      lost,
-      player: hiddenIds.includes(user.id) ? nameOnly(t('Private player')) : toPerson(viewer, user),
-    })),
+    items: page.items.map(({ position, points, won, lost, user, town }) => {
+      const player = hiddenIds.includes(user.id)
+        ? nameOnly(t('Private player'))
+        : toPerson(viewer, user);
+      return { position, points, won, lost, player, town: player.id ? town : null };
+    }),
   };
 }

@@ -20,6 +20,7 @@ import { eq } from 'drizzle-orm';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
+import { areaOf } from '../cities/columns';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { renderPublicPage } from '../http/publicPage';
@@ -106,17 +107,24 @@ function RankingTable({
   );
 }
 
+/** Any town's address shows its area's ranking. */
 export async function renderPublicRanking(
   ctx: Context,
   viewer: Viewer | null,
-  address: Address,
+  asked: Address,
   cursor?: string,
 ): Promise<string> {
   const [city] = await ctx.db
-    .select({ name: cities.name, country: cities.country, timeZone: cities.timeZone })
+    .select({
+      id: cities.id,
+      name: cities.name,
+      country: cities.country,
+      timeZone: cities.timeZone,
+    })
     .from(cities)
-    .where(eq(cities.id, address.cityId));
+    .where(eq(cities.id, areaOf(asked.cityId)));
   if (!city || viewer?.pool === 'youth') throw notFound('ranking');
+  const address = { ...asked, cityId: city.id };
   const { season = ALL_TIME } = address;
   const seasons = [undefined, ...recentSeasons(dayIn(city.timeZone, ctx.now))];
   const { items, next } = await readRankingRows(

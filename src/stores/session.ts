@@ -18,6 +18,12 @@ interface Session extends KeptSession {
 export const useSession = create<Session>()(
   persist((): Session => ({ account: null, ownerId: null, token: null, isRestored: false }), {
     ...onDevice<Session, KeptSession>('session'),
+    version: 2,
+    // In version 1 an account's city was its town.
+    migrate(saved) {
+      const { account, ownerId } = saved as KeptSession;
+      return { account: account && { ...account, town: account.city }, ownerId };
+    },
     partialize: ({ account, ownerId }) => ({ account, ownerId }),
     skipHydration: true,
   }),

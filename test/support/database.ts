@@ -1,5 +1,5 @@
 import { fillCities } from '@server/cities/fill';
-import { worldPlaces } from '@server/cities/worldPlaces';
+import { worldPlaces, type Place } from '@server/cities/worldPlaces';
 import { migrateDatabase } from '@server/db/migrate';
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
@@ -16,20 +16,26 @@ export const CITIES = {
   tokyo: 1850147,
 };
 
-const LARGE_CITIES_FILE = '.cache/large-cities.json';
+/** Amadora and Odivelas are in Lisbon's area. Setúbal is the hub of the next one. */
+export const TOWNS = { amadora: 2271772, odivelas: 2265467, setubal: 2262963 };
 
-/** Reading the whole world list takes seconds, so its large cities are kept between runs. */
-async function largeCities() {
-  if (!existsSync(LARGE_CITIES_FILE)) {
-    const large = await Readable.from(worldPlaces())
-      .filter(({ population }) => population >= 200_000)
+const KNOWN_PLACES_FILE = '.cache/known-places.json';
+
+const isAroundLisbon = ({ lat, lng }: Place) =>
+  Math.abs(lat - 38.72) < 0.3 && Math.abs(lng + 9.13) < 0.4;
+
+/** Reading the whole world list takes seconds, so the part that tests know is kept between runs. */
+async function knownPlaces() {
+  if (!existsSync(KNOWN_PLACES_FILE)) {
+    const known = await Readable.from(worldPlaces())
+      .filter((place) => place.population >= 200_000 || isAroundLisbon(place))
       .toArray();
-    const draft = `${LARGE_CITIES_FILE}.${randomUUID()}`;
+    const draft = `${KNOWN_PLACES_FILE}.${randomUUID()}`;
     mkdirSync('.cache', { recursive: true });
-    writeFileSync(draft, JSON.stringify(large));
-    renameSync(draft, LARGE_CITIES_FILE);
+    writeFileSync(draft, JSON.stringify(known));
+    renameSync(draft, KNOWN_PLACES_FILE);
   }
-  return JSON.parse(readFileSync(LARGE_CITIES_FILE, 'utf8'));
+  return JSON.parse(readFileSync(KNOWN_PLACES_FILE, 'utf8'));
 }
 
 const newName = () => `letcord_test_${randomUUID().slice(0, 8)}`;
@@ -47,11 +53,11 @@ async function copyDatabase(template: string) {
   return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
 }
 
-/** A new, migrated database that knows the world's large cities. */
+/** A new, migrated database that knows the world's large cities, and the towns around Lisbon. */
 export async function createTestDatabase() {
   if (process.env.TEMPLATE_DATABASE) return copyDatabase(process.env.TEMPLATE_DATABASE);
   const database = await createEmptyDatabase();
-  await migrateDatabase(database.url, async (db) => fillCities(db, await largeCities()));
+  await migrateDatabase(database.url, async (db) => fillCities(db, await knownPlaces()));
   return database;
 }
 

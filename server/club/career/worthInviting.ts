@@ -58,7 +58,7 @@ const nearestAboveQuery = preparedOnce((db) => {
 });
 
 async function bestOnRadar(ctx: Context, viewer: Viewer, contest: Contest): Promise<Invitees> {
-  const { items: best } = await loadRadar(ctx, viewer, contest.sport, SUGGESTIONS);
+  const { items: best } = await loadRadar(ctx, viewer, contest.sport, { size: SUGGESTIONS });
   const pointsOf = await loadPoints(
     ctx,
     contest,

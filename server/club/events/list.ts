@@ -37,7 +37,7 @@ async function selectEvents(
       isGoing: isGoing(viewer),
     })
     .from(clubEvents)
-    .innerJoin(cities, eq(cities.id, clubEvents.cityId))
+    .innerJoin(cities, eq(cities.id, clubEvents.townId))
     .where(which)
     .orderBy(order(clubEvents.startsAt), order(clubEvents.id))
     .limit(PAGE_LIMIT);

@@ -4,7 +4,7 @@ import { t } from '@core/language';
 import { instantAt } from '@core/time';
 import { addYears } from 'date-fns/addYears';
 import { eq } from 'drizzle-orm';
-import { requireCity } from '../../cities/lookup';
+import { placeIn, requireTown } from '../../cities/lookup';
 import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { requireVersion } from '../../repeats/versions';
@@ -15,13 +15,13 @@ async function toRow(
   ctx: Context,
   { day, time, ...form }: EventForm,
 ): Promise<typeof clubEvents.$inferInsert> {
-  const { timeZone } = await requireCity(ctx, form.cityId);
-  const startsAt = instantAt(timeZone, day, time);
+  const town = await requireTown(ctx, form.cityId);
+  const startsAt = instantAt(town.timeZone, day, time);
   if (startsAt <= ctx.now)
     throw new Refusal('invalid', t('Choose a time that is still to come.'), 'day');
   if (startsAt > addYears(ctx.now, 2))
     throw new Refusal('invalid', t('Choose a day within two years.'), 'day');
-  return { ...form, startsAt };
+  return { ...form, ...placeIn(town), startsAt };
 }
 
 export async function publishEvent(ctx: Context, form: EventForm): Promise<string> {
@@ -49,7 +49,7 @@ export async function editEvent(ctx: Context, eventId: string, form: EventForm):
   if (
     +after.startsAt !== +before.startsAt ||
     after.venue !== before.venue ||
-    after.cityId !== before.cityId
+    after.townId !== before.townId
   ) {
     await notify(ctx, guestIds, {
       kind: 'clubEventMoved',

@@ -57,7 +57,7 @@ export async function planTrip(ctx: Context, viewer: Viewer, form: TripForm): Pr
 
   await lockMembership(ctx, viewer.id);
   const planned = await listTrips(ctx, viewer);
-  const clash = planned.find((trip) => clashes(trip, form));
+  const clash = planned.find((trip) => clashes(trip, { ...form, cityId }));
   if (clash)
     throw new Refusal(
       'conflict',
@@ -73,7 +73,7 @@ export async function planTrip(ctx: Context, viewer: Viewer, form: TripForm): Pr
   const endsAt = instantAt(timeZone, daysAfter(form.lastDay, 1));
   const [{ id }] = await ctx.db
     .insert(trips)
-    .values({ ...form, userId: viewer.id, endsAt })
+    .values({ ...form, cityId, userId: viewer.id, endsAt })
     .returning();
   return id;
 }

@@ -47,7 +47,11 @@ function CitySearch({ onPick }: { onPick: (city: City) => void }): ReactNode {
           <ItemRow
             key={city.id}
             title={city.name}
-            detail={dotted(city.region !== city.name && city.region, city.countryName)}
+            detail={dotted(
+              city.cityId !== city.id && t('{city} area', { city: city.cityName }),
+              ![city.name, city.cityName].includes(city.region) && city.region,
+              city.countryName,
+            )}
             onPress={() => onPick(city)}
           />
         ))}

@@ -1,16 +1,17 @@
-/** A sheet that picks one player: from suggestions, from the city by name or, if allowed, a guest. */
+/** A sheet that picks one player: from suggestions, by name from my city and those around it or, if allowed, a guest. */
 import { travelApi } from '@core/api/club/travel';
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
-import { playersApi } from '@core/api/players';
+import { playersApi, type PlayerSummary } from '@core/api/players';
 import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import { foldForSearch } from '@core/text';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import { differenceBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { useDebounced, useServerData } from '@/hooks';
-import { formatTraits } from '@/services/format';
+import { useAccount, useDebounced, useServerData } from '@/hooks';
+import { otherTown } from '@/hooks/cities/useOtherTown';
+import { dotted, formatTraits } from '@/services/format';
 import { Heading, ItemRow, Panel, SearchField, Sheet, Waiting, AppText } from '../common';
 
 interface Props {
@@ -30,6 +31,38 @@ interface Props {
   trip?: { id: string; cityName: string };
 }
 
+interface SectionProps<Listed> {
+  title: string;
+  people: Listed[];
+  detailOf?: (person: Listed) => string | undefined;
+  onPick: (person: Listed) => void;
+}
+
+function Section<Listed extends Person>({
+  title,
+  people,
+  detailOf,
+  onPick,
+}: SectionProps<Listed>): ReactNode {
+  if (people.length === 0) return null;
+  return (
+    <>
+      <Heading>{title}</Heading>
+      <Panel tight>
+        {people.map((person) => (
+          <ItemRow
+            key={person.id ?? person.name}
+            person={person}
+            title={person.name}
+            detail={detailOf?.(person)}
+            onPress={() => onPick(person)}
+          />
+        ))}
+      </Panel>
+    </>
+  );
+}
+
 function Candidates({
   sport,
   onPick,
@@ -40,6 +73,7 @@ function Candidates({
   allowsOtherSports,
   trip,
 }: Props): ReactNode {
+  const account = useAccount();
   const [typed, setTyped] = useState('');
   const name = typed.trim();
   const query = { sport, name: useDebounced(name) };
@@ -54,6 +88,11 @@ function Candidates({
     { keepPrevious: true, enabled: trip !== undefined },
   );
   const found = trip ? away : atHome;
+  const nearby = useServerData(
+    playersApi.search,
+    { query: { ...query, inNeighbours: true } },
+    { enabled: !trip && query.name !== '' },
+  ).data?.items;
   const searchesOtherSports = Boolean(allowsOtherSports && query.name);
   const inOtherSports = useServerData(
     matchesApi.playersOfOtherSports,
@@ -65,14 +104,16 @@ function Candidates({
   const suggested = (suggestions?.people ?? []).filter(
     (person) => isFree(person) && foldForSearch(person.name).includes(foldForSearch(name)),
   );
-  const others =
-    found.data?.items.filter(
-      (player) => isFree(player) && !suggested.some(({ id }) => id === player.id),
-    ) ?? [];
+  const isOffered = (player: Person): boolean =>
+    isFree(player) && !suggested.some(({ id }) => id === player.id);
+  const others = found.data?.items.filter(isOffered) ?? [];
+  const neighbours = nearby?.filter(isOffered) ?? [];
+  const traitsAndTown = (player: PlayerSummary): string =>
+    dotted(formatTraits(player), otherTown(account, player.town));
 
   const unlisted = differenceBy(
     inOtherSports ?? [],
-    [...suggested, ...others],
+    [...suggested, ...others, ...neighbours],
     ({ id }) => id,
   ).filter(isFree);
 
@@ -87,55 +128,27 @@ function Candidates({
       {allowsGuest && name === '' && (
         <AppText tone="muted">{t('No account? Type their name to add a guest.')}</AppText>
       )}
-      {suggestions && suggested.length > 0 && (
-        <>
-          <Heading>{suggestions.title}</Heading>
-          <Panel tight>
-            {suggested.map((person) => (
-              <ItemRow
-                key={person.id ?? person.name}
-                person={person}
-                title={person.name}
-                detail={person.id ? undefined : t('Guest')}
-                onPress={() => pick(person)}
-              />
-            ))}
-          </Panel>
-        </>
+      {suggestions && (
+        <Section
+          title={suggestions.title}
+          people={suggested}
+          detailOf={({ id }) => (id ? undefined : t('Guest'))}
+          onPick={pick}
+        />
       )}
-      {others.length > 0 && (
-        <>
-          <Heading>
-            {trip ? t('Members in {city}', { city: trip.cityName }) : t('In your city')}
-          </Heading>
-          <Panel tight>
-            {others.map((player) => (
-              <ItemRow
-                key={player.id}
-                person={player}
-                title={player.name}
-                detail={formatTraits(player)}
-                onPress={() => pick(player)}
-              />
-            ))}
-          </Panel>
-        </>
-      )}
-      {unlisted.length > 0 && (
-        <>
-          <Heading>{t('From other sports')}</Heading>
-          <Panel tight>
-            {unlisted.map((person) => (
-              <ItemRow
-                key={person.id}
-                person={person}
-                title={person.name}
-                onPress={() => pick(person)}
-              />
-            ))}
-          </Panel>
-        </>
-      )}
+      <Section
+        title={trip ? t('Members in {city}', { city: trip.cityName }) : t('In your city')}
+        people={others}
+        detailOf={traitsAndTown}
+        onPick={pick}
+      />
+      <Section
+        title={t('In areas nearby')}
+        people={neighbours}
+        detailOf={traitsAndTown}
+        onPick={pick}
+      />
+      <Section title={t('From other sports')} people={unlisted} onPick={pick} />
       {allowsGuest && name !== '' && (
         <Panel tight>
           <ItemRow
@@ -147,13 +160,14 @@ function Candidates({
         </Panel>
       )}
       {!found.data && <Waiting source={found} />}
-      {found.data && suggested.length + others.length + unlisted.length === 0 && (
-        <AppText tone="muted">
-          {trip
-            ? t('No member in {city} matches.', { city: trip.cityName })
-            : t('No player of your city matches.')}
-        </AppText>
-      )}
+      {found.data &&
+        suggested.length + others.length + neighbours.length + unlisted.length === 0 && (
+          <AppText tone="muted">
+            {trip
+              ? t('No member in {city} matches.', { city: trip.cityName })
+              : t('No player of your city matches.')}
+          </AppText>
+        )}
     </>
   );
 }

@@ -4,7 +4,9 @@ import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
+import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
+import TownFilter from '../cities/TownFilter';
 import { ChipChoices, ListFrame, optionsFrom, Tag } from '../common';
 import type { PlayerListProps } from './listProps';
 import PartnerTile from './PartnerTile';
@@ -17,11 +19,13 @@ export default function RadarList({ header, picked, onPick }: PlayerListProps): 
   const { sports } = useAccount();
   const sport = sports.find((own) => own === picked) ?? sports[0];
   useShownContest({ sport });
+  const town = useTownFilter();
+  const emptyCity = useEmptyCity(sport);
   return (
     <ListFrame
-      source={useServerList(playersApi.radar, { query: { sport } })}
+      source={useServerList(playersApi.radar, { query: { sport, onlyMyTown: town.onlyMyTown } })}
       keyOf={({ id }) => id}
-      empty={useEmptyCity(sport)}
+      empty={town.empty ?? emptyCity}
       header={
         <>
           {header}
@@ -34,6 +38,7 @@ export default function RadarList({ header, picked, onPick }: PlayerListProps): 
               onChange={onPick}
             />
           )}
+          <TownFilter {...town} />
         </>
       }
       renderItem={(player) => (

@@ -10,7 +10,8 @@ import {
   type Sport,
 } from '@core/profile';
 import type { ReactNode } from 'react';
-import { ChipChoices, FilterSheet, optionsFrom, Panel } from '../common';
+import { useAccount } from '@/hooks';
+import { ChipChoices, FilterSheet, optionsFrom, Panel, SwitchRow } from '../common';
 import LevelRangeFields from '../profile/LevelRangeFields';
 import WeekGrid from '../profile/WeekGrid';
 
@@ -20,6 +21,7 @@ export interface Filters {
   maxLevel: number;
   slots: Slot[];
   goal: Goal | null;
+  onlyMyTown: true | undefined;
 }
 
 export const NO_FILTERS: Omit<Filters, 'sport'> = {
@@ -27,12 +29,16 @@ export const NO_FILTERS: Omit<Filters, 'sport'> = {
   maxLevel: HIGHEST_LEVEL,
   slots: [],
   goal: null,
+  onlyMyTown: undefined,
 };
 
-export function countFilters({ minLevel, maxLevel, slots, goal }: Filters): number {
-  return [minLevel > LOWEST_LEVEL || maxLevel < HIGHEST_LEVEL, slots.length > 0, goal].filter(
-    Boolean,
-  ).length;
+export function countFilters({ minLevel, maxLevel, slots, goal, onlyMyTown }: Filters): number {
+  return [
+    minLevel > LOWEST_LEVEL || maxLevel < HIGHEST_LEVEL,
+    slots.length > 0,
+    goal,
+    onlyMyTown,
+  ].filter(Boolean).length;
 }
 
 interface Props {
@@ -41,6 +47,7 @@ interface Props {
 }
 
 export default function SearchFilters({ value, onChange }: Props): ReactNode {
+  const { town } = useAccount();
   const count = countFilters(value);
   return (
     <FilterSheet count={count} doneLabel={t('Show players')} onReset={() => onChange(NO_FILTERS)}>
@@ -52,6 +59,12 @@ export default function SearchFilters({ value, onChange }: Props): ReactNode {
         onChange={(sport) => onChange({ sport })}
       />
       <Panel tight>
+        <SwitchRow
+          label={t('Only my town')}
+          detail={town.name}
+          value={value.onlyMyTown ?? false}
+          onChange={(isOn) => onChange({ onlyMyTown: isOn || undefined })}
+        />
         <LevelRangeFields
           labels={[t('From level'), t('To level')]}
           value={value}

@@ -5,6 +5,8 @@ import { formatWonLost } from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
+import { useOtherTown } from '@/hooks/cities/useOtherTown';
+import { dotted } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
 import { Column, Portrait, Tappable, AppText } from '../common';
 
@@ -19,6 +21,7 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
   const colors = useColors();
   const { position, points, player } = entry;
   const isMe = player.id === useAccount().id;
+  const town = useOtherTown(entry.town);
   return (
     <View
       style={[
@@ -42,7 +45,7 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
             {isMe ? t('You') : player.name}
           </AppText>
           <AppText variant="bodySmall" tone="muted">
-            {formatWonLost(entry)}
+            {dotted(formatWonLost(entry), town)}
           </AppText>
         </Column>
         <AppText variant="titleMedium">{points}</AppText>

@@ -33,7 +33,7 @@ const stopPlayingQuestion = (): Question => ({
 function ProfileEditor({ profile }: { profile: OwnProfile }): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
-  const [city = account.city, setCity] = useState<City>();
+  const [city = account.town, setCity] = useState<City>();
   const { form, value, change } = useProfileForm(profile, () => {
     toast(t('Profile saved.'));
     navigation.goBack();

@@ -27,7 +27,7 @@ export default function ProfileScreen(): ReactNode {
       <Panel>
         <ProfileHero
           person={account}
-          detail={dotted(account.city.name, ...account.sports.map((sport) => SPORT_NAMES[sport]))}
+          detail={dotted(account.town.name, ...account.sports.map((sport) => SPORT_NAMES[sport]))}
         />
         <Action
           kind="tonal"

@@ -9,6 +9,7 @@ import podium from '@iconify-icons/mdi/podium';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import TownFilter from '@/components/cities/TownFilter';
 import {
   Action,
   ChipChoices,
@@ -25,6 +26,7 @@ import RankRow from '@/components/ranking/RankRow';
 import SeasonChoices from '@/components/ranking/SeasonChoices';
 import ShareRanking from '@/components/ranking/ShareRanking';
 import { useAccount, useServerList } from '@/hooks';
+import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
 import type { TabParams } from '@/navigation/types';
 import { openLog } from '@/services/matches/openLog';
@@ -64,10 +66,18 @@ export default function RankingScreen({
   const [season, setSeason] = useState<number>();
   const [chosenClass, setRankClass] = useState<RankClass | null>(null);
   const [from, setFrom] = useState<'me' | 'top'>('me');
+  const town = useTownFilter();
   const band = (pool === 'youth' && chosenBand) || ageBand;
   const rankClass = season ? null : chosenClass;
   const ranking = useServerList(rankingApi.list, {
-    query: { ...contest, band, season, from, rankClass: rankClass ?? undefined },
+    query: {
+      ...contest,
+      band,
+      season,
+      from,
+      rankClass: rankClass ?? undefined,
+      onlyMyTown: town.onlyMyTown,
+    },
   });
   const { firstPage, items = [] } = ranking;
   const showsMe = items.slice(0, NEAR_THE_TOP).some(({ player }) => player.id === myId);
@@ -75,6 +85,7 @@ export default function RankingScreen({
   function showMyPlace(): void {
     setBand(null);
     setRankClass(null);
+    town.onChange(undefined);
     setFrom('me');
   }
 
@@ -128,6 +139,7 @@ export default function RankingScreen({
               onChange={setRankClass}
             />
           )}
+          <TownFilter {...town} />
           {firstPage?.skipsTop && (
             <Action
               kind="quiet"
@@ -146,12 +158,14 @@ export default function RankingScreen({
           )}
         </>
       }
-      empty={{
-        icon: podium,
-        title: emptyTitle(city.name, rankClass, season),
-        message: t('Every confirmed match earns points.'),
-        action: { label: t('Log a match'), onPress: () => openLog(contest) },
-      }}
+      empty={
+        town.empty ?? {
+          icon: podium,
+          title: emptyTitle(city.name, rankClass, season),
+          message: t('Every confirmed match earns points.'),
+          action: { label: t('Log a match'), onPress: () => openLog(contest) },
+        }
+      }
     />
   );
 }
