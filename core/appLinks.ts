@@ -1,6 +1,8 @@
 /** The app's identifier in both stores. */
 export const APP_ID = 'app.letcord';
 
+export const APP_SCHEME = 'letcord';
+
 /**
  * The web addresses that open the installed app, by their first part. The public pages and the
  * legal texts are left to the browser. They are listed because Android can't say "all except".
@@ -16,6 +18,7 @@ export const APP_LINK_PATHS = [
   '/history',
   '/invite',
   '/invites',
+  '/join',
   '/log',
   '/matches',
   '/mirror',
@@ -28,6 +31,7 @@ export const APP_LINK_PATHS = [
   '/ranking',
   '/schedule',
   '/settings',
+  '/share',
   '/sign-in',
   '/sign-up',
   '/tournaments',

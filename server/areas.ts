@@ -6,6 +6,7 @@ import { clubArea } from './club/area';
 import { courtsArea } from './courts/area';
 import { guardiansArea } from './guardians/area';
 import { invitesArea } from './invites/area';
+import { linksArea } from './links/area';
 import { matchesArea } from './matches/area';
 import { matchLogArea } from './matchLog/area';
 import { mirrorArea } from './mirror/area';
@@ -38,6 +39,7 @@ export const AREAS: Area[] = [
   clubArea,
   matchLogArea,
   scheduleArea,
+  linksArea,
   guardiansArea,
   privacyArea,
   moderationArea,

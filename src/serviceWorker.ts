@@ -25,8 +25,8 @@ declare const self: {
   addEventListener: (type: string, listener: (event: WorkerEvent) => void) => void;
 };
 
-/** The API, and the pages that the server draws: member cards, courts, rankings and results. */
-const NOT_THE_APP = /^\/(api|card|c|r|t|unsubscribe)\//;
+/** The API, and the pages that the server draws: member cards, courts, links, rankings and results. */
+const NOT_THE_APP = /^\/(api|card|c|j|r|t|unsubscribe)\//;
 
 /** Too large to save for everyone, so they are kept once they have been used. */
 const COURT_MIRROR_FILES = /\/litert\/|\/microphoneTap\.js$|\.tflite$/;

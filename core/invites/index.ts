@@ -1,3 +1,4 @@
+export * from './formatNeed';
 export * from './limits';
 export * from './links';
 export * from './moves';

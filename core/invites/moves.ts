@@ -73,6 +73,13 @@ export function withdrawalCancels(invite: InviteState): boolean {
   return Boolean(invite.me?.isHost) || !canSparePlayer(invite);
 }
 
+/** As one of its players sees it. */
+export function freePlaces(invite: InviteState & { discipline: Discipline }): number {
+  return (
+    invite.opening?.placesLeft ?? mostGuests(invite.discipline) - stillIn(invite.others).length
+  );
+}
+
 export function extraPlayerRefusal(
   invite: InviteState & { discipline: Discipline },
   now: Date,
@@ -80,10 +87,7 @@ export function extraPlayerRefusal(
   if (invite.fixture) return new Refusal('forbidden', t('The draw decides who plays this match.'));
   if (!invite.me?.isHost)
     return new Refusal('forbidden', t('Only the player who set up this match can add someone.'));
-  const places = invite.opening
-    ? invite.opening.placesLeft
-    : mostGuests(invite.discipline) - stillIn(invite.others).length;
-  return closedRefusal(invite, now) ?? (places > 0 ? null : matchIsFull());
+  return closedRefusal(invite, now) ?? (freePlaces(invite) > 0 ? null : matchIsFull());
 }
 
 function matchIsFull(): Refusal {

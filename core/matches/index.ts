@@ -1,4 +1,5 @@
 export * from './counts';
+export * from './guestPlaces';
 export * from './lineUp';
 export * from './record';
 export * from './status';

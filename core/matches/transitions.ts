@@ -14,10 +14,10 @@ export interface MatchState {
 
 /**
  * `event` is whoever may enter a fixture's result, `departure` a player's leaving their pool, and
- * `removal` the deletion of a fixture with its draw or event.
+ * `removal` the deletion of a fixture with its draw or event. A `guest` comes with a claim link.
  */
 export type Actor =
-  | { as: 'player' | 'event'; userId: string }
+  | { as: 'player' | 'event' | 'guest'; userId: string }
   | { as: 'operator' | 'expiry' | 'departure' | 'removal'; userId?: undefined };
 
 /** What a player can be to a match. */
@@ -75,6 +75,16 @@ export const TRANSITIONS = {
   /** A second log of a match adds what the first lacked. */
   join: { by: ['player'], from: LISTED, sets: [...PLACE, ...FIXTURE] },
   resend: { by: ['player'], from: ['expired'], to: 'sent', sets: RESULT_FIELDS },
+
+  /** An account takes a guest's place. That can make the match ranked, so it is confirmed anew. */
+  claim: {
+    by: ['guest'],
+    from: ['pending', 'expired', 'saved', 'confirmed'],
+    to: 'sent',
+    sets: ['lineUp', 'score', 'logged'],
+  },
+  /** A claim settles no dispute, and brings back nothing that was struck out. */
+  claimAsItStands: { by: ['guest'], from: ['disputed', 'void'], sets: ['lineUp', 'logged'] },
 
   /** An event's result turns out to be a match that its players logged. */
   adopt: { by: ['event'], from: LISTED, sets: [...PLACE, ...FIXTURE, ...HOLD] },

@@ -6,6 +6,7 @@ import { addDemoChat } from './chat';
 import { addDemoClub } from './club';
 import { addDemoCourts } from './courts';
 import { addDemoInvites } from './invites';
+import { addDemoLinks } from './links';
 import { addDemoMatches } from './matches';
 import { addDemoMirror } from './mirror';
 import { addDemoSchedule } from './schedule';
@@ -16,6 +17,7 @@ const STEPS = [
   addDemoCourts,
   addDemoMatches,
   addDemoInvites,
+  addDemoLinks,
   addDemoChat,
   addDemoTournaments,
   addDemoSchedule,

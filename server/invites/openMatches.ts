@@ -1,7 +1,7 @@
 import type { Page } from '@core/api/fields';
 import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
 import { Refusal } from '@core/api/errors';
-import { changedRefusal, closedRefusal, joinRefusal, sideWithRoom } from '@core/invites';
+import { changedRefusal, closedRefusal, joinRefusal } from '@core/invites';
 import { t } from '@core/language';
 import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -11,12 +11,10 @@ import type { Context } from '../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { listings } from '../players/tables';
 import { connectedTo, reachable, unblocked, type ViewerRef } from '../visibility/reach';
-import { announce, flagAnswer } from './news';
-import { changePlacesLeft } from './places';
+import { takePlace } from './join';
 import { inviteColumns, isParticipant, loadInviteRow, lockInvite, toInvite } from './read';
 import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
-import { tellGuardians } from './tellGuardians';
 
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */
 function isOfferedTo(viewer: ViewerRef, cityId: number): SQL {
@@ -104,19 +102,5 @@ export async function joinOpenMatch(
     .where(and(eq(listings.userId, viewer.id), eq(listings.sport, invite.sport)));
   const refusal = joinRefusal(invite, own?.level, ctx.now) ?? changedRefusal(invite, seenVersion);
   if (refusal) throw refusal;
-
-  await ctx.db.insert(seats).values({
-    inviteId,
-    userId: viewer.id,
-    side: sideWithRoom(row.players),
-    answer: 'accepted',
-    startsAt: row.startsAt,
-    box: 'received',
-    listedAt: ctx.now,
-    isSeen: true,
-  });
-  await changePlacesLeft(ctx, row, -1);
-  await tellGuardians(ctx, viewer, inviteId);
-  await flagAnswer(ctx, inviteId, viewer.id);
-  await announce(ctx, row, viewer.id, 'playerJoined');
+  await takePlace(ctx, viewer, row);
 }

@@ -22,7 +22,7 @@ import { matches, type LoggedResult, type Match, type ReportedResult } from './t
 
 type FixtureResult = ReportedResult & { fixtureId: string };
 
-async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | undefined> {
+export async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | undefined> {
   const [match] = await db
     .select()
     .from(matches)
@@ -32,7 +32,10 @@ async function lockMatchOf({ db }: Context, fixtureId: string): Promise<Match | 
 }
 
 /** Nothing new is sent once a player has turned 18 or deleted their account. */
-async function areAllInPool({ db }: Context, { lineUp, pool }: ReportedResult): Promise<boolean> {
+export async function areAllInPool(
+  { db }: Context,
+  { lineUp, pool }: ReportedResult,
+): Promise<boolean> {
   const userIds = playerIdsOf(lineUp);
   const isInPool = and(inArray(users.id, userIds), eq(users.pool, pool), isNull(users.deletedAt));
   return (await db.$count(users, isInPool)) === userIds.length;

@@ -30,6 +30,8 @@ const NEWS: Record<Transition | 'add', Partial<Record<Audience, ResultKind>>> = 
   withdraw: { players: 'resultWithdrawn' },
   join: {},
   resend: { confirmers: 'resultSentAgain' },
+  claim: { players: 'resultClaimed' },
+  claimAsItStands: {},
   adopt: {},
   correct: { players: 'resultCorrected' },
   redate: { players: 'resultRedated' },

@@ -10,9 +10,11 @@ export function useFinishSignIn(): (signedIn: SignedIn) => Promise<void> {
   const navigation = useNavigation();
   return async (signedIn) => {
     await beginSession(signedIn);
-    const opened = takeRightWhile(navigation.getState()?.routes ?? [], ({ name }) =>
-      SIGN_IN_SCREENS.includes(name),
-    );
+    const routes = navigation.getState()?.routes ?? [];
+    const opened = takeRightWhile(routes, ({ name }) => SIGN_IN_SCREENS.includes(name));
+    const { link: code } = (opened[0]?.params ?? {}) as { link?: string };
     navigation.dispatch(StackActions.pop(opened.length));
+    // After a reload, only the address still knows of the link that led here.
+    if (code && !routes.some(({ name }) => name === 'Join')) navigation.navigate('Join', { code });
   };
 }

@@ -1,7 +1,9 @@
 /** Opens screens by address, for notices and other code that stands outside the navigator. */
+import { APP_SCHEME } from '@core/appLinks';
+
 type Listener = (url: string) => void;
 
-export const LINK_PREFIX = 'letcord://';
+export const LINK_PREFIX = `${APP_SCHEME}://`;
 
 const listeners = new Set<Listener>();
 

@@ -24,6 +24,11 @@ export const loginFor = (pattern: string): Login =>
 
 /** The first of these that a pattern matches picks its thing; `me` is whoever opens it. */
 const THINGS: [RegExp, string][] = [
+  [/(share|links)\/:kind/, "'profile' as kind, id from users where id = me"],
+  [
+    /(\/j|join|links)\/:code/,
+    'code from links order by subject_id in (select invite_id from seats where user_id = me)',
+  ],
   [
     /children.*chats\//,
     'user_id, thread_id from thread_members join users on id = user_id where guardian_id = me order by last_number desc',
@@ -45,7 +50,7 @@ const THINGS: [RegExp, string][] = [
     'public_slug from tournaments order by public_slug is null, organiser_id = me desc, entrant_count desc',
   ],
   [
-    /tournaments.*(edit|entrants|import|draw|seeds)/,
+    /tournaments.*(edit|entrants|guests|import|draw|seeds)/,
     "id from tournaments where status = 'open' order by organiser_id = me desc, entrant_count desc",
   ],
   [

@@ -29,7 +29,7 @@ const between = (a: string, b: string): SQL =>
   sql`least(from_id, to_id) = least(${a}::uuid, ${b}::uuid)
     and greatest(from_id, to_id) = greatest(${a}::uuid, ${b}::uuid)`;
 
-async function readConnectionState(
+export async function readConnectionState(
   { db, now }: Context,
   myId: string,
   otherId: string,
@@ -86,6 +86,15 @@ export async function answerRequest(
   ctx.tell([viewer.id, askerId], { type: 'changed' });
 }
 
+function declinedLately(): Refusal {
+  return new Refusal(
+    'conflict',
+    t('Your request was declined. You can ask again {days} days after that.', {
+      days: DAYS_BEFORE_ASKING_AGAIN,
+    }),
+  );
+}
+
 export async function requestConnection(
   ctx: Context,
   viewer: ViewerRef,
@@ -94,14 +103,7 @@ export async function requestConnection(
   if (otherId === viewer.id) throw new Refusal('invalid', t('You can’t connect with yourself.'));
   const state = await lockConnection(ctx, viewer.id, otherId);
   await requirePlayers(ctx, viewer, 'approach', [otherId]);
-  if (state === 'declined') {
-    throw new Refusal(
-      'conflict',
-      t('Your request was declined. You can ask again {days} days after that.', {
-        days: DAYS_BEFORE_ASKING_AGAIN,
-      }),
-    );
-  }
+  if (state === 'declined') throw declinedLately();
   if (state === 'asking') {
     await answerRequest(ctx, viewer, otherId, 'accepted');
     return 'connected';
@@ -120,6 +122,35 @@ export async function requestConnection(
   });
   ctx.tell([viewer.id], { type: 'changed' });
   return 'asked';
+}
+
+/** A player's link stands for their request, and following it accepts. It undoes no decline. */
+export async function connectAtOnce(
+  ctx: Context,
+  viewer: ViewerRef,
+  senderId: string,
+): Promise<void> {
+  const state = await lockConnection(ctx, viewer.id, senderId);
+  await requireReach(ctx, viewer, 'reply', [senderId]);
+  if (state === 'declined') throw declinedLately();
+  if (state === 'connected') return;
+
+  await spendAllowance(ctx, REQUEST_ALLOWANCE, viewer.id);
+  await ctx.db.delete(connections).where(between(viewer.id, senderId));
+  await ctx.db.insert(connections).values({
+    fromId: senderId,
+    toId: viewer.id,
+    status: 'accepted',
+    seenByTo: true,
+    createdAt: ctx.now,
+    answeredAt: ctx.now,
+  });
+  await notify(ctx, [senderId], {
+    kind: 'connectedByLink',
+    actorId: viewer.id,
+    link: playerLink(viewer.id),
+  });
+  ctx.tell([viewer.id], { type: 'changed' });
 }
 
 /** Ends a connection or a waiting request, and its notices. A decline stays, so its wait can't be dodged. */

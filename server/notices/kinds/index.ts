@@ -9,6 +9,7 @@ import { CLUB_NOTICES } from './club';
 import { COURT_NOTICES } from './courts';
 import { ENTRY_NOTICES } from './entries';
 import { INVITE_NOTICES } from './invites';
+import { LINK_NOTICES } from './links';
 import { MATCH_NOTICES } from './matches';
 import { MODERATION_NOTICES } from './moderation';
 import { RETIRED_NOTICES } from './retired';
@@ -20,6 +21,7 @@ const NOTICES = {
   ...COURT_NOTICES,
   ...ENTRY_NOTICES,
   ...INVITE_NOTICES,
+  ...LINK_NOTICES,
   ...MATCH_NOTICES,
   ...MODERATION_NOTICES,
   ...TOURNAMENT_NOTICES,

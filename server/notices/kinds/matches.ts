@@ -13,6 +13,9 @@ export const MATCH_NOTICES = {
   resultSentAgain: aboutResult((name) =>
     t('{name} sent a result again for you to confirm.', { name }),
   ),
+  resultClaimed: aboutResult((name) =>
+    t('{name} claimed a guest’s place, so this result waits for confirmation.', { name }),
+  ),
   resultConfirmed: aboutResult((name) => t('{name} confirmed your match.', { name })),
   resultDisputed: aboutResult((name) => t('{name} disputed a result that you entered.', { name })),
   resultFlagged: aboutResult((name) =>

@@ -5,6 +5,7 @@ import { clubTreatments } from './club';
 import { courtsTreatments } from './courts';
 import { guardiansTreatments } from './guardians';
 import { invitesTreatments } from './invites';
+import { linksTreatments } from './links';
 import { matchesTreatments } from './matches';
 import { mirrorTreatments } from './mirror';
 import { noticesTreatments } from './notices';
@@ -17,6 +18,7 @@ import { visibilityTreatments } from './visibility';
 /** In the order of deletion: an area comes before those that its rows refer to. */
 export const TREATMENTS: AreaTreatments[] = [
   guardiansTreatments,
+  linksTreatments,
   clubTreatments,
   mirrorTreatments,
   tournamentsTreatments,

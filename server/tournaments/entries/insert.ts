@@ -23,7 +23,7 @@ export interface EntryDraft {
   seed?: number;
 }
 
-const INVITATIONS_TO_ONE_PLAYER: Allowance = {
+export const INVITATIONS_TO_ONE_PLAYER: Allowance = {
   name: 'event-invitations',
   uses: 10,
   minutes: MINUTES_IN_DAY,

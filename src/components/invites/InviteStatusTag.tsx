@@ -1,9 +1,14 @@
 import type { Invite } from '@core/api/invites';
-import { awaitsMyAnswer, closedRefusal, inviteStatus, type InviteStatus } from '@core/invites';
+import {
+  awaitsMyAnswer,
+  closedRefusal,
+  formatNeed,
+  inviteStatus,
+  type InviteStatus,
+} from '@core/invites';
 import { t, translatedTable } from '@core/language';
 import check from '@iconify-icons/mdi/check';
 import type { ComponentProps, ReactNode } from 'react';
-import { formatNeed } from '@/services/invites/words';
 import { Tag } from '../common';
 
 interface Props {

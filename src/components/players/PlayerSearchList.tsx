@@ -8,6 +8,7 @@ import { useAccount, useDebounced, useServerList } from '@/hooks';
 import { useShownContest } from '@/hooks/useShownContest';
 import VisitorsRow from './VisitorsRow';
 import { Column, ListFrame, Row, SearchField, Tag, type StatusMessageProps } from '../common';
+import InviteFriendButton from '../links/InviteFriendButton';
 import type { PlayerListProps } from './listProps';
 import MemberTag from '../profile/MemberTag';
 import PartnerTile from './PartnerTile';
@@ -63,6 +64,7 @@ export default function PlayerSearchList({ header, picked, onPick }: PlayerListP
                 change.sport ? onPick(change.sport) : setChosen({ ...chosen, ...change })
               }
             />
+            <InviteFriendButton />
           </Row>
           <VisitorsRow />
         </>

@@ -1,9 +1,8 @@
 import { currentLocale, t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import accountGroup from '@iconify-icons/mdi/account-group';
-import { useAccount, useTask } from '..';
-import { usePublicUrl } from '../usePublicUrl';
-import { shareText } from '@/services/device/share';
+import { useAccount } from '..';
+import { useInviteFriend } from '../useInviteFriend';
 
 interface EmptyCity {
   icon: typeof accountGroup;
@@ -16,8 +15,6 @@ interface EmptyCity {
 export function useEmptyCity(sport: Sport): EmptyCity {
   const { city, pool } = useAccount();
   const values = { sport: SPORT_NAMES[sport].toLocaleLowerCase(currentLocale()), city: city.name };
-  const publicUrl = usePublicUrl() ?? '';
-  const share = useTask(() => shareText(t('Play with me on Letcord {url}', { url: publicUrl })));
   return {
     icon: accountGroup,
     title:
@@ -25,6 +22,6 @@ export function useEmptyCity(sport: Sport): EmptyCity {
         ? t('No other youth {sport} players in {city} yet', values)
         : t('No other {sport} players in {city} yet', values),
     message: t('Bring the people you already play with, and start the city’s ranking.'),
-    action: { label: t('Tell a friend'), onPress: share.run },
+    action: useInviteFriend(),
   };
 }

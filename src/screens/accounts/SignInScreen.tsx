@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { devicePhoneCountry } from '@/services/device/phoneCountry';
 
-export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const finishSignIn = useFinishSignIn();
   const form = useServerForm(
     accountsApi.signIn.body,
@@ -18,7 +18,11 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
     (body) => call(accountsApi.signIn, { body }).then(finishSignIn),
   );
   const askForCode = (to?: 'reset'): void =>
-    navigation.navigate('CodeSignIn', { to, address: form.getValues('address') || undefined });
+    navigation.navigate('CodeSignIn', {
+      ...route.params,
+      to,
+      address: form.getValues('address') || undefined,
+    });
   return (
     <PageFrame title={t('Sign in')} footer={<SubmitAction form={form} label={t('Sign in')} />}>
       <AddressField control={form.control} />

@@ -4,7 +4,7 @@ import { ADULT_AGE, ageOn, YOUNGEST_AGE } from '@core/age';
 import { accountsApi, signUpForm, type SignUpForm } from '@core/api/accounts';
 import type { City } from '@core/api/cities';
 import { t } from '@core/language';
-import { SPORT_NAMES } from '@core/profile';
+import { SPORT_NAMES, SPORTS } from '@core/profile';
 import { dayIn, dayOf } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +33,6 @@ const BLANK = {
   password: '',
   birthDate: '',
   guardianEmail: '',
-  sports: ['tennis' as const],
 };
 
 export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
@@ -48,9 +47,10 @@ export default function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNod
     setSent({ body, ...(await call(accountsApi.signUp, { body })) });
   }
 
+  const firstSport = SPORTS.find((sport) => sport === route.params?.sport) ?? 'tennis';
   const form = useServerForm(
     signUpForm,
-    route.params?.as === 'guardian' ? { ...BLANK, sports: [] } : BLANK,
+    { ...BLANK, sports: route.params?.as === 'guardian' ? [] : [firstSport] },
     start,
   );
   const {

@@ -6,9 +6,10 @@ import SignUpScreen from './SignUpScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    SignUp: { as?: 'guardian' } | undefined;
-    SignIn: undefined;
-    CodeSignIn: { to?: 'reset'; address?: string } | undefined;
+    /** `link` is the code of the link to go on to. */
+    SignUp: { as?: 'guardian'; link?: string; sport?: string } | undefined;
+    SignIn: { link?: string } | undefined;
+    CodeSignIn: { to?: 'reset'; address?: string; link?: string } | undefined;
   }
 }
 

@@ -6,7 +6,7 @@ import open from '@iconify-icons/mdi/open-in-new';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import CardFace from '@/components/club/membership/CardFace';
-import QrCode from '@/components/club/membership/QrCode';
+import QrCode from '@/components/common/QrCode';
 import { Action, DetailFrame, AppText } from '@/components/common';
 import { useAccount, useServerData } from '@/hooks';
 import { describeMembership } from '@/services/format/club';

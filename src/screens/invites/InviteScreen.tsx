@@ -1,6 +1,6 @@
 /** One invite or open match: when, where and with whom, and all that can be done about it. */
 import { invitesApi, type Invite } from '@core/api/invites';
-import { awaitsMyAnswer, closedRefusal, inviteStatus } from '@core/invites';
+import { awaitsMyAnswer, closedRefusal, extraPlayerRefusal, inviteStatus } from '@core/invites';
 import { t } from '@core/language';
 import { hasStarted } from '@core/schedule';
 import type { ReactNode } from 'react';
@@ -15,6 +15,7 @@ import JoinAction from '@/components/invites/JoinAction';
 import ProposedMove from '@/components/invites/ProposedMove';
 import ScoreActions from '@/components/invites/ScoreActions';
 import WithdrawAction from '@/components/invites/page/WithdrawAction';
+import ShareRow from '@/components/links/ShareRow';
 import { useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import { useNow } from '@/hooks/useNow';
@@ -42,6 +43,14 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
         return (
           <>
             <InviteBanner invite={invite} now={now} />
+            {!extraPlayerRefusal(invite, now) && (
+              <ShareRow
+                kind="match"
+                id={id}
+                title={t('Share this match')}
+                detail={t('Friends join by its link, even if they’re new here.')}
+              />
+            )}
             {invite.hasResult && invite.me && <InviteResults inviteId={id} />}
             {amIn && <ClashWarning startsAt={invite.startsAt} match={invite} />}
             <ProposedMove invite={invite} now={now} />

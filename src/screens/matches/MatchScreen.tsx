@@ -4,6 +4,7 @@ import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import MatchHealth from '@/components/club/MatchHealth';
 import { Callout, DetailFrame, ReportAction } from '@/components/common';
+import ResultGuests from '@/components/links/ResultGuests';
 import AwardPanel from '@/components/matches/page/AwardPanel';
 import MatchSteps from '@/components/matches/page/MatchSteps';
 import Scoreboard from '@/components/matches/page/Scoreboard';
@@ -36,6 +37,7 @@ export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode 
           <Scoreboard match={match} />
           <StatusNote match={match} />
           <Callout text={match.whyUnranked} />
+          <ResultGuests match={match} />
           {match.award && <AwardPanel match={match} award={match.award} />}
           <PrivateNote
             note={match.note}

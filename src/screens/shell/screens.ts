@@ -5,6 +5,7 @@ import { clubScreens } from '../club/routes';
 import { courtsScreens } from '../courts/routes';
 import { invitesScreens } from '../invites/routes';
 import { legalScreens } from '../legal/routes';
+import { linksScreens } from '../links/routes';
 import { matchesScreens } from '../matches/routes';
 import { mirrorScreens } from '../mirror/routes';
 import { moderationScreens } from '../moderation/routes';
@@ -33,6 +34,7 @@ export const SCREENS: Required<ScreenTable> = {
   ...invitesScreens,
   ...chatScreens,
   ...tournamentsScreens,
+  ...linksScreens,
   ...mirrorScreens,
   ...clubScreens,
   ...youthScreens,

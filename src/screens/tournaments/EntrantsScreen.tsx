@@ -5,6 +5,7 @@ import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import { sortBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { Action, ListFrame, Sheet, AppText } from '@/components/common';
+import { MatchGuestsRow } from '@/components/links/EventLinks';
 import AddEntrants from '@/components/tournaments/entries/AddEntrants';
 import EntryEditor from '@/components/tournaments/entries/EntryEditor';
 import EntryTile from '@/components/tournaments/entries/EntryTile';
@@ -55,6 +56,7 @@ export default function EntrantsScreen({
           isAdding && (
             <>
               <AddEntrants event={event} />
+              <MatchGuestsRow event={event} />
               <AppText tone="muted">
                 {t('{taken} of {places} places taken', {
                   taken: event.entrantCount,

@@ -43,12 +43,6 @@ export function planAsMessage({ title, start, timeZone, place }: CalendarEvent):
   return [title, formatDayAndTime(start, timeZone), place, t('Arranged on Letcord')].join('\n');
 }
 
-export function formatNeed(discipline: Invite['discipline'], places: number): string {
-  if (places > 1)
-    return t('{count, plural, one {Needs # player} other {Needs # players}}', { count: places });
-  return discipline === 'doubles' ? t('Needs a fourth') : t('Needs an opponent');
-}
-
 /** "Sat 9 Jan at 18:00": never "tomorrow", since it may be read on another day. */
 export function formatDayAndTime(instant: Instant, timeZone: string): string {
   return t('{day} at {time}', {

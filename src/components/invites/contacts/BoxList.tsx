@@ -8,6 +8,7 @@ import { useServerList } from '@/hooks';
 import { useReportSeen, useWasNew } from '@/hooks/useSeen';
 import { call } from '@/services/api/client';
 import { ListFrame, type StatusMessageProps } from '../../common';
+import InviteFriendButton from '../../links/InviteFriendButton';
 import InviteTile from '../InviteTile';
 import RequestTile from './RequestTile';
 import { useFindPlayers } from '@/hooks/invites/useFindPlayers';
@@ -47,6 +48,7 @@ export default function BoxList({ box, hasBadge, header }: Props): ReactNode {
   return (
     <ListFrame
       title={t('Contacts')}
+      actions={<InviteFriendButton />}
       header={header}
       source={source}
       keyOf={({ id }) => id}

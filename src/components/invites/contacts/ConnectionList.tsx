@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useDebounced, useServerList } from '@/hooks';
 import { space, useColors } from '@/theme';
 import { Column, IconAction, ItemRow, ListFrame, Panel, SearchField } from '../../common';
+import InviteFriendButton from '../../links/InviteFriendButton';
 import { useFindPlayers } from '@/hooks/invites/useFindPlayers';
 
 interface Props {
@@ -33,6 +34,7 @@ export default function ConnectionList({ header }: Props): ReactNode {
   return (
     <ListFrame
       title={t('Contacts')}
+      actions={<InviteFriendButton />}
       source={useServerList(connectionsApi.list, { query: { name } }, { keepPrevious: true })}
       keyOf={({ id }) => id}
       empty={{ icon: accountMultiple, ...(name ? noneMatch : nobodyYet) }}

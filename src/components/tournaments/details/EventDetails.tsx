@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { hasMissedItsDates } from '@/services/tournaments/entries';
 import { Callout, ItemRow, Panel, Tag } from '../../common';
 import ContactButtons from '../../common/ContactButtons';
+import EventLinks from '../../links/EventLinks';
 import MyEntries from '../entries/MyEntries';
 import EventBanner from './EventBanner';
 import EventFacts from './EventFacts';
@@ -70,6 +71,7 @@ export default function EventDetails({ event }: Props): ReactNode {
           onPress={() => navigation.navigate('Entrants', { id })}
         />
       </Panel>
+      <EventLinks event={event} />
       <EventFacts event={event} />
       {organiser && contact && !isOrganiser && (
         <Panel>

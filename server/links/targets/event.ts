@@ -1,0 +1,46 @@
+import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
+import { dayIn } from '@core/time';
+import { kindOfEvent, whyClosed } from '@core/tournament';
+import { writeDays } from '../../http/pageDates';
+import { loadVisible } from '../../tournaments/access';
+import { audiencesOf } from '../../tournaments/audience';
+import { askToJoin } from '../../tournaments/entries/join';
+import { accountIdsOf, type StoredEvent } from '../../tournaments/stored';
+import type { LoadTarget, Target } from './target';
+
+export function requireAdultEvent(event: StoredEvent): StoredEvent {
+  if (event.pool === 'youth') throw new Refusal('forbidden', t('A youth event has no links.'));
+  return event;
+}
+
+export function showEvent(event: StoredEvent, needsChoice: boolean = false): Target['shown'] {
+  const { id, name, venue, sport, cityName } = event;
+  return {
+    sport,
+    cityName,
+    what: kindOfEvent(event),
+    when: writeDays(event.startDay, event.endDay),
+    event: { id, name, venue, needsChoice },
+  };
+}
+
+export const eventTarget: LoadTarget = async (ctx, sender, { subjectId }, reader) => {
+  const event = requireAdultEvent(await loadVisible(ctx, sender, subjectId));
+  if (event.status === 'draft') throw new Refusal('conflict', t('This event isn’t published yet.'));
+  const isEarly =
+    reader?.id !== sender.id &&
+    !audiencesOf(reader ?? { isMember: false }).includes(event.audience);
+  return {
+    opensId: event.id,
+    memberIds: [event.organiserId, ...accountIdsOf(event.entries)],
+    fellowIds: [event.organiserId],
+    closedReason: isEarly
+      ? t('This event isn’t open to everyone yet.')
+      : whyClosed(event, dayIn(event.timeZone, ctx.now)),
+    shown: isEarly
+      ? { sport: event.sport, what: kindOfEvent(event) }
+      : showEvent(event, event.discipline === 'doubles' || event.categories.length > 1),
+    accept: (viewer) => askToJoin(ctx, viewer, event.id, {}),
+  };
+};
