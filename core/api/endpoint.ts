@@ -26,8 +26,11 @@ export function endpoint<const E extends Endpoint>(contract: E): E {
 
 type InputPart = 'params' | 'query' | 'body';
 
-/** What a caller sends. */
-export type InputOf<E extends Endpoint> = { [Part in keyof E & InputPart]: z.input<E[Part]> };
+type PartsOf<E extends Endpoint> = { [Part in keyof E & InputPart]: z.input<E[Part]> };
+
+/** What a caller sends. An optional body can be left out. */
+export type InputOf<E extends Endpoint> =
+  PartsOf<E> | (E extends { body: z.ZodOptional } ? Omit<PartsOf<E>, 'body'> : never);
 
 /** What a handler receives, after validation. */
 export type ParsedInputOf<E extends Endpoint> = {

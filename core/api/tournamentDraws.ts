@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { tError } from '../language';
+import { MOST_ENTRANTS } from '../tournament';
 import { endpoint } from './endpoint';
 import { day, done, id, idParams, queryNumber, seenVersion, text } from './fields';
 import { writtenScore } from './scores';
@@ -8,6 +9,13 @@ import { optionalTime } from './tournamentShapes';
 
 const index = queryNumber.int().min(0);
 const fixtureParams = idParams.extend({ no: index });
+const roundParams = idParams.extend({ round: index });
+
+/** Everyone who plays, best first, as the organiser left them in the preview. */
+const seedOrder = z.object({ entryIds: z.array(id).max(MOST_ENTRANTS) });
+
+const nextRoundForm = seedOrder.extend({ lastDay: day });
+export type NextRoundForm = z.output<typeof nextRoundForm>;
 
 const resultForm = z.object({
   /** The fixture as this device saw it. */
@@ -44,6 +52,7 @@ export const drawsApi = {
     path: '/api/tournaments/:id/draw',
     summary: 'Make the draw, or make it again until the first result',
     ...adultChange,
+    body: seedOrder.nullish(),
   }),
   undo: endpoint({
     method: 'DELETE',
@@ -73,7 +82,30 @@ export const drawsApi = {
     path: '/api/tournaments/:id/rounds/:round',
     summary: 'Move a league’s round to another day',
     ...adultChange,
-    params: idParams.extend({ round: index }),
+    params: roundParams,
     body: z.object({ day, movesLaterRounds: z.boolean().default(false) }),
+  }),
+  startRound: endpoint({
+    method: 'PUT',
+    path: '/api/tournaments/:id/rounds/:round/draw',
+    summary: 'Close a box league’s current round and start this one',
+    ...adultChange,
+    params: roundParams,
+    body: nextRoundForm,
+  }),
+  undoRound: endpoint({
+    method: 'DELETE',
+    path: '/api/tournaments/:id/rounds/:round/draw',
+    summary: 'Take a box league’s newest round back, until its first result',
+    ...adultChange,
+    params: roundParams,
+  }),
+  setLeaving: endpoint({
+    method: 'PUT',
+    path: '/api/tournaments/:id/entries/:entryId/leaving',
+    summary: 'Say whether an entrant leaves a box league after its current round',
+    ...adultChange,
+    params: idParams.extend({ entryId: id }),
+    body: z.object({ isLeaving: z.boolean() }),
   }),
 };

@@ -6,17 +6,20 @@ import { money } from '../money';
 import { SET_FORMATS } from '../scoring';
 import {
   FEWEST_ENTRANTS,
+  formatOf,
   FORMATS,
   LARGEST_GROUP,
   LONGEST_NAME,
   LONGEST_ROUND_DAYS,
   MOST_ADVANCING,
   MOST_ENTRANTS,
+  MOST_PROMOTED,
   pairName,
   SEEDINGS,
   SMALLEST_GROUP,
   STAGES,
   STATUSES,
+  USUAL_RULES,
   withoutContacts,
 } from '../tournament';
 import { contact, contactForm } from './contactDetails';
@@ -56,6 +59,17 @@ const PLACES_RULE = tError('An event takes {min} to {max} entrants.', {
   max: MOST_ENTRANTS,
 });
 
+const drawRules = z.object({
+  format: z.enum(FORMATS),
+  groupSize: z.int().min(SMALLEST_GROUP).max(LARGEST_GROUP),
+  advancing: z.int().min(1).max(MOST_ADVANCING),
+  isTwiceRound: z.boolean(),
+  hasThirdPlace: z.boolean(),
+  daysPerRound: z.int().min(1).max(LONGEST_ROUND_DAYS),
+  hasConsolation: z.boolean().default(USUAL_RULES.hasConsolation),
+  promoted: z.int().min(1).max(MOST_PROMOTED).default(USUAL_RULES.promoted),
+});
+
 export const tournamentSettings = z.object({
   name: requiredLine(80, tError('Give the event a name.')),
   about: text(2000),
@@ -72,12 +86,7 @@ export const tournamentSettings = z.object({
   minLevel: level,
   maxLevel: level,
   places: z.int(PLACES_RULE).min(FEWEST_ENTRANTS, PLACES_RULE).max(MOST_ENTRANTS, PLACES_RULE),
-  format: z.enum(FORMATS),
-  groupSize: z.int().min(SMALLEST_GROUP).max(LARGEST_GROUP),
-  advancing: z.int().min(1).max(MOST_ADVANCING),
-  isTwiceRound: z.boolean(),
-  hasThirdPlace: z.boolean(),
-  daysPerRound: z.int().min(1).max(LONGEST_ROUND_DAYS),
+  ...drawRules.shape,
   setFormat: z.enum(SET_FORMATS),
   seeding: z.enum(SEEDINGS),
   playersEnterResults: z.boolean(),
@@ -112,7 +121,7 @@ export const tournamentForm = tournamentSettings
       refuse('endTime', t('It can’t end before it starts.'));
     }
     if (form.maxLevel < form.minLevel) refuse('maxLevel', t('This is below the lowest level.'));
-    if (form.format === 'groups' && form.advancing > form.groupSize) {
+    if (formatOf(form).settings().advancing && form.advancing > form.groupSize) {
       refuse('advancing', t('That is more than a group holds.'));
     }
   });
@@ -173,6 +182,8 @@ const entry = namedEntry.extend({
   state: z.enum(ENTRY_STATES),
   seed: z.int().nullable(),
   isChampion: z.boolean(),
+  /** After the current round of a box league. */
+  isLeaving: z.boolean(),
   /** The viewer's own, or their child's. */
   isMine: z.boolean(),
   awaitsMe: z.boolean(),
@@ -183,11 +194,12 @@ const source = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('entrant'), id: appText }),
   z.object({ kind: z.literal('bye') }),
   z.object({ kind: z.literal('place'), group: z.int(), place: z.int() }),
-  z.object({ kind: z.enum(['winner', 'loser']), fixture: z.int() }),
+  z.object({ kind: z.enum(['winner', 'loser', 'first-loser']), fixture: z.int() }),
 ]);
 
 /** A `ScheduledDraw` of core/tournament, whose `viewDraw` works out the tables and the bracket. */
 const scheduledDraw = z.object({
+  rules: drawRules,
   entrants: z.array(appText),
   groups: z.array(z.array(appText)),
   fixtures: z.array(
@@ -199,6 +211,7 @@ const scheduledDraw = z.object({
       b: source,
     }),
   ),
+  closedRounds: z.array(z.object({ groupCount: z.int(), withdrawn: z.array(appText) })).optional(),
   results: z.array(z.object({ a: appText, b: appText, score: scoreSchema.nullable() }).nullable()),
   withdrawn: z.array(appText),
   keptPlace: z.array(appText).optional(),

@@ -1,13 +1,16 @@
 import { partition } from 'es-toolkit/array';
 import { otherSide, type Score, type Side } from '../scoring';
-import type { Draw, Result, Source } from './draw';
+import { fixtureFedBy, type Draw, type Result, type Source } from './draw';
 import { groupTable, type TableRow } from './groupTable';
 
 /** An entrant's id; null for nobody, as after a bye; undefined while it isn't known. */
 export type Occupant = string | null | undefined;
 
-/** `conceded` is the walkover that a withdrawal gives; like a bye, nobody entered it. */
-export type FixtureState = 'waiting' | 'ready' | 'entered' | 'conceded' | 'bye';
+/**
+ * `conceded` is the walkover that a withdrawal gives; like a bye, nobody entered it.
+ * `lapsed` had no result when its round closed.
+ */
+export type FixtureState = 'waiting' | 'ready' | 'entered' | 'conceded' | 'bye' | 'lapsed';
 
 export interface Outcome extends Record<Side, Occupant> {
   state: FixtureState;
@@ -19,9 +22,12 @@ export interface Outcome extends Record<Side, Occupant> {
 export const isUnplayed = ({ state }: Pick<Outcome, 'state'>): boolean =>
   state === 'waiting' || state === 'ready';
 
+const withdrawnIn = (draw: Draw, round = Infinity): string[] =>
+  (draw.closedRounds?.[round] ?? draw).withdrawn;
+
 /** They go to the foot of their table, and those below move up. */
-export function hasLostPlace({ withdrawn, keptPlace }: Draw, id: string): boolean {
-  return withdrawn.includes(id) && !keptPlace?.includes(id);
+export function hasLostPlace(draw: Draw, id: string, round?: number): boolean {
+  return withdrawnIn(draw, round).includes(id) && !draw.keptPlace?.includes(id);
 }
 
 function decided(state: FixtureState, result: Result): Outcome {
@@ -38,7 +44,7 @@ export class DrawReader {
   constructor(private readonly draw: Draw) {}
 
   outcome(no: number): Outcome {
-    const { fixtures, results, withdrawn } = this.draw;
+    const { fixtures, results, closedRounds } = this.draw;
     const result = results[no];
     if (result) return decided('entered', result);
 
@@ -47,9 +53,10 @@ export class DrawReader {
     if (a === undefined || b === undefined) return { state: 'waiting', a, b, score: null };
     if (a === null || b === null)
       return { state: 'bye', a, b, score: null, winner: a ?? b, loser: null };
+    const { round } = fixtures[no];
     // The first to withdraw concedes, so that a later withdrawal takes back no walkover.
-    const absent = withdrawn.find((id) => id === a || id === b);
-    if (!absent) return { state: 'ready', a, b, score: null };
+    const absent = withdrawnIn(this.draw, round).find((id) => id === a || id === b);
+    if (!absent) return { state: closedRounds?.[round] ? 'lapsed' : 'ready', a, b, score: null };
     const score: Score = { sets: [], ending: 'walkover', winner: absent === a ? 'b' : 'a' };
     return decided('conceded', { a, b, score });
   }
@@ -66,9 +73,26 @@ export class DrawReader {
         const { id } = table[source.place];
         return hasLostPlace(this.draw, id) ? null : id;
       }
+      case 'first-loser':
+        return this.firstMatchFrom(source.fixture).loser;
       default:
         return this.outcome(source.fixture)[source.kind];
     }
+  }
+
+  /**
+   * Follows whoever passes this fixture by a bye or a walkover to the first match that they play.
+   * Its `loser` is null if they win that match, or never turn up.
+   */
+  firstMatchFrom(no: number, followed?: string): { no: number; loser: Occupant } {
+    const outcome = this.outcome(no);
+    const { score, winner, loser } = outcome;
+    const isFollowed = (id: Occupant): id is string => Boolean(id) && id === (followed ?? id);
+    if (isUnplayed(outcome)) return { no, loser: undefined };
+    if (score && score.ending !== 'walkover')
+      return { no, loser: isFollowed(loser) ? loser : null };
+    const next = fixtureFedBy(this.draw, 'winner', no);
+    return isFollowed(winner) && next ? this.firstMatchFrom(next, winner) : { no, loser: null };
   }
 
   group(group: number): { table: TableRow[]; isOver: boolean } {
@@ -80,7 +104,8 @@ export class DrawReader {
     });
     const settled = outcomes.filter((outcome) => !isUnplayed(outcome)) as Result[];
     const rows = groupTable(this.draw.groups[group], settled);
-    const table = partition(rows, ({ id }) => !hasLostPlace(this.draw, id)).flat();
+    const round = this.draw.closedRounds?.filter(({ groupCount }) => groupCount <= group).length;
+    const table = partition(rows, ({ id }) => !hasLostPlace(this.draw, id, round)).flat();
     const worked = { table, isOver: settled.length === outcomes.length };
     this.groups.set(group, worked);
     return worked;

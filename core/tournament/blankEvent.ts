@@ -1,7 +1,7 @@
 import { NO_CONTACT } from '../api/contactDetails';
 import type { TournamentForm } from '../api/tournamentShapes';
 import { HIGHEST_LEVEL, LOWEST_LEVEL, usualDiscipline, type Sport } from '../profile';
-import { USUAL_RULES } from './rules';
+import { USUAL_RULES } from './formats';
 
 /** What the builder starts from. */
 export function blankEvent(sport: Sport = 'tennis'): TournamentForm {
@@ -23,7 +23,6 @@ export function blankEvent(sport: Sport = 'tennis'): TournamentForm {
     maxLevel: HIGHEST_LEVEL,
     places: 32,
     contact: NO_CONTACT,
-    daysPerRound: 7,
     setFormat: 'standard',
     seeding: 'ranking',
     playersEnterResults: false,

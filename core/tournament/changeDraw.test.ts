@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   FORMATS,
+  isUnplayed,
   makeDraw,
   nextFixtureOf,
   recordResult,
@@ -33,9 +34,9 @@ const play = (draw, ...results) =>
 function playOut(start) {
   let draw = start;
   for (
-    let { outcomes, isOver } = settleDraw(draw);
-    !isOver;
-    { outcomes, isOver } = settleDraw(draw)
+    let { outcomes } = settleDraw(draw);
+    outcomes.some(isUnplayed);
+    { outcomes } = settleDraw(draw)
   ) {
     const results = outcomes.map(({ state, a, b }, no) =>
       state === 'ready' ? { a, b, score: +a < +b ? A_WINS : B_WINS } : draw.results[no],
@@ -56,13 +57,16 @@ test('knockout places are named until their group is over', () => {
   expect(recordResult(later, 12, A_WINS).reason).toMatch(/both of its sides/);
 });
 
-test.each(FORMATS)('every size of %s plays through to the best seed', (format) => {
-  for (const count of range(2, 257)) {
-    const draw = playOut(drawOf(count, { format, hasThirdPlace: count % 2 === 0 }));
-    const winners = format === 'league' ? draw.groups.map(([best]) => best) : ['1'];
-    expect(settleDraw(draw).leaders).toEqual(winners);
-  }
-});
+test.each(['groups', 'knockout', 'league'])(
+  'every size of %s plays through to the best seed',
+  (format) => {
+    for (const count of range(2, 257)) {
+      const draw = playOut(drawOf(count, { format, hasThirdPlace: count % 2 === 0 }));
+      const winners = format === 'league' ? draw.groups.map(([best]) => best) : ['1'];
+      expect(settleDraw(draw).leaders).toEqual(winners);
+    }
+  },
+);
 
 describe('a correction', () => {
   const semisPlayed = play(knockoutOf(4), [0, A_WINS], [1, B_WINS]);
@@ -176,7 +180,7 @@ test('after any run of changes, results stay with those who played and the event
   });
   fc.assert(
     fc.property(event, ({ count, format, steps }) => {
-      let draw = drawOf(count, { format, groupSize: 3, hasThirdPlace: true });
+      let draw = drawOf(count, { format, groupSize: 3, hasThirdPlace: true, hasConsolation: true });
       for (const { kind, at, score } of steps) {
         const [no, id] = [at % draw.fixtures.length, draw.entrants[at % count]];
         if (kind === 0) draw = accepted(withdrawEntrant(draw, id));

@@ -46,7 +46,8 @@ export function recordResult(
   nameOf?: NameOf,
 ): DrawChange {
   const { state, a, b } = new DrawReader(draw).outcome(no);
-  if (state !== 'ready' && state !== 'entered') return { ok: false, reason: NOT_ENTERABLE[state] };
+  if (state === 'waiting' || state === 'bye' || state === 'conceded')
+    return { ok: false, reason: NOT_ENTERABLE[state] };
   const changed = withResult(draw, no, { a, b, score } as Result);
   // Nothing that waits on an unplayed match can have been played.
   return state === 'ready' ? { ok: true, draw: changed } : checkPlayedMatches(changed, nameOf);

@@ -6,6 +6,7 @@ import { percentOff, type Money } from '../money';
 import { formatLevelRange, HIGHEST_LEVEL, LOWEST_LEVEL, type LevelRange } from '../profile';
 import { contestName, lowerContestName, type ContestKind } from '../ranking';
 import type { Day } from '../time';
+import { addsRounds, type Format } from './formats';
 import type { Status } from './rules';
 
 /** A child may play in their own band or an older youth one. */
@@ -24,12 +25,18 @@ export function memberFee({
   return isPartner && fee?.amount ? percentOff(fee, PARTNER_DISCOUNT_PERCENT) : null;
 }
 
+/** Until the draw or, where rounds are added, until the event ends. */
+export function takesEntries(event: { status: Status; format: Format }): boolean {
+  return event.status === 'running' ? addsRounds(event) : event.status !== 'finished';
+}
+
 /** Why nobody can ask for a place, or null when they can. */
 export function whyClosed(
-  event: { status: Status; endDay: Day; places: number; entrantCount: number },
+  event: { status: Status; format: Format; endDay: Day; places: number; entrantCount: number },
   today: Day,
 ): string | null {
-  if (event.status !== 'open' || event.endDay < today) return t('Entries are closed.');
+  const isOpen = event.status === 'open' ? today <= event.endDay : event.status !== 'draft';
+  if (!isOpen || !takesEntries(event)) return t('Entries are closed.');
   return event.entrantCount >= event.places ? t('This event is full.') : null;
 }
 
@@ -44,11 +51,11 @@ export type OwnEntryState = (typeof OWN_ENTRY_STATES)[number];
 
 /** An entry as one of its own players sees it; null if the draw left it out. */
 export function ownEntryState(
-  { status }: { status: Status },
+  event: { status: Status; format: Format },
   { state, awaitsMe }: { state: Exclude<OwnEntryState, 'waiting'>; awaitsMe: boolean },
 ): OwnEntryState | null {
   if (state === 'in' || state === 'withdrawn') return state;
-  if (status === 'running' || status === 'finished') return null;
+  if (!takesEntries(event)) return null;
   if (awaitsMe) return 'invited';
   return state === 'asked' ? state : 'waiting';
 }

@@ -1,14 +1,12 @@
-import { compact } from 'es-toolkit/array';
 import type { Draw } from './draw';
-import { DrawReader, hasLostPlace, isUnplayed, type Outcome } from './DrawReader';
-import type { TableRow } from './groupTable';
+import { DrawReader, isUnplayed } from './DrawReader';
+import { addsRounds, formatOf } from './formats';
+import type { Progress } from './formats/strategy';
 
-export interface Standings {
-  /** By fixture number. */
-  outcomes: Outcome[];
-  tables: TableRow[][];
+export interface Standings extends Progress {
+  /** Nothing is left to play, and no round can follow. */
   isOver: boolean;
-  /** The final's winner or, where there is no knockout, the top of each group. So far. */
+  /** Who would win if the event ended now. */
   leaders: string[];
   /** The leaders, once no match that is left can change them. */
   champions: string[];
@@ -19,12 +17,7 @@ export function settleDraw(draw: Draw): Standings {
   const reader = new DrawReader(draw);
   const outcomes = draw.fixtures.map((_, no) => reader.outcome(no));
   const tables = draw.groups.map((_, group) => reader.group(group).table);
-  const final = draw.fixtures.at(-1)?.stage === 'knockout' ? outcomes.at(-1) : undefined;
-  const leaders = final
-    ? compact([final.winner]).filter(
-        (id) => final.state === 'entered' || !draw.withdrawn.includes(id),
-      )
-    : tables.flatMap(([{ id, won }]) => (won > 0 && !hasLostPlace(draw, id) ? id : []));
-  const isOver = !outcomes.some(isUnplayed);
-  return { outcomes, tables, isOver, leaders, champions: final || isOver ? leaders : [] };
+  const { leaders, isDecided } = formatOf(draw.rules).rank(draw, { outcomes, tables });
+  const isOver = !addsRounds(draw.rules) && !outcomes.some(isUnplayed);
+  return { outcomes, tables, isOver, leaders, champions: isDecided ? leaders : [] };
 }

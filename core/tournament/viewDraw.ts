@@ -1,14 +1,14 @@
 /** A draw in words, as the app, the public page and the sheet of results all show it. */
 import { groupBy, sortBy } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
-import { currentLocale, listAny, t } from '../language';
+import { listAny, t } from '../language';
 import { scoreSeenBy, SIDES, writeScore, type Score, type Side } from '../scoring';
 import type { Day } from '../time';
 import type { Draw, PlannedFixture, Source } from './draw';
-import { hasLostPlace, isUnplayed, type FixtureState } from './DrawReader';
-import { shareWon, type TableRow, type TieBreak } from './groupTable';
-import { fixtureName, groupName, roundName, sourceName } from './names';
+import { isUnplayed, type FixtureState } from './DrawReader';
+import { addsRounds } from './formats';
+import { fixtureName, nameOfGroup, roundName, sourceName } from './names';
 import { settleDraw } from './settleDraw';
+import { viewTables, type GroupView } from './viewTables';
 
 /** Where and when a fixture is played, and how often its result has changed. */
 export interface Booking {
@@ -44,35 +44,29 @@ export interface FixtureView
   extends Booking, Record<Side, SideView>, Pick<PlannedFixture, 'stage' | 'group' | 'round'> {
   no: number;
   name: string;
+  /** Empty outside a group. */
+  groupName: string;
   state: FixtureState;
   score: Score | null;
   /** The score from the winner's side, or what took its place; empty until then. */
   resultText: string;
   /** The day that it was given or, in a league, its round's. */
   day: Day | null;
+  /** It can be played on any day up to that one. */
+  isDeadline: boolean;
 }
 
 export interface RoundView extends Pick<FixtureView, 'name' | 'stage' | 'round' | 'day'> {
   fixtures: FixtureView[];
 }
 
-export interface RowView extends TableRow {
-  name: string;
-  qualifies: boolean;
-  /** What broke their tie, or that they withdrew. */
-  note: string;
-}
-
-export interface GroupView {
-  name: string;
-  rows: RowView[];
-}
-
 export interface DrawView {
   /** By fixture number. */
   fixtures: FixtureView[];
   rounds: RoundView[];
+  /** Of the current round, in a format that adds rounds. */
   groups: GroupView[];
+  pastRounds: { name: string; groups: GroupView[] }[];
 }
 
 const UNBOOKED: Booking = {
@@ -85,36 +79,23 @@ const UNBOOKED: Booking = {
   isStruckOut: false,
 };
 
-const percentFormat = memoize(
-  (locale: string) => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 1 }),
-);
-const percent = (share: number): string => percentFormat(currentLocale()).format(share);
-
-const TIE_NOTES: Record<TieBreak, (row: TableRow) => string> = {
-  played: ({ played }) => t('By matches played: {count}', { count: played }),
-  'head-to-head': () => t('By head to head'),
-  sets: ({ sets }) => t('By sets won: {percent}', { percent: percent(shareWon(sets)) }),
-  games: ({ games }) => t('By games won: {percent}', { percent: percent(shareWon(games)) }),
-  seed: () => t('By seed'),
-};
-
-function tieNote(row: TableRow): string {
-  return row.tieBreak && row.won + row.lost > 0 ? TIE_NOTES[row.tieBreak](row) : '';
-}
-
 function resultTextOf(state: FixtureState, score: Score | null): string {
   if (score?.ending === 'walkover') return t('Walkover');
   if (score) return writeScore(scoreSeenBy(score.winner, score));
   if (state === 'entered') return t('Neither turned up');
+  if (state === 'lapsed') return t('match::Not played');
   return state === 'bye' ? t('Bye') : '';
 }
 
 export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): DrawView {
   const { outcomes, tables } = settleDraw(draw);
   const bookings = new Map(draw.bookings.map((booking) => [booking.no, booking]));
-  const qualifyingPlaces = new Set<string>();
+  const groupNames = draw.groups.map((_, group) => nameOfGroup(draw, group));
+  const hasDeadlines = addsRounds(draw.rules);
 
   function placeholderName(source: Source): string {
+    const unbeaten = source.kind === 'first-loser' && outcomes[source.fixture].winner;
+    if (unbeaten) return t('{name}, if beaten', { name: nameOf(unbeaten) });
     const feeder = source.kind === 'winner' ? outcomes[source.fixture] : undefined;
     return feeder?.a && feeder.b
       ? listAny([nameOf(feeder.a), nameOf(feeder.b)])
@@ -126,7 +107,6 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
     const { state, score, winner } = outcomes[no];
     const [a, b] = SIDES.map((side): SideView => {
       const [id, source] = [outcomes[no][side], planned[side]];
-      if (source.kind === 'place') qualifyingPlaces.add(`${source.group}:${source.place}`);
       const isBye = id === null;
       if (id) return { id, name: nameOf(id), hasWon: id === winner, isBye };
       return { id: null, name: isBye ? t('Bye') : placeholderName(source), hasWon: false, isBye };
@@ -134,7 +114,24 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
     const [name, resultText] = [fixtureName(draw, no), resultTextOf(state, score)];
     const booking = bookings.get(no) ?? UNBOOKED;
     const day = booking.plannedOn ?? draw.roundDays[round] ?? null;
-    return { ...booking, no, name, stage, group, round, state, score, resultText, day, a, b };
+    const isDeadline = hasDeadlines && !booking.plannedOn;
+    const groupName = group === null ? '' : groupNames[group];
+    return {
+      ...booking,
+      no,
+      name,
+      stage,
+      group,
+      groupName,
+      round,
+      state,
+      score,
+      resultText,
+      day,
+      isDeadline,
+      a,
+      b,
+    };
   });
 
   const rounds = Object.values(groupBy(fixtures, ({ stage, round }) => `${stage} ${round}`)).map(
@@ -145,16 +142,11 @@ export function viewDraw(draw: ScheduledDraw, nameOf: (id: string) => string): D
     },
   );
 
-  const groups = tables.map((table, group) => ({
-    name: tables.length > 1 || qualifyingPlaces.size > 0 ? groupName(group) : t('standings::Table'),
-    rows: table.map((row, place) => ({
-      ...row,
-      name: nameOf(row.id),
-      qualifies: qualifyingPlaces.has(`${group}:${place}`) && !hasLostPlace(draw, row.id),
-      note: draw.withdrawn.includes(row.id) ? t('entry::Withdrew') : tieNote(row),
-    })),
-  }));
-  return { fixtures, rounds, groups };
+  const byRound = viewTables(draw, tables, nameOf);
+  const pastRounds = byRound
+    .slice(0, -1)
+    .map((groups, round) => ({ name: rounds[round].name, groups }));
+  return { fixtures, rounds, groups: byRound[pastRounds.length], pastRounds };
 }
 
 export function involves(fixture: FixtureView, entryIds: string[]): boolean {

@@ -1,4 +1,5 @@
 import { SCORE_ASKED_FOR_DAYS } from '@core/schedule';
+import { LEAGUE_FORMATS } from '@core/tournament';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -20,7 +21,8 @@ export async function playsWith(
     select from entry_players mine
       join tournaments event on event.id = mine.tournament_id
       join entry_players theirs on theirs.tournament_id = event.id and theirs.user_id = ${otherId}
-    where mine.user_id = ${viewerId} and event.format = 'league' and event.status = 'running'
+    where mine.user_id = ${viewerId} and event.format in ${LEAGUE_FORMATS} and event.status = 'running'
+      and not exists (select from entries where id = theirs.entry_id and withdrawal_order is not null)
       and event.plan->'entrants' ?& array[mine.entry_id::text, theirs.entry_id::text]
     limit 1`);
   return rows.length > 0;

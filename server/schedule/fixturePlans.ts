@@ -3,6 +3,7 @@ import { notFound, Refusal } from '@core/api/errors';
 import type { Invite, TimeAndCourt } from '@core/api/invites';
 import { t } from '@core/language';
 import { hasStarted } from '@core/schedule';
+import { formatOf } from '@core/tournament';
 import { and, desc, eq, not } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
@@ -60,7 +61,7 @@ export async function proposeFixtureTime(
   requireLiveDraw(event);
   const lineUp = lineUpOf(event, no);
   if (!lineUp) throw notFound('match');
-  if (event.format !== 'league')
+  if (!formatOf(event).isLeague)
     throw new Refusal('forbidden', t('The organiser sets the times in this event.'));
   if (lineUp.state !== 'ready') throw new Refusal('conflict', t('This match is already settled.'));
   const [own, opposing] = partition(Object.values(lineUp.sides), (entry) =>

@@ -6,6 +6,7 @@ import { route } from '../http/route';
 import { fileReport } from '../reports/fileReport';
 import { isGuardian, isPaused, loadVisible } from './access';
 import { createTournament, updateTournament } from './builder';
+import { remindOfDeadlines } from './draws/remindOfDeadlines';
 import { drawRoutes } from './draws/routes';
 import { entryRoutes } from './entries/routes';
 import { quoteLeagueFee } from './leagueFee';
@@ -18,6 +19,7 @@ import { readEvent } from './recent';
 import { resultsSheet } from './resultsSheet';
 
 export const tournamentsArea: Area = {
+  sweeps: [remindOfDeadlines],
   routes: [
     ...entryRoutes,
     ...drawRoutes,

@@ -3,7 +3,7 @@ import { Refusal } from '@core/api/errors';
 import type { TournamentForm } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import type { Money } from '@core/money';
-import { FIXED_BY_DRAW, FIXED_BY_ENTRIES } from '@core/tournament';
+import { FIXED_BY_DRAW, FIXED_BY_ENTRIES, formatOf } from '@core/tournament';
 import { isEqual } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
@@ -42,7 +42,7 @@ function toColumns(form: TournamentForm, country: string): TournamentForm {
 }
 
 async function feeFor(ctx: Context, viewer: Viewer, form: TournamentForm): Promise<Money | null> {
-  return form.format === 'league' ? ((await quoteLeagueFee(ctx, viewer))?.mine ?? null) : null;
+  return formatOf(form).isLeague ? ((await quoteLeagueFee(ctx, viewer))?.mine ?? null) : null;
 }
 
 export async function createTournament(
@@ -118,11 +118,11 @@ async function datesWithDraw(
 }
 
 /** What entrants are told of, by the settings that it rests on. */
-const NEWS: [kind: KindAbout<'event'>, fields: (keyof TournamentForm)[]][] = [
+const NEWS = [
   ['eventMoved', ['startDay', 'endDay', 'startTime', 'endTime', 'venue']],
   ['eventFeeChanged', ['fee', 'isPartner']],
   ['eventFormatChanged', ['format', 'setFormat']],
-];
+] satisfies [kind: KindAbout<'event'>, fields: (keyof TournamentForm)[]][];
 
 export async function updateTournament(
   ctx: Context,

@@ -1,6 +1,6 @@
 /** Publishing, sharing, ending and deleting an event. */
 import { t } from '@core/language';
-import { drawNews, settleDraw, type Draw, type DrawNews } from '@core/tournament';
+import { addsRounds, drawNews, settleDraw, type Draw, type DrawNews } from '@core/tournament';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
@@ -48,13 +48,13 @@ export async function setPublicLink(
   await saveEvent(ctx, event, { publicSlug });
 }
 
-const NEWS: Record<keyof DrawNews, KindAbout<'event'>> = {
+const NEWS = {
   wonWalkover: 'walkoverWon',
   lostWalkover: 'walkoverLost',
   mustPlay: 'walkoverUndone',
   rearranged: 'bracketChanged',
   movedUp: 'movedUpToKnockout',
-};
+} satisfies Record<keyof DrawNews, KindAbout<'event'>>;
 
 /** Follows every change to a draw: tells of walkovers, crowns winners and finishes the event, or the reverse. */
 export async function saveProgress(
@@ -89,7 +89,8 @@ export async function cutShort(
   const draw = requireDraw(event);
   if (isCutShort ? event.status === 'finished' : !event.isCutShort) return;
   await saveProgress(ctx, event, draw, { endsNow: isCutShort });
-  const kind = isCutShort ? 'eventCutShort' : 'eventResumed';
+  const ended = addsRounds(event) ? 'eventEnded' : 'eventCutShort';
+  const kind = isCutShort ? ended : 'eventResumed';
   await announce(ctx, event, { to: followersIn(event), kind, by: viewer });
 }
 

@@ -2,7 +2,7 @@
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { dayIn } from '@core/time';
-import { datesPassedMessage, type ScheduledDraw } from '@core/tournament';
+import { datesPassedMessage, takesEntries, type ScheduledDraw } from '@core/tournament';
 import type { Context } from '../context';
 import { drawOf, type StoredEvent } from './stored';
 
@@ -19,6 +19,10 @@ export function requireLiveDraw(event: StoredEvent): ScheduledDraw {
 
 export function requireUndrawn(event: StoredEvent): void {
   if (event.plan) throw new Refusal('conflict', t('The draw is made, so entries can’t change.'));
+}
+
+export function requireTakingEntries(event: StoredEvent): void {
+  if (!takesEntries(event)) requireUndrawn(event);
 }
 
 export function requireNoResult({ fixtures }: StoredEvent, reason: string): void {

@@ -1,7 +1,7 @@
 import { bandOn } from '@core/age';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
-import { isYoungEnough } from '@core/tournament';
+import { isYoungEnough, takesEntries } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
@@ -46,12 +46,13 @@ function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry 
     id: entry.id,
     seed: entry.seed,
     isChampion: entry.isChampion,
+    isLeaving: entry.isLeaving,
     name,
     players,
     state: stateOf(entry),
     isMine: isOwnEntry(viewer, entry),
     awaitsMe:
-      !event.plan &&
+      takesEntries(event) &&
       (isInvitedTo(viewer, entry) || (!entry.isAccepted && organises(viewer, event))),
   };
 }

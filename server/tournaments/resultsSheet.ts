@@ -1,6 +1,6 @@
 import { t } from '@core/language';
 import { dayIn, timeIn } from '@core/time';
-import { groupName, viewDraw } from '@core/tournament';
+import { viewDraw } from '@core/tournament';
 import type { FastifyReply } from 'fastify';
 import { csvDownload } from '../http/csv';
 import { requireDraw } from './phases';
@@ -27,10 +27,10 @@ export function resultsSheet(reply: FastifyReply, event: ReadableEvent): string 
   const rows = rounds.flatMap((round) =>
     round.fixtures
       .filter(({ state }) => state !== 'bye')
-      .map(({ a, b, group, court, startsAt, playedOn, day, resultText, isStruckOut }) => {
+      .map(({ a, b, groupName, court, startsAt, playedOn, day, resultText, isStruckOut }) => {
         return [
           round.name,
-          group === null ? '' : groupName(group),
+          groupName,
           playedOn ?? (startsAt && dayIn(event.timeZone, startsAt)) ?? day ?? '',
           startsAt ? timeIn(event.timeZone, startsAt) : '',
           court,

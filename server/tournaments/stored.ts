@@ -1,7 +1,7 @@
 /** An event with everything that belongs to it, read in one query. */
 import { notFound } from '@core/api/errors';
 import { tournamentSettings, type EntryState } from '@core/api/tournamentShapes';
-import type { Booking, Result, ScheduledDraw } from '@core/tournament';
+import { drawRulesOf, type Booking, type Result, type ScheduledDraw } from '@core/tournament';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -54,6 +54,7 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
 export const ENTRY = sql<StoredEntry>`json_build_object(
   'id', entries.id, 'isAccepted', is_accepted, 'seed', seed,
   'withdrawalOrder', withdrawal_order, 'keptPlace', kept_place, 'isChampion', is_champion,
+  'isLeaving', is_leaving,
   'players', (
     select json_agg(json_build_object('personId', person_id, 'name', entry_players.name,
       'hasAgreed', has_agreed, 'account', (
@@ -154,7 +155,15 @@ export function drawOf({ plan, fixtures, roundDays, ...event }: StoredEvent): Sc
   const gone = event.entries.filter(({ withdrawalOrder }) => withdrawalOrder !== null);
   const withdrawn = sortBy(gone, ['withdrawalOrder']).map(({ id }) => id);
   const keptPlace = gone.filter((entry) => entry.keptPlace).map(({ id }) => id);
-  return { ...plan, results, withdrawn, keptPlace, bookings: fixtures, roundDays };
+  return {
+    ...plan,
+    rules: drawRulesOf(event),
+    results,
+    withdrawn,
+    keptPlace,
+    bookings: fixtures,
+    roundDays,
+  };
 }
 
 export function accountIdsOf(listed: StoredEntry[]): string[] {

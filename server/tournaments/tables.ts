@@ -26,6 +26,8 @@ import { cityReference } from '../cities/tables';
 import { courts } from '../courts/tables';
 import { instant } from '../db/columns';
 
+export const HAS_DEADLINE = sql`status = 'running' and reminded_on is not null`;
+
 /** A row is one category of an event. `saveEvent` writes what they share to all of them. */
 export const tournaments = pgTable(
   'tournaments',
@@ -72,6 +74,8 @@ export const tournaments = pgTable(
     advancing: smallint().notNull(),
     isTwiceRound: boolean().notNull(),
     hasThirdPlace: boolean().notNull(),
+    hasConsolation: boolean().notNull().default(false),
+    promoted: smallint().notNull().default(2),
     daysPerRound: smallint().notNull(),
     setFormat: text().$type<SetFormat>().notNull(),
     seeding: text().$type<Seeding>().notNull(),
@@ -81,6 +85,8 @@ export const tournaments = pgTable(
     plan: jsonb().$type<DrawPlan>(),
     /** A league's day for each round. */
     roundDays: text().array().notNull().default([]),
+    /** The day of the round's start or its last reminder. Null where rounds have no deadline. */
+    remindedOn: date(),
     /** Finished with fixtures still to play. */
     isCutShort: boolean().notNull().default(false),
     publicSlug: text(),
@@ -105,6 +111,7 @@ export const tournaments = pgTable(
     uniqueIndex('tournaments_by_link')
       .on(table.publicSlug)
       .where(sql`first_category_id is null`),
+    index('tournaments_to_remind').on(table.remindedOn).where(HAS_DEADLINE),
     index('tournaments_with_fee')
       .on(table.publishedAt, table.id)
       .where(sql`league_fee is not null`),
@@ -130,6 +137,8 @@ export const entries = pgTable(
     withdrawalOrder: smallint(),
     /** Withdrew after a match was played on the strength of their place in the group. */
     keptPlace: boolean().notNull().default(false),
+    /** After the current round. */
+    isLeaving: boolean().notNull().default(false),
     isChampion: boolean().notNull().default(false),
   },
   (table) => [index().on(table.tournamentId, table.position)],

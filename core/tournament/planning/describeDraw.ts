@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { listAll, t } from '../../language';
 import { makeDraw } from './makeDraw';
-import type { DrawRules } from '../rules';
+import { addsRounds, type DrawRules } from '../formats';
 
 export interface DrawOutline {
   groupSizes: number[];
@@ -12,6 +12,8 @@ export interface DrawOutline {
   qualifiers: number;
   byes: number;
   knockoutMatches: number;
+  /** At most: it depends on who loses after a bye. */
+  consolationMatches: number;
 }
 
 export function outlineDraw(entrantCount: number, rules: DrawRules): DrawOutline {
@@ -21,29 +23,42 @@ export function outlineDraw(entrantCount: number, rules: DrawRules): DrawOutline
     .filter(({ stage, round }) => stage === 'knockout' && round === 0)
     .flatMap(({ a, b }) => [a, b]);
   const byes = lines.filter(({ kind }) => kind === 'bye').length;
+  const consolation = fixtures.filter(({ stage }) => stage === 'consolation');
   return {
     groupSizes: groups.map(({ length }) => length),
     groupFixtures: inGroups.length,
     groupRounds: (inGroups.at(-1)?.round ?? -1) + 1,
     qualifiers: lines.length - byes,
     byes,
-    knockoutMatches: fixtures.length - inGroups.length - byes,
+    knockoutMatches: fixtures.length - inGroups.length - consolation.length - byes,
+    consolationMatches: consolation.filter(({ b }) => b.kind !== 'bye').length,
   };
 }
 
-function describeGroups({ groupSizes, groupFixtures, groupRounds }: DrawOutline): string {
-  const groups = Object.values(groupBy(groupSizes, Number))
+function countSizes(groupSizes: number[]): { count: number; size: number }[] {
+  return Object.values(groupBy(groupSizes, Number))
     .reverse()
-    .map((sizes) =>
-      t('{count, plural, one {# group} other {# groups}} of {size}', {
-        count: sizes.length,
-        size: sizes[0],
-      }),
-    );
+    .map((sizes) => ({ count: sizes.length, size: sizes[0] }));
+}
+
+function describeGroups({ groupSizes, groupFixtures, groupRounds }: DrawOutline): string {
+  const groups = countSizes(groupSizes).map((alike) =>
+    t('{count, plural, one {# group} other {# groups}} of {size}', alike),
+  );
   return t(
     '{groups}: {matches, plural, one {# match} other {# matches}} in {rounds, plural, one {# round} other {# rounds}}.',
     { groups: listAll(groups), matches: groupFixtures, rounds: groupRounds },
   );
+}
+
+function describeBoxes({ groupSizes, groupFixtures }: DrawOutline): string {
+  const boxes = countSizes(groupSizes).map((alike) =>
+    t('{count, plural, one {# box} other {# boxes}} of {size}', alike),
+  );
+  return t('{boxes}, by strength: {matches, plural, one {# match} other {# matches}} a round.', {
+    boxes: listAll(boxes),
+    matches: groupFixtures,
+  });
 }
 
 function describeKnockout({ groupSizes, qualifiers, byes, knockoutMatches }: DrawOutline): string {
@@ -70,8 +85,16 @@ function describeKnockout({ groupSizes, qualifiers, byes, knockoutMatches }: Dra
 /** What the draw will be, a sentence for each stage. */
 export function describeDraw(entrantCount: number, rules: DrawRules): string[] {
   const outline = outlineDraw(entrantCount, rules);
+  if (addsRounds(rules)) return [describeBoxes(outline)];
   const sentences = [];
   if (outline.groupSizes.length > 0) sentences.push(describeGroups(outline));
   if (outline.qualifiers > 0) sentences.push(describeKnockout(outline));
+  if (outline.consolationMatches > 0) {
+    sentences.push(
+      t('A consolation draw of up to {matches, plural, one {# match} other {# matches}}.', {
+        matches: outline.consolationMatches,
+      }),
+    );
+  }
   return sentences;
 }

@@ -1,5 +1,7 @@
 /** Notices about an event, its draw and its fixtures. */
 import { t } from '@core/language';
+import type { Day } from '@core/time';
+import { writeDayAndMonth } from '../../http/pageDates';
 import type { Names } from '../names';
 
 export const TOURNAMENT_NOTICES = {
@@ -10,6 +12,7 @@ export const TOURNAMENT_NOTICES = {
   eventFormatChanged: ({ event }: Names<'event'>): string =>
     t('{event} has a new format.', { event }),
   eventCutShort: ({ event }: Names<'event'>): string => t('{event} was ended early.', { event }),
+  eventEnded: ({ event }: Names<'event'>): string => t('{event} has ended.', { event }),
   eventResumed: ({ event }: Names<'event'>): string => t('{event} goes on after all.', { event }),
   eventLostOrganiser: ({ event }: Names<'event'>): string =>
     t('{event} has ended, because its organiser left Letcord.', { event }),
@@ -37,6 +40,30 @@ export const TOURNAMENT_NOTICES = {
     t('A walkover in {event} was taken back, so your match is on again.', { event }),
   roundMoved: ({ event }: Names<'event'>, { round }: { round: number }): string =>
     t('Round {round} of {event} has a new date.', { round, event }),
+  roundStarted: (
+    { event }: Names<'event'>,
+    { round, lastDay }: { round: number; lastDay: Day },
+  ): string =>
+    t('Round {round} of {event} has started. Play the matches of your box by {day}.', {
+      round,
+      event,
+      day: writeDayAndMonth(lastDay),
+    }),
+  roundStartedWithout: ({ event }: Names<'event'>): string =>
+    t('A new round of {event} has started without you. Ask the organiser to come back.', { event }),
+  roundUndone: ({ event }: Names<'event'>, { round }: { round: number }): string =>
+    t('Round {round} of {event} was taken back.', { round, event }),
+  roundOver: ({ event }: Names<'event'>, { round }: { round: number }): string =>
+    t('Round {round} of {event} is past its last day. You can start the next.', { round, event }),
+  matchesToPlay: (
+    { event }: Names<'event'>,
+    { count, lastDay }: { count: number; lastDay: Day },
+  ): string =>
+    t('You have {count, plural, one {# match} other {# matches}} to play in {event} by {day}.', {
+      count,
+      event,
+      day: writeDayAndMonth(lastDay),
+    }),
   fixtureBooked: ({
     event,
     when,

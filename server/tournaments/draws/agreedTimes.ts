@@ -1,3 +1,4 @@
+import { formatOf } from '@core/tournament';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -35,7 +36,7 @@ export async function fixturesAsAgreed(
   const followed = new Set(
     event.entries.filter((entry) => isOrganiser || isOwnEntry(viewer, entry)),
   );
-  if (event.format !== 'league' || followed.size === 0) return event.fixtures;
+  if (!formatOf(event).isLeague || followed.size === 0) return event.fixtures;
   const isFollowed = ({ no }: { no: number }): boolean =>
     Object.values(lineUpOf(event, no)?.sides ?? {}).some((entry) => followed.has(entry));
   const rows = await agreedTimes(db).execute({ id: event.id });

@@ -1,9 +1,8 @@
-import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
-import { daysAfter } from '@core/time';
-import { FEWEST_ENTRANTS, makeDraw } from '@core/tournament';
+import { dayIn, daysAfter, type Day } from '@core/time';
+import { addsRounds, formatOf, makeDraw, planOf, type Draw } from '@core/tournament';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { pick, range, shuffle } from 'es-toolkit';
+import { range, shuffle } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockOwn } from '../access';
@@ -15,7 +14,7 @@ import { entries, fixtures } from '../tables';
 import { callOffPlans } from './callOffPlans';
 import { releaseMatches } from './releaseMatches';
 import { withRoundDays } from './schedule';
-import { seedOrder } from './seeding';
+import { requireOrderOf, seedOrder } from './seeding';
 
 const LEFT_OUT = {
   asked: 'drawnWithoutRequest',
@@ -31,29 +30,34 @@ async function clearDraw(ctx: Context, event: StoredEvent): Promise<void> {
   await releaseMatches(ctx, event);
   await db.delete(fixtures).where(eq(fixtures.tournamentId, event.id));
   await db.delete(entries).where(and(ofEvent, isNotNull(entries.withdrawalOrder)));
-  await db.update(entries).set({ isChampion: false }).where(ofEvent);
+  await db.update(entries).set({ isChampion: false, isLeaving: false }).where(ofEvent);
+}
+
+function roundDaysOf({ rules, fixtures: planned }: Draw, startDay: Day): Day[] {
+  const { roundDay } = formatOf(rules);
+  if (!roundDay) return [];
+  const rounds = range(planned[planned.length - 1].round + 1);
+  return rounds.map((round) => daysAfter(startDay, roundDay(round, rules)));
 }
 
 /** Entries that aren't confirmed by both sides stay out. A draft is published by it. */
-export async function drawTournament(ctx: Context, viewer: Viewer, id: string): Promise<void> {
+export async function drawTournament(
+  ctx: Context,
+  viewer: Viewer,
+  id: string,
+  previewed?: string[],
+): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
   if (event.plan) await clearDraw(ctx, event);
   const seeded = await seedOrder(ctx, event);
-  if (seeded.length < FEWEST_ENTRANTS) {
-    throw new Refusal(
-      'conflict',
-      t('A draw needs at least {fewest} confirmed entrants.', { fewest: FEWEST_ENTRANTS }),
-    );
-  }
   const ids = seeded.map((entry) => entry.id);
-  const draw = makeDraw(event.seeding === 'lot' ? shuffle(ids) : ids, event);
-  const rounds = event.format === 'league' ? draw.fixtures[draw.fixtures.length - 1].round + 1 : 0;
-  const roundDays = range(rounds).map((round) =>
-    daysAfter(event.startDay, round * event.daysPerRound),
-  );
+  const order = previewed ?? (event.seeding === 'lot' ? shuffle(ids) : ids);
+  requireOrderOf(seeded, order);
+  const draw = makeDraw(order, event);
   await saveEvent(ctx, event, {
-    ...withRoundDays(event, roundDays),
-    plan: pick(draw, ['entrants', 'groups', 'fixtures']),
+    ...withRoundDays(event, roundDaysOf(draw, event.startDay)),
+    plan: planOf(draw),
+    remindedOn: addsRounds(event) ? dayIn(event.timeZone, ctx.now) : null,
     status: 'running',
     isCutShort: false,
     entrantCount: ids.length,

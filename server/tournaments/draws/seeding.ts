@@ -1,4 +1,6 @@
-import { inSeedOrder } from '@core/tournament';
+import { Refusal } from '@core/api/errors';
+import { t } from '@core/language';
+import { FEWEST_ENTRANTS, inSeedOrder } from '@core/tournament';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { Context } from '../../context';
 import { loadPoints } from '../../ranking/placings';
@@ -11,4 +13,16 @@ export async function seedOrder(ctx: Context, event: StoredEvent): Promise<Store
   if (event.seeding === 'hand') return inSeedOrder(confirmed);
   const pointsOf = await loadPoints(ctx, event, accountIdsOf(confirmed));
   return sortBy(confirmed, [(entry) => -sumBy(accountIdsOf([entry]), pointsOf)]);
+}
+
+/** Refuses an order that was made before the entrants changed, or of too few. */
+export function requireOrderOf(playing: StoredEntry[], entryIds: string[]): void {
+  if (playing.length < FEWEST_ENTRANTS) {
+    throw new Refusal(
+      'conflict',
+      t('A draw needs at least {fewest} confirmed entrants.', { fewest: FEWEST_ENTRANTS }),
+    );
+  }
+  if (entryIds.length !== playing.length || !playing.every(({ id }) => entryIds.includes(id)))
+    throw new Refusal('conflict', t('The entrants have changed. Check the preview again.'));
 }

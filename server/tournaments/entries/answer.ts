@@ -1,10 +1,11 @@
 /** Saying yes or no to an entry, and leaving, before the draw. */
+import { takesEntries } from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { isInvitedTo, lockVisible, organises, requireEntry } from '../access';
-import { requireUndrawn } from '../phases';
+import { requireTakingEntries, requireUndrawn } from '../phases';
 import { announce, announceDeparture, followersOf } from '../announce';
 import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
 import { entries, entryPlayers } from '../tables';
@@ -19,7 +20,7 @@ export async function acceptEntry(
   const event = await lockVisible(ctx, viewer, id);
   const entry = requireEntry(viewer, event, entryId);
   if (stateOf(entry) === 'in') return;
-  requireUndrawn(event);
+  requireTakingEntries(event);
   if (!entry.isAccepted && organises(viewer, event)) {
     await ctx.db.update(entries).set({ isAccepted: true }).where(eq(entries.id, entryId));
     const kind = 'entryAccepted';
@@ -44,7 +45,7 @@ export async function dropEntry(
   entry: StoredEntry,
 ): Promise<void> {
   await ctx.db.delete(entries).where(eq(entries.id, entry.id));
-  if (!event.plan) await recountPlaces(ctx, event);
+  if (takesEntries(event)) await recountPlaces(ctx, event);
   const kind = entry.isAccepted ? 'entryRemoved' : 'entryDeclined';
   await announce(ctx, event, { to: followersOf([entry]), kind, by });
   const how = isInvitedTo(by, entry) ? 'declined' : 'left';

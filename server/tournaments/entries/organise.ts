@@ -7,7 +7,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockOwn, requireEntry } from '../access';
-import { requireUndrawn } from '../phases';
+import { requireTakingEntries, requireUndrawn } from '../phases';
 import { refreshScreens, saveEvent } from '../announce';
 import { entries, entryPlayers } from '../tables';
 import { insertEntries, toNewPlayer } from './insert';
@@ -26,7 +26,7 @@ export async function addEntrants(
   addsPlaces: boolean = false,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  requireUndrawn(event);
+  requireTakingEntries(event);
   const drafts = entrants.map(({ players, seed }) => ({
     players: players.map((player) => toNewPlayer(viewer, player)),
     isAccepted: true,
@@ -51,7 +51,7 @@ export async function addEntrants(
   await insertEntries(ctx, viewer, { ...event, places }, drafts);
   await saveEvent(ctx, event, {
     places,
-    seeding: entrants.some(({ seed }) => seed) ? 'hand' : event.seeding,
+    seeding: !event.plan && entrants.some(({ seed }) => seed) ? 'hand' : event.seeding,
   });
 }
 

@@ -12,7 +12,7 @@ export function useTournament(id: string): UseQueryResult<Tournament> {
   return useServerData(tournamentsApi.get, { params: { id } }, { refetchInterval: FOLLOW_MS });
 }
 
-const NO_DRAW: DrawView = { fixtures: [], rounds: [], groups: [] };
+const NO_DRAW: DrawView = { fixtures: [], rounds: [], groups: [], pastRounds: [] };
 
 export function useDrawView(event: Tournament | undefined): DrawView {
   const { draw, entries } = event ?? {};

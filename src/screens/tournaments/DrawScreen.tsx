@@ -6,8 +6,9 @@ import { formatMoney } from '@core/money';
 import { describeDraw, FEWEST_ENTRANTS } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import tune from '@iconify-icons/mdi/tune-variant';
+import { intersection, shuffle, union } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   Action,
   Callout,
@@ -20,8 +21,10 @@ import {
   AppText,
 } from '@/components/common';
 import DrawPreview from '@/components/tournaments/draw/DrawPreview';
+import SwapPrompt from '@/components/tournaments/draw/SwapPrompt';
 import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import { useAction, useServerData } from '@/hooks';
+import { useSwaps } from '@/hooks/tournaments/useSwaps';
 import type { ScreenProps } from '@/navigation/types';
 import { countEntrants, formatRules } from '@/services/tournaments/format';
 
@@ -68,17 +71,41 @@ function DrawMaker({
 }: Pick<ScreenProps<'Draw'>, 'navigation'> & { event: Tournament }): ReactNode {
   const params = { id: event.id };
   const make = useAction(drawsApi.make, { onDone: () => navigation.popTo('Tournament', params) });
+  const source = useServerData(drawsApi.preview, { params });
+  const seeded = source.data?.entryIds ?? [];
+  const [lot, setLot] = useState<string[]>();
+  const awaitsLot = event.seeding === 'lot' && !lot;
+  const swaps = useSwaps(
+    event.seeding === 'lot' && lot ? union(intersection(lot, seeded), seeded) : seeded,
+  );
+
+  function noteOf(id: string): ReactNode {
+    const byHand = event.entries.find((entry) => entry.id === id)?.seed;
+    const seed = { hand: byHand, ranking: seeded.indexOf(id) + 1, lot: null }[event.seeding];
+    return seed ? (
+      <AppText variant="bodySmall" tone="muted">
+        {t('Seed {seed}', { seed })}
+      </AppText>
+    ) : null;
+  }
+
   return (
     <DetailFrame
       title={t('The draw')}
-      source={useServerData(drawsApi.preview, { params })}
+      source={source}
       footer={({ entryIds }) =>
-        entryIds.length >= FEWEST_ENTRANTS && (
-          <Action
-            label={event.draw ? t('Replace the draw') : t('Make the draw')}
-            isBusy={make.isBusy}
-            onPress={() => make.run({ params })}
-          />
+        swaps.pickedId ? (
+          <SwapPrompt event={event} swaps={swaps} />
+        ) : (
+          entryIds.length >= FEWEST_ENTRANTS && (
+            <Action
+              label={event.draw ? t('Replace the draw') : t('Make the draw')}
+              isBusy={make.isBusy}
+              onPress={() =>
+                make.run({ params, body: awaitsLot ? undefined : { entryIds: swaps.order } })
+              }
+            />
+          )
         )
       }
     >
@@ -115,10 +142,17 @@ function DrawMaker({
                 onPress={() => navigation.navigate('EditTournament', params)}
               />
             </Panel>
-            {event.seeding === 'lot' ? (
-              <Callout text={t('Who meets whom is drawn by lot when you make the draw.')} />
+            {awaitsLot ? (
+              <>
+                <Callout text={t('Who meets whom is drawn by lot when you make the draw.')} />
+                <Action
+                  kind="outline"
+                  label={t('Cast the lot now')}
+                  onPress={() => setLot(shuffle(entryIds))}
+                />
+              </>
             ) : (
-              <DrawPreview event={event} entryIds={entryIds} />
+              <DrawPreview event={event} swaps={swaps} noteOf={noteOf} />
             )}
           </>
         )

@@ -15,7 +15,7 @@ import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWit
 
 function mayEnterResult(userId: string, event: Tournament, fixture: FixtureView): boolean {
   if (event.isCutShort) return false;
-  if (event.isOrganiser) return fixture.state === 'ready' || fixture.state === 'entered';
+  if (event.isOrganiser) return ['ready', 'entered', 'lapsed'].includes(fixture.state);
   const own = event.entries.filter(({ players }) => players.some(({ id }) => id === userId));
   return (
     event.playersEnterResults &&

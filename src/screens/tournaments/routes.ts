@@ -1,5 +1,6 @@
 import { t } from '@core/language';
 import type { Sport } from '@core/profile';
+import type { Format } from '@core/tournament';
 import type { ScreenTable } from '@/navigation/types';
 import DrawScreen from './DrawScreen';
 import EditTournamentScreen from './EditTournamentScreen';
@@ -8,17 +9,19 @@ import FixtureScreen from './FixtureScreen';
 import ImportEntrantsScreen from './ImportEntrantsScreen';
 import MyTournamentsScreen from './MyTournamentsScreen';
 import NewTournamentScreen from './NewTournamentScreen';
+import NextRoundScreen from './NextRoundScreen';
 import TournamentScreen from './TournamentScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
     MyTournaments: undefined;
-    NewTournament: { format?: 'league'; sport?: Sport } | undefined;
+    NewTournament: { format?: Format; sport?: Sport } | undefined;
     Tournament: { id: string; view?: string };
     EditTournament: { id: string };
     Entrants: { id: string };
     ImportEntrants: { id: string };
     Draw: { id: string };
+    NextRound: { id: string };
     /** `enter` opens on the keypad a match that its players could still arrange. */
     Fixture: { id: string; no: string; enter?: string };
   }
@@ -66,6 +69,12 @@ export const tournamentsScreens = {
     title: () => t('The draw'),
     access: 'adult',
     screen: DrawScreen,
+  },
+  NextRound: {
+    path: 'tournaments/:id/next-round',
+    title: () => t('The next round'),
+    access: 'adult',
+    screen: NextRoundScreen,
   },
   Fixture: {
     path: 'tournaments/:id/matches/:no',

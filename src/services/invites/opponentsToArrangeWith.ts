@@ -1,6 +1,6 @@
 import type { Person } from '@core/api/fields';
 import type { Tournament } from '@core/api/tournamentShapes';
-import { involves, type FixtureView } from '@core/tournament';
+import { formatOf, involves, type FixtureView } from '@core/tournament';
 import { partition } from 'es-toolkit/array';
 
 /** The opponents who have an account; none unless this player has this league fixture still to play. */
@@ -9,7 +9,7 @@ export function opponentsToArrangeWith(
   { format, isCutShort, entries }: Tournament,
   fixture: FixtureView,
 ): (Person & { id: string })[] {
-  if (format !== 'league' || isCutShort || fixture.state !== 'ready') return [];
+  if (!formatOf({ format }).isLeague || isCutShort || fixture.state !== 'ready') return [];
   const [own, opposing] = partition(
     entries.filter(({ id }) => involves(fixture, [id])),
     ({ players }) => players.some(({ id }) => id === playerId),

@@ -3,8 +3,15 @@ import type { Tournament, TournamentSummary } from '@core/api/tournamentShapes';
 import { t, translatedTable } from '@core/language';
 import { formatMoney } from '@core/money';
 import { SET_FORMAT_NAMES } from '@core/scoring';
-import { LARGEST_GROUP, type FixtureView } from '@core/tournament';
-import { dotted, formatDays, formatNearDay, formatTimeOfDay, formatWhen } from '../format';
+import { formatOf, type FixtureView } from '@core/tournament';
+import {
+  dotted,
+  formatDay,
+  formatDays,
+  formatNearDay,
+  formatTimeOfDay,
+  formatWhen,
+} from '../format';
 
 export function formatEventDays({ startDay, endDay }: TournamentSummary): string {
   return formatDays(startDay, endDay);
@@ -46,14 +53,8 @@ const SEEDING_NOTES = translatedTable(() => ({
 }));
 
 export function formatRules(event: Tournament): string {
-  const { format, groupSize } = event;
   return dotted(
-    format !== 'knockout' &&
-      groupSize < LARGEST_GROUP &&
-      t('Groups of up to {size}', { size: groupSize }),
-    format === 'groups' && t('Top {count} through', { count: event.advancing }),
-    format === 'league' && (event.isTwiceRound ? t('Twice round') : t('Once round')),
-    format !== 'league' && event.hasThirdPlace && t('Third-place match'),
+    ...formatOf(event).describe(event),
     SET_FORMAT_NAMES[event.setFormat],
     SEEDING_NOTES[event.seeding],
   );
@@ -61,9 +62,16 @@ export function formatRules(event: Tournament): string {
 
 /** "Tomorrow 09:00 · Court 2", or its league round's day. */
 export function formatBooking(
-  { startsAt, court, day }: Pick<FixtureView, 'startsAt' | 'court' | 'day'>,
+  {
+    startsAt,
+    court,
+    day,
+    isDeadline,
+  }: Pick<FixtureView, 'startsAt' | 'court' | 'day'> & { isDeadline?: boolean },
   timeZone: string,
 ): string {
+  if (!startsAt && day && isDeadline)
+    return dotted(t('Play by {day}', { day: formatDay(day) }), court);
   return dotted(
     startsAt ? formatWhen(startsAt, timeZone) : day && formatNearDay(day, timeZone),
     court,

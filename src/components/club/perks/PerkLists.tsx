@@ -5,6 +5,7 @@ import { LEAGUE_FEE_DISCOUNT_PERCENT, PARTNER_DISCOUNT_PERCENT } from '@core/clu
 import { writeHourlyPrice } from '@core/courts';
 import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
+import { LEAGUE_FORMATS } from '@core/tournament';
 import sale from '@iconify-icons/mdi/sale';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -62,7 +63,9 @@ export function PartnerTournaments({ header, ...frame }: Props): ReactNode {
         <>
           {header}
           {leagueFee && (
-            <Panel onPress={() => navigation.navigate('NewTournament', { format: 'league' })}>
+            <Panel
+              onPress={() => navigation.navigate('NewTournament', { format: LEAGUE_FORMATS[0] })}
+            >
               <Column>
                 <AppText variant="titleMedium">
                   {t('{percent}% off organising a league', {

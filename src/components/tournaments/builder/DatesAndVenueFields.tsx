@@ -2,6 +2,7 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { daysAfter } from '@core/time';
+import { formatOf } from '@core/tournament';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
@@ -46,7 +47,7 @@ export default function DatesAndVenueFields({
         value={endDay}
         error={errors.endDay?.message}
         hint={
-          value.format === 'league' && !existing?.draw
+          formatOf(value).roundDay && !existing?.draw
             ? t('The draw moves it on if the rounds need longer.')
             : undefined
         }

@@ -1,7 +1,7 @@
 /** The form of a new event or of one that exists. What can no longer change is only stated. */
 import { tournamentForm, type Tournament, type TournamentForm } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { describeDraw, FORMAT_NAMES, kindOfEvent } from '@core/tournament';
+import { describeDraw, FORMAT_NAMES, formatOf, kindOfEvent } from '@core/tournament';
 import lockOutline from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -82,7 +82,7 @@ export default function EventBuilder({ title, initial, existing, save }: Props):
             <Callout tone="mint" text={whenFull(value)} />
           </>
         )}
-        {value.format === 'league' && existing?.format !== 'league' && <LeaguePrice />}
+        {formatOf(value).isLeague && existing?.format !== value.format && <LeaguePrice />}
         <SwitchRow
           label={t('Players enter results')}
           detail={t('Each can enter the score of their own match. Only you correct one.')}

@@ -1,32 +1,39 @@
-/** How the event is drawn and scored. */
+/** How the event is drawn and scored. Its format says which settings there are. */
 import { t } from '@core/language';
 import { SET_FORMAT_NAMES } from '@core/scoring';
 import {
   FORMAT_NAMES,
+  formatOf,
   LARGEST_GROUP,
   LONGEST_ROUND_DAYS,
   MOST_ADVANCING,
+  MOST_PROMOTED,
   SEEDING_NAMES,
   SMALLEST_GROUP,
-  USUAL_RULES,
-  type Format,
+  usualRulesOf,
 } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { ChipChoices, Column, optionsFrom, SwitchRow, AppText } from '../../common';
 import Stepper from '../../common/fields/Stepper';
 import type { FieldProps } from './fieldProps';
 
-const USUAL_LEAGUE_GROUP = 6;
+const USUAL_SPLIT_GROUP = 6;
 
-export default function FormatFields({ value, change }: FieldProps): ReactNode {
+export default function FormatFields({
+  value,
+  change,
+}: Pick<FieldProps, 'value' | 'change'>): ReactNode {
   const { format, groupSize, advancing } = value;
-  const isLeague = format === 'league';
+  const { settings, usual } = formatOf(value);
+  const labels = settings();
+  const startsAsOneGroup = usual.groupSize === LARGEST_GROUP;
   const isSplit = groupSize < LARGEST_GROUP;
-
-  function chooseFormat(next: Format): void {
-    if (next === format) return;
-    change({ format: next, groupSize: next === 'league' ? LARGEST_GROUP : USUAL_RULES.groupSize });
-  }
+  const counts = [
+    ['advancing', Math.min(MOST_ADVANCING, groupSize)],
+    ['promoted', MOST_PROMOTED],
+    ['daysPerRound', LONGEST_ROUND_DAYS],
+  ] as const;
+  const switches = ['isTwiceRound', 'hasThirdPlace', 'hasConsolation'] as const;
 
   return (
     <>
@@ -34,57 +41,48 @@ export default function FormatFields({ value, change }: FieldProps): ReactNode {
         label={t('event::Draw')}
         options={optionsFrom(FORMAT_NAMES)}
         value={format}
-        onChange={chooseFormat}
+        onChange={(next) => next !== format && change(usualRulesOf(next))}
       />
       <Column>
-        {isLeague && (
+        {startsAsOneGroup && (
           <SwitchRow
             label={t('Split into groups')}
             value={isSplit}
-            onChange={(splits) =>
-              change({ groupSize: splits ? USUAL_LEAGUE_GROUP : LARGEST_GROUP })
-            }
+            onChange={(splits) => change({ groupSize: splits ? USUAL_SPLIT_GROUP : LARGEST_GROUP })}
           />
         )}
-        {(format === 'groups' || (isLeague && isSplit)) && (
+        {labels.groupSize && (isSplit || !startsAsOneGroup) && (
           <Stepper
-            label={t('Group size')}
+            label={labels.groupSize}
             min={SMALLEST_GROUP}
             max={LARGEST_GROUP}
             value={groupSize}
             onChange={(size) => change({ groupSize: size, advancing: Math.min(advancing, size) })}
           />
         )}
-        {format === 'groups' && (
-          <Stepper
-            label={t('Through from each')}
-            min={1}
-            max={Math.min(MOST_ADVANCING, groupSize)}
-            value={advancing}
-            onChange={(count) => change({ advancing: count })}
-          />
+        {counts.map(
+          ([setting, max]) =>
+            labels[setting] && (
+              <Stepper
+                key={setting}
+                label={labels[setting]}
+                min={1}
+                max={max}
+                value={value[setting]}
+                onChange={(count) => change({ [setting]: count })}
+              />
+            ),
         )}
-        {isLeague ? (
-          <>
-            <Stepper
-              label={t('Days between rounds')}
-              min={1}
-              max={LONGEST_ROUND_DAYS}
-              value={value.daysPerRound}
-              onChange={(daysPerRound) => change({ daysPerRound })}
-            />
-            <SwitchRow
-              label={t('Everyone meets twice')}
-              value={value.isTwiceRound}
-              onChange={(isTwiceRound) => change({ isTwiceRound })}
-            />
-          </>
-        ) : (
-          <SwitchRow
-            label={t('Third-place match')}
-            value={value.hasThirdPlace}
-            onChange={(hasThirdPlace) => change({ hasThirdPlace })}
-          />
+        {switches.map(
+          (setting) =>
+            labels[setting] && (
+              <SwitchRow
+                key={setting}
+                label={labels[setting]}
+                value={value[setting]}
+                onChange={(isOn) => change({ [setting]: isOn })}
+              />
+            ),
         )}
       </Column>
       <ChipChoices

@@ -4,6 +4,7 @@ import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
+import { addsRounds } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import dotsVertical from '@iconify-icons/mdi/dots-vertical';
@@ -96,7 +97,7 @@ export default function EventMenu({ event }: Props): ReactNode {
                   )}
                 {hasResults &&
                   event.status === 'running' &&
-                  row(flagCheckered, t('End early'), () =>
+                  row(flagCheckered, addsRounds(event) ? t('End the league') : t('End early'), () =>
                     cutShort.runIfSure(endEarlyQuestion(), { params, body: { isCutShort: true } }),
                   )}
                 {event.isCutShort &&

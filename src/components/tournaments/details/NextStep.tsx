@@ -1,11 +1,11 @@
-/** The main action of an event before its draw. */
+/** The main action of an event before its draw, or of one that takes entries after it. */
 import { poolOfBand } from '@core/age';
 import type { Account } from '@core/api/accounts';
 import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { dayIn } from '@core/time';
-import { FEWEST_ENTRANTS, isYoungEnough, whyClosed } from '@core/tournament';
+import { FEWEST_ENTRANTS, isYoungEnough, takesEntries, whyClosed } from '@core/tournament';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function hasNextStep(event: Tournament, { pool, isPlayer }: Account): boolean {
-  if (event.draw) return false;
+  if (event.draw && (event.isOrganiser || !takesEntries(event))) return false;
   if (event.isOrganiser || event.children.length > 0) return true;
   const isMyPool = pool === poolOfBand(event.ageBand);
   return isMyPool && isPlayer && !event.entries.some(({ isMine }) => isMine);

@@ -1,21 +1,18 @@
-/** The knockout. A large one is read a section of 16 lines at a time, opening where I am. */
+/** One bracket. A large one is read a section of 16 lines at a time, opening where I am. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { bracketSections, involves, isUnplayed, type DrawView } from '@core/tournament';
+import { bracketSections, involves, isUnplayed, type RoundView } from '@core/tournament';
 import { useState, type ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
-import { ChipChoices, Column, Heading } from '../../common';
+import { ChipChoices, Column } from '../../common';
 import BracketTree from './BracketTree';
-import FixtureTile from './FixtureTile';
 
 interface Props {
   event: Tournament;
-  view: DrawView;
+  rounds: RoundView[];
 }
 
-export default function Bracket({ event, view }: Props): ReactNode {
-  const rounds = view.rounds.filter(({ stage }) => stage === 'knockout');
-  const thirdPlace = view.fixtures.find(({ stage }) => stage === 'third-place');
+export default function Bracket({ event, rounds }: Props): ReactNode {
   const [chosen, setChosen] = useState<{ round: number; section?: number }>(() => {
     const current = rounds.find(({ fixtures }) => fixtures.some(isUnplayed))?.round ?? Infinity;
     // A final alone shows nothing of how it was reached.
@@ -53,12 +50,6 @@ export default function Bracket({ event, view }: Props): ReactNode {
         )}
       </Column>
       <BracketTree key={round} event={event} rounds={sections[section].rounds} />
-      {thirdPlace && (
-        <>
-          <Heading>{thirdPlace.name}</Heading>
-          <FixtureTile event={event} fixture={thirdPlace} />
-        </>
-      )}
     </>
   );
 }

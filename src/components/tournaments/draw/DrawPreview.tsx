@@ -1,46 +1,76 @@
-/** Who would be in each group, or meet in the first round, if the draw were made now. */
+/** Who would be in each group, or meet in the first round. Tapping two entrants swaps them. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { groupName, placeInBracket, splitIntoGroups } from '@core/tournament';
-import { chunk, compact, keyBy } from 'es-toolkit/array';
+import { formatOf } from '@core/tournament';
+import swapVertical from '@iconify-icons/mdi/swap-vertical';
+import { keyBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '@/theme';
-import { Panel, Row, AppText } from '../../common';
+import type { Swaps } from '@/hooks/tournaments/useSwaps';
+import { radius, space, useColors } from '@/theme';
+import { Action, AppText, Panel, SvgIcon, Tappable } from '../../common';
 
 interface Props {
   event: Tournament;
-  /** In seed order. */
-  entryIds: string[];
+  swaps: Swaps;
+  /** What stands after an entrant's name. */
+  noteOf: (entryId: string) => ReactNode;
 }
 
-export default function DrawPreview({ event, entryIds }: Props): ReactNode {
+function cardsOf(event: Tournament, order: string[]): { title?: string; ids: string[] }[] {
+  const { plan, groupName } = formatOf(event);
+  const { groups, fixtures } = plan(order, event);
+  if (groups.length > 0) return groups.map((ids, group) => ({ title: groupName(group), ids }));
+  return fixtures
+    .map(({ a, b }) => ({
+      ids: [a, b].flatMap((side) => (side.kind === 'entrant' ? side.id : [])),
+    }))
+    .filter(({ ids }) => ids.length > 0);
+}
+
+export default function DrawPreview({ event, swaps, noteOf }: Props): ReactNode {
+  const colors = useColors();
   const entries = keyBy(event.entries, ({ id }) => id);
-  const isKnockout = event.format === 'knockout';
-  const boxes = isKnockout
-    ? chunk(placeInBracket(entryIds), 2).map(compact)
-    : splitIntoGroups(entryIds, event.groupSize);
-
-  function seedLabel(id: string): string {
-    const seed = event.seeding === 'hand' ? entries[id]?.seed : entryIds.indexOf(id) + 1;
-    return seed ? t('Seed {seed}', { seed }) : '';
-  }
-
-  return boxes.map((ids, at) => (
-    <Panel key={at} title={isKnockout ? undefined : groupName(at)} style={styles.box}>
-      {ids.map((id) => (
-        <Row key={id}>
-          <AppText grow variant="bodyLarge">
-            {entries[id]?.name}
-          </AppText>
-          <AppText variant="bodySmall" tone="muted">
-            {seedLabel(id)}
-          </AppText>
-        </Row>
+  return (
+    <>
+      <AppText tone="muted">{t('Tap two entrants to swap their places.')}</AppText>
+      {cardsOf(event, swaps.order).map(({ title, ids }, at) => (
+        <Panel key={at} role="group" aria-label={title} title={title} style={styles.card}>
+          {ids.map((id) => (
+            <Tappable
+              key={id}
+              role="checkbox"
+              aria-checked={id === swaps.pickedId}
+              style={[
+                styles.line,
+                id === swaps.pickedId && { backgroundColor: colors.primaryContainer },
+              ]}
+              onPress={() => swaps.pick(id)}
+            >
+              <AppText grow variant="bodyLarge">
+                {entries[id]?.name}
+              </AppText>
+              {noteOf(id)}
+              <SvgIcon icon={swapVertical} size={20} color={colors.outline} />
+            </Tappable>
+          ))}
+          {ids.length === 1 && <AppText tone="muted">{t('Bye')}</AppText>}
+        </Panel>
       ))}
-      {ids.length === 1 && <AppText tone="muted">{t('Bye')}</AppText>}
-    </Panel>
-  ));
+      {swaps.isChanged && <Action kind="quiet" label={t('Undo the swaps')} onPress={swaps.reset} />}
+    </>
+  );
 }
 
-const styles = StyleSheet.create({ box: { gap: space.xs, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.md },
+  line: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+  },
+});

@@ -1,18 +1,20 @@
 /** An event that has its draw: matches, tables, bracket and details, one at a time. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
+import { addsRounds } from '@core/tournament';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
 import { Callout, chosenOption, Segments } from '../../common';
 import EventDetails from '../details/EventDetails';
 import { useDrawView } from '@/hooks/tournaments/useTournament';
-import Bracket from './Bracket';
+import Brackets from './Brackets';
 import ChampionBanner from './ChampionBanner';
+import CurrentRound from './CurrentRound';
 import FixtureList from './FixtureList';
 import FixtureTile from './FixtureTile';
+import GroupTables from './GroupTables';
 import NextFixtures from './NextFixtures';
-import StandingsTable from './StandingsTable';
 
 interface Props {
   event: Tournament;
@@ -22,11 +24,13 @@ interface Props {
 
 export default function DrawnEvent({ event, part, onChangePart }: Props): ReactNode {
   const view = useDrawView(event);
+  const round = addsRounds(event) ? view.rounds.at(-1) : undefined;
+  const tablesName = view.groups.length > 1 ? t('Groups') : t('standings::Table');
   const parts = compact([
     { value: 'matches', label: t('Matches') },
     view.groups.length > 0 && {
       value: 'groups',
-      label: view.groups.length > 1 ? t('Groups') : t('standings::Table'),
+      label: round ? t('Boxes') : tablesName,
     },
     view.rounds.some(({ stage }) => stage === 'knockout') && {
       value: 'bracket',
@@ -34,11 +38,15 @@ export default function DrawnEvent({ event, part, onChangePart }: Props): ReactN
     },
     { value: 'details', label: t('Details') },
   ]);
-  const shown = chosenOption(parts, part);
+  const isInvited = event.entries.some(({ isMine, awaitsMe }) => isMine && awaitsMe);
+  const shown = chosenOption(parts, part ?? (isInvited ? 'details' : undefined));
   return (
     <>
       <ChampionBanner event={event} />
-      {event.isCutShort && <Callout text={t('This event was ended early.')} />}
+      {event.isCutShort && (
+        <Callout text={round ? t('This event is over.') : t('This event was ended early.')} />
+      )}
+      {round && event.status === 'running' && <CurrentRound event={event} round={round} />}
       <NextFixtures event={event} />
       {event.disputed.map((no) => (
         <FixtureTile
@@ -55,11 +63,8 @@ export default function DrawnEvent({ event, part, onChangePart }: Props): ReactN
         onChange={onChangePart}
       />
       {shown === 'matches' && <FixtureList event={event} view={view} />}
-      {shown === 'groups' &&
-        view.groups.map((group) => (
-          <StandingsTable key={group.name} group={group} myEntryIds={myEntryIds(event)} />
-        ))}
-      {shown === 'bracket' && <Bracket event={event} view={view} />}
+      {shown === 'groups' && <GroupTables view={view} myEntryIds={myEntryIds(event)} />}
+      {shown === 'bracket' && <Brackets event={event} view={view} />}
       {shown === 'details' && <EventDetails event={event} />}
     </>
   );

@@ -2,7 +2,7 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t, translatedTable } from '@core/language';
 import { foldForSearch } from '@core/text';
-import { groupName, involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
+import { involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import { Fragment, useState, type ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
@@ -26,8 +26,8 @@ const SHOWN_AT_ONCE = 50;
 const SEARCHED_FROM_ENTRANTS = 9;
 
 /** What tells a fixture from the others of its round. */
-function captionOf({ group, name }: FixtureView, { groups, rounds }: DrawView): string {
-  if (group !== null) return groups.length > 1 ? groupName(group) : '';
+function captionOf({ groupName, name }: FixtureView, { groups, rounds }: DrawView): string {
+  if (groupName) return groups.length > 1 ? groupName : '';
   return rounds.some((round) => round.name === name) ? '' : name;
 }
 

@@ -2,7 +2,7 @@
 import { drawsApi } from '@core/api/tournamentDraws';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import type { RoundView } from '@core/tournament';
+import { addsRounds, type RoundView } from '@core/tournament';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
@@ -30,12 +30,19 @@ function RoundDayForm({ event, round, onDone }: Props & { onDone: () => void }):
   const params = { id: event.id, round: round.round };
   return (
     <>
-      <WhenField label={t('Date')} mode="date" value={day} onChange={setDay} />
-      <SwitchRow
-        label={t('Move later rounds too')}
-        value={movesLaterRounds}
-        onChange={setMovesLaterRounds}
+      <WhenField
+        label={addsRounds(event) ? t('Last day') : t('Date')}
+        mode="date"
+        value={day}
+        onChange={setDay}
       />
+      {!addsRounds(event) && (
+        <SwitchRow
+          label={t('Move later rounds too')}
+          value={movesLaterRounds}
+          onChange={setMovesLaterRounds}
+        />
+      )}
       <Action
         label={t('Save date')}
         isBusy={save.isBusy}
@@ -48,12 +55,19 @@ function RoundDayForm({ event, round, onDone }: Props & { onDone: () => void }):
 export default function RoundHeading({ event, round }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
+  const day = round.day && formatDay(round.day);
+  const isClosed = Boolean(event.draw?.closedRounds?.[round.round]);
   return (
     <Row>
       <Column grow>
-        <Heading>{dotted(round.name, round.day && formatDay(round.day))}</Heading>
+        <Heading>
+          {dotted(
+            round.name,
+            day && addsRounds(event) && !isClosed ? t('Play by {day}', { day }) : day,
+          )}
+        </Heading>
       </Column>
-      {round.day && event.isOrganiser && event.status === 'running' && (
+      {day && !isClosed && event.isOrganiser && event.status === 'running' && (
         <IconAction
           icon={calendarEdit}
           label={t('Move Round {number}', { number: round.round + 1 })}

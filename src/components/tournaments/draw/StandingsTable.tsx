@@ -1,10 +1,11 @@
-/** One group's table. A marked place goes through, and a tie says what broke it. */
+/** One group's table. A marked place goes through, an arrow changes box, and a tie says what broke it. */
 import { t } from '@core/language';
 import type { GroupView, RowView } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space, useColors } from '@/theme';
-import { Column, Panel, Row, AppText } from '../../common';
+import { AppText, Column, Panel, Row, SvgIcon } from '../../common';
+import { MOVE_ICONS, MOVE_NAMES } from './moves';
 
 interface Props {
   group: GroupView;
@@ -73,6 +74,15 @@ export default function StandingsTable({ group, myEntryIds }: Props): ReactNode 
                 </AppText>
               )}
             </Column>
+            {row.move && (
+              <View role="img" aria-label={MOVE_NAMES[row.move]}>
+                <SvgIcon
+                  icon={MOVE_ICONS[row.move]}
+                  size={16}
+                  color={row.move === 'up' ? colors.primary : colors.error}
+                />
+              </View>
+            )}
           </Row>
           {columns.map(({ title, width, of }, at) => (
             <AppText

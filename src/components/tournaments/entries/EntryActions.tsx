@@ -2,11 +2,12 @@
 import { entriesApi } from '@core/api/tournamentEntries';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { hasLostPlace, withdrawEntrant, type Draw } from '@core/tournament';
+import { addsRounds, hasLostPlace, withdrawEntrant, type Draw } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { feelConfirmed } from '@/services/device/haptics';
 import { Action, Row } from '../../common';
+import LeavingSwitch from './LeavingSwitch';
 
 export interface EntryProps {
   event: Tournament;
@@ -85,11 +86,16 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
   };
   return (
     event.status === 'running' && (
-      <Action
-        kind="danger"
-        label={t('Withdraw from the event')}
-        onPress={() => withdraw.runIfSure(question, { params, body: { isWithdrawn: true } })}
-      />
+      <>
+        {addsRounds(event) && (
+          <LeavingSwitch event={event} entry={entry} label={t('Leaves after this round')} />
+        )}
+        <Action
+          kind="danger"
+          label={t('Withdraw from the event')}
+          onPress={() => withdraw.runIfSure(question, { params, body: { isWithdrawn: true } })}
+        />
+      </>
     )
   );
 }

@@ -2,6 +2,7 @@
 import { t, translatedTable } from '@core/language';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
+import { nextRoundNote } from '@/services/tournaments/rounds';
 import { ItemRow, Panel, Tag } from '../../common';
 import EntryActions, { type EntryProps } from './EntryActions';
 
@@ -24,7 +25,11 @@ export default function EntryTile({ event, entry, onOpen }: Props): ReactNode {
       <ItemRow
         person={players[0]}
         title={name}
-        detail={dotted(players.every(({ isGuest }) => isGuest) && t('Guest'), STATE_NOTES[state])}
+        detail={dotted(
+          players.every(({ isGuest }) => isGuest) && t('Guest'),
+          STATE_NOTES[state],
+          nextRoundNote(event, entry),
+        )}
         end={
           seed && event.seeding === 'hand' ? (
             <Tag tone="mint" label={t('Seed {seed}', { seed })} />
