@@ -128,5 +128,6 @@ export const courtAddress = nameText('court', null);
 export const eventName = nameText('tournament', 'event');
 /** Beside its `organiserId`, where it is kept for longer than the event. */
 export const quotedEventName = nameText('profile', 'event', 'organiserId');
+export const categoryName = nameText('tournament', null);
 export const eventVenue = nameText('tournament', null);
 export const groupName = nameText('group', 'group');

@@ -65,10 +65,15 @@ export const entriesApi = {
   renameGuest: endpoint({
     method: 'PUT',
     path: '/api/tournaments/:id/entries/:entryId/guest',
-    summary: 'Correct a guest’s name',
+    summary: 'Correct a guest’s name, in every category',
     ...adultChange,
     params: entryParams,
-    body: z.object({ seat: z.int().min(0).max(1), name: entrantName }),
+    body: z.object({
+      seat: z.int().min(0).max(1),
+      name: entrantName,
+      /** Not the guest of the old name in other categories, who keeps it. */
+      isSomeoneElse: z.boolean().optional(),
+    }),
   }),
   setWithdrawn: endpoint({
     method: 'PUT',

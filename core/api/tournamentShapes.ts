@@ -43,6 +43,7 @@ import { disputeReason, matchStatus } from './matchShapes';
 import { matchScoreSchema, scoreSchema } from './scores';
 import {
   appText,
+  categoryName,
   courtLabel,
   derivedText,
   eventName,
@@ -111,25 +112,61 @@ export const SHARED_SETTINGS = [
   'hasEarlyAccess',
 ] as const;
 
-export const tournamentForm = tournamentSettings
-  .extend({ contact: contactForm, version: seenVersion })
-  .superRefine((form, ctx) => {
-    const refuse = (field: keyof typeof form, message: string): void =>
-      ctx.addIssue({ code: 'custom', path: [field], message });
-    if (form.endDay < form.startDay) refuse('endDay', t('It can’t end before it starts.'));
-    if (form.endDay === form.startDay && form.endTime && form.endTime <= form.startTime) {
-      refuse('endTime', t('It can’t end before it starts.'));
-    }
-    if (form.maxLevel < form.minLevel) refuse('maxLevel', t('This is below the lowest level.'));
-    if (formatOf(form).settings().advancing && form.advancing > form.groupSize) {
-      refuse('advancing', t('That is more than a group holds.'));
-    }
-  });
+type SharedSetting = (typeof SHARED_SETTINGS)[number];
+
+const settingsWithContact = tournamentSettings.extend({ contact: contactForm });
+
+export const categorySettings = settingsWithContact.omit(
+  Object.fromEntries(SHARED_SETTINGS.map((field) => [field, true])) as Record<SharedSetting, true>,
+);
+export type CategorySettings = z.output<typeof categorySettings>;
+
+export const LONGEST_CATEGORY_NAME = 40;
+
+export function checkCategory(form: CategorySettings, ctx: z.RefinementCtx): void {
+  const refuse = (field: keyof CategorySettings, message: string): void =>
+    ctx.addIssue({ code: 'custom', path: [field], message });
+  if (form.maxLevel < form.minLevel) refuse('maxLevel', t('This is below the lowest level.'));
+  if (formatOf(form).settings().advancing && form.advancing > form.groupSize) {
+    refuse('advancing', t('That is more than a group holds.'));
+  }
+}
+
+export const tournamentForm = settingsWithContact
+  .extend({
+    /** Left out, it stays as it is. */
+    categoryName: line(LONGEST_CATEGORY_NAME).optional(),
+    version: seenVersion,
+  })
+  .superRefine(({ startDay, endDay, startTime, endTime }, ctx) => {
+    const refuse = (field: string): void =>
+      ctx.addIssue({ code: 'custom', path: [field], message: t('It can’t end before it starts.') });
+    if (endDay < startDay) refuse('endDay');
+    if (endDay === startDay && endTime && endTime <= startTime) refuse('endTime');
+  })
+  .superRefine(checkCategory);
 export type TournamentForm = z.output<typeof tournamentForm>;
+
+const category = tournamentSettings
+  .pick({
+    discipline: true,
+    ageBand: true,
+    format: true,
+    minLevel: true,
+    maxLevel: true,
+    places: true,
+  })
+  .extend({ id, categoryName, status: z.enum(STATUSES), entrantCount: z.int() });
+export type Category = z.infer<typeof category>;
 
 const shown = z.object({
   id,
+  /** The id of its first category, which stands for the whole event. */
+  eventId: id,
   name: eventName,
+  categoryName,
+  /** This one included, in the order they were added. */
+  categories: z.array(category),
   venue: eventVenue,
   status: z.enum(STATUSES),
   /** Only members can see it yet. */
@@ -187,6 +224,8 @@ const entry = namedEntry.extend({
   /** The viewer's own, or their child's. */
   isMine: z.boolean(),
   awaitsMe: z.boolean(),
+  /** For the organiser of several categories: for each player, the others that they are in. */
+  alsoIn: z.array(z.array(id)).optional(),
 });
 export type Entry = z.infer<typeof entry>;
 
@@ -246,6 +285,8 @@ export type FixtureMatch = z.infer<typeof fixtureMatch>;
 
 export const tournament = tournamentSettings.extend({
   ...shown.shape,
+  /** With its category's: "Spring Open · Women B". */
+  fullName: eventName,
   version: editVersion,
   cityId,
   timeZone: appText,

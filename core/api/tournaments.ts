@@ -3,7 +3,7 @@ import { POOLS } from '../age';
 import { money } from '../money';
 import { OWN_ENTRY_STATES } from '../tournament';
 import { endpoint } from './endpoint';
-import { done, idParams, pageOf, pageQuery, queryFlag, sport, text } from './fields';
+import { done, id, idParams, pageOf, pageQuery, queryFlag, sport, text } from './fields';
 import { reportForm } from './reports';
 import { tournament, tournamentForm, tournamentSummary } from './tournamentShapes';
 
@@ -21,6 +21,8 @@ const myTournament = tournamentSummary.extend({
   isOrganiser: z.boolean(),
   /** Of my entry, or my child's. Null without one, or if the draw left it out. */
   entryState: z.enum(OWN_ENTRY_STATES).nullable(),
+  /** The running categories that I or my children play in. */
+  playingIn: z.array(id),
 });
 export type MyTournament = z.infer<typeof myTournament>;
 
@@ -44,7 +46,7 @@ export const tournamentsApi = {
   get: endpoint({
     method: 'GET',
     path: '/api/tournaments/:id',
-    summary: 'An event with its entries and draw',
+    summary: 'An event, with the entries and draw of this category',
     access: 'active',
     params: idParams,
     reply: tournament,
@@ -67,14 +69,14 @@ export const tournamentsApi = {
   update: endpoint({
     method: 'PUT',
     path: '/api/tournaments/:id',
-    summary: 'Change my event',
+    summary: 'Change this category, and what all of my event’s share',
     ...adultChange,
     body: tournamentForm,
   }),
   remove: endpoint({
     method: 'DELETE',
     path: '/api/tournaments/:id',
-    summary: 'Delete my event, until its first result',
+    summary: 'Delete my event with all its categories, until its first result',
     ...adultChange,
   }),
   publish: endpoint({

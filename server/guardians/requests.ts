@@ -69,7 +69,7 @@ export async function listRequests({ db }: Context, guardian: Viewer): Promise<C
       ...getTableColumns(childRequests),
       name: users.name,
       court: { id: courts.id, name: courts.name },
-      event: { id: tournaments.id, name: tournaments.name },
+      event: { id: tournaments.id, name: tournaments.fullName },
     })
     .from(childRequests)
     .innerJoin(users, eq(users.id, childRequests.childId))

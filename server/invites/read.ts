@@ -62,7 +62,7 @@ export const inviteColumns = {
   fixture: sql<
     Invite['fixture']
   >`(select json_build_object('tournamentId', event.id, 'no', fixtures.no,
-      'eventName', event.name, 'takesResult', event.players_enter_results,
+      'eventName', event.full_name, 'takesResult', event.players_enter_results,
       'isBooked', false,
       'venue', case when fixtures.starts_at = invites.starts_at then event.venue else '' end,
       'court', case when fixtures.starts_at = invites.starts_at then fixtures.court else '' end)

@@ -2,7 +2,7 @@
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { REMOVED_NAME } from '@core/api/texts';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import { closeRoom } from '../chat/rooms';
 import { trips } from '../club/tables';
@@ -18,6 +18,7 @@ import { matches } from '../matches/tables';
 import { removeQuotes } from '../notices/quotes';
 import { replacePortrait } from '../players/portraits';
 import { updateProfile } from '../players/profile';
+import { categoryIdsOf } from '../tournaments/categories/read';
 import { removeTournament } from '../tournaments/lifecycle';
 import { entryPlayers } from '../tournaments/tables';
 import { blocks } from '../visibility/tables';
@@ -77,16 +78,23 @@ export async function removeMatchContent(ctx: Context, id: string): Promise<void
 }
 
 export async function removeEventContent(ctx: Context, id: string): Promise<void> {
+  // The id itself too, since notices outlive an event that its organiser deleted.
+  const ids = uniq([id, ...(await categoryIdsOf(ctx, id))]);
   const entrants = await ctx.db
     .select({ userId: entryPlayers.userId })
     .from(entryPlayers)
-    .where(eq(entryPlayers.tournamentId, id));
+    .where(inArray(entryPlayers.tournamentId, ids));
   await lockPlayers(ctx, compact(entrants.map(({ userId }) => userId)));
   // By its link, since a result that was undone has no fixture, and stays with whoever wrote a note on it.
   const named = await ctx.db
     .update(matches)
     .set({ event: null })
-    .where(sql`${matches.event} ->> 'link' = ${`/tournaments/${id}`}`)
+    .where(
+      inArray(
+        sql`${matches.event} ->> 'link'`,
+        ids.map((each) => `/tournaments/${each}`),
+      ),
+    )
     .returning({ id: matches.id });
   await removeTournament(ctx, id);
   await unnameGuests(
@@ -96,7 +104,7 @@ export async function removeEventContent(ctx: Context, id: string): Promise<void
       named.map((match) => match.id),
     ),
   );
-  await removeQuotes(ctx, 'event', id);
+  for (const each of ids) await removeQuotes(ctx, 'event', each);
 }
 
 export async function removeGroupContent(ctx: Context, id: string): Promise<void> {

@@ -63,7 +63,7 @@ export function withPlayersNamed(
 /** For senders that have only an event's id. Plain SQL, since its table belongs to a later area. */
 export async function quoteEvent({ db }: Context, eventId: string): Promise<Quotes['event']> {
   const { rows } = await db.execute<NonNullable<Quotes['event']>>(
-    sql`select id, name, organiser_id as "organiserId" from tournaments where id = ${eventId}`,
+    sql`select id, full_name as name, organiser_id as "organiserId" from tournaments where id = ${eventId}`,
   );
   return rows[0];
 }

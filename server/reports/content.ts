@@ -30,9 +30,14 @@ const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => 
     from matches where id = ${id}`,
   tournament: (id) => sql`
     select pool, array[name, venue, about, contact->>'phone', contact->>'email']
-        || array(select court from fixtures where tournament_id = tournaments.id order by no)
-        || array(select name from entry_players where tournament_id = tournaments.id order by name) as texts
-    from tournaments where id = ${id}`,
+        || category_names
+        || array(select court from fixtures where tournament_id = any(category_ids) order by tournament_id, no)
+        || array(select name from entry_players where tournament_id = any(category_ids) order by name) as texts
+    from tournaments, lateral (
+      select array_agg(id) as category_ids,
+        array_remove(array_agg(category_name order by category_no), '') as category_names
+      from tournaments category where category.event_id = tournaments.event_id) as categories
+    where id = ${id}`,
   group: (id) => sql`select array[name, about] as texts from club_groups where id = ${id}`,
 };
 

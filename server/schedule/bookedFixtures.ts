@@ -47,7 +47,7 @@ function toPlannedMatch(
     fixture: {
       tournamentId: event.id,
       no: booking.no,
-      eventName: event.name,
+      eventName: event.fullName,
       isBooked: true,
       venue: event.venue,
       court: booking.court,

@@ -5,6 +5,7 @@ import { and, gt, lte } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
+import { quoteOf } from '../tournaments/announce';
 import { readEvent } from '../tournaments/recent';
 import { accountIdsOf } from '../tournaments/stored';
 import { fixtures } from '../tournaments/tables';
@@ -55,7 +56,7 @@ export async function remindOfFixtures(ctx: Context): Promise<void> {
     await db.insert(fixtureReminders).values(due.map(reminderOf));
     await notify(ctx, accountIdsOf(due), {
       kind: 'fixtureComing',
-      event,
+      event: quoteOf(event),
       when: { at: startsAt.toISOString(), timeZone: event.timeZone },
       link: fixtureLink({ tournamentId: event.id, no }),
       isReminder: true,

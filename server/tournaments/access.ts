@@ -93,7 +93,7 @@ export function notesOf({ about, organiser }: StoredEvent): string {
   return isActiveAdult(organiser) ? about : '';
 }
 
-async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<boolean> {
+export async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<boolean> {
   if (viewer.pool === 'youth' && event.pool === 'adult') return false;
   if (organises(viewer, event) || event.entries.some((entry) => isOwnEntry(viewer, entry))) {
     return true;

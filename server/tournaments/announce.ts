@@ -38,6 +38,15 @@ export async function notifyInTime(
   await notify(ctx, others, draft);
 }
 
+/** A category as a notice names it. */
+export function quoteOf({
+  id,
+  organiserId,
+  fullName,
+}: StoredEvent): NonNullable<NoticeDraft['event']> {
+  return { id, organiserId, name: fullName };
+}
+
 type Announcement = NoticeContent<'event'> & {
   to: string[];
   /** Whoever caused it, and so gets no notice. Only a kind that names them takes an `actorId`, so that no adult is attached to a child's. */
@@ -53,8 +62,27 @@ export function announce(
     ctx,
     event,
     to.filter((id) => id !== by?.id),
-    { ...content, event, causedBy: by?.id, link: `/tournaments/${event.id}` },
+    { ...content, event: quoteOf(event), causedBy: by?.id, link: `/tournaments/${event.id}` },
   );
+}
+
+/** News of the whole event, once to each person, with a link to a category of theirs unless it has its own. */
+export async function announceToEvent(
+  ctx: Context,
+  categories: StoredEvent[],
+  news: NoticeContent<'event'> & { causedBy?: string; link?: string },
+  followers: (category: StoredEvent) => string[] = followersIn,
+): Promise<void> {
+  const told = new Set([categories[0].organiserId]);
+  // Those about to play come first, so that their one notice is the urgent one.
+  const dueSoon = (category: StoredEvent): string[] => followersOf(playingSoon(category, ctx.now));
+  for (const readersOf of [dueSoon, followers]) {
+    for (const event of categories) {
+      const to = readersOf(event).filter((id) => !told.has(id));
+      for (const id of to) told.add(id);
+      await notifyInTime(ctx, event, to, { link: `/tournaments/${event.id}`, ...news, event });
+    }
+  }
 }
 
 const DEPARTURES = {
@@ -93,7 +121,7 @@ export function refreshScreens(ctx: Context, event: StoredEvent): void {
   ctx.tell(uniq([event.organiserId, ...followersOf(event.entries)]), { type: 'changed' });
 }
 
-const SHARED_COLUMNS = [...SHARED_SETTINGS, 'publicSlug', 'publishedAt'] as const;
+export const SHARED_COLUMNS = [...SHARED_SETTINGS, 'publicSlug', 'publishedAt'] as const;
 
 /** Changes a category, and in all the others what they share. Refreshes the screens of those in it. */
 export async function saveEvent(

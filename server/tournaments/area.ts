@@ -6,6 +6,7 @@ import { route } from '../http/route';
 import { fileReport } from '../reports/fileReport';
 import { isGuardian, isPaused, loadVisible } from './access';
 import { createTournament, updateTournament } from './builder';
+import { categoryRoutes } from './categories/routes';
 import { remindOfDeadlines } from './draws/remindOfDeadlines';
 import { drawRoutes } from './draws/routes';
 import { entryRoutes } from './entries/routes';
@@ -21,6 +22,7 @@ import { resultsSheet } from './resultsSheet';
 export const tournamentsArea: Area = {
   sweeps: [remindOfDeadlines],
   routes: [
+    ...categoryRoutes,
     ...entryRoutes,
     ...drawRoutes,
     route(tournamentsApi.list, (ctx, { viewer, query }) => listTournaments(ctx, viewer, query)),
@@ -49,8 +51,8 @@ export const tournamentsArea: Area = {
       finished(setPublicLink(ctx, viewer, params.id, body.isOn)),
     ),
     route(tournamentsApi.report, async (ctx, { viewer, params, body }) => {
-      const { id, organiserId } = await loadVisible(ctx, viewer, params.id);
-      const reported = { subjectId: id, accusedId: organiserId };
+      const { eventId, organiserId } = await loadVisible(ctx, viewer, params.id);
+      const reported = { subjectId: eventId, accusedId: organiserId };
       return finished(fileReport(ctx, viewer, { subject: 'tournament', ...reported }, body));
     }),
     route(tournamentsApi.resultsSheet, async (ctx, { viewer, params, reply }) => {

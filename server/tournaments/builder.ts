@@ -2,9 +2,8 @@
 import { Refusal } from '@core/api/errors';
 import type { TournamentForm } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import type { Money } from '@core/money';
-import { FIXED_BY_DRAW, FIXED_BY_ENTRIES, formatOf } from '@core/tournament';
-import { isEqual } from 'es-toolkit';
+import { FIXED_BY_DRAW, FIXED_BY_ENTRIES } from '@core/tournament';
+import { isEqual, omit } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -13,10 +12,12 @@ import { readContact } from '../accounts/readContact';
 import type { KindAbout } from '../notices/kinds';
 import { requireVersion } from '../repeats/versions';
 import { lockOwn } from './access';
-import { announce, followersIn, saveEvent } from './announce';
+import { announce, announceToEvent, followersIn, saveEvent } from './announce';
+import { loadCategories } from './categories/read';
+import { requireFitsBeside } from './categories/rules';
 import { moveWithFirstDay } from './draws/postpone';
 import { withRoundDays } from './draws/schedule';
-import { quoteLeagueFee } from './leagueFee';
+import { feeFor } from './leagueFee';
 import { requireNotPast } from './phases';
 import type { StoredEvent } from './stored';
 import { tournaments } from './tables';
@@ -39,10 +40,6 @@ function toColumns(form: TournamentForm, country: string): TournamentForm {
     isPartner: isForAdults && fee !== null && form.isPartner,
     hasEarlyAccess: isForAdults && form.hasEarlyAccess,
   };
-}
-
-async function feeFor(ctx: Context, viewer: Viewer, form: TournamentForm): Promise<Money | null> {
-  return formatOf(form).isLeague ? ((await quoteLeagueFee(ctx, viewer))?.mine ?? null) : null;
 }
 
 export async function createTournament(
@@ -72,8 +69,13 @@ const differsIn = (
   form: TournamentForm,
 ): boolean => fields.some((field) => !isEqual(event[field], form[field]));
 
-function requireChangeable(event: StoredEvent, form: TournamentForm): void {
-  if (event.entries.length > 0 && differsIn(FIXED_BY_ENTRIES, event, form)) {
+function requireChangeable(event: StoredEvent, others: StoredEvent[], form: TournamentForm): void {
+  requireFitsBeside(others, { ...form, categoryName: form.categoryName ?? event.categoryName });
+  const isSportFixed = others.some(({ entries }) => entries.length > 0);
+  if (
+    (event.entries.length > 0 && differsIn(FIXED_BY_ENTRIES, event, form)) ||
+    (isSportFixed && form.sport !== event.sport)
+  ) {
     throw new Refusal(
       'conflict',
       t('The sport, and who it is for, can’t change once it has entrants.'),
@@ -93,7 +95,7 @@ function requireChangeable(event: StoredEvent, form: TournamentForm): void {
   }
 }
 
-/** The dates of a drawn event, which always hold all of its rounds. */
+/** The dates of a drawn category, which always hold all of its rounds. */
 async function datesWithDraw(
   ctx: Context,
   event: StoredEvent,
@@ -117,11 +119,25 @@ async function datesWithDraw(
   return { ...withRoundDays({ ...event, startDay, endDay }, roundDays), startDay };
 }
 
-/** What entrants are told of, by the settings that it rests on. */
+/** Moves every drawn category with the event, whose last day becomes the latest that any needs. */
+async function saveDates(
+  ctx: Context,
+  categories: StoredEvent[],
+  form: TournamentForm,
+): Promise<void> {
+  let { endDay } = form;
+  for (const category of categories.filter(({ plan }) => plan)) {
+    const dates = await datesWithDraw(ctx, category, form);
+    await saveEvent(ctx, category, { roundDays: dates.roundDays });
+    if (dates.endDay > endDay) endDay = dates.endDay;
+  }
+  await saveEvent(ctx, categories[0], { startDay: form.startDay, endDay });
+}
+
+/** What the entrants of all categories are told of, by the settings that it rests on. */
 const NEWS = [
   ['eventMoved', ['startDay', 'endDay', 'startTime', 'endTime', 'venue']],
   ['eventFeeChanged', ['fee', 'isPartner']],
-  ['eventFormatChanged', ['format', 'setFormat']],
 ] satisfies [kind: KindAbout<'event'>, fields: (keyof TournamentForm)[]][];
 
 export async function updateTournament(
@@ -132,19 +148,27 @@ export async function updateTournament(
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
   requireVersion(form.version, event.version);
-  requireChangeable(event, form);
+  const categories = await loadCategories(ctx, event);
+  requireChangeable(
+    event,
+    categories.filter((other) => other.id !== event.id),
+    form,
+  );
   if (event.status === 'open' && form.endDay !== event.endDay) {
     requireNotPast(ctx, { ...event, endDay: form.endDay });
   }
   await requirePickableCourt(ctx, form.courtId, event.courtId);
   const keepsFee = form.format === event.format || event.leagueFeePaidAt !== null;
   const settings = toColumns(form, event.country);
+  await saveDates(ctx, categories, form);
   await saveEvent(ctx, event, {
-    ...settings,
-    ...(event.plan && (await datesWithDraw(ctx, event, form))),
+    ...omit(settings, ['startDay', 'endDay']),
     leagueFee: keepsFee ? event.leagueFee : await feeFor(ctx, viewer, form),
   });
   for (const [kind] of NEWS.filter(([, fields]) => differsIn(fields, event, settings))) {
-    await announce(ctx, event, { to: followersIn(event), kind, by: viewer });
+    await announceToEvent(ctx, categories, { kind, causedBy: viewer.id });
+  }
+  if (differsIn(['format', 'setFormat'], event, settings)) {
+    await announce(ctx, event, { to: followersIn(event), kind: 'eventFormatChanged', by: viewer });
   }
 }

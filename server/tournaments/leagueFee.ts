@@ -1,8 +1,10 @@
 /** What organising a league costs. Letcord records what is owed, and takes no payment. */
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
+import type { CategorySettings } from '@core/api/tournamentShapes';
 import { LEAGUE_FEE_DISCOUNT_PERCENT } from '@core/club';
 import { percentOff, type Money } from '@core/money';
+import { formatOf } from '@core/tournament';
 import { and, desc, isNotNull, sql } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -34,6 +36,14 @@ export async function quoteLeagueFee(
   const full = await readLeagueFee(ctx);
   const discount = organiser.isMember ? LEAGUE_FEE_DISCOUNT_PERCENT : 0;
   return full && { full, mine: percentOff(full, discount) };
+}
+
+export async function feeFor(
+  ctx: Context,
+  viewer: Viewer,
+  form: CategorySettings,
+): Promise<Money | null> {
+  return formatOf(form).isLeague ? ((await quoteLeagueFee(ctx, viewer))?.mine ?? null) : null;
 }
 
 /** Never more than the builder showed. A draft's falls when its organiser joins the Club. */
@@ -69,7 +79,7 @@ export async function listLeagueCharges(
   const rows = await db
     .select({
       id: tournaments.id,
-      name: tournaments.name,
+      name: tournaments.fullName,
       organiserId: tournaments.organiserId,
       owed: sql<Money>`${tournaments.leagueFee}`,
       isPaid: sql<boolean>`${isNotNull(tournaments.leagueFeePaidAt)}`,

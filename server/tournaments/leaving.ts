@@ -6,7 +6,7 @@ import { announce, followersOf, saveEvent } from './announce';
 import { callOffPlans } from './draws/callOffPlans';
 import { dropEntry } from './entries/answer';
 import { changeWithdrawal } from './entries/withdraw';
-import { removeTournament } from './lifecycle';
+import { removeCategory } from './lifecycle';
 import { accountIdsOf, lockEvent, stateOf } from './stored';
 import { entryPlayers, tournaments } from './tables';
 
@@ -29,7 +29,7 @@ export async function leaveEvents(ctx: Context, userId: string): Promise<void> {
   }
 }
 
-/** Events without a result are called off. The others stay as a record, without contact or link. */
+/** Categories without a result are called off. The others stay as a record, without contact or link. */
 export async function closeOrganisedEvents(ctx: Context, organiserId: string): Promise<void> {
   const organised = await ctx.db
     .select({ id: tournaments.id })
@@ -39,7 +39,7 @@ export async function closeOrganisedEvents(ctx: Context, organiserId: string): P
   for (const { id } of organised) {
     const event = await lockEvent(ctx, id);
     if (!event.fixtures.some(({ result }) => result)) {
-      await removeTournament(ctx, id);
+      await removeCategory(ctx, event);
       continue;
     }
     await saveEvent(ctx, event, { contact: NO_CONTACT, about: '', publicSlug: null });

@@ -7,10 +7,19 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { KindAbout } from '../notices/kinds';
 import { lockOwn } from './access';
+import { loadCategories } from './categories/read';
 import { callOffPlans } from './draws/callOffPlans';
 import { releaseMatches } from './draws/releaseMatches';
 import { requireDraw, requireNoResult, requireNotPast } from './phases';
-import { announce, followersIn, followersOf, notifyInTime, saveEvent } from './announce';
+import {
+  announce,
+  announceToEvent,
+  followersIn,
+  followersOf,
+  notifyInTime,
+  quoteOf,
+  saveEvent,
+} from './announce';
 import { feeOwed } from './leagueFee';
 import { lockEvent, type StoredEvent } from './stored';
 import { entries, tournaments } from './tables';
@@ -94,23 +103,50 @@ export async function cutShort(
   await announce(ctx, event, { to: followersIn(event), kind, by: viewer });
 }
 
-/** Whatever state it is in, and nothing if it is gone. Where it has results, the caller has locked its players. */
-export async function removeTournament(ctx: Context, id: string): Promise<void> {
-  if ((await ctx.db.$count(tournaments, eq(tournaments.id, id))) === 0) return;
-  const event = await lockEvent(ctx, id);
-  const entrants = followersOf(event.entries).filter((userId) => userId !== event.organiserId);
-  await notifyInTime(ctx, event, entrants, {
-    kind: 'eventCalledOff',
-    event,
-    link: '/tournaments',
-  });
-  await callOffPlans(ctx, id);
-  await releaseMatches(ctx, event);
+async function releaseFixtures(ctx: Context, category: StoredEvent): Promise<void> {
+  await callOffPlans(ctx, category.id);
+  await releaseMatches(ctx, category);
+}
+
+const CALLED_OFF = { kind: 'eventCalledOff', link: '/tournaments' } as const;
+
+/** The second category comes to stand for the event. */
+async function replaceFirstCategory({ db }: Context, first: StoredEvent): Promise<void> {
+  const { id } = first.categories[1];
+  // In two steps, since only one row at a time may hold the public link.
+  await db
+    .update(tournaments)
+    .set({ firstCategoryId: id })
+    .where(eq(tournaments.eventId, first.id));
+  await db
+    .update(tournaments)
+    .set({ firstCategoryId: null, revision: first.revision })
+    .where(eq(tournaments.id, id));
+}
+
+/** One without results. The event goes on in its other categories, if it has any. */
+export async function removeCategory(ctx: Context, category: StoredEvent): Promise<void> {
+  const { id, eventId, organiserId, categories } = category;
+  const entrants = followersOf(category.entries).filter((userId) => userId !== organiserId);
+  await notifyInTime(ctx, category, entrants, { ...CALLED_OFF, event: quoteOf(category) });
+  await releaseFixtures(ctx, category);
+  if (id === eventId && categories.length > 1) await replaceFirstCategory(ctx, category);
   await ctx.db.delete(tournaments).where(eq(tournaments.id, id));
 }
 
+/** Every category, whatever its state, and nothing if it is gone. Where there are results, the caller has locked their players. */
+export async function removeTournament(ctx: Context, id: string): Promise<void> {
+  if ((await ctx.db.$count(tournaments, eq(tournaments.id, id))) === 0) return;
+  const event = await lockEvent(ctx, id);
+  const categories = await loadCategories(ctx, event);
+  await announceToEvent(ctx, categories, CALLED_OFF, (category) => followersOf(category.entries));
+  for (const category of categories) await releaseFixtures(ctx, category);
+  await ctx.db.delete(tournaments).where(eq(tournaments.eventId, event.eventId));
+}
+
 export async function deleteTournament(ctx: Context, viewer: Viewer, id: string): Promise<void> {
-  const event = await lockOwn(ctx, viewer, id);
-  requireNoResult(event, t('An event with results can’t be deleted. End it early instead.'));
+  for (const category of await loadCategories(ctx, await lockOwn(ctx, viewer, id))) {
+    requireNoResult(category, t('An event with results can’t be deleted. End it early instead.'));
+  }
   await removeTournament(ctx, id);
 }

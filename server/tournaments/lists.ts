@@ -2,8 +2,9 @@ import { day, id, type Page } from '@core/api/fields';
 import type { MyTournament, TournamentSearch } from '@core/api/tournaments';
 import type { TournamentSummary } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
-import { ownEntryState, OWN_ENTRY_STATES } from '@core/tournament';
-import { and, asc, desc, eq, gte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { OWN_ENTRY_STATES, ownEntryState, type Status } from '@core/tournament';
+import { and, asc, desc, eq, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -14,7 +15,7 @@ import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { isInvitedTo, seesPool } from './access';
 import { audiencesOf, showsTo } from './audience';
 import { ENTRY, stateOf, type StoredEntry } from './stored';
-import { summaryColumns } from './summary';
+import { STANDS_FOR_EVENT, summaryColumns } from './summary';
 import { tournaments } from './tables';
 
 const { placeholder } = sql;
@@ -53,6 +54,7 @@ const inCity = (name: keyof typeof ORDERS, condition?: SQL) =>
           sql`coalesce(${tournaments.sport} = ${placeholder('sport')}, true)`,
           showsTo(placeholder('audiences'), placeholder('now')),
           unblocked(VIEWER_PLACEHOLDER, tournaments.organiserId),
+          STANDS_FOR_EVENT,
           pastCursor(ORDERS[name]),
           condition,
         ),
@@ -88,12 +90,15 @@ export async function listTournaments(
 }
 
 const ME = sql`${placeholder('viewerId')}::uuid`;
-const IS_OF_MY_FAMILY = sql`entry_players.user_id = any(
-  array(select id from users where guardian_id = ${ME} and users.pool = 'youth') || ${ME})`;
+const FAMILY_ENTRIES = sql`from entry_players
+  join tournaments category on category.id = entry_players.tournament_id
+  where entry_players.user_id = any(
+    array(select id from users where guardian_id = ${ME} and users.pool = 'youth') || ${ME})`;
+
+const IS_CATEGORY_WANTED = sql`(category.status <> 'finished' or not ${placeholder('unfinished')})`;
 
 const IS_WANTED = and(
   or(eq(tournaments.pool, 'youth'), eq(tournaments.pool, placeholder('pool'))),
-  or(ne(tournaments.status, 'finished'), sql`not ${placeholder('unfinished')}`),
   pastCursor(ORDERS.latest),
 );
 
@@ -101,25 +106,39 @@ const pageOfOrganised = (db: Database) =>
   db
     .select({ id: tournaments.id })
     .from(tournaments)
-    .where(and(eq(tournaments.organiserId, ME), IS_WANTED))
+    .where(
+      and(
+        eq(tournaments.organiserId, ME),
+        isNull(tournaments.firstCategoryId),
+        IS_WANTED,
+        sql`(tournaments.status <> 'finished' or not ${placeholder('unfinished')}
+          or tournaments.category_name <> '' and (select bool_or(${IS_CATEGORY_WANTED})
+            from tournaments category where category.event_id = tournaments.id))`,
+      ),
+    )
     .orderBy(...sorted(ORDERS.latest))
     .limit(PAGE_LIMIT);
+
+interface OwnEntry {
+  categoryId: string;
+  entry: StoredEntry;
+}
 
 const mine = preparedOnce((db) =>
   db
     .select({
       ...summaryColumns(placeholder('now')),
       isOrganiser: sql<boolean>`organiser_id = ${ME}`,
-      ownEntries: sql<StoredEntry[]>`(
-        select coalesce(json_agg(${ENTRY}), '[]') from entries where entries.id = any(array(
-          select entry_id from entry_players
-          where entry_players.tournament_id = tournaments.id and ${IS_OF_MY_FAMILY})))`,
+      ownEntries: sql<OwnEntry[]>`(
+        select coalesce(json_agg(json_build_object('categoryId', tournament_id, 'entry', ${ENTRY})), '[]')
+        from entries where entries.id = any(array(
+          select entry_id ${FAMILY_ENTRIES} and category.event_id = tournaments.id)))`,
     })
     .from(tournaments)
     .where(
       and(
         sql`tournaments.id = any(array(${pageOfOrganised(db)}
-          union all select tournament_id from entry_players where ${IS_OF_MY_FAMILY}))`,
+          union all select category.event_id ${FAMILY_ENTRIES} and ${IS_CATEGORY_WANTED}))`,
         IS_WANTED,
       ),
     )
@@ -128,6 +147,34 @@ const mine = preparedOnce((db) =>
     .prepare('my_tournaments'),
 );
 
+const MOST_PRESSING_FIRST: Status[] = ['running', 'open', 'draft', 'finished'];
+
+/** An event is shown as the category that most needs its reader: an invitation, then one that they play in. */
+function toMyTournament(
+  viewer: Viewer,
+  { ownEntries, ...event }: TournamentSummary & { isOrganiser: boolean; ownEntries: OwnEntry[] },
+): MyTournament {
+  const categories = event.categories.map((category) => {
+    const states = ownEntries
+      .filter(({ categoryId }) => categoryId === category.id)
+      .map(({ entry }) =>
+        ownEntryState(category, { state: stateOf(entry), awaitsMe: isInvitedTo(viewer, entry) }),
+      );
+    const entryState = OWN_ENTRY_STATES.find((one) => states.includes(one)) ?? null;
+    return { ...category, entryState, isMine: event.isOrganiser || states.length > 0 };
+  });
+  const [shown] = sortBy(categories, [
+    ({ isMine }) => !isMine,
+    ({ entryState }) => entryState !== 'invited',
+    ({ status }) => MOST_PRESSING_FIRST.indexOf(status),
+    ({ entryState }) => entryState !== 'in',
+  ]);
+  const playingIn = categories
+    .filter(({ status, entryState }) => status === 'running' && entryState === 'in')
+    .map((category) => category.id);
+  return { ...event, ...shown, playingIn };
+}
+
 export async function listMyTournaments(
   { db, now }: Context,
   viewer: Viewer,
@@ -135,11 +182,6 @@ export async function listMyTournaments(
 ): Promise<Page<MyTournament>> {
   const values = { viewerId: viewer.id, pool: viewer.pool, unfinished, now };
   const rows = await mine(db).execute({ ...values, ...cursorValues(ORDERS.latest, cursor) });
-  const events = rows.map(({ ownEntries, ...event }) => {
-    const states = ownEntries.map((entry) =>
-      ownEntryState(event, { state: stateOf(entry), awaitsMe: isInvitedTo(viewer, entry) }),
-    );
-    return { ...event, entryState: OWN_ENTRY_STATES.find((one) => states.includes(one)) ?? null };
-  });
-  return toPage(events, sortKey);
+  const { items, next } = toPage(rows, sortKey);
+  return { items: items.map((row) => toMyTournament(viewer, row)), next };
 }

@@ -6,7 +6,7 @@ import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { audiencesOf, showsTo } from './audience';
-import { summaryColumns } from './summary';
+import { STANDS_FOR_EVENT, summaryColumns } from './summary';
 import { entries, entryPlayers, tournaments } from './tables';
 
 const MOST_PARTNERS = 50;
@@ -26,6 +26,7 @@ export function partnerTournaments(
         eq(tournaments.pool, 'adult'),
         eq(tournaments.status, 'open'),
         eq(tournaments.isPartner, true),
+        STANDS_FOR_EVENT,
         showsTo(audiencesOf({ isMember: true }), now),
         gte(tournaments.endDay, sql`(${now}::timestamptz at time zone ${cities.timeZone})::date`),
       ),
@@ -34,14 +35,10 @@ export function partnerTournaments(
     .limit(MOST_PARTNERS);
 }
 
-const titleColumns = pick(getTableColumns(tournaments), [
-  'id',
-  'name',
-  'sport',
-  'discipline',
-  'format',
-  'endDay',
-]);
+const titleColumns = {
+  ...pick(getTableColumns(tournaments), ['id', 'sport', 'discipline', 'format', 'endDay']),
+  name: tournaments.fullName,
+};
 
 export type Title = Pick<TournamentSummary, keyof typeof titleColumns>;
 

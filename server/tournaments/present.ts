@@ -10,10 +10,12 @@ import {
   isInvitedTo,
   isOwnEntry,
   loadVisible,
+  maySee,
   notesOf,
   organises,
   reachesOrganiser,
 } from './access';
+import { otherCategoriesByEntry, readCategories } from './categories/read';
 import { fixturesAsAgreed } from './draws/agreedTimes';
 import { fixtureMatches } from './draws/fixtureMatches';
 import { feeOwed } from './leagueFee';
@@ -39,7 +41,12 @@ export async function enterableChildren(
   );
 }
 
-function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry {
+function toEntry(
+  viewer: Viewer,
+  event: StoredEvent,
+  entry: StoredEntry,
+  alsoIn: Entry['alsoIn'],
+): Entry {
   const { name, players } = nameEntry(viewer, event, entry);
   // Field by field: spreading is slow enough to show in a full event.
   return {
@@ -49,12 +56,24 @@ function toEntry(viewer: Viewer, event: StoredEvent, entry: StoredEntry): Entry 
     isLeaving: entry.isLeaving,
     name,
     players,
+    alsoIn,
     state: stateOf(entry),
     isMine: isOwnEntry(viewer, entry),
     awaitsMe:
       takesEntries(event) &&
       (isInvitedTo(viewer, entry) || (!entry.isAccepted && organises(viewer, event))),
   };
+}
+
+/** An invitation or a draw can open one category to someone who may not see the others yet. */
+async function visibleCategoryIds(
+  ctx: Context,
+  viewer: Viewer,
+  all: StoredEvent[],
+): Promise<string[]> {
+  const visible: string[] = [];
+  for (const category of all) if (await maySee(ctx, viewer, category)) visible.push(category.id);
+  return visible;
 }
 
 /** An event as this viewer may see it. */
@@ -68,8 +87,12 @@ export async function showTournament(
   const isOrganiser = organises(viewer, event);
   const leagueFee = isOrganiser ? await feeOwed(ctx, viewer, event) : null;
   const isInReach = isOrganiser || (await reachesOrganiser(ctx, viewer, event));
+  const all = event.categories.length > 1 ? await readCategories(ctx, event) : null;
+  const visibleIds = all ? await visibleCategoryIds(ctx, viewer, all) : [event.id];
+  const alsoIn = all && isOrganiser ? otherCategoriesByEntry(all, event) : null;
   return {
     ...event,
+    categories: event.categories.filter((category) => visibleIds.includes(category.id)),
     isOrganiser,
     about: notesOf(event),
     organiser: isInReach ? toPerson(viewer, organiser) : null,
@@ -78,7 +101,7 @@ export async function showTournament(
     leagueFee: leagueFee && { owed: leagueFee, isPaid: event.leagueFeePaidAt !== null },
     children: await enterableChildren(ctx, viewer, event),
     entries: event.entries
-      .map((entry) => toEntry(viewer, event, entry))
+      .map((entry) => toEntry(viewer, event, entry, alsoIn?.get(entry.id)))
       .filter(
         ({ state, isMine }) => isOrganiser || isMine || state === 'in' || state === 'withdrawn',
       ),

@@ -9,10 +9,20 @@ import { notesOf } from './access';
 import { nameEntry } from './naming';
 import type { StoredEvent } from './stored';
 
-const eventText = tournament.pick({ id: true, name: true, venue: true, about: true }).extend({
-  entries: z.array(namedEntry),
-  courts: z.array(courtLabel()),
-});
+const eventText = tournament
+  .pick({
+    id: true,
+    name: true,
+    categoryName: true,
+    fullName: true,
+    categories: true,
+    venue: true,
+    about: true,
+  })
+  .extend({
+    entries: z.array(namedEntry),
+    courts: z.array(courtLabel()),
+  });
 
 export interface ReadableEvent extends StoredEvent {
   nameOf: (entryId: string) => string;

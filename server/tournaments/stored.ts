@@ -1,8 +1,8 @@
 /** An event with everything that belongs to it, read in one query. */
 import { notFound } from '@core/api/errors';
-import { tournamentSettings, type EntryState } from '@core/api/tournamentShapes';
+import { tournamentSettings, type Category, type EntryState } from '@core/api/tournamentShapes';
 import { drawRulesOf, type Booking, type Result, type ScheduledDraw } from '@core/tournament';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { users } from '../accounts/tables';
@@ -12,7 +12,7 @@ import { preparedOnce } from '../db/prepared';
 import { versionOf } from '../repeats/versions';
 import { personColumns, type PersonRow } from '../visibility/people';
 import { audienceAt, type Audience } from './audience';
-import { isEarly } from './summary';
+import { CATEGORIES, isEarly } from './summary';
 import { tournaments, type entries } from './tables';
 
 export interface StoredPlayer {
@@ -29,11 +29,6 @@ export interface StoredEntry extends Omit<
   players: StoredPlayer[];
 }
 
-export type StoredCategory = Pick<
-  typeof tournaments.$inferSelect,
-  'id' | 'categoryName' | 'status' | 'entrantCount'
->;
-
 export type StoredEvent = typeof tournaments.$inferSelect & {
   timeZone: string;
   country: string;
@@ -44,7 +39,7 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
   stamp: string;
   organiser: PersonRow;
   /** All of the event's, this one included, in the order they were added. */
-  categories: StoredCategory[];
+  categories: Category[];
   /** In the order of arrival. */
   entries: StoredEntry[];
   fixtures: (Booking & { no: number; result: Result | null })[];
@@ -68,14 +63,10 @@ const ENTRIES = sql<StoredEntry[]>`(
   select coalesce(json_agg(${ENTRY} order by position), '[]')
   from entries where entries.tournament_id = tournaments.id)`;
 
-const CATEGORIES = sql<StoredCategory[]>`(
-  select json_agg(json_build_object('id', category.id, 'categoryName', category.category_name,
-    'status', category.status, 'entrantCount', category.entrant_count) order by category.category_no)
-  from tournaments category where category.event_id = tournaments.event_id)`;
-
 const SETTINGS_VERSION = versionOf(
   ...tournamentSettings.keyof().options.map((field) => tournaments[field]),
   tournaments.contact,
+  tournaments.categoryName,
 );
 
 /** 0 while nothing is booked, as for a fixture without a row. */
@@ -130,12 +121,15 @@ export async function loadEvent({ db, now }: Context, id: string): Promise<Store
   return event;
 }
 
+export const eventIdOf = (categoryId: string): SQL =>
+  sql`(select event_id from tournaments where id = ${categoryId})`;
+
 /** Every change of an event, its entries or its fixtures starts here, so they run one at a time, in all its categories. */
 export async function lockEvent(ctx: Context, id: string): Promise<StoredEvent> {
   const [locked] = await ctx.db
     .update(tournaments)
     .set({ revision: randomUUID() })
-    .where(eq(tournaments.id, sql`(select event_id from tournaments where id = ${id})`))
+    .where(eq(tournaments.id, eventIdOf(id)))
     .returning({ id: tournaments.id });
   const event = await loadEvent(ctx, id);
   // The first category can be removed while this waits for its row.

@@ -1,3 +1,4 @@
+import type { Category } from '@core/api/tournamentShapes';
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { audienceAt } from './audience';
@@ -8,9 +9,23 @@ export function isEarly(now: Date | Placeholder): SQL<boolean> {
   return sql`(${audienceAt(now)} = 'members')`;
 }
 
+export const CATEGORIES = sql<Category[]>`(
+  select json_agg(json_build_object('id', id, 'categoryName', category_name, 'status', status,
+    'discipline', discipline, 'ageBand', age_band, 'format', format, 'minLevel', min_level,
+    'maxLevel', max_level, 'places', places, 'entrantCount', entrant_count) order by category_no)
+  from tournaments category where category.event_id = tournaments.event_id)`;
+
+/** In a list of one status, an event is its first category of that status. It isn't finished while one runs. */
+export const STANDS_FOR_EVENT = sql`(tournaments.category_name = '' or (
+  select count(*) = 0 from tournaments other where other.event_id = tournaments.event_id and (
+    other.status = tournaments.status and other.category_no < tournaments.category_no
+    or other.status = 'running' and tournaments.status = 'finished')))`;
+
 const storedColumns = pick(getTableColumns(tournaments), [
   'id',
+  'eventId',
   'name',
+  'categoryName',
   'status',
   'sport',
   'discipline',
@@ -30,6 +45,6 @@ const storedColumns = pick(getTableColumns(tournaments), [
 /** A `TournamentSummary`. */
 export function summaryColumns(
   now: Date | Placeholder,
-): typeof storedColumns & { isEarly: SQL<boolean> } {
-  return { ...storedColumns, isEarly: isEarly(now) };
+): typeof storedColumns & { isEarly: SQL<boolean>; categories: typeof CATEGORIES } {
+  return { ...storedColumns, isEarly: isEarly(now), categories: CATEGORIES };
 }

@@ -41,6 +41,10 @@ export const tournaments = pgTable(
       .generatedAlwaysAs(sql`coalesce(first_category_id, id)`),
     /** May be empty while the event has no other category. */
     categoryName: text().notNull().default(''),
+    /** "Spring Open · Women B", wherever a category is named outside its event. */
+    fullName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`name || coalesce(' · ' || nullif(category_name, ''), '')`),
     /** Rises in the order they were added. */
     categoryNo: smallint().notNull().default(0),
     organiserId: userReference(),

@@ -1,3 +1,4 @@
+import { categoriesApi, type CategoryForm } from '@core/api/tournamentCategories';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
@@ -81,6 +82,17 @@ export async function openEvent(organiser: TestUser, changes?: Partial<Tournamen
   const params = await organiser.call(tournamentsApi.create, { body: eventForm(changes) });
   await organiser.call(tournamentsApi.publish, { params });
   return handleFor(organiser, params.id);
+}
+
+/** The event's first category is called "Open" unless it has a name. */
+export async function addCategory(
+  organiser: TestUser,
+  { id }: { id: string },
+  changes: Partial<CategoryForm> & { categoryName: string },
+) {
+  const body = { ...eventForm(), firstCategoryName: 'Open', ...changes };
+  const added = await organiser.call(categoriesApi.add, { params: { id }, body });
+  return handleFor(organiser, added.id);
 }
 
 export async function drawnEvent(

@@ -6,4 +6,5 @@ ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_first_category_id_tourname
 ALTER TABLE "tournaments" DROP CONSTRAINT "tournaments_publicSlug_unique";--> statement-breakpoint
 CREATE UNIQUE INDEX "tournaments_by_link" ON "tournaments" USING btree ("public_slug") WHERE first_category_id is null;--> statement-breakpoint
 CREATE INDEX "tournaments_of_event" ON "tournaments" USING btree ("event_id","category_no");--> statement-breakpoint
-ALTER TABLE "entry_players" ADD COLUMN "person_id" uuid DEFAULT gen_random_uuid() NOT NULL;
+ALTER TABLE "entry_players" ADD COLUMN "person_id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
+ALTER TABLE "tournaments" ADD COLUMN "full_name" text GENERATED ALWAYS AS (name || coalesce(' · ' || nullif(category_name, ''), '')) STORED NOT NULL;

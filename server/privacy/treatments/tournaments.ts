@@ -27,7 +27,7 @@ async function exportEntries(ctx: Context, user: Viewer): Promise<object[]> {
     .select({
       eventId: tournaments.id,
       entryId: entries.id,
-      event: tournaments.name,
+      event: tournaments.fullName,
       startDay: tournaments.startDay,
       enteredAs: entryPlayers.name,
       hasAgreed: entryPlayers.hasAgreed,
@@ -63,12 +63,12 @@ export const tournamentsTreatments: AreaTreatments = {
     },
   ],
   async warnings({ db }, user) {
-    const organised = await db.$count(
-      tournaments,
-      and(eq(tournaments.organiserId, user.id), IS_UNFINISHED),
-    );
+    const { length: organised } = await db
+      .selectDistinct({ id: tournaments.eventId })
+      .from(tournaments)
+      .where(and(eq(tournaments.organiserId, user.id), IS_UNFINISHED));
     const entered = await db
-      .select({ id: tournaments.id })
+      .selectDistinct({ id: tournaments.eventId })
       .from(entryPlayers)
       .innerJoin(tournaments, eq(tournaments.id, entryPlayers.tournamentId))
       .where(and(eq(entryPlayers.userId, user.id), IS_UNFINISHED));

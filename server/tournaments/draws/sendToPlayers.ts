@@ -19,7 +19,7 @@ export function lineUpBetween({ entries }: StoredEvent, entryIds: Record<Side, s
 }
 
 export function linkTo(
-  { id, name, cityId }: StoredEvent,
+  { id, fullName: name, cityId }: StoredEvent,
   fixtureId: string,
 ): Pick<Match, 'event' | 'cityId'> & { fixtureId: string } {
   return { fixtureId, cityId, event: { name, link: `/tournaments/${id}` } };

@@ -9,6 +9,8 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { requireReach } from '../../visibility/reach';
 import { announce, saveEvent } from '../announce';
+import { guestFinder } from '../categories/guests';
+import { loadCategories } from '../categories/read';
 import { accountIdsOf, type StoredEvent } from '../stored';
 import { entries, entryPlayers } from '../tables';
 
@@ -95,8 +97,15 @@ export async function insertEntries(
 ): Promise<void> {
   requireFitting(event, drafts);
   const rows = drafts.map((draft) => ({ ...draft, id: randomUUID(), tournamentId: event.id }));
+  const findGuest = guestFinder(await loadCategories(ctx, event), [event]);
   const players = rows.flatMap(({ id: entryId, tournamentId, ...row }) =>
-    row.players.map((player, index) => ({ ...player, entryId, tournamentId, seat: index })),
+    row.players.map((player, index) => ({
+      ...player,
+      entryId,
+      tournamentId,
+      seat: index,
+      personId: player.userId ? undefined : findGuest(player.name),
+    })),
   );
   const invited = players.flatMap(({ userId, hasAgreed }) => (userId && !hasAgreed ? userId : []));
   if (invited.length > 0) await invite(ctx, viewer, event, invited);

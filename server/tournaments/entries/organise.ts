@@ -3,10 +3,13 @@ import { notFound, Refusal } from '@core/api/errors';
 import type { NewEntrant } from '@core/api/tournamentEntries';
 import { t } from '@core/language';
 import { MOST_ENTRANTS } from '@core/tournament';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockOwn, requireEntry } from '../access';
+import { guestFinder, playersOf } from '../categories/guests';
+import { loadCategories } from '../categories/read';
 import { requireTakingEntries, requireUndrawn } from '../phases';
 import { refreshScreens, saveEvent } from '../announce';
 import { entries, entryPlayers } from '../tables';
@@ -71,17 +74,36 @@ export async function setSeeds(
   await saveEvent(ctx, event, { seeding: 'hand' });
 }
 
+/** A name that another category has makes the two one person, as it would have when they were added. */
 export async function renameGuest(
   ctx: Context,
   viewer: Viewer,
   { id, entryId }: EntryAddress,
-  { seat, name }: { seat: number; name: string },
+  { seat, name, isSomeoneElse }: { seat: number; name: string; isSomeoneElse?: boolean },
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  if (requireEntry(viewer, event, entryId).players[seat]?.account !== null) throw notFound('guest');
+  const guest = requireEntry(viewer, event, entryId).players[seat];
+  if (guest?.account !== null) throw notFound('guest');
+  const categories = await loadCategories(ctx, event);
+  const theirs = isSomeoneElse
+    ? [event]
+    : categories.filter((one) =>
+        playersOf(one).some(({ personId }) => personId === guest.personId),
+      );
+  const personId =
+    guestFinder(categories, theirs)(name) ?? (isSomeoneElse ? randomUUID() : guest.personId);
   await ctx.db
     .update(entryPlayers)
-    .set({ name })
-    .where(and(eq(entryPlayers.entryId, entryId), eq(entryPlayers.seat, seat)));
-  refreshScreens(ctx, event);
+    .set({ name, personId })
+    .where(
+      and(
+        inArray(
+          entryPlayers.tournamentId,
+          theirs.map((category) => category.id),
+        ),
+        eq(entryPlayers.personId, guest.personId),
+        isNull(entryPlayers.userId),
+      ),
+    );
+  for (const category of theirs) refreshScreens(ctx, category);
 }
