@@ -4,7 +4,7 @@ import { users } from '@server/accounts/tables';
 import type { Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';
 import { subMonths } from 'date-fns/subMonths';
-import { addPerson, type PersonDraft } from './addPerson';
+import { addPerson, LISBON, type PersonDraft } from './addPerson';
 import { chance } from './chance';
 import { DEMO_LOGINS } from './logins';
 
@@ -29,6 +29,8 @@ const ABOUT = [
   'Training for the club league, and always up for a third set.',
   '',
 ];
+/** Half live in Lisbon itself, and the rest in Amadora, Oeiras and Almada. */
+const TOWN_IDS = [LISBON, 2271772, LISBON, 2265464, LISBON, 2271961];
 const SPORT_MIXES: Sport[][] = [
   ['tennis'],
   ['tennis', 'padel'],
@@ -84,6 +86,7 @@ export async function addCast(today: Context): Promise<Cast> {
       await addPerson(ctx, {
         ...anyGame(),
         name: nameAt(index),
+        cityId: TOWN_IDS[index % TOWN_IDS.length],
         age: chance.int(21, 62),
         sports: oneOf(SPORT_MIXES),
         about: oneOf(ABOUT),

@@ -91,7 +91,7 @@ function Candidates({
   const nearby = useServerData(
     playersApi.search,
     { query: { ...query, inNeighbours: true } },
-    { enabled: !trip && query.name !== '' },
+    { enabled: !trip && query.name.length > 1 },
   ).data?.items;
   const searchesOtherSports = Boolean(allowsOtherSports && query.name);
   const inOtherSports = useServerData(

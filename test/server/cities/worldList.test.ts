@@ -1,7 +1,7 @@
 import { citiesApi } from '@core/api/cities';
 import { afterAll, expect, test } from 'vitest';
-import { createEmptyDatabase } from '../support/database';
-import { startTestServer } from '../support/server';
+import { createEmptyDatabase } from '../../support/database';
+import { startTestServer } from '../../support/server';
 
 const database = await createEmptyDatabase();
 const servers = await Promise.all([1, 2].map(() => startTestServer({ databaseUrl: database.url })));
@@ -43,4 +43,14 @@ test.each([
   expect(await servers[0].nobody.call(citiesApi.nearest, { query: { lat, lng } })).toMatchObject({
     name,
   });
+});
+
+test.each([
+  ['Amadora', 'Lisbon'],
+  ['Brooklyn', 'New York City'],
+  ['Croydon', 'London'],
+  ['Santos', 'Santos'],
+  ['Setúbal', 'Setúbal'],
+])('%s is in the area of %s @nearby', async (name, cityName) => {
+  expect((await search(name))[0]).toMatchObject({ name, cityName });
 });
