@@ -13,7 +13,7 @@ export const profileTarget: LoadTarget = async (ctx, sender, { subjectId }, read
     shown: {
       sport: sender.sports[0],
       what: sender.sports.map((sport) => SPORT_NAMES[sport]).join(' · '),
-      cityName: sender.city.name,
+      cityName: sender.town.name,
     },
     accept: (viewer) => connectAtOnce(ctx, viewer, sender.id),
   };

@@ -26,6 +26,7 @@ async function knownValues(server: TestServer, user: TestUser) {
       server,
       `select secret from calendar_addresses where user_id = '${user.id}'`,
     ),
+    code: await column(server, 'select code from links'),
     cityId: [CITIES.lisbon],
     lat: [38.72],
     lng: [-9.14],
