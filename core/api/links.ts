@@ -45,8 +45,7 @@ export type OwnLink = z.infer<typeof ownLink>;
 const listedGuest = z.object({
   entryId: id,
   position: z.int(),
-  name: playerOrGuestName('entry', 'entryId'),
-  isGuest: z.boolean(),
+  listedAs: z.object({ name: playerOrGuestName('entry', 'entryId'), isGuest: z.boolean() }),
   /** Players of the event's area and sport who have this name. */
   namesakes: z.array(person),
   invited: person.nullable(),

@@ -87,7 +87,7 @@ export async function listGuests(
     const isLive = link?.guestDigest === guestDigestOf({ guestName: guest.name });
     return {
       ...guest,
-      isGuest: true,
+      listedAs: { name: guest.name, isGuest: true },
       namesakes: namesakes.get(foldForSearch(guest.name))?.map(personOf) ?? [],
       invited: isLive && link.recipientId ? personOf(link.recipientId) : null,
     };

@@ -7,15 +7,22 @@ import { fill, press } from './fixtures';
 const ADDRESS_LABEL = /^E-mail( or phone)?$/;
 
 /** From the welcome screen to a filled form, not yet sent. */
-export async function fillSignUp(page: Page, { name, email, birthDate = '1990-05-17' }) {
+export async function fillSignUp(page: Page, person: Parameters<typeof fillSignUpForm>[1]) {
   await press(page, 'Create account');
+  await fillSignUpForm(page, person);
+}
+
+export async function fillSignUpForm(
+  page: Page,
+  { name, email, birthDate = '1990-05-17', town = '' },
+) {
   await fill(page, 'Full name', name);
   await fill(page, ADDRESS_LABEL, email);
   await fill(page, 'Password', DEMO_PASSWORD);
   await fill(page, 'Date of birth', birthDate);
   await press(page, 'City');
-  await fill(page, 'Search cities', 'Lisboa');
-  await press(page, /Lisbon.*Portugal/);
+  await fill(page, 'Search cities', town || 'Lisboa');
+  await press(page, new RegExp(`${town || 'Lisbon'}.*Portugal`));
 }
 
 export async function finishSignUp(page: Page, server: TestServer, email: string) {

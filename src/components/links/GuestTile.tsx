@@ -17,7 +17,8 @@ interface Props {
 export default function GuestTile({ guest, onInvite, onSearch }: Props): ReactNode {
   const navigation = useNavigation();
   const me = useAccount();
-  const { entryId: id, position, name, invited, namesakes } = guest;
+  const { entryId: id, position, invited, namesakes } = guest;
+  const { name } = guest.listedAs;
   return (
     <Panel title={name}>
       {invited ? (

@@ -66,7 +66,7 @@ export default function EventGuestsScreen({
         <PlayerPicker
           isOpen
           allowsOtherSports
-          title={t('Who is {name}?', { name: sought.name })}
+          title={t('Who is {name}?', { name: sought.listedAs.name })}
           sport={source.firstPage.sport}
           onClose={() => setSought(undefined)}
           onPick={(player) => invite(sought, player)}

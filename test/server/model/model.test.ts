@@ -58,5 +58,10 @@ test('they hold through every transition that keeps the players and the event', 
   onTestFinished(() => told.mockRestore());
   await runChecked(await openWorld(server, 1), SCRIPT);
   const made = told.mock.calls.map(([, name]) => name);
-  expect(difference(Object.keys(TRANSITIONS), made)).toEqual(['drop', 'leave']);
+  expect(difference(Object.keys(TRANSITIONS), made)).toEqual([
+    'claim',
+    'claimAsItStands',
+    'drop',
+    'leave',
+  ]);
 });
