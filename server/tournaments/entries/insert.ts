@@ -2,7 +2,7 @@ import { Refusal } from '@core/api/errors';
 import type { EntryPlayer } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { PLAYERS_PER_SIDE } from '@core/profile';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
@@ -43,7 +43,11 @@ export function toNewPlayer(viewer: Viewer, player: EntryPlayer): NewEntryPlayer
 export async function recountPlaces(ctx: Context, event: StoredEvent): Promise<void> {
   const entrantCount = await ctx.db.$count(
     entries,
-    and(eq(entries.tournamentId, event.id), eq(entries.isAccepted, true)),
+    and(
+      eq(entries.tournamentId, event.id),
+      eq(entries.isAccepted, true),
+      isNull(entries.withdrawalOrder),
+    ),
   );
   if (entrantCount > event.places) {
     const left = event.places - event.entrantCount;

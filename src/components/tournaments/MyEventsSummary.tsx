@@ -26,13 +26,11 @@ function NextFixturesIn({ id }: { id: string }): ReactNode {
 export default function MyEventsSummary({ events, onOrganise }: Props): ReactNode {
   const navigation = useNavigation();
   const { pool } = useAccount();
-  const playing = events.filter(
-    ({ status, entryState }) => status === 'running' && entryState === 'in',
-  );
+  const playing = events.flatMap(({ playingIn }) => playingIn);
   const running = events.filter(({ status, isOrganiser }) => status === 'running' && isOrganiser);
   return (
     <>
-      {playing.map(({ id }) => (
+      {playing.map((id) => (
         <NextFixturesIn key={id} id={id} />
       ))}
       {events

@@ -2,11 +2,13 @@
 import type { TournamentSummary } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { formatMoney } from '@core/money';
+import { SPORT_NAMES } from '@core/profile';
 import { FORMAT_NAMES, kindOfEvent, levelRange, memberFee } from '@core/tournament';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { dotted, formatDayWith } from '@/services/format';
+import { categoryOptions, hasCategories, wholeEvent } from '@/services/tournaments/categories';
 import { formatEventDays, formatFee, formatPlaces } from '@/services/tournaments/format';
 import { radius, space, useColors } from '@/theme';
 import { Column, Panel, Row, Tag, AppText } from '../common';
@@ -21,6 +23,7 @@ export default function TournamentTile({ tournament: event, children }: Props): 
   const navigation = useNavigation();
   const colors = useColors();
   const isOpen = event.status === 'open';
+  const whole = wholeEvent(event);
   const reduced = memberFee(event);
   return (
     <Panel onPress={() => navigation.navigate('Tournament', { id: event.id })}>
@@ -37,7 +40,14 @@ export default function TournamentTile({ tournament: event, children }: Props): 
           <AppText variant="titleMedium" numberOfLines={2}>
             {event.name}
           </AppText>
-          <AppText tone="muted">{dotted(kindOfEvent(event), FORMAT_NAMES[event.format])}</AppText>
+          <AppText tone="muted">
+            {hasCategories(event)
+              ? dotted(
+                  SPORT_NAMES[event.sport],
+                  ...categoryOptions(event).map(({ label }) => label),
+                )
+              : dotted(kindOfEvent(event), FORMAT_NAMES[event.format])}
+          </AppText>
           <AppText tone="muted">{formatEventDays(event)}</AppText>
           <AppText tone="muted" numberOfLines={1}>
             {event.venue}
@@ -47,8 +57,17 @@ export default function TournamentTile({ tournament: event, children }: Props): 
       <Row wrap>
         {children}
         {event.isEarly && <Tag tone="ball" label={t('Early access')} />}
-        <Tag tone={isOpen ? 'mint' : 'plain'} label={formatPlaces(event)} />
-        <Tag label={levelRange(event)} />
+        <Tag
+          tone={isOpen ? 'mint' : 'plain'}
+          label={
+            isOpen || !hasCategories(event)
+              ? formatPlaces(whole)
+              : t('{count, plural, one {# category} other {# categories}}', {
+                  count: event.categories.length,
+                })
+          }
+        />
+        <Tag label={levelRange(whole)} />
         <Tag
           label={dotted(
             formatFee(event),

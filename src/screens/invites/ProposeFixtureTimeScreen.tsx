@@ -60,7 +60,7 @@ function FixtureTimeEditor({ event, fixture, setup, opponentIds, onSent }: Props
           event={event}
           fixture={fixture}
           caption={dotted(
-            event.name,
+            event.fullName,
             fixture.name,
             !fixture.startsAt && fixture.day && formatDay(fixture.day),
           )}

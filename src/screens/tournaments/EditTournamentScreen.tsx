@@ -22,6 +22,7 @@ export default function EditTournamentScreen({
           initial={{
             ...tournamentSettings.parse(event),
             contact: event.contact ?? NO_CONTACT,
+            categoryName: event.categoryName,
             version: event.version,
           }}
           save={async (body) => {

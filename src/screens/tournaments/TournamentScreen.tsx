@@ -2,6 +2,7 @@
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { DetailFrame } from '@/components/common';
+import CategoryChips from '@/components/tournaments/categories/CategoryChips';
 import EventDetails from '@/components/tournaments/details/EventDetails';
 import EventMenu from '@/components/tournaments/details/EventMenu';
 import NextStep, { hasNextStep } from '@/components/tournaments/details/NextStep';
@@ -23,18 +24,21 @@ export default function TournamentScreen({
       actions={(event) => <EventMenu event={event} />}
       footer={(event) => hasNextStep(event, account) && <NextStep event={event} />}
     >
-      {(event) =>
-        event.draw ? (
-          <DrawnEvent
-            key={event.id}
-            event={event}
-            part={route.params.view}
-            onChangePart={(view) => navigation.setParams({ view })}
-          />
-        ) : (
-          <EventDetails event={event} />
-        )
-      }
+      {(event) => (
+        <>
+          <CategoryChips event={event} onChange={(id) => navigation.setParams({ id })} />
+          {event.draw ? (
+            <DrawnEvent
+              key={event.id}
+              event={event}
+              part={route.params.view}
+              onChangePart={(view) => navigation.setParams({ view })}
+            />
+          ) : (
+            <EventDetails event={event} />
+          )}
+        </>
+      )}
     </DetailFrame>
   );
 }

@@ -8,6 +8,7 @@ import EntrantsScreen from './EntrantsScreen';
 import FixtureScreen from './FixtureScreen';
 import ImportEntrantsScreen from './ImportEntrantsScreen';
 import MyTournamentsScreen from './MyTournamentsScreen';
+import NewCategoryScreen from './NewCategoryScreen';
 import NewTournamentScreen from './NewTournamentScreen';
 import NextRoundScreen from './NextRoundScreen';
 import TournamentScreen from './TournamentScreen';
@@ -18,6 +19,7 @@ declare module '@/navigation/types' {
     NewTournament: { format?: Format; sport?: Sport } | undefined;
     Tournament: { id: string; view?: string };
     EditTournament: { id: string };
+    NewCategory: { id: string };
     Entrants: { id: string };
     ImportEntrants: { id: string };
     Draw: { id: string };
@@ -51,6 +53,12 @@ export const tournamentsScreens = {
     title: () => t('Edit event'),
     access: 'adult',
     screen: EditTournamentScreen,
+  },
+  NewCategory: {
+    path: 'tournaments/:id/categories/new',
+    title: () => t('New category'),
+    access: 'adult',
+    screen: NewCategoryScreen,
   },
   Entrants: {
     path: 'tournaments/:id/entrants',

@@ -1,6 +1,7 @@
 /** An event's categories in words. */
 import type { Tournament, TournamentSummary } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
+import { sumBy } from 'es-toolkit/math';
 
 export const hasCategories = ({ categories }: TournamentSummary): boolean => categories.length > 1;
 
@@ -12,6 +13,19 @@ export function categoryOptions({
     value: id,
     label: categoryName || t('Category {number}', { number: at + 1 }),
   }));
+}
+
+/** With the levels of all its categories, and the places of those at the same stage. */
+export function wholeEvent(event: TournamentSummary): TournamentSummary {
+  const { categories } = event;
+  const alike = categories.filter(({ status }) => status === event.status);
+  return {
+    ...event,
+    minLevel: Math.min(...categories.map(({ minLevel }) => minLevel)),
+    maxLevel: Math.max(...categories.map(({ maxLevel }) => maxLevel)),
+    places: sumBy(alike, ({ places }) => places),
+    entrantCount: sumBy(alike, ({ entrantCount }) => entrantCount),
+  };
 }
 
 /** "Also in Men A, Mixed 40+", or nothing. */

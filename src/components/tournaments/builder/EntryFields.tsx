@@ -4,10 +4,11 @@ import { t } from '@core/language';
 import { currencyOf } from '@core/money';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { Column, Panel, SwitchRow, TextField } from '../../common';
+import { Column, Panel, SwitchRow } from '../../common';
 import MoneyField from '../../common/fields/MoneyField';
 import LevelRangeFields from '../../profile/LevelRangeFields';
 import type { FieldProps } from './fieldProps';
+import PlacesField from './PlacesField';
 
 export default function EntryFields({ form, value, change }: FieldProps): ReactNode {
   const { city } = useAccount();
@@ -15,15 +16,7 @@ export default function EntryFields({ form, value, change }: FieldProps): ReactN
   const isForAdults = value.ageBand === 'adult';
   return (
     <Panel title={t('event::Entry')}>
-      <TextField
-        label={t('event::Places')}
-        inputMode="numeric"
-        maxLength={4}
-        value={String(value.places || '')}
-        error={errors.places?.message}
-        hint={value.discipline === 'doubles' ? t('A pair takes one place.') : undefined}
-        onChangeText={(typed) => change({ places: Number(typed.replace(/\D/g, '')) })}
-      />
+      <PlacesField value={value} change={change} error={errors.places?.message} />
       <MoneyField
         label={t('Entry fee')}
         currency={currencyOf(city.country)}

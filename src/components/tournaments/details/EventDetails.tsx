@@ -4,6 +4,7 @@ import { t } from '@core/language';
 import { formatMoney } from '@core/money';
 import { datesPassedMessage } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import plusBox from '@iconify-icons/mdi/plus-box-multiple-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { hasMissedItsDates } from '@/services/tournaments/entries';
@@ -70,6 +71,13 @@ export default function EventDetails({ event }: Props): ReactNode {
           }
           onPress={() => navigation.navigate('Entrants', { id })}
         />
+        {isOrganiser && event.status !== 'finished' && (
+          <ItemRow
+            icon={plusBox}
+            title={t('Add a category')}
+            onPress={() => navigation.navigate('NewCategory', { id })}
+          />
+        )}
       </Panel>
       <EventLinks event={event} />
       <EventFacts event={event} />

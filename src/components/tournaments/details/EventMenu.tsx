@@ -1,4 +1,5 @@
 /** An event's rarer actions, behind the button in its bar. */
+import { categoriesApi } from '@core/api/tournamentCategories';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { tournamentsApi } from '@core/api/tournaments';
 import type { Tournament } from '@core/api/tournamentShapes';
@@ -11,13 +12,16 @@ import dotsVertical from '@iconify-icons/mdi/dots-vertical';
 import downloadOutline from '@iconify-icons/mdi/download-outline';
 import flagCheckered from '@iconify-icons/mdi/flag-checkered';
 import flagOutline from '@iconify-icons/mdi/flag-outline';
+import minusBox from '@iconify-icons/mdi/minus-box-multiple-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
+import plusBox from '@iconify-icons/mdi/plus-box-multiple-outline';
 import undo from '@iconify-icons/mdi/undo';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAction, useTask } from '@/hooks';
 import { call } from '@/services/api/client';
 import { download } from '@/services/api/download';
+import { hasCategories } from '@/services/tournaments/categories';
 import { IconAction, ItemRow, MenuSheet, Panel, type Icon } from '../../common';
 
 interface Props {
@@ -29,13 +33,22 @@ const undoDrawQuestion = () => ({
   message: t('Entries open again, and you can make a new draw. Courts and times are cleared.'),
   confirmLabel: t('draw::Take back'),
 });
-const endEarlyQuestion = () => ({
-  title: t('End the event now?'),
+const endEarlyQuestion = (event: Tournament) => ({
+  title: hasCategories(event)
+    ? t('End {category} now?', { category: event.categoryName })
+    : t('End the event now?'),
   message: t('Unplayed matches stay unplayed. A league is won by whoever leads it.'),
   confirmLabel: t('End it'),
 });
-const deleteQuestion = () => ({
-  title: t('Delete this event?'),
+const removeCategoryQuestion = ({ categoryName: category }: Tournament) => ({
+  title: t('Remove the category {category}?', { category }),
+  message: t('Its entrants are told that it is off. The other categories go on.'),
+  confirmLabel: t('Remove'),
+});
+const deleteQuestion = (event: Tournament) => ({
+  title: hasCategories(event)
+    ? t('Delete this event, with all its categories?')
+    : t('Delete this event?'),
   message: t('Its entrants are told that it is off.'),
   confirmLabel: t('Delete'),
 });
@@ -51,11 +64,15 @@ export default function EventMenu({ event }: Props): ReactNode {
   const undoDraw = useAction(drawsApi.undo);
   const cutShort = useAction(tournamentsApi.cutShort);
   const remove = useAction(tournamentsApi.remove, { onDone: () => navigation.goBack() });
+  const other = event.categories.find(({ id }) => id !== event.id);
+  const removeCategory = useAction(categoriesApi.remove, {
+    onDone: () => other && navigation.navigate('Tournament', { id: other.id }),
+  });
   const exportResults = useTask(() =>
     download(
       tournamentsApi.resultsSheet,
       { params },
-      `${foldForSearch(t('{event} results', { event: event.name }))}.csv`,
+      `${foldForSearch(t('{event} results', { event: event.fullName }))}.csv`,
     ),
   );
 
@@ -87,6 +104,8 @@ export default function EventMenu({ event }: Props): ReactNode {
               row(accountGroup, t('Entrants and withdrawals'), () =>
                 navigation.navigate('Entrants', params),
               )}
+            {isOrganiser &&
+              row(plusBox, t('Add a category'), () => navigation.navigate('NewCategory', params))}
             {draw && row(downloadOutline, t('Export results as CSV'), exportResults.run)}
             {isOrganiser ? (
               <>
@@ -98,15 +117,23 @@ export default function EventMenu({ event }: Props): ReactNode {
                 {hasResults &&
                   event.status === 'running' &&
                   row(flagCheckered, addsRounds(event) ? t('End the league') : t('End early'), () =>
-                    cutShort.runIfSure(endEarlyQuestion(), { params, body: { isCutShort: true } }),
+                    cutShort.runIfSure(endEarlyQuestion(event), {
+                      params,
+                      body: { isCutShort: true },
+                    }),
                   )}
                 {event.isCutShort &&
                   row(undo, t('Take it up again'), () =>
                     cutShort.run({ params, body: { isCutShort: false } }),
                   )}
+                {other &&
+                  !hasResults &&
+                  row(minusBox, t('Remove this category'), () =>
+                    removeCategory.runIfSure(removeCategoryQuestion(event), { params }),
+                  )}
                 {!hasResults &&
                   row(deleteOutline, t('Delete event'), () =>
-                    remove.runIfSure(deleteQuestion(), { params }),
+                    remove.runIfSure(deleteQuestion(event), { params }),
                   )}
               </>
             ) : (

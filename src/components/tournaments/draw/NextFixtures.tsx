@@ -44,7 +44,7 @@ export default function NextFixtures({ event, opensEvent }: Props): ReactNode {
         </Row>
         <ItemRow
           title={t('Against {name}', { name: opponent.name })}
-          detail={dotted(opensEvent && event.name, fixture.name)}
+          detail={dotted(opensEvent && event.fullName, fixture.name)}
           end={<SvgIcon icon={chevronRight} color={colors.outline} />}
         />
       </Panel>

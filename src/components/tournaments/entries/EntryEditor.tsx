@@ -5,13 +5,16 @@ import { giveSeed, LONGEST_NAME } from '@core/tournament';
 import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { Action, ChipChoices, Column, TextField, AppText } from '../../common';
+import { formatAlsoIn } from '@/services/tournaments/categories';
+import { Action, AppText, ChipChoices, Column, SwitchRow, TextField } from '../../common';
 import EntryActions, { type EntryProps } from './EntryActions';
 
 function GuestName({ event, entry, position }: EntryProps & { position: number }): ReactNode {
   const saved = entry.players[position].name;
   const [name, setName] = useState(saved);
-  const rename = useAction(entriesApi.renameGuest);
+  const [isSomeoneElse, setSomeoneElse] = useState(false);
+  const alsoIn = formatAlsoIn(event, entry.alsoIn?.[position]);
+  const rename = useAction(entriesApi.renameGuest, { onDone: () => setSomeoneElse(false) });
   const params = { id: event.id, entryId: entry.id };
   return (
     <>
@@ -19,15 +22,24 @@ function GuestName({ event, entry, position }: EntryProps & { position: number }
         label={t('Guest’s name')}
         autoCapitalize="words"
         maxLength={LONGEST_NAME}
+        hint={alsoIn || undefined}
         value={name}
         onChangeText={setName}
       />
+      {name.trim() !== saved && alsoIn !== '' && (
+        <SwitchRow
+          label={t('guest::Someone else')}
+          detail={t('The other categories keep {name}.', { name: saved })}
+          value={isSomeoneElse}
+          onChange={setSomeoneElse}
+        />
+      )}
       {name.trim() !== saved && (
         <Action
           kind="tonal"
           label={t('Save name')}
           isBusy={rename.isBusy}
-          onPress={() => rename.run({ params, body: { seat: position, name } })}
+          onPress={() => rename.run({ params, body: { seat: position, name, isSomeoneElse } })}
         />
       )}
     </>

@@ -2,6 +2,7 @@
 import { t, translatedTable } from '@core/language';
 import type { ReactNode } from 'react';
 import { dotted } from '@/services/format';
+import { formatAlsoIn } from '@/services/tournaments/categories';
 import { nextRoundNote } from '@/services/tournaments/rounds';
 import { ItemRow, Panel, Tag } from '../../common';
 import EntryActions, { type EntryProps } from './EntryActions';
@@ -28,6 +29,7 @@ export default function EntryTile({ event, entry, onOpen }: Props): ReactNode {
         detail={dotted(
           players.every(({ isGuest }) => isGuest) && t('Guest'),
           STATE_NOTES[state],
+          formatAlsoIn(event, entry.alsoIn?.flat()),
           nextRoundNote(event, entry),
         )}
         end={
