@@ -3,7 +3,7 @@ import { ANSWERS, INVITE_STATUSES, mostGuests } from '../invites';
 import { tError } from '../language';
 import { PLAYERS_PER_SIDE } from '../profile';
 import { SIDES } from '../scoring';
-import { city } from './cities';
+import { city, townRef } from './cities';
 import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
 import {
@@ -64,6 +64,7 @@ export const invite = z.object({
   discipline,
   startsAt: instant,
   city: matchCity,
+  town: townRef,
   court: matchCourt.nullable(),
   note: prose('invite'),
   me: participant.nullable(),
@@ -231,6 +232,7 @@ const openMatchQuery = pageQuery.extend({
   sport: sport.optional(),
   /** Only those whose range holds my level. */
   fitsMe: queryFlag.optional(),
+  onlyMyTown: queryFlag.optional(),
 });
 export type OpenMatchQuery = z.output<typeof openMatchQuery>;
 

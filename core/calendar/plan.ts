@@ -31,7 +31,7 @@ export function planOf(invite: Invite): CalendarEvent {
     id: invite.id,
     version: invite.version,
     title: compact([invite.fixture?.eventName, match]).join(': '),
-    place: compact([placeName(invite), invite.court?.address, invite.city.name]).join(', '),
+    place: compact([placeName(invite), invite.court?.address, invite.town.name]).join(', '),
     note: invite.note,
     start: new Date(invite.startsAt),
     end: endOf(invite),

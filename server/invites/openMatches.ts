@@ -12,7 +12,14 @@ import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { listings } from '../players/tables';
 import { connectedTo, reachable, unblocked, type ViewerRef } from '../visibility/reach';
 import { takePlace } from './join';
-import { inviteColumns, isParticipant, loadInviteRow, lockInvite, toInvite } from './read';
+import {
+  INVITE_TOWN_ID,
+  inviteColumns,
+  isParticipant,
+  loadInviteRow,
+  lockInvite,
+  toInvite,
+} from './read';
 import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
 
@@ -52,7 +59,7 @@ function fitsLevelOf(viewer: Viewer): SQL | undefined {
 export async function listOpenMatches(
   { db, now }: Context,
   viewer: Viewer,
-  { sport, fitsMe, cursor }: OpenMatchQuery,
+  { sport, fitsMe, onlyMyTown, cursor }: OpenMatchQuery,
 ): Promise<Page<Invite>> {
   const after = readCursor(cursor, instantAndId);
   const rows = await db
@@ -64,6 +71,7 @@ export async function listOpenMatches(
         gt(invites.startsAt, now),
         after && sql`(${invites.startsAt}, ${invites.id}) > (${after[0]}, ${after[1]})`,
         sport && eq(invites.sport, sport),
+        onlyMyTown ? eq(INVITE_TOWN_ID, viewer.town.id) : undefined,
         fitsMe ? fitsLevelOf(viewer) : undefined,
         isOfferedTo(viewer, viewer.city.id),
       ),

@@ -12,6 +12,7 @@ import {
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { users } from '../accounts/tables';
+import { townIdOfPlan, townRefOf } from '../cities/columns';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { courts, IS_PUBLISHED } from '../courts/tables';
@@ -41,6 +42,8 @@ export const FIXTURE_HAS_RESULT = sql<boolean>`(fixtures.result is not null or (
 export const HAS_RESULT = sql<boolean>`(${planHasResult(sql`invites.id`)}
   or (select ${FIXTURE_HAS_RESULT} from fixtures where fixtures.id = invites.fixture_id) is true)`;
 
+export const INVITE_TOWN_ID = townIdOfPlan(sql`invites`, sql`invites.host_id`);
+
 /** Select these from `invites`, and pass the row to `toInvite`. */
 export const inviteColumns = {
   ...pick(getTableColumns(invites), [
@@ -54,6 +57,7 @@ export const inviteColumns = {
   ]),
   city: sql<Invite['city']>`(select json_build_object('id', id, 'name', name, 'timeZone', time_zone)
     from ${cities} where id = invites.city_id)`,
+  town: townRefOf(INVITE_TOWN_ID),
   court: courtOf(sql`invites.court_id`),
   proposal: sql<
     Invite['proposal']

@@ -37,6 +37,7 @@ function toPlannedMatch(
     discipline: event.discipline,
     startsAt: booking.startsAt.toISOString(),
     city: { id: event.cityId, name: event.cityName, timeZone: event.timeZone },
+    town: { id: event.cityId, name: event.cityName },
     court: null,
     note: '',
     me,

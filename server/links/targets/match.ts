@@ -26,7 +26,7 @@ export const matchTarget: LoadTarget = async (ctx, sender, { subjectId }) => {
       // Once it stops taking players, a match is as private as any other.
       ...(!refusal && {
         when: `${writeDay(day)}, ${time}`,
-        cityName: row.city.name,
+        cityName: row.town.name,
         court: row.court,
       }),
     },

@@ -7,6 +7,7 @@ import { contestName } from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
+import { useOtherTown } from '@/hooks/cities/useOtherTown';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
@@ -27,12 +28,13 @@ interface Props {
 export default function InviteTile({ invite, isNew, children }: Props): ReactNode {
   const account = useAccount();
   const now = useNow();
+  const town = useOtherTown(invite.town);
   return (
     <Panel style={styles.tile}>
       <ItemRow
         person={otherPlayersOf(invite)[0] ?? account}
         title={formatStart(invite, account.city.timeZone)}
-        detail={dotted(formatOtherPlayers(invite), formatEventAndPlace(invite))}
+        detail={dotted(formatOtherPlayers(invite), formatEventAndPlace(invite), town)}
         onPress={() => openPath(plannedLink(invite))}
       />
       <Row wrap>

@@ -7,7 +7,9 @@ import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
+import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
+import TownFilter from '../cities/TownFilter';
 import { Action, ChipChoices, ListFrame, optionsFrom } from '../common';
 import InviteTile from './InviteTile';
 import JoinAction from './JoinAction';
@@ -28,9 +30,10 @@ export default function OpenMatchList({ header }: Props): ReactNode {
   const fitsMe = filter === 'fitsMe';
   const sport = sports.find((own) => own === filter);
   useShownContest({ sport });
+  const town = useTownFilter();
   const source = useServerList(
     openMatchesApi.list,
-    { query: { fitsMe, sport } },
+    { query: { fitsMe, sport, onlyMyTown: town.onlyMyTown } },
     { refetchInterval: REFRESH_MS },
   );
   const post = {
@@ -43,15 +46,17 @@ export default function OpenMatchList({ header }: Props): ReactNode {
     <ListFrame
       source={source}
       keyOf={({ id }) => id}
-      empty={{
-        icon: accountMultiplePlus,
-        title: fitsMe ? t('No open matches at your level') : t('No open matches yet'),
-        message:
-          pool === 'youth'
-            ? t('Post a time, and your connections can join you.')
-            : t('Post a time, and players in {city} can join you.', { city: city.name }),
-        action: post,
-      }}
+      empty={
+        town.empty ?? {
+          icon: accountMultiplePlus,
+          title: fitsMe ? t('No open matches at your level') : t('No open matches yet'),
+          message:
+            pool === 'youth'
+              ? t('Post a time, and your connections can join you.')
+              : t('Post a time, and players in {city} can join you.', { city: city.name }),
+          action: post,
+        }
+      }
       header={
         <>
           {header}
@@ -66,6 +71,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
             value={filter}
             onChange={setFilter}
           />
+          <TownFilter {...town} />
           {Boolean(source.items?.length) && <Action kind="tonal" {...post} />}
         </>
       }

@@ -1,4 +1,5 @@
 /** The green header of the five tabs. */
+import { t } from '@core/language';
 import mapMarker from '@iconify-icons/mdi/map-marker';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
@@ -18,7 +19,7 @@ interface Props {
 
 export default function TabHeader({ title, children }: Props): ReactNode {
   const colors = useColors();
-  const { city } = useAccount();
+  const { city, town } = useAccount();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
@@ -29,7 +30,7 @@ export default function TabHeader({ title, children }: Props): ReactNode {
           <Row gap="xs">
             <SvgIcon icon={mapMarker} size={14} color={colors.onCourtMuted} />
             <AppText tone="onCourtMuted" numberOfLines={1} grow>
-              {city.name}
+              {town.id === city.id ? city.name : t('{city} area', { city: city.name })}
             </AppText>
           </Row>
           <AppText

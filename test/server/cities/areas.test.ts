@@ -1,14 +1,17 @@
 import { accountsApi } from '@core/api/accounts';
 import { travelApi } from '@core/api/club/travel';
+import { openMatchesApi } from '@core/api/invites';
 import { playersApi } from '@core/api/players';
 import { profileApi } from '@core/api/profile';
 import { dayIn, daysAfter } from '@core/time';
 import { nearestTowns } from '@server/cities/lookup';
 import { afterAll, describe, expect, test } from 'vitest';
 import { CITIES, TOWNS } from '../../support/database';
+import { postOpen } from '../../support/invites';
 import { playMatch, playMatches, rankingOf } from '../../support/matches';
 import { addMember } from '../../support/members';
 import { startTestServer } from '../../support/server';
+import { openEvent } from '../../support/tournaments';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -39,6 +42,17 @@ describe('a metro area @nearby', () => {
   test.each(['search', 'radar'])('has one %s, which narrows to my town', async (list) => {
     expect(await found(playersApi[list])).toEqual(['Marta Reis, Lisbon', 'Rui Neves, Amadora']);
     expect(await found(playersApi[list], { onlyMyTown: true })).toEqual(['Rui Neves, Amadora']);
+  });
+
+  test('shares open matches and events, each in its host’s town', async () => {
+    await Promise.all([rui, marta].flatMap((host) => [postOpen(host), openEvent(host)]));
+    for (const list of [openMatchesApi.list]) {
+      const towns = async (viewer, query = {}) =>
+        (await viewer.call(list, { query })).items.map(({ town }) => town.name).sort();
+      expect(await towns(ana)).toEqual(['Amadora', 'Lisbon']);
+      expect(await towns(ana, { onlyMyTown: true })).toEqual(['Amadora']);
+      expect(await towns(sara)).toEqual([]);
+    }
   });
 
   test('finds its neighbours’ players by name alone, and no youth', async () => {

@@ -29,7 +29,7 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
           {formatStart(invite, useAccount().city.timeZone)}
         </AppText>
         <AppText tone="onCourtMuted">
-          {dotted(court?.name ?? t('No court chosen'), city.name)}
+          {dotted(court?.name ?? t('No court chosen'), invite.town.name)}
         </AppText>
       </Column>
       {court?.isListed && (
