@@ -1,0 +1,53 @@
+import { uniq } from 'es-toolkit/array';
+import { SIDES } from '../../scoring';
+import type { Draw, Source } from '../draw';
+import { isUnplayed, type Outcome } from '../DrawReader';
+import { settleDraw } from '../settleDraw';
+import type { FixtureToPlace } from './types';
+
+export interface DrawnFixture extends FixtureToPlace {
+  no: number;
+  outcome: Outcome;
+}
+
+export const fixtureKey = (category: string, no: number): string => `${category}/${no}`;
+
+const needsCourt = (outcome: Outcome): boolean =>
+  isUnplayed(outcome) && outcome.a !== null && outcome.b !== null;
+
+/** A draw's matches that were played or will be. A bye passes on those that feed it. */
+export function fixturesToPlace(
+  draw: Draw,
+  category: string,
+  peopleOf: (entrant: string) => string[] = (entrant) => [entrant],
+): DrawnFixture[] {
+  const { outcomes } = settleDraw(draw);
+  const entrants: string[][] = [];
+  const waitsFor: number[][] = [];
+  const feedersOf = (source: Source): number[] =>
+    'fixture' in source
+      ? [source.fixture]
+      : source.kind === 'place'
+        ? [...draw.fixtures.keys()].filter((no) => draw.fixtures[no].group === source.group)
+        : [];
+  return outcomes.flatMap((outcome, no) => {
+    const open = SIDES.filter((side) => outcome[side] === undefined);
+    const feeders = open.flatMap((side) => feedersOf(draw.fixtures[no][side]));
+    entrants[no] = uniq([
+      ...SIDES.flatMap((side) => outcome[side] ?? []),
+      ...feeders.flatMap((feeder) => entrants[feeder]),
+    ]);
+    waitsFor[no] = uniq(
+      feeders.flatMap((feeder) => (needsCourt(outcomes[feeder]) ? feeder : waitsFor[feeder])),
+    );
+    if (!needsCourt(outcome) && !outcome.score?.sets.length) return [];
+    return {
+      id: fixtureKey(category, no),
+      category,
+      no,
+      outcome,
+      players: entrants[no].flatMap((entrant) => peopleOf(entrant)),
+      after: waitsFor[no].map((feeder) => fixtureKey(category, feeder)),
+    };
+  });
+}
