@@ -121,6 +121,8 @@ export const tournamentsApi = {
     summary: 'The page behind an event’s public link',
     access: 'public',
     params: z.object({ slug: text(100) }),
+    /** `name` shows only that name's matches, and `refresh=off` keeps the page from reloading. */
+    query: z.object({ name: text(80).optional(), refresh: text(10).optional() }),
     produces: 'text/html',
   }),
 };

@@ -13,6 +13,7 @@ export * from './laterRounds';
 export * from './likelyDay';
 export * from './planning/makeDraw';
 export * from './names';
+export { planOrderOfPlay } from './order';
 export * from './planning/placeInBracket';
 export type { ColumnRole, SheetLayout } from './lists/findColumns';
 export * from './lists/readEntrants';

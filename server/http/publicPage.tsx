@@ -12,6 +12,7 @@ interface PublicPage {
   /** The page's own rules; never built from users' text. */
   css?: string;
   content?: ReactNode;
+  refreshSeconds?: number;
 }
 
 const BASE_CSS = `
@@ -41,6 +42,7 @@ export function renderPublicPage({
   imageUrl,
   css = '',
   content,
+  refreshSeconds,
 }: PublicPage): string {
   // eslint-disable-next-line letcord/translated-text -- markup
   return `<!doctype html>${renderToStaticMarkup(
@@ -48,6 +50,7 @@ export function renderPublicPage({
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        {refreshSeconds && <meta httpEquiv="refresh" content={String(refreshSeconds)} />}
         <title>{`${title} · Letcord`}</title>
         <meta name="description" content={description} />
         <meta property="og:site_name" content="Letcord" />

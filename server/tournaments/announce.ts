@@ -121,7 +121,12 @@ export function refreshScreens(ctx: Context, event: StoredEvent): void {
   ctx.tell(uniq([event.organiserId, ...followersOf(event.entries)]), { type: 'changed' });
 }
 
-export const SHARED_COLUMNS = [...SHARED_SETTINGS, 'publicSlug', 'publishedAt'] as const;
+export const SHARED_COLUMNS = [
+  ...SHARED_SETTINGS,
+  'publicSlug',
+  'orderOfPlay',
+  'publishedAt',
+] as const;
 
 /** Changes a category, and in all the others what they share. Refreshes the screens of those in it. */
 export async function saveEvent(

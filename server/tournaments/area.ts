@@ -13,6 +13,7 @@ import { entryRoutes } from './entries/routes';
 import { quoteLeagueFee } from './leagueFee';
 import { cutShort, deleteTournament, publishTournament, setPublicLink } from './lifecycle';
 import { listMyTournaments, listTournaments } from './lists';
+import { orderRoutes } from './order/routes';
 import { renderEventPage } from './page/renderEventPage';
 import { showTournament } from './present';
 import { withReadableText } from './readText';
@@ -25,6 +26,7 @@ export const tournamentsArea: Area = {
     ...categoryRoutes,
     ...entryRoutes,
     ...drawRoutes,
+    ...orderRoutes,
     route(tournamentsApi.list, (ctx, { viewer, query }) => listTournaments(ctx, viewer, query)),
     route(tournamentsApi.mine, async (ctx, { viewer, query }) => ({
       ...(await listMyTournaments(ctx, viewer, query)),
@@ -59,13 +61,13 @@ export const tournamentsArea: Area = {
       const event = await loadVisible(ctx, viewer, params.id);
       return resultsSheet(reply, await withReadableText(ctx, viewer, event));
     }),
-    route(tournamentsApi.publicPage, async (ctx, { viewer, params, reply }) => {
+    route(tournamentsApi.publicPage, async (ctx, { viewer, params, query, reply }) => {
       // Only those who were given the link should find the page.
       reply.header('x-robots-tag', 'noindex');
       const event = await readEvent(ctx, params.slug, 'publicSlug');
       const isAcrossLine = viewer?.pool === 'youth' && event.pool === 'adult';
       if (isPaused(event) || isAcrossLine) throw notFound('event');
-      return renderEventPage(ctx, viewer, event);
+      return renderEventPage(ctx, viewer, event, query);
     }),
   ],
 };

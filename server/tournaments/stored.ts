@@ -42,7 +42,7 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
   categories: Category[];
   /** In the order of arrival. */
   entries: StoredEntry[];
-  fixtures: (Booking & { no: number; result: Result | null })[];
+  fixtures: (Booking & { no: number; result: Result | null; isPinned: boolean })[];
 };
 
 /** A row of `entries`, with its players. */
@@ -80,7 +80,7 @@ const IS_STRUCK_OUT = sql`fixtures.id = any(array(
 const FIXTURES = sql<StoredEvent['fixtures']>`(
   select coalesce(json_agg(json_build_object('no', no, 'result', result, 'version', version,
     'court', court, 'startsAt', starts_at, 'plannedOn', planned_on, 'playedOn', played_on,
-    'bookingVersion', ${BOOKING_VERSION}, 'isStruckOut', ${IS_STRUCK_OUT})), '[]')
+    'isPinned', is_pinned, 'bookingVersion', ${BOOKING_VERSION}, 'isStruckOut', ${IS_STRUCK_OUT})), '[]')
   from fixtures where fixtures.tournament_id = tournaments.id)`;
 
 /** Differs whenever a `StoredEvent` would: with its revision, its struck-out matches and the accounts that it names. */

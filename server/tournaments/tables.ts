@@ -25,6 +25,7 @@ import { userReference, users } from '../accounts/tables';
 import { cityReference } from '../cities/tables';
 import { courts } from '../courts/tables';
 import { instant } from '../db/columns';
+import type { StoredOrder } from './order/storedOrder';
 
 export const HAS_DEADLINE = sql`status = 'running' and reminded_on is not null`;
 
@@ -91,6 +92,7 @@ export const tournaments = pgTable(
     roundDays: text().array().notNull().default([]),
     /** The day of the round's start or its last reminder. Null where rounds have no deadline. */
     remindedOn: date(),
+    orderOfPlay: jsonb().$type<StoredOrder>(),
     /** Finished with fixtures still to play. */
     isCutShort: boolean().notNull().default(false),
     publicSlug: text(),
@@ -188,6 +190,8 @@ export const fixtures = pgTable(
     startsAt: instant(),
     /** Its own day, while it has no time. */
     plannedOn: date(),
+    /** Its organiser chose its time, so the order of play is planned around it. */
+    isPinned: boolean().notNull().default(false),
   },
   (table) => [
     unique('fixtures_in_plan').on(table.tournamentId, table.no),

@@ -1,7 +1,8 @@
 import { uniq } from 'es-toolkit/array';
 import { SIDES } from '../../scoring';
-import type { Draw, Source } from '../draw';
+import type { Draw } from '../draw';
 import { isUnplayed, type Outcome } from '../DrawReader';
+import { feedersOf } from '../feedersOf';
 import { settleDraw } from '../settleDraw';
 import type { FixtureToPlace } from './types';
 
@@ -24,15 +25,8 @@ export function fixturesToPlace(
   const { outcomes } = settleDraw(draw);
   const entrants: string[][] = [];
   const waitsFor: number[][] = [];
-  const feedersOf = (source: Source): number[] =>
-    'fixture' in source
-      ? [source.fixture]
-      : source.kind === 'place'
-        ? [...draw.fixtures.keys()].filter((no) => draw.fixtures[no].group === source.group)
-        : [];
   return outcomes.flatMap((outcome, no) => {
-    const open = SIDES.filter((side) => outcome[side] === undefined);
-    const feeders = open.flatMap((side) => feedersOf(draw.fixtures[no][side]));
+    const feeders = outcome.state === 'waiting' ? feedersOf(draw, no) : [];
     entrants[no] = uniq([
       ...SIDES.flatMap((side) => outcome[side] ?? []),
       ...feeders.flatMap((feeder) => entrants[feeder]),

@@ -1,11 +1,8 @@
 /** By how much a plan misses its hours, and what would make it fit. */
 import { range } from 'es-toolkit/math';
+import { MINUTES_STEP, MOST_ORDER_COURTS, SHORTEST_MATCH_MINUTES } from './limits';
 import { planOrderOfPlay } from './planOrderOfPlay';
 import type { FixtureToPlace, PlacedFixture, Venue } from './types';
-
-export const MOST_ORDER_COURTS = 32;
-export const SHORTEST_MATCH_MINUTES = 15;
-export const MINUTES_STEP = 5;
 
 /** Each of the others is enough alone, and null if no value of it is. */
 export interface Shortfall {

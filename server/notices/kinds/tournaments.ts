@@ -72,6 +72,15 @@ export const TOURNAMENT_NOTICES = {
     court
       ? t('Your match in {event}: {when}, {court}.', { event, when, court })
       : t('Your match in {event}: {when}.', { event, when }),
+  fixturesBooked: (
+    { event, when }: Names<'event' | 'when'>,
+    { count }: { count: number },
+  ): string =>
+    t('{count} of your matches in {event} have a new time or court. The first: {when}.', {
+      count,
+      event,
+      when,
+    }),
   fixtureUntimed: ({ event, fixtureCourt: court }: Names<'event' | 'fixtureCourt'>): string =>
     court
       ? t('Your match in {event}: no time yet, {court}.', { event, court })

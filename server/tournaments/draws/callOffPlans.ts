@@ -1,4 +1,4 @@
-import { and, eq, gt, not } from 'drizzle-orm';
+import { and, eq, gt, inArray, not } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { callOffInvite } from '../../invites/withdraw';
 import { invites } from '../../invites/tables';
@@ -26,8 +26,12 @@ export async function callOffPlans(
 }
 
 /** The organiser's new time replaces all that the fixture's players had arranged, past times too. */
-export async function overrulePlans(ctx: Context, tournamentId: string, no: number): Promise<void> {
-  await callOffPlans(ctx, tournamentId, (planned) => planned === no);
+export async function overrulePlans(
+  ctx: Context,
+  tournamentId: string,
+  ...nos: number[]
+): Promise<void> {
+  await callOffPlans(ctx, tournamentId, (no) => nos.includes(no));
   await ctx.db
     .update(invites)
     .set({ fixtureId: null })
@@ -35,7 +39,7 @@ export async function overrulePlans(ctx: Context, tournamentId: string, no: numb
     .where(
       and(
         eq(fixtures.tournamentId, tournamentId),
-        eq(fixtures.no, no),
+        inArray(fixtures.no, nos),
         eq(invites.fixtureId, fixtures.id),
         not(invites.isCancelled),
       ),

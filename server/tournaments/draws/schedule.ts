@@ -49,6 +49,7 @@ export async function bookFixture(
   const booking = {
     court,
     startsAt: start?.time ? instantAt(event.timeZone, start.day, start.time) : null,
+    isPinned: Boolean(start?.time),
     plannedOn: start && !start.time ? start.day : null,
   };
   await ctx.db

@@ -5,6 +5,7 @@ import {
   type DrawView,
   type GroupView,
   type RoundView,
+  type Stage,
 } from '@core/tournament';
 import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -68,12 +69,17 @@ function Tree({ rounds, timeZone }: { rounds: RoundView[]; timeZone: string }): 
   );
 }
 
-function Bracket({ view, timeZone }: Props): ReactNode {
-  const knockout = view.rounds.filter(({ stage }) => stage === 'knockout');
-  return chunk(knockout, ROUNDS_IN_SECTION).flatMap((stage) =>
-    bracketSections(stage).map(({ name, rounds }, _, sections) => (
+function Bracket({
+  view,
+  timeZone,
+  stage,
+  title,
+}: Props & { stage: Stage; title: string }): ReactNode {
+  const knockout = view.rounds.filter((round) => round.stage === stage);
+  return chunk(knockout, ROUNDS_IN_SECTION).flatMap((part) =>
+    bracketSections(part).map(({ name, rounds }, _, sections) => (
       <section key={rounds[0].fixtures[0].no} className="tree">
-        <h2>{sections.length > 1 ? t('Knockout: {section}', { section: name }) : t('Knockout')}</h2>
+        <h2>{sections.length > 1 ? `${title}: ${name}` : title}</h2>
         <Tree rounds={rounds} timeZone={timeZone} />
       </section>
     )),
@@ -92,7 +98,7 @@ function Rounds({ view, timeZone, stage }: Props & { stage: 'group' | 'third-pla
               key={fixture.no}
               fixture={fixture}
               timeZone={timeZone}
-              namesGroup={view.groups.length > 1}
+              caption={view.groups.length > 1 ? fixture.groupName : undefined}
             />
           ))}
         </div>
@@ -100,23 +106,36 @@ function Rounds({ view, timeZone, stage }: Props & { stage: 'group' | 'third-pla
     ));
 }
 
+function Tables({ title, groups }: { title: string; groups: GroupView[] }): ReactNode {
+  if (groups.length === 0) return null;
+  return (
+    <section>
+      <h2>{title}</h2>
+      <div className="grid tables">
+        {groups.map((group) => (
+          <Table key={group.name} group={group} />
+        ))}
+      </div>
+    </section>
+  );
+}
+
 export default function DrawSections(props: Props): ReactNode {
-  const { groups } = props.view;
+  const { groups, pastRounds } = props.view;
   return (
     <>
-      {groups.length > 0 && (
-        <section>
-          <h2>{t('Standings')}</h2>
-          <div className="grid tables">
-            {groups.map((group) => (
-              <Table key={group.name} group={group} />
-            ))}
-          </div>
-        </section>
-      )}
-      <Bracket {...props} />
+      <Tables title={t('Standings')} groups={groups} />
+      <Bracket {...props} stage="knockout" title={t('Knockout')} />
       <Rounds {...props} stage="third-place" />
+      <Bracket {...props} stage="consolation" title={t('Consolation')} />
       <Rounds {...props} stage="group" />
+      {pastRounds.map((round) => (
+        <Tables
+          key={round.name}
+          title={`${t('Standings')} · ${round.name}`}
+          groups={round.groups}
+        />
+      ))}
     </>
   );
 }

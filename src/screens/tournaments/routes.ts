@@ -11,6 +11,8 @@ import MyTournamentsScreen from './MyTournamentsScreen';
 import NewCategoryScreen from './NewCategoryScreen';
 import NewTournamentScreen from './NewTournamentScreen';
 import NextRoundScreen from './NextRoundScreen';
+import OrderOfPlayScreen from './OrderOfPlayScreen';
+import PlanOrderScreen from './PlanOrderScreen';
 import TournamentScreen from './TournamentScreen';
 
 declare module '@/navigation/types' {
@@ -23,6 +25,8 @@ declare module '@/navigation/types' {
     Entrants: { id: string };
     ImportEntrants: { id: string };
     Draw: { id: string };
+    OrderOfPlay: { id: string };
+    PlanOrder: { id: string };
     NextRound: { id: string };
     /** `enter` opens on the keypad a match that its players could still arrange. */
     Fixture: { id: string; no: string; enter?: string };
@@ -83,6 +87,18 @@ export const tournamentsScreens = {
     title: () => t('The next round'),
     access: 'adult',
     screen: NextRoundScreen,
+  },
+  OrderOfPlay: {
+    path: 'tournaments/:id/order-of-play',
+    title: () => t('Order of play'),
+    access: 'adult',
+    screen: OrderOfPlayScreen,
+  },
+  PlanOrder: {
+    path: 'tournaments/:id/order-of-play/hours',
+    title: () => t('Courts and hours'),
+    access: 'adult',
+    screen: PlanOrderScreen,
   },
   Fixture: {
     path: 'tournaments/:id/matches/:no',

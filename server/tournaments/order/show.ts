@@ -1,0 +1,36 @@
+import type { OrderOfPlay } from '@core/api/orderOfPlay';
+import type { Tournament } from '@core/api/tournamentShapes';
+import { findBreaches } from '@core/tournament/order';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
+import { loadVisible, requireOrganiser } from '../access';
+import { readCategories } from '../categories/read';
+import { showTournament } from '../present';
+import { bookedFixtures, venueOf } from './bookings';
+import { readOrder } from './storedOrder';
+
+export async function showOrder(ctx: Context, viewer: Viewer, id: string): Promise<OrderOfPlay> {
+  const event = requireOrganiser(viewer, await loadVisible(ctx, viewer, id));
+  const order = event.orderOfPlay && readOrder(event.orderOfPlay, event.startDay);
+  const booked = order ? bookedFixtures(await readCategories(ctx, event), order, ctx.now) : [];
+  const timed = booked.filter((fixture) => fixture.booked);
+  const categories: Tournament[] = [];
+  for (const category of event.categories) {
+    categories.push(await showTournament(ctx, viewer, category.id));
+  }
+  return {
+    categories,
+    version: order?.version ?? 0,
+    settings: order,
+    closed: order?.closed ?? [],
+    pinned: booked.flatMap((fixture) => (fixture.isPinned ? fixture.id : [])),
+    unplaced: booked.flatMap((fixture) => (fixture.booked ? [] : fixture.id)),
+    clashing: order
+      ? findBreaches(
+          timed,
+          venueOf(order, event.timeZone, ctx.now),
+          timed.map((fixture) => fixture.booked),
+        )
+      : [],
+  };
+}

@@ -1,0 +1,67 @@
+/** The matches of all an event's categories, by time. */
+import { foldForSearch } from '@core/text';
+import { isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
+import { minuteOf } from '@core/tournament/order';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { ReadableEvent } from '../readText';
+
+export interface ShownCategory {
+  event: ReadableEvent;
+  view: DrawView | null;
+}
+
+export interface ListedFixture extends FixtureView {
+  key: string;
+  categoryName: string;
+  /** In minutes; Infinity without a time. */
+  start: number;
+}
+
+const USUAL_MATCH_MINUTES = 90;
+
+export const byCourtName = new Intl.Collator('en', { numeric: true }).compare;
+
+export function listFixtures(categories: ShownCategory[]): ListedFixture[] {
+  const listed = categories.flatMap(({ event, view }) =>
+    (view?.fixtures ?? [])
+      .filter(
+        (fixture) =>
+          !fixture.a.isBye && !fixture.b.isBye && !(event.isCutShort && isUnplayed(fixture)),
+      )
+      .map((fixture) => ({
+        ...fixture,
+        key: `${event.id}/${fixture.no}`,
+        categoryName: categories.length > 1 ? event.categoryName : '',
+        start: fixture.startsAt ? minuteOf(fixture.startsAt) : Infinity,
+      })),
+  );
+  return sortBy(
+    listed.sort((a, b) => byCourtName(a.court, b.court)),
+    ['start'],
+  );
+}
+
+/** What is on each court, and what follows it there. */
+export function nowAndNext(
+  fixtures: ListedFixture[],
+  time: Date,
+  matchMinutes: number = USUAL_MATCH_MINUTES,
+): Record<'now' | 'next', ListedFixture[]> {
+  const minute = minuteOf(time);
+  const timed = fixtures.filter((fixture) => fixture.startsAt && isUnplayed(fixture));
+  const coming = timed.filter(({ start }) => start > minute);
+  const soonest = coming.filter(({ court, start }) => court || start === coming[0].start);
+  return {
+    now: timed.filter(({ start }) => start <= minute && minute < start + matchMinutes),
+    next: uniqBy(soonest, ({ court, key }) => court || key),
+  };
+}
+
+/** It looks only in the names that the page shows, so it gives away no hidden one. */
+export function fixturesNaming(fixtures: ListedFixture[], typed: string): ListedFixture[] {
+  const words = foldForSearch(typed).split(' ').filter(Boolean);
+  if (words.length === 0) return [];
+  return fixtures.filter(({ a, b }) =>
+    [a, b].some(({ id, name }) => id && words.every((word) => foldForSearch(name).includes(word))),
+  );
+}

@@ -1,0 +1,88 @@
+import type { OrderOfPlay } from '@core/api/orderOfPlay';
+import { t } from '@core/language';
+import { SIDES } from '@core/scoring';
+import { isUnplayed } from '@core/tournament';
+import { instantOfMinute } from '@core/tournament/order';
+import alert from '@iconify-icons/mdi/alert';
+import pin from '@iconify-icons/mdi/pin';
+import type { ReactNode } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { dotted, formatTime } from '@/services/format';
+import { versus, type BookedMatch } from '@/services/tournaments/orderOfPlay';
+import { radius, space, useColors } from '@/theme';
+import { AppText, Row, SvgIcon, Tappable } from '../../common';
+
+interface Props {
+  order: OrderOfPlay;
+  match: BookedMatch;
+  isChosen: boolean;
+  onPress: () => void;
+  frame: ViewStyle;
+}
+
+export default function GridMatch({ order, match, isChosen, onPress, frame }: Props): ReactNode {
+  const colors = useColors();
+  const { key, fixture, category, start } = match;
+  const [isPinned, isClashing] = [order.pinned.includes(key), order.clashing.includes(key)];
+  const tints = colors.portraitTints;
+  const tint = isUnplayed(fixture)
+    ? tints[order.categories.indexOf(category) % tints.length]
+    : colors.surface;
+  const time = formatTime(instantOfMinute(start), category.timeZone);
+  const caption = dotted(category.categoryName, fixture.resultText || fixture.name);
+  const [tone, ink] = isChosen
+    ? (['onCourt', colors.onCourt] as const)
+    : (['plain', colors.onSurface] as const);
+  return (
+    <Tappable
+      aria-label={dotted(
+        time,
+        fixture.court,
+        versus(fixture),
+        caption,
+        isPinned && t('Moved by you'),
+        isClashing && t('match::Clashes'),
+      )}
+      onPress={onPress}
+      style={[
+        frame,
+        styles.tile,
+        {
+          backgroundColor: isChosen ? colors.court : tint,
+          borderColor: isChosen ? colors.ball : isClashing ? colors.error : tint,
+        },
+      ]}
+    >
+      <Row gap="xs">
+        <AppText grow variant="labelMedium" tone={tone}>
+          {time}
+        </AppText>
+        {isClashing && <SvgIcon icon={alert} size={14} color={ink} />}
+        {isPinned && <SvgIcon icon={pin} size={14} color={ink} />}
+      </Row>
+      {SIDES.map((side) => (
+        <AppText
+          key={side}
+          variant={fixture[side].id ? 'titleSmall' : 'bodySmall'}
+          tone={tone}
+          numberOfLines={1}
+        >
+          {fixture[side].name}
+        </AppText>
+      ))}
+      <AppText variant="bodySmall" tone={tone} numberOfLines={1}>
+        {caption}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+    borderWidth: 2,
+    overflow: 'hidden',
+  },
+});

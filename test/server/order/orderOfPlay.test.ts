@@ -1,0 +1,139 @@
+import { drawsApi } from '@core/api/tournamentDraws';
+import { tournamentsApi } from '@core/api/tournaments';
+import { expect, test } from 'vitest';
+import { orderDesk } from '../../support/orderOfPlay';
+import { eventForm, openEvent, textAt } from '../../support/tournaments';
+import { serverAt } from '../club/stoppedClock';
+
+// Lisbon's clocks show UTC in winter.
+const server = await serverAt('2027-02-01T10:00:00Z');
+const [day, sunday] = ['2027-02-06', '2027-02-07'];
+const KNOCKOUT = { format: 'knockout', startDay: day, endDay: day } as const;
+
+/** Ana plays Di and Bo plays Cy, and then the winners meet. */
+async function knockoutOfFour() {
+  const organiser = await server.addUser();
+  const players = await Promise.all(
+    ['Ana Simões', 'Bo', 'Cy', 'Di'].map((name) => server.addUser({ name })),
+  );
+  const event = await openEvent(organiser, KNOCKOUT);
+  await event.admit(...players);
+  await event.draw();
+  const desk = orderDesk(organiser, event.id, [day]);
+  const counts = () =>
+    Promise.all(players.map(async (player) => (await server.noticesOf(player)).length));
+  return {
+    organiser,
+    event,
+    desk,
+    slots: async () =>
+      (await desk.fixtures()).map(
+        ({ startsAt, court }) =>
+          `${startsAt && new Date(startsAt).toISOString().slice(8, 16)} ${court}`,
+      ),
+    move: (no, time, more = {}) =>
+      desk.change({ kind: 'move', categoryId: event.id, no, court: 'Court 2', day, time, ...more }),
+    async toldBy(deed) {
+      const before = await counts();
+      await deed();
+      return (await counts()).map((count, at) => count - before[at]);
+    },
+  };
+}
+
+test('one press books every match, and tells each player once', async () => {
+  const { desk, slots, toldBy } = await knockoutOfFour();
+  expect(await toldBy(desk.plan)).toEqual([1, 1, 1, 1]);
+  expect(await slots()).toEqual(['06T09:00 Court 1', '06T09:00 Court 2', '06T10:30 Court 1']);
+  expect(await toldBy(desk.plan)).toEqual([0, 0, 0, 0]);
+});
+
+test('a plan that doesn’t fit saves nothing, and says what would fit', async () => {
+  const { desk } = await knockoutOfFour();
+  const { shortfall } = await desk.plan({ days: [{ day, from: '09:00', to: '11:10' }] });
+  expect(shortfall).toEqual({
+    minutesOver: 20,
+    matchesOver: 1,
+    courts: null,
+    matchMinutes: 50,
+    restMinutes: 10,
+  });
+  expect((await desk.get()).settings).toBeNull();
+});
+
+test('a moved match stays put, and moves others only when asked to', async () => {
+  const { desk, slots, move, toldBy } = await knockoutOfFour();
+  await desk.plan();
+  await expect(move(0, '09:30')).rejects.toThrow('isn’t free');
+  await expect(move(2, '10:00')).rejects.toThrow('can’t be played then');
+  expect(await move(0, '14:00')).toEqual({ isSaved: false, moved: 2 });
+  expect(await toldBy(() => move(0, '14:00', { movesOthers: true }))).toEqual([1, 0, 0, 1]);
+  await desk.plan({ restMinutes: 0 });
+  expect(await slots()).toEqual([
+    '06T14:00 Court 2',
+    expect.stringMatching('T09:00'),
+    expect.stringMatching('T15:00'),
+  ]);
+});
+
+test('a closed court moves its matches, and only their players are told', async () => {
+  const { desk, slots, toldBy } = await knockoutOfFour();
+  await desk.plan();
+  const close = (court) => desk.change({ kind: 'close', day, court, isClosed: true });
+  expect(await toldBy(() => close('Court 1'))).toEqual([1, 0, 0, 1]);
+  expect(await slots()).toEqual(['06T10:00 Court 2', '06T09:00 Court 2', '06T11:30 Court 2']);
+  await expect(close('Court 2')).rejects.toThrow('3 matches would be left');
+});
+
+test('running late moves what hasn’t started, and not from a stale screen', async () => {
+  const { desk, slots, toldBy } = await knockoutOfFour();
+  await desk.plan();
+  const late = (version?) => desk.change({ kind: 'late', day, minutes: 30 }, version);
+  expect(await toldBy(() => late(1))).toEqual([1, 1, 1, 1]);
+  await expect(late(1)).rejects.toMatchObject({ field: 'version' });
+  server.clock.set(`${day}T09:45Z`);
+  expect(await toldBy(late)).toEqual([0, 0, 0, 0]);
+  expect(await slots()).toEqual(['06T09:30 Court 1', '06T09:30 Court 2', '06T11:30 Court 1']);
+});
+
+test('after a day of rain, what has no result is planned for the next', async () => {
+  const { event, desk, slots } = await knockoutOfFour();
+  await desk.plan();
+  server.clock.set(`${day}T22:00Z`);
+  await event.enter(0, '6-1 6-1');
+  await desk.plan({ days: [{ day: sunday, from: '10:00', to: '18:00' }], replansOverdue: true });
+  expect(await slots()).toEqual(['06T09:00 Court 1', '07T10:00 Court 1', '07T11:30 Court 1']);
+  expect((await event.get()).endDay).toBe(sunday);
+});
+
+test('a clash booked by hand is shown and can be planned around, also once the event has moved', async () => {
+  const { organiser, event, desk, slots } = await knockoutOfFour();
+  await desk.plan();
+  const body = { court: '1', start: { day, time: '09:00' } };
+  await organiser.call(drawsApi.book, { params: { id: event.id, no: 1 }, body });
+  await organiser.call(tournamentsApi.update, {
+    params: event.params,
+    body: eventForm({ ...KNOCKOUT, startDay: sunday, endDay: sunday }),
+  });
+  expect((await desk.get()).clashing).toHaveLength(2);
+  await desk.change({ kind: 'fit' });
+  expect(await slots()).toEqual(['07T09:00 Court 2', '07T09:00 1', '07T10:30 Court 1']);
+});
+
+test('the public page follows the clock, finds a name and sets a super tie-break apart', async () => {
+  const { event, desk } = await knockoutOfFour();
+  await desk.plan();
+  const url = await event.share();
+  const words = async (query = '') =>
+    (await textAt(url + query)).split('<main>')[1].replace(/(\s*<[^>]*>\s*)+/g, ' ');
+  expect(await words()).toMatch(/^ Search Next on court Ana Simões Di Sat 6 Feb, 09:00 · Court 1/);
+  server.clock.set(`${day}T09:50Z`);
+  expect(await words()).toMatch(/^ Search Now on court Ana Simões .* Next on court .* 10:30/);
+  await event.enter(0, '3-6 6-4 12-10');
+  const found = await words('?name=+SIMOES+ana');
+  expect(found).toContain('Ana Simões 3 6 [12] Di 6 4 [10]');
+  expect(found).not.toContain('Semi-final 2');
+  expect(await words('?name=%22%3E%3Cb%3Ezz')).toContain('No match has that name');
+  expect(await textAt(url)).toContain('http-equiv="refresh"');
+  expect(await textAt(`${url}?refresh=off`)).not.toMatch(/http-equiv|<script/);
+});
