@@ -22,6 +22,7 @@ import {
   USUAL_RULES,
   withoutContacts,
 } from '../tournament';
+import { townRef } from './cities';
 import { contact, contactForm } from './contactDetails';
 import {
   cityId,
@@ -168,6 +169,7 @@ const shown = z.object({
   /** This one included, in the order they were added. */
   categories: z.array(category),
   venue: eventVenue,
+  town: townRef,
   status: z.enum(STATUSES),
   /** Only members can see it yet. */
   isEarly: z.boolean(),

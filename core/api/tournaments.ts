@@ -12,6 +12,7 @@ export const adultChange = { access: 'adult', params: idParams, reply: done } as
 const listQuery = pageQuery.extend({
   status: z.enum(['open', 'running', 'finished']).default('open'),
   sport: sport.optional(),
+  onlyMyTown: queryFlag.optional(),
   /** A guardian may ask for youth events. */
   pool: z.enum(POOLS).optional(),
 });

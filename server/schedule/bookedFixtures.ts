@@ -37,7 +37,7 @@ function toPlannedMatch(
     discipline: event.discipline,
     startsAt: booking.startsAt.toISOString(),
     city: { id: event.cityId, name: event.cityName, timeZone: event.timeZone },
-    town: { id: event.cityId, name: event.cityName },
+    town: event.town,
     court: null,
     note: '',
     me,

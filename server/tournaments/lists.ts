@@ -15,7 +15,7 @@ import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { isInvitedTo, seesPool } from './access';
 import { audiencesOf, showsTo } from './audience';
 import { ENTRY, stateOf, type StoredEntry } from './stored';
-import { STANDS_FOR_EVENT, summaryColumns } from './summary';
+import { EVENT_TOWN_ID, STANDS_FOR_EVENT, summaryColumns } from './summary';
 import { tournaments } from './tables';
 
 const { placeholder } = sql;
@@ -52,6 +52,7 @@ const inCity = (name: keyof typeof ORDERS, condition?: SQL) =>
           eq(tournaments.pool, placeholder('pool')),
           eq(tournaments.status, placeholder('status')),
           sql`coalesce(${tournaments.sport} = ${placeholder('sport')}, true)`,
+          sql`(${placeholder('townId')}::int is null or ${EVENT_TOWN_ID} = ${placeholder('townId')})`,
           showsTo(placeholder('audiences'), placeholder('now')),
           unblocked(VIEWER_PLACEHOLDER, tournaments.organiserId),
           STANDS_FOR_EVENT,
@@ -70,7 +71,7 @@ const openInCity = inCity('soonest', gte(tournaments.endDay, placeholder('today'
 export async function listTournaments(
   ctx: Context,
   viewer: Viewer,
-  { status, sport, pool = viewer.pool, cursor }: TournamentSearch,
+  { status, sport, pool = viewer.pool, onlyMyTown, cursor }: TournamentSearch,
 ): Promise<Page<TournamentSummary>> {
   if (!(await seesPool(ctx, viewer, pool))) return { items: [], next: null };
   const [query, order] =
@@ -79,6 +80,7 @@ export async function listTournaments(
     ...cursorValues(order, cursor),
     id: viewer.id,
     cityId: viewer.city.id,
+    townId: onlyMyTown ? viewer.town.id : null,
     pool,
     status,
     sport: sport ?? null,

@@ -1,4 +1,5 @@
 /** An event with everything that belongs to it, read in one query. */
+import type { TownRef } from '@core/api/cities';
 import { notFound } from '@core/api/errors';
 import { tournamentSettings, type Category, type EntryState } from '@core/api/tournamentShapes';
 import { drawRulesOf, type Booking, type Result, type ScheduledDraw } from '@core/tournament';
@@ -6,13 +7,14 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { users } from '../accounts/tables';
+import { townRefOf } from '../cities/columns';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { versionOf } from '../repeats/versions';
 import { personColumns, type PersonRow } from '../visibility/people';
 import { audienceAt, type Audience } from './audience';
-import { CATEGORIES, isEarly } from './summary';
+import { CATEGORIES, EVENT_TOWN_ID, isEarly } from './summary';
 import { tournaments, type entries } from './tables';
 
 export interface StoredPlayer {
@@ -33,6 +35,7 @@ export type StoredEvent = typeof tournaments.$inferSelect & {
   timeZone: string;
   country: string;
   cityName: string;
+  town: TownRef;
   audience: Audience;
   isEarly: boolean;
   version: number;
@@ -98,6 +101,7 @@ const eventById = preparedOnce((db) =>
       timeZone: cities.timeZone,
       country: cities.country,
       cityName: cities.name,
+      town: townRefOf(EVENT_TOWN_ID),
       isEarly: isEarly(sql.placeholder('now')),
       audience: audienceAt(sql.placeholder('now')),
       version: SETTINGS_VERSION,

@@ -1,6 +1,8 @@
+import type { TownRef } from '@core/api/cities';
 import type { Category } from '@core/api/tournamentShapes';
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
+import { townIdOfPlan, townRefOf } from '../cities/columns';
 import { audienceAt } from './audience';
 import { tournaments } from './tables';
 
@@ -20,6 +22,8 @@ export const STANDS_FOR_EVENT = sql`(tournaments.category_name = '' or (
   select count(*) = 0 from tournaments other where other.event_id = tournaments.event_id and (
     other.status = tournaments.status and other.category_no < tournaments.category_no
     or other.status = 'running' and tournaments.status = 'finished')))`;
+
+export const EVENT_TOWN_ID = townIdOfPlan(sql`tournaments`, sql`tournaments.organiser_id`);
 
 const storedColumns = pick(getTableColumns(tournaments), [
   'id',
@@ -45,6 +49,15 @@ const storedColumns = pick(getTableColumns(tournaments), [
 /** A `TournamentSummary`. */
 export function summaryColumns(
   now: Date | Placeholder,
-): typeof storedColumns & { isEarly: SQL<boolean>; categories: typeof CATEGORIES } {
-  return { ...storedColumns, isEarly: isEarly(now), categories: CATEGORIES };
+): typeof storedColumns & {
+  isEarly: SQL<boolean>;
+  town: SQL<TownRef>;
+  categories: typeof CATEGORIES;
+} {
+  return {
+    ...storedColumns,
+    isEarly: isEarly(now),
+    town: townRefOf(EVENT_TOWN_ID),
+    categories: CATEGORIES,
+  };
 }

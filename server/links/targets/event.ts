@@ -15,10 +15,10 @@ export function requireAdultEvent(event: StoredEvent): StoredEvent {
 }
 
 export function showEvent(event: StoredEvent, needsChoice: boolean = false): Target['shown'] {
-  const { id, name, venue, sport, cityName } = event;
+  const { id, name, venue, sport, town } = event;
   return {
     sport,
-    cityName,
+    cityName: town.name,
     what: kindOfEvent(event),
     when: writeDays(event.startDay, event.endDay),
     event: { id, name, venue, needsChoice },

@@ -43,7 +43,7 @@ function render(
       categories.length === 1 && kindOfEvent(event),
       writeDays(event.startDay, event.endDay),
       hoursOf(event),
-      `${event.venue}, ${event.cityName}`,
+      `${event.venue}, ${event.town.name}`,
     ]).join(' · '),
     imageUrl: `${settings.PUBLIC_URL}/icons/512.png`,
     css: EVENT_PAGE_CSS,

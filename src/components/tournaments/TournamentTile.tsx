@@ -7,6 +7,7 @@ import { FORMAT_NAMES, kindOfEvent, levelRange, memberFee } from '@core/tourname
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOtherTown } from '@/hooks/cities/useOtherTown';
 import { dotted, formatDayWith } from '@/services/format';
 import { categoryOptions, hasCategories, wholeEvent } from '@/services/tournaments/categories';
 import { formatEventDays, formatFee, formatPlaces } from '@/services/tournaments/format';
@@ -25,6 +26,7 @@ export default function TournamentTile({ tournament: event, children }: Props): 
   const isOpen = event.status === 'open';
   const whole = wholeEvent(event);
   const reduced = memberFee(event);
+  const town = useOtherTown(event.town);
   return (
     <Panel onPress={() => navigation.navigate('Tournament', { id: event.id })}>
       <Row gap="md" style={styles.top}>
@@ -48,7 +50,7 @@ export default function TournamentTile({ tournament: event, children }: Props): 
                 )
               : dotted(kindOfEvent(event), FORMAT_NAMES[event.format])}
           </AppText>
-          <AppText tone="muted">{formatEventDays(event)}</AppText>
+          <AppText tone="muted">{dotted(formatEventDays(event), town)}</AppText>
           <AppText tone="muted" numberOfLines={1}>
             {event.venue}
           </AppText>

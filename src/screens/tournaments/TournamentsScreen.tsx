@@ -5,6 +5,7 @@ import { SPORT_NAMES, type Sport } from '@core/profile';
 import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import TownFilter from '@/components/cities/TownFilter';
 import {
   ChipChoices,
   ListFrame,
@@ -15,6 +16,7 @@ import {
 import MyEventsSummary from '@/components/tournaments/MyEventsSummary';
 import TournamentTile from '@/components/tournaments/TournamentTile';
 import { useAccount, useServerData, useServerList } from '@/hooks';
+import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
 
 type Listed = TournamentSearch['status'];
@@ -45,7 +47,12 @@ export default function TournamentsScreen(): ReactNode {
   const mine = useServerData(tournamentsApi.mine, { query: { unfinished: true } }).data;
   const sport = kind === 'all' || kind === 'youth' ? undefined : kind;
   useShownContest({ sport });
-  const query = { status, ...(kind === 'youth' ? { pool: kind } : sport && { sport }) };
+  const town = useTownFilter();
+  const query = {
+    status,
+    onlyMyTown: town.onlyMyTown,
+    ...(kind === 'youth' ? { pool: kind } : sport && { sport }),
+  };
   const kinds = optionsFrom({ all: t('events::All'), youth: t('events::Youth'), ...SPORT_NAMES });
   const organise = (): void => navigation.navigate('NewTournament', sport && { sport });
 
@@ -62,12 +69,14 @@ export default function TournamentsScreen(): ReactNode {
       source={useServerList(tournamentsApi.list, { query })}
       keyOf={({ id }) => id}
       renderItem={(event) => <TournamentTile tournament={event} />}
-      empty={{
-        icon: tournament,
-        title: kind === 'all' ? NONE_IN_CITY[status](city.name) : NONE_OF_KIND[status],
-        action:
-          kind === 'all' ? fillAction : { label: t('Show all'), onPress: () => setKind('all') },
-      }}
+      empty={
+        town.empty ?? {
+          icon: tournament,
+          title: kind === 'all' ? NONE_IN_CITY[status](city.name) : NONE_OF_KIND[status],
+          action:
+            kind === 'all' ? fillAction : { label: t('Show all'), onPress: () => setKind('all') },
+        }
+      }
       header={
         <>
           <MyEventsSummary events={mine?.items ?? []} onOrganise={organise} />
@@ -84,6 +93,7 @@ export default function TournamentsScreen(): ReactNode {
             value={kind}
             onChange={setKind}
           />
+          <TownFilter {...town} />
         </>
       }
     />

@@ -3,6 +3,7 @@ import { travelApi } from '@core/api/club/travel';
 import { openMatchesApi } from '@core/api/invites';
 import { playersApi } from '@core/api/players';
 import { profileApi } from '@core/api/profile';
+import { tournamentsApi } from '@core/api/tournaments';
 import { dayIn, daysAfter } from '@core/time';
 import { nearestTowns } from '@server/cities/lookup';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -46,7 +47,7 @@ describe('a metro area @nearby', () => {
 
   test('shares open matches and events, each in its host’s town', async () => {
     await Promise.all([rui, marta].flatMap((host) => [postOpen(host), openEvent(host)]));
-    for (const list of [openMatchesApi.list]) {
+    for (const list of [openMatchesApi.list, tournamentsApi.list]) {
       const towns = async (viewer, query = {}) =>
         (await viewer.call(list, { query })).items.map(({ town }) => town.name).sort();
       expect(await towns(ana)).toEqual(['Amadora', 'Lisbon']);
