@@ -46,10 +46,7 @@ async function claimResults(
     const place = { side: a === entryId ? 'a' : 'b', index: seat } as const;
     const drawn = lineUpBetween(before, { a, b });
     if (!(await claimFixturePlace(ctx, viewer.id, fixture.id, drawn, place)))
-      await sendToPlayers(ctx, organiser, event, fixture, {
-        seen: { a, b, version: fixture.version },
-        result: null,
-      });
+      await sendToPlayers(ctx, organiser, event, fixture, {});
   }
 }
 

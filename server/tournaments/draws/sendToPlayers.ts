@@ -31,7 +31,7 @@ export async function sendToPlayers(
   enteredBy: Viewer,
   event: StoredEvent,
   { id, result, playedOn }: typeof fixtures.$inferSelect,
-  { isSameMatch, canAnswer }: ResultForm,
+  { isSameMatch, canAnswer }: Pick<ResultForm, 'isSameMatch' | 'canAnswer'>,
 ): Promise<void> {
   const lineUp = result && lineUpBetween(event, result);
   const score = result?.score;

@@ -4,9 +4,9 @@ import { t, translatedTable } from '@core/language';
 import { joinPath, LINK_ACTIONS, type LinkKind } from '@core/links';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { use, useEffect, type ReactNode } from 'react';
-import { Action, Callout, Column, DetailFrame } from '@/components/common';
+import { Action, AppText, Callout, Column, DetailFrame } from '@/components/common';
 import LinkBanner from '@/components/links/LinkBanner';
-import { AccountContext, useAction, useServerData } from '@/hooks';
+import { AccountContext, useAccount, useAction, useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenName, ScreenProps } from '@/navigation/types';
 import { feelConfirmed } from '@/services/device/haptics';
@@ -42,6 +42,9 @@ function SignInActions({ code: link, preview: { sport } }: Props): ReactNode {
   const navigation = useNavigation();
   return (
     <Column gap="sm">
+      <AppText centred tone="muted">
+        {t('New to Letcord? An account is free, and takes a minute.')}
+      </AppText>
       <Action
         label={t('Create account')}
         onPress={() => navigation.navigate('SignUp', { link, sport })}
@@ -57,6 +60,7 @@ function SignInActions({ code: link, preview: { sport } }: Props): ReactNode {
 
 function AcceptAction({ code, preview: { kind, event, version, closedReason } }: Props): ReactNode {
   const navigation = useNavigation();
+  const { isPlayer } = useAccount();
   const accept = useAction(linksApi.accept, {
     onDone({ opensId }) {
       feelConfirmed();
@@ -81,6 +85,10 @@ function AcceptAction({ code, preview: { kind, event, version, closedReason } }:
       />
     );
   }
+  if (!isPlayer)
+    return (
+      <Action label={t('Choose a sport')} onPress={() => navigation.navigate('EditProfile')} />
+    );
   return (
     <Action
       label={LINK_ACTIONS[kind]}
@@ -131,7 +139,7 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
   const { code } = route.params;
   if (!use(AccountContext)) return <Invitation code={code} actions={SignInActions} />;
   return (
-    <Gate access="player">
+    <Gate access="adult">
       <SignedInInvitation code={code} />
     </Gate>
   );

@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';
 import { follow, linkTo, previewFor } from '../../support/links';
 import { confirm, dispute, logWin, matchOf, pointsOf } from '../../support/matches';
-import { drawnEvent, openEvent } from '../../support/tournaments';
+import { addCategory, drawnEvent, openEvent } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
@@ -97,6 +97,22 @@ test.each([0, 1])(
     expect(await resultsOf(rui)).toMatchObject(claimed);
   },
 );
+
+test('one link claims a guest in all their categories', async () => {
+  const [organiser, rui] = await people(2);
+  const singles = await openEvent(organiser);
+  await singles.addGuests(['Rui Neves']);
+  const doubles = await addCategory(organiser, singles, {
+    categoryName: 'Pairs',
+    discipline: 'doubles',
+  });
+  await doubles.addGuests(['Eva Lima / Rui Neves']);
+  await follow(rui, await linkTo(organiser, 'draw', (await singles.get()).entries[0]));
+  expect((await doubles.get()).entries[0].players).toMatchObject([
+    { isGuest: true },
+    { id: rui.id },
+  ]);
+});
 
 test('renaming a guest ends their link', async () => {
   const [organiser, rui] = await people(2);
