@@ -1,10 +1,12 @@
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
+import { SPORT_NAMES } from '@core/profile';
 import { dayIn } from '@core/time';
 import { kindOfEvent, whyClosed } from '@core/tournament';
 import { writeDays } from '../../http/pageDates';
 import { loadVisible } from '../../tournaments/access';
 import { audiencesOf } from '../../tournaments/audience';
+import { readCategories } from '../../tournaments/categories/read';
 import { askToJoin } from '../../tournaments/entries/join';
 import { accountIdsOf, type StoredEvent } from '../../tournaments/stored';
 import type { LoadTarget, Target } from './target';
@@ -19,7 +21,7 @@ export function showEvent(event: StoredEvent, needsChoice: boolean = false): Tar
   return {
     sport,
     cityName: town.name,
-    what: kindOfEvent(event),
+    what: event.categories.length > 1 ? SPORT_NAMES[sport] : kindOfEvent(event),
     when: writeDays(event.startDay, event.endDay),
     event: { id, name, venue, needsChoice },
   };
@@ -31,13 +33,16 @@ export const eventTarget: LoadTarget = async (ctx, sender, { subjectId }, reader
   const isEarly =
     reader?.id !== sender.id &&
     !audiencesOf(reader ?? { isMember: false }).includes(event.audience);
+  const today = dayIn(event.timeZone, ctx.now);
+  const hasRoom = (await readCategories(ctx, event)).some(
+    (category) => !whyClosed(category, today),
+  );
+  const whyNoRoom = hasRoom ? null : whyClosed(event, today);
   return {
     opensId: event.id,
     memberIds: [event.organiserId, ...accountIdsOf(event.entries)],
     fellowIds: [event.organiserId],
-    closedReason: isEarly
-      ? t('This event isn’t open to everyone yet.')
-      : whyClosed(event, dayIn(event.timeZone, ctx.now)),
+    closedReason: isEarly ? t('This event isn’t open to everyone yet.') : whyNoRoom,
     shown: isEarly
       ? { sport: event.sport, what: kindOfEvent(event) }
       : showEvent(event, event.discipline === 'doubles' || event.categories.length > 1),
