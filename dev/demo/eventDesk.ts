@@ -1,4 +1,5 @@
 /** Runs a demo event through the server's own operations. */
+import type { NewEntrant } from '@core/api/tournamentEntries';
 import type { TournamentForm } from '@core/api/tournamentShapes';
 import { dayIn, daysAfter } from '@core/time';
 import { playersIn, settleDraw, type PlannedFixture } from '@core/tournament';
@@ -26,6 +27,11 @@ export interface EventDraft extends Partial<TournamentForm> {
 
 const WINS = ['6-3 6-4', '6-2 7-5', '7-6 6-3', '6-1 6-2', '4-6 6-3 10-7', '6-4 3-6 10-8'];
 const LOSSES = ['4-6 5-7', '6-3 4-6 6-10', '2-6 3-6'];
+
+/** "Ana Sá", or "Ana Sá / Bo Li". */
+export const asGuests = (entry: string): NewEntrant => ({
+  players: playersIn(entry).map((name) => ({ name })),
+});
 
 /** Publishes an event with its entrants in, and returns its id. */
 export async function openDemoEvent(
@@ -60,7 +66,7 @@ export async function openDemoEvent(
   await setPublicLink(ctx, organiser, id, true);
   await addEntrants(ctx, organiser, id, [
     ...sides.map((side) => ({ players: side.map((player) => ({ id: player.id })) })),
-    ...guests.map((entry) => ({ players: playersIn(entry).map((name) => ({ name })) })),
+    ...guests.map(asGuests),
   ]);
   const { entries } = await loadEvent(ctx, id);
   for (const [at, side] of sides.entries()) {

@@ -14,6 +14,7 @@ import { confirmerIds } from '@core/matches';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, isNotNull, isNull, notInArray } from 'drizzle-orm';
 import type { Cast } from './cast';
+import { addClubWeekend } from './clubWeekend';
 import { openDemoEvent, playDemoFixtures } from './eventDesk';
 
 const euros = (amount: number) => ({ amount: amount * 100, currency: 'EUR' });
@@ -153,6 +154,7 @@ export async function addDemoTournaments(ctx: Context, cast: Cast): Promise<void
   await addFinishedCup(ctx, cast);
   await addLeague(ctx, cast);
   await addWeekendOpen(ctx, cast);
+  await addClubWeekend(ctx, cast);
   const openId = await addOpenEvents(ctx, cast);
   await confirmResults(ctx, cast);
   // Weeks of notices about the demo's past would bury the few that are news.

@@ -50,10 +50,11 @@ async function claimResults(
   }
 }
 
-/** A guest who plays in several categories is claimed in all of them. */
+/** The organiser's link claims a guest in all their categories. A partner's is for their own, since they can type any name. */
 export async function claimEntry(
   ctx: Context,
   viewer: Viewer,
+  sender: { id: string },
   seen: StoredEvent,
   guest: Guest,
 ): Promise<void> {
@@ -73,7 +74,7 @@ export async function claimEntry(
       and(
         inArray(
           entryPlayers.tournamentId,
-          categories.map(({ id }) => id),
+          sender.id === seen.organiserId ? categories.map(({ id }) => id) : [seen.id],
         ),
         inArray(personId, person),
         isNull(userId),

@@ -22,6 +22,10 @@ export const drawTarget: LoadTarget = async (ctx, sender, { subjectId, position 
     guestName: guest.account ? null : guest.name,
     shown: showEvent(event),
     accept: (viewer) =>
-      claimEntry(ctx, viewer, event, { entryId: entry.id, seat: position, name: guest.name }),
+      claimEntry(ctx, viewer, sender, event, {
+        entryId: entry.id,
+        seat: position,
+        name: guest.name,
+      }),
   };
 };

@@ -26,6 +26,7 @@ import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import { useAction, useServerData } from '@/hooks';
 import { useSwaps } from '@/hooks/tournaments/useSwaps';
 import type { ScreenProps } from '@/navigation/types';
+import { dotted } from '@/services/format';
 import { countEntrants, formatRules } from '@/services/tournaments/format';
 
 function seedGap({ seeding, entries }: Tournament): string | null {
@@ -91,7 +92,7 @@ function DrawMaker({
 
   return (
     <DetailFrame
-      title={t('The draw')}
+      title={dotted(t('The draw'), event.categoryName)}
       source={source}
       footer={({ entryIds }) =>
         swaps.pickedId ? (

@@ -20,6 +20,7 @@ import ListedLine from '@/components/tournaments/entries/ListedLine';
 import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import { useAction, useLeaveGuard, useTask } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
+import { dotted } from '@/services/format';
 import { pickListFile } from '@/services/tournaments/pickListFile';
 
 const MOST_NOTES = 10;
@@ -67,7 +68,7 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
 
   return (
     <PageFrame
-      title={t('Add from a list')}
+      title={dotted(t('Add from a list'), event.categoryName)}
       footer={
         <>
           {entrants.length > placesLeft && (

@@ -1,9 +1,10 @@
 import { fixturePlansApi } from '@core/api/schedule';
+import { categoriesApi } from '@core/api/tournamentCategories';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
 import { inHours } from '../../../support/invites';
-import { eventForm, guestNames, openEvent } from '../../../support/tournaments';
+import { addCategory, eventForm, guestNames, openEvent } from '../../../support/tournaments';
 import { at, REPORT, type Writes } from '../repeater';
 
 export const knockout: Writes = async ({ adult }) => {
@@ -11,6 +12,8 @@ export const knockout: Writes = async ({ adult }) => {
   const event = await openEvent(organiser);
   const { id } = event;
   await organiser.call(tournamentsApi.update, at(event, eventForm({ format: 'knockout' })));
+  const added = await addCategory(organiser, event, { categoryName: 'Women B' });
+  await organiser.call(categoriesApi.remove, at(added));
   await event.addGuests(guestNames(5));
   const entries = (await event.get()).entries.map((entry) => ({ id, entryId: entry.id }));
   await organiser.call(entriesApi.remove, { params: entries[4] });

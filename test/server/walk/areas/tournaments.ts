@@ -1,3 +1,4 @@
+import { categoriesApi } from '@core/api/tournamentCategories';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
@@ -40,6 +41,8 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
       [tournamentsApi.publish],
       [tournamentsApi.cutShort, { isCutShort: true }],
       [tournamentsApi.setLink, { isOn: false }],
+      [categoriesApi.add, eventForm({ categoryName: 'Women B' })],
+      [categoriesApi.remove],
       [entriesApi.add, { entrants: [{ players: [{ name: 'Guest' }] }] }],
       [entriesApi.accept],
       [entriesApi.remove],
