@@ -1,6 +1,7 @@
 import { users } from '@server/accounts/tables';
 import { contextOf, inTransaction, type Runtime } from '@server/context';
 import { measureStaleLevels } from '@server/matches/strengths';
+import { addDemoBoxes } from './boxes';
 import { addCast } from './cast';
 import { addDemoChat } from './chat';
 import { addDemoClub } from './club';
@@ -20,6 +21,7 @@ const STEPS = [
   addDemoLinks,
   addDemoChat,
   addDemoTournaments,
+  addDemoBoxes,
   addDemoSchedule,
   addDemoMirror,
   addDemoClub,

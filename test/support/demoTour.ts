@@ -49,6 +49,7 @@ const THINGS: [RegExp, string][] = [
     /\/t\//,
     'public_slug from tournaments order by public_slug is null, organiser_id = me desc, entrant_count desc',
   ],
+  [/next-round/, "id from tournaments where format = 'boxes' order by organiser_id = me desc"],
   [
     /tournaments.*(edit|entrants|guests|import|draw|seeds)/,
     "id from tournaments where status = 'open' order by organiser_id = me desc, entrant_count desc",

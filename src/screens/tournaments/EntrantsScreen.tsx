@@ -1,6 +1,6 @@
 /** An event's entrants. The organiser answers, adds, seeds and withdraws them here. */
 import { t } from '@core/language';
-import { FEWEST_ENTRANTS } from '@core/tournament';
+import { FEWEST_ENTRANTS, takesEntries } from '@core/tournament';
 import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import { sortBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
@@ -21,7 +21,7 @@ export default function EntrantsScreen({
   const [openId, setOpenId] = useState<string>();
   const close = (): void => setOpenId(undefined);
   const opened = event?.entries.find(({ id }) => id === openId);
-  const isAdding = event?.isOrganiser && !event.draw;
+  const isAdding = event?.isOrganiser && takesEntries(event);
   const items =
     event &&
     sortBy(event.entries, [
@@ -68,6 +68,7 @@ export default function EntrantsScreen({
         }
         footer={
           isAdding &&
+          !event.draw &&
           event.entrantCount >= FEWEST_ENTRANTS && (
             <Action
               label={t('Preview the draw')}

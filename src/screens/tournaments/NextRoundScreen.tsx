@@ -77,6 +77,9 @@ function RoundStarter({ event, draw, navigation }: Props): ReactNode {
   const before = view.groups.map(({ rows }) => rows.map((row) => row.id));
   const moves = movesBetween(before, formatOf(event).plan(order, event).groups);
   const unplayed = view.fixtures.filter(isUnplayed).length;
+  const logged = event.matches.filter(
+    (match) => match.logged && isUnplayed(view.fixtures[match.no]),
+  ).length;
   const leavers = entries.filter(({ state, isLeaving }) => state === 'in' && isLeaving);
   const unconfirmed = entries.filter(
     ({ state }) => state === 'asked' || state === 'invited',
@@ -118,6 +121,15 @@ function RoundStarter({ event, draw, navigation }: Props): ReactNode {
           text={t(
             '{count, plural, one {# match of this round has no result, and will close as not played.} other {# matches of this round have no result, and will close as not played.}}',
             { count: unplayed },
+          )}
+        />
+      )}
+      {logged > 0 && (
+        <Callout
+          tone="caution"
+          text={t(
+            'Players have logged {count} of those. Enter what they logged first, so that it counts.',
+            { count: logged },
           )}
         />
       )}

@@ -8,6 +8,7 @@ import { addHours } from 'date-fns/addHours';
 import { agree, inHours } from '../../support/invites';
 import { confirm, dispute, matchBody, matchOf, writeNote } from '../../support/matches';
 import type { TestUser } from '../../support/server';
+import { DRAW_ACTIONS } from './draws';
 import { isTrue, playedIn, report } from './reports';
 import { reversed, type Played, type Tables, type World } from './world';
 
@@ -72,6 +73,8 @@ async function answering(
 const newNote = ({ chance }: World) => `note ${chance.int(1e8, 1e9 - 1)}`;
 
 export const ACTIONS: Record<string, Action> = {
+  ...DRAW_ACTIONS,
+
   playUnplanned: { weight: 1, run: async (world) => play(world, world.players) },
 
   playPlan: {

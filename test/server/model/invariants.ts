@@ -11,6 +11,7 @@ import { countBy, differenceBy, isEqual, sumBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { historyOf } from '../../support/matches';
 import type { Action } from './actions';
+import { DRAW_INVARIANTS } from './draws';
 import { playedIn } from './reports';
 import type { Tables, World } from './world';
 
@@ -23,7 +24,11 @@ interface Step {
 const RESULT = ['lineUp', 'score', 'playedOn', 'isFriendly'] as const;
 const idsOf = (listed: { id: string }[]) => listed.map(({ id }) => id).sort();
 
-export const INVARIANTS: Record<string, (world: World, step: Step) => unknown> = {
+export type Invariants = Record<string, (world: World, step: Step) => unknown>;
+
+export const INVARIANTS: Invariants = {
+  ...DRAW_INVARIANTS,
+
   'a played match counts at most once'(world, { after }) {
     const times = countBy(
       after.matches.filter(counts),

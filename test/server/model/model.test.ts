@@ -6,6 +6,7 @@ import { difference, isEqual, range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { serverAt } from '../club/stoppedClock';
 import { ACTIONS, type Action } from './actions';
+import { DRAW_ACTIONS } from './draws';
 import { INVARIANTS } from './invariants';
 import { SCRIPT } from './script';
 import { openWorld, type World } from './world';
@@ -50,6 +51,16 @@ test.each(SEEDS)('every invariant holds after every action, with seed %i', async
     names.map((name) => [name, ACTIONS[name]]),
   );
   expect(changes).toBeGreaterThan(STEPS / 8);
+});
+
+test('they hold through rounds of boxes and a consolation draw', async () => {
+  const world = await openWorld(server, 3);
+  const ofDraws = byWeight.filter((name) => name in DRAW_ACTIONS);
+  const names = range(STEPS / 2).map(() => world.chance.choice(ofDraws)!);
+  await runChecked(world, names.map((name) => [name, ACTIONS[name]]));
+  expect((await world.boxes.view()).pastRounds.length).toBeGreaterThan(1);
+  const { fixtures } = await world.cup.view();
+  expect(fixtures.filter(({ stage, state }) => stage === 'consolation' && state !== 'waiting')).not.toEqual([]);
 });
 
 test('they hold through every transition that keeps the players and the event', async () => {

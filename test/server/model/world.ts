@@ -10,7 +10,7 @@ import { Random } from 'random';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
 import type { TestUser } from '../../support/server';
-import { openEvent } from '../../support/tournaments';
+import { drawnEvent, guestNames, openEvent } from '../../support/tournaments';
 import type { serverAt } from '../club/stoppedClock';
 
 /** A match that really took place. No two have the same first sets, so any report can be traced. */
@@ -44,6 +44,10 @@ export async function openWorld(server: Awaited<ReturnType<typeof serverAt>>, se
   });
   await league.admit(...players);
   await league.draw();
+  const ofGuests = (rules: object) =>
+    drawnEvent(organiser, guestNames(7), { ...rules, startDay: today(), endDay: today() });
+  const boxes = await ofGuests({ format: 'boxes' });
+  const cup = await ofGuests({ format: 'knockout', hasConsolation: true });
 
   return {
     server,
@@ -52,6 +56,8 @@ export async function openWorld(server: Awaited<ReturnType<typeof serverAt>>, se
     players,
     organiser,
     league,
+    boxes,
+    cup,
     operator: await addOperator(server),
     played: [] as Played[],
     unusedSets: WON_SETS.flatMap((first) =>
@@ -87,6 +93,8 @@ export async function openWorld(server: Awaited<ReturnType<typeof serverAt>>, se
           matches: all.filter(({ reporterId }) => ids.includes(reporterId)),
           ledger: await db.select().from(ledger),
           notices: await db.select().from(notices),
+          boxes: await boxes.get(),
+          cup: await cup.get(),
         };
       }),
   };

@@ -1,12 +1,13 @@
 /** An event that has its draw: matches, tables, bracket and details, one at a time. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { addsRounds } from '@core/tournament';
+import { addsRounds, takesEntries } from '@core/tournament';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
 import { Callout, chosenOption, Segments } from '../../common';
 import EventDetails from '../details/EventDetails';
+import OrderRow from '../order/OrderRow';
 import { useDrawView } from '@/hooks/tournaments/useTournament';
 import Brackets from './Brackets';
 import ChampionBanner from './ChampionBanner';
@@ -38,8 +39,10 @@ export default function DrawnEvent({ event, part, onChangePart }: Props): ReactN
     },
     { value: 'details', label: t('Details') },
   ]);
-  const isInvited = event.entries.some(({ isMine, awaitsMe }) => isMine && awaitsMe);
-  const shown = chosenOption(parts, part ?? (isInvited ? 'details' : undefined));
+  const isEntering =
+    takesEntries(event) &&
+    event.entries.some(({ isMine, state }) => isMine && (state === 'asked' || state === 'invited'));
+  const shown = chosenOption(parts, part ?? (isEntering ? 'details' : undefined));
   return (
     <>
       <ChampionBanner event={event} />
@@ -48,6 +51,7 @@ export default function DrawnEvent({ event, part, onChangePart }: Props): ReactN
       )}
       {round && event.status === 'running' && <CurrentRound event={event} round={round} />}
       <NextFixtures event={event} />
+      <OrderRow event={event} />
       {event.disputed.map((no) => (
         <FixtureTile
           key={no}
