@@ -30,13 +30,18 @@ export function takesEntries(event: { status: Status; format: Format }): boolean
   return event.status === 'running' ? addsRounds(event) : event.status !== 'finished';
 }
 
+/** The same, once it is published. */
+export function takesRequests(event: { status: Status; format: Format }): boolean {
+  return event.status !== 'draft' && takesEntries(event);
+}
+
 /** Why nobody can ask for a place, or null when they can. */
 export function whyClosed(
   event: { status: Status; format: Format; endDay: Day; places: number; entrantCount: number },
   today: Day,
 ): string | null {
-  const isOpen = event.status === 'open' ? today <= event.endDay : event.status !== 'draft';
-  if (!isOpen || !takesEntries(event)) return t('Entries are closed.');
+  const isPast = event.status === 'open' && event.endDay < today;
+  if (isPast || !takesRequests(event)) return t('Entries are closed.');
   return event.entrantCount >= event.places ? t('This event is full.') : null;
 }
 

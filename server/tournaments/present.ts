@@ -1,7 +1,7 @@
 import { bandOn } from '@core/age';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
-import { isYoungEnough, takesEntries } from '@core/tournament';
+import { isYoungEnough, takesEntries, takesRequests } from '@core/tournament';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
@@ -32,7 +32,7 @@ export async function enterableChildren(
   guardian: Viewer,
   event: StoredEvent,
 ): Promise<Tournament['children']> {
-  if (event.pool !== 'youth' || event.status !== 'open') return [];
+  if (event.pool !== 'youth' || !takesRequests(event)) return [];
   const today = dayIn(event.timeZone, ctx.now);
   const entered = accountIdsOf(event.entries);
   return (await childrenOf(ctx, guardian)).filter(

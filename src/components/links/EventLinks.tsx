@@ -1,6 +1,7 @@
 /** An event's link for new entrants, and the claim links of its guests. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
+import { takesRequests } from '@core/tournament';
 import accountSearch from '@iconify-icons/mdi/account-search-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ export default function EventLinks({ event }: Props): ReactNode {
   const own = event.isOrganiser ? undefined : event.entries.find(({ isMine }) => isMine);
   return (
     <>
-      {event.status === 'open' && (
+      {takesRequests(event) && (
         <ShareRow
           kind="event"
           id={event.id}

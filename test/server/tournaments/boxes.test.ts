@@ -5,7 +5,7 @@ import { tournamentsApi } from '@core/api/tournaments';
 import { beforeEach, expect, test } from 'vitest';
 import { nextRoundInput, playRound, startNextRound } from '../../support/boxes';
 import { noticesOf } from '../../support/notices';
-import { guestNames, openEvent, textAt } from '../../support/tournaments';
+import { drawnEvent, guestNames, openEvent, textAt } from '../../support/tournaments';
 import { serverAt } from '../club/stoppedClock';
 
 const START = '2027-03-01T10:00:00Z';
@@ -127,6 +127,19 @@ test('players are reminded a week and two days before the deadline, and the orga
   expect(await remindersAt('2027-03-30T12:00:00Z', organiser)).toEqual([]);
   expect(await remindersAt('2027-03-31T12:00:00Z', organiser)).toHaveLength(1);
   expect(await remindersAt('2027-04-01T12:00:00Z', organiser)).toHaveLength(1);
+});
+
+test('a guardian enters a child in running boxes, and hears of their round', async () => {
+  const [organiser, child] = [await server.addUser(), await server.addYouth()];
+  const event = await drawnEvent(organiser, guestNames(3), {
+    ...DAYS,
+    format: 'boxes',
+    ageBand: 'u18',
+  });
+  await event.admit(child);
+  await startNextRound(organiser, event);
+  expect((await event.view()).groups[0].rows).toHaveLength(4);
+  expect(await heardBy(child.guardian)).toMatch(/Round 2 of .* has started/);
 });
 
 test('a draw takes the order of its preview, if that holds every entrant once', async () => {
