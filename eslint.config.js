@@ -156,6 +156,7 @@ module.exports = defineConfig([
       'server/{settings,operator}.ts',
       'server/db/{columns,connect,migrate}.ts',
       'server/live/channel.ts',
+      'server/courts/import/**',
     ],
     plugins: { letcord: { rules: { 'translated-text': translatedText } } },
     rules: { 'letcord/translated-text': 'error' },

@@ -1,17 +1,26 @@
 /** What travels to and from the court routes. */
 import { z } from 'zod';
-import { COURT_STATUSES, MOST_COURT_PHOTOS, MOST_OPENING_PERIODS, SURFACES } from '../courts';
+import {
+  COURT_STATUSES,
+  LONGEST_COURT_ADDRESS,
+  LONGEST_COURT_NAME,
+  MOST_COURT_PHOTOS,
+  MOST_OPENING_PERIODS,
+  SURFACES,
+  WIDEST_MAP_METRES,
+} from '../courts';
 import { SKIES } from '../forecast';
 import { tError } from '../language';
 import { money } from '../money';
 import { SPORTS } from '../profile';
-import { city } from './cities';
+import { city, townRef } from './cities';
 import { contact, contactForm } from './contactDetails';
 import {
   cityId,
   day,
   editVersion,
   id,
+  line,
   pageQuery,
   queryCityId,
   queryFlag,
@@ -21,9 +30,10 @@ import {
   sport,
   text,
   timeOfDay,
+  webAddress,
 } from './fields';
 import { reviewForm } from './reviews';
-import { courtAddress, courtName, ownText, photosOf, prose, proseOrNull } from './texts';
+import { appText, courtAddress, courtName, ownText, photosOf, prose, proseOrNull } from './texts';
 
 const surface = z.enum(SURFACES, tError('Choose a surface.'));
 const lat = z.number().min(-85).max(85);
@@ -45,7 +55,7 @@ export const courtRef = z.object({ id, name: courtName });
 export type CourtRef = z.infer<typeof courtRef>;
 
 export const courtForm = z.object({
-  name: requiredLine(80, tError('Enter the court’s name.')),
+  name: requiredLine(LONGEST_COURT_NAME, tError('Enter the court’s name.')),
   about: text(600),
   sports: z.array(sport).min(1, tError('Choose at least one sport.')).max(SPORTS.length),
   surfaces: z.array(surface).min(1, tError('Choose at least one surface.')).max(SURFACES.length),
@@ -59,9 +69,11 @@ export const courtForm = z.object({
       tError('A court can have at most {most} photos.', { most: MOST_COURT_PHOTOS }),
     ),
   cityId,
-  pin: z.object({ lat, lng }, tError('Place the pin.')),
-  address: requiredLine(160, tError('Enter the address.')),
+  pin: z.object({ lat, lng }, tError('Give the court’s position.')),
+  address: requiredLine(LONGEST_COURT_ADDRESS, tError('Enter the address.')),
   contact: contactForm,
+  /** Where to book online. Left out, it stays as it is. */
+  bookingUrl: webAddress.optional(),
   hours: z.array(openingPeriod).max(MOST_OPENING_PERIODS),
   /** For one court and one hour. */
   price: money.nullable(),
@@ -72,11 +84,29 @@ export const courtForm = z.object({
 });
 export type CourtForm = z.output<typeof courtForm>;
 
+/** What any adult can say of a court that has no manager. */
+export const publicCourtForm = courtForm
+  .pick({
+    name: true,
+    sports: true,
+    isCovered: true,
+    isLit: true,
+    cityId: true,
+    pin: true,
+    version: true,
+  })
+  .extend({
+    surfaces: z.array(surface).max(SURFACES.length),
+    address: line(LONGEST_COURT_ADDRESS),
+  });
+export type PublicCourtForm = z.output<typeof publicCourtForm>;
+
 export const courtPin = courtRef.extend({ pin: courtForm.shape.pin });
 export type CourtPin = z.infer<typeof courtPin>;
 
 export const courtSummary = courtPin.extend({
   address: courtAddress,
+  town: townRef,
   sports: z.array(sport),
   surfaces: z.array(surface),
   isCovered: z.boolean(),
@@ -99,9 +129,19 @@ export const courtDetail = courtSummary.extend({
   photoIds: photosOf('court', z.array(id)),
   hours: z.array(openingPeriod),
   contact: proseOrNull('court', contact),
+  bookingUrl: prose('court'),
+  /** The source of an imported court; else empty. */
+  credit: appText,
   /** How many gave one star, two stars, and so on. */
   starCounts: z.array(z.int()),
+  hasManager: z.boolean(),
+  /** I manage it. */
   isMine: z.boolean(),
+  /** I can correct it, until it has a manager. */
+  isAddedByMe: z.boolean(),
+  isClaimedByMe: z.boolean(),
+  /** Agreed matches, for its manager alone. */
+  plannedMatches: z.object({ recent: z.int(), coming: z.int() }).nullable(),
   version: editVersion,
   myReview: reviewForm.extend({ text: ownText }).nullable(),
 });
@@ -116,6 +156,7 @@ export const courtFilters = z.object({
   isCovered: queryFlag.optional(),
   isLit: queryFlag.optional(),
   isPartner: queryFlag.optional(),
+  onlyMyTown: queryFlag.optional(),
 });
 export type CourtFilters = z.output<typeof courtFilters>;
 
@@ -126,6 +167,19 @@ export const courtSearch = courtFilters
     tError('A position needs both a latitude and a longitude.'),
   );
 export type CourtSearch = z.output<typeof courtSearch>;
+
+/** With a square, given by its middle and the metres to its edge, the city is ignored. */
+export const pinSearch = courtFilters
+  .extend({
+    lat: queryLat.optional(),
+    lng: queryLng.optional(),
+    metres: queryNumber.pipe(z.number().positive().max(WIDEST_MAP_METRES)).optional(),
+  })
+  .refine(
+    (query) => [query.lat, query.lng].every((part) => (part === undefined) === !query.metres),
+    tError('Give lat, lng and metres together.'),
+  );
+export type PinSearch = z.output<typeof pinSearch>;
 
 export const landmark = city.pick({ id: true, name: true, lat: true, lng: true });
 export type Landmark = z.infer<typeof landmark>;

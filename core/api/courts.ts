@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import {
   courtDetail,
-  courtFilters,
   courtForm,
   courtPin,
   courtSearch,
   courtSummary,
   dayWeather,
   landmark,
+  pinSearch,
+  publicCourtForm,
   queryLat,
   queryLng,
 } from './courtShapes';
@@ -29,9 +30,9 @@ export const courtsApi = {
   pins: endpoint({
     method: 'GET',
     path: '/api/court-pins',
-    summary: 'Where a city’s best rated courts are',
+    summary: 'Where every court of a city is, or every court in a square',
     access: 'active',
-    query: courtFilters,
+    query: pinSearch,
     reply: z.object({ items: z.array(courtPin) }),
   }),
   landmarks: endpoint({
@@ -45,7 +46,7 @@ export const courtsApi = {
   mine: endpoint({
     method: 'GET',
     path: '/api/me/courts',
-    summary: 'The courts that I manage',
+    summary: 'The courts that I manage, and those without a manager that I added',
     access: 'adult',
     reply: z.object({ items: z.array(courtSummary) }),
   }),
@@ -89,6 +90,31 @@ export const courtsApi = {
     params: idParams,
     body: courtForm,
     reply: done,
+  }),
+  addPublic: endpoint({
+    method: 'POST',
+    path: '/api/public-courts',
+    summary: 'Add a public court, without becoming its manager',
+    access: 'adult',
+    body: publicCourtForm,
+    reply: idParams,
+  }),
+  correctPublic: endpoint({
+    method: 'PUT',
+    path: '/api/public-courts/:id',
+    summary: 'Correct a court that I added, until it has a manager',
+    access: 'adult',
+    params: idParams,
+    body: publicCourtForm,
+    reply: done,
+  }),
+  namePlace: endpoint({
+    method: 'POST',
+    path: '/api/unlisted-places',
+    summary: 'Name a place that isn’t listed; an invite takes its id as the courtId',
+    access: 'active',
+    body: courtForm.pick({ name: true }),
+    reply: idParams,
   }),
   report: endpoint({
     method: 'POST',

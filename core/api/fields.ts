@@ -67,6 +67,11 @@ export function requiredLine(maxLength: number, whenEmpty: RuleMessage): z.ZodSt
   return line(maxLength).min(1, whenEmpty);
 }
 
+/** May be empty. People leave out "https://". Any other scheme is refused, since others will tap it. */
+export const webAddress = text(300)
+  .overwrite((typed) => (!typed || /^[a-z][a-z\d+-]*:/i.test(typed) ? typed : `https://${typed}`))
+  .refine((url) => !url || z.httpUrl().safeParse(url).success, tError('Check this web address.'));
+
 export const queryNumber = z.coerce.number<number>();
 export const queryCityId = queryNumber.pipe(cityId);
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);

@@ -80,7 +80,12 @@ export const moderationApi = {
     ...operatorRead,
     path: '/api/operator/workload',
     summary: 'How much waits for an operator',
-    reply: z.object({ reports: z.int(), youthReports: z.int(), appeals: z.int() }),
+    reply: z.object({
+      reports: z.int(),
+      youthReports: z.int(),
+      appeals: z.int(),
+      courtClaims: z.int(),
+    }),
   }),
   queue: endpoint({
     ...operatorRead,

@@ -38,7 +38,7 @@ const courtOnFile = z.object({
   id,
   name: z.string(),
   cityName: z.string(),
-  managerName: z.string(),
+  managerName: z.string().nullable(),
 });
 export type CourtOnFile = z.infer<typeof courtOnFile>;
 

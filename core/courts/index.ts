@@ -1,4 +1,5 @@
 export * from './distance';
 export * from './duplicates';
 export * from './hours';
+export * from './mapLink';
 export * from './traits';

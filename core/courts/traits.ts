@@ -13,20 +13,27 @@ export const SURFACE_NAMES = translatedTable(() => ({
 export type Surface = keyof typeof SURFACE_NAMES;
 export const SURFACES = Object.keys(SURFACE_NAMES) as Surface[];
 
-/** A manager publishes or hides a court; only an operator removes one. A barred manager's is paused. */
-export const COURT_STATUSES = ['published', 'hidden', 'paused', 'removed'] as const;
+/**
+ * A manager publishes or hides a court; only an operator removes one. A barred manager's is paused.
+ * An unlisted one is only a name that a player gave to the place of a match.
+ */
+export const COURT_STATUSES = ['published', 'hidden', 'paused', 'removed', 'unlisted'] as const;
 export type CourtStatus = (typeof COURT_STATUSES)[number];
 
 /** Why someone can't change a court, or null when they can. */
-export function whyUneditable(court: { isMine: boolean; status: CourtStatus }): string | null {
-  if (!court.isMine) return t('Only its manager can change this court.');
-  return court.status === 'removed' ? t('We took this court down, so it can’t be changed.') : null;
+export function whyUneditable(status: CourtStatus, isEditor: boolean): string | null {
+  if (!isEditor) return t('Only its manager can change this court.');
+  return status === 'removed' ? t('We took this court down, so it can’t be changed.') : null;
 }
 
+export const LONGEST_COURT_NAME = 80;
+export const LONGEST_COURT_ADDRESS = 160;
 export const MOST_COURT_PHOTOS = 8;
 
 export const MOST_STARS = 5;
-export const MOST_MAP_PINS = 200;
+/** From the middle of a map to its edge. */
+export const WIDEST_MAP_METRES = 250_000;
+export const PLANNED_MATCH_DAYS = 30;
 export const MOST_COURTS_MANAGED = 100;
 export const LONGEST_OFFER_DAYS = 366;
 

@@ -2,8 +2,9 @@ import { foldForSearch } from '@core/text';
 import { dayOf } from '@core/time';
 import type { Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';
+import { claimCourt } from '@server/courts/claims';
 import { uploadCourtPhoto } from '@server/courts/gallery';
-import { createCourt } from '@server/courts/manage';
+import { addPublicCourt, createCourt } from '@server/courts/manage';
 import { listReviews } from '@server/courts/reviews/list';
 import { rateCourt } from '@server/courts/reviews/rate';
 import { replyToReview } from '@server/courts/reviews/reply';
@@ -78,7 +79,23 @@ async function listVenue(
   });
 }
 
+/** A player added it, and its manager's claim waits for an operator. */
+async function addParkCourt(ctx: Context, [player, claimant]: Viewer[]): Promise<void> {
+  const courtId = await addPublicCourt(ctx, player, {
+    name: 'Bela Vista Park Court',
+    address: 'Parque da Bela Vista',
+    sports: ['tennis'],
+    surfaces: ['hard'],
+    isCovered: false,
+    isLit: false,
+    cityId: LISBON,
+    pin: { lat: 38.7489, lng: -9.1247 },
+  });
+  await claimCourt(ctx, claimant, courtId, 'I run the park’s sports desk. Call it on 21 000 0099.');
+}
+
 export async function addDemoCourts(ctx: Context, cast: Cast): Promise<void> {
+  await addParkCourt(ctx, cast.adults.slice(11));
   const [others, reviewers] = [cast.adults.slice(3, 11), cast.adults.slice(11)];
   for (const [index, venue] of VENUES.entries()) {
     const manager = index < LOGIN_MANAGES ? cast.organiser : others[index];

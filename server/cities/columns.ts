@@ -11,6 +11,6 @@ export const townRefOf = (townId: SQL): SQL<TownRef> =>
 
 /** The town of a match or an event: its court's, else its host's while they live in its area, else the hub. */
 export const townIdOfPlan = (table: SQL, hostId: SQL): SQL<number> => sql`coalesce(
-  (select venue.city_id from courts venue where venue.id = ${table}.court_id),
+  (select venue.town_id from courts venue where venue.id = ${table}.court_id and venue.status <> 'unlisted'),
   (select host.town_id from users host where host.id = ${hostId} and host.city_id = ${table}.city_id),
   ${table}.city_id)`;

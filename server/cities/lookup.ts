@@ -104,7 +104,7 @@ export async function searchCities(ctx: Context, text: string): Promise<Town[]> 
  * Positions within about a kilometre are looked up once.
  */
 export async function nearestTowns(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   places: Place[],
 ): Promise<(Town | undefined)[]> {
   const spots = places.map((place) => {

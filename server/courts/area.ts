@@ -1,3 +1,4 @@
+import { courtClaimsApi } from '@core/api/courtClaims';
 import { courtsApi } from '@core/api/courts';
 import { courtDetail } from '@core/api/courtShapes';
 import type { Area } from '../area';
@@ -6,16 +7,18 @@ import { route } from '../http/route';
 import { receivePhoto } from '../photos/receive';
 import { servePhoto } from '../photos/storage';
 import { limitText, pageReader } from '../visibility/text/limitText';
+import { claimCourt } from './claims';
 import { renderCourtPage } from './courtPage';
 import { loadCourt } from './detail';
 import { courtForecast } from './forecast/courtForecast';
 import { forecastCredit } from './forecast/credit';
 import { deleteUnsavedPhotos, requireCourtPhoto, uploadCourtPhoto } from './gallery';
-import { createCourt, updateCourt } from './manage';
+import { addPublicCourt, correctPublicCourt, createCourt, updateCourt } from './manage';
 import { findLandmarks, findLookalikes } from './nearby';
 import { reportCourt } from './reports';
 import { reviewRoutes } from './reviews/routes';
-import { courtsManagedBy, findPins, searchCourts } from './search';
+import { courtsEditedBy, findPins, searchCourts } from './search';
+import { namePlace } from './unlistedPlaces';
 
 export const courtsArea: Area = {
   routes: [
@@ -27,7 +30,7 @@ export const courtsArea: Area = {
       items: await findLandmarks(ctx, query.cityId),
     })),
     route(courtsApi.mine, async (ctx, { viewer }) => ({
-      items: await courtsManagedBy(ctx, viewer.id),
+      items: await courtsEditedBy(ctx, viewer.id),
     })),
     route(courtsApi.lookalikes, async (ctx, { viewer, query: { name, ...pin } }) => ({
       items: await findLookalikes(ctx, viewer, { name, pin }),
@@ -42,6 +45,18 @@ export const courtsArea: Area = {
     })),
     route(courtsApi.update, (ctx, { viewer, params, body }) =>
       finished(updateCourt(ctx, viewer, params.id, body)),
+    ),
+    route(courtsApi.addPublic, async (ctx, { viewer, body }) => ({
+      id: await addPublicCourt(ctx, viewer, body),
+    })),
+    route(courtsApi.correctPublic, (ctx, { viewer, params, body }) =>
+      finished(correctPublicCourt(ctx, viewer, params.id, body)),
+    ),
+    route(courtsApi.namePlace, async (ctx, { viewer, body }) => ({
+      id: await namePlace(ctx, viewer, body.name),
+    })),
+    route(courtClaimsApi.send, (ctx, { viewer, params, body }) =>
+      finished(claimCourt(ctx, viewer, params.id, body.details)),
     ),
     route(courtsApi.report, (ctx, { viewer, params, body }) =>
       finished(reportCourt(ctx, viewer, params.id, body)),

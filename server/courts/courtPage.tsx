@@ -93,6 +93,7 @@ export function renderCourtPage(court: CourtDetail, publicUrl: string): string {
         )}
         <Facts court={court} />
         {court.hours.length > 0 && <Hours court={court} />}
+        {court.credit && <p>{t('Source: {credit}', { credit: court.credit })}</p>}
       </>
     ),
   });

@@ -4,12 +4,13 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 import { isActiveAdult, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courts, reviews } from './tables';
+import { unnamePlaces } from './unlistedPlaces';
 
 /** Clears what was the manager's own: their contact, their promises and their replies. */
 export async function forgetManager({ db }: Context, courtIds: string[]): Promise<void> {
   await db
     .update(courts)
-    .set({ contact: NO_CONTACT, offer: null, isPartner: false })
+    .set({ contact: NO_CONTACT, bookingUrl: '', offer: null, isPartner: false })
     .where(inArray(courts.id, courtIds));
   await db
     .update(reviews)
@@ -17,7 +18,9 @@ export async function forgetManager({ db }: Context, courtIds: string[]): Promis
     .where(and(inArray(reviews.courtId, courtIds), ne(reviews.reply, '')));
 }
 
+/** A public court that they added stays, since it holds nothing of theirs. */
 export async function abandonCourts(ctx: Context, user: Viewer): Promise<void> {
+  await unnamePlaces(ctx, user.id);
   const isTheirs = eq(courts.managerId, user.id);
   const left = await ctx.db
     .update(courts)

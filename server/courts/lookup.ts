@@ -4,17 +4,24 @@ import { t } from '@core/language';
 import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { courts, IS_PUBLISHED } from './tables';
+import { courts, IS_PUBLISHED, IS_UNLISTED } from './tables';
 
 /** A `CourtRef`, from a join on `courts`. */
 export const courtRefColumns = { id: courts.id, name: courts.name };
 
-/** A condition on `courts`: one that isn't published shows to its manager and to operators. */
+/** A condition on `courts`: the user manages it, or added it and nobody manages it yet. */
+export function isEditorOf(userId: string | Placeholder): SQL {
+  return sql`(${courts.managerId} = ${userId}
+    or (${courts.addedById} = ${userId} and ${courts.managerId} is null and not ${IS_UNLISTED}))`;
+}
+
+/** A condition on `courts`: one that isn't published shows to its editor and to operators. */
 export function courtVisibleTo(
   viewer: { id: string | Placeholder; isOperator: boolean | Placeholder } | null,
 ): SQL {
   if (!viewer) return IS_PUBLISHED;
-  return sql`(${IS_PUBLISHED} or ${courts.managerId} = ${viewer.id} or ${viewer.isOperator})`;
+  return sql`(${IS_PUBLISHED} or ${isEditorOf(viewer.id)} 
+    or (${viewer.isOperator} and not ${IS_UNLISTED}))`;
 }
 
 /** The address of a court's screen. */

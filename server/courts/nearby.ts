@@ -2,7 +2,7 @@ import type { CourtPin, Landmark } from '@core/api/courtShapes';
 import { isLikelyDuplicate, metresBetween, SAME_NAME_METRES, type Place } from '@core/courts';
 import { and, between, desc, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { pick, sortBy } from 'es-toolkit';
+import { minBy, pick, sortBy } from 'es-toolkit';
 import { getBoundsOfDistance } from 'geolib';
 import type { Viewer } from '../accounts/viewer';
 import { cityColumns, requireCity } from '../cities/lookup';
@@ -15,8 +15,11 @@ import { courts } from './tables';
 const MOST_LOOKALIKES = 3;
 const MOST_LANDMARKS = 40;
 const LANDMARK_METRES = 20_000;
+const NEIGHBOURHOOD_METRES = 3000;
 
-function inSquareAround(
+const landmarkColumns = pick(cityColumns, ['id', 'name', 'lat', 'lng']);
+
+export function inSquareAround(
   centre: Place,
   metres: number,
   row: Record<keyof Place, PgColumn>,
@@ -47,9 +50,21 @@ export async function findLookalikes(
 export async function findLandmarks(ctx: Context, cityId: number): Promise<Landmark[]> {
   const city = await requireCity(ctx, cityId);
   return ctx.db
-    .select(pick(cityColumns, ['id', 'name', 'lat', 'lng']))
+    .select(landmarkColumns)
     .from(cities)
     .where(inSquareAround(city, LANDMARK_METRES, cities))
     .orderBy(desc(cities.population))
     .limit(MOST_LANDMARKS);
+}
+
+/** The closest town or neighbourhood of any size, if one is within a walk. */
+export async function closestLandmark(
+  { db }: Pick<Context, 'db'>,
+  pin: Place,
+): Promise<Landmark | undefined> {
+  const near = await db
+    .select(landmarkColumns)
+    .from(cities)
+    .where(inSquareAround(pin, NEIGHBOURHOOD_METRES, cities));
+  return minBy(near, (landmark) => metresBetween(landmark, pin));
 }

@@ -2,14 +2,16 @@
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { and, eq, isNull } from 'drizzle-orm';
+import { compact, without } from 'es-toolkit';
 import { isActiveAdult, loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { notify } from '../notices/notify';
+import { declineClaims } from './claims';
 import { forgetManager } from './leaving';
 import { courtLink, lockCourt } from './lookup';
 import { requireListedReview } from './reviews/list';
 import { moveStars, withdrawReview } from './reviews/rate';
-import { courts, reviews } from './tables';
+import { courtClaims, courts, reviews } from './tables';
 
 /** A removed or paused court comes back hidden, for its new manager to publish. */
 export async function handOverCourt(
@@ -27,6 +29,10 @@ export async function handOverCourt(
   const hadRated = await withdrawReview(ctx, court, managerId);
   await forgetManager(ctx, [courtId]);
   await ctx.db
+    .delete(courtClaims)
+    .where(and(eq(courtClaims.courtId, courtId), eq(courtClaims.userId, managerId)));
+  await declineClaims(ctx, court);
+  await ctx.db
     .update(courts)
     .set({ managerId, status: court.status === 'published' ? 'published' : 'hidden' })
     .where(eq(courts.id, courtId));
@@ -35,7 +41,7 @@ export async function handOverCourt(
     court,
     link: `${courtLink(courtId)}/edit`,
   });
-  await notify(ctx, [court.managerId], {
+  await notify(ctx, without(compact([court.managerId ?? court.addedById]), managerId), {
     kind: 'courtHandedOver',
     court,
     link: '/my-courts',
@@ -46,7 +52,8 @@ export async function removeCourt(ctx: Context, operator: Viewer, courtId: strin
   const court = await lockCourt(ctx, operator, courtId);
   if (court.status === 'removed') return;
   await ctx.db.update(courts).set({ status: 'removed' }).where(eq(courts.id, courtId));
-  await notify(ctx, [court.managerId], {
+  await declineClaims(ctx, court);
+  await notify(ctx, compact([court.managerId ?? court.addedById]), {
     kind: 'courtRemoved',
     link: courtLink(courtId),
   });

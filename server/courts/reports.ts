@@ -13,11 +13,11 @@ export async function reportCourt(
   courtId: string,
   form: ReportForm,
 ): Promise<void> {
-  const { managerId } = await loadCourt(ctx, viewer, courtId);
+  const { authorId } = await loadCourt(ctx, viewer, courtId);
   await fileReport(
     ctx,
     viewer,
-    { subject: 'court', subjectId: courtId, accusedId: managerId },
+    { subject: 'court', subjectId: courtId, accusedId: authorId },
     form,
   );
 }

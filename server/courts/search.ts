@@ -1,13 +1,22 @@
-import type { CourtFilters, CourtPin, CourtSearch, CourtSummary } from '@core/api/courtShapes';
+import type {
+  CourtFilters,
+  CourtPin,
+  CourtSearch,
+  CourtSummary,
+  PinSearch,
+} from '@core/api/courtShapes';
 import { id, type Page } from '@core/api/fields';
-import { MOST_MAP_PINS, PIN_DECIMALS, type Place } from '@core/courts';
+import { PIN_DECIMALS, type Place } from '@core/courts';
 import { searchTerms } from '@core/text';
 import { and, arrayContains, desc, eq, like, sql, type SQL } from 'drizzle-orm';
 import { round } from 'es-toolkit';
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
+import { areaOf } from '../cities/columns';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { isEditorOf } from './lookup';
+import { inSquareAround } from './nearby';
 import { courtSummaryColumns, pinColumns } from './summary';
 import { courts, IS_PUBLISHED } from './tables';
 
@@ -16,12 +25,14 @@ const BEST_FIRST = [desc(courts.ratingAverage), desc(courts.ratingCount), desc(c
 const ratingKey = z.object({ ratingAverage: z.number(), ratingCount: z.int32(), id });
 const distanceKey = z.object({ remoteness: z.number(), id });
 
-function matching(viewer: Viewer, filters: CourtFilters): SQL | undefined {
+/** In the city, unless a square is given. */
+function matching(viewer: Viewer, filters: CourtFilters, square?: SQL): SQL | undefined {
   const { cityId = viewer.city.id, name = '', sport, surface } = filters;
   const words = searchTerms(name);
   return and(
     IS_PUBLISHED,
-    eq(courts.cityId, cityId),
+    square ?? eq(courts.cityId, areaOf(cityId)),
+    filters.onlyMyTown ? eq(courts.townId, viewer.town.id) : undefined,
     sport && arrayContains(courts.sports, [sport]),
     surface && arrayContains(courts.surfaces, [surface]),
     ...(['isCovered', 'isLit', 'isPartner'] as const)
@@ -96,20 +107,20 @@ export function searchCourts(
 export function findPins(
   { db }: Context,
   viewer: Viewer,
-  filters: CourtFilters,
+  { lat = 0, lng = 0, metres, ...filters }: PinSearch,
 ): Promise<CourtPin[]> {
+  const square = metres ? inSquareAround({ lat, lng }, metres, courts) : undefined;
   return db
     .select(pinColumns)
     .from(courts)
-    .where(matching(viewer, filters))
-    .orderBy(...BEST_FIRST)
-    .limit(MOST_MAP_PINS);
+    .where(matching(viewer, filters, square))
+    .orderBy(...BEST_FIRST);
 }
 
-export function courtsManagedBy({ db, now }: Context, managerId: string): Promise<CourtSummary[]> {
+export function courtsEditedBy({ db, now }: Context, userId: string): Promise<CourtSummary[]> {
   return db
     .select(courtSummaryColumns(now))
     .from(courts)
-    .where(eq(courts.managerId, managerId))
+    .where(isEditorOf(userId))
     .orderBy(courts.searchWords);
 }

@@ -1,6 +1,7 @@
 import type { Offer } from '@core/api/courtShapes';
 import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { omit, pick } from 'es-toolkit';
+import { townRefOf } from '../cities/columns';
 import { versionOf } from '../repeats/versions';
 import { courtRefColumns } from './lookup';
 import { courts } from './tables';
@@ -31,6 +32,7 @@ const lastingColumns = {
     'isPartner',
     'status',
   ]),
+  town: townRefOf(sql`courts.town_id`),
   coverId: sql<string | null>`(${PHOTOS_IN_ORDER} limit 1)`,
 };
 

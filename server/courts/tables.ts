@@ -1,6 +1,6 @@
 import type { Contact } from '@core/api/contactDetails';
 import type { Offer } from '@core/api/courtShapes';
-import type { CourtStatus, OpeningPeriod, Surface } from '@core/courts';
+import type { CourtStatus, OpeningPeriod, Place, Surface } from '@core/courts';
 import type { Money } from '@core/money';
 import type { Sport } from '@core/profile';
 import { sql } from 'drizzle-orm';
@@ -16,12 +16,13 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { userReference } from '../accounts/tables';
+import { userReference, users } from '../accounts/tables';
 import { cityReference } from '../cities/tables';
 import { instant, searchText } from '../db/columns';
 import { photos } from '../photos/tables';
 
 export const IS_PUBLISHED = sql`courts.status = 'published'`;
+export const IS_UNLISTED = sql`(courts.status = 'unlisted')`;
 
 const RATING_COUNT = sql`star_counts[1] + star_counts[2] + star_counts[3] + star_counts[4] + star_counts[5]`;
 const STAR_TOTAL = sql`star_counts[1] + 2 * star_counts[2] + 3 * star_counts[3] + 4 * star_counts[4] + 5 * star_counts[5]`;
@@ -31,7 +32,13 @@ export const courts = pgTable(
   'courts',
   {
     id: uuid().primaryKey().defaultRandom(),
-    managerId: userReference(),
+    /** Null for a public court that nobody has claimed. */
+    managerId: uuid().references(() => users.id),
+    /** Who wrote the name and address of one without a manager. Null if it was imported. */
+    addedById: uuid().references(() => users.id),
+    /** The source of an imported one, and where that put it. */
+    credit: text().notNull().default(''),
+    importedPin: jsonb().$type<Place>(),
     status: text().$type<CourtStatus>().notNull(),
     name: text().notNull(),
     /** The folded words of the name and address, each after a space. */
@@ -42,10 +49,12 @@ export const courts = pgTable(
     isCovered: boolean().notNull(),
     isLit: boolean().notNull(),
     cityId: cityReference(),
+    townId: cityReference(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     address: text().notNull(),
     contact: jsonb().$type<Contact>().notNull(),
+    bookingUrl: text().notNull().default(''),
     hours: jsonb().$type<OpeningPeriod[]>().notNull(),
     price: jsonb().$type<Money>(),
     offer: jsonb().$type<Offer>(),
@@ -65,6 +74,26 @@ export const courts = pgTable(
     index('courts_in_city').on(table.cityId, table.lat, table.lng, table.id).where(IS_PUBLISHED),
     index().on(table.lat, table.lng),
     index().on(table.managerId),
+    index().on(table.addedById),
+  ],
+);
+
+/** Each waits for an operator, and is deleted once decided. */
+export const courtClaims = pgTable(
+  'court_claims',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    courtId: uuid()
+      .notNull()
+      .references(() => courts.id),
+    userId: userReference(),
+    details: text().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [
+    unique('court_claims_one_each').on(table.courtId, table.userId),
+    index().on(table.userId),
+    index().on(table.sentAt, table.id),
   ],
 );
 

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { requirePickableCourt } from '../courts/lookup';
 import { courts } from '../courts/tables';
 
-/** Passes for no court, a listed one that has the sport, and the one that the match already has. */
+/** Passes for no court, a listed one that has the sport, an unlisted place, and the match's own. */
 export async function requireCourtFor(
   ctx: Context,
   sport: Sport,
@@ -13,11 +13,12 @@ export async function requireCourtFor(
   currentId?: string | null,
 ): Promise<void> {
   if (!courtId || courtId === currentId) return;
-  await requirePickableCourt(ctx, courtId);
   const [court] = await ctx.db
-    .select({ sports: courts.sports })
+    .select({ sports: courts.sports, status: courts.status })
     .from(courts)
     .where(eq(courts.id, courtId));
+  if (court?.status === 'unlisted') return;
+  await requirePickableCourt(ctx, courtId);
   const refusal = courtSportRefusal(court, sport);
   if (refusal) throw refusal;
 }

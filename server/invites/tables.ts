@@ -51,6 +51,9 @@ export const invites = pgTable(
       .on(table.cityId, table.pool, table.startsAt, table.id, table.sport)
       .where(HAS_FREE_PLACE),
     index().on(table.hostId, table.startsAt),
+    index('invites_at_court')
+      .on(table.courtId, table.startsAt)
+      .where(sql`court_id is not null`),
     index('invites_of_fixture')
       .on(table.fixtureId)
       .where(sql`fixture_id is not null`),

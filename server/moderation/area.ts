@@ -1,4 +1,5 @@
 import { appealsApi } from '@core/api/appeals';
+import { courtClaimsApi } from '@core/api/courtClaims';
 import type { Endpoint } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import { moderationApi, type operatorWrite } from '@core/api/moderation';
@@ -16,6 +17,7 @@ import { listActions } from './actionLog';
 import { answerAppeal, latestAppeal, listAppeals, sendAppeal } from './appeals';
 import { correctBirthDate } from './birthDate';
 import { findCourts, handCourtTo, voidMatchOf } from './corrections';
+import { approveCourtClaim, declineCourtClaim, listCourtClaims } from './courtClaims';
 import { requireVisibleAccount } from './visibleAccounts';
 import { countWorkload, listQueue } from './queue';
 import { closeReport, loadReportCase, loadReportedPhoto, removeReported } from './reportCase';
@@ -55,6 +57,11 @@ export const moderationArea: Area = {
     route(moderationApi.answerAppeal, (ctx, { viewer, params, body }) =>
       finished(answerAppeal(ctx, viewer, params.id, body)),
     ),
+    route(courtClaimsApi.queue, (ctx, { viewer, query }) =>
+      listCourtClaims(ctx, viewer, query.cursor),
+    ),
+    decision(courtClaimsApi.approve, approveCourtClaim),
+    decision(courtClaimsApi.decline, declineCourtClaim),
     route(moderationApi.log, (ctx, { viewer, query }) => listActions(ctx, viewer, query)),
 
     route(accountModerationApi.find, async (ctx, { viewer, body }) => {

@@ -49,7 +49,7 @@ export async function findCourts(ctx: Context, name: string): Promise<CourtOnFil
       managerId: courts.managerId,
     })
     .from(courts)
-    .innerJoin(cities, eq(cities.id, courts.cityId))
+    .innerJoin(cities, eq(cities.id, courts.townId))
     .where(and(...words.map((word) => like(courts.searchWords, `% ${word}%`))))
     .orderBy(courts.searchWords)
     .limit(PAGE_SIZE);
@@ -57,7 +57,10 @@ export async function findCourts(ctx: Context, name: string): Promise<CourtOnFil
     ctx,
     rows.map(({ managerId }) => managerId),
   );
-  return rows.map((court) => ({ ...court, managerName: managers[court.managerId].name }));
+  return rows.map((court) => ({
+    ...court,
+    managerName: court.managerId && managers[court.managerId].name,
+  }));
 }
 
 export async function handCourtTo(

@@ -4,9 +4,11 @@ import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { courtClaims } from '../courts/tables';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { appeals, reports } from '../reports/tables';
 import { awaitsAnswerBy } from './appeals';
+import { isClaimFor } from './courtClaims';
 import { describeAccounts, isOthersCase } from './visibleAccounts';
 
 export type ReportRow = typeof reports.$inferSelect;
@@ -65,12 +67,13 @@ export async function listReportsAgainst(
 export async function countWorkload(
   { db }: Context,
   operator: Viewer,
-): Promise<Record<'reports' | 'youthReports' | 'appeals', number>> {
+): Promise<Record<'reports' | 'youthReports' | 'appeals' | 'courtClaims', number>> {
   const [workload] = await db
     .select({
       reports: sql<number>`count(*)::int`,
       youthReports: sql<number>`(count(*) filter (where ${reports.concernsYouth}))::int`,
       appeals: db.$count(appeals, awaitsAnswerBy(operator)),
+      courtClaims: db.$count(courtClaims, isClaimFor(operator)),
     })
     .from(reports)
     .where(and(IS_OPEN, isReadableBy(operator)));

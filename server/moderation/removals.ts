@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { arrangePhotos } from '../courts/gallery';
 import { removeCourt } from '../courts/oversight';
 import { courts } from '../courts/tables';
+import { unnamePlaces } from '../courts/unlistedPlaces';
 import { invites } from '../invites/tables';
 import { voidMatch } from '../matches/answers';
 import { lockPlayers } from '../matches/lockPlayers';
@@ -29,6 +30,7 @@ export async function removeProfileContent(ctx: Context, userId: string): Promis
   await replacePortrait(ctx, userId, null);
   await updateProfile(ctx, player, { name: REMOVED_NAME, about: '' });
   await ctx.db.update(invites).set({ note: '' }).where(eq(invites.hostId, userId));
+  await unnamePlaces(ctx, userId);
   await ctx.db.update(trips).set({ note: '' }).where(eq(trips.userId, userId));
   await ctx.db
     .update(blocks)
@@ -52,6 +54,7 @@ export async function removeCourtContent(
       about: '',
       offer: null,
       contact: NO_CONTACT,
+      bookingUrl: '',
     })
     .where(eq(courts.id, id));
   await arrangePhotos(ctx, operator, id, []);

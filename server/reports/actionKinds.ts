@@ -20,6 +20,7 @@ const ACTIONS = {
   eventRemoved: (name: string) => t('Removed a tournament by {name}', { name }),
   groupRemoved: (name: string) => t('Removed a group hosted by {name}', { name }),
   courtHandedOver: (name: string) => t('Handed a court to {name}', { name }),
+  courtClaimDeclined: (name: string) => t('Declined a court claim by {name}', { name }),
   reportClosed: () => t('Closed a report'),
   reportAboutUserClosed: (name: string) => t('Closed a report about {name}', { name }),
   membershipTakenBack: (name: string) => t('Took back the membership given to {name}', { name }),

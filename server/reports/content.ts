@@ -6,13 +6,18 @@ import type { Context } from '../context';
 
 type ContentRow = { texts: (string | null)[]; photo_ids?: (string | null)[]; pool?: string };
 
+/** A condition on `invites`. */
+const isReadBy = (userId: string | null): SQL => sql`(places_left is not null
+  or exists (select from seats where invite_id = invites.id and seats.user_id = ${userId}))`;
+
 const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => SQL> = {
   // Of their invites, only those that the reporter could read.
   player: (id, reporterId) => sql`
     select array[name, about]
-        || array(select note from invites where host_id = users.id and note <> '' and (places_left is not null
-          or exists (select from seats where invite_id = invites.id and seats.user_id = ${reporterId}))
+        || array(select note from invites where host_id = users.id and note <> '' and ${isReadBy(reporterId)}
           order by starts_at desc)
+        || array(select courts.name from courts where added_by_id = users.id and courts.status = 'unlisted'
+          and exists (select from invites where courts.id in (court_id, proposed_court_id) and ${isReadBy(reporterId)}))
         || array(select note from trips where trips.user_id = users.id) as texts,
       array[photo_id] as photo_ids
     from users left join profiles on user_id = id where id = ${id}`,
@@ -20,7 +25,7 @@ const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => 
     select array[text, note] as texts
     from messages left join invites on invites.id = invite_id where messages.id = ${id}`,
   court: (id) => sql`
-    select array[name, address, offer->>'text', about, contact->>'phone', contact->>'email'] as texts,
+    select array[name, address, offer->>'text', about, contact->>'phone', contact->>'email', booking_url] as texts,
       array(select photo_id from court_photos where court_id = courts.id order by position) as photo_ids
     from courts where id = ${id}`,
   review: (id) => sql`select array[text] as texts from reviews where id = ${id}`,

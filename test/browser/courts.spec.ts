@@ -17,19 +17,14 @@ test('a court is published with photos, found, rated and hidden @courts', async 
   const manager = await server.addUser();
   const editor = await open(manager, '/courts');
   await press(editor, 'List the first court');
+  await choose(editor, 'switch', 'I manage this court');
   await fillEssentials(editor, 'Jamor Courts');
   await pickFiles(editor, file(await clearPicture(), 'image/png'), file(await sidewaysPhoto()));
   await press(editor, 'Move photo 2 up');
   await press(editor, 'Publish');
-  await expect(editor.getByRole('alert').last()).toHaveText('Place the pin.');
+  await expect(editor.getByRole('alert').last()).toHaveText('Give the court’s position.');
 
-  await press(editor, 'Place the pin');
-  await expect(editor.getByRole('button', { name: 'Zoom in' })).toBeVisible();
-  await editor.mouse.move(100, 400);
-  await editor.mouse.down();
-  await editor.mouse.move(300, 400, { steps: 8 });
-  await editor.mouse.up();
-  await press(editor, 'Put the pin here');
+  await fill(editor, 'Map link or coordinates', 'https://maps.apple.com/?ll=38.71,-9.25');
   await fill(editor, 'Price per hour (EUR)', '18,00');
   await press(editor, 'Add opening hours');
   await choose(editor, 'switch', 'Run an offer');
@@ -39,8 +34,7 @@ test('a court is published with photos, found, rated and hidden @courts', async 
   await expect(shown(editor, 'Your court is published.')).toBeVisible();
 
   const court = await onlyCourtOf(manager);
-  expect(court.pin.lat).toBeCloseTo(manager.city.lat, 4);
-  expect(manager.city.lng - court.pin.lng).toBeGreaterThan(0.04);
+  expect(court.pin).toEqual({ lat: 38.71, lng: -9.25 });
   const cover = await manager.send(courtsApi.photo, { params: { id: court.coverId }, query: {} });
   expect(await sharp(await cover.arrayBuffer()).metadata()).toMatchObject({
     width: 200,
@@ -107,7 +101,7 @@ test('the editor refuses what it can’t take, and loses nothing @courts', async
   const manager = await server.addUser();
   const page = await open(manager, '/courts/new', standingAt(38.7182, -9.1312));
   await fillEssentials(page, 'Hilltop Tennis');
-  await press(page, 'I’m there now');
+  await press(page, 'I’m here now');
   await expect(shown(page, 'This court may be listed already.')).toBeVisible();
   await snap(page, 'court-lookalike');
   await press(page, /Graça Court/);

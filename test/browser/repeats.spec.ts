@@ -63,10 +63,9 @@ test('a court published while its photo uploads, and again, is listed once @cour
   open,
 }) => {
   const manager = await server.addUser();
-  const page = await open(manager, '/courts');
-  await press(page, 'List the first court');
+  const page = await open(manager, '/courts/new');
   await fillEssentials(page, 'Jamor Courts');
-  for (const step of ['Place the pin', 'Zoom in', 'Put the pin here']) await press(page, step);
+  await page.getByLabel('Map link or coordinates').fill('38.71, -9.25');
   await loseNextAnswer(page, '**/api/courts');
   await page.route('**/api/court-photos', async (route) => {
     await press(page, 'Publish');

@@ -13,21 +13,17 @@ import {
   requiredLine,
   seenVersion,
   text,
+  webAddress,
 } from '../fields';
 import { appText } from '../texts';
 import { tournamentSummary } from '../tournamentShapes';
-
-/** People leave out "https://". Any other scheme is refused, since members will tap it. */
-const website = text(300)
-  .overwrite((typed) => (!typed || /^[a-z][a-z\d+-]*:/i.test(typed) ? typed : `https://${typed}`))
-  .refine((url) => !url || z.httpUrl().safeParse(url).success, tError('Check this web address.'));
 
 export const perkForm = z.object({
   brand: requiredLine(60, tError('Name the brand.')),
   offer: requiredLine(100, tError('Say what members get.')),
   details: text(600),
   code: text(40),
-  website,
+  website: webAddress,
   /** Empty when the offer has no end. */
   lastDay: z.union([day, z.literal('')], tError('Choose a date.')),
   version: seenVersion,

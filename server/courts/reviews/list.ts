@@ -57,7 +57,7 @@ export async function requireListedReview(
   { db }: Context,
   viewer: Viewer,
   reviewId: string,
-): Promise<typeof reviews.$inferSelect & { managerId: string; version: number }> {
+): Promise<typeof reviews.$inferSelect & { managerId: string | null; version: number }> {
   const [review] = await db
     .select({ ...getTableColumns(reviews), managerId: courts.managerId, version })
     .from(reviews)

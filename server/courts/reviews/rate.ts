@@ -3,6 +3,7 @@ import type { ReviewForm } from '@core/api/reviews';
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -66,14 +67,14 @@ export async function rateCourt(
     .onConflictDoUpdate({ target: [reviews.authorId, reviews.courtId], set: review });
   await moveStars(ctx, court, { from: earlier?.stars, to: form.stars });
   if (!earlier && !isNameless) {
-    await notify(ctx, [court.managerId], {
+    await notify(ctx, compact([court.managerId]), {
       kind: 'courtReviewed',
       court,
       causedBy: author.id,
       link: courtLink(courtId),
     });
   } else if (earlier?.reply && !isNameless) {
-    await notify(ctx, [court.managerId], {
+    await notify(ctx, compact([court.managerId]), {
       kind: 'reviewRewritten',
       court,
       causedBy: author.id,

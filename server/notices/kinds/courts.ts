@@ -19,5 +19,7 @@ export const COURT_NOTICES = {
     ),
   courtHandedOver: ({ court }: Names<'court'>): string =>
     t('We handed {court}, which you listed, to its manager.', { court }),
+  courtClaimDeclined: ({ court }: Names<'court'>): string =>
+    t('We couldn’t confirm that you manage {court}.', { court }),
   courtRemoved: (): string => t('We took down a court that you listed.'),
 };

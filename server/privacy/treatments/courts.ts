@@ -1,11 +1,11 @@
 import { t } from '@core/language';
-import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, ne, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { abandonCourts, keepOnlyStars } from '../../courts/leaving';
-import { courts, reviews } from '../../courts/tables';
-import { exportRows, type AreaTreatments } from '../treatment';
+import { courtClaims, courts, reviews } from '../../courts/tables';
+import { ownRows, type AreaTreatments } from '../treatment';
 
 async function reviewsAndReplies({ db }: Context, user: Viewer): Promise<object[]> {
   const written = await db
@@ -18,6 +18,15 @@ async function reviewsAndReplies({ db }: Context, user: Viewer): Promise<object[
     .innerJoin(courts, eq(courts.id, reviews.courtId))
     .where(and(eq(courts.managerId, user.id), ne(reviews.reply, '')));
   return [...written, ...replies];
+}
+
+/** Not one that they added and another now manages, which holds that manager's details. */
+function ownCourts({ db }: Context, user: Viewer): Promise<object[]> {
+  const isUnclaimed = and(eq(courts.addedById, user.id), isNull(courts.managerId));
+  return db
+    .select()
+    .from(courts)
+    .where(or(eq(courts.managerId, user.id), isUnclaimed));
 }
 
 async function warnings({ db }: Context, user: Viewer): Promise<string[]> {
@@ -33,7 +42,8 @@ async function warnings({ db }: Context, user: Viewer): Promise<string[]> {
 
 export const courtsTreatments: AreaTreatments = {
   tables: [
-    { table: courts, onExport: exportRows(courts.managerId), onDeletion: abandonCourts },
+    { table: courts, onExport: ownCourts, onDeletion: abandonCourts },
+    ownRows(courtClaims.userId),
     { table: reviews, onExport: reviewsAndReplies, onDeletion: keepOnlyStars },
   ],
   warnings,

@@ -5,10 +5,13 @@ import { sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../../context';
 
+/** Whoever wrote an imported file: taken for an adult, whom nobody has blocked. */
+const OUTSIDER = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
+
 /** Each gives a thing's id and an author. A thing that several may write in has a row for each. */
 const AUTHORS: Record<WrittenIn, SQL> = {
   profile: sql`select id, id from users`,
-  court: sql`select id, manager_id from courts`,
+  court: sql`select id, coalesce(manager_id, added_by_id, ${OUTSIDER}) from courts`,
   review: sql`select id, author_id from reviews`,
   reviewReply: sql`select reviews.id, manager_id from reviews join courts on courts.id = court_id`,
   tournament: sql`select id, organiser_id from tournaments`,
@@ -33,8 +36,10 @@ export async function authorsOf(
   ids: string[],
 ): Promise<Partial<Record<string, Author[]>>> {
   const { rows } = await db.execute<Author & { thing: string }>(sql`
-    select thing, users.id, users.pool from (${AUTHORS[writtenIn]}) as written (thing, author)
-    join users on users.id = author where thing = any(${sql.param(ids)}::uuid[])`);
+    select thing, author as id, coalesce(users.pool, 'adult') as pool
+    from (${AUTHORS[writtenIn]}) as written (thing, author)
+    left join users on users.id = author
+    where author is not null and thing = any(${sql.param(ids)}::uuid[])`);
   return groupBy(rows, ({ thing }) => thing);
 }
 
@@ -42,7 +47,8 @@ export async function authorsOf(
 export function namesWrittenBy(userIds: string[]): SQL<string[]> {
   return sql`array(
     select unnest(array_remove(array[name, photo_id::text], null)) from users where id in ${userIds}
-    union select unnest(array[name, address]) from courts where manager_id in ${userIds}
+    union select unnest(array[name, address]) from courts
+      where manager_id in ${userIds} or added_by_id in ${userIds}
     union select photo_id::text from court_photos join courts on courts.id = court_id
       where manager_id in ${userIds}
     union select unnest(array[name, venue]) from tournaments

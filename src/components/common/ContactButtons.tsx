@@ -3,6 +3,7 @@ import type { Contact } from '@core/api/contactDetails';
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import emailOutline from '@iconify-icons/mdi/email-outline';
+import openInNew from '@iconify-icons/mdi/open-in-new';
 import phoneOutline from '@iconify-icons/mdi/phone-outline';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
@@ -17,9 +18,14 @@ interface Props {
   contact: Contact;
   /** Of the e-mail. */
   subject: string;
+  bookingUrl?: string;
 }
 
-export default function ContactButtons({ contact: { phone, email }, subject }: Props): ReactNode {
+export default function ContactButtons({
+  contact: { phone, email },
+  subject,
+  bookingUrl,
+}: Props): ReactNode {
   const open = useTask((url: string) =>
     openURL(url).catch(() => {
       throw new Refusal('invalid', t('This device has no app for that. Copy the contact instead.'));
@@ -27,6 +33,14 @@ export default function ContactButtons({ contact: { phone, email }, subject }: P
   );
   return (
     <Column gap="sm">
+      {bookingUrl ? (
+        <Action
+          kind="tonal"
+          icon={openInNew}
+          label={t('Book online')}
+          onPress={() => open.run(bookingUrl)}
+        />
+      ) : null}
       <Row>
         {phone !== '' && (
           <Action
@@ -48,7 +62,7 @@ export default function ContactButtons({ contact: { phone, email }, subject }: P
         )}
       </Row>
       <AppText selectable centred variant="bodySmall" tone="muted">
-        {dotted(phone, email)}
+        {dotted(bookingUrl && new URL(bookingUrl).host, phone, email)}
       </AppText>
     </Column>
   );

@@ -4,8 +4,10 @@ import type { CourtRef } from '@core/api/courtShapes';
 import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import mapMarkerOff from '@iconify-icons/mdi/map-marker-off-outline';
+import mapMarkerPlus from '@iconify-icons/mdi/map-marker-plus-outline';
 import { useState, type ReactNode } from 'react';
-import { useDebounced, useServerList } from '@/hooks';
+import { useDebounced, useServerList, useTask } from '@/hooks';
+import { call } from '@/services/api/client';
 import { Action, ItemRow, Panel, SearchField, Sheet, Waiting, AppText } from '../common';
 import CourtRow from './CourtRow';
 
@@ -14,18 +16,27 @@ interface Props {
   onClose: () => void;
   /** Null for "No court". */
   onPick: (court: CourtRef | null) => void;
+  /** With it, what was typed can be taken as the name of a place that isn't listed. */
+  onNamePlace?: (place: CourtRef) => void;
   sport?: Sport;
   /** The user's own city unless given. */
   cityId?: number;
 }
 
-function Candidates({ sport, cityId, onPick, onClose }: Props): ReactNode {
+function Candidates({ sport, cityId, onPick, onNamePlace, onClose }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const found = useServerList(
     courtsApi.list,
     { query: { sport, cityId, name: useDebounced(typed.trim()) } },
     { keepPrevious: true },
   );
+
+  const name = typed.trim();
+  const namePlace = useTask(async () => {
+    const { id } = await call(courtsApi.namePlace, { body: { name } });
+    onClose();
+    onNamePlace?.({ id, name });
+  });
 
   function pick(court: CourtRef | null): void {
     onClose();
@@ -34,12 +45,25 @@ function Candidates({ sport, cityId, onPick, onClose }: Props): ReactNode {
 
   return (
     <>
-      <SearchField label={t('Search courts')} value={typed} onChange={setTyped} />
+      <SearchField
+        label={onNamePlace ? t('Search, or name a place') : t('Search courts')}
+        value={typed}
+        onChange={setTyped}
+      />
       <Panel tight>
         <ItemRow icon={mapMarkerOff} title={t('No court')} end={null} onPress={() => pick(null)} />
         {found.items?.map((court) => (
           <CourtRow key={court.id} court={court} onPress={() => pick(court)} />
         ))}
+        {onNamePlace && name !== '' && (
+          <ItemRow
+            icon={mapMarkerPlus}
+            title={t('Meet at “{name}”', { name })}
+            detail={t('Not a listed court')}
+            end={null}
+            onPress={() => namePlace.run()}
+          />
+        )}
       </Panel>
       {!found.items && <Waiting source={found} />}
       {found.items?.length === 0 && <AppText tone="muted">{t('No listed court matches.')}</AppText>}

@@ -2,6 +2,7 @@
 import type { CourtSummary } from '@core/api/courtShapes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCourtAddress } from '@/hooks/courts/useCourtAddress';
 import { radius, space } from '@/theme';
 import { Column, Tappable, AppText } from '../common';
 import CourtPhoto from './CourtPhoto';
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export default function CourtRow({ court, onPress, children }: Props): ReactNode {
+  const address = useCourtAddress(court);
   return (
     <Tappable onPress={() => onPress()} style={styles.row}>
       <CourtPhoto photoId={court.coverId} size="small" style={styles.cover} />
@@ -22,7 +24,7 @@ export default function CourtRow({ court, onPress, children }: Props): ReactNode
           {court.name}
         </AppText>
         <AppText tone="muted" numberOfLines={1}>
-          {court.address}
+          {address}
         </AppText>
         {children}
       </Column>

@@ -6,6 +6,7 @@ import tagOutline from '@iconify-icons/mdi/tag-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCourtAddress } from '@/hooks/courts/useCourtAddress';
 import { formatDistance } from '@/services/courts/units';
 import { formatOffer } from '@/services/courts/format';
 import { dotted } from '@/services/format';
@@ -25,6 +26,7 @@ interface Props {
 
 export default function VenueTile({ court, from, sport }: Props): ReactNode {
   const navigation = useNavigation();
+  const address = useCourtAddress(court);
   return (
     <Panel
       style={styles.tile}
@@ -39,7 +41,7 @@ export default function VenueTile({ court, from, sport }: Props): ReactNode {
           <RatingLine court={court} />
         </Row>
         <AppText tone="muted" numberOfLines={1}>
-          {dotted(from && formatDistance(metresBetween(from, court.pin)), court.address)}
+          {dotted(from && formatDistance(metresBetween(from, court.pin)), address)}
         </AppText>
         <AppText tone="muted">{dotted(...courtFeatures(court))}</AppText>
         <PriceLine court={court} />

@@ -46,7 +46,7 @@ export default function OversightMenu(): ReactNode {
         <ItemRow
           icon={gavel}
           title={t('Operator')}
-          end={badgeFor(workload ? workload.reports + workload.appeals : 0)}
+          end={badgeFor(workload ? workload.reports + workload.appeals + workload.courtClaims : 0)}
           onPress={() => navigation.navigate('Operator')}
         />
       )}

@@ -1,12 +1,13 @@
 /** One court: its photos, weather, contact, place, hours and reviews. */
 import { courtsApi } from '@core/api/courts';
-import type { CourtStatus } from '@core/courts';
+import { PLANNED_MATCH_DAYS, type CourtStatus } from '@core/courts';
 import { t, translatedTable } from '@core/language';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import eyeOffOutline from '@iconify-icons/mdi/eye-off-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Action, Callout, DetailFrame } from '@/components/common';
+import { Action, AppText, Callout, DetailFrame, StatTiles } from '@/components/common';
+import ClaimPanel from '@/components/courts/detail/ClaimPanel';
 import ContactPanel from '@/components/courts/detail/ContactPanel';
 import CourtActions from '@/components/courts/detail/CourtActions';
 import CourtAlbum from '@/components/courts/detail/CourtAlbum';
@@ -51,11 +52,30 @@ export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode 
           <Callout tone="caution" icon={eyeOffOutline} text={UNLISTED_NOTES[court.status]} />
           <CourtAlbum court={court} />
           <CourtFacts court={court} />
-          <ForecastPanel court={court} />
           <ContactPanel court={court} />
+          {court.plannedMatches && (
+            <StatTiles
+              stats={[
+                { value: court.plannedMatches.coming, label: t('Matches planned here') },
+                {
+                  value: court.plannedMatches.recent,
+                  label: t('In the last {days} days', { days: PLANNED_MATCH_DAYS }),
+                },
+              ]}
+            />
+          )}
+          <ForecastPanel court={court} />
           <VisitPanels court={court} />
           <RatingsPanel court={court} />
           {pool === 'adult' && court.ratingCount > 0 && <LatestReviews court={court} />}
+          {pool === 'adult' && !court.hasManager && court.status === 'published' && (
+            <ClaimPanel court={court} />
+          )}
+          {court.credit ? (
+            <AppText centred variant="bodySmall" tone="muted">
+              {t('Source: {credit}', { credit: court.credit })}
+            </AppText>
+          ) : null}
         </>
       )}
     </DetailFrame>

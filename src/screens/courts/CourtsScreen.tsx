@@ -49,10 +49,13 @@ export default function CourtsScreen({
     title: t('No courts in {city} yet', { city: city.name }),
     ...(pool === 'adult'
       ? {
-          message: t('Do you run one? Listing it is free and takes two minutes.'),
-          action: { label: t('List the first court'), onPress: () => openPath('/courts/new') },
+          message: t('Know one? Anyone can add it, in a minute.'),
+          action: {
+            label: t('List the first court'),
+            onPress: () => openPath('/courts/new?as=player'),
+          },
         }
-      : { message: t('They show up here once their managers list them.') }),
+      : { message: t('They show up here once an adult adds them.') }),
   };
 
   return (

@@ -1,4 +1,4 @@
-/** Changes a court that I manage. */
+/** Changes a court that I manage, or a public one that I added. */
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { courtsApi } from '@core/api/courts';
 import { whyUneditable } from '@core/courts';
@@ -22,7 +22,7 @@ export default function EditCourtScreen({
   return (
     <EditFrame title={title} source={useServerData(courtsApi.get, { params })}>
       {(court) => {
-        const reason = whyUneditable(court);
+        const reason = whyUneditable(court.status, court.isMine || court.isAddedByMe);
         const isPublished = court.status === 'published';
         return reason ? (
           <PageFrame title={title}>
@@ -36,10 +36,12 @@ export default function EditCourtScreen({
           <CourtEditor
             title={title}
             saved={court}
+            isManager={court.isMine}
             city={court.city}
             draft={{ ...court, contact: court.contact ?? NO_CONTACT, isPublished }}
             save={async (body) => {
-              await call(courtsApi.update, { params, body });
+              if (court.isMine) await call(courtsApi.update, { params, body });
+              else await call(courtsApi.correctPublic, { params, body });
               await refreshServerData();
               showCourt();
             }}

@@ -1,4 +1,4 @@
-/** The courts that I manage, hidden ones too. */
+/** The courts that I manage or added, hidden ones too. */
 import { courtsApi } from '@core/api/courts';
 import type { CourtStatus } from '@core/courts';
 import { t, translatedTable } from '@core/language';
@@ -26,6 +26,7 @@ const STATUS_TAGS: Record<CourtStatus, { label: string; tone: Tone }> = translat
   hidden: { label: t('court::Hidden'), tone: 'caution' },
   paused: { label: t('court::Paused'), tone: 'caution' },
   removed: { label: t('court::Taken down'), tone: 'error' },
+  unlisted: { label: t('Not a listed court'), tone: 'caution' },
 }));
 
 export default function MyCourtsScreen({ navigation }: ScreenProps<'MyCourts'>): ReactNode {

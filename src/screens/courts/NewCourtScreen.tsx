@@ -1,4 +1,4 @@
-/** Lists a court, with me as its manager. */
+/** Lists a court, as its manager or as a player. */
 import { NO_CONTACT } from '@core/api/contactDetails';
 import { courtsApi } from '@core/api/courts';
 import { t } from '@core/language';
@@ -8,12 +8,13 @@ import { useAccount } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
-export default function NewCourtScreen({ navigation }: ScreenProps<'NewCourt'>): ReactNode {
-  const { city } = useAccount();
+export default function NewCourtScreen({ route, navigation }: ScreenProps<'NewCourt'>): ReactNode {
+  const { town } = useAccount();
   return (
     <CourtEditor
       title={t('List a court')}
-      city={city}
+      city={town}
+      isManager={route.params?.as !== 'player'}
       draft={{
         name: '',
         about: '',
@@ -24,13 +25,19 @@ export default function NewCourtScreen({ navigation }: ScreenProps<'NewCourt'>):
         photoIds: [],
         address: '',
         contact: NO_CONTACT,
+        bookingUrl: '',
         hours: [],
         price: null,
         offer: null,
         isPartner: false,
         isPublished: true,
       }}
-      save={async (body) => navigation.replace('Court', await call(courtsApi.create, { body }))}
+      save={async (body, isManager) => {
+        const saving = isManager
+          ? call(courtsApi.create, { body })
+          : call(courtsApi.addPublic, { body });
+        navigation.replace('Court', await saving);
+      }}
     />
   );
 }

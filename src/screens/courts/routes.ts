@@ -11,7 +11,7 @@ declare module '@/navigation/types' {
   interface ScreenParams {
     Court: { id: string; sport?: Sport };
     CourtReviews: { id: string };
-    NewCourt: undefined;
+    NewCourt: { as?: 'player' } | undefined;
     EditCourt: { id: string };
     MyCourts: undefined;
   }

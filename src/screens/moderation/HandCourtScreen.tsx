@@ -27,14 +27,21 @@ export default function HandCourtScreen({
         <Panel>
           <ItemRow
             title={name}
-            detail={dotted(cityName, t('Managed by {name}', { name: managerName }))}
+            detail={dotted(
+              cityName,
+              managerName ? t('Managed by {name}', { name: managerName }) : t('No manager'),
+            )}
           />
           <Decision
             label={t('Hand over')}
-            effect={t(
-              '{newManager} becomes the manager of {court}. The contact, offer and replies of {oldManager} are cleared; the reviews stay.',
-              { newManager, court: name, oldManager: managerName },
-            )}
+            effect={
+              !managerName
+                ? t('{newManager} becomes the manager of {court}.', { newManager, court: name })
+                : t(
+                    '{newManager} becomes the manager of {court}. The contact, offer and replies of {oldManager} are cleared; the reviews stay.',
+                    { newManager, court: name, oldManager: managerName },
+                  )
+            }
             send={(body) =>
               call(accountModerationApi.handCourt, { params: { ...params, subjectId }, body })
             }

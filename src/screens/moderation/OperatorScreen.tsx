@@ -5,6 +5,7 @@ import { t } from '@core/language';
 import emailOutline from '@iconify-icons/mdi/email-outline';
 import flag from '@iconify-icons/mdi/flag-outline';
 import history from '@iconify-icons/mdi/history';
+import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import type { ReactNode } from 'react';
 import AddressField from '@/components/accounts/AddressField';
 import ClubOperatorMenu from '@/components/club/ClubOperatorMenu';
@@ -19,13 +20,13 @@ export default function OperatorScreen({ navigation }: ScreenProps<'Operator'>):
   );
   return (
     <DetailFrame title={t('Operator')} source={useServerData(moderationApi.workload, {})}>
-      {({ reports, youthReports, appeals }) => (
+      {({ reports, youthReports, appeals, courtClaims }) => (
         <>
           <StatTiles
             stats={[
               { value: reports, label: t('Open reports') },
               { value: youthReports, label: t('About youth') },
-              { value: appeals, label: t('To answer') },
+              { value: appeals + courtClaims, label: t('To answer') },
             ]}
           />
           <Panel tight>
@@ -38,6 +39,16 @@ export default function OperatorScreen({ navigation }: ScreenProps<'Operator'>):
               icon={emailOutline}
               title={t('Appeals and requests')}
               onPress={() => navigation.navigate('Appeals')}
+            />
+            <ItemRow
+              icon={mapMarker}
+              title={t('Court claims')}
+              detail={
+                courtClaims > 0
+                  ? t('{count, plural, other {# waiting}}', { count: courtClaims })
+                  : undefined
+              }
+              onPress={() => navigation.navigate('CourtClaims')}
             />
             <ItemRow
               icon={history}

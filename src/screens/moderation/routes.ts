@@ -4,6 +4,7 @@ import AccountCaseScreen from './AccountCaseScreen';
 import AccountMatchesScreen from './AccountMatchesScreen';
 import ActionLogScreen from './ActionLogScreen';
 import AppealsScreen from './AppealsScreen';
+import CourtClaimsScreen from './CourtClaimsScreen';
 import HandCourtScreen from './HandCourtScreen';
 import OperatorScreen from './OperatorScreen';
 import ReportCaseScreen from './ReportCaseScreen';
@@ -15,6 +16,7 @@ declare module '@/navigation/types' {
     ReportQueue: undefined;
     ReportCase: { id: string };
     Appeals: undefined;
+    CourtClaims: undefined;
     AccountCase: { id: string };
     AccountMatches: { id: string };
     HandCourt: { id: string };
@@ -39,6 +41,12 @@ export const moderationScreens = {
     screen: ReportCaseScreen,
   },
   Appeals: { path: 'operator/appeals', title: () => t('Appeals'), access, screen: AppealsScreen },
+  CourtClaims: {
+    path: 'operator/court-claims',
+    title: () => t('Court claims'),
+    access,
+    screen: CourtClaimsScreen,
+  },
   AccountCase: {
     path: 'operator/accounts/:id',
     title: () => t('Account'),

@@ -1,5 +1,5 @@
 /** What part of the world a map shows, in the Web Mercator projection that every street map uses. */
-import type { Place } from '@core/courts';
+import { WIDEST_MAP_METRES, type Place } from '@core/courts';
 import { clamp } from 'es-toolkit/math';
 
 export interface Viewport {
@@ -18,12 +18,16 @@ export interface Spot {
   y: number;
 }
 
-export const ZOOM = { least: 7, city: 12, district: 13, street: 16, most: 18 } as const;
+/** Around its middle, with the metres from there to an edge. */
+export type Square = Place & { metres: number };
+
+export const ZOOM = { least: 9, city: 12, district: 13, street: 16, most: 18 } as const;
 
 const EQUATOR_METRES = 40_075_017;
 const DEGREE = Math.PI / 180;
 /** Room for a pin's label and, above it, for the map's buttons. */
 const MARGIN: Spot = { x: 48, y: 88 };
+const SQUARE_STEP = 128;
 
 const worldWidth = (zoom: number): number => 256 * 2 ** zoom;
 
@@ -66,6 +70,17 @@ export function zoomed({ centre, zoom }: Viewport, steps: number): Viewport {
 
 export function metresPerPoint({ centre, zoom }: Viewport): number {
   return (EQUATOR_METRES * Math.cos(centre.lat * DEGREE)) / worldWidth(zoom);
+}
+
+/** A square that holds the view. It moves in steps, so that a small drag asks for the same one. */
+export function squareAround({ centre, zoom }: Viewport, { width, height }: Size): Square {
+  const whole = Math.floor(zoom);
+  const { x, y } = project(centre, whole);
+  const stepped = (points: number): number => Math.round(points / SQUARE_STEP) * SQUARE_STEP;
+  const middle = unproject({ x: stepped(x), y: stepped(y) }, whole);
+  const points = Math.max(width, height) / 2 + SQUARE_STEP;
+  const metres = Math.ceil(points * metresPerPoint({ centre: middle, zoom: whole }));
+  return { ...middle, metres: Math.min(metres, WIDEST_MAP_METRES) };
 }
 
 /** The closest view, up to `closest`, that holds all of these places. */

@@ -14,7 +14,7 @@ function knownOf(invite: Invite): Parameters<typeof openLog>[0] {
     day: dayIn(city.timeZone, startsAt),
     sport,
     discipline,
-    court,
+    court: court?.isListed ? court : null,
   };
 }
 

@@ -37,6 +37,7 @@ test('youth reports come first, then the oldest, and paging skips none', async (
   const adults = items.slice(2).map(({ createdAt }) => createdAt);
   expect(adults).toEqual(adults.toSorted());
   expect(await operator.call(moderationApi.workload)).toEqual({
+    courtClaims: 0,
     reports: PAGE_SIZE + 2,
     youthReports: 2,
     appeals: 0,

@@ -5,6 +5,7 @@ import { chatApi } from '@core/api/chat';
 import { clubApi } from '@core/api/club/membership';
 import { clubEventsApi } from '@core/api/club/events';
 import { connectionsApi, contactsApi } from '@core/api/contacts';
+import { courtClaimsApi } from '@core/api/courtClaims';
 import { courtsApi } from '@core/api/courts';
 import { groupsApi } from '@core/api/club/groups';
 import { youthApi } from '@core/api/guardians';
@@ -29,7 +30,7 @@ import { playMatch } from '../../support/matches';
 import { storeProof } from '../../support/members';
 import { SESSION } from '../../support/mirror/session';
 import { openEvent } from '../../support/tournaments';
-import { addCourt, uploadPhoto } from '../courts/anyCourt';
+import { addCourt, anyCourt, uploadPhoto } from '../courts/anyCourt';
 
 const at = ({ id }, body?) => ({ params: { id }, body });
 const inDays = (days) => daysAfter(dayIn('UTC', new Date()), days);
@@ -101,6 +102,9 @@ export async function manageAndOrganise({ organiser }, user, friend) {
   await friend.call(reviewsApi.write, at(own, { stars: 2, text: 'Bumpy' }));
   const [review] = (await user.call(reviewsApi.list, at(own))).items;
   await user.call(reviewsApi.reply, at(review, { reply: text }));
+  await user.call(courtsApi.namePlace, { body: { name: text } });
+  const park = await user.call(courtsApi.addPublic, { body: anyCourt() });
+  await user.call(courtClaimsApi.send, at(park, { details: text }));
   await friend.call(courtsApi.report, at(own, { reason: 'untrue' }));
   await user.call(reviewsApi.write, at(await addCourt(organiser), { stars: 5, text }));
 

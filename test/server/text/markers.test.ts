@@ -75,7 +75,7 @@ test('every field that takes free text has had some', () => {
 
 test('other adults and a guardian read all of it that isn’t private, by every way out', () => {
   const isPrivate =
-    /reports \.details|matches\S* \.note|appeal|storeName|contact\.phone|requests \./;
+    /(reports|claims) \.details|matches\S* \.note|appeal|storeName|contact\.phone|requests \./;
   const unread = difference([...pen.filled], pen.fieldsIn(shared));
   expect(unread.filter((field) => !isPrivate.test(field))).toEqual([]);
   expect(pen.fieldsIn(shared)).toContain('socket');
@@ -97,7 +97,7 @@ test('a calendar is one of the ways out', async () => {
 test('a youth gets only the names and addresses of courts and events, masked, and none in a notice or mail', async () => {
   const leaks = leaksIn(await readAs(youth));
   const isFindingAid = (leak: string) =>
-    /\/api\/(courts|tournaments)(\/:id)? \.(name|address|venue)$/.test(leak) &&
+    /\/api\/(courts|public-courts|tournaments)(\/:id)? \.(name|address|venue)$/.test(leak) &&
     !/^(mail|socket|\/api\/notices)/.test(leak);
   expect(leaks.filter((leak) => !isFindingAid(leak))).toEqual([]);
   expect(leaks).toContain('/api/courts/:id: PUT /api/courts/:id .address');
@@ -127,7 +127,11 @@ test('each piece can be reported, shows to an operator, and once removed is nowh
     [matchesApi.report, bystander, sql`matches where discipline = 'doubles'`],
     [groupsApi.report, bystander, sql`club_groups`],
     [tournamentsApi.report, youth.guardian, sql`tournaments`],
-    [courtsApi.report, bystander, sql`courts where manager_id = ${writer.id}`],
+    [
+      courtsApi.report,
+      bystander,
+      sql`courts where ${writer.id} in (manager_id, added_by_id) and status = 'published'`,
+    ],
   ] as const;
   await server.act(({ db }) => db.execute(sql`delete from reports`));
 

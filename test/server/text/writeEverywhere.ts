@@ -5,7 +5,9 @@ import { childActivityApi } from '@core/api/childActivity';
 import { channelApi, groupsApi } from '@core/api/club/groups';
 import { healthApi } from '@core/api/club/health';
 import { travelApi } from '@core/api/club/travel';
+import { courtClaimsApi } from '@core/api/courtClaims';
 import { courtsApi } from '@core/api/courts';
+import { publicCourtForm } from '@core/api/courtShapes';
 import { invitesApi, openMatchesApi } from '@core/api/invites';
 import { matchesApi } from '@core/api/matches';
 import { playersApi } from '@core/api/players';
@@ -76,12 +78,20 @@ async function writeInCourts(
       about: text(),
       address: text(),
       contact: contact(),
+      bookingUrl: `https://${contact().email.replace('@', '.')}`,
       offer: { text: text(), lastDay: daysAfter(today(), 5) },
       photoIds: [await uploadPhoto(writer)],
       isPartner: true,
     });
   await write(writer, courtsApi.create, { body: await form() });
   await write(writer, courtsApi.update, { params: court.params, body: await form() });
+  const facts = () => ({ ...publicCourtForm.parse(anyCourt()), name: text(), address: text() });
+  await write(writer, courtsApi.addPublic, { body: facts() });
+  const park = await writer.call(courtsApi.addPublic, { body: anyCourt() });
+  await write(writer, courtsApi.correctPublic, { params: park, body: facts() });
+  await write(writer, courtClaimsApi.send, { params: park, body: { details: text() } });
+  const place = await write(writer, courtsApi.namePlace, { body: { name: text() } });
+  await agree(writer, bystander, { courtId: place.id });
   for (const { params } of theirCourts)
     await write(writer, reviewsApi.write, { params, body: { stars: 1, text: text() } });
   for (const params of await reviewsOf(bystander, court))

@@ -46,7 +46,7 @@ export default function CityCourtList({ query, empty, header }: BrowseProps): Re
               <ChoiceChip
                 icon={plus}
                 label={t('List a court')}
-                onPress={() => navigation.navigate('NewCourt')}
+                onPress={() => navigation.navigate('NewCourt', { as: 'player' })}
               />
             )}
           </Row>

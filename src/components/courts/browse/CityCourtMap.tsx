@@ -1,14 +1,13 @@
 /** The city's courts on a map. A chosen pin brings up its court. */
 import { courtsApi } from '@core/api/courts';
-import type { CourtPin } from '@core/api/courtShapes';
-import { MOST_MAP_PINS } from '@core/courts';
-import { t } from '@core/language';
+import type { CourtFilters, CourtPin } from '@core/api/courtShapes';
 import type { Sport } from '@core/profile';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount, useServerData } from '@/hooks';
+import { useCourtsInView } from '@/hooks/courts/useCourtsInView';
 import { space } from '@/theme';
 import {
   Column,
@@ -19,7 +18,6 @@ import {
   ScreenFrame,
   useContentPadding,
   Waiting,
-  AppText,
 } from '../../common';
 import CourtRow from '../CourtRow';
 import CourtMap from '../map/CourtMap';
@@ -46,28 +44,22 @@ function ChosenCourt({ pin: { id, name }, sport }: { pin: CourtPin; sport?: Spor
   );
 }
 
-function PinnedCourts({ courts, sport }: { courts: CourtPin[]; sport?: Sport }): ReactNode {
+/** It opens on the city's courts, and then shows whichever are in view. */
+function PinnedCourts({ courts, query }: { courts: CourtPin[]; query: CourtFilters }): ReactNode {
   const { city } = useAccount();
   const [chosen, setChosen] = useState<CourtPin>();
+  const inView = useCourtsInView(query);
   return (
-    <>
-      {courts.length === MOST_MAP_PINS && (
-        <AppText variant="bodySmall" tone="muted">
-          {t('These are the {most} best rated. Search or filter to see others.', {
-            most: MOST_MAP_PINS,
-          })}
-        </AppText>
-      )}
-      <CourtMap
-        cityId={city.id}
-        courts={courts}
-        chosenId={chosen?.id}
-        onChoose={setChosen}
-        style={styles.map}
-      >
-        {chosen && <ChosenCourt pin={chosen} sport={sport} />}
-      </CourtMap>
-    </>
+    <CourtMap
+      cityId={city.id}
+      courts={inView.courts ?? courts}
+      chosenId={chosen?.id}
+      onChoose={setChosen}
+      onView={inView.onView}
+      style={styles.map}
+    >
+      {chosen && <ChosenCourt pin={chosen} sport={query.sport} />}
+    </CourtMap>
   );
 }
 
@@ -96,7 +88,7 @@ export default function CityCourtMap({ query, empty, header }: BrowseProps): Rea
               .map(({ id }) => id)
               .sort()
               .join()}
-            sport={query.sport}
+            query={query}
             courts={courts}
           />
         )}

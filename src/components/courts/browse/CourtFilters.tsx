@@ -18,7 +18,10 @@ export default function CourtFilters({ value, onChange }: Props): ReactNode {
   const { pool } = useAccount();
   const anyOption = { value: null, label: t('Any') };
   const count = Object.values(value).filter(Boolean).length;
-  const flag = (name: 'isCovered' | 'isLit' | 'isPartner', label: string): ReactNode => (
+  const flag = (
+    name: 'isCovered' | 'isLit' | 'isPartner' | 'onlyMyTown',
+    label: string,
+  ): ReactNode => (
     <SwitchRow
       label={label}
       value={value[name] ?? false}
@@ -40,6 +43,7 @@ export default function CourtFilters({ value, onChange }: Props): ReactNode {
         onChange={(surface) => onChange({ ...value, surface: surface ?? undefined })}
       />
       <Panel tight>
+        {flag('onlyMyTown', t('Only my town'))}
         {flag('isCovered', t('court::Covered'))}
         {flag('isLit', t('court::Floodlit'))}
         {pool === 'adult' && flag('isPartner', t('Club partner'))}

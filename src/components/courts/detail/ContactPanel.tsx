@@ -1,4 +1,4 @@
-/** How to book: the manager's phone and e-mail or, for a youth, their guardian. */
+/** How to book: the manager's booking page, phone and e-mail or, for a youth, their guardian. */
 import type { CourtDetail } from '@core/api/courtShapes';
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
@@ -10,8 +10,11 @@ interface Props {
   court: CourtDetail;
 }
 
-export default function ContactPanel({ court: { id, name, contact } }: Props): ReactNode {
-  if (useAccount().pool === 'youth') {
+export default function ContactPanel({ court }: Props): ReactNode {
+  const { id, name, contact, bookingUrl, hasManager } = court;
+  const { pool } = useAccount();
+  if (!hasManager) return null;
+  if (pool === 'youth') {
     return (
       <Panel title={t('Want to play here?')}>
         <AppText tone="muted">
@@ -26,7 +29,11 @@ export default function ContactPanel({ court: { id, name, contact } }: Props): R
   return (
     <Panel title={t('Contact the manager')}>
       {contact.phone || contact.email ? (
-        <ContactButtons contact={contact} subject={t('Playing at {court}', { court: name })} />
+        <ContactButtons
+          contact={contact}
+          bookingUrl={bookingUrl}
+          subject={t('Playing at {court}', { court: name })}
+        />
       ) : (
         <AppText tone="muted">{t('The manager hasn’t added a contact yet.')}</AppText>
       )}

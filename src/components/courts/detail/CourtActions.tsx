@@ -17,9 +17,12 @@ interface Props {
   court: CourtDetail;
 }
 
-export default function CourtActions({ court: { id, name, status, isMine } }: Props): ReactNode {
+export default function CourtActions({
+  court: { id, name, status, isMine, isAddedByMe },
+}: Props): ReactNode {
   const navigation = useNavigation();
   const publicUrl = usePublicUrl();
+  const isEditor = isMine || isAddedByMe;
   const params = { id };
   const share = useTask(() =>
     shareText(
@@ -39,14 +42,14 @@ export default function CourtActions({ court: { id, name, status, isMine } }: Pr
           onPress={share.run}
         />
       )}
-      {isMine && status !== 'removed' && (
+      {isEditor && status !== 'removed' && (
         <IconAction
           icon={pencil}
           label={t('Edit court')}
           onPress={() => navigation.navigate('EditCourt', params)}
         />
       )}
-      {!isMine && (
+      {!isEditor && (
         <ReportAction
           title={t('Report this court')}
           send={(body) => call(courtsApi.report, { params, body })}

@@ -1,8 +1,12 @@
 /** The form behind a new court and a changed one. */
 import type { City } from '@core/api/cities';
-import { courtForm, type CourtDetail, type CourtForm } from '@core/api/courtShapes';
+import {
+  courtForm,
+  publicCourtForm,
+  type CourtDetail,
+  type CourtForm,
+} from '@core/api/courtShapes';
 import { t } from '@core/language';
-import { currencyOf } from '@core/money';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLeaveGuard, useServerForm } from '@/hooks';
@@ -10,23 +14,13 @@ import { newFormSender, sendAs } from '@/services/api/requestIds';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
 import CityField from '../../cities/CityField';
-import {
-  ContactFields,
-  FormText,
-  MoneyField,
-  PageFrame,
-  Panel,
-  SubmitAction,
-  SwitchRow,
-  AppText,
-} from '../../common';
+import { FormText, PageFrame, Panel, SubmitAction, SwitchRow } from '../../common';
 import type { CourtDraft, Editing } from './editing';
 import FeatureFields from './FeatureFields';
-import HoursField from './HoursField';
 import LookalikeWarning from './LookalikeWarning';
+import ManagerFields from './ManagerFields';
 import PhotosField from './PhotosField';
 import PinField from './PinField';
-import PromotionFields from './PromotionFields';
 import { usePhotoDrafts } from '@/hooks/courts/usePhotoDrafts';
 
 interface Props {
@@ -35,21 +29,35 @@ interface Props {
   saved?: Pick<CourtDetail, 'id' | 'status'>;
   city: City;
   draft: CourtDraft;
-  save: (form: CourtForm) => Promise<void>;
+  /** Otherwise it is a public court, of which only the facts are asked. A new court can switch. */
+  isManager: boolean;
+  save: (form: CourtForm, isManager: boolean) => Promise<void>;
 }
+
+/** The manager's fields pass unchecked. They keep what was typed, and the server drops them. */
+const playerForm = publicCourtForm.loose() as unknown as typeof courtForm;
 
 export default function CourtEditor({ title, saved, draft, save, ...initial }: Props): ReactNode {
   const [city, setCity] = useState(initial.city);
+  const [isManager, setManager] = useState(initial.isManager);
   const photos = usePhotoDrafts(draft.photoIds);
   const wasPublished = saved?.status === 'published';
   // The save waits for the uploads, and the form's own request id doesn't last past a wait.
   const [sender] = useState(newFormSender);
-  const form = useServerForm(courtForm, { ...draft, cityId: city.id }, async (body) => {
-    const photoIds = await photos.uploadedIds();
-    await sendAs(sender, () => save({ ...body, photoIds }));
-    feelConfirmed();
-    toast(body.isPublished && !wasPublished ? t('Your court is published.') : t('Court saved.'));
-  });
+  const form = useServerForm(
+    isManager ? courtForm : playerForm,
+    { ...draft, cityId: city.id },
+    async (body) => {
+      const photoIds = isManager ? await photos.uploadedIds() : [];
+      await sendAs(sender, () => save({ ...body, photoIds }, isManager));
+      feelConfirmed();
+      toast(
+        isManager && body.isPublished && !wasPublished
+          ? t('Your court is published.')
+          : t('Court saved.'),
+      );
+    },
+  );
   const {
     control,
     formState: { errors, dirtyFields, isSubmitted },
@@ -72,12 +80,26 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
       footer={
         <SubmitAction
           form={{ ...form, problem }}
-          label={value.isPublished ? whenPublished : t('Save as hidden')}
+          label={value.isPublished || !isManager ? whenPublished : t('Save as hidden')}
         />
       }
     >
+      {!saved && (
+        <Panel tight>
+          <SwitchRow
+            label={t('I manage this court')}
+            detail={
+              isManager
+                ? t('Players will contact you to book.')
+                : t('Anyone can add a public court. Your name isn’t shown.')
+            }
+            value={isManager}
+            onChange={setManager}
+          />
+        </Panel>
+      )}
       <FeatureFields {...editing} />
-      <PhotosField photos={photos} error={errors.photoIds?.message} />
+      {isManager && <PhotosField photos={photos} error={errors.photoIds?.message} />}
       <Panel title={t('Where')}>
         <CityField
           value={city}
@@ -90,7 +112,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
         <FormText
           control={control}
           name="address"
-          label={t('street::Address')}
+          label={isManager ? t('street::Address') : t('street::Address (optional)')}
           autoComplete="street-address"
         />
         {value.pin && dirtyFields.pin && (
@@ -98,32 +120,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
         )}
         <PinField {...editing} city={city} courtId={saved?.id} />
       </Panel>
-      <Panel title={t('Contact')}>
-        <AppText tone="muted">{t('One is enough. Only signed-in adults see it.')}</AppText>
-        <ContactFields control={control} />
-      </Panel>
-      <Panel title={t('Price and hours (optional)')}>
-        <MoneyField
-          label={t('Price per hour')}
-          hint={t('For one court. Enter 0 if it’s free.')}
-          currency={currencyOf(city.country)}
-          value={value.price}
-          error={errors.price?.amount?.message}
-          onChange={change('price')}
-        />
-        <HoursField {...editing} />
-      </Panel>
-      <PromotionFields {...editing} timeZone={city.timeZone} />
-      <Panel tight>
-        <SwitchRow
-          label={t('court::Published')}
-          detail={
-            value.isPublished ? t('Players can find it.') : t('Hidden: only you can open it.')
-          }
-          value={value.isPublished}
-          onChange={change('isPublished')}
-        />
-      </Panel>
+      {isManager && <ManagerFields {...editing} city={city} />}
     </PageFrame>
   );
 }

@@ -1,12 +1,11 @@
-/** A map that moves under a pin fixed in its middle. The city's other courts help to find the spot. */
+/** A street map that moves under a pin fixed in its middle. Other courts help to find the spot. */
 import type { City } from '@core/api/cities';
-import { courtsApi } from '@core/api/courts';
 import { isNearCity, metresBetween, type Place } from '@core/courts';
 import { t } from '@core/language';
 import mapMarker from '@iconify-icons/mdi/map-marker';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServerData } from '@/hooks';
+import { useCourtsInView } from '@/hooks/courts/useCourtsInView';
 import { formatDistance } from '@/services/courts/units';
 import { ZOOM, type Viewport } from '@/services/courts/viewport';
 import { useColors } from '@/theme';
@@ -32,7 +31,7 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
       ? { centre: pin, zoom: ZOOM.street }
       : { centre: city, zoom: ZOOM.city };
   const [centre, setCentre] = useState(start.centre);
-  const listed = useServerData(courtsApi.pins, { query: { cityId: city.id } }).data?.items;
+  const { courts: listed, onView } = useCourtsInView({});
   const others = useMemo(() => listed?.filter(({ id }) => id !== courtId) ?? [], [listed, courtId]);
   return (
     <FullScreenModal title={t('Place the pin')} onClose={onClose}>
@@ -42,6 +41,7 @@ export default function PinPlacer({ city, courtId, pin, onPlace, onClose }: Prop
         courts={others}
         start={start}
         onCentre={setCentre}
+        onView={onView}
         style={styles.map}
       >
         <View style={styles.pin}>

@@ -1,9 +1,10 @@
-/** On phones: the system's street map, which on Android works only with a key. */
-import { Platform } from 'react-native';
-import { buildConfig } from '@/services/device/buildConfig';
+/** On phones: the system's street map, where it works. */
+import type { ReactNode } from 'react';
+import { useHasStreets } from '@/hooks/courts/useHasStreets';
+import type { BaseMapProps } from './baseMapProps';
 import PhoneBaseMap from './PhoneBaseMap';
 import PlainBaseMap from './PlainBaseMap';
 
-const hasStreets = Platform.OS === 'ios' || buildConfig.hasAndroidMapsKey;
-
-export default hasStreets ? PhoneBaseMap : PlainBaseMap;
+export default function BaseMap(props: BaseMapProps): ReactNode {
+  return useHasStreets() ? <PhoneBaseMap {...props} /> : <PlainBaseMap {...props} />;
+}

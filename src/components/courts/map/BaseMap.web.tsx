@@ -1,18 +1,16 @@
 /** On the web: street tiles where the server names some, and Leaflet is only fetched then. */
-import { serviceApi } from '@core/api/service';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useServerData } from '@/hooks';
-import { isOffline, useConnection } from '@/stores/connection';
+import { useMapTiles } from '@/hooks/courts/useMapTiles';
 import type { BaseMapProps } from './baseMapProps';
 import PlainBaseMap from './PlainBaseMap';
 
 const TiledBaseMap = lazy(() => import('./TiledBaseMap'));
 
 export default function BaseMap(props: BaseMapProps): ReactNode {
-  const tiles = useServerData(serviceApi.about, {}).data?.mapTiles;
+  const tiles = useMapTiles();
   const plain = <PlainBaseMap {...props} />;
-  if (useConnection(isOffline) || !tiles) return plain;
+  if (!tiles) return plain;
   return (
     <ErrorBoundary fallback={plain}>
       <Suspense fallback={plain}>

@@ -10,9 +10,11 @@ import { layOutPins, type PinGroup } from '@/services/courts/pinLayout';
 import {
   framing,
   spotOf,
+  squareAround,
   ZOOM,
   zoomed,
   type Size,
+  type Square,
   type Viewport,
 } from '@/services/courts/viewport';
 import BaseMap from './BaseMap';
@@ -32,6 +34,7 @@ export interface MapViewProps {
   onChoose?: (court?: CourtPin) => void;
   /** For picking a place: a tap then brings that place to the middle. */
   onCentre?: (centre: Place) => void;
+  onView?: (square: Square) => void;
   /** A picture, without buttons or gestures. */
   isStill?: boolean;
 }
@@ -46,6 +49,7 @@ export default function MapView({
   chosenId,
   onChoose,
   onCentre,
+  onView,
   isStill,
   size,
 }: MapViewProps & { size: Size }): ReactNode {
@@ -64,6 +68,7 @@ export default function MapView({
     [courts, landmarks, zoom],
   );
   useEffect(() => onCentre?.(centre), [onCentre, centre]);
+  useEffect(() => onView?.(squareAround(viewport, size)), [onView, viewport, size]);
 
   /** Zooms in on a group. Courts that no zoom can separate are chosen in turn. */
   function open({ courts: members }: PinGroup): void {

@@ -41,7 +41,7 @@ export default function WhenAndWhereFields({ city, sport, playerIds, match }: Pr
   const listing = useServerData(
     courtsApi.get,
     { params: { id: court?.id ?? '' } },
-    { enabled: court !== null },
+    { enabled: court !== null && court.isListed !== false },
   ).data;
   const startsAt = wallTime.safeParse(wall).success ? instantOf(wall, city.timeZone) : undefined;
 
@@ -94,6 +94,7 @@ export default function WhenAndWhereFields({ city, sport, playerIds, match }: Pr
         isOpen={isPicking}
         onClose={() => setPicking(false)}
         onPick={setCourt}
+        onNamePlace={(place) => setCourt({ ...place, isListed: false })}
         sport={sport}
         cityId={city.id}
       />

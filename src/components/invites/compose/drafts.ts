@@ -9,7 +9,10 @@ import { z } from 'zod';
 export const wallTime = z.object({ day, time: z.iso.time(tError('Choose a time.')) });
 export const NO_TIME: WallTime = { day: '', time: '' };
 
-export const whenAndWhere = z.object({ startsAt: wallTime, court: courtRef.nullable() });
+export const whenAndWhere = z.object({
+  startsAt: wallTime,
+  court: courtRef.extend({ isListed: z.boolean().optional() }).nullable(),
+});
 export type WhenAndWhere = z.infer<typeof whenAndWhere>;
 
 export const planDraft = inviteForm

@@ -48,7 +48,7 @@ export default function InviteOptions({ invite, now }: Props): ReactNode {
         <ItemRow
           icon={mapMarker}
           title={court.name}
-          detail={dotted(court.address, !court.isListed && t('No longer listed'))}
+          detail={dotted(court.address, !court.isListed && t('Not a listed court'))}
           onPress={
             court.isListed ? () => navigation.navigate('Court', { id: court.id }) : undefined
           }

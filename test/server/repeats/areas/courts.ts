@@ -1,9 +1,10 @@
+import { courtClaimsApi } from '@core/api/courtClaims';
 import { courtsApi } from '@core/api/courts';
 import { reviewsApi } from '@core/api/reviews';
-import { addCourt, rate, reviewsOf, uploadPhoto } from '../../courts/anyCourt';
+import { addCourt, anyCourt, rate, reviewsOf, uploadPhoto } from '../../courts/anyCourt';
 import { at, REPORT, type Writes } from '../repeater';
 
-export const courts: Writes = async ({ adult }) => {
+export const courts: Writes = async ({ adult, operator }) => {
   const [manager, ana] = [await adult(), await adult()];
   const court = await addCourt(manager);
   const photoIds = [await uploadPhoto(manager)];
@@ -14,4 +15,13 @@ export const courts: Writes = async ({ adult }) => {
   await manager.call(reviewsApi.report, at(review, REPORT));
   await ana.call(reviewsApi.withdraw, at(court));
   await ana.call(courtsApi.report, at(court, REPORT));
+
+  await ana.call(courtsApi.namePlace, { body: { name: 'My garden' } });
+  const park = await ana.call(courtsApi.addPublic, { body: anyCourt() });
+  await ana.call(courtsApi.correctPublic, at(park, anyCourt()));
+  for (const decide of [courtClaimsApi.decline, courtClaimsApi.approve]) {
+    await manager.call(courtClaimsApi.send, at(park, { details: 'Call the desk' }));
+    const [claim] = (await operator.call(courtClaimsApi.queue)).items;
+    await operator.call(decide, at(claim, { note: 'Called' }));
+  }
 };

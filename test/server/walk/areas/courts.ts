@@ -1,3 +1,4 @@
+import { courtClaimsApi } from '@core/api/courtClaims';
 import { courtsApi } from '@core/api/courts';
 import { reviewsApi } from '@core/api/reviews';
 import { CITIES } from '../../../support/database';
@@ -10,7 +11,7 @@ const adults = { access: 'adult', adult: 200, youth: 403 } as const;
 const report = { reason: 'spam' };
 const rating = { stars: 4, text: '' };
 
-export const walk: AreaWalk = async ({ owner, partner, child }) => {
+export const walk: AreaWalk = async ({ owner, partner, child, operator }) => {
   const open = await addCourt(owner, { photoIds: [await uploadPhoto(owner)] });
   const hidden = await addCourt(owner, {
     photoIds: [await uploadPhoto(owner)],
@@ -21,6 +22,11 @@ export const walk: AreaWalk = async ({ owner, partner, child }) => {
   await child.call(reviewsApi.write, { params, body: rating });
   const [review] = (await owner.call(reviewsApi.list, { params, query: {} })).items;
   const base64 = (await plainPicture().png().toBuffer()).toString('base64');
+  const park = await owner.call(courtsApi.addPublic, { body: anyCourt() });
+  const details = { details: 'Call the desk' };
+  await partner.call(courtClaimsApi.send, { params: park, body: details });
+  const [claim] = (await operator.call(courtClaimsApi.queue)).items;
+  const { send: sendClaim, ...forOperators } = courtClaimsApi;
 
   const aboutOneCourt = (
     { params, body }: typeof open,
@@ -51,6 +57,17 @@ export const walk: AreaWalk = async ({ owner, partner, child }) => {
     { route: courtsApi.uploadPhoto, input: { body: { base64 } }, ...adults },
     { route: courtsApi.update, input: open, ...adults, adult: 403 },
     { route: courtsApi.update, input: hidden, ...adults, adult: 404 },
+    { route: courtsApi.addPublic, input: () => ({ body: anyCourt() }), ...adults },
+    { route: courtsApi.correctPublic, input: { ...open, params: park }, ...adults, adult: 403 },
+    { route: courtsApi.namePlace, input: { body: { name: 'The school yard' } }, ...everyone },
+    { route: sendClaim, input: { params, body: details }, ...adults, adult: 409 },
+    { route: sendClaim, input: { ...hidden, body: details }, ...adults, adult: 404 },
+    ...Object.values(forOperators).map((route) => ({
+      route,
+      input: { params: { id: claim.id }, body: route.body && { note: 'Mine' } },
+      ...unseen,
+      access: 'operator' as const,
+    })),
     ...aboutOneCourt(open, everyone),
     ...aboutOneCourt(hidden, unseen),
     {

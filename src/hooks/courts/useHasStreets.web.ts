@@ -1,0 +1,5 @@
+import { useMapTiles } from './useMapTiles';
+
+export function useHasStreets(): boolean {
+  return Boolean(useMapTiles());
+}
