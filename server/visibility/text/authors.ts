@@ -51,7 +51,7 @@ export function namesWrittenBy(userIds: string[]): SQL<string[]> {
       where manager_id in ${userIds} or added_by_id in ${userIds}
     union select photo_id::text from court_photos join courts on courts.id = court_id
       where manager_id in ${userIds}
-    union select unnest(array[name, venue]) from tournaments
+    union select unnest(array[name, category_name, full_name, venue]) from tournaments
       where organiser_id in ${userIds} and status <> 'draft'
     union select name from club_groups where host_id in ${userIds} or writer_id in ${userIds})`;
 }

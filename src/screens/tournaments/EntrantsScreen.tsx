@@ -12,6 +12,7 @@ import EntryTile from '@/components/tournaments/entries/EntryTile';
 import ProfileLinks from '@/components/tournaments/entries/ProfileLinks';
 import { useTournament } from '@/hooks/tournaments/useTournament';
 import type { ScreenProps } from '@/navigation/types';
+import { dotted } from '@/services/format';
 
 export default function EntrantsScreen({
   route: { params },
@@ -32,7 +33,7 @@ export default function EntrantsScreen({
   return (
     <>
       <ListFrame
-        title={t('Entrants')}
+        title={dotted(t('Entrants'), event?.categoryName)}
         source={{ items, error, refetch }}
         keyOf={({ id }) => id}
         renderItem={(entry) => (

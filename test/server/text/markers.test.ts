@@ -97,8 +97,9 @@ test('a calendar is one of the ways out', async () => {
 test('a youth gets only the names and addresses of courts and events, masked, and none in a notice or mail', async () => {
   const leaks = leaksIn(await readAs(youth));
   const isFindingAid = (leak: string) =>
-    /\/api\/(courts|public-courts|tournaments)(\/:id)? \.(name|address|venue)$/.test(leak) &&
-    !/^(mail|socket|\/api\/notices)/.test(leak);
+    /\/api\/(courts|public-courts|tournaments)(\/:id(\/categories)?)? \.(name|categoryName|firstCategoryName|address|venue)$/.test(
+      leak,
+    ) && !/^(mail|socket|\/api\/notices)/.test(leak);
   expect(leaks.filter((leak) => !isFindingAid(leak))).toEqual([]);
   expect(leaks).toContain('/api/courts/:id: PUT /api/courts/:id .address');
   expect(server.inbox.messages.map(({ to }) => to)).toContain(youth.email);

@@ -13,6 +13,7 @@ import { matchesApi } from '@core/api/matches';
 import { playersApi } from '@core/api/players';
 import { profileApi } from '@core/api/profile';
 import { reviewsApi } from '@core/api/reviews';
+import { categoriesApi } from '@core/api/tournamentCategories';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
@@ -103,7 +104,14 @@ async function writeInEvents(
   { writer, events, ownChild }: Cast,
 ) {
   const form = (kind) =>
-    eventForm({ ...kind, name: text(), about: text(), venue: text(), contact: contact() });
+    eventForm({
+      ...kind,
+      name: text(),
+      categoryName: text(),
+      about: text(),
+      venue: text(),
+      contact: contact(),
+    });
   for (const [at, event] of events.entries()) {
     const { id, params } = event;
     const kind = eventKinds()[at];
@@ -115,6 +123,11 @@ async function writeInEvents(
     await write(writer, entriesApi.join, {
       params: pairs,
       body: { child, partner: { name: text() } },
+    });
+
+    await write(writer, categoriesApi.add, {
+      params: (await openEvent(writer, kind)).params,
+      body: { ...eventForm(kind), categoryName: text(), firstCategoryName: text() },
     });
 
     await write(writer, tournamentsApi.update, { params, body: form(kind) });

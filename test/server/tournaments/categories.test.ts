@@ -8,6 +8,7 @@ import { daysAfter } from '@core/time';
 import { removeEventContent } from '@server/moderation/removals';
 import { deleteAccount } from '@server/privacy/deletion';
 import { expect, test } from 'vitest';
+import { follow, linkTo } from '../../support/links';
 import { noticesOf } from '../../support/notices';
 import { addOperator } from '../../support/operators';
 import { addCategory, eventForm, guestNames, openEvent } from '../../support/tournaments';
@@ -133,6 +134,25 @@ test('a person is known across categories by account or name, until the organise
   const { entries } = await open.get(ana);
   expect(entries.map(({ name }) => name)).toEqual(['Ana Silva', 'Inês de Sá', 'Bo Li', 'Cy Dunn']);
   expect(entries[1].alsoIn).toBeUndefined();
+});
+
+test.each([
+  ['organiser', true],
+  ['ana', false],
+])('a guest’s link from %s claims their other categories too: %s', async (sender, isClaimed) => {
+  const { open, ...people } = await weekend();
+  const { organiser, ana } = people;
+  const mixed = await addCategory(organiser, open, {
+    categoryName: 'Mixed',
+    discipline: 'doubles',
+  });
+  await open.addGuests(['Bo Li']);
+  await ana.call(entriesApi.join, { params: mixed.params, body: { partner: { name: 'Bo Li' } } });
+  const bo = await server.addUser();
+  await follow(bo, await linkTo(people[sender], 'draw', (await mixed.get()).entries[0], 1));
+
+  expect((await open.get(bo)).entries).toMatchObject([{ isMine: isClaimed }]);
+  expect((await open.get()).entries[0].alsoIn).toEqual([[mixed.id]]);
 });
 
 test('without its first category, an event keeps its link and takes changes that were waiting', async () => {
