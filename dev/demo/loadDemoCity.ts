@@ -10,6 +10,7 @@ import { addDemoInvites } from './invites';
 import { addDemoLinks } from './links';
 import { addDemoMatches } from './matches';
 import { addDemoMirror } from './mirror';
+import { addDemoOrderOfPlay } from './orderOfPlay';
 import { addDemoSchedule } from './schedule';
 import { addDemoTournaments } from './tournaments';
 import { addDemoYouth } from './youth';
@@ -22,6 +23,7 @@ const STEPS = [
   addDemoChat,
   addDemoTournaments,
   addDemoBoxes,
+  addDemoOrderOfPlay,
   addDemoSchedule,
   addDemoMirror,
   addDemoClub,

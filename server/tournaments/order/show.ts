@@ -6,8 +6,11 @@ import type { Context } from '../../context';
 import { loadVisible, requireOrganiser } from '../access';
 import { readCategories } from '../categories/read';
 import { showTournament } from '../present';
-import { bookedFixtures, venueOf } from './bookings';
+import { bookedFixtures, venueOf, type BookedFixture } from './bookings';
 import { readOrder } from './storedOrder';
+
+const isPlaced = ({ booked, pinned }: BookedFixture): boolean =>
+  pinned !== undefined || (booked?.court ?? -1) >= 0;
 
 export async function showOrder(ctx: Context, viewer: Viewer, id: string): Promise<OrderOfPlay> {
   const event = requireOrganiser(viewer, await loadVisible(ctx, viewer, id));
@@ -24,7 +27,7 @@ export async function showOrder(ctx: Context, viewer: Viewer, id: string): Promi
     settings: order,
     closed: order?.closed ?? [],
     pinned: booked.flatMap((fixture) => (fixture.isPinned ? fixture.id : [])),
-    unplaced: booked.flatMap((fixture) => (fixture.booked ? [] : fixture.id)),
+    unplaced: booked.flatMap((fixture) => (isPlaced(fixture) ? [] : fixture.id)),
     clashing: order
       ? findBreaches(
           timed,

@@ -2,6 +2,7 @@
 import type { OrderForm, OrderOfPlay } from '@core/api/orderOfPlay';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
+import { foldForSearch } from '@core/text';
 import { dayIn, daysAfter, type Day } from '@core/time';
 import { formatOf, isUnplayed, viewDraw, type FixtureView } from '@core/tournament';
 import { courtIndexIn, fixtureKey, minuteOf, type Slot } from '@core/tournament/order';
@@ -35,6 +36,41 @@ export function bookedMatches({ categories, settings }: OrderOfPlay): BookedMatc
     });
   });
   return sortBy(matches, ['start', 'court']);
+}
+
+function peopleIn({ entries }: Tournament, { a, b }: FixtureView): string[] {
+  return entries
+    .filter(({ id }) => id === a.id || id === b.id)
+    .flatMap(({ players }) => players.map(({ id, name }) => id ?? foldForSearch(name)));
+}
+
+const UNPLANNED = { matchMinutes: 30, restMinutes: 0 };
+
+/** A match of any category that would need this one's court or players at this start. */
+export function findClashInEvent(
+  order: OrderOfPlay,
+  category: Tournament,
+  fixture: FixtureView,
+  start: Date,
+): FixtureView | undefined {
+  const { matchMinutes, restMinutes } = order.settings ?? UNPLANNED;
+  const courts = order.settings?.courts ?? [];
+  const courtOf = ({ court }: FixtureView): string =>
+    foldForSearch(courts[courtIndexIn(courts, court)] ?? court);
+  const people = peopleIn(category, fixture);
+  return bookedMatches(order).find((other) => {
+    const apart = Math.abs(other.start - minuteOf(start));
+    if (other.key === fixtureKey(category.id, fixture.no) || apart >= matchMinutes + restMinutes)
+      return false;
+    const sharesCourt =
+      apart < matchMinutes &&
+      courtOf(fixture) !== '' &&
+      courtOf(fixture) === courtOf(other.fixture);
+    return (
+      sharesCourt ||
+      peopleIn(other.category, other.fixture).some((person) => people.includes(person))
+    );
+  })?.fixture;
 }
 
 export const versus = ({ a, b }: FixtureView): string => t('{a} v {b}', { a: a.name, b: b.name });
