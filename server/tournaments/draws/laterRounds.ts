@@ -13,12 +13,13 @@ import {
   removeLastRound,
   type ScheduledDraw,
 } from '@core/tournament';
-import { and, eq, gte, inArray, isNull } from 'drizzle-orm';
+import { and, eq, gte, inArray } from 'drizzle-orm';
 import { difference, intersection, partition } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockOwn, lockVisible, requireEntry } from '../access';
 import { announce, followersOf, refreshScreens, saveEvent } from '../announce';
+import { countTakenPlaces } from '../entries/insert';
 import type { EntryAddress } from '../entries/organise';
 import { requireLiveDraw } from '../phases';
 import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
@@ -41,14 +42,7 @@ function requireRounds(event: StoredEvent): ScheduledDraw {
 }
 
 async function saveRounds(ctx: Context, event: StoredEvent, draw: ScheduledDraw): Promise<void> {
-  const entrantCount = await ctx.db.$count(
-    entries,
-    and(
-      eq(entries.tournamentId, event.id),
-      eq(entries.isAccepted, true),
-      isNull(entries.withdrawalOrder),
-    ),
-  );
+  const entrantCount = await countTakenPlaces(ctx, event);
   await saveEvent(ctx, event, {
     ...withRoundDays(event, draw.roundDays),
     plan: planOf(draw),

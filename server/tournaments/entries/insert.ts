@@ -39,9 +39,8 @@ export function toNewPlayer(viewer: Viewer, player: EntryPlayer): NewEntryPlayer
     : { userId: null, name: player.name, hasAgreed: true };
 }
 
-/** Counts the places taken after any change of entries, and refuses the change if they are too many. */
-export async function recountPlaces(ctx: Context, event: StoredEvent): Promise<void> {
-  const entrantCount = await ctx.db.$count(
+export function countTakenPlaces(ctx: Context, event: StoredEvent): Promise<number> {
+  return ctx.db.$count(
     entries,
     and(
       eq(entries.tournamentId, event.id),
@@ -49,6 +48,11 @@ export async function recountPlaces(ctx: Context, event: StoredEvent): Promise<v
       isNull(entries.withdrawalOrder),
     ),
   );
+}
+
+/** Counts the places taken after any change of entries, and refuses the change if they are too many. */
+export async function recountPlaces(ctx: Context, event: StoredEvent): Promise<void> {
+  const entrantCount = await countTakenPlaces(ctx, event);
   if (entrantCount > event.places) {
     const left = event.places - event.entrantCount;
     throw new Refusal(
