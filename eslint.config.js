@@ -95,6 +95,12 @@ const zones = [
   ...inOrder('./src/components', COMPONENT_AREAS),
 ];
 
+// Metro bundles all of what is imported.
+const WHOLE_LIBRARIES = ['date-fns', 'es-toolkit'].map((name) => ({
+  name,
+  message: 'Import only the part that you need.',
+}));
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -128,12 +134,17 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-imports': ['error', { paths: WHOLE_LIBRARIES }] },
+  },
+  {
     files: ['core/**'],
     ignores: ['**/*.test.*'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['node:*', 'react*', 'expo*', 'drizzle-orm*'] },
+        { paths: WHOLE_LIBRARIES, patterns: ['node:*', 'react*', 'expo*', 'drizzle-orm*'] },
       ],
       'no-restricted-syntax': [
         'error',
