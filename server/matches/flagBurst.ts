@@ -1,4 +1,5 @@
 /** Many quick wins over one opponent earn their points, and an operator is asked to look at them. */
+import { t } from '@core/language';
 import { userIdsIn } from '@core/matches';
 import { opponentsKey } from '@core/ranking';
 import { otherSide, type Side } from '@core/scoring';
@@ -14,6 +15,14 @@ import type { Match } from './tables';
 const BURST_WINS = 8;
 /** Of confirmation, since the players choose the days played. */
 const BURST_DAYS = 7;
+
+/** Worded on reading, in the operator's language. */
+export function burstExcerpt(): string {
+  return t('{wins} or more ranked wins over one opponent or pair, confirmed within {days} days', {
+    wins: BURST_WINS,
+    days: BURST_DAYS,
+  });
+}
 
 export async function flagBurst(ctx: Context, match: Match, winner: Side): Promise<void> {
   const { db, now } = ctx;
@@ -38,8 +47,7 @@ export async function flagBurst(ctx: Context, match: Match, winner: Side): Promi
     subject: 'match',
     subjectId: match.id,
     accusedId,
-    // eslint-disable-next-line letcord/translated-text -- stored as evidence, for any operator
-    excerpt: `${BURST_WINS} or more ranked wins over one ${winnerIds.length > 1 ? 'pair' : 'opponent'}, confirmed within ${BURST_DAYS} days`,
+    excerpt: '',
     reason: 'untrue',
     details: '',
     concernsYouth: match.pool === 'youth',

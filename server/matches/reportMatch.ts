@@ -1,6 +1,5 @@
 import type { ReportForm } from '@core/api/reports';
 import { confirmerIds } from '@core/matches';
-import { SPORT_NAMES } from '@core/profile';
 import { writeScore } from '@core/scoring';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -14,8 +13,8 @@ export async function reportMatch(
   form: ReportForm,
 ): Promise<void> {
   const match = await lockOwnMatch(ctx, viewer, matchId);
-  const { sport, playedOn, score, reporterId } = match;
-  const heading = [SPORT_NAMES[sport], playedOn, writeScore(score)].join(', ');
+  const { playedOn, score, reporterId } = match;
+  const heading = [playedOn, writeScore(score)].join(', ');
   const accusedId = reporterId === viewer.id ? confirmerIds(match)[0] : reporterId;
   await fileReport(ctx, viewer, { subject: 'match', subjectId: matchId, accusedId, heading }, form);
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { burstExcerpt } from '../matches/flagBurst';
 import { appeals, reports } from '../reports/tables';
 import { awaitsAnswerBy } from './appeals';
 import { describeAccounts, isOthersCase } from './visibleAccounts';
@@ -23,6 +24,7 @@ export async function summariseReports(ctx: Context, rows: ReportRow[]): Promise
   );
   return rows.map((row) => ({
     ...row,
+    excerpt: row.reporterId ? row.excerpt : burstExcerpt(),
     accused: row.accusedId ? accounts[row.accusedId] : null,
     createdAt: row.createdAt.toISOString(),
     isOpen: row.closedAt === null,

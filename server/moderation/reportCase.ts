@@ -41,9 +41,10 @@ async function requireOpenReport(
 
 async function contextOf(ctx: Context, report: ReportRow): Promise<ContextLine[]> {
   const { text } = await contentOf(ctx, report);
-  const changed = report.excerpt.endsWith(text)
-    ? []
-    : [{ label: t('Now'), text, isReported: false }];
+  const changed =
+    !report.reporterId || report.excerpt.endsWith(text)
+      ? []
+      : [{ label: t('Now'), text, isReported: false }];
   return [...changed, ...((await SUBJECTS[report.subject].context?.(ctx, report.subjectId)) ?? [])];
 }
 

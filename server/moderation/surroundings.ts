@@ -2,6 +2,7 @@
 import type { ContextLine } from '@core/api/moderation';
 import { listAll, t } from '@core/language';
 import { MATCH_STATUS_NAMES, playerIdsOf, statusAt, type LineUpPlayer } from '@core/matches';
+import { SPORT_NAMES } from '@core/profile';
 import { writeScore } from '@core/scoring';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
@@ -76,6 +77,7 @@ export const aroundMatch: ContextReader = async (ctx, id) => {
       first: side(match.lineUp.a),
       second: side(match.lineUp.b),
     }),
+    [t('Sport')]: SPORT_NAMES[match.sport],
     [t('Score')]: writeScore(match.score),
     [t('Status')]: MATCH_STATUS_NAMES[statusAt(ctx.now, match)],
     [t('Entered by')]: people[match.reporterId].name,

@@ -19,7 +19,7 @@ export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** Null for one that the server raised itself. */
+    /** Null for a burst of wins, which the server reports itself. */
     reporterId: uuid().references(() => users.id),
     subject: text().$type<ReportSubject>().notNull(),
     subjectId: uuid().notNull(),

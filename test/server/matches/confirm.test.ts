@@ -192,6 +192,6 @@ test('a report of a match names whoever entered it', async () => {
   const id = await logWin(ana, rui);
   await rui.call(matchesApi.report, { params: { id }, body: { reason: 'untrue' } });
   expect(await server.act(({ db }) => db.select().from(reports))).toMatchObject([
-    { subject: 'match', subjectId: id, accusedId: ana.id, excerpt: 'Tennis, 2024-05-01, 6-3 6-4' },
+    { subject: 'match', subjectId: id, accusedId: ana.id, excerpt: '2024-05-01, 6-3 6-4' },
   ]);
 });

@@ -3,6 +3,7 @@ import { moderationApi } from '@core/api/moderation';
 import { profileApi } from '@core/api/profile';
 import { rankingApi } from '@core/api/ranking';
 import { describe, expect, test } from 'vitest';
+import { clientFor } from '../../support/client';
 import { CITIES } from '../../support/database';
 import { playMatch, playMatches, pointsOf, rankingOf } from '../../support/matches';
 import { addOperator } from '../../support/operators';
@@ -64,6 +65,15 @@ describe('22 one-set wins over one friend in a day', async () => {
     expect(await nuno.call(rankingApi.publicPage, input)).toContain('Renamed');
     expect(await ana.call(rankingApi.publicPage, input)).toMatch(
       /^(?!.*Renamed).*Nuno.*Private player/s,
+    );
+  });
+
+  test('are reported in the language of the operator who reads it', async () => {
+    const [params] = await reportsOn(nuno);
+    const inSpanish = clientFor(server.url, operator.token, 'es');
+    expect(params.excerpt).toMatch(/^8 or more ranked wins/);
+    expect((await inSpanish.call(moderationApi.report, { params })).excerpt).toMatch(
+      /^8 o más victorias/,
     );
   });
 
