@@ -1,5 +1,5 @@
 import { currentLocale, t } from '../language';
-import { SPORT_NAMES, type Discipline, type Sport } from '../profile';
+import type { Discipline, Sport } from '../profile';
 
 /** Each has a ranking of its own. */
 export interface ContestKind {
@@ -9,8 +9,9 @@ export interface ContestKind {
 
 /** "Padel doubles". */
 export function contestName({ sport, discipline }: ContestKind): string {
-  const values = { sport: SPORT_NAMES[sport] };
-  return discipline === 'singles' ? t('{sport} singles', values) : t('{sport} doubles', values);
+  return discipline === 'singles'
+    ? t('{sport, select, tennis {Tennis} padel {Padel} other {Beach tennis}} singles', { sport })
+    : t('{sport, select, tennis {Tennis} padel {Padel} other {Beach tennis}} doubles', { sport });
 }
 
 /** "padel doubles", for the middle of a sentence. */

@@ -3,7 +3,7 @@ import type { ReplyOf } from '@core/api/endpoint';
 import { Refusal } from '@core/api/errors';
 import type { playersApi, PlayerSummary } from '@core/api/players';
 import { t } from '@core/language';
-import { SPORT_NAMES, weekMask, type Slot, type Sport } from '@core/profile';
+import { weekMask, type Slot, type Sport } from '@core/profile';
 import { compatibility, RADAR_SIZE, RADAR_WEIGHTS } from '@core/radar';
 import { eq, sql } from 'drizzle-orm';
 import { memoize, range, uniqBy } from 'es-toolkit';
@@ -75,7 +75,10 @@ export async function loadRadar(
   if (!level)
     throw new Refusal(
       'invalid',
-      t('Add {sport} to your profile to see its radar.', { sport: SPORT_NAMES[sport] }),
+      t(
+        'Add {sport, select, tennis {tennis} padel {padel} other {beach tennis}} to your profile to see its radar.',
+        { sport },
+      ),
       'sport',
     );
   const me = { ...profile, level };

@@ -14,7 +14,7 @@ const headings = (): string[] => [
   t('Court'),
   t('Side A'),
   t('Side B'),
-  t('Winner'),
+  t('column::Winner'),
   t('Score'),
 ];
 

@@ -17,6 +17,9 @@ interface Props {
   isNew: boolean;
 }
 
+/** A word joiner stops a line from breaking inside "6-4". */
+const keepSetsWhole = (text: string): string => text.replace(/\d-(?=\d)/g, '$&\u2060');
+
 export default function NoticeTile({ notice, isNew }: Props): ReactNode {
   const colors = useColors();
   const { city } = useAccount();
@@ -30,7 +33,9 @@ export default function NoticeTile({ notice, isNew }: Props): ReactNode {
         </View>
       )}
       <Column grow gap="xs">
-        <AppText variant={isNew ? 'titleSmall' : 'bodyMedium'}>{formatNotice(notice)}</AppText>
+        <AppText variant={isNew ? 'titleSmall' : 'bodyMedium'}>
+          {keepSetsWhole(formatNotice(notice))}
+        </AppText>
         <AppText variant="bodySmall" tone="muted">
           {formatWhen(notice.at, city.timeZone)}
         </AppText>

@@ -1,7 +1,7 @@
 /** The city's players, by name and filters. */
 import { playersApi } from '@core/api/players';
 import { t } from '@core/language';
-import { GOAL_NAMES, SPORT_NAMES } from '@core/profile';
+import { GOAL_NAMES } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useDebounced, useServerList } from '@/hooks';
@@ -52,7 +52,10 @@ export default function PlayerSearchList({ header, picked, onPick }: PlayerListP
           <Row>
             <Column grow>
               <SearchField
-                label={t('{sport} players', { sport: SPORT_NAMES[sport] })}
+                label={t(
+                  '{sport, select, tennis {Tennis} padel {Padel} other {Beach tennis}} players',
+                  { sport },
+                )}
                 value={typed}
                 onChange={setTyped}
               />

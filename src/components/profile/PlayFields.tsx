@@ -1,7 +1,7 @@
 /** How someone plays: the part of the profile that the first run and the editor share. */
 import type { PlayProfile } from '@core/api/profile';
 import { t } from '@core/language';
-import { GOAL_NAMES, PACE_NAMES, SPORT_NAMES, STYLE_NAMES } from '@core/profile';
+import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
 import { ChipChoices, Column, optionsFrom, Panel, AppText } from '../common';
 import { LEVEL_DESCRIPTIONS } from './levelDescriptions';
@@ -22,7 +22,10 @@ export default function PlayFields({ value, onChange }: Props): ReactNode {
         {levels.map(({ sport, level }) => (
           <Column key={sport}>
             <LevelStepper
-              label={t('{sport} level', { sport: SPORT_NAMES[sport] })}
+              label={t(
+                '{sport, select, tennis {Tennis} padel {Padel} other {Beach tennis}} level',
+                { sport },
+              )}
               value={level}
               onChange={(next) =>
                 onChange({

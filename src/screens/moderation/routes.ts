@@ -34,7 +34,7 @@ export const moderationScreens = {
   },
   ReportCase: {
     path: 'operator/reports/:id',
-    title: () => t('Report'),
+    title: () => t('noun::Report'),
     access,
     screen: ReportCaseScreen,
   },

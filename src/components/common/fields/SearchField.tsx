@@ -35,7 +35,11 @@ export default function SearchField({ label, value, onChange, autoFocus }: Props
         autoCorrect={false}
         maxLength={60}
         enterKeyHint="search"
-        style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
+        style={[
+          styles.input,
+          value !== '' && styles.clearable,
+          { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
+        ]}
       />
       <View style={styles.lens}>
         <SvgIcon icon={magnify} size={20} color={colors.onSurfaceVariant} />
@@ -54,10 +58,12 @@ const styles = StyleSheet.create({
   input: {
     minHeight: TOUCH_SIZE,
     borderRadius: radius.round,
-    paddingHorizontal: TOUCH_SIZE,
+    paddingLeft: TOUCH_SIZE,
+    paddingRight: space.sm,
     fontFamily: font.regular,
     fontSize: 16,
   },
+  clearable: { paddingRight: TOUCH_SIZE },
   lens: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

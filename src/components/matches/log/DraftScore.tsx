@@ -59,7 +59,7 @@ export default function DraftScore({ draft, change, error }: Props): ReactNode {
     >
       {!person && <SvgIcon icon={accountPlus} size={20} color={colors.secondary} />}
       <AppText
-        variant="titleMedium"
+        variant={person ? 'titleMedium' : 'titleSmall'}
         numberOfLines={2}
         style={[styles.name, !person && [styles.empty, { color: colors.secondary }]]}
       >
