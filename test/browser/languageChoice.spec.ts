@@ -1,3 +1,4 @@
+import { accountsApi } from '@core/api/accounts';
 import { choose, expect, press, shown, snap, test } from './fixtures';
 
 const keptCatalogues = (page) =>
@@ -38,11 +39,12 @@ test('the app follows the device, then a choice, and opens offline in it @langua
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 });
 
-test('a choice in Settings keeps the screen, and reaches the server @languages', async ({
+test('a choice in Settings keeps the screen, and reaches the server and the next mail @languages', async ({
   server,
   open,
 }) => {
-  const page = await open(await server.addUser(), '/profile');
+  const ana = await server.addUser();
+  const page = await open(ana, '/profile');
   await press(page, /^Settings/);
   await Promise.all([
     page.waitForEvent('websocket', (socket) => socket.url().endsWith('language=es')),
@@ -54,6 +56,10 @@ test('a choice in Settings keeps the screen, and reaches the server @languages',
   await expect(page.getByRole('radiogroup', { name: 'Idioma' })).toBeVisible();
   await expect(page).toHaveURL('/settings');
   await snap(page, 'language-settings');
+
+  await expect.poll(async () => (await ana.call(accountsApi.me, {})).language).toBe('es');
+  await server.nobody.call(accountsApi.requestCode, { body: { address: ana.email } });
+  expect((await server.takeMail(ana.email)).subject).toBe('Tu código de Letcord');
 
   await press(page, 'Atrás');
   await expect(page.getByRole('tab', { name: 'Perfil', selected: true })).toBeVisible();
