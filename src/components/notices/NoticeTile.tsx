@@ -17,8 +17,9 @@ interface Props {
   isNew: boolean;
 }
 
-/** A word joiner stops a line from breaking inside "6-4". */
-const keepSetsWhole = (text: string): string => text.replace(/\d-(?=\d)/g, '$&\u2060');
+/** Word joiners and no-break spaces keep "6-4 6-3" on one line. */
+const keepScoreWhole = (text: string): string =>
+  text.replace(/(-\d+) (?=\d+-)/g, '$1\u00a0').replace(/\d-(?=\d)/g, '$&\u2060');
 
 export default function NoticeTile({ notice, isNew }: Props): ReactNode {
   const colors = useColors();
@@ -34,7 +35,7 @@ export default function NoticeTile({ notice, isNew }: Props): ReactNode {
       )}
       <Column grow gap="xs">
         <AppText variant={isNew ? 'titleSmall' : 'bodyMedium'}>
-          {keepSetsWhole(formatNotice(notice))}
+          {keepScoreWhole(formatNotice(notice))}
         </AppText>
         <AppText variant="bodySmall" tone="muted">
           {formatWhen(notice.at, city.timeZone)}
