@@ -6,6 +6,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { courtClaims } from '../courts/tables';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { burstExcerpt } from '../matches/flagBurst';
 import { appeals, reports } from '../reports/tables';
 import { awaitsAnswerBy } from './appeals';
 import { isClaimFor } from './courtClaims';
@@ -25,6 +26,7 @@ export async function summariseReports(ctx: Context, rows: ReportRow[]): Promise
   );
   return rows.map((row) => ({
     ...row,
+    excerpt: row.reporterId ? row.excerpt : burstExcerpt(),
     accused: row.accusedId ? accounts[row.accusedId] : null,
     createdAt: row.createdAt.toISOString(),
     isOpen: row.closedAt === null,

@@ -17,6 +17,10 @@ interface Props {
   isNew: boolean;
 }
 
+/** Word joiners and no-break spaces keep "6-4 6-3" on one line. */
+const keepScoreWhole = (text: string): string =>
+  text.replace(/(-\d+) (?=\d+-)/g, '$1\u00a0').replace(/\d-(?=\d)/g, '$&\u2060');
+
 export default function NoticeTile({ notice, isNew }: Props): ReactNode {
   const colors = useColors();
   const { city } = useAccount();
@@ -30,7 +34,9 @@ export default function NoticeTile({ notice, isNew }: Props): ReactNode {
         </View>
       )}
       <Column grow gap="xs">
-        <AppText variant={isNew ? 'titleSmall' : 'bodyMedium'}>{formatNotice(notice)}</AppText>
+        <AppText variant={isNew ? 'titleSmall' : 'bodyMedium'}>
+          {keepScoreWhole(formatNotice(notice))}
+        </AppText>
         <AppText variant="bodySmall" tone="muted">
           {formatWhen(notice.at, city.timeZone)}
         </AppText>
