@@ -3,6 +3,7 @@ import { privacyApi } from '@core/api/privacy';
 import { calendarApi } from '@core/api/schedule';
 import { AREAS } from '@server/areas';
 import { sql } from 'drizzle-orm';
+import { findKey } from 'es-toolkit';
 import { vi } from 'vitest';
 import { CITIES } from '../../support/database';
 import type { TestServer, TestUser } from '../../support/server';
@@ -14,13 +15,30 @@ async function column(server: TestServer, query: string) {
   return rows.map((row) => Object.values(row)[0]);
 }
 
+/** A route whose path names none of these is asked about all of them. */
+const PATHS_BY_TABLE = {
+  users: /(players|children|with)\/:id/,
+  courts: /(courts|\/c)\/:id/,
+  tournaments: /tournaments\/:id/,
+  matches: /\/matches\/:id/,
+  invites: /invites\/:id/,
+  threads: /(chats|threads|groups)\/:id/,
+  trips: /trips\/:id/,
+};
+
+function idsFor(path: string, ids: Record<string, unknown[]>) {
+  const table = findKey(PATHS_BY_TABLE, (pattern) => pattern.test(path));
+  return table ? ids[table] : Object.values(ids).flat();
+}
+
 async function knownValues(server: TestServer, user: TestUser) {
-  const idsOf = (tables: string) =>
-    column(server, tables.replace(/\w+/g, 'select id from $&').replaceAll(',', ' union'));
+  const ids: Record<string, unknown[]> = {};
+  for (const table of Object.keys(PATHS_BY_TABLE))
+    ids[table] = await column(server, `select id from ${table}`);
   return {
-    id: await idsOf('users, courts, tournaments, matches, invites, threads, trips'),
-    threadId: await idsOf('threads'),
-    courtId: await idsOf('courts'),
+    ids,
+    threadId: ids.threads,
+    courtId: ids.courts,
     slug: await column(server, 'select public_slug from tournaments where public_slug is not null'),
     secret: await column(
       server,
@@ -58,7 +76,10 @@ async function readRoute(user: TestUser, contract, known) {
     .filter(([, field]) => isOptional(field))
     .flatMap(([name, field]) => choicesFor(name, field, known));
   let read = '';
-  for (const params of fillings(contract.params, known)) {
+  for (const params of fillings(contract.params, {
+    ...known,
+    id: idsFor(contract.path, known.ids),
+  })) {
     for (const query of fillings(contract.query, known)) {
       const answer = await user.send(contract, { params, query });
       read += await answer.text();
