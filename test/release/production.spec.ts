@@ -1,8 +1,10 @@
 /** The production build, on an empty database, with nothing from dev/ handed in. */
+import { execFileSync } from 'node:child_process';
 import { openInbox } from '../../dev/server/inbox';
 import { startServerProcess } from '../../bench/support/serverProcess';
 import { playFirstMatch } from '../browser/firstMatch';
 import { expect, test as base } from '../browser/fixtures';
+import { fillMatchByLink } from '../browser/nearby';
 import { CITIES, createEmptyDatabase } from '../support/database';
 import { mailboxOf } from '../support/mailbox';
 
@@ -17,6 +19,7 @@ const test = base.extend({
     await provide({
       ...mailboxOf(inbox),
       url: first.url,
+      databaseUrl: database.url,
       async restart() {
         await first.stop();
         first = await start({ PORT: new URL(first.url).port });
@@ -33,3 +36,15 @@ test('two processes serve the main job and the public ranking', async ({ server,
   const page = await open(null, `/r/${CITIES.lisbon}/tennis/singles`);
   await expect(page.getByRole('row', { name: /Ana S\..*30/ })).toBeVisible();
 });
+
+test(
+  'imported courts and one link make a first doubles',
+  { tag: '@nearby' },
+  ({ server, open }) => {
+    test.slow();
+    const env = { ...process.env, DATABASE_URL: server.databaseUrl };
+    return fillMatchByLink(server, open, (file) =>
+      execFileSync('npm', ['run', 'operator', '--', 'import-courts', file], { env }),
+    );
+  },
+);

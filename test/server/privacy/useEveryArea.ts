@@ -26,6 +26,7 @@ import { say } from '../../support/chat';
 import { CITIES } from '../../support/database';
 import { agree, postOpen } from '../../support/invites';
 import { measureLevelsNow } from '../../support/levels';
+import { linkTo } from '../../support/links';
 import { playMatch } from '../../support/matches';
 import { storeProof } from '../../support/members';
 import { SESSION } from '../../support/mirror/session';
@@ -59,7 +60,10 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
   );
   await agree(user, friend, { note: text });
   await postOpen(user, { note: text, discipline: 'doubles' });
-  if (user.pool === 'adult') await user.call(calendarApi.replaceAddress);
+  if (user.pool === 'adult') {
+    await user.call(calendarApi.replaceAddress);
+    await linkTo(user, 'profile', user);
+  }
   await user.call(mirrorApi.save, at({ id: randomUUID() }, SESSION));
   await playMatch(friend, user);
   await playMatch(user, friend, { note: text });

@@ -10,6 +10,7 @@ import { playersApi } from '@core/api/players';
 import { reviewsApi } from '@core/api/reviews';
 import { calendarApi } from '@core/api/schedule';
 import { tournamentsApi } from '@core/api/tournaments';
+import { LINK_KINDS } from '@core/links';
 import { undeclaredTexts } from '@server/visibility/text/findTexts';
 import { sql } from 'drizzle-orm';
 import { difference, uniq } from 'es-toolkit';
@@ -22,6 +23,7 @@ import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
 import { CONTACTS, markerPen, markersIn } from './markers';
 import { CONTRACTS, readEverything, sendWaitingMail } from './readEverything';
+import { shareEverything } from './shareEverything';
 import { meetEveryone, writeEverywhere } from './writeEverywhere';
 
 const server = await serverForFile();
@@ -40,6 +42,7 @@ const pings = setInterval(
 );
 afterAll(() => clearInterval(pings));
 await writeEverywhere(server, pen, cast);
+const sharedKinds = await shareEverything(server, writer);
 await sendWaitingMail(server);
 
 async function readAs(user) {
@@ -83,6 +86,12 @@ test('other adults and a guardian read all of it that isn’t private, by every 
   expect(pen.fieldsIn(JSON.stringify(guardiansMail))).toContainEqual(
     expect.stringMatching(/booking \.court/),
   );
+});
+
+test('every kind of link is one of the ways out, by its preview and its page', () => {
+  expect(sharedKinds).toEqual(new Set(LINK_KINDS));
+  expect(shared).toMatch(/"guestName":"Mk\d+q/);
+  expect(shared).toMatch(/This link is for Mk\d+q/);
 });
 
 test('a calendar is one of the ways out', async () => {
