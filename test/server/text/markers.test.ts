@@ -136,7 +136,7 @@ test('each piece can be reported, shows to an operator, and once removed is nowh
     [reviewsApi.report, blocker, sql`reviews where author_id = ${blocker.id}`],
     [matchesApi.report, bystander, sql`matches where discipline = 'doubles'`],
     [groupsApi.report, bystander, sql`club_groups`],
-    [tournamentsApi.report, youth.guardian, sql`tournaments`],
+    [tournamentsApi.report, youth.guardian, sql`tournaments where id = event_id`],
     [
       courtsApi.report,
       bystander,
