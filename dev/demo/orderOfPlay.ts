@@ -1,8 +1,9 @@
+import { dayIn } from '@core/time';
 import { LEAGUE_FORMATS } from '@core/tournament';
 import type { Context } from '@server/context';
 import { planOrder } from '@server/tournaments/order/plan';
 import { tournaments } from '@server/tournaments/tables';
-import { and, eq, isNull, notInArray } from 'drizzle-orm';
+import { and, eq, gt, isNull, notInArray } from 'drizzle-orm';
 import { range, uniq } from 'es-toolkit';
 import type { Cast } from './cast';
 
@@ -15,6 +16,7 @@ export async function addDemoOrderOfPlay(ctx: Context, { organiser }: Cast): Pro
       and(
         eq(tournaments.organiserId, organiser.id),
         eq(tournaments.status, 'running'),
+        gt(tournaments.endDay, dayIn(organiser.city.timeZone, ctx.now)),
         isNull(tournaments.firstCategoryId),
         notInArray(tournaments.format, LEAGUE_FORMATS),
       ),

@@ -31,11 +31,16 @@ function Table({ group }: { group: GroupView }): ReactNode {
           </tr>
         </thead>
         <tbody>
-          {group.rows.map(({ id, name, note, qualifies, won, lost, sets, games }, place) => (
+          {group.rows.map(({ id, name, note, move, qualifies, won, lost, sets, games }, place) => (
             <tr key={id}>
               <td>
                 <span className={qualifies ? 'place through' : 'place'}>{place + 1}</span>
                 {name}
+                {move && (
+                  <b role="img" aria-label={move === 'up' ? t('box::Up') : t('box::Down')}>
+                    {move === 'up' ? ' ↑' : ' ↓'}
+                  </b>
+                )}
                 {note && <small>{note}</small>}
               </td>
               <td>{won}</td>

@@ -10,6 +10,7 @@ import { courtsApi } from '@core/api/courts';
 import { publicCourtForm } from '@core/api/courtShapes';
 import { invitesApi, openMatchesApi } from '@core/api/invites';
 import { matchesApi } from '@core/api/matches';
+import { orderOfPlayApi } from '@core/api/orderOfPlay';
 import { playersApi } from '@core/api/players';
 import { profileApi } from '@core/api/profile';
 import { reviewsApi } from '@core/api/reviews';
@@ -18,15 +19,17 @@ import { drawsApi } from '@core/api/tournamentDraws';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
 import { dayIn, daysAfter } from '@core/time';
+import { expect } from 'vitest';
 import { say } from '../../support/chat';
 import { connect } from '../../support/contacts';
 import { CITIES } from '../../support/database';
 import { agree, singles } from '../../support/invites';
 import { matchBody, playMatch } from '../../support/matches';
 import { addMember } from '../../support/members';
+import { orderBody } from '../../support/orderOfPlay';
 import type { TestServer } from '../../support/server';
 import { openSocket } from '../../support/socket';
-import { eventForm, openEvent } from '../../support/tournaments';
+import { eventForm, guestNames, openEvent } from '../../support/tournaments';
 import { addCourt, anyCourt, rate, reviewsOf, uploadPhoto } from '../courts/anyCourt';
 import type { MarkerPen } from './markers';
 
@@ -125,9 +128,22 @@ async function writeInEvents(
       body: { child, partner: { name: text() } },
     });
 
+    const weekend = await openEvent(writer, kind);
     await write(writer, categoriesApi.add, {
-      params: (await openEvent(writer, kind)).params,
+      params: weekend.params,
       body: { ...eventForm(kind), categoryName: text(), firstCategoryName: text() },
+    });
+    await weekend.addGuests(guestNames(4));
+    await weekend.draw();
+    const [courts, day] = [[text(), text()], eventForm().startDay];
+    // A change only picks one of the plan's courts, so its text shows once the plan has that court.
+    const change = { kind: 'close', day, court: courts[1], isClosed: false };
+    await expect(
+      write(writer, orderOfPlayApi.change, { params: weekend.params, body: { change } }),
+    ).rejects.toThrow('Plan the order of play first');
+    await write(writer, orderOfPlayApi.plan, {
+      params: weekend.params,
+      body: orderBody([day], { courts }),
     });
 
     await write(writer, tournamentsApi.update, { params, body: form(kind) });
