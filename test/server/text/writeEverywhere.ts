@@ -143,7 +143,7 @@ async function writeInEvents(
     ).rejects.toThrow('Plan the order of play first');
     await write(writer, orderOfPlayApi.plan, {
       params: weekend.params,
-      body: orderBody([day], { courts }),
+      body: orderBody([day], { courts, leagueIds: [weekend.id] }),
     });
 
     await write(writer, tournamentsApi.update, { params, body: form(kind) });
