@@ -3,6 +3,7 @@ import { AREAS } from '@server/areas';
 import { contextOf, inTransaction, type Context } from '@server/context';
 import { runSweeps } from '@server/jobs/worker';
 import type { Parts } from '@server/parts';
+import { Semaphore } from 'async-mutex';
 import { milliseconds } from 'date-fns/milliseconds';
 import getPort from 'get-port';
 import { addPerson, type PersonDraft } from '../../dev/demo/addPerson';
@@ -55,13 +56,18 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
   const act = <Result>(work: (ctx: Context) => Promise<Result>) =>
     inTransaction(contextOf(running.runtime), work);
 
+  // A test may add hundreds at once, which would outlast the server's wait for a transaction.
+  const amongNewUsers = new Semaphore(4);
+
   /** A signed-in adult tennis player of Lisbon, unless the draft says otherwise. */
   const addUser = (draft: Partial<PersonDraft> = {}) =>
-    act(async (ctx) => {
-      const viewer = await addPerson(ctx, { name: 'Alex Player', ...draft });
-      const token = await openSession(ctx, viewer.id);
-      return { ...viewer, token, ...clientFor(url, token) };
-    });
+    amongNewUsers.runExclusive(() =>
+      act(async (ctx) => {
+        const viewer = await addPerson(ctx, { name: 'Alex Player', ...draft });
+        const token = await openSession(ctx, viewer.id);
+        return { ...viewer, token, ...clientFor(url, token) };
+      }),
+    );
 
   return {
     url,
