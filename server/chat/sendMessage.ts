@@ -40,7 +40,11 @@ async function findOrStartChat(
 ): Promise<ThreadMembership> {
   const membership = await findMembership(ctx, viewer, to);
   if (membership) return membership;
-  if ('playerId' in to) await startChat(ctx, viewer, to.playerId);
+  if ('threadId' in to) {
+    const [thread] = await ctx.db.select().from(threads).where(eq(threads.id, to.threadId));
+    return requireMembership(ctx, viewer, { threadId: thread?.mergedIntoId ?? to.threadId });
+  }
+  await startChat(ctx, viewer, to.playerId);
   return requireMembership(ctx, viewer, to);
 }
 

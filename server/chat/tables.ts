@@ -21,6 +21,8 @@ export const threads = pgTable('threads', {
   /** Only those still in this pool can write, which freezes a youth chat at 18. */
   pool: text().$type<Pool>().notNull(),
   lastNumber: integer().notNull().default(0),
+  /** The room that took over this one's members and messages. A device may still hold unsent ones for it. */
+  mergedIntoId: uuid(),
 });
 
 export const AWAITS_REMINDER = sql`last_number > read_number and not is_reminded`;

@@ -29,7 +29,8 @@ from thread_members join merged_rooms using (thread_id) group by kept_id, user_i
 on conflict (thread_id, user_id) do update set read_number = excluded.read_number;
 
 delete from city_channels where thread_id in (select thread_id from merged_rooms where thread_id <> kept_id);
-delete from threads where id in (select thread_id from merged_rooms where thread_id <> kept_id);
+delete from thread_members where thread_id in (select thread_id from merged_rooms where thread_id <> kept_id);
+update threads set merged_into_id = kept_id from merged_rooms where thread_id = threads.id and thread_id <> kept_id;
 
 -- Users come last, so that their triggers find the points moved and no old channel to leave. Listings follow them.
 do $$

@@ -1,4 +1,5 @@
 ALTER TABLE "cities" ADD COLUMN "hub_id" integer;--> statement-breakpoint
+ALTER TABLE "threads" ADD COLUMN "merged_into_id" uuid;--> statement-breakpoint
 ALTER TABLE "listings" DROP CONSTRAINT "listings_follow_user";--> statement-breakpoint
 ALTER TABLE "users" DROP CONSTRAINT "users_listing_key";--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "town_id" integer;--> statement-breakpoint

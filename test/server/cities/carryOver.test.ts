@@ -1,7 +1,9 @@
 /** What the first release stored under suburbs is found under their area. */
 import { accountsApi } from '@core/api/accounts';
+import { loadViewer } from '@server/accounts/viewer';
 import { afterAll, expect, test } from 'vitest';
 import { RELEASES, restoreDatabase, rowsOf, upgradeServer } from '../../released/releases';
+import { say } from '../../support/chat';
 import { clientFor } from '../../support/client';
 import { CITIES, TOWNS } from '../../support/database';
 
@@ -77,6 +79,16 @@ test('the channels become one in order of time, and what was unread stays so', a
     await rows(`select text from messages join thread_members using (thread_id) join threads on threads.id = thread_id
       where thread_id = ${LISBON_CHANNEL} and user_id = '${ana.id}' and number between read_number + 1 and threads.last_number`),
   ).toEqual([{ text: 'Last' }]);
+});
+
+test('a message written for a suburb’s channel arrives in the area’s, from its members alone', async () => {
+  const [to] = await rows(`select ${CHANNEL} as "threadId"`);
+  const sender = await server.act((ctx) => loadViewer(ctx, ana.id));
+  await say(server, sender, to, 'Written offline');
+  await expect(say(server, await server.addUser(), to, 'Hello')).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  expect((await rows(SAID)).at(-1)).toEqual({ text: 'Written offline' });
 });
 
 test('a group whose name the hub has taken adds its town', async () => {
