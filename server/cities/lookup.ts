@@ -8,11 +8,14 @@ import { omit, round, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { areaOf } from './columns';
 import { countriesStartingWith, nameOfCountry } from './countries';
+import { KM_PER_DEGREE } from './findHubs';
 import { cities, cityNames } from './tables';
 
 const SUGGESTIONS = 25;
 const WHOLE_NAME_BOOST = 20;
 const NEARBY_DEGREES = 0.6;
+/** A town's radius is taken to grow as the cube root of its population. */
+const RADIUS_OF_A_MILLION_KM = 10;
 
 export const cityColumns = {
   ...omit(getTableColumns(cities), ['population', 'areaWords', 'hubId']),
@@ -100,7 +103,8 @@ export async function searchCities(ctx: Context, text: string): Promise<Town[]> 
 }
 
 /**
- * For each position the town with the strongest pull, so that a big city wins over its own neighbourhoods.
+ * For each position the town that it lies deepest in, or else whose edge is nearest, taking towns for circles.
+ * So a big city wins over its own neighbourhoods, and not over the towns around it.
  * Positions within about a kilometre are looked up once.
  */
 export async function nearestTowns(
@@ -120,8 +124,8 @@ export async function nearestTowns(
           select near.id from cities near
           where near.lat between given.lat - ${degrees} and given.lat + ${degrees}
             and near.lng between given.lng - ${degrees} and given.lng + ${degrees}
-          order by (near.population + 1)
-            / ((near.lat - given.lat) ^ 2 + ((near.lng - given.lng) * cosd(given.lat)) ^ 2 + 0.002) desc
+          order by sqrt((near.lat - given.lat) ^ 2 + ((near.lng - given.lng) * cosd(given.lat)) ^ 2)
+            - cbrt(near.population / 1e6::float8) * ${RADIUS_OF_A_MILLION_KM / KM_PER_DEGREE}
           limit 1) as town_id
         from json_to_recordset(${JSON.stringify(uniqBy(spots, ({ key }) => key))}) as given (key text, lat float8, lng float8)
         offset 0) as spot`,

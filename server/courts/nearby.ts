@@ -5,7 +5,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { minBy, pick, sortBy } from 'es-toolkit';
 import { getBoundsOfDistance } from 'geolib';
 import type { Viewer } from '../accounts/viewer';
-import { cityColumns, requireCity } from '../cities/lookup';
+import { cityColumns, requireTown } from '../cities/lookup';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { courtVisibleTo } from './lookup';
@@ -47,12 +47,12 @@ export async function findLookalikes(
 }
 
 /** The largest first. */
-export async function findLandmarks(ctx: Context, cityId: number): Promise<Landmark[]> {
-  const city = await requireCity(ctx, cityId);
+export async function findLandmarks(ctx: Context, townId: number): Promise<Landmark[]> {
+  const town = await requireTown(ctx, townId);
   return ctx.db
     .select(landmarkColumns)
     .from(cities)
-    .where(inSquareAround(city, LANDMARK_METRES, cities))
+    .where(inSquareAround(town, LANDMARK_METRES, cities))
     .orderBy(desc(cities.population))
     .limit(MOST_LANDMARKS);
 }

@@ -26,10 +26,10 @@ export async function meetingCities(
     ? [givenId]
     : [likeliest?.city.id, viewer.city.id, playersId, underWay?.city.id];
   return Promise.all(
-    uniq(compact(ids)).map(async (id) => ({
-      ...(await requireCity(ctx, id)),
-      trip: tripTo(id) ?? null,
-    })),
+    uniq(compact(ids)).map(async (id) => {
+      const city = await requireCity(ctx, id);
+      return { ...city, trip: tripTo(city.id) ?? null };
+    }),
   );
 }
 

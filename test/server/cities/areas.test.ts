@@ -1,6 +1,8 @@
 import { accountsApi } from '@core/api/accounts';
+import { citiesApi } from '@core/api/cities';
 import { travelApi } from '@core/api/club/travel';
-import { openMatchesApi } from '@core/api/invites';
+import { courtsApi } from '@core/api/courts';
+import { invitesApi, openMatchesApi } from '@core/api/invites';
 import { playersApi } from '@core/api/players';
 import { profileApi } from '@core/api/profile';
 import { tournamentsApi } from '@core/api/tournaments';
@@ -120,13 +122,23 @@ describe('a metro area @nearby', () => {
     await expect(guest.call(travelApi.plan, { body })).rejects.toThrow('already in Lisbon');
     const { items } = await host.call(travelApi.visitors, { query: {} });
     expect(items.map(({ player }) => player.id)).toEqual([guest.id]);
+    const { cities } = await guest.call(invitesApi.setup, { query: { cityId: TOWNS.amadora } });
+    expect(cities).toMatchObject([{ id: CITIES.lisbon, trip: { firstDay } }]);
   });
 });
 
 test('positions get their towns in order, and none at sea', async () => {
   const inAmadora = { lat: 38.754, lng: -9.231 };
+  const inOdivelas = { lat: 38.793, lng: -9.184 };
   const towns = await server.act((ctx) =>
-    nearestTowns(ctx, [inAmadora, { lat: 30, lng: -40 }, inAmadora]),
+    nearestTowns(ctx, [inAmadora, { lat: 30, lng: -40 }, inAmadora, inOdivelas]),
   );
-  expect(towns.map((town) => town?.name)).toEqual(['Amadora', undefined, 'Amadora']);
+  expect(towns.map((town) => town?.name)).toEqual(['Amadora', undefined, 'Amadora', 'Odivelas']);
+});
+
+test('the map of an outer town has the landmarks around that town', async () => {
+  const town = await ana.call(citiesApi.nearest, { query: { lat: 38.7, lng: -9.42 } });
+  expect(town).toMatchObject({ name: 'Cascais', cityId: CITIES.lisbon });
+  const { items } = await ana.call(courtsApi.landmarks, { query: { cityId: town.id } });
+  expect(items.map(({ name }) => name)).toContain('Cascais');
 });
