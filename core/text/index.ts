@@ -27,9 +27,9 @@ export function initials(name: string): string {
   return [first, ...rest.slice(-1)].map(initialOf).join('');
 }
 
-/** "Marta dos Reis" gives "M.R.". Only letters count. */
+/** "Marta dos Reis" gives "M.R.", and so does "M.R." itself. Only letters count. */
 export function dottedInitials(name: string): string {
-  return initials(name.replace(/[^\p{L}\s]/gu, '')).replace(/./gu, '$&.');
+  return initials(name.replaceAll('.', ' ').replace(/[^\p{L}\s]/gu, '')).replace(/./gu, '$&.');
 }
 
 /** "Marta dos Reis" gives "Marta R.". */

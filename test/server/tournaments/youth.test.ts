@@ -32,6 +32,7 @@ test('adults get no child’s account, and only the names that they need', async
   expect(JSON.stringify(await junior.get())).not.toContain(tiago.id);
   const page = await textAt(await junior.share());
   expect(page).toContain('T.M.');
+  expect(page).toContain('K.G.');
   expect(page).not.toMatch(/Tiago|Kim|912/);
 });
 
