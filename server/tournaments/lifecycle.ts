@@ -6,6 +6,7 @@ import { randomBytes } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { KindAbout } from '../notices/kinds';
+import { reports } from '../reports/tables';
 import { lockOwn } from './access';
 import { loadCategories } from './categories/read';
 import { callOffPlans } from './draws/callOffPlans';
@@ -110,7 +111,7 @@ async function releaseFixtures(ctx: Context, category: StoredEvent): Promise<voi
 
 const CALLED_OFF = { kind: 'eventCalledOff', link: '/tournaments' } as const;
 
-/** The second category comes to stand for the event. */
+/** The second category comes to stand for the event, in its reports too. */
 async function replaceFirstCategory({ db }: Context, first: StoredEvent): Promise<void> {
   const { id } = first.categories[1];
   // In two steps, since only one row at a time may hold the public link.
@@ -122,6 +123,10 @@ async function replaceFirstCategory({ db }: Context, first: StoredEvent): Promis
     .update(tournaments)
     .set({ firstCategoryId: null, revision: first.revision })
     .where(eq(tournaments.id, id));
+  await db
+    .update(reports)
+    .set({ subjectId: id })
+    .where(and(eq(reports.accusedId, first.organiserId), eq(reports.subjectId, first.id)));
 }
 
 /** One without results. The event goes on in its other categories, if it has any. */

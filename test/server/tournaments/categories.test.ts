@@ -7,6 +7,8 @@ import { tournamentsApi } from '@core/api/tournaments';
 import { daysAfter } from '@core/time';
 import { removeEventContent } from '@server/moderation/removals';
 import { deleteAccount } from '@server/privacy/deletion';
+import { reports } from '@server/reports/tables';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { follow, linkTo } from '../../support/links';
 import { noticesOf } from '../../support/notices';
@@ -227,4 +229,14 @@ test('a report shows the words of every category, and a removal takes them all',
   await server.act((ctx) => removeEventContent(ctx, open.id));
   await expect(women.get()).rejects.toMatchObject({ code: 'not_found' });
   expect((await noticesOf(ana)).join()).not.toMatch(/River Open|Women B/);
+});
+
+test('a report stays with the event when its first category is removed', async () => {
+  const { organiser, ana, open, women } = await weekend();
+  await ana.call(tournamentsApi.report, { params: women.params, body: { reason: 'abuse' } });
+  await organiser.call(categoriesApi.remove, { params: open.params });
+  const filed = await server.act(({ db }) =>
+    db.select().from(reports).where(eq(reports.reporterId, ana.id)),
+  );
+  expect(filed).toMatchObject([{ subjectId: women.id }]);
 });
