@@ -2,7 +2,10 @@
 import { Refusal } from '@core/api/errors';
 import type { TournamentForm } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { FIXED_BY_DRAW, FIXED_BY_ENTRIES } from '@core/tournament';
+import { dayIn, daysAfter, type Day } from '@core/time';
+import { FIXED_BY_DRAW, FIXED_BY_ENTRIES, isUnplayed } from '@core/tournament';
+import { instantOfMinute } from '@core/tournament/order';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { isEqual, omit } from 'es-toolkit';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
@@ -18,6 +21,8 @@ import { requireFitsBeside } from './categories/rules';
 import { moveWithFirstDay } from './draws/postpone';
 import { withRoundDays } from './draws/schedule';
 import { feeFor } from './leagueFee';
+import { bookedFixtures } from './order/bookings';
+import { readOrder } from './order/storedOrder';
 import { requireNotPast } from './phases';
 import type { StoredEvent } from './stored';
 import { tournaments } from './tables';
@@ -119,13 +124,33 @@ async function datesWithDraw(
   return { ...withRoundDays({ ...event, startDay, endDay }, roundDays), startDay };
 }
 
+/** The last day on which an order of play has a match left, once it has moved with the first day. */
+function lastPlannedDay(ctx: Context, categories: StoredEvent[], startDay: Day): Day {
+  const [event] = categories;
+  if (!event.orderOfPlay) return startDay;
+  const order = readOrder(event.orderOfPlay, event.startDay);
+  const counts = bookedFixtures(categories, order, ctx.now).flatMap(({ booked, outcome }) => {
+    if (!booked || !isUnplayed(outcome)) return [];
+    const day = dayIn(event.timeZone, instantOfMinute(booked.start));
+    return differenceInCalendarDays(parseISO(day), parseISO(event.startDay));
+  });
+  return daysAfter(startDay, Math.max(0, ...counts));
+}
+
 /** Moves every drawn category with the event, whose last day becomes the latest that any needs. */
 async function saveDates(
   ctx: Context,
   categories: StoredEvent[],
   form: TournamentForm,
 ): Promise<void> {
-  let { endDay } = form;
+  const lastPlanned = lastPlannedDay(ctx, categories, form.startDay);
+  const isShortened =
+    form.startDay === categories[0].startDay && form.endDay < categories[0].endDay;
+  if (isShortened && lastPlanned > form.endDay) {
+    const reason = t('The order of play has matches after this day. Plan it again first.');
+    throw new Refusal('invalid', reason, 'endDay');
+  }
+  let endDay = lastPlanned > form.endDay ? lastPlanned : form.endDay;
   for (const category of categories.filter(({ plan }) => plan)) {
     const dates = await datesWithDraw(ctx, category, form);
     await saveEvent(ctx, category, { roundDays: dates.roundDays });

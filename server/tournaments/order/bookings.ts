@@ -11,6 +11,7 @@ import {
   type Slot,
   type Venue,
 } from '@core/tournament/order';
+import { range, sortBy } from 'es-toolkit';
 import { peopleByEntry } from '../categories/read';
 import { drawOf, type StoredEvent } from '../stored';
 import type { Order } from './storedOrder';
@@ -37,6 +38,33 @@ export function venueOf(order: Order, timeZone: string, now: Date): Required<Ven
       to: minuteOf(instantAt(timeZone, daysAfter(day, 1))),
     })),
   };
+}
+
+/** Booked by hand for a time alone. */
+export const lacksCourt = ({ pinned, hasStarted, courtName }: BookedFixture): boolean =>
+  pinned?.court === -1 && !hasStarted && courtName === '';
+
+/** Pins each such match to a court too: an empty one if there is one, or else one whose match can give way. */
+export function withCourtsForPins(fixtures: BookedFixture[], venue: Venue): BookedFixture[] {
+  const { courts, matchMinutes, closed = [] } = venue;
+  const all = [...fixtures];
+  for (const [at, fixture] of fixtures.entries()) {
+    if (!fixture.pinned || !lacksCourt(fixture)) continue;
+    const { start } = fixture.pinned;
+    const holds = (court: number, slot?: Slot): boolean =>
+      slot?.court === court && Math.abs(slot.start - start) < matchMinutes;
+    const [pinned] = sortBy(
+      range(courts).map((court) => ({ court, start })),
+      [
+        ({ court }) =>
+          closed.some((own) => own.court === court && own.from <= start && start < own.to),
+        ({ court }) => all.some((other) => holds(court, other.pinned)),
+        ({ court }) => all.some((other) => holds(court, other.booked)),
+      ],
+    );
+    all[at] = { ...fixture, pinned };
+  }
+  return all;
 }
 
 /** A match has started once its time has come, unless one that feeds it hasn't. */

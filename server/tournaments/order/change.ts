@@ -94,7 +94,7 @@ function runLate({ booked, venue, timeZone }: Published, { day, minutes }: Chang
   const next = Math.min(...starts);
   const delayed = booked.map((fixture) => {
     const { booked: slot, hasStarted, pinned, outcome } = fixture;
-    if (!slot || !isUnplayed(outcome)) return fixture;
+    if (!slot || !isUnplayed(outcome) || dayOfSlot(timeZone, slot) !== day) return fixture;
     const since = hasStarted ? venue.earliest - slot.start : slot.start - next;
     if (since < 0 || since >= venue.matchMinutes + (hasStarted ? minutes : 0)) return fixture;
     const later = { ...slot, start: slot.start + minutes };

@@ -9,14 +9,15 @@ import {
   type Shortfall,
   type Venue,
 } from '@core/tournament/order';
-import { difference, sortBy } from 'es-toolkit';
+import { compact, difference, sortBy, uniq } from 'es-toolkit';
 import { setImmediate } from 'node:timers/promises';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { requireVersion } from '../../repeats/versions';
+import { courtByNumber } from '../../visibility/text/limitText';
 import { lockOwn } from '../access';
 import { loadCategories } from '../categories/read';
-import { bookedFixtures, venueOf, type BookedFixture } from './bookings';
+import { bookedFixtures, venueOf, withCourtsForPins, type BookedFixture } from './bookings';
 import { movesIn, saveOrder } from './save';
 import { readOrder, type Order } from './storedOrder';
 
@@ -27,7 +28,14 @@ export function planWithinLimit(booked: BookedFixture[], venue: Venue): PlacedFi
     });
     throw new Refusal('conflict', reason);
   }
-  return planOrderOfPlay(booked, venue);
+  return planOrderOfPlay(withCourtsForPins(booked, venue), venue);
+}
+
+/** To a youth, "Clay 1" and "Hard 1" would be one court, and "Centre" none. */
+function requireOwnNumbers(courts: string[]): void {
+  if (uniq(compact(courts.map(courtByNumber))).length === courts.length) return;
+  const reason = t('Youth see only a court’s number. Put a different number in each name.');
+  throw new Refusal('invalid', reason, 'courts');
 }
 
 /** Books every match that hasn't started. If they don't fit, nothing changes. */
@@ -40,6 +48,7 @@ export async function planOrder(
   const event = await lockOwn(ctx, viewer, id);
   const earlier = event.orderOfPlay && readOrder(event.orderOfPlay, event.startDay);
   requireVersion(version, earlier?.version ?? 0);
+  if (event.pool === 'youth') requireOwnNumbers(settings.courts);
   const order: Order = {
     ...settings,
     days: sortBy(settings.days, ['day']),
@@ -62,7 +71,12 @@ export async function planOrder(
     throw new Refusal('invalid', t('These hours have passed. Add a later day.'), 'days');
   }
   const plan = planWithinLimit(booked, venue);
-  const shortfall = await findShortfall(booked, venue, plan, setImmediate);
+  const shortfall = await findShortfall(
+    withCourtsForPins(booked, venue),
+    venue,
+    plan,
+    setImmediate,
+  );
   if (!shortfall) await saveOrder(ctx, categories, order, movesIn(booked, plan));
   return shortfall;
 }

@@ -2,7 +2,7 @@
 import { isImminent } from '@core/schedule';
 import { instantOfMinute, type PlacedFixture, type Slot } from '@core/tournament/order';
 import { formatOf } from '@core/tournament';
-import { sql } from 'drizzle-orm';
+import { and, gt, inArray, sql } from 'drizzle-orm';
 import { groupBy, sortBy } from 'es-toolkit';
 import type { Context } from '../../context';
 import { notifyEach } from '../../notices/notify';
@@ -64,6 +64,16 @@ async function tellOfMoves(
   );
 }
 
+/** The plan may have given away the slot of a match that was played ahead of its time. */
+async function releaseUnusedSlots({ db, now }: Context, categories: StoredEvent[]): Promise<void> {
+  const ids = categories.map(({ id }) => id);
+  const wasPlayed = sql`jsonb_array_length(${fixtures.result} #> '{score,sets}') > 0`;
+  await db
+    .update(fixtures)
+    .set({ court: '', startsAt: null, isPinned: false })
+    .where(and(inArray(fixtures.tournamentId, ids), gt(fixtures.startsAt, now), wasPlayed));
+}
+
 export async function saveOrder(
   ctx: Context,
   categories: StoredEvent[],
@@ -78,6 +88,7 @@ export async function saveOrder(
     orderOfPlay: writeOrder({ ...order, version: order.version + 1 }, days[0]),
   });
   if (moves.length === 0) return;
+  await releaseUnusedSlots(ctx, categories);
   await ctx.db
     .insert(fixtures)
     .values(

@@ -6,11 +6,11 @@ import type { Context } from '../../context';
 import { loadVisible, requireOrganiser } from '../access';
 import { readCategories } from '../categories/read';
 import { showTournament } from '../present';
-import { bookedFixtures, venueOf, type BookedFixture } from './bookings';
+import { bookedFixtures, lacksCourt, venueOf, type BookedFixture } from './bookings';
 import { readOrder } from './storedOrder';
 
-const isPlaced = ({ booked, pinned }: BookedFixture): boolean =>
-  pinned !== undefined || (booked?.court ?? -1) >= 0;
+const isPlaced = (fixture: BookedFixture): boolean =>
+  fixture.pinned ? !lacksCourt(fixture) : (fixture.booked?.court ?? -1) >= 0;
 
 export async function showOrder(ctx: Context, viewer: Viewer, id: string): Promise<OrderOfPlay> {
   const event = requireOrganiser(viewer, await loadVisible(ctx, viewer, id));

@@ -1,6 +1,6 @@
 /** The matches of all an event's categories, by time. */
 import { foldForSearch } from '@core/text';
-import { isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
+import { isUnplayed, playersIn, type DrawView, type FixtureView } from '@core/tournament';
 import { minuteOf } from '@core/tournament/order';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { ReadableEvent } from '../readText';
@@ -41,7 +41,7 @@ export function listFixtures(categories: ShownCategory[]): ListedFixture[] {
   );
 }
 
-/** What is on each court, and what follows it there. */
+/** What is on each court, and what follows it there. A match without a result may run to twice its length. */
 export function nowAndNext(
   fixtures: ListedFixture[],
   time: Date,
@@ -51,8 +51,14 @@ export function nowAndNext(
   const timed = fixtures.filter((fixture) => fixture.startsAt && isUnplayed(fixture));
   const coming = timed.filter(({ start }) => start > minute);
   const soonest = coming.filter(({ court, start }) => court || start === coming[0].start);
+  const isFollowed = ({ court, start }: ListedFixture): boolean =>
+    fixtures.some(
+      (other) =>
+        other.court === court && other.start >= start + matchMinutes && other.start <= minute,
+    );
+  const begun = timed.filter(({ start }) => start <= minute && minute < start + 2 * matchMinutes);
   return {
-    now: timed.filter(({ start }) => start <= minute && minute < start + matchMinutes),
+    now: begun.filter((fixture) => !isFollowed(fixture)),
     next: uniqBy(soonest, ({ court, key }) => court || key),
   };
 }
@@ -61,7 +67,11 @@ export function nowAndNext(
 export function fixturesNaming(fixtures: ListedFixture[], typed: string): ListedFixture[] {
   const words = foldForSearch(typed).split(' ').filter(Boolean);
   if (words.length === 0) return [];
-  return fixtures.filter(({ a, b }) =>
-    [a, b].some(({ id, name }) => id && words.every((word) => foldForSearch(name).includes(word))),
-  );
+  const hasWords = (name: string): boolean =>
+    words.every((word) => foldForSearch(name).includes(word));
+  const withSide = (isWanted: (name: string) => boolean): ListedFixture[] =>
+    fixtures.filter(({ a, b }) => [a, b].some(({ id, name }) => id && isWanted(name)));
+  // "Rui Berg" isn't the pair of Rui Dias and Eva Berg, unless nobody has that name.
+  const ofPerson = withSide((name) => playersIn(name).some(hasWords));
+  return ofPerson.length > 0 ? ofPerson : withSide(hasWords);
 }

@@ -37,6 +37,11 @@ const blocksQuery = preparedOnce((db) =>
 
 const COURT_NUMBER = /(?<![\p{L}\d])\d{1,2}(?![^\p{L}]*\d|\p{L})|(?<=^|^\S+ )[A-Z]$/u;
 
+/** All that a youth reads of a fixture's court: "Court 2", or nothing if it has no number. */
+export function courtByNumber(name: string): string {
+  return name.match(COURT_NUMBER)?.map((number) => t('Court {number}', { number }))[0] ?? '';
+}
+
 /** What stands for text that the reader may not have: picked values and initials only. */
 function standInFor(rule: Exclude<LimitedText, { kind: 'photos' }>, value: unknown): unknown {
   if (typeof value !== 'string') return null;
@@ -48,7 +53,7 @@ function standInFor(rule: Exclude<LimitedText, { kind: 'photos' }>, value: unkno
     case 'guestName':
       return dottedInitials(value) || t('Guest');
     case 'courtLabel':
-      return value.match(COURT_NUMBER)?.map((number) => t('Court {number}', { number }))[0] ?? '';
+      return courtByNumber(value);
   }
 }
 

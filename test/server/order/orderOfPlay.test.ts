@@ -2,7 +2,7 @@ import { drawsApi } from '@core/api/tournamentDraws';
 import { tournamentsApi } from '@core/api/tournaments';
 import { expect, test } from 'vitest';
 import { orderDesk } from '../../support/orderOfPlay';
-import { eventForm, openEvent, textAt } from '../../support/tournaments';
+import { drawnEvent, eventForm, guestNames, openEvent, textAt } from '../../support/tournaments';
 import { serverAt } from '../club/stoppedClock';
 
 // Lisbon's clocks show UTC in winter.
@@ -96,6 +96,74 @@ test('running late moves what hasn’t started, and not from a stale screen', as
   expect(await slots()).toEqual(['06T09:30 Court 1', '06T09:30 Court 2', '06T11:30 Court 1']);
 });
 
+const overTwoDays = {
+  days: [
+    { day, from: '09:00', to: '11:00' },
+    { day: sunday, from: '09:00', to: '11:00' },
+  ],
+};
+
+test('a late start tomorrow moves none of today’s matches', async () => {
+  const { desk, slots } = await knockoutOfFour();
+  await desk.plan({ ...overTwoDays, courts: ['Court 1'] });
+  const before = await slots();
+  server.clock.set(`${day}T09:30Z`);
+  await desk.change({ kind: 'late', day: sunday, minutes: 30 });
+  expect(await slots()).toEqual(before.with(2, '07T09:30 Court 1'));
+});
+
+test('a match booked for a time alone keeps it, and gets a court', async () => {
+  const { organiser, event, desk, slots } = await knockoutOfFour();
+  const book = (no, time) =>
+    organiser.call(drawsApi.book, {
+      params: { id: event.id, no },
+      body: { court: '', start: { day, time } },
+    });
+  await book(2, '17:00');
+  await desk.plan();
+  const planned = await slots();
+  expect(planned[2]).toBe('06T17:00 Court 1');
+  await book(1, '09:00');
+  expect((await desk.get()).unplaced).toEqual([`${event.id}/1`]);
+  await desk.change({ kind: 'fit' });
+  expect(await slots()).toEqual(planned);
+});
+
+test('a match played early doesn’t take its slot back when its time comes', async () => {
+  const { event, desk, slots } = await knockoutOfFour();
+  await desk.plan();
+  await event.enter(0, '6-1 6-1');
+  await event.enter(1, '6-1 6-1');
+  await desk.plan({ days: [{ day, from: '09:30', to: '21:00' }] });
+  server.clock.set(`${day}T09:10Z`);
+  expect(await slots()).toEqual(['null ', 'null ', '06T09:30 Court 1']);
+  expect((await desk.get()).clashing).toEqual([]);
+});
+
+test('the event’s dates go on holding its planned matches', async () => {
+  const { organiser, event, desk } = await knockoutOfFour();
+  await desk.plan(overTwoDays);
+  const holdOn = (only) =>
+    organiser.call(tournamentsApi.update, {
+      params: event.params,
+      body: eventForm({ ...KNOCKOUT, startDay: only, endDay: only }),
+    });
+  await expect(holdOn(day)).rejects.toMatchObject({ field: 'endDay' });
+  await holdOn(sunday);
+  expect((await event.get()).endDay).toBe('2027-02-08');
+});
+
+test('a youth event’s courts must be told apart by their numbers', async () => {
+  const organiser = await server.addUser();
+  const event = await drawnEvent(organiser, guestNames(4), { ...KNOCKOUT, ageBand: 'u14' });
+  const { plan } = orderDesk(organiser, event.id, [day]);
+  for (const other of ['Centre', 'Hard 1']) {
+    await expect(plan({ courts: ['Clay 1', other] })).rejects.toMatchObject({ field: 'courts' });
+  }
+  await plan({ courts: ['Clay 1', 'Hard 2'] });
+  expect(await textAt(await event.share())).toContain('<th>Court 1</th><th>Court 2</th>');
+});
+
 test('after a day of rain, what has no result is planned for the next', async () => {
   const { event, desk, slots } = await knockoutOfFour();
   await desk.plan();
@@ -129,6 +197,8 @@ test('the public page follows the clock, finds a name and sets a super tie-break
   expect(await words()).toMatch(/^ Search Next on court Ana Simões Di Sat 6 Feb, 09:00 · Court 1/);
   server.clock.set(`${day}T09:50Z`);
   expect(await words()).toMatch(/^ Search Now on court Ana Simões .* Next on court .* 10:30/);
+  server.clock.set(`${day}T10:35Z`);
+  expect(await words()).toMatch(/^ Search Now on court Cy Bo .* 10:30 · Court 1 Final Order/);
   await event.enter(0, '3-6 6-4 12-10');
   const found = await words('?name=+SIMOES+ana');
   expect(found).toContain('Ana Simões 3 6 [12] Di 6 4 [10]');
@@ -136,4 +206,17 @@ test('the public page follows the clock, finds a name and sets a super tie-break
   expect(await words('?name=%22%3E%3Cb%3Ezz')).toContain('No match has that name');
   expect(await textAt(url)).toContain('http-equiv="refresh"');
   expect(await textAt(`${url}?refresh=off`)).not.toMatch(/http-equiv|<script/);
+});
+
+test('the public page doesn’t make one name out of a pair’s two', async () => {
+  const pairs = ['Rui Dias / Eva Berg', 'Rui Berg / Lia Costa', 'Gil / Ana', 'Ivo / Bea'];
+  const event = await drawnEvent(await server.addUser(), pairs, {
+    ...KNOCKOUT,
+    discipline: 'doubles',
+  });
+  const url = await event.share();
+  const found = await textAt(`${url}?name=rui+berg`);
+  expect(found).toContain('Lia Costa');
+  expect(found).not.toContain('Eva Berg');
+  expect(await textAt(`${url}?name=dias+berg`)).toContain('Eva Berg');
 });

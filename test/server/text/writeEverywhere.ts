@@ -135,7 +135,7 @@ async function writeInEvents(
     });
     await weekend.addGuests(guestNames(4));
     await weekend.draw();
-    const [courts, day] = [[text(), text()], eventForm().startDay];
+    const [courts, day] = [[`1 ${text()}`, `2 ${text()}`], eventForm().startDay];
     // A change only picks one of the plan's courts, so its text shows once the plan has that court.
     const change = { kind: 'close', day, court: courts[1], isClosed: false };
     await expect(
