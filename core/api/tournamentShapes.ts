@@ -252,7 +252,9 @@ const scheduledDraw = z.object({
       b: source,
     }),
   ),
-  closedRounds: z.array(z.object({ groupCount: z.int(), withdrawn: z.array(appText) })).optional(),
+  closedRounds: z
+    .array(z.object({ groupCount: z.int(), closedOn: appText, withdrawn: z.array(appText) }))
+    .optional(),
   results: z.array(z.object({ a: appText, b: appText, score: scoreSchema.nullable() }).nullable()),
   withdrawn: z.array(appText),
   keptPlace: z.array(appText).optional(),

@@ -1,6 +1,7 @@
 /** A draw holds only its plan and what was entered. `settleDraw` works out everything else. */
 import { range } from 'es-toolkit/math';
 import type { Score, Side } from '../scoring';
+import type { Day } from '../time';
 import type { DrawRules } from './formats';
 
 /** Where one side of a fixture comes from. Groups and places count from 0. */
@@ -28,6 +29,8 @@ export interface PlannedFixture extends Record<Side, Source> {
 export interface ClosedRound {
   /** With those of the rounds before it. */
   groupCount: number;
+  /** The day that the next round started. */
+  closedOn: Day;
   /** When it closed. Later withdrawals leave it as it was. */
   withdrawn: string[];
 }

@@ -14,6 +14,12 @@ export function entrantsInRound(plan: DrawPlan): string[] {
   return closed ? plan.groups.slice(closed.groupCount).flat() : plan.entrants;
 }
 
+/** The day that one round follows another belongs to both. */
+export function wasRoundOpenOn({ closedRounds = [] }: DrawPlan, round: number, day: Day): boolean {
+  const [first, last] = [round - 1, round].map((at) => closedRounds[at]?.closedOn ?? day);
+  return first <= day && day <= last;
+}
+
 /** The next round's seed order for those who will play it, with newcomers in the order given. */
 export function proposeNextRound(draw: Draw, playing: string[]): string[] {
   const reader = new DrawReader(draw);
@@ -31,10 +37,11 @@ export function proposeDeadline(draw: Draw & { roundDays: Day[] }, today: Day): 
 }
 
 /** Closes the current round, and plans one more for these entrants in seed order. */
-export function addRound(draw: Draw, seeded: string[]): Draw {
+export function addRound(draw: Draw, seeded: string[], today: Day): Draw {
   const { groups, fixtures } = formatOf(draw.rules).plan(seeded, draw.rules);
   const groupCount = draw.groups.length;
-  const closedRounds = [...(draw.closedRounds ?? []), { groupCount, withdrawn: draw.withdrawn }];
+  const closed = { groupCount, closedOn: today, withdrawn: draw.withdrawn };
+  const closedRounds = [...(draw.closedRounds ?? []), closed];
   const added = fixtures.map((fixture) => ({
     ...fixture,
     round: closedRounds.length,

@@ -22,7 +22,8 @@ export async function playsWith(
       join tournaments event on event.id = mine.tournament_id
       join entry_players theirs on theirs.tournament_id = event.id and theirs.user_id = ${otherId}
     where mine.user_id = ${viewerId} and event.format in ${LEAGUE_FORMATS} and event.status = 'running'
-      and not exists (select from entries where id = theirs.entry_id and withdrawal_order is not null)
+      and not exists (select from entries
+        where id in (mine.entry_id, theirs.entry_id) and withdrawal_order is not null)
       and event.plan->'entrants' ?& array[mine.entry_id::text, theirs.entry_id::text]
     limit 1`);
   return rows.length > 0;

@@ -4,7 +4,7 @@ import { toWrittenScore } from '@core/api/scores';
 import { matchingSide } from '@core/matches';
 import { scoreSeenBy, type Side } from '@core/scoring';
 import type { Day } from '@core/time';
-import { asSeen, viewDraw, type SeenFixture } from '@core/tournament';
+import { asSeen, viewDraw, wasRoundOpenOn, type SeenFixture } from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -13,6 +13,7 @@ import { addMatch } from '../matches/store';
 import { matches, type Match, type ReportedResult } from '../matches/tables';
 import { notify } from '../notices/notify';
 import { organises } from '../tournaments/access';
+import { lineUpOf } from '../tournaments/draws/lineUpOf';
 import { setResult } from '../tournaments/draws/results';
 import { lineUpBetween, linkTo } from '../tournaments/draws/sendToPlayers';
 import { whyNotThatDay } from '../tournaments/draws/whyNotThatDay';
@@ -55,8 +56,10 @@ export async function findUnplayedFixture(
   for (const { tournamentId } of running) {
     const event = await readEvent(ctx, tournamentId);
     const draw = drawOf(event);
-    for (const fixture of draw ? viewDraw(draw, () => '').fixtures : []) {
-      if (fixture.state !== 'ready') continue;
+    if (!draw) continue;
+    for (const fixture of viewDraw(draw, () => '').fixtures) {
+      if (fixture.state !== 'ready' && fixture.state !== 'lapsed') continue;
+      if (!wasRoundOpenOn(draw, fixture.round, playedOn)) continue;
       const seen = asSeen(fixture);
       const side = matchingSide(lineUp, lineUpBetween(event, seen));
       if (!side || (await whyNotThatDay(ctx, playedOn, fixture, event))) continue;
@@ -99,7 +102,8 @@ export async function logForFixture(
   const match = await addMatch(ctx, asPlayer(viewer), { ...log, ...linkTo(event, id) });
 
   const { score, format, playedOn } = log;
-  const mayEnter = event.playersEnterResults || organises(viewer, event);
+  const isLapsed = lineUpOf(event, no)?.state === 'lapsed';
+  const mayEnter = (event.playersEnterResults && !isLapsed) || organises(viewer, event);
   if (mayEnter && score.ending === 'completed' && format === event.setFormat) {
     const result = toWrittenScore(scoreSeenBy(side, score));
     await setResult(ctx, viewer, { id: tournamentId, no }, { seen, result, playedOn });

@@ -18,6 +18,7 @@ import {
 import { otherCategoriesByEntry, readCategories } from './categories/read';
 import { fixturesAsAgreed } from './draws/agreedTimes';
 import { fixtureMatches } from './draws/fixtureMatches';
+import { leavesAfterRound } from './entries/leavers';
 import { feeOwed } from './leagueFee';
 import { nameEntry } from './naming';
 import { accountIdsOf, drawOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
@@ -53,7 +54,7 @@ function toEntry(
     id: entry.id,
     seed: entry.seed,
     isChampion: entry.isChampion,
-    isLeaving: entry.isLeaving,
+    isLeaving: leavesAfterRound(event, entry),
     name,
     players,
     alsoIn,

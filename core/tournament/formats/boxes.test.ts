@@ -26,7 +26,7 @@ const idsIn = (groups) => groups.map(({ rows }) => rows.map(({ id }) => id));
 const boxesOf = (draw) => idsIn(viewOf(draw).groups);
 const boxOf = (boxes, id) => boxes.findIndex((ids) => ids.includes(id));
 const nextRound = (draw, playing = entrantsInRound(draw)) =>
-  addRound(draw, proposeNextRound(draw, playing));
+  addRound(draw, proposeNextRound(draw, playing), '2027-01-30');
 
 /** `aWins` gives undefined for a match that isn't played. */
 function play(draw, aWins) {

@@ -138,3 +138,10 @@ test('the main final makes the champion, and a played consolation match guards i
   expect(settleDraw(over)).toMatchObject({ champions: ['1'], isOver: true });
   expect(recordResult(over, 0, WALKOVER).reason).toMatch(/^Consolation final \(4 v 3\) depends/);
 });
+
+test('a first-round correction changes its own line until that is played', () => {
+  const begun = play(drawOf(8), ...[0, 1, 2, 3, 7].map((no) => [no, A_WINS]));
+  expect(recordResult(begun, 0, B_WINS).reason).toMatch(/^Consolation semi-final 1 /);
+  const { winner } = settleDraw(begun).outcomes[2];
+  expect(settleDraw(play(begun, [2, B_WINS])).outcomes[8].a).toBe(winner);
+});

@@ -20,6 +20,7 @@ import type { Context } from '../../context';
 import { lockOwn, lockVisible, requireEntry } from '../access';
 import { announce, followersOf, refreshScreens, saveEvent } from '../announce';
 import { countTakenPlaces } from '../entries/insert';
+import { leavesAfterRound, mayPlayOn } from '../entries/leavers';
 import type { EntryAddress } from '../entries/organise';
 import { requireLiveDraw } from '../phases';
 import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
@@ -63,14 +64,14 @@ export async function startRound(
   if (round <= currentRound(draw))
     throw new Refusal('conflict', t('This round has started already.'));
   if (round > currentRound(draw) + 1) throw notFound('round');
-  if (lastDay < dayIn(event.timeZone, ctx.now))
-    throw new Refusal('invalid', t('This day has passed.'), 'lastDay');
+  const today = dayIn(event.timeZone, ctx.now);
+  if (lastDay < today) throw new Refusal('invalid', t('This day has passed.'), 'lastDay');
   const [leavers, playing] = partition(
     event.entries.filter((entry) => stateOf(entry) === 'in'),
-    ({ isLeaving }) => isLeaving,
+    (entry) => leavesAfterRound(event, entry),
   );
   requireOrderOf(playing, entryIds);
-  const longer = addRound(draw, entryIds);
+  const longer = addRound(draw, entryIds, today);
   if (longer.fixtures.length > MOST_FIXTURES) {
     const reason = t('An event holds at most {max} matches. Go on in a new one.', {
       max: MOST_FIXTURES,
@@ -115,11 +116,10 @@ export async function undoRound(
   await db.delete(fixtures).where(and(eq(fixtures.tournamentId, id), gte(fixtures.no, firstNo)));
   const placed = entrantsInRound(draw);
   const leftIds = difference(draw.withdrawn, [...shorter.withdrawn, ...placed]);
-  const canReturn = ({ players }: StoredEntry): boolean =>
-    players.every(
-      ({ account }) => !account || (account.standing !== 'deleted' && account.pool === event.pool),
-    );
-  const leavers = event.entries.filter((entry) => leftIds.includes(entry.id) && canReturn(entry));
+  const leavers = event.entries.filter(
+    (entry) => leftIds.includes(entry.id) && mayPlayOn(event, entry),
+  );
+  await db.update(entries).set({ isLeaving: false }).where(eq(entries.tournamentId, id));
   await db
     .update(entries)
     .set({ withdrawalOrder: null, isLeaving: true })
@@ -146,6 +146,8 @@ export async function setLeaving(
   const entry = requireEntry(viewer, event, entryId);
   if (!requireRounds(event).entrants.includes(entryId) || stateOf(entry) !== 'in')
     throw notFound('entrant');
+  if (!isLeaving && !mayPlayOn(event, entry))
+    throw new Refusal('conflict', t('This entrant can’t play another round.'));
   await ctx.db.update(entries).set({ isLeaving }).where(eq(entries.id, entryId));
   refreshScreens(ctx, event);
 }

@@ -86,6 +86,11 @@ export async function setResult(
       t('Ask the organiser for a correction, a retirement or a walkover.'),
     );
   }
+  if (!organises(viewer, event) && fixture.state === 'lapsed')
+    throw new Refusal(
+      'forbidden',
+      t('This round is closed. Ask the organiser to enter the result.'),
+    );
   const wrongDay = playedOn && (await whyNotThatDay(ctx, playedOn, fixture, event));
   if (wrongDay) throw new Refusal('invalid', wrongDay, 'playedOn');
 

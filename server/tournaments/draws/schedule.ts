@@ -4,7 +4,7 @@ import { day as daySchema } from '@core/api/fields';
 import type { BookingForm } from '@core/api/tournamentDraws';
 import { t } from '@core/language';
 import { instantAt, type Day } from '@core/time';
-import { isUnplayed, settleDraw } from '@core/tournament';
+import { addsRounds, isUnplayed, settleDraw } from '@core/tournament';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { requireVersion } from '../../repeats/versions';
@@ -84,11 +84,15 @@ export async function setRoundDay(
   { day, movesLaterRounds }: { day: Day; movesLaterRounds: boolean },
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  const { roundDays } = requireLiveDraw(event);
+  const { roundDays, closedRounds } = requireLiveDraw(event);
   if (!roundDays[round]) throw notFound('round');
   if (day === roundDays[round]) return;
+  if (closedRounds?.[round]) throw new Refusal('conflict', t('This round is closed.'));
   const isMoved = (at: number): boolean => at === round || (movesLaterRounds && at > round);
-  const moved = await moveRounds(ctx, event, { from: roundDays[round], to: day, isMoved });
+  // A deadline isn't the day that matches are played, so it takes none along.
+  const moved = addsRounds(event)
+    ? [...roundDays.slice(0, round), day]
+    : await moveRounds(ctx, event, { from: roundDays[round], to: day, isMoved });
   await saveEvent(ctx, event, withRoundDays(event, moved));
   await announce(ctx, event, {
     to: followersIn(event),

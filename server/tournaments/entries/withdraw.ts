@@ -1,7 +1,7 @@
 /** Leaving an event after its draw. */
 import { notFound, Refusal } from '@core/api/errors';
 import { t } from '@core/language';
-import { reinstateEntrant, withdrawEntrant } from '@core/tournament';
+import { reinstateEntrant, takesEntries, withdrawEntrant } from '@core/tournament';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -12,6 +12,7 @@ import { saveProgress } from '../lifecycle';
 import { withReadableText } from '../readText';
 import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
 import { entries } from '../tables';
+import { recountPlaces } from './insert';
 import type { EntryAddress } from './organise';
 
 /** By a viewer, or by a change to the account with this id. */
@@ -34,6 +35,7 @@ export async function changeWithdrawal(
       keptPlace: Boolean(changed.draw.keptPlace?.includes(entry.id)),
     })
     .where(eq(entries.id, entry.id));
+  if (takesEntries(event)) await recountPlaces(ctx, event);
   await saveProgress(ctx, event, changed.draw, { by });
 
   const kind = isWithdrawn ? 'entryWithdrawn' : 'entryReinstated';
