@@ -29,6 +29,12 @@ function pinIn(fields: SourceRow['fields'], label: string): Place | null {
   return requireDegrees({ lat: toDegrees(typed.lat), lng: toDegrees(typed.lng) }, label);
 }
 
+/** A download that broke off ends in part of a row, after whole ones. A file's final line break gives one cell. */
+function isCutShort([header, ...rows]: string[][]): boolean {
+  const filled = rows.filter((cells) => cells.length > 1);
+  return filled.length > 1 && filled.find((cells) => cells.length < header.length) === rows.at(-1);
+}
+
 export function readCsv(bytes: Buffer): SourceRow[] {
   const text = decode(bytes, String(detect(bytes))).replace(/\r\n?/g, '\n');
   const delimiter = [',', ';', '\t', '|'].find((tried) =>
@@ -41,6 +47,10 @@ export function readCsv(bytes: Buffer): SourceRow[] {
 
   const headerAt = data.findIndex(isHeader);
   const header = data[headerAt];
+  if (isCutShort(data.slice(headerAt)))
+    throw new Error(
+      `The file ends in the middle of row ${data.length}. Download it again, or finish that row.`,
+    );
   return data.flatMap((cells, index) => {
     if (index <= headerAt || isEqual(cells, header)) return [];
     const label = `row ${index + 1}`;

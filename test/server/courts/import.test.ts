@@ -69,6 +69,7 @@ test.each([
 test.each([
   [csv('name,sport,x,y\nA,tennis,-9.1,38.7\nB,tennis,-87000,105000'), /row 3 .* WGS 84/],
   [csv('name,sport,x,y\n"A,tennis,-9.1,38.7'), /Row 2: Quoted field/],
+  [csv('sport,x,y,name\ntennis,-9.1,38.7,A\ntennis,-9.1,38'), /middle of row 3/],
   [csv('name,sport\nA,tennis'), /No heading names a position/],
   [csv('name,x,y\nOak Park,-9.1,38.7'), /--sport/],
   [{ ...LISBON, bytes: LISBON.bytes.subarray(0, 500) }, /not whole GeoJSON/],
