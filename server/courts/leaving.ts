@@ -1,10 +1,15 @@
 /** What becomes of courts and reviews when their manager or author is that no longer. */
 import { NO_CONTACT } from '@core/api/contactDetails';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { isActiveAdult, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { courts, reviews } from './tables';
+import { courts, IS_PUBLISHED, reviews } from './tables';
 import { unnamePlaces } from './unlistedPlaces';
+import { UNMANAGED } from './unmanaged';
+
+/** It was listed before anyone managed it, and still is. */
+export const OUTLIVES_MANAGER = sql`(${IS_PUBLISHED}
+  and (${courts.importedPin} is not null or ${courts.addedById} is not null))`;
 
 /** Clears what was the manager's own: their contact, their promises and their replies. */
 export async function forgetManager({ db }: Context, courtIds: string[]): Promise<void> {
@@ -18,7 +23,7 @@ export async function forgetManager({ db }: Context, courtIds: string[]): Promis
     .where(and(inArray(reviews.courtId, courtIds), ne(reviews.reply, '')));
 }
 
-/** A public court that they added stays, since it holds nothing of theirs. */
+/** A public court that they added or claimed stays, without a manager. */
 export async function abandonCourts(ctx: Context, user: Viewer): Promise<void> {
   await unnamePlaces(ctx, user.id);
   const isTheirs = eq(courts.managerId, user.id);
@@ -27,6 +32,10 @@ export async function abandonCourts(ctx: Context, user: Viewer): Promise<void> {
     .set({ about: '' })
     .where(isTheirs)
     .returning({ id: courts.id });
+  await ctx.db
+    .update(courts)
+    .set({ ...UNMANAGED, price: null, managerId: null, addedById: user.id })
+    .where(and(isTheirs, OUTLIVES_MANAGER));
   await ctx.db
     .update(courts)
     .set({ status: 'hidden' })

@@ -1,9 +1,9 @@
 import { t } from '@core/language';
-import { and, eq, getTableColumns, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, ne, not, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { abandonCourts, keepOnlyStars } from '../../courts/leaving';
+import { abandonCourts, keepOnlyStars, OUTLIVES_MANAGER } from '../../courts/leaving';
 import { courtClaims, courts, reviews } from '../../courts/tables';
 import { ownRows, type AreaTreatments } from '../treatment';
 
@@ -30,7 +30,10 @@ function ownCourts({ db }: Context, user: Viewer): Promise<object[]> {
 }
 
 async function warnings({ db }: Context, user: Viewer): Promise<string[]> {
-  const managed = await db.$count(courts, eq(courts.managerId, user.id));
+  const managed = await db.$count(
+    courts,
+    and(eq(courts.managerId, user.id), not(OUTLIVES_MANAGER)),
+  );
   if (managed === 0) return [];
   return [
     t(

@@ -1,8 +1,10 @@
 import { blocksApi } from '@core/api/blocks';
 import { courtClaimsApi } from '@core/api/courtClaims';
 import { courtsApi } from '@core/api/courts';
+import { accountModerationApi } from '@core/api/moderationAccounts';
 import { importCourts } from '@server/courts/import/importCourts';
 import { abandonCourts } from '@server/courts/leaving';
+import { handOverCourt } from '@server/courts/oversight';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CITIES, TOWNS } from '../../support/database';
@@ -65,6 +67,30 @@ test('an added court is its player’s words, and an imported one an unknown adu
       .sort();
   expect(await namesFor(blocker)).toEqual(['A court', 'Gate 912 345 678']);
   expect(await namesFor(await server.addYouth())).toContain('Gate •••');
+});
+
+test('a claimed court stays listed when its manager leaves, and can be claimed again', async () => {
+  const operator = await addOperator(server);
+  const [player, manager] = await adults(2);
+  const params = await player.call(courtsApi.addPublic, { body: anyCourt() });
+  await server.act((ctx) => handOverCourt(ctx, operator, params.id, manager.id));
+  const body = anyCourt({ about: 'Ask for me', bookingUrl: 'book.example.org' });
+  await manager.call(courtsApi.update, { params, body });
+  const own = await addCourt(manager);
+  await operator.call(accountModerationApi.erase, {
+    params: manager,
+    body: { note: 'They asked' },
+  });
+  expect(await player.call(courtsApi.get, { params })).toMatchObject({
+    hasManager: false,
+    about: '',
+    bookingUrl: '',
+    contact: { email: '' },
+  });
+  await player.call(courtClaimsApi.send, { params, body: { details: 'Call the desk' } });
+  await expect(player.call(courtsApi.get, { params: own.params })).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });
 
 test('an unlisted place shows in its match alone, and goes with its writer', async () => {
