@@ -63,6 +63,13 @@ test('a leaver spares the better of those going down, and a newcomer starts last
   expect(boxesOf(second).map(String)).toEqual(['1,3,6,7,4', '5,8,9,10,new']);
 });
 
+test('a round of walkovers alone takes the title from nobody', () => {
+  const first = bySeed(drawOf(10));
+  const second = nextRound(first, first.entrants.slice(1));
+  expect(settleDraw(withdrawEntrant(second, '3').draw).leaders).toEqual(['1']);
+  expect(settleDraw(bySeed(second)).leaders).toEqual(['2']);
+});
+
 test('nobody goes up without a win', () => {
   expect(boxesOf(nextRound(drawOf(12)))).toEqual(drawOf(12).groups);
 });

@@ -29,10 +29,14 @@ export const boxes: FormatStrategy = {
   groupName: (box) => t('Box {number}', { number: box + 1 }),
   roundDay: (round, { daysPerRound }) => (round + 1) * daysPerRound - 1,
   reseed: (tables, playing, { promoted }) => promoteAndRelegate(tables, playing, promoted),
-  rank(draw, { tables }) {
+  rank(draw, { outcomes, tables }) {
     const leaders = groupsByRound(draw).flatMap(([topBox], round) => {
       const [{ id, won }] = tables[topBox];
-      return won > 0 && !hasLostPlace(draw, id, round) ? id : [];
+      const wasPlayed = outcomes.some(
+        ({ score }, no) =>
+          draw.fixtures[no].group === topBox && score && score.ending !== 'walkover',
+      );
+      return wasPlayed && won > 0 && !hasLostPlace(draw, id, round) ? id : [];
     });
     return { leaders: leaders.slice(-1), isDecided: false };
   },
