@@ -42,6 +42,14 @@ export type LinkChoices = z.infer<typeof linkChoices>;
 const ownLink = linkChoices.extend({ code: appText, url: appText, preview: linkPreview });
 export type OwnLink = z.infer<typeof ownLink>;
 
+const acceptance = z.object({
+  /** The preview's. */
+  version: z.int32(),
+  /** Asked, by a refusal with this field, where a claimed result is like one that the account has. */
+  isSameMatch: z.boolean().optional(),
+});
+export type Acceptance = z.infer<typeof acceptance>;
+
 const listedGuest = z.object({
   entryId: id,
   position: z.int(),
@@ -110,7 +118,7 @@ export const linksApi = {
     summary: 'Connect, join, ask for a place or claim one, as the link offers',
     access: 'player',
     params: codeParams,
-    body: z.object({ version: z.int32() }),
+    body: acceptance,
     reply: z.object({ opensId: id }),
   }),
   page: endpoint({

@@ -26,7 +26,7 @@ export const linksArea: Area = {
       previewOf(await openLink(ctx, viewer, params.code)),
     ),
     route(linksApi.accept, async (ctx, { viewer, params, body }) => ({
-      opensId: await acceptLink(ctx, viewer, params.code, body.version),
+      opensId: await acceptLink(ctx, viewer, params.code, body),
     })),
     route(linksApi.page, (ctx, { viewer, params, reply }) => {
       reply.headers({ 'x-robots-tag': 'noindex', 'cache-control': 'no-store' });

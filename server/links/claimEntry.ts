@@ -6,7 +6,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { claimFixturePlace } from '../matches/claim';
+import { claimFixturePlace, type ClaimAnswer } from '../matches/claim';
 import { lockPlayers } from '../matches/lockPlayers';
 import { announce, followersOf, refreshScreens } from '../tournaments/announce';
 import { loadCategories, readCategories } from '../tournaments/categories/read';
@@ -19,6 +19,7 @@ import {
   type StoredEvent,
 } from '../tournaments/stored';
 import { entryPlayers, fixtures } from '../tournaments/tables';
+import { blockedWith } from '../visibility/reach';
 import { deadLink } from './targets/target';
 
 type Guest = Pick<typeof entryPlayers.$inferSelect, 'entryId' | 'seat' | 'name'>;
@@ -29,6 +30,7 @@ async function claimResults(
   before: StoredEvent,
   event: StoredEvent,
   { entryId, seat }: Guest,
+  answer: ClaimAnswer,
 ): Promise<void> {
   const draw = drawOf(event);
   if (!draw) return;
@@ -45,9 +47,16 @@ async function claimResults(
     if (!a || !b || ![a, b].includes(entryId)) continue;
     const place = { side: a === entryId ? 'a' : 'b', index: seat } as const;
     const drawn = lineUpBetween(before, { a, b });
-    if (!(await claimFixturePlace(ctx, viewer.id, fixture.id, drawn, place)))
-      await sendToPlayers(ctx, organiser, event, fixture, {});
+    if (!(await claimFixturePlace(ctx, viewer.id, fixture.id, drawn, place, answer)))
+      await sendToPlayers(ctx, organiser, event, fixture, answer);
   }
+}
+
+/** In a category besides the link's own. Anyone can type a name into a request, so it must be accepted. */
+async function isAlsoClaimed(ctx: Context, viewer: Viewer, { entries }: StoredEvent, { entryId }: Guest): Promise<boolean> {
+  const entry = entries.find(({ id }) => id === entryId)!;
+  if (!entry.isAccepted || accountIdsOf(entries).includes(viewer.id)) return false;
+  return (await blockedWith(ctx, [viewer.id], accountIdsOf([entry]))).length === 0;
 }
 
 /** The organiser's link claims a guest in all their categories. A partner's is for their own, since they can type any name. */
@@ -57,6 +66,7 @@ export async function claimEntry(
   sender: { id: string },
   seen: StoredEvent,
   guest: Guest,
+  answer: ClaimAnswer,
 ): Promise<void> {
   const entered = (await readCategories(ctx, seen)).flatMap(({ entries }) => entries);
   await lockPlayers(ctx, [viewer.id, ...accountIdsOf(entered)]);
@@ -84,11 +94,12 @@ export async function claimEntry(
 
   for (const place of places) {
     const before = categories.find(({ id }) => id === place.tournamentId)!;
+    if (before.id !== seen.id && !(await isAlsoClaimed(ctx, viewer, before, place))) continue;
     if (accountIdsOf(before.entries).includes(viewer.id))
       throw new Refusal('conflict', t('A player can only be entered once.'));
     await ctx.db.update(entryPlayers).set({ userId: viewer.id, name: '' }).where(isAt(place));
     const event = await loadEvent(ctx, before.id);
-    await claimResults(ctx, viewer, before, event, place);
+    await claimResults(ctx, viewer, before, event, place, answer);
     const pair = event.entries.filter(({ id }) => id === place.entryId);
     const to = uniq([event.organiserId, ...followersOf(pair)]);
     await announce(ctx, event, { to, kind: 'entryClaimed', actorId: viewer.id, by: viewer });

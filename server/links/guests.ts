@@ -21,7 +21,7 @@ import { requirePlayers } from '../invites/requirePlayers';
 import { guestDigestOf, openLink } from './open';
 import { lockOwnLink, renew } from './own';
 import { links } from './tables';
-import { requireAdultEvent } from './targets/event';
+import { loadShareable } from './targets/event';
 import { deadLink } from './targets/target';
 
 const MOST_NAMESAKES = 3;
@@ -58,9 +58,7 @@ export async function listGuests(
   viewer: Viewer,
   eventId: string,
 ): Promise<{ sport: Sport; items: ListedGuest[] }> {
-  const event = requireAdultEvent(
-    requireOrganiser(viewer, await loadVisible(ctx, viewer, eventId)),
-  );
+  const event = requireOrganiser(viewer, await loadShareable(ctx, viewer, eventId));
   const guests = event.entries.flatMap(({ id: entryId, players }) =>
     players.flatMap(({ account, name }, position) => (account ? [] : { entryId, position, name })),
   );
@@ -106,7 +104,7 @@ export async function inviteToClaim(
   if (link.kind !== 'draw') throw notFound('entry');
   const { target } = await openLink(ctx, sender, code);
   if (guestDigestOf(target) !== link.guestDigest) throw deadLink();
-  if (recipientId === sender.id) return target.accept(sender, 0);
+  if (recipientId === sender.id) return target.accept(sender, { version: 0 });
   if (link.recipientId === recipientId) return;
   await requirePlayers(ctx, sender, 'approach', [recipientId]);
   const event = await loadVisible(ctx, sender, target.opensId);

@@ -1,6 +1,6 @@
 /** Following a link. Every kind passes the same checks: the youth line, its sender's standing and blocks. */
 import { Refusal } from '@core/api/errors';
-import type { LinkPreview } from '@core/api/links';
+import type { Acceptance, LinkPreview } from '@core/api/links';
 import { t } from '@core/language';
 import { joinPath } from '@core/links';
 import { shortName } from '@core/text';
@@ -41,7 +41,8 @@ export async function openLink(
   const isIn = reader !== null && [sender.id, ...memberIds].includes(reader.id);
   if (!isIn) {
     const blocked = reader ? await blockedWith(ctx, [reader.id], [sender.id, ...fellowIds]) : [];
-    if (blocked.length > 0 || guestDigestOf(target) !== link.guestDigest) throw deadLink();
+    const isGuestGone = target.guestName === null || guestDigestOf(target) !== link.guestDigest;
+    if (blocked.length > 0 || isGuestGone) throw deadLink();
   }
   return { link, sender, target, isIn };
 }
@@ -76,10 +77,10 @@ export async function acceptLink(
   ctx: Context,
   viewer: Viewer,
   code: string,
-  seenVersion: number,
+  acceptance: Acceptance,
 ): Promise<string> {
   const { target, isIn } = await openLink(ctx, viewer, code);
-  if (!isIn) await target.accept(viewer, seenVersion);
+  if (!isIn) await target.accept(viewer, acceptance);
   await markLinksSeen(ctx, viewer.id, [joinPath(code)]);
   return target.opensId;
 }

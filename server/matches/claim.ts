@@ -10,14 +10,15 @@ import {
   type LineUpPlace,
 } from '@core/matches';
 import type { Context } from '../context';
-import { findSameMatch } from './findSameMatch';
+import { findSameMatch, type Search } from './findSameMatch';
 import { areAllInPool, lockMatchOf } from './fixtureResults';
 import { moveMatch } from './store';
 import type { Match } from './tables';
 
-async function repeatsAnother(ctx: Context, match: Match): Promise<boolean> {
-  const search = { isSameMatch: false, exceptId: match.id };
-  return (await findSameMatch(ctx, match, search)) !== undefined;
+export type ClaimAnswer = Pick<Search, 'isSameMatch'>;
+
+async function repeatsAnother(ctx: Context, match: Match, search: Search): Promise<boolean> {
+  return (await findSameMatch(ctx, match, { ...search, exceptId: match.id })) !== undefined;
 }
 
 function claim(
@@ -37,11 +38,12 @@ export async function claimLoggedPlace(
   userId: string,
   match: Match,
   place: LineUpPlace,
+  answer: ClaimAnswer,
 ): Promise<void> {
   const lineUp = withAccountAt(match.lineUp, place, userId);
   if (!(await areAllInPool(ctx, match)))
     throw new Refusal('conflict', t('One of this match’s players has left, so it can’t change.'));
-  if (await repeatsAnother(ctx, { ...match, lineUp }))
+  if (await repeatsAnother(ctx, { ...match, lineUp }, answer))
     throw new Refusal('conflict', t('This result is already in your history.'));
   await claim(ctx, userId, match, { lineUp });
 }
@@ -56,6 +58,7 @@ export async function claimFixturePlace(
   fixtureId: string,
   drawn: LineUp,
   place: LineUpPlace,
+  answer: ClaimAnswer,
 ): Promise<boolean> {
   const match = await lockMatchOf(ctx, fixtureId);
   if (!match) return false;
@@ -63,7 +66,8 @@ export async function claimFixturePlace(
   const claimedIn = (lineUp: LineUp): LineUp =>
     withAccountAt(lineUp, samePlaceIn(lineUp, drawn, place), userId);
   const lineUp = claimedIn(match.lineUp);
-  if (match.status !== 'void' && (await repeatsAnother(ctx, { ...match, lineUp }))) return false;
+  const search = { ...answer, joinsUnasked: true };
+  if (match.status !== 'void' && (await repeatsAnother(ctx, { ...match, lineUp }, search))) return false;
   const logged = match.logged && {
     ...match.logged,
     lineUp: claimedIn(match.logged.lineUp),

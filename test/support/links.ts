@@ -10,6 +10,6 @@ export function previewFor(reader: Pick<TestUser, 'call'>, { code }: { code: str
   return reader.call(linksApi.preview, { params: { code } });
 }
 
-export function follow(player: TestUser, { code, preview: { version } }) {
-  return player.call(linksApi.accept, { params: { code }, body: { version } });
+export function follow(player: TestUser, { code, preview: { version } }, answers = {}) {
+  return player.call(linksApi.accept, { params: { code }, body: { version, ...answers } });
 }

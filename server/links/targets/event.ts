@@ -3,15 +3,19 @@ import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import { dayIn } from '@core/time';
 import { kindOfEvent, whyClosed } from '@core/tournament';
+import type { Viewer } from '../../accounts/viewer';
+import type { Context } from '../../context';
 import { writeDays } from '../../http/pageDates';
-import { loadVisible } from '../../tournaments/access';
+import { isPaused, loadVisible } from '../../tournaments/access';
 import { audiencesOf } from '../../tournaments/audience';
 import { readCategories } from '../../tournaments/categories/read';
 import { askToJoin } from '../../tournaments/entries/join';
 import { accountIdsOf, type StoredEvent } from '../../tournaments/stored';
 import type { LoadTarget, Target } from './target';
 
-export function requireAdultEvent(event: StoredEvent): StoredEvent {
+export async function loadShareable(ctx: Context, sender: Viewer, id: string): Promise<StoredEvent> {
+  const event = await loadVisible(ctx, sender, id);
+  if (isPaused(event)) throw new Refusal('conflict', t('This event isn’t taking requests.'));
   if (event.pool === 'youth') throw new Refusal('forbidden', t('A youth event has no links.'));
   return event;
 }
@@ -28,7 +32,7 @@ export function showEvent(event: StoredEvent, needsChoice: boolean = false): Tar
 }
 
 export const eventTarget: LoadTarget = async (ctx, sender, { subjectId }, reader) => {
-  const event = requireAdultEvent(await loadVisible(ctx, sender, subjectId));
+  const event = await loadShareable(ctx, sender, subjectId);
   if (event.status === 'draft') throw new Refusal('conflict', t('This event isn’t published yet.'));
   const isEarly =
     reader?.id !== sender.id &&

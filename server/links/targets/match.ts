@@ -30,6 +30,6 @@ export const matchTarget: LoadTarget = async (ctx, sender, { subjectId }) => {
         court: row.court,
       }),
     },
-    accept: (viewer, seenVersion) => joinAsHostsGuest(ctx, viewer, sender, row.id, seenVersion),
+    accept: (viewer, { version }) => joinAsHostsGuest(ctx, viewer, sender, row.id, version),
   };
 };

@@ -34,10 +34,11 @@ export const resultTarget: LoadTarget = async (ctx, sender, { subjectId, positio
       what: `${contestName(match)} · ${writeScore(scoreSeenBy(place.side, match.score))}`,
       when: writeDay(match.playedOn),
     },
-    async accept(viewer) {
+    async accept(viewer, { isSameMatch }) {
       const locked = await lockMatch(ctx, match.id, [viewer.id]);
+      if (sideOf(locked.lineUp, viewer.id)) return;
       if (guestAt(locked.lineUp, place) !== guestName) throw deadLink();
-      await claimLoggedPlace(ctx, viewer.id, locked, place);
+      await claimLoggedPlace(ctx, viewer.id, locked, place, { isSameMatch });
     },
   };
 };

@@ -1,5 +1,5 @@
 import { Refusal } from '@core/api/errors';
-import type { LinkPreview } from '@core/api/links';
+import type { Acceptance, LinkPreview } from '@core/api/links';
 import { t } from '@core/language';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -19,7 +19,7 @@ export interface Target {
   shown: Pick<LinkPreview, 'sport' | 'what'> &
     Partial<Omit<LinkPreview, 'kind' | 'sender' | 'closedReason' | 'opensId'>>;
   /** Takes its own locks, and checks again whatever may have changed before it had them. */
-  accept: (viewer: Viewer, seenVersion: number) => Promise<void>;
+  accept: (viewer: Viewer, acceptance: Acceptance) => Promise<void>;
 }
 
 export type Subject = Pick<Link, 'kind' | 'subjectId' | 'position'>;

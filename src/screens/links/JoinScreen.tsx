@@ -3,12 +3,14 @@ import { linksApi, type LinkPreview } from '@core/api/links';
 import { t, translatedTable } from '@core/language';
 import { joinPath, LINK_ACTIONS, type LinkKind } from '@core/links';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { Action, AppText, Callout, Column, DetailFrame } from '@/components/common';
 import LinkBanner from '@/components/links/LinkBanner';
+import ResultQuestion, { questionIn } from '@/components/matches/ResultQuestion';
 import { AccountContext, useAccount, useAction, useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenName, ScreenProps } from '@/navigation/types';
+import { reasonFor } from '@/services/api/reasonFor';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
 import Gate from '../shell/Gate';
@@ -61,13 +63,21 @@ function SignInActions({ code: link, preview: { sport } }: Props): ReactNode {
 function AcceptAction({ code, preview: { kind, event, version, closedReason } }: Props): ReactNode {
   const navigation = useNavigation();
   const { isPlayer } = useAccount();
+  const [failure, setFailure] = useState<Error | null>(null);
   const accept = useAction(linksApi.accept, {
+    onFailed: (error) => (questionIn(error) ? setFailure(error) : toast(reasonFor(error))),
     onDone({ opensId }) {
       feelConfirmed();
       toast(OUTCOMES[kind]);
       if (navigation.isFocused()) navigation.dispatch(landOn(kind, opensId));
     },
   });
+
+  function send(isSameMatch?: boolean): void {
+    setFailure(null);
+    accept.run({ params: { code }, body: { version, isSameMatch } });
+  }
+
   if (event && (event.needsChoice || closedReason)) {
     return (
       <Action
@@ -90,11 +100,8 @@ function AcceptAction({ code, preview: { kind, event, version, closedReason } }:
       <Action label={t('Choose a sport')} onPress={() => navigation.navigate('EditProfile')} />
     );
   return (
-    <Action
-      label={LINK_ACTIONS[kind]}
-      isBusy={accept.isBusy}
-      onPress={() => accept.run({ params: { code }, body: { version } })}
-    />
+<><Action label={LINK_ACTIONS[kind]} isBusy={accept.isBusy} onPress={() => send()} />
+<ResultQuestion question={questionIn(failure)} onAnswer={({ isSameMatch }) => send(isSameMatch)} onClose={() => setFailure(null)} /></>
   );
 }
 

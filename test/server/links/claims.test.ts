@@ -3,7 +3,7 @@ import { historyApi } from '@core/api/matchHistory';
 import { noticesApi } from '@core/api/notices';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { PARTNER_POSITION } from '@core/links';
-import { dayIn } from '@core/time';
+import { dayIn, daysAfter } from '@core/time';
 import { expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';
 import { follow, linkTo, previewFor } from '../../support/links';
@@ -54,6 +54,52 @@ test('a claim makes no second copy of a match', async () => {
   await logWin(rui, ana, { score: '3-6 4-6' });
   await expect(follow(rui, link)).rejects.toThrow('already in your history');
 });
+
+test('a claim asks about the same result of a day close by', async () => {
+  const [ana, rui] = await people(2);
+  const link = await linkTo(ana, 'result', { id: await logWin(ana, [], againstGuest) });
+  await logWin(rui, ana, { score: '3-6 4-6', playedOn: '2024-05-02' });
+  await expect(follow(rui, link)).rejects.toMatchObject({ field: 'isSameMatch' });
+  await expect(follow(rui, link, { isSameMatch: true })).rejects.toThrow('already in your history');
+  await follow(rui, link, { isSameMatch: false });
+  expect(await resultsOf(rui)).toHaveLength(2);
+});
+
+test('one account that follows two guests’ links at once gets one place', async () => {
+  const [ana, eva, rui] = await people(3);
+  const opponents = [{ guest: 'Rui' }, { guest: 'Gil' }];
+  const id = await logWin(ana, [], { partner: { userId: eva.id }, opponents });
+  const both = await Promise.all([0, 1].map((at) => linkTo(ana, 'result', { id }, at)));
+  await Promise.all(both.map((link) => follow(rui, link)));
+  expect((await matchOf(ana, id)).opponents.filter(({ isGuest }) => isGuest)).toHaveLength(1);
+});
+
+test.each([
+  [2, undefined, 1],
+  [10, true, 1],
+  [10, false, 2],
+])(
+  'a claim in a draw finds the players’ own log of %i days before (the same match: %s)',
+  async (days, isSameMatch, count) => {
+    const [organiser, ana, rui] = await people(3);
+    const event = await openEvent(organiser, league());
+    await event.admit(ana);
+    await event.addGuests(['Rui Neves', 'Eva Lima']);
+    await event.draw();
+    const { entryId } = await event.entryOf(ana);
+    const { no, a, b } = (await event.view()).fixtures.find((one) =>
+      [one.a.id, one.b.id].includes(entryId),
+    )!;
+    await event.enter(no, a.id === entryId ? '6-3 6-4' : '3-6 4-6');
+    await confirm(rui, await logWin(ana, rui, { playedOn: daysAfter(today(), -days) }));
+    const link = await linkTo(organiser, 'draw', a.id === entryId ? b : a);
+    if (isSameMatch !== undefined)
+      await expect(follow(rui, link)).rejects.toMatchObject({ field: 'isSameMatch' });
+    await follow(rui, link, { isSameMatch });
+    expect(await resultsOf(rui)).toHaveLength(count);
+    expect(await resultsOf(ana)).toHaveLength(count);
+  },
+);
 
 test('a guest claims a place in a draw, with its results against accounts and guests', async () => {
   const [organiser, ana, rui] = await people(3);
@@ -113,6 +159,31 @@ test('one link claims a guest in all their categories', async () => {
     { id: rui.id },
   ]);
 });
+
+test.each(['blocked partner', 'request', 'own entry'])(
+  'a claim leaves the guest in a category with a %s',
+  async (obstacle) => {
+    const [organiser, eva, rui] = await people(3);
+    const singles = await openEvent(organiser);
+    await singles.addGuests(['Rui Neves']);
+    const doubles = await addCategory(organiser, singles, {
+      categoryName: 'Pairs',
+      discipline: 'doubles',
+    });
+    const ask = (player, name) =>
+      player.call(entriesApi.join, { params: doubles.params, body: { partner: { name } } });
+    await ask(eva, 'Rui Neves');
+    const params = await doubles.entryOf(eva);
+    if (obstacle !== 'request') await organiser.call(entriesApi.accept, { params });
+    if (obstacle === 'blocked partner') await addBlock(server, rui, eva);
+    if (obstacle === 'own entry') await ask(rui, 'Gil Sá');
+
+    await follow(rui, await linkTo(organiser, 'draw', (await singles.get()).entries[0]));
+    expect((await singles.get()).entries[0].players).toMatchObject([{ id: rui.id }]);
+    const pair = (await doubles.get()).entries.find(({ id }) => id === params.entryId)!;
+    expect(pair.players[1].isGuest).toBe(true);
+  },
+);
 
 test('renaming a guest ends their link', async () => {
   const [organiser, rui] = await people(2);

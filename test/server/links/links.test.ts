@@ -1,5 +1,6 @@
 import { connectionsApi } from '@core/api/contacts';
 import { linksApi } from '@core/api/links';
+import { entriesApi } from '@core/api/tournamentEntries';
 import { suspendAccount } from '@server/moderation/standing';
 import { expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';
@@ -104,4 +105,16 @@ test('a link ends when replaced, across a block with any player, and with its se
   const operator = await addOperator(server);
   await server.act((ctx) => suspendAccount(ctx, operator, ana.id, 'Spam'));
   expect((await fetch(link.url)).status).toBe(404);
+});
+
+test('an entrant’s links stop while the event’s organiser is suspended', async () => {
+  const [ana, rui, eva] = await people('Ana Silva', 'Rui Neves', 'Eva Lima');
+  const event = await openEvent(ana, { discipline: 'doubles' });
+  await rui.call(entriesApi.join, { params: event.params, body: { partner: { name: 'Eva' } } });
+  const toPlace = await linkTo(rui, 'draw', { id: (await event.entryOf(rui)).entryId }, 1);
+  const toEvent = await linkTo(rui, 'event', event);
+  const operator = await addOperator(server);
+  await server.act((ctx) => suspendAccount(ctx, operator, ana.id, 'Spam'));
+  await expect(previewFor(server.nobody, toPlace)).rejects.toThrow(DEAD);
+  await expect(previewFor(eva, toEvent)).rejects.toThrow(DEAD);
 });
