@@ -93,7 +93,7 @@ export const linksApi = {
     summary: 'Invite an account to claim a guest’s place in an event',
     access: 'adult',
     params: codeParams,
-    body: z.object({ playerId: id }),
+    body: acceptance.pick({ isSameMatch: true }).extend({ playerId: id }),
     reply: done,
   }),
   guests: endpoint({

@@ -19,7 +19,7 @@ export const linksArea: Area = {
       finished(replaceLink(ctx, viewer, params.code)),
     ),
     route(linksApi.send, (ctx, { viewer, params, body }) =>
-      finished(inviteToClaim(ctx, viewer, params.code, body.playerId)),
+      finished(inviteToClaim(ctx, viewer, params.code, body)),
     ),
     route(linksApi.guests, (ctx, { viewer, params }) => listGuests(ctx, viewer, params.id)),
     route(linksApi.preview, async (ctx, { viewer, params }) =>

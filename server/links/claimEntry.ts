@@ -53,7 +53,12 @@ async function claimResults(
 }
 
 /** In a category besides the link's own. Anyone can type a name into a request, so it must be accepted. */
-async function isAlsoClaimed(ctx: Context, viewer: Viewer, { entries }: StoredEvent, { entryId }: Guest): Promise<boolean> {
+async function isAlsoClaimed(
+  ctx: Context,
+  viewer: Viewer,
+  { entries }: StoredEvent,
+  { entryId }: Guest,
+): Promise<boolean> {
   const entry = entries.find(({ id }) => id === entryId)!;
   if (!entry.isAccepted || accountIdsOf(entries).includes(viewer.id)) return false;
   return (await blockedWith(ctx, [viewer.id], accountIdsOf([entry]))).length === 0;

@@ -10,6 +10,7 @@ import { compact, groupBy, keyBy, mapValues } from 'es-toolkit';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import type { ClaimAnswer } from '../matches/claim';
 import { notify } from '../notices/notify';
 import { listings } from '../players/tables';
 import { loadVisible, requireOrganiser } from '../tournaments/access';
@@ -20,7 +21,7 @@ import { findable } from '../visibility/reach';
 import { requirePlayers } from '../invites/requirePlayers';
 import { guestDigestOf, openLink } from './open';
 import { lockOwnLink, renew } from './own';
-import { links } from './tables';
+import { links } from '../visibility/tables';
 import { loadShareable } from './targets/event';
 import { deadLink } from './targets/target';
 
@@ -98,13 +99,13 @@ export async function inviteToClaim(
   ctx: Context,
   sender: Viewer,
   code: string,
-  recipientId: string,
+  { playerId: recipientId, isSameMatch }: { playerId: string } & ClaimAnswer,
 ): Promise<void> {
   let link = await lockOwnLink(ctx, sender, code);
   if (link.kind !== 'draw') throw notFound('entry');
   const { target } = await openLink(ctx, sender, code);
   if (guestDigestOf(target) !== link.guestDigest) throw deadLink();
-  if (recipientId === sender.id) return target.accept(sender, { version: 0 });
+  if (recipientId === sender.id) return target.accept(sender, { version: 0, isSameMatch });
   if (link.recipientId === recipientId) return;
   await requirePlayers(ctx, sender, 'approach', [recipientId]);
   const event = await loadVisible(ctx, sender, target.opensId);

@@ -10,7 +10,7 @@ import { isActiveAdult, loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { markLinksSeen } from '../notices/seen';
 import { blockedWith } from '../visibility/reach';
-import { links, type Link } from './tables';
+import { links, type Link } from '../visibility/tables';
 import { TARGETS } from './targets';
 import { deadLink, type Target } from './targets/target';
 

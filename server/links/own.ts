@@ -10,7 +10,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { withdrawNotices } from '../notices/notify';
 import { guestDigestOf, previewOf } from './open';
-import { links, type Link } from './tables';
+import { links, type Link } from '../visibility/tables';
 import { TARGETS } from './targets';
 import { deadLink, type Subject } from './targets/target';
 
@@ -59,7 +59,8 @@ export async function loadOwnLink(
   if (target.guestName === null)
     throw new Refusal('not_found', t('This place is no longer a guest’s.'));
   const guestDigest = guestDigestOf(target);
-  const link = await ensureLink(ctx, { ...subject, senderId: sender.id, guestDigest });
+  const { subjectId = subject.subjectId } = target;
+  const link = await ensureLink(ctx, { ...subject, subjectId, senderId: sender.id, guestDigest });
   return {
     ...link,
     url: ctx.settings.PUBLIC_URL + requestFor(linksApi.page, { params: link }).url,

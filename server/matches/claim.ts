@@ -4,11 +4,13 @@ import { t } from '@core/language';
 import {
   mayMake,
   samePlaceIn,
+  sideOf,
   withAccountAt,
   type Actor,
   type LineUp,
   type LineUpPlace,
 } from '@core/matches';
+import { otherSide, scoreSeenBy } from '@core/scoring';
 import type { Context } from '../context';
 import { findSameMatch, type Search } from './findSameMatch';
 import { areAllInPool, lockMatchOf } from './fixtureResults';
@@ -17,8 +19,17 @@ import type { Match } from './tables';
 
 export type ClaimAnswer = Pick<Search, 'isSameMatch'>;
 
-async function repeatsAnother(ctx: Context, match: Match, search: Search): Promise<boolean> {
-  return (await findSameMatch(ctx, match, { ...search, exceptId: match.id })) !== undefined;
+/** Searches from the claimer's side, so that a question gives the score as their link does. */
+async function repeatsAnother(
+  ctx: Context,
+  userId: string,
+  match: Match,
+  search: Search,
+): Promise<boolean> {
+  const side = sideOf(match.lineUp, userId)!;
+  const lineUp = { a: match.lineUp[side], b: match.lineUp[otherSide(side)] };
+  const claimed = { ...match, lineUp, score: scoreSeenBy(side, match.score) };
+  return (await findSameMatch(ctx, claimed, { ...search, exceptId: match.id })) !== undefined;
 }
 
 function claim(
@@ -43,7 +54,7 @@ export async function claimLoggedPlace(
   const lineUp = withAccountAt(match.lineUp, place, userId);
   if (!(await areAllInPool(ctx, match)))
     throw new Refusal('conflict', t('One of this match’s players has left, so it can’t change.'));
-  if (await repeatsAnother(ctx, { ...match, lineUp }, answer))
+  if (await repeatsAnother(ctx, userId, { ...match, lineUp }, answer))
     throw new Refusal('conflict', t('This result is already in your history.'));
   await claim(ctx, userId, match, { lineUp });
 }
@@ -67,7 +78,8 @@ export async function claimFixturePlace(
     withAccountAt(lineUp, samePlaceIn(lineUp, drawn, place), userId);
   const lineUp = claimedIn(match.lineUp);
   const search = { ...answer, joinsUnasked: true };
-  if (match.status !== 'void' && (await repeatsAnother(ctx, { ...match, lineUp }, search))) return false;
+  if (match.status !== 'void' && (await repeatsAnother(ctx, userId, { ...match, lineUp }, search)))
+    return false;
   const logged = match.logged && {
     ...match.logged,
     lineUp: claimedIn(match.logged.lineUp),

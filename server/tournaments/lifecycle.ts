@@ -7,6 +7,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { KindAbout } from '../notices/kinds';
 import { reports } from '../reports/tables';
+import { links } from '../visibility/tables';
 import { lockOwn } from './access';
 import { loadCategories } from './categories/read';
 import { callOffPlans } from './draws/callOffPlans';
@@ -111,9 +112,10 @@ async function releaseFixtures(ctx: Context, category: StoredEvent): Promise<voi
 
 const CALLED_OFF = { kind: 'eventCalledOff', link: '/tournaments' } as const;
 
-/** The second category comes to stand for the event, in its reports too. */
+/** The second category comes to stand for the event, in its links and reports too. */
 async function replaceFirstCategory({ db }: Context, first: StoredEvent): Promise<void> {
   const { id } = first.categories[1];
+  await db.update(links).set({ subjectId: id }).where(eq(links.subjectId, first.id));
   // In two steps, since only one row at a time may hold the public link.
   await db
     .update(tournaments)

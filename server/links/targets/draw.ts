@@ -22,6 +22,7 @@ export const drawTarget: LoadTarget = async (ctx, sender, { subjectId, position 
     fellowIds: [event.organiserId, ...accountIdsOf([entry])],
     guestName: guest.account ? null : guest.name,
     shown: showEvent(event),
-    accept: (viewer, { isSameMatch }) => claimEntry(ctx, viewer, sender, event, place, { isSameMatch }),
+    accept: (viewer, { isSameMatch }) =>
+      claimEntry(ctx, viewer, sender, event, place, { isSameMatch }),
   };
 };

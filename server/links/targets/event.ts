@@ -13,7 +13,11 @@ import { askToJoin } from '../../tournaments/entries/join';
 import { accountIdsOf, type StoredEvent } from '../../tournaments/stored';
 import type { LoadTarget, Target } from './target';
 
-export async function loadShareable(ctx: Context, sender: Viewer, id: string): Promise<StoredEvent> {
+export async function loadShareable(
+  ctx: Context,
+  sender: Viewer,
+  id: string,
+): Promise<StoredEvent> {
   const event = await loadVisible(ctx, sender, id);
   if (isPaused(event)) throw new Refusal('conflict', t('This event isn’t taking requests.'));
   if (event.pool === 'youth') throw new Refusal('forbidden', t('A youth event has no links.'));
@@ -32,7 +36,8 @@ export function showEvent(event: StoredEvent, needsChoice: boolean = false): Tar
 }
 
 export const eventTarget: LoadTarget = async (ctx, sender, { subjectId }, reader) => {
-  const event = await loadShareable(ctx, sender, subjectId);
+  const { eventId } = await loadVisible(ctx, sender, subjectId);
+  const event = await loadShareable(ctx, sender, eventId);
   if (event.status === 'draft') throw new Refusal('conflict', t('This event isn’t published yet.'));
   const isEarly =
     reader?.id !== sender.id &&
@@ -44,6 +49,7 @@ export const eventTarget: LoadTarget = async (ctx, sender, { subjectId }, reader
   const whyNoRoom = hasRoom ? null : whyClosed(event, today);
   return {
     opensId: event.id,
+    subjectId: event.id,
     memberIds: [event.organiserId, ...accountIdsOf(event.entries)],
     fellowIds: [event.organiserId],
     closedReason: isEarly ? t('This event isn’t open to everyone yet.') : whyNoRoom,

@@ -3,12 +3,14 @@ import type { Acceptance, LinkPreview } from '@core/api/links';
 import { t } from '@core/language';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import type { Link } from '../tables';
+import type { Link } from '../../visibility/tables';
 
 /** What a link leads to, as it stands now. */
 export interface Target {
   /** The player, match or event that the app opens in the end. */
   opensId: string;
+  /** Where the subject is part of a whole that has one link: the whole's id. */
+  subjectId?: string;
   /** Accounts that are in it already. */
   memberIds: string[];
   /** Besides the sender, those with whom a block hides the link. */

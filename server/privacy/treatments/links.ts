@@ -1,6 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { links } from '../../links/tables';
+import { links } from '../../visibility/tables';
 import { deleteRows, exportFields, type AreaTreatments } from '../treatment';
 
 export const linksTreatments: AreaTreatments = {

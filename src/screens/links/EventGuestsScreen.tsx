@@ -6,20 +6,24 @@ import accountCheck from '@iconify-icons/mdi/account-check-outline';
 import { useState, type ReactNode } from 'react';
 import { AppText, ListFrame } from '@/components/common';
 import GuestTile from '@/components/links/GuestTile';
+import ResultQuestion, { questionIn } from '@/components/matches/ResultQuestion';
 import PlayerPicker from '@/components/players/PlayerPicker';
 import { useServerList, useTask } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
+import { reasonFor } from '@/services/api/reasonFor';
+import { toast } from '@/stores/prompts';
 
 interface Pairing {
   guest: ListedGuest;
   playerId: string;
+  isSameMatch?: boolean;
 }
 
-async function sendClaimLink({ guest: { entryId, position }, playerId }: Pairing): Promise<void> {
+async function sendClaimLink({ guest: { entryId, position }, ...body }: Pairing): Promise<void> {
   const params = { kind: 'draw', id: entryId } as const;
   const { code } = await call(linksApi.own, { params, query: { position } });
-  await call(linksApi.send, { params: { code }, body: { playerId } });
+  await call(linksApi.send, { params: { code }, body });
 }
 
 export default function EventGuestsScreen({
@@ -29,10 +33,21 @@ export default function EventGuestsScreen({
   const params = { id: route.params.id };
   const source = useServerList(linksApi.guests, { params });
   const [sought, setSought] = useState<ListedGuest>();
-  const send = useTask(sendClaimLink);
+  const [pairing, setPairing] = useState<Pairing>();
+  const [failure, setFailure] = useState<Error | null>(null);
+  // An organiser who takes a place themselves may be asked about its results.
+  const send = useTask(sendClaimLink, {
+    onFailed: (error) => (questionIn(error) ? setFailure(error) : toast(reasonFor(error))),
+  });
+
+  function pair(wanted: Pairing): void {
+    setFailure(null);
+    setPairing(wanted);
+    send.run(wanted);
+  }
 
   function invite(guest: ListedGuest, { id }: Pick<Person, 'id'>): void {
-    if (id) send.run({ guest, playerId: id });
+    if (id) pair({ guest, playerId: id });
   }
 
   return (
@@ -61,6 +76,11 @@ export default function EventGuestsScreen({
             onPress: () => navigation.popTo('Tournament', params),
           },
         }}
+      />
+      <ResultQuestion
+        question={questionIn(failure)}
+        onAnswer={({ isSameMatch }) => pairing && pair({ ...pairing, isSameMatch })}
+        onClose={() => setFailure(null)}
       />
       {sought && source.firstPage && (
         <PlayerPicker

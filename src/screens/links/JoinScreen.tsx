@@ -100,8 +100,14 @@ function AcceptAction({ code, preview: { kind, event, version, closedReason } }:
       <Action label={t('Choose a sport')} onPress={() => navigation.navigate('EditProfile')} />
     );
   return (
-<><Action label={LINK_ACTIONS[kind]} isBusy={accept.isBusy} onPress={() => send()} />
-<ResultQuestion question={questionIn(failure)} onAnswer={({ isSameMatch }) => send(isSameMatch)} onClose={() => setFailure(null)} /></>
+    <>
+      <Action label={LINK_ACTIONS[kind]} isBusy={accept.isBusy} onPress={() => send()} />
+      <ResultQuestion
+        question={questionIn(failure)}
+        onAnswer={({ isSameMatch }) => send(isSameMatch)}
+        onClose={() => setFailure(null)}
+      />
+    </>
   );
 }
 

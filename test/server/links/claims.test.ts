@@ -59,7 +59,7 @@ test('a claim asks about the same result of a day close by', async () => {
   const [ana, rui] = await people(2);
   const link = await linkTo(ana, 'result', { id: await logWin(ana, [], againstGuest) });
   await logWin(rui, ana, { score: '3-6 4-6', playedOn: '2024-05-02' });
-  await expect(follow(rui, link)).rejects.toMatchObject({ field: 'isSameMatch' });
+  await expect(follow(rui, link)).rejects.toThrow(/3-6 4-6 .* Is this the same match/);
   await expect(follow(rui, link, { isSameMatch: true })).rejects.toThrow('already in your history');
   await follow(rui, link, { isSameMatch: false });
   expect(await resultsOf(rui)).toHaveLength(2);

@@ -1,5 +1,6 @@
 import { connectionsApi } from '@core/api/contacts';
 import { linksApi } from '@core/api/links';
+import { categoriesApi } from '@core/api/tournamentCategories';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { suspendAccount } from '@server/moderation/standing';
 import { expect, test } from 'vitest';
@@ -10,7 +11,7 @@ import { answer, inHours, invite, postOpen, propose, seenBy } from '../../suppor
 import { follow, linkTo, previewFor } from '../../support/links';
 import { noticesOf } from '../../support/notices';
 import { addOperator } from '../../support/operators';
-import { openEvent, textAt } from '../../support/tournaments';
+import { addCategory, openEvent, textAt } from '../../support/tournaments';
 import { addCourt } from '../courts/anyCourt';
 import { serverForFile } from '../serverForFile';
 
@@ -87,6 +88,16 @@ test('an event’s link asks for a place, and a youth event has none', async () 
   expect((await event.get()).entries).toMatchObject([{ name: 'Rui Neves', state: 'asked' }]);
   const youthEvent = await openEvent(ana, { ageBand: 'u16' });
   await expect(linkTo(ana, 'event', youthEvent)).rejects.toThrow('A youth event has no links');
+});
+
+test('an event has one link, which outlasts its first category', async () => {
+  const [ana, rui] = await people('Ana Silva', 'Rui Neves');
+  const first = await openEvent(ana);
+  const second = await addCategory(ana, first, { categoryName: 'Veterans' });
+  const link = await linkTo(ana, 'event', first);
+  expect(await linkTo(ana, 'event', second)).toEqual(link);
+  await ana.call(categoriesApi.remove, { params: first.params });
+  expect(await follow(rui, link)).toEqual({ opensId: second.id });
 });
 
 test('a link ends when replaced, across a block with any player, and with its sender’s standing', async () => {
