@@ -8,7 +8,7 @@ import pin from '@iconify-icons/mdi/pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { dotted, formatTime } from '@/services/format';
-import { versus, type BookedMatch } from '@/services/tournaments/orderOfPlay';
+import { type BookedMatch } from '@/services/tournaments/orderOfPlay';
 import { radius, space, useColors } from '@/theme';
 import { AppText, Row, SvgIcon, Tappable } from '../../common';
 
@@ -37,9 +37,10 @@ export default function GridMatch({ order, match, isChosen, onPress, frame }: Pr
     <Tappable
       aria-label={dotted(
         time,
-        fixture.court,
-        versus(fixture),
+        fixture.a.name,
+        fixture.b.name,
         caption,
+        fixture.court,
         isPinned && t('Moved by you'),
         isClashing && t('match::Clashes'),
       )}
