@@ -1,3 +1,5 @@
+// First, since tables of text are built as their modules load.
+import './services/language/pluralRules';
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { resumeSession } from './services/accounts/session';

@@ -47,9 +47,7 @@ const storedColumns = pick(getTableColumns(tournaments), [
 ]);
 
 /** A `TournamentSummary`. */
-export function summaryColumns(
-  now: Date | Placeholder,
-): typeof storedColumns & {
+export function summaryColumns(now: Date | Placeholder): typeof storedColumns & {
   isEarly: SQL<boolean>;
   town: SQL<TownRef>;
   categories: typeof CATEGORIES;

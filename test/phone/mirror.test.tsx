@@ -1,4 +1,5 @@
 /** The phone's side of a live session, against stand-ins built from the native libraries' types. */
+import '@/services/language/pluralRules';
 import Bugsnag from '@bugsnag/expo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { HybridFrameConverter } from 'react-native-vision-camera';

@@ -57,10 +57,15 @@ test('they hold through rounds of boxes and a consolation draw', async () => {
   const world = await openWorld(server, 3);
   const ofDraws = byWeight.filter((name) => name in DRAW_ACTIONS);
   const names = range(STEPS / 2).map(() => world.chance.choice(ofDraws)!);
-  await runChecked(world, names.map((name) => [name, ACTIONS[name]]));
+  await runChecked(
+    world,
+    names.map((name) => [name, ACTIONS[name]]),
+  );
   expect((await world.boxes.view()).pastRounds.length).toBeGreaterThan(1);
   const { fixtures } = await world.cup.view();
-  expect(fixtures.filter(({ stage, state }) => stage === 'consolation' && state !== 'waiting')).not.toEqual([]);
+  expect(
+    fixtures.filter(({ stage, state }) => stage === 'consolation' && state !== 'waiting'),
+  ).not.toEqual([]);
 });
 
 test('they hold through every transition that keeps the players and the event', async () => {
