@@ -95,7 +95,7 @@ test('an organiser moves a match on the grid, and closes a court @tournaments', 
   await orderDesk(organiser, id, [eventForm().startDay]).plan();
   const page = await open(organiser, `/tournaments/${id}/order-of-play`);
   const tile = (name: RegExp) => page.getByRole('button', { name });
-  await press(page, /Ana v Di/);
+  await press(page, /Ana · Di/);
   await snap(page, 'order-move');
   await press(page, /^Move to Court 2 at 11:00/);
   await expect(shown(page, 'Move 1 other match too?')).toBeVisible();
@@ -111,7 +111,7 @@ test('an organiser moves a match on the grid, and closes a court @tournaments', 
   await press(page, 'Least rest: lower');
   await press(page, 'Plan again');
   await expect(tile(/^12:25.* Final/)).toBeVisible();
-  await press(page, /^11:00.* Ana v Di .* Moved by you/);
+  await press(page, /^11:00.* Ana · Di .* Moved by you/);
   await press(page, 'See the match');
   await press(page, /11:00.* Court 2$/);
   await fill(page, 'Time', '09:45');

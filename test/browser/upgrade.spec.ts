@@ -62,10 +62,8 @@ for (const release of RELEASES) {
     await expect(composer(page)).toHaveValue('Half a thought');
     // The two have an event's result on that day and an unplayed fixture, so the server asks.
     await moveTo(page, '/history');
-    await press(page, 'Fix and send');
-    await press(page, 'Send to Marta');
-    for (const question of ['Already logged?', 'Played in an event?']) {
-      await expect(shown(page, question)).toBeVisible();
+    for (const yes of ['Yes, the same match', 'Yes, it’s that match']) {
+      await expect(shown(page, yes)).toBeVisible();
       await press(page, 'No, another match');
     }
     await expect.poll(() => savedOnDevice(page)).not.toContain('"queuedAt"');
