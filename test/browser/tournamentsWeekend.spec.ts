@@ -104,7 +104,7 @@ test('an organiser moves a match on the grid, and closes a court @tournaments', 
 
   await press(page, 'Close a court');
   await press(page, 'Court 1 is closed');
-  await expect(tile(/^12:30.* Court 2 .* Final/)).toBeVisible();
+  await expect(tile(/^12:30.* Final · Court 2/)).toBeVisible();
   await snap(page, 'order-closed');
 
   await press(page, 'Courts and hours');
