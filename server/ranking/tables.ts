@@ -50,8 +50,6 @@ export const ledger = pgTable(
       table.playedOn,
       table.id,
       table.points,
-      table.matchId,
-      table.version,
     ),
   ],
 );

@@ -105,7 +105,7 @@ UPDATE "ledger" SET "played_on" = coalesce(
 );--> statement-breakpoint
 ALTER TABLE "ledger" ALTER COLUMN "played_on" SET NOT NULL;--> statement-breakpoint
 DROP INDEX "ledger_of_player";--> statement-breakpoint
-CREATE INDEX "ledger_of_player" ON "ledger" USING btree ("user_id","pool","sport","discipline","played_on","id","points","match_id","version");--> statement-breakpoint
+CREATE INDEX "ledger_of_player" ON "ledger" USING btree ("user_id","pool","sport","discipline","played_on","id","points");--> statement-breakpoint
 ALTER TABLE "matches" DROP COLUMN "strength_shifts";--> statement-breakpoint
 ALTER TABLE "strengths" ADD COLUMN "opponents" integer DEFAULT 0 NOT NULL, ADD COLUMN "last_day" date DEFAULT '1900-01-01' NOT NULL;--> statement-breakpoint
 ALTER TABLE "strengths" ALTER COLUMN "opponents" DROP DEFAULT, ALTER COLUMN "last_day" DROP DEFAULT;--> statement-breakpoint
