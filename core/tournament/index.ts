@@ -21,6 +21,7 @@ export { playersIn } from './lists/readEntry';
 export type { Sheet } from './lists/readList';
 export * from './lists/reviewList';
 export * from './lists/withoutContacts';
+export * from './rotation';
 export * from './rules';
 export * from './planning/seeds';
 export * from './settleDraw';
