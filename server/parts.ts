@@ -6,6 +6,8 @@ import type { SmsSender } from './delivery/sms';
 /** The outside world, as an entry point hands it in. */
 export interface Parts {
   clock: () => Date;
+  /** Asked at the start of each real minute. */
+  isSweepDue: () => boolean;
   mailer: Mailer;
   sms?: SmsSender;
   forecasts?: ForecastSource;

@@ -9,6 +9,7 @@ import type { Settings } from './settings';
 export function realParts(settings: Settings): Parts {
   return {
     clock: () => new Date(),
+    isSweepDue: () => true,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_GATEWAY_URL
       ? gatewaySms(settings.SMS_GATEWAY_URL, settings.SMS_GATEWAY_TOKEN)

@@ -72,7 +72,7 @@ export async function startWorker(runtime: Runtime, areas: Area[], pgPool: Pool)
       concurrency: PROMPT_JOBS_AT_ONCE,
       taskList: { ...tasksFor(others), sweep: () => runSweeps(runtime, areas) },
       parsedCronItems: parseCronItems([
-        { task: 'sweep', match: '* * * * *', options: sweepOptions },
+        { task: 'sweep', match: runtime.parts.isSweepDue, options: sweepOptions },
       ]),
     }),
     keepRunning(runtime, {

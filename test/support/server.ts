@@ -49,7 +49,9 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
     LOG_LEVEL: 'error',
     ...settings,
   };
-  const start = () => startLocalServer(environment, inbox, { clock: clock.now, ...parts });
+  // A sweep on the real minute would land in whichever test was running. Tests call `sweep`.
+  const start = () =>
+    startLocalServer(environment, inbox, { clock: clock.now, isSweepDue: () => false, ...parts });
   let running = await start();
 
   /** Runs operations directly, in one transaction. */
