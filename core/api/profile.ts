@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
-import { GOALS, HOURS_IN_WEEK, PACES, SPORTS, STYLES } from '../profile';
+import { GENDERS, GOALS, HOURS_IN_WEEK, PACES, SPORTS, STYLES } from '../profile';
 import { fullName } from './accounts';
 import { endpoint } from './endpoint';
 import {
@@ -21,6 +21,8 @@ import { ownText } from './texts';
 export const playProfile = z.object({
   /** Main sport first. */
   levels: z.array(z.object({ sport, level })).max(SPORTS.length),
+  /** Null when not stated. */
+  gender: z.enum(GENDERS).nullable(),
   style: z.enum(STYLES).nullable(),
   pace: z.enum(PACES).nullable(),
   availability: z.array(slot).max(HOURS_IN_WEEK),

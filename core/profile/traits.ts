@@ -43,3 +43,11 @@ export const GOAL_NAMES: Record<Goal, string> = translatedTable(() => ({
   training: t('goal::Training'),
   competition: t('goal::Competition'),
 }));
+
+export const GENDERS = ['woman', 'man', 'non-binary'] as const;
+export type Gender = (typeof GENDERS)[number];
+export const GENDER_NAMES: Record<Gender, string> = translatedTable(() => ({
+  woman: t('gender::Woman'),
+  man: t('gender::Man'),
+  'non-binary': t('gender::Non-binary'),
+}));

@@ -23,6 +23,7 @@ const sportOf = ({ sport }: { sport: Sport }): Sport => sport;
 const BLANK_PROFILE: StoredProfile = {
   levels: [],
   formerLevels: [],
+  gender: null,
   style: null,
   pace: null,
   availability: [],
@@ -33,11 +34,11 @@ const BLANK_PROFILE: StoredProfile = {
 const profileQuery = preparedOnce((db) => {
   // The form names the town that was chosen, so saving it unchanged moves nobody.
   const { name, townId: cityId } = users;
-  const { style, pace, availability, goals, about } = profiles;
+  const { gender, style, pace, availability, goals, about } = profiles;
   const levels = sql<PlayProfile['levels']>`to_json(array(
     select json_build_object('sport', sport, 'level', level) from ${listings}
     where ${listings.userId} = ${users.id} order by array_position(${users.sports}, sport)))`;
-  const version = versionOf(name, cityId, levels, style, pace, availability, goals, about);
+  const version = versionOf(name, cityId, levels, gender, style, pace, availability, goals, about);
   return db
     .select({ name, cityId, levels, version, kept: profiles })
     .from(users)
@@ -66,19 +67,20 @@ async function writePlayProfile(
   await db.delete(listings).where(eq(listings.userId, userId));
   await db.delete(profiles).where(eq(profiles.userId, userId));
 
-  const { style, pace, about } = profile;
+  const { gender, style, pace, about } = profile;
   const goals = uniq(profile.goals);
   const availability = mergeSlots(profile.availability);
   const formerLevels = differenceBy(profile.formerLevels, levels, sportOf);
   await db
     .insert(profiles)
-    .values({ userId, style, pace, about, goals, availability, formerLevels });
+    .values({ userId, gender, style, pace, about, goals, availability, formerLevels });
   if (levels.length === 0) return;
   await db.insert(listings).values(
     levels.map((sportLevel) => ({
       ...sportLevel,
       ...pick(user, ['cityId', 'townId', 'pool', 'isFindable', 'memberUntil', 'searchName']),
       userId,
+      gender,
       goals,
       style: style ?? ('unset' as const),
       pace: pace ?? ('unset' as const),

@@ -2,6 +2,7 @@ import type { Pool } from '@core/age';
 import type { PlayProfile } from '@core/api/profile';
 import {
   HOURS_IN_WEEK,
+  type Gender,
   type Goal,
   type Pace,
   type Slot,
@@ -31,6 +32,7 @@ export const profiles = pgTable('profiles', {
   userId: uuid()
     .primaryKey()
     .references(() => users.id),
+  gender: text().$type<Gender>(),
   style: text().$type<Style>(),
   pace: text().$type<Pace>(),
   availability: jsonb().$type<Slot[]>().notNull(),
@@ -69,6 +71,7 @@ export const listings = pgTable(
     userId: uuid().notNull(),
     sport: text().$type<Sport>().notNull(),
     level: real().notNull(),
+    gender: text().$type<Gender>(),
     style: text().$type<Style | 'unset'>().notNull(),
     pace: text().$type<Pace | 'unset'>().notNull(),
     week: bit({ dimensions: HOURS_IN_WEEK }).notNull(),
