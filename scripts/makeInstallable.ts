@@ -26,6 +26,7 @@ const MANIFEST = {
   description: config.web?.description,
   start_url: '/',
   display: 'standalone',
+  orientation: config.orientation,
   theme_color: BRAND.court,
   background_color: BRAND.court,
   icons: ['any', 'maskable'].flatMap((purpose) =>

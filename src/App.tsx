@@ -3,10 +3,11 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppColumn from './components/shell/AppColumn';
 import CrashNotice from './components/shell/CrashNotice';
 import PaperIcon from './components/shell/PaperIcon';
 import PromptHost from './components/shell/PromptHost';
@@ -15,7 +16,7 @@ import { persistOptions, queryClient } from './services/api/cache';
 import { reportCrash } from './services/crashes/crashReports';
 import { useLocale } from './stores/locale';
 import { useSession } from './stores/session';
-import { COLUMN_WIDTH, FONT_FILES, useChosenTheme } from './theme';
+import { FONT_FILES, useChosenTheme } from './theme';
 
 const paperSettings = { icon: PaperIcon };
 
@@ -28,7 +29,7 @@ export default function App(): ReactNode {
 
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.colors.surround }]}>
-      <View style={[styles.column, { backgroundColor: theme.colors.background }]}>
+      <AppColumn backgroundColor={theme.colors.background}>
         <SafeAreaProvider>
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <PaperProvider theme={theme} settings={paperSettings}>
@@ -39,12 +40,11 @@ export default function App(): ReactNode {
             </PaperProvider>
           </PersistQueryClientProvider>
         </SafeAreaProvider>
-      </View>
+      </AppColumn>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
 });

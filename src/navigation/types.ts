@@ -26,6 +26,8 @@ export interface ScreenEntry<Name extends ScreenName = ScreenName> {
   /** Shown in the browser's tab. */
   title: () => string;
   access: Access;
+  /** It turns with the phone, and lays itself out by `useIsSideways`. Other screens stay upright. */
+  canTurn?: boolean;
   screen: ComponentType<ScreenProps<Name>>;
 }
 

@@ -20,6 +20,10 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('react-native-vision-camera', () => ({ Camera: 'Camera', useFrameOutput: jest.fn() }));
 jest.mock('expo-audio', () => ({ useAudioStream: jest.fn() }));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  lockAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-camera', () => {
   const unasked = [

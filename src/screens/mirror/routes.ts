@@ -20,12 +20,14 @@ export const mirrorScreens = {
   Mirror: { path: 'mirror', title, access: 'player', screen: MirrorScreen },
   MirrorSetup: {
     path: 'mirror/new',
+    canTurn: true,
     title,
     access: 'player',
     screen: loadedOnOpening(title, async () => (await cameraScreens()).MirrorSetupScreen),
   },
   MirrorLive: {
     path: 'mirror/live',
+    canTurn: true,
     title,
     access: 'player',
     screen: loadedOnOpening(title, async () => (await cameraScreens()).MirrorLiveScreen),

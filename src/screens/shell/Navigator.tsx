@@ -14,6 +14,7 @@ import SignedInServices from '@/components/shell/SignedInServices';
 import { AccountContext } from '@/hooks';
 import { useLanguageRestart } from '@/hooks/useLanguageRestart';
 import { useSession } from '@/stores/session';
+import { useTurning } from '@/stores/turning';
 import Gate from './Gate';
 import { LINK_PREFIX, onPathOpened } from '@/navigation/openPath';
 import { SCREENS } from './screens';
@@ -74,12 +75,13 @@ export default function Navigator(): ReactNode {
           initialRouteName="Home"
           screenOptions={{ headerShown: false, cardStyle: styles.fill }}
         >
-          {entries.map(([name, { title, access, screen }]) => (
+          {entries.map(([name, { title, access, screen, canTurn = false }]) => (
             <Stack.Screen
               key={name}
               name={name}
               component={screen}
               options={{ title: title() }}
+              listeners={{ focus: () => useTurning.setState({ canTurn }) }}
               layout={({ children }) => <Gate access={access}>{children}</Gate>}
             />
           ))}

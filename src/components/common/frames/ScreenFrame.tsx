@@ -36,11 +36,14 @@ export default function ScreenFrame({
   children,
 }: FrameProps & { picture?: ReactNode; children: ReactNode }): ReactNode {
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.screen, { backgroundColor: colors.background }]}
+      style={[
+        styles.screen,
+        { backgroundColor: colors.background, paddingLeft: left, paddingRight: right },
+      ]}
     >
       {title !== undefined && <TopBar title={title} picture={picture} actions={actions} />}
       <OfflineBanner />

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether the screen in view may turn with the phone. */
+export const useTurning = create(() => ({ canTurn: false }));
