@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GOALS } from '../profile';
+import { GENDERS, GOALS } from '../profile';
 import { RADAR_WEIGHTS, type RadarPart } from '../radar';
 import { townRef } from './cities';
 import { endpoint } from './endpoint';
@@ -51,9 +51,11 @@ const searchQuery = pageQuery.extend({
   name: text(60).optional(),
   minLevel: queryNumber.pipe(level).optional(),
   maxLevel: queryNumber.pipe(level).optional(),
-  /** Free for an hour of any of these. */
+  /** Free for an hour of any of these, and showing their hours to me. */
   slots: queryList(querySlot).optional(),
   goal: z.enum(GOALS).optional(),
+  /** For adults only. */
+  gender: z.enum(GENDERS).optional(),
   onlyMyTown: queryFlag.optional(),
   /** Looks in the areas around mine instead. It finds nobody without a name. */
   inNeighbours: queryFlag.optional(),
@@ -61,8 +63,10 @@ const searchQuery = pageQuery.extend({
 export type PlayerSearch = z.output<typeof searchQuery>;
 
 const playerProfile = person.extend({
-  ...playProfile.shape,
+  ...playProfile.omit({ onlyConnectionsSeeHours: true }).shape,
   id,
+  /** From me, so `availability` is empty. */
+  hidesHours: z.boolean(),
   about: prose('profile'),
   /** Of their town. */
   cityName: appText,

@@ -26,6 +26,8 @@ export const playProfile = z.object({
   style: z.enum(STYLES).nullable(),
   pace: z.enum(PACES).nullable(),
   availability: z.array(slot).max(HOURS_IN_WEEK),
+  /** Hides `availability` from everyone else. The radar's score still uses it. */
+  onlyConnectionsSeeHours: z.boolean(),
   goals: z.array(z.enum(GOALS)).max(GOALS.length),
   about: text(300),
 });

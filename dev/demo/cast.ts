@@ -1,5 +1,5 @@
 /** The people of the demo city. */
-import { GOALS, PACES, STYLES, type Sport } from '@core/profile';
+import { GOALS, PACES, STYLES, type Gender, type Sport } from '@core/profile';
 import { users } from '@server/accounts/tables';
 import type { Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';
@@ -38,6 +38,12 @@ const SPORT_MIXES: Sport[][] = [
   ['tennis', 'padel', 'beach-tennis'],
 ];
 
+/** Women's and men's first names alternate. Every fifth player states no gender. */
+function genderAt(index: number): Gender | null {
+  if (index % 5 === 4) return null;
+  return (index % FIRST_NAMES.length) % 2 === 0 ? 'woman' : 'man';
+}
+
 const oneOf = <Item>(items: readonly Item[]): Item => items[chance.int(0, items.length - 1)];
 const nameAt = (index: number): string =>
   `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`;
@@ -64,15 +70,22 @@ export async function addCast(today: Context): Promise<Cast> {
   ): Promise<Viewer> =>
     addPerson(ctx, { ...draft, name: DEMO_LOGINS[role].name, email: DEMO_LOGINS[role].email });
 
-  const player = await login('player', { ...anyGame(), level: 3.5, sports: ['tennis', 'padel'] });
+  const player = await login('player', {
+    ...anyGame(),
+    gender: 'woman',
+    level: 3.5,
+    sports: ['tennis', 'padel'],
+  });
   const member = await login('member', {
     ...anyGame(),
+    gender: 'woman',
     level: 3.5,
     sports: ['tennis', 'padel'],
     about: ABOUT[1],
   });
   const organiser = await login('organiser', {
     ...anyGame(),
+    gender: 'man',
     level: 4,
     sports: ['tennis', 'padel'],
   });
@@ -86,6 +99,8 @@ export async function addCast(today: Context): Promise<Cast> {
       await addPerson(ctx, {
         ...anyGame(),
         name: nameAt(index),
+        gender: genderAt(index),
+        onlyConnectionsSeeHours: index % 8 === 6,
         cityId: TOWN_IDS[index % TOWN_IDS.length],
         age: chance.int(21, 62),
         sports: oneOf(SPORT_MIXES),

@@ -8,6 +8,8 @@ import type { Context } from '../context';
 import { personColumns } from '../visibility/people';
 import { reachable, type Purpose } from '../visibility/reach';
 import { loadPlayProfile } from './profile';
+import { shownTo } from './shownTo';
+import { profiles } from './tables';
 
 export async function loadPlayer(
   ctx: Context,
@@ -16,11 +18,17 @@ export async function loadPlayer(
   playerId: string,
 ): Promise<PlayerProfile> {
   const [user] = await ctx.db
-    .select({ ...personColumns, cityName: cities.name, memberUntil: users.memberUntil })
+    .select({
+      ...personColumns,
+      ...shownTo(viewer),
+      cityName: cities.name,
+      memberUntil: users.memberUntil,
+    })
     .from(users)
     .innerJoin(cities, eq(cities.id, users.townId))
+    .innerJoin(profiles, eq(profiles.userId, users.id))
     .where(and(eq(users.id, playerId), reachable(viewer, purpose)));
   const profile = user && (await loadPlayProfile(ctx, playerId));
   if (!profile?.levels.length) throw notFound('player');
-  return { ...user, ...profile, isMember: user.memberUntil > ctx.now };
+  return { ...profile, ...user, isMember: user.memberUntil > ctx.now };
 }

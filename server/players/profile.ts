@@ -3,8 +3,8 @@ import type { OwnProfile, PlayProfile, ProfileForm } from '@core/api/profile';
 import { t } from '@core/language';
 import { mergeSlots, STARTING_LEVEL, weekMask, type Sport } from '@core/profile';
 import { foldForSearch } from '@core/text';
-import { eq, sql } from 'drizzle-orm';
-import { differenceBy, isEqual, pick, uniq, uniqBy, xorWith } from 'es-toolkit';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { differenceBy, isEqual, omit, pick, uniq, uniqBy, xorWith } from 'es-toolkit';
 import { createUser } from '../accounts/signUp';
 import { users, type PendingSignUp } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
@@ -27,6 +27,7 @@ const BLANK_PROFILE: StoredProfile = {
   style: null,
   pace: null,
   availability: [],
+  onlyConnectionsSeeHours: false,
   goals: [],
   about: '',
 };
@@ -34,11 +35,11 @@ const BLANK_PROFILE: StoredProfile = {
 const profileQuery = preparedOnce((db) => {
   // The form names the town that was chosen, so saving it unchanged moves nobody.
   const { name, townId: cityId } = users;
-  const { gender, style, pace, availability, goals, about } = profiles;
+  const edited = Object.values(omit(getTableColumns(profiles), ['userId', 'formerLevels']));
   const levels = sql<PlayProfile['levels']>`to_json(array(
     select json_build_object('sport', sport, 'level', level) from ${listings}
     where ${listings.userId} = ${users.id} order by array_position(${users.sports}, sport)))`;
-  const version = versionOf(name, cityId, levels, gender, style, pace, availability, goals, about);
+  const version = versionOf(name, cityId, levels, ...edited);
   return db
     .select({ name, cityId, levels, version, kept: profiles })
     .from(users)
@@ -67,21 +68,23 @@ async function writePlayProfile(
   await db.delete(listings).where(eq(listings.userId, userId));
   await db.delete(profiles).where(eq(profiles.userId, userId));
 
-  const { gender, style, pace, about } = profile;
-  const goals = uniq(profile.goals);
+  const { style, pace, about } = profile;
+  const searched = {
+    ...pick(profile, ['gender', 'onlyConnectionsSeeHours']),
+    goals: uniq(profile.goals),
+  };
   const availability = mergeSlots(profile.availability);
   const formerLevels = differenceBy(profile.formerLevels, levels, sportOf);
   await db
     .insert(profiles)
-    .values({ userId, gender, style, pace, about, goals, availability, formerLevels });
+    .values({ ...searched, userId, style, pace, about, availability, formerLevels });
   if (levels.length === 0) return;
   await db.insert(listings).values(
     levels.map((sportLevel) => ({
       ...sportLevel,
       ...pick(user, ['cityId', 'townId', 'pool', 'isFindable', 'memberUntil', 'searchName']),
+      ...searched,
       userId,
-      gender,
-      goals,
       style: style ?? ('unset' as const),
       pace: pace ?? ('unset' as const),
       week: weekMask(availability),

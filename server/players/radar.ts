@@ -4,7 +4,7 @@ import { Refusal } from '@core/api/errors';
 import type { playersApi, PlayerSummary } from '@core/api/players';
 import { t } from '@core/language';
 import { weekMask, type Slot, type Sport } from '@core/profile';
-import { compatibility, RADAR_SIZE, RADAR_WEIGHTS } from '@core/radar';
+import { compatibility, RADAR_SIZE, RADAR_WEIGHTS, radarScore } from '@core/radar';
 import { eq, sql } from 'drizzle-orm';
 import { memoize, range, uniqBy } from 'es-toolkit';
 import { users } from '../accounts/tables';
@@ -15,9 +15,10 @@ import { preparedOnce } from '../db/prepared';
 import { VIEWER_PLACEHOLDER, findable } from '../visibility/reach';
 import { loadPlayProfile } from './profile';
 import { ableToReach, bucketsBestFirst, type BucketPart } from './radarBuckets';
+import { shownTo } from './shownTo';
 import { listings, profiles } from './tables';
 
-type Candidate = PlayerSummary & { availability: Slot[]; score: number };
+type Candidate = PlayerSummary & { availability: Slot[]; shownHours: Slot[]; score: number };
 
 const FIRST_BATCH = 4;
 const BATCH_GROWTH = 4;
@@ -56,6 +57,7 @@ const bestQuery = (slotCount: number, scope: 'city' | 'town') =>
         style: profiles.style,
         pace: profiles.pace,
         availability: profiles.availability,
+        shownHours: shownTo(VIEWER_PLACEHOLDER).availability,
         level: sql<number>`level`,
         score: sql<number>`score`,
       })
@@ -120,5 +122,11 @@ export async function loadRadar(
     if (batch.length === 0) break;
     await read(batch);
   }
-  return { items: best.map((player) => ({ ...player, ...compatibility(me, player) })) };
+  return {
+    items: best.map(({ availability, shownHours, ...player }) => ({
+      ...player,
+      score: radarScore(me, { ...player, availability }),
+      reasons: compatibility(me, { ...player, availability: shownHours }).reasons,
+    })),
+  };
 }

@@ -1,6 +1,8 @@
 import type { ReplyOf } from '@core/api/endpoint';
+import { Refusal } from '@core/api/errors';
 import { id, text } from '@core/api/fields';
 import type { playersApi, PlayerSearch } from '@core/api/players';
+import { t } from '@core/language';
 import { weekMask, type Slot } from '@core/profile';
 import { searchTerms } from '@core/text';
 import { and, arrayContains, arrayOverlaps, eq, gt, gte, lte, sql, type SQL } from 'drizzle-orm';
@@ -11,6 +13,7 @@ import { neighbouringCityIds } from '../cities/neighbours';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { findable } from '../visibility/reach';
+import { showsHoursTo } from './shownTo';
 import { summaryColumns } from './summary';
 import { HAS_BEEN_MEMBER, listings } from './tables';
 
@@ -37,14 +40,14 @@ function nameMatches(cityIds: number[], words: string[], isMember: boolean): SQL
   return sql`${listings.nameWords} @@ ${inCities.join(' | ')}::tsquery`;
 }
 
-function isFreeIn(slots: Slot[]): SQL {
+function isFreeIn(viewer: Viewer, slots: Slot[]): SQL | undefined {
   const hours = [...weekMask(slots)].flatMap((bit, index) => (bit === '1' ? index + 1 : []));
-  return arrayOverlaps(listings.freeHours, hours);
+  return and(arrayOverlaps(listings.freeHours, hours), showsHoursTo(viewer, listings));
 }
 
 function filters(
   viewer: Viewer,
-  { sport, minLevel, maxLevel, slots, goal, onlyMyTown, inNeighbours }: PlayerSearch,
+  { sport, minLevel, maxLevel, slots, goal, gender, onlyMyTown, inNeighbours }: PlayerSearch,
 ): SQL | undefined {
   return and(
     findable(viewer, listings),
@@ -54,7 +57,8 @@ function filters(
     eq(listings.sport, sport),
     minLevel ? gte(listings.level, minLevel) : undefined,
     maxLevel ? lte(listings.level, maxLevel) : undefined,
-    slots && isFreeIn(slots),
+    slots && isFreeIn(viewer, slots),
+    gender && eq(listings.gender, gender),
     goal && arrayContains(listings.goals, [goal]),
   );
 }
@@ -64,6 +68,8 @@ export async function searchPlayers(
   viewer: Viewer,
   search: PlayerSearch,
 ): Promise<ReplyOf<typeof playersApi.search>> {
+  if (search.gender && viewer.pool === 'youth')
+    throw new Refusal('invalid', t('Youth players can’t be searched by gender.'), 'gender');
   const { db, now } = ctx;
   const after = readCursor(search.cursor, sortKey);
   const words = searchTerms(search.name ?? '');

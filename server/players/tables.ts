@@ -35,7 +35,9 @@ export const profiles = pgTable('profiles', {
   gender: text().$type<Gender>(),
   style: text().$type<Style>(),
   pace: text().$type<Pace>(),
+  /** Read it for another player through `shownTo`, like `gender`. */
   availability: jsonb().$type<Slot[]>().notNull(),
+  onlyConnectionsSeeHours: boolean().notNull().default(false),
   goals: text().array().$type<Goal[]>().notNull(),
   about: text().notNull(),
   /** In sports that were taken off the profile, for when they come back. */
@@ -75,6 +77,7 @@ export const listings = pgTable(
     style: text().$type<Style | 'unset'>().notNull(),
     pace: text().$type<Pace | 'unset'>().notNull(),
     week: bit({ dimensions: HOURS_IN_WEEK }).notNull(),
+    onlyConnectionsSeeHours: boolean().notNull().default(false),
     goals: text().array().$type<Goal[]>().notNull(),
     cityId: integer().notNull(),
     townId: integer().notNull(),
@@ -132,6 +135,28 @@ export const listings = pgTable(
     index('listings_by_level')
       .on(table.cityId, table.pool, table.sport, table.level)
       .where(sql`is_findable`),
+    index('listings_by_gender')
+      .on(
+        table.cityId,
+        table.pool,
+        table.sport,
+        table.gender,
+        table.searchName,
+        table.userId,
+        table.level,
+      )
+      .where(sql`is_findable and gender is not null`),
+    index('listings_by_town_and_gender')
+      .on(
+        table.townId,
+        table.pool,
+        table.sport,
+        table.gender,
+        table.searchName,
+        table.userId,
+        table.level,
+      )
+      .where(sql`is_findable and gender is not null`),
     index('listings_of_members')
       .on(table.cityId, table.pool, table.sport, table.searchName, table.userId, table.level)
       .where(sql`is_findable and ${HAS_BEEN_MEMBER}`),

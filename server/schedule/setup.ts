@@ -9,6 +9,7 @@ import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { courtRefColumns } from '../courts/lookup';
 import { courts, IS_PUBLISHED } from '../courts/tables';
+import { shownTo } from '../players/shownTo';
 import { profiles } from '../players/tables';
 import { personColumns, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
@@ -59,7 +60,7 @@ export async function loadSuggestedTimes(
   const everyone = uniq([viewer.id, ...playerIds]);
   const city = cityId ? await requireCity(ctx, cityId) : viewer.city;
   const found = await ctx.db
-    .select({ availability: profiles.availability })
+    .select({ availability: shownTo(viewer).availability })
     .from(profiles)
     .innerJoin(users, eq(users.id, profiles.userId))
     .where(and(inArray(users.id, everyone), reachable(viewer, 'approach')));

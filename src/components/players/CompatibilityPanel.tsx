@@ -1,4 +1,5 @@
-/** The radar's score for one player, part by part. */
+/** The radar's score for one player, part by part. Without their hours it has no total, and no schedule part. */
+import type { PlayerProfile } from '@core/api/players';
 import type { PlayProfile } from '@core/api/profile';
 import { t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
@@ -9,7 +10,7 @@ import ScoreRing from './ScoreRing';
 
 interface Props {
   mine: PlayProfile;
-  theirs: PlayProfile;
+  theirs: PlayerProfile;
   /** Used if both play it; otherwise the first sport that both do. */
   sport?: Sport;
 }
@@ -26,8 +27,9 @@ export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Prop
     { ...mine, level: shared.level },
     { ...theirs, level: shared.theirLevel },
   );
+  const known = breakdown.filter(({ part }) => part !== 'schedule' || !theirs.hidesHours);
   const shown = wholePoints(
-    breakdown.map(({ points }) => points),
+    known.map(({ points }) => points),
     score,
   );
   return (
@@ -35,9 +37,9 @@ export default function CompatibilityPanel({ mine, theirs, sport: wanted }: Prop
       <ItemRow
         title={t('How well you match')}
         detail={SPORT_NAMES[shared.sport]}
-        end={<ScoreRing score={score} />}
+        end={theirs.hidesHours ? null : <ScoreRing score={score} />}
       />
-      {breakdown.map(({ part, points, text }, index) => (
+      {known.map(({ part, points, text }, index) => (
         <Column key={part} gap="xs">
           <Row>
             <AppText grow>{text}</AppText>

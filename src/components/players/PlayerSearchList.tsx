@@ -20,12 +20,13 @@ export default function PlayerSearchList({ header, picked, onPick }: PlayerListP
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<Partial<Filters>>({});
   const filters: Filters = { ...NO_FILTERS, ...chosen, sport: picked ?? sports[0] };
-  const { sport, slots, goal } = filters;
+  const { sport, slots, goal, gender } = filters;
   useShownContest({ sport });
   const query = {
     ...filters,
     name: useDebounced(typed),
     goal: goal ?? undefined,
+    gender: gender ?? undefined,
     slots: slots.map(({ weekday, startHour, endHour }) => `${weekday}-${startHour}-${endHour}`),
   };
   const emptyCity = useEmptyCity(sport);

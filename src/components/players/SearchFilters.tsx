@@ -1,10 +1,12 @@
 /** The filters of the player search, in a bottom sheet. The list follows each change. */
 import { t } from '@core/language';
 import {
+  GENDER_NAMES,
   GOAL_NAMES,
   HIGHEST_LEVEL,
   LOWEST_LEVEL,
   SPORT_NAMES,
+  type Gender,
   type Goal,
   type Slot,
   type Sport,
@@ -21,6 +23,7 @@ export interface Filters {
   maxLevel: number;
   slots: Slot[];
   goal: Goal | null;
+  gender: Gender | null;
   onlyMyTown: true | undefined;
 }
 
@@ -29,14 +32,23 @@ export const NO_FILTERS: Omit<Filters, 'sport'> = {
   maxLevel: HIGHEST_LEVEL,
   slots: [],
   goal: null,
+  gender: null,
   onlyMyTown: undefined,
 };
 
-export function countFilters({ minLevel, maxLevel, slots, goal, onlyMyTown }: Filters): number {
+export function countFilters({
+  minLevel,
+  maxLevel,
+  slots,
+  goal,
+  gender,
+  onlyMyTown,
+}: Filters): number {
   return [
     minLevel > LOWEST_LEVEL || maxLevel < HIGHEST_LEVEL,
     slots.length > 0,
     goal,
+    gender,
     onlyMyTown,
   ].filter(Boolean).length;
 }
@@ -47,7 +59,7 @@ interface Props {
 }
 
 export default function SearchFilters({ value, onChange }: Props): ReactNode {
-  const { town } = useAccount();
+  const { town, pool } = useAccount();
   const count = countFilters(value);
   return (
     <FilterSheet count={count} doneLabel={t('Show players')} onReset={() => onChange(NO_FILTERS)}>
@@ -77,6 +89,14 @@ export default function SearchFilters({ value, onChange }: Props): ReactNode {
         value={value.goal}
         onChange={(goal) => onChange({ goal })}
       />
+      {pool === 'adult' && (
+        <ChipChoices
+          label={t('Gender')}
+          options={[{ value: null, label: t('Any gender') }, ...optionsFrom(GENDER_NAMES)]}
+          value={value.gender}
+          onChange={(gender) => onChange({ gender })}
+        />
+      )}
       <Panel title={t('Free at any of these times')}>
         <WeekGrid slots={value.slots} onChange={(slots) => onChange({ slots })} />
       </Panel>

@@ -3,7 +3,8 @@ import type { PlayProfile } from '@core/api/profile';
 import { t } from '@core/language';
 import { GOAL_NAMES, PACE_NAMES, STYLE_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
-import { ChipChoices, Column, optionsFrom, Panel, AppText } from '../common';
+import { ChipChoices, Column, optionsFrom, Panel, SwitchRow, AppText } from '../common';
+import GenderChoices from './GenderChoices';
 import { LEVEL_DESCRIPTIONS } from './levelDescriptions';
 import LevelStepper from './LevelStepper';
 import WeekGrid from './WeekGrid';
@@ -56,11 +57,18 @@ export default function PlayFields({ value, onChange }: Props): ReactNode {
           value={value.goals}
           onChange={(goals) => onChange({ goals })}
         />
+        <GenderChoices value={value.gender} onChange={(gender) => onChange({ gender })} />
       </Panel>
       <Panel title={t('When are you usually free?')}>
         <WeekGrid
           slots={value.availability}
           onChange={(availability) => onChange({ availability })}
+        />
+        <SwitchRow
+          label={t('Only connections see my times')}
+          detail={t('The radar’s score still uses them.')}
+          value={value.onlyConnectionsSeeHours}
+          onChange={(onlyConnectionsSeeHours) => onChange({ onlyConnectionsSeeHours })}
         />
       </Panel>
     </>

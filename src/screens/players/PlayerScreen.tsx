@@ -1,10 +1,10 @@
 /** A player's full profile. */
 import { Refusal } from '@core/api/errors';
 import { person } from '@core/api/fields';
-import { playersApi } from '@core/api/players';
-import { profileApi, type PlayProfile } from '@core/api/profile';
+import { playersApi, type PlayerProfile } from '@core/api/players';
+import { profileApi } from '@core/api/profile';
 import { t, translatedTable } from '@core/language';
-import { GOAL_NAMES, STYLE_NAMES, usualDiscipline } from '@core/profile';
+import { GENDER_NAMES, GOAL_NAMES, STYLE_NAMES, usualDiscipline } from '@core/profile';
 import type { ContestKind } from '@core/ranking';
 import { useState, type ReactNode } from 'react';
 import PlayerSafetyMenu from '@/components/chat/PlayerSafetyMenu';
@@ -43,7 +43,7 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
   if (isOther && closedId === id) return <ClosedProfile id={id} />;
 
   /** What the last screen showed, or else a sport of theirs, if possible one that I play too. */
-  function contestWith({ levels }: PlayProfile): ContestKind {
+  function contestWith({ levels }: PlayerProfile): ContestKind {
     const theirs = levels.map((own) => own.sport);
     const sport = cameFrom.sport ?? account.sports.find((own) => theirs.includes(own)) ?? theirs[0];
     return { sport, discipline: cameFrom.discipline ?? usualDiscipline(sport) };
@@ -61,6 +61,7 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
             <ProfileHero
               person={player}
               detail={dotted(
+                player.gender && GENDER_NAMES[player.gender],
                 player.cityName,
                 player.style && STYLE_NAMES[player.style],
                 player.pace && PACE_LABELS[player.pace],
@@ -94,7 +95,11 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNod
                 )}
               </>
             ) : (
-              <AppText tone="muted">{t('No times set yet.')}</AppText>
+              <AppText tone="muted">
+                {player.hidesHours
+                  ? t('Only their connections see their times.')
+                  : t('No times set yet.')}
+              </AppText>
             )}
           </Panel>
         </>

@@ -16,6 +16,7 @@ const namesOf = ({ items }) => items.map(({ name }) => name);
 const seeker = await server.addUser();
 await server.addUser({
   name: 'Inês d’Ávila-Costa',
+  gender: 'woman',
   level: 3.5,
   goals: ['training'],
   availability: [{ weekday: 1, startHour: 18, endHour: 20 }],
@@ -39,6 +40,9 @@ test.each([
   [{ minLevel: 4 }, ['Rui Neves']],
   [{ minLevel: 3.5, maxLevel: 3.5 }, ['Inês d’Ávila-Costa']],
   [{ goal: 'competition' }, ['Rui Neves']],
+  [{ gender: 'woman' }, ['Inês d’Ávila-Costa']],
+  [{ gender: 'woman', onlyMyTown: true, name: 'in' }, ['Inês d’Ávila-Costa']],
+  [{ gender: 'man' }, []],
   [{ slots: ['0-9-12', '1-19-21'] }, ['Inês d’Ávila-Costa']],
   [{ slots: ['1-17-19'] }, ['Inês d’Ávila-Costa']],
   [{ slots: ['1-15-18', '1-20-23'] }, []],

@@ -20,7 +20,7 @@ export default function SuggestedTimes({ playerIds, city, value, onPick }: Props
   if (times.length === 0) {
     return (
       playerIds.length > 0 && (
-        <AppText tone="muted">{t('You have no usual times in common. Pick one.')}</AppText>
+        <AppText tone="muted">{t('There’s no shared time to suggest. Pick one.')}</AppText>
       )
     );
   }
