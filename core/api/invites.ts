@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ANSWERS, INVITE_STATUSES, mostGuests } from '../invites';
+import { ADMISSIONS, ANSWERS, GENDER_RULES, INVITE_STATUSES, MOST_PLACES } from '../invites';
 import { tError } from '../language';
 import { PLAYERS_PER_SIDE } from '../profile';
 import { SIDES } from '../scoring';
@@ -23,15 +23,54 @@ import {
   queryList,
   sport,
   text,
+  timeOfDay,
 } from './fields';
 import { matchSummary } from './matchShapes';
-import { courtAddress, courtLabel, nameText, prose } from './texts';
+import { courtAddress, courtLabel, nameText, playerOrGuestName, prose } from './texts';
 
 const participant = z.object({
   side: z.enum(SIDES),
   answer: z.enum(ANSWERS),
   isHost: z.boolean(),
   wantsMove: z.boolean(),
+  /** Is asked to each date of a weekly game, as its host is. */
+  isRegular: z.boolean(),
+  /** On the waiting list, from 1 for the next. */
+  queueNo: z.int().nullable(),
+});
+
+export const admission = z.enum(ADMISSIONS);
+const genderRule = z.enum(GENDER_RULES);
+
+/** Someone without an account, for whom a host keeps a place. */
+const gameGuest = z.object({
+  id,
+  name: playerOrGuestName('profile', 'addedById'),
+  isGuest: z.literal(true),
+  addedById: id,
+  /** Their place is kept every week. */
+  isRegular: z.boolean(),
+});
+export type GameGuest = z.infer<typeof gameGuest>;
+
+const opening = z.object({
+  /** The same for every date of a weekly game. */
+  gameId: id,
+  minLevel: level,
+  maxLevel: level,
+  /** All of them, free or not. */
+  places: z.int(),
+  placesLeft: z.int(),
+  /** How many are on the waiting list. */
+  queueLength: z.int(),
+  /** Its players say In or Out, it has a waiting list, and its host moves it without asking. */
+  isGroup: z.boolean(),
+  admission,
+  genderRule,
+  /** Named only to its players. */
+  guests: z.array(gameGuest),
+  /** Null unless it still repeats. The weekday is 0 for Sunday; `comingId` is the date that is asking. */
+  weekly: z.object({ weekday: z.int(), time: timeOfDay, comingId: id }).nullable(),
 });
 
 const matchCity = city.pick({ id: true, name: true, timeZone: true });
@@ -68,9 +107,9 @@ export const invite = z.object({
   court: matchCourt.nullable(),
   note: prose('invite'),
   me: participant.nullable(),
-  /** Someone who hasn't joined an open match is told only its host. */
+  /** Someone who hasn't joined an open match is told only its host. Only the host sees requests. */
   others: z.array(person.extend(participant.shape)),
-  opening: z.object({ minLevel: level, maxLevel: level, placesLeft: z.int() }).nullable(),
+  opening: opening.nullable(),
   proposal: z.object({ startsAt: instant, court: matchCourt.nullable() }).nullable(),
   fixture: eventFixture.nullable(),
   hasResult: z.boolean(),
@@ -86,7 +125,7 @@ const proposalForm = timeAndCourt.extend({
 });
 export type ProposalForm = z.infer<typeof proposalForm>;
 
-const planForm = timeAndCourt.extend({
+export const planForm = timeAndCourt.extend({
   sport,
   discipline,
   /** The sender's own unless given. */
@@ -104,19 +143,25 @@ export type InviteForm = z.infer<typeof inviteForm>;
 export const openPlaces = z.object({
   minLevel: level,
   maxLevel: level,
-  playersWanted: z.int().min(1),
+  /** Besides the host. */
+  playersWanted: z
+    .int()
+    .min(1)
+    .max(MOST_PLACES - 1, tError('There isn’t room for that many players.')),
 });
 
 export const openMatchForm = planForm
   .omit({ cityId: true })
-  .extend(openPlaces.shape)
+  .extend({
+    ...openPlaces.shape,
+    isWeekly: z.boolean().optional(),
+    /** Unless given, the host of a group's game approves each joiner, and any other match takes anyone. */
+    admission: admission.optional(),
+    genderRule: genderRule.optional(),
+  })
   .refine(({ minLevel, maxLevel }) => minLevel <= maxLevel, {
     ...tError('The lowest level can’t be above the highest.'),
     path: ['maxLevel'],
-  })
-  .refine((form) => form.playersWanted <= mostGuests(form.discipline), {
-    ...tError('There isn’t room for that many players.'),
-    path: ['playersWanted'],
   });
 export type OpenMatchForm = z.infer<typeof openMatchForm>;
 
@@ -194,7 +239,7 @@ export const invitesApi = {
   answer: endpoint({
     method: 'POST',
     path: '/api/invites/:id/answer',
-    summary: 'Accept or decline the version that I saw: the invite or, once I am in, its proposal',
+    summary: 'Accept or decline the version that I saw: an invite, its proposal, or a game’s date',
     access: 'active',
     params: idParams,
     body: inviteAnswer,
@@ -221,7 +266,7 @@ export const invitesApi = {
   withdraw: endpoint({
     method: 'POST',
     path: '/api/invites/:id/withdrawal',
-    summary: 'Cancel a match, or leave one that can go on without me',
+    summary: 'Cancel a match, skip one week of a game, or leave one that can go on without me',
     access: 'active',
     params: idParams,
     reply: done,
@@ -233,6 +278,7 @@ const openMatchQuery = pageQuery.extend({
   /** Only those whose range holds my level. */
   fitsMe: queryFlag.optional(),
   onlyMyTown: queryFlag.optional(),
+  genderRule: genderRule.optional(),
 });
 export type OpenMatchQuery = z.output<typeof openMatchQuery>;
 
@@ -256,10 +302,10 @@ export const openMatchesApi = {
   join: endpoint({
     method: 'POST',
     path: '/api/open-matches/:id/players',
-    summary: 'Take a free place in the version that I saw',
+    summary: 'Take a place in the version that I saw, or ask or wait for one',
     access: 'player',
     params: idParams,
     body: inviteAnswer.pick({ version: true }),
-    reply: done,
+    reply: done.extend(participant.pick({ answer: true }).shape),
   }),
 };

@@ -3,13 +3,12 @@ import { tError } from '../language';
 import { endpoint } from './endpoint';
 import { id } from './fields';
 
+export const signature = z.string().regex(/^[\w-]{43}$/, tError('We can’t find that link.'));
+
 const signedLink = {
   path: '/unsubscribe/:id/:signature',
   access: 'public',
-  params: z.object({
-    id,
-    signature: z.string().regex(/^[\w-]{43}$/, tError('We can’t find that link.')),
-  }),
+  params: z.object({ id, signature }),
   produces: 'text/html',
 } as const;
 

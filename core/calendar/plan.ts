@@ -1,7 +1,7 @@
 /** A match as it is told outside the app: in a calendar, or to a friend. */
 import { compact } from 'es-toolkit/array';
 import type { Invite } from '../api/invites';
-import { otherPlayersOf } from '../invites';
+import { isOneMatch, otherPlayersOf } from '../invites';
 import { t } from '../language';
 import { contestName } from '../ranking';
 import { endOf } from '../schedule';
@@ -23,7 +23,8 @@ export function placeName({ court, fixture }: Invite): string {
 }
 
 export function planOf(invite: Invite): CalendarEvent {
-  const names = otherPlayersOf(invite).map(({ name }) => name);
+  const others = [...otherPlayersOf(invite), ...(invite.opening?.guests ?? [])];
+  const names = isOneMatch(invite) ? others.map(({ name }) => name) : [];
   const contest = contestName(invite);
   const match =
     names.length > 0 ? t('{contest} with {names}', { contest, names: names.join(', ') }) : contest;

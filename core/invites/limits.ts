@@ -17,6 +17,13 @@ export const FURTHEST_DAYS_AHEAD = 365;
 export const INVITES_PER_DAY = 60;
 export const REQUESTS_PER_DAY = 50;
 export const DAYS_BEFORE_ASKING_AGAIN = 30;
+/** Of an open match, with its host's and its guests'. */
+export const MOST_PLACES = 24;
+export const MOST_REGULARS = 48;
+/** Of a waiting list, and of the requests that wait for a host. */
+export const MOST_WAITING = 24;
+/** A weekly game ends after this many dates in a row that nobody was In for but its host. */
+export const MOST_EMPTY_WEEKS = 6;
 
 /** Why a match can't be set for this time, or null when it can. */
 export function timeRefusal(startsAt: Date, now: Date): Refusal | null {

@@ -4,7 +4,7 @@ import { t, translatedTable } from '../language';
 import { type Discipline, type Sport } from '../profile';
 import { hasStarted } from '../schedule';
 import { mostGuests } from './limits';
-import { inviteStatus, stillIn, type InviteState, type InviteStatus } from './status';
+import { inviteStatus, stillIn, type InviteState, type InviteStatus, type Opening } from './status';
 
 const CLOSED_REASONS: Partial<Record<InviteStatus, string>> = translatedTable(() => ({
   cancelled: t('This match was cancelled.'),
@@ -14,8 +14,11 @@ const CLOSED_REASONS: Partial<Record<InviteStatus, string>> = translatedTable(()
 
 /** Any answer, new time or cancellation needs an invite that is live and hasn't started. */
 export function closedRefusal(invite: InviteState, now: Date): Refusal | null {
+  const status = inviteStatus(invite, now);
+  // Whoever is Out of a group's game can still change their mind.
+  const mayReturn = status === 'declined' && invite.opening;
   const reason =
-    CLOSED_REASONS[inviteStatus(invite, now)] ??
+    (mayReturn ? null : CLOSED_REASONS[status]) ??
     (hasStarted(invite, now) && t('This match has already started.'));
   return reason ? new Refusal('conflict', reason) : null;
 }
@@ -28,7 +31,8 @@ export function changedRefusal(invite: { version: number }, seenVersion: number)
 }
 
 export function awaitsMyAnswer(invite: InviteState, now: Date): boolean {
-  return invite.me?.answer === 'waiting' && !closedRefusal(invite, now);
+  const answer = invite.me?.answer;
+  return (answer === 'waiting' || answer === 'asked') && !closedRefusal(invite, now);
 }
 
 /** A proposal lapses once its own time or the match's has come. */
@@ -54,13 +58,16 @@ export function movesAtOnce({
   me,
   others,
   discipline,
+  opening,
 }: InviteState & { discipline: Discipline }): boolean {
+  if (opening?.isGroup) return true;
   const yeses = [me, ...others].filter((participant) => participant?.answer === 'accepted');
   return yeses.length < 2 && (discipline === 'singles' || Boolean(me?.isHost));
 }
 
-export function isOutOf({ me, status }: InviteState): boolean {
-  return !me || status === 'cancelled' || status === 'declined';
+/** A host who is Out of a group's game still runs it. */
+export function isOutOf({ me, status, opening }: InviteState): boolean {
+  return !me || status === 'cancelled' || (status === 'declined' && !(opening && me.isHost));
 }
 
 /** Whether the match can go on with one guest fewer. */
@@ -90,8 +97,13 @@ export function extraPlayerRefusal(
   return closedRefusal(invite, now) ?? (freePlaces(invite) > 0 ? null : matchIsFull());
 }
 
-function matchIsFull(): Refusal {
+export function matchIsFull(): Refusal {
   return new Refusal('conflict', t('This match is full: the last place has been taken.'));
+}
+
+/** A group's game that is full takes them for its waiting list. */
+export function takesPlayers({ placesLeft, isGroup }: Opening): boolean {
+  return placesLeft > 0 || isGroup;
 }
 
 /** `level` is the player's own in the match's sport, if they play it. */
@@ -102,7 +114,7 @@ export function joinRefusal(
 ): Refusal | null {
   const closed = closedRefusal(invite, now);
   if (closed) return closed;
-  if (!invite.opening?.placesLeft) return matchIsFull();
+  if (!invite.opening || !takesPlayers(invite.opening)) return matchIsFull();
   if (level === undefined) {
     const reason = t(
       'Add {sport, select, tennis {tennis} padel {padel} other {beach tennis}} to your profile to join.',

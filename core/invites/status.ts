@@ -3,14 +3,36 @@ import type { LevelRange } from '../profile';
 import { hasStarted, type Timed } from '../schedule';
 import type { Side } from '../scoring';
 
-export const ANSWERS = ['waiting', 'accepted', 'declined'] as const;
+export const ANSWERS = [
+  /** Invited to a place that is kept for them. */
+  'waiting',
+  /** In. */
+  'accepted',
+  /** Out. */
+  'declined',
+  /** A regular who has yet to say In or Out. No place is kept for them. */
+  'asked',
+  /** On the waiting list. */
+  'queued',
+  /** Wants to join, once the host approves. */
+  'requested',
+] as const;
 export type Answer = (typeof ANSWERS)[number];
+
+export const ANSWERS_WITH_PLACE: Answer[] = ['waiting', 'accepted'];
+
+/** Who may join an open match: anyone at once, those whom the host approves, or only the invited. */
+export const ADMISSIONS = ['anyone', 'approved', 'invited'] as const;
+export type Admission = (typeof ADMISSIONS)[number];
+
+export const GENDER_RULES = ['any', 'women', 'mixed'] as const;
+export type GenderRule = (typeof GENDER_RULES)[number];
 
 export const INVITE_STATUSES = ['sent', 'accepted', 'declined', 'expired', 'cancelled'] as const;
 export type InviteStatus = (typeof INVITE_STATUSES)[number];
 
 export interface InvitePlayer {
-  /** The host plays on side a. */
+  /** Whoever set the match up plays on side a. */
   side: Side;
   answer: Answer;
   isHost: boolean;
@@ -21,6 +43,10 @@ export interface InvitePlayer {
 /** The places that an open match offers to its city. */
 export interface Opening extends LevelRange {
   placesLeft: number;
+  /** A group's game: it is, or was, weekly or for more than one match's players. */
+  isGroup: boolean;
+  admission: Admission;
+  genderRule: GenderRule;
 }
 
 export interface InviteState extends Timed {
@@ -35,20 +61,26 @@ export interface InviteState extends Timed {
   fixture: object | null;
 }
 
+export function hasPlace({ answer }: Pick<InvitePlayer, 'answer'>): boolean {
+  return ANSWERS_WITH_PLACE.includes(answer);
+}
+
 export function stillIn<Player extends Pick<InvitePlayer, 'answer'>>(
   players: readonly Player[],
 ): Player[] {
-  return players.filter(({ answer }) => answer !== 'declined');
+  return players.filter(hasPlace);
 }
 
-/** Those who declined are named only when nobody else is left. */
-export function otherPlayersOf<Player extends Pick<InvitePlayer, 'answer'>>({
+/** Those who declined an invite are named only when nobody else is left. */
+export function otherPlayersOf<Player extends Pick<InvitePlayer, 'answer' | 'isHost'>>({
   others,
+  opening,
 }: {
   others: Player[];
+  opening: object | null;
 }): Player[] {
   const playing = stillIn(others);
-  return playing.length > 0 ? playing : others;
+  return playing.length > 0 ? playing : others.filter(({ isHost }) => isHost || !opening);
 }
 
 /** The status that the server gave, as the clock has changed it since. */

@@ -36,6 +36,9 @@ tbody tr{border-top:1px solid var(--mint)}
 .number{text-align:right;white-space:nowrap;font-variant-numeric:tabular-nums}
 @media print{body,header{background:none}header,header a,header p{color:var(--ink)}footer{display:none}}`;
 
+export const BUTTON_CSS =
+  'button{min-height:48px;padding:0 24px;border:0;border-radius:24px;background:var(--court);color:white;font:inherit;font-weight:700}';
+
 export function renderPublicPage({
   title,
   description,

@@ -5,6 +5,7 @@ import { t } from '@core/language';
 import { or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { ViewerRef } from '../visibility/reach';
+import { sayInOrOut } from './games/inOrOut';
 import { announce, flagAnswer, isParticipantRow } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { answerProposal, reviseInvite, settleProposal } from './proposals';
@@ -23,6 +24,8 @@ export async function answerInvite(
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, mayBeSeen);
   if (!invite.me && answer === 'declined') return;
   if (!invite.me) throw notFound('match');
+  if (invite.opening?.isGroup || invite.me.answer === 'requested')
+    return sayInOrOut(ctx, viewer, { row, invite }, { answer, version });
   const changed = changedRefusal(invite, version);
   if (changed) throw changed;
   if (invite.proposal && invite.me.answer === 'accepted')
@@ -43,7 +46,7 @@ export async function answerInvite(
       .where(isParticipantRow(inviteId, viewer.id));
     // Or the same yes from a second device would be taken for a yes to the proposal.
     if (invite.proposal) await reviseInvite(ctx, row, {});
-    await tellGuardians(ctx, viewer, inviteId);
+    await tellGuardians(ctx, row);
   } else {
     await giveUpPlace(ctx, row, viewer.id);
     // Nobody else can take a place in a fixture.

@@ -1,49 +1,60 @@
-import { canSparePlayer, inviteLink } from '@core/invites';
+import { canSparePlayer } from '@core/invites';
 import { sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Context } from '../context';
-import { withdrawNotices } from '../notices/notify';
 import type { ViewerRef } from '../visibility/reach';
 import { disconnect } from './contacts/connect';
-import { announce, isParticipantRow } from './news';
-import { changePlacesLeft } from './places';
+import { sayOut } from './games/inOrOut';
+import { announce } from './news';
+import { dropPlayer, seatOf } from './places';
 import { settleProposal } from './proposals';
-import type { InviteRow } from './read';
-import { seats } from './tables';
+import { isAdmitted, type InviteRow, type LockedInvite } from './read';
+import { invites, seats } from './tables';
 import { lockComing, withdrawQuietly } from './withdraw';
 
-/** A block is silent, so to the guest it looks like any cancellation. */
-async function removeGuest(
+/** A block is silent, so to the player it looks like any cancellation. */
+async function removeBlocked(
   ctx: Context,
   host: ViewerRef,
   row: InviteRow,
-  guestId: string,
+  playerId: string,
 ): Promise<void> {
-  await ctx.db.delete(seats).where(isParticipantRow(row.id, guestId));
-  await changePlacesLeft(ctx, row, 1);
-  await withdrawNotices(ctx, [guestId], inviteLink(row.id));
+  await dropPlayer(ctx, row, playerId);
   const agreedIds = row.players.filter(({ isAgreed }) => isAgreed).map(({ id }) => id);
-  const [removed, staying] = partition(agreedIds, (id) => id === guestId);
+  const [removed, staying] = partition(agreedIds, (id) => id === playerId);
   if (removed.length > 0) {
     await announce(ctx, row, host.id, 'inviteCancelled', {
       toIds: removed,
       link: '/schedule',
     });
-    await announce(ctx, row, host.id, 'placeFreed', {
-      toIds: staying,
-    });
+    if (!row.opening?.isGroup) await announce(ctx, row, host.id, 'placeFreed', { toIds: staying });
   }
   await settleProposal(ctx, host, row);
+}
+
+async function separate(
+  ctx: Context,
+  blocker: ViewerRef,
+  otherId: string,
+  { row, invite }: LockedInvite,
+): Promise<void> {
+  const [me, other] = [seatOf(row, blocker.id)!, seatOf(row, otherId)];
+  if (!other) return;
+  if (me.isHost && canSparePlayer(invite)) return removeBlocked(ctx, blocker, row, otherId);
+  // Nobody loses their place to a request that they can't see.
+  if (isAdmitted(me) && !isAdmitted(other)) return dropPlayer(ctx, row, otherId);
+  // Nor their weekly game to someone who plays in it once.
+  if (me.isRegular && !other.isRegular) return sayOut(ctx, blocker, row);
+  await withdrawQuietly(ctx, blocker, { row, invite });
 }
 
 /** What a block undoes: the connection or request between the two, and their matches still to come. */
 export async function applyBlock(ctx: Context, blocker: ViewerRef, otherId: string): Promise<void> {
   await disconnect(ctx, blocker, otherId);
-  const isShared = sql`exists (select from ${seats} participant where participant.invite_id = seats.invite_id
-    and participant.user_id = ${otherId} and participant.answer <> 'declined')`;
-  for await (const locked of lockComing(ctx, blocker, isShared)) {
-    const { row, invite } = locked;
-    if (invite.me?.isHost && canSparePlayer(invite)) await removeGuest(ctx, blocker, row, otherId);
-    else await withdrawQuietly(ctx, blocker, locked);
-  }
+  const isShared = sql`exists (select from ${seats} participant
+    join ${invites} on invites.id = participant.invite_id
+    where participant.invite_id = seats.invite_id and participant.user_id = ${otherId}
+      and (participant.answer <> 'declined' or invites.is_group))`;
+  for await (const locked of lockComing(ctx, blocker, isShared))
+    await separate(ctx, blocker, otherId, locked);
 }

@@ -1,3 +1,4 @@
+import { DONE } from '@core/api/fields';
 import { invitesApi, openMatchesApi } from '@core/api/invites';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
@@ -5,6 +6,9 @@ import { route } from '../http/route';
 import { loadPlanResults } from '../matches/ofPlan';
 import { answerInvite } from './answer';
 import { contactRoutes } from './contacts/routes';
+import { mailAnswerRoutes } from './games/mailAnswer';
+import { gameRoutes } from './games/routes';
+import { openDueDates } from './games/series';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
 import { proposeAnotherTime } from './proposals';
 import { isParticipant, loadInviteRow } from './read';
@@ -13,9 +17,11 @@ import { inviteExtraPlayer, sendInvite } from './send';
 import { withdrawFromInvite } from './withdraw';
 
 export const invitesArea: Area = {
-  sweeps: [remindPlayers],
+  sweeps: [remindPlayers, openDueDates],
   routes: [
     ...contactRoutes,
+    ...gameRoutes,
+    ...mailAnswerRoutes,
     route(invitesApi.send, async (ctx, { viewer, body }) =>
       loadInvite(ctx, viewer, await sendInvite(ctx, viewer, body)),
     ),
@@ -40,8 +46,9 @@ export const invitesArea: Area = {
     route(openMatchesApi.post, async (ctx, { viewer, body }) =>
       loadInvite(ctx, viewer, await postOpenMatch(ctx, viewer, body)),
     ),
-    route(openMatchesApi.join, (ctx, { viewer, params, body }) =>
-      finished(joinOpenMatch(ctx, viewer, params.id, body.version)),
-    ),
+    route(openMatchesApi.join, async (ctx, { viewer, params, body }) => ({
+      ...DONE,
+      answer: await joinOpenMatch(ctx, viewer, params.id, body.version),
+    })),
   ],
 };

@@ -3,11 +3,12 @@ import { inviteLink, stillIn } from '@core/invites';
 import type { LocalInstant } from '@core/notices';
 import { isImminent } from '@core/schedule';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { difference, union } from 'es-toolkit';
 import type { Context } from '../context';
 import type { KindAbout } from '../notices/kinds';
 import { notify } from '../notices/notify';
 import { markLinksSeen } from '../notices/seen';
-import type { InviteRow } from './read';
+import type { InviteRow, PlayerRow } from './read';
 import { seats } from './tables';
 
 export const isParticipantRow = (inviteId: string, userId: string): SQL | undefined =>
@@ -18,10 +19,25 @@ export const whenOf = ({ startsAt, city }: InviteRow): LocalInstant => ({
   timeZone: city.timeZone,
 });
 
-export type InviteNoticeKind = KindAbout<'when', 'actorId'>;
+export type InviteNoticeKind =
+  KindAbout<'when' | 'actorId'> | 'placeFreed' | 'matchTimeChanged' | 'matchCourtChanged';
+
+export const idsOf = (players: { id: string }[]): string[] => players.map(({ id }) => id);
+
+/** Refreshes the open apps of everyone in a match. */
+export function tellPlayers(ctx: Context, row: InviteRow, ...otherIds: string[]): void {
+  ctx.tell(union(idsOf(row.players), otherIds), { type: 'changed' });
+}
+
+/** In a group's game, only the host hears of each coming and going. */
+function concernedBy(kind: InviteNoticeKind, { opening, players }: InviteRow): PlayerRow[] {
+  if (!opening?.isGroup) return opening && kind === 'inviteCancelled' ? players : stillIn(players);
+  const isAboutOne = kind === 'playerJoined' || kind === 'playerLeft';
+  return players.filter(({ isHost }) => isHost || !isAboutOne);
+}
 
 interface Delivery {
-  /** All who are still in, unless given. */
+  /** All whom it concerns, unless given. */
   toIds?: string[];
   isUrgent?: boolean;
   link?: string;
@@ -34,7 +50,7 @@ export async function announce(
   actorId: string,
   kind: InviteNoticeKind,
   {
-    toIds = stillIn(row.players).map(({ id }) => id),
+    toIds = idsOf(concernedBy(kind, row)),
     isUrgent = isImminent(row, ctx.now),
     link = inviteLink(row.id),
   }: Delivery = {},
@@ -53,7 +69,8 @@ export async function announce(
       isUrgent,
     },
   );
-  ctx.tell([actorId], { type: 'changed' });
+  const untoldIds = row.opening ? difference(idsOf(row.players), toIds) : [];
+  ctx.tell(union([actorId], untoldIds), { type: 'changed' });
 }
 
 /** Puts the invite at the top of the proposer's Sent list, as new. */

@@ -1,17 +1,28 @@
 import type { Page } from '@core/api/fields';
 import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
 import { Refusal } from '@core/api/errors';
-import { changedRefusal, closedRefusal, joinRefusal } from '@core/invites';
+import {
+  changedRefusal,
+  closedRefusal,
+  isGroupGame,
+  joinRefusal,
+  takesPlayers,
+  usualAdmission,
+  type Answer,
+} from '@core/invites';
 import { t } from '@core/language';
-import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
-import { listings } from '../players/tables';
+import { listings, profiles } from '../players/tables';
 import { connectedTo, reachable, unblocked, type ViewerRef } from '../visibility/reach';
-import { takePlace } from './join';
+import { isTurnedAway, requireGender } from './games/admission';
+import { askToJoin } from './games/requests';
+import { startSeries } from './games/series';
+import { takePlace } from './places';
 import {
   INVITE_TOWN_ID,
   inviteColumns,
@@ -26,6 +37,8 @@ import { HAS_FREE_PLACE, invites, seats } from './tables';
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */
 function isOfferedTo(viewer: ViewerRef, cityId: number): SQL {
   return sql`(invites.places_left is not null and invites.city_id = ${cityId} and invites.pool = ${viewer.pool}
+    and invites.admission <> 'invited' and not ${isTurnedAway(viewer.id)}
+    and (invites.gender_rule <> 'women' or (select gender from ${profiles} where user_id = ${viewer.id}) = 'woman')
     and (invites.pool = 'adult' or invites.host_id = ${viewer.id} or ${connectedTo(viewer, invites.hostId)})
     and (select ${reachable(viewer, 'approach')} from ${users} where ${users.id} = invites.host_id)
     and (select bool_and(${unblocked(viewer, sql`participant.user_id`)}) from ${seats} participant
@@ -39,7 +52,7 @@ const isOwnOrOffered = (viewer: Viewer): SQL =>
 export async function loadInvite(ctx: Context, viewer: Viewer, inviteId: string): Promise<Invite> {
   const row = await loadInviteRow(ctx, inviteId, isOwnOrOffered(viewer));
   const invite = toInvite(viewer, row, ctx.now);
-  if (!invite.me && (!invite.opening?.placesLeft || closedRefusal(invite, ctx.now)))
+  if (!invite.me && (!takesPlayers(invite.opening!) || closedRefusal(invite, ctx.now)))
     throw new Refusal('not_found', t('This match is no longer looking for players.'));
   return invite;
 }
@@ -59,7 +72,7 @@ function fitsLevelOf(viewer: Viewer): SQL | undefined {
 export async function listOpenMatches(
   { db, now }: Context,
   viewer: Viewer,
-  { sport, fitsMe, onlyMyTown, cursor }: OpenMatchQuery,
+  { sport, fitsMe, onlyMyTown, genderRule, cursor }: OpenMatchQuery,
 ): Promise<Page<Invite>> {
   const after = readCursor(cursor, instantAndId);
   const rows = await db
@@ -71,6 +84,7 @@ export async function listOpenMatches(
         gt(invites.startsAt, now),
         after && sql`(${invites.startsAt}, ${invites.id}) > (${after[0]}, ${after[1]})`,
         sport && eq(invites.sport, sport),
+        genderRule && eq(invites.genderRule, genderRule),
         onlyMyTown ? eq(INVITE_TOWN_ID, viewer.town.id) : undefined,
         fitsMe ? fitsLevelOf(viewer) : undefined,
         isOfferedTo(viewer, viewer.city.id),
@@ -88,27 +102,65 @@ export async function listOpenMatches(
 export async function postOpenMatch(
   ctx: Context,
   host: Viewer,
-  { minLevel, maxLevel, playersWanted, ...plan }: OpenMatchForm,
+  form: OpenMatchForm,
 ): Promise<string> {
-  const row = await createPlan(ctx, host, plan, { minLevel, maxLevel, placesLeft: playersWanted });
+  const { minLevel, maxLevel, admission = usualAdmission(form), genderRule = 'any' } = form;
+  await requireGender(ctx, { genderRule }, host.id);
+  const row = await createPlan(ctx, host, form, {
+    minLevel,
+    maxLevel,
+    admission,
+    genderRule,
+    placesLeft: form.playersWanted,
+    isGroup: isGroupGame(form),
+  });
+  if (form.isWeekly) await startSeries(ctx, row);
   return row.id;
 }
 
+const LONGEST_OWN_LIST = 100;
+
+export async function listOwnOpenMatches({ db, now }: Context, viewer: Viewer): Promise<Invite[]> {
+  const rows = await db
+    .select(inviteColumns)
+    .from(seats)
+    .innerJoin(invites, eq(invites.id, seats.inviteId))
+    .where(
+      and(
+        eq(seats.userId, viewer.id),
+        gt(seats.startsAt, now),
+        isNotNull(invites.placesLeft),
+        not(invites.isCancelled),
+      ),
+    )
+    .orderBy(seats.startsAt, seats.inviteId)
+    .limit(LONGEST_OWN_LIST);
+  return rows.map((row) => toInvite(viewer, row, now));
+}
+
+const JOINED: Answer[] = ['accepted', 'queued', 'requested'];
+
+/** Returns where the player then stands. */
 export async function joinOpenMatch(
   ctx: Context,
   viewer: Viewer,
   inviteId: string,
   seenVersion: number,
-): Promise<void> {
+): Promise<Answer> {
   await spendAllowance(ctx, INVITE_ALLOWANCE, viewer.id);
   const { row, invite } = await lockInvite(ctx, viewer, inviteId, isOwnOrOffered(viewer));
-  if (invite.status === 'accepted' && !invite.me?.isHost) return;
-  if (invite.me) throw new Refusal('conflict', t('You already have a place in this match.'));
+  const { me } = invite;
+  if (me) {
+    // A second try whose first got through.
+    if (!me.isHost && !row.isCancelled && JOINED.includes(me.answer)) return me.answer;
+    throw new Refusal('conflict', t('You already have a place in this match.'));
+  }
   const [own] = await ctx.db
     .select({ level: listings.level })
     .from(listings)
     .where(and(eq(listings.userId, viewer.id), eq(listings.sport, invite.sport)));
   const refusal = joinRefusal(invite, own?.level, ctx.now) ?? changedRefusal(invite, seenVersion);
   if (refusal) throw refusal;
-  await takePlace(ctx, viewer, row);
+  const enter = row.opening?.admission === 'approved' ? askToJoin : takePlace;
+  return enter(ctx, row, viewer.id);
 }

@@ -16,7 +16,7 @@ export async function playsWith(
       join ${invites} on invites.id = mine.invite_id and not invites.is_cancelled
       join ${seats} theirs on theirs.invite_id = mine.invite_id and theirs.user_id = ${otherId}
     where mine.user_id = ${viewerId} and mine.starts_at > ${subDays(now, SCORE_ASKED_FOR_DAYS)}
-      and mine.answer <> 'declined' and theirs.answer = 'accepted'
+      and mine.answer not in ('declined', 'requested') and theirs.answer = 'accepted'
     union all
     select from entry_players mine
       join tournaments event on event.id = mine.tournament_id

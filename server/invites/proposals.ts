@@ -1,10 +1,18 @@
 /** Another time or court. An agreed match stays where it is until all who agreed want the move. */
 import { Refusal } from '@core/api/errors';
 import type { ProposalForm, YesOrNo } from '@core/api/invites';
-import { changedRefusal, movesAtOnce, proposalRefusal, stillIn, timeRefusal } from '@core/invites';
+import {
+  ANSWERS_WITH_PLACE,
+  changedRefusal,
+  movesAtOnce,
+  proposalRefusal,
+  stillIn,
+  timeRefusal,
+  weekMoveRefusal,
+} from '@core/invites';
 import { t } from '@core/language';
 import { hasStarted, isImminent, type Timed } from '@core/schedule';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { spendAllowance } from '../accounts/throttle';
 import type { Context } from '../context';
@@ -13,7 +21,7 @@ import { INVITE_ALLOWANCE } from './createPlan';
 import { announce, flagAnswer, isParticipantRow, type InviteNoticeKind } from './news';
 import { isVisibleTo, loadInviteRow, lockInvite, type InviteRow } from './read';
 import { requireCourtFor } from './requireCourtFor';
-import { invites, seats } from './tables';
+import { invites, seats, weeklyGames } from './tables';
 import { tellGuardians } from './tellGuardians';
 
 const HAS_DECLINED = eq(seats.answer, 'declined');
@@ -35,14 +43,15 @@ export async function reviseInvite(
 }
 
 /** Ends any proposal: with a move if one is given, and else with the match where it was. */
-async function closeProposal(ctx: Context, row: InviteRow, move?: Move): Promise<void> {
+export async function closeProposal(ctx: Context, row: InviteRow, move?: Move): Promise<void> {
   await reviseInvite(ctx, row, { ...move, proposedStartsAt: null, proposedCourtId: null });
   await ctx.db
     .update(seats)
     .set({ wantsMove: false, ...(move && { startsAt: move.startsAt, isReminded: false }) })
     .where(eq(seats.inviteId, row.id));
-  // Whoever has said no doesn't learn where the others will meet instead.
-  if (move) await ctx.db.delete(seats).where(and(eq(seats.inviteId, row.id), HAS_DECLINED));
+  // Whoever has said no to an invite doesn't learn where the others will meet instead.
+  if (move && !row.opening)
+    await ctx.db.delete(seats).where(and(eq(seats.inviteId, row.id), HAS_DECLINED));
 }
 
 /** Its "{when}" is the new time, and it is urgent if either time is near. */
@@ -58,7 +67,38 @@ function announceMove(
   return announce(ctx, moved, actorId, kind, { isUrgent });
 }
 
-/** An invite that moves at once is turned round: its other players must answer it. */
+/** Every answer stands. */
+export async function moveMatch(
+  ctx: Context,
+  row: InviteRow,
+  actorId: string,
+  move: Move,
+): Promise<void> {
+  await closeProposal(ctx, row, move);
+  await tellGuardians(ctx, row);
+  const kind = +move.startsAt === +row.startsAt ? 'matchCourtChanged' : 'matchTimeChanged';
+  await announceMove(ctx, row, actorId, move, kind);
+}
+
+async function moveOneDate(
+  ctx: Context,
+  row: InviteRow,
+  hostId: string,
+  move: Move,
+): Promise<void> {
+  const [usual] = await ctx.db
+    .select()
+    .from(weeklyGames)
+    .where(eq(weeklyGames.id, row.opening!.gameId));
+  const refusal = usual && weekMoveRefusal(row.city.timeZone, usual.day, move.startsAt);
+  if (refusal) throw refusal;
+  await moveMatch(ctx, row, hostId, move);
+}
+
+/**
+ * An invite that moves at once is turned round: its other players must answer it. A group's game
+ * can't wait for everyone, so it moves as its host says.
+ */
 export async function proposeAnotherTime(
   ctx: Context,
   viewer: ViewerRef,
@@ -80,6 +120,7 @@ export async function proposeAnotherTime(
   if (compact([row, invite.proposal]).some(isKnown))
     throw new Refusal('invalid', t('Choose a different time or court.'), 'startsAt');
   await requireCourtFor(ctx, row.sport, courtId, currentCourtId);
+  if (row.opening?.isGroup) return moveOneDate(ctx, row, viewer.id, { startsAt, courtId });
 
   const needsAgreement = !movesAtOnce(invite);
   if (needsAgreement)
@@ -93,7 +134,7 @@ export async function proposeAnotherTime(
       listedAt: now,
       isSeen: false,
     })
-    .where(and(eq(seats.inviteId, inviteId), not(HAS_DECLINED)));
+    .where(and(eq(seats.inviteId, inviteId), inArray(seats.answer, ANSWERS_WITH_PLACE)));
   await db
     .update(seats)
     .set({
@@ -146,8 +187,5 @@ export async function settleProposal(
     .set({ answer: 'accepted' })
     .where(and(eq(seats.inviteId, row.id), seats.wantsMove, eq(seats.answer, 'waiting')));
   const move = { startsAt: new Date(proposal.startsAt), courtId: proposal.court?.id ?? null };
-  await closeProposal(ctx, row, move);
-  await tellGuardians(ctx, actor, row.id);
-  const kind = +move.startsAt === +row.startsAt ? 'matchCourtChanged' : 'matchTimeChanged';
-  await announceMove(ctx, row, actor.id, move, kind);
+  await moveMatch(ctx, row, actor.id, move);
 }

@@ -1,4 +1,5 @@
 /** Reads invites as one player sees them. */
+import type { Pool } from '@core/age';
 import { notFound } from '@core/api/errors';
 import type { Invite } from '@core/api/invites';
 import {
@@ -6,11 +7,12 @@ import {
   liveProposal,
   stillIn,
   type InviteStatus,
-  type Opening,
   type InvitePlayer,
 } from '@core/invites';
+import { t } from '@core/language';
+import type { Gender } from '@core/profile';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { omit, pick, sortBy } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { townIdOfPlan, townRefOf } from '../cities/columns';
 import { cities } from '../cities/tables';
@@ -19,12 +21,20 @@ import { courts, IS_PUBLISHED } from '../courts/tables';
 import { planHasResult } from '../matches/ofPlan';
 import { toPerson, type PersonRow } from '../visibility/people';
 import { reachable, type ViewerRef } from '../visibility/reach';
+import { OPENING } from './opening';
 import { invites, IS_AGREED, seats } from './tables';
 
-export type PlayerRow = PersonRow & InvitePlayer & { isAgreed: boolean };
+export interface PlayerRow extends PersonRow, InvitePlayer {
+  isAgreed: boolean;
+  isRegular: boolean;
+  turn: number;
+  /** Read only where the match has a rule about it. */
+  gender: Gender | null;
+}
 
 export type InviteRow = Omit<Invite, 'startsAt' | 'status' | 'me' | 'others'> & {
   startsAt: Date;
+  pool: Pool;
   players: PlayerRow[];
 };
 
@@ -54,6 +64,7 @@ export const inviteColumns = {
     'discipline',
     'startsAt',
     'note',
+    'pool',
   ]),
   city: sql<Invite['city']>`(select json_build_object('id', id, 'name', name, 'timeZone', time_zone)
     from ${cities} where id = invites.city_id)`,
@@ -73,23 +84,35 @@ export const inviteColumns = {
     from fixtures join tournaments event on event.id = fixtures.tournament_id
     where fixtures.id = invites.fixture_id)`,
   hasResult: HAS_RESULT,
-  opening: sql<Opening | null>`case when invites.places_left is not null then json_build_object(
-    'minLevel', invites.min_level, 'maxLevel', invites.max_level, 'placesLeft', invites.places_left) end`,
+  opening: OPENING,
   players: sql<PlayerRow[]>`(select coalesce(json_agg(json_build_object(
       'id', player.id, 'name', player.name, 'photoId', player.photo_id, 'pool', player.pool,
       'standing', player.standing, 'side', seats.side, 'answer', seats.answer,
-      'wantsMove', seats.wants_move, 'isAgreed', ${IS_AGREED}, 'isHost', player.id = invites.host_id)
+      'wantsMove', seats.wants_move, 'isAgreed', ${IS_AGREED}, 'isHost', player.id = invites.host_id,
+      'isRegular', invites.series_id is not null and (select true from regulars
+        where regulars.game_id = invites.series_id and regulars.user_id = player.id) is true,
+      'turn', seats.turn, 'gender', case when invites.gender_rule <> 'any'
+        then (select gender from profiles where profiles.user_id = player.id) end)
       order by player.id <> invites.host_id, player.search_name), '[]')
     from ${seats} join ${users} player on player.id = seats.user_id
     where seats.invite_id = invites.id)`,
 };
 
-const toParticipant = ({ side, answer, isHost, wantsMove }: InvitePlayer): InvitePlayer => ({
-  side,
-  answer,
-  isHost,
-  wantsMove,
-});
+/** The waiting list, the next first. */
+export function queueOf({ players }: InviteRow): PlayerRow[] {
+  return sortBy(
+    players.filter(({ answer }) => answer === 'queued'),
+    ['turn'],
+  );
+}
+
+function toParticipant(player: PlayerRow, row: InviteRow): NonNullable<Invite['me']> {
+  const { side, answer, isHost, wantsMove, isRegular } = player;
+  const queueNo = answer === 'queued' ? queueOf(row).indexOf(player) + 1 : null;
+  return { side, answer, isHost, wantsMove, isRegular, queueNo };
+}
+
+export const isAdmitted = ({ answer }: InvitePlayer): boolean => answer !== 'requested';
 
 function statusFor(me: PlayerRow | undefined, row: InviteRow): InviteStatus {
   if (row.isCancelled) return 'cancelled';
@@ -99,18 +122,26 @@ function statusFor(me: PlayerRow | undefined, row: InviteRow): InviteStatus {
 }
 
 export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
-  const { players, ...plan } = row;
+  const { players, opening } = row;
   const me = players.find(({ id }) => id === viewer.id);
+  const isInside = me !== undefined && isAdmitted(me);
+  const isShown = (other: PlayerRow): boolean =>
+    isInside ? other !== me && (me.isHost || isAdmitted(other)) : other.isHost;
+  const guests = isInside ? (opening?.guests ?? []) : [];
   const invite = {
-    ...plan,
+    ...omit(row, ['players', 'pool']),
     status: inviteStatus({ status: statusFor(me, row), startsAt: row.startsAt }, now),
     startsAt: row.startsAt.toISOString(),
-    me: me ? toParticipant(me) : null,
+    me: me ? toParticipant(me, row) : null,
     others: players
-      .filter((player) => (me ? player !== me : player.isHost))
-      .map((player) => ({ ...toPerson(viewer, player), ...toParticipant(player) })),
+      .filter(isShown)
+      .map((player) => ({ ...toPerson(viewer, player), ...toParticipant(player, row) })),
+    opening: opening && {
+      ...opening,
+      guests: guests.map((guest) => ({ ...guest, name: guest.name || t('Guest') })),
+    },
   };
-  const proposal = me ? liveProposal(invite, now) : null;
+  const proposal = isInside ? liveProposal(invite, now) : null;
   return {
     ...invite,
     proposal: proposal && { ...proposal, startsAt: new Date(proposal.startsAt).toISOString() },
@@ -176,23 +207,44 @@ export async function loadInviteRow(
   return row;
 }
 
+/** The latest date of the game that this invite is a date of: itself, unless it is weekly. */
+export async function loadLatestDate(
+  ctx: Context,
+  inviteId: string,
+  mayBeSeen?: SQL,
+): Promise<InviteRow> {
+  const { rows } = await ctx.db.execute<{ id: string }>(sql`
+    select latest.id from ${invites} join ${invites} latest
+      on latest.series_id = invites.series_id and not latest.has_next_date
+    where invites.id = ${inviteId}`);
+  return loadInviteRow(ctx, rows[0]?.id ?? inviteId, mayBeSeen);
+}
+
 export interface LockedInvite {
   row: InviteRow;
   invite: Invite;
 }
 
 /** Changes to one invite take turns. Its players are read after the wait, in a statement of their own. */
+export async function lockInviteRow(
+  ctx: Context,
+  inviteId: string,
+  mayBeSeen?: SQL,
+): Promise<InviteRow> {
+  await ctx.db
+    .select({ id: invites.id })
+    .from(invites)
+    .where(eq(invites.id, inviteId))
+    .for('no key update');
+  return loadInviteRow(ctx, inviteId, mayBeSeen);
+}
+
 export async function lockInvite(
   ctx: Context,
   viewer: ViewerRef,
   inviteId: string,
   mayBeSeen: SQL = isParticipant(viewer),
 ): Promise<LockedInvite> {
-  await ctx.db
-    .select({ id: invites.id })
-    .from(invites)
-    .where(eq(invites.id, inviteId))
-    .for('no key update');
-  const row = await loadInviteRow(ctx, inviteId, mayBeSeen);
+  const row = await lockInviteRow(ctx, inviteId, mayBeSeen);
   return { row, invite: toInvite(viewer, row, ctx.now) };
 }

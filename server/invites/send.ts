@@ -1,18 +1,26 @@
 import { Refusal } from '@core/api/errors';
 import type { InviteForm } from '@core/api/invites';
-import { everyGuest, extraPlayerRefusal, guestProblem, sideWithRoom, stillIn } from '@core/invites';
+import {
+  ANSWERS_WITH_PLACE,
+  everyGuest,
+  extraPlayerRefusal,
+  guestProblem,
+  sideWithRoom,
+  stillIn,
+} from '@core/invites';
 import { t } from '@core/language';
 import type { Side } from '@core/scoring';
 import { firstName } from '@core/text';
-import { and, eq, inArray, ne, not } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { blockedWith, reachable } from '../visibility/reach';
 import { createPlan, INVITE_ALLOWANCE } from './createPlan';
-import { announce } from './news';
-import { changePlacesLeft } from './places';
+import { cannotPlayTogether, readmit, requireGender } from './games/admission';
+import { announce, idsOf } from './news';
+import { changePlacesLeft, noRoomRefusal } from './places';
 import { lockInvite, type InviteRow } from './read';
 import { requirePlayers } from './requirePlayers';
 import { invites, seats } from './tables';
@@ -47,7 +55,7 @@ async function requireInvitable(
         eq(invites.startsAt, row.startsAt),
         not(invites.isCancelled),
         inArray(seats.userId, playerIds),
-        ne(seats.answer, 'declined'),
+        inArray(seats.answer, ANSWERS_WITH_PLACE),
       ),
     );
   if (twice)
@@ -73,13 +81,9 @@ async function inviteGuests(
     [...guestIds, ...row.players.map(({ id }) => id)],
     guestIds,
   );
-  const playing = [...guestIds, ...stillIn(row.players).map(({ id }) => id)];
-  // A block is silent, so the host learns neither whose it is nor that it is one.
-  if (playing.some((id) => blockedIds.includes(id)))
-    throw new Refusal(
-      'conflict',
-      t('We can’t invite these players together. Choose someone else.'),
-    );
+  // Whoever is Out of an open match may come back.
+  const playing = [...guestIds, ...idsOf(row.opening ? row.players : stillIn(row.players))];
+  if (playing.some((id) => blockedIds.includes(id))) throw cannotPlayTogether();
   await ctx.db
     .delete(seats)
     .where(and(eq(seats.inviteId, row.id), inArray(seats.userId, [...guestIds, ...blockedIds])));
@@ -129,5 +133,8 @@ export async function inviteExtraPlayer(
   const refusal = extraPlayerRefusal(invite, ctx.now);
   if (refusal) throw refusal;
   await inviteGuests(ctx, host, row, [{ userId, side: sideWithRoom(row.players) }], 'approach');
+  const noRoom = noRoomRefusal(row, await requireGender(ctx, row.opening, userId));
+  if (noRoom) throw noRoom;
+  await readmit(ctx, row, userId);
   await changePlacesLeft(ctx, row, -1);
 }

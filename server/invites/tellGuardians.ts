@@ -2,27 +2,30 @@ import { isLate } from '@core/schedule';
 import { without } from 'es-toolkit';
 import type { Context } from '../context';
 import { notifyGuardians } from '../notices/notifyGuardians';
-import type { ViewerRef } from '../visibility/reach';
 import { whenOf } from './news';
-import { loadInviteRow } from './read';
+import { loadInviteRow, type InviteRow } from './read';
 
-/** After a yes or a move: each guardian learns at once whom their child will meet, when and where. */
+/**
+ * After a yes or a move: each guardian learns at once whom their child will meet, when and where.
+ * In a group's game, the mail about others' yeses waits to be sent as one.
+ */
 export async function tellGuardians(
   ctx: Context,
-  actor: ViewerRef,
-  inviteId: string,
+  { id: inviteId, pool }: InviteRow,
+  newcomerIds?: string[],
 ): Promise<void> {
-  if (actor.pool !== 'youth') return;
+  if (pool !== 'youth') return;
   const row = await loadInviteRow(ctx, inviteId);
   const agreedIds = row.players.filter(({ isAgreed }) => isAgreed).map(({ id }) => id);
   const { court } = row;
   const values = { isLate: isLate(row, row.city.timeZone) };
+  const hurriedIds = row.opening?.isGroup && agreedIds.length > 2 ? newcomerIds : undefined;
   for (const childId of agreedIds) {
     const match = {
       others: without(agreedIds, childId),
       when: whenOf(row),
       values,
-      isUrgent: true,
+      isUrgent: hurriedIds?.includes(childId) ?? true,
     };
     await notifyGuardians(
       ctx,

@@ -1,18 +1,32 @@
-import { closedRefusal, inviteLink, isOutOf, stillIn, withdrawalCancels } from '@core/invites';
+import {
+  closedRefusal,
+  hasPlace,
+  inviteLink,
+  isOutOf,
+  stillIn,
+  timeRefusal,
+  withdrawalCancels,
+} from '@core/invites';
 import { isImminent } from '@core/schedule';
-import { and, eq, gt, or, type SQL } from 'drizzle-orm';
+import { addWeeks } from 'date-fns/addWeeks';
+import { and, eq, gt, notInArray, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify, withdrawNotices } from '../notices/notify';
 import { quoteEvent } from '../notices/quotes';
 import type { ViewerRef } from '../visibility/reach';
-import { announce, flagAnswer, whenOf, type InviteNoticeKind } from './news';
-import { cancelInvite, giveUpPlace } from './places';
+import { passGameOn } from './games/handOver';
+import { sayOut } from './games/inOrOut';
+import { openDueDates, openNextDate } from './games/series';
+import { announce, flagAnswer, idsOf, whenOf, type InviteNoticeKind } from './news';
+import { cancelInvite, dropPlayer, giveUpPlace } from './places';
 import { settleProposal } from './proposals';
 import {
   isParticipant,
   loadInviteRow,
   lockInvite,
+  lockInviteRow,
   mayHaveLeft,
+  toInvite,
   type InviteRow,
   type LockedInvite,
 } from './read';
@@ -31,6 +45,15 @@ async function leaveOrCancel(
   return 'playerLeft';
 }
 
+async function skipWeek(ctx: Context, host: ViewerRef, row: InviteRow): Promise<void> {
+  const tooFar = timeRefusal(addWeeks(row.startsAt, 1), ctx.now);
+  if (tooFar) throw tooFar;
+  await cancelInvite(ctx, row.id);
+  await withdrawNotices(ctx, idsOf(row.players), inviteLink(row.id));
+  await announce(ctx, row, host.id, 'weekSkipped');
+  await openNextDate(ctx, row.id);
+}
+
 /** Cancels the match, or leaves one that can go on without this player. Returns it, unless they were out already. */
 export async function withdrawFromInvite(
   ctx: Context,
@@ -43,14 +66,19 @@ export async function withdrawFromInvite(
     inviteId,
     or(isParticipant(viewer), mayHaveLeft(viewer)),
   );
-  if (isOutOf(locked.invite)) return null;
-  const refusal = closedRefusal(locked.invite, ctx.now);
+  const { row, invite } = locked;
+  if (isOutOf(invite)) return null;
+  const refusal = closedRefusal(invite, ctx.now);
   if (refusal) throw refusal;
-  const kind = await leaveOrCancel(ctx, viewer, locked);
-  await flagAnswer(ctx, inviteId, viewer.id);
-  await announce(ctx, locked.row, viewer.id, kind);
-  await settleProposal(ctx, viewer, locked.row);
-  return locked.row;
+  if (row.opening && !withdrawalCancels(invite)) await sayOut(ctx, viewer, row);
+  else if (row.opening?.weekly) await skipWeek(ctx, viewer, row);
+  else {
+    const kind = await leaveOrCancel(ctx, viewer, locked);
+    await flagAnswer(ctx, inviteId, viewer.id);
+    await announce(ctx, row, viewer.id, kind);
+  }
+  await settleProposal(ctx, viewer, row);
+  return row;
 }
 
 /** Locks, one after another, a player's live matches still to come that pass a condition on `seats`. */
@@ -59,15 +87,45 @@ export async function* lockComing(
   player: ViewerRef,
   only?: SQL,
 ): AsyncGenerator<LockedInvite> {
-  const coming = await ctx.db
-    .select({ inviteId: seats.inviteId })
-    .from(seats)
-    .where(and(eq(seats.userId, player.id), gt(seats.startsAt, ctx.now), only))
-    .orderBy(seats.inviteId);
-  for (const { inviteId } of coming) {
-    const locked = await lockInvite(ctx, player, inviteId);
-    if (!closedRefusal(locked.invite, ctx.now)) yield locked;
+  await openDueDates(ctx, player.id);
+  const doneIds: string[] = [];
+  // Read again until none is new: a game that is skipped while we wait for it has another date.
+  for (;;) {
+    const coming = await ctx.db
+      .select({ id: seats.inviteId })
+      .from(seats)
+      .where(
+        and(
+          eq(seats.userId, player.id),
+          gt(seats.startsAt, ctx.now),
+          notInArray(seats.inviteId, doneIds),
+          only,
+        ),
+      )
+      .orderBy(seats.inviteId);
+    if (coming.length === 0) return;
+    for (const { id } of coming) {
+      doneIds.push(id);
+      const row = await lockInviteRow(ctx, id);
+      const invite = toInvite(player, row, ctx.now);
+      if (invite.me && !closedRefusal(invite, ctx.now)) yield { row, invite };
+    }
   }
+}
+
+/** A group's game goes on without its host, if anyone can take it over. */
+async function leaveGroup(
+  ctx: Context,
+  player: ViewerRef,
+  { row, invite }: LockedInvite,
+): Promise<void> {
+  const me = invite.me!;
+  if (me.isHost && !(await passGameOn(ctx, row))) {
+    await cancelInvite(ctx, row.id);
+    return announce(ctx, row, player.id, 'inviteCancelled');
+  }
+  await dropPlayer(ctx, row, player.id);
+  if (hasPlace(me)) await announce(ctx, row, player.id, 'playerLeft');
 }
 
 /** Only those who had agreed to meet the player are told, so that nobody waits at a court. */
@@ -76,6 +134,7 @@ export async function withdrawQuietly(
   player: ViewerRef,
   { row, invite }: LockedInvite,
 ): Promise<void> {
+  if (row.opening?.isGroup) return leaveGroup(ctx, player, { row, invite });
   const kind = await leaveOrCancel(ctx, player, { row, invite });
   const cancels = withdrawalCancels(invite);
   const concerned = row.players.filter(({ id }) => cancels || id === player.id);

@@ -11,7 +11,7 @@ import { arrangePhotos } from '../courts/gallery';
 import { removeCourt } from '../courts/oversight';
 import { courts } from '../courts/tables';
 import { unnamePlaces } from '../courts/unlistedPlaces';
-import { invites } from '../invites/tables';
+import { eraseInviteTexts } from '../invites/eraseInviteTexts';
 import { voidMatch } from '../matches/answers';
 import { lockPlayers } from '../matches/lockPlayers';
 import { lockMatch } from '../matches/store';
@@ -29,7 +29,7 @@ export async function removeProfileContent(ctx: Context, userId: string): Promis
   if (player.standing === 'deleted') return;
   await replacePortrait(ctx, userId, null);
   await updateProfile(ctx, player, { name: REMOVED_NAME, about: '' });
-  await ctx.db.update(invites).set({ note: '' }).where(eq(invites.hostId, userId));
+  await eraseInviteTexts(ctx, userId);
   await unnamePlaces(ctx, userId);
   await ctx.db.update(trips).set({ note: '' }).where(eq(trips.userId, userId));
   await ctx.db

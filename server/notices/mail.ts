@@ -1,16 +1,18 @@
 /** Mails people what they haven't seen in the app. */
 import { PAGE_SIZE } from '@core/api/fields';
+import type { Notice } from '@core/api/notices';
 import { currentLocale, t } from '@core/language';
 import { MAIL_AFTER_MINUTES, noticeText } from '@core/notices';
 import { timeIn } from '@core/time';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, inArray, lte } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 import { inLanguageOf } from '../accounts/accountLanguage';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../jobs/queue';
 import { unsubscribeUrlFor } from '../unsubscribe/link';
+import { answerUrlsFor } from './answerLink';
 import { loadStillUnseen } from './read';
 import { AWAITS_MAIL, notices } from './tables';
 
@@ -35,6 +37,14 @@ async function mailUnseen(
   if (missed.length === 0) return;
   const { PUBLIC_URL } = ctx.settings;
   const unsubscribeUrl = await unsubscribeUrlFor(ctx, user.id);
+  const answerUrls = await answerUrlsFor(ctx, noticeIds);
+  const write = (notice: Notice): string =>
+    compact([
+      noticeText(notice, formatWhen),
+      PUBLIC_URL + notice.link,
+      answerUrls.has(notice.id) && t('Say In or Out without signing in:'),
+      answerUrls.get(notice.id),
+    ]).join('\n');
   await ctx.parts.mailer.send({
     to: user.email,
     unsubscribeUrl,
@@ -46,9 +56,7 @@ async function mailUnseen(
             { count: missed.length },
           ),
     text: [
-      ...missed
-        .slice(0, PAGE_SIZE)
-        .map((notice) => `${noticeText(notice, formatWhen)}\n${PUBLIC_URL}${notice.link}`),
+      ...missed.slice(0, PAGE_SIZE).map(write),
       `${t('To stop these messages:')}\n${unsubscribeUrl}`,
     ].join('\n\n'),
   });

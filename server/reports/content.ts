@@ -14,8 +14,10 @@ const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => 
   // Of their invites, only those that the reporter could read.
   player: (id, reporterId) => sql`
     select array[name, about]
-        || array(select note from invites where host_id = users.id and note <> '' and ${isReadBy(reporterId)}
-          order by starts_at desc)
+        || array(select note from invites where note <> '' and ${isReadBy(reporterId)}
+          and (note_by_id = users.id or (host_id = users.id and note_by_id is null))
+          group by note order by max(starts_at) desc)
+        || array(select distinct guest.name from game_guests guest where added_by_id = users.id)
         || array(select courts.name from courts where added_by_id = users.id and courts.status = 'unlisted'
           and exists (select from invites where courts.id in (court_id, proposed_court_id) and ${isReadBy(reporterId)}))
         || array(select note from trips where trips.user_id = users.id) as texts,

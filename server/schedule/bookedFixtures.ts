@@ -25,6 +25,8 @@ function toPlannedMatch(
       answer: 'accepted' as const,
       isHost: false,
       wantsMove: false,
+      isRegular: false,
+      queueNo: null,
     })),
   );
   const [[me], others] = partition(participants, ({ id }) => id === player.id);

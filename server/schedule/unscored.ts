@@ -1,6 +1,7 @@
 /** The matches that "How did it go?" asks about: agreed invites, and booked fixtures that players score. */
 import { notFound } from '@core/api/errors';
 import type { Invite } from '@core/api/invites';
+import { isOneMatch } from '@core/invites';
 import { SCORE_ASKED_FOR_DAYS } from '@core/schedule';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
@@ -65,7 +66,7 @@ export async function loadUnscored(ctx: Context, player: Viewer): Promise<Invite
     unscoredInvites(ctx.db).execute({ ...player, ...daysAskedAbout(ctx.now) }),
     unscoredFixtures(ctx, player),
   ]);
-  const agreed = rows.map((row) => toInvite(player, row, ctx.now));
+  const agreed = rows.map((row) => toInvite(player, row, ctx.now)).filter(isOneMatch);
   return orderBy([...agreed, ...booked], ['startsAt'], ['desc']);
 }
 

@@ -3,18 +3,15 @@ import { t } from '@core/language';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Area } from '../area';
-import { renderPublicPage } from '../http/publicPage';
+import { BUTTON_CSS, renderPublicPage } from '../http/publicPage';
 import { route } from '../http/route';
-import { requireSigned } from './link';
-
-const BUTTON_CSS =
-  'button{min-height:48px;padding:0 24px;border:0;border-radius:24px;background:var(--court);color:white;font:inherit;font-weight:700}';
+import { requireSignature } from './link';
 
 export const unsubscribeArea: Area = {
   routes: [
     // Mail scanners open every link, so only the button acts.
     route(unsubscribeApi.ask, async (ctx, { params }) => {
-      await requireSigned(ctx, params);
+      await requireSignature(ctx, params.id, params.signature);
       return renderPublicPage({
         title: t('Stop these e-mails?'),
         description: t(
@@ -29,7 +26,7 @@ export const unsubscribeArea: Area = {
       });
     }),
     route(unsubscribeApi.confirm, async (ctx, { params }) => {
-      await requireSigned(ctx, params);
+      await requireSignature(ctx, params.id, params.signature);
       await ctx.db.update(users).set({ wantsNoticeMail: false }).where(eq(users.id, params.id));
       ctx.tell([params.id], { type: 'changed' });
       return renderPublicPage({

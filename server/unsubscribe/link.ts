@@ -7,18 +7,22 @@ import { unsubscribeKey } from './tables';
 
 type SignedId = ParsedInputOf<typeof unsubscribeApi.ask>['params'];
 
-export async function signUserId({ db }: Context, id: string): Promise<SignedId> {
+/** For a link in a mail that acts without a sign-in. */
+export async function signText({ db }: Context, text: string): Promise<string> {
   const [{ secret }] = await db.select().from(unsubscribeKey);
-  return { id, signature: createHmac('sha256', secret).update(id).digest('base64url') };
+  return createHmac('sha256', secret).update(text).digest('base64url');
+}
+
+export async function requireSignature(ctx: Context, text: string, given: string): Promise<void> {
+  if (!timingSafeEqual(Buffer.from(await signText(ctx, text)), Buffer.from(given)))
+    throw notFound('link');
+}
+
+export async function signUserId(ctx: Context, id: string): Promise<SignedId> {
+  return { id, signature: await signText(ctx, id) };
 }
 
 export async function unsubscribeUrlFor(ctx: Context, userId: string): Promise<string> {
   const params = await signUserId(ctx, userId);
   return ctx.settings.PUBLIC_URL + requestFor(unsubscribeApi.ask, { params }).url;
-}
-
-export async function requireSigned(ctx: Context, given: SignedId): Promise<void> {
-  const { signature } = await signUserId(ctx, given.id);
-  if (!timingSafeEqual(Buffer.from(signature), Buffer.from(given.signature)))
-    throw notFound('link');
 }

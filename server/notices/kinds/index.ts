@@ -8,6 +8,7 @@ import { ACCOUNT_NOTICES } from './accounts';
 import { CLUB_NOTICES } from './club';
 import { COURT_NOTICES } from './courts';
 import { ENTRY_NOTICES } from './entries';
+import { GAME_NOTICES } from './games';
 import { INVITE_NOTICES } from './invites';
 import { LINK_NOTICES } from './links';
 import { MATCH_NOTICES } from './matches';
@@ -20,6 +21,7 @@ const NOTICES = {
   ...CLUB_NOTICES,
   ...COURT_NOTICES,
   ...ENTRY_NOTICES,
+  ...GAME_NOTICES,
   ...INVITE_NOTICES,
   ...LINK_NOTICES,
   ...MATCH_NOTICES,

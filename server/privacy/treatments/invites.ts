@@ -1,26 +1,53 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { boxOpenings, invites, seats } from '../../invites/tables';
+import { eraseInviteTexts } from '../../invites/eraseInviteTexts';
+import {
+  boxOpenings,
+  gameGuests,
+  invites,
+  NOTE_AUTHOR_ID,
+  regulars,
+  seats,
+  turnedAway,
+} from '../../invites/tables';
 import { withdrawFromAll } from '../../invites/withdraw';
 import { calendarAddresses, skippedFixtures } from '../../schedule/tables';
-import { deleteRows, exportRows, ownRows, type AreaTreatments } from '../treatment';
+import { readInBatches } from '../readInBatches';
+import { deleteRows, exportRows, ownRows, type AreaTreatments, type Export } from '../treatment';
 
 async function leaveInvites(ctx: Context, user: Viewer): Promise<void> {
   await withdrawFromAll(ctx, user);
   await ctx.db.delete(seats).where(eq(seats.userId, user.id));
 }
 
+/** The note of a game that was handed over is someone else's words. */
+const exportInvites: Export = (ctx, { id }) =>
+  readInBatches(ctx, {
+    table: invites,
+    where: eq(invites.hostId, id),
+    fields: {
+      ...getTableColumns(invites),
+      note: sql`case when ${NOTE_AUTHOR_ID} = ${id} then invites.note else '' end`,
+    },
+  });
+
 export const invitesTreatments: AreaTreatments = {
   tables: [
     { table: seats, onExport: exportRows(seats.userId), onDeletion: leaveInvites },
     {
       table: invites,
-      onExport: exportRows(invites.hostId),
+      onExport: exportInvites,
       // The row stays, for the other players' notice of the cancellation to open.
-      onDeletion: ({ db }, user) =>
-        db.update(invites).set({ note: '' }).where(eq(invites.hostId, user.id)),
+      onDeletion: (ctx, user) => eraseInviteTexts(ctx, user.id),
     },
+    {
+      table: gameGuests,
+      onExport: exportRows(gameGuests.addedById),
+      onDeletion: { because: 'Their names go with the invites’ notes, and their places stay.' },
+    },
+    ownRows(regulars.userId),
+    ownRows(turnedAway.userId),
     ownRows(boxOpenings.userId),
     ownRows(skippedFixtures.userId),
     {

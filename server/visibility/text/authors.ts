@@ -22,7 +22,7 @@ const AUTHORS: Record<WrittenIn, SQL> = {
     select id, reporter_id from matches where event is null
     union all select matches.id, tournaments.organiser_id from matches
       join tournaments on tournaments.id = right(event->>'link', 36)::uuid`,
-  invite: sql`select id, host_id from invites`,
+  invite: sql`select id, coalesce(note_by_id, host_id) from invites`,
   group: sql`select id, coalesce(writer_id, host_id) from club_groups`,
   trip: sql`select id, user_id from trips`,
 };

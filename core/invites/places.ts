@@ -1,0 +1,54 @@
+/** Who gets a free place of an open match. */
+import { Refusal } from '../api/errors';
+import { t } from '../language';
+import type { Gender } from '../profile';
+import type { GenderRule } from './status';
+
+interface Gendered {
+  gender: Gender | null;
+}
+
+export interface Places {
+  places: number;
+  placesLeft: number;
+  genderRule: GenderRule;
+}
+
+/** Why someone whose profile states this gender can't play at all, or null. */
+export function genderRefusal(rule: GenderRule, gender: Gender | null): Refusal | null {
+  if (rule === 'women' && gender !== 'woman') {
+    const reason = t('This match is for players whose profile says that they are a woman.');
+    return new Refusal('forbidden', reason, 'genderRule');
+  }
+  return rule === 'mixed' && !gender
+    ? new Refusal(
+        'forbidden',
+        t('A mixed match is for players whose profile states a gender.'),
+        'genderRule',
+      )
+    : null;
+}
+
+/** In a mixed match no gender takes more than half of the places, rounded up. */
+export function hasRoomFor(
+  { places, placesLeft, genderRule }: Places,
+  holders: readonly Gendered[],
+  { gender }: Gendered,
+): boolean {
+  const alike = holders.filter((holder) => holder.gender === gender);
+  return placesLeft > 0 && (genderRule !== 'mixed' || alike.length < places / 2);
+}
+
+/** Those of a waiting list who get the free places: the first for whom there is room. */
+export function nextInLine<Player extends Gendered>(
+  game: Places,
+  holders: readonly Gendered[],
+  queue: readonly Player[],
+): Player[] {
+  const chosen: Player[] = [];
+  for (const player of queue) {
+    const rest = { ...game, placesLeft: game.placesLeft - chosen.length };
+    if (hasRoomFor(rest, [...holders, ...chosen], player)) chosen.push(player);
+  }
+  return chosen;
+}
