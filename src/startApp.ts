@@ -5,7 +5,7 @@ import App from './App';
 import { resumeSession } from './services/accounts/session';
 import { startCrashReports } from './services/crashes/crashReports';
 import { languageLoaded } from './services/language/appLanguage';
-import { clearLeftCard } from './services/lockScreen';
+import { clearLeftCards } from './services/lockScreen';
 import { handInParts, type AppParts } from './services/parts';
 import { startWidget } from './services/widget/widget';
 
@@ -15,7 +15,7 @@ export function startApp(parts: AppParts): void {
   startCrashReports();
   void languageLoaded();
   startWidget();
-  void clearLeftCard();
+  void clearLeftCards();
   void resumeSession();
   registerRootComponent(App);
 }

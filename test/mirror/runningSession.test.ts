@@ -98,8 +98,16 @@ test('the lock screen follows the count, says when it is paused, and ends with t
   app.hitAfter(115_000, 'forehand');
   app.finishSession();
   setPhase('ended');
-  expect(
-    cards.map(({ sequence, phase, strokeCount }) => `${sequence} ${phase} ${strokeCount}`),
-  ).toEqual(['0 live 1', '1 paused 1', '2 live 1', '3 live 2', '4 ended 2']);
-  expect(cards.at(-1).detail).toBe('1 forehand · 1 serve · 2 min');
+  expect(cards.map(({ sequence, phase, figure }) => `${sequence} ${phase} ${figure}`)).toEqual([
+    '0 live 1',
+    '1 paused 1',
+    '2 live 1',
+    '3 live 2',
+    '4 ended 2',
+  ]);
+  expect(cards.at(-1)).toMatchObject({
+    status: 'Session over',
+    headline: '2 strokes',
+    detail: '1 forehand · 1 serve · 2 min',
+  });
 });

@@ -3,7 +3,7 @@ import { dismissNotificationAsync, scheduleNotificationAsync } from 'expo-notifi
 import { createLiveActivity } from 'expo-widgets';
 import { Platform } from 'react-native';
 import { languageLoaded } from '@/services/language/appLanguage';
-import { clearLeftCard, openLockScreen } from '@/services/lockScreen';
+import { clearLeftCards, openLockScreen } from '@/services/lockScreen';
 
 beforeAll(() => languageLoaded());
 
@@ -22,12 +22,14 @@ function handedOver() {
   ];
 }
 
+const SETTINGS = { kind: 'court-mirror', freshMs: { live: 60_000, paused: 30 * 60_000 } };
+
 test('the lock screen follows a session in order, and ends on its summary', async () => {
-  const show = openLockScreen()!;
-  await show({ sequence: 1, phase: 'live', strokeCount: 2, detail: '' });
-  await show({ sequence: 3, phase: 'live', strokeCount: 9, detail: '' });
-  await show({ sequence: 2, phase: 'live', strokeCount: 5, detail: '' });
-  await show({ sequence: 4, phase: 'ended', strokeCount: 12, detail: '' });
+  const show = openLockScreen(SETTINGS)!;
+  await show({ sequence: 1, phase: 'live', headline: '2 strokes' });
+  await show({ sequence: 3, phase: 'live', headline: '9 strokes' });
+  await show({ sequence: 2, phase: 'live', headline: '5 strokes' });
+  await show({ sequence: 4, phase: 'ended', headline: '12 strokes' });
   expect(handedOver()).toEqual([
     ['2 strokes', true],
     ['9 strokes', true],
@@ -36,19 +38,20 @@ test('the lock screen follows a session in order, and ends on its summary', asyn
 });
 
 test('a killed session’s card doesn’t claim to go on, and the next start takes it down', async () => {
-  await openLockScreen()!({ sequence: 1, phase: 'paused', strokeCount: 2, detail: '' });
+  await openLockScreen(SETTINGS)!({ sequence: 1, phase: 'paused', headline: '2 strokes' });
   if (Platform.OS === 'android') {
     const [{ identifier, content }] = scheduleNotificationAsync.mock.lastCall;
     expect(content.sticky).toBe(false);
-    await clearLeftCard();
+    await clearLeftCards();
     expect(dismissNotificationAsync).toHaveBeenCalledWith(identifier);
+    expect(dismissNotificationAsync).toHaveBeenCalledWith('scoreboard');
   } else {
     const { start, getInstances } = createLiveActivity();
     const left = start.mock.results.at(-1).value;
     const [, staleDate] = left.update.mock.lastCall;
     expect(Math.round((staleDate - Date.now()) / 60_000)).toBe(30);
     getInstances.mockReturnValue([left]);
-    await clearLeftCard();
+    await clearLeftCards();
     expect(left.end).toHaveBeenLastCalledWith('immediate');
   }
 });

@@ -101,12 +101,12 @@ test('a phone counts from its frames, pauses while locked, and ends with the sum
 
   await setAppState('background');
   expect(mockPhone.isListening).toBe(false);
-  expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'paused', strokeCount: 1 });
+  expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'paused', headline: '1 stroke' });
 
   await setAppState('active');
   await film(2000);
   await act(async () => fireEvent.press(screen.getByText('End session')));
-  expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'ended', strokeCount: 2 });
+  expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'ended', headline: '2 strokes' });
   expect(useOutbox.getState().items).toMatchObject([
     { payload: { strokes: [{ type: 'serve' }, { type: 'backhand' }] } },
   ]);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { inOrder } from './inOrder';
 
-const card = (sequence, phase = 'live') => ({ sequence, phase, strokeCount: sequence, detail: '' });
+const card = (sequence, phase = 'live') => ({ sequence, phase });
 
 test('however cards arrive and however slow the system is, the count only rises and the summary is last', async () => {
   await fc.assert(
@@ -19,9 +19,9 @@ test('however cards arrive and however slow the system is, the count only rises 
         Promise.all(cards.map((next) => scheduler.schedule(Promise.resolve(next)).then(show))),
       );
 
-      const counts = drawn.map(({ strokeCount }) => strokeCount);
+      const counts = drawn.map(({ sequence }) => sequence);
       expect(counts).toEqual(counts.toSorted((a, b) => a - b));
-      expect(drawn.at(-1)).toMatchObject({ status: 'Session over', strokeCount: last });
+      expect(drawn.at(-1)).toEqual(card(last, 'ended'));
     }),
     { seed: 1 },
   );
@@ -30,11 +30,11 @@ test('however cards arrive and however slow the system is, the count only rises 
 test('a card that the system refuses does not hold up the next', async () => {
   const [drawn, failures] = [[], []];
   const show = inOrder(
-    async ({ sequence, headline }) =>
-      sequence === 1 ? Promise.reject('refused') : void drawn.push(headline),
+    async ({ sequence }) =>
+      sequence === 1 ? Promise.reject('refused') : void drawn.push(sequence),
     (error) => failures.push(error),
   );
   await show(card(1));
   await show(card(2));
-  expect({ drawn, failures }).toEqual({ drawn: ['2 strokes'], failures: ['refused'] });
+  expect({ drawn, failures }).toEqual({ drawn: [2], failures: ['refused'] });
 });

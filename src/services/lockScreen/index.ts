@@ -1,23 +1,20 @@
-import { t } from '@core/language';
 import { once } from 'es-toolkit/function';
 import { toast } from '@/stores/prompts';
 import { reportCrash } from '../crashes/crashReports';
 import { inOrder } from './inOrder';
 import { clearSurface, openSurface } from './surface';
-import type { LockScreenCard } from './types';
+import type { CardSettings, LockScreenCard, LockScreenSurface } from './types';
 
 export type { LockScreenCard };
 
-/** Returns the function that shows one session's cards, or null where there is no lock screen. */
-export function openLockScreen(): ((card: LockScreenCard) => Promise<void>) | null {
-  const surface = openSurface();
-  const explain = once(() =>
-    toast(t('This session can’t show on your lock screen. It is still being counted.')),
-  );
+/** Returns the function that shows and updates one card, or null where there is no lock screen. */
+export function openLockScreen(settings: CardSettings): LockScreenSurface | null {
+  const surface = openSurface(settings);
+  const explain = once(() => toast(settings.refusal));
   return surface && inOrder(surface, explain);
 }
 
 /** The system keeps a card after its app was killed, so each start takes any such card down. */
-export function clearLeftCard(): Promise<void> {
+export function clearLeftCards(): Promise<void> {
   return clearSurface().catch(reportCrash);
 }

@@ -1,6 +1,5 @@
-/** One notification, replaced by each card. Unless it is live it can be swiped away. */
+/** One notification for each kind, replaced by each card. Unless it is live it can be swiped away. */
 import { BRAND } from '@core/brand';
-import { t } from '@core/language';
 import {
   AndroidImportance,
   AndroidNotificationVisibility,
@@ -12,21 +11,20 @@ import {
 import { once } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import { showNotificationsWhileOpen } from '../device/notifications';
-import type { LockScreenSurface } from './types';
+import { CARD_KINDS, type CardSettings, type LockScreenSurface } from './types';
 
-const CHANNEL = 'court-mirror';
-// Android drops updates past five a second, which could lose the summary.
-const REST_MS = 300;
+// Android drops an app's updates past five a second, which could lose the summary.
+const REST_MS = 250 * CARD_KINDS.length;
 
-export function clearSurface(): Promise<void> {
-  return dismissNotificationAsync(CHANNEL);
+export async function clearSurface(): Promise<void> {
+  await Promise.all(CARD_KINDS.map((kind) => dismissNotificationAsync(kind)));
 }
 
-export function openSurface(): LockScreenSurface {
+export function openSurface({ kind, name }: CardSettings): LockScreenSurface {
   const prepare = once(async () => {
     showNotificationsWhileOpen();
-    await setNotificationChannelAsync(CHANNEL, {
-      name: t('Court mirror'),
+    await setNotificationChannelAsync(kind, {
+      name,
       // Anything lower is hidden from the lock screen by default.
       importance: AndroidImportance.DEFAULT,
       lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
@@ -38,10 +36,11 @@ export function openSurface(): LockScreenSurface {
   });
 
   return async ({ headline, status, detail, phase }) => {
+    if (phase === 'removed') return dismissNotificationAsync(kind);
     await prepare();
     await scheduleNotificationAsync({
-      identifier: CHANNEL,
-      trigger: { channelId: CHANNEL },
+      identifier: kind,
+      trigger: { channelId: kind },
       content: {
         title: headline,
         subtitle: status,

@@ -1,7 +1,5 @@
 /** A Live Activity. Its small banner is what a paired watch shows. */
 import { BRAND } from '@core/brand';
-import { t } from '@core/language';
-import { LONGEST_BREAK_MS } from '@core/mirror/session';
 import { Image, Text, VStack } from '@expo/ui/swift-ui';
 import {
   activityBackgroundTint,
@@ -16,13 +14,13 @@ import {
   type LiveActivityLayout,
 } from 'expo-widgets';
 import type { ReactNode } from 'react';
-import type { LockScreenSurface, WordedCard } from './types';
+import type { CardSettings, LockScreenCard, LockScreenSurface } from './types';
 
-type Props = WordedCard & { brand: typeof BRAND; staleStatus: string };
+type Props = LockScreenCard & { brand: typeof BRAND; staleStatus: string };
 
 // This function is run by the system, outside the app, and can use only its props.
-function MirrorActivity(
-  { status, staleStatus, headline, detail, strokeCount, phase, brand }: Props,
+function CardActivity(
+  { status, staleStatus, headline, detail, figure, phase, brand }: Props,
   { isStale }: LiveActivityEnvironment,
 ): LiveActivityLayout {
   'widget';
@@ -45,32 +43,30 @@ function MirrorActivity(
       color={brand.ball}
     />
   );
-  const count = line(String(strokeCount), 15, brand.ball);
+  const brief = line(figure, 15, brand.ball);
   return {
     banner: card(1),
     bannerSmall: card(0.6),
     expandedBottom: card(0.8),
     compactLeading: symbol,
-    compactTrailing: count,
-    minimal: count,
+    compactTrailing: brief,
+    minimal: brief,
   };
 }
 
-const activities = createLiveActivity<Props>('CourtMirror', MirrorActivity);
-
-/** A killed app can't take its card down, so each card says when it stops being true. */
-const FRESH_MS = { live: 2 * 60_000, paused: LONGEST_BREAK_MS };
+const activities = createLiveActivity<Props>('LockScreenCard', CardActivity);
 
 export async function clearSurface(): Promise<void> {
   await Promise.all(activities.getInstances().map((left) => left.end('immediate')));
 }
 
-export function openSurface(): LockScreenSurface {
+export function openSurface({ freshMs, staleStatus }: CardSettings): LockScreenSurface {
   let activity: LiveActivity<Props> | undefined;
   return async (card) => {
-    const props = { ...card, brand: BRAND, staleStatus: t('Session stopped') };
+    if (card.phase === 'removed') return activity?.end('immediate');
+    const props = { ...card, brand: BRAND, staleStatus };
     activity ??= activities.start(props);
     if (card.phase === 'ended') await activity.end('default', props);
-    else await activity.update(props, new Date(Date.now() + FRESH_MS[card.phase]));
+    else await activity.update(props, new Date(Date.now() + freshMs[card.phase]));
   };
 }

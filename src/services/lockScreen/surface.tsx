@@ -1,7 +1,7 @@
-import type { LockScreenSurface } from './types';
+import type { CardSettings, LockScreenSurface } from './types';
 
 /** A browser has no lock screen. */
-export function openSurface(): LockScreenSurface | null {
+export function openSurface(_settings: CardSettings): LockScreenSurface | null {
   return null;
 }
 

@@ -10,7 +10,7 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { Row, Tag, Tappable, AppText } from '@/components/common';
 import { changeSession } from '@/services/mirror/runningSession';
-import { useStayAwake } from '@/hooks/mirror/useStayAwake';
+import { useStayAwake } from '@/hooks/useStayAwake';
 import CameraCard, { useCameraHeight } from '../CameraCard';
 import LiveCamera from './LiveCamera';
 import DetectionOverlay from './DetectionOverlay';

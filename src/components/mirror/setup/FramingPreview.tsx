@@ -5,7 +5,7 @@
 import { t } from '@core/language';
 import { asyncNoop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
-import { useStayAwake } from '@/hooks/mirror/useStayAwake';
+import { useStayAwake } from '@/hooks/useStayAwake';
 import { toast } from '@/stores/prompts';
 import CameraCard, { useCameraHeight } from '../CameraCard';
 import LiveCamera from '../live/LiveCamera';
