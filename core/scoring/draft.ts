@@ -36,14 +36,15 @@ export const EMPTY_SCORE_DRAFT: ScoreDraft = {
 
 const cellsOf = (sets: SetScore[]): string[] => sets.flatMap(({ a, b }) => [String(a), String(b)]);
 
-export function draftOfScore(score: MatchScore, format: SetFormat = 'standard'): ScoreDraft {
-  return {
-    ...EMPTY_SCORE_DRAFT,
-    cells: cellsOf(score.sets),
-    format,
-    ending: score.ending,
-    gaveUp: otherSide(score.winner ?? 'a'),
-  };
+export function draftOfClaim({ sets, ...choices }: ScoreClaim): ScoreDraft {
+  return { ...EMPTY_SCORE_DRAFT, ...choices, cells: cellsOf(sets) };
+}
+
+export function draftOfScore(
+  { sets, ending, winner }: MatchScore,
+  format: SetFormat = 'standard',
+): ScoreDraft {
+  return draftOfClaim({ sets, format, ending, gaveUp: otherSide(winner ?? 'a') });
 }
 
 /** Text that can't be read empties the cells, so that they never show another score than it. */
