@@ -30,6 +30,7 @@ export const APP_LINK_PATHS = [
   '/profile',
   '/ranking',
   '/schedule',
+  '/scoreboard',
   '/settings',
   '/share',
   '/sign-in',

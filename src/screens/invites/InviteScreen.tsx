@@ -16,6 +16,7 @@ import ProposedMove from '@/components/invites/ProposedMove';
 import ScoreActions from '@/components/invites/ScoreActions';
 import WithdrawAction from '@/components/invites/page/WithdrawAction';
 import ShareRow from '@/components/links/ShareRow';
+import KeepPlanScore from '@/components/scoreboard/KeepPlanScore';
 import { useServerData } from '@/hooks';
 import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import { useNow } from '@/hooks/useNow';
@@ -43,6 +44,7 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
         return (
           <>
             <InviteBanner invite={invite} now={now} />
+            <KeepPlanScore invite={invite} now={now} />
             {!extraPlayerRefusal(invite, now) && (
               <ShareRow
                 kind="match"

@@ -7,6 +7,7 @@ import { dayIn } from '@core/time';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import MatchComposer from '@/components/matches/log/MatchComposer';
+import OtherWaysToScore from '@/components/matches/log/OtherWaysToScore';
 import { useAfterLogging } from '@/hooks/matches/useAfterLogging';
 import { useAccount, useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -40,6 +41,7 @@ export default function LogMatchScreen({ route }: ScreenProps<'LogMatch'>): Reac
         inviteId: link.inviteId,
         score: { ...EMPTY_SCORE_DRAFT, ending: link.ending ?? 'completed' },
       }}
+      renderOtherWays={(draft, leave) => <OtherWaysToScore draft={draft} leave={leave} />}
       send={(match) => matchOutbox.submit(randomUUID(), match)}
       onSent={useAfterLogging()}
     />

@@ -12,6 +12,7 @@ import { moderationScreens } from '../moderation/routes';
 import { playersScreens } from '../players/routes';
 import { privacyScreens } from '../privacy/routes';
 import { profileScreens } from '../profile/routes';
+import { scoreboardScreens } from '../scoreboard/routes';
 import { tournamentsScreens } from '../tournaments/routes';
 import { youthScreens } from '../youth/routes';
 import NotFoundScreen from './NotFoundScreen';
@@ -31,6 +32,7 @@ export const SCREENS: Required<ScreenTable> = {
   ...playersScreens,
   ...courtsScreens,
   ...matchesScreens,
+  ...scoreboardScreens,
   ...invitesScreens,
   ...chatScreens,
   ...tournamentsScreens,

@@ -1,7 +1,5 @@
 /** One match of an event: its result to enter or to read, and its court and time. */
-import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
-import { involves, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import type { ReactNode } from 'react';
 import { Action, DetailFrame, StatusMessage } from '@/components/common';
@@ -12,20 +10,7 @@ import { useDrawView, useTournament } from '@/hooks/tournaments/useTournament';
 import { useAccount } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
-
-function mayEnterResult(userId: string, event: Tournament, fixture: FixtureView): boolean {
-  if (event.isCutShort) return false;
-  if (event.isOrganiser) return ['ready', 'entered', 'lapsed'].includes(fixture.state);
-  const own = event.entries.filter(({ players }) => players.some(({ id }) => id === userId));
-  return (
-    event.playersEnterResults &&
-    fixture.state === 'ready' &&
-    involves(
-      fixture,
-      own.map(({ id }) => id),
-    )
-  );
-}
+import { mayEnterResult } from '@/services/tournaments/mayEnterResult';
 
 export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixture'>): ReactNode {
   const { id, no } = route.params;

@@ -4,7 +4,8 @@ import { dayIn } from '@core/time';
 import { openPath } from '@/navigation/openPath';
 import { openLog } from '../matches/openLog';
 
-function knownOf(invite: Invite): Parameters<typeof openLog>[0] {
+/** What a plan tells the log. */
+export function knownOf(invite: Invite): Parameters<typeof openLog>[0] {
   const { id, me, others, sport, discipline, court, city, startsAt } = invite;
   const players = others.filter((player) => player.id && player.answer === 'accepted');
   return {

@@ -4,7 +4,7 @@ import type { MatchReceipt } from '@core/api/matchShapes';
 import { listAll, t } from '@core/language';
 import { DISCIPLINE_NAMES } from '@core/profile';
 import { mayBeUnfinished, withEnding } from '@core/scoring';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard, useTask } from '@/hooks';
@@ -36,6 +36,8 @@ interface Props {
   initial: MatchDraft;
   /** Why the match came back. */
   notice?: string | null;
+  /** Offered until a score is typed. `leave` takes the player there without asking about the draft. */
+  renderOtherWays?: (draft: MatchDraft, leave: (go: () => void) => void) => ReactNode;
   /** Resolves to null when the match waits for a connection. */
   send: (match: ReadyMatch) => Promise<MatchReceipt | null>;
   onSent: (receipt: MatchReceipt | null, match: ReadyMatch) => void;
@@ -43,13 +45,20 @@ interface Props {
 
 const SCOREBOARD_FIELDS = /^(score|opponents|partner)/;
 
-export default function MatchComposer({ title, initial, notice, send, onSent }: Props): ReactNode {
+export default function MatchComposer({
+  title,
+  initial,
+  notice,
+  renderOtherWays,
+  send,
+  onSent,
+}: Props): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [scroller, keepInView] = useKeepInView();
   const [changes, setChanges] = useState<Partial<MatchDraft> | null>(null);
   const [failure, setFailure] = useState<Error | null>(null);
-  const [sent, setSent] = useState<Parameters<Props['onSent']> | null>(null);
+  const [exit, setExit] = useState<{ go: () => void } | null>(null);
   const [answers, setAnswers] = useState<ResultAnswers>({});
   const draft = { ...initial, ...changes };
 
@@ -64,18 +73,18 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
       const match = { ...finishDraft(draft), ...given };
       const receipt = await send(match);
       setFailure(null);
-      setSent([receipt, match]);
+      setExit({ go: () => onSent(receipt, match) });
     },
     { onDone: feelConfirmed, onFailed: setFailure },
   );
-  useLeaveGuard(changes !== null && !sent);
+  useLeaveGuard(changes !== null && !exit);
   // Offline, sending ends before a render, so leaving waits until the guard has seen it.
-  const leave = useEffectEvent(onSent);
   useEffect(() => {
-    if (sent) leave(...sent);
-  }, [sent]);
+    exit?.go();
+  }, [exit]);
 
   const isOnScoreboard = failure instanceof Refusal && SCOREBOARD_FIELDS.test(failure.field ?? '');
+  const hasScore = draft.score.cells.some(Boolean) || draft.score.ending === 'walkover';
   const question = questionIn(failure);
   const recipients = listAll(confirmersOf(draft).map(callName));
   return (
@@ -108,6 +117,7 @@ export default function MatchComposer({ title, initial, notice, send, onSent }: 
             onPress={() => change({ score: withEnding(draft.score, 'unfinished') })}
           />
         )}
+        {!hasScore && renderOtherWays?.(draft, (go) => setExit({ go }))}
         <EndingLine draft={draft} />
         <PrivateNote note={draft.note} save={async (note) => change({ note })} />
         <StakesLine draft={draft} />
