@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { mergeSlots, slotOverlap, type Slot } from '../profile';
-import { dayIn, daysAfter, instantAt, type Day } from '../time';
+import { dayIn, daysAfter, instantAt, weekdayOf, type Day } from '../time';
 import { clashWith, type Timed } from './windows';
 
 const MOST_SUGGESTIONS = 4;
@@ -54,7 +54,7 @@ export function suggestTimes(
   const found: Date[] = [];
   for (const day of daysToSearch(dayIn(timeZone, now), whereabouts)) {
     if (found.length >= MOST_SUGGESTIONS) break;
-    for (const slot of shared.filter(({ weekday }) => weekday === new Date(day).getUTCDay())) {
+    for (const slot of shared.filter(({ weekday }) => weekday === weekdayOf(day))) {
       const start = range(slot.startHour, slot.endHour)
         .map((hour) => instantAt(timeZone, day, `${hour}:00`))
         .find((startsAt) => startsAt >= earliest && !clashWith(agreed, { startsAt }));

@@ -43,6 +43,11 @@ export function instantAt(timeZone: string, day: Day, time: string = '00:00'): D
   return new Date(+new TZDate(year, month - 1, date, hour, minute, knownZone(timeZone)));
 }
 
+/** 0 for Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay();
+}
+
 export function daysAfter(day: Day, days: number): Day {
   return dayOf(addDays(parseISO(day), days));
 }

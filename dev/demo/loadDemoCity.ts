@@ -13,6 +13,7 @@ import { addDemoMirror } from './mirror';
 import { addDemoOrderOfPlay } from './orderOfPlay';
 import { addDemoSchedule } from './schedule';
 import { addDemoTournaments } from './tournaments';
+import { addDemoWeeklyGame } from './weeklyGame';
 import { addDemoYouth } from './youth';
 
 const STEPS = [
@@ -20,6 +21,7 @@ const STEPS = [
   addDemoMatches,
   addDemoInvites,
   addDemoLinks,
+  addDemoWeeklyGame,
   addDemoChat,
   addDemoTournaments,
   addDemoBoxes,

@@ -16,6 +16,7 @@ const OPENERS: [RegExp, Login][] = [
   [/operator/, 'operator'],
   [/guardian/, 'guardian'],
   [/club|card/, 'member'],
+  [/open-matches\/:id/, 'organiser'],
   [/courts\/:id\/edit|my-courts|me\/courts|tournaments\/(mine|:id\/)/, 'organiser'],
 ];
 
@@ -58,6 +59,7 @@ const THINGS: [RegExp, string][] = [
     /tournaments\//,
     "id from tournaments where status = 'running' order by organiser_id = me desc, entrant_count desc",
   ],
+  [/open-matches\//, 'id from invites where host_id = me and is_group and starts_at > now()'],
   [
     /matches\/:id\/edit/,
     "id from matches where reporter_id = me and status <> 'confirmed' order by created_at desc",

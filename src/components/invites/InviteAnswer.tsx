@@ -5,9 +5,11 @@ import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { call } from '@/services/api/client';
+import { isOfGroup } from '@/services/invites/openMatch';
 import { Action, Column } from '../common';
 import AnswerActions from './AnswerActions';
 import ClashWarning from './ClashWarning';
+import InOrOut from './game/InOrOut';
 
 interface Props {
   invite: Invite;
@@ -17,6 +19,7 @@ interface Props {
 export default function InviteAnswer({ invite, now }: Props): ReactNode {
   const navigation = useNavigation();
   const { id, version, startsAt } = invite;
+  if (isOfGroup(invite)) return <InOrOut game={invite} />;
   return (
     <Column gap="sm">
       <ClashWarning startsAt={startsAt} match={invite} />

@@ -9,7 +9,9 @@ import {
 import { t, translatedTable } from '@core/language';
 import check from '@iconify-icons/mdi/check';
 import type { ComponentProps, ReactNode } from 'react';
+import { isOfGroup } from '@/services/invites/openMatch';
 import { Tag } from '../common';
+import GameTags from './game/GameTags';
 
 interface Props {
   invite: Invite;
@@ -32,6 +34,11 @@ export default function InviteStatusTag({ invite, now }: Props): ReactNode {
   if (invite.hasResult && status === 'accepted')
     return <Tag {...INVITE_TAGS.accepted} label={t('Result is in')} />;
   if (invite.fixture?.isBooked) return <Tag {...INVITE_TAGS.booked} />;
+  if (invite.isCancelled && invite.opening?.weekly)
+    return <Tag {...INVITE_TAGS.cancelled} label={t('week::Skipped')} />;
+  if (invite.me?.answer === 'requested' && status === 'sent')
+    return <Tag label={t('Waiting for the host')} tone="caution" />;
+  if (isOfGroup(invite) && !invite.isCancelled) return <GameTags game={invite} now={now} />;
   if (awaitsMyAnswer(invite, now)) return <Tag label={t('Your turn to answer')} tone="caution" />;
   const places = invite.opening?.placesLeft;
   if (!places || closedRefusal(invite, now)) return <Tag {...INVITE_TAGS[status]} />;

@@ -1,6 +1,6 @@
 /** A planned match in a list or a chat. It opens its page, and is answered in place. */
 import type { Invite } from '@core/api/invites';
-import { awaitsMyAnswer, otherPlayersOf, plannedLink } from '@core/invites';
+import { awaitsMyAnswer, closedRefusal, otherPlayersOf, plannedLink } from '@core/invites';
 import { t } from '@core/language';
 import { formatLevelRange } from '@core/profile';
 import { contestName } from '@core/ranking';
@@ -11,6 +11,8 @@ import { useOtherTown } from '@/hooks/cities/useOtherTown';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
+import { formatRequests, gameTraits } from '@/services/invites/gameWords';
+import { countRequests } from '@/services/invites/roster';
 import { formatOtherPlayers, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { space } from '@/theme';
 import { ItemRow, Panel, Row, Tag, AppText } from '../common';
@@ -29,6 +31,8 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
   const account = useAccount();
   const now = useNow();
   const town = useOtherTown(invite.town);
+  const { opening } = invite;
+  const requests = closedRefusal(invite, now) ? 0 : countRequests(invite);
   return (
     <Panel style={styles.tile}>
       <ItemRow
@@ -40,8 +44,12 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
       <Row wrap>
         {isNew && <Tag label={t('New')} tone="ball" />}
         <InviteStatusTag invite={invite} now={now} />
+        {requests > 0 && <Tag label={formatRequests(requests)} tone="caution" />}
         <Tag label={contestName(invite)} />
-        {invite.opening && <Tag label={formatLevelRange(invite.opening)} />}
+        {opening &&
+          [formatLevelRange(opening), ...gameTraits(opening)].map((label) => (
+            <Tag key={label} label={label} />
+          ))}
       </Row>
       {invite.note ? <AppText>{invite.note}</AppText> : null}
       <ProposedMove invite={invite} now={now} />

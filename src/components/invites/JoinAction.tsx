@@ -1,13 +1,14 @@
-/** Takes a place in an open match, or says why I can't. */
+/** Takes a place in an open match, asks or waits for one, or says why I can't. */
 import { openMatchesApi, type Invite } from '@core/api/invites';
 import { profileApi } from '@core/api/profile';
-import { joinRefusal } from '@core/invites';
+import { genderRefusal, joinRefusal } from '@core/invites';
 import { t } from '@core/language';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { feelConfirmed } from '@/services/device/haptics';
+import { answerOutcome } from '@/services/invites/gameWords';
 import { toast } from '@/stores/prompts';
 import { Action, AppText } from '../common';
 import ClashWarning from './ClashWarning';
@@ -16,26 +17,45 @@ interface Props {
   invite: Invite;
 }
 
+function labelFor({ opening }: Invite): string {
+  if (opening?.admission === 'approved') return t('game::Ask to join');
+  return opening?.placesLeft ? t('open match::Join') : t('Join the waiting list');
+}
+
 export default function JoinAction({ invite }: Props): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const params = { id: invite.id };
-  const levels = useServerData(profileApi.get, {}).data?.levels;
+  const profile = useServerData(profileApi.get, {}).data;
   const join = useAction(openMatchesApi.join, {
-    onDone() {
+    onDone({ answer }) {
       feelConfirmed();
-      toast(t('invite::You’re in.'));
+      toast(answerOutcome(answer));
       navigation.navigate('Invite', params);
     },
   });
-  const myLevel = levels?.find(({ sport }) => sport === invite.sport)?.level;
-  const refusal = levels && joinRefusal(invite, myLevel, now);
+  const myLevel = profile?.levels.find(({ sport }) => sport === invite.sport)?.level;
+  const refusal = profile && joinRefusal(invite, myLevel, now);
   if (refusal) return <AppText tone="muted">{refusal.reason}</AppText>;
+  const unfit =
+    profile && invite.opening && genderRefusal(invite.opening.genderRule, profile.gender);
+  if (unfit) {
+    return (
+      <>
+        <AppText tone="muted">{unfit.reason}</AppText>
+        <Action
+          kind="tonal"
+          label={t('Edit profile')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </>
+    );
+  }
   return (
     <>
       <ClashWarning startsAt={invite.startsAt} match={invite} />
       <Action
-        label={t('open match::Join')}
+        label={labelFor(invite)}
         isBusy={join.isBusy}
         onPress={() => join.run({ params, body: { version: invite.version } })}
       />

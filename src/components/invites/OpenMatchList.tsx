@@ -1,14 +1,17 @@
 /** Matches in my city that are looking for players. */
 import { openMatchesApi } from '@core/api/invites';
+import { profileApi } from '@core/api/profile';
+import type { GenderRule } from '@core/invites';
 import { t } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
 import accountMultiplePlus from '@iconify-icons/mdi/account-multiple-plus-outline';
 import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useAccount, useServerList } from '@/hooks';
+import { useAccount, useServerData, useServerList } from '@/hooks';
 import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
+import { GENDER_RULE_NAMES } from '@/services/invites/gameWords';
 import TownFilter from '../cities/TownFilter';
 import { Action, ChipChoices, ListFrame, optionsFrom } from '../common';
 import InviteTile from './InviteTile';
@@ -21,7 +24,7 @@ interface Props {
 // A whole city isn't told of each new post, so the list looks again by itself.
 const REFRESH_MS = 60_000;
 
-type Filter = 'fitsMe' | 'all' | Sport;
+type Filter = 'fitsMe' | 'all' | Sport | GenderRule;
 
 export default function OpenMatchList({ header }: Props): ReactNode {
   const navigation = useNavigation();
@@ -30,10 +33,13 @@ export default function OpenMatchList({ header }: Props): ReactNode {
   const fitsMe = filter === 'fitsMe';
   const sport = sports.find((own) => own === filter);
   useShownContest({ sport });
+  const isWoman = useServerData(profileApi.get, {}).data?.gender === 'woman';
+  const genderRules: GenderRule[] = isWoman ? ['women', 'mixed'] : ['mixed'];
+  const genderRule = genderRules.find((rule) => rule === filter);
   const town = useTownFilter();
   const source = useServerList(
     openMatchesApi.list,
-    { query: { fitsMe, sport, onlyMyTown: town.onlyMyTown } },
+    { query: { fitsMe, sport, genderRule, onlyMyTown: town.onlyMyTown } },
     { refetchInterval: REFRESH_MS },
   );
   const post = {
@@ -41,7 +47,12 @@ export default function OpenMatchList({ header }: Props): ReactNode {
     icon: plus,
     onPress: () => navigation.navigate('PostOpenMatch', sport && { sport }),
   };
-  const filterNames = { fitsMe: t('My level'), all: t('sports::All'), ...SPORT_NAMES };
+  const filterNames = {
+    fitsMe: t('My level'),
+    all: t('sports::All'),
+    ...SPORT_NAMES,
+    ...GENDER_RULE_NAMES,
+  };
   return (
     <ListFrame
       source={source}
@@ -67,6 +78,7 @@ export default function OpenMatchList({ header }: Props): ReactNode {
               'fitsMe',
               'all',
               ...(sports.length > 1 ? sports : []),
+              ...genderRules,
             ])}
             value={filter}
             onChange={setFilter}

@@ -10,11 +10,16 @@ import { Action, ItemRow, Panel } from '../common';
 import ScoreActions from './ScoreActions';
 import { useScoresDue } from '@/hooks/invites/useScoresDue';
 
-export default function ScoreQuestion(): ReactNode {
+interface Props {
+  /** Home asks one thing at a time. */
+  otherwise: ReactNode;
+}
+
+export default function ScoreQuestion({ otherwise }: Props): ReactNode {
   const { city } = useAccount();
   const [match] = useScoresDue(useNow());
   const skip = useAction(scheduleApi.skipScore);
-  if (!match) return null;
+  if (!match) return otherwise;
   return (
     <Panel>
       <ItemRow

@@ -25,6 +25,8 @@ interface Props {
   suggestions?: { title: string; people: Person[] };
   takenIds?: (string | null | undefined)[];
   allowsGuest?: boolean;
+  /** For picking several, one after another. */
+  staysOpen?: boolean;
   /** A typed name also finds players who don't list this sport. */
   allowsOtherSports?: boolean;
   /** Searches the members of this trip's city, in place of my own city. */
@@ -70,6 +72,7 @@ function Candidates({
   suggestions,
   takenIds = [],
   allowsGuest,
+  staysOpen,
   allowsOtherSports,
   trip,
 }: Props): ReactNode {
@@ -118,7 +121,8 @@ function Candidates({
   ).filter(isFree);
 
   function pick(person: Person): void {
-    onClose();
+    if (staysOpen) setTyped('');
+    else onClose();
     onPick({ id: person.id, name: person.name, photoId: person.photoId });
   }
 

@@ -3,8 +3,8 @@ import { childActivityApi } from '@core/api/childActivity';
 import type { Child } from '@core/api/guardians';
 import type { Invite } from '@core/api/invites';
 import { placeName } from '@core/calendar';
-import { closedRefusal, fixtureLink } from '@core/invites';
-import { t } from '@core/language';
+import { closedRefusal, fixtureLink, isOutOf, stillIn, type Answer } from '@core/invites';
+import { listAll, t, translatedTable } from '@core/language';
 import { contestName } from '@core/ranking';
 import { isLate } from '@core/schedule';
 import { firstName } from '@core/text';
@@ -14,6 +14,7 @@ import { useAccount, useAction } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
+import { formatWeekly } from '@/services/invites/gameWords';
 import { formatOtherPlayers, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { toast } from '@/stores/prompts';
 import { Action, ItemRow, Panel, Row, Tag, AppText } from '../common';
@@ -23,6 +24,13 @@ interface Props {
   invite: Invite;
   child: Child;
 }
+
+/** What a game's status alone doesn't say about the child. */
+const ANSWER_NAMES = translatedTable<Partial<Record<Answer, string>>>(() => ({
+  asked: t('No answer yet'),
+  queued: t('On the waiting list'),
+  requested: t('Waiting for the host'),
+}));
 
 function CallOffAction({ invite, child }: Props): ReactNode {
   const callOff = useAction(childActivityApi.callOff, {
@@ -51,9 +59,11 @@ function CallOffAction({ invite, child }: Props): ReactNode {
 
 export default function MeetingTile({ invite, child }: Props): ReactNode {
   const { timeZone } = useAccount().city;
-  const { city, court, fixture, note, others, status } = invite;
+  const { city, court, fixture, me, note, opening, others, status } = invite;
   const isComing = !closedRefusal(invite, useNow());
   const start = formatStart(invite, timeZone);
+  const answer = isComing && me && ANSWER_NAMES[me.answer];
+  const players = stillIn(others).map(({ name }) => name);
   return (
     <Panel>
       <ItemRow
@@ -67,14 +77,24 @@ export default function MeetingTile({ invite, child }: Props): ReactNode {
         onPress={fixture ? () => openPath(fixtureLink(fixture)) : undefined}
       />
       <Row wrap>
-        <Tag {...INVITE_TAGS[fixture?.isBooked ? 'booked' : status]} />
+        {answer ? (
+          <Tag label={answer} />
+        ) : (
+          <Tag {...INVITE_TAGS[fixture?.isBooked ? 'booked' : status]} />
+        )}
+        {opening?.weekly && <Tag label={formatWeekly(opening.weekly)} />}
         {isComing && !placeName(invite) && <Tag label={t('No place set')} tone="caution" />}
         {isComing && isLate(invite, city.timeZone) && (
           <Tag label={t('Late in the evening')} tone="caution" />
         )}
       </Row>
+      {opening?.isGroup && players.length > 0 && (
+        <AppText>{t('Playing: {names}', { names: listAll(players) })}</AppText>
+      )}
       {note ? <AppText>“{note}”</AppText> : null}
-      {isComing && !fixture?.isBooked && <CallOffAction invite={invite} child={child} />}
+      {isComing && !isOutOf(invite) && !fixture?.isBooked && (
+        <CallOffAction invite={invite} child={child} />
+      )}
     </Panel>
   );
 }

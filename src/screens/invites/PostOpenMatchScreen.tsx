@@ -1,23 +1,19 @@
-/** Offers places in a match to the city. */
-import { openMatchesApi, openPlaces } from '@core/api/invites';
+/** Offers places in a match to the city, once or every week. */
+import { openMatchesApi, openMatchForm, type OpenMatchForm } from '@core/api/invites';
 import { profileApi, type PlayProfile } from '@core/api/profile';
-import { levelsAround, mostGuests } from '@core/invites';
+import { genderRefusal, levelsAround, mostGuests, usualAdmission } from '@core/invites';
 import { t } from '@core/language';
 import { usualDiscipline, type Sport } from '@core/profile';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import {
-  Callout,
-  ChipChoices,
-  EditFrame,
-  FormText,
-  PageFrame,
-  Panel,
-  SubmitAction,
-} from '@/components/common';
+import { z } from 'zod';
+import { Callout, EditFrame, FormText, PageFrame, Panel, SubmitAction } from '@/components/common';
+import AdmissionFields from '@/components/invites/compose/AdmissionFields';
 import { NO_TIME, planDraft, timeAndCourtOf } from '@/components/invites/compose/drafts';
 import KindFields from '@/components/invites/compose/KindFields';
+import PlayersWantedField from '@/components/invites/compose/PlayersWantedField';
+import WeeklySwitch from '@/components/invites/compose/WeeklySwitch';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import LevelRangeFields from '@/components/profile/LevelRangeFields';
 import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
@@ -27,7 +23,14 @@ import { toast } from '@/stores/prompts';
 
 const screenTitle = (): string => t('Post a match');
 
-const openMatchDraft = planDraft.extend(openPlaces.shape);
+const openMatchDraft = z.object({ ...openMatchForm.shape, ...planDraft.shape });
+
+/** A singles keeps the number chosen for doubles, in case the player switches back. */
+function sized<Draft extends Pick<OpenMatchForm, 'discipline' | 'playersWanted'>>(
+  draft: Draft,
+): Draft {
+  return draft.discipline === 'singles' ? { ...draft, playersWanted: 1 } : draft;
+}
 
 function Audience(): ReactNode {
   const { pool, city } = useAccount();
@@ -51,8 +54,9 @@ function Audience(): ReactNode {
 
 function OpenMatchEditor({
   levels,
+  gender,
   shown,
-}: Pick<PlayProfile, 'levels'> & { shown?: Sport }): ReactNode {
+}: Pick<PlayProfile, 'levels' | 'gender'> & { shown?: Sport }): ReactNode {
   const navigation = useNavigation();
   const { city, sports } = useAccount();
   const first = sports.find((own) => own === shown) ?? sports[0];
@@ -70,16 +74,17 @@ function OpenMatchEditor({
     },
     async ({ startsAt, court, ...plan }): Promise<void> => {
       const body = {
-        ...plan,
+        ...sized(plan),
         ...timeAndCourtOf({ startsAt, court }, city.timeZone),
-        playersWanted: Math.min(plan.playersWanted, mostGuests(plan.discipline)),
       };
       const { id } = await call(openMatchesApi.post, { body });
       toast(t('Match posted.'));
       navigation.dispatch(StackActions.replace('Invite', { id }));
     },
   );
-  const { sport, discipline, playersWanted, minLevel, maxLevel, note } = form.watch();
+  const draft = sized(form.watch());
+  const { sport, discipline, playersWanted, minLevel, maxLevel, startsAt, note } = draft;
+  const { isWeekly = false, admission = usualAdmission(draft), genderRule = 'any' } = draft;
   useLeaveGuard(Boolean(note) && !form.isBusy);
 
   return (
@@ -96,13 +101,7 @@ function OpenMatchEditor({
           }}
         />
         {discipline === 'doubles' && (
-          <ChipChoices
-            label={t('Who do you need?')}
-            options={[
-              { value: 1, label: t('A fourth') },
-              { value: 2, label: t('Two players') },
-              { value: 3, label: t('Three players') },
-            ]}
+          <PlayersWantedField
             value={playersWanted}
             onChange={(wanted) => form.setValue('playersWanted', wanted)}
           />
@@ -111,8 +110,20 @@ function OpenMatchEditor({
           <LevelRangeFields value={{ minLevel, maxLevel }} onChange={form.setValues} />
         </Panel>
         <WhenAndWhereFields city={city} sport={sport} playerIds={[]} />
+        <Panel tight>
+          <WeeklySwitch
+            startsAt={startsAt}
+            value={isWeekly}
+            onChange={(repeats) => form.setValue('isWeekly', repeats)}
+          />
+          <AdmissionFields
+            value={{ admission, genderRule }}
+            onChange={form.setValues}
+            genderError={genderRefusal(genderRule, gender)?.reason}
+          />
+        </Panel>
         <FormText control={form.control} name="note" label={t('Note (optional)')} />
-        <Audience />
+        {admission !== 'invited' && <Audience />}
       </PageFrame>
     </FormProvider>
   );
@@ -121,7 +132,9 @@ function OpenMatchEditor({
 export default function PostOpenMatchScreen({ route }: ScreenProps<'PostOpenMatch'>): ReactNode {
   return (
     <EditFrame title={screenTitle()} source={useServerData(profileApi.get, {})}>
-      {({ levels }) => <OpenMatchEditor levels={levels} shown={route.params?.sport} />}
+      {({ levels, gender }) => (
+        <OpenMatchEditor levels={levels} gender={gender} shown={route.params?.sport} />
+      )}
     </EditFrame>
   );
 }

@@ -32,6 +32,11 @@ function draftOf(invite: Invite): WhenAndWhere {
 }
 
 function consequence(invite: Invite): string {
+  if (invite.opening?.isGroup) {
+    return invite.opening.weekly
+      ? t('Only this week moves. We’ll tell the players, and their answers stand.')
+      : t('We’ll tell the players, and their answers stand.');
+  }
   const when = formatDayAndTime(invite.startsAt, invite.city.timeZone);
   const names = formatOtherPlayers(invite);
   return movesAtOnce(invite)
@@ -46,6 +51,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
   const navigation = useNavigation();
   const { id, city, version } = invite;
   const others = stillIn(invite.others);
+  const needsAnswers = others.length > 0 && !invite.opening?.isGroup;
   const form = useServerForm(
     proposalDraft,
     { ...draftOf(invite), version },
@@ -54,7 +60,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
         params: { id },
         body: { ...timeAndCourtOf(draft, city.timeZone), version: draft.version },
       });
-      toast(others.length > 0 ? t('Proposal sent.') : t('Match moved.'));
+      toast(needsAnswers ? t('Proposal sent.') : t('Match moved.'));
       navigation.goBack();
     },
   );
@@ -64,10 +70,7 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
       <PageFrame
         title={screenTitle()}
         footer={
-          <SubmitAction
-            form={form}
-            label={others.length > 0 ? t('Send proposal') : t('Move match')}
-          />
+          <SubmitAction form={form} label={needsAnswers ? t('Send proposal') : t('Move match')} />
         }
       >
         {version !== openedVersion && !form.isBusy && (
@@ -76,11 +79,11 @@ function ProposalEditor({ invite }: { invite: Invite }): ReactNode {
             text={t('This match changed while you were here. Check the time and court.')}
           />
         )}
-        {others.length > 0 && <Callout text={consequence(invite)} />}
+        {(needsAnswers || invite.opening?.isGroup) && <Callout text={consequence(invite)} />}
         <WhenAndWhereFields
           city={city}
           sport={invite.sport}
-          playerIds={compact(others.map((player) => player.id))}
+          playerIds={needsAnswers ? compact(others.map((player) => player.id)) : []}
           match={invite}
         />
       </PageFrame>

@@ -4,7 +4,9 @@ import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
 import CalendarAddressScreen from './CalendarAddressScreen';
 import ContactsScreen from './ContactsScreen';
+import EditGameScreen from './EditGameScreen';
 import InviteScreen from './InviteScreen';
+import ManageGameScreen from './ManageGameScreen';
 import NewInviteScreen from './NewInviteScreen';
 import NoticesScreen from './NoticesScreen';
 import PostOpenMatchScreen from './PostOpenMatchScreen';
@@ -21,6 +23,8 @@ declare module '@/navigation/types' {
     ProposeTime: { id: string };
     ProposeFixtureTime: { id: string; no: string };
     PostOpenMatch: Partial<Pick<ContestKind, 'sport'>> | undefined;
+    ManageGame: { id: string };
+    EditGame: { id: string };
     CalendarAddress: undefined;
     Schedule: undefined;
     Notices: undefined;
@@ -63,6 +67,18 @@ export const invitesScreens = {
     title: () => t('Post a match'),
     access: 'player',
     screen: PostOpenMatchScreen,
+  },
+  ManageGame: {
+    path: 'open-matches/:id/manage',
+    title: () => t('Manage the game'),
+    access: 'active',
+    screen: ManageGameScreen,
+  },
+  EditGame: {
+    path: 'open-matches/:id/edit',
+    title: () => t('Change the game'),
+    access: 'player',
+    screen: EditGameScreen,
   },
   Schedule: {
     path: 'schedule',

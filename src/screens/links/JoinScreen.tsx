@@ -12,6 +12,7 @@ import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenName, ScreenProps } from '@/navigation/types';
 import { reasonFor } from '@/services/api/reasonFor';
 import { feelConfirmed } from '@/services/device/haptics';
+import { sayWhereIStand } from '@/services/invites/sayWhereIStand';
 import { toast } from '@/stores/prompts';
 import Gate from '../shell/Gate';
 
@@ -25,9 +26,8 @@ const DESTINATIONS: Record<LinkKind, ScreenName> = {
 };
 /* eslint-enable letcord/translated-text */
 
-const OUTCOMES = translatedTable<Record<LinkKind, string>>(() => ({
+const OUTCOMES = translatedTable<Record<Exclude<LinkKind, 'match'>, string>>(() => ({
   profile: t('You’re now connected.'),
-  match: t('invite::You’re in.'),
   event: t('The organiser has your request.'),
   result: t('The place is yours.'),
   draw: t('The place is yours.'),
@@ -68,7 +68,8 @@ function AcceptAction({ code, preview: { kind, event, version, closedReason } }:
     onFailed: (error) => (questionIn(error) ? setFailure(error) : toast(reasonFor(error))),
     onDone({ opensId }) {
       feelConfirmed();
-      toast(OUTCOMES[kind]);
+      if (kind === 'match') void sayWhereIStand(opensId);
+      else toast(OUTCOMES[kind]);
       if (navigation.isFocused()) navigation.dispatch(landOn(kind, opensId));
     },
   });

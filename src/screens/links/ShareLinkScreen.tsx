@@ -1,4 +1,5 @@
 /** My link to something: its QR code, what it shows, and the way to replace it. */
+import { invitesApi } from '@core/api/invites';
 import { linksApi, type LinkChoices, type OwnLink } from '@core/api/links';
 import { t, translatedTable } from '@core/language';
 import { isClaim, type LinkKind } from '@core/links';
@@ -86,6 +87,11 @@ function LinkSettings({ link }: { link: OwnLink }): ReactNode {
 export default function ShareLinkScreen({ route }: ScreenProps<'ShareLink'>): ReactNode {
   const { kind, id, position = 0 } = route.params;
   const input = { params: { kind, id }, query: { position: Number(position) } };
+  const match = useServerData(
+    invitesApi.get,
+    { params: { id } },
+    { enabled: kind === 'match' },
+  ).data;
   return (
     <DetailFrame
       title={kind === 'profile' ? t('Invite a friend') : t('Share')}
@@ -101,7 +107,11 @@ export default function ShareLinkScreen({ route }: ScreenProps<'ShareLink'>): Re
             {link.url}
           </AppText>
           <AppText centred tone="muted">
-            {EFFECTS[kind]}
+            {match?.opening?.weekly
+              ? t(
+                  'Any adult who has this link can become a regular, without your approval. It works every week.',
+                )
+              : EFFECTS[kind]}
           </AppText>
           <LinkSettings link={link} />
         </>

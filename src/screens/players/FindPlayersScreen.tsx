@@ -4,6 +4,7 @@ import type { Sport } from '@core/profile';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
 import { chosenOption, optionsFrom, Segments } from '@/components/common';
+import GameQuestion from '@/components/invites/game/GameQuestion';
 import OpenMatchList from '@/components/invites/OpenMatchList';
 import ScoreQuestion from '@/components/invites/ScoreQuestion';
 import PlayerSearchList from '@/components/players/PlayerSearchList';
@@ -30,7 +31,7 @@ export default function FindPlayersScreen({
       onPick={setSport}
       header={
         <>
-          <ScoreQuestion />
+          <ScoreQuestion otherwise={<GameQuestion />} />
           <Segments
             label={t('Find players by')}
             options={views}

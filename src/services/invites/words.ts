@@ -9,12 +9,21 @@ import { noticeText } from '@core/notices';
 import { dayIn, type Instant } from '@core/time';
 import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 
-/** "Marta Reis", or "Marta, Rui, Inês". */
+const MOST_NAMES = 3;
+
+/** "Marta Reis", "Marta, Rui, Inês", or "Marta, Rui and 5 more". */
 export function formatOtherPlayers(invite: Invite): string {
   const players = otherPlayersOf(invite);
   if (players.length === 0 && invite.fixture?.isBooked) return t('Opponent to be decided');
+  if (players.length === 0 && invite.opening?.weekly) return t('Your weekly game');
   if (players.length === 0) return invite.opening ? t('Your open match') : formerUser();
-  return players.length === 1 ? players[0].name : players.map(callName).join(', ');
+  if (players.length === 1) return players[0].name;
+  if (players.length <= MOST_NAMES) return players.map(callName).join(', ');
+  const named = players.slice(0, MOST_NAMES - 1).map(callName);
+  return t('{names} and {count} more', {
+    names: named.join(', '),
+    count: players.length - named.length,
+  });
 }
 
 /** "Tomorrow 18:00", naming the city when its clock isn't the reader's. */

@@ -7,6 +7,7 @@ import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
+import { formatGenderRule, formatWeekly } from '@/services/invites/gameWords';
 import { formatStart } from '@/services/invites/words';
 import { Column, CourtBanner, Row, AppText } from '../../common';
 import DayForecast from '../../courts/DayForecast';
@@ -23,7 +24,11 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
     <CourtBanner>
       <Column gap="xs">
         <AppText tone="onCourtMuted">
-          {dotted(contestName(invite), opening && formatLevelRange(opening))}
+          {dotted(
+            contestName(invite),
+            opening && formatLevelRange(opening),
+            opening && formatGenderRule(opening.genderRule),
+          )}
         </AppText>
         <AppText variant="headlineSmall" tone="onCourt" role="heading" aria-level={2}>
           {formatStart(invite, useAccount().city.timeZone)}
@@ -31,6 +36,7 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
         <AppText tone="onCourtMuted">
           {dotted(court?.name ?? t('No court chosen'), invite.town.name)}
         </AppText>
+        {opening?.weekly && <AppText tone="onCourtMuted">{formatWeekly(opening.weekly)}</AppText>}
       </Column>
       {court?.isListed && (
         <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, startsAt)} />

@@ -32,7 +32,9 @@ export default function InviteOptions({ invite, now }: Props): ReactNode {
   const share = useTask(() => shareText(planAsMessage(plan)));
 
   const isOn = inviteStatus(invite, now) === 'accepted' && now <= endOf(invite);
-  const canMove = me?.answer === 'accepted' && !proposalRefusal(invite, now);
+  // A group's host moves its game where they manage it.
+  const canMove =
+    me?.answer === 'accepted' && !invite.opening?.isGroup && !proposalRefusal(invite, now);
   if (!court && !fixture && !isOn && !canMove) return null;
   return (
     <Panel tight>

@@ -1,39 +1,47 @@
 /** Who else is in a match and what they answered, with a way to fill a free place. */
-import { invitesApi, type Invite } from '@core/api/invites';
-import { extraPlayerRefusal, stillIn, type Answer } from '@core/invites';
+import type { Invite } from '@core/api/invites';
+import { addGuestRefusal, extraPlayerRefusal, hostingRefusal, type Answer } from '@core/invites';
 import { t, translatedTable } from '@core/language';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
+import plus from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useAction } from '@/hooks';
+import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
+import { isOpenMatch, type Participant } from '@/services/invites/openMatch';
 import { useColors } from '@/theme';
 import { Column, IconAction, ItemRow, Panel, Row } from '../../common';
-import GuestPicker from '../GuestPicker';
+import AddGuestSheet from '../game/AddGuestSheet';
+import RosterSheet from '../game/RosterSheet';
+import ExtraPlayerPicker from './ExtraPlayerPicker';
 
 interface Props {
   invite: Invite;
   now: Date;
 }
 
-type Player = Invite['others'][number];
+interface RowProps {
+  player: Participant;
+  invite: Invite;
+  onOpen: (playerId: string) => void;
+}
 
-const ANSWER_NAMES: Record<Answer, string> = translatedTable(() => ({
+const ANSWER_NAMES: Partial<Record<Answer, string>> = translatedTable(() => ({
   waiting: t('No answer yet'),
   accepted: t('Said yes'),
   declined: t('Can’t play'),
 }));
 
-function describe(player: Player, { me }: Invite): string {
-  if (!me) return t('Posted this match');
+function describe(player: Participant, { me }: Invite): string {
+  if (!me || me.answer === 'requested') return t('Host');
   return dotted(
     player.side === me.side ? t('Your partner') : t('Opponent'),
     ANSWER_NAMES[player.answer],
   );
 }
 
-function PlayerRow({ player, invite }: { player: Player; invite: Invite }): ReactNode {
+function PlayerRow({ player, invite, onOpen }: RowProps): ReactNode {
   const navigation = useNavigation();
   const { primary } = useColors();
   const { id, name } = player;
@@ -46,7 +54,7 @@ function PlayerRow({ player, invite }: { player: Player; invite: Invite }): Reac
           title={name}
           detail={describe(player, invite)}
           end={null}
-          onPress={id ? () => navigation.navigate('Player', { id, sport, discipline }) : undefined}
+          onPress={id ? () => onOpen(id) : undefined}
         />
       </Column>
       {id && (
@@ -62,29 +70,57 @@ function PlayerRow({ player, invite }: { player: Player; invite: Invite }): Reac
 }
 
 export default function InvitePlayers({ invite, now }: Props): ReactNode {
-  const [isPicking, setPicking] = useState(false);
-  const add = useAction(invitesApi.addPlayer);
+  const navigation = useNavigation();
+  const { pool } = useAccount();
+  const [adding, setAdding] = useState<'player' | 'guest' | null>(null);
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  const { sport, discipline } = invite;
+  const openProfile = (id: string): void =>
+    navigation.navigate('Player', { id, sport, discipline });
+  const players = invite.others.filter(({ answer }) => answer !== 'requested');
+  const guests = invite.opening?.guests ?? [];
   const hasRoom = !extraPlayerRefusal(invite, now);
-  if (invite.others.length === 0 && !hasRoom) return null;
+  if (players.length + guests.length === 0 && !hasRoom) return null;
   return (
     <Panel tight>
-      {invite.others.map((player, index) => (
-        <PlayerRow key={player.id ?? index} player={player} invite={invite} />
+      {players.map((player, index) => (
+        <PlayerRow
+          key={player.id ?? index}
+          player={player}
+          invite={invite}
+          onOpen={hostingRefusal(invite, now) ? openProfile : setOpenedId}
+        />
+      ))}
+      {guests.map(({ id, name }) => (
+        <ItemRow
+          key={id}
+          person={{ name, photoId: null }}
+          title={name}
+          detail={t('Guest')}
+          onPress={() => setOpenedId(id)}
+        />
       ))}
       {hasRoom && (
-        <ItemRow icon={accountPlus} title={t('Invite a player')} onPress={() => setPicking(true)} />
+        <ItemRow
+          icon={accountPlus}
+          title={t('Invite a player')}
+          onPress={() => setAdding('player')}
+        />
       )}
-      <GuestPicker
-        title={t('Invite a player')}
-        isOpen={isPicking}
-        onClose={() => setPicking(false)}
-        sport={invite.sport}
-        city={invite.city}
-        takenIds={stillIn(invite.others).map(({ id }) => id)}
-        onPick={({ id: playerId }) =>
-          playerId && add.run({ params: { id: invite.id }, body: { playerId } })
-        }
+      <ExtraPlayerPicker
+        invite={invite}
+        isOpen={adding === 'player'}
+        onClose={() => setAdding(null)}
       />
+      {isOpenMatch(invite) && (
+        <>
+          {!addGuestRefusal(invite, pool, now) && (
+            <ItemRow icon={plus} title={t('Add a guest')} onPress={() => setAdding('guest')} />
+          )}
+          {adding === 'guest' && <AddGuestSheet game={invite} onClose={() => setAdding(null)} />}
+          <RosterSheet game={invite} entryId={openedId} onClose={() => setOpenedId(null)} />
+        </>
+      )}
     </Panel>
   );
 }

@@ -1,0 +1,39 @@
+/** Keeps a place for someone without an account. */
+import { gamesApi, guestForm } from '@core/api/games';
+import { t } from '@core/language';
+import type { ReactNode } from 'react';
+import { useServerForm } from '@/hooks';
+import { call } from '@/services/api/client';
+import type { OpenMatch } from '@/services/invites/openMatch';
+import { FormText, Sheet, SubmitAction, SwitchRow } from '../../common';
+
+interface Props {
+  game: OpenMatch;
+  onClose: () => void;
+}
+
+export default function AddGuestSheet({ game, onClose }: Props): ReactNode {
+  const form = useServerForm(guestForm, { name: '', isRegular: false }, (body) =>
+    call(gamesApi.addGuest, { params: { id: game.id }, body }).then(onClose),
+  );
+  return (
+    <Sheet isOpen title={t('Add a guest')} onClose={onClose}>
+      <FormText
+        control={form.control}
+        name="name"
+        label={t('Guest’s name')}
+        hint={t('For someone without an account')}
+        autoCapitalize="words"
+        onSubmitEditing={form.submit}
+      />
+      {game.opening.weekly && (
+        <SwitchRow
+          label={t('Keep their place every week')}
+          value={Boolean(form.watch('isRegular'))}
+          onChange={(isRegular) => form.setValue('isRegular', isRegular)}
+        />
+      )}
+      <SubmitAction form={form} label={t('Keep a place')} />
+    </Sheet>
+  );
+}
