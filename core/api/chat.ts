@@ -53,27 +53,32 @@ const threadSlice = z.object({
 });
 
 const threadWindow = threadSlice.extend({
-  /** How far I have read, and how far the other player has; always 0 for them in a room. */
+  /** How far I have read, and how far the other player has; 0 for them unless we are two. */
   readByMe: messageNumber,
   readByOther: messageNumber,
 });
 export type ThreadWindow = z.infer<typeof threadWindow>;
 
-const chatSummary = z.object({
-  threadId: id,
+const chatHeading = z.object({
+  /** In a game's thread, the game's name with no id. */
   other: person,
+  /** Set in a game's thread. The invite is its latest date, or null once I am out of the game. */
+  game: z.object({ inviteId: id.nullable() }).nullable(),
+});
+
+const chatSummary = chatHeading.extend({
+  threadId: id,
   unread: z.int(),
   last: message
-    .pick({ text: true, inviteId: true, sentAt: true })
+    .pick({ sender: true, text: true, inviteId: true, sentAt: true })
     .extend({ isMine: z.boolean() })
     .nullable(),
 });
 export type ChatSummary = z.infer<typeof chatSummary>;
 
-const chat = z.object({
-  /** Null until the first message. */
+const chat = chatHeading.extend({
+  /** Null until the first message between two players. */
   threadId: id.nullable(),
-  other: person,
   /** Given even if they are out of reach, so that someone who blocks me can be blocked in return. */
   blockableId: id.nullable(),
   /** Why I can't write here; null when I can. */
@@ -107,7 +112,7 @@ export const chatApi = {
   get: endpoint({
     method: 'GET',
     path: '/api/chats/:id',
-    summary: 'One of my chats',
+    summary: 'One of my chats, or by its `gameId` the thread of my open match',
     access: 'active',
     params: idParams,
     reply: chat,
@@ -132,7 +137,7 @@ export const chatApi = {
   messages: endpoint({
     method: 'GET',
     path: '/api/threads/:id/messages',
-    summary: 'The newest messages of a range, in a chat or a room',
+    summary: 'The newest messages of a range, in any thread',
     access: 'active',
     params: idParams,
     query: messageRange,

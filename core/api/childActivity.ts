@@ -66,7 +66,9 @@ export const childActivityApi = {
     params: idParams.extend({ threadId: id }),
     reply: pageOf(message.extend({ proposal: invite.nullable() })).extend({
       childName: ownText,
+      /** The other player's, or the game's. */
       otherName: ownText,
+      isOfGame: z.boolean(),
     }),
   }),
   reportMessage: endpoint({

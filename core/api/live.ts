@@ -27,6 +27,7 @@ export type LiveEvent =
   | { type: 'children-changed' }
   /** Revoked or deleted. Unlike an expired sign-in, this leaves nothing on the device, sent or not. */
   | { type: 'account-closed' }
+  /** It is direct unless it is in a room, so its thread is in the chat list. */
   | { type: 'message'; message: Message; isDirect: boolean }
   | { type: 'read'; threadId: string; readerId: string; number: number };
 

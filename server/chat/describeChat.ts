@@ -1,23 +1,21 @@
 import type { Chat } from '@core/api/chat';
-import { notFound, Refusal } from '@core/api/errors';
+import { Refusal } from '@core/api/errors';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { describePeople } from '../visibility/people';
-import { toOther } from './other';
+import { nameChat, toOther } from './other';
 import { closedReason, findMembership, type ThreadMembership } from './membership';
 import { requireMayStartChat } from './startChat';
 
 export function toChat(viewer: Viewer, membership: ThreadMembership): Chat {
-  if (!membership.other) throw notFound('chat');
+  const { threadId, pool, game, other } = membership;
   return {
-    threadId: membership.threadId,
-    other: toOther(viewer, membership.other),
-    blockableId:
-      membership.pool === viewer.pool && membership.other.pool === viewer.pool
-        ? membership.other.id
-        : null,
+    threadId,
+    game,
+    other: nameChat(membership, (row) => toOther(viewer, row)),
+    blockableId: pool === viewer.pool && other?.pool === viewer.pool ? other.id : null,
     closedReason: closedReason(viewer, membership),
-    isBlockedByMe: membership.other.isBlockedByMe,
+    isBlockedByMe: other?.isBlockedByMe ?? false,
   };
 }
 
@@ -37,6 +35,7 @@ export async function describeChatWith(
   const personOf = await describePeople(ctx, viewer, [playerId]);
   return {
     threadId: null,
+    game: null,
     other: personOf(playerId),
     blockableId: playerId,
     closedReason: reason ?? null,

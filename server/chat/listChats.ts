@@ -1,20 +1,25 @@
 import type { ChatSummary } from '@core/api/chat';
 import type { Page, Person } from '@core/api/fields';
 import { MOST_UNREAD } from '@core/chat';
-import { and, desc, eq, gt, not, sql } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import { and, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { pick, sumBy } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { preparedOnce } from '../db/prepared';
+import { toPerson, type PersonRow } from '../visibility/people';
 import { VIEWER_PLACEHOLDER, type ViewerRef } from '../visibility/reach';
-import { isLatestMessage } from './latest';
-import { otherColumns, toOther, type OtherRow } from './other';
+import { loadThreadGames } from './gameThreads';
+import { isLatestMessage } from './reached';
+import { nameChat, otherColumns, toOther, type OtherRow } from './other';
 import { unreadCount } from './readMarks';
 import { messages, threadMembers } from './tables';
 
 const { userId, otherId, threadId, lastAt, lastNumber, readNumber } = threadMembers;
 const { senderId, text, inviteId, sentAt } = messages;
+const senders = alias(users, 'senders');
+const IS_UNBLOCKED = sql`${otherColumns.isBlockedByMe} is not true`;
 
 const chatsQuery = preparedOnce((db) =>
   db
@@ -23,16 +28,18 @@ const chatsQuery = preparedOnce((db) =>
       lastAt,
       unread: unreadCount(),
       other: otherColumns,
-      last: { senderId, text, inviteId, sentAt },
+      last: { text, inviteId, sentAt },
+      sender: pick(getTableColumns(senders), ['id', 'name', 'photoId', 'pool', 'standing']),
     })
     .from(threadMembers)
-    .innerJoin(users, eq(users.id, otherId))
+    .leftJoin(users, eq(users.id, otherId))
     .leftJoin(messages, isLatestMessage())
+    .leftJoin(senders, eq(senders.id, senderId))
     .where(
       and(
         eq(userId, VIEWER_PLACEHOLDER.id),
         sql`(${lastAt}, ${threadId}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
-        sql`(${sql.placeholder('withBlocked')} or not ${otherColumns.isBlockedByMe})`,
+        sql`(${sql.placeholder('withBlocked')} or ${IS_UNBLOCKED})`,
       ),
     )
     .orderBy(desc(lastAt), desc(threadId))
@@ -43,30 +50,39 @@ const chatsQuery = preparedOnce((db) =>
 interface Listing {
   withBlocked: boolean;
   nameOther: (other: OtherRow) => Person;
+  nameSender: (sender: PersonRow) => Person;
 }
 
 export async function loadChats(
-  { db }: Context,
+  ctx: Context,
   owner: ViewerRef,
-  { withBlocked, nameOther }: Listing,
+  { withBlocked, nameOther, nameSender }: Listing,
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
   const [beforeAt, beforeId] = readCursor(cursor, instantAndId) ?? ['infinity', owner.id];
-  const rows = await chatsQuery(db).execute({ ...owner, beforeAt, beforeId, withBlocked });
+  const rows = await chatsQuery(ctx.db).execute({ ...owner, beforeAt, beforeId, withBlocked });
   const { items, next } = toPage(rows, (row) => [row.lastAt, row.threadId]);
+  const gameIds = items.flatMap((row) => (row.other ? [] : row.threadId));
+  const games = await loadThreadGames(ctx, owner, gameIds);
   return {
     next,
-    items: items.map(({ last, ...row }) => ({
-      threadId: row.threadId,
-      unread: row.unread,
-      other: nameOther(row.other),
-      last: last && {
-        text: last.text,
-        inviteId: last.inviteId,
-        sentAt: last.sentAt.toISOString(),
-        isMine: last.senderId === owner.id,
-      },
-    })),
+    items: items.map(({ last, sender, ...row }) => {
+      const game = games.get(row.threadId) ?? null;
+      const other = nameChat({ ...row, game }, nameOther);
+      return {
+        threadId: row.threadId,
+        unread: row.unread,
+        game,
+        other,
+        last: last &&
+          sender && {
+            ...last,
+            sender: sender.id === row.other?.id ? other : nameSender(sender),
+            sentAt: last.sentAt.toISOString(),
+            isMine: sender.id === owner.id,
+          },
+      };
+    }),
   };
 }
 
@@ -77,21 +93,16 @@ export function listChats(
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
   const nameOther = (other: OtherRow): Person => toOther(viewer, other);
-  return loadChats(ctx, viewer, { withBlocked: false, nameOther }, cursor);
+  const nameSender = (sender: PersonRow): Person => toPerson(viewer, sender);
+  return loadChats(ctx, viewer, { withBlocked: false, nameOther, nameSender }, cursor);
 }
 
 const unreadQuery = preparedOnce((db) =>
   db
     .select({ unread: unreadCount() })
     .from(threadMembers)
-    .innerJoin(users, eq(users.id, otherId))
-    .where(
-      and(
-        eq(userId, VIEWER_PLACEHOLDER.id),
-        gt(lastNumber, readNumber),
-        not(otherColumns.isBlockedByMe),
-      ),
-    )
+    .leftJoin(users, eq(users.id, otherId))
+    .where(and(eq(userId, VIEWER_PLACEHOLDER.id), gt(lastNumber, readNumber), IS_UNBLOCKED))
     .limit(MOST_UNREAD)
     .prepare('unread_messages'),
 );

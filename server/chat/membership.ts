@@ -16,6 +16,7 @@ import {
   takesMessagesFrom,
   type ViewerRef,
 } from '../visibility/reach';
+import { loadThreadGames, type ThreadGame } from './gameThreads';
 import { otherColumns, type OtherRow } from './other';
 import { messages, threadMembers, threads } from './tables';
 
@@ -25,12 +26,25 @@ export interface ThreadMembership {
   lastNumber: number;
   readNumber: number;
   isReminded: boolean;
-  /** This and what follows are null in a room. */
+  game: ThreadGame | null;
+  /** This and what follows are set only in a chat between two. */
   other: OtherRow | null;
   otherReadNumber: number | null;
   /** The other player takes the viewer's messages, or has written here themselves. */
   isWelcome: boolean | null;
 }
+
+/** Of someone in a game, until a message reaches them. */
+const NOTHING_RECEIVED = {
+  lastNumber: 0,
+  readNumber: 0,
+  isReminded: false,
+  other: null,
+  otherReadNumber: null,
+  isWelcome: null,
+};
+
+export const isRoom = ({ other, game }: ThreadMembership): boolean => !other && !game;
 
 export function pairKeyOf(viewer: ViewerRef, playerId: string): string {
   return [viewer.pool, ...[viewer.id, playerId].sort()].join(' ');
@@ -44,7 +58,8 @@ const [byThread, byPair] = (['id', 'pairKey'] as const).map((key) =>
       .select({
         threadId: threads.id,
         pool: threads.pool,
-        lastNumber: threads.lastNumber,
+        isOfGame: threads.isOfGame,
+        lastNumber: sql<number>`coalesce(${threadMembers.lastNumber}, ${threads.lastNumber})`,
         readNumber: threadMembers.readNumber,
         isReminded: threadMembers.isReminded,
         other: otherColumns,
@@ -68,17 +83,23 @@ const [byThread, byPair] = (['id', 'pairKey'] as const).map((key) =>
 );
 
 export async function findMembership(
-  { db }: Context,
+  ctx: Context,
   viewer: Viewer,
   at: Destination,
 ): Promise<ThreadMembership | null> {
-  const [membership] = await ('threadId' in at
-    ? byThread(db).execute({ ...viewer, key: at.threadId })
-    : byPair(db).execute({ ...viewer, key: pairKeyOf(viewer, at.playerId) }));
-  if (!membership) return null;
-  const refusal = membership.other ? null : accessRefusal('member', viewer);
-  if (refusal) throw refusal;
-  return membership;
+  const [stored] = await ('threadId' in at
+    ? byThread(ctx.db).execute({ ...viewer, key: at.threadId })
+    : byPair(ctx.db).execute({ ...viewer, key: pairKeyOf(viewer, at.playerId) }));
+  if (stored && !stored.isOfGame) {
+    const refusal = stored.other ? null : accessRefusal('member', viewer);
+    if (refusal) throw refusal;
+    return { ...stored, game: null };
+  }
+  if (!('threadId' in at)) return null;
+
+  const game = (await loadThreadGames(ctx, viewer, [at.threadId])).get(at.threadId);
+  if (game && stored) return { ...stored, game };
+  return game?.inviteId ? { ...NOTHING_RECEIVED, ...at, pool: game.pool, game } : null;
 }
 
 export async function requireMembership(
@@ -94,10 +115,13 @@ export async function requireMembership(
 /** Why the viewer can't write here, or null. Being blocked reads like any other absence. */
 export function closedReason(
   viewer: Viewer,
-  { pool, other, isWelcome }: ThreadMembership,
+  { pool, game, other, isWelcome }: ThreadMembership,
 ): string | null {
   if (pool !== viewer.pool)
     return t('This chat closed when your age group changed. You can still read it.');
+  if (game && !game.inviteId)
+    return t('You’re no longer in this game. You can still read what you got.');
+  if (game?.isOver) return t('This game is over. You can still read its chat.');
   if (!other) return null;
   if (other.isBlockedByMe) return t('You blocked this player.');
   if (!other.isInReach) return t('This player can’t be messaged any more.');

@@ -27,12 +27,8 @@ export function listYouthChats(
   child: Viewer,
   cursor?: string,
 ): Promise<Page<ChatSummary>> {
-  return loadChats(
-    ctx,
-    child,
-    { withBlocked: true, nameOther: (other) => asGuardianSees(child, other) },
-    cursor,
-  );
+  const name = (person: PersonRow): Person => asGuardianSees(child, person);
+  return loadChats(ctx, child, { withBlocked: true, nameOther: name, nameSender: name }, cursor);
 }
 
 /** Marks nothing as read. For older messages, pass the answer's `after` as `upTo` until it is 0. */
@@ -41,12 +37,12 @@ export async function readYouthChat(
   child: Viewer,
   threadId: string,
   range: MessageRange,
-): Promise<ThreadSlice<Message> & { other: Person }> {
-  const { lastNumber, other } = await requireMembership(ctx, child, { threadId });
-  if (!other) throw notFound('chat');
+): Promise<ThreadSlice<Message> & { other: Person; isOfGame: boolean }> {
+  const membership = await requireMembership(ctx, child, { threadId });
   const nameSender = (sender: PersonRow): Person => asGuardianSees(child, sender);
-  const slice = await loadSlice(ctx, { threadId, lastNumber, nameSender }, range);
-  return { ...slice, other: nameSender(other) };
+  const other = nameChat(membership, nameSender);
+  const slice = await loadSlice(ctx, { ...membership, readerId: child.id, nameSender }, range);
+  return { ...slice, other, isOfGame: membership.game !== null };
 }
 
 async function removeProposal(ctx: Context, inviteId: string, senderId: string): Promise<void> {

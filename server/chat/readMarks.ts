@@ -4,6 +4,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { markLinksSeen } from '../notices/seen';
 import { requireMembership } from './membership';
+import { REACHED_MEMBER } from './reached';
 import { messages, threadMembers } from './tables';
 
 export const chatLink = (threadId: string): string => `/chats/${threadId}`;
@@ -12,13 +13,14 @@ export function isMemberRow(threadId: string, userId: string): SQL | undefined {
   return and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
 }
 
-/** Others' messages past the read mark, for a row of `threadMembers` in a query with a join. */
+/** Joins a row of `threadMembers` to others' messages past its read mark. */
+export const IS_UNREAD = sql`(${REACHED_MEMBER} and ${messages.number} > ${threadMembers.readNumber}
+  and ${messages.senderId} <> ${threadMembers.userId})`;
+
+/** For a row of `threadMembers` in a query with a join. */
 export function unreadCount(only: SQL = sql`true`): SQL<number> {
   return sql`(select count(*)::int from (
-    select from ${messages}
-    where ${messages.threadId} = ${threadMembers.threadId}
-      and ${messages.number} > ${threadMembers.readNumber}
-      and ${messages.senderId} <> ${threadMembers.userId} and ${only}
+    select from ${messages} where ${IS_UNREAD} and ${only}
     order by ${messages.number} limit ${sql.raw(String(MOST_UNREAD))}) as unread)`;
 }
 

@@ -9,7 +9,8 @@ import { preparedOnce } from '../db/prepared';
 import { personColumns, toPerson, type PersonRow } from '../visibility/people';
 import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { toOther } from './other';
-import { requireMembership } from './membership';
+import { isRoom, requireMembership } from './membership';
+import { reached } from './reached';
 import { messages } from './tables';
 
 /** Someone further behind than this gets the newest, and pages back from there. */
@@ -24,6 +25,7 @@ export function toMessage(
 
 interface Reading {
   threadId: string;
+  readerId: string;
   /** Read before the messages are, so that every number up to it has been committed. */
   lastNumber: number;
   nameSender: (sender: PersonRow) => Person;
@@ -41,6 +43,7 @@ const sliceQuery = preparedOnce((db) =>
         eq(messages.threadId, sql.placeholder('threadId')),
         gt(messages.number, sql.placeholder('after')),
         lte(messages.number, sql.placeholder('upTo')),
+        reached(sql.placeholder('readerId')),
         unblocked(VIEWER_PLACEHOLDER, messages.senderId),
       ),
     )
@@ -49,10 +52,10 @@ const sliceQuery = preparedOnce((db) =>
     .prepare('thread_slice'),
 );
 
-/** Checks nobody's right to read: that is the caller's job. */
+/** The caller has checked that the reader is in the thread. */
 export async function loadSlice(
   { db }: Context,
-  { threadId, lastNumber, nameSender, blocksOf }: Reading,
+  { threadId, readerId, lastNumber, nameSender, blocksOf }: Reading,
   range: MessageRange,
 ): Promise<ThreadSlice<Message>> {
   const upTo = Math.min(range.upTo ?? lastNumber, lastNumber);
@@ -60,6 +63,7 @@ export async function loadSlice(
   const most = range.after === undefined ? PAGE_SIZE : LONGEST_CATCH_UP;
   const rows = await sliceQuery(db).execute({
     threadId,
+    readerId,
     after,
     upTo,
     id: blocksOf,
@@ -75,15 +79,15 @@ export async function readMessages(
   threadId: string,
   range: MessageRange,
 ): Promise<ThreadWindow> {
-  const { lastNumber, readNumber, other, otherReadNumber } = await requireMembership(ctx, viewer, {
-    threadId,
-  });
+  const membership = await requireMembership(ctx, viewer, { threadId });
+  const { lastNumber, readNumber, other, otherReadNumber } = membership;
   const reading: Reading = {
     threadId,
+    readerId: viewer.id,
     lastNumber,
     nameSender: (sender) =>
       sender.id === other?.id ? toOther(viewer, other) : toPerson(viewer, sender),
-    blocksOf: other ? undefined : viewer.id,
+    blocksOf: isRoom(membership) ? viewer.id : undefined,
   };
   return {
     ...(await loadSlice(ctx, reading, range)),

@@ -4,9 +4,10 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { fileReport } from '../reports/fileReport';
+import { REACHED_MEMBER } from './reached';
 import { messages, threadMembers } from './tables';
 
-/** Anyone in the thread can, or their guardian, also across a block or once the chat has closed. */
+/** Anyone whom it reached can, or their guardian, also across a block or once the chat has closed. */
 export async function reportMessage(
   ctx: Context,
   viewer: Viewer,
@@ -17,7 +18,7 @@ export async function reportMessage(
   const [reported] = await ctx.db
     .select({ subjectId: messages.id, accusedId: messages.senderId })
     .from(messages)
-    .innerJoin(threadMembers, eq(threadMembers.threadId, messages.threadId))
+    .innerJoin(threadMembers, REACHED_MEMBER)
     .where(
       and(
         eq(messages.id, messageId),

@@ -7,7 +7,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { personColumns, toPerson } from '../visibility/people';
 import { reachable, unblocked } from '../visibility/reach';
-import { isLatestMessage } from './latest';
+import { isLatestMessage } from './reached';
 import { isMemberRow, unreadCount } from './readMarks';
 import { toMessage } from './readMessages';
 import { messages, threadMembers, threads } from './tables';

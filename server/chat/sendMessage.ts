@@ -1,20 +1,23 @@
 import type { Destination, Message } from '@core/api/chat';
 import { notFound, Refusal } from '@core/api/errors';
 import { t } from '@core/language';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { compact, intersection } from 'es-toolkit';
 import { spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
+import { gameAudience } from './gameThreads';
 import { toMessage } from './readMessages';
 import { roomAudience } from './rooms';
 import {
   closedReason,
   findMembership,
+  isRoom,
   requireMembership,
   type ThreadMembership,
 } from './membership';
-import { startChat } from './startChat';
+import { addReaders, startChat } from './startChat';
 import { messages, threadMembers, threads } from './tables';
 
 const MESSAGES: Allowance = {
@@ -39,6 +42,10 @@ async function findOrStartChat(
   to: Destination,
 ): Promise<ThreadMembership> {
   const membership = await findMembership(ctx, viewer, to);
+  if (membership?.game && membership.lastNumber === 0) {
+    const { threadId: id, pool } = membership;
+    await ctx.db.insert(threads).values({ id, pool, isOfGame: true }).onConflictDoNothing();
+  }
   if (membership) return membership;
   if ('threadId' in to) {
     const [thread] = await ctx.db.select().from(threads).where(eq(threads.id, to.threadId));
@@ -59,13 +66,12 @@ async function lockNextNumber({ db }: Context, threadId: string): Promise<number
   return thread.lastNumber + 1;
 }
 
-async function append(
-  { db }: Context,
-  { other }: ThreadMembership,
-  row: MessageRow,
-): Promise<void> {
-  const { threadId, number, senderId, sentAt } = row;
-  const { userId, readNumber } = threadMembers;
+async function append(ctx: Context, membership: ThreadMembership, row: MessageRow): Promise<void> {
+  const { db } = ctx;
+  const { threadId, number, senderId, readerIds, sentAt } = row;
+  const { userId, readNumber, lastNumber } = threadMembers;
+  if (readerIds) await addReaders(ctx, row, readerIds);
+  const memberIds = readerIds ?? compact([senderId, membership.other?.id]);
   const stored = db.$with('stored').as(db.insert(messages).values(row));
   const counted = db
     .$with('counted')
@@ -75,23 +81,33 @@ async function append(
     .update(threadMembers)
     .set({
       // A message written offline must not mark as read what arrived in the meantime.
-      readNumber: sql`case when ${userId} = ${senderId} and ${readNumber} = ${number - 1}
+      readNumber: sql`case when ${userId} = ${senderId} and ${readNumber} = coalesce(${lastNumber}, ${number - 1})
         then ${number} else ${readNumber} end`,
-      ...(other && { lastNumber: number, lastAt: sentAt }),
+      ...(!isRoom(membership) && { lastNumber: number, lastAt: sentAt }),
     })
-    .where(and(eq(threadMembers.threadId, threadId), other ? undefined : eq(userId, senderId)));
+    .where(and(eq(threadMembers.threadId, threadId), inArray(userId, memberIds)));
 }
 
-/** Stores a message once, however often it is sent, and pushes it to everyone in the thread. */
+async function audienceOf(
+  ctx: Context,
+  sender: Viewer,
+  { threadId, other, game }: ThreadMembership,
+): Promise<string[]> {
+  if (other) return [sender.id, other.id];
+  return (game ? gameAudience : roomAudience)(ctx, sender, threadId);
+}
+
+/** Stores a message once, however often it is sent, and pushes it to its readers. */
 export async function sendMessage(
   ctx: Context,
   viewer: Viewer,
   { id, to, text, inviteId }: MessageDraft,
 ): Promise<Message> {
   const membership = await findOrStartChat(ctx, viewer, to);
-  const { threadId, other } = membership;
+  const { threadId, game } = membership;
   const number = await lockNextNumber(ctx, threadId);
   const reason = closedReason(viewer, membership);
+  const audience = reason ? [] : await audienceOf(ctx, viewer, membership);
 
   let [row] = await ctx.db.select().from(messages).where(eq(messages.id, id));
   if (!row) {
@@ -104,6 +120,7 @@ export async function sendMessage(
       text,
       inviteId: inviteId ?? null,
       senderId: viewer.id,
+      readerIds: game ? audience : null,
       sentAt: ctx.now,
     };
     await append(ctx, membership, row);
@@ -114,8 +131,8 @@ export async function sendMessage(
   const message = toMessage(row, toPerson(viewer, viewer));
   // A repeat is pushed too: its answer may be missing because the first push never left.
   if (!reason) {
-    const audience = other ? [viewer.id, other.id] : await roomAudience(ctx, viewer, threadId);
-    ctx.tell(audience, { type: 'message', message, isDirect: other !== null });
+    const readerIds = row.readerIds ? intersection(audience, row.readerIds) : audience;
+    ctx.tell(readerIds, { type: 'message', message, isDirect: !isRoom(membership) });
   }
   return message;
 }

@@ -38,6 +38,11 @@ export async function requireMayStartChat(
   if (refusal) throw refusal;
 }
 
+function tellGuardians(ctx: Context, userIds: string[]): Promise<void> {
+  const linkTo = (childId: string): string => `/guardian/children/${childId}?view=chats`;
+  return notifyGuardians(ctx, userIds, { kind: 'childHasNewChat' }, linkTo);
+}
+
 /** Makes the pair's thread, unless the other player has just done so. */
 export async function startChat(ctx: Context, viewer: Viewer, playerId: string): Promise<void> {
   await requireMayStartChat(ctx, viewer, playerId);
@@ -54,10 +59,23 @@ export async function startChat(ctx: Context, viewer: Viewer, playerId: string):
     { ...membership, userId: viewer.id, otherId: playerId },
     { ...membership, userId: playerId, otherId: viewer.id },
   ]);
-  await notifyGuardians(
+  await tellGuardians(ctx, [viewer.id, playerId]);
+}
+
+/** Puts a game's thread in the chat list of those whom this is the first message to reach. */
+export async function addReaders(
+  ctx: Context,
+  { threadId, number }: { threadId: string; number: number },
+  readerIds: string[],
+): Promise<void> {
+  const membership = { threadId, joinedAt: ctx.now, readNumber: number - 1 };
+  const added = await ctx.db
+    .insert(threadMembers)
+    .values(readerIds.map((userId) => ({ ...membership, userId })))
+    .onConflictDoNothing()
+    .returning();
+  await tellGuardians(
     ctx,
-    [viewer.id, playerId],
-    { kind: 'childHasNewChat' },
-    (childId) => `/guardian/children/${childId}?view=chats`,
+    added.map(({ userId }) => userId),
   );
 }

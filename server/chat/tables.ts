@@ -13,11 +13,12 @@ import {
 import { userReference, users } from '../accounts/tables';
 import { instant } from '../db/columns';
 
-/** A chat between two players, or a room: a Club group or a city's channel. */
+/** A chat between two players, a game's thread, or a room: a Club group or a city's channel. */
 export const threads = pgTable('threads', {
   id: uuid().primaryKey().defaultRandom(),
-  /** Names a chat's pool and its two players, so that they have only one; null for a room. */
+  /** Names a chat's pool and its two players, so that they have only one; otherwise null. */
   pairKey: text().unique('threads_pair'),
+  isOfGame: boolean().notNull().default(false),
   /** Only those still in this pool can write, which freezes a youth chat at 18. */
   pool: text().$type<Pool>().notNull(),
   lastNumber: integer().notNull().default(0),
@@ -38,8 +39,9 @@ export const threadMembers = pgTable(
     readNumber: integer().notNull().default(0),
     /** A notice has told of what is unread. */
     isReminded: boolean().notNull().default(false),
-    /** This and what follows are null in a room, so that a message there writes no row per member. */
+    /** In a chat between two. */
     otherId: uuid().references(() => users.id),
+    /** Of the last message that reached them. Null in a room, so that a message there writes no row per member. */
     lastNumber: integer(),
     lastAt: instant(),
   },
@@ -65,6 +67,8 @@ export const messages = pgTable(
     senderId: userReference(),
     text: text().notNull(),
     inviteId: uuid(),
+    /** In a game's thread, those whom it went to, with its sender. Elsewhere every member reads it. */
+    readerIds: uuid().array(),
     sentAt: instant().notNull(),
   },
   (table) => [

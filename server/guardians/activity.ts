@@ -116,7 +116,7 @@ export async function readChildChat(
   cursor?: string,
 ): Promise<ReplyOf<typeof childActivityApi.messages>> {
   const upTo = readCursor(cursor, messageNumber);
-  const { items, after, other } = await readYouthChat(ctx, child, threadId, { upTo });
+  const { items, after, other, isOfGame } = await readYouthChat(ctx, child, threadId, { upTo });
   const inviteOf = await describeInvites(
     ctx,
     child,
@@ -125,6 +125,7 @@ export async function readChildChat(
   return {
     childName: firstName(child.name),
     otherName: other.name,
+    isOfGame,
     next: after > 0 ? writeCursor(after) : null,
     items: items.toReversed().map((message) => {
       const proposal = message.inviteId && inviteOf(message.inviteId);

@@ -12,6 +12,8 @@ export const INVITE_NOTICES = {
   connectionAccepted: ({ name }: Names<'name'>): string =>
     t('You and {name} are now connected.', { name }),
   messageUnread: ({ name }: Names<'name'>): string => t('{name} sent you a message.', { name }),
+  gameMessageUnread: ({ name }: Names<'name'>): string =>
+    t('{name} wrote in your game’s chat.', { name }),
   inviteSent: ({ name, when }: Names<'name' | 'when'>): string =>
     t('{name} invited you to play on {when}.', { name, when }),
   inviteAccepted: ({ name, when }: Names<'name' | 'when'>): string =>

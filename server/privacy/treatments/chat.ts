@@ -1,8 +1,9 @@
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import { messages, threadMembers, threads } from '../../chat/tables';
 import type { Context } from '../../context';
-import { exportRows, ownRows, type AreaTreatments } from '../treatment';
+import { exportFields, exportRows, ownRows, type AreaTreatments } from '../treatment';
 import { withNames } from '../withNames';
 
 const exportSeats = withNames<typeof threadMembers.$inferSelect>(
@@ -10,7 +11,7 @@ const exportSeats = withNames<typeof threadMembers.$inferSelect>(
   ({ otherId }) => otherId,
 );
 
-/** A chat goes whole, for both players. A room stays, without this member. */
+/** A chat goes whole, for both players. Any other thread stays, without this member. */
 async function leaveThreads({ db, tell }: Context, user: Viewer): Promise<void> {
   const isMine = eq(threadMembers.userId, user.id);
   const memberships = await db.select().from(threadMembers).where(isMine);
@@ -29,6 +30,10 @@ async function leaveThreads({ db, tell }: Context, user: Viewer): Promise<void> 
 export const chatTreatments: AreaTreatments = {
   tables: [
     { table: threadMembers, onExport: exportSeats, onDeletion: leaveThreads },
-    ownRows(messages.senderId),
+    {
+      ...ownRows(messages.senderId),
+      // Whom a message didn't reach would give a block away.
+      onExport: exportFields(messages.senderId, omit(getTableColumns(messages), ['readerIds'])),
+    },
   ],
 };

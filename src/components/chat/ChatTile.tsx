@@ -8,7 +8,9 @@ import { View } from 'react-native';
 import { useAccount } from '@/hooks';
 import type { UnsentMessage } from '@/services/chat/messageOutbox';
 import { formatNearDay, formatTime } from '@/services/format';
+import { callName } from '@/services/format/players';
 import { Column, CountBadge, Panel, Portrait, Row, AppText } from '../common';
+import GamePicture from './GamePicture';
 
 interface Props {
   chat: ChatSummary;
@@ -16,10 +18,11 @@ interface Props {
   waiting?: UnsentMessage;
 }
 
-function previewOf(last: ChatSummary['last']): string {
+function previewOf({ last, game }: ChatSummary): string {
   if (!last) return t('No messages');
   if (last.inviteId) return last.isMine ? t('You proposed a match') : t('Proposed a match');
-  return last.isMine ? t('You: {text}', { text: last.text }) : last.text;
+  if (last.isMine) return t('You: {text}', { text: last.text });
+  return game ? `${callName(last.sender)}: ${last.text}` : last.text;
 }
 
 /** The time if it was today, or else the day. */
@@ -30,18 +33,16 @@ function formatStamp(instant: string, timeZone: string): string {
     : formatNearDay(day, timeZone);
 }
 
-export default function ChatTile({
-  chat: { threadId, other, last, unread },
-  waiting,
-}: Props): ReactNode {
+export default function ChatTile({ chat, waiting }: Props): ReactNode {
+  const { threadId, other, game, last, unread } = chat;
   const navigation = useNavigation();
   const { timeZone } = useAccount().city;
-  const preview = waiting ? t('Waiting: {text}', { text: waiting.payload.text }) : previewOf(last);
+  const preview = waiting ? t('Waiting: {text}', { text: waiting.payload.text }) : previewOf(chat);
   const stamp = last && formatStamp(last.sentAt, timeZone);
   return (
     <Panel onPress={() => navigation.navigate('Chat', { id: threadId })}>
       <Row gap="md">
-        <Portrait person={other} />
+        {game ? <GamePicture /> : <Portrait person={other} />}
         <Column grow>
           <Row>
             <AppText variant="titleMedium" numberOfLines={1} grow>

@@ -1,4 +1,4 @@
-/** A whole screen for one thread: a room, or with `playerId` a chat between two. */
+/** A whole screen for one thread: a room or a game's, or with `playerId` a chat between two. */
 import type { Message } from '@core/api/chat';
 import { t } from '@core/language';
 import { randomUUID } from 'expo-crypto';
@@ -19,7 +19,7 @@ import { useThread } from '@/hooks/chat/useThread';
 interface Props {
   /** Null in a chat that has no message yet. */
   threadId: string | null;
-  /** Left out in a room; null when the other player is out of reach. */
+  /** Left out unless we are two; null when the other player is out of reach. */
   playerId?: string | null;
   title: string;
   picture?: ReactNode;
@@ -49,7 +49,7 @@ export default function Conversation({
   const [picked, setPicked] = useState<Message | null>(null);
   const thread = useThread(threadId);
   const outbox = messageOutbox.useItems();
-  const isRoom = playerId === undefined;
+  const isGroup = playerId === undefined;
   const isClosed = isWithdrawn(thread.error);
   const cached = isClosed ? undefined : thread.cached;
   const missing = threadId && !cached ? thread : thread.older;
@@ -96,7 +96,7 @@ export default function Conversation({
           renderItem={({ item }) => (
             <MessageRow
               row={item}
-              isRoom={isRoom}
+              isGroup={isGroup}
               readByOther={cached?.readByOther ?? 0}
               onPick={setPicked}
             />
@@ -110,7 +110,7 @@ export default function Conversation({
           contentContainerStyle={styles.messages}
         />
       )}
-      {picked && <MessageMenu message={picked} isRoom={isRoom} onClose={() => setPicked(null)} />}
+      {picked && <MessageMenu message={picked} isGroup={isGroup} onClose={() => setPicked(null)} />}
     </ScreenFrame>
   );
 }

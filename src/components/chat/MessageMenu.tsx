@@ -15,15 +15,15 @@ import { copyMessage } from './copyMessage';
 
 interface Props {
   message: Message;
-  isRoom: boolean;
+  isGroup: boolean;
   onClose: () => void;
 }
 
-export default function MessageMenu({ message, isRoom, onClose }: Props): ReactNode {
+export default function MessageMenu({ message, isGroup, onClose }: Props): ReactNode {
   const { id, sender, text } = message;
   const navigation = useNavigation();
   const isMine = useAccount().id === sender.id;
-  const playerId = isRoom && !isMine ? sender.id : null;
+  const playerId = isGroup && !isMine ? sender.id : null;
 
   function openProfile(profileId: string): void {
     onClose();

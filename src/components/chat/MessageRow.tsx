@@ -16,12 +16,12 @@ const PORTRAIT_SIZE = 32;
 
 interface Props {
   row: TimelineRow;
-  isRoom: boolean;
+  isGroup: boolean;
   readByOther: number;
   onPick: (message: Message) => void;
 }
 
-export default function MessageRow({ row, isRoom, readByOther, onPick }: Props): ReactNode {
+export default function MessageRow({ row, isGroup, readByOther, onPick }: Props): ReactNode {
   const account = useAccount();
 
   function content(): ReactNode {
@@ -35,10 +35,10 @@ export default function MessageRow({ row, isRoom, readByOther, onPick }: Props):
     if (isMine) {
       return <Bubble {...bubble} progress={number <= readByOther ? 'read' : 'sent'} />;
     }
-    const showsSender = isRoom && row.opensRun;
+    const showsSender = isGroup && row.opensRun;
     return (
       <Row style={styles.received}>
-        {isRoom && (
+        {isGroup && (
           <View style={styles.portrait}>
             {showsSender && <Portrait person={sender} size={PORTRAIT_SIZE} />}
           </View>

@@ -5,6 +5,7 @@ import type { Child } from '@core/api/guardians';
 import { t, translatedTable } from '@core/language';
 import { firstName } from '@core/text';
 import { dayIn } from '@core/time';
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
@@ -32,19 +33,20 @@ export function ChildContactTile({ contact }: { contact: ChildContact }): ReactN
 }
 
 export function ChildChatTile({ chat, child }: { chat: ChatSummary; child: Child }): ReactNode {
-  const { threadId, other, last } = chat;
+  const { threadId, other, game, last } = chat;
   const navigation = useNavigation();
   const { timeZone } = useAccount().city;
   return (
     <Panel onPress={() => navigation.navigate('ChildChat', { id: child.id, threadId })}>
       <ItemRow
-        person={other}
+        {...(game ? { icon: accountGroup } : { person: other })}
         title={other.name}
         detail={last ? formatWhen(last.sentAt, timeZone) : t('No messages')}
       />
       {last && (
         <AppText numberOfLines={2}>
-          {last.isMine ? firstName(child.name) : other.name}: {last.text || t('Proposed a match')}
+          {last.isMine ? firstName(child.name) : (game ? last.sender : other).name}:{' '}
+          {last.text || t('Proposed a match')}
         </AppText>
       )}
     </Panel>

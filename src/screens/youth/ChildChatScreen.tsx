@@ -42,12 +42,15 @@ export default function ChildChatScreen({
     );
   }
 
-  const { childName, otherName } = firstPage;
-  const hint = t('Read-only. Tap a message from {name} to report it.', { name: otherName });
+  const { childName, otherName, isOfGame } = firstPage;
+  const title = isOfGame ? otherName : listAll([childName, otherName]);
+  const hint = isOfGame
+    ? t('Read-only. Tap another player’s message to report it.')
+    : t('Read-only. Tap a message from {name} to report it.', { name: otherName });
   const dayOf = (message?: ChildMessage): string =>
     message ? dayIn(timeZone, message.sentAt) : '';
   return (
-    <ScreenFrame title={listAll([childName, otherName])} footer={<Callout text={hint} />}>
+    <ScreenFrame title={title} footer={<Callout text={hint} />}>
       <FlatList
         inverted
         role="log"

@@ -19,6 +19,7 @@ export function rememberedChat(at: Destination): Chat | undefined {
     other && {
       threadId: listed?.threadId ?? null,
       other,
+      game: listed?.game ?? null,
       blockableId: other.id,
       closedReason: null,
       isBlockedByMe: false,

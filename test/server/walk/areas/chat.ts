@@ -2,7 +2,7 @@ import { blocksApi } from '@core/api/blocks';
 import { chatApi } from '@core/api/chat';
 import { LIVE_PATH } from '@core/api/live';
 import { say } from '../../../support/chat';
-import { singles } from '../../../support/invites';
+import { postOpen, singles } from '../../../support/invites';
 import type { AreaWalk } from '../world';
 
 const own = { access: 'active', adult: 200, youth: 200 } as const;
@@ -16,6 +16,8 @@ export const walk: AreaWalk = async ({ server, owner, partner, child, childFrien
     await say(server, owner, partner, 'Saturday?'),
     await say(server, child, childFriend, 'After school?'),
   ];
+  for (const host of [owner, child])
+    said.push(await say(server, host, { threadId: (await postOpen(host)).id }, 'Who has balls?'));
   // Of their own, or the blocks would hide the owner and the child from the rest of the walk.
   const adultPest = await server.addUser();
   const youthPest = await server.addYouth();
