@@ -1,6 +1,5 @@
 /** What guardians and operators do with chats. The caller has checked their right to. */
 import type { ChatSummary, Message, MessageRange } from '@core/api/chat';
-import { notFound } from '@core/api/errors';
 import type { Page, Person } from '@core/api/fields';
 import type { ThreadSlice } from '@core/chat';
 import { firstName } from '@core/text';
@@ -11,6 +10,7 @@ import { invites, seats } from '../invites/tables';
 import { lockComing, withdrawQuietly } from '../invites/withdraw';
 import { nameOnly, type PersonRow } from '../visibility/people';
 import { loadChats } from './listChats';
+import { nameChat } from './other';
 import { loadSlice } from './readMessages';
 import { tellThreadChanged } from './rooms';
 import { requireMembership } from './membership';

@@ -26,7 +26,7 @@ export const threads = pgTable('threads', {
   mergedIntoId: uuid(),
 });
 
-export const AWAITS_REMINDER = sql`last_number > read_number and not is_reminded`;
+export const AWAITS_REMINDER = sql`thread_members.last_number > read_number and not is_reminded`;
 
 export const threadMembers = pgTable(
   'thread_members',

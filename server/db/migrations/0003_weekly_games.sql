@@ -30,6 +30,8 @@ CREATE TABLE "weekly_games" (
 );
 --> statement-breakpoint
 DROP INDEX "invites_open";--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "reader_ids" uuid[];--> statement-breakpoint
+ALTER TABLE "threads" ADD COLUMN "is_of_game" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "note_by_id" uuid;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "is_group" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "admission" text DEFAULT 'anyone' NOT NULL;--> statement-breakpoint
