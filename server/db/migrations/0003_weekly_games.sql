@@ -29,6 +29,7 @@ CREATE TABLE "weekly_games" (
 	"empty_weeks" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "thread_members_to_remind";--> statement-breakpoint
 DROP INDEX "invites_open";--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "reader_ids" uuid[];--> statement-breakpoint
 ALTER TABLE "threads" ADD COLUMN "is_of_game" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -61,4 +62,5 @@ CREATE UNIQUE INDEX "invites_latest_date" ON "invites" USING btree ("series_id")
 CREATE INDEX "invites_noted_by" ON "invites" USING btree ("note_by_id") WHERE note_by_id is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_gender" ON "listings" USING btree ("city_id","pool","sport","gender","search_name","user_id","level") WHERE is_findable and gender is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_town_and_gender" ON "listings" USING btree ("town_id","pool","sport","gender","search_name","user_id","level") WHERE is_findable and gender is not null;--> statement-breakpoint
+CREATE INDEX "thread_members_to_remind" ON "thread_members" USING btree ("last_at") WHERE thread_members.last_number > read_number and not is_reminded;--> statement-breakpoint
 CREATE INDEX "invites_open" ON "invites" USING btree ("city_id","pool","starts_at","id","sport") WHERE invites.places_left > 0 and not invites.is_cancelled and invites.admission <> 'invited';
