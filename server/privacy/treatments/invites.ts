@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { eraseInviteTexts } from '../../invites/eraseInviteTexts';
@@ -21,16 +21,20 @@ async function leaveInvites(ctx: Context, user: Viewer): Promise<void> {
   await ctx.db.delete(seats).where(eq(seats.userId, user.id));
 }
 
-/** The note of a game that was handed over is someone else's words. */
-const exportInvites: Export = (ctx, { id }) =>
-  readInBatches(ctx, {
+/** A note stays its writer's when a game is handed over, and is all of that game that they get. */
+const exportInvites: Export = async function* (ctx, { id }) {
+  const note = sql`case when ${NOTE_AUTHOR_ID} = ${id} then invites.note else '' end`;
+  yield* readInBatches(ctx, {
     table: invites,
     where: eq(invites.hostId, id),
-    fields: {
-      ...getTableColumns(invites),
-      note: sql`case when ${NOTE_AUTHOR_ID} = ${id} then invites.note else '' end`,
-    },
+    fields: { ...getTableColumns(invites), note },
   });
+  yield* readInBatches(ctx, {
+    table: invites,
+    where: and(eq(invites.noteById, id), ne(invites.hostId, id)),
+    fields: { id: invites.id, note },
+  });
+};
 
 export const invitesTreatments: AreaTreatments = {
   tables: [

@@ -1,6 +1,5 @@
 /** The people of the model test, and the truth about what they played and wrote. */
 import { healthApi } from '@core/api/club/health';
-import { Refusal } from '@core/api/errors';
 import { dayIn, daysAfter, type Day } from '@core/time';
 import { matches } from '@server/matches/tables';
 import { notices } from '@server/notices/tables';
@@ -12,6 +11,7 @@ import { addOperator } from '../../support/operators';
 import type { TestUser } from '../../support/server';
 import { drawnEvent, guestNames, openEvent } from '../../support/tournaments';
 import type { serverAt } from '../club/stoppedClock';
+import { sendingAtTimesTwice } from './runChecked';
 
 /** A match that really took place. No two have the same first sets, so any report can be traced. */
 export interface Played {
@@ -73,17 +73,7 @@ export async function openWorld(server: Awaited<ReturnType<typeof serverAt>>, se
       return player.call(healthApi.sync, { body: { consentId, days } });
     },
 
-    /** Sends a request, at times twice. Resolves to its reply or its refusal; a failure throws. */
-    async send<Reply>(request: () => Promise<Reply>): Promise<Reply | Refusal> {
-      const attempt = () =>
-        request().catch((error) => {
-          if (error instanceof Refusal && !error.isPassing) return error;
-          throw error;
-        });
-      const reply = await attempt();
-      if (chance.float() < 0.25) await attempt();
-      return reply;
-    },
+    send: sendingAtTimesTwice(chance),
 
     readTables: () =>
       server.act(async ({ db }) => {

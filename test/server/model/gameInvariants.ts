@@ -1,0 +1,82 @@
+/** What must hold of a weekly game after every action. */
+import { timeIn } from '@core/time';
+import { difference, differenceBy, intersection } from 'es-toolkit';
+import { expect } from 'vitest';
+import { scheduleOf } from '../../support/invites';
+import { whoIs, type GameTables, type GameWorld } from './gameWorld';
+
+type Step = { before: GameTables; after: GameTables };
+
+const userIdsOf = (rows: { userId: string }[]) => rows.map(({ userId }) => userId);
+const told = ({ before, after }: Step, kind: string) =>
+  differenceBy(after.notices, before.notices, ({ id }) => id).filter(
+    (notice) => notice.kind === kind,
+  );
+
+export const servedIn = ({ before, after }: Step) =>
+  before.date.id === after.date.id
+    ? intersection(whoIs(before, 'queued'), whoIs(after, 'accepted'))
+    : [];
+
+export const GAME_INVARIANTS: Record<string, (world: GameWorld, step: Step) => unknown> = {
+  'one date is to come'({ server }, { after: { dates, date } }) {
+    const coming = dates.filter(
+      ({ isCancelled, startsAt }) => !isCancelled && startsAt > server.clock.now(),
+    );
+    expect(coming).toEqual([date]);
+  },
+
+  'each place is free or has one holder'(_, { after }) {
+    const taken = whoIs(after, 'accepted', 'waiting').length + after.guests.length;
+    expect(taken).toBeLessThanOrEqual(after.usual!.places);
+    expect(taken + after.date.placesLeft!).toBe(after.usual!.places);
+  },
+
+  'nobody waits while a place is free'(_, { after }) {
+    if (after.date.placesLeft) expect(whoIs(after, 'queued')).toEqual([]);
+  },
+
+  'the waiting list keeps its order, and whoever leaves it for a place is told at once'(_, step) {
+    const [was, is] = [whoIs(step.before, 'queued'), whoIs(step.after, 'queued')];
+    const served = servedIn(step);
+    const now = [...served, ...is];
+    expect(now).toEqual([...intersection(was, now), ...difference(now, was)]);
+    const mailed = told(step, 'waitingListServed').filter(({ isMailSettled }) => isMailSettled);
+    expect(userIdsOf(mailed).sort()).toEqual(served.sort());
+  },
+
+  'its host is a regular, and every regular has a say in the coming date'(_, { after }) {
+    expect(userIdsOf(after.regulars)).toContain(after.date.hostId);
+    expect(difference(userIdsOf(after.regulars), userIdsOf(after.seats))).toEqual([]);
+    expect(intersection(userIdsOf(after.regulars), whoIs(after, 'requested'))).toEqual([]);
+  },
+
+  'a new date is at the usual time, and asks each regular'(_, step) {
+    const { date, regulars } = step.after;
+    if (date.id === step.before.date.id) return;
+    expect([date.startsAt.getUTCDay(), timeIn('Europe/Lisbon', date.startsAt)]).toEqual([
+      2,
+      '19:00',
+    ]);
+    const others = difference(userIdsOf(regulars), [date.hostId]).sort();
+    expect(whoIs(step.after, 'asked').sort()).toEqual(others);
+    expect(userIdsOf(told(step, 'regularAsked')).sort()).toEqual(others);
+  },
+
+  'two with a block between them are never both regulars, nor both want to play'(_, { after }) {
+    const keen = whoIs(after, 'accepted', 'waiting', 'queued', 'requested');
+    for (const { blockerId, blockedId } of after.blocks)
+      for (const ids of [keen, userIdsOf(after.regulars)])
+        expect(intersection(ids, [blockerId, blockedId]).length).toBeLessThan(2);
+  },
+
+  async 'a schedule holds the date just when its player is In with someone'(
+    { chance, players },
+    { after },
+  ) {
+    const player = chance.choice(players)!;
+    const inIds = whoIs(after, 'accepted');
+    const isOn = inIds.includes(player.id) && inIds.length + after.guests.length > 1;
+    expect((await scheduleOf(player)).includes(after.date.id)).toBe(isOn);
+  },
+};
