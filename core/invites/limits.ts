@@ -22,6 +22,8 @@ export const MOST_PLACES = 24;
 export const MOST_REGULARS = 48;
 /** Of a waiting list, and of the requests that wait for a host. */
 export const MOST_WAITING = 24;
+/** A regular who hasn't answered is asked once more, this long before the date. */
+export const SECOND_ASKING_DAYS = 2;
 /** A weekly game ends after this many dates in a row that nobody was In for but its host. */
 export const MOST_EMPTY_WEEKS = 6;
 

@@ -12,12 +12,12 @@ import { openDueDates } from './games/series';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
 import { proposeAnotherTime } from './proposals';
 import { isParticipant, loadInviteRow } from './read';
-import { remindPlayers } from './remind';
+import { askRegularsAgain, remindPlayers } from './remind';
 import { inviteExtraPlayer, sendInvite } from './send';
 import { withdrawFromInvite } from './withdraw';
 
 export const invitesArea: Area = {
-  sweeps: [remindPlayers, openDueDates],
+  sweeps: [remindPlayers, askRegularsAgain, openDueDates],
   routes: [
     ...contactRoutes,
     ...gameRoutes,

@@ -37,6 +37,7 @@ export async function putSeat(
     side: sideWithRoom(row.players),
     turn: Math.max(0, ...row.players.map(({ turn }) => turn)) + 1,
     isSeen: answer !== 'asked',
+    isReminded: false,
   };
   await db
     .insert(seats)

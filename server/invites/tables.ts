@@ -104,6 +104,7 @@ export const IS_AGREED = sql<boolean>`(seats.answer = 'accepted' and not invites
   and (invites.fixture_id is null or ${IS_AGREED_BY_ALL}))`;
 
 export const AWAITS_REMINDER = sql`seats.answer = 'accepted' and not seats.is_reminded`;
+export const AWAITS_SECOND_ASKING = sql`seats.answer = 'asked' and not seats.is_reminded`;
 
 /** An invite's participants: each one's answer, and their entry in Contacts. */
 export const seats = pgTable(
@@ -130,6 +131,7 @@ export const seats = pgTable(
     index('seats_schedule').on(table.userId, table.startsAt),
     index('seats_listed').on(table.userId, table.box, table.listedAt, table.inviteId),
     index('seats_to_remind').on(table.startsAt).where(AWAITS_REMINDER),
+    index('seats_to_ask_again').on(table.startsAt).where(AWAITS_SECOND_ASKING),
   ],
 );
 

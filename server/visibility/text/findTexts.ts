@@ -55,7 +55,8 @@ function locate(declared: FoundText['rule'], holders: Holder[], key: string): Fo
       ? (textRules.get(playerName) as LimitedText)
       : declared;
   const { idKey = 'id' } = rule;
-  const owner = (isGuest ? outer : holders).find((around) => idKey in around);
+  // A guest's own id names no author.
+  const owner = (isGuest && idKey === 'id' ? outer : holders).find((around) => idKey in around);
   if (!owner) throw new Error(`No "${idKey}" says who wrote "${key}"`);
   return { rule, holder, key, id: owner[idKey] as string | null };
 }

@@ -49,7 +49,7 @@ test('a game that is handed over keeps its former host’s words theirs', async 
     { note: 'Gate code 1234', me: { isHost: false, answer: 'asked' } },
   ]);
   expect(JSON.stringify(await ownDataOf(heir))).not.toMatch(/Gate code|Zé Guest/);
-  expect(JSON.stringify(await ownDataOf(host))).toMatch(/Gate code.*Zé Guest/);
+  expect(JSON.stringify(await ownDataOf(host))).toMatch(/Zé Guest.*Gate code/);
 
   await server.act((ctx) => deleteAccount(ctx, host.id));
   expect(await comingDatesOf(heir)).toMatchObject([
@@ -102,6 +102,18 @@ test('a block takes one of two regulars out for good, and the place goes to the 
   expect(await unseenNotices(blocked)).toEqual(['Player A cancelled the match on ….']);
   await withdraw(host, date);
   expect(await comingDatesOf(host)).toMatchObject([{ others: [{ id: waiter.id }] }]);
+});
+
+test('a former host’s note and guests don’t cross a block', async () => {
+  const [host, heir] = await addPlayers(server, 2);
+  const date = await weeklyGame(host, [heir], { startsAt, note: 'Gate code 1234' });
+  await addGuest(host, date, 'Zé Guest');
+  await handOver(host, date, heir);
+  await block(heir, host);
+  expect(await seenBy(heir, date)).toMatchObject({
+    note: '',
+    opening: { guests: [{ name: 'Z.G.' }] },
+  });
 });
 
 test('a regular who blocks one week’s joiner misses only that week', async () => {

@@ -116,6 +116,26 @@ test('a regular answers from the mail, whose link changes nothing until a button
   expect(await answerOf(regular, date)).toBe('declined');
 });
 
+test('a regular who hasn’t answered is asked once more, and still reminded once In', async () => {
+  const [host, silent, away] = await addPlayers(server, 3);
+  const date = await weeklyGame(host, [silent, away], { startsAt });
+  await sayOut(away, date);
+  await sweepAt('2031-03-23T18:59:00Z');
+  expect(await unseenNotices(silent)).toHaveLength(1);
+  await sweepAt('2031-03-23T19:00:00Z');
+  await sweepAt('2031-03-24T19:00:00Z');
+  expect(await unseenNotices(silent)).toEqual([
+    'In or out? Your weekly game is on ….',
+    expect.any(String),
+  ]);
+  await sayIn(silent, date);
+  await sweepAt('2031-03-25T18:00:00Z');
+  expect([await unseenNotices(silent), await unseenNotices(away)]).toEqual([
+    ['Your match is coming up: ….'],
+    [],
+  ]);
+});
+
 test('one week is moved or skipped, and the next is as usual', async () => {
   const [host, regular] = await addPlayers(server, 2);
   const court = await addCourt(host);

@@ -1,5 +1,5 @@
 /** What must hold of a weekly game after every action. */
-import { timeIn } from '@core/time';
+import { daysAfter, wallTimeIn } from '@core/time';
 import { difference, differenceBy, intersection } from 'es-toolkit';
 import { expect } from 'vitest';
 import { scheduleOf } from '../../support/invites';
@@ -54,10 +54,8 @@ export const GAME_INVARIANTS: Record<string, (world: GameWorld, step: Step) => u
   'a new date is at the usual time, and asks each regular'(_, step) {
     const { date, regulars } = step.after;
     if (date.id === step.before.date.id) return;
-    expect([date.startsAt.getUTCDay(), timeIn('Europe/Lisbon', date.startsAt)]).toEqual([
-      2,
-      '19:00',
-    ]);
+    const { day, time } = step.before.usual!;
+    expect(wallTimeIn('Europe/Lisbon', date.startsAt)).toEqual({ day: daysAfter(day, 7), time });
     const others = difference(userIdsOf(regulars), [date.hostId]).sort();
     expect(whoIs(step.after, 'asked').sort()).toEqual(others);
     expect(userIdsOf(told(step, 'regularAsked')).sort()).toEqual(others);

@@ -1,5 +1,4 @@
 /** Nine players around one weekly game for four. */
-import { users } from '@server/accounts/tables';
 import { gameGuests, invites, regulars, seats, weeklyGames } from '@server/invites/tables';
 import { notices } from '@server/notices/tables';
 import { blocks } from '@server/visibility/tables';
@@ -49,7 +48,6 @@ export async function openGameWorld(server: Awaited<ReturnType<typeof serverAt>>
             .from(blocks)
             .where(inArray(blocks.blockerId, ids))
             .orderBy(blocks.createdAt),
-          users: await db.select().from(users).where(inArray(users.id, ids)),
           notices: await db.select().from(notices).where(inArray(notices.userId, ids)),
         };
       }),

@@ -9,7 +9,7 @@ import { DRAW_ACTIONS } from './draws';
 import { INVARIANTS } from './invariants';
 import { namesByWeight, runChecked, SEEDS } from './runChecked';
 import { SCRIPT } from './script';
-import { openWorld, type World } from './world';
+import { openWorld } from './world';
 
 const STEPS = 80;
 
