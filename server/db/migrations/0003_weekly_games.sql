@@ -60,6 +60,7 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_note_by_id_users_id_fk" FOREIGN KE
 CREATE INDEX "invites_of_series" ON "invites" USING btree ("series_id","starts_at") WHERE series_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_latest_date" ON "invites" USING btree ("series_id") WHERE series_id is not null and not has_next_date;--> statement-breakpoint
 CREATE INDEX "invites_noted_by" ON "invites" USING btree ("note_by_id") WHERE note_by_id is not null;--> statement-breakpoint
+CREATE INDEX "seats_to_ask_again" ON "seats" USING btree ("starts_at") WHERE seats.answer = 'asked' and not seats.is_reminded;--> statement-breakpoint
 CREATE INDEX "listings_by_gender" ON "listings" USING btree ("city_id","pool","sport","gender","search_name","user_id","level") WHERE is_findable and gender is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_town_and_gender" ON "listings" USING btree ("town_id","pool","sport","gender","search_name","user_id","level") WHERE is_findable and gender is not null;--> statement-breakpoint
 CREATE INDEX "thread_members_to_remind" ON "thread_members" USING btree ("last_at") WHERE thread_members.last_number > read_number and not is_reminded;--> statement-breakpoint
