@@ -4,6 +4,7 @@ import type { Person } from '@core/api/fields';
 import type { MatchFields } from '@core/api/matchShapes';
 import type { Discipline, Sport } from '@core/profile';
 import type { ScoreClaim, ScoringRules, SetFormat, Side } from '@core/scoring';
+import type { SeenFixture } from '@core/tournament';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { inEveryTab } from './inEveryTab';
@@ -27,6 +28,8 @@ export interface MatchToLog extends AnyMatch, Partial<Omit<MatchFields, 'sport'>
   court?: CourtRef | null;
   note?: string;
   inviteId?: string;
+  /** Spares the log its question of whether this was an event's match. */
+  isFixture?: boolean;
 }
 
 /** It ends in a fixture's result, with the sides of the draw. */
@@ -34,6 +37,8 @@ export interface FixtureToEnter extends AnyMatch {
   endsIn: 'fixture';
   tournamentId: string;
   no: number;
+  /** As it was at the first point. */
+  seen: SeenFixture;
   names: Record<Side, string>;
 }
 

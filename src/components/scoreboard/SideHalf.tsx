@@ -15,7 +15,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { feelPressed } from '@/services/device/haptics';
 import { tapSide } from '@/services/scoreboard/board';
-import { namesOn } from '@/services/scoreboard/words';
+import { formatSets, namesOn } from '@/services/scoreboard/words';
 import type { Scoreboard } from '@/stores/scoreboard';
 import { font, radius, space, useColors } from '@/theme';
 import { AppText, Row, SvgIcon, Tag, Tappable } from '../common';
@@ -33,7 +33,7 @@ const COLORS = {
   winner: ['ball', 'onBall'],
 } as const;
 
-/** Two digits are about 1.3 times as wide as their size. */
+/** The room that "AD" needs, in font sizes. */
 const FIGURE_WIDTH = 1.5;
 
 export default function SideHalf({ board, score, side }: Props): ReactNode {
@@ -80,6 +80,7 @@ export default function SideHalf({ board, score, side }: Props): ReactNode {
   return (
     <Tappable
       aria-label={label()}
+      accessibilityHint={formatSets(board)}
       disabled={score.winner !== null}
       onPress={() => {
         feelPressed();

@@ -7,7 +7,7 @@ import { Callout, DetailFrame, ReportAction } from '@/components/common';
 import ResultGuests from '@/components/links/ResultGuests';
 import AwardPanel from '@/components/matches/page/AwardPanel';
 import MatchSteps from '@/components/matches/page/MatchSteps';
-import Scoreboard from '@/components/matches/page/Scoreboard';
+import ScorePanel from '@/components/matches/page/ScorePanel';
 import StatusNote from '@/components/matches/page/StatusNote';
 import PrivateNote from '@/components/matches/PrivateNote';
 import { useServerData } from '@/hooks';
@@ -34,7 +34,7 @@ export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode 
     >
       {(match) => (
         <>
-          <Scoreboard match={match} />
+          <ScorePanel match={match} />
           <StatusNote match={match} />
           <Callout text={match.whyUnranked} />
           <ResultGuests match={match} />

@@ -20,6 +20,7 @@ export default function ScoreboardLogScreen({
   const afterLogging = useAfterLogging();
   const board = useScoreboard((state) => state.board);
   if (!board?.result || board.match.endsIn !== 'log') return <ScoreboardScreen />;
+  const { isFixture } = board.match;
 
   /** Back from the log returns to the scoreboard, but Back from the logged match mustn't. */
   function closeScoreboard(): void {
@@ -39,7 +40,7 @@ export default function ScoreboardLogScreen({
         score: draftOfClaim(board.result),
       }}
       // With the scoreboard's id, a log that is sent again after a crash is stored once.
-      send={(match) => matchOutbox.submit(board.id, match)}
+      send={(match) => matchOutbox.submit(board.id, { isFixture, ...match })}
       onSent={(receipt, match) => {
         closeScoreboard();
         afterLogging(receipt, match);

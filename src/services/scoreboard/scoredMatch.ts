@@ -3,11 +3,11 @@ import type { Person } from '@core/api/fields';
 import type { Invite } from '@core/api/invites';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { PLAYERS_PER_SIDE } from '@core/profile';
-import { otherSide, SIDES, type ScoreClaim, type Side } from '@core/scoring';
+import { otherSide, SIDES, type Side } from '@core/scoring';
 import { dayIn } from '@core/time';
-import type { FixtureView } from '@core/tournament';
+import { asSeen, type FixtureView } from '@core/tournament';
 import { omit } from 'es-toolkit/object';
-import type { MatchToLog, Scoreboard, ScoredMatch } from '@/stores/scoreboard';
+import type { FixtureToEnter, MatchToLog, Scoreboard, ScoredMatch } from '@/stores/scoreboard';
 import { knownOf } from '../invites/logScore';
 import { matchOfFixture } from '../matches/fixtureMatch';
 import { disciplineOf, type MatchDraft } from '../matches/matchDraft';
@@ -55,7 +55,14 @@ export function scoredFixture(
   const match = { key: fixtureKey(event, fixture), sport, discipline, format };
   if (mayEnterResult(userId, event, fixture)) {
     const names = { a: a.name, b: b.name };
-    return { ...match, endsIn: 'fixture', tournamentId: event.id, no, names };
+    return {
+      ...match,
+      endsIn: 'fixture',
+      tournamentId: event.id,
+      no,
+      seen: asSeen(fixture),
+      names,
+    };
   }
 
   const playersOn = (side: Side): Person[] =>
@@ -68,14 +75,14 @@ export function scoredFixture(
     playedOn: dayIn(event.timeZone, new Date()),
     partner: playersOn(own).find(({ id }) => id !== userId) ?? null,
     opponents: playersOn(otherSide(own)),
+    isFixture: true,
   };
 }
 
-export function resultForFixture(
+export function endsInFixture(
   board: Scoreboard | null,
   event: Tournament,
   fixture: FixtureView,
-): ScoreClaim | null {
-  if (board?.match.endsIn !== 'fixture') return null;
-  return board.match.key === fixtureKey(event, fixture) ? board.result : null;
+): board is Scoreboard & { match: FixtureToEnter } {
+  return board?.match.endsIn === 'fixture' && board.match.key === fixtureKey(event, fixture);
 }

@@ -1,4 +1,4 @@
-/** The log's scoreboard: each name opens the player picker, and each cell takes the keypad. */
+/** The log's score panel: each name opens the player picker, and each cell takes the keypad. */
 import type { Person } from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
 import { t } from '@core/language';

@@ -43,7 +43,7 @@ interface Props {
   onSent: (receipt: MatchReceipt | null, match: ReadyMatch) => void;
 }
 
-const SCOREBOARD_FIELDS = /^(score|opponents|partner)/;
+const SCORE_PANEL_FIELDS = /^(score|opponents|partner)/;
 
 export default function MatchComposer({
   title,
@@ -83,7 +83,7 @@ export default function MatchComposer({
     exit?.go();
   }, [exit]);
 
-  const isOnScoreboard = failure instanceof Refusal && SCOREBOARD_FIELDS.test(failure.field ?? '');
+  const isOnScorePanel = failure instanceof Refusal && SCORE_PANEL_FIELDS.test(failure.field ?? '');
   const hasScore = draft.score.cells.some(Boolean) || draft.score.ending === 'walkover';
   const question = questionIn(failure);
   const recipients = listAll(confirmersOf(draft).map(callName));
@@ -107,10 +107,10 @@ export default function MatchComposer({
           <DraftScore
             draft={draft}
             change={change}
-            error={isOnScoreboard ? failure.reason : undefined}
+            error={isOnScorePanel ? failure.reason : undefined}
           />
         </Column>
-        {isOnScoreboard && mayBeUnfinished(draft.score) && (
+        {isOnScorePanel && mayBeUnfinished(draft.score) && (
           <Action
             kind="tonal"
             label={t('Time ran out')}
@@ -131,7 +131,7 @@ export default function MatchComposer({
       >
         <Callout
           tone="error"
-          text={failure && !isOnScoreboard && !question ? reasonFor(failure) : null}
+          text={failure && !isOnScorePanel && !question ? reasonFor(failure) : null}
         />
         {draft.score.ending !== 'walkover' && (
           <ScoreKeypad draft={draft.score} onChange={(score) => change({ score })} />

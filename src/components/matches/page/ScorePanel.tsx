@@ -54,7 +54,7 @@ function Competitor({
   );
 }
 
-export default function Scoreboard({ match }: Props): ReactNode {
+export default function ScorePanel({ match }: Props): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
   const { score, format, court, event, inviteId, status } = match;
