@@ -7,7 +7,7 @@ import { ask } from '@/stores/prompts';
 import { clearScoreboard } from '@/stores/scoreboard';
 import { IconAction } from '../common';
 
-export default function DiscardAction({ disabled }: { disabled: boolean }): ReactNode {
+export default function DiscardAction(): ReactNode {
   const navigation = useNavigation();
 
   async function discard(): Promise<void> {
@@ -22,12 +22,5 @@ export default function DiscardAction({ disabled }: { disabled: boolean }): Reac
     clearScoreboard();
   }
 
-  return (
-    <IconAction
-      icon={deleteOutline}
-      label={t('Discard the score')}
-      disabled={disabled}
-      onPress={discard}
-    />
-  );
+  return <IconAction icon={deleteOutline} label={t('Discard the score')} onPress={discard} />;
 }

@@ -14,9 +14,10 @@ import { Action, ItemRow, Panel, Sheet, type Icon } from '../common';
 interface Props {
   board: Scoreboard;
   score: LiveScore;
+  grow: boolean;
 }
 
-export default function EndMatchAction({ board, score }: Props): ReactNode {
+export default function EndMatchAction({ board, score, grow }: Props): ReactNode {
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
   const { match, rules } = board;
@@ -32,7 +33,7 @@ export default function EndMatchAction({ board, score }: Props): ReactNode {
 
   if (score.winner && completed) {
     const label = match.endsIn === 'log' ? t('Log match') : t('Enter the result');
-    return <Action grow label={label} onPress={() => handOver(completed)} />;
+    return <Action grow={grow} label={label} onPress={() => handOver(completed)} />;
   }
 
   const ending = (icon: Icon, title: string, claim: ScoreClaim | null): ReactNode =>
@@ -42,7 +43,7 @@ export default function EndMatchAction({ board, score }: Props): ReactNode {
   return (
     <>
       <Action
-        grow
+        grow={grow}
         kind="outline"
         label={t('End match')}
         disabled={board.pointWinners.length === 0}

@@ -38,20 +38,17 @@ export default function LiveBoard({ board }: { board: Scoreboard }): ReactNode {
 
   const half = (side: Side): ReactNode => <SideHalf board={board} score={score} side={side} />;
   const calls = <CallBar board={board} score={score} />;
-  const controls = (
-    <Row wrap={!isSideways}>
-      <Action
-        grow
-        kind="tonal"
-        icon={undo}
-        label={t('Undo')}
-        disabled={!board.firstServer}
-        onPress={undoTap}
-      />
-      <EndMatchAction board={board} score={score} />
-      <DiscardAction disabled={board.pointWinners.length === 0} />
-    </Row>
+  const undoAction = (
+    <Action
+      grow={!isSideways}
+      kind="tonal"
+      icon={undo}
+      label={t('Undo')}
+      disabled={!board.firstServer}
+      onPress={undoTap}
+    />
   );
+  const endAction = <EndMatchAction grow={!isSideways} board={board} score={score} />;
   return (
     <Column
       grow
@@ -66,18 +63,22 @@ export default function LiveBoard({ board }: { board: Scoreboard }): ReactNode {
         title={t('Scoreboard')}
         actions={
           <>
-            {isSideways && controls}
+            {board.pointWinners.length > 0 && <DiscardAction />}
             <RulesAction board={board} score={score} />
           </>
         }
       />
       {isSideways ? (
-        <Column grow gap="xs" style={styles.board}>
+        <Column grow gap="sm" style={styles.board}>
           <View style={styles.sideBySide}>
             {half('a')}
             {half('b')}
           </View>
-          {calls}
+          <Row>
+            {undoAction}
+            <Column grow>{calls}</Column>
+            {endAction}
+          </Row>
         </Column>
       ) : (
         <Column grow gap="md" style={styles.board}>
@@ -86,7 +87,10 @@ export default function LiveBoard({ board }: { board: Scoreboard }): ReactNode {
             {calls}
             {half('a')}
           </Column>
-          {controls}
+          <Row>
+            {undoAction}
+            {endAction}
+          </Row>
         </Column>
       )}
       <Announcement text={sayScore(board)} />

@@ -15,7 +15,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { feelPressed } from '@/services/device/haptics';
 import { tapSide } from '@/services/scoreboard/board';
-import { formatSets, namesOn } from '@/services/scoreboard/words';
+import { namesOn } from '@/services/scoreboard/words';
 import type { Scoreboard } from '@/stores/scoreboard';
 import { font, radius, space, useColors } from '@/theme';
 import { AppText, Row, SvgIcon, Tag, Tappable } from '../common';
@@ -78,62 +78,69 @@ export default function SideHalf({ board, score, side }: Props): ReactNode {
   );
 
   return (
-    <Tappable
-      aria-label={label()}
-      accessibilityHint={formatSets(board)}
-      disabled={score.winner !== null}
-      onPress={() => {
-        feelPressed();
-        tapSide(side);
-      }}
-      style={[styles.half, { backgroundColor: ground, borderColor: colors.outline }]}
-    >
-      <Row style={styles.heading}>
-        <AppText
-          variant="titleLarge"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          grow
-          style={{ color: ink }}
-        >
-          {name}
-        </AppText>
-        {isServing && (
-          <Tag
-            tone="ball"
-            icon={tennisBall}
-            label={
-              board.match.discipline === 'doubles'
-                ? t('Server {number}', { number: serverOfPair(score) })
-                : t('Serving')
-            }
-          />
-        )}
-      </Row>
-      <View onLayout={onLayout} style={styles.figure}>
-        <View style={[StyleSheet.absoluteFill, styles.centred]}>{figure()}</View>
+    <View style={styles.half}>
+      <Tappable
+        aria-label={label()}
+        disabled={score.winner !== null}
+        onPress={() => {
+          feelPressed();
+          tapSide(side);
+        }}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.button,
+          { backgroundColor: ground, borderColor: colors.outline },
+        ]}
+      />
+      {/* Over the button and not in it, where its label would hide them from a screen reader. */}
+      <View style={styles.figures}>
+        <Row style={styles.heading}>
+          <AppText
+            variant="titleLarge"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            grow
+            style={{ color: ink }}
+          >
+            {name}
+          </AppText>
+          {isServing && (
+            <Tag
+              tone="ball"
+              icon={tennisBall}
+              label={
+                board.match.discipline === 'doubles'
+                  ? t('Server {number}', { number: serverOfPair(score) })
+                  : t('Serving')
+              }
+            />
+          )}
+        </Row>
+        <View onLayout={onLayout} style={styles.figure}>
+          <View style={[StyleSheet.absoluteFill, styles.centred]}>{figure()}</View>
+        </View>
+        <Row gap="xs" style={styles.sets}>
+          {score.sets.map((set, index) =>
+            gamesBox(set[side], index, leaderOf(set) === side ? 'won' : 'lost'),
+          )}
+          {board.firstServer &&
+            !score.winner &&
+            score.playing !== 'super-tie-break' &&
+            gamesBox(score.games[side], score.sets.length, 'playing')}
+        </Row>
       </View>
-      <Row gap="xs" style={styles.sets}>
-        {score.sets.map((set, index) =>
-          gamesBox(set[side], index, leaderOf(set) === side ? 'won' : 'lost'),
-        )}
-        {board.firstServer &&
-          !score.winner &&
-          score.playing !== 'super-tie-break' &&
-          gamesBox(score.games[side], score.sets.length, 'playing')}
-      </Row>
-    </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  half: {
+  half: { flex: 1 },
+  button: { borderWidth: 1, borderRadius: radius.sheet },
+  figures: {
     flex: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderWidth: 1,
-    borderRadius: radius.sheet,
-    overflow: 'hidden',
+    pointerEvents: 'none',
     userSelect: 'none',
   },
   heading: { minHeight: 28 },

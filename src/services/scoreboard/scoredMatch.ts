@@ -11,6 +11,7 @@ import type { FixtureToEnter, MatchToLog, Scoreboard, ScoredMatch } from '@/stor
 import { knownOf } from '../invites/logScore';
 import { matchOfFixture } from '../matches/fixtureMatch';
 import { disciplineOf, type MatchDraft } from '../matches/matchDraft';
+import { formatSide } from '../matches/words';
 import { mayEnterResult } from '../tournaments/mayEnterResult';
 
 export function scoredDraft(draft: MatchDraft): MatchToLog {
@@ -49,12 +50,14 @@ export function scoredFixture(
   event: Tournament,
   fixture: FixtureView,
 ): ScoredMatch | null {
-  const { state, no, a, b } = fixture;
+  const { state, no } = fixture;
   if (state !== 'ready' || event.isCutShort || matchOfFixture(event, fixture)?.logged) return null;
   const { sport, discipline, setFormat: format } = event;
   const match = { key: fixtureKey(event, fixture), sport, discipline, format };
+  const playersOn = (side: Side): Person[] =>
+    event.entries.find(({ id }) => id === fixture[side].id)?.players ?? [];
   if (mayEnterResult(userId, event, fixture)) {
-    const names = { a: a.name, b: b.name };
+    const names = { a: formatSide(playersOn('a')), b: formatSide(playersOn('b')) };
     return {
       ...match,
       endsIn: 'fixture',
@@ -65,8 +68,6 @@ export function scoredFixture(
     };
   }
 
-  const playersOn = (side: Side): Person[] =>
-    event.entries.find(({ id }) => id === fixture[side].id)?.players ?? [];
   const own = SIDES.find((side) => playersOn(side).some(({ id }) => id === userId));
   if (!own) return null;
   return {
