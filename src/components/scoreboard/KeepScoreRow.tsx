@@ -24,7 +24,7 @@ export default function KeepScoreRow({ match }: { match: ScoredMatch }): ReactNo
       <ItemRow
         icon={scoreboard}
         title={own ? t('Back to the scoreboard') : t('Keep score')}
-        detail={own ? formatSets(own) : t('On court, a tap for each point.')}
+        detail={own ? formatSets(own) : undefined}
         onPress={open}
       />
     </Panel>
