@@ -1,6 +1,7 @@
 /** Tries several orders of placing the matches and keeps the best plan. An event always gets the same one. */
 import { sortBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { seededNoise } from '../seededNoise';
 import { courtFiller, type Problem } from './fillCourts';
 import { feedersFirst } from './linkFixtures';
 import type { Slot } from './types';
@@ -21,12 +22,6 @@ function roundsLeft({ fixtures, links }: Problem): number[] {
     rounds[at] = most + 1;
   }
   return rounds;
-}
-
-/** Park and Miller's generator, from -0.5 to 0.5. */
-function seededNoise(): () => number {
-  let state = 20_261;
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647 - 0.5;
 }
 
 /** Gives noise of a chosen size that is the same for all with one name. */
