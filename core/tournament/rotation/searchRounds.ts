@@ -7,6 +7,8 @@ import type { SitOuts } from './SitOuts';
 /** For a whole plan, so that a long one takes little longer than a short one. */
 const WORK_ALLOWED = 32_000;
 const WORK_A_SPOT = 1000;
+/** What filling a spot takes before any of it is improved. */
+const WORK_TO_FILL = 8;
 const SHARE_FOR_SINGLE_ROUNDS = 0.6;
 
 /** Rounds to follow the `earlier` ones: each as fair as it can be in turn, then all together. */
@@ -25,7 +27,7 @@ export function searchRounds(
   for (const lineUp of earlier) meetings.addRound(lineUp);
   const costOfEarlier = meetings.cost;
   const improver = new RoundImprover(players, lineUps, meetings, sitOuts);
-  const work = Math.min(WORK_ALLOWED, WORK_A_SPOT * spots * ahead);
+  const work = Math.min(WORK_ALLOWED - WORK_TO_FILL * spots * ahead, WORK_A_SPOT * spots * ahead);
 
   for (let round = 0; round < ahead; round++) {
     const costSoFar = meetings.cost;
