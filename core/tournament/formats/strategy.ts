@@ -2,6 +2,7 @@
 import type { Draw, DrawPlan } from '../draw';
 import type { Outcome } from '../DrawReader';
 import type { TableRow } from '../groupTable';
+import type { Pairing, PlayedRound } from '../rotation';
 
 /** Each format reads only some of these. */
 export interface FormatSettings {
@@ -48,4 +49,24 @@ export interface FormatStrategy {
   reseed?: (tables: TableRow[][], playing: string[], settings: FormatSettings) => string[];
   /** Who leads so far, and whether no match that is left can change that. */
   rank: (draw: Draw, progress: Progress) => { leaders: string[]; isDecided: boolean };
+}
+
+/** A format for players who enter alone, change partners every round and bank their side's points. */
+export interface RotatingStrategy {
+  name: () => string;
+  /** How it pairs, in a sentence. */
+  describe: () => string;
+  /** It pairs from the table, so a round waits for every score of the last. */
+  waitsForScores: boolean;
+  planRound: (field: Field) => Pairing[];
+}
+
+/** What a next round is planned from. */
+interface Field {
+  /** Those who are there, in order of arrival. */
+  players: string[];
+  /** The same players, in the table's order. */
+  ranked: string[];
+  courts: number;
+  played: PlayedRound[];
 }
