@@ -9,6 +9,7 @@ export const APP_SCHEME = 'letcord';
  */
 export const APP_LINK_PATHS = [
   '/account',
+  '/americanos',
   '/blocked',
   '/chats',
   '/club',

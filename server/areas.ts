@@ -1,5 +1,6 @@
 import type { Area } from './area';
 import { accountsArea } from './accounts/area';
+import { americanosArea } from './americanos/area';
 import { chatArea } from './chat/area';
 import { citiesArea } from './cities/area';
 import { clubArea } from './club/area';
@@ -35,6 +36,7 @@ export const AREAS: Area[] = [
   invitesArea,
   chatArea,
   tournamentsArea,
+  americanosArea,
   mirrorArea,
   clubArea,
   matchLogArea,

@@ -26,7 +26,7 @@ declare const self: {
 };
 
 /** The API, and the pages that the server draws: member cards, courts, links, rankings and results. */
-const NOT_THE_APP = /^\/(answer|api|card|c|j|r|t|unsubscribe)\//;
+const NOT_THE_APP = /^\/(a|answer|api|card|c|j|r|t|unsubscribe)\//;
 
 /** Too large to save for everyone, so they are kept once they have been used. */
 const COURT_MIRROR_FILES = /\/litert\/|\/microphoneTap\.js$|\.tflite$/;

@@ -1,5 +1,6 @@
 /** What a guardian reads of their child's account. Other players are first names, with no id or photo. */
 import { z } from 'zod';
+import { americano } from './americanos';
 import { chatApi, message } from './chat';
 import { endpoint } from './endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery } from './fields';
@@ -52,6 +53,12 @@ export const childActivityApi = {
     path: '/api/guardian/children/:id/matches',
     summary: 'My child’s matches, without their notes',
     reply: pageOf(matchSummary),
+  }),
+  americanos: endpoint({
+    ...read,
+    path: '/api/guardian/children/:id/americanos',
+    summary: 'The Americanos that my child started or played in',
+    reply: pageOf(americano),
   }),
   chats: endpoint({
     ...read,

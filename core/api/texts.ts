@@ -13,6 +13,7 @@ export type WrittenIn =
   | 'reviewReply'
   | 'tournament'
   | 'entry'
+  | 'americanoPlayer'
   | 'match'
   | 'invite'
   | 'group'

@@ -1,6 +1,7 @@
 import { users } from '@server/accounts/tables';
 import { contextOf, inTransaction, type Runtime } from '@server/context';
 import { measureStaleLevels } from '@server/matches/strengths';
+import { addDemoAmericanos } from './americanos';
 import { addDemoBoxes } from './boxes';
 import { addCast } from './cast';
 import { addDemoChat } from './chat';
@@ -26,6 +27,7 @@ const STEPS = [
   addDemoTournaments,
   addDemoBoxes,
   addDemoOrderOfPlay,
+  addDemoAmericanos,
   addDemoSchedule,
   addDemoMirror,
   addDemoClub,

@@ -1,4 +1,5 @@
 /** A child's activity, read as the child and then stripped of whatever would let an adult find the others. */
+import type { Americano } from '@core/api/americanos';
 import type { childActivityApi, ChildContact } from '@core/api/childActivity';
 import { messageNumber } from '@core/api/chat';
 import type { ReplyOf } from '@core/api/endpoint';
@@ -9,6 +10,7 @@ import { firstName } from '@core/text';
 import { and, desc, eq, ne, or, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
+import { pageOfAmericanos, presentAmericanos } from '../americanos/present';
 import { readYouthChat } from '../chat/oversight';
 import type { Context } from '../context';
 import { olderThan, PAGE_LIMIT, readCursor, toPage, writeCursor } from '../db/paging';
@@ -61,6 +63,23 @@ export async function listMatchesByFirstName(
       opponents: match.opponents.map(byFirstName),
       isMyTurn: false,
       hasNote: false,
+    })),
+  };
+}
+
+export async function listChildAmericanos(
+  ctx: Context,
+  child: Viewer,
+  cursor?: string,
+): Promise<Page<Americano>> {
+  const { items, next } = await pageOfAmericanos(ctx, child, { cursor });
+  return {
+    next,
+    items: (await presentAmericanos(ctx, child, items)).map((americano) => ({
+      ...americano,
+      players: americano.players.map((one) => ({ ...one, person: byFirstName(one.person) })),
+      mayChange: false,
+      mayDelete: false,
     })),
   };
 }

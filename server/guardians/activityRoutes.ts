@@ -6,6 +6,7 @@ import { route, type Route } from '../http/route';
 import { callOffForChild } from '../invites/callOffForChild';
 import { loadSchedule } from '../schedule/loadSchedule';
 import {
+  listChildAmericanos,
   listChildContacts,
   listChildInvites,
   listMatchesByFirstName,
@@ -31,6 +32,9 @@ export const activityRoutes: Route[] = [
   ),
   route(childActivityApi.matches, async (ctx, { viewer, params, query }) =>
     listMatchesByFirstName(ctx, await requireChild(ctx, viewer, params.id), query.cursor),
+  ),
+  route(childActivityApi.americanos, async (ctx, { viewer, params, query }) =>
+    listChildAmericanos(ctx, await requireChild(ctx, viewer, params.id), query.cursor),
   ),
   route(childActivityApi.chats, async (ctx, { viewer, params, query }) =>
     listYouthChats(ctx, await requireChild(ctx, viewer, params.id), query.cursor),

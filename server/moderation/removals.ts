@@ -4,6 +4,7 @@ import { REMOVED_NAME } from '@core/api/texts';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import { loadViewer, type Viewer } from '../accounts/viewer';
+import { unnameAmericanoGuests } from '../americanos/players';
 import { closeRoom } from '../chat/rooms';
 import { trips } from '../club/tables';
 import type { Context } from '../context';
@@ -31,6 +32,7 @@ export async function removeProfileContent(ctx: Context, userId: string): Promis
   await updateProfile(ctx, player, { name: REMOVED_NAME, about: '' });
   await eraseInviteTexts(ctx, userId);
   await unnamePlaces(ctx, userId);
+  await unnameAmericanoGuests(ctx, userId);
   await ctx.db.update(trips).set({ note: '' }).where(eq(trips.userId, userId));
   await ctx.db
     .update(blocks)

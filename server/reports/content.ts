@@ -10,6 +10,11 @@ type ContentRow = { texts: (string | null)[]; photo_ids?: (string | null)[]; poo
 const isReadBy = (userId: string | null): SQL => sql`(places_left is not null
   or exists (select from seats where invite_id = invites.id and seats.user_id = ${userId}))`;
 
+/** A condition on `americanos`. */
+const takesPart = (userId: string | null): SQL => sql`${userId}::uuid in (select starter_id
+  union select user_id from americano_players player where player.americano_id = americanos.id
+  union select user_id from seats where invite_id = americanos.game_id)`;
+
 const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => SQL> = {
   // Of their invites, only those that the reporter could read.
   player: (id, reporterId) => sql`
@@ -20,6 +25,8 @@ const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => 
         || array(select distinct guest.name from game_guests guest where added_by_id = users.id)
         || array(select courts.name from courts where added_by_id = users.id and courts.status = 'unlisted'
           and exists (select from invites where courts.id in (court_id, proposed_court_id) and ${isReadBy(reporterId)}))
+        || array(select guest.name from americano_players guest join americanos on americanos.id = americano_id
+          where guest.added_by_id = users.id and guest.name <> '' and ${takesPart(reporterId)})
         || array(select note from trips where trips.user_id = users.id) as texts,
       array[photo_id] as photo_ids
     from users left join profiles on user_id = id where id = ${id}`,

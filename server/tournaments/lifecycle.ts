@@ -2,9 +2,9 @@
 import { t } from '@core/language';
 import { addsRounds, drawNews, settleDraw, type Draw, type DrawNews } from '@core/tournament';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-import { randomBytes } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { publicSlugFor } from '../http/publicSlug';
 import type { KindAbout } from '../notices/kinds';
 import { reports } from '../reports/tables';
 import { links } from '../visibility/tables';
@@ -25,8 +25,6 @@ import {
 import { feeOwed } from './leagueFee';
 import { lockEvent, type StoredEvent } from './stored';
 import { entries, tournaments } from './tables';
-
-const SLUG_BYTES = 10;
 
 /** What is fixed when a draft goes public, whether it is opened or drawn. */
 export async function publication(
@@ -55,8 +53,7 @@ export async function setPublicLink(
   isOn: boolean,
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
-  const publicSlug = isOn ? (event.publicSlug ?? randomBytes(SLUG_BYTES).toString('hex')) : null;
-  await saveEvent(ctx, event, { publicSlug });
+  await saveEvent(ctx, event, { publicSlug: publicSlugFor(event, isOn) });
 }
 
 const NEWS = {

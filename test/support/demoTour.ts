@@ -50,6 +50,8 @@ const THINGS: [RegExp, string][] = [
     /\/t\//,
     'public_slug from tournaments order by public_slug is null, organiser_id = me desc, entrant_count desc',
   ],
+  [/\/a\//, 'public_slug from americanos where public_slug is not null order by started_at'],
+  [/americanos\//, 'id from americanos where starter_id = me order by started_at desc'],
   [/next-round/, "id from tournaments where format = 'boxes' order by organiser_id = me desc"],
   [
     /tournaments.*(edit|entrants|guests|import|draw|seeds)/,

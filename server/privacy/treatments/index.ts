@@ -1,5 +1,6 @@
 import type { AreaTreatments } from '../treatment';
 import { accountsTreatments } from './accounts';
+import { americanosTreatments } from './americanos';
 import { chatTreatments } from './chat';
 import { clubTreatments } from './club';
 import { courtsTreatments } from './courts';
@@ -21,6 +22,7 @@ export const TREATMENTS: AreaTreatments[] = [
   linksTreatments,
   clubTreatments,
   mirrorTreatments,
+  americanosTreatments,
   tournamentsTreatments,
   chatTreatments,
   invitesTreatments,

@@ -18,6 +18,7 @@ const AUTHORS: Record<WrittenIn, SQL> = {
   entry: sql`
     select entries.id, organiser_id from entries join tournaments on tournaments.id = tournament_id
     union all select entry_id, user_id from entry_players`,
+  americanoPlayer: sql`select id, added_by_id from americano_players`,
   match: sql`
     select id, reporter_id from matches where event is null
     union all select matches.id, tournaments.organiser_id from matches

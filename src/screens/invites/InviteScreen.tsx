@@ -11,6 +11,7 @@ import {
 import { t } from '@core/language';
 import { hasStarted } from '@core/schedule';
 import type { ReactNode } from 'react';
+import GameAmericano from '@/components/americanos/GameAmericano';
 import { DetailFrame, Panel, AppText } from '@/components/common';
 import ClashWarning from '@/components/invites/ClashWarning';
 import GameButtons from '@/components/invites/game/GameButtons';
@@ -48,6 +49,13 @@ function mainAction(invite: Invite, now: Date): ReactNode {
     (awaitsMyAnswer(invite, now) || isOfGroup(invite)) && <InviteAnswer invite={invite} now={now} />
   );
 }
+
+const mayHaveAmericano = ({ discipline, isCancelled, fixture, me }: Invite): boolean =>
+  discipline === 'doubles' &&
+  !isCancelled &&
+  !fixture &&
+  !!me &&
+  (me.isHost || me.answer === 'accepted');
 
 /** Under the banner of a match that isn't a group's. */
 function SingleMatch({ invite, now }: { invite: Invite; now: Date }): ReactNode {
@@ -88,6 +96,7 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
         <>
           <InviteBanner invite={invite} now={now} />
           {isOneMatch(invite) && <KeepPlanScore invite={invite} now={now} />}
+          {mayHaveAmericano(invite) && <GameAmericano gameId={id} />}
           {invite.hasResult && invite.me && <InviteResults inviteId={id} />}
           {weekly && weekly.comingId !== id && <NextDate id={weekly.comingId} />}
           {isOpenMatch(invite) && !hostingRefusal(invite, now) && <JoinRequests game={invite} />}

@@ -1,16 +1,19 @@
-/** A player's matches, with their record and points above them. */
+/** A player's matches and Americanos, with their record and points above them. */
 import { historyApi } from '@core/api/matchHistory';
 import { t } from '@core/language';
 import { winPercent } from '@core/matches';
 import trayArrowDown from '@iconify-icons/mdi/tray-arrow-down';
 import tennis from '@iconify-icons/mdi/tennis';
 import type { ReactNode } from 'react';
+import AmericanoTile from '@/components/americanos/AmericanoTile';
+import UnsentAmericanos from '@/components/americanos/UnsentAmericanos';
 import { IconAction, ListFrame, StatTiles } from '@/components/common';
 import HistoryFilters from '@/components/matches/history/HistoryFilters';
 import PointsPanel from '@/components/matches/history/PointsPanel';
 import MatchTile from '@/components/matches/MatchTile';
 import UnsentMatches from '@/components/matches/UnsentMatches';
-import { useServerData, useServerList, useTask } from '@/hooks';
+import { useServerData, useTask } from '@/hooks';
+import { useHistory } from '@/hooks/matches/useHistory';
 import type { ScreenProps } from '@/navigation/types';
 import { download } from '@/services/api/download';
 import { formatStreak } from '@/services/matches/words';
@@ -18,7 +21,7 @@ import { formatStreak } from '@/services/matches/words';
 export default function HistoryScreen({ route, navigation }: ScreenProps<'History'>): ReactNode {
   const { sport, opponentId } = route.params ?? {};
   const input = { query: { sport, opponentId } };
-  const matches = useServerList(historyApi.list, input);
+  const history = useHistory(input.query);
   const record = useServerData(historyApi.record, input).data;
   const exporting = useTask(() => download(historyApi.export, input, 'letcord-matches.csv'));
   const showAll = (): void => navigation.setParams({ sport: undefined, opponentId: undefined });
@@ -31,17 +34,22 @@ export default function HistoryScreen({ route, navigation }: ScreenProps<'Histor
           icon={trayArrowDown}
           label={t('Export as CSV')}
           onPress={exporting.run}
-          disabled={exporting.isBusy || !matches.items?.length}
+          disabled={exporting.isBusy || !history.items?.some((item) => 'playedOn' in item)}
         />
       }
-      source={matches}
+      source={history}
       keyOf={({ id }) => id}
-      renderItem={(match) => (
-        <MatchTile match={match} onPress={() => navigation.navigate('Match', { id: match.id })} />
-      )}
+      renderItem={(item) =>
+        'playedOn' in item ? (
+          <MatchTile match={item} onPress={() => navigation.navigate('Match', { id: item.id })} />
+        ) : (
+          <AmericanoTile americano={item} />
+        )
+      }
       header={
         <>
           <UnsentMatches />
+          <UnsentAmericanos />
           <HistoryFilters filter={input.query} onChange={navigation.setParams} />
           {record && record.played > 0 && (
             <StatTiles

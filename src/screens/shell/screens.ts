@@ -1,5 +1,6 @@
 import { t } from '@core/language';
 import { accountsScreens } from '../accounts/routes';
+import { americanosScreens } from '../americanos/routes';
 import { chatScreens } from '../chat/routes';
 import { clubScreens } from '../club/routes';
 import { courtsScreens } from '../courts/routes';
@@ -36,6 +37,7 @@ export const SCREENS: Required<ScreenTable> = {
   ...invitesScreens,
   ...chatScreens,
   ...tournamentsScreens,
+  ...americanosScreens,
   ...linksScreens,
   ...mirrorScreens,
   ...clubScreens,

@@ -8,6 +8,7 @@ import accountMultiple from '@iconify-icons/mdi/account-multiple-outline';
 import accountRemove from '@iconify-icons/mdi/account-remove-outline';
 import calendar from '@iconify-icons/mdi/calendar-clock';
 import chat from '@iconify-icons/mdi/chat-outline';
+import crown from '@iconify-icons/mdi/crown-outline';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactElement, ReactNode } from 'react';
 import {
@@ -20,6 +21,7 @@ import {
   WaitingFrame,
   type Icon,
 } from '@/components/common';
+import AmericanoRecord from '@/components/americanos/AmericanoRecord';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import MatchTile from '@/components/matches/MatchTile';
 import { ChildChatTile, ChildContactTile } from '@/components/youth/activityTiles';
@@ -37,7 +39,8 @@ const tabs = () =>
     matches: t('Matches'),
   });
 const scheduleViews = () => optionsFrom({ schedule: t('Coming up'), invites: t('All invites') });
-const views = () => [...tabs(), ...scheduleViews()];
+const matchViews = () => optionsFrom({ matches: t('Results'), americanos: t('Americanos') });
+const views = () => [...tabs(), ...scheduleViews(), ...matchViews()];
 export type ChildView = ReturnType<typeof views>[number]['value'];
 
 interface ListProps {
@@ -92,13 +95,18 @@ const LISTS = {
     [tennisBall, (name) => t('{name} has no matches yet', { name })],
     (match) => <MatchTile match={match} />,
   ),
+  americanos: listOf(
+    childActivityApi.americanos,
+    [crown, (name) => t('{name} hasn’t played an Americano', { name })],
+    (americano) => <AmericanoRecord americano={americano} />,
+  ),
 };
 
 export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>): ReactNode {
   const { id } = route.params;
   const source = useServerData(guardianApi.child, { params: { id } });
   const view = chosenOption<ChildView>(views(), route.params.view);
-  const tab = view === 'invites' ? 'schedule' : view;
+  const tab = view === 'invites' ? 'schedule' : view === 'americanos' ? 'matches' : view;
   const show = (next: ChildView): void => navigation.setParams({ view: next });
   const List = LISTS[view];
   useLinkSeen(`/guardian/children/${id}${view === 'schedule' ? '' : `?view=${view}`}`);
@@ -119,6 +127,15 @@ export default function ChildScreen({ route, navigation }: ScreenProps<'Child'>)
         <>
           <ChildRow child={source.data} />
           <Segments label={t('Show')} options={tabs()} value={tab} onChange={show} />
+          {tab === 'matches' && (
+            <ChipChoices
+              inline
+              label={t('Matches')}
+              options={matchViews()}
+              value={view}
+              onChange={show}
+            />
+          )}
           {tab === 'schedule' && (
             <ChipChoices
               inline

@@ -27,6 +27,7 @@ import { CITIES } from '../../support/database';
 import { agree, postOpen } from '../../support/invites';
 import { measureLevelsNow } from '../../support/levels';
 import { linkTo } from '../../support/links';
+import { startWith } from '../../support/americanos';
 import { playMatch } from '../../support/matches';
 import { storeProof } from '../../support/members';
 import { SESSION } from '../../support/mirror/session';
@@ -65,6 +66,7 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
     await linkTo(user, 'profile', user);
   }
   await user.call(mirrorApi.save, at({ id: randomUUID() }, SESSION));
+  await startWith(user);
   await playMatch(friend, user);
   await playMatch(user, friend, { note: text });
   await measureLevelsNow(server);

@@ -23,6 +23,7 @@ const PATHS_BY_TABLE = {
   matches: /\/matches\/:id/,
   invites: /invites\/:id/,
   threads: /(chats|threads|groups)\/:id/,
+  americanos: /americanos\/:id/,
   trips: /trips\/:id/,
 };
 
@@ -39,7 +40,11 @@ async function knownValues(server: TestServer, user: TestUser) {
     ids,
     threadId: ids.threads,
     courtId: ids.courts,
-    slug: await column(server, 'select public_slug from tournaments where public_slug is not null'),
+    slug: await column(
+      server,
+      `select public_slug from tournaments where public_slug is not null
+      union select public_slug from americanos where public_slug is not null`,
+    ),
     secret: await column(
       server,
       `select secret from calendar_addresses where user_id = '${user.id}'`,

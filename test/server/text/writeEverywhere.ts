@@ -1,4 +1,5 @@
 /** One adult, who shares all that can be shared with a youth and with two players, and then writes in every field. */
+import { americanosApi } from '@core/api/americanos';
 import { appealsApi } from '@core/api/appeals';
 import { chatApi } from '@core/api/chat';
 import { childActivityApi } from '@core/api/childActivity';
@@ -20,6 +21,7 @@ import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
 import { dayIn, daysAfter } from '@core/time';
 import { expect } from 'vitest';
+import { americanoBody, gameOf, newPlayer, startWith } from '../../support/americanos';
 import { say } from '../../support/chat';
 import { connect } from '../../support/contacts';
 import { CITIES } from '../../support/database';
@@ -67,7 +69,20 @@ export async function meetEveryone(server: TestServer) {
   const events = await Promise.all(eventKinds().map((kind) => openEvent(writer, kind)));
   await events[0].admit(youth);
   await events[1].admit(blocker, bystander);
-  return { writer, blocker, bystander, youth, ownChild, court, theirCourts, group, events };
+  const gameId = (await gameOf(bystander, [writer, blocker])).id;
+  const americano = await startWith(bystander, [writer, blocker, bystander, 'Bia'], { gameId });
+  return {
+    americano,
+    writer,
+    blocker,
+    bystander,
+    youth,
+    ownChild,
+    court,
+    theirCourts,
+    group,
+    events,
+  };
 }
 
 export type Cast = Awaited<ReturnType<typeof meetEveryone>>;
@@ -190,6 +205,19 @@ async function writeInMatches({ write, text }: MarkerPen, { writer, bystander, c
   });
 }
 
+async function writeInAmericanos(
+  { write, text }: MarkerPen,
+  { writer, bystander, americano }: Cast,
+) {
+  const change = { kind: 'join', player: newPlayer(text()) };
+  await write(writer, americanosApi.change, { params: americano, body: { change } });
+  const gameId = (await gameOf(writer, [bystander])).id;
+  const params = await write(writer, americanosApi.start, {
+    body: americanoBody([writer, bystander, text(), 'Bia'], { gameId }),
+  });
+  await writer.call(americanosApi.setLink, { params, body: { isOn: true } });
+}
+
 async function writeInClub(
   server: TestServer,
   { write, text }: MarkerPen,
@@ -229,6 +257,7 @@ export async function writeEverywhere(server: TestServer, pen: MarkerPen, cast: 
   await writeInCourts(pen, cast);
   await writeInEvents(pen, cast);
   await writeInMatches(pen, cast);
+  await writeInAmericanos(pen, cast);
   await writeInClub(server, pen, cast);
   await writeToOperators(server, pen, cast);
 }

@@ -1,5 +1,6 @@
 /** Under an empty score, for a match that hasn't been played yet. */
 import { t } from '@core/language';
+import crownOutline from '@iconify-icons/mdi/crown-outline';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -24,6 +25,13 @@ export default function OtherWaysToScore({ draft, leave }: Props): ReactNode {
   return (
     <Row wrap>
       <Action grow kind="tonal" icon={scoreboard} label={t('Keep score')} onPress={keepScore} />
+      <Action
+        grow
+        kind="tonal"
+        icon={crownOutline}
+        label={t('Americano')}
+        onPress={() => leave(() => navigation.dispatch(StackActions.replace('NewAmericano')))}
+      />
     </Row>
   );
 }
