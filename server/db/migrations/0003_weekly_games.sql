@@ -1,3 +1,33 @@
+CREATE TABLE "americano_players" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"americano_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"added_by_id" uuid NOT NULL,
+	"has_left" boolean NOT NULL,
+	CONSTRAINT "americano_players_in_order" UNIQUE("americano_id","position"),
+	CONSTRAINT "americano_players_once" UNIQUE("user_id","americano_id")
+);
+--> statement-breakpoint
+CREATE TABLE "americanos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"starter_id" uuid NOT NULL,
+	"game_id" uuid,
+	"pool" text NOT NULL,
+	"sport" text NOT NULL,
+	"format" text NOT NULL,
+	"point_total" smallint NOT NULL,
+	"courts" smallint NOT NULL,
+	"round_count" smallint NOT NULL,
+	"rounds" jsonb NOT NULL,
+	"is_cut_short" boolean NOT NULL,
+	"public_slug" text,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "americanos_by_link" UNIQUE("public_slug")
+);
+--> statement-breakpoint
 CREATE TABLE "game_guests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"invite_id" uuid NOT NULL,
@@ -44,6 +74,11 @@ ALTER TABLE "listings" ADD COLUMN "gender" text;--> statement-breakpoint
 ALTER TABLE "listings" ADD COLUMN "only_connections_see_hours" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "gender" text;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "only_connections_see_hours" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "americano_players" ADD CONSTRAINT "americano_players_americano_id_americanos_id_fk" FOREIGN KEY ("americano_id") REFERENCES "public"."americanos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "americano_players" ADD CONSTRAINT "americano_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "americano_players" ADD CONSTRAINT "americano_players_added_by_id_users_id_fk" FOREIGN KEY ("added_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "americanos" ADD CONSTRAINT "americanos_starter_id_users_id_fk" FOREIGN KEY ("starter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "americanos" ADD CONSTRAINT "americanos_game_id_invites_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_guests" ADD CONSTRAINT "game_guests_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_guests" ADD CONSTRAINT "game_guests_added_by_id_users_id_fk" FOREIGN KEY ("added_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "regulars" ADD CONSTRAINT "regulars_game_id_weekly_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."weekly_games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -53,6 +88,9 @@ ALTER TABLE "turned_away" ADD CONSTRAINT "turned_away_game_id_invites_id_fk" FOR
 ALTER TABLE "turned_away" ADD CONSTRAINT "turned_away_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weekly_games" ADD CONSTRAINT "weekly_games_id_invites_id_fk" FOREIGN KEY ("id") REFERENCES "public"."invites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weekly_games" ADD CONSTRAINT "weekly_games_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "americano_players_added_by" ON "americano_players" USING btree ("added_by_id");--> statement-breakpoint
+CREATE INDEX "americanos_of_starter" ON "americanos" USING btree ("starter_id");--> statement-breakpoint
+CREATE INDEX "americanos_of_game" ON "americanos" USING btree ("game_id") WHERE game_id is not null;--> statement-breakpoint
 CREATE INDEX "game_guests_invite_id_index" ON "game_guests" USING btree ("invite_id");--> statement-breakpoint
 CREATE INDEX "game_guests_added_by_id_index" ON "game_guests" USING btree ("added_by_id");--> statement-breakpoint
 CREATE INDEX "regulars_user_id_index" ON "regulars" USING btree ("user_id");--> statement-breakpoint
