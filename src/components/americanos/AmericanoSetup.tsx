@@ -16,10 +16,12 @@ import {
   USUAL_POINT_TOTAL,
   usualRoundCount,
 } from '@core/tournament/americano';
+import check from '@iconify-icons/mdi/check';
+import plus from '@iconify-icons/mdi/plus';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { shuffle, uniq, xor } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useLeaveGuard, useTask } from '@/hooks';
 import { listCandidates, type Candidate } from '@/services/americanos/candidates';
 import { sendStart } from '@/services/americanos/outboxes';
@@ -85,10 +87,15 @@ export default function AmericanoSetup({ gameId, people, sports }: Props): React
     courts,
   };
 
+  const [startedId, setStartedId] = useState<string>();
   const start = useTask(() => sendStart(formOf(settings, gameId, playing)), {
-    onDone: (id) => navigation.dispatch(StackActions.replace('Americano', { id })),
+    onDone: setStartedId,
   });
-  useLeaveGuard(typed.trim() !== '' && !start.isBusy);
+  useLeaveGuard(typed.trim() !== '' && !startedId);
+  // In an effect, so that the guard has lifted even when an offline start is done at once.
+  useEffect(() => {
+    if (startedId) navigation.dispatch(StackActions.replace('Americano', { id: startedId }));
+  }, [navigation, startedId]);
   const obstacle = whyNotStart(playing.length);
 
   return (
@@ -116,6 +123,7 @@ export default function AmericanoSetup({ gameId, people, sports }: Props): React
       <Panel>
         <TextField
           multiline
+          numberOfLines={typed.split('\n').length + 1}
           label={gameId ? t('Anyone else?') : t('Who else plays?')}
           placeholder={t('A name to a line, or paste the list from your chat')}
           autoCapitalize="words"
@@ -126,7 +134,11 @@ export default function AmericanoSetup({ gameId, people, sports }: Props): React
         />
         <ChipChoices
           label={t('Players')}
-          options={candidates.map(({ key, name }) => ({ value: key, label: name }))}
+          options={candidates.map(({ key, name }) => ({
+            value: key,
+            label: name,
+            icon: playingKeys.includes(key) ? check : plus,
+          }))}
           value={playingKeys}
           onChange={(keys) => setSwitched(xor(switched, xor(keys, playingKeys)))}
         />

@@ -56,17 +56,20 @@ export default function UnsentChanges({ americano }: Props): ReactNode {
         if (!refusal) return null;
         const entered = describeScore(americano, payload.change);
         const change = overStored(americano, payload.change);
+        const hasMatch = change.kind !== 'score' || findMatch(americano, change) !== undefined;
         return (
           <Panel key={id}>
             <Callout tone="error" text={refusal} />
             {entered && <AppText>{entered}</AppText>}
             <Row>
               <Action grow kind="tonal" label={t('Discard')} onPress={() => removeFromOutbox(id)} />
-              <Action
-                grow
-                label={entered ? t('Use mine') : t('Send again')}
-                onPress={() => changeOutbox.add(id, { ...payload, change })}
-              />
+              {hasMatch && (
+                <Action
+                  grow
+                  label={entered ? t('Use mine') : t('Send again')}
+                  onPress={() => changeOutbox.add(id, { ...payload, change })}
+                />
+              )}
             </Row>
           </Panel>
         );
