@@ -14,3 +14,13 @@ export interface Picture extends Size {
   /** The part is in whole pixels, and inside the picture. */
   read: (part: Box, scaledTo: Size) => Promise<Pixels>;
 }
+
+/** The whole picture, scaled down. */
+export async function readWhole(
+  { width, height, read }: Picture,
+  longerSide: number,
+): Promise<{ pixels: Pixels; scale: number }> {
+  const scale = longerSide / Math.max(width, height);
+  const scaledTo = { width: Math.round(width * scale), height: Math.round(height * scale) };
+  return { pixels: await read({ x: 0, y: 0, width, height }, scaledTo), scale };
+}

@@ -18,7 +18,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
-jest.mock('react-native-vision-camera', () => ({ Camera: 'Camera', useFrameOutput: jest.fn() }));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  useFrameOutput: jest.fn(),
+  useOrientation: () => 'up',
+  getUIRotation: () => 0,
+}));
 jest.mock('expo-audio', () => ({ useAudioStream: jest.fn() }));
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
@@ -33,6 +38,18 @@ jest.mock('expo-camera', () => {
   ];
   return { useCameraPermissions: () => unasked, useMicrophonePermissions: () => unasked };
 });
+// The only file that the app reads back is the pose model.
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  File: class {
+    write() {}
+    async bytes() {
+      return jest
+        .requireActual('node:fs')
+        .readFileSync(require.resolve('@mediapipe/pose/pose_landmark_lite.tflite'));
+    }
+  },
+}));
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: async () => ({}) }));
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   isHealthDataAvailableAsync: async () => false,

@@ -1,5 +1,5 @@
 import type { Point } from '../geometry';
-import type { Picture, Pixels } from '../picture';
+import { readWhole, type Picture, type Pixels } from '../picture';
 import { ballFlight, extendFlights, type Flight } from './flights';
 import { findCandidates } from './candidates';
 
@@ -10,12 +10,9 @@ export function ballTracker(): (picture: Picture) => Promise<Point[]> {
   let earlier: Pixels[] = [];
   let flights: Flight[] = [];
 
-  return async ({ t, width, height, read }) => {
-    const scale = LONGER_SIDE / Math.max(width, height);
-    const pixels = await read(
-      { x: 0, y: 0, width, height },
-      { width: Math.round(width * scale), height: Math.round(height * scale) },
-    );
+  return async (picture) => {
+    const { t } = picture;
+    const { pixels, scale } = await readWhole(picture, LONGER_SIDE);
     // Turning the phone changes the picture's shape.
     const [first, second] = earlier.filter(
       (other) => other.width === pixels.width && other.height === pixels.height,

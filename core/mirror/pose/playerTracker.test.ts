@@ -6,7 +6,7 @@ import { MODEL_SIDE } from './readPose';
 
 const RADIUS = 60;
 
-/** Players are red discs, in a picture whose pixels come blue first. */
+/** Players are discs, red or with `blue` too, in a picture whose pixels come blue first. */
 function pictureOf(t, players) {
   async function read(part, { width, height }) {
     expect(
@@ -16,7 +16,9 @@ function pictureOf(t, players) {
     for (let pixel = 0; pixel < width * height; pixel++) {
       const x = part.x + ((pixel % width) * part.width) / width;
       const y = part.y + (Math.floor(pixel / width) * part.height) / height;
-      if (players.some((player) => distance(player, { x, y }) < RADIUS)) bytes[pixel * 4 + 2] = 255;
+      const player = players.find((disc) => distance(disc, { x, y }) < RADIUS);
+      const { red = 255, blue = 0 } = player ?? { red: 0 };
+      bytes.set([blue, red / 4, red], pixel * 4);
     }
     return { width, height, bytes, order: 'BGRA' };
   }
@@ -24,8 +26,8 @@ function pictureOf(t, players) {
 }
 
 /** Answers as the pose model does, with every joint at the middle of what is red. */
-async function discModel(input) {
-  const red = range(MODEL_SIDE ** 2).filter((pixel) => input[pixel * 3] === 1);
+async function discModel({ pixels, channels }) {
+  const red = range(MODEL_SIDE ** 2).filter((pixel) => pixels[pixel * 4 + channels[0]] > 0);
   const x = red.reduce((sum, pixel) => sum + (pixel % MODEL_SIDE), 0) / red.length;
   const y = red.reduce((sum, pixel) => sum + Math.floor(pixel / MODEL_SIDE), 0) / red.length;
   const landmarks = range(39).flatMap((index) => [
@@ -75,6 +77,31 @@ test('an onlooker who was found first is let go for the player', async () => {
   ];
   expect(distance(await lastSight(tracker, 0, 1000, () => [onlooker]), onlooker)).toBeLessThan(4);
   expect(distance(await lastSight(tracker, 15_000, 17_000, () => [onlooker, me]), me)).toBeLessThan(
+    4,
+  );
+});
+
+test('a player who comes back far away, in the shade, is found by their movement', async () => {
+  const tracker = playerTracker(discModel);
+  await lastSight(tracker, 0, 300, () => [{ x: 640, y: 470 }]);
+  await lastSight(tracker, 350, 1000, () => []);
+  const meAt = (t) => ({ x: 0.6 * t - 530, y: 120, red: 130 });
+  expect(distance(await lastSight(tracker, 1050, 1300, (t) => [meAt(t)]), meAt(1300))).toBeLessThan(
+    RADIUS,
+  );
+});
+
+test('a partner who takes the player’s place is followed only once the player is long gone', async () => {
+  const tracker = playerTracker(discModel);
+  const partner = { x: 640, y: 470, blue: 255 };
+  await lastSight(tracker, 0, 300, () => [{ x: 640, y: 470 }]);
+  await lastSight(tracker, 350, 350, () => []);
+  expect(await lastSight(tracker, 400, 1500, () => [partner])).toBeUndefined();
+
+  const meAt = (t) => ({ x: 0.6 * t - 830, y: 150 });
+  const seen = await lastSight(tracker, 1550, 2000, (t) => [partner, meAt(t)]);
+  expect(distance(seen, meAt(2000))).toBeLessThan(RADIUS);
+  expect(distance(await lastSight(tracker, 12_050, 12_300, () => [partner]), partner)).toBeLessThan(
     4,
   );
 });

@@ -1,12 +1,22 @@
 /** Feeds a crop to BlazePose's landmark model, and reads its answer back into the picture. */
-import { distance, type Point } from '../geometry';
+import { clamp, median } from 'es-toolkit/math';
+import { between, distance, type Point } from '../geometry';
 import type { Picture } from '../picture';
+import type { Look } from './look';
+import { HIP, middleOf, SHOULDER } from './skeleton';
 
 export const MODEL_SIDE = 256;
-export const MODEL_INPUT_SHAPE = [1, MODEL_SIDE, MODEL_SIDE, 3];
+export const PIXELS_SHAPE = [1, MODEL_SIDE, MODEL_SIDE, 4];
+export const CHANNELS_SHAPE = [3];
 
-/** Takes RGB from 0 to 1. Gives the model's first two outputs: landmarks, and whether a person is there. */
-export type PoseModel = (input: Float32Array<ArrayBuffer>) => Promise<Float32Array[]>;
+interface ModelInput {
+  pixels: Uint8Array<ArrayBuffer>;
+  /** Where red, green and blue lie among a pixel's four bytes. */
+  channels: Int32Array<ArrayBuffer>;
+}
+
+/** Gives the landmarks, and whether a person is there. */
+export type PoseModel = (input: ModelInput) => Promise<Float32Array[]>;
 
 /** A square of the picture, which may reach past its edges. */
 export interface Crop {
@@ -20,6 +30,7 @@ export interface Pose {
   presence: number;
   /** The crop that would frame this body best. */
   fit: Crop;
+  look: Look;
 }
 
 const VALUES_PER_LANDMARK = 5;
@@ -27,15 +38,12 @@ export const JOINT_LANDMARKS = [11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
 const BODY_CENTRE_LANDMARK = 33;
 const BODY_EDGE_LANDMARK = 34;
 const CROP_MARGIN = 1.25;
-const PER_BYTE = 1 / 255;
+/** Shares of the way from the neck to the hips. */
+const SHIRT_PLACES = [0.2, 0.35, 0.5, 0.6, 0.7];
 
-async function fillInput(
-  input: Float32Array,
-  picture: Picture,
-  corner: Point,
-  zoom: number,
-): Promise<void> {
-  input.fill(0);
+/** The crop at the model's size, black where it reaches past the picture. */
+async function cropPixels(picture: Picture, corner: Point, zoom: number): Promise<ModelInput> {
+  const pixels = new Uint8Array(MODEL_SIDE * MODEL_SIDE * 4);
   const x = Math.max(0, corner.x);
   const y = Math.max(0, corner.y);
   const width = Math.min(picture.width, Math.round(corner.x + MODEL_SIDE / zoom)) - x;
@@ -44,41 +52,56 @@ async function fillInput(
   const top = Math.round((y - corner.y) * zoom);
   const columns = Math.min(MODEL_SIDE - left, Math.round(width * zoom));
   const rows = Math.min(MODEL_SIDE - top, Math.round(height * zoom));
-  if (columns < 1 || rows < 1) return;
+  if (columns < 1 || rows < 1) return { pixels, channels: new Int32Array(3) };
 
   const { bytes, order } = await picture.read(
     { x, y, width, height },
     { width: columns, height: rows },
   );
-  const [red, green, blue] = ['R', 'G', 'B'].map((channel) => order.indexOf(channel));
-  for (let row = 0, from = 0; row < rows; row++) {
-    let to = ((top + row) * MODEL_SIDE + left) * 3;
-    for (const end = from + columns * 4; from < end; from += 4) {
-      input[to++] = bytes[from + red] * PER_BYTE;
-      input[to++] = bytes[from + green] * PER_BYTE;
-      input[to++] = bytes[from + blue] * PER_BYTE;
-    }
+  const rowBytes = columns * 4;
+  for (let row = 0; row < rows; row++) {
+    const line = bytes.subarray(row * rowBytes, (row + 1) * rowBytes);
+    pixels.set(line, ((top + row) * MODEL_SIDE + left) * 4);
   }
+  return { pixels, channels: Int32Array.from([...'RGB'], (channel) => order.indexOf(channel)) };
 }
 
-/** Reads one crop at a time, since all share one input buffer. */
-export function poseReader(model: PoseModel): (picture: Picture, crop: Crop) => Promise<Pose> {
-  const input = new Float32Array(MODEL_SIDE * MODEL_SIDE * 3);
-  return async (picture, { centre, side }) => {
-    const corner = { x: Math.round(centre.x - side / 2), y: Math.round(centre.y - side / 2) };
-    const zoom = MODEL_SIDE / Math.round(side);
-    await fillInput(input, picture, corner, zoom);
-    const [landmarks, [presence]] = await model(input);
-    const placeOf = (landmark: number): Point => ({
-      x: corner.x + landmarks[landmark * VALUES_PER_LANDMARK] / zoom,
-      y: corner.y + landmarks[landmark * VALUES_PER_LANDMARK + 1] / zoom,
-    });
-    const middle = placeOf(BODY_CENTRE_LANDMARK);
-    const radius = distance(middle, placeOf(BODY_EDGE_LANDMARK));
-    return {
-      joints: JOINT_LANDMARKS.map(placeOf),
-      presence,
-      fit: { centre: middle, side: 2 * radius * CROP_MARGIN },
-    };
+/** Takes the joints in the crop's pixels. */
+function shirtColour({ pixels, channels }: ModelInput, joints: Point[]): number[] {
+  const inside = (place: number): number => clamp(Math.round(place), 0, MODEL_SIDE - 1);
+  const samples = SHIRT_PLACES.map((share) => {
+    const { x, y } = between(middleOf(joints, SHOULDER), middleOf(joints, HIP), share);
+    return (inside(y) * MODEL_SIDE + inside(x)) * 4;
+  });
+  return Array.from(channels, (channel) => median(samples.map((at) => pixels[at + channel])));
+}
+
+export async function readPose(
+  model: PoseModel,
+  picture: Picture,
+  { centre, side }: Crop,
+): Promise<Pose> {
+  const corner = { x: Math.round(centre.x - side / 2), y: Math.round(centre.y - side / 2) };
+  const zoom = MODEL_SIDE / Math.round(side);
+  const input = await cropPixels(picture, corner, zoom);
+  const [landmarks, [presence]] = await model(input);
+  const placeOf = (landmark: number): Point => ({
+    x: landmarks[landmark * VALUES_PER_LANDMARK],
+    y: landmarks[landmark * VALUES_PER_LANDMARK + 1],
+  });
+  const inPicture = ({ x, y }: Point): Point => ({
+    x: corner.x + x / zoom,
+    y: corner.y + y / zoom,
+  });
+
+  const joints = JOINT_LANDMARKS.map(placeOf);
+  const middle = placeOf(BODY_CENTRE_LANDMARK);
+  const radius = distance(middle, placeOf(BODY_EDGE_LANDMARK)) / zoom;
+  const fit = { centre: inPicture(middle), side: 2 * radius * CROP_MARGIN };
+  return {
+    joints: joints.map(inPicture),
+    presence,
+    fit,
+    look: { shirt: shirtColour(input, joints), side: fit.side },
   };
 }

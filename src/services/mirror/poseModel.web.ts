@@ -1,15 +1,9 @@
-import { MODEL_INPUT_SHAPE, type PoseModel } from '@core/mirror/pose/readPose';
-import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
+import type { PoseModel } from '@core/mirror/pose/readPose';
 import modelFile from '@mediapipe/pose/pose_landmark_lite.tflite';
+import { liteRtModel } from './liteRtModel';
 
 export async function loadPoseModel(): Promise<PoseModel> {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt('/litert/'));
-  const model = await loadAndCompile(String(modelFile), { accelerator: 'wasm' });
-  return async (input) => {
-    const tensor = new Tensor(input, MODEL_INPUT_SHAPE);
-    const outputs = await model.run(tensor).finally(() => tensor.delete());
-    const wanted = outputs.slice(0, 2).map((output) => output.toTypedArray() as Float32Array);
-    for (const output of outputs) output.delete();
-    return wanted;
-  };
+  const response = await fetch(String(modelFile));
+  if (!response.ok) throw new Error(`The pose model's address answered ${response.status}`);
+  return liteRtModel('/litert/', new Uint8Array(await response.arrayBuffer()));
 }
