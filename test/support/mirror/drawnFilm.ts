@@ -37,7 +37,7 @@ function drawPlayer(joints: Point[]) {
   ].join('');
 }
 
-function drawFrame({ t, joints }: { t: number; joints: Point[] }, width: number) {
+export function drawFrame({ t, joints }: { t: number; joints: Point[] }, width: number) {
   const flown = Math.abs((t % SWING_MS) - IMPACT_MS);
   const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${(width * 9) / 16}" viewBox="-320 -230 640 360">
     <path d="M-320 -230h640v360h-640z" fill="#4c7a5a"/>
