@@ -7,6 +7,7 @@ import {
   MOST_STROKES,
 } from '../mirror/session';
 import { STROKE_TYPES } from '../mirror/strokes';
+import { TROUBLES } from '../mirror/trouble';
 import { endpoint } from './endpoint';
 import { done, id, idParams, instant, pageOf, pageQuery } from './fields';
 
@@ -20,6 +21,8 @@ const mirrorSession = z.object({
     .max(MOST_STROKES, tError('A session holds at most {count} strokes.', { count: MOST_STROKES })),
   hadMicrophone: z.boolean(),
   micGaps: z.int32().min(0),
+  /** How long frames were too few, and how long the player was out of sight. */
+  troubleMs: z.partialRecord(z.enum(TROUBLES), z.int().min(0).max(LONGEST_SESSION_MS)).optional(),
 });
 export type MirrorSession = z.infer<typeof mirrorSession>;
 

@@ -1,4 +1,5 @@
 /** The whole mirror, the same on every platform: pictures and sound go in, and strokes come out. */
+import { noop } from 'es-toolkit/function';
 import { ballTracker } from './ball/ballTracker';
 import type { Point, Size } from './geometry';
 import type { Picture } from './picture';
@@ -7,6 +8,8 @@ import type { PoseModel } from './pose/readPose';
 import { impactListener, type Sound } from './sound/impacts';
 import { strokeCounter } from './strokeCounter';
 import type { Hand, Stroke } from './strokes';
+import type { Trouble } from './trouble';
+import { troubleWatch, type TroubleWatch } from './troubleWatch';
 
 /** What was made of one picture, in its pixels. */
 export interface Detection extends Size {
@@ -14,11 +17,11 @@ export interface Detection extends Size {
   ballTrail: Point[];
 }
 
-export interface Pipeline extends Pick<PlayerTracker, 'aimAt'> {
+export interface Pipeline extends Pick<PlayerTracker, 'aimAt'>, Pick<TroubleWatch, 'troubleAt'> {
   /** Takes one picture at a time; the caller skips those that come meanwhile. */
   see: (picture: Picture) => Promise<Detection>;
   hear: (sound: Sound) => void;
-  /** Counts a swing that is still being judged, when the camera stops. */
+  /** For when the camera stops: gives out the swing and the trouble that are still being judged. */
   flush: () => void;
 }
 
@@ -26,13 +29,19 @@ export function openPipeline(
   model: PoseModel,
   hand: Hand,
   onStroke: (stroke: Stroke) => void,
+  onTrouble: (trouble: Trouble, ms: number) => void = noop,
 ): Pipeline {
   const player = playerTracker(model);
   const followBall = ballTracker();
   const counter = strokeCounter(hand, onStroke);
+  const watch = troubleWatch(onTrouble);
 
   async function see(picture: Picture): Promise<Detection> {
-    const [ballTrail, joints] = await Promise.all([followBall(picture), player.follow(picture)]);
+    const [ballTrail, joints] = await Promise.all([
+      watch.hasTimeToSpare() ? followBall(picture) : [],
+      player.follow(picture),
+    ]);
+    watch.note(picture.t, joints !== null);
     counter.see({ t: picture.t, joints: joints ?? [] });
     return { width: picture.width, height: picture.height, joints, ballTrail };
   }
@@ -41,6 +50,10 @@ export function openPipeline(
     see,
     hear: impactListener(counter.hearImpact),
     aimAt: player.aimAt,
-    flush: counter.flush,
+    troubleAt: watch.troubleAt,
+    flush() {
+      counter.flush();
+      watch.stop();
+    },
   };
 }

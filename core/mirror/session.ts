@@ -5,7 +5,7 @@ export const LONGEST_SESSION_MS = milliseconds({ hours: LONGEST_SESSION_HOURS })
 export const MOST_STROKES = 6000;
 export const LONGEST_BREAK_MS = milliseconds({ minutes: 30 });
 
-interface Span {
+export interface Span {
   startedAt: string;
   /** While a session runs, the last moment at which it was known to. */
   endedAt: string;

@@ -43,6 +43,7 @@ export async function addDemoMirror(ctx: Context, { player, member, youth }: Cas
         strokes: madeUpStrokes(minutes),
         hadMicrophone: true,
         micGaps: chance.int(0, 1),
+        troubleMs: daysAgo === 6 ? { unseen: milliseconds({ minutes: 7 }) } : {},
       });
     }
   }

@@ -1,4 +1,5 @@
 import type { Stroke, StrokeCounts } from '@core/mirror/strokes';
+import type { TroubleTimes } from '@core/mirror/trouble';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { instant } from '../db/columns';
@@ -18,6 +19,7 @@ export const mirrorSessions = pgTable(
     counts: jsonb().$type<StrokeCounts>().notNull(),
     hadMicrophone: boolean().notNull(),
     micGaps: integer().notNull(),
+    troubleMs: jsonb().$type<TroubleTimes>().notNull().default({}),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -1,11 +1,12 @@
 /** Everything that can be sent without a connection. */
 import { messageOutbox } from './chat/messageOutbox';
 import { matchOutbox } from './matches/matchOutbox';
-import { sessionUploads } from './mirror/uploads';
+import { sessionRemovals, sessionUploads } from './mirror/uploads';
 import type { OutboxSender } from './outbox/sendOutbox';
 
 export const OUTBOX_SENDERS: OutboxSender[] = [
   messageOutbox.sender,
   matchOutbox.sender,
   sessionUploads.sender,
+  sessionRemovals.sender,
 ];

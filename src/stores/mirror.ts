@@ -11,6 +11,8 @@ export interface RunningSession extends MirrorSession {
   id: string;
   /** Where the player tapped, in shares of the picture's width and height. */
   spot: Point | null;
+  /** Until the player resumes, the camera stays off, even after a reload. */
+  pauseReason?: 'paused' | 'cameraFailed';
 }
 
 interface Mirror {

@@ -4,6 +4,7 @@ import { addDemoMirror } from '../../dev/demo/mirror';
 import { drawFilm } from '../support/mirror/drawnFilm';
 import { chromiumFilming, MAY_FILM } from '../support/mirror/fakeCamera';
 import { expect, press, shown, snap, test, POSE_RUNTIME_NOTES } from './fixtures';
+import { storedOnDevice } from './storedOnDevice';
 
 const FILM = '.cache/made-up-player.mjpeg';
 
@@ -132,6 +133,73 @@ test('a session on the camera alone survives a reload without a server, and uplo
   expect(items).toHaveLength(1);
   const saved = await player.call(mirrorApi.get, { params: items[0] });
   expect(saved.strokes).toHaveLength(await countOn(page));
+});
+
+test('a paused session stays paused after a reload; ended and deleted offline, it stays deleted @mirror', async ({
+  server,
+  open,
+}) => {
+  const player = await server.addUser();
+  const onServer = async () => (await player.call(mirrorApi.list)).items;
+  const page = await open(player, '/mirror/new', MAY_FILM);
+  await press(page, 'Start session');
+  await press(page, 'Pause');
+  await expect(shown(page, 'The camera and microphone are off.')).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).toContain('pauseReason');
+
+  await page.addInitScript(microphoneWithPlug);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Resume' })).toBeEnabled();
+  await expect.poll(onServer).toHaveLength(1);
+  expect(await page.evaluate(() => window.plug.tracks)).toEqual([]);
+
+  await server.restart(async () => {
+    await press(page, 'End session');
+    await press(page, 'Delete session');
+    await press(page, 'Delete');
+    await expect(page).toHaveURL(/\/mirror$/);
+  });
+  await expect.poll(onServer, PATIENTLY).toEqual([]);
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+});
+
+test('on its side, the phone shows the picture, the count, a warning and the controls @mirror', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.addUser(), '/mirror/new', {
+    ...MAY_FILM,
+    viewport: { width: 844, height: 390 },
+  });
+  // Four frames a second, as on a phone that can't keep up.
+  await page.evaluate(() => {
+    const { requestVideoFrameCallback } = HTMLVideoElement.prototype;
+    HTMLVideoElement.prototype.requestVideoFrameCallback = function (onFrame) {
+      return setTimeout(() => requestVideoFrameCallback.call(this, onFrame), 250);
+    };
+  });
+  const whole = { ratio: 0.99 };
+  await expect(page.locator('video')).toBeInViewport(whole);
+  await snap(page, 'mirror-setup-sideways');
+  await press(page, 'Start session');
+
+  const warning = page.getByRole('alert').filter({ hasText: 'Phone too busy' });
+  await expect(warning).toBeInViewport({ ...whole, ...PATIENTLY });
+  const button = (name: string) => page.getByRole('button', { name });
+  for (const part of [page.locator('video'), tally(page), button('Pause'), button('End session')])
+    await expect(part).toBeInViewport(whole);
+  await snap(page, 'mirror-live-sideways');
+
+  const cameraId = () => page.locator('video').evaluate((video) => video.srcObject.id);
+  const camera = await cameraId();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect.poll(() => storedOnDevice(page), PATIENTLY).toMatch(/slow\W+\d{5}/);
+  expect(await cameraId()).toBe(camera);
+  await snap(page, 'mirror-live-busy');
+
+  await press(page, 'End session');
+  await expect(shown(page, 'the phone couldn’t keep up')).toBeVisible();
+  await snap(page, 'mirror-summary-busy');
 });
 
 test('a refused camera is explained, and can be allowed afterwards @mirror', async ({

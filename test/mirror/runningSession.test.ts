@@ -86,6 +86,19 @@ test.each([-3_600_000, 5 * 3_600_000])(
   },
 );
 
+test('a session deleted before it was ever uploaded leaves nothing waiting', async () => {
+  const app = await playOneServe();
+  const { notFound } = await import('@core/api/errors');
+  const { useOutbox } = await import('@/stores/outbox');
+  const { id } = app.running();
+  app.finishSession();
+  app.deleteSession(id);
+  call.mockRejectedValue(notFound('session'));
+  await app.sendOutbox([app.sessionUploads.sender, app.sessionRemovals.sender]);
+  expect(call.mock.calls.map(([{ method }]) => method)).toEqual(['DELETE']);
+  expect(useOutbox.getState().items).toEqual([]);
+});
+
 test('signing out leaves no session for the next user', async () => {
   await (await playOneServe()).forgetSession();
   expect((await openApp()).running()).toBeNull();

@@ -10,7 +10,7 @@ import { useOutbox } from '@/stores/outbox';
 import { landmarksAt } from '../support/mirror/madeUpPlayer';
 import { setAppState } from './system';
 
-const mockPhone = { onFrame: null, cards: [], openFrames: 0, isListening: false };
+const mockPhone = { onFrame: null, cards: [], openFrames: 0, isListening: false, presence: 1 };
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
@@ -45,6 +45,8 @@ jest.mock('react-native-worklets', () => ({
 }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
+  useOrientation: () => 'up',
+  getUIRotation: () => 0,
   useFrameOutput: ({ onFrame }) => (mockPhone.onFrame = onFrame),
   HybridFrameConverter: { convertFrameToImage: () => mockImage(720, 1280) },
 }));
@@ -64,7 +66,10 @@ function mockImage(width, height) {
 }
 
 async function mockRunModel() {
-  return [landmarksAt(['serve', 'backhand'], Date.now()).buffer, Float32Array.of(1).buffer];
+  return [
+    landmarksAt(['serve', 'backhand'], Date.now()).buffer,
+    Float32Array.of(mockPhone.presence).buffer,
+  ];
 }
 
 function deliverFrame() {
@@ -73,12 +78,12 @@ function deliverFrame() {
 }
 
 /** Frames come in pairs, so the second always finds the model busy. */
-async function film(ms) {
-  for (let passed = 0; passed < ms; passed += 100) {
+async function film(ms, frameMs = 100) {
+  for (let passed = 0; passed < ms; passed += frameMs) {
     await act(async () => {
       deliverFrame();
       deliverFrame();
-      await jest.advanceTimersByTimeAsync(100);
+      await jest.advanceTimersByTimeAsync(frameMs);
     });
   }
 }
@@ -111,6 +116,28 @@ test('a phone counts from its frames, pauses while locked, and ends with the sum
     { payload: { strokes: [{ type: 'serve' }, { type: 'backhand' }] } },
   ]);
 }, 120_000);
+
+test('too few frames and a missing player are told on the screen and the watch, and saved', async () => {
+  jest.useFakeTimers({ now: 0 });
+  startSession(false);
+  render(<Live />);
+  await screen.findByText('Looking for you');
+
+  await film(5000, 250);
+  expect(screen.getByText('Phone too busy')).toBeOnTheScreen();
+  await film(3000, 50);
+  expect(screen.queryByText('Phone too busy')).toBeNull();
+
+  mockPhone.presence = 0;
+  await film(5000, 80);
+  mockPhone.presence = 1;
+  expect(screen.getByText('Can’t see you')).toBeOnTheScreen();
+  expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'live', status: 'Can’t see you' });
+
+  await act(async () => fireEvent.press(screen.getByText('End session')));
+  const { slow, unseen } = useOutbox.getState().items.at(-1).payload.troubleMs;
+  expect(Math.min(slow, unseen)).toBeGreaterThanOrEqual(1000);
+});
 
 test('a frame that can’t be read stops the camera, is reported once, and can be resumed from', async () => {
   jest.useFakeTimers({ now: 0 });

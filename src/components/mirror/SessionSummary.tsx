@@ -2,11 +2,13 @@ import type { MirrorSession } from '@core/api/mirror';
 import { t } from '@core/language';
 import { durationMs } from '@core/mirror/session';
 import { countByType, longestRally, STROKE_TYPES } from '@core/mirror/strokes';
+import { lastingTroubles } from '@core/mirror/trouble';
 import type { ReactNode } from 'react';
 import { Callout, Column, Meter, Panel, Row, StatTiles, AppText } from '@/components/common';
 import { useAccount } from '@/hooks';
 import { dotted, formatTime, formatWhen } from '@/services/format';
 import { formatDuration, STROKE_NAMES } from '@/services/mirror/formatSession';
+import { formatTrouble } from '@/services/mirror/troubleTexts';
 import StrokeTimeline from './StrokeTimeline';
 import StrokeTotal from './StrokeTotal';
 
@@ -18,9 +20,13 @@ export default function SessionSummary({ session }: Props): ReactNode {
   const { timeZone } = useAccount().city;
   const { startedAt, endedAt, strokes, hadMicrophone, micGaps } = session;
   const counts = countByType(strokes);
+  const troubles = lastingTroubles(session);
   return (
     <>
       <StrokeTotal count={strokes.length} detail={formatWhen(startedAt, timeZone)} />
+      {troubles.map(([trouble, ms]) => (
+        <Callout key={trouble} tone="caution" text={formatTrouble(trouble, ms)} />
+      ))}
       <StatTiles
         stats={[
           { value: formatDuration(durationMs(session)), label: t('Duration') },
@@ -30,7 +36,7 @@ export default function SessionSummary({ session }: Props): ReactNode {
             : { value: t('microphone::Off'), label: t('Mic') },
         ]}
       />
-      {strokes.length === 0 && (
+      {strokes.length === 0 && troubles.length === 0 && (
         <Callout
           text={t(
             'No strokes were seen. Next time, check that the picture shows you from behind, head to toe, and says “Following you”.',

@@ -1,12 +1,14 @@
 import { openPipeline, type Pipeline } from '@core/mirror/pipeline';
 import type { PoseModel } from '@core/mirror/pose/readPose';
 import { canGoOn, MOST_STROKES } from '@core/mirror/session';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { showOnLockScreen, type Phase } from '@/services/mirror/onLockScreen';
-import { addStroke, changeSession } from '@/services/mirror/runningSession';
+import type { Trouble } from '@core/mirror/trouble';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { showOnLockScreen } from '@/services/mirror/onLockScreen';
+import { addStroke, addTrouble, changeSession } from '@/services/mirror/runningSession';
 import { useMirror, type RunningSession } from '@/stores/mirror';
 
 const HEARTBEAT_MS = 10_000;
+const TROUBLE_CHECK_MS = 500;
 
 interface Options {
   session: RunningSession;
@@ -15,8 +17,13 @@ interface Options {
   onTimeUp: () => void;
 }
 
+interface Live {
+  pipeline: Pipeline | null;
+  trouble: Trouble | null;
+}
+
 /** Feeds strokes into the session, keeps it alive, and shows it on the lock screen. */
-export function useLiveSession({ session, model, isPaused, onTimeUp }: Options): Pipeline | null {
+export function useLiveSession({ session, model, isPaused, onTimeUp }: Options): Live {
   const heartbeat = useEffectEvent(() => {
     if (canGoOn(session, new Date()) && session.strokes.length < MOST_STROKES) changeSession();
     else onTimeUp();
@@ -28,15 +35,30 @@ export function useLiveSession({ session, model, isPaused, onTimeUp }: Options):
     return () => clearInterval(timer);
   }, [isPaused]);
 
-  const setPhase = useRef<(phase: Phase) => void>(undefined);
+  const hand = useMirror((mirror) => mirror.hand);
+  const pipeline = useMemo(
+    () => model && openPipeline(model, hand, addStroke, addTrouble),
+    [model, hand],
+  );
+
+  const [trouble, setTrouble] = useState<Trouble | null>(null);
+  useEffect(() => {
+    if (isPaused || !pipeline) return;
+    const timer = setInterval(() => setTrouble(pipeline.troubleAt(Date.now())), TROUBLE_CHECK_MS);
+    return () => {
+      clearInterval(timer);
+      setTrouble(null);
+    };
+  }, [isPaused, pipeline]);
+
+  const setPhase = useRef<ReturnType<typeof showOnLockScreen>>(undefined);
   const openCard = useEffectEvent(() => showOnLockScreen(session));
   useEffect(() => {
     const show = openCard();
     setPhase.current = show;
     return () => show('ended');
   }, []);
-  useEffect(() => setPhase.current?.(isPaused ? 'paused' : 'live'), [isPaused]);
+  useEffect(() => setPhase.current?.(isPaused ? 'paused' : 'live', trouble), [isPaused, trouble]);
 
-  const hand = useMirror((mirror) => mirror.hand);
-  return useMemo(() => model && openPipeline(model, hand, addStroke), [model, hand]);
+  return { pipeline, trouble };
 }

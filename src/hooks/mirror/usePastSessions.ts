@@ -1,8 +1,8 @@
 import { mirrorApi, type MirrorSession, type MirrorSessionListItem } from '@core/api/mirror';
 import { countByType } from '@core/mirror/strokes';
-import { orderBy, uniqBy } from 'es-toolkit/array';
+import { differenceBy, orderBy, uniqBy } from 'es-toolkit/array';
 import { useServerList, type ListSource } from '..';
-import { sessionUploads } from '@/services/mirror/uploads';
+import { sessionRemovals, sessionUploads } from '@/services/mirror/uploads';
 import { useMirror } from '@/stores/mirror';
 
 export interface PastSession extends MirrorSessionListItem {
@@ -18,7 +18,7 @@ function toPastSession(
   return { id, startedAt, endedAt, counts: countByType(strokes), state };
 }
 
-/** The server's sessions, with those that are still on this device. */
+/** The server's sessions, with those that are still on this device and without those deleted on it. */
 export function usePastSessions(): ListSource<PastSession> {
   const saved = useServerList(mirrorApi.list, { query: {} });
   const running = useMirror((mirror) => mirror.running);
@@ -30,7 +30,9 @@ export function usePastSessions(): ListSource<PastSession> {
         toPastSession(id, payload, refusal ? 'refused' : 'waiting'),
       ),
   ];
-  if (local.length === 0) return saved;
-  const all = uniqBy<PastSession, string>([...local, ...(saved.items ?? [])], ({ id }) => id);
+  const removed = sessionRemovals.useItems();
+  const kept = saved.items && differenceBy(saved.items, removed, ({ id }) => id);
+  if (local.length === 0) return { ...saved, items: kept };
+  const all = uniqBy<PastSession, string>([...local, ...(kept ?? [])], ({ id }) => id);
   return { ...saved, items: orderBy(all, ['startedAt'], ['desc']) };
 }

@@ -6,10 +6,11 @@ import trash from '@iconify-icons/mdi/trash-can-outline';
 import type { ReactNode } from 'react';
 import { Action, Callout, DetailFrame, IconAction } from '@/components/common';
 import SessionSummary from '@/components/mirror/SessionSummary';
-import { useAction, useServerData } from '@/hooks';
+import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
+import { deleteSession } from '@/services/mirror/runningSession';
 import { sessionUploads } from '@/services/mirror/uploads';
-import { removeFromOutbox, sendAgain } from '@/stores/outbox';
+import { sendAgain } from '@/stores/outbox';
 import { ask } from '@/stores/prompts';
 
 export default function MirrorSessionScreen({
@@ -19,8 +20,6 @@ export default function MirrorSessionScreen({
   const { params } = route;
   const unsent = sessionUploads.useItems().find(({ id }) => id === params.id);
   const saved = useServerData(mirrorApi.get, { params }, { enabled: !unsent });
-  const leave = (): void => navigation.popTo('Mirror');
-  const removal = useAction(mirrorApi.remove, { onDone: leave });
 
   async function remove(): Promise<void> {
     if (
@@ -31,23 +30,15 @@ export default function MirrorSessionScreen({
       }))
     )
       return;
-    if (!unsent) return removal.run({ params });
-    removeFromOutbox(unsent.id);
-    leave();
+    deleteSession(params.id);
+    navigation.popTo('Mirror');
   }
 
   return (
     <DetailFrame
       title={t('Session summary')}
       source={unsent ? { data: unsent.payload, error: null, refetch: saved.refetch } : saved}
-      actions={() => (
-        <IconAction
-          icon={trash}
-          label={t('Delete session')}
-          onPress={remove}
-          disabled={removal.isBusy}
-        />
-      )}
+      actions={() => <IconAction icon={trash} label={t('Delete session')} onPress={remove} />}
       footer={() =>
         unsent?.refusal && <Action label={t('Send again')} onPress={() => sendAgain(unsent)} />
       }

@@ -4,7 +4,8 @@ import cameraOff from '@iconify-icons/mdi/camera-off-outline';
 import microphoneOff from '@iconify-icons/mdi/microphone-off';
 import play from '@iconify-icons/mdi/play';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Action, ChipChoices, optionsFrom, PageFrame } from '@/components/common';
+import { Action, ChipChoices, optionsFrom } from '@/components/common';
+import CameraPage from '@/components/mirror/CameraPage';
 import FramingPreview from '@/components/mirror/setup/FramingPreview';
 import PlacementDrawing from '@/components/mirror/setup/PlacementDrawing';
 import PlacementTips from '@/components/mirror/setup/PlacementTips';
@@ -33,8 +34,9 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
   }
 
   const isRefused = camera?.status === 'denied';
-  const footer = camera?.granted ? (
+  const controls = camera?.granted ? (
     <Action
+      grow
       kind="ball"
       icon={play}
       label={t('Start session')}
@@ -43,14 +45,15 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
     />
   ) : (
     <Action
+      grow
       label={isRefused ? t('Try again') : t('Allow camera and mic')}
       onPress={request.run}
       isBusy={request.isBusy}
     />
   );
 
-  return (
-    <PageFrame title={t('Set up the mirror')} footer={footer}>
+  const picture = (
+    <>
       {isRefused && (
         <RefusalNote
           icon={cameraOff}
@@ -58,6 +61,12 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
           consequence={t('The mirror can’t see your strokes without the camera.')}
         />
       )}
+      {camera?.granted ? !hasStarted && <FramingPreview /> : <PlacementDrawing />}
+    </>
+  );
+
+  return (
+    <CameraPage title={t('Set up the mirror')} picture={picture} controls={controls}>
       {camera?.granted && (
         <>
           <ChipChoices
@@ -66,7 +75,6 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
             value={hand}
             onChange={(chosen) => useMirror.setState({ hand: chosen })}
           />
-          {!hasStarted && <FramingPreview />}
           {microphone?.status === 'undetermined' && (
             <Action kind="tonal" label={t('Also listen for the ball')} onPress={request.run} />
           )}
@@ -79,10 +87,10 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
               )}
             />
           )}
+          <PlacementDrawing />
         </>
       )}
-      <PlacementDrawing />
       <PlacementTips />
-    </PageFrame>
+    </CameraPage>
   );
 }

@@ -1,10 +1,12 @@
 import { t, translatedTable } from '@core/language';
 import { durationMs, LONGEST_BREAK_MS } from '@core/mirror/session';
 import { countByType } from '@core/mirror/strokes';
+import type { Trouble } from '@core/mirror/trouble';
 import { useMirror, type RunningSession } from '@/stores/mirror';
 import { dotted } from '../format';
 import { openLockScreen, type LockScreenCard } from '../lockScreen';
 import { formatCounts, formatDuration } from './formatSession';
+import { TROUBLE_WARNINGS } from './troubleTexts';
 
 export type Phase = Exclude<LockScreenCard['phase'], 'removed'>;
 
@@ -14,8 +16,10 @@ const STATUS = translatedTable((): Record<Phase, string> => ({
   ended: t('Session over'),
 }));
 
-/** Keeps the lock screen and watch in step with a session. Returns the way to say that it paused or ended. */
-export function showOnLockScreen(started: RunningSession): (phase: Phase) => void {
+/** Keeps the lock screen and watch in step with a session. Returns the way to say that it struggles, paused or ended. */
+export function showOnLockScreen(
+  started: RunningSession,
+): (phase: Phase, trouble?: Trouble | null) => void {
   const show = openLockScreen({
     kind: 'court-mirror',
     name: t('Court mirror'),
@@ -25,6 +29,7 @@ export function showOnLockScreen(started: RunningSession): (phase: Phase) => voi
   });
   let session = started;
   let phase: Phase = 'live';
+  let warning: string | undefined;
   let sequence = 0;
 
   function update(): void {
@@ -32,7 +37,7 @@ export function showOnLockScreen(started: RunningSession): (phase: Phase) => voi
     void show?.({
       sequence: sequence++,
       phase,
-      status: STATUS[phase],
+      status: warning ?? STATUS[phase],
       headline: t('{count, plural, one {# stroke} other {# strokes}}', { count }),
       figure: String(count),
       detail: dotted(
@@ -48,8 +53,9 @@ export function showOnLockScreen(started: RunningSession): (phase: Phase) => voi
     update();
   });
 
-  return (next) => {
+  return (next, trouble) => {
     phase = next;
+    warning = phase === 'live' && trouble ? TROUBLE_WARNINGS[trouble].title : undefined;
     if (phase === 'ended') stopFollowing();
     update();
   };

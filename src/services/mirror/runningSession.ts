@@ -1,14 +1,16 @@
 /** The life of a session on the device, from its start to the outbox. */
 import { canGoOn, durationMs, MOST_STROKES } from '@core/mirror/session';
 import type { Stroke } from '@core/mirror/strokes';
+import type { Trouble } from '@core/mirror/trouble';
 import { max } from 'date-fns/max';
 import { clamp } from 'es-toolkit/math';
+import { omit } from 'es-toolkit/object';
 import { randomUUID } from 'expo-crypto';
 import { useMirror, type RunningSession } from '@/stores/mirror';
-import { sessionUploads } from './uploads';
+import { sessionRemovals, sessionUploads } from './uploads';
 
-function upload({ id, spot: _, ...session }: RunningSession): void {
-  sessionUploads.add(id, session);
+function upload(session: RunningSession): void {
+  sessionUploads.add(session.id, omit(session, ['id', 'spot', 'pauseReason']));
 }
 
 /** Any change also marks the session as alive, unless its time is up. */
@@ -29,6 +31,20 @@ export function addStroke({ t, type }: Stroke): void {
     const sinceStart = clamp(t - Date.parse(session.startedAt), 0, durationMs(session));
     return { strokes: [...session.strokes, { t: sinceStart, type }].slice(0, MOST_STROKES) };
   });
+}
+
+export function addTrouble(trouble: Trouble, ms: number): void {
+  changeSession(({ troubleMs, ...session }) => ({
+    troubleMs: {
+      ...troubleMs,
+      [trouble]: Math.min((troubleMs?.[trouble] ?? 0) + Math.round(ms), durationMs(session)),
+    },
+  }));
+}
+
+export function deleteSession(id: string): void {
+  if (useMirror.getState().running?.id === id) useMirror.setState({ running: null });
+  sessionRemovals.add(id, null);
 }
 
 export function finishSession(): void {

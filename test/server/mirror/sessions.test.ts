@@ -28,6 +28,12 @@ test('a session comes back whole and in order, and is listed with its counts', a
   ]);
 });
 
+test('a session from an app that times no troubles is saved with none', async () => {
+  const player = await server.addUser();
+  const id = await save(player, { troubleMs: undefined });
+  expect(await load(player, id)).toEqual({ ...SESSION, troubleMs: {} });
+});
+
 test('of the copies of one session the longest stays, whichever comes last', async () => {
   const player = await server.addUser();
   const cutShort = { endedAt: '2026-05-04T17:00:05.000Z', strokes: SESSION.strokes.slice(0, 1) };
@@ -61,6 +67,7 @@ test.each([
   ['a stroke after its end', { strokes: [{ t: 1_800_001, type: 'serve' }] }],
   ['an unknown stroke', { strokes: [{ t: 1, type: 'lob\0' }] }],
   ['too many strokes', { strokes: Array(MOST_STROKES + 1).fill(SESSION.strokes[0]) }],
+  ['an unknown trouble', { troubleMs: { rain: 1000 } }],
   ['a huge count of gaps', { micGaps: 2 ** 31 }],
 ])('a session with %s is refused', async (_, change) => {
   await expect(save(await server.addUser(), change)).rejects.toMatchObject({ code: 'invalid' });

@@ -10,4 +10,5 @@ export const SESSION: MirrorSession = {
   ],
   hadMicrophone: true,
   micGaps: 1,
+  troubleMs: { slow: 240_000 },
 };

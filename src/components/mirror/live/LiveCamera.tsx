@@ -1,12 +1,14 @@
 /** A phone's camera. It is VisionCamera here because expo-camera hands over no frames. */
 import { noop } from 'es-toolkit/function';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Image } from 'react-native-nitro-image';
 import {
   Camera,
+  getUIRotation,
   HybridFrameConverter,
   useFrameOutput,
+  useOrientation,
   type Frame,
 } from 'react-native-vision-camera';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
@@ -15,6 +17,7 @@ import { imagePicture } from '@/services/mirror/imagePicture';
 import type { LiveCameraProps } from './liveCameraProps';
 
 const RESOLUTION = { width: 720, height: 1280 };
+const UPRIGHT_RATIO = RESOLUTION.width / RESOLUTION.height;
 const CONSTRAINTS = [{ fps: 30 }];
 
 export default function LiveCamera({
@@ -25,8 +28,10 @@ export default function LiveCamera({
 }: LiveCameraProps): ReactNode {
   const isInView = useIsInView();
   const [isBusy] = useState(() => createSynchronizable(false));
-  // The app stays upright on a phone that lies on its side, while the frames turn with the phone.
-  const [turn, setTurn] = useState(0);
+  const window = useWindowDimensions();
+  const isLandscape = window.width > window.height;
+  // Frames turn with the phone, even where its rotation lock keeps the screen upright.
+  const turn = getUIRotation(useOrientation('device') ?? 'up', 'up');
 
   const take = useCallback(
     async (image: Image, t: number) => {
@@ -67,22 +72,28 @@ export default function LiveCamera({
     onFrameDropped: noop,
   });
 
-  const upright = { width: (maxHeight * RESOLUTION.width) / RESOLUTION.height, height: maxHeight };
-  const turned = Math.abs(turn) === 90 ? { width: upright.height, height: upright.width } : upright;
+  const aspectRatio = isLandscape ? 1 / UPRIGHT_RATIO : UPRIGHT_RATIO;
+  const maxWidth = maxHeight * aspectRatio;
+  const turned = {
+    ...(Math.abs(turn) === 90 ? { width: maxHeight, height: maxWidth } : styles.whole),
+    transform: [{ rotate: `${turn}deg` }],
+  };
   return (
-    <View style={[styles.frame, upright]}>
+    <View style={[styles.frame, { maxWidth, aspectRatio }]}>
       <Camera
         isActive={isInView}
         device="back"
         outputs={[frames]}
         constraints={CONSTRAINTS}
         onError={onFailed}
-        onUIRotationChanged={setTurn}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[turned, { transform: [{ rotate: `${turn}deg` }] }]}>{children}</View>
+      <View style={isLandscape ? styles.whole : turned}>{children}</View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  frame: { width: '100%', alignItems: 'center', justifyContent: 'center' },
+  whole: { width: '100%', height: '100%' },
+});

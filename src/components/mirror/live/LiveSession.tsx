@@ -6,8 +6,8 @@ import pause from '@iconify-icons/mdi/pause';
 import play from '@iconify-icons/mdi/play';
 import stop from '@iconify-icons/mdi/stop';
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Action, PageFrame, StatusMessage, Row, Tag, Waiting } from '@/components/common';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Action, StatusMessage, Tag, Waiting } from '@/components/common';
 import { useIsInView } from '@/hooks/useIsInView';
 import { reportCrash } from '@/services/crashes/crashReports';
 import { feelConfirmed } from '@/services/device/haptics';
@@ -15,6 +15,7 @@ import { changeSession, finishSession } from '@/services/mirror/runningSession';
 import type { RunningSession } from '@/stores/mirror';
 import { ask } from '@/stores/prompts';
 import { usePoseModel } from '@/hooks/mirror/usePoseModel';
+import CameraPage from '../CameraPage';
 import LiveTally from './LiveTally';
 import MicrophoneTag from './MicrophoneTag';
 import { useLiveSession } from '@/hooks/mirror/useLiveSession';
@@ -43,21 +44,26 @@ const PAUSE_MESSAGES = translatedTable(() => ({
 /** Pause and End take the place of Start session, so they wait out the second half of a double tap. */
 const DOUBLE_TAP_MS = 1000;
 
+function onCameraFailed(error: unknown): void {
+  reportCrash(error);
+  changeSession(() => ({ pauseReason: 'cameraFailed' }));
+}
+
 export default function LiveSession({ session, onEnded }: Props): ReactNode {
   const loading = usePoseModel();
-  const [pauseReason, setPauseReason] = useState<keyof typeof PAUSE_MESSAGES | null>(null);
-  const isPaused = !useIsInView() || pauseReason !== null;
-  const pipeline = useLiveSession({ session, model: loading.model, isPaused, onTimeUp: end });
+  const { pauseReason } = session;
+  const isPaused = !useIsInView() || pauseReason !== undefined;
+  const { pipeline, trouble } = useLiveSession({
+    session,
+    model: loading.model,
+    isPaused,
+    onTimeUp: end,
+  });
 
   const [isStarting, setStarting] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setStarting(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
-
-  const onCameraFailed = useCallback((error: unknown) => {
-    reportCrash(error);
-    setPauseReason('cameraFailed');
   }, []);
 
   function end(): void {
@@ -79,22 +85,22 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
       end();
   });
 
-  const footer = (
-    <Row>
+  const controls = (
+    <>
       <Action
         grow
         kind="tonal"
         icon={pauseReason ? play : pause}
         label={pauseReason ? t('session::Resume') : t('session::Pause')}
         disabled={isStarting}
-        onPress={() => setPauseReason(pauseReason ? null : 'paused')}
+        onPress={() => changeSession(() => ({ pauseReason: pauseReason ? undefined : 'paused' }))}
       />
       <Action grow icon={stop} label={t('End session')} disabled={isStarting} onPress={end} />
-    </Row>
+    </>
   );
 
-  return (
-    <PageFrame title={t('Court mirror')} footer={footer}>
+  const picture = (
+    <>
       {isPaused && <StatusMessage {...PAUSE_MESSAGES[pauseReason ?? 'paused']} />}
       {!isPaused && !pipeline && <Waiting source={loading} />}
       {!isPaused && pipeline && (
@@ -106,7 +112,12 @@ export default function LiveSession({ session, onEnded }: Props): ReactNode {
           )}
         </Viewfinder>
       )}
-      <LiveTally session={session} />
-    </PageFrame>
+    </>
+  );
+
+  return (
+    <CameraPage title={t('Court mirror')} picture={picture} controls={controls}>
+      <LiveTally session={session} trouble={trouble} />
+    </CameraPage>
   );
 }

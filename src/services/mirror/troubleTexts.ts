@@ -1,0 +1,32 @@
+import { t, translatedTable } from '@core/language';
+import type { Trouble } from '@core/mirror/trouble';
+import { formatDuration } from './formatSession';
+
+/** The title is short enough to be set large, and to fit on a watch. */
+export const TROUBLE_WARNINGS = translatedTable(
+  (): Record<Trouble, { title: string; advice: string }> => ({
+    slow: {
+      title: t('Phone too busy'),
+      advice: t(
+        'Strokes are being missed. Close other apps, turn off battery saving and keep the phone in the shade.',
+      ),
+    },
+    unseen: {
+      title: t('Can’t see you'),
+      advice: t('Step into the picture, or move the phone back until it shows you head to toe.'),
+    },
+  }),
+);
+
+export function formatTrouble(trouble: Trouble, ms: number): string {
+  const time = formatDuration(ms);
+  return trouble === 'slow'
+    ? t(
+        'For {time} the phone couldn’t keep up, so this count may be low. Next time close other apps, turn off battery saving and keep it in the shade.',
+        { time },
+      )
+    : t(
+        'For {time} the mirror couldn’t see you, so this count may be low. Next time set the phone farther back, and tap where you’ll stand.',
+        { time },
+      );
+}
