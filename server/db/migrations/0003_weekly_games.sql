@@ -70,6 +70,7 @@ ALTER TABLE "invites" ADD COLUMN "gender_rule" text DEFAULT 'any' NOT NULL;--> s
 ALTER TABLE "invites" ADD COLUMN "series_id" uuid;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "has_next_date" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "seats" ADD COLUMN "turn" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "mirror_sessions" ADD COLUMN "trouble_ms" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "listings" ADD COLUMN "gender" text;--> statement-breakpoint
 ALTER TABLE "listings" ADD COLUMN "only_connections_see_hours" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "gender" text;--> statement-breakpoint
