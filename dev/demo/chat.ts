@@ -4,7 +4,9 @@ import { proposeMatch } from '@server/chat/proposeMatch';
 import { markRead } from '@server/chat/readMarks';
 import { sendMessage } from '@server/chat/sendMessage';
 import type { Context } from '@server/context';
+import { regulars } from '@server/invites/tables';
 import { subMinutes } from 'date-fns/subMinutes';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Cast } from './cast';
 
@@ -34,6 +36,22 @@ async function talk(
   }
 }
 
+async function talkInWeeklyGame(
+  today: Context,
+  { player, member, organiser }: Cast,
+): Promise<void> {
+  const [{ gameId }] = await today.db.select().from(regulars).where(eq(regulars.userId, player.id));
+  const lines: [Viewer, string][] = [
+    [organiser, 'Courts 1 and 2 are ours until the summer.'],
+    [player, 'Great! I’ll know tomorrow if I can make this one.'],
+    [member, 'I’m driving from the centre, with two seats free.'],
+  ];
+  for (const [index, [sender, text]] of lines.entries()) {
+    const ctx = { ...today, now: subMinutes(today.now, 300 - index * MINUTES_BETWEEN_LINES) };
+    await sendMessage(ctx, sender, { id: randomUUID(), to: { threadId: gameId }, text });
+  }
+}
+
 export async function addDemoChat(ctx: Context, cast: Cast): Promise<void> {
   const { player, member, organiser, youth, adults, youths } = cast;
   await talk(ctx, [player, member], 52, [
@@ -53,6 +71,7 @@ export async function addDemoChat(ctx: Context, cast: Cast): Promise<void> {
     discipline: 'singles',
     startsAt: instantAt(timeZone, daysAfter(dayIn(timeZone, ctx.now), 8), '12:30').toISOString(),
   });
+  await talkInWeeklyGame(ctx, cast);
   await talk(ctx, [adults[3], player], 6, [
     'Hi Ana! The radar says we’d get on. Are you up for an hour of rallies some evening?',
   ]);
