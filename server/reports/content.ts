@@ -22,7 +22,8 @@ const CONTENT: Record<ReportSubject, (id: string, reporterId: string | null) => 
         || array(select note from invites where note <> '' and ${isReadBy(reporterId)}
           and (note_by_id = users.id or (host_id = users.id and note_by_id is null))
           group by note order by max(starts_at) desc)
-        || array(select distinct guest.name from game_guests guest where added_by_id = users.id)
+        || array(select distinct guest.name from game_guests guest where added_by_id = users.id
+          and exists (select from seats where seats.invite_id = guest.invite_id and seats.user_id = ${reporterId}))
         || array(select courts.name from courts where added_by_id = users.id and courts.status = 'unlisted'
           and exists (select from invites where courts.id in (court_id, proposed_court_id) and ${isReadBy(reporterId)}))
         || array(select guest.name from americano_players guest join americanos on americanos.id = americano_id

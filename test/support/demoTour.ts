@@ -3,6 +3,7 @@ import type { Endpoint } from '@core/api/endpoint';
 import { openSession } from '@server/accounts/sessions';
 import { AREAS } from '@server/areas';
 import type { Context } from '@server/context';
+import { signSeat } from '@server/notices/answerLink';
 import { signUserId } from '@server/unsubscribe/link';
 import { sql } from 'drizzle-orm';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -75,6 +76,7 @@ const THINGS: [RegExp, string][] = [
     /chats\/|threads\//,
     'thread_id from thread_members where user_id = me and other_id is not null order by last_number desc',
   ],
+  [/asked-date/, "invite_id from seats where user_id = me and answer = 'asked'"],
   [/calendars\//, 'secret from calendar_addresses where user_id = me'],
   [/sessions\//, 'id from mirror_sessions where user_id = me'],
   [/card\//, 'card_code from memberships where user_id = me'],
@@ -98,8 +100,12 @@ const FIXED_VALUES: Record<string, unknown> = {
   lng: -9.14,
 };
 
-async function idsFor(ctx: Context, pattern: string, userId: string) {
+async function idsFor(ctx: Context, pattern: string, userId: string): Promise<string[]> {
   if (pattern.startsWith('/unsubscribe/')) return Object.values(await signUserId(ctx, userId));
+  if (pattern.startsWith('/answer/')) {
+    const [id] = await idsFor(ctx, 'asked-date', userId);
+    return id ? Object.values(await signSeat(ctx, { id, playerId: userId })) : [];
+  }
   const [, query] = THINGS.find(([names]) => names.test(pattern)) ?? [];
   if (!query) throw new Error(`The tour has nothing to open ${pattern} with`);
   const { rows } = await ctx.db.execute<Record<string, string>>(

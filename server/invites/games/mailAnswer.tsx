@@ -19,8 +19,8 @@ import { answerInvite } from '../answer';
 import { loadInviteRow, toInvite } from '../read';
 
 const PAGE_CSS = `${BUTTON_CSS}
-.answers{display:flex;gap:12px;max-width:420px}
-.answers form{flex:1}
+.answers{display:flex;flex-wrap:wrap;gap:12px;max-width:420px}
+.answers form{flex:auto}
 button{width:100%;cursor:pointer}
 button.declined{background:white;color:var(--court);border:2px solid var(--court)}`;
 

@@ -1,7 +1,9 @@
 /** A game that repeats: its dates, regulars, waiting list and mail. */
+import { americanosApi } from '@core/api/americanos';
 import { calendarApi, scheduleApi } from '@core/api/schedule';
 import { MOST_EMPTY_WEEKS } from '@core/invites';
 import { expect, test } from 'vitest';
+import { nextRoundOf, scoreOf, send, startWith } from '../../support/americanos';
 import { unseenNotices } from '../../support/contacts';
 import {
   addGuest,
@@ -31,7 +33,7 @@ function sweepAt(instant: string) {
 }
 const startsOf = async (player) => (await comingDatesOf(player)).map((date) => date.startsAt);
 
-test('ten regulars for eight places: one drops out, the next is in, and next week asks @weekly', async () => {
+test('ten regulars for eight places: the next is in for a dropout, they play an Americano, and next week asks @weekly', async () => {
   const [host, ...regulars] = await addPlayers(server, 10);
   const [dropout, first, second] = [regulars[0], regulars[7], regulars[8]];
   const date = await weeklyGame(host, regulars, { startsAt, playersWanted: 7 });
@@ -56,7 +58,24 @@ test('ten regulars for eight places: one drops out, the next is in, and next wee
   expect(await unseenNotices(second)).toEqual([]);
 
   await sweepAt(startsAt);
-  await server.sweep();
+  const onCourt = [host, ...regulars.slice(1, 8)];
+  const { players } = await first.call(americanosApi.ofGame, { params: date });
+  expect(players.map(({ person }) => person.id).sort()).toEqual(onCourt.map(({ id }) => id).sort());
+  let americano = await startWith(host, onCourt, {
+    gameId: date.id,
+    sport: date.sport,
+    roundCount: 3,
+  });
+  for (const round of [0, 1, 2]) {
+    if (round > 0) americano = await send(host, americano, nextRoundOf(americano));
+    for (const court of [0, 1])
+      americano = await send(first, americano, scoreOf(americano, court, 15));
+  }
+  const historyOf = async (player) => (await player.call(americanosApi.mine, { query: {} })).items;
+  expect(await historyOf(first)).toMatchObject([{ playerCount: 8, isOver: true }]);
+  expect(await historyOf(dropout)).toEqual([]);
+
+  await sweepAt('2031-03-25T21:00:00Z');
   expect((await host.call(scheduleApi.unscored)).items).toEqual([]);
   for (const regular of regulars)
     expect(await comingDatesOf(regular)).toMatchObject([

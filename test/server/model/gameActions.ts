@@ -48,7 +48,8 @@ export const GAME_ACTIONS = {
   sayIn: action(24, ({ date, oneWhoIs }) =>
     games.sayIn(oneWhoIs('asked', 'declined', 'waiting'), date),
   ),
-  sayOut: action(6, ({ date, oneWhoIs }) => games.sayOut(oneWhoIs('accepted', 'queued'), date)),
+  dropOut: action(4, ({ date, oneWhoIs }) => games.sayOut(oneWhoIs('accepted'), date)),
+  sayOut: action(2, ({ date, anyone }) => games.sayOut(anyone, date)),
   answerOldDate: action(1, ({ dates, anyone }) => games.sayIn(anyone, dates[0])),
   join: action(5, ({ date, players, seats, anyone }) =>
     join(players.find(({ id }) => seats.every(({ userId }) => userId !== id)) ?? anyone, date),

@@ -24,6 +24,7 @@ import { readFileSync } from 'node:fs';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
 import { say } from '../../support/chat';
 import { CITIES } from '../../support/database';
+import { addGuest, removePlayer, sayIn, weeklyGame } from '../../support/games';
 import { agree, postOpen } from '../../support/invites';
 import { measureLevelsNow } from '../../support/levels';
 import { linkTo } from '../../support/links';
@@ -62,6 +63,10 @@ export async function playAndTalk({ server, operator, organiser }, user, friend)
   await agree(user, friend, { note: text });
   await postOpen(user, { note: text, discipline: 'doubles' });
   if (user.pool === 'adult') {
+    const game = await weeklyGame(user, [friend], { note: text });
+    await sayIn(friend, game);
+    await addGuest(user, game, text);
+    await removePlayer(friend, await weeklyGame(friend, [user]), user);
     await user.call(calendarApi.replaceAddress);
     await linkTo(user, 'profile', user);
   }

@@ -9,6 +9,7 @@ import { travelApi } from '@core/api/club/travel';
 import { courtClaimsApi } from '@core/api/courtClaims';
 import { courtsApi } from '@core/api/courts';
 import { publicCourtForm } from '@core/api/courtShapes';
+import { gamesApi } from '@core/api/games';
 import { invitesApi, openMatchesApi } from '@core/api/invites';
 import { matchesApi } from '@core/api/matches';
 import { orderOfPlayApi } from '@core/api/orderOfPlay';
@@ -25,6 +26,7 @@ import { americanoBody, gameOf, newPlayer, startWith } from '../../support/ameri
 import { say } from '../../support/chat';
 import { connect } from '../../support/contacts';
 import { CITIES } from '../../support/database';
+import { addRegular } from '../../support/games';
 import { agree, singles } from '../../support/invites';
 import { matchBody, playMatch } from '../../support/matches';
 import { addMember } from '../../support/members';
@@ -200,9 +202,15 @@ async function writeInMatches({ write, text }: MarkerPen, { writer, bystander, c
   });
   await write(writer, invitesApi.send, { body: plan() });
   await write(writer, chatApi.propose, { params: bystander, body: plan() });
-  await write(writer, openMatchesApi.post, {
-    body: { ...plan(), minLevel: 1, maxLevel: 7, playersWanted: 1 },
+  const openMatch = () => ({ ...plan(), minLevel: 1, maxLevel: 7, playersWanted: 1 });
+  await write(writer, openMatchesApi.post, { body: openMatch() });
+  const game = await write(writer, openMatchesApi.post, { body: openMatch() });
+  await write(writer, gamesApi.edit, {
+    params: game,
+    body: { note: text(), places: 8, isWeekly: true },
   });
+  await addRegular(writer, game, bystander);
+  await write(writer, gamesApi.addGuest, { params: game, body: { name: text() } });
 }
 
 async function writeInAmericanos(
