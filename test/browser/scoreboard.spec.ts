@@ -5,6 +5,7 @@ import { drawnEvent, openEvent } from '../support/tournaments';
 import { choose, expect, press, shown, snap, test } from './fixtures';
 import { accessFaults, clippedText, shortenedText } from './inspect';
 import { atTime, button, TUESDAY } from './planning';
+import { storedOnDevice } from './storedOnDevice';
 
 const tag = { tag: '@weekly' };
 
@@ -46,6 +47,7 @@ test(
     await snap(page, 'scoreboard-home');
     await press(page, /Back to the scoreboard/);
     await expect(page).toHaveURL(/scoreboard$/);
+    await expect.poll(() => storedOnDevice(page)).toMatch(/(\\"b\\",?){28}/);
     await page.reload();
     await expect(announced(page)).toHaveText(
       'You 0, Rui Neves 4. Super tie-break. Serving: Rui Neves',
@@ -165,6 +167,7 @@ test(
     await snap(page, 'scoreboard-fixture');
 
     await event.enter(0, '4-1 4-1');
+    await expect.poll(() => storedOnDevice(page)).toMatch(/gaveUp\W+a\b/);
     await page.reload();
     await expect(shown(page, /4-1 4-1/)).toBeVisible();
     await press(page, 'Save result');
