@@ -2,7 +2,7 @@
 import { notFound } from '@core/api/errors';
 import { IDLE_HOURS, isOver } from '@core/tournament/americano';
 import { addHours } from 'date-fns/addHours';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { PAGE_LIMIT } from '../db/paging';
 import { americanoPlayers, americanos } from './tables';
