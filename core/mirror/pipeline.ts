@@ -5,7 +5,7 @@ import type { Point, Size } from './geometry';
 import type { Picture } from './picture';
 import { playerTracker, type PlayerTracker } from './pose/playerTracker';
 import type { PoseModel } from './pose/readPose';
-import { impactListener, type Sound } from './sound/impacts';
+import type { Sound } from './sound/impacts';
 import { strokeCounter } from './strokeCounter';
 import type { Hand, Stroke } from './strokes';
 import type { Trouble } from './trouble';
@@ -48,7 +48,7 @@ export function openPipeline(
 
   return {
     see,
-    hear: impactListener(counter.hearImpact),
+    hear: counter.hear,
     aimAt: player.aimAt,
     troubleAt: watch.troubleAt,
     flush() {

@@ -1,32 +1,36 @@
-/** Decides which swings were strokes. A sound can time a swing or vouch for it, and no more. */
-import { minBy } from 'es-toolkit/array';
+/** Decides which swings were strokes, from how sure the network is, the rally so far and the sound. */
 import type { PoseFrame } from './pose/skeleton';
+import { openHearing } from './sound/hearing';
+import type { Sound } from './sound/impacts';
+import { withoutPracticeSwings } from './sound/practiceSwings';
 import type { Hand, Stroke } from './strokes';
 import { swingFinder, type SwingFinder } from './swings/swingFinder';
 
-const SURE_EVIDENCE = 1.5;
-const DOUBTFUL_EVIDENCE = 0.8;
+const SURE_EVIDENCE = 2;
+/** Enough for a swing that was heard to hit, or that comes when the ball is due back. */
+const DOUBTFUL_EVIDENCE = 1;
 const IMPACT_REACH_MS = 200;
-const IMPACTS_KEPT = 50;
+const SOONEST_RETURN_MS = 1100;
+const LATEST_RETURN_MS = 3500;
 
 export interface StrokeCounter extends SwingFinder {
-  hearImpact: (t: number) => void;
+  hear: (sound: Sound) => void;
 }
 
 export function strokeCounter(hand: Hand, onStroke: (stroke: Stroke) => void): StrokeCounter {
-  let impacts: number[] = [];
+  const hearing = openHearing();
+  const count = withoutPracticeSwings(hearing, onStroke);
+  let lastSureT = -Infinity;
 
   const finder = swingFinder(hand, ({ t, type, evidence }) => {
-    const gapTo = (impact: number): number => Math.abs(impact - t);
-    const heardAt = minBy(
-      impacts.filter((impact) => gapTo(impact) <= IMPACT_REACH_MS),
-      gapTo,
-    );
-    const needed = heardAt === undefined ? SURE_EVIDENCE : DOUBTFUL_EVIDENCE;
-    if (evidence >= needed) onStroke({ t: Math.round(heardAt ?? t), type });
+    const impact = hearing.impactNear(t, IMPACT_REACH_MS);
+    const isBallDue = t - lastSureT >= SOONEST_RETURN_MS && t - lastSureT <= LATEST_RETURN_MS;
+    if (evidence >= SURE_EVIDENCE) lastSureT = t;
+    if (evidence >= (impact || isBallDue ? DOUBTFUL_EVIDENCE : SURE_EVIDENCE))
+      count({ t: Math.round(impact?.t ?? t), type });
   });
 
-  return { ...finder, hearImpact: (t) => void (impacts = [...impacts, t].slice(-IMPACTS_KEPT)) };
+  return { ...finder, hear: hearing.hear };
 }
 
 /** The strokes in a recording, found by the code that a live session runs. */

@@ -1,5 +1,5 @@
 import type { Point } from '@core/mirror/geometry';
-import type { Body } from './motionCapture';
+import { rotation, type Body } from './body';
 
 /** In degrees: round the player from straight behind, above them, and off level. */
 export interface CameraAngle {
@@ -8,18 +8,11 @@ export interface CameraAngle {
   tilt: number;
 }
 
-function turned(a: number, b: number, degrees: number): [number, number] {
-  const sin = Math.sin((degrees * Math.PI) / 180);
-  const cos = Math.cos((degrees * Math.PI) / 180);
-  return [a * cos - b * sin, a * sin + b * cos];
-}
-
 /** The body as a camera some metres away sees it. */
 export function film(body: Body, { side, height, tilt }: CameraAngle): Point[] {
-  return body.map(([right, up, near]) => {
-    const [across, depth] = turned(right, near, side);
-    const [raised] = turned(up, depth, height);
-    const [x, y] = turned(across, -raised, tilt);
-    return { x, y };
+  const [circle, lookDown] = [rotation(0, side, 0), rotation(-height, 0, tilt)];
+  return body.map((joint) => {
+    const seen = lookDown(circle(joint));
+    return { x: seen[0], y: -seen[1] };
   });
 }

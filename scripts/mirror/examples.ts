@@ -1,115 +1,76 @@
-/** Draws endless training windows from a few minutes of motion capture. */
-import { mirrored } from '@core/mirror/pose/skeleton';
-import { STROKE_TYPES } from '@core/mirror/strokes';
+/** Films a movement as a pose model would see it, and cuts training windows from the film. */
 import {
-  featuresOf,
+  featureReader,
+  LEG_FEATURES,
+  OUT_OF_SIGHT,
   STEP_MS,
   STEPS_EACH_SIDE,
-  WINDOW_STEPS,
   type SwingClass,
 } from '@core/mirror/swings/features';
-import { clamp, groupBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { film } from './camera';
-import { anyOf, around, happens, within } from './random';
-import { bodyAt, FRAME_MS, type Take } from './motionCapture';
-import { anotherBody } from './otherBodies';
+import type { Movement } from './movements';
+import { byAnotherPlayer } from './otherBodies';
 import { scrambled, withPoseFaults } from './poseFaults';
-import { isBackhandVolley, looksLikeSlices, sliceFinish } from './slices';
+import { around, happens, within } from './random';
 
-export interface Example {
-  features: Float32Array;
-  label: SwingClass;
+export interface Example extends Pick<Movement, 'label' | 'onMistaken'> {
+  /** The features of each step. */
+  steps: number[][];
 }
 
-/** A window shows a stroke when its middle is this near the impact, and none from twice as far. */
+/** A window shows a stroke when its middle is this near the impact, and none from the next on. */
 const ON_TIME_STEPS = 2;
-const IDLE_FRAMES = 30;
+const OFF_TIME_STEPS = 5;
+const FURTHEST_STEPS = 12;
 
-/** From steps to frames, both counted from the impact. In a match the swing is quicker than in a studio. */
-function anyTempo(label: SwingClass): (steps: number) => number {
-  const pace = happens(0.1) ? within(0.4, 1) : 1;
-  const [before, after] = [within(0.6, 1.4), within(0.6, 1.4)];
-  const whip = within(0, label === 'volley' ? 0.5 : 2);
-  return (steps) =>
-    ((steps * (steps < 0 ? before : after) + whip * Math.tanh(steps / 2)) * pace * STEP_MS) /
-    FRAME_MS;
+const wholeWithin = (least: number, most: number): number => Math.floor(within(least, most + 1));
+
+/** Before and after a window's middle. The player may come into sight late, leave it early, or both. */
+function stepsInSight(): [number, number] {
+  if (happens(0.45)) return [STEPS_EACH_SIDE, STEPS_EACH_SIDE];
+  const length = wholeWithin(9, 22);
+  const before = wholeWithin(0, length);
+  return [before, length - before];
 }
 
-/** The window's steps. The player may come into sight late or leave it early. */
-function stepsInSight(): number[] {
-  const first = happens(0.15) ? -within(0, STEPS_EACH_SIDE) : -STEPS_EACH_SIDE;
-  const last = happens(0.15) ? within(0, STEPS_EACH_SIDE) : STEPS_EACH_SIDE;
-  return range(WINDOW_STEPS).map((step) => clamp(step - STEPS_EACH_SIDE, first, last));
-}
-
-interface Moment {
-  take: Take;
-  label: SwingClass;
-  frame: number;
-  /** Steps from that frame to the window's middle. */
-  offset: number;
-  /** Far from any stroke, so that it may be seen from any side. */
-  isIdle?: boolean;
-  finish?: ReturnType<typeof sliceFinish>;
-}
-
-function exampleOf({
-  take,
-  label,
-  frame,
-  offset,
-  isIdle,
-  finish = (body) => body,
-}: Moment): Example {
-  const tempo = anyTempo(take.type);
-  const reshape = anotherBody();
-  const side = isIdle && happens(0.5) ? within(-180, 180) : around(18);
-  // Nobody in the capture runs or lunges for a ball.
-  const lean = (isIdle || take.type.endsWith('hand')) && happens(0.35) ? 18 : 5;
-  const [height, tilt] = [within(-5, 30), around(lean)];
-  const [turn, sway] = [around(20), around(1.6 * lean)];
-  const isFlipped = isIdle ? happens(0.5) : take.hand === 'left';
-  const poses = stepsInSight().map((step) => {
-    const drift = step / (WINDOW_STEPS - 1);
-    const framesAfter = tempo(step + offset);
-    const body = reshape(finish(bodyAt(take, frame + framesAfter), framesAfter), drift + 0.5);
-    const joints = film(body, { side: side + turn * drift, height, tilt: tilt + sway * drift });
-    return isFlipped ? mirrored(joints) : joints;
+function filmedFeatures({ label, motion, side }: Movement, steps: number[]): number[][] {
+  const bodyAt = byAnotherPlayer(motion);
+  const [height, tilt, phase] = [within(-5, 32), around(4), within(-0.5, 0.5)];
+  const [turn, sway] = [around(14), around(happens(0.3) ? 18 : 5)];
+  const poses = steps.map((step) => {
+    const drift = Math.sin(step / 8);
+    return film(bodyAt((step + phase) * STEP_MS), {
+      side: side + turn * drift,
+      height,
+      tilt: tilt + sway * drift,
+    });
   });
-  const spoil = isIdle && happens(0.05) ? scrambled : withPoseFaults;
-  return { features: featuresOf(spoil(poses)), label };
+  const spoil = label === 'none' && happens(0.04) ? scrambled : withPoseFaults;
+  const features = spoil(poses).map(featureReader());
+  // Without this dropout the network leans on footwork, which differs from court to court.
+  return happens(0.5) ? features.map((step) => step.fill(0, -LEG_FEATURES)) : features;
 }
 
-function idleMoments(take: Take): Moment[] {
-  const swings = [...take.strokes, ...take.unclear];
-  return range(IDLE_FRAMES / 2, take.frames.length - IDLE_FRAMES / 2)
-    .filter((frame) => swings.every((swing) => Math.abs(swing - frame) >= IDLE_FRAMES))
-    .map((frame) => ({ take, label: 'none', frame, offset: 0, isIdle: true }));
-}
+/** Two windows at the impact, and one each in the backswing and follow-through, which must not count. */
+export function examplesOf(movement: Movement): Example[] {
+  const early = -wholeWithin(OFF_TIME_STEPS, FURTHEST_STEPS);
+  const late = wholeWithin(OFF_TIME_STEPS, FURTHEST_STEPS);
+  const first = early - STEPS_EACH_SIDE;
+  const features = filmedFeatures(movement, range(first, late + STEPS_EACH_SIDE + 1));
 
-/** At a stroke's impact, or in its backswing or follow-through, where nothing must be counted. */
-function nearStroke(take: Take, type: SwingClass): Moment {
-  const frame = anyOf(take.strokes);
-  return happens(0.6)
-    ? { take, frame, label: type, offset: within(-ON_TIME_STEPS, ON_TIME_STEPS) }
-    : { take, frame, label: 'none', offset: anyOf([-1, 1]) * within(2 * ON_TIME_STEPS, 12) };
-}
-
-export function exampleSource(takes: Take[]): () => Example {
-  const takesByType = groupBy(
-    takes.filter((take) => !looksLikeSlices(take)),
-    ({ type }) => type,
-  );
-  const backhandVolleys = takes.filter(isBackhandVolley);
-  const idle = takes.flatMap(idleMoments);
-
-  function anyMoment(): Moment {
-    if (happens(0.25)) return anyOf(idle);
-    if (happens(0.08))
-      return { ...nearStroke(anyOf(backhandVolleys), 'backhand'), finish: sliceFinish() };
-    const type = anyOf(STROKE_TYPES);
-    return nearStroke(anyOf(takesByType[type]), type);
+  function windowAt(middle: number, label: SwingClass): Example {
+    const [before, after] = stepsInSight();
+    const steps = range(-STEPS_EACH_SIDE, STEPS_EACH_SIDE + 1).map((step) =>
+      step < -before || step > after ? OUT_OF_SIGHT : features[middle + step - first],
+    );
+    return { steps, label, onMistaken: movement.onMistaken };
   }
 
-  return () => exampleOf(anyMoment());
+  return [
+    windowAt(early, 'none'),
+    windowAt(wholeWithin(-ON_TIME_STEPS, 0), movement.label),
+    windowAt(wholeWithin(0, ON_TIME_STEPS), movement.label),
+    windowAt(late, 'none'),
+  ];
 }

@@ -5,17 +5,18 @@ import { clamp, sumBy } from 'es-toolkit';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import type { Body, Vector } from './body';
 
-/** In centimetres: right, up, and toward the camera behind the player. */
-export type Vector = [x: number, y: number, z: number];
-export type Body = Vector[];
-
-export const FRAME_MS = 1000 / 30;
 const PLAYERS_LEFT_OUT = 3;
 
-export interface PoseFile<Joint> {
+export interface Recording<Joint> {
+  label: string;
+  frames: Joint[][];
+}
+
+interface PoseFile<Joint> {
   hand: Hand;
-  recordings: { label: string; frames: Joint[][] }[];
+  recordings: Recording<Joint>[];
 }
 
 export interface Take {
@@ -30,18 +31,6 @@ export interface Take {
 
 export function readPoseFile<Joint>(path: string): PoseFile<Joint> {
   return JSON.parse(gunzipSync(readFileSync(path)).toString());
-}
-
-export function mixed([x, y, z]: Vector, to: Vector, share: number): Vector {
-  return [x + (to[0] - x) * share, y + (to[1] - y) * share, z + (to[2] - z) * share];
-}
-
-/** Also between two frames. */
-export function bodyAt({ frames }: Take, frame: number): Body {
-  const at = clamp(frame, 0, frames.length - 1);
-  return frames[Math.floor(at)].map((joint, index) =>
-    mixed(joint, frames[Math.ceil(at)][index], at % 1),
-  );
 }
 
 function speedsTowardNet(frames: Body[], hand: Hand): number[] {

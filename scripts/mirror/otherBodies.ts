@@ -1,40 +1,54 @@
-/** Gives a recorded movement to a player of another build and style. */
+/** Gives a movement to a player of another build and style. */
 import { ANKLE, ELBOW, HIP, KNEE, RIGHT, SHOULDER, WRIST } from '@core/mirror/pose/skeleton';
-import { around, within } from './random';
-import type { Body, Vector } from './motionCapture';
+import { along, centreOf, minus, mixed, plus, type Body, type Motion, type Vector } from './body';
+import { around, happens, within } from './random';
 
-/** The capture's markers make limbs shorter than a pose model does, upper arms most of all. */
-const LIMBS = [
-  { from: SHOULDER, to: ELBOW, least: 1.05, most: 1.5 },
-  { from: ELBOW, to: WRIST, least: 0.9, most: 1.3 },
-  { from: HIP, to: KNEE, least: 0.95, most: 1.25 },
-  { from: KNEE, to: ANKLE, least: 0.95, most: 1.25 },
+const TRUNK_CM = 50;
+/** Each set of captures has its own proportions, which must not give away what it shows. */
+const PAIRS = [
+  { pair: SHOULDER, least: 32, most: 48 },
+  { pair: HIP, least: 20, most: 23 },
 ];
-const STYLE_CM = 3;
+const LIMBS = [
+  { from: SHOULDER, to: ELBOW, least: 24, most: 39 },
+  { from: ELBOW, to: WRIST, least: 23, most: 27 },
+  { from: HIP, to: KNEE, least: 35, most: 56 },
+  { from: KNEE, to: ANKLE, least: 37, most: 55 },
+];
+const STYLE_CM = 2.5;
+const STYLE_DRIFT_MS = 500;
 
 const anyLean = (cm: number): Vector => [around(cm), around(cm), around(cm)];
 
-/** Draws one player. Their style drifts through the window, as `progress` goes from 0 to 1. */
-export function anotherBody(): (body: Body, progress: number) => Body {
-  const build = within(0, 1);
+export function byAnotherPlayer(motion: Motion): Motion {
+  const build = within(-0.1, happens(0.25) ? 1.1 : 0.5);
+  const anyLength = (least: number, most: number): number =>
+    (least + (most - least) * build) * (1 + around(0.07));
+  const pairs = PAIRS.map(({ pair, least, most }) => ({ pair, half: anyLength(least, most) / 2 }));
   const limbs = LIMBS.flatMap(({ from, to, least, most }) => {
-    const stretch = least + (most - least) * build + around(0.05);
+    const length = anyLength(least, most);
     return [0, RIGHT].map((side) => {
       // Players differ most in what they do with the free arm.
-      const cm = side === RIGHT ? STYLE_CM : 2 * STYLE_CM;
-      return { from: from + side, to: to + side, stretch, early: anyLean(cm), late: anyLean(cm) };
+      const cm = side === RIGHT || from >= HIP ? STYLE_CM : 2 * STYLE_CM;
+      return { from: from + side, to: to + side, length, early: anyLean(cm), late: anyLean(cm) };
     });
   });
 
-  return (body, progress) => {
-    const other = [...body];
-    for (const { from, to, stretch, early, late } of limbs) {
-      const along = (axis: number): number =>
-        other[from][axis] +
-        (body[to][axis] - body[from][axis]) * stretch +
-        early[axis] * (1 - progress) +
-        late[axis] * progress;
-      other[to] = [along(0), along(1), along(2)];
+  return (ms) => {
+    const body = motion(ms);
+    const progress = (1 + Math.sin(ms / STYLE_DRIFT_MS)) / 2;
+    const pelvis = centreOf(body, HIP);
+    const neck = along(pelvis, minus(centreOf(body, SHOULDER), pelvis), TRUNK_CM);
+    const other: Body = [...body];
+    for (const { pair, half } of pairs) {
+      const centre = pair === HIP ? pelvis : neck;
+      const across = minus(body[pair + RIGHT], body[pair]);
+      other[pair] = along(centre, across, -half);
+      other[pair + RIGHT] = along(centre, across, half);
+    }
+    for (const { from, to, length, early, late } of limbs) {
+      const direction = plus(minus(body[to], body[from]), mixed(early, late, progress));
+      other[to] = along(other[from], direction, length);
     }
     return other;
   };

@@ -1,40 +1,39 @@
 /** The trained network's view of a window, and of a run of windows. */
 import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import type { Point } from '../geometry';
 import { STROKE_TYPES, type Stroke, type StrokeCounts } from '../strokes';
-import { CLASSES, featuresOf } from './features';
-import { runNetwork, type Layer } from './network';
+import { CLASSES, OUT_OF_SIGHT } from './features';
+import { openNetwork } from './network';
 import trained from './weights.json';
 
 export interface Reading {
   t: number;
   /** That the racket meets the ball about now. */
   strokeChance: number;
-  chances: Float32Array;
+  chances: number[];
 }
 
 export interface Swing extends Stroke {
-  /** The sum of its readings' chances: about 5 for a clear stroke. */
+  /** The sum of its readings' chances: about 7 for a clear stroke. */
   evidence: number;
 }
 
-const LAYERS: Layer[] = trained.layers.map(({ unit, weights, ...shape }) => ({
-  ...shape,
-  weights: Float32Array.from(weights, (weight) => weight * unit),
-}));
-
-/** Training shows every type equally often, but on a court a short swing is seldom a volley. */
+/** Training shows volleys most, but on a court they are the rarer stroke. */
 const PRIOR: StrokeCounts = {
   forehand: 1,
   backhand: 1,
   serve: 1,
-  volley: 0.3,
+  volley: 0.5,
 };
 
-export function readWindow(t: number, poses: Point[][]): Reading {
-  const chances = runNetwork(LAYERS, featuresOf(poses))[LAYERS.length];
-  return { t, chances, strokeChance: 1 - chances[CLASSES.indexOf('none')] };
+/** Takes each step's features, with the time of the middle of the window that they end. */
+export function stepReader(): (t: number, features: number[]) => Reading {
+  const network = openNetwork(trained.layers);
+  network(OUT_OF_SIGHT);
+  return (t, features) => {
+    const chances = network(features);
+    return { t, chances, strokeChance: 1 - chances[CLASSES.indexOf('none')] };
+  };
 }
 
 export function swingFrom(readings: Reading[]): Swing {

@@ -1,11 +1,11 @@
 /** Finds swings in a stream of poses. */
 import { bodyLength, JOINT_COUNT, mirrored, type PoseFrame } from '../pose/skeleton';
 import type { Hand } from '../strokes';
-import { WINDOW_STEPS } from './features';
-import { readWindow, swingFrom, type Reading, type Swing } from './classify';
-import { slidingWindow, type SlidingWindow } from './slidingWindow';
+import { swingFrom, type Reading, type Swing } from './classify';
+import { poseTrack, type PoseTrack } from './poseTrack';
 
 const LEAST_CHANCE = 0.15;
+const LONGEST_RUN = 15;
 /** Of two swings closer than this, the weaker is the other's backswing or follow-through. */
 const LEAST_SWING_GAP_MS = 800;
 const LONGEST_FRAME_GAP_MS = 500;
@@ -32,7 +32,7 @@ function isSameBody(a: PoseFrame, b: PoseFrame): boolean {
 }
 
 export function swingFinder(hand: Hand, onSwing: (swing: Swing) => void): SwingFinder {
-  let track: { window: SlidingWindow; latest: PoseFrame } | undefined;
+  let track: { poses: PoseTrack; latest: PoseFrame } | undefined;
   let run: Reading[] = [];
   let held: Swing | undefined;
 
@@ -51,7 +51,7 @@ export function swingFinder(hand: Hand, onSwing: (swing: Swing) => void): SwingF
   }
 
   function take(reading: Reading): void {
-    if (reading.strokeChance >= LEAST_CHANCE && run.length < WINDOW_STEPS) {
+    if (reading.strokeChance >= LEAST_CHANCE && run.length < LONGEST_RUN) {
       run.push(reading);
     } else {
       closeRun();
@@ -60,7 +60,7 @@ export function swingFinder(hand: Hand, onSwing: (swing: Swing) => void): SwingF
   }
 
   function endTrack(): void {
-    track?.window.end();
+    track?.poses.end();
     track = undefined;
     closeRun();
   }
@@ -73,9 +73,9 @@ export function swingFinder(hand: Hand, onSwing: (swing: Swing) => void): SwingF
 
     const frame = hand === 'left' ? { t: seen.t, joints: mirrored(seen.joints) } : seen;
     if (track && !isSameBody(track.latest, frame)) endTrack();
-    track?.window.add(frame);
+    track?.poses.add(frame);
     track = {
-      window: track?.window ?? slidingWindow(frame, (t, poses) => take(readWindow(t, poses))),
+      poses: track?.poses ?? poseTrack(frame, take),
       latest: frame,
     };
   }

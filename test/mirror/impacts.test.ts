@@ -1,26 +1,12 @@
+import { impactListener } from '@core/mirror/sound/impacts';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
-import { Random } from 'random';
 import { expect, test } from 'vitest';
-import { impactListener } from './impacts';
-
-/** Three seconds of hiss and loud wind, with a ring at each hit. */
-function courtSound(sampleRate, hits) {
-  const noise = new Random(1);
-  return Float32Array.from(range(3 * sampleRate), (index) => {
-    const ms = (1000 * index) / sampleRate;
-    const since = ms - (hits.findLast((hit) => hit <= ms) ?? -1000);
-    return (
-      noise.float(-0.003, 0.003) +
-      0.2 * Math.sin(ms / 5) +
-      0.3 * Math.exp(-since / 6) * Math.sin(9 * since)
-    );
-  });
-}
+import { courtSound } from '../support/mirror/courtSound';
 
 function hear(samples, sampleRate, chunkSize, delayOf = () => 0) {
   const impacts = [];
-  const listen = impactListener((t) => impacts.push(t));
+  const listen = impactListener(({ t }) => impacts.push(t));
   for (const [chunk, start] of range(0, samples.length, chunkSize).entries()) {
     const part = samples.subarray(start, start + chunkSize);
     listen({
