@@ -2,7 +2,6 @@
 import type { Invite } from '@core/api/invites';
 import { awaitsMyAnswer, closedRefusal, otherPlayersOf, plannedLink } from '@core/invites';
 import { t } from '@core/language';
-import { formatLevelRange } from '@core/profile';
 import { contestName } from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
 import { formatRequests, gameTraits } from '@/services/invites/gameWords';
+import { isOpenMatch } from '@/services/invites/openMatch';
 import { countRequests } from '@/services/invites/roster';
 import { formatOtherPlayers, formatEventAndPlace, formatStart } from '@/services/invites/words';
 import { space } from '@/theme';
@@ -31,7 +31,6 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
   const account = useAccount();
   const now = useNow();
   const town = useOtherTown(invite.town);
-  const { opening } = invite;
   const requests = closedRefusal(invite, now) ? 0 : countRequests(invite);
   return (
     <Panel style={styles.tile}>
@@ -46,10 +45,8 @@ export default function InviteTile({ invite, isNew, children }: Props): ReactNod
         <InviteStatusTag invite={invite} now={now} />
         {requests > 0 && <Tag label={formatRequests(requests)} tone="caution" />}
         <Tag label={contestName(invite)} />
-        {opening &&
-          [formatLevelRange(opening), ...gameTraits(opening)].map((label) => (
-            <Tag key={label} label={label} />
-          ))}
+        {isOpenMatch(invite) &&
+          gameTraits(invite).map((label) => <Tag key={label} label={label} />)}
       </Row>
       {invite.note ? <AppText>{invite.note}</AppText> : null}
       <ProposedMove invite={invite} now={now} />

@@ -15,7 +15,12 @@ import { useNow } from '@/hooks/useNow';
 import { openPath } from '@/navigation/openPath';
 import { dotted } from '@/services/format';
 import { formatWeekly } from '@/services/invites/gameWords';
-import { formatOtherPlayers, formatEventAndPlace, formatStart } from '@/services/invites/words';
+import {
+  formatOtherPlayers,
+  formatEventAndPlace,
+  formatStart,
+  MOST_NAMES,
+} from '@/services/invites/words';
 import { toast } from '@/stores/prompts';
 import { Action, ItemRow, Panel, Row, Tag, AppText } from '../common';
 import { INVITE_TAGS } from '../invites/InviteStatusTag';
@@ -88,7 +93,7 @@ export default function MeetingTile({ invite, child }: Props): ReactNode {
           <Tag label={t('Late in the evening')} tone="caution" />
         )}
       </Row>
-      {opening?.isGroup && players.length > 0 && (
+      {players.length > MOST_NAMES && (
         <AppText>{t('Playing: {names}', { names: listAll(players) })}</AppText>
       )}
       {note ? <AppText>“{note}”</AppText> : null}

@@ -1,6 +1,7 @@
 /** How an open match's places and rules are put into words. */
 import type { Admission, Answer, GenderRule } from '@core/invites';
 import { t, translatedTable } from '@core/language';
+import { formatLevelRange } from '@core/profile';
 import { compact } from 'es-toolkit/array';
 import { formatTimeOfDay, formatWeekday } from '../format';
 import type { OpenMatch } from './openMatch';
@@ -31,9 +32,13 @@ export function formatWeekly({ weekday, time }: { weekday: number; time: string 
   });
 }
 
-/** What sets this one apart from the usual open match, such as "Every week" and "Women only". */
-export function gameTraits({ weekly, genderRule }: Opening): string[] {
-  return compact([weekly && t('Every week'), formatGenderRule(genderRule)]);
+/** Such as "Level 3.0–4.0", "Every week" and "Women only". The range doesn't apply to a regular. */
+export function gameTraits({ opening, me }: OpenMatch): string[] {
+  return compact([
+    !me?.isRegular && formatLevelRange(opening),
+    opening.weekly && t('Every week'),
+    formatGenderRule(opening.genderRule),
+  ]);
 }
 
 export function formatRoom({ placesLeft, queueLength }: Opening): string {

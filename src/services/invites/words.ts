@@ -9,7 +9,7 @@ import { noticeText } from '@core/notices';
 import { dayIn, type Instant } from '@core/time';
 import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
 
-const MOST_NAMES = 3;
+export const MOST_NAMES = 3;
 
 /** "Marta Reis", "Marta, Rui, Inês", or "Marta, Rui and 5 more". */
 export function formatOtherPlayers(invite: Invite): string {

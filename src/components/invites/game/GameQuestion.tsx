@@ -29,8 +29,12 @@ export default function GameQuestion(): ReactNode {
     <Panel key={game.id} style={styles.panel}>
       <ItemRow
         icon={calendarQuestion}
-        title={t('{when}: are you playing?', { when: formatStart(game, city.timeZone) })}
-        detail={dotted(game.court?.name ?? contestName(game), formatRoom(game.opening))}
+        title={t('Are you playing?')}
+        detail={dotted(
+          formatStart(game, city.timeZone),
+          game.court?.name ?? contestName(game),
+          formatRoom(game.opening),
+        )}
         onPress={() => openPath(inviteLink(game.id))}
       />
       <InOrOut game={game} onAnswered={() => sayWhereIStand(game.id)} />

@@ -8,7 +8,7 @@ import ShareRow from '../../links/ShareRow';
 import InviteOptions from '../page/InviteOptions';
 import InvitePlayers from '../page/InvitePlayers';
 import AddRegularsRow from './AddRegularsRow';
-import LeaveGameAction from './LeaveGameAction';
+import LeaveGameRow from './LeaveGameRow';
 import Roster from './Roster';
 
 interface Props {
@@ -40,7 +40,7 @@ export default function GroupGame({ game, now }: Props): ReactNode {
         </Panel>
       )}
       <InviteOptions invite={game} now={now} />
-      {me?.isRegular && !me.isHost && !closedRefusal(game, now) && <LeaveGameAction game={game} />}
+      {me?.isRegular && !me.isHost && !closedRefusal(game, now) && <LeaveGameRow game={game} />}
     </>
   );
 }

@@ -96,7 +96,7 @@ export default function InOrOut({ game, onAnswered }: Props): ReactNode {
       )}
       <Row role="radiogroup" aria-label={t('Are you playing?')} style={styles.choices}>
         <Choice
-          label={t('I’m in')}
+          label={isQueued ? t('I’m waiting') : t('I’m in')}
           icon={isQueued ? timerSand : check}
           isChosen={isIn || isQueued}
           chosenColors={

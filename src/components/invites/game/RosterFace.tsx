@@ -61,7 +61,7 @@ export function FreePlace({ icon, label, onPress }: FreePlaceProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '25%', alignItems: 'center', paddingHorizontal: 2 },
+  cell: { width: '25%', alignItems: 'center', paddingHorizontal: space.xs },
   name: { marginTop: space.xs, maxWidth: '100%' },
   ring: {
     width: FACE_SIZE,

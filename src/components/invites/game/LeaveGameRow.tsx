@@ -2,18 +2,19 @@
 import { gamesApi } from '@core/api/games';
 import { hasPlace } from '@core/invites';
 import { t } from '@core/language';
+import exitToApp from '@iconify-icons/mdi/exit-to-app';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useAction } from '@/hooks';
 import type { OpenMatch } from '@/services/invites/openMatch';
 import { toast } from '@/stores/prompts';
-import { Action } from '../../common';
+import { ItemRow, Panel } from '../../common';
 
 interface Props {
   game: OpenMatch;
 }
 
-export default function LeaveGameAction({ game: { id, me } }: Props): ReactNode {
+export default function LeaveGameRow({ game: { id, me } }: Props): ReactNode {
   const navigation = useNavigation();
   const params = { id, playerId: useAccount().id };
   const staysThisWeek = me && (hasPlace(me) || me.answer === 'queued');
@@ -32,11 +33,13 @@ export default function LeaveGameAction({ game: { id, me } }: Props): ReactNode 
     cancelLabel: t('Stay'),
   };
   return (
-    <Action
-      kind="danger"
-      label={t('Stop being a regular')}
-      isBusy={leave.isBusy}
-      onPress={() => void leave.runIfSure(question, { params })}
-    />
+    <Panel tight>
+      <ItemRow
+        icon={exitToApp}
+        title={t('Stop being a regular')}
+        end={null}
+        onPress={() => void leave.runIfSure(question, { params })}
+      />
+    </Panel>
   );
 }
