@@ -1,4 +1,4 @@
-/** A weekly padel game that the organiser hosts, and that is asking the player. */
+/** A weekly padel game that the organiser hosts, and that is asking the member. */
 import { dayIn, daysAfter, instantAt } from '@core/time';
 import type { Context } from '@server/context';
 import { courts, IS_PUBLISHED } from '@server/courts/tables';
@@ -27,12 +27,12 @@ export async function addDemoWeeklyGame(today: Context, cast: Cast): Promise<voi
     maxLevel: 5,
     playersWanted: 7,
     isWeekly: true,
-    note: 'Two courts, a new partner each round.',
+    note: 'Two courts booked.',
   });
   for (const regular of [player, member, away, undecided, ...keen])
     await addRegular(ctx, organiser, id, regular.id);
   await addGuest(ctx, organiser, id, { name: 'Teresa Matos', isRegular: true });
-  for (const regular of [member, ...keen])
+  for (const regular of [player, ...keen])
     await answerInvite(ctx, regular, id, { answer: 'accepted', version: 1 });
   await answerInvite(ctx, away, id, { answer: 'declined', version: 1 });
   await joinOpenMatch(ctx, newcomer, id, 1);

@@ -71,7 +71,10 @@ const THINGS: [RegExp, string][] = [
     /matches\/|log\//,
     'match_id from match_players where user_id = me and has_won order by played_on desc',
   ],
-  [/invites\//, 'invite_id from seats where user_id = me and starts_at > now() order by starts_at'],
+  [
+    /invites\//,
+    'invite_id from seats where user_id = me and starts_at > now() order by invite_id in (select id from invites where host_id = me and is_group) desc, starts_at',
+  ],
   [
     /chats\/|threads\//,
     'thread_id from thread_members where user_id = me and other_id is not null order by last_number desc',

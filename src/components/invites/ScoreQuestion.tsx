@@ -10,16 +10,11 @@ import { Action, ItemRow, Panel } from '../common';
 import ScoreActions from './ScoreActions';
 import { useScoresDue } from '@/hooks/invites/useScoresDue';
 
-interface Props {
-  /** Home asks one thing at a time. */
-  otherwise: ReactNode;
-}
-
-export default function ScoreQuestion({ otherwise }: Props): ReactNode {
+export default function ScoreQuestion(): ReactNode {
   const { city } = useAccount();
   const [match] = useScoresDue(useNow());
   const skip = useAction(scheduleApi.skipScore);
-  if (!match) return otherwise;
+  if (!match) return null;
   return (
     <Panel>
       <ItemRow

@@ -95,11 +95,11 @@ export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNod
       {(invite) => (
         <>
           <InviteBanner invite={invite} now={now} />
+          {isOpenMatch(invite) && !hostingRefusal(invite, now) && <JoinRequests game={invite} />}
           {isOneMatch(invite) && <KeepPlanScore invite={invite} now={now} />}
           {mayHaveAmericano(invite) && <GameAmericano gameId={id} />}
           {invite.hasResult && invite.me && <InviteResults inviteId={id} />}
           {weekly && weekly.comingId !== id && <NextDate id={weekly.comingId} />}
-          {isOpenMatch(invite) && !hostingRefusal(invite, now) && <JoinRequests game={invite} />}
           {invite.note ? (
             <Panel>
               <AppText variant="bodyLarge">“{invite.note}”</AppText>

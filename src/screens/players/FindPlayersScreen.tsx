@@ -31,7 +31,8 @@ export default function FindPlayersScreen({
       onPick={setSport}
       header={
         <>
-          <ScoreQuestion otherwise={<GameQuestion />} />
+          <ScoreQuestion />
+          <GameQuestion />
           <Segments
             label={t('Find players by')}
             options={views}
