@@ -4,7 +4,7 @@ import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import type { Control, Path } from 'react-hook-form';
 import { useServerData } from '@/hooks';
-import { FormText } from '../common';
+import FormText from '../common/fields/FormText';
 
 interface Props<Values extends { address: string }, Output> {
   control: Control<Values, unknown, Output>;

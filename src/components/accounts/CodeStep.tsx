@@ -5,10 +5,12 @@ import { t } from '@core/language';
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useServerForm, useTask } from '@/hooks';
+import { useTask } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { useFinishSignIn } from '@/hooks/useFinishSignIn';
 import { toast } from '@/stores/prompts';
-import { Action, FormText, PageFrame, SubmitAction, AppText } from '../common';
+import { Action, PageFrame, SubmitAction, AppText } from '../common';
+import FormText from '../common/fields/FormText';
 
 const codeForm = z.object({ code: sixDigitCode, newPassword: newPassword.optional() });
 

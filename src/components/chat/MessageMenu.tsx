@@ -9,7 +9,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { call } from '@/services/api/client';
-import { ItemRow, MenuSheet, Panel, AppText } from '../common';
+import { ItemRow, Panel, AppText } from '../common';
+import MenuSheet from '../common/MenuSheet';
 import BlockRow from './BlockRow';
 import { copyMessage } from './copyMessage';
 

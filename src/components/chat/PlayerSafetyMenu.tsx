@@ -8,7 +8,8 @@ import flagOutline from '@iconify-icons/mdi/flag-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/services/api/client';
-import { IconAction, ItemRow, MenuSheet, Panel } from '../common';
+import { IconAction, ItemRow, Panel } from '../common';
+import MenuSheet from '../common/MenuSheet';
 import BlockRow from './BlockRow';
 
 interface Props {

@@ -3,7 +3,7 @@ import { REPORT_REASON_NAMES, reportForm, type ReportForm } from '@core/api/repo
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { toast } from '@/stores/prompts';
 import ChipChoices from './fields/ChipChoices';
 import FormText from './fields/FormText';

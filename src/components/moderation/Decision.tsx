@@ -2,9 +2,10 @@
 import { reasonForm } from '@core/api/moderation';
 import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { toast } from '@/stores/prompts';
-import { Action, FormText, Sheet, SubmitAction, AppText, type ActionProps } from '../common';
+import { Action, Sheet, SubmitAction, AppText, type ActionProps } from '../common';
+import FormText from '../common/fields/FormText';
 
 interface Props extends Pick<ActionProps, 'label' | 'kind'> {
   effect: string;

@@ -2,7 +2,7 @@
 import { passwordCheck } from '@core/api/privacy';
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { ask } from '@/stores/prompts';
 import { Callout, Panel, SubmitAction, AppText } from '../common';
 import PasswordField from './PasswordField';

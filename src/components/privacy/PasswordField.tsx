@@ -2,8 +2,8 @@
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
-import type { ServerForm } from '@/hooks';
-import { FormText } from '../common';
+import type { ServerForm } from '@/hooks/useServerForm';
+import FormText from '../common/fields/FormText';
 
 interface Props<Values extends { password: string }, Output> {
   form: ServerForm<Values, Output>;

@@ -2,10 +2,12 @@
 import { appealsApi, type Appeal } from '@core/api/appeals';
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
-import { useServerData, useServerForm } from '@/hooks';
+import { useServerData } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
-import { Callout, FormText, Panel, SubmitAction, Waiting } from '../common';
+import { Callout, Panel, SubmitAction, Waiting } from '../common';
+import FormText from '../common/fields/FormText';
 
 interface Props {
   title: string;

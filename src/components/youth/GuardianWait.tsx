@@ -4,10 +4,12 @@ import { t } from '@core/language';
 import emailFast from '@iconify-icons/mdi/email-fast-outline';
 import shieldAccount from '@iconify-icons/mdi/shield-account-outline';
 import type { ReactNode } from 'react';
-import { useAccount, useServerForm } from '@/hooks';
+import { useAccount } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';
-import { FormText, Panel, StatusMessage, SubmitAction } from '../common';
+import { Panel, StatusMessage, SubmitAction } from '../common';
+import FormText from '../common/fields/FormText';
 
 export default function GuardianWait(): ReactNode {
   const guardianEmail = useAccount().guardianEmail ?? '';

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import AddressField from '@/components/accounts/AddressField';
 import CodeStep from '@/components/accounts/CodeStep';
 import { PageFrame, SubmitAction } from '@/components/common';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { devicePhoneCountry } from '@/services/device/phoneCountry';

@@ -15,15 +15,15 @@ import CityField from '@/components/cities/CityField';
 import {
   Action,
   ChipChoices,
-  FormText,
-  FormWhen,
   optionsFrom,
   PageFrame,
   Row,
   SubmitAction,
   AppText,
 } from '@/components/common';
-import { useServerForm } from '@/hooks';
+import FormText from '@/components/common/fields/FormText';
+import FormWhen from '@/components/common/fields/FormWhen';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 

@@ -5,7 +5,8 @@ import { t } from '@core/language';
 import accountCancel from '@iconify-icons/mdi/account-cancel-outline';
 import type { ReactNode } from 'react';
 import UnblockAction from '@/components/chat/UnblockAction';
-import { ItemRow, ListFrame, Panel, ReportAction } from '@/components/common';
+import { ItemRow, ListFrame, Panel } from '@/components/common';
+import ReportAction from '@/components/common/ReportAction';
 import { useServerList } from '@/hooks';
 import { call } from '@/services/api/client';
 

@@ -5,8 +5,11 @@ import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import FormCity from '@/components/cities/FormCity';
-import { Callout, FormText, FormWhen, PageFrame, SubmitAction } from '@/components/common';
-import { useAccount, useLeaveGuard, useServerForm } from '@/hooks';
+import { Callout, PageFrame, SubmitAction } from '@/components/common';
+import FormText from '@/components/common/fields/FormText';
+import FormWhen from '@/components/common/fields/FormWhen';
+import { useAccount, useLeaveGuard } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 

@@ -18,7 +18,8 @@ import { NO_TIME, timeAndCourtOf, whenAndWhere } from '@/components/invites/comp
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import FixtureTile from '@/components/tournaments/draw/FixtureTile';
 import { useDrawView, useTournament } from '@/hooks/tournaments/useTournament';
-import { useAccount, useServerData, useServerForm } from '@/hooks';
+import { useAccount, useServerData } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { dotted, formatDay } from '@/services/format';

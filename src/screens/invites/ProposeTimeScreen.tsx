@@ -15,7 +15,8 @@ import {
   type WhenAndWhere,
 } from '@/components/invites/compose/drafts';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
-import { useServerData, useServerForm } from '@/hooks';
+import { useServerData } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { formatOtherPlayers, formatDayAndTime } from '@/services/invites/words';

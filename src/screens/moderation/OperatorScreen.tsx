@@ -10,7 +10,8 @@ import type { ReactNode } from 'react';
 import AddressField from '@/components/accounts/AddressField';
 import ClubOperatorMenu from '@/components/club/ClubOperatorMenu';
 import { DetailFrame, ItemRow, Panel, StatTiles, SubmitAction } from '@/components/common';
-import { useServerData, useServerForm } from '@/hooks';
+import { useServerData } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 

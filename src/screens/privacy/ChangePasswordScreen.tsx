@@ -2,9 +2,10 @@
 import { privacyApi } from '@core/api/privacy';
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
-import { FormText, PageFrame, SubmitAction } from '@/components/common';
+import { PageFrame, SubmitAction } from '@/components/common';
+import FormText from '@/components/common/fields/FormText';
 import PasswordField from '@/components/privacy/PasswordField';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { toast } from '@/stores/prompts';

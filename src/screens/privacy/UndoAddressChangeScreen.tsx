@@ -3,15 +3,9 @@ import { privacyApi } from '@core/api/privacy';
 import { t } from '@core/language';
 import linkOff from '@iconify-icons/mdi/link-off';
 import type { ReactNode } from 'react';
-import {
-  Action,
-  FormText,
-  PageFrame,
-  StatusMessage,
-  SubmitAction,
-  AppText,
-} from '@/components/common';
-import { useServerForm } from '@/hooks';
+import { Action, PageFrame, StatusMessage, SubmitAction, AppText } from '@/components/common';
+import FormText from '@/components/common/fields/FormText';
+import { useServerForm } from '@/hooks/useServerForm';
 import { useFinishSignIn } from '@/hooks/useFinishSignIn';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';

@@ -10,11 +10,11 @@ import {
   Action,
   ChipChoices,
   EditFrame,
-  FormText,
   optionsFrom,
   PageFrame,
   SubmitAction,
 } from '@/components/common';
+import FormText from '@/components/common/fields/FormText';
 import PhotoEditor from '@/components/profile/PhotoEditor';
 import PlayFields from '@/components/profile/PlayFields';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';

@@ -3,9 +3,10 @@ import { claimForm, courtClaimsApi } from '@core/api/courtClaims';
 import type { CourtDetail } from '@core/api/courtShapes';
 import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
-import { Action, AppText, FormText, Panel, Sheet, SubmitAction } from '../../common';
+import { Action, AppText, Panel, Sheet, SubmitAction } from '../../common';
+import FormText from '../../common/fields/FormText';
 
 interface Props {
   court: CourtDetail;

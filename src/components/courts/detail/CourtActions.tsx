@@ -11,7 +11,8 @@ import { useTask } from '@/hooks';
 import { usePublicUrl } from '@/hooks/usePublicUrl';
 import { call } from '@/services/api/client';
 import { shareText } from '@/services/device/share';
-import { IconAction, ReportAction } from '../../common';
+import { IconAction } from '../../common';
+import ReportAction from '../../common/ReportAction';
 
 interface Props {
   court: CourtDetail;

@@ -9,12 +9,14 @@ import {
 import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useLeaveGuard, useServerForm } from '@/hooks';
+import { useLeaveGuard } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { newFormSender, sendAs } from '@/services/api/requestIds';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
 import CityField from '../../cities/CityField';
-import { FormText, PageFrame, Panel, SubmitAction, SwitchRow } from '../../common';
+import { PageFrame, Panel, SubmitAction, SwitchRow } from '../../common';
+import FormText from '../../common/fields/FormText';
 import type { CourtDraft, Editing } from './editing';
 import FeatureFields from './FeatureFields';
 import LookalikeWarning from './LookalikeWarning';

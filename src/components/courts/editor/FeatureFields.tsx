@@ -3,7 +3,8 @@ import { SURFACE_NAMES } from '@core/courts';
 import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
 import type { ReactNode } from 'react';
-import { ChipChoices, Column, FormText, optionsFrom, Panel, SwitchRow } from '../../common';
+import { ChipChoices, Column, optionsFrom, Panel, SwitchRow } from '../../common';
+import FormText from '../../common/fields/FormText';
 import type { Editing } from './editing';
 
 export default function FeatureFields({ control, value, errors, change }: Editing): ReactNode {

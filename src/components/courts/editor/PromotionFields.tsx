@@ -4,7 +4,8 @@ import { LONGEST_OFFER_DAYS } from '@core/courts';
 import { t } from '@core/language';
 import { dayIn, daysAfter } from '@core/time';
 import type { ReactNode } from 'react';
-import { FormText, Panel, SwitchRow, TextField, WhenField } from '../../common';
+import { Panel, SwitchRow, TextField, WhenField } from '../../common';
+import FormText from '../../common/fields/FormText';
 import type { Editing } from './editing';
 
 interface Props extends Editing {

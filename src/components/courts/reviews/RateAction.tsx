@@ -5,11 +5,13 @@ import { t } from '@core/language';
 import starOutline from '@iconify-icons/mdi/star-outline';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useAccount, useAction, useServerForm } from '@/hooks';
+import { useAccount, useAction } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import { feelConfirmed } from '@/services/device/haptics';
 import { toast } from '@/stores/prompts';
-import { Action, FormText, Sheet, SubmitAction, AppText } from '../../common';
+import { Action, Sheet, SubmitAction, AppText } from '../../common';
+import FormText from '../../common/fields/FormText';
 import Stars from './Stars';
 
 interface Props {

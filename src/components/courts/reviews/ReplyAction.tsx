@@ -3,9 +3,10 @@ import { replyForm, reviewsApi, type Review } from '@core/api/reviews';
 import { t } from '@core/language';
 import replyOutline from '@iconify-icons/mdi/reply-outline';
 import { useState, type ReactNode } from 'react';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
-import { Action, FormText, Row, Sheet, SubmitAction, AppText } from '../../common';
+import { Action, Row, Sheet, SubmitAction, AppText } from '../../common';
+import FormText from '../../common/fields/FormText';
 
 interface Props {
   review: Review;

@@ -8,7 +8,8 @@ import { useAccount } from '@/hooks';
 import { call } from '@/services/api/client';
 import { formatNearDay } from '@/services/format';
 import { radius, space, useColors } from '@/theme';
-import { Column, Panel, Portrait, ReportAction, Row, AppText } from '../../common';
+import { Column, Panel, Portrait, Row, AppText } from '../../common';
+import ReportAction from '../../common/ReportAction';
 import ReplyAction from './ReplyAction';
 import Stars from './Stars';
 

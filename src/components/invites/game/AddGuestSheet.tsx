@@ -2,10 +2,11 @@
 import { gamesApi, guestForm } from '@core/api/games';
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import type { OpenMatch } from '@/services/invites/openMatch';
-import { FormText, Sheet, SubmitAction, SwitchRow } from '../../common';
+import { Sheet, SubmitAction, SwitchRow } from '../../common';
+import FormText from '../../common/fields/FormText';
 
 interface Props {
   game: OpenMatch;

@@ -8,18 +8,12 @@ import { DISCIPLINE_NAMES } from '@core/profile';
 import { kindOfEvent } from '@core/tournament';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useLeaveGuard, useServerForm } from '@/hooks';
+import { useLeaveGuard } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { dotted } from '@/services/format';
 import { countEntrants } from '@/services/tournaments/format';
-import {
-  AppText,
-  ChipChoices,
-  FormText,
-  optionsFrom,
-  PageFrame,
-  Panel,
-  SubmitAction,
-} from '../../common';
+import { AppText, ChipChoices, optionsFrom, PageFrame, Panel, SubmitAction } from '../../common';
+import FormText from '../../common/fields/FormText';
 import LevelRangeFields from '../../profile/LevelRangeFields';
 import type { ValueProps } from './fieldProps';
 import FormatPanel from './FormatPanel';

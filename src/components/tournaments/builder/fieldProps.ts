@@ -1,6 +1,6 @@
 import type { tournamentForm, TournamentForm } from '@core/api/tournamentShapes';
 import type { z } from 'zod';
-import type { ServerForm } from '@/hooks';
+import type { ServerForm } from '@/hooks/useServerForm';
 
 export interface ValueProps {
   value: TournamentForm;

@@ -22,7 +22,8 @@ import { useAction, useTask } from '@/hooks';
 import { call } from '@/services/api/client';
 import { download } from '@/services/api/download';
 import { hasCategories } from '@/services/tournaments/categories';
-import { IconAction, ItemRow, MenuSheet, Panel, type Icon } from '../../common';
+import { IconAction, ItemRow, Panel, type Icon } from '../../common';
+import MenuSheet from '../../common/MenuSheet';
 
 interface Props {
   event: Tournament;

@@ -4,9 +4,10 @@ import { entrantName, type Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { useServerForm } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
-import { ChipChoices, FormText, SubmitAction } from '../../common';
+import { ChipChoices, SubmitAction } from '../../common';
+import FormText from '../../common/fields/FormText';
 
 interface Props {
   event: Tournament;

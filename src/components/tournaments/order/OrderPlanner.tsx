@@ -11,7 +11,8 @@ import {
 } from '@core/tournament/order';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useLeaveGuard, useServerForm } from '@/hooks';
+import { useLeaveGuard } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { useNow } from '@/hooks/useNow';
 import { call } from '@/services/api/client';
 import { bookedMatches, leaguesOf, orderFormOf } from '@/services/tournaments/orderOfPlay';

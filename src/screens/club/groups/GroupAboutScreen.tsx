@@ -11,9 +11,9 @@ import {
   CourtBanner,
   DetailFrame,
   IconAction,
-  ReportAction,
   AppText,
 } from '@/components/common';
+import ReportAction from '@/components/common/ReportAction';
 import { useAction, useServerData } from '@/hooks';
 import { call } from '@/services/api/client';
 

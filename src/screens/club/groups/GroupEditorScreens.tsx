@@ -3,8 +3,10 @@ import { groupForm, groupsApi, type GroupDetail } from '@core/api/club/groups';
 import { t } from '@core/language';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Callout, EditFrame, FormText, PageFrame, SubmitAction } from '@/components/common';
-import { useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import { Callout, EditFrame, PageFrame, SubmitAction } from '@/components/common';
+import FormText from '@/components/common/fields/FormText';
+import { useLeaveGuard, useServerData } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 

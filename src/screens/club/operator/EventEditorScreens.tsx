@@ -6,8 +6,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import FormCity from '@/components/cities/FormCity';
-import { EditFrame, FormText, FormWhen, PageFrame, SubmitAction } from '@/components/common';
-import { useAccount, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import { EditFrame, PageFrame, SubmitAction } from '@/components/common';
+import FormText from '@/components/common/fields/FormText';
+import FormWhen from '@/components/common/fields/FormWhen';
+import { useAccount, useLeaveGuard, useServerData } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 

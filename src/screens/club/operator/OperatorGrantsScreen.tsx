@@ -7,14 +7,15 @@ import { useReducer, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import {
   ChipChoices,
-  FormText,
   IconAction,
   ItemRow,
   ListFrame,
   Panel,
   SubmitAction,
 } from '@/components/common';
-import { useAccount, useAction, useServerForm, useServerList } from '@/hooks';
+import FormText from '@/components/common/fields/FormText';
+import { useAccount, useAction, useServerList } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import { formatFullDate } from '@/services/format';
 import { toast } from '@/stores/prompts';

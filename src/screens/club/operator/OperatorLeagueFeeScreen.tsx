@@ -6,16 +6,10 @@ import { currencyOf, formatMoney, percentOff, type Money } from '@core/money';
 import cash from '@iconify-icons/mdi/cash-multiple';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  EditFrame,
-  ListFrame,
-  MoneyField,
-  Panel,
-  SubmitAction,
-  SwitchRow,
-  AppText,
-} from '@/components/common';
-import { useAccount, useAction, useServerData, useServerForm, useServerList } from '@/hooks';
+import { EditFrame, ListFrame, Panel, SubmitAction, SwitchRow, AppText } from '@/components/common';
+import MoneyField from '@/components/common/fields/MoneyField';
+import { useAccount, useAction, useServerData, useServerList } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import { dotted, formatFullDate } from '@/services/format';
 import { toast } from '@/stores/prompts';

@@ -5,15 +5,11 @@ import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import {
-  Action,
-  EditFrame,
-  FormText,
-  FormWhen,
-  PageFrame,
-  SubmitAction,
-} from '@/components/common';
-import { useAccount, useAction, useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import { Action, EditFrame, PageFrame, SubmitAction } from '@/components/common';
+import FormText from '@/components/common/fields/FormText';
+import FormWhen from '@/components/common/fields/FormWhen';
+import { useAccount, useAction, useLeaveGuard, useServerData } from '@/hooks';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
