@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
-const BAR_AND_TAGS_HEIGHT = 120;
+const BAR_AND_TAGS_HEIGHT = 146;
 
 /** How tall the picture may be, leaving room for what goes beneath it. */
 export function useCameraHeight(): number {
