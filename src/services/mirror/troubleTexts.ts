@@ -8,7 +8,7 @@ export const TROUBLE_WARNINGS = translatedTable(
     slow: {
       title: t('Phone too busy'),
       advice: t(
-        'Strokes are being missed. Close other apps, turn off battery saving and keep the phone in the shade.',
+        'Strokes may be missed. Close other apps, turn off battery saving and keep the phone in the shade.',
       ),
     },
     unseen: {
