@@ -1,3 +1,4 @@
+import { americanosApi } from '@core/api/americanos';
 import { addRegular, comingDatesOf, sayIn } from '../support/games';
 import { enter, rowAt } from './americano';
 import { choose, expect, fill, press, shown, snap, test } from './fixtures';
@@ -113,6 +114,9 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
     await expect(rowAt(anas, 1)).toContainText('27');
     await expect(anas.getByRole('row', { name: /Inês/ })).toBeVisible();
     await expect(anas.getByRole('row', { name: /Marta|Hugo/ })).toHaveCount(0);
+    await expect
+      .poll(async () => (await ines.call(americanosApi.mine)).items)
+      .toMatchObject([{ playerCount: 8, isOver: true }]);
   });
 
   await test.step('next week’s game is already asking', async () => {
