@@ -1,12 +1,13 @@
 /**
  * Running an open match, once or every week. The id is that of a date still to come.
- * In and Out are `invitesApi.answer`; moving one week is `propose`, and skipping it `withdraw`.
+ * In and Out are `invitesApi.answer`; moving the coming date is `propose`, and `withdraw` skips it.
  */
 import { z } from 'zod';
 import { MOST_PLACES } from '../invites';
 import { tError } from '../language';
 import { endpoint } from './endpoint';
 import {
+  day,
   done,
   id,
   idParams,
@@ -17,7 +18,7 @@ import {
   requiredLine,
   seenVersion,
 } from './fields';
-import { admission, invite, planForm, yesOrNo } from './invites';
+import { admission, genderRule, invite, planForm, yesOrNo } from './invites';
 import { signature } from './unsubscribe';
 
 const playerParams = idParams.extend({ playerId: id });
@@ -30,6 +31,7 @@ export const gameChanges = planForm
     minLevel: level,
     maxLevel: level,
     admission,
+    genderRule,
     /** False ends a weekly game: this date is its last. */
     isWeekly: z.boolean(),
     version: seenVersion,
@@ -71,6 +73,15 @@ export const gamesApi = {
     body: gameChanges,
     reply: done,
   }),
+  setWeek: endpoint({
+    method: 'PUT',
+    path: '/api/open-matches/:id/weeks/:day',
+    summary: 'Skip a week of my weekly game, or play a skipped one after all',
+    access: 'active',
+    params: idParams.extend({ day }),
+    body: z.object({ isSkipped: z.boolean() }),
+    reply: done,
+  }),
   requests: endpoint({
     method: 'GET',
     path: '/api/open-matches/:id/requests',
@@ -92,6 +103,14 @@ export const gamesApi = {
     method: 'DELETE',
     path: '/api/open-matches/:id/players/:playerId',
     summary: 'Take a player out of my open match, until I invite them again',
+    access: 'active',
+    params: playerParams,
+    reply: done,
+  }),
+  markOut: endpoint({
+    method: 'DELETE',
+    path: '/api/open-matches/:id/places/:playerId',
+    summary: 'Say Out for a player of my open match, for this date only',
     access: 'active',
     params: playerParams,
     reply: done,

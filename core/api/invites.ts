@@ -40,7 +40,7 @@ const participant = z.object({
 });
 
 export const admission = z.enum(ADMISSIONS);
-const genderRule = z.enum(GENDER_RULES);
+export const genderRule = z.enum(GENDER_RULES);
 
 /** Someone without an account, for whom a host keeps a place. */
 const gameGuest = z.object({
@@ -69,8 +69,20 @@ const opening = z.object({
   genderRule,
   /** Named only to its players. */
   guests: z.array(gameGuest),
-  /** Null unless it still repeats. The weekday is 0 for Sunday; `comingId` is the date that is asking. */
-  weekly: z.object({ weekday: z.int(), time: timeOfDay, comingId: id }).nullable(),
+  /** Null unless it still repeats. Of an earlier date, only the game's regulars are told it. */
+  weekly: z
+    .object({
+      /** 0 for Sunday. */
+      weekday: z.int(),
+      time: timeOfDay,
+      /** The date that is asking. */
+      comingId: id,
+      /** Its day, had nobody moved it. */
+      day,
+      /** The weeks to come that have no game. */
+      skippedDays: z.array(day),
+    })
+    .nullable(),
 });
 
 const matchCity = city.pick({ id: true, name: true, timeZone: true });

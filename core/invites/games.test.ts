@@ -12,7 +12,7 @@ test('the next date is the first to come on the same weekday, in any zone', () =
   const time = fc.constantFrom('00:00', '01:30', '02:15', '19:00', '23:30');
   fc.assert(
     fc.property(zone, time, fc.nat(730), fc.nat(24 * 40), (zone, time, offset, hoursLate) => {
-      const usual = { day: daysAfter('2027-01-01', offset), time };
+      const usual = { day: daysAfter('2027-01-01', offset), time, skippedDays: [] };
       const now = new Date(+instantAt(zone, usual.day, time) + hoursLate * 3_600_000);
       const day = nextWeeklyDay(zone, usual, now);
       expect(((+new Date(day) - +new Date(usual.day)) / DAY_MS) % 7).toBe(0);

@@ -2,7 +2,7 @@
 import { Refusal } from '../api/errors';
 import { t } from '../language';
 import type { Gender } from '../profile';
-import type { GenderRule } from './status';
+import { stillIn, type Answer, type GenderRule } from './status';
 
 interface Gendered {
   gender: Gender | null;
@@ -37,6 +37,18 @@ export function hasRoomFor(
 ): boolean {
   const alike = holders.filter((holder) => holder.gender === gender);
   return placesLeft > 0 && (genderRule !== 'mixed' || alike.length < places / 2);
+}
+
+/** Whether a match could have come to have these players under its rule and size. */
+export function fitsGenderRule(
+  { places, genderRule }: Places,
+  players: readonly (Gendered & { answer: Answer })[],
+): boolean {
+  const holders = stillIn(players);
+  return (
+    players.every(({ gender }) => !genderRefusal(genderRule, gender)) &&
+    nextInLine({ places, placesLeft: places, genderRule }, [], holders).length === holders.length
+  );
 }
 
 /** Those of a waiting list who get the free places: the first for whom there is room. */

@@ -15,7 +15,7 @@ const QUEUE_LENGTH = sql`(select count(*) from seats queued
   where invites.is_group and queued.invite_id = invites.id and queued.answer = 'queued')`;
 
 const WEEKLY = sql`(select json_build_object(
-    'weekday', extract(dow from usual.day), 'time', usual.time,
+    'weekday', extract(dow from usual.day), 'time', usual.time, 'day', usual.day, 'skippedDays', usual.skipped_days,
     'comingId', (select latest.id from invites latest where latest.series_id = usual.id and not latest.has_next_date))
   from weekly_games usual where usual.id = invites.series_id)`;
 

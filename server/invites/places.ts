@@ -52,7 +52,7 @@ export async function putSeat(
     .onConflictDoUpdate({ target: [seats.inviteId, seats.userId], set: changes });
 }
 
-async function serveWaitingList(ctx: Context, inviteId: string): Promise<void> {
+export async function serveWaitingList(ctx: Context, inviteId: string): Promise<void> {
   const row = await loadInviteRow(ctx, inviteId);
   const chosen = nextInLine(row.opening!, stillIn(row.players), queueOf(row));
   if (chosen.length === 0) return;

@@ -5,6 +5,7 @@ import type { Invite } from '@core/api/invites';
 import {
   inviteStatus,
   liveProposal,
+  skippedDaysToCome,
   stillIn,
   type InviteStatus,
   type InvitePlayer,
@@ -121,6 +122,17 @@ function statusFor(me: PlayerRow | undefined, row: InviteRow): InviteStatus {
   return me?.answer === 'declined' || isLeftAlone ? 'declined' : 'sent';
 }
 
+/** An earlier date doesn't tell someone who has left the game when it is played now. */
+function weeklyFor(
+  me: PlayerRow | undefined,
+  { id, city, opening }: InviteRow,
+  now: Date,
+): NonNullable<Invite['opening']>['weekly'] {
+  const weekly = opening?.weekly;
+  if (!weekly || (weekly.comingId !== id && !me?.isRegular)) return null;
+  return { ...weekly, skippedDays: skippedDaysToCome(city.timeZone, weekly, now) };
+}
+
 export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
   const { players, opening } = row;
   const me = players.find(({ id }) => id === viewer.id);
@@ -138,6 +150,7 @@ export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
       .map((player) => ({ ...toPerson(viewer, player), ...toParticipant(player, row) })),
     opening: opening && {
       ...opening,
+      weekly: weeklyFor(me, row, now),
       guests: guests.map((guest) => ({ ...guest, name: guest.name || t('Guest') })),
     },
   };

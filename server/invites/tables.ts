@@ -144,6 +144,7 @@ export const weeklyGames = pgTable('weekly_games', {
   courtId: uuid().references(() => courts.id),
   places: integer().notNull(),
   emptyWeeks: integer().notNull().default(0),
+  skippedDays: date().array().notNull().default([]),
 });
 
 /** Each has a seat in the game's latest date. Its host is one of them. */

@@ -4,11 +4,9 @@ import {
   inviteLink,
   isOutOf,
   stillIn,
-  timeRefusal,
   withdrawalCancels,
 } from '@core/invites';
 import { isImminent } from '@core/schedule';
-import { addWeeks } from 'date-fns/addWeeks';
 import { and, eq, gt, notInArray, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify, withdrawNotices } from '../notices/notify';
@@ -16,8 +14,9 @@ import { quoteEvent } from '../notices/quotes';
 import type { ViewerRef } from '../visibility/reach';
 import { passGameOn } from './games/handOver';
 import { sayOut } from './games/inOrOut';
-import { openDueDates, openNextDate } from './games/series';
-import { announce, flagAnswer, idsOf, whenOf, type InviteNoticeKind } from './news';
+import { openDueDates } from './games/series';
+import { skipComingDate } from './games/skippedWeeks';
+import { announce, flagAnswer, whenOf, type InviteNoticeKind } from './news';
 import { cancelInvite, dropPlayer, giveUpPlace } from './places';
 import { settleProposal } from './proposals';
 import {
@@ -45,15 +44,6 @@ async function leaveOrCancel(
   return 'playerLeft';
 }
 
-async function skipWeek(ctx: Context, host: ViewerRef, row: InviteRow): Promise<void> {
-  const tooFar = timeRefusal(addWeeks(row.startsAt, 1), ctx.now);
-  if (tooFar) throw tooFar;
-  await cancelInvite(ctx, row.id);
-  await withdrawNotices(ctx, idsOf(row.players), inviteLink(row.id));
-  await announce(ctx, row, host.id, 'weekSkipped');
-  await openNextDate(ctx, row.id);
-}
-
 /** Cancels the match, or leaves one that can go on without this player. Returns it, unless they were out already. */
 export async function withdrawFromInvite(
   ctx: Context,
@@ -71,7 +61,7 @@ export async function withdrawFromInvite(
   const refusal = closedRefusal(invite, ctx.now);
   if (refusal) throw refusal;
   if (row.opening && !withdrawalCancels(invite)) await sayOut(ctx, viewer, row);
-  else if (row.opening?.weekly) await skipWeek(ctx, viewer, row);
+  else if (row.opening?.weekly) await skipComingDate(ctx, viewer, row);
   else {
     const kind = await leaveOrCancel(ctx, viewer, locked);
     await flagAnswer(ctx, inviteId, viewer.id);

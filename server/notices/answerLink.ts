@@ -12,7 +12,12 @@ export type SignedSeat = ParsedInputOf<typeof mailAnswerApi.ask>['params'];
 type Seat = Omit<SignedSeat, 'signature'>;
 
 /** Each links to the date that it asks about. */
-const KINDS_TO_ANSWER: StoredKind[] = ['regularAsked', 'madeRegular', 'waitingListServed'];
+const KINDS_TO_ANSWER: StoredKind[] = [
+  'regularAsked',
+  'regularAskedAfterAll',
+  'madeRegular',
+  'waitingListServed',
+];
 
 const textOf = ({ id, playerId }: Seat): string => `${id}/${playerId}`;
 

@@ -14,6 +14,10 @@ export const removeRegular = (actor: TestUser, date, player) =>
   actor.call(gamesApi.removeRegular, about(date, player));
 export const removePlayer = (host: TestUser, date, player) =>
   host.call(gamesApi.removePlayer, about(date, player));
+export const markOut = (host: TestUser, date, player) =>
+  host.call(gamesApi.markOut, about(date, player));
+export const setWeek = (host: TestUser, { id }, day: string, isSkipped: boolean) =>
+  host.call(gamesApi.setWeek, { params: { id, day }, body: { isSkipped } });
 export const judge = (host: TestUser, date, player, answer: 'accepted' | 'declined') =>
   host.call(gamesApi.answerRequest, { ...about(date, player), body: { answer } });
 export const handOver = (host: TestUser, { id }, player) =>

@@ -56,7 +56,8 @@ CREATE TABLE "weekly_games" (
 	"time" text NOT NULL,
 	"court_id" uuid,
 	"places" integer NOT NULL,
-	"empty_weeks" integer DEFAULT 0 NOT NULL
+	"empty_weeks" integer DEFAULT 0 NOT NULL,
+	"skipped_days" date[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 DROP INDEX "thread_members_to_remind";--> statement-breakpoint

@@ -1,15 +1,21 @@
 /** A host's changes to an open match. They hold for this date and every later one. */
 import { Refusal } from '@core/api/errors';
 import type { GameChanges } from '@core/api/games';
-import { changedRefusal, isGroupGame, timeRefusal } from '@core/invites';
+import {
+  changedRefusal,
+  fitsGenderRule,
+  isGroupGame,
+  timeRefusal,
+  type Weekly,
+} from '@core/invites';
 import { t } from '@core/language';
-import { wallTimeIn } from '@core/time';
+import { wallTimeIn, weekdayOf } from '@core/time';
 import { eq } from 'drizzle-orm';
 import { spendAllowance } from '../../accounts/throttle';
 import type { Context } from '../../context';
 import type { ViewerRef } from '../../visibility/reach';
 import { INVITE_ALLOWANCE } from '../createPlan';
-import { changePlacesLeft } from '../places';
+import { serveWaitingList } from '../places';
 import { closeProposal, moveMatch, proposeAnotherTime } from '../proposals';
 import { loadInviteRow } from '../read';
 import { requireCourtFor } from '../requireCourtFor';
@@ -49,6 +55,39 @@ async function changeTimeAndCourt(
   await moveMatch(ctx, row, host.id, { startsAt, courtId });
 }
 
+/** The rule is stored first, since players' genders are read only for a match that has one. */
+async function changePlacesAndRule(
+  ctx: Context,
+  row: GameRow,
+  changes: GameChanges,
+): Promise<void> {
+  const { opening } = row;
+  const { places = opening.places, genderRule = opening.genderRule } = changes;
+  if (places === opening.places && genderRule === opening.genderRule) return;
+  await ctx.db
+    .update(invites)
+    .set({ genderRule, placesLeft: opening.placesLeft + places - opening.places })
+    .where(eq(invites.id, row.id));
+  const changed = await loadInviteRow(ctx, row.id);
+  const isOnlyLarger = places > opening.places && genderRule === opening.genderRule;
+  if (!isOnlyLarger && !fitsGenderRule(changed.opening!, changed.players)) {
+    const reason = t(
+      'With this change, the players’ profiles wouldn’t fit the game’s gender rule.',
+    );
+    throw new Refusal('conflict', reason);
+  }
+  await serveWaitingList(ctx, row.id);
+}
+
+/** Weeks off are dates, so they lapse when the game moves to another weekday. */
+function usualTimeFrom({ opening, city }: GameRow, startsAt: string): Omit<Weekly, 'comingId'> {
+  const usual = wallTimeIn(city.timeZone, startsAt);
+  const skippedDays = opening.weekly!.skippedDays.filter(
+    (day) => day !== usual.day && weekdayOf(day) === weekdayOf(usual.day),
+  );
+  return { ...usual, skippedDays };
+}
+
 export async function editGame(
   ctx: Context,
   host: ViewerRef,
@@ -59,7 +98,7 @@ export async function editGame(
   const row = await lockHosted(ctx, host, inviteId);
   const refusal = changesRefusal(row, changes);
   if (refusal) throw refusal;
-  const { opening, discipline, city } = row;
+  const { opening, discipline } = row;
   const { minLevel, maxLevel, admission, startsAt, courtId, note = row.note } = changes;
   const { places = opening.places, isWeekly = opening.weekly !== null } = changes;
   const isGroup =
@@ -77,12 +116,12 @@ export async function editGame(
     .where(eq(invites.id, inviteId));
   if (isGroup && row.proposal) await closeProposal(ctx, row);
   await changeTimeAndCourt(ctx, host, row, { ...changes, isGroup });
-  await changePlacesLeft(ctx, row, places - opening.places);
+  await changePlacesAndRule(ctx, row, changes);
 
   if (!isWeekly) return endSeries(ctx, await loadInviteRow(ctx, inviteId));
   if (!opening.weekly) return startSeries(ctx, await loadInviteRow(ctx, inviteId));
   await ctx.db
     .update(weeklyGames)
-    .set({ places, courtId, ...(startsAt && wallTimeIn(city.timeZone, startsAt)) })
+    .set({ places, courtId, ...(startsAt && usualTimeFrom(row, startsAt)) })
     .where(eq(weeklyGames.id, opening.gameId));
 }

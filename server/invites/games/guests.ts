@@ -7,13 +7,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { ViewerRef } from '../../visibility/reach';
 import { changePlacesLeft } from '../places';
-import { toInvite } from '../read';
+import { toInvite, type InviteRow } from '../read';
 import { gameGuests } from '../tables';
-import { lockHosted, type GameRow } from './lockHosted';
+import { lockHosted } from './lockHosted';
 
 /** The places that each new date starts with taken: the host's, and the weekly guests'. */
-export function placesKeptWeekly({ opening }: GameRow): number {
-  return 1 + opening.guests.filter(({ isRegular }) => isRegular).length;
+export function placesKeptWeekly({ opening }: InviteRow): number {
+  return 1 + opening!.guests.filter(({ isRegular }) => isRegular).length;
 }
 
 export async function addGuest(

@@ -7,6 +7,7 @@ import type { Invite, YesOrNo } from '@core/api/invites';
 import { closedRefusal, inviteLink } from '@core/invites';
 import { t } from '@core/language';
 import { contestName } from '@core/ranking';
+import type { Timed } from '@core/schedule';
 import { wallTimeIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { loadViewer, type Viewer } from '../../accounts/viewer';
@@ -20,8 +21,8 @@ import { loadInviteRow, toInvite } from '../read';
 
 const PAGE_CSS = `${BUTTON_CSS}
 .answers{display:flex;flex-wrap:wrap;gap:12px;max-width:420px}
-.answers form{flex:auto}
-button{width:100%;cursor:pointer}
+.answers form{flex:1}
+button{width:100%;white-space:nowrap;cursor:pointer}
 button.declined{background:white;color:var(--court);border:2px solid var(--court)}`;
 
 async function requirePlayer(ctx: Context, params: SignedSeat): Promise<Viewer> {
@@ -35,6 +36,11 @@ function describeAnswer({ answer, queueNo }: NonNullable<Invite['me']>): string 
   if (queueNo) return t('You’re number {queueNo} on the waiting list', { queueNo });
   if (answer === 'accepted') return t('You’re in');
   return answer === 'declined' ? t('You’re out') : t('Are you in?');
+}
+
+function writeStart({ city, startsAt }: Pick<Invite, 'city'> & Timed): string {
+  const { day, time } = wallTimeIn(city.timeZone, startsAt);
+  return `${writeDay(day)}, ${time}`;
 }
 
 async function answerPage(
@@ -51,10 +57,11 @@ async function answerPage(
       description: t('You have no place in this game.'),
     });
   const closed = closedRefusal(invite, ctx.now);
-  const { day, time } = wallTimeIn(invite.city.timeZone, invite.startsAt);
   const { places, placesLeft } = opening;
   const hasSaidIn = me.answer === 'accepted' || me.answer === 'queued';
   const mustWait = placesLeft === 0 && me.answer !== 'waiting';
+  const comingId = opening.weekly?.comingId ?? invite.id;
+  const next = comingId === invite.id ? null : await loadInviteRow(ctx, comingId);
   const button = (answer: YesOrNo, label: string): ReactNode => (
     <form
       method="post"
@@ -65,7 +72,7 @@ async function answerPage(
   );
   return renderPublicPage({
     title: closed?.reason ?? describeAnswer(me),
-    description: `${contestName(invite)} · ${writeDay(day)}, ${time}`,
+    description: `${contestName(invite)} · ${writeStart(invite)}`,
     css: PAGE_CSS,
     content: (
       <>
@@ -77,6 +84,12 @@ async function answerPage(
               </p>
             )}
             <p>{t('Places taken: {taken} of {places}', { taken: places - placesLeft, places })}</p>
+            {me.answer === 'accepted' && opening.queueLength > 0 && (
+              <p>
+                {t('If you drop out, your place goes at once to the next on the waiting list.')}
+              </p>
+            )}
+            {me.answer === 'queued' && <p>{t('We’ll tell you as soon as you have a place.')}</p>}
             <div className="answers">
               {!hasSaidIn &&
                 button('accepted', mustWait ? t('Join the waiting list') : t('I’m in'))}
@@ -84,10 +97,9 @@ async function answerPage(
             </div>
           </>
         )}
+        {next && <p className="card">{`${t('Next game')}: ${writeStart(next)}`}</p>}
         <p>
-          <a href={inviteLink(opening.weekly?.comingId ?? invite.id)}>
-            {t('Open the game in Letcord')}
-          </a>
+          <a href={inviteLink(comingId)}>{t('Open the game in Letcord')}</a>
         </p>
       </>
     ),

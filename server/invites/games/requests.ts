@@ -2,18 +2,19 @@
 import { notFound, Refusal } from '@core/api/errors';
 import type { JoinRequest } from '@core/api/games';
 import type { YesOrNo } from '@core/api/invites';
-import { hasPlace, hostMustStay, MOST_WAITING, type Answer } from '@core/invites';
+import { hasPlace, hostMustStay, inviteLink, MOST_WAITING, type Answer } from '@core/invites';
 import { t } from '@core/language';
 import { isImminent } from '@core/schedule';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
 import { matches, matchPlayers } from '../../matches/tables';
+import { withdrawNotices } from '../../notices/notify';
 import { listings } from '../../players/tables';
 import { personColumns, toPerson } from '../../visibility/people';
 import type { ViewerRef } from '../../visibility/reach';
 import { announce, flagAnswer, idsOf } from '../news';
-import { dropPlayer, noRoomRefusal, putSeat, seatOf, seatPlayer } from '../places';
+import { dropPlayer, giveUpPlace, noRoomRefusal, putSeat, seatOf, seatPlayer } from '../places';
 import { settleProposal } from '../proposals';
 import { isAdmitted, loadInviteRow, type InviteRow } from '../read';
 import { invites, seats } from '../tables';
@@ -83,6 +84,26 @@ export async function answerJoinRequest(
   }
   const isIn = (await seatPlayer(ctx, row, playerId)) === 'accepted';
   await announce(ctx, row, host.id, isIn ? 'gameJoinApproved' : 'gameJoinQueued', { toIds });
+}
+
+/** For someone who has told the host in person. They can still come back. */
+export async function markOut(
+  ctx: Context,
+  host: ViewerRef,
+  inviteId: string,
+  playerId: string,
+): Promise<void> {
+  const row = await lockHosted(ctx, host, inviteId);
+  const player = seatOf(row, playerId);
+  if (!player || player.answer === 'declined') return;
+  if (player.isHost) throw hostMustStay();
+  await giveUpPlace(ctx, row, playerId);
+  await withdrawNotices(ctx, [playerId], inviteLink(inviteId));
+  await announce(ctx, row, host.id, 'markedOut', {
+    toIds: [playerId],
+    link: player.isRegular ? inviteLink(inviteId) : '/schedule',
+  });
+  await settleProposal(ctx, host, row);
 }
 
 export async function removePlayer(

@@ -6,7 +6,8 @@ import { editGame } from './edit';
 import { addGuest, removeGuest } from './guests';
 import { handOver } from './handOver';
 import { addRegular, removeRegular } from './regulars';
-import { answerJoinRequest, listRequests, removePlayer } from './requests';
+import { answerJoinRequest, listRequests, markOut, removePlayer } from './requests';
+import { setWeekSkipped } from './skippedWeeks';
 
 export const gameRoutes: Route[] = [
   route(gamesApi.mine, async (ctx, { viewer }) => ({
@@ -14,6 +15,9 @@ export const gameRoutes: Route[] = [
   })),
   route(gamesApi.edit, (ctx, { viewer, params, body }) =>
     finished(editGame(ctx, viewer, params.id, body)),
+  ),
+  route(gamesApi.setWeek, (ctx, { viewer, params, body }) =>
+    finished(setWeekSkipped(ctx, viewer, params.id, params.day, body.isSkipped)),
   ),
   route(gamesApi.requests, async (ctx, { viewer, params }) => ({
     items: await listRequests(ctx, viewer, params.id),
@@ -23,6 +27,9 @@ export const gameRoutes: Route[] = [
   ),
   route(gamesApi.removePlayer, (ctx, { viewer, params }) =>
     finished(removePlayer(ctx, viewer, params.id, params.playerId)),
+  ),
+  route(gamesApi.markOut, (ctx, { viewer, params }) =>
+    finished(markOut(ctx, viewer, params.id, params.playerId)),
   ),
   route(gamesApi.handOver, (ctx, { viewer, params, body }) =>
     finished(handOver(ctx, viewer, params.id, body.playerId)),

@@ -1,6 +1,7 @@
 /** A weekly game has one date to come. The next is made when that one starts or is skipped. */
-import { inviteLink, MOST_EMPTY_WEEKS, nextWeeklyDay } from '@core/invites';
-import { instantAt, wallTimeIn } from '@core/time';
+import { inviteLink, MOST_EMPTY_WEEKS, nextWeeklyDay, skippedDaysToCome } from '@core/invites';
+import { isImminent } from '@core/schedule';
+import { instantAt, wallTimeIn, type Day } from '@core/time';
 import { and, eq, inArray, lte, ne, not } from 'drizzle-orm';
 import { omit, without } from 'es-toolkit';
 import type { Context } from '../../context';
@@ -9,6 +10,7 @@ import { connectedTo } from '../../visibility/reach';
 import { idsOf, tellPlayers, whenOf } from '../news';
 import { lockInviteRow, type InviteRow } from '../read';
 import { gameGuests, invites, regulars, seats, weeklyGames } from '../tables';
+import { placesKeptWeekly } from './guests';
 
 const GAMES_PER_SWEEP = 200;
 
@@ -63,7 +65,12 @@ async function dropUnconnected(ctx: Context, { seriesId, hostId }: StoredInvite)
 }
 
 /** The host is In until they say otherwise. */
-async function askRegulars(ctx: Context, date: StoredInvite, timeZone: string): Promise<void> {
+export async function askRegulars(
+  ctx: Context,
+  date: StoredInvite,
+  timeZone: string,
+  kind: 'regularAsked' | 'regularAskedAfterAll',
+): Promise<void> {
   if (date.pool === 'youth') await dropUnconnected(ctx, date);
   const all = await ctx.db
     .select({ id: regulars.userId })
@@ -84,10 +91,33 @@ async function askRegulars(ctx: Context, date: StoredInvite, timeZone: string): 
       ...askedIds.map((userId) => ({ ...asked, userId })),
     ]);
   await notify(ctx, askedIds, {
-    kind: 'regularAsked',
+    kind,
+    isUrgent: isImminent(date, ctx.now),
     when: { at: date.startsAt.toISOString(), timeZone },
     link: inviteLink(date.id),
   });
+}
+
+/** Makes `day` the game's coming week, and returns what that week's date starts with. */
+export async function freshDate(
+  { db, now }: Context,
+  row: InviteRow,
+  day: Day,
+): Promise<Pick<StoredInvite, 'version' | 'startsAt' | 'courtId' | 'placesLeft'>> {
+  const { gameId, weekly } = row.opening!;
+  const { timeZone } = row.city;
+  const [usual] = await db
+    .update(weeklyGames)
+    .set({ day, skippedDays: without(skippedDaysToCome(timeZone, weekly!, now), day) })
+    .where(eq(weeklyGames.id, gameId))
+    .returning();
+  return {
+    // So that a yes to one date, sent by the game's link, can't be taken for a yes to another.
+    version: row.version + 1,
+    startsAt: instantAt(timeZone, day, usual.time),
+    courtId: usual.courtId,
+    placesLeft: usual.places - placesKeptWeekly(row),
+  };
 }
 
 /** Does nothing unless this is the latest date of a game that repeats, and has started or is skipped. */
@@ -105,7 +135,7 @@ export async function openNextDate(ctx: Context, inviteId: string): Promise<void
   const { timeZone } = row.city;
   const day = nextWeeklyDay(timeZone, usual, now);
   const guests = row.opening.guests.filter(({ isRegular }) => isRegular);
-  await db.update(weeklyGames).set({ day, emptyWeeks }).where(isGame);
+  await db.update(weeklyGames).set({ emptyWeeks }).where(isGame);
   const [last] = await db
     .update(invites)
     .set({ hasNextDate: true })
@@ -115,17 +145,13 @@ export async function openNextDate(ctx: Context, inviteId: string): Promise<void
     .insert(invites)
     .values({
       ...omit(last, ['id', 'isCancelled', 'hasNextDate']),
-      // So that a yes to one date, sent by the game's link, can't be taken for a yes to another.
-      version: last.version + 1,
-      startsAt: instantAt(timeZone, day, usual.time),
-      courtId: usual.courtId,
-      placesLeft: usual.places - guests.length - 1,
+      ...(await freshDate(ctx, row, day)),
       createdAt: now,
     })
     .returning();
   for (const { name, addedById } of guests)
     await db.insert(gameGuests).values({ inviteId: next.id, name, addedById, isRegular: true });
-  await askRegulars(ctx, next, timeZone);
+  await askRegulars(ctx, next, timeZone, 'regularAsked');
   tellPlayers(ctx, row);
 }
 

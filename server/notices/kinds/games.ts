@@ -15,6 +15,12 @@ export const GAME_NOTICES = {
     t('A place came free: you’re in for the game on {when}.', { when }),
   weekSkipped: ({ name, when }: Names<'name' | 'when'>): string =>
     t('There is no game on {when}: {name} skipped that week.', { name, when }),
+  weekRestored: ({ name, when }: Names<'name' | 'when'>): string =>
+    t('{name} put the game on {when} back on.', { name, when }),
+  regularAskedAfterAll: ({ when }: Names<'when'>): string =>
+    t('The game on {when} is on after all. In or out?', { when }),
+  markedOut: ({ name, when }: Names<'name' | 'when'>): string =>
+    t('{name} marked you as out for the game on {when}.', { name, when }),
   weeklyGameEnded: ({ when }: Names<'when'>): string =>
     t('Your weekly game doesn’t repeat after {when}.', { when }),
   gameJoinRequested: ({ name, when }: Names<'name' | 'when'>): string =>

@@ -13,20 +13,21 @@ import {
   Callout,
   EditFrame,
   FieldMessage,
-  FormText,
   PageFrame,
   Panel,
   Stepper,
   SubmitAction,
 } from '@/components/common';
-import { AdmissionChoices } from '@/components/invites/compose/AdmissionFields';
+import FormText from '@/components/common/fields/FormText';
+import AdmissionFields from '@/components/invites/compose/AdmissionFields';
 import { timeAndCourtOf, whenAndWhere } from '@/components/invites/compose/drafts';
 import WeeklySwitch from '@/components/invites/compose/WeeklySwitch';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import NotHosting from '@/components/invites/game/NotHosting';
 import LevelRangeFields from '@/components/profile/LevelRangeFields';
-import { useLeaveGuard, useServerData, useServerForm } from '@/hooks';
+import { useLeaveGuard, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
+import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { isOpenMatch, type OpenMatch } from '@/services/invites/openMatch';
@@ -41,11 +42,11 @@ const gameDraft = gameChanges
 type GameDraft = z.infer<typeof gameDraft>;
 
 function draftOf({ opening, city, startsAt, court, note, version }: OpenMatch): GameDraft {
-  const { places, minLevel, maxLevel, admission, weekly } = opening;
+  const { places, minLevel, maxLevel, admission, genderRule, weekly } = opening;
   return {
     startsAt: wallTimeIn(city.timeZone, startsAt),
     isWeekly: weekly !== null,
-    ...{ court, note, version, places, minLevel, maxLevel, admission },
+    ...{ court, note, version, places, minLevel, maxLevel, admission, genderRule },
   };
 }
 
@@ -66,7 +67,8 @@ function GameEditor({ game }: { game: OpenMatch }): ReactNode {
     toast(t('Game changed.'));
     navigation.dispatch(StackActions.popTo('Invite', { id }));
   });
-  const { places, minLevel, maxLevel, admission, isWeekly, startsAt, note } = form.watch();
+  const { places, minLevel, maxLevel, admission, genderRule, isWeekly, startsAt, note } =
+    form.watch();
   useLeaveGuard(note !== game.note && !form.isBusy);
 
   return (
@@ -90,11 +92,8 @@ function GameEditor({ game }: { game: OpenMatch }): ReactNode {
               onChange={(repeats) => form.setValue('isWeekly', repeats)}
             />
           )}
+          <AdmissionFields value={{ admission, genderRule }} onChange={form.setValues} />
         </Panel>
-        <AdmissionChoices
-          value={admission}
-          onChange={(chosen) => form.setValue('admission', chosen)}
-        />
         {opening.isGroup && (
           <WhenAndWhereFields city={game.city} sport={game.sport} playerIds={[]} match={game} />
         )}

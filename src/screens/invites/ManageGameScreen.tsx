@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { Action, DetailFrame, Heading, ItemRow, Panel } from '@/components/common';
 import HandOverRow from '@/components/invites/game/HandOverRow';
 import NotHosting from '@/components/invites/game/NotHosting';
+import SkippedWeeksRow from '@/components/invites/game/SkippedWeeksRow';
 import WithdrawAction from '@/components/invites/page/WithdrawAction';
 import { useAction, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
@@ -32,7 +33,7 @@ function ThisWeek({ game, onDone }: Props): ReactNode {
   const skip = useAction(invitesApi.withdraw, { onDone });
   const question = {
     title: t('Skip {when}?', { when }),
-    message: t('We’ll tell the players, and ask them about the week after. This can’t be undone.'),
+    message: t('We’ll tell the players, and ask them about the week after.'),
     confirmLabel: t('week::Skip it'),
     cancelLabel: t('Keep it'),
   };
@@ -112,6 +113,7 @@ export default function ManageGameScreen({
                 detail={t('Its places, levels, who can join and more.')}
                 onPress={() => navigation.navigate('EditGame', params)}
               />
+              {weekly && <SkippedWeeksRow weekly={weekly} />}
               <HandOverRow game={game} onDone={showGame} />
             </Panel>
             {weekly ? (

@@ -1,6 +1,7 @@
 /** What the people of a weekly game do at random, whether or not they may. */
 import { blocksApi } from '@core/api/blocks';
 import { invitesApi } from '@core/api/invites';
+import { daysAfter } from '@core/time';
 import { openSession } from '@server/accounts/sessions';
 import { changeAccount } from '@server/standing/changeAccount';
 import { clientFor } from '../../support/client';
@@ -87,6 +88,13 @@ export const GAME_ACTIONS = {
     propose(host, date, { startsAt: inHours(25, date.startsAt) }),
   ),
   withdrawOrSkip: action(2, ({ date, oneWhoIs }) => withdraw(oneWhoIs('accepted'), date)),
+  skipAhead: action(1, ({ date, host, usual, chance }) =>
+    games.setWeek(host, date, daysAfter(usual!.day, 7 * chance.int(0, 2)), true),
+  ),
+  playAfterAll: action(2, ({ date, host, usual }) =>
+    games.setWeek(host, date, usual!.skippedDays[0] ?? usual!.day, false),
+  ),
+  markOut: action(1, ({ date, host, anyone }) => games.markOut(host, date, anyone)),
   block: action(2, ({ anyone, oneWhoIs }) =>
     anyone.call(blocksApi.block, { params: oneWhoIs('accepted', 'queued', 'requested') }),
   ),

@@ -1,6 +1,6 @@
 /** What must hold of a weekly game after every action. */
 import { daysAfter, wallTimeIn } from '@core/time';
-import { difference, differenceBy, intersection } from 'es-toolkit';
+import { difference, differenceBy, intersection, range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { scheduleOf } from '../../support/invites';
 import { whoIs, type GameTables, type GameWorld } from './gameWorld';
@@ -13,10 +13,16 @@ const told = ({ before, after }: Step, kind: string) =>
     (notice) => notice.kind === kind,
   );
 
-export const servedIn = ({ before, after }: Step) =>
-  before.date.id === after.date.id
-    ? intersection(whoIs(before, 'queued'), whoIs(after, 'accepted'))
-    : [];
+/** The day of the skipped week that the game has gone back to, if it has. */
+const restoredIn = ({ before, after }: Step) =>
+  before.usual!.skippedDays.find(
+    (day) => day === after.usual!.day && after.date.startsAt < before.date.startsAt,
+  );
+
+const isSameWeek = (step: Step) => step.before.date.id === step.after.date.id && !restoredIn(step);
+
+export const servedIn = (step: Step) =>
+  isSameWeek(step) ? intersection(whoIs(step.before, 'queued'), whoIs(step.after, 'accepted')) : [];
 
 export const GAME_INVARIANTS: Record<string, (world: GameWorld, step: Step) => unknown> = {
   'one date is to come'({ server }, { after: { dates, date } }) {
@@ -51,14 +57,20 @@ export const GAME_INVARIANTS: Record<string, (world: GameWorld, step: Step) => u
     expect(intersection(userIdsOf(after.regulars), whoIs(after, 'requested'))).toEqual([]);
   },
 
-  'a new date is at the usual time, and asks each regular'(_, step) {
+  'a new date is at the usual time of the next week that isn’t skipped, and asks each regular'(
+    _,
+    step,
+  ) {
     const { date, regulars } = step.after;
-    if (date.id === step.before.date.id) return;
-    const { day, time } = step.before.usual!;
-    expect(wallTimeIn('Europe/Lisbon', date.startsAt)).toEqual({ day: daysAfter(day, 7), time });
+    if (isSameWeek(step)) return;
+    const { day, time, skippedDays } = step.before.usual!;
+    const later = range(1, skippedDays.length + 2).map((week) => daysAfter(day, 7 * week));
+    const next = restoredIn(step) ?? difference(later, skippedDays)[0];
+    expect(wallTimeIn('Europe/Lisbon', date.startsAt)).toEqual({ day: next, time });
     const others = difference(userIdsOf(regulars), [date.hostId]).sort();
     expect(whoIs(step.after, 'asked').sort()).toEqual(others);
-    expect(userIdsOf(told(step, 'regularAsked')).sort()).toEqual(others);
+    const asking = restoredIn(step) ? 'regularAskedAfterAll' : 'regularAsked';
+    expect(userIdsOf(told(step, asking)).sort()).toEqual(others);
   },
 
   'two with a block between them are never both regulars, nor both want to play'(_, { after }) {

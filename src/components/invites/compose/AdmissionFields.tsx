@@ -28,25 +28,6 @@ const GENDER_EFFECTS = translatedTable<Partial<Record<GenderRule, string>>>(() =
   mixed: t('No gender takes more than half of the places.'),
 }));
 
-interface ChoicesProps {
-  value: Admission;
-  onChange: (admission: Admission) => void;
-}
-
-export function AdmissionChoices({ value, onChange }: ChoicesProps): ReactNode {
-  return (
-    <Column>
-      <ChipChoices
-        label={t('Open to')}
-        options={optionsFrom(ADMISSION_NAMES)}
-        value={value}
-        onChange={onChange}
-      />
-      <AppText tone="muted">{ADMISSION_EFFECTS[value]}</AppText>
-    </Column>
-  );
-}
-
 interface Rules {
   admission: Admission;
   genderRule: GenderRule;
@@ -79,10 +60,15 @@ export default function AdmissionFields({ value, onChange, genderError }: Props)
       />
       <FieldMessage error={genderError} />
       <Sheet title={t('Who can join')} isOpen={isOpen} onClose={close}>
-        <AdmissionChoices
-          value={admission}
-          onChange={(chosen) => onChange({ admission: chosen })}
-        />
+        <Column>
+          <ChipChoices
+            label={t('Open to')}
+            options={optionsFrom(ADMISSION_NAMES)}
+            value={admission}
+            onChange={(chosen) => onChange({ admission: chosen })}
+          />
+          <AppText tone="muted">{ADMISSION_EFFECTS[admission]}</AppText>
+        </Column>
         <Column>
           <ChipChoices
             label={t('Gender')}

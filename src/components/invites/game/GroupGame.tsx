@@ -1,6 +1,7 @@
 /** One date of a group's game, under its banner. */
 import { closedRefusal, hostingRefusal } from '@core/invites';
 import { t } from '@core/language';
+import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import type { OpenMatch } from '@/services/invites/openMatch';
 import { Panel } from '../../common';
@@ -9,6 +10,7 @@ import InviteOptions from '../page/InviteOptions';
 import InvitePlayers from '../page/InvitePlayers';
 import AddRegularsRow from './AddRegularsRow';
 import LeaveGameRow from './LeaveGameRow';
+import PlayAfterAll from './PlayAfterAll';
 import Roster from './Roster';
 
 interface Props {
@@ -25,6 +27,9 @@ export default function GroupGame({ game, now }: Props): ReactNode {
         !game.isCancelled && <Roster game={game} now={now} />
       ) : (
         <InvitePlayers invite={game} now={now} />
+      )}
+      {game.isCancelled && me?.isHost && opening.weekly && (
+        <PlayAfterAll weekly={opening.weekly} day={dayIn(game.city.timeZone, game.startsAt)} />
       )}
       {isHosting && (
         <ShareRow

@@ -5,6 +5,7 @@ import { hostingRefusal } from '@core/invites';
 import { t } from '@core/language';
 import { firstName } from '@core/text';
 import accountOutline from '@iconify-icons/mdi/account-outline';
+import calendarRemove from '@iconify-icons/mdi/calendar-remove-outline';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -62,6 +63,12 @@ function PlayerOptions({
   const addRegular = useAction(gamesApi.addRegular);
   const removeRegular = useAction(gamesApi.removeRegular);
   const remove = useAction(gamesApi.removePlayer, { onDone: onClose });
+  const markOut = useAction(gamesApi.markOut, { onDone: onClose });
+  const outQuestion = {
+    title: t('Mark {name} as out?', { name }),
+    message: t('We’ll tell them. If anyone is waiting, the next gets their place.'),
+    confirmLabel: t('Mark as out'),
+  };
   const question = {
     title: t('Remove {name} from the game?', { name }),
     message: t('We’ll tell them. They can’t join again unless you invite them.'),
@@ -86,6 +93,14 @@ function PlayerOptions({
             navigation.navigate('ChatWith', { playerId, sport, discipline });
           }}
         />
+        {isHosting && game.opening.isGroup && player.answer !== 'declined' && (
+          <ItemRow
+            icon={calendarRemove}
+            title={t('Can’t come this time')}
+            end={null}
+            onPress={() => void markOut.runIfSure(outQuestion, input)}
+          />
+        )}
         {isHosting && game.opening.weekly && (
           <SwitchRow
             label={t('player::Regular')}

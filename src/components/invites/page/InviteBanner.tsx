@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
 import { formatGenderRule, formatWeekly } from '@/services/invites/gameWords';
+import { formatSkipped } from '@/services/invites/skippedWeeks';
 import { formatStart } from '@/services/invites/words';
 import { Column, CourtBanner, Row, AppText } from '../../common';
 import DayForecast from '../../courts/DayForecast';
@@ -36,7 +37,11 @@ export default function InviteBanner({ invite, now }: Props): ReactNode {
         <AppText tone="onCourtMuted">
           {dotted(court?.name ?? t('No court chosen'), invite.town.name)}
         </AppText>
-        {opening?.weekly && <AppText tone="onCourtMuted">{formatWeekly(opening.weekly)}</AppText>}
+        {opening?.weekly && (
+          <AppText tone="onCourtMuted">
+            {dotted(formatWeekly(opening.weekly), formatSkipped(opening.weekly))}
+          </AppText>
+        )}
       </Column>
       {court?.isListed && (
         <DayForecast onCourt courtId={court.id} day={dayIn(city.timeZone, startsAt)} />

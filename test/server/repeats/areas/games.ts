@@ -1,13 +1,16 @@
 import { mailAnswerApi } from '@core/api/games';
+import { daysAfter } from '@core/time';
 import { signSeat } from '@server/notices/answerLink';
 import {
   addGuest,
   editGame,
   handOver,
   judge,
+  markOut,
   removeGuest,
   removePlayer,
   removeRegular,
+  setWeek,
   weeklyGame,
 } from '../../../support/games';
 import { join, seenBy, withdraw } from '../../../support/invites';
@@ -22,6 +25,8 @@ export const weeklyGames: Writes = async ({ server, adult, twice }) => {
   await join(joiner, date);
   await judge(host, date, joiner, 'accepted');
   await removePlayer(host, date, joiner);
+  await markOut(host, date, leaver);
+  await setWeek(host, date, daysAfter(date.opening!.weekly!.day, 14), true);
   await removeRegular(leaver, date, leaver);
   const params = await server.act((ctx) => signSeat(ctx, { id: date.id, playerId: heir.id }));
   const query = { answer: 'accepted', version: date.version };

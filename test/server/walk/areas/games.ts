@@ -14,9 +14,11 @@ export const walk: AreaWalk = async ({ server, owner, partner, child }) => {
   return [
     { route: gamesApi.mine, access: 'active', adult: 200, youth: 200 },
     ...games.flatMap(({ id }) => {
-      const params = { id, playerId: partner.id, guestId: id };
+      const params = { id, playerId: partner.id, guestId: id, day: '2031-03-25' };
       return [
         { route: gamesApi.edit, input: { params, body: { places: 6 } }, ...closed },
+        { route: gamesApi.setWeek, input: { params, body: { isSkipped: true } }, ...closed },
+        { route: gamesApi.markOut, input: { params }, ...closed },
         { route: gamesApi.requests, input: { params }, ...closed },
         {
           route: gamesApi.answerRequest,
