@@ -5,6 +5,7 @@ import { courts, IS_PUBLISHED } from '@server/courts/tables';
 import { answerInvite } from '@server/invites/answer';
 import { addGuest } from '@server/invites/games/guests';
 import { addRegular } from '@server/invites/games/regulars';
+import { setWeekSkipped } from '@server/invites/games/skippedWeeks';
 import { joinOpenMatch, postOpenMatch } from '@server/invites/openMatches';
 import { subHours } from 'date-fns/subHours';
 import type { Cast } from './cast';
@@ -18,10 +19,11 @@ export async function addDemoWeeklyGame(today: Context, cast: Cast): Promise<voi
     .slice(-7);
   const venues = await ctx.db.select().from(courts).where(IS_PUBLISHED).orderBy(courts.name);
 
+  const day = daysAfter(dayIn(timeZone, today.now), 6);
   const id = await postOpenMatch(ctx, organiser, {
     sport: 'padel',
     discipline: 'doubles',
-    startsAt: instantAt(timeZone, daysAfter(dayIn(timeZone, today.now), 6), '21:00').toISOString(),
+    startsAt: instantAt(timeZone, day, '21:00').toISOString(),
     courtId: venues.find(({ sports }) => sports.includes('padel'))?.id,
     minLevel: 2,
     maxLevel: 5,
@@ -29,6 +31,7 @@ export async function addDemoWeeklyGame(today: Context, cast: Cast): Promise<voi
     isWeekly: true,
     note: 'Two courts booked.',
   });
+  await setWeekSkipped(ctx, organiser, id, daysAfter(day, 21), true);
   for (const regular of [player, member, away, undecided, ...keen])
     await addRegular(ctx, organiser, id, regular.id);
   await addGuest(ctx, organiser, id, { name: 'Teresa Matos', isRegular: true });

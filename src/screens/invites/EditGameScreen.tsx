@@ -5,7 +5,7 @@ import { hostingRefusal, MOST_PLACES } from '@core/invites';
 import { t } from '@core/language';
 import { wallTimeIn } from '@core/time';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { pickBy } from 'es-toolkit/object';
+import { pick, pickBy } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import type { z } from 'zod';
@@ -44,7 +44,7 @@ type GameDraft = z.infer<typeof gameDraft>;
 function draftOf({ opening, city, startsAt, court, note, version }: OpenMatch): GameDraft {
   const { places, minLevel, maxLevel, admission, genderRule, weekly } = opening;
   return {
-    startsAt: wallTimeIn(city.timeZone, startsAt),
+    startsAt: weekly ? pick(weekly, ['day', 'time']) : wallTimeIn(city.timeZone, startsAt),
     isWeekly: weekly !== null,
     ...{ court, note, version, places, minLevel, maxLevel, admission, genderRule },
   };
