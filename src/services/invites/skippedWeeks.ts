@@ -19,5 +19,6 @@ export function restoreQuestion(weekly: Weekly, day: Day): Question {
       day: formatDay(weekly.day),
     }),
     confirmLabel: t('Ask them'),
+    isDestructive: false,
   };
 }

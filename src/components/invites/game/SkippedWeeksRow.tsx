@@ -24,7 +24,14 @@ function WeekSwitch({ weekly, day }: Props & { day: Day }): ReactNode {
   }
 
   const isSkipped = weekly.skippedDays.includes(day);
-  return <SwitchRow label={formatDay(day)} value={!isSkipped} onChange={turn} />;
+  return (
+    <SwitchRow
+      label={formatDay(day)}
+      detail={isSkipped ? t('week::Skipped') : undefined}
+      value={!isSkipped}
+      onChange={turn}
+    />
+  );
 }
 
 export default function SkippedWeeksRow({ weekly }: Props): ReactNode {
