@@ -1,5 +1,6 @@
 import { sayIn, weeklyGame } from '../support/games';
-import { choose, expect, press, shown, snap, test } from './fixtures';
+import { propose } from '../support/invites';
+import { choose, expect, fill, press, shown, snap, test } from './fixtures';
 import { atTime, TUESDAY } from './planning';
 import { addPadelPlayers, faces, turn, WEDNESDAY } from './weekly';
 
@@ -46,4 +47,17 @@ test('a host marks a player out, takes a week off, and takes a skip back @weekly
   await press(page, 'Save');
   await expect(shown(page, /wouldn’t fit the game’s gender rule/)).toBeVisible();
   await snap(page, 'weekly-rule-refused');
+});
+
+test('a time that was tried for one week is kept @weekly', async ({ server, open }) => {
+  server.clock.set(TUESDAY);
+  const [ana, marta] = await addPadelPlayers(server, 2);
+  const game = await weeklyGame(ana, [marta], { sport: 'padel', startsAt: WEDNESDAY });
+  await propose(ana, game, { startsAt: '2031-03-06T19:00:00Z' });
+  const page = await atTime(open(ana, `/invites/${game.id}`));
+  await press(page, 'Manage the game');
+  await press(page, /^Change the game/);
+  await fill(page, 'Day', '2031-03-06');
+  await press(page, 'Save');
+  await expect(shown(page, 'Every Thursday at 19:00')).toBeVisible();
 });
