@@ -38,6 +38,7 @@ const SERVICE_AREAS = [
   'device',
   'crashes',
   'api',
+  'loading',
   'offline',
   'live',
   'outbox',

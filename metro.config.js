@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('tflite');
+config.resolver.assetExts.push('tflite', 'woff2');
 
 module.exports = config;

@@ -1,4 +1,4 @@
-/** Gives an exported web build its manifest and its service worker. */
+/** Gives an exported web build its shell, its manifest and its service worker. */
 import { BRAND } from '@core/brand';
 import { LANGUAGES, type Language } from '@core/language';
 import { without } from 'es-toolkit';
@@ -7,15 +7,18 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { configFor } from '../app.config';
+import { writeFirstTexts } from './web/firstTexts';
+import { SHELL_CSS, SHELL_HTML } from './web/shell';
 
 // Without the court mirror's model and runtime, which are several times the size of the app.
 const OPENS_THE_APP =
-  /^(index\.html|registerWorker\.js|manifest\.json|_expo\/.+\.(js|css)|(assets|icons)\/.+\.(ttf|png))$/;
+  /^(index\.html|shell\.js|manifest\.json|_expo\/.+\.(js|css)|(assets|icons)\/.+\.(ttf|woff2|png))$/;
 
 const HEAD = `
 <link rel="manifest" href="/manifest.json">
 <link rel="apple-touch-icon" href="/icons/192.png">
-<script src="/registerWorker.js" defer></script>`;
+<style>${SHELL_CSS}</style>
+<script src="/shell.js"></script>`;
 
 const config = configFor({ LETCORD_API_URL: 'same-origin' });
 
@@ -40,13 +43,20 @@ const MANIFEST = {
 };
 
 const folder = process.argv[2];
-const page = join(folder, 'index.html');
-writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${HEAD}</head>`));
 writeFileSync(join(folder, 'manifest.json'), JSON.stringify(MANIFEST));
 
 const names = readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) =>
   name.replaceAll(sep, '/'),
 );
+
+const fontLinks = names
+  .filter((name) => name.endsWith('.woff2'))
+  .map((name) => `<link rel="preload" as="font" href="/${name}" fetchpriority="low" crossorigin>`);
+
+const pageFile = join(folder, 'index.html');
+const page = readFileSync(pageFile, 'utf8');
+const head = [HEAD, ...fontLinks, ...writeFirstTexts(folder, page)].join('\n');
+writeFileSync(pageFile, page.replace('</head>', `${head}$&`).replace('<body>', `$&${SHELL_HTML}`));
 
 function catalogueFile(language: Language): string {
   const found = names.find((name) => new RegExp(`^_expo/.+/${language}-\\w+\\.js$`).test(name));

@@ -9,3 +9,8 @@ declare module '*.tflite' {
   const source: number | string;
   export default source;
 }
+
+declare module '*.woff2' {
+  const address: string;
+  export default address;
+}

@@ -5,7 +5,7 @@ const UNTRANSLATED_NAMES = /Letcord|Bearer/g;
 
 const TRANSLATES = /^(t|tError)$/;
 const TAKES_NO_TEXT =
-  /Error$|^(RegExp|require|reportCrash|lockByName|Unavailable|Undeliverable)$|\b(log|console)\b|\.(navigate|replace|push|popTo|raw|query|header|type|for|prepare)$/;
+  /Error$|^(RegExp|require|reportCrash|laterScreen|lockByName|Unavailable|Undeliverable)$|\b(log|console)\b|\.(navigate|replace|push|popTo|raw|query|header|type|for|prepare)$/;
 const HOLDS_NO_TEXT =
   /^(summary|because|screen|initialRouteName|className|content|d|transform|preserveAspectRatio|fontFamily|rel)$|CSS$/;
 const HOLDS_TEXT = /^(label|title|text|detail|hint|placeholder|aria-label|accessibilityLabel)$/;

@@ -2,7 +2,6 @@ import type { Access } from '@core/api/access';
 import type { ContestKind } from '@core/ranking';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { ComponentType } from 'react';
 
 export type TabParams = {
   Players: { view?: 'search' | 'radar' | 'open' } | undefined;
@@ -21,17 +20,16 @@ export type ScreenName = keyof ScreenParams;
 export type StackParams = { [Name in ScreenName]: ScreenParams[Name] };
 export type ScreenProps<Name extends ScreenName> = StackScreenProps<StackParams, Name>;
 
-export interface ScreenEntry<Name extends ScreenName = ScreenName> {
+export interface ScreenEntry {
   path: string;
   /** Shown in the browser's tab. */
   title: () => string;
   access: Access;
   /** It turns with the phone, and lays itself out by `useIsSideways`. Other screens stay upright. */
   canTurn?: boolean;
-  screen: ComponentType<ScreenProps<Name>>;
 }
 
-export type ScreenTable = { [Name in ScreenName]?: ScreenEntry<Name> };
+export type ScreenTable = Partial<Record<ScreenName, ScreenEntry>>;
 
 declare global {
   namespace ReactNavigation {

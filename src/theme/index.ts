@@ -1,3 +1,4 @@
 export * from './metrics';
+export * from './net';
 export * from './themes';
 export * from './type';

@@ -13,6 +13,7 @@ const everywhere = {
   /** Behind white text on a photo or the camera. */
   shade: 'rgba(10, 20, 15, 0.66)',
   backdrop: 'rgba(10, 20, 15, 0.5)',
+  shadow: '#000000',
 };
 
 const raised = (color: string): Record<`level${0 | 1 | 2 | 3 | 4 | 5}`, string> => ({
@@ -40,6 +41,12 @@ export const lightPalette = {
   onSurface: BRAND.ink as string,
   surfaceVariant: '#E7F0E9',
   onSurfaceVariant: '#48574F',
+  surfaceDisabled: 'rgba(28, 27, 31, 0.12)',
+  onSurfaceDisabled: 'rgba(28, 27, 31, 0.38)',
+  error: '#B3261E',
+  onError: '#FFFFFF',
+  errorContainer: '#F9DEDC',
+  onErrorContainer: '#410E0B',
   outline: '#74847B',
   outlineVariant: '#DAE4DD',
   inverseSurface: '#22302A',
@@ -72,6 +79,12 @@ export const darkPalette: typeof lightPalette = {
   onSurface: '#E6EFE9',
   surfaceVariant: '#24322B',
   onSurfaceVariant: '#B4C4BA',
+  surfaceDisabled: 'rgba(230, 225, 229, 0.12)',
+  onSurfaceDisabled: 'rgba(230, 225, 229, 0.38)',
+  error: '#F2B8B5',
+  onError: '#601410',
+  errorContainer: '#8C1D18',
+  onErrorContainer: '#F2B8B5',
   outline: '#7E9086',
   outlineVariant: '#2E3E36',
   inverseSurface: '#E6EFE9',

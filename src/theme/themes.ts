@@ -1,20 +1,17 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
 import { useSettings } from '@/stores/settings';
 import { darkPalette, lightPalette } from './palettes';
 import { typeScale } from './type';
 
-export type Colors = MD3Theme['colors'] & typeof lightPalette;
-type AppTheme = MD3Theme & { colors: Colors };
+export type Colors = typeof lightPalette;
+type AppTheme = Pick<MD3Theme, 'dark' | 'mode' | 'fonts'> & { colors: Colors };
 
-function themeFrom(base: MD3Theme, palette: typeof lightPalette): AppTheme {
-  return { ...base, fonts: typeScale, colors: { ...base.colors, ...palette } };
-}
-
-const THEMES = {
-  light: themeFrom(MD3LightTheme, lightPalette),
-  dark: themeFrom(MD3DarkTheme, darkPalette),
+// Paper's provider fills in the rest. Importing its own themes would bring every component with them.
+const THEMES: Record<'light' | 'dark', AppTheme> = {
+  light: { dark: false, fonts: typeScale, colors: lightPalette },
+  dark: { dark: true, mode: 'adaptive', fonts: typeScale, colors: darkPalette },
 };
 
 // The web's own useColorScheme can miss a change that comes during a render.

@@ -1,7 +1,7 @@
 import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import { mapValues } from 'es-toolkit/object';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 export const FONT_FILES = { Manrope_500Medium, Manrope_700Bold };
 
@@ -9,7 +9,7 @@ export const FONT_FILES = { Manrope_500Medium, Manrope_700Bold };
 export const font = { regular: 'Manrope_500Medium', bold: 'Manrope_700Bold' } as const;
 
 /** Material's type scale in Manrope: body text is medium, everything else bold. */
-export const typeScale = mapValues(MD3LightTheme.fonts, (style, variant) => ({
+export const typeScale = mapValues(configureFonts(), (style, variant) => ({
   ...style,
   fontFamily: /^(body|default)/.test(variant) ? font.regular : font.bold,
   fontWeight: 'normal',

@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 import { SESSION_COOKIE } from '@server/accounts/credentials';
 import { startTestServer, type TestServer } from '../support/server';
+import { wholeAppLoaded } from '../support/webLoad';
 
 interface Fixtures {
   serverOptions: Parameters<typeof startTestServer>[0];
@@ -57,6 +58,7 @@ export const test = base.extend<Fixtures>({
           complaints.push(message.text());
       });
       await page.goto(path);
+      await wholeAppLoaded(page);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

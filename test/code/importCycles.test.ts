@@ -44,7 +44,8 @@ test('no files import each other in a circle, types aside', async () => {
   });
   const graph = Object.entries(metafile.inputs).map(([file, { imports }]) => [
     file,
-    imports.map(({ path }) => path),
+    // An `import()` runs once its file has loaded, so it can't find that file half made.
+    imports.filter(({ kind }) => kind !== 'dynamic-import').map(({ path }) => path),
   ]);
   expect(Object.fromEntries(graph)['server/http/route.ts']).toContain('core/api/errors.ts');
   expect(cyclesIn(Object.fromEntries(graph))).toEqual([]);

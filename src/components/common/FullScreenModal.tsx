@@ -2,8 +2,7 @@
 import { t } from '@core/language';
 import close from '@iconify-icons/mdi/close';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, useColors } from '@/theme';
 import Column from './Column';
@@ -28,7 +27,7 @@ export default function FullScreenModal({ title, onClose, children }: Props): Re
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView
+      <View
         style={[
           styles.window,
           { backgroundColor: background, paddingTop: top, paddingBottom: bottom },
@@ -44,7 +43,7 @@ export default function FullScreenModal({ title, onClose, children }: Props): Re
           {children}
           <ToastBar />
         </Column>
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }

@@ -1,14 +1,14 @@
 /** A bottom sheet. It sits in a modal, which traps focus and closes on Back or Escape. */
 import { t } from '@core/language';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import close from '@iconify-icons/mdi/close';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space, useColors } from '@/theme';
+import { GestureRoot } from './gestures';
 import IconAction from './IconAction';
 import Row from './Row';
+import SheetSurface from './SheetSurface';
 import ToastBar from './ToastBar';
 import AppText from './AppText';
 
@@ -20,8 +20,6 @@ interface Props {
   tall?: boolean;
   children: ReactNode;
 }
-
-const FULL_HEIGHT = ['100%'];
 
 export default function Sheet({ title, isOpen, onClose, tall, children }: Props): ReactNode {
   const colors = useColors();
@@ -35,38 +33,21 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.window}>
+      <GestureRoot style={styles.window}>
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
           <View style={styles.column}>
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              enablePanDownToClose
-              // Room for over-dragging would let a browser's focus scroll the sheet out of place.
-              enableOverDrag={false}
-              overDragResistanceFactor={0}
-              enableDynamicSizing={!tall}
-              snapPoints={tall ? FULL_HEIGHT : undefined}
-              topInset={insets.top + space.xl}
-              onClose={onClose}
-              handleComponent={null}
-              backgroundComponent={null}
-              style={[styles.sheet, { backgroundColor: colors.background }]}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-                  <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-                  <Row>
-                    <AppText variant="titleLarge" role="heading" aria-level={2} grow>
-                      {title}
-                    </AppText>
-                    <IconAction icon={close} label={t('Close')} onPress={onClose} />
-                  </Row>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
+            <SheetSurface tall={tall} onClose={onClose}>
+              <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+                <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+                <Row>
+                  <AppText variant="titleLarge" role="heading" aria-level={2} grow>
+                    {title}
+                  </AppText>
+                  <IconAction icon={close} label={t('Close')} onPress={onClose} />
+                </Row>
+                {children}
+              </View>
+            </SheetSurface>
             <ToastBar atTop={!tall} />
           </View>
         </KeyboardAvoidingView>
@@ -78,7 +59,7 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
           onPress={onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
@@ -86,11 +67,6 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, pointerEvents: 'box-none', zIndex: 1 },
-  sheet: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    overflow: 'hidden',
-  },
   content: { padding: space.lg, gap: space.md },
   grip: {
     position: 'absolute',

@@ -2,29 +2,27 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern } from 'react-native-svg';
-import { useColors } from '@/theme';
+import { NET, netPaths, useColors } from '@/theme';
 
 interface Props {
   width: number;
   height: number;
 }
 
-const TAPE = 7;
-const SAG = 13;
-const MESH = 11;
-
 export default function NetDrawing({ width, height }: Props): ReactNode {
   const colors = useColors();
   const meshId = useId();
-  const top = TAPE / 2 + 1;
-  const cord = `M-2 ${top}Q${width / 2} ${top + 2 * SAG} ${width + 2} ${top}`;
-  const body = `${cord}V${height}H-2z`;
+  const { cord, body } = netPaths(width, height);
   return (
     <View style={styles.behind}>
       <Svg width={width} height={height} aria-hidden>
         <Defs>
-          <Pattern id={meshId} width={MESH} height={MESH} patternUnits="userSpaceOnUse">
-            <Path d={`M0 0.5H${MESH}M0.5 0V${MESH}`} stroke={colors.tape} strokeOpacity={0.07} />
+          <Pattern id={meshId} width={NET.mesh} height={NET.mesh} patternUnits="userSpaceOnUse">
+            <Path
+              d={`M0 0.5H${NET.mesh}M0.5 0V${NET.mesh}`}
+              stroke={colors.tape}
+              strokeOpacity={0.07}
+            />
           </Pattern>
         </Defs>
         <Path d={body} fill={colors.court} />
@@ -34,9 +32,9 @@ export default function NetDrawing({ width, height }: Props): ReactNode {
           fill="none"
           stroke={colors.outline}
           strokeOpacity={0.45}
-          strokeWidth={TAPE + 1.5}
+          strokeWidth={NET.tape + 1.5}
         />
-        <Path d={cord} fill="none" stroke={colors.tape} strokeWidth={TAPE} />
+        <Path d={cord} fill="none" stroke={colors.tape} strokeWidth={NET.tape} />
       </Svg>
     </View>
   );

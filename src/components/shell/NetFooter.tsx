@@ -6,12 +6,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '@/hooks';
 import { shownContest } from '@/hooks/useShownContest';
 import { openLog } from '@/services/matches/openLog';
-import { COLUMN_WIDTH, space, useColors } from '@/theme';
+import { COLUMN_WIDTH, NET, space, useColors } from '@/theme';
 import { Tappable, AppText } from '../common';
 import BallButton from './BallButton';
 import NetDrawing from './NetDrawing';
-
-const NET_HEIGHT = 86;
 
 export default function NetFooter({
   state,
@@ -22,7 +20,7 @@ export default function NetFooter({
   const colors = useColors();
   const { isPlayer } = useAccount();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const height = NET_HEIGHT + insets.bottom;
+  const height = NET.height + insets.bottom;
   return (
     <View style={styles.footer}>
       {isPlayer && <BallButton onPress={() => openLog(shownContest())} />}

@@ -12,7 +12,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import LanguageButton from '@/components/accounts/LanguageButton';
 import { Action, Column, CourtBanner, SvgIcon, Row, AppText } from '@/components/common';
 import { space, useColors } from '@/theme';
-import mark from '../../../assets/mark.png';
+import { mark } from '@/theme/mark';
 
 const benefits = () => [
   { icon: accountSearch, text: t('Partners at your level, free when you are') },

@@ -1,8 +1,5 @@
 import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
-import CodeSignInScreen from './CodeSignInScreen';
-import SignInScreen from './SignInScreen';
-import SignUpScreen from './SignUpScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -14,17 +11,7 @@ declare module '@/navigation/types' {
 }
 
 export const accountsScreens = {
-  SignUp: {
-    path: 'sign-up',
-    title: () => t('Create account'),
-    access: 'public',
-    screen: SignUpScreen,
-  },
-  SignIn: { path: 'sign-in', title: () => t('Sign in'), access: 'public', screen: SignInScreen },
-  CodeSignIn: {
-    path: 'sign-in/code',
-    title: () => t('Sign in with a code'),
-    access: 'public',
-    screen: CodeSignInScreen,
-  },
+  SignUp: { path: 'sign-up', title: () => t('Create account'), access: 'public' },
+  SignIn: { path: 'sign-in', title: () => t('Sign in'), access: 'public' },
+  CodeSignIn: { path: 'sign-in/code', title: () => t('Sign in with a code'), access: 'public' },
 } satisfies ScreenTable;

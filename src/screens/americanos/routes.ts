@@ -1,8 +1,5 @@
 import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
-import AmericanoPlayersScreen from './AmericanoPlayersScreen';
-import AmericanoScreen from './AmericanoScreen';
-import NewAmericanoScreen from './NewAmericanoScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -13,22 +10,11 @@ declare module '@/navigation/types' {
 }
 
 export const americanosScreens = {
-  NewAmericano: {
-    path: 'americanos/new',
-    title: () => t('New Americano'),
-    access: 'player',
-    screen: NewAmericanoScreen,
-  },
-  Americano: {
-    path: 'americanos/:id',
-    title: () => t('Americano'),
-    access: 'active',
-    screen: AmericanoScreen,
-  },
+  NewAmericano: { path: 'americanos/new', title: () => t('New Americano'), access: 'player' },
+  Americano: { path: 'americanos/:id', title: () => t('Americano'), access: 'active' },
   AmericanoPlayers: {
     path: 'americanos/:id/players',
     title: () => t('Players and courts'),
     access: 'active',
-    screen: AmericanoPlayersScreen,
   },
 } satisfies ScreenTable;

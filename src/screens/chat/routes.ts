@@ -1,11 +1,6 @@
 import { t } from '@core/language';
 import type { ContestKind } from '@core/ranking';
 import type { ScreenTable } from '@/navigation/types';
-import BlockedPlayersScreen from './BlockedPlayersScreen';
-import ChatScreen from './ChatScreen';
-import ChatsScreen from './ChatsScreen';
-import ChatWithScreen from './ChatWithScreen';
-import ProposeMatchScreen from './ProposeMatchScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -18,24 +13,13 @@ declare module '@/navigation/types' {
 }
 
 export const chatScreens = {
-  Chats: { path: 'chats', title: () => t('Chats'), access: 'active', screen: ChatsScreen },
-  Chat: { path: 'chats/:id', title: () => t('Chat'), access: 'active', screen: ChatScreen },
-  ChatWith: {
-    path: 'chats/with/:playerId',
-    title: () => t('Chat'),
-    access: 'active',
-    screen: ChatWithScreen,
-  },
+  Chats: { path: 'chats', title: () => t('Chats'), access: 'active' },
+  Chat: { path: 'chats/:id', title: () => t('Chat'), access: 'active' },
+  ChatWith: { path: 'chats/with/:playerId', title: () => t('Chat'), access: 'active' },
   ProposeMatch: {
     path: 'chats/with/:playerId/propose',
     title: () => t('Propose a match'),
     access: 'player',
-    screen: ProposeMatchScreen,
   },
-  BlockedPlayers: {
-    path: 'blocked',
-    title: () => t('Blocked players'),
-    access: 'active',
-    screen: BlockedPlayersScreen,
-  },
+  BlockedPlayers: { path: 'blocked', title: () => t('Blocked players'), access: 'active' },
 } satisfies ScreenTable;

@@ -1,11 +1,6 @@
 import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
-import CourtReviewsScreen from './CourtReviewsScreen';
-import CourtScreen from './CourtScreen';
-import EditCourtScreen from './EditCourtScreen';
-import MyCourtsScreen from './MyCourtsScreen';
-import NewCourtScreen from './NewCourtScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -18,29 +13,9 @@ declare module '@/navigation/types' {
 }
 
 export const courtsScreens = {
-  Court: { path: 'courts/:id', title: () => t('Court'), access: 'active', screen: CourtScreen },
-  CourtReviews: {
-    path: 'courts/:id/reviews',
-    title: () => t('Reviews'),
-    access: 'adult',
-    screen: CourtReviewsScreen,
-  },
-  NewCourt: {
-    path: 'courts/new',
-    title: () => t('List a court'),
-    access: 'adult',
-    screen: NewCourtScreen,
-  },
-  EditCourt: {
-    path: 'courts/:id/edit',
-    title: () => t('Edit court'),
-    access: 'adult',
-    screen: EditCourtScreen,
-  },
-  MyCourts: {
-    path: 'my-courts',
-    title: () => t('My courts'),
-    access: 'adult',
-    screen: MyCourtsScreen,
-  },
+  Court: { path: 'courts/:id', title: () => t('Court'), access: 'active' },
+  CourtReviews: { path: 'courts/:id/reviews', title: () => t('Reviews'), access: 'adult' },
+  NewCourt: { path: 'courts/new', title: () => t('List a court'), access: 'adult' },
+  EditCourt: { path: 'courts/:id/edit', title: () => t('Edit court'), access: 'adult' },
+  MyCourts: { path: 'my-courts', title: () => t('My courts'), access: 'adult' },
 } satisfies ScreenTable;

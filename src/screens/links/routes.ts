@@ -1,9 +1,6 @@
 import { t } from '@core/language';
 import type { LinkKind } from '@core/links';
 import type { ScreenTable } from '@/navigation/types';
-import EventGuestsScreen from './EventGuestsScreen';
-import JoinScreen from './JoinScreen';
-import ShareLinkScreen from './ShareLinkScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -14,17 +11,11 @@ declare module '@/navigation/types' {
 }
 
 export const linksScreens = {
-  Join: { path: 'join/:code', title: () => t('Invitation'), access: 'public', screen: JoinScreen },
-  ShareLink: {
-    path: 'share/:kind/:id',
-    title: () => t('Share'),
-    access: 'adult',
-    screen: ShareLinkScreen,
-  },
+  Join: { path: 'join/:code', title: () => t('Invitation'), access: 'public' },
+  ShareLink: { path: 'share/:kind/:id', title: () => t('Share'), access: 'adult' },
   EventGuests: {
     path: 'tournaments/:id/guests',
     title: () => t('Match names to accounts'),
     access: 'adult',
-    screen: EventGuestsScreen,
   },
 } satisfies ScreenTable;

@@ -2,11 +2,6 @@ import type { HistoryFilter } from '@core/api/matchHistory';
 import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
 import type { LogLink } from '@/services/matches/openLog';
-import EditMatchScreen from './EditMatchScreen';
-import HistoryScreen from './HistoryScreen';
-import LogMatchScreen from './LogMatchScreen';
-import MatchScreen from './MatchScreen';
-import UnsentMatchScreen from './UnsentMatchScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -19,19 +14,9 @@ declare module '@/navigation/types' {
 }
 
 export const matchesScreens = {
-  LogMatch: { path: 'log', title: () => t('Log match'), access: 'player', screen: LogMatchScreen },
-  UnsentMatch: {
-    path: 'log/:id',
-    title: () => t('Log match'),
-    access: 'player',
-    screen: UnsentMatchScreen,
-  },
-  Match: { path: 'matches/:id', title: () => t('Match'), access: 'active', screen: MatchScreen },
-  EditMatch: {
-    path: 'matches/:id/edit',
-    title: () => t('Edit match'),
-    access: 'player',
-    screen: EditMatchScreen,
-  },
-  History: { path: 'history', title: () => t('History'), access: 'player', screen: HistoryScreen },
+  LogMatch: { path: 'log', title: () => t('Log match'), access: 'player' },
+  UnsentMatch: { path: 'log/:id', title: () => t('Log match'), access: 'player' },
+  Match: { path: 'matches/:id', title: () => t('Match'), access: 'active' },
+  EditMatch: { path: 'matches/:id/edit', title: () => t('Edit match'), access: 'player' },
+  History: { path: 'history', title: () => t('History'), access: 'player' },
 } satisfies ScreenTable;

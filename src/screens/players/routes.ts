@@ -1,7 +1,6 @@
 import { t } from '@core/language';
 import type { Discipline, Sport } from '@core/profile';
 import type { ScreenTable } from '@/navigation/types';
-import PlayerScreen from './PlayerScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -10,5 +9,5 @@ declare module '@/navigation/types' {
 }
 
 export const playersScreens = {
-  Player: { path: 'players/:id', title: () => t('Player'), access: 'active', screen: PlayerScreen },
+  Player: { path: 'players/:id', title: () => t('Player'), access: 'active' },
 } satisfies ScreenTable;

@@ -1,9 +1,5 @@
 import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
-import ChangeAddressScreen from './ChangeAddressScreen';
-import ChangePasswordScreen from './ChangePasswordScreen';
-import DeleteAccountScreen from './DeleteAccountScreen';
-import UndoAddressChangeScreen from './UndoAddressChangeScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -17,28 +13,12 @@ declare module '@/navigation/types' {
 const access = 'account';
 
 export const privacyScreens = {
-  ChangeAddress: {
-    path: 'account/address',
-    title: () => t('New address'),
-    access,
-    screen: ChangeAddressScreen,
-  },
+  ChangeAddress: { path: 'account/address', title: () => t('New address'), access },
   UndoAddressChange: {
     path: 'account/undo',
     title: () => t('Take back your account'),
     access: 'public',
-    screen: UndoAddressChangeScreen,
   },
-  ChangePassword: {
-    path: 'account/password',
-    title: () => t('Change password'),
-    access,
-    screen: ChangePasswordScreen,
-  },
-  DeleteAccount: {
-    path: 'account/delete',
-    title: () => t('Delete account'),
-    access,
-    screen: DeleteAccountScreen,
-  },
+  ChangePassword: { path: 'account/password', title: () => t('Change password'), access },
+  DeleteAccount: { path: 'account/delete', title: () => t('Delete account'), access },
 } satisfies ScreenTable;

@@ -1,7 +1,5 @@
 import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
-import EditProfileScreen from './EditProfileScreen';
-import SettingsScreen from './SettingsScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -11,16 +9,6 @@ declare module '@/navigation/types' {
 }
 
 export const profileScreens = {
-  EditProfile: {
-    path: 'profile/edit',
-    title: () => t('Edit profile'),
-    access: 'active',
-    screen: EditProfileScreen,
-  },
-  Settings: {
-    path: 'settings',
-    title: () => t('Settings'),
-    access: 'active',
-    screen: SettingsScreen,
-  },
+  EditProfile: { path: 'profile/edit', title: () => t('Edit profile'), access: 'active' },
+  Settings: { path: 'settings', title: () => t('Settings'), access: 'active' },
 } satisfies ScreenTable;

@@ -1,7 +1,5 @@
 import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
-import ScoreboardLogScreen from './ScoreboardLogScreen';
-import ScoreboardScreen from './ScoreboardScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -17,12 +15,6 @@ export const scoreboardScreens = {
     // An organiser who doesn't play can keep a fixture's score.
     access: 'active',
     canTurn: true,
-    screen: ScoreboardScreen,
   },
-  ScoreboardLog: {
-    path: 'scoreboard/log',
-    title: () => t('Log match'),
-    access: 'player',
-    screen: ScoreboardLogScreen,
-  },
+  ScoreboardLog: { path: 'scoreboard/log', title: () => t('Log match'), access: 'player' },
 } satisfies ScreenTable;

@@ -3,11 +3,13 @@ import { accessRefusal, type Access } from '@core/api/access';
 import type { ReactNode } from 'react';
 import { AccountContext } from '@/hooks';
 import WelcomeScreen from '../accounts/WelcomeScreen';
-import PaywallScreen from '../club/PaywallScreen';
-import FirstRunScreen from '../profile/FirstRunScreen';
 import ClosedScreen from './ClosedScreen';
-import AccountOnHoldScreen from '../youth/AccountOnHoldScreen';
+import { laterScreen } from './laterScreen';
 import { useSession } from '@/stores/session';
+
+const AccountOnHoldScreen = laterScreen('AccountOnHold');
+const FirstRunScreen = laterScreen('FirstRun');
+const PaywallScreen = laterScreen('Paywall');
 
 interface Props {
   access: Access;

@@ -16,15 +16,17 @@ import ScoreboardStrip from '@/components/scoreboard/ScoreboardStrip';
 import NetFooter from '@/components/shell/NetFooter';
 import TabHeader from '@/components/shell/TabHeader';
 import { useAccount } from '@/hooks';
-import CourtsScreen from '../courts/CourtsScreen';
 import FindPlayersScreen from '../players/FindPlayersScreen';
-import ProfileScreen from '../profile/ProfileScreen';
-import RankingScreen from '../ranking/RankingScreen';
-import TournamentsScreen from '../tournaments/TournamentsScreen';
 import Gate from './Gate';
+import { laterScreen } from './laterScreen';
 import type { TabParams } from '@/navigation/types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+const CourtsScreen = laterScreen('Courts');
+const TournamentsScreen = laterScreen('Tournaments');
+const RankingScreen = laterScreen('Ranking');
+const ProfileScreen = laterScreen('Profile');
 
 const TAB_TITLES = translatedTable((): Record<keyof TabParams, string> => ({
   Players: t('Players'),

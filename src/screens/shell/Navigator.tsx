@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import SignedInServices from '@/components/shell/SignedInServices';
@@ -17,11 +17,18 @@ import { useSession } from '@/stores/session';
 import { useTurning } from '@/stores/turning';
 import Gate from './Gate';
 import { LINK_PREFIX, onPathOpened } from '@/navigation/openPath';
-import { SCREENS } from './screens';
+import { SCREENS } from './allRoutes';
+import HomeTabs from './HomeTabs';
+import { laterScreen } from './laterScreen';
 import type { ScreenEntry, ScreenName, StackParams } from '@/navigation/types';
 
 const Stack = createStackNavigator<StackParams>();
 const entries = Object.entries(SCREENS) as [ScreenName, ScreenEntry][];
+const screens = entries.map(([name, entry]) => ({
+  ...entry,
+  name,
+  screen: (name === 'Home' ? HomeTabs : laterScreen(name, entry.title)) as ComponentType,
+}));
 
 const linking: LinkingOptions<StackParams> = {
   // The system hands over https links only for the host that the build names.
@@ -75,7 +82,7 @@ export default function Navigator(): ReactNode {
           initialRouteName="Home"
           screenOptions={{ headerShown: false, cardStyle: styles.fill }}
         >
-          {entries.map(([name, { title, access, screen, canTurn = false }]) => (
+          {screens.map(({ name, title, access, screen, canTurn = false }) => (
             <Stack.Screen
               key={name}
               name={name}

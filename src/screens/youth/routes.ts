@@ -1,9 +1,6 @@
 import { t } from '@core/language';
 import type { ScreenTable } from '@/navigation/types';
-import ChildChatScreen from './ChildChatScreen';
-import ChildScreen, { type ChildView } from './ChildScreen';
-import DeleteChildScreen from './DeleteChildScreen';
-import GuardianScreen from './GuardianScreen';
+import type { ChildView } from './ChildScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -16,28 +13,16 @@ declare module '@/navigation/types' {
 
 export const youthScreens = {
   // Public, so that the mailed link can explain itself before it asks for a sign-in.
-  Guardian: {
-    path: 'guardian',
-    title: () => t('Guardian dashboard'),
-    access: 'public',
-    screen: GuardianScreen,
-  },
-  Child: {
-    path: 'guardian/children/:id',
-    title: () => t('Activity'),
-    access: 'adult',
-    screen: ChildScreen,
-  },
+  Guardian: { path: 'guardian', title: () => t('Guardian dashboard'), access: 'public' },
+  Child: { path: 'guardian/children/:id', title: () => t('Activity'), access: 'adult' },
   ChildChat: {
     path: 'guardian/children/:id/chats/:threadId',
     title: () => t('Chat'),
     access: 'adult',
-    screen: ChildChatScreen,
   },
   DeleteChild: {
     path: 'guardian/children/:id/delete',
     title: () => t('Delete account'),
     access: 'adult',
-    screen: DeleteChildScreen,
   },
 } satisfies ScreenTable;

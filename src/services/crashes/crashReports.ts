@@ -1,11 +1,11 @@
 import { useSession } from '@/stores/session';
 import { buildConfig } from '../device/buildConfig';
-import { Bugsnag } from './bugsnag';
+import { loadBugsnag, notifyBugsnag, startBugsnag } from './bugsnag';
 
 /** Sends unhandled errors with the app's version and the user's id, and nothing else. */
 export function startCrashReports(): void {
   if (!buildConfig.bugsnagKey) return;
-  Bugsnag.start({
+  startBugsnag({
     apiKey: buildConfig.bugsnagKey,
     appVersion: buildConfig.version,
     autoTrackSessions: false,
@@ -23,6 +23,8 @@ export function startCrashReports(): void {
   });
 }
 
+export const loadCrashReports = loadBugsnag;
+
 export function reportCrash(error: unknown): void {
-  if (Bugsnag.isStarted()) Bugsnag.notify(error as Error);
+  notifyBugsnag(error as Error);
 }

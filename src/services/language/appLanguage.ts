@@ -3,6 +3,7 @@ import './pluralRules';
 import { Refusal } from '@core/api/errors';
 import {
   addCatalogue,
+  currentLanguage,
   languageOf,
   readLocaleFrom,
   t,
@@ -15,6 +16,7 @@ import { getLocales } from 'expo-localization';
 import { useLocale } from '@/stores/locale';
 import { useSession } from '@/stores/session';
 import { useSettings } from '@/stores/settings';
+import { firstTexts } from './firstTexts';
 import { tellBrowser } from './tellBrowser';
 
 // In a browser each is a script of its own, fetched only when it is chosen.
@@ -31,13 +33,26 @@ function localeFor(choice: Language | null): string {
   return ofDevice.find((tag) => languageOf(tag) === language) ?? USUAL_LOCALES[language];
 }
 
-async function show(choice: Language | null): Promise<void> {
-  const locale = localeFor(choice);
-  const language = languageOf(locale) ?? 'en';
+async function allTexts(language: Language): Promise<Catalogue> {
   const catalogue = await CATALOGUES[language]().catch(() => {
     throw new Refusal('unavailable', t('This language couldn’t load. Check your connection.'));
   });
-  addCatalogue(language, catalogue.default);
+  return catalogue.default;
+}
+
+const textsToOpenWith = async (language: Language): Promise<Catalogue> =>
+  (await firstTexts(language)) ?? allTexts(language);
+
+/** The app may have opened with only its first screens' texts. */
+export async function loadAllTexts(): Promise<void> {
+  const language = currentLanguage();
+  addCatalogue(language, await allTexts(language));
+}
+
+async function show(choice: Language | null, textsIn = allTexts): Promise<void> {
+  const locale = localeFor(choice);
+  const language = languageOf(locale) ?? 'en';
+  addCatalogue(language, await textsIn(language));
   useLocale.setState({ locale });
   tellBrowser(language);
 }
@@ -55,5 +70,5 @@ export async function chooseLanguage(choice: Language | null): Promise<void> {
 export const languageLoaded = once(async (): Promise<void> => {
   readLocaleFrom(() => useLocale.getState().locale ?? USUAL_LOCALES.en);
   await useSettings.persist.rehydrate();
-  await show(useSettings.getState().language).catch(() => show('en'));
+  await show(useSettings.getState().language, textsToOpenWith).catch(() => show('en'));
 });

@@ -1,32 +1,19 @@
-import { Refusal } from '@core/api/errors';
-import { t } from '@core/language';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { useLaterPart } from '@/hooks/useLaterPart';
+import type { LaterPart } from '@/services/loading/laterPart';
 import WaitingFrame from './WaitingFrame';
 
-const notLoaded = (): Refusal =>
-  new Refusal('unavailable', t('This screen couldn’t load. Check your connection.'));
-
 /** A screen whose code stays out of the app's first load. Unlike `lazy`, it can try again. */
-export function loadedOnOpening<Props extends object>(
-  title: () => string,
-  load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
-  return function LoadedScreen(props: Props): ReactNode {
-    const [{ Screen, error }, setState] = useState<{
-      Screen?: ComponentType<Props>;
-      error: Error | null;
-    }>({ error: null });
-    useEffect(() => {
-      if (error) return;
-      load().then(
-        (loaded) => setState({ Screen: loaded, error: null }),
-        () => setState({ error: notLoaded() }),
-      );
-    }, [error]);
-
-    if (Screen) return <Screen {...props} />;
-    return (
-      <WaitingFrame title={title()} source={{ error, refetch: () => setState({ error: null }) }} />
-    );
-  };
+export function loadedOnOpening<Screens, Name extends keyof Screens>(
+  screens: LaterPart<Screens>,
+  name: Name,
+  title?: () => string,
+): Screens[Name] {
+  function LoadedScreen(props: object): ReactNode {
+    const { loaded, ...source } = useLaterPart(screens);
+    if (!loaded) return <WaitingFrame title={title?.()} source={source} />;
+    const Screen = loaded[name] as ComponentType;
+    return <Screen {...props} />;
+  }
+  return LoadedScreen as Screens[Name];
 }

@@ -1,14 +1,17 @@
 /** A map without streets, which can be dragged, pinched and tapped. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { gestures } from '@/components/common/gestures';
+import { useLaterPart } from '@/hooks/useLaterPart';
 import { dragged, placeAt, zoomed } from '@/services/courts/viewport';
 import type { BaseMapProps } from './baseMapProps';
 import MarkLayer from './MarkLayer';
 import PlainDrawing from './PlainDrawing';
 
-export default function PlainBaseMap(props: BaseMapProps): ReactNode {
-  const { viewport, size, onMove, onTap } = props;
+function GestureLayer({ viewport, size, onMove, onTap }: BaseMapProps): ReactNode {
+  const { loaded } = useLaterPart(gestures);
+  if (!loaded) return null;
+  const { Gesture, GestureDetector, GestureHandlerRootView } = loaded;
   const gesture = Gesture.Race(
     Gesture.Simultaneous(
       Gesture.Pan()
@@ -25,12 +28,21 @@ export default function PlainBaseMap(props: BaseMapProps): ReactNode {
   );
 
   return (
-    <>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gesture}>
-        <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill}>
-          <PlainDrawing {...props} />
-        </View>
+        <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+export default function PlainBaseMap(props: BaseMapProps): ReactNode {
+  return (
+    <>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <PlainDrawing {...props} />
+      </View>
+      <GestureLayer {...props} />
       <MarkLayer {...props} />
     </>
   );

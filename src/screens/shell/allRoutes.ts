@@ -16,8 +16,6 @@ import { profileScreens } from '../profile/routes';
 import { scoreboardScreens } from '../scoreboard/routes';
 import { tournamentsScreens } from '../tournaments/routes';
 import { youthScreens } from '../youth/routes';
-import NotFoundScreen from './NotFoundScreen';
-import HomeTabs from './HomeTabs';
 import type { ScreenTable } from '@/navigation/types';
 
 declare module '@/navigation/types' {
@@ -27,7 +25,7 @@ declare module '@/navigation/types' {
 }
 
 export const SCREENS: Required<ScreenTable> = {
-  Home: { path: '', title: () => t('Home'), access: 'active', screen: HomeTabs },
+  Home: { path: '', title: () => t('Home'), access: 'active' },
   ...accountsScreens,
   ...profileScreens,
   ...playersScreens,
@@ -45,5 +43,5 @@ export const SCREENS: Required<ScreenTable> = {
   ...privacyScreens,
   ...moderationScreens,
   ...legalScreens,
-  NotFound: { path: '*', title: () => t('Not found'), access: 'public', screen: NotFoundScreen },
+  NotFound: { path: '*', title: () => t('Not found'), access: 'public' },
 };

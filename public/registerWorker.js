@@ -1,2 +1,0 @@
-// Browsers offer service workers only over HTTPS and on localhost.
-addEventListener('load', () => navigator.serviceWorker?.register('/serviceWorker.js'));

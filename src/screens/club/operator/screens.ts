@@ -1,0 +1,9 @@
+export { default as OperatorPerks } from './OperatorPerksScreen';
+export { NewPerkScreen as NewPerk } from './PerkEditorScreens';
+export { EditPerkScreen as EditPerk } from './PerkEditorScreens';
+export { default as OperatorEvents } from './OperatorEventsScreen';
+export { default as OperatorEvent } from './OperatorEventScreen';
+export { NewClubEventScreen as NewClubEvent } from './EventEditorScreens';
+export { EditClubEventScreen as EditClubEvent } from './EventEditorScreens';
+export { default as OperatorLeagueFee } from './OperatorLeagueFeeScreen';
+export { default as OperatorGrants } from './OperatorGrantsScreen';

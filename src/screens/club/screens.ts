@@ -1,0 +1,12 @@
+export { default as Club } from './ClubScreen';
+export { default as Membership } from './MembershipScreen';
+export { default as MemberCard } from './MemberCardScreen';
+export { default as Perks } from './PerksScreen';
+export { default as ClubEvents } from './ClubEventsScreen';
+export { default as ClubEvent } from './ClubEventScreen';
+export { default as Travel } from './TravelScreen';
+export { default as PlanTrip } from './PlanTripScreen';
+export { default as Trip } from './TripScreen';
+export { default as Health } from './HealthScreen';
+export { default as Career } from './CareerScreen';
+export { default as Pulse } from './PulseScreen';

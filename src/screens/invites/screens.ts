@@ -1,0 +1,11 @@
+export { default as Contacts } from './ContactsScreen';
+export { default as NewInvite } from './NewInviteScreen';
+export { default as Invite } from './InviteScreen';
+export { default as ProposeTime } from './ProposeTimeScreen';
+export { default as ProposeFixtureTime } from './ProposeFixtureTimeScreen';
+export { default as PostOpenMatch } from './PostOpenMatchScreen';
+export { default as ManageGame } from './ManageGameScreen';
+export { default as EditGame } from './EditGameScreen';
+export { default as Schedule } from './ScheduleScreen';
+export { default as CalendarAddress } from './CalendarAddressScreen';
+export { default as Notices } from './NoticesScreen';

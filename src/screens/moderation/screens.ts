@@ -1,0 +1,9 @@
+export { default as Operator } from './OperatorScreen';
+export { default as ReportQueue } from './ReportQueueScreen';
+export { default as ReportCase } from './ReportCaseScreen';
+export { default as Appeals } from './AppealsScreen';
+export { default as CourtClaims } from './CourtClaimsScreen';
+export { default as AccountCase } from './AccountCaseScreen';
+export { default as AccountMatches } from './AccountMatchesScreen';
+export { default as HandCourt } from './HandCourtScreen';
+export { default as ActionLog } from './ActionLogScreen';

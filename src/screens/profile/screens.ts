@@ -1,0 +1,2 @@
+export { default as EditProfile } from './EditProfileScreen';
+export { default as Settings } from './SettingsScreen';

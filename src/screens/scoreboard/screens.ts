@@ -1,0 +1,2 @@
+export { default as Scoreboard } from './ScoreboardScreen';
+export { default as ScoreboardLog } from './ScoreboardLogScreen';

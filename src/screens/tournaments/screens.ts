@@ -1,0 +1,12 @@
+export { default as MyTournaments } from './MyTournamentsScreen';
+export { default as NewTournament } from './NewTournamentScreen';
+export { default as Tournament } from './TournamentScreen';
+export { default as EditTournament } from './EditTournamentScreen';
+export { default as NewCategory } from './NewCategoryScreen';
+export { default as Entrants } from './EntrantsScreen';
+export { default as ImportEntrants } from './ImportEntrantsScreen';
+export { default as Draw } from './DrawScreen';
+export { default as NextRound } from './NextRoundScreen';
+export { default as OrderOfPlay } from './OrderOfPlayScreen';
+export { default as PlanOrder } from './PlanOrderScreen';
+export { default as Fixture } from './FixtureScreen';
