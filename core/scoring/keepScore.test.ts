@@ -7,6 +7,7 @@ import {
   draftOfClaim,
   judgeDraft,
   keepScore,
+  mayChooseServer,
   otherSide,
   readScore,
   serverOfPair,
@@ -78,6 +79,17 @@ describe('the serve', () => {
   test('goes round all four in a tie-break: one point, then two each', () => {
     const servers = throughTieBreak(SIX_ALL, 9).map((at) => at.server + serverOfPair(at));
     expect(servers.join(' ')).toBe('a1 b1 b1 a2 a2 b2 b2 a1 a1');
+  });
+
+  test('may be taken by either of a pair in their first turn of a set or a super tie-break', () => {
+    const games = ['', 'Aab', 'AA', SIX_ALL, 'AAAAAA'].map((text) => after(text));
+    expect(games.map(mayChooseServer)).toEqual([true, true, false, false, true]);
+    expect(throughTieBreak(SET_ALL, 4, SUPER).map(mayChooseServer)).toEqual([
+      true,
+      true,
+      true,
+      false,
+    ]);
   });
 
   test('goes to whoever received first in the tie-break, however long it was', () => {

@@ -19,10 +19,19 @@ export function isDeuce({ playing, points }: LiveScore): boolean {
   return playing === 'game' && points.a === points.b && points.a >= POINT_NAMES.length - 1;
 }
 
+/** The turns to serve that this set has had: a game each, and in a tie-break two points. */
+function turnsServed({ playing, games, points }: LiveScore): number {
+  return totalOf(games) + (playing === 'game' ? 0 : Math.ceil(totalOf(points) / 2));
+}
+
 /** Which of a pair serves: the one who took their first turn of this set, or the other. */
-export function serverOfPair({ playing, games, points }: LiveScore): 1 | 2 {
-  const turnsInTieBreak = playing === 'game' ? 0 : Math.ceil(totalOf(points) / 2);
-  return (totalOf(games) + turnsInTieBreak) % 4 < 2 ? 1 : 2;
+export function serverOfPair(score: LiveScore): 1 | 2 {
+  return turnsServed(score) % 4 < 2 ? 1 : 2;
+}
+
+/** Either of a pair may take their first turn to serve in a set. */
+export function mayChooseServer(score: LiveScore): boolean {
+  return turnsServed(score) < SIDES.length;
 }
 
 export type Stake = 'match' | 'set' | 'break';

@@ -39,7 +39,7 @@ export interface FixtureToEnter extends AnyMatch {
   no: number;
   /** As it was at the first point. */
   seen: SeenFixture;
-  names: Record<Side, string>;
+  players: Record<Side, Person[]>;
 }
 
 export type ScoredMatch = MatchToLog | FixtureToEnter;
@@ -51,6 +51,8 @@ export interface Scoreboard {
   /** Null until the first tap says who. */
   firstServer: Side | null;
   pointWinners: Side[];
+  /** Each time that a pair reversed their order of serving, which holds from that set on. */
+  serverSwaps: { side: Side; set: number }[];
   /** What the log or the fixture was given. Any later change takes it back. */
   result: ScoreClaim | null;
 }

@@ -213,3 +213,43 @@ test(
       .toEqual([{ a: 0, b: 8 }]);
   },
 );
+
+test(
+  'doubles names its server, whom each pair chooses for each set',
+  tag,
+  async ({ server, open }) => {
+    const organiser = await server.addUser();
+    const event = await drawnEvent(
+      organiser,
+      ['Marta Reis / Pia Lopes', 'Hugo Pinto / Rui Neves'],
+      {
+        format: 'knockout',
+        discipline: 'doubles',
+        setFormat: 'short',
+      },
+    );
+    const page = await open(organiser, `/tournaments/${event.id}/matches/0`, {
+      viewport: { width: 320, height: 568 },
+    });
+    await press(page, /Keep score/);
+    await press(page, 'First to serve: Marta & Pia');
+    await press(page, 'Serving: Marta. Change to Pia');
+    await expect(announced(page)).toHaveText('0-0. Serving: Pia');
+    await snap(page, 'scoreboard-doubles');
+    expect(await accessFaults(page)).toEqual([]);
+    for (const next of ['Hugo', 'Marta', 'Rui', 'Pia']) {
+      await winGames(page, 'Marta & Pia', 1);
+      await expect(announced(page)).toContainText(`Serving: ${next}`);
+    }
+
+    await press(page, 'Undo');
+    await expect(button(page, /^Serving/)).toHaveCount(0);
+    await snap(page, 'scoreboard-doubles-later');
+    await press(page, 'Rules');
+    await choose(page, 'Hugo');
+    await snap(page, 'scoreboard-doubles-rules');
+    await press(page, 'Done');
+    await expect(page.getByText('Hugo', { exact: true })).toHaveCount(1);
+    await expect(page.getByText('Rui', { exact: true })).toHaveCount(0);
+  },
+);

@@ -7,7 +7,8 @@ import timerSand from '@iconify-icons/mdi/timer-sand';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { changeBoard } from '@/services/scoreboard/board';
-import { formatSets, namesOn } from '@/services/scoreboard/words';
+import { namesOn } from '@/services/scoreboard/players';
+import { formatSets } from '@/services/scoreboard/words';
 import type { Scoreboard } from '@/stores/scoreboard';
 import { Action, ItemRow, Panel, Sheet, type Icon } from '../common';
 

@@ -5,17 +5,22 @@ import {
   DECIDER_NAMES,
   DEUCE_NAMES,
   mostSetsIn,
-  otherSide,
   SET_FORMAT_NAMES,
   USUAL_RULES,
   type LiveScore,
   type ScoringRules,
-  type Side,
 } from '@core/scoring';
 import tune from '@iconify-icons/mdi/tune-variant';
+import { uniq } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { changeBoard, changeRules, mayChangeRules } from '@/services/scoreboard/board';
-import { formatBestOf, namesOn } from '@/services/scoreboard/words';
+import { changeRules, mayChangeRules } from '@/services/scoreboard/board';
+import {
+  giveServeToOtherSide,
+  giveServeToPartner,
+  namesOn,
+  servingPair,
+} from '@/services/scoreboard/players';
+import { formatBestOf } from '@/services/scoreboard/words';
 import type { Scoreboard } from '@/stores/scoreboard';
 import { Action, AppText, ChipChoices, optionsFrom, Sheet, type Option } from '../common';
 
@@ -42,15 +47,16 @@ export default function RulesAction({ board, score }: Props): ReactNode {
     <>
       <Action kind="quiet" icon={tune} label={t('Rules')} onPress={() => setOpen(true)} />
       <Sheet tall title={t('Rules of this match')} isOpen={isOpen} onClose={close}>
-        <RuleChoices board={board} score={score} />
+        <RuleChoices board={board} />
+        {board.firstServer && !score.winner && <ServerChoices board={board} score={score} />}
         <Action label={t('Done')} onPress={close} />
       </Sheet>
     </>
   );
 }
 
-function RuleChoices({ board, score }: Props): ReactNode {
-  const { match, rules, firstServer } = board;
+function RuleChoices({ board }: Pick<Props, 'board'>): ReactNode {
+  const { match, rules } = board;
 
   function choices<Rule extends keyof ScoringRules>(
     rule: Rule,
@@ -67,11 +73,6 @@ function RuleChoices({ board, score }: Props): ReactNode {
     );
   }
 
-  function correctServer(side: Side): void {
-    if (firstServer && side !== score.server)
-      changeBoard(() => ({ firstServer: otherSide(firstServer) }));
-  }
-
   const lengths = BEST_OF.map((value) => ({ value, label: formatBestOf(value) }));
   return (
     <>
@@ -82,12 +83,28 @@ function RuleChoices({ board, score }: Props): ReactNode {
       <AppText tone="muted">{DEUCE_HINTS[rules.deuce]}</AppText>
       {USUAL_RULES[match.sport].tieBreakEnds &&
         choices('tieBreakEnds', t('Change ends in a tie-break'), optionsFrom(TIE_BREAK_ENDS))}
-      {firstServer && !score.winner && (
+    </>
+  );
+}
+
+function ServerChoices({ board, score }: Props): ReactNode {
+  const pair = servingPair(board);
+  return (
+    <>
+      <ChipChoices
+        label={t('Serving now')}
+        options={optionsFrom(namesOn(board))}
+        value={score.server}
+        onChange={(side) => side !== score.server && giveServeToOtherSide()}
+      />
+      {pair && (
         <ChipChoices
-          label={t('Serving now')}
-          options={optionsFrom(namesOn(board))}
-          value={score.server}
-          onChange={correctServer}
+          label={t('Which of them')}
+          options={uniq(pair)
+            .sort()
+            .map((name) => ({ value: name, label: name }))}
+          value={pair[0]}
+          onChange={(name) => name !== pair[0] && giveServeToPartner()}
         />
       )}
     </>

@@ -1,13 +1,6 @@
 /** One side's half of the scoreboard. All of it is the button that gives that side a point. */
 import { t } from '@core/language';
-import {
-  leaderOf,
-  serverOfPair,
-  setsWon,
-  writePoints,
-  type LiveScore,
-  type Side,
-} from '@core/scoring';
+import { leaderOf, setsWon, writePoints, type LiveScore, type Side } from '@core/scoring';
 import crown from '@iconify-icons/mdi/crown';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
 import type { ReactNode } from 'react';
@@ -15,10 +8,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { feelPressed } from '@/services/device/haptics';
 import { tapSide } from '@/services/scoreboard/board';
-import { namesOn } from '@/services/scoreboard/words';
+import { namesOn } from '@/services/scoreboard/players';
 import type { Scoreboard } from '@/stores/scoreboard';
 import { font, radius, space, useColors } from '@/theme';
-import { AppText, Row, SvgIcon, Tag, Tappable } from '../common';
+import { AppText, Row, SvgIcon, Tappable } from '../common';
+import ServerTag from './ServerTag';
 
 interface Props {
   board: Scoreboard;
@@ -95,26 +89,17 @@ export default function SideHalf({ board, score, side }: Props): ReactNode {
       {/* Over the button and not in it, where its label would hide them from a screen reader. */}
       <View style={styles.figures}>
         <Row style={styles.heading}>
-          <AppText
-            variant="titleLarge"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            grow
-            style={{ color: ink }}
-          >
-            {name}
-          </AppText>
-          {isServing && (
-            <Tag
-              tone="ball"
-              icon={tennisBall}
-              label={
-                board.match.discipline === 'doubles'
-                  ? t('Server {number}', { number: serverOfPair(score) })
-                  : t('Serving')
-              }
-            />
-          )}
+          <View style={styles.name}>
+            <AppText
+              variant="titleLarge"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={{ color: ink }}
+            >
+              {name}
+            </AppText>
+          </View>
+          {isServing && <ServerTag board={board} score={score} ink={ink} />}
         </Row>
         <View onLayout={onLayout} style={styles.figure}>
           <View style={[StyleSheet.absoluteFill, styles.centred]}>{figure()}</View>
@@ -140,15 +125,16 @@ const styles = StyleSheet.create({
     flex: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
     userSelect: 'none',
   },
-  heading: { minHeight: 28 },
-  figure: { flex: 1 },
+  heading: { minHeight: 28, pointerEvents: 'box-none' },
+  name: { flex: 1, pointerEvents: 'none' },
+  figure: { flex: 1, pointerEvents: 'none' },
   centred: { alignItems: 'center', justifyContent: 'center' },
   // Its line is taller than its digits, and may overflow where they don't.
   points: { position: 'absolute', fontFamily: font.bold, fontVariant: ['tabular-nums'] },
-  sets: { minHeight: 44, justifyContent: 'center' },
+  sets: { minHeight: 44, justifyContent: 'center', pointerEvents: 'none' },
   games: { minWidth: 32, paddingVertical: 2, borderRadius: radius.chip, overflow: 'hidden' },
   playing: { minWidth: 48, paddingVertical: 0, borderWidth: 2 },
 });

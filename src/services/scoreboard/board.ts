@@ -30,7 +30,15 @@ export function startBoard(match: ScoredMatch): void {
   const own = { ...USUAL_RULES[match.sport], ...chosenRules[match.sport] };
   const rules = { ...own, format: match.format ?? own.format };
   saveScoreboard({
-    board: { id: randomUUID(), match, rules, firstServer: null, pointWinners: [], result: null },
+    board: {
+      id: randomUUID(),
+      match,
+      rules,
+      firstServer: null,
+      pointWinners: [],
+      serverSwaps: [],
+      result: null,
+    },
   });
 }
 

@@ -11,7 +11,6 @@ import type { FixtureToEnter, MatchToLog, Scoreboard, ScoredMatch } from '@/stor
 import { knownOf } from '../invites/logScore';
 import { matchOfFixture } from '../matches/fixtureMatch';
 import { disciplineOf, type MatchDraft } from '../matches/matchDraft';
-import { formatSide } from '../matches/words';
 import { mayEnterResult } from '../tournaments/mayEnterResult';
 
 export function scoredDraft(draft: MatchDraft): MatchToLog {
@@ -57,14 +56,13 @@ export function scoredFixture(
   const playersOn = (side: Side): Person[] =>
     event.entries.find(({ id }) => id === fixture[side].id)?.players ?? [];
   if (mayEnterResult(userId, event, fixture)) {
-    const names = { a: formatSide(playersOn('a')), b: formatSide(playersOn('b')) };
     return {
       ...match,
       endsIn: 'fixture',
       tournamentId: event.id,
       no,
       seen: asSeen(fixture),
-      names,
+      players: { a: playersOn('a'), b: playersOn('b') },
     };
   }
 

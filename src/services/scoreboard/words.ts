@@ -1,6 +1,5 @@
 /** The scoreboard's words, which are an umpire's. */
 import { t, translatedTable } from '@core/language';
-import { PLAYERS_PER_SIDE } from '@core/profile';
 import {
   DECIDER_NAMES,
   DEUCE_NAMES,
@@ -21,26 +20,14 @@ import {
 import { compact } from 'es-toolkit/array';
 import type { Scoreboard } from '@/stores/scoreboard';
 import { dotted } from '../format';
-import { formatSide } from '../matches/words';
 import { scoreOn } from './board';
+import { namesOn, servingPair } from './players';
 
 const STAKE_NAMES = translatedTable((): Record<Stake, string> => ({
   match: t('Match point'),
   set: t('Set point'),
   break: t('Break point'),
 }));
-
-export function namesOn({ match }: Scoreboard): Record<Side, string> {
-  if (match.endsIn === 'fixture') return match.names;
-  const perSide = PLAYERS_PER_SIDE[match.discipline];
-  const own = compact([{ id: null, name: t('You'), photoId: null }, match.partner]);
-  const opponents = compact(match.opponents.slice(0, perSide));
-  const unnamed = perSide > 1 ? t('Opponents') : t('Opponent');
-  return {
-    a: formatSide(own.slice(0, perSide)),
-    b: opponents.length > 0 ? formatSide(opponents) : unnamed,
-  };
-}
 
 export function formatPlayers(board: Scoreboard): string {
   const { a, b } = namesOn(board);
@@ -95,8 +82,9 @@ export function callsOn(board: Scoreboard): string[] {
 /** "Serving: Rui", or at the end "Winner: Rui". */
 export function formatServerOrWinner(board: Scoreboard): string {
   const { server, winner } = scoreOn(board);
-  const name = namesOn(board)[winner ?? server];
-  return winner ? t('Winner: {name}', { name }) : t('Serving: {name}', { name });
+  const names = namesOn(board);
+  if (winner) return t('Winner: {name}', { name: names[winner] });
+  return t('Serving: {name}', { name: servingPair(board)?.[0] ?? names[server] });
 }
 
 /** For a screen reader, after each tap: the points within a game, and the games between two. */
