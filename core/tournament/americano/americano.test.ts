@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { expect, test } from 'vitest';
 import {
@@ -8,6 +9,7 @@ import {
   planNextRound,
   planRedraw,
   playersOf,
+  presentIds,
   readNames,
   startAmericano,
   tableOf,
@@ -25,6 +27,10 @@ const start = (count, settings = {}) =>
   );
 const next = (play) =>
   changeAmericano(play, { kind: 'round', round: play.rounds.length, matches: planNextRound(play) });
+
+const keyOf = (pair) => [...pair].sort().join();
+const pairsIn = ({ rounds }) =>
+  rounds.flatMap(({ matches }) => matches.flatMap(({ a, b }) => [a, b])).map(keyOf);
 
 /** Scores the last round, court by court. */
 function score(play, ...scores) {
@@ -44,11 +50,44 @@ function score(play, ...scores) {
 test.each([8, 9, 10, 12, 13])(
   'planned a round at a time, %i players repeat no partner in 7 rounds',
   (count) => {
-    const { rounds } = range(6).reduce(next, start(count));
-    const pairs = rounds.flatMap(({ matches }) => matches.flatMap(({ a, b }) => [a, b]));
-    expect(new Set(pairs.map((pair) => [...pair].sort().join())).size).toBe(pairs.length);
+    const pairs = pairsIn(range(6).reduce(next, start(count)));
+    expect(new Set(pairs).size).toBe(pairs.length);
   },
 );
+
+test('when one of nine leaves, a partner is repeated only if no seven rounds could avoid it', () => {
+  /** Tries every way to pair the eight, round after round. */
+  function canPair(eight, used, rounds, waiting = eight) {
+    if (waiting.length === 0) return rounds === 1 || canPair(eight, used, rounds - 1);
+    const [first, ...others] = waiting;
+    return others.some((other) => {
+      const pair = keyOf([first, other]);
+      return (
+        !used.includes(pair) && canPair(eight, [...used, pair], rounds, without(others, other))
+      );
+    });
+  }
+
+  const repeats = range(1, 7).flatMap((played) =>
+    range(9).filter((leaver) => {
+      const before = range(played - 1).reduce(next, start(9));
+      const left = changeAmericano(before, { kind: 'leave', playerId: `${leaver}`, hasLeft: true });
+      const pairs = pairsIn(range(played, 7).reduce(next, left));
+      const hasRepeat = new Set(pairs).size < pairs.length;
+      expect(hasRepeat).toBe(!canPair(presentIds(left), pairsIn(before), 7 - played));
+      return hasRepeat;
+    }),
+  );
+  expect(repeats).toHaveLength(18);
+});
+
+test('an arrival who fills a court opens it, unless courts were held back', () => {
+  const courtsAfter = (play) =>
+    changeAmericano(play, { kind: 'join', player: player('late') }).courts;
+  const oneLeft = changeAmericano(start(7), { kind: 'leave', playerId: '0', hasLeft: true });
+  const plays = [start(7), start(6), oneLeft, start(11, { courts: 1 })];
+  expect(plays.map(courtsAfter)).toEqual([2, 1, 1, 1]);
+});
 
 test('one number gives both sides their points, and can’t pass the total', () => {
   expect(tableOf(score(start(4), 15)).map(({ points }) => points)).toEqual([15, 15, 9, 9]);

@@ -5,7 +5,7 @@ import { notFound, Refusal } from '../../api/errors';
 import { t } from '../../language';
 import { sittingOut, type Pairing } from '../rotation';
 import { isScored, playersOf, pointsOf, presentIds } from './progress';
-import { MOST_PLAYERS } from './rules';
+import { courtsFor, MOST_PLAYERS } from './rules';
 import type { AmericanoChange, AmericanoPlay, AmericanoRound, Participant } from './types';
 
 type Changed = Partial<AmericanoPlay>;
@@ -85,11 +85,17 @@ function redraw(play: AmericanoPlay, change: Change<'round' | 'redraw'>): Change
   return drawRound(play, change);
 }
 
-function join({ players }: AmericanoPlay, player: Participant): Changed {
+function join(play: AmericanoPlay, player: Participant): Changed {
+  const { players, courts } = play;
   if (players.some(({ id }) => id === player.id)) return {};
   if (players.length >= MOST_PLAYERS)
     throw new Refusal('conflict', t('At most {most} can play.', { most: MOST_PLAYERS }));
-  return { players: [...players, player] };
+  // Seven who wait for the eighth can only start on one court, and mean to play on two.
+  const present = presentIds(play).length;
+  return {
+    players: [...players, player],
+    courts: courts === courtsFor(present) ? courtsFor(present + 1) : courts,
+  };
 }
 
 function setLeft({ players }: AmericanoPlay, { playerId, hasLeft }: Change<'leave'>): Changed {

@@ -57,7 +57,8 @@ export function planNextRound(play: AmericanoPlay): Pairing[] {
   const players = presentIds(play);
   const ranked = tableOf(play).flatMap(({ id }) => (players.includes(id) ? id : []));
   const { courts, rounds: played } = play;
-  return rotatingFormatOf(play).planRound({ players, ranked, courts, played });
+  const roundsLeft = Math.max(1, play.roundCount - played.length);
+  return rotatingFormatOf(play).planRound({ players, ranked, courts, played, roundsLeft });
 }
 
 /** The last round has no score yet, and players or courts have changed since it was drawn. */

@@ -4,11 +4,15 @@ import { t, translatedTable } from '../../language';
 import { planMexicanoRound, planRotation } from '../rotation';
 import type { RotatingStrategy } from './strategy';
 
+const ROUNDS_AHEAD = 7;
+
 const americano: RotatingStrategy = {
   name: () => t('Americano'),
   describe: () => t('A new partner every round.'),
   waitsForScores: false,
-  planRound: ({ players, courts, played }) => planRotation(players, courts, 1, played)[0],
+  // The later rounds are planned too, or this one could leave them only partners who have met.
+  planRound: ({ players, courts, played, roundsLeft }) =>
+    planRotation(players, courts, Math.min(roundsLeft, ROUNDS_AHEAD), played)[0],
 };
 
 const mexicano: RotatingStrategy = {

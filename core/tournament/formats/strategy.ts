@@ -69,4 +69,6 @@ interface Field {
   ranked: string[];
   courts: number;
   played: PlayedRound[];
+  /** Counting this one. */
+  roundsLeft: number;
 }

@@ -1,7 +1,8 @@
 import { NOBODY, type LineUp } from './lineUp';
 
-const SAME_PARTNER = 160;
-const OPPONENT_BEYOND_SHARE = 40;
+/** A partner is repeated only as a last resort, whatever that does to the opponents. */
+const SAME_PARTNER = 1000;
+const OPPONENT_BEYOND_SHARE = 100;
 const SAME_OPPONENT = 8;
 const SAME_COURT = 2;
 

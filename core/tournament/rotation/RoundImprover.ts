@@ -6,7 +6,7 @@ import type { SitOuts } from './SitOuts';
 const SPOTS_SAMPLED = 4;
 const EXCHANGES_TRIED = 3;
 /** About how much worse a change may make the plan at first, to get out of a dead end. */
-const SETBACK = 20;
+const SETBACK = 150;
 
 /** A change to the plan. Made a second time, it undoes itself. */
 type Change = () => void;
