@@ -86,6 +86,7 @@ test(
     await press(page, 'Back');
     await snap(page, 'americano-redraw');
     await press(page, /^Draw this round again/);
+    await press(page, 'Draw again');
     await enter(page, 1, 8);
     await expect.poll(() => savedOnDevice(page)).toContain('"score":8');
     await page.reload();
@@ -133,6 +134,37 @@ test(
     await press(page, 'Round 1 lacks a score');
     await enter(page, 2, 24);
     await expect(rowAt(page, 1)).toContainText('24');
+  },
+);
+
+test(
+  'two phones that each add the eighth player agree on the next round, on two courts',
+  tag,
+  async ({ server, open }) => {
+    const [ana, rui] = [await server.addUser(), await server.addUser()];
+    const gameId = (await gameOf(ana, [rui])).id;
+    const started = await startWith(ana, [ana, rui, ...GUESTS.slice(0, 5)], { gameId, courts: 1 });
+    await send(ana, started, scoreOf(started, 0, 15));
+    const hers = await open(ana, `/americanos/${started.id}`);
+    const his = await open(rui, `/americanos/${started.id}`);
+    await press(his, 'Players and courts');
+    await press(hers, 'Players and courts');
+    await fill(hers, 'Name', 'João');
+    await fill(his, 'Name', 'joao');
+    await his.context().setOffline(true);
+
+    for (const [court, page] of [his, hers].entries()) {
+      await press(page, 'Add player');
+      await expect(page.getByRole('switch')).toHaveCount(8);
+      await press(page, 'Back');
+      await press(page, 'Next round');
+      await enter(page, court + 1, 10 + court);
+    }
+    await his.context().setOffline(false);
+    await expect
+      .poll(() => readAs(ana, started), { timeout: 60_000 })
+      .toMatchObject({ rounds: [{}, { matches: [{ score: 10 }, { score: 11 }] }] });
+    expect((await readAs(ana, started)).players).toHaveLength(8);
   },
 );
 

@@ -1,13 +1,13 @@
 /** Adds someone who comes late: with a tap if they are In the game, or by name. */
 import type { Americano } from '@core/api/americanos';
-import type { Person } from '@core/api/fields';
 import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { MOST_PLAYERS, readNames } from '@core/tournament/americano';
 import accountPlus from '@iconify-icons/mdi/account-plus-outline';
-import { randomUUID } from 'expo-crypto';
+import { uniqBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useGamePlayers } from '@/hooks/americanos/useGamePlayers';
+import { identityOf, lateArrival, type Arrival } from '@/services/americanos/lateArrival';
 import { sendChange } from '@/services/americanos/outboxes';
 import { Action, ItemRow, Panel, SvgIcon, TextField } from '../common';
 
@@ -18,30 +18,31 @@ interface Props {
 export default function Arrivals({ americano }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
-  const isListed = ({ id, name }: Pick<Person, 'id' | 'name'>): boolean =>
+  const isListed = ({ id, name }: Arrival): boolean =>
     americano.players.some(({ person }) =>
       id ? person.id === id : foldForSearch(person.name) === foldForSearch(name),
     );
   const others = useGamePlayers(americano.gameId).filter((person) => !isListed(person));
 
-  function whyNotAdd(people: Pick<Person, 'id' | 'name'>[]): string | undefined {
+  function whyNotAdd(people: Arrival[]): string | undefined {
     if (people.length === 0) return t('Enter a name.');
-    if (people.some(isListed)) return t('Someone has this name already. Add an initial.');
+    if (people.some(isListed) || uniqBy(people, identityOf).length < people.length)
+      return t('Someone has this name already. Add an initial.');
     const isFull = americano.players.length + people.length > MOST_PLAYERS;
     return isFull ? t('At most {most} can play.', { most: MOST_PLAYERS }) : undefined;
   }
 
-  function add(people: Pick<Person, 'id' | 'name'>[]): boolean {
+  async function add(people: Arrival[]): Promise<boolean> {
     const obstacle = whyNotAdd(people);
     setError(obstacle);
     if (obstacle) return false;
-    for (const { id: userId, name } of people)
-      sendChange(americano, { kind: 'join', player: { id: randomUUID(), name, userId } });
+    for (const person of people)
+      sendChange(americano, { kind: 'join', player: await lateArrival(americano, person) });
     return true;
   }
 
-  function addTyped(): void {
-    if (add(readNames(typed).names.map(({ name }) => ({ id: null, name })))) setTyped('');
+  async function addTyped(): Promise<void> {
+    if (await add(readNames(typed).names.map(({ name }) => ({ id: null, name })))) setTyped('');
   }
 
   return (

@@ -9,6 +9,7 @@ import shuffle from '@iconify-icons/mdi/shuffle-variant';
 import { useState, type ReactNode } from 'react';
 import { namesOf } from '@/services/americanos/names';
 import { sendChange } from '@/services/americanos/outboxes';
+import { ask } from '@/stores/prompts';
 import { AppText, IconAction, ItemRow, Panel, Row } from '../common';
 import CourtCard from './CourtCard';
 import PointsPad, { type ScoredSide } from './PointsPad';
@@ -16,6 +17,12 @@ import PointsPad, { type ScoredSide } from './PointsPad';
 interface Props {
   americano: Americano;
 }
+
+const redrawQuestion = () => ({
+  title: t('Draw this round again?'),
+  message: t('Everyone gets new pairs, even those who have begun to play.'),
+  confirmLabel: t('Draw again'),
+});
 
 export default function Rounds({ americano }: Props): ReactNode {
   const { rounds, roundCount, mayChange } = americano;
@@ -29,6 +36,11 @@ export default function Rounds({ americano }: Props): ReactNode {
   const { matches, sittingOut } = rounds[round];
   const isPlaying = mayChange && round === latest && !isOver(americano);
   const unscored = rounds.slice(0, -1).findIndex((earlier) => !earlier.matches.every(isScored));
+
+  async function redraw(): Promise<void> {
+    if (await ask(redrawQuestion()))
+      sendChange(americano, { kind: 'redraw', round, matches: planRedraw(americano) });
+  }
 
   return (
     <>
@@ -70,9 +82,7 @@ export default function Rounds({ americano }: Props): ReactNode {
             title={t('Draw this round again')}
             detail={t('Otherwise the new players or courts count from the next round.')}
             end={null}
-            onPress={() =>
-              sendChange(americano, { kind: 'redraw', round, matches: planRedraw(americano) })
-            }
+            onPress={redraw}
           />
         </Panel>
       )}

@@ -2,12 +2,13 @@
 import type { Americano, ChangeForm } from '@core/api/americanos';
 import { t } from '@core/language';
 import { pairName } from '@core/tournament';
-import { findMatch, pointsOf } from '@core/tournament/americano';
+import { pointsOf } from '@core/tournament/americano';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import type { ReactNode } from 'react';
 import { useUnsent } from '@/hooks/americanos/useAmericano';
 import { namesOf } from '@/services/americanos/names';
 import { changeOutbox } from '@/services/americanos/outboxes';
+import { overStored } from '@/services/americanos/unsent';
 import { isOffline, useConnection } from '@/stores/connection';
 import { removeFromOutbox, sendAgain } from '@/stores/outbox';
 import { Action, AppText, Callout, Panel, Row } from '../common';
@@ -24,12 +25,6 @@ function describeScore(americano: Americano, change: ChangeForm): string | null 
     second: pairName(namesOf(americano, change.b)),
     number: change.round + 1,
   });
-}
-
-/** A score that is sent again replaces the one that its sender has now seen. */
-function overStored(americano: Americano, change: ChangeForm): ChangeForm {
-  if (change.kind !== 'score') return change;
-  return { ...change, seenScore: findMatch(americano, change)?.score ?? null };
 }
 
 export default function UnsentChanges({ americano }: Props): ReactNode {
@@ -56,17 +51,16 @@ export default function UnsentChanges({ americano }: Props): ReactNode {
         if (!refusal) return null;
         const entered = describeScore(americano, payload.change);
         const change = overStored(americano, payload.change);
-        const hasMatch = change.kind !== 'score' || findMatch(americano, change) !== undefined;
         return (
           <Panel key={id}>
             <Callout tone="error" text={refusal} />
             {entered && <AppText>{entered}</AppText>}
             <Row>
               <Action grow kind="tonal" label={t('Discard')} onPress={() => removeFromOutbox(id)} />
-              {hasMatch && (
+              {change && (
                 <Action
                   grow
-                  label={entered ? t('Use mine') : t('Send again')}
+                  label={entered || change.kind === 'redraw' ? t('Use mine') : t('Send again')}
                   onPress={() => changeOutbox.add(id, { ...payload, change })}
                 />
               )}

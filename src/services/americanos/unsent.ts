@@ -1,7 +1,7 @@
 /** An Americano as it will be once the outbox is empty. */
 import type { Americano, AmericanoPlayer, ChangeForm, NewPlayer } from '@core/api/americanos';
 import { Refusal } from '@core/api/errors';
-import { changeAmericano, startAmericano } from '@core/tournament/americano';
+import { changeAmericano, findMatch, startAmericano } from '@core/tournament/americano';
 import type { QueuedStart } from './outboxes';
 
 export function toPlayer({ id, name, userId }: NewPlayer): AmericanoPlayer {
@@ -33,4 +33,18 @@ export function withChange(americano: Americano, change: ChangeForm): Americano 
     if (error instanceof Refusal) return americano;
     throw error;
   }
+}
+
+function asReplacement(americano: Americano, change: ChangeForm): ChangeForm {
+  if (change.kind === 'score')
+    return { ...change, seenScore: findMatch(americano, change)?.score ?? null };
+  if (change.kind === 'round' && change.round < americano.rounds.length)
+    return { ...change, kind: 'redraw' };
+  return change;
+}
+
+/** A refused change, made to replace what its sender has now seen. Null if it would be refused again. */
+export function overStored(americano: Americano, refused: ChangeForm): ChangeForm | null {
+  const change = asReplacement(americano, refused);
+  return withChange(americano, change) === americano ? null : change;
 }
