@@ -1,6 +1,6 @@
+// All of these are in the web app's first load, so `useServerForm` isn't among them.
 export * from './useAccount';
 export * from './useAction';
 export * from './useDebounced';
 export * from './useLeaveGuard';
 export * from './useServerData';
-export * from './useServerForm';

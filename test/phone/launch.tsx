@@ -8,6 +8,9 @@ import { languageLoaded } from '@/services/language/appLanguage';
 import { handInParts } from '@/services/parts';
 import { sessionRestored, useSession } from '@/stores/session';
 import { sockets, StandInSocket } from './sockets';
+// Otherwise Babel's work on the app's later parts would count against the first test's time.
+import '@/components/common/gestures/gestureLibraries';
+import '@/screens/shell/laterScreens';
 
 handInParts({ apiUrl: 'https://letcord.test' });
 

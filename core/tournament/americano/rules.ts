@@ -1,5 +1,7 @@
 /** What the players choose about an Americano, and its limits. */
 
+export const ROTATING_FORMATS = ['americano', 'mexicano'] as const;
+
 /** A match ends when this many points have been played. */
 export const POINT_TOTALS = [16, 24, 32] as const;
 export type PointTotal = (typeof POINT_TOTALS)[number];

@@ -1,6 +1,7 @@
 /** The formats in which partners change. They are played in an evening, so no builder offers them. */
 import { mapValues } from 'es-toolkit/object';
 import { t, translatedTable } from '../../language';
+import type { ROTATING_FORMATS } from '../americano/rules';
 import { planMexicanoRound, planRotation } from '../rotation';
 import type { RotatingStrategy } from './strategy';
 
@@ -22,10 +23,9 @@ const mexicano: RotatingStrategy = {
   planRound: ({ ranked, courts, played }) => planMexicanoRound(ranked, courts, played),
 };
 
-const STRATEGIES = { americano, mexicano };
+export type RotatingFormat = (typeof ROTATING_FORMATS)[number];
+const STRATEGIES: Record<RotatingFormat, RotatingStrategy> = { americano, mexicano };
 
-export type RotatingFormat = keyof typeof STRATEGIES;
-export const ROTATING_FORMATS = Object.keys(STRATEGIES) as RotatingFormat[];
 export const ROTATING_FORMAT_NAMES: Record<RotatingFormat, string> = translatedTable(() =>
   mapValues(STRATEGIES, ({ name }) => name()),
 );
