@@ -1,7 +1,8 @@
+import { EVERYTHING } from '@core/api/topics';
 import { AREAS } from './areas';
 import { fillCities } from './cities/fill';
 import { worldPlaces } from './cities/worldPlaces';
-import type { Runtime } from './context';
+import { lacksTopics, type Runtime } from './context';
 import { databaseOn, openPool, transactionsOn } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { createApp } from './http/app';
@@ -38,7 +39,8 @@ export async function startServer(settings: Settings, parts: Parts): Promise<Run
     settings,
     parts,
     log: app.log,
-    tell: fanOut.publish,
+    tell: (userIds, news) =>
+      fanOut.publish(userIds, lacksTopics(news) ? { ...news, topics: EVERYTHING } : news),
   };
 
   const routes: string[] = [];

@@ -9,6 +9,7 @@ export const appLinksApi = {
     path: '/.well-known/apple-app-site-association',
     summary: 'The iOS app that opens this server’s links',
     access: 'public',
+    topics: [],
     reply: z.object({
       applinks: z.object({
         details: z.array(
@@ -25,6 +26,7 @@ export const appLinksApi = {
     path: '/.well-known/assetlinks.json',
     summary: 'The Android app that opens this server’s links',
     access: 'public',
+    topics: [],
     reply: z.array(
       z.object({
         relation: z.array(appText),

@@ -20,6 +20,7 @@ export const appealsApi = {
     path: '/api/me/appeal',
     summary: 'My last message to the operators, and their reason if they suspended me',
     access: 'account',
+    topics: ['moderation'],
     reply: z.object({ appeal: appeal.nullable(), suspendedFor: appText.nullable() }),
   }),
   send: endpoint({
@@ -27,6 +28,7 @@ export const appealsApi = {
     path: '/api/me/appeal',
     summary: 'Appeal a block or ask for a correction; it replaces a message not yet answered',
     access: 'account',
+    topics: ['moderation'],
     body: z.object({ text: requiredText(2000, tError('Tell us what’s wrong.')) }),
     reply: done,
   }),

@@ -23,6 +23,7 @@ export const courtClaimsApi = {
     path: '/api/courts/:id/claims',
     summary: 'Ask to become the manager of a court that has none',
     access: 'adult',
+    topics: ['courts', 'moderation'],
     params: idParams,
     body: claimForm,
     reply: done,
@@ -31,6 +32,7 @@ export const courtClaimsApi = {
     ...operatorRead,
     path: '/api/operator/court-claims',
     summary: 'Claims to manage a court, oldest first',
+    topics: ['courts'],
     query: pageQuery,
     reply: pageOf(courtClaim),
   }),
@@ -38,10 +40,12 @@ export const courtClaimsApi = {
     ...operatorWrite,
     path: '/api/operator/court-claims/:id/approval',
     summary: 'Make a claim’s sender the court’s manager, and decline its other claims',
+    topics: ['everything'],
   }),
   decline: endpoint({
     ...operatorWrite,
     path: '/api/operator/court-claims/:id/refusal',
     summary: 'Decline a claim to manage a court',
+    topics: ['everything'],
   }),
 };

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Access } from './access';
+import type { Topics } from './topics';
 
 /** One route's contract. The server's validation, the OpenAPI document and the client's types come from it. */
 export interface Endpoint {
@@ -7,6 +8,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** What a read shows, or all that a write can change. */
+  topics: Topics;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

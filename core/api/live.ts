@@ -4,6 +4,7 @@ import { LANGUAGES } from '../language';
 import { destination, messageNumber, messageText, type Message } from './chat';
 import type { errorSchema } from './errors';
 import { id } from './fields';
+import type { Topics } from './topics';
 
 export const LIVE_PATH = '/api/live';
 /**
@@ -19,8 +20,8 @@ export const PING_EVERY_MS = 25_000;
 
 /** What the server pushes to a user's open apps. */
 export type LiveEvent =
-  /** Something that the user can see has changed: the app reloads what is on screen. */
-  | { type: 'changed' }
+  /** The app reloads what shows these topics. Only the user who made a write gets its `requestId`. */
+  | { type: 'changed'; topics: Topics; requestId?: string }
   /** Some of the user's sign-ins ended: each socket checks its own, and closes if it is gone. */
   | { type: 'sessions-ended' }
   /** The user became or stopped being someone's guardian. Like the last, it stays on the server. */

@@ -24,6 +24,7 @@ export const noticesApi = {
     path: '/api/notices',
     summary: 'My notices, latest first',
     access: 'active',
+    topics: ['notices'],
     query: pageQuery,
     reply: pageOf(notice),
   }),
@@ -32,6 +33,7 @@ export const noticesApi = {
     path: '/api/notices/unseen',
     summary: 'The latest notices that I haven’t seen, and their number up to 100',
     access: 'active',
+    topics: ['notices'],
     reply: z.object({ items: z.array(notice), count: z.int() }),
   }),
   markSeen: endpoint({
@@ -39,6 +41,7 @@ export const noticesApi = {
     path: '/api/notices/seen',
     summary: 'Say which notices I have seen',
     access: 'active',
+    topics: ['notices', 'contacts', 'invites'],
     body: z.object({ ids: z.array(id).max(PAGE_SIZE) }),
     reply: done,
   }),

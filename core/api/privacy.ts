@@ -26,6 +26,7 @@ export const privacyApi = {
     path: '/api/me/password',
     summary: 'Change my password, which ends every other sign-in',
     access: 'account',
+    topics: [],
     body: passwordCheck.extend({ newPassword }),
     reply: done,
   }),
@@ -34,6 +35,7 @@ export const privacyApi = {
     path: '/api/me/address-changes',
     summary: 'Start a change of e-mail or phone, which sends a code to the new one',
     access: 'account',
+    topics: [],
     body: passwordCheck.extend({ address, phoneCountry }),
     reply: challengeStarted,
   }),
@@ -42,6 +44,7 @@ export const privacyApi = {
     path: '/api/me/address-changes/:id/code',
     summary: 'Prove the new address, which replaces the old one',
     access: 'account',
+    topics: ['everything'],
     params: idParams,
     body: z.object({ code: sixDigitCode }),
     reply: done,
@@ -52,6 +55,7 @@ export const privacyApi = {
     summary:
       'Move an account back to the address that got this token, and sign in with a new password',
     access: 'public',
+    topics: ['everything'],
     body: z.object({ token: line(100), newPassword }),
     reply: signedIn,
   }),
@@ -60,6 +64,7 @@ export const privacyApi = {
     path: '/api/sessions',
     summary: 'End all my sign-ins, this one included',
     access: 'account',
+    topics: [],
     reply: done,
   }),
   exportData: endpoint({
@@ -68,18 +73,21 @@ export const privacyApi = {
     path: '/api/me/exports',
     summary:
       'Everything that is stored about me, streamed as { exportedAt, tables: { name: rows } }',
+    topics: [],
   }),
   exportFile: endpoint({
     ...ownData,
     method: 'GET',
     path: '/api/me/exports/file',
     summary: 'The same, for a browser’s or phone’s own downloader',
+    topics: [],
   }),
   mayExport: endpoint({
     method: 'GET',
     path: '/api/me/exports/allowance',
     summary: 'Refuses as a download would, without starting one',
     access: 'account',
+    topics: [],
     reply: done,
   }),
   deletionWarnings: endpoint({
@@ -87,6 +95,7 @@ export const privacyApi = {
     path: '/api/me/deletion',
     summary: 'What deleting my account would do',
     access: 'account',
+    topics: ['guardians', 'invites', 'tournaments', 'courts', 'groups', 'club'],
     reply: deletionWarnings,
   }),
   deleteAccount: endpoint({
@@ -94,6 +103,7 @@ export const privacyApi = {
     path: '/api/me/deletion',
     summary: 'Delete my account, for good',
     access: 'account',
+    topics: ['everything'],
     body: passwordCheck,
     reply: done,
   }),

@@ -59,6 +59,7 @@ export const profileApi = {
     path: '/api/me/profile',
     summary: 'How I play',
     access: 'active',
+    topics: ['account'],
     reply: ownProfile,
   }),
   update: endpoint({
@@ -66,6 +67,7 @@ export const profileApi = {
     path: '/api/me/profile',
     summary: 'Change any part of my profile',
     access: 'active',
+    topics: ['everything'],
     body: profileForm.partial(),
     reply: done,
   }),
@@ -74,6 +76,7 @@ export const profileApi = {
     path: '/api/me/preferences',
     summary: 'My privacy and e-mail choices',
     access: 'active',
+    topics: ['account'],
     reply: preferences,
   }),
   updatePreferences: endpoint({
@@ -82,6 +85,7 @@ export const profileApi = {
     summary: 'Change my privacy and e-mail choices, or my language',
     // An account that is waiting or suspended gets mail too.
     access: 'account',
+    topics: ['everything'],
     body: preferences.extend({ language: z.enum(LANGUAGES) }).partial(),
     reply: done,
   }),
@@ -90,6 +94,7 @@ export const profileApi = {
     path: '/api/me/photo',
     summary: 'Replace my photo',
     access: 'active',
+    topics: ['everything'],
     ...photoUpload,
     reply: done,
   }),
@@ -98,6 +103,7 @@ export const profileApi = {
     path: '/api/me/photo',
     summary: 'Remove my photo',
     access: 'active',
+    topics: ['everything'],
     reply: done,
   }),
   portrait: endpoint({
@@ -105,6 +111,7 @@ export const profileApi = {
     path: '/api/portraits/:id',
     summary: 'The photo of someone in my pool',
     access: 'active',
+    topics: [],
     params: idParams,
     query: photoQuery,
     produces: 'image/webp',

@@ -83,6 +83,7 @@ export const rankingApi = {
     path: '/api/ranking',
     summary: 'A page of a city’s ranking or season table in my pool, with my own place',
     access: 'active',
+    topics: ['matches'],
     query: rankingQuery,
     reply: pageOf(rankedPlayer).extend({ mine: placing.nullable(), skipsTop: z.boolean() }),
   }),
@@ -91,6 +92,7 @@ export const rankingApi = {
     path: '/api/me/points',
     summary: 'How my points have moved lately, in each of my rankings',
     access: 'active',
+    topics: ['matches'],
     reply: z.object({ items: z.array(pointsHistory) }),
   }),
   publicPage: endpoint({
@@ -98,6 +100,7 @@ export const rankingApi = {
     path: '/r/:cityId/:sport/:discipline',
     summary: 'A city’s adult ranking or season table, for anyone',
     access: 'public',
+    topics: ['matches'],
     params: z.object({ cityId: queryCityId, sport, discipline }),
     query: tableQuery,
     produces: 'text/html',

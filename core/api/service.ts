@@ -8,6 +8,7 @@ export const serviceApi = {
     path: '/api/health',
     summary: 'Answers when the database does',
     access: 'public',
+    topics: [],
     reply: z.object({ healthy: z.literal(true) }),
   }),
   about: endpoint({
@@ -15,6 +16,7 @@ export const serviceApi = {
     path: '/api/about',
     summary: 'Who runs this server, and what it offers',
     access: 'public',
+    topics: [],
     reply: z.object({
       publicUrl: appText,
       sendsSms: z.boolean(),
@@ -27,6 +29,7 @@ export const serviceApi = {
     path: '/api/openapi.json',
     summary: 'This API as an OpenAPI document',
     access: 'public',
+    topics: [],
     produces: 'application/json',
   }),
 };

@@ -23,6 +23,7 @@ export const categoriesApi = {
     method: 'POST',
     path: '/api/tournaments/:id/categories',
     summary: 'Add a category to my event. Its id works in every route of an event.',
+    topics: ['tournaments'],
     ...adultChange,
     body: categoryForm,
     reply: idParams,
@@ -31,6 +32,7 @@ export const categoriesApi = {
     method: 'DELETE',
     path: '/api/tournaments/:id/category',
     summary: 'Remove this category from my event, until its first result',
+    topics: ['tournaments', 'invites'],
     ...adultChange,
   }),
 };

@@ -17,10 +17,12 @@ export const unsubscribeApi = {
     ...signedLink,
     method: 'GET',
     summary: 'The page that a notice mail links to. Opening it changes nothing.',
+    topics: ['account'],
   }),
   confirm: endpoint({
     ...signedLink,
     method: 'POST',
     summary: 'Turn off notice mail without signing in, as a mail program does (RFC 8058)',
+    topics: ['account'],
   }),
 };

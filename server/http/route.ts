@@ -8,6 +8,7 @@ import { amongOwnWrites, amongWritesTo } from '../db/writeQueues';
 import { answerOnce, requestIdHeader, takesRequestId } from '../repeats/answerOnce';
 import { undeclaredTexts } from '../visibility/text/findTexts';
 import { limitText, pageReader } from '../visibility/text/limitText';
+import { withTopicsOf } from './withTopicsOf';
 
 export interface Exchange {
   request: FastifyRequest;
@@ -60,7 +61,7 @@ function requireDeclaredText({ method, path, access, reply }: Endpoint): void {
 
 export function mountRoute(
   app: FastifyInstance,
-  runtime: Runtime,
+  processRuntime: Runtime,
   { contract, handle, transaction, prepare, compress }: Route,
 ): void {
   requireDeclaredText(contract);
@@ -82,6 +83,7 @@ export function mountRoute(
       response: { ...(contract.reply && { 200: contract.reply }), '4xx': errorSchema },
     },
     async handler(request, reply) {
+      const runtime = withTopicsOf(contract, request, processRuntime);
       const { params, query, body, viewer } = request;
       const call = { params, query, body, viewer, request, reply };
       const prepared = prepare && (await prepare(contextOf(runtime), call as never));

@@ -1,4 +1,5 @@
 import { LIVE_PATH, liveQuery, type LiveEvent } from '@core/api/live';
+import { EVERYTHING, type Topics } from '@core/api/topics';
 import { t } from '@core/language';
 import type { WebSocket } from '@fastify/websocket';
 import { compact, uniq } from 'es-toolkit';
@@ -10,6 +11,11 @@ import { GuardedChildren } from './guardedChildren';
 
 const MOST_SOCKETS_PER_USER = 20;
 const MOST_UNSENT_BYTES = 1024 * 1024;
+
+function topicsOf(event: LiveEvent): Topics {
+  if (event.type === 'changed') return event.topics;
+  return event.type === 'message' ? ['chat'] : EVERYTHING;
+}
 
 /** Takes the apps' sockets, and passes each user's events on to theirs. */
 export function serveSockets(app: FastifyInstance, service: SocketService): void {
@@ -42,7 +48,8 @@ export function serveSockets(app: FastifyInstance, service: SocketService): void
     pass(userIds, event);
     // A guardian's screens show their child's activity, so they reload whenever the child's do.
     const guardianIds = uniq(compact(userIds.map((id) => children.guardianOf.get(id))));
-    if (guardianIds.length > 0 && event.type !== 'read') pass(guardianIds, { type: 'changed' });
+    if (guardianIds.length > 0 && event.type !== 'read')
+      pass(guardianIds, { type: 'changed', topics: topicsOf(event) });
   });
 
   // Apps catch up whenever they connect, so closing makes good whatever this process misses.

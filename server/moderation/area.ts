@@ -25,7 +25,7 @@ import { eraseAccount, reasonForSuspension, restoreAccount, suspendAccount } fro
 
 /** A route that takes an operator's decision about one thing, with their reason. */
 function decision(
-  contract: Pick<Endpoint, 'path' | 'summary'> & typeof operatorWrite,
+  contract: Pick<Endpoint, 'path' | 'summary' | 'topics'> & typeof operatorWrite,
   decide: (ctx: Context, operator: Viewer, id: string, note: string) => Promise<void>,
 ): Route {
   return route(contract, (ctx, { viewer, params, body }) =>

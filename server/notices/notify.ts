@@ -49,6 +49,12 @@ async function store(ctx: Context, drafts: AddressedDraft[]): Promise<void> {
   }
 }
 
+/** The notices have changed, and so has what they are about. */
+function tellOfNotices({ tell }: Context, userIds: string[]): void {
+  tell(userIds, { type: 'changed', topics: ['notices'] });
+  tell(userIds, { type: 'changed' });
+}
+
 /** Leaves a notice for each user, and refreshes their open apps. */
 export async function notify(ctx: Context, userIds: string[], draft: NoticeDraft): Promise<void> {
   if (userIds.length === 0) return;
@@ -58,13 +64,13 @@ export async function notify(ctx: Context, userIds: string[], draft: NoticeDraft
     ctx,
     difference(userIds, spared).map((userId) => ({ ...draft, userId })),
   );
-  ctx.tell(userIds, { type: 'changed' });
+  tellOfNotices(ctx, userIds);
 }
 
 /** Many different notices at once. The caller has left out those that a block forbids. */
 export async function notifyEach(ctx: Context, drafts: AddressedDraft[]): Promise<void> {
   await store(ctx, drafts);
-  ctx.tell(uniq(drafts.map(({ userId }) => userId)), { type: 'changed' });
+  tellOfNotices(ctx, uniq(drafts.map(({ userId }) => userId)));
 }
 
 /** Takes back these users' notices about something that no longer stands. */
@@ -74,5 +80,5 @@ export async function withdrawNotices(
   link: string,
 ): Promise<void> {
   await ctx.db.delete(notices).where(and(inArray(notices.userId, userIds), eq(notices.link, link)));
-  ctx.tell(userIds, { type: 'changed' });
+  tellOfNotices(ctx, userIds);
 }

@@ -7,7 +7,7 @@ async function markSeen({ db, now, tell }: Context, userId: string, which: SQL):
     .update(notices)
     .set({ seenAt: now })
     .where(and(eq(notices.userId, userId), isNull(notices.seenAt), which));
-  if (rowCount) tell([userId], { type: 'changed' });
+  if (rowCount) tell([userId], { type: 'changed', topics: ['notices'] });
 }
 
 export function markNoticesSeen(ctx: Context, userId: string, ids: string[]): Promise<void> {

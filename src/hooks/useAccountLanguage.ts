@@ -3,7 +3,6 @@ import { profileApi } from '@core/api/profile';
 import { currentLanguage } from '@core/language';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { serverQuery } from '@/services/api/serverQuery';
 import { useSettings } from '@/stores/settings';
@@ -12,7 +11,6 @@ async function sendLanguage(): Promise<void> {
   const language = currentLanguage();
   await call(profileApi.updatePreferences, { body: { language } });
   if (language === currentLanguage()) useSettings.setState({ languageUnsentFor: null });
-  await refreshServerData();
 }
 
 /**

@@ -5,9 +5,9 @@ import { noop } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { delay } from 'es-toolkit/promise';
 import { useState } from 'react';
-import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { reasonFor } from '@/services/api/reasonFor';
+import { refreshServerData } from '@/services/api/refresh';
 import { buttons, sendAs, type Sender } from '@/services/api/requestIds';
 import { reportCrash } from '@/services/crashes/crashReports';
 import { ask, toast, usePrompts, type Question } from '@/stores/prompts';
@@ -46,11 +46,11 @@ export function useTask<Input = void, Result = unknown>(
     mutationFn: (input: Input) => sendAs(sender, () => work(input)),
     onSuccess: (result) => onDone?.(result),
     onError(error) {
-      if (!(error instanceof Refusal)) reportCrash(error);
+      // A refusal often means that the screen was out of date.
+      if (error instanceof Refusal) void refreshServerData();
+      else reportCrash(error);
       onFailed(error);
     },
-    // After a refusal too, which often means that the screen was out of date.
-    onSettled: () => void refreshServerData(),
   });
 
   function run(input: Input): void {

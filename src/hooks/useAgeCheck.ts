@@ -1,7 +1,6 @@
 import { youthApi } from '@core/api/guardians';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { refreshServerData } from '@/services/api/cache';
 import { call } from '@/services/api/client';
 import { appParts } from '@/services/parts';
 
@@ -13,7 +12,6 @@ async function checkAge(): Promise<void> {
   // The store's answer holds more than the range, such as an install's id; that stays here.
   const { lowerBound, upperBound } = range;
   await call(youthApi.answerAgeCheck, { body: { lowerBound, upperBound } });
-  await refreshServerData();
 }
 
 /** Asks the store once for each account. A failure blocks nobody, and the next start tries again. */

@@ -1,13 +1,15 @@
 /** Keeps the app in step with the server: takes in what it pushes, and sends what has been waiting. */
 import { channelApi, groupsApi } from '@core/api/club/groups';
 import type { LiveEvent } from '@core/api/live';
+import { EVERYTHING } from '@core/api/topics';
 import { useEffect } from 'react';
 import { forgetSession } from '@/services/accounts/session';
+import { isReloadedFor } from '@/services/api/refresh';
 import { reloadChatList } from '@/services/chat/listCache';
 import { sendReadMarks } from '@/services/chat/readMarks';
 import { cacheMessage, cacheReadMark } from '@/services/chat/threadCache';
 import { checkLive, openLive } from '@/services/live/live';
-import { reloader } from '@/services/live/reloader';
+import { reloader, reloadTopics } from '@/services/live/reloader';
 import { watchNetwork } from '@/services/offline/watchNetwork';
 import { askServer, watchServer } from '@/services/offline/watchServer';
 import { sendOutbox } from '@/services/outbox/sendOutbox';
@@ -16,7 +18,6 @@ import { useConnection } from '@/stores/connection';
 import { useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 
-const reloadScreen = reloader({});
 const reloadRoomLists = reloader({
   predicate: ({ queryKey: [url] }) => url === groupsApi.mine.path || url === channelApi.get.path,
 });
@@ -24,14 +25,15 @@ const reloadRoomLists = reloader({
 const sendWaiting = (): void => void sendOutbox(OUTBOX_SENDERS);
 
 function onEvent(event: LiveEvent): void {
-  if (event.type === 'changed') reloadScreen();
+  if (event.type === 'changed')
+    void isReloadedFor(event.requestId).then((isKnown) => isKnown || reloadTopics(event.topics));
   if (event.type === 'account-closed') void forgetSession();
   if (event.type === 'message') {
     cacheMessage(event.message);
     if (event.isDirect) reloadChatList();
     else reloadRoomLists();
     // The chat may be open already, from before it had a thread.
-    if (event.isDirect && event.message.number === 1) reloadScreen();
+    if (event.isDirect && event.message.number === 1) reloadTopics(['chat']);
   }
   if (event.type === 'read') {
     const isMine = event.readerId === useSession.getState().account?.id;
@@ -45,7 +47,7 @@ function onEvent(event: LiveEvent): void {
 
 function onReady(): void {
   sendReadMarks();
-  reloadScreen();
+  reloadTopics(EVERYTHING);
   sendWaiting();
 }
 

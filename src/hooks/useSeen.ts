@@ -1,8 +1,7 @@
-/** ReportedResult the server what the user has seen. */
+/** Tells the server what the user has seen. */
 import { PAGE_SIZE } from '@core/api/fields';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { refreshServerData } from '@/services/api/cache';
 import { useIsInView } from './useIsInView';
 
 interface Entry {
@@ -23,7 +22,6 @@ export function useReportSeen<Item extends Entry>(
   const pageKey = page.map(({ id, at }) => id + at).join();
   const { mutate } = useMutation({
     mutationFn: async () => page.length > 0 && report(page),
-    onSuccess: refreshServerData,
     retry: REPORT_RETRIES,
   });
   useEffect(() => {

@@ -1,11 +1,11 @@
 /** Reads from the server through the cache. Only the screen in view keeps its data fresh. */
 import { requestFor, type Endpoint, type InputOf, type ReplyOf } from '@core/api/endpoint';
 import type { Page } from '@core/api/fields';
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { call } from '@/services/api/client';
 import { serverQuery } from '@/services/api/serverQuery';
+import { useIsInView } from './useIsInView';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -35,7 +35,7 @@ export function useServerData<E extends Endpoint>(
   return useQuery({
     ...serverQuery(contract, input),
     ...options,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     placeholderData: keepPrevious ? previousAnswerTo(contract, input) : undefined,
   });
 }
@@ -62,6 +62,7 @@ export function useServerList<E extends Endpoint>(
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...options,
     queryKey: [requestFor(contract, input).url, 'pages'],
+    meta: { topics: contract.topics },
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await call(
         contract,
@@ -70,7 +71,7 @@ export function useServerList<E extends Endpoint>(
       )) as Page<ItemOf<E>>,
     initialPageParam: '',
     getNextPageParam: (page) => page.next,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     placeholderData: keepPrevious ? previousAnswerTo(contract, input) : undefined,
   });
   return {

@@ -7,7 +7,7 @@ import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
-import { refreshServerData } from '@/services/api/cache';
+import { refreshServerData } from '@/services/api/refresh';
 import { toast } from '@/stores/prompts';
 import { dateTimeFormatWithout } from '../support/oldZoneList';
 import { launch, press, settle } from './launch';

@@ -31,6 +31,7 @@ export const careerApi = {
     path: '/api/club/career',
     summary: 'My rival, my story and my next step: in one ranking, or where I have the most points',
     access: 'member',
+    topics: ['matches', 'contacts'],
     query: ranking.partial(),
     reply: career,
   }),

@@ -22,6 +22,7 @@ export const pulseApi = {
     path: '/api/club/pulse',
     summary: 'My city’s last seven days of confirmed adult matches, in totals',
     access: 'member',
+    topics: ['matches'],
     reply: pulse,
   }),
 };

@@ -2,7 +2,7 @@
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useTask } from '@/hooks';
-import { refreshServerData } from '@/services/api/cache';
+import { untilReloaded } from '@/services/api/refresh';
 import { feelConfirmed } from '@/services/device/haptics';
 import { Action, Row } from '../common';
 
@@ -18,8 +18,8 @@ export default function AnswerActions({
   no = t('Decline'),
 }: Props): ReactNode {
   // Busy until the new state is on screen, or the buttons would come back for a moment.
-  const accept = useTask(() => send('accepted').then(feelConfirmed).then(refreshServerData));
-  const decline = useTask(() => send('declined').then(refreshServerData));
+  const accept = useTask(() => send('accepted').then(feelConfirmed).then(untilReloaded));
+  const decline = useTask(() => send('declined').then(untilReloaded));
   return (
     <Row>
       <Action

@@ -49,6 +49,7 @@ export function useCheckout(): Checkout {
     refusal: usePurchases(({ refused }) => refused[account.id]),
     plans: useQuery({
       queryKey: ['store-plans'],
+      meta: { topics: [] },
       queryFn: billing ? () => billing.getPlans() : skipToken,
     }),
     buy: useTask((plan: SubscriptionPlan) => buyPlan(account.id, plan), {

@@ -1,7 +1,7 @@
 import { profileApi, profileForm, type OwnProfile, type ProfileForm } from '@core/api/profile';
 import { useWatch } from 'react-hook-form';
 import { useServerForm, type ServerForm } from '..';
-import { refreshServerData } from '@/services/api/cache';
+import { untilReloaded } from '@/services/api/refresh';
 import { call } from '@/services/api/client';
 
 interface ProfileEditing {
@@ -13,7 +13,7 @@ interface ProfileEditing {
 export function useProfileForm(profile: OwnProfile, onSaved?: () => void): ProfileEditing {
   const form = useServerForm(profileForm, profile, async (body) => {
     await call(profileApi.update, { body });
-    await refreshServerData();
+    await untilReloaded();
     onSaved?.();
   });
   return {

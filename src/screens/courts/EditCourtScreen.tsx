@@ -9,7 +9,7 @@ import { EditFrame, PageFrame, StatusMessage } from '@/components/common';
 import CourtEditor from '@/components/courts/editor/CourtEditor';
 import { useServerData } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
-import { refreshServerData } from '@/services/api/cache';
+import { untilReloaded } from '@/services/api/refresh';
 import { call } from '@/services/api/client';
 
 export default function EditCourtScreen({
@@ -42,7 +42,7 @@ export default function EditCourtScreen({
             save={async (body) => {
               if (court.isMine) await call(courtsApi.update, { params, body });
               else await call(courtsApi.correctPublic, { params, body });
-              await refreshServerData();
+              await untilReloaded();
               showCourt();
             }}
           />

@@ -18,7 +18,7 @@ import {
   AppText,
 } from '@/components/common';
 import { useAction, useServerData, useTask } from '@/hooks';
-import { refreshServerData } from '@/services/api/cache';
+import { untilReloaded } from '@/services/api/refresh';
 import { toast } from '@/stores/prompts';
 
 const REPLACE = translatedTable(() => ({
@@ -88,7 +88,7 @@ function Subscription({ url }: { url: string }): ReactNode {
 
 export default function CalendarAddressScreen(): ReactNode {
   // Busy until the address is on screen, or a second press would replace it.
-  const make = useAction(calendarApi.replaceAddress, { onDone: refreshServerData });
+  const make = useAction(calendarApi.replaceAddress, { onDone: untilReloaded });
   return (
     <DetailFrame title={t('Your calendar')} source={useServerData(calendarApi.address, {})}>
       {({ url }) =>

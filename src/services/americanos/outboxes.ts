@@ -8,7 +8,7 @@ import {
 import { Refusal } from '@core/api/errors';
 import { randomUUID } from 'expo-crypto';
 import { isOffline, useConnection } from '@/stores/connection';
-import { queryClient, refreshServerData } from '../api/cache';
+import { queryClient } from '../api/cache';
 import { call } from '../api/client';
 import { serverQuery } from '../api/serverQuery';
 import { outboxFor } from '../outbox/outboxFor';
@@ -22,12 +22,10 @@ export interface QueuedChange {
 
 const START_WAIT_MS = 4000;
 
-/** Before its item leaves the outbox, and in place of an older read, so that a score never blinks. */
-async function keepAnswer(americano: Americano): Promise<Americano> {
+/** Before its item leaves the outbox, so that a score never blinks. */
+function keepAnswer(americano: Americano): Americano {
   const { queryKey } = serverQuery(americanosApi.get, { params: { id: americano.id } });
-  await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, americano);
-  void refreshServerData();
   return americano;
 }
 
@@ -48,7 +46,7 @@ export async function sendStart(body: AmericanoForm): Promise<string> {
   if (!isOffline(useConnection.getState())) {
     try {
       const started = await call(americanosApi.start, { body }, { timeout: START_WAIT_MS });
-      return (await keepAnswer(started)).id;
+      return keepAnswer(started).id;
     } catch (error) {
       if (!(error instanceof Refusal && error.isPassing)) throw error;
     }

@@ -36,8 +36,3 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isWithdrawn(state.error),
   },
 };
-
-/** Reloads what is on screen now; other screens reload when they come back into view. */
-export function refreshServerData(): Promise<void> {
-  return queryClient.invalidateQueries();
-}

@@ -12,6 +12,7 @@ import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { appParts } from '../parts';
+import { reloadAfter } from './refresh';
 import { requestIdFor } from './requestIds';
 
 const SLOW_READ_MS = 4000;
@@ -36,7 +37,7 @@ function refusalFrom(error: unknown): Refusal {
   return new Refusal(answer.code, answer.reason, answer.field);
 }
 
-/** Rejects with a `Refusal` whose reason can be shown. */
+/** Rejects with a `Refusal` whose reason can be shown. A write reloads what it can have changed. */
 export async function call<E extends Endpoint>(
   contract: E,
   input: InputOf<E>,
@@ -47,8 +48,9 @@ export async function call<E extends Endpoint>(
     method === 'GET'
       ? setTimeout(() => useConnection.setState({ serverAnswers: false }), SLOW_READ_MS)
       : undefined;
+  const requestId = method !== 'GET' && requestIdFor({ method, url, body });
   try {
-    const { data } = await axios.request<ReplyOf<E>>({
+    const request = axios.request<ReplyOf<E>>({
       baseURL: appParts().apiUrl,
       method,
       url,
@@ -57,12 +59,14 @@ export async function call<E extends Endpoint>(
         ...authHeaders(),
         'Accept-Language': currentLanguage(),
         'Content-Type': body !== undefined && 'application/json',
-        [REQUEST_ID_HEADER]: method !== 'GET' && requestIdFor({ method, url, body }),
+        [REQUEST_ID_HEADER]: requestId,
       },
       withCredentials: true,
       timeout: contract.bodyLimit ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
       ...options,
     });
+    if (requestId) reloadAfter(request, contract.topics, requestId);
+    const { data } = await request;
     useConnection.setState({ serverAnswers: true });
     return data;
   } catch (error) {

@@ -9,6 +9,7 @@ export function serverQuery<E extends Endpoint>(
 ): UseQueryOptions<ReplyOf<E>> {
   return {
     queryKey: [requestFor(contract, input).url],
+    meta: { topics: contract.topics },
     queryFn: ({ signal }) => call(contract, input, { signal }),
   };
 }

@@ -5,7 +5,6 @@ import { joiningClosedText, type SubscriptionPlan } from '@core/club';
 import { t } from '@core/language';
 import { toast } from '@/stores/prompts';
 import { usePurchases, purchasesRestored } from '@/stores/purchases';
-import { refreshServerData } from '../api/cache';
 import { call } from '../api/client';
 import { appParts } from '../parts';
 import type { Billing } from './billing';
@@ -105,5 +104,4 @@ export async function catchUpWithStore(accountId: string): Promise<void> {
     });
     lastOffered = offer;
   }
-  await refreshServerData();
 }

@@ -73,6 +73,7 @@ async function fetchMessages(
 export function threadQuery(threadId: string | null): UseQueryOptions<CachedThread> {
   return {
     queryKey: threadKey(threadId),
+    meta: { topics: chatApi.messages.topics },
     // From the first number cached, not the last, so that a removed message goes from here too.
     queryFn: threadId
       ? ({ signal }) => fetchMessages(threadId, { after: cachedThread(threadId)?.after }, signal)

@@ -1,6 +1,8 @@
+import type { Topics } from '@core/api/topics';
 import type { QueryFilters } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit/function';
+import { memoize, throttle } from 'es-toolkit/function';
 import { queryClient } from '../api/cache';
+import { outdatedBy } from '../api/refresh';
 
 const AT_MOST_EVERY_MS = 400;
 
@@ -21,4 +23,12 @@ export function reload(filters: QueryFilters): void {
 /** The same, for news that may come in bursts. */
 export function reloader(filters: QueryFilters): () => void {
   return throttle(() => reload(filters), AT_MOST_EVERY_MS);
+}
+
+const reloaderOf = memoize((topics: Topics) => reloader(outdatedBy(topics)), {
+  getCacheKey: String,
+});
+
+export function reloadTopics(topics: Topics): void {
+  reloaderOf(topics)();
 }

@@ -2,7 +2,7 @@ import { Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import { mirrorApi, type MirrorSession } from '@core/api/mirror';
 import type { InfiniteData } from '@tanstack/react-query';
-import { queryClient, refreshServerData } from '../api/cache';
+import { queryClient } from '../api/cache';
 import { call } from '../api/client';
 import { serverQuery } from '../api/serverQuery';
 import { outboxFor } from '../outbox/outboxFor';
@@ -10,7 +10,6 @@ import { outboxFor } from '../outbox/outboxFor';
 export const sessionUploads = outboxFor('mirror-session', async (body: MirrorSession, id) => {
   await call(mirrorApi.save, { params: { id }, body });
   queryClient.setQueryData(serverQuery(mirrorApi.get, { params: { id } }).queryKey, body);
-  void refreshServerData();
 });
 
 function dropSavedCopies(id: string): void {
@@ -37,5 +36,4 @@ export const sessionRemovals = outboxFor('mirror-removal', async (_: null, id) =
     if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
   });
   dropSavedCopies(id);
-  void refreshServerData();
 });

@@ -1,6 +1,7 @@
 import { connectionsApi } from '@core/api/contacts';
 import { guardianApi } from '@core/api/guardians';
 import { changeAccount } from '@server/standing/changeAccount';
+import { omit } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
@@ -19,7 +20,9 @@ test('a guardian’s open app hears of a request, then of the child’s activity
     const marker = { type: 'read', threadId: randomUUID(), readerId: '', number: 0 } as const;
     await server.act(async (ctx) => ctx.tell([guardian.id], marker));
     await socket.next('read');
-    return [...new Set(socket.frames.splice(0).map((frame) => JSON.stringify(frame)))];
+    return [
+      ...new Set(socket.frames.splice(0).map((frame) => JSON.stringify(omit(frame, ['topics'])))),
+    ];
   }
   const RELOAD = ['{"type":"changed"}'];
 

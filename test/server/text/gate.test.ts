@@ -39,6 +39,7 @@ test('a route whose reply has undeclared text can’t be mounted', () => {
     path: '/mottos',
     summary: '',
     access: 'active',
+    topics: [],
     reply,
   });
   expect(() =>

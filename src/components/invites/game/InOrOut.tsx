@@ -7,7 +7,7 @@ import timerSand from '@iconify-icons/mdi/timer-sand';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTask } from '@/hooks';
-import { refreshServerData } from '@/services/api/cache';
+import { untilReloaded } from '@/services/api/refresh';
 import { call } from '@/services/api/client';
 import { feelConfirmed } from '@/services/device/haptics';
 import type { OpenMatch } from '@/services/invites/openMatch';
@@ -60,7 +60,7 @@ export default function InOrOut({ game, onAnswered }: Props): ReactNode {
   async function send(answer: YesOrNo): Promise<void> {
     await call(invitesApi.answer, { params: { id }, body: { answer, version } });
     feelConfirmed();
-    await Promise.all([onAnswered?.(), refreshServerData()]);
+    await Promise.all([onAnswered?.(), untilReloaded()]);
   }
   const sayIn = useTask(() => send('accepted'));
   const sayOut = useTask(() => send('declined'));

@@ -7,7 +7,7 @@ import check from '@iconify-icons/mdi/check';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
-import { refreshServerData } from '@/services/api/cache';
+import { untilReloaded } from '@/services/api/refresh';
 import { feelConfirmed } from '@/services/device/haptics';
 import { Action, ItemRow, optionsFrom, Panel, Row, Sheet, AppText } from '../../common';
 
@@ -21,7 +21,7 @@ function Answers({ match: { id, version, steps, isHeldByEvent } }: Props): React
   const confirming = useAction(matchesApi.confirm, {
     onDone() {
       feelConfirmed();
-      return refreshServerData();
+      return untilReloaded();
     },
   });
   const disputing = useAction(matchesApi.dispute);
