@@ -114,7 +114,7 @@ export const linksApi = {
     path: '/api/links/:code',
     summary: 'What a link leads to',
     access: 'public',
-    topics: ['links', 'invites', 'matches', 'tournaments'],
+    topics: ['links', 'invites', 'matches', 'tournaments', 'contacts'],
     params: codeParams,
     reply: linkPreview,
   }),

@@ -143,7 +143,7 @@ export const moderationApi = {
     ...operatorRead,
     path: '/api/operator/actions',
     summary: 'Everything that operators did, newest first',
-    topics: ['moderation'],
+    topics: ['moderation', 'club'],
     query: pageQuery,
     reply: pageOf(loggedAction),
   }),

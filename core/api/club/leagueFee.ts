@@ -48,7 +48,7 @@ export const leagueFeeApi = {
     path: '/api/operator/league-fee/charges/:id',
     summary: 'Record whether a league’s fee was paid',
     access: 'operator',
-    topics: ['club'],
+    topics: ['club', 'tournaments'],
     params: idParams,
     body: z.object({ isPaid: z.boolean() }),
     reply: done,

@@ -39,7 +39,7 @@ export const clubApi = {
     path: '/api/club/membership',
     summary: 'My membership, if I ever had one, and whether this server can check a purchase',
     access: 'adult',
-    topics: ['club'],
+    topics: ['club', 'health'],
     reply: z.object({
       membership: membership.nullable(),
       checksPurchases: z.boolean(),

@@ -3,18 +3,17 @@ import { accountsApi } from '@core/api/accounts';
 import { AREAS } from '@server/areas';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../serverForFile';
-import { nameOf, startRepeater, type Writes } from './repeater';
+import { ALL_WRITES } from './allWrites';
+import { nameOf, startRepeater } from './repeater';
 
 /** These take no request id, and give a new code or sign-in each time: see signingIn.test.ts. */
 const GIVE_ANOTHER = [accountsApi.signUp, accountsApi.signIn, accountsApi.requestCode];
 
 const server = await serverForFile();
 const repeater = await startRepeater(server);
-const files = import.meta.glob<Record<string, Writes>>('./areas/*.ts', { eager: true });
 
-test.each(Object.values(files).flatMap(Object.entries))(
-  '%s: each write, sent twice, has one effect and one answer',
-  (_, writes) => expect(writes(repeater)).resolves.toBeUndefined(),
+test.each(ALL_WRITES)('%s: each write, sent twice, has one effect and one answer', (_, writes) =>
+  expect(writes(repeater)).resolves.toBeUndefined(),
 );
 
 test('that was every writing route', () => {

@@ -17,11 +17,19 @@ export const nameOf = ({ method, path }: Endpoint) => `${method} ${path}`;
 export const at = ({ id }: { id: string }, body?: object) => ({ params: { id }, body });
 export const REPORT = { reason: 'spam' };
 
-export async function startRepeater(server: TestServer) {
-  const query = async (text) => (await server.act(({ db }) => db.execute(sql.raw(text)))).rows;
+type Write = (
+  client: Client,
+  route: Endpoint,
+  input?: object,
+  refusedWith?: number,
+) => Promise<any>;
 
-  // Jobs wait, so that none writes between two readings and a second mail shows as a row.
-  await query(`
+const queryOn = (server: TestServer) => async (text: string) =>
+  (await server.act(({ db }) => db.execute(sql.raw(text)))).rows;
+
+/** Jobs wait, so that none writes between two readings and a second mail shows as a row. */
+export async function holdJobs(server: TestServer) {
+  await queryOn(server)(`
     create function hold_job() returns trigger language plpgsql as $$ begin
       if new.task_id not in (select id from graphile_worker._private_tasks
         where identifier in ('${sendCodeJob.name}', '${offerUndoJob.name}'))
@@ -30,6 +38,35 @@ export async function startRepeater(server: TestServer) {
     end $$;
     create trigger hold_job before insert on graphile_worker._private_jobs
       for each row execute function hold_job()`);
+}
+
+/** People whose every write goes through `twice`. */
+export async function writersOn(server: TestServer, twice: Write, onAdded?: (user) => unknown) {
+  async function repeating<User extends Client>(user: User): Promise<User> {
+    await onAdded?.(user);
+    return {
+      ...user,
+      call: (route, input) =>
+        route.method === 'GET' ? user.call(route, input) : twice(user, route, input),
+    };
+  }
+
+  return {
+    server,
+    twice,
+    operator: await repeating(await addOperator(server)),
+    adult: async (draft?: Draft) => repeating(await server.addUser(draft)),
+    member: async () => repeating(await addMember(server)),
+    async youth() {
+      const youth = await server.addYouth();
+      return repeating({ ...youth, guardian: await repeating(youth.guardian) });
+    },
+  };
+}
+
+export async function startRepeater(server: TestServer) {
+  const query = queryOn(server);
+  await holdJobs(server);
 
   // Allowances count requests, repeats included.
   const tables = await query(`select tablename::text as name from pg_tables
@@ -68,25 +105,8 @@ export async function startRepeater(server: TestServer) {
     return route.reply && JSON.parse(answer);
   }
 
-  const repeating = <User extends Client>(user: User): User => ({
-    ...user,
-    call: (route, input) =>
-      route.method === 'GET' ? user.call(route, input) : twice(user, route, input),
-  });
-
-  return {
-    server,
-    tried,
-    twice,
-    operator: repeating(await addOperator(server)),
-    adult: async (draft?: Draft) => repeating(await server.addUser(draft)),
-    member: async () => repeating(await addMember(server)),
-    async youth() {
-      const youth = await server.addYouth();
-      return repeating({ ...youth, guardian: repeating(youth.guardian) });
-    },
-  };
+  return { tried, ...(await writersOn(server, twice)) };
 }
 
 /** Uses the writing routes of an area, each with a request that succeeds. */
-export type Writes = (repeater: Awaited<ReturnType<typeof startRepeater>>) => Promise<void>;
+export type Writes = (writers: Awaited<ReturnType<typeof writersOn>>) => Promise<void>;

@@ -22,7 +22,8 @@ import { addOperator } from '../../support/operators';
 import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
 import { CONTACTS, markerPen, markersIn } from './markers';
-import { CONTRACTS, readEverything, sendWaitingMail } from './readEverything';
+import { CONTRACTS } from '../../support/everyRead';
+import { readEverything, sendWaitingMail } from './readEverything';
 import { shareEverything } from './shareEverything';
 import { meetEveryone, writeEverywhere } from './writeEverywhere';
 
