@@ -35,14 +35,19 @@ export function openPipeline(
   const followBall = ballTracker();
   const counter = strokeCounter(hand, onStroke);
   const watch = troubleWatch(onTrouble);
+  let flushes = 0;
 
   async function see(picture: Picture): Promise<Detection> {
+    const flushesBefore = flushes;
     const [ballTrail, joints] = await Promise.all([
       watch.hasTimeToSpare() ? followBall(picture) : [],
       player.follow(picture),
     ]);
-    watch.note(picture.t, joints !== null);
-    counter.see({ t: picture.t, joints: joints ?? [] });
+    // If the camera stopped meanwhile, this frame would make the whole pause look like a stall.
+    if (flushes === flushesBefore) {
+      watch.note(picture.t, joints !== null);
+      counter.see({ t: picture.t, joints: joints ?? [] });
+    }
     return { width: picture.width, height: picture.height, joints, ballTrail };
   }
 
@@ -52,6 +57,7 @@ export function openPipeline(
     aimAt: player.aimAt,
     troubleAt: watch.troubleAt,
     flush() {
+      flushes++;
       counter.flush();
       watch.stop();
     },
