@@ -8,7 +8,9 @@ export function imagePicture(image: Image, t: number): Picture {
     width: image.width,
     height: image.height,
     async read({ x, y, width, height }, scaledTo) {
-      const part = await image.cropAsync(x, y, x + width, y + height);
+      // On Android even a crop of the whole copies it, which is 3.7 MB a frame.
+      const isWhole = width === image.width && height === image.height;
+      const part = isWhole ? image : await image.cropAsync(x, y, x + width, y + height);
       const scaled = await part.resizeAsync(scaledTo.width, scaledTo.height);
       const { buffer, pixelFormat } = await scaled.toRawPixelDataAsync();
       return { ...scaledTo, bytes: new Uint8Array(buffer), order: pixelFormat };

@@ -5,13 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Image } from 'react-native-nitro-image';
 import {
   Camera,
-  getUIRotation,
   HybridFrameConverter,
   useFrameOutput,
-  useOrientation,
   type Frame,
 } from 'react-native-vision-camera';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+import { useFrameTurn } from '@/hooks/mirror/useFrameTurn';
 import { useIsInView } from '@/hooks/useIsInView';
 import { imagePicture } from '@/services/mirror/imagePicture';
 import type { LiveCameraProps } from './liveCameraProps';
@@ -30,8 +29,7 @@ export default function LiveCamera({
   const [isBusy] = useState(() => createSynchronizable(false));
   const window = useWindowDimensions();
   const isLandscape = window.width > window.height;
-  // Frames turn with the phone, even where its rotation lock keeps the screen upright.
-  const turn = getUIRotation(useOrientation('device') ?? 'up', 'up');
+  const turn = useFrameTurn(isLandscape);
 
   const take = useCallback(
     async (image: Image, t: number) => {
@@ -88,7 +86,7 @@ export default function LiveCamera({
         onError={onFailed}
         style={StyleSheet.absoluteFill}
       />
-      <View style={isLandscape ? styles.whole : turned}>{children}</View>
+      <View style={turned}>{children}</View>
     </View>
   );
 }
