@@ -30,7 +30,7 @@ export function usePastSessions(): ListSource<PastSession> {
         toPastSession(id, payload, refusal ? 'refused' : 'waiting'),
       ),
   ];
-  const removed = sessionRemovals.useItems();
+  const removed = sessionRemovals.useItems().filter(({ refusal }) => !refusal);
   const kept = saved.items && differenceBy(saved.items, removed, ({ id }) => id);
   if (local.length === 0) return { ...saved, items: kept };
   const all = uniqBy<PastSession, string>([...local, ...(kept ?? [])], ({ id }) => id);
