@@ -17,10 +17,11 @@ export interface RunningSession extends MirrorSession {
 
 interface Mirror {
   hand: Hand;
+  warnsAloud: boolean;
   running: RunningSession | null;
 }
 
-const UNUSED: Mirror = { hand: 'right', running: null };
+const UNUSED: Mirror = { hand: 'right', warnsAloud: true, running: null };
 
 export const useMirror = create<Mirror>()(persist(() => UNUSED, onDevice('mirror')));
 

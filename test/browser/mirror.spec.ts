@@ -177,6 +177,10 @@ test('on its side, the phone shows the picture, the count, a warning and the con
     HTMLVideoElement.prototype.requestVideoFrameCallback = function (onFrame) {
       return setTimeout(() => requestVideoFrameCallback.call(this, onFrame), 250);
     };
+    speechSynthesis.speak = (utterance) => {
+      window.said = utterance.text;
+      utterance.dispatchEvent(new Event('end'));
+    };
   });
   const whole = { ratio: 0.99 };
   await expect(page.locator('video')).toBeInViewport(whole);
@@ -195,6 +199,9 @@ test('on its side, the phone shows the picture, the count, a warning and the con
   await page.setViewportSize({ width: 390, height: 844 });
   await expect.poll(() => storedOnDevice(page), PATIENTLY).toMatch(/slow\W+\d{5}/);
   expect(await cameraId()).toBe(camera);
+  await expect
+    .poll(() => page.evaluate(() => window.said), PATIENTLY)
+    .toMatch(/too busy|can’t see/);
   await snap(page, 'mirror-live-busy');
 
   await press(page, 'End session');

@@ -1,16 +1,26 @@
 /** The phone's side of a live session, against stand-ins built from the native libraries' types. */
 import '@/services/language/pluralRules';
 import Bugsnag from '@bugsnag/expo';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { HybridFrameConverter } from 'react-native-vision-camera';
 import LiveSession from '@/components/mirror/live/LiveSession';
+import { useFrameTurn } from '@/hooks/mirror/useFrameTurn';
 import { startSession } from '@/services/mirror/runningSession';
 import { useMirror } from '@/stores/mirror';
 import { useOutbox } from '@/stores/outbox';
 import { landmarksAt } from '../support/mirror/madeUpPlayer';
 import { setAppState } from './system';
 
-const mockPhone = { onFrame: null, cards: [], openFrames: 0, isListening: false, presence: 1 };
+const mockPhone = {
+  onFrame: null,
+  cards: [],
+  openFrames: 0,
+  isListening: false,
+  presence: 1,
+  said: [],
+  device: 'up',
+};
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
@@ -31,8 +41,14 @@ jest.mock('expo-audio', () => {
     stop: () => (mockPhone.isListening = false),
     addListener: () => ({ remove() {} }),
   };
-  return { useAudioStream: () => ({ stream }) };
+  return { useAudioStream: () => ({ stream }), setAudioModeAsync: async () => {} };
 });
+jest.mock('expo-speech', () => ({
+  speak(text, { onDone }) {
+    mockPhone.said.push({ text, isListening: mockPhone.isListening });
+    onDone();
+  },
+}));
 jest.mock('react-native-fast-tflite', () => ({
   loadTensorflowModel: async () => ({ run: mockRunModel }),
 }));
@@ -45,8 +61,11 @@ jest.mock('react-native-worklets', () => ({
 }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
-  useOrientation: () => 'up',
-  getUIRotation: () => 0,
+  useOrientation: (source) => (source === 'device' ? mockPhone.device : 'up'),
+  getUIRotation(output, screen) {
+    const degrees = { up: 0, right: 90, left: -90 };
+    return degrees[screen] - degrees[output];
+  },
   useFrameOutput: ({ onFrame }) => (mockPhone.onFrame = onFrame),
   HybridFrameConverter: { convertFrameToImage: () => mockImage(720, 1280) },
 }));
@@ -92,6 +111,8 @@ function Live() {
   const running = useMirror((mirror) => mirror.running);
   return running && <LiveSession session={running} onEnded={() => {}} />;
 }
+
+beforeEach(() => void Object.assign(mockPhone, { presence: 1, said: [], device: 'up' }));
 
 test('a phone counts from its frames, pauses while locked, and ends with the summary', async () => {
   jest.useFakeTimers({ now: 0 });
@@ -139,6 +160,29 @@ test('too few frames and a missing player are told on the screen and the watch, 
   expect(Math.min(slow, unseen)).toBeGreaterThanOrEqual(1000);
 });
 
+test.each([
+  [false, []],
+  [true, [{ text: 'I can’t see you. Step into the picture.', isListening: false }]],
+])(
+  'a lasting warning is said with the microphone closed, if wanted: %s',
+  async (warnsAloud, said) => {
+    jest.useFakeTimers({ now: 0 });
+    useMirror.setState({ warnsAloud });
+    mockPhone.presence = 0;
+    startSession(true);
+    render(<Live />);
+    await screen.findByText('Looking for you');
+
+    await film(10_000, 1000);
+    expect(mockPhone).toMatchObject({ said, isListening: true });
+  },
+);
+
+test('with the rotation locked and the phone turned clockwise, the drawing turns back', () => {
+  mockPhone.device = Platform.select({ ios: 'right', android: 'left' });
+  expect(renderHook(() => useFrameTurn(false)).result.current).toBe(-90);
+});
+
 test('a frame that can’t be read stops the camera, is reported once, and can be resumed from', async () => {
   jest.useFakeTimers({ now: 0 });
   startSession(false);
@@ -150,6 +194,7 @@ test('a frame that can’t be read stops the camera, is reported once, and can b
 
   await film(1500);
   expect(screen.getByText('The camera stopped')).toBeOnTheScreen();
+  expect(mockPhone.said).toMatchObject([{ text: 'The camera stopped' }]);
   expect(Bugsnag.notify).toHaveBeenCalledTimes(1);
   expect(mockPhone.openFrames).toBe(0);
 

@@ -2,9 +2,12 @@ import { openPipeline, type Pipeline } from '@core/mirror/pipeline';
 import type { PoseModel } from '@core/mirror/pose/readPose';
 import { canGoOn, MOST_STROKES } from '@core/mirror/session';
 import type { Trouble } from '@core/mirror/trouble';
+import { warningPace } from '@core/mirror/warningPace';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { showOnLockScreen } from '@/services/mirror/onLockScreen';
 import { addStroke, addTrouble, changeSession } from '@/services/mirror/runningSession';
+import { TROUBLE_WARNINGS } from '@/services/mirror/troubleTexts';
+import { say } from '@/services/mirror/voice';
 import { useMirror, type RunningSession } from '@/stores/mirror';
 
 const HEARTBEAT_MS = 10_000;
@@ -22,7 +25,7 @@ interface Live {
   trouble: Trouble | null;
 }
 
-/** Feeds strokes into the session, keeps it alive, and shows it on the lock screen. */
+/** Feeds strokes into the session, keeps it alive, shows it on the lock screen and says its warnings. */
 export function useLiveSession({ session, model, isPaused, onTimeUp }: Options): Live {
   const heartbeat = useEffectEvent(() => {
     if (canGoOn(session, new Date()) && session.strokes.length < MOST_STROKES) changeSession();
@@ -42,14 +45,20 @@ export function useLiveSession({ session, model, isPaused, onTimeUp }: Options):
   );
 
   const [trouble, setTrouble] = useState<Trouble | null>(null);
+  const [isWarningDue] = useState(warningPace);
   useEffect(() => {
     if (isPaused || !pipeline) return;
-    const timer = setInterval(() => setTrouble(pipeline.troubleAt(Date.now())), TROUBLE_CHECK_MS);
+    const timer = setInterval(() => {
+      const now = Date.now();
+      const found = pipeline.troubleAt(now);
+      setTrouble(found);
+      if (isWarningDue(found, now)) say(TROUBLE_WARNINGS[found!].spoken);
+    }, TROUBLE_CHECK_MS);
     return () => {
       clearInterval(timer);
       setTrouble(null);
     };
-  }, [isPaused, pipeline]);
+  }, [isPaused, pipeline, isWarningDue]);
 
   const setPhase = useRef<ReturnType<typeof showOnLockScreen>>(undefined);
   const openCard = useEffectEvent(() => showOnLockScreen(session));

@@ -1,4 +1,4 @@
-import { useAudioStream } from 'expo-audio';
+import { setAudioModeAsync, useAudioStream } from 'expo-audio';
 import { useCallback } from 'react';
 import type { OpenMicrophone } from '@/services/mirror/keepListening';
 
@@ -12,9 +12,11 @@ export function useMicrophone(): OpenMicrophone {
       const listener = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>
         onSound({ t: Date.now(), samples: new Float32Array(data), sampleRate }),
       );
-      return () => {
+      return async () => {
         listener.remove();
         stream.stop();
+        // The stream leaves iOS in a mode that plays quietly, and only this setting ends that mode.
+        await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
       };
     },
     [stream],

@@ -4,7 +4,7 @@ import cameraOff from '@iconify-icons/mdi/camera-off-outline';
 import microphoneOff from '@iconify-icons/mdi/microphone-off';
 import play from '@iconify-icons/mdi/play';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Action, ChipChoices, optionsFrom } from '@/components/common';
+import { Action, ChipChoices, optionsFrom, SwitchRow } from '@/components/common';
 import CameraPage from '@/components/mirror/CameraPage';
 import FramingPreview from '@/components/mirror/setup/FramingPreview';
 import PlacementDrawing from '@/components/mirror/setup/PlacementDrawing';
@@ -18,6 +18,7 @@ import { useMirror } from '@/stores/mirror';
 
 export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSetup'>): ReactNode {
   const hand = useMirror((mirror) => mirror.hand);
+  const warnsAloud = useMirror((mirror) => mirror.warnsAloud);
   const { camera, microphone, request } = usePermissions();
   // It loads while the phone is being placed.
   usePoseModel();
@@ -74,6 +75,12 @@ export default function MirrorSetupScreen({ navigation }: ScreenProps<'MirrorSet
             options={optionsFrom({ left: t('Left hand'), right: t('Right hand') })}
             value={hand}
             onChange={(chosen) => useMirror.setState({ hand: chosen })}
+          />
+          <SwitchRow
+            label={t('Say warnings aloud')}
+            detail={t('The screen will face the fence, so turn the volume up.')}
+            value={warnsAloud}
+            onChange={(isOn) => useMirror.setState({ warnsAloud: isOn })}
           />
           {microphone?.status === 'undetermined' && (
             <Action kind="tonal" label={t('Also listen for the ball')} onPress={request.run} />

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { keepListening } from './keepListening';
+import { keepListening, withMicrophoneClosed } from './keepListening';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -47,6 +47,24 @@ test.each(['taken', 'muted'])(
     expect(microphone.open).toBe(1);
   },
 );
+
+test.each([
+  ['reopens', 1],
+  ['is stopped meanwhile', 0],
+])('a microphone that is closed for a voice and %s makes no gap', async (_, openAfter) => {
+  const { microphone, events, stop } = listen();
+  await vi.advanceTimersByTimeAsync(1000);
+  const openWhileSpeaking = [];
+  withMicrophoneClosed(async () => {
+    openWhileSpeaking.push(microphone.open);
+    await new Promise((resolve) => setTimeout(resolve, 7000));
+    openWhileSpeaking.push(microphone.open);
+  });
+  await vi.advanceTimersByTimeAsync(1000);
+  if (openAfter === 0) stop();
+  await vi.advanceTimersByTimeAsync(20_000);
+  expect([openWhileSpeaking, events, microphone.open]).toEqual([[0, 0], [], openAfter]);
+});
 
 test.each([0, 1000])('stopping after %i ms leaves the microphone closed', async (ms) => {
   const { microphone, events, stop } = listen();

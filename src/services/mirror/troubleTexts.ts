@@ -4,16 +4,18 @@ import { formatDuration } from './formatSession';
 
 /** The title is short enough to be set large, and to fit on a watch. */
 export const TROUBLE_WARNINGS = translatedTable(
-  (): Record<Trouble, { title: string; advice: string }> => ({
+  (): Record<Trouble, { title: string; advice: string; spoken: string }> => ({
     slow: {
       title: t('Phone too busy'),
       advice: t(
         'Strokes may be missed. Close other apps, turn off battery saving and keep the phone in the shade.',
       ),
+      spoken: t('The phone is too busy, and may miss strokes.'),
     },
     unseen: {
       title: t('Can’t see you'),
       advice: t('Step into the picture, or move the phone back until it shows you head to toe.'),
+      spoken: t('I can’t see you. Step into the picture.'),
     },
   }),
 );

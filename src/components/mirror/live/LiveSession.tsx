@@ -12,7 +12,8 @@ import { useIsInView } from '@/hooks/useIsInView';
 import { reportCrash } from '@/services/crashes/crashReports';
 import { feelConfirmed } from '@/services/device/haptics';
 import { changeSession, finishSession } from '@/services/mirror/runningSession';
-import type { RunningSession } from '@/stores/mirror';
+import { say } from '@/services/mirror/voice';
+import { useMirror, type RunningSession } from '@/stores/mirror';
 import { ask } from '@/stores/prompts';
 import { usePoseModel } from '@/hooks/mirror/usePoseModel';
 import CameraPage from '../CameraPage';
@@ -46,6 +47,7 @@ const DOUBLE_TAP_MS = 1000;
 
 function onCameraFailed(error: unknown): void {
   reportCrash(error);
+  if (!useMirror.getState().running?.pauseReason) say(PAUSE_MESSAGES.cameraFailed.title);
   changeSession(() => ({ pauseReason: 'cameraFailed' }));
 }
 
