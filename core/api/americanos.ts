@@ -8,7 +8,7 @@ import {
   PLAYERS_ON_COURT,
   POINT_TOTALS,
   ROTATING_FORMATS,
-} from '../tournament/americano';
+} from '../tournament/americano/rules';
 import { LONGEST_NAME } from '../tournament/rules';
 import { endpoint } from './endpoint';
 import {

@@ -4,7 +4,7 @@ import { tError, type RuleMessage } from '../language';
 import { DISCIPLINES, HIGHEST_LEVEL, LEVEL_STEP, LOWEST_LEVEL, SPORTS } from '../profile';
 import { RANK_CLASSES } from '../ranking';
 import { issueText } from './issueText';
-import { appText, photosOf, playerName } from './texts';
+import { appText, courtName, photosOf, playerName } from './texts';
 
 // Every contract is built on this file, so the server and the app's forms both get these words.
 z.config({ customError: issueText });
@@ -119,3 +119,7 @@ export const person = z.object({
   photoId: photosOf('profile', id.nullable()),
 });
 export type Person = z.infer<typeof person>;
+
+/** A court as a match, an invite or an event names it. */
+export const courtRef = z.object({ id, name: courtName });
+export type CourtRef = z.infer<typeof courtRef>;

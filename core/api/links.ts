@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { LINK_KINDS, PARTNER_POSITION } from '../links';
-import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
-import { done, id, idParams, person, queryNumber, sport, text } from './fields';
+import { courtRef, done, id, idParams, person, queryNumber, sport, text } from './fields';
 import { appText, eventName, eventVenue, playerName, playerOrGuestName, prose } from './texts';
 
 const kind = z.enum(LINK_KINDS);

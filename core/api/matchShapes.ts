@@ -3,8 +3,17 @@ import { z } from 'zod';
 import { tError } from '../language';
 import { DISPUTE_REASON_NAMES, MATCH_STATUSES, MATCH_STEPS, type DisputeReason } from '../matches';
 import { SET_FORMATS } from '../scoring';
-import { courtRef } from './courtShapes';
-import { day, discipline, id, instant, person, requiredLine, sport, text } from './fields';
+import {
+  courtRef,
+  day,
+  discipline,
+  id,
+  instant,
+  person,
+  requiredLine,
+  sport,
+  text,
+} from './fields';
 import { award } from './ranking';
 import { appText, nameText, ownText, playerOrGuestName } from './texts';
 import { matchScoreSchema, writtenScore } from './scores';

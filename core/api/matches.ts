@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { tError } from '../language';
-import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
-import { done, id, idParams, person, queryList, requiredLine, sport } from './fields';
+import { courtRef, done, id, idParams, person, queryList, requiredLine, sport } from './fields';
 import {
   disputeReason,
   matchDetail,

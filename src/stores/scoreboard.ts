@@ -1,6 +1,5 @@
 /** The match whose score is being kept. It is written to the device at every point. */
-import type { CourtRef } from '@core/api/courtShapes';
-import type { Person } from '@core/api/fields';
+import type { CourtRef, Person } from '@core/api/fields';
 import type { MatchFields } from '@core/api/matchShapes';
 import type { Discipline, Sport } from '@core/profile';
 import type { ScoreClaim, ScoringRules, SetFormat, Side } from '@core/scoring';

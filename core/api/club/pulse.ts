@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { courtRef } from '../courtShapes';
 import { endpoint } from '../endpoint';
-import { day, sport } from '../fields';
+import { courtRef, day, sport } from '../fields';
 
 const matches = z.int();
 

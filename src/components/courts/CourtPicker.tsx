@@ -1,6 +1,6 @@
 /** A sheet that picks one of a city's courts, or none. */
 import { courtsApi } from '@core/api/courts';
-import type { CourtRef } from '@core/api/courtShapes';
+import type { CourtRef } from '@core/api/fields';
 import { t } from '@core/language';
 import type { Sport } from '@core/profile';
 import mapMarkerOff from '@iconify-icons/mdi/map-marker-off-outline';

@@ -1,7 +1,6 @@
 /** A match while it is being logged, and once it is ready to send. */
-import type { CourtRef } from '@core/api/courtShapes';
 import { Refusal } from '@core/api/errors';
-import type { Person } from '@core/api/fields';
+import type { CourtRef, Person } from '@core/api/fields';
 import { MATCH_FIELDS, type MatchFields, type MatchForm } from '@core/api/matchShapes';
 import { toWrittenScore } from '@core/api/scores';
 import { t } from '@core/language';

@@ -1,7 +1,14 @@
 /** The link to the match log, with whatever is already known filled in. */
-import type { CourtRef } from '@core/api/courtShapes';
 import type { InputOf } from '@core/api/endpoint';
-import { day, discipline, id, queryList, sport, type Person } from '@core/api/fields';
+import {
+  day,
+  discipline,
+  id,
+  queryList,
+  sport,
+  type CourtRef,
+  type Person,
+} from '@core/api/fields';
 import { matchesApi } from '@core/api/matches';
 import type { Discipline, Sport } from '@core/profile';
 import type { Day } from '@core/time';

@@ -1,6 +1,5 @@
 /** A planned match's forms as people fill them in: a day and a time on the city's clock, and a court. */
-import { courtRef } from '@core/api/courtShapes';
-import { day } from '@core/api/fields';
+import { courtRef, day } from '@core/api/fields';
 import { inviteForm, type TimeAndCourt } from '@core/api/invites';
 import { tError } from '@core/language';
 import { instantAt, type WallTime } from '@core/time';
