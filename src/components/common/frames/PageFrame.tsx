@@ -1,7 +1,8 @@
 /** A screen of content that scrolls: a form, a menu, a text. */
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/theme';
+import { PageEndContext, watchPageEnd } from './pageEnd';
 import ScreenFrame, { useContentPadding, type FrameProps } from './ScreenFrame';
 
 interface Props extends FrameProps {
@@ -10,14 +11,16 @@ interface Props extends FrameProps {
 
 export default function PageFrame({ children, ...frame }: Props): ReactNode {
   const padding = useContentPadding();
+  const [pageEnd] = useState(watchPageEnd);
   return (
     <ScreenFrame {...frame}>
       <ScrollView
+        {...pageEnd.scrollProps}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[padding, styles.content]}
       >
-        {children}
+        <PageEndContext value={pageEnd}>{children}</PageEndContext>
       </ScrollView>
     </ScreenFrame>
   );
