@@ -4,6 +4,7 @@ import { LANGUAGES } from '../language';
 import { destination, messageNumber, messageText, type Message } from './chat';
 import type { errorSchema } from './errors';
 import { id } from './fields';
+import type { ResultFrame } from './resultFrame';
 import type { Topics } from './topics';
 
 export const LIVE_PATH = '/api/live';
@@ -22,6 +23,7 @@ export const PING_EVERY_MS = 25_000;
 export type LiveEvent =
   /** The app reloads what shows these topics. Only the user who made a write gets its `requestId`. */
   | { type: 'changed'; topics: Topics; requestId?: string }
+  | ResultFrame
   /** Some of the user's sign-ins ended: each socket checks its own, and closes if it is gone. */
   | { type: 'sessions-ended' }
   /** The user became or stopped being someone's guardian. Like the last, it stays on the server. */

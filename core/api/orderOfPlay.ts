@@ -11,7 +11,6 @@ import {
 import { endpoint } from './endpoint';
 import { day, editVersion, id, idParams, requiredLine, seenVersion, timeOfDay } from './fields';
 import { appText, ownText } from './texts';
-import { tournament } from './tournamentShapes';
 
 const courtName = requiredLine(40, tError('Give each court a name.'));
 const MOST_LEAGUES = 100;
@@ -72,7 +71,8 @@ const orderOfPlay = z.object({
   version: editVersion,
   settings: orderSettings.extend({ courts: z.array(ownText) }).nullable(),
   closed: z.array(z.object({ day, court: ownText })),
-  categories: z.array(tournament),
+  /** Each one's draw holds its bookings. */
+  categoryIds: z.array(id),
   /** These three list fixtures as "category id/number". */
   pinned: z.array(appText),
   clashing: z.array(appText),
@@ -99,7 +99,8 @@ export const orderOfPlayApi = {
   get: endpoint({
     ...ofEvent,
     method: 'GET',
-    summary: 'For the organiser, every category with the settings of their order of play',
+    summary:
+      'For the organiser, the settings of an order of play, and the matches that don’t fit it',
     topics: ['tournaments'],
     reply: orderOfPlay,
   }),

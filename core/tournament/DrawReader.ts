@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array';
+import { oncePerObject } from '../oncePerObject';
 import { otherSide, type Score, type Side } from '../scoring';
 import { fixtureFedBy, type Draw, type Result, type Source } from './draw';
 import { groupTable, type TableRow } from './groupTable';
@@ -37,6 +38,12 @@ function decided(state: FixtureState, result: Result): Outcome {
   return { state, a, b, score, winner, loser };
 }
 
+const numbersByGroup = oncePerObject((fixtures: Draw['fixtures']) => {
+  const numbers: number[][] = [];
+  fixtures.forEach(({ group }, no) => group !== null && (numbers[group] ??= []).push(no));
+  return numbers;
+});
+
 /** Works out only what it is asked for, so that one fixture costs the same in a draw of any size. */
 export class DrawReader {
   private readonly groups = new Map<number, { table: TableRow[]; isOver: boolean }>();
@@ -59,6 +66,13 @@ export class DrawReader {
     if (!absent) return { state: closedRounds?.[round] ? 'lapsed' : 'ready', a, b, score: null };
     const score: Score = { sets: [], ending: 'walkover', winner: absent === a ? 'b' : 'a' };
     return decided('conceded', { a, b, score });
+  }
+
+  /** The numbers of those that an entrant is known to be in. */
+  fixturesOf(id: string): number[] {
+    return this.draw.fixtures.flatMap(({ a, b }, no) =>
+      this.occupant(a) === id || this.occupant(b) === id ? no : [],
+    );
   }
 
   occupant(source: Source): Occupant {
@@ -98,10 +112,9 @@ export class DrawReader {
   group(group: number): { table: TableRow[]; isOver: boolean } {
     const known = this.groups.get(group);
     if (known) return known;
-    const outcomes: Outcome[] = [];
-    this.draw.fixtures.forEach((fixture, no) => {
-      if (fixture.group === group) outcomes.push(this.outcome(no));
-    });
+    const outcomes = (numbersByGroup(this.draw.fixtures)[group] ?? []).map((no) =>
+      this.outcome(no),
+    );
     const settled = outcomes.filter((outcome) => !isUnplayed(outcome)) as Result[];
     const rows = groupTable(this.draw.groups[group], settled);
     const round = this.draw.closedRounds?.filter(({ groupCount }) => groupCount <= group).length;

@@ -1,7 +1,8 @@
 import { t } from '../language';
 import { foldForSearch } from '../text';
 import { isUnplayed } from './DrawReader';
-import { involves, type DrawView, type FixtureView } from './viewDraw';
+import { involves, type DrawView } from './viewDraw';
+import type { FixtureView } from './viewFixture';
 
 /** A fixture as a device saw it. A change names it, so that it can't overwrite one unseen. */
 export interface SeenFixture {

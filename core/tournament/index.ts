@@ -27,5 +27,6 @@ export * from './planning/seeds';
 export * from './settleDraw';
 export * from './planning/splitIntoGroups';
 export * from './viewDraw';
+export * from './viewFixture';
 export * from './viewTables';
 export * from './whyNotPlayedOn';

@@ -1,5 +1,5 @@
 import { dayIn, type Day } from '../time';
-import type { Booking } from './viewDraw';
+import type { Booking } from './viewFixture';
 
 /** The day that a fixture was played, unless someone says otherwise: as planned, but never after today. */
 export function likelyDay(

@@ -26,7 +26,7 @@ export const MOST_ADVANCING = 4;
 export const MOST_PROMOTED = 4;
 export const LONGEST_NAME = 80;
 export const LONGEST_ROUND_DAYS = 92;
-/** Of a draw that adds rounds. Its every fixture is sent to whoever opens it. */
+/** Of a draw that adds rounds: about as many as the largest league has. */
 export const MOST_FIXTURES = 8000;
 
 /** Settings that can't change once someone has entered. */

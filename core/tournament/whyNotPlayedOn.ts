@@ -2,7 +2,7 @@ import { t } from '../language';
 import { dayIn, type Day } from '../time';
 import { addsRounds, type Format } from './formats';
 import { likelyDay } from './likelyDay';
-import type { FixtureView } from './viewDraw';
+import type { FixtureView } from './viewFixture';
 
 /**
  * A result is from the event's dates, or from the day that its fixture has. Today is taken too, for

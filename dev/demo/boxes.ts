@@ -4,7 +4,7 @@ import type { Context } from '@server/context';
 import { startRound } from '@server/tournaments/draws/laterRounds';
 import { drawTournament } from '@server/tournaments/draws/make';
 import { requireDraw } from '@server/tournaments/phases';
-import { loadEvent } from '@server/tournaments/stored';
+import { loadEvent } from '@server/tournaments/load';
 import { subDays } from 'date-fns/subDays';
 import type { Cast } from './cast';
 import { openDemoEvent, playDemoFixtures } from './eventDesk';

@@ -13,7 +13,7 @@ import { setResult } from '@server/tournaments/draws/results';
 import { acceptEntry } from '@server/tournaments/entries/answer';
 import { addEntrants } from '@server/tournaments/entries/organise';
 import { publishTournament, setPublicLink } from '@server/tournaments/lifecycle';
-import { loadEvent } from '@server/tournaments/stored';
+import { loadEvent } from '@server/tournaments/load';
 import { addDays } from 'date-fns/addDays';
 import { and, arrayContains, eq } from 'drizzle-orm';
 import { chance } from './chance';

@@ -9,7 +9,7 @@ import { requireDraw } from '@server/tournaments/phases';
 import { drawTournament } from '@server/tournaments/draws/make';
 import { bookFixture } from '@server/tournaments/draws/schedule';
 import { askToJoin } from '@server/tournaments/entries/join';
-import { loadEvent } from '@server/tournaments/stored';
+import { loadEvent } from '@server/tournaments/load';
 import { confirmerIds } from '@core/matches';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, isNotNull, isNull, notInArray } from 'drizzle-orm';

@@ -101,3 +101,29 @@ create or replace trigger connections_are_named before insert or update of from_
   for each row execute function name_connection();
 
 commit;
+
+begin;
+
+create or replace function renew_draw_id() returns trigger language plpgsql as $$
+begin
+  new.draw_id = gen_random_uuid();
+  return new;
+end $$;
+
+create or replace trigger draw_id_follows_plan before update of plan on tournaments
+  for each row execute function renew_draw_id();
+
+commit;
+
+begin;
+
+create or replace function number_fixture_change() returns trigger language plpgsql as $$
+begin
+  new.change_no = nextval('fixtures_change_no_seq');
+  return new;
+end $$;
+
+create or replace trigger fixture_changes_are_numbered before update on fixtures
+  for each row execute function number_fixture_change();
+
+commit;

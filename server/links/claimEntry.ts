@@ -11,13 +11,9 @@ import { lockPlayers } from '../matches/lockPlayers';
 import { announce, followersOf, refreshScreens } from '../tournaments/announce';
 import { loadCategories, readCategories } from '../tournaments/categories/read';
 import { lineUpBetween, sendToPlayers } from '../tournaments/draws/sendToPlayers';
-import {
-  accountIdsOf,
-  drawOf,
-  loadEvent,
-  lockEvent,
-  type StoredEvent,
-} from '../tournaments/stored';
+import { loadEvent } from '../tournaments/load';
+import { lockEvent } from '../tournaments/lock';
+import { accountIdsOf, drawOf, type StoredEvent } from '../tournaments/stored';
 import { entryPlayers, fixtures } from '../tournaments/tables';
 import { blockedWith } from '../visibility/reach';
 import { deadLink } from './targets/target';

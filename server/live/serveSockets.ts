@@ -48,7 +48,7 @@ export function serveSockets(app: FastifyInstance, service: SocketService): void
     pass(userIds, event);
     // A guardian's screens show their child's activity, so they reload whenever the child's do.
     const guardianIds = uniq(compact(userIds.map((id) => children.guardianOf.get(id))));
-    if (guardianIds.length > 0 && event.type !== 'read')
+    if (guardianIds.length > 0 && event.type !== 'read' && event.type !== 'result')
       pass(guardianIds, { type: 'changed', topics: topicsOf(event) });
   });
 

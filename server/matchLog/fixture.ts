@@ -4,7 +4,13 @@ import { toWrittenScore } from '@core/api/scores';
 import { matchingSide } from '@core/matches';
 import { scoreSeenBy, type Side } from '@core/scoring';
 import type { Day } from '@core/time';
-import { asSeen, viewDraw, wasRoundOpenOn, type SeenFixture } from '@core/tournament';
+import {
+  asSeen,
+  DrawReader,
+  fixtureViewer,
+  wasRoundOpenOn,
+  type SeenFixture,
+} from '@core/tournament';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
@@ -19,7 +25,8 @@ import { lineUpBetween, linkTo } from '../tournaments/draws/sendToPlayers';
 import { whyNotThatDay } from '../tournaments/draws/whyNotThatDay';
 import { requireDraw } from '../tournaments/phases';
 import { readEvent } from '../tournaments/recent';
-import { drawOf, lockEvent } from '../tournaments/stored';
+import { lockFixtures } from '../tournaments/lock';
+import { drawOf } from '../tournaments/stored';
 import { entryPlayers, fixtures, tournaments } from '../tournaments/tables';
 
 export interface UnplayedFixture {
@@ -41,7 +48,7 @@ export async function findUnplayedFixture(
   { reporterId, sport, pool, lineUp, playedOn }: ReportedResult,
 ): Promise<UnplayedFixture | undefined> {
   const running = await ctx.db
-    .select({ tournamentId: tournaments.id })
+    .select({ tournamentId: tournaments.id, entryId: entryPlayers.entryId })
     .from(entryPlayers)
     .innerJoin(tournaments, eq(tournaments.id, entryPlayers.tournamentId))
     .where(
@@ -53,11 +60,12 @@ export async function findUnplayedFixture(
       ),
     )
     .orderBy(tournaments.startDay, tournaments.id);
-  for (const { tournamentId } of running) {
+  for (const { tournamentId, entryId } of running) {
     const event = await readEvent(ctx, tournamentId);
     const draw = drawOf(event);
     if (!draw) continue;
-    for (const fixture of viewDraw(draw, () => '').fixtures) {
+    const own = new DrawReader(draw).fixturesOf(entryId);
+    for (const fixture of own.map(fixtureViewer(draw, () => ''))) {
       if (fixture.state !== 'ready' && fixture.state !== 'lapsed') continue;
       if (!wasRoundOpenOn(draw, fixture.round, playedOn)) continue;
       const seen = asSeen(fixture);
@@ -81,7 +89,7 @@ export async function requireFixtureDay(ctx: Context, fixtureId: string, day: Da
   // Stored matches can still name the fixture of an event that was removed.
   if (!row) return;
   const event = await readEvent(ctx, row.tournamentId);
-  const fixture = viewDraw(requireDraw(event), () => '').fixtures[row.no];
+  const fixture = fixtureViewer(requireDraw(event), () => '')(row.no);
   const reason = await whyNotThatDay(ctx, day, fixture, event);
   if (reason) throw new Refusal('invalid', reason, 'playedOn');
 }
@@ -93,7 +101,7 @@ export async function logForFixture(
   log: ReportedResult,
   { tournamentId, no, seen, side }: UnplayedFixture,
 ): Promise<Match> {
-  const event = await lockEvent(ctx, tournamentId);
+  const event = await lockFixtures(ctx, tournamentId);
   const [{ id }] = await ctx.db
     .insert(fixtures)
     .values({ tournamentId, no })

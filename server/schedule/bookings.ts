@@ -98,7 +98,9 @@ export async function bookingsOf(
     if (event.pool !== player.pool) continue;
     const isMine = (no: number): boolean =>
       SIDES.some((side) => lineUpOf(event, no)?.sides[side]?.id === entryId);
-    const numbers = event.fixtures.map(({ no }) => no).filter(isMine);
+    const numbers = event.fixtures.flatMap(({ no, startsAt }) =>
+      startsAt && isMine(no) ? no : [],
+    );
     const bookings = await bookingsByNumber(ctx.db).execute({ id, numbers, since });
     mine.push(...standingBookings(event, bookings, ctx.now));
   }

@@ -10,8 +10,9 @@ import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { VIEWER_PLACEHOLDER, reachable } from '../visibility/reach';
 import { audiencesOf } from './audience';
+import { lockEvent } from './lock';
 import { readEvent } from './recent';
-import { lockEvent, type StoredEntry, type StoredEvent, type StoredPlayer } from './stored';
+import type { StoredEntry, StoredEvent, StoredPlayer } from './stored';
 
 export function organises(viewer: Viewer, event: StoredEvent): boolean {
   return event.organiserId === viewer.id && viewer.pool === 'adult';
@@ -102,7 +103,11 @@ export async function maySee(ctx: Context, viewer: Viewer, event: StoredEvent): 
   return audiencesOf(viewer).includes(event.audience) && seesPool(ctx, viewer, event.pool);
 }
 
-async function ifVisible(ctx: Context, viewer: Viewer, event: StoredEvent): Promise<StoredEvent> {
+export async function ifVisible(
+  ctx: Context,
+  viewer: Viewer,
+  event: StoredEvent,
+): Promise<StoredEvent> {
   if (!(await maySee(ctx, viewer, event))) throw notFound('event');
   return event;
 }

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { NoticeContent } from '../notices/kinds';
 import { notify, type NoticeDraft } from '../notices/notify';
 import { playingSoon } from './draws/playingSoon';
+import { NEW_REVISION } from './lock';
 import { accountIdsOf, stateOf, type StoredEntry, type StoredEvent } from './stored';
 import { tournaments } from './tables';
 
@@ -128,15 +129,26 @@ export const SHARED_COLUMNS = [
   'publishedAt',
 ] as const;
 
+type Changes = Partial<typeof tournaments.$inferInsert>;
+
+/** In a new plan a number stands for another match, so no move from an earlier screen may pass. */
+function outdatedOrder({ plan, orderOfPlay }: StoredEvent, changes: Changes): Changes {
+  if (!plan || !orderOfPlay || changes.plan === undefined) return {};
+  return { orderOfPlay: { ...orderOfPlay, version: orderOfPlay.version + 1 } };
+}
+
 /** Changes a category, and in all the others what they share. Refreshes the screens of those in it. */
-export async function saveEvent(
-  ctx: Context,
-  event: StoredEvent,
-  changes: Partial<typeof tournaments.$inferInsert>,
-): Promise<void> {
+export async function saveEvent(ctx: Context, event: StoredEvent, changes: Changes): Promise<void> {
   const ofEvent = eq(tournaments.eventId, event.eventId);
   const writes = [
-    [pick(changes, SHARED_COLUMNS), ofEvent],
+    [
+      {
+        ...outdatedOrder(event, changes),
+        ...pick(changes, SHARED_COLUMNS),
+        revision: NEW_REVISION,
+      },
+      ofEvent,
+    ],
     [
       changes.publishedAt ? { status: 'open' as const } : {},
       and(ofEvent, eq(tournaments.status, 'draft')),

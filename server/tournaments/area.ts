@@ -1,5 +1,6 @@
 import { notFound } from '@core/api/errors';
 import { tournamentsApi } from '@core/api/tournaments';
+import { updatesApi } from '@core/api/tournamentUpdates';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
@@ -17,8 +18,9 @@ import { orderRoutes } from './order/routes';
 import { renderEventPage } from './page/renderEventPage';
 import { showTournament } from './present';
 import { withReadableText } from './readText';
-import { readEvent } from './recent';
+import { readLinkedEvent } from './recent';
 import { resultsSheet } from './resultsSheet';
+import { showUpdate } from './updates';
 
 export const tournamentsArea: Area = {
   sweeps: [remindOfDeadlines],
@@ -32,7 +34,12 @@ export const tournamentsArea: Area = {
       ...(await listMyTournaments(ctx, viewer, query)),
       isGuardian: await isGuardian(ctx, viewer),
     })),
-    route(tournamentsApi.get, (ctx, { viewer, params }) => showTournament(ctx, viewer, params.id)),
+    route(tournamentsApi.get, async (ctx, { viewer, params }) =>
+      showTournament(ctx, viewer, await loadVisible(ctx, viewer, params.id)),
+    ),
+    route(updatesApi.get, async (ctx, { viewer, params, query }) =>
+      showUpdate(ctx, viewer, await loadVisible(ctx, viewer, params.id), query.since),
+    ),
     route(tournamentsApi.leagueFee, async (ctx, { viewer }) => ({
       quote: await quoteLeagueFee(ctx, viewer),
     })),
@@ -64,7 +71,7 @@ export const tournamentsArea: Area = {
     route(tournamentsApi.publicPage, async (ctx, { viewer, params, query, reply }) => {
       // Only those who were given the link should find the page.
       reply.header('x-robots-tag', 'noindex');
-      const event = await readEvent(ctx, params.slug, 'publicSlug');
+      const event = await readLinkedEvent(ctx, params.slug);
       const isAcrossLine = viewer?.pool === 'youth' && event.pool === 'adult';
       if (isPaused(event) || isAcrossLine) throw notFound('event');
       return renderEventPage(ctx, viewer, event, query);

@@ -10,7 +10,8 @@ import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { saveEvent } from './announce';
-import { lockEvent, type StoredEvent } from './stored';
+import { lockEvent } from './lock';
+import type { StoredEvent } from './stored';
 import { leaguePrice, tournaments } from './tables';
 
 /** The operator's full price, or null while organising is free. */

@@ -7,7 +7,8 @@ import { callOffPlans } from './draws/callOffPlans';
 import { dropEntry } from './entries/answer';
 import { changeWithdrawal } from './entries/withdraw';
 import { removeCategory } from './lifecycle';
-import { accountIdsOf, lockEvent, stateOf } from './stored';
+import { lockEvent } from './lock';
+import { accountIdsOf, stateOf } from './stored';
 import { entryPlayers, tournaments } from './tables';
 
 /** Entries that aren't in a draw go, and running ones are withdrawn. What was played stays. */

@@ -2,6 +2,7 @@
 import { t } from '@core/language';
 import { addsRounds, drawNews, settleDraw, type Draw, type DrawNews } from '@core/tournament';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { xor } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { publicSlugFor } from '../http/publicSlug';
@@ -23,7 +24,8 @@ import {
   saveEvent,
 } from './announce';
 import { feeOwed } from './leagueFee';
-import { lockEvent, type StoredEvent } from './stored';
+import { lockEvent } from './lock';
+import type { StoredEvent } from './stored';
 import { entries, tournaments } from './tables';
 
 /** What is fixed when a draft goes public, whether it is opened or drawn. */
@@ -77,13 +79,18 @@ export async function saveProgress(
   }
   const { outcomes, isOver, leaders, champions } = settleDraw(draw);
   await callOffPlans(ctx, event.id, (no) => endsNow || outcomes[no].state !== 'ready');
-  const isChampion = sql`(${inArray(entries.id, endsNow ? leaders : champions)})`;
+  const winners = endsNow ? leaders : champions;
+  const crowned = event.entries.filter((entry) => entry.isChampion).map(({ id }) => id);
+  const status = isOver || endsNow ? 'finished' : 'running';
+  const isCutShort = endsNow && !isOver;
+  const isAsBefore = status === event.status && isCutShort === event.isCutShort;
+  if (isAsBefore && xor(winners, crowned).length === 0) return;
+  const isChampion = sql`(${inArray(entries.id, winners)})`;
   await ctx.db
     .update(entries)
     .set({ isChampion })
     .where(and(eq(entries.tournamentId, event.id), ne(entries.isChampion, isChampion)));
-  const status = isOver || endsNow ? 'finished' : 'running';
-  await saveEvent(ctx, event, { status, isCutShort: endsNow && !isOver });
+  await saveEvent(ctx, event, { status, isCutShort });
 }
 
 /** A league that ends early is won by whoever leads it; an unplayed final by nobody. */

@@ -14,7 +14,8 @@ import { preparedOnce } from '../db/prepared';
 import { VIEWER_PLACEHOLDER, unblocked } from '../visibility/reach';
 import { isInvitedTo, seesPool } from './access';
 import { audiencesOf, showsTo } from './audience';
-import { ENTRY, stateOf, type StoredEntry } from './stored';
+import { ENTRY } from './load';
+import { stateOf, type StoredEntry } from './stored';
 import { EVENT_TOWN_ID, STANDS_FOR_EVENT, summaryColumns } from './summary';
 import { tournaments } from './tables';
 

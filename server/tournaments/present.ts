@@ -2,6 +2,7 @@ import { bandOn } from '@core/age';
 import type { Entry, Tournament } from '@core/api/tournamentShapes';
 import { dayIn } from '@core/time';
 import { isYoungEnough, takesEntries, takesRequests } from '@core/tournament';
+import { omit } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { toPerson } from '../visibility/people';
@@ -9,7 +10,6 @@ import {
   childrenOf,
   isInvitedTo,
   isOwnEntry,
-  loadVisible,
   maySee,
   notesOf,
   organises,
@@ -81,9 +81,8 @@ async function visibleCategoryIds(
 export async function showTournament(
   ctx: Context,
   viewer: Viewer,
-  id: string,
+  event: StoredEvent,
 ): Promise<Tournament> {
-  const event = await loadVisible(ctx, viewer, id);
   const { organiser } = event;
   const isOrganiser = organises(viewer, event);
   const leagueFee = isOrganiser ? await feeOwed(ctx, viewer, event) : null;
@@ -92,7 +91,7 @@ export async function showTournament(
   const visibleIds = all ? await visibleCategoryIds(ctx, viewer, all) : [event.id];
   const alsoIn = all && isOrganiser ? otherCategoriesByEntry(all, event) : null;
   return {
-    ...event,
+    ...omit(event, ['plan', 'fixtures']),
     categories: event.categories.filter((category) => visibleIds.includes(category.id)),
     isOrganiser,
     about: notesOf(event),

@@ -1,45 +1,58 @@
-/** Many people follow one event, so a process keeps what it last read and only asks whether that still holds. */
+/** Many people follow one event, so a process keeps what it last read and only asks what has changed. */
 import { notFound } from '@core/api/errors';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, is, isNull, sql } from 'drizzle-orm';
+import { PgTransaction } from 'drizzle-orm/pg-core';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
-import { audienceAt } from './audience';
-import { loadEvent, STAMP, type StoredEvent } from './stored';
+import { loadEvent, withNewFixtures } from './load';
+import { rowCountOf, type StoredEvent } from './stored';
 import { tournaments } from './tables';
 
 const MOST_ROWS_CACHED = 30_000;
 
 const cache = new LRUCache<string, StoredEvent>({
   maxSize: MOST_ROWS_CACHED,
-  sizeCalculation: ({ entries, plan }) => 1 + entries.length + (plan?.fixtures.length ?? 0),
+  sizeCalculation: rowCountOf,
 });
+const loads = new Map<string, Promise<StoredEvent>>();
 
-const stampBy = (key: 'id' | 'publicSlug', condition?: SQL) =>
-  preparedOnce((db) =>
-    db
-      .select({ id: tournaments.id, stamp: STAMP, audience: audienceAt(sql.placeholder('now')) })
-      .from(tournaments)
-      .where(and(eq(tournaments[key], sql.placeholder('value')), condition))
-      .prepare(`tournament_stamp_by_${key}`),
-  );
-
-const QUERIES = {
-  id: stampBy('id'),
-  publicSlug: stampBy('publicSlug', isNull(tournaments.firstCategoryId)),
-};
+/** After a change everyone asks at once. They share one load, and then each checks that it still holds. */
+async function loadTogether(ctx: Context, id: string): Promise<StoredEvent> {
+  const underWay = loads.get(id);
+  if (underWay) {
+    const shared = await underWay;
+    return (await withNewFixtures(ctx, shared)) ?? loadEvent(ctx, id, shared);
+  }
+  const load = loadEvent(ctx, id, cache.get(id)).finally(() => loads.delete(id));
+  loads.set(id, load);
+  return load;
+}
 
 /** The event as it is now. Readers share it, so none may change it. */
-export async function readEvent(
-  ctx: Context,
-  value: string,
-  key: keyof typeof QUERIES = 'id',
-): Promise<StoredEvent> {
-  const [current] = await QUERIES[key](ctx.db).execute({ value, now: ctx.now });
-  if (!current) throw notFound('event');
-  const known = cache.get(current.id);
-  if (known?.stamp === current.stamp && known.audience === current.audience) return known;
-  const event = await loadEvent(ctx, current.id);
-  cache.set(event.id, event);
+export async function readEvent(ctx: Context, id: string): Promise<StoredEvent> {
+  const known = cache.get(id);
+  const current = known && (await withNewFixtures(ctx, known));
+  // What a transaction sees may yet be rolled back, so nobody else gets it.
+  if (is(ctx.db, PgTransaction)) return current ?? loadEvent(ctx, id, known);
+  const event = current ?? (await loadTogether(ctx, id));
+  if (event !== known) cache.set(id, event);
   return event;
+}
+
+const idByLink = preparedOnce((db) =>
+  db
+    .select({ id: tournaments.id })
+    .from(tournaments)
+    .where(
+      and(eq(tournaments.publicSlug, sql.placeholder('slug')), isNull(tournaments.firstCategoryId)),
+    )
+    .prepare('tournament_by_link'),
+);
+
+/** Its first category. */
+export async function readLinkedEvent(ctx: Context, slug: string): Promise<StoredEvent> {
+  const [linked] = await idByLink(ctx.db).execute({ slug });
+  if (!linked) throw notFound('event');
+  return readEvent(ctx, linked.id);
 }

@@ -6,6 +6,7 @@ import type { SetFormat } from '@core/scoring';
 import type { Format, DrawPlan, Result, Seeding, Status } from '@core/tournament';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   date,
   index,
@@ -88,6 +89,8 @@ export const tournaments = pgTable(
     isPartner: boolean().notNull(),
     hasEarlyAccess: boolean().notNull(),
     plan: jsonb().$type<DrawPlan>(),
+    /** A trigger renews it whenever the plan is written, as it is whenever fixtures are deleted. */
+    drawId: uuid().notNull().defaultRandom(),
     /** A league's day for each round. */
     roundDays: text().array().notNull().default([]),
     /** The day of the round's start or its last reminder. Null where rounds have no deadline. */
@@ -99,7 +102,7 @@ export const tournaments = pgTable(
     /** What organising it costs, as the builder showed. Owed once it is published. */
     leagueFee: jsonb().$type<Money>(),
     leagueFeePaidAt: instant(),
-    /** In the first category, new with every change to the event, its entries or its fixtures. */
+    /** In the first category, new with every change to the event or its entries. */
     revision: uuid().notNull().defaultRandom(),
     createdAt: instant().notNull(),
     publishedAt: instant(),
@@ -192,9 +195,12 @@ export const fixtures = pgTable(
     plannedOn: date(),
     /** Its organiser chose its time, so the order of play is planned around it. */
     isPinned: boolean().notNull().default(false),
+    /** A trigger raises it with every change. Those take turns in an event, so they commit in this order. */
+    changeNo: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
   },
   (table) => [
     unique('fixtures_in_plan').on(table.tournamentId, table.no),
+    index('fixtures_changed').on(table.tournamentId, table.changeNo),
     index('fixtures_booked')
       .on(table.startsAt)
       .where(sql`starts_at is not null`),

@@ -14,6 +14,7 @@ import { watchNetwork } from '@/services/offline/watchNetwork';
 import { askServer, watchServer } from '@/services/offline/watchServer';
 import { sendOutbox } from '@/services/outbox/sendOutbox';
 import { OUTBOX_SENDERS } from '@/services/outboxSenders';
+import { cacheResult } from '@/services/tournaments/cacheResult';
 import { useConnection } from '@/stores/connection';
 import { useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
@@ -27,6 +28,7 @@ const sendWaiting = (): void => void sendOutbox(OUTBOX_SENDERS);
 function onEvent(event: LiveEvent): void {
   if (event.type === 'changed')
     void isReloadedFor(event.requestId).then((isKnown) => isKnown || reloadTopics(event.topics));
+  if (event.type === 'result') cacheResult(event);
   if (event.type === 'account-closed') void forgetSession();
   if (event.type === 'message') {
     cacheMessage(event.message);

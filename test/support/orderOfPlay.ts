@@ -1,4 +1,5 @@
 import { orderOfPlayApi, type OrderChange, type OrderForm } from '@core/api/orderOfPlay';
+import { tournamentsApi } from '@core/api/tournaments';
 import type { Day } from '@core/time';
 import { viewDraw } from '@core/tournament';
 import { fixtureKey } from '@core/tournament/order';
@@ -16,6 +17,12 @@ export const orderBody = (days: Day[], changes: Partial<OrderForm> = {}): OrderF
 export function orderDesk(organiser: TestUser, id: string, days: Day[]) {
   const params = { id };
   const get = () => organiser.call(orderOfPlayApi.get, { params });
+  const categories = async () =>
+    Promise.all(
+      (await get()).categoryIds.map((own) =>
+        organiser.call(tournamentsApi.get, { params: { id: own } }),
+      ),
+    );
   return {
     get,
     plan: (changes?: Partial<OrderForm>) =>
@@ -24,7 +31,7 @@ export function orderDesk(organiser: TestUser, id: string, days: Day[]) {
       organiser.call(orderOfPlayApi.change, { params, body: { change, version } }),
     /** Of every category. */
     fixtures: async () =>
-      (await get()).categories.flatMap(({ id: categoryId, draw, entries }) =>
+      (await categories()).flatMap(({ id: categoryId, draw, entries }) =>
         viewDraw(
           draw!,
           (entryId) => entries.find((entry) => entry.id === entryId)!.name,

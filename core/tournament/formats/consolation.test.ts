@@ -123,8 +123,8 @@ test('a fixture waits only while one of its feeders, which all come before it, i
 
 test('a line is named by the first match that its entrant plays', () => {
   expect(consolationOf(drawOf(5))).toEqual([
-    'Consolation semi-final 1: P1, if beaten v Loser of Quarter-final 2',
-    'Consolation semi-final 2: Loser of Semi-final 2 v Bye',
+    'Consolation semi-final 1: P1, if beaten v P5 or P4',
+    'Consolation semi-final 2: P3 or P2 v Bye',
     'Consolation final: Winner of Consolation semi-final 1 v Winner of Consolation semi-final 2',
   ]);
   expect(describeDraw(5, RULES)[1]).toBe('A consolation draw of up to 2 matches.');

@@ -3,8 +3,9 @@ import { foldForSearch } from '@core/text';
 import { eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../../context';
+import { eventIdOf } from '../lock';
 import { readEvent } from '../recent';
-import { eventIdOf, loadEvent, type StoredEvent } from '../stored';
+import type { StoredEvent } from '../stored';
 import { tournaments } from '../tables';
 import { playersOf } from './guests';
 
@@ -24,7 +25,7 @@ export function readCategories(ctx: Context, event: StoredEvent): Promise<Stored
 
 /** For a change, as they are now. Locking one category locks them all. */
 export function loadCategories(ctx: Context, locked: StoredEvent): Promise<StoredEvent[]> {
-  return eachCategory(locked, (id) => loadEvent(ctx, id));
+  return eachCategory(locked, (id) => readEvent(ctx, id));
 }
 
 /** Whoever asks, and none if it is gone. */

@@ -41,6 +41,7 @@ export async function fixturesAsAgreed(
     Object.values(lineUpOf(event, no)?.sides ?? {}).some((entry) => followed.has(entry));
   const rows = await agreedTimes(db).execute({ id: event.id });
   const agreed = new Map(rows.filter(isFollowed).map((row) => [row.no, row]));
+  if (agreed.size === 0) return event.fixtures;
   return event.fixtures.map((fixture) => {
     const plan = agreed.get(fixture.no);
     if (!plan) return fixture;

@@ -1,7 +1,7 @@
 import type { FixtureMatch, Tournament } from '@core/api/tournamentShapes';
 import { matchingSide, sideOf, statusAt } from '@core/matches';
 import { scoreSeenBy } from '@core/scoring';
-import { settleDraw } from '@core/tournament';
+import { DrawReader } from '@core/tournament';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -14,7 +14,7 @@ import { lineUpBetween } from './sendToPlayers';
 /** What its players logged for a fixture that has no result, from the fixture's side a. */
 function loggedFor(event: StoredEvent, no: number, match: Match): FixtureMatch['logged'] {
   if (match.organiserId || match.status === 'void') return null;
-  const { a, b } = settleDraw(drawOf(event)!).outcomes[no];
+  const { a, b } = new DrawReader(drawOf(event)!).outcome(no);
   const side = a && b && matchingSide(lineUpBetween(event, { a, b }), match.lineUp);
   return side ? { score: scoreSeenBy(side, match.score), playedOn: match.playedOn } : null;
 }
@@ -40,7 +40,8 @@ export async function fixtureMatches(
         eq(fixtures.tournamentId, event.id),
         isOrganiser ? sql`(${isUnsettled} or ${isOwn})` : isOwn,
       ),
-    );
+    )
+    .orderBy(fixtures.no);
   const shown = rows.map(({ no, match }) => ({
     no,
     matchId: sideOf(match.lineUp, viewer.id) ? match.id : null,

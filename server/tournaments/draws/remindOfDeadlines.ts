@@ -7,7 +7,8 @@ import type { Context } from '../../context';
 import { matches } from '../../matches/tables';
 import { announce, followersOf } from '../announce';
 import { requireDraw } from '../phases';
-import { loadEvent, type StoredEvent } from '../stored';
+import { loadEvent } from '../load';
+import type { StoredEvent } from '../stored';
 import { fixtures, HAS_DEADLINE, tournaments } from '../tables';
 
 /** On the city's clock. */

@@ -6,10 +6,10 @@ import { t } from '@core/language';
 import { playerIdsOf } from '@core/matches';
 import {
   changeSince,
+  fixtureViewer,
   likelyDay,
   recordResult,
   undoResult,
-  viewDraw,
   type FixtureView,
   type Result,
 } from '@core/tournament';
@@ -18,14 +18,17 @@ import { isEqual } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockPlayers } from '../../matches/lockPlayers';
-import { loadVisible, lockVisible, organises, requireOrganiser } from '../access';
+import { ifVisible, loadVisible, organises, requireOrganiser } from '../access';
+import { refreshScreens } from '../announce';
+import { lockFixtures } from '../lock';
 import { requireLiveDraw } from '../phases';
 import { saveProgress } from '../lifecycle';
-import { withReadableText } from '../readText';
+import { readableNames } from '../readText';
 import { accountIdsOf, type StoredEvent } from '../stored';
 import { fixtures } from '../tables';
 import type { FixtureAddress } from './schedule';
 import { lineUpBetween, sendToPlayers } from './sendToPlayers';
+import { tellOfResult } from './tellOfResult';
 import { whyNotThatDay } from './whyNotThatDay';
 
 function toResult(
@@ -54,6 +57,7 @@ async function sendAgain(
     .from(fixtures)
     .where(and(eq(fixtures.tournamentId, event.id), eq(fixtures.no, no)));
   await sendToPlayers(ctx, organiser, event, saved, form);
+  refreshScreens(ctx, event);
 }
 
 export async function setResult(
@@ -63,11 +67,11 @@ export async function setResult(
   form: ResultForm,
 ): Promise<void> {
   await lockPlayers(ctx, playerIdsOf(lineUpBetween(await loadVisible(ctx, viewer, id), form.seen)));
-  const event = await lockVisible(ctx, viewer, id);
+  const event = await ifVisible(ctx, viewer, await lockFixtures(ctx, id));
   const draw = requireLiveDraw(event);
-  const { nameOf } = await withReadableText(ctx, viewer, event);
-  const fixture = viewDraw(draw, nameOf).fixtures[no];
-  if (!fixture) throw notFound('match');
+  if (!draw.fixtures[no]) throw notFound('match');
+  const nameOf = await readableNames(ctx, viewer, event);
+  const fixture = fixtureViewer(draw, nameOf)(no);
   if (!event.playersEnterResults || !playsIn(viewer, event, fixture))
     requireOrganiser(viewer, event);
 
@@ -104,6 +108,9 @@ export async function setResult(
     .values({ tournamentId: id, no, ...entered })
     .onConflictDoUpdate({ target: [fixtures.tournamentId, fixtures.no], set: entered })
     .returning();
-  await sendToPlayers(ctx, viewer, event, saved, form);
+  const day = await sendToPlayers(ctx, viewer, event, saved, form);
+  tellOfResult(ctx, event, changed.draw, { ...saved, playedOn: day });
+  // A struck-out match may have given way to a new one, which a frame doesn't say.
+  if (fixture.isStruckOut) refreshScreens(ctx, event);
   await saveProgress(ctx, event, changed.draw, { by: viewer });
 }

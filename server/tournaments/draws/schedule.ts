@@ -4,7 +4,7 @@ import { day as daySchema } from '@core/api/fields';
 import type { BookingForm } from '@core/api/tournamentDraws';
 import { t } from '@core/language';
 import { instantAt, type Day } from '@core/time';
-import { addsRounds, isUnplayed, settleDraw } from '@core/tournament';
+import { addsRounds, DrawReader, isUnplayed } from '@core/tournament';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { requireVersion } from '../../repeats/versions';
@@ -42,8 +42,8 @@ export async function bookFixture(
 ): Promise<void> {
   const event = await lockOwn(ctx, viewer, id);
   const draw = requireLiveDraw(event);
-  const outcome = settleDraw(draw).outcomes[no];
-  if (!outcome) throw notFound('match');
+  if (!draw.fixtures[no]) throw notFound('match');
+  const outcome = new DrawReader(draw).outcome(no);
   const earlier = (await fixturesAsAgreed(ctx, viewer, event)).find((own) => own.no === no);
   requireVersion(version, earlier?.bookingVersion ?? 0);
   const booking = {

@@ -1,6 +1,7 @@
 import type { ResultForm } from '@core/api/tournamentDraws';
 import { playerIdsOf, type LineUp } from '@core/matches';
 import type { Side } from '@core/scoring';
+import type { Day } from '@core/time';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
@@ -25,19 +26,23 @@ export function linkTo(
   return { fixtureId, cityId, event: { name, link: `/tournaments/${id}` } };
 }
 
-/** Keeps the players' match in step with a fixture: whatever an account holder played is one. */
+/**
+ * Keeps the players' match in step with a fixture: whatever an account holder played is one.
+ * Returns the fixture's day, which becomes the players' own where they had logged this result.
+ */
 export async function sendToPlayers(
   ctx: Context,
   enteredBy: Viewer,
   event: StoredEvent,
   { id, result, playedOn }: typeof fixtures.$inferSelect,
   { isSameMatch, canAnswer }: Pick<ResultForm, 'isSameMatch' | 'canAnswer'>,
-): Promise<void> {
+): Promise<Day | null> {
   const lineUp = result && lineUpBetween(event, result);
   const score = result?.score;
   const wasPlayed = lineUp && playedOn && score && score.ending !== 'walkover';
   if (!wasPlayed || playerIdsOf(lineUp).length === 0) {
-    return withdrawFixtureResult(ctx, enteredBy.id, id);
+    await withdrawFixtureResult(ctx, enteredBy.id, id);
+    return playedOn;
   }
   const day = await recordFixtureResult(
     ctx,
@@ -60,4 +65,5 @@ export async function sendToPlayers(
   );
   if (day !== playedOn)
     await ctx.db.update(fixtures).set({ playedOn: day }).where(eq(fixtures.id, id));
+  return day;
 }

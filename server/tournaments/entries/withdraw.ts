@@ -7,9 +7,9 @@ import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { lockVisible, requireEntry, requireOrganiser } from '../access';
 import { requireLiveDraw } from '../phases';
-import { announce, announceDeparture, followersOf } from '../announce';
+import { announce, announceDeparture, followersOf, refreshScreens } from '../announce';
 import { saveProgress } from '../lifecycle';
-import { withReadableText } from '../readText';
+import { readableNames } from '../readText';
 import { stateOf, type StoredEntry, type StoredEvent } from '../stored';
 import { entries } from '../tables';
 import { recountPlaces } from './insert';
@@ -24,7 +24,7 @@ export async function changeWithdrawal(
   isWithdrawn: boolean,
 ): Promise<void> {
   const change = isWithdrawn ? withdrawEntrant : reinstateEntrant;
-  const { nameOf } = await withReadableText(ctx, 'pool' in by ? by : null, event);
+  const nameOf = await readableNames(ctx, 'pool' in by ? by : null, event);
   const changed = change(requireLiveDraw(event), entry.id, nameOf);
   if (!changed.ok) throw new Refusal('conflict', changed.reason);
   const latest = Math.max(...event.entries.map(({ withdrawalOrder }) => withdrawalOrder ?? 0));
@@ -37,6 +37,7 @@ export async function changeWithdrawal(
     .where(eq(entries.id, entry.id));
   if (takesEntries(event)) await recountPlaces(ctx, event);
   await saveProgress(ctx, event, changed.draw, { by });
+  refreshScreens(ctx, event);
 
   const kind = isWithdrawn ? 'entryWithdrawn' : 'entryReinstated';
   await announce(ctx, event, { to: followersOf([entry]), kind, by });

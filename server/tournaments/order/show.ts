@@ -1,11 +1,9 @@
 import type { OrderOfPlay } from '@core/api/orderOfPlay';
-import type { Tournament } from '@core/api/tournamentShapes';
 import { findBreaches } from '@core/tournament/order';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { loadVisible, requireOrganiser } from '../access';
 import { readCategories } from '../categories/read';
-import { showTournament } from '../present';
 import { bookedFixtures, lacksCourt, venueOf, type BookedFixture } from './bookings';
 import { readOrder } from './storedOrder';
 
@@ -17,12 +15,8 @@ export async function showOrder(ctx: Context, viewer: Viewer, id: string): Promi
   const order = event.orderOfPlay && readOrder(event.orderOfPlay, event.startDay);
   const booked = order ? bookedFixtures(await readCategories(ctx, event), order, ctx.now) : [];
   const timed = booked.filter((fixture) => fixture.booked);
-  const categories: Tournament[] = [];
-  for (const category of event.categories) {
-    categories.push(await showTournament(ctx, viewer, category.id));
-  }
   return {
-    categories,
+    categoryIds: event.categories.map((category) => category.id),
     version: order?.version ?? 0,
     settings: order,
     closed: order?.closed ?? [],

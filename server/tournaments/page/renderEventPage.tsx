@@ -1,17 +1,16 @@
 /** The page behind an event's public link. It shows no contact, and children only as initials. */
-import { currentLanguage, t, type Language } from '@core/language';
-import { kindOfEvent, viewDraw } from '@core/tournament';
-import { minuteOf } from '@core/tournament/order';
+import { t } from '@core/language';
+import { oncePerObject } from '@core/oncePerObject';
+import { kindOfEvent } from '@core/tournament';
 import { compact } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { writeDays } from '../../http/pageDates';
 import { renderPublicPage } from '../../http/publicPage';
-import { pageReader } from '../../visibility/text/limitText';
-import { readCategories } from '../categories/read';
-import { withReadableText, type ReadableEvent } from '../readText';
-import { drawOf, type StoredEvent } from '../stored';
+import type { ReadableEvent } from '../readText';
+import type { StoredEvent } from '../stored';
 import EventPage from './EventPage';
+import { shownCategories } from './shownCategories';
 import { EVENT_PAGE_CSS } from './styles';
 import type { ShownCategory } from './timetable';
 
@@ -62,34 +61,18 @@ function render(
   });
 }
 
-const rendered = new WeakMap<
-  StoredEvent,
-  Partial<Record<Language, { state: string; page: string }>>
->();
+const plainPageOf = oncePerObject((categories: ShownCategory[], ctx: Context) =>
+  render(ctx, categories, {}),
+);
 
-/** For those without a sign-in it is drawn once for each language, minute and state of an event, however many follow it. */
 export async function renderEventPage(
   ctx: Context,
   viewer: Viewer | null,
   first: StoredEvent,
   query: Query,
 ): Promise<string> {
-  const stored = await readCategories(ctx, first);
-  const language = currentLanguage();
-  const state = [Math.floor(minuteOf(ctx.now)), ...stored.map(({ stamp }) => stamp)].join();
-  const isShared = !viewer && !query.name && !query.refresh;
-  const cached = rendered.get(first)?.[language];
-  if (isShared && cached?.state === state) return cached.page;
-
-  const categories: ShownCategory[] = [];
-  for (const category of stored) {
-    if (viewer?.pool === 'youth' && category.pool === 'adult') continue;
-    const reader = pageReader(viewer, category.pool, category.country);
-    const event = await withReadableText(ctx, null, category, reader);
-    const draw = drawOf(event);
-    categories.push({ event, view: draw && viewDraw(draw, event.nameOf) });
-  }
-  const page = render(ctx, categories, query);
-  if (isShared) rendered.set(first, { ...rendered.get(first), [language]: { state, page } });
-  return page;
+  const categories = await shownCategories(ctx, viewer, first);
+  return query.name || query.refresh
+    ? render(ctx, categories, query)
+    : plainPageOf(categories, ctx);
 }

@@ -1,8 +1,9 @@
 /** The matches of all an event's categories, by time. */
+import { oncePerObject } from '@core/oncePerObject';
 import { foldForSearch } from '@core/text';
 import { isUnplayed, playersIn, type DrawView, type FixtureView } from '@core/tournament';
 import { minuteOf } from '@core/tournament/order';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { memoize, sortBy, uniqBy } from 'es-toolkit';
 import type { ReadableEvent } from '../readText';
 
 export interface ShownCategory {
@@ -21,7 +22,7 @@ const USUAL_MATCH_MINUTES = 90;
 
 export const byCourtName = new Intl.Collator('en', { numeric: true }).compare;
 
-export function listFixtures(categories: ShownCategory[]): ListedFixture[] {
+export const listFixtures = oncePerObject((categories: ShownCategory[]): ListedFixture[] => {
   const listed = categories.flatMap(({ event, view }) =>
     (view?.fixtures ?? [])
       .filter(
@@ -39,7 +40,7 @@ export function listFixtures(categories: ShownCategory[]): ListedFixture[] {
     listed.sort((a, b) => byCourtName(a.court, b.court)),
     ['start'],
   );
-}
+});
 
 /** What is on each court, and what follows it there. A match without a result may run to twice its length. */
 export function nowAndNext(
@@ -69,8 +70,10 @@ export function fixturesNaming(fixtures: ListedFixture[], typed: string): Listed
   if (words.length === 0) return [];
   const hasWords = (name: string): boolean =>
     words.every((word) => foldForSearch(name).includes(word));
-  const withSide = (isWanted: (name: string) => boolean): ListedFixture[] =>
-    fixtures.filter(({ a, b }) => [a, b].some(({ id, name }) => id && isWanted(name)));
+  function withSide(test: (name: string) => boolean): ListedFixture[] {
+    const isWanted = memoize(test);
+    return fixtures.filter(({ a, b }) => [a, b].some(({ id, name }) => id && isWanted(name)));
+  }
   // "Rui Berg" isn't the pair of Rui Dias and Eva Berg, unless nobody has that name.
   const ofPerson = withSide((name) => playersIn(name).some(hasWords));
   return ofPerson.length > 0 ? ofPerson : withSide(hasWords);

@@ -35,6 +35,11 @@ const blocksQuery = preparedOnce((db) =>
     .prepare('blocks_of_reader'),
 );
 
+/** Whichever of the two made them. */
+export function blocksOf({ db }: Context, userId: string): Promise<(typeof blocks.$inferSelect)[]> {
+  return blocksQuery(db).execute({ id: userId });
+}
+
 const COURT_NUMBER = /(?<![\p{L}\d])\d{1,2}(?![^\p{L}]*\d|\p{L})|(?<=^|^\S+ )[A-Z]$/u;
 
 /** All that a youth reads of a fixture's court: "Court 2", or nothing if it has no number. */
@@ -74,7 +79,7 @@ export async function limitText<Value>(
 ): Promise<Value> {
   if (!limitsText(schema)) return value;
   const isYouth = reader.pool === 'youth';
-  const ownBlocks = reader.id ? await blocksQuery(ctx.db).execute({ id: reader.id }) : [];
+  const ownBlocks = reader.id ? await blocksOf(ctx, reader.id) : [];
   if (!isYouth && ownBlocks.length === 0 && !holdsRemovedName(value)) return value;
   const blocksWith = groupBy(ownBlocks, ({ blockerId, blockedId }) =>
     blockerId === reader.id ? blockedId : blockerId,

@@ -4,8 +4,9 @@ import { inviteStatus } from '@core/invites';
 import { isImminent } from '@core/schedule';
 import type { ReactNode } from 'react';
 import { useHasUnsentResult } from '@/hooks/invites/useScoresDue';
-import { useDrawView, useTournament } from '@/hooks/tournaments/useTournament';
+import { useTournament } from '@/hooks/tournaments/useTournament';
 import { scoredPlan } from '@/services/scoreboard/scoredMatch';
+import { drawViewOf } from '@/services/tournaments/drawView';
 import KeepFixtureScore from './KeepFixtureScore';
 import KeepScoreRow from './KeepScoreRow';
 
@@ -17,7 +18,7 @@ interface Props {
 /** Its sets, and where its result goes, are the event's to say. */
 function PlannedFixture({ tournamentId, no }: NonNullable<Invite['fixture']>): ReactNode {
   const event = useTournament(tournamentId).data;
-  const fixture = useDrawView(event).fixtures[no];
+  const fixture = drawViewOf(event).fixtures[no];
   return event && fixture && <KeepFixtureScore event={event} fixture={fixture} />;
 }
 

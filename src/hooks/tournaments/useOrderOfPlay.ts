@@ -1,18 +1,46 @@
 import { orderOfPlayApi, type OrderChange, type OrderOfPlay } from '@core/api/orderOfPlay';
 import { t } from '@core/language';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
+import { compact } from 'es-toolkit/array';
 import { call } from '@/services/api/client';
+import type { ShownOrder } from '@/services/tournaments/orderOfPlay';
+import { tournamentQuery } from '@/services/tournaments/tournamentQuery';
 import { toast } from '@/stores/prompts';
 import { useServerData } from '..';
 import { useTask, type Runnable } from '../useAction';
+import { useIsInView } from '../useIsInView';
 
-export function useOrderOfPlay(id: string): UseQueryResult<OrderOfPlay> {
-  return useServerData(orderOfPlayApi.get, { params: { id } });
+interface OrderSource {
+  data: ShownOrder | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+  isFetchedAfterMount: boolean;
+}
+
+/** Its categories are the app's own copies, which results reach one at a time. */
+export function useOrderOfPlay(id: string): OrderSource {
+  const {
+    data: order,
+    error,
+    refetch,
+    isFetchedAfterMount,
+  } = useServerData(orderOfPlayApi.get, { params: { id } });
+  const results = useQueries({
+    queries: (order?.categoryIds ?? []).map(tournamentQuery),
+    subscribed: useIsInView(),
+  });
+  const categories = compact(results.map(({ data }) => data));
+  return {
+    data: order && categories.length === results.length ? { ...order, categories } : undefined,
+    error: error ?? results.find((result) => !result.data)?.error ?? null,
+    refetch: () => Promise.all([refetch(), ...results.map((result) => result.refetch())]),
+    isFetchedAfterMount,
+  };
 }
 
 /** Says how many matches a change moved, and asks before a move by hand moves others. */
 export function useOrderChange(
-  { categories: [{ id }], version }: OrderOfPlay,
+  { categoryIds: [id], version }: OrderOfPlay,
   onSaved: () => void,
 ): Runnable<OrderChange> {
   const task: Runnable<OrderChange> = useTask(

@@ -17,13 +17,14 @@ import {
 import { NO_TIME, timeAndCourtOf, whenAndWhere } from '@/components/invites/compose/drafts';
 import WhenAndWhereFields from '@/components/invites/compose/WhenAndWhereFields';
 import FixtureTile from '@/components/tournaments/draw/FixtureTile';
-import { useDrawView, useTournament } from '@/hooks/tournaments/useTournament';
+import { useTournament } from '@/hooks/tournaments/useTournament';
 import { useAccount, useServerData } from '@/hooks';
 import { useServerForm } from '@/hooks/useServerForm';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 import { dotted, formatDay } from '@/services/format';
 import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
+import { drawViewOf } from '@/services/tournaments/drawView';
 import { toast } from '@/stores/prompts';
 
 const screenTitle = (): string => t('Propose a time');
@@ -84,7 +85,7 @@ export default function ProposeFixtureTimeScreen({
   const account = useAccount();
   const source = useTournament(params.id);
   const event = source.data;
-  const fixture = useDrawView(event).fixtures[Number(params.no)];
+  const fixture = drawViewOf(event).fixtures[Number(params.no)];
   const setup = useServerData(
     invitesApi.setup,
     { query: { cityId: event?.cityId, courtId: event?.courtId ?? undefined } },

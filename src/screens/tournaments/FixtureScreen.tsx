@@ -6,10 +6,11 @@ import { Action, DetailFrame, StatusMessage } from '@/components/common';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import FixtureSummary from '@/components/tournaments/fixture/FixtureSummary';
 import ResultEditor from '@/components/tournaments/fixture/ResultEditor';
-import { useDrawView, useTournament } from '@/hooks/tournaments/useTournament';
+import { useTournament } from '@/hooks/tournaments/useTournament';
 import { useAccount } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
+import { drawViewOf } from '@/services/tournaments/drawView';
 import { mayEnterResult } from '@/services/tournaments/mayEnterResult';
 
 export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixture'>): ReactNode {
@@ -17,7 +18,7 @@ export default function FixtureScreen({ route, navigation }: ScreenProps<'Fixtur
   const account = useAccount();
   const source = useTournament(id);
   const event = isWithdrawn(source.error) ? undefined : source.data;
-  const fixture = useDrawView(event).fixtures[Number(no)];
+  const fixture = drawViewOf(event).fixtures[Number(no)];
   const toEvent = (): void => navigation.popTo('Tournament', { id }, { merge: true });
 
   if (!event || !fixture) {

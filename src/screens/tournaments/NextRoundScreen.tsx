@@ -34,8 +34,8 @@ import LeavingSwitch from '@/components/tournaments/entries/LeavingSwitch';
 import OrganiserFrame from '@/components/tournaments/OrganiserFrame';
 import { useAction } from '@/hooks';
 import { useSwaps } from '@/hooks/tournaments/useSwaps';
-import { useDrawView } from '@/hooks/tournaments/useTournament';
 import type { ScreenProps } from '@/navigation/types';
+import { drawViewOf } from '@/services/tournaments/drawView';
 import { playsNextRound } from '@/services/tournaments/rounds';
 
 interface Props extends Pick<ScreenProps<'NextRound'>, 'navigation'> {
@@ -59,7 +59,7 @@ function LeaveOut({ id, entryId }: { id: string; entryId: string }): ReactNode {
 function RoundStarter({ event, draw, navigation }: Props): ReactNode {
   const { id, entries } = event;
   const today = dayIn(event.timeZone, new Date());
-  const view = useDrawView(event);
+  const view = drawViewOf(event);
   // Fixed as the screen opens, so that a round started elsewhere isn't followed by yet another.
   const [round] = useState(currentRound(draw) + 1);
   const [lastDay, setLastDay] = useState(() => proposeDeadline(draw, today));

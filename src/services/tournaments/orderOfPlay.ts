@@ -4,10 +4,16 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { dayIn, daysAfter, type Day } from '@core/time';
-import { formatOf, isUnplayed, viewDraw, type FixtureView } from '@core/tournament';
+import { formatOf, isUnplayed, type FixtureView } from '@core/tournament';
 import { courtIndexIn, fixtureKey, minuteOf, type Slot } from '@core/tournament/order';
 import { sortBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
+import { drawViewOf } from './drawView';
+
+export interface ShownOrder extends OrderOfPlay {
+  categories: Tournament[];
+}
 
 export interface BookedMatch extends Slot {
   key: string;
@@ -17,12 +23,11 @@ export interface BookedMatch extends Slot {
 }
 
 /** By time. A match that was settled before its time no longer holds its slot. */
-export function bookedMatches({ categories, settings }: OrderOfPlay): BookedMatch[] {
+export function bookedMatches({ categories, settings }: ShownOrder): BookedMatch[] {
   const now = minuteOf(new Date());
-  const matches = categories.flatMap((category) => {
-    const names = new Map(category.entries.map(({ id, name }) => [id, name]));
-    const view = category.draw && viewDraw(category.draw, (id) => names.get(id) ?? '');
-    return (view?.fixtures ?? []).flatMap((fixture): BookedMatch | [] => {
+  const dayOfStart = memoize((startsAt: string) => dayIn(categories[0].timeZone, startsAt));
+  const matches = categories.flatMap((category) =>
+    drawViewOf(category).fixtures.flatMap((fixture): BookedMatch | [] => {
       const { startsAt, a, b, no, court, score } = fixture;
       if (!startsAt || a.isBye || b.isBye) return [];
       const start = minuteOf(startsAt);
@@ -31,10 +36,10 @@ export function bookedMatches({ categories, settings }: OrderOfPlay): BookedMatc
         : score?.sets.length && start <= now;
       if (!holdsSlot) return [];
       const slot = { start, court: courtIndexIn(settings?.courts ?? [], court) };
-      const day = dayIn(category.timeZone, startsAt);
+      const day = dayOfStart(startsAt);
       return { ...slot, key: fixtureKey(category.id, no), category, fixture, day };
-    });
-  });
+    }),
+  );
   return sortBy(matches, ['start', 'court']);
 }
 
@@ -48,7 +53,7 @@ const UNPLANNED = { matchMinutes: 30, restMinutes: 0 };
 
 /** A match of any category that would need this one's court or players at this start. */
 export function findClashInEvent(
-  order: OrderOfPlay,
+  order: ShownOrder,
   category: Tournament,
   fixture: FixtureView,
   start: Date,
@@ -96,12 +101,12 @@ export function withAnotherDay(days: OrderForm['days']): OrderForm['days'] {
   return [...days, { ...last, day: last.day && daysAfter(last.day, 1) }];
 }
 
-export const leaguesOf = ({ categories }: OrderOfPlay): Tournament[] =>
+export const leaguesOf = ({ categories }: ShownOrder): Tournament[] =>
   categories.filter((category) => formatOf(category).isLeague);
 
 const USUAL = { courts: 4, days: 3, from: '09:00', to: '21:00', lastMinute: '23:59' };
 
-export function orderFormOf(order: OrderOfPlay): OrderForm {
+export function orderFormOf(order: ShownOrder): OrderForm {
   const { settings, version, categories } = order;
   if (settings) return { ...settings, version };
   const [{ startDay, endDay, startTime, endTime, timeZone }] = categories;

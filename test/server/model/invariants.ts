@@ -6,7 +6,7 @@ import { HEALTH_HISTORY_DAYS } from '@core/health';
 import { counts, isSameResult, outcomeOf, playerIdsOf, TRANSITIONS } from '@core/matches';
 import { daysAfter } from '@core/time';
 import { lineUpBetween } from '@server/tournaments/draws/sendToPlayers';
-import { loadEvent } from '@server/tournaments/stored';
+import { loadEvent } from '@server/tournaments/load';
 import { countBy, differenceBy, isEqual, sumBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { historyOf } from '../../support/matches';

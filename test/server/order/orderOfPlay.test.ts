@@ -96,6 +96,17 @@ test('running late moves what hasn’t started, and not from a stale screen', as
   expect(await slots()).toEqual(['06T09:30 Court 1', '06T09:30 Court 2', '06T11:30 Court 1']);
 });
 
+test('a screen from before a redraw can move no match', async () => {
+  const { event, desk } = await knockoutOfFour();
+  await desk.plan();
+  const { version } = await desk.get();
+  await event.draw();
+  const slot = { court: 'Court 2', day, time: '18:00' };
+  const move = (seen) => desk.change({ kind: 'move', categoryId: event.id, no: 0, ...slot }, seen);
+  await expect(move(version)).rejects.toMatchObject({ code: 'conflict', field: 'version' });
+  await expect(move((await desk.get()).version)).resolves.toHaveProperty('moved');
+});
+
 const overTwoDays = {
   days: [
     { day, from: '09:00', to: '11:00' },

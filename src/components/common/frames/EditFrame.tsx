@@ -1,12 +1,16 @@
 /** Holds a form back until the server has been asked, so that it never starts from a stale copy. */
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
 import WaitingFrame from './WaitingFrame';
 
 interface Props<Data> {
   title: string;
-  source: UseQueryResult<Data>;
+  source: {
+    data: Data | undefined;
+    error: Error | null;
+    refetch: () => unknown;
+    isFetchedAfterMount: boolean;
+  };
   /** Draws the form, with its own frame. */
   children: (data: Data) => ReactNode;
 }

@@ -15,7 +15,7 @@ interface Props {
 }
 
 const TILE_WIDTHS = { singles: 224, doubles: 272 };
-const SLOT_HEIGHT = 88;
+const SLOT_HEIGHTS = { singles: 88, doubles: 128 };
 const CONNECTOR_WIDTH = 28;
 const BEND = 8;
 
@@ -42,7 +42,7 @@ export default function BracketTree({ event, rounds }: Props): ReactNode {
   return (
     <ScrollView horizontal tabIndex={0} style={styles.scroller} contentContainerStyle={styles.tree}>
       {rounds.map(({ name, fixtures }, depth) => {
-        const height = SLOT_HEIGHT * scale * 2 ** depth;
+        const height = SLOT_HEIGHTS[event.discipline] * scale * 2 ** depth;
         return (
           <Column key={name}>
             <AppText variant="labelLarge" tone="muted" style={depth > 0 && styles.pastConnector}>

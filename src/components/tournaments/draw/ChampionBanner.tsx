@@ -3,9 +3,9 @@ import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import trophy from '@iconify-icons/mdi/trophy';
 import type { ReactNode } from 'react';
+import { drawViewOf } from '@/services/tournaments/drawView';
 import { useColors } from '@/theme';
 import { Column, CourtBanner, SvgIcon, Row, AppText } from '../../common';
-import { useDrawView } from '@/hooks/tournaments/useTournament';
 
 interface Props {
   event: Tournament;
@@ -14,7 +14,7 @@ interface Props {
 export default function ChampionBanner({ event }: Props): ReactNode {
   const colors = useColors();
   const champions = event.entries.filter(({ isChampion }) => isChampion);
-  const final = useDrawView(event).fixtures.findLast(({ stage }) => stage === 'knockout');
+  const final = drawViewOf(event).fixtures.findLast(({ stage }) => stage === 'knockout');
   if (champions.length === 0) return null;
   return (
     <CourtBanner>

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import type { Swaps } from '@/hooks/tournaments/useSwaps';
 import { radius, space, useColors } from '@/theme';
 import { Action, AppText, Panel, SvgIcon, Tappable } from '../../common';
+import GrowingList from '../../common/GrowingList';
 
 interface Props {
   event: Tournament;
@@ -17,46 +18,49 @@ interface Props {
   noteOf: (entryId: string) => ReactNode;
 }
 
-function cardsOf(event: Tournament, order: string[]): { title?: string; ids: string[] }[] {
+function cardsOf(event: Tournament, order: string[]): { title?: string; rows: string[] }[] {
   const { plan, groupName } = formatOf(event);
   const { groups, fixtures } = plan(order, event);
-  if (groups.length > 0) return groups.map((ids, group) => ({ title: groupName(group), ids }));
+  if (groups.length > 0) return groups.map((rows, group) => ({ title: groupName(group), rows }));
   return fixtures
     .map(({ a, b }) => ({
-      ids: [a, b].flatMap((side) => (side.kind === 'entrant' ? side.id : [])),
+      rows: [a, b].flatMap((side) => (side.kind === 'entrant' ? side.id : [])),
     }))
-    .filter(({ ids }) => ids.length > 0);
+    .filter(({ rows }) => rows.length > 0);
 }
 
 export default function DrawPreview({ event, swaps, noteOf }: Props): ReactNode {
   const colors = useColors();
   const entries = keyBy(event.entries, ({ id }) => id);
+  const cards = cardsOf(event, swaps.order);
   return (
     <>
       <AppText tone="muted">{t('Tap two entrants to swap their places.')}</AppText>
-      {cardsOf(event, swaps.order).map(({ title, ids }, at) => (
-        <Panel key={at} role="group" aria-label={title} title={title} style={styles.card}>
-          {ids.map((id) => (
-            <Tappable
-              key={id}
-              role="checkbox"
-              aria-checked={id === swaps.pickedId}
-              style={[
-                styles.line,
-                id === swaps.pickedId && { backgroundColor: colors.primaryContainer },
-              ]}
-              onPress={() => swaps.pick(id)}
-            >
-              <AppText grow variant="bodyLarge">
-                {entries[id]?.name}
-              </AppText>
-              {noteOf(id)}
-              <SvgIcon icon={swapVertical} size={20} color={colors.outline} />
-            </Tappable>
-          ))}
-          {ids.length === 1 && <AppText tone="muted">{t('Bye')}</AppText>}
-        </Panel>
-      ))}
+      <GrowingList sections={cards} rowsAtOnce={8}>
+        {({ title, rows }, at) => (
+          <Panel key={at} role="group" aria-label={title} title={title} style={styles.card}>
+            {rows.map((id) => (
+              <Tappable
+                key={id}
+                role="checkbox"
+                aria-checked={id === swaps.pickedId}
+                style={[
+                  styles.line,
+                  id === swaps.pickedId && { backgroundColor: colors.primaryContainer },
+                ]}
+                onPress={() => swaps.pick(id)}
+              >
+                <AppText grow variant="bodyLarge">
+                  {entries[id]?.name}
+                </AppText>
+                {noteOf(id)}
+                <SvgIcon icon={swapVertical} size={20} color={colors.outline} />
+              </Tappable>
+            ))}
+            {cards[at].rows.length === 1 && <AppText tone="muted">{t('Bye')}</AppText>}
+          </Panel>
+        )}
+      </GrowingList>
       {swaps.isChanged && <Action kind="quiet" label={t('Undo the swaps')} onPress={swaps.reset} />}
     </>
   );

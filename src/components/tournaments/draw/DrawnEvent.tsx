@@ -4,11 +4,11 @@ import { t } from '@core/language';
 import { addsRounds, takesEntries } from '@core/tournament';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
+import { drawViewOf } from '@/services/tournaments/drawView';
 import { myEntryIds } from '@/services/tournaments/entries';
 import { Callout, chosenOption, Segments } from '../../common';
 import EventDetails from '../details/EventDetails';
 import OrderRow from '../order/OrderRow';
-import { useDrawView } from '@/hooks/tournaments/useTournament';
 import Brackets from './Brackets';
 import ChampionBanner from './ChampionBanner';
 import CurrentRound from './CurrentRound';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export default function DrawnEvent({ event, part, onChangePart }: Props): ReactNode {
-  const view = useDrawView(event);
+  const view = drawViewOf(event);
   const round = addsRounds(event) ? view.rounds.at(-1) : undefined;
   const tablesName = view.groups.length > 1 ? t('Groups') : t('standings::Table');
   const parts = compact([

@@ -4,9 +4,11 @@ import { t, translatedTable } from '@core/language';
 import { foldForSearch } from '@core/text';
 import { involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
+import { memoize } from 'es-toolkit/function';
 import { Fragment, useState, type ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
-import { Action, ChipChoices, optionsFrom, StatusMessage, SearchField } from '../../common';
+import { ChipChoices, optionsFrom, StatusMessage, SearchField } from '../../common';
+import GrowingList from '../../common/GrowingList';
 import FixtureTile from './FixtureTile';
 import RoundHeading from './RoundHeading';
 
@@ -22,7 +24,6 @@ const FILTER_NAMES = translatedTable(() => ({
 }));
 type Filter = keyof typeof FILTER_NAMES;
 
-const SHOWN_AT_ONCE = 50;
 const SEARCHED_FROM_ENTRANTS = 9;
 
 /** What tells a fixture from the others of its round. */
@@ -34,24 +35,22 @@ function captionOf({ groupName, name }: FixtureView, { groups, rounds }: DrawVie
 export default function FixtureList({ event, view }: Props): ReactNode {
   const [chosen, setChosen] = useState<Filter>();
   const [typed, setTyped] = useState('');
-  const [limit, setLimit] = useState(SHOWN_AT_ONCE);
   const mine = myEntryIds(event);
   const filter = chosen ?? (event.status === 'finished' ? 'played' : 'unplayed');
   const sought = foldForSearch(typed);
+  const isSought = memoize((name: string) => foldForSearch(name).includes(sought));
 
   function isListed(fixture: FixtureView): boolean {
     const { a, b } = fixture;
     if (a.isBye || b.isBye) return false;
-    if (sought && !foldForSearch(`${a.name} ${b.name}`).includes(sought)) return false;
+    if (sought && !isSought(a.name) && !isSought(b.name)) return false;
     return filter === 'mine'
       ? involves(fixture, mine)
       : isUnplayed(fixture) === (filter === 'unplayed');
   }
 
   const rounds = filter === 'played' ? [...view.rounds].reverse() : view.rounds;
-  const lines = rounds.flatMap((round) =>
-    round.fixtures.filter(isListed).map((fixture, at) => ({ fixture, opens: at === 0 && round })),
-  );
+  const sections = rounds.map((round) => ({ round, rows: round.fixtures.filter(isListed) }));
 
   return (
     <>
@@ -67,20 +66,22 @@ export default function FixtureList({ event, view }: Props): ReactNode {
       {event.entrantCount >= SEARCHED_FROM_ENTRANTS && (
         <SearchField label={t('Find a name')} value={typed} onChange={setTyped} />
       )}
-      {lines.slice(0, limit).map(({ fixture, opens }) => (
-        <Fragment key={fixture.no}>
-          {opens && <RoundHeading event={event} round={opens} />}
-          <FixtureTile event={event} fixture={fixture} caption={captionOf(fixture, view)} />
-        </Fragment>
-      ))}
-      {lines.length > limit && (
-        <Action
-          kind="quiet"
-          label={t('Show more')}
-          onPress={() => setLimit(limit + SHOWN_AT_ONCE)}
-        />
-      )}
-      {lines.length === 0 && (
+      <GrowingList key={`${filter} ${sought}`} sections={sections} rowsAtOnce={6}>
+        {({ round, rows }) => (
+          <Fragment key={round.name}>
+            <RoundHeading event={event} round={round} />
+            {rows.map((fixture) => (
+              <FixtureTile
+                key={fixture.no}
+                event={event}
+                fixture={fixture}
+                caption={captionOf(fixture, view)}
+              />
+            ))}
+          </Fragment>
+        )}
+      </GrowingList>
+      {sections.every(({ rows }) => rows.length === 0) && (
         <StatusMessage
           icon={scoreboard}
           title={filter === 'played' && !sought ? t('No results yet') : t('No matches here')}

@@ -5,7 +5,8 @@ import { SIDES, type Side } from '@core/scoring';
 import { endingNote, involves, isUnplayed, type FixtureView } from '@core/tournament';
 import crown from '@iconify-icons/mdi/crown';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/services/format';
 import { flagOf, matchOfFixture } from '@/services/matches/fixtureMatch';
@@ -19,25 +20,47 @@ interface Props {
   fixture: FixtureView;
   /** Such as its group. */
   caption?: string;
-  /** One line a side, for the bracket's fixed heights. */
+  /** One line a player, for the bracket's fixed heights. */
   compact?: boolean;
   /** On its own screen it leads nowhere. */
   isStill?: boolean;
+}
+
+interface CardProps extends Pick<Props, 'fixture' | 'compact' | 'isStill'> {
+  eventId: string;
+  /** In a doubles bracket, each known side's two players. */
+  pairs?: Record<Side, string[] | undefined>;
+  isMine: boolean;
+  isDisputed: boolean;
+  invitesResult: boolean;
+  note: string;
 }
 
 function SideLine({
   fixture,
   side,
   compact,
-}: Pick<Props, 'fixture' | 'compact'> & { side: Side }): ReactNode {
+  pairs,
+}: Pick<CardProps, 'fixture' | 'compact' | 'pairs'> & { side: Side }): ReactNode {
   const colors = useColors();
   const { id, name, hasWon } = fixture[side];
   const variant = hasWon ? 'titleSmall' : 'bodyMedium';
+  const lines = pairs?.[side] ?? [name];
+  const mayWrap = !compact || (pairs && lines.length === 1);
   return (
     <Row gap="xs">
-      <AppText grow variant={variant} tone={id ? 'plain' : 'muted'} numberOfLines={compact ? 1 : 2}>
-        {name}
-      </AppText>
+      <View style={styles.names}>
+        {lines.map((line, at) => (
+          <AppText
+            key={at}
+            variant={variant}
+            tone={id ? 'plain' : 'muted'}
+            numberOfLines={mayWrap ? 2 : 1}
+          >
+            {line}
+          </AppText>
+        ))}
+      </View>
       {hasWon && fixture.score && (
         <View role="img" aria-label={t('won')}>
           <SvgIcon icon={crown} size={14} color={colors.primary} />
@@ -52,38 +75,25 @@ function SideLine({
   );
 }
 
-export default function FixtureTile({
-  event,
-  fixture,
-  caption,
-  compact,
-  isStill,
-}: Props): ReactNode {
+function FixtureCard(props: CardProps): ReactNode {
+  const { eventId, fixture, compact, isStill, isMine, isDisputed, invitesResult, note } = props;
   const navigation = useNavigation();
   const colors = useColors();
-  const { a, b, no, state } = fixture;
-  const match = matchOfFixture(event, fixture);
-  const booking =
-    isUnplayed(fixture) && formatBooking({ ...fixture, day: fixture.plannedOn }, event.timeZone);
-  const note = dotted(flagOf(match), caption, booking, endingNote(fixture));
-  const invitesResult = event.isOrganiser && event.status === 'running' && state === 'ready';
-  const open = (): void => navigation.navigate('Fixture', { id: event.id, no: String(no) });
+  const { a, b, no } = fixture;
+  const open = (): void => navigation.navigate('Fixture', { id: eventId, no: String(no) });
   return (
     <Panel
       onPress={isStill || a.isBye || b.isBye ? undefined : open}
-      style={[
-        styles.tile,
-        { borderColor: involves(fixture, myEntryIds(event)) ? colors.primary : colors.surface },
-      ]}
+      style={[styles.tile, { borderColor: isMine ? colors.primary : colors.surface }]}
     >
       <View style={styles.lines}>
         {SIDES.map((side) => (
-          <SideLine key={side} fixture={fixture} side={side} compact={compact} />
+          <SideLine key={side} {...props} side={side} />
         ))}
         {note !== '' && (
           <AppText
             variant="bodySmall"
-            tone={match?.disputeReason ? 'error' : 'muted'}
+            tone={isDisputed ? 'error' : 'muted'}
             numberOfLines={compact ? 1 : 2}
           >
             {note}
@@ -95,7 +105,33 @@ export default function FixtureTile({
   );
 }
 
+// A result draws only the cards that it changes again.
+const Card = memo(FixtureCard, isEqual);
+
+export default function FixtureTile({ event, caption, ...shown }: Props): ReactNode {
+  const { fixture, compact } = shown;
+  const pairOf = (side: Side): string[] | undefined =>
+    event.entries.find(({ id }) => id === fixture[side].id)?.players.map(({ name }) => name);
+  const match = matchOfFixture(event, fixture);
+  const booking =
+    isUnplayed(fixture) && formatBooking({ ...fixture, day: fixture.plannedOn }, event.timeZone);
+  return (
+    <Card
+      {...shown}
+      eventId={event.id}
+      pairs={
+        compact && event.discipline === 'doubles' ? { a: pairOf('a'), b: pairOf('b') } : undefined
+      }
+      isMine={involves(fixture, myEntryIds(event))}
+      isDisputed={Boolean(match?.disputeReason)}
+      invitesResult={event.isOrganiser && event.status === 'running' && fixture.state === 'ready'}
+      note={dotted(flagOf(match), caption, booking, endingNote(fixture))}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  names: { flex: 1 },
   lines: { flex: 1, gap: 2 },
   tile: {
     flexDirection: 'row',

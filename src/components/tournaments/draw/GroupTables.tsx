@@ -1,13 +1,23 @@
 /** The tables of the current round, or of a past one. */
 import { t } from '@core/language';
-import type { DrawView } from '@core/tournament';
+import type { DrawView, GroupView } from '@core/tournament';
+import { partition } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { ChipChoices } from '../../common';
+import GrowingList from '../../common/GrowingList';
 import StandingsTable from './StandingsTable';
 
 interface Props {
   view: DrawView;
   myEntryIds: string[];
+}
+
+const MOST_GROUPS_IN_ORDER = 4;
+
+/** Among many, my own comes first. */
+function inOrderFor(myEntryIds: string[], groups: GroupView[]): GroupView[] {
+  if (groups.length <= MOST_GROUPS_IN_ORDER) return groups;
+  return partition(groups, ({ rows }) => rows.some(({ id }) => myEntryIds.includes(id))).flat();
 }
 
 export default function GroupTables({ view, myEntryIds }: Props): ReactNode {
@@ -26,9 +36,9 @@ export default function GroupTables({ view, myEntryIds }: Props): ReactNode {
           onChange={(next) => setChosen(next === current ? Infinity : next)}
         />
       )}
-      {groups.map((group) => (
-        <StandingsTable key={group.name} group={group} myEntryIds={myEntryIds} />
-      ))}
+      <GrowingList key={round} sections={inOrderFor(myEntryIds, groups)} rowsAtOnce={10}>
+        {(group) => <StandingsTable key={group.name} group={group} myEntryIds={myEntryIds} />}
+      </GrowingList>
     </>
   );
 }

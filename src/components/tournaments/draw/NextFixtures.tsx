@@ -8,10 +8,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
 import { dotted } from '@/services/format';
+import { drawViewOf } from '@/services/tournaments/drawView';
 import { formatBooking } from '@/services/tournaments/format';
 import { useColors } from '@/theme';
 import { SvgIcon, ItemRow, Panel, Row, Tag, AppText } from '../../common';
-import { useDrawView } from '@/hooks/tournaments/useTournament';
 
 interface Props {
   event: Tournament;
@@ -23,7 +23,7 @@ export default function NextFixtures({ event, opensEvent }: Props): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
   const isMyPool = useAccount().pool === poolOfBand(event.ageBand);
-  const view = useDrawView(event);
+  const view = drawViewOf(event);
   if (event.status !== 'running') return null;
   return event.entries.map(({ id, name, isMine, state }) => {
     const fixture = isMine && state === 'in' && nextFixtureOf(view, id);

@@ -1,7 +1,8 @@
 /** One group's table. A marked place goes through, an arrow changes box, and a tie says what broke it. */
 import { t } from '@core/language';
 import type { GroupView, RowView } from '@core/tournament';
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, space, useColors } from '@/theme';
 import { AppText, Column, Panel, Row, SvgIcon } from '../../common';
@@ -25,11 +26,71 @@ const allColumns = (): {
 
 const NARROWEST_WITH_GAMES = 350;
 
-export default function StandingsTable({ group, myEntryIds }: Props): ReactNode {
+function useColumns(): ReturnType<typeof allColumns> {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = allColumns().map((column) => ({ ...column, width: column.width * fontScale }));
+  return width / fontScale < NARROWEST_WITH_GAMES ? columns.slice(0, -1) : columns;
+}
+
+function StandingRow({
+  row,
+  place,
+  isMine,
+}: {
+  row: RowView;
+  place: number;
+  isMine: boolean;
+}): ReactNode {
   const colors = useColors();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const columns =
-    windowWidth / fontScale < NARROWEST_WITH_GAMES ? allColumns().slice(0, -1) : allColumns();
+  const columns = useColumns();
+  return (
+    <Row role="row" style={[styles.line, isMine && { backgroundColor: colors.primaryContainer }]}>
+      <Row role="rowheader" style={styles.who}>
+        <View style={[styles.place, row.qualifies && { backgroundColor: colors.primary }]}>
+          <AppText variant="labelMedium" style={row.qualifies && { color: colors.onPrimary }}>
+            {place + 1}
+          </AppText>
+        </View>
+        <Column grow>
+          <AppText variant="titleSmall" numberOfLines={3}>
+            {row.name}
+          </AppText>
+          {row.note !== '' && (
+            <AppText variant="bodySmall" tone="muted">
+              {row.note}
+            </AppText>
+          )}
+        </Column>
+        {row.move && (
+          <View role="img" aria-label={MOVE_NAMES[row.move]}>
+            <SvgIcon
+              icon={MOVE_ICONS[row.move]}
+              size={16}
+              color={row.move === 'up' ? colors.primary : colors.error}
+            />
+          </View>
+        )}
+      </Row>
+      {columns.map(({ title, width, of }, at) => (
+        <AppText
+          key={title}
+          role="cell"
+          variant={at === 0 ? 'titleSmall' : 'bodySmall'}
+          centred
+          style={{ width }}
+        >
+          {of(row)}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
+// A result draws only the rows that it changes again.
+const Standing = memo(StandingRow, isEqual);
+
+export default function StandingsTable({ group, myEntryIds }: Props): ReactNode {
+  const columns = useColumns();
   return (
     <Panel role="table" aria-label={group.name} style={styles.table}>
       <Row role="row" style={styles.line}>
@@ -43,59 +104,14 @@ export default function StandingsTable({ group, myEntryIds }: Props): ReactNode 
             variant="labelSmall"
             tone="muted"
             centred
-            style={{ width: width * fontScale }}
+            style={{ width }}
           >
             {title}
           </AppText>
         ))}
       </Row>
       {group.rows.map((row, place) => (
-        <Row
-          key={row.id}
-          role="row"
-          style={[
-            styles.line,
-            myEntryIds.includes(row.id) && { backgroundColor: colors.primaryContainer },
-          ]}
-        >
-          <Row role="rowheader" style={styles.who}>
-            <View style={[styles.place, row.qualifies && { backgroundColor: colors.primary }]}>
-              <AppText variant="labelMedium" style={row.qualifies && { color: colors.onPrimary }}>
-                {place + 1}
-              </AppText>
-            </View>
-            <Column grow>
-              <AppText variant="titleSmall" numberOfLines={3}>
-                {row.name}
-              </AppText>
-              {row.note !== '' && (
-                <AppText variant="bodySmall" tone="muted">
-                  {row.note}
-                </AppText>
-              )}
-            </Column>
-            {row.move && (
-              <View role="img" aria-label={MOVE_NAMES[row.move]}>
-                <SvgIcon
-                  icon={MOVE_ICONS[row.move]}
-                  size={16}
-                  color={row.move === 'up' ? colors.primary : colors.error}
-                />
-              </View>
-            )}
-          </Row>
-          {columns.map(({ title, width, of }, at) => (
-            <AppText
-              key={title}
-              role="cell"
-              variant={at === 0 ? 'titleSmall' : 'bodySmall'}
-              centred
-              style={{ width: width * fontScale }}
-            >
-              {of(row)}
-            </AppText>
-          ))}
-        </Row>
+        <Standing key={row.id} row={row} place={place} isMine={myEntryIds.includes(row.id)} />
       ))}
     </Panel>
   );

@@ -1,5 +1,5 @@
 /** One day's courts side by side, with time running down. With a match chosen, it shows the free slots. */
-import type { OrderOfPlay, OrderSettings } from '@core/api/orderOfPlay';
+import type { OrderSettings } from '@core/api/orderOfPlay';
 import { t } from '@core/language';
 import type { Day } from '@core/time';
 import {
@@ -9,17 +9,17 @@ import {
   periodOf,
   type Slot,
 } from '@core/tournament/order';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { dotted, formatTime } from '@/services/format';
-import type { BookedMatch } from '@/services/tournaments/orderOfPlay';
+import type { BookedMatch, ShownOrder } from '@/services/tournaments/orderOfPlay';
 import { radius, space, useColors } from '@/theme';
 import { AppText, Tappable } from '../../common';
 import GridMatch from './GridMatch';
 
 interface Props {
-  order: OrderOfPlay;
+  order: ShownOrder;
   settings: OrderSettings;
   day: Day;
   /** The day's, on these courts. */
@@ -31,6 +31,8 @@ interface Props {
 
 const COURT_WIDTH = 148;
 const MATCH_HEIGHT = 92;
+/** A day with more matches has only those in view drawn. */
+const MOST_DRAWN_UNSEEN = 32;
 
 export default function CourtGrid({
   order,
@@ -42,7 +44,10 @@ export default function CourtGrid({
   onPressSlot,
 }: Props): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, ...window } = useWindowDimensions();
+  // In whole courts and matches, so that most steps of a scroll draw nothing.
+  const [firstCourt, setFirstCourt] = useState(0);
+  const [firstRow, setFirstRow] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const earliest = nextStartAfter(useNow());
   const [{ timeZone }] = order.categories;
@@ -68,6 +73,14 @@ export default function CourtGrid({
     height: height - space.xs,
   });
 
+  function isDrawn({ court, start }: Slot): boolean {
+    if (matches.length <= MOST_DRAWN_UNSEEN) return true;
+    const [across, down] = [(court - firstCourt) * width, topOf(start) - firstRow * height];
+    return (
+      across >= -width && across < window.width + width && down >= -height && down < window.height
+    );
+  }
+
   const isClosed = (court: string): boolean =>
     order.closed.some((closed) => closed.day === day && closed.court === court);
   const freeSlots = courts.flatMap((name, court) => {
@@ -82,7 +95,12 @@ export default function CourtGrid({
   const isUnderWay = first < earliest && earliest < last;
 
   return (
-    <ScrollView horizontal contentContainerStyle={styles.across}>
+    <ScrollView
+      horizontal
+      contentContainerStyle={styles.across}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => setFirstCourt(Math.floor(nativeEvent.contentOffset.x / width))}
+    >
       <View>
         <View style={styles.headings}>
           {courts.map((court) => (
@@ -101,6 +119,10 @@ export default function CourtGrid({
           ref={scroller}
           tabIndex={0}
           style={styles.down}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) =>
+            setFirstRow(Math.floor(nativeEvent.contentOffset.y / height))
+          }
           onContentSizeChange={() =>
             isUnderWay &&
             scroller.current?.scrollTo({ y: topOf(earliest) - height, animated: false })
@@ -110,7 +132,7 @@ export default function CourtGrid({
             {isUnderWay && (
               <View style={[styles.now, { top: topOf(earliest), backgroundColor: colors.error }]} />
             )}
-            {matches.map((match) => (
+            {matches.filter(isDrawn).map((match) => (
               <GridMatch
                 key={match.key}
                 order={order}
@@ -120,7 +142,7 @@ export default function CourtGrid({
                 onPress={() => onPressMatch(match)}
               />
             ))}
-            {freeSlots.map((slot) => {
+            {freeSlots.filter(isDrawn).map((slot) => {
               const time = formatTime(instantOfMinute(slot.start), timeZone);
               return (
                 <Tappable

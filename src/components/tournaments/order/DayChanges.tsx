@@ -1,15 +1,16 @@
 /** What goes wrong on the day: play runs late, or a court closes. */
-import type { OrderChange, OrderOfPlay } from '@core/api/orderOfPlay';
+import type { OrderChange } from '@core/api/orderOfPlay';
 import { t } from '@core/language';
 import type { Day } from '@core/time';
 import cancel from '@iconify-icons/mdi/cancel';
 import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
 import restore from '@iconify-icons/mdi/restore';
 import type { ReactNode } from 'react';
+import type { ShownOrder } from '@/services/tournaments/orderOfPlay';
 import { AppText, ItemRow, Panel } from '../../common';
 
 interface Props {
-  order: OrderOfPlay;
+  order: ShownOrder;
   day: Day;
   kind: 'late' | 'close';
   onChoose: (change: OrderChange) => void;

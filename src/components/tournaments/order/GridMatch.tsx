@@ -1,4 +1,3 @@
-import type { OrderOfPlay } from '@core/api/orderOfPlay';
 import { t } from '@core/language';
 import { SIDES } from '@core/scoring';
 import { isUnplayed } from '@core/tournament';
@@ -8,12 +7,12 @@ import pin from '@iconify-icons/mdi/pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { dotted, formatTime } from '@/services/format';
-import { type BookedMatch } from '@/services/tournaments/orderOfPlay';
+import type { BookedMatch, ShownOrder } from '@/services/tournaments/orderOfPlay';
 import { radius, space, useColors } from '@/theme';
 import { AppText, Row, SvgIcon, Tappable } from '../../common';
 
 interface Props {
-  order: OrderOfPlay;
+  order: ShownOrder;
   match: BookedMatch;
   isChosen: boolean;
   onPress: () => void;

@@ -1,5 +1,5 @@
 /** A published order of play, one day at a time. */
-import type { OrderOfPlay, OrderSettings } from '@core/api/orderOfPlay';
+import type { OrderSettings } from '@core/api/orderOfPlay';
 import { t } from '@core/language';
 import { dayIn, wallTimeIn, type Day } from '@core/time';
 import { isUnplayed } from '@core/tournament';
@@ -17,6 +17,7 @@ import {
   formatMinutes,
   versus,
   type BookedMatch,
+  type ShownOrder,
 } from '@/services/tournaments/orderOfPlay';
 import { space } from '@/theme';
 import {
@@ -35,7 +36,7 @@ import CourtGrid from './CourtGrid';
 import DayChanges from './DayChanges';
 
 interface Props {
-  order: OrderOfPlay;
+  order: ShownOrder;
   settings: OrderSettings;
 }
 

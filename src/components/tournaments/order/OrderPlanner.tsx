@@ -1,5 +1,5 @@
 /** The courts, hours and lengths that an order of play is planned from. */
-import { orderForm, orderOfPlayApi, type OrderForm, type OrderOfPlay } from '@core/api/orderOfPlay';
+import { orderForm, orderOfPlayApi, type OrderForm } from '@core/api/orderOfPlay';
 import { listAll, t } from '@core/language';
 import { isUnplayed } from '@core/tournament';
 import {
@@ -15,7 +15,12 @@ import { useLeaveGuard } from '@/hooks';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useNow } from '@/hooks/useNow';
 import { call } from '@/services/api/client';
-import { bookedMatches, leaguesOf, orderFormOf } from '@/services/tournaments/orderOfPlay';
+import {
+  bookedMatches,
+  leaguesOf,
+  orderFormOf,
+  type ShownOrder,
+} from '@/services/tournaments/orderOfPlay';
 import {
   AppText,
   Callout,
@@ -32,7 +37,7 @@ import HoursField from './HoursField';
 import ShortfallPanel from './ShortfallPanel';
 
 interface Props {
-  order: OrderOfPlay;
+  order: ShownOrder;
   onPlanned: () => void;
 }
 

@@ -2,6 +2,7 @@ import { categoriesApi } from '@core/api/tournamentCategories';
 import { drawsApi } from '@core/api/tournamentDraws';
 import { entriesApi } from '@core/api/tournamentEntries';
 import { tournamentsApi } from '@core/api/tournaments';
+import { updatesApi } from '@core/api/tournamentUpdates';
 import { eventForm, openEvent } from '../../../support/tournaments';
 import type { AreaWalk } from '../world';
 
@@ -57,6 +58,7 @@ export const walk: AreaWalk = async ({ owner, partner, child, childFriend }) => 
     ];
     expectations.push(
       { route: tournamentsApi.get, input: { params }, ...readers },
+      { route: updatesApi.get, input: { params }, ...readers },
       { route: tournamentsApi.resultsSheet, input: { params }, ...readers },
       { route: tournamentsApi.report, input: { params, body: { reason: 'spam' } }, ...readers },
       {

@@ -1,0 +1,134 @@
+/** Reads an event in one query or, given an earlier reading, only what has changed since. */
+import { notFound } from '@core/api/errors';
+import { tournamentSettings } from '@core/api/tournamentShapes';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { townRefOf } from '../cities/columns';
+import { cities } from '../cities/tables';
+import type { Context } from '../context';
+import { preparedOnce } from '../db/prepared';
+import { versionOf } from '../repeats/versions';
+import { personColumns } from '../visibility/people';
+import { audienceAt } from './audience';
+import { lastChangeOf, type StoredEntry, type StoredEvent, type StoredFixture } from './stored';
+import { CATEGORIES, EVENT_TOWN_ID, isEarly } from './summary';
+import { tournaments } from './tables';
+
+/** A row of `entries`, with its players. */
+export const ENTRY = sql<StoredEntry>`json_build_object(
+  'id', entries.id, 'isAccepted', is_accepted, 'seed', seed,
+  'withdrawalOrder', withdrawal_order, 'keptPlace', kept_place, 'isChampion', is_champion,
+  'isLeaving', is_leaving,
+  'players', (
+    select json_agg(json_build_object('personId', person_id, 'name', entry_players.name,
+      'hasAgreed', has_agreed, 'account', (
+      select json_build_object('id', id, 'name', name, 'photoId', photo_id, 'pool', pool,
+        'standing', standing, 'guardianId', guardian_id, 'isHidden', is_hidden)
+      from users where users.id = entry_players.user_id
+    )) order by seat)
+    from entry_players where entry_id = entries.id))`;
+
+const ENTRIES = sql<StoredEntry[]>`(
+  select coalesce(json_agg(${ENTRY} order by position), '[]')
+  from entries where entries.tournament_id = tournaments.id)`;
+
+const SETTINGS_VERSION = versionOf(
+  ...tournamentSettings.keyof().options.map((field) => tournaments[field]),
+  tournaments.contact,
+  tournaments.categoryName,
+);
+
+/** 0 while nothing is booked, as for a fixture without a row. */
+const BOOKING_VERSION = sql`case when court = '' and starts_at is null and planned_on is null then 0
+  else ${versionOf(sql`court, starts_at, planned_on`)} end`;
+
+// Few matches are ever struck out, so this starts from them and not from the event's fixtures.
+const IS_STRUCK_OUT = sql`fixtures.id = any(array(
+  select fixture_id from matches where matches.status = 'void' and fixture_id is not null))`;
+
+/** Those changed since `after`. */
+const FIXTURES = sql<StoredFixture[]>`(
+  select coalesce(json_agg(json_build_object('no', no, 'result', result, 'version', version,
+    'court', court, 'startsAt', starts_at, 'plannedOn', planned_on, 'playedOn', played_on,
+    'isPinned', is_pinned, 'bookingVersion', ${BOOKING_VERSION}, 'isStruckOut', ${IS_STRUCK_OUT},
+    'changeNo', change_no) order by no), '[]')
+  from fixtures where fixtures.tournament_id = tournaments.id and change_no > ${sql.placeholder('after')})`;
+
+/** While it holds, the plan is the same and no fixture differs without a higher `changeNo`. */
+const DRAW_STAMP = sql<string>`tournaments.draw_id::text || array(
+  select no from fixtures where tournament_id = tournaments.id and ${IS_STRUCK_OUT} order by no)::text`;
+
+/** While it holds, only fixtures have changed: not the event, its entries or the accounts that it names. */
+const STAMP = sql<string>`(
+  select revision::text from tournaments whole where whole.id = tournaments.event_id) || ${DRAW_STAMP} || (
+  select md5(string_agg((id, name, photo_id, pool, standing, guardian_id, is_hidden)::text, '' order by id))
+  from users where id = any(tournaments.organiser_id || array(
+    select user_id from entry_players where tournament_id = tournaments.id and user_id is not null)))`;
+
+const eventById = preparedOnce((db) =>
+  db
+    .select({
+      ...getTableColumns(tournaments),
+      plan: sql<
+        StoredEvent['plan']
+      >`case when ${sql.placeholder('needsPlan')} then ${tournaments.plan} end`,
+      timeZone: cities.timeZone,
+      country: cities.country,
+      cityName: cities.name,
+      town: townRefOf(EVENT_TOWN_ID),
+      isEarly: isEarly(sql.placeholder('now')),
+      audience: audienceAt(sql.placeholder('now')),
+      version: SETTINGS_VERSION,
+      stamp: STAMP,
+      drawStamp: DRAW_STAMP,
+      organiser: personColumns,
+      categories: CATEGORIES,
+      entries: ENTRIES,
+      fixtures: FIXTURES,
+    })
+    .from(tournaments)
+    .innerJoin(cities, eq(cities.id, tournaments.cityId))
+    .innerJoin(users, eq(users.id, tournaments.organiserId))
+    .where(eq(tournaments.id, sql.placeholder('id')))
+    .prepare('tournament'),
+);
+
+const changesById = preparedOnce((db) =>
+  db
+    .select({ stamp: STAMP, audience: audienceAt(sql.placeholder('now')), fixtures: FIXTURES })
+    .from(tournaments)
+    .where(eq(tournaments.id, sql.placeholder('id')))
+    .prepare('tournament_changes'),
+);
+
+function withChanged({ fixtures }: StoredEvent, changed: StoredFixture[]): StoredFixture[] {
+  const nos = new Set(changed.map(({ no }) => no));
+  const kept = fixtures.filter(({ no }) => !nos.has(no));
+  return kept.concat(changed).sort((one, other) => one.no - other.no);
+}
+
+/** Whoever asks: the caller decides what they may see. */
+export async function loadEvent(
+  ctx: Context,
+  id: string,
+  earlier?: StoredEvent,
+): Promise<StoredEvent> {
+  const after = earlier ? lastChangeOf(earlier) : 0;
+  const [event] = await eventById(ctx.db).execute({ id, now: ctx.now, after, needsPlan: !earlier });
+  if (!event) throw notFound('event');
+  if (!earlier) return event;
+  if (event.drawStamp !== earlier.drawStamp) return loadEvent(ctx, id);
+  return { ...event, plan: earlier.plan, fixtures: withChanged(earlier, event.fixtures) };
+}
+
+/** The event as it is now if at most its fixtures have changed, and otherwise nothing. */
+export async function withNewFixtures(
+  { db, now }: Context,
+  earlier: StoredEvent,
+): Promise<StoredEvent | undefined> {
+  const { id, stamp, audience } = earlier;
+  const [current] = await changesById(db).execute({ id, now, after: lastChangeOf(earlier) });
+  if (current?.stamp !== stamp || current.audience !== audience) return undefined;
+  if (current.fixtures.length === 0) return earlier;
+  return { ...earlier, fixtures: withChanged(earlier, current.fixtures) };
+}
