@@ -1,6 +1,6 @@
 import { profileApi, profileForm, type OwnProfile, type ProfileForm } from '@core/api/profile';
 import { useWatch } from 'react-hook-form';
-import { useServerForm, type ServerForm } from '..';
+import { useServerForm, type ServerForm } from '../useServerForm';
 import { untilReloaded } from '@/services/api/refresh';
 import { call } from '@/services/api/client';
 
