@@ -121,7 +121,7 @@ test('a phone counts from its frames, pauses while locked, and ends with the sum
   render(<Live />);
   await screen.findByText('Looking for you');
 
-  await film(3000);
+  await film(3500);
   expect(screen.getByLabelText('1 serve')).toBeOnTheScreen();
   expect(mockPhone).toMatchObject({ isListening: true, openFrames: 0 });
 
@@ -130,7 +130,7 @@ test('a phone counts from its frames, pauses while locked, and ends with the sum
   expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'paused', headline: '1 stroke' });
 
   await setAppState('active');
-  await film(2000);
+  await film(1500);
   await act(async () => fireEvent.press(screen.getByText('End session')));
   expect(mockPhone.cards.at(-1)).toMatchObject({ phase: 'ended', headline: '2 strokes' });
   expect(useOutbox.getState().items).toMatchObject([
