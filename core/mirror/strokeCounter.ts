@@ -6,9 +6,10 @@ import { withoutPracticeSwings } from './sound/practiceSwings';
 import type { Hand, Stroke } from './strokes';
 import { swingFinder, type SwingFinder } from './swings/swingFinder';
 
-const SURE_EVIDENCE = 2;
-/** Enough for a swing that was heard to hit, or that comes when the ball is due back. */
-const DOUBTFUL_EVIDENCE = 1;
+const SURE_EVIDENCE = 2.5;
+/** Less is enough for a swing that was heard to hit, or that comes when the ball is due back. */
+const EVIDENCE_IF_HEARD = 1.2;
+const EVIDENCE_IF_DUE = 0.5;
 const IMPACT_REACH_MS = 200;
 const SOONEST_RETURN_MS = 1100;
 const LATEST_RETURN_MS = 3500;
@@ -25,9 +26,12 @@ export function strokeCounter(hand: Hand, onStroke: (stroke: Stroke) => void): S
   const finder = swingFinder(hand, ({ t, type, evidence }) => {
     const impact = hearing.impactNear(t, IMPACT_REACH_MS);
     const isBallDue = t - lastSureT >= SOONEST_RETURN_MS && t - lastSureT <= LATEST_RETURN_MS;
-    if (evidence >= SURE_EVIDENCE) lastSureT = t;
-    if (evidence >= (impact || isBallDue ? DOUBTFUL_EVIDENCE : SURE_EVIDENCE))
-      count({ t: Math.round(impact?.t ?? t), type });
+    const isSure = evidence >= SURE_EVIDENCE;
+    const isVouchedFor =
+      (isBallDue && evidence >= EVIDENCE_IF_DUE) || (impact && evidence >= EVIDENCE_IF_HEARD);
+    if (!isSure && !isVouchedFor) return;
+    const wasCounted = count({ t: Math.round(impact?.t ?? t), type });
+    if (isSure && wasCounted) lastSureT = t;
   });
 
   return { ...finder, hear: hearing.hear };

@@ -5,12 +5,14 @@ import { join } from 'node:path';
 import type { Vector } from './body';
 import { readPoseFile, type Recording } from './motionCapture';
 
-/** Every third person is never trained on, so that the shipped model can be measured on them. */
-export function readEveryday(folder: string): Record<'training' | 'leftOut', Recording<Vector>[]> {
-  const names = readdirSync(join(folder, 'everyday')).sort();
-  const [leftOut, training] = partition(names, (name) => names.indexOf(name) % 3 === 2).map(
-    (some) =>
-      some.flatMap((name) => readPoseFile<Vector>(join(folder, 'everyday', name)).recordings),
-  );
-  return { training, leftOut };
+type Part = 'training' | 'tuning' | 'leftOut';
+
+/** Every third person is left out, to measure the shipped model. Of the others' recordings, every fourth is for tuning. */
+export function readEveryday(folder: string): Record<Part, Recording<Vector>[]> {
+  const people = readdirSync(join(folder, 'everyday'))
+    .sort()
+    .map((name) => readPoseFile<Vector>(join(folder, 'everyday', name)).recordings);
+  const [leftOut, others] = partition(people, (_, index) => index % 3 === 2);
+  const [tuning, training] = partition(others.flat(), (_, index) => index % 4 === 0);
+  return { training, tuning, leftOut: leftOut.flat() };
 }

@@ -19,7 +19,7 @@ export interface Example extends Pick<Movement, 'label' | 'onMistaken'> {
   steps: number[][];
 }
 
-/** A window shows a stroke when its middle is this near the impact, and none from the next on. */
+/** A window shows a stroke when its middle is this near the impact, and none when it is off time. */
 const ON_TIME_STEPS = 2;
 const OFF_TIME_STEPS = 5;
 const FURTHEST_STEPS = 12;

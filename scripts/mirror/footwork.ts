@@ -1,7 +1,7 @@
 /** What a player does between strokes, which nobody in the captures does: waits, shuffles and dashes. */
 import type { Motion } from './body';
 import { animate, POSED_MS, type Arm, type Keyframe, type Posture, type Stance } from './posedBody';
-import { anyOf, around, happens, within } from './random';
+import { anyOf, around, byWeight, happens, within } from './random';
 
 /** Draws one player's way of waiting for the ball. Each call gives another moment of it. */
 export function anyReadyPosture(): () => Posture {
@@ -89,10 +89,26 @@ export function dash(ready: () => Posture, side: number, endMs: number): Keyfram
   });
 }
 
+/** A turn to watch a partner's ball, or a free arm put out for balance. */
+function glance(ready: () => Posture): Keyframe[] {
+  const turn = around(40);
+  const balance = happens(0.4)
+    ? { heading: -within(30, 110), rise: within(-65, -20), reach: within(0.7, 1) }
+    : undefined;
+  const turned = (arm: Arm): Arm => ({ ...arm, heading: arm.heading + turn });
+  return [-within(50, 500), within(50, 500)].map((ms) => {
+    const { racketArm, freeArm, ...posture } = ready();
+    const arms = { racketArm: turned(racketArm), freeArm: balance ?? (freeArm && turned(freeArm)) };
+    return [ms, { ...posture, ...arms, bend: posture.bend / 2, turn: posture.turn + turn }];
+  });
+}
+
 export function posedFootwork(): Motion {
   const ready = anyReadyPosture();
-  const keys = happens(0.5)
-    ? dash(ready, anyOf([-1, 1]), within(0, 1000))
-    : waiting(ready, -300, 300);
+  const keys = byWeight([
+    [5, () => dash(ready, anyOf([-1, 1]), within(0, 1000))],
+    [3, () => glance(ready)],
+    [2, () => waiting(ready, -300, 300)],
+  ])();
   return animate(amidWaiting(ready, keys));
 }

@@ -6,6 +6,7 @@ import { replay, withOtherHand, type Body, type Motion, type Vector } from './bo
 import { posedFootwork } from './footwork';
 import { posedGesture } from './gestures';
 import type { Recording, Take } from './motionCapture';
+import { posedServe } from './posedServe';
 import { POSED_TYPES, posedStroke } from './posedStrokes';
 import { anyOf, around, byWeight, happens, within } from './random';
 import { isBackhandVolley, looksLikeSlices, sliced } from './slices';
@@ -110,8 +111,9 @@ export function movementSource(takes: Take[], everyday: Recording<Vector>[]): ()
     ...POSED_TYPES.map((type): (typeof kinds)[number] => [6, () => posed(type, posedStroke(type))]),
     [1, () => asInMatch('volley', shortened(anyStrokeOf(anyOf(takesByType.forehand))), 1)],
     [2, () => asInMatch('volley', shortened(anyStrokeOf(anyOf(takesByType.volley))), 0)],
+    [4, () => posed('serve', posedServe())],
     [6, gesture],
-    [8, () => posed('none', posedFootwork())],
+    [10, () => posed('none', posedFootwork())],
     [5, () => idle(anyMoment(betweenStrokes))],
     [14, () => idle(anyMoment(offCourt))],
     [7, () => idle(anyOf(mistakes) ?? anyMoment(offCourt))],

@@ -32,6 +32,8 @@ export interface Stance {
   stagger: number;
   /** Of the straighter leg. */
   reach: number;
+  /** How high the right foot is. */
+  kick?: number;
 }
 
 /** The trunk's angles are those of `rotation`. */
@@ -54,6 +56,12 @@ const ARM_CM = 54;
 const LEG_CM = 84;
 const HIPS_SHARE_OF_TURN = 0.65;
 
+export const arm = (heading: number, rise: number, reach: number): Arm => ({
+  heading,
+  rise,
+  reach,
+});
+
 /** The elbow or knee between a limb's ends, bent toward a direction. */
 function middleJoint(root: Vector, end: Vector, limbCm: number, toward: Vector): Vector {
   const line = minus(end, root);
@@ -69,12 +77,15 @@ function wristOf(shoulder: Vector, { heading, rise, reach }: Arm): Vector {
   return plus(shoulder, rotation(-rise, heading, 0)([0, 0, -ARM_CM]), reach);
 }
 
-function anklesOf({ width, shift, stagger, reach }: Stance): Vector[] {
+function anklesOf({ width, shift, stagger, reach, kick = 0 }: Stance): Vector[] {
   const sideways = Math.abs(width) / 2 + Math.abs(shift) - 10;
   const drop = Math.sqrt(
     Math.max(35 ** 2, (reach * LEG_CM) ** 2 - sideways ** 2 - (stagger / 2) ** 2),
   );
-  return [-1, 1].map((side) => [(side * width) / 2 - shift, -drop, (side * stagger) / 2]);
+  return [
+    [-width / 2 - shift, -drop, -stagger / 2],
+    [width / 2 - shift, kick - drop, stagger / 2],
+  ];
 }
 
 function bodyOf({ bend, turn, lean, stance, racketArm, freeArm }: Posture): Body {

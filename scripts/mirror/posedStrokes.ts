@@ -2,7 +2,7 @@
 import type { StrokeType } from '@core/mirror/strokes';
 import type { Motion } from './body';
 import { amidWaiting, anyReadyPosture, dash, lunge } from './footwork';
-import { animate, type Arm, type Keyframe, type Posture } from './posedBody';
+import { animate, arm, type Arm, type Keyframe, type Posture } from './posedBody';
 import { anyOf, around, happens, within } from './random';
 
 /** At the end of the backswing, at the impact, and at the finish. */
@@ -15,8 +15,6 @@ interface Technique {
   racketArm: Phases<Arm>;
   freeArm: Phases<Arm | undefined>;
 }
-
-const arm = (heading: number, rise: number, reach: number): Arm => ({ heading, rise, reach });
 
 function balancingArm(turns: Phases<number>): Phases<Arm> {
   const [out, rise, reach] = [within(-100, 20), within(-70, -15), within(0.55, 0.95)];

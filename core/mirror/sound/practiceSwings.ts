@@ -13,11 +13,11 @@ const SWINGS_REMEMBERED = 20;
 /** So many silent swings in a row are taken for play that the microphone has stopped hearing. */
 const SILENT_SWINGS_TO_DOUBT = 3;
 
-/** Passes on each swing that met a ball, or may have, in order. */
+/** Passes on each swing that met a ball, or may have, in order. A call says whether it did. */
 export function withoutPracticeSwings(
   hearing: Hearing,
   onStroke: (stroke: Stroke) => void,
-): (swing: Stroke) => void {
+): (swing: Stroke) => boolean {
   /** The sound of each of the latest swings, if it made one. */
   let sounds: (Impact | undefined)[] = [];
   let withheld: Stroke[] = [];
@@ -46,5 +46,6 @@ export function withoutPracticeSwings(
       withheld = [];
       sounds = [];
     }
+    return withheld.length === 0;
   };
 }

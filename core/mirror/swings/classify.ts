@@ -23,7 +23,7 @@ const PRIOR: StrokeCounts = {
   forehand: 1,
   backhand: 1,
   serve: 1,
-  volley: 0.5,
+  volley: 0.4,
 };
 
 /** Takes each step's features, with the time of the middle of the window that they end. */

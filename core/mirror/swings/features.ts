@@ -30,7 +30,7 @@ const LINES = [
 ];
 const ARM_JOINTS = [ELBOW, ELBOW + RIGHT, WRIST, WRIST + RIGHT];
 const LEG_JOINTS = [KNEE, KNEE + RIGHT, ANKLE, ANKLE + RIGHT];
-/** Those, the trunk, a mark that the player is in sight, and the racket arm's reach. */
+/** Those, the trunk, a mark that the player is in sight, and the racket arm's reach. A multiple of 4 trains twice as fast. */
 export const FEATURES_PER_STEP = 2 * (LINES.length + ARM_JOINTS.length + LEG_JOINTS.length + 1) + 2;
 /** They come last. */
 export const LEG_FEATURES = 2 * LEG_JOINTS.length;

@@ -37,7 +37,7 @@ export default function AboutScreen(): ReactNode {
       <Panel title={t('Made with')}>
         <AppText tone="muted">
           {t(
-            'Cities from GeoNames (CC BY 4.0). The Manrope typeface (SIL Open Font License). Material Design Icons and MediaPipe’s pose model (Apache 2.0). Strokes learned from Tennis-MoCap, by Pulgarin-Giraldo and others (CC BY-SA 3.0).',
+            'Cities from GeoNames (CC BY 4.0). The Manrope typeface (SIL Open Font License). Material Design Icons and MediaPipe’s pose model (Apache 2.0). Strokes learned from Tennis-MoCap, by Pulgarin-Giraldo and others (CC BY-SA 3.0), and the CMU Graphics Lab Motion Capture Database.',
           )}
         </AppText>
       </Panel>
