@@ -24,10 +24,11 @@ interface RowProps<Item> {
   item: Item;
   index: number;
   draw: Props<Item>['renderItem'];
+  joined?: boolean;
 }
 
-function DrawnRow<Item>({ item, index, draw }: RowProps<Item>): ReactNode {
-  return draw(item, index);
+function DrawnRow<Item>({ item, index, draw, joined }: RowProps<Item>): ReactNode {
+  return joined ? draw(item, index) : <View style={styles.apart}>{draw(item, index)}</View>;
 }
 
 // On the web, a list would otherwise draw every row again whenever scrolling brings in another.
@@ -58,9 +59,11 @@ export default function ListFrame<Item>({
         tabIndex={0}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => <ListRow item={item} index={index} draw={renderItem} />}
+        renderItem={({ item, index }) => (
+          <ListRow item={item} index={index} draw={renderItem} joined={joined} />
+        )}
         ListHeaderComponent={
-          header ? <View style={[styles.spaced, joined && styles.apart]}>{header}</View> : null
+          header ? <View style={[styles.header, styles.apart]}>{header}</View> : null
         }
         ListEmptyComponent={items ? <StatusMessage {...empty} /> : <Waiting source={source} />}
         ListFooterComponent={
@@ -72,13 +75,15 @@ export default function ListFrame<Item>({
         refreshing={isPulled}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[padding, !joined && styles.spaced]}
+        contentContainerStyle={padding}
       />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  spaced: { gap: space.sm + 2 },
-  apart: { marginBottom: space.sm },
+  header: { gap: space.sm },
+  // Not a `gap`: the list places rows it hasn't drawn by their mean height, so space outside the
+  // rows would add up, and far down it would draw ever more of them.
+  apart: { paddingBottom: space.sm },
 });
