@@ -37,3 +37,27 @@ export function shortName(name: string): string {
   const [first, ...rest] = wordsOf(name);
   return [first, ...rest.slice(-1).map((last) => `${initialOf(last)}.`)].join(' ');
 }
+
+/** A guest, or a stand-in such as "Former user", has no id. */
+interface Named {
+  id: string | null;
+  name: string;
+}
+
+/**
+ * What someone is called on court: the shortest of "Bruno", "Bruno A." and "Bruno Alves" that fits
+ * nobody else there. A name without an account stays whole.
+ */
+export function callName({ id, name }: Named, among: readonly Named[] = []): string {
+  if (!id) return name;
+  const others = among.filter((other) => other.id !== id);
+  const shorten = [firstName, shortName].find((form) =>
+    others.every((other) => foldForSearch(form(other.name)) !== foldForSearch(form(name))),
+  );
+  return shorten?.(name) ?? name;
+}
+
+/** Tells these people apart from each other, and from any `others` who are named near them. */
+export function callNames(people: readonly Named[], others: readonly Named[] = []): string[] {
+  return people.map((person) => callName(person, [...people, ...others]));
+}

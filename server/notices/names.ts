@@ -3,7 +3,7 @@ import type { Person } from '@core/api/fields';
 import { listAll, t } from '@core/language';
 import type { LocalInstant } from '@core/notices';
 import { otherSide, scoreSeenBy, writeScore, type Side } from '@core/scoring';
-import { firstName } from '@core/text';
+import { callNames, firstName } from '@core/text';
 import { compact } from 'es-toolkit';
 import type { NamedQuotes, Quotes } from './quotes';
 
@@ -48,13 +48,14 @@ function readableName(
 function writeResult(whole: NamedQuotes, readable: NamedQuotes): string {
   if (!whole.match || !readable.match) return '';
   const [{ sides, score }, wholeSides] = [readable.match, whole.match.sides];
-  // A guest's name, and a stand-in such as "Former user", stay whole.
-  const shorten = ({ id, name }: Pick<Person, 'id' | 'name'>, own: string): string =>
-    id && name === own ? firstName(name) : name;
+  // A stand-in for a withheld name stays whole, as a guest's name does.
+  const playersOn = (side: Side): Pick<Person, 'id' | 'name'>[] =>
+    sides[side].map(({ id, name }, at) => ({
+      id: name === wholeSides[side][at].name ? id : null,
+      name,
+    }));
   const nameOf = (side: Side): string =>
-    withoutMarks(
-      listAll(sides[side].map((player, at) => shorten(player, wholeSides[side][at].name))),
-    );
+    withoutMarks(listAll(callNames(playersOn(side), playersOn(otherSide(side)))));
   const winner = score.winner ?? 'a';
   return compact([
     t('{first} v {second}', { first: nameOf(winner), second: nameOf(otherSide(winner)) }),

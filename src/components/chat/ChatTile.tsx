@@ -1,6 +1,7 @@
 /** A chat in the list: who it is with, what was said last, and how much is unread. */
 import type { ChatSummary } from '@core/api/chat';
 import { t } from '@core/language';
+import { callName } from '@core/text';
 import { dayIn } from '@core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -8,7 +9,6 @@ import { View } from 'react-native';
 import { useAccount } from '@/hooks';
 import type { UnsentMessage } from '@/services/chat/messageOutbox';
 import { formatNearDay, formatTime } from '@/services/format';
-import { callName } from '@/services/format/players';
 import { Column, CountBadge, Panel, Portrait, Row, AppText } from '../common';
 import GamePicture from './GamePicture';
 

@@ -3,6 +3,7 @@ import { fixturePlansApi } from '@core/api/schedule';
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { hasStarted } from '@core/schedule';
+import { callName } from '@core/text';
 import type { FixtureView } from '@core/tournament';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import chatOutline from '@iconify-icons/mdi/chat-outline';
@@ -10,7 +11,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { useNow } from '@/hooks/useNow';
-import { callName } from '@/services/format';
 import { opponentsToArrangeWith } from '@/services/invites/opponentsToArrangeWith';
 import { Action, Column, Row } from '../common';
 import InviteTile from './InviteTile';
@@ -48,7 +48,7 @@ export default function ArrangeFixture({ event, fixture }: Props): ReactNode {
             grow
             kind="tonal"
             icon={chatOutline}
-            label={t('Chat with {name}', { name: callName(opponent) })}
+            label={t('Chat with {name}', { name: callName(opponent, opponents) })}
             onPress={() =>
               navigation.navigate('ChatWith', { playerId: opponent.id, sport, discipline })
             }

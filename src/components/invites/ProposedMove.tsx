@@ -2,11 +2,12 @@
 import { invitesApi, type Invite, type YesOrNo } from '@core/api/invites';
 import { liveProposal } from '@core/invites';
 import { listAll, t } from '@core/language';
+import { callNames } from '@core/text';
 import calendarEdit from '@iconify-icons/mdi/calendar-edit-outline';
 import type { ReactNode } from 'react';
 import { useAccount, useTask } from '@/hooks';
 import { call } from '@/services/api/client';
-import { callName, dotted } from '@/services/format';
+import { dotted } from '@/services/format';
 import { formatStart } from '@/services/invites/words';
 import { Action, Callout, Column } from '../common';
 import AnswerActions from './AnswerActions';
@@ -27,7 +28,10 @@ export default function ProposedMove({ invite, now }: Props): ReactNode {
   if (!proposal || !me) return null;
 
   const { startsAt, court } = proposal;
-  const proposers = others.filter(({ wantsMove }) => wantsMove).map(callName);
+  const proposers = callNames(
+    others.filter(({ wantsMove }) => wantsMove),
+    others,
+  );
   const timeAndCourt = dotted(
     formatStart({ startsAt, city }, timeZone),
     court?.name ?? (invite.court && t('No court')),

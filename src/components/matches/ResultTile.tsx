@@ -3,10 +3,11 @@ import { t } from '@core/language';
 import { OUTCOME_NAMES, type Outcome } from '@core/matches';
 import { SPORT_NAMES } from '@core/profile';
 import { writeScore } from '@core/scoring';
+import { callName } from '@core/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/hooks';
-import { callName, dotted, formatDayPlayed } from '@/services/format';
+import { dotted, formatDayPlayed } from '@/services/format';
 import type { ReadyMatch } from '@/services/matches/matchDraft';
 import { formatSide } from '@/services/matches/words';
 import { radius, space, useColors } from '@/theme';
@@ -52,7 +53,7 @@ export default function ResultTile({
         <Column grow>
           <Row wrap style={styles.headline}>
             <AppText variant="titleMedium" numberOfLines={2} style={styles.names}>
-              {formatSide(match.opponents)}
+              {formatSide(match.opponents, match.partner ? [match.partner] : [])}
             </AppText>
             <AppText variant="titleMedium">
               {writeScore(match.score).replaceAll(' ', EN_SPACE)}
@@ -63,7 +64,8 @@ export default function ResultTile({
               {dotted(
                 formatDayPlayed(match.playedOn, city.timeZone),
                 match.sport !== sports[0] && SPORT_NAMES[match.sport],
-                match.partner && t('with {name}', { name: callName(match.partner) }),
+                match.partner &&
+                  t('with {name}', { name: callName(match.partner, match.opponents) }),
                 place,
               )}
             </AppText>

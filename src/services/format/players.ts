@@ -1,7 +1,5 @@
-import type { Person } from '@core/api/fields';
 import { t } from '@core/language';
 import { formatLevel, PACE_NAMES, STYLE_NAMES, type Pace, type Style } from '@core/profile';
-import { firstName } from '@core/text';
 import { dotted } from './dotted';
 
 /** "Level 3.5 · All-court · Medium". */
@@ -20,6 +18,3 @@ export function formatTraits({
     pace && PACE_NAMES[pace],
   );
 }
-
-/** A stand-in such as "Former user" has no first name. */
-export const callName = ({ id, name }: Person): string => (id ? firstName(name) : name);

@@ -6,8 +6,9 @@ import { placeName, type CalendarEvent } from '@core/calendar';
 import { otherPlayersOf } from '@core/invites';
 import { t } from '@core/language';
 import { noticeText } from '@core/notices';
+import { callNames } from '@core/text';
 import { dayIn, type Instant } from '@core/time';
-import { callName, dotted, formatDay, formatTime, formatWhen } from '../format';
+import { dotted, formatDay, formatTime, formatWhen } from '../format';
 
 export const MOST_NAMES = 3;
 
@@ -18,8 +19,8 @@ export function formatOtherPlayers(invite: Invite): string {
   if (players.length === 0 && invite.opening?.weekly) return t('Your weekly game');
   if (players.length === 0) return invite.opening ? t('Your open match') : formerUser();
   if (players.length === 1) return players[0].name;
-  if (players.length <= MOST_NAMES) return players.map(callName).join(', ');
-  const named = players.slice(0, MOST_NAMES - 1).map(callName);
+  if (players.length <= MOST_NAMES) return callNames(players).join(', ');
+  const named = callNames(players).slice(0, MOST_NAMES - 1);
   return t('{names} and {count} more', {
     names: named.join(', '),
     count: players.length - named.length,

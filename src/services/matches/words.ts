@@ -2,18 +2,18 @@ import type { Person } from '@core/api/fields';
 import { listAny, t } from '@core/language';
 import type { WinRecord } from '@core/matches';
 import type { Side } from '@core/scoring';
+import { callNames } from '@core/text';
 import { compact } from 'es-toolkit/array';
-import { callName } from '../format';
 import { playersOf, type MatchDraft } from './matchDraft';
 
 /** "Marta Reis", or "Marta & Rui". */
-export function formatSide(people: Person[]): string {
-  return people.length === 1 ? people[0].name : people.map(callName).join(' & ');
+export function formatSide(people: Person[], otherSide: Person[] = []): string {
+  return people.length === 1 ? people[0].name : callNames(people, otherSide).join(' & ');
 }
 
 /** "Marta", or "Marta or Rui". */
 export function formatEither(people: Person[]): string {
-  return listAny(people.map(callName));
+  return listAny(callNames(people));
 }
 
 /** "W2", "L1", or a dash before any match. */
@@ -25,6 +25,6 @@ export function formatStreak(streak: WinRecord['streak']): string {
 }
 
 export function sideNames(draft: MatchDraft): Record<Side, string> {
-  const opponents = compact(playersOf(draft).opponents);
-  return { a: t('You'), b: opponents.length > 0 ? formatSide(opponents) : t('Opponent') };
+  const { partners, opponents } = playersOf(draft);
+  return { a: t('You'), b: formatSide(compact(opponents), compact(partners)) || t('Opponent') };
 }

@@ -3,36 +3,32 @@ import type { Person } from '@core/api/fields';
 import { t } from '@core/language';
 import { PLAYERS_PER_SIDE } from '@core/profile';
 import { otherSide, serverOfPair, type Side } from '@core/scoring';
-import { firstName } from '@core/text';
+import { callNames } from '@core/text';
 import { compact } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import type { Scoreboard } from '@/stores/scoreboard';
+import { formatSide } from '../matches/words';
 import { changeBoard, scoreOn } from './board';
 
-type Player = Pick<Person, 'name'>;
-
-function playersOn({ match }: Scoreboard): Record<Side, Player[]> {
+function playersOn({ match }: Scoreboard): Record<Side, Person[]> {
   if (match.endsIn === 'fixture') return match.players;
-  return mapValues({ a: [{ name: t('You') }, match.partner], b: match.opponents }, (players) =>
-    compact(players.slice(0, PLAYERS_PER_SIDE[match.discipline])),
+  return mapValues(
+    { a: [{ id: null, name: t('You'), photoId: null }, match.partner], b: match.opponents },
+    (players) => compact(players.slice(0, PLAYERS_PER_SIDE[match.discipline])),
   );
-}
-
-/** A pair goes by first names, unless they share one. */
-function namesOf(side: Player[]): string[] {
-  const names = side.map(({ name }) => name);
-  return new Set(names.map(firstName)).size > 1 ? names.map(firstName) : names;
 }
 
 export function namesOn(board: Scoreboard): Record<Side, string> {
   const unnamed = board.match.discipline === 'doubles' ? t('Opponents') : t('Opponent');
-  return mapValues(playersOn(board), (side) => namesOf(side).join(' & ') || unnamed);
+  const players = playersOn(board);
+  return mapValues(players, (own, side) => formatSide(own, players[otherSide(side)]) || unnamed);
 }
 
 /** The server and then their partner. Null unless the serving side is two known players. */
 export function servingPair(board: Scoreboard): string[] | null {
   const score = scoreOn(board);
-  const names = namesOf(playersOn(board)[score.server]);
+  const players = playersOn(board);
+  const names = callNames(players[score.server], players[otherSide(score.server)]);
   if (names.length < 2) return null;
   const swaps = board.serverSwaps.filter(
     ({ side, set }) => side === score.server && set <= score.sets.length,

@@ -2,11 +2,11 @@
 import type { Person } from '@core/api/fields';
 import { gamesApi } from '@core/api/games';
 import { t } from '@core/language';
+import { callName } from '@core/text';
 import accountMultiplePlus from '@iconify-icons/mdi/account-multiple-plus-outline';
 import { useState, type ReactNode } from 'react';
 import { useTask } from '@/hooks';
 import { call } from '@/services/api/client';
-import { callName } from '@/services/format';
 import type { OpenMatch } from '@/services/invites/openMatch';
 import { toast } from '@/stores/prompts';
 import { ItemRow } from '../../common';

@@ -3,11 +3,11 @@ import { matchesApi } from '@core/api/matches';
 import type { HistoryFilter } from '@core/api/matchHistory';
 import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
+import { callName } from '@core/text';
 import accountSearch from '@iconify-icons/mdi/account-search';
 import close from '@iconify-icons/mdi/close';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
-import { callName } from '@/services/format';
 import { ChipChoices, ChoiceChip, Column, optionsFrom, Row } from '../../common';
 import PlayerPicker from '../../players/PlayerPicker';
 

@@ -4,13 +4,13 @@ import type { MatchReceipt } from '@core/api/matchShapes';
 import { listAll, t } from '@core/language';
 import { DISCIPLINE_NAMES } from '@core/profile';
 import { mayBeUnfinished, withEnding } from '@core/scoring';
+import { callNames } from '@core/text';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLeaveGuard, useTask } from '@/hooks';
 import { reasonFor } from '@/services/api/reasonFor';
 import { feelConfirmed } from '@/services/device/haptics';
-import { callName } from '@/services/format';
 import { confirmersOf } from '@/services/matches/draftStakes';
 import {
   disciplineOf,
@@ -86,7 +86,7 @@ export default function MatchComposer({
   const isOnScorePanel = failure instanceof Refusal && SCORE_PANEL_FIELDS.test(failure.field ?? '');
   const hasScore = draft.score.cells.some(Boolean) || draft.score.ending === 'walkover';
   const question = questionIn(failure);
-  const recipients = listAll(confirmersOf(draft).map(callName));
+  const recipients = listAll(callNames(confirmersOf(draft)));
   return (
     <ScreenFrame title={title} actions={<DraftOptions draft={draft} change={change} />}>
       <ScrollView

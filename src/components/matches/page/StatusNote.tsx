@@ -1,11 +1,13 @@
 /** What a match is waiting for, or why it doesn't count. */
+import type { Person } from '@core/api/fields';
 import type { MatchDetail } from '@core/api/matchShapes';
 import { t } from '@core/language';
 import { DAYS_TO_CONFIRM, DISPUTE_REASON_NAMES, isOpen } from '@core/matches';
+import { callName } from '@core/text';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { callName, formatWhen } from '@/services/format';
+import { formatWhen } from '@/services/format';
 import { formatEither } from '@/services/matches/words';
 import { Callout } from '../../common';
 
@@ -13,10 +15,14 @@ interface Props {
   match: MatchDetail;
 }
 
-function askToConfirm({ whyUnranked, event, reporter }: MatchDetail): string {
+const othersIn = ({ partner, opponents }: MatchDetail): Person[] =>
+  compact([partner, ...opponents]);
+
+function askToConfirm(match: MatchDetail): string {
+  const { whyUnranked, event, reporter } = match;
   return compact([
     reporter
-      ? t('{name} entered this result. Is it right?', { name: callName(reporter) })
+      ? t('{name} entered this result. Is it right?', { name: callName(reporter, othersIn(match)) })
       : t('The organiser entered this result. Is it right?'),
     !whyUnranked && t('It is ranked, so it earns points.'),
     !whyUnranked && !event && t('If you agreed on a friendly, dispute it.'),
@@ -37,7 +43,10 @@ function explain(match: MatchDetail): string | null {
       }
       return isMyTurn
         ? t('Disputed: “{reason}”. You can correct it.', { reason })
-        : t('Disputed: “{reason}”. {name} can correct it.', { reason, name: callName(reporter) });
+        : t('Disputed: “{reason}”. {name} can correct it.', {
+            reason,
+            name: callName(reporter, othersIn(match)),
+          });
     case 'confirmed':
       return (
         disputeReason &&
