@@ -11,6 +11,7 @@ import { refreshServerData } from '@/services/api/refresh';
 import { toast } from '@/stores/prompts';
 import { dateTimeFormatWithout } from '../support/oldZoneList';
 import { launch, press, settle } from './launch';
+import { missingData } from './shownData';
 import { RECORDING, startStandIn } from './standIn';
 
 // Android 8 and 9 don't know this zone, so on Android every screen is shown in it.
@@ -24,14 +25,15 @@ const visits = Object.entries(RECORDING).flatMap(([login, { screens }]) =>
   Object.entries(screens).map(([pattern, path]) => ({ pattern, path, login })),
 );
 
-test.each(visits)('$pattern shows its data to the $login', async ({ path, login }) => {
+test.each(visits)('$pattern shows its data to the $login', async ({ pattern, path, login }) => {
   expect(path).not.toBeNull();
   await launch(startStandIn(login).account, path);
   expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
   expect(
-    screen.queryAllByText(/can’t find|Try again|into the net/).map(({ props }) => props.children),
+    screen.queryAllByText(/can’t find|Try again|Back to Home/).map(({ props }) => props.children),
   ).toEqual([]);
   expect(screen.queryAllByLabelText('Loading').length).toBe(0);
+  expect(missingData(pattern, login)).toBeNull();
 });
 
 test('a refused sign-in says why; an accepted one keeps its token in the secure store', async () => {

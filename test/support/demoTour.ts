@@ -46,7 +46,7 @@ const THINGS: [RegExp, string][] = [
     /court-photos\//,
     'photo_id from court_photos join courts on id = court_id order by rating_count desc',
   ],
-  [/(courts|\/c)\//, 'id from courts order by manager_id = me desc, rating_count desc'],
+  [/(courts|\/c)\//, 'id from courts order by manager_id = me desc nulls last, rating_count desc'],
   [
     /\/t\//,
     'public_slug from tournaments order by public_slug is null, organiser_id = me desc, entrant_count desc',
