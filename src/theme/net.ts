@@ -1,5 +1,5 @@
 /** The net behind the tabs, as both the app and the page's shell draw it. */
-export const NET = { height: 86, tape: 7, sag: 13, mesh: 11 } as const;
+export const NET = { height: 104, tape: 7, sag: 26, mesh: 11 } as const;
 
 export function netPaths(width: number, height: number): { cord: string; body: string } {
   const top = NET.tape / 2 + 1;

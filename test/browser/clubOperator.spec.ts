@@ -4,6 +4,9 @@ import { addCourt } from '../server/courts/anyCourt';
 import { addOperator } from '../support/operators';
 import { openEvent } from '../support/tournaments';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
+import { clippedText } from './inspect';
+
+const CODE = 'LETCORDMEMBERSWELCOME'.padEnd(40, 'W');
 
 async function fillAll(page: Page, fields: Record<string, string>) {
   for (const [label, value] of Object.entries(fields)) await fill(page, label, value);
@@ -15,6 +18,11 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
     name: 'Jamor Courts',
     isPartner: true,
     price: { amount: 1800, currency: 'EUR' },
+  });
+  await addCourt(rui, {
+    name: 'Town Park',
+    isPartner: true,
+    price: { amount: 0, currency: 'EUR' },
   });
   await openEvent(rui, {
     name: 'River Open',
@@ -30,7 +38,7 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
   await fillAll(office, {
     Brand: 'Corda Viva',
     Offer: '20% off restringing',
-    'Discount code (optional)': 'LET20',
+    'Discount code (optional)': CODE,
   });
   await press(office, 'Publish');
   await expect(office.getByRole('button', { name: /Corda Viva/ })).toBeVisible();
@@ -62,6 +70,7 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
 
   await press(page, /^Perks/);
   await expect(page.getByRole('button', { name: /Jamor Courts/ })).toContainText('€16.20 an hour');
+  await expect(page.getByRole('button', { name: /Town Park/ })).toHaveText(/Free$/);
   await openTab(page, 'Tournaments');
   await expect(page.getByRole('button', { name: /River Open/ })).toContainText(
     /Early access.*€22\.50/,
@@ -72,7 +81,9 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
   await expect(page.getByRole('radio', { name: /^League/ })).toBeChecked();
   await press(page, 'Back');
   await openTab(page, 'Brands');
-  await expect(page.getByRole('button', { name: 'Copy LET20' })).toBeVisible();
+  await expect(shown(page, CODE)).toBeInViewport({ ratio: 1 });
+  expect(await clippedText(page)).toEqual([]);
+  await snap(page, 'perks-brands');
   for (const step of ['Back', /^Events/, /Serve clinic/, 'Take a place']) await press(page, step);
   await expect(shown(page, '1 of 1 going')).toBeVisible();
 

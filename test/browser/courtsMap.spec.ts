@@ -33,7 +33,9 @@ test('courts are sorted, filtered and shown on a map without tiles @courts', asy
   });
   const cards = page.getByRole('button', { name: /Rua do Ouro/ });
   await expect(cards).toHaveText([/West Clay/, /East/, /East/]);
+  await press(page, 'Filters');
   await choose(page, 'radio', 'Nearest');
+  await press(page, 'Show courts');
   await expect(cards).toHaveText([/East Hall.*141 m/, /East Yard/, /West Clay.*15.2 km/]);
 
   await openTab(page, 'Map');
@@ -45,7 +47,7 @@ test('courts are sorted, filtered and shown on a map without tiles @courts', asy
   await expect(cards).toHaveText([/East Yard/]);
   await snap(page, 'courts-map');
 
-  await press(page, 'Filters');
+  await press(page, /^Filters/);
   await choose(page, 'radio', 'Padel');
   await choose(page, 'switch', 'Covered');
   await snap(page, 'courts-filters');
@@ -61,6 +63,7 @@ test('without permission the list says why, and stays in order of rating @courts
   open,
 }) => {
   const page = await open(await addCourts(server), '/courts', { permissions: [] });
+  await press(page, 'Filters');
   await choose(page, 'radio', 'Nearest');
   await expect(shown(page, 'Allow location for Letcord')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Best rated' })).toBeChecked();

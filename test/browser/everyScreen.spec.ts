@@ -23,7 +23,12 @@ for (const { axe, ...device } of TOURS) {
   async function inspect(page: Page, pattern: string) {
     expect.soft(await page.title(), pattern).not.toContain(say('Not found'));
     expect
-      .soft(await page.getByRole('button', { name: say('Try again') }).count(), pattern)
+      .soft(
+        await page
+          .getByRole('button', { name: new RegExp(`${say('Try again')}|${say('Back to Home')}`) })
+          .count(),
+        pattern,
+      )
       .toBe(0);
     await snap(page, `screens/${device.locale}/${pattern.slice(1).replace(/\W+/g, '-')}`);
     if (axe) expect.soft(await accessFaults(page, axe), pattern).toEqual([]);

@@ -10,6 +10,7 @@ import { addMember } from '../support/members';
 import { expect, openTab, press, shown, snap, test } from './fixtures';
 import { moveTo } from './moveTo';
 import { button } from './planning';
+import { filterBy } from './tabs';
 
 const choice = (page, name) => page.getByRole('radio', { name, exact: true });
 const suggestions = (page) => page.getByRole('radio', { name: /18:00$/ });
@@ -50,7 +51,7 @@ test('the sport, and singles or doubles, reach the form from each screen @contac
   }
 
   await moveTo(page, '/players?view=open');
-  await choice(page, 'Padel').click();
+  await filterBy(page, 'Padel');
   await press(page, 'Post a match');
   await expect(button(page, 'Post match')).toBeVisible();
   await expect(choice(page, 'Padel')).toBeChecked();

@@ -4,6 +4,7 @@ import { agree, anaAndMarta } from '../support/invites';
 import { expect, press, shown, snap, test } from './fixtures';
 import { atTime, button, TUESDAY } from './planning';
 import { keyIn } from './scoring';
+import { openPending } from './tabs';
 
 async function agreeForSix(server) {
   server.clock.set(TUESDAY);
@@ -34,8 +35,9 @@ test('Home shows an 18:00 match at 19:59, and not at 20:01 @contacts @mirror @ac
   await turnClocksTo('2031-03-04T20:01:00Z');
   await expect(nextMatch).toBeHidden();
 
+  await openPending(page);
   await press(page, 'Skip');
-  await expect(shown(page, 'Add the score')).toBeHidden();
+  await expect(shown(page, 'How did it go?')).toBeHidden();
 });
 
 test('from Home, a two-set result is sent in 7 taps or fewer @contacts', async ({
@@ -52,7 +54,7 @@ test('from Home, a two-set result is sent in 7 taps or fewer @contacts', async (
   await expect(shown(page, 'Yesterday 18:00 · Marta Reis')).toBeVisible();
   await snap(page, 'home-asks-score');
 
-  await press(page, 'Add the score');
+  await press(page, /^How did it go/);
   await keyIn(page, '6364');
   await press(page, 'Send to Marta');
   await expect
@@ -64,7 +66,7 @@ test('from Home, a two-set result is sent in 7 taps or fewer @contacts', async (
 
   await press(page, 'Back');
   await expect(button(page, 'Notices')).toBeVisible();
-  await expect(shown(page, 'Add the score')).toBeHidden();
+  await expect(shown(page, 'How did it go?')).toBeHidden();
 });
 
 test('without a signal Home asks for the score too, and stops once it waits to be sent @contacts', async ({
@@ -78,10 +80,10 @@ test('without a signal Home asks for the score too, and stops once it waits to b
   await page.context().setOffline(true);
   await page.clock.fastForward('12:00:00');
 
-  await press(page, 'Add the score');
+  await press(page, /^How did it go/);
   await keyIn(page, '6364');
   await press(page, 'Send to Marta');
   await press(page, 'Back');
   await expect(button(page, 'Notices')).toBeVisible();
-  await expect(shown(page, 'Add the score')).toBeHidden();
+  await expect(shown(page, 'How did it go?')).toBeHidden();
 });

@@ -4,6 +4,7 @@ import { CITIES } from '../support/database';
 import { playMatch, playMatches } from '../support/matches';
 import { choose, expect, fill, openTab, press, shown, snap, test } from './fixtures';
 import { positionOf } from './scoring';
+import { filterBy } from './tabs';
 
 const tag = { tag: '@matches' };
 const rowsOf = (page: Page) => page.getByRole('button', { name: /\d+ won · \d+ lost/ });
@@ -32,7 +33,7 @@ test(
     await expect(rowsOf(page).nth(1)).toContainText('You');
     await expect(shown(page, 'Show my place')).toBeHidden();
 
-    await openTab(page, `${season} season`);
+    await filterBy(page, `${season} season`);
     await expect(positionOf(page)).toContainText(
       `Your ${season} position in tennis singles#1150 pts`,
     );
@@ -55,7 +56,7 @@ test(
     const page = await open(ana, '/ranking');
     await page.route(/\/api\/.*sport=padel/, () => {});
     await expect(shown(page, '30 pts')).toBeVisible();
-    await choose(page, 'Padel doubles');
+    await openTab(page, 'Padel');
     await expect(shown(page, /30 pts|Rui Neves/)).toBeHidden({ timeout: 2000 });
 
     await page.goto('/history?sport=tennis');

@@ -7,6 +7,7 @@ import { expect, fill, press, shown, snap, test } from './fixtures';
 import { moveTo } from './moveTo';
 import { atTime, button, TUESDAY } from './planning';
 import { keyIn } from './scoring';
+import { openPending } from './tabs';
 
 const FRIDAY = '2031-03-07T18:00:00.000Z';
 test.beforeEach(({ server }) => server.clock.set(TUESDAY));
@@ -46,7 +47,7 @@ test('a league fixture is booked, rearranged by its players, and scored from Hom
   server.clock.set('2031-03-06T09:00:00Z');
   await moveTo(page, '/players');
   await atTime(page, '2031-03-06T09:00:00Z');
-  await press(page, 'Add the score');
+  await press(page, /^How did it go/);
   await keyIn(page, '6364');
   await press(page, /^Save/);
   await expect
@@ -64,7 +65,7 @@ test('Home asks how a booked fixture went, and its keypad has that day @tourname
   const page = await atTime(open(ana), '2031-03-08T09:00:00Z');
   await expect(shown(page, 'How did it go?')).toBeVisible();
   await snap(page, 'how-did-the-fixture-go');
-  await press(page, 'Add the score');
+  await press(page, /^How did it go/);
   await keyIn(page, '6364');
   await press(page, /^Save/);
   await expect.poll(() => historyOf(marta)).toMatchObject([{ playedOn: '2031-03-07' }]);
@@ -106,6 +107,7 @@ test('a plan takes “They didn’t come”, then shows it and offers no second 
   const page = await atTime(open(ana), '2031-03-08T09:00:00Z');
   await expect(shown(page, 'How did it go?')).toBeVisible();
   await snap(page, 'how-did-it-go');
+  await openPending(page);
   await press(page, 'They didn’t come');
   await snap(page, 'no-show');
   await press(page, /^(Send to Marta|Save)/);

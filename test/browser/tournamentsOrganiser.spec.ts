@@ -5,6 +5,7 @@ import { drawnEvent, eventForm, guestNames, openEvent } from '../support/tournam
 import { workbook } from '../support/workbook';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
 import { keyIn } from './scoring';
+import { filterBy } from './tabs';
 
 test('8 entrants in fours give two groups and semi-finals, on a public link too @tournaments @acceptance', async ({
   server,
@@ -241,7 +242,7 @@ test('a new event takes the list’s sport, and a draft with past dates says so 
   open,
 }) => {
   const page = await open(await server.addUser(), '/tournaments');
-  await page.getByRole('radio', { name: 'Padel' }).click();
+  await filterBy(page, 'Padel');
   await press(page, /^Organise$/);
   await fill(page, 'Event name', 'Old Cup');
   await fill(page, 'First day', '2024-03-02');

@@ -1,5 +1,6 @@
 import { guestNames, openEvent } from '../support/tournaments';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
+import { filterBy } from './tabs';
 
 test('a player asks to join, is accepted, and finds their match in a bracket of 64 @tournaments', async ({
   server,
@@ -58,7 +59,7 @@ test('a youth asks, and their guardian makes the entry @tournaments @youth', asy
   await expect(page.getByText('desk@river.test')).toHaveCount(0);
 
   const parent = await open(tiago.guardian, '/tournaments');
-  await parent.getByRole('radio', { name: 'Youth' }).click();
+  await filterBy(parent, 'Youth');
   await press(parent, /Junior Cup/);
   await press(parent, 'Enter my child');
   await fill(parent, 'Name for the organiser', 'Tiago M');

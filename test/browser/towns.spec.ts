@@ -1,6 +1,7 @@
 import { TOWNS } from '../support/database';
 import { playMatch } from '../support/matches';
-import { choose, expect, fill, press, shown, snap, test } from './fixtures';
+import { expect, fill, press, shown, snap, test } from './fixtures';
+import { filterBy } from './tabs';
 
 test(
   'a suburb sees its whole area, and the next one by name',
@@ -20,7 +21,7 @@ test(
     const row = (name: RegExp) => page.getByRole('button', { name });
     await expect(row(/Marta Reis.*Lisbon/)).toBeVisible();
     await snap(page, 'towns-radar');
-    await choose(page, 'Only my town');
+    await filterBy(page, 'Only my town');
     await expect(shown(page, 'Nothing to show in Amadora itself')).toBeVisible();
     await snap(page, 'towns-empty');
     await press(page, 'Show the whole area');

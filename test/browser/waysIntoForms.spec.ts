@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { agree, postOpen } from '../support/invites';
 import { playMatch } from '../support/matches';
 import { openEvent } from '../support/tournaments';
-import { choose, expect, openTab, press, test } from './fixtures';
+import { expect, openTab, press, test } from './fixtures';
 import { moveTo } from './moveTo';
 import { button } from './planning';
+import { filterBy } from './tabs';
 
 const sports = ['tennis', 'padel'];
 
@@ -28,9 +29,7 @@ test('a padel list leads to a padel invite, open match and event @contacts', asy
   const expectInvite = (...steps) =>
     expectPadelForm(page, 'Send invite', /Rui Neves/, ...steps, 'Invite to play');
 
-  await press(page, 'Filters');
-  await choose(page, 'Padel');
-  await press(page, 'Show players');
+  await filterBy(page, 'Padel');
   await expectInvite();
   for (const step of ['Back', 'Back']) await press(page, step);
   await openTab(page, 'Radar');
@@ -48,11 +47,11 @@ test('a padel list leads to a padel invite, open match and event @contacts', asy
 
   await postOpen(rui, padel);
   await page.goto('/players?view=open');
-  await choose(page, 'Padel');
+  await filterBy(page, 'Padel');
   await expect(button(page, 'Join')).toBeVisible();
   await expectPadelForm(page, 'Post match', 'Post a match');
 
   await moveTo(page, '/tournaments');
-  await choose(page, 'Padel');
+  await filterBy(page, 'Padel');
   await expectPadelForm(page, 'Save draft', 'Organise');
 });

@@ -7,11 +7,12 @@ import { openEvent } from '../support/tournaments';
 import { choose, expect, openTab, press, test } from './fixtures';
 import { moveTo } from './moveTo';
 import { atTime, TUESDAY } from './planning';
+import { filterBy } from './tabs';
 
 const tag = { tag: '@matches' };
 const sports = ['tennis', 'padel'];
 
-async function expectLog(page: Page, button: string, contest: string, opponent?: string) {
+async function expectLog(page: Page, button: string | RegExp, contest: string, opponent?: string) {
   const [, sport, discipline] = contest.match(/(.*) (\w+)/);
   await press(page, button);
   await expect(page.getByRole('heading', { name: 'Log match' })).toBeVisible();
@@ -27,29 +28,30 @@ test('the ball follows each tab’s list', tag, async ({ server, open }) => {
   const page = await open(await server.addUser({ sports }));
   const expectBall = (contest) => expectLog(page, 'Log match', contest);
   await expectBall('Tennis singles');
-  await press(page, 'Filters');
-  await choose(page, 'Padel');
-  await press(page, 'Show players');
+  await filterBy(page, 'Padel');
   await expectBall('Padel doubles');
   await openTab(page, 'Radar');
   await expectBall('Padel doubles');
   await openTab(page, 'Open matches');
   await expectBall('Tennis singles');
-  await choose(page, 'Padel');
+  await filterBy(page, 'Padel');
   await expectBall('Padel doubles');
 
   await openTab(page, 'Courts');
-  await press(page, 'Filters');
-  await choose(page, 'Beach tennis');
-  await press(page, 'Show courts');
+  await filterBy(page, 'Beach tennis');
   await expectBall('Beach tennis doubles');
   await openTab(page, 'Tournaments');
-  await choose(page, 'Padel');
+  await filterBy(page, 'Padel');
   await expectBall('Padel doubles');
 
   await openTab(page, 'Ranking');
-  for (const contest of ['Tennis doubles', 'Padel singles']) {
-    await choose(page, contest);
+  for (const [sport, discipline] of [
+    ['Tennis', 'Doubles'],
+    ['Padel', 'Singles'],
+  ]) {
+    const contest = `${sport} ${discipline}`;
+    await openTab(page, sport);
+    await filterBy(page, discipline);
     await expectBall(contest);
     await expectLog(page, 'Log a match', contest);
   }
@@ -82,12 +84,12 @@ test(
     const matchId = await playMatch(ana, rui, { sport: 'padel' });
     for (const [path, steps, contest] of [
       ['/players?view=radar', ['Padel'], 'Padel doubles'],
-      ['/ranking', ['Padel singles'], 'Padel singles'],
+      ['/ranking?sport=padel', ['Singles'], 'Padel singles'],
       [`/matches/${matchId}`, [], 'Padel singles'],
       [`/tournaments/${event.id}/entrants`, [], 'Padel singles'],
     ]) {
       await page.goto(path);
-      for (const step of steps) await choose(page, step);
+      for (const step of steps) await filterBy(page, step);
       await press(page, /Rui Neves/);
       if (path.endsWith('entrants')) await press(page, /Open profile/);
       await expectLog(page, 'Log a match', contest, rui.name);
@@ -103,7 +105,7 @@ test('a plan that has been played logs its own match', tag, async ({ server, ope
   const nextDay = '2031-03-05T09:00:00Z';
   server.clock.set(nextDay);
   const page = await atTime(open(ana), nextDay);
-  await expectLog(page, 'Add the score', 'Padel singles', rui.name);
+  await expectLog(page, /^How did it go/, 'Padel singles', rui.name);
   await moveTo(page, `/invites/${plan.id}`);
   await expectLog(page, 'Add a score', 'Padel singles', rui.name);
 });

@@ -5,6 +5,7 @@ import { choose, expect, fill, press, shown, snap, test } from './fixtures';
 import { accessFaults } from './inspect';
 import { atTime, TUESDAY } from './planning';
 import { addPadelPlayers, faces, turn, WEDNESDAY } from './weekly';
+import { openPending } from './tabs';
 
 test('ten regulars fill eight places, a late gap and an Americano, and are asked again @weekly', async ({
   server,
@@ -42,6 +43,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
   await test.step('one answers on Home', async () => {
     await expect(shown(martas, 'Tomorrow 19:00 · Padel doubles · 2 places left')).toBeVisible();
     await snap(martas, 'weekly-home');
+    await openPending(martas);
     await choose(martas, 'I’m in');
     await expect(faces(anas, 'In')).toContainText('Marta Reis');
   });

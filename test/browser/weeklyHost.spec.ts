@@ -4,6 +4,7 @@ import { choose, expect, fill, press, shown, snap, test } from './fixtures';
 import { accessFaults } from './inspect';
 import { atTime, button, TUESDAY } from './planning';
 import { addPadelPlayers, faces, turn, WEDNESDAY } from './weekly';
+import { filterBy } from './tabs';
 
 const PADEL = { sport: 'padel', startsAt: WEDNESDAY };
 
@@ -135,7 +136,7 @@ test('a women-only match asks its host for a gender, and women can filter for it
 
   const iness = await atTime(open(ines, '/players?view=open'));
   await expect(shown(iness, 'Fri 7 Mar 19:00')).toBeVisible();
-  await choose(iness, 'Women only');
+  await filterBy(iness, 'Women only');
   await expect(button(iness, /19:00/)).toHaveText([/Ana Silva/]);
   await snap(iness, 'weekly-women');
   await press(iness, 'Join');

@@ -13,7 +13,6 @@ export default function TownFilter({ onlyMyTown, onChange }: Props): ReactNode {
   const { city } = useAccount();
   return (
     <ChipChoices
-      inline
       label={t('Area')}
       options={[
         { value: 'city', label: t('{city} area', { city: city.name }) },

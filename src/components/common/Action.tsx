@@ -8,7 +8,7 @@ import { paperIcon, type Icon } from './SvgIcon';
 export interface ActionProps {
   label: string;
   onPress: () => void;
-  kind?: 'main' | 'ball' | 'tonal' | 'outline' | 'quiet' | 'danger';
+  kind?: 'main' | 'ball' | 'onCourt' | 'tonal' | 'outline' | 'quiet' | 'danger';
   icon?: Icon;
   isBusy?: boolean;
   disabled?: boolean;
@@ -19,6 +19,7 @@ export interface ActionProps {
 const MODES = {
   main: 'contained',
   ball: 'contained',
+  onCourt: 'contained',
   tonal: 'contained-tonal',
   outline: 'outlined',
   quiet: 'text',
@@ -48,6 +49,7 @@ export default function Action({
       compact
       onPress={() => onPress()}
       {...(kind === 'ball' && { buttonColor: colors.ball, textColor: colors.onBall })}
+      {...(kind === 'onCourt' && { buttonColor: colors.onCourtMuted, textColor: colors.court })}
       {...(kind === 'danger' && { textColor: colors.error })}
       style={[styles.button, grow && styles.grow]}
       contentStyle={[styles.content, !grow && kind !== 'quiet' && styles.padded]}
@@ -61,7 +63,7 @@ export default function Action({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.round },
+  button: { borderRadius: radius.round, maxWidth: '100%' },
   grow: { flexGrow: 1, flexShrink: 1 },
   content: { minHeight: TOUCH_SIZE + space.xs },
   padded: { paddingHorizontal: space.md },

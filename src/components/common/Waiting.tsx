@@ -1,8 +1,9 @@
-/** Stands in for data that hasn't come: a spinner, or why it failed and a way to try again. */
+/** Stands in for data that hasn't come: a spinner, or why it failed and what to do next. */
 import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';
 import tennisBall from '@iconify-icons/mdi/tennis-ball';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { reasonFor } from '@/services/api/reasonFor';
@@ -19,6 +20,7 @@ export default function Waiting({
   label = t('Loading'),
 }: Props): ReactNode {
   const colors = useColors();
+  const navigation = useNavigation();
   if (!error)
     return (
       <ActivityIndicator
@@ -28,11 +30,19 @@ export default function Waiting({
         style={styles.spinner}
       />
     );
+  // Asking again won't bring back what is gone.
+  const next =
+    error instanceof Refusal && error.code === 'not_found'
+      ? {
+          label: t('Back to Home'),
+          onPress: () => navigation.navigate('Home', undefined, { pop: true }),
+        }
+      : { label: t('Try again'), onPress: refetch };
   return (
     <StatusMessage
       icon={error instanceof Refusal && error.isPassing ? cloudOffOutline : tennisBall}
       title={reasonFor(error)}
-      action={{ label: t('Try again'), kind: 'tonal', onPress: refetch }}
+      action={{ ...next, kind: 'tonal' }}
     />
   );
 }

@@ -13,12 +13,12 @@ import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
 import { GENDER_RULE_NAMES } from '@/services/invites/gameWords';
 import TownFilter from '../cities/TownFilter';
-import { Action, ChipChoices, ListFrame, optionsFrom } from '../common';
+import { Action, ChipChoices, FilterSheet, ListControls, ListFrame, optionsFrom } from '../common';
 import InviteTile from './InviteTile';
 import JoinAction from './JoinAction';
 
 interface Props {
-  header: ReactNode;
+  views: ReactNode;
 }
 
 // A whole city isn't told of each new post, so the list looks again by itself.
@@ -26,7 +26,7 @@ const REFRESH_MS = 60_000;
 
 type Filter = 'fitsMe' | 'all' | Sport | GenderRule;
 
-export default function OpenMatchList({ header }: Props): ReactNode {
+export default function OpenMatchList({ views }: Props): ReactNode {
   const navigation = useNavigation();
   const { sports, pool, city } = useAccount();
   const [filter, setFilter] = useState<Filter>('fitsMe');
@@ -53,6 +53,12 @@ export default function OpenMatchList({ header }: Props): ReactNode {
     ...SPORT_NAMES,
     ...GENDER_RULE_NAMES,
   };
+
+  function reset(): void {
+    setFilter('all');
+    town.onChange(undefined);
+  }
+
   return (
     <ListFrame
       source={source}
@@ -69,23 +75,31 @@ export default function OpenMatchList({ header }: Props): ReactNode {
         }
       }
       header={
-        <>
-          {header}
-          <ChipChoices
-            inline
-            label={t('Show')}
-            options={optionsFrom(filterNames, [
-              'fitsMe',
-              'all',
-              ...(sports.length > 1 ? sports : []),
-              ...genderRules,
-            ])}
-            value={filter}
-            onChange={setFilter}
-          />
-          <TownFilter {...town} />
-          {Boolean(source.items?.length) && <Action kind="tonal" {...post} />}
-        </>
+        <ListControls
+          views={views}
+          filters={
+            <FilterSheet
+              values={[filter !== 'all', town.onlyMyTown]}
+              doneLabel={t('Show matches')}
+              onReset={reset}
+            >
+              <ChipChoices
+                label={t('Show')}
+                options={optionsFrom(filterNames, [
+                  'fitsMe',
+                  'all',
+                  ...(sports.length > 1 ? sports : []),
+                  ...genderRules,
+                ])}
+                value={filter}
+                onChange={setFilter}
+              />
+              <TownFilter {...town} />
+            </FilterSheet>
+          }
+        >
+          {Boolean(source.items?.length) && <Action grow kind="tonal" {...post} />}
+        </ListControls>
       }
       renderItem={(match) => (
         <InviteTile invite={match}>{!match.me && <JoinAction invite={match} />}</InviteTile>

@@ -1,4 +1,4 @@
-/** On a profile: the viewer's record against the player, then their level and results in each sport. */
+/** On a profile: the viewer's record and latest results against the player, then their level and record in each sport. */
 import { historyApi } from '@core/api/matchHistory';
 import { t } from '@core/language';
 import type { WinRecord } from '@core/matches';
@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount, useServerData } from '@/hooks';
 import { Action, ItemRow, Panel, Waiting } from '../common';
+import HeadToHeadResults from './HeadToHeadResults';
 import SportRecordPanel from './SportRecordPanel';
 
 interface Props {
@@ -46,6 +47,7 @@ export default function PlayerRecord({ playerId, onLog }: Props): ReactNode {
           {onLog && <Action kind="tonal" label={t('Log a match')} onPress={onLog} />}
         </Panel>
       )}
+      {headToHead.played > 0 && <HeadToHeadResults opponentId={playerId} />}
       {sports.map((record) => (
         <SportRecordPanel key={record.sport} {...record} isMine={isMine} />
       ))}

@@ -6,16 +6,16 @@ import accountSearch from '@iconify-icons/mdi/account-search';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useDebounced, useServerList } from '@/hooks';
 import { useShownContest } from '@/hooks/useShownContest';
-import VisitorsRow from './VisitorsRow';
-import { Column, ListFrame, Row, SearchField, Tag, type StatusMessageProps } from '../common';
+import { dotted } from '@/services/format';
+import { Column, ListControls, ListFrame, SearchField, type StatusMessageProps } from '../common';
 import InviteFriendButton from '../links/InviteFriendButton';
 import type { PlayerListProps } from './listProps';
 import MemberTag from '../profile/MemberTag';
 import PartnerTile from './PartnerTile';
-import SearchFilters, { countFilters, NO_FILTERS, type Filters } from './SearchFilters';
+import SearchFilters, { filterValues, NO_FILTERS, type Filters } from './SearchFilters';
 import { useEmptyCity } from '@/hooks/players/useEmptyCity';
 
-export default function PlayerSearchList({ header, picked, onPick }: PlayerListProps): ReactNode {
+export default function PlayerSearchList({ views, picked, onPick }: PlayerListProps): ReactNode {
   const { sports } = useAccount();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<Partial<Filters>>({});
@@ -47,39 +47,39 @@ export default function PlayerSearchList({ header, picked, onPick }: PlayerListP
     <ListFrame
       source={useServerList(playersApi.search, { query }, { keepPrevious: true })}
       keyOf={({ id }) => id}
-      empty={typed || countFilters(filters) > 0 ? noneMatch : emptyCity}
+      empty={typed || filterValues(filters).some(Boolean) ? noneMatch : emptyCity}
       header={
-        <>
-          {header}
-          <Row>
-            <Column grow>
-              <SearchField
-                label={t(
-                  '{sport, select, tennis {Tennis} padel {Padel} other {Beach tennis}} players',
-                  { sport },
-                )}
-                value={typed}
-                onChange={setTyped}
-              />
-            </Column>
+        <ListControls
+          views={views}
+          filters={
             <SearchFilters
               value={filters}
               onChange={(change) =>
                 change.sport ? onPick(change.sport) : setChosen({ ...chosen, ...change })
               }
             />
-            <InviteFriendButton />
-          </Row>
-          <VisitorsRow />
-        </>
+          }
+        >
+          <Column grow>
+            <SearchField
+              label={t(
+                '{sport, select, tennis {Tennis} padel {Padel} other {Beach tennis}} players',
+                { sport },
+              )}
+              value={typed}
+              onChange={setTyped}
+            />
+          </Column>
+          <InviteFriendButton />
+        </ListControls>
       }
       renderItem={(player) => (
-        <PartnerTile player={player} sport={sport}>
-          {player.isMember && <MemberTag />}
-          {player.goals.map((own) => (
-            <Tag key={own} label={GOAL_NAMES[own]} />
-          ))}
-        </PartnerTile>
+        <PartnerTile
+          player={player}
+          sport={sport}
+          besideName={player.isMember && <MemberTag />}
+          note={dotted(...player.goals.map((own) => GOAL_NAMES[own]))}
+        />
       )}
     />
   );

@@ -7,7 +7,7 @@ import { useAccount, useServerList } from '@/hooks';
 import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
 import TownFilter from '../cities/TownFilter';
-import { ChipChoices, ListFrame, optionsFrom, Tag } from '../common';
+import { AppText, ChipChoices, FilterSheet, ListControls, ListFrame, optionsFrom } from '../common';
 import type { PlayerListProps } from './listProps';
 import PartnerTile from './PartnerTile';
 import ScoreRing from './ScoreRing';
@@ -15,38 +15,59 @@ import { useEmptyCity } from '@/hooks/players/useEmptyCity';
 
 const REASONS_SHOWN = 3;
 
-export default function RadarList({ header, picked, onPick }: PlayerListProps): ReactNode {
+export default function RadarList({ views, picked, onPick }: PlayerListProps): ReactNode {
   const { sports } = useAccount();
   const sport = sports.find((own) => own === picked) ?? sports[0];
   useShownContest({ sport });
   const town = useTownFilter();
   const emptyCity = useEmptyCity(sport);
+
+  function reset(): void {
+    onPick(sports[0]);
+    town.onChange(undefined);
+  }
+
   return (
     <ListFrame
       source={useServerList(playersApi.radar, { query: { sport, onlyMyTown: town.onlyMyTown } })}
       keyOf={({ id }) => id}
       empty={town.empty ?? emptyCity}
       header={
-        <>
-          {header}
-          {sports.length > 1 && (
-            <ChipChoices
-              inline
-              label={t('Sport')}
-              options={optionsFrom(SPORT_NAMES, sports)}
-              value={sport}
-              onChange={onPick}
-            />
-          )}
-          <TownFilter {...town} />
-        </>
+        <ListControls
+          views={views}
+          filters={
+            <FilterSheet
+              values={[sport !== sports[0], town.onlyMyTown]}
+              doneLabel={t('Show players')}
+              onReset={reset}
+            >
+              {sports.length > 1 && (
+                <ChipChoices
+                  label={t('Sport')}
+                  options={optionsFrom(SPORT_NAMES, sports)}
+                  value={sport}
+                  onChange={onPick}
+                />
+              )}
+              <TownFilter {...town} />
+            </FilterSheet>
+          }
+        />
       }
       renderItem={(player) => (
-        <PartnerTile player={player} sport={sport} end={<ScoreRing score={player.score} />}>
-          {player.reasons.slice(0, REASONS_SHOWN).map(({ part, text }) => (
-            <Tag key={part} label={text} />
-          ))}
-        </PartnerTile>
+        <PartnerTile
+          player={player}
+          sport={sport}
+          besideName={
+            sport !== sports[0] && (
+              <AppText variant="bodySmall" tone="muted">
+                {SPORT_NAMES[sport]}
+              </AppText>
+            )
+          }
+          end={<ScoreRing score={player.score} />}
+          tags={player.reasons.slice(0, REASONS_SHOWN).map(({ text }) => text)}
+        />
       )}
     />
   );

@@ -13,7 +13,8 @@ import {
 } from '@core/profile';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/hooks';
-import { ChipChoices, FilterSheet, optionsFrom, Panel, SwitchRow } from '../common';
+import TownFilter from '../cities/TownFilter';
+import { ChipChoices, FilterSheet, optionsFrom, Panel } from '../common';
 import LevelRangeFields from '../profile/LevelRangeFields';
 import WeekGrid from '../profile/WeekGrid';
 
@@ -36,21 +37,21 @@ export const NO_FILTERS: Omit<Filters, 'sport'> = {
   onlyMyTown: undefined,
 };
 
-export function countFilters({
+export function filterValues({
   minLevel,
   maxLevel,
   slots,
   goal,
   gender,
   onlyMyTown,
-}: Filters): number {
+}: Filters): unknown[] {
   return [
     minLevel > LOWEST_LEVEL || maxLevel < HIGHEST_LEVEL,
     slots.length > 0,
     goal,
     gender,
     onlyMyTown,
-  ].filter(Boolean).length;
+  ];
 }
 
 interface Props {
@@ -59,24 +60,24 @@ interface Props {
 }
 
 export default function SearchFilters({ value, onChange }: Props): ReactNode {
-  const { town, pool } = useAccount();
-  const count = countFilters(value);
+  const { pool } = useAccount();
   return (
-    <FilterSheet count={count} doneLabel={t('Show players')} onReset={() => onChange(NO_FILTERS)}>
+    <FilterSheet
+      values={filterValues(value)}
+      doneLabel={t('Show players')}
+      onReset={() => onChange(NO_FILTERS)}
+    >
       <ChipChoices
-        inline
         label={t('Sport')}
         options={optionsFrom(SPORT_NAMES)}
         value={value.sport}
         onChange={(sport) => onChange({ sport })}
       />
+      <TownFilter
+        onlyMyTown={value.onlyMyTown}
+        onChange={(onlyMyTown) => onChange({ onlyMyTown })}
+      />
       <Panel tight>
-        <SwitchRow
-          label={t('Only my town')}
-          detail={town.name}
-          value={value.onlyMyTown ?? false}
-          onChange={(isOn) => onChange({ onlyMyTown: isOn || undefined })}
-        />
         <LevelRangeFields
           labels={[t('From level'), t('To level')]}
           value={value}

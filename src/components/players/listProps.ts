@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 /** What the search and the radar both take. The sport picked in one holds in the other. */
 export interface PlayerListProps {
-  header: ReactNode;
+  views: ReactNode;
   picked: Sport | undefined;
   onPick: (sport: Sport) => void;
 }

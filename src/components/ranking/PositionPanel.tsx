@@ -18,6 +18,8 @@ interface Props {
   /** The ranking that the position is in, such as "U16 tennis singles". */
   rankingName: string;
   season?: number;
+  /** An icon button, in the last line. */
+  action?: ReactNode;
 }
 
 function formatProgress(progress: ClassProgress | null): string {
@@ -34,7 +36,7 @@ function formatProgress(progress: ClassProgress | null): string {
       );
 }
 
-export default function PositionPanel({ mine, rankingName, season }: Props): ReactNode {
+export default function PositionPanel({ mine, rankingName, season, action }: Props): ReactNode {
   const points = mine?.points ?? 0;
   const progress = classProgress(points);
   const nextStep = mine
@@ -64,9 +66,18 @@ export default function PositionPanel({ mine, rankingName, season }: Props): Rea
         </Column>
       </Row>
       {!season && <Meter label={t('Way to the next class')} share={progress?.share ?? 1} />}
-      <AppText tone="muted">{season ? seasonRule() : nextStep}</AppText>
+      <Row>
+        <AppText tone="muted" grow>
+          {season ? seasonRule() : nextStep}
+        </AppText>
+        {action && <Column style={styles.action}>{action}</Column>}
+      </Row>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: space.sm }, points: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  panel: { gap: space.sm },
+  points: { alignItems: 'flex-end' },
+  action: { marginTop: -space.sm, marginBottom: -space.sm, marginRight: -space.sm },
+});

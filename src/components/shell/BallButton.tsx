@@ -1,16 +1,16 @@
-/** The ball resting on the net's tape: the app's main action. */
+/** The ball resting in the sag of the net's tape: the app's main action. */
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { radius, space, useColors } from '@/theme';
+import { radius, useColors } from '@/theme';
 import { Tappable } from '../common';
 
 interface Props {
   onPress: () => void;
 }
 
-const BALL_SIZE = 62;
+export const BALL_SIZE = 52;
 
 export default function BallButton({ onPress }: Props): ReactNode {
   const colors = useColors();
@@ -38,9 +38,9 @@ export default function BallButton({ onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   ball: {
-    alignSelf: 'flex-end',
-    marginRight: space.lg + space.xs,
-    marginBottom: -space.sm,
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
     borderRadius: radius.round,
     zIndex: 1,
   },

@@ -1,4 +1,4 @@
-/** The tab bar, drawn as a net. */
+/** The tab bar, drawn as a net. A list fades out above it, so the ball in its sag covers nothing. */
 import { t } from '@core/language';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '@/hooks';
 import { shownContest } from '@/hooks/useShownContest';
 import { openLog } from '@/services/matches/openLog';
-import { COLUMN_WIDTH, NET, space, useColors } from '@/theme';
+import { COLUMN_WIDTH, NET, space, TOUCH_SIZE, useColors } from '@/theme';
 import { Tappable, AppText } from '../common';
-import BallButton from './BallButton';
+import BallButton, { BALL_SIZE } from './BallButton';
 import NetDrawing from './NetDrawing';
 
 export default function NetFooter({
@@ -22,7 +22,12 @@ export default function NetFooter({
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const height = NET.height + insets.bottom;
   return (
-    <View style={styles.footer}>
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: colors.background, boxShadow: `0 0 8px 6px ${colors.background}` },
+      ]}
+    >
       {isPlayer && <BallButton onPress={() => openLog(shownContest())} />}
       <View style={{ height }}>
         <NetDrawing width={width} height={height} />
@@ -61,7 +66,13 @@ export default function NetFooter({
 }
 
 const styles = StyleSheet.create({
-  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  tabs: { flex: 1, flexDirection: 'row', paddingTop: space.xl - 2, paddingHorizontal: space.xs },
-  tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  tabs: { flex: 1, flexDirection: 'row', paddingTop: BALL_SIZE, paddingHorizontal: space.xs },
+  tab: {
+    flexGrow: 1,
+    minWidth: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

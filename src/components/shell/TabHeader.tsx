@@ -4,10 +4,10 @@ import mapMarker from '@iconify-icons/mdi/map-marker';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '@/hooks';
-import { space, useColors } from '@/theme';
+import { COLUMN_WIDTH, space, TOUCH_SIZE, useColors } from '@/theme';
 import ChatsButton from '../chat/ChatsButton';
 import { Column, CourtBanner, SvgIcon, Row, AppText } from '../common';
 import InboxButtons from '../invites/InboxButtons';
@@ -17,17 +17,21 @@ interface Props {
   children?: ReactNode;
 }
 
+const BUTTONS_WIDTH = 3 * TOUCH_SIZE;
+
 export default function TabHeader({ title, children }: Props): ReactNode {
   const colors = useColors();
   const { city, town } = useAccount();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const besideButtons =
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.lg - BUTTONS_WIDTH;
   return (
     <CourtBanner style={[styles.header, { paddingTop: top + space.lg }]}>
       {isFocused && <StatusBar style="light" />}
       <Row style={styles.line}>
-        <Column grow>
-          <Row gap="xs">
+        <Column style={styles.titles}>
+          <Row gap="xs" style={{ width: besideButtons }}>
             <SvgIcon icon={mapMarker} size={14} color={colors.onCourtMuted} />
             <AppText tone="onCourtMuted" numberOfLines={1} grow>
               {town.id === city.id ? city.name : t('{city} area', { city: city.name })}
@@ -45,25 +49,27 @@ export default function TabHeader({ title, children }: Props): ReactNode {
             {title}
           </AppText>
         </Column>
-        <InboxButtons />
-        <ChatsButton />
+        <Row style={styles.buttons}>
+          <InboxButtons />
+          <ChatsButton />
+        </Row>
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.shelf}
-        contentContainerStyle={styles.strips}
-      >
-        {children}
-      </ScrollView>
+      {children}
     </CourtBanner>
   );
 }
 
 const styles = StyleSheet.create({
   header: { borderTopLeftRadius: 0, borderTopRightRadius: 0, gap: 0 },
-  shelf: { flexGrow: 0, marginHorizontal: -space.lg },
-  strips: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
-  line: { gap: 0, marginRight: -space.xs },
+  // A title in large text moves the buttons to a line of their own.
+  line: {
+    columnGap: 0,
+    rowGap: 0,
+    marginRight: -space.xs,
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+  },
+  titles: { flexGrow: 1, maxWidth: '100%' },
+  buttons: { columnGap: 0 },
   title: { lineHeight: 36 },
 });

@@ -1,13 +1,10 @@
-/** The top of the Tournaments tab: my next fixtures, invitations, and the way into organising. */
+/** The top of the Tournaments tab: my next fixtures, invitations, and the events that I run. */
 import type { MyTournament } from '@core/api/tournaments';
 import { t } from '@core/language';
-import plus from '@iconify-icons/mdi/plus';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
-import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAccount } from '@/hooks';
-import { Action, ItemRow, Panel, Row, Tag } from '../common';
+import { ItemRow, Panel, Tag } from '../common';
 import NextFixtures from './draw/NextFixtures';
 import TournamentTile from './TournamentTile';
 import { useTournament } from '@/hooks/tournaments/useTournament';
@@ -15,7 +12,6 @@ import { useTournament } from '@/hooks/tournaments/useTournament';
 interface Props {
   /** Those that aren't finished. */
   events: MyTournament[];
-  onOrganise: () => void;
 }
 
 function NextFixturesIn({ id }: { id: string }): ReactNode {
@@ -23,9 +19,8 @@ function NextFixturesIn({ id }: { id: string }): ReactNode {
   return data && <NextFixtures event={data} opensEvent />;
 }
 
-export default function MyEventsSummary({ events, onOrganise }: Props): ReactNode {
+export default function MyEventsSummary({ events }: Props): ReactNode {
   const navigation = useNavigation();
-  const { pool } = useAccount();
   const playing = events.flatMap(({ playingIn }) => playingIn);
   const running = events.filter(({ status, isOrganiser }) => status === 'running' && isOrganiser);
   return (
@@ -53,20 +48,6 @@ export default function MyEventsSummary({ events, onOrganise }: Props): ReactNod
           ))}
         </Panel>
       )}
-      <Row>
-        <Action
-          grow
-          kind="tonal"
-          icon={tournament}
-          label={
-            events.length > 0 ? t('My events ({count})', { count: events.length }) : t('My events')
-          }
-          onPress={() => navigation.navigate('MyTournaments')}
-        />
-        {pool === 'adult' && (
-          <Action grow kind="tonal" icon={plus} label={t('Organise')} onPress={onOrganise} />
-        )}
-      </Row>
     </>
   );
 }

@@ -55,7 +55,7 @@ export default function WelcomeScreen(): ReactNode {
               onPress={() => navigation.navigate('SignUp')}
             />
             <Action
-              kind="tonal"
+              kind="onCourt"
               label={t('Sign in')}
               onPress={() => navigation.navigate('SignIn')}
             />

@@ -1,13 +1,15 @@
 /** The Courts tab: the city's courts as a list or on a map, under one search and one set of filters. */
 import { t } from '@core/language';
 import magnify from '@iconify-icons/mdi/magnify';
+import mapMarkerPlus from '@iconify-icons/mdi/map-marker-plus-outline';
 import mapMarkerRadius from '@iconify-icons/mdi/map-marker-radius';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
 import {
   Column,
+  IconAction,
+  ListControls,
   optionsFrom,
-  Row,
   SearchField,
   Segments,
   type StatusMessageProps,
@@ -19,12 +21,17 @@ import { useAccount, useDebounced } from '@/hooks';
 import { useShownContest } from '@/hooks/useShownContest';
 import { openPath } from '@/navigation/openPath';
 import type { TabParams } from '@/navigation/types';
+import { useColors } from '@/theme';
+
+const listCourt = (): void => openPath('/courts/new?as=player');
 
 export default function CourtsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParams, 'Courts'>): ReactNode {
   const { city, pool } = useAccount();
+  const { primary } = useColors();
+  const [isNearestFirst, setNearestFirst] = useState(false);
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
   useShownContest(filters);
@@ -52,7 +59,7 @@ export default function CourtsScreen({
           message: t('Know one? Anyone can add it, in a minute.'),
           action: {
             label: t('List the first court'),
-            onPress: () => openPath('/courts/new?as=player'),
+            onPress: listCourt,
           },
         }
       : { message: t('They show up here once an adult adds them.') }),
@@ -62,21 +69,37 @@ export default function CourtsScreen({
     <Courts
       query={{ ...wanted, cityId: city.id }}
       empty={Object.values(wanted).some(Boolean) ? noneMatch : noneListed}
+      isNearestFirst={isNearestFirst}
       header={
-        <>
-          <Segments
-            label={t('Show courts as')}
-            options={views}
-            value={view}
-            onChange={(next) => navigation.setParams({ view: next })}
-          />
-          <Row>
-            <Column grow>
-              <SearchField label={t('Find a court')} value={typed} onChange={setTyped} />
-            </Column>
-            <CourtFilters value={filters} onChange={setFilters} />
-          </Row>
-        </>
+        <ListControls
+          views={
+            <Segments
+              label={t('Show courts as')}
+              options={views}
+              value={view}
+              onChange={(next) => navigation.setParams({ view: next })}
+            />
+          }
+          filters={
+            <CourtFilters
+              value={filters}
+              onChange={setFilters}
+              order={view === 'list' ? { isNearestFirst, onChange: setNearestFirst } : undefined}
+            />
+          }
+        >
+          <Column grow>
+            <SearchField label={t('Find a court')} value={typed} onChange={setTyped} />
+          </Column>
+          {pool === 'adult' && (
+            <IconAction
+              icon={mapMarkerPlus}
+              color={primary}
+              label={t('List a court')}
+              onPress={listCourt}
+            />
+          )}
+        </ListControls>
       }
     />
   );

@@ -4,9 +4,7 @@ import type { Sport } from '@core/profile';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
 import { chosenOption, optionsFrom, Segments } from '@/components/common';
-import GameQuestion from '@/components/invites/game/GameQuestion';
 import OpenMatchList from '@/components/invites/OpenMatchList';
-import ScoreQuestion from '@/components/invites/ScoreQuestion';
 import PlayerSearchList from '@/components/players/PlayerSearchList';
 import RadarList from '@/components/players/RadarList';
 import type { TabParams } from '@/navigation/types';
@@ -29,17 +27,13 @@ export default function FindPlayersScreen({
     <List
       picked={sport}
       onPick={setSport}
-      header={
-        <>
-          <ScoreQuestion />
-          <GameQuestion />
-          <Segments
-            label={t('Find players by')}
-            options={views}
-            value={view}
-            onChange={(next) => navigation.setParams({ view: next })}
-          />
-        </>
+      views={
+        <Segments
+          label={t('Find players by')}
+          options={views}
+          value={view}
+          onChange={(next) => navigation.setParams({ view: next })}
+        />
       }
     />
   );

@@ -2,28 +2,28 @@
 import { BAND_NAMES, type AgeBand } from '@core/age';
 import { rankingApi } from '@core/api/ranking';
 import { t } from '@core/language';
+import { DISCIPLINES, SPORT_NAMES, SPORTS, usualDiscipline } from '@core/profile';
 import { lowerContestName, NEAR_THE_TOP, RANK_CLASSES, type RankClass } from '@core/ranking';
 import arrowUp from '@iconify-icons/mdi/arrow-collapse-up';
 import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
 import podium from '@iconify-icons/mdi/podium';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { union } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import TownFilter from '@/components/cities/TownFilter';
 import {
   Action,
   ChipChoices,
-  Column,
+  chosenOption,
+  ListControls,
   ListFrame,
   optionsFrom,
-  Row,
   Segments,
   type Option,
 } from '@/components/common';
-import ContestChoices, { contestsFor } from '@/components/ranking/ContestChoices';
 import PositionPanel from '@/components/ranking/PositionPanel';
+import RankingFilters from '@/components/ranking/RankingFilters';
 import RankRow from '@/components/ranking/RankRow';
-import SeasonChoices from '@/components/ranking/SeasonChoices';
 import ShareRanking from '@/components/ranking/ShareRanking';
 import { useAccount, useServerList } from '@/hooks';
 import { useTownFilter } from '@/hooks/cities/useTownFilter';
@@ -54,12 +54,10 @@ export default function RankingScreen({
 }: BottomTabScreenProps<TabParams, 'Ranking'>): ReactNode {
   const navigation = useNavigation();
   const { id: myId, sports, pool, ageBand, city } = useAccount();
-  const contests = contestsFor(sports);
-  const contest =
-    contests.find(
-      ({ sport, discipline }) =>
-        sport === params?.sport && discipline === (params.discipline ?? discipline),
-    ) ?? contests[0];
+  const sportOptions = optionsFrom(SPORT_NAMES, union(sports, SPORTS));
+  const sport = chosenOption(sportOptions, params?.sport);
+  const discipline = DISCIPLINES.find((each) => each === params?.discipline);
+  const contest = { sport, discipline: discipline ?? usualDiscipline(sport) };
   useShownContest(contest);
   const played = lowerContestName(contest);
   const [chosenBand, setBand] = useState<AgeBand | null>(null);
@@ -104,13 +102,27 @@ export default function RankingScreen({
       )}
       header={
         <>
-          <Row gap="xs">
-            <Column grow>
-              <ContestChoices value={contest} onChange={tab.setParams} />
-            </Column>
-            {pool === 'adult' && <ShareRanking contest={contest} season={season} />}
-          </Row>
-          <SeasonChoices value={season} onChange={setSeason} />
+          <ListControls
+            views={
+              <Segments
+                label={t('Sport')}
+                options={sportOptions}
+                value={sport}
+                onChange={(next) =>
+                  tab.setParams({ sport: next, discipline: usualDiscipline(next) })
+                }
+              />
+            }
+            filters={
+              <RankingFilters
+                contest={contest}
+                onContest={tab.setParams}
+                season={season}
+                onSeason={setSeason}
+                town={town}
+              />
+            }
+          />
           {firstPage && (
             <PositionPanel
               mine={firstPage.mine}
@@ -120,6 +132,7 @@ export default function RankingScreen({
                   ? t('{band} {contest}', { band: BAND_NAMES[ageBand], contest: played })
                   : played
               }
+              action={pool === 'adult' && <ShareRanking contest={contest} season={season} />}
             />
           )}
           {pool === 'youth' && (
@@ -133,13 +146,13 @@ export default function RankingScreen({
           {pool === 'adult' && !season && (
             <ChipChoices
               inline
+              toEdges
               label={t('Class')}
               options={classOptions()}
               value={rankClass}
               onChange={setRankClass}
             />
           )}
-          <TownFilter {...town} />
           {firstPage?.skipsTop && (
             <Action
               kind="quiet"

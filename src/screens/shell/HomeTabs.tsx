@@ -10,9 +10,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { paperIcon } from '@/components/common';
-import NextMatchStrip from '@/components/invites/NextMatchStrip';
-import ResultsToConfirmStrip from '@/components/matches/ResultsToConfirmStrip';
-import ScoreboardStrip from '@/components/scoreboard/ScoreboardStrip';
+import HeaderStrips from '@/components/home/HeaderStrips';
 import NetFooter from '@/components/shell/NetFooter';
 import TabHeader from '@/components/shell/TabHeader';
 import { useAccount } from '@/hooks';
@@ -45,9 +43,7 @@ function TabPage({ name, children }: { name: keyof TabParams; children: ReactNod
   return (
     <View style={[styles.page, isHidden && styles.hidden]}>
       <TabHeader title={TAB_TITLES[name]}>
-        <ScoreboardStrip />
-        {name === 'Players' && <NextMatchStrip />}
-        {PLAYERS_ONLY.includes(name) && <ResultsToConfirmStrip />}
+        <HeaderStrips tab={name} />
       </TabHeader>
       <Gate access={PLAYERS_ONLY.includes(name) ? 'player' : 'active'}>{children}</Gate>
     </View>

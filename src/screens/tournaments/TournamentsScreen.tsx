@@ -2,12 +2,16 @@
 import { tournamentsApi, type TournamentSearch } from '@core/api/tournaments';
 import { t, translatedTable } from '@core/language';
 import { SPORT_NAMES, type Sport } from '@core/profile';
+import plus from '@iconify-icons/mdi/plus';
 import tournament from '@iconify-icons/mdi/tournament';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import TownFilter from '@/components/cities/TownFilter';
 import {
+  Action,
   ChipChoices,
+  FilterSheet,
+  ListControls,
   ListFrame,
   optionsFrom,
   Segments,
@@ -45,6 +49,7 @@ export default function TournamentsScreen(): ReactNode {
   const [status, setStatus] = useState<Listed>('open');
   const [kind, setKind] = useState<Sport | 'all' | 'youth'>('all');
   const mine = useServerData(tournamentsApi.mine, { query: { unfinished: true } }).data;
+  const myEvents = mine?.items ?? [];
   const sport = kind === 'all' || kind === 'youth' ? undefined : kind;
   useShownContest({ sport });
   const town = useTownFilter();
@@ -64,6 +69,11 @@ export default function TournamentsScreen(): ReactNode {
           onPress: () => navigation.navigate('Home', { screen: 'Players' }),
         };
 
+  function reset(): void {
+    setKind('all');
+    town.onChange(undefined);
+  }
+
   return (
     <ListFrame
       source={useServerList(tournamentsApi.list, { query })}
@@ -79,21 +89,47 @@ export default function TournamentsScreen(): ReactNode {
       }
       header={
         <>
-          <MyEventsSummary events={mine?.items ?? []} onOrganise={organise} />
-          <Segments
-            label={t('Events')}
-            options={optionsFrom(LIST_NAMES)}
-            value={status}
-            onChange={setStatus}
-          />
-          <ChipChoices
-            inline
-            label={t('Kind')}
-            options={kinds.filter(({ value }) => value !== 'youth' || mine?.isGuardian)}
-            value={kind}
-            onChange={setKind}
-          />
-          <TownFilter {...town} />
+          <MyEventsSummary events={myEvents} />
+          <ListControls
+            views={
+              <Segments
+                label={t('Events')}
+                options={optionsFrom(LIST_NAMES)}
+                value={status}
+                onChange={setStatus}
+              />
+            }
+            filters={
+              <FilterSheet
+                values={[kind !== 'all', town.onlyMyTown]}
+                doneLabel={t('Show events')}
+                onReset={reset}
+              >
+                <ChipChoices
+                  label={t('Kind')}
+                  options={kinds.filter(({ value }) => value !== 'youth' || mine?.isGuardian)}
+                  value={kind}
+                  onChange={setKind}
+                />
+                <TownFilter {...town} />
+              </FilterSheet>
+            }
+          >
+            <Action
+              grow
+              kind="tonal"
+              icon={tournament}
+              label={
+                myEvents.length > 0
+                  ? t('My events ({count})', { count: myEvents.length })
+                  : t('My events')
+              }
+              onPress={() => navigation.navigate('MyTournaments')}
+            />
+            {pool === 'adult' && (
+              <Action grow kind="tonal" icon={plus} label={t('Organise')} onPress={organise} />
+            )}
+          </ListControls>
         </>
       }
     />

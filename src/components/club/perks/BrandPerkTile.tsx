@@ -5,10 +5,11 @@ import copy from '@iconify-icons/mdi/content-copy';
 import open from '@iconify-icons/mdi/open-in-new';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { useTask } from '@/hooks';
 import { dotted, formatDay } from '@/services/format';
 import { toast } from '@/stores/prompts';
+import { radius, space, useColors } from '@/theme';
 import { Action, Column, Panel, Portrait, Row, AppText } from '../../common';
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 export default function BrandPerkTile({
   perk: { brand, offer, details, code, website, lastDay },
 }: Props): ReactNode {
+  const borderColor = useColors().outline;
   const copyCode = useTask(() => setStringAsync(code), { onDone: () => toast(t('Code copied.')) });
   return (
     <Panel>
@@ -31,6 +33,11 @@ export default function BrandPerkTile({
         </Column>
       </Row>
       {details ? <AppText>{details}</AppText> : null}
+      {code ? (
+        <AppText variant="titleMedium" centred selectable style={[styles.code, { borderColor }]}>
+          {code}
+        </AppText>
+      ) : null}
       {code || website ? (
         <Row wrap>
           {code ? (
@@ -38,7 +45,7 @@ export default function BrandPerkTile({
               grow
               kind="tonal"
               icon={copy}
-              label={t('Copy {code}', { code })}
+              label={t('Copy the code')}
               onPress={copyCode.run}
             />
           ) : null}
@@ -56,3 +63,7 @@ export default function BrandPerkTile({
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { padding: space.sm, borderWidth: 1, borderStyle: 'dashed', borderRadius: radius.chip },
+});

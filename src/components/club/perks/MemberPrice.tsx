@@ -1,4 +1,4 @@
-/** What a member pays, beside the full price. */
+/** What a member pays, beside the full price if that is more. */
 import { t } from '@core/language';
 import { formatMoney, percentOff, type Money } from '@core/money';
 import type { ReactNode } from 'react';
@@ -13,13 +13,11 @@ interface Props {
 }
 
 export default function MemberPrice({ full, percent, format = formatMoney }: Props): ReactNode {
+  const reduced = full && percentOff(full, percent);
   return (
     <Row wrap style={styles.price}>
-      <Tag
-        tone="ball"
-        label={full ? format(percentOff(full, percent)) : t('{percent}% off', { percent })}
-      />
-      {full && (
+      <Tag tone="ball" label={reduced ? format(reduced) : t('{percent}% off', { percent })} />
+      {full && reduced?.amount !== full.amount && (
         <AppText tone="muted">{t('instead of {price}', { price: formatMoney(full) })}</AppText>
       )}
     </Row>

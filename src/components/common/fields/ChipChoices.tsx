@@ -2,6 +2,7 @@
 import { xor } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { space } from '@/theme';
 import ChoiceChip from './ChoiceChip';
 import Column from '../Column';
 import FieldMessage from './FieldMessage';
@@ -19,6 +20,8 @@ interface Props<Value extends Key | Key[]> {
   error?: string;
   /** One line that scrolls sideways, as a filter bar; the label is then only spoken. */
   inline?: boolean;
+  /** An inline bar on a page runs on through its margins, to the screen's edges. */
+  toEdges?: boolean;
 }
 
 export default function ChipChoices<Value extends Key | Key[]>({
@@ -28,6 +31,7 @@ export default function ChipChoices<Value extends Key | Key[]>({
   onChange,
   error,
   inline,
+  toEdges,
 }: Props<Value>): ReactNode {
   const several: unknown[] | null = Array.isArray(value) ? value : null;
   const chips = (
@@ -56,7 +60,8 @@ export default function ChipChoices<Value extends Key | Key[]>({
         // A mouse has no other way to the chips at the far end.
         showsHorizontalScrollIndicator={Platform.OS === 'web'}
         keyboardShouldPersistTaps="handled"
-        style={styles.bar}
+        style={[styles.bar, toEdges && styles.wide]}
+        contentContainerStyle={toEdges && styles.inset}
       >
         {chips}
       </ScrollView>
@@ -73,4 +78,9 @@ export default function ChipChoices<Value extends Key | Key[]>({
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, bar: { flexGrow: 0, flexShrink: 0 } });
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  wide: { marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
+});

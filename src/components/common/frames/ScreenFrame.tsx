@@ -14,8 +14,8 @@ export interface FrameProps {
   footer?: ReactNode;
 }
 
-/** How far the net and its ball reach into a tab's screen. */
-export const FOOTER_REACH = 156;
+/** How far the net reaches into a tab's screen, with a margin. */
+export const FOOTER_REACH = 116;
 
 /** The padding of scrolling content, clear of the home bar and, on a tab, of the net. */
 export function useContentPadding(): ViewStyle {

@@ -5,13 +5,11 @@ import type { Sport } from '@core/profile';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount, useServerData } from '@/hooks';
 import { useCourtsInView } from '@/hooks/courts/useCourtsInView';
 import { space } from '@/theme';
 import {
   Column,
-  FOOTER_REACH,
   ItemRow,
   Panel,
   StatusMessage,
@@ -23,9 +21,6 @@ import CourtRow from '../CourtRow';
 import CourtMap from '../map/CourtMap';
 import RatingLine from '../RatingLine';
 import type { BrowseProps } from './browseProps';
-
-/** The map runs on behind the ball, down to the net. */
-const BEHIND_BALL = 56;
 
 function ChosenCourt({ pin: { id, name }, sport }: { pin: CourtPin; sport?: Sport }): ReactNode {
   const navigation = useNavigation();
@@ -65,15 +60,11 @@ function PinnedCourts({ courts, query }: { courts: CourtPin[]; query: CourtFilte
 
 export default function CityCourtMap({ query, empty, header }: BrowseProps): ReactNode {
   const padding = useContentPadding();
-  const { bottom } = useSafeAreaInsets();
   const source = useServerData(courtsApi.pins, { query }, { keepPrevious: true });
   const courts = source.data?.items;
   return (
     <ScreenFrame>
-      <Column
-        grow
-        style={[styles.page, padding, { paddingBottom: bottom + FOOTER_REACH - BEHIND_BALL }]}
-      >
+      <Column grow style={[styles.page, padding]}>
         {header}
         {!courts && <Waiting source={source} />}
         {courts?.length === 0 && (
@@ -98,7 +89,7 @@ export default function CityCourtMap({ query, empty, header }: BrowseProps): Rea
 }
 
 const styles = StyleSheet.create({
-  page: { gap: space.sm + 2 },
+  page: { gap: space.sm },
   map: { flex: 1 },
-  chosen: { position: 'absolute', left: space.sm, right: space.sm, bottom: BEHIND_BALL },
+  chosen: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.xxl },
 });

@@ -6,5 +6,7 @@ import type { StatusMessageProps } from '../../common';
 export interface BrowseProps {
   query: CourtFilters;
   empty: StatusMessageProps;
+  /** The list's order. */
+  isNearestFirst: boolean;
   header: ReactNode;
 }

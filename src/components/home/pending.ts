@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import type { Icon } from '../common';
+
+/** Something that waits for the user. It shows in the header, so that it takes no room from a list. */
+export interface Pending {
+  id: string;
+  icon: Icon;
+  title: string;
+  detail: string;
+  onPress: () => void;
+  /** Its other buttons, which the sheet of everything pending shows. */
+  answers?: ReactNode;
+}
