@@ -2,7 +2,7 @@ import { accountsApi } from '@core/api/accounts';
 import { chatApi } from '@core/api/chat';
 import { Refusal } from '@core/api/errors';
 import { playersApi } from '@core/api/players';
-import { tournamentsApi } from '@core/api/tournaments';
+import { updatesApi } from '@core/api/tournamentUpdates';
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
@@ -76,7 +76,8 @@ test.each([
   const page = recorded(chatApi.messages);
   const theirs = page.items.find(({ sender }) => sender.id !== account.id);
   answer(chatApi.messages, { ...page, items: [{ ...theirs, inviteId: null, text: 'Rude words' }] });
-  answer(tournamentsApi.get, { ...recorded(tournamentsApi.get), isOrganiser: false });
+  const update = recorded(updatesApi.get);
+  answer(updatesApi.get, { ...update, details: { ...update.details, isOrganiser: false } });
   await launch(account, visits.find((visit) => visit.pattern === pattern)!.path);
 
   await press(menu);
