@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { forgetSession } from '@/services/accounts/session';
 import { isReloadedFor } from '@/services/api/refresh';
 import { reloadChatList } from '@/services/chat/listCache';
-import { sendReadMarks } from '@/services/chat/readMarks';
+import { isFollowing, sendReadMarks } from '@/services/chat/readMarks';
 import { cacheMessage, cacheReadMark } from '@/services/chat/threadCache';
 import { checkLive, openLive } from '@/services/live/live';
 import { reloader, reloadTopics } from '@/services/live/reloader';
@@ -33,14 +33,14 @@ function onEvent(event: LiveEvent): void {
   if (event.type === 'message') {
     cacheMessage(event.message);
     if (event.isDirect) reloadChatList();
-    else reloadRoomLists();
+    else if (!isFollowing(event.message.threadId)) reloadRoomLists();
     // The chat may be open already, from before it had a thread.
     if (event.isDirect && event.message.number === 1) reloadTopics(['chat']);
   }
   if (event.type === 'read') {
     const isMine = event.readerId === useSession.getState().account?.id;
     cacheReadMark(event.threadId, isMine ? 'readByMe' : 'readByOther', event.number);
-    if (isMine) {
+    if (isMine && !isFollowing(event.threadId)) {
       reloadChatList();
       reloadRoomLists();
     }

@@ -21,6 +21,7 @@ interface Props {
   threadId: string | null;
   /** Left out unless we are two; null when the other player is out of reach. */
   playerId?: string | null;
+  isRoom?: boolean;
   title: string;
   picture?: ReactNode;
   actions?: ReactNode;
@@ -36,6 +37,7 @@ interface Props {
 export default function Conversation({
   threadId,
   playerId,
+  isRoom = false,
   title,
   picture,
   actions,
@@ -47,7 +49,7 @@ export default function Conversation({
   const { timeZone } = useAccount().city;
   const list = useRef<FlatList>(null);
   const [picked, setPicked] = useState<Message | null>(null);
-  const thread = useThread(threadId);
+  const thread = useThread(threadId, isRoom);
   const outbox = messageOutbox.useItems();
   const isGroup = playerId === undefined;
   const isClosed = isWithdrawn(thread.error);

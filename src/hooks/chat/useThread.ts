@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsInView } from '../useIsInView';
-import { markRead } from '@/services/chat/readMarks';
+import { followRoom, markRead } from '@/services/chat/readMarks';
 import {
   forgetOlderMessages,
   loadOlderMessages,
@@ -22,11 +22,12 @@ export interface Thread extends Loading {
 }
 
 /** A thread's messages, kept up to date and marked as read while they are in view. */
-export function useThread(threadId: string | null): Thread {
+export function useThread(threadId: string | null, isRoom: boolean): Thread {
   const isInView = useIsInView();
   const {
     data: cached,
     error,
+    isFetchedAfterMount,
     refetch,
   } = useQuery({ ...threadQuery(threadId), subscribed: useIsFocused() });
   const paging = useMutation({ mutationFn: loadOlderMessages });
@@ -35,6 +36,13 @@ export function useThread(threadId: string | null): Thread {
   useEffect(() => {
     if (threadId && unreadUpTo && isInView) markRead(threadId, unreadUpTo);
   }, [threadId, unreadUpTo, isInView]);
+
+  // What was there on opening is marked at once.
+  const isFollowed = isRoom && isInView && isFetchedAfterMount;
+  useEffect(
+    () => (threadId && isFollowed ? followRoom(threadId) : undefined),
+    [threadId, isFollowed],
+  );
 
   useEffect(() => (threadId ? () => forgetOlderMessages(threadId) : undefined), [threadId]);
 

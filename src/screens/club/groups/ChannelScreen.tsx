@@ -18,6 +18,7 @@ export default function ChannelScreen(): ReactNode {
   if (channel.data?.threadId) {
     return (
       <Conversation
+        isRoom
         threadId={channel.data.threadId}
         title={title}
         actions={

@@ -14,6 +14,7 @@ export default function GroupScreen({ route, navigation }: ScreenProps<'ClubGrou
   if (!group?.isJoined) return <GroupAboutScreen route={route} />;
   return (
     <Conversation
+      isRoom
       threadId={group.id}
       title={group.name}
       actions={
