@@ -70,7 +70,7 @@ export const childActivityApi = {
     ...read,
     path: '/api/guardian/children/:id/chats',
     summary: 'My child’s chats, also with those whom they blocked',
-    topics: ['chat', 'invites'],
+    topics: ['chat', 'invites', 'notices'],
     reply: chatApi.list.reply,
   }),
   messages: endpoint({

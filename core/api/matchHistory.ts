@@ -70,7 +70,7 @@ export const historyApi = {
     path: '/api/players/:id/record',
     summary: 'A player’s levels, results and places, and my record against them',
     access: 'active',
-    topics: ['matches'],
+    topics: ['matches', 'contacts'],
     params: idParams,
     reply: z.object({ sports: z.array(sportRecord), headToHead: winRecord }),
   }),

@@ -41,7 +41,7 @@ export const noticesApi = {
     path: '/api/notices/seen',
     summary: 'Say which notices I have seen',
     access: 'active',
-    topics: ['notices', 'contacts', 'invites'],
+    topics: ['notices'],
     body: z.object({ ids: z.array(id).max(PAGE_SIZE) }),
     reply: done,
   }),

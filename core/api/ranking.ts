@@ -83,7 +83,7 @@ export const rankingApi = {
     path: '/api/ranking',
     summary: 'A page of a city’s ranking or season table in my pool, with my own place',
     access: 'active',
-    topics: ['matches'],
+    topics: ['matches', 'contacts'],
     query: rankingQuery,
     reply: pageOf(rankedPlayer).extend({ mine: placing.nullable(), skipsTop: z.boolean() }),
   }),

@@ -23,6 +23,7 @@ export type Topic =
   | 'matches'
   | 'mirror'
   | 'moderation'
+  /** Also whether anything else is marked as new. */
   | 'notices'
   | 'tournaments';
 

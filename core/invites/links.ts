@@ -4,6 +4,8 @@ interface FixtureRef {
   no: number;
 }
 
+export const playerLink = (playerId: string): string => `/players/${playerId}`;
+
 export const inviteLink = (inviteId: string): string => `/invites/${inviteId}`;
 
 export const fixtureLink = ({ tournamentId, no }: FixtureRef): string =>

@@ -2,6 +2,9 @@
 export const MAIL_AFTER_MINUTES = 15;
 export const NOTICES_KEPT_DAYS = 90;
 
+/** A link that has an id leads to one thing, whose screen says all that its notices do. */
+export const ID_IN_LINK = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/;
+
 /** An instant, and the zone on whose clock it is told. */
 export interface LocalInstant {
   at: string;

@@ -1,21 +1,16 @@
-import { MOST_UNREAD } from '@core/chat';
+import { chatLink, MOST_UNREAD } from '@core/chat';
+import { inviteLink } from '@core/invites';
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { markLinksSeen } from '../notices/seen';
+import { markLinksSeen } from '../seen';
 import { requireMembership } from './membership';
-import { REACHED_MEMBER } from './reached';
+import { IS_UNREAD } from './reached';
 import { messages, threadMembers } from './tables';
-
-export const chatLink = (threadId: string): string => `/chats/${threadId}`;
 
 export function isMemberRow(threadId: string, userId: string): SQL | undefined {
   return and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId));
 }
-
-/** Joins a row of `threadMembers` to others' messages past its read mark. */
-export const IS_UNREAD = sql`(${REACHED_MEMBER} and ${messages.number} > ${threadMembers.readNumber}
-  and ${messages.senderId} <> ${threadMembers.userId})`;
 
 /** For a row of `threadMembers` in a query with a join. */
 export function unreadCount(only: SQL = sql`true`): SQL<number> {
@@ -31,13 +26,23 @@ export async function markRead(
   threadId: string,
   upTo: number,
 ): Promise<void> {
-  const { lastNumber, isReminded, other } = await requireMembership(ctx, viewer, { threadId });
+  const { lastNumber, readNumber, isReminded, other } = await requireMembership(ctx, viewer, {
+    threadId,
+  });
   const number = Math.min(upTo, lastNumber);
-  await ctx.db
+  const [passed] = await ctx.db
     .update(threadMembers)
     .set({ readNumber: number, isReminded: false })
-    .where(and(isMemberRow(threadId, viewer.id), lt(threadMembers.readNumber, number)));
-  if (isReminded) await markLinksSeen(ctx, viewer.id, [chatLink(threadId)]);
+    .where(and(isMemberRow(threadId, viewer.id), lt(threadMembers.readNumber, number)))
+    .returning({
+      inviteIds: sql<string[]>`array(select invite_id from ${messages} where thread_id = ${threadId}
+        and number > ${readNumber} and number <= ${number} and invite_id is not null
+        and sender_id <> ${viewer.id})`,
+    });
+  await markLinksSeen(ctx, viewer.id, [
+    ...(passed?.inviteIds ?? []).map(inviteLink),
+    ...(isReminded ? [chatLink(threadId)] : []),
+  ]);
   const audience = other?.isInReach ? [viewer.id, other.id] : [viewer.id];
   ctx.tell(audience, { type: 'read', threadId, readerId: viewer.id, number });
 }

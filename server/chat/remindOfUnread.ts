@@ -1,10 +1,11 @@
+import { chatLink } from '@core/chat';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { notifyEach } from '../notices/notify';
 import { blocks } from '../visibility/tables';
-import { chatLink, IS_UNREAD } from './readMarks';
+import { IS_UNREAD } from './reached';
 import { AWAITS_REMINDER, messages, threadMembers, threads } from './tables';
 
 export const UNREAD_MINUTES = 10;

@@ -7,7 +7,7 @@ import { difference, union } from 'es-toolkit';
 import type { Context } from '../context';
 import type { KindAbout } from '../notices/kinds';
 import { notify } from '../notices/notify';
-import { markLinksSeen } from '../notices/seen';
+import { markLinksSeen } from '../seen';
 import type { InviteRow, PlayerRow } from './read';
 import { seats } from './tables';
 

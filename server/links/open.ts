@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import { digest } from '../accounts/secrets';
 import { isActiveAdult, loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { markLinksSeen } from '../notices/seen';
+import { markLinksSeen } from '../seen';
 import { blockedWith } from '../visibility/reach';
 import { links, type Link } from '../visibility/tables';
 import { TARGETS } from './targets';

@@ -14,7 +14,7 @@ import { addHours } from 'date-fns/addHours';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Context } from '../context';
-import { markLinksSeen } from '../notices/seen';
+import { markLinksSeen } from '../seen';
 import { writeLines } from './lines';
 import { lockPlayers } from './lockPlayers';
 import { matchLink, tellOfChange } from './news';

@@ -5,9 +5,9 @@ import { lt } from 'drizzle-orm';
 import type { Area, Sweep } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
+import { markNoticesSeen } from '../seen';
 import { noticeMailJobs, queueNoticeMail } from './mail';
 import { listNotices, loadUnseenNotices } from './read';
-import { markNoticesSeen } from './seen';
 import { notices } from './tables';
 
 const dropOldNotices: Sweep = ({ db, now }) =>

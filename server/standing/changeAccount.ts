@@ -1,4 +1,5 @@
 /** The only writer of what an account's standing and pool are made of. `effects.ts` has its table. */
+import { EVERYTHING } from '@core/api/topics';
 import { notFound } from '@core/api/errors';
 import { and, eq, isNull } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
@@ -42,6 +43,6 @@ export async function changeAccount<Kind extends ChangeKind>(
   if (!deletedAt) for (const follow of FOLLOWERS) await follow(ctx, after);
   const guardianIds = uniq(compact([before.guardianId, guardianId]));
   if (guardianId !== before.guardianId) ctx.tell(guardianIds, { type: 'children-changed' });
-  ctx.tell([userId, ...guardianIds], { type: 'changed' });
+  ctx.tell([userId, ...guardianIds], { type: 'changed', topics: EVERYTHING });
   for (const due of (await leadsTo?.(ctx, after)) ?? []) await changeAccount(ctx, ...due);
 }

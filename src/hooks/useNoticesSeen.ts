@@ -10,8 +10,11 @@ export function useNoticesSeen(notices: Notice[]): void {
   );
 }
 
-/** For a screen that says all that its notices do: opening it, by any way, counts as seeing them. */
-export function useLinkSeen(link: string): void {
-  const unseen = useServerData(noticesApi.unseen, {}).data?.items ?? [];
+/** For whatever says all that this link's notices do. `SeenOnOpening` calls it for any address with an id. */
+export function useLinkSeen(link: string | null): void {
+  // The socket tells of every notice, so opening a screen is no reason to ask again.
+  const unseen =
+    useServerData(noticesApi.unseen, {}, { enabled: link !== null, staleTime: Infinity }).data
+      ?.items ?? [];
   useNoticesSeen(unseen.filter((notice) => notice.link === link));
 }

@@ -10,6 +10,7 @@ import { useIsInView } from './useIsInView';
 interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;
+  staleTime?: number;
   /** Shows the last answer while a search loads in which only the typed `name` has changed. */
   keepPrevious?: boolean;
 }

@@ -1,4 +1,5 @@
 /** The only writer of `users.memberUntil`, by which every member route is gated. */
+import { EVERYTHING } from '@core/api/topics';
 import type { Membership } from '@core/api/club/membership';
 import { notFound } from '@core/api/errors';
 import { graceEnd, membershipState, placeGift } from '@core/club';
@@ -71,7 +72,7 @@ async function settleBenefits(ctx: Context, userId: string, endsAt: Date): Promi
     .set({ memberUntil })
     .where(and(isThem, ne(users.memberUntil, memberUntil)))
     .returning({ id: users.id });
-  if (changed.length > 0) ctx.tell([userId], { type: 'changed' });
+  if (changed.length > 0) ctx.tell([userId], { type: 'changed', topics: EVERYTHING });
 
   if (!isActiveAdult(user)) await releasePlaces(ctx, userId, 'account');
   else if (memberUntil <= ctx.now) await releasePlaces(ctx, userId, 'membership');

@@ -1,18 +1,17 @@
 /** A badge counts the entries that are unseen and newer than the last opening of their tab. */
 import type { Box, ShownEntry } from '@core/api/contacts';
 import { HIGHEST_BADGE } from '@core/api/fields';
-import { inviteLink } from '@core/invites';
+import { inviteLink, playerLink } from '@core/invites';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
 import { preparedOnce } from '../../db/prepared';
-import { markLinksSeen } from '../../notices/seen';
+import { markLinksSeen } from '../../seen';
 import { VIEWER_PLACEHOLDER, reachable, type ViewerRef } from '../../visibility/reach';
 import { connections } from '../../visibility/tables';
 import { REQUESTS_IN } from './boxes';
-import { playerLink } from './connect';
 import { isListedFor } from '../read';
 import { boxOpenings, invites, seats } from '../tables';
 
@@ -54,15 +53,15 @@ export async function markShown(
   const wasShown = (id: SQLWrapper, at: SQLWrapper): SQL =>
     sql`(${id}, ${at}) in ${entries.map((entry) => sql`(${entry.id}::uuid, ${entry.at}::timestamptz)`)}`;
 
-  const { mine, theirs, at, isNew, seen } = REQUESTS_IN[box];
+  const { mine, theirs, at, isNew } = REQUESTS_IN[box];
   const requests = await db
-    .update(connections)
-    .set(seen)
+    .select({ playerId: theirs })
+    .from(connections)
     .where(and(eq(mine, viewer.id), isNew, wasShown(connections.id, at)))
-    .returning({ playerId: theirs });
+    .for('no key update');
   const places = await db
-    .update(seats)
-    .set({ isSeen: true })
+    .select({ inviteId: seats.inviteId })
+    .from(seats)
     .where(
       and(
         eq(seats.userId, viewer.id),
@@ -70,7 +69,7 @@ export async function markShown(
         wasShown(seats.inviteId, seats.listedAt),
       ),
     )
-    .returning({ inviteId: seats.inviteId });
+    .for('no key update');
   await markLinksSeen(ctx, viewer.id, [
     ...requests.map(({ playerId }) => playerLink(playerId)),
     ...places.map(({ inviteId }) => inviteLink(inviteId)),

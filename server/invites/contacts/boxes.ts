@@ -18,14 +18,12 @@ export const REQUESTS_IN = {
     theirs: connections.fromId,
     at: sql`connections.created_at`,
     isNew: sql<boolean>`not connections.seen_by_to`,
-    seen: { seenByTo: true },
   },
   sent: {
     mine: connections.fromId,
     theirs: connections.toId,
     at: CHANGED_AT,
     isNew: sql<boolean>`(connections.status <> 'pending' and not connections.answer_seen)`,
-    seen: { answerSeen: true },
   },
 } satisfies Record<Box, object>;
 

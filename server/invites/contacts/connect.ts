@@ -2,7 +2,7 @@
 import type { ConnectionState } from '@core/api/contacts';
 import { notFound, Refusal } from '@core/api/errors';
 import type { YesOrNo } from '@core/api/invites';
-import { DAYS_BEFORE_ASKING_AGAIN, REQUESTS_PER_DAY } from '@core/invites';
+import { DAYS_BEFORE_ASKING_AGAIN, playerLink, REQUESTS_PER_DAY } from '@core/invites';
 import { t } from '@core/language';
 import { addDays } from 'date-fns/addDays';
 import { sql, type SQL } from 'drizzle-orm';
@@ -10,7 +10,7 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/t
 import type { Context } from '../../context';
 import { lockByName } from '../../db/lockByName';
 import { notify, withdrawNotices } from '../../notices/notify';
-import { markLinksSeen } from '../../notices/seen';
+import { markLinksSeen } from '../../seen';
 import { requireReach, type ViewerRef } from '../../visibility/reach';
 import { connections } from '../../visibility/tables';
 import { requirePlayers } from '../requirePlayers';
@@ -22,8 +22,6 @@ const REQUEST_ALLOWANCE: Allowance = {
   minutes: MINUTES_IN_DAY,
   reason: () => t('You’ve sent a lot of requests today. Try again tomorrow.'),
 };
-
-export const playerLink = (playerId: string): string => `/players/${playerId}`;
 
 const between = (a: string, b: string): SQL =>
   sql`least(from_id, to_id) = least(${a}::uuid, ${b}::uuid)

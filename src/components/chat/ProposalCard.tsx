@@ -1,12 +1,14 @@
 /** An invite inside a chat, as it stands now. */
 import type { Message } from '@core/api/chat';
 import { invitesApi } from '@core/api/invites';
+import { inviteLink } from '@core/invites';
 import { t } from '@core/language';
 import { firstName } from '@core/text';
 import calendarPlus from '@iconify-icons/mdi/calendar-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useServerData } from '@/hooks';
+import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import { dotted, formatTime } from '@/services/format';
 import { space, useColors } from '@/theme';
 import { Callout, SvgIcon, Panel, Row, Waiting, AppText } from '../common';
@@ -27,6 +29,7 @@ export default function ProposalCard({ inviteId, sender, sentAt }: Props): React
       ? t('You proposed a match')
       : t('{name} proposed a match', { name: firstName(sender.name) });
   const invite = useServerData(invitesApi.get, { params: { id: inviteId } });
+  useLinkSeen(inviteLink(inviteId));
 
   function card(): ReactNode {
     if (isWithdrawn(invite.error)) return <Callout text={t('This match is no longer on.')} />;

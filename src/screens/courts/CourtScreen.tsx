@@ -17,7 +17,6 @@ import VisitPanels from '@/components/courts/detail/VisitPanels';
 import LatestReviews from '@/components/courts/reviews/LatestReviews';
 import RatingsPanel from '@/components/courts/reviews/RatingsPanel';
 import { useAccount, useServerData } from '@/hooks';
-import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
 
 const UNLISTED_NOTES: Partial<Record<CourtStatus, string>> = translatedTable(() => ({
@@ -30,7 +29,6 @@ export default function CourtScreen({ route }: ScreenProps<'Court'>): ReactNode 
   const navigation = useNavigation();
   const { id, sport } = route.params;
   const { pool, isPlayer } = useAccount();
-  useLinkSeen(`/courts/${id}`);
   return (
     <DetailFrame
       title={t('Court')}

@@ -31,7 +31,6 @@ import WithdrawAction from '@/components/invites/page/WithdrawAction';
 import ShareRow from '@/components/links/ShareRow';
 import KeepPlanScore from '@/components/scoreboard/KeepPlanScore';
 import { useServerData } from '@/hooks';
-import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/types';
 import { isOfGroup, isOpenMatch } from '@/services/invites/openMatch';
@@ -82,7 +81,6 @@ function SingleMatch({ invite, now }: { invite: Invite; now: Date }): ReactNode 
 export default function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   const { id } = route.params;
   const now = useNow();
-  useLinkSeen(`/invites/${id}`);
   const source = useServerData(invitesApi.get, { params: { id } });
   const weekly = source.data?.opening?.weekly;
   return (

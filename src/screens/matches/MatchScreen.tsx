@@ -12,13 +12,11 @@ import ScorePanel from '@/components/matches/page/ScorePanel';
 import StatusNote from '@/components/matches/page/StatusNote';
 import PrivateNote from '@/components/matches/PrivateNote';
 import { useServerData } from '@/hooks';
-import { useLinkSeen } from '@/hooks/useNoticesSeen';
 import type { ScreenProps } from '@/navigation/types';
 import { call } from '@/services/api/client';
 
 export default function MatchScreen({ route }: ScreenProps<'Match'>): ReactNode {
   const params = { id: route.params.id };
-  useLinkSeen(`/matches/${params.id}`);
   return (
     <DetailFrame
       title={t('Match')}

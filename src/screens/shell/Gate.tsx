@@ -1,6 +1,7 @@
 /** Shows a screen to those who may open it and, to others, the step that stands in their way. */
 import { accessRefusal, type Access } from '@core/api/access';
 import type { ReactNode } from 'react';
+import SeenOnOpening from '@/components/shell/SeenOnOpening';
 import { AccountContext } from '@/hooks';
 import WelcomeScreen from '../accounts/WelcomeScreen';
 import ClosedScreen from './ClosedScreen';
@@ -29,7 +30,10 @@ export default function Gate({ access, children }: Props): ReactNode {
     return refusal ? (
       <ClosedScreen reason={refusal.reason} needsSport={access === 'player'} />
     ) : (
-      children
+      <>
+        {account?.standing === 'active' && <SeenOnOpening />}
+        {children}
+      </>
     );
   }
 
