@@ -4,10 +4,10 @@ import { tError } from '../language';
 import { PLAYERS_PER_SIDE } from '../profile';
 import { SIDES } from '../scoring';
 import { city, townRef } from './cities';
-import { courtRef } from './courtShapes';
 import { endpoint } from './endpoint';
 import {
   cityId,
+  courtRef,
   day,
   discipline,
   done,
