@@ -132,7 +132,7 @@ test('opening an invite or a player clears every badge that it raised @contacts'
   const otherDevice = await open(ana, `/invites/${inviteId}`);
   await expect(badges).toHaveCount(2);
   expect(await ana.call(contactsApi.badges)).toEqual({ received: 1, sent: 0 });
-  await otherDevice.goto(`/players/${marta.id}`);
+  await otherDevice.goto(`/players/${marta.id}?sport=tennis`);
   await expect(badges).toHaveCount(0);
   await snap(home, 'no-badges');
 });

@@ -7,10 +7,12 @@ import { useLinkSeen } from '@/hooks/useNoticesSeen';
 export default function SeenOnOpening(): null {
   const { name, params } = useRoute();
   // `useRoutePath` works only inside a screen, and this stands around one.
-  const path = getPathFromState(
+  const [path] = getPathFromState(
     { routes: [{ name, params }] },
     use(LinkingContext).options?.config,
-  );
-  useLinkSeen(ID_IN_LINK.test(path) ? path : null);
+  ).split('?');
+  // A view other than the usual one may not show what the notices are about.
+  const { view } = (params ?? {}) as { view?: string };
+  useLinkSeen(ID_IN_LINK.test(path) && !view ? path : null);
   return null;
 }
