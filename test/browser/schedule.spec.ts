@@ -111,7 +111,8 @@ test('a plan takes “They didn’t come”, then shows it and offers no second 
   await press(page, 'They didn’t come');
   await snap(page, 'no-show');
   await press(page, /^(Send to Marta|Save)/);
-  await expect.poll(() => historyOf(ana)).toHaveLength(1);
+  await expect(shown(page, 'Waiting for Marta to confirm.')).toBeVisible();
+  expect(await historyOf(ana)).toHaveLength(1);
 
   await moveTo(page, `/invites/${match.id}`);
   await expect(shown(page, 'Result is in')).toBeVisible();
