@@ -47,7 +47,6 @@ const SHOWN: Record<string, string> = {
   '/club/events/:id': 'club/events/:id title',
   '/club/travel': 'club/trips city.name',
   '/club/travel/:id': 'club/trips/:id/members name',
-  '/club/health': 'club/health link.storeName',
   '/club/career': 'club/career rival.player.name',
   '/club/pulse': 'club/pulse courts.0.name',
   '/club/channel': 'threads/:id/messages text',
