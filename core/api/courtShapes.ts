@@ -104,6 +104,10 @@ export type PublicCourtForm = z.output<typeof publicCourtForm>;
 export const courtPin = courtRef.extend({ pin: courtForm.shape.pin });
 export type CourtPin = z.infer<typeof courtPin>;
 
+/** On a crowded map, a court's pin also stands for `others` around it. */
+export const mapPin = courtPin.extend({ others: z.int().optional() });
+export type MapPin = z.infer<typeof mapPin>;
+
 export const courtSummary = courtPin.extend({
   address: courtAddress,
   town: townRef,

@@ -7,6 +7,7 @@ import {
   courtSummary,
   dayWeather,
   landmark,
+  mapPin,
   pinSearch,
   publicCourtForm,
   queryLat,
@@ -31,11 +32,11 @@ export const courtsApi = {
   pins: endpoint({
     method: 'GET',
     path: '/api/court-pins',
-    summary: 'Where every court of a city is, or every court in a square',
+    summary: 'Where the courts of a city or a square are; over 200 are gathered into fewer pins',
     access: 'active',
     topics: ['courts'],
     query: pinSearch,
-    reply: z.object({ items: z.array(courtPin) }),
+    reply: z.object({ items: z.array(mapPin) }),
   }),
   landmarks: endpoint({
     method: 'GET',

@@ -15,9 +15,10 @@ import { forecastCredit } from './forecast/credit';
 import { deleteUnsavedPhotos, requireCourtPhoto, uploadCourtPhoto } from './gallery';
 import { addPublicCourt, correctPublicCourt, createCourt, updateCourt } from './manage';
 import { findLandmarks, findLookalikes } from './nearby';
+import { findPins } from './pins';
 import { reportCourt } from './reports';
 import { reviewRoutes } from './reviews/routes';
-import { courtsEditedBy, findPins, searchCourts } from './search';
+import { courtsEditedBy, searchCourts } from './search';
 import { namePlace } from './unlistedPlaces';
 
 export const courtsArea: Area = {

@@ -1,10 +1,4 @@
-import type {
-  CourtFilters,
-  CourtPin,
-  CourtSearch,
-  CourtSummary,
-  PinSearch,
-} from '@core/api/courtShapes';
+import type { CourtFilters, CourtSearch, CourtSummary } from '@core/api/courtShapes';
 import { id, type Page } from '@core/api/fields';
 import { PIN_DECIMALS, type Place } from '@core/courts';
 import { searchTerms } from '@core/text';
@@ -16,17 +10,20 @@ import { areaOf } from '../cities/columns';
 import type { Context } from '../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../db/paging';
 import { isEditorOf } from './lookup';
-import { inSquareAround } from './nearby';
-import { courtSummaryColumns, pinColumns } from './summary';
+import { courtSummaryColumns } from './summary';
 import { courts, IS_PUBLISHED } from './tables';
 
-const BEST_FIRST = [desc(courts.ratingAverage), desc(courts.ratingCount), desc(courts.id)];
+export const BEST_FIRST = [desc(courts.ratingAverage), desc(courts.ratingCount), desc(courts.id)];
 
 const ratingKey = z.object({ ratingAverage: z.number(), ratingCount: z.int32(), id });
 const distanceKey = z.object({ remoteness: z.number(), id });
 
 /** In the city, unless a square is given. */
-function matching(viewer: Viewer, filters: CourtFilters, square?: SQL): SQL | undefined {
+export function courtsMatching(
+  viewer: Viewer,
+  filters: CourtFilters,
+  square?: SQL,
+): SQL | undefined {
   const { cityId = viewer.city.id, name = '', sport, surface } = filters;
   const words = searchTerms(name);
   return and(
@@ -98,23 +95,10 @@ export function searchCourts(
   viewer: Viewer,
   { cursor, lat, lng, ...filters }: CourtSearch,
 ): Promise<Page<CourtSummary>> {
-  const wanted = matching(viewer, filters);
+  const wanted = courtsMatching(viewer, filters);
   return lat === undefined || lng === undefined
     ? bestRated(ctx, wanted, cursor)
     : nearest(ctx, wanted, cursor, { lat, lng });
-}
-
-export function findPins(
-  { db }: Context,
-  viewer: Viewer,
-  { lat = 0, lng = 0, metres, ...filters }: PinSearch,
-): Promise<CourtPin[]> {
-  const square = metres ? inSquareAround({ lat, lng }, metres, courts) : undefined;
-  return db
-    .select(pinColumns)
-    .from(courts)
-    .where(matching(viewer, filters, square))
-    .orderBy(...BEST_FIRST);
 }
 
 export function courtsEditedBy({ db, now }: Context, userId: string): Promise<CourtSummary[]> {

@@ -1,14 +1,14 @@
+import type { Square } from '@/services/courts/viewport';
 import { courtsApi } from '@core/api/courts';
-import type { CourtFilters, CourtPin } from '@core/api/courtShapes';
+import type { CourtFilters, MapPin } from '@core/api/courtShapes';
 import { isEqual } from 'es-toolkit/predicate';
 import { useCallback, useState } from 'react';
-import type { Square } from '@/services/courts/viewport';
 import { useDebounced } from '../useDebounced';
 import { useServerData } from '../useServerData';
 
 interface CourtsInView {
   /** Undefined until the server has answered. */
-  courts?: CourtPin[];
+  courts?: MapPin[];
   onView: (square: Square) => void;
 }
 

@@ -64,3 +64,10 @@ test('a name moves above its pin to clear another, and a town gives way to both'
   expect(towns).toEqual([]);
   expect(labelLines(courts[0].name)).toEqual(['Graça Public', 'Court']);
 });
+
+test('a mark counts the courts that its pins stand for, and then has no name', () => {
+  const crowd = { id: '1', name: 'Graça Public Court', pin: lisbon.centre, others: 6 };
+  const marksOf = (courts) => layOutPins(courts, [], lisbon.zoom).groups;
+  expect(marksOf([crowd])).toMatchObject([{ count: 7, labelSide: null }]);
+  expect(marksOf([crowd, { ...crowd, id: '2', others: 0 }])).toMatchObject([{ count: 8 }]);
+});

@@ -1,7 +1,8 @@
 /** Keeps a map readable: pins that would touch become one, and a name shows only where it fits. */
-import type { CourtPin, Landmark } from '@core/api/courtShapes';
-import { minBy } from 'es-toolkit/array';
 import { TOUCH_SIZE } from '@/theme/metrics';
+import type { Landmark, MapPin } from '@core/api/courtShapes';
+import { sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array';
 import { project, type Size, type Spot } from './viewport';
 
 export const PIN_SIZE = 30;
@@ -12,7 +13,9 @@ const LETTER_WIDTH = 6;
 
 export interface PinGroup {
   /** It stands where the first one does. */
-  courts: CourtPin[];
+  courts: MapPin[];
+  /** With those that the server left out. */
+  count: number;
   labelSide: 'below' | 'above' | null;
 }
 
@@ -41,11 +44,11 @@ function labelBox(name: string, { x, y }: Spot, side: PinGroup['labelSide']): Bo
 
 /** Earlier courts win the room, and towns get what is left. */
 export function layOutPins(
-  courts: CourtPin[],
+  courts: MapPin[],
   landmarks: Landmark[],
   zoom: number,
 ): { groups: PinGroup[]; towns: Landmark[] } {
-  const gathered: { spot: Spot; courts: CourtPin[] }[] = [];
+  const gathered: { spot: Spot; courts: MapPin[] }[] = [];
   for (const court of courts) {
     const spot = project(court.pin, zoom);
     const host = gathered.find((other) =>
@@ -63,9 +66,10 @@ export function layOutPins(
   }
 
   const groups = gathered.map(({ spot, courts: members }): PinGroup => {
+    const count = sumBy(members, ({ others = 0 }) => 1 + others);
     const fits = (side: PinGroup['labelSide']): boolean =>
-      members.length === 1 && claim(labelBox(members[0].name, spot, side));
-    return { courts: members, labelSide: (['below', 'above'] as const).find(fits) ?? null };
+      count === 1 && claim(labelBox(members[0].name, spot, side));
+    return { courts: members, count, labelSide: (['below', 'above'] as const).find(fits) ?? null };
   });
   const towns = landmarks.filter((town) =>
     claim({ ...project(town, zoom), width: textWidth(town.name), height: LABEL.height }),

@@ -5,7 +5,7 @@ import { accountModerationApi } from '@core/api/moderationAccounts';
 import { importCourts } from '@server/courts/import/importCourts';
 import { abandonCourts } from '@server/courts/leaving';
 import { handOverCourt } from '@server/courts/oversight';
-import { range } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CITIES, TOWNS } from '../../support/database';
 import { agree, invite, seenBy } from '../../support/invites';
@@ -123,14 +123,22 @@ test('a manager alone sees how many matches are agreed, and gives only a web add
   });
 });
 
-test('the map has every court of a city, and those of any city in a square', async () => {
+test('the map counts every court of a crowded city, and a closer square names each', async () => {
   const [player] = await adults(1);
   await importRows(
     range(225).map(
       (n) => `Porto ${n},${41.14 + (n % 15) / 500},${-8.63 + Math.floor(n / 15) / 500}`,
     ),
   );
-  const count = async (query) => (await player.call(courtsApi.pins, { query })).items.length;
-  expect(await count({ cityId: CITIES.porto })).toBe(225);
-  expect(await count({ lat: 41.14, lng: -8.63, metres: 300 })).toBe(4);
+  const pinsOf = async (query) => (await player.call(courtsApi.pins, { query })).items;
+  const gathered = await pinsOf({ cityId: CITIES.porto });
+  expect(gathered.length).toBeLessThan(200);
+  expect(sumBy(gathered, ({ others }) => 1 + others!)).toBe(225);
+  const close = await pinsOf({ lat: 41.14, lng: -8.63, metres: 300 });
+  expect(close.map(({ name }) => name).sort()).toEqual([
+    'Porto 0',
+    'Porto 1',
+    'Porto 15',
+    'Porto 16',
+  ]);
 });

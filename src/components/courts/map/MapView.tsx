@@ -1,9 +1,4 @@
 /** A map of a known size. It owns what is in view. */
-import { courtsApi } from '@core/api/courts';
-import type { CourtPin } from '@core/api/courtShapes';
-import type { Place } from '@core/courts';
-import { t } from '@core/language';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { useMyPlace } from '@/services/courts/myPlace';
 import { layOutPins, type PinGroup } from '@/services/courts/pinLayout';
@@ -17,6 +12,11 @@ import {
   type Square,
   type Viewport,
 } from '@/services/courts/viewport';
+import { courtsApi } from '@core/api/courts';
+import type { CourtPin, MapPin } from '@core/api/courtShapes';
+import type { Place } from '@core/courts';
+import { t } from '@core/language';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import BaseMap from './BaseMap';
 import type { MapMark } from './baseMapProps';
 import MapButtons from './MapButtons';
@@ -26,7 +26,7 @@ import ScaleBar from './ScaleBar';
 
 export interface MapViewProps {
   cityId: number;
-  courts: CourtPin[];
+  courts: MapPin[];
   /** The first view; without it, the one that holds all the courts. */
   start?: Viewport;
   chosenId?: string;
@@ -41,6 +41,8 @@ export interface MapViewProps {
 
 /** How far up a chosen court's card covers the map. */
 const CARD_REACH = 190;
+/** For a pin whose other courts haven't been sent, so that they can't be framed. */
+const STEPS_INTO_CROWD = 2;
 
 export default function MapView({
   cityId,
@@ -71,24 +73,26 @@ export default function MapView({
   useEffect(() => onView?.(squareAround(viewport, size)), [onView, viewport, size]);
 
   /** Zooms in on a group. Courts that no zoom can separate are chosen in turn. */
-  function open({ courts: members }: PinGroup): void {
+  function open({ courts: members, count }: PinGroup): void {
+    const [{ pin }] = members;
+    if (count > members.length && zoom < ZOOM.most)
+      return setViewport(zoomed({ centre: pin, zoom }, STEPS_INTO_CROWD));
     const closer = frame(members, ZOOM.most);
     if (members.length > 1 && closer.zoom > zoom + 0.5) return setViewport(closer);
-    const [{ pin }] = members;
     if (spotOf(pin, viewport, size).y > size.height - CARD_REACH)
       setViewport({ centre: pin, zoom });
     onChoose?.(members[(members.findIndex(({ id }) => id === chosenId) + 1) % members.length]);
   }
 
   const marks = groups.map((group): MapMark => {
-    const [first, ...rest] = group.courts;
+    const [first] = group.courts;
     return {
       key: first.id,
       place: first.pin,
       label:
-        rest.length > 0
+        group.count > 1
           ? t('{count, plural, one {# court} other {# courts}} around {name}', {
-              count: rest.length + 1,
+              count: group.count,
               name: first.name,
             })
           : first.name,

@@ -1,7 +1,4 @@
 /** A court on the map with its name, or several with their number. */
-import tennis from '@iconify-icons/mdi/tennis';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   LABEL,
   LABEL_LINE,
@@ -10,14 +7,20 @@ import {
   type PinGroup,
 } from '@/services/courts/pinLayout';
 import { radius, space, useColors } from '@/theme';
-import { SvgIcon, AppText } from '../../common';
+import tennis from '@iconify-icons/mdi/tennis';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, SvgIcon } from '../../common';
 
 interface Props {
   group: PinGroup;
   isChosen: boolean;
 }
 
-export default function PinDrawing({ group: { courts, labelSide }, isChosen }: Props): ReactNode {
+export default function PinDrawing({
+  group: { courts, count, labelSide },
+  isChosen,
+}: Props): ReactNode {
   const colors = useColors();
   const [fill, ink] = isChosen ? [colors.ball, colors.onBall] : [colors.primary, colors.onPrimary];
   const raised = { boxShadow: colors.cardShadow };
@@ -52,11 +55,11 @@ export default function PinDrawing({ group: { courts, labelSide }, isChosen }: P
           { backgroundColor: fill, borderColor: isChosen ? ink : colors.surface },
         ]}
       >
-        {courts.length === 1 ? (
+        {count === 1 ? (
           <SvgIcon icon={tennis} size={16} color={ink} />
         ) : (
           <AppText variant="labelMedium" allowFontScaling={false} style={{ color: ink }}>
-            {courts.length}
+            {count}
           </AppText>
         )}
       </View>
