@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
@@ -18,9 +19,13 @@ export async function openSession({ db, now }: Context, userId: string): Promise
   return token;
 }
 
+// Plain SQL, since blocks are a later area.
+const HAS_BLOCKS = sql<boolean>`(exists (select from blocks where blocker_id = users.id)
+  or exists (select from blocks where blocked_id = users.id))`;
+
 const sessionQuery = preparedOnce((db) =>
   db
-    .select(viewerColumns)
+    .select({ ...viewerColumns, hasBlocks: HAS_BLOCKS })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(cities, eq(cities.id, users.cityId))
@@ -33,9 +38,15 @@ const sessionQuery = preparedOnce((db) =>
     .prepare('viewer_for_token'),
 );
 
-export async function viewerForToken({ db, now }: Context, token: string): Promise<Viewer | null> {
+/** For a single read, the viewer also says whether they have blocks, which spares `limitText` its query. */
+export async function viewerForToken(
+  { db, now }: Context,
+  token: string,
+  { isForOneRead }: { isForOneRead?: boolean } = {},
+): Promise<Viewer | null> {
   const [row] = await sessionQuery(db).execute({ tokenHash: digest(token), now });
-  return row ? toViewer(row, now) : null;
+  if (!row) return null;
+  return toViewer(isForOneRead ? row : omit(row, ['hasBlocks']), now);
 }
 
 export async function endSession(ctx: Context, token: string): Promise<void> {

@@ -2,6 +2,7 @@ import { Refusal } from '@core/api/errors';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, gte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import { digest } from './secrets';
 import { throttles } from './tables';
 
@@ -18,30 +19,34 @@ export const MINUTES_IN_DAY = 24 * 60;
 const keyOf = (allowance: Allowance, subject: string): string =>
   digest(`${allowance.name}:${subject}`);
 
+const countUses = preparedQuery(
+  (db, { keyHashes, resetsAt, now }: Given<{ keyHashes: string[]; resetsAt: Date; now: Date }>) => {
+    const hasLapsed = sql`${throttles.resetsAt} <= ${now}`;
+    return db
+      .insert(throttles)
+      .select(sql`select unnest(${keyHashes}::text[]), 1, ${resetsAt}`)
+      .onConflictDoUpdate({
+        target: throttles.keyHash,
+        set: {
+          uses: sql`case when ${hasLapsed} then 1 else ${throttles.uses} + 1 end`,
+          resetsAt: sql`case when ${hasLapsed} then excluded.resets_at else ${throttles.resetsAt} end`,
+        },
+      })
+      .returning({ uses: throttles.uses });
+  },
+);
+
 /** Counts one use for each, across all processes, and refuses past the allowance. A rollback uncounts it. */
 export async function spendAllowance(
   { db, now }: Context,
   allowance: Allowance,
   ...subjects: string[]
 ): Promise<void> {
-  const hasLapsed = sql`${throttles.resetsAt} <= ${now}`;
-  const spent = await db
-    .insert(throttles)
-    .values(
-      subjects.map((subject) => ({
-        keyHash: keyOf(allowance, subject),
-        uses: 1,
-        resetsAt: addMinutes(now, allowance.minutes),
-      })),
-    )
-    .onConflictDoUpdate({
-      target: throttles.keyHash,
-      set: {
-        uses: sql`case when ${hasLapsed} then 1 else ${throttles.uses} + 1 end`,
-        resetsAt: sql`case when ${hasLapsed} then excluded.resets_at else ${throttles.resetsAt} end`,
-      },
-    })
-    .returning({ uses: throttles.uses });
+  const spent = await countUses(db, {
+    keyHashes: subjects.map((subject) => keyOf(allowance, subject)),
+    resetsAt: addMinutes(now, allowance.minutes),
+    now,
+  });
   if (spent.some(({ uses }) => uses > allowance.uses))
     throw new Refusal('too_many', allowance.reason());
 }

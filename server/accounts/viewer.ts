@@ -9,6 +9,8 @@ import { pick } from 'es-toolkit';
 import { cityColumns } from '../cities/lookup';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
+import { type Database } from '../db/connect';
+import { preparedQuery, type Given } from '../db/prepared';
 import { users } from './tables';
 
 /** The account on whose behalf an operation runs. */
@@ -53,20 +55,22 @@ export function toViewer({ memberUntil, ...row }: ViewerRow, now: Date): Viewer 
   };
 }
 
+const selectViewers = (db: Database, which: SQL | undefined) =>
+  db.select(viewerColumns).from(users).innerJoin(cities, eq(cities.id, users.cityId)).where(which);
+
 /** The accounts that pass a condition on `users`. */
 export async function loadViewers({ db, now }: Context, which: SQL | undefined): Promise<Viewer[]> {
-  const rows = await db
-    .select(viewerColumns)
-    .from(users)
-    .innerJoin(cities, eq(cities.id, users.cityId))
-    .where(which);
-  return rows.map((row) => toViewer(row, now));
+  return (await selectViewers(db, which)).map((row) => toViewer(row, now));
 }
 
-export async function loadViewer(ctx: Context, userId: string): Promise<Viewer> {
-  const [viewer] = await loadViewers(ctx, eq(users.id, userId));
-  if (!viewer) throw notFound('account');
-  return viewer;
+const findViewer = preparedQuery((db, { userId }: Given<{ userId: string }>) =>
+  selectViewers(db, eq(users.id, userId)),
+);
+
+export async function loadViewer({ db, now }: Context, userId: string): Promise<Viewer> {
+  const [row] = await findViewer(db, { userId });
+  if (!row) throw notFound('account');
+  return toViewer(row, now);
 }
 
 export function isActiveAdult({ pool, standing }: Pick<Viewer, 'pool' | 'standing'>): boolean {

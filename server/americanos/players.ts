@@ -5,7 +5,7 @@ import { REMOVED_NAME } from '@core/api/texts';
 import { t } from '@core/language';
 import { firstName } from '@core/text';
 import { withoutContacts } from '@core/tournament';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { reachable, type ViewerRef } from '../visibility/reach';
@@ -59,6 +59,7 @@ export async function insertPlayers(
         americanoId,
         addedById: viewer.id,
         position: firstPosition + at,
+        startedAt: sql`(select started_at from americanos where id = ${americanoId})`,
       })),
     )
     .onConflictDoNothing()

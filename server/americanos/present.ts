@@ -11,16 +11,17 @@ import type { Page, Person } from '@core/api/fields';
 import { REMOVED_NAME } from '@core/api/texts';
 import type { Sport } from '@core/profile';
 import { summarise } from '@core/tournament/americano';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { type PgColumn } from 'drizzle-orm/pg-core';
 import { compact } from 'es-toolkit';
 import type { Context } from '../context';
-import { olderThan, toPage } from '../db/paging';
+import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
 import { describePeople, nameOnly } from '../visibility/people';
 import type { ViewerRef } from '../visibility/reach';
-import { holdsOthersScores, mayChange, startedOrPlayedBy } from './access';
+import { holdsOthersScores, mayChange } from './access';
 import { findOwnGame, guestsIn, playersIn } from './game';
 import { findAmericanos, type StoredAmericano } from './stored';
-import { americanos } from './tables';
+import { americanoPlayers, americanos } from './tables';
 
 const asGuest = (name: string): AmericanoPlayer['person'] => ({ ...nameOnly(name), isGuest: true });
 
@@ -75,13 +76,18 @@ export async function pageOfAmericanos(
   player: ViewerRef,
   { sport, cursor }: { sport?: Sport; cursor?: string },
 ): Promise<Page<StoredAmericano>> {
+  const pageBy = (userId: PgColumn, startedAt: PgColumn, id: PgColumn) =>
+    sql`(select ${id} from ${id.table} where ${and(
+      eq(userId, player.id),
+      sport && sql`(select sport from ${americanos} own where own.id = ${id}) = ${sport}`,
+      olderThan(cursor, startedAt, id),
+    )} order by ${startedAt} desc, ${id} desc limit ${PAGE_LIMIT})`;
+  const started = pageBy(americanos.starterId, americanos.startedAt, americanos.id);
+  const { userId, americanoId } = americanoPlayers;
+  const played = pageBy(userId, americanoPlayers.startedAt, americanoId);
   const found = await findAmericanos(
     ctx,
-    and(
-      startedOrPlayedBy(player.id),
-      sport && eq(americanos.sport, sport),
-      olderThan(cursor, americanos.startedAt, americanos.id),
-    ),
+    sql`${americanos.id} = any(array(${started} union ${played}))`,
   );
   return toPage(found, ({ startedAt, id }) => [startedAt, id]);
 }

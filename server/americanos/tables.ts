@@ -26,7 +26,7 @@ export const americanos = pgTable(
     changedAt: instant().notNull(),
   },
   (table) => [
-    index('americanos_of_starter').on(table.starterId),
+    index('americanos_of_starter').on(table.starterId, table.startedAt, table.id),
     index('americanos_of_game')
       .on(table.gameId)
       .where(sql`game_id is not null`),
@@ -48,10 +48,15 @@ export const americanoPlayers = pgTable(
     name: text().notNull(),
     addedById: userReference(),
     hasLeft: boolean().notNull(),
+    /** The Americano's, so that a player's list is one range of an index. */
+    startedAt: instant().notNull(),
   },
   (table) => [
     unique('americano_players_in_order').on(table.americanoId, table.position),
     unique('americano_players_once').on(table.userId, table.americanoId),
+    index('americano_players_latest')
+      .on(table.userId, table.startedAt, table.americanoId)
+      .where(sql`user_id is not null`),
     index('americano_players_added_by').on(table.addedById),
   ],
 );

@@ -12,10 +12,17 @@ import { uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import { writeDay } from '../http/pageDates';
 import { isOfGame, peopleOfGame } from '../invites/gamePeople';
 import { GAME_ID, invites, weeklyGames } from '../invites/tables';
-import { connectedTo, reachable, takesMessagesFrom, type ViewerRef } from '../visibility/reach';
+import {
+  connectedTo,
+  reachable,
+  takesMessagesFrom,
+  VIEWER_PLACEHOLDER,
+  type ViewerRef,
+} from '../visibility/reach';
 import { reached } from './reached';
 import { messages } from './tables';
 
@@ -36,6 +43,29 @@ function writeWeekly({ day, time }: WallTime): string {
   );
 }
 
+const latestDates = preparedQuery(
+  (db, { threadIds, now }: Given<ViewerRef & { threadIds: string[]; now: Date }>) => {
+    const { id, seriesId, sport, pool, startsAt, hasNextDate } = invites;
+    return db
+      .select({
+        id,
+        sport,
+        pool,
+        startsAt,
+        gameId: GAME_ID,
+        timeZone: cities.timeZone,
+        weekly: sql<WallTime | null>`(select json_build_object('day', day, 'time', time)
+          from ${weeklyGames} where ${weeklyGames.id} = ${seriesId})`,
+        isIn: sql<boolean>`${pool} = ${VIEWER_PLACEHOLDER.pool} and ${isOfGame(GAME_ID, VIEWER_PLACEHOLDER.id, now)}`,
+      })
+      .from(invites)
+      .innerJoin(cities, eq(cities.id, invites.cityId))
+      .where(
+        and(sql`(${id} = any(${threadIds}) or ${seriesId} = any(${threadIds}))`, not(hasNextDate)),
+      );
+  },
+);
+
 /** By thread id. Someone who has left a game doesn't learn when it is played now. */
 export async function loadThreadGames(
   { db, now }: Context,
@@ -43,22 +73,7 @@ export async function loadThreadGames(
   threadIds: string[],
 ): Promise<Map<string, ThreadGame>> {
   if (threadIds.length === 0) return new Map();
-  const { id, seriesId, sport, pool, startsAt, hasNextDate } = invites;
-  const dates = await db
-    .select({
-      id,
-      sport,
-      pool,
-      startsAt,
-      gameId: GAME_ID,
-      timeZone: cities.timeZone,
-      weekly: { day: weeklyGames.day, time: weeklyGames.time },
-      isIn: sql<boolean>`${pool} = ${viewer.pool} and ${isOfGame(GAME_ID, viewer.id, now)}`,
-    })
-    .from(invites)
-    .innerJoin(cities, eq(cities.id, invites.cityId))
-    .leftJoin(weeklyGames, eq(weeklyGames.id, seriesId))
-    .where(and(or(inArray(id, threadIds), inArray(seriesId, threadIds)), not(hasNextDate)));
+  const dates = await latestDates(db, { ...viewer, threadIds, now });
   return new Map(
     dates.map(({ gameId, weekly, isIn, ...date }) => {
       const when = weekly ? writeWeekly(weekly) : writeDay(dayIn(date.timeZone, date.startsAt));

@@ -1,15 +1,14 @@
 import type { Destination, Message } from '@core/api/chat';
 import { notFound, Refusal } from '@core/api/errors';
 import { t } from '@core/language';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { compact, intersection } from 'es-toolkit';
 import { spendAllowance, type Allowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import { toPerson } from '../visibility/people';
 import { gameAudience } from './gameThreads';
-import { toMessage } from './readMessages';
-import { roomAudience } from './rooms';
 import {
   closedReason,
   findMembership,
@@ -17,6 +16,8 @@ import {
   requireMembership,
   type ThreadMembership,
 } from './membership';
+import { toMessage } from './readMessages';
+import { roomAudience } from './rooms';
 import { addReaders, startChat } from './startChat';
 import { messages, threadMembers, threads } from './tables';
 
@@ -55,37 +56,54 @@ async function findOrStartChat(
   return requireMembership(ctx, viewer, to);
 }
 
-/** The lock lasts until the commit, so a thread's numbers become visible in order. */
-async function lockNextNumber({ db }: Context, threadId: string): Promise<number> {
-  const [thread] = await db
+const lockThread = preparedQuery((db, { threadId }: Given<{ threadId: string }>) =>
+  db
     .select({ lastNumber: threads.lastNumber })
     .from(threads)
     .where(eq(threads.id, threadId))
-    .for('no key update');
+    .for('no key update'),
+);
+
+/** The lock lasts until the commit, so a thread's numbers become visible in order. */
+async function lockNextNumber({ db }: Context, threadId: string): Promise<number> {
+  const [thread] = await lockThread(db, { threadId });
   if (!thread) throw notFound('chat');
   return thread.lastNumber + 1;
 }
 
+const findMessage = preparedQuery((db, { id }: Given<{ id: string }>) =>
+  db.select().from(messages).where(eq(messages.id, id)),
+);
+
+const storeMessage = preparedQuery(
+  (
+    db,
+    { memberIds, isInRoom, ...row }: Given<MessageRow & { memberIds: string[]; isInRoom: boolean }>,
+  ) => {
+    const { threadId, number, senderId, sentAt } = row;
+    const { userId, readNumber, lastNumber } = threadMembers;
+    const stored = db.$with('stored').as(db.insert(messages).values(row));
+    const counted = db
+      .$with('counted')
+      .as(db.update(threads).set({ lastNumber: number }).where(eq(threads.id, threadId)));
+    return db
+      .with(stored, counted)
+      .update(threadMembers)
+      .set({
+        // A message written offline must not mark as read what arrived in the meantime.
+        readNumber: sql`case when ${userId} = ${senderId} and ${readNumber} = coalesce(${lastNumber}, ${number} - 1)
+          then ${number} else ${readNumber} end`,
+        ...(!isInRoom && { lastNumber: number, lastAt: sentAt }),
+      })
+      .where(and(eq(threadMembers.threadId, threadId), sql`${userId} = any(${memberIds})`));
+  },
+);
+
 async function append(ctx: Context, membership: ThreadMembership, row: MessageRow): Promise<void> {
-  const { db } = ctx;
-  const { threadId, number, senderId, readerIds, sentAt } = row;
-  const { userId, readNumber, lastNumber } = threadMembers;
+  const { senderId, readerIds } = row;
   if (readerIds) await addReaders(ctx, row, readerIds);
   const memberIds = readerIds ?? compact([senderId, membership.other?.id]);
-  const stored = db.$with('stored').as(db.insert(messages).values(row));
-  const counted = db
-    .$with('counted')
-    .as(db.update(threads).set({ lastNumber: number }).where(eq(threads.id, threadId)));
-  await db
-    .with(stored, counted)
-    .update(threadMembers)
-    .set({
-      // A message written offline must not mark as read what arrived in the meantime.
-      readNumber: sql`case when ${userId} = ${senderId} and ${readNumber} = coalesce(${lastNumber}, ${number - 1})
-        then ${number} else ${readNumber} end`,
-      ...(!isRoom(membership) && { lastNumber: number, lastAt: sentAt }),
-    })
-    .where(and(eq(threadMembers.threadId, threadId), inArray(userId, memberIds)));
+  await storeMessage(ctx.db, { ...row, memberIds, isInRoom: isRoom(membership) });
 }
 
 async function audienceOf(
@@ -109,7 +127,7 @@ export async function sendMessage(
   const reason = closedReason(viewer, membership);
   const audience = reason ? [] : await audienceOf(ctx, viewer, membership);
 
-  let [row] = await ctx.db.select().from(messages).where(eq(messages.id, id));
+  let [row] = await findMessage(ctx.db, { id });
   if (!row) {
     if (reason) throw new Refusal('forbidden', reason);
     await spendAllowance(ctx, MESSAGES, viewer.id);

@@ -3,6 +3,7 @@ import { id, instant, PAGE_SIZE, type Page } from '@core/api/fields';
 import { t } from '@core/language';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import { type Given } from './prepared';
 
 /** Fetch this many rows: the extra one tells whether another page follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;
@@ -39,6 +40,24 @@ export function olderThan(
   at: SQLWrapper,
   rowId: SQLWrapper,
 ): SQL | undefined {
-  const last = readCursor(cursor, instantAndId);
-  return last && sql`(${at}, ${rowId}) < (${last[0]}, ${last[1]})`;
+  return olderThanRow(lastRowOf(cursor), at, rowId);
+}
+
+/** The last row of the page before, for a `preparedQuery`. */
+export interface LastRow {
+  lastAt?: string;
+  lastId?: string;
+}
+
+export function lastRowOf(cursor: string | undefined): LastRow {
+  const [lastAt, lastId] = readCursor(cursor, instantAndId) ?? [];
+  return { lastAt, lastId };
+}
+
+export function olderThanRow(
+  { lastAt, lastId }: LastRow | Given<LastRow>,
+  at: SQLWrapper,
+  rowId: SQLWrapper,
+): SQL | undefined {
+  return lastId ? sql`(${at}, ${rowId}) < (${lastAt}, ${lastId})` : undefined;
 }

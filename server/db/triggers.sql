@@ -53,16 +53,16 @@ commit;
 
 begin;
 
--- Points follow a player to a new city.
+-- Points follow a player to a new town.
 create or replace function move_rank_entries() returns trigger language plpgsql as $$
 begin
-  update rank_entries set city_id = new.city_id where user_id = new.id and city_id <> new.city_id;
-  update season_entries set city_id = new.city_id where user_id = new.id and city_id <> new.city_id;
+  update rank_entries set city_id = new.city_id, town_id = new.town_id where user_id = new.id;
+  update season_entries set city_id = new.city_id, town_id = new.town_id where user_id = new.id;
   return null;
 end $$;
 
-create or replace trigger rank_entries_follow_user after update of city_id on users
-  for each row when (old.city_id <> new.city_id) execute function move_rank_entries();
+create or replace trigger rank_entries_follow_user after update of city_id, town_id on users
+  for each row when ((old.city_id, old.town_id) <> (new.city_id, new.town_id)) execute function move_rank_entries();
 
 create or replace function leave_old_channel() returns trigger language plpgsql as $$
 begin
@@ -125,5 +125,43 @@ end $$;
 
 create or replace trigger fixture_changes_are_numbered before update on fixtures
   for each row execute function number_fixture_change();
+
+commit;
+
+begin;
+
+create or replace function list_in_town() returns trigger language plpgsql as $$
+begin
+  new.listed_town_id = coalesce(
+    (select town_id from courts where id = new.court_id and status <> 'unlisted'),
+    (select town_id from users where id = new.host_id and city_id = new.city_id),
+    new.city_id);
+  return new;
+end $$;
+
+create or replace trigger open_matches_are_listed_in_town
+  before insert or update of listed_town_id, court_id, host_id, city_id on invites
+  for each row when (new.places_left is not null) execute function list_in_town();
+
+-- For a row of users or of courts. The trigger above fills in the town.
+create or replace function relist_open_matches() returns trigger language plpgsql as $$
+begin
+  update invites set listed_town_id = null where new.id in (host_id, court_id) and places_left is not null;
+  return null;
+end $$;
+
+commit;
+
+begin;
+
+create or replace trigger open_matches_follow_host after update of city_id, town_id on users
+  for each row when ((old.city_id, old.town_id) <> (new.city_id, new.town_id)) execute function relist_open_matches();
+
+commit;
+
+begin;
+
+create or replace trigger open_matches_follow_court after update of status, town_id on courts
+  for each row when ((old.status, old.town_id) <> (new.status, new.town_id)) execute function relist_open_matches();
 
 commit;

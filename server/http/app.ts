@@ -5,11 +5,11 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import { memoize } from 'es-toolkit';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import { compiled } from '../compiled';
 import { answerInAcceptedLanguage } from '../language/requests';
 import { socketOptions } from '../live/socketOptions';
 import type { Settings } from '../settings';
@@ -34,8 +34,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     },
   });
   app.setValidatorCompiler(validatorCompiler);
-  // Parsing drops whatever a contract doesn't name. Compiled, it takes a fraction of the time.
-  const compiled = memoize((schema: z.ZodType) => z.compile(schema));
+  // Parsing drops whatever a contract doesn't name.
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
       (answer) =>

@@ -18,11 +18,13 @@ declare module 'fastify' {
   }
 }
 
+const onlyReads = ({ method, headers }: FastifyRequest): boolean =>
+  (method === 'GET' || method === 'HEAD') && !headers.upgrade;
+
 /** A browser attaches the cookie whichever site asks, so writes and sockets must come from ours. */
 function isFromAnotherSite(request: FastifyRequest, ourOrigins: string[]): boolean {
-  const { origin, upgrade, authorization } = request.headers;
-  const onlyReads = (request.method === 'GET' || request.method === 'HEAD') && !upgrade;
-  if (onlyReads || authorization) return false;
+  const { origin, authorization } = request.headers;
+  if (onlyReads(request) || authorization) return false;
   if (origin) return !ourOrigins.includes(origin);
   return (
     (isFromBrowser(request) || cookieToken(request) !== undefined) &&
@@ -41,7 +43,9 @@ export async function addGate(app: FastifyInstance, runtime: Runtime): Promise<v
       throw new Refusal('forbidden', t('This request came from another site.'));
     }
     const token = presentedToken(request);
-    request.viewer = token ? await viewerForToken(contextOf(runtime), token) : null;
+    request.viewer = token
+      ? await viewerForToken(contextOf(runtime), token, { isForOneRead: onlyReads(request) })
+      : null;
     await guardAgainstFloods(request, reply);
     const refusal = accessRefusal(request.routeOptions.config.access ?? 'operator', request.viewer);
     if (refusal) throw refusal;

@@ -5,6 +5,7 @@ import { isImminent } from '@core/schedule';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { difference, union } from 'es-toolkit';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import type { KindAbout } from '../notices/kinds';
 import { notify } from '../notices/notify';
 import { markLinksSeen } from '../seen';
@@ -73,14 +74,19 @@ export async function announce(
   ctx.tell(union([actorId], untoldIds), { type: 'changed' });
 }
 
+const listAsNew = preparedQuery(
+  (db, { inviteId, actorId, now }: Given<{ inviteId: string; actorId: string; now: Date }>) =>
+    db
+      .update(seats)
+      .set({ listedAt: now, isSeen: false })
+      .where(and(eq(seats.inviteId, inviteId), eq(seats.box, 'sent'), ne(seats.userId, actorId))),
+);
+
 /** Puts the invite at the top of the proposer's Sent list, as new. */
 export async function flagAnswer(
   { db, now }: Context,
   inviteId: string,
   actorId: string,
 ): Promise<void> {
-  await db
-    .update(seats)
-    .set({ listedAt: now, isSeen: false })
-    .where(and(eq(seats.inviteId, inviteId), eq(seats.box, 'sent'), ne(seats.userId, actorId)));
+  await listAsNew(db, { inviteId, actorId, now });
 }

@@ -1,6 +1,6 @@
+import { Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
 import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
-import { Refusal } from '@core/api/errors';
 import {
   changedRefusal,
   closedRefusal,
@@ -11,31 +11,39 @@ import {
   type Answer,
 } from '@core/invites';
 import { t } from '@core/language';
+import { SPORTS } from '@core/profile';
 import { and, eq, gt, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { instantAndId, PAGE_LIMIT, readCursor, toPage } from '../db/paging';
+import { lastRowOf, PAGE_LIMIT, toPage, type LastRow } from '../db/paging';
+import { preparedQuery, type Given } from '../db/prepared';
 import { listings, profiles } from '../players/tables';
-import { connectedTo, reachable, unblocked, type ViewerRef } from '../visibility/reach';
+import {
+  connectedTo,
+  reachable,
+  unblocked,
+  VIEWER_PLACEHOLDER,
+  type ViewerRef,
+} from '../visibility/reach';
+import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { isTurnedAway, requireGender } from './games/admission';
 import { askToJoin } from './games/requests';
 import { startSeries } from './games/series';
 import { takePlace } from './places';
 import {
-  INVITE_TOWN_ID,
   inviteColumns,
   isParticipant,
   loadInviteRow,
   lockInvite,
+  requireInvite,
   toInvite,
 } from './read';
-import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
 
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */
-function isOfferedTo(viewer: ViewerRef, cityId: number): SQL {
+function isOfferedTo(viewer: ViewerRef, cityId: number | SQL): SQL {
   return sql`(invites.places_left is not null and invites.city_id = ${cityId} and invites.pool = ${viewer.pool}
     and invites.admission <> 'invited' and not ${isTurnedAway(viewer.id)}
     and (invites.gender_rule <> 'women' or (select gender from ${profiles} where user_id = ${viewer.id}) = 'woman')
@@ -50,48 +58,57 @@ const isOwnOrOffered = (viewer: Viewer): SQL =>
 
 /** Once it stops taking players, an open match is as private as any other. */
 export async function loadInvite(ctx: Context, viewer: Viewer, inviteId: string): Promise<Invite> {
-  const row = await loadInviteRow(ctx, inviteId, isOwnOrOffered(viewer));
-  const invite = toInvite(viewer, row, ctx.now);
-  if (!invite.me && (!takesPlayers(invite.opening!) || closedRefusal(invite, ctx.now)))
+  const invite = toInvite(viewer, await loadInviteRow(ctx, inviteId), ctx.now);
+  if (invite.me) return invite;
+  await requireInvite(ctx, inviteId, isOfferedTo(viewer, viewer.city.id));
+  if (!takesPlayers(invite.opening!) || closedRefusal(invite, ctx.now))
     throw new Refusal('not_found', t('This match is no longer looking for players.'));
   return invite;
 }
 
 /** A condition on `invites`. A host's own match always fits. */
-function fitsLevelOf(viewer: Viewer): SQL | undefined {
+function fitsLevelOf(viewer: ViewerRef): SQL | undefined {
   return or(
     eq(invites.hostId, viewer.id),
     // One test per sport, so that each level is read once rather than for every match.
-    ...viewer.sports.map(
+    ...SPORTS.map(
       (sport) => sql`(invites.sport = ${sport} and (select level from ${listings}
         where user_id = ${viewer.id} and sport = ${sport}) between invites.min_level and invites.max_level)`,
     ),
   );
 }
 
-export async function listOpenMatches(
-  { db, now }: Context,
-  viewer: Viewer,
-  { sport, fitsMe, onlyMyTown, genderRule, cursor }: OpenMatchQuery,
-): Promise<Page<Invite>> {
-  const after = readCursor(cursor, instantAndId);
-  const rows = await db
+type Filters = Omit<OpenMatchQuery, 'cursor'> & { cityId: number; townId: number; now: Date };
+
+const findOffered = preparedQuery((db, given: Given<ViewerRef & LastRow & Filters>) =>
+  db
     .select(inviteColumns)
     .from(invites)
     .where(
       and(
         HAS_FREE_PLACE,
-        gt(invites.startsAt, now),
-        after && sql`(${invites.startsAt}, ${invites.id}) > (${after[0]}, ${after[1]})`,
-        sport && eq(invites.sport, sport),
-        genderRule && eq(invites.genderRule, genderRule),
-        onlyMyTown ? eq(INVITE_TOWN_ID, viewer.town.id) : undefined,
-        fitsMe ? fitsLevelOf(viewer) : undefined,
-        isOfferedTo(viewer, viewer.city.id),
+        gt(invites.startsAt, given.now),
+        given.lastId &&
+          sql`(${invites.startsAt}, ${invites.id}) > (${given.lastAt}, ${given.lastId})`,
+        given.sport && eq(invites.sport, given.sport),
+        given.genderRule && eq(invites.genderRule, given.genderRule),
+        given.onlyMyTown && eq(invites.listedTownId, given.townId),
+        given.fitsMe && fitsLevelOf(VIEWER_PLACEHOLDER),
+        isOfferedTo(VIEWER_PLACEHOLDER, given.cityId),
       ),
     )
     .orderBy(invites.startsAt, invites.id)
-    .limit(PAGE_LIMIT);
+    .limit(PAGE_LIMIT),
+);
+
+export async function listOpenMatches(
+  { db, now }: Context,
+  viewer: Viewer,
+  { cursor, ...filters }: OpenMatchQuery,
+): Promise<Page<Invite>> {
+  const { id, pool, city, town } = viewer;
+  const asker = { id, pool, cityId: city.id, townId: town.id };
+  const rows = await findOffered(db, { ...filters, ...asker, ...lastRowOf(cursor), now });
   return toPage(
     rows.map((row) => toInvite(viewer, row, now)),
     (match) => [match.startsAt, match.id],

@@ -7,18 +7,19 @@ import {
   liveProposal,
   skippedDaysToCome,
   stillIn,
-  type InviteStatus,
   type InvitePlayer,
+  type InviteStatus,
 } from '@core/invites';
 import { t } from '@core/language';
 import type { Gender } from '@core/profile';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
-import { omit, pick, sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { townIdOfPlan, townRefOf } from '../cities/columns';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
 import { courts, IS_PUBLISHED } from '../courts/tables';
+import { preparedQuery, type Given } from '../db/prepared';
 import { planHasResult } from '../matches/ofPlan';
 import { toPerson, type PersonRow } from '../visibility/people';
 import { reachable, type ViewerRef } from '../visibility/reach';
@@ -53,8 +54,6 @@ export const FIXTURE_HAS_RESULT = sql<boolean>`(fixtures.result is not null or (
 export const HAS_RESULT = sql<boolean>`(${planHasResult(sql`invites.id`)}
   or (select ${FIXTURE_HAS_RESULT} from fixtures where fixtures.id = invites.fixture_id) is true)`;
 
-export const INVITE_TOWN_ID = townIdOfPlan(sql`invites`, sql`invites.host_id`);
-
 /** Select these from `invites`, and pass the row to `toInvite`. */
 export const inviteColumns = {
   ...pick(getTableColumns(invites), [
@@ -69,7 +68,7 @@ export const inviteColumns = {
   ]),
   city: sql<Invite['city']>`(select json_build_object('id', id, 'name', name, 'timeZone', time_zone)
     from ${cities} where id = invites.city_id)`,
-  town: townRefOf(INVITE_TOWN_ID),
+  town: townRefOf(townIdOfPlan(sql`invites`, sql`invites.host_id`)),
   court: courtOf(sql`invites.court_id`),
   proposal: sql<
     Invite['proposal']
@@ -134,14 +133,14 @@ function weeklyFor(
 }
 
 export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
-  const { players, opening } = row;
+  const { players, opening, ...plan } = row;
   const me = players.find(({ id }) => id === viewer.id);
   const isInside = me !== undefined && isAdmitted(me);
   const isShown = (other: PlayerRow): boolean =>
     isInside ? other !== me && (me.isHost || isAdmitted(other)) : other.isHost;
   const guests = isInside ? (opening?.guests ?? []) : [];
   const invite = {
-    ...omit(row, ['players', 'pool']),
+    ...plan,
     status: inviteStatus({ status: statusFor(me, row), startsAt: row.startsAt }, now),
     startsAt: row.startsAt.toISOString(),
     me: me ? toParticipant(me, row) : null,
@@ -207,16 +206,28 @@ export async function describeInvites(
   return (inviteId) => found.get(inviteId) ?? null;
 }
 
-export async function loadInviteRow(
+const findInvite = preparedQuery((db, { inviteId }: Given<{ inviteId: string }>) =>
+  db.select(inviteColumns).from(invites).where(eq(invites.id, inviteId)),
+);
+
+/** One that fails this condition on `invites` looks as if it did not exist. */
+export async function requireInvite(
   { db }: Context,
+  inviteId: string,
+  mayBeSeen: SQL,
+): Promise<void> {
+  if ((await db.$count(invites, and(eq(invites.id, inviteId), mayBeSeen))) === 0)
+    throw notFound('match');
+}
+
+export async function loadInviteRow(
+  ctx: Context,
   inviteId: string,
   mayBeSeen?: SQL,
 ): Promise<InviteRow> {
-  const [row] = await db
-    .select(inviteColumns)
-    .from(invites)
-    .where(and(eq(invites.id, inviteId), mayBeSeen));
+  const [row] = await findInvite(ctx.db, { inviteId });
   if (!row) throw notFound('match');
+  if (mayBeSeen) await requireInvite(ctx, inviteId, mayBeSeen);
   return row;
 }
 
@@ -238,17 +249,17 @@ export interface LockedInvite {
   invite: Invite;
 }
 
+const takeLock = preparedQuery((db, { inviteId }: Given<{ inviteId: string }>) =>
+  db.select({ id: invites.id }).from(invites).where(eq(invites.id, inviteId)).for('no key update'),
+);
+
 /** Changes to one invite take turns. Its players are read after the wait, in a statement of their own. */
 export async function lockInviteRow(
   ctx: Context,
   inviteId: string,
   mayBeSeen?: SQL,
 ): Promise<InviteRow> {
-  await ctx.db
-    .select({ id: invites.id })
-    .from(invites)
-    .where(eq(invites.id, inviteId))
-    .for('no key update');
+  await takeLock(ctx.db, { inviteId });
   return loadInviteRow(ctx, inviteId, mayBeSeen);
 }
 

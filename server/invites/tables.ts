@@ -38,6 +38,8 @@ export const invites = pgTable(
     discipline: text().$type<Discipline>().notNull(),
     startsAt: instant().notNull(),
     cityId: cityReference(),
+    /** An open match's `townIdOfPlan`, for its index. `db/triggers.sql` keeps it. */
+    listedTownId: integer(),
     pool: text().$type<Pool>().notNull(),
     courtId: uuid().references(() => courts.id),
     note: text().notNull().default(''),
@@ -63,7 +65,10 @@ export const invites = pgTable(
   },
   (table) => [
     index('invites_open')
-      .on(table.cityId, table.pool, table.startsAt, table.id, table.sport)
+      .on(table.cityId, table.pool, table.startsAt, table.id, table.sport, table.genderRule)
+      .where(HAS_FREE_PLACE),
+    index('invites_open_in_town')
+      .on(table.listedTownId, table.cityId, table.pool, table.startsAt, table.id)
       .where(HAS_FREE_PLACE),
     index().on(table.hostId, table.startsAt),
     index('invites_at_court')

@@ -7,13 +7,14 @@ import { and, eq } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { lockByName } from '../db/lockByName';
+import { preparedQuery, type Given } from '../db/prepared';
+import { asPlayer } from '../matches/answers';
 import { findSameMatch } from '../matches/findSameMatch';
 import { addToNote } from '../matches/lines';
 import { lockPlayers } from '../matches/lockPlayers';
 import { addMatch } from '../matches/store';
-import { asPlayer } from '../matches/answers';
 import { matchLogs, type Match, type ReportedResult } from '../matches/tables';
-import { lockByName } from '../db/lockByName';
 import { requireReach } from '../visibility/reach';
 import { findUnplayedFixture, logForFixture, type UnplayedFixture } from './fixture';
 import { joinMatch } from './joinMatch';
@@ -76,6 +77,13 @@ export async function logMatch(
   return { id, hasJoined: known !== undefined };
 }
 
+const findLog = preparedQuery((db, { userId, logId }: Given<Record<'userId' | 'logId', string>>) =>
+  db
+    .select({ id: matchLogs.matchId, hasJoined: matchLogs.hasJoined })
+    .from(matchLogs)
+    .where(and(eq(matchLogs.userId, userId), eq(matchLogs.logId, logId))),
+);
+
 /** For a device, which sends a log again until it hears back. */
 export async function logMatchOnce(
   ctx: Context,
@@ -83,10 +91,7 @@ export async function logMatchOnce(
   { logId, ...form }: MatchForm & { logId: string },
 ): Promise<MatchReceipt> {
   await lockByName(ctx.db, `log ${logId}`);
-  const [known] = await ctx.db
-    .select({ id: matchLogs.matchId, hasJoined: matchLogs.hasJoined })
-    .from(matchLogs)
-    .where(and(eq(matchLogs.userId, viewer.id), eq(matchLogs.logId, logId)));
+  const [known] = await findLog(ctx.db, { userId: viewer.id, logId });
   if (known) return known;
   const { id, hasJoined } = await logMatch(ctx, viewer, form);
   await ctx.db.insert(matchLogs).values({ userId: viewer.id, logId, matchId: id, hasJoined });

@@ -3,6 +3,7 @@ import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { intersection } from 'es-toolkit';
 import { cities } from '../cities/tables';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import { invites, IS_AGREED, seats } from '../invites/tables';
 import { planHasResult } from '../matches/ofPlan';
 
@@ -15,15 +16,13 @@ export interface PlannedMatch {
   wasLogged: boolean;
 }
 
-/**
- * The plan that a log is the result of: the one that it names, or else one of its day and sport that
- * has begun. The sender and another of its players must both have agreed to it.
- */
-export async function findPlan(
-  { db, now }: Context,
-  [senderId, ...otherIds]: string[],
-  { inviteId, sport, playedOn }: MatchForm,
-): Promise<PlannedMatch | undefined> {
+type Log = Pick<MatchForm, 'sport' | 'playedOn'> & {
+  senderId: string;
+  inviteId?: string;
+  now: Date;
+};
+
+const findAgreed = preparedQuery((db, { senderId, inviteId, sport, playedOn, now }: Given<Log>) => {
   const isOfThatDay = and(
     eq(invites.sport, sport),
     lte(seats.startsAt, now),
@@ -31,7 +30,7 @@ export async function findPlan(
     sql`${seats.startsAt} between ${playedOn}::date - 2 and ${playedOn}::date + 3`,
     sql`(${invites.startsAt} at time zone ${cities.timeZone})::date = ${playedOn}`,
   );
-  const plans = await db
+  return db
     .select({
       id: invites.id,
       cityId: invites.cityId,
@@ -46,5 +45,23 @@ export async function findPlan(
       and(eq(seats.userId, senderId), IS_AGREED, inviteId ? eq(invites.id, inviteId) : isOfThatDay),
     )
     .orderBy(planHasResult(invites.id), desc(seats.startsAt));
+});
+
+/**
+ * The plan that a log is the result of: the one that it names, or else one of its day and sport that
+ * has begun. The sender and another of its players must both have agreed to it.
+ */
+export async function findPlan(
+  { db, now }: Context,
+  [senderId, ...otherIds]: string[],
+  { inviteId, sport, playedOn }: MatchForm,
+): Promise<PlannedMatch | undefined> {
+  const plans = await findAgreed(db, {
+    senderId,
+    inviteId: inviteId ?? undefined,
+    sport,
+    playedOn,
+    now,
+  });
   return plans.find(({ playerIds }) => intersection(playerIds, otherIds).length > 0);
 }

@@ -8,6 +8,7 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { minBy } from 'es-toolkit';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import { writeDay } from '../http/pageDates';
 import { matches, type Match, type ReportedResult } from './tables';
 
@@ -27,6 +28,25 @@ export interface Search {
   days?: Day[];
 }
 
+type Around = Pick<Match, 'sport' | 'inviteId' | 'fixtureId'> & {
+  userId: string;
+  first: Day;
+  last: Day;
+};
+
+const findNear = preparedQuery(
+  (db, { userId, sport, inviteId, fixtureId, first, last }: Given<Around>) => {
+    const isNear = sql`${matches.id} = any(array(
+    select match_id from match_players where user_id = ${userId} and played_on between ${first} and ${last}
+    union all select id from matches where invite_id = ${inviteId} or fixture_id = ${fixtureId}))`;
+    return db
+      .select()
+      .from(matches)
+      .where(and(isNear, eq(matches.sport, sport), ne(matches.status, 'withdrawn')))
+      .orderBy(matches.createdAt, matches.id);
+  },
+);
+
 /** Matches between the same sides: of the days around the result's, and of its plan or fixture. */
 async function loadCandidates(
   { db }: Context,
@@ -35,15 +55,15 @@ async function loadCandidates(
 ): Promise<Match[]> {
   const around = [-DAYS_APART_IN_EVENT, DAYS_APART_IN_EVENT].map((by) => daysAfter(playedOn, by));
   const span = [...around, ...days].sort();
-  const isNear = sql`${matches.id} in (
-    select match_id from match_players
-      where user_id = ${playerIdsOf(lineUp)[0]} and played_on between ${span[0]} and ${span.at(-1)}
-    union all select id from matches where invite_id = ${inviteId} or fixture_id = ${fixtureId})`;
-  const near = await db
-    .select()
-    .from(matches)
-    .where(and(isNear, eq(matches.sport, sport), ne(matches.status, 'withdrawn')))
-    .orderBy(matches.createdAt, matches.id);
+  const [userId] = playerIdsOf(lineUp);
+  const near = await findNear(db, {
+    userId,
+    sport,
+    inviteId,
+    fixtureId,
+    first: span[0],
+    last: span.at(-1)!,
+  });
   return (
     near
       .filter((match) => match.id !== exceptId && haveSameSides(match.lineUp, lineUp))

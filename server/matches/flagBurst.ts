@@ -7,7 +7,6 @@ import { subDays } from 'date-fns/subDays';
 import { and, gt, inArray, isNull, or } from 'drizzle-orm';
 import { countBy } from 'es-toolkit';
 import type { Context } from '../context';
-import { ledger } from '../ranking/tables';
 import { reports } from '../reports/tables';
 import { loadEarnedResults } from './earnedResults';
 import type { Match } from './tables';
@@ -29,7 +28,7 @@ export async function flagBurst(ctx: Context, match: Match, winner: Side): Promi
   const since = subDays(now, BURST_DAYS);
   const winnerIds = userIdsIn(match.lineUp[winner]);
   const beaten = opponentsKey({ opponentIds: userIdsIn(match.lineUp[otherSide(winner)]) });
-  const lately = await loadEarnedResults(ctx, match, winnerIds, gt(ledger.createdAt, since));
+  const lately = await loadEarnedResults(ctx, match, winnerIds, { awardedSince: since });
   const wins = countBy(
     lately.filter((result) => result.hasWon && opponentsKey(result) === beaten),
     ({ userId }) => userId,

@@ -5,12 +5,20 @@ import { recordOf } from '@core/matches';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import { loadPlayProfile } from '../players/profile';
 import { loadPlacings } from '../ranking/placings';
 import { requireReach } from '../visibility/reach';
 import { strengthColumns } from './strengths';
 import { strengths } from './tables';
 import { loadWinRecord, loadWinRecords } from './winRecords';
+
+const findStrengths = preparedQuery((db, { playerId }: Given<{ playerId: string }>) =>
+  db
+    .select({ ...strengthColumns, sport: strengths.sport })
+    .from(strengths)
+    .where(eq(strengths.userId, playerId)),
+);
 
 export async function loadPlayerRecord(
   ctx: Context,
@@ -20,10 +28,7 @@ export async function loadPlayerRecord(
   await requireReach(ctx, viewer, 'approach', [playerId]);
   const [{ levels }, measured, placings, recordIn, headToHead] = await Promise.all([
     loadPlayProfile(ctx, playerId),
-    ctx.db
-      .select({ ...strengthColumns, sport: strengths.sport })
-      .from(strengths)
-      .where(eq(strengths.userId, playerId)),
+    findStrengths(ctx.db, { playerId }),
     loadPlacings(ctx, playerId),
     loadWinRecords(ctx, playerId),
     playerId === viewer.id ? recordOf([]) : loadWinRecord(ctx, viewer.id, { opponentId: playerId }),

@@ -14,6 +14,7 @@ import { addHours } from 'date-fns/addHours';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import { markLinksSeen } from '../seen';
 import { writeLines } from './lines';
 import { lockPlayers } from './lockPlayers';
@@ -27,16 +28,22 @@ export function playedBy(userId: string): SQL {
   return sql`${matches.id} in (select match_id from ${matchPlayers} where user_id = ${userId})`;
 }
 
+const findMatch = preparedQuery(
+  (db, { matchId, locks }: Given<{ matchId: string; locks?: boolean }>) => {
+    const found = db.select().from(matches).where(eq(matches.id, matchId));
+    return locks ? found.for('no key update') : found;
+  },
+);
+
 /** Locks its players first, together with any who are about to be added to it. */
 export async function lockMatch(
   ctx: Context,
   matchId: string,
   newIds: string[] = [],
 ): Promise<Match> {
-  const read = () => ctx.db.select().from(matches).where(eq(matches.id, matchId));
-  const [seen] = await read();
+  const [seen] = await findMatch(ctx.db, { matchId });
   if (seen) await lockPlayers(ctx, [...playerIdsOf(seen.lineUp), ...newIds]);
-  const [match] = await read().for('no key update');
+  const [match] = await findMatch(ctx.db, { matchId, locks: true });
   if (!match) throw notFound('match');
   return match;
 }

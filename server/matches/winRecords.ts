@@ -1,23 +1,31 @@
 import type { HistoryFilter } from '@core/api/matchHistory';
 import { recordOf, type WinRecord } from '@core/matches';
 import { SPORTS } from '@core/profile';
-import { and, arrayContains, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { preparedOnce } from '../db/prepared';
+import { preparedOnce, preparedQuery, type Given } from '../db/prepared';
 import { proposed } from '../db/upsert';
 import { matchPlayers, winRecords } from './tables';
 
 type Result = Pick<typeof matchPlayers.$inferSelect, 'userId' | 'sport' | 'hasWon'>;
 type RecordKey = Pick<typeof winRecords.$inferSelect, 'userId' | 'sport'>;
 
-function resultsInOrder({ db }: Context, ...conditions: SQL[]): Promise<Result[]> {
-  const { userId, sport, hasWon } = matchPlayers;
-  return db
-    .select({ userId, sport, hasWon })
-    .from(matchPlayers)
-    .where(and(isNotNull(hasWon), ...conditions))
-    .orderBy(matchPlayers.playedOn, matchPlayers.loggedAt, matchPlayers.matchId);
-}
+const resultsInOrder = preparedQuery(
+  (db, { userIds, opponentId }: Given<{ userIds: string[]; opponentId?: string }>) => {
+    const { userId, sport, hasWon, opponentIds } = matchPlayers;
+    return db
+      .select({ userId, sport, hasWon })
+      .from(matchPlayers)
+      .where(
+        and(
+          isNotNull(hasWon),
+          sql`${userId} = any(${userIds})`,
+          opponentId && sql`${opponentId} = any(${opponentIds})`,
+        ),
+      )
+      .orderBy(matchPlayers.playedOn, matchPlayers.loggedAt, matchPlayers.matchId);
+  },
+);
 
 function recordAmong(results: Result[], { userId, sport }: RecordKey): WinRecord {
   return recordOf(
@@ -30,7 +38,7 @@ function recordAmong(results: Result[], { userId, sport }: RecordKey): WinRecord
 /** From the whole history, since a match confirmed late can land in the middle of a streak. */
 export async function refreshWinRecords(ctx: Context, userIds: string[]): Promise<void> {
   if (userIds.length === 0) return;
-  const results = await resultsInOrder(ctx, inArray(matchPlayers.userId, userIds));
+  const results = await resultsInOrder(ctx.db, { userIds });
   const keys = userIds.flatMap((userId) =>
     [...SPORTS, 'all' as const].map((sport) => ({ userId, sport })),
   );
@@ -67,10 +75,9 @@ export async function loadWinRecord(
 ): Promise<WinRecord> {
   const sport = filter.sport ?? 'all';
   if (!filter.opponentId) return (await loadWinRecords(ctx, userId))(sport);
-  const results = await resultsInOrder(
-    ctx,
-    eq(matchPlayers.userId, userId),
-    arrayContains(matchPlayers.opponentIds, [filter.opponentId]),
-  );
+  const results = await resultsInOrder(ctx.db, {
+    userIds: [userId],
+    opponentId: filter.opponentId,
+  });
   return recordAmong(results, { userId, sport });
 }

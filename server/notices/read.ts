@@ -11,8 +11,8 @@ import { users } from '../accounts/tables';
 import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
-import { olderThan, PAGE_LIMIT, toPage } from '../db/paging';
-import { preparedOnce } from '../db/prepared';
+import { lastRowOf, olderThanRow, PAGE_LIMIT, toPage, type LastRow } from '../db/paging';
+import { preparedOnce, preparedQuery, type Given } from '../db/prepared';
 import { describePeople, nameOnly, personColumns, toPerson } from '../visibility/people';
 import type { ViewerRef } from '../visibility/reach';
 import { limitText } from '../visibility/text/limitText';
@@ -88,16 +88,20 @@ async function toNotices(ctx: Context, viewer: Viewer, rows: NoticeRow[]): Promi
   });
 }
 
+const findPage = preparedQuery((db, { userId, ...last }: Given<LastRow & { userId: string }>) =>
+  selectNotices(
+    db,
+    and(eq(notices.userId, userId), olderThanRow(last, notices.createdAt, notices.id)),
+    PAGE_LIMIT,
+  ),
+);
+
 export async function listNotices(
   ctx: Context,
   viewer: Viewer,
   cursor?: string,
 ): Promise<Page<Notice>> {
-  const which = and(
-    eq(notices.userId, viewer.id),
-    olderThan(cursor, notices.createdAt, notices.id),
-  );
-  const rows = await selectNotices(ctx.db, which, PAGE_LIMIT);
+  const rows = await findPage(ctx.db, { userId: viewer.id, ...lastRowOf(cursor) });
   return toPage(await toNotices(ctx, viewer, rows), ({ at, id }) => [at, id]);
 }
 

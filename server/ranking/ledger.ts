@@ -40,6 +40,7 @@ async function addToTotals(
         ...listedBand(player, contest.pool, now),
         userId: player.id,
         cityId: player.city.id,
+        townId: player.town.id,
         points,
         [wonOn ? 'won' : 'lost']: Math.sign(points),
         lastWinOn: wonOn ?? NEVER_WON,

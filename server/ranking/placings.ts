@@ -68,13 +68,20 @@ export function entriesIn(
   );
 }
 
+const OF_PLAYERS_IN_CONTEST = sql`user_id = any(${sql.placeholder('userIds')})
+  and (pool, sport, discipline) = ${['pool', 'sport', 'discipline'].map(sql.placeholder)}`;
+
+const entriesQuery = preparedOnce((db) =>
+  placedIn(db, rankEntries).where(OF_PLAYERS_IN_CONTEST).prepare('placed_entries'),
+);
+
 /** These players' entries by user id. Someone without a ranked match has none. */
 export async function loadEntries(
   { db }: Context,
   contest: Contest,
   userIds: string[],
 ): Promise<Map<string, PlacedEntry>> {
-  const rows = await placedIn(db, rankEntries).where(entriesIn(contest, userIds));
+  const rows = await entriesQuery(db).execute({ ...contest, userIds });
   return new Map(rows.map((row) => [row.userId, row]));
 }
 
@@ -82,10 +89,7 @@ const pointsQuery = preparedOnce((db) =>
   db
     .select({ userId: rankEntries.userId, points: rankEntries.points })
     .from(rankEntries)
-    .where(
-      sql`user_id = any(${sql.placeholder('userIds')})
-        and (pool, sport, discipline) = ${['pool', 'sport', 'discipline'].map(sql.placeholder)}`,
-    )
+    .where(OF_PLAYERS_IN_CONTEST)
     .prepare('points'),
 );
 

@@ -3,14 +3,14 @@ import type { ReplyOf } from '@core/api/endpoint';
 import { notFound } from '@core/api/errors';
 import type { rankingApi, RankingQuery } from '@core/api/ranking';
 import { t } from '@core/language';
-import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
+import { and, inArray, not } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { toAccount, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { nameOnly, toPerson } from '../visibility/people';
 import { reachable } from '../visibility/reach';
-import { readRankingRows, type RankingRow } from './rankingRows';
 import { loadPlacings } from './placings';
+import { readRankingRows, type RankingRow } from './rankingRows';
 import { ALL_TIME } from './tables';
 
 /** A hidden player keeps their place, and only their contacts see who holds it. */
@@ -23,10 +23,6 @@ async function hiddenFrom({ db }: Context, viewer: Viewer, rows: RankingRow[]): 
     .where(and(inArray(users.id, hiddenIds), not(reachable(viewer, 'approach'))));
   return strangers.map(({ id }) => id);
 }
-
-/** A condition on `users`. Leaving a nameless row in would tell its player's town. */
-const isInTownOf = (viewer: Viewer): SQL | undefined =>
-  and(eq(users.townId, viewer.town.id), reachable(viewer, 'approach'));
 
 export async function loadRanking(
   ctx: Context,
@@ -45,7 +41,7 @@ export async function loadRanking(
     {
       ...query,
       around: query.from === 'me' && mine?.band === band ? mine : undefined,
-      among: query.onlyMyTown ? isInTownOf(viewer) : undefined,
+      inTownOf: query.onlyMyTown ? viewer : undefined,
     },
   );
   const hiddenIds = await hiddenFrom(ctx, viewer, page.items);

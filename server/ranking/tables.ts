@@ -66,8 +66,9 @@ const entryColumns = () => ({
   sport: text().$type<Sport>().notNull(),
   discipline: text().$type<Discipline>().notNull(),
   season: integer().notNull().default(ALL_TIME),
-  /** `db/triggers.sql` keeps it true to the account. */
+  /** `db/triggers.sql` keeps these two true to the account. */
   cityId: integer().notNull(),
+  townId: integer(),
   /** Null while the player is in the other pool or plays no sport: the total stays, in no table. */
   band: text().$type<AgeBand>(),
   points: integer().notNull(),
@@ -83,21 +84,27 @@ export const SCOPE_COLUMNS = ['cityId', 'band', 'sport', 'discipline', 'season']
 export const ORDER_COLUMNS = ['points', 'lastWinOn', 'seniority', 'userId'] as const;
 export type PlaceColumn = (typeof SCOPE_COLUMNS | typeof ORDER_COLUMNS)[number];
 
-function orderIndex(name: string, table: Record<PlaceColumn, ExtraConfigColumn>): IndexBuilder {
-  const [first, ...rest] = [...SCOPE_COLUMNS, ...ORDER_COLUMNS].map((column) => table[column]);
-  return index(name).on(first, ...rest);
+function orderIndexes(
+  name: string,
+  table: Record<PlaceColumn | 'townId', ExtraConfigColumn>,
+): IndexBuilder[] {
+  const [cityId, ...rest] = [...SCOPE_COLUMNS, ...ORDER_COLUMNS].map((column) => table[column]);
+  return [
+    index(`${name}_order`).on(cityId, ...rest),
+    index(`${name}_town_order`).on(table.townId, ...rest),
+  ];
 }
 
 /** A player's total in one ranking. */
 export const rankEntries = pgTable('rank_entries', entryColumns(), (table) => [
   primaryKey({ columns: [table.userId, table.pool, table.sport, table.discipline] }),
-  orderIndex('rank_entries_order', table),
+  ...orderIndexes('rank_entries', table),
 ]);
 
 /** The same for one calendar year, by the season's rule. */
 export const seasonEntries = pgTable('season_entries', entryColumns(), (table) => [
   primaryKey({ columns: [table.userId, table.pool, table.sport, table.discipline, table.season] }),
-  orderIndex('season_entries_order', table),
+  ...orderIndexes('season_entries', table),
 ]);
 
 export type EntryTable = typeof rankEntries | typeof seasonEntries;

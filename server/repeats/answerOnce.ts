@@ -7,8 +7,8 @@ import { createHmac } from 'node:crypto';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { LONGEST_WAIT_MS } from '../db/connect';
-import { preparedOnce } from '../db/prepared';
 import { lockByName } from '../db/lockByName';
+import { preparedOnce, preparedQuery, type Given } from '../db/prepared';
 import { queuePerCaller } from '../queues';
 import { seal, unseal } from './seal';
 import { answeredRequests } from './tables';
@@ -28,6 +28,10 @@ const answeredQuery = preparedOnce((db) =>
     .from(answeredRequests)
     .where(eq(answeredRequests.keyHash, sql.placeholder('keyHash')))
     .prepare('answered_request'),
+);
+
+const keepAnswer = preparedQuery((db, row: Given<typeof answeredRequests.$inferSelect>) =>
+  db.insert(answeredRequests).values(row).onConflictDoNothing(),
 );
 
 /** The database's lock ends with a transaction, so it doesn't hold for a route that opens its own. */
@@ -64,15 +68,8 @@ export async function answerOnce(
       );
     }
     const answer = contract.reply!.parse(await write());
-    await db
-      .insert(answeredRequests)
-      .values({
-        keyHash,
-        requestHash,
-        sealedAnswer: seal(derive('answer'), answer),
-        answeredAt: now,
-      })
-      .onConflictDoNothing();
+    const sealedAnswer = seal(derive('answer'), answer);
+    await keepAnswer(db, { keyHash, requestHash, sealedAnswer, answeredAt: now });
     return answer;
   });
 }

@@ -6,11 +6,10 @@ import { calendarApi, scheduleApi } from '@core/api/schedule';
 import { calendarFile, planOf } from '@core/calendar';
 import { plannedLink } from '@core/invites';
 import { subDays } from 'date-fns/subDays';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { inLanguageOf } from '../accounts/accountLanguage';
 import { randomToken } from '../accounts/secrets';
-import { users } from '../accounts/tables';
-import { loadViewers, type Viewer } from '../accounts/viewer';
+import { loadViewer, type Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
 import { limitText } from '../visibility/text/limitText';
 import { loadSchedule } from './loadSchedule';
@@ -58,11 +57,11 @@ async function scheduleAsCalendar(ctx: Context, owner: Viewer): Promise<string> 
 }
 
 export async function calendarFeed(ctx: Context, secret: string): Promise<string> {
-  const holder = ctx.db
-    .select({ id: calendarAddresses.userId })
+  const [holder] = await ctx.db
+    .select()
     .from(calendarAddresses)
     .where(eq(calendarAddresses.secret, secret));
-  const [owner] = await loadViewers(ctx, inArray(users.id, holder));
+  const owner = holder && (await loadViewer(ctx, holder.userId));
   if (!owner || accessRefusal('adult', owner)) throw notFound('calendar');
   return inLanguageOf(owner, () => scheduleAsCalendar(ctx, owner));
 }

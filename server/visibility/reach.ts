@@ -2,13 +2,13 @@
 import { notFound, Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { firstName } from '@core/text';
-import { and, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { memoize } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
-import { preparedOnce } from '../db/prepared';
+import { preparedOnce, preparedQuery, type Given } from '../db/prepared';
 import { blocks, connections } from './tables';
 
 export type ViewerRef = Pick<Viewer, 'id' | 'pool'>;
@@ -35,20 +35,24 @@ export function unblocked(viewer: Pick<ViewerRef, 'id'>, userId: SQLWrapper): SQ
     union all select blocker_id from ${blocks} where blocked_id = ${viewer.id})`;
 }
 
+const findBlocked = preparedQuery(
+  (db, { userIds, otherIds }: Given<Record<'userIds' | 'otherIds', string[]>>) => {
+    const side = (own: PgColumn, other: PgColumn) =>
+      db
+        .select({ id: sql<string>`${own}` })
+        .from(blocks)
+        .where(sql`${own} = any(${userIds}) and ${other} = any(${otherIds})`);
+    return side(blocks.blockerId, blocks.blockedId).union(side(blocks.blockedId, blocks.blockerId));
+  },
+);
+
 /** Those of these users who have a block with one of the others, either way. */
 export async function blockedWith(
   { db }: Context,
   userIds: string[],
   otherIds: string[],
 ): Promise<string[]> {
-  const side = (own: PgColumn, other: PgColumn) =>
-    db
-      .select({ id: sql<string>`${own}` })
-      .from(blocks)
-      .where(and(inArray(own, userIds), inArray(other, otherIds)));
-  const rows = await side(blocks.blockerId, blocks.blockedId).union(
-    side(blocks.blockedId, blocks.blockerId),
-  );
+  const rows = await findBlocked(db, { userIds, otherIds });
   return rows.map(({ id }) => id);
 }
 

@@ -1,4 +1,4 @@
-import { otherSide, type Side } from '../../scoring';
+import { type Side } from '../../scoring';
 import type { Pairing } from './types';
 
 export interface PointsResult extends Pairing {
@@ -27,12 +27,13 @@ export interface PointsRow extends PointsTally {
 
 /** Each of a player's matches, from their side. */
 function matchesOf(id: string, results: PointsResult[]) {
-  return results.flatMap((result) => {
-    const side = (['a', 'b'] as const).find((one) => result[one].includes(id));
-    if (!side) return [];
-    const other = otherSide(side);
-    return { own: result.points[side], against: result.points[other], opponents: result[other] };
-  });
+  return results
+    .filter(({ a, b }) => a.includes(id) || b.includes(id))
+    .map(({ a, b, points }) =>
+      a.includes(id)
+        ? { own: points.a, against: points.b, opponents: b }
+        : { own: points.b, against: points.a, opponents: a },
+    );
 }
 
 function tallyPoints(id: string, results: PointsResult[]): PointsTally {

@@ -1,8 +1,8 @@
 import type { City } from '@core/api/cities';
+import type { Visit } from '@core/api/club/travel';
 import { day, id, type Page } from '@core/api/fields';
 import type { PlayerSearch, PlayerSummary } from '@core/api/players';
-import type { Visit } from '@core/api/club/travel';
-import { and, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
@@ -32,25 +32,42 @@ export async function listVisitors(
   cursor?: string,
 ): Promise<Page<Visit>> {
   const after = readCursor(cursor, z.tuple([day, id]));
-  const visits = await db
-    .select({ ...getTableColumns(trips), player: summaryColumns, sport: listings.sport })
+  const ofFirstSport = and(
+    eq(listings.userId, users.id),
+    eq(listings.sport, sql`${users.sports}[1]`),
+  );
+  // Asked of one trip after another: as a join, all of the city's would be read and then sorted.
+  const isShown = db
+    .select({ isShown: sql`true` })
+    .from(users)
+    .innerJoin(listings, ofFirstSport)
+    .where(
+      and(
+        eq(users.id, trips.userId),
+        ne(users.cityId, viewer.city.id),
+        gt(users.memberUntil, now),
+        findable(viewer, listings),
+      ),
+    );
+  const page = db
+    .select({ id: trips.id })
     .from(trips)
-    .innerJoin(users, eq(users.id, trips.userId))
-    .innerJoin(
-      listings,
-      and(eq(listings.userId, users.id), eq(listings.sport, sql`${users.sports}[1]`)),
-    )
     .where(
       and(
         eq(trips.cityId, viewer.city.id),
-        ne(users.cityId, viewer.city.id),
         gt(trips.endsAt, now),
-        gt(users.memberUntil, now),
-        findable(viewer, listings),
         after && sql`(${trips.firstDay}, ${trips.id}) > ${after}`,
+        isShown,
       ),
     )
     .orderBy(trips.firstDay, trips.id)
     .limit(PAGE_LIMIT);
+  const visits = await db
+    .select({ ...getTableColumns(trips), player: summaryColumns, sport: listings.sport })
+    .from(trips)
+    .innerJoin(users, eq(users.id, trips.userId))
+    .innerJoin(listings, ofFirstSport)
+    .where(inArray(trips.id, page))
+    .orderBy(trips.firstDay, trips.id);
   return toPage(visits, (visit) => [visit.firstDay, visit.id]);
 }

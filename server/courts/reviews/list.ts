@@ -1,15 +1,16 @@
-import type { Review } from '@core/api/reviews';
 import { notFound } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
+import type { Review } from '@core/api/reviews';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
-import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
+import { lastRowOf, olderThanRow, PAGE_LIMIT, toPage, type LastRow } from '../../db/paging';
+import { preparedQuery, type Given } from '../../db/prepared';
 import { versionOf } from '../../repeats/versions';
 import { personColumns, toPerson } from '../../visibility/people';
-import { unblocked } from '../../visibility/reach';
+import { unblocked, VIEWER_PLACEHOLDER, type ViewerRef } from '../../visibility/reach';
 import { loadCourt } from '../detail';
 import { courtVisibleTo } from '../lookup';
 import { courts, reviews } from '../tables';
@@ -19,6 +20,28 @@ const IS_LISTED = sql`(${reviews.removedAt} is null and not ${reviews.isNameless
 
 const version = versionOf(reviews.stars, reviews.text, reviews.reply);
 
+const findReviews = preparedQuery(
+  (db, { courtId, ...given }: Given<ViewerRef & LastRow & { courtId: string }>) =>
+    db
+      .select({
+        ...pick(getTableColumns(reviews), ['id', 'stars', 'text', 'reply', 'writtenAt']),
+        version,
+        author: personColumns,
+      })
+      .from(reviews)
+      .innerJoin(users, eq(users.id, reviews.authorId))
+      .where(
+        and(
+          eq(reviews.courtId, courtId),
+          IS_LISTED,
+          unblocked(VIEWER_PLACEHOLDER, reviews.authorId),
+          olderThanRow(given, reviews.writtenAt, reviews.id),
+        ),
+      )
+      .orderBy(desc(reviews.writtenAt), desc(reviews.id))
+      .limit(PAGE_LIMIT),
+);
+
 export async function listReviews(
   ctx: Context,
   viewer: Viewer,
@@ -26,24 +49,7 @@ export async function listReviews(
   cursor?: string,
 ): Promise<Page<Review>> {
   await loadCourt(ctx, viewer, courtId);
-  const rows = await ctx.db
-    .select({
-      ...pick(getTableColumns(reviews), ['id', 'stars', 'text', 'reply', 'writtenAt']),
-      version,
-      author: personColumns,
-    })
-    .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.authorId))
-    .where(
-      and(
-        eq(reviews.courtId, courtId),
-        IS_LISTED,
-        unblocked(viewer, reviews.authorId),
-        olderThan(cursor, reviews.writtenAt, reviews.id),
-      ),
-    )
-    .orderBy(desc(reviews.writtenAt), desc(reviews.id))
-    .limit(PAGE_LIMIT);
+  const rows = await findReviews(ctx.db, { ...viewer, courtId, ...lastRowOf(cursor) });
   const listed = rows.map((row) => ({
     ...row,
     author: toPerson(viewer, row.author),

@@ -2,11 +2,12 @@
 import type { Box, ContactEntry } from '@core/api/contacts';
 import type { Page } from '@core/api/fields';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { orderBy } from 'es-toolkit';
+import { mapValues, orderBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../context';
-import { olderThan, PAGE_LIMIT, toPage } from '../../db/paging';
-import { reachable, type ViewerRef } from '../../visibility/reach';
+import { lastRowOf, olderThanRow, PAGE_LIMIT, toPage, type LastRow } from '../../db/paging';
+import { preparedQuery, type Given } from '../../db/prepared';
+import { reachable, VIEWER_PLACEHOLDER, type ViewerRef } from '../../visibility/reach';
 import { CHANGED_AT, connections } from '../../visibility/tables';
 import { inviteColumns, isListedFor, toInvite } from '../read';
 import { invites, seats } from '../tables';
@@ -27,30 +28,57 @@ export const REQUESTS_IN = {
   },
 } satisfies Record<Box, object>;
 
+const FIND_REQUESTS_IN = mapValues(REQUESTS_IN, ({ mine, theirs, at, isNew }) =>
+  preparedQuery((db, given: Given<ViewerRef & LastRow>) =>
+    db
+      .select({
+        id: connections.id,
+        at: sql`${at}`.mapWith(connections.createdAt),
+        isNew,
+        status: connections.status,
+        person: { id: users.id, name: users.name, photoId: users.photoId },
+      })
+      .from(connections)
+      .innerJoin(users, eq(users.id, theirs))
+      .where(
+        and(
+          eq(mine, given.id),
+          olderThanRow(given, at, connections.id),
+          reachable(VIEWER_PLACEHOLDER, 'reply'),
+        ),
+      )
+      .orderBy(desc(at), desc(connections.id))
+      .limit(PAGE_LIMIT),
+  ),
+);
+
 async function requestEntries(
   { db }: Context,
   player: ViewerRef,
   box: Box,
   cursor?: string,
 ): Promise<ContactEntry[]> {
-  const { mine, theirs, at, isNew } = REQUESTS_IN[box];
-  const rows = await db
-    .select({
-      id: connections.id,
-      at: sql`${at}`.mapWith(connections.createdAt),
-      isNew,
-      status: connections.status,
-      person: { id: users.id, name: users.name, photoId: users.photoId },
-    })
-    .from(connections)
-    .innerJoin(users, eq(users.id, theirs))
-    .where(
-      and(eq(mine, player.id), olderThan(cursor, at, connections.id), reachable(player, 'reply')),
-    )
-    .orderBy(desc(at), desc(connections.id))
-    .limit(PAGE_LIMIT);
+  const rows = await FIND_REQUESTS_IN[box](db, { ...player, ...lastRowOf(cursor) });
   return rows.map((row) => ({ ...row, kind: 'request', at: row.at.toISOString() }));
 }
+
+const findInvites = preparedQuery(
+  (db, { box, ...given }: Given<ViewerRef & LastRow & { box: Box }>) =>
+    db
+      .select({ ...inviteColumns, at: seats.listedAt, isSeen: seats.isSeen })
+      .from(seats)
+      .innerJoin(invites, eq(invites.id, seats.inviteId))
+      .where(
+        and(
+          eq(seats.userId, given.id),
+          eq(seats.box, box),
+          olderThanRow(given, seats.listedAt, seats.inviteId),
+          isListedFor(VIEWER_PLACEHOLDER),
+        ),
+      )
+      .orderBy(desc(seats.listedAt), desc(seats.inviteId))
+      .limit(PAGE_LIMIT),
+);
 
 async function inviteEntries(
   { db, now }: Context,
@@ -58,20 +86,7 @@ async function inviteEntries(
   box: Box,
   cursor?: string,
 ): Promise<ContactEntry[]> {
-  const rows = await db
-    .select({ ...inviteColumns, at: seats.listedAt, isSeen: seats.isSeen })
-    .from(seats)
-    .innerJoin(invites, eq(invites.id, seats.inviteId))
-    .where(
-      and(
-        eq(seats.userId, player.id),
-        eq(seats.box, box),
-        olderThan(cursor, seats.listedAt, seats.inviteId),
-        isListedFor(player),
-      ),
-    )
-    .orderBy(desc(seats.listedAt), desc(seats.inviteId))
-    .limit(PAGE_LIMIT);
+  const rows = await findInvites(db, { ...player, box, ...lastRowOf(cursor) });
   return rows.map(({ at, isSeen, ...row }) => ({
     kind: 'invite',
     id: row.id,

@@ -9,6 +9,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../../accounts/throttle';
 import type { Context } from '../../context';
 import { lockByName } from '../../db/lockByName';
+import { preparedQuery, type Given } from '../../db/prepared';
 import { notify, withdrawNotices } from '../../notices/notify';
 import { markLinksSeen } from '../../seen';
 import { requireReach, type ViewerRef } from '../../visibility/reach';
@@ -23,16 +24,21 @@ const REQUEST_ALLOWANCE: Allowance = {
   reason: () => t('You’ve sent a lot of requests today. Try again tomorrow.'),
 };
 
-const between = (a: string, b: string): SQL =>
+const between = (a: string | SQL, b: string | SQL): SQL =>
   sql`least(from_id, to_id) = least(${a}::uuid, ${b}::uuid)
     and greatest(from_id, to_id) = greatest(${a}::uuid, ${b}::uuid)`;
+
+const findConnection = preparedQuery(
+  (db, { myId, otherId }: Given<Record<'myId' | 'otherId', string>>) =>
+    db.select().from(connections).where(between(myId, otherId)),
+);
 
 export async function readConnectionState(
   { db, now }: Context,
   myId: string,
   otherId: string,
 ): Promise<ConnectionState> {
-  const [row] = await db.select().from(connections).where(between(myId, otherId));
+  const [row] = await findConnection(db, { myId, otherId });
   if (!row) return 'none';
   const isMine = row.fromId === myId;
   if (!row.answeredAt) return isMine ? 'asked' : 'asking';

@@ -2,8 +2,9 @@
 import type { Pool } from '@core/age';
 import type { WrittenIn } from '@core/api/texts';
 import { sql, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, mapValues } from 'es-toolkit';
 import type { Context } from '../../context';
+import { preparedQuery, type Given } from '../../db/prepared';
 
 /** Whoever wrote an imported file: taken for an adult, whom nobody has blocked. */
 const OUTSIDER = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
@@ -30,18 +31,26 @@ const AUTHORS: Record<WrittenIn, SQL> = {
 
 export type Author = { id: string; pool: Pool };
 
+const FIND_AUTHORS = mapValues(AUTHORS, (written) =>
+  preparedQuery((db, { ids }: Given<{ ids: string[] }>) =>
+    db
+      .select({
+        thing: sql<string>`thing`,
+        id: sql<string>`author`,
+        pool: sql<Pool>`coalesce((select pool from users where users.id = author), 'adult')`,
+      })
+      .from(sql`(${written}) as written (thing, author)`)
+      .where(sql`author is not null and thing = any(${ids}::uuid[])`),
+  ),
+);
+
 /** By the id of each thing. One that is gone has none. */
 export async function authorsOf(
   { db }: Context,
   writtenIn: WrittenIn,
   ids: string[],
 ): Promise<Partial<Record<string, Author[]>>> {
-  const { rows } = await db.execute<Author & { thing: string }>(sql`
-    select thing, author as id, coalesce(users.pool, 'adult') as pool
-    from (${AUTHORS[writtenIn]}) as written (thing, author)
-    left join users on users.id = author
-    where author is not null and thing = any(${sql.param(ids)}::uuid[])`);
-  return groupBy(rows, ({ thing }) => thing);
+  return groupBy(await FIND_AUTHORS[writtenIn](db, { ids }), ({ thing }) => thing);
 }
 
 /** An array of every name, address and photo's id that these users have in print. */

@@ -6,6 +6,7 @@ import { dottedInitials } from '@core/text';
 import { eq, or, sql } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 import type { z } from 'zod';
+import { compiled } from '../../compiled';
 import type { Context } from '../../context';
 import { preparedOnce } from '../../db/prepared';
 import { blocks } from '../tables';
@@ -18,6 +19,8 @@ export interface Reader {
   id: string | null;
   pool: Pool;
   city: { country: string };
+  /** Where it was read just now. */
+  hasBlocks?: boolean;
 }
 
 /** A page needs no sign-in, so it is written for the youngest pool that may come by its link. */
@@ -79,7 +82,7 @@ export async function limitText<Value>(
 ): Promise<Value> {
   if (!limitsText(schema)) return value;
   const isYouth = reader.pool === 'youth';
-  const ownBlocks = reader.id ? await blocksOf(ctx, reader.id) : [];
+  const ownBlocks = reader.id && reader.hasBlocks !== false ? await blocksOf(ctx, reader.id) : [];
   if (!isYouth && ownBlocks.length === 0 && !holdsRemovedName(value)) return value;
   const blocksWith = groupBy(ownBlocks, ({ blockerId, blockedId }) =>
     blockerId === reader.id ? blockedId : blockerId,
@@ -101,11 +104,14 @@ export async function limitText<Value>(
     return isName && !isAimed ? maskContacts(text, reader.city.country) : standInFor(rule, text);
   }
 
-  const copy = schema.parse(value);
+  const copy = compiled(schema).parse(value) as Value;
   const found = findTexts(schema, copy);
   const written = found.filter((text): text is Written => text.id !== null);
   for (const [writtenIn, texts] of Object.entries(groupBy(written, ({ rule }) => rule.writtenIn))) {
-    const authors = await authorsOf(ctx, writtenIn as WrittenIn, uniq(texts.map(({ id }) => id)));
+    const ids = uniq(texts.map(({ id }) => id));
+    // Only a block keeps a profile's text from an adult.
+    if (writtenIn === 'profile' && !isYouth && !ids.some((id) => id in blocksWith)) continue;
+    const authors = await authorsOf(ctx, writtenIn as WrittenIn, ids);
     for (const text of texts) text.holder[text.key] = readable(text, authors[text.id]);
   }
   wordRemovedNames(found);

@@ -96,6 +96,20 @@ describe('a metro area @nearby', () => {
     expect(await ranked(stranger, { sport: 'padel', onlyMyTown: true })).toEqual([shown]);
   });
 
+  test('lists a player’s points and open matches in the town that they move to', async () => {
+    const draft = { cityId: TOWNS.odivelas, sports: ['beach-tennis'] };
+    const [mover, stayer] = await Promise.all([draft, draft].map(server.addUser));
+    const sport = 'beach-tennis';
+    await playMatch(mover, stayer, { sport });
+    const { id } = await postOpen(mover, { sport });
+    await mover.call(profileApi.update, { body: { cityId: TOWNS.amadora } });
+    const query = { sport, onlyMyTown: true };
+    expect(await ranked(mover, query)).toEqual([[1, mover.name, 'Amadora']]);
+    expect(await ranked(stayer, query)).toEqual([[2, stayer.name, 'Odivelas']]);
+    expect((await mover.call(openMatchesApi.list, { query })).items).toMatchObject([{ id }]);
+    expect((await stayer.call(openMatchesApi.list, { query })).items).toEqual([]);
+  });
+
   test('shows its ranking at any of its towns’ addresses', async () => {
     const pageOf = async (id) => (await fetch(`${server.url}/r/${id}/tennis/singles`)).text();
     expect(await pageOf(TOWNS.amadora)).toMatch(/in Lisbon.*Ana S\..*Marta R\./s);
