@@ -33,10 +33,10 @@ export function startWith(
   return starter.call(americanosApi.start, { body: americanoBody(players, form) });
 }
 
-export const readAs = (reader: TestUser, { id }) =>
+export const readAs = (reader: TestUser, { id }: { id: string }) =>
   reader.call(americanosApi.get, { params: { id } });
 
-export function send(player: TestUser, { id }, change: ChangeForm) {
+export function send(player: TestUser, { id }: { id: string }, change: ChangeForm) {
   return player.call(americanosApi.change, { params: { id }, body: { change } });
 }
 

@@ -14,7 +14,11 @@ export function invite(host: TestUser, opponent: TestUser, form = {}) {
   });
 }
 
-export function answer(player: TestUser, { id, version }, answer: 'accepted' | 'declined') {
+export function answer(
+  player: TestUser,
+  { id, version }: { id: string; version: number },
+  answer: 'accepted' | 'declined',
+) {
   return player.call(invitesApi.answer, { params: { id }, body: { answer, version } });
 }
 
@@ -31,19 +35,19 @@ export function postOpen(host: TestUser, form = {}) {
   });
 }
 
-export function join(player: TestUser, { id, version }) {
+export function join(player: TestUser, { id, version }: { id: string; version: number }) {
   return player.call(openMatchesApi.join, { params: { id }, body: { version } });
 }
 
-export function propose(player: TestUser, { id }, body: ProposalForm) {
+export function propose(player: TestUser, { id }: { id: string }, body: ProposalForm) {
   return player.call(invitesApi.propose, { params: { id }, body });
 }
 
-export function withdraw(player: TestUser, { id }) {
+export function withdraw(player: TestUser, { id }: { id: string }) {
   return player.call(invitesApi.withdraw, { params: { id } });
 }
 
-export function seenBy(player: TestUser, { id }) {
+export function seenBy(player: TestUser, { id }: { id: string }) {
   return player.call(invitesApi.get, { params: { id } });
 }
 

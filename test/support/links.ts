@@ -10,6 +10,10 @@ export function previewFor(reader: Pick<TestUser, 'call'>, { code }: { code: str
   return reader.call(linksApi.preview, { params: { code } });
 }
 
-export function follow(player: TestUser, { code, preview: { version } }, answers = {}) {
+export function follow(
+  player: TestUser,
+  { code, preview: { version } }: { code: string; preview: { version: number } },
+  answers = {},
+) {
   return player.call(linksApi.accept, { params: { code }, body: { version, ...answers } });
 }
