@@ -1,8 +1,8 @@
 /** Keeps a map readable: pins that would touch become one, and a name shows only where it fits. */
-import { TOUCH_SIZE } from '@/theme/metrics';
 import type { Landmark, MapPin } from '@core/api/courtShapes';
-import { sumBy } from 'es-toolkit';
 import { minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { TOUCH_SIZE } from '@/theme/metrics';
 import { project, type Size, type Spot } from './viewport';
 
 export const PIN_SIZE = 30;
