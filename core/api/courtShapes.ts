@@ -17,6 +17,7 @@ import { city, townRef } from './cities';
 import { contact, contactForm } from './contactDetails';
 import {
   cityId,
+  courtRef,
   day,
   editVersion,
   id,
@@ -33,7 +34,7 @@ import {
   webAddress,
 } from './fields';
 import { reviewForm } from './reviews';
-import { appText, courtAddress, courtName, ownText, photosOf, prose, proseOrNull } from './texts';
+import { appText, courtAddress, ownText, photosOf, prose, proseOrNull } from './texts';
 
 const surface = z.enum(SURFACES, tError('Choose a surface.'));
 const lat = z.number().min(-85).max(85);
@@ -51,9 +52,6 @@ const offer = z.object({ text: requiredLine(60, tError('Say what the offer is.')
 export type Offer = z.infer<typeof offer>;
 
 /** A court as a match, an invite or an event names it. */
-export const courtRef = z.object({ id, name: courtName });
-export type CourtRef = z.infer<typeof courtRef>;
-
 export const courtForm = z.object({
   name: requiredLine(LONGEST_COURT_NAME, tError('Enter the court’s name.')),
   about: text(600),
