@@ -3,9 +3,10 @@ import { t } from '@core/language';
 import type { GroupView, RowView } from '@core/tournament';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, space, useColors } from '@/theme';
-import { AppText, Column, Panel, Row, SvgIcon } from '../../common';
+import { useWindowDimensions, View } from 'react-native';
+import { useColors } from '@/theme';
+import { AppText, SvgIcon } from '../../common';
+import { PlaceBadge, PlacingRow, PlacingsTable } from '../../common/PlacingsTable';
 import { MOVE_ICONS, MOVE_NAMES } from './moves';
 
 interface Props {
@@ -44,24 +45,18 @@ function StandingRow({
   const colors = useColors();
   const columns = useColumns();
   return (
-    <Row role="row" style={[styles.line, isMine && { backgroundColor: colors.primaryContainer }]}>
-      <Row role="rowheader" style={styles.who}>
-        <View style={[styles.place, row.qualifies && { backgroundColor: colors.primary }]}>
+    <PlacingRow
+      badge={
+        <PlaceBadge style={row.qualifies && { backgroundColor: colors.primary }}>
           <AppText variant="labelMedium" style={row.qualifies && { color: colors.onPrimary }}>
             {place + 1}
           </AppText>
-        </View>
-        <Column grow>
-          <AppText variant="titleSmall" numberOfLines={3}>
-            {row.name}
-          </AppText>
-          {row.note !== '' && (
-            <AppText variant="bodySmall" tone="muted">
-              {row.note}
-            </AppText>
-          )}
-        </Column>
-        {row.move && (
+        </PlaceBadge>
+      }
+      name={row.name}
+      note={row.note}
+      afterName={
+        row.move && (
           <View role="img" aria-label={MOVE_NAMES[row.move]}>
             <SvgIcon
               icon={MOVE_ICONS[row.move]}
@@ -69,20 +64,15 @@ function StandingRow({
               color={row.move === 'up' ? colors.primary : colors.error}
             />
           </View>
-        )}
-      </Row>
-      {columns.map(({ title, width, of }, at) => (
-        <AppText
-          key={title}
-          role="cell"
-          variant={at === 0 ? 'titleSmall' : 'bodySmall'}
-          centred
-          style={{ width }}
-        >
-          {of(row)}
-        </AppText>
-      ))}
-    </Row>
+        )
+      }
+      isMine={isMine}
+      cells={columns.map(({ width, of }, at) => ({
+        value: of(row),
+        width,
+        variant: at === 0 ? 'titleSmall' : 'bodySmall',
+      }))}
+    />
   );
 }
 
@@ -92,46 +82,10 @@ const Standing = memo(StandingRow, isEqual);
 export default function StandingsTable({ group, myEntryIds }: Props): ReactNode {
   const columns = useColumns();
   return (
-    <Panel role="table" aria-label={group.name} style={styles.table}>
-      <Row role="row" style={styles.line}>
-        <AppText role="columnheader" variant="titleMedium" grow>
-          {group.name}
-        </AppText>
-        {columns.map(({ title, width }) => (
-          <AppText
-            key={title}
-            role="columnheader"
-            variant="labelSmall"
-            tone="muted"
-            centred
-            style={{ width }}
-          >
-            {title}
-          </AppText>
-        ))}
-      </Row>
+    <PlacingsTable title={group.name} columns={columns}>
       {group.rows.map((row, place) => (
         <Standing key={row.id} row={row} place={place} isMine={myEntryIds.includes(row.id)} />
       ))}
-    </Panel>
+    </PlacingsTable>
   );
 }
-
-const styles = StyleSheet.create({
-  table: { gap: 0, padding: space.xs },
-  line: {
-    minHeight: 44,
-    gap: 0,
-    paddingVertical: space.xs,
-    paddingLeft: space.sm,
-    borderRadius: radius.field,
-  },
-  who: { flex: 1 },
-  place: {
-    minWidth: 22,
-    minHeight: 22,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
