@@ -55,7 +55,7 @@ const newPlayer = z.object({
 });
 export type NewPlayer = z.infer<typeof newPlayer>;
 
-export const americanoForm = settings.extend({
+const americanoForm = settings.extend({
   id,
   gameId: id.nullable(),
   players: z

@@ -9,7 +9,7 @@ import { passwordCheck } from './privacy';
 import { courtName, derivedText, eventName, ownText } from './texts';
 
 /** What a youth can ask their guardian to take up for them. */
-export const guardianRequest = z.object({
+const guardianRequest = z.object({
   subject: z.enum(['court', 'tournament']),
   subjectId: id,
 });

@@ -15,7 +15,7 @@ import { appText, ownText } from './texts';
 const courtName = requiredLine(40, tError('Give each court a name.'));
 const MOST_LEAGUES = 100;
 
-export const orderSettings = z.object({
+const orderSettings = z.object({
   courts: z.array(courtName).min(1).max(MOST_ORDER_COURTS),
   /** On the city's clock. */
   days: z

@@ -206,7 +206,7 @@ export const entryPlayer = z.union(
 export type EntryPlayer = z.output<typeof entryPlayer>;
 
 /** `asked` waits for the organiser, and `invited` for a player. */
-export const ENTRY_STATES = ['asked', 'invited', 'in', 'withdrawn'] as const;
+const ENTRY_STATES = ['asked', 'invited', 'in', 'withdrawn'] as const;
 export type EntryState = (typeof ENTRY_STATES)[number];
 
 export const namedEntry = z.object({

@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit/math';
 import { t } from '../language';
 import type { Day } from '../time';
 
-export const RESULTS_PER_OPPONENT = 4;
+const RESULTS_PER_OPPONENT = 4;
 
 export const seasonRule = (): string =>
   t('A season counts each player’s best {count} results against any one opponent or pair.', {

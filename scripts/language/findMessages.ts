@@ -20,7 +20,7 @@ function valueNamesIn(values: ts.Expression | undefined): string[] | null {
   return values.properties.map(({ name }) => (name as ts.Identifier).text);
 }
 
-export function messagesIn(file: string, source: string): FoundMessage[] {
+function messagesIn(file: string, source: string): FoundMessage[] {
   const found: FoundMessage[] = [];
   function visit(node: ts.Node): void {
     if (

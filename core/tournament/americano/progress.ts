@@ -30,7 +30,7 @@ export function tableOf(play: AmericanoPlay): PointsRow[] {
   );
 }
 
-export const hasAllScores = ({ rounds }: AmericanoPlay): boolean =>
+const hasAllScores = ({ rounds }: AmericanoPlay): boolean =>
   rounds.every(({ matches }) => matches.every(isScored));
 
 export function isOver(play: AmericanoPlay): boolean {

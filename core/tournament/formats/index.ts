@@ -38,7 +38,7 @@ export const USUAL_RULES: DrawRules = {
   hasConsolation: false,
 };
 
-export const DRAW_RULES = Object.keys(USUAL_RULES) as (keyof DrawRules)[];
+const DRAW_RULES = Object.keys(USUAL_RULES) as (keyof DrawRules)[];
 
 /** Settings that can't change while there is a draw. */
 export const FIXED_BY_DRAW = [...DRAW_RULES, 'setFormat', 'seeding'] as const;
