@@ -9,7 +9,7 @@ const parts = (): Record<string, string[]> => ({
       'Your name, e-mail or phone number, date of birth, city and language, and a scrambled form of your password that can’t be read back.',
     ),
     t(
-      'What you add: your profile and photos, contacts, invites, messages, matches, notes, reviews, courts, tournaments and court mirror sessions. For Club members, also the membership, trips, and any steps, sleep and workouts they choose to link.',
+      'What you add: your profile and photos, contacts, invites, weekly games, messages, matches, Americanos, notes, reviews, courts, tournaments and court mirror sessions. For Club members, also the membership, trips, and any steps, sleep and workouts they choose to link.',
     ),
     t(
       'We count requests from each internet address to stop abuse, and keep what you write to our team.',
@@ -22,7 +22,19 @@ const parts = (): Record<string, string[]> => ({
       'Other players see your name, photo, city, level, style, goals, About text, usual free times, results and ranking. They never see your e-mail, phone number, date of birth, match notes or health data, nor the matches you have agreed with others. An organiser sees the time that you agree for a fixture in their event. The contact that you put on a court or tournament is shown to adults.',
     ),
     t(
+      'You needn’t state a gender. If you do, other players see it and can search by it, and it decides whether you can join a women-only or mixed match. Under 18, only your connections see it, and nobody can search by it.',
+    ),
+    t(
+      'In Edit profile you can show your free times only to your connections. The radar’s score still uses them.',
+    ),
+    t(
+      'A game’s players see whether you are in, out or waiting. A message in its chat goes only to those who are in the game when you send it, and they keep it if they leave.',
+    ),
+    t(
       'Anyone can read the adult ranking, where you are a first name and an initial, a court’s page, and a tournament whose organiser has shared its results. In Settings you can hide from search, and the public ranking then says “Private player”.',
+    ),
+    t(
+      'An Americano is seen by its players and by those who are in its game. An adult who starts one can turn on a public link. Whoever has it sees the table and the rounds, where you are a first name and an initial, even if you hide from search.',
     ),
     t(
       'Club members see the trips that you plan to their city, and what you write in their groups. Whoever scans your card sees your first name and initial.',
@@ -39,7 +51,7 @@ const parts = (): Record<string, string[]> => ({
       'An account for ages 13 to 17 does nothing until a guardian approves it. Youth only find and talk to other youth. Adults can’t see them, and youth rankings aren’t public.',
     ),
     t(
-      'A guardian sees their child’s contacts, chats, matches and schedule, with the other players’ first names and messages. They are told when a match is agreed, and can call it off. They can also pause or delete the account. An organiser sees the name that a guardian enters in an event; public pages show only initials.',
+      'A guardian sees their child’s contacts, chats, matches, Americanos and schedule, with the other players’ first names and messages. They are told when a match is agreed, and can call it off. They can also pause or delete the account. An organiser sees the name that a guardian enters in an event; public pages show only initials.',
     ),
     t(
       'Where your phone offers it, we ask its app store for your age range, and keep that range. You may decline.',
