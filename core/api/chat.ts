@@ -38,7 +38,7 @@ export type Message = z.infer<typeof message>;
 export const destination = z.union([z.object({ threadId: id }), z.object({ playerId: id })]);
 export type Destination = z.infer<typeof destination>;
 
-export const messageRange = z.object({
+const messageRange = z.object({
   /** To catch up: the last number that the caller holds. */
   after: queryNumber.pipe(messageNumber).optional(),
   /** To page back: the highest number wanted. */

@@ -3,7 +3,7 @@ import { endpoint } from './endpoint';
 import { done, id, idParams, instant, PAGE_SIZE, pageOf, pageQuery, person, text } from './fields';
 import { invite, yesOrNo } from './invites';
 
-export const BOXES = ['received', 'sent'] as const;
+const BOXES = ['received', 'sent'] as const;
 export type Box = (typeof BOXES)[number];
 const boxParams = z.object({ box: z.enum(BOXES) });
 

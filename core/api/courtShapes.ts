@@ -149,7 +149,7 @@ export const courtDetail = courtSummary.extend({
 });
 export type CourtDetail = z.infer<typeof courtDetail>;
 
-export const courtFilters = z.object({
+const courtFilters = z.object({
   /** The viewer's own unless given. */
   cityId: queryCityId.optional(),
   name: text(80).optional(),

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { ADMISSIONS, ANSWERS, GENDER_RULES, INVITE_STATUSES, MOST_PLACES } from '../invites';
-import { tError } from '../language';
+import { ADMISSIONS, ANSWERS, GENDER_RULES, INVITE_STATUSES } from '../invites';
 import { PLAYERS_PER_SIDE } from '../profile';
 import { SIDES } from '../scoring';
 import { city, townRef } from './cities';
@@ -15,11 +14,8 @@ import {
   idParams,
   instant,
   level,
-  pageOf,
-  pageQuery,
   person,
   queryCityId,
-  queryFlag,
   queryList,
   sport,
   text,
@@ -28,7 +24,7 @@ import {
 import { matchSummary } from './matchShapes';
 import { courtAddress, courtLabel, nameText, playerOrGuestName, prose } from './texts';
 
-const participant = z.object({
+export const participant = z.object({
   side: z.enum(SIDES),
   answer: z.enum(ANSWERS),
   isHost: z.boolean(),
@@ -152,35 +148,10 @@ export const inviteForm = planForm.extend({
 });
 export type InviteForm = z.infer<typeof inviteForm>;
 
-export const openPlaces = z.object({
-  minLevel: level,
-  maxLevel: level,
-  /** Besides the host. */
-  playersWanted: z
-    .int()
-    .min(1)
-    .max(MOST_PLACES - 1, tError('There isn’t room for that many players.')),
-});
-
-export const openMatchForm = planForm
-  .omit({ cityId: true })
-  .extend({
-    ...openPlaces.shape,
-    isWeekly: z.boolean().optional(),
-    /** Unless given, the host of a group's game approves each joiner, and any other match takes anyone. */
-    admission: admission.optional(),
-    genderRule: genderRule.optional(),
-  })
-  .refine(({ minLevel, maxLevel }) => minLevel <= maxLevel, {
-    ...tError('The lowest level can’t be above the highest.'),
-    path: ['maxLevel'],
-  });
-export type OpenMatchForm = z.infer<typeof openMatchForm>;
-
 export const yesOrNo = z.enum(['accepted', 'declined']);
 export type YesOrNo = z.infer<typeof yesOrNo>;
 
-const inviteAnswer = z.object({ answer: yesOrNo, version: z.int32() });
+export const inviteAnswer = z.object({ answer: yesOrNo, version: z.int32() });
 export type InviteAnswer = z.infer<typeof inviteAnswer>;
 
 const setupQuery = z.object({
@@ -291,45 +262,5 @@ export const invitesApi = {
     topics: ['invites', 'tournaments'],
     params: idParams,
     reply: done,
-  }),
-};
-
-const openMatchQuery = pageQuery.extend({
-  sport: sport.optional(),
-  /** Only those whose range holds my level. */
-  fitsMe: queryFlag.optional(),
-  onlyMyTown: queryFlag.optional(),
-  genderRule: genderRule.optional(),
-});
-export type OpenMatchQuery = z.output<typeof openMatchQuery>;
-
-export const openMatchesApi = {
-  list: endpoint({
-    method: 'GET',
-    path: '/api/open-matches',
-    summary: 'Matches of my city and pool that have a free place, soonest first',
-    access: 'player',
-    topics: ['invites', 'contacts'],
-    query: openMatchQuery,
-    reply: pageOf(invite),
-  }),
-  post: endpoint({
-    method: 'POST',
-    path: '/api/open-matches',
-    summary: 'Offer places in a match to my city',
-    access: 'player',
-    topics: ['invites'],
-    body: openMatchForm,
-    reply: invite,
-  }),
-  join: endpoint({
-    method: 'POST',
-    path: '/api/open-matches/:id/players',
-    summary: 'Take a place in the version that I saw, or ask or wait for one',
-    access: 'player',
-    topics: ['invites'],
-    params: idParams,
-    body: inviteAnswer.pick({ version: true }),
-    reply: done.extend(participant.pick({ answer: true }).shape),
   }),
 };

@@ -1,5 +1,6 @@
 /** Connections, invites and open matches around the demo's logins. */
-import type { InviteForm, OpenMatchForm } from '@core/api/invites';
+import type { InviteForm } from '@core/api/invites';
+import type { OpenMatchForm } from '@core/api/openMatches';
 import { dayIn, daysAfter, instantAt } from '@core/time';
 import type { Viewer } from '@server/accounts/viewer';
 import type { Context } from '@server/context';

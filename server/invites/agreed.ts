@@ -3,7 +3,8 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { preparedOnce } from '../db/prepared';
 import { VIEWER_PLACEHOLDER, type ViewerRef } from '../visibility/reach';
-import { inviteColumns, isListedFor, toInvite } from './read';
+import { isListedFor } from './participation';
+import { inviteColumns, toInvite } from './read';
 import { invites, IS_AGREED, seats } from './tables';
 
 /** The first so many matches that start at an instant or later. */

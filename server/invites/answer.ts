@@ -9,7 +9,8 @@ import { sayInOrOut } from './games/inOrOut';
 import { announce, flagAnswer, isParticipantRow } from './news';
 import { cancelInvite, giveUpPlace } from './places';
 import { answerProposal, reviseInvite, settleProposal } from './proposals';
-import { isVisibleTo, lockInvite, mayHaveLeft } from './read';
+import { lockInvite } from './load';
+import { isVisibleTo, mayHaveLeft } from './participation';
 import { seats } from './tables';
 import { tellGuardians } from './tellGuardians';
 

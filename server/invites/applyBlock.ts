@@ -8,7 +8,8 @@ import { sayOut } from './games/inOrOut';
 import { announce } from './news';
 import { dropPlayer, seatOf } from './places';
 import { settleProposal } from './proposals';
-import { isAdmitted, type InviteRow, type LockedInvite } from './read';
+import type { LockedInvite } from './load';
+import { isAdmitted, type InviteRow } from './read';
 import { invites, seats } from './tables';
 import { lockComing, withdrawQuietly } from './withdraw';
 

@@ -1,5 +1,6 @@
 import { DONE } from '@core/api/fields';
-import { invitesApi, openMatchesApi } from '@core/api/invites';
+import { invitesApi } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import type { Area } from '../area';
 import { finished } from '../http/finished';
 import { route } from '../http/route';
@@ -11,7 +12,8 @@ import { gameRoutes } from './games/routes';
 import { openDueDates } from './games/series';
 import { joinOpenMatch, listOpenMatches, loadInvite, postOpenMatch } from './openMatches';
 import { proposeAnotherTime } from './proposals';
-import { isParticipant, loadInviteRow } from './read';
+import { loadInviteRow } from './load';
+import { isParticipant } from './participation';
 import { askRegularsAgain, remindPlayers } from './remind';
 import { inviteExtraPlayer, sendInvite } from './send';
 import { withdrawFromInvite } from './withdraw';

@@ -6,7 +6,8 @@ import { MINUTES_IN_DAY, spendAllowance, type Allowance } from '../accounts/thro
 import type { Viewer } from '../accounts/viewer';
 import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
-import { loadInviteRow, type InviteRow } from './read';
+import { loadInviteRow } from './load';
+import type { InviteRow } from './read';
 import { requireCourtFor } from './requireCourtFor';
 import { invites, seats } from './tables';
 

@@ -9,7 +9,9 @@ import { INVITE_ALLOWANCE } from './createPlan';
 import { hasBlockWith, isTurnedAway } from './games/admission';
 import { enrolRegular } from './games/regulars';
 import { seatOf, takePlace } from './places';
-import { isParticipant, lockInvite, type InviteRow, type PlayerRow } from './read';
+import { lockInvite } from './load';
+import { isParticipant } from './participation';
+import type { InviteRow, PlayerRow } from './read';
 
 const hasJoined = (player: PlayerRow): boolean => hasPlace(player) || player.answer === 'queued';
 

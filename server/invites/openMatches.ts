@@ -1,6 +1,7 @@
 import { Refusal } from '@core/api/errors';
 import type { Page } from '@core/api/fields';
-import type { Invite, OpenMatchForm, OpenMatchQuery } from '@core/api/invites';
+import type { Invite } from '@core/api/invites';
+import type { OpenMatchForm, OpenMatchQuery } from '@core/api/openMatches';
 import {
   changedRefusal,
   closedRefusal,
@@ -32,14 +33,9 @@ import { isTurnedAway, requireGender } from './games/admission';
 import { askToJoin } from './games/requests';
 import { startSeries } from './games/series';
 import { takePlace } from './places';
-import {
-  inviteColumns,
-  isParticipant,
-  loadInviteRow,
-  lockInvite,
-  requireInvite,
-  toInvite,
-} from './read';
+import { loadInviteRow, lockInvite, requireInvite } from './load';
+import { isParticipant } from './participation';
+import { inviteColumns, toInvite } from './read';
 import { HAS_FREE_PLACE, invites, seats } from './tables';
 
 /** A condition on `invites`: an open match that is, or was, offered to the viewer. */

@@ -18,7 +18,8 @@ import type { Context } from '../context';
 import { notify, withdrawNotices } from '../notices/notify';
 import { requireGender } from './games/admission';
 import { announce, flagAnswer, idsOf, isParticipantRow, tellPlayers, whenOf } from './news';
-import { loadInviteRow, queueOf, type InviteRow, type PlayerRow } from './read';
+import { loadInviteRow } from './load';
+import { queueOf, type InviteRow, type PlayerRow } from './read';
 import { invites, regulars, seats } from './tables';
 import { tellGuardians } from './tellGuardians';
 

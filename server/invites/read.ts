@@ -1,6 +1,5 @@
 /** Reads invites as one player sees them. */
 import type { Pool } from '@core/age';
-import { notFound } from '@core/api/errors';
 import type { Invite } from '@core/api/invites';
 import {
   inviteStatus,
@@ -12,17 +11,15 @@ import {
 } from '@core/invites';
 import { t } from '@core/language';
 import type { Gender } from '@core/profile';
-import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { pick, sortBy } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { townIdOfPlan, townRefOf } from '../cities/columns';
 import { cities } from '../cities/tables';
-import type { Context } from '../context';
 import { courts, IS_PUBLISHED } from '../courts/tables';
-import { preparedQuery, type Given } from '../db/prepared';
 import { planHasResult } from '../matches/ofPlan';
 import { toPerson, type PersonRow } from '../visibility/people';
-import { reachable, type ViewerRef } from '../visibility/reach';
+import type { ViewerRef } from '../visibility/reach';
 import { OPENING } from './opening';
 import { invites, IS_AGREED, seats } from './tables';
 
@@ -158,117 +155,4 @@ export function toInvite(viewer: ViewerRef, row: InviteRow, now: Date): Invite {
     ...invite,
     proposal: proposal && { ...proposal, startsAt: new Date(proposal.startsAt).toISOString() },
   };
-}
-
-/** A condition on `invites`: the viewer is one of its players. */
-export function isParticipant(viewer: ViewerRef): SQL {
-  return sql`exists (select from ${seats} participant
-    where participant.invite_id = invites.id and participant.user_id = ${viewer.id})`;
-}
-
-/** A condition on `invites`. An open match forgets those who leave, so the viewer may be one of them. */
-export function mayHaveLeft(viewer: ViewerRef): SQL {
-  return sql`(invites.places_left is not null and invites.pool = ${viewer.pool} and not ${isParticipant(viewer)})`;
-}
-
-/** A condition on `invites`: it has another player whom the viewer can reach. */
-function hasReachablePlayer(viewer: ViewerRef): SQL {
-  return sql`(select true from ${seats} participant join ${users} on ${users.id} = participant.user_id
-    where participant.invite_id = invites.id and participant.user_id <> ${viewer.id}
-      and ${reachable(viewer, 'reply')} limit 1)`;
-}
-
-/** A condition on the viewer's own `invites`: one drops out when all its others are out of reach. */
-export function isListedFor(viewer: ViewerRef): SQL {
-  return sql`(${hasReachablePlayer(viewer)} or (invites.places_left is not null and invites.host_id = ${viewer.id}))`;
-}
-
-export function isVisibleTo(viewer: ViewerRef): SQL {
-  return sql`(${isParticipant(viewer)} and ${isListedFor(viewer)})`;
-}
-
-/** Loads many of the viewer's own invites in one query, and returns a look-up by id. */
-export async function describeInvites(
-  { db, now }: Context,
-  viewer: ViewerRef,
-  inviteIds: string[],
-): Promise<(inviteId: string | null) => Invite | null> {
-  const rows =
-    inviteIds.length > 0
-      ? await db
-          .select(inviteColumns)
-          .from(invites)
-          .where(and(inArray(invites.id, inviteIds), isParticipant(viewer)))
-      : [];
-  const found = new Map<string | null, Invite>(
-    rows.map((row) => [row.id, toInvite(viewer, row, now)]),
-  );
-  return (inviteId) => found.get(inviteId) ?? null;
-}
-
-const findInvite = preparedQuery((db, { inviteId }: Given<{ inviteId: string }>) =>
-  db.select(inviteColumns).from(invites).where(eq(invites.id, inviteId)),
-);
-
-/** One that fails this condition on `invites` looks as if it did not exist. */
-export async function requireInvite(
-  { db }: Context,
-  inviteId: string,
-  mayBeSeen: SQL,
-): Promise<void> {
-  if ((await db.$count(invites, and(eq(invites.id, inviteId), mayBeSeen))) === 0)
-    throw notFound('match');
-}
-
-export async function loadInviteRow(
-  ctx: Context,
-  inviteId: string,
-  mayBeSeen?: SQL,
-): Promise<InviteRow> {
-  const [row] = await findInvite(ctx.db, { inviteId });
-  if (!row) throw notFound('match');
-  if (mayBeSeen) await requireInvite(ctx, inviteId, mayBeSeen);
-  return row;
-}
-
-/** The latest date of the game that this invite is a date of: itself, unless it is weekly. */
-export async function loadLatestDate(
-  ctx: Context,
-  inviteId: string,
-  mayBeSeen?: SQL,
-): Promise<InviteRow> {
-  const { rows } = await ctx.db.execute<{ id: string }>(sql`
-    select latest.id from ${invites} join ${invites} latest
-      on latest.series_id = invites.series_id and not latest.has_next_date
-    where invites.id = ${inviteId}`);
-  return loadInviteRow(ctx, rows[0]?.id ?? inviteId, mayBeSeen);
-}
-
-export interface LockedInvite {
-  row: InviteRow;
-  invite: Invite;
-}
-
-const takeLock = preparedQuery((db, { inviteId }: Given<{ inviteId: string }>) =>
-  db.select({ id: invites.id }).from(invites).where(eq(invites.id, inviteId)).for('no key update'),
-);
-
-/** Changes to one invite take turns. Its players are read after the wait, in a statement of their own. */
-export async function lockInviteRow(
-  ctx: Context,
-  inviteId: string,
-  mayBeSeen?: SQL,
-): Promise<InviteRow> {
-  await takeLock(ctx.db, { inviteId });
-  return loadInviteRow(ctx, inviteId, mayBeSeen);
-}
-
-export async function lockInvite(
-  ctx: Context,
-  viewer: ViewerRef,
-  inviteId: string,
-  mayBeSeen: SQL = isParticipant(viewer),
-): Promise<LockedInvite> {
-  const row = await lockInviteRow(ctx, inviteId, mayBeSeen);
-  return { row, invite: toInvite(viewer, row, ctx.now) };
 }

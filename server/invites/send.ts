@@ -21,7 +21,8 @@ import { createPlan, INVITE_ALLOWANCE } from './createPlan';
 import { cannotPlayTogether, readmit, requireGender } from './games/admission';
 import { announce, idsOf } from './news';
 import { changePlacesLeft, noRoomRefusal } from './places';
-import { lockInvite, type InviteRow } from './read';
+import { lockInvite } from './load';
+import type { InviteRow } from './read';
 import { requirePlayers } from './requirePlayers';
 import { invites, seats } from './tables';
 

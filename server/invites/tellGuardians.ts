@@ -3,7 +3,8 @@ import { without } from 'es-toolkit';
 import type { Context } from '../context';
 import { notifyGuardians } from '../notices/notifyGuardians';
 import { whenOf } from './news';
-import { loadInviteRow, type InviteRow } from './read';
+import { loadInviteRow } from './load';
+import type { InviteRow } from './read';
 
 /**
  * After a yes or a move: each guardian learns at once whom their child will meet, when and where.

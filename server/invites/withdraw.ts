@@ -19,16 +19,9 @@ import { skipComingDate } from './games/skippedWeeks';
 import { announce, flagAnswer, whenOf, type InviteNoticeKind } from './news';
 import { cancelInvite, dropPlayer, giveUpPlace } from './places';
 import { settleProposal } from './proposals';
-import {
-  isParticipant,
-  loadInviteRow,
-  lockInvite,
-  lockInviteRow,
-  mayHaveLeft,
-  toInvite,
-  type InviteRow,
-  type LockedInvite,
-} from './read';
+import { loadInviteRow, lockInvite, lockInviteRow, type LockedInvite } from './load';
+import { isParticipant, mayHaveLeft } from './participation';
+import { toInvite, type InviteRow } from './read';
 import { seats } from './tables';
 
 async function leaveOrCancel(

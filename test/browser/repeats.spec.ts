@@ -1,7 +1,7 @@
 /** A write is safe to repeat, and to send from a stale screen. */
 import { groupsApi } from '@core/api/club/groups';
 import { courtsApi } from '@core/api/courts';
-import { openMatchesApi } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import type { Page } from '@playwright/test';
 import { addCourt } from '../server/courts/anyCourt';
 import { anaAndMarta, postOpen } from '../support/invites';

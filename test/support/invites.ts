@@ -1,4 +1,5 @@
-import { invitesApi, openMatchesApi, type ProposalForm } from '@core/api/invites';
+import { invitesApi, type ProposalForm } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import { scheduleApi } from '@core/api/schedule';
 import { addHours } from 'date-fns/addHours';
 import type { TestServer, TestUser } from './server';

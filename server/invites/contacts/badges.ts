@@ -12,7 +12,7 @@ import { markLinksSeen } from '../../seen';
 import { VIEWER_PLACEHOLDER, reachable, type ViewerRef } from '../../visibility/reach';
 import { connections } from '../../visibility/tables';
 import { REQUESTS_IN } from './boxes';
-import { isListedFor } from '../read';
+import { isListedFor } from '../participation';
 import { boxOpenings, invites, seats } from '../tables';
 
 function countNew(box: Box): SQL<number> {

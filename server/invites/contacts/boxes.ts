@@ -9,7 +9,8 @@ import { lastRowOf, olderThanRow, PAGE_LIMIT, toPage, type LastRow } from '../..
 import { preparedQuery, type Given } from '../../db/prepared';
 import { reachable, VIEWER_PLACEHOLDER, type ViewerRef } from '../../visibility/reach';
 import { CHANGED_AT, connections } from '../../visibility/tables';
-import { inviteColumns, isListedFor, toInvite } from '../read';
+import { isListedFor } from '../participation';
+import { inviteColumns, toInvite } from '../read';
 import { invites, seats } from '../tables';
 
 /** How each box reads a row of `connections`. In Sent, what can be new is the answer. */

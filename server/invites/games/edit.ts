@@ -17,7 +17,7 @@ import type { ViewerRef } from '../../visibility/reach';
 import { INVITE_ALLOWANCE } from '../createPlan';
 import { serveWaitingList } from '../places';
 import { closeProposal, moveMatch, proposeAnotherTime } from '../proposals';
-import { loadInviteRow } from '../read';
+import { loadInviteRow } from '../load';
 import { requireCourtFor } from '../requireCourtFor';
 import { invites, weeklyGames } from '../tables';
 import { placesKeptWeekly } from './guests';

@@ -2,7 +2,8 @@ import { hostingRefusal } from '@core/invites';
 import type { Context } from '../../context';
 import type { ViewerRef } from '../../visibility/reach';
 import { tellPlayers } from '../news';
-import { lockInvite, type InviteRow } from '../read';
+import { lockInvite } from '../load';
+import type { InviteRow } from '../read';
 
 export type GameRow = InviteRow & { opening: NonNullable<InviteRow['opening']> };
 

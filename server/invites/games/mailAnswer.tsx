@@ -17,7 +17,8 @@ import { BUTTON_CSS, renderPublicPage } from '../../http/publicPage';
 import { route, type Route } from '../../http/route';
 import { requireSignedSeat, type SignedSeat } from '../../notices/answerLink';
 import { answerInvite } from '../answer';
-import { loadInviteRow, toInvite } from '../read';
+import { loadInviteRow } from '../load';
+import { toInvite } from '../read';
 
 const PAGE_CSS = `${BUTTON_CSS}
 .answers{display:flex;flex-wrap:wrap;gap:12px;max-width:420px}

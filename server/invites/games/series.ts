@@ -8,7 +8,8 @@ import type { Context } from '../../context';
 import { notify } from '../../notices/notify';
 import { connectedTo } from '../../visibility/reach';
 import { idsOf, tellPlayers, whenOf } from '../news';
-import { lockInviteRow, type InviteRow } from '../read';
+import { lockInviteRow } from '../load';
+import type { InviteRow } from '../read';
 import { gameGuests, invites, regulars, seats, weeklyGames } from '../tables';
 import { placesKeptWeekly } from './guests';
 

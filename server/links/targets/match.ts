@@ -7,7 +7,9 @@ import { compact } from 'es-toolkit';
 import { writeDay } from '../../http/pageDates';
 import { isTurnedAway } from '../../invites/games/admission';
 import { hasNoUseForLink, joinAsHostsGuest } from '../../invites/join';
-import { isParticipant, loadLatestDate, toInvite } from '../../invites/read';
+import { loadLatestDate } from '../../invites/load';
+import { isParticipant } from '../../invites/participation';
+import { toInvite } from '../../invites/read';
 import type { LoadTarget } from './target';
 
 /** A weekly game has one link, which leads to its latest date. */

@@ -1,5 +1,6 @@
 /** Takes a place in an open match, asks or waits for one, or says why I can't. */
-import { openMatchesApi, type Invite } from '@core/api/invites';
+import type { Invite } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import { profileApi } from '@core/api/profile';
 import { genderRefusal, joinRefusal } from '@core/invites';
 import { t } from '@core/language';

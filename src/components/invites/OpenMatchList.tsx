@@ -1,5 +1,5 @@
 /** Matches in my city that are looking for players. */
-import { openMatchesApi } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import { profileApi } from '@core/api/profile';
 import type { GenderRule } from '@core/invites';
 import { t } from '@core/language';

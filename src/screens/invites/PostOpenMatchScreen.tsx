@@ -1,5 +1,5 @@
 /** Offers places in a match to the city, once or every week. */
-import { openMatchesApi, openMatchForm, type OpenMatchForm } from '@core/api/invites';
+import { openMatchesApi, openMatchForm, type OpenMatchForm } from '@core/api/openMatches';
 import { profileApi, type PlayProfile } from '@core/api/profile';
 import { genderRefusal, levelsAround, mostGuests, usualAdmission } from '@core/invites';
 import { t } from '@core/language';

@@ -1,6 +1,7 @@
 /** Who gets into an open match. */
 import { gamesApi } from '@core/api/games';
-import { invitesApi, openMatchesApi } from '@core/api/invites';
+import { invitesApi } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import { profileApi } from '@core/api/profile';
 import { expect, test } from 'vitest';
 import { unseenNotices } from '../../support/contacts';

@@ -1,4 +1,4 @@
-import { openMatchesApi } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { addBlock } from '../../support/blocks';

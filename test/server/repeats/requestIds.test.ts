@@ -1,4 +1,4 @@
-import { openMatchesApi } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import { privacyApi } from '@core/api/privacy';
 import { seats } from '@server/invites/tables';
 import { eq } from 'drizzle-orm';

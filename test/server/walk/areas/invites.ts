@@ -1,4 +1,5 @@
-import { invitesApi, openMatchesApi } from '@core/api/invites';
+import { invitesApi } from '@core/api/invites';
+import { openMatchesApi } from '@core/api/openMatches';
 import { calendarApi, fixturePlansApi, scheduleApi } from '@core/api/schedule';
 import { inHours, invite, postOpen, singles } from '../../../support/invites';
 import { openEvent } from '../../../support/tournaments';
