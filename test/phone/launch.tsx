@@ -1,7 +1,7 @@
 import Bugsnag from '@bugsnag/expo';
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import App from '@/App';
 import { beginSession, forgetSession } from '@/services/accounts/session';
 import { languageLoaded } from '@/services/language/appLanguage';
@@ -15,6 +15,8 @@ import '@/screens/shell/laterScreens';
 handInParts({ apiUrl: 'https://letcord.test' });
 
 globalThis.WebSocket = StandInSocket;
+// The preset gives no state, and an app that isn't in front reads nothing.
+AppState.currentState = 'active';
 
 const complaints: unknown[] = [];
 
