@@ -3,11 +3,11 @@ import type { Person } from '@core/api/fields';
 import { profileApi } from '@core/api/profile';
 import { initials } from '@core/text';
 import { sumBy } from 'es-toolkit/math';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { imageSource } from '@/services/api/client';
 import { font, radius, useColors } from '@/theme';
+import PlainImage from './PlainImage';
 
 interface Props {
   person: Pick<Person, 'name' | 'photoId'>;
@@ -27,7 +27,7 @@ export default function Portrait({ person: { name, photoId }, size = 48 }: Props
         {initials(name)}
       </Text>
       {photoId && (
-        <Image
+        <PlainImage
           accessibilityLabel=""
           source={imageSource(profileApi.portrait, {
             params: { id: photoId },

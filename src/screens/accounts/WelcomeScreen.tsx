@@ -4,13 +4,13 @@ import accountSearch from '@iconify-icons/mdi/account-search';
 import podium from '@iconify-icons/mdi/podium';
 import tournament from '@iconify-icons/mdi/tournament';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import LanguageButton from '@/components/accounts/LanguageButton';
 import { Action, Column, CourtBanner, SvgIcon, Row, AppText } from '@/components/common';
+import PlainImage from '@/components/common/PlainImage';
 import { space, useColors } from '@/theme';
 import { mark } from '@/theme/mark';
 
@@ -30,7 +30,7 @@ export default function WelcomeScreen(): ReactNode {
       <ScrollView contentContainerStyle={styles.fill}>
         <SafeAreaView style={styles.content}>
           <Column gap="sm" style={styles.hero}>
-            <Image source={mark} accessibilityLabel="" style={styles.mark} />
+            <PlainImage source={mark} accessibilityLabel="" style={styles.mark} />
             <AppText variant="displayMedium" tone="onCourt" role="heading" aria-level={1}>
               Letcord
             </AppText>
