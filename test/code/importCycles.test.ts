@@ -1,7 +1,6 @@
-/** ESLint's rule for this takes minutes, and esbuild gives the same graph in a second. */
-import { build } from 'esbuild';
 import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { importGraph } from './importGraph';
 
 const FOLDERS = ['core', 'server', 'src', 'dev', 'test', 'bench', 'scripts'];
 
@@ -28,25 +27,8 @@ test('no files import each other in a circle, types aside', async () => {
       .filter((name) => /(?<!\.d)\.tsx?$/.test(name))
       .map((name) => `./${folder}/${name}`),
   );
-  const { metafile } = await build({
-    stdin: {
-      contents: files.map((file) => `import ${JSON.stringify(file)}`).join('\n'),
-      resolveDir: '.',
-    },
-    bundle: true,
-    format: 'esm',
-    packages: 'external',
-    external: ['*.png', '*.json'],
-    resolveExtensions: ['.ts', '.tsx', '.ios.tsx', '.js'],
-    metafile: true,
-    write: false,
-    logLevel: 'silent',
-  });
-  const graph = Object.entries(metafile.inputs).map(([file, { imports }]) => [
-    file,
-    // An `import()` runs once its file has loaded, so it can't find that file half made.
-    imports.filter(({ kind }) => kind !== 'dynamic-import').map(({ path }) => path),
-  ]);
-  expect(Object.fromEntries(graph)['server/http/route.ts']).toContain('core/api/errors.ts');
-  expect(cyclesIn(Object.fromEntries(graph))).toEqual([]);
+  // An `import()` runs once its file has loaded, so it can't find that file half made.
+  const graph = await importGraph(files, ['.ts', '.tsx', '.ios.tsx', '.js']);
+  expect(graph['server/http/route.ts']).toContain('core/api/errors.ts');
+  expect(cyclesIn(graph)).toEqual([]);
 });
