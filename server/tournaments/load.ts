@@ -46,13 +46,13 @@ const BOOKING_VERSION = sql`case when court = '' and starts_at is null and plann
 const IS_STRUCK_OUT = sql`fixtures.id = any(array(
   select fixture_id from matches where matches.status = 'void' and fixture_id is not null))`;
 
-/** Those changed since `after`. */
+/** Those changed from `since` on. */
 const FIXTURES = sql<StoredFixture[]>`(
   select coalesce(json_agg(json_build_object('no', no, 'result', result, 'version', version,
     'court', court, 'startsAt', starts_at, 'plannedOn', planned_on, 'playedOn', played_on,
     'isPinned', is_pinned, 'bookingVersion', ${BOOKING_VERSION}, 'isStruckOut', ${IS_STRUCK_OUT},
     'changeNo', change_no) order by no), '[]')
-  from fixtures where fixtures.tournament_id = tournaments.id and change_no > ${sql.placeholder('after')})`;
+  from fixtures where fixtures.tournament_id = tournaments.id and change_no >= ${sql.placeholder('since')})`;
 
 /** While it holds, the plan is the same and no fixture differs without a higher `changeNo`. */
 const DRAW_STAMP = sql<string>`tournaments.draw_id::text || array(
@@ -101,8 +101,13 @@ const changesById = preparedOnce((db) =>
     .prepare('tournament_changes'),
 );
 
-function withChanged({ fixtures }: StoredEvent, changed: StoredFixture[]): StoredFixture[] {
+/** The last change that was known always comes again. If not, the database has lost it, as in a restore. */
+function withChanged(earlier: StoredEvent, changed: StoredFixture[]): StoredFixture[] | undefined {
+  const { fixtures } = earlier;
+  const since = lastChangeOf(earlier);
   const nos = new Set(changed.map(({ no }) => no));
+  if (fixtures.some(({ no, changeNo }) => changeNo === since && !nos.has(no))) return undefined;
+  if (changed.every(({ changeNo }) => changeNo === since)) return fixtures;
   const kept = fixtures.filter(({ no }) => !nos.has(no));
   return kept.concat(changed).sort((one, other) => one.no - other.no);
 }
@@ -113,12 +118,12 @@ export async function loadEvent(
   id: string,
   earlier?: StoredEvent,
 ): Promise<StoredEvent> {
-  const after = earlier ? lastChangeOf(earlier) : 0;
-  const [event] = await eventById(ctx.db).execute({ id, now: ctx.now, after, needsPlan: !earlier });
+  const since = earlier ? lastChangeOf(earlier) : 0;
+  const [event] = await eventById(ctx.db).execute({ id, now: ctx.now, since, needsPlan: !earlier });
   if (!event) throw notFound('event');
   if (!earlier) return event;
-  if (event.drawStamp !== earlier.drawStamp) return loadEvent(ctx, id);
-  return { ...event, plan: earlier.plan, fixtures: withChanged(earlier, event.fixtures) };
+  const fixtures = event.drawStamp === earlier.drawStamp && withChanged(earlier, event.fixtures);
+  return fixtures ? { ...event, plan: earlier.plan, fixtures } : loadEvent(ctx, id);
 }
 
 /** The event as it is now if at most its fixtures have changed, and otherwise nothing. */
@@ -127,8 +132,8 @@ export async function withNewFixtures(
   earlier: StoredEvent,
 ): Promise<StoredEvent | undefined> {
   const { id, stamp, audience } = earlier;
-  const [current] = await changesById(db).execute({ id, now, after: lastChangeOf(earlier) });
+  const [current] = await changesById(db).execute({ id, now, since: lastChangeOf(earlier) });
   if (current?.stamp !== stamp || current.audience !== audience) return undefined;
-  if (current.fixtures.length === 0) return earlier;
-  return { ...earlier, fixtures: withChanged(earlier, current.fixtures) };
+  const fixtures = withChanged(earlier, current.fixtures);
+  return fixtures === earlier.fixtures ? earlier : fixtures && { ...earlier, fixtures };
 }

@@ -5,6 +5,7 @@ import type { FoundText } from './findTexts';
 
 /** Cheap, so that an answer without one needn't be searched by its schema. */
 export function holdsRemovedName(value: unknown): boolean {
+  if (Array.isArray(value)) return value.some(holdsRemovedName);
   return value instanceof Object
     ? Object.values(value).some(holdsRemovedName)
     : value === REMOVED_NAME;

@@ -13,7 +13,8 @@ import { matches } from '@server/matches/tables';
 import { setResult } from '@server/tournaments/draws/results';
 import { loadEvent } from '@server/tournaments/load';
 import { readEvent } from '@server/tournaments/recent';
-import { eq } from 'drizzle-orm';
+import { fixtures } from '@server/tournaments/tables';
+import { and, eq } from 'drizzle-orm';
 import { range, sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -76,8 +77,8 @@ test.each([
 
   const anyEntry = async () => ({ id, entryId: any((await event.get()).entries).id });
   async function anyFixture(isWanted) {
-    const { fixtures } = await event.view();
-    return (any(fixtures.filter(isWanted)) ?? any(fixtures)).no;
+    const all = (await event.view()).fixtures;
+    return (any(all.filter(isWanted)) ?? any(all)).no;
   }
   const play = async () =>
     event.enter(await anyFixture(({ state }) => state === 'ready'), any(SCORES));
@@ -267,7 +268,11 @@ test('an app starts again if the server has lost results, or can’t read its cu
   await event.enter(0, '6-4 6-3');
   const ask = askAs(organiser, event);
   const held = await catchUp(undefined, ask);
-  const ahead = { ...held, resultCount: 3, results: [...held.results, [1, 2]] };
+  await event.enter(1, 'neither');
+  const ahead = await catchUp(held, ask);
+  expect(ahead.results).toHaveLength(2);
+  const isLost = and(eq(fixtures.tournamentId, event.id), eq(fixtures.no, 1));
+  await server.act(({ db }) => db.delete(fixtures).where(isLost));
   expect(await catchUp(ahead, ask)).toEqual(held);
   expect(await ask({ since: 'not.a.cursor' })).toEqual(held);
 });

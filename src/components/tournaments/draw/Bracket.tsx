@@ -49,7 +49,7 @@ export default function Bracket({ event, rounds }: Props): ReactNode {
           />
         )}
       </Column>
-      <BracketTree key={round} event={event} rounds={sections[section].rounds} />
+      <BracketTree key={`${round} ${section}`} event={event} rounds={sections[section].rounds} />
     </>
   );
 }

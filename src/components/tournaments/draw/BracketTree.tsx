@@ -1,7 +1,7 @@
 /** Rounds side by side, each pair of matches joined to the one that it feeds. */
 import type { Tournament } from '@core/api/tournamentShapes';
 import type { RoundView } from '@core/tournament';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { space, useColors } from '@/theme';
@@ -39,9 +39,11 @@ function Connector({ height }: { height: number }): ReactNode {
 export default function BracketTree({ event, rounds }: Props): ReactNode {
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const width = TILE_WIDTHS[event.discipline] * scale;
+  // The first round fills a phone, so the others can follow its paint.
+  const drawn = useDeferredValue(rounds.length, 1);
   return (
     <ScrollView horizontal tabIndex={0} style={styles.scroller} contentContainerStyle={styles.tree}>
-      {rounds.map(({ name, fixtures }, depth) => {
+      {rounds.slice(0, drawn).map(({ name, fixtures }, depth) => {
         const height = SLOT_HEIGHTS[event.discipline] * scale * 2 ** depth;
         return (
           <Column key={name}>

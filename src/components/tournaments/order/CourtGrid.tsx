@@ -48,6 +48,7 @@ export default function CourtGrid({
   // In whole courts and matches, so that most steps of a scroll draw nothing.
   const [firstCourt, setFirstCourt] = useState(0);
   const [firstRow, setFirstRow] = useState(0);
+  const [viewHeight, setViewHeight] = useState(window.height / 2);
   const scroller = useRef<ScrollView>(null);
   const earliest = nextStartAfter(useNow());
   const [{ timeZone }] = order.categories;
@@ -77,7 +78,10 @@ export default function CourtGrid({
     if (matches.length <= MOST_DRAWN_UNSEEN) return true;
     const [across, down] = [(court - firstCourt) * width, topOf(start) - firstRow * height];
     return (
-      across >= -width && across < window.width + width && down >= -height && down < window.height
+      across >= -width &&
+      across < window.width + width &&
+      down >= -height &&
+      down < viewHeight + height
     );
   }
 
@@ -119,6 +123,7 @@ export default function CourtGrid({
           ref={scroller}
           tabIndex={0}
           style={styles.down}
+          onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) =>
             setFirstRow(Math.floor(nativeEvent.contentOffset.y / height))
