@@ -10,6 +10,7 @@ import { difference, uniq } from 'es-toolkit';
 import { IS_UNREAD } from './chat/reached';
 import { messages, threadMembers, threads } from './chat/tables';
 import type { Context } from './context';
+import { preparedQuery, type Given } from './db/prepared';
 import { seats } from './invites/tables';
 import { notices } from './notices/tables';
 import { connections } from './visibility/tables';
@@ -17,23 +18,39 @@ import { connections } from './visibility/tables';
 /** Clears one place's marks of these things, and resolves to how many there were. */
 type Clear = (ctx: Context, userId: string, ids: string[]) => Promise<number>;
 
-const isUnseenBy = (userId: string): SQL | undefined =>
+const isUnseenBy = (userId: string | SQL): SQL | undefined =>
   and(eq(notices.userId, userId), isNull(notices.seenAt));
 
+type WhichNotices = { ids?: string[]; links?: string[] };
+
+const setNoticesSeen = preparedQuery(
+  (db, { userId, ids, links, now }: Given<WhichNotices & { userId: string; now: Date }>) =>
+    db
+      .update(notices)
+      .set({ seenAt: now })
+      .where(
+        and(
+          isUnseenBy(userId),
+          ids ? sql`${notices.id} = any(${ids})` : sql`${notices.link} = any(${links})`,
+        ),
+      )
+      .returning({ link: notices.link }),
+);
+
 /** Resolves to their links. */
-async function clearNotices({ db, now }: Context, userId: string, which: SQL): Promise<string[]> {
-  const cleared = await db
-    .update(notices)
-    .set({ seenAt: now })
-    .where(and(isUnseenBy(userId), which))
-    .returning({ link: notices.link });
+async function clearNotices(
+  { db, now }: Context,
+  userId: string,
+  which: WhichNotices,
+): Promise<string[]> {
+  const cleared = await setNoticesSeen(db, { ...which, userId, now });
   return cleared.map(({ link }) => link);
 }
 
-/** A seen invite's card isn't unread, which may leave its chat with nothing to remind of. */
-async function catchUpChats(ctx: Context, userId: string): Promise<void> {
-  const { threadId, readNumber, lastNumber, otherId } = threadMembers;
-  const chats = await ctx.db
+const { threadId, readNumber, lastNumber, otherId } = threadMembers;
+
+const setChatsRead = preparedQuery((db, { userId }: Given<{ userId: string }>) =>
+  db
     .update(threadMembers)
     // The thread's number is as old as the messages looked at; the member's may have moved since.
     .set({ readNumber: sql`greatest(${readNumber}, ${threads.lastNumber})`, isReminded: false })
@@ -47,10 +64,15 @@ async function catchUpChats(ctx: Context, userId: string): Promise<void> {
         sql`not exists (select from ${messages} where ${IS_UNREAD})`,
       ),
     )
-    .returning({ threadId });
+    .returning({ threadId }),
+);
+
+/** A seen invite's card isn't unread, which may leave its chat with nothing to remind of. */
+async function catchUpChats(ctx: Context, userId: string): Promise<void> {
+  const chats = await setChatsRead(ctx.db, { userId });
   if (chats.length === 0) return;
   const links = chats.map((chat) => chatLink(chat.threadId));
-  await clearNotices(ctx, userId, inArray(notices.link, links));
+  await clearNotices(ctx, userId, { links });
 }
 
 const clearInvites: Clear = async (ctx, userId, inviteIds) => {
@@ -96,7 +118,7 @@ function tellSeen({ tell }: Context, userId: string): void {
 /** For someone who has been shown these things, or has dealt with them. */
 export async function markLinksSeen(ctx: Context, userId: string, links: string[]): Promise<void> {
   if (links.length === 0) return;
-  let cleared = (await clearNotices(ctx, userId, inArray(notices.link, links))).length;
+  let cleared = (await clearNotices(ctx, userId, { links })).length;
   for (const [linkOf, clear] of MARKS) {
     const ids = links
       .flatMap((link) => link.match(ID_IN_LINK) ?? [])
@@ -108,7 +130,7 @@ export async function markLinksSeen(ctx: Context, userId: string, links: string[
 
 /** A thing that has had another notice since these stays new. */
 export async function markNoticesSeen(ctx: Context, userId: string, ids: string[]): Promise<void> {
-  const links = uniq(await clearNotices(ctx, userId, inArray(notices.id, ids)));
+  const links = uniq(await clearNotices(ctx, userId, { ids }));
   if (links.length === 0) return;
   const stillNew = await ctx.db
     .select({ link: notices.link })
