@@ -1,5 +1,5 @@
 /** What a person is told when a rule that has no sentence of its own is broken. */
-import { isNil } from 'es-toolkit/predicate';
+import { isNil } from 'es-toolkit/predicate/isNil';
 import type { z } from 'zod';
 import { currentLocale, t, translatedTable } from '../language';
 

@@ -1,5 +1,6 @@
 export * from './distance';
 export * from './duplicates';
 export * from './hours';
+export * from './mapLimits';
 export * from './mapLink';
 export * from './traits';

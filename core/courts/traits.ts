@@ -31,8 +31,6 @@ export const LONGEST_COURT_ADDRESS = 160;
 export const MOST_COURT_PHOTOS = 8;
 
 export const MOST_STARS = 5;
-/** From the middle of a map to its edge. */
-export const WIDEST_MAP_METRES = 250_000;
 export const PLANNED_MATCH_DAYS = 30;
 export const MOST_COURTS_MANAGED = 100;
 export const LONGEST_OFFER_DAYS = 366;

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { otherSide, scoreSeenBy, SIDES, type MatchScore, type Side } from '../scoring';
 import { foldForSearch } from '../text';
 

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Text as it is compared in a search: no case, accents or punctuation. */
 export function foldForSearch(text: string): string {

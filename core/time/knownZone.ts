@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 /** Every zone named since Android 8's list of 2017, and an older one that shows the same clock. */
 const OLDER_NAMES: Record<string, string | undefined> = {

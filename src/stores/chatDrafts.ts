@@ -1,5 +1,5 @@
 /** What has been typed in each chat and not sent yet. */
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { keepForOwner } from './keepForOwner';

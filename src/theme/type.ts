@@ -1,6 +1,6 @@
 import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 export const FONT_FILES = { Manrope_500Medium, Manrope_700Bold };

@@ -1,5 +1,5 @@
 /** Children side by side, centred on one line. */
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme';

@@ -1,7 +1,7 @@
 /** Every write carries an id. One that got no answer keeps it for the retry, so the server does it once. */
 import type { RequestLine } from '@core/api/endpoint';
 import { Refusal } from '@core/api/errors';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 
 export interface Sender {

@@ -1,5 +1,7 @@
 /** What part of the world a map shows, in the Web Mercator projection that every street map uses. */
-import { WIDEST_MAP_METRES, type Place } from '@core/courts';
+import type { Place } from '@core/courts';
+// Two later scripts share this file, which puts it and its imports in the first load.
+import { WIDEST_MAP_METRES } from '@core/courts/mapLimits';
 import { clamp } from 'es-toolkit/math';
 
 export interface Viewport {

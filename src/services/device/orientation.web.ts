@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit/util';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 
 /** Only the installed app is kept upright, by its manifest. A tab refuses both calls, and turns freely. */
 export function allowTurning(isAllowed: boolean): void {

@@ -1,6 +1,6 @@
 /** Fetches the later parts before anyone taps, in the pauses after the first screen has its data. */
 import { noop } from 'es-toolkit/function';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { queryClient } from '../api/cache';
 import { installApp } from './page';
 

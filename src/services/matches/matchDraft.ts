@@ -17,7 +17,7 @@ import {
 import type { Day } from '@core/time';
 import { compact } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 export type ResultAnswers = Pick<MatchForm, 'isSameMatch' | 'isFixture'>;
 

@@ -4,7 +4,7 @@ import type { Stroke } from '@core/mirror/strokes';
 import type { Trouble } from '@core/mirror/trouble';
 import { max } from 'date-fns/max';
 import { clamp } from 'es-toolkit/math';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { randomUUID } from 'expo-crypto';
 import { useMirror, type RunningSession } from '@/stores/mirror';
 import { sessionRemovals, sessionUploads } from './uploads';

@@ -6,8 +6,8 @@ import {
   type ScoringRules,
   type Side,
 } from '@core/scoring';
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { randomUUID } from 'expo-crypto';
 import {
   saveScoreboard,

@@ -5,7 +5,7 @@ import { PLAYERS_PER_SIDE } from '@core/profile';
 import { otherSide, serverOfPair, type Side } from '@core/scoring';
 import { callNames } from '@core/text';
 import { compact } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { Scoreboard } from '@/stores/scoreboard';
 import { formatSide } from '../matches/words';
 import { changeBoard, scoreOn } from './board';
