@@ -79,9 +79,9 @@ export function missingData(pattern: string, login: string): string | null {
   const { data } = RECORDING[login].answers[`/api/${route}`];
   const value = (data.items ?? [data]).map((item) => get(item, way)).find(Boolean);
   if (!value) return `The demo has no ${way} in ${route}`;
-  // Players who share a match may go by their first names, and a notice has gaps that the app fills.
+  // Players who share a match may go by their first names, and the app rewrites a notice's gaps and score.
   const [text] = (/others|opponents/.test(way) ? firstName(value) : value)
-    .split(/\{\w+\}/)
+    .split(/\{\w+\}|\d+-\d+/)
     .map((part) => part.trim())
     .sort((a, b) => b.length - a.length);
   const found = [

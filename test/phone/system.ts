@@ -12,6 +12,7 @@ function listen(event: string, listener) {
   return () => void system.off(event, listener);
 }
 
+AppState.currentState = 'active';
 jest
   .mocked(AppState.addEventListener)
   .mockImplementation((event, listener) => ({ remove: listen(event, listener) }));
