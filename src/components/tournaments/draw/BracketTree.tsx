@@ -14,8 +14,8 @@ interface Props {
   rounds: RoundView[];
 }
 
-const TILE_WIDTHS = { singles: 224, doubles: 272 };
-const SLOT_HEIGHTS = { singles: 88, doubles: 128 };
+const TILE_WIDTHS = { singles: 224, doubles: 296 };
+const SLOT_HEIGHTS = { singles: 88, doubles: 140 };
 const CONNECTOR_WIDTH = 28;
 const BEND = 8;
 

@@ -86,7 +86,7 @@ function FixtureCard(props: CardProps): ReactNode {
       onPress={isStill || a.isBye || b.isBye ? undefined : open}
       style={[styles.tile, { borderColor: isMine ? colors.primary : colors.surface }]}
     >
-      <View style={styles.lines}>
+      <View style={[styles.lines, props.pairs && styles.pairsApart]}>
         {SIDES.map((side) => (
           <SideLine key={side} {...props} side={side} />
         ))}
@@ -133,6 +133,7 @@ export default function FixtureTile({ event, caption, ...shown }: Props): ReactN
 const styles = StyleSheet.create({
   names: { flex: 1 },
   lines: { flex: 1, gap: 2 },
+  pairsApart: { gap: space.sm },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
