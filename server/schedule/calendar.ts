@@ -53,7 +53,7 @@ async function scheduleAsCalendar(ctx: Context, owner: Viewer): Promise<string> 
     ...planOf(match),
     note: ctx.settings.PUBLIC_URL + plannedLink(match),
   }));
-  return calendarFile(plans, ctx.now, 'Letcord');
+  return calendarFile(plans, 'Letcord');
 }
 
 export async function calendarFeed(ctx: Context, secret: string): Promise<string> {

@@ -3,5 +3,5 @@ import { saveFile } from '../device/share';
 
 /** Saves a file that any calendar opens. */
 export async function addToCalendar(plan: CalendarEvent): Promise<void> {
-  await saveFile('letcord-match.ics', 'text/calendar', calendarFile([plan], new Date()));
+  await saveFile('letcord-match.ics', 'text/calendar', await calendarFile([plan]));
 }
