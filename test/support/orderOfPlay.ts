@@ -25,6 +25,7 @@ export function orderDesk(organiser: TestUser, id: string, days: Day[]) {
     );
   return {
     get,
+    categories,
     plan: (changes?: Partial<OrderForm>) =>
       organiser.call(orderOfPlayApi.plan, { params, body: orderBody(days, changes) }),
     change: (change: OrderChange, version?: number) =>

@@ -27,6 +27,7 @@ export async function openWeekend(world: World) {
   await desk.plan({ courts: COURTS });
   const read = async () => ({
     ...(await desk.get()),
+    categories: await desk.categories(),
     fixtures: await desk.fixtures(),
     notices: (await world.readTables()).notices,
   });
