@@ -40,10 +40,11 @@ export default function GuestTile({ guest, onInvite, onSearch }: Props): ReactNo
       )}
       <Row wrap>
         {foldForSearch(name) === foldForSearch(me.name) && me.isPlayer && (
-          <Action kind="tonal" label={t('That’s me')} onPress={() => onInvite(me)} />
+          <Action grow kind="tonal" label={t('That’s me')} onPress={() => onInvite(me)} />
         )}
-        <Action kind="outline" label={t('Find account')} onPress={onSearch} />
+        <Action grow kind="outline" label={t('Find account')} onPress={onSearch} />
         <Action
+          grow
           kind="outline"
           label={t('Send a link')}
           onPress={() =>

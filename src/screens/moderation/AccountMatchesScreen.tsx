@@ -15,11 +15,13 @@ export default function AccountMatchesScreen({
   route: { params },
 }: ScreenProps<'AccountMatches'>): ReactNode {
   const { removal, effect } = SUBJECT_WORDING.match;
+  const matches = useServerList(accountModerationApi.matches, { params, query: {} });
+  const hasMatches = Boolean(matches.items?.length);
   return (
     <ListFrame
       title={t('Their matches')}
-      header={<AppText tone="muted">{t('Tap a match to void it.')}</AppText>}
-      source={useServerList(accountModerationApi.matches, { params, query: {} })}
+      header={hasMatches && <AppText tone="muted">{t('Tap a match to void it.')}</AppText>}
+      source={matches}
       keyOf={({ id }) => id}
       renderItem={(match) => (
         <Decision
