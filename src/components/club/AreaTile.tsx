@@ -15,12 +15,8 @@ interface Props extends Benefit {
 export default function AreaTile({ icon, title, detail, path, unread = 0 }: Props): ReactNode {
   const colors = useColors();
   return (
-    <Panel
-      onPress={() => openPath(path)}
-
-      style={styles.tile}
-    >
-      <Row style={styles.top}>
+    <Panel onPress={() => openPath(path)} style={styles.tile}>
+      <Row wrap gap="xs" style={styles.top}>
         <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
           <SvgIcon icon={icon} size={22} color={colors.primary} />
         </View>
@@ -36,6 +32,6 @@ export default function AreaTile({ icon, title, detail, path, unread = 0 }: Prop
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch', gap: 0, padding: space.md },
-  top: { justifyContent: 'space-between', marginBottom: space.sm },
+  top: { justifyContent: 'space-between', marginRight: -space.xs, marginBottom: space.sm },
   disc: { padding: space.sm, borderRadius: radius.round },
 });

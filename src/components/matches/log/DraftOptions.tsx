@@ -9,6 +9,7 @@ import {
 } from '@core/scoring';
 import tune from '@iconify-icons/mdi/tune-variant';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { whyDraftIsUnranked } from '@/services/matches/draftStakes';
 import type { DraftProps } from '@/services/matches/matchDraft';
 import { sideNames } from '@/services/matches/words';
@@ -16,6 +17,7 @@ import {
   Action,
   Callout,
   ChipChoices,
+  IconAction,
   optionsFrom,
   Panel,
   Sheet,
@@ -39,12 +41,21 @@ function WrittenScoreField({ draft: { score }, change }: DraftProps): ReactNode 
   );
 }
 
+// On a narrower screen the button's word would break the title in two.
+const WIDTH_FOR_LABEL = 360;
+
 export default function DraftOptions({ draft, change }: DraftProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const opener = { icon: tune, label: t('Options'), onPress: (): void => setOpen(true) };
   const close = (): void => setOpen(false);
   return (
     <>
-      <Action kind="quiet" icon={tune} label={t('Options')} onPress={() => setOpen(true)} />
+      {width / fontScale >= WIDTH_FOR_LABEL ? (
+        <Action kind="quiet" {...opener} />
+      ) : (
+        <IconAction {...opener} />
+      )}
       <Sheet tall title={t('Match options')} isOpen={isOpen} onClose={close}>
         <Panel tight>
           <SwitchRow
