@@ -5,7 +5,7 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 import { useMemo } from 'react';
 import { call } from '@/services/api/client';
 import { serverQuery } from '@/services/api/serverQuery';
-import { useIsInView } from './useIsInView';
+import { useNeedsFreshData } from './useIsInView';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -36,7 +36,7 @@ export function useServerData<E extends Endpoint>(
   return useQuery({
     ...serverQuery(contract, input),
     ...options,
-    subscribed: useIsInView(),
+    subscribed: useNeedsFreshData(),
     placeholderData: keepPrevious ? previousAnswerTo(contract, input) : undefined,
   });
 }
@@ -72,7 +72,7 @@ export function useServerList<E extends Endpoint>(
       )) as Page<ItemOf<E>>,
     initialPageParam: '',
     getNextPageParam: (page) => page.next,
-    subscribed: useIsInView(),
+    subscribed: useNeedsFreshData(),
     placeholderData: keepPrevious ? previousAnswerTo(contract, input) : undefined,
   });
   return {

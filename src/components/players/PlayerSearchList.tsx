@@ -3,8 +3,9 @@ import { playersApi } from '@core/api/players';
 import { t } from '@core/language';
 import { GOAL_NAMES } from '@core/profile';
 import accountSearch from '@iconify-icons/mdi/account-search';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useAccount, useDebounced, useServerList } from '@/hooks';
+import type { ItemOf } from '@/hooks/useServerData';
 import { useShownContest } from '@/hooks/useShownContest';
 import { dotted } from '@/services/format';
 import { Column, ListControls, ListFrame, SearchField, type StatusMessageProps } from '../common';
@@ -19,8 +20,9 @@ export default function PlayerSearchList({ views, picked, onPick }: PlayerListPr
   const { sports } = useAccount();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<Partial<Filters>>({});
-  const filters: Filters = { ...NO_FILTERS, ...chosen, sport: picked ?? sports[0] };
-  const { sport, slots, goal, gender } = filters;
+  const sport = picked ?? sports[0];
+  const filters: Filters = { ...NO_FILTERS, ...chosen, sport };
+  const { slots, goal, gender } = filters;
   useShownContest({ sport });
   const query = {
     ...filters,
@@ -42,6 +44,18 @@ export default function PlayerSearchList({ views, picked, onPick }: PlayerListPr
       },
     },
   };
+
+  const renderPlayer = useCallback(
+    (player: ItemOf<typeof playersApi.search>) => (
+      <PartnerTile
+        player={player}
+        sport={sport}
+        besideName={player.isMember && <MemberTag />}
+        note={dotted(...player.goals.map((own) => GOAL_NAMES[own]))}
+      />
+    ),
+    [sport],
+  );
 
   return (
     <ListFrame
@@ -73,14 +87,7 @@ export default function PlayerSearchList({ views, picked, onPick }: PlayerListPr
           <InviteFriendButton />
         </ListControls>
       }
-      renderItem={(player) => (
-        <PartnerTile
-          player={player}
-          sport={sport}
-          besideName={player.isMember && <MemberTag />}
-          note={dotted(...player.goals.map((own) => GOAL_NAMES[own]))}
-        />
-      )}
+      renderItem={renderPlayer}
     />
   );
 }

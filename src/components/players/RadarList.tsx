@@ -2,9 +2,10 @@
 import { playersApi } from '@core/api/players';
 import { t } from '@core/language';
 import { SPORT_NAMES } from '@core/profile';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useAccount, useServerList } from '@/hooks';
 import { useTownFilter } from '@/hooks/cities/useTownFilter';
+import type { ItemOf } from '@/hooks/useServerData';
 import { useShownContest } from '@/hooks/useShownContest';
 import TownFilter from '../cities/TownFilter';
 import { AppText, ChipChoices, FilterSheet, ListControls, ListFrame, optionsFrom } from '../common';
@@ -26,6 +27,25 @@ export default function RadarList({ views, picked, onPick }: PlayerListProps): R
     onPick(sports[0]);
     town.onChange(undefined);
   }
+
+  const renderPlayer = useCallback(
+    (player: ItemOf<typeof playersApi.radar>) => (
+      <PartnerTile
+        player={player}
+        sport={sport}
+        besideName={
+          sport !== sports[0] && (
+            <AppText variant="bodySmall" tone="muted">
+              {SPORT_NAMES[sport]}
+            </AppText>
+          )
+        }
+        end={<ScoreRing score={player.score} />}
+        tags={player.reasons.slice(0, REASONS_SHOWN).map(({ text }) => text)}
+      />
+    ),
+    [sport, sports],
+  );
 
   return (
     <ListFrame
@@ -54,21 +74,7 @@ export default function RadarList({ views, picked, onPick }: PlayerListProps): R
           }
         />
       }
-      renderItem={(player) => (
-        <PartnerTile
-          player={player}
-          sport={sport}
-          besideName={
-            sport !== sports[0] && (
-              <AppText variant="bodySmall" tone="muted">
-                {SPORT_NAMES[sport]}
-              </AppText>
-            )
-          }
-          end={<ScoreRing score={player.score} />}
-          tags={player.reasons.slice(0, REASONS_SHOWN).map(({ text }) => text)}
-        />
-      )}
+      renderItem={renderPlayer}
     />
   );
 }

@@ -8,7 +8,7 @@ import { tournamentQuery } from '@/services/tournaments/tournamentQuery';
 import { toast } from '@/stores/prompts';
 import { useServerData } from '..';
 import { useTask, type Runnable } from '../useAction';
-import { useIsInView } from '../useIsInView';
+import { useNeedsFreshData } from '../useIsInView';
 
 interface OrderSource {
   data: ShownOrder | undefined;
@@ -27,7 +27,7 @@ export function useOrderOfPlay(id: string): OrderSource {
   } = useServerData(orderOfPlayApi.get, { params: { id } });
   const results = useQueries({
     queries: (order?.categoryIds ?? []).map(tournamentQuery),
-    subscribed: useIsInView(),
+    subscribed: useNeedsFreshData(),
   });
   const categories = compact(results.map(({ data }) => data));
   return {

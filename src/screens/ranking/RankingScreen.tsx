@@ -1,6 +1,6 @@
 /** The Ranking tab. It opens on the player's own part of the list. */
 import { BAND_NAMES, type AgeBand } from '@core/age';
-import { rankingApi } from '@core/api/ranking';
+import { rankingApi, type RankedPlayer } from '@core/api/ranking';
 import { t } from '@core/language';
 import { DISCIPLINES, SPORT_NAMES, SPORTS, usualDiscipline } from '@core/profile';
 import { lowerContestName, NEAR_THE_TOP, RANK_CLASSES, type RankClass } from '@core/ranking';
@@ -10,7 +10,7 @@ import podium from '@iconify-icons/mdi/podium';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { union } from 'es-toolkit/array';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import {
   Action,
   ChipChoices,
@@ -56,8 +56,9 @@ export default function RankingScreen({
   const { id: myId, sports, pool, ageBand, city } = useAccount();
   const sportOptions = optionsFrom(SPORT_NAMES, union(sports, SPORTS));
   const sport = chosenOption(sportOptions, params?.sport);
-  const discipline = DISCIPLINES.find((each) => each === params?.discipline);
-  const contest = { sport, discipline: discipline ?? usualDiscipline(sport) };
+  const discipline =
+    DISCIPLINES.find((each) => each === params?.discipline) ?? usualDiscipline(sport);
+  const contest = { sport, discipline };
   useShownContest(contest);
   const played = lowerContestName(contest);
   const [chosenBand, setBand] = useState<AgeBand | null>(null);
@@ -87,19 +88,24 @@ export default function RankingScreen({
     setFrom('me');
   }
 
+  const renderRow = useCallback(
+    (entry: RankedPlayer, index: number) => (
+      <RankRow
+        entry={entry}
+        isFirst={index === 0}
+        isLast={index === items.length - 1}
+        onOpen={(id) => navigation.navigate('Player', { id, sport, discipline })}
+      />
+    ),
+    [items.length, navigation, sport, discipline],
+  );
+
   return (
     <ListFrame
       joined
       source={ranking}
       keyOf={(_, index) => String(index)}
-      renderItem={(entry, index) => (
-        <RankRow
-          entry={entry}
-          isFirst={index === 0}
-          isLast={index === items.length - 1}
-          onOpen={(id) => navigation.navigate('Player', { id, ...contest })}
-        />
-      )}
+      renderItem={renderRow}
       header={
         <>
           <ListControls
