@@ -22,10 +22,14 @@ export interface BookedMatch extends Slot {
   day: Day;
 }
 
+// Working in a time zone is slow, and an event has few different starts.
+const daysOfStartsIn = memoize((timeZone: string) =>
+  memoize((startsAt: string) => dayIn(timeZone, startsAt)),
+);
+
 /** By time. A match that was settled before its time no longer holds its slot. */
 export function bookedMatches({ categories, settings }: ShownOrder): BookedMatch[] {
   const now = minuteOf(new Date());
-  const dayOfStart = memoize((startsAt: string) => dayIn(categories[0].timeZone, startsAt));
   const matches = categories.flatMap((category) =>
     drawViewOf(category).fixtures.flatMap((fixture): BookedMatch | [] => {
       const { startsAt, a, b, no, court, score } = fixture;
@@ -36,7 +40,7 @@ export function bookedMatches({ categories, settings }: ShownOrder): BookedMatch
         : score?.sets.length && start <= now;
       if (!holdsSlot) return [];
       const slot = { start, court: courtIndexIn(settings?.courts ?? [], court) };
-      const day = dayOfStart(startsAt);
+      const day = daysOfStartsIn(categories[0].timeZone)(startsAt);
       return { ...slot, key: fixtureKey(category.id, no), category, fixture, day };
     }),
   );

@@ -9,7 +9,7 @@ import {
   periodOf,
   type Slot,
 } from '@core/tournament/order';
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { dotted, formatTime } from '@/services/format';
@@ -49,6 +49,8 @@ export default function CourtGrid({
   const [firstCourt, setFirstCourt] = useState(0);
   const [firstRow, setFirstRow] = useState(0);
   const [viewHeight, setViewHeight] = useState(window.height / 2);
+  // Courts and rows drawn beyond the edges, which can follow the first paint.
+  const spare = useDeferredValue(1, 0);
   const scroller = useRef<ScrollView>(null);
   const earliest = nextStartAfter(useNow());
   const [{ timeZone }] = order.categories;
@@ -79,9 +81,9 @@ export default function CourtGrid({
     const [across, down] = [(court - firstCourt) * width, topOf(start) - firstRow * height];
     return (
       across >= -width &&
-      across < window.width + width &&
+      across < window.width + spare * width &&
       down >= -height &&
-      down < viewHeight + height
+      down < viewHeight + spare * height
     );
   }
 

@@ -1,10 +1,10 @@
 import { t } from '@core/language';
 import { SIDES } from '@core/scoring';
-import { isUnplayed } from '@core/tournament';
+import { isUnplayed, type FixtureView } from '@core/tournament';
 import { instantOfMinute } from '@core/tournament/order';
 import alert from '@iconify-icons/mdi/alert';
 import pin from '@iconify-icons/mdi/pin';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { dotted, formatTime } from '@/services/format';
 import type { BookedMatch, ShownOrder } from '@/services/tournaments/orderOfPlay';
@@ -19,6 +19,56 @@ interface Props {
   frame: ViewStyle;
 }
 
+interface LinesProps {
+  fixture: FixtureView;
+  time: string;
+  caption: string;
+  isChosen: boolean;
+  isPinned: boolean;
+  isClashing: boolean;
+}
+
+function MatchLines({
+  fixture,
+  time,
+  caption,
+  isChosen,
+  isPinned,
+  isClashing,
+}: LinesProps): ReactNode {
+  const colors = useColors();
+  const [tone, ink] = isChosen
+    ? (['onCourt', colors.onCourt] as const)
+    : (['plain', colors.onSurface] as const);
+  return (
+    <>
+      <Row gap="xs">
+        <AppText grow variant="labelMedium" tone={tone}>
+          {time}
+        </AppText>
+        {isClashing && <SvgIcon icon={alert} size={14} color={ink} />}
+        {isPinned && <SvgIcon icon={pin} size={14} color={ink} />}
+      </Row>
+      {SIDES.map((side) => (
+        <AppText
+          key={side}
+          variant={fixture[side].id ? 'titleSmall' : 'bodySmall'}
+          tone={tone}
+          numberOfLines={1}
+        >
+          {fixture[side].name}
+        </AppText>
+      ))}
+      <AppText variant="bodySmall" tone={tone} numberOfLines={1}>
+        {caption}
+      </AppText>
+    </>
+  );
+}
+
+// Scrolling and choosing draw only the matches that they change again.
+const Lines = memo(MatchLines);
+
 export default function GridMatch({ order, match, isChosen, onPress, frame }: Props): ReactNode {
   const colors = useColors();
   const { key, fixture, category, start } = match;
@@ -29,9 +79,6 @@ export default function GridMatch({ order, match, isChosen, onPress, frame }: Pr
     : colors.surface;
   const time = formatTime(instantOfMinute(start), category.timeZone);
   const caption = dotted(category.categoryName, fixture.resultText || fixture.name);
-  const [tone, ink] = isChosen
-    ? (['onCourt', colors.onCourt] as const)
-    : (['plain', colors.onSurface] as const);
   return (
     <Tappable
       aria-label={dotted(
@@ -53,26 +100,14 @@ export default function GridMatch({ order, match, isChosen, onPress, frame }: Pr
         },
       ]}
     >
-      <Row gap="xs">
-        <AppText grow variant="labelMedium" tone={tone}>
-          {time}
-        </AppText>
-        {isClashing && <SvgIcon icon={alert} size={14} color={ink} />}
-        {isPinned && <SvgIcon icon={pin} size={14} color={ink} />}
-      </Row>
-      {SIDES.map((side) => (
-        <AppText
-          key={side}
-          variant={fixture[side].id ? 'titleSmall' : 'bodySmall'}
-          tone={tone}
-          numberOfLines={1}
-        >
-          {fixture[side].name}
-        </AppText>
-      ))}
-      <AppText variant="bodySmall" tone={tone} numberOfLines={1}>
-        {caption}
-      </AppText>
+      <Lines
+        fixture={fixture}
+        time={time}
+        caption={caption}
+        isChosen={isChosen}
+        isPinned={isPinned}
+        isClashing={isClashing}
+      />
     </Tappable>
   );
 }
