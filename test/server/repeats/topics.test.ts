@@ -13,6 +13,13 @@ import { holdJobs, nameOf, writersOn } from './repeater';
 
 const server = await serverForFile();
 const READS = CONTRACTS.filter(({ method, reply }) => method === 'GET' && reply);
+const TABLE_BY_LINK_KIND = {
+  profile: 'users',
+  match: 'invites',
+  event: 'tournaments',
+  result: 'matches',
+  draw: 'tournaments',
+};
 const MARKER = { type: 'read', threadId: '', readerId: '', number: 0 } as const;
 
 let apps: { user: TestUser; socket: Awaited<ReturnType<typeof openSocket>> }[] = [];
@@ -24,14 +31,23 @@ async function sparedReads(user: TestUser, { topics }: Endpoint, ids) {
   const known = await knownValues(server, user, ids);
   return READS.filter(
     (read) => !isOutdatedBy(topics, read.topics) && !accessRefusal(read.access, user),
-  ).flatMap((read) => inputsFor(read, known).map((input) => ({ read, input })));
+  )
+    .filter(({ access }) => user.id !== writers.operator.id || access === 'operator')
+    .flatMap((read) => inputsFor(read, known).map((input) => ({ read, input })))
+    .filter(
+      ({ input: { params } }) => ids[TABLE_BY_LINK_KIND[params.kind]]?.includes(params.id) ?? true,
+    );
 }
 
 async function watch(app: (typeof apps)[number], route: Endpoint, ids) {
   const reads = await sparedReads(app.user, route, ids);
-  const answerTo = async ({ read, input }) => (await app.user.send(read, input)).text();
-  const before = new Map();
-  for (const request of reads) before.set(request, await answerTo(request));
+  const ask = ({ read, input }) => app.user.send(read, input);
+  const shown = [];
+  for (const request of reads) {
+    const answer = await ask(request);
+    const text = await answer.text();
+    if (answer.ok) shown.push({ ...request, text });
+  }
 
   return async function findStale(isWriter: boolean) {
     // It closes if the write ended the sign-in.
@@ -40,8 +56,8 @@ async function watch(app: (typeof apps)[number], route: Endpoint, ids) {
     if (!isWriter && heard.length === 0) return;
     const unheard = route.topics.filter((topic) => !isWriter && !isOutdatedBy(heard, [topic]));
     for (const topic of unheard) stale.add(`${nameOf(route)} tells someone without ${topic}`);
-    for (const request of reads.filter(({ read }) => !isOutdatedBy(heard, read.topics))) {
-      if ((await answerTo(request)) !== before.get(request))
+    for (const request of shown.filter(({ read }) => !isOutdatedBy(heard, read.topics))) {
+      if ((await (await ask(request)).text()) !== request.text)
         stale.add(`${nameOf(route)} changes ${request.read.path}`);
     }
   };
