@@ -219,15 +219,11 @@ test(
   tag,
   async ({ server, open }) => {
     const organiser = await server.addUser();
-    const event = await drawnEvent(
-      organiser,
-      ['Marta Reis / Pia Lopes', 'Hugo Pinto / Rui Neves'],
-      {
-        format: 'knockout',
-        discipline: 'doubles',
-        setFormat: 'short',
-      },
-    );
+    const event = await drawnEvent(organiser, ['Marta / Pia', 'Hugo / Rui'], {
+      format: 'knockout',
+      discipline: 'doubles',
+      setFormat: 'short',
+    });
     const page = await open(organiser, `/tournaments/${event.id}/matches/0`, {
       viewport: { width: 320, height: 568 },
     });
