@@ -38,7 +38,7 @@ export default function HeaderStrip({ item, oneLine, cutsTitle, end }: Props): R
           </AppText>
           {showsDetail && (
             <AppText tone="onCourt" numberOfLines={1} grow={oneLine}>
-              {item.detail}
+              {(oneLine && item.shortDetail) || item.detail}
             </AppText>
           )}
         </Lines>

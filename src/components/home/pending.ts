@@ -7,6 +7,8 @@ export interface Pending {
   icon: Icon;
   title: string;
   detail: string;
+  /** Stands for the detail beside the title, where a score would be cut short. */
+  shortDetail?: string;
   onPress: () => void;
   /** Its other buttons, which the sheet of everything pending shows. */
   answers?: ReactNode;

@@ -66,6 +66,7 @@ export function useResultsToAnswer(): Pending[] {
       icon: checkCircle,
       title: status === 'disputed' ? t('A result was disputed') : t('Confirm a result'),
       detail: dotted(formatSide(opponents), claim),
+      shortDetail: formatSide(opponents),
       onPress: () => navigation.navigate('Match', { id }),
     };
   });
