@@ -26,8 +26,9 @@ export function takeOverFromShell(): void {
 /** Last of all, so that the service worker saves what the page has fetched, and slows nothing. */
 export function installApp(): void {
   performance.mark('whole-app-loaded');
-  // The dev server has no worker, and browsers offer them only over HTTPS and on localhost.
-  if (!__DEV__) navigator.serviceWorker?.register('/serviceWorker.js').catch(noop);
+  // A build gets its worker with its manifest. Browsers offer workers only over HTTPS and on localhost.
+  if (document.querySelector('link[rel="manifest"]'))
+    navigator.serviceWorker?.register('/serviceWorker.js').catch(noop);
 }
 
 /** Whether the server's page now names other scripts than this one started with. */
