@@ -25,6 +25,7 @@ export const CLOSE_CODES = { overLimit: 1008, tryAgain: 1013, signedOut: 4401 };
 const LONGEST_SILENCE_MS = 6 * PING_EVERY_MS;
 const MOST_UNANSWERED = 100;
 const MOST_FRAMES_A_MINUTE = 3000;
+const MOST_UNSENT_BYTES = 1024 * 1024;
 
 export interface SocketService {
   runtime: Runtime;
@@ -40,6 +41,7 @@ export interface SocketService {
 /** One open socket. Its calls are answered one at a time, in the order in which they came. */
 export class Connection {
   private lastAnswer: Promise<void> = Promise.resolve();
+  private lastCheck: Promise<void> = Promise.resolve();
   private unanswered = 0;
   private minute = { startedAt: performance.now(), frames: 0 };
 
@@ -61,14 +63,22 @@ export class Connection {
     this.socket.send(JSON.stringify(frame));
   }
 
+  /** An event waits for the checks before it, so that none follows the end of a sign-in. */
+  async passEvent(text: string): Promise<void> {
+    await this.lastCheck;
+    if (this.socket.bufferedAmount > MOST_UNSENT_BYTES) this.socket.terminate();
+    else this.socket.send(text);
+  }
+
   /** Closes the socket unless its sign-in is known to hold. */
-  async checkSignIn(): Promise<void> {
-    try {
-      const viewer = await viewerForToken(contextOf(this.service.runtime), this.token);
-      if (!viewer) this.socket.close(CLOSE_CODES.signedOut);
-    } catch {
-      this.socket.close(CLOSE_CODES.tryAgain);
-    }
+  checkSignIn(): Promise<void> {
+    this.lastCheck = this.lastCheck
+      .then(async () => {
+        const viewer = await viewerForToken(contextOf(this.service.runtime), this.token);
+        if (!viewer) this.socket.close(CLOSE_CODES.signedOut);
+      })
+      .catch(() => this.socket.close(CLOSE_CODES.tryAgain));
+    return this.lastCheck;
   }
 
   private take(text: string): void {

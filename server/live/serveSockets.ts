@@ -10,7 +10,6 @@ import { CLOSE_CODES, Connection, type SocketService } from './connection';
 import { GuardedChildren } from './guardedChildren';
 
 const MOST_SOCKETS_PER_USER = 20;
-const MOST_UNSENT_BYTES = 1024 * 1024;
 
 function topicsOf(event: LiveEvent): Topics {
   if (event.type === 'changed') return event.topics;
@@ -37,8 +36,7 @@ export function serveSockets(app: FastifyInstance, service: SocketService): void
     const text = JSON.stringify(event);
     for (const connection of userIds.flatMap(connectionsOf)) {
       if (event.type === 'sessions-ended') void connection.checkSignIn();
-      else if (connection.socket.bufferedAmount > MOST_UNSENT_BYTES) connection.socket.terminate();
-      else connection.socket.send(text);
+      else void connection.passEvent(text);
     }
   }
 

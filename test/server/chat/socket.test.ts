@@ -5,7 +5,7 @@ import { LARGEST_FRAME_BYTES } from '@core/api/live';
 import { LONGEST_MESSAGE } from '@core/chat';
 import { SESSION_COOKIE } from '@server/accounts/credentials';
 import { approveYouth } from '@server/guardians/consent';
-import { openSession } from '@server/accounts/sessions';
+import { endAllSessions, openSession } from '@server/accounts/sessions';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
@@ -163,6 +163,19 @@ test('signing out closes that device’s socket and no other', async () => {
   await ana.call(accountsApi.signOut);
   expect(await ana.socket.closed).toBe(4401);
   await expectOnlyHears(tablet, bea);
+});
+
+test('an event that follows the end of a sign-in reaches only the sign-in that stays', async () => {
+  const ana = await adult();
+  const token = await server.act((ctx) => openSession(ctx, ana.id));
+  const tablet = await connected({ ...ana, token });
+  await server.act(async (ctx) => {
+    await endAllSessions(ctx, ana.id, token);
+    ctx.tell([ana.id], { type: 'changed', topics: ['chat'] });
+  });
+  expect(await ana.socket.closed).toBe(4401);
+  expect(ana.socket.frames).toEqual([]);
+  expect(await tablet.socket.next('changed')).toMatchObject({ topics: ['chat'] });
 });
 
 test('a sign-in that runs out takes its socket with it', async () => {
