@@ -5,6 +5,7 @@ export function chromiumFilming(film: string, sound?: string) {
   return {
     ...chromiumOptions,
     args: [
+      ...chromiumOptions.args,
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${film}`,
       ...(sound ? [`--use-file-for-fake-audio-capture=${sound}`] : []),
