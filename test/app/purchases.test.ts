@@ -35,9 +35,7 @@ test('a renewal keeps the membership with the app closed, and a second device re
   server.clock.set(subHours(bought.expiresAt, 8));
   store.renew(user.id);
   await sweepAt(bought.expiresAt);
-  await expect
-    .poll(() => membershipOf(user), { timeout: 20_000 })
-    .toMatchObject({ state: 'active' });
+  await expect.poll(() => membershipOf(user)).toMatchObject({ state: 'active' });
   const renewed = await membershipOf(user);
 
   const tablet = await deviceOf(user);
@@ -52,9 +50,7 @@ test('a refund is noticed within a day, and neither device can undo it', async (
   const { user, phone } = await subscribe();
   store.refund(user.id);
   await sweepAt(addHours(server.clock.now(), 24));
-  await expect
-    .poll(() => membershipOf(user), { timeout: 20_000 })
-    .toMatchObject({ state: 'grace' });
+  await expect.poll(() => membershipOf(user)).toMatchObject({ state: 'grace' });
 
   server.clock.set((await membershipOf(user)).graceEndsAt);
   await phone.catchUpWithStore(user.id);

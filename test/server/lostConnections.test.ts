@@ -6,7 +6,7 @@ import { delay, noop, range } from 'es-toolkit';
 import { EventEmitter, once } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import { whileUnreachable } from '../support/database';
-import { countJobs, PATIENTLY } from './delivery/queued';
+import { countJobs } from './delivery/queued';
 import { serverForFile } from './serverForFile';
 
 const post = new EventEmitter();
@@ -36,8 +36,7 @@ test.each([
 ])('%s that leave during an outage are sent once, and jobs go on', async (_, job, queueMail) => {
   mailer.send.mockClear();
   const [later, ...early] = await Promise.all(range(5).map(() => server.addUser()));
-  const untilHandedIn = (count) =>
-    expect.poll(() => mailer.send, PATIENTLY).toHaveBeenCalledTimes(count);
+  const untilHandedIn = (count) => expect.poll(() => mailer.send).toHaveBeenCalledTimes(count);
   await Promise.all(early.map(queueMail));
   await untilHandedIn(early.length);
 
@@ -48,7 +47,7 @@ test.each([
     }
   });
 
-  await expect.poll(() => countJobs(server, job), PATIENTLY).toBe(0);
+  await expect.poll(() => countJobs(server, job)).toBe(0);
   await queueMail(later);
   await untilHandedIn(early.length + 1);
   post.emit(`taken for ${later.email}`);

@@ -93,7 +93,7 @@ describe.each(RELEASES)('a database of version $version', (release) => {
     test('runs its queued jobs', async () => {
       const waiting = `select task_identifier, last_error from graphile_worker.jobs
         where id in (${jobs.map(({ id }) => id)})`;
-      await expect.poll(() => rowsOf(database.url, waiting), { timeout: 30_000 }).toEqual([]);
+      await expect.poll(() => rowsOf(database.url, waiting)).toEqual([]);
       for (const reader of ['ana', 'parent', 'suspended'])
         await server.takeMail(`${reader}@letcord.test`);
     });

@@ -5,7 +5,8 @@ import { runSweeps } from '@server/jobs/worker';
 import type { Parts } from '@server/parts';
 import { Semaphore } from 'async-mutex';
 import { milliseconds } from 'date-fns/milliseconds';
-import getPort from 'get-port';
+import { sql } from 'drizzle-orm';
+import { retry } from 'es-toolkit';
 import { addPerson, type PersonDraft } from '../../dev/demo/addPerson';
 import { loadDemoCity } from '../../dev/demo/loadDemoCity';
 import { openInbox } from '../../dev/server/inbox';
@@ -13,6 +14,7 @@ import { startLocalServer } from '../../dev/server/localServer';
 import { clientFor } from './client';
 import { createTestDatabase } from './database';
 import { mailboxOf } from './mailbox';
+import { reservePort } from './reservePort';
 
 interface Options {
   settings?: Record<string, string>;
@@ -21,14 +23,15 @@ interface Options {
   databaseUrl?: string;
 }
 
-/** A clock that runs with the real one, and that a test can move. */
+/** A clock that runs with `Date`, and that a test can move. No two readings tie. */
 function movableClock() {
-  let offset = 0;
+  let [offset, last] = [0, 0];
+  const read = () => (last = Math.max(last + 1, Date.now()));
   return {
-    now: () => new Date(Date.now() + offset),
+    now: () => new Date(read() + offset),
     advance: (duration: Parameters<typeof milliseconds>[0]) =>
       void (offset += milliseconds(duration)),
-    set: (instant: Date | string) => void (offset = +new Date(instant) - Date.now()),
+    set: (instant: Date | string) => void (offset = +new Date(instant) - read()),
   };
 }
 
@@ -37,7 +40,7 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
   const database = databaseUrl ? { url: databaseUrl, drop: undefined } : await createTestDatabase();
   const inbox = await openInbox();
   const clock = movableClock();
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
     DATABASE_URL: database.url,
@@ -71,6 +74,13 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
       }),
     );
 
+  async function requireNoJobDue() {
+    const { rows } = await running.runtime.db.execute(
+      sql`select task_identifier as name from graphile_worker.jobs where run_at <= now()`,
+    );
+    if (rows.length > 0) throw new Error(`Jobs are still due: ${rows.map(({ name }) => name)}`);
+  }
+
   return {
     url,
     databaseUrl: database.url,
@@ -89,6 +99,8 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
     loadDemoCity: () => loadDemoCity(running.runtime),
     /** Runs what the server runs every minute. */
     sweep: () => runSweeps(running.runtime, AREAS),
+    /** Waits until each job that is due has ended, or has been put off for another try. */
+    jobsDone: () => retry(requireNoJobDue, { retries: 3000, delay: 20 }),
     async restart(whileDown?: () => Promise<unknown>) {
       await running.stop();
       await whileDown?.();

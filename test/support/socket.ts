@@ -1,10 +1,11 @@
 import { Refusal } from '@core/api/errors';
-import { LIVE_PATH } from '@core/api/live';
+import { LIVE_PATH, PING_EVERY_MS } from '@core/api/live';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
 const LONGEST_WAIT_MS = 30_000;
+const PING = { type: 'ping', ref: -1 };
 
 /** Opens the server's socket as a user. Rejects when the server turns it away. */
 export async function openSocket(
@@ -17,7 +18,10 @@ export async function openSocket(
   });
   /** Those that nobody has taken yet. */
   const frames: any[] = [];
-  raw.on('message', (data) => frames.push(JSON.parse(String(data))));
+  raw.on('message', (data) => {
+    const frame = JSON.parse(String(data));
+    if (frame.ref !== PING.ref) frames.push(frame);
+  });
   /** Resolves to the close code. */
   const closed = new Promise<number>((resolve) => raw.on('close', resolve));
   raw.setMaxListeners(0);
@@ -43,12 +47,17 @@ export async function openSocket(
 
   const next = (type: string) => take((frame) => frame.type === type);
   await once(raw, 'open');
-  await next('ready');
+  const { userId } = await next('ready');
+  // As the app does, or the server would drop it in a slow test.
+  const pings = setInterval(() => raw.send(JSON.stringify(PING)), PING_EVERY_MS).unref();
+  void closed.then(() => clearInterval(pings));
 
   return {
+    userId: userId as string,
     raw,
     frames,
     closed,
+    take,
     call,
     /** Waits for the next event of a type, and takes it. */
     next,

@@ -97,9 +97,7 @@ test('every text differs in each language, and fits one segment', async () => {
     });
   }
   await expect
-    .poll(() => new Set(texts.map(({ text }) => text.replace(/\d{6}|token=.*/, ''))).size, {
-      timeout: 20_000,
-    })
+    .poll(() => new Set(texts.map(({ text }) => text.replace(/\d{6}|token=.*/, ''))).size)
     .toBe(LANGUAGES.length * (topics.length + 3));
   for (const { text } of texts) expect(text).toMatch(ONE_SEGMENT);
 });

@@ -17,6 +17,7 @@ import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
 import { clientFor } from '../../support/client';
 import { agree, singles } from '../../support/invites';
+import { listenAs } from '../../support/listener';
 import { addOperator } from '../../support/operators';
 import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
@@ -68,7 +69,7 @@ test('a block closes the chat both ways, calls off the match, and can be undone'
 
 test('being blocked looks exactly like the other being suspended, and sends no sign', async () => {
   const [blocked, suspended] = [await chatting(), await chatting()];
-  const socket = await openSocket(server, blocked.rui);
+  const { pushed } = await listenAs(server, blocked.rui);
   const operator = await addOperator(server);
   await blocked.ana.call(blocksApi.block, at(blocked.rui.id));
   await server.act((ctx) => suspendAccount(ctx, operator, suspended.ana.id, 'Spam'));
@@ -83,9 +84,7 @@ test('being blocked looks exactly like the other being suspended, and sends no s
     await say(server, rui, { threadId }, 'Hello?').catch((refusal) => refusal.toJSON()),
   ];
   expect(await seenBy(blocked)).toEqual(await seenBy(suspended));
-  await say(server, suspended.rui, blocked.rui, 'The next event');
-  await socket.next('message');
-  expect(socket.frames).toEqual([]);
+  expect(await pushed()).toEqual([]);
 
   // Or Ana could lift her block for a moment, write, and be out of reach again.
   for (const { rui, threadId } of [blocked, suspended]) {

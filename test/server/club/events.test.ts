@@ -129,7 +129,7 @@ test('a member who lapses is warned, told, and on renewing has the places that a
   ]) {
     server.clock.set(day);
     await server.sweep();
-    await expect.poll(() => noticesWith(words), { timeout: 20_000 }).toHaveLength(count);
+    await expect.poll(() => noticesWith(words)).toHaveLength(count);
   }
   expect(await operator.call(clubEventsApi.inspect, { params: roomy })).toMatchObject({
     placesTaken: 0,

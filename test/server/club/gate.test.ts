@@ -3,16 +3,20 @@ import { clubApi } from '@core/api/club/membership';
 import { healthApi } from '@core/api/club/health';
 import { openSession } from '@server/accounts/sessions';
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startServerProcess } from '../../../bench/support/serverProcess';
 import { clientFor } from '../../support/client';
 import { storeProof } from '../../support/members';
+import { reservePort } from '../../support/reservePort';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
 
 test('the production build of the server takes no proof from the test store', async () => {
-  const production = await startServerProcess(server.databaseUrl, { LOG_LEVEL: 'error' });
+  // That process has the real date.
+  server.clock.set(new Date(vi.getRealSystemTime()));
+  const PORT = String(await reservePort());
+  const production = await startServerProcess(server.databaseUrl, { LOG_LEVEL: 'error', PORT });
   onTestFinished(() => production.stop());
   const { call } = clientFor(production.url, (await server.addUser()).token);
 

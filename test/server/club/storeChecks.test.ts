@@ -39,7 +39,7 @@ test.each([
   server.clock.advance({ days: 1, seconds: 1 });
   await server.sweep();
   await expect
-    .poll(() => user.call(clubApi.standing), { timeout: 20_000, interval: 200 })
+    .poll(() => user.call(clubApi.standing), { interval: 200 })
     .toMatchObject({ membership: { state, expiresAt: expiresAt.toISOString() } });
 });
 

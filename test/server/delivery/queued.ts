@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { TestServer } from '../../support/server';
 
-export const PATIENTLY = { timeout: 30_000 };
-
 /** How many jobs of this name are waiting, running or due another try. */
 export async function countJobs(server: TestServer, name: string) {
   const { rowCount } = await server.act(({ db }) =>

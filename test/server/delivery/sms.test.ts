@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import fastify from 'fastify';
 import { afterAll, expect, test, vi } from 'vitest';
 import { serverForFile } from '../serverForFile';
-import { countJobs, PATIENTLY } from './queued';
+import { countJobs } from './queued';
 
 /** 160 of the ASCII characters in GSM 03.38's basic table. Any other would cut a segment to 70. */
 const ONE_SEGMENT = /^[ -Z_a-z]{1,160}$/;
@@ -34,7 +34,7 @@ async function requestCode(phone) {
 }
 
 async function postsTo(phone) {
-  await expect.poll(() => countJobs(server, 'send_code'), PATIENTLY).toBe(0);
+  await expect.poll(() => countJobs(server, 'send_code')).toBe(0);
   return posts.filter(({ body }) => body.to === phone);
 }
 

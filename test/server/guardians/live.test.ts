@@ -1,29 +1,24 @@
 import { connectionsApi } from '@core/api/contacts';
 import { guardianApi } from '@core/api/guardians';
 import { changeAccount } from '@server/standing/changeAccount';
-import { omit } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
+import { omit, uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { say } from '../../support/chat';
 import { invite } from '../../support/invites';
+import { listenAs } from '../../support/listener';
 import { logWin } from '../../support/matches';
-import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
 
 test('a guardian’s open app hears of a request, then of the child’s activity until they are 18', async () => {
   const [guardian, friend] = [await server.addUser(), await server.addYouth()];
-  const socket = await openSocket(server, guardian);
-  /** Events keep their order, so once the marker is in, all before it are. */
-  async function heard() {
-    const marker = { type: 'read', threadId: randomUUID(), readerId: '', number: 0 } as const;
-    await server.act(async (ctx) => ctx.tell([guardian.id], marker));
-    await socket.next('read');
-    return [
-      ...new Set(socket.frames.splice(0).map((frame) => JSON.stringify(omit(frame, ['topics'])))),
-    ];
-  }
+  const { pushed } = await listenAs(server, guardian);
+  const heard = async () =>
+    uniq((await pushed()).map((frame) => JSON.stringify(omit(frame, ['topics']))));
+  /** The server looks a guardian's children up again just after a change, so this is polled. */
+  const heardOf = ({ id }) =>
+    server.act(async ({ tell }) => tell([id], { type: 'changed' })).then(heard);
   const RELOAD = ['{"type":"changed"}'];
 
   const child = await server.addUser({ age: 15, guardianEmail: guardian.email });
@@ -31,6 +26,7 @@ test('a guardian’s open app hears of a request, then of the child’s activity
   expect(await heard()).toEqual(RELOAD);
   await guardian.call(guardianApi.approve, { params: child });
   expect(await heard()).toEqual(RELOAD);
+  await expect.poll(() => heardOf(child)).toEqual(RELOAD);
 
   for (const act of [
     () => say(server, friend, child, 'Hi'),
@@ -44,7 +40,7 @@ test('a guardian’s open app hears of a request, then of the child’s activity
   }
 
   await server.act((ctx) => changeAccount(ctx, child.id, { kind: 'cameOfAge' }));
-  await heard();
+  await expect.poll(() => heardOf(child)).toEqual([]);
   await say(server, await server.addUser(), child, 'Welcome');
   expect(await heard()).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { accountsApi } from '@core/api/accounts';
 import { profileApi } from '@core/api/profile';
 import { serviceApi } from '@core/api/service';
 import { entriesApi } from '@core/api/tournamentEntries';
-import { hash } from '@node-rs/argon2';
+import * as secrets from '@server/accounts/secrets';
 import { delay, range } from 'es-toolkit';
 import { EventEmitter, once } from 'node:events';
 import { Client } from 'pg';
@@ -12,8 +12,6 @@ import { CITIES, whileUnreachable } from '../../support/database';
 import { openSocket } from '../../support/socket';
 import { openEvent } from '../../support/tournaments';
 import { serverForFile } from '../serverForFile';
-
-vi.mock('@node-rs/argon2', { spy: true });
 
 const server = await serverForFile({
   settings: { LOG_LEVEL: 'silent', DATABASE_CONNECTIONS: '5', TRUSTED_PROXIES: '127.0.0.1' },
@@ -37,11 +35,7 @@ async function lockRows(rows, table = 'users') {
   const waiting = `select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'`;
   return {
     untilWaiting: (count) =>
-      expect
-        .poll(async () => (await administer(waiting, [holder.database])).rowCount, {
-          timeout: 20_000,
-        })
-        .toBe(count),
+      expect.poll(async () => (await administer(waiting, [holder.database])).rowCount).toBe(count),
     release: () => holder.query('rollback'),
   };
 }
@@ -89,8 +83,8 @@ test('so do sign-ups that wait for their passwords to be hashed', async () => {
   const other = await server.addUser();
   const hasher = new EventEmitter();
   const hashed = once(hasher, 'free').then(() => 'a hash');
-  vi.mocked(hash).mockReturnValue(hashed);
-  onTestFinished(() => vi.mocked(hash).mockReset());
+  const hash = vi.spyOn(secrets, 'hashSecret').mockReturnValue(hashed);
+  onTestFinished(() => hash.mockRestore());
   const signUps = range(6).map((index) =>
     fetch(server.url + accountsApi.signUp.path, {
       method: 'POST',
@@ -105,8 +99,7 @@ test('so do sign-ups that wait for their passwords to be hashed', async () => {
       }),
     }),
   );
-  await untilQueued();
-
+  await expect.poll(() => hash).toHaveBeenCalledTimes(signUps.length);
   const { status } = await write(other);
 
   hasher.emit('free');
@@ -148,6 +141,7 @@ test('without the database every kind of request gets 503, and 200 once it is ba
   await whileUnreachable(server.databaseUrl, async () =>
     expect(await askAll()).toEqual([503, 503, 503]),
   );
-  expect(await askAll()).toEqual([200, 200, 200]);
+  // The server may not have seen every connection end yet.
+  await expect.poll(askAll).toEqual([200, 200, 200]);
   expect(await server.takeCode(user.email)).toHaveLength(6);
 });

@@ -9,10 +9,9 @@ import { updateProfile } from '@server/players/profile';
 import { TREATMENTS } from '@server/privacy/treatments';
 import { getTableName, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
-import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
 import { DEMO_PASSWORD } from '../../../dev/demo/logins';
+import { openMailServer, reply } from '../../support/mailServer';
 import { pointsOf } from '../../support/matches';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
@@ -21,15 +20,9 @@ import { serverForFile } from '../serverForFile';
 import { enjoyTheClub, manageAndOrganise, playAndTalk } from './useEveryArea';
 
 // Every mail is put off, so its job stays queued with the refusal.
-const smtp = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }, _, refuse) =>
-    refuse(Object.assign(new Error(`<${address}>: no such user`), { responseCode: 450 })),
-}).listen(0, '127.0.0.1');
-await once(smtp, 'listening');
-afterAll(() => void smtp.close());
-const mailer = smtpMailer(`smtp://127.0.0.1:${smtp.address().port}`, 'hello@letcord.test');
+const smtp = await openMailServer({ atRecipient: (to) => reply(450, `<${to}>: no such user`) });
+afterAll(smtp.close);
+const mailer = smtpMailer(smtp.url, 'hello@letcord.test');
 const server = await serverForFile({ parts: { mailer }, settings: { LOG_LEVEL: 'silent' } });
 const town = { server, operator: await addOperator(server), organiser: await server.addUser() };
 
@@ -71,11 +64,6 @@ function tablesHolding(pattern: string) {
   });
 }
 
-const countUnbounced = () =>
-  server.act(({ db }) =>
-    db.$count(sql`graphile_worker.jobs`, sql`last_error is null and run_at <= now()`),
-  );
-
 test('the two downloads hold every table that exports, and no secret or placeholder', async () => {
   const downloads = await Promise.all([parent, child].map(ownDataOf));
   const exporting = TREATMENTS.flatMap(({ tables }) => tables)
@@ -95,7 +83,7 @@ test.each([
   'no table holds the name or address of %s afterwards',
   async (_, user, opponent, event, route) => {
     const traces = [...user.name.split(' '), user.email.split('@')[1]].join('|');
-    await expect.poll(countUnbounced, { timeout: 60_000 }).toBe(0);
+    await server.jobsDone();
     expect(await tablesHolding('no such user')).toEqual(['graphile_worker._private_jobs']);
     expect(await tablesHolding(traces)).toEqual(
       expect.arrayContaining(['public.messages', 'public.reports', 'public.users']),
@@ -128,6 +116,6 @@ test('what a request under way writes after the deletion is cleared too', async 
       sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`,
     ),
   );
-  await expect.poll(() => tablesHolding('Zuleika'), { timeout: 60_000, interval: 500 }).toEqual([]);
+  await expect.poll(() => tablesHolding('Zuleika'), { interval: 500 }).toEqual([]);
   expect(await queue()).toEqual(reported);
 });

@@ -113,8 +113,6 @@ test('a backlog is worked off without waiting for further sweeps', async () => {
     markLevelsStale(ctx, Array(1200).fill({ userId: ana.id, sport: 'padel' })),
   );
   await server.sweep();
-  await expect
-    .poll(() => server.act(({ db }) => db.$count(staleLevels)), { timeout: 20_000 })
-    .toBe(0);
+  await expect.poll(() => server.act(({ db }) => db.$count(staleLevels))).toBe(0);
   expect(await measuredOf([ana])).toMatchObject([{ matches: 1 }]);
 });

@@ -3,7 +3,6 @@ import { blocksApi } from '@core/api/blocks';
 import { chatApi } from '@core/api/chat';
 import { groupsApi } from '@core/api/club/groups';
 import { courtsApi } from '@core/api/courts';
-import { PING_EVERY_MS } from '@core/api/live';
 import { matchesApi } from '@core/api/matches';
 import { moderationApi } from '@core/api/moderation';
 import { playersApi } from '@core/api/players';
@@ -14,12 +13,12 @@ import { LINK_KINDS } from '@core/links';
 import { undeclaredTexts } from '@server/visibility/text/findTexts';
 import { sql } from 'drizzle-orm';
 import { difference, uniq } from 'es-toolkit';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { CITIES } from '../../support/database';
+import { listenAs } from '../../support/listener';
 import { addMember } from '../../support/members';
 import { noticesOf } from '../../support/notices';
 import { addOperator } from '../../support/operators';
-import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
 import { CONTACTS, markerPen, markersIn } from './markers';
 import { CONTRACTS } from '../../support/everyRead';
@@ -36,19 +35,13 @@ const host = await addMember(server, { cityId: CITIES.porto });
 await blocker.call(blocksApi.block, { params: writer });
 const noticesAtBlock = await noticesOf(blocker);
 const sockets = new Map();
-for (const user of [youth, blocker, bystander]) sockets.set(user, await openSocket(server, user));
-const pings = setInterval(
-  () => sockets.forEach(({ call }) => call({ type: 'ping' })),
-  PING_EVERY_MS,
-);
-afterAll(() => clearInterval(pings));
+for (const user of [youth, blocker, bystander]) sockets.set(user, await listenAs(server, user));
 await writeEverywhere(server, pen, cast);
 const sharedKinds = await shareEverything(server, writer);
 await sendWaitingMail(server);
 
 async function readAs(user) {
-  await sockets.get(user)?.call({ type: 'ping' });
-  const socket = JSON.stringify(sockets.get(user)?.frames.splice(0) ?? []);
+  const socket = JSON.stringify((await sockets.get(user)?.pushed()) ?? []);
   return Object.entries({ ...(await readEverything(server, user)), socket });
 }
 
@@ -157,6 +150,7 @@ test('each piece can be reported, shows to an operator, and once removed is nowh
   }
   expect(pen.fieldsIn(difference(markersIn(shared), markersIn(shown)).join())).toEqual([]);
 
+  await server.jobsDone();
   server.inbox.messages.length = 0;
   await sendWaitingMail(server);
   for (const user of [bystander, youth.guardian, host, youth])

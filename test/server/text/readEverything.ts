@@ -1,10 +1,8 @@
 /** Asks every reading route about everything that exists, and collects what else reaches a user. */
 import { privacyApi } from '@core/api/privacy';
 import { calendarApi } from '@core/api/schedule';
-import { vi } from 'vitest';
 import {
   choicesFor,
-  column,
   CONTRACTS,
   everyId,
   inputsFor,
@@ -32,16 +30,7 @@ async function readRoute(user: TestUser, contract, known) {
 export async function sendWaitingMail(server: TestServer) {
   server.clock.advance({ minutes: 20 });
   await server.sweep();
-  await vi.waitUntil(
-    async () =>
-      (
-        await column(
-          server,
-          `select id from graphile_worker.jobs where task_identifier like '%mail%'`,
-        )
-      ).length === 0,
-    { timeout: 60_000 },
-  );
+  await server.jobsDone();
 }
 
 /** By route, with "mail" for the inbox. */

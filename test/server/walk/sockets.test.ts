@@ -3,6 +3,7 @@ import { liveCall } from '@core/api/live';
 import { openSession } from '@server/accounts/sessions';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { listenAs } from '../../support/listener';
 import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
 import { stateExpectations } from './expectations';
@@ -16,7 +17,7 @@ const { owner, partner, child, childFriend, outsiders } = world;
 const listeners = {};
 for (const who of Object.keys(outsiders).filter((who) => !SIGNED_OUT.includes(who))) {
   const token = await server.act((ctx) => openSession(ctx, outsiders[who].id));
-  listeners[who] = await openSocket(server, { token });
+  listeners[who] = await listenAs(server, { token });
 }
 await stateExpectations(world);
 
@@ -58,13 +59,7 @@ test.each(SIGNED_OUT)('%s gets no socket', async (who) => {
 
 describe.each(Object.entries(listeners))('as %s', (who, socket) => {
   test('nothing that others did is heard', async () => {
-    // Events keep their order, so once this one is in, all before it are.
-    const marker = { type: 'read', threadId: randomUUID(), readerId: '', number: 0 } as const;
-    await server.act(async (ctx) => ctx.tell([outsiders[who].id], marker));
-    expect(await socket.next('read')).toEqual(marker);
-    expect(socket.frames.filter((frame) => JSON.stringify(frame) !== '{"type":"changed"}')).toEqual(
-      [],
-    );
+    expect(await socket.pushed()).toEqual([]);
   });
 
   test.each(CALLS)('%s', async (_, frame, allowed) => {
