@@ -26,6 +26,15 @@ const PATHS_BY_TABLE = {
   brand_perks: /perks\/:id/,
   mirror_sessions: /sessions\/:id/,
   reports: /reports\/:id/,
+  photos: /(portraits|court-photos)\/:id/,
+};
+
+const TABLE_BY_LINK_KIND = {
+  profile: 'users',
+  match: 'invites',
+  event: 'tournaments',
+  result: 'matches',
+  draw: 'tournaments',
 };
 
 function idsFor(path: string, ids: Record<string, unknown[]>) {
@@ -34,10 +43,11 @@ function idsFor(path: string, ids: Record<string, unknown[]>) {
 }
 
 export async function everyId(server: TestServer) {
-  const ids: Record<string, unknown[]> = {};
-  for (const table of Object.keys(PATHS_BY_TABLE))
-    ids[table] = await column(server, `select id from ${table}`);
-  return ids;
+  const lists = Object.keys(PATHS_BY_TABLE).map(
+    (name) => `array(select id from ${name}) as ${name}`,
+  );
+  const { rows } = await server.act(({ db }) => db.execute(sql.raw(`select ${lists}`)));
+  return rows[0] as Record<string, unknown[]>;
 }
 
 export async function knownValues(server: TestServer, user: TestUser, ids) {
@@ -81,7 +91,7 @@ function fillings(schema, known): object[] {
 }
 
 export function inputsFor(contract, known) {
-  return fillings(contract.params, { ...known, id: idsFor(contract.path, known.ids) }).flatMap(
-    (params) => fillings(contract.query, known).map((query) => ({ params, query })),
-  );
+  return fillings(contract.params, { ...known, id: idsFor(contract.path, known.ids) })
+    .filter(({ kind, id }) => known.ids[TABLE_BY_LINK_KIND[kind]]?.includes(id) ?? true)
+    .flatMap((params) => fillings(contract.query, known).map((query) => ({ params, query })));
 }
