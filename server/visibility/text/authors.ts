@@ -1,56 +1,82 @@
 /** Who wrote the text of each kind of thing. Plain SQL, since these tables belong to later areas. */
 import type { Pool } from '@core/age';
 import type { WrittenIn } from '@core/api/texts';
-import { sql, type SQL } from 'drizzle-orm';
-import { groupBy, mapValues } from 'es-toolkit';
+import { or, sql, type SQL } from 'drizzle-orm';
+import { groupBy, isEmptyObject } from 'es-toolkit';
 import type { Context } from '../../context';
 import { preparedQuery, type Given } from '../../db/prepared';
+import { unblocked, VIEWER_PLACEHOLDER } from '../reach';
 
 /** Whoever wrote an imported file: taken for an adult, whom nobody has blocked. */
 const OUTSIDER = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
 
-/** Each gives a thing's id and an author. A thing that several may write in has a row for each. */
+/** Each gives the author of the `thing` with that id. One that several may write in has a row for each. */
 const AUTHORS: Record<WrittenIn, SQL> = {
-  profile: sql`select id, id from users`,
-  court: sql`select id, coalesce(manager_id, added_by_id, ${OUTSIDER}) from courts`,
-  review: sql`select id, author_id from reviews`,
-  reviewReply: sql`select reviews.id, manager_id from reviews join courts on courts.id = court_id`,
-  tournament: sql`select id, organiser_id from tournaments`,
+  profile: sql`select thing`,
+  court: sql`select coalesce(manager_id, added_by_id, ${OUTSIDER}) from courts where id = thing`,
+  review: sql`select author_id from reviews where id = thing`,
+  reviewReply: sql`
+    select manager_id from reviews join courts on courts.id = court_id where reviews.id = thing`,
+  tournament: sql`select organiser_id from tournaments where id = thing`,
   entry: sql`
-    select entries.id, organiser_id from entries join tournaments on tournaments.id = tournament_id
-    union all select entry_id, user_id from entry_players`,
-  americanoPlayer: sql`select id, added_by_id from americano_players`,
+    select unnest(array[organiser_id, user_id]) from entry_players
+      join tournaments on tournaments.id = tournament_id where entry_id = thing`,
+  americanoPlayer: sql`select added_by_id from americano_players where id = thing`,
   match: sql`
-    select id, reporter_id from matches where event is null
-    union all select matches.id, tournaments.organiser_id from matches
-      join tournaments on tournaments.id = right(event->>'link', 36)::uuid`,
-  invite: sql`select id, coalesce(note_by_id, host_id) from invites`,
-  group: sql`select id, coalesce(writer_id, host_id) from club_groups`,
-  trip: sql`select id, user_id from trips`,
+    select case when event is null then reporter_id
+      else (select organiser_id from tournaments where id = right(event->>'link', 36)::uuid) end
+    from matches where id = thing`,
+  invite: sql`select coalesce(note_by_id, host_id) from invites where id = thing`,
+  group: sql`select coalesce(writer_id, host_id) from club_groups where id = thing`,
+  trip: sql`select user_id from trips where id = thing`,
 };
 
-export type Author = { id: string; pool: Pool };
+/** A thing that is gone has one, an adult without an id. */
+export type Author = { id: string | null; pool: Pool };
 
-const FIND_AUTHORS = mapValues(AUTHORS, (written) =>
-  preparedQuery((db, { ids }: Given<{ ids: string[] }>) =>
-    db
+type ThingIds = Partial<Record<WrittenIn, string[]>>;
+
+const AUTHOR_POOL = sql<Pool>`coalesce((select pool from users where users.id = author), 'adult')`;
+
+const findLimitedAuthors = preparedQuery(
+  (db, given: Given<ThingIds & { id: string | null; isYouth: boolean }>) => {
+    const written = Object.entries(AUTHORS).flatMap(([writtenIn, authors]) => {
+      const ids = given[writtenIn as WrittenIn];
+      if (!ids) return [];
+      // The subquery hides the number of ids, so that PostgreSQL settles on one plan.
+      return sql`select ${writtenIn}::text as written_in, thing, author
+        from unnest((select ${ids}::uuid[])) as thing
+        left join lateral (${authors}) as authors (author) on author is not null`;
+    });
+    return db
       .select({
+        writtenIn: sql<WrittenIn>`written_in`,
         thing: sql<string>`thing`,
-        id: sql<string>`author`,
-        pool: sql<Pool>`coalesce((select pool from users where users.id = author), 'adult')`,
+        id: sql<string | null>`author`,
+        pool: AUTHOR_POOL,
       })
-      .from(sql`(${written}) as written (thing, author)`)
-      .where(sql`author is not null and thing = any(${ids}::uuid[])`),
-  ),
+      .from(sql`(${sql.join(written, sql` union all `)}) as written`)
+      .where(
+        or(
+          sql`author is null or not ${unblocked(VIEWER_PLACEHOLDER, sql`author`)}`,
+          given.isYouth && sql`${AUTHOR_POOL} = 'adult'`,
+        ),
+      );
+  },
 );
 
-/** By the id of each thing. One that is gone has none. */
-export async function authorsOf(
+/** A look-up of each thing's authors who are across a block or the youth line from the reader. Most have none. */
+export async function limitedAuthorsOf(
   { db }: Context,
-  writtenIn: WrittenIn,
-  ids: string[],
-): Promise<Partial<Record<string, Author[]>>> {
-  return groupBy(await FIND_AUTHORS[writtenIn](db, { ids }), ({ thing }) => thing);
+  { id, pool }: { id: string | null; pool: Pool },
+  things: ThingIds,
+): Promise<(writtenIn: WrittenIn, id: string) => Author[]> {
+  const rows = isEmptyObject(things)
+    ? []
+    : await findLimitedAuthors(db, { ...things, id, isYouth: pool === 'youth' });
+  const authors = new Map(Object.entries(groupBy(rows, ({ thing }) => thing)));
+  return (writtenIn, thing) =>
+    authors.get(thing)?.filter((row) => row.writtenIn === writtenIn) ?? [];
 }
 
 /** An array of every name, address and photo's id that these users have in print. */

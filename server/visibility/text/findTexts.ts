@@ -46,8 +46,14 @@ export function limitsText(schema: Schema): boolean {
   return rule ? rule.kind !== 'open' : limitedParts(schema).length > 0;
 }
 
-function locate(declared: FoundText['rule'], holders: Holder[], key: string): FoundText {
-  const [holder, ...outer] = holders;
+/** The object that holds a value, and those around it. */
+interface Place {
+  holder: Holder;
+  outer?: Place;
+}
+
+function locate(declared: FoundText['rule'], place: Place, key: string): FoundText {
+  const { holder, outer } = place;
   if (declared.kind === 'derived') return { rule: declared, holder, key, id: null };
   const isGuest = declared.kind === 'guestName' && holder.isGuest;
   const rule =
@@ -56,26 +62,32 @@ function locate(declared: FoundText['rule'], holders: Holder[], key: string): Fo
       : declared;
   const { idKey = 'id' } = rule;
   // A guest's own id names no author.
-  const owner = (isGuest && idKey === 'id' ? outer : holders).find((around) => idKey in around);
+  let owner = isGuest && idKey === 'id' ? outer : place;
+  while (owner && !(idKey in owner.holder)) owner = owner.outer;
   if (!owner) throw new Error(`No "${idKey}" says who wrote "${key}"`);
-  return { rule, holder, key, id: owner[idKey] as string | null };
+  return { rule, holder, key, id: owner.holder[idKey] as string | null };
 }
 
-/** `holders` are the objects around the value, the nearest first. */
-function findAt(schema: Schema, holders: Holder[], key: string): FoundText[] {
-  const value = holders[0][key] as Holder;
-  if (!value) return [];
-  const rule = textRules.get(schema);
-  if (rule) return rule.kind === 'open' ? [] : [locate(rule, holders, key)];
-  const isUnion = schema._zod.def.type === 'union';
-  return limitedParts(schema).flatMap(([inner, part]) => {
-    if (inner === null)
-      return isUnion && !z.safeParse(part, value).success ? [] : findAt(part, holders, key);
-    const keys = inner === '*' ? Object.keys(value) : [inner];
-    return keys.flatMap((each) => findAt(part, [value, ...holders], each));
-  });
-}
+export function findTexts(whole: Schema, answer: unknown): FoundText[] {
+  const found: FoundText[] = [];
 
-export function findTexts(schema: Schema, value: unknown): FoundText[] {
-  return findAt(schema, [{ value }], 'value');
+  function visit(schema: Schema, place: Place, key: string): void {
+    const value = place.holder[key] as Holder;
+    if (!value) return;
+    const rule = textRules.get(schema);
+    if (rule) {
+      if (rule.kind !== 'open') found.push(locate(rule, place, key));
+      return;
+    }
+    const inside = { holder: value, outer: place };
+    for (const [inner, part] of limitedParts(schema)) {
+      if (inner === '*') for (const each of Object.keys(value)) visit(part, inside, each);
+      else if (inner !== null) visit(part, inside, inner);
+      else if (schema._zod.def.type !== 'union' || z.safeParse(part, value).success)
+        visit(part, place, key);
+    }
+  }
+
+  visit(whole, { holder: { answer } }, 'answer');
+  return found;
 }

@@ -1,16 +1,16 @@
 /** The one gate that users' text passes on its way out: in answers, notices, mail, exports and pages. */
 import type { Pool } from '@core/age';
-import { STAND_INS, type LimitedText, type WrittenIn } from '@core/api/texts';
+import { STAND_INS, type LimitedText } from '@core/api/texts';
 import { t } from '@core/language';
 import { dottedInitials } from '@core/text';
 import { eq, or, sql } from 'drizzle-orm';
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, mapValues, once, uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import { compiled } from '../../compiled';
 import type { Context } from '../../context';
 import { preparedOnce } from '../../db/prepared';
 import { blocks } from '../tables';
-import { authorsOf, type Author } from './authors';
+import { limitedAuthorsOf, type Author } from './authors';
 import { findTexts, limitsText, type FoundText } from './findTexts';
 import { maskContacts } from './maskContacts';
 import { holdsRemovedName, wordRemovedNames } from './removedNames';
@@ -24,8 +24,12 @@ export interface Reader {
 }
 
 /** A page needs no sign-in, so it is written for the youngest pool that may come by its link. */
-export function pageReader(viewer: { id: string } | null, pool: Pool, country: string): Reader {
-  return { id: viewer?.id ?? null, pool, city: { country } };
+export function pageReader(
+  viewer: Pick<Reader, 'id' | 'hasBlocks'> | null,
+  pool: Pool,
+  country: string,
+): Reader {
+  return { id: viewer?.id ?? null, hasBlocks: viewer?.hasBlocks, pool, city: { country } };
 }
 
 const blocksQuery = preparedOnce((db) =>
@@ -72,6 +76,23 @@ interface Options {
 
 type Written = FoundText & { rule: LimitedText; id: string };
 
+/** The texts that someone across a block or the youth line may have written. */
+async function withLimitedAuthors(
+  ctx: Context,
+  reader: Reader,
+  found: FoundText[],
+): Promise<{ text: Written; authors: Author[] }[]> {
+  const written = found.filter((text): text is Written => text.id !== null);
+  const things = mapValues(
+    groupBy(written, ({ rule }) => rule.writtenIn),
+    (texts) => uniq(texts.map(({ id }) => id)),
+  );
+  const authorsOf = await limitedAuthorsOf(ctx, reader, things);
+  return written
+    .map((text) => ({ text, authors: authorsOf(text.rule.writtenIn, text.id) }))
+    .filter(({ authors }) => authors.length > 0);
+}
+
 /** The value as this reader may have it, by the rules in its schema. The one passed in is never changed. */
 export async function limitText<Value>(
   ctx: Context,
@@ -82,15 +103,23 @@ export async function limitText<Value>(
 ): Promise<Value> {
   if (!limitsText(schema)) return value;
   const isYouth = reader.pool === 'youth';
-  const ownBlocks = reader.id && reader.hasBlocks !== false ? await blocksOf(ctx, reader.id) : [];
-  if (!isYouth && ownBlocks.length === 0 && !holdsRemovedName(value)) return value;
+  const loadBlocks = once(async () =>
+    reader.id && reader.hasBlocks !== false ? blocksOf(ctx, reader.id) : [],
+  );
+  const isLimited = isYouth || reader.hasBlocks || (await loadBlocks()).length > 0;
+  if (!isLimited && !holdsRemovedName(value)) return value;
+
+  const copy = compiled(schema).parse(value) as Value;
+  const found = findTexts(schema, copy);
+  const limited = isLimited ? await withLimitedAuthors(ctx, reader, found) : [];
+  const ownBlocks = limited.length > 0 ? await loadBlocks() : [];
   const blocksWith = groupBy(ownBlocks, ({ blockerId, blockedId }) =>
     blockerId === reader.id ? blockedId : blockerId,
   );
 
-  function readable({ rule, holder, key }: Written, authors: Author[] | undefined): unknown {
+  function readable({ rule, holder, key }: Written, authors: Author[]): unknown {
     // What has outlived its source may be anyone's.
-    const between = authors?.flatMap(({ id }) => blocksWith[id] ?? []) ?? ownBlocks;
+    const between = authors.flatMap(({ id }) => (id ? (blocksWith[id] ?? []) : ownBlocks));
     const isKnown = (one: string): boolean =>
       between.every(({ knownNames }) => knownNames.includes(one));
     const text = holder[key] as string;
@@ -100,20 +129,11 @@ export async function limitText<Value>(
     }
     const isName = rule.kind === 'name';
     if (between.length > 0 && !(isName && isKnown(text))) return standInFor(rule, text);
-    if (!isYouth || authors?.every(({ pool }) => pool === 'youth')) return text;
+    if (!isYouth || authors.every(({ pool }) => pool === 'youth')) return text;
     return isName && !isAimed ? maskContacts(text, reader.city.country) : standInFor(rule, text);
   }
 
-  const copy = compiled(schema).parse(value) as Value;
-  const found = findTexts(schema, copy);
-  const written = found.filter((text): text is Written => text.id !== null);
-  for (const [writtenIn, texts] of Object.entries(groupBy(written, ({ rule }) => rule.writtenIn))) {
-    const ids = uniq(texts.map(({ id }) => id));
-    // Only a block keeps a profile's text from an adult.
-    if (writtenIn === 'profile' && !isYouth && !ids.some((id) => id in blocksWith)) continue;
-    const authors = await authorsOf(ctx, writtenIn as WrittenIn, ids);
-    for (const text of texts) text.holder[text.key] = readable(text, authors[text.id]);
-  }
+  for (const { text, authors } of limited) text.holder[text.key] = readable(text, authors);
   wordRemovedNames(found);
   for (const { rule, holder, key } of found) {
     if (rule.kind === 'derived') holder[key] = rule.from(holder as never);
