@@ -7,23 +7,16 @@ import { SET_FORMATS } from '../scoring';
 import {
   FEWEST_ENTRANTS,
   formatOf,
-  FORMATS,
-  LARGEST_GROUP,
   LONGEST_NAME,
-  LONGEST_ROUND_DAYS,
-  MOST_ADVANCING,
   MOST_ENTRANTS,
-  MOST_PROMOTED,
   pairName,
   SEEDINGS,
-  SMALLEST_GROUP,
-  STAGES,
   STATUSES,
-  USUAL_RULES,
   withoutContacts,
 } from '../tournament';
 import { townRef } from './cities';
 import { contact, contactForm } from './contactDetails';
+import { drawRules, scheduledDraw } from './drawShapes';
 import {
   cityId,
   day,
@@ -41,11 +34,10 @@ import {
   type Person,
 } from './fields';
 import { disputeReason, matchStatus } from './matchShapes';
-import { matchScoreSchema, scoreSchema } from './scores';
+import { matchScoreSchema } from './scores';
 import {
   appText,
   categoryName,
-  courtLabel,
   derivedText,
   eventName,
   eventVenue,
@@ -59,17 +51,6 @@ export const optionalTime = z.union([timeOfDay, z.literal('')], tError('Choose a
 const PLACES_RULE = tError('An event takes {min} to {max} entrants.', {
   min: FEWEST_ENTRANTS,
   max: MOST_ENTRANTS,
-});
-
-const drawRules = z.object({
-  format: z.enum(FORMATS),
-  groupSize: z.int().min(SMALLEST_GROUP).max(LARGEST_GROUP),
-  advancing: z.int().min(1).max(MOST_ADVANCING),
-  isTwiceRound: z.boolean(),
-  hasThirdPlace: z.boolean(),
-  daysPerRound: z.int().min(1).max(LONGEST_ROUND_DAYS),
-  hasConsolation: z.boolean().default(USUAL_RULES.hasConsolation),
-  promoted: z.int().min(1).max(MOST_PROMOTED).default(USUAL_RULES.promoted),
 });
 
 export const tournamentSettings = z.object({
@@ -230,50 +211,6 @@ const entry = namedEntry.extend({
   alsoIn: z.array(z.array(id)).optional(),
 });
 export type Entry = z.infer<typeof entry>;
-
-const source = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('entrant'), id: appText }),
-  z.object({ kind: z.literal('bye') }),
-  z.object({ kind: z.literal('place'), group: z.int(), place: z.int() }),
-  z.object({ kind: z.enum(['winner', 'loser', 'first-loser']), fixture: z.int() }),
-]);
-
-/** A `ScheduledDraw` of core/tournament, whose `viewDraw` works out the tables and the bracket. */
-const scheduledDraw = z.object({
-  rules: drawRules,
-  entrants: z.array(appText),
-  groups: z.array(z.array(appText)),
-  fixtures: z.array(
-    z.object({
-      stage: z.enum(STAGES),
-      group: z.int().nullable(),
-      round: z.int(),
-      a: source,
-      b: source,
-    }),
-  ),
-  closedRounds: z
-    .array(z.object({ groupCount: z.int(), closedOn: appText, withdrawn: z.array(appText) }))
-    .optional(),
-  results: z.array(z.object({ a: appText, b: appText, score: scoreSchema.nullable() }).nullable()),
-  withdrawn: z.array(appText),
-  keptPlace: z.array(appText).optional(),
-  bookings: z.array(
-    z.object({
-      no: z.int(),
-      version: z.int(),
-      court: courtLabel(),
-      startsAt: appText.nullable(),
-      /** Its players chose this time, which only they, their guardians and the organiser get. */
-      isAgreed: z.boolean().optional(),
-      plannedOn: appText.nullable(),
-      bookingVersion: editVersion,
-      playedOn: appText.nullable(),
-      isStruckOut: z.boolean(),
-    }),
-  ),
-  roundDays: z.array(appText),
-});
 
 /** The match that a fixture is in its players' histories. */
 const fixtureMatch = z.object({
