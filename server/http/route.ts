@@ -27,6 +27,8 @@ interface RouteOptions<E extends Endpoint, Prepared> {
   transaction?: boolean;
   /** False for a large answer that is mostly photos, which takes long to pack and shrinks little. */
   compress?: false;
+  /** The handler needs its answer as the caller reads it, so it has passed `limitText` already. */
+  isTextLimited?: true;
   /** Slow work that must hold no connection. It runs first, and the handler gets its result as `prepared`. */
   prepare?: (ctx: Context, call: NoInfer<Call<E>>) => Promise<Prepared>;
 }
@@ -35,6 +37,7 @@ export interface Route {
   contract: Endpoint;
   transaction: boolean;
   compress?: false;
+  isTextLimited?: true;
   prepare?: (ctx: Context, call: never) => Promise<unknown>;
   handle: (ctx: Context, call: never) => Promise<unknown>;
 }
@@ -62,7 +65,7 @@ function requireDeclaredText({ method, path, access, reply }: Endpoint): void {
 export function mountRoute(
   app: FastifyInstance,
   processRuntime: Runtime,
-  { contract, handle, transaction, prepare, compress }: Route,
+  { contract, handle, transaction, prepare, compress, isTextLimited }: Route,
 ): void {
   requireDeclaredText(contract);
   app.route({
@@ -104,7 +107,7 @@ export function mountRoute(
         );
       }
       // What an operator is shown to judge, they are shown whole.
-      if (!contract.reply || contract.access === 'operator') return result;
+      if (!contract.reply || isTextLimited || contract.access === 'operator') return result;
       return limitText(contextOf(runtime), viewer ?? ANY_YOUTH, contract.reply, result);
     },
   });

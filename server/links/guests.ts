@@ -5,11 +5,12 @@ import { t } from '@core/language';
 import { joinPath } from '@core/links';
 import type { Sport } from '@core/profile';
 import { foldForSearch } from '@core/text';
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
-import { compact, groupBy, keyBy, mapValues } from 'es-toolkit';
+import { and, eq, sql } from 'drizzle-orm';
+import { compact, groupBy, keyBy, mapValues, pick } from 'es-toolkit';
 import { spendAllowance } from '../accounts/throttle';
 import type { Viewer } from '../accounts/viewer';
 import type { Context } from '../context';
+import { preparedQuery, type Given } from '../db/prepared';
 import type { ClaimAnswer } from '../matches/claim';
 import { notify } from '../notices/notify';
 import { listings } from '../players/tables';
@@ -17,7 +18,7 @@ import { loadVisible, requireOrganiser } from '../tournaments/access';
 import { INVITATIONS_TO_ONE_PLAYER } from '../tournaments/entries/insert';
 import { accountIdsOf, type StoredEvent } from '../tournaments/stored';
 import { describePeople } from '../visibility/people';
-import { findable } from '../visibility/reach';
+import { findable, VIEWER_PLACEHOLDER, type ViewerRef } from '../visibility/reach';
 import { requirePlayers } from '../invites/requirePlayers';
 import { guestDigestOf, openLink } from './open';
 import { lockOwnLink, renew } from './own';
@@ -27,6 +28,41 @@ import { deadLink } from './targets/target';
 
 const MOST_NAMESAKES = 3;
 
+interface NameSearch extends ViewerRef, Pick<StoredEvent, 'cityId' | 'sport'> {
+  names: string[];
+  enteredIds: string[];
+}
+
+const findListingsNamed = preparedQuery((db, given: Given<NameSearch>) =>
+  db
+    .select({ id: listings.userId, name: listings.searchName })
+    .from(listings)
+    .where(
+      and(
+        eq(listings.cityId, given.cityId),
+        eq(listings.sport, given.sport),
+        sql`${listings.searchName} = any(${given.names})`,
+        sql`${listings.userId} <> all(${given.enteredIds})`,
+        findable(VIEWER_PLACEHOLDER, listings),
+      ),
+    )
+    .orderBy(listings.searchName, listings.userId),
+);
+
+const findClaimLinks = preparedQuery(
+  (db, { senderId, entryIds }: Given<{ senderId: string; entryIds: string[] }>) =>
+    db
+      .select()
+      .from(links)
+      .where(
+        and(
+          eq(links.senderId, senderId),
+          eq(links.kind, 'draw'),
+          sql`${links.subjectId} = any(${entryIds})`,
+        ),
+      ),
+);
+
 /** The ids of players whom search would find, by their folded names. */
 async function findNamesakes(
   { db }: Context,
@@ -34,19 +70,12 @@ async function findNamesakes(
   event: StoredEvent,
   names: string[],
 ): Promise<Map<string, string[]>> {
-  const rows = await db
-    .select({ id: listings.userId, name: listings.searchName })
-    .from(listings)
-    .where(
-      and(
-        eq(listings.cityId, event.cityId),
-        eq(listings.sport, event.sport),
-        inArray(listings.searchName, compact(names.map(foldForSearch))),
-        notInArray(listings.userId, accountIdsOf(event.entries)),
-        findable(viewer, listings),
-      ),
-    )
-    .orderBy(listings.searchName, listings.userId);
+  const rows = await findListingsNamed(db, {
+    ...pick(viewer, ['id', 'pool']),
+    ...pick(event, ['cityId', 'sport']),
+    names: compact(names),
+    enteredIds: accountIdsOf(event.entries),
+  });
   const ids = mapValues(
     groupBy(rows, ({ name }) => name),
     (alike) => alike.slice(0, MOST_NAMESAKES).map(({ id }) => id),
@@ -64,30 +93,22 @@ export async function listGuests(
     players.flatMap(({ account, name }, position) => (account ? [] : { entryId, position, name })),
   );
   const entryIds = guests.map(({ entryId }) => entryId);
-  const own = await ctx.db
-    .select()
-    .from(links)
-    .where(
-      and(
-        eq(links.senderId, viewer.id),
-        eq(links.kind, 'draw'),
-        inArray(links.subjectId, entryIds),
-      ),
-    );
+  const own = await findClaimLinks(ctx.db, { senderId: viewer.id, entryIds });
   const linkAt = keyBy(own, ({ subjectId, position }) => subjectId + position);
-  const names = guests.map(({ name }) => name);
+  const names = guests.map(({ name }) => foldForSearch(name));
   const namesakes = await findNamesakes(ctx, viewer, event, names);
   const personOf = await describePeople(ctx, viewer, [
     ...compact(own.map(({ recipientId }) => recipientId)),
     ...[...namesakes.values()].flat(),
   ]);
-  const items = guests.map((guest) => {
-    const link = linkAt[guest.entryId + guest.position];
-    const isLive = link?.guestDigest === guestDigestOf({ guestName: guest.name });
+  const items = guests.map(({ entryId, position, name }, at) => {
+    const link = linkAt[entryId + position];
+    const isLive = link && link.guestDigest === guestDigestOf({ guestName: name });
     return {
-      ...guest,
-      listedAs: { name: guest.name, isGuest: true },
-      namesakes: namesakes.get(foldForSearch(guest.name))?.map(personOf) ?? [],
+      entryId,
+      position,
+      listedAs: { name, isGuest: true },
+      namesakes: namesakes.get(names[at])?.map(personOf) ?? [],
       invited: isLive && link.recipientId ? personOf(link.recipientId) : null,
     };
   });

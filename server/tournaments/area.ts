@@ -37,8 +37,11 @@ export const tournamentsArea: Area = {
     route(tournamentsApi.get, async (ctx, { viewer, params }) =>
       showTournament(ctx, viewer, await loadVisible(ctx, viewer, params.id)),
     ),
-    route(updatesApi.get, async (ctx, { viewer, params, query }) =>
-      showUpdate(ctx, viewer, await loadVisible(ctx, viewer, params.id), query.since),
+    route(
+      updatesApi.get,
+      async (ctx, { viewer, params, query }) =>
+        showUpdate(ctx, viewer, await loadVisible(ctx, viewer, params.id), query.since),
+      { isTextLimited: true },
     ),
     route(tournamentsApi.leagueFee, async (ctx, { viewer }) => ({
       quote: await quoteLeagueFee(ctx, viewer),

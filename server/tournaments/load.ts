@@ -1,7 +1,8 @@
 /** Reads an event in one query or, given an earlier reading, only what has changed since. */
 import { notFound } from '@core/api/errors';
 import { tournamentSettings } from '@core/api/tournamentShapes';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import { townRefOf } from '../cities/columns';
 import { cities } from '../cities/tables';
@@ -47,12 +48,12 @@ const IS_STRUCK_OUT = sql`fixtures.id = any(array(
   select fixture_id from matches where matches.status = 'void' and fixture_id is not null))`;
 
 /** Those changed from `since` on. */
-const FIXTURES = sql<StoredFixture[]>`(
+const fixturesFrom = (since: SQLWrapper): SQL<StoredFixture[]> => sql`(
   select coalesce(json_agg(json_build_object('no', no, 'result', result, 'version', version,
     'court', court, 'startsAt', starts_at, 'plannedOn', planned_on, 'playedOn', played_on,
     'isPinned', is_pinned, 'bookingVersion', ${BOOKING_VERSION}, 'isStruckOut', ${IS_STRUCK_OUT},
     'changeNo', change_no) order by no), '[]')
-  from fixtures where fixtures.tournament_id = tournaments.id and change_no >= ${sql.placeholder('since')})`;
+  from fixtures where fixtures.tournament_id = tournaments.id and change_no >= ${since})`;
 
 /** While it holds, the plan is the same and no fixture differs without a higher `changeNo`. */
 const DRAW_STAMP = sql<string>`tournaments.draw_id::text || array(
@@ -84,7 +85,7 @@ const eventById = preparedOnce((db) =>
       organiser: personColumns,
       categories: CATEGORIES,
       entries: ENTRIES,
-      fixtures: FIXTURES,
+      fixtures: fixturesFrom(sql.placeholder('since')),
     })
     .from(tournaments)
     .innerJoin(cities, eq(cities.id, tournaments.cityId))
@@ -93,11 +94,21 @@ const eventById = preparedOnce((db) =>
     .prepare('tournament'),
 );
 
-const changesById = preparedOnce((db) =>
+const changesByIds = preparedOnce((db) =>
   db
-    .select({ stamp: STAMP, audience: audienceAt(sql.placeholder('now')), fixtures: FIXTURES })
+    .select({
+      id: tournaments.id,
+      stamp: STAMP,
+      audience: audienceAt(sql.placeholder('now')),
+      fixtures: fixturesFrom(sql`known.since`),
+    })
     .from(tournaments)
-    .where(eq(tournaments.id, sql.placeholder('id')))
+    // The subqueries hide the number of ids, so that PostgreSQL settles on one plan.
+    .innerJoin(
+      sql`unnest((select ${sql.placeholder('ids')}::uuid[]), (select ${sql.placeholder('since')}::bigint[]))
+        as known (category_id, since)`,
+      eq(tournaments.id, sql`known.category_id`),
+    )
     .prepare('tournament_changes'),
 );
 
@@ -126,14 +137,20 @@ export async function loadEvent(
   return fixtures ? { ...event, plan: earlier.plan, fixtures } : loadEvent(ctx, id);
 }
 
-/** The event as it is now if at most its fixtures have changed, and otherwise nothing. */
+/** Each event as it is now if at most its fixtures have changed, and otherwise nothing. */
 export async function withNewFixtures(
   { db, now }: Context,
-  earlier: StoredEvent,
-): Promise<StoredEvent | undefined> {
-  const { id, stamp, audience } = earlier;
-  const [current] = await changesById(db).execute({ id, now, since: lastChangeOf(earlier) });
-  if (current?.stamp !== stamp || current.audience !== audience) return undefined;
-  const fixtures = withChanged(earlier, current.fixtures);
-  return fixtures === earlier.fixtures ? earlier : fixtures && { ...earlier, fixtures };
+  readings: (StoredEvent | undefined)[],
+): Promise<(StoredEvent | undefined)[]> {
+  const known = compact(readings);
+  if (known.length === 0) return readings;
+  const ids = known.map(({ id }) => id);
+  const changes = await changesByIds(db).execute({ ids, now, since: known.map(lastChangeOf) });
+  return readings.map((earlier) => {
+    if (!earlier) return undefined;
+    const current = changes.find(({ id }) => id === earlier.id);
+    if (current?.stamp !== earlier.stamp || current.audience !== earlier.audience) return undefined;
+    const fixtures = withChanged(earlier, current.fixtures);
+    return fixtures === earlier.fixtures ? earlier : fixtures && { ...earlier, fixtures };
+  });
 }

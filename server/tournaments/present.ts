@@ -87,7 +87,11 @@ export async function showTournament(
   const isOrganiser = organises(viewer, event);
   const leagueFee = isOrganiser ? await feeOwed(ctx, viewer, event) : null;
   const isInReach = isOrganiser || (await reachesOrganiser(ctx, viewer, event));
-  const all = event.categories.length > 1 ? await readCategories(ctx, event) : null;
+  const [all, fixtures, matches] = await Promise.all([
+    event.categories.length > 1 ? readCategories(ctx, event) : null,
+    fixturesAsAgreed(ctx, viewer, event),
+    fixtureMatches(ctx, viewer, event),
+  ]);
   const visibleIds = all ? await visibleCategoryIds(ctx, viewer, all) : [event.id];
   const alsoIn = all && isOrganiser ? otherCategoriesByEntry(all, event) : null;
   return {
@@ -105,7 +109,7 @@ export async function showTournament(
       .filter(
         ({ state, isMine }) => isOrganiser || isMine || state === 'in' || state === 'withdrawn',
       ),
-    draw: drawOf({ ...event, fixtures: await fixturesAsAgreed(ctx, viewer, event) }),
-    ...(await fixtureMatches(ctx, viewer, event)),
+    draw: drawOf({ ...event, fixtures }),
+    ...matches,
   };
 }

@@ -22,22 +22,31 @@ async function loadTogether(ctx: Context, id: string): Promise<StoredEvent> {
   const underWay = loads.get(id);
   if (underWay) {
     const shared = await underWay;
-    return (await withNewFixtures(ctx, shared)) ?? loadEvent(ctx, id, shared);
+    const [current] = await withNewFixtures(ctx, [shared]);
+    return current ?? loadEvent(ctx, id, shared);
   }
   const load = loadEvent(ctx, id, cache.get(id)).finally(() => loads.delete(id));
   loads.set(id, load);
   return load;
 }
 
-/** The event as it is now. Readers share it, so none may change it. */
-export async function readEvent(ctx: Context, id: string): Promise<StoredEvent> {
-  const known = cache.get(id);
-  const current = known && (await withNewFixtures(ctx, known));
+/** The events as they are now. Readers share them, so none may change them. */
+export async function readEvents(ctx: Context, ids: string[]): Promise<StoredEvent[]> {
+  const known = ids.map((id) => cache.get(id));
+  const current = await withNewFixtures(ctx, known);
   // What a transaction sees may yet be rolled back, so nobody else gets it.
-  if (is(ctx.db, PgTransaction)) return current ?? loadEvent(ctx, id, known);
-  const event = current ?? (await loadTogether(ctx, id));
-  if (event !== known) cache.set(id, event);
-  return event;
+  const isShared = !is(ctx.db, PgTransaction);
+  const events: StoredEvent[] = [];
+  for (const [at, id] of ids.entries()) {
+    events[at] =
+      current[at] ?? (await (isShared ? loadTogether(ctx, id) : loadEvent(ctx, id, known[at])));
+    if (isShared && events[at] !== known[at]) cache.set(id, events[at]);
+  }
+  return events;
+}
+
+export async function readEvent(ctx: Context, id: string): Promise<StoredEvent> {
+  return (await readEvents(ctx, [id]))[0];
 }
 
 const idByLink = preparedOnce((db) =>

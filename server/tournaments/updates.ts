@@ -10,6 +10,7 @@ import { entrantNumbers, packPlan } from '@core/tournament/following/packedPlan'
 import { packResult } from '@core/tournament/following/packedResult';
 import { createHash } from 'node:crypto';
 import type { Viewer } from '../accounts/viewer';
+import { compiled } from '../compiled';
 import type { Context } from '../context';
 import { limitText } from '../visibility/text/limitText';
 import { showTournament } from './present';
@@ -27,7 +28,7 @@ function partsOf({ entries, draw, ...details }: Tournament): TournamentParts {
     });
   return {
     id: details.id,
-    details: tournamentParts.shape.details.parse(details),
+    details: compiled(tournamentParts.shape.details).parse(details) as TournamentParts['details'],
     entries,
     schedule: { withdrawn, keptPlace, roundDays, bookings },
   };
@@ -51,12 +52,10 @@ export async function showUpdate(
   since: string = '',
 ): Promise<TournamentUpdate> {
   const { id, drawId, plan } = event;
-  const parts = partsOf(await showTournament(ctx, viewer, event));
+  const whole = partsOf(await showTournament(ctx, viewer, event));
   // Hashed as this reader gets them, so that a new block or language counts as a change.
-  const readable = await limitText(ctx, viewer, tournamentParts, parts);
-  const [details, entries, schedule] = [readable.details, readable.entries, readable.schedule].map(
-    hashOf,
-  );
+  const parts = await limitText(ctx, viewer, tournamentParts, whole);
+  const [details, entries, schedule] = [parts.details, parts.entries, parts.schedule].map(hashOf);
   const [heldDrawId, heldChangeNo, ...held] = since.split('.');
   const holdsDraw = heldDrawId === drawId;
   return {

@@ -1,31 +1,27 @@
 /** All the categories of an event, and the people in them. */
+import { oncePerObject } from '@core/oncePerObject';
 import { foldForSearch } from '@core/text';
 import { eq } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import type { Context } from '../../context';
 import { eventIdOf } from '../lock';
-import { readEvent } from '../recent';
-import type { StoredEvent } from '../stored';
+import { readEvents } from '../recent';
+import type { StoredEvent, StoredPlayer } from '../stored';
 import { tournaments } from '../tables';
 import { playersOf } from './guests';
 
-async function eachCategory(
-  { categories }: StoredEvent,
-  read: (id: string) => Promise<StoredEvent>,
-): Promise<StoredEvent[]> {
-  const all: StoredEvent[] = [];
-  for (const { id } of categories) all.push(await read(id));
-  return all;
-}
+const idsOf = ({ categories }: StoredEvent): string[] => categories.map(({ id }) => id);
 
 /** For a read, in the order they were added. Readers share them, so none may change them. */
-export function readCategories(ctx: Context, event: StoredEvent): Promise<StoredEvent[]> {
-  return eachCategory(event, async (id) => (id === event.id ? event : readEvent(ctx, id)));
+export async function readCategories(ctx: Context, event: StoredEvent): Promise<StoredEvent[]> {
+  const ids = idsOf(event);
+  const others = await readEvents(ctx, without(ids, event.id));
+  return others.toSpliced(ids.indexOf(event.id), 0, event);
 }
 
 /** For a change, as they are now. Locking one category locks them all. */
 export function loadCategories(ctx: Context, locked: StoredEvent): Promise<StoredEvent[]> {
-  return eachCategory(locked, (id) => readEvent(ctx, id));
+  return readEvents(ctx, idsOf(locked));
 }
 
 /** Whoever asks, and none if it is gone. */
@@ -37,20 +33,29 @@ export async function categoryIdsOf({ db }: Context, id: string): Promise<string
   return rows.map((row) => row.id);
 }
 
+const foldedNameOf = oncePerObject(({ name, account }: StoredPlayer) =>
+  foldForSearch(name || (account?.name ?? '')),
+);
+
 /** A guest is the account that has their place in another category, or else the only one there of their name. */
 function accountsOfGuests(categories: StoredEvent[]): Map<string, string> {
   const seats = categories.flatMap((category) =>
-    playersOf(category).map(({ personId, name, account }) => ({
-      personId,
+    playersOf(category).map((player) => ({
+      personId: player.personId,
       category,
-      accountId: account?.id,
-      name: foldForSearch(name || (account?.name ?? '')),
+      accountId: player.account?.id,
+      name: foldedNameOf(player),
     })),
   );
-  const holders = seats.filter(({ accountId, name }) => accountId && name);
+  const holders = seats.filter(({ accountId }) => accountId);
+  const clues = new Set(holders.flatMap(({ personId, name }) => [personId, name]));
+  const guests = seats.filter(
+    ({ accountId, personId, name }) => !accountId && (clues.has(personId) || clues.has(name)),
+  );
   const accounts = new Map<string, string>();
-  for (const [personId, own] of Object.entries(groupBy(seats, (seat) => seat.personId))) {
-    const namesakes = holders.filter(({ name }) => name === own[0].name);
+  for (const { personId } of guests) {
+    const own = seats.filter((seat) => seat.personId === personId);
+    const namesakes = holders.filter(({ name }) => name && name === own[0].name);
     const isOnePerson = namesakes.every(
       ({ accountId, category }) =>
         accountId === namesakes[0].accountId && own.every((seat) => seat.category !== category),

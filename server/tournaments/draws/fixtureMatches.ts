@@ -2,9 +2,10 @@ import type { FixtureMatch, Tournament } from '@core/api/tournamentShapes';
 import { matchingSide, sideOf, statusAt } from '@core/matches';
 import { scoreSeenBy } from '@core/scoring';
 import { DrawReader } from '@core/tournament';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { preparedQuery, type Given } from '../../db/prepared';
 import { matches, type Match } from '../../matches/tables';
 import { organises } from '../access';
 import { accountIdsOf, drawOf, type StoredEvent } from '../stored';
@@ -19,6 +20,26 @@ function loggedFor(event: StoredEvent, no: number, match: Match): FixtureMatch['
   return side ? { score: scoreSeenBy(side, match.score), playedOn: match.playedOn } : null;
 }
 
+const IS_UNSETTLED = sql`(matches.status <> 'confirmed' or matches.dispute_reason is not null or matches.organiser_id is null)`;
+
+const findMatches = preparedQuery(
+  (db, given: Given<{ eventId: string; viewerId: string; isOrganiser: boolean }>) =>
+    db
+      .select({ no: fixtures.no, match: matches })
+      .from(fixtures)
+      .innerJoin(matches, eq(matches.fixtureId, fixtures.id))
+      .where(
+        and(
+          eq(fixtures.tournamentId, given.eventId),
+          or(
+            given.isOrganiser && IS_UNSETTLED,
+            sql`exists (select from match_players where match_id = matches.id and user_id = ${given.viewerId})`,
+          ),
+        ),
+      )
+      .orderBy(fixtures.no),
+);
+
 /** The viewer's own matches in an event and, for its organiser, all that aren't settled. */
 export async function fixtureMatches(
   { db, now }: Context,
@@ -29,19 +50,7 @@ export async function fixtureMatches(
   if (!event.plan || !(isOrganiser || accountIdsOf(event.entries).includes(viewer.id))) {
     return { matches: [], disputed: [] };
   }
-  const isOwn = sql`exists (select from match_players where match_id = matches.id and user_id = ${viewer.id})`;
-  const isUnsettled = sql`(matches.status <> 'confirmed' or matches.dispute_reason is not null or matches.organiser_id is null)`;
-  const rows = await db
-    .select({ no: fixtures.no, match: matches })
-    .from(fixtures)
-    .innerJoin(matches, eq(matches.fixtureId, fixtures.id))
-    .where(
-      and(
-        eq(fixtures.tournamentId, event.id),
-        isOrganiser ? sql`(${isUnsettled} or ${isOwn})` : isOwn,
-      ),
-    )
-    .orderBy(fixtures.no);
+  const rows = await findMatches(db, { eventId: event.id, viewerId: viewer.id, isOrganiser });
   const shown = rows.map(({ no, match }) => ({
     no,
     matchId: sideOf(match.lineUp, viewer.id) ? match.id : null,
