@@ -1,5 +1,6 @@
 import { difference, groupBy, sortBy, uniq } from 'es-toolkit/array';
-import { daysAfter, instantAt, type Day } from '../time';
+import { memoize } from 'es-toolkit/function';
+import { dayIn, type Day } from '../time';
 import type { HealthDay, Workout } from './summarise';
 import { workoutsOfMatches, type MatchTimes } from './workoutsOfMatches';
 
@@ -18,13 +19,13 @@ function findWorkouts<Match extends PlayedMatch>(
   workouts: Workout[],
 ): Map<Match, Workout> {
   const found = new Map<Match, Workout>();
+  const workoutsByDayIn = memoize((timeZone: string) =>
+    groupBy(workouts, ({ startsAt }) => dayIn(timeZone, startsAt)),
+  );
   const byDay = groupBy(matches, ({ playedOn, timeZone }) => `${playedOn} ${timeZone}`);
   for (const sameDay of Object.values(byDay)) {
     const [{ playedOn, timeZone }] = sameDay;
-    const [start, end] = [playedOn, daysAfter(playedOn, 1)].map((day) => +instantAt(timeZone, day));
-    const possible = difference(workouts, [...found.values()]).filter(
-      ({ startsAt }) => start <= Date.parse(startsAt) && Date.parse(startsAt) < end,
-    );
+    const possible = difference(workoutsByDayIn(timeZone)[playedOn] ?? [], [...found.values()]);
     for (const [place, index] of workoutsOfMatches(sameDay, possible).entries())
       if (index !== null) found.set(sameDay[place], possible[index]);
   }

@@ -1,13 +1,23 @@
 import { day, type Page } from '@core/api/fields';
 import type { LinkedDay } from '@core/api/club/health';
-import { daysAfter } from '@core/time';
+import { daysAfter, type Day } from '@core/time';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { preparedQuery, type Given } from '../../db/prepared';
 import { matchPlayers } from '../../matches/tables';
 import { healthDays } from '../tables';
 import { daysWithMatches, MOST_DAYS_MOVED } from './daysWithMatches';
+
+const findDays = preparedQuery((db, { userId, before }: Given<{ userId: string; before?: Day }>) =>
+  db
+    .select({ day: healthDays.day })
+    .from(healthDays)
+    .where(and(eq(healthDays.userId, userId), before && lt(healthDays.day, before)))
+    .orderBy(desc(healthDays.day))
+    .limit(PAGE_LIMIT),
+);
 
 export async function listHealthDays(
   ctx: Context,
@@ -15,12 +25,7 @@ export async function listHealthDays(
   cursor?: string,
 ): Promise<Page<LinkedDay>> {
   const before = readCursor(cursor, day);
-  const rows = await ctx.db
-    .select({ day: healthDays.day })
-    .from(healthDays)
-    .where(and(eq(healthDays.userId, viewer.id), before ? lt(healthDays.day, before) : undefined))
-    .orderBy(desc(healthDays.day))
-    .limit(PAGE_LIMIT);
+  const rows = await findDays(ctx.db, { userId: viewer.id, before });
   const { items, next } = toPage(rows, (stored) => stored.day);
   if (items.length === 0) return { items: [], next };
   // Pages leave no gap, since a match abroad can take its workout to a day that has no totals.

@@ -7,6 +7,7 @@ import { and, eq, gte, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { Viewer } from '../../accounts/viewer';
 import type { Context } from '../../context';
+import { preparedQuery, type Given } from '../../db/prepared';
 import { proposed } from '../../db/upsert';
 import { healthDays, healthLinks } from '../tables';
 
@@ -15,8 +16,12 @@ const toLink = (row: typeof healthLinks.$inferSelect): HealthLink => ({
   syncedAt: row.syncedAt?.toISOString() ?? null,
 });
 
+const findLink = preparedQuery((db, { userId }: Given<{ userId: string }>) =>
+  db.select().from(healthLinks).where(eq(healthLinks.userId, userId)),
+);
+
 export async function findHealthLink({ db }: Context, userId: string): Promise<HealthLink | null> {
-  const [row] = await db.select().from(healthLinks).where(eq(healthLinks.userId, userId));
+  const [row] = await findLink(db, { userId });
   return row ? toLink(row) : null;
 }
 
