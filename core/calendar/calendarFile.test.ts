@@ -11,7 +11,6 @@ test('a calendar file holds the instant in UTC, and typed text stays text', asyn
       note: 'Bring balls\rEND:VEVENT\r\nBEGIN:VEVENT',
       start: new Date('2027-07-01T18:00+01:00'),
       end: new Date('2027-07-01T20:00+01:00'),
-      timeZone: 'Europe/Lisbon',
     },
   ]);
   expect(file.split(/[\r\n]+/)).toEqual(

@@ -6,7 +6,7 @@ import { t } from '../language';
 import { contestName } from '../ranking';
 import { endOf } from '../schedule';
 
-export interface CalendarEvent {
+export interface CalendarEntry {
   id: string;
   version: number;
   title: string;
@@ -14,15 +14,26 @@ export interface CalendarEvent {
   note: string;
   start: Date;
   end: Date;
+}
+
+export interface CalendarEvent extends CalendarEntry {
   timeZone: string;
 }
 
+/** All that a calendar says of a match. */
+export interface CalendarMatch extends Pick<
+  Invite,
+  'id' | 'version' | 'sport' | 'discipline' | 'startsAt' | 'town' | 'court' | 'opening' | 'fixture'
+> {
+  others: Pick<Invite['others'][number], 'id' | 'name' | 'answer' | 'isHost'>[];
+}
+
 /** Its court, or the venue and court that an organiser booked; empty if it has neither. */
-export function placeName({ court, fixture }: Invite): string {
+export function placeName({ court, fixture }: CalendarMatch): string {
   return court?.name ?? compact([fixture?.venue, fixture?.court]).join(', ');
 }
 
-export function planOf(invite: Invite): CalendarEvent {
+export function calendarEntryOf(invite: CalendarMatch, note: string): CalendarEntry {
   const others = [...otherPlayersOf(invite), ...(invite.opening?.guests ?? [])];
   const names = isOneMatch(invite) ? others.map(({ name }) => name) : [];
   const contest = contestName(invite);
@@ -33,9 +44,12 @@ export function planOf(invite: Invite): CalendarEvent {
     version: invite.version,
     title: compact([invite.fixture?.eventName, match]).join(': '),
     place: compact([placeName(invite), invite.court?.address, invite.town.name]).join(', '),
-    note: invite.note,
+    note,
     start: new Date(invite.startsAt),
     end: endOf(invite),
-    timeZone: invite.city.timeZone,
   };
+}
+
+export function planOf(invite: Invite): CalendarEvent {
+  return { ...calendarEntryOf(invite, invite.note), timeZone: invite.city.timeZone };
 }

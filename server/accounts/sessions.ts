@@ -20,7 +20,7 @@ export async function openSession({ db, now }: Context, userId: string): Promise
 }
 
 // Plain SQL, since blocks are a later area.
-const HAS_BLOCKS = sql<boolean>`(exists (select from blocks where blocker_id = users.id)
+export const HAS_BLOCKS = sql<boolean>`(exists (select from blocks where blocker_id = users.id)
   or exists (select from blocks where blocked_id = users.id))`;
 
 const sessionQuery = preparedOnce((db) =>

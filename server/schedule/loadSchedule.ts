@@ -9,15 +9,22 @@ import { loadBookedFixtures } from './bookedFixtures';
 
 const LONGEST_SCHEDULE = 100;
 
+/** Agreed matches with the player's booked fixtures among them, soonest first. */
+export async function withBookedFixtures<Match extends Pick<Invite, 'id' | 'startsAt'>>(
+  ctx: Context,
+  player: Viewer,
+  range: ScheduleRange,
+  agreed: Promise<Match[]>,
+): Promise<(Match | Invite)[]> {
+  const [own, booked] = await Promise.all([agreed, loadBookedFixtures(ctx, player, range.since)]);
+  return sortBy([...own, ...booked], ['startsAt', 'id']).slice(0, range.limit);
+}
+
 /** A player's agreed matches and booked fixtures, soonest first: by default, those that aren't over. */
-export async function loadSchedule(
+export function loadSchedule(
   ctx: Context,
   player: Viewer,
   range: ScheduleRange = { since: subHours(ctx.now, MATCH_HOURS), limit: LONGEST_SCHEDULE },
 ): Promise<Invite[]> {
-  const planned = await Promise.all([
-    loadAgreed(ctx, player, range),
-    loadBookedFixtures(ctx, player, range.since),
-  ]);
-  return sortBy(planned.flat(), ['startsAt', 'id']).slice(0, range.limit);
+  return withBookedFixtures(ctx, player, range, loadAgreed(ctx, player, range));
 }
