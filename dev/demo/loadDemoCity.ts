@@ -4,6 +4,7 @@ import { measureStaleLevels } from '@server/matches/strengths';
 import { addDemoAmericanos } from './americanos';
 import { addDemoBoxes } from './boxes';
 import { addCast } from './cast';
+import { rewindChance } from './chance';
 import { addDemoChat } from './chat';
 import { addDemoClub } from './club';
 import { addDemoCourts } from './courts';
@@ -38,6 +39,7 @@ const STEPS = [
 export function loadDemoCity(runtime: Runtime): Promise<void> {
   return inTransaction(contextOf(runtime), async (ctx) => {
     if ((await ctx.db.$count(users)) > 0) return;
+    rewindChance();
     const cast = await addCast(ctx);
     for (const step of STEPS) await step(ctx, cast);
     await measureStaleLevels(ctx);

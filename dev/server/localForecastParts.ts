@@ -10,10 +10,9 @@ const SPELL: Omit<DayWeather, 'day'>[] = [
   { sky: 'showers', high: 17, low: 12, rainPercent: 75, rainMm: 6.4, windKmh: 27 },
 ];
 
-const madeUpWeather: ForecastSource = async (_, timeZone) =>
-  forecastDays(dayIn(timeZone, new Date())).map((day, ahead) => ({ day, ...SPELL[ahead] }));
-
 /** The same three days everywhere, unless the settings name a real source. */
-export function localForecastParts(settings: Settings): Partial<Parts> {
+export function localForecastParts(settings: Settings, clock: Parts['clock']): Partial<Parts> {
+  const madeUpWeather: ForecastSource = async (_, timeZone) =>
+    forecastDays(dayIn(timeZone, clock())).map((day, ahead) => ({ day, ...SPELL[ahead] }));
   return settings.FORECAST_URL ? {} : { forecasts: madeUpWeather };
 }

@@ -23,10 +23,11 @@ export function startLocalServer(
   parts: Partial<Parts> = {},
 ): Promise<RunningServer> {
   const settings = readSettings({ ...LOCAL_SETTINGS, ...environment, SMTP_URL: inbox.smtpUrl });
+  const real = realParts(settings);
   return startServer(settings, {
-    ...realParts(settings),
+    ...real,
     sms: inbox.sms,
-    ...localForecastParts(settings),
+    ...localForecastParts(settings, parts.clock ?? real.clock),
     ...localPurchaseParts,
     ...parts,
   });

@@ -4,7 +4,7 @@ import { boxOf } from '../support/contacts';
 import { anaAndMarta } from '../support/invites';
 import { bubble, write } from './chatting';
 import { expect, fill, press, snap, test } from './fixtures';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 
 test('a proposal keeps its place among messages without a signal, and arrives once @contacts', async ({
   server,
@@ -13,7 +13,7 @@ test('a proposal keeps its place among messages without a signal, and arrives on
   server.clock.set(TUESDAY);
   const [ana, marta] = await anaAndMarta(server);
   const { threadId } = await say(server, marta, ana, 'Friday?');
-  const page = await atTime(open(ana, `/chats/${threadId}`));
+  const page = await open(ana, `/chats/${threadId}`);
   await press(page, 'Propose a match');
   await expect(button(page, 'Send invite')).toBeVisible();
   await press(page, 'Back');

@@ -9,6 +9,8 @@ test('a server that answers again wakes the socket, without its wait running out
   const [ana, marta] = await anaAndMarta(server);
   await say(server, marta, ana, 'Hello');
   const page = await open(ana, '/manifest.json');
+  const sockets = [];
+  page.on('websocket', (socket) => sockets.push(socket));
   await page.clock.install();
   await page.goto('/chats');
   await expect(shown(page, 'Hello')).toBeVisible();
@@ -17,9 +19,9 @@ test('a server that answers again wakes the socket, without its wait running out
     await expect(shown(page, 'You’re offline')).toBeVisible();
     // From here on no timer fires.
     await page.clock.pauseAt(Date.now() + 60_000);
-    await page.waitForTimeout(500);
+    await expect.poll(() => sockets.every((socket) => socket.isClosed())).toBe(true);
+    sockets.length = 0;
   });
-  const opening = page.waitForEvent('websocket');
   await press(page, /^Marta Reis/);
-  expect((await opening).url()).toContain('/api/live');
+  await expect.poll(() => sockets[0]?.url()).toContain('/api/live');
 });

@@ -1,7 +1,7 @@
 import { askToConnect } from '../support/contacts';
 import { agree, anaAndMarta, invite, withdraw } from '../support/invites';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 
 test('three unseen requests make a badge of 3, and of none after opening Received @contacts @acceptance', async ({
   server,
@@ -64,7 +64,7 @@ test('notices and the reminder reach the device through Push, and open their mat
   const [ana, marta] = await anaAndMarta(server);
   await agree(ana, marta, { startsAt: '2031-03-04T18:00:00Z' });
   const calledOff = await agree(marta, ana, { startsAt: '2031-03-04T13:00:00Z' });
-  const page = await open(ana);
+  const page = await open(ana, '/api/health');
   await page.addInitScript(() => {
     window.raised = [];
     window.Notification = class {
@@ -75,7 +75,7 @@ test('notices and the reminder reach the device through Push, and open their mat
       }
     };
   });
-  await atTime(page);
+  await page.goto('/');
   const raised = () => page.evaluate(() => window.raised.map(({ body }) => body));
   await expect(button(page, 'Notices, 1 new')).toBeVisible();
 

@@ -20,13 +20,10 @@ test('without a network for weather, a court loads with “Forecast unavailable�
   const manager = await server.addUser();
   const served = await addCourt(manager);
   const cutOff = await addCourt(manager, { name: 'Jamor Courts', pin: { lat: 38.7, lng: -9.25 } });
-  const noon = new Date('2026-02-06T12:00Z');
-  server.clock.set(noon);
+  server.clock.set('2026-02-06T12:00Z');
   source.now = server.clock.now;
 
-  const page = await open(await server.addUser(), '/api/health');
-  await page.clock.setSystemTime(noon);
-  await page.goto(`/courts/${served.id}`);
+  const page = await open(await server.addUser(), `/courts/${served.id}`);
   await expect(
     page.getByRole('img', {
       name: 'Tomorrow · Snow · High -5° · Low -18° · Rain 40% · Wind 12 mph',

@@ -8,6 +8,7 @@ import {
 import { SESSION_COOKIE } from '@server/accounts/credentials';
 import { startTestServer, type TestServer } from '../support/server';
 import { wholeAppLoaded } from '../support/webLoad';
+import { setClock } from './clock';
 
 interface Fixtures {
   serverOptions: Parameters<typeof startTestServer>[0];
@@ -15,7 +16,7 @@ interface Fixtures {
   expectedNotes: RegExp | null;
   /** A server and database of this test's own. */
   server: TestServer;
-  /** Opens the app in a browser of its own, signed in as this user or as nobody. */
+  /** Opens the app in a browser of its own, at the server's time, signed in as this user or as nobody. */
   open: (
     user: { token: string } | null,
     path?: string,
@@ -49,6 +50,7 @@ export const test = base.extend<Fixtures>({
             httpOnly: true,
           },
         ]);
+      if (server.clock?.isMoved()) await setClock(context, server.clock.now());
       const page = await context.newPage();
       page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
       page.on('console', (message) => {

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { addCourt } from '../server/courts/anyCourt';
 import { agree, anaAndMarta, join } from '../support/invites';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 
 const EVENINGS = [3, 4].map((weekday) => ({ weekday, startHour: 18, endHour: 21 }));
 const choose = (page, name) => page.getByRole('radio', { name }).click();
@@ -30,8 +30,8 @@ test('an invite is sent, moved, agreed, put in a calendar and cancelled @contact
   const rui = await server.addUser({ name: 'Rui Neves' });
   await addCourt(rui, { name: 'Jamor Courts' });
   await agree(rui, marta, { startsAt: '2031-03-05T19:00:00Z' });
-  const anas = await atTime(open(ana, '/', { permissions: ['clipboard-read', 'clipboard-write'] }));
-  const martas = await atTime(open(marta));
+  const anas = await open(ana, '/', { permissions: ['clipboard-read', 'clipboard-write'] });
+  const martas = await open(marta);
 
   await press(anas, /Marta Reis/);
   await press(anas, 'Invite to play');
@@ -89,7 +89,7 @@ test('a doubles invite starts from a court, and what is wrong shows at its field
 }) => {
   const [ana] = await anaAndMarta(server, { sports: ['tennis', 'padel'] });
   const court = await addCourt(ana, { name: 'Padel do Tejo', sports: ['padel'] });
-  const page = await atTime(open(ana, `/invite?courtId=${court.id}`));
+  const page = await open(ana, `/invite?courtId=${court.id}`);
   await fill(page, 'Day', '2031-03-04');
   await fill(page, 'Time', '08:00');
   await press(page, 'Send invite');
@@ -110,7 +110,7 @@ test('an open match that needs a fourth is joined, left and filled @contacts', a
   open,
 }) => {
   const [ana, marta] = await anaAndMarta(server, { availability: EVENINGS });
-  const anas = await atTime(open(ana, '/players?view=open'));
+  const anas = await open(ana, '/players?view=open');
   await expect(shown(anas, 'No open matches at your level')).toBeVisible();
   await snap(anas, 'open-empty');
 
@@ -122,7 +122,7 @@ test('an open match that needs a fourth is joined, left and filled @contacts', a
   await press(anas, 'Post match');
   await expect(shown(anas, 'Needs a fourth')).toBeVisible();
 
-  const martas = await atTime(open(marta, '/players?view=open'));
+  const martas = await open(marta, '/players?view=open');
   await expect(shown(martas, 'Needs a fourth')).toBeVisible();
   await snap(martas, 'open-list');
   await press(martas, 'Join');

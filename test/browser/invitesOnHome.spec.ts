@@ -2,7 +2,7 @@ import { historyApi } from '@core/api/matchHistory';
 import { addCourt } from '../server/courts/anyCourt';
 import { agree, anaAndMarta } from '../support/invites';
 import { expect, press, shown, snap, test } from './fixtures';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 import { keyIn } from './scoring';
 import { openPending } from './tabs';
 
@@ -19,7 +19,7 @@ test('Home shows an 18:00 match at 19:59, and not at 20:01 @contacts @mirror @ac
   open,
 }) => {
   const [ana] = await agreeForSix(server);
-  const page = await atTime(open(ana));
+  const page = await open(ana);
   const nextMatch = button(page, /^Today 18:00 · Marta Reis/);
   await expect(nextMatch).toContainText('Jamor Courts');
   await snap(page, 'home-next-match');
@@ -46,7 +46,7 @@ test('from Home, a two-set result is sent in 7 taps or fewer @contacts', async (
 }) => {
   const [ana, marta] = await agreeForSix(server);
   server.clock.set('2031-03-05T08:00:00Z');
-  const page = await atTime(open(ana), '2031-03-05T08:00:00Z');
+  const page = await open(ana);
   await page.evaluate(() => {
     window.taps = 0;
     addEventListener('pointerdown', () => window.taps++, true);
@@ -74,9 +74,8 @@ test('without a signal Home asks for the score too, and stops once it waits to b
   open,
 }) => {
   const [ana] = await agreeForSix(server);
-  const page = await atTime(open(ana));
+  const page = await open(ana);
   await expect(shown(page, 'Jamor Courts')).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await page.clock.fastForward('12:00:00');
 

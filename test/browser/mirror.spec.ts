@@ -283,9 +283,12 @@ test('a double tap starts one session, which keeps the screen on in Safari @mirr
   await page.evaluate(safariWakeLock);
 
   const tapWhereEndWillBe = () => page.mouse.click(x + 0.8 * width, y + height / 2);
+  // No time passes between the taps, however slow the machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
   await tapWhereEndWillBe();
-  await page.waitForFunction(() => document.body.innerText.includes('End session'));
+  await expect(shown(page, 'End session')).toBeVisible();
   await tapWhereEndWillBe();
+  await page.clock.resume();
   await expect(shown(page, /Looking for you|Following you/)).toBeVisible(PATIENTLY);
   expect((await player.call(mirrorApi.list)).items).toEqual([]);
   expect(await page.evaluate(() => window.locksHeld)).toBeGreaterThan(0);

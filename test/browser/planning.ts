@@ -3,10 +3,7 @@ import type { Page } from '@playwright/test';
 /** A Tuesday morning on which Lisbon keeps UTC. */
 export const TUESDAY = '2031-03-04T09:00:00Z';
 
-/**
- * Starts the app again on a device whose clock runs from this instant.
- * `TZDate` can't extend the browser's fake `Date`, so only the device's own zone is right then.
- */
+/** Starts the app again at a later instant. */
 export async function atTime(opening: Page | Promise<Page>, instant: string = TUESDAY) {
   const page = await opening;
   await page.clock.setSystemTime(instant);

@@ -57,12 +57,12 @@ test(
     await page.route(/\/api\/.*sport=padel/, () => {});
     await expect(shown(page, '30 pts')).toBeVisible();
     await openTab(page, 'Padel');
-    await expect(shown(page, /30 pts|Rui Neves/)).toBeHidden({ timeout: 2000 });
+    await expect(shown(page, /30 pts|Rui Neves/)).toBeHidden();
 
     await page.goto('/history?sport=tennis');
     await expect(shown(page, '100%')).toBeVisible();
     await choose(page, 'Padel');
-    await expect(shown(page, /100%|Rui Neves/)).toBeHidden({ timeout: 2000 });
+    await expect(shown(page, /100%|Rui Neves/)).toBeHidden();
   },
 );
 

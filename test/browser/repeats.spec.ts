@@ -9,7 +9,7 @@ import { addMember } from '../support/members';
 import { openEvent } from '../support/tournaments';
 import { fillEssentials, photoFile, pickFiles } from './courtEditor';
 import { expect, fill, press, shown, snap, test } from './fixtures';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 
 /** The statuses that the page's writes to this path get. */
 function watchWrites(page: Page, path: RegExp) {
@@ -40,7 +40,7 @@ test('Post match, sent again after a lost answer, posts one @contacts', async ({
   const [ana, marta] = await anaAndMarta(server, {
     availability: [{ weekday: 3, startHour: 18, endHour: 21 }],
   });
-  const page = await atTime(open(ana, '/players?view=open'));
+  const page = await open(ana, '/players?view=open');
   await loseNextAnswer(page, '**/api/open-matches');
   await press(page, 'Post a match');
   await page
@@ -117,7 +117,7 @@ test('a stale form is refused, and then saves both changes @club', async ({ serv
   const host = await addMember(server);
   const { id } = await host.call(groupsApi.create, { body: { name: 'Early birds', about: '' } });
   const params = { id };
-  const page = await open(host);
+  const page = await open(host, '/api/health');
   // Without its socket, the page doesn't hear of the other device's edit.
   await page.routeWebSocket(/\/api\//, () => {});
   await page.goto(`/club/groups/${id}/edit`);

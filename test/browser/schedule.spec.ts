@@ -18,7 +18,7 @@ test('a league fixture is booked, rearranged by its players, and scored from Hom
 }) => {
   const [ana, marta] = await anaAndMarta(server);
   const league = await leagueOf(server, [ana, marta]);
-  const page = await atTime(open(ana, `/tournaments/${league.id}/matches/${league.fixture.no}`));
+  const page = await open(ana, `/tournaments/${league.id}/matches/${league.fixture.no}`);
   await expect(button(page, 'Propose a time')).toBeVisible();
   await expect(button(page, 'Chat with Marta')).toBeVisible();
   await snap(page, 'fixture-to-arrange');
@@ -38,8 +38,9 @@ test('a league fixture is booked, rearranged by its players, and scored from Hom
   await expect(shown(page, 'Agreed')).toBeVisible();
   await snap(page, 'fixture-agreed');
 
-  const organisers = await atTime(
-    open(league.organiser, `/tournaments/${league.id}/matches/${league.fixture.no}`),
+  const organisers = await open(
+    league.organiser,
+    `/tournaments/${league.id}/matches/${league.fixture.no}`,
   );
   await expect(button(organisers, /19:00.*Agreed by its players/)).toBeVisible();
   await snap(organisers, 'fixture-agreed-for-organiser');
@@ -62,7 +63,7 @@ test('Home asks how a booked fixture went, and its keypad has that day @tourname
   const [ana, marta] = await anaAndMarta(server);
   await (await leagueOf(server, [ana, marta])).book(FRIDAY);
   server.clock.set('2031-03-08T09:00:00Z');
-  const page = await atTime(open(ana), '2031-03-08T09:00:00Z');
+  const page = await open(ana);
   await expect(shown(page, 'How did it go?')).toBeVisible();
   await snap(page, 'how-did-the-fixture-go');
   await press(page, /^How did it go/);
@@ -80,7 +81,7 @@ test('an open form follows the other player’s court, and a declined change lea
   const [ana, marta] = await anaAndMarta(server);
   const court = await addCourt(marta, { name: 'Jamor Courts' });
   const match = await agree(ana, marta, { startsAt: FRIDAY });
-  const page = await atTime(open(ana, `/invites/${match.id}`));
+  const page = await open(ana, `/invites/${match.id}`);
   await press(page, 'Propose another time or court');
   await fill(page, 'Time', '19:30');
   await propose(marta, match, { startsAt: FRIDAY, courtId: court.id });
@@ -104,7 +105,7 @@ test('a plan takes “They didn’t come”, then shows it and offers no second 
   const [ana, marta] = await anaAndMarta(server);
   const match = await agree(ana, marta, { startsAt: FRIDAY });
   server.clock.set('2031-03-08T09:00:00Z');
-  const page = await atTime(open(ana), '2031-03-08T09:00:00Z');
+  const page = await open(ana);
   await expect(shown(page, 'How did it go?')).toBeVisible();
   await snap(page, 'how-did-it-go');
   await openPending(page);
@@ -124,9 +125,7 @@ test('a calendar address is made, copied and replaced @contacts', async ({ serve
   const [ana, marta] = await anaAndMarta(server);
   await agree(ana, marta, { startsAt: FRIDAY });
   await (await leagueOf(server, [ana, marta])).book('2031-03-09T10:00:00Z');
-  const page = await atTime(
-    open(ana, '/schedule', { permissions: ['clipboard-read', 'clipboard-write'] }),
-  );
+  const page = await open(ana, '/schedule', { permissions: ['clipboard-read', 'clipboard-write'] });
   await expect(shown(page, 'Booked')).toBeVisible();
   await snap(page, 'schedule-mixed');
   await press(page, 'Show in your calendar');
@@ -149,7 +148,7 @@ test('a guardian sees what is worrying about a match, and calls it off @youth', 
     ['Tiago Matos', 'Lara Pinto'].map((name) => server.addYouth({ name })),
   );
   await agree(tiago, lara, { startsAt: '2031-03-07T21:30:00Z' });
-  const page = await atTime(open(tiago.guardian, '/notices'));
+  const page = await open(tiago.guardian, '/notices');
   await press(page, /Tiago Matos has agreed a match with Lara/);
   await expect(shown(page, 'No place set')).toBeVisible();
   await snap(page, 'guardian-match');

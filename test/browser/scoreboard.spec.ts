@@ -4,7 +4,7 @@ import { agree } from '../support/invites';
 import { drawnEvent, openEvent } from '../support/tournaments';
 import { choose, expect, press, shown, snap, test } from './fixtures';
 import { accessFaults, clippedText, shortenedText } from './inspect';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 import { storedOnDevice } from './storedOnDevice';
 
 const tag = { tag: '@weekly' };
@@ -23,9 +23,8 @@ test(
     server.clock.set(TUESDAY);
     const [ana, rui] = [await server.addUser(), await server.addUser({ name: 'Rui Neves' })];
     const plan = await agree(ana, rui, { startsAt: '2031-03-04T18:00:00Z' });
-    const onCourt = '2031-03-04T18:05:00Z';
-    server.clock.set(onCourt);
-    const page = await atTime(open(ana, `/invites/${plan.id}`), onCourt);
+    server.clock.set('2031-03-04T18:05:00Z');
+    const page = await open(ana, `/invites/${plan.id}`);
     await snap(page, 'scoreboard-plan');
     await press(page, /Keep score/);
     await snap(page, 'scoreboard-start');

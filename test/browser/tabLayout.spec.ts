@@ -4,7 +4,7 @@ import { agree, postOpen } from '../support/invites';
 import { logWin, playMatch } from '../support/matches';
 import { expect, openTab, press, shown, snap, test } from './fixtures';
 import { clippedText, shortenedText } from './inspect';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 import { openPending } from './tabs';
 
 const tag = { tag: '@screens' };
@@ -20,9 +20,8 @@ async function openAsBusyPlayer(server, open): Promise<Page> {
   await weeklyGame(rui, [ana], { startsAt: '2031-03-07T19:00:00Z' });
   await postOpen(ines, { startsAt: '2031-03-08T10:00:00Z' });
   await logWin(ines, ana);
-  const nextDay = '2031-03-05T09:00:00Z';
-  server.clock.set(nextDay);
-  return atTime(open(ana, '/', { viewport: { width: 390, height: 844 } }), nextDay);
+  server.clock.set('2031-03-05T09:00:00Z');
+  return open(ana, '/', { viewport: { width: 390, height: 844 } });
 }
 
 test(

@@ -6,7 +6,7 @@ import { addMember } from '../support/members';
 import { openEvent } from '../support/tournaments';
 import { choose, expect, openTab, press, test } from './fixtures';
 import { moveTo } from './moveTo';
-import { atTime, TUESDAY } from './planning';
+import { TUESDAY } from './planning';
 import { filterBy } from './tabs';
 
 const tag = { tag: '@matches' };
@@ -102,9 +102,8 @@ test('a plan that has been played logs its own match', tag, async ({ server, ope
   const ana = await server.addUser({ sports });
   const rui = await server.addUser({ name: 'Rui Neves', sports });
   const plan = await agree(ana, rui, { sport: 'padel', startsAt: '2031-03-04T18:00:00Z' });
-  const nextDay = '2031-03-05T09:00:00Z';
-  server.clock.set(nextDay);
-  const page = await atTime(open(ana), nextDay);
+  server.clock.set('2031-03-05T09:00:00Z');
+  const page = await open(ana);
   await expectLog(page, /^How did it go/, 'Padel singles', rui.name);
   await moveTo(page, `/invites/${plan.id}`);
   await expectLog(page, 'Add a score', 'Padel singles', rui.name);

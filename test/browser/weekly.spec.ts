@@ -14,7 +14,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
   test.slow();
   server.clock.set(TUESDAY);
   const [ana, marta, rui, ines, hugo, ...others] = await addPadelPlayers(server, 10);
-  const anas = await atTime(open(ana, '/open-matches/new'));
+  const anas = await open(ana, '/open-matches/new');
 
   const game = await test.step('the host posts it and names the regulars', async () => {
     await choose(anas, 'A group');
@@ -39,7 +39,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
     return date;
   });
 
-  const martas = await atTime(open(marta));
+  const martas = await open(marta);
   await test.step('one answers on Home', async () => {
     await expect(shown(martas, 'Tomorrow 19:00 · Padel doubles · 2 places left')).toBeVisible();
     await snap(martas, 'weekly-home');
@@ -59,7 +59,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
     await expect(shown(anas, '8 of 8 in')).toBeVisible();
   });
 
-  const iness = await atTime(open(ines, `/invites/${game.id}`));
+  const iness = await open(ines, `/invites/${game.id}`);
   await test.step('the last two wait, one of them by the group’s link', async () => {
     await expect(shown(iness, 'It’s full, so you would join the waiting list.')).toBeVisible();
     await snap(iness, 'weekly-full');
@@ -67,7 +67,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
     await expect(shown(iness, 'You’re next on the waiting list')).toBeVisible();
 
     await press(anas, /^Invite your group/);
-    const hugos = await atTime(open(hugo, await shown(anas, /\/j\//).innerText()));
+    const hugos = await open(hugo, await shown(anas, /\/j\//).innerText());
     await snap(anas, 'weekly-link');
     await press(anas, 'Back');
     await hugos.getByRole('link', { name: 'Join the match' }).click();

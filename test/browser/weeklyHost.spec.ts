@@ -2,7 +2,7 @@ import { connect } from '../support/contacts';
 import { comingDatesOf, sayIn, weeklyGame } from '../support/games';
 import { choose, expect, fill, press, shown, snap, test } from './fixtures';
 import { accessFaults } from './inspect';
-import { atTime, button, TUESDAY } from './planning';
+import { button, TUESDAY } from './planning';
 import { addPadelPlayers, faces, turn, WEDNESDAY } from './weekly';
 import { filterBy } from './tabs';
 
@@ -16,8 +16,8 @@ test('a host approves a stranger, keeps a guest’s place, removes a player and 
 }) => {
   const [ana, marta, rui] = await addPadelPlayers(server, 3);
   const game = await weeklyGame(ana, [marta], PADEL);
-  const anas = await atTime(open(ana, `/invites/${game.id}`));
-  const ruis = await atTime(open(rui, '/players?view=open'));
+  const anas = await open(ana, `/invites/${game.id}`);
+  const ruis = await open(rui, '/players?view=open');
 
   await expect(shown(ruis, 'Every week')).toBeVisible();
   await snap(ruis, 'weekly-list');
@@ -79,8 +79,8 @@ test('a week is moved and skipped, and the game changed and ended @weekly', asyn
   const [ana, marta] = await addPadelPlayers(server, 2);
   const game = await weeklyGame(ana, [marta], PADEL);
   await sayIn(marta, game);
-  const anas = await atTime(open(ana, `/invites/${game.id}`));
-  const martas = await atTime(open(marta, '/schedule'));
+  const anas = await open(ana, `/invites/${game.id}`);
+  const martas = await open(marta, '/schedule');
   const manage = (row: string | RegExp) =>
     press(anas, 'Manage the game').then(() => press(anas, row));
 
@@ -122,7 +122,7 @@ test('a women-only match asks its host for a gender, and women can filter for it
   const [ana, marta] = await addPadelPlayers(server, 2);
   const ines = await server.addUser({ name: 'Inês Costa', sports: ['padel'], gender: 'woman' });
   await weeklyGame(marta, [], { ...PADEL, startsAt: '2031-03-07T19:00:00Z' });
-  const anas = await atTime(open(ana, '/open-matches/new'));
+  const anas = await open(ana, '/open-matches/new');
   await fill(anas, 'Day', '2031-03-05');
   await fill(anas, 'Time', '19:00');
   await press(anas, /^Who can join/);
@@ -134,7 +134,7 @@ test('a women-only match asks its host for a gender, and women can filter for it
   await press(anas, 'Post match');
   await expect(shown(anas, 'Needs 3 players')).toBeVisible();
 
-  const iness = await atTime(open(ines, '/players?view=open'));
+  const iness = await open(ines, '/players?view=open');
   await expect(shown(iness, 'Fri 7 Mar 19:00')).toBeVisible();
   await filterBy(iness, 'Women only');
   await expect(button(iness, /19:00/)).toHaveText([/Ana Silva/]);
@@ -154,7 +154,7 @@ test('a guardian sees that a game is weekly and who plays, and takes the child o
   await connect(yan, bia);
   const game = await weeklyGame(bia, [yan], { startsAt: WEDNESDAY });
   await sayIn(yan, game);
-  const page = await atTime(open(yan.guardian, `/guardian/children/${yan.id}`));
+  const page = await open(yan.guardian, `/guardian/children/${yan.id}`);
   await expect(shown(page, 'Every Wednesday at 19:00')).toBeVisible();
   await expect(shown(page, 'Tomorrow 19:00 with Bia')).toBeVisible();
   await snap(page, 'weekly-guardian');

@@ -1,7 +1,7 @@
 import { sayIn, weeklyGame } from '../support/games';
 import { propose } from '../support/invites';
 import { choose, expect, fill, press, shown, snap, test } from './fixtures';
-import { atTime, TUESDAY } from './planning';
+import { TUESDAY } from './planning';
 import { addPadelPlayers, faces, turn, WEDNESDAY } from './weekly';
 
 test('a host marks a player out, takes a week off, and takes a skip back @weekly', async ({
@@ -12,7 +12,7 @@ test('a host marks a player out, takes a week off, and takes a skip back @weekly
   const [ana, marta] = await addPadelPlayers(server, 2);
   const game = await weeklyGame(ana, [marta], { sport: 'padel', startsAt: WEDNESDAY });
   await sayIn(marta, game);
-  const page = await atTime(open(ana, `/invites/${game.id}`));
+  const page = await open(ana, `/invites/${game.id}`);
 
   await press(page, 'Marta Reis');
   await snap(page, 'weekly-mark-out');
@@ -54,7 +54,7 @@ test('a time that was tried for one week is kept @weekly', async ({ server, open
   const [ana, marta] = await addPadelPlayers(server, 2);
   const game = await weeklyGame(ana, [marta], { sport: 'padel', startsAt: WEDNESDAY });
   await propose(ana, game, { startsAt: '2031-03-06T19:00:00Z' });
-  const page = await atTime(open(ana, `/invites/${game.id}`));
+  const page = await open(ana, `/invites/${game.id}`);
   await press(page, 'Manage the game');
   await press(page, /^Change the game/);
   await fill(page, 'Day', '2031-03-06');

@@ -7,6 +7,7 @@ import { beginSession, forgetSession } from '@/services/accounts/session';
 import { languageLoaded } from '@/services/language/appLanguage';
 import { handInParts } from '@/services/parts';
 import { sessionRestored, useSession } from '@/stores/session';
+import { DEMO_TIME } from '../support/demoTime';
 import { sockets, StandInSocket } from './sockets';
 // Otherwise Babel's work on the app's later parts would count against the first test's time.
 import '@/components/common/gestures/gestureLibraries';
@@ -21,7 +22,7 @@ AppState.currentState = 'active';
 const complaints: unknown[] = [];
 
 // One clock for a whole file, since the app's modules keep their timers from test to test.
-jest.useFakeTimers();
+jest.useFakeTimers({ now: DEMO_TIME });
 
 beforeEach(() => {
   complaints.length = 0;

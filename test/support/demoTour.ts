@@ -24,7 +24,7 @@ const OPENERS: [RegExp, Login][] = [
 export const loginFor = (pattern: string): Login =>
   OPENERS.find(([opens]) => opens.test(pattern))?.[1] ?? 'player';
 
-/** The first of these that a pattern matches picks its thing; `me` is whoever opens it. */
+/** The first of these that a pattern matches picks its thing; `me` is whoever opens it, and `now` the server's time. */
 const THINGS: [RegExp, string][] = [
   [/(share|links)\/:kind/, "'profile' as kind, id from users where id = me"],
   [
@@ -62,7 +62,7 @@ const THINGS: [RegExp, string][] = [
     /tournaments\//,
     "id from tournaments where status = 'running' order by organiser_id = me desc, entrant_count desc",
   ],
-  [/open-matches\//, 'id from invites where host_id = me and is_group and starts_at > now()'],
+  [/open-matches\//, 'id from invites where host_id = me and is_group and starts_at > now'],
   [
     /matches\/:id\/edit/,
     "id from matches where reporter_id = me and status <> 'confirmed' order by created_at desc",
@@ -73,7 +73,7 @@ const THINGS: [RegExp, string][] = [
   ],
   [
     /invites\//,
-    'invite_id from seats where user_id = me and starts_at > now() order by invite_id in (select id from invites where host_id = me and is_group) desc, starts_at',
+    'invite_id from seats where user_id = me and starts_at > now order by invite_id in (select id from invites where host_id = me and is_group) desc, starts_at',
   ],
   [
     /chats\/|threads\//,
@@ -86,7 +86,7 @@ const THINGS: [RegExp, string][] = [
   [/perks\//, 'id from brand_perks'],
   [
     /events\//,
-    'club_events.id from club_events join users using (city_id) where users.id = me and starts_at > now() order by starts_at',
+    'club_events.id from club_events join users using (city_id) where users.id = me and starts_at > now order by starts_at',
   ],
   [/travel\/|trips\//, 'id from trips where user_id = me'],
   [/groups\//, 'id from club_groups order by host_id = me desc'],
@@ -112,7 +112,7 @@ async function idsFor(ctx: Context, pattern: string, userId: string): Promise<st
   const [, query] = THINGS.find(([names]) => names.test(pattern)) ?? [];
   if (!query) throw new Error(`The tour has nothing to open ${pattern} with`);
   const { rows } = await ctx.db.execute<Record<string, string>>(
-    sql`select things.* from (select ${userId}::uuid as me) as opener, lateral (select ${sql.raw(query)} limit 1) as things`,
+    sql`select things.* from (select ${userId}::uuid as me, ${ctx.now}::timestamptz as now) as opener, lateral (select ${sql.raw(query)} limit 1) as things`,
   );
   return Object.values(rows[0] ?? {});
 }

@@ -13,6 +13,7 @@ import { openInbox } from '../../dev/server/inbox';
 import { startLocalServer } from '../../dev/server/localServer';
 import { clientFor } from './client';
 import { createTestDatabase } from './database';
+import { DEMO_TIME } from './demoTime';
 import { mailboxOf } from './mailbox';
 import { reservePort } from './reservePort';
 
@@ -29,6 +30,7 @@ function movableClock() {
   const read = () => (last = Math.max(last + 1, Date.now()));
   return {
     now: () => new Date(read() + offset),
+    isMoved: () => offset !== 0,
     advance: (duration: Parameters<typeof milliseconds>[0]) =>
       void (offset += milliseconds(duration)),
     set: (instant: Date | string) => void (offset = +new Date(instant) - read()),
@@ -96,7 +98,10 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
       const guardian = await addUser({ name: 'Gabi Guardian', sports: [] });
       return { ...(await addUser({ name: 'Yan Youth', age: 15, guardian, ...draft })), guardian };
     },
-    loadDemoCity: () => loadDemoCity(running.runtime),
+    loadDemoCity() {
+      clock.set(DEMO_TIME);
+      return loadDemoCity(running.runtime);
+    },
     /** Runs what the server runs every minute. */
     sweep: () => runSweeps(running.runtime, AREAS),
     /** Waits until each job that is due has ended, or has been put off for another try. */
