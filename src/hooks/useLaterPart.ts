@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Outdated, type LaterPart } from '@/services/loading/laterPart';
 import { openNewRelease } from '@/services/loading/page';
-import { isOffline, useConnection } from '@/stores/connection';
+import { onBackOnline } from '@/stores/connection';
 
 interface Loading<Exports> {
   loaded?: Exports;
@@ -18,10 +18,7 @@ export function useLaterPart<Exports>(
   });
   useEffect(() => {
     if (loaded) return;
-    if (error)
-      return useConnection.subscribe((connection, before) => {
-        if (isOffline(before) && !isOffline(connection)) setState({ error: null });
-      });
+    if (error) return onBackOnline(() => setState({ error: null }));
     part.load().then(
       (exports) => setState({ loaded: exports, error: null }),
       (refusal) => setState({ error: refusal }),

@@ -2,6 +2,7 @@
 import { PAGE_SIZE } from '@core/api/fields';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { onBackOnline } from '@/stores/connection';
 import { useIsInView } from './useIsInView';
 
 interface Entry {
@@ -25,7 +26,9 @@ export function useReportSeen<Item extends Entry>(
     retry: REPORT_RETRIES,
   });
   useEffect(() => {
-    if (isInView && pageKey) mutate();
+    if (!isInView || !pageKey) return;
+    mutate();
+    return onBackOnline(mutate);
   }, [isInView, pageKey, mutate]);
 }
 

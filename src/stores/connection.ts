@@ -10,3 +10,10 @@ export const useConnection = create<Connection>(() => ({ hasNetwork: true, serve
 
 export const isOffline = ({ hasNetwork, serverAnswers }: Connection): boolean =>
   !hasNetwork || !serverAnswers;
+
+/** Returns the way to stop listening. */
+export function onBackOnline(listener: () => void): () => void {
+  return useConnection.subscribe((connection, before) => {
+    if (isOffline(before) && !isOffline(connection)) listener();
+  });
+}

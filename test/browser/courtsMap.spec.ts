@@ -1,6 +1,7 @@
 import { addCourt, plainPicture, rate } from '../server/courts/anyCourt';
 import { choose, standingAt } from './courtEditor';
 import { expect, openTab, press, shown, snap, test } from './fixtures';
+import { loseSignalBriefly } from './signal';
 
 async function addCourts(server) {
   const [manager, player] = [await server.addUser(), await server.addUser()];
@@ -76,14 +77,23 @@ test.describe('with a tile server', () => {
   };
   test.use({ serverOptions: { settings } });
 
-  test('the map shows its tiles, and pins follow a drag @courts', async ({ server, open }) => {
+  test('the map shows its tiles once the signal is back, and pins follow a drag @courts', async ({
+    server,
+    open,
+  }) => {
     const page = await open(await addCourts(server), '/courts', { serviceWorkers: 'block' });
     const body = await plainPicture('wheat', 254, 254)
       .extend({ top: 2, left: 2, background: 'white' })
       .png()
       .toBuffer();
     await page.route('https://tiles.letcord.test/**', (route) => route.fulfill({ body }));
+    await page.route(/TiledBaseMap-\w+\.js$/, (route) => route.abort(), { times: 1 });
+    // After a script has failed, the app asks whether there is a new release.
+    const asked = page.waitForResponse('/about');
     await openTab(page, 'Map');
+    await (await asked).finished();
+    await expect(scaleOf(page)).toBeVisible();
+    await loseSignalBriefly(page);
     // The tile that holds central Lisbon.
     await expect(page.locator('img[src$="/11/972/784.png"]')).toBeVisible();
     await expect(shown(page, '© Test tiles')).toBeVisible();

@@ -1,6 +1,7 @@
 /** The web app opens in steps: the page's shell, the first screen, and then the rest. */
-import { LATER_SCRIPTS } from '../support/webLoad';
+import { LATER_SCRIPTS, wholeAppLoaded } from '../support/webLoad';
 import { expect, openTab, press, shown, snap, test } from './fixtures';
+import { loseSignalBriefly } from './signal';
 
 const FIRST_SCRIPT = /\/index-\w+\.js$/;
 
@@ -72,6 +73,22 @@ test('the first list and its filters need no later script, and another screen ca
   await page.unroute(LATER_SCRIPTS);
   await press(page, /^Tent/);
   await expect(page.getByRole('button', { name: /^Configurações/ })).toBeVisible();
+});
+
+test('scripts that a dropped signal kept away are fetched when it is back', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.addUser(), '/api/health');
+  await page.route(LATER_SCRIPTS, (route) => route.abort());
+  await page.goto('/players');
+  await wholeAppLoaded(page);
+  await page.unroute(LATER_SCRIPTS);
+  const [screens] = await Promise.all([
+    page.waitForResponse(/laterScreens/),
+    loseSignalBriefly(page),
+  ]);
+  expect(screens.ok()).toBe(true);
 });
 
 test('a screen whose script went with its release opens in the new one', async ({

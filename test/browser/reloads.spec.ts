@@ -6,7 +6,7 @@ import { calendarApi } from '@core/api/schedule';
 import type { Page } from '@playwright/test';
 import { say } from '../support/chat';
 import { askToConnect } from '../support/contacts';
-import { anaAndMarta, singles } from '../support/invites';
+import { anaAndMarta, invite, singles } from '../support/invites';
 import { logWin } from '../support/matches';
 import { addMember } from '../support/members';
 import { bubble } from './chatting';
@@ -135,4 +135,23 @@ test('opening an invite or a player clears every badge that it raised @contacts'
   await otherDevice.goto(`/players/${marta.id}?sport=tennis`);
   await expect(badges).toHaveCount(0);
   await snap(home, 'no-badges');
+});
+
+test('an invite that stays open through a lost signal is no longer new @contacts', async ({
+  server,
+  open,
+}) => {
+  const [ana, marta] = await anaAndMarta(server);
+  const page = await open(ana, BLANK);
+  let tries = 0;
+  await page.route(`**${noticesApi.markSeen.path}`, (route) => (tries++, route.abort()));
+  await page.clock.install();
+  await page.goto(`/invites/${(await invite(marta, ana)).id}`);
+  await expect.poll(() => tries).toBeGreaterThan(0);
+  await page.context().setOffline(true);
+  await page.unrouteAll({ behavior: 'wait' });
+  // Past the last retry.
+  for (let retry = 0; retry < 4; retry++) await page.clock.fastForward(5000);
+  await page.context().setOffline(false);
+  await expect.poll(() => ana.call(contactsApi.badges)).toEqual({ received: 0, sent: 0 });
 });

@@ -5,6 +5,7 @@ import { gestures } from '@/components/common/gestures';
 import { loadCrashReports } from '@/services/crashes/crashReports';
 import { loadTheRest } from '@/services/loading/loadTheRest';
 import { takeOverFromShell } from '@/services/loading/page';
+import { onBackOnline } from '@/stores/connection';
 import { laterScreens } from './laterScreen';
 
 export default function FinishOpening(): null {
@@ -12,7 +13,11 @@ export default function FinishOpening(): null {
   // The first screen asks for nothing until the saved answers have been read.
   const isRestoring = useIsRestoring();
   useEffect(() => {
-    if (!isRestoring) void loadTheRest([laterScreens.load, gestures.load, loadCrashReports]);
+    if (isRestoring) return;
+    const load = (): void => void loadTheRest([laterScreens.load, gestures.load, loadCrashReports]);
+    load();
+    // The signal may have dropped halfway. What has come isn't fetched again.
+    return onBackOnline(load);
   }, [isRestoring]);
   return null;
 }
