@@ -39,6 +39,14 @@ test('tables and rules that were made earlier follow the language', () => {
   expect(read()).toEqual(['Rede', 'Rede']);
 });
 
+test('a table that was read before its texts came has them afterwards', () => {
+  locale = 'pt-BR';
+  const table = translatedTable(() => ({ lob: t('test::Lob') }));
+  expect(table.lob).toBe('Lob');
+  addCatalogue('pt', { 'test::Lob': 'Balão' });
+  expect(table.lob).toBe('Balão');
+});
+
 test('names are listed as people say them', () => {
   locale = 'en-GB';
   expect([['A'], ['A', 'B'], ['A', 'B', 'C']].map(listAll)).toEqual(['A', 'A and B', 'A, B and C']);

@@ -35,7 +35,8 @@ const formatsIn = memoize((locale: string) => {
 });
 
 export function addCatalogue(language: Language, catalogue: Catalogue): void {
-  Object.assign(catalogues[language], catalogue);
+  // A new object, so that a table which was read before these texts came is built again.
+  catalogues[language] = { ...catalogues[language], ...catalogue };
 }
 
 /** Where one English text has two meanings, a prefix tells them apart: "status::Open". */
@@ -56,12 +57,12 @@ export function tError(message: string, values?: TextValues): RuleMessage {
 
 /** A table of texts, such as the sports' names, whose entries are always in the current language. */
 export function translatedTable<Table extends object>(build: () => Table): Table {
-  const built = memoize((_: Language) => build());
+  const built = memoize((_: Catalogue) => build());
   const table = {} as Table;
   for (const key of Object.keys(build()) as (keyof Table)[]) {
     Object.defineProperty(table, key, {
       enumerable: true,
-      get: () => built(currentLanguage())[key],
+      get: () => built(catalogues[currentLanguage()])[key],
     });
   }
   return table;
