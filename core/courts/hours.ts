@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { currentLocale, t } from '../language';
-import { knownZone, timeIn } from '../time';
+import { knownZone, padHour, timeIn } from '../time';
 
 /** Times are HH:mm on the city's clock. One that closes no later than it opens runs past midnight. */
 export interface OpeningPeriod {
@@ -55,7 +55,7 @@ export function writePeriod(
   locale: string = currentLocale(),
 ): { days: string; times: string } {
   const clock = (time: string): string =>
-    onWeekday(0, time).toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' });
+    padHour(onWeekday(0, time).toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' }));
   return {
     days: writeWeekdays(weekdays, locale),
     times: opens === closes ? t('24 hours') : `${clock(opens)} – ${clock(closes)}`,

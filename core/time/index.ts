@@ -32,6 +32,11 @@ export function timeIn(timeZone: string, instant: Instant): string {
   return lightFormat(new TZDate(new Date(instant), knownZone(timeZone)), 'HH:mm');
 }
 
+/** Gives a locale's "8:00" the nought that pickers, mail and public pages have. "8:00 AM" stays. */
+export function padHour(time: string): string {
+  return time.padStart('HH:mm'.length, '0');
+}
+
 export function wallTimeIn(timeZone: string, instant: Instant): WallTime {
   return { day: dayIn(timeZone, instant), time: timeIn(timeZone, instant) };
 }

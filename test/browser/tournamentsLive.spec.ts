@@ -58,7 +58,7 @@ test('a full order of play draws its far courts once they are in view @tournamen
   await orderDesk(organiser, id, [eventForm().startDay]).plan({ courts });
   const page = await open(organiser, `/tournaments/${id}/order-of-play`);
   const firstOn = (court: number) =>
-    page.getByRole('button', { name: new RegExp(`^0?9:00.* Court ${court}$`) });
+    page.getByRole('button', { name: new RegExp(`^09:00.* Court ${court}$`) });
   await expect(firstOn(1)).toBeVisible();
   await expect(firstOn(12)).toHaveCount(0);
   await shown(page, 'Court 12').scrollIntoViewIfNeeded();

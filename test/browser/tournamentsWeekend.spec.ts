@@ -82,7 +82,7 @@ test('48 people in 3 categories get a published order of play within 60 taps @to
   await press(page, 'Running late');
   await press(page, 'Running 30 minutes late');
   await expect(shown(page, /\d+ matches moved/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /^0?9:30.* Court 1/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^09:30.* Court 1/ })).toBeVisible();
   await snap(page, 'order-grid');
 });
 

@@ -1,6 +1,6 @@
 /** Dates and times in the reader's locale, on the clock of the city they happen in. */
 import { currentLocale, t } from '@core/language';
-import { dayIn, daysAfter, knownZone, type Day, type Instant } from '@core/time';
+import { dayIn, daysAfter, knownZone, padHour, type Day, type Instant } from '@core/time';
 import { memoize } from 'es-toolkit/function';
 
 // Building a formatter is slow, and lists use the same few for every row.
@@ -53,9 +53,8 @@ export function formatDayPlayed(day: Day, timeZone: string): string {
 }
 
 export function formatTime(instant: Instant, timeZone: string): string {
-  return formatter({ hour: 'numeric', minute: '2-digit', timeZone: knownZone(timeZone) }).format(
-    new Date(instant),
-  );
+  const clock = formatter({ hour: 'numeric', minute: '2-digit', timeZone: knownZone(timeZone) });
+  return padHour(clock.format(new Date(instant)));
 }
 
 /** "Tomorrow 18:00". */
