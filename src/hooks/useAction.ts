@@ -10,7 +10,7 @@ import { reasonFor } from '@/services/api/reasonFor';
 import { refreshServerData } from '@/services/api/refresh';
 import { buttons, sendAs, type Sender } from '@/services/api/requestIds';
 import { reportCrash } from '@/services/crashes/crashReports';
-import { ask, toast, usePrompts, type Question } from '@/stores/prompts';
+import { ask, dismissToast, toast, usePrompts, type Question } from '@/stores/prompts';
 
 interface Outcomes<Result> {
   onDone?: (result: Result) => unknown;
@@ -55,6 +55,8 @@ export function useTask<Input = void, Result = unknown>(
 
   function run(input: Input): void {
     if ([...presses].some((press) => isEqual(press.input, input))) return;
+    // What the last press said could contradict how this one goes.
+    dismissToast();
     const press = { input };
     presses.add(press);
     // `onError` has dealt with a failure, and the next press is a retry.

@@ -12,6 +12,7 @@ import {
 import type { z } from 'zod';
 import { reasonFor } from '@/services/api/reasonFor';
 import { newFormSender } from '@/services/api/requestIds';
+import { dismissToast } from '@/stores/prompts';
 import { useTask } from './useAction';
 import { useNewerVersion } from './useNewerVersion';
 
@@ -54,7 +55,7 @@ export function useServerForm<Input extends FieldValues, Output>(
   return {
     ...form,
     isBusy,
-    submit: () => void (isBusy || form.handleSubmit(run)()),
+    submit: () => void (isBusy || form.handleSubmit(run, dismissToast)()),
     problem:
       root?.message ??
       (Object.keys(atFields).length > 0 ? t('Check what’s marked in red.') : undefined),

@@ -30,3 +30,5 @@ export function ask(question: Question): Promise<boolean> {
 export function toast(text: string, action?: { label: string; onPress: () => void }): void {
   usePrompts.setState({ toast: { text, action } });
 }
+
+export const dismissToast = (): void => usePrompts.setState({ toast: null });

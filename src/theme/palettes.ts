@@ -12,7 +12,6 @@ const everywhere = {
   here: '#1F78E0',
   /** Behind white text on a photo or the camera. */
   shade: 'rgba(10, 20, 15, 0.66)',
-  backdrop: 'rgba(10, 20, 15, 0.5)',
   shadow: '#000000',
 };
 
@@ -59,8 +58,11 @@ export const lightPalette = {
   star: '#C77F00',
   caution: '#FCEFC7',
   onCaution: '#5A4300',
+  backdrop: 'rgba(10, 20, 15, 0.5)',
+  /** Of a sheet or a question, which in the dark would melt into the backdrop. */
+  modalEdge: 'transparent',
   cardShadow: '0 1px 3px rgba(20, 32, 26, 0.12)',
-  portraitTints: ['#CFE8D8', '#F7D9CB', '#D5E3F5', '#EADCF5', '#F3EBC0'],
+  portraitTints: ['#B5DDC4', '#F7D9CB', '#D5E3F5', '#EADCF5', '#F3EBC0'],
 };
 
 export const darkPalette: typeof lightPalette = {
@@ -97,6 +99,8 @@ export const darkPalette: typeof lightPalette = {
   star: '#F2C14B',
   caution: '#41350F',
   onCaution: '#F8E3A3',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+  modalEdge: '#45584E',
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
-  portraitTints: ['#24503F', '#5A3A2B', '#2B425F', '#48365C', '#4E461C'],
+  portraitTints: ['#316A53', '#5A3A2B', '#2B425F', '#48365C', '#4E461C'],
 };

@@ -124,6 +124,11 @@ test(
     await snap(page, 'message-menu');
     await press(page, 'Report message');
     await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+    await page.getByLabel('Details (optional)').fill('Twice today');
+    await press(page, 'Close');
+    await snap(page, 'report-discard');
+    await press(page, 'Keep editing');
+    await expect(page.getByLabel('Details (optional)')).toHaveValue('Twice today');
     await sendReport();
     await press(page, 'More options');
     await snap(page, 'player-menu');

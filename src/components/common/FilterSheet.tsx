@@ -8,6 +8,7 @@ import Action from './Action';
 import CountBadge from './CountBadge';
 import Row from './Row';
 import Sheet from './Sheet';
+import SheetActions from './SheetActions';
 import SvgIcon from './SvgIcon';
 import Tappable from './Tappable';
 
@@ -40,10 +41,12 @@ export default function FilterSheet({ values, doneLabel, onReset, children }: Pr
       </Tappable>
       <Sheet title={t('Filters')} isOpen={isOpen} onClose={() => setOpen(false)}>
         {children}
-        <Row>
-          <Action kind="outline" label={t('Reset')} onPress={onReset} />
-          <Action grow label={doneLabel} onPress={() => setOpen(false)} />
-        </Row>
+        <SheetActions>
+          <Row>
+            <Action kind="outline" label={t('Reset')} onPress={onReset} />
+            <Action grow label={doneLabel} onPress={() => setOpen(false)} />
+          </Row>
+        </SheetActions>
       </Sheet>
     </>
   );

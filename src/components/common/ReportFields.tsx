@@ -3,6 +3,7 @@ import { REPORT_REASON_NAMES, reportForm, type ReportForm } from '@core/api/repo
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { useSheetGuard } from '@/hooks/useLeaveGuard';
 import { useServerForm } from '@/hooks/useServerForm';
 import { toast } from '@/stores/prompts';
 import ChipChoices from './fields/ChipChoices';
@@ -26,6 +27,7 @@ export default function ReportFields({ send, onSent }: Props): ReactNode {
     onSent();
     toast(t('Thank you. We’ll look at your report.'));
   });
+  useSheetGuard(Boolean(form.formState.dirtyFields.details));
   return (
     <>
       <Controller

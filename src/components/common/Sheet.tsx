@@ -1,13 +1,16 @@
 /** A bottom sheet. It sits in a modal, which traps focus and closes on Back or Escape. */
 import { t } from '@core/language';
 import close from '@iconify-icons/mdi/close';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { mayDiscard, SheetGuardContext } from '@/hooks/useLeaveGuard';
 import { COLUMN_WIDTH, radius, space, useColors } from '@/theme';
+import ActionBar from './ActionBar';
 import { GestureRoot } from './gestures';
 import IconAction from './IconAction';
 import Row from './Row';
+import { SheetFooterContext } from './SheetActions';
 import SheetSurface from './SheetSurface';
 import ToastBar from './ToastBar';
 import AppText from './AppText';
@@ -24,30 +27,44 @@ interface Props {
 export default function Sheet({ title, isOpen, onClose, tall, children }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [actions, setActions] = useState<ReactNode>(null);
+  const [unsavedForms, setUnsavedForms] = useState(0);
   if (!isOpen) return null;
+
+  async function leave(): Promise<void> {
+    if (unsavedForms === 0 || (await mayDiscard())) onClose();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={leave}
     >
       <GestureRoot style={styles.window}>
         <KeyboardAvoidingView behavior="padding" style={styles.column}>
           <View style={styles.column}>
-            <SheetSurface tall={tall} onClose={onClose}>
-              <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-                <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-                <Row>
-                  <AppText variant="titleLarge" role="heading" aria-level={2} grow>
-                    {title}
-                  </AppText>
-                  <IconAction icon={close} label={t('Close')} onPress={onClose} />
-                </Row>
-                {children}
-              </View>
-            </SheetSurface>
+            <View style={styles.column}>
+              <SheetSurface tall={tall} isHeldOpen={unsavedForms > 0} onClose={onClose}>
+                <View
+                  style={[styles.content, !actions && { paddingBottom: insets.bottom + space.lg }]}
+                >
+                  <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+                  <Row>
+                    <AppText variant="titleLarge" role="heading" aria-level={2} grow>
+                      {title}
+                    </AppText>
+                    <IconAction icon={close} label={t('Close')} onPress={leave} />
+                  </Row>
+                  <SheetFooterContext value={setActions}>
+                    <SheetGuardContext value={setUnsavedForms}>{children}</SheetGuardContext>
+                  </SheetFooterContext>
+                </View>
+              </SheetSurface>
+            </View>
+            {actions ? <ActionBar>{actions}</ActionBar> : null}
             <ToastBar atTop={!tall} />
           </View>
         </KeyboardAvoidingView>
@@ -56,7 +73,7 @@ export default function Sheet({ title, isOpen, onClose, tall, children }: Props)
           aria-hidden
           focusable={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={leave}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
       </GestureRoot>

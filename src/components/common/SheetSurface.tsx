@@ -8,14 +8,20 @@ import { gestures } from './gestures';
 
 interface Props {
   tall?: boolean;
+  /** A drag would close it before anything could be asked. */
+  isHeldOpen: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 const FULL_HEIGHT = ['100%'];
 
-export default function SheetSurface({ tall, onClose, children }: Props): ReactNode {
-  const style = [styles.sheet, { backgroundColor: useColors().background }];
+export default function SheetSurface({ tall, isHeldOpen, onClose, children }: Props): ReactNode {
+  const { background, modalEdge } = useColors();
+  const style = [
+    styles.sheet,
+    { backgroundColor: background, boxShadow: `inset 0 1px 0 ${modalEdge}` },
+  ];
   const topInset = useSafeAreaInsets().top + space.xl;
   // Changing over while it is open would lose what has been typed.
   const [libraries] = useState(useLaterPart(gestures).loaded);
@@ -34,7 +40,7 @@ export default function SheetSurface({ tall, onClose, children }: Props): ReactN
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      enablePanDownToClose
+      enablePanDownToClose={!isHeldOpen}
       // Room for over-dragging would let a browser's focus scroll the sheet out of place.
       enableOverDrag={false}
       overDragResistanceFactor={0}

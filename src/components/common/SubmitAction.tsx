@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import Action, { type ActionProps } from './Action';
 import Callout from './Callout';
+import SheetActions from './SheetActions';
 
 interface Props extends Omit<ActionProps, 'onPress'> {
   form: { submit: () => void; isBusy: boolean; problem: string | undefined };
@@ -9,9 +10,9 @@ interface Props extends Omit<ActionProps, 'onPress'> {
 
 export default function SubmitAction({ form, ...action }: Props): ReactNode {
   return (
-    <>
+    <SheetActions>
       <Callout tone="error" text={form.problem} />
       <Action {...action} onPress={form.submit} isBusy={form.isBusy} />
-    </>
+    </SheetActions>
   );
 }

@@ -3,16 +3,15 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { usePrompts } from '@/stores/prompts';
+import { dismissToast, usePrompts } from '@/stores/prompts';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import Row from './Row';
+import { useFooterHeight } from './frames/ScreenFooter';
 import { FOOTER_REACH } from './frames/ScreenFrame';
 import Tappable from './Tappable';
 import AppText from './AppText';
 
 const SHOWN_MS = 5000;
-
-const dismiss = (): void => usePrompts.setState({ toast: null });
 
 const useBars = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -25,6 +24,7 @@ export default function ToastBar({ atTop }: Props): ReactNode {
   const id = useId();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  const aboveFooter = useFooterHeight() + space.sm;
   const isOnTop = useBars(({ ids }) => ids.at(-1) === id);
   const toast = usePrompts((prompts) => prompts.toast);
   useEffect(() => {
@@ -34,7 +34,7 @@ export default function ToastBar({ atTop }: Props): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(dismiss, SHOWN_MS);
+    const timer = setTimeout(dismissToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -47,7 +47,7 @@ export default function ToastBar({ atTop }: Props): ReactNode {
       style={[
         styles.bar,
         { backgroundColor: colors.inverseSurface },
-        atTop ? { top: top + space.sm } : { bottom: bottom + FOOTER_REACH },
+        atTop ? { top: top + space.sm } : { bottom: Math.max(bottom + FOOTER_REACH, aboveFooter) },
         !action && styles.untouchable,
       ]}
     >
@@ -58,7 +58,7 @@ export default function ToastBar({ atTop }: Props): ReactNode {
         <Tappable
           style={styles.action}
           onPress={() => {
-            dismiss();
+            dismissToast();
             action.onPress();
           }}
         >

@@ -16,6 +16,7 @@ export { default as StatusMessage, type StatusMessageProps } from './StatusMessa
 export { default as Portrait } from './Portrait';
 export { default as Row } from './Row';
 export { default as Sheet } from './Sheet';
+export { default as SheetActions } from './SheetActions';
 export { default as StatTiles } from './StatTiles';
 export { default as SubmitAction } from './SubmitAction';
 export { default as Tag, type Tone } from './Tag';

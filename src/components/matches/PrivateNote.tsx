@@ -5,30 +5,48 @@ import noteEdit from '@iconify-icons/mdi/note-edit-outline';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTask } from '@/hooks';
-import { mayDiscard } from '@/hooks/useLeaveGuard';
+import { useSheetGuard } from '@/hooks/useLeaveGuard';
 import { space } from '@/theme';
-import { Action, SvgIcon, Panel, Row, Sheet, TextField, AppText } from '../common';
+import { Action, SvgIcon, Panel, Row, Sheet, SheetActions, TextField, AppText } from '../common';
 
 interface Props {
   note: string;
   save: (note: string) => Promise<unknown>;
 }
 
+function NoteFields({ note, save, onSaved }: Props & { onSaved: () => void }): ReactNode {
+  const [typed, setTyped] = useState(note);
+  const saving = useTask(save, { onDone: onSaved });
+  useSheetGuard(typed !== note);
+  return (
+    <>
+      <TextField
+        label={t('Note')}
+        hint={t('Only you can read it.')}
+        multiline
+        maxLength={LONGEST_NOTE}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <SheetActions>
+        <Action
+          label={t('Save note')}
+          onPress={() => saving.run(typed.trim())}
+          isBusy={saving.isBusy}
+        />
+      </SheetActions>
+    </>
+  );
+}
+
 export default function PrivateNote({ note, save }: Props): ReactNode {
-  const [typed, setTyped] = useState<string | null>(null);
-  const saving = useTask(save, { onDone: () => setTyped(null) });
-
-  async function close(): Promise<void> {
-    const unsaved = typed;
-    setTyped(null);
-    if (unsaved !== note && !(await mayDiscard())) setTyped(unsaved);
-  }
-
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
   return (
     <>
       <Panel
         aria-label={note ? t('Edit your private note: {note}', { note }) : undefined}
-        onPress={() => setTyped(note)}
+        onPress={() => setOpen(true)}
         style={styles.panel}
       >
         <Row gap="md">
@@ -38,23 +56,9 @@ export default function PrivateNote({ note, save }: Props): ReactNode {
           </AppText>
         </Row>
       </Panel>
-      {typed !== null && (
-        <Sheet title={t('Private note')} isOpen onClose={close}>
-          <TextField
-            label={t('Note')}
-            hint={t('Only you can read it.')}
-            multiline
-            maxLength={LONGEST_NOTE}
-            value={typed}
-            onChangeText={setTyped}
-          />
-          <Action
-            label={t('Save note')}
-            onPress={() => saving.run(typed.trim())}
-            isBusy={saving.isBusy}
-          />
-        </Sheet>
-      )}
+      <Sheet title={t('Private note')} isOpen={isOpen} onClose={close}>
+        <NoteFields note={note} save={save} onSaved={close} />
+      </Sheet>
     </>
   );
 }

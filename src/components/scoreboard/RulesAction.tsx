@@ -22,7 +22,15 @@ import {
 } from '@/services/scoreboard/players';
 import { formatBestOf } from '@/services/scoreboard/words';
 import type { Scoreboard } from '@/stores/scoreboard';
-import { Action, AppText, ChipChoices, optionsFrom, Sheet, type Option } from '../common';
+import {
+  Action,
+  AppText,
+  ChipChoices,
+  optionsFrom,
+  Sheet,
+  SheetActions,
+  type Option,
+} from '../common';
 
 interface Props {
   board: Scoreboard;
@@ -49,7 +57,9 @@ export default function RulesAction({ board, score }: Props): ReactNode {
       <Sheet tall title={t('Rules of this match')} isOpen={isOpen} onClose={close}>
         <RuleChoices board={board} />
         {board.firstServer && !score.winner && <ServerChoices board={board} score={score} />}
-        <Action label={t('Done')} onPress={close} />
+        <SheetActions>
+          <Action label={t('Done')} onPress={close} />
+        </SheetActions>
       </Sheet>
     </>
   );

@@ -20,7 +20,7 @@ export default function PromptHost(): ReactNode {
           onRequestClose={() => question.answer(false)}
         >
           <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-            <Panel style={styles.dialog}>
+            <Panel style={[styles.dialog, { boxShadow: `0 0 0 1px ${colors.modalEdge}` }]}>
               <AppText variant="titleLarge" role="heading" aria-level={2}>
                 {question.title}
               </AppText>

@@ -1,10 +1,11 @@
 /** What every screen shares: its bar, the offline banner, and a footer that stays above the keyboard. */
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useColors } from '@/theme';
 import OfflineBanner from './OfflineBanner';
+import ScreenFooter from './ScreenFooter';
 import TopBar from './TopBar';
 
 export interface FrameProps {
@@ -36,7 +37,7 @@ export default function ScreenFrame({
   children,
 }: FrameProps & { picture?: ReactNode; children: ReactNode }): ReactNode {
   const colors = useColors();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -48,21 +49,9 @@ export default function ScreenFrame({
       {title !== undefined && <TopBar title={title} picture={picture} actions={actions} />}
       <OfflineBanner />
       {children}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            { paddingBottom: bottom + space.md, borderColor: colors.outlineVariant },
-          ]}
-        >
-          {footer}
-        </View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, borderTopWidth: 1 },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -15,6 +15,7 @@ import {
   ItemRow,
   optionsFrom,
   Sheet,
+  SheetActions,
 } from '../../common';
 
 const ADMISSION_EFFECTS = translatedTable<Record<Admission, string>>(() => ({
@@ -79,11 +80,13 @@ export default function AdmissionFields({ value, onChange, genderError }: Props)
           {!genderError && <AppText tone="muted">{GENDER_EFFECTS[genderRule]}</AppText>}
         </Column>
         <Callout tone="caution" text={genderError} />
-        {genderError ? (
-          <Action label={t('Edit profile')} onPress={editProfile} />
-        ) : (
-          <Action label={t('Done')} onPress={close} />
-        )}
+        <SheetActions>
+          {genderError ? (
+            <Action label={t('Edit profile')} onPress={editProfile} />
+          ) : (
+            <Action label={t('Done')} onPress={close} />
+          )}
+        </SheetActions>
       </Sheet>
     </>
   );

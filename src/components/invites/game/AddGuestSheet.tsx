@@ -2,6 +2,7 @@
 import { gamesApi, guestForm } from '@core/api/games';
 import { t } from '@core/language';
 import type { ReactNode } from 'react';
+import { useSheetGuard } from '@/hooks/useLeaveGuard';
 import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import type { OpenMatch } from '@/services/invites/openMatch';
@@ -13,12 +14,13 @@ interface Props {
   onClose: () => void;
 }
 
-export default function AddGuestSheet({ game, onClose }: Props): ReactNode {
+function GuestFields({ game, onClose }: Props): ReactNode {
   const form = useServerForm(guestForm, { name: '', isRegular: false }, (body) =>
     call(gamesApi.addGuest, { params: { id: game.id }, body }).then(onClose),
   );
+  useSheetGuard(Boolean(form.formState.dirtyFields.name));
   return (
-    <Sheet isOpen title={t('Add a guest')} onClose={onClose}>
+    <>
       <FormText
         control={form.control}
         name="name"
@@ -35,6 +37,14 @@ export default function AddGuestSheet({ game, onClose }: Props): ReactNode {
         />
       )}
       <SubmitAction form={form} label={t('Keep a place')} />
+    </>
+  );
+}
+
+export default function AddGuestSheet(props: Props): ReactNode {
+  return (
+    <Sheet isOpen title={t('Add a guest')} onClose={props.onClose}>
+      <GuestFields {...props} />
     </Sheet>
   );
 }

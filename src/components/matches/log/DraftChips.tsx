@@ -11,7 +11,16 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '@/hooks';
 import { formatDayPlayed, formatNearDay } from '@/services/format';
 import type { DraftProps, MatchDraft } from '@/services/matches/matchDraft';
-import { Action, ChipChoices, ChoiceChip, optionsFrom, Row, Sheet, WhenField } from '../../common';
+import {
+  Action,
+  ChipChoices,
+  ChoiceChip,
+  optionsFrom,
+  Row,
+  Sheet,
+  SheetActions,
+  WhenField,
+} from '../../common';
 import CourtPicker from '../../courts/CourtPicker';
 
 const RECENT_DAYS = 6;
@@ -67,7 +76,9 @@ export default function DraftChips({ draft, change }: DraftProps): ReactNode {
           value={draft.playedOn}
           onChange={(playedOn) => playedOn && change({ playedOn })}
         />
-        <Action label={t('Done')} onPress={close} />
+        <SheetActions>
+          <Action label={t('Done')} onPress={close} />
+        </SheetActions>
       </Sheet>
       <CourtPicker
         sport={draft.sport}

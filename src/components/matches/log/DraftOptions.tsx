@@ -21,6 +21,7 @@ import {
   optionsFrom,
   Panel,
   Sheet,
+  SheetActions,
   SwitchRow,
   TextField,
 } from '../../common';
@@ -85,7 +86,9 @@ export default function DraftOptions({ draft, change }: DraftProps): ReactNode {
         />
         <WrittenScoreField draft={draft} change={change} />
         <Callout tone="caution" text={whyDraftIsUnranked(draft)} />
-        <Action label={t('Done')} onPress={close} />
+        <SheetActions>
+          <Action label={t('Done')} onPress={close} />
+        </SheetActions>
       </Sheet>
     </>
   );
