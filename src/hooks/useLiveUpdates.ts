@@ -2,6 +2,7 @@
 import { channelApi, groupsApi } from '@core/api/club/groups';
 import type { LiveEvent } from '@core/api/live';
 import { EVERYTHING } from '@core/api/topics';
+import { t } from '@core/language';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { forgetSession } from '@/services/accounts/session';
@@ -18,6 +19,7 @@ import { OUTBOX_SENDERS } from '@/services/outboxSenders';
 import { cacheResult } from '@/services/tournaments/cacheResult';
 import { useConnection } from '@/stores/connection';
 import { useOutbox } from '@/stores/outbox';
+import { toast } from '@/stores/prompts';
 import { useSession } from '@/stores/session';
 
 const reloadRoomLists = reloader({
@@ -26,11 +28,18 @@ const reloadRoomLists = reloader({
 
 const sendWaiting = (): void => void sendOutbox(OUTBOX_SENDERS);
 
+function onAccountClosed(): void {
+  // Whoever deleted their account here has been told already.
+  if (useSession.getState().account)
+    toast(t('This account was paused or deleted, so you’re signed out.'));
+  void forgetSession();
+}
+
 function onEvent(event: LiveEvent): void {
   if (event.type === 'changed')
     void isReloadedFor(event.requestId).then((isKnown) => isKnown || reloadTopics(event.topics));
   if (event.type === 'result') cacheResult(event);
-  if (event.type === 'account-closed') void forgetSession();
+  if (event.type === 'account-closed') onAccountClosed();
   if (event.type === 'message') {
     cacheMessage(event.message);
     if (event.isDirect) reloadChatList();
