@@ -1,13 +1,14 @@
 /** What the page paints before the app's script has come: the outline of Welcome, a tab or another screen. */
 import { LANGUAGES, type Language } from '@core/language';
 import { MARK_SVG } from '@core/logo';
-import { COLUMN_WIDTH, radius, space, TOUCH_SIZE } from '@/theme/metrics';
+import { COLUMN_WIDTH, radius, SHORT_WINDOW, space, TOUCH_SIZE } from '@/theme/metrics';
 import { NET, netPaths } from '@/theme/net';
 import { darkPalette, lightPalette } from '@/theme/palettes';
 import { readAppCatalogue } from './firstTexts';
 
 // These follow from the screens' text, and a browser test holds them to it.
 const HEADER_HEIGHT = 88;
+const SHORT_HEADER_HEIGHT = 64;
 const WELCOME_BELOW_MARK = 384;
 
 const colours = (palette: typeof lightPalette): string =>
@@ -25,6 +26,7 @@ html:not([data-opening]) #shell .welcome,[data-opening=tab] #shell .tab,[data-op
 #shell .welcome{align-items:center;justify-content:center}
 #shell .welcome svg{flex:none;width:220px;margin-bottom:${WELCOME_BELOW_MARK}px}
 #shell .header{height:${HEADER_HEIGHT}px;border-radius:0 0 ${radius.sheet}px ${radius.sheet}px}
+@media (max-height:${SHORT_WINDOW - 1}px){#shell .header{height:${SHORT_HEADER_HEIGHT}px}}
 #shell .net{width:100%;height:${NET.height}px;margin-top:auto}
 #shell .title{width:40%;height:24px;margin:20px 54px;border-radius:${radius.chip}px;background:var(--surfaceVariant)}
 #shell p{position:absolute;inset:50% ${space.xl}px auto;max-width:320px;margin:auto;padding:${space.lg}px;border-radius:${radius.card}px;background:${lightPalette.surface};color:${lightPalette.onSurface};font:16px/24px system-ui;text-align:center}

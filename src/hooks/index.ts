@@ -2,5 +2,6 @@
 export * from './useAccount';
 export * from './useAction';
 export * from './useDebounced';
+export * from './useIsShort';
 export * from './useLeaveGuard';
 export * from './useServerData';

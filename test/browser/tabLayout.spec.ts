@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { addPlayers, weeklyGame } from '../support/games';
 import { agree, postOpen } from '../support/invites';
 import { logWin, playMatch } from '../support/matches';
@@ -9,6 +9,11 @@ import { openPending } from './tabs';
 
 const tag = { tag: '@screens' };
 const netOf = (page: Page) => page.getByRole('tablist', { name: 'Main' }).boundingBox();
+
+async function expectAboveNet(page: Page, row: Locator) {
+  const { y, height } = await row.boundingBox();
+  expect(y + height).toBeLessThanOrEqual((await netOf(page)).y);
+}
 
 /** Ana has a next match, a result to confirm, a score to add and a weekly game that asks. */
 async function openAsBusyPlayer(server, open): Promise<Page> {
@@ -25,7 +30,7 @@ async function openAsBusyPlayer(server, open): Promise<Page> {
 }
 
 test(
-  'four players show, clear of the ball, however much is pending',
+  'four players show, or three on a small phone, clear of the ball, however much is pending',
   tag,
   async ({ server, open }) => {
     const page = await openAsBusyPlayer(server, open);
@@ -43,10 +48,18 @@ test(
       ['Radar', /out of 100/],
     ]) {
       await openTab(page, view);
-      const fourth = await button(page, tile).nth(3).boundingBox();
+      await expectAboveNet(page, button(page, tile).nth(3));
       await snap(page, `busy-${view}`);
-      expect(fourth.y + fourth.height, view).toBeLessThanOrEqual(net.y);
     }
+
+    await page.setViewportSize({ width: 320, height: 640 });
+    await openTab(page, 'Search');
+    await expect(button(page, 'Waiting for you · +4')).toBeVisible();
+    await expectAboveNet(page, button(page, /Level.*Casual/).nth(2));
+    await snap(page, 'busy-small');
+    await press(page, 'Filters');
+    await expect(button(page, 'Show players')).toBeInViewport({ ratio: 0.99 });
+    await press(page, 'Show players');
 
     await openPending(page);
     await expect(page.getByRole('dialog')).toContainText(
@@ -131,15 +144,24 @@ test(
   },
 );
 
-test('every sport of the ranking shows whole beside its buttons', tag, async ({ server, open }) => {
-  const page = await open(await server.addUser(), '/ranking', {
-    viewport: { width: 320, height: 640 },
-  });
-  await expect(button(page, 'Share this ranking')).toBeInViewport({ ratio: 1 });
-  for (const name of ['Tennis', 'Padel', 'Beach tennis'])
-    await expect(page.getByRole('tab', { name, exact: true })).toBeInViewport({ ratio: 0.99 });
-  expect(await clippedText(page)).toEqual([]);
-});
+test(
+  'a small phone shows every sport of the ranking, and three rows',
+  tag,
+  async ({ server, open }) => {
+    const [ana, marta, rui] = await addPlayers(server, 3);
+    await playMatch(ana, marta);
+    await playMatch(ana, rui);
+    await logWin(rui, ana, { score: '6-0 6-0', playedOn: '2025-03-02' });
+    const page = await open(ana, '/ranking', { viewport: { width: 320, height: 640 } });
+    await expect(shown(page, 'Confirm a result')).toBeVisible();
+    await expectAboveNet(page, button(page, /won · \d lost/).nth(2));
+    await snap(page, 'ranking-small');
+    await expect(button(page, 'Share this ranking')).toBeInViewport({ ratio: 1 });
+    for (const name of ['Tennis', 'Padel', 'Beach tennis'])
+      await expect(page.getByRole('tab', { name, exact: true })).toBeInViewport({ ratio: 0.99 });
+    expect(await clippedText(page)).toEqual([]);
+  },
+);
 
 test(
   'a dead link says so and leads to Welcome, whose Sign in stands out in the dark',

@@ -1,6 +1,7 @@
 /** Fills an empty space: what is missing, and the button that fixes it. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShort } from '@/hooks';
 import { radius, space, useColors } from '@/theme';
 import Action, { type ActionProps } from './Action';
 import SvgIcon, { type Icon } from './SvgIcon';
@@ -20,10 +21,11 @@ export default function StatusMessage({
   action,
 }: StatusMessageProps): ReactNode {
   const colors = useColors();
+  const isShort = useIsShort();
   return (
-    <View style={styles.message}>
+    <View style={[styles.message, isShort && styles.tight]}>
       <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
-        <SvgIcon icon={icon} size={36} color={colors.primary} />
+        <SvgIcon icon={icon} size={isShort ? 24 : 36} color={colors.primary} />
       </View>
       <AppText variant="titleMedium" centred>
         {title}
@@ -45,5 +47,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
     paddingHorizontal: space.lg,
   },
+  tight: { gap: space.sm, paddingVertical: space.md },
   disc: { padding: space.lg, borderRadius: radius.round },
 });

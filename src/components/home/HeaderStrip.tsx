@@ -21,7 +21,7 @@ const WIDTH_FOR_DETAIL = 360;
 export default function HeaderStrip({ item, oneLine, cutsTitle, end }: Props): ReactNode {
   const { onCourt } = useColors();
   const { width, fontScale } = useWindowDimensions();
-  const showsDetail = !oneLine || width / fontScale >= WIDTH_FOR_DETAIL;
+  const showsDetail = !oneLine || (!cutsTitle && width / fontScale >= WIDTH_FOR_DETAIL);
   const Lines = oneLine ? Row : Column;
   return (
     <Row style={styles.strip}>

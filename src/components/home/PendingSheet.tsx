@@ -11,23 +11,25 @@ import type { Pending } from './pending';
 
 interface Props {
   pending: Pending[];
+  /** How many of them the header doesn't show. */
+  more: number;
 }
 
-export default function PendingSheet({ pending }: Props): ReactNode {
+export default function PendingSheet({ pending, more }: Props): ReactNode {
   const { onCourt } = useColors();
   const [isOpen, setOpen] = useState(false);
   // Whichever of its buttons opens another screen, the sheet must not stay on top of it.
   if (!useIsFocused() && isOpen) setOpen(false);
-  const more = pending.length > 1 && `+${pending.length - 1}`;
+  const count = more > 0 && `+${more}`;
   return (
     <>
       <Tappable
-        aria-label={dotted(t('Waiting for you'), more)}
+        aria-label={dotted(t('Waiting for you'), count)}
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        {more ? (
-          <Tag tone="ball" label={more} />
+        {count ? (
+          <Tag tone="ball" label={count} />
         ) : (
           <SvgIcon icon={dotsHorizontal} color={onCourt} />
         )}

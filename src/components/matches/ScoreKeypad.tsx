@@ -3,7 +3,8 @@ import { t } from '@core/language';
 import { pressDigit, pressErase, pressNext, type ScoreDraft } from '@core/scoring';
 import backspace from '@iconify-icons/mdi/backspace-outline';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsShort } from '@/hooks';
 import { useHardwareKeys } from '@/hooks/useHardwareKeys';
 import { radius, space, TOUCH_SIZE, useColors } from '@/theme';
 import { SvgIcon, Row, Tappable, AppText } from '../common';
@@ -27,7 +28,6 @@ const FLAT_LAYOUT: Key[][] = [
   [0, 1, 2, 3, 4, 'erase'],
   [5, 6, 7, 8, 9, 'next'],
 ];
-const SHORT_WINDOW = 720;
 
 function labelOf(key: Key): string {
   if (key === 'next') return t('keypad::Next');
@@ -36,7 +36,7 @@ function labelOf(key: Key): string {
 
 export default function ScoreKeypad({ draft, onChange }: Props): ReactNode {
   const colors = useColors();
-  const isFlat = useWindowDimensions().height < SHORT_WINDOW;
+  const isFlat = useIsShort();
 
   function press(key: Key): ScoreDraft {
     if (key === 'next') return pressNext(draft);

@@ -10,7 +10,7 @@ import { openPath } from '@/navigation/openPath';
 import { formatWhen } from '@/services/format';
 import { formatNotice } from '@/services/invites/words';
 import { radius, space, useColors } from '@/theme';
-import { Column, SvgIcon, Panel, Portrait, Tag, AppText } from '../common';
+import { Column, SvgIcon, Panel, Portrait, Row, Tag, AppText } from '../common';
 
 interface Props {
   notice: Notice;
@@ -37,11 +37,13 @@ export default function NoticeTile({ notice, isNew }: Props): ReactNode {
         <AppText variant={isNew ? 'titleSmall' : 'bodyMedium'}>
           {keepScoreWhole(formatNotice(notice))}
         </AppText>
-        <AppText variant="bodySmall" tone="muted">
-          {formatWhen(notice.at, city.timeZone)}
-        </AppText>
+        <Row>
+          <AppText variant="bodySmall" tone="muted" grow>
+            {formatWhen(notice.at, city.timeZone)}
+          </AppText>
+          {isNew && <Tag label={t('New')} tone="ball" />}
+        </Row>
       </Column>
-      {isNew && <Tag label={t('New')} tone="ball" />}
     </Panel>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '@core/ranking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsShort } from '@/hooks';
 import { space } from '@/theme';
 import { Column, Meter, Panel, Row, Tag, AppText } from '../common';
 
@@ -18,8 +19,8 @@ interface Props {
   /** The ranking that the position is in, such as "U16 tennis singles". */
   rankingName: string;
   season?: number;
-  /** An icon button, in the last line. */
-  action?: ReactNode;
+  /** Icon buttons, in the last line. */
+  actions: ReactNode;
 }
 
 function formatProgress(progress: ClassProgress | null): string {
@@ -36,22 +37,28 @@ function formatProgress(progress: ClassProgress | null): string {
       );
 }
 
-export default function PositionPanel({ mine, rankingName, season, action }: Props): ReactNode {
+export default function PositionPanel({ mine, rankingName, season, actions }: Props): ReactNode {
+  const isShort = useIsShort();
+  const small = isShort ? 'bodySmall' : 'bodyMedium';
   const points = mine?.points ?? 0;
   const progress = classProgress(points);
   const nextStep = mine
     ? formatProgress(progress)
     : t('One confirmed match, won or lost, puts you in the ranking.');
   return (
-    <Panel role="region" aria-label={t('Your position')} style={styles.panel}>
+    <Panel
+      role="region"
+      aria-label={t('Your position')}
+      style={isShort ? styles.tight : styles.panel}
+    >
       <Row>
         <Column grow>
-          <AppText tone="muted">
+          <AppText variant={small} tone="muted">
             {season
               ? t('Your {season} position in {ranking}', { season, ranking: rankingName })
               : t('Your position in {ranking}', { ranking: rankingName })}
           </AppText>
-          <AppText variant={mine ? 'displaySmall' : 'headlineSmall'}>
+          <AppText variant={mine && !isShort ? 'displaySmall' : 'headlineSmall'}>
             {mine ? `#${mine.position}` : t('Not ranked yet')}
           </AppText>
         </Column>
@@ -62,15 +69,17 @@ export default function PositionPanel({ mine, rankingName, season, action }: Pro
               label={t('Class {rankClass}', { rankClass: classForPoints(points) })}
             />
           )}
-          <AppText variant="titleLarge">{t('{points} pts', { points })}</AppText>
+          <AppText variant={isShort ? 'titleMedium' : 'titleLarge'}>
+            {t('{points} pts', { points })}
+          </AppText>
         </Column>
       </Row>
       {!season && <Meter label={t('Way to the next class')} share={progress?.share ?? 1} />}
       <Row>
-        <AppText tone="muted" grow>
+        <AppText variant={small} tone="muted" grow>
           {season ? seasonRule() : nextStep}
         </AppText>
-        {action && <Column style={styles.action}>{action}</Column>}
+        <Row style={styles.actions}>{actions}</Row>
       </Row>
     </Panel>
   );
@@ -78,6 +87,7 @@ export default function PositionPanel({ mine, rankingName, season, action }: Pro
 
 const styles = StyleSheet.create({
   panel: { gap: space.sm },
+  tight: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.md },
   points: { alignItems: 'flex-end' },
-  action: { marginTop: -space.sm, marginBottom: -space.sm, marginRight: -space.sm },
+  actions: { columnGap: 0, marginTop: -space.sm, marginBottom: -space.sm, marginRight: -space.sm },
 });

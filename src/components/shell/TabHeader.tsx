@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccount } from '@/hooks';
+import { useAccount, useIsShort } from '@/hooks';
 import { COLUMN_WIDTH, space, TOUCH_SIZE, useColors } from '@/theme';
 import ChatsButton from '../chat/ChatsButton';
 import { Column, CourtBanner, SvgIcon, Row, AppText } from '../common';
@@ -24,10 +24,13 @@ export default function TabHeader({ title, children }: Props): ReactNode {
   const { city, town } = useAccount();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isShort = useIsShort();
+  const padding = isShort ? space.sm : space.lg;
+  const largeTitle = title.length > 8 ? 'headlineSmall' : 'headlineMedium';
   const besideButtons =
     Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.lg - BUTTONS_WIDTH;
   return (
-    <CourtBanner style={[styles.header, { paddingTop: top + space.lg }]}>
+    <CourtBanner style={[styles.header, { paddingTop: top + padding, paddingBottom: padding }]}>
       {isFocused && <StatusBar style="light" />}
       <Row style={styles.line}>
         <Column style={styles.titles}>
@@ -38,13 +41,13 @@ export default function TabHeader({ title, children }: Props): ReactNode {
             </AppText>
           </Row>
           <AppText
-            variant={title.length > 8 ? 'headlineSmall' : 'headlineMedium'}
+            variant={isShort ? 'titleLarge' : largeTitle}
             tone="onCourt"
             role="heading"
             aria-level={1}
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={styles.title}
+            style={!isShort && styles.title}
           >
             {title}
           </AppText>

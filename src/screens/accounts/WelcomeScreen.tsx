@@ -8,6 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useIsShort } from '@/hooks';
 import LanguageButton from '@/components/accounts/LanguageButton';
 import { Action, Column, CourtBanner, SvgIcon, Row, AppText } from '@/components/common';
 import PlainImage from '@/components/common/PlainImage';
@@ -24,17 +25,19 @@ export default function WelcomeScreen(): ReactNode {
   const colors = useColors();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isShort = useIsShort();
+  const body = isShort ? 'bodyMedium' : 'bodyLarge';
   return (
     <CourtBanner style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <ScrollView contentContainerStyle={styles.fill}>
-        <SafeAreaView style={styles.content}>
+        <SafeAreaView style={[styles.content, isShort && styles.tight]}>
           <Column gap="sm" style={styles.hero}>
             <PlainImage source={mark} accessibilityLabel="" style={styles.mark} />
             <AppText variant="displayMedium" tone="onCourt" role="heading" aria-level={1}>
               Letcord
             </AppText>
-            <AppText variant="bodyLarge" tone="onCourtMuted" centred>
+            <AppText variant={body} tone="onCourtMuted" centred>
               {t('Tennis, padel and beach tennis, with people near you.')}
             </AppText>
           </Column>
@@ -42,7 +45,7 @@ export default function WelcomeScreen(): ReactNode {
             {benefits().map(({ icon, text }) => (
               <Row key={text} gap="md">
                 <SvgIcon icon={icon} color={colors.ball} />
-                <AppText variant="bodyLarge" tone="onCourt" grow>
+                <AppText variant={body} tone="onCourt" grow>
                   {text}
                 </AppText>
               </Row>
@@ -73,6 +76,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, borderRadius: 0, padding: 0 },
   fill: { flexGrow: 1 },
   content: { flexGrow: 1, padding: space.xl, gap: space.xxl },
+  tight: { gap: space.xl },
   corner: { position: 'absolute', top: space.xs, right: 0 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   mark: { width: 220, height: 220, margin: -space.xl },

@@ -9,12 +9,13 @@ import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
 import podium from '@iconify-icons/mdi/podium';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { union } from 'es-toolkit/array';
+import { compact, union } from 'es-toolkit/array';
 import { useCallback, useState, type ReactNode } from 'react';
 import {
   Action,
   ChipChoices,
   chosenOption,
+  IconAction,
   ListControls,
   ListFrame,
   optionsFrom,
@@ -25,7 +26,7 @@ import PositionPanel from '@/components/ranking/PositionPanel';
 import RankingFilters from '@/components/ranking/RankingFilters';
 import RankRow from '@/components/ranking/RankRow';
 import ShareRanking from '@/components/ranking/ShareRanking';
-import { useAccount, useServerList } from '@/hooks';
+import { useAccount, useIsShort, useServerList } from '@/hooks';
 import { useTownFilter } from '@/hooks/cities/useTownFilter';
 import { useShownContest } from '@/hooks/useShownContest';
 import type { TabParams } from '@/navigation/types';
@@ -65,6 +66,7 @@ export default function RankingScreen({
   const [season, setSeason] = useState<number>();
   const [chosenClass, setRankClass] = useState<RankClass | null>(null);
   const [from, setFrom] = useState<'me' | 'top'>('me');
+  const isShort = useIsShort();
   const town = useTownFilter();
   const band = (pool === 'youth' && chosenBand) || ageBand;
   const rankClass = season ? null : chosenClass;
@@ -87,6 +89,16 @@ export default function RankingScreen({
     town.onChange(undefined);
     setFrom('me');
   }
+
+  const jumps = compact([
+    firstPage?.skipsTop && {
+      icon: arrowUp,
+      label: t('Show the top'),
+      onPress: () => setFrom('top'),
+    },
+    firstPage?.mine &&
+      !showsMe && { icon: crosshairs, label: t('Show my place'), onPress: showMyPlace },
+  ]);
 
   const renderRow = useCallback(
     (entry: RankedPlayer, index: number) => (
@@ -138,7 +150,12 @@ export default function RankingScreen({
                   ? t('{band} {contest}', { band: BAND_NAMES[ageBand], contest: played })
                   : played
               }
-              action={pool === 'adult' && <ShareRanking contest={contest} season={season} />}
+              actions={
+                <>
+                  {isShort && jumps.map((jump) => <IconAction key={jump.label} {...jump} />)}
+                  {pool === 'adult' && <ShareRanking contest={contest} season={season} />}
+                </>
+              }
             />
           )}
           {pool === 'youth' && (
@@ -159,22 +176,7 @@ export default function RankingScreen({
               onChange={setRankClass}
             />
           )}
-          {firstPage?.skipsTop && (
-            <Action
-              kind="quiet"
-              icon={arrowUp}
-              label={t('Show the top')}
-              onPress={() => setFrom('top')}
-            />
-          )}
-          {firstPage?.mine && !showsMe && (
-            <Action
-              kind="quiet"
-              icon={crosshairs}
-              label={t('Show my place')}
-              onPress={showMyPlace}
-            />
-          )}
+          {!isShort && jumps.map((jump) => <Action key={jump.label} kind="quiet" {...jump} />)}
         </>
       }
       empty={

@@ -3,6 +3,7 @@ import { t } from '@core/language';
 import minus from '@iconify-icons/mdi/minus-circle-outline';
 import plus from '@iconify-icons/mdi/plus-circle-outline';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import IconAction from '../IconAction';
 import Row from '../Row';
 import AppText from '../AppText';
@@ -37,7 +38,7 @@ export default function Stepper({
         disabled={value <= min}
         onPress={() => onChange(value - step)}
       />
-      <AppText variant="titleLarge" aria-live="polite">
+      <AppText variant="titleLarge" aria-live="polite" centred style={styles.value}>
         {format(value)}
       </AppText>
       <IconAction
@@ -49,3 +50,6 @@ export default function Stepper({
     </Row>
   );
 }
+
+// So that the buttons stay under the thumb as the digits change.
+const styles = StyleSheet.create({ value: { minWidth: 36 } });

@@ -43,7 +43,7 @@ export default function TextField({
             color: colors.onSurface,
             backgroundColor: colors.surface,
             borderColor: error ? colors.error : colors.outline,
-            outlineColor: colors.primary,
+            outlineColor: error ? colors.error : colors.primary,
           },
         ]}
       />

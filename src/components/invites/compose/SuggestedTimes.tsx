@@ -4,7 +4,7 @@ import { t } from '@core/language';
 import type { ReactNode } from 'react';
 import { useServerData } from '@/hooks';
 import { formatWhen } from '@/services/format';
-import { ChipChoices, AppText } from '../../common';
+import { ChipChoices, Column, AppText } from '../../common';
 
 interface Props {
   playerIds: string[];
@@ -24,15 +24,23 @@ export default function SuggestedTimes({ playerIds, city, value, onPick }: Props
       )
     );
   }
+  const label = t(
+    '{others, plural, =0 {You’re usually free} one {You’re both free} other {You’re all free}}',
+    { others: playerIds.length },
+  );
   return (
-    <ChipChoices
-      label={t(
-        '{others, plural, =0 {You’re usually free} one {You’re both free} other {You’re all free}}',
-        { others: playerIds.length },
-      )}
-      options={times.map((time) => ({ value: time, label: formatWhen(time, city.timeZone) }))}
-      value={value}
-      onChange={onPick}
-    />
+    <Column>
+      <AppText variant="labelLarge" tone="muted" aria-hidden>
+        {label}
+      </AppText>
+      <ChipChoices
+        inline
+        toEdges
+        label={label}
+        options={times.map((time) => ({ value: time, label: formatWhen(time, city.timeZone) }))}
+        value={value}
+        onChange={onPick}
+      />
+    </Column>
   );
 }
