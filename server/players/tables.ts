@@ -161,6 +161,9 @@ export const listings = pgTable(
       .on(table.cityId, table.pool, table.sport, table.searchName, table.userId, table.level)
       .where(sql`is_findable and ${HAS_BEEN_MEMBER}`),
     index('listings_name_words').using('gin', table.nameWords).with({ fastupdate: false }),
-    index('listings_free_hours').using('gin', table.freeHours).with({ fastupdate: false }),
+    // With the city, by `btree_gin`: else a rare hour is matched against all of a city's players.
+    index('listings_free_hours')
+      .using('gin', table.cityId, table.freeHours)
+      .with({ fastupdate: false }),
   ],
 );

@@ -45,6 +45,8 @@ async function declaredSchema() {
   );
   const { url, drop } = await createEmptyDatabase();
   onTestFinished(drop);
+  // Drizzle has no way to declare an extension.
+  await rowsOf(url, 'create extension btree_gin');
   await rowsOf(url, (await drizzleKit.generateMigration(nothing, declared)).join(';'));
   return schemaOf(url);
 }

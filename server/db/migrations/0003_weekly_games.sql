@@ -63,6 +63,7 @@ CREATE TABLE "weekly_games" (
 --> statement-breakpoint
 DROP INDEX "thread_members_to_remind";--> statement-breakpoint
 DROP INDEX "invites_open";--> statement-breakpoint
+DROP INDEX "listings_free_hours";--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "reader_ids" uuid[];--> statement-breakpoint
 ALTER TABLE "threads" ADD COLUMN "is_of_game" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "listed_town_id" integer;--> statement-breakpoint
@@ -111,6 +112,8 @@ CREATE INDEX "invites_noted_by" ON "invites" USING btree ("note_by_id") WHERE no
 CREATE INDEX "seats_to_ask_again" ON "seats" USING btree ("starts_at") WHERE seats.answer = 'asked' and not seats.is_reminded;--> statement-breakpoint
 CREATE INDEX "listings_by_gender" ON "listings" USING btree ("city_id","pool","sport","gender","search_name","user_id","level") WHERE is_findable and gender is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_town_and_gender" ON "listings" USING btree ("town_id","pool","sport","gender","search_name","user_id","level") WHERE is_findable and gender is not null;--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS "btree_gin";--> statement-breakpoint
+CREATE INDEX "listings_free_hours" ON "listings" USING gin ("city_id","free_hours") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "rank_entries_town_order" ON "rank_entries" USING btree ("town_id","band","sport","discipline","season","points","last_win_on","seniority","user_id");--> statement-breakpoint
 CREATE INDEX "season_entries_town_order" ON "season_entries" USING btree ("town_id","band","sport","discipline","season","points","last_win_on","seniority","user_id");--> statement-breakpoint
 CREATE INDEX "fixtures_changed" ON "fixtures" USING btree ("tournament_id","change_no");--> statement-breakpoint
