@@ -13,7 +13,17 @@ import type { Viewer } from '../accounts/viewer';
 import { pageOfAmericanos, presentAmericanos } from '../americanos/present';
 import { readYouthChat } from '../chat/oversight';
 import type { Context } from '../context';
-import { olderThan, PAGE_LIMIT, readCursor, toPage, writeCursor } from '../db/paging';
+import {
+  lastRowOf,
+  olderThan,
+  olderThanRow,
+  PAGE_LIMIT,
+  readCursor,
+  toPage,
+  writeCursor,
+  type LastRow,
+} from '../db/paging';
+import { preparedQuery, type Given } from '../db/prepared';
 import { describeInvites } from '../invites/load';
 import { inviteColumns, toInvite } from '../invites/read';
 import { invites, seats } from '../invites/tables';
@@ -31,19 +41,25 @@ export function withFirstNames(invite: Invite): Invite {
   return { ...invite, others: invite.others.map(byFirstName) };
 }
 
+const findInvites = preparedQuery((db, given: Given<LastRow & { childId: string }>) =>
+  db
+    .select(inviteColumns)
+    .from(seats)
+    .innerJoin(invites, eq(invites.id, seats.inviteId))
+    .where(
+      and(eq(seats.userId, given.childId), olderThanRow(given, seats.startsAt, seats.inviteId)),
+    )
+    .orderBy(desc(seats.startsAt), desc(seats.inviteId))
+    .limit(PAGE_LIMIT),
+);
+
 /** An invite's note is a message, so none is left out: declined, past, or from someone blocked. */
 export async function listChildInvites(
   { db, now }: Context,
   child: Viewer,
   cursor?: string,
 ): Promise<Page<Invite>> {
-  const rows = await db
-    .select(inviteColumns)
-    .from(seats)
-    .innerJoin(invites, eq(invites.id, seats.inviteId))
-    .where(and(eq(seats.userId, child.id), olderThan(cursor, seats.startsAt, seats.inviteId)))
-    .orderBy(desc(seats.startsAt), desc(seats.inviteId))
-    .limit(PAGE_LIMIT);
+  const rows = await findInvites(db, { childId: child.id, ...lastRowOf(cursor) });
   return toPage(
     rows.map((row) => withFirstNames(toInvite(child, row, now))),
     ({ startsAt, id }) => [startsAt, id],

@@ -8,14 +8,15 @@ import type { Viewer } from '../../accounts/viewer';
 import { cityColumns } from '../../cities/lookup';
 import { cities } from '../../cities/tables';
 import type { Context } from '../../context';
+import type { Database } from '../../db/connect';
 import { instantAndId, olderThan, PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { preparedOnce } from '../../db/prepared';
 import { personColumns, toPerson } from '../../visibility/people';
-import { VIEWER_PLACEHOLDER, reachable } from '../../visibility/reach';
+import { VIEWER_PLACEHOLDER, reachable, type ViewerRef } from '../../visibility/reach';
 import { clubEvents, eventGuests, HOLDS_PLACE, trips } from '../tables';
 import { eventColumns } from './places';
 
-const isGoing = (viewer: Viewer): SQL<boolean> =>
+const isGoing = (viewer: ViewerRef): SQL<boolean> =>
   sql`${clubEvents.id} in (select event_id from ${eventGuests} where user_id = ${viewer.id} and ${HOLDS_PLACE})`;
 
 /** An event has no end, so for this long it counts as under way. */
@@ -23,13 +24,8 @@ const UNDER_WAY_HOURS = 12;
 
 const isNotOver = (now: Date): SQL => gt(clubEvents.startsAt, subHours(now, UNDER_WAY_HOURS));
 
-async function selectEvents(
-  { db, now }: Context,
-  viewer: Viewer,
-  which: SQL | undefined,
-  order: typeof asc = asc,
-): Promise<Omit<EventWithGuests, 'guests'>[]> {
-  const rows = await db
+const eventsWhere = (db: Database, viewer: ViewerRef, which: SQL | undefined) =>
+  db
     .select({
       ...eventColumns,
       city: cityColumns,
@@ -38,14 +34,24 @@ async function selectEvents(
     })
     .from(clubEvents)
     .innerJoin(cities, eq(cities.id, clubEvents.townId))
-    .where(which)
+    .where(which);
+
+type EventRow = Awaited<ReturnType<typeof eventsWhere>>[number];
+
+function toEvent(row: EventRow, now: Date): Omit<EventWithGuests, 'guests'> {
+  return { ...row, startsAt: row.startsAt.toISOString(), hasStarted: row.startsAt <= now };
+}
+
+async function selectEvents(
+  { db, now }: Context,
+  viewer: Viewer,
+  which: SQL | undefined,
+  order: typeof asc = asc,
+): Promise<ClubEvent[]> {
+  const rows = await eventsWhere(db, viewer, which)
     .orderBy(order(clubEvents.startsAt), order(clubEvents.id))
     .limit(PAGE_LIMIT);
-  return rows.map((row) => ({
-    ...row,
-    startsAt: row.startsAt.toISOString(),
-    hasStarted: row.startsAt <= now,
-  }));
+  return rows.map((row) => toEvent(row, now));
 }
 
 const pageOfEvents = (events: ClubEvent[]): Page<ClubEvent> =>
@@ -88,6 +94,12 @@ export function listMyEvents(
   return listComingEvents(ctx, viewer, cursor, or(isOpen, isGoing(viewer)));
 }
 
+const eventById = preparedOnce((db) =>
+  eventsWhere(db, VIEWER_PLACEHOLDER, eq(clubEvents.id, sql.placeholder('eventId'))).prepare(
+    'club_event',
+  ),
+);
+
 const IS_GUEST = and(
   eq(eventGuests.userId, users.id),
   eq(eventGuests.eventId, sql.placeholder('eventId')),
@@ -126,8 +138,8 @@ export async function loadEvent(
       : allGuests(ctx.db)
           .execute({ eventId })
           .then((rows) => rows.map((row) => toPerson(viewer, row))),
-    selectEvents(ctx, viewer, eq(clubEvents.id, eventId)),
+    eventById(ctx.db).execute({ id: viewer.id, eventId }),
   ]);
   if (!event) throw notFound('event');
-  return { ...event, guests };
+  return { ...toEvent(event, ctx.now), guests };
 }

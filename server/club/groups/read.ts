@@ -3,7 +3,7 @@ import { text, type Page } from '@core/api/fields';
 import type { Group, GroupDetail, MyGroup } from '@core/api/club/groups';
 import { t } from '@core/language';
 import { searchTerms } from '@core/text';
-import { and, eq, getTableColumns, gt, like, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, not, or, sql, type SQL } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import { users } from '../../accounts/tables';
 import type { Viewer } from '../../accounts/viewer';
@@ -11,9 +11,9 @@ import { roomActivity } from '../../chat/rooms';
 import { threadMembers } from '../../chat/tables';
 import type { Context } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { preparedQuery, type Given } from '../../db/prepared';
 import { versionOf } from '../../repeats/versions';
-import { personColumns } from '../../visibility/people';
-import { reachable, unblocked } from '../../visibility/reach';
+import { reachable, unblocked, VIEWER_PLACEHOLDER, type ViewerRef } from '../../visibility/reach';
 import { clubGroups, groupRemovals } from '../tables';
 
 type GroupRow = typeof clubGroups.$inferSelect & {
@@ -31,39 +31,55 @@ export const isInGroup = (userId: string): SQL<boolean> =>
 export const isRemoved = (userId: string): SQL<boolean> =>
   sql`exists (select from ${groupRemovals} where group_id = ${clubGroups.id} and user_id = ${userId})`;
 
-function selectGroups(
-  { db }: Context,
-  viewer: Viewer,
-  which: SQL | undefined,
-): Promise<GroupRow[]> {
+/** One group by its id, or those to join by the words of their name, or else the viewer's own. */
+interface Choice {
+  groupId?: string;
+  patterns?: string[];
+  after?: string;
+}
+
+const groupsQuery = preparedQuery((db, given: Given<Choice & { id: string; cityId: number }>) => {
+  const isJoined = isInGroup(VIEWER_PLACEHOLDER.id);
+  const wasRemoved = isRemoved(VIEWER_PLACEHOLDER.id);
+  // A block with the host closes a group to someone who isn't in it yet.
+  const isOpen = and(
+    eq(clubGroups.cityId, given.cityId),
+    unblocked(VIEWER_PLACEHOLDER, clubGroups.hostId),
+  );
+  const byId = given.groupId && and(eq(clubGroups.id, given.groupId), or(isJoined, isOpen));
+  const toJoin =
+    given.patterns &&
+    and(
+      isOpen,
+      not(isJoined),
+      not(wasRemoved),
+      given.after && gt(clubGroups.searchName, given.after),
+      sql`${clubGroups.searchName} like all(${given.patterns})`,
+    );
   return db
     .select({
       ...getTableColumns(clubGroups),
       size: db.$count(threadMembers, eq(threadMembers.threadId, clubGroups.id)),
       version: versionOf(clubGroups.name, clubGroups.about),
-      isJoined: isInGroup(viewer.id),
-      isRemoved: isRemoved(viewer.id),
+      isJoined,
+      isRemoved: wasRemoved,
     })
     .from(clubGroups)
-    .where(which)
+    .where(byId ?? toJoin ?? isJoined)
     .orderBy(clubGroups.searchName)
     .limit(PAGE_LIMIT);
-}
+});
 
-/** A block with the host closes a group to someone who isn't in it yet. */
-const isOpenTo = (viewer: Viewer): SQL | undefined =>
-  and(eq(clubGroups.cityId, viewer.city.id), unblocked(viewer, clubGroups.hostId));
+function selectGroups({ db }: Context, viewer: Viewer, choice: Choice = {}): Promise<GroupRow[]> {
+  return groupsQuery(db, { ...choice, id: viewer.id, cityId: viewer.city.id });
+}
 
 export async function requireGroup(
   ctx: Context,
   viewer: Viewer,
   groupId: string,
 ): Promise<GroupRow> {
-  const [group] = await selectGroups(
-    ctx,
-    viewer,
-    and(eq(clubGroups.id, groupId), or(isInGroup(viewer.id), isOpenTo(viewer))),
-  );
+  const [group] = await selectGroups(ctx, viewer, { groupId });
   if (!group) throw notFound('group');
   return group;
 }
@@ -80,7 +96,7 @@ export async function requireHostedGroup(
 }
 
 export async function listMyGroups(ctx: Context, viewer: Viewer): Promise<MyGroup[]> {
-  const groups = await selectGroups(ctx, viewer, isInGroup(viewer.id));
+  const groups = await selectGroups(ctx, viewer);
   const activityOf = await roomActivity(
     ctx,
     viewer,
@@ -99,20 +115,40 @@ export async function findGroups(
   { name, cursor }: { name: string; cursor?: string },
 ): Promise<Page<Group>> {
   const after = readCursor(cursor, text(200));
-  const words = searchTerms(name);
-  const groups = await selectGroups(
-    ctx,
-    viewer,
-    and(
-      isOpenTo(viewer),
-      not(isInGroup(viewer.id)),
-      not(isRemoved(viewer.id)),
-      after ? gt(clubGroups.searchName, after) : undefined,
-      ...words.map((word) => like(clubGroups.searchName, `%${word}%`)),
-    ),
-  );
+  const patterns = searchTerms(name).map((word) => `%${word}%`);
+  const groups = await selectGroups(ctx, viewer, { patterns, after });
   return toPage(groups, ({ searchName }) => searchName);
 }
+
+type Reading = Given<ViewerRef & { groupId: string; isHost: boolean }>;
+
+const findMembers = preparedQuery((db, { groupId, isHost }: Reading) =>
+  db
+    .select({
+      id: users.id,
+      name: users.name,
+      photoId: users.photoId,
+      hasProfile: reachable(VIEWER_PLACEHOLDER, 'approach').mapWith(Boolean),
+    })
+    .from(threadMembers)
+    .innerJoin(users, eq(users.id, threadMembers.userId))
+    .where(
+      and(
+        eq(threadMembers.threadId, groupId),
+        reachable(VIEWER_PLACEHOLDER, isHost ? 'record' : 'approach'),
+      ),
+    )
+    .orderBy(threadMembers.joinedAt, users.searchName),
+);
+
+const findRemoved = preparedQuery((db, { groupId }: Reading) =>
+  db
+    .select({ id: users.id, name: users.name })
+    .from(groupRemovals)
+    .innerJoin(users, eq(users.id, groupRemovals.userId))
+    .where(and(eq(groupRemovals.groupId, groupId), reachable(VIEWER_PLACEHOLDER, 'record')))
+    .orderBy(users.searchName),
+);
 
 export async function describeGroup(
   ctx: Context,
@@ -121,23 +157,10 @@ export async function describeGroup(
 ): Promise<GroupDetail> {
   const group = await requireGroup(ctx, viewer, groupId);
   const isHost = group.hostId === viewer.id;
+  const reading = { id: viewer.id, pool: viewer.pool, groupId, isHost };
   const [members, removed] = await Promise.all([
-    ctx.db
-      .select({ ...personColumns, hasProfile: reachable(viewer, 'approach').mapWith(Boolean) })
-      .from(threadMembers)
-      .innerJoin(users, eq(users.id, threadMembers.userId))
-      .where(
-        and(eq(threadMembers.threadId, groupId), reachable(viewer, isHost ? 'record' : 'approach')),
-      )
-      .orderBy(threadMembers.joinedAt, users.searchName),
-    isHost
-      ? ctx.db
-          .select({ id: users.id, name: users.name })
-          .from(groupRemovals)
-          .innerJoin(users, eq(users.id, groupRemovals.userId))
-          .where(and(eq(groupRemovals.groupId, groupId), reachable(viewer, 'record')))
-          .orderBy(users.searchName)
-      : [],
+    findMembers(ctx.db, reading),
+    isHost ? findRemoved(ctx.db, reading) : [],
   ]);
   return {
     ...group,
