@@ -1,3 +1,5 @@
+import { blocksApi } from '@core/api/blocks';
+import { courtsApi } from '@core/api/courts';
 import { calendarApi } from '@core/api/schedule';
 import { users } from '@server/accounts/tables';
 import { deleteAccount } from '@server/privacy/deletion';
@@ -45,6 +47,24 @@ test('a calendar follows agreed matches and booked fixtures, and keeps those pla
     'Riverside Club\\, Court 2\\, Lisbon',
   ]);
   expect(String(await linesAt(url, 'DESCRIPTION'))).not.toContain('Gate code');
+});
+
+test('a calendar that was read before follows a new name, and then a block', async () => {
+  const [ana, marta] = await anaAndMarta(server);
+  const manager = await server.addUser();
+  const { id: courtId, params, body } = await addCourt(manager, { name: 'Estoril' });
+  await agree(ana, marta, { startsAt: '2031-03-11T18:00:00Z', courtId });
+  const url = await newAddress(ana);
+  const rename = (name) => manager.call(courtsApi.update, { params, body: { ...body, name } });
+  const place = async () => String(await linesAt(url, 'LOCATION')).split('\\,')[0];
+  expect(await place()).toBe('Estoril');
+
+  await rename('Estoril Park');
+  expect(await place()).toBe('Estoril Park');
+
+  await ana.call(blocksApi.block, { params: manager });
+  await rename('Unblock me');
+  expect(await place()).toBe('A court');
 });
 
 test('a calendar is in its account’s language, whatever its reader asks for', async () => {
