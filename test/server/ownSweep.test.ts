@@ -21,9 +21,14 @@ test('with the real parts, a server sweeps by itself as the minute turns', async
 
   vi.setSystemTime(+MINUTE - 50);
   onTestFinished(() => void vi.useRealTimers());
-  const PORT = String(await reservePort());
   const real = await startLocalServer(
-    { DATABASE_URL: server.databaseUrl, HOST: '127.0.0.1', PORT, PUBLIC_URL: server.url },
+    {
+      DATABASE_URL: server.databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: String(await reservePort()),
+      PUBLIC_URL: server.url,
+      LOG_LEVEL: 'error',
+    },
     server.inbox,
   );
   onTestFinished(real.stop);

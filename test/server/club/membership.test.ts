@@ -103,7 +103,8 @@ describe('running out', () => {
       server.clock.set(instant);
       await server.sweep();
       await server.sweep();
-      await expect.poll(() => server.noticesOf(user), { timeout: 20_000 }).toHaveLength(index + 1);
+      await server.jobsDone();
+      expect(await server.noticesOf(user)).toHaveLength(index + 1);
     }
     expect(await server.noticesOf(user)).toEqual([
       expect.stringContaining('Renew within 3 days'),

@@ -2,7 +2,6 @@ import { noticesApi } from '@core/api/notices';
 import { profileApi } from '@core/api/profile';
 import { notify } from '@server/notices/notify';
 import { subDays } from 'date-fns/subDays';
-import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { afterEach, expect, test } from 'vitest';
 import { askToConnect, unseenNotices } from '../../support/contacts';
@@ -30,12 +29,7 @@ const remindersOf = async (player) =>
 async function sweepAfter(duration) {
   server.clock.advance(duration);
   await server.sweep();
-  const queued = sql`select from graphile_worker.jobs where task_identifier = 'mail_notices'`;
-  await expect
-    .poll(async () => (await server.act(({ db }) => db.execute(queued))).rowCount, {
-      timeout: 20_000,
-    })
-    .toBe(0);
+  await server.jobsDone();
 }
 
 test('notices that stay unseen are mailed once, together, with their links', async () => {

@@ -4,7 +4,7 @@ import { sendCodeJob } from '@server/accounts/sendCode';
 import { offerUndoJob } from '@server/privacy/undoAddressChange';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import type { PersonDraft } from '../../../dev/demo/addPerson';
 import { addMember } from '../../support/members';
 import { addOperator } from '../../support/operators';
@@ -78,11 +78,7 @@ export async function startRepeater(server: TestServer) {
   );
 
   async function readDatabase() {
-    await vi.waitUntil(
-      async () =>
-        (await query('select from graphile_worker.jobs where run_at <= now()')).length === 0,
-      30_000,
-    );
+    await server.jobsDone();
     return (await query(`select ${digests}`))[0];
   }
 

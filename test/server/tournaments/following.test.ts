@@ -16,10 +16,9 @@ import { readEvent } from '@server/tournaments/recent';
 import { fixtures } from '@server/tournaments/tables';
 import { and, eq } from 'drizzle-orm';
 import { range, sortBy } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startNextRound } from '../../support/boxes';
-import { openSocket } from '../../support/socket';
+import { listenAs } from '../../support/listener';
 import { eventForm, guestNames, openEvent, textAt } from '../../support/tournaments';
 import { startWatcher } from '../../support/watcher';
 import { serverForFile } from '../serverForFile';
@@ -30,15 +29,8 @@ const askAs = (user, event) => (query) =>
   user.call(updatesApi.get, { params: event.params, query });
 
 async function watch(user, event) {
-  const socket = await openSocket(server, user);
+  const { pushed } = await listenAs(server, user);
   const watcher = await startWatcher(askAs(user, event));
-  /** All that was pushed so far: frames keep their order, so they come before this marker. */
-  async function pushed() {
-    const marker = { type: 'read', threadId: randomUUID(), readerId: user.id, number: 0 } as const;
-    await server.act(async ({ tell }) => tell([user.id], marker));
-    while ((await socket.next('read')).threadId !== marker.threadId);
-    return socket.frames.splice(0);
-  }
   return { ...watcher, user, pushed, shown: () => onScreen(unpackTournament(watcher.held())) };
 }
 

@@ -32,18 +32,18 @@ test('every route has a stated expectation', () => {
 
 describe.each(Object.keys(outsiders))('as %s', (who) => {
   const caller = outsiders[who];
+  let client = caller;
 
   test.each(expectations.map((expectation) => [nameOf(expectation), expectation]))(
     '%s',
     async (_, expectation) => {
-      // A sign-in per call, since some routes end theirs.
-      const client = SIGNED_OUT.includes(who)
-        ? caller
-        : clientFor(server.url, await server.act((ctx) => openSession(ctx, caller.id)));
       const { route, input = {}, blocked } = expectation;
       const request = typeof input === 'function' ? input(caller) : input;
       const response = await client.send(route, request);
       const answer = await response.text();
+      // Some writes end their sign-in.
+      if (response.ok && route.method !== 'GET' && !SIGNED_OUT.includes(who))
+        client = clientFor(server.url, await server.act((ctx) => openSession(ctx, caller.id)));
       expect(response.status, answer.slice(0, 300)).toBe(expectedStatus(who, expectation, request));
 
       const secrets = secretsFrom(world, who);
