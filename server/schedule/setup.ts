@@ -1,7 +1,7 @@
 /** What helps someone fill in a new invite. */
 import type { InviteSetup, InviteSetupQuery } from '@core/api/invites';
 import { suggestTimes } from '@core/schedule';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import { users } from '../accounts/tables';
 import type { Viewer } from '../accounts/viewer';
@@ -9,10 +9,11 @@ import { requireCity } from '../cities/lookup';
 import type { Context } from '../context';
 import { courtRefColumns } from '../courts/lookup';
 import { courts, IS_PUBLISHED } from '../courts/tables';
+import { preparedQuery, type Given } from '../db/prepared';
 import { shownTo } from '../players/shownTo';
 import { profiles } from '../players/tables';
 import { personColumns, toPerson } from '../visibility/people';
-import { reachable } from '../visibility/reach';
+import { reachable, VIEWER_PLACEHOLDER, type ViewerRef } from '../visibility/reach';
 import { PLAYS } from '../invites/requirePlayers';
 import { loadSchedule } from './loadSchedule';
 import { meetingCities, whereaboutsIn } from './whereabouts';
@@ -50,6 +51,16 @@ export async function loadInviteSetup(
   };
 }
 
+const findAvailability = preparedQuery((db, given: Given<ViewerRef & { everyone: string[] }>) =>
+  db
+    .select({ availability: shownTo(VIEWER_PLACEHOLDER).availability })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .where(
+      and(sql`${users.id} = any(${given.everyone})`, reachable(VIEWER_PLACEHOLDER, 'approach')),
+    ),
+);
+
 /** Only the viewer's own agreed matches are avoided: the others' are not theirs to know. */
 export async function loadSuggestedTimes(
   ctx: Context,
@@ -59,11 +70,7 @@ export async function loadSuggestedTimes(
 ): Promise<Date[]> {
   const everyone = uniq([viewer.id, ...playerIds]);
   const city = cityId ? await requireCity(ctx, cityId) : viewer.city;
-  const found = await ctx.db
-    .select({ availability: shownTo(viewer).availability })
-    .from(profiles)
-    .innerJoin(users, eq(users.id, profiles.userId))
-    .where(and(inArray(users.id, everyone), reachable(viewer, 'approach')));
+  const found = await findAvailability(ctx.db, { id: viewer.id, pool: viewer.pool, everyone });
   if (found.length < everyone.length) return [];
   const [first, ...rest] = found.map(({ availability }) => availability);
   const [planned, whereabouts] = await Promise.all([

@@ -38,37 +38,40 @@ interface Choice {
   after?: string;
 }
 
-const groupsQuery = preparedQuery((db, given: Given<Choice & { id: string; cityId: number }>) => {
-  const isJoined = isInGroup(VIEWER_PLACEHOLDER.id);
-  const wasRemoved = isRemoved(VIEWER_PLACEHOLDER.id);
-  // A block with the host closes a group to someone who isn't in it yet.
-  const isOpen = and(
-    eq(clubGroups.cityId, given.cityId),
-    unblocked(VIEWER_PLACEHOLDER, clubGroups.hostId),
-  );
-  const byId = given.groupId && and(eq(clubGroups.id, given.groupId), or(isJoined, isOpen));
-  const toJoin =
-    given.patterns &&
-    and(
-      isOpen,
-      not(isJoined),
-      not(wasRemoved),
-      given.after && gt(clubGroups.searchName, given.after),
-      sql`${clubGroups.searchName} like all(${given.patterns})`,
+const groupsQuery = preparedQuery(
+  (db, given: Given<Choice & { id: string; cityId: number }>) => {
+    const isJoined = isInGroup(VIEWER_PLACEHOLDER.id);
+    const wasRemoved = isRemoved(VIEWER_PLACEHOLDER.id);
+    // A block with the host closes a group to someone who isn't in it yet.
+    const isOpen = and(
+      eq(clubGroups.cityId, given.cityId),
+      unblocked(VIEWER_PLACEHOLDER, clubGroups.hostId),
     );
-  return db
-    .select({
-      ...getTableColumns(clubGroups),
-      size: db.$count(threadMembers, eq(threadMembers.threadId, clubGroups.id)),
-      version: versionOf(clubGroups.name, clubGroups.about),
-      isJoined,
-      isRemoved: wasRemoved,
-    })
-    .from(clubGroups)
-    .where(byId ?? toJoin ?? isJoined)
-    .orderBy(clubGroups.searchName)
-    .limit(PAGE_LIMIT);
-});
+    const byId = given.groupId && and(eq(clubGroups.id, given.groupId), or(isJoined, isOpen));
+    const toJoin =
+      given.patterns &&
+      and(
+        isOpen,
+        not(isJoined),
+        not(wasRemoved),
+        given.after && gt(clubGroups.searchName, given.after),
+        sql`${clubGroups.searchName} like all(${given.patterns})`,
+      );
+    return db
+      .select({
+        ...getTableColumns(clubGroups),
+        size: db.$count(threadMembers, eq(threadMembers.threadId, clubGroups.id)),
+        version: versionOf(clubGroups.name, clubGroups.about),
+        isJoined,
+        isRemoved: wasRemoved,
+      })
+      .from(clubGroups)
+      .where(byId ?? toJoin ?? isJoined)
+      .orderBy(clubGroups.searchName)
+      .limit(PAGE_LIMIT);
+  },
+  { isPlannedEachTime: true },
+);
 
 function selectGroups({ db }: Context, viewer: Viewer, choice: Choice = {}): Promise<GroupRow[]> {
   return groupsQuery(db, { ...choice, id: viewer.id, cityId: viewer.city.id });
