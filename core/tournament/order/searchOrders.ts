@@ -115,11 +115,14 @@ function shortest(problem: Problem): Slot[] {
   const { fixtures, links, venue } = problem;
   const [fill, fillBackwards] = [courtFiller(problem), courtFiller(reversed(problem))];
   const byRound = roundsLeft(problem).map((left) => -left);
-  let best = judge(problem, fill(pinsFirst(problem, [...fixtures.keys()])));
+  const inDrawOrder = judge(problem, fill(pinsFirst(problem, [...fixtures.keys()])));
+  let best = inDrawOrder;
+  const isAsGood = (other: Attempt): boolean =>
+    (other.missedPins - best.missedPins || other.lastStart - best.lastStart) <= 0;
 
   function attempt(keys: number[]): void {
     const other = judge(problem, fill(lastFirst(fillBackwards(lowestFirst(keys).reverse()))));
-    if ((other.missedPins - best.missedPins || other.lastStart - best.lastStart) <= 0) best = other;
+    if (isAsGood(other)) best = other;
   }
 
   attempt(fill(lowestFirst(byRound)).map(({ start }) => start));
@@ -144,7 +147,8 @@ function shortest(problem: Problem): Slot[] {
     const keys = rounds.map((round, at) => round + ofCategory[at] + ofRound[at] + noise() / 2);
     attempt(tried % 2 ? fill(lowestFirst(keys)).map(({ start }) => start) : keys);
   }
-  return best.slots;
+  // People expect round 1 first, so another order must gain something.
+  return (isAsGood(inDrawOrder) ? inDrawOrder : best).slots;
 }
 
 export function searchOrders(problem: Problem, isAnnounced: boolean): Slot[] {

@@ -85,6 +85,11 @@ test('semi-finals run together, but not finals of two categories that may share 
   );
 });
 
+test('a group’s rounds keep their order when no other order ends sooner', () => {
+  const group = ['AD', 'BC', 'AC', 'BD', 'AB', 'CD'].map((players) => match(players, players));
+  expect(startsOf(group)).toEqual([0, 0, 90, 90, 180, 180]);
+});
+
 test('a pinned match stays put, and its feeder goes first to let it', () => {
   const pinned = { court: 0, start: 90 };
   const chain = ['1', '2', '3'].map((id) => match(id, 'xy'));

@@ -2,8 +2,15 @@
 import type { Tournament } from '@core/api/tournamentShapes';
 import { t, translatedTable } from '@core/language';
 import { foldForSearch } from '@core/text';
-import { involves, isUnplayed, type DrawView, type FixtureView } from '@core/tournament';
+import {
+  involves,
+  isUnplayed,
+  type DrawView,
+  type FixtureView,
+  type RoundView,
+} from '@core/tournament';
 import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
+import { sortBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { Fragment, useState, type ReactNode } from 'react';
 import { myEntryIds } from '@/services/tournaments/entries';
@@ -32,6 +39,20 @@ function captionOf({ groupName, name }: FixtureView, { groups, rounds }: DrawVie
   return rounds.some((round) => round.name === name) ? '' : name;
 }
 
+interface Section {
+  round: RoundView;
+  rows: FixtureView[];
+}
+
+/** An order of play may put a later round first. */
+function soonestFirst(sections: Section[]): Section[] {
+  if (sections.some(({ rows }) => rows.some(({ startsAt }) => !startsAt))) return sections;
+  return sortBy(
+    sections.map(({ round, rows }) => ({ round, rows: sortBy(rows, ['startsAt']) })),
+    [({ rows }) => rows[0]?.startsAt ?? ''],
+  );
+}
+
 export default function FixtureList({ event, view }: Props): ReactNode {
   const [chosen, setChosen] = useState<Filter>();
   const [typed, setTyped] = useState('');
@@ -50,7 +71,8 @@ export default function FixtureList({ event, view }: Props): ReactNode {
   }
 
   const rounds = filter === 'played' ? [...view.rounds].reverse() : view.rounds;
-  const sections = rounds.map((round) => ({ round, rows: round.fixtures.filter(isListed) }));
+  const listed = rounds.map((round) => ({ round, rows: round.fixtures.filter(isListed) }));
+  const sections = filter === 'played' ? listed : soonestFirst(listed);
 
   return (
     <>
