@@ -8,11 +8,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOtherTown } from '@/hooks/cities/useOtherTown';
-import { dotted, formatDayWith } from '@/services/format';
+import { dotted } from '@/services/format';
 import { categoryOptions, hasCategories, wholeEvent } from '@/services/tournaments/categories';
 import { formatEventDays, formatFee, formatPlaces } from '@/services/tournaments/format';
-import { radius, space, useColors } from '@/theme';
 import { Column, Panel, Row, Tag, AppText } from '../common';
+import DateBadge from './DateBadge';
 
 interface Props {
   tournament: TournamentSummary;
@@ -22,7 +22,6 @@ interface Props {
 
 export default function TournamentTile({ tournament: event, children }: Props): ReactNode {
   const navigation = useNavigation();
-  const colors = useColors();
   const isOpen = event.status === 'open';
   const whole = wholeEvent(event);
   const reduced = memberFee(event);
@@ -30,14 +29,7 @@ export default function TournamentTile({ tournament: event, children }: Props): 
   return (
     <Panel onPress={() => navigation.navigate('Tournament', { id: event.id })}>
       <Row gap="md" style={styles.top}>
-        <Column aria-hidden style={[styles.date, { backgroundColor: colors.primaryContainer }]}>
-          <AppText variant="titleLarge">
-            {formatDayWith(event.startDay, { day: 'numeric' })}
-          </AppText>
-          <AppText variant="labelMedium">
-            {formatDayWith(event.startDay, { month: 'short' })}
-          </AppText>
-        </Column>
+        <DateBadge day={event.startDay} />
         <Column grow>
           <AppText variant="titleMedium" numberOfLines={2}>
             {event.name}
@@ -81,7 +73,4 @@ export default function TournamentTile({ tournament: event, children }: Props): 
   );
 }
 
-const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
-  date: { minWidth: 52, alignItems: 'center', padding: space.sm, borderRadius: radius.field },
-});
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });

@@ -3,9 +3,9 @@ import type { ClubEvent } from '@core/api/club/events';
 import { dayIn } from '@core/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, formatDayWith, formatTime } from '@/services/format';
-import { radius, space } from '@/theme';
-import { Column, CourtBanner, Panel, Row, AppText } from '../../common';
+import { dotted, formatWhen } from '@/services/format';
+import { Column, Panel, Row, AppText } from '../../common';
+import DateBadge from '../../tournaments/DateBadge';
 import PlacesTag from './PlacesTag';
 
 interface Props {
@@ -15,25 +15,13 @@ interface Props {
 
 export default function ClubEventTile({ event, onPress }: Props): ReactNode {
   const { title, startsAt, venue, city } = event;
-  const day = dayIn(city.timeZone, startsAt);
   return (
     <Panel onPress={onPress} style={styles.tile}>
-      <CourtBanner style={styles.date}>
-        <AppText variant="labelMedium" tone="onCourtMuted">
-          {formatDayWith(day, { month: 'short' })}
-        </AppText>
-        <AppText variant="headlineSmall" tone="onCourt">
-          {formatDayWith(day, { day: 'numeric' })}
-        </AppText>
-      </CourtBanner>
+      <DateBadge day={dayIn(city.timeZone, startsAt)} />
       <Column grow gap="xs">
         <AppText variant="titleMedium">{title}</AppText>
         <AppText tone="muted">
-          {dotted(
-            `${formatDayWith(day, { weekday: 'short' })} ${formatTime(startsAt, city.timeZone)}`,
-            venue,
-            city.name,
-          )}
+          {dotted(formatWhen(startsAt, city.timeZone), venue, city.name)}
         </AppText>
         <Row>
           <PlacesTag event={event} />
@@ -43,13 +31,4 @@ export default function ClubEventTile({ event, onPress }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flexDirection: 'row', alignItems: 'flex-start' },
-  date: {
-    minWidth: 56,
-    alignItems: 'center',
-    gap: 0,
-    padding: space.sm,
-    borderRadius: radius.field,
-  },
-});
+const styles = StyleSheet.create({ tile: { flexDirection: 'row', alignItems: 'flex-start' } });
