@@ -1,4 +1,4 @@
-import { guestNames, openEvent } from '../support/tournaments';
+import { drawnEvent, guestNames, openEvent } from '../support/tournaments';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
 import { filterBy } from './tabs';
 
@@ -43,6 +43,22 @@ test('a player asks to join, is accepted, and finds their match in a bracket of 
   await page.getByRole('radio', { name: 'Section 4' }).click();
   await expect(page.getByRole('button', { name: /^Guest \d+ Guest \d+$/ })).toHaveCount(8);
   await expect(page.getByRole('button', { name: 'Guest 63 Guest 2' })).toBeVisible();
+});
+
+test('the events that I run share one row above the city’s @tournaments', async ({
+  server,
+  open,
+}) => {
+  const organiser = await server.addUser();
+  for (const name of ['Spring Cup', 'Summer Cup'])
+    await drawnEvent(organiser, guestNames(2), { name, format: 'knockout' });
+  const page = await open(organiser, '/tournaments');
+  const cards = page.getByRole('button', { name: /^You are running this event/ });
+  await expect(cards).toHaveCount(2);
+  const [first, second] = await cards.evaluateAll((all) =>
+    all.map((card) => card.getBoundingClientRect().top),
+  );
+  expect(second).toBe(first);
 });
 
 test('a youth asks, and their guardian makes the entry @tournaments @youth', async ({

@@ -1,53 +1,102 @@
-/** The top of the Tournaments tab: my next fixtures, invitations, and the events that I run. */
+/** My invitations, next fixtures and running events, side by side so that the tab keeps its list. */
 import type { MyTournament } from '@core/api/tournaments';
 import { t } from '@core/language';
-import scoreboard from '@iconify-icons/mdi/scoreboard-outline';
+import chevronRight from '@iconify-icons/mdi/chevron-right';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ItemRow, Panel, Tag } from '../common';
-import NextFixtures from './draw/NextFixtures';
-import TournamentTile from './TournamentTile';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useNextFixtures } from '@/hooks/tournaments/useNextFixtures';
 import { useTournament } from '@/hooks/tournaments/useTournament';
+import { dotted } from '@/services/format';
+import { formatEventDays } from '@/services/tournaments/format';
+import { space, useColors } from '@/theme';
+import { AppText, Column, Panel, SvgIcon } from '../common';
 
 interface Props {
   /** Those that aren't finished. */
   events: MyTournament[];
 }
 
+interface CardProps {
+  eventId: string;
+  caption: string;
+  title: string;
+  detail: string;
+}
+
+function EventCard({ eventId, caption, title, detail }: CardProps): ReactNode {
+  const navigation = useNavigation();
+  const colors = useColors();
+  return (
+    <Panel style={styles.card} onPress={() => navigation.navigate('Tournament', { id: eventId })}>
+      <Column grow>
+        <AppText variant="labelMedium" tone="accent">
+          {caption}
+        </AppText>
+        <AppText variant="titleMedium" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="bodySmall" tone="muted" numberOfLines={2}>
+          {detail}
+        </AppText>
+      </Column>
+      <SvgIcon icon={chevronRight} color={colors.outline} />
+    </Panel>
+  );
+}
+
 function NextFixturesIn({ id }: { id: string }): ReactNode {
-  const { data } = useTournament(id);
-  return data && <NextFixtures event={data} opensEvent />;
+  const { data: event } = useTournament(id);
+  return useNextFixtures(event).map(({ entryId, whose, against, booking }) => (
+    <EventCard
+      key={entryId}
+      eventId={id}
+      caption={whose}
+      title={against}
+      detail={dotted(booking, event?.fullName)}
+    />
+  ));
+}
+
+function cardsOf(events: MyTournament[], caption: string): ReactNode {
+  return events.map((event) => (
+    <EventCard
+      key={event.id}
+      eventId={event.id}
+      caption={caption}
+      title={event.name}
+      detail={formatEventDays(event)}
+    />
+  ));
 }
 
 export default function MyEventsSummary({ events }: Props): ReactNode {
-  const navigation = useNavigation();
+  const invited = events.filter(({ entryState }) => entryState === 'invited');
   const playing = events.flatMap(({ playingIn }) => playingIn);
   const running = events.filter(({ status, isOrganiser }) => status === 'running' && isOrganiser);
+  if (invited.length + playing.length + running.length === 0) return null;
   return (
-    <>
+    <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.cards}>
+      {cardsOf(invited, t('You’re invited'))}
       {playing.map((id) => (
         <NextFixturesIn key={id} id={id} />
       ))}
-      {events
-        .filter(({ entryState }) => entryState === 'invited')
-        .map((event) => (
-          <TournamentTile key={event.id} tournament={event}>
-            <Tag tone="ball" label={t('You’re invited')} />
-          </TournamentTile>
-        ))}
-      {running.length > 0 && (
-        <Panel tight>
-          {running.map(({ id, name }) => (
-            <ItemRow
-              key={id}
-              icon={scoreboard}
-              title={name}
-              detail={t('You are running this event')}
-              onPress={() => navigation.navigate('Tournament', { id })}
-            />
-          ))}
-        </Panel>
-      )}
-    </>
+      {cardsOf(running, t('You are running this event'))}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -space.lg, marginVertical: -space.xs },
+  cards: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  // Alone it fills the row. With others, the next one peeps in on the narrowest phone.
+  card: {
+    width: 264,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingRight: space.sm,
+  },
+});
