@@ -1,4 +1,4 @@
-/** A court in a list, under its cover photo. It opens the court. */
+/** A court in a list, under its cover photo or beside a small drawing. It opens the court. */
 import type { CourtSummary } from '@core/api/courtShapes';
 import { courtFeatures, metresBetween, type Place } from '@core/courts';
 import type { Sport } from '@core/profile';
@@ -27,37 +27,42 @@ interface Props {
 export default function VenueTile({ court, from, sport }: Props): ReactNode {
   const navigation = useNavigation();
   const address = useCourtAddress(court);
+  const { coverId } = court;
+  const offer = court.offer && (
+    <Row style={coverId ? styles.overCover : undefined}>
+      <Tag tone="ball" icon={tagOutline} label={formatOffer(court.offer)} />
+    </Row>
+  );
   return (
     <Panel
-      style={styles.tile}
+      style={coverId ? styles.withCover : styles.withoutCover}
       onPress={() => navigation.navigate('Court', { id: court.id, sport })}
     >
-      <CourtPhoto photoId={court.coverId} size="medium" style={styles.cover} />
-      <Column gap="xs" style={styles.facts}>
+      <CourtPhoto photoId={coverId} size="medium" style={coverId ? styles.cover : styles.drawing} />
+      <Column gap="xs" grow={!coverId} style={coverId ? styles.underCover : undefined}>
         <Row>
           <AppText variant="titleMedium" numberOfLines={2} grow>
             {court.name}
           </AppText>
-          <RatingLine court={court} />
+          {court.ratingCount > 0 && <RatingLine court={court} />}
         </Row>
         <AppText tone="muted" numberOfLines={1}>
           {dotted(from && formatDistance(metresBetween(from, court.pin)), address)}
         </AppText>
         <AppText tone="muted">{dotted(...courtFeatures(court))}</AppText>
         <PriceLine court={court} />
+        {!coverId && offer}
       </Column>
-      {court.offer && (
-        <Row style={styles.offer}>
-          <Tag tone="ball" icon={tagOutline} label={formatOffer(court.offer)} />
-        </Row>
-      )}
+      {coverId ? offer : null}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: 0, gap: 0 },
+  withCover: { padding: 0, gap: 0 },
+  withoutCover: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: space.md },
+  drawing: { width: 72, height: 72, borderRadius: radius.field },
   cover: { aspectRatio: 2.2, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  facts: { padding: space.lg, paddingTop: space.md },
-  offer: { position: 'absolute', top: space.md, left: space.md, right: space.md },
+  underCover: { padding: space.lg, paddingTop: space.md },
+  overCover: { position: 'absolute', top: space.md, left: space.md, right: space.md },
 });

@@ -1,7 +1,7 @@
 import { metresBetween } from '@core/courts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { labelLines, layOutPins } from './pinLayout';
+import { clearOfControls, labelLines, layOutPins } from './pinLayout';
 import { dragged, framing, isInView, metresPerPoint, placeAt, project, spotOf } from './viewport';
 
 const size = { width: 358, height: 500 };
@@ -63,6 +63,29 @@ test('a name moves above its pin to clear another, and a town gives way to both'
   expect(groups.map(({ labelSide }) => labelSide)).toEqual(['above', 'below']);
   expect(towns).toEqual([]);
   expect(labelLines(courts[0].name)).toEqual(['Graça Public', 'Court']);
+});
+
+test('a name too long for its label is cut only at its end', () => {
+  expect(labelLines('Complexo de Ténis do Estádio Nacional')).toEqual([
+    'Complexo de',
+    'Ténis do Estádio Nacional',
+  ]);
+});
+
+test('no name lies under the scale or the buttons', () => {
+  const at = (x: number, y: number) => placeAt({ x, y }, lisbon, size);
+  const towns = [at(60, 35), at(300, 40), at(60, 200)].map((town, id) => ({
+    id,
+    name: 'Belas',
+    ...town,
+  }));
+  const townsShown = (hasButtons: boolean) =>
+    clearOfControls({ groups: [], towns }, lisbon, size, hasButtons).towns.map(({ id }) => id);
+  expect([townsShown(true), townsShown(false)]).toEqual([[2], [1, 2]]);
+
+  const courts = [at(60, 10), at(60, 200)].map((pin, id) => ({ id: `${id}`, name: 'Jamor', pin }));
+  const { groups } = clearOfControls(layOutPins(courts, [], lisbon.zoom), lisbon, size, true);
+  expect(groups.map(({ labelSide }) => labelSide)).toEqual([null, 'below']);
 });
 
 test('a mark counts the courts that its pins stand for, and then has no name', () => {

@@ -1,4 +1,4 @@
-/** The city's courts as photo cards: the best rated first, or the nearest. */
+/** The city's courts as cards: the best rated first, or the nearest. */
 import { courtsApi } from '@core/api/courts';
 import type { ReactNode } from 'react';
 import { useServerList } from '@/hooks';

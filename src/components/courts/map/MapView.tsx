@@ -1,7 +1,7 @@
 /** A map of a known size. It owns what is in view. */
 import { useServerData } from '@/hooks';
 import { useMyPlace } from '@/services/courts/myPlace';
-import { layOutPins, type PinGroup } from '@/services/courts/pinLayout';
+import { clearOfControls, layOutPins, type PinGroup } from '@/services/courts/pinLayout';
 import {
   framing,
   spotOf,
@@ -65,10 +65,11 @@ export default function MapView({
   const { centre, zoom } = viewport;
   const { place: myPlace } = useMyPlace();
   const landmarks = useServerData(courtsApi.landmarks, { query: { cityId } }).data?.items;
-  const { groups, towns } = useMemo(
+  const layout = useMemo(
     () => layOutPins(courts, landmarks ?? [], zoom),
     [courts, landmarks, zoom],
   );
+  const { groups, towns } = clearOfControls(layout, viewport, size, !isStill);
   useEffect(() => onCentre?.(centre), [onCentre, centre]);
   useEffect(() => onView?.(squareAround(viewport, size)), [onView, viewport, size]);
 
