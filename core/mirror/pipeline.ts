@@ -17,7 +17,8 @@ export interface Detection extends Size {
   ballTrail: Point[];
 }
 
-export interface Pipeline extends Pick<PlayerTracker, 'aimAt'>, Pick<TroubleWatch, 'troubleAt'> {
+export interface Pipeline
+  extends Pick<PlayerTracker, 'aimAt'>, Pick<TroubleWatch, 'start' | 'troubleAt'> {
   /** Takes one picture at a time; the caller skips those that come meanwhile. */
   see: (picture: Picture) => Promise<Detection>;
   hear: (sound: Sound) => void;
@@ -55,6 +56,7 @@ export function openPipeline(
     see,
     hear: counter.hear,
     aimAt: player.aimAt,
+    start: watch.start,
     troubleAt: watch.troubleAt,
     flush() {
       flushes++;

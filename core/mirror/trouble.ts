@@ -1,7 +1,7 @@
-/** What makes the mirror miss strokes: too few frames, or no player in them. */
+/** What makes the mirror miss strokes: too few frames, no player in them, or none at all. */
 import { durationMs, type Span } from './session';
 
-export const TROUBLES = ['slow', 'unseen'] as const;
+export const TROUBLES = ['slow', 'unseen', 'noPicture'] as const;
 export type Trouble = (typeof TROUBLES)[number];
 
 export type TroubleTimes = Partial<Record<Trouble, number>>;

@@ -4,8 +4,8 @@ import { lastingTroubles } from './trouble';
 import { troubleWatch } from './troubleWatch';
 
 function camera() {
-  const times = { slow: 0, unseen: 0 };
-  const watch = troubleWatch((trouble, ms) => (times[trouble] += ms));
+  const times = {};
+  const watch = troubleWatch((trouble, ms) => (times[trouble] = (times[trouble] ?? 0) + ms));
   let now = 0;
   /** Gives the trouble at the end of each second. */
   const film = (seconds, rate, isSeen = true) =>
@@ -35,10 +35,19 @@ test('the ball’s trail stays off at the rate that dropping it won, and returns
   expect([15, 18, 30].map(hasTimeAt)).toEqual([false, false, true]);
 });
 
-test('a camera that gives no more frames is slow', () => {
+test('a camera that gives no more frames is slow, and then has no picture', () => {
   const { film } = camera();
   film(5, 30);
   expect(film(3, 0).at(-1)).toBe('slow');
+  expect(film(3, 0).at(-1)).toBe('noPicture');
+});
+
+test('a camera that gives no first frame has no picture, until it gives one', () => {
+  const { watch, film, times } = camera();
+  watch.start(0);
+  expect(film(10, 0).indexOf('noPicture')).toBe(5);
+  expect(new Set(film(5, 30))).toEqual(new Set([null]));
+  expect(times).toEqual({ noPicture: 5000 });
 });
 
 test('a moment out of sight is no trouble; a long one is, and is timed while it lasts', () => {
@@ -47,7 +56,7 @@ test('a moment out of sight is no trouble; a long one is, and is timed while it 
   expect(film(25, 30, false).at(-1)).toBe('unseen');
   expect(times.unseen).toBe(20_000);
   expect(film(1, 30)).toEqual([null]);
-  expect(times).toEqual({ slow: 0, unseen: 23_000 });
+  expect(times).toEqual({ unseen: 23_000 });
 });
 
 test('a pause ends a trouble, and is none itself', () => {
@@ -55,7 +64,7 @@ test('a pause ends a trouble, and is none itself', () => {
   film(8, 5);
   watch.stop();
   expect(new Set([...film(60, 0), ...film(5, 30)])).toEqual(new Set([null]));
-  expect(times).toEqual({ slow: 4000, unseen: 0 });
+  expect(times).toEqual({ slow: 4000 });
 });
 
 test.each([

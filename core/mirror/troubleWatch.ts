@@ -3,6 +3,7 @@ import type { Trouble } from './trouble';
 
 const RATE_WINDOW_MS = 3000;
 const UNSEEN_MS = 3000;
+const NO_PICTURE_MS = 6000;
 /** Frames a second. Each state ends at a higher rate than it starts at, so that it doesn't flicker. */
 const SLOW = { below: 10, until: 12 };
 const NO_TRAIL = { below: 16, until: 22 };
@@ -10,12 +11,14 @@ const NO_TRAIL = { below: 16, until: 22 };
 const REPORT_EVERY_MS = 10_000;
 
 export interface TroubleWatch {
+  /** The camera was turned on, so its first frame is due. */
+  start: (now: number) => void;
   note: (t: number, isPlayerSeen: boolean) => void;
   /** False once the ball's trail would cost frames that the count needs. */
   hasTimeToSpare: () => boolean;
   /** Asked by the clock and not by frame, since a stalled camera gives none. */
   troubleAt: (now: number) => Trouble | null;
-  /** The camera has stopped: nothing is judged until its next frame. */
+  /** The camera has stopped: nothing is judged until it starts again. */
   stop: () => void;
 }
 
@@ -24,12 +27,17 @@ interface Watching {
   frames: number[];
   seenAt: number;
   isUnseen: boolean;
-  spell?: { trouble: Trouble; from: number; to: number };
 }
 
 export function troubleWatch(onTrouble: (trouble: Trouble, ms: number) => void): TroubleWatch {
   let watching: Watching | undefined;
+  let waitingSince: number | undefined;
+  let spell: { trouble: Trouble; from: number; to: number } | undefined;
   let isShortOfTime = false;
+
+  function start(now: number): void {
+    waitingSince = now;
+  }
 
   function isUnder({ below, until }: typeof SLOW, was: boolean, now: number): boolean {
     if (!watching || now - watching.since < RATE_WINDOW_MS) return was;
@@ -40,33 +48,38 @@ export function troubleWatch(onTrouble: (trouble: Trouble, ms: number) => void):
   function note(t: number, isPlayerSeen: boolean): void {
     watching ??= { since: t, frames: [], seenAt: t, isUnseen: false };
     watching.frames.push(t);
+    waitingSince = t;
     if (isPlayerSeen) watching.seenAt = t;
     watching.isUnseen = t - watching.seenAt >= UNSEEN_MS;
     isShortOfTime = isUnder(NO_TRAIL, isShortOfTime, t);
   }
 
   function report(): void {
-    if (!watching?.spell) return;
-    const { trouble, from, to } = watching.spell;
-    watching.spell = undefined;
+    if (!spell) return;
+    const { trouble, from, to } = spell;
+    spell = undefined;
     if (to > from) onTrouble(trouble, to - from);
   }
 
+  function judge(now: number): Trouble | null {
+    if (waitingSince === undefined) return null;
+    if (now - waitingSince >= NO_PICTURE_MS) return 'noPicture';
+    if (watching?.isUnseen) return 'unseen';
+    return isUnder(SLOW, spell?.trouble === 'slow', now) ? 'slow' : null;
+  }
+
   function troubleAt(now: number): Trouble | null {
-    if (!watching) return null;
-    const { spell, isUnseen } = watching;
-    const slow = isUnder(SLOW, spell?.trouble === 'slow', now) ? 'slow' : null;
-    const trouble = isUnseen ? 'unseen' : slow;
+    const trouble = judge(now);
     if (spell) spell.to = now;
     if (spell && (spell.trouble !== trouble || now - spell.from >= REPORT_EVERY_MS)) report();
-    if (trouble) watching.spell ??= { trouble, from: now, to: now };
+    if (trouble) spell ??= { trouble, from: now, to: now };
     return trouble;
   }
 
   function stop(): void {
     report();
-    watching = undefined;
+    watching = waitingSince = undefined;
   }
 
-  return { note, hasTimeToSpare: () => !isShortOfTime, troubleAt, stop };
+  return { start, note, hasTimeToSpare: () => !isShortOfTime, troubleAt, stop };
 }

@@ -61,6 +61,7 @@ export function fixtureName(plan: Draw, no: number): string {
       ? t('Semi-final {number}', { number })
       : t('Consolation semi-final {number}', { number });
   if (toGo === 2 && isMain) return t('Quarter-final {number}', { number });
+  if (toGo === 3 && isMain) return t('Round of 16, match {number}', { number });
   return t('{round}, match {number}', { round, number });
 }
 

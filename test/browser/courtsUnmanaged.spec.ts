@@ -13,7 +13,9 @@ test('a player adds a public court, and its manager claims it @nearby', async ({
   await fill(player, 'Name', 'Bela Vista Park');
   await choose(player, 'checkbox', 'Tennis');
   await fill(player, 'Map link or coordinates', 'https://maps.example/Xy12');
-  await expect(shown(player, 'This holds no position')).toBeVisible();
+  await expect(shown(player, 'No position in this link')).toBeVisible();
+  await press(player, 'Publish');
+  await expect(player.getByText('This holds no position').nth(1)).toBeInViewport();
   await expect(player.getByRole('button', { name: 'Place the pin' })).toHaveCount(0);
   await snap(player, 'public-court-form');
   await fill(player, 'Map link or coordinates', 'https://maps.example/@38.7489,-9.1247,17z');

@@ -16,7 +16,7 @@ export const league: FormatStrategy = {
   usual: { groupSize: LARGEST_GROUP, daysPerRound: 7 },
   describe: (settings) => [
     describeGroupSize(settings),
-    settings.isTwiceRound ? t('Twice round') : t('Once round'),
+    settings.isTwiceRound ? t('Everyone meets twice') : t('Everyone meets once'),
   ],
   isLeague: true,
   plan(entrants, { groupSize, isTwiceRound }) {

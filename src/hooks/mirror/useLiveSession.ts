@@ -48,6 +48,7 @@ export function useLiveSession({ session, model, isPaused, onTimeUp }: Options):
   const [isWarningDue] = useState(warningPace);
   useEffect(() => {
     if (isPaused || !pipeline) return;
+    pipeline.start(Date.now());
     const timer = setInterval(() => {
       const now = Date.now();
       const found = pipeline.troubleAt(now);

@@ -82,10 +82,10 @@ function ListImporter({ event, onDone }: { event: Tournament; onDone: () => void
           <Action
             label={
               event.discipline === 'doubles'
-                ? t('{count, plural, one {Add # pair} other {Add # pairs}}', {
+                ? t('{count, plural, =0 {Add pairs} one {Add # pair} other {Add # pairs}}', {
                     count: entrants.length,
                   })
-                : t('{count, plural, one {Add # player} other {Add # players}}', {
+                : t('{count, plural, =0 {Add players} one {Add # player} other {Add # players}}', {
                     count: entrants.length,
                   })
             }

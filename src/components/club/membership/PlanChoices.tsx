@@ -54,7 +54,7 @@ export default function PlanChoices({ offers, value, onChange }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  plans: { alignItems: 'stretch', marginTop: space.sm },
+  plans: { alignItems: 'stretch', marginTop: space.md },
   plan: {
     flex: 1,
     borderWidth: 2,
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
   },
-  saving: { position: 'absolute', top: -15, right: space.sm },
+  saving: { position: 'absolute', top: -19, right: space.sm },
 });

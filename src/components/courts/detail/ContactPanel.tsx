@@ -27,7 +27,7 @@ export default function ContactPanel({ court }: Props): ReactNode {
   // Withheld across a block, which the one who is blocked isn't told of.
   if (!contact) return null;
   return (
-    <Panel title={t('Contact the manager')}>
+    <Panel title={court.isMine ? t('How players reach you') : t('Contact the manager')}>
       {contact.phone || contact.email ? (
         <ContactButtons
           contact={contact}

@@ -3,15 +3,16 @@ import { courtsApi } from '@core/api/courts';
 import type { CourtDetail } from '@core/api/courtShapes';
 import { comingWeather, SKY_NAMES, type DayWeather } from '@core/forecast';
 import { t } from '@core/language';
-import { dayIn } from '@core/time';
+import { dayIn, daysAfter, type Day } from '@core/time';
 import cloudOffOutline from '@iconify-icons/mdi/cloud-off-outline';
 import waterOutline from '@iconify-icons/mdi/water-outline';
 import weatherWindy from '@iconify-icons/mdi/weather-windy';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerData } from '@/hooks';
 import { formatRain, formatTemperature, formatWind } from '@/services/courts/units';
-import { dotted, formatNearDay } from '@/services/format';
+import { dotted, formatDayWith, formatNearDay } from '@/services/format';
 import { useColors } from '@/theme';
 import { Callout, Column, SvgIcon, Panel, Row, Waiting, AppText, type Icon } from '../../common';
 import { SKY_ICONS } from '../skyIcons';
@@ -20,9 +21,17 @@ interface Props {
   court: CourtDetail;
 }
 
-function OneDay({ weather, timeZone }: { weather: DayWeather; timeZone: string }): ReactNode {
+/** Short enough for a third of a small phone. */
+function nameOfDay(day: Day, timeZone: string): string {
+  const isNear = day <= daysAfter(dayIn(timeZone, new Date()), 1);
+  return isNear
+    ? formatNearDay(day, timeZone)
+    : upperFirst(formatDayWith(day, { weekday: 'short' }));
+}
+
+function OneDay({ weather, day }: { weather: DayWeather; day: string }): ReactNode {
   const colors = useColors();
-  const [day, sky] = [formatNearDay(weather.day, timeZone), SKY_NAMES[weather.sky]];
+  const sky = SKY_NAMES[weather.sky];
   const [high, low] = [weather.high, weather.low].map(formatTemperature);
   const rain = formatRain(weather);
   const wind = weather.windKmh === null ? null : formatWind(weather.windKmh);
@@ -53,7 +62,7 @@ function OneDay({ weather, timeZone }: { weather: DayWeather; timeZone: string }
         size={36}
         color={weather.sky === 'clear' ? colors.star : colors.primary}
       />
-      <AppText variant="bodySmall" centred>
+      <AppText variant="bodySmall" centred style={styles.sky}>
         {sky}
       </AppText>
       <AppText variant="titleMedium" centred>
@@ -79,7 +88,11 @@ export default function ForecastPanel({ court: { id, city } }: Props): ReactNode
       ) : (
         <Row gap="xs" style={styles.days}>
           {days.map((weather) => (
-            <OneDay key={weather.day} weather={weather} timeZone={city.timeZone} />
+            <OneDay
+              key={weather.day}
+              weather={weather}
+              day={nameOfDay(weather.day, city.timeZone)}
+            />
           ))}
         </Row>
       )}
@@ -93,6 +106,8 @@ export default function ForecastPanel({ court: { id, city } }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  days: { alignItems: 'flex-start' },
+  days: { alignItems: 'stretch' },
   day: { alignItems: 'center' },
+  // Keeps the days' figures in line when one sky takes two lines.
+  sky: { flexGrow: 1 },
 });

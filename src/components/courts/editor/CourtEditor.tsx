@@ -10,6 +10,7 @@ import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLeaveGuard } from '@/hooks';
+import { useMapLink } from '@/hooks/courts/useMapLink';
 import { useServerForm } from '@/hooks/useServerForm';
 import { newFormSender, sendAs } from '@/services/api/requestIds';
 import { feelConfirmed } from '@/services/device/haptics';
@@ -70,9 +71,13 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
   const change: Editing['change'] = (field) => (next) =>
     form.setValue<keyof CourtForm>(field, next, { shouldDirty: true, shouldValidate: isSubmitted });
   const editing: Editing = { control, value, errors, change };
+  const mapLink = useMapLink(change('pin'));
+  const pinProblem = errors.pin && (mapLink.error ?? errors.pin.message);
   // These take no focus, so their messages may be out of sight.
   const problem =
-    (errors.sports ?? errors.surfaces ?? errors.pin ?? errors.price?.amount)?.message ??
+    (errors.sports ?? errors.surfaces)?.message ??
+    pinProblem ??
+    errors.price?.amount?.message ??
     form.problem;
   const whenPublished = wasPublished ? t('Save') : t('Publish');
 
@@ -120,7 +125,7 @@ export default function CourtEditor({ title, saved, draft, save, ...initial }: P
         {value.pin && dirtyFields.pin && (
           <LookalikeWarning name={value.name} pin={value.pin} courtId={saved?.id} />
         )}
-        <PinField {...editing} city={city} courtId={saved?.id} />
+        <PinField {...editing} city={city} courtId={saved?.id} mapLink={mapLink} />
       </Panel>
       {isManager && <ManagerFields {...editing} city={city} />}
     </PageFrame>

@@ -18,7 +18,7 @@ interface Props {
   court: CourtDetail;
 }
 
-function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
+function RatingForm({ court: { id, myReview } }: Props): ReactNode {
   const { pool } = useAccount();
   const [isOpen, setOpen] = useState(false);
   const starLabels = [
@@ -62,11 +62,7 @@ function RatingForm({ court: { id, name, myReview } }: Props): ReactNode {
           onPress={confirmWithdrawal}
         />
       )}
-      <Sheet
-        title={t('Rate {court}', { court: name })}
-        isOpen={isOpen}
-        onClose={() => setOpen(false)}
-      >
+      <Sheet title={t('Rate this court')} isOpen={isOpen} onClose={() => setOpen(false)}>
         <Stars value={stars.value} onChange={stars.onChange} />
         <AppText centred variant="labelLarge" tone={fieldState.error ? 'error' : 'muted'}>
           {fieldState.error?.message ?? starLabels[stars.value]}

@@ -79,7 +79,7 @@ export default function EventDetails({ event }: Props): ReactNode {
           />
         )}
       </Panel>
-      <EventLinks event={event} />
+      {isOrganiser && <EventLinks event={event} />}
       <EventFacts event={event} />
       {organiser && contact && !isOrganiser && (
         <Panel>
@@ -87,6 +87,7 @@ export default function EventDetails({ event }: Props): ReactNode {
           <ContactButtons contact={contact} subject={event.name} />
         </Panel>
       )}
+      {!isOrganiser && <EventLinks event={event} />}
       <PublicLink event={event} />
     </>
   );

@@ -14,7 +14,7 @@ interface Props {
   rounds: RoundView[];
 }
 
-const TILE_WIDTHS = { singles: 224, doubles: 296 };
+const TILE_WIDTHS = { singles: 248, doubles: 296 };
 const SLOT_HEIGHTS = { singles: 88, doubles: 140 };
 const CONNECTOR_WIDTH = 28;
 const BEND = 8;

@@ -21,7 +21,11 @@ interface Props {
 function cardsOf(event: Tournament, order: string[]): { title?: string; rows: string[] }[] {
   const { plan, groupName } = formatOf(event);
   const { groups, fixtures } = plan(order, event);
-  if (groups.length > 0) return groups.map((rows, group) => ({ title: groupName(group), rows }));
+  if (groups.length > 0)
+    return groups.map((rows, group) => ({
+      title: groups.length > 1 ? groupName(group) : undefined,
+      rows,
+    }));
   return fixtures
     .map(({ a, b }) => ({
       rows: [a, b].flatMap((side) => (side.kind === 'entrant' ? side.id : [])),
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
+    paddingVertical: space.sm,
     borderRadius: radius.field,
   },
 });

@@ -19,8 +19,8 @@ const allColumns = (): {
   width: number;
   of: (row: RowView) => string | number;
 }[] => [
-  { title: t('standings::Won'), width: 28, of: ({ won }) => won },
-  { title: t('standings::Lost'), width: 28, of: ({ lost }) => lost },
+  { title: t('standings::Won'), width: 32, of: ({ won }) => won },
+  { title: t('standings::Lost'), width: 32, of: ({ lost }) => lost },
   { title: t('standings::Sets'), width: 40, of: ({ sets }) => `${sets.won}-${sets.lost}` },
   { title: t('standings::Games'), width: 52, of: ({ games }) => `${games.won}-${games.lost}` },
 ];

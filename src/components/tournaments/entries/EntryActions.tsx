@@ -55,10 +55,11 @@ export default function EntryActions({ event, entry }: EntryProps): ReactNode {
       message: entry.players.length > 1 ? t('A pair goes as a whole.') : undefined,
       confirmLabel: t('Take off'),
     };
+    const leave = entry.state === 'asked' ? t('Take back my request') : t('Leave this event');
     return (
       <Action
         kind="danger"
-        label={entry.isMine ? t('Leave this event') : t('Remove')}
+        label={entry.isMine ? leave : t('Remove')}
         onPress={() => remove.runIfSure(question, { params })}
       />
     );

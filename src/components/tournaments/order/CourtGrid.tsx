@@ -29,8 +29,9 @@ interface Props {
   onPressSlot: (slot: Slot) => void;
 }
 
-const COURT_WIDTH = 148;
-const MATCH_HEIGHT = 92;
+const COURT_WIDTH = 168;
+/** Room for each side on two lines: a pair, or the two that it could be. */
+const MATCH_HEIGHT = 120;
 /** A day with more matches has only those in view drawn. */
 const MOST_DRAWN_UNSEEN = 32;
 

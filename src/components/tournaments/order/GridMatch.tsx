@@ -1,6 +1,6 @@
 import { t } from '@core/language';
-import { SIDES } from '@core/scoring';
-import { isUnplayed, type FixtureView } from '@core/tournament';
+import { SIDES, type Side } from '@core/scoring';
+import { isUnplayed, sourceName, type FixtureView } from '@core/tournament';
 import { instantOfMinute } from '@core/tournament/order';
 import alert from '@iconify-icons/mdi/alert';
 import pin from '@iconify-icons/mdi/pin';
@@ -19,22 +19,32 @@ interface Props {
   frame: ViewStyle;
 }
 
-interface LinesProps {
+/** `a` and `b` are the sides' names. */
+interface LinesProps extends Record<Side, string> {
   fixture: FixtureView;
-  time: string;
+  heading: string;
   caption: string;
   isChosen: boolean;
   isPinned: boolean;
   isClashing: boolean;
 }
 
+/** The two pairs that a side could be wouldn't fit. */
+function sideName({ category: { discipline, draw }, fixture }: BookedMatch, side: Side): string {
+  const { id, name } = fixture[side];
+  return draw && !id && discipline === 'doubles'
+    ? sourceName(draw, draw.fixtures[fixture.no][side])
+    : name;
+}
+
 function MatchLines({
   fixture,
-  time,
+  heading,
   caption,
   isChosen,
   isPinned,
   isClashing,
+  ...names
 }: LinesProps): ReactNode {
   const colors = useColors();
   const [tone, ink] = isChosen
@@ -43,8 +53,8 @@ function MatchLines({
   return (
     <>
       <Row gap="xs">
-        <AppText grow variant="labelMedium" tone={tone}>
-          {time}
+        <AppText grow variant="labelMedium" tone={tone} numberOfLines={1}>
+          {heading}
         </AppText>
         {isClashing && <SvgIcon icon={alert} size={14} color={ink} />}
         {isPinned && <SvgIcon icon={pin} size={14} color={ink} />}
@@ -54,9 +64,10 @@ function MatchLines({
           key={side}
           variant={fixture[side].id ? 'titleSmall' : 'bodySmall'}
           tone={tone}
-          numberOfLines={1}
+          numberOfLines={2}
+          style={styles.side}
         >
-          {fixture[side].name}
+          {names[side]}
         </AppText>
       ))}
       <AppText variant="bodySmall" tone={tone} numberOfLines={1}>
@@ -78,11 +89,12 @@ export default function GridMatch({ order, match, isChosen, onPress, frame }: Pr
     ? tints[order.categories.indexOf(category) % tints.length]
     : colors.surface;
   const time = formatTime(instantOfMinute(start), category.timeZone);
-  const caption = dotted(category.categoryName, fixture.resultText || fixture.name);
+  const heading = dotted(time, category.categoryName);
+  const caption = fixture.resultText || fixture.name;
   return (
     <Tappable
       aria-label={dotted(
-        time,
+        heading,
         fixture.a.name,
         fixture.b.name,
         caption,
@@ -102,7 +114,9 @@ export default function GridMatch({ order, match, isChosen, onPress, frame }: Pr
     >
       <Lines
         fixture={fixture}
-        time={time}
+        a={sideName(match, 'a')}
+        b={sideName(match, 'b')}
+        heading={heading}
         caption={caption}
         isChosen={isChosen}
         isPinned={isPinned}
@@ -115,9 +129,12 @@ export default function GridMatch({ order, match, isChosen, onPress, frame }: Pr
 const styles = StyleSheet.create({
   tile: {
     justifyContent: 'center',
+    gap: 3,
     paddingHorizontal: space.sm,
     borderRadius: radius.field,
     borderWidth: 2,
     overflow: 'hidden',
   },
+  // A side's two lines sit closer than the two sides do.
+  side: { lineHeight: 16 },
 });

@@ -4,6 +4,7 @@ import { MOST_ORDER_DAYS } from '@core/tournament/order';
 import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { withAnotherDay } from '@/services/tournaments/orderOfPlay';
 import { Action, Column, FieldMessage, IconAction, Panel, Row, WhenField } from '../../common';
 
@@ -41,11 +42,11 @@ export default function HoursField({ value: days, onChange, error }: Props): Rea
               />
             )}
           </Row>
-          <Row>
-            <Column grow>
+          <Row wrap>
+            <Column style={styles.time}>
               <WhenField mode="time" label={t('hours of play::From')} {...field(at, 'from')} />
             </Column>
-            <Column grow>
+            <Column style={styles.time}>
               <WhenField mode="time" label={t('hours of play::Until')} {...field(at, 'to')} />
             </Column>
           </Row>
@@ -63,3 +64,6 @@ export default function HoursField({ value: days, onChange, error }: Props): Rea
     </>
   );
 }
+
+// Any narrower, and a browser cuts off "AM".
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 144 } });

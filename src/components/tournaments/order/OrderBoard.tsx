@@ -143,6 +143,7 @@ export default function OrderBoard({ order, settings }: Props): ReactNode {
           value={day}
           onChange={setDay}
         />
+        {ofDay.length === 0 && !chosen && <Callout text={t('No match is planned for this day.')} />}
         <Callout tone="caution" text={overrunNote(settings, day, ofDay)} />
         {toFit > 0 && (
           <>
