@@ -19,7 +19,7 @@ interface Props {
 
 interface CardProps {
   eventId: string;
-  caption: string;
+  caption?: string;
   title: string;
   detail: string;
 }
@@ -30,9 +30,11 @@ function EventCard({ eventId, caption, title, detail }: CardProps): ReactNode {
   return (
     <Panel style={styles.card} onPress={() => navigation.navigate('Tournament', { id: eventId })}>
       <Column grow>
-        <AppText variant="labelMedium" tone="accent">
-          {caption}
-        </AppText>
+        {caption ? (
+          <AppText variant="labelMedium" tone="accent">
+            {caption}
+          </AppText>
+        ) : null}
         <AppText variant="titleMedium" numberOfLines={2}>
           {title}
         </AppText>
@@ -58,18 +60,6 @@ function NextFixturesIn({ id }: { id: string }): ReactNode {
   ));
 }
 
-function cardsOf(events: MyTournament[], caption: string): ReactNode {
-  return events.map((event) => (
-    <EventCard
-      key={event.id}
-      eventId={event.id}
-      caption={caption}
-      title={event.name}
-      detail={formatEventDays(event)}
-    />
-  ));
-}
-
 export default function MyEventsSummary({ events }: Props): ReactNode {
   const invited = events.filter(({ entryState }) => entryState === 'invited');
   const playing = events.flatMap(({ playingIn }) => playingIn);
@@ -77,11 +67,21 @@ export default function MyEventsSummary({ events }: Props): ReactNode {
   if (invited.length + playing.length + running.length === 0) return null;
   return (
     <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.cards}>
-      {cardsOf(invited, t('You’re invited'))}
+      {invited.map((event) => (
+        <EventCard
+          key={event.id}
+          eventId={event.id}
+          caption={t('You’re invited')}
+          title={event.name}
+          detail={formatEventDays(event)}
+        />
+      ))}
       {playing.map((id) => (
         <NextFixturesIn key={id} id={id} />
       ))}
-      {cardsOf(running, t('You are running this event'))}
+      {running.map(({ id, name }) => (
+        <EventCard key={id} eventId={id} title={name} detail={t('You are running this event')} />
+      ))}
     </ScrollView>
   );
 }

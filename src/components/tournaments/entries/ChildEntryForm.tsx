@@ -4,6 +4,7 @@ import { entrantName, type Tournament } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
+import { useSheetGuard } from '@/hooks/useLeaveGuard';
 import { useServerForm } from '@/hooks/useServerForm';
 import { call } from '@/services/api/client';
 import { ChipChoices, SubmitAction } from '../../common';
@@ -32,6 +33,7 @@ export default function ChildEntryForm({ event, onDone }: Props): ReactNode {
       onDone();
     },
   );
+  useSheetGuard(form.formState.isDirty && !form.isBusy);
 
   function choose(chosenId: string): void {
     setChildId(chosenId);

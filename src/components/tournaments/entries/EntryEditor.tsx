@@ -5,6 +5,7 @@ import { giveSeed, LONGEST_NAME } from '@core/tournament';
 import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
+import { useSheetGuard } from '@/hooks/useLeaveGuard';
 import { formatAlsoIn } from '@/services/tournaments/categories';
 import { Action, AppText, ChipChoices, Column, SwitchRow, TextField } from '../../common';
 import EntryActions, { type EntryProps } from './EntryActions';
@@ -16,6 +17,8 @@ function GuestName({ event, entry, position }: EntryProps & { position: number }
   const alsoIn = formatAlsoIn(event, entry.alsoIn?.[position]);
   const rename = useAction(entriesApi.renameGuest, { onDone: () => setSomeoneElse(false) });
   const params = { id: event.id, entryId: entry.id };
+  const isChanged = name.trim() !== saved;
+  useSheetGuard(isChanged && !rename.isBusy);
   return (
     <>
       <TextField
@@ -26,7 +29,7 @@ function GuestName({ event, entry, position }: EntryProps & { position: number }
         value={name}
         onChangeText={setName}
       />
-      {name.trim() !== saved && alsoIn !== '' && (
+      {isChanged && alsoIn !== '' && (
         <SwitchRow
           label={t('guest::Someone else')}
           detail={t('The other categories keep {name}.', { name: saved })}
@@ -34,7 +37,7 @@ function GuestName({ event, entry, position }: EntryProps & { position: number }
           onChange={setSomeoneElse}
         />
       )}
-      {name.trim() !== saved && (
+      {isChanged && (
         <Action
           kind="tonal"
           label={t('Save name')}
