@@ -28,7 +28,7 @@ export const ZOOM = { least: 9, city: 12, district: 13, street: 16, most: 18 } a
 const EQUATOR_METRES = 40_075_017;
 const DEGREE = Math.PI / 180;
 /** Room for a pin's label and, above it, for the map's buttons. */
-const MARGIN: Spot = { x: 56, y: 88 };
+const MARGIN: Spot = { x: 48, y: 88 };
 const SQUARE_STEP = 128;
 
 const worldWidth = (zoom: number): number => 256 * 2 ** zoom;
