@@ -1,4 +1,5 @@
 /** The providers that every screen stands on. */
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -21,29 +22,40 @@ import { useTypeface } from './theme/useTypeface';
 
 const paperSettings = { icon: PaperIcon };
 
-export default function App(): ReactNode {
+/**
+ * Waits for all that the device has saved, so that the first screen is drawn once, with its data,
+ * and the socket finds the saved read marks to send.
+ */
+function Screens(): ReactNode {
   const theme = useChosenTheme();
   const hasTypeface = useTypeface();
   const isRestored = useSession((session) => session.isRestored);
   const hasLanguage = useLocale(({ locale }) => locale !== null);
-  if (!isRestored || !hasLanguage || !hasTypeface) return null;
+  const hasSavedAnswers = !useIsRestoring();
+  if (!isRestored || !hasSavedAnswers || !hasLanguage || !hasTypeface) return null;
 
   return (
     <GestureRoot style={[styles.window, { backgroundColor: theme.colors.surround }]}>
       <AppColumn backgroundColor={theme.colors.background}>
         <SafeAreaProvider>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-            <PaperProvider theme={theme} settings={paperSettings}>
-              <ErrorBoundary FallbackComponent={CrashNotice} onError={reportCrash}>
-                <Navigator />
-              </ErrorBoundary>
-              <PromptHost />
-              <FinishOpening />
-            </PaperProvider>
-          </PersistQueryClientProvider>
+          <PaperProvider theme={theme} settings={paperSettings}>
+            <ErrorBoundary FallbackComponent={CrashNotice} onError={reportCrash}>
+              <Navigator />
+            </ErrorBoundary>
+            <PromptHost />
+            <FinishOpening />
+          </PaperProvider>
         </SafeAreaProvider>
       </AppColumn>
     </GestureRoot>
+  );
+}
+
+export default function App(): ReactNode {
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <Screens />
+    </PersistQueryClientProvider>
   );
 }
 

@@ -3,7 +3,6 @@ import { channelApi, groupsApi } from '@core/api/club/groups';
 import type { LiveEvent } from '@core/api/live';
 import { EVERYTHING } from '@core/api/topics';
 import { t } from '@core/language';
-import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { forgetSession } from '@/services/accounts/session';
 import { isReloadedFor } from '@/services/api/refresh';
@@ -70,10 +69,7 @@ function tryAgainNow(): void {
 }
 
 export function useLiveUpdates(): void {
-  const isRestoring = useIsRestoring();
   useEffect(() => {
-    // Opening the socket sends the saved read marks and outdates the saved answers.
-    if (isRestoring) return;
     const stops = [
       // A socket gives no reason for failing to open.
       openLive({ onReady, onEvent, onUnreached: askServer }),
@@ -85,5 +81,5 @@ export function useLiveUpdates(): void {
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [isRestoring]);
+  }, []);
 }
