@@ -101,15 +101,15 @@ export default function RankingScreen({
   ]);
 
   const renderRow = useCallback(
-    (entry: RankedPlayer, index: number) => (
+    (entry: RankedPlayer, index: number, isLast: boolean) => (
       <RankRow
         entry={entry}
         isFirst={index === 0}
-        isLast={index === items.length - 1}
+        isLast={isLast}
         onOpen={(id) => navigation.navigate('Player', { id, sport, discipline })}
       />
     ),
-    [items.length, navigation, sport, discipline],
+    [navigation, sport, discipline],
   );
 
   return (

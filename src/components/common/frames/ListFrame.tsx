@@ -1,7 +1,7 @@
 /** A screen that is a list. It owns the loading, empty, error and offline states, and paging. */
 import { t } from '@core/language';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { ListSource } from '@/hooks';
 import { space } from '@/theme';
 import { isWithdrawn } from '@/services/api/isWithdrawn';
@@ -12,7 +12,7 @@ import Waiting from '../Waiting';
 interface Props<Item> extends FrameProps {
   source: ListSource<Item>;
   keyOf: (item: Item, index: number) => string;
-  renderItem: (item: Item, index: number) => ReactElement;
+  renderItem: (item: Item, index: number, isLast: boolean) => ReactElement;
   empty: StatusMessageProps;
   /** Scrolls with the list, above it: filters, totals. */
   header?: ReactNode;
@@ -23,12 +23,14 @@ interface Props<Item> extends FrameProps {
 interface RowProps<Item> {
   item: Item;
   index: number;
+  isLast: boolean;
   draw: Props<Item>['renderItem'];
   joined?: boolean;
 }
 
-function DrawnRow<Item>({ item, index, draw, joined }: RowProps<Item>): ReactNode {
-  return joined ? draw(item, index) : <View style={styles.apart}>{draw(item, index)}</View>;
+function DrawnRow<Item>({ item, index, isLast, draw, joined }: RowProps<Item>): ReactNode {
+  const row = draw(item, index, isLast);
+  return joined ? row : <View style={styles.apart}>{row}</View>;
 }
 
 // On the web, a list would otherwise draw every row again whenever scrolling brings in another.
@@ -60,7 +62,13 @@ export default function ListFrame<Item>({
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => (
-          <ListRow item={item} index={index} draw={renderItem} joined={joined} />
+          <ListRow
+            item={item}
+            index={index}
+            isLast={index + 1 === items?.length}
+            draw={renderItem}
+            joined={joined}
+          />
         )}
         ListHeaderComponent={
           header ? <View style={[styles.header, styles.apart]}>{header}</View> : null
@@ -75,13 +83,15 @@ export default function ListFrame<Item>({
         refreshing={isPulled}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
+        contentContainerStyle={[styles.content, padding]}
       />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  // In a flex column, a browser lays out every row again whenever one comes or goes.
+  content: Platform.select<object>({ web: { display: 'block' }, default: {} }),
   header: { gap: space.sm },
   // Not a `gap`: the list places rows it hasn't drawn by their mean height, so space outside the
   // rows would add up, and far down it would draw ever more of them.
