@@ -1,6 +1,14 @@
 /** What a player does between strokes, which nobody in the captures does: waits, shuffles and dashes. */
 import type { Motion } from './body';
-import { animate, POSED_MS, type Arm, type Keyframe, type Posture, type Stance } from './posedBody';
+import {
+  animate,
+  POSED_MS,
+  turned,
+  type Arm,
+  type Keyframe,
+  type Posture,
+  type Stance,
+} from './posedBody';
 import { anyOf, around, byWeight, happens, within } from './random';
 
 /** Draws one player's way of waiting for the ball. Each call gives another moment of it. */
@@ -95,10 +103,12 @@ function glance(ready: () => Posture): Keyframe[] {
   const balance = happens(0.4)
     ? { heading: -within(30, 110), rise: within(-65, -20), reach: within(0.7, 1) }
     : undefined;
-  const turned = (arm: Arm): Arm => ({ ...arm, heading: arm.heading + turn });
   return [-within(50, 500), within(50, 500)].map((ms) => {
     const { racketArm, freeArm, ...posture } = ready();
-    const arms = { racketArm: turned(racketArm), freeArm: balance ?? (freeArm && turned(freeArm)) };
+    const arms = {
+      racketArm: turned(racketArm, turn),
+      freeArm: balance ?? (freeArm && turned(freeArm, turn)),
+    };
     return [ms, { ...posture, ...arms, bend: posture.bend / 2, turn: posture.turn + turn }];
   });
 }

@@ -1,6 +1,6 @@
 /** More waving, stretching and stooping than the everyday captures hold. */
 import type { Motion } from './body';
-import { animate, POSED_MS, type Arm, type Keyframe, type Posture } from './posedBody';
+import { animate, POSED_MS, turned, type Arm, type Keyframe, type Posture } from './posedBody';
 import { anyOf, around, happens, within } from './random';
 
 const hanging = (): Arm => ({
@@ -47,13 +47,12 @@ const GESTURES: (() => () => UpperBody)[] = [
     const left = onLeft(happens(0.7) ? right : anyArm());
     return () => {
       const turn = around(turns);
-      const turned = (arm: Arm): Arm => ({ ...arm, heading: arm.heading + turn });
       return {
         bend: within(-8, 20),
         turn,
         lean: around(leans),
-        racketArm: turned(right),
-        freeArm: turned(left),
+        racketArm: turned(right, turn),
+        freeArm: turned(left, turn),
       };
     };
   },

@@ -23,6 +23,8 @@ export interface Arm {
   reach: number;
 }
 
+export const turned = (arm: Arm, by: number): Arm => ({ ...arm, heading: arm.heading + by });
+
 /** In centimetres. */
 export interface Stance {
   width: number;

@@ -8,7 +8,7 @@ import { matches, matchPlayers } from './tables';
 import { lineColumns, toSummaries } from './views';
 
 /** A condition on `matches`. */
-export function isResultOf(inviteId: SQLWrapper | string): SQL {
+function isResultOf(inviteId: SQLWrapper | string): SQL {
   return sql`matches.invite_id = ${inviteId} and matches.status <> 'withdrawn'`;
 }
 

@@ -3,6 +3,7 @@ import { formatMemberNumber, PARTNER_DISCOUNT_PERCENT } from '@core/club';
 import { currentLocale, t } from '@core/language';
 import { shortName } from '@core/text';
 import { and, eq, gt } from 'drizzle-orm';
+import type { ReactNode } from 'react';
 import { users } from '../../accounts/tables';
 import { cities } from '../../cities/tables';
 import type { Context } from '../../context';
@@ -15,6 +16,22 @@ const CSS = `
 .card p{margin:8px 0}
 .verdict{width:96px;height:96px;padding:20px;border-radius:50%;background:var(--ball);fill:none;stroke:var(--ink);stroke-width:3;stroke-linecap:round;stroke-linejoin:round}
 .refused{background:firebrick;stroke:white}`;
+
+function renderVerdict(isValid: boolean, details: ReactNode): string {
+  return renderPublicPage({
+    title: isValid ? t('card::Valid') : t('card::Not valid'),
+    description: t('Letcord Club card'),
+    css: CSS,
+    content: (
+      <section className="card">
+        <svg className={isValid ? 'verdict' : 'verdict refused'} viewBox="0 0 24 24" aria-hidden>
+          <path d={isValid ? 'M4 13l5 5L20 7' : 'M6 6l12 12M18 6L6 18'} />
+        </svg>
+        {details}
+      </section>
+    ),
+  });
+}
 
 export async function renderCardCheck({ db, now }: Context, cardCode: string): Promise<string> {
   const [holder] = await db
@@ -31,42 +48,28 @@ export async function renderCardCheck({ db, now }: Context, cardCode: string): P
     );
 
   if (!holder) {
-    return renderPublicPage({
-      title: t('card::Not valid'),
-      description: t('Letcord Club card'),
-      css: CSS,
-      content: (
-        <section className="card">
-          <svg className="verdict refused" viewBox="0 0 24 24" aria-hidden>
-            <path d="M6 6l12 12M18 6L6 18" />
-          </svg>
-          <h2>{t('No current membership')}</h2>
-          <p>{t('This card gives no member benefits. If it was just renewed, scan it again.')}</p>
-        </section>
-      ),
-    });
+    return renderVerdict(
+      false,
+      <>
+        <h2>{t('No current membership')}</h2>
+        <p>{t('This card gives no member benefits. If it was just renewed, scan it again.')}</p>
+      </>,
+    );
   }
   const checkedAt = now.toLocaleString(currentLocale(), {
     dateStyle: 'medium',
     timeStyle: 'long',
     timeZone: holder.timeZone,
   });
-  return renderPublicPage({
-    title: t('card::Valid'),
-    description: t('Letcord Club card'),
-    css: CSS,
-    content: (
-      <section className="card">
-        <svg className="verdict" viewBox="0 0 24 24" aria-hidden>
-          <path d="M4 13l5 5L20 7" />
-        </svg>
-        <h2>{shortName(holder.name)}</h2>
-        <p>{t('Member {number}', { number: formatMemberNumber(holder.number) })}</p>
-        <p className="tag">
-          {t('{percent}% off with partners', { percent: PARTNER_DISCOUNT_PERCENT })}
-        </p>
-        <p>{t('Checked {when}', { when: checkedAt })}</p>
-      </section>
-    ),
-  });
+  return renderVerdict(
+    true,
+    <>
+      <h2>{shortName(holder.name)}</h2>
+      <p>{t('Member {number}', { number: formatMemberNumber(holder.number) })}</p>
+      <p className="tag">
+        {t('{percent}% off with partners', { percent: PARTNER_DISCOUNT_PERCENT })}
+      </p>
+      <p>{t('Checked {when}', { when: checkedAt })}</p>
+    </>,
+  );
 }

@@ -8,11 +8,7 @@ import { useAction } from '@/hooks';
 import { toast } from '@/stores/prompts';
 import { Action } from '../common';
 
-interface Props extends GuardianRequest {
-  grow?: boolean;
-}
-
-export default function AskGuardianAction({ grow, ...body }: Props): ReactNode {
+export default function AskGuardianAction(body: GuardianRequest): ReactNode {
   const [isAsked, setAsked] = useState(false);
   const askGuardian = useAction(youthApi.askGuardian, {
     onDone() {
@@ -24,7 +20,6 @@ export default function AskGuardianAction({ grow, ...body }: Props): ReactNode {
     <Action
       icon={isAsked ? check : shieldAccount}
       label={isAsked ? t('Guardian asked') : t('Ask my guardian')}
-      grow={grow}
       disabled={isAsked}
       isBusy={askGuardian.isBusy}
       onPress={() => askGuardian.run({ body })}

@@ -42,5 +42,5 @@ export { default as DetailFrame } from './frames/DetailFrame';
 export { default as EditFrame } from './frames/EditFrame';
 export { default as ListFrame } from './frames/ListFrame';
 export { default as PageFrame } from './frames/PageFrame';
-export { default as ScreenFrame, FOOTER_REACH, useContentPadding } from './frames/ScreenFrame';
+export { default as ScreenFrame, useContentPadding } from './frames/ScreenFrame';
 export { default as WaitingFrame } from './frames/WaitingFrame';

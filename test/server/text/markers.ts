@@ -3,7 +3,7 @@ import type { Endpoint } from '@core/api/endpoint';
 import { flattenObject } from 'es-toolkit';
 import type { TestUser } from '../../support/server';
 
-export const PHONE = '912 345 678';
+const PHONE = '912 345 678';
 export const CONTACTS = /zq\.me|912 345 678/gi;
 
 export const markersIn = (text: string) => [
