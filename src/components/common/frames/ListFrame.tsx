@@ -75,7 +75,11 @@ export default function ListFrame<Item>({
         }
         ListEmptyComponent={items ? <StatusMessage {...empty} /> : <Waiting source={source} />}
         ListFooterComponent={
-          items && source.loadMore ? <Waiting source={source} label={t('Loading more')} /> : null
+          items && source.loadMore ? (
+            <View style={!source.error && onWeb?.spinner}>
+              <Waiting source={source} label={t('Loading more')} />
+            </View>
+          ) : null
         }
         onEndReached={source.loadMore}
         onEndReachedThreshold={1}
@@ -83,17 +87,25 @@ export default function ListFrame<Item>({
         refreshing={isPulled}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, padding]}
+        contentContainerStyle={[onWeb?.rows, padding]}
       />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  // In a flex column, a browser lays out every row again whenever one comes or goes.
-  content: Platform.select<object>({ web: { display: 'block' }, default: {} }),
   header: { gap: space.sm },
   // Not a `gap`: the list places rows it hasn't drawn by their mean height, so space outside the
   // rows would add up, and far down it would draw ever more of them.
   apart: { paddingBottom: space.sm },
+});
+
+const onWeb = Platform.select<Record<'rows' | 'spinner', object>>({
+  web: {
+    // In a flex column, a browser lays out every row again whenever one comes or goes.
+    rows: { display: 'block' },
+    // Out of view it would otherwise keep turning, and the page would never rest.
+    // eslint-disable-next-line letcord/translated-text -- CSS
+    spinner: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 100px' },
+  },
 });
