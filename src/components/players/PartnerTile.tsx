@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOtherTown } from '@/hooks/cities/useOtherTown';
+import { useIsShort } from '@/hooks/useIsShort';
 import { dotted, formatTraits } from '@/services/format';
 import { space } from '@/theme';
 import { AppText, Column, Panel, Portrait, Row, Tag } from '../common';
@@ -29,6 +30,7 @@ export default function PartnerTile({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const town = useOtherTown(player.town);
+  const isShort = useIsShort();
   return (
     <Panel
       onPress={() => navigation.navigate('Player', { id: player.id, sport })}
@@ -43,7 +45,9 @@ export default function PartnerTile({
             </AppText>
             {besideName}
           </Row>
-          <AppText tone="muted">{dotted(formatTraits(player), town)}</AppText>
+          <AppText variant={isShort ? 'bodySmall' : 'bodyMedium'} tone="muted">
+            {dotted(formatTraits(player), town)}
+          </AppText>
           {note ? (
             <AppText variant="labelMedium" tone="accent">
               {note}

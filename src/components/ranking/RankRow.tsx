@@ -44,7 +44,7 @@ export default function RankRow({ entry, isFirst, isLast, onOpen }: Props): Reac
           <AppText variant="titleMedium" numberOfLines={1}>
             {isMe ? t('You') : player.name}
           </AppText>
-          <AppText variant="bodySmall" tone="muted">
+          <AppText variant="bodySmall" tone="muted" numberOfLines={town ? 1 : 2}>
             {dotted(formatWonLost(entry), town)}
           </AppText>
         </Column>
