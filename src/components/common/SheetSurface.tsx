@@ -20,6 +20,7 @@ export default function SheetSurface({ tall, isHeldOpen, onClose, children }: Pr
   const { background, modalEdge } = useColors();
   const style = [
     styles.sheet,
+    // eslint-disable-next-line letcord/translated-text -- a style
     { backgroundColor: background, boxShadow: `inset 0 1px 0 ${modalEdge}` },
   ];
   const topInset = useSafeAreaInsets().top + space.xl;
