@@ -9,13 +9,14 @@ import { endAllSessions, openSession } from '@server/accounts/sessions';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { listenAs } from '../../support/listener';
 import { openSocket } from '../../support/socket';
 import { serverForFile } from '../serverForFile';
 
 const server = await serverForFile();
 
 async function connected(user) {
-  return { ...user, socket: await openSocket(server, user) };
+  return { ...user, socket: await listenAs(server, user) };
 }
 const adult = async (draft?) => connected(await server.addUser(draft));
 const youth = async () => connected(await server.addYouth());
@@ -169,6 +170,7 @@ test('an event that follows the end of a sign-in reaches only the sign-in that s
   const ana = await adult();
   const token = await server.act((ctx) => openSession(ctx, ana.id));
   const tablet = await connected({ ...ana, token });
+  await ana.socket.pushed();
   await server.act(async (ctx) => {
     await endAllSessions(ctx, ana.id, token);
     ctx.tell([ana.id], { type: 'changed', topics: ['chat'] });
