@@ -32,6 +32,8 @@ export default function EventPage({ categories, time, name }: Props): ReactNode 
 
   const { now, next } = nowAndNext(fixtures, time, orderOfPlay?.matchMinutes);
   const areNamed = categories.length > 1;
+  const isOver = categories.every(({ event }) => event.status === 'finished');
+  const orderTables = orderOfPlay && <OrderTables fixtures={fixtures} timeZone={timeZone} />;
   return (
     <>
       {fixtures.length > 0 && <NameSearch />}
@@ -48,10 +50,11 @@ export default function EventPage({ categories, time, name }: Props): ReactNode 
         <FixtureSection title={t('Now on court')} fixtures={now} timeZone={timeZone} />
         <FixtureSection title={t('Next on court')} fixtures={next} timeZone={timeZone} />
       </div>
-      {orderOfPlay && <OrderTables fixtures={fixtures} timeZone={timeZone} />}
+      {!isOver && orderTables}
       {categories.map((category) => (
         <CategorySection key={category.event.id} {...category} isNamed={areNamed} />
       ))}
+      {isOver && orderTables}
     </>
   );
 }

@@ -33,12 +33,12 @@ nav a{padding:11px 0;font-weight:700}
 .order>div{overflow-x:auto}
 .order th{white-space:nowrap}
 .order th:first-child{position:sticky;left:0;width:1%;background:var(--page)}
-.order th+th,.order td{width:auto;min-width:170px;padding:4px;text-align:left;white-space:normal;font-size:16px;color:var(--ink)}
+.order th+th,.order td{width:auto;min-width:250px;padding:4px;text-align:left;white-space:normal;font-size:16px;color:var(--ink)}
 .order+.category,.category+.category{margin-top:32px}
 .category{margin-top:12px}
 .category>h2{font-size:26px;border-bottom:var(--line)}
 .bracket{display:flex;overflow-x:auto;margin:0 -12px}
-.bracket>div{flex:1 0 232px;max-width:320px;display:flex;flex-direction:column}
+.bracket>div{flex:1 0 272px;max-width:320px;display:flex;flex-direction:column}
 .bracket ol{flex:1;display:grid;grid-auto-rows:1fr;margin:0;padding:0;list-style:none}
 .bracket li{position:relative;display:grid;align-items:center;padding:4px 12px;break-inside:avoid}
 .bracket li::before,.bracket li::after{position:absolute;width:12px;box-sizing:border-box}
@@ -50,7 +50,7 @@ nav a{padding:11px 0;font-weight:700}
 @page wall{size:landscape;margin:10mm}
 body:has(.order){page:wall}
 header>div,main{max-width:none;padding:0}
-.order+.order,.order+.category,.category+.category{break-before:page}
+.order+.order,.order+.category,.category+.order,.category+.category{break-before:page}
 .order h2{margin-top:0}
 .order>div{overflow:visible}
 .order table{table-layout:fixed}

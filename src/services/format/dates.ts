@@ -26,9 +26,10 @@ export function formatDay(day: Day): string {
   });
 }
 
-/** "Sat 9 Jan – Sun 10 Jan", or one day alone. */
+/** "Sat 9 Jan – Sun 10 Jan", or one day alone. A line breaks only between the two. */
 export function formatDays(first: Day, last: Day): string {
-  return first === last ? formatDay(first) : `${formatDay(first)} – ${formatDay(last)}`;
+  const days = first === last ? [first] : [first, last];
+  return days.map((day) => formatDay(day).replaceAll(' ', '\u00a0')).join(' – ');
 }
 
 /** "Today", "Tomorrow", "Yesterday", or the day. */

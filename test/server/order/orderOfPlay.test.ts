@@ -217,6 +217,8 @@ test('the public page follows the clock, finds a name and sets a super tie-break
   expect(await words('?name=%22%3E%3Cb%3Ezz')).toContain('No match has that name');
   expect(await textAt(url)).toContain('http-equiv="refresh"');
   expect(await textAt(`${url}?refresh=off`)).not.toMatch(/http-equiv|<script/);
+  for (const no of [1, 2]) await event.enter(no, '6-1 6-1');
+  expect(await words()).toMatch(/^ Search Champion Ana Simões .* Order/);
 });
 
 test('the public page doesn’t make one name out of a pair’s two', async () => {
