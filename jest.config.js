@@ -24,7 +24,14 @@ const phone = (system) => ({
     '<rootDir>/test/phone/nativeModules.ts',
   ],
   resolver: 'react-native-worklets/jest/resolver',
-  transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transform: {
+    // Compiled for Hermes, as Metro does. The preset names no engine, and so rewrites far more.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform: system, engine: 'hermes' } },
+    ],
+    '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`, '/babel-preset/'],
 });
 
