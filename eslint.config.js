@@ -129,6 +129,7 @@ module.exports = defineConfig([
       // TypeScript checks these, without parsing every dependency.
       'import/namespace': 'off',
       'import/default': 'off',
+      'import/export': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
