@@ -10,7 +10,8 @@ export default defineConfig({
   globalSetup: './test/support/templateDatabase.ts',
   timeout: 180_000,
   expect: { timeout: 15_000 },
-  workers: Math.min(availableParallelism(), 3),
+  // A test, with its browser and its server, keeps about one core busy.
+  workers: Math.min(availableParallelism(), 4),
   retries: process.env.CI ? 1 : 0,
   forbidOnly: true,
   reporter: 'list',
