@@ -3,6 +3,7 @@ import { gameOf, GUESTS, readAs, scoreOf, send, startWith } from '../support/ame
 import { enter, rowAt, sideOn } from './americano';
 import { savedOnDevice } from './chatting';
 import { choose, expect, fill, openTab, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 
 const tag = { tag: '@weekly' };
 
@@ -48,7 +49,7 @@ test(
     await expect(rowAt(hers, 1)).toContainText(/Winner.*48/);
     await snap(hers, 'americano-public');
 
-    await his.goto('/history');
+    await moveTo(his, '/history');
     await expect(shown(his, `${played.mine!.points} scored`)).toBeVisible();
     await snap(his, 'americano-history');
   },

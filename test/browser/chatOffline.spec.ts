@@ -116,16 +116,19 @@ test(
     let isSlow = true;
     await page.route('**/api/**', (route) => (isSlow ? void held.push(route) : route.continue()));
     await server.addUser({ name: 'Inês Costa' });
+    await page.clock.install();
+    const skipTimeUntil = (holds: () => boolean | Promise<boolean>) =>
+      expect.poll(() => page.clock.fastForward(1000).then(holds), { intervals: [250] }).toBe(true);
     await page.reload();
     await expect(shown(page, 'Rui Neves')).toBeVisible();
-    await expect(banner(page)).toBeVisible();
+    await skipTimeUntil(() => banner(page).isVisible());
     await snap(page, 'offline-slow');
 
     await Promise.all(held.splice(0).map((route) => route.abort()));
-    await expect.poll(() => held.length).toBeGreaterThan(0);
+    await skipTimeUntil(() => held.length > 0);
     isSlow = false;
     await Promise.all(held.map((route) => route.abort()));
-    await expect(shown(page, 'Inês Costa')).toBeVisible();
+    await skipTimeUntil(() => shown(page, 'Inês Costa').isVisible());
     await expect(banner(page)).toBeHidden();
   },
 );

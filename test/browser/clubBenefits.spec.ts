@@ -5,6 +5,7 @@ import { CITIES } from '../support/database';
 import { playMatch } from '../support/matches';
 import { addMember } from '../support/members';
 import { expect, fill, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 
 const inDays = (days: number) => daysAfter(dayIn('Europe/Lisbon', new Date()), days);
 
@@ -126,11 +127,11 @@ test('the sport in view reaches the forms behind the career, a trip and a court 
   await expectPadelBehind('Invite Rui Neves');
   await expectPadelBehind('Log a match');
 
-  await page.goto(`/club/travel/${trip.id}`);
+  await moveTo(page, `/club/travel/${trip.id}`);
   await padel.click();
   await expectPadelBehind('Invite Kenji Sato');
 
-  await page.goto('/courts');
+  await moveTo(page, '/courts');
   await press(page, /^Filters/);
   await padel.click();
   for (const step of ['Show courts', /Jamor Courts/]) await press(page, step);
@@ -162,7 +163,7 @@ test('two members meet in a group and in the city channel @club', async ({ serve
   for (const step of ['Back', /^City channel/, 'Join the channel']) await press(rui, step);
   await expect(shown(rui, 'Nobody has spoken yet')).toBeVisible();
   await press(rui, 'Back');
-  await marta.goto('/club/channel');
+  await moveTo(marta, '/club/channel');
   await press(marta, 'Join the channel');
   await fill(marta, 'Message', 'Are the courts dry?');
   await press(marta, 'Send');

@@ -5,6 +5,7 @@ import { addOperator } from '../support/operators';
 import { openEvent } from '../support/tournaments';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
 import { clippedText } from './inspect';
+import { moveTo } from './moveTo';
 
 const CODE = 'LETCORDMEMBERSWELCOME'.padEnd(40, 'W');
 
@@ -93,7 +94,7 @@ test('what an operator and partners offer reaches a member @club', async ({ serv
   await expect(shown(office, '1 of 4 going')).toBeVisible();
 
   await openEvent(ana, { name: 'Winter League', format: 'league' });
-  await office.goto('/operator/league-fee');
+  await moveTo(office, '/operator/league-fee');
   const charge = office.getByRole('switch', { name: 'Winter League' });
   await expect(charge).toContainText('€30 owed');
   await charge.click();

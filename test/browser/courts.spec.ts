@@ -4,6 +4,7 @@ import { addCourt } from '../server/courts/anyCourt';
 import { clearPicture, pixelBomb, sidewaysPhoto } from '../server/courts/oddPictures';
 import { choose, file, fillEssentials, photoFile, pickFiles, standingAt } from './courtEditor';
 import { expect, fill, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 
 async function onlyCourtOf(manager) {
   const [params] = (await manager.call(courtsApi.mine)).items;
@@ -74,7 +75,7 @@ test('a court is published with photos, found, rated and hidden @courts', async 
   await fill(editor, 'Your reply', 'Come again!');
   await press(editor, 'Save reply');
   await expect(shown(page, 'Come again!')).toBeVisible();
-  await page.goto(`/courts/${court.id}/edit`);
+  await moveTo(page, `/courts/${court.id}/edit`);
   await expect(shown(page, 'Only its manager can change this court.')).toBeVisible();
 
   await press(editor, 'Edit court');
@@ -86,7 +87,7 @@ test('a court is published with photos, found, rated and hidden @courts', async 
     hours: court.hours,
     offer: court.offer,
   });
-  await page.goto('/courts');
+  await moveTo(page, '/courts');
   await expect(shown(page, 'No courts in Lisbon yet')).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import { addCourt } from '../server/courts/anyCourt';
 import { startForecastServer } from '../support/forecastServer';
 import { test as base, expect, shown, snap } from './fixtures';
+import { moveTo } from './moveTo';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -32,7 +33,7 @@ test('without a network for weather, a court loads with â€œForecast unavailableâ
   await snap(page, 'court-forecast');
 
   source.behave = (response) => response.destroy();
-  await page.goto(`/courts/${cutOff.id}`);
+  await moveTo(page, `/courts/${cutOff.id}`);
   await expect(page.getByRole('heading', { name: 'Jamor Courts' })).toBeVisible();
   await expect(shown(page, 'Forecast unavailable')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Forecast' })).toHaveCount(0);

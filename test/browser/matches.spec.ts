@@ -7,6 +7,7 @@ import { CITIES } from '../support/database';
 import { measureLevelsNow } from '../support/levels';
 import { logWin, playMatch, playMatches, pointsOf } from '../support/matches';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 import { keyIn, positionOf } from './scoring';
 
 const tag = { tag: '@matches' };
@@ -109,7 +110,7 @@ test(
 
     await playMatch(marta, ana);
     await playMatches(5, ana, marta);
-    await page.goto(`/players/${marta.id}`);
+    await moveTo(page, `/players/${marta.id}`);
     await press(page, /Head to head.*You lead 5–1/);
     await expect(shown(page, '83%')).toBeVisible();
     await page.getByRole('checkbox', { name: 'vs Marta' }).click();

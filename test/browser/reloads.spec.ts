@@ -11,6 +11,7 @@ import { logWin } from '../support/matches';
 import { addMember } from '../support/members';
 import { bubble } from './chatting';
 import { expect, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 
 /** Opens a screen and lets it load, with the reload that follows the socket's opening. Returns all that it sends from then on. */
 async function watch(page: Page, path: string) {
@@ -132,7 +133,7 @@ test('opening an invite or a player clears every badge that it raised @contacts'
   const otherDevice = await open(ana, `/invites/${inviteId}`);
   await expect(badges).toHaveCount(2);
   expect(await ana.call(contactsApi.badges)).toEqual({ received: 1, sent: 0 });
-  await otherDevice.goto(`/players/${marta.id}?sport=tennis`);
+  await moveTo(otherDevice, `/players/${marta.id}?sport=tennis`);
   await expect(badges).toHaveCount(0);
   await snap(home, 'no-badges');
 });

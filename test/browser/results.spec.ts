@@ -2,6 +2,7 @@ import { dayIn, daysAfter } from '@core/time';
 import { confirm, dispute, historyOf, logWin, pointsOf } from '../support/matches';
 import { openEvent } from '../support/tournaments';
 import { expect, fill, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 import { keyIn } from './scoring';
 
 const tag = { tag: '@matches' };
@@ -141,7 +142,7 @@ test(
     await expect(shown(page, 'Waiting for Zita')).toBeVisible();
     await confirm(zita, (await historyOf(zita))[0].id);
 
-    await page.goto('/history');
+    await moveTo(page, '/history');
     await expect(page.getByRole('button', { name: /Zita Mota.*9-10\sunfinished/ })).toBeVisible();
     await expect(page.getByRole('img', { name: 'No win or loss' })).toHaveCount(2);
     await snap(page, 'history-no-winner');

@@ -5,7 +5,7 @@ import { boxOf } from '../support/contacts';
 import { leagueOf } from '../support/leagues';
 import { expect, fill, press, shown, snap, test } from './fixtures';
 import { moveTo } from './moveTo';
-import { atTime, button, TUESDAY } from './planning';
+import { button, reopenAt, TUESDAY } from './planning';
 import { keyIn } from './scoring';
 import { openPending } from './tabs';
 
@@ -47,7 +47,7 @@ test('a league fixture is booked, rearranged by its players, and scored from Hom
 
   server.clock.set('2031-03-06T09:00:00Z');
   await moveTo(page, '/players');
-  await atTime(page, '2031-03-06T09:00:00Z');
+  await reopenAt(page, '2031-03-06T09:00:00Z');
   await press(page, /^How did it go/);
   await keyIn(page, '6364');
   await press(page, /^Save/);

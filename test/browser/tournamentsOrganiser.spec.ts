@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { drawnEvent, eventForm, guestNames, openEvent } from '../support/tournaments';
 import { workbook } from '../support/workbook';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 import { keyIn } from './scoring';
 import { filterBy } from './tabs';
 
@@ -151,7 +152,7 @@ test('a league’s organiser pairs, seeds and withdraws entrants, and moves a ro
   await press(page, 'Withdraw from the event');
   await press(page, 'Withdraw');
   await expect(shown(page, 'Withdrew')).toBeVisible();
-  await page.goto(`/tournaments/${event.id}`);
+  await moveTo(page, `/tournaments/${event.id}`);
   await page.getByRole('radio', { name: 'Results' }).click();
   await expect(page.getByRole('button', { name: /Walkover$/ })).toHaveCount(3);
 });
@@ -226,7 +227,7 @@ test('a fixture keeps a date without a time, and moves with its postponed league
   await press(page, 'Save court and time');
   await expect(page.getByRole('button', { name: /6 May/ })).toBeVisible();
 
-  await page.goto(`/tournaments/${event.id}`);
+  await moveTo(page, `/tournaments/${event.id}`);
   await press(page, 'More');
   await press(page, 'Edit event');
   await fill(page, 'First day', daysAfter(startDay, 10));

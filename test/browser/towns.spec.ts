@@ -1,6 +1,7 @@
 import { TOWNS } from '../support/database';
 import { playMatch } from '../support/matches';
 import { expect, fill, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 import { filterBy } from './tabs';
 
 test(
@@ -27,11 +28,11 @@ test(
     await press(page, 'Show the whole area');
     await expect(row(/Rui Neves.*Odivelas/)).toBeVisible();
 
-    await page.goto('/ranking');
+    await moveTo(page, '/ranking');
     await expect(row(/2 Rui Neves.*Odivelas/)).toBeVisible();
     await snap(page, 'towns-ranking');
 
-    await page.goto('/log');
+    await moveTo(page, '/log');
     await press(page, /opponent/i);
     await fill(page, 'Search by name', 'reis');
     await expect(row(/Sara Reis.*Setúbal/)).toBeVisible();

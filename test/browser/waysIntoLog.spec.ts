@@ -88,7 +88,7 @@ test(
       [`/matches/${matchId}`, [], 'Padel singles'],
       [`/tournaments/${event.id}/entrants`, [], 'Padel singles'],
     ]) {
-      await page.goto(path);
+      await moveTo(page, path);
       for (const step of steps) await filterBy(page, step);
       await press(page, /Rui Neves/);
       if (path.endsWith('entrants')) await press(page, /Open profile/);

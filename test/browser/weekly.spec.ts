@@ -3,7 +3,7 @@ import { addRegular, comingDatesOf, sayIn } from '../support/games';
 import { enter, rowAt } from './americano';
 import { choose, expect, fill, press, shown, snap, test } from './fixtures';
 import { accessFaults } from './inspect';
-import { atTime, TUESDAY } from './planning';
+import { reopenAt, TUESDAY } from './planning';
 import { addPadelPlayers, faces, turn, WEDNESDAY } from './weekly';
 import { openPending } from './tabs';
 
@@ -80,7 +80,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
 
   await test.step('one drops out an hour before, and the next is in and told at once', async () => {
     server.clock.set('2031-03-05T18:00:00Z');
-    await atTime(martas, '2031-03-05T18:00:00Z');
+    await reopenAt(martas, '2031-03-05T18:00:00Z');
     await iness.close();
     await press(martas, /Today 19:00 · Ana, Clara and 5 more/);
     await choose(martas, 'I’m out');
@@ -99,7 +99,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
 
   server.clock.set(WEDNESDAY);
   await server.sweep();
-  await atTime(anas, WEDNESDAY);
+  await reopenAt(anas, WEDNESDAY);
   await test.step('those who are In play an Americano', async () => {
     await snap(anas, 'weekly-on-court');
     await press(anas, /^Start an Americano/);
@@ -122,7 +122,7 @@ test('ten regulars fill eight places, a late gap and an Americano, and are asked
   });
 
   await test.step('next week’s game is already asking', async () => {
-    await atTime(martas, WEDNESDAY);
+    await reopenAt(martas, WEDNESDAY);
     await snap(martas, 'weekly-started');
     await press(martas, /Next game.*Wed 12 Mar 19:00 · 7 places left/);
     await expect(shown(martas, 'No answer yet · 9')).toBeVisible();

@@ -8,6 +8,7 @@ import { agree } from '../support/invites';
 import { playMatch } from '../support/matches';
 import { startServerProcess } from '../../bench/support/serverProcess';
 import { expect, fill, openTab, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 import { fillSignUp, finishSignUp } from './signUp';
 import { storedOnDevice } from './storedOnDevice';
 
@@ -80,7 +81,7 @@ test('a guardian follows their children, and revoking clears an app on another s
     const youth = await open(tiago, `/courts/${court.id}`, { baseURL: second.url });
     await press(youth, 'Ask my guardian');
     await expect(shown(youth, 'Guardian asked')).toBeVisible();
-    await youth.goto(`/chats/with/${leo.id}`);
+    await moveTo(youth, `/chats/with/${leo.id}`);
     await fill(youth, 'Message', 'An unsent draft');
     await expect.poll(() => storedOnDevice(youth)).toContain('Bring new balls');
 
@@ -112,7 +113,7 @@ test('a guardian follows their children, and revoking clears an app on another s
     await expect(shown(guardian, 'Ten o’clock?')).toBeVisible();
     await snap(guardian, 'child-chat');
 
-    await guardian.goto('/guardian');
+    await moveTo(guardian, '/guardian');
     await ofChild('Tiago Matos', 'Revoke');
     await press(guardian, 'Revoke access');
     await expect(shown(youth, 'Create account')).toBeVisible();

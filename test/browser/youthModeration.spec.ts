@@ -5,6 +5,7 @@ import { say } from '../support/chat';
 import { playMatch, pointsOf } from '../support/matches';
 import { addOperator } from '../support/operators';
 import { expect, fill, press, shown, snap, test } from './fixtures';
+import { moveTo } from './moveTo';
 import { fillSignUp, finishSignUp } from './signUp';
 
 async function decide(page, button, note, field = 'Reason') {
@@ -76,7 +77,7 @@ test('an operator works through the reports, youth first, and all of it is logge
   await decide(page, 'Suspend account', 'Insulting other players');
   await decide(page, 'Restore account', 'He apologised');
 
-  await page.goto('/operator/reports');
+  await moveTo(page, '/operator/reports');
   await press(page, /False or misleading/);
   await press(page, /Rui Neves/);
   await press(page, 'Hand them a court');
@@ -84,14 +85,14 @@ test('an operator works through the reports, youth first, and all of it is logge
   await decide(page, 'Hand over', 'Confirmed by phone');
   await expect(shown(page, 'Managed by Rui Neves')).toBeVisible();
 
-  await page.goto('/operator');
+  await moveTo(page, '/operator');
   await fill(page, 'E-mail or phone', faker.email);
   await press(page, 'Open account');
   await press(page, 'Their matches');
   await decide(page, /6-3 6-4/, 'Never played');
   expect(await pointsOf([faker, rui])).toEqual([0, 0]);
 
-  await page.goto('/operator/log');
+  await moveTo(page, '/operator/log');
   for (const action of ['Removed a message', 'Suspended', 'Restored', 'Handed a court', 'Voided'])
     await expect(shown(page, action)).toBeVisible();
   await snap(page, 'log');
