@@ -18,6 +18,9 @@ export const notice = z.object({
 });
 export type Notice = z.infer<typeof notice>;
 
+const noticeRef = notice.pick({ id: true, link: true, at: true, isNew: true });
+export type NoticeRef = z.infer<typeof noticeRef>;
+
 export const noticesApi = {
   list: endpoint({
     method: 'GET',
@@ -34,7 +37,12 @@ export const noticesApi = {
     summary: 'The latest notices that I haven’t seen, and their number up to 100',
     access: 'active',
     topics: ['notices'],
-    reply: z.object({ items: z.array(notice), count: z.int() }),
+    reply: z.object({
+      items: z.array(notice),
+      /** The rest of those counted, so that opening what one is about clears it too. */
+      earlier: z.array(noticeRef),
+      count: z.int(),
+    }),
   }),
   markSeen: endpoint({
     method: 'POST',

@@ -121,6 +121,9 @@ export async function loadUnseenNotices(
   return {
     count: rows.length,
     items: await toNotices(ctx, viewer, rows.slice(0, PAGE_SIZE)),
+    earlier: rows
+      .slice(PAGE_SIZE)
+      .map(({ id, link, at, isNew }) => ({ id, link, isNew, at: at.toISOString() })),
   };
 }
 

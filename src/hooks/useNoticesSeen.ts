@@ -1,9 +1,9 @@
-import { noticesApi, type Notice } from '@core/api/notices';
+import { noticesApi, type NoticeRef } from '@core/api/notices';
 import { call } from '@/services/api/client';
 import { useReportSeen } from './useSeen';
 import { useServerData } from './useServerData';
 
-export function useNoticesSeen(notices: Notice[]): void {
+export function useNoticesSeen(notices: NoticeRef[]): void {
   useReportSeen(
     notices.filter(({ isNew }) => isNew),
     (seen) => call(noticesApi.markSeen, { body: { ids: seen.map(({ id }) => id) } }),
@@ -13,8 +13,11 @@ export function useNoticesSeen(notices: Notice[]): void {
 /** For whatever says all that this link's notices do. `SeenOnOpening` calls it for any address with an id. */
 export function useLinkSeen(link: string | null): void {
   // The socket tells of every notice, so opening a screen is no reason to ask again.
-  const unseen =
-    useServerData(noticesApi.unseen, {}, { enabled: link !== null, staleTime: Infinity }).data
-      ?.items ?? [];
+  const { data } = useServerData(
+    noticesApi.unseen,
+    {},
+    { enabled: link !== null, staleTime: Infinity },
+  );
+  const unseen = data ? [...data.items, ...data.earlier] : [];
   useNoticesSeen(unseen.filter((notice) => notice.link === link));
 }

@@ -106,7 +106,11 @@ test('the list runs latest first, in pages, and keeps 90 days', async () => {
 
   const body = { ids: first.items.map(({ id }) => id) };
   await marta.call(noticesApi.markSeen, { body });
-  expect((await ana.call(noticesApi.unseen)).count).toBe(45);
+  expect(await ana.call(noticesApi.unseen)).toMatchObject({
+    count: 45,
+    items: first.items,
+    earlier: second.items.map(({ id, link }) => ({ id, link })),
+  });
   await ana.call(noticesApi.markSeen, { body });
   expect((await ana.call(noticesApi.unseen)).count).toBe(15);
 });
