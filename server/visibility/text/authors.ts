@@ -7,12 +7,15 @@ import type { Context } from '../../context';
 import { preparedQuery, type Given } from '../../db/prepared';
 import { unblocked, VIEWER_PLACEHOLDER } from '../reach';
 
+const NIL_ID = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
+
 /** Whoever wrote an imported file: taken for an adult, whom nobody has blocked. */
-const OUTSIDER = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
+const OUTSIDER = NIL_ID;
 
 /** Each gives the author of the `thing` with that id. One that several may write in has a row for each. */
 const AUTHORS: Record<WrittenIn, SQL> = {
-  profile: sql`select thing`,
+  // In a notice from 1.0.0, the nil id stands for the organiser of an event that is gone.
+  profile: sql`select nullif(thing, ${NIL_ID})`,
   court: sql`select coalesce(manager_id, added_by_id, ${OUTSIDER}) from courts where id = thing`,
   review: sql`select author_id from reviews where id = thing`,
   reviewReply: sql`

@@ -6,7 +6,7 @@ import { loadStillUnseen } from '@server/notices/read';
 import { wordAction } from '@server/reports/actionKinds';
 import { reasonForSuspension } from '@server/moderation/standing';
 import { escapeLiteral } from 'pg';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { RELEASES, restoreDatabase, rowsOf, upgradeServer } from '../../released/releases';
 import {
   RELEASED_LOG_ENTRIES,
@@ -98,6 +98,15 @@ test('a youth’s notices lose the organiser’s words, and an adult’s know wh
   const writers = `select distinct quotes->'event'->>'organiserId' as id from notices
     where quotes->'event'->>'id' = '${event.id}'`;
   expect(await rowsOf(url, writers)).toEqual([{ id: event.organiser_id }]);
+});
+
+test('any block hides the name of an event whose organiser is no longer known', async () => {
+  const calledOff = ofAdult.filter(({ link }) => link === '/tournaments');
+  await insert('blocks', 'blocker_id, blocked_id', [
+    { blocker_id: ana.id, blocked_id: event.organiser_id },
+  ]);
+  onTestFinished(() => rowsOf(url, 'delete from blocks'));
+  expect(await wordingsOf(ana, calledOff)).toEqual(['An event was called off.']);
 });
 
 test('a stored notice about a result gains its players and score', async () => {
