@@ -136,6 +136,10 @@ test('a league’s organiser pairs, seeds and withdraws entrants, and moves a ro
   await page.getByRole('radio', { name: '1' }).click();
   await expect(page.getByRole('radio', { name: '1' })).toBeChecked();
   await snap(page, 'event-entry');
+  await fill(page, 'Guest’s name', 'Kim  Lee');
+  await press(page, 'Save name');
+  await expect(page.getByRole('heading', { name: 'Rui Neves / Kim Lee' })).toBeVisible();
+  await expect(shown(page, 'Save name')).toBeHidden();
   await press(page, 'Close');
   await press(page, 'Preview the draw');
   await press(page, 'Make the draw');

@@ -1,11 +1,13 @@
 /** What an organiser can do with one entry. */
 import { entriesApi } from '@core/api/tournamentEntries';
+import { entrantName } from '@core/api/tournamentShapes';
 import { t } from '@core/language';
 import { giveSeed, LONGEST_NAME } from '@core/tournament';
 import { range } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks';
 import { useSheetGuard } from '@/hooks/useLeaveGuard';
+import { untilReloaded } from '@/services/api/refresh';
 import { formatAlsoIn } from '@/services/tournaments/categories';
 import { Action, AppText, ChipChoices, Column, SwitchRow, TextField } from '../../common';
 import EntryActions, { type EntryProps } from './EntryActions';
@@ -15,9 +17,12 @@ function GuestName({ event, entry, position }: EntryProps & { position: number }
   const [name, setName] = useState(saved);
   const [isSomeoneElse, setSomeoneElse] = useState(false);
   const alsoIn = formatAlsoIn(event, entry.alsoIn?.[position]);
-  const rename = useAction(entriesApi.renameGuest, { onDone: () => setSomeoneElse(false) });
+  const rename = useAction(entriesApi.renameGuest, {
+    onDone: () => untilReloaded().then(() => setSomeoneElse(false)),
+  });
   const params = { id: event.id, entryId: entry.id };
-  const isChanged = name.trim() !== saved;
+  // The server tidies a name, so what it saved may differ from what was typed.
+  const isChanged = name !== saved && entrantName.safeParse(name).data !== saved;
   useSheetGuard(isChanged && !rename.isBusy);
   return (
     <>
