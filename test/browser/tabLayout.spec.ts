@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { addPlayers, weeklyGame } from '../support/games';
 import { agree, postOpen } from '../support/invites';
 import { logWin, playMatch } from '../support/matches';
-import { expect, openTab, press, shown, snap, test } from './fixtures';
+import { choose, expect, openTab, press, shown, snap, test } from './fixtures';
 import { clippedText, shortenedText } from './inspect';
 import { button, TUESDAY } from './planning';
 import { openPending } from './tabs';
@@ -69,6 +69,22 @@ test(
     await press(page, /^Confirm a result/);
     await expect(shown(page, 'Is it right?')).toBeVisible();
     await expect(page.getByRole('dialog')).toHaveCount(0);
+  },
+);
+
+test(
+  'a small phone’s sheet stays open when an answer becomes the next match',
+  tag,
+  async ({ server, open }) => {
+    server.clock.set(TUESDAY);
+    const [ana, rui] = await addPlayers(server, 2);
+    await weeklyGame(rui, [ana], { startsAt: '2031-03-05T19:00:00Z' });
+    await logWin(rui, ana);
+    const page = await open(ana, '/', { viewport: { width: 320, height: 640 } });
+    await press(page, 'Waiting for you · +1');
+    await choose(page, 'I’m in');
+    await expect(shown(page, 'Tomorrow 19:00 · Player B')).toBeVisible();
+    await expect(page.getByRole('dialog')).toContainText('Confirm a result');
   },
 );
 

@@ -17,18 +17,21 @@ export default function PendingStrips({ nextMatch, pending }: Props): ReactNode 
   const backgroundColor = useColors().courtGlass;
   const isShort = useIsShort();
   const first = isShort && nextMatch ? undefined : pending.at(0);
-  if (!nextMatch && !first) return null;
+  // One element, whichever line comes last, so that its sheet stays open as the lines change.
+  const last = first ?? nextMatch;
+  if (!last) return null;
   const more = pending.length - (first ? 1 : 0);
-  const sheet = (more > 0 || first?.answers) && <PendingSheet pending={pending} more={more} />;
+  const above = first && nextMatch;
   return (
     <View style={[styles.strips, isShort && styles.close, { backgroundColor }]}>
-      {nextMatch && (
-        <HeaderStrip item={nextMatch} oneLine={isShort} cutsTitle end={!first && sheet} />
-      )}
-      {nextMatch && first && <View style={[styles.divider, { backgroundColor }]} />}
-      {first && (
-        <HeaderStrip item={first} oneLine={isShort || nextMatch !== undefined} end={sheet} />
-      )}
+      {above && <HeaderStrip item={above} cutsTitle />}
+      {above && <View style={[styles.divider, { backgroundColor }]} />}
+      <HeaderStrip
+        item={last}
+        oneLine={isShort || above !== undefined}
+        cutsTitle={!first}
+        end={(more > 0 || first?.answers) && <PendingSheet pending={pending} more={more} />}
+      />
     </View>
   );
 }
