@@ -88,6 +88,19 @@ test(
   },
 );
 
+test('a browser’s keyboard doesn’t move the search field', tag, async ({ server, open }) => {
+  const page = await open(await server.addUser());
+  const search = page.getByRole('searchbox');
+  const { y } = await search.boundingBox();
+  await page.evaluate(() => {
+    Object.defineProperty(visualViewport, 'height', { value: 500 });
+    visualViewport.dispatchEvent(new Event('resize'));
+  });
+  await search.fill('Rui');
+  await expect(button(page, 'Clear search')).toBeVisible();
+  expect((await search.boundingBox()).y).toBe(y);
+});
+
 test('no list has more than two rows of controls', tag, async ({ server, open }) => {
   const page = await open(await server.addUser());
   for (const tab of ['Search', 'Radar', 'Open matches', 'Courts', 'Tournaments']) {
