@@ -1,7 +1,7 @@
 /** The production build shows its first list within the budget, with every later script held back. */
 import { expect, test } from '@playwright/test';
 import { SESSION_COOKIE } from '@server/accounts/credentials';
-import { partition } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { addCrowd, signInSome, withDatabase } from '../../bench/support/crowd';
 import { startServerProcess } from '../../bench/support/serverProcess';
 import { CITIES } from '../support/database';
@@ -29,7 +29,10 @@ test('the first load stays within its budget', ({ page }) =>
       await page.goto(`${url}/players`);
       await expect(page.getByText(/^Nível \d/).first()).toBeVisible();
 
-      const [texts, app] = partition(transfers, ({ path }) => path.includes('/pt-'));
+      // Answers are read again once the socket opens, which may be before or after the list shows.
+      const [answers, files] = partition(transfers, ({ path }) => path.startsWith('/api/'));
+      const needed = [...files, ...uniqBy(answers, ({ path }) => path)];
+      const [texts, app] = partition(needed, ({ path }) => path.includes('/pt-'));
       const listing = app.map(({ path, bytes }) => `${bytes} ${path}`).join('\n');
       expect(listing).toMatch(/index-\w+\.js/);
       expect(kilobytesOf(app), listing).toBeLessThanOrEqual(FIRST_LOAD_KB);
