@@ -1,5 +1,6 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { noop, once } from 'es-toolkit';
 import { Pool, type Client, type PoolClient } from 'pg';
 import { sharedQueue, Unavailable } from '../queues';
 import { isUnreachable } from './errors';
@@ -30,8 +31,20 @@ const SESSION_SETTINGS = [
   'random_page_cost=0.25',
 ];
 
+type OnConnected = Parameters<Pool['connect']>[0];
+
+/** The job queue releases a connection twice if it is cut as the queue stops, and `Pool` would end the process for that. */
+class ReleaseOncePool extends Pool {
+  override connect(): Promise<PoolClient>;
+  override connect(callback: OnConnected): void;
+  override connect(callback?: OnConnected): Promise<PoolClient> | void {
+    if (!callback) return super.connect();
+    super.connect((error, client, release = noop) => callback(error, client, once(release)));
+  }
+}
+
 export function openPool(url: string, size: number, onLost: (error: Error) => void): Pool {
-  const pool = new Pool({
+  const pool = new ReleaseOncePool({
     connectionString: url,
     max: size,
     connectionTimeoutMillis: LONGEST_WAIT_MS,

@@ -3,8 +3,9 @@ import { accountMailJob } from '@server/accounts/accountMail';
 import { openPool, transactionsOn } from '@server/db/connect';
 import { enqueue } from '@server/jobs/queue';
 import { delay, noop, range } from 'es-toolkit';
+import { run } from 'graphile-worker';
 import { EventEmitter, once } from 'node:events';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { whileUnreachable } from '../support/database';
 import { countJobs } from './delivery/queued';
 import { serverForFile } from './serverForFile';
@@ -23,6 +24,30 @@ test('a connection that dies as its transaction begins leaves room for another',
   expect(await transact(async () => 'second')).toBe('second');
   expect(pool.totalCount).toBe(1);
   await pool.end();
+});
+
+test('a cut while the job queue starts to listen, and is stopping, doesn’t end the process', async () => {
+  const onUnhandled = vi.fn();
+  process.on('unhandledRejection', onUnhandled);
+  onTestFinished(() => void process.off('unhandledRejection', onUnhandled));
+  const events = new EventEmitter().once('pool:listen:success', ({ workerPool, client }) => {
+    void workerPool.gracefulShutdown();
+    client.connection.stream.destroy();
+  });
+  const pgPool = openPool(server.databaseUrl, 3, noop);
+
+  const runner = await run({
+    pgPool,
+    events,
+    noHandleSignals: true,
+    taskList: { idle: noop },
+    parsedCronItems: [],
+  });
+  await runner.promise;
+  await pgPool.end();
+  await delay(0);
+
+  expect(onUnhandled).not.toHaveBeenCalled();
 });
 
 const requestCode = ({ email }) =>
