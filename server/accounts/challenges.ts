@@ -3,10 +3,9 @@ import { Refusal } from '@core/api/errors';
 import { t } from '@core/language';
 import { and, eq, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
-import { enqueue } from '../jobs/queue';
 import { isEmail } from './address';
 import { secretMatchesAny } from './secrets';
-import { sendCodeJob } from './sendCode';
+import { queueCode } from './sendCode';
 import { challenges } from './tables';
 import { MINUTES_IN_DAY, spendAllowance, type Allowance } from './throttle';
 
@@ -42,7 +41,7 @@ export async function startChallenge(
     .insert(challenges)
     .values({ ...request, createdAt: ctx.now })
     .returning({ challengeId: challenges.id });
-  await enqueue(ctx, sendCodeJob, started);
+  await queueCode(ctx, started.challengeId);
   return started;
 }
 

@@ -59,6 +59,15 @@ async function deliver({ parts }: Context, message: Mail): Promise<void> {
   return parts.sms.send({ ...message, text: inSmsAlphabet(message.text) });
 }
 
+/** A try takes the place of the one before it, so that one isn't made again if its process was killed. */
+export function queueCode(
+  ctx: Context,
+  challengeId: string,
+  afterSeconds: number = 0,
+): Promise<void> {
+  return enqueue(ctx, sendCodeJob, { challengeId }, afterSeconds, challengeId);
+}
+
 /** Makes the code as it sends it. Only the address's owner learns whether it has an account. */
 export const sendCodeJob: Job<{ challengeId: string }> = {
   name: 'send_code',
@@ -75,10 +84,8 @@ export const sendCodeJob: Job<{ challengeId: string }> = {
     const holder = await findUserAt(ctx, to);
     if (purpose === 'sign_in' && !holder) return;
 
-    const tryAgainIn = (seconds: number): Promise<void> =>
-      enqueue(ctx, sendCodeJob, { challengeId }, seconds, challengeId);
     // Queued before this try, so that another process makes it if this one is killed.
-    await tryAgainIn(RETRY_SECONDS);
+    await queueCode(ctx, challengeId, RETRY_SECONDS);
     const code = purpose !== 'sign_in' && holder ? null : await issueCode(ctx, challenge);
     const wording = inLanguage(holder?.language ?? challenge.language, () =>
       code ? codeWording(code) : alreadySignedUp(),
@@ -91,7 +98,7 @@ export const sendCodeJob: Job<{ challengeId: string }> = {
         throw err;
       }
       ctx.log.warn({ err }, 'A code was not sent, and will be tried again');
-      if (minutesWaited === 0) await tryAgainIn(QUICK_RETRY_SECONDS);
+      if (minutesWaited === 0) await queueCode(ctx, challengeId, QUICK_RETRY_SECONDS);
       return;
     }
     await dequeue(ctx, challengeId);

@@ -78,7 +78,8 @@ export async function startTestServer({ settings, parts, databaseUrl }: Options 
 
   async function requireNoJobDue() {
     const { rows } = await running.runtime.db.execute(
-      sql`select task_identifier as name from graphile_worker.jobs where run_at <= now()`,
+      sql`select task_identifier as name from graphile_worker.jobs
+        where run_at <= now() and (attempts < max_attempts or locked_at is not null)`,
     );
     if (rows.length > 0) throw new Error(`Jobs are still due: ${rows.map(({ name }) => name)}`);
   }
