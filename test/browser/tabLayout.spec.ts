@@ -77,11 +77,14 @@ test(
   tag,
   async ({ server, open }) => {
     server.clock.set(TUESDAY);
-    const [ana, rui] = await addPlayers(server, 2);
-    await weeklyGame(rui, [ana], { startsAt: '2031-03-05T19:00:00Z' });
+    const [ana, rui, marta] = await addPlayers(server, 3);
+    await weeklyGame(rui, [ana], { startsAt: '2031-03-06T19:00:00Z' });
+    // Two more, since the sheet goes once the header has room for all that is left.
     await logWin(rui, ana);
+    await agree(marta, ana, { startsAt: '2031-03-04T18:00:00Z' });
+    server.clock.set('2031-03-05T09:00:00Z');
     const page = await open(ana, '/', { viewport: { width: 320, height: 640 } });
-    await press(page, 'Waiting for you · +1');
+    await press(page, 'Waiting for you · +2');
     await choose(page, 'I’m in');
     await expect(shown(page, 'Tomorrow 19:00 · Player B')).toBeVisible();
     await expect(page.getByRole('dialog')).toContainText('Confirm a result');
